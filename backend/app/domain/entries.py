@@ -1,0 +1,51 @@
+"""Rules that meal, workout, water and weight entries share."""
+
+from datetime import time
+from enum import StrEnum, auto
+
+from app.domain.units import round_half_up
+
+MIN_SAVE_CONFIDENCE = 0.6
+MAX_UNCONFIRMED_WEIGHT_CHANGE_KG = 5
+
+
+class EntrySource(StrEnum):
+    CHAT = auto()
+    PHOTO = auto()
+    FORM = auto()
+
+
+class MealType(StrEnum):
+    BREAKFAST = auto()
+    LUNCH = auto()
+    DINNER = auto()
+    SNACK = auto()
+
+
+class NutritionSource(StrEnum):
+    """The origin of a meal item's figures, in order of precedence."""
+
+    STATED = auto()
+    CORRECTION = auto()
+    CATALOG = auto()
+    ESTIMATE = auto()
+
+
+def infer_meal_type(wall_time: time) -> MealType:
+    if 4 <= wall_time.hour < 11:
+        return MealType.BREAKFAST
+    if 11 <= wall_time.hour < 15:
+        return MealType.LUNCH
+    if 17 <= wall_time.hour < 22:
+        return MealType.DINNER
+    return MealType.SNACK
+
+
+def convert_volume_to_glasses(volume_ml: float, glass_ml: int) -> int:
+    return max(1, round_half_up(volume_ml / glass_ml))
+
+
+def is_weight_outlier(weight_kg: float, previous_weight_kg: float | None) -> bool:
+    if previous_weight_kg is None:
+        return False
+    return abs(weight_kg - previous_weight_kg) > MAX_UNCONFIRMED_WEIGHT_CHANGE_KG

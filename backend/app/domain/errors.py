@@ -1,0 +1,41 @@
+"""The refusals that the API reports. The app translates the code; the message is technical."""
+
+from enum import StrEnum, auto
+
+ErrorParameters = dict[str, str | int | float]
+
+
+class ErrorCode(StrEnum):
+    AI_LIMIT_REACHED = auto()
+    APPLE_TOKEN_INVALID = auto()
+    BODY_TOO_LARGE = auto()
+    CHAT_IN_PROGRESS = auto()
+    CONSENT_REQUIRED = auto()
+    DATE_IN_FUTURE = auto()
+    FAST_NOT_ACTIVE = auto()
+    FAST_OVERLAPS = auto()
+    GOALS_ALREADY_ACTIVE = auto()
+    HISTORY_LOCKED = auto()
+    INTERNAL_ERROR = auto()
+    MODEL_ANSWER_INVALID = auto()
+    MODEL_UNAVAILABLE = auto()
+    NOT_FOUND = auto()
+    PHOTO_INVALID = auto()
+    PHOTO_TOO_LARGE = auto()
+    PURCHASE_INVALID = auto()
+    PURCHASE_OWNED_BY_OTHER_ACCOUNT = auto()
+    RATE_LIMITED = auto()
+    RECAP_NOT_DUE = auto()
+    SERVICE_UNAVAILABLE = auto()
+    SIGN_IN_CODE_INVALID = auto()
+    TIER_REQUIRED = auto()
+    UNAUTHENTICATED = auto()
+    VALIDATION_FAILED = auto()
+
+
+class AppError(Exception):
+    def __init__(self, code: ErrorCode, message: str, **parameters: str | int | float) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.parameters: ErrorParameters = parameters

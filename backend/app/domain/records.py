@@ -1,0 +1,42 @@
+"""Identity and versioning of synced records."""
+
+from datetime import date, datetime, timedelta
+from enum import StrEnum
+from uuid import UUID, uuid5
+
+VERSION_STEP = timedelta(milliseconds=1)
+
+
+class Collection(StrEnum):
+    """A kind of synced record. The value is its key in a JSON record set."""
+
+    MEALS = "meals"
+    WORKOUTS = "workouts"
+    WATER = "water"
+    WEIGHTS = "weights"
+    FASTS = "fasts"
+    CYCLE_DAYS = "cycleDays"
+    PROMISES = "promises"
+    PROMISE_CHECKS = "promiseChecks"
+    GOALS = "goals"
+    GOAL_CHECK_INS = "goalCheckIns"
+    MESSAGES = "messages"
+    MEMORIES = "memories"
+    REPORTS = "reports"
+    HEALTH_DAYS = "healthDays"
+
+
+def compute_next_version(now: datetime, previous_version: datetime | None = None) -> datetime:
+    """Return the `updated_at` of a new write, in whole milliseconds as the app stores it."""
+    version = now.replace(microsecond=now.microsecond // 1000 * 1000)
+    if previous_version is None:
+        return version
+    return max(version, previous_version + VERSION_STEP)
+
+
+def derive_daily_id(owner_id: UUID, collection: Collection, day: date) -> UUID:
+    """Return the id of a record that is unique per date. The app derives the same id.
+
+    `owner_id` is the user, promise or goal that the record belongs to.
+    """
+    return uuid5(owner_id, f"{collection}:{day.isoformat()}")

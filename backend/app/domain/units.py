@@ -1,0 +1,13 @@
+"""Unit conversion factors and rounding."""
+
+import math
+
+KG_PER_POUND = 0.45359237
+KM_PER_MILE = 1.609344
+ML_PER_FLUID_OUNCE = 29.5735295625
+KJ_PER_KCAL = 4.184
+
+
+def round_half_up(value: float) -> int:
+    """Round as JavaScript's `Math.round` does, so that app and server agree on a half."""
+    return math.floor(value + 0.5)

@@ -1,0 +1,33 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.db.base import Base
+from app.models.synced import UserOwnedRow
+
+
+class UserSession(UserOwnedRow):
+    """A signed-in device. Deleting the row revokes its tokens."""
+
+    __tablename__ = "user_sessions"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    expires_at: Mapped[datetime]
+
+
+class SignInCode(Base):
+    __tablename__ = "sign_in_codes"
+
+    email: Mapped[str] = mapped_column(primary_key=True)
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]
+
+
+class RateLimitWindow(Base):
+    __tablename__ = "rate_limit_windows"
+
+    key_hash: Mapped[str] = mapped_column(primary_key=True)
+    request_count: Mapped[int]
+    expires_at: Mapped[datetime]

@@ -1,0 +1,30 @@
+import datetime
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped
+
+from app.domain.goals import GoalMetric, GoalState
+from app.models.synced import SyncedRecord, build_sync_indexes
+
+
+class Goal(SyncedRecord):
+    """Goals with the same `set_id` were accepted together and share one recap."""
+
+    __tablename__ = "goals"
+    __table_args__ = build_sync_indexes("start_date")
+
+    set_id: Mapped[UUID]
+    title: Mapped[str]
+    metric: Mapped[GoalMetric]
+    target: Mapped[float]
+    start_date: Mapped[datetime.date]
+    state: Mapped[GoalState]
+
+
+class GoalCheckIn(SyncedRecord):
+    __tablename__ = "goal_check_ins"
+    __table_args__ = build_sync_indexes("date")
+
+    goal_id: Mapped[UUID]
+    date: Mapped[datetime.date]
+    met: Mapped[bool]

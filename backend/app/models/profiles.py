@@ -1,0 +1,23 @@
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.domain.fasting import FastPlan
+from app.domain.preferences import ActivityLevel, BodyType, Sex
+from app.models.synced import UserOwnedRow
+
+
+class Profile(UserOwnedRow):
+    __tablename__ = "profiles"
+
+    sex: Mapped[Sex]
+    birth_year: Mapped[int]
+    height_cm: Mapped[float]
+    start_weight_kg: Mapped[float]
+    goal_weight_kg: Mapped[float]
+    body_type: Mapped[BodyType]
+    activity_level: Mapped[ActivityLevel]
+    preferences: Mapped[list[str]]
+    cycle_tracking: Mapped[bool] = mapped_column(default=False)
+    cycle_predictions_paused: Mapped[bool] = mapped_column(default=False)
+    fasting_plan: Mapped[FastPlan] = mapped_column(default=FastPlan.HOURS_16)
+    fasting_start_time: Mapped[str | None]
+    fasting_note_accepted: Mapped[bool] = mapped_column(default=False)

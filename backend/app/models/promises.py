@@ -1,0 +1,30 @@
+import datetime
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped
+
+from app.domain.promises import Mission
+from app.models.synced import SyncedRecord, build_sync_indexes
+
+
+class DailyPromise(SyncedRecord):
+    __tablename__ = "promises"
+    __table_args__ = build_sync_indexes()
+
+    title: Mapped[str]
+    time: Mapped[str]
+    repeat_days: Mapped[list[int]]
+    start_date: Mapped[datetime.date]
+    alarm: Mapped[bool]
+    mission: Mapped[Mission]
+    active: Mapped[bool]
+    goal_id: Mapped[UUID | None]
+
+
+class PromiseCheck(SyncedRecord):
+    __tablename__ = "promise_checks"
+    __table_args__ = build_sync_indexes("date")
+
+    promise_id: Mapped[UUID]
+    date: Mapped[datetime.date]
+    done_at: Mapped[datetime.datetime | None]

@@ -1,0 +1,35 @@
+"""Columns that every user-owned and every synced table shares."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.db.base import Base
+
+
+class UserOwnedRow(Base):
+    """The owner leads the primary key, so one user's ids never collide with another's."""
+
+    __abstract__ = True
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, sort_order=-2
+    )
+
+
+class SyncedRecord(UserOwnedRow):
+    """A row that devices mirror. Write it only through `app.services.records`."""
+
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
+    updated_at: Mapped[datetime]
+    deleted_at: Mapped[datetime | None]
+    revision: Mapped[int] = mapped_column(BigInteger)
+
+
+def build_sync_indexes(*column_names: str) -> tuple[Index, ...]:
+    """Return per-user indexes on `revision` and on each of `column_names`."""
+    return tuple(Index(None, "user_id", name) for name in ("revision", *column_names))

@@ -1,0 +1,52 @@
+from datetime import date, datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import BigInteger
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.db.base import Base
+from app.domain.preferences import AI_CONSENT_VERSION, Locale, Units
+from app.domain.tiers import Tier
+from app.models.synced import UserOwnedRow
+
+
+class User(Base):
+    __tablename__ = "users"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    email: Mapped[str | None] = mapped_column(unique=True)
+    created_at: Mapped[datetime]
+    locale: Mapped[Locale]
+    region: Mapped[str | None]
+    units: Mapped[Units]
+    timezone: Mapped[str]
+    revision: Mapped[int] = mapped_column(BigInteger, default=0)
+
+    ai_consent_version: Mapped[int | None]
+    ai_consent_changed_at: Mapped[datetime | None]
+    coach_notifications: Mapped[bool] = mapped_column(default=True)
+    report_notifications: Mapped[bool] = mapped_column(default=True)
+
+    # The entitlement is part of this row because every request needs it.
+    tier: Mapped[Tier] = mapped_column(default=Tier.BASIC)
+    tier_expires_at: Mapped[datetime | None]
+    trial_active: Mapped[bool] = mapped_column(default=False)
+
+    @property
+    def has_ai_consent(self) -> bool:
+        return self.ai_consent_version == AI_CONSENT_VERSION
+
+    def get_tier(self, now: datetime) -> Tier:
+        has_expired = self.tier_expires_at is not None and self.tier_expires_at <= now
+        return Tier.BASIC if has_expired else self.tier
+
+
+class DatedTargets(UserOwnedRow):
+    """The targets in force from `effective_date` until the next row."""
+
+    __tablename__ = "dated_targets"
+
+    effective_date: Mapped[date] = mapped_column(primary_key=True)
+    calorie_target: Mapped[int]
+    water_target_glasses: Mapped[int]
+    glass_ml: Mapped[int]
