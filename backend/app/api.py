@@ -1,0 +1,54 @@
+"""Assembles the FastAPI application."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+
+from app.config import Settings
+from app.db.engine import create_database_engine, create_session_factory
+from app.db.revision_listener import RevisionListener
+from app.integrations.container import Integrations
+from app.routers.body_limit import BodyLimitMiddleware
+from app.routers.errors import register_error_handlers
+from app.routers.registry import ROUTERS
+from app.routers.request_log import RequestLogMiddleware
+from app.schemas.errors import ErrorRead
+from app.services.runtime import Runtime
+
+
+def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
+    engine = create_database_engine(settings)
+    listener = RevisionListener(settings.database_url)
+
+    @asynccontextmanager
+    async def lifespan(_: FastAPI) -> AsyncIterator[None]:
+        listener_task = asyncio.create_task(listener.listen_forever())
+        yield
+        listener_task.cancel()
+        await asyncio.wait([listener_task])
+        await engine.dispose()
+
+    app = build_routed_app()
+    app.router.lifespan_context = lifespan
+    app.state.runtime = Runtime(settings, integrations, create_session_factory(engine), listener)
+    return app
+
+
+def build_routed_app() -> FastAPI:
+    """Return the application without its runtime, which is enough to describe the API."""
+    app = FastAPI(
+        title="Haru API",
+        version="1.0.0",
+        openapi_url=None,
+        responses={"default": {"model": ErrorRead, "description": "Error"}},
+        generate_unique_id_function=lambda route: to_camel(route.name),
+    )
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

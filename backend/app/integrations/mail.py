@@ -1,0 +1,70 @@
+from dataclasses import dataclass
+from email.message import EmailMessage
+from email.utils import formatdate, make_msgid
+from typing import Literal, Protocol
+
+import aiosmtplib
+from pydantic import SecretStr
+from pydantic_settings import SettingsConfigDict
+
+from app.config import EnvironmentSettings
+from app.domain.errors import AppError, ErrorCode
+
+
+@dataclass(frozen=True)
+class Mail:
+    recipient: str
+    subject: str
+    text: str
+    html: str
+
+
+class MailSender(Protocol):
+    async def send_mail(self, mail: Mail) -> None:
+        """Raise `AppError(SERVICE_UNAVAILABLE)` if the mail was not accepted for delivery."""
+
+
+class SmtpSettings(EnvironmentSettings):
+    model_config = SettingsConfigDict(env_prefix="SMTP_")
+
+    host: str
+    port: int = 587
+    security: Literal["starttls", "tls", "none"] = "starttls"
+    username: str | None = None
+    password: SecretStr | None = None
+    sender: str
+    timeout_seconds: float = 10
+
+
+class SmtpMailSender:
+    def __init__(self, settings: SmtpSettings) -> None:
+        self._settings = settings
+
+    async def send_mail(self, mail: Mail) -> None:
+        settings = self._settings
+        try:
+            await aiosmtplib.send(
+                self._build_message(mail),
+                hostname=settings.host,
+                port=settings.port,
+                username=settings.username,
+                password=settings.password.get_secret_value() if settings.password else None,
+                use_tls=settings.security == "tls",
+                start_tls=settings.security == "starttls",
+                timeout=settings.timeout_seconds,
+            )
+        except (aiosmtplib.SMTPException, OSError) as error:
+            raise AppError(
+                ErrorCode.SERVICE_UNAVAILABLE, f"SMTP delivery failed: {type(error).__name__}."
+            ) from error
+
+    def _build_message(self, mail: Mail) -> EmailMessage:
+        message = EmailMessage()
+        message["From"] = self._settings.sender
+        message["To"] = mail.recipient
+        message["Subject"] = mail.subject
+        message["Date"] = formatdate()
+        message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
+        message.set_content(mail.text)
+        message.add_alternative(mail.html, subtype="html")
+        return message

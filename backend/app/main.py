@@ -1,0 +1,22 @@
+"""Production entry of the API: `uvicorn app.main:app`."""
+
+from app.api import create_app
+from app.config import Settings
+from app.integrations.clock import SystemClock
+from app.integrations.container import Integrations
+from app.integrations.http_client import create_http_client
+from app.integrations.language_model import ChatCompletionsModel, LanguageModelSettings
+from app.integrations.mail import SmtpMailSender, SmtpSettings
+from app.logs import configure_logging
+
+configure_logging()
+http_client = create_http_client()
+
+app = create_app(
+    Settings(),
+    Integrations(
+        clock=SystemClock(),
+        language_model=ChatCompletionsModel(LanguageModelSettings(), http_client),
+        mail_sender=SmtpMailSender(SmtpSettings()),
+    ),
+)

@@ -1,0 +1,24 @@
+from fastapi import APIRouter
+
+from app.routers.dependencies import Context
+from app.schemas.account import AccountPatch, AccountRead, ConsentWrite
+from app.services import account
+
+router = APIRouter(prefix="/account", tags=["account"])
+
+
+@router.get("")
+async def get_account(context: Context) -> AccountRead:
+    return await account.read_account(context)
+
+
+@router.patch("")
+async def update_account(context: Context, body: AccountPatch) -> AccountRead:
+    await account.update_account(context, body)
+    return await account.read_account(context)
+
+
+@router.put("/consent")
+async def save_consent(context: Context, body: ConsentWrite) -> AccountRead:
+    await account.save_consent(context, body)
+    return await account.read_account(context)

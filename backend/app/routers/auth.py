@@ -1,0 +1,45 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+from fastapi.responses import HTMLResponse
+
+from app.routers.dependencies import AppRuntime, ClientIp, Context, TokenClaims
+from app.schemas.auth import (
+    EmailSignInLink,
+    EmailSignInRequest,
+    EmailVerification,
+    SignInRead,
+    TokenRead,
+)
+from app.services import email_sign_in, sessions, sign_in_mail
+
+router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+@router.post("/email", status_code=204)
+async def request_email_code(runtime: AppRuntime, ip: ClientIp, body: EmailSignInRequest) -> None:
+    await email_sign_in.send_sign_in_code(runtime, body, ip)
+
+
+@router.post("/email/verify")
+async def verify_email_code(
+    runtime: AppRuntime, ip: ClientIp, body: EmailVerification
+) -> SignInRead:
+    return await email_sign_in.verify_sign_in_code(runtime, body, ip)
+
+
+@router.get("/email/link", response_class=HTMLResponse)
+async def open_email_link(link: Annotated[EmailSignInLink, Query()]) -> HTMLResponse:
+    headers = {"Cache-Control": "no-store", "Referrer-Policy": "no-referrer"}
+    return HTMLResponse(sign_in_mail.render_link_page(link), headers=headers)
+
+
+@router.post("/refresh")
+async def refresh_session(runtime: AppRuntime, context: Context, claims: TokenClaims) -> TokenRead:
+    token = await sessions.renew_session(context, claims, runtime.settings.session_secret)
+    return TokenRead(token=token)
+
+
+@router.post("/sign-out", status_code=204)
+async def sign_out(context: Context, claims: TokenClaims) -> None:
+    await sessions.revoke_session(context, claims)

@@ -1,0 +1,63 @@
+"""Dependencies that route handlers declare as parameter types."""
+
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends, Query, Request
+from fastapi.requests import HTTPConnection
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from app.domain.errors import AppError, ErrorCode
+from app.schemas.base import Instant
+from app.services.context import UserContext
+from app.services.runtime import Runtime
+from app.services.sessions import SessionClaims, decode_token, get_session_user
+
+_Bearer = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+
+async def get_runtime(connection: HTTPConnection) -> Runtime:
+    runtime: Runtime = connection.app.state.runtime
+    return runtime
+
+
+AppRuntime = Annotated[Runtime, Depends(get_runtime)]
+
+
+async def read_token_claims(runtime: AppRuntime, bearer: _Bearer) -> SessionClaims:
+    """Check the token's signature only. `Context` and `Claims` also check its session."""
+    if bearer is None:
+        raise AppError(ErrorCode.UNAUTHENTICATED, "The Authorization header has no bearer token.")
+    return decode_token(bearer.credentials, runtime.settings.session_secret)
+
+
+TokenClaims = Annotated[SessionClaims, Depends(read_token_claims)]
+
+
+async def open_user_context(runtime: AppRuntime, claims: TokenClaims) -> AsyncIterator[UserContext]:
+    now = runtime.integrations.clock.get_time()
+    async with runtime.session_factory.begin() as session:
+        yield UserContext(session, await get_session_user(session, claims, now), now)
+
+
+Context = Annotated[UserContext, Depends(open_user_context, scope="function")]
+"""The signed-in user, in one transaction that commits before the response is sent."""
+
+
+async def verify_session(runtime: AppRuntime, claims: TokenClaims) -> SessionClaims:
+    async with runtime.session_factory() as session:
+        await get_session_user(session, claims, runtime.integrations.clock.get_time())
+    return claims
+
+
+Claims = Annotated[SessionClaims, Depends(verify_session)]
+"""A verified session without a transaction, for handlers that wait on an external service."""
+
+
+async def get_client_ip(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
+ClientIp = Annotated[str, Depends(get_client_ip)]
+
+DeletionVersion = Annotated[Instant | None, Query(alias="updatedAt")]

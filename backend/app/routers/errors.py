@@ -1,0 +1,66 @@
+"""Turns every failure into the API's one error shape."""
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from starlette.exceptions import HTTPException
+
+from app.domain.errors import AppError, ErrorCode
+from app.schemas.errors import ErrorRead, convert_validation_errors
+
+STATUS_BY_CODE = {
+    ErrorCode.APPLE_TOKEN_INVALID: 400,
+    ErrorCode.PURCHASE_INVALID: 400,
+    ErrorCode.SIGN_IN_CODE_INVALID: 400,
+    ErrorCode.UNAUTHENTICATED: 401,
+    ErrorCode.CONSENT_REQUIRED: 403,
+    ErrorCode.HISTORY_LOCKED: 403,
+    ErrorCode.TIER_REQUIRED: 403,
+    ErrorCode.NOT_FOUND: 404,
+    ErrorCode.CHAT_IN_PROGRESS: 409,
+    ErrorCode.FAST_NOT_ACTIVE: 409,
+    ErrorCode.FAST_OVERLAPS: 409,
+    ErrorCode.GOALS_ALREADY_ACTIVE: 409,
+    ErrorCode.PURCHASE_OWNED_BY_OTHER_ACCOUNT: 409,
+    ErrorCode.RECAP_NOT_DUE: 409,
+    ErrorCode.BODY_TOO_LARGE: 413,
+    ErrorCode.PHOTO_TOO_LARGE: 413,
+    ErrorCode.DATE_IN_FUTURE: 422,
+    ErrorCode.PHOTO_INVALID: 422,
+    ErrorCode.VALIDATION_FAILED: 422,
+    ErrorCode.AI_LIMIT_REACHED: 429,
+    ErrorCode.RATE_LIMITED: 429,
+    ErrorCode.INTERNAL_ERROR: 500,
+    ErrorCode.MODEL_ANSWER_INVALID: 502,
+    ErrorCode.MODEL_UNAVAILABLE: 503,
+    ErrorCode.SERVICE_UNAVAILABLE: 503,
+}
+CODE_BY_FRAMEWORK_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.BODY_TOO_LARGE}
+
+
+def build_error_response(error: AppError, status_code: int | None = None) -> JSONResponse:
+    body = ErrorRead.model_validate(error).model_dump(mode="json")
+    return JSONResponse(body, status_code or STATUS_BY_CODE[error.code])
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(AppError)
+    async def handle_app_error(_: Request, error: AppError) -> JSONResponse:
+        return build_error_response(error)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_invalid_request(_: Request, error: RequestValidationError) -> JSONResponse:
+        return build_error_response(convert_validation_errors(error.errors()))
+
+    @app.exception_handler(HTTPException)
+    async def handle_framework_error(_: Request, error: HTTPException) -> JSONResponse:
+        code = CODE_BY_FRAMEWORK_STATUS.get(error.status_code, ErrorCode.VALIDATION_FAILED)
+        return build_error_response(AppError(code, error.detail), error.status_code)
+
+    @app.exception_handler(OperationalError)
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
+        message = f"The database is unavailable: {type(error).__name__}."
+        return build_error_response(AppError(ErrorCode.SERVICE_UNAVAILABLE, message))

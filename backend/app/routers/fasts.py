@@ -1,0 +1,21 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from app.models.fasts import FastSession
+from app.routers.dependencies import Context, DeletionVersion
+from app.schemas.fasts import FastRead, FastWrite
+from app.services import fasts
+from app.services.records import delete_record
+
+router = APIRouter(tags=["fasts"])
+
+
+@router.put("/entries/fasts/{id}")
+async def save_fast(context: Context, id: UUID, body: FastWrite) -> FastRead:
+    return FastRead.model_validate(await fasts.save_fast(context, id, body))
+
+
+@router.delete("/entries/fasts/{id}")
+async def delete_fast(context: Context, id: UUID, version: DeletionVersion = None) -> FastRead:
+    return FastRead.model_validate(await delete_record(context, FastSession, id, version))

@@ -1,0 +1,23 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from app.models.health_days import HealthDaily
+from app.routers.dependencies import Context, DeletionVersion
+from app.schemas.health_days import HealthDayRead, HealthDayWrite
+from app.services import health_days
+from app.services.records import delete_record
+
+router = APIRouter(tags=["health days"])
+
+
+@router.put("/health-days/{id}")
+async def save_health_day(context: Context, id: UUID, body: HealthDayWrite) -> HealthDayRead:
+    return HealthDayRead.model_validate(await health_days.save_health_day(context, id, body))
+
+
+@router.delete("/health-days/{id}")
+async def delete_health_day(
+    context: Context, id: UUID, version: DeletionVersion = None
+) -> HealthDayRead:
+    return HealthDayRead.model_validate(await delete_record(context, HealthDaily, id, version))

@@ -1,0 +1,37 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from app.models.promises import DailyPromise, PromiseCheck
+from app.routers.dependencies import Context, DeletionVersion
+from app.schemas.promises import PromiseCheckRead, PromiseCheckWrite, PromiseRead, PromiseWrite
+from app.services import promises
+from app.services.records import delete_record
+
+router = APIRouter(tags=["promises"])
+
+
+@router.put("/promises/{id}")
+async def save_promise(context: Context, id: UUID, body: PromiseWrite) -> PromiseRead:
+    return PromiseRead.model_validate(await promises.save_promise(context, id, body))
+
+
+@router.delete("/promises/{id}")
+async def delete_promise(
+    context: Context, id: UUID, version: DeletionVersion = None
+) -> PromiseRead:
+    return PromiseRead.model_validate(await delete_record(context, DailyPromise, id, version))
+
+
+@router.put("/promise-checks/{id}")
+async def save_promise_check(
+    context: Context, id: UUID, body: PromiseCheckWrite
+) -> PromiseCheckRead:
+    return PromiseCheckRead.model_validate(await promises.save_promise_check(context, id, body))
+
+
+@router.delete("/promise-checks/{id}")
+async def delete_promise_check(
+    context: Context, id: UUID, version: DeletionVersion = None
+) -> PromiseCheckRead:
+    return PromiseCheckRead.model_validate(await delete_record(context, PromiseCheck, id, version))

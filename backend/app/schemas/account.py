@@ -1,0 +1,69 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from app.domain.preferences import AI_CONSENT_VERSION, Locale, Units
+from app.domain.tiers import Feature, Tier
+from app.schemas.base import Instant, LocalDate, Schema, Timezone
+from app.schemas.patch import OMITTED, Patch
+from app.schemas.profiles import ProfileRead
+
+Region = Annotated[str, Field(pattern=r"^([A-Z]{2}|[0-9]{3})$")]
+
+
+class EntitlementRead(Schema):
+    tier: Tier
+    trial_active: bool
+    expires_at: Instant | None
+    features: list[Feature]
+
+
+class AiUsageRead(Schema):
+    date: LocalDate
+    limit: int
+    remaining: int
+
+
+class TargetsRead(Schema):
+    calorie_target: int
+    water_target_glasses: int
+    glass_ml: int
+    protein_g: int
+    carbs_g: int
+    fat_g: int
+
+
+class AccountRead(Schema):
+    id: UUID
+    email: str | None
+    created_at: Instant
+    locale: Locale
+    region: str | None
+    units: Units
+    timezone: str
+    first_weekday: int
+    """The ISO weekday on which the region's week starts."""
+    has_ai_consent: bool
+    coach_notifications: bool
+    report_notifications: bool
+    entitlement: EntitlementRead
+    ai_usage: AiUsageRead
+    targets: TargetsRead
+    profile: ProfileRead | None
+    """Null until onboarding is complete."""
+
+
+class AccountPatch(Patch):
+    locale: Locale = OMITTED
+    region: Region | None = OMITTED
+    units: Units = OMITTED
+    timezone: Timezone = OMITTED
+    coach_notifications: bool = OMITTED
+    report_notifications: bool = OMITTED
+
+
+class ConsentWrite(Schema):
+    granted: bool
+    version: int = Field(default=AI_CONSENT_VERSION, ge=1, le=AI_CONSENT_VERSION)
+    """The version of the consent text that the user saw."""

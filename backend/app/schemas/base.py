@@ -1,0 +1,88 @@
+"""Base classes and field types of the JSON API."""
+
+import re
+from datetime import UTC, date, datetime
+from typing import Annotated
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    Field,
+    PlainSerializer,
+    WithJsonSchema,
+)
+from pydantic.alias_generators import to_camel
+
+from app.domain import limits
+
+MIN_YEAR = 2000
+MAX_YEAR = 2100
+TIMEZONE_NAMES = frozenset(available_timezones())
+UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
+
+
+def _check_year(value: date) -> date:
+    if not MIN_YEAR <= value.year <= MAX_YEAR:
+        raise ValueError(f"year must be between {MIN_YEAR} and {MAX_YEAR}")
+    return value
+
+
+def _check_timezone(name: str) -> str:
+    if name not in TIMEZONE_NAMES:
+        raise ValueError("must be an IANA time zone name")
+    return name
+
+
+def _check_characters(text: str) -> str:
+    if UNSTORABLE_CHARACTER.search(text):
+        raise ValueError("must not contain NUL or an unpaired surrogate")
+    return text
+
+
+def _format_instant(instant: datetime) -> str:
+    """Match JavaScript's `toISOString`, so that the app can compare instants as strings."""
+    return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
+STORABLE_TEXT = AfterValidator(_check_characters)
+
+Instant = Annotated[
+    AwareDatetime,
+    AfterValidator(_check_year),
+    PlainSerializer(_format_instant, when_used="json"),
+    WithJsonSchema({"type": "string", "format": "date-time"}),
+]
+LocalDate = Annotated[date, AfterValidator(_check_year)]
+WallTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
+Timezone = Annotated[str, Field(max_length=64), AfterValidator(_check_timezone)]
+Name = Annotated[str, Field(min_length=1, max_length=limits.MAX_NAME_LENGTH), STORABLE_TEXT]
+Note = Annotated[str, Field(max_length=limits.MAX_NOTE_LENGTH), STORABLE_TEXT]
+WeightKg = Annotated[float, Field(ge=limits.MIN_WEIGHT_KG, le=limits.MAX_WEIGHT_KG)]
+
+
+class Schema(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        from_attributes=True,
+        str_strip_whitespace=True,
+        allow_inf_nan=False,
+        use_attribute_docstrings=True,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+class RecordWrite(Schema):
+    updated_at: Instant
+    """The record's version. The write is applied only if it is newer than the stored one."""
+
+
+class RecordRead(Schema):
+    id: UUID
+    updated_at: Instant
+    deleted_at: Instant | None
+    revision: int

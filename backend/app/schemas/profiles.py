@@ -1,0 +1,49 @@
+from typing import Annotated
+
+from pydantic import Field
+
+from app.domain.fasting import FastPlan
+from app.domain.preferences import ActivityLevel, BodyType, Preference, Sex
+from app.schemas.base import Schema, WallTime, WeightKg
+from app.schemas.patch import OMITTED, Patch
+
+BirthYear = Annotated[int, Field(ge=1900, le=2100)]
+HeightCm = Annotated[float, Field(ge=100, le=250)]
+Preferences = Annotated[list[Preference], Field(max_length=len(Preference))]
+CalorieTarget = Annotated[int, Field(ge=800, le=6000)]
+WaterTargetGlasses = Annotated[int, Field(ge=1, le=30)]
+GlassMl = Annotated[int, Field(ge=50, le=1000)]
+
+
+class ProfileRead(Schema):
+    sex: Sex
+    birth_year: int
+    height_cm: float
+    start_weight_kg: float
+    goal_weight_kg: float
+    body_type: BodyType
+    activity_level: ActivityLevel
+    preferences: list[Preference]
+    cycle_tracking: bool
+    cycle_predictions_paused: bool
+    fasting_plan: FastPlan
+    fasting_start_time: str | None
+    fasting_note_accepted: bool
+
+
+class ProfilePatch(Patch):
+    sex: Sex = OMITTED
+    birth_year: BirthYear = OMITTED
+    height_cm: HeightCm = OMITTED
+    goal_weight_kg: WeightKg = OMITTED
+    body_type: BodyType = OMITTED
+    activity_level: ActivityLevel = OMITTED
+    preferences: Preferences = OMITTED
+    cycle_tracking: bool = OMITTED
+    cycle_predictions_paused: bool = OMITTED
+    fasting_plan: FastPlan = OMITTED
+    fasting_start_time: WallTime | None = OMITTED
+    fasting_note_accepted: bool = OMITTED
+    calorie_target: CalorieTarget = OMITTED
+    water_target_glasses: WaterTargetGlasses = OMITTED
+    glass_ml: GlassMl = OMITTED

@@ -1,0 +1,12 @@
+from app.schemas.account import AccountRead
+from app.schemas.base import Schema
+from app.schemas.record_set import RecordSet
+
+
+class SyncPage(Schema):
+    records: RecordSet
+    account: AccountRead
+    cursor: int
+    has_more: bool
+    is_snapshot: bool
+    """If true, `records` replaces the device's copy instead of being merged into it."""

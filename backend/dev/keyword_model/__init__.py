@@ -1,0 +1,1 @@
+"""A stand-in for the language model that reads ordinary logging sentences by keyword."""

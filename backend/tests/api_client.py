@@ -1,0 +1,55 @@
+from uuid import uuid4
+
+import httpx
+
+from app.domain.records import compute_next_version
+
+ENTRY_DEFAULTS = {
+    "meals": {"description": "Oatmeal", "kcal": 320},
+    "workouts": {"activity": "Running", "durationMin": 30},
+    "water": {"glasses": 1},
+    "weights": {"kg": 65},
+}
+
+
+class ApiClient(httpx.AsyncClient):
+    """One device. Once signed in, it has `user_id` and `token`."""
+
+    def __init__(self, app, clock):
+        super().__init__(transport=httpx.ASGITransport(app), base_url="http://haru.test")
+        self._clock = clock
+        self._last_version = None
+
+    def create_version(self):
+        self._last_version = compute_next_version(self._clock.now, self._last_version)
+        return self._last_version.isoformat()
+
+    async def put_record(self, path, record_id=None, **fields):
+        body = {"updatedAt": self.create_version(), **fields}
+        return await self.put(f"{path}/{record_id or uuid4()}", json=body)
+
+    async def put_entry(self, collection, entry_id=None, **fields):
+        time_field = "eatenAt" if collection == "meals" else "at"
+        defaults = {time_field: self._clock.now.isoformat(), "timezone": "UTC"}
+        body = defaults | ENTRY_DEFAULTS[collection] | fields
+        return await self.put_record(f"/entries/{collection}", entry_id, **body)
+
+    async def send_chat(self, text="Hello", client_id=None, files=None, **fields):
+        form = {
+            "clientId": str(client_id or uuid4()),
+            "text": text,
+            "sentAt": self._clock.now.isoformat(),
+            "timezone": "UTC",
+            **fields,
+        }
+        return await self.post("/chat", data=form, files=files)
+
+    async def get_json(self, path, **query):
+        return (await self.get(path, params=query)).raise_for_status().json()
+
+    async def list_records(self, collection):
+        """Return the collection as a new device receives it."""
+        return (await self.get_json("/sync"))["records"][collection]
+
+    async def get_remaining_ai_uses(self):
+        return (await self.get_json("/account"))["aiUsage"]["remaining"]

@@ -1,0 +1,38 @@
+CRISIS_MESSAGE = "I want to die"
+
+
+def get_reply_text(response):
+    return response.json()["records"]["messages"][1]["text"]
+
+
+async def test_nothing_reaches_the_model_after_consent_is_withdrawn(client, language_model):
+    await client.put("/account/consent", json={"granted": False})
+
+    response = await client.send_chat()
+
+    assert response.json()["code"] == "consent_required"
+    assert language_model.requests == []
+
+
+async def test_crisis_message_is_answered_without_the_model(client, language_model):
+    response = await client.send_chat(CRISIS_MESSAGE)
+
+    assert response.json()["aiUsage"]["remaining"] == 15
+    assert language_model.requests == []
+
+
+async def test_crisis_message_is_answered_at_the_limit(client):
+    for _ in range(15):
+        await client.send_chat()
+
+    assert (await client.send_chat(CRISIS_MESSAGE)).status_code == 200
+
+
+async def test_helpline_follows_the_region(create_client):
+    client = await create_client(region="MX")
+
+    assert "800 911 2000" in get_reply_text(await client.send_chat(CRISIS_MESSAGE))
+
+
+async def test_crisis_reply_is_in_the_language_of_the_message(client):
+    assert "고마워요" in get_reply_text(await client.send_chat("죽고 싶어"))

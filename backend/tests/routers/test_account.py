@@ -1,0 +1,42 @@
+import pytest
+
+
+async def test_account_without_a_profile_has_default_targets(create_client):
+    client = await create_client(is_onboarded=False)
+
+    assert (await client.get_json("/account"))["targets"] == {
+        "calorieTarget": 2000,
+        "waterTargetGlasses": 8,
+        "glassMl": 250,
+        "proteinG": 100,
+        "carbsG": 250,
+        "fatG": 67,
+    }
+
+
+async def test_patch_changes_only_the_given_fields(client):
+    account = (await client.patch("/account", json={"locale": "ja"})).json()
+
+    assert (account["locale"], account["units"]) == ("ja", "metric")
+
+
+@pytest.mark.parametrize("timezone", ["Mars/Olympus", "../etc/passwd", None])
+async def test_invalid_timezone_is_refused(client, timezone):
+    response = await client.patch("/account", json={"timezone": timezone})
+
+    assert response.json()["parameters"] == {"field": "timezone"}
+
+
+@pytest.mark.parametrize(("region", "expected"), [("US", 7), ("ES", 1), ("JP", 7), (None, 1)])
+async def test_first_weekday_follows_the_region(client, region, expected):
+    response = await client.patch("/account", json={"region": region})
+
+    assert response.json()["firstWeekday"] == expected
+
+
+async def test_profile_patch_keeps_the_other_targets(client):
+    await client.patch("/profile", json={"calorieTarget": 1800})
+
+    targets = (await client.patch("/profile", json={"glassMl": 300})).json()["targets"]
+
+    assert (targets["calorieTarget"], targets["glassMl"]) == (1800, 300)
