@@ -1,20 +1,23 @@
-"""Dev entry of the API: `python -m dev [--reload]`."""
+"""Dev entry of the API: `python -m dev`."""
 
 import argparse
+import os
 import sys
+from uuid import uuid4
 
 import psycopg
 import uvicorn
 from sqlalchemy import make_url
 
 from dev.config import DevSettings
-from dev.database import prepare_database
+from dev.database import drop_database, prepare_database, replace_database_name
 
 
 def main() -> None:
-    parser = argparse.ArgumentParser()
-    parser.add_argument("--reload", action="store_true", help="restart when the source changes")
-    arguments = parser.parse_args()
+    arguments = _parse_arguments()
+    if arguments.temporary_database:
+        name = f"haru_temporary_{uuid4().hex}"
+        os.environ["DATABASE_URL"] = replace_database_name(DevSettings().database_url, name)
     settings = DevSettings()
     try:
         prepare_database(settings.database_url)
@@ -24,16 +27,30 @@ def main() -> None:
             "start PostgreSQL, or set DATABASE_URL in backend/.env."
         )
     model_name = settings.llm_base_url or "keyword matcher (set LLM_BASE_URL for a real one)"
+    print(f"API: http://{settings.api_host}:{settings.api_port}")
     print(f"Language model: {model_name}", flush=True)
-    uvicorn.run(
-        "dev.api:create_dev_app",
-        factory=True,
-        host=settings.api_host,
-        port=settings.api_port,
-        reload=arguments.reload,
-        reload_dirs=["app", "dev"] if arguments.reload else None,
-        access_log=False,
+    try:
+        uvicorn.run(
+            "dev.api:create_dev_app",
+            factory=True,
+            host=settings.api_host,
+            port=settings.api_port,
+            reload=arguments.reload,
+            reload_dirs=["app", "dev"] if arguments.reload else None,
+            log_level="warning",
+        )
+    finally:
+        if arguments.temporary_database:
+            drop_database(settings.database_url)
+
+
+def _parse_arguments() -> argparse.Namespace:
+    parser = argparse.ArgumentParser()
+    parser.add_argument("--reload", action="store_true", help="restart when the source changes")
+    parser.add_argument(
+        "--temporary-database", action="store_true", help="use a new database, dropped on exit"
     )
+    return parser.parse_args()
 
 
 if __name__ == "__main__":

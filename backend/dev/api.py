@@ -1,5 +1,9 @@
 """The production API with fakes for its external services, and the /dev routes."""
 
+import logging
+import sys
+
+import structlog
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
@@ -15,6 +19,7 @@ BROWSER_PREVIEW_ORIGINS = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
 
 def create_dev_app() -> FastAPI:
+    _configure_dev_logging()
     settings = DevSettings()
     clock = ShiftableClock()
     mail_sender = ConsoleMailSender()
@@ -34,3 +39,15 @@ def create_dev_app() -> FastAPI:
         allow_headers=["*"],
     )
     return app
+
+
+def _configure_dev_logging() -> None:
+    """Print only problems, with the exception text that production logs leave out."""
+    structlog.configure(
+        processors=[
+            lambda _logger, _level, event: {"event": event["event"], "exc_info": True},
+            structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback),
+        ],
+        wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING),
+        logger_factory=structlog.PrintLoggerFactory(sys.stderr),
+    )
