@@ -1,0 +1,53 @@
+import createClient, { type Client } from 'openapi-fetch';
+
+import { AppError } from './errors';
+import type { paths } from './generated/schema';
+import type { Schemas } from './types';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+/** Longer than the server's lease on an AI use. */
+const CHAT_TIMEOUT_MS = 150_000;
+
+export type ApiClient = Client<paths>;
+
+interface ApiClientOptions {
+  baseUrl: string;
+  fetch: (request: Request, init: RequestInit) => Promise<Response>;
+  getToken?: () => string | null;
+  onUnauthenticated?: () => void;
+}
+
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  async function sendRequest(request: Request): Promise<Response> {
+    const token = options.getToken?.();
+    if (token === null) throw new Error('The session has ended, so the request was not sent.');
+    if (token) request.headers.set('Authorization', `Bearer ${token}`);
+    const timeoutMs = request.url.endsWith('/chat') ? CHAT_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+    const response = await options.fetch(request, { signal: AbortSignal.timeout(timeoutMs) });
+    if (response.status === 401) options.onUnauthenticated?.();
+    return response;
+  }
+
+  return createClient<paths>({ baseUrl: options.baseUrl, fetch: sendRequest });
+}
+
+interface ApiResult<Data> {
+  data?: Data;
+  error?: unknown;
+  response: Response;
+}
+
+/** Returns the body of a successful response, and throws an `AppError` for anything else. */
+export async function readData<Data>(request: Promise<ApiResult<Data>>): Promise<Data> {
+  const { data, error, response } = await request.catch(() => {
+    throw new AppError('network_unavailable', 'The request got no readable response.');
+  });
+  if (response.ok) return data as Data;
+  if (isErrorBody(error)) throw new AppError(error.code, error.message, error.parameters);
+  // A proxy or a captive portal answered, so the API has not refused the request.
+  throw new AppError('service_unavailable', `HTTP ${response.status} had no API error body.`);
+}
+
+function isErrorBody(body: unknown): body is Schemas['ErrorRead'] {
+  return typeof body === 'object' && body !== null && 'code' in body && 'parameters' in body;
+}

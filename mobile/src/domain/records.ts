@@ -1,0 +1,29 @@
+import { v5 as createUuidV5 } from 'uuid';
+
+import type { Collection, RecordOf } from '@/api/types';
+
+import type { LocalDate } from './dates';
+
+export type RecordsById<C extends Collection> = Record<string, RecordOf<C>>;
+export type RecordTables = { [C in Collection]: RecordsById<C> };
+
+/** A record without the columns that sync manages. */
+export type RecordFields<C extends Collection> = Omit<
+  RecordOf<C>,
+  'updatedAt' | 'deletedAt' | 'revision'
+>;
+
+/** Returns the `updatedAt` of a new write: later than `previousVersion` even if the clock is not. */
+export function computeNextVersion(now: Date, previousVersion?: string): string {
+  const minimumTime = previousVersion ? Date.parse(previousVersion) + 1 : 0;
+  return new Date(Math.max(now.getTime(), minimumTime)).toISOString();
+}
+
+/** Returns the id of a record that is unique per owner and date. The server derives the same id. */
+export function deriveDailyId(ownerId: string, collection: Collection, date: LocalDate): string {
+  return createUuidV5(`${collection}:${date}`, ownerId);
+}
+
+export function listLiveRecords<C extends Collection>(table: RecordsById<C>): RecordOf<C>[] {
+  return Object.values(table).filter((record) => record.deletedAt === null);
+}

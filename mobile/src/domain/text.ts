@@ -1,0 +1,15 @@
+const LATIN_ACCENT = /[\u0300-\u036f]/g;
+const KATAKANA = /[\u30a1-\u30f6]/g;
+const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
+
+/** Folds width, case, accents, kana script, spaces and hyphens, for comparing typed text. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(LATIN_ACCENT, '')
+    .replace(KATAKANA, (kana) =>
+      String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET),
+    )
+    .replace(/[\s-]/g, '');
+}

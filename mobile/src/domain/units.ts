@@ -1,0 +1,40 @@
+import type { Units } from '@/api/types';
+
+import type { NumberRule } from './numbers';
+
+/** A unit that the user sees. Records always store the metric value, unrounded. */
+export interface DisplayUnit {
+  name: 'kg' | 'lb' | 'km' | 'mi' | 'ml' | 'flOz';
+  metricPerUnit: number;
+}
+
+export const WEIGHT_UNITS: Record<Units, DisplayUnit> = {
+  metric: { name: 'kg', metricPerUnit: 1 },
+  imperial: { name: 'lb', metricPerUnit: 0.45359237 },
+};
+
+export const DISTANCE_UNITS: Record<Units, DisplayUnit> = {
+  metric: { name: 'km', metricPerUnit: 1 },
+  imperial: { name: 'mi', metricPerUnit: 1.609344 },
+};
+
+export const VOLUME_UNITS: Record<Units, DisplayUnit> = {
+  metric: { name: 'ml', metricPerUnit: 1 },
+  imperial: { name: 'flOz', metricPerUnit: 29.5735295625 },
+};
+
+export function convertFromMetric(metricValue: number, unit: DisplayUnit): number {
+  return metricValue / unit.metricPerUnit;
+}
+
+export function convertToMetric(value: number, unit: DisplayUnit): number {
+  return value * unit.metricPerUnit;
+}
+
+/** Converts a range, narrowing it to tenths so that every allowed value is in the metric range. */
+export function convertRange(metricRange: NumberRule, unit: DisplayUnit): NumberRule {
+  return {
+    minimum: Math.ceil(convertFromMetric(metricRange.minimum, unit) * 10) / 10,
+    maximum: Math.floor(convertFromMetric(metricRange.maximum, unit) * 10) / 10,
+  };
+}

@@ -1,0 +1,56 @@
+// An offline preview of the server's rule. Both sides are tested on contract/workout-energy.json.
+
+export const DEFAULT_BODY_WEIGHT_KG = 70;
+export const DEFAULT_MET = 4;
+const DEFAULT_SPEED_KMH = 5;
+const DEFAULT_SECONDS_PER_REP = 4;
+
+interface WorkoutAmount {
+  distanceKm?: number | null;
+  sets?: number | null;
+  reps?: number | null;
+  speedKmh?: number | null;
+  secondsPerRep?: number | null;
+}
+
+function estimateDurationMin(amount: WorkoutAmount): number | null {
+  if (amount.distanceKm) {
+    return roundToPositive((amount.distanceKm / (amount.speedKmh ?? DEFAULT_SPEED_KMH)) * 60);
+  }
+  if (amount.reps) {
+    const repCount = (amount.sets ?? 1) * amount.reps;
+    return roundToPositive((repCount * (amount.secondsPerRep ?? DEFAULT_SECONDS_PER_REP)) / 60);
+  }
+  return null;
+}
+
+function computeWorkoutKcal(met: number, bodyWeightKg: number, durationMin: number): number {
+  return roundToPositive((met * bodyWeightKg * durationMin) / 60);
+}
+
+function roundToPositive(value: number): number {
+  return Math.max(1, Math.round(value));
+}
+
+interface WorkoutInput extends WorkoutAmount {
+  met: number;
+  bodyWeightKg: number;
+  /** Null unless the user stated it. */
+  durationMin: number | null;
+  /** Null unless the user stated it. */
+  kcalBurned: number | null;
+}
+
+/** Fills in the duration and the kcal that the user did not state. */
+export function deriveWorkoutEnergy(input: WorkoutInput) {
+  const { met, bodyWeightKg } = input;
+  const durationMin = input.durationMin ?? estimateDurationMin(input);
+  return {
+    met,
+    bodyWeightKg,
+    durationMin,
+    isDurationEstimated: durationMin !== input.durationMin,
+    kcalBurned: input.kcalBurned ?? computeWorkoutKcal(met, bodyWeightKg, durationMin ?? 0),
+    isKcalComputed: input.kcalBurned === null,
+  };
+}

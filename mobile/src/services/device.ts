@@ -1,0 +1,34 @@
+import { randomUUID } from 'expo-crypto';
+import { getCalendars, getLocales } from 'expo-localization';
+import { Linking } from 'react-native';
+
+import type { Locale, Schemas } from '@/api/types';
+import { LOCALES } from '@/i18n/defineMessages';
+
+export type DeviceSettings = Required<
+  Pick<Schemas['AccountPatch'], 'locale' | 'region' | 'units' | 'timezone'>
+>;
+
+export interface Device {
+  getSettings(): DeviceSettings;
+  createUuid(): string;
+  openSystemSettings(): void;
+}
+
+function isSupportedLocale(languageCode: string | null): languageCode is Locale {
+  return LOCALES.some((locale) => locale === languageCode);
+}
+
+export const nativeDevice: Device = {
+  getSettings() {
+    const locales = getLocales();
+    return {
+      locale: locales.map((locale) => locale.languageCode).find(isSupportedLocale) ?? 'en',
+      region: locales[0].regionCode,
+      units: locales[0].measurementSystem === 'us' ? 'imperial' : 'metric',
+      timezone: getCalendars()[0].timeZone ?? 'UTC',
+    };
+  },
+  createUuid: randomUUID,
+  openSystemSettings: () => void Linking.openSettings(),
+};

@@ -1,0 +1,30 @@
+import { createContext, use, type ComponentType } from 'react';
+
+import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
+import type { DateTimePickerProps } from './DateTimePicker';
+import type { Device } from './device';
+import type { Haptics } from './haptics';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { TokenStorage } from './tokenStorage';
+import type { Transport } from './transport';
+
+/** Everything outside the JavaScript runtime. An entry point passes these to `App`. */
+export interface Services {
+  clock: Clock;
+  connectivity: Connectivity;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  device: Device;
+  haptics: Haptics;
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+  transport: Transport;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider.');
+  return services;
+}

@@ -1,0 +1,136 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import { createApiClient, readData, type ApiClient } from '@/api/client';
+import type { Account } from '@/api/types';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
+import type { Services } from '@/services/services';
+import { openChatOutbox, type ChatOutbox } from '@/sync/chatOutbox';
+import { subscribeToRevisions } from '@/sync/liveUpdates';
+import { openQueryCache } from '@/sync/queryCache';
+import { createRecordWriter, type RecordWriter } from '@/sync/recordWriter';
+import { openReplica, type Replica } from '@/sync/replica';
+import { getAccountStorage } from '@/sync/storageKeys';
+
+/** Everything that belongs to one account on this device. */
+export interface AccountSession {
+  userId: string;
+  api: ApiClient;
+  storage: KeyValueStorage;
+  replica: Replica;
+  writer: RecordWriter;
+  outbox: ChatOutbox;
+  queryClient: QueryClient;
+  getToken(): string | null;
+  close(): Promise<void>;
+}
+
+interface AccountSessionOptions {
+  userId: string;
+  /** Null opens the local data without a connection, as after a 401. */
+  token: string | null;
+  account?: Account;
+  onUnauthenticated(): void;
+}
+
+export async function openAccountSession(
+  services: Services,
+  options: AccountSessionOptions,
+): Promise<AccountSession> {
+  const { clock, transport } = services;
+  const storage = getAccountStorage(services.storage, options.userId);
+  let token = options.token;
+  let closeSocket: (() => void) | undefined;
+
+  const api = createApiClient({
+    baseUrl: transport.baseUrl,
+    fetch: transport.fetch,
+    getToken: () => token,
+    onUnauthenticated() {
+      if (token === null) return;
+      disconnect();
+      options.onUnauthenticated();
+    },
+  });
+  const replica = await openReplica({ api, storage, clock, account: options.account });
+  const [outbox, queryCache] = await Promise.all([
+    openChatOutbox({ api, storage, replica }),
+    openQueryCache(storage),
+  ]);
+
+  replica.store.subscribe((state, previous) => {
+    const hasRecovered = previous.syncFailure !== null && state.syncFailure === null;
+    if (hasRecovered) {
+      void queryCache.queryClient.invalidateQueries();
+    } else if (state.cursor !== previous.cursor) {
+      void queryCache.queryClient.invalidateQueries({ queryKey: ['user'] });
+    }
+  });
+
+  /** A socket can die unnoticed while the app is suspended, so this always opens a new one. */
+  function reconnect(): void {
+    closeSocket?.();
+    if (token === null) return;
+    closeSocket = subscribeToRevisions(transport, token, (revision) => {
+      const isPulled = revision !== null && revision <= (replica.store.getState().cursor ?? 0);
+      if (!isPulled) void replica.synchronize();
+    });
+    void replica.synchronize();
+    void outbox.sendQueuedMessages();
+  }
+
+  function disconnect(): void {
+    token = null;
+    closeSocket?.();
+  }
+
+  function handleForeground(): void {
+    reconnect();
+    // Both are tried again on the next foreground, so a failure needs no report.
+    if (token !== null) void Promise.allSettled([renewToken(), adoptDeviceLocation()]);
+  }
+
+  async function renewToken(): Promise<void> {
+    const renewed = await readData(api.POST('/auth/refresh'));
+    if (token === null) return;
+    token = renewed.token;
+    await services.tokenStorage.saveToken(token);
+  }
+
+  async function adoptDeviceLocation(): Promise<void> {
+    const { timezone, region } = services.device.getSettings();
+    const { account } = replica.store.getState();
+    if (timezone !== account.timezone || region !== account.region) {
+      await replica.enqueueWrite({ kind: 'account', changes: { timezone, region } });
+    }
+  }
+
+  let wasOnline = true;
+  const unsubscribeConnectivity = services.connectivity.subscribe((isOnline) => {
+    if (isOnline !== wasOnline) reconnect();
+    wasOnline = isOnline;
+  });
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') handleForeground();
+  });
+  handleForeground();
+
+  return {
+    userId: options.userId,
+    api,
+    storage,
+    replica,
+    writer: createRecordWriter(replica, clock),
+    outbox,
+    queryClient: queryCache.queryClient,
+    getToken: () => token,
+    async close() {
+      disconnect();
+      unsubscribeConnectivity();
+      appStateSubscription.remove();
+      outbox.stop();
+      queryCache.close();
+      await replica.stop();
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { createApiClient, type ApiClient } from '@/api/client';
+import type { Account, Schemas } from '@/api/types';
+import { clearStorage } from '@/services/keyValueStorage';
+import type { Services } from '@/services/services';
+import { getDeviceStorage } from '@/sync/storageKeys';
+
+import { openAccountSession, type AccountSession } from './accountSession';
+
+const USER_ID_KEY = 'userId';
+
+export interface AuthState {
+  /** `expired` follows a 401: the user sees Welcome, but `session` keeps its data and queues. */
+  status: 'loading' | 'signedOut' | 'signedIn' | 'expired';
+  session: AccountSession | null;
+  /** A client for the routes that need no session. */
+  publicApi: ApiClient;
+  restoreSession(): Promise<void>;
+  completeSignIn(signIn: Schemas['SignInRead']): Promise<void>;
+  /** Revokes the session if the server is reachable, and removes the account's data. */
+  signOut(): Promise<void>;
+}
+
+export type AuthStore = StoreApi<AuthState>;
+
+/** The order ensures that an interruption never pairs one account's token with another's queue. */
+export async function storeCredentials(
+  services: Services,
+  signIn: Schemas['SignInRead'],
+): Promise<void> {
+  await services.tokenStorage.deleteToken();
+  await getDeviceStorage(services.storage).setItem(USER_ID_KEY, signIn.account.id);
+  await services.tokenStorage.saveToken(signIn.token);
+}
+
+export function createAuthStore(services: Services): AuthStore {
+  const { tokenStorage, transport } = services;
+  const deviceStorage = getDeviceStorage(services.storage);
+
+  return createStore<AuthState>((set, get) => {
+    async function openSession(userId: string, token: string | null, account?: Account) {
+      const session = await openAccountSession(services, {
+        userId,
+        token,
+        account,
+        onUnauthenticated() {
+          set({ status: 'expired' });
+          void tokenStorage.deleteToken();
+        },
+      });
+      set({ session, status: token ? 'signedIn' : 'expired' });
+    }
+
+    return {
+      status: 'loading',
+      session: null,
+      publicApi: createApiClient(transport),
+
+      async restoreSession() {
+        try {
+          // iOS keeps the token after an uninstall, so only the user id marks a signed-in device.
+          const userId = await deviceStorage.getItem(USER_ID_KEY);
+          if (userId) return await openSession(userId, await tokenStorage.getToken());
+        } catch {
+          // The stored account is unreadable. Signing in rebuilds it and finds its queues.
+        }
+        set({ status: 'signedOut' });
+      },
+
+      async completeSignIn({ token, account }) {
+        await get().session?.close();
+        await storeCredentials(services, { token, account });
+        await openSession(account.id, token, account);
+      },
+
+      async signOut() {
+        const { session } = get();
+        if (!session) return;
+        const token = session.getToken();
+        set({ status: 'signedOut', session: null });
+        await session.close();
+        await tokenStorage.deleteToken();
+        await deviceStorage.removeItem(USER_ID_KEY);
+        await clearStorage(session.storage);
+        // Offline, the server's session expires by itself; the device no longer has its token.
+        const api = createApiClient({ ...transport, getToken: () => token });
+        void api.POST('/auth/sign-out').catch(() => undefined);
+      },
+    };
+  });
+}

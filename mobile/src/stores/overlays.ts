@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
+
+export interface DialogOptions {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export interface ToastOptions {
+  message: string;
+  action?: { label: string; onPress(): void };
+}
+
+interface OverlayState {
+  sheet: { id: number; content: ReactElement; isClosing: boolean } | null;
+  hasUnsavedInput: boolean;
+  dialog: (DialogOptions & { resolve(isConfirmed: boolean): void }) | null;
+}
+
+/** What covers the current screen. The hosts in components/overlays draw it. */
+export const useOverlays = create<OverlayState>(() => ({
+  sheet: null,
+  hasUnsavedInput: false,
+  dialog: null,
+}));
+
+const TOAST_DURATION_MS = 5000;
+let lastSheetId = 0;
+
+/** Shows `content` in the bottom sheet, in place of any open one. */
+export function openSheet(content: ReactElement): void {
+  Keyboard.dismiss();
+  Toast.hide();
+  useOverlays.setState({ sheet: { id: ++lastSheetId, content, isClosing: false } });
+}
+
+export function closeSheet(): void {
+  useOverlays.setState(({ sheet }) => ({ sheet: sheet && { ...sheet, isClosing: true } }));
+}
+
+export function askConfirmation(options: DialogOptions): Promise<boolean> {
+  useOverlays.getState().dialog?.resolve(false);
+  return new Promise((resolve) => useOverlays.setState({ dialog: { ...options, resolve } }));
+}
+
+export function showToast(options: ToastOptions): void {
+  AccessibilityInfo.announceForAccessibility(options.message);
+  Toast.show({ type: 'notice', props: options, visibilityTime: TOAST_DURATION_MS });
+}

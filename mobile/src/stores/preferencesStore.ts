@@ -1,0 +1,22 @@
+import { createStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { Services } from '@/services/services';
+import { getDeviceStorage } from '@/sync/storageKeys';
+
+/** Settings of this device, which do not follow the account. */
+export interface Preferences {
+  colorScheme: 'system' | 'light' | 'dark';
+}
+
+const DEFAULT_PREFERENCES: Preferences = { colorScheme: 'system' };
+
+export function createPreferencesStore(services: Services) {
+  return createStore<Preferences>()(
+    persist(() => DEFAULT_PREFERENCES, {
+      name: 'preferences',
+      storage: createJSONStorage(() => getDeviceStorage(services.storage)),
+      skipHydration: true,
+    }),
+  );
+}

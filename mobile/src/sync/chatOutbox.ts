@@ -1,0 +1,97 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { readData, type ApiClient } from '@/api/client';
+import { isRetryable, toFailure, type Failure } from '@/api/errors';
+import type { Schemas } from '@/api/types';
+import { scopeStorage, type KeyValueStorage } from '@/services/keyValueStorage';
+
+import { openPersistedQueue, type PersistedQueue, type QueueItem } from './persistedQueue';
+import type { Replica } from './replica';
+import { createRetryLoop } from './retryLoop';
+
+export type OutgoingMessage = Schemas['ChatRequest'];
+
+export interface OutboxActivity {
+  /** The `clientId` of the message that is being sent. */
+  sendingId: string | null;
+  /** Why the queue is waiting to retry; null if it is not. */
+  delay: Failure | null;
+}
+
+/** Chat messages have their own queue, so that a slow model never delays a form. */
+export interface ChatOutbox {
+  queue: PersistedQueue<OutgoingMessage>;
+  activity: StoreApi<OutboxActivity>;
+  enqueueMessage(message: OutgoingMessage): Promise<void>;
+  retryMessage(item: QueueItem<OutgoingMessage>): Promise<void>;
+  sendQueuedMessages(): Promise<void>;
+  stop(): void;
+}
+
+interface ChatOutboxOptions {
+  api: ApiClient;
+  storage: KeyValueStorage;
+  replica: Replica;
+}
+
+export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOutbox> {
+  const { api, replica } = options;
+  const queue = await openPersistedQueue<OutgoingMessage>(scopeStorage(options.storage, 'outbox.'));
+  const activity = createStore<OutboxActivity>(() => ({ sendingId: null, delay: null }));
+
+  const sendLoop = createRetryLoop(async () => {
+    for (let item; (item = queue.findNextPendingItem());) {
+      await sendItem(item);
+    }
+    activity.setState({ delay: null });
+  });
+
+  async function sendItem(item: QueueItem<OutgoingMessage>): Promise<void> {
+    activity.setState({ sendingId: item.payload.clientId });
+    try {
+      if (isConsentQueued()) await replica.synchronize();
+      const { records, aiUsage } = await postMessage(api, item.payload);
+      replica.mergeServerChanges({ records, account: { ...replica.getServerAccount(), aiUsage } });
+      await queue.removeItem(item);
+      activity.setState({ delay: null });
+    } catch (error) {
+      const failure = toFailure(error);
+      if (isRetryable(failure)) {
+        activity.setState({ delay: failure });
+        throw error;
+      }
+      await queue.setRejection(item, failure);
+    } finally {
+      activity.setState({ sendingId: null });
+    }
+  }
+
+  function isConsentQueued(): boolean {
+    const { items } = replica.writeQueue.store.getState();
+    return items.some((item) => item.payload.kind === 'consent');
+  }
+
+  return {
+    queue,
+    activity,
+    sendQueuedMessages: sendLoop.trigger,
+    async enqueueMessage(message) {
+      await queue.addItem(message);
+      void sendLoop.trigger();
+    },
+    async retryMessage(item) {
+      await queue.setRejection(item, null);
+      void sendLoop.trigger();
+    },
+    stop() {
+      sendLoop.stop();
+      queue.close();
+    },
+  };
+}
+
+function postMessage(api: ApiClient, message: OutgoingMessage): Promise<Schemas['ChatResult']> {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(message)) form.append(name, value);
+  return readData(api.POST('/chat', { body: message, bodySerializer: () => form }));
+}

@@ -1,0 +1,75 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { AppError, type Failure } from '@/api/errors';
+import { readJson, type KeyValueStorage } from '@/services/keyValueStorage';
+
+export interface QueueItem<Payload> {
+  sequence: number;
+  payload: Payload;
+  /** Set when the server has refused the item. It is then skipped until the user acts on it. */
+  rejection: Failure | null;
+}
+
+export interface PersistedQueue<Payload> {
+  store: StoreApi<{ items: QueueItem<Payload>[] }>;
+  /** Resolves once the item is stored, and rejects with `storage_unavailable` if it is not. */
+  addItem(payload: Payload): Promise<void>;
+  removeItem(item: QueueItem<Payload>): Promise<void>;
+  setRejection(item: QueueItem<Payload>, rejection: Failure | null): Promise<void>;
+  findNextPendingItem(): QueueItem<Payload> | undefined;
+  /** Ends sending. A request that is still in flight can no longer change the stored items. */
+  close(): void;
+}
+
+/** Each item has its own key, so a long queue needs no large value and damage stays local. */
+export async function openPersistedQueue<Payload>(
+  storage: KeyValueStorage,
+): Promise<PersistedQueue<Payload>> {
+  const storedItems = await loadItems<Payload>(storage);
+  const store = createStore(() => ({ items: storedItems }));
+  let lastSequence = storedItems.at(-1)?.sequence ?? 0;
+  let isClosed = false;
+
+  async function storeItem(item: QueueItem<Payload>): Promise<void> {
+    await storage.setItem(String(item.sequence), JSON.stringify(item)).catch(() => {
+      throw new AppError('storage_unavailable', `Queue item ${item.sequence} was not stored.`);
+    });
+  }
+
+  return {
+    store,
+    async addItem(payload) {
+      const item = { sequence: ++lastSequence, payload, rejection: null };
+      await storeItem(item);
+      store.setState(({ items }) => ({ items: [...items, item] }));
+    },
+    async removeItem({ sequence }) {
+      if (isClosed) return;
+      await storage.removeItem(String(sequence));
+      store.setState(({ items }) => ({
+        items: items.filter((item) => item.sequence !== sequence),
+      }));
+    },
+    async setRejection(item, rejection) {
+      if (isClosed || !store.getState().items.includes(item)) return;
+      const changedItem = { ...item, rejection };
+      store.setState(({ items }) => ({
+        items: items.map((other) => (other === item ? changedItem : other)),
+      }));
+      await storeItem(changedItem);
+    },
+    findNextPendingItem: () =>
+      isClosed ? undefined : store.getState().items.find((item) => item.rejection === null),
+    close() {
+      isClosed = true;
+    },
+  };
+}
+
+async function loadItems<Payload>(storage: KeyValueStorage): Promise<QueueItem<Payload>[]> {
+  const keys = await storage.getAllKeys();
+  const items = await Promise.all(keys.map((key) => readJson<QueueItem<Payload>>(storage, key)));
+  return items
+    .filter((item) => item !== null)
+    .sort((first, second) => first.sequence - second.sequence);
+}

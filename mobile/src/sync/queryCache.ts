@@ -1,0 +1,68 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+
+import type { KeyValueStorage } from '@/services/keyValueStorage';
+
+/**
+ * The first element of every query key:
+ * - `user`: figures that the server derives. Kept offline, and refetched after every change.
+ * - `catalog`: reference data. Kept offline.
+ * - `transient`: neither.
+ */
+type QueryScope = 'user' | 'catalog' | 'transient';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryKey: readonly [QueryScope, ...unknown[]];
+  }
+}
+
+const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
+const STALE_TIME_MS = 60_000;
+
+export interface QueryCache {
+  queryClient: QueryClient;
+  close(): void;
+}
+
+export async function openQueryCache(storage: KeyValueStorage): Promise<QueryCache> {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        gcTime: CACHE_LIFETIME_MS,
+        staleTime: STALE_TIME_MS,
+        networkMode: 'always',
+        retry: false,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  let isClosed = false;
+  const [stopPersisting, restoration] = persistQueryClient({
+    queryClient,
+    maxAge: Infinity,
+    persister: createAsyncStoragePersister({
+      key: 'queries',
+      // The persister throttles, so its last write can come after a sign-out cleared the storage.
+      storage: { ...storage, setItem: (key, value) => isClosed || storage.setItem(key, value) },
+    }),
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ queryKey: [scope], state }) =>
+        state.data !== undefined &&
+        (scope === 'catalog' ||
+          (scope === 'user' && Date.now() - state.dataUpdatedAt < CACHE_LIFETIME_MS)),
+    },
+  });
+  // The library discards a cache that it cannot read, and the queries are then fetched again.
+  await restoration.catch(() => undefined);
+
+  return {
+    queryClient,
+    close() {
+      isClosed = true;
+      stopPersisting();
+      queryClient.clear();
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import type { RecordSet } from '@/api/types';
+import { getLocalDate } from '@/domain/dates';
+import { readJson, type KeyValueStorage } from '@/services/keyValueStorage';
+
+import { selectRetainedRecords } from './retention';
+import { COLLECTIONS, EMPTY_TABLES, mergeRecords, type ServerCopy } from './serverCopy';
+
+const HEADER_KEY = 'header';
+
+type Header = Pick<ServerCopy, 'account' | 'cursor'>;
+
+/** Returns null without a stored account. If a table is unreadable, the next pull rebuilds all. */
+export async function loadServerCopy(storage: KeyValueStorage): Promise<ServerCopy | null> {
+  const [header, tables] = await Promise.all([
+    readJson<Header>(storage, HEADER_KEY),
+    Promise.all(COLLECTIONS.map((collection) => readJson<unknown>(storage, collection))),
+  ]);
+  if (!header) return null;
+  if (header.cursor === null || !tables.every(Array.isArray)) {
+    return { account: header.account, cursor: null, records: EMPTY_TABLES };
+  }
+  const entries = COLLECTIONS.map((collection, index) => [collection, tables[index]]);
+  return {
+    ...header,
+    records: mergeRecords(EMPTY_TABLES, Object.fromEntries(entries) as RecordSet),
+  };
+}
+
+/** Writes the tables that differ from `savedCopy`, and then the cursor, so it never runs ahead. */
+export async function saveServerCopy(
+  storage: KeyValueStorage,
+  copy: ServerCopy,
+  savedCopy: ServerCopy | null,
+  now: Date,
+): Promise<void> {
+  const retained = selectRetainedRecords(copy.records, getLocalDate(now, copy.account.timezone));
+  for (const collection of COLLECTIONS) {
+    if (copy.records[collection] !== savedCopy?.records[collection]) {
+      await storage.setItem(collection, JSON.stringify(retained[collection]));
+    }
+  }
+  const header: Header = { account: copy.account, cursor: copy.cursor };
+  await storage.setItem(HEADER_KEY, JSON.stringify(header));
+}

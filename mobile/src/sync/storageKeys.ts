@@ -1,0 +1,14 @@
+import { scopeStorage, type KeyValueStorage } from '@/services/keyValueStorage';
+
+/** The stored format's version. A change to the format needs a migration from this prefix. */
+const FORMAT_PREFIX = 'haru.v1.';
+
+/** Returns the storage for values that outlive a sign-out. */
+export function getDeviceStorage(storage: KeyValueStorage): KeyValueStorage {
+  return scopeStorage(storage, `${FORMAT_PREFIX}device.`);
+}
+
+/** Returns one account's storage, which is cleared when that account signs out. */
+export function getAccountStorage(storage: KeyValueStorage, userId: string): KeyValueStorage {
+  return scopeStorage(storage, `${FORMAT_PREFIX}account.${userId}.`);
+}

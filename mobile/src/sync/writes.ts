@@ -1,0 +1,68 @@
+import { readData, type ApiClient } from '@/api/client';
+import type { paths } from '@/api/generated/schema';
+import type { Account, Collection, RecordOf, RecordSet, Schemas } from '@/api/types';
+
+export const RECORD_PATHS = {
+  meals: '/entries/meals/{id}',
+  workouts: '/entries/workouts/{id}',
+  water: '/entries/water/{id}',
+  weights: '/entries/weights/{id}',
+  fasts: '/entries/fasts/{id}',
+  cycleDays: '/entries/cycle-days/{id}',
+  promises: '/promises/{id}',
+  promiseChecks: '/promise-checks/{id}',
+  goals: '/goals/{id}',
+  goalCheckIns: '/goal-check-ins/{id}',
+  memories: '/memories/{id}',
+  reports: '/reports/{id}',
+  healthDays: '/health-days/{id}',
+} as const satisfies Partial<Record<Collection, keyof paths>>;
+
+export type WritableCollection = keyof typeof RECORD_PATHS;
+
+/** The record's whole next state. One with `deletedAt` is sent as a DELETE. */
+export interface RecordWrite {
+  kind: 'record';
+  collection: WritableCollection;
+  record: RecordOf<WritableCollection>;
+}
+
+export type Write =
+  | RecordWrite
+  | { kind: 'account'; changes: Schemas['AccountPatch'] }
+  | { kind: 'profile'; changes: Schemas['ProfilePatch'] }
+  | { kind: 'consent'; consent: Schemas['ConsentWrite'] };
+
+/** State that the server has stored. */
+export interface ServerChanges {
+  records?: Partial<RecordSet>;
+  account?: Account;
+}
+
+export async function sendWrite(api: ApiClient, write: Write): Promise<ServerChanges> {
+  switch (write.kind) {
+    case 'record':
+      return { records: { [write.collection]: [await sendRecord(api, write)] } };
+    case 'account':
+      return { account: await readData(api.PATCH('/account', { body: write.changes })) };
+    case 'profile':
+      return { account: await readData(api.PATCH('/profile', { body: write.changes })) };
+    case 'consent':
+      return { account: await readData(api.PUT('/account/consent', { body: write.consent })) };
+  }
+}
+
+function sendRecord(api: ApiClient, write: RecordWrite): Promise<RecordOf<WritableCollection>> {
+  // TypeScript cannot pair a union of paths with a union of bodies. All record routes have the
+  // same parameters, so one of them stands for the rest.
+  const path = RECORD_PATHS[write.collection] as typeof RECORD_PATHS.water;
+  const record = write.record as RecordOf<'water'>;
+  const { id, updatedAt } = record;
+  return record.deletedAt
+    ? readData(api.DELETE(path, { params: { path: { id }, query: { updatedAt } } }))
+    : readData(api.PUT(path, { params: { path: { id } }, body: record }));
+}
+
+export function isWriteOfRecord(write: Write, recordId: string): boolean {
+  return write.kind === 'record' && write.record.id === recordId;
+}
