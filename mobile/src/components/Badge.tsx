@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+
+import type { Area } from '@/theme/palettes';
+import { getTint } from '@/theme/theme';
+import { radius, spacing } from '@/theme/tokens';
+
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+export function Badge({ label, area, icon }: { label: string; area: Area; icon?: IconName }) {
+  return (
+    <Row gap="xs" style={[styles.badge, { backgroundColor: getTint(area, 'soft') }]}>
+      {icon && <Icon name={icon} size="xs" tone={area} />}
+      <Text variant="caption" weight="semibold" tone={area}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radius.pill },
+});

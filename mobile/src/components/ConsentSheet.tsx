@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { useWrites } from '@/hooks/useWrites';
+import { closeSheet } from '@/stores/overlays';
+
+import { Button } from './Button';
+import { ConsentTerms } from './ConsentTerms';
+import { SheetTitle } from './overlays/SheetTitle';
+import { Column } from './Stack';
+
+export function ConsentSheet({ onAgree }: { onAgree?(): void }) {
+  const { t } = useTranslation();
+  const { setAiConsent } = useWrites();
+
+  async function grantConsent(): Promise<void> {
+    closeSheet();
+    if (await setAiConsent(true)) onAgree?.();
+  }
+
+  return (
+    <>
+      <SheetTitle title={t('consent.title')} />
+      <ConsentTerms />
+      <Column gap="xs">
+        <Button label={t('consent.agree')} onPress={grantConsent} />
+        <Button label={t('common.notNow')} variant="text" tone="text" onPress={closeSheet} />
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from './Card';
+import { IconBadge } from './IconBadge';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+const TERMS = [
+  { name: 'sentData', icon: 'creation', area: 'coach' },
+  { name: 'control', icon: 'shield-check-outline', area: 'goal' },
+  { name: 'limits', icon: 'stethoscope', area: 'water' },
+] as const;
+
+export function ConsentTerms() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text tone="textMuted">{t('consent.introduction')}</Text>
+      <Card>
+        {TERMS.map(({ name, icon, area }) => (
+          <Row key={name} gap="md" align="flex-start">
+            <IconBadge icon={icon} area={area} />
+            <Column grow>
+              <Text>{t(`consent.${name}`)}</Text>
+            </Column>
+          </Row>
+        ))}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+
+import { useToneColor, type Tone } from '@/theme/theme';
+import { sizes } from '@/theme/tokens';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: keyof typeof sizes.icon;
+  tone?: Tone;
+}
+
+/** Decorative: the control or text beside it carries the meaning for a screen reader. */
+export function Icon({ name, size = 'md', tone = 'text' }: IconProps) {
+  const color = useToneColor(tone);
+  return <MaterialCommunityIcons name={name} size={sizes.icon[size]} color={color} aria-hidden />;
+}

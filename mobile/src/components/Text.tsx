@@ -1,0 +1,43 @@
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+
+import { useToneColor, type Tone } from '@/theme/theme';
+import { fontFamilies, typography } from '@/theme/tokens';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  weight?: 'regular' | 'medium' | 'semibold';
+  tone?: Tone;
+  align?: TextStyle['textAlign'];
+}
+
+/** With the system's large text, body text doubles, and text that is already large grows less. */
+const MAX_BODY_SCALE = 2;
+const MAX_HEADLINE_SCALE = 1.3;
+
+export function Text({
+  variant = 'body',
+  weight,
+  tone = 'text',
+  align,
+  style,
+  ...props
+}: TextProps) {
+  const color = useToneColor(tone);
+  const isHeadline = typography[variant].fontSize > typography.heading.fontSize;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isHeadline ? MAX_HEADLINE_SCALE : MAX_BODY_SCALE}
+      style={[
+        typography[variant],
+        weight && { fontFamily: fontFamilies[weight] },
+        { color, textAlign: align },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

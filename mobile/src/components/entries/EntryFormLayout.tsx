@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useController, useFormState, type Control, type FieldPath } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { EntryCollection } from '@/domain/entries';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+
+import { Button } from '../Button';
+import { DateTimeField } from '../fields/DateTimeField';
+import { IconButton } from '../IconButton';
+import { RECORD_APPEARANCES } from './recordAppearances';
+import { SheetTitle } from '../overlays/SheetTitle';
+
+interface EntryFormLayoutProps<Input extends { at: Date }, Output> {
+  editor: { collection: EntryCollection; timezone: string; deleteEntry?: () => void };
+  control: Control<Input, unknown, Output>;
+  onSave(): void;
+  children: ReactNode;
+}
+
+export function EntryFormLayout<Input extends { at: Date }, Output>({
+  editor,
+  control,
+  onSave,
+  children,
+}: EntryFormLayoutProps<Input, Output>) {
+  const { t } = useTranslation();
+  const appearance = RECORD_APPEARANCES[editor.collection];
+  const time = useController({ control, name: 'at' as FieldPath<Input> });
+  useDiscardGuard(useFormState({ control }).isDirty);
+  return (
+    <>
+      <SheetTitle
+        title={t(`entries.types.${editor.collection}`)}
+        badge={appearance}
+        accessory={
+          editor.deleteEntry && (
+            <IconButton
+              icon="trash-can-outline"
+              label={t('common.delete')}
+              tone="danger"
+              onPress={editor.deleteEntry}
+            />
+          )
+        }
+      />
+      {children}
+      <DateTimeField
+        value={time.field.value}
+        timezone={editor.timezone}
+        error={time.fieldState.error?.message}
+        onChange={time.field.onChange}
+      />
+      <Button label={t('common.save')} tone={appearance.area} onPress={onSave} />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { getEntryTime, type Entry } from '@/domain/entries';
+import { useFormat } from '@/hooks/useFormat';
+import { useRecordSyncState } from '@/hooks/useSyncStatus';
+import { useWrites } from '@/hooks/useWrites';
+
+import { ListRow } from '../ListRow';
+import { SwipeRow } from '../SwipeRow';
+import { EntryValue } from './EntryValue';
+import { openEntryForm } from './openEntryForm';
+import { RECORD_APPEARANCES } from './recordAppearances';
+import { joinDetails, useEntrySummary } from './useEntrySummary';
+
+/** A tap edits the entry, and a swipe offers to delete it. */
+export function EntryRow({ entry }: { entry: Entry }) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormat();
+  const { deleteWithUndo } = useWrites();
+  const summary = useEntrySummary(entry);
+  const syncState = useRecordSyncState(entry.record.id);
+  return (
+    <SwipeRow onDelete={() => deleteWithUndo(entry.collection, entry.record)}>
+      <ListRow
+        {...RECORD_APPEARANCES[entry.collection]}
+        title={summary.title}
+        subtitle={joinDetails([
+          formatTime(getEntryTime(entry), entry.record.timezone),
+          ...summary.details,
+          entry.record.isDraft && t('entries.draft'),
+          syncState !== 'synced' && t(`sync.states.${syncState}`),
+        ])}
+        subtitleTone={syncState === 'rejected' ? 'danger' : 'textMuted'}
+        accessory={<EntryValue value={summary.value} unit={summary.unit} />}
+        onPress={() => openEntryForm(entry)}
+      />
+    </SwipeRow>
+  );
+}

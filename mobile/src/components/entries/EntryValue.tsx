@@ -1,0 +1,13 @@
+import { Column } from '../Stack';
+import { Text } from '../Text';
+
+export function EntryValue({ value, unit }: { value: string; unit: string }) {
+  return (
+    <Column align="flex-end">
+      <Text variant="heading">{value}</Text>
+      <Text variant="caption" tone="textMuted">
+        {unit}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+
+import { InMemoryApi } from '@dev/fakes/inMemoryApi';
+import { buildAccount, buildWeight } from '@test/builders';
+import { fillField, pressControl, renderApp } from '@test/renderApp';
+
+async function openWeightForm(api?: InMemoryApi) {
+  const app = await renderApp(api);
+  await pressControl('Quick add');
+  await pressControl(/Weight$/);
+  return app;
+}
+
+test('a decimal comma is read as a decimal point', async () => {
+  const { api } = await openWeightForm();
+
+  await fillField('Weight', '65,4');
+  await pressControl('Save');
+
+  expect(api.listRecords('weights')).toMatchObject([{ kg: 65.4 }]);
+});
+
+test('an untouched field in pounds keeps the exact stored kilograms', async () => {
+  const api = new InMemoryApi(buildAccount({ units: 'imperial' }));
+  api.storeRecord('weights', buildWeight({ kg: 65.4321 }));
+  await openWeightForm(api);
+
+  await pressControl('Save');
+
+  expect(api.listRecords('weights')).toMatchObject([{ kg: 65.4321 }, { kg: 65.4321 }]);
+});
+
+test("an out-of-range value names the range in the user's units", async () => {
+  await openWeightForm(new InMemoryApi(buildAccount({ units: 'imperial' })));
+
+  await fillField('Weight', '900');
+  await pressControl('Save');
+
+  expect(screen.getByText('Weight must be a number from 55.2 to 661.3 lb.')).toBeOnTheScreen();
+});
+
+test('a full device keeps the form open with its input', async () => {
+  const { services } = await openWeightForm();
+  services.storage.isFull = true;
+
+  await fillField('Weight', '65');
+  await pressControl('Save');
+
+  expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Weight')).toHaveDisplayValue('65');
+});

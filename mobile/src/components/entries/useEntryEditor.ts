@@ -1,0 +1,66 @@
+import { addDays } from 'date-fns/addDays';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { RecordOf } from '@/api/types';
+import { countDaysBetween, getLocalDate, toZonedDate, type LocalDate } from '@/domain/dates';
+import { getEntryTime, type Entry, type EntryCollection } from '@/domain/entries';
+import type { RecordFields } from '@/domain/records';
+import { useNewEntryFields } from '@/hooks/useNewEntry';
+import { useWrites } from '@/hooks/useWrites';
+import { useServices } from '@/services/services';
+import { closeSheet } from '@/stores/overlays';
+
+export interface EntryFormProps<C extends EntryCollection> {
+  /** The entry to edit. Without it, the form creates one on `date`. */
+  record?: RecordOf<C>;
+  date?: LocalDate;
+}
+
+/** What every entry form does besides its own fields: identity, time, saving and deleting. */
+export function useEntryEditor<C extends EntryCollection>(
+  collection: C,
+  { record, date }: EntryFormProps<C>,
+) {
+  const { t } = useTranslation();
+  const { clock, haptics } = useServices();
+  const writes = useWrites();
+  const buildEntryFields = useNewEntryFields();
+  const [openedAt] = useState(() => clock.getTime());
+  // The id is fixed when the form opens, so a double tap on Save writes one entry.
+  const [newFields] = useState(() => buildEntryFields(openedAt));
+  const { id, timezone, source } = record ?? newFields;
+  const dayOffset = date ? countDaysBetween(newFields.localDate, date) : 0;
+  const initialTime = record
+    ? getEntryTime({ collection, record } as Entry)
+    : addDays(toZonedDate(openedAt, timezone), dayOffset).getTime();
+
+  return {
+    collection,
+    timezone,
+    initialTime: new Date(initialTime),
+
+    /** Saving a draft's form confirms it. */
+    buildSharedFields: (at: Date) => ({
+      id,
+      timezone,
+      source,
+      localDate: getLocalDate(at, timezone),
+      isDraft: false,
+    }),
+
+    async saveEntry(fields: RecordFields<C>, name: string): Promise<void> {
+      const isSaved = record
+        ? await writes.saveRecord(collection, fields)
+        : await writes.createWithUndo(collection, fields, t('entries.added', { name }));
+      if (isSaved && record) haptics.playSuccess();
+      if (isSaved) closeSheet();
+    },
+
+    deleteEntry:
+      record &&
+      (async () => {
+        if (await writes.deleteWithUndo(collection, record)) closeSheet();
+      }),
+  };
+}

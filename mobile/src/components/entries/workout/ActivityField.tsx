@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { searchActivities } from '@/domain/activities';
+import { useAccount } from '@/hooks/useAccount';
+import { useActivities } from '@/hooks/useActivities';
+
+import { Chip } from '../../Chip';
+import { ChipScroller } from '../../ChipScroller';
+import { TextField } from '../../fields/TextField';
+import { Column } from '../../Stack';
+
+const MAX_MATCHES = 10;
+
+interface ActivityFieldProps {
+  value: string;
+  error?: string;
+  onChange(name: string): void;
+}
+
+/** Takes any name, and offers the matching rows of the activity table. */
+export function ActivityField({ value, error, onChange }: ActivityFieldProps) {
+  const { t } = useTranslation();
+  const locale = useAccount((account) => account.locale);
+  const names = searchActivities(useActivities(), value)
+    .slice(0, MAX_MATCHES)
+    .map((activity) => activity.names[locale] ?? activity.id);
+  return (
+    <Column gap="xs">
+      <TextField
+        label={t('entries.fields.activity')}
+        placeholder={t('entries.searchActivities')}
+        value={value}
+        error={error}
+        onChangeText={onChange}
+      />
+      <ChipScroller>
+        {names.map((name) => (
+          <Chip
+            key={name}
+            role="radio"
+            label={name}
+            area="workout"
+            isSelected={name === value}
+            onPress={() => onChange(name)}
+          />
+        ))}
+      </ChipScroller>
+    </Column>
+  );
+}

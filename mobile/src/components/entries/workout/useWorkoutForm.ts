@@ -1,0 +1,99 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { bounds } from '@/api/generated/bounds';
+import { findActivity } from '@/domain/activities';
+import { findLatestWeight } from '@/domain/entries';
+import type { NumberRule } from '@/domain/numbers';
+import { DEFAULT_BODY_WEIGHT_KG, DEFAULT_MET, deriveWorkoutEnergy } from '@/domain/workoutEnergy';
+import { useActivities } from '@/hooks/useActivities';
+import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { useFormat } from '@/hooks/useFormat';
+import { useMeasureField } from '@/hooks/useMeasureField';
+import { useRecords } from '@/hooks/useRecords';
+
+import { useEntryEditor, type EntryFormProps } from '../useEntryEditor';
+
+const BOUNDS = bounds.WorkoutWrite;
+
+export function useWorkoutForm(props: EntryFormProps<'workouts'>) {
+  const { record } = props;
+  const { t } = useTranslation();
+  const { distanceUnit, formatInputNumber } = useFormat();
+  const { buildOptionalNumberSchema, buildPastTimeSchema, buildTextSchema } = useFieldSchemas();
+  const editor = useEntryEditor('workouts', props);
+  const activities = useActivities();
+  const latestWeight = findLatestWeight(useRecords('weights'));
+  const distanceField = useMeasureField({
+    label: t('entries.fields.distance'),
+    unit: distanceUnit,
+    metricRange: BOUNDS.distanceKm,
+    metricValue: record?.distanceKm,
+    fractionDigits: 2,
+  });
+
+  const buildCountSchema = (range: NumberRule, label: string) =>
+    buildOptionalNumberSchema({ ...range, label, isInteger: true });
+  const schema = z
+    .object({
+      activity: buildTextSchema(BOUNDS.activity),
+      durationMin: buildCountSchema(BOUNDS.durationMin, t('entries.fields.duration')),
+      distance: buildOptionalNumberSchema(distanceField.rule),
+      sets: buildCountSchema(BOUNDS.sets, t('entries.fields.sets')),
+      reps: buildCountSchema(BOUNDS.reps, t('entries.fields.reps')),
+      kcalBurned: buildCountSchema(BOUNDS.kcalBurned, t('entries.fields.kcal')),
+      at: buildPastTimeSchema(),
+    })
+    .refine((values) => values.durationMin ?? values.distance ?? values.reps ?? values.kcalBurned, {
+      path: ['durationMin'],
+      message: t('entries.amountRequired'),
+    });
+
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      activity: record?.activity ?? '',
+      durationMin: record?.isDurationEstimated ? '' : formatInputNumber(record?.durationMin),
+      distance: distanceField.initialText,
+      sets: formatInputNumber(record?.sets),
+      reps: formatInputNumber(record?.reps),
+      kcalBurned: record?.isKcalComputed ? '' : formatInputNumber(record?.kcalBurned),
+      at: editor.initialTime,
+    },
+  });
+
+  function buildWorkout({ at, distance, ...values }: z.output<typeof schema>) {
+    // Chat names a workout in the user's words, so an unchanged name keeps its stored match.
+    const stored = values.activity === record?.activity ? record : undefined;
+    const activity = stored
+      ? activities.find(({ id }) => id === stored.activityId)
+      : findActivity(activities, values.activity);
+    const distanceKm = distance && distanceField.toMetric(distance);
+    return {
+      ...editor.buildSharedFields(at),
+      ...values,
+      at: at.toISOString(),
+      activityId: activity?.id ?? stored?.activityId ?? null,
+      distanceKm,
+      ...deriveWorkoutEnergy({
+        ...activity,
+        ...values,
+        distanceKm,
+        met: activity?.met ?? stored?.met ?? DEFAULT_MET,
+        bodyWeightKg: record?.bodyWeightKg ?? latestWeight?.kg ?? DEFAULT_BODY_WEIGHT_KG,
+      }),
+    };
+  }
+
+  const currentValues = schema.safeParse(useWatch({ control })).data;
+
+  return {
+    editor,
+    control,
+    distanceUnitName: distanceField.rule.unit,
+    preview: currentValues && buildWorkout(currentValues),
+    saveWorkout: handleSubmit((values) => editor.saveEntry(buildWorkout(values), values.activity)),
+  };
+}

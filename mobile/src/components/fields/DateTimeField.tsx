@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { getLocalDate } from '@/domain/dates';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useServices } from '@/services/services';
+import { useTheme } from '@/theme/theme';
+
+import { Icon } from '../Icon';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { FieldFrame } from './FieldFrame';
+
+type Mode = 'date' | 'time';
+
+interface DateTimeFieldProps {
+  value: Date;
+  timezone: string;
+  onChange(value: Date): void;
+  modes?: readonly Mode[];
+  labels?: Partial<Record<Mode, string>>;
+  error?: string;
+}
+
+const ICONS = { date: 'calendar-blank-outline', time: 'clock-outline' } as const;
+
+export function DateTimeField(props: DateTimeFieldProps) {
+  const { value, timezone, modes = ['date', 'time'] } = props;
+  const { t } = useTranslation();
+  const { formatRelativeDate, formatTime, languageTag } = useFormat();
+  const { DateTimePicker } = useServices();
+  const { colorScheme } = useTheme();
+  const today = useToday();
+  const [openMode, setOpenMode] = useState<Mode | null>(null);
+  const labels = { date: t('common.date'), time: t('common.time'), ...props.labels };
+  const texts = {
+    date: formatRelativeDate(getLocalDate(value, timezone), today),
+    time: formatTime(value, timezone),
+  };
+
+  function togglePicker(mode: Mode): void {
+    Keyboard.dismiss();
+    setOpenMode(mode === openMode ? null : mode);
+  }
+
+  return (
+    <Column gap="sm">
+      <Row gap="md" align="flex-start">
+        {modes.map((mode, index) => (
+          <Column key={mode} grow>
+            <FieldFrame
+              label={labels[mode]}
+              isActive={mode === openMode}
+              error={index === 0 ? props.error : undefined}
+            >
+              <Touchable
+                aria-label={`${labels[mode]}, ${texts[mode]}`}
+                aria-expanded={mode === openMode}
+                onPress={() => togglePicker(mode)}
+                style={styles.fill}
+              >
+                <Row gap="sm">
+                  <Icon name={ICONS[mode]} size="sm" tone="textMuted" />
+                  <Text style={styles.fill}>{texts[mode]}</Text>
+                </Row>
+              </Touchable>
+            </FieldFrame>
+          </Column>
+        ))}
+      </Row>
+      {openMode && (
+        <DateTimePicker
+          key={openMode}
+          mode={openMode}
+          label={labels[openMode]}
+          value={value}
+          timezone={timezone}
+          languageTag={languageTag}
+          colorScheme={colorScheme}
+          onChange={props.onChange}
+          onClose={() => setOpenMode(null)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

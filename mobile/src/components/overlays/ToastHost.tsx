@@ -1,0 +1,62 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import type { ToastOptions } from '@/stores/overlays';
+import { shadows, ThemeContext, themes, useTheme } from '@/theme/theme';
+import { radius, sizes, spacing } from '@/theme/tokens';
+
+import { Button } from '../Button';
+import { Row } from '../Stack';
+import { Text } from '../Text';
+
+const TOAST_CONFIG: ToastConfig = {
+  notice: ({ props, isVisible }) => (
+    <ToastContent {...(props as ToastOptions)} isVisible={isVisible} />
+  ),
+};
+
+/** At the top, where it covers neither the composer, the tab bar nor a sheet's Save button. */
+export function ToastHost() {
+  return <Toast config={TOAST_CONFIG} topOffset={Math.max(useSafeAreaInsets().top, spacing.md)} />;
+}
+
+function ToastContent({ message, action, isVisible }: ToastOptions & { isVisible: boolean }) {
+  const invertedTheme = useTheme().colorScheme === 'light' ? themes.dark : themes.light;
+  return (
+    <ThemeContext value={invertedTheme}>
+      <Row
+        gap="sm"
+        role="alert"
+        aria-hidden={!isVisible}
+        style={[styles.toast, { backgroundColor: invertedTheme.colors.surface }]}
+      >
+        <Text weight="medium" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Button
+            label={action.label}
+            variant="text"
+            onPress={() => {
+              Toast.hide();
+              action.onPress();
+            }}
+          />
+        )}
+      </Row>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: 'stretch',
+    minHeight: sizes.control,
+    marginHorizontal: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.bubble,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1, paddingVertical: spacing.sm },
+});

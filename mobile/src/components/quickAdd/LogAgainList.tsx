@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { toZonedDate } from '@/domain/dates';
+import { inferMealType } from '@/domain/entries';
+import { suggestRepeats, type RepeatSuggestion } from '@/domain/repeatSuggestions';
+import { useAccount } from '@/hooks/useAccount';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useNewEntryFields } from '@/hooks/useNewEntry';
+import { useEntryLists } from '@/hooks/useRecords';
+import { useWrites } from '@/hooks/useWrites';
+import { useServices } from '@/services/services';
+import { closeSheet } from '@/stores/overlays';
+
+import { RECORD_APPEARANCES } from '../entries/recordAppearances';
+import { joinDetails, useEntrySummary } from '../entries/useEntrySummary';
+import { IconButton } from '../IconButton';
+import { ListRow } from '../ListRow';
+import { Column } from '../Stack';
+import { Text } from '../Text';
+
+export function LogAgainList() {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const lists = useEntryLists();
+  const timezone = useAccount((account) => account.timezone);
+  // Ranked once, so that rows do not move under a finger when a sync arrives.
+  const [suggestions] = useState(() => suggestRepeats(lists, clock.getTime(), timezone));
+  if (suggestions.length === 0) return null;
+  return (
+    <Column gap="xs">
+      <Text variant="label" tone="textMuted" role="heading">
+        {t('quickAdd.logAgain')}
+      </Text>
+      {suggestions.map((suggestion) => (
+        <LogAgainRow key={suggestion.entry.record.id} {...suggestion} />
+      ))}
+    </Column>
+  );
+}
+
+function LogAgainRow({ entry, occurrenceCount }: RepeatSuggestion) {
+  const { t } = useTranslation();
+  const { formatKcal, formatRelativeDate } = useFormat();
+  const { clock } = useServices();
+  const { createWithUndo } = useWrites();
+  const buildEntryFields = useNewEntryFields();
+  const today = useToday();
+  const { title, details } = useEntrySummary(entry);
+
+  function logAgain(): void {
+    const now = clock.getTime();
+    const fields = buildEntryFields(now);
+    const message = t('entries.added', { name: title });
+    closeSheet();
+    if (entry.collection === 'workouts') {
+      void createWithUndo(
+        'workouts',
+        { ...entry.record, ...fields, at: now.toISOString() },
+        message,
+      );
+      return;
+    }
+    const mealType = inferMealType(toZonedDate(now, fields.timezone).getHours());
+    const meal = {
+      ...entry.record,
+      ...fields,
+      eatenAt: now.toISOString(),
+      mealType,
+      photoId: null,
+    };
+    void createWithUndo('meals', meal, message);
+  }
+
+  return (
+    <ListRow
+      {...RECORD_APPEARANCES[entry.collection]}
+      title={title}
+      subtitle={joinDetails([
+        ...(entry.collection === 'meals' ? [formatKcal(entry.record.kcal)] : details),
+        occurrenceCount > 1
+          ? t('quickAdd.frequency', { times: occurrenceCount })
+          : formatRelativeDate(entry.record.localDate, today),
+      ])}
+      accessory={
+        <IconButton
+          icon="plus"
+          label={t('quickAdd.logAgainLabel', { name: title })}
+          onPress={logAgain}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import type { LocalDate } from '@/domain/dates';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { openSheet } from '@/stores/overlays';
+
+import { openNewEntryForm } from '../entries/openEntryForm';
+import { SheetTitle } from '../overlays/SheetTitle';
+import { Row } from '../Stack';
+import { LogAgainList } from './LogAgainList';
+import { QuickAddTile } from './QuickAddTile';
+import { WaterCard } from './WaterCard';
+
+/** `date` is the day to add to; it defaults to today. */
+export function openQuickAdd(date?: LocalDate): void {
+  openSheet(<QuickAddSheet date={date} />);
+}
+
+function QuickAddSheet(props: { date?: LocalDate }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const today = useToday();
+  const date = props.date ?? today;
+  return (
+    <>
+      <SheetTitle title={date === today ? t('quickAdd.title') : formatDate(date)} />
+      <WaterCard date={date} />
+      <Row gap="md" align="stretch">
+        <QuickAddTile collection="meals" onPress={() => openNewEntryForm('meals', date)} />
+        <QuickAddTile collection="workouts" onPress={() => openNewEntryForm('workouts', date)} />
+        <QuickAddTile collection="weights" onPress={() => openNewEntryForm('weights', date)} />
+      </Row>
+      {date === today && <LogAgainList />}
+    </>
+  );
+}

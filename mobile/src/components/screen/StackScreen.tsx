@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Area } from '@/theme/palettes';
+import { sizes, spacing } from '@/theme/tokens';
+
+import { IconButton } from '../IconButton';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+import { ScreenBackground } from './ScreenBackground';
+
+interface StackScreenProps {
+  area: Area;
+  title?: string;
+  /** Shows a cross in place of the back arrow. */
+  isModal?: boolean;
+  headerAccessory?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False when `children` is a list that scrolls by itself. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** A pushed screen: a back button, content that scrolls, and an optional fixed footer. */
+export function StackScreen({ isScrollable = true, footer, children, ...props }: StackScreenProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const bottomInset = { paddingBottom: Math.max(useSafeAreaInsets().bottom, spacing.lg) };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <ScreenBackground area={props.area}>
+        <Row gap="sm" style={styles.header}>
+          <IconButton
+            icon={props.isModal ? 'close' : 'chevron-left'}
+            label={t(props.isModal ? 'common.close' : 'common.back')}
+            onPress={navigation.goBack}
+          />
+          <Column grow>
+            {props.title !== undefined && (
+              <Text variant="heading" align="center" role="heading" numberOfLines={2}>
+                {props.title}
+              </Text>
+            )}
+          </Column>
+          <View style={styles.accessory}>{props.headerAccessory}</View>
+        </Row>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, footer === undefined && bottomInset]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {footer !== undefined && <View style={[styles.footer, bottomInset]}>{footer}</View>}
+      </ScreenBackground>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { minHeight: sizes.control, paddingHorizontal: spacing.lg },
+  accessory: { minWidth: sizes.touchTarget },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useQueuedWrites, useSyncFailure } from '@/hooks/useSyncStatus';
+import { openSheet } from '@/stores/overlays';
+import { spacing } from '@/theme/tokens';
+
+import { Chip } from '../Chip';
+import { Icon } from '../Icon';
+import { Row } from '../Stack';
+import { Text } from '../Text';
+import { RejectedWritesSheet } from './RejectedWritesSheet';
+
+/** One line under a screen's title, shown only while offline or after a rejected write. */
+export function SyncNotice() {
+  const { t } = useTranslation();
+  const syncFailure = useSyncFailure();
+  const writes = useQueuedWrites();
+  const rejectedCount = writes.filter((write) => write.rejection).length;
+
+  if (rejectedCount > 0) {
+    return (
+      <Row justify="center">
+        <Chip
+          icon="alert-circle-outline"
+          area="workout"
+          label={t('sync.rejected', { count: rejectedCount })}
+          onPress={() => openSheet(<RejectedWritesSheet />)}
+        />
+      </Row>
+    );
+  }
+  if (!syncFailure) return null;
+  return (
+    <Row gap="xs" justify="center" role="status" style={styles.notice}>
+      <Icon name="cloud-off-outline" size="xs" tone="textMuted" />
+      <Text variant="caption" weight="medium" tone="textMuted" style={styles.text}>
+        {writes.length > 0
+          ? t('sync.offlineWithPending', { count: writes.length })
+          : t('sync.offline')}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import type { Collection, RecordOf } from '@/api/types';
+import type { LocalDate } from '@/domain/dates';
+import { sumDayTotals, type DayTotals, type EntryLists } from '@/domain/entries';
+import { listLiveRecords } from '@/domain/records';
+
+import { useAccountSession } from './useAuth';
+
+/** Returns the device's records that are not deleted, with queued writes applied. */
+export function useRecords<C extends Collection>(collection: C): RecordOf<C>[] {
+  const table = useStore(useAccountSession().replica.store, (state) => state.records[collection]);
+  return useMemo(() => listLiveRecords<C>(table), [table]);
+}
+
+/** Returns one record, even if it is deleted. */
+export function useRecord<C extends Collection>(
+  collection: C,
+  id: string,
+): RecordOf<C> | undefined {
+  return useStore(useAccountSession().replica.store, (state) => state.records[collection][id]);
+}
+
+export function useEntryLists(): EntryLists {
+  const meals = useRecords('meals');
+  const workouts = useRecords('workouts');
+  const water = useRecords('water');
+  const weights = useRecords('weights');
+  return useMemo(() => ({ meals, workouts, water, weights }), [meals, workouts, water, weights]);
+}
+
+export function useDayTotals(date: LocalDate): DayTotals {
+  const lists = useEntryLists();
+  return useMemo(() => sumDayTotals(lists, date), [lists, date]);
+}

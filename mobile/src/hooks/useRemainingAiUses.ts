@@ -1,0 +1,8 @@
+import { useAccount } from './useAccount';
+import { useToday } from './useClock';
+
+/** The allowance resets at local midnight, even before the next sync says so. */
+export function useRemainingAiUses(): number {
+  const today = useToday();
+  return useAccount(({ aiUsage }) => (aiUsage.date < today ? aiUsage.limit : aiUsage.remaining));
+}

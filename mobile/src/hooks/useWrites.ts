@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+
+import { toFailure } from '@/api/errors';
+import type { Schemas } from '@/api/types';
+import type { RecordFields } from '@/domain/records';
+import { useServices } from '@/services/services';
+import { showToast } from '@/stores/overlays';
+import type { WritableCollection } from '@/sync/writes';
+
+import { useAccountSession } from './useAuth';
+import { useFormat } from './useFormat';
+
+/** The version of the consent text in i18n/messages/consent.ts. */
+const AI_CONSENT_VERSION = 1;
+
+/**
+ * The one way in which screens change data. No function waits for the network. Each resolves to
+ * true once the change is stored on the device, or shows the reason and resolves to false.
+ */
+export function useWrites() {
+  const { t } = useTranslation();
+  const { formatFailure } = useFormat();
+  const { haptics } = useServices();
+  const { writer, replica } = useAccountSession();
+
+  async function reportOutcome(write: Promise<void>): Promise<boolean> {
+    try {
+      await write;
+      return true;
+    } catch (error) {
+      haptics.playWarning();
+      showToast({ message: formatFailure(toFailure(error)) });
+      return false;
+    }
+  }
+
+  function saveRecord<C extends WritableCollection>(collection: C, fields: RecordFields<C>) {
+    return reportOutcome(writer.saveRecord(collection, fields));
+  }
+
+  function deleteRecord<C extends WritableCollection>(collection: C, fields: RecordFields<C>) {
+    return reportOutcome(writer.deleteRecord(collection, fields));
+  }
+
+  function offerUndo(message: string, undo: () => Promise<boolean>): void {
+    showToast({ message, action: { label: t('common.undo'), onPress: () => void undo() } });
+  }
+
+  return {
+    saveRecord,
+    deleteRecord,
+    reportOutcome,
+
+    async createWithUndo<C extends WritableCollection>(
+      collection: C,
+      fields: RecordFields<C>,
+      message: string,
+    ) {
+      if (!(await saveRecord(collection, fields))) return false;
+      haptics.playSuccess();
+      offerUndo(message, () => deleteRecord(collection, fields));
+      return true;
+    },
+
+    async deleteWithUndo<C extends WritableCollection>(collection: C, fields: RecordFields<C>) {
+      if (!(await deleteRecord(collection, fields))) return false;
+      haptics.playWarning();
+      offerUndo(t('common.deleted'), () => saveRecord(collection, fields));
+      return true;
+    },
+
+    updateAccount: (changes: Schemas['AccountPatch']) =>
+      reportOutcome(replica.enqueueWrite({ kind: 'account', changes })),
+
+    updateProfile: (changes: Schemas['ProfilePatch']) =>
+      reportOutcome(replica.enqueueWrite({ kind: 'profile', changes })),
+
+    setAiConsent: (granted: boolean) =>
+      reportOutcome(
+        replica.enqueueWrite({
+          kind: 'consent',
+          consent: { granted, version: AI_CONSENT_VERSION },
+        }),
+      ),
+  };
+}

@@ -1,0 +1,11 @@
+export { chat } from './messages/chat';
+export { common } from './messages/common';
+export { consent } from './messages/consent';
+export { entries } from './messages/entries';
+export { errors } from './messages/errors';
+export { quickAdd } from './messages/quickAdd';
+export { stats } from './messages/stats';
+export { sync } from './messages/sync';
+export { units } from './messages/units';
+export { validation } from './messages/validation';
+export { welcome } from './messages/welcome';

@@ -1,0 +1,114 @@
+import type { TFunction } from 'i18next';
+
+import type { Failure } from '@/api/errors';
+import { shiftDate, toCalendarDate, type LocalDate } from '@/domain/dates';
+import type { NumberRule } from '@/domain/numbers';
+import {
+  convertFromMetric,
+  DISTANCE_UNITS,
+  VOLUME_UNITS,
+  WEIGHT_UNITS,
+  type DisplayUnit,
+} from '@/domain/units';
+import type { DeviceSettings } from '@/services/device';
+
+export type Formatter = ReturnType<typeof createFormatter>;
+
+const SHORT_DATE: Intl.DateTimeFormatOptions = { weekday: 'short', month: 'short', day: 'numeric' };
+
+/** Constructing an Intl formatter is slow on Hermes, so each one is built once. */
+function cacheByOptions<Options, Value>(create: (options: Options) => Value) {
+  const valuesByKey: Record<string, Value> = {};
+  return (options: Options): Value => (valuesByKey[JSON.stringify(options)] ??= create(options));
+}
+
+export function createFormatter(t: TFunction, settings: DeviceSettings) {
+  const languageTag = settings.region ? `${settings.locale}-${settings.region}` : settings.locale;
+  const weightUnit = WEIGHT_UNITS[settings.units];
+  const distanceUnit = DISTANCE_UNITS[settings.units];
+  const volumeUnit = VOLUME_UNITS[settings.units];
+  const getNumberFormat = cacheByOptions(
+    (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(languageTag, options),
+  );
+  const getDateFormat = cacheByOptions(
+    (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(languageTag, options),
+  );
+
+  /** Always shows `fractionDigits` decimals. */
+  function formatNumber(value: number, fractionDigits = 0): string {
+    return getNumberFormat({
+      minimumFractionDigits: fractionDigits,
+      maximumFractionDigits: fractionDigits,
+    }).format(value);
+  }
+
+  /** The text of a number field: no group separators and no trailing zeros. */
+  function formatInputNumber(value: number | null | undefined, maximumFractionDigits = 1): string {
+    if (value === null || value === undefined) return '';
+    return getNumberFormat({ maximumFractionDigits, useGrouping: false }).format(value);
+  }
+
+  function appendUnit(value: string, unit: DisplayUnit['name'] | 'kcal' | 'g'): string {
+    return t('units.quantity', { value, unit: t(`units.${unit}`) });
+  }
+
+  function formatWeightValue(kg: number): string {
+    return formatNumber(convertFromMetric(kg, weightUnit), 1);
+  }
+
+  function formatDate(date: LocalDate, options = SHORT_DATE): string {
+    return getDateFormat({ ...options, timeZone: 'UTC' }).format(toCalendarDate(date).getTime());
+  }
+
+  return {
+    languageTag,
+    weightUnit,
+    distanceUnit,
+    volumeUnit,
+    formatNumber,
+    formatInputNumber,
+    formatWeightValue,
+    formatDate,
+    formatKcal: (kcal: number) => appendUnit(formatNumber(kcal), 'kcal'),
+    formatGrams: (grams: number) => appendUnit(formatNumber(grams), 'g'),
+    formatWeight: (kg: number) => appendUnit(formatWeightValue(kg), weightUnit.name),
+    formatDistance: (km: number) =>
+      appendUnit(formatInputNumber(convertFromMetric(km, distanceUnit), 2), distanceUnit.name),
+    formatVolume: (ml: number) =>
+      appendUnit(formatNumber(convertFromMetric(ml, volumeUnit)), volumeUnit.name),
+
+    formatDuration(totalMinutes: number): string {
+      const hours = Math.floor(Math.round(totalMinutes) / 60);
+      const minutes = Math.round(totalMinutes) % 60;
+      if (hours === 0) return t('units.minutes', { minutes });
+      if (minutes === 0) return t('units.hours', { hours });
+      return t('units.hoursAndMinutes', { hours, minutes });
+    },
+
+    formatTime(instant: Date | string, timeZone = settings.timezone): string {
+      return getDateFormat({ hour: 'numeric', minute: '2-digit', timeZone }).format(
+        new Date(instant),
+      );
+    },
+
+    formatRelativeDate(date: LocalDate, today: LocalDate): string {
+      if (date === today) return t('common.today');
+      if (date === shiftDate(today, -1)) return t('common.yesterday');
+      if (date === shiftDate(today, 1)) return t('common.tomorrow');
+      return formatDate(date);
+    },
+
+    formatFailure(failure: Failure): string {
+      return t(`errors.${failure.code}`, { defaultValue: t('errors.internal_error') });
+    },
+
+    formatRangeError(rule: NumberRule & { label: string; unit?: string }): string {
+      const maximum = formatInputNumber(rule.maximum);
+      return t(rule.isInteger ? 'validation.integerRange' : 'validation.range', {
+        label: rule.label,
+        minimum: formatInputNumber(rule.minimum),
+        maximum: rule.unit ? t('units.quantity', { value: maximum, unit: rule.unit }) : maximum,
+      });
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import { defineMessages } from '../defineMessages';
+
+export const consent = defineMessages({
+  en: {
+    title: 'Before you chat',
+    introduction: 'Haru uses an AI model to turn your words into entries and to coach you.',
+    sentData:
+      "Your messages, photos, profile, goals and recent logs go to the AI model that Haru's server uses.",
+    control:
+      'Your email address is never sent. You can withdraw in Settings, and forms work without AI.',
+    limits: "AI can make mistakes, and Haru doesn't give medical advice.",
+    agree: 'Agree and continue',
+  },
+  es: {
+    title: 'Antes de chatear',
+    introduction:
+      'Haru usa un modelo de IA para convertir tus palabras en registros y acompañarte.',
+    sentData:
+      'Tus mensajes, fotos, perfil, metas y registros recientes van al modelo de IA que usa el servidor de Haru.',
+    control:
+      'Tu correo nunca se envía. Puedes retirar el permiso en Ajustes, y los formularios funcionan sin IA.',
+    limits: 'La IA puede equivocarse, y Haru no da consejo médico.',
+    agree: 'Aceptar y continuar',
+  },
+  ko: {
+    title: '채팅을 시작하기 전에',
+    introduction: 'Haru는 AI 모델로 대화를 기록으로 바꾸고 코칭해요.',
+    sentData: '메시지, 사진, 프로필, 목표, 최근 기록이 Haru 서버가 쓰는 AI 모델로 전송돼요.',
+    control:
+      '이메일 주소는 보내지 않아요. 설정에서 언제든 철회할 수 있고, 직접 입력은 AI 없이도 돼요.',
+    limits: 'AI는 틀릴 수 있고, Haru는 의학적 조언을 하지 않아요.',
+    agree: '동의하고 계속하기',
+  },
+  ja: {
+    title: 'チャットを始める前に',
+    introduction: 'HaruはAIモデルを使って、会話を記録に変え、コーチングします。',
+    sentData:
+      'メッセージ、写真、プロフィール、目標、最近の記録が、Haruのサーバーが使うAIモデルに送られます。',
+    control: 'メールアドレスは送られません。同意は設定で撤回でき、手入力はAIなしでも使えます。',
+    limits: 'AIは間違えることがあり、Haruは医学的な助言をしません。',
+    agree: '同意して続ける',
+  },
+});
