@@ -1,0 +1,46 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { DialogHost } from '@/components/overlays/DialogHost';
+import { SheetHost } from '@/components/overlays/SheetHost';
+import { ToastHost } from '@/components/overlays/ToastHost';
+import { Column } from '@/components/Stack';
+import { useAuth } from '@/hooks/useAuth';
+import { useOverlays } from '@/stores/overlays';
+import { useTheme } from '@/theme/theme';
+
+import { AccountEffects } from './AccountEffects';
+import { linking } from './linking';
+import { RootNavigator } from './RootNavigator';
+
+export function Navigation() {
+  const { colors, colorScheme } = useTheme();
+  const userId = useAuth((state) => state.session?.userId);
+  const isSignedIn = useAuth((state) => state.status === 'signedIn');
+  const theme = {
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return (
+    <NavigationContainer linking={linking} theme={theme}>
+      <ScreenLayer>
+        <RootNavigator />
+      </ScreenLayer>
+      {userId !== undefined && <AccountEffects key={`${userId}:${isSignedIn}`} />}
+      {isSignedIn && <SheetHost />}
+      <DialogHost />
+      <ToastHost />
+    </NavigationContainer>
+  );
+}
+
+/** Hides the screens from a screen reader while a sheet or a dialog covers them. */
+function ScreenLayer({ children }: { children: ReactNode }) {
+  const isCovered = useOverlays((state) => state.sheet !== null || state.dialog !== null);
+  return (
+    <Column grow aria-hidden={isCovered} collapsable={false}>
+      {children}
+    </Column>
+  );
+}

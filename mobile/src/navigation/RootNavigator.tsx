@@ -1,0 +1,35 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useAuth } from '@/hooks/useAuth';
+import { EmailAddressScreen } from '@/screens/emailSignIn/EmailAddressScreen';
+import { EmailCodeScreen } from '@/screens/emailSignIn/EmailCodeScreen';
+import { WelcomeScreen } from '@/screens/welcome/WelcomeScreen';
+
+import type { RootStackParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+/** No screen is a native modal, which would cover the sheet, dialog and toast hosts. */
+export function RootNavigator() {
+  const isSignedIn = useAuth((state) => state.status === 'signedIn');
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {isSignedIn ? (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        </Stack.Group>
+      ) : (
+        <Stack.Group>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="EmailAddress" component={EmailAddressScreen} />
+          <Stack.Screen
+            name="EmailCode"
+            component={EmailCodeScreen}
+            initialParams={{ email: '' }}
+          />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}

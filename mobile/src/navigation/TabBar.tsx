@@ -1,0 +1,102 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Icon, type IconName } from '@/components/Icon';
+import { openQuickAdd } from '@/components/quickAdd/QuickAddSheet';
+import { Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useTabBarLayout } from '@/hooks/useTabBarLayout';
+import { useServices } from '@/services/services';
+import type { Area } from '@/theme/palettes';
+import { getTint, shadows, useTheme } from '@/theme/theme';
+import { radius, sizes, spacing } from '@/theme/tokens';
+
+import type { TabParams } from './routes';
+
+const TAB_APPEARANCES: Record<keyof TabParams, { icon: IconName; area: Area }> = {
+  Chat: { icon: 'chat-outline', area: 'coach' },
+  Stats: { icon: 'chart-box-outline', area: 'meal' },
+  Habits: { icon: 'checkbox-marked-circle-outline', area: 'goal' },
+  Profile: { icon: 'account-circle-outline', area: 'profile' },
+};
+const LEADING_TABS = ['Chat', 'Stats'] as const;
+const TRAILING_TABS = ['Habits', 'Profile'] as const;
+
+export function TabBar({ state, navigation }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { haptics } = useServices();
+  const { bottomOffset } = useTabBarLayout();
+
+  function renderTab(name: keyof TabParams) {
+    const { icon, area } = TAB_APPEARANCES[name];
+    const isSelected = state.routes[state.index]?.name === name;
+    const tone = isSelected ? area : 'textMuted';
+    return (
+      <Touchable
+        key={name}
+        role="tab"
+        aria-selected={isSelected}
+        onPress={() => navigation.navigate(name)}
+        style={[styles.tab, isSelected && { backgroundColor: getTint(area, 'soft') }]}
+      >
+        <Icon name={icon} tone={tone} />
+        <Text variant="tab" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {t(`common.tabs.${name}`)}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Row
+      role="tablist"
+      style={[
+        styles.bar,
+        { bottom: bottomOffset, backgroundColor: colors.surface, borderColor: colors.border },
+      ]}
+    >
+      {LEADING_TABS.map(renderTab)}
+      <Touchable
+        aria-label={t('quickAdd.title')}
+        onPress={() => {
+          haptics.playTap();
+          openQuickAdd();
+        }}
+        style={[styles.addButton, { backgroundColor: colors.accent }]}
+      >
+        <Icon name="plus" size="lg" tone="onAccent" />
+      </Touchable>
+      {TRAILING_TABS.map(renderTab)}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    height: sizes.tabBar,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.pill,
+    borderWidth: sizes.border,
+    boxShadow: shadows.floating,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    height: sizes.control,
+    borderRadius: radius.sheet,
+  },
+  addButton: {
+    alignItems: 'center',
+    width: sizes.control - spacing.xs,
+    height: sizes.control - spacing.xs,
+    marginHorizontal: spacing.xs,
+    borderRadius: radius.pill,
+  },
+});

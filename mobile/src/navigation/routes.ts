@@ -1,0 +1,23 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabParams = {
+  Chat: undefined;
+  Stats: undefined;
+  Habits: undefined;
+  Profile: undefined;
+};
+
+export type RootStackParams = {
+  Welcome: undefined;
+  EmailAddress: undefined;
+  EmailCode: { email: string; code?: string };
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Paywall: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types `useNavigation`
+    interface RootParamList extends RootStackParams {}
+  }
+}

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { ScreenBackground } from '@/components/screen/ScreenBackground';
+import { SyncNotice } from '@/components/sync/SyncNotice';
+import { useTabBarLayout } from '@/hooks/useTabBarLayout';
+import { spacing } from '@/theme/tokens';
+
+import { ChatHeader } from './ChatHeader';
+import { Composer } from './composer/Composer';
+import { DraftProvider } from './composer/draft';
+import { LimitNotice } from './LimitNotice';
+import { MessageList } from './messages/MessageList';
+import { NextStepChips } from './NextStepChips';
+import { TodaySummary } from './TodaySummary';
+
+export function ChatScreen() {
+  const { clearance } = useTabBarLayout();
+  return (
+    // The keyboard covers the tab bar, so the space that is kept free for it is given back.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-clearance}
+      style={styles.fill}
+    >
+      <ScreenBackground area="coach">
+        <ChatHeader />
+        <SyncNotice />
+        <TodaySummary />
+        <DraftProvider>
+          <MessageList />
+          <View style={[styles.footer, { paddingBottom: clearance + spacing.sm }]}>
+            <LimitNotice />
+            <NextStepChips />
+            <Composer />
+          </View>
+        </DraftProvider>
+      </ScreenBackground>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  footer: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+});

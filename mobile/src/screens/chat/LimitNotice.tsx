@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { openQuickAdd } from '@/components/quickAdd/QuickAddSheet';
+import { useAccount } from '@/hooks/useAccount';
+import { useOpenPaywall } from '@/hooks/useFeature';
+import { useRemainingAiUses } from '@/hooks/useRemainingAiUses';
+
+export function LimitNotice() {
+  const { t } = useTranslation();
+  const openPaywall = useOpenPaywall();
+  const canUpgrade = useAccount((account) => account.entitlement.tier !== 'promax');
+  if (useRemainingAiUses() > 0) return null;
+  return (
+    <Notice
+      icon="creation"
+      area="coach"
+      title={t('errors.ai_limit_reached')}
+      message={t('chat.limitHelp')}
+    >
+      <Button label={t('quickAdd.title')} variant="text" tone="coach" onPress={openQuickAdd} />
+      {canUpgrade && <Button label={t('common.seePlans')} isCompact onPress={openPaywall} />}
+    </Notice>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/Chip';
+import { ChipScroller } from '@/components/ChipScroller';
+import { useRemainingAiUses } from '@/hooks/useRemainingAiUses';
+
+import { useMessages, useOutgoingMessages } from './messages/useMessages';
+import { useChipActions } from './useChipActions';
+import { useSendMessage } from './useSendMessage';
+
+/** The next steps that the newest reply offers. */
+export function NextStepChips() {
+  const { t } = useTranslation();
+  const sendMessage = useSendMessage();
+  const chipActions = useChipActions();
+  const [lastMessage] = useMessages();
+  const hasOutgoingMessages = useOutgoingMessages().length > 0;
+  const isAtLimit = useRemainingAiUses() === 0;
+  if (!lastMessage || hasOutgoingMessages || isAtLimit) return null;
+  return (
+    <ChipScroller key={lastMessage.id}>
+      {[...new Set(lastMessage.actions)].map((action) => {
+        const chip = chipActions[action];
+        return chip && <Chip key={action} label={t(`chat.actions.${action}`)} {...chip} />;
+      })}
+      {[...new Set(lastMessage.suggestions)].map((text) => (
+        <Chip key={text} label={text} onPress={() => sendMessage({ text })} />
+      ))}
+    </ChipScroller>
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import { Icon, type IconName } from '@/components/Icon';
+import { ProgressRing } from '@/components/ProgressRing';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useAccount } from '@/hooks/useAccount';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useDayTotals } from '@/hooks/useRecords';
+import type { Area } from '@/theme/palettes';
+import { radius, spacing } from '@/theme/tokens';
+
+/** The WHO's 150 minutes a week, over five days. */
+const ACTIVE_MINUTES_TARGET = 30;
+
+export function TodaySummary() {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const navigation = useNavigation();
+  const totals = useDayTotals(useToday());
+  const targets = useAccount((account) => account.targets);
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Tabs', { screen: 'Stats' })}
+      style={styles.summary}
+    >
+      <Card style={styles.card}>
+        <Row gap="xs" justify="space-between" wrap>
+          <Figure
+            {...RECORD_APPEARANCES.meals}
+            progress={totals.kcalIn / targets.calorieTarget}
+            value={formatNumber(totals.kcalIn)}
+            label={t('chat.kcalIn')}
+          />
+          <Figure
+            {...RECORD_APPEARANCES.water}
+            progress={totals.glasses / targets.waterTargetGlasses}
+            value={`${totals.glasses} / ${targets.waterTargetGlasses}`}
+            label={t('units.glasses', { count: targets.waterTargetGlasses })}
+          />
+          <Figure
+            {...RECORD_APPEARANCES.workouts}
+            progress={totals.workoutMinutes / ACTIVE_MINUTES_TARGET}
+            value={formatNumber(totals.workoutMinutes)}
+            label={t('chat.minutes')}
+          />
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
+interface FigureProps {
+  icon: IconName;
+  area: Area;
+  progress: number;
+  value: string;
+  label: string;
+}
+
+function Figure({ icon, area, progress, value, label }: FigureProps) {
+  return (
+    <Row gap="sm">
+      <ProgressRing progress={progress} area={area} size="sm">
+        <Icon name={icon} size="xs" tone={area} />
+      </ProgressRing>
+      <Column>
+        <Text weight="semibold">{value}</Text>
+        <Text variant="caption" tone="textMuted">
+          {label}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { marginHorizontal: spacing.lg, marginTop: spacing.xs },
+  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radius.bubble },
+});

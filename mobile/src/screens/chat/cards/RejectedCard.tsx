@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Failure } from '@/api/errors';
+import { bounds } from '@/api/generated/bounds';
+import type { Collection } from '@/api/types';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { convertRange } from '@/domain/units';
+import { useOpenPaywall } from '@/hooks/useFeature';
+import type { NumberFieldRule } from '@/hooks/useFieldSchemas';
+import { useFormat } from '@/hooks/useFormat';
+
+/** An entry that the message described and the server refused, with the reason. */
+export function RejectedCard({
+  collection,
+  failure,
+}: {
+  collection: Collection;
+  failure: Failure;
+}) {
+  const { t } = useTranslation();
+  const { formatFailure, formatRangeError, weightUnit } = useFormat();
+  const openPaywall = useOpenPaywall();
+  const rulesByField: Record<string, NumberFieldRule> = {
+    kg: {
+      ...convertRange(bounds.WeightWrite.kg, weightUnit),
+      label: t('entries.fields.weight'),
+      unit: t(`units.${weightUnit.name}`),
+    },
+    glasses: { ...bounds.WaterWrite.glasses, label: t('entries.fields.glasses') },
+    kcal: { ...bounds.MealWrite.kcal, label: t('entries.fields.kcal'), unit: t('units.kcal') },
+    durationMin: {
+      ...bounds.WorkoutWrite.durationMin,
+      label: t('entries.fields.duration'),
+      unit: t('units.min'),
+    },
+  };
+  const rule = rulesByField[String(failure.parameters.field)];
+  const isLocked = failure.code === 'tier_required';
+  return (
+    <View style={styles.card}>
+      <Notice
+        icon={isLocked ? 'lock-outline' : 'alert-circle-outline'}
+        area={isLocked ? 'profile' : 'weight'}
+        title={t('entries.notSaved', { type: t(`entries.types.${collection}`) })}
+        message={rule ? formatRangeError(rule) : formatFailure(failure)}
+      >
+        {isLocked ? (
+          <Button label={t('common.seePlans')} tone="profile" isCompact onPress={openPaywall} />
+        ) : undefined}
+      </Notice>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ card: { width: '92%' } });

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { ScreenIntroduction } from '@/components/screen/ScreenIntroduction';
+import { useFormat } from '@/hooks/useFormat';
+import { radius, spacing } from '@/theme/tokens';
+
+import { useDraftStore } from '../composer/draft';
+
+const EXAMPLE_WEIGHT_KG = 68;
+
+/** An example fills the composer instead of being sent, so that it logs nothing untrue. */
+export function FirstUse() {
+  const { t } = useTranslation();
+  const weight = useFormat().formatWeight(EXAMPLE_WEIGHT_KG);
+  const draftStore = useDraftStore();
+  const examples = [
+    { ...RECORD_APPEARANCES.water, text: t('chat.examples.waterAndRun') },
+    { ...RECORD_APPEARANCES.meals, text: t('chat.examples.meal') },
+    { ...RECORD_APPEARANCES.weights, text: t('chat.examples.weight', { weight }) },
+  ];
+  return (
+    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+      <ScreenIntroduction title={t('chat.firstUseTitle')} message={t('chat.firstUseMessage')} />
+      {examples.map(({ icon, area, text }) => (
+        <Card key={area} area={area} style={styles.example}>
+          <ListRow
+            icon={icon}
+            area={area}
+            title={text}
+            accessory={<Icon name="arrow-bottom-left" size="sm" tone={area} />}
+            onPress={() => draftStore.setState({ text })}
+          />
+        </Card>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
+  example: { paddingVertical: spacing.xs, borderRadius: radius.bubble },
+});

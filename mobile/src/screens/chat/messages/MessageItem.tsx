@@ -1,0 +1,49 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Message } from '@/api/types';
+import { Bubble } from '@/components/Bubble';
+import { Column } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { getLocalDate, type LocalDate } from '@/domain/dates';
+import { useAccount } from '@/hooks/useAccount';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { spacing } from '@/theme/tokens';
+
+import { MessageCard } from '../cards/MessageCard';
+
+interface MessageItemProps {
+  message: Message;
+  previousCreatedAt?: string;
+}
+
+export const MessageItem = memo(function MessageItem({
+  message,
+  previousCreatedAt,
+}: MessageItemProps) {
+  const timezone = useAccount((account) => account.timezone);
+  const date = getLocalDate(message.createdAt, timezone);
+  const startsDay = !previousCreatedAt || getLocalDate(previousCreatedAt, timezone) !== date;
+  return (
+    <Column gap="sm" style={styles.item}>
+      {startsDay && <DayDivider date={date} />}
+      <Bubble isFromUser={message.role === 'user'} text={message.text} />
+      {message.cards.map((card, index) => (
+        <MessageCard key={index} card={card} />
+      ))}
+    </Column>
+  );
+});
+
+function DayDivider({ date }: { date: LocalDate }) {
+  const { formatRelativeDate } = useFormat();
+  const today = useToday();
+  return (
+    <Text variant="caption" weight="semibold" tone="textMuted" align="center" style={styles.item}>
+      {formatRelativeDate(date, today)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ item: { paddingVertical: spacing.xs + spacing.xxs } });

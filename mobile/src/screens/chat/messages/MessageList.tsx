@@ -1,0 +1,103 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import type { Message } from '@/api/types';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Skeleton } from '@/components/Skeleton';
+import { Column } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useHasSynced, useSyncFailure } from '@/hooks/useSyncStatus';
+import { sizes, spacing } from '@/theme/tokens';
+
+import { FirstUse } from './FirstUse';
+import { MessageItem } from './MessageItem';
+import { OutgoingMessages } from './OutgoingMessages';
+import { useMessageHistory } from './useMessageHistory';
+import { useMessages, useOutgoingMessages } from './useMessages';
+
+const JUMP_BUTTON_OFFSET = 240;
+
+export function MessageList() {
+  const messages = useMessages();
+  const outgoingCount = useOutgoingMessages().length;
+  const hasSynced = useHasSynced();
+  const syncFailure = useSyncFailure();
+
+  if (messages.length + outgoingCount > 0) {
+    return <Conversation messages={messages} outgoingCount={outgoingCount} />;
+  }
+  if (hasSynced || syncFailure) return <FirstUse />;
+  return (
+    <Column grow gap="md" justify="flex-end" style={styles.content}>
+      <Skeleton height={sizes.control} width="70%" />
+      <Skeleton height={sizes.ring.md} width="92%" />
+    </Column>
+  );
+}
+
+/** The list is inverted: index 0 and its header are at the bottom. */
+function Conversation({ messages, outgoingCount }: { messages: Message[]; outgoingCount: number }) {
+  const { t } = useTranslation();
+  const history = useMessageHistory();
+  const listRef = useRef<FlatList<Message>>(null);
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
+
+  useEffect(() => {
+    if (outgoingCount > 0) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [outgoingCount]);
+
+  function loadOlderMessages(): void {
+    if (history.hasNextPage && !history.isFetching) void history.fetchNextPage();
+  }
+
+  return (
+    <Column grow>
+      <FlatList
+        ref={listRef}
+        inverted
+        data={messages}
+        renderItem={({ item, index }) => (
+          <MessageItem message={item} previousCreatedAt={messages[index + 1]?.createdAt} />
+        )}
+        ListHeaderComponent={OutgoingMessages}
+        ListFooterComponent={
+          <Column align="center">
+            {history.isFetchingNextPage && <Skeleton height={sizes.control} width="100%" />}
+            {history.isFetchNextPageError && !history.isFetching && (
+              <>
+                <Text variant="caption" tone="textMuted">
+                  {t('chat.olderMessagesFailed')}
+                </Text>
+                <Button label={t('common.retry')} variant="text" onPress={loadOlderMessages} />
+              </>
+            )}
+          </Column>
+        }
+        onEndReached={history.isFetchNextPageError ? undefined : loadOlderMessages}
+        onScroll={(event) =>
+          setIsScrolledUp(event.nativeEvent.contentOffset.y > JUMP_BUTTON_OFFSET)
+        }
+        windowSize={7}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {isScrolledUp && (
+        <View style={styles.jumpButton}>
+          <IconButton
+            icon="chevron-down"
+            label={t('chat.jumpToLatest')}
+            onPress={() => listRef.current?.scrollToOffset({ offset: 0 })}
+          />
+        </View>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  jumpButton: { position: 'absolute', right: spacing.lg, bottom: spacing.sm },
+});

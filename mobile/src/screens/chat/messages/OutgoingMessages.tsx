@@ -1,0 +1,122 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { Failure } from '@/api/errors';
+import { Bubble } from '@/components/Bubble';
+import { Button } from '@/components/Button';
+import { ConsentSheet } from '@/components/ConsentSheet';
+import { openQuickAdd } from '@/components/quickAdd/QuickAddSheet';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useAccount } from '@/hooks/useAccount';
+import { useAccountSession } from '@/hooks/useAuth';
+import { useFormat } from '@/hooks/useFormat';
+import { openSheet } from '@/stores/overlays';
+import type { OutgoingMessage } from '@/sync/chatOutbox';
+import type { QueueItem } from '@/sync/persistedQueue';
+import type { Tone } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
+
+import { TypingIndicator } from './TypingIndicator';
+import { useOutgoingMessages } from './useMessages';
+import { useDraftStore } from '../composer/draft';
+
+interface StatusProps {
+  item: QueueItem<OutgoingMessage>;
+  failure: Failure;
+}
+
+/** The messages that are being sent, are waiting to be sent, or were refused. */
+export function OutgoingMessages() {
+  const items = useOutgoingMessages();
+  const { sendingId, delay } = useStore(useAccountSession().outbox.activity);
+  const isAwaitingReply = !delay && items.some((item) => item.payload.clientId === sendingId);
+  return (
+    <Column>
+      {items.map((item) => (
+        <Column key={item.sequence} gap="xs" style={styles.item}>
+          <Bubble isFromUser text={item.payload.text} />
+          {item.rejection && <RejectedStatus item={item} failure={item.rejection} />}
+          {!item.rejection && delay && <DelayedStatus item={item} failure={delay} />}
+        </Column>
+      ))}
+      {isAwaitingReply && <TypingIndicator />}
+    </Column>
+  );
+}
+
+function DelayedStatus({ item, failure }: StatusProps) {
+  const { t } = useTranslation();
+  const { formatFailure } = useFormat();
+  const { outbox } = useAccountSession();
+  const isOffline = failure.code === 'network_unavailable';
+  return (
+    <Status
+      tone="textMuted"
+      message={isOffline ? t('chat.willSendWhenOnline') : formatFailure(failure)}
+    >
+      <Button
+        label={t('common.cancel')}
+        variant="text"
+        onPress={() => outbox.queue.removeItem(item)}
+      />
+      {!isOffline && (
+        <Button
+          label={t('chat.useForm')}
+          variant="text"
+          onPress={async () => {
+            await outbox.queue.removeItem(item);
+            openQuickAdd();
+          }}
+        />
+      )}
+    </Status>
+  );
+}
+
+function RejectedStatus({ item, failure }: StatusProps) {
+  const { t } = useTranslation();
+  const { formatFailure } = useFormat();
+  const { outbox } = useAccountSession();
+  const hasAiConsent = useAccount((account) => account.hasAiConsent);
+  const draftStore = useDraftStore();
+
+  function retryMessage(): void {
+    if (hasAiConsent) void outbox.retryMessage(item);
+    else openSheet(<ConsentSheet onAgree={() => outbox.retryMessage(item)} />);
+  }
+
+  async function moveToComposer(): Promise<void> {
+    draftStore.setState(({ text }) => ({ text: `${item.payload.text}\n${text}`.trim() }));
+    await outbox.queue.removeItem(item);
+  }
+
+  return (
+    <Status tone="danger" message={formatFailure(failure)}>
+      <Button
+        label={t('common.discard')}
+        variant="text"
+        onPress={() => outbox.queue.removeItem(item)}
+      />
+      <Button label={t('common.edit')} variant="text" onPress={moveToComposer} />
+      <Button label={t('common.retry')} variant="text" onPress={retryMessage} />
+    </Status>
+  );
+}
+
+function Status({ tone, message, children }: { tone: Tone; message: string; children: ReactNode }) {
+  return (
+    <Column>
+      <Text variant="caption" tone={tone} align="right" role="status">
+        {message}
+      </Text>
+      <Row justify="flex-end" wrap>
+        {children}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ item: { paddingVertical: spacing.xs + spacing.xxs } });

@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import type { Message } from '@/api/types';
+import { useAccountSession } from '@/hooks/useAuth';
+import { useRecords } from '@/hooks/useRecords';
+import type { OutgoingMessage } from '@/sync/chatOutbox';
+import type { QueueItem } from '@/sync/persistedQueue';
+
+/** Returns the stored messages, newest first. */
+export function useMessages(): Message[] {
+  const messages = useRecords('messages');
+  return useMemo(
+    () =>
+      [...messages].sort(
+        (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+      ),
+    [messages],
+  );
+}
+
+/** Returns the queued messages that the server is not yet known to have, oldest first. */
+export function useOutgoingMessages(): QueueItem<OutgoingMessage>[] {
+  const { outbox, replica } = useAccountSession();
+  const items = useStore(outbox.queue.store, (state) => state.items);
+  const storedMessages = useStore(replica.store, (state) => state.records.messages);
+  return items.filter((item) => !(item.payload.clientId in storedMessages));
+}

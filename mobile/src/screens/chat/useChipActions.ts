@@ -1,0 +1,23 @@
+import type { Schemas } from '@/api/types';
+import { openNewEntryForm } from '@/components/entries/openEntryForm';
+import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import type { IconName } from '@/components/Icon';
+import { useAddGlass } from '@/hooks/useNewEntry';
+import type { Area } from '@/theme/palettes';
+
+interface ChipAction {
+  icon: IconName;
+  area: Area;
+  onPress(): void;
+}
+
+export function useChipActions(): Partial<Record<Schemas['ChipAction'], ChipAction>> {
+  const addGlass = useAddGlass();
+  const { meals, water, weights, workouts } = RECORD_APPEARANCES;
+  return {
+    add_glass: { ...water, icon: 'water-plus-outline', onPress: addGlass },
+    open_meal_form: { ...meals, onPress: () => openNewEntryForm('meals') },
+    open_workout_form: { ...workouts, onPress: () => openNewEntryForm('workouts') },
+    open_weight_form: { ...weights, onPress: () => openNewEntryForm('weights') },
+  };
+}

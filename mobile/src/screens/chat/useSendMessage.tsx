@@ -1,0 +1,29 @@
+import { ConsentSheet } from '@/components/ConsentSheet';
+import { useAccountSession } from '@/hooks/useAuth';
+import { useWrites } from '@/hooks/useWrites';
+import { useServices } from '@/services/services';
+import { openSheet } from '@/stores/overlays';
+import type { OutgoingMessage } from '@/sync/chatOutbox';
+
+type MessageContent = Omit<OutgoingMessage, 'clientId' | 'sentAt' | 'timezone'>;
+
+/** Returns a function that queues a message, after asking for AI consent if it is missing. */
+export function useSendMessage(): (content: MessageContent, onQueued?: () => void) => void {
+  const { clock, device, haptics } = useServices();
+  const { outbox, replica } = useAccountSession();
+  const { reportOutcome } = useWrites();
+
+  return (content, onQueued) => {
+    const { hasAiConsent, timezone } = replica.store.getState().account;
+
+    async function queueMessage(): Promise<void> {
+      const sentAt = clock.getTime().toISOString();
+      const message = { ...content, clientId: device.createUuid(), sentAt, timezone };
+      haptics.playTap();
+      if (await reportOutcome(outbox.enqueueMessage(message))) onQueued?.();
+    }
+
+    if (hasAiConsent) void queueMessage();
+    else openSheet(<ConsentSheet onAgree={queueMessage} />);
+  };
+}
