@@ -1,0 +1,12 @@
+import { nativeDevice, type Device } from '@/services/device';
+import { showToast } from '@/stores/overlays';
+
+/** A browser reports no measurement system and has no settings page for the app. */
+export const browserDevice: Device = {
+  ...nativeDevice,
+  getSettings() {
+    const settings = nativeDevice.getSettings();
+    return { ...settings, units: settings.region === 'US' ? 'imperial' : 'metric' };
+  },
+  openSystemSettings: () => showToast({ message: 'A phone opens its Settings app here.' }),
+};

@@ -1,0 +1,34 @@
+import { createNetInfoConnectivity } from '@/services/connectivity';
+import { NativeDateTimePicker } from '@/services/DateTimePicker';
+import { nativeDevice } from '@/services/device';
+import { nativeHaptics } from '@/services/haptics';
+import { deviceStorage } from '@/services/keyValueStorage';
+import type { Services } from '@/services/services';
+import { secureTokenStorage } from '@/services/tokenStorage';
+import { createHttpTransport } from '@/services/transport';
+import { Platform } from 'react-native';
+
+import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
+import { browserDevice } from './browser/browserDevice';
+import { createFakeServices } from './fakes/createFakeServices';
+
+export type DevServices = ReturnType<typeof createDevServices>;
+
+/** The fakes, with the real API and whichever real adapters this platform can run. */
+export function createDevServices(apiUrl: string) {
+  const platformServices =
+    Platform.OS === 'web'
+      ? { DateTimePicker: BrowserDateTimePicker, device: browserDevice }
+      : {
+          DateTimePicker: NativeDateTimePicker,
+          device: nativeDevice,
+          haptics: nativeHaptics,
+          tokenStorage: secureTokenStorage,
+        };
+  return {
+    ...createFakeServices(deviceStorage),
+    ...platformServices,
+    connectivity: createNetInfoConnectivity(),
+    transport: createHttpTransport(apiUrl),
+  } satisfies Services;
+}

@@ -1,0 +1,17 @@
+import type { KeyValueStorage } from '@/services/keyValueStorage';
+import type { Services } from '@/services/services';
+
+import { createShiftableClock } from './clock';
+import { silentHaptics } from './haptics';
+import { createPlainTokenStorage } from './tokenStorage';
+
+/** The fakes that the dev entry and the Jest tests share. */
+export function createFakeServices(storage: KeyValueStorage) {
+  const clock = createShiftableClock();
+  return {
+    clock,
+    haptics: silentHaptics,
+    storage,
+    tokenStorage: createPlainTokenStorage(storage),
+  } satisfies Partial<Services>;
+}

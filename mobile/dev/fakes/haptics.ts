@@ -1,0 +1,3 @@
+import type { Haptics } from '@/services/haptics';
+
+export const silentHaptics: Haptics = { playTap() {}, playSuccess() {}, playWarning() {} };

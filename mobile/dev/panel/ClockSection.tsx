@@ -1,0 +1,23 @@
+import { Chip } from '@/components/Chip';
+import { addHours } from 'date-fns/addHours';
+
+import { createDevApi } from '../devApi';
+import { PanelSection, type PanelProps } from './PanelSection';
+
+export function ClockSection({ services, restartApp }: PanelProps) {
+  const { clock, transport } = services;
+
+  async function setBothClocks(instant: Date | null): Promise<void> {
+    const { now } = await createDevApi(transport.baseUrl).setClock(instant?.toISOString() ?? null);
+    clock.setTime(now);
+    restartApp();
+  }
+
+  return (
+    <PanelSection title={`Clock: ${clock.getTime().toLocaleString()}`}>
+      <Chip label="+1 hour" onPress={() => setBothClocks(addHours(clock.getTime(), 1))} />
+      <Chip label="+1 day" onPress={() => setBothClocks(addHours(clock.getTime(), 24))} />
+      <Chip label="System time" onPress={() => setBothClocks(null)} />
+    </PanelSection>
+  );
+}

@@ -1,0 +1,21 @@
+import { Text } from '@/components/Text';
+import { spacing } from '@/theme/tokens';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { ClockSection } from './ClockSection';
+import { LoginSection } from './LoginSection';
+import type { PanelProps } from './PanelSection';
+import { SignInCodeSection } from './SignInCodeSection';
+
+export function DevPanel(props: PanelProps) {
+  return (
+    <ScrollView contentContainerStyle={styles.panel}>
+      <Text variant="subtitle">Dev panel</Text>
+      <SignInCodeSection {...props} />
+      <LoginSection {...props} />
+      <ClockSection {...props} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { gap: spacing.lg, padding: spacing.xxl } });

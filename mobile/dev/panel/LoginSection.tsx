@@ -1,0 +1,28 @@
+import { Chip } from '@/components/Chip';
+import { storeCredentials } from '@/stores/authStore';
+
+import { createDevApi, type DevLogin } from '../devApi';
+import { PanelSection, type PanelProps } from './PanelSection';
+
+const LOGINS_BY_LABEL: Record<string, DevLogin> = {
+  Basic: { email: 'basic@example.com', tier: 'basic' },
+  Pro: { email: 'pro@example.com', tier: 'pro' },
+  'Pro Max': { email: 'promax@example.com', tier: 'promax' },
+};
+
+export function LoginSection({ services, restartApp }: PanelProps) {
+  async function signInAs(login: DevLogin): Promise<void> {
+    const devApi = createDevApi(services.transport.baseUrl);
+    const signIn = await devApi.createSession({ ...services.device.getSettings(), ...login });
+    await storeCredentials(services, signIn);
+    restartApp();
+  }
+
+  return (
+    <PanelSection title="Test logins">
+      {Object.entries(LOGINS_BY_LABEL).map(([label, login]) => (
+        <Chip key={label} label={label} onPress={() => signInAs(login)} />
+      ))}
+    </PanelSection>
+  );
+}

@@ -1,0 +1,37 @@
+import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
+
+async function requestCode(phone: Phone): Promise<string> {
+  await phone.devApi.createSession({ email: phone.email });
+  await phone.launchApp();
+  await phone.getButton('Continue with email').click();
+  await phone.page.getByRole('textbox', { name: 'Email' }).fill(` ${phone.email.toUpperCase()} `);
+  await phone.getButton('Send code').click();
+  await expect(phone.page.getByText('Check your inbox')).toBeVisible();
+  return (await phone.devApi.listSignInCodes())[phone.email] ?? '';
+}
+
+test('typing the mailed code signs in', async ({ phone, page }) => {
+  const code = await requestCode(phone);
+
+  await page.getByRole('textbox', { name: 'Code' }).fill(code);
+
+  await expect(page.getByRole('tab', { name: 'Chat' })).toBeVisible();
+});
+
+test('opening the mailed link signs in', async ({ phone, page }) => {
+  const code = await requestCode(phone);
+
+  await page.goto(`/sign-in?${new URLSearchParams({ email: phone.email, code })}`);
+
+  await expect(page.getByRole('tab', { name: 'Chat' })).toBeVisible();
+});
+
+test('a revoked session returns to Welcome', async ({ phone, page }) => {
+  const api = await phone.signIn();
+
+  await api.POST('/auth/sign-out');
+  await phone.launchApp();
+
+  await expect(page.getByText('Please sign in again.')).toBeVisible();
+});

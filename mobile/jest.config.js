@@ -1,0 +1,23 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+/** Packages outside jest-expo's list that need Babel, for ES modules or worklets. */
+const TRANSFORMED_PACKAGES = ['@gorhom', 'uuid', 'gifted-charts-core'];
+
+module.exports = {
+  preset: 'jest-expo',
+  testMatch: ['**/*.test.{ts,tsx}'],
+  testTimeout: 120_000,
+  maxWorkers: 2,
+  fakeTimers: { enableGlobally: true },
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@dev/(.*)$': '<rootDir>/dev/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+  },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES.join('|')}|`),
+  ),
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+};

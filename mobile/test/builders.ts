@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Account, Meal, Message, Schemas, Water, Weight, Workout } from '@/api/types';
+
+/** The system time at the start of every test. */
+export const NOW = '2027-01-10T12:00:00.000Z';
+export const TODAY = '2027-01-10';
+
+export const PRO_MAX_ENTITLEMENT: Account['entitlement'] = {
+  tier: 'promax',
+  trialActive: false,
+  expiresAt: null,
+  features: ['coaching', 'fasting', 'full_history', 'mission_alarms', 'recommendations', 'reports'],
+};
+
+/** An onboarded, consenting Basic account. */
+export function buildAccount(overrides: Partial<Account> = {}): Account {
+  return {
+    id: randomUUID(),
+    email: 'mina@example.com',
+    createdAt: NOW,
+    locale: 'en',
+    region: 'US',
+    units: 'metric',
+    timezone: 'UTC',
+    firstWeekday: 7,
+    hasAiConsent: true,
+    coachNotifications: true,
+    reportNotifications: true,
+    entitlement: { tier: 'basic', trialActive: false, expiresAt: null, features: [] },
+    aiUsage: { date: TODAY, limit: 15, remaining: 15 },
+    targets: {
+      calorieTarget: 2000,
+      waterTargetGlasses: 8,
+      glassMl: 250,
+      proteinG: 100,
+      carbsG: 250,
+      fatG: 67,
+    },
+    profile: buildProfile(),
+    ...overrides,
+  };
+}
+
+export function buildProfile(
+  overrides: Partial<Schemas['ProfileRead']> = {},
+): Schemas['ProfileRead'] {
+  return {
+    sex: 'female',
+    birthYear: 1994,
+    heightCm: 166,
+    startWeightKg: 68,
+    goalWeightKg: 64,
+    bodyType: 'average',
+    activityLevel: 'light',
+    preferences: [],
+    cycleTracking: false,
+    cyclePredictionsPaused: false,
+    fastingPlan: '16:8',
+    fastingStartTime: null,
+    fastingNoteAccepted: false,
+    ...overrides,
+  };
+}
+
+export function buildSyncColumns() {
+  return { id: randomUUID() as string, updatedAt: NOW, deletedAt: null, revision: 1 };
+}
+
+function buildEntryColumns() {
+  return {
+    ...buildSyncColumns(),
+    timezone: 'UTC',
+    localDate: TODAY,
+    source: 'form' as const,
+    isDraft: false,
+  };
+}
+
+export function buildWater(overrides: Partial<Water> = {}): Water {
+  return { ...buildEntryColumns(), at: NOW, glasses: 1, ...overrides };
+}
+
+export function buildWeight(overrides: Partial<Weight> = {}): Weight {
+  return { ...buildEntryColumns(), at: NOW, kg: 65, ...overrides };
+}
+
+export function buildMeal(overrides: Partial<Meal> = {}): Meal {
+  return {
+    ...buildEntryColumns(),
+    eatenAt: NOW,
+    mealType: 'lunch',
+    description: 'Bibimbap',
+    kcal: 562,
+    proteinG: 24,
+    carbsG: 78,
+    fatG: 17,
+    sugarG: 8,
+    fiberG: 6,
+    items: [],
+    photoId: null,
+    ...overrides,
+  };
+}
+
+export function buildWorkout(overrides: Partial<Workout> = {}): Workout {
+  return {
+    ...buildEntryColumns(),
+    at: NOW,
+    activity: 'Running',
+    activityId: 'running',
+    durationMin: 30,
+    isDurationEstimated: false,
+    distanceKm: null,
+    sets: null,
+    reps: null,
+    met: 8,
+    bodyWeightKg: 70,
+    kcalBurned: 280,
+    isKcalComputed: true,
+    ...overrides,
+  };
+}
+
+export function buildMessage(overrides: Partial<Message> = {}): Message {
+  return {
+    ...buildSyncColumns(),
+    role: 'assistant',
+    text: 'Nice work.',
+    createdAt: NOW,
+    photoId: null,
+    cards: [],
+    entryIds: [],
+    suggestions: [],
+    actions: [],
+    ...overrides,
+  };
+}

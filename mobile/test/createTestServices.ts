@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Services } from '@/services/services';
+import { createFakeServices } from '@dev/fakes/createFakeServices';
+import type { InMemoryApi } from '@dev/fakes/inMemoryApi';
+
+import { MemoryStorage } from './memoryStorage';
+
+export type TestServices = ReturnType<typeof createTestServices>;
+
+export function createTestServices(api: InMemoryApi) {
+  const storage = new MemoryStorage();
+  return {
+    ...createFakeServices(storage),
+    storage,
+    transport: api,
+    connectivity: { subscribe: () => () => undefined },
+    DateTimePicker: () => null,
+    device: {
+      getSettings: () => ({
+        locale: 'en',
+        region: api.account.region,
+        units: 'metric',
+        timezone: api.account.timezone,
+      }),
+      createUuid: () => randomUUID(),
+      openSystemSettings: jest.fn(),
+    },
+  } satisfies Services;
+}
