@@ -31,6 +31,8 @@ async def read_ai_usage(context: UserContext) -> AiUsageRead:
 
 async def reserve_ai_use(context: UserContext, client_id: UUID) -> AiReservation:
     """Take a lease on one of today's uses. The caller holds the user's row lock."""
+    if not context.user.has_ai_consent:
+        raise AppError(ErrorCode.CONSENT_REQUIRED, "The user has not consented to AI use.")
     attempts = await _list_recent_attempts(context)
     live_leases = [attempt for attempt in attempts if attempt.expires_at > context.now]
     if any(lease.client_id == client_id for lease in live_leases):
