@@ -5,21 +5,32 @@ export const profile = defineMessages({
   en: {
     fields: {
       sex: 'Sex',
-      age: 'Age',
+      birthYear: 'Year of birth',
       height: 'Height',
       goalWeight: 'Goal weight',
       bodyType: 'Body type',
       activityLevel: 'Activity level',
+      preferences: 'Focus areas',
+      units: 'Units',
     },
-    sexes: { female: 'Female', male: 'Male', unstated: 'Prefer not to say' },
-    bodyTypes: { slim: 'Slim', average: 'Average', athletic: 'Athletic', full: 'Fuller' },
-    activityLevels: {
+    units: { metric: 'Metric', imperial: 'Imperial' },
+    preference: {
+      eat_less_sugar: 'Eat less sugar',
+      move_more: 'Move more',
+      drink_more_water: 'Drink more water',
+      sleep_earlier: 'Sleep earlier',
+      track_cycle: 'Track my cycle',
+      try_fasting: 'Try fasting',
+    },
+    sex: { female: 'Female', male: 'Male', unstated: 'Prefer not to say' },
+    bodyType: { slim: 'Slim', average: 'Average', athletic: 'Athletic', full: 'Fuller' },
+    activityLevel: {
       sedentary: 'Mostly sitting',
       light: 'Lightly active',
       moderate: 'Active',
       high: 'Very active',
     },
-    activityDescriptions: {
+    activityHint: {
       sedentary: 'Little or no exercise',
       light: 'Exercise 1–3 days a week',
       moderate: 'Exercise 3–5 days a week',
@@ -29,21 +40,32 @@ export const profile = defineMessages({
   es: {
     fields: {
       sex: 'Sexo',
-      age: 'Edad',
+      birthYear: 'Año de nacimiento',
       height: 'Estatura',
       goalWeight: 'Peso meta',
       bodyType: 'Complexión',
       activityLevel: 'Nivel de actividad',
+      preferences: 'Prioridades',
+      units: 'Unidades',
     },
-    sexes: { female: 'Mujer', male: 'Hombre', unstated: 'Prefiero no decirlo' },
-    bodyTypes: { slim: 'Delgada', average: 'Media', athletic: 'Atlética', full: 'Robusta' },
-    activityLevels: {
+    units: { metric: 'Métricas', imperial: 'Imperiales' },
+    preference: {
+      eat_less_sugar: 'Comer menos azúcar',
+      move_more: 'Moverme más',
+      drink_more_water: 'Beber más agua',
+      sleep_earlier: 'Dormir más temprano',
+      track_cycle: 'Seguir mi ciclo',
+      try_fasting: 'Probar el ayuno',
+    },
+    sex: { female: 'Mujer', male: 'Hombre', unstated: 'Prefiero no decirlo' },
+    bodyType: { slim: 'Delgada', average: 'Media', athletic: 'Atlética', full: 'Robusta' },
+    activityLevel: {
       sedentary: 'Poca actividad',
       light: 'Actividad ligera',
       moderate: 'Actividad moderada',
       high: 'Actividad intensa',
     },
-    activityDescriptions: {
+    activityHint: {
       sedentary: 'Poco o nada de ejercicio',
       light: 'Ejercicio de 1 a 3 días por semana',
       moderate: 'Ejercicio de 3 a 5 días por semana',
@@ -53,21 +75,32 @@ export const profile = defineMessages({
   ko: {
     fields: {
       sex: '성별',
-      age: '나이',
+      birthYear: '출생 연도',
       height: '키',
       goalWeight: '목표 체중',
       bodyType: '체형',
       activityLevel: '활동량',
+      preferences: '관심 분야',
+      units: '단위',
     },
-    sexes: { female: '여성', male: '남성', unstated: '밝히지 않음' },
-    bodyTypes: { slim: '마른 편', average: '보통', athletic: '탄탄한 편', full: '통통한 편' },
-    activityLevels: {
+    units: { metric: '미터법', imperial: '야드파운드법' },
+    preference: {
+      eat_less_sugar: '당 줄이기',
+      move_more: '더 움직이기',
+      drink_more_water: '물 더 마시기',
+      sleep_earlier: '일찍 자기',
+      track_cycle: '생리 주기 기록하기',
+      try_fasting: '단식 해 보기',
+    },
+    sex: { female: '여성', male: '남성', unstated: '밝히지 않음' },
+    bodyType: { slim: '마른 편', average: '보통', athletic: '탄탄한 편', full: '통통한 편' },
+    activityLevel: {
       sedentary: '주로 앉아서 생활',
       light: '가벼운 활동',
       moderate: '활동적',
       high: '매우 활동적',
     },
-    activityDescriptions: {
+    activityHint: {
       sedentary: '운동을 거의 하지 않아요',
       light: '일주일에 1~3일 운동해요',
       moderate: '일주일에 3~5일 운동해요',
@@ -77,21 +110,32 @@ export const profile = defineMessages({
   ja: {
     fields: {
       sex: '性別',
-      age: '年齢',
+      birthYear: '生まれた年',
       height: '身長',
       goalWeight: '目標体重',
       bodyType: '体型',
       activityLevel: '活動量',
+      preferences: '取り組みたいこと',
+      units: '単位',
     },
-    sexes: { female: '女性', male: '男性', unstated: '回答しない' },
-    bodyTypes: { slim: '細め', average: '標準', athletic: '筋肉質', full: 'ふくよか' },
-    activityLevels: {
+    units: { metric: 'メートル法', imperial: 'ヤード・ポンド法' },
+    preference: {
+      eat_less_sugar: '糖分を控える',
+      move_more: 'もっと動く',
+      drink_more_water: '水をもっと飲む',
+      sleep_earlier: '早く寝る',
+      track_cycle: '生理周期を記録する',
+      try_fasting: '断食を試す',
+    },
+    sex: { female: '女性', male: '男性', unstated: '回答しない' },
+    bodyType: { slim: '細め', average: '標準', athletic: '筋肉質', full: 'ふくよか' },
+    activityLevel: {
       sedentary: '座りがち',
       light: 'やや活動的',
       moderate: '活動的',
       high: 'とても活動的',
     },
-    activityDescriptions: {
+    activityHint: {
       sedentary: '運動はほとんどしない',
       light: '週に1〜3日運動する',
       moderate: '週に3〜5日運動する',
