@@ -1,9 +1,9 @@
 import datetime
 
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
 from app.domain.cycle import Flow
-from app.models.synced import SyncedRecord, build_sync_indexes
+from app.models.synced import SyncedRecord, UserOwnedRow, build_sync_indexes
 
 
 class CycleEntry(SyncedRecord):
@@ -14,3 +14,12 @@ class CycleEntry(SyncedRecord):
     flow: Mapped[Flow]
     note: Mapped[str | None]
     is_cycle_excluded: Mapped[bool]
+
+
+class CyclePause(UserOwnedRow):
+    """An interval without predictions. `end_date` is null until the user resumes them."""
+
+    __tablename__ = "cycle_pauses"
+
+    start_date: Mapped[datetime.date] = mapped_column(primary_key=True)
+    end_date: Mapped[datetime.date | None]

@@ -4,16 +4,24 @@ from fastapi import APIRouter
 
 from app.models.cycle import CycleEntry
 from app.routers.dependencies import Context, DeletionVersion
-from app.schemas.cycle import CycleDayRead, CycleDayWrite
+from app.schemas.cycle import CycleDayRead, CycleDayWrite, CyclePredictionRead
 from app.services import cycle
 from app.services.records import delete_record
 
 router = APIRouter(tags=["cycle"])
 
 
+@router.get("/cycle/prediction")
+async def get_cycle_prediction(context: Context) -> CyclePredictionRead | None:
+    """Null until a period is logged."""
+    prediction = await cycle.find_prediction(context)
+    return CyclePredictionRead.model_validate(prediction) if prediction else None
+
+
 @router.put("/entries/cycle-days/{id}")
 async def save_cycle_day(context: Context, id: UUID, body: CycleDayWrite) -> CycleDayRead:
-    return CycleDayRead.model_validate(await cycle.save_cycle_day(context, id, body))
+    """The stored id is derived from the user and `date`, whatever `id` the path has."""
+    return CycleDayRead.model_validate(await cycle.save_cycle_day(context, body))
 
 
 @router.delete("/entries/cycle-days/{id}")

@@ -1,5 +1,6 @@
-from app.domain.cycle import Flow
-from app.schemas.base import LocalDate, Note, RecordRead, RecordWrite
+from app.domain.cycle import CycleStatus, Flow
+from app.domain.cycle_prediction import CyclePhase
+from app.schemas.base import LocalDate, Note, RecordRead, RecordWrite, Schema
 
 
 class CycleDayWrite(RecordWrite):
@@ -7,8 +8,46 @@ class CycleDayWrite(RecordWrite):
     flow: Flow
     note: Note | None = None
     is_cycle_excluded: bool = False
-    """On a period's first day: leave the cycle that it starts out of the average."""
+    """On a day of a period: leave the cycle that the period starts out of the average."""
 
 
 class CycleDayRead(RecordRead, CycleDayWrite):
     pass
+
+
+class CycleRead(Schema):
+    start: LocalDate
+    length: int
+    status: CycleStatus
+
+
+class PhaseRangeRead(Schema):
+    phase: CyclePhase
+    start: LocalDate
+    end: LocalDate
+
+
+class CyclePredictionRead(Schema):
+    """Lengths are in days, and every date range includes its end."""
+
+    last_start: LocalDate
+    next_start: LocalDate
+    """Stays in the past when the period is late."""
+    next_end: LocalDate
+    ovulation: LocalDate
+    fertile_start: LocalDate
+    fertile_end: LocalDate
+    cycle_length: int
+    period_length: int
+    phase: CyclePhase | None
+    """Today's phase; null while the prediction is paused or stale."""
+    phases: list[PhaseRangeRead]
+    """The current cycle's phases, in which an offline device looks up a later date."""
+    valid_until: LocalDate
+    """The prediction is stale after this date."""
+    is_stale: bool
+    is_paused: bool
+    cycles: list[CycleRead]
+    """The finished cycles back to the oldest one that is averaged, newest first."""
+    long_cycle: CycleRead | None
+    """An averaged cycle that may contain an unlogged period."""

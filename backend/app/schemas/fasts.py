@@ -1,5 +1,9 @@
+from typing import Self
+
+from pydantic import model_validator
+
 from app.domain.fasting import FastPlan, FastState
-from app.schemas.base import Instant, LocalDate, RecordRead, RecordWrite, Timezone
+from app.schemas.base import Instant, LocalDate, RecordRead, RecordWrite, Schema, Timezone
 
 
 class FastWrite(RecordWrite):
@@ -8,8 +12,20 @@ class FastWrite(RecordWrite):
     end_at: Instant | None = None
     timezone: Timezone
 
+    @model_validator(mode="after")
+    def require_end_after_start(self) -> Self:
+        if self.end_at is not None and self.end_at <= self.start_at:
+            raise ValueError("endAt must be after startAt")
+        return self
+
 
 class FastRead(RecordRead, FastWrite):
     state: FastState
     local_date: LocalDate | None
     """The local date of `endAt`; null while the fast is active."""
+
+
+class FastPage(Schema):
+    fasts: list[FastRead]
+    """Newest first."""
+    has_more: bool
