@@ -109,6 +109,16 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "cycle_pauses",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_cycle_pauses_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "start_date", name=op.f("pk_cycle_pauses")),
+    )
+    op.create_table(
         "dated_targets",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("effective_date", sa.Date(), nullable=False),
@@ -693,6 +703,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_fast_sessions_user_id_local_date"), table_name="fast_sessions")
     op.drop_table("fast_sessions")
     op.drop_table("dated_targets")
+    op.drop_table("cycle_pauses")
     op.drop_index(op.f("ix_cycle_entries_user_id_revision"), table_name="cycle_entries")
     op.drop_index(op.f("ix_cycle_entries_user_id_date"), table_name="cycle_entries")
     op.drop_table("cycle_entries")
