@@ -3,6 +3,7 @@ export { common } from './messages/common';
 export { consent } from './messages/consent';
 export { entries } from './messages/entries';
 export { errors } from './messages/errors';
+export { foods } from './messages/foods';
 export { profile } from './messages/profile';
 export { quickAdd } from './messages/quickAdd';
 export { stats } from './messages/stats';
