@@ -193,6 +193,17 @@ def upgrade() -> None:
         postgresql_where=sa.text("end_at IS NULL AND deleted_at IS NULL"),
     )
     op.create_table(
+        "food_corrections",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name_key", sa.Text(), nullable=False),
+        sa.Column("meal_id", sa.Uuid(), nullable=False),
+        sa.Column("corrected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_food_corrections_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "name_key", name=op.f("pk_food_corrections")),
+    )
+    op.create_table(
         "goal_check_ins",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -363,6 +374,16 @@ def upgrade() -> None:
         op.f("ix_memories_user_id_revision"), "memories", ["user_id", "revision"], unique=False
     )
     op.create_table(
+        "message_flags",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_message_flags_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "message_id", name=op.f("pk_message_flags")),
+    )
+    op.create_table(
         "messages",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -397,6 +418,17 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_messages_user_id_revision"), "messages", ["user_id", "revision"], unique=False
+    )
+    op.create_table(
+        "photos",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("jpeg", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_photos_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_photos")),
     )
     op.create_table(
         "profiles",
@@ -675,9 +707,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_promise_checks_user_id_date"), table_name="promise_checks")
     op.drop_table("promise_checks")
     op.drop_table("profiles")
+    op.drop_table("photos")
     op.drop_index(op.f("ix_messages_user_id_revision"), table_name="messages")
     op.drop_index(op.f("ix_messages_user_id_created_at"), table_name="messages")
     op.drop_table("messages")
+    op.drop_table("message_flags")
     op.drop_index(op.f("ix_memories_user_id_revision"), table_name="memories")
     op.drop_index(op.f("ix_memories_user_id_created_at"), table_name="memories")
     op.drop_table("memories")
@@ -693,6 +727,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_goal_check_ins_user_id_revision"), table_name="goal_check_ins")
     op.drop_index(op.f("ix_goal_check_ins_user_id_date"), table_name="goal_check_ins")
     op.drop_table("goal_check_ins")
+    op.drop_table("food_corrections")
     op.drop_index(
         "uq_fast_sessions_active",
         table_name="fast_sessions",
