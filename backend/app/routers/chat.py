@@ -4,8 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Form
 
 from app.routers.dependencies import AppRuntime, Claims, Context
-from app.schemas.chat import ChatRequest, ChatResult, MessagePage
-from app.services import messages
+from app.schemas.chat import ChatForm, ChatRequest, ChatResult, MessagePage
+from app.services import message_flags, messages, photos
 from app.services.chat.turn import answer_message
 
 router = APIRouter(tags=["chat"])
@@ -15,11 +15,18 @@ router = APIRouter(tags=["chat"])
 async def send_chat_message(
     runtime: AppRuntime,
     claims: Claims,
-    body: Annotated[ChatRequest, Form(media_type="multipart/form-data")],
+    body: Annotated[ChatForm, Form(media_type="multipart/form-data")],
 ) -> ChatResult:
-    return await answer_message(runtime, claims.user_id, body)
+    jpeg = await photos.encode_upload(body.photo.file, body.photo.size or 0) if body.photo else None
+    request = ChatRequest(**body.model_dump(exclude={"photo"}), photo=jpeg)
+    return await answer_message(runtime, claims.user_id, request)
 
 
 @router.get("/messages")
 async def list_messages(context: Context, cursor: UUID | None = None) -> MessagePage:
     return await messages.read_message_page(context, cursor)
+
+
+@router.post("/messages/{id}/flag", status_code=204)
+async def flag_message(context: Context, id: UUID) -> None:
+    await message_flags.flag_message(context, id)

@@ -77,6 +77,8 @@ async def _save_entry(context: UserContext, request: ChatRequest, answer: AnyEnt
     match answer:
         case MealAnswer():
             fields |= _convert_meal(answer)
+            if request.photo:
+                fields |= {"source": EntrySource.PHOTO, "photo_id": request.photo_id}
             return await save_meal(context, uuid4(), MealWrite(eaten_at=at, **fields))
         case WorkoutAnswer():
             fields |= _convert_workout(answer)

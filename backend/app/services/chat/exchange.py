@@ -14,6 +14,7 @@ from app.schemas.record_set import RecordSet
 from app.services.chat.entries import save_answer_entry
 from app.services.context import UserContext
 from app.services.messages import collect_messages_with_records, save_message
+from app.services.photos import save_photo
 from app.services.records import select_records
 
 
@@ -30,8 +31,12 @@ async def find_exchange(context: UserContext, client_id: UUID) -> RecordSet | No
 async def save_exchange(
     context: UserContext, request: ChatRequest, answer: ChatAnswer
 ) -> RecordSet:
+    if request.photo:
+        save_photo(context, request.client_id, request.photo)
     cards = [await save_answer_entry(context, request, entry) for entry in answer.entries]
-    user_message = MessageContent(role=MessageRole.USER, text=request.text, created_at=context.now)
+    user_message = MessageContent(
+        role=MessageRole.USER, text=request.text, photo_id=request.photo_id, created_at=context.now
+    )
     reply = MessageContent(
         role=MessageRole.ASSISTANT,
         text=_choose_reply_text(answer.reply, cards, context.user.locale),

@@ -24,4 +24,6 @@ async def load_chat_prompt(context: UserContext, request: ChatRequest) -> list[P
         PromptMessage("user" if message.role == MessageRole.USER else "assistant", message.text)
         for message in await list_messages(context, MAX_HISTORY_MESSAGES)
     ]
-    return build_chat_prompt(chat_context, history, PromptMessage("user", request.text))
+    return build_chat_prompt(
+        chat_context, history, PromptMessage("user", request.text, request.photo)
+    )

@@ -1,0 +1,34 @@
+"""Turns an uploaded image into the JPEG that is stored and shown to the model."""
+
+from io import BytesIO
+from typing import BinaryIO
+
+from PIL import Image, ImageOps
+
+from app.domain.errors import AppError, ErrorCode
+from app.domain.limits import MAX_PHOTO_PIXELS
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+MAX_EDGE_PIXELS = 1280
+JPEG_QUALITY = 82
+
+
+def encode_photo(file: BinaryIO) -> bytes:
+    """Return the image upright, scaled down and without its metadata."""
+    try:
+        with Image.open(file, formats=ACCEPTED_FORMATS) as image:
+            # Only the header has been read so far.
+            if image.width * image.height > MAX_PHOTO_PIXELS:
+                raise Image.DecompressionBombError
+            image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS), reducing_gap=1)
+            upright_image = ImageOps.exif_transpose(image).convert("RGB")
+    except Image.DecompressionBombError as error:
+        message = f"photo has more than {MAX_PHOTO_PIXELS} pixels."
+        raise AppError(ErrorCode.PHOTO_TOO_LARGE, message) from error
+    except (OSError, SyntaxError, ValueError) as error:
+        message = f"photo is not a readable image in one of {ACCEPTED_FORMATS}."
+        raise AppError(ErrorCode.PHOTO_INVALID, message) from error
+    upright_image.info.clear()
+    output = BytesIO()
+    upright_image.save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()

@@ -1,0 +1,18 @@
+from uuid import UUID
+
+from fastapi import APIRouter, Response
+
+from app.routers.dependencies import Context
+from app.services import photos
+
+router = APIRouter(tags=["chat"])
+
+
+class JpegResponse(Response):
+    media_type = "image/jpeg"
+
+
+@router.get("/photos/{id}", response_class=JpegResponse)
+async def get_photo(context: Context, id: UUID) -> JpegResponse:
+    photo = await photos.get_photo(context, id)
+    return JpegResponse(photo.jpeg, headers={"Cache-Control": "private, no-store"})
