@@ -10,6 +10,7 @@ from app.services.records import advance_revision
 from app.services.runtime import Runtime
 from app.services.sessions import start_session
 from app.services.users import get_or_create_user
+from dev.demo.history import seed_history
 
 
 class DevLogin(DeviceDefaults):
@@ -17,18 +18,23 @@ class DevLogin(DeviceDefaults):
     tier: Tier = Tier.BASIC
     is_onboarded: bool = True
     has_ai_consent: bool = True
+    has_history: bool = False
 
 
 async def start_dev_session(runtime: Runtime, login: DevLogin) -> SignInRead:
     now = runtime.integrations.clock.get_time()
     async with runtime.session_factory.begin() as session:
         user = await get_or_create_user(session, login.email.lower(), login, now)
-        user.tier = login.tier
         user.tier_expires_at = None
         user.ai_consent_version = AI_CONSENT_VERSION if login.has_ai_consent else None
         context = UserContext(session, user, now)
         if login.is_onboarded and await find_profile(context) is None:
             session.add(_build_profile(context))
+        if login.has_history:
+            # The history includes records that only Pro Max can write.
+            user.tier = Tier.PROMAX
+            await seed_history(context)
+        user.tier = login.tier
         await advance_revision(context)
         return await start_session(context, runtime.settings.session_secret)
 

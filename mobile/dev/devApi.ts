@@ -6,6 +6,7 @@ export interface DevLogin extends Partial<DeviceSettings> {
   tier?: Tier;
   isOnboarded?: boolean;
   hasAiConsent?: boolean;
+  hasHistory?: boolean;
 }
 
 /** A client for the routes in backend/dev, which the OpenAPI file does not describe. */

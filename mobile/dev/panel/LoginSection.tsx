@@ -8,6 +8,7 @@ const LOGINS_BY_LABEL: Record<string, DevLogin> = {
   Basic: { email: 'basic@example.com', tier: 'basic' },
   Pro: { email: 'pro@example.com', tier: 'pro' },
   'Pro Max': { email: 'promax@example.com', tier: 'promax' },
+  'Pro Max with history': { email: 'history@example.com', tier: 'promax', hasHistory: true },
 };
 
 export function LoginSection({ services, restartApp }: PanelProps) {

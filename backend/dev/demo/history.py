@@ -1,0 +1,28 @@
+"""Several months of history for a test login, written through the production services."""
+
+from collections.abc import Awaitable, Callable
+from datetime import timedelta
+
+from app.models.entries import WeightEntry
+from app.services.context import UserContext
+from app.services.records import select_records
+from dev.demo.chat import seed_chat
+from dev.demo.entries import seed_entries
+from dev.demo.health_days import seed_health_days
+from dev.demo.timeline import HISTORY_DAYS
+
+SEEDERS: list[Callable[[UserContext], Awaitable[None]]] = [
+    seed_entries,
+    seed_health_days,
+    seed_chat,
+]
+
+
+async def seed_history(context: UserContext) -> None:
+    """Run every seeder in order, unless the account has ever had a weight entry."""
+    any_weight = select_records(context, WeightEntry, include_deleted=True).limit(1)
+    if await context.session.scalar(any_weight):
+        return
+    context.user.created_at = context.now - timedelta(days=HISTORY_DAYS)
+    for seed_feature in SEEDERS:
+        await seed_feature(context)
