@@ -3,6 +3,7 @@ import { NativeDateTimePicker } from '@/services/DateTimePicker';
 import { nativeDevice } from '@/services/device';
 import { nativeHaptics } from '@/services/haptics';
 import { deviceStorage } from '@/services/keyValueStorage';
+import { nativePhotos } from '@/services/photos';
 import type { Services } from '@/services/services';
 import { secureTokenStorage } from '@/services/tokenStorage';
 import { createHttpTransport } from '@/services/transport';
@@ -23,6 +24,7 @@ export function createDevServices(apiUrl: string) {
           DateTimePicker: NativeDateTimePicker,
           device: nativeDevice,
           haptics: nativeHaptics,
+          photos: nativePhotos,
           tokenStorage: secureTokenStorage,
         };
   return {

@@ -3,6 +3,8 @@ import type { Services } from '@/services/services';
 
 import { createShiftableClock } from './clock';
 import { silentHaptics } from './haptics';
+import { createFakePhotos } from './photos';
+import { FakeSpeech } from './speech';
 import { createPlainTokenStorage } from './tokenStorage';
 
 /** The fakes that the dev entry and the Jest tests share. */
@@ -11,6 +13,8 @@ export function createFakeServices(storage: KeyValueStorage) {
   return {
     clock,
     haptics: silentHaptics,
+    photos: createFakePhotos(),
+    speech: new FakeSpeech(),
     storage,
     tokenStorage: createPlainTokenStorage(storage),
   } satisfies Partial<Services>;

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { ClockSection } from './ClockSection';
 import { LoginSection } from './LoginSection';
+import { MediaPermissionSection } from './MediaPermissionSection';
 import type { PanelProps } from './PanelSection';
 import { SignInCodeSection } from './SignInCodeSection';
 
@@ -14,6 +15,7 @@ export function DevPanel(props: PanelProps) {
       <SignInCodeSection {...props} />
       <LoginSection {...props} />
       <ClockSection {...props} />
+      <MediaPermissionSection {...props} />
     </ScrollView>
   );
 }

@@ -5,6 +5,7 @@ export { entries } from './messages/entries';
 export { errors } from './messages/errors';
 export { foods } from './messages/foods';
 export { profile } from './messages/profile';
+export { media } from './messages/media';
 export { quickAdd } from './messages/quickAdd';
 export { stats } from './messages/stats';
 export { sync } from './messages/sync';

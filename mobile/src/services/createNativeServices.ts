@@ -4,7 +4,9 @@ import { NativeDateTimePicker } from './DateTimePicker';
 import { nativeDevice } from './device';
 import { nativeHaptics } from './haptics';
 import { deviceStorage } from './keyValueStorage';
+import { nativePhotos } from './photos';
 import type { Services } from './services';
+import { nativeSpeech } from './speech';
 import { secureTokenStorage } from './tokenStorage';
 import { createHttpTransport } from './transport';
 
@@ -15,6 +17,8 @@ export function createNativeServices(apiUrl: string): Services {
     DateTimePicker: NativeDateTimePicker,
     device: nativeDevice,
     haptics: nativeHaptics,
+    photos: nativePhotos,
+    speech: nativeSpeech,
     storage: deviceStorage,
     tokenStorage: secureTokenStorage,
     transport: createHttpTransport(apiUrl),

@@ -6,6 +6,8 @@ import type { DateTimePickerProps } from './DateTimePicker';
 import type { Device } from './device';
 import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { Photos } from './photos';
+import type { Speech } from './speech';
 import type { TokenStorage } from './tokenStorage';
 import type { Transport } from './transport';
 
@@ -16,6 +18,8 @@ export interface Services {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   device: Device;
   haptics: Haptics;
+  photos: Photos;
+  speech: Speech;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
   transport: Transport;

@@ -54,7 +54,7 @@ export async function openAccountSession(
   });
   const replica = await openReplica({ api, storage, clock, account: options.account });
   const [outbox, queryCache] = await Promise.all([
-    openChatOutbox({ api, storage, replica }),
+    openChatOutbox({ api, storage, replica, photos: services.photos }),
     openQueryCache(storage),
   ]);
 

@@ -79,6 +79,8 @@ export function createAuthStore(services: Services): AuthStore {
         if (!session) return;
         const token = session.getToken();
         set({ status: 'signedOut', session: null });
+        const { outbox } = session;
+        await Promise.all(outbox.queue.store.getState().items.map(outbox.removeMessage));
         await session.close();
         await tokenStorage.deleteToken();
         await deviceStorage.removeItem(USER_ID_KEY);

@@ -1,15 +1,19 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { readData, type ApiClient } from '@/api/client';
-import { isRetryable, toFailure, type Failure } from '@/api/errors';
+import { AppError, isRetryable, toFailure, type Failure } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import { scopeStorage, type KeyValueStorage } from '@/services/keyValueStorage';
+import type { Photos } from '@/services/photos';
 
 import { openPersistedQueue, type PersistedQueue, type QueueItem } from './persistedQueue';
 import type { Replica } from './replica';
 import { createRetryLoop } from './retryLoop';
 
-export type OutgoingMessage = Schemas['ChatRequest'];
+export interface OutgoingMessage extends Required<Omit<Schemas['ChatForm'], 'photo'>> {
+  /** From `Photos.storePhoto`. The outbox deletes the file once it is sent or discarded. */
+  photoKey?: string;
+}
 
 export interface OutboxActivity {
   /** The `clientId` of the message that is being sent. */
@@ -24,6 +28,7 @@ export interface ChatOutbox {
   activity: StoreApi<OutboxActivity>;
   enqueueMessage(message: OutgoingMessage): Promise<void>;
   retryMessage(item: QueueItem<OutgoingMessage>): Promise<void>;
+  removeMessage(item: QueueItem<OutgoingMessage>): Promise<void>;
   sendQueuedMessages(): Promise<void>;
   stop(): void;
 }
@@ -31,11 +36,12 @@ export interface ChatOutbox {
 interface ChatOutboxOptions {
   api: ApiClient;
   storage: KeyValueStorage;
+  photos: Photos;
   replica: Replica;
 }
 
 export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOutbox> {
-  const { api, replica } = options;
+  const { api, photos, replica } = options;
   const queue = await openPersistedQueue<OutgoingMessage>(scopeStorage(options.storage, 'outbox.'));
   const activity = createStore<OutboxActivity>(() => ({ sendingId: null, delay: null }));
 
@@ -50,9 +56,9 @@ export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOu
     activity.setState({ sendingId: item.payload.clientId });
     try {
       if (isConsentQueued()) await replica.synchronize();
-      const { records, aiUsage } = await postMessage(api, item.payload);
+      const { records, aiUsage } = await postMessage(api, photos, item.payload);
       replica.mergeServerChanges({ records, account: { ...replica.getServerAccount(), aiUsage } });
-      await queue.removeItem(item);
+      await removeMessage(item);
       activity.setState({ delay: null });
     } catch (error) {
       const failure = toFailure(error);
@@ -66,6 +72,13 @@ export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOu
     }
   }
 
+  async function removeMessage(item: QueueItem<OutgoingMessage>): Promise<void> {
+    await queue.removeItem(item);
+    const { photoKey } = item.payload;
+    const isRemoved = !queue.store.getState().items.includes(item);
+    if (photoKey && isRemoved) photos.deletePhoto(photos.getStoredPhotoUri(photoKey));
+  }
+
   function isConsentQueued(): boolean {
     const { items } = replica.writeQueue.store.getState();
     return items.some((item) => item.payload.kind === 'consent');
@@ -74,6 +87,7 @@ export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOu
   return {
     queue,
     activity,
+    removeMessage,
     sendQueuedMessages: sendLoop.trigger,
     async enqueueMessage(message) {
       await queue.addItem(message);
@@ -90,8 +104,17 @@ export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOu
   };
 }
 
-function postMessage(api: ApiClient, message: OutgoingMessage): Promise<Schemas['ChatResult']> {
+async function postMessage(
+  api: ApiClient,
+  photos: Photos,
+  { photoKey, ...fields }: OutgoingMessage,
+): Promise<Schemas['ChatResult']> {
   const form = new FormData();
-  for (const [name, value] of Object.entries(message)) form.append(name, value);
-  return readData(api.POST('/chat', { body: message, bodySerializer: () => form }));
+  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+  if (photoKey) {
+    const photo = await photos.readPhoto(photos.getStoredPhotoUri(photoKey));
+    if (!photo) throw new AppError('photo_invalid', 'The file of the queued photo is missing.');
+    form.append('photo', photo);
+  }
+  return readData(api.POST('/chat', { body: fields, bodySerializer: () => form }));
 }

@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { ConsentSheet } from '@/components/ConsentSheet';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useWrites } from '@/hooks/useWrites';
@@ -12,15 +14,20 @@ export function useSendMessage(): (content: MessageContent, onQueued?: () => voi
   const { clock, device, haptics } = useServices();
   const { outbox, replica } = useAccountSession();
   const { reportOutcome } = useWrites();
+  // Stops a double tap from queuing a message twice while the first is being stored.
+  const isQueuingRef = useRef(false);
 
   return (content, onQueued) => {
     const { hasAiConsent, timezone } = replica.store.getState().account;
 
     async function queueMessage(): Promise<void> {
+      if (isQueuingRef.current) return;
+      isQueuingRef.current = true;
       const sentAt = clock.getTime().toISOString();
       const message = { ...content, clientId: device.createUuid(), sentAt, timezone };
       haptics.playTap();
       if (await reportOutcome(outbox.enqueueMessage(message))) onQueued?.();
+      isQueuingRef.current = false;
     }
 
     if (hasAiConsent) void queueMessage();

@@ -1,15 +1,35 @@
-import { createContext, use, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
+import type { Photos } from '@/services/photos';
+import { useServices } from '@/services/services';
+
 /** The unsent message. It is a store, so that a keystroke re-renders only its subscribers. */
-export interface Draft {
+interface Draft {
   text: string;
+  photoKey: string | undefined;
+  /** Sets the draft's photo, and deletes the file of the previous one. */
+  replacePhoto(photoKey: string | undefined): void;
+}
+
+function createDraftStore(photos: Photos): StoreApi<Draft> {
+  return createStore<Draft>((set, get) => ({
+    text: '',
+    photoKey: undefined,
+    replacePhoto(photoKey) {
+      const previousKey = get().photoKey;
+      if (previousKey) photos.deletePhoto(photos.getStoredPhotoUri(previousKey));
+      set({ photoKey });
+    },
+  }));
 }
 
 const DraftContext = createContext<StoreApi<Draft> | null>(null);
 
 export function DraftProvider({ children }: { children: ReactNode }) {
-  const [store] = useState(() => createStore<Draft>(() => ({ text: '' })));
+  const { photos } = useServices();
+  const [store] = useState(() => createDraftStore(photos));
+  useEffect(() => () => store.getState().replacePhoto(undefined), [store]);
   return <DraftContext value={store}>{children}</DraftContext>;
 }
 

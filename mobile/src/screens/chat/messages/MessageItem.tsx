@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Message } from '@/api/types';
-import { Bubble } from '@/components/Bubble';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { getLocalDate, type LocalDate } from '@/domain/dates';
@@ -12,6 +11,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme/tokens';
 
 import { MessageCard } from '../cards/MessageCard';
+import { MessageBubble } from './MessageBubble';
+import { UploadedPhoto } from './MessagePhoto';
 
 interface MessageItemProps {
   message: Message;
@@ -28,7 +29,8 @@ export const MessageItem = memo(function MessageItem({
   return (
     <Column gap="sm" style={styles.item}>
       {startsDay && <DayDivider date={date} />}
-      <Bubble isFromUser={message.role === 'user'} text={message.text} />
+      {message.photoId !== null && <UploadedPhoto photoId={message.photoId} />}
+      {message.text !== '' && <MessageBubble message={message} />}
       {message.cards.map((card, index) => (
         <MessageCard key={index} card={card} />
       ))}

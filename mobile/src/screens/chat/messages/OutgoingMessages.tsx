@@ -19,6 +19,7 @@ import type { QueueItem } from '@/sync/persistedQueue';
 import type { Tone } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
+import { QueuedPhoto } from './MessagePhoto';
 import { TypingIndicator } from './TypingIndicator';
 import { useOutgoingMessages } from './useMessages';
 import { useDraftStore } from '../composer/draft';
@@ -37,7 +38,8 @@ export function OutgoingMessages() {
     <Column>
       {items.map((item) => (
         <Column key={item.sequence} gap="xs" style={styles.item}>
-          <Bubble isFromUser text={item.payload.text} />
+          {item.payload.photoKey !== undefined && <QueuedPhoto photoKey={item.payload.photoKey} />}
+          {item.payload.text !== '' && <Bubble isFromUser text={item.payload.text} />}
           {item.rejection && <RejectedStatus item={item} failure={item.rejection} />}
           {!item.rejection && delay && <DelayedStatus item={item} failure={delay} />}
         </Column>
@@ -60,14 +62,14 @@ function DelayedStatus({ item, failure }: StatusProps) {
       <Button
         label={t('common.cancel')}
         variant="text"
-        onPress={() => outbox.queue.removeItem(item)}
+        onPress={() => outbox.removeMessage(item)}
       />
       {!isOffline && (
         <Button
           label={t('chat.useForm')}
           variant="text"
           onPress={async () => {
-            await outbox.queue.removeItem(item);
+            await outbox.removeMessage(item);
             openQuickAdd();
           }}
         />
@@ -90,6 +92,7 @@ function RejectedStatus({ item, failure }: StatusProps) {
 
   async function moveToComposer(): Promise<void> {
     draftStore.setState(({ text }) => ({ text: `${item.payload.text}\n${text}`.trim() }));
+    if (item.payload.photoKey) draftStore.getState().replacePhoto(item.payload.photoKey);
     await outbox.queue.removeItem(item);
   }
 
@@ -98,7 +101,7 @@ function RejectedStatus({ item, failure }: StatusProps) {
       <Button
         label={t('common.discard')}
         variant="text"
-        onPress={() => outbox.queue.removeItem(item)}
+        onPress={() => outbox.removeMessage(item)}
       />
       <Button label={t('common.edit')} variant="text" onPress={moveToComposer} />
       <Button label={t('common.retry')} variant="text" onPress={retryMessage} />

@@ -1,0 +1,30 @@
+import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import type { Permission, PermissionStatus } from '@/services/permission';
+
+interface PermissionState {
+  status: PermissionStatus;
+  /** Resolves to true if access is granted. */
+  requestAccess(): Promise<boolean>;
+}
+
+/** Rereads the status on every resume, as the user may have changed it in the system's settings. */
+export function usePermission(permission: Permission): PermissionState {
+  const [status, setStatus] = useState<PermissionStatus>('undetermined');
+
+  useEffect(() => {
+    const refreshStatus = () => void permission.getStatus().then(setStatus);
+    refreshStatus();
+    const subscription = AppState.addEventListener('change', refreshStatus);
+    return () => subscription.remove();
+  }, [permission]);
+
+  const requestAccess = useCallback(async () => {
+    const nextStatus = await permission.requestAccess();
+    setStatus(nextStatus);
+    return nextStatus === 'granted';
+  }, [permission]);
+
+  return { status, requestAccess };
+}

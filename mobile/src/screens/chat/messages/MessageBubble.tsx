@@ -1,0 +1,79 @@
+import { setStringAsync as copyToClipboard } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import { readData } from '@/api/client';
+import { toFailure } from '@/api/errors';
+import type { Message } from '@/api/types';
+import { Bubble } from '@/components/Bubble';
+import { ListRow } from '@/components/ListRow';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { useAccountSession } from '@/hooks/useAuth';
+import { useFormat } from '@/hooks/useFormat';
+import { useServices } from '@/services/services';
+import { closeSheet, openSheet, showToast } from '@/stores/overlays';
+
+/** A long press offers to copy the message, or to report a reply. */
+export function MessageBubble({ message }: { message: Message }) {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+
+  function openOptions(): void {
+    haptics.playTap();
+    openSheet(<MessageOptions message={message} />);
+  }
+
+  return (
+    <Pressable
+      onLongPress={openOptions}
+      accessibilityActions={[{ name: 'options', label: t('media.messageOptions') }]}
+      onAccessibilityAction={openOptions}
+    >
+      <Bubble isFromUser={message.role === 'user'} text={message.text} />
+    </Pressable>
+  );
+}
+
+function MessageOptions({ message }: { message: Message }) {
+  const { t } = useTranslation();
+  const { formatFailure } = useFormat();
+  const { api } = useAccountSession();
+
+  async function copyMessage(): Promise<void> {
+    closeSheet();
+    await copyToClipboard(message.text);
+    showToast({ message: t('media.copied') });
+  }
+
+  async function reportReply(): Promise<void> {
+    closeSheet();
+    try {
+      await readData(api.POST('/messages/{id}/flag', { params: { path: { id: message.id } } }));
+      showToast({ message: t('media.reported') });
+    } catch (error) {
+      const action = { label: t('common.retry'), onPress: reportReply };
+      showToast({ message: formatFailure(toFailure(error)), action });
+    }
+  }
+
+  return (
+    <>
+      <Text tone="textMuted" numberOfLines={3}>
+        {message.text}
+      </Text>
+      <Section>
+        <ListRow icon="content-copy" area="water" title={t('media.copy')} onPress={copyMessage} />
+        {message.role !== 'user' && (
+          <ListRow
+            icon="flag-outline"
+            area="workout"
+            title={t('media.report')}
+            subtitle={t('media.reportHelp')}
+            onPress={reportReply}
+          />
+        )}
+      </Section>
+    </>
+  );
+}
