@@ -1,6 +1,7 @@
 import datetime
 from uuid import UUID
 
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped
 
 from app.domain.promises import Mission
@@ -23,8 +24,9 @@ class DailyPromise(SyncedRecord):
 
 class PromiseCheck(SyncedRecord):
     __tablename__ = "promise_checks"
-    __table_args__ = build_sync_indexes("date")
+    __table_args__ = (*build_sync_indexes("date"), Index(None, "user_id", "promise_id", "date"))
 
     promise_id: Mapped[UUID]
     date: Mapped[datetime.date]
     done_at: Mapped[datetime.datetime | None]
+    streak: Mapped[int]

@@ -2,10 +2,10 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from app.models.promises import DailyPromise, PromiseCheck
+from app.models.promises import DailyPromise
 from app.routers.dependencies import Context, DeletionVersion
 from app.schemas.promises import PromiseCheckRead, PromiseCheckWrite, PromiseRead, PromiseWrite
-from app.services import promises
+from app.services import promise_checks, promises
 from app.services.records import delete_record
 
 router = APIRouter(tags=["promises"])
@@ -27,11 +27,13 @@ async def delete_promise(
 async def save_promise_check(
     context: Context, id: UUID, body: PromiseCheckWrite
 ) -> PromiseCheckRead:
-    return PromiseCheckRead.model_validate(await promises.save_promise_check(context, id, body))
+    check = await promise_checks.save_promise_check(context, id, body)
+    return PromiseCheckRead.model_validate(check)
 
 
 @router.delete("/promise-checks/{id}")
 async def delete_promise_check(
     context: Context, id: UUID, version: DeletionVersion = None
 ) -> PromiseCheckRead:
-    return PromiseCheckRead.model_validate(await delete_record(context, PromiseCheck, id, version))
+    check = await promise_checks.delete_promise_check(context, id, version)
+    return PromiseCheckRead.model_validate(check)

@@ -1,18 +1,21 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from app.domain.promises import Mission
 from app.schemas.base import Instant, LocalDate, Name, RecordRead, RecordWrite, WallTime
 
 IsoWeekday = Annotated[int, Field(ge=1, le=7)]
+WeekdaySet = Annotated[
+    list[IsoWeekday], Field(max_length=7), AfterValidator(lambda weekdays: sorted(set(weekdays)))
+]
 
 
 class PromiseWrite(RecordWrite):
     title: Name
     time: WallTime
-    repeat_days: list[IsoWeekday] = Field(max_length=7)
+    repeat_days: WeekdaySet
     """ISO weekdays. Empty means once, on `startDate`."""
     start_date: LocalDate | None = None
     """The first date on which the promise is due. Defaults to the next occurrence of `time`."""
@@ -34,4 +37,5 @@ class PromiseCheckWrite(RecordWrite):
 
 
 class PromiseCheckRead(RecordRead, PromiseCheckWrite):
-    pass
+    streak: int
+    """The number of consecutive due dates that were done, up to this one; 0 if it is not done."""

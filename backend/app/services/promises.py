@@ -1,16 +1,26 @@
+"""Daily promises. Forms, chat and goals all save them here."""
+
 from uuid import UUID
 
-from app.models.promises import DailyPromise, PromiseCheck
-from app.schemas.promises import PromiseCheckWrite, PromiseWrite
+from app.domain.local_time import get_local_datetime
+from app.domain.promises import Mission, compute_default_start_date
+from app.domain.tiers import Feature
+from app.models.promises import DailyPromise
+from app.schemas.promises import PromiseWrite
 from app.services.context import UserContext
-from app.services.records import save_record
+from app.services.records import find_record, save_record
 
 
 async def save_promise(context: UserContext, record_id: UUID, write: PromiseWrite) -> DailyPromise:
-    return await save_record(context, DailyPromise, record_id, write.model_dump())
+    """Choosing a mission needs its tier. Keeping the stored one after a downgrade does not."""
+    stored = await find_record(context, DailyPromise, record_id)
+    stored_mission = stored.mission if stored else Mission.NONE
+    if write.mission not in (Mission.NONE, stored_mission):
+        context.require_feature(Feature.MISSION_ALARMS, write.updated_at)
 
-
-async def save_promise_check(
-    context: UserContext, record_id: UUID, write: PromiseCheckWrite
-) -> PromiseCheck:
-    return await save_record(context, PromiseCheck, record_id, write.model_dump())
+    local_now = get_local_datetime(context.now, context.user.timezone)
+    default_start_date = (
+        stored.start_date if stored else compute_default_start_date(local_now, write.time)
+    )
+    values = write.model_dump() | {"start_date": write.start_date or default_start_date}
+    return await save_record(context, DailyPromise, record_id, values)
