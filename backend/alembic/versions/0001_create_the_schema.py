@@ -493,6 +493,7 @@ def upgrade() -> None:
         sa.Column("promise_id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("streak", sa.Integer(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("revision", sa.BigInteger(), nullable=False),
@@ -503,6 +504,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_promise_checks_user_id_date"), "promise_checks", ["user_id", "date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_promise_checks_user_id_promise_id_date"),
+        "promise_checks",
+        ["user_id", "promise_id", "date"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_promise_checks_user_id_revision"),
@@ -704,6 +711,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_promises_user_id_revision"), table_name="promises")
     op.drop_table("promises")
     op.drop_index(op.f("ix_promise_checks_user_id_revision"), table_name="promise_checks")
+    op.drop_index(op.f("ix_promise_checks_user_id_promise_id_date"), table_name="promise_checks")
     op.drop_index(op.f("ix_promise_checks_user_id_date"), table_name="promise_checks")
     op.drop_table("promise_checks")
     op.drop_table("profiles")
