@@ -8,6 +8,7 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
 from app.config import Settings
+from app.data.foods import load_food_catalog
 from app.db.engine import create_database_engine, create_session_factory
 from app.db.revision_listener import RevisionListener
 from app.integrations.container import Integrations
@@ -25,6 +26,7 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
 
     @asynccontextmanager
     async def lifespan(_: FastAPI) -> AsyncIterator[None]:
+        await asyncio.to_thread(load_food_catalog)
         listener_task = asyncio.create_task(listener.listen_forever())
         yield
         listener_task.cancel()

@@ -1,0 +1,74 @@
+"""Reads the catalog's CSV files. docs/nutrition.md describes their columns."""
+
+import csv
+from collections.abc import Iterator, Mapping
+from pathlib import Path
+
+from app.domain.foods import Food, Portion
+from app.domain.nutrition import Nutrition, sum_nutrition
+from app.domain.preferences import Locale
+
+USDA_PATH = Path(__file__).with_name("usda.csv")
+EVERYDAY_PATH = Path(__file__).with_name("everyday.csv")
+DISHES_PATH = Path(__file__).with_name("dishes.csv")
+
+
+def read_usda_foods() -> dict[str, Food]:
+    return {
+        row["id"]: Food(
+            id=row["id"],
+            names={Locale.EN: [row["description"]]},
+            per_100g=Nutrition(*(float(row[field] or 0) for field in Nutrition._fields)),
+            portions=_parse_portions(row["portions"]),
+        )
+        for row in _read_rows(USDA_PATH)
+    }
+
+
+def read_everyday_foods(usda_foods: Mapping[str, Food]) -> dict[str, Food]:
+    return {
+        row["id"]: Food(
+            id=row["id"],
+            names=_parse_names(row),
+            per_100g=usda_foods[row["usda_id"]].per_100g,
+            portions=_parse_portions(row["portions"]),
+        )
+        for row in _read_rows(EVERYDAY_PATH)
+    }
+
+
+def read_dishes(base_foods: Mapping[str, Food]) -> dict[str, Food]:
+    """Compute each dish from its recipe, which may use `base_foods` and earlier dishes.
+
+    A recipe yields the dish's first portion. Any difference in weight is water.
+    """
+    dishes: dict[str, Food] = {}
+    for row in _read_rows(DISHES_PATH):
+        portions = _parse_portions(row["portions"])
+        total = sum_nutrition(
+            (dishes.get(food_id) or base_foods[food_id]).compute_nutrition(grams)
+            for food_id, grams in _parse_weights(row["recipe"])
+        )
+        per_100g = total.scale_by(100 / portions[0].grams).round_to(1)
+        dishes[row["id"]] = Food(row["id"], _parse_names(row), per_100g, portions)
+    return dishes
+
+
+def _read_rows(path: Path) -> Iterator[dict[str, str]]:
+    with path.open(encoding="utf-8", newline="") as file:
+        yield from csv.DictReader(line for line in file if not line.startswith("#"))
+
+
+def _parse_names(row: Mapping[str, str]) -> dict[Locale, list[str]]:
+    return {locale: row[locale].split("|") for locale in Locale}
+
+
+def _parse_portions(cell: str) -> tuple[Portion, ...]:
+    return tuple(Portion(unit, grams) for unit, grams in _parse_weights(cell))
+
+
+def _parse_weights(cell: str) -> Iterator[tuple[str, float]]:
+    """Parse `name=grams|name=grams`."""
+    for pair in cell.split("|"):
+        name, _, grams = pair.rpartition("=")
+        yield name, float(grams)

@@ -1,0 +1,21 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from app.domain.limits import MAX_NAME_LENGTH
+from app.domain.preferences import Locale
+from app.routers.dependencies import Context
+from app.schemas.foods import FoodRead
+from app.services import foods
+
+router = APIRouter(tags=["catalogs"])
+
+
+@router.get("/foods")
+async def search_foods(
+    context: Context,
+    query: Annotated[str, Query(max_length=MAX_NAME_LENGTH)],
+    locale: Locale | None = None,
+) -> list[FoodRead]:
+    """`query` may be in any language. Names are in `locale`, by default the account's."""
+    return foods.search_foods(query, locale or context.user.locale)

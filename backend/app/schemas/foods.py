@@ -1,0 +1,22 @@
+from pydantic import Field
+
+from app.schemas.base import Schema
+
+
+class PortionRead(Schema):
+    label: str
+    grams: float
+
+
+class FoodRead(Schema):
+    id: str
+    name: str
+    # The alias generator would write "100G".
+    kcal_per_100g: float = Field(alias="kcalPer100g")
+    protein_per_100g: float = Field(alias="proteinPer100g")
+    carbs_per_100g: float = Field(alias="carbsPer100g")
+    fat_per_100g: float = Field(alias="fatPer100g")
+    sugar_per_100g: float = Field(alias="sugarPer100g")
+    fiber_per_100g: float = Field(alias="fiberPer100g")
+    portions: list[PortionRead]
+    """The first is the default."""
