@@ -1,6 +1,8 @@
 """Process-wide settings. Each integration declares its own settings beside its adapter."""
 
-from pydantic import Field, SecretStr
+from typing import TypeVar
+
+from pydantic import Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -18,3 +20,18 @@ class DatabaseSettings(EnvironmentSettings):
 class Settings(DatabaseSettings):
     session_secret: SecretStr = Field(min_length=32)
     public_base_url: str
+
+
+SettingsT = TypeVar("SettingsT", bound=EnvironmentSettings)
+
+
+def load_optional_settings(settings_class: type[SettingsT]) -> SettingsT | None:
+    """Return None if none of the required variables is set. An incomplete set is an error."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        missing_count = sum(detail["type"] == "missing" for detail in error.errors())
+        required_count = sum(field.is_required() for field in settings_class.model_fields.values())
+        if missing_count < required_count:
+            raise
+        return None

@@ -7,6 +7,7 @@ from app.integrations.container import Integrations
 from app.integrations.http_client import create_http_client
 from app.integrations.language_model import ChatCompletionsModel, LanguageModelSettings
 from app.integrations.mail import SmtpMailSender, SmtpSettings
+from app.integrations.platform_clients import create_apple_id_client, create_purchase_verifiers
 from app.logs import configure_logging
 
 configure_logging()
@@ -18,5 +19,7 @@ app = create_app(
         clock=SystemClock(),
         language_model=ChatCompletionsModel(LanguageModelSettings(), http_client),
         mail_sender=SmtpMailSender(SmtpSettings()),
+        apple_identity_verifier=create_apple_id_client(http_client),
+        purchase_verifiers=create_purchase_verifiers(http_client),
     ),
 )

@@ -10,8 +10,10 @@ from fastapi.middleware.cors import CORSMiddleware
 from app.api import create_app
 from app.integrations.container import Integrations
 from dev.config import DevSettings
+from dev.fakes.apple_identity import FakeAppleIdentityVerifier
 from dev.fakes.clock import ShiftableClock
 from dev.fakes.mail import ConsoleMailSender
+from dev.fakes.purchases import create_fake_purchase_verifiers
 from dev.language_model import choose_language_model
 from dev.routes import build_dev_router
 
@@ -29,6 +31,8 @@ def create_dev_app() -> FastAPI:
             clock=clock,
             language_model=choose_language_model(settings),
             mail_sender=mail_sender,
+            apple_identity_verifier=FakeAppleIdentityVerifier(),
+            purchase_verifiers=create_fake_purchase_verifiers(clock),
         ),
     )
     app.include_router(build_dev_router(clock, mail_sender))

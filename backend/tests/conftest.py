@@ -13,7 +13,9 @@ from app.integrations.container import Integrations
 from app.services.context import UserContext, lock_user
 from dev.config import DevSettings
 from dev.database import drop_database, prepare_database, replace_database_name
+from dev.fakes.apple_identity import FakeAppleIdentityVerifier
 from dev.fakes.mail import ConsoleMailSender
+from dev.fakes.purchases import create_fake_purchase_verifiers
 from dev.logins import DevLogin, start_dev_session
 from tests.api_client import ApiClient
 from tests.fakes.clock import ManualClock
@@ -65,8 +67,24 @@ def mail_sender():
 
 
 @pytest.fixture
-def integrations(clock, language_model, mail_sender):
-    return Integrations(clock=clock, language_model=language_model, mail_sender=mail_sender)
+def apple_identity_verifier():
+    return FakeAppleIdentityVerifier()
+
+
+@pytest.fixture
+def purchase_verifiers(clock):
+    return create_fake_purchase_verifiers(clock)
+
+
+@pytest.fixture
+def integrations(clock, language_model, mail_sender, apple_identity_verifier, purchase_verifiers):
+    return Integrations(
+        clock=clock,
+        language_model=language_model,
+        mail_sender=mail_sender,
+        apple_identity_verifier=apple_identity_verifier,
+        purchase_verifiers=purchase_verifiers,
+    )
 
 
 @pytest.fixture

@@ -5,15 +5,23 @@ from fastapi.responses import HTMLResponse
 
 from app.routers.dependencies import AppRuntime, ClientIp, Context, TokenClaims
 from app.schemas.auth import (
+    AppleCredential,
     EmailSignInLink,
     EmailSignInRequest,
     EmailVerification,
     SignInRead,
     TokenRead,
 )
-from app.services import email_sign_in, sessions, sign_in_mail
+from app.services import apple_sign_in, email_sign_in, sessions, sign_in_mail
 
 router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+@router.post("/apple")
+async def verify_apple_credential(
+    runtime: AppRuntime, ip: ClientIp, body: AppleCredential
+) -> SignInRead:
+    return await apple_sign_in.verify_apple_credential(runtime, body, ip)
 
 
 @router.post("/email", status_code=204)

@@ -4,6 +4,7 @@ from app.routers import (
     account,
     activities,
     auth,
+    billing,
     chat,
     cycle,
     entries,
@@ -36,6 +37,7 @@ ROUTERS = [
     profiles.router,
     foods.router,
     activities.router,
+    billing.router,
     auth.router,
     health.router,
 ]

@@ -5,7 +5,7 @@ from pydantic import BeforeValidator, EmailStr, Field
 
 from app.domain.preferences import Locale, Units
 from app.schemas.account import AccountRead, Region
-from app.schemas.base import Schema, Timezone
+from app.schemas.base import OpaqueToken, Schema, Timezone
 
 SIGN_IN_CODE_LENGTH = 6
 
@@ -49,6 +49,13 @@ class EmailSignInLink(EmailSignInRequest):
 class EmailVerification(DeviceDefaults):
     email: EmailAddress
     code: SignInCodeText
+
+
+class AppleCredential(DeviceDefaults):
+    identity_token: OpaqueToken
+    authorization_code: OpaqueToken
+    nonce: OpaqueToken
+    """The random value whose SHA-256 hex digest the app passed to Apple."""
 
 
 class TokenRead(Schema):

@@ -61,6 +61,8 @@ WallTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 Timezone = Annotated[str, Field(max_length=64), AfterValidator(_check_timezone)]
 Name = Annotated[str, Field(min_length=1, max_length=limits.MAX_NAME_LENGTH), STORABLE_TEXT]
 Note = Annotated[str, Field(max_length=limits.MAX_NOTE_LENGTH), STORABLE_TEXT]
+OpaqueToken = Annotated[str, Field(max_length=limits.MAX_BODY_BYTES, pattern=r"^[!-~]+$")]
+"""A credential or a signed payload that an external service has issued."""
 WeightKg = Annotated[float, Field(ge=limits.MIN_WEIGHT_KG, le=limits.MAX_WEIGHT_KG)]
 
 

@@ -1,0 +1,24 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.db.base import Base
+from app.domain.subscriptions import Store
+from app.domain.tiers import Tier
+
+
+class Subscription(Base):
+    """A store's last report on a subscription. The primary key allows it only one owner."""
+
+    __tablename__ = "subscriptions"
+
+    store: Mapped[Store] = mapped_column(primary_key=True)
+    store_id: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    tier: Mapped[Tier]
+    is_trial: Mapped[bool]
+    expires_at: Mapped[datetime]
+    replaced_store_id: Mapped[str | None] = mapped_column(index=True)
+    queried_at: Mapped[datetime]
