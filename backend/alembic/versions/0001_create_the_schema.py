@@ -78,6 +78,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "date", name=op.f("pk_ai_usage")),
     )
     op.create_table(
+        "apple_identities",
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_apple_identities_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("subject", name=op.f("pk_apple_identities")),
+    )
+    op.create_index(
+        op.f("ix_apple_identities_user_id"), "apple_identities", ["user_id"], unique=False
+    )
+    op.create_table(
         "cycle_entries",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -567,6 +580,36 @@ def upgrade() -> None:
         op.f("ix_reports_user_id_revision"), "reports", ["user_id", "revision"], unique=False
     )
     op.create_table(
+        "subscriptions",
+        sa.Column(
+            "store",
+            sa.Enum("app_store", "play_store", name="store", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("store_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "tier",
+            sa.Enum("basic", "pro", "promax", name="tier", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_trial", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("replaced_store_id", sa.Text(), nullable=True),
+        sa.Column("queried_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store", "store_id", name=op.f("pk_subscriptions")),
+    )
+    op.create_index(
+        op.f("ix_subscriptions_replaced_store_id"),
+        "subscriptions",
+        ["replaced_store_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
+    op.create_table(
         "user_sessions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -705,6 +748,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_water_entries_user_id_local_date"), table_name="water_entries")
     op.drop_table("water_entries")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
+    op.drop_index(op.f("ix_subscriptions_replaced_store_id"), table_name="subscriptions")
+    op.drop_table("subscriptions")
     op.drop_index(op.f("ix_reports_user_id_revision"), table_name="reports")
     op.drop_index(op.f("ix_reports_user_id_date"), table_name="reports")
     op.drop_table("reports")
@@ -750,6 +796,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_cycle_entries_user_id_revision"), table_name="cycle_entries")
     op.drop_index(op.f("ix_cycle_entries_user_id_date"), table_name="cycle_entries")
     op.drop_table("cycle_entries")
+    op.drop_index(op.f("ix_apple_identities_user_id"), table_name="apple_identities")
+    op.drop_table("apple_identities")
     op.drop_table("ai_usage")
     op.drop_table("ai_reservations")
     op.drop_table("users")
