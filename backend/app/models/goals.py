@@ -1,7 +1,7 @@
 import datetime
 from uuid import UUID
 
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
 from app.domain.goals import GoalMetric, GoalState
 from app.models.synced import SyncedRecord, build_sync_indexes
@@ -11,7 +11,7 @@ class Goal(SyncedRecord):
     """Goals with the same `set_id` were accepted together and share one recap."""
 
     __tablename__ = "goals"
-    __table_args__ = build_sync_indexes("start_date")
+    __table_args__ = build_sync_indexes("start_date", "set_id", "state")
 
     set_id: Mapped[UUID]
     title: Mapped[str]
@@ -19,6 +19,7 @@ class Goal(SyncedRecord):
     target: Mapped[float]
     start_date: Mapped[datetime.date]
     state: Mapped[GoalState]
+    met_days: Mapped[list[int]] = mapped_column(server_default="[]")
 
 
 class GoalCheckIn(SyncedRecord):

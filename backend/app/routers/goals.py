@@ -2,13 +2,33 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from app.models.goals import Goal, GoalCheckIn
-from app.routers.dependencies import Context, DeletionVersion
-from app.schemas.goals import GoalCheckInRead, GoalCheckInWrite, GoalRead, GoalWrite
-from app.services import goals
+from app.models.goals import GoalCheckIn
+from app.routers.dependencies import AppRuntime, Claims, Context, DeletionVersion
+from app.schemas.chat import ChatResult
+from app.schemas.goals import (
+    GoalCheckInRead,
+    GoalCheckInWrite,
+    GoalProposals,
+    GoalRead,
+    GoalWeek,
+    GoalWrite,
+)
+from app.services import goal_progress, goal_proposals, goal_recap, goals, profiles
 from app.services.records import delete_record
 
 router = APIRouter(tags=["goals"])
+
+
+@router.get("/goals/proposals")
+async def propose_goals(context: Context) -> GoalProposals:
+    profile = await profiles.get_profile(context)
+    body = await profiles.load_body_measurements(context)
+    return await goal_proposals.propose_goals(context, profile, body)
+
+
+@router.get("/goals/progress")
+async def read_goal_progress(context: Context) -> GoalWeek | None:
+    return await goal_progress.find_open_week(context)
 
 
 @router.put("/goals/{id}")
@@ -18,7 +38,17 @@ async def save_goal(context: Context, id: UUID, body: GoalWrite) -> GoalRead:
 
 @router.delete("/goals/{id}")
 async def delete_goal(context: Context, id: UUID, version: DeletionVersion = None) -> GoalRead:
-    return GoalRead.model_validate(await delete_record(context, Goal, id, version))
+    return GoalRead.model_validate(await goals.delete_goal(context, id, version))
+
+
+@router.post("/goal-sets/{id}/recap")
+async def recap_goal_set(runtime: AppRuntime, claims: Claims, id: UUID) -> ChatResult:
+    return await goal_recap.recap_goal_set(runtime, claims.user_id, id)
+
+
+@router.post("/goal-sets/{id}/close")
+async def close_goal_set(context: Context, id: UUID) -> list[GoalRead]:
+    return [GoalRead.model_validate(goal) for goal in await goals.close_goal_set(context, id)]
 
 
 @router.put("/goal-check-ins/{id}")

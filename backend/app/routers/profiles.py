@@ -2,10 +2,26 @@ from fastapi import APIRouter
 
 from app.routers.dependencies import Context
 from app.schemas.account import AccountRead
-from app.schemas.profiles import ProfilePatch
-from app.services import account, profiles
+from app.schemas.profiles import CalorieProposalRead, ProfilePatch, ProfilePreview, ProfileWrite
+from app.services import account, onboarding, profiles
 
 router = APIRouter(prefix="/profile", tags=["account"])
+
+
+@router.put("")
+async def save_profile(context: Context, body: ProfileWrite) -> AccountRead:
+    await onboarding.save_profile(context, body)
+    return await account.read_account(context)
+
+
+@router.post("/preview")
+async def preview_profile(context: Context, body: ProfileWrite) -> ProfilePreview:
+    return await onboarding.preview_profile(context, body)
+
+
+@router.get("/calorie-target")
+async def read_calorie_proposal(context: Context) -> CalorieProposalRead:
+    return await profiles.read_calorie_proposal(context)
 
 
 @router.patch("")

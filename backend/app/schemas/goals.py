@@ -2,21 +2,26 @@ from uuid import UUID
 
 from pydantic import Field
 
-from app.domain.goals import GoalMetric, GoalState
-from app.schemas.base import LocalDate, Name, RecordRead, RecordWrite
+from app.domain.goal_proposals import GoalAdjustment
+from app.domain.goals import MAX_GOALS_PER_SET, GoalMetric, GoalState
+from app.schemas.base import LocalDate, Name, RecordRead, RecordWrite, Schema
 
 
 class GoalWrite(RecordWrite):
     set_id: UUID
+    """Goals that are accepted together share it."""
     title: Name
     metric: GoalMetric
     target: float = Field(ge=0, le=100_000)
-    start_date: LocalDate
-    state: GoalState = GoalState.ACTIVE
 
 
 class GoalRead(RecordRead, GoalWrite):
-    pass
+    start_date: LocalDate
+    """The local date on which the set was accepted."""
+    state: GoalState
+    """`active` or `closed`. `GET /goals/progress` derives `recap_due` from the date."""
+    met_days: list[int]
+    """The day numbers, from 1 to 7, on which the goal was met. Empty until it is closed."""
 
 
 class GoalCheckInWrite(RecordWrite):
@@ -27,3 +32,56 @@ class GoalCheckInWrite(RecordWrite):
 
 class GoalCheckInRead(RecordRead, GoalCheckInWrite):
     pass
+
+
+class GoalDay(Schema):
+    date: LocalDate
+    value: float | None
+    """The day's total of the goal's metric. Null without entries and for a manual goal."""
+    is_target_reached: bool
+    met: bool
+    """The user's check-in if there is one, and otherwise `isTargetReached`."""
+
+
+class GoalProgress(Schema):
+    id: UUID
+    title: str
+    metric: GoalMetric
+    target: float
+    met_day_count: int
+    days: list[GoalDay]
+    """From day 1 to `dayNumber`."""
+
+
+class GoalWeek(Schema):
+    set_id: UUID
+    start_date: LocalDate
+    day_number: int
+    """From 1 to 7. It stays 7 while the recap waits."""
+    state: GoalState
+    goals: list[GoalProgress]
+
+
+class TargetRangeRead(Schema):
+    minimum: int
+    maximum: int
+    step: int
+    display_unit_size: int
+    """The title shows the target divided by this."""
+
+
+class GoalProposal(Schema):
+    title: str
+    metric: GoalMetric
+    target: float
+    title_template: str | None = None
+    """The title with a `{target}` placeholder. Null for a manual goal."""
+    target_range: TargetRangeRead | None = None
+    adjustment: GoalAdjustment | None = None
+    """Null for a goal that the previous week did not have."""
+
+
+class GoalProposals(Schema):
+    proposals: list[GoalProposal] = Field(min_length=1, max_length=MAX_GOALS_PER_SET)
+    catalog: list[GoalProposal]
+    """Every goal that this user can add, at its starting level."""

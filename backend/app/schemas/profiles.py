@@ -2,9 +2,11 @@ from typing import Annotated
 
 from pydantic import Field
 
+from app.domain.calorie_target import CalorieBasis
 from app.domain.fasting import FastPlan
 from app.domain.preferences import ActivityLevel, BodyType, Preference, Sex
 from app.schemas.base import Schema, WallTime, WeightKg
+from app.schemas.goals import GoalProposals
 from app.schemas.patch import OMITTED, Patch
 
 BirthYear = Annotated[int, Field(ge=1900, le=2100)]
@@ -13,6 +15,29 @@ Preferences = Annotated[list[Preference], Field(max_length=len(Preference))]
 CalorieTarget = Annotated[int, Field(ge=800, le=6000)]
 WaterTargetGlasses = Annotated[int, Field(ge=1, le=30)]
 GlassMl = Annotated[int, Field(ge=50, le=1000)]
+
+
+class ProfileWrite(Schema):
+    """The onboarding answers."""
+
+    sex: Sex
+    birth_year: BirthYear
+    height_cm: HeightCm
+    weight_kg: WeightKg
+    goal_weight_kg: WeightKg
+    body_type: BodyType
+    activity_level: ActivityLevel
+    preferences: Preferences
+
+
+class CalorieProposalRead(Schema):
+    calorie_target: int
+    basis: CalorieBasis
+
+
+class ProfilePreview(Schema):
+    calories: CalorieProposalRead
+    goals: GoalProposals
 
 
 class ProfileRead(Schema):
