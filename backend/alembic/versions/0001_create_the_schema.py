@@ -272,6 +272,9 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "met_days", postgresql.JSONB(astext_type=sa.Text()), server_default="[]", nullable=False
+        ),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("revision", sa.BigInteger(), nullable=False),
@@ -283,9 +286,11 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_goals_user_id_revision"), "goals", ["user_id", "revision"], unique=False
     )
+    op.create_index(op.f("ix_goals_user_id_set_id"), "goals", ["user_id", "set_id"], unique=False)
     op.create_index(
         op.f("ix_goals_user_id_start_date"), "goals", ["user_id", "start_date"], unique=False
     )
+    op.create_index(op.f("ix_goals_user_id_state"), "goals", ["user_id", "state"], unique=False)
     op.create_table(
         "health_days",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -775,7 +780,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_health_days_user_id_revision"), table_name="health_days")
     op.drop_index(op.f("ix_health_days_user_id_date"), table_name="health_days")
     op.drop_table("health_days")
+    op.drop_index(op.f("ix_goals_user_id_state"), table_name="goals")
     op.drop_index(op.f("ix_goals_user_id_start_date"), table_name="goals")
+    op.drop_index(op.f("ix_goals_user_id_set_id"), table_name="goals")
     op.drop_index(op.f("ix_goals_user_id_revision"), table_name="goals")
     op.drop_table("goals")
     op.drop_index(op.f("ix_goal_check_ins_user_id_revision"), table_name="goal_check_ins")
