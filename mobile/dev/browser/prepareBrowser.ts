@@ -1,10 +1,23 @@
 import { TextInput } from 'react-native';
 
-/** Makes the browser's text inputs and scrollbars behave as a phone's do. */
+/** Makes the browser's text inputs, scrollbars and switches behave as a phone's do. */
 const PHONE_LIKE_CSS = `
-  input, textarea { outline: none; }
+  input, textarea, select { outline: none; }
   textarea { field-sizing: content; }
   * { scrollbar-width: none; }
+  div:has(> input[role='switch']) {
+    width: 51px !important;
+    height: 31px !important;
+    & > :nth-child(1) { height: 100%; border-radius: 16px !important; }
+    & > :nth-child(2) {
+      width: 27px !important;
+      height: 27px !important;
+      margin: 2px !important;
+      background: white !important;
+      box-shadow: 0 1px 3px rgb(0 0 0 / 25%) !important;
+    }
+    &:has(:checked) > :nth-child(2) { margin-left: -29px !important; }
+  }
 `;
 
 export function prepareBrowser(): void {

@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAuth } from '@/hooks/useAuth';
 import { EmailAddressScreen } from '@/screens/emailSignIn/EmailAddressScreen';
 import { EmailCodeScreen } from '@/screens/emailSignIn/EmailCodeScreen';
+import { LegalScreen } from '@/screens/legal/LegalScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { WelcomeScreen } from '@/screens/welcome/WelcomeScreen';
 
 import type { RootStackParams } from './routes';
@@ -18,6 +20,7 @@ export function RootNavigator() {
       {isSignedIn ? (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Group>
       ) : (
         <Stack.Group>
@@ -30,6 +33,11 @@ export function RootNavigator() {
           />
         </Stack.Group>
       )}
+      <Stack.Screen
+        name="Legal"
+        component={LegalScreen}
+        navigationKey={isSignedIn ? 'signedIn' : 'signedOut'}
+      />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { LegalDocumentName } from '@/screens/legal/documents';
+
 export type TabParams = {
   Chat: undefined;
   Stats: undefined;
@@ -12,6 +14,8 @@ export type RootStackParams = {
   EmailAddress: undefined;
   EmailCode: { email: string; code?: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Settings: undefined;
+  Legal: { document: LegalDocumentName };
   Paywall: undefined;
 };
 

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { IconBadge } from '@/components/IconBadge';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+
+import type { LegalSection } from './documents';
+
+export function LegalSectionCard({ textKey, icon, area, citations }: LegalSection) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Row gap="md">
+        <IconBadge icon={icon} area={area} />
+        <Column grow>
+          <Text variant="heading" role="heading">
+            {t(`${textKey}.title`)}
+          </Text>
+        </Column>
+      </Row>
+      <Text selectable>{t(`${textKey}.body`)}</Text>
+      {citations?.map(({ reference, url }) => (
+        <Touchable key={url} role="link" onPress={() => void Linking.openURL(url)}>
+          <Row gap="md">
+            <Column grow>
+              <Text variant="caption" tone="textMuted">
+                {reference}
+              </Text>
+            </Column>
+            <Icon name="open-in-new" size="sm" tone={area} />
+          </Row>
+        </Touchable>
+      ))}
+    </Card>
+  );
+}

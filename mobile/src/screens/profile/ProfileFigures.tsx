@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import { MetricTile } from '@/components/MetricTile';
+import { Row } from '@/components/Stack';
+import { findLatestWeight } from '@/domain/entries';
+import { summarizeLogging, SUMMARY_DAY_COUNT } from '@/domain/loggingSummary';
+import { useAccount } from '@/hooks/useAccount';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useEntryLists } from '@/hooks/useRecords';
+import { useRemainingAiUses } from '@/hooks/useRemainingAiUses';
+import { useHasSynced } from '@/hooks/useSyncStatus';
+
+/** Shown until the first pull, when a zero could be wrong. */
+const UNKNOWN_VALUE = '–';
+
+export function ProfileFigures() {
+  const { t } = useTranslation();
+  const { formatNumber, formatWeight, formatWeightValue, weightUnit } = useFormat();
+  const { profile, aiUsage } = useAccount((account) => account);
+  const remainingAiUses = useRemainingAiUses();
+  const hasSynced = useHasSynced();
+  const lists = useEntryLists();
+  const { loggedDayCount, workoutCount } = summarizeLogging(lists, useToday());
+  const latestWeight = findLatestWeight(lists.weights);
+  return (
+    <>
+      <Row gap="md" align="stretch">
+        <MetricTile
+          area="goal"
+          icon="calendar-check-outline"
+          label={t('profileTab.loggedDays')}
+          value={hasSynced ? formatNumber(loggedDayCount) : UNKNOWN_VALUE}
+          caption={t('profileTab.ofRecentDays', { dayCount: SUMMARY_DAY_COUNT })}
+        />
+        <MetricTile
+          {...RECORD_APPEARANCES.workouts}
+          label={t('profileTab.workouts')}
+          value={hasSynced ? formatNumber(workoutCount) : UNKNOWN_VALUE}
+          caption={t('profileTab.inRecentDays', { dayCount: SUMMARY_DAY_COUNT })}
+        />
+      </Row>
+      <Row gap="md" align="stretch">
+        {profile && (
+          <MetricTile
+            {...RECORD_APPEARANCES.weights}
+            label={t('profileTab.weight')}
+            value={latestWeight ? formatWeightValue(latestWeight.kg) : UNKNOWN_VALUE}
+            unit={t(`units.${weightUnit.name}`)}
+            caption={t('profileTab.goalWeight', { weight: formatWeight(profile.goalWeightKg) })}
+          />
+        )}
+        <MetricTile
+          area="sleep"
+          icon="creation"
+          label={t('profileTab.aiMessages')}
+          value={formatNumber(remainingAiUses)}
+          caption={t('profileTab.leftToday', { limit: aiUsage.limit })}
+        />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ListRow';
+import { Section } from '@/components/Section';
+
+export function AccountSection() {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('settings.sections.account')}>
+      <ListRow
+        icon="account-outline"
+        area="profile"
+        title={t('settings.details.title')}
+        subtitle={t('settings.details.summary')}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,30 @@
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Column } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useSignOut } from '@/hooks/useSignOut';
+import { spacing } from '@/theme/tokens';
+
+export function SignOutSection() {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+  return (
+    <Column gap="sm" style={styles.section}>
+      <Button
+        label={t('settings.signOut.action')}
+        icon="logout"
+        variant="outlined"
+        tone="text"
+        onPress={signOut}
+      />
+      <Text variant="caption" tone="textMuted" align="center">
+        {t('settings.version', { version: Constants.expoConfig?.version })}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ section: { marginTop: spacing.md } });

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import { Section } from '@/components/Section';
+import { SwitchRow } from '@/components/SwitchRow';
+import { useAccount } from '@/hooks/useAccount';
+import { useWrites } from '@/hooks/useWrites';
+
+export function TrackingSection() {
+  const { t } = useTranslation();
+  const { updateProfile } = useWrites();
+  const isCycleTracked = useAccount((account) => account.profile?.cycleTracking ?? false);
+  return (
+    <Section title={t('settings.sections.tracking')}>
+      <SwitchRow
+        {...RECORD_APPEARANCES.cycleDays}
+        title={t('settings.cycle.title')}
+        subtitle={t('settings.cycle.subtitle')}
+        value={isCycleTracked}
+        onChange={(cycleTracking) => updateProfile({ cycleTracking })}
+      />
+    </Section>
+  );
+}
