@@ -65,7 +65,7 @@ function Sheet({
   }, [id, isClosing]);
 
   return (
-    <View role="dialog" aria-modal style={[StyleSheet.absoluteFill, isClosing && styles.inert]}>
+    <View role="dialog" style={[StyleSheet.absoluteFill, isClosing && styles.inert]}>
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <Backdrop onPress={requestClose} />
       </Animated.View>
