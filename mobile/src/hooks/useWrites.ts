@@ -50,6 +50,7 @@ export function useWrites() {
     saveRecord,
     deleteRecord,
     reportOutcome,
+    offerUndo,
 
     async createWithUndo<C extends WritableCollection>(
       collection: C,

@@ -1,8 +1,10 @@
 export { chat } from './messages/chat';
 export { common } from './messages/common';
 export { consent } from './messages/consent';
+export { cycle } from './messages/cycle';
 export { entries } from './messages/entries';
 export { errors } from './messages/errors';
+export { fasting } from './messages/fasting';
 export { foods } from './messages/foods';
 export { legal } from './messages/legal';
 export { media } from './messages/media';

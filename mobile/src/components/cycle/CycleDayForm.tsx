@@ -1,0 +1,106 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { bounds } from '@/api/generated/bounds';
+import { FLOWS } from '@/domain/cycle';
+import type { LocalDate } from '@/domain/dates';
+import { deriveDailyId } from '@/domain/records';
+import { useAccount } from '@/hooks/useAccount';
+import { useToday } from '@/hooks/useClock';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFormat } from '@/hooks/useFormat';
+import { useRecords } from '@/hooks/useRecords';
+import { useWrites } from '@/hooks/useWrites';
+import { closeSheet } from '@/stores/overlays';
+import { spacing } from '@/theme/tokens';
+
+import { Button } from '../Button';
+import { FlowField } from './FlowField';
+import { DeleteRecordButton } from '../entries/DeleteRecordButton';
+import { RECORD_APPEARANCES } from '../entries/recordAppearances';
+import { FormTextField } from '../fields/FormTextField';
+import { LocalDateField } from '../fields/LocalDateField';
+import { SheetTitle } from '../overlays/SheetTitle';
+
+const NOTE_BOUNDS = bounds.CycleDayWrite.note;
+
+/** Edits the record of `date`, or creates one if that date has none. */
+export function CycleDayForm(props: { date: LocalDate }) {
+  const { t } = useTranslation();
+  const { formatRelativeDate } = useFormat();
+  const { saveRecord, createWithUndo } = useWrites();
+  const today = useToday();
+  const userId = useAccount((account) => account.id);
+  const days = useRecords('cycleDays');
+  const findDay = (date: LocalDate) => days.find((day) => day.date === date);
+  const [editedDay] = useState(() => findDay(props.date));
+
+  const schema = z.object({
+    date: z.string().refine((date) => date <= today, t('cycle.form.futureDate')),
+    flow: z.enum(FLOWS),
+    note: z.string().trim().max(NOTE_BOUNDS.maxLength, t('validation.tooLong', NOTE_BOUNDS)),
+  });
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      date: props.date,
+      flow: editedDay?.flow ?? 'medium',
+      note: editedDay?.note ?? '',
+    },
+  });
+  const dateInput = useController({ control, name: 'date' });
+  const flowInput = useController({ control, name: 'flow' });
+  useDiscardGuard(formState.isDirty);
+
+  const saveDay = handleSubmit(async ({ date, flow, note }) => {
+    const storedDay = findDay(date);
+    // A date picked in the form can have a note that the form never showed.
+    const unseenNote = editedDay ? null : (storedDay?.note ?? null);
+    const fields = {
+      id: deriveDailyId(userId, 'cycleDays', date),
+      date,
+      flow,
+      note: note || unseenNote,
+      isCycleExcluded: storedDay?.isCycleExcluded ?? false,
+    };
+    const message = t('entries.added', { name: formatRelativeDate(date, today) });
+    const isSaved = storedDay
+      ? await saveRecord('cycleDays', fields)
+      : await createWithUndo('cycleDays', fields, message);
+    if (isSaved) closeSheet();
+  });
+
+  return (
+    <>
+      <SheetTitle
+        title={editedDay ? formatRelativeDate(editedDay.date, today) : t('cycle.logPeriod')}
+        badge={RECORD_APPEARANCES.cycleDays}
+        accessory={editedDay && <DeleteRecordButton collection="cycleDays" record={editedDay} />}
+      />
+      <FlowField value={flowInput.field.value} onChange={flowInput.field.onChange} />
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('cycle.form.note')}
+        placeholder={t('cycle.form.notePlaceholder')}
+        multiline
+        style={styles.note}
+      />
+      {!editedDay && (
+        <LocalDateField
+          label={t('common.date')}
+          value={dateInput.field.value}
+          error={dateInput.fieldState.error?.message}
+          onChange={dateInput.field.onChange}
+        />
+      )}
+      <Button label={t('common.save')} tone="cycle" onPress={saveDay} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ note: { paddingVertical: spacing.md } });

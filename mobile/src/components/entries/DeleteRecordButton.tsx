@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import type { RecordFields } from '@/domain/records';
+import { useWrites } from '@/hooks/useWrites';
+import { closeSheet } from '@/stores/overlays';
+import type { WritableCollection } from '@/sync/writes';
+
+import { IconButton } from '../IconButton';
+
+/** Deletes the record that a sheet edits, closes the sheet and offers Undo. */
+export function DeleteRecordButton<C extends WritableCollection>(props: {
+  collection: C;
+  record: RecordFields<C>;
+}) {
+  const { t } = useTranslation();
+  const { deleteWithUndo } = useWrites();
+
+  async function deleteRecord(): Promise<void> {
+    if (await deleteWithUndo(props.collection, props.record)) closeSheet();
+  }
+
+  return (
+    <IconButton
+      icon="trash-can-outline"
+      label={t('common.delete')}
+      tone="danger"
+      onPress={deleteRecord}
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
+import { FAST_PLANS, type FastPlan } from '@/domain/fasting';
+
+import { SegmentedControl } from '../SegmentedControl';
+
+const OPTIONS = FAST_PLANS.map((plan) => ({ value: plan, label: plan }));
+
+export function PlanControl(props: { value: FastPlan; onChange(plan: FastPlan): void }) {
+  const { t } = useTranslation();
+  return <SegmentedControl label={t('fasting.plan')} options={OPTIONS} {...props} />;
+}

@@ -1,0 +1,98 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { addDays } from 'date-fns/addDays';
+import { subHours } from 'date-fns/subHours';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { countDaysBetween, toZonedDate, type LocalDate } from '@/domain/dates';
+import {
+  buildFastFields,
+  doFastsOverlap,
+  FAST_PLANS,
+  FASTING_HOURS,
+  type Fast,
+  type FastFields,
+  type FastPlan,
+} from '@/domain/fasting';
+import { useAccount } from '@/hooks/useAccount';
+import { useToday } from '@/hooks/useClock';
+import { useFastingPlan } from '@/hooks/useFasting';
+import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { useRecords } from '@/hooks/useRecords';
+import { useServices } from '@/services/services';
+
+export type FastFormProps =
+  | { action: 'start' }
+  | { action: 'add'; endDate: LocalDate }
+  | { action: 'end' | 'edit'; fast: Fast };
+
+export interface FastFormValues {
+  plan: FastPlan;
+  startAt: Date;
+  endAt: Date | null;
+}
+
+function useInitialValues(props: FastFormProps): FastFormValues {
+  const { clock } = useServices();
+  const today = useToday();
+  const plan = useFastingPlan();
+  const timezone = useAccount((account) => account.timezone);
+  const [now] = useState(() => clock.getTime());
+
+  if (props.action === 'start') return { plan, startAt: now, endAt: null };
+  if (props.action === 'add') {
+    const dayOffset = countDaysBetween(today, props.endDate);
+    const endAt = new Date(addDays(toZonedDate(now, timezone), dayOffset).getTime());
+    return { plan, startAt: subHours(endAt, FASTING_HOURS[plan]), endAt };
+  }
+  const { fast } = props;
+  const storedEnd = fast.endAt ? new Date(fast.endAt) : null;
+  const endAt = props.action === 'end' ? now : storedEnd;
+  return { plan: fast.plan, startAt: new Date(fast.startAt), endAt };
+}
+
+/** The form's state and validation. `toFields` turns its values into the record to save. */
+export function useFastForm(props: FastFormProps) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const { buildPastTimeSchema } = useFieldSchemas();
+  const fasts = useRecords('fasts');
+  const currentTimezone = useAccount((account) => account.timezone);
+  const timezone = props.action === 'edit' ? props.fast.timezone : currentTimezone;
+  // The id is fixed when the form opens, so a double tap writes one fast.
+  const [id] = useState(() => ('fast' in props ? props.fast.id : device.createUuid()));
+
+  function toFields({ plan, startAt, endAt }: FastFormValues): FastFields {
+    const times = { startAt: startAt.toISOString(), endAt: endAt && endAt.toISOString() };
+    return buildFastFields({ id, plan, timezone, ...times });
+  }
+
+  function hasOverlap(values: FastFormValues): boolean {
+    const fields = toFields(values);
+    // Two active fasts exist only until sync settles them, and must not block ending the earlier.
+    const otherFasts = fasts.filter(
+      (fast) => fast.id !== id && (props.action !== 'end' || fast.endAt !== null),
+    );
+    return otherFasts.some((fast) => doFastsOverlap(fast, fields));
+  }
+
+  const schema = z
+    .object({
+      plan: z.enum(FAST_PLANS),
+      startAt: buildPastTimeSchema(),
+      endAt: buildPastTimeSchema().nullable(),
+    })
+    .refine(({ startAt, endAt }) => endAt === null || endAt > startAt, {
+      path: ['endAt'],
+      message: t('fasting.form.endBeforeStart'),
+    })
+    .refine((values) => !hasOverlap(values), {
+      path: ['startAt'],
+      message: t('errors.fast_overlaps'),
+    });
+
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: useInitialValues(props) });
+  return { form, timezone, toFields };
+}

@@ -1,0 +1,39 @@
+import { daysInWeek } from 'date-fns/constants';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { useTranslation } from 'react-i18next';
+
+import { countDaysBetween, getLocalDate, type LocalDate } from '@/domain/dates';
+import type { EndedFast } from '@/domain/fasting';
+import { useAccount } from '@/hooks/useAccount';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+
+import { joinDetails } from '../entries/useEntrySummary';
+
+export function useFastFormat() {
+  const { t } = useTranslation();
+  const { formatDate, formatDuration, formatTime } = useFormat();
+  const today = useToday();
+  const timezone = useAccount((account) => account.timezone);
+
+  /** Within a week of today, the weekday alone names a date. */
+  function formatDay(date: LocalDate, weekday: 'short' | 'long'): string {
+    if (date === today) return t('common.today');
+    const isWithinWeek = Math.abs(countDaysBetween(date, today)) < daysInWeek;
+    return formatDate(date, isWithinWeek ? { weekday } : undefined);
+  }
+
+  return {
+    formatDay,
+
+    formatDayAndTime: (instant: Date | string) =>
+      `${formatDay(getLocalDate(instant, timezone), 'short')} ${formatTime(instant)}`,
+
+    /** Rounds down, so that a fast that ended seconds early never shows its plan's full hours. */
+    formatResult: ({ startAt, endAt, state }: Pick<EndedFast, 'startAt' | 'endAt' | 'state'>) =>
+      joinDetails([
+        formatDuration(differenceInMinutes(endAt, startAt)),
+        t(`fasting.states.${state}`),
+      ]),
+  };
+}
