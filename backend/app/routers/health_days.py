@@ -13,7 +13,13 @@ router = APIRouter(tags=["health days"])
 
 @router.put("/health-days/{id}")
 async def save_health_day(context: Context, id: UUID, body: HealthDayWrite) -> HealthDayRead:
-    return HealthDayRead.model_validate(await health_days.save_health_day(context, id, body))
+    """A date has one record, so the stored id is always the one derived from `date`."""
+    return HealthDayRead.model_validate(await health_days.save_health_day(context, body))
+
+
+@router.delete("/health-days", status_code=204)
+async def delete_all_health_days(context: Context) -> None:
+    await health_days.delete_all_health_days(context)
 
 
 @router.delete("/health-days/{id}")

@@ -18,12 +18,14 @@ from app.routers import (
     profiles,
     promises,
     reports,
+    stats,
     sync,
 )
 
 ROUTERS = [
     entries.router,
     sync.router,
+    stats.router,
     chat.router,
     photos.router,
     fasts.router,

@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from app.domain.records import Collection, compute_next_version, derive_daily_id
+from app.domain.records import compute_next_version
 from app.schemas.health_days import HealthDayWrite
 from app.services.context import UserContext
 from app.services.health_days import save_health_day
@@ -17,7 +17,6 @@ async def seed_health_days(context: UserContext) -> None:
 
 
 async def _save_day(context: UserContext, day: date, steps: int, sleep_min: int) -> None:
-    record_id = derive_daily_id(context.user.id, Collection.HEALTH_DAYS, day)
     version = compute_next_version(context.now)
     write = HealthDayWrite(date=day, steps=steps, sleep_min=sleep_min, updated_at=version)
-    await save_health_day(context, record_id, write)
+    await save_health_day(context, write)
