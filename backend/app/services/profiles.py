@@ -6,6 +6,7 @@ from app.domain.targets import Targets
 from app.models.profiles import Profile
 from app.schemas.profiles import CalorieProposalRead, ProfilePatch, ProfileWrite
 from app.services.context import UserContext
+from app.services.cycle import record_pause_change
 from app.services.entries import find_latest_weight_kg
 from app.services.records import advance_revision
 from app.services.targets import get_targets, save_targets
@@ -63,8 +64,11 @@ async def update_profile(context: UserContext, patch: ProfilePatch) -> None:
     if "birth_year" in changes:
         require_adult(context, patch.birth_year)
     target_changes = {name: changes.pop(name) for name in TARGET_FIELD_NAMES & changes.keys()}
+    were_predictions_paused = profile.cycle_predictions_paused
     for name, value in changes.items():
         setattr(profile, name, value)
+    if profile.cycle_predictions_paused != were_predictions_paused:
+        await record_pause_change(context, is_paused=profile.cycle_predictions_paused)
     if target_changes:
         current_targets = await get_targets(context, context.today)
         await save_targets(context, replace(current_targets, **target_changes))
