@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Failure } from '@/api/errors';
 import { shiftDate, toCalendarDate, type LocalDate } from '@/domain/dates';
+import { convertToFeetAndInches } from '@/domain/height';
 import type { NumberRule } from '@/domain/numbers';
 import {
   convertFromMetric,
@@ -48,7 +49,7 @@ export function createFormatter(t: TFunction, settings: DeviceSettings) {
     return getNumberFormat({ maximumFractionDigits, useGrouping: false }).format(value);
   }
 
-  function appendUnit(value: string, unit: DisplayUnit['name'] | 'kcal' | 'g'): string {
+  function appendUnit(value: string, unit: DisplayUnit['name'] | 'kcal' | 'g' | 'cm'): string {
     return t('units.quantity', { value, unit: t(`units.${unit}`) });
   }
 
@@ -72,6 +73,10 @@ export function createFormatter(t: TFunction, settings: DeviceSettings) {
     formatKcal: (kcal: number) => appendUnit(formatNumber(kcal), 'kcal'),
     formatGrams: (grams: number) => appendUnit(formatNumber(grams), 'g'),
     formatWeight: (kg: number) => appendUnit(formatWeightValue(kg), weightUnit.name),
+    formatHeight: (cm: number) =>
+      settings.units === 'metric'
+        ? appendUnit(formatInputNumber(cm), 'cm')
+        : t('units.feetAndInches', { ...convertToFeetAndInches(cm) }),
     formatDistance: (km: number) =>
       appendUnit(formatInputNumber(convertFromMetric(km, distanceUnit), 2), distanceUnit.name),
     formatVolume: (ml: number) =>

@@ -11,6 +11,12 @@ import { IconButton } from '../IconButton';
 import { Row } from '../Stack';
 import { TextField } from './TextField';
 
+export const largeInputStyle = {
+  minHeight: sizes.badge.lg,
+  fontFamily: typography.metric.fontFamily,
+  fontSize: typography.title.fontSize,
+};
+
 interface StepperProps {
   rule: NumberFieldRule;
   step: number;
@@ -44,7 +50,7 @@ export function Stepper({ rule, step, startValue, value, error, onChange }: Step
       onChangeText={onChange}
       inputMode={rule.isInteger ? 'numeric' : 'decimal'}
       selectTextOnFocus
-      style={styles.input}
+      style={largeInputStyle}
       accessory={
         <Row gap="sm" style={styles.buttons}>
           <IconButton
@@ -64,10 +70,5 @@ export function Stepper({ rule, step, startValue, value, error, onChange }: Step
 }
 
 const styles = StyleSheet.create({
-  input: {
-    minHeight: sizes.badge.lg,
-    fontFamily: typography.metric.fontFamily,
-    fontSize: typography.title.fontSize,
-  },
   buttons: { marginLeft: spacing.md },
 });

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+
+import { Row } from '../Stack';
+import { BodyFigure } from './BodyFigure';
+import { ChoiceCard } from './ChoiceCard';
+import type { ChoiceProps } from './choiceProps';
+
+const BODY_TYPES = ['slim', 'average', 'athletic', 'full'] as const;
+
+export function BodyTypeChoice({ value, onChange }: ChoiceProps<Schemas['BodyType']>) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="md" align="stretch" wrap role="radiogroup" aria-label={t('profile.fields.bodyType')}>
+      {BODY_TYPES.map((bodyType) => (
+        <ChoiceCard
+          key={bodyType}
+          role="radio"
+          layout="tile"
+          area="coach"
+          picture={<BodyFigure bodyType={bodyType} />}
+          label={t(`profile.bodyType.${bodyType}`)}
+          isSelected={bodyType === value}
+          onPress={() => onChange(bodyType)}
+        />
+      ))}
+    </Row>
+  );
+}

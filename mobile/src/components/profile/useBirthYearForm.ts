@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { bounds } from '@/api/generated/bounds';
+import { toCalendarDate } from '@/domain/dates';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+
+import { useStepperForm, type ProfileForm } from './useStepperForm';
+
+const MIN_AGE_YEARS = 18;
+const STEPPER_START_AGE_YEARS = 30;
+
+export function useBirthYearForm(
+  birthYear: number | undefined,
+  onSubmit: (birthYear: number) => unknown,
+): ProfileForm {
+  const { t } = useTranslation();
+  const { formatInputNumber } = useFormat();
+  const currentYear = toCalendarDate(useToday()).getFullYear();
+  return useStepperForm({
+    rule: {
+      minimum: bounds.ProfileWrite.birthYear.minimum,
+      maximum: currentYear,
+      isInteger: true,
+      label: t('profile.fields.birthYear'),
+    },
+    refinement: z
+      .number()
+      .max(currentYear - MIN_AGE_YEARS, t('profile.adultsOnly', { age: MIN_AGE_YEARS })),
+    step: 1,
+    startValue: currentYear - STEPPER_START_AGE_YEARS,
+    initialText: formatInputNumber(birthYear),
+    onSubmit,
+  });
+}

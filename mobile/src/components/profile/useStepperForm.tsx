@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import {
+  useController,
+  useForm,
+  type FieldValues,
+  type UseFormHandleSubmit,
+} from 'react-hook-form';
+import { z } from 'zod';
+
+import { useFieldSchemas, type NumberFieldRule } from '@/hooks/useFieldSchemas';
+
+import { Stepper } from '../fields/Stepper';
+
+/** Fields whose buttons belong to the caller: a page's footer, or a sheet. */
+export interface ProfileForm {
+  fields: ReactElement;
+  isDirty: boolean;
+  /** Passes valid input to `onSubmit` and resolves to true, or shows the error. */
+  submit(): Promise<boolean>;
+}
+
+interface StepperFormOptions {
+  rule: NumberFieldRule;
+  step: number;
+  startValue: number;
+  initialText: string;
+  /** A further check of a number that is within `rule`. */
+  refinement?: z.ZodNumber;
+  onSubmit(value: number): unknown;
+}
+
+export async function submitForm<Input extends FieldValues, Output>(
+  handleSubmit: UseFormHandleSubmit<Input, Output>,
+  onValid: (values: Output) => unknown,
+): Promise<boolean> {
+  let isValid = true;
+  await handleSubmit(onValid, () => (isValid = false))();
+  return isValid;
+}
+
+export function useStepperForm(options: StepperFormOptions): ProfileForm {
+  const { rule, refinement = z.number() } = options;
+  const { buildNumberSchema } = useFieldSchemas();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(z.object({ value: buildNumberSchema(rule).pipe(refinement) })),
+    defaultValues: { value: options.initialText },
+  });
+  const { field, fieldState } = useController({ control, name: 'value' });
+  return {
+    fields: (
+      <Stepper
+        rule={rule}
+        step={options.step}
+        startValue={options.startValue}
+        value={field.value}
+        error={fieldState.error?.message}
+        onChange={field.onChange}
+      />
+    ),
+    isDirty: fieldState.isDirty,
+    submit: () => submitForm(handleSubmit, ({ value }) => options.onSubmit(value)),
+  };
+}

@@ -1,0 +1,29 @@
+import { bounds } from '@/api/generated/bounds';
+import { convertFromMetric } from '@/domain/units';
+import { DEFAULT_BODY_WEIGHT_KG } from '@/domain/workoutEnergy';
+import { useFormat } from '@/hooks/useFormat';
+import { useMeasureField } from '@/hooks/useMeasureField';
+
+import { useStepperForm, type ProfileForm } from './useStepperForm';
+
+export function useWeightForm(
+  label: string,
+  weightKg: number | undefined,
+  onSubmit: (weightKg: number) => unknown,
+): ProfileForm {
+  const { weightUnit } = useFormat();
+  const { rule, initialText, toMetric } = useMeasureField({
+    label,
+    unit: weightUnit,
+    metricRange: bounds.ProfileWrite.weightKg,
+    metricValue: weightKg,
+    fractionDigits: 1,
+  });
+  return useStepperForm({
+    rule,
+    step: 0.5,
+    startValue: Math.round(convertFromMetric(DEFAULT_BODY_WEIGHT_KG, weightUnit)),
+    initialText,
+    onSubmit: (weight) => onSubmit(toMetric(weight)),
+  });
+}
