@@ -2,7 +2,7 @@
 
 from typing import TypeVar
 
-from pydantic import Field, SecretStr, ValidationError
+from pydantic import AliasChoices, Field, NameEmail, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -20,6 +20,9 @@ class DatabaseSettings(EnvironmentSettings):
 class Settings(DatabaseSettings):
     session_secret: SecretStr = Field(min_length=32)
     public_base_url: str
+    support_email: NameEmail | None = Field(
+        default=None, validation_alias=AliasChoices("support_email", "smtp_sender")
+    )
 
 
 SettingsT = TypeVar("SettingsT", bound=EnvironmentSettings)

@@ -2,6 +2,7 @@
 
 from app.routers import (
     account,
+    account_data,
     activities,
     auth,
     billing,
@@ -36,6 +37,7 @@ ROUTERS = [
     memories.router,
     reports.router,
     account.router,
+    account_data.router,
     profiles.router,
     foods.router,
     activities.router,

@@ -1,0 +1,35 @@
+"""Account deletion, and the public page that explains it."""
+
+from uuid import UUID
+
+from pydantic import NameEmail
+from sqlalchemy import delete
+
+from app.domain.preferences import Locale
+from app.locales.account_deletion import DELETION_PAGE_TEXTS
+from app.models.auth import SignInCode
+from app.services.apple_sign_in import revoke_apple_access
+from app.services.context import UserContext, lock_user
+from app.services.records import advance_revision
+from app.services.runtime import Runtime
+from app.services.templates import render_template
+
+
+async def delete_account(runtime: Runtime, user_id: UUID) -> None:
+    """Delete the user row. Foreign keys cascade to every user-owned table, sessions included."""
+    await revoke_apple_access(runtime, user_id)
+    async with runtime.session_factory.begin() as session:
+        user = await lock_user(session, user_id)
+        # The new revision makes connected devices pull at once, and receive a 401.
+        await advance_revision(UserContext(session, user, runtime.integrations.clock.get_time()))
+        await session.execute(delete(SignInCode).where(SignInCode.email == user.email))
+        await session.delete(user)
+
+
+def render_deletion_page(locale: Locale, support_email: NameEmail | None) -> str:
+    return render_template(
+        "account_deletion.html",
+        locale=locale,
+        texts_by_locale=DELETION_PAGE_TEXTS,
+        support_email=support_email,
+    )
