@@ -68,5 +68,5 @@ export const shadows = {
 
 /** The unfilled part of a bar or segmented control. Translucent, so that it suits any fill. */
 export function getTrackColor(colors: Colors): string {
-  return withOpacity(colors.text, 0.08);
+  return withOpacity(colors.textMuted, 0.08);
 }

@@ -1,0 +1,158 @@
+import { createApiClient } from '@/api/client';
+import { systemClock } from '@/services/clock';
+import { buildErrorResponse, InMemoryApi } from '@dev/fakes/inMemoryApi';
+import { buildAccount, buildMeal, buildWater, buildWeight } from '@test/builders';
+import { MemoryStorage } from '@test/memoryStorage';
+
+import { createRecordWriter } from './recordWriter';
+import { openReplica } from './replica';
+
+let server: InMemoryApi;
+let storage: MemoryStorage;
+
+beforeEach(() => {
+  server = new InMemoryApi(buildAccount());
+  storage = new MemoryStorage();
+});
+
+async function startApp() {
+  const replica = await openReplica({ api: createApiClient(server), storage, clock: systemClock });
+  await replica.synchronize();
+  return {
+    ...createRecordWriter(replica, systemClock),
+    synchronize: replica.synchronize,
+    getRecords: () => replica.store.getState().records,
+    getQueue: () => replica.writeQueue.store.getState().items,
+  };
+}
+
+function refuseMeals() {
+  server.setRoute('PUT /entries/meals/{id}', () => buildErrorResponse(422, 'date_in_future'));
+}
+
+test('a cold start without a network shows the stored copy', async () => {
+  const water = server.storeRecord('water', buildWater());
+  await startApp();
+  server.isReachable = false;
+
+  expect((await startApp()).getRecords().water).toEqual({ [water.id]: water });
+});
+
+test('a queued write is retried by itself', async () => {
+  const app = await startApp();
+  server.isReachable = false;
+  await app.saveRecord('water', buildWater());
+  await jest.advanceTimersByTimeAsync(0);
+
+  server.isReachable = true;
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(server.listRecords('water')).toHaveLength(1);
+});
+
+test('a pull does not overwrite a rejected write', async () => {
+  const meal = buildMeal({ kcal: 100 });
+  const app = await startApp();
+  refuseMeals();
+  await app.saveRecord('meals', { ...meal, kcal: 200 });
+
+  server.storeRecord('meals', meal);
+  await app.synchronize();
+
+  expect(app.getRecords().meals[meal.id]?.kcal).toBe(200);
+});
+
+test('a rejected write does not block later writes', async () => {
+  const app = await startApp();
+  refuseMeals();
+
+  await app.saveRecord('meals', buildMeal());
+  await app.saveRecord('water', buildWater());
+  await app.synchronize();
+
+  expect(server.listRecords('water')).toHaveLength(1);
+  expect(app.getQueue()).toMatchObject([{ rejection: { code: 'date_in_future' } }]);
+});
+
+test('deleting a rejected record clears its rejection', async () => {
+  const meal = buildMeal();
+  const app = await startApp();
+  refuseMeals();
+  await app.saveRecord('meals', meal);
+  await app.synchronize();
+
+  await app.deleteRecord('meals', meal);
+  await app.synchronize();
+
+  expect(app.getQueue()).toEqual([]);
+});
+
+test("a proxy's error page leaves a write pending", async () => {
+  const app = await startApp();
+  server.setRoute(
+    'PUT /entries/water/{id}',
+    () => new Response('<h1>Blocked</h1>', { status: 403 }),
+  );
+
+  await app.saveRecord('water', buildWater());
+  await app.synchronize();
+
+  expect(app.getQueue()).toMatchObject([{ rejection: null }]);
+});
+
+test('a write that cannot be stored is refused and not shown', async () => {
+  const app = await startApp();
+  storage.isFull = true;
+
+  await expect(app.saveRecord('water', buildWater())).rejects.toMatchObject({
+    code: 'storage_unavailable',
+  });
+  expect(app.getRecords().water).toEqual({});
+});
+
+test('changes pulled while storage was full are pulled again after a restart', async () => {
+  const app = await startApp();
+  storage.isFull = true;
+  const water = server.storeRecord('water', buildWater());
+  await app.synchronize();
+
+  storage.isFull = false;
+
+  expect((await startApp()).getRecords().water).toEqual({ [water.id]: water });
+});
+
+test.each(['copy.water', 'copy.header'])('a corrupt %s is rebuilt from the server', async (key) => {
+  const water = server.storeRecord('water', buildWater());
+  await startApp();
+
+  storage.values.set(key, '[{"id": ');
+
+  expect((await startApp()).getRecords().water).toEqual({ [water.id]: water });
+});
+
+test('one corrupt queue item does not lose the others', async () => {
+  const app = await startApp();
+  server.isReachable = false;
+  await app.saveRecord('water', buildWater({ glasses: 1 }));
+  await app.saveRecord('water', buildWater({ glasses: 2 }));
+  await app.synchronize();
+
+  storage.values.set('writes.1', '\u0000');
+  server.isReachable = true;
+  await startApp();
+
+  expect(server.listRecords('water')).toMatchObject([{ glasses: 2 }]);
+});
+
+test('a restart keeps only the latest weight from before the last 30 days', async () => {
+  const oldDay = { at: '2026-06-01T12:00:00.000Z', localDate: '2026-06-01' };
+  const olderDay = { at: '2026-05-01T12:00:00.000Z', localDate: '2026-05-01' };
+  server.storeRecord('water', buildWater(oldDay));
+  server.storeRecord('weights', buildWeight(olderDay));
+  const latestWeight = server.storeRecord('weights', buildWeight(oldDay));
+  await startApp();
+
+  const { water, weights } = (await startApp()).getRecords();
+
+  expect({ ...water, ...weights }).toEqual({ [latestWeight.id]: latestWeight });
+});
