@@ -1,6 +1,8 @@
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { Services } from '@/services/services';
 
+import { FakeAppleSignIn, FakeAppleSignInButton } from './appleSignIn';
+import { FakeBilling } from './billing';
 import { createShiftableClock } from './clock';
 import { silentHaptics } from './haptics';
 import { createFakePhotos } from './photos';
@@ -11,6 +13,9 @@ import { createPlainTokenStorage } from './tokenStorage';
 export function createFakeServices(storage: KeyValueStorage) {
   const clock = createShiftableClock();
   return {
+    appleSignIn: new FakeAppleSignIn(),
+    AppleSignInButton: FakeAppleSignInButton,
+    billing: new FakeBilling(storage, clock),
     clock,
     haptics: silentHaptics,
     photos: createFakePhotos(),

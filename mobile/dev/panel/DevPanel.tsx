@@ -7,6 +7,7 @@ import { LoginSection } from './LoginSection';
 import { MediaPermissionSection } from './MediaPermissionSection';
 import type { PanelProps } from './PanelSection';
 import { SignInCodeSection } from './SignInCodeSection';
+import { StoreSection } from './StoreSection';
 
 export function DevPanel(props: PanelProps) {
   return (
@@ -15,6 +16,7 @@ export function DevPanel(props: PanelProps) {
       <SignInCodeSection {...props} />
       <LoginSection {...props} />
       <ClockSection {...props} />
+      <StoreSection {...props} />
       <MediaPermissionSection {...props} />
     </ScrollView>
   );

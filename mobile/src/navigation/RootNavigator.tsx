@@ -4,6 +4,7 @@ import { useAuth } from '@/hooks/useAuth';
 import { EmailAddressScreen } from '@/screens/emailSignIn/EmailAddressScreen';
 import { EmailCodeScreen } from '@/screens/emailSignIn/EmailCodeScreen';
 import { LegalScreen } from '@/screens/legal/LegalScreen';
+import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { WelcomeScreen } from '@/screens/welcome/WelcomeScreen';
 
@@ -20,6 +21,11 @@ export function RootNavigator() {
       {isSignedIn ? (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen
+            name="Paywall"
+            component={PaywallScreen}
+            options={{ animation: 'slide_from_bottom' }}
+          />
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Group>
       ) : (

@@ -1,3 +1,7 @@
+import { Platform } from 'react-native';
+
+import { nativeAppleSignIn } from './appleSignIn';
+import { NativeAppleSignInButton } from './AppleSignInButton';
 import { systemClock } from './clock';
 import { createNetInfoConnectivity } from './connectivity';
 import { NativeDateTimePicker } from './DateTimePicker';
@@ -7,11 +11,19 @@ import { deviceStorage } from './keyValueStorage';
 import { nativePhotos } from './photos';
 import type { Services } from './services';
 import { nativeSpeech } from './speech';
+import { createStoreBilling } from './storeBilling';
 import { secureTokenStorage } from './tokenStorage';
 import { createHttpTransport } from './transport';
+import { storeBillingModule } from '../../modules/store-billing';
 
 export function createNativeServices(apiUrl: string): Services {
   return {
+    appleSignIn: nativeAppleSignIn,
+    AppleSignInButton: NativeAppleSignInButton,
+    billing: createStoreBilling(
+      storeBillingModule,
+      Platform.OS === 'ios' ? 'app_store' : 'play_store',
+    ),
     clock: systemClock,
     connectivity: createNetInfoConnectivity(),
     DateTimePicker: NativeDateTimePicker,

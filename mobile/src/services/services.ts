@@ -1,5 +1,8 @@
 import { createContext, use, type ComponentType } from 'react';
 
+import type { AppleSignIn } from './appleSignIn';
+import type { AppleSignInButtonProps } from './AppleSignInButton';
+import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { DateTimePickerProps } from './DateTimePicker';
@@ -13,6 +16,9 @@ import type { Transport } from './transport';
 
 /** Everything outside the JavaScript runtime. An entry point passes these to `App`. */
 export interface Services {
+  appleSignIn: AppleSignIn;
+  AppleSignInButton: ComponentType<AppleSignInButtonProps>;
+  billing: Billing;
   clock: Clock;
   connectivity: Connectivity;
   DateTimePicker: ComponentType<DateTimePickerProps>;

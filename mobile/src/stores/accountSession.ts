@@ -7,6 +7,7 @@ import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { Services } from '@/services/services';
 import { openChatOutbox, type ChatOutbox } from '@/sync/chatOutbox';
 import { subscribeToRevisions } from '@/sync/liveUpdates';
+import { openPurchaseDelivery, type PurchaseDelivery } from '@/sync/purchaseDelivery';
 import { openQueryCache } from '@/sync/queryCache';
 import { createRecordWriter, type RecordWriter } from '@/sync/recordWriter';
 import { openReplica, type Replica } from '@/sync/replica';
@@ -20,6 +21,7 @@ export interface AccountSession {
   replica: Replica;
   writer: RecordWriter;
   outbox: ChatOutbox;
+  purchaseDelivery: PurchaseDelivery;
   queryClient: QueryClient;
   getToken(): string | null;
   close(): Promise<void>;
@@ -57,6 +59,7 @@ export async function openAccountSession(
     openChatOutbox({ api, storage, replica, photos: services.photos }),
     openQueryCache(storage),
   ]);
+  const purchaseDelivery = openPurchaseDelivery({ api, replica, billing: services.billing });
 
   replica.store.subscribe((state, previous) => {
     const hasRecovered = previous.syncFailure !== null && state.syncFailure === null;
@@ -77,11 +80,13 @@ export async function openAccountSession(
     });
     void replica.synchronize();
     void outbox.sendQueuedMessages();
+    void purchaseDelivery.deliverOutstandingPurchases();
   }
 
   function disconnect(): void {
     token = null;
     closeSocket?.();
+    purchaseDelivery.stop();
   }
 
   function handleForeground(): void {
@@ -122,6 +127,7 @@ export async function openAccountSession(
     replica,
     writer: createRecordWriter(replica, clock),
     outbox,
+    purchaseDelivery,
     queryClient: queryCache.queryClient,
     getToken: () => token,
     async close() {

@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/Button';
+import { LegalLinks } from '@/components/LegalLinks';
 import { Logo } from '@/components/Logo';
 import { ScreenBackground } from '@/components/screen/ScreenBackground';
 import { Column } from '@/components/Stack';
@@ -12,10 +11,10 @@ import { useAuth } from '@/hooks/useAuth';
 import { spacing } from '@/theme/tokens';
 
 import { ChatExample } from './ChatExample';
+import { SignInButtons } from './SignInButtons';
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isSessionExpired = useAuth((state) => state.status === 'expired');
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   return (
@@ -38,11 +37,13 @@ export function WelcomeScreen() {
             {t('errors.unauthenticated')}
           </Text>
         )}
-        <Button
-          label={t('welcome.continueWithEmail')}
-          icon="email-outline"
-          onPress={() => navigation.navigate('EmailAddress')}
-        />
+        <SignInButtons />
+        <Column gap="xs">
+          <Text variant="caption" tone="textMuted" align="center">
+            {t('welcome.acceptance')}
+          </Text>
+          <LegalLinks />
+        </Column>
       </Column>
     </ScreenBackground>
   );

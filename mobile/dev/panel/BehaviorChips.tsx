@@ -1,0 +1,29 @@
+import { useState } from 'react';
+
+import { Chip } from '@/components/Chip';
+
+interface BehaviorChipsProps<Behavior> {
+  fake: { behavior: Behavior };
+  behaviors: readonly Behavior[];
+  onChange?(): void;
+}
+
+/** Chooses how a fake answers. */
+export function BehaviorChips<Behavior extends string>(props: BehaviorChipsProps<Behavior>) {
+  const [selectedBehavior, setSelectedBehavior] = useState(props.fake.behavior);
+
+  function selectBehavior(behavior: Behavior): void {
+    Object.assign(props.fake, { behavior });
+    setSelectedBehavior(behavior);
+    props.onChange?.();
+  }
+
+  return props.behaviors.map((behavior) => (
+    <Chip
+      key={behavior}
+      label={behavior}
+      isSelected={behavior === selectedBehavior}
+      onPress={() => selectBehavior(behavior)}
+    />
+  ));
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Tier } from '@/api/types';
+import { LegalLinks } from '@/components/LegalLinks';
+import { ScreenIntroduction } from '@/components/screen/ScreenIntroduction';
+import { StackScreen } from '@/components/screen/StackScreen';
+import { useAccount } from '@/hooks/useAccount';
+
+import { PaywallActions } from './PaywallActions';
+import { RestoreButton } from './RestoreButton';
+import { TierList } from './TierList';
+import { usePeriodEndText } from './usePeriodEndText';
+
+export function PaywallScreen() {
+  const { t } = useTranslation();
+  const [selectedTier, setSelectedTier] = useState<Tier>('promax');
+  const currentTier = useAccount((account) => account.entitlement.tier);
+  const periodEndText = usePeriodEndText();
+  const title =
+    currentTier === 'basic'
+      ? t('paywall.headline')
+      : t('paywall.subscribedHeadline', { tier: t(`paywall.tiers.${currentTier}`) });
+
+  return (
+    <StackScreen
+      area="profile"
+      isModal
+      headerAccessory={<RestoreButton />}
+      footer={
+        <>
+          <PaywallActions selectedTier={selectedTier} />
+          <LegalLinks />
+        </>
+      }
+    >
+      <ScreenIntroduction title={title} message={periodEndText} />
+      <TierList selectedTier={selectedTier} onSelect={setSelectedTier} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Text } from '@/components/Text';
+
+export function SmallPrint({ children }: { children: string }) {
+  return (
+    <Text variant="caption" tone="textMuted" align="center">
+      {children}
+    </Text>
+  );
+}

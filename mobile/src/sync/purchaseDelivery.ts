@@ -1,0 +1,82 @@
+import { readData, type ApiClient } from '@/api/client';
+import { isRetryable, toFailure } from '@/api/errors';
+import type { Tier } from '@/api/types';
+import { isHigherTier } from '@/domain/tiers';
+import type { Billing, Purchase } from '@/services/billing';
+
+import type { Replica } from './replica';
+import { createRetryLoop } from './retryLoop';
+
+/**
+ * Sends store purchases to the server. A purchase is finished only after the server has stored it,
+ * so the store's list of unfinished purchases is the persistent queue.
+ */
+export interface PurchaseDelivery {
+  /** Returns the account's resulting tier. A retryable failure rejects and is also retried. */
+  deliverPurchase(purchase: Purchase): Promise<Tier>;
+  deliverOutstandingPurchases(): Promise<void>;
+  stop(): void;
+}
+
+interface PurchaseDeliveryOptions {
+  api: ApiClient;
+  replica: Replica;
+  billing: Billing;
+}
+
+export function openPurchaseDelivery(options: PurchaseDeliveryOptions): PurchaseDelivery {
+  const { api, replica, billing } = options;
+  const rejectedIds = new Set<string>();
+
+  async function sendPurchase(purchase: Purchase): Promise<Tier> {
+    const body = { store: billing.store, proof: purchase.proof };
+    const account = await readData(api.POST('/billing/purchases', { body }));
+    replica.mergeServerChanges({ account });
+    await billing.finishPurchase(purchase);
+    return account.entitlement.tier;
+  }
+
+  async function sendUnlessRejected(purchase: Purchase): Promise<void> {
+    if (rejectedIds.has(purchase.id)) return;
+    try {
+      await sendPurchase(purchase);
+    } catch (error) {
+      if (isRetryable(toFailure(error))) throw error;
+      rejectedIds.add(purchase.id);
+    }
+  }
+
+  const loop = createRetryLoop(async () => {
+    for (const purchase of await billing.listUnfinishedPurchases()) {
+      await sendUnlessRejected(purchase);
+    }
+    // The store is ahead of the server if a renewal's notification was lost.
+    const current = await billing.getCurrentEntitlement();
+    if (current && isHigherTier(current.tier, replica.getServerAccount().entitlement.tier)) {
+      await sendUnlessRejected(current);
+    }
+  });
+
+  const unsubscribeFromStore = billing.subscribeToPurchases(loop.trigger);
+  const unsubscribeFromAccount = replica.store.subscribe(({ account }, previous) => {
+    const hasLostTier = isHigherTier(previous.account.entitlement.tier, account.entitlement.tier);
+    if (hasLostTier) void loop.trigger();
+  });
+
+  return {
+    async deliverPurchase(purchase) {
+      try {
+        return await sendPurchase(purchase);
+      } catch (error) {
+        if (isRetryable(toFailure(error))) void loop.trigger();
+        throw error;
+      }
+    },
+    deliverOutstandingPurchases: loop.trigger,
+    stop() {
+      loop.stop();
+      unsubscribeFromStore();
+      unsubscribeFromAccount();
+    },
+  };
+}
