@@ -1,6 +1,9 @@
+import { nativeAppearance } from '@/services/appearance';
+import { nativeBiometrics } from '@/services/biometrics';
 import { createNetInfoConnectivity } from '@/services/connectivity';
 import { NativeDateTimePicker } from '@/services/DateTimePicker';
 import { nativeDevice } from '@/services/device';
+import { nativeFileSharing } from '@/services/fileSharing';
 import { nativeHaptics } from '@/services/haptics';
 import { deviceStorage } from '@/services/keyValueStorage';
 import { nativePhotos } from '@/services/photos';
@@ -11,6 +14,7 @@ import { Platform } from 'react-native';
 
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
 import { browserDevice } from './browser/browserDevice';
+import { browserFileSharing } from './browser/browserFileSharing';
 import { createFakeServices } from './fakes/createFakeServices';
 
 export type DevServices = ReturnType<typeof createDevServices>;
@@ -19,10 +23,17 @@ export type DevServices = ReturnType<typeof createDevServices>;
 export function createDevServices(apiUrl: string) {
   const platformServices =
     Platform.OS === 'web'
-      ? { DateTimePicker: BrowserDateTimePicker, device: browserDevice }
+      ? {
+          DateTimePicker: BrowserDateTimePicker,
+          device: browserDevice,
+          fileSharing: browserFileSharing,
+        }
       : {
+          appearance: nativeAppearance,
+          biometrics: nativeBiometrics,
           DateTimePicker: NativeDateTimePicker,
           device: nativeDevice,
+          fileSharing: nativeFileSharing,
           haptics: nativeHaptics,
           photos: nativePhotos,
           tokenStorage: secureTokenStorage,

@@ -34,7 +34,7 @@ export function App({ services }: { services: Services }) {
           <ServicesContext value={services}>
             <StoresContext value={stores}>
               <AppProviders>
-                <ErrorBoundary>
+                <ErrorBoundary onError={(error) => services.crashReporter.reportError(error)}>
                   <Navigation />
                 </ErrorBoundary>
               </AppProviders>

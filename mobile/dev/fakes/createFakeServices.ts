@@ -1,9 +1,13 @@
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { Services } from '@/services/services';
 
+import { FakeAppearance } from './appearance';
 import { FakeAppleSignIn, FakeAppleSignInButton } from './appleSignIn';
 import { FakeBilling } from './billing';
+import { FakeBiometrics } from './biometrics';
 import { createShiftableClock } from './clock';
+import { FakeCrashReporter } from './crashReporter';
+import { FakeFileSharing } from './fileSharing';
 import { silentHaptics } from './haptics';
 import { createFakePhotos } from './photos';
 import { FakeSpeech } from './speech';
@@ -13,10 +17,14 @@ import { createPlainTokenStorage } from './tokenStorage';
 export function createFakeServices(storage: KeyValueStorage) {
   const clock = createShiftableClock();
   return {
+    appearance: new FakeAppearance(),
     appleSignIn: new FakeAppleSignIn(),
     AppleSignInButton: FakeAppleSignInButton,
     billing: new FakeBilling(storage, clock),
+    biometrics: new FakeBiometrics(),
     clock,
+    crashReporter: new FakeCrashReporter(),
+    fileSharing: new FakeFileSharing(),
     haptics: silentHaptics,
     photos: createFakePhotos(),
     speech: new FakeSpeech(),

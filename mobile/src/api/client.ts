@@ -7,6 +7,8 @@ import type { Schemas } from './types';
 const REQUEST_TIMEOUT_MS = 15_000;
 /** Longer than the server's lease on an AI use. */
 const CHAT_TIMEOUT_MS = 150_000;
+/** Years of records are tens of megabytes. */
+const EXPORT_TIMEOUT_MS = 600_000;
 
 export type ApiClient = Client<paths>;
 
@@ -17,12 +19,17 @@ interface ApiClientOptions {
   onUnauthenticated?: () => void;
 }
 
+function getTimeoutMs(request: Request): number {
+  if (request.url.endsWith('/account/export')) return EXPORT_TIMEOUT_MS;
+  return request.url.endsWith('/chat') ? CHAT_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+}
+
 export function createApiClient(options: ApiClientOptions): ApiClient {
   async function sendRequest(request: Request): Promise<Response> {
     const token = options.getToken?.();
     if (token === null) throw new Error('The session has ended, so the request was not sent.');
     if (token) request.headers.set('Authorization', `Bearer ${token}`);
-    const timeoutMs = request.url.endsWith('/chat') ? CHAT_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+    const timeoutMs = getTimeoutMs(request);
     const response = await options.fetch(request, { signal: AbortSignal.timeout(timeoutMs) });
     if (response.status === 401) options.onUnauthenticated?.();
     return response;

@@ -5,11 +5,20 @@ import { EmptyState } from './EmptyState';
 import { ScreenBackground } from './screen/ScreenBackground';
 import { Column } from './Stack';
 
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+interface ErrorBoundaryProps {
+  onError(error: unknown): void;
+  children: ReactNode;
+}
+
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  componentDidCatch(error: unknown) {
+    this.props.onError(error);
   }
 
   render() {

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { AppLock } from '@/components/lock/AppLock';
 import { DialogHost } from '@/components/overlays/DialogHost';
 import { SheetHost } from '@/components/overlays/SheetHost';
 import { ToastHost } from '@/components/overlays/ToastHost';
@@ -24,11 +25,13 @@ export function Navigation() {
   };
   return (
     <NavigationContainer linking={linking} theme={theme}>
-      <ScreenLayer>
-        <RootNavigator />
-      </ScreenLayer>
+      <AppLock>
+        <ScreenLayer>
+          <RootNavigator />
+        </ScreenLayer>
+        {isSignedIn && <SheetHost />}
+      </AppLock>
       {userId !== undefined && <AccountEffects key={`${userId}:${isSignedIn}`} />}
-      {isSignedIn && <SheetHost />}
       <DialogHost />
       <ToastHost />
     </NavigationContainer>

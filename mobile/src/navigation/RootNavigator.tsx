@@ -1,10 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useAuth } from '@/hooks/useAuth';
+import { DataExportScreen } from '@/screens/dataExport/DataExportScreen';
+import { DeleteAccountScreen } from '@/screens/deleteAccount/DeleteAccountScreen';
 import { EmailAddressScreen } from '@/screens/emailSignIn/EmailAddressScreen';
 import { EmailCodeScreen } from '@/screens/emailSignIn/EmailCodeScreen';
 import { LegalScreen } from '@/screens/legal/LegalScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
+import { ProfileDetailsScreen } from '@/screens/profileDetails/ProfileDetailsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { WelcomeScreen } from '@/screens/welcome/WelcomeScreen';
 
@@ -27,6 +30,9 @@ export function RootNavigator() {
             options={{ animation: 'slide_from_bottom' }}
           />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="ProfileDetails" component={ProfileDetailsScreen} />
+          <Stack.Screen name="DataExport" component={DataExportScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </Stack.Group>
       ) : (
         <Stack.Group>

@@ -15,6 +15,9 @@ export type RootStackParams = {
   EmailCode: { email: string; code?: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
+  ProfileDetails: undefined;
+  DataExport: undefined;
+  DeleteAccount: undefined;
   Legal: { document: LegalDocumentName };
   Paywall: undefined;
 };

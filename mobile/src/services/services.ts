@@ -1,12 +1,16 @@
 import { createContext, use, type ComponentType } from 'react';
 
+import type { Appearance } from './appearance';
 import type { AppleSignIn } from './appleSignIn';
 import type { AppleSignInButtonProps } from './AppleSignInButton';
 import type { Billing } from './billing';
+import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
+import type { CrashReporter } from './crashReporter';
 import type { DateTimePickerProps } from './DateTimePicker';
 import type { Device } from './device';
+import type { FileSharing } from './fileSharing';
 import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { Photos } from './photos';
@@ -16,13 +20,17 @@ import type { Transport } from './transport';
 
 /** Everything outside the JavaScript runtime. An entry point passes these to `App`. */
 export interface Services {
+  appearance: Appearance;
   appleSignIn: AppleSignIn;
   AppleSignInButton: ComponentType<AppleSignInButtonProps>;
   billing: Billing;
+  biometrics: Biometrics;
   clock: Clock;
   connectivity: Connectivity;
+  crashReporter: CrashReporter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   device: Device;
+  fileSharing: FileSharing;
   haptics: Haptics;
   photos: Photos;
   speech: Speech;

@@ -48,7 +48,19 @@ export function askConfirmation(options: DialogOptions): Promise<boolean> {
   return new Promise((resolve) => useOverlays.setState({ dialog: { ...options, resolve } }));
 }
 
+export function answerDialog(isConfirmed: boolean): void {
+  useOverlays.getState().dialog?.resolve(isConfirmed);
+  useOverlays.setState({ dialog: null });
+}
+
 export function showToast(options: ToastOptions): void {
   AccessibilityInfo.announceForAccessibility(options.message);
   Toast.show({ type: 'notice', props: options, visibilityTime: TOAST_DURATION_MS });
+}
+
+/** Dismisses the keyboard, the toast and the dialog. An open sheet keeps its input. */
+export function dismissTransientOverlays(): void {
+  Keyboard.dismiss();
+  Toast.hide();
+  answerDialog(false);
 }

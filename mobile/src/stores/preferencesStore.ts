@@ -1,15 +1,17 @@
 import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import type { ColorSchemePreference } from '@/services/appearance';
 import type { Services } from '@/services/services';
 import { getDeviceStorage } from '@/sync/storageKeys';
 
 /** Settings of this device, which do not follow the account. */
 export interface Preferences {
-  colorScheme: 'system' | 'light' | 'dark';
+  colorScheme: ColorSchemePreference;
+  isLockEnabled: boolean;
 }
 
-const DEFAULT_PREFERENCES: Preferences = { colorScheme: 'system' };
+const DEFAULT_PREFERENCES: Preferences = { colorScheme: 'system', isLockEnabled: false };
 
 export function createPreferencesStore(services: Services) {
   return createStore<Preferences>()(

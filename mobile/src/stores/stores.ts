@@ -3,15 +3,28 @@ import { createContext, use } from 'react';
 import type { Services } from '@/services/services';
 
 import { createAuthStore, type AuthStore } from './authStore';
+import { createLockStore } from './lockStore';
 import { createPreferencesStore } from './preferencesStore';
 
 export interface Stores {
   auth: AuthStore;
+  lock: ReturnType<typeof createLockStore>;
   preferences: ReturnType<typeof createPreferencesStore>;
 }
 
 export function createStores(services: Services): Stores {
-  return { auth: createAuthStore(services), preferences: createPreferencesStore(services) };
+  const auth = createAuthStore(services);
+  const preferences = createPreferencesStore(services);
+
+  preferences.subscribe(({ colorScheme }) => services.appearance.setColorScheme(colorScheme));
+  auth.subscribe(({ session, status }) => {
+    services.crashReporter.setUserId(session?.userId ?? null);
+    if (status !== 'signedOut') return;
+    preferences.setState({ isLockEnabled: false });
+    services.fileSharing.deleteSharedFiles();
+  });
+
+  return { auth, lock: createLockStore(services), preferences };
 }
 
 export async function loadStores(stores: Stores): Promise<void> {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useBackButton } from '@/hooks/useBackButton';
-import { useOverlays, type DialogOptions } from '@/stores/overlays';
+import { answerDialog, useOverlays, type DialogOptions } from '@/stores/overlays';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { Button } from '../Button';
@@ -14,11 +14,6 @@ import { Backdrop } from './Backdrop';
 export function DialogHost() {
   const dialog = useOverlays((state) => state.dialog);
   return dialog && <Dialog {...dialog} />;
-}
-
-function answerDialog(isConfirmed: boolean): void {
-  useOverlays.getState().dialog?.resolve(isConfirmed);
-  useOverlays.setState({ dialog: null });
 }
 
 function Dialog({ title, message, confirmLabel, cancelLabel, isDestructive }: DialogOptions) {

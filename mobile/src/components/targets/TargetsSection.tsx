@@ -6,8 +6,7 @@ import { openSheet } from '@/stores/overlays';
 
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
-import { TARGET_APPEARANCES } from './targetAppearances';
-import { CalorieTargetForm, GlassSizeForm, WaterTargetForm } from './targetForms';
+import { CalorieTargetSheet, GlassSizeSheet, WaterTargetSheet } from './targetSheets';
 
 export function TargetsSection() {
   const { t } = useTranslation();
@@ -16,25 +15,28 @@ export function TargetsSection() {
   return (
     <Section title={t('targets.title')}>
       <ListRow
-        {...TARGET_APPEARANCES.calorieTarget}
+        icon="fire"
+        area="meal"
         title={t('targets.calorieTarget')}
         subtitle={formatKcal(calorieTarget)}
-        onPress={() => openSheet(<CalorieTargetForm />)}
+        onPress={() => openSheet(<CalorieTargetSheet />)}
       />
       <ListRow
-        {...TARGET_APPEARANCES.waterTargetGlasses}
+        icon="water-outline"
+        area="water"
         title={t('targets.waterTargetGlasses')}
         subtitle={t('units.quantity', {
           value: waterTargetGlasses,
           unit: t('units.glasses', { count: waterTargetGlasses }),
         })}
-        onPress={() => openSheet(<WaterTargetForm />)}
+        onPress={() => openSheet(<WaterTargetSheet />)}
       />
       <ListRow
-        {...TARGET_APPEARANCES.glassMl}
+        icon="cup-outline"
+        area="water"
         title={t('targets.glassMl')}
         subtitle={formatVolume(glassMl)}
-        onPress={() => openSheet(<GlassSizeForm />)}
+        onPress={() => openSheet(<GlassSizeSheet />)}
       />
     </Section>
   );

@@ -18,7 +18,7 @@ export function IdentityCard() {
   const { formatDate } = useFormat();
   const navigation = useNavigation();
   const avatarColor = useToneColor('profile');
-  const { email, createdAt, timezone, profile } = useAccount((account) => account);
+  const { email, createdAt, timezone, entitlement, profile } = useAccount((account) => account);
   const name = email ?? t('profileTab.appleAccount');
   const month = formatDate(getLocalDate(createdAt, timezone), { year: 'numeric', month: 'long' });
   return (
@@ -47,10 +47,11 @@ export function IdentityCard() {
           label={t('profileTab.editProfile')}
           variant="plain"
           tone="profile"
-          onPress={() => navigation.navigate('Settings')}
+          onPress={() => navigation.navigate('ProfileDetails')}
         />
       </Row>
       <Row gap="sm" wrap>
+        <Badge area="profile" icon="crown-outline" label={t(`paywall.tiers.${entitlement.tier}`)} />
         {profile && (
           <Badge
             area="profile"

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
@@ -5,6 +6,7 @@ import { Section } from '@/components/Section';
 
 export function AccountSection() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <Section title={t('settings.sections.account')}>
       <ListRow
@@ -12,6 +14,7 @@ export function AccountSection() {
         area="profile"
         title={t('settings.details.title')}
         subtitle={t('settings.details.summary')}
+        onPress={() => navigation.navigate('ProfileDetails')}
       />
     </Section>
   );

@@ -1,14 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 
 import { AiConsentRow } from '../AiConsentRow';
+import { AppLockRow } from '../AppLockRow';
 
 export function PrivacySection() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <Section title={t('settings.sections.privacy')}>
       <AiConsentRow />
+      <AppLockRow />
+      <ListRow
+        icon="export-variant"
+        area="water"
+        title={t('dataExport.title')}
+        subtitle={t('dataExport.summary')}
+        onPress={() => navigation.navigate('DataExport')}
+      />
     </Section>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,6 +11,7 @@ import { spacing } from '@/theme/tokens';
 
 export function SignOutSection() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const signOut = useSignOut();
   return (
     <Column gap="sm" style={styles.section}>
@@ -19,6 +21,12 @@ export function SignOutSection() {
         variant="outlined"
         tone="text"
         onPress={signOut}
+      />
+      <Button
+        label={t('deletion.title')}
+        variant="text"
+        tone="danger"
+        onPress={() => navigation.navigate('DeleteAccount')}
       />
       <Text variant="caption" tone="textMuted" align="center">
         {t('settings.version', { version: Constants.expoConfig?.version })}

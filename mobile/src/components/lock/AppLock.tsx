@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+
+import { Column } from '../Stack';
+import { LockScreen } from './LockScreen';
+import { useAppLock } from './useAppLock';
+
+/** `children` stay mounted under the cover, so that locking loses no typed input. */
+export function AppLock({ children }: { children: ReactNode }) {
+  const { isCovered, isLocked, requestUnlock } = useAppLock();
+  return (
+    <>
+      <Column grow aria-hidden={isCovered} collapsable={false}>
+        {children}
+      </Column>
+      {isCovered && <LockScreen isLocked={isLocked} onUnlock={requestUnlock} />}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useWrites } from '@/hooks/useWrites';
+import { closeSheet } from '@/stores/overlays';
+
+import { Button } from '../Button';
+import type { ProfileForm } from './useStepperForm';
+import { SheetTitle } from '../overlays/SheetTitle';
+
+interface ProfileFormSheetProps {
+  title: string;
+  form: ProfileForm;
+  /** Shown between the fields and the Save button. */
+  children?: ReactNode;
+}
+
+export function ProfileFormSheet({ title, form, children }: ProfileFormSheetProps) {
+  const { t } = useTranslation();
+  useDiscardGuard(form.isDirty);
+  return (
+    <>
+      <SheetTitle title={title} />
+      {form.fields}
+      {children}
+      <Button label={t('common.save')} tone="profile" onPress={form.submit} />
+    </>
+  );
+}
+
+/** Returns a function that saves `changes` and then closes the sheet. */
+export function useSaveProfile(): (changes: Schemas['ProfilePatch']) => Promise<void> {
+  const { updateProfile } = useWrites();
+  return async (changes) => {
+    if (await updateProfile(changes)) closeSheet();
+  };
+}

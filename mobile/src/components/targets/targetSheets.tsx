@@ -1,0 +1,110 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { readData } from '@/api/client';
+import { bounds } from '@/api/generated/bounds';
+import { convertFromMetric } from '@/domain/units';
+import { useAccount } from '@/hooks/useAccount';
+import { useAccountSession } from '@/hooks/useAuth';
+import { useFormat } from '@/hooks/useFormat';
+import { useMeasureField } from '@/hooks/useMeasureField';
+
+import { Chip } from '../Chip';
+import { ProfileFormSheet, useSaveProfile } from '../profile/ProfileFormSheet';
+import { useStepperForm, type ProfileForm } from '../profile/useStepperForm';
+import { Row } from '../Stack';
+import { Text } from '../Text';
+
+export function CalorieTargetSheet() {
+  const { t } = useTranslation();
+  const { formatInputNumber, formatKcal } = useFormat();
+  const { api } = useAccountSession();
+  const saveProfile = useSaveProfile();
+  const currentKcal = useAccount((account) => account.targets.calorieTarget);
+  const { data: suggestion } = useQuery({
+    queryKey: ['user', 'suggestedCalorieTarget'],
+    queryFn: () => readData(api.GET('/profile/calorie-target')),
+  });
+  const form = useStepperForm({
+    rule: {
+      ...bounds.ProfilePatch.calorieTarget,
+      isInteger: true,
+      label: t('targets.calorieTarget'),
+      unit: t('units.kcal'),
+    },
+    step: 50,
+    startValue: currentKcal,
+    initialText: formatInputNumber(currentKcal),
+    onSubmit: (calorieTarget) => saveProfile({ calorieTarget }),
+  });
+  return (
+    <TargetSheet form={form}>
+      {suggestion && (
+        <Row>
+          <Chip
+            icon="auto-fix"
+            area="profile"
+            label={t('targets.useSuggested', { kcal: formatKcal(suggestion.calorieTarget) })}
+            onPress={() => saveProfile({ calorieTarget: suggestion.calorieTarget })}
+          />
+        </Row>
+      )}
+    </TargetSheet>
+  );
+}
+
+export function WaterTargetSheet() {
+  const { t } = useTranslation();
+  const { formatInputNumber } = useFormat();
+  const saveProfile = useSaveProfile();
+  const glassCount = useAccount((account) => account.targets.waterTargetGlasses);
+  const range = bounds.ProfilePatch.waterTargetGlasses;
+  const form = useStepperForm({
+    rule: {
+      ...range,
+      isInteger: true,
+      label: t('targets.waterTargetGlasses'),
+      unit: t('units.glasses', { count: range.maximum }),
+    },
+    step: 1,
+    startValue: glassCount,
+    initialText: formatInputNumber(glassCount),
+    onSubmit: (waterTargetGlasses) => saveProfile({ waterTargetGlasses }),
+  });
+  return <TargetSheet form={form} />;
+}
+
+export function GlassSizeSheet() {
+  const { t } = useTranslation();
+  const { volumeUnit } = useFormat();
+  const saveProfile = useSaveProfile();
+  const glassMl = useAccount((account) => account.targets.glassMl);
+  const { rule, initialText, toMetric } = useMeasureField({
+    label: t('targets.glassMl'),
+    unit: volumeUnit,
+    metricRange: bounds.ProfilePatch.glassMl,
+    metricValue: glassMl,
+    fractionDigits: 1,
+  });
+  const form = useStepperForm({
+    rule,
+    step: volumeUnit.name === 'ml' ? 10 : 0.5,
+    startValue: convertFromMetric(glassMl, volumeUnit),
+    initialText,
+    onSubmit: (volume) => saveProfile({ glassMl: Math.round(toMetric(volume)) }),
+  });
+  return <TargetSheet form={form} />;
+}
+
+function TargetSheet({ form, children }: { form: ProfileForm; children?: ReactNode }) {
+  const { t } = useTranslation();
+  return (
+    <ProfileFormSheet title={t('targets.title')} form={form}>
+      {children}
+      <Text variant="caption" tone="textMuted">
+        {t('targets.appliesFromToday')}
+      </Text>
+    </ProfileFormSheet>
+  );
+}

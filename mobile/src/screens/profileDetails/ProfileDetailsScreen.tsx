@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { ListRow } from '@/components/ListRow';
+import { ScreenIntroduction } from '@/components/screen/ScreenIntroduction';
+import { StackScreen } from '@/components/screen/StackScreen';
+import { Section } from '@/components/Section';
+import { useAccount } from '@/hooks/useAccount';
+import { useFormat } from '@/hooks/useFormat';
+import { openSheet } from '@/stores/overlays';
+
+import {
+  ActivityLevelSheet,
+  BirthYearSheet,
+  BodyTypeSheet,
+  GoalWeightSheet,
+  HeightSheet,
+  PreferencesSheet,
+  SexSheet,
+} from './profileSheets';
+
+export function ProfileDetailsScreen() {
+  const { t } = useTranslation();
+  const profile = useAccount((account) => account.profile);
+  return (
+    <StackScreen area="profile">
+      <ScreenIntroduction
+        title={t('settings.details.title')}
+        message={t('settings.details.explanation')}
+      />
+      {profile && <BodySection profile={profile} />}
+      {profile && <LifestyleSection profile={profile} />}
+    </StackScreen>
+  );
+}
+
+function BodySection({ profile }: { profile: Schemas['ProfileRead'] }) {
+  const { t } = useTranslation();
+  const { formatHeight, formatInputNumber } = useFormat();
+  return (
+    <Section>
+      <ListRow
+        icon="account-outline"
+        area="profile"
+        title={t('profile.fields.sex')}
+        subtitle={t(`profile.sex.${profile.sex}`)}
+        onPress={() => openSheet(<SexSheet profile={profile} />)}
+      />
+      <ListRow
+        icon="cake-variant-outline"
+        area="cycle"
+        title={t('profile.fields.birthYear')}
+        subtitle={formatInputNumber(profile.birthYear)}
+        onPress={() => openSheet(<BirthYearSheet profile={profile} />)}
+      />
+      <ListRow
+        icon="human-male-height"
+        area="water"
+        title={t('profile.fields.height')}
+        subtitle={formatHeight(profile.heightCm)}
+        onPress={() => openSheet(<HeightSheet profile={profile} />)}
+      />
+      <ListRow
+        icon="human"
+        area="sleep"
+        title={t('profile.fields.bodyType')}
+        subtitle={t(`profile.bodyType.${profile.bodyType}`)}
+        onPress={() => openSheet(<BodyTypeSheet profile={profile} />)}
+      />
+    </Section>
+  );
+}
+
+function LifestyleSection({ profile }: { profile: Schemas['ProfileRead'] }) {
+  const { t } = useTranslation();
+  const { formatWeight } = useFormat();
+  const preferenceNames = profile.preferences.map((name) => t(`profile.preference.${name}`));
+  return (
+    <Section>
+      <ListRow
+        icon="scale-bathroom"
+        area="weight"
+        title={t('profile.fields.goalWeight')}
+        subtitle={formatWeight(profile.goalWeightKg)}
+        onPress={() => openSheet(<GoalWeightSheet profile={profile} />)}
+      />
+      <ListRow
+        icon="walk"
+        area="workout"
+        title={t('profile.fields.activityLevel')}
+        subtitle={t(`profile.activityLevel.${profile.activityLevel}`)}
+        onPress={() => openSheet(<ActivityLevelSheet profile={profile} />)}
+      />
+      <ListRow
+        icon="target"
+        area="goal"
+        title={t('profile.fields.preferences')}
+        subtitle={preferenceNames.join(' · ') || t('settings.details.none')}
+        onPress={() => openSheet(<PreferencesSheet profile={profile} />)}
+      />
+    </Section>
+  );
+}
