@@ -1,12 +1,20 @@
 import { Row } from './Stack';
 import { Text } from './Text';
 
+export interface MetricProps {
+  value: string;
+  unit?: string;
+  /** A second figure in a smaller unit, such as the minutes after the hours. */
+  remainder?: { value: string; unit: string };
+}
+
 /** A large figure with its unit. */
-export function Metric({ value, unit }: { value: string; unit?: string }) {
+export function Metric({ value, unit, remainder }: MetricProps) {
   return (
     <Row gap="xs" align="baseline" wrap accessible>
       <Text variant="metric">{value}</Text>
       {unit !== undefined && <Text tone="textMuted">{unit}</Text>}
+      {remainder && <Metric {...remainder} />}
     </Row>
   );
 }

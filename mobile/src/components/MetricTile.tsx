@@ -6,17 +6,15 @@ import { spacing } from '@/theme/tokens';
 
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
-import { Metric } from './Metric';
+import { Metric, type MetricProps } from './Metric';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface MetricTileProps {
+interface MetricTileProps extends MetricProps {
   area: Area;
   icon: IconName;
   label: string;
-  value: string;
-  unit?: string;
   caption?: string;
   onPress?(): void;
   children?: ReactNode;
@@ -32,7 +30,7 @@ export function MetricTile(props: MetricTileProps) {
           {props.label}
         </Text>
       </Row>
-      <Metric value={props.value} unit={props.unit} />
+      <Metric value={props.value} unit={props.unit} remainder={props.remainder} />
       {props.children}
       {props.caption !== undefined && (
         <Text variant="caption" tone="textMuted">

@@ -79,17 +79,12 @@ export function findPredictedMark(
   return prediction.fertileStart <= date && date <= prediction.fertileEnd ? 'fertile' : null;
 }
 
-/** Returns the days to save so that `cycle` is, or is no longer, left out of the average. */
-export function listExclusionChanges(
-  days: readonly CycleDay[],
-  cycle: Cycle,
-  isCycleExcluded: boolean,
-): CycleDay[] {
+/** Returns the days of the period that starts `cycle`. */
+export function listPeriodDays(days: readonly CycleDay[], cycle: Cycle): CycleDay[] {
   const nextStart = shiftDate(cycle.start, cycle.length);
-  return days
-    .filter(({ date }) => cycle.start <= date && date < nextStart)
-    .filter((day) => (isCycleExcluded ? day.date === cycle.start : day.isCycleExcluded))
-    .map((day) => ({ ...day, isCycleExcluded }));
+  return days.filter(
+    ({ date, flow }) => flow !== 'spotting' && cycle.start <= date && date < nextStart,
+  );
 }
 
 /** An unlogged period most likely started halfway through the long cycle. */

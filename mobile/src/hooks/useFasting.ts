@@ -1,11 +1,19 @@
 import { useMemo } from 'react';
 
-import { findActiveFast, type Fast, type FastPlan } from '@/domain/fasting';
+import {
+  findActiveFast,
+  getFastProgress,
+  type Fast,
+  type FastPlan,
+  type FastProgress,
+} from '@/domain/fasting';
 
 import { useAccount } from './useAccount';
+import { useNow } from './useClock';
 import { useRecords } from './useRecords';
 
 const DEFAULT_PLAN: FastPlan = '16:8';
+const PROGRESS_INTERVAL_MS = 15_000;
 
 export function useActiveFast(): Fast | undefined {
   const fasts = useRecords('fasts');
@@ -15,4 +23,9 @@ export function useActiveFast(): Fast | undefined {
 /** Returns the plan of the next fast. */
 export function useFastingPlan(): FastPlan {
   return useAccount((account) => account.profile?.fastingPlan ?? DEFAULT_PLAN);
+}
+
+/** Re-renders the caller often enough for a display in whole minutes. */
+export function useFastProgress(fast: Fast): FastProgress {
+  return getFastProgress(fast, useNow(PROGRESS_INTERVAL_MS));
 }

@@ -3,8 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAuth } from '@/hooks/useAuth';
 import { DataExportScreen } from '@/screens/dataExport/DataExportScreen';
 import { DeleteAccountScreen } from '@/screens/deleteAccount/DeleteAccountScreen';
+import { CycleScreen } from '@/screens/cycle/CycleScreen';
 import { EmailAddressScreen } from '@/screens/emailSignIn/EmailAddressScreen';
 import { EmailCodeScreen } from '@/screens/emailSignIn/EmailCodeScreen';
+import { FastingScreen } from '@/screens/fasting/FastingScreen';
 import { LegalScreen } from '@/screens/legal/LegalScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { ProfileDetailsScreen } from '@/screens/profileDetails/ProfileDetailsScreen';
@@ -29,6 +31,8 @@ export function RootNavigator() {
             component={PaywallScreen}
             options={{ animation: 'slide_from_bottom' }}
           />
+          <Stack.Screen name="Cycle" component={CycleScreen} />
+          <Stack.Screen name="Fasting" component={FastingScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="ProfileDetails" component={ProfileDetailsScreen} />
           <Stack.Screen name="DataExport" component={DataExportScreen} />

@@ -14,6 +14,8 @@ export type RootStackParams = {
   EmailAddress: undefined;
   EmailCode: { email: string; code?: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Cycle: undefined;
+  Fasting: undefined;
   Settings: undefined;
   ProfileDetails: undefined;
   DataExport: undefined;

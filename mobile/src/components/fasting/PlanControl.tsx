@@ -4,9 +4,9 @@ import { FAST_PLANS, type FastPlan } from '@/domain/fasting';
 
 import { SegmentedControl } from '../SegmentedControl';
 
-const OPTIONS = FAST_PLANS.map((plan) => ({ value: plan, label: plan }));
+export const PLAN_OPTIONS = FAST_PLANS.map((plan) => ({ value: plan, label: plan }));
 
 export function PlanControl(props: { value: FastPlan; onChange(plan: FastPlan): void }) {
   const { t } = useTranslation();
-  return <SegmentedControl label={t('fasting.plan')} options={OPTIONS} {...props} />;
+  return <SegmentedControl label={t('fasting.plan')} options={PLAN_OPTIONS} {...props} />;
 }

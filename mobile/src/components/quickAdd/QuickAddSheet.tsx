@@ -8,6 +8,8 @@ import { openSheet } from '@/stores/overlays';
 import { openNewEntryForm } from '../entries/openEntryForm';
 import { SheetTitle } from '../overlays/SheetTitle';
 import { Row } from '../Stack';
+import { CycleQuickAddTile } from './CycleQuickAddTile';
+import { FastingQuickAddTile } from './FastingQuickAddTile';
 import { LogAgainList } from './LogAgainList';
 import { QuickAddTile } from './QuickAddTile';
 import { WaterCard } from './WaterCard';
@@ -30,6 +32,10 @@ function QuickAddSheet(props: { date?: LocalDate }) {
         <QuickAddTile collection="meals" onPress={() => openNewEntryForm('meals', date)} />
         <QuickAddTile collection="workouts" onPress={() => openNewEntryForm('workouts', date)} />
         <QuickAddTile collection="weights" onPress={() => openNewEntryForm('weights', date)} />
+      </Row>
+      <Row gap="md" align="stretch">
+        <FastingQuickAddTile date={date} />
+        <CycleQuickAddTile date={date} />
       </Row>
       {date === today && <LogAgainList />}
     </>

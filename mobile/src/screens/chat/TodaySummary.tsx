@@ -11,15 +11,28 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
+import { useActiveFast } from '@/hooks/useFasting';
 import { useFormat } from '@/hooks/useFormat';
 import { useDayTotals } from '@/hooks/useRecords';
 import type { Area } from '@/theme/palettes';
 import { radius, spacing } from '@/theme/tokens';
 
+import { ActiveFastSummary } from './ActiveFastSummary';
+
 /** The WHO's 150 minutes a week, over five days. */
 const ACTIVE_MINUTES_TARGET = 30;
 
 export function TodaySummary() {
+  const activeFast = useActiveFast();
+  return (
+    <>
+      <TotalsSummary />
+      {activeFast && <ActiveFastSummary fast={activeFast} />}
+    </>
+  );
+}
+
+function TotalsSummary() {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const navigation = useNavigation();

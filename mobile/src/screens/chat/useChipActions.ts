@@ -1,7 +1,9 @@
 import type { Schemas } from '@/api/types';
 import { openNewEntryForm } from '@/components/entries/openEntryForm';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import { openEndFastForm } from '@/components/fasting/openFastForm';
 import type { IconName } from '@/components/Icon';
+import { useActiveFast } from '@/hooks/useFasting';
 import { useAddGlass } from '@/hooks/useNewEntry';
 import type { Area } from '@/theme/palettes';
 
@@ -13,9 +15,11 @@ interface ChipAction {
 
 export function useChipActions(): Partial<Record<Schemas['ChipAction'], ChipAction>> {
   const addGlass = useAddGlass();
-  const { meals, water, weights, workouts } = RECORD_APPEARANCES;
+  const activeFast = useActiveFast();
+  const { fasts, meals, water, weights, workouts } = RECORD_APPEARANCES;
   return {
     add_glass: { ...water, icon: 'water-plus-outline', onPress: addGlass },
+    end_fast: activeFast && { ...fasts, onPress: () => openEndFastForm(activeFast) },
     open_meal_form: { ...meals, onPress: () => openNewEntryForm('meals') },
     open_workout_form: { ...workouts, onPress: () => openNewEntryForm('workouts') },
     open_weight_form: { ...weights, onPress: () => openNewEntryForm('weights') },

@@ -1,12 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import { TabScreen } from '@/components/screen/TabScreen';
+import { Row } from '@/components/Stack';
+
+import { CycleTile } from './CycleTile';
+import { FastingTile } from './FastingTile';
 
 export function HabitsScreen() {
   const { t } = useTranslation();
   return (
     <TabScreen area="goal" title={t('common.tabs.Habits')}>
-      {null}
+      <Row gap="md" align="stretch">
+        <FastingTile />
+        <CycleTile />
+      </Row>
     </TabScreen>
   );
 }

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import type { CycleProgress } from '@/domain/cycle';
+import { useFormat } from '@/hooks/useFormat';
+
+export const LONG_DATE: Intl.DateTimeFormatOptions = {
+  weekday: 'long',
+  month: 'long',
+  day: 'numeric',
+};
+
+export function useProgressText(progress: CycleProgress): { title: string; detail: string } {
+  const { t } = useTranslation();
+  const date = useFormat().formatDate(progress.nextStart, LONG_DATE);
+  const count = Math.abs(progress.daysUntilPeriod);
+  switch (progress.kind) {
+    case 'learning':
+      return {
+        title: t('cycle.dayNumber', { day: progress.cycleDay }),
+        detail: t('cycle.status.learning'),
+      };
+    case 'period':
+      return { title: t('cycle.status.period'), detail: t('cycle.status.nextAround', { date }) };
+    case 'upcoming':
+      return {
+        title: t('cycle.status.upcoming', { count }),
+        detail: t('cycle.status.around', { date }),
+      };
+    case 'due':
+      return { title: t('cycle.status.due'), detail: t('cycle.status.lateHelp') };
+    case 'late':
+      return { title: t('cycle.status.late', { count }), detail: t('cycle.status.lateHelp') };
+  }
+}

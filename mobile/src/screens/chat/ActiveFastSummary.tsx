@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import { Icon } from '@/components/Icon';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { Fast } from '@/domain/fasting';
+import { useFastProgress } from '@/hooks/useFasting';
+import { useFormat } from '@/hooks/useFormat';
+import { useToneColor } from '@/theme/theme';
+import { radius, spacing } from '@/theme/tokens';
+
+export function ActiveFastSummary({ fast }: { fast: Fast }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormat();
+  const navigation = useNavigation();
+  const color = useToneColor('fasting');
+  const { stage, remainingMs, ratio } = useFastProgress(fast);
+  const duration = formatDuration(Math.ceil(remainingMs / millisecondsInMinute));
+  const textsByStage = {
+    fasting: t('fasting.summary.timeLeft', { duration }),
+    goalReached: t('fasting.timer.goalReached'),
+    overdue: t('fasting.overdue.title'),
+  };
+  return (
+    <Touchable onPress={() => navigation.navigate('Fasting')} style={styles.summary}>
+      <Card area="fasting" style={styles.card}>
+        <Row gap="sm" wrap>
+          <Icon name={RECORD_APPEARANCES.fasts.icon} size="sm" tone="fasting" />
+          <Text variant="label">{t('entries.types.fasts')}</Text>
+          <Column grow>
+            <ProgressBar progress={ratio} color={color} />
+          </Column>
+          <Text variant="caption" weight="medium" tone="textMuted">
+            {textsByStage[stage]}
+          </Text>
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { marginHorizontal: spacing.lg },
+  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radius.bubble },
+});

@@ -1,0 +1,56 @@
+import { daysInWeek } from 'date-fns/constants';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Calendar, type CalendarProps } from 'react-native-calendars';
+
+import { Card } from '@/components/Card';
+import type { CyclePrediction } from '@/domain/cycle';
+import { useAccount } from '@/hooks/useAccount';
+import { useToday } from '@/hooks/useClock';
+import { useRecords } from '@/hooks/useRecords';
+import { spacing } from '@/theme/tokens';
+
+import { DayCell, DayCellContext } from './DayCell';
+import { Legend } from './Legend';
+import { MonthHeader } from './MonthHeader';
+
+const CALENDAR_THEME: CalendarProps['theme'] = {
+  calendarBackground: 'transparent',
+  weekVerticalMargin: 0,
+};
+
+const NoHeader = () => null;
+
+export function CycleCalendar({ prediction }: { prediction: CyclePrediction | null }) {
+  const today = useToday();
+  const days = useRecords('cycleDays');
+  const firstWeekday = useAccount((account) => account.firstWeekday);
+  const [pickedMonth, setPickedMonth] = useState<string | null>(null);
+  const month = pickedMonth ?? today;
+  const cellData = useMemo(
+    () => ({ today, prediction, daysByDate: new Map(days.map((day) => [day.date, day])) }),
+    [today, prediction, days],
+  );
+  return (
+    <Card style={styles.card}>
+      <MonthHeader month={month} firstWeekday={firstWeekday} onChange={setPickedMonth} />
+      <DayCellContext value={cellData}>
+        {/* Each month mounts anew, because the library announces its own month changes in English. */}
+        <Calendar
+          key={month}
+          current={month}
+          firstDay={firstWeekday % daysInWeek}
+          hideExtraDays
+          theme={CALENDAR_THEME}
+          customHeader={NoHeader}
+          dayComponent={DayCell}
+        />
+      </DayCellContext>
+      {prediction && <Legend />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
+});

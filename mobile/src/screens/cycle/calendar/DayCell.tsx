@@ -1,0 +1,134 @@
+import { createContext, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { DateData } from 'react-native-calendars';
+
+import { openCycleDayForm } from '@/components/cycle/openCycleDayForm';
+import { LONG_DATE } from '@/components/cycle/useProgressText';
+import { Column } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import {
+  findPredictedMark,
+  getLoggedMark,
+  type CycleDay,
+  type CyclePrediction,
+  type DayMark,
+} from '@/domain/cycle';
+import type { LocalDate } from '@/domain/dates';
+import { useFormat } from '@/hooks/useFormat';
+import { useToneColor } from '@/theme/theme';
+import { radius, sizes, spacing } from '@/theme/tokens';
+
+import { useMarkAppearances } from './useMarkAppearances';
+
+/** The calendar passes a cell only its date, so the rest arrives by context. */
+export const DayCellContext = createContext<{
+  today: LocalDate;
+  prediction: CyclePrediction | null;
+  daysByDate: ReadonlyMap<LocalDate, CycleDay>;
+} | null>(null);
+
+/** Today and earlier days open their form. A future day is only described. */
+export function DayCell(props: { date?: DateData }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const cellData = use(DayCellContext);
+  if (!cellData || !props.date) return null;
+
+  const { today, prediction, daysByDate } = cellData;
+  const date = props.date.dateString;
+  const day = daysByDate.get(date);
+  const mark = day ? getLoggedMark(day) : prediction && findPredictedMark(prediction, date, today);
+  const labelParts = [
+    formatDate(date, LONG_DATE),
+    date === today && t('common.today'),
+    mark && mark !== 'spotting' && t(`cycle.marks.${mark}`),
+    day && t(`cycle.flows.${day.flow}`),
+    day?.note && t('cycle.calendar.hasNote'),
+  ];
+  const label = labelParts.filter(Boolean).join(', ');
+  const circle = (
+    <DayCircle
+      dayOfMonth={props.date.day}
+      mark={mark}
+      isToday={date === today}
+      hasNote={Boolean(day?.note)}
+    />
+  );
+
+  if (date > today) {
+    return (
+      <View accessible role="img" aria-label={label} style={styles.cell}>
+        {circle}
+      </View>
+    );
+  }
+  return (
+    <Touchable aria-label={label} onPress={() => openCycleDayForm(date)} style={styles.cell}>
+      {circle}
+    </Touchable>
+  );
+}
+
+interface DayCircleProps {
+  dayOfMonth: number;
+  mark: DayMark | null;
+  isToday: boolean;
+  hasNote: boolean;
+}
+
+function DayCircle({ dayOfMonth, mark, isToday, hasNote }: DayCircleProps) {
+  const appearances = useMarkAppearances();
+  const appearance = mark && appearances[mark];
+  const tone = appearance?.tone ?? 'text';
+  const noteColor = useToneColor(tone);
+  const todayColor = useToneColor('text');
+  return (
+    <Column
+      align="center"
+      justify="center"
+      style={[
+        styles.circle,
+        appearance?.style,
+        isToday && [styles.today, { borderColor: todayColor }],
+      ]}
+    >
+      <Text
+        weight={isToday ? 'semibold' : 'medium'}
+        tone={tone}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {dayOfMonth}
+      </Text>
+      {hasNote && <View style={[styles.note, { backgroundColor: noteColor }]} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Seven cells share the card's width, which on the narrowest phones is under 44 points each.
+  cell: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    padding: spacing.xxs,
+  },
+  circle: {
+    width: '100%',
+    maxWidth: sizes.touchTarget - spacing.xs,
+    aspectRatio: 1,
+    borderRadius: radius.pill,
+  },
+  today: { borderWidth: sizes.selectedBorder },
+  note: {
+    position: 'absolute',
+    bottom: spacing.xs,
+    width: spacing.xs,
+    height: spacing.xs,
+    borderRadius: radius.pill,
+  },
+});

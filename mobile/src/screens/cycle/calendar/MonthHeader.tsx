@@ -1,0 +1,65 @@
+import { addMonths } from 'date-fns/addMonths';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { getLocalDate, toCalendarDate, type LocalDate } from '@/domain/dates';
+import { findWeekdayDate, listWeekdaysFrom } from '@/domain/weekdays';
+import { useFormat } from '@/hooks/useFormat';
+import { spacing } from '@/theme/tokens';
+
+interface MonthHeaderProps {
+  /** Any date of the month. */
+  month: LocalDate;
+  firstWeekday: number;
+  onChange(month: LocalDate): void;
+}
+
+export function MonthHeader({ month, firstWeekday, onChange }: MonthHeaderProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+
+  function shiftMonth(monthCount: number): void {
+    onChange(getLocalDate(addMonths(toCalendarDate(month), monthCount), 'UTC'));
+  }
+
+  return (
+    <>
+      <Row style={styles.title}>
+        <Column grow>
+          <Text variant="heading" role="heading" aria-live="polite">
+            {formatDate(month, { year: 'numeric', month: 'long' })}
+          </Text>
+        </Column>
+        <IconButton
+          icon="chevron-left"
+          label={t('cycle.calendar.previous')}
+          variant="plain"
+          onPress={() => shiftMonth(-1)}
+        />
+        <IconButton
+          icon="chevron-right"
+          label={t('cycle.calendar.next')}
+          variant="plain"
+          onPress={() => shiftMonth(1)}
+        />
+      </Row>
+      <Row aria-hidden style={styles.weekdays}>
+        {listWeekdaysFrom(firstWeekday).map((weekday) => (
+          <Column key={weekday} grow>
+            <Text variant="caption" tone="textMuted" align="center">
+              {formatDate(findWeekdayDate(month, weekday), { weekday: 'narrow' })}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingLeft: spacing.md },
+  weekdays: { paddingHorizontal: spacing.xs },
+});

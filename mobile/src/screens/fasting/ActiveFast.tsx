@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { openEndFastForm } from '@/components/fasting/openFastForm';
+import { PlanControl } from '@/components/fasting/PlanControl';
+import { Notice } from '@/components/Notice';
+import type { Fast, FastPlan } from '@/domain/fasting';
+import { useFastProgress } from '@/hooks/useFasting';
+import { useOpenPaywall } from '@/hooks/useFeature';
+import { useWrites } from '@/hooks/useWrites';
+
+import { FastTimer } from './FastTimer';
+import { FastTimes } from './FastTimes';
+
+/** `isLocked` is true after a downgrade, when the fast can be ended but not changed. */
+export function ActiveFast({ fast, isLocked }: { fast: Fast; isLocked: boolean }) {
+  const { t } = useTranslation();
+  const { saveRecord, updateProfile } = useWrites();
+
+  async function changePlan(plan: FastPlan): Promise<void> {
+    if (await saveRecord('fasts', { ...fast, plan })) await updateProfile({ fastingPlan: plan });
+  }
+
+  return (
+    <>
+      <OverdueNotice fast={fast} />
+      {!isLocked && <PlanControl value={fast.plan} onChange={changePlan} />}
+      <FastTimer fast={fast} />
+      <FastTimes fast={fast} isEditable={!isLocked} />
+      <Button
+        label={t('fasting.actions.end')}
+        tone="fasting"
+        onPress={() => openEndFastForm(fast)}
+      />
+      {isLocked && <LockedNotice />}
+    </>
+  );
+}
+
+function OverdueNotice({ fast }: { fast: Fast }) {
+  const { t } = useTranslation();
+  if (useFastProgress(fast).stage !== 'overdue') return null;
+  return (
+    <Notice
+      icon="clock-alert-outline"
+      area="weight"
+      title={t('fasting.overdue.title')}
+      message={t('fasting.overdue.message')}
+    >
+      <Button
+        label={t('fasting.overdue.action')}
+        tone="weight"
+        isCompact
+        onPress={() => openEndFastForm(fast)}
+      />
+    </Notice>
+  );
+}
+
+function LockedNotice() {
+  const { t } = useTranslation();
+  const openPaywall = useOpenPaywall();
+  return (
+    <Notice
+      icon="lock-outline"
+      area="fasting"
+      title={t('fasting.locked.title')}
+      message={t('fasting.locked.activeMessage')}
+    >
+      <Button label={t('common.seePlans')} variant="text" tone="fasting" onPress={openPaywall} />
+    </Notice>
+  );
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { openPastFastForm } from '@/components/fasting/openFastForm';
+import { IconButton } from '@/components/IconButton';
+import { Section } from '@/components/Section';
+import { Skeleton } from '@/components/Skeleton';
+import { Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { shiftDate } from '@/domain/dates';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useHasSynced } from '@/hooks/useSyncStatus';
+import { sizes, spacing } from '@/theme/tokens';
+import { StyleSheet } from 'react-native';
+
+import { FastRow } from './FastRow';
+import { useFastHistory } from './useFastHistory';
+
+export function FastHistory() {
+  const { t } = useTranslation();
+  const { formatFailure } = useFormat();
+  const yesterday = shiftDate(useToday(), -1);
+  const hasSynced = useHasSynced();
+  const { fasts, mayHaveOlder, isLoading, failure, showOlder } = useFastHistory();
+  if (!hasSynced && fasts.length === 0) return <Skeleton height={sizes.ring.lg} />;
+  return (
+    <Section>
+      <Row justify="space-between">
+        <Text variant="heading" role="heading">
+          {t('fasting.history.title')}
+        </Text>
+        <IconButton
+          icon="plus"
+          label={t('fasting.actions.add')}
+          variant="plain"
+          tone="fasting"
+          onPress={() => openPastFastForm(yesterday)}
+        />
+      </Row>
+      {fasts.map((fast) => (
+        <FastRow key={fast.id} fast={fast} />
+      ))}
+      {failure && (
+        <Text variant="caption" tone="danger" align="center" role="alert">
+          {formatFailure(failure)}
+        </Text>
+      )}
+      {mayHaveOlder ? (
+        <Button
+          label={t(failure ? 'common.retry' : 'fasting.history.showOlder')}
+          variant="text"
+          tone="fasting"
+          isLoading={isLoading}
+          onPress={showOlder}
+        />
+      ) : (
+        <Text variant="caption" tone="textMuted" style={styles.footer}>
+          {t(fasts.length === 0 ? 'fasting.history.empty' : 'fasting.history.noOlder')}
+        </Text>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { paddingBottom: spacing.sm } });

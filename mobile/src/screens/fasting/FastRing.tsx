@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import type { IconName } from '@/components/Icon';
+import { ProgressRing } from '@/components/ProgressRing';
+import { Column } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { spacing } from '@/theme/tokens';
+
+interface FastRingProps {
+  progress: number;
+  label: string;
+  value: string;
+  detail: string;
+  detailIcon?: IconName;
+}
+
+export function FastRing({ progress, label, value, detail, detailIcon }: FastRingProps) {
+  return (
+    <Column align="center" role="timer" accessible style={styles.ring}>
+      <ProgressRing progress={progress} area="fasting" size="xl">
+        <Column align="center" gap="xs" style={styles.content}>
+          <Text variant="caption" tone="textMuted">
+            {label}
+          </Text>
+          <Text variant="display" numberOfLines={1} adjustsFontSizeToFit style={styles.digits}>
+            {value}
+          </Text>
+          <Badge area="fasting" icon={detailIcon} label={detail} />
+        </Column>
+      </ProgressRing>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { paddingVertical: spacing.sm },
+  content: { paddingHorizontal: spacing.xxl },
+  digits: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { joinDetails } from '@/components/entries/useEntrySummary';
+import { openFastForm } from '@/components/fasting/openFastForm';
+import { useFastFormat } from '@/components/fasting/useFastFormat';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Column, Row } from '@/components/Stack';
+import { SwipeRow } from '@/components/SwipeRow';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { getFastProgress, type EndedFast } from '@/domain/fasting';
+import { useRecordSyncState } from '@/hooks/useSyncStatus';
+import { useWrites } from '@/hooks/useWrites';
+import { useToneColor } from '@/theme/theme';
+
+/** A tap edits the fast, and a swipe offers to delete it. */
+export function FastRow({ fast }: { fast: EndedFast }) {
+  const { t } = useTranslation();
+  const { formatDay, formatResult } = useFastFormat();
+  const { deleteWithUndo } = useWrites();
+  const color = useToneColor('fasting');
+  const syncState = useRecordSyncState(fast.id);
+  return (
+    <SwipeRow onDelete={() => deleteWithUndo('fasts', fast)}>
+      <Touchable onPress={() => openFastForm(fast)}>
+        <Column gap="xs">
+          <Row justify="space-between" wrap>
+            <Text variant="label">{formatDay(fast.localDate, 'long')}</Text>
+            <Text variant="caption" tone={syncState === 'rejected' ? 'danger' : 'textMuted'}>
+              {joinDetails([
+                formatResult(fast),
+                syncState !== 'synced' && t(`sync.states.${syncState}`),
+              ])}
+            </Text>
+          </Row>
+          <ProgressBar progress={getFastProgress(fast, new Date(fast.endAt)).ratio} color={color} />
+        </Column>
+      </Touchable>
+    </SwipeRow>
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { openFastForm } from '@/components/fasting/openFastForm';
+import { useFastFormat } from '@/components/fasting/useFastFormat';
+import { Icon, type IconName } from '@/components/Icon';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { getFastGoalTime, type Fast } from '@/domain/fasting';
+import { spacing } from '@/theme/tokens';
+
+export function FastTimes({ fast, isEditable }: { fast: Fast; isEditable: boolean }) {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFastFormat();
+  const start = { label: t('fasting.timer.started'), time: formatDayAndTime(fast.startAt) };
+  return (
+    <Card style={styles.card}>
+      <Row gap="sm">
+        <Column grow>
+          {isEditable ? (
+            <Touchable
+              aria-label={t('fasting.timer.editStart', { time: start.time })}
+              onPress={() => openFastForm(fast)}
+            >
+              <LabeledTime {...start} icon="pencil-outline" />
+            </Touchable>
+          ) : (
+            <LabeledTime {...start} />
+          )}
+        </Column>
+        <Column grow>
+          <LabeledTime
+            label={t('fasting.timer.goal')}
+            time={formatDayAndTime(getFastGoalTime(fast))}
+          />
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+function LabeledTime({ label, time, icon }: { label: string; time: string; icon?: IconName }) {
+  return (
+    <Column align="center">
+      <Text variant="caption" tone="textMuted">
+        {label}
+      </Text>
+      <Row gap="xs" justify="center" wrap>
+        <Text weight="semibold" align="center">
+          {time}
+        </Text>
+        {icon && <Icon name={icon} size="xs" tone="fasting" />}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: spacing.md } });

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { StackScreen } from '@/components/screen/StackScreen';
+import { Column } from '@/components/Stack';
+import { SyncNotice } from '@/components/sync/SyncNotice';
+import { useActiveFast } from '@/hooks/useFasting';
+import { useHasFeature, useOpenPaywall } from '@/hooks/useFeature';
+
+import { ActiveFast } from './ActiveFast';
+import { FastHistory } from './FastHistory';
+import { NextFast } from './NextFast';
+import { openScheduleForm } from './ScheduleForm';
+
+export function FastingScreen() {
+  const { t } = useTranslation();
+  const hasFasting = useHasFeature('fasting');
+  const activeFast = useActiveFast();
+  return (
+    <StackScreen
+      area="fasting"
+      title={t('entries.types.fasts')}
+      headerAccessory={
+        hasFasting && (
+          <IconButton
+            icon="bell-outline"
+            label={t('fasting.schedule.title')}
+            onPress={openScheduleForm}
+          />
+        )
+      }
+    >
+      <SyncNotice />
+      {activeFast && <ActiveFast fast={activeFast} isLocked={!hasFasting} />}
+      {!activeFast && (hasFasting ? <NextFast /> : <LockedState />)}
+      {hasFasting && <FastHistory />}
+    </StackScreen>
+  );
+}
+
+function LockedState() {
+  const { t } = useTranslation();
+  const openPaywall = useOpenPaywall();
+  return (
+    <Column grow justify="center">
+      <EmptyState
+        icon="lock-outline"
+        area="fasting"
+        title={t('fasting.locked.title')}
+        message={t('fasting.locked.message')}
+        action={{ label: t('common.seePlans'), onPress: openPaywall }}
+      />
+    </Column>
+  );
+}

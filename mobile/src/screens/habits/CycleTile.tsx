@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useProgressText } from '@/components/cycle/useProgressText';
+import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import { MetricTile } from '@/components/MetricTile';
+import { ProgressBar } from '@/components/ProgressBar';
+import type { CycleProgress } from '@/domain/cycle';
+import { useCyclePrediction, useIsCycleTracked } from '@/hooks/useCycle';
+import { useToneColor } from '@/theme/theme';
+
+const NO_VALUE = '–';
+
+export function CycleTile() {
+  const { t } = useTranslation();
+  const isTracked = useIsCycleTracked();
+  if (isTracked) return <OutlookTile />;
+  return <TileFrame value={t('cycle.off.value')} caption={t('cycle.off.short')} />;
+}
+
+function OutlookTile() {
+  const { t } = useTranslation();
+  const { outlook, failure } = useCyclePrediction();
+  if (!outlook)
+    return <TileFrame value={NO_VALUE} caption={failure ? t('common.loadFailed') : undefined} />;
+  if ('cycleDay' in outlook) return <ProgressTile progress={outlook} />;
+  return <TileFrame value={NO_VALUE} caption={t(`cycle.prompts.${outlook.kind}.short`)} />;
+}
+
+function ProgressTile({ progress }: { progress: CycleProgress }) {
+  const { t } = useTranslation();
+  const color = useToneColor('cycle');
+  const { title } = useProgressText(progress);
+  return (
+    <TileFrame
+      value={t('cycle.dayNumber', { day: progress.cycleDay })}
+      caption={progress.kind === 'learning' ? t('cycle.status.learningShort') : title}
+    >
+      <ProgressBar progress={progress.ratio} color={color} />
+    </TileFrame>
+  );
+}
+
+function TileFrame(props: { value: string; caption?: string; children?: ReactNode }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <MetricTile
+      {...RECORD_APPEARANCES.cycleDays}
+      label={t('entries.types.cycleDays')}
+      onPress={() => navigation.navigate('Cycle')}
+      {...props}
+    />
+  );
+}
