@@ -87,6 +87,11 @@ export class Phone {
     return this.page.getByRole('list', { name: this.t('stats.entries') }).getByRole('button');
   }
 
+  /** A tappable tile, by the label that its name starts with. */
+  getTile(label: string): Locator {
+    return this.getButton(new RegExp(`^${label} `));
+  }
+
   async openTab(name: keyof TabParams): Promise<void> {
     await this.page.getByRole('tab', { name: this.t(`common.tabs.${name}`) }).click();
   }
