@@ -8,6 +8,7 @@ import { DevSettings, Modal, Platform, StyleSheet, useWindowDimensions, View } f
 
 import type { DevServices } from './createDevServices';
 import { createDevApi } from './devApi';
+import { NotificationBanner } from './NotificationBanner';
 import { DevPanel } from './panel/DevPanel';
 
 const PHONE_SIZE = { width: 390, height: 844 };
@@ -33,6 +34,7 @@ export function DevApp({ services }: { services: DevServices }) {
     <View style={hasRoomForPanel ? styles.desktop : styles.fill}>
       <View style={hasRoomForPanel ? styles.phone : styles.fill}>
         {launchCount > 0 && <App key={launchCount} services={services} />}
+        <NotificationBanner push={services.push} />
       </View>
       <ThemeContext value={themes.dark}>
         {hasRoomForPanel && <View style={styles.phone}>{panel}</View>}

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Account, Meal, Message, Schemas, Water, Weight, Workout } from '@/api/types';
+import type { DailyPromise, PromiseCheck } from '@/domain/promises';
+import { deriveDailyId } from '@/domain/records';
+import { EVERY_WEEKDAY } from '@/domain/weekdays';
 
 /** The system time at the start of every test. */
 export const NOW = '2027-01-10T12:00:00.000Z';
@@ -133,6 +136,37 @@ export function buildMessage(overrides: Partial<Message> = {}): Message {
     entryIds: [],
     suggestions: [],
     actions: [],
+    ...overrides,
+  };
+}
+
+/** A daily alarm without a mission, at 22:00. */
+export function buildPromise(overrides: Partial<DailyPromise> = {}): DailyPromise {
+  return {
+    ...buildSyncColumns(),
+    title: 'Stretch',
+    time: '22:00',
+    repeatDays: EVERY_WEEKDAY,
+    startDate: '2026-01-01',
+    alarm: true,
+    mission: 'none',
+    active: true,
+    goalId: null,
+    ...overrides,
+  };
+}
+
+export function buildPromiseCheck(
+  promise: DailyPromise,
+  { date = TODAY, ...overrides }: Partial<PromiseCheck> = {},
+): PromiseCheck {
+  return {
+    ...buildSyncColumns(),
+    id: deriveDailyId(promise.id, 'promiseChecks', date),
+    promiseId: promise.id,
+    date,
+    doneAt: NOW,
+    streak: 1,
     ...overrides,
   };
 }

@@ -10,8 +10,10 @@ export type TestServices = ReturnType<typeof createTestServices>;
 
 export function createTestServices(api: InMemoryApi) {
   const storage = new MemoryStorage();
+  const fakeServices = createFakeServices(storage);
+  fakeServices.push.timezone = api.account.timezone;
   return {
-    ...createFakeServices(storage),
+    ...fakeServices,
     storage,
     transport: api,
     connectivity: { subscribe: () => () => undefined },

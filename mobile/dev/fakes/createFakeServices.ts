@@ -10,6 +10,7 @@ import { FakeCrashReporter } from './crashReporter';
 import { FakeFileSharing } from './fileSharing';
 import { silentHaptics } from './haptics';
 import { createFakePhotos } from './photos';
+import { FakePush } from './push';
 import { FakeSpeech } from './speech';
 import { createPlainTokenStorage } from './tokenStorage';
 
@@ -27,6 +28,7 @@ export function createFakeServices(storage: KeyValueStorage) {
     fileSharing: new FakeFileSharing(),
     haptics: silentHaptics,
     photos: createFakePhotos(),
+    push: new FakePush(clock),
     speech: new FakeSpeech(),
     storage,
     tokenStorage: createPlainTokenStorage(storage),

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { ClockSection } from './ClockSection';
 import { LoginSection } from './LoginSection';
 import { MediaPermissionSection } from './MediaPermissionSection';
+import { NotificationSection } from './NotificationSection';
 import type { PanelProps } from './PanelSection';
 import { SignInCodeSection } from './SignInCodeSection';
 import { StoreSection } from './StoreSection';
@@ -17,6 +18,7 @@ export function DevPanel(props: PanelProps) {
       <LoginSection {...props} />
       <ClockSection {...props} />
       <StoreSection {...props} />
+      <NotificationSection {...props} />
       <MediaPermissionSection {...props} />
     </ScrollView>
   );

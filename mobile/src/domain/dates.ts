@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 
@@ -20,7 +20,7 @@ export function toCalendarDate(date: LocalDate): TZDate {
 }
 
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
-  return getLocalDate(addDays(toCalendarDate(date), dayCount), 'UTC');
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 export function countDaysBetween(earlierDate: LocalDate, laterDate: LocalDate): number {

@@ -11,10 +11,14 @@ import {
   WEIGHT_UNITS,
   type DisplayUnit,
 } from '@/domain/units';
+import type { WallTime } from '@/domain/wallTime';
+import { findWeekdayDate } from '@/domain/weekdays';
 import type { DeviceSettings } from '@/services/device';
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
+/** An arbitrary date, for formatting a time or a weekday that belongs to none. */
+const REFERENCE_DATE = '2024-01-01';
 const SHORT_DATE: Intl.DateTimeFormatOptions = { weekday: 'short', month: 'short', day: 'numeric' };
 
 /** Constructing an Intl formatter is slow on Hermes, so each one is built once. */
@@ -95,6 +99,16 @@ export function createFormatter(t: TFunction, settings: DeviceSettings) {
         new Date(instant),
       );
     },
+
+    formatWallTime(time: WallTime): string {
+      return getDateFormat({ hour: 'numeric', minute: '2-digit', timeZone: 'UTC' }).format(
+        new Date(`${REFERENCE_DATE}T${time}:00Z`),
+      );
+    },
+
+    /** `weekday` is ISO: Monday is 1. */
+    formatWeekday: (weekday: number, width: Intl.DateTimeFormatOptions['weekday']) =>
+      formatDate(findWeekdayDate(REFERENCE_DATE, weekday), { weekday: width }),
 
     formatRelativeDate(date: LocalDate, today: LocalDate): string {
       if (date === today) return t('common.today');

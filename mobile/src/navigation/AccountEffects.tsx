@@ -1,8 +1,13 @@
 import { useActivities } from '@/hooks/useActivities';
 
+import { useNotificationPlan } from './notifications/useNotificationPlan';
+import { useNotificationResponses } from './notifications/useNotificationResponses';
+
 /** Runs the background work of an account, for as long as its data is on this device. */
 export function AccountEffects() {
   // Fetched ahead of need, so that the workout form has the table offline.
   useActivities();
+  useNotificationPlan();
+  useNotificationResponses();
   return null;
 }

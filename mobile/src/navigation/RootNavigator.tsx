@@ -8,8 +8,11 @@ import { EmailAddressScreen } from '@/screens/emailSignIn/EmailAddressScreen';
 import { EmailCodeScreen } from '@/screens/emailSignIn/EmailCodeScreen';
 import { FastingScreen } from '@/screens/fasting/FastingScreen';
 import { LegalScreen } from '@/screens/legal/LegalScreen';
+import { MissionScreen } from '@/screens/mission/MissionScreen';
+import { NotificationSettingsScreen } from '@/screens/notificationSettings/NotificationSettingsScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { ProfileDetailsScreen } from '@/screens/profileDetails/ProfileDetailsScreen';
+import { PromisesScreen } from '@/screens/promises/PromisesScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { WelcomeScreen } from '@/screens/welcome/WelcomeScreen';
 
@@ -21,6 +24,7 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 /** No screen is a native modal, which would cover the sheet, dialog and toast hosts. */
 export function RootNavigator() {
   const isSignedIn = useAuth((state) => state.status === 'signedIn');
+  const hasLocalData = useAuth((state) => state.session !== null);
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {isSignedIn ? (
@@ -33,7 +37,9 @@ export function RootNavigator() {
           />
           <Stack.Screen name="Cycle" component={CycleScreen} />
           <Stack.Screen name="Fasting" component={FastingScreen} />
+          <Stack.Screen name="Promises" component={PromisesScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
           <Stack.Screen name="ProfileDetails" component={ProfileDetailsScreen} />
           <Stack.Screen name="DataExport" component={DataExportScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
@@ -54,6 +60,14 @@ export function RootNavigator() {
         component={LegalScreen}
         navigationKey={isSignedIn ? 'signedIn' : 'signedOut'}
       />
+      {hasLocalData && (
+        <Stack.Screen
+          name="Mission"
+          component={MissionScreen}
+          navigationKey={isSignedIn ? 'signedIn' : 'signedOut'}
+          options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+        />
+      )}
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { LocalDate } from '@/domain/dates';
 import type { LegalDocumentName } from '@/screens/legal/documents';
 
 export type TabParams = {
@@ -16,7 +17,10 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Cycle: undefined;
   Fasting: undefined;
+  Promises: undefined;
+  Mission: { promiseId: string; date: LocalDate };
   Settings: undefined;
+  NotificationSettings: undefined;
   ProfileDetails: undefined;
   DataExport: undefined;
   DeleteAccount: undefined;

@@ -9,6 +9,7 @@ import { createNetInfoConnectivity } from './connectivity';
 import { createSentryCrashReporter } from './crashReporter';
 import { NativeDateTimePicker } from './DateTimePicker';
 import { nativeDevice } from './device';
+import { createExpoPush } from './expoPush';
 import { nativeFileSharing } from './fileSharing';
 import { nativeHaptics } from './haptics';
 import { deviceStorage } from './keyValueStorage';
@@ -38,6 +39,7 @@ export function createNativeServices(apiUrl: string, sentryDsn?: string): Servic
     fileSharing: nativeFileSharing,
     haptics: nativeHaptics,
     photos: nativePhotos,
+    push: createExpoPush(),
     speech: nativeSpeech,
     storage: deviceStorage,
     tokenStorage: secureTokenStorage,

@@ -14,6 +14,7 @@ import type { FileSharing } from './fileSharing';
 import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { Photos } from './photos';
+import type { Push } from './push';
 import type { Speech } from './speech';
 import type { TokenStorage } from './tokenStorage';
 import type { Transport } from './transport';
@@ -33,6 +34,7 @@ export interface Services {
   fileSharing: FileSharing;
   haptics: Haptics;
   photos: Photos;
+  push: Push;
   speech: Speech;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;

@@ -11,7 +11,12 @@ export interface Preferences {
   isLockEnabled: boolean;
 }
 
-const DEFAULT_PREFERENCES: Preferences = { colorScheme: 'system', isLockEnabled: false };
+const DEFAULT_PREFERENCES: Preferences = {
+  colorScheme: 'system',
+  areAlarmsEnabled: true,
+  areFastingRemindersEnabled: true,
+  isLockEnabled: false,
+};
 
 export function createPreferencesStore(services: Services) {
   return createStore<Preferences>()(

@@ -4,10 +4,12 @@ import type { Services } from '@/services/services';
 
 import { createAuthStore, type AuthStore } from './authStore';
 import { createLockStore } from './lockStore';
+import { createNotificationScheduler, type NotificationScheduler } from './notificationScheduler';
 import { createPreferencesStore } from './preferencesStore';
 
 export interface Stores {
   auth: AuthStore;
+  notifications: NotificationScheduler;
   lock: ReturnType<typeof createLockStore>;
   preferences: ReturnType<typeof createPreferencesStore>;
 }

@@ -7,6 +7,7 @@ import { openSheet } from '@/stores/overlays';
 
 import { openNewEntryForm } from '../entries/openEntryForm';
 import { SheetTitle } from '../overlays/SheetTitle';
+import { openPromiseForm } from '../promises/openPromiseForm';
 import { Row } from '../Stack';
 import { CycleQuickAddTile } from './CycleQuickAddTile';
 import { FastingQuickAddTile } from './FastingQuickAddTile';
@@ -36,6 +37,7 @@ function QuickAddSheet(props: { date?: LocalDate }) {
       <Row gap="md" align="stretch">
         <FastingQuickAddTile date={date} />
         <CycleQuickAddTile date={date} />
+        <QuickAddTile collection="promises" onPress={openPromiseForm} />
       </Row>
       {date === today && <LogAgainList />}
     </>

@@ -3,6 +3,7 @@ import { openNewEntryForm } from '@/components/entries/openEntryForm';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { openEndFastForm } from '@/components/fasting/openFastForm';
 import type { IconName } from '@/components/Icon';
+import { openPromiseForm } from '@/components/promises/openPromiseForm';
 import { useActiveFast } from '@/hooks/useFasting';
 import { useAddGlass } from '@/hooks/useNewEntry';
 import type { Area } from '@/theme/palettes';
@@ -22,6 +23,7 @@ export function useChipActions(): Partial<Record<Schemas['ChipAction'], ChipActi
     end_fast: activeFast && { ...fasts, onPress: () => openEndFastForm(activeFast) },
     open_meal_form: { ...meals, onPress: () => openNewEntryForm('meals') },
     open_workout_form: { ...workouts, onPress: () => openNewEntryForm('workouts') },
+    open_promise_form: { ...RECORD_APPEARANCES.promises, onPress: () => openPromiseForm() },
     open_weight_form: { ...weights, onPress: () => openNewEntryForm('weights') },
   };
 }

@@ -5,11 +5,13 @@ import { Row } from '@/components/Stack';
 
 import { CycleTile } from './CycleTile';
 import { FastingTile } from './FastingTile';
+import { PromisesCard } from './PromisesCard';
 
 export function HabitsScreen() {
   const { t } = useTranslation();
   return (
     <TabScreen area="goal" title={t('common.tabs.Habits')}>
+      <PromisesCard />
       <Row gap="md" align="stretch">
         <FastingTile />
         <CycleTile />

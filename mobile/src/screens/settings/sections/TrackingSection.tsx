@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useAccount } from '@/hooks/useAccount';
@@ -8,10 +10,17 @@ import { useWrites } from '@/hooks/useWrites';
 
 export function TrackingSection() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { updateProfile } = useWrites();
   const isCycleTracked = useAccount((account) => account.profile?.cycleTracking ?? false);
   return (
     <Section title={t('settings.sections.tracking')}>
+      <ListRow
+        icon="bell-outline"
+        area="goal"
+        title={t('notifications.title')}
+        onPress={() => navigation.navigate('NotificationSettings')}
+      />
       <SwitchRow
         {...RECORD_APPEARANCES.cycleDays}
         title={t('settings.cycle.title')}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Mission } from '@/domain/promises';
+import { useHasFeature } from '@/hooks/useFeature';
+
+import { Badge } from '../Badge';
+import { ListRow } from '../ListRow';
+import { SegmentedControl } from '../SegmentedControl';
+
+const MISSIONS: Mission[] = ['none', 'phrase', 'math', 'photo'];
+
+interface MissionPickerProps {
+  value: Mission;
+  onChange(mission: Mission): void;
+  onUpgrade(): void;
+}
+
+export function MissionPicker({ value, onChange, onUpgrade }: MissionPickerProps) {
+  const { t } = useTranslation();
+  const hasMissionFeature = useHasFeature('mission_alarms');
+  const row = {
+    icon: 'puzzle-outline',
+    area: 'goal',
+    title: t('promises.form.mission'),
+    subtitle: t('promises.form.missionHint'),
+  } as const;
+
+  if (!hasMissionFeature) {
+    const lock = <Badge icon="lock" area="goal" label={t('promises.form.missionTier')} />;
+    return <ListRow {...row} accessory={lock} onPress={onUpgrade} />;
+  }
+  return (
+    <>
+      <ListRow {...row} />
+      <SegmentedControl
+        label={row.title}
+        options={MISSIONS.map((mission) => ({
+          value: mission,
+          label: t(`missions.names.${mission}`),
+        }))}
+        value={value}
+        onChange={onChange}
+      />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { StyleSheet } from 'react-native';
+
+import { EVERY_WEEKDAY, listWeekdaysFrom } from '@/domain/weekdays';
+import { useAccount } from '@/hooks/useAccount';
+import { useFormat } from '@/hooks/useFormat';
+import { getTrackColor, useTheme } from '@/theme/theme';
+import { radius, sizes, spacing } from '@/theme/tokens';
+
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+interface WeekdayPickerProps {
+  value: number[];
+  onChange(weekdays: number[]): void;
+}
+
+export function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
+  const { colors } = useTheme();
+  const { formatWeekday } = useFormat();
+  const firstWeekday = useAccount((account) => account.firstWeekday);
+
+  function setSelected(weekday: number, isSelected: boolean): void {
+    onChange(EVERY_WEEKDAY.filter((day) => (day === weekday ? isSelected : value.includes(day))));
+  }
+
+  return (
+    <Row justify="space-between" style={styles.row}>
+      {listWeekdaysFrom(firstWeekday).map((weekday) => {
+        const isSelected = value.includes(weekday);
+        const backgroundColor = isSelected ? colors.area.goal : getTrackColor(colors);
+        return (
+          <Touchable
+            key={weekday}
+            role="checkbox"
+            aria-label={formatWeekday(weekday, 'long')}
+            aria-checked={isSelected}
+            onPress={() => setSelected(weekday, !isSelected)}
+            style={styles.target}
+          >
+            <Column align="center" justify="center" style={[styles.circle, { backgroundColor }]}>
+              <Text variant="label" tone={isSelected ? 'onAccent' : 'textMuted'}>
+                {formatWeekday(weekday, 'narrow')}
+              </Text>
+            </Column>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Seven full-size targets fit a 320-point screen only if they extend into the sheet's padding.
+  row: { marginHorizontal: -spacing.md },
+  target: { flex: 1, alignItems: 'center' },
+  circle: { minWidth: sizes.badge.sm, minHeight: sizes.badge.sm, borderRadius: radius.pill },
+});

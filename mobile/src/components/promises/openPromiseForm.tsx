@@ -1,0 +1,14 @@
+import type { DailyPromise } from '@/domain/promises';
+import { openSheet } from '@/stores/overlays';
+
+import { PromiseForm } from './PromiseForm';
+import type { PromiseFormProps } from './usePromiseForm';
+
+/** Without `promise`, the form creates one. */
+export function openPromiseForm(promise?: DailyPromise): void {
+  openSheet(<PromiseForm promise={promise} />);
+}
+
+export function openNewPromiseForm(defaults: PromiseFormProps['defaults']): void {
+  openSheet(<PromiseForm defaults={defaults} />);
+}

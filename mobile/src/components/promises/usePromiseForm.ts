@@ -1,0 +1,119 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { addHours } from 'date-fns/addHours';
+import { startOfHour } from 'date-fns/startOfHour';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { bounds } from '@/api/generated/bounds';
+import { toZonedDate } from '@/domain/dates';
+import { isMissionRinging } from '@/domain/notifications/alarms';
+import { canScheduleAlarm } from '@/domain/notifications/planNotifications';
+import { findNextDate } from '@/domain/notifications/recurrence';
+import type { DailyPromise, Mission, PromiseFields } from '@/domain/promises';
+import { getWallTime, resolveWallTime } from '@/domain/wallTime';
+import { EVERY_WEEKDAY } from '@/domain/weekdays';
+import { useAccount } from '@/hooks/useAccount';
+import { useToday } from '@/hooks/useClock';
+import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { useRecords } from '@/hooks/useRecords';
+import { useWrites } from '@/hooks/useWrites';
+import { useServices } from '@/services/services';
+import { closeSheet } from '@/stores/overlays';
+
+export interface PromiseFormProps {
+  promise?: DailyPromise;
+  /** The initial values of a new promise. */
+  defaults?: Partial<Pick<PromiseFields, 'title' | 'time' | 'repeatDays' | 'goalId'>>;
+}
+
+type FormValues = z.infer<ReturnType<typeof usePromiseSchema>>;
+
+export function usePromiseForm({ promise, defaults }: PromiseFormProps) {
+  const { t } = useTranslation();
+  const { clock, device } = useServices();
+  const writes = useWrites();
+  const timezone = useAccount((account) => account.timezone);
+  const today = useToday();
+  // The id is fixed when the form opens, so a double tap on Save writes one promise.
+  const [initial] = useState<PromiseFields>(() => ({
+    id: device.createUuid(),
+    title: '',
+    time: getWallTime(startOfHour(addHours(toZonedDate(clock.getTime(), timezone), 1)), timezone),
+    repeatDays: EVERY_WEEKDAY,
+    startDate: today,
+    alarm: true,
+    mission: 'none',
+    active: true,
+    goalId: null,
+    ...(promise ?? defaults),
+  }));
+  const form = useForm<FormValues>({
+    resolver: zodResolver(usePromiseSchema(initial, promise === undefined)),
+    defaultValues: {
+      ...initial,
+      date: initial.repeatDays.length === 0 ? initial.startDate : today,
+    },
+  });
+
+  function chooseStartDate({ repeatDays, date, time, mission }: FormValues): string {
+    if (repeatDays.length === 0) return date;
+    if (promise?.repeatDays.length) return promise.startDate;
+    const now = clock.getTime();
+    const wouldRingAtOnce =
+      mission !== 'none' && isMissionRinging(resolveWallTime(today, time, timezone), now);
+    return wouldRingAtOnce ? findNextDate(time, now, timezone) : today;
+  }
+
+  async function savePromise(values: FormValues): Promise<boolean> {
+    const { date, ...editedFields } = values;
+    const fields = { ...initial, ...editedFields, startDate: chooseStartDate(values) };
+    const isSaved = promise
+      ? await writes.saveRecord('promises', fields)
+      : await writes.createWithUndo('promises', fields, t('promises.created'));
+    if (isSaved) closeSheet();
+    return isSaved;
+  }
+
+  async function deletePromise(): Promise<void> {
+    if (await writes.deleteWithUndo('promises', initial)) closeSheet();
+  }
+
+  return { form, savePromise, deletePromise };
+}
+
+export type PromiseFormControl = ReturnType<typeof usePromiseForm>['form']['control'];
+
+function usePromiseSchema(initial: PromiseFields, isNew: boolean) {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { buildTextSchema } = useFieldSchemas();
+  const timezone = useAccount((account) => account.timezone);
+  const today = useToday();
+  const promises = useRecords('promises');
+  return z
+    .object({
+      title: buildTextSchema(bounds.PromiseWrite.title),
+      time: z.string(),
+      repeatDays: z.array(z.number()),
+      /** The date of a promise that does not repeat. */
+      date: z.string(),
+      alarm: z.boolean(),
+      mission: z.custom<Mission>(),
+      active: z.boolean(),
+    })
+    .refine(
+      ({ repeatDays, date, time }) => {
+        const isUnchanged = !isNew && date === initial.startDate && time === initial.time;
+        if (repeatDays.length > 0 || isUnchanged) return true;
+        return resolveWallTime(date, time, timezone) > clock.getTime();
+      },
+      { path: ['time'], message: t('promises.form.timeHasPassed') },
+    )
+    .refine(
+      (values) =>
+        canScheduleAlarm({ ...initial, ...values, startDate: values.date }, promises, today),
+      { path: ['alarm'], message: t('promises.form.tooManyAlarms') },
+    );
+}

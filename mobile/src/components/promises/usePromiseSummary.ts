@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import type { PromiseFields } from '@/domain/promises';
+import { EVERY_WEEKDAY, listWeekdaysFrom } from '@/domain/weekdays';
+import { useAccount } from '@/hooks/useAccount';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+
+const WORKDAYS = [1, 2, 3, 4, 5];
+const WEEKEND_DAYS = [6, 7];
+
+export function usePromiseSummary() {
+  const { t } = useTranslation();
+  const { formatRelativeDate, formatWallTime, formatWeekday } = useFormat();
+  const firstWeekday = useAccount((account) => account.firstWeekday);
+  const today = useToday();
+
+  function describeDays({ repeatDays, startDate }: PromiseFields): string {
+    const isExactly = (weekdays: number[]) => weekdays.join() === repeatDays.join();
+    if (repeatDays.length === 0) return formatRelativeDate(startDate, today);
+    if (isExactly(EVERY_WEEKDAY)) return t('promises.days.everyDay');
+    if (isExactly(WORKDAYS)) return t('promises.days.workdays');
+    if (isExactly(WEEKEND_DAYS)) return t('promises.days.weekends');
+    return listWeekdaysFrom(firstWeekday)
+      .filter((weekday) => repeatDays.includes(weekday))
+      .map((weekday) => formatWeekday(weekday, 'short'))
+      .join(t('promises.days.separator'));
+  }
+
+  return {
+    describeSchedule: (promise: PromiseFields) =>
+      `${formatWallTime(promise.time)} · ${describeDays(promise)}`,
+  };
+}

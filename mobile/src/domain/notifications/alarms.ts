@@ -1,0 +1,81 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
+import { getLocalDate, shiftDate, type LocalDate } from '../dates';
+import {
+  getActiveMission,
+  isPromiseDone,
+  isPromiseDue,
+  type DailyPromise,
+  type PromiseCheck,
+} from '../promises';
+import { resolveWallTime } from '../wallTime';
+
+/** A mission alarm rings at minutes 0 to 9. */
+export const MISSION_RING_COUNT = 10;
+export const SNOOZE_MINUTES = 10;
+/** Without the exact-alarm permission, Android can deliver a notification this late. */
+export const MAX_DELIVERY_DELAY_MINUTES = 60;
+
+export interface AlarmState {
+  now: Date;
+  /** The device's time zone, which the system's repeating triggers follow. */
+  timezone: string;
+  promises: readonly DailyPromise[];
+  checks: readonly PromiseCheck[];
+  hasMissionFeature: boolean;
+}
+
+export interface Occurrence {
+  promiseId: string;
+  date: LocalDate;
+  at: Date;
+}
+
+/** Returns the pending mission alarms that are ringing or due within `dayCount` days, nearest first. */
+export function listMissionOccurrences(state: AlarmState, dayCount: number): Occurrence[] {
+  const { now, timezone, checks } = state;
+  const ringingSince = addMinutes(now, -MISSION_RING_COUNT);
+  const firstDate = getLocalDate(ringingSince, timezone);
+  const dates = Array.from({ length: dayCount + 1 }, (_, index) => shiftDate(firstDate, index));
+  return state.promises
+    .filter((promise) => getActiveMission(promise, state.hasMissionFeature) !== 'none')
+    .flatMap((promise) =>
+      dates
+        .filter((date) => isPromiseDue(promise, date) && !isPromiseDone(promise.id, checks, date))
+        .map((date) => ({
+          promiseId: promise.id,
+          date,
+          at: resolveWallTime(date, promise.time, timezone),
+        })),
+    )
+    .filter(({ at }) => at > ringingSince)
+    .sort((first, second) => first.at.getTime() - second.at.getTime());
+}
+
+export function findRingingMission(state: AlarmState): Occurrence | undefined {
+  return listMissionOccurrences(state, 1).find(({ at }) => isMissionRinging(at, state.now));
+}
+
+export function isMissionRinging(alarmTime: Date, now: Date): boolean {
+  return alarmTime <= now && now < addMinutes(alarmTime, MISSION_RING_COUNT);
+}
+
+/** Returns those of minutes 1 to 9 after `alarmTime` that are still ahead. */
+export function listRepeatTimes(alarmTime: Date, now: Date): Date[] {
+  return Array.from({ length: MISSION_RING_COUNT - 1 }, (_, index) =>
+    addMinutes(alarmTime, index + 1),
+  ).filter((repeatTime) => repeatTime > now);
+}
+
+/** Returns the date that a first alert was for, which is the day before if a delay passed midnight. */
+export function getAlarmDate(
+  promise: DailyPromise,
+  deliveredAt: Date,
+  timezone: string,
+): LocalDate {
+  const deliveryDate = getLocalDate(deliveredAt, timezone);
+  const previousDate = shiftDate(deliveryDate, -1);
+  const previousAlarmTime = resolveWallTime(previousDate, promise.time, timezone);
+  const isDelayed = deliveredAt < addMinutes(previousAlarmTime, MAX_DELIVERY_DELAY_MINUTES);
+  return isDelayed ? previousDate : deliveryDate;
+}

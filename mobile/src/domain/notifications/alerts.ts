@@ -1,0 +1,74 @@
+import { max as getLatestTime } from 'date-fns/max';
+
+import { shiftDate } from '../dates';
+import { getFastGoalTime, getFastOverdueTime, type Fast } from '../fasting';
+import { isPromiseDone, type DailyPromise } from '../promises';
+import { resolveWallTime, type WallTime } from '../wallTime';
+import { EVERY_WEEKDAY } from '../weekdays';
+import type { AlarmState } from './alarms';
+import type { NotificationData } from './notification';
+import { findNextDate, getNextAlertTime, type Recurrence } from './recurrence';
+
+export interface AlertState extends AlarmState {
+  activeFast: Fast | undefined;
+  fastingStartTime: WallTime | null;
+}
+
+/** The next notification of one promise or fasting reminder. */
+export interface Alert {
+  data: NotificationData;
+  at: Date;
+  recurrence?: Recurrence;
+}
+
+/** Nearest first. */
+export function listNextAlerts(state: AlertState): Alert[] {
+  const promiseAlerts = state.promises.flatMap((promise) => findPromiseAlert(promise, state) ?? []);
+  return [...promiseAlerts, ...listFastingAlerts(state)]
+    .filter(({ at }) => at > state.now)
+    .sort((first, second) => first.at.getTime() - second.at.getTime());
+}
+
+function findPromiseAlert(promise: DailyPromise, state: AlertState): Alert | null {
+  if (!promise.active || !promise.alarm) return null;
+  const { now, timezone, checks } = state;
+  const { id, time, startDate, repeatDays } = promise;
+  const data = { kind: 'alarm', promiseId: id } as const;
+  if (repeatDays.length === 0) {
+    const isDone = isPromiseDone(id, checks, startDate);
+    return isDone ? null : { data, at: resolveWallTime(startDate, time, timezone) };
+  }
+
+  const nextDate = findNextDate(time, now, timezone);
+  let firstDate = nextDate > startDate ? nextDate : startDate;
+  while (isPromiseDone(id, checks, firstDate)) firstDate = shiftDate(firstDate, 1);
+  return toAlert({ data, time, timezone, weekdays: repeatDays, firstDate });
+}
+
+function listFastingAlerts({ activeFast, fastingStartTime, now, timezone }: AlertState): Alert[] {
+  const alerts: Alert[] = [];
+  if (activeFast) {
+    alerts.push(
+      { data: { kind: 'fast_goal' }, at: getFastGoalTime(activeFast) },
+      { data: { kind: 'fast_overdue' }, at: getFastOverdueTime(activeFast) },
+    );
+  }
+  if (fastingStartTime) {
+    // A fast that began early needs no reminder to begin.
+    const earliestTime = activeFast ? getLatestTime([now, getFastGoalTime(activeFast)]) : now;
+    alerts.push(
+      toAlert({
+        data: { kind: 'fast_start' },
+        time: fastingStartTime,
+        timezone,
+        weekdays: EVERY_WEEKDAY,
+        firstDate: findNextDate(fastingStartTime, earliestTime, timezone),
+      }),
+    );
+  }
+  return alerts;
+}
+
+function toAlert(recurrence: Recurrence): Alert {
+  return { data: recurrence.data, at: getNextAlertTime(recurrence), recurrence };
+}

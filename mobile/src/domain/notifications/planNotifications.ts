@@ -1,0 +1,119 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
+import type { LocalDate } from '../dates';
+import { sumBy } from '../numbers';
+import { hasUpcomingAlarm, isPromiseDone, type PromiseFields } from '../promises';
+import {
+  getAlarmDate,
+  listMissionOccurrences,
+  listRepeatTimes,
+  MAX_DELIVERY_DELAY_MINUTES,
+  type Occurrence,
+} from './alarms';
+import { listNextAlerts, type Alert, type AlertState } from './alerts';
+import {
+  buildDatedNotification,
+  buildNotification,
+  type PlannedNotification,
+  type Trigger,
+} from './notification';
+import { buildExactTriggers, buildRepeatingTriggers, type Recurrence } from './recurrence';
+
+/** iOS silently discards pending notifications beyond this count. */
+export const MAX_PENDING_COUNT = 64;
+/** Leaves room for a mission's repeats, an early completion, snoozes and fasting reminders. */
+const MAX_FIRST_ALERT_COUNT = 42;
+const MISSION_LOOKAHEAD_DAYS = 14;
+/** A weekday without its repeating trigger is covered for as many of these weeks as fit. */
+const DATED_WEEK_COUNTS = [1, 3, 8];
+
+export interface PlanInput extends AlertState {
+  /** The dated notifications that the system holds, and any that the user has just requested. */
+  pendingAlerts: readonly Alert[];
+}
+
+/** Returns every local notification that should be pending. Earlier steps have priority. */
+export function planNotifications(input: PlanInput): PlannedNotification[] {
+  const { now } = input;
+  const plan = new Map<Alert | Occurrence, PlannedNotification[]>();
+  const retainedAlerts = input.pendingAlerts.filter((alert) => shouldRetain(alert, input));
+  const nextAlerts = listNextAlerts(input);
+  const missions = listMissionOccurrences(input, MISSION_LOOKAHEAD_DAYS);
+
+  /** Replaces the notifications of `source`, unless the plan would exceed the limit. */
+  function allocate(source: Alert | Occurrence, notifications: PlannedNotification[]): void {
+    const otherCount = sumBy([...plan], ([key, group]) => (key === source ? 0 : group.length));
+    if (otherCount + notifications.length <= MAX_PENDING_COUNT) plan.set(source, notifications);
+  }
+
+  function allocateAlert(alert: Alert): void {
+    allocate(alert, [buildDatedNotification(alert.data, alert.at)]);
+  }
+
+  function allocateRecurrences(buildTriggers: (recurrence: Recurrence) => Trigger[]): void {
+    for (const alert of nextAlerts) {
+      if (!alert.recurrence) continue;
+      const triggers = buildTriggers(alert.recurrence);
+      const notifications = triggers.map((trigger) => buildNotification(alert.data, trigger));
+      allocate(alert, notifications);
+    }
+  }
+
+  function allocateRepeats(occurrence: Occurrence): void {
+    allocate(occurrence, buildMissionRepeats(occurrence, now));
+  }
+
+  retainedAlerts.forEach(allocateAlert);
+  nextAlerts.forEach(allocateAlert);
+  missions.slice(0, 1).forEach(allocateRepeats);
+  allocateRecurrences(({ time, weekdays }) => buildRepeatingTriggers(time, weekdays));
+  missions.filter(isFirstOfPromise).forEach(allocateRepeats);
+  for (const weekCount of DATED_WEEK_COUNTS) {
+    allocateRecurrences((recurrence) => buildExactTriggers(recurrence, now, weekCount));
+  }
+  missions.forEach(allocateRepeats);
+  return [...plan.values()].flat();
+}
+
+/** True if, with `promise` saved, every alarm can ring without the app being opened. */
+export function canScheduleAlarm(
+  promise: PromiseFields,
+  storedPromises: readonly PromiseFields[],
+  today: LocalDate,
+): boolean {
+  if (!hasUpcomingAlarm(promise, today)) return true;
+  const others = storedPromises.filter(
+    (other) => other.id !== promise.id && hasUpcomingAlarm(other, today),
+  );
+  const triggerCount = sumBy([promise, ...others], ({ time, repeatDays }) =>
+    Math.max(1, buildRepeatingTriggers(time, repeatDays).length),
+  );
+  return triggerCount <= MAX_FIRST_ALERT_COUNT;
+}
+
+/** Snoozes, test alarms and late deliveries do not follow from the records, so they carry over. */
+function shouldRetain({ data, at }: Alert, input: PlanInput): boolean {
+  const { now, timezone, promises, checks } = input;
+  const isRequested = data.kind === 'snooze' || data.kind === 'test_alarm';
+  const isExpired = addMinutes(at, MAX_DELIVERY_DELAY_MINUTES) <= now;
+  if (isExpired || (at > now && !isRequested)) return false;
+  if (!('promiseId' in data)) return true;
+
+  const promise = promises.find(({ id }) => id === data.promiseId);
+  if (!promise?.active || !promise.alarm) return false;
+  const date = 'date' in data ? data.date : getAlarmDate(promise, at, timezone);
+  return !isPromiseDone(promise.id, checks, date);
+}
+
+function buildMissionRepeats(
+  { promiseId, date, at }: Occurrence,
+  now: Date,
+): PlannedNotification[] {
+  return listRepeatTimes(at, now).map((repeatTime) =>
+    buildDatedNotification({ kind: 'mission_repeat', promiseId, date }, repeatTime),
+  );
+}
+
+function isFirstOfPromise(occurrence: Occurrence, index: number, all: Occurrence[]): boolean {
+  return all.findIndex(({ promiseId }) => promiseId === occurrence.promiseId) === index;
+}

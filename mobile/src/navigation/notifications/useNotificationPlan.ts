@@ -1,0 +1,65 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+
+import { findActiveFast } from '@/domain/fasting';
+import { planNotifications } from '@/domain/notifications/planNotifications';
+import { useAccount } from '@/hooks/useAccount';
+import { useHasFeature } from '@/hooks/useFeature';
+import { useRequestAlarmPermissions } from '@/hooks/useNotificationPermission';
+import { useRecords } from '@/hooks/useRecords';
+import { useStores } from '@/stores/stores';
+
+import { describeNotification, getPushLabels } from './describeNotification';
+import { useAlarmState } from './useAlarmState';
+
+/** Replans the local notifications on every change of their inputs, and on foreground. */
+export function useNotificationPlan(): void {
+  const { t } = useTranslation();
+  const { notifications } = useStores();
+  const readAlarmState = useAlarmState();
+  const { activeFast, fastingStartTime } = useFastingReminders();
+  usePermissionPrompt();
+
+  useEffect(() => {
+    void notifications.setSource({
+      labels: getPushLabels(t),
+      planNotifications(pendingAlerts) {
+        const input = { ...readAlarmState(), activeFast, fastingStartTime, pendingAlerts };
+        return planNotifications(input).map((planned) => describeNotification(t, planned, input));
+      },
+    });
+  }, [activeFast, fastingStartTime, notifications, readAlarmState, t]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void notifications.replan();
+    });
+    return () => subscription.remove();
+  }, [notifications]);
+}
+
+/** After a downgrade an active fast keeps its reminders, but none invites the user to start one. */
+function useFastingReminders() {
+  const isEnabled = useStore(useStores().preferences, (state) => state.areFastingRemindersEnabled);
+  const activeFast = findActiveFast(useRecords('fasts'));
+  const startTime = useAccount((account) => account.profile?.fastingStartTime ?? null);
+  const hasFasting = useHasFeature('fasting');
+  return {
+    activeFast: isEnabled ? activeFast : undefined,
+    fastingStartTime: isEnabled && hasFasting ? startTime : null,
+  };
+}
+
+/** Asks for permission when the first notification is planned, whichever feature caused it. */
+function usePermissionPrompt(): void {
+  const requestPermissions = useEffectEvent(useRequestAlarmPermissions());
+  const isPromptDue = useStore(
+    useStores().notifications.store,
+    (state) => state.hasPlannedNotifications && state.status === 'undetermined',
+  );
+  useEffect(() => {
+    if (isPromptDue) void requestPermissions();
+  }, [isPromptDue]);
+}

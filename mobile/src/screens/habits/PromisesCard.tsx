@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { AlarmNotice } from '@/components/notifications/AlarmNotice';
+import { NoPromises } from '@/components/promises/NoPromises';
+import { PromiseRow } from '@/components/promises/PromiseRow';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { countPromises, hasUpcomingAlarm, listDuePromises } from '@/domain/promises';
+import { useToday } from '@/hooks/useClock';
+import { useRecords } from '@/hooks/useRecords';
+import { spacing } from '@/theme/tokens';
+
+export function PromisesCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const promises = useRecords('promises');
+  const counts = countPromises(promises, useRecords('promiseChecks'), today);
+  const areAllDone = counts.dueCount > 0 && counts.doneCount === counts.dueCount;
+
+  if (promises.length === 0) return <NoPromises />;
+  return (
+    <>
+      <Card role="group" aria-label={t('promises.today')} style={styles.card}>
+        <Touchable onPress={() => navigation.navigate('Promises')}>
+          <Row gap="xs">
+            <Column grow>
+              <Text variant="heading">{t('promises.today')}</Text>
+            </Column>
+            {areAllDone ? (
+              <Badge icon="party-popper" area="goal" label={t('promises.allKept')} />
+            ) : (
+              <Text variant="caption" tone="textMuted">
+                {counts.dueCount > 0 ? t('promises.progress', counts) : t('promises.noneToday')}
+              </Text>
+            )}
+            <Icon name="chevron-right" />
+          </Row>
+        </Touchable>
+        {listDuePromises(promises, today).map((promise) => (
+          <PromiseRow key={promise.id} promise={promise} today={today} />
+        ))}
+      </Card>
+      {promises.some((promise) => hasUpcomingAlarm(promise, today)) && <AlarmNotice />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: spacing.xxs, paddingVertical: spacing.sm } });

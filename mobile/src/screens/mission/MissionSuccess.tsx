@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { IconBadge } from '@/components/IconBadge';
+import { ProgressRing } from '@/components/ProgressRing';
+import { Column } from '@/components/Stack';
+import { Text } from '@/components/Text';
+
+export function MissionSuccess({ title, streak }: { title: string; streak: number }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Column grow align="center" justify="center" gap="lg">
+        <ProgressRing area="goal" size="lg" progress={1}>
+          <IconBadge icon="check-bold" area="goal" size="lg" />
+        </ProgressRing>
+        <Column gap="xs">
+          <Text variant="title" align="center" role="heading">
+            {t('promises.kept')}
+          </Text>
+          <Text tone="textMuted" align="center">
+            {title}
+          </Text>
+        </Column>
+        {streak > 1 && (
+          <Badge icon="fire" area="weight" label={t('promises.streak', { count: streak })} />
+        )}
+      </Column>
+      <Button label={t('common.done')} tone="goal" onPress={navigation.goBack} />
+    </>
+  );
+}

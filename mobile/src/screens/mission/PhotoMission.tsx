@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { CameraCapture } from '@/components/camera/CameraCapture';
+import { PermissionNotice } from '@/components/PermissionNotice';
+import { MISSION_ICONS } from '@/components/promises/missionIcons';
+import { Text } from '@/components/Text';
+import { useServices } from '@/services/services';
+
+import { MathMission } from './MathMission';
+import { PhraseMission } from './PhraseMission';
+
+const ALTERNATIVES = ['math', 'phrase'] as const;
+
+export function PhotoMission({ onSuccess }: { onSuccess(): void }) {
+  const { t } = useTranslation();
+  const { photos } = useServices();
+  const [hasCamera, setHasCamera] = useState(true);
+  const [alternative, setAlternative] = useState<(typeof ALTERNATIVES)[number] | null>(null);
+
+  function acceptPhoto(uri: string): void {
+    void photos.deletePhoto(uri);
+    onSuccess();
+  }
+
+  if (alternative === 'math') return <MathMission onSuccess={onSuccess} />;
+  if (alternative === 'phrase') return <PhraseMission onSuccess={onSuccess} />;
+  if (hasCamera) {
+    return (
+      <>
+        <Text tone="textMuted" align="center">
+          {t('missions.photo.instruction')}
+        </Text>
+        <CameraCapture onCapture={acceptPhoto} onUnavailable={() => setHasCamera(false)} />
+      </>
+    );
+  }
+  return (
+    <>
+      <PermissionNotice
+        icon="camera-off-outline"
+        area="goal"
+        title={t('missions.photo.unavailableTitle')}
+        message={t('missions.photo.unavailableMessage')}
+      />
+      {ALTERNATIVES.map((mission) => (
+        <Button
+          key={mission}
+          label={t(`missions.photo.alternatives.${mission}`)}
+          icon={MISSION_ICONS[mission]}
+          variant="outlined"
+          tone="goal"
+          onPress={() => setAlternative(mission)}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import type { Feature } from '@/api/types';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { NotificationPermissionNotice } from '@/components/notifications/NotificationPermissionNotice';
+import { TestAlarmRow } from '@/components/notifications/TestAlarmRow';
+import { StackScreen } from '@/components/screen/StackScreen';
+import { Section } from '@/components/Section';
+import { SwitchRow } from '@/components/SwitchRow';
+import { useAccount } from '@/hooks/useAccount';
+import { useHasFeature, useOpenPaywall } from '@/hooks/useFeature';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useWrites } from '@/hooks/useWrites';
+import { useStores } from '@/stores/stores';
+import type { ComponentProps } from 'react';
+
+export function NotificationSettingsScreen() {
+  const { t } = useTranslation();
+  const { preferences } = useStores();
+  const { areAlarmsEnabled, areFastingRemindersEnabled } = useStore(preferences);
+  const { coachNotifications, reportNotifications } = useAccount((account) => account);
+  const { updateAccount } = useWrites();
+  const isDenied = useNotificationPermission().status === 'denied';
+
+  return (
+    <StackScreen area="profile" title={t('notifications.title')}>
+      <NotificationPermissionNotice />
+      <Section title={t('notifications.settings.deviceSection')}>
+        <SwitchRow
+          icon="alarm"
+          area="goal"
+          title={t('notifications.channels.alarms')}
+          subtitle={t('notifications.settings.alarmsHint')}
+          value={areAlarmsEnabled}
+          onChange={(isEnabled) => preferences.setState({ areAlarmsEnabled: isEnabled })}
+        />
+        <FeatureSwitchRow
+          feature="fasting"
+          icon="timer-sand"
+          area="fasting"
+          title={t('notifications.channels.reminders')}
+          subtitle={t('notifications.settings.fastingHint')}
+          value={areFastingRemindersEnabled}
+          onChange={(isEnabled) => preferences.setState({ areFastingRemindersEnabled: isEnabled })}
+        />
+        {!isDenied && <TestAlarmRow />}
+      </Section>
+      <Section title={t('notifications.settings.coachSection')}>
+        <FeatureSwitchRow
+          feature="coaching"
+          icon="message-text-outline"
+          area="coach"
+          title={t('notifications.settings.coach')}
+          subtitle={t('notifications.settings.coachHint')}
+          value={coachNotifications}
+          onChange={(isEnabled) => updateAccount({ coachNotifications: isEnabled })}
+        />
+        <FeatureSwitchRow
+          feature="reports"
+          icon="email-outline"
+          area="profile"
+          title={t('notifications.settings.reports')}
+          subtitle={t('notifications.settings.reportsHint')}
+          value={reportNotifications}
+          onChange={(isEnabled) => updateAccount({ reportNotifications: isEnabled })}
+        />
+      </Section>
+    </StackScreen>
+  );
+}
+
+/** Shows a lock in place of the switch when the tier lacks `feature`. */
+function FeatureSwitchRow({
+  feature,
+  ...row
+}: ComponentProps<typeof SwitchRow> & { feature: Feature }) {
+  const { t } = useTranslation();
+  const openPaywall = useOpenPaywall();
+  const hasFeature = useHasFeature(feature);
+  if (hasFeature) return <SwitchRow {...row} />;
+  return (
+    <ListRow
+      {...row}
+      subtitle={t('common.requiresProMax')}
+      accessory={<Icon name="lock" size="sm" tone="textMuted" />}
+      onPress={openPaywall}
+    />
+  );
+}

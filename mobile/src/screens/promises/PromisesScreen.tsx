@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/IconButton';
+import { AlarmNotice } from '@/components/notifications/AlarmNotice';
+import { NoPromises } from '@/components/promises/NoPromises';
+import { openPromiseForm } from '@/components/promises/openPromiseForm';
+import { PromiseRow } from '@/components/promises/PromiseRow';
+import { StackScreen } from '@/components/screen/StackScreen';
+import { Section } from '@/components/Section';
+import { SwipeRow } from '@/components/SwipeRow';
+import { shiftDate, type LocalDate } from '@/domain/dates';
+import {
+  hasPromiseEnded,
+  hasUpcomingAlarm,
+  isPromiseDue,
+  sortByTime,
+  type DailyPromise,
+} from '@/domain/promises';
+import { useToday } from '@/hooks/useClock';
+import { useRecords } from '@/hooks/useRecords';
+import { useWrites } from '@/hooks/useWrites';
+
+import { WeekSummary } from './WeekSummary';
+
+const GROUPS = ['today', 'otherDays', 'paused', 'ended'] as const;
+const ENDED_VISIBLE_DAYS = 7;
+
+/** Returns null for a one-time promise that ended too long ago to list. */
+function getGroup(promise: DailyPromise, today: LocalDate): (typeof GROUPS)[number] | null {
+  if (hasPromiseEnded(promise, shiftDate(today, -ENDED_VISIBLE_DAYS))) return null;
+  if (hasPromiseEnded(promise, today)) return 'ended';
+  if (!promise.active) return 'paused';
+  return isPromiseDue(promise, today) ? 'today' : 'otherDays';
+}
+
+export function PromisesScreen() {
+  const { t } = useTranslation();
+  const { deleteWithUndo } = useWrites();
+  const today = useToday();
+  const promises = sortByTime(useRecords('promises'));
+  const sections = GROUPS.map((group) => ({
+    group,
+    members: promises.filter((promise) => getGroup(promise, today) === group),
+  })).filter(({ members }) => members.length > 0);
+
+  return (
+    <StackScreen
+      area="goal"
+      title={t('promises.title')}
+      headerAccessory={
+        <IconButton
+          icon="plus"
+          label={t('promises.new')}
+          variant="filled"
+          tone="goal"
+          onPress={openPromiseForm}
+        />
+      }
+    >
+      {sections.length === 0 ? <NoPromises /> : <WeekSummary promises={promises} today={today} />}
+      {promises.some((promise) => hasUpcomingAlarm(promise, today)) && <AlarmNotice />}
+      {sections.map(({ group, members }) => (
+        <Section key={group} title={t(`promises.groups.${group}`)}>
+          {members.map((promise) => (
+            <SwipeRow key={promise.id} onDelete={() => deleteWithUndo('promises', promise)}>
+              <PromiseRow promise={promise} today={today} showsDays />
+            </SwipeRow>
+          ))}
+        </Section>
+      ))}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { ProgressRing } from '@/components/ProgressRing';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { shiftDate, type LocalDate } from '@/domain/dates';
+import { sumBy } from '@/domain/numbers';
+import { countPromises, type DailyPromise } from '@/domain/promises';
+import { useFormat } from '@/hooks/useFormat';
+import { useRecords } from '@/hooks/useRecords';
+
+const DAY_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
+
+/** One ring for each of the last seven days. */
+export function WeekSummary({ promises, today }: { promises: DailyPromise[]; today: LocalDate }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const checks = useRecords('promiseChecks');
+  const days = DAY_OFFSETS.map((offset) => {
+    const date = shiftDate(today, offset);
+    return { date, ...countPromises(promises, checks, date) };
+  });
+  const keptCount = sumBy(days, (day) => day.doneCount);
+
+  return (
+    <Card area="goal">
+      <Column gap="xxs">
+        <Text variant="label" tone="goal">
+          {t('promises.week.title')}
+        </Text>
+        <Text variant="subtitle">
+          {keptCount > 0 ? t('promises.week.kept', { count: keptCount }) : t('promises.week.none')}
+        </Text>
+      </Column>
+      <Row justify="space-between">
+        {days.map(({ date, dueCount, doneCount }) => (
+          <Column
+            key={date}
+            accessible
+            role="img"
+            aria-label={`${formatDate(date)}, ${t('promises.progress', { dueCount, doneCount })}`}
+            align="center"
+            gap="xs"
+          >
+            <ProgressRing area="goal" size="sm" progress={dueCount && doneCount / dueCount}>
+              {dueCount > 0 && doneCount === dueCount && (
+                <Icon name="check-bold" size="xs" tone="goal" />
+              )}
+            </ProgressRing>
+            <Text
+              variant="caption"
+              weight={date === today ? 'semibold' : 'regular'}
+              tone={date === today ? 'goal' : 'textMuted'}
+            >
+              {formatDate(date, { weekday: 'narrow' })}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+    </Card>
+  );
+}

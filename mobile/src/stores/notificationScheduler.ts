@@ -1,0 +1,99 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Alert } from '@/domain/notifications/alerts';
+import { hasTriggerElapsed } from '@/domain/notifications/notification';
+import type { LocalNotification, PushLabels, PushPermissions } from '@/services/push';
+import type { Services } from '@/services/services';
+import { createRetryLoop } from '@/sync/retryLoop';
+
+/** The signed-in account's side of scheduling. */
+export interface NotificationSource {
+  labels: PushLabels;
+  planNotifications(pendingAlerts: Alert[]): LocalNotification[];
+}
+
+interface SchedulerState extends PushPermissions {
+  hasPlannedNotifications: boolean;
+}
+
+/** Keeps the system's pending notifications equal to the plan. A failed run is retried. */
+export interface NotificationScheduler {
+  store: StoreApi<SchedulerState>;
+  /** Replans from `source`. Null cancels and dismisses every notification. */
+  setSource(source: NotificationSource | null): Promise<void>;
+  /** Rereads the permissions and the time, and replans. */
+  replan(): Promise<void>;
+  /** Schedules a snooze or a test alarm. */
+  addAlert(alert: Alert): Promise<void>;
+}
+
+export function createNotificationScheduler(services: Services): NotificationScheduler {
+  const { push, clock, device } = services;
+  const store = createStore<SchedulerState>(() => ({
+    status: 'undetermined',
+    hasExactAlarms: true,
+    hasPlannedNotifications: false,
+  }));
+  // Kept in memory, so that each launch schedules everything again: a force stop cancels Android's
+  // alarms although they are still listed as pending.
+  const signaturesById = new Map<string, string>();
+  const requestedAlerts: Alert[] = [];
+  let source: NotificationSource | null | undefined;
+
+  const loop = createRetryLoop(async () => {
+    if (source) await applyPlan(source);
+    else if (source === null) await removeAllNotifications();
+  });
+
+  async function applyPlan({ labels, planNotifications }: NotificationSource): Promise<void> {
+    await push.configure(labels);
+    const permissions = await push.getPermissions();
+    const scheduled = await push.listScheduled();
+    const pendingAlerts = scheduled.flatMap(({ data, at }) => (data && at ? { data, at } : []));
+    const requestCount = requestedAlerts.length;
+    const plan = planNotifications([...pendingAlerts, ...requestedAlerts]);
+    store.setState({ ...permissions, hasPlannedNotifications: plan.length > 0 });
+
+    const scheduledIds = scheduled.map(({ id }) => id);
+    await cancelNotifications(scheduledIds.filter((id) => !plan.some((next) => next.id === id)));
+    if (permissions.status === 'granted') {
+      await Promise.all(
+        plan.map((next) => scheduleIfChanged(next, scheduledIds.includes(next.id))),
+      );
+    }
+    requestedAlerts.splice(0, requestCount);
+  }
+
+  async function scheduleIfChanged(notification: LocalNotification, isPending: boolean) {
+    // Android fixes an alarm's instant and exactness when it is scheduled.
+    const conditions = [device.getSettings().timezone, store.getState().hasExactAlarms];
+    const signature = JSON.stringify([notification, conditions]);
+    const isUnchanged = isPending && signaturesById.get(notification.id) === signature;
+    if (isUnchanged || hasTriggerElapsed(notification.trigger, clock.getTime())) return;
+    await push.scheduleNotification(notification);
+    signaturesById.set(notification.id, signature);
+  }
+
+  async function cancelNotifications(ids: string[]): Promise<void> {
+    await Promise.all(ids.map((id) => push.cancelNotification(id)));
+  }
+
+  async function removeAllNotifications(): Promise<void> {
+    await cancelNotifications((await push.listScheduled()).map(({ id }) => id));
+    await push.dismissNotifications(() => true);
+    store.setState({ hasPlannedNotifications: false });
+  }
+
+  return {
+    store,
+    replan: loop.trigger,
+    setSource(nextSource) {
+      source = nextSource;
+      return loop.trigger();
+    },
+    addAlert(alert) {
+      requestedAlerts.push(alert);
+      return loop.trigger();
+    },
+  };
+}
