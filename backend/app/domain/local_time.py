@@ -17,7 +17,12 @@ def get_local_date(instant: datetime, timezone: str) -> date:
 
 def resolve_wall_time(day: date, wall_time: time, timezone: str) -> datetime:
     """Return the UTC instant of `wall_time` on `day`; the first one if DST repeats it."""
-    return datetime.combine(day, wall_time, ZoneInfo(timezone)).astimezone(UTC)
+    local_datetime = datetime.combine(day, wall_time, ZoneInfo(timezone))
+    instant = local_datetime.astimezone(UTC)
+    if get_local_date(instant, timezone) > day:
+        # DST skipped the last hour of `day`; fold=1 resolves to the hour before the gap.
+        return local_datetime.replace(fold=1).astimezone(UTC)
+    return instant
 
 
 def resolve_relative_time(
