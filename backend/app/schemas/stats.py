@@ -48,7 +48,7 @@ class InsightRead(Schema):
     parameters: dict[str, float]
 
 
-class StreakRead(Schema):
+class LoggingStreakRead(Schema):
     day_count: int
     is_capped: bool
     """True when counting stopped at its limit, so the streak may be longer."""
@@ -67,5 +67,5 @@ class StatsRead(Schema):
     """The change of the trend over the period; for a day, over the week up to it."""
     weight_goal: WeightGoalRead | None
     insight: InsightRead | None
-    streak: StreakRead
-    """Consecutive logged days up to today, whichever period is requested."""
+    streak: LoggingStreakRead | None
+    """Consecutive logged days. Null unless the period is today."""

@@ -14,10 +14,11 @@ from app.domain.regions import get_first_weekday
 from app.domain.targets import Targets
 from app.domain.tiers import Feature, get_history_window_start
 from app.domain.weight_trend import TREND_WINDOW_DAYS, WeightGoal, compute_trend
-from app.schemas.stats import DayFigures, StatsDay, StatsRead, StreakRead
+from app.schemas.stats import DayFigures, StatsDay, StatsRead
 from app.services.context import UserContext
 from app.services.day_totals import list_day_totals
-from app.services.stats_basis import MAX_STREAK_DAYS, StatsBasis, load_stats_basis
+from app.services.logging_streak import read_logging_streak
+from app.services.stats_basis import StatsBasis, load_stats_basis
 
 TREND_LOOKBACK = timedelta(days=TREND_WINDOW_DAYS - 1)
 
@@ -60,9 +61,7 @@ async def read_stats(context: UserContext, period: StatsPeriod, day: date) -> St
         weight_change_kg=weight_change_kg,
         weight_goal=weight_goal,
         insight=insight,
-        streak=StreakRead(
-            day_count=basis.streak_day_count, is_capped=basis.streak_day_count == MAX_STREAK_DAYS
-        ),
+        streak=await read_logging_streak(context) if start == end == context.today else None,
     )
 
 
