@@ -15,6 +15,7 @@ MIN_STEM_LENGTH = 3
 _IGNORED_CHARACTER = re.compile("[\u0300-\u036f'’ー]")
 # Korean and Japanese compounds have no spaces, so each syllable is a token.
 _TOKEN = re.compile(r"[a-z0-9]+|[^\W_]")
+_FINAL_Y = re.compile("(?<=.[^aeiou])y$")
 _KATAKANA_TO_HIRAGANA = {code: code - 0x60 for code in range(ord("ァ"), ord("ヶ") + 1)}
 _KANA_VARIANTS = str.maketrans("ぁぃぅぇぉっゃゅょぢづ", "あいうえおつやゆよじず")
 
@@ -38,7 +39,8 @@ def build_name_key(name: str) -> str:
 def split_query_words(query: str) -> list[str]:
     """Return the tokens of `query`, with each run of Korean or Japanese syllables as one word."""
     words: list[str] = []
-    for is_latin, tokens in groupby(tokenize_name(query), key=str.isascii):
+    for is_latin, group in groupby(tokenize_name(query), key=str.isascii):
+        tokens = list(group)
         words += tokens if is_latin else ["".join(tokens)]
     return words
 
@@ -48,4 +50,4 @@ def _stem_word(word: str) -> str:
     for suffix in ("s", "e"):
         if len(word) > MIN_STEM_LENGTH and not word.endswith("ss"):
             word = word.removesuffix(suffix)
-    return f"{word[:-1]}i" if len(word) > MIN_STEM_LENGTH and word.endswith("ry") else word
+    return _FINAL_Y.sub("i", word)
