@@ -2,6 +2,7 @@ import { Text } from '@/components/Text';
 import { spacing } from '@/theme/tokens';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { BiometricsSection } from './BiometricsSection';
 import { ClockSection } from './ClockSection';
 import { LoginSection } from './LoginSection';
 import { MediaPermissionSection } from './MediaPermissionSection';
@@ -20,6 +21,7 @@ export function DevPanel(props: PanelProps) {
       <StoreSection {...props} />
       <NotificationSection {...props} />
       <MediaPermissionSection {...props} />
+      <BiometricsSection {...props} />
     </ScrollView>
   );
 }
