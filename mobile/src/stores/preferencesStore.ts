@@ -9,6 +9,8 @@ import { getDeviceStorage } from '@/sync/storageKeys';
 export interface Preferences {
   colorScheme: ColorSchemePreference;
   isLockEnabled: boolean;
+  areAlarmsEnabled: boolean;
+  areFastingRemindersEnabled: boolean;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {

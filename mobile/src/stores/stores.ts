@@ -26,7 +26,12 @@ export function createStores(services: Services): Stores {
     services.fileSharing.deleteSharedFiles();
   });
 
-  return { auth, lock: createLockStore(services), preferences };
+  const notifications = createNotificationScheduler(services);
+  // Sign-out cancels every alarm. A 401 keeps the session, so its alarms still ring.
+  auth.subscribe(({ session }, previous) => {
+    if (previous.session && !session) void notifications.setSource(null);
+  });
+  return { notifications, auth, lock: createLockStore(services), preferences };
 }
 
 export async function loadStores(stores: Stores): Promise<void> {
