@@ -1,16 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
+import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { useAccount } from '@/hooks/useAccount';
 import { useOpenPaywall } from '@/hooks/useFeature';
+import { useServices } from '@/services/services';
 
 import { usePeriodEndText } from './usePeriodEndText';
 
-/** Opens the Paywall, where a subscriber changes tier or goes on to the store's own page. */
+/** Opens the Paywall on Basic, and the store's management page for a subscriber. */
 export function SubscriptionRow() {
   const { t } = useTranslation();
+  const { billing } = useServices();
   const tier = useAccount((account) => account.entitlement.tier);
-  const detail = usePeriodEndText() ?? t('common.seePlans');
+  const isSubscribed = tier !== 'basic';
+  const detail = usePeriodEndText() ?? t(isSubscribed ? 'paywall.manage' : 'common.seePlans');
   const openPaywall = useOpenPaywall();
   return (
     <ListRow
@@ -18,7 +22,8 @@ export function SubscriptionRow() {
       area="profile"
       title={t('paywall.subscription')}
       subtitle={`${t(`paywall.tiers.${tier}`)} · ${detail}`}
-      onPress={openPaywall}
+      accessory={isSubscribed ? <Icon name="open-in-new" tone="textMuted" /> : undefined}
+      onPress={isSubscribed ? () => billing.openSubscriptionManagement() : openPaywall}
     />
   );
 }

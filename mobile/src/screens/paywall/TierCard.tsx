@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
+import { CheckCircle } from '@/components/CheckCircle';
 import { Skeleton } from '@/components/Skeleton';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -38,10 +38,7 @@ export function TierCard({ definition, isSelected, onSelect }: TierCardProps) {
         style={isSelected ? selectedStyle : styles.card}
       >
         <Row gap="md">
-          <Icon
-            name={isSelected ? 'check-circle' : 'circle-outline'}
-            tone={isSelected ? 'profile' : 'textMuted'}
-          />
+          <CheckCircle isChecked={isSelected} area="profile" />
           <Column grow gap="xxs">
             <Row wrap style={styles.name}>
               <Text variant="heading">{t(`paywall.tiers.${tier}`)}</Text>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
+import { SubscriptionRow } from '@/screens/paywall/SubscriptionRow';
 
 export function AccountSection() {
   const { t } = useTranslation();
@@ -16,6 +17,7 @@ export function AccountSection() {
         subtitle={t('settings.details.summary')}
         onPress={() => navigation.navigate('ProfileDetails')}
       />
+      <SubscriptionRow />
     </Section>
   );
 }
