@@ -52,7 +52,7 @@ TITLE_TEMPLATES = {
         GoalKind.BEDTIME: "{target}までに寝る",
         GoalKind.SLEEP: "毎晩{target}時間眠る",
         GoalKind.LAST_MEAL: "{target}以降は食べない",
-        GoalKind.FASTING: "1日{target}時間ファスティングする",
+        GoalKind.FASTING: "1日{target}時間断食する",
     },
 }
 

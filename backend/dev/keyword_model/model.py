@@ -3,9 +3,11 @@ from collections.abc import Callable
 from app.ai.structured_output import AnswerModel
 from app.integrations.language_model import CompletionRequest
 from dev.keyword_model.chat import build_chat_answer
+from dev.keyword_model.recap import build_recap_answer
 
 ANSWER_BUILDERS_BY_SCHEMA_NAME: dict[str, Callable[[CompletionRequest], AnswerModel]] = {
     "ChatAnswer": build_chat_answer,
+    "RecapAnswer": build_recap_answer,
 }
 
 

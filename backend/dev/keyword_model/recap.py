@@ -41,7 +41,7 @@ RECAP_TEMPLATES = {
 }
 
 
-def answer_recap(request: CompletionRequest) -> RecapAnswer:
+def build_recap_answer(request: CompletionRequest) -> RecapAnswer:
     context_json = request.messages[0].text.removeprefix(RECAP_INSTRUCTIONS)
     context = RecapContext.model_validate_json(context_json)
     best_goal = max(context.goals, key=lambda goal: goal.met_day_count)

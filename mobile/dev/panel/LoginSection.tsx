@@ -19,8 +19,14 @@ export function LoginSection({ services, restartApp }: PanelProps) {
     restartApp();
   }
 
+  function signInAsNewUser(): Promise<void> {
+    const email = `new-${services.device.createUuid().slice(0, 8)}@example.com`;
+    return signInAs({ email, isOnboarded: false, hasAiConsent: false });
+  }
+
   return (
     <PanelSection title="Test logins">
+      <Chip label="New user" onPress={signInAsNewUser} />
       {Object.entries(LOGINS_BY_LABEL).map(([label, login]) => (
         <Chip key={label} label={label} onPress={() => signInAs(login)} />
       ))}

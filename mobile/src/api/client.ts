@@ -21,7 +21,8 @@ interface ApiClientOptions {
 
 function getTimeoutMs(request: Request): number {
   if (request.url.endsWith('/account/export')) return EXPORT_TIMEOUT_MS;
-  return request.url.endsWith('/chat') ? CHAT_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+  const callsModel = request.url.endsWith('/chat') || request.url.endsWith('/recap');
+  return callsModel ? CHAT_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {

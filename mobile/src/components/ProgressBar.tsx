@@ -5,10 +5,16 @@ import { useAnimatedProgress } from '@/hooks/useAnimatedProgress';
 import { getTrackColor, useTheme } from '@/theme/theme';
 import { radius, sizes } from '@/theme/tokens';
 
+interface ProgressBarProps {
+  progress: number;
+  initialProgress?: number;
+  color: string;
+}
+
 /** `progress` is from 0 to 1. The text beside the bar gives a screen reader its figures. */
-export function ProgressBar({ progress, color }: { progress: number; color: string }) {
+export function ProgressBar({ progress, initialProgress, color }: ProgressBarProps) {
   const { colors } = useTheme();
-  const animatedProgress = useAnimatedProgress(progress);
+  const animatedProgress = useAnimatedProgress(progress, initialProgress);
   const fillStyle = useAnimatedStyle(() => ({ width: `${animatedProgress.get() * 100}%` }));
   return (
     <View style={[styles.bar, { backgroundColor: getTrackColor(colors) }]} aria-hidden>

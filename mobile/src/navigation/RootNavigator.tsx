@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { useOptionalAccount } from '@/hooks/useAccount';
 import { useAuth } from '@/hooks/useAuth';
 import { DataExportScreen } from '@/screens/dataExport/DataExportScreen';
 import { DeleteAccountScreen } from '@/screens/deleteAccount/DeleteAccountScreen';
@@ -7,10 +8,13 @@ import { CycleScreen } from '@/screens/cycle/CycleScreen';
 import { EmailAddressScreen } from '@/screens/emailSignIn/EmailAddressScreen';
 import { EmailCodeScreen } from '@/screens/emailSignIn/EmailCodeScreen';
 import { FastingScreen } from '@/screens/fasting/FastingScreen';
+import { GoalsScreen } from '@/screens/goals/GoalsScreen';
 import { LegalScreen } from '@/screens/legal/LegalScreen';
 import { MissionScreen } from '@/screens/mission/MissionScreen';
 import { NotificationSettingsScreen } from '@/screens/notificationSettings/NotificationSettingsScreen';
+import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
+import { PickGoalsScreen } from '@/screens/pickGoals/PickGoalsScreen';
 import { ProfileDetailsScreen } from '@/screens/profileDetails/ProfileDetailsScreen';
 import { PromisesScreen } from '@/screens/promises/PromisesScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
@@ -25,10 +29,12 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 export function RootNavigator() {
   const isSignedIn = useAuth((state) => state.status === 'signedIn');
   const hasLocalData = useAuth((state) => state.session !== null);
+  const needsOnboarding = useOptionalAccount((account) => account.profile === null);
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {isSignedIn ? (
         <Stack.Group>
+          {needsOnboarding && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen
             name="Paywall"
@@ -37,6 +43,8 @@ export function RootNavigator() {
           />
           <Stack.Screen name="Cycle" component={CycleScreen} />
           <Stack.Screen name="Fasting" component={FastingScreen} />
+          <Stack.Screen name="Goals" component={GoalsScreen} />
+          <Stack.Screen name="PickGoals" component={PickGoalsScreen} />
           <Stack.Screen name="Promises" component={PromisesScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />

@@ -14,6 +14,7 @@ export type RootStackParams = {
   Welcome: undefined;
   EmailAddress: undefined;
   EmailCode: { email: string; code?: string };
+  Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Cycle: undefined;
   Fasting: undefined;
@@ -26,6 +27,8 @@ export type RootStackParams = {
   DeleteAccount: undefined;
   Legal: { document: LegalDocumentName };
   Paywall: undefined;
+  Goals: undefined;
+  PickGoals: undefined;
 };
 
 declare global {

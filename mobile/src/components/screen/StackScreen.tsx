@@ -19,6 +19,8 @@ interface StackScreenProps {
   /** Shows a cross in place of the back arrow. */
   isModal?: boolean;
   headerAccessory?: ReactNode;
+  /** Replaces the back button, the title and the accessory. */
+  header?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   /** False when `children` is a list that scrolls by itself. */
@@ -28,26 +30,12 @@ interface StackScreenProps {
 
 /** A pushed screen: a back button, content that scrolls, and an optional fixed footer. */
 export function StackScreen({ isScrollable = true, footer, children, ...props }: StackScreenProps) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const bottomInset = { paddingBottom: Math.max(useSafeAreaInsets().bottom, spacing.lg) };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <ScreenBackground area={props.area}>
         <Row gap="sm" style={styles.header}>
-          <IconButton
-            icon={props.isModal ? 'close' : 'chevron-left'}
-            label={t(props.isModal ? 'common.close' : 'common.back')}
-            onPress={navigation.goBack}
-          />
-          <Column grow>
-            {props.title !== undefined && (
-              <Text variant="heading" align="center" role="heading" numberOfLines={2}>
-                {props.title}
-              </Text>
-            )}
-          </Column>
-          <View style={styles.accessory}>{props.headerAccessory}</View>
+          {props.header ?? <DefaultHeader {...props} />}
         </Row>
         {isScrollable ? (
           <ScrollView
@@ -62,6 +50,28 @@ export function StackScreen({ isScrollable = true, footer, children, ...props }:
         {footer !== undefined && <View style={[styles.footer, bottomInset]}>{footer}</View>}
       </ScreenBackground>
     </KeyboardAvoidingView>
+  );
+}
+
+function DefaultHeader(props: Pick<StackScreenProps, 'title' | 'isModal' | 'headerAccessory'>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <IconButton
+        icon={props.isModal ? 'close' : 'chevron-left'}
+        label={t(props.isModal ? 'common.close' : 'common.back')}
+        onPress={navigation.goBack}
+      />
+      <Column grow>
+        {props.title !== undefined && (
+          <Text variant="heading" align="center" role="heading" numberOfLines={2}>
+            {props.title}
+          </Text>
+        )}
+      </Column>
+      <View style={styles.accessory}>{props.headerAccessory}</View>
+    </>
   );
 }
 

@@ -16,7 +16,9 @@ export function NextStepChips() {
   const [lastMessage] = useMessages();
   const hasOutgoingMessages = useOutgoingMessages().length > 0;
   const isAtLimit = useRemainingAiUses() === 0;
-  if (!lastMessage || hasOutgoingMessages || isAtLimit) return null;
+  if (!lastMessage || hasOutgoingMessages) return null;
+  // The limit notice takes the place of the chips, but the limit never blocks the next week.
+  if (isAtLimit && !lastMessage.actions.includes('pick_next_goals')) return null;
   return (
     <ChipScroller key={lastMessage.id}>
       {[...new Set(lastMessage.actions)].map((action) => {

@@ -1,11 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+
 import type { Schemas } from '@/api/types';
 import { openNewEntryForm } from '@/components/entries/openEntryForm';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { openEndFastForm } from '@/components/fasting/openFastForm';
+import { GOAL_APPEARANCES } from '@/components/goals/goalAppearances';
 import type { IconName } from '@/components/Icon';
 import { openPromiseForm } from '@/components/promises/openPromiseForm';
 import { useActiveFast } from '@/hooks/useFasting';
 import { useAddGlass } from '@/hooks/useNewEntry';
+import { useHasOpenGoals } from '@/hooks/useOpenWeek';
 import type { Area } from '@/theme/palettes';
 
 interface ChipAction {
@@ -15,6 +19,8 @@ interface ChipAction {
 }
 
 export function useChipActions(): Partial<Record<Schemas['ChipAction'], ChipAction>> {
+  const navigation = useNavigation();
+  const hasOpenGoals = useHasOpenGoals();
   const addGlass = useAddGlass();
   const activeFast = useActiveFast();
   const { fasts, meals, water, weights, workouts } = RECORD_APPEARANCES;
@@ -25,5 +31,8 @@ export function useChipActions(): Partial<Record<Schemas['ChipAction'], ChipActi
     open_workout_form: { ...workouts, onPress: () => openNewEntryForm('workouts') },
     open_promise_form: { ...RECORD_APPEARANCES.promises, onPress: () => openPromiseForm() },
     open_weight_form: { ...weights, onPress: () => openNewEntryForm('weights') },
+    pick_next_goals: hasOpenGoals
+      ? undefined
+      : { ...GOAL_APPEARANCES.manual, onPress: () => navigation.navigate('PickGoals') },
   };
 }

@@ -5,12 +5,14 @@ import { Row } from '@/components/Stack';
 
 import { CycleTile } from './CycleTile';
 import { FastingTile } from './FastingTile';
+import { GoalCard } from './GoalCard';
 import { PromisesCard } from './PromisesCard';
 
 export function HabitsScreen() {
   const { t } = useTranslation();
   return (
     <TabScreen area="goal" title={t('common.tabs.Habits')}>
+      <GoalCard />
       <PromisesCard />
       <Row gap="md" align="stretch">
         <FastingTile />

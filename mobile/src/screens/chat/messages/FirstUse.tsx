@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { Bubble } from '@/components/Bubble';
 import { Card } from '@/components/Card';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { Icon } from '@/components/Icon';
@@ -14,7 +15,7 @@ import { useDraftStore } from '../composer/draft';
 const EXAMPLE_WEIGHT_KG = 68;
 
 /** An example fills the composer instead of being sent, so that it logs nothing untrue. */
-export function FirstUse() {
+export function FirstUse({ greeting }: { greeting?: string }) {
   const { t } = useTranslation();
   const weight = useFormat().formatWeight(EXAMPLE_WEIGHT_KG);
   const draftStore = useDraftStore();
@@ -25,7 +26,11 @@ export function FirstUse() {
   ];
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      <ScreenIntroduction title={t('chat.firstUseTitle')} message={t('chat.firstUseMessage')} />
+      {greeting ? (
+        <Bubble isFromUser={false} text={greeting} />
+      ) : (
+        <ScreenIntroduction title={t('chat.firstUseTitle')} message={t('chat.firstUseMessage')} />
+      )}
       {examples.map(({ icon, area, text }) => (
         <Card key={area} area={area} style={styles.example}>
           <ListRow

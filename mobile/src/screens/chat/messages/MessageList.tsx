@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Skeleton } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useAccountSession } from '@/hooks/useAuth';
 import { useHasSynced, useSyncFailure } from '@/hooks/useSyncStatus';
 import { sizes, spacing } from '@/theme/tokens';
 
@@ -24,11 +25,14 @@ export function MessageList() {
   const outgoingCount = useOutgoingMessages().length;
   const hasSynced = useHasSynced();
   const syncFailure = useSyncFailure();
+  const { userId } = useAccountSession();
+  // The greeting that onboarding writes has the user's id as its id.
+  const greeting = messages.find((message) => message.id === userId);
 
-  if (messages.length + outgoingCount > 0) {
+  if (outgoingCount > 0 || messages.some((message) => message !== greeting)) {
     return <Conversation messages={messages} outgoingCount={outgoingCount} />;
   }
-  if (hasSynced || syncFailure) return <FirstUse />;
+  if (hasSynced || syncFailure) return <FirstUse greeting={greeting?.text} />;
   return (
     <Column grow gap="md" justify="flex-end" style={styles.content}>
       <Skeleton height={sizes.control} width="70%" />

@@ -1,0 +1,57 @@
+"""Three closed weeks of goals, and an open one on its fifth day."""
+
+from datetime import date, time, timedelta
+from uuid import UUID, uuid4
+
+from app.domain.goal_proposals import GOAL_DEFINITIONS, GoalKind
+from app.domain.goals import GOAL_DAY_COUNT, MANUAL_TARGET, GoalMetric
+from app.domain.records import Collection, compute_next_version, derive_daily_id
+from app.locales.goals import build_goal_title
+from app.models.goals import Goal
+from app.schemas.goals import GoalCheckInWrite, GoalWrite
+from app.services.context import UserContext
+from app.services.goals import close_goal_set, save_goal, save_goal_check_in
+from dev.demo.timeline import backdate_context
+
+LEVELS_BY_START_DAYS_AGO = {
+    25: {GoalKind.WATER: 7},
+    18: {GoalKind.WATER: 7, GoalKind.WORKOUT: 20},
+    11: {GoalKind.WATER: 8, GoalKind.WORKOUT: 20, GoalKind.BEDTIME: 1410},
+    4: {GoalKind.WATER: 8, GoalKind.BEDTIME: 1380},
+}
+CHECKED_DAY_NUMBERS = (1, 2, 4, 6)
+
+
+async def seed_goals(context: UserContext) -> None:
+    for days_ago, levels_by_kind in LEVELS_BY_START_DAYS_AGO.items():
+        set_id = uuid4()
+        start_date = context.today - timedelta(days=days_ago)
+        for index, (kind, level) in enumerate(levels_by_kind.items()):
+            morning = backdate_context(context, start_date, time(8, index))
+            goal = await _seed_goal(morning, set_id, kind, level)
+            if goal.metric == GoalMetric.MANUAL:
+                await _seed_check_ins(context, goal.id, start_date)
+        if days_ago >= GOAL_DAY_COUNT:
+            await close_goal_set(context, set_id)
+
+
+async def _seed_goal(context: UserContext, set_id: UUID, kind: GoalKind, level: int) -> Goal:
+    metric = GOAL_DEFINITIONS[kind].metric
+    goal = GoalWrite(
+        set_id=set_id,
+        title=build_goal_title(kind, level, context.user.locale),
+        metric=metric,
+        target=MANUAL_TARGET if metric == GoalMetric.MANUAL else level,
+        updated_at=compute_next_version(context.now),
+    )
+    return await save_goal(context, uuid4(), goal)
+
+
+async def _seed_check_ins(context: UserContext, goal_id: UUID, start_date: date) -> None:
+    version = compute_next_version(context.now)
+    for day_number in CHECKED_DAY_NUMBERS:
+        day = start_date + timedelta(days=day_number - 1)
+        if day < context.today:
+            check_in = GoalCheckInWrite(goal_id=goal_id, date=day, met=True, updated_at=version)
+            check_in_id = derive_daily_id(goal_id, Collection.GOAL_CHECK_INS, day)
+            await save_goal_check_in(context, check_in_id, check_in)

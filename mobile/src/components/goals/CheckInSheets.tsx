@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Goal, GoalDay } from '@/domain/goals';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useOpenWeek } from '@/hooks/useOpenWeek';
+import { closeSheet } from '@/stores/overlays';
+import { sizes, spacing } from '@/theme/tokens';
+
+import { Button } from '../Button';
+import { CheckCircle } from '../CheckCircle';
+import { SheetTitle } from '../overlays/SheetTitle';
+import { Section } from '../Section';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { GOAL_APPEARANCES } from './goalAppearances';
+import { useGoalText } from './useGoalText';
+import { useToggleCheckIn } from './useGoalWrites';
+
+/** Today's check-in of every open goal. */
+export function TodayCheckInSheet() {
+  const { t } = useTranslation();
+  const goals = useOpenWeek()?.goals ?? [];
+  return (
+    <>
+      <SheetTitle title={t('goals.checkInTitle')} badge={GOAL_APPEARANCES.manual} />
+      <Section>
+        {goals.map(
+          (goal) =>
+            goal.today && (
+              <CheckInRow key={goal.id} title={goal.title} goal={goal} day={goal.today} />
+            ),
+        )}
+      </Section>
+      <Button label={t('common.done')} tone="goal" onPress={closeSheet} />
+    </>
+  );
+}
+
+/** Every day of one goal so far, for backfilling and overriding. */
+export function GoalDaysSheet({ goalId }: { goalId: string }) {
+  const { t } = useTranslation();
+  const { formatRelativeDate } = useFormat();
+  const today = useToday();
+  const goal = useOpenWeek()?.goals.find(({ id }) => id === goalId);
+  if (!goal) return null;
+  const appearance = GOAL_APPEARANCES[goal.metric];
+  return (
+    <>
+      <SheetTitle title={goal.title} badge={appearance} />
+      <Text tone="textMuted">{t('goals.editDaysHelp')}</Text>
+      <Section>
+        {goal.days.map((day) => (
+          <CheckInRow
+            key={day.date}
+            title={formatRelativeDate(day.date, today)}
+            goal={goal}
+            day={day}
+          />
+        ))}
+      </Section>
+      <Button label={t('common.done')} tone={appearance.area} onPress={closeSheet} />
+    </>
+  );
+}
+
+function CheckInRow({ title, goal, day }: { title: string; goal: Goal; day: GoalDay }) {
+  const toggleCheckIn = useToggleCheckIn();
+  const valueText = useGoalText().describeValue(goal, day.value);
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={title}
+      aria-checked={day.isMet}
+      accessibilityHint={valueText}
+      onPress={() => toggleCheckIn(goal, day)}
+    >
+      <Row gap="md" style={styles.row}>
+        <CheckCircle isChecked={day.isMet} area={GOAL_APPEARANCES[goal.metric].area} />
+        <Column grow>
+          <Text weight="semibold">{title}</Text>
+          {valueText !== undefined && (
+            <Text variant="caption" tone="textMuted">
+              {valueText}
+            </Text>
+          )}
+        </Column>
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,114 @@
+import { useTranslation } from 'react-i18next';
+
+import { bounds } from '@/api/generated/bounds';
+import type { GoalProposal } from '@/domain/goals';
+import { openSheet } from '@/stores/overlays';
+import { sizes } from '@/theme/tokens';
+
+import { Badge } from '../Badge';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { IconBadge } from '../IconBadge';
+import { Skeleton } from '../Skeleton';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { GOAL_APPEARANCES } from './goalAppearances';
+import { GoalCatalogSheet } from './GoalCatalogSheet';
+import { GoalProposalForm } from './GoalProposalForm';
+
+const ADJUSTMENT_ICONS = { harder: 'trending-up', same: 'repeat', easier: 'feather' } as const;
+
+interface GoalSetEditorProps {
+  proposals: GoalProposal[];
+  catalog: GoalProposal[];
+  onChange(proposals: GoalProposal[]): void;
+}
+
+/** Edits, adds and removes proposed goals. The set always keeps 1 to 3 of them. */
+export function GoalSetEditor({ proposals, catalog, onChange }: GoalSetEditorProps) {
+  const { t } = useTranslation();
+
+  function openProposalForm(proposal: GoalProposal): void {
+    const others = proposals.filter((other) => other !== proposal);
+    openSheet(
+      <GoalProposalForm
+        proposal={proposal}
+        onSave={(edited) =>
+          onChange(proposals.map((other) => (other === proposal ? edited : other)))
+        }
+        onRemove={others.length > 0 ? () => onChange(others) : undefined}
+      />,
+    );
+  }
+
+  function openCatalog(): void {
+    openSheet(
+      <GoalCatalogSheet
+        catalog={catalog.filter((item) => !proposals.some((other) => isSameGoal(item, other)))}
+        onAdd={(proposal) => onChange([...proposals, proposal])}
+      />,
+    );
+  }
+
+  return (
+    <>
+      {proposals.map((proposal, index) => (
+        <ProposalCard key={index} proposal={proposal} onPress={() => openProposalForm(proposal)} />
+      ))}
+      {proposals.length < bounds.GoalProposals.proposals.maxItems && (
+        <Button
+          label={t('goals.editor.add')}
+          icon="plus"
+          variant="outlined"
+          tone="text"
+          onPress={openCatalog}
+        />
+      )}
+    </>
+  );
+}
+
+export function GoalSetSkeleton() {
+  return (
+    <>
+      <Skeleton height={sizes.ring.md} />
+      <Skeleton height={sizes.ring.md} />
+    </>
+  );
+}
+
+function isSameGoal(first: GoalProposal, second: GoalProposal): boolean {
+  return first.metric === 'manual' ? first.title === second.title : first.metric === second.metric;
+}
+
+function ProposalCard({ proposal, onPress }: { proposal: GoalProposal; onPress(): void }) {
+  const { t } = useTranslation();
+  const { title, metric, adjustment } = proposal;
+  const { area, icon } = GOAL_APPEARANCES[metric];
+  return (
+    <Touchable aria-label={t('goals.editor.edit', { title })} onPress={onPress}>
+      <Card area={area}>
+        <Row gap="md">
+          <IconBadge icon={icon} area={area} size="md" />
+          <Column grow gap="xs" align="flex-start">
+            <Text variant="heading">{title}</Text>
+            {adjustment ? (
+              <Badge
+                label={t(`goals.adjustments.${adjustment}`)}
+                area={area}
+                icon={ADJUSTMENT_ICONS[adjustment]}
+              />
+            ) : (
+              <Text variant="caption" tone="textMuted">
+                {t(`goals.sources.${metric}`)}
+              </Text>
+            )}
+          </Column>
+          <Icon name="pencil-outline" tone={area} />
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import type { LocalDate } from '@/domain/dates';
+import { getLastGoalDate, type Goal } from '@/domain/goals';
+import { useFormat } from '@/hooks/useFormat';
+
+const MONTH_AND_DAY: Intl.DateTimeFormatOptions = { month: 'short', day: 'numeric' };
+
+export function useGoalText() {
+  const { t } = useTranslation();
+  const { formatDate, formatDuration, formatGrams, formatNumber } = useFormat();
+
+  function formatAmount(metric: Goal['metric'], amount: number): string {
+    if (metric === 'sugar_grams') return formatGrams(amount);
+    if (metric === 'sleep_minutes') return formatDuration(amount);
+    if (metric === 'fasting_hours') return formatDuration(amount * 60);
+    return formatNumber(amount);
+  }
+
+  return {
+    /** Returns a text such as "6 of 8 glasses", or undefined for a manual goal. */
+    describeValue({ metric, target }: Goal, value: number | null): string | undefined {
+      if (metric === 'manual') return undefined;
+      if (value === null) return t('goals.nothingLogged');
+      return t(`goals.values.${metric}`, {
+        value: formatAmount(metric, value),
+        target: formatAmount(metric, target),
+      });
+    },
+
+    describeDates: (startDate: LocalDate) =>
+      t('goals.dateRange', {
+        start: formatDate(startDate, MONTH_AND_DAY),
+        end: formatDate(getLastGoalDate(startDate), MONTH_AND_DAY),
+      }),
+  };
+}

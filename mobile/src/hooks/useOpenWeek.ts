@@ -1,0 +1,30 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { readData } from '@/api/client';
+import { buildOpenWeek, isGoalOpen, type OpenWeek } from '@/domain/goals';
+
+import { useAccountSession } from './useAuth';
+import { useToday } from './useClock';
+import { useRecords } from './useRecords';
+
+export function useHasOpenGoals(): boolean {
+  return useRecords('goals').some(isGoalOpen);
+}
+
+/** Returns the open set of goals with each day's result, or null if no set is open. */
+export function useOpenWeek(): OpenWeek | null {
+  const { api } = useAccountSession();
+  const goals = useRecords('goals');
+  const checkIns = useRecords('goalCheckIns');
+  const today = useToday();
+  const { data: progress } = useQuery({
+    queryKey: ['user', 'goalProgress'],
+    queryFn: () => readData(api.GET('/goals/progress')),
+    enabled: useHasOpenGoals(),
+  });
+  return useMemo(
+    () => buildOpenWeek({ goals, checkIns, progress, today }),
+    [goals, checkIns, progress, today],
+  );
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { GOAL_APPEARANCES } from '@/components/goals/goalAppearances';
+import { GoalCelebration } from '@/components/goals/GoalCelebration';
+import { useSaveGoalSet } from '@/components/goals/useGoalWrites';
+import { StackScreen } from '@/components/screen/StackScreen';
+import { SyncNotice } from '@/components/sync/SyncNotice';
+import type { OpenWeek } from '@/domain/goals';
+import { useOpenWeek } from '@/hooks/useOpenWeek';
+import { useWrites } from '@/hooks/useWrites';
+import { askConfirmation } from '@/stores/overlays';
+
+import { OpenGoalCard } from './OpenGoalCard';
+import { PastWeeks } from './PastWeeks';
+import { WeekCard } from './WeekCard';
+
+export function GoalsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const week = useOpenWeek();
+  return (
+    <>
+      <StackScreen area="goal" title={t('goals.title')}>
+        <SyncNotice />
+        {week ? (
+          <OpenWeekSection week={week} />
+        ) : (
+          <EmptyState
+            {...GOAL_APPEARANCES.manual}
+            title={t('goals.emptyTitle')}
+            message={t('goals.emptyMessage')}
+            action={{
+              label: t('chat.actions.pick_next_goals'),
+              onPress: () => navigation.navigate('PickGoals'),
+            }}
+          />
+        )}
+        <PastWeeks />
+      </StackScreen>
+      {week && <GoalCelebration week={week} />}
+    </>
+  );
+}
+
+function OpenWeekSection({ week }: { week: OpenWeek }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { reportOutcome } = useWrites();
+  const saveGoalSet = useSaveGoalSet(week.setId);
+
+  async function restartWeek(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('goals.restart.title'),
+      message: t('goals.restart.message'),
+      confirmLabel: t('goals.restart.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed && (await reportOutcome(saveGoalSet([])))) navigation.navigate('PickGoals');
+  }
+
+  return (
+    <>
+      <WeekCard week={week} />
+      {week.goals.map((goal) => (
+        <OpenGoalCard key={goal.id} goal={goal} />
+      ))}
+      {!week.isRecapDue && (
+        <Button
+          label={t('goals.restart.action')}
+          variant="text"
+          tone="textMuted"
+          onPress={restartWeek}
+        />
+      )}
+    </>
+  );
+}

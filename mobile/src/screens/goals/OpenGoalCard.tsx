@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { GoalDaysSheet } from '@/components/goals/CheckInSheets';
+import { GOAL_APPEARANCES } from '@/components/goals/goalAppearances';
+import { useGoalText } from '@/components/goals/useGoalText';
+import { useToggleCheckIn } from '@/components/goals/useGoalWrites';
+import { WeekDots } from '@/components/goals/WeekDots';
+import { IconBadge } from '@/components/IconBadge';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { GoalDay, OpenGoal } from '@/domain/goals';
+import { openSheet } from '@/stores/overlays';
+import { useToneColor } from '@/theme/theme';
+
+import { ReminderButton } from './ReminderButton';
+
+export function OpenGoalCard({ goal }: { goal: OpenGoal }) {
+  const { t } = useTranslation();
+  const { area, icon } = GOAL_APPEARANCES[goal.metric];
+  return (
+    <Card role="group" aria-label={goal.title}>
+      <Row gap="md">
+        <IconBadge icon={icon} area={area} size="md" />
+        <Column grow>
+          <Text variant="heading">{goal.title}</Text>
+          <Text variant="caption" tone="textMuted">
+            {t('goals.metDays', { count: goal.metDays.length })}
+          </Text>
+        </Column>
+      </Row>
+      <Touchable
+        aria-label={t('goals.editDays')}
+        onPress={() => openSheet(<GoalDaysSheet goalId={goal.id} />)}
+      >
+        <WeekDots metDays={goal.metDays} todayNumber={goal.today?.dayNumber} area={area} />
+      </Touchable>
+      {goal.today && <TodayCheckIn goal={goal} today={goal.today} />}
+    </Card>
+  );
+}
+
+function TodayCheckIn({ goal, today }: { goal: OpenGoal; today: GoalDay }) {
+  const { t } = useTranslation();
+  const toggleCheckIn = useToggleCheckIn();
+  const { area } = GOAL_APPEARANCES[goal.metric];
+  const color = useToneColor(area);
+  const valueText = useGoalText().describeValue(goal, today.value);
+  return (
+    <>
+      {valueText !== undefined && (
+        <Column gap="xs">
+          <Row gap="sm" justify="space-between" wrap accessible>
+            <Text variant="label">{t('common.today')}</Text>
+            <Text variant="label" weight="regular" tone="textMuted">
+              {valueText}
+            </Text>
+          </Row>
+          <ProgressBar progress={(today.value ?? 0) / goal.target} color={color} />
+        </Column>
+      )}
+      <Row justify="space-between" wrap>
+        <Button
+          label={t(today.isMet ? 'goals.doneToday' : 'goals.checkIn')}
+          icon={today.isMet ? 'check' : undefined}
+          variant={today.isMet ? 'outlined' : 'filled'}
+          tone={area}
+          isCompact
+          onPress={() => toggleCheckIn(goal, today)}
+        />
+        <ReminderButton goal={goal} area={area} />
+      </Row>
+    </>
+  );
+}

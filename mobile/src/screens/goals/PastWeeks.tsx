@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { GOAL_APPEARANCES } from '@/components/goals/goalAppearances';
+import { useGoalText } from '@/components/goals/useGoalText';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { GOAL_DAY_COUNT, listPastWeeks, type Goal } from '@/domain/goals';
+import { useRecords } from '@/hooks/useRecords';
+import { useToneColor } from '@/theme/theme';
+
+const WEEKS_PER_PAGE = 4;
+
+export function PastWeeks() {
+  const { t } = useTranslation();
+  const { describeDates } = useGoalText();
+  const weeks = listPastWeeks(useRecords('goals'));
+  const [visibleCount, setVisibleCount] = useState(WEEKS_PER_PAGE);
+  if (weeks.length === 0) return null;
+  return (
+    <>
+      <Text variant="heading" role="heading">
+        {t('goals.pastWeeks')}
+      </Text>
+      {weeks.slice(0, visibleCount).map((week) => (
+        <Card key={week.setId}>
+          <Text variant="label" tone="textMuted">
+            {describeDates(week.startDate)}
+          </Text>
+          {week.goals.map((goal) => (
+            <ClosedGoalRow key={goal.id} goal={goal} />
+          ))}
+        </Card>
+      ))}
+      {weeks.length > visibleCount && (
+        <Button
+          label={t('goals.showEarlierWeeks')}
+          variant="text"
+          tone="goal"
+          onPress={() => setVisibleCount(visibleCount + WEEKS_PER_PAGE)}
+        />
+      )}
+    </>
+  );
+}
+
+function ClosedGoalRow({ goal }: { goal: Goal }) {
+  const { t } = useTranslation();
+  const color = useToneColor(GOAL_APPEARANCES[goal.metric].area);
+  return (
+    <Column gap="xs" accessible>
+      <Row gap="sm" align="baseline">
+        <Text weight="semibold" numberOfLines={2} style={styles.title}>
+          {goal.title}
+        </Text>
+        <Text variant="caption" tone="textMuted">
+          {t('goals.metDays', { count: goal.metDays.length })}
+        </Text>
+      </Row>
+      <ProgressBar progress={goal.metDays.length / GOAL_DAY_COUNT} color={color} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ title: { flex: 1 } });

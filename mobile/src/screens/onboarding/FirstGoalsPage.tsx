@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { readData } from '@/api/client';
+import { toFailure } from '@/api/errors';
+import type { Schemas } from '@/api/types';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ErrorState } from '@/components/ErrorState';
+import { GoalSetEditor, GoalSetSkeleton } from '@/components/goals/GoalSetEditor';
+import { useSaveGoalSet } from '@/components/goals/useGoalWrites';
+import { IconBadge } from '@/components/IconBadge';
+import { Metric } from '@/components/Metric';
+import { Column, Row } from '@/components/Stack';
+import { TARGET_APPEARANCES } from '@/components/targets/targetAppearances';
+import { Text } from '@/components/Text';
+import type { GoalProposal } from '@/domain/goals';
+import { useAccountSession } from '@/hooks/useAuth';
+import { useFormat } from '@/hooks/useFormat';
+import { useWrites } from '@/hooks/useWrites';
+
+import { useOnboardingFlow } from './onboardingFlow';
+import { PageLayout } from './PageLayout';
+
+export function FirstGoalsPage() {
+  const { t } = useTranslation();
+  const { api } = useAccountSession();
+  const { answers, editedGoals, setEditedGoals } = useOnboardingFlow();
+  // No earlier page continues without its answer.
+  const profile = answers as Schemas['ProfileWrite'];
+  const preview = useQuery({
+    queryKey: ['transient', 'profilePreview', profile],
+    queryFn: () => readData(api.POST('/profile/preview', { body: profile })),
+  });
+  const goals = editedGoals ?? preview.data?.goals.proposals ?? [];
+  const completion = useCompleteOnboarding(profile, goals);
+
+  return (
+    <PageLayout
+      title={t('onboarding.goalsTitle')}
+      message={t('goals.pickMessage')}
+      footer={
+        <Button
+          label={t('goals.accept')}
+          isDisabled={!preview.data}
+          isLoading={completion.isPending}
+          onPress={completion.mutate}
+        />
+      }
+    >
+      {preview.isPending && <GoalSetSkeleton />}
+      {preview.isLoadingError && (
+        <ErrorState failure={toFailure(preview.error)} onRetry={preview.refetch} />
+      )}
+      {preview.data && (
+        <>
+          <GoalSetEditor
+            proposals={goals}
+            catalog={preview.data.goals.catalog}
+            onChange={setEditedGoals}
+          />
+          <CalorieTargetCard {...preview.data.calories} />
+        </>
+      )}
+    </PageLayout>
+  );
+}
+
+function useCompleteOnboarding(profile: Schemas['ProfileWrite'], goals: GoalProposal[]) {
+  const navigation = useNavigation();
+  const { api, replica, userId } = useAccountSession();
+  const { deleteDraft } = useOnboardingFlow();
+  const { reportOutcome } = useWrites();
+  // The first set has the user's id, so a retry after a restart writes the same set.
+  const saveGoalSet = useSaveGoalSet(userId);
+
+  async function completeOnboarding(): Promise<void> {
+    // The profile ends onboarding, so the goals are stored before it.
+    await saveGoalSet(goals);
+    const account = await readData(api.PUT('/profile', { body: profile }));
+    navigation.reset({
+      routes:
+        account.entitlement.tier === 'basic'
+          ? [{ name: 'Tabs' }, { name: 'Paywall' }]
+          : [{ name: 'Tabs' }],
+    });
+    replica.mergeServerChanges({ account });
+    void replica.synchronize();
+    await deleteDraft();
+  }
+
+  return useMutation({ mutationFn: () => reportOutcome(completeOnboarding()) });
+}
+
+function CalorieTargetCard({ calorieTarget, basis }: Schemas['CalorieProposalRead']) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  return (
+    <Card>
+      <Row gap="md">
+        <IconBadge {...TARGET_APPEARANCES.calorieTarget} size="md" />
+        <Column grow>
+          <Text variant="label" tone="textMuted">
+            {t('onboarding.calorieTarget')}
+          </Text>
+          <Metric value={formatNumber(calorieTarget)} unit={t('units.kcal')} />
+        </Column>
+      </Row>
+      <Text variant="label" weight="regular" tone="textMuted">
+        {t('onboarding.calorieNote', { basis: t(`onboarding.calorieBasis.${basis}`) })}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { readData } from '@/api/client';
+import { toFailure } from '@/api/errors';
+import { Button } from '@/components/Button';
+import { ErrorState } from '@/components/ErrorState';
+import { GoalSetEditor, GoalSetSkeleton } from '@/components/goals/GoalSetEditor';
+import { useSaveGoalSet } from '@/components/goals/useGoalWrites';
+import { ScreenIntroduction } from '@/components/screen/ScreenIntroduction';
+import { StackScreen } from '@/components/screen/StackScreen';
+import type { GoalProposal } from '@/domain/goals';
+import { useAccountSession } from '@/hooks/useAuth';
+import { useWrites } from '@/hooks/useWrites';
+import { useServices } from '@/services/services';
+
+export function PickGoalsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { api } = useAccountSession();
+  const { device } = useServices();
+  const { reportOutcome } = useWrites();
+  const [setId] = useState(() => device.createUuid());
+  const [editedProposals, setEditedProposals] = useState<GoalProposal[]>();
+  const saveGoalSet = useSaveGoalSet(setId);
+  const query = useQuery({
+    queryKey: ['transient', 'goalProposals', setId],
+    queryFn: () => readData(api.GET('/goals/proposals')),
+  });
+  const proposals = editedProposals ?? query.data?.proposals ?? [];
+  const acceptance = useMutation({
+    mutationFn: () => reportOutcome(saveGoalSet(proposals)),
+    onSuccess: (isSaved) => isSaved && navigation.dispatch(StackActions.popTo('Goals')),
+  });
+
+  return (
+    <StackScreen
+      area="goal"
+      footer={
+        <Button
+          label={t('goals.accept')}
+          tone="goal"
+          isDisabled={!query.data}
+          isLoading={acceptance.isPending}
+          onPress={acceptance.mutate}
+        />
+      }
+    >
+      <ScreenIntroduction title={t('goals.pickTitle')} message={t('goals.pickMessage')} />
+      {query.isPending && <GoalSetSkeleton />}
+      {query.isLoadingError && (
+        <ErrorState failure={toFailure(query.error)} onRetry={query.refetch} />
+      )}
+      {query.data && (
+        <GoalSetEditor
+          proposals={proposals}
+          catalog={query.data.catalog}
+          onChange={setEditedProposals}
+        />
+      )}
+    </StackScreen>
+  );
+}
