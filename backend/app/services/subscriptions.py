@@ -73,8 +73,9 @@ async def _lock_subscription(session: AsyncSession, state: SubscriptionState) ->
 
 async def _find_owner_id(session: AsyncSession, state: SubscriptionState) -> UUID | None:
     """Return the buyer. If that account is unknown or deleted, return the first that claimed it."""
-    if state.buyer_id and await session.get(User, state.buyer_id):
-        return state.buyer_id
+    buyer = await session.get(User, state.buyer_id) if state.buyer_id else None
+    if buyer:
+        return buyer.id
     return next(iter(await _list_stored_owner_ids(session, state)), None)
 
 
