@@ -9,6 +9,7 @@ import { createShiftableClock } from './clock';
 import { FakeCrashReporter } from './crashReporter';
 import { FakeFileSharing } from './fileSharing';
 import { silentHaptics } from './haptics';
+import { FakeHealth } from './health';
 import { createFakePhotos } from './photos';
 import { FakePush } from './push';
 import { FakeSpeech } from './speech';
@@ -27,6 +28,7 @@ export function createFakeServices(storage: KeyValueStorage) {
     crashReporter: new FakeCrashReporter(),
     fileSharing: new FakeFileSharing(),
     haptics: silentHaptics,
+    health: new FakeHealth(),
     photos: createFakePhotos(),
     push: new FakePush(clock),
     speech: new FakeSpeech(),

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { BiometricsSection } from './BiometricsSection';
 import { ClockSection } from './ClockSection';
+import { HealthSection } from './HealthSection';
 import { LoginSection } from './LoginSection';
 import { MediaPermissionSection } from './MediaPermissionSection';
 import { NotificationSection } from './NotificationSection';
@@ -22,6 +23,7 @@ export function DevPanel(props: PanelProps) {
       <NotificationSection {...props} />
       <MediaPermissionSection {...props} />
       <BiometricsSection {...props} />
+      <HealthSection {...props} />
     </ScrollView>
   );
 }

@@ -9,6 +9,7 @@ export { errors } from './messages/errors';
 export { fasting } from './messages/fasting';
 export { foods } from './messages/foods';
 export { goals } from './messages/goals';
+export { health } from './messages/health';
 export { legal } from './messages/legal';
 export { lock } from './messages/lock';
 export { media } from './messages/media';

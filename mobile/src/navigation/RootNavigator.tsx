@@ -9,6 +9,7 @@ import { EmailAddressScreen } from '@/screens/emailSignIn/EmailAddressScreen';
 import { EmailCodeScreen } from '@/screens/emailSignIn/EmailCodeScreen';
 import { FastingScreen } from '@/screens/fasting/FastingScreen';
 import { GoalsScreen } from '@/screens/goals/GoalsScreen';
+import { HealthScreen } from '@/screens/health/HealthScreen';
 import { LegalScreen } from '@/screens/legal/LegalScreen';
 import { MissionScreen } from '@/screens/mission/MissionScreen';
 import { NotificationSettingsScreen } from '@/screens/notificationSettings/NotificationSettingsScreen';
@@ -47,6 +48,7 @@ export function RootNavigator() {
           <Stack.Screen name="PickGoals" component={PickGoalsScreen} />
           <Stack.Screen name="Promises" component={PromisesScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Health" component={HealthScreen} />
           <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
           <Stack.Screen name="ProfileDetails" component={ProfileDetailsScreen} />
           <Stack.Screen name="DataExport" component={DataExportScreen} />

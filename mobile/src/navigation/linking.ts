@@ -4,5 +4,8 @@ import type { RootStackParams } from './routes';
 
 export const linking: LinkingOptions<RootStackParams> = {
   prefixes: ['haru://'],
-  config: { initialRouteName: 'Welcome', screens: { EmailCode: 'sign-in' } },
+  config: {
+    initialRouteName: 'Welcome',
+    screens: { EmailCode: 'sign-in', Legal: ':document(privacy)' },
+  },
 };

@@ -21,6 +21,7 @@ export type RootStackParams = {
   Promises: undefined;
   Mission: { promiseId: string; date: LocalDate };
   Settings: undefined;
+  Health: undefined;
   NotificationSettings: undefined;
   ProfileDetails: undefined;
   DataExport: undefined;

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 
 import { nativeAppearance } from './appearance';
 import { nativeAppleSignIn } from './appleSignIn';
@@ -12,6 +12,8 @@ import { nativeDevice } from './device';
 import { createExpoPush } from './expoPush';
 import { nativeFileSharing } from './fileSharing';
 import { nativeHaptics } from './haptics';
+import { healthConnect } from './healthConnect';
+import { createHealthKit } from './healthKit';
 import { deviceStorage } from './keyValueStorage';
 import { nativePhotos } from './photos';
 import type { Services } from './services';
@@ -38,6 +40,7 @@ export function createNativeServices(apiUrl: string, sentryDsn?: string): Servic
     device: nativeDevice,
     fileSharing: nativeFileSharing,
     haptics: nativeHaptics,
+    health: Platform.OS === 'ios' ? createHealthKit(NativeModules.AppleHealthKit) : healthConnect,
     photos: nativePhotos,
     push: createExpoPush(),
     speech: nativeSpeech,

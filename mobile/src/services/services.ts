@@ -12,6 +12,7 @@ import type { DateTimePickerProps } from './DateTimePicker';
 import type { Device } from './device';
 import type { FileSharing } from './fileSharing';
 import type { Haptics } from './haptics';
+import type { Health } from './health';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { Photos } from './photos';
 import type { Push } from './push';
@@ -33,6 +34,7 @@ export interface Services {
   device: Device;
   fileSharing: FileSharing;
   haptics: Haptics;
+  health: Health;
   photos: Photos;
   push: Push;
   speech: Speech;

@@ -6,6 +6,7 @@ import type { Account } from '@/api/types';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { Services } from '@/services/services';
 import { openChatOutbox, type ChatOutbox } from '@/sync/chatOutbox';
+import { openHealthConnection, type HealthConnection } from '@/sync/healthConnection';
 import { subscribeToRevisions } from '@/sync/liveUpdates';
 import { openPurchaseDelivery, type PurchaseDelivery } from '@/sync/purchaseDelivery';
 import { openQueryCache } from '@/sync/queryCache';
@@ -21,6 +22,7 @@ export interface AccountSession {
   replica: Replica;
   writer: RecordWriter;
   outbox: ChatOutbox;
+  healthConnection: HealthConnection;
   purchaseDelivery: PurchaseDelivery;
   queryClient: QueryClient;
   getToken(): string | null;
@@ -55,9 +57,10 @@ export async function openAccountSession(
     },
   });
   const replica = await openReplica({ api, storage, clock, account: options.account });
-  const [outbox, queryCache] = await Promise.all([
+  const [outbox, queryCache, healthConnection] = await Promise.all([
     openChatOutbox({ api, storage, replica, photos: services.photos }),
     openQueryCache(storage),
+    openHealthConnection({ api, storage, replica, clock, health: services.health }),
   ]);
   const purchaseDelivery = openPurchaseDelivery({ api, replica, billing: services.billing });
 
@@ -93,6 +96,7 @@ export async function openAccountSession(
     reconnect();
     // Both are tried again on the next foreground, so a failure needs no report.
     if (token !== null) void Promise.allSettled([renewToken(), adoptDeviceLocation()]);
+    void healthConnection.synchronize();
   }
 
   async function renewToken(): Promise<void> {
@@ -127,6 +131,7 @@ export async function openAccountSession(
     replica,
     writer: createRecordWriter(replica, clock),
     outbox,
+    healthConnection,
     purchaseDelivery,
     queryClient: queryCache.queryClient,
     getToken: () => token,
@@ -135,6 +140,7 @@ export async function openAccountSession(
       unsubscribeConnectivity();
       appStateSubscription.remove();
       outbox.stop();
+      healthConnection.stop();
       queryCache.close();
       await replica.stop();
     },

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -31,6 +31,14 @@ interface StackScreenProps {
 /** A pushed screen: a back button, content that scrolls, and an optional fixed footer. */
 export function StackScreen({ isScrollable = true, footer, children, ...props }: StackScreenProps) {
   const bottomInset = { paddingBottom: Math.max(useSafeAreaInsets().bottom, spacing.lg) };
+
+  /** A link that starts the app can open a screen with none below it. */
+  function leaveScreen(): void {
+    const rootRouteName = navigation.getState()?.routeNames[0];
+    if (navigation.canGoBack()) navigation.goBack();
+    else if (rootRouteName) navigation.dispatch(StackActions.replace(rootRouteName));
+  }
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <ScreenBackground area={props.area}>
@@ -61,7 +69,7 @@ function DefaultHeader(props: Pick<StackScreenProps, 'title' | 'isModal' | 'head
       <IconButton
         icon={props.isModal ? 'close' : 'chevron-left'}
         label={t(props.isModal ? 'common.close' : 'common.back')}
-        onPress={navigation.goBack}
+        onPress={leaveScreen}
       />
       <Column grow>
         {props.title !== undefined && (

@@ -7,6 +7,7 @@ import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useAccount } from '@/hooks/useAccount';
 import { useWrites } from '@/hooks/useWrites';
+import { HealthRow } from '@/screens/health/HealthRow';
 
 export function TrackingSection() {
   const { t } = useTranslation();
@@ -21,6 +22,7 @@ export function TrackingSection() {
         title={t('notifications.title')}
         onPress={() => navigation.navigate('NotificationSettings')}
       />
+      <HealthRow />
       <SwitchRow
         {...RECORD_APPEARANCES.cycleDays}
         title={t('settings.cycle.title')}

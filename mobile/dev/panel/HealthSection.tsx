@@ -1,0 +1,11 @@
+import { HEALTH_BEHAVIORS } from '../fakes/health';
+import { BehaviorChips } from './BehaviorChips';
+import { PanelSection, type PanelProps } from './PanelSection';
+
+export function HealthSection({ services, restartApp }: PanelProps) {
+  return (
+    <PanelSection title="Health app">
+      <BehaviorChips fake={services.health} behaviors={HEALTH_BEHAVIORS} onChange={restartApp} />
+    </PanelSection>
+  );
+}

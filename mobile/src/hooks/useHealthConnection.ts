@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/services/services';
+import type { HealthConnectionState } from '@/sync/healthConnection';
+
+import { useAccountSession } from './useAuth';
+
+export function useHealthConnectionState(): HealthConnectionState {
+  return useStore(useAccountSession().healthConnection.store);
+}
+
+/** Returns the name of this phone's health app in the user's language. */
+export function useHealthProviderName(): string {
+  const { t } = useTranslation();
+  return t(`health.providers.${useServices().health.provider}`);
+}

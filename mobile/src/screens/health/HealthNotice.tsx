@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { useHealthConnectionState, useHealthProviderName } from '@/hooks/useHealthConnection';
+import { useSyncFailure } from '@/hooks/useSyncStatus';
+import { useWrites } from '@/hooks/useWrites';
+import type { HealthAvailability } from '@/services/health';
+import { useServices } from '@/services/services';
+
+/** Says what keeps data from being imported or deleted, and how to fix it. */
+export function HealthNotice({ availability }: { availability?: HealthAvailability }) {
+  const { t } = useTranslation();
+  const { health } = useServices();
+  const { reportOutcome } = useWrites();
+  const provider = useHealthProviderName();
+  const { status, isDeletionPending } = useHealthConnectionState();
+  const syncFailure = useSyncFailure();
+  const appearance = { icon: 'alert-circle-outline', area: 'weight' } as const;
+  const openButton = (
+    <Button
+      label={
+        availability === 'updateRequired' ? t('health.update') : t('health.open', { provider })
+      }
+      tone={appearance.area}
+      isCompact
+      onPress={() => reportOutcome(health.openProviderApp())}
+    />
+  );
+
+  if (availability === 'unavailable' || availability === 'updateRequired') {
+    return (
+      <Notice
+        {...appearance}
+        title={t(`health.${availability}Title`, { provider })}
+        message={t(`health.${availability}Message`)}
+      >
+        {availability === 'updateRequired' ? openButton : undefined}
+      </Notice>
+    );
+  }
+  if (status === 'denied' || status === 'noData' || status === 'failed') {
+    return (
+      <Notice
+        {...appearance}
+        title={t(`health.${status}Title`)}
+        message={t(`health.permissionHelp.${health.provider}`)}
+      >
+        {openButton}
+      </Notice>
+    );
+  }
+  if (isDeletionPending && syncFailure) {
+    return (
+      <Notice
+        icon="cloud-off-outline"
+        area={appearance.area}
+        title={t('sync.states.pending')}
+        message={t('health.deletionPending')}
+      />
+    );
+  }
+  return null;
+}

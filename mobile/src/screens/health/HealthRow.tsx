@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { HEALTH_APPEARANCES } from '@/components/entries/healthAppearances';
+import { ListRow } from '@/components/ListRow';
+import { useHealthConnectionState, useHealthProviderName } from '@/hooks/useHealthConnection';
+
+export function HealthRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { status } = useHealthConnectionState();
+  return (
+    <ListRow
+      {...HEALTH_APPEARANCES.connection}
+      title={useHealthProviderName()}
+      subtitle={t(`health.statuses.${status}`)}
+      onPress={() => navigation.navigate('Health')}
+    />
+  );
+}

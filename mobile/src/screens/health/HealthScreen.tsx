@@ -1,0 +1,94 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { HEALTH_APPEARANCES } from '@/components/entries/healthAppearances';
+import { StackScreen } from '@/components/screen/StackScreen';
+import { Text } from '@/components/Text';
+import { useAccountSession } from '@/hooks/useAuth';
+import { useHealthConnectionState, useHealthProviderName } from '@/hooks/useHealthConnection';
+import { useRecords } from '@/hooks/useRecords';
+import { useWrites } from '@/hooks/useWrites';
+import { askConfirmation, showToast } from '@/stores/overlays';
+
+import { ConnectionCard } from './ConnectionCard';
+import { HealthNotice } from './HealthNotice';
+import { ImportedFigures } from './ImportedFigures';
+import { useHealthAvailability } from './useHealthAvailability';
+
+export function HealthScreen() {
+  const { t } = useTranslation();
+  const provider = useHealthProviderName();
+  const availability = useHealthAvailability();
+  return (
+    <StackScreen
+      area={HEALTH_APPEARANCES.connection.area}
+      title={provider}
+      footer={
+        <>
+          {availability === 'available' && <ImportButton />}
+          <DisconnectButton />
+        </>
+      }
+    >
+      <HealthNotice availability={availability} />
+      <ConnectionCard />
+      <ImportedFigures />
+      <Text variant="caption" tone="textMuted" align="center">
+        {t('health.privacy', { provider })}
+      </Text>
+    </StackScreen>
+  );
+}
+
+function ImportButton() {
+  const { t } = useTranslation();
+  const { healthConnection } = useAccountSession();
+  const { status } = useHealthConnectionState();
+  const isDisconnected = status === 'disconnected';
+  const mutation = useMutation({
+    mutationFn: isDisconnected ? healthConnection.connect : healthConnection.synchronize,
+    onError: () => showToast({ message: t('health.connectFailed') }),
+  });
+  if (status === 'denied') return null;
+  return (
+    <Button
+      label={t(isDisconnected ? 'health.connect' : 'health.syncNow')}
+      variant={isDisconnected ? 'filled' : 'outlined'}
+      tone={isDisconnected ? 'accent' : 'text'}
+      isLoading={mutation.isPending}
+      onPress={mutation.mutate}
+    />
+  );
+}
+
+/** Also deletes the days that another phone imported. */
+function DisconnectButton() {
+  const { t } = useTranslation();
+  const provider = useHealthProviderName();
+  const { reportOutcome } = useWrites();
+  const { healthConnection } = useAccountSession();
+  const { status, isDeletionPending } = useHealthConnectionState();
+  const hasImportedDays = useRecords('healthDays').length > 0;
+  const isDisconnected = status === 'disconnected';
+
+  async function confirmDisconnection(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('health.deleteTitle'),
+      message: t('health.deleteMessage', { provider }),
+      confirmLabel: t(isDisconnected ? 'common.delete' : 'health.disconnectAndDelete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await reportOutcome(healthConnection.disconnect());
+  }
+
+  if (isDisconnected && (isDeletionPending || !hasImportedDays)) return null;
+  return (
+    <Button
+      label={t(isDisconnected ? 'health.deleteImported' : 'health.disconnect')}
+      variant="text"
+      tone="danger"
+      onPress={confirmDisconnection}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { HEALTH_APPEARANCES } from '@/components/entries/healthAppearances';
+import { ListRow } from '@/components/ListRow';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useRecords } from '@/hooks/useRecords';
+
+/** Lists what Haru reads, with today's figures once there are any. */
+export function ImportedFigures() {
+  const { t } = useTranslation();
+  const { formatNumber, formatDuration } = useFormat();
+  const today = useToday();
+  const day = useRecords('healthDays').find(({ date }) => date === today);
+  return (
+    <Section title={t('health.reads')}>
+      <ListRow
+        {...HEALTH_APPEARANCES.steps}
+        title={t('health.steps')}
+        subtitle={t(day?.steps ? 'common.today' : 'health.stepsDescription')}
+        accessory={day?.steps ? <Text weight="semibold">{formatNumber(day.steps)}</Text> : null}
+      />
+      <ListRow
+        {...HEALTH_APPEARANCES.sleep}
+        title={t('health.sleep')}
+        subtitle={t(day?.sleepMin ? 'common.today' : 'health.sleepDescription')}
+        accessory={
+          day?.sleepMin ? <Text weight="semibold">{formatDuration(day.sleepMin)}</Text> : null
+        }
+      />
+    </Section>
+  );
+}
