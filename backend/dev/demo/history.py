@@ -10,12 +10,14 @@ from dev.demo.chat import seed_chat
 from dev.demo.entries import seed_entries
 from dev.demo.goals import seed_goals
 from dev.demo.health_days import seed_health_days
+from dev.demo.promises import seed_promises
 from dev.demo.timeline import HISTORY_DAYS
 
 SEEDERS: list[Callable[[UserContext], Awaitable[None]]] = [
     seed_entries,
     seed_health_days,
     seed_goals,
+    seed_promises,
     seed_chat,
 ]
 

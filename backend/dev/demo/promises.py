@@ -1,0 +1,90 @@
+"""Promises with streaks, one of them longer than the 30 days that a device holds."""
+
+from dataclasses import dataclass
+from datetime import date, time, timedelta
+from uuid import uuid4
+
+from app.domain.local_time import resolve_wall_time
+from app.domain.promises import Mission
+from app.domain.records import Collection, compute_next_version, derive_daily_id
+from app.models.promises import DailyPromise
+from app.schemas.promises import PromiseCheckWrite, PromiseWrite
+from app.services.context import UserContext
+from app.services.promise_checks import save_promise_check
+from app.services.promises import save_promise
+
+PROMISE_AGE_DAYS = 33
+
+
+@dataclass(frozen=True)
+class DemoPromise:
+    titles: dict[str, str]
+    time: str
+    kept_day_count: int
+    repeat_days: tuple[int, ...] = (1, 2, 3, 4, 5, 6, 7)
+    mission: Mission = Mission.NONE
+
+
+DEMO_PROMISES = [
+    DemoPromise(
+        {
+            "en": "Out of bed at 7",
+            "es": "Levantarme a las 7",
+            "ko": "7시에 일어나기",
+            "ja": "7時に起きる",
+        },
+        time="07:00",
+        kept_day_count=PROMISE_AGE_DAYS,
+        mission=Mission.MATH,
+    ),
+    DemoPromise(
+        {
+            "en": "Walk after lunch",
+            "es": "Pasear después de comer",
+            "ko": "점심 먹고 산책",
+            "ja": "昼食後に散歩",
+        },
+        time="12:30",
+        kept_day_count=3,
+    ),
+    DemoPromise(
+        {"en": "Evening swim", "es": "Nadar por la tarde", "ko": "저녁 수영", "ja": "夕方に水泳"},
+        time="18:30",
+        kept_day_count=12,
+        repeat_days=(2, 4),
+    ),
+    DemoPromise(
+        {
+            "en": "Stretch before bed",
+            "es": "Estirar antes de dormir",
+            "ko": "자기 전에 스트레칭",
+            "ja": "寝る前にストレッチ",
+        },
+        time="22:30",
+        kept_day_count=2,
+    ),
+]
+
+
+async def seed_promises(context: UserContext) -> None:
+    for demo in DEMO_PROMISES:
+        write = PromiseWrite(
+            title=demo.titles[context.user.locale],
+            time=demo.time,
+            repeat_days=list(demo.repeat_days),
+            start_date=context.today - timedelta(days=PROMISE_AGE_DAYS),
+            mission=demo.mission,
+            updated_at=compute_next_version(context.now),
+        )
+        promise = await save_promise(context, uuid4(), write)
+        for days_ago in range(demo.kept_day_count, -1, -1):
+            await _check_if_due(context, promise, context.today - timedelta(days=days_ago))
+
+
+async def _check_if_due(context: UserContext, promise: DailyPromise, day: date) -> None:
+    done_at = resolve_wall_time(day, time.fromisoformat(promise.time), context.user.timezone)
+    if day.isoweekday() not in promise.repeat_days or done_at > context.now:
+        return
+    check_id = derive_daily_id(promise.id, Collection.PROMISE_CHECKS, day)
+    write = PromiseCheckWrite(promise_id=promise.id, date=day, done_at=done_at, updated_at=done_at)
+    await save_promise_check(context, check_id, write)
