@@ -2,7 +2,7 @@ from collections.abc import Callable
 
 from app.ai.structured_output import AnswerModel
 from app.integrations.language_model import CompletionRequest
-from dev.keyword_model.chat import build_chat_answer
+from dev.keyword_model.chat.answer import build_chat_answer
 from dev.keyword_model.recap import build_recap_answer
 
 ANSWER_BUILDERS_BY_SCHEMA_NAME: dict[str, Callable[[CompletionRequest], AnswerModel]] = {

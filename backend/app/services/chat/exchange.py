@@ -1,60 +1,82 @@
 """An exchange is a user's message, its reply and the records that the reply's cards show."""
 
+from typing import Any
 from uuid import UUID
 
-from app.ai.chat_answer import ChatAnswer
-from app.domain.messages import CardOutcome, MessageRole, derive_reply_id
-from app.domain.preferences import Locale
+from sqlalchemy import bindparam, select
+
+from app.ai.chat_answer import ChatAnswer, FactAnswer
+from app.domain.messages import MessageRole, derive_reply_id
 from app.domain.records import VERSION_STEP
-from app.locales.chat import NOTHING_SAVED_REPLIES, PARTLY_SAVED_REPLIES
 from app.models.messages import Message
 from app.schemas.chat import ChatRequest
-from app.schemas.messages import MessageCard, MessageContent
+from app.schemas.messages import MessageContent
 from app.schemas.record_set import RecordSet
-from app.services.chat.entries import save_answer_entry
+from app.services.chat.cards import apply_answer
+from app.services.chat.reply import choose_actions, choose_reply_text
+from app.services.chat.scope import AnswerScope
 from app.services.context import UserContext
+from app.services.memories import save_fact
 from app.services.messages import collect_messages_with_records, save_message
 from app.services.photos import save_photo
-from app.services.records import select_records
+from app.services.record_sets import collect_records
+
+_EXCHANGE_QUERY = (
+    select(Message)
+    .where(
+        Message.user_id == bindparam("user_id"),
+        Message.id.in_([bindparam("client_id"), bindparam("reply_id")]),
+    )
+    .order_by(Message.created_at)
+)
 
 
 async def find_exchange(context: UserContext, client_id: UUID) -> RecordSet | None:
-    query = (
-        select_records(context, Message)
-        .where(Message.id.in_([client_id, derive_reply_id(client_id)]))
-        .order_by(Message.created_at)
-    )
-    messages = (await context.session.scalars(query)).all()
+    parameters = {
+        "user_id": context.user.id,
+        "client_id": client_id,
+        "reply_id": derive_reply_id(client_id),
+    }
+    messages = (await context.session.scalars(_EXCHANGE_QUERY, parameters)).all()
     return await collect_messages_with_records(context, messages) if messages else None
 
 
-async def save_exchange(
-    context: UserContext, request: ChatRequest, answer: ChatAnswer
-) -> RecordSet:
+async def save_answered_exchange(scope: AnswerScope, answer: ChatAnswer) -> RecordSet:
+    applied = await apply_answer(scope, answer)
+    for fact in answer.facts:
+        await _save_fact(scope, fact)
+    reply_fields = {
+        "text": choose_reply_text(scope.snapshot, answer, applied),
+        "cards": applied.cards,
+        "suggestions": list(dict.fromkeys(answer.suggestions)),
+        "actions": choose_actions(scope.snapshot, answer, applied),
+    }
+    messages = await _save_messages(scope.context, scope.request, reply_fields)
+    return collect_records([*messages, *applied.records])
+
+
+async def save_fixed_exchange(context: UserContext, request: ChatRequest, reply: str) -> RecordSet:
+    return collect_records(await _save_messages(context, request, {"text": reply}))
+
+
+async def _save_fact(scope: AnswerScope, fact: FactAnswer) -> None:
+    memories, index = scope.snapshot.memories, fact.replaces_index
+    replaced_id = memories[index].id if index is not None and 0 <= index < len(memories) else None
+    await save_fact(scope.context, fact.fact, scope.request.client_id, replaced_id)
+
+
+async def _save_messages(
+    context: UserContext, request: ChatRequest, reply_fields: dict[str, Any]
+) -> list[Message]:
     if request.photo:
         save_photo(context, request.client_id, request.photo)
-    cards = [await save_answer_entry(context, request, entry) for entry in answer.entries]
     user_message = MessageContent(
         role=MessageRole.USER, text=request.text, photo_id=request.photo_id, created_at=context.now
     )
     reply = MessageContent(
-        role=MessageRole.ASSISTANT,
-        text=_choose_reply_text(answer.reply, cards, context.user.locale),
-        created_at=context.now + VERSION_STEP,
-        cards=cards,
-        suggestions=answer.suggestions,
-        actions=answer.actions,
+        role=MessageRole.ASSISTANT, created_at=context.now + VERSION_STEP, **reply_fields
     )
-    messages = [
+    return [
         await save_message(context, request.client_id, user_message),
         await save_message(context, derive_reply_id(request.client_id), reply),
     ]
-    return await collect_messages_with_records(context, messages)
-
-
-def _choose_reply_text(model_reply: str, cards: list[MessageCard], locale: Locale) -> str:
-    rejected_count = sum(card.outcome == CardOutcome.REJECTED for card in cards)
-    if rejected_count == 0:
-        return model_reply
-    replies = NOTHING_SAVED_REPLIES if rejected_count == len(cards) else PARTLY_SAVED_REPLIES
-    return replies[locale]

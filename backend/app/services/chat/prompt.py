@@ -1,29 +1,158 @@
-"""Loads what the model is told about the user."""
+"""Turns a snapshot into what the model is told."""
 
-from app.ai.chat_prompt import MAX_HISTORY_MESSAGES, ChatContext, build_chat_prompt
-from app.domain.local_time import get_local_datetime
+from datetime import date, timedelta
+from statistics import fmean
+
+from app.ai.chat_context import (
+    ChatContext,
+    EntryContext,
+    FastContext,
+    ItemContext,
+    ProfileContext,
+    TodayContext,
+    WeekContext,
+)
+from app.ai.chat_prompt import build_chat_prompt
+from app.domain.day_totals import DayTotals
+from app.domain.goals import GoalState
 from app.domain.messages import MessageRole
+from app.domain.tiers import Feature
 from app.integrations.language_model import PromptMessage
-from app.schemas.chat import ChatRequest
+from app.models.profiles import Profile
+from app.schemas.base import RecordRead
+from app.schemas.cycle import CycleDayRead
+from app.schemas.entries import EntryRead, EntryWrite, MealRead, WaterRead, WeightRead, WorkoutRead
+from app.schemas.fasts import FastRead
+from app.schemas.promises import PromiseRead
+from app.services.chat.snapshot import ChatSnapshot, RecentRecord
 from app.services.context import UserContext
-from app.services.messages import list_messages
-from app.services.targets import get_targets
+
+MAX_CONTEXT_NAME_LENGTH = 40
+MAX_CONTEXT_ITEM_COUNT = 8
 
 
-async def load_chat_prompt(context: UserContext, request: ChatRequest) -> list[PromptMessage]:
-    written_at = get_local_datetime(min(request.sent_at, context.now), request.timezone)
-    targets = await get_targets(context, written_at.date())
-    chat_context = ChatContext(
-        local_time=f"{written_at:%A %Y-%m-%d %H:%M}",
+def build_prompt(
+    context: UserContext, snapshot: ChatSnapshot, message: PromptMessage
+) -> list[PromptMessage]:
+    history = [
+        PromptMessage("user" if earlier.role == MessageRole.USER else "assistant", earlier.text)
+        for earlier in snapshot.history
+    ]
+    return build_chat_prompt(_describe_user(context, snapshot), history, message)
+
+
+def _describe_user(context: UserContext, snapshot: ChatSnapshot) -> ChatContext:
+    today = snapshot.written_at.date()
+    return ChatContext(
+        local_time=f"{snapshot.written_at:%A %Y-%m-%d %H:%M}",
         locale=context.user.locale,
         units=context.user.units,
-        calorie_target=targets.calorie_target,
-        water_target_glasses=targets.water_target_glasses,
+        may_recommend=context.has_feature(Feature.RECOMMENDATIONS),
+        today=_describe_today(snapshot),
+        week=_describe_week(snapshot.days),
+        profile=_describe_profile(snapshot.profile, today) if snapshot.profile else None,
+        weight_kg=round(snapshot.latest_weight_kg, 1) if snapshot.latest_weight_kg else None,
+        active_fast=_describe_active_fast(snapshot),
+        goals=[
+            f"{_truncate_name(goal.title)}, day {(today - goal.start_date).days + 1}"
+            for goal in snapshot.goals
+            if goal.state != GoalState.CLOSED
+        ],
+        promises=[
+            _summarize_record(promise)
+            for promise in snapshot.promises
+            if promise.active and (promise.repeat_days or promise.start_date >= today)
+        ],
+        recent_entries=[
+            _describe_record(index, recent, today)
+            for index, recent in enumerate(snapshot.recent_records)
+        ],
+        memories={index: memory.fact for index, memory in enumerate(snapshot.memories)},
     )
-    history = [
-        PromptMessage("user" if message.role == MessageRole.USER else "assistant", message.text)
-        for message in await list_messages(context, MAX_HISTORY_MESSAGES)
-    ]
-    return build_chat_prompt(
-        chat_context, history, PromptMessage("user", request.text, request.photo)
+
+
+def _describe_profile(profile: Profile, today: date) -> ProfileContext:
+    return ProfileContext(
+        sex=profile.sex,
+        age=today.year - profile.birth_year,
+        height_cm=round(profile.height_cm),
+        goal_weight_kg=round(profile.goal_weight_kg, 1),
+        preferences=profile.preferences,
     )
+
+
+def _describe_today(snapshot: ChatSnapshot) -> TodayContext:
+    totals = snapshot.days[-1]
+    return TodayContext(
+        kcal_target=snapshot.targets.calorie_target,
+        glasses_target=snapshot.targets.water_target_glasses,
+        kcal_in=totals.kcal_in or 0,
+        protein_g=round(totals.protein_g or 0),
+        glasses=totals.glasses or 0,
+        workout_min=totals.workout_min or 0,
+        steps=totals.steps,
+        sleep_min=totals.sleep_min,
+    )
+
+
+def _describe_week(days: list[DayTotals]) -> WeekContext:
+    daily_kcal = [day.kcal_in for day in days if day.kcal_in is not None]
+    daily_glasses = [day.glasses for day in days if day.glasses]
+    weights_kg = [day.weight_kg for day in days if day.weight_kg]
+    return WeekContext(
+        logged_days=sum(day.is_logged for day in days),
+        workouts=sum(day.workout_count or 0 for day in days),
+        workout_min=sum(day.workout_min or 0 for day in days),
+        average_kcal_in=round(fmean(daily_kcal)) if daily_kcal else None,
+        average_glasses=round(fmean(daily_glasses)) if daily_glasses else None,
+        weight_change_kg=round(weights_kg[-1] - weights_kg[0], 1) if len(weights_kg) > 1 else None,
+    )
+
+
+def _describe_active_fast(snapshot: ChatSnapshot) -> FastContext | None:
+    if snapshot.active_fast is None:
+        return None
+    elapsed_hours = (snapshot.written_at - snapshot.active_fast.start_at) / timedelta(hours=1)
+    return FastContext(plan=snapshot.active_fast.plan, elapsed_hours=round(elapsed_hours, 1))
+
+
+def _describe_record(index: int, recent: RecentRecord, today: date) -> EntryContext:
+    record = recent.record
+    entry = EntryContext(
+        index=index, collection=recent.collection, summary=_summarize_record(record)
+    )
+    if isinstance(record, EntryRead):
+        entry.days_ago = (today - record.local_date).days
+    if isinstance(record, EntryWrite) and record.is_draft:
+        entry.is_draft = True
+    if isinstance(record, MealRead):
+        entry.items = [
+            ItemContext(
+                name=_truncate_name(item.name), grams=round(item.grams) if item.grams else None
+            )
+            for item in record.items[:MAX_CONTEXT_ITEM_COUNT]
+        ] or [ItemContext(name=_truncate_name(record.description))]
+    return entry
+
+
+def _summarize_record(record: RecordRead) -> str:
+    match record:
+        case MealRead():
+            return f"{record.meal_type}, {record.kcal} kcal"
+        case WorkoutRead():
+            return f"{_truncate_name(record.activity)}, {record.duration_min or 0} min"
+        case WaterRead():
+            return f"{record.glasses} glasses"
+        case WeightRead():
+            return f"{record.kg:.1f} kg"
+        case FastRead():
+            return f"{record.plan}, {record.state}"
+        case CycleDayRead():
+            return f"{record.date}, {record.flow}"
+        case PromiseRead():
+            return f"{_truncate_name(record.title)}, {record.time}"
+    raise TypeError(f"{type(record).__name__} is not a record that chat can create.")
+
+
+def _truncate_name(name: str) -> str:
+    return name[:MAX_CONTEXT_NAME_LENGTH]

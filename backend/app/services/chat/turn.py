@@ -4,13 +4,16 @@ from uuid import UUID
 
 from app.ai.chat_answer import ChatAnswer
 from app.ai.crisis import detect_crisis_locale
+from app.integrations.language_model import PromptMessage
 from app.locales.crisis import build_crisis_reply
 from app.schemas.chat import ChatRequest, ChatResult
 from app.schemas.record_set import RecordSet
 from app.services.ai_turn import complete_ai_use, open_locked_context
 from app.services.ai_usage import read_ai_usage, reserve_ai_use
-from app.services.chat.exchange import find_exchange, save_exchange
-from app.services.chat.prompt import load_chat_prompt
+from app.services.chat.exchange import find_exchange, save_answered_exchange, save_fixed_exchange
+from app.services.chat.prompt import build_prompt
+from app.services.chat.scope import AnswerScope
+from app.services.chat.snapshot import load_chat_snapshot
 from app.services.context import UserContext
 from app.services.runtime import Runtime
 
@@ -20,10 +23,11 @@ async def answer_message(runtime: Runtime, user_id: UUID, request: ChatRequest) 
         if free_result := await _answer_without_model(context, request):
             return free_result
         reservation = await reserve_ai_use(context, request.client_id)
-        prompt = await load_chat_prompt(context, request)
+        snapshot = await load_chat_snapshot(context, request)
+    prompt = build_prompt(context, snapshot, PromptMessage("user", request.text, request.photo))
 
     async def save_answer(context: UserContext, answer: ChatAnswer) -> RecordSet:
-        return await save_exchange(context, request, answer)
+        return await save_answered_exchange(AnswerScope(context, request, snapshot), answer)
 
     return await complete_ai_use(runtime, reservation, prompt, ChatAnswer, save_answer)
 
@@ -33,8 +37,7 @@ async def _answer_without_model(context: UserContext, request: ChatRequest) -> C
     records = await find_exchange(context, request.client_id)
     if records is None and (locale := detect_crisis_locale(request.text)):
         reply = build_crisis_reply(locale, context.user.region)
-        answer = ChatAnswer(reply=reply, entries=[], suggestions=[], actions=[])
-        records = await save_exchange(context, request, answer)
+        records = await save_fixed_exchange(context, request, reply)
     if records is None:
         return None
     return ChatResult(records=records, ai_usage=await read_ai_usage(context))

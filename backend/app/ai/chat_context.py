@@ -1,0 +1,74 @@
+"""What the model is told about the user. It holds indexes, and never a user id or a record id."""
+
+from pydantic import BaseModel
+
+from app.domain.fasting import FastPlan
+from app.domain.preferences import Locale, Sex, Units
+from app.domain.records import Collection
+
+
+class ProfileContext(BaseModel):
+    sex: Sex
+    age: int
+    height_cm: int
+    goal_weight_kg: float
+    preferences: list[str]
+
+
+class TodayContext(BaseModel):
+    kcal_target: int
+    glasses_target: int
+    kcal_in: int = 0
+    protein_g: int = 0
+    glasses: int = 0
+    workout_min: int = 0
+    steps: int | None = None
+    sleep_min: int | None = None
+
+
+class WeekContext(BaseModel):
+    """Today and the 6 days before. An average leaves out the days without that figure."""
+
+    logged_days: int = 0
+    workouts: int = 0
+    workout_min: int = 0
+    average_kcal_in: int | None = None
+    average_glasses: int | None = None
+    weight_change_kg: float | None = None
+
+
+class FastContext(BaseModel):
+    plan: FastPlan
+    elapsed_hours: float
+
+
+class ItemContext(BaseModel):
+    name: str
+    grams: int | None = None
+
+
+class EntryContext(BaseModel):
+    index: int
+    collection: Collection
+    summary: str
+    days_ago: int | None = None
+    is_draft: bool | None = None
+    items: list[ItemContext] | None = None
+
+
+class ChatContext(BaseModel):
+    local_time: str
+    locale: Locale
+    units: Units
+    may_recommend: bool
+    today: TodayContext
+    week: WeekContext
+    profile: ProfileContext | None = None
+    weight_kg: float | None = None
+    active_fast: FastContext | None = None
+    goals: list[str] = []
+    promises: list[str] = []
+    recent_entries: list[EntryContext] = []
+    """Ordered by last change, newest first."""
+    memories: dict[int, str] = {}
+    """Facts by index, newest first."""

@@ -1,0 +1,78 @@
+"""Saves the fasts, period days and promises of an answer through the services that forms use."""
+
+from datetime import date, timedelta
+from uuid import uuid4
+
+from app.ai.chat_answer import FastAnswer, PeriodAnswer, PromiseAnswer
+from app.domain.errors import AppError, ErrorCode
+from app.domain.fasting import FastPlan
+from app.domain.records import Collection, compute_next_version, derive_daily_id
+from app.domain.tiers import Feature
+from app.models.cycle import CycleEntry
+from app.schemas.cycle import CycleDayRead, CycleDayWrite
+from app.schemas.fasts import FastRead, FastWrite
+from app.schemas.promises import PromiseWrite
+from app.services.chat.scope import AnswerScope, RecordChange
+from app.services.cycle import save_cycle_day
+from app.services.fasts import find_active_fast, save_fast
+from app.services.promises import save_promise
+from app.services.records import find_record
+
+
+async def start_fast(scope: AnswerScope, answer: FastAnswer) -> RecordChange:
+    if await find_active_fast(scope.context):
+        raise AppError(ErrorCode.FAST_OVERLAPS, "A fast is already active.")
+    profile = scope.snapshot.profile
+    write = FastWrite(
+        updated_at=compute_next_version(scope.context.now),
+        plan=answer.plan or (profile.fasting_plan if profile else FastPlan.HOURS_16),
+        start_at=scope.resolve_time(answer.days_ago, answer.time),
+        timezone=scope.request.timezone,
+    )
+    return RecordChange(await save_fast(scope.context, uuid4(), write))
+
+
+async def end_fast(scope: AnswerScope, answer: FastAnswer) -> RecordChange:
+    active_fast = await find_active_fast(scope.context)
+    if active_fast is None:
+        scope.context.require_feature(Feature.FASTING)
+        raise AppError(ErrorCode.FAST_NOT_ACTIVE, "No fast is active.")
+    previous = FastRead.model_validate(active_fast)
+    changes = {"end_at": scope.resolve_time(answer.days_ago, answer.time)}
+    write = FastWrite(**scope.build_updated_fields(previous, changes))
+    return RecordChange(await save_fast(scope.context, previous.id, write), previous)
+
+
+async def save_period_day(scope: AnswerScope, answer: PeriodAnswer) -> RecordChange:
+    """A date has one record, so a date that is already logged gets the new flow."""
+    day = _shift_date(scope, -answer.days_ago)
+    record_id = derive_daily_id(scope.context.user.id, Collection.CYCLE_DAYS, day)
+    stored = await find_record(scope.context, CycleEntry, record_id)
+    if stored and stored.deleted_at is None:
+        previous = CycleDayRead.model_validate(stored)
+        write = CycleDayWrite(**scope.build_updated_fields(previous, {"flow": answer.flow}))
+        return RecordChange(await save_cycle_day(scope.context, write), previous)
+    version = compute_next_version(scope.context.now, stored.updated_at if stored else None)
+    write = CycleDayWrite(updated_at=version, date=day, flow=answer.flow)
+    return RecordChange(await save_cycle_day(scope.context, write))
+
+
+async def create_promise(scope: AnswerScope, answer: PromiseAnswer) -> RecordChange:
+    write = PromiseWrite(
+        updated_at=compute_next_version(scope.context.now),
+        title=answer.title,
+        time=answer.time.zfill(len("HH:MM")),
+        repeat_days=answer.repeat_days,
+        start_date=_shift_date(scope, answer.days_ahead) if answer.days_ahead else None,
+        mission=answer.mission,
+    )
+    return RecordChange(await save_promise(scope.context, uuid4(), write))
+
+
+def _shift_date(scope: AnswerScope, day_count: int) -> date:
+    """Return the date `day_count` days after the message was written."""
+    try:
+        return scope.snapshot.written_at.date() + timedelta(days=day_count)
+    except OverflowError as error:
+        message = "day_count is outside the range of dates."
+        raise AppError(ErrorCode.VALIDATION_FAILED, message, field="date") from error

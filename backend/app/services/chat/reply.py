@@ -1,0 +1,48 @@
+"""The reply's text and action chips. Code overrides the model where the stored result differs."""
+
+from app.ai.chat_answer import MAX_CHIP_COUNT, ChatAnswer
+from app.domain.messages import CardOutcome, ChipAction
+from app.domain.records import Collection
+from app.locales import chat as replies
+from app.services.chat.cards import AppliedAnswer
+from app.services.chat.snapshot import ChatSnapshot
+
+CODE_CHOSEN_ACTIONS = {ChipAction.END_FAST, ChipAction.PICK_NEXT_GOALS}
+
+
+def choose_reply_text(snapshot: ChatSnapshot, answer: ChatAnswer, applied: AppliedAnswer) -> str:
+    """Replace a reply that may claim a write that did not happen."""
+    rejected_count = sum(card.outcome == CardOutcome.REJECTED for card in applied.cards)
+    if rejected_count and rejected_count == len(applied.cards):
+        text = replies.NOTHING_SAVED_REPLIES[answer.language]
+    elif rejected_count:
+        text = replies.PARTLY_SAVED_REPLIES[answer.language]
+    elif applied.has_unknown_index:
+        text = replies.UNKNOWN_ENTRY_REPLIES[answer.language]
+    else:
+        text = answer.reply
+
+    has_accepted_note = snapshot.profile is not None and snapshot.profile.fasting_note_accepted
+    if _has_card(applied, Collection.FASTS, CardOutcome.CREATED) and not has_accepted_note:
+        return f"{text}\n\n{replies.FASTING_SAFETY_NOTES[answer.language]}"
+    return text
+
+
+def choose_actions(
+    snapshot: ChatSnapshot, answer: ChatAnswer, applied: AppliedAnswer
+) -> list[ChipAction]:
+    actions = [
+        action for action in dict.fromkeys(answer.actions) if action not in CODE_CHOSEN_ACTIONS
+    ]
+    is_meal_during_fast = (
+        snapshot.active_fast is not None
+        and _has_card(applied, Collection.MEALS, CardOutcome.CREATED)
+        and not _has_card(applied, Collection.FASTS, CardOutcome.UPDATED)
+    )
+    if is_meal_during_fast:
+        actions.insert(0, ChipAction.END_FAST)
+    return actions[:MAX_CHIP_COUNT]
+
+
+def _has_card(applied: AppliedAnswer, collection: Collection, outcome: CardOutcome) -> bool:
+    return any(card.collection == collection and card.outcome == outcome for card in applied.cards)

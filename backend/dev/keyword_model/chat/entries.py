@@ -1,0 +1,121 @@
+"""Reads workouts, water and weights from statements."""
+
+from typing import Any, cast
+
+from app.ai.chat_answer import (
+    DistanceUnit,
+    WaterAnswer,
+    WaterUnit,
+    WeightAnswer,
+    WeightUnit,
+    WorkoutAnswer,
+)
+from app.data.activities import Activity
+from app.domain.preferences import Locale, Units
+from dev.keyword_model.parsing.quantities import COUNT, Quantity
+from dev.keyword_model.parsing.statements import Statement
+from dev.keyword_model.parsing.terms import Topic
+
+SURE_CONFIDENCE = 0.9
+GUESS_CONFIDENCE = 0.5
+GUESSED_WORKOUT_MINUTES = 30
+BOTTLE_ML = 500
+METERS_PER_STEP = 0.75
+
+
+def build_entry_fields(statement: Statement, *, is_guess: bool = False) -> dict[str, Any]:
+    return {
+        "confidence": GUESS_CONFIDENCE if is_guess or statement.is_hedged else SURE_CONFIDENCE,
+        "days_ago": statement.days_ago or 0,
+        "time": statement.time,
+    }
+
+
+def read_workouts(statements: list[Statement], language: Locale) -> list[WorkoutAnswer]:
+    """An activity without an amount is a draft, unless it is only the setting of another entry."""
+    named = [(item, item.subject) for item in statements if isinstance(item.subject, Activity)]
+    measured = [(statement, activity) for statement, activity in named if statement.quantities]
+    is_setting = len(statements) > len(named) and any(
+        statement.passage.has_cue_outside_mentions("time_reference") for statement in statements
+    )
+    workouts = measured if measured or is_setting else named
+    return [_build_workout(statement, activity, language) for statement, activity in workouts]
+
+
+def read_distance(statement: Statement) -> Quantity | None:
+    match statement.find_quantity("km", "kilo", "m", "mi", "steps"):
+        case Quantity(amount, "kilo"):
+            return Quantity(amount, "km")
+        case Quantity(amount, "steps"):
+            return Quantity(amount * METERS_PER_STEP, "m")
+        case quantity:
+            return quantity
+
+
+def read_water_amount(statement: Statement) -> Quantity | None:
+    match statement.find_quantity("ml", "l", "oz") or statement.find_quantity(
+        "glass", "cup", "bottle", COUNT
+    ):
+        case Quantity(amount, "oz"):
+            return Quantity(amount, "fl_oz")
+        case Quantity(amount, "bottle"):
+            return Quantity(amount * BOTTLE_ML, "ml")
+        case Quantity(amount, unit) if unit in ("cup", COUNT):
+            return Quantity(amount, "glass")
+        case quantity:
+            return quantity
+
+
+def read_weight_amount(statement: Statement, units: Units) -> Quantity | None:
+    quantity = statement.find_quantity("kg", "kilo", "lb") or statement.find_quantity(COUNT)
+    if quantity is None:
+        return None
+    is_pounds = quantity.unit == "lb" or (quantity.unit == COUNT and units is Units.IMPERIAL)
+    return Quantity(quantity.amount, "lb" if is_pounds else "kg")
+
+
+def read_water(statement: Statement) -> WaterAnswer | None:
+    if not _is_about(statement, Topic.WATER, implied_by=("glass",)):
+        return None
+    quantity = read_water_amount(statement) or Quantity(1, "glass")
+    unit = cast(WaterUnit, quantity.unit)
+    fields = build_entry_fields(statement)
+    return WaterAnswer(kind="water", amount=quantity.amount, unit=unit, **fields)
+
+
+def read_weight(statement: Statement, units: Units) -> WeightAnswer | None:
+    quantity = read_weight_amount(statement, units)
+    if quantity is None or not _is_about(statement, Topic.WEIGHT, implied_by=("kg", "kilo", "lb")):
+        return None
+    unit = cast(WeightUnit, quantity.unit)
+    fields = build_entry_fields(statement)
+    return WeightAnswer(kind="weight", amount=quantity.amount, unit=unit, **fields)
+
+
+def _is_about(statement: Statement, topic: Topic, implied_by: tuple[str, ...]) -> bool:
+    """A bare amount in one of the `implied_by` units, such as "65 kg", needs no subject."""
+    if statement.subject is None and not statement.get_unknown_text():
+        return statement.find_quantity(*implied_by) is not None
+    return statement.subject is topic
+
+
+def _build_workout(statement: Statement, activity: Activity, language: Locale) -> WorkoutAnswer:
+    minutes = sum(quantity.amount for quantity in statement.quantities if quantity.unit == "min")
+    distance = read_distance(statement)
+    sets = statement.find_quantity("sets")
+    reps = statement.find_quantity("reps", "piece", COUNT) if activity.seconds_per_rep else None
+    energy = statement.find_quantity("kcal")
+    is_guess = not (minutes or distance or reps or energy)
+    return WorkoutAnswer(
+        kind="workout",
+        name=activity.names[language],
+        standard_name=activity.id,
+        met=activity.met,
+        minutes=GUESSED_WORKOUT_MINUTES if is_guess else minutes or None,
+        distance=distance.amount if distance else None,
+        distance_unit=cast(DistanceUnit, distance.unit) if distance else None,
+        sets=round(sets.amount) if sets else None,
+        reps=round(reps.amount) if reps else None,
+        stated_kcal=energy.amount if energy else None,
+        **build_entry_fields(statement, is_guess=is_guess),
+    )

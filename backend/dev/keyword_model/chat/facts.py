@@ -1,0 +1,46 @@
+"""Remembers what the user says about themselves, in their own words."""
+
+import re
+from itertools import groupby
+
+from app.ai.chat_answer import MAX_FACTS_PER_MESSAGE, FactAnswer
+from app.data.activities import Activity
+from app.domain.foods import Food
+from app.domain.memories import MAX_FACT_LENGTH
+from dev.keyword_model.data import get_cue
+from dev.keyword_model.parsing.clauses import Clause, Mood
+from dev.keyword_model.parsing.sentences import parse_passage
+
+_FRAMING = re.compile(
+    r"^\W*(?:(?:remember that|recuerda que) )?|(?:\W|\b(?:and|but|y|pero)\b)+$", re.IGNORECASE
+)
+
+
+def read_facts(clauses: list[Clause], memories: dict[int, str]) -> list[FactAnswer]:
+    """A fact replaces the memory that has the same subjects."""
+    facts = []
+    for text in _list_fact_texts(clauses):
+        subjects = list_fact_subjects(text)
+        same_subjects = (
+            index for index, memory in memories.items() if list_fact_subjects(memory) == subjects
+        )
+        replaces_index = next(same_subjects, None) if subjects else None
+        facts.append(FactAnswer(fact=text, replaces_index=replaces_index))
+    return facts[:MAX_FACTS_PER_MESSAGE]
+
+
+def list_fact_subjects(fact: str) -> set[str]:
+    """Return the ids of the foods and activities in `fact`, and subjects such as "knee"."""
+    passage = parse_passage(fact)
+    subjects = {value.id for _, _, value in passage.mentions if isinstance(value, Food | Activity)}
+    matches = get_cue("fact_subject").finditer(passage.folded)
+    return subjects | {match.lastgroup for match in matches if match.lastgroup}
+
+
+def _list_fact_texts(clauses: list[Clause]) -> list[str]:
+    texts = []
+    for mood, run in groupby(clauses, key=lambda clause: clause.mood):
+        if mood is Mood.FACT:
+            sentences = re.split(r"[.!。](?![0-9])", "".join(item.passage.original for item in run))
+            texts += [_FRAMING.sub("", sentence) for sentence in sentences]
+    return [text[0].upper() + text[1:] for text in texts if 0 < len(text) <= MAX_FACT_LENGTH]

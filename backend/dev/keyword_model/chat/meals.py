@@ -1,0 +1,120 @@
+"""Reads meals from statements. Estimates are the catalog's own figures."""
+
+from collections import defaultdict
+from typing import cast
+
+from app.ai.chat_answer import EnergyUnit, MealAnswer, MealItemAnswer
+from app.domain.foods import Food
+from app.domain.nutrition import Nutrition
+from app.domain.preferences import Locale
+from app.locales.portions import PORTION_LABELS
+from dev.keyword_model.chat.entries import SURE_CONFIDENCE, build_entry_fields
+from dev.keyword_model.chat.phrases import Phrasebook
+from dev.keyword_model.parsing.quantities import COUNT, ENERGY_UNITS, Quantity
+from dev.keyword_model.parsing.statements import Statement
+
+GRAMS_PER_UNIT = {"g": 1, "ml": 1, "kg": 1000, "kilo": 1000, "l": 1000, "oz": 28.35, "lb": 453.6}
+GRAMS_PER_SMALL_PORTION = {"teaspoon": 5, "tablespoon": 15, "handful": 30}
+MAX_UNKNOWN_WORD_COUNT = 2
+SAMPLE_MEAL_GRAMS = 400
+SAMPLE_MEAL_NUTRITION = Nutrition(kcal=520, protein_g=28, carbs_g=62, fat_g=17, sugar_g=6)
+
+
+def read_meals(statements: list[Statement], phrases: Phrasebook) -> list[MealAnswer]:
+    """Foods with the same day and meal type are one meal. Guesses are a meal of their own."""
+    groups = defaultdict(list)
+    for statement in filter(_is_food, statements):
+        groups[statement.days_ago or 0, statement.meal_type, _is_guess(statement)].append(statement)
+    meals = []
+    for (_, meal_type, is_guess), group in groups.items():
+        timed_statement = next((statement for statement in group if statement.time), group[0])
+        fields = build_entry_fields(timed_statement, is_guess=is_guess)
+        items = [_read_item(statement, phrases) for statement in group]
+        meals.append(MealAnswer(kind="meal", meal_type=meal_type, items=items, **fields))
+    return meals
+
+
+def list_unknown_foods(statements: list[Statement]) -> list[str]:
+    """Return the short unrecognised phrases that stand where a food would."""
+    has_food = any(map(_is_food, statements))
+    names = []
+    for statement in statements:
+        if statement.subject is None and not _is_food(statement):
+            name = statement.get_unknown_text()
+            is_eaten = statement.passage.has_cue("eating")
+            max_word_count = MAX_UNKNOWN_WORD_COUNT if is_eaten else int(has_food)
+            if 0 < len(name.split()) <= max_word_count:
+                names.append(name)
+    return names
+
+
+def read_grams(quantities: list[Quantity], food: Food | None) -> float | None:
+    """Convert a weight, a volume, or a number of household portions of `food`."""
+    for quantity in quantities:
+        if quantity.unit in GRAMS_PER_UNIT:
+            return quantity.amount * GRAMS_PER_UNIT[quantity.unit]
+    for quantity in quantities:
+        if food and (quantity.unit == COUNT or quantity.unit in PORTION_LABELS):
+            grams_by_unit = GRAMS_PER_SMALL_PORTION | dict(food.portions)
+            unit = "piece" if quantity.unit == COUNT else quantity.unit
+            return quantity.amount * grams_by_unit.get(unit, food.default_portion.grams)
+    return None
+
+
+def build_sample_meal(phrases: Phrasebook) -> MealAnswer:
+    """Stands for a photo, which this model cannot see."""
+    name = phrases.format_phrase("sample_meal_name")
+    item = _build_item(name, name, SAMPLE_MEAL_GRAMS, SAMPLE_MEAL_NUTRITION)
+    return MealAnswer(
+        kind="meal", confidence=SURE_CONFIDENCE, days_ago=0, time=None, meal_type=None, items=[item]
+    )
+
+
+def _is_food(statement: Statement) -> bool:
+    if statement.subject is None:
+        is_burned = statement.passage.has_cue("burning")
+        return statement.find_quantity(*ENERGY_UNITS) is not None and not is_burned
+    return isinstance(statement.subject, Food)
+
+
+def _is_guess(statement: Statement) -> bool:
+    """A food among other words, with no sign that it was eaten, may be only a remark."""
+    is_eaten = (
+        statement.quantities or statement.meal_type or statement.passage.has_cue("completion")
+    )
+    unknown_word_count = len(statement.get_unknown_text().split())
+    return statement.is_hedged or (not is_eaten and unknown_word_count > MAX_UNKNOWN_WORD_COUNT)
+
+
+def _read_item(statement: Statement, phrases: Phrasebook) -> MealItemAnswer:
+    food = statement.subject if isinstance(statement.subject, Food) else None
+    stated_grams = read_grams(statement.quantities, food)
+    if food:
+        grams = food.default_portion.grams if stated_grams is None else stated_grams
+        name, standard_name = food.get_name(phrases.language), food.get_name(Locale.EN)
+        item = _build_item(name, standard_name, grams, food.compute_nutrition(grams))
+    else:
+        name = statement.get_unknown_text().capitalize() or phrases.format_phrase("meal_name")
+        item = _build_item(name, name, stated_grams or 0, Nutrition())
+    item.is_amount_stated = stated_grams is not None
+    if energy := statement.find_quantity(*ENERGY_UNITS):
+        item.stated_energy, item.stated_unit = energy.amount, cast(EnergyUnit, energy.unit)
+    return item
+
+
+def _build_item(
+    name: str, standard_name: str, grams: float, nutrition: Nutrition
+) -> MealItemAnswer:
+    return MealItemAnswer(
+        name=name,
+        standard_name=standard_name,
+        grams=grams,
+        is_amount_stated=False,
+        kcal=nutrition.kcal,
+        protein_g=nutrition.protein_g,
+        carbs_g=nutrition.carbs_g,
+        fat_g=nutrition.fat_g,
+        sugar_g=nutrition.sugar_g,
+        stated_energy=None,
+        stated_unit=None,
+    )

@@ -1,0 +1,71 @@
+"""Splits a sentence into clauses, and tells whether each reports something that the user did."""
+
+from enum import Enum, auto
+from typing import NamedTuple
+
+from app.domain.preferences import Locale
+from dev.keyword_model.parsing.passage import Passage
+from dev.keyword_model.parsing.times import RelativeDay
+
+VERB_FINAL_LANGUAGES = (Locale.KO, Locale.JA)
+
+
+class Mood(Enum):
+    DONE = auto()
+    QUESTION = auto()
+    FACT = auto()
+    NEGATED = auto()
+    PLANNED = auto()
+    OTHER_PERSON = auto()
+
+
+MOODS_BY_CUE = {
+    "log_request": Mood.DONE,
+    "question": Mood.QUESTION,
+    "fact": Mood.FACT,
+    "negation": Mood.NEGATED,
+    "plan": Mood.PLANNED,
+}
+
+
+class Clause(NamedTuple):
+    passage: Passage
+    mood: Mood
+
+
+def split_clauses(sentence: Passage, language: Locale) -> list[Clause]:
+    passages = sentence.split_at(end for _, end in sentence.list_cue_spans("clause_boundary"))
+    # A clause without a verb takes the mood of the clause whose verb it shares.
+    direction = -1 if language in VERB_FINAL_LANGUAGES else 1
+    shared_mood = Mood.QUESTION if sentence.original.endswith("?") else Mood.DONE
+    clauses = []
+    for passage in passages[::direction]:
+        shared_mood = _find_own_mood(passage) or shared_mood
+        is_omitted = shared_mood is Mood.DONE and passage.has_cue_outside_mentions("omission")
+        clauses.append(Clause(passage, Mood.NEGATED if is_omitted else shared_mood))
+    return _mark_other_people(clauses[::direction])
+
+
+def _find_own_mood(passage: Passage) -> Mood | None:
+    for cue, mood in MOODS_BY_CUE.items():
+        if passage.has_cue_outside_mentions(cue):
+            return mood
+    if any(day.days_ago < 0 for day in passage.list_values(RelativeDay)):
+        return Mood.PLANNED
+    return Mood.DONE if passage.has_cue("completion") else None
+
+
+def _mark_other_people(clauses: list[Clause]) -> list[Clause]:
+    """Another person stays the subject until the user speaks of themselves again."""
+    marked_clauses = []
+    is_other_person = False
+    previous_text = ""
+    for passage, mood in clauses:
+        is_companion = previous_text.endswith(("with", "con"))
+        if passage.has_cue_outside_mentions("other_person") and not is_companion:
+            is_other_person = True
+        elif passage.has_cue("first_person"):
+            is_other_person = False
+        marked_clauses.append(Clause(passage, Mood.OTHER_PERSON if is_other_person else mood))
+        previous_text = passage.folded
+    return marked_clauses

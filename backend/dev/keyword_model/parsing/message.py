@@ -1,0 +1,72 @@
+from dataclasses import dataclass
+
+from app.domain.preferences import Locale
+from dev.keyword_model.parsing.clauses import Clause, Mood, split_clauses
+from dev.keyword_model.parsing.passage import Passage
+from dev.keyword_model.parsing.quantities import ENERGY_UNITS
+from dev.keyword_model.parsing.sentences import detect_language, parse_sentences
+from dev.keyword_model.parsing.statements import Statement, split_statements
+from dev.keyword_model.parsing.times import ClockTime
+
+DETAIL_UNITS = (*ENERGY_UNITS, "g", "min", "km", "mi", "sets", "reps")
+
+
+@dataclass(frozen=True)
+class ParsedMessage:
+    language: Locale
+    sentences: list[Passage]
+    promise_requests: list[Passage]
+    clauses: list[Clause]
+    """Those of the sentences that do not request a promise."""
+    statements: list[Statement]
+
+    def has_cue(self, name: str) -> bool:
+        return any(sentence.has_cue(name) for sentence in self.sentences)
+
+    def has_mood(self, mood: Mood) -> bool:
+        return any(clause.mood is mood for clause in self.clauses)
+
+    def list_statements(self, mood: Mood) -> list[Statement]:
+        return [statement for statement in self.statements if statement.mood is mood]
+
+    def list_subjects(self) -> list[object]:
+        return [statement.subject for statement in self.statements if statement.subject]
+
+
+def parse_message(text: str, default_language: Locale, today_weekday: int) -> ParsedMessage:
+    language = detect_language(text, default_language)
+    sentences = parse_sentences(text)
+    promise_requests = list(filter(_is_promise_request, sentences))
+    clauses, statements = [], []
+    for sentence in sentences:
+        if sentence not in promise_requests:
+            sentence_clauses = split_clauses(sentence, language)
+            clauses += sentence_clauses
+            statements += split_statements(sentence_clauses, today_weekday)
+    return ParsedMessage(language, sentences, promise_requests, clauses, _merge_details(statements))
+
+
+def _is_promise_request(sentence: Passage) -> bool:
+    has_time = sentence.find_value(ClockTime) is not None
+    return sentence.has_cue("promise") or (has_time and sentence.has_cue("notification_request"))
+
+
+def _merge_details(statements: list[Statement]) -> list[Statement]:
+    """Attach "watch says 310 kcal" or "I think" to the statement before it."""
+    merged: list[Statement] = []
+    for statement in statements:
+        if merged and _is_detail_of(statement, merged[-1]):
+            merged[-1].quantities += statement.quantities
+            merged[-1].is_hedged |= statement.is_hedged
+        else:
+            merged.append(statement)
+    return merged
+
+
+def _is_detail_of(statement: Statement, previous: Statement) -> bool:
+    if statement.subject or statement.mood is not previous.mood:
+        return False
+    if statement.find_quantity(*ENERGY_UNITS) and previous.find_quantity(*ENERGY_UNITS):
+        return False
+    has_detail = statement.is_hedged or statement.find_quantity(*DETAIL_UNITS) is not None
+    return has_detail and statement.meal_type in (None, previous.meal_type)

@@ -1,0 +1,42 @@
+"""Splits a message into sentences, and tells its language."""
+
+import re
+import unicodedata
+
+from app.domain.preferences import Locale
+from dev.keyword_model.data import get_cue
+from dev.keyword_model.parsing.passage import Passage, fold_text
+from dev.keyword_model.parsing.quantities import find_quantities
+from dev.keyword_model.parsing.terms import find_terms
+from dev.keyword_model.parsing.times import find_clock_times, find_days
+
+_SENTENCE_BOUNDARY = re.compile(r"(?<=[!?。\n])|(?<=\.)\s")
+_DOTTED_MERIDIEM = re.compile(r"(?<![a-z])([ap])\. ?m\.", re.IGNORECASE)
+
+
+def parse_sentences(message: str) -> list[Passage]:
+    text = _DOTTED_MERIDIEM.sub(r"\1m", unicodedata.normalize("NFKC", message))
+    sentences = (" ".join(sentence.split()) for sentence in _SENTENCE_BOUNDARY.split(text))
+    return [parse_passage(sentence) for sentence in sentences if sentence]
+
+
+def parse_passage(text: str) -> Passage:
+    """Each finder sees only what the earlier ones left, so "at 7" is never an amount."""
+    folded = fold_text(text)
+    passage = Passage(text, folded, masked=folded)
+    for find_mentions in (find_clock_times, find_days, find_terms, find_quantities):
+        passage = passage.add_mentions(find_mentions(passage.masked))
+    return passage
+
+
+def detect_language(message: str, default: Locale) -> Locale:
+    text = fold_text(unicodedata.normalize("NFKC", message))
+    if re.search("[가-힣]", text):
+        return Locale.KO
+    if re.search("[ぁ-ヶ一-龯]", text):
+        return Locale.JA
+    english_count = len(get_cue("english").findall(text))
+    spanish_count = len(get_cue("spanish").findall(text))
+    if english_count == spanish_count:
+        return default
+    return Locale.EN if english_count > spanish_count else Locale.ES

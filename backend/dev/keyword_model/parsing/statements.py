@@ -1,0 +1,121 @@
+"""Divides clauses into statements, each about at most one food, activity or topic."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import groupby, pairwise
+
+from app.data.activities import Activity
+from app.domain.entries import MealType
+from app.domain.foods import Food
+from dev.keyword_model.parsing.clauses import Clause, Mood
+from dev.keyword_model.parsing.passage import Mention, Passage
+from dev.keyword_model.parsing.quantities import Quantity
+from dev.keyword_model.parsing.terms import Topic
+from dev.keyword_model.parsing.times import ClockTime, RelativeDay, Weekday
+
+
+@dataclass
+class Statement:
+    passage: Passage
+    mood: Mood
+    subject: object
+    """A `Food`, an `Activity`, a `Topic` or None."""
+    quantities: list[Quantity]
+    days_ago: int | None
+    time: str | None
+    meal_type: MealType | None
+    is_hedged: bool
+
+    def find_quantity(self, *units: str) -> Quantity | None:
+        return next((quantity for quantity in self.quantities if quantity.unit in units), None)
+
+    def get_unknown_text(self) -> str:
+        """Return the words that are neither recognised nor filler."""
+        spans = [(mention.start, mention.end) for mention in self.passage.mentions]
+        text = self.passage.remove_spans(spans + self.passage.list_cue_spans("filler", "hedge"))
+        return " ".join(re.findall(r"\w[\w'-]*", text))
+
+
+def split_statements(clauses: Sequence[Clause], today_weekday: int) -> list[Statement]:
+    """`clauses` are those of one sentence, within which a day or a meal type is shared."""
+    parts = [Clause(part, mood) for passage, mood in clauses for part in _split_subjects(passage)]
+    passages = [part.passage for part in parts]
+    days = _share_values(passages, (RelativeDay, Weekday))
+    meal_types = [
+        meal_type
+        for _, run in groupby(passages, key=_may_be_part_of_meal)
+        for meal_type in _share_values(list(run), (MealType,))
+    ]
+    return [
+        Statement(
+            passage=passage,
+            mood=mood,
+            subject=next((mention.value for mention in _list_subjects(passage)), None),
+            quantities=passage.list_values(Quantity),
+            days_ago=_count_days_ago(day, today_weekday),
+            time=next((time.text for time in passage.list_values(ClockTime)), None),
+            meal_type=meal_type if isinstance(meal_type, MealType) else None,
+            is_hedged=passage.has_cue("hedge"),
+        )
+        for (passage, mood), day, meal_type in zip(parts, days, meal_types, strict=True)
+    ]
+
+
+def _list_subjects(passage: Passage) -> list[Mention]:
+    return [
+        mention
+        for mention in passage.mentions
+        if isinstance(mention.value, Food | Activity | Topic) and mention.value is not Topic.IDIOM
+    ]
+
+
+def _may_be_part_of_meal(passage: Passage) -> bool:
+    return passage.find_value(Activity) is None
+
+
+def _split_subjects(passage: Passage) -> list[Passage]:
+    """An amount precedes its subject in English and Spanish, and follows it otherwise."""
+    indexes = []
+    for left, right in pairwise(_list_subjects(passage)):
+        amounts = [
+            mention
+            for mention in passage.mentions
+            if isinstance(mention.value, Quantity) and left.end <= mention.start < right.start
+        ]
+        if not amounts:
+            indexes.append(right.start)
+        elif passage.folded[right.start].isascii():
+            is_adjacent = len(passage.folded[amounts[-1].end : right.start].split()) <= 1
+            indexes.append(amounts[-1].start if is_adjacent else amounts[-1].end)
+        else:
+            indexes.append(amounts[0].end)
+    return passage.split_at(indexes)
+
+
+def _share_values(passages: Sequence[Passage], value_types: tuple[type, ...]) -> list[object]:
+    """Return each passage's own value of `value_types`, or else that of a neighbour.
+
+    A value holds until the next one. One that follows its subject ("eggs and toast for
+    breakfast") also reaches back, unless a value that precedes its subject is in force.
+    """
+    values: list[object] = []
+    current_value: object = None
+    open_index: int | None = 0
+    for index, passage in enumerate(passages):
+        own = next((item for item in passage.mentions if isinstance(item.value, value_types)), None)
+        if own:
+            current_value = own.value
+            subjects = _list_subjects(passage)
+            is_trailing = subjects[0].start < own.start if subjects else index == len(passages) - 1
+            if is_trailing and open_index is not None:
+                values[open_index:] = [own.value] * (index - open_index)
+            open_index = index + 1 if is_trailing else None
+        values.append(current_value)
+    return values
+
+
+def _count_days_ago(day: object, today_weekday: int) -> int | None:
+    if isinstance(day, Weekday):
+        return (today_weekday - day.iso_number) % 7
+    return day.days_ago if isinstance(day, RelativeDay) else None

@@ -1,0 +1,1 @@
+"""Scores a language model by the rows that chat stores for model-labelled messages."""
