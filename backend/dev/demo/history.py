@@ -7,7 +7,9 @@ from app.models.entries import WeightEntry
 from app.services.context import UserContext
 from app.services.records import select_records
 from dev.demo.chat import seed_chat
+from dev.demo.cycle import seed_cycle
 from dev.demo.entries import seed_entries
+from dev.demo.fasts import seed_fasts
 from dev.demo.goals import seed_goals
 from dev.demo.health_days import seed_health_days
 from dev.demo.promises import seed_promises
@@ -16,6 +18,8 @@ from dev.demo.timeline import HISTORY_DAYS
 SEEDERS: list[Callable[[UserContext], Awaitable[None]]] = [
     seed_entries,
     seed_health_days,
+    seed_fasts,
+    seed_cycle,
     seed_goals,
     seed_promises,
     seed_chat,

@@ -45,7 +45,7 @@ export function PeriodRangeForm({ initialRange }: { initialRange: PeriodRange })
     });
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { ...initialRange, flow: 'medium' },
+    defaultValues: { ...initialRange, flow: 'medium' as const },
   });
   const first = useController({ control, name: 'firstDate', rules: { deps: 'lastDate' } });
   const last = useController({ control, name: 'lastDate' });
