@@ -12,6 +12,7 @@ MAX_DEFICIT_SHARE = 0.2
 SURPLUS_KCAL = 300
 MAINTENANCE_TOLERANCE_KG = 0.5
 ROUNDING_STEP_KCAL = 10
+MAX_TARGET_KCAL = 6000
 
 MIN_TARGET_KCAL = {Sex.FEMALE: 1200, Sex.MALE: 1500, Sex.UNSTATED: 1200}
 # The Mifflin-St Jeor constant. An unstated sex takes the midpoint.
@@ -74,7 +75,8 @@ def propose_calorie_target(body: BodyMeasurements) -> CalorieProposal:
     if target_kcal < MIN_TARGET_KCAL[body.sex]:
         return CalorieProposal(MIN_TARGET_KCAL[body.sex], CalorieBasis.MINIMUM)
     # Rounding up keeps the deficit within its limits.
-    return CalorieProposal(math.ceil(target_kcal / ROUNDING_STEP_KCAL) * ROUNDING_STEP_KCAL, basis)
+    rounded_kcal = math.ceil(target_kcal / ROUNDING_STEP_KCAL) * ROUNDING_STEP_KCAL
+    return CalorieProposal(min(rounded_kcal, MAX_TARGET_KCAL), basis)
 
 
 def _choose_basis(body: BodyMeasurements) -> CalorieBasis:

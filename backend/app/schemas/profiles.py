@@ -2,7 +2,7 @@ from typing import Annotated
 
 from pydantic import Field
 
-from app.domain.calorie_target import CalorieBasis
+from app.domain.calorie_target import MAX_TARGET_KCAL, CalorieBasis
 from app.domain.fasting import FastPlan
 from app.domain.preferences import ActivityLevel, BodyType, Preference, Sex
 from app.schemas.base import Schema, WallTime, WeightKg
@@ -12,7 +12,7 @@ from app.schemas.patch import OMITTED, Patch
 BirthYear = Annotated[int, Field(ge=1900, le=2100)]
 HeightCm = Annotated[float, Field(ge=100, le=250)]
 Preferences = Annotated[list[Preference], Field(max_length=len(Preference))]
-CalorieTarget = Annotated[int, Field(ge=800, le=6000)]
+CalorieTarget = Annotated[int, Field(ge=800, le=MAX_TARGET_KCAL)]
 WaterTargetGlasses = Annotated[int, Field(ge=1, le=30)]
 GlassMl = Annotated[int, Field(ge=50, le=1000)]
 

@@ -13,7 +13,6 @@ import { useSaveGoalSet } from '@/components/goals/useGoalWrites';
 import { IconBadge } from '@/components/IconBadge';
 import { Metric } from '@/components/Metric';
 import { Column, Row } from '@/components/Stack';
-import { TARGET_APPEARANCES } from '@/components/targets/targetAppearances';
 import { Text } from '@/components/Text';
 import type { GoalProposal } from '@/domain/goals';
 import { useAccountSession } from '@/hooks/useAuth';
@@ -99,7 +98,7 @@ function CalorieTargetCard({ calorieTarget, basis }: Schemas['CalorieProposalRea
   return (
     <Card>
       <Row gap="md">
-        <IconBadge {...TARGET_APPEARANCES.calorieTarget} size="md" />
+        <IconBadge icon="fire" area="meal" size="md" />
         <Column grow>
           <Text variant="label" tone="textMuted">
             {t('onboarding.calorieTarget')}

@@ -1,0 +1,153 @@
+import asyncio
+
+import pytest
+
+from app.domain.preferences import Preference
+
+ANSWERS = {
+    "sex": "female",
+    "birthYear": 1994,
+    "heightCm": 166,
+    "weightKg": 68,
+    "goalWeightKg": 64,
+    "bodyType": "average",
+    "activityLevel": "light",
+    "preferences": ["drink_more_water"],
+}
+
+
+@pytest.fixture
+async def new_client(create_client):
+    return await create_client(is_onboarded=False, has_ai_consent=False)
+
+
+async def put_profile(client, **changes):
+    return await client.put("/profile", json=ANSWERS | changes)
+
+
+async def preview_profile(client, **changes):
+    return (await client.post("/profile/preview", json=ANSWERS | changes)).json()
+
+
+async def list_proposed_titles(client, **changes):
+    preview = await preview_profile(client, **changes)
+    return [proposal["title"] for proposal in preview["goals"]["proposals"]]
+
+
+@pytest.mark.parametrize("body_type", ["slim", "full"])
+async def test_calorie_target_is_stored_regardless_of_body_type(new_client, body_type):
+    account = (await put_profile(new_client, bodyType=body_type)).json()
+
+    assert account["targets"]["calorieTarget"] == 1540
+
+
+async def test_weight_becomes_the_first_entry(new_client):
+    await put_profile(new_client)
+
+    [weight] = await new_client.list_records("weights")
+    assert (weight["kg"], weight["localDate"]) == (68, "2027-01-10")
+
+
+@pytest.mark.parametrize("collection", ["weights", "messages"])
+async def test_concurrent_repeat_creates_one_record(new_client, collection):
+    await asyncio.gather(put_profile(new_client), put_profile(new_client))
+
+    assert len(await new_client.list_records(collection)) == 1
+
+
+async def test_repeat_keeps_settings_that_onboarding_does_not_ask(new_client):
+    await put_profile(new_client)
+    await new_client.patch("/profile", json={"fastingPlan": "14:10"})
+
+    account = (await put_profile(new_client)).json()
+
+    assert account["profile"]["fastingPlan"] == "14:10"
+
+
+@pytest.mark.parametrize(("preferences", "expected"), [(["track_cycle"], True), ([], False)])
+async def test_cycle_tracking_follows_the_preference(new_client, preferences, expected):
+    account = (await put_profile(new_client, preferences=preferences)).json()
+
+    assert account["profile"]["cycleTracking"] is expected
+
+
+@pytest.mark.parametrize(("birth_year", "expected"), [(2009, 200), (2010, 422)])
+async def test_only_an_adult_can_onboard(new_client, birth_year, expected):
+    assert (await put_profile(new_client, birthYear=birth_year)).status_code == expected
+
+
+async def test_patch_refuses_the_birth_year_of_a_minor(client):
+    response = await client.patch("/profile", json={"birthYear": 2015})
+
+    assert response.json()["parameters"] == {"field": "birthYear"}
+
+
+@pytest.mark.parametrize(
+    ("locale", "expected"),
+    [
+        ("en", "drink more water"),
+        ("es", "beber más agua"),
+        ("ko", "물 더 마시기"),
+        ("ja", "水分補給"),
+    ],
+)
+async def test_greeting_names_the_preferences(create_client, locale, expected):
+    client = await create_client(is_onboarded=False, locale=locale)
+
+    await put_profile(client)
+
+    [greeting] = await client.list_records("messages")
+    assert expected in greeting["text"]
+
+
+async def test_greeting_uses_no_ai(new_client, language_model):
+    account = (await put_profile(new_client)).json()
+
+    assert (language_model.requests, account["aiUsage"]["remaining"]) == ([], 15)
+
+
+async def test_preview_stores_no_profile(new_client):
+    await preview_profile(new_client)
+
+    assert (await new_client.get_json("/account"))["profile"] is None
+
+
+async def test_all_preferences_give_three_goals_that_include_water(new_client):
+    assert await list_proposed_titles(new_client, preferences=list(Preference)) == [
+        "Drink 8 glasses a day",
+        "Move 20 minutes a day",
+        "Keep sugar to 50 g a day",
+    ]
+
+
+async def test_body_type_decides_the_goals_without_a_preference(new_client):
+    titles = await list_proposed_titles(new_client, preferences=[], bodyType="athletic")
+
+    assert titles == ["Move 30 minutes a day", "In bed by 11:00 PM"]
+
+
+@pytest.mark.parametrize(
+    ("tier", "expected"), [("pro", "No food after 9:00 PM"), ("promax", "Fast 12 hours a day")]
+)
+async def test_fasting_goal_depends_on_the_tier(create_client, tier, expected):
+    client = await create_client(is_onboarded=False, tier=tier)
+
+    assert await list_proposed_titles(client, preferences=["try_fasting"]) == [expected]
+
+
+@pytest.mark.parametrize("list_name", ["proposals", "catalog"])
+async def test_no_fasting_is_offered_toward_an_underweight_goal(create_client, list_name):
+    client = await create_client(is_onboarded=False, tier="promax")
+
+    preview = await preview_profile(client, preferences=["try_fasting"], goalWeightKg=50)
+
+    titles = {proposal["title"] for proposal in preview["goals"][list_name]}
+    assert titles.isdisjoint({"No food after 9:00 PM", "Fast 12 hours a day"})
+
+
+async def test_suggested_target_uses_the_latest_weight(client):
+    await client.put_entry("weights", kg=64)
+
+    proposal = await client.get_json("/profile/calorie-target")
+
+    assert proposal == {"calorieTarget": 1860, "basis": "maintenance"}
