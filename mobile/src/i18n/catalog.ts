@@ -26,6 +26,8 @@ export { quickAdd } from './messages/quickAdd';
 export { settings } from './messages/settings';
 export { sources } from './messages/sources';
 export { stats } from './messages/stats';
+export { statsCharts } from './messages/statsCharts';
+export { statsInsights } from './messages/statsInsights';
 export { sync } from './messages/sync';
 export { targets } from './messages/targets';
 export { terms } from './messages/terms';

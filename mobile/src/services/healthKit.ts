@@ -20,15 +20,13 @@ const ASLEEP_VALUES = ['ASLEEP', 'CORE', 'DEEP', 'REM'];
  * module's own properties, which under the New Architecture include no method.
  */
 export function createHealthKit(nativeModule: HealthKitModule): Health {
-  /** Creates the module's store, and shows the permission sheet unless it was answered before. */
-  async function initializeStore(): Promise<void> {
-    const options = { permissions: { read: READ_PERMISSIONS, write: [] } };
-    await callNative((callback) => nativeModule.initHealthKit(options, callback));
-  }
-
   return {
     provider: 'appleHealth',
-    requestPermission: initializeStore,
+
+    async requestPermission() {
+      const options = { permissions: { read: READ_PERMISSIONS, write: [] } };
+      await callNative((callback) => nativeModule.initHealthKit(options, callback));
+    },
 
     async getAvailability() {
       const isAvailable = await callNative((callback) => nativeModule.isAvailable(callback));
@@ -36,10 +34,7 @@ export function createHealthKit(nativeModule: HealthKitModule): Health {
     },
 
     // HealthKit never reveals a read denial: its queries return no samples instead.
-    async hasPermission() {
-      await initializeStore();
-      return true;
-    },
+    hasPermission: async () => true,
 
     async readStepCount(interval) {
       const buckets = await callNative<HealthValue[]>((callback) =>

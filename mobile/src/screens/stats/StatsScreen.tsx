@@ -1,22 +1,99 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
 import { TabScreen } from '@/components/screen/TabScreen';
+import { Section } from '@/components/Section';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { Skeleton } from '@/components/Skeleton';
+import { shiftDate, type LocalDate } from '@/domain/dates';
+import { getPeriodRange, type Period } from '@/domain/periods';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
-import { useDayTotals } from '@/hooks/useRecords';
+import { useOpenPaywall } from '@/hooks/useFeature';
 
-import { CalorieCard } from './day/CalorieCard';
-import { DayEntries } from './day/DayEntries';
+import { DayView } from './day/DayView';
+import { PeriodView } from './period/PeriodView';
+import { PeriodStepper } from './PeriodStepper';
+import { useStats, type Stats } from './useStats';
+
+const PERIODS: Period[] = ['day', 'week', 'month'];
+const SKELETON_HEIGHTS = [224, 112, 240];
 
 export function StatsScreen() {
   const { t } = useTranslation();
   const today = useToday();
-  const totals = useDayTotals(today);
-  const targets = useAccount((account) => account.targets);
+  const firstWeekday = useAccount((account) => account.firstWeekday);
+  const [period, setPeriod] = useState<Period>('day');
+  // Null follows today, also past midnight.
+  const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
+  const range = getPeriodRange(period, selectedDate ?? today, firstWeekday);
+  const stats = useStats(period, range);
+
+  function showPreviousPeriod(): void {
+    setSelectedDate(shiftDate(range.start, -1));
+  }
+
+  function showNextPeriod(): void {
+    const { end } = getPeriodRange(period, shiftDate(range.end, 1), firstWeekday);
+    setSelectedDate(end < today ? end : null);
+  }
+
   return (
-    <TabScreen area="meal" title={t('common.tabs.Stats')}>
-      <CalorieCard totals={totals} targets={targets} />
-      <DayEntries date={today} />
+    <TabScreen
+      area="meal"
+      title={t('common.tabs.Stats')}
+      headerAccessory={
+        <PeriodStepper
+          period={period}
+          range={range}
+          hasPrevious={stats.status !== 'locked'}
+          onPrevious={showPreviousPeriod}
+          onNext={showNextPeriod}
+          onReset={() => setSelectedDate(null)}
+        />
+      }
+    >
+      <SegmentedControl
+        label={t('stats.period')}
+        options={PERIODS.map((value) => ({ value, label: t(`stats.periods.${value}`) }))}
+        value={period}
+        onChange={setPeriod}
+      />
+      <StatsContent stats={stats} />
     </TabScreen>
   );
+}
+
+function StatsContent({ stats }: { stats: Stats }) {
+  const { t } = useTranslation();
+  const openPaywall = useOpenPaywall();
+  const [firstDay] = stats.days;
+
+  if (stats.status === 'loading') {
+    return SKELETON_HEIGHTS.map((height) => <Skeleton key={height} height={height} />);
+  }
+  if (stats.status === 'failed' && stats.failure) {
+    return (
+      <Section>
+        <ErrorState failure={stats.failure} onRetry={stats.refetch} />
+      </Section>
+    );
+  }
+  if (stats.status === 'locked') {
+    return (
+      <Section>
+        <EmptyState
+          icon="lock-outline"
+          area="meal"
+          title={t('stats.lockedTitle')}
+          message={t('stats.lockedMessage')}
+          action={{ label: t('common.seePlans'), onPress: openPaywall }}
+        />
+      </Section>
+    );
+  }
+  if (stats.period === 'day' && firstDay) return <DayView day={firstDay} stats={stats} />;
+  return <PeriodView stats={stats} />;
 }

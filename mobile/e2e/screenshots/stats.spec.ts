@@ -1,0 +1,81 @@
+import { test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
+
+import type { Period } from '@/domain/periods';
+
+async function selectPeriod(phone: Phone, period: Period): Promise<void> {
+  const name = phone.t(`stats.periods.${period}`);
+  await phone.page.getByRole('radio', { name, exact: true }).click();
+}
+
+async function showPreviousPeriod(phone: Phone, period: Period): Promise<void> {
+  await phone.getButton(phone.t(`stats.previous.${period}`)).click();
+}
+
+async function scrollToCard(phone: Phone, title: string): Promise<void> {
+  await phone.getCard(title).evaluate((card) => card.scrollIntoView());
+}
+
+test('stats with history @main', async ({ phone }) => {
+  const { t } = phone;
+  await phone.signIn({ tier: 'promax', hasHistory: true });
+  await phone.openTab('Stats');
+  await phone.captureScreen('stats-day');
+  await phone.getEntryRows().last().scrollIntoViewIfNeeded();
+  await phone.captureScreen('stats-day-entries');
+
+  await selectPeriod(phone, 'week');
+  await showPreviousPeriod(phone, 'week');
+  await phone.captureScreen('stats-week');
+  await scrollToCard(phone, t('entries.types.weights'));
+  await phone.captureScreen('stats-week-weight');
+
+  await phone.getCard(t('entries.types.weights')).getByRole('button').nth(2).click();
+  await phone.captureScreen('stats-day-sheet');
+  await phone.getButton(t('common.close')).click({ position: { x: 10, y: 10 } });
+
+  await selectPeriod(phone, 'month');
+  await showPreviousPeriod(phone, 'month');
+  await phone.captureScreen('stats-month');
+  await scrollToCard(phone, t('entries.types.weights'));
+  await phone.captureScreen('stats-month-weight');
+  await scrollToCard(phone, t('health.steps'));
+  await phone.captureScreen('stats-month-health');
+});
+
+test('stats of a new account', async ({ phone }) => {
+  await phone.signIn({ units: 'imperial' });
+  await phone.openTab('Stats');
+  await phone.captureScreen('stats-day-empty');
+  await selectPeriod(phone, 'week');
+  await phone.captureScreen('stats-week-empty');
+
+  await phone.openQuickAdd();
+  await phone.getButton(phone.t('entries.types.weights')).click();
+  await phone.page.getByRole('textbox', { name: phone.t('entries.fields.weight') }).fill('147.5');
+  await phone.getButton(phone.t('common.save')).click();
+  await phone.captureScreen('stats-week-one-point');
+});
+
+test('stats beyond the history window', async ({ phone }) => {
+  await phone.signIn({ hasHistory: true, units: 'imperial' });
+  await phone.openTab('Stats');
+  await selectPeriod(phone, 'month');
+  await phone.captureScreen('stats-month-current');
+  await showPreviousPeriod(phone, 'month');
+  await phone.captureScreen('stats-month-partly-locked');
+  await showPreviousPeriod(phone, 'month');
+  await phone.captureScreen('stats-month-locked');
+});
+
+test('stats offline', async ({ phone }) => {
+  await phone.signIn({ tier: 'promax', hasHistory: true });
+  await phone.openTab('Stats');
+  await phone.getEntryRows().first().waitFor();
+  await phone.setOffline(true);
+  await selectPeriod(phone, 'month');
+  await phone.captureScreen('stats-offline');
+  await showPreviousPeriod(phone, 'month');
+  await showPreviousPeriod(phone, 'month');
+  await phone.captureScreen('stats-error');
+});

@@ -1,0 +1,14 @@
+import { Column } from '@/components/Stack';
+import { Text } from '@/components/Text';
+
+/** A value above its label. Figures in one `Row` share its width. */
+export function Figure({ value, label }: { value: string; label: string }) {
+  return (
+    <Column grow align="center" accessible>
+      <Text weight="semibold">{value}</Text>
+      <Text variant="caption" tone="textMuted" align="center">
+        {label}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,16 @@
+import { Section } from '@/components/Section';
+import { useHealthConnectionState } from '@/hooks/useHealthConnection';
+import { useRecords } from '@/hooks/useRecords';
+import { HealthRow } from '@/screens/health/HealthRow';
+
+/** Offers the health connection until steps or sleep arrive, and points to it when it fails. */
+export function HealthPrompt() {
+  const { status } = useHealthConnectionState();
+  const hasImportedDays = useRecords('healthDays').length > 0;
+  if (status === 'connected' || (status === 'disconnected' && hasImportedDays)) return null;
+  return (
+    <Section>
+      <HealthRow />
+    </Section>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { ProgressBar } from '@/components/ProgressBar';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { useTheme } from '@/theme/theme';
+
+export const MACROS = ['protein', 'carbs', 'fat'] as const;
+
+interface MacroBarProps {
+  macro: (typeof MACROS)[number];
+  grams: number;
+  targetGrams: number;
+}
+
+export function MacroBar({ macro, grams, targetGrams }: MacroBarProps) {
+  const { t } = useTranslation();
+  const { formatGrams, formatNumber } = useFormat();
+  const { colors } = useTheme();
+  return (
+    <Column gap="xs" accessible>
+      <Row justify="space-between" wrap>
+        <Text variant="label">{t(`entries.fields.${macro}`)}</Text>
+        <Text variant="caption" tone="textMuted">
+          {formatNumber(grams)} / {formatGrams(targetGrams)}
+        </Text>
+      </Row>
+      <ProgressBar progress={grams / targetGrams} color={colors.macro[macro]} />
+    </Column>
+  );
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+
+/** Says that only the device's own records are shown, because the server's figures did not load. */
+export function PartialStatsNotice({ onRetry }: { onRetry(): void }) {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      icon="cloud-off-outline"
+      area="coach"
+      title={t('stats.partialTitle')}
+      message={t('stats.partialMessage')}
+    >
+      <Button label={t('stats.reload')} variant="text" tone="coach" onPress={onRetry} />
+    </Notice>
+  );
+}

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { DateRange, Period } from '@/domain/periods';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useTheme } from '@/theme/theme';
+import { radius, sizes, spacing } from '@/theme/tokens';
+
+interface PeriodStepperProps {
+  period: Period;
+  range: DateRange;
+  hasPrevious: boolean;
+  onPrevious(): void;
+  onNext(): void;
+  /** Called on a tap on the label, to return to today. */
+  onReset(): void;
+}
+
+export function PeriodStepper({ period, range, ...props }: PeriodStepperProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const today = useToday();
+  const label = usePeriodLabel(period, range);
+  return (
+    <Row style={[styles.pill, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+      <IconButton
+        icon="chevron-left"
+        variant="plain"
+        label={t(`stats.previous.${period}`)}
+        isDisabled={!props.hasPrevious}
+        onPress={props.onPrevious}
+      />
+      <Touchable accessibilityHint={t('stats.resetHint')} onPress={props.onReset}>
+        <Text variant="label" aria-live="polite" align="center" style={styles.label}>
+          {label}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon="chevron-right"
+        variant="plain"
+        label={t(`stats.next.${period}`)}
+        isDisabled={range.end >= today}
+        onPress={props.onNext}
+      />
+    </Row>
+  );
+}
+
+function usePeriodLabel(period: Period, { start, end }: DateRange): string {
+  const { t } = useTranslation();
+  const { formatDate, formatRelativeDate } = useFormat();
+  const today = useToday();
+  const isPastYear = new Date(end).getUTCFullYear() < new Date(today).getUTCFullYear();
+  const year = isPastYear ? 'numeric' : undefined;
+
+  if (period === 'month') return formatDate(start, { year, month: year ? 'short' : 'long' });
+  if (period === 'day') {
+    return year
+      ? formatDate(start, { year, month: 'short', day: 'numeric' })
+      : formatRelativeDate(start, today);
+  }
+  const parts = {
+    startMonth: formatDate(start, { month: 'short' }),
+    startDay: formatDate(start, { day: 'numeric' }),
+    endMonth: formatDate(end, { month: 'short' }),
+    endDay: formatDate(end, { day: 'numeric' }),
+  };
+  return t(
+    parts.startMonth === parts.endMonth ? 'stats.weekInMonth' : 'stats.weekAcrossMonths',
+    parts,
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { borderRadius: radius.pill, borderWidth: sizes.border },
+  // The arrows' touch targets are wider than their icons, so the label can extend into them.
+  label: { marginHorizontal: -spacing.sm },
+});

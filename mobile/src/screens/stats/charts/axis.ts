@@ -1,0 +1,23 @@
+export interface Axis {
+  minimum: number;
+  step: number;
+  sectionCount: number;
+}
+
+/** Round steps, in tenths of a power of ten. */
+const STEP_TENTHS = [10, 12, 15, 20, 25, 30, 40, 50, 60, 80];
+
+/** Returns the shortest axis of two or three round, whole steps that covers the range. */
+export function computeAxis(lowestValue: number, highestValue: number): Axis {
+  const minimum = Math.floor(lowestValue);
+  const span = highestValue - minimum;
+  const sectionCount = roundStepUp(span / 2) * 2 <= roundStepUp(span / 3) * 3 ? 2 : 3;
+  return { minimum, sectionCount, step: roundStepUp(span / sectionCount) };
+}
+
+function roundStepUp(exactStep: number): number {
+  if (exactStep <= 10) return Math.max(1, Math.ceil(exactStep));
+  const magnitude = 10 ** Math.floor(Math.log10(exactStep));
+  const steps = STEP_TENTHS.map((tenths) => (tenths * magnitude) / 10);
+  return steps.find((step) => step >= exactStep) ?? 10 * magnitude;
+}

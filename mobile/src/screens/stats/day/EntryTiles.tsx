@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { minutesInHour } from 'date-fns/constants';
+import { useTranslation } from 'react-i18next';
+
+import { openNewEntryForm } from '@/components/entries/openEntryForm';
+import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import { Icon } from '@/components/Icon';
+import { MetricTile } from '@/components/MetricTile';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Column, Row } from '@/components/Stack';
+import type { StatsDay } from '@/domain/statsDays';
+import { useHasFeature, useOpenPaywall } from '@/hooks/useFeature';
+import { useFormat } from '@/hooks/useFormat';
+import { useToneColor } from '@/theme/theme';
+
+import { MISSING_METRIC, useStatsFormat } from '../useStatsFormat';
+
+/** More drops than this do not fit a tile on the narrowest phone. */
+const MAX_DROP_COUNT = 10;
+
+export function WaterTile({ day, targetGlasses }: { day: StatsDay; targetGlasses: number }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const color = useToneColor('water');
+  const glasses = day.glasses ?? 0;
+  return (
+    <MetricTile
+      {...RECORD_APPEARANCES.water}
+      label={t('entries.types.water')}
+      value={formatNumber(glasses)}
+      unit={`/ ${formatNumber(targetGlasses)}`}
+      onPress={() => openNewEntryForm('water', day.date)}
+    >
+      {targetGlasses > MAX_DROP_COUNT ? (
+        <ProgressBar progress={glasses / targetGlasses} color={color} />
+      ) : (
+        <Row>
+          {Array.from({ length: targetGlasses }, (_, index) => (
+            <Column key={index} grow align="center">
+              <Icon name={index < glasses ? 'water' : 'water-outline'} size="sm" tone="water" />
+            </Column>
+          ))}
+        </Row>
+      )}
+    </MetricTile>
+  );
+}
+
+interface WeightTileProps {
+  day: StatsDay;
+  weeklyChangeKg: number | null;
+}
+
+export function WeightTile({ day, weeklyChangeKg }: WeightTileProps) {
+  const { t } = useTranslation();
+  const { formatWeightValue, weightUnit } = useFormat();
+  const { formatChange } = useStatsFormat();
+  const metric =
+    day.weightKg === null
+      ? MISSING_METRIC
+      : { value: formatWeightValue(day.weightKg), unit: t(`units.${weightUnit.name}`) };
+
+  function getCaption(): string {
+    if (weeklyChangeKg === null) return t(day.weightKg ? 'stats.trendPending' : 'stats.tapToLog');
+    const change = formatChange(weeklyChangeKg, formatWeightValue);
+    return change ? t('stats.weeklyTrend', { change }) : t('stats.steadyTrend');
+  }
+
+  return (
+    <MetricTile
+      {...RECORD_APPEARANCES.weights}
+      {...metric}
+      label={t('entries.types.weights')}
+      caption={getCaption()}
+      onPress={() => openNewEntryForm('weights', day.date)}
+    />
+  );
+}
+
+export function WorkoutTile({ day }: { day: StatsDay }) {
+  const { t } = useTranslation();
+  const { formatKcal } = useFormat();
+  const { buildDurationMetric } = useStatsFormat();
+  return (
+    <MetricTile
+      {...RECORD_APPEARANCES.workouts}
+      {...buildDurationMetric(day.workoutMin || null)}
+      label={t('stats.workouts')}
+      caption={day.kcalOut === null ? t('stats.tapToLog') : formatKcal(day.kcalOut)}
+      onPress={() => openNewEntryForm('workouts', day.date)}
+    />
+  );
+}
+
+export function FastingTile({ day }: { day: StatsDay }) {
+  const { t } = useTranslation();
+  const { buildDurationMetric } = useStatsFormat();
+  const navigation = useNavigation();
+  const hasFasting = useHasFeature('fasting');
+  const openPaywall = useOpenPaywall();
+  return (
+    <MetricTile
+      area={RECORD_APPEARANCES.fasts.area}
+      icon={hasFasting ? RECORD_APPEARANCES.fasts.icon : 'lock'}
+      {...buildDurationMetric(day.fastingHours && day.fastingHours * minutesInHour)}
+      label={t('entries.types.fasts')}
+      caption={t(hasFasting ? 'stats.openTimer' : 'common.requiresProMax')}
+      onPress={hasFasting ? () => navigation.navigate('Fasting') : openPaywall}
+    />
+  );
+}

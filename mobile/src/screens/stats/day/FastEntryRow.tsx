@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import { joinDetails } from '@/components/entries/useEntrySummary';
+import { openFastForm } from '@/components/fasting/openFastForm';
+import { useFastFormat } from '@/components/fasting/useFastFormat';
+import { ListRow } from '@/components/ListRow';
+import { SwipeRow } from '@/components/SwipeRow';
+import { Text } from '@/components/Text';
+import type { EndedFast } from '@/domain/fasting';
+import { useRecordSyncState } from '@/hooks/useSyncStatus';
+import { useWrites } from '@/hooks/useWrites';
+
+export function FastEntryRow({ fast }: { fast: EndedFast }) {
+  const { t } = useTranslation();
+  const { formatResult } = useFastFormat();
+  const { deleteWithUndo } = useWrites();
+  const syncState = useRecordSyncState(fast.id);
+  return (
+    <SwipeRow onDelete={() => deleteWithUndo('fasts', fast)}>
+      <ListRow
+        {...RECORD_APPEARANCES.fasts}
+        title={t('entries.types.fasts')}
+        subtitle={joinDetails([
+          formatResult(fast),
+          syncState !== 'synced' && t(`sync.states.${syncState}`),
+        ])}
+        subtitleTone={syncState === 'rejected' ? 'danger' : 'textMuted'}
+        accessory={<Text variant="heading">{fast.plan}</Text>}
+        onPress={() => openFastForm(fast)}
+      />
+    </SwipeRow>
+  );
+}

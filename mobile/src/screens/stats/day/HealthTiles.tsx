@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { HEALTH_APPEARANCES } from '@/components/entries/healthAppearances';
+import { MetricTile } from '@/components/MetricTile';
+import { averageFigure, type StatsDay } from '@/domain/statsDays';
+import { useFormat } from '@/hooks/useFormat';
+import { useHealthProviderName } from '@/hooks/useHealthConnection';
+import { useRecords } from '@/hooks/useRecords';
+import { useNavigation } from '@react-navigation/native';
+
+import { MISSING_METRIC, useStatsFormat } from '../useStatsFormat';
+
+export function StepsTile({ day: { steps } }: { day: StatsDay }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const navigation = useNavigation();
+  const provider = useHealthProviderName();
+  return (
+    <MetricTile
+      {...HEALTH_APPEARANCES.steps}
+      label={t('health.steps')}
+      value={steps === null ? MISSING_METRIC.value : formatNumber(steps)}
+      caption={steps === null ? t('stats.noData') : t('stats.fromProvider', { provider })}
+      onPress={() => navigation.navigate('Health')}
+    />
+  );
+}
+
+export function SleepTile({ day: { sleepMin } }: { day: StatsDay }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormat();
+  const { buildDurationMetric } = useStatsFormat();
+  const navigation = useNavigation();
+  const averageMin = averageFigure(useRecords('healthDays'), 'sleepMin');
+
+  function getCaption(): string | undefined {
+    if (sleepMin === null) return t('stats.noData');
+    if (averageMin === null) return undefined;
+    const differenceMin = Math.round(sleepMin - averageMin);
+    if (differenceMin === 0) return t('stats.onAverage');
+    const duration = formatDuration(Math.abs(differenceMin));
+    return t(differenceMin > 0 ? 'stats.aboveAverage' : 'stats.belowAverage', { duration });
+  }
+
+  return (
+    <MetricTile
+      {...HEALTH_APPEARANCES.sleep}
+      {...buildDurationMetric(sleepMin)}
+      label={t('health.sleep')}
+      caption={getCaption()}
+      onPress={() => navigation.navigate('Health')}
+    />
+  );
+}

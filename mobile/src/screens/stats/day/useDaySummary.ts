@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { joinDetails } from '@/components/entries/useEntrySummary';
+import type { DayFigures } from '@/domain/statsDays';
+import { useFormat } from '@/hooks/useFormat';
+
+import { useStatsFormat } from '../useStatsFormat';
+
+/** Returns a day's main figures as one line, which is empty if it has none. */
+export function useDaySummary({
+  kcalIn,
+  glasses,
+  steps,
+}: Pick<DayFigures, 'kcalIn' | 'glasses' | 'steps'>): string {
+  const { t } = useTranslation();
+  const { formatKcal, formatNumber } = useFormat();
+  const { formatGlasses } = useStatsFormat();
+  return joinDetails([
+    kcalIn ? formatKcal(kcalIn) : null,
+    glasses ? formatGlasses(glasses) : null,
+    steps ? t('stats.stepCount', { steps: formatNumber(steps) }) : null,
+  ]);
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '@/components/Icon';
+import type { MetricProps } from '@/components/Metric';
+import { averageFigure, type FigureName } from '@/domain/statsDays';
+import { useToday } from '@/hooks/useClock';
+import type { Area } from '@/theme/palettes';
+
+import { ChartCard } from './ChartCard';
+import { BarPlot, type BarSeries } from '../charts/BarPlot';
+import type { Stats } from '../useStats';
+import { useStatsFormat } from '../useStatsFormat';
+
+interface BarCardProps {
+  stats: Stats;
+  figure: FigureName;
+  area: Area;
+  icon: IconName;
+  title: string;
+  accessory?: ReactNode;
+  emptyMessage: string;
+  targetValue?: number;
+  /** How much of the figure is 1 on the axis, such as 60 to plot minutes as hours. */
+  axisUnit?: number;
+  secondarySeries?: BarSeries;
+  buildMetric(average: number): MetricProps;
+  formatValue(value: number): string;
+  children?: ReactNode;
+}
+
+/** One figure's daily average, its change from the period before, and a bar for each day. */
+export function BarCard(props: BarCardProps) {
+  const { stats, targetValue, axisUnit = 1, secondarySeries, buildMetric, ...cardProps } = props;
+  const { figure, area, formatValue } = cardProps;
+  const { t } = useTranslation();
+  const { formatChange } = useStatsFormat();
+  const today = useToday();
+  const average = averageFigure(stats.days, figure);
+  const values = stats.days.map(({ [figure]: value }) => value && value / axisUnit);
+
+  function getComparison(): string | undefined {
+    const previousAverage = stats.response?.previousAverages[figure] ?? null;
+    if (average === null || previousAverage === null || stats.period === 'day') return undefined;
+    const change = formatChange(average - previousAverage, formatValue);
+    return change
+      ? t(`statsCharts.changed.${stats.period}`, { change })
+      : t(`statsCharts.unchanged.${stats.period}`);
+  }
+
+  return (
+    <ChartCard
+      {...cardProps}
+      days={stats.days}
+      metric={average === null ? null : buildMetric(average)}
+      comparison={getComparison()}
+      targetLabel={targetValue === undefined ? undefined : t('statsCharts.target')}
+      renderPlot={(width) => (
+        <BarPlot
+          width={width}
+          series={secondarySeries ? [{ area, values }, secondarySeries] : [{ area, values }]}
+          targetValue={targetValue}
+          todayIndex={stats.days.findIndex((day) => day.date === today)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/Stack';
+import { averageFigure, hasFigure } from '@/domain/statsDays';
+import { useFormat } from '@/hooks/useFormat';
+
+import { BarCard } from './BarCard';
+import { CardFooter } from './CardFooter';
+import { Legend } from '../charts/Legend';
+import { Figure } from '../Figure';
+import { MACROS } from '../MacroBar';
+import type { Stats } from '../useStats';
+
+export function CaloriesCard({ stats }: { stats: Stats }) {
+  const { t } = useTranslation();
+  const { formatGrams, formatKcal, formatNumber } = useFormat();
+  const legendItems = [
+    { label: t('statsCharts.kcalIn'), area: 'meal' as const },
+    { label: t('statsCharts.kcalOut'), area: 'workout' as const },
+  ];
+  return (
+    <BarCard
+      stats={stats}
+      figure="kcalIn"
+      area="meal"
+      icon="fire"
+      title={t('entries.fields.kcal')}
+      accessory={<Legend items={legendItems} />}
+      emptyMessage={t('statsCharts.noMeals')}
+      targetValue={stats.targets.calorieTarget}
+      secondarySeries={{ area: 'workout', values: stats.days.map((day) => day.kcalOut) }}
+      buildMetric={(kcal) => ({ value: formatNumber(kcal), unit: t('statsCharts.kcalPerDay') })}
+      formatValue={formatKcal}
+    >
+      {hasFigure(stats.days, 'kcalIn') && (
+        <CardFooter>
+          <Row align="flex-start">
+            {MACROS.map((macro) => (
+              <Figure
+                key={macro}
+                value={formatGrams(averageFigure(stats.days, `${macro}G`) ?? 0)}
+                label={t(`entries.fields.${macro}`)}
+              />
+            ))}
+          </Row>
+        </CardFooter>
+      )}
+    </BarCard>
+  );
+}

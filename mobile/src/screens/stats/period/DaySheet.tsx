@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/IconButton';
+import { SheetTitle } from '@/components/overlays/SheetTitle';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { shiftDate, type LocalDate } from '@/domain/dates';
+import { listViewableDays, type StatsDay } from '@/domain/statsDays';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useDayTotals } from '@/hooks/useRecords';
+import { openSheet } from '@/stores/overlays';
+
+import { DayEntries } from '../day/DayEntries';
+import { useDaySummary } from '../day/useDaySummary';
+
+export function openDaySheet(days: StatsDay[], date: LocalDate): void {
+  openSheet(<DaySheet days={days} initialDate={date} />);
+}
+
+/** A month's bars are narrower than a thumb, so the sheet can step to the adjacent day. */
+function DaySheet({ days, initialDate }: { days: StatsDay[]; initialDate: LocalDate }) {
+  const { t } = useTranslation();
+  const { formatRelativeDate } = useFormat();
+  const today = useToday();
+  const [date, setDate] = useState(initialDate);
+  const viewableDays = listViewableDays(days, today);
+  const { kcalIn, glasses } = useDayTotals(date);
+  const steps = days.find((day) => day.date === date)?.steps ?? null;
+  const summary = useDaySummary({ kcalIn, glasses, steps });
+  return (
+    <Column gap="xs">
+      <SheetTitle
+        title={formatRelativeDate(date, today)}
+        accessory={
+          <Row gap="sm">
+            <IconButton
+              icon="chevron-left"
+              label={t('stats.previous.day')}
+              isDisabled={date === viewableDays.at(0)?.date}
+              onPress={() => setDate(shiftDate(date, -1))}
+            />
+            <IconButton
+              icon="chevron-right"
+              label={t('stats.next.day')}
+              isDisabled={date === viewableDays.at(-1)?.date}
+              onPress={() => setDate(shiftDate(date, 1))}
+            />
+          </Row>
+        }
+      />
+      {summary !== '' && <Text tone="textMuted">{summary}</Text>}
+      <DayEntries date={date} />
+    </Column>
+  );
+}

@@ -1,0 +1,115 @@
+import { minutesInHour } from 'date-fns/constants';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/Badge';
+import { HEALTH_APPEARANCES } from '@/components/entries/healthAppearances';
+import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import { sumBy } from '@/domain/numbers';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { listViewableDays } from '@/domain/statsDays';
+
+import { BarCard } from './BarCard';
+import type { Stats } from '../useStats';
+import { useStatsFormat } from '../useStatsFormat';
+
+export function WaterCard({ stats }: { stats: Stats }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const { formatGlasses } = useStatsFormat();
+  const days = listViewableDays(stats.days, useToday());
+  const metDays = days.filter((day) => (day.glasses ?? 0) >= (day.waterTargetGlasses ?? Infinity));
+  const badgeLabel = t('statsCharts.targetMet', { met: metDays.length, total: days.length });
+  return (
+    <BarCard
+      {...RECORD_APPEARANCES.water}
+      stats={stats}
+      figure="glasses"
+      title={t('entries.types.water')}
+      accessory={<Badge area="water" label={badgeLabel} />}
+      emptyMessage={t('statsCharts.noWater')}
+      targetValue={stats.targets.waterTargetGlasses}
+      buildMetric={(glasses) => ({
+        value: formatNumber(glasses, 1),
+        unit: t('statsCharts.glassesPerDay'),
+      })}
+      formatValue={formatGlasses}
+    />
+  );
+}
+
+export function WorkoutsCard({ stats }: { stats: Stats }) {
+  const { t } = useTranslation();
+  const { formatDuration, formatKcal, formatNumber } = useFormat();
+  const kcal = formatKcal(sumBy(stats.days, (day) => day.kcalOut ?? 0));
+  return (
+    <BarCard
+      {...RECORD_APPEARANCES.workouts}
+      stats={stats}
+      figure="workoutMin"
+      title={t('stats.workouts')}
+      accessory={<Badge area="workout" label={t('statsCharts.totalBurned', { kcal })} />}
+      emptyMessage={t('statsCharts.noWorkouts')}
+      buildMetric={(minutes) => ({
+        value: formatNumber(minutes),
+        unit: t('statsCharts.minutesPerActiveDay'),
+      })}
+      formatValue={formatDuration}
+    />
+  );
+}
+
+export function FastingCard({ stats }: { stats: Stats }) {
+  const { t } = useTranslation();
+  const { formatDuration, formatNumber } = useFormat();
+  return (
+    <BarCard
+      {...RECORD_APPEARANCES.fasts}
+      stats={stats}
+      figure="fastingHours"
+      title={t('entries.types.fasts')}
+      emptyMessage={t('statsCharts.noFasts')}
+      buildMetric={(hours) => ({
+        value: formatNumber(hours, 1),
+        unit: t('statsCharts.hoursPerFastingDay'),
+      })}
+      formatValue={(hours) => formatDuration(hours * minutesInHour)}
+    />
+  );
+}
+
+export function StepsCard({ stats }: { stats: Stats }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  return (
+    <BarCard
+      {...HEALTH_APPEARANCES.steps}
+      stats={stats}
+      figure="steps"
+      title={t('health.steps')}
+      emptyMessage={t('stats.noData')}
+      buildMetric={(steps) => ({ value: formatNumber(steps), unit: t('statsCharts.stepsPerDay') })}
+      formatValue={(steps) => t('stats.stepCount', { steps: formatNumber(steps) })}
+    />
+  );
+}
+
+export function SleepCard({ stats }: { stats: Stats }) {
+  const { t } = useTranslation();
+  const { formatDuration, formatNumber } = useFormat();
+  return (
+    <BarCard
+      {...HEALTH_APPEARANCES.sleep}
+      stats={stats}
+      figure="sleepMin"
+      title={t('health.sleep')}
+      emptyMessage={t('stats.noData')}
+      axisUnit={minutesInHour}
+      buildMetric={(minutes) => ({
+        value: formatNumber(minutes / minutesInHour, 1),
+        unit: t('statsCharts.hoursPerNight'),
+      })}
+      formatValue={formatDuration}
+    />
+  );
+}

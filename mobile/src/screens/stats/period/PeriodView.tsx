@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Notice } from '@/components/Notice';
+import { openQuickAdd } from '@/components/quickAdd/QuickAddSheet';
+import { Section } from '@/components/Section';
+import { hasFigure, isDayLogged, listViewableDays } from '@/domain/statsDays';
+import { useToday } from '@/hooks/useClock';
+import { useHasFeature, useOpenPaywall } from '@/hooks/useFeature';
+import { hasHealthData } from '@/sync/healthImport';
+
+import { CaloriesCard } from './CaloriesCard';
+import { FastingCard, SleepCard, StepsCard, WaterCard, WorkoutsCard } from './FigureCards';
+import { WeightCard } from './WeightCard';
+import { HealthPrompt } from '../HealthPrompt';
+import { InsightCard } from '../InsightCard';
+import { PartialStatsNotice } from '../PartialStatsNotice';
+import type { Stats } from '../useStats';
+
+/** A week or a month. */
+export function PeriodView({ stats }: { stats: Stats }) {
+  const { t } = useTranslation();
+  const openPaywall = useOpenPaywall();
+  return (
+    <>
+      {stats.days.some((day) => day.isLocked) && (
+        <Notice
+          icon="lock-outline"
+          area="meal"
+          title={t('stats.lockedTitle')}
+          message={t('stats.lockedMessage')}
+        >
+          <Button label={t('common.seePlans')} tone="meal" isCompact onPress={openPaywall} />
+        </Notice>
+      )}
+      {stats.failure && <PartialStatsNotice onRetry={stats.refetch} />}
+      <PeriodCards stats={stats} />
+      <HealthPrompt />
+    </>
+  );
+}
+
+function PeriodCards({ stats }: { stats: Stats }) {
+  const { t } = useTranslation();
+  const hasFasting = useHasFeature('fasting');
+  const days = listViewableDays(stats.days, useToday());
+  const loggedDayCount = days.filter(isDayLogged).length;
+  const hasImportedDays = days.some(hasHealthData);
+
+  if (loggedDayCount === 0 && !hasImportedDays) {
+    return (
+      <Section>
+        <EmptyState
+          icon="chart-bar"
+          area="meal"
+          title={t('statsCharts.emptyTitle')}
+          message={t('statsCharts.emptyMessage')}
+          action={{ label: t('common.add'), onPress: () => openQuickAdd(days.at(-1)?.date) }}
+        />
+      </Section>
+    );
+  }
+  return (
+    <>
+      {!stats.failure && (
+        <InsightCard
+          title={t('statsCharts.loggedDays', { logged: loggedDayCount, count: days.length })}
+          insight={stats.response?.insight}
+          fallbackMessage={t('statsCharts.tapHint')}
+        />
+      )}
+      <CaloriesCard stats={stats} />
+      <WeightCard stats={stats} />
+      <WaterCard stats={stats} />
+      <WorkoutsCard stats={stats} />
+      {(hasFasting || hasFigure(days, 'fastingHours')) && <FastingCard stats={stats} />}
+      {hasImportedDays && <StepsCard stats={stats} />}
+      {hasImportedDays && <SleepCard stats={stats} />}
+    </>
+  );
+}

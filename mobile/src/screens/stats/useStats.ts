@@ -1,0 +1,107 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { readData } from '@/api/client';
+import { toFailure, type Failure } from '@/api/errors';
+import type { Schemas } from '@/api/types';
+import { listEndedFasts } from '@/domain/fasting';
+import { listDates, type DateRange, type Period } from '@/domain/periods';
+import { buildEmptyDay, computeDayFigures, type StatsDay } from '@/domain/statsDays';
+import { useAccount } from '@/hooks/useAccount';
+import { useAccountSession } from '@/hooks/useAuth';
+import { useToday } from '@/hooks/useClock';
+import { useHasFeature } from '@/hooks/useFeature';
+import { useEntryLists, useRecords } from '@/hooks/useRecords';
+import { useHasSynced } from '@/hooks/useSyncStatus';
+import { getRetentionStart } from '@/sync/retention';
+
+export interface Stats {
+  period: Period;
+  status: 'locked' | 'loading' | 'failed' | 'ready';
+  days: StatsDay[];
+  /** The targets in force at the end of the period. */
+  targets: Schemas['TargetsRead'];
+  /** The server's figures. Undefined until a response for this period has been cached. */
+  response: Schemas['StatsRead'] | undefined;
+  /** Why there is no `response`. With status `ready`, `days` then holds only the device's data. */
+  failure: Failure | null;
+  refetch(): void;
+}
+
+export function useStats(period: Period, range: DateRange): Stats {
+  const { api } = useAccountSession();
+  const today = useToday();
+  const hasSynced = useHasSynced();
+  const hasFullHistory = useHasFeature('full_history');
+  const currentTargets = useAccount((account) => account.targets);
+  const retentionStart = getRetentionStart(today);
+  const isLocked = !hasFullHistory && range.end < retentionStart;
+  const {
+    data: response,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['user', 'stats', period, range.start],
+    queryFn: () =>
+      readData(api.GET('/stats', { params: { query: { period, date: range.start } } })),
+    enabled: !isLocked,
+    // Every write invalidates this query. Without a subscriber, it is refetched on the next focus.
+    subscribed: useIsFocused(),
+  });
+  const failure = error && !response ? toFailure(error) : null;
+
+  function getStatus(): Stats['status'] {
+    const hasSomeDays = hasSynced && range.end >= retentionStart;
+    const hasAllDays = hasSynced && (range.start >= retentionStart || !hasFullHistory);
+    if (isLocked) return 'locked';
+    if (response || hasAllDays) return 'ready';
+    if (!failure) return 'loading';
+    return hasSomeDays || range.end >= today ? 'ready' : 'failed';
+  }
+
+  return {
+    period,
+    status: getStatus(),
+    days: useMergedDays(range, response?.days),
+    targets: range.end < today && response ? response.targets : currentTargets,
+    response,
+    failure,
+    refetch: () => void refetch(),
+  };
+}
+
+/** Days that the device holds come from its own records, so a queued write shows at once. */
+function useMergedDays({ start, end }: DateRange, serverDays?: StatsDay[]): StatsDay[] {
+  const today = useToday();
+  const hasFullHistory = useHasFeature('full_history');
+  const { calorieTarget, waterTargetGlasses } = useAccount((account) => account.targets);
+  const entryLists = useEntryLists();
+  const fasts = useRecords('fasts');
+  const healthDays = useRecords('healthDays');
+
+  return useMemo(() => {
+    const retentionStart = getRetentionStart(today);
+    const records = { ...entryLists, fasts: listEndedFasts(fasts), healthDays };
+    return listDates({ start, end }).map((date) => {
+      const serverDay = serverDays?.find((day) => day.date === date);
+      if (date < retentionStart) {
+        if (!hasFullHistory) return { ...buildEmptyDay(date), isLocked: true };
+        return serverDay ?? buildEmptyDay(date);
+      }
+      const day = { ...(serverDay ?? buildEmptyDay(date)), ...computeDayFigures(records, date) };
+      return serverDay && date < today ? day : { ...day, calorieTarget, waterTargetGlasses };
+    });
+  }, [
+    start,
+    end,
+    serverDays,
+    today,
+    hasFullHistory,
+    calorieTarget,
+    waterTargetGlasses,
+    entryLists,
+    fasts,
+    healthDays,
+  ]);
+}
