@@ -1,3 +1,4 @@
+export { cards } from './messages/cards';
 export { chat } from './messages/chat';
 export { common } from './messages/common';
 export { consent } from './messages/consent';
@@ -13,6 +14,7 @@ export { health } from './messages/health';
 export { legal } from './messages/legal';
 export { lock } from './messages/lock';
 export { media } from './messages/media';
+export { memories } from './messages/memories';
 export { missions } from './messages/missions';
 export { notifications } from './messages/notifications';
 export { onboarding } from './messages/onboarding';

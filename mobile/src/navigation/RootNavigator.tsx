@@ -11,6 +11,7 @@ import { FastingScreen } from '@/screens/fasting/FastingScreen';
 import { GoalsScreen } from '@/screens/goals/GoalsScreen';
 import { HealthScreen } from '@/screens/health/HealthScreen';
 import { LegalScreen } from '@/screens/legal/LegalScreen';
+import { MemoriesScreen } from '@/screens/memories/MemoriesScreen';
 import { MissionScreen } from '@/screens/mission/MissionScreen';
 import { NotificationSettingsScreen } from '@/screens/notificationSettings/NotificationSettingsScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
@@ -51,6 +52,7 @@ export function RootNavigator() {
           <Stack.Screen name="Health" component={HealthScreen} />
           <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
           <Stack.Screen name="ProfileDetails" component={ProfileDetailsScreen} />
+          <Stack.Screen name="Memories" component={MemoriesScreen} />
           <Stack.Screen name="DataExport" component={DataExportScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </Stack.Group>

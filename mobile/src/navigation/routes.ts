@@ -24,6 +24,7 @@ export type RootStackParams = {
   Health: undefined;
   NotificationSettings: undefined;
   ProfileDetails: undefined;
+  Memories: undefined;
   DataExport: undefined;
   DeleteAccount: undefined;
   Legal: { document: LegalDocumentName };

@@ -1,19 +1,32 @@
-import type { Collection, Schemas } from '@/api/types';
+import type { Schemas } from '@/api/types';
 import { isEntry } from '@/domain/entries';
 import { useRecord } from '@/hooks/useRecords';
 
+import { CycleDayCard } from './CycleDayCard';
 import { EntryCard } from './EntryCard';
+import { FastCard } from './FastCard';
+import { PromiseCard } from './PromiseCard';
 import { RejectedCard } from './RejectedCard';
 
-export function MessageCard({ card }: { card: Schemas['MessageCard'] }) {
-  if (card.error) return <RejectedCard collection={card.collection} failure={card.error} />;
-  return card.recordId ? (
-    <StoredRecordCard collection={card.collection} id={card.recordId} />
-  ) : null;
-}
+type Card = Schemas['MessageCard'];
 
 /** Shows the record as it is stored now, never as the message described it. */
-function StoredRecordCard({ collection, id }: { collection: Collection; id: string }) {
-  const tagged = { collection, record: useRecord(collection, id) };
-  return tagged.record && isEntry(tagged) ? <EntryCard entry={tagged} /> : null;
+export function MessageCard({ card }: { card: Card }) {
+  if (card.error) return <RejectedCard collection={card.collection} failure={card.error} />;
+  if (!card.recordId) return null;
+  switch (card.collection) {
+    case 'fasts':
+      return <FastCard card={card} id={card.recordId} />;
+    case 'cycleDays':
+      return <CycleDayCard card={card} id={card.recordId} />;
+    case 'promises':
+      return <PromiseCard card={card} id={card.recordId} />;
+    default:
+      return <StoredEntryCard card={card} id={card.recordId} />;
+  }
+}
+
+function StoredEntryCard({ card, id }: { card: Card; id: string }) {
+  const tagged = { collection: card.collection, record: useRecord(card.collection, id) };
+  return tagged.record && isEntry(tagged) ? <EntryCard card={card} entry={tagged} /> : null;
 }

@@ -20,7 +20,7 @@ export function RejectedCard({
   failure: Failure;
 }) {
   const { t } = useTranslation();
-  const { formatFailure, formatRangeError, weightUnit } = useFormat();
+  const { formatFailure, formatRangeError, distanceUnit, weightUnit } = useFormat();
   const openPaywall = useOpenPaywall();
   const rulesByField: Record<string, NumberFieldRule> = {
     kg: {
@@ -35,8 +35,22 @@ export function RejectedCard({
       label: t('entries.fields.duration'),
       unit: t('units.min'),
     },
+    distanceKm: {
+      ...convertRange(bounds.WorkoutWrite.distanceKm, distanceUnit),
+      label: t('entries.fields.distance'),
+      unit: t(`units.${distanceUnit.name}`),
+    },
+    sets: { ...bounds.WorkoutWrite.sets, label: t('entries.fields.sets') },
+    reps: { ...bounds.WorkoutWrite.reps, label: t('entries.fields.reps') },
+    kcalBurned: {
+      ...bounds.WorkoutWrite.kcalBurned,
+      label: t('entries.fields.kcal'),
+      unit: t('units.kcal'),
+    },
+    grams: { ...bounds.MealItem.grams, label: t('cards.portion'), unit: t('units.g') },
   };
   const rule = rulesByField[String(failure.parameters.field)];
+  const reason = failure.parameters.field === 'items' ? t('cards.whichItem') : formatFailure(failure);
   const isLocked = failure.code === 'tier_required';
   return (
     <View style={styles.card}>
@@ -44,7 +58,7 @@ export function RejectedCard({
         icon={isLocked ? 'lock-outline' : 'alert-circle-outline'}
         area={isLocked ? 'profile' : 'weight'}
         title={t('entries.notSaved', { type: t(`entries.types.${collection}`) })}
-        message={rule ? formatRangeError(rule) : formatFailure(failure)}
+        message={rule ? formatRangeError(rule) : reason}
       >
         {isLocked ? (
           <Button label={t('common.seePlans')} tone="profile" isCompact onPress={openPaywall} />

@@ -13,6 +13,13 @@ export function PrivacySection() {
   return (
     <Section title={t('settings.sections.privacy')}>
       <AiConsentRow />
+      <ListRow
+        icon="head-heart-outline"
+        area="coach"
+        title={t('memories.title')}
+        subtitle={t('memories.summary')}
+        onPress={() => navigation.navigate('Memories')}
+      />
       <AppLockRow />
       <ListRow
         icon="export-variant"

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+
+import type { RecordOf, Schemas } from '@/api/types';
+import { Button } from '@/components/Button';
+import { useWrites } from '@/hooks/useWrites';
+import type { WritableCollection } from '@/sync/writes';
+import type { Tone } from '@/theme/theme';
+
+import { getPreviousRecord, type CardState } from './cardState';
+
+export interface CardActionsProps<C extends WritableCollection> {
+  card: Schemas['MessageCard'];
+  collection: C;
+  record: RecordOf<C>;
+  onEdit(): void;
+}
+
+export function CardActions<C extends WritableCollection>(
+  props: CardActionsProps<C> & { state: CardState; tone: Tone },
+) {
+  const { card, collection, record, tone } = props;
+  const { t } = useTranslation();
+  const writes = useWrites();
+  const saveRecord = () => writes.saveRecord(collection, record);
+  const deleteRecord = () => writes.deleteRecord(collection, record);
+  const confirmDraft = () => writes.saveRecord(collection, { ...record, isDraft: false });
+
+  async function revertChange() {
+    if (await writes.saveRecord(collection, getPreviousRecord(card, record))) {
+      writes.offerUndo(t('cards.reverted'), saveRecord);
+    }
+  }
+
+  const textButton = { variant: 'text', tone } as const;
+  const editButton = <Button {...textButton} label={t('common.edit')} onPress={props.onEdit} />;
+  const revertButton = <Button {...textButton} label={t('cards.revert')} onPress={revertChange} />;
+
+  switch (props.state) {
+    case 'removed':
+      return <Button {...textButton} label={t('entries.restore')} onPress={saveRecord} />;
+    case 'deleteRequested':
+      return (
+        <>
+          <Button {...textButton} tone="textMuted" label={t('cards.keep')} onPress={saveRecord} />
+          <Button label={t('common.delete')} tone="danger" isCompact onPress={deleteRecord} />
+        </>
+      );
+    case 'draft':
+      return (
+        <>
+          {card.outcome === 'updated' ? (
+            revertButton
+          ) : (
+            <Button {...textButton} label={t('entries.dismiss')} onPress={deleteRecord} />
+          )}
+          {editButton}
+          <Button label={t('common.confirm')} tone={tone} isCompact onPress={confirmDraft} />
+        </>
+      );
+    case 'updated':
+      return (
+        <>
+          {editButton}
+          {revertButton}
+        </>
+      );
+    case 'saved':
+      return (
+        <>
+          {editButton}
+          <Button {...textButton} label={t('common.undo')} onPress={deleteRecord} />
+        </>
+      );
+  }
+}

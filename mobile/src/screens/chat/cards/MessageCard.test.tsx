@@ -1,0 +1,119 @@
+import { screen } from '@testing-library/react-native';
+
+import type { RecordOf, Schemas } from '@/api/types';
+import type { WritableCollection } from '@/sync/writes';
+import { InMemoryApi } from '@dev/fakes/inMemoryApi';
+import {
+  buildAccount,
+  buildMeal,
+  buildMessage,
+  buildPromise,
+  buildSyncColumns,
+  buildWater,
+  NOW,
+  TODAY,
+} from '@test/builders';
+import { pressControl, renderApp } from '@test/renderApp';
+
+function renderCard<C extends WritableCollection>(
+  collection: C,
+  record: RecordOf<C>,
+  overrides: Partial<Schemas['MessageCard']> = {},
+) {
+  const api = new InMemoryApi(buildAccount());
+  const card: Schemas['MessageCard'] = {
+    outcome: 'created',
+    collection,
+    recordId: record.id,
+    confidence: null,
+    previousValues: null,
+    error: null,
+    ...overrides,
+  };
+  api.storeRecord(collection, record);
+  api.storeRecord('messages', buildMessage({ cards: [card] }));
+  return renderApp(api);
+}
+
+function renderUpdatedWater() {
+  const water = buildWater({ glasses: 3 });
+  const previousValues = { ...water, glasses: 2 };
+  return renderCard('water', water, { outcome: 'updated', previousValues });
+}
+
+function renderDeletionRequest() {
+  const previousValues = { updatedAt: NOW };
+  return renderCard('water', buildWater(), { outcome: 'delete_requested', previousValues });
+}
+
+test('a meal card shows the portion and the nutrition source', async () => {
+  const meal = buildMeal();
+  const item = { ...meal, name: 'Bibimbap', foodId: 'bibimbap', grams: 450 };
+
+  await renderCard('meals', { ...meal, items: [{ ...item, nutritionSource: 'catalog' }] });
+
+  expect(screen.getByText('450 g · USDA data')).toBeOnTheScreen();
+});
+
+test('an updated card shows the previous value', async () => {
+  await renderUpdatedWater();
+
+  expect(screen.getByText('Was 2 glasses')).toBeOnTheScreen();
+});
+
+test('Revert stores the previous values', async () => {
+  const { api } = await renderUpdatedWater();
+
+  await pressControl('Revert');
+
+  expect(api.listRecords('water')).toMatchObject([{ glasses: 2 }]);
+  expect(screen.queryByRole('button', { name: 'Revert' })).not.toBeOnTheScreen();
+});
+
+test('Delete on a deletion request removes the entry', async () => {
+  await renderDeletionRequest();
+
+  await pressControl('Delete');
+
+  expect(screen.getByText('Removed')).toBeOnTheScreen();
+});
+
+test('Keep closes a deletion request and leaves the entry', async () => {
+  const { api } = await renderDeletionRequest();
+
+  await pressControl('Keep');
+
+  expect(screen.queryByText('Delete this?')).not.toBeOnTheScreen();
+  expect(api.listRecords('water')).toMatchObject([{ deletedAt: null }]);
+});
+
+test('Edit on a promise card opens its form', async () => {
+  await renderCard('promises', buildPromise({ title: 'Stretch' }));
+
+  await pressControl('Edit');
+
+  expect(screen.getByDisplayValue('Stretch')).toBeOnTheScreen();
+});
+
+test('Undo on a cycle card removes the day', async () => {
+  const day = { ...buildSyncColumns(), date: TODAY, note: null, isCycleExcluded: false };
+  await renderCard('cycleDays', { ...day, flow: 'light' });
+
+  await pressControl('Undo');
+
+  expect(screen.getByText('Removed')).toBeOnTheScreen();
+});
+
+test('an ended fast shows its length and result', async () => {
+  await renderCard('fasts', {
+    ...buildSyncColumns(),
+    plan: '16:8',
+    startAt: '2027-01-10T02:00:00.000Z',
+    endAt: NOW,
+    state: 'broken',
+    timezone: 'UTC',
+    localDate: TODAY,
+  });
+
+  expect(screen.getByText('10 h · Ended early')).toBeOnTheScreen();
+});

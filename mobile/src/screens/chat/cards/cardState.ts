@@ -1,0 +1,27 @@
+import { hashKey } from '@tanstack/react-query';
+
+import type { RecordOf, Schemas } from '@/api/types';
+import type { WritableCollection } from '@/sync/writes';
+
+export type CardState = 'saved' | 'updated' | 'draft' | 'deleteRequested' | 'removed';
+
+type Card = Schemas['MessageCard'];
+
+export function getCardState(card: Card, record: RecordOf<WritableCollection>): CardState {
+  if (record.deletedAt) return 'removed';
+  // Any later write, Keep included, answers the request.
+  if (card.outcome === 'delete_requested' && card.previousValues?.updatedAt === record.updatedAt) {
+    return 'deleteRequested';
+  }
+  if ('isDraft' in record && record.isDraft) return 'draft';
+  // `hashKey` serialises with sorted keys, which the stored JSON does not keep in order.
+  const isChanged =
+    card.outcome === 'updated' && hashKey([getPreviousRecord(card, record)]) !== hashKey([record]);
+  return isChanged ? 'updated' : 'saved';
+}
+
+/** Returns `record` with the values that it had before the card's message. */
+export function getPreviousRecord<R extends RecordOf<WritableCollection>>(card: Card, record: R): R {
+  const { updatedAt, revision } = record;
+  return { ...record, ...card.previousValues, updatedAt, revision };
+}

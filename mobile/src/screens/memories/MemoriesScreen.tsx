@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { StackScreen } from '@/components/screen/StackScreen';
+import { Section } from '@/components/Section';
+import { SyncNotice } from '@/components/sync/SyncNotice';
+import { Text } from '@/components/Text';
+import { useRecords } from '@/hooks/useRecords';
+
+import { MemoryRow } from './MemoryRow';
+import { NoMemories } from './NoMemories';
+
+export function MemoriesScreen() {
+  const { t } = useTranslation();
+  const memories = [...useRecords('memories')].sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+  return (
+    <StackScreen area="coach" title={t('memories.title')}>
+      <SyncNotice />
+      {memories.length === 0 ? (
+        <NoMemories />
+      ) : (
+        <>
+          <Text tone="textMuted">{t('memories.introduction')}</Text>
+          <Section>
+            {memories.map((memory) => (
+              <MemoryRow key={memory.id} memory={memory} />
+            ))}
+          </Section>
+        </>
+      )}
+    </StackScreen>
+  );
+}
