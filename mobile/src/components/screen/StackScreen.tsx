@@ -31,14 +31,6 @@ interface StackScreenProps {
 /** A pushed screen: a back button, content that scrolls, and an optional fixed footer. */
 export function StackScreen({ isScrollable = true, footer, children, ...props }: StackScreenProps) {
   const bottomInset = { paddingBottom: Math.max(useSafeAreaInsets().bottom, spacing.lg) };
-
-  /** A link that starts the app can open a screen with none below it. */
-  function leaveScreen(): void {
-    const rootRouteName = navigation.getState()?.routeNames[0];
-    if (navigation.canGoBack()) navigation.goBack();
-    else if (rootRouteName) navigation.dispatch(StackActions.replace(rootRouteName));
-  }
-
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <ScreenBackground area={props.area}>
@@ -64,6 +56,14 @@ export function StackScreen({ isScrollable = true, footer, children, ...props }:
 function DefaultHeader(props: Pick<StackScreenProps, 'title' | 'isModal' | 'headerAccessory'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+
+  /** A link that starts the app can open a screen with none below it. */
+  function leaveScreen(): void {
+    const rootRouteName = navigation.getState()?.routeNames[0];
+    if (navigation.canGoBack()) navigation.goBack();
+    else if (rootRouteName) navigation.dispatch(StackActions.replace(rootRouteName));
+  }
+
   return (
     <>
       <IconButton
