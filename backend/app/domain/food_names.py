@@ -18,6 +18,15 @@ _TOKEN = re.compile(r"[a-z0-9]+|[^\W_]")
 _FINAL_Y = re.compile("(?<=.[^aeiou])y$")
 _KATAKANA_TO_HIRAGANA = {code: code - 0x60 for code in range(ord("ァ"), ord("ヶ") + 1)}
 _KANA_VARIANTS = str.maketrans("ぁぃぅぇぉっゃゅょぢづ", "あいうえおつやゆよじず")
+_PHONETIC_REPLACEMENTS = [
+    (re.compile(r"([a-z])\1"), r"\1"),  # Double letter
+    (re.compile("e?cit[oa]$|it(?=[oa]$)"), ""),  # Spanish diminutive
+    (re.compile("c(?=[ei])|z"), "s"),
+    (re.compile("qu|c"), "k"),
+    (re.compile("v"), "b"),
+    (re.compile("gua"), "wa"),
+    (re.compile("(?<=.)う"), ""),  # Japanese long vowel
+]
 
 
 def tokenize_name(name: str) -> list[str]:
@@ -36,13 +45,20 @@ def build_name_key(name: str) -> str:
     return "".join(tokenize_name(name))
 
 
-def split_query_words(query: str) -> list[str]:
-    """Return the tokens of `query`, with each run of Korean or Japanese syllables as one word."""
+def join_syllables(tokens: list[str]) -> list[str]:
+    """Return `tokens` with each run of Korean or Japanese syllables as one word."""
     words: list[str] = []
-    for is_latin, group in groupby(tokenize_name(query), key=str.isascii):
-        tokens = list(group)
-        words += tokens if is_latin else ["".join(tokens)]
+    for is_latin, group in groupby(tokens, key=str.isascii):
+        run = list(group)
+        words += run if is_latin else ["".join(run)]
     return words
+
+
+def build_phonetic_key(key: str) -> str:
+    """Merge spellings that sound alike, such as "cerveza" and "servesa"."""
+    for pattern, replacement in _PHONETIC_REPLACEMENTS:
+        key = pattern.sub(replacement, key)
+    return key
 
 
 def _stem_word(word: str) -> str:

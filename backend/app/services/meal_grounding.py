@@ -95,11 +95,14 @@ def _rescale_correction(correction: MealItem, estimate: ItemEstimate) -> _Ground
 
 
 def _find_plausible_food(estimate: ItemEstimate, locale: Locale) -> Food | None:
+    """Prefer a food that both names match, then the user's own word, then the standard name."""
     if estimate.grams <= 0:
         return None
     catalog = load_food_catalog()
-    foods = catalog.list_strong_matches(estimate.standard_name, Locale.EN)
-    foods += catalog.list_strong_matches(estimate.name, locale)
+    display_matches = catalog.list_strong_matches(estimate.name, locale)
+    standard_matches = catalog.list_strong_matches(estimate.standard_name, Locale.EN)
+    common_matches = [food for food in display_matches if food in standard_matches]
+    foods = [*common_matches, *display_matches, *standard_matches]
     density = estimate.nutrition.kcal / estimate.grams * 100
     return next((food for food in foods if is_density_plausible(food.per_100g.kcal, density)), None)
 

@@ -1,16 +1,19 @@
 """Lookup and search over all foods."""
 
+import re
 from collections.abc import Iterable
 from heapq import nsmallest
 
 from app.data.foods.name_index import NameIndex
 from app.data.foods.prefix_index import PrefixIndex
-from app.domain.food_names import build_name_key, split_query_words, tokenize_name
+from app.domain.food_names import build_name_key, join_syllables, tokenize_name
 from app.domain.foods import Food
 from app.domain.preferences import Locale
 
 # Words that a name can gain or lose and still mean the same food.
 NEUTRAL_TOKENS = frozenset(tokenize_name("cooked raw plain steamed sliced small medium large"))
+ACCOMPANIMENT = re.compile(r" (with|in|on) .*", re.IGNORECASE)
+MAX_QUERY_TOKEN_COUNT = 16
 
 
 class FoodCatalog:
@@ -38,22 +41,31 @@ class FoodCatalog:
 
     def search_foods(self, query: str, locale: Locale, limit: int) -> list[Food]:
         """Return named foods, then USDA foods. Approximate matches apply only if there are none."""
-        words = split_query_words(query)
-        if not words:
+        tokens = _tokenize_query(query)
+        if not tokens:
             return []
-        key = build_name_key(query)
-        foods = self._name_index.match_exactly(key, locale)
+        words = join_syllables(tokens)
+        keys = (build_name_key(query), build_name_key(query.replace(" ", "")), "".join(tokens))
+        foods = [food for key in keys for food in self._name_index.match_exactly(key, locale)]
         foods += self._name_index.match_partially(words, locale)
+        foods = foods or self.list_strong_matches(query, locale)
         if len(set(foods)) < limit:
             foods += self._search_usda_foods(words, limit)
         if not foods:
-            foods += self._name_index.match_misspelled(key, locale)
-            foods += self._name_index.match_contained(tokenize_name(query), locale)
+            main_tokens = _tokenize_query(ACCOMPANIMENT.sub("", query))
+            foods += self._name_index.match_misspelled("".join(tokens), locale)
+            foods += self._name_index.match_contained(main_tokens, locale)
         return list(dict.fromkeys(foods))[:limit]
 
     def _search_usda_foods(self, words: list[str], limit: int) -> list[Food]:
         indexes = self._usda_index.match_terms(words) or self._usda_index.match_prefixes(words)
         return [self.usda_foods[index] for index in nsmallest(limit, indexes)]
+
+
+def _tokenize_query(query: str) -> list[str]:
+    """Return the tokens of `query` without quantities, such as the 2 of "2 eggs"."""
+    tokens = [token for token in tokenize_name(query) if not token[0].isdigit()]
+    return tokens[:MAX_QUERY_TOKEN_COUNT]
 
 
 def _rank_usda_food(food: Food) -> tuple[bool, int]:

@@ -9,7 +9,7 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from app.data.foods.prefix_index import PrefixIndex
-from app.domain.food_names import tokenize_name
+from app.domain.food_names import build_phonetic_key, tokenize_name
 from app.domain.foods import Food
 from app.domain.preferences import Locale
 
@@ -39,8 +39,11 @@ class NameIndex:
                     self._names.append(name)
                     self._names_by_key[name.key].append(name)
                     documents.append(_list_terms(tokens))
-        self._keys = list(self._names_by_key)
         self._prefix_index = PrefixIndex(documents)
+        self._phonetic_keys_by_length: dict[int, dict[int, str]] = defaultdict(dict)
+        for index, name in enumerate(self._names):
+            phonetic_key = build_phonetic_key(name.key)
+            self._phonetic_keys_by_length[len(phonetic_key)][index] = phonetic_key
 
     def match_exactly(self, key: str, locale: Locale) -> list[Food]:
         names = self._names_by_key.get(key, [])
@@ -48,31 +51,48 @@ class NameIndex:
 
     def match_partially(self, words: list[str], locale: Locale) -> list[Food]:
         """Return the foods with a name in which each of `words` begins at some token."""
+        matches = self._prefix_index.match_prefixes(words)
         whole_word_matches = self._prefix_index.match_terms(words)
 
         def get_rank(index: int) -> tuple[int, ...]:
             name = self._names[index]
             is_leading = name.key.startswith(words[0])
-            is_whole = index in whole_word_matches
-            return name.locale != locale, not is_whole, name.is_alias, not is_leading, index
+            return index not in whole_word_matches, not is_leading, name.is_alias, index
 
-        indexes = sorted(self._prefix_index.match_prefixes(words), key=get_rank)
-        return [self._names[index].food for index in indexes]
+        local_matches = [index for index in matches if self._names[index].locale == locale]
+        return [self._names[index].food for index in sorted(local_matches or matches, key=get_rank)]
 
     def match_misspelled(self, key: str, locale: Locale) -> list[Food]:
-        max_distance = min(len(key) // CHARACTERS_PER_TYPO, MAX_TYPO_COUNT)
-        matches = process.extract(key, self._keys, scorer=OSA.distance, score_cutoff=max_distance)
-        distances = {matched_key: distance for matched_key, distance, _ in matches}
-        names = [name for matched_key in distances for name in self._names_by_key[matched_key]]
-        names.sort(key=lambda name: (distances[name.key], name.locale != locale))
-        return [name.food for name in names]
+        """At equal edit distance the longer name wins, since omissions are the commonest typo."""
+        phonetic_key = build_phonetic_key(key)
+        length = len(phonetic_key)
+        max_distance = min(length // CHARACTERS_PER_TYPO, MAX_TYPO_COUNT)
+        matches = [
+            (distance, self._names[index].locale != locale, -len(matched_key), index)
+            for candidate_length in range(length - max_distance, length + max_distance + 1)
+            for matched_key, distance, index in process.extract(
+                phonetic_key,
+                self._phonetic_keys_by_length.get(candidate_length, {}),
+                scorer=OSA.distance,
+                score_cutoff=max_distance,
+            )
+        ]
+        return [self._names[index].food for *_, index in sorted(matches)]
 
     def match_contained(self, tokens: list[str], locale: Locale) -> list[Food]:
-        """Return the foods named by a run of `tokens`, longest name first."""
-        spans = combinations(range(len(tokens) + 1), 2)
-        keys = ("".join(tokens[start:end]) for start, end in spans)
-        known_keys = sorted(filter(self._names_by_key.get, keys), key=len, reverse=True)
-        return [food for key in known_keys for food in self.match_exactly(key, locale)]
+        """Return the foods named by a run of `tokens`, starting with the phrase's head noun.
+
+        Spanish puts the head noun first, and the other languages last. A lone syllable is often
+        part of another word, so it ranks last.
+        """
+        matches = []
+        for start, end in combinations(range(len(tokens) + 1), 2):
+            key = "".join(tokens[start:end])
+            if key in self._names_by_key:
+                is_syllable = end - start == 1 and not key.isascii()
+                head_distance = start if locale == Locale.ES else len(tokens) - end
+                matches.append((is_syllable, head_distance, start - end, key))
+        return [food for *_, key in sorted(matches) for food in self.match_exactly(key, locale)]
 
 
 def _list_terms(tokens: list[str]) -> list[str]:

@@ -18,11 +18,17 @@ class PrefixIndex:
 
     def match_terms(self, terms: Iterable[str]) -> set[int]:
         """Return the documents that contain all of `terms`, which must not be empty."""
-        return set.intersection(*(set(self._postings.get(term, ())) for term in terms))
+        shortest, *others = sorted((self._postings.get(term, []) for term in terms), key=len)
+        return set(shortest).intersection(*others) if shortest else set()
 
     def match_prefixes(self, prefixes: Iterable[str]) -> set[int]:
         """Return the documents that have a term for each of `prefixes`, which must not be empty."""
-        return set.intersection(*(self._match_prefix(prefix) for prefix in set(prefixes)))
+        longest, *others = sorted(set(prefixes), key=len, reverse=True)
+        matches = self._match_prefix(longest)
+        for prefix in others:
+            if matches:
+                matches &= self._match_prefix(prefix)
+        return matches
 
     def _match_prefix(self, prefix: str) -> set[int]:
         start = bisect_left(self._terms, prefix)

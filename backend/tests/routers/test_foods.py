@@ -1,0 +1,36 @@
+async def test_food_has_nutrition_per_100_grams_and_portions(client):
+    foods = await client.get_json("/foods", query="egg")
+
+    assert foods[0] == {
+        "id": "egg",
+        "name": "Egg",
+        "kcalPer100g": 155,
+        "proteinPer100g": 12.58,
+        "carbsPer100g": 1.12,
+        "fatPer100g": 10.61,
+        "sugarPer100g": 1.12,
+        "fiberPer100g": 0,
+        "portions": [{"label": "1 piece", "grams": 50}],
+    }
+
+
+async def test_names_follow_the_account_locale(create_client):
+    client = await create_client(locale="ko")
+
+    food = (await client.get_json("/foods", query="bibimbap"))[0]
+
+    assert (food["name"], food["portions"][0]["label"]) == ("비빔밥", "1그릇")
+
+
+async def test_locale_parameter_overrides_the_account_locale(client):
+    assert (await client.get_json("/foods", query="egg", locale="es"))[0]["name"] == "Huevo"
+
+
+async def test_oversized_query_is_refused(client):
+    response = await client.get("/foods", params={"query": "a" * 201})
+
+    assert response.json()["code"] == "validation_failed"
+
+
+async def test_search_requires_a_session(anonymous_client):
+    assert (await anonymous_client.get("/foods?query=egg")).status_code == 401
