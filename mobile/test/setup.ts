@@ -1,3 +1,6 @@
+import { notifyManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
+
 import { NOW } from './builders';
 
 // Libraries with native code, replaced by the mocks that they ship.
@@ -15,5 +18,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// A query can settle during a press, which is outside `act`, where React does not flush the update.
+notifyManager.setNotifyFunction(act);
 
 beforeEach(() => jest.setSystemTime(Date.parse(NOW)));
