@@ -18,6 +18,7 @@ module.exports = {
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES.join('|')}|`),
   ),
-  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  // TZDate must load before the fake timers: a subclass of their Date ignores its time zone.
+  setupFiles: ['@date-fns/tz', 'react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
 };
