@@ -23,7 +23,7 @@ export function NoPromises() {
   }
   if (!hasSynced) return <Skeleton height={sizes.ring.lg} />;
   return (
-    <Card style={{ padding: 0 }}>
+    <Card>
       <EmptyState
         {...RECORD_APPEARANCES.promises}
         title={t('promises.empty.title')}

@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import type { LocalDate } from '@/domain/dates';
 import { isPromiseDone, type DailyPromise } from '@/domain/promises';
 import { usePromiseChecks } from '@/hooks/usePromiseChecks';
-import { useTheme } from '@/theme/theme';
-import { durations, radius, sizes, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
-import { Icon } from '../Icon';
-import { Column } from '../Stack';
+import { CheckCircle } from '../CheckCircle';
 import { Touchable } from '../Touchable';
 
 interface PromiseCheckboxProps {
@@ -21,13 +18,9 @@ interface PromiseCheckboxProps {
 
 export function PromiseCheckbox({ promise, date, hasMission }: PromiseCheckboxProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const { checks, completePromise, uncheckPromise } = usePromiseChecks();
   const isDone = isPromiseDone(promise.id, checks, date);
-  const markStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: withTiming(isDone ? 1 : 0, { duration: durations.fast }) }],
-  }));
 
   function toggleCheck(): void {
     if (isDone) void uncheckPromise(promise, date);
@@ -44,23 +37,9 @@ export function PromiseCheckbox({ promise, date, hasMission }: PromiseCheckboxPr
       onPress={toggleCheck}
       style={styles.target}
     >
-      <Column style={[styles.circle, styles.outline, { borderColor: colors.textMuted }]} />
-      <Animated.View style={[styles.circle, { backgroundColor: colors.area.goal }, markStyle]}>
-        <Icon name="check" size="sm" tone="onAccent" />
-      </Animated.View>
+      <CheckCircle isChecked={isDone} area="goal" />
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  target: { alignItems: 'center', marginLeft: -spacing.sm },
-  circle: {
-    position: 'absolute',
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: sizes.icon.lg,
-    height: sizes.icon.lg,
-    borderRadius: radius.pill,
-  },
-  outline: { borderWidth: sizes.border },
-});
+const styles = StyleSheet.create({ target: { alignItems: 'center', marginLeft: -spacing.sm } });

@@ -10,6 +10,7 @@ import { useRecordSyncState } from '@/hooks/useSyncStatus';
 import { spacing } from '@/theme/tokens';
 
 import { Badge } from '../Badge';
+import { joinDetails } from '../entries/useEntrySummary';
 import { Icon } from '../Icon';
 import { Row } from '../Stack';
 import { Text } from '../Text';
@@ -59,7 +60,7 @@ export function PromiseRow({ promise, today, showsDays }: PromiseRowProps) {
             tone="textMuted"
           />
           <Text variant="caption" tone="textMuted" style={styles.fill}>
-            {details.filter(Boolean).join(' · ')}
+            {joinDetails(details)}
           </Text>
         </Row>
       </Touchable>

@@ -6,6 +6,8 @@ import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 
+import { joinDetails } from '../entries/useEntrySummary';
+
 const WORKDAYS = [1, 2, 3, 4, 5];
 const WEEKEND_DAYS = [6, 7];
 
@@ -29,6 +31,6 @@ export function usePromiseSummary() {
 
   return {
     describeSchedule: (promise: PromiseFields) =>
-      `${formatWallTime(promise.time)} · ${describeDays(promise)}`,
+      joinDetails([formatWallTime(promise.time), describeDays(promise)]),
   };
 }

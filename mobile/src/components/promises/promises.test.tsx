@@ -1,0 +1,154 @@
+import { screen } from '@testing-library/react-native';
+
+import { InMemoryApi } from '@dev/fakes/inMemoryApi';
+import { buildAccount, buildPromise, buildPromiseCheck, TODAY } from '@test/builders';
+import { createTestServices } from '@test/createTestServices';
+import { setSwitch } from '@test/openSettings';
+import { createPromiseApi, listDeliveredKinds } from '@test/promises';
+import { advanceTime, fillField, pressControl, renderApp } from '@test/renderApp';
+
+async function openHabits(api = createPromiseApi(), services = createTestServices(api)) {
+  await renderApp(api, services);
+  await pressControl(/Habits$/, 'tab');
+  return { api, push: services.push };
+}
+
+async function startNewPromise() {
+  await pressControl('Quick add');
+  await pressControl(/Promise$/);
+  await fillField('I promise to', 'Read');
+}
+
+test('a new promise is saved with the selected weekdays and scheduled', async () => {
+  const { api, push } = await openHabits();
+  await startNewPromise();
+
+  await pressControl('Saturday', 'checkbox');
+  await pressControl('Sunday', 'checkbox');
+  await pressControl('Save');
+
+  expect(api.listRecords('promises')).toMatchObject([
+    { title: 'Read', time: '13:00', repeatDays: [1, 2, 3, 4, 5], startDate: TODAY },
+  ]);
+  expect(push.listPending()).toHaveLength(5);
+});
+
+test('a streak longer than the local history advances offline', async () => {
+  const promise = buildPromise();
+  const api = createPromiseApi(promise);
+  api.storeRecord('promiseChecks', buildPromiseCheck(promise, { date: '2027-01-09', streak: 99 }));
+  await openHabits(api);
+  api.isReachable = false;
+
+  await pressControl('Stretch', 'checkbox');
+
+  expect(screen.getByLabelText('100 days in a row')).toBeOnTheScreen();
+});
+
+test("unchecking a promise restores today's alarm", async () => {
+  const { push } = await openHabits(createPromiseApi(buildPromise()));
+
+  await pressControl('Stretch', 'checkbox');
+  await pressControl('Stretch', 'checkbox');
+
+  expect(push.listPending()).toMatchObject([{ trigger: { type: 'daily' } }]);
+});
+
+test('pausing a promise cancels its alarm', async () => {
+  const { push } = await openHabits(createPromiseApi(buildPromise()));
+  await pressControl(/Stretch/);
+
+  await setSwitch('Pause', true);
+  await pressControl('Save');
+
+  expect(push.listPending()).toEqual([]);
+});
+
+test('a deleted promise can be restored with its alarm', async () => {
+  const { push } = await openHabits(createPromiseApi(buildPromise()));
+  await pressControl(/Stretch/);
+  await pressControl('Delete');
+  expect(push.listPending()).toEqual([]);
+
+  await pressControl('Undo');
+
+  expect(push.listPending()).toHaveLength(1);
+});
+
+test('a one-time promise in the past is refused', async () => {
+  await openHabits(createPromiseApi(buildPromise({ time: '07:00' })));
+  await pressControl(/Stretch/);
+
+  await pressControl('Once', 'radio');
+  await pressControl('Save');
+
+  expect(screen.getByText('That time has passed. Pick a later one.')).toBeOnTheScreen();
+});
+
+test('an alarm that would not fit is refused', async () => {
+  const promises = Array.from({ length: 7 }, () =>
+    buildPromise({ repeatDays: [1, 2, 3, 4, 5, 6] }),
+  );
+  await openHabits(createPromiseApi(...promises));
+  await startNewPromise();
+
+  await pressControl('Save');
+
+  expect(screen.getByText(/can't hold any more alarms/)).toBeOnTheScreen();
+});
+
+test('on Basic the locked mission saves the input before opening the Paywall', async () => {
+  const { api } = await openHabits(new InMemoryApi(buildAccount()));
+  await startNewPromise();
+
+  await pressControl(/Mission/);
+
+  expect(api.listRecords('promises')).toMatchObject([{ title: 'Read', mission: 'none' }]);
+  expect(screen.queryByRole('tab', { name: /Habits$/ })).toBeNull();
+});
+
+test('an edit after a downgrade keeps the stored mission', async () => {
+  const api = new InMemoryApi(buildAccount());
+  api.storeRecord('promises', buildPromise({ mission: 'math' }));
+  await openHabits(api);
+  await pressControl(/Stretch/);
+
+  await fillField('I promise to', 'Stretch slowly');
+  await pressControl('Save');
+
+  expect(api.listRecords('promises')).toMatchObject([{ title: 'Stretch slowly', mission: 'math' }]);
+});
+
+test('with notifications denied, help replaces the alarm switch', async () => {
+  const api = createPromiseApi();
+  const services = createTestServices(api);
+  services.push.permission.status = 'denied';
+  await openHabits(api, services);
+
+  await startNewPromise();
+
+  expect(screen.queryByRole('switch', { name: 'Alarm' })).toBeNull();
+  expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+});
+
+test('the first alarm leads to the exact-alarm setting where it is missing', async () => {
+  const { push } = await openHabits();
+  push.hasExactAlarms = false;
+  await startNewPromise();
+
+  await pressControl('Save');
+  await advanceTime(400);
+  await pressControl('Open Settings');
+
+  expect(push.hasExactAlarms).toBe(true);
+});
+
+test('the test alarm rings after five seconds', async () => {
+  const { push } = await openHabits();
+  await startNewPromise();
+
+  await pressControl('Test alarm');
+  await advanceTime(5500);
+
+  expect(listDeliveredKinds(push)).toEqual(['test_alarm']);
+});
