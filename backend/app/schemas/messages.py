@@ -17,7 +17,10 @@ class MessageCard(Schema):
     record_id: UUID | None = None
     confidence: float | None = None
     previous_values: dict[str, Any] | None = None
-    """For `updated`: the record's JSON fields before the change. Writing them back reverts it."""
+    """For `updated`: the record's JSON fields before the change. Writing them back reverts it.
+
+    For `delete_requested`: the record's `updatedAt` when the deletion was requested.
+    """
     error: ErrorRead | None = None
 
 

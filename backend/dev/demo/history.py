@@ -12,6 +12,7 @@ from dev.demo.entries import seed_entries
 from dev.demo.fasts import seed_fasts
 from dev.demo.goals import seed_goals
 from dev.demo.health_days import seed_health_days
+from dev.demo.memories import seed_memories
 from dev.demo.promises import seed_promises
 from dev.demo.timeline import HISTORY_DAYS
 
@@ -22,6 +23,7 @@ SEEDERS: list[Callable[[UserContext], Awaitable[None]]] = [
     seed_cycle,
     seed_goals,
     seed_promises,
+    seed_memories,
     seed_chat,
 ]
 

@@ -53,13 +53,7 @@ async def apply_answer(scope: AnswerScope, answer: ChatAnswer) -> AppliedAnswer:
             await _apply_write(applied, recent.collection, write)
     for index in dict.fromkeys(answer.deletions):
         if recent := await _reload_recent_record(scope, applied, index):
-            applied.cards.append(
-                MessageCard(
-                    outcome=CardOutcome.DELETE_REQUESTED,
-                    collection=recent.collection,
-                    record_id=recent.record.id,
-                )
-            )
+            applied.cards.append(_build_deletion_card(recent))
     for entry in answer.entries:
         confidence = entry.confidence if isinstance(entry, EntryAnswer) else None
         collection = COLLECTIONS_BY_KIND[entry.kind]
@@ -124,6 +118,18 @@ async def _apply_write(
             confidence=confidence,
             previous_values=previous.model_dump(mode="json", by_alias=True) if previous else None,
         )
+    )
+
+
+def _build_deletion_card(recent: RecentRecord) -> MessageCard:
+    """The app asks for confirmation until the record's version differs from this one."""
+    return MessageCard(
+        outcome=CardOutcome.DELETE_REQUESTED,
+        collection=recent.collection,
+        record_id=recent.record.id,
+        previous_values=recent.record.model_dump(
+            mode="json", by_alias=True, include={"updated_at"}
+        ),
     )
 
 

@@ -4,6 +4,7 @@ from app.ai.chat_answer import MAX_CHIP_COUNT, ChatAnswer
 from app.domain.messages import CardOutcome, ChipAction
 from app.domain.records import Collection
 from app.locales import chat as replies
+from app.models.entries import MealEntry
 from app.services.chat.cards import AppliedAnswer
 from app.services.chat.snapshot import ChatSnapshot
 
@@ -34,14 +35,17 @@ def choose_actions(
     actions = [
         action for action in dict.fromkeys(answer.actions) if action not in CODE_CHOSEN_ACTIONS
     ]
-    is_meal_during_fast = (
-        snapshot.active_fast is not None
-        and _has_card(applied, Collection.MEALS, CardOutcome.CREATED)
-        and not _has_card(applied, Collection.FASTS, CardOutcome.UPDATED)
-    )
-    if is_meal_during_fast:
+    if _has_meal_during_fast(snapshot, applied):
         actions.insert(0, ChipAction.END_FAST)
     return actions[:MAX_CHIP_COUNT]
+
+
+def _has_meal_during_fast(snapshot: ChatSnapshot, applied: AppliedAnswer) -> bool:
+    fast = snapshot.active_fast
+    if fast is None or _has_card(applied, Collection.FASTS, CardOutcome.UPDATED):
+        return False
+    meals = (record for record in applied.records if isinstance(record, MealEntry))
+    return any(meal.eaten_at >= fast.start_at for meal in meals)
 
 
 def _has_card(applied: AppliedAnswer, collection: Collection, outcome: CardOutcome) -> bool:

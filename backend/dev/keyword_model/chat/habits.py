@@ -94,4 +94,5 @@ def _read_title(request: Passage) -> str:
     title, removed_count = request.remove_spans(spans), 1
     while removed_count:
         title, removed_count = get_cue("title_filler").subn("", title)
-    return title[:1].upper() + title[1:]
+    noun_suffix = "기" if title and request.has_cue("quoted_verb") else ""
+    return title[:1].upper() + title[1:] + noun_suffix

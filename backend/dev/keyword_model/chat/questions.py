@@ -13,8 +13,8 @@ from dev.keyword_model.parsing.clauses import Mood
 from dev.keyword_model.parsing.message import ParsedMessage
 from dev.keyword_model.parsing.terms import Topic
 
-PLANT_BASED_IDEAS = ("lentil soup", "vegetable soup", "hummus", "tofu", "gazpacho")
-OTHER_IDEAS = ("salmon", "chicken salad", "bibimbap", "omelet")
+PLANT_BASED_IDEAS = ("vegetable stir-fry", "pasta with tomato sauce", "avocado toast")
+OTHER_IDEAS = ("grilled chicken salad", "bibimbap", "chicken fajitas", "poke bowl")
 MAX_LISTED_COUNT = 5
 
 

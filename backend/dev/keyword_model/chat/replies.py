@@ -17,7 +17,7 @@ PHRASES_BY_MOOD = {
     Mood.OTHER_PERSON: "other_person",
     Mood.NEGATED: "negation",
 }
-SMALL_TALK_CUES = ("low_mood", "greeting", "thanks")
+SMALL_TALK_CUES = ("low_mood", "sleep", "past_fast", "greeting", "thanks")
 SUGGESTIONS_BY_CUE = {
     "about_ideas": "ask_ideas",
     "about_week": "ask_week",
@@ -35,7 +35,7 @@ def comment_on_entries(
     if all(isinstance(entry, EntryAnswer) and entry.days_ago for entry in entries):
         return phrases.format_phrase("past_day")
     kinds = list(dict.fromkeys(entry.kind for entry in entries))[:2]
-    todays_entries = [
+    todays_entries: list[EntryAnswer] = [
         item for item in entries if isinstance(item, EntryAnswer) and not item.days_ago
     ]
     return phrases.join_sentences(

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 
+from app.data.activities import Activity, find_activity
 from app.domain.preferences import Locale
 from dev.keyword_model.parsing.clauses import Clause, Mood, split_clauses
 from dev.keyword_model.parsing.passage import Passage
@@ -43,7 +44,16 @@ def parse_message(text: str, default_language: Locale, today_weekday: int) -> Pa
             sentence_clauses = split_clauses(sentence, language)
             clauses += sentence_clauses
             statements += split_statements(sentence_clauses, today_weekday)
-    return ParsedMessage(language, sentences, promise_requests, clauses, _merge_details(statements))
+    statements = _merge_details(statements)
+    for statement in statements:
+        statement.subject = statement.subject or _find_implied_activity(statement)
+    return ParsedMessage(language, sentences, promise_requests, clauses, statements)
+
+
+def _find_implied_activity(statement: Statement) -> Activity | None:
+    if statement.find_quantity("steps"):
+        return find_activity("walking")
+    return find_activity("running") if statement.passage.has_cue("race_distance") else None
 
 
 def _is_promise_request(sentence: Passage) -> bool:

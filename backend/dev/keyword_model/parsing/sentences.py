@@ -10,7 +10,7 @@ from dev.keyword_model.parsing.quantities import find_quantities
 from dev.keyword_model.parsing.terms import find_terms
 from dev.keyword_model.parsing.times import find_clock_times, find_days
 
-_SENTENCE_BOUNDARY = re.compile(r"(?<=[!?。\n])|(?<=\.)\s")
+_SENTENCE_BOUNDARY = re.compile(r"(?<=[!?。\n])|(?<=\.)\s|\b(?:and|y) (?=remind me|recu[eé]rdame)")
 _DOTTED_MERIDIEM = re.compile(r"(?<![a-z])([ap])\. ?m\.", re.IGNORECASE)
 
 

@@ -2,23 +2,18 @@ import pytest
 
 from tests.fakes.answers import (
     build_answer,
+    build_item_answer,
+    build_meal_answer,
+    build_period_answer,
+    build_promise_answer,
     build_water_answer,
     build_weight_answer,
     build_workout_answer,
 )
 
 
-@pytest.fixture
-def send_entries(client, language_model):
-    async def send_entries(*entries, **request_fields):
-        language_model.queue_answers(build_answer(*entries, reply="Saved it all!"))
-        return (await client.send_chat(**request_fields)).raise_for_status().json()["records"]
-
-    return send_entries
-
-
-async def test_one_message_saves_several_entries(client, send_entries):
-    await send_entries(build_water_answer(2), build_workout_answer(minutes=30))
+async def test_one_message_saves_several_entries(client, send_answer):
+    await send_answer(build_water_answer(2), build_workout_answer(minutes=30))
 
     day = await client.get_json("/entries", date="2027-01-10")
 
@@ -26,8 +21,8 @@ async def test_one_message_saves_several_entries(client, send_entries):
     assert [entry["kcalBurned"] for entry in day["workouts"]] == [280]
 
 
-async def test_invalid_entry_is_rejected_while_the_others_save(send_entries):
-    records = await send_entries(build_weight_answer(400), build_water_answer())
+async def test_invalid_entry_is_rejected_while_the_others_save(send_answer):
+    records = await send_answer(build_weight_answer(400), build_water_answer())
 
     rejected_card, saved_card = records["messages"][1]["cards"]
 
@@ -35,29 +30,29 @@ async def test_invalid_entry_is_rejected_while_the_others_save(send_entries):
     assert saved_card["recordId"] == records["water"][0]["id"]
 
 
-async def test_reply_does_not_claim_a_rejected_save(send_entries):
-    records = await send_entries(build_weight_answer(400))
+async def test_reply_does_not_claim_a_rejected_save(send_answer):
+    records = await send_answer(build_weight_answer(400), reply="Saved it all!")
 
     assert records["messages"][1]["text"].startswith("I couldn't save that.")
 
 
 @pytest.mark.parametrize(("confidence", "expected"), [(0.59, True), (0.6, False)])
-async def test_entry_below_the_confidence_threshold_is_a_draft(send_entries, confidence, expected):
-    records = await send_entries(build_water_answer(confidence=confidence))
+async def test_entry_below_the_confidence_threshold_is_a_draft(send_answer, confidence, expected):
+    records = await send_answer(build_water_answer(confidence=confidence))
 
     assert records["water"][0]["isDraft"] is expected
 
 
-async def test_weight_far_from_the_last_one_is_a_draft(client, send_entries):
+async def test_weight_far_from_the_last_one_is_a_draft(client, send_answer):
     await client.put_entry("weights", kg=65)
 
-    records = await send_entries(build_weight_answer(70.1, confidence=1))
+    records = await send_answer(build_weight_answer(70.1, confidence=1))
 
     assert records["weights"][0]["isDraft"] is True
 
 
-async def test_pounds_are_stored_as_unrounded_kilograms(send_entries):
-    records = await send_entries(build_weight_answer(233, unit="lb"))
+async def test_pounds_are_stored_as_unrounded_kilograms(send_answer):
+    records = await send_answer(build_weight_answer(233, unit="lb"))
 
     assert records["weights"][0]["kg"] == pytest.approx(105.68702221)
 
@@ -65,23 +60,74 @@ async def test_pounds_are_stored_as_unrounded_kilograms(send_entries):
 @pytest.mark.parametrize(
     ("amount", "unit", "expected"), [(1, "l", 4), (50, "ml", 1), (16, "fl_oz", 2)]
 )
-async def test_volume_becomes_the_nearest_glass_count(send_entries, amount, unit, expected):
-    records = await send_entries(build_water_answer(amount, unit=unit))
+async def test_volume_becomes_the_nearest_glass_count(send_answer, amount, unit, expected):
+    records = await send_answer(build_water_answer(amount, unit=unit))
 
     assert records["water"][0]["glasses"] == expected
 
 
-async def test_yesterday_is_resolved_from_when_the_message_was_written(send_entries):
-    records = await send_entries(
-        build_water_answer(days_ago=1, time="19:00"),
-        sentAt="2027-01-09T08:00:00+09:00",
-        timezone="Asia/Seoul",
-    )
+async def test_yesterday_is_resolved_from_when_the_message_was_written(client, language_model):
+    language_model.queue_answers(build_answer(build_water_answer(days_ago=1, time="19:00")))
 
-    assert records["water"][0]["at"] == "2027-01-08T10:00:00.000Z"
+    response = await client.send_chat(sentAt="2027-01-09T08:00:00+09:00", timezone="Asia/Seoul")
+
+    assert response.json()["records"]["water"][0]["at"] == "2027-01-08T10:00:00.000Z"
 
 
-async def test_entry_for_tomorrow_is_rejected(send_entries):
-    records = await send_entries(build_workout_answer(days_ago=-1))
+async def test_entry_for_tomorrow_is_rejected(send_answer):
+    records = await send_answer(build_workout_answer(days_ago=-1))
 
     assert records["messages"][1]["cards"][0]["error"]["code"] == "date_in_future"
+
+
+async def test_rejection_reply_is_in_the_language_of_the_message(send_answer):
+    records = await send_answer(build_weight_answer(400), language="ko")
+
+    assert records["messages"][1]["text"].startswith("저장하지 못했어요.")
+
+
+async def test_time_later_today_is_replaced_by_the_time_of_the_message(send_answer):
+    records = await send_answer(build_water_answer(time="19:00"))
+
+    assert records["water"][0]["at"] == "2027-01-10T12:00:00.000Z"
+
+
+async def test_evening_time_reported_after_midnight_is_on_the_day_before(send_answer, clock):
+    clock.set_time("2027-01-11T00:30:00Z")
+
+    records = await send_answer(build_water_answer(time="21:00"))
+
+    assert records["water"][0]["at"] == "2027-01-10T21:00:00.000Z"
+
+
+async def test_rejected_field_has_its_json_name(send_answer):
+    records = await send_answer(build_workout_answer(minutes=5000))
+
+    assert records["messages"][1]["cards"][0]["error"]["parameters"] == {"field": "durationMin"}
+
+
+@pytest.mark.parametrize(
+    "entry",
+    [
+        build_water_answer(1e308, unit="l"),
+        build_water_answer(-2),
+        build_water_answer(days_ago=10**30),
+        build_water_answer(days_ago=700_000),
+        build_water_answer(time="25:99"),
+        build_workout_answer(minutes=-30),
+        build_workout_answer(distance=1.7e308, distance_unit="mi"),
+        build_workout_answer(reps=10**30),
+        build_workout_answer(name="Juggling", standard_name="juggling", met=900),
+        build_meal_answer(items=[]),
+        build_meal_answer(build_item_answer(kcal=1e308, grams=1e-300)),
+        build_meal_answer(build_item_answer(kcal=1e-320, stated_energy=9, stated_unit="kcal")),
+        build_meal_answer(build_item_answer(grams=-1)),
+        build_period_answer(days_ago=10**30),
+        build_promise_answer(repeat_days=[9]),
+        build_promise_answer(days_ahead=10**30),
+    ],
+)
+async def test_absurd_value_rejects_only_its_own_entry(send_answer, entry):
+    records = await send_answer(entry, build_weight_answer())
+
+    assert [card["outcome"] for card in records["messages"][1]["cards"]] == ["rejected", "created"]

@@ -9,7 +9,12 @@ const FACT = 'Allergic to peanuts';
 async function openMemories() {
   const api = new InMemoryApi(buildAccount());
   const sourceMessageId = buildMessage().id;
-  api.storeRecord('memories', { ...buildSyncColumns(), fact: FACT, createdAt: NOW, sourceMessageId });
+  api.storeRecord('memories', {
+    ...buildSyncColumns(),
+    fact: FACT,
+    createdAt: NOW,
+    sourceMessageId,
+  });
   const app = await renderApp(api);
   await pressControl('Profile', 'tab');
   await pressControl('Settings');
@@ -36,13 +41,13 @@ test('deleting the last fact shows the empty state', async () => {
 });
 
 test('a fact deleted offline is deleted on the server after reconnecting', async () => {
-  const { api, services } = await openMemories();
-  services.connectivity.setOnline(false);
+  const { api } = await openMemories();
+  api.isReachable = false;
   await pressControl(`Delete: ${FACT}`);
   await pressControl('Forget');
   expect(api.listRecords('memories')).toHaveLength(1);
 
-  services.connectivity.setOnline(true);
+  api.isReachable = true;
   await advanceTime(5000);
 
   expect(api.listRecords('memories')).toEqual([]);

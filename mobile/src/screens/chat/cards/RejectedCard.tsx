@@ -47,10 +47,11 @@ export function RejectedCard({
       label: t('entries.fields.kcal'),
       unit: t('units.kcal'),
     },
-    grams: { ...bounds.MealItem.grams, label: t('cards.portion'), unit: t('units.g') },
+    grams: { ...bounds['MealItem-Input'].grams, label: t('cards.portion'), unit: t('units.g') },
   };
   const rule = rulesByField[String(failure.parameters.field)];
-  const reason = failure.parameters.field === 'items' ? t('cards.whichItem') : formatFailure(failure);
+  const reason =
+    failure.parameters.field === 'items' ? t('cards.whichItem') : formatFailure(failure);
   const isLocked = failure.code === 'tier_required';
   return (
     <View style={styles.card}>

@@ -21,7 +21,10 @@ export function getCardState(card: Card, record: RecordOf<WritableCollection>): 
 }
 
 /** Returns `record` with the values that it had before the card's message. */
-export function getPreviousRecord<R extends RecordOf<WritableCollection>>(card: Card, record: R): R {
+export function getPreviousRecord<R extends RecordOf<WritableCollection>>(
+  card: Card,
+  record: R,
+): R {
   const { updatedAt, revision } = record;
   return { ...record, ...card.previousValues, updatedAt, revision };
 }

@@ -1,0 +1,121 @@
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from app.ai.chat_answer import ChatAnswer
+from app.ai.chat_context import ChatContext, EntryContext, ItemContext, TodayContext, WeekContext
+from app.ai.chat_prompt import build_chat_prompt
+from app.domain.preferences import Locale
+from app.integrations.language_model import CompletionRequest, PromptMessage
+from dev.keyword_model.chat.answer import build_chat_answer
+from dev.keyword_model.data import load_table
+from dev.keyword_model.parsing.quantities import Quantity
+from dev.keyword_model.parsing.sentences import parse_passage
+from dev.keyword_model.parsing.times import ClockTime
+from eval.cases import load_cases
+
+CASE_WORDS = sorted({word for case in load_cases() for word in " ".join(case.messages).split()})
+RECENT_ENTRIES = [
+    EntryContext(index=0, collection="meals", summary="lunch", items=[ItemContext(name="Egg")]),
+    EntryContext(index=1, collection="workouts", summary="Running, 30 min"),
+]
+
+
+def send_text(text, jpeg_image=None, **context_fields):
+    defaults = {
+        "local_time": "Sunday 2027-01-10 18:00",
+        "locale": "en",
+        "units": "metric",
+        "may_recommend": True,
+        "today": TodayContext(kcal_target=2000, glasses_target=8, kcal_in=1200),
+        "week": WeekContext(logged_days=5, average_kcal_in=1750),
+        "recent_entries": RECENT_ENTRIES,
+    }
+    context = ChatContext(**defaults | context_fields)
+    prompt = build_chat_prompt(context, [], PromptMessage("user", text, jpeg_image))
+    return build_chat_answer(CompletionRequest(prompt, "ChatAnswer", {}))
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("1,5 l", Quantity(1.5, "l")),
+        ("1,200 kcal", Quantity(1200, "kcal")),
+        ("two hundred grams", Quantity(200, "g")),
+        ("half an hour", Quantity(30, "min")),
+        ("treinta y cinco minutos", Quantity(35, "min")),
+        ("삼십 분", Quantity(30, "min")),
+        ("四十五分", Quantity(45, "min")),
+    ],
+)
+def test_amount_is_read_from_digits_or_words(text, expected):
+    assert parse_passage(text).list_values(Quantity) == [expected]
+
+
+@pytest.mark.parametrize(
+    "text", ["at 7:30 pm", "a las 7 y media de la tarde", "저녁 7시 반", "19時30分"]
+)
+def test_time_of_day_is_read_in_each_language(text):
+    assert parse_passage(text).list_values(ClockTime) == [ClockTime("19:30")]
+
+
+@pytest.mark.parametrize("language", Locale)
+@pytest.mark.parametrize(
+    ("chip", "expected_figure"), [("ask_week", "750"), ("ask_today", "200"), ("ask_ideas", "800")]
+)
+def test_suggestion_is_answered_from_the_context_in_its_language(language, chip, expected_figure):
+    [text] = load_table("phrases")[chip][language]
+
+    answer = send_text(text)
+
+    assert (answer.language, answer.entries) == (language, [])
+    assert expected_figure in answer.reply
+
+
+def test_ideas_are_general_without_the_recommendations_feature():
+    assert "Pro Max" in send_text("Ideas for dinner", may_recommend=False).reply
+
+
+def test_plan_offers_a_promise():
+    assert send_text("I'll run tomorrow").actions == ["open_promise_form"]
+
+
+def test_promise_title_leaves_out_the_schedule():
+    [promise] = send_text("Remind me to go for a walk on Mondays and Fridays at 7 am").entries
+
+    assert (promise.title, promise.repeat_days) == ("Go for a walk", [1, 5])
+
+
+def test_deletion_finds_the_named_entry():
+    assert send_text("delete the run").deletions == [1]
+
+
+def test_unreadable_message_says_so():
+    assert send_text("qwerty").reply.startswith("I didn't understand")
+
+
+def test_unknown_food_is_named_in_the_reply():
+    assert "“zorblat”" in send_text("eggs and zorblat").reply
+
+
+def test_photo_without_a_caption_gives_a_labelled_sample():
+    answer = send_text("", jpeg_image=b"jpeg")
+
+    assert answer.entries[0].items[0].name == "Sample meal"
+    assert "real language model" in answer.reply
+
+
+def test_photo_with_a_caption_gives_the_named_food():
+    assert send_text("a banana", jpeg_image=b"jpeg").entries[0].items[0].name == "Banana"
+
+
+def test_every_phrase_has_all_languages():
+    assert [key for key, texts in load_table("phrases").items() if set(texts) != set(Locale)] == []
+
+
+@settings(derandomize=True, deadline=None, max_examples=300)
+@given(st.lists(st.sampled_from(CASE_WORDS) | st.text("019.,:/-'§İ\n", max_size=4), max_size=12))
+def test_any_mix_of_words_gives_a_valid_answer(words):
+    answer = send_text(" ".join(words))
+
+    assert ChatAnswer.model_validate_json(answer.model_dump_json()) == answer

@@ -1,0 +1,29 @@
+import json
+
+import pytest
+
+from app.ai.chat_prompt import CHAT_INSTRUCTIONS
+from tests.fakes.answers import build_answer
+
+
+@pytest.fixture
+def send_answer(client, language_model):
+    """Return a function that sends a message, has it answered as given, and returns the records."""
+
+    async def send_answer(*entries, text="Hello", **answer_fields):
+        language_model.queue_answers(build_answer(*entries, **answer_fields))
+        return (await client.send_chat(text)).raise_for_status().json()["records"]
+
+    return send_answer
+
+
+@pytest.fixture
+def read_next_context(client, language_model):
+    """Return a function that sends a message and returns the context that the model received."""
+
+    async def read_next_context():
+        await client.send_chat()
+        system_message = language_model.requests[-1].messages[0]
+        return json.loads(system_message.text.removeprefix(CHAT_INSTRUCTIONS))
+
+    return read_next_context

@@ -1,0 +1,105 @@
+import pytest
+
+from tests.fakes.answers import (
+    build_answer,
+    build_fast_answer,
+    build_meal_answer,
+    build_period_answer,
+    build_promise_answer,
+)
+
+
+@pytest.fixture
+async def client(create_client):
+    return await create_client(tier="promax")
+
+
+def get_error_code(records):
+    return records["messages"][1]["cards"][0]["error"]["code"]
+
+
+async def test_fast_starts_with_the_plan_of_the_profile(client, send_answer):
+    await client.patch("/profile", json={"fastingPlan": "14:10"})
+
+    [fast] = (await send_answer(build_fast_answer()))["fasts"]
+
+    assert (fast["plan"], fast["state"]) == ("14:10", "active")
+
+
+@pytest.mark.parametrize(("is_accepted", "expected"), [(False, True), (True, False)])
+async def test_fast_has_the_safety_note_until_it_is_accepted(
+    client, send_answer, is_accepted, expected
+):
+    await client.patch("/profile", json={"fastingNoteAccepted": is_accepted})
+
+    records = await send_answer(build_fast_answer())
+
+    assert ("Ask a doctor" in records["messages"][1]["text"]) is expected
+
+
+async def test_ending_a_fast_updates_the_active_one(send_answer, clock):
+    [started_fast] = (await send_answer(build_fast_answer()))["fasts"]
+    clock.advance_time(hours=16)
+
+    [fast] = (await send_answer(build_fast_answer("fast_end")))["fasts"]
+
+    assert (fast["id"], fast["state"]) == (started_fast["id"], "completed")
+
+
+async def test_ending_without_an_active_fast_is_rejected(send_answer):
+    assert get_error_code(await send_answer(build_fast_answer("fast_end"))) == "fast_not_active"
+
+
+async def test_second_fast_is_rejected(send_answer):
+    await send_answer(build_fast_answer())
+
+    assert get_error_code(await send_answer(build_fast_answer(time="08:00"))) == "fast_overlaps"
+
+
+async def test_meal_during_a_fast_offers_to_end_it(send_answer):
+    await send_answer(build_fast_answer(time="08:00"))
+
+    records = await send_answer(build_meal_answer())
+
+    assert records["messages"][1]["actions"] == ["end_fast"]
+
+
+async def test_meal_from_before_the_fast_does_not_offer_to_end_it(send_answer):
+    await send_answer(build_fast_answer())
+
+    records = await send_answer(build_meal_answer(days_ago=1))
+
+    assert records["messages"][1]["actions"] == []
+
+
+@pytest.mark.parametrize("entry", [build_fast_answer(), build_promise_answer(mission="math")])
+async def test_pro_max_record_is_rejected_on_basic(create_client, language_model, entry):
+    basic_client = await create_client(tier="basic")
+    language_model.queue_answers(build_answer(entry))
+
+    response = await basic_client.send_chat()
+
+    assert get_error_code(response.json()["records"]) == "tier_required"
+
+
+async def test_promise_for_tomorrow_starts_on_that_date(send_answer):
+    [promise] = (await send_answer(build_promise_answer(time="7:30", days_ahead=1)))["promises"]
+
+    assert (promise["time"], promise["startDate"]) == ("07:30", "2027-01-11")
+
+
+async def test_second_flow_for_a_date_replaces_the_first(client, send_answer):
+    await send_answer(build_period_answer(flow="light"))
+
+    await send_answer(build_period_answer(flow="heavy"))
+
+    assert [day["flow"] for day in await client.list_records("cycleDays")] == ["heavy"]
+
+
+async def test_undone_period_day_can_be_logged_again(client, send_answer):
+    [day] = (await send_answer(build_period_answer()))["cycleDays"]
+    await client.delete(f"/entries/cycle-days/{day['id']}")
+
+    await send_answer(build_period_answer())
+
+    assert len(await client.list_records("cycleDays")) == 1

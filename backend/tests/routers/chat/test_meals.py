@@ -1,0 +1,45 @@
+import pytest
+
+from tests.fakes.answers import build_item_answer, build_meal_answer
+
+
+async def test_meal_totals_are_the_sum_of_its_items(send_answer):
+    items = [build_item_answer("Starter", kcal=120.4), build_item_answer("Main", kcal=300.4)]
+
+    [meal] = (await send_answer(build_meal_answer(*items)))["meals"]
+
+    assert (meal["description"], meal["kcal"], meal["sugarG"]) == ("Starter, Main", 421, 8)
+
+
+async def test_catalog_food_has_the_same_kcal_whatever_the_estimate(send_answer):
+    estimates = [build_item_answer("Banana", kcal=kcal) for kcal in (80, 110)]
+
+    records = await send_answer(*map(build_meal_answer, estimates))
+
+    assert [meal["kcal"] for meal in records["meals"]] == [89, 89]
+
+
+@pytest.mark.parametrize(
+    ("grams", "stated_energy", "stated_unit", "expected_kcal"),
+    [
+        (100, 150, "kcal", 150),
+        (40, 500, "kj", 120),
+        (30, 450, "kcal_per_100g", 135),
+        (75, 351, "kcal_per_100g", 263),
+        (50, 1000, "kj_per_100g", 120),
+    ],
+)
+async def test_stated_energy_is_converted_by_code(
+    send_answer, grams, stated_energy, stated_unit, expected_kcal
+):
+    item = build_item_answer(grams=grams, stated_energy=stated_energy, stated_unit=stated_unit)
+
+    [meal] = (await send_answer(build_meal_answer(item)))["meals"]
+
+    assert (meal["kcal"], meal["items"][0]["nutritionSource"]) == (expected_kcal, "stated")
+
+
+async def test_dinner_of_yesterday_gets_the_usual_dinner_time(send_answer):
+    records = await send_answer(build_meal_answer(meal_type="dinner", days_ago=1))
+
+    assert records["meals"][0]["eatenAt"] == "2027-01-09T19:00:00.000Z"

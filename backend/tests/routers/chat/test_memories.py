@@ -1,0 +1,76 @@
+import pytest
+
+from app.domain.memories import MAX_FACT_LENGTH, MAX_MEMORY_COUNT
+from tests.fakes.answers import build_fact
+
+
+async def list_facts(client):
+    return [memory["fact"] for memory in await client.list_records("memories")]
+
+
+async def delete_only_memory(client):
+    [memory] = await client.list_records("memories")
+    return (await client.delete(f"/memories/{memory['id']}")).json()
+
+
+async def test_fact_is_in_a_later_request(send_answer, read_next_context):
+    await send_answer(facts=[build_fact("Allergic to peanuts")])
+
+    assert (await read_next_context())["memories"] == {"0": "Allergic to peanuts"}
+
+
+async def test_deleted_fact_is_in_no_part_of_a_later_request(client, send_answer, language_model):
+    await send_answer(text="I can't eat peanuts", facts=[build_fact("Allergic to peanuts")])
+    await send_answer(reply="That has no peanuts in it.")
+    await delete_only_memory(client)
+
+    await client.send_chat()
+
+    assert "peanuts" not in str(language_model.requests[-1].messages)
+
+
+async def test_deletion_erases_the_stored_text(client, send_answer):
+    await send_answer(facts=[build_fact("Allergic to peanuts")])
+
+    assert (await delete_only_memory(client))["fact"] == ""
+
+
+async def test_another_user_cannot_delete_a_fact(client, create_client, send_answer):
+    await send_answer(facts=[build_fact("Vegetarian")])
+    [memory] = await client.list_records("memories")
+
+    response = await (await create_client()).delete(f"/memories/{memory['id']}")
+
+    assert response.status_code == 404
+
+
+async def test_repeated_fact_is_stored_once(client, send_answer):
+    await send_answer(facts=[build_fact("Likes kimchi")])
+
+    await send_answer(facts=[build_fact("likes  Kimchi.")])
+
+    assert await list_facts(client) == ["Likes kimchi"]
+
+
+async def test_newer_fact_replaces_the_one_it_contradicts(client, send_answer):
+    await send_answer(facts=[build_fact("Vegetarian")])
+
+    await send_answer(facts=[build_fact("Eats fish again", replaces_index=0)])
+
+    assert await list_facts(client) == ["Eats fish again"]
+
+
+async def test_oldest_fact_is_evicted_at_the_limit(client, send_answer):
+    facts = [f"Fact {index}" for index in range(MAX_MEMORY_COUNT + 1)]
+
+    for start in range(0, len(facts), 3):
+        await send_answer(facts=[build_fact(fact) for fact in facts[start : start + 3]])
+
+    assert set(await list_facts(client)) == set(facts[1:])
+
+
+@pytest.mark.parametrize("fact", ["", "x" * (MAX_FACT_LENGTH + 1)])
+async def test_empty_or_overlong_fact_is_skipped(client, send_answer, fact):
+    await send_answer(facts=[build_fact(fact)])
+
+    assert await list_facts(client) == []
