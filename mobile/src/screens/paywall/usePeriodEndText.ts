@@ -11,7 +11,7 @@ export function usePeriodEndText(): string | undefined {
   const { expiresAt, trialActive } = useAccount((account) => account.entitlement);
   const timezone = useAccount((account) => account.timezone);
   if (expiresAt === null) return undefined;
-  const endDate = getLocalDate(new Date(expiresAt), timezone);
+  const endDate = getLocalDate(expiresAt, timezone);
   const date = formatDate(endDate, { month: 'long', day: 'numeric' });
   return t(trialActive ? 'paywall.trialUntil' : 'paywall.activeUntil', { date });
 }

@@ -1,0 +1,154 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { STORE_TIMEOUT_MS } from '@dev/fakes/billing';
+import { buildErrorResponse } from '@dev/fakes/inMemoryApi';
+import { createBillingApi } from '@test/billingApi';
+import { buildAccount } from '@test/builders';
+import { createTestServices } from '@test/createTestServices';
+import { advanceTime, pressControl, renderApp } from '@test/renderApp';
+
+const START_TRIAL = 'Start 3-day free trial';
+
+async function openPaywall(api = createBillingApi(), services = createTestServices(api)) {
+  await renderApp(api, services);
+  await pressControl(/left today/);
+  return { api, billing: services.billing };
+}
+
+test("compares the server's tiers at the store's prices", async () => {
+  await openPaywall();
+
+  const [proMax, pro, basic] = screen.getAllByRole('radio');
+  expect(proMax).toHaveTextContent(/Pro Max.*3 days free.*\$9\.99.*200 AI messages/);
+  expect(pro).toHaveTextContent(/Pro.*60 AI messages.*\$4\.99/);
+  expect(basic).toHaveTextContent(/Basic.*Your plan.*15 AI messages/);
+});
+
+test('offers no trial to a store account that has had one', async () => {
+  const api = createBillingApi();
+  const services = createTestServices(api);
+  await services.billing.purchaseTier('pro', api.account.id);
+  await services.billing.finishPurchase();
+  services.clock.setTime('2027-02-01T12:00:00.000Z');
+
+  await openPaywall(api, services);
+
+  expect(screen.getByRole('button', { name: 'Subscribe to Pro Max' })).toBeOnTheScreen();
+  expect(screen.queryByText('3 days free')).toBeNull();
+});
+
+test('confirms a started trial with its end date', async () => {
+  await openPaywall();
+
+  await pressControl(START_TRIAL);
+
+  expect(screen.getByText("You're on Pro Max")).toBeOnTheScreen();
+  expect(screen.getByText('Free trial until January 13')).toBeOnTheScreen();
+});
+
+test.each([
+  ['cancel', "Purchase cancelled. You weren't charged."],
+  ['refuse', 'The store declined the purchase'],
+  ['pending', 'Waiting for the store'],
+  ['timeout', "The store didn't answer"],
+] as const)('explains the store behavior %s', async (behavior, expectedText) => {
+  const { billing } = await openPaywall();
+  billing.behavior = behavior;
+
+  await pressControl(START_TRIAL);
+  await advanceTime(STORE_TIMEOUT_MS);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('shows the tier once a pending purchase is approved', async () => {
+  const { billing } = await openPaywall();
+  billing.behavior = 'pending';
+  await pressControl(START_TRIAL);
+
+  await act(() => billing.chargeNextPeriod());
+  await advanceTime(100);
+
+  expect(screen.getByText("You're on Pro Max")).toBeOnTheScreen();
+});
+
+test('does not offer a second purchase while the first awaits delivery', async () => {
+  const { api } = await openPaywall();
+  api.isReachable = false;
+
+  await pressControl(START_TRIAL);
+
+  expect(screen.getByText('Your purchase is safe')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: START_TRIAL })).toBeNull();
+});
+
+test.each([
+  ['purchase_invalid', "The purchase wasn't confirmed"],
+  ['purchase_owned_by_other_account', 'Bought for another account'],
+] as const)("explains the server's refusal %s", async (code, expectedText) => {
+  const { api } = await openPaywall();
+  api.setRoute('POST /billing/purchases', () => buildErrorResponse(400, code));
+
+  await pressControl(START_TRIAL);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('says that a downgrade starts with the next period', async () => {
+  await openPaywall();
+  await pressControl(START_TRIAL);
+
+  await pressControl(/60 AI messages/, 'radio');
+  await pressControl('Switch to Pro');
+
+  expect(screen.getByText('The new plan starts when your current period ends.')).toBeOnTheScreen();
+});
+
+test('warns before adding to a subscription of another store account', async () => {
+  const account = buildAccount();
+  account.entitlement.tier = 'pro';
+  await openPaywall(createBillingApi(account));
+
+  await pressControl(START_TRIAL);
+
+  expect(screen.getByText('You already subscribe elsewhere')).toBeOnTheScreen();
+});
+
+test('loads the prices on retry after a store timeout', async () => {
+  const api = createBillingApi();
+  const services = createTestServices(api);
+  services.billing.behavior = 'timeout';
+  await openPaywall(api, services);
+  await advanceTime(STORE_TIMEOUT_MS);
+  services.billing.behavior = 'grant';
+
+  await pressControl('Try again');
+
+  expect(screen.getByText('$9.99')).toBeOnTheScreen();
+});
+
+test("restores the store account's subscription", async () => {
+  const { api, billing } = await openPaywall();
+  await billing.purchaseTier('promax', api.account.id);
+
+  await pressControl('Restore');
+
+  expect(screen.getByText('Pro Max is restored.')).toBeOnTheScreen();
+});
+
+test('says when there is nothing to restore', async () => {
+  await openPaywall();
+
+  await pressControl('Restore');
+
+  expect(screen.getByText('This store account has no active subscription.')).toBeOnTheScreen();
+});
+
+test('closes when the user continues with Basic', async () => {
+  await openPaywall();
+
+  await pressControl(/Basic/, 'radio');
+  await pressControl('Continue with Basic');
+
+  expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull();
+});
