@@ -12,14 +12,17 @@ import { useFormat } from '@/hooks/useFormat';
 import { closeSheet } from '@/stores/overlays';
 
 import { Button } from '../Button';
+import { GOAL_APPEARANCES } from './goalAppearances';
 import { FormTextField } from '../fields/FormTextField';
 import { Stepper } from '../fields/Stepper';
 import { IconButton } from '../IconButton';
 import { SheetTitle } from '../overlays/SheetTitle';
-import { GOAL_APPEARANCES } from './goalAppearances';
 
 /** A manual goal's target is one check-in a day, and its form has no target field. */
 const MANUAL_RANGE = { minimum: 1, maximum: 1, step: 1, displayUnitSize: 1 };
+const TARGET_PLACEHOLDER = '{target}';
+/** Includes one decimal or group separator, as in 7.5 or 7,000. */
+const LAST_NUMBER = /\d+([.,'’\s]\d+)?(?=\D*$)/;
 
 interface GoalProposalFormProps {
   proposal: GoalProposal;
@@ -93,11 +96,11 @@ function useProposalForm(proposal: GoalProposal, onSubmit: (proposal: GoalPropos
   function changeTarget(text: string): void {
     field.onChange(text);
     const parsed = parseNumber(text, rule);
-    const [prefix = '', suffix = ''] = proposal.titleTemplate?.split('{target}') ?? [];
-    const title = getValues('title');
-    if (parsed.status !== 'valid' || !title.startsWith(prefix) || !title.endsWith(suffix)) return;
+    const { titleTemplate } = proposal;
+    const typedTemplate = getValues('title').replace(LAST_NUMBER, TARGET_PLACEHOLDER);
+    if (parsed.status !== 'valid' || typedTemplate !== titleTemplate) return;
     const amount = rule.isInteger ? formatNumber(parsed.value) : formatInputNumber(parsed.value, 2);
-    setValue('title', prefix + amount + suffix);
+    setValue('title', titleTemplate.replace(TARGET_PLACEHOLDER, amount));
   }
 
   return {

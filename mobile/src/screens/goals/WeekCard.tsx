@@ -30,10 +30,12 @@ export function WeekCard({ week }: { week: OpenWeek }) {
     <Card area="goal">
       <Row gap="lg">
         <ProgressRing progress={dayNumber / GOAL_DAY_COUNT} area="goal" size="md">
-          <Column align="center" accessible aria-label={t('goals.dayCounter', { day: dayNumber })}>
-            <Text variant="metric">{dayNumber}</Text>
+          <Column align="center" accessible>
+            <Text variant="heading" maxFontSizeMultiplier={1.3}>
+              {t('goals.dayCounter', { day: dayNumber })}
+            </Text>
             <Text variant="caption" tone="textMuted" maxFontSizeMultiplier={1.3}>
-              {t('goals.dayCounterUnit')}
+              {t('goals.dayCounterTotal')}
             </Text>
           </Column>
         </ProgressRing>

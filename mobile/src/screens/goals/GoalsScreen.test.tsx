@@ -1,0 +1,166 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Account } from '@/api/types';
+import type { Goal } from '@/domain/goals';
+import { buildErrorResponse, InMemoryApi } from '@dev/fakes/inMemoryApi';
+import { buildAccount, buildMessage, TODAY } from '@test/builders';
+import { buildGoal, buildReachedProgress, GOAL_PROPOSALS } from '@test/goalBuilders';
+import { advanceTime, pressControl, renderApp } from '@test/renderApp';
+
+const DUE_GOAL = buildGoal({ startDate: '2027-01-04' });
+const CLOSED_GOAL: Goal = { ...DUE_GOAL, state: 'closed', metDays: [1, 2, 5], revision: 100 };
+const SPENT_AI_USAGE = { date: TODAY, limit: 15, remaining: 0 };
+
+function createApi(goal: Goal, account: Partial<Account> = {}): InMemoryApi {
+  const api = new InMemoryApi(buildAccount(account));
+  api.storeRecord('goals', goal);
+  api.setRoute('GET /goals/proposals', () => GOAL_PROPOSALS);
+  api.setRoute('POST /goal-sets/{id}/close', () => [CLOSED_GOAL]);
+  api.setRoute('POST /goal-sets/{id}/recap', () => ({
+    records: {
+      goals: [CLOSED_GOAL],
+      messages: [buildMessage({ text: 'A good week.', actions: ['pick_next_goals'] })],
+    },
+    aiUsage: SPENT_AI_USAGE,
+  }));
+  return api;
+}
+
+async function openGoals(api: InMemoryApi) {
+  const app = await renderApp(api);
+  await pressControl('Habits', 'tab');
+  await pressControl(/^7-day goal/);
+  return app;
+}
+
+test('the start date counts as day 1', async () => {
+  await openGoals(createApi(buildGoal({ startDate: '2027-01-06' })));
+
+  expect(screen.getByText('Day 5')).toBeOnTheScreen();
+});
+
+test('a target that the entries reached needs no check-in', async () => {
+  const goal = buildGoal();
+  const api = createApi(goal);
+  api.setRoute('GET /goals/progress', () => buildReachedProgress(goal));
+
+  await openGoals(api);
+
+  expect(screen.getByRole('button', { name: 'Done for today' })).toBeOnTheScreen();
+});
+
+test('a reached target can be overridden', async () => {
+  const goal = buildGoal();
+  const api = createApi(goal);
+  api.setRoute('GET /goals/progress', () => buildReachedProgress(goal));
+  await openGoals(api);
+
+  await pressControl('Done for today');
+
+  expect(api.listRecords('goalCheckIns')).toMatchObject([{ date: TODAY, met: false }]);
+});
+
+test('an offline check-in shows at once', async () => {
+  const { api } = await openGoals(createApi(buildGoal()));
+  api.isReachable = false;
+
+  await pressControl('Check in for today');
+
+  expect(screen.getByText('1 of 7 days')).toBeOnTheScreen();
+});
+
+test('undoing a check-in leaves no override behind', async () => {
+  const { api } = await openGoals(createApi(buildGoal()));
+  await pressControl('Check in for today');
+
+  await pressControl('Done for today');
+
+  expect(api.listRecords('goalCheckIns')).toEqual([]);
+});
+
+test('an earlier day can be backfilled', async () => {
+  const { api } = await openGoals(createApi(buildGoal({ startDate: '2027-01-06' })));
+
+  await pressControl('Edit days');
+  await pressControl('Yesterday', 'checkbox');
+
+  expect(api.listRecords('goalCheckIns')).toMatchObject([{ date: '2027-01-09', met: true }]);
+});
+
+test('a met goal is celebrated once', async () => {
+  const { services } = await openGoals(createApi(buildGoal()));
+  const playSuccess = jest.spyOn(services.haptics, 'playSuccess');
+
+  await pressControl('Check in for today');
+  await pressControl('Done for today');
+  await pressControl('Check in for today');
+  await pressControl('Back');
+
+  expect(playSuccess).toHaveBeenCalledTimes(1);
+});
+
+test('a reminder is a daily promise that belongs to the goal', async () => {
+  const goal = buildGoal();
+  const { api } = await openGoals(createApi(goal));
+
+  await pressControl('Remind me');
+  await pressControl('Save');
+
+  expect(api.listRecords('promises')).toMatchObject([
+    { goalId: goal.id, title: goal.title, repeatDays: [1, 2, 3, 4, 5, 6, 7] },
+  ]);
+});
+
+test('starting over deletes the open goals', async () => {
+  const { api } = await openGoals(createApi(buildGoal()));
+
+  await pressControl('Start over with other goals');
+  await pressControl('Start over');
+
+  expect(api.listRecords('goals')).toEqual([]);
+});
+
+test('a recap that takes the last AI use still leads to the next goals', async () => {
+  await openGoals(createApi(DUE_GOAL));
+
+  await pressControl('Recap with Haru');
+  await screen.findByText('A good week.');
+  await pressControl('Pick next 7 days');
+
+  expect(screen.getByText('Your next 7 days')).toBeOnTheScreen();
+});
+
+test('consent reaches the server before the recap is requested', async () => {
+  const { api } = await openGoals(createApi(DUE_GOAL, { hasAiConsent: false }));
+
+  await pressControl('Recap with Haru');
+  await pressControl('Agree and continue');
+  await advanceTime(100);
+
+  const routeNames = api.requests.flatMap(({ url }) => url.match(/consent$|recap$/) ?? []);
+  expect(routeNames).toEqual(['consent', 'recap']);
+});
+
+test('the week can be closed at the AI limit', async () => {
+  await openGoals(createApi(DUE_GOAL, { aiUsage: SPENT_AI_USAGE }));
+
+  await pressControl('Close the week without AI');
+
+  expect(screen.getByText('Your next 7 days')).toBeOnTheScreen();
+});
+
+test('a model outage names the alternative to the recap', async () => {
+  const api = createApi(DUE_GOAL);
+  api.setRoute('POST /goal-sets/{id}/recap', () => buildErrorResponse(503, 'model_unavailable'));
+  await openGoals(api);
+
+  await pressControl('Recap with Haru');
+
+  expect(screen.getByText(/close the week without it/)).toBeOnTheScreen();
+});
+
+test('a closed goal is listed with its result', async () => {
+  await openGoals(createApi(CLOSED_GOAL));
+
+  expect(screen.getByText('3 of 7 days')).toBeOnTheScreen();
+});

@@ -1,0 +1,88 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { InMemoryApi } from '@dev/fakes/inMemoryApi';
+import { buildAccount, TODAY } from '@test/builders';
+import { GOAL_PROPOSALS } from '@test/goalBuilders';
+import { advanceTime, fillField, pressControl, renderApp } from '@test/renderApp';
+
+async function openProposals(isReachable = true) {
+  const api = new InMemoryApi(buildAccount());
+  api.setRoute('GET /goals/proposals', () => GOAL_PROPOSALS);
+  await renderApp(api);
+  await pressControl('Habits', 'tab');
+  api.isReachable = isReachable;
+  await pressControl('Pick next 7 days');
+  return api;
+}
+
+test('a double tap on Accept stores one set', async () => {
+  const api = await openProposals();
+  const acceptButton = screen.getByRole('button', { name: 'Accept' });
+
+  fireEvent.press(acceptButton);
+  fireEvent.press(acceptButton);
+  await advanceTime(400);
+
+  expect(api.listRecords('goals')).toMatchObject([
+    { metric: 'water_glasses', startDate: TODAY },
+    { metric: 'sleep_minutes', startDate: TODAY },
+  ]);
+});
+
+test('a target typed in hours updates the title and is stored in minutes', async () => {
+  const api = await openProposals();
+  await pressControl('Edit Sleep 7 hours a night');
+
+  await fillField('Daily target', '7,5');
+  await pressControl('Save');
+  await pressControl('Accept');
+
+  expect(api.listRecords('goals')[1]).toMatchObject({
+    title: 'Sleep 7.5 hours a night',
+    target: 450,
+  });
+});
+
+test.each(['Finish my bottle', 'Drink 8 big glasses a day'])(
+  'the reworded title "%s" stays when the target changes',
+  async (title) => {
+    await openProposals();
+    await pressControl('Edit Drink 8 glasses a day');
+    await fillField('Name', title);
+
+    await pressControl('Increase Daily target');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue(title);
+  },
+);
+
+test('a goal that the user writes is stored as manual', async () => {
+  const api = await openProposals();
+  await pressControl('Add a goal');
+  await pressControl(/Write my own/);
+
+  await fillField('Name', 'Call my sister');
+  await pressControl('Save');
+  await pressControl('Accept');
+
+  expect(api.listRecords('goals')[2]).toMatchObject({ title: 'Call my sister', metric: 'manual' });
+});
+
+test('the last goal of a set cannot be removed', async () => {
+  await openProposals();
+  await pressControl('Edit Drink 8 glasses a day');
+  await pressControl('Delete');
+
+  await pressControl('Edit Sleep 7 hours a night');
+
+  expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+});
+
+test('proposals that failed to load can be requested again', async () => {
+  const api = await openProposals(false);
+
+  api.isReachable = true;
+  await pressControl('Try again');
+
+  expect(screen.getByText('Drink 8 glasses a day')).toBeOnTheScreen();
+});
