@@ -1,4 +1,3 @@
-
 import type { Locale } from '@/api/types';
 import { Button } from '@/components/Button';
 import type { AppleCredential, AppleSignIn } from '@/services/appleSignIn';

@@ -1,4 +1,3 @@
-
 import { isHigherTier, PAID_TIERS, PRODUCT_IDS, type PaidTier } from '@/domain/tiers';
 import type { Billing, Offer, Purchase, PurchaseResult } from '@/services/billing';
 import type { Clock } from '@/services/clock';

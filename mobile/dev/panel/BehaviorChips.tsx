@@ -1,7 +1,6 @@
 import { Chip } from '@/components/Chip';
 import { useState } from 'react';
 
-
 interface BehaviorChipsProps<Behavior> {
   fake: { behavior: Behavior };
   behaviors: readonly Behavior[];

@@ -41,7 +41,6 @@ export const paywall = defineMessages({
     loadingPrices: 'Getting prices',
     pricesFailedTitle: "Prices didn't load",
     pricesFailedMessage: "Check your connection and that you're signed in to the store.",
-    cancelled: "Purchase cancelled. You weren't charged.",
     secondSubscriptionTitle: 'You already subscribe elsewhere',
     secondSubscriptionMessage:
       "Your {{tier}} plan is billed through another store account. Cancel it there, or you'll pay for both.",
@@ -88,7 +87,6 @@ export const paywall = defineMessages({
     loadingPrices: 'Consultando precios',
     pricesFailedTitle: 'No se cargaron los precios',
     pricesFailedMessage: 'Revisa tu conexión y que tengas la sesión iniciada en la tienda.',
-    cancelled: 'Compra cancelada. No se te cobró nada.',
     secondSubscriptionTitle: 'Ya tienes otra suscripción',
     secondSubscriptionMessage:
       'Tu plan {{tier}} se cobra en otra cuenta de tienda. Cancélalo allí o pagarás los dos.',
@@ -134,7 +132,6 @@ export const paywall = defineMessages({
     loadingPrices: '가격을 불러오는 중',
     pricesFailedTitle: '가격을 불러오지 못했어요',
     pricesFailedMessage: '인터넷 연결과 스토어 로그인을 확인해 주세요.',
-    cancelled: '구매를 취소했어요. 결제되지 않았어요.',
     secondSubscriptionTitle: '이미 다른 곳에서 구독 중이에요',
     secondSubscriptionMessage:
       '{{tier}} 요금제가 다른 스토어 계정으로 결제되고 있어요. 그곳에서 해지하지 않으면 둘 다 결제돼요.',
@@ -180,7 +177,6 @@ export const paywall = defineMessages({
     loadingPrices: '価格を取得中',
     pricesFailedTitle: '価格を取得できませんでした',
     pricesFailedMessage: '通信状況とストアへのサインインをご確認ください。',
-    cancelled: '購入をキャンセルしました。請求はありません。',
     secondSubscriptionTitle: 'すでに別の登録があります',
     secondSubscriptionMessage:
       '{{tier}}プランは別のストアアカウントで請求されています。そちらで解約しないと二重に請求されます。',

@@ -11,8 +11,12 @@ export const purchaseIssues = defineMessages({
       message: 'Your plan starts as soon as Haru can connect again.',
     },
     scheduled: {
-      title: 'Your change is booked',
+      title: 'Your change is scheduled',
       message: 'The new plan starts when your current period ends.',
+    },
+    cancelled: {
+      title: 'Purchase cancelled',
+      message: "You weren't charged.",
     },
     refused: {
       title: 'The store declined the purchase',
@@ -44,6 +48,10 @@ export const purchaseIssues = defineMessages({
       title: 'Cambio programado',
       message: 'El nuevo plan empezará cuando termine el periodo actual.',
     },
+    cancelled: {
+      title: 'Compra cancelada',
+      message: 'No se te cobró nada.',
+    },
     refused: {
       title: 'La tienda rechazó la compra',
       message: 'No se te cobró. Revisa tu método de pago e inténtalo de nuevo.',
@@ -74,6 +82,10 @@ export const purchaseIssues = defineMessages({
       title: '변경이 예약됐어요',
       message: '이번 이용 기간이 끝나면 새 요금제가 시작돼요.',
     },
+    cancelled: {
+      title: '구매를 취소했어요',
+      message: '결제되지 않았어요.',
+    },
     refused: {
       title: '스토어에서 구매가 거절됐어요',
       message: '결제되지 않았어요. 결제 수단을 확인하고 다시 시도해 주세요.',
@@ -103,6 +115,10 @@ export const purchaseIssues = defineMessages({
     scheduled: {
       title: '変更を予約しました',
       message: '現在の期間が終わると、新しいプランが始まります。',
+    },
+    cancelled: {
+      title: '購入をキャンセルしました',
+      message: '請求はありません。',
     },
     refused: {
       title: '購入が承認されませんでした',

@@ -2,7 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const welcome = defineMessages({
   en: {
-    headline: 'Just say how your day went.',
+    headline: 'Just say how\nyour day went.',
     tagline: 'Haru keeps track of meals, workouts, water and habits while you chat.',
     exampleActivity: 'Running',
     exampleWaterProgress: '5 of 8 today',

@@ -47,7 +47,7 @@ test('confirms a started trial with its end date', async () => {
 });
 
 test.each([
-  ['cancel', "Purchase cancelled. You weren't charged."],
+  ['cancel', 'Purchase cancelled'],
   ['refuse', 'The store declined the purchase'],
   ['pending', 'Waiting for the store'],
   ['timeout', "The store didn't answer"],

@@ -10,6 +10,7 @@ const APPEARANCES: Record<PurchaseIssue, { icon: IconName; area: Area }> = {
   pending: { icon: 'clock-outline', area: 'water' },
   undelivered: { icon: 'cloud-sync-outline', area: 'water' },
   scheduled: { icon: 'calendar-check-outline', area: 'goal' },
+  cancelled: { icon: 'information-outline', area: 'profile' },
   refused: { icon: 'credit-card-off-outline', area: 'coach' },
   storeUnavailable: { icon: 'cloud-off-outline', area: 'coach' },
   invalid: { icon: 'alert-circle-outline', area: 'coach' },

@@ -42,7 +42,9 @@ export function TierCard({ definition, isSelected, onSelect }: TierCardProps) {
           <Column grow gap="xxs">
             <Row wrap style={styles.name}>
               <Text variant="heading">{t(`paywall.tiers.${tier}`)}</Text>
-              {isCurrent && <Badge area="goal" label={t('paywall.yourPlan')} />}
+              {isCurrent && (
+                <Badge area={isSelected ? 'profile' : 'goal'} label={t('paywall.yourPlan')} />
+              )}
               {trialDayCount !== null && (
                 <Badge area="profile" label={t('paywall.trialBadge', { count: trialDayCount })} />
               )}

@@ -7,13 +7,20 @@ import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
 import type { Purchase } from '@/services/billing';
 import { useServices } from '@/services/services';
-import { askConfirmation, showToast } from '@/stores/overlays';
+import { askConfirmation } from '@/stores/overlays';
 
 /** Why a purchase attempt has not changed the tier. */
 export type PurchaseIssue =
-  'pending' | 'undelivered' | 'scheduled' | 'refused' | 'storeUnavailable' | 'invalid' | 'foreign';
+  | 'pending'
+  | 'undelivered'
+  | 'scheduled'
+  | 'cancelled'
+  | 'refused'
+  | 'storeUnavailable'
+  | 'invalid'
+  | 'foreign';
 
-type PurchaseOutcome = PurchaseIssue | 'subscribed' | 'cancelled';
+type PurchaseOutcome = PurchaseIssue | 'subscribed';
 
 export function usePurchase() {
   const { t } = useTranslation();
@@ -51,7 +58,6 @@ export function usePurchase() {
     },
     onSuccess(outcome) {
       if (outcome === 'subscribed') haptics.playSuccess();
-      if (outcome === 'cancelled') showToast({ message: t('paywall.cancelled') });
     },
   });
 
@@ -59,6 +65,6 @@ export function usePurchase() {
   return {
     purchaseTier: mutation.mutate,
     isPurchasing: mutation.isPending,
-    issue: outcome === 'subscribed' || outcome === 'cancelled' ? undefined : outcome,
+    issue: outcome === 'subscribed' ? undefined : outcome,
   };
 }
