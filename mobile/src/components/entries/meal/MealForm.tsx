@@ -1,70 +1,61 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { bounds } from '@/api/generated/bounds';
-import { toZonedDate } from '@/domain/dates';
-import { inferMealType } from '@/domain/entries';
-import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 
-import { FormTextField } from '../../fields/FormTextField';
+import { SegmentedControl } from '../../SegmentedControl';
+import { Column } from '../../Stack';
+import { Text } from '../../Text';
 import { EntryFormLayout } from '../EntryFormLayout';
-import { useEntryEditor, type EntryFormProps } from '../useEntryEditor';
+import type { EntryFormProps } from '../useEntryEditor';
+import { FoodSearch } from './FoodSearch';
+import { MealItemCard } from './MealItemCard';
+import { MealTotals } from './MealTotals';
+import { useMealForm } from './useMealForm';
+import { useMealItems } from './useMealItems';
 
-const NEW_MEAL = {
-  proteinG: 0,
-  carbsG: 0,
-  fatG: 0,
-  sugarG: 0,
-  fiberG: 0,
-  items: [],
-  photoId: null,
-};
+const MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
+const { maxItems } = bounds.MealWrite.items;
 
 export function MealForm(props: EntryFormProps<'meals'>) {
   const { t } = useTranslation();
-  const { buildNumberSchema, buildPastTimeSchema, buildTextSchema } = useFieldSchemas();
-  const editor = useEntryEditor('meals', props);
-  const schema = z.object({
-    description: buildTextSchema(bounds.MealWrite.description),
-    kcal: buildNumberSchema({
-      ...bounds.MealWrite.kcal,
-      isInteger: true,
-      label: t('entries.fields.kcal'),
-    }),
-    at: buildPastTimeSchema(),
-  });
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: {
-      description: props.record?.description ?? '',
-      kcal: String(props.record?.kcal ?? ''),
-      at: editor.initialTime,
-    },
-  });
-
-  const saveMeal = handleSubmit(({ at, ...values }) => {
-    const mealType = inferMealType(toZonedDate(at, editor.timezone).getHours());
-    const meal = props.record ?? { ...NEW_MEAL, mealType };
-    const fields = {
-      ...meal,
-      ...editor.buildSharedFields(at),
-      ...values,
-      eatenAt: at.toISOString(),
-    };
-    return editor.saveEntry(fields, values.description);
-  });
+  const { editor, form, mealType, saveMeal } = useMealForm(props);
+  const { drafts, ...items } = useMealItems(form);
 
   return (
-    <EntryFormLayout editor={editor} control={control} onSave={saveMeal}>
-      <FormTextField control={control} name="description" label={t('entries.fields.description')} />
-      <FormTextField
-        control={control}
-        name="kcal"
-        label={t('entries.fields.kcal')}
-        unit={t('units.kcal')}
-        inputMode="numeric"
+    <EntryFormLayout editor={editor} control={form.control} onSave={saveMeal}>
+      {drafts.length < maxItems ? (
+        <FoodSearch
+          control={form.control}
+          onAddItem={items.addItem}
+          onAddManualItem={items.addManualItem}
+        />
+      ) : (
+        <Text tone="textMuted">{t('foods.itemLimit', { maxItems })}</Text>
+      )}
+      <Column gap="sm">
+        {drafts.map((draft) => (
+          <MealItemCard
+            key={draft.key}
+            draft={draft}
+            isExpanded={draft.key === items.expandedKey}
+            isOnlyItem={drafts.length === 1}
+            isSubmitted={items.isSubmitted}
+            onToggle={() => items.toggleDraft(draft.key)}
+            onChange={items.replaceDraft}
+            onRemove={() => items.removeDraft(draft.key)}
+          />
+        ))}
+        <MealTotals
+          control={form.control}
+          onChangeKcal={items.changeTotalKcal}
+          onChangeMacro={items.changeTotalMacro}
+        />
+      </Column>
+      <SegmentedControl
+        label={t('foods.mealType')}
+        options={MEAL_TYPES.map((value) => ({ value, label: t(`entries.mealTypes.${value}`) }))}
+        value={mealType}
+        onChange={(value) => form.setValue('chosenMealType', value, { shouldDirty: true })}
       />
     </EntryFormLayout>
   );

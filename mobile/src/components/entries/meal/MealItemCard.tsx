@@ -1,0 +1,107 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormat } from '@/hooks/useFormat';
+import { spacing } from '@/theme/tokens';
+
+import { Chip } from '../../Chip';
+import { ChipScroller } from '../../ChipScroller';
+import { Stepper } from '../../fields/Stepper';
+import { TextField } from '../../fields/TextField';
+import { IconButton } from '../../IconButton';
+import { Section } from '../../Section';
+import { Column, Row } from '../../Stack';
+import { joinDetails } from '../useEntrySummary';
+import { FoodRow } from './FoodRow';
+import { useItemDrafts, type AmountUnit, type ItemDraft } from './useItemDrafts';
+
+interface MealItemCardProps {
+  draft: ItemDraft;
+  isExpanded: boolean;
+  /** The meal's own Calories field edits its only item. */
+  isOnlyItem: boolean;
+  isSubmitted: boolean;
+  onToggle(): void;
+  onChange(draft: ItemDraft): void;
+  onRemove(): void;
+}
+
+export function MealItemCard({ draft, onChange, ...props }: MealItemCardProps) {
+  const { t } = useTranslation();
+  const { formatGrams } = useFormat();
+  const { changeAmount, changeKcal, changeUnit, findErrors, getAmountRule } = useItemDrafts();
+  const { item } = draft;
+  const errors = props.isSubmitted ? findErrors(draft) : {};
+  const isExpanded = props.isExpanded || Boolean(errors.amount ?? errors.kcal);
+  const describeUnit = ({ kind, label, grams }: AmountUnit) =>
+    joinDetails([label, kind === 'portion' && grams !== null && formatGrams(grams)]);
+
+  return (
+    <Section>
+      <Row style={styles.header}>
+        <Column grow>
+          <FoodRow
+            name={item.name}
+            details={joinDetails([
+              item.grams !== null && formatGrams(item.grams),
+              t(`foods.sources.${item.nutritionSource}`),
+            ])}
+            kcal={draft.kcalText ? item.kcal : undefined}
+            icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+            isExpanded={isExpanded}
+            onPress={props.onToggle}
+          />
+        </Column>
+        <IconButton
+          variant="plain"
+          icon="close"
+          tone="textMuted"
+          label={t('foods.removeItem', { name: item.name })}
+          onPress={props.onRemove}
+        />
+      </Row>
+      {isExpanded && (
+        <Column gap="xs" style={styles.editor}>
+          {draft.units.length > 1 && (
+            <ChipScroller>
+              {draft.units.map((unit) => (
+                <Chip
+                  key={unit.label}
+                  role="radio"
+                  area="meal"
+                  label={describeUnit(unit)}
+                  isSelected={unit.label === draft.unit.label}
+                  onPress={() => onChange(changeUnit(draft, unit))}
+                />
+              ))}
+            </ChipScroller>
+          )}
+          <Stepper
+            rule={getAmountRule(draft.unit)}
+            step={draft.unit.step}
+            startValue={draft.amount}
+            value={draft.amountText}
+            error={errors.amount}
+            onChange={(text) => onChange(changeAmount(draft, text))}
+          />
+          {!props.isOnlyItem && (
+            <TextField
+              label={t('foods.itemKcal')}
+              unit={t('units.kcal')}
+              inputMode="numeric"
+              selectTextOnFocus
+              value={draft.kcalText}
+              error={errors.kcal}
+              onChangeText={(text) => onChange(changeKcal(draft, text))}
+            />
+          )}
+        </Column>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginRight: -spacing.md },
+  editor: { paddingBottom: spacing.sm },
+});
