@@ -9,6 +9,7 @@ export const sizes = {
   compactControl: 36,
   control: 52,
   keypadKey: 78,
+  missionTitle: 180,
   progressBar: 7,
   tabBar: 62,
   glow: 280,

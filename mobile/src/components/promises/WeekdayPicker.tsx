@@ -19,28 +19,33 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
   const { colors } = useTheme();
   const { formatWeekday } = useFormat();
   const firstWeekday = useAccount((account) => account.firstWeekday);
+  const options = listWeekdaysFrom(firstWeekday).map((weekday) => ({
+    weekday,
+    name: formatWeekday(weekday, 'long'),
+    initial: formatWeekday(weekday, 'narrow'),
+  }));
 
   function setSelected(weekday: number, isSelected: boolean): void {
     onChange(EVERY_WEEKDAY.filter((day) => (day === weekday ? isSelected : value.includes(day))));
   }
 
   return (
-    <Row justify="space-between" style={styles.row}>
-      {listWeekdaysFrom(firstWeekday).map((weekday) => {
+    <Row justify="center" style={styles.row}>
+      {options.map(({ weekday, name, initial }) => {
         const isSelected = value.includes(weekday);
         const backgroundColor = isSelected ? colors.area.goal : getTrackColor(colors);
         return (
           <Touchable
             key={weekday}
             role="checkbox"
-            aria-label={formatWeekday(weekday, 'long')}
+            aria-label={name}
             aria-checked={isSelected}
             onPress={() => setSelected(weekday, !isSelected)}
             style={styles.target}
           >
             <Column align="center" justify="center" style={[styles.circle, { backgroundColor }]}>
               <Text variant="label" tone={isSelected ? 'onAccent' : 'textMuted'}>
-                {formatWeekday(weekday, 'narrow')}
+                {initial}
               </Text>
             </Column>
           </Touchable>
@@ -52,7 +57,7 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
 
 const styles = StyleSheet.create({
   // Seven full-size targets fit a 320-point screen only if they extend into the sheet's padding.
-  row: { marginHorizontal: -spacing.md },
+  row: { marginHorizontal: -spacing.sm },
   target: { flex: 1, alignItems: 'center' },
   circle: { minWidth: sizes.badge.sm, minHeight: sizes.badge.sm, borderRadius: radius.pill },
 });

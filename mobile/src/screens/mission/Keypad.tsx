@@ -63,7 +63,7 @@ function Key({ label, icon, isPrimary, onPress }: KeyProps) {
 }
 
 const styles = StyleSheet.create({
-  keypad: { flexGrow: 1 },
+  keypad: { flexGrow: 2 },
   row: { flexGrow: 1, maxHeight: sizes.keypadKey },
   key: { flex: 1, alignItems: 'center', borderRadius: radius.bubble, borderWidth: sizes.border },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { millisecondsInSecond } from 'date-fns/constants';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -17,7 +17,7 @@ import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useCanAlarmsRing } from '@/hooks/useNotificationPermission';
 import { useServices } from '@/services/services';
-import { sizes } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
 
 /** The only part of the screen that re-renders every second. */
 export function MissionHeader({ promise, date }: { promise: DailyPromise; date: LocalDate }) {
@@ -30,7 +30,7 @@ export function MissionHeader({ promise, date }: { promise: DailyPromise; date: 
   const isRinging = useCanAlarmsRing() && isMissionRinging(alarmTime, now);
 
   return (
-    <Column>
+    <>
       <Row justify={isRinging ? 'center' : 'flex-start'} style={styles.statusRow}>
         {isRinging ? (
           <RingCountdown alarmTime={alarmTime} now={now} />
@@ -38,13 +38,15 @@ export function MissionHeader({ promise, date }: { promise: DailyPromise; date: 
           <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
         )}
       </Row>
-      <Text variant="clock" align="center" numberOfLines={1} adjustsFontSizeToFit>
-        {formatTime(now, timezone)}
-      </Text>
-      <Text variant="heading" align="center" role="heading" numberOfLines={2}>
-        {promise.title}
-      </Text>
-    </Column>
+      <Column justify="center" style={styles.title}>
+        <Text variant="clock" align="center" numberOfLines={1} adjustsFontSizeToFit>
+          {formatTime(now, timezone)}
+        </Text>
+        <Text variant="heading" align="center" role="heading" numberOfLines={2}>
+          {promise.title}
+        </Text>
+      </Column>
+    </>
   );
 }
 
@@ -61,4 +63,7 @@ function RingCountdown({ alarmTime, now }: { alarmTime: Date; now: Date }) {
   return <Badge icon="alarm" area="goal" label={label} />;
 }
 
-const styles = StyleSheet.create({ statusRow: { minHeight: sizes.touchTarget } });
+const styles = StyleSheet.create({
+  statusRow: { minHeight: sizes.touchTarget, marginBottom: -spacing.md },
+  title: { flexGrow: 1, maxHeight: sizes.missionTitle },
+});

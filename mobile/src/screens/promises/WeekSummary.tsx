@@ -6,7 +6,6 @@ import { ProgressRing } from '@/components/ProgressRing';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { shiftDate, type LocalDate } from '@/domain/dates';
-import { sumBy } from '@/domain/numbers';
 import { countPromises, type DailyPromise } from '@/domain/promises';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
@@ -20,9 +19,12 @@ export function WeekSummary({ promises, today }: { promises: DailyPromise[]; tod
   const checks = useRecords('promiseChecks');
   const days = DAY_OFFSETS.map((offset) => {
     const date = shiftDate(today, offset);
-    return { date, ...countPromises(promises, checks, date) };
+    const initial = formatDate(date, { weekday: 'narrow' });
+    return { date, initial, ...countPromises(promises, checks, date) };
   });
-  const keptCount = sumBy(days, (day) => day.doneCount);
+  const keptCount = checks.filter(
+    (check) => check.doneAt && days.some(({ date }) => date === check.date),
+  ).length;
 
   return (
     <Card area="goal">
@@ -35,7 +37,7 @@ export function WeekSummary({ promises, today }: { promises: DailyPromise[]; tod
         </Text>
       </Column>
       <Row justify="space-between">
-        {days.map(({ date, dueCount, doneCount }) => (
+        {days.map(({ date, initial, dueCount, doneCount }) => (
           <Column
             key={date}
             accessible
@@ -54,7 +56,7 @@ export function WeekSummary({ promises, today }: { promises: DailyPromise[]; tod
               weight={date === today ? 'semibold' : 'regular'}
               tone={date === today ? 'goal' : 'textMuted'}
             >
-              {formatDate(date, { weekday: 'narrow' })}
+              {initial}
             </Text>
           </Column>
         ))}
