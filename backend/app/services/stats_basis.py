@@ -2,9 +2,8 @@
 
 from dataclasses import dataclass
 from datetime import date
-from typing import Any
 
-from sqlalchemy import Date, Select, bindparam, func, select
+from sqlalchemy import Date, Executable, bindparam, func, select
 
 from app.domain.targets import Targets
 from app.models.profiles import Profile
@@ -30,7 +29,7 @@ class StatsBasis:
         return DEFAULT_TARGETS
 
 
-def _build_basis_query() -> Select[Any]:
+def _build_basis_query() -> Executable:
     """Select one row for each set of targets in force in the range, and at least one row."""
     first_effective_date = (
         select(func.coalesce(func.max(DatedTargets.effective_date), _START_DATE))

@@ -18,12 +18,12 @@ from dev.demo.timeline import (
     backdate_context,
     build_write_fields,
     create_random,
+    is_logged_date,
     list_past_dates,
 )
 
 START_WEIGHT_KG = 68
 CURRENT_WEIGHT_KG = 65
-UNLOGGED_DAY_OFFSETS = {13, 26, 27, 48, 71, 72, 73}
 DISHES_BY_HOUR = {8: BREAKFASTS, 12: LUNCHES, 15: SNACKS, 18: DINNERS}
 ACTIVITY_NAMES = {
     "running": {
@@ -47,7 +47,7 @@ async def seed_entries(context: UserContext) -> None:
     await save_targets(first_morning, Targets(calorie_target=1900))
     await save_weight(first_morning, uuid4(), build_weight(first_morning, START_WEIGHT_KG))
     for day in later_dates:
-        if (context.today - day).days not in UNLOGGED_DAY_OFFSETS:
+        if is_logged_date(context, day):
             await _seed_weight(context, day)
             await _seed_meals(context, day)
             await _seed_water(context, day)

@@ -10,7 +10,7 @@ from app.schemas.profiles import ProfilePatch
 from app.services.context import UserContext
 from app.services.fasts import save_fast
 from app.services.profiles import update_profile
-from dev.demo.timeline import build_write_fields, create_random, list_past_dates
+from dev.demo.timeline import build_write_fields, create_random, is_logged_date, list_past_dates
 
 PLAN = FastPlan.HOURS_12
 FASTING_DAY_COUNT = 60
@@ -19,7 +19,8 @@ FASTING_DAY_COUNT = 60
 async def seed_fasts(context: UserContext) -> None:
     await update_profile(context, ProfilePatch(fasting_plan=PLAN, fasting_note_accepted=True))
     for day in list_past_dates(context)[-FASTING_DAY_COUNT:]:
-        if create_random("fasting day", day).random() < 0.8:
+        is_end_logged = is_logged_date(context, day + timedelta(days=1))
+        if is_end_logged and create_random("fasting day", day).random() < 0.8:
             await _seed_fast(context, day)
     await _seed_fast(context, context.today)
 

@@ -10,11 +10,16 @@ from app.domain.records import compute_next_version
 from app.services.context import UserContext
 
 HISTORY_DAYS = 105
+UNLOGGED_DAY_OFFSETS = {13, 26, 27, 48, 71, 72, 73}
 
 
 def list_past_dates(context: UserContext) -> list[date]:
     """Return the dates of the history up to yesterday, oldest first."""
     return [context.today - timedelta(days=offset) for offset in range(HISTORY_DAYS, 0, -1)]
+
+
+def is_logged_date(context: UserContext, day: date) -> bool:
+    return (context.today - day).days not in UNLOGGED_DAY_OFFSETS
 
 
 def create_random(topic: str, day: date) -> Random:

@@ -55,7 +55,7 @@ export function StatsScreen() {
         />
       }
     >
-      <SegmentedControl
+      <SegmentedControl<Period>
         label={t('stats.period')}
         options={PERIODS.map((value) => ({ value, label: t(`stats.periods.${value}`) }))}
         value={period}

@@ -54,12 +54,14 @@ export const BarPlot = memoizeByValue(function BarPlot(props: BarPlotProps) {
       };
     }),
   );
+  // `initialSpacing` pads an absolutely positioned view, so its effect differs between platforms.
+  const leadingSpacer = { value: 0, barWidth: dayGap / 2 };
 
   return (
     <BarChart
       {...plotProps}
-      data={bars}
-      initialSpacing={dayGap / 2}
+      data={[leadingSpacer, ...bars]}
+      initialSpacing={0}
       spacing={0}
       barBorderRadius={radius.tail}
       disablePress

@@ -15,7 +15,7 @@ import { radius, sizes, spacing } from '@/theme/tokens';
 import { AXIS_LABEL_WIDTH, PLOT_HEIGHT } from './usePlotProps';
 
 /** The space that gifted-charts leaves above and below a plot. */
-const PLOT_INSET = 10;
+const PLOT_PADDING = 14;
 
 interface ChartFrameProps {
   days: StatsDay[];
@@ -44,7 +44,7 @@ export function ChartFrame({
   const lockedDayCount = days.filter((day) => day.isLocked).length;
 
   return (
-    <View onLayout={(event) => setFrameWidth(event.nativeEvent.layout.width)}>
+    <View style={styles.frame} onLayout={(event) => setFrameWidth(event.nativeEvent.layout.width)}>
       <View role="img" accessible aria-label={summary} style={styles.plot}>
         {plotWidth > 0 && renderPlot(plotWidth)}
       </View>
@@ -102,10 +102,11 @@ function DateLabels({ days }: { days: StatsDay[] }) {
 }
 
 const styles = StyleSheet.create({
-  plot: { height: PLOT_HEIGHT + 2 * PLOT_INSET, pointerEvents: 'none' },
+  frame: { marginTop: spacing.sm },
+  plot: { height: PLOT_HEIGHT + PLOT_PADDING, pointerEvents: 'none' },
   overlay: {
     position: 'absolute',
-    top: PLOT_INSET,
+    top: 0,
     left: AXIS_LABEL_WIDTH,
     right: 0,
     bottom: -spacing.xs,

@@ -60,6 +60,8 @@ export const TrendPlot = memoizeByValue(function TrendPlot(props: TrendPlotProps
 
   return (
     <LineChart
+      // LineChart keeps the paths of its previous `dataSet`, so new data needs a new instance.
+      key={JSON.stringify(props)}
       {...plotProps}
       dataSet={[...trendLines, { data: toPoints(weights), color: 'transparent' }]}
       initialSpacing={dayWidth / 2}

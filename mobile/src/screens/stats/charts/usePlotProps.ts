@@ -24,7 +24,7 @@ export function usePlotProps(width: number, axis: Axis, targetValue?: number) {
       formatNumber(axis.minimum + index * axis.step),
     ),
     yAxisLabelWidth: AXIS_LABEL_WIDTH,
-    yAxisLabelContainerStyle: { alignItems: 'flex-start' as const },
+    yAxisLabelContainerStyle: { justifyContent: 'flex-start' as const },
     yAxisTextStyle: textStyle,
     yAxisThickness: 0,
     xAxisLabelsHeight: 0,

@@ -64,9 +64,11 @@ export function ChartCard({ title, metric, days, figure, formatValue, ...props }
           <>
             <Metric {...metric} />
             <Row gap="xs" justify="space-between" wrap>
-              <Text variant="caption" tone="textMuted">
-                {props.comparison}
-              </Text>
+              {props.comparison !== undefined && (
+                <Text variant="caption" tone="textMuted">
+                  {props.comparison}
+                </Text>
+              )}
               {props.targetLabel !== undefined && <Legend items={[{ label: props.targetLabel }]} />}
             </Row>
             <ChartFrame

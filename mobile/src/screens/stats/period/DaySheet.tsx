@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
 import { SheetTitle } from '@/components/overlays/SheetTitle';
+import { Section } from '@/components/Section';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { shiftDate, type LocalDate } from '@/domain/dates';
@@ -30,7 +31,7 @@ function DaySheet({ days, initialDate }: { days: StatsDay[]; initialDate: LocalD
   const steps = days.find((day) => day.date === date)?.steps ?? null;
   const summary = useDaySummary({ kcalIn, glasses, steps });
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <SheetTitle
         title={formatRelativeDate(date, today)}
         accessory={
@@ -51,7 +52,9 @@ function DaySheet({ days, initialDate }: { days: StatsDay[]; initialDate: LocalD
         }
       />
       {summary !== '' && <Text tone="textMuted">{summary}</Text>}
-      <DayEntries date={date} />
+      <Section>
+        <DayEntries date={date} />
+      </Section>
     </Column>
   );
 }

@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+
+import type { AuthenticationResult } from '@/services/biometrics';
+import { resumeFromBackground, setAppState } from '@test/appState';
+import { openSettings, setSwitch } from '@test/openSettings';
+import { advanceTime, pressControl, renderApp } from '@test/renderApp';
+
+/** Turns the lock on in Settings. Later prompts end with `promptResult`. */
+async function enableLock(promptResult: AuthenticationResult) {
+  const app = await openSettings();
+  await setSwitch('App lock', true);
+  app.services.biometrics.behavior = promptResult;
+  return app;
+}
+
+const querySettingsHeading = () => screen.queryByRole('heading', { name: 'Settings' });
+
+test('a cold start is locked', async () => {
+  const { api, services } = await enableLock('rejected');
+
+  screen.unmount();
+  await renderApp(api, services);
+
+  expect(screen.getByText('Haru is locked')).toBeOnTheScreen();
+});
+
+test('a rejected prompt after the background keeps the content hidden', async () => {
+  await enableLock('rejected');
+
+  await resumeFromBackground();
+
+  expect(querySettingsHeading()).toBeNull();
+});
+
+test('the content is hidden in the app switcher', async () => {
+  await enableLock('authenticated');
+
+  await setAppState('inactive');
+
+  expect(querySettingsHeading()).toBeNull();
+});
+
+test('an interruption that never reaches the background does not lock', async () => {
+  await enableLock('rejected');
+
+  await setAppState('inactive');
+  await setAppState('active');
+
+  expect(querySettingsHeading()).toBeOnTheScreen();
+});
+
+test('Unlock prompts again and restores the same screen', async () => {
+  const { services } = await enableLock('rejected');
+  await resumeFromBackground();
+  services.biometrics.behavior = 'authenticated';
+
+  await pressControl('Unlock');
+
+  expect(querySettingsHeading()).toBeOnTheScreen();
+});
+
+test('a prompt that moves the app to the background opens no second prompt', async () => {
+  const { services } = await enableLock('rejected');
+  const authenticateUser = jest
+    .spyOn(services.biometrics, 'authenticateUser')
+    .mockReturnValue(new Promise(() => undefined));
+  await resumeFromBackground();
+
+  await resumeFromBackground();
+
+  expect(authenticateUser).toHaveBeenCalledTimes(1);
+});
+
+test('a device whose passcode was removed opens the app', async () => {
+  await enableLock('unavailable');
+
+  await resumeFromBackground();
+
+  expect(querySettingsHeading()).toBeOnTheScreen();
+});
+
+test('signing out from the lock screen leaves the next sign-in unlocked', async () => {
+  const { api, services } = await enableLock('rejected');
+  await resumeFromBackground();
+
+  await pressControl('Sign out');
+  await pressControl('Sign out');
+  screen.unmount();
+  await renderApp(api, services);
+
+  expect(screen.getByRole('tab', { name: /Profile$/ })).toBeOnTheScreen();
+});
+
+test.each(['rejected', 'unavailable'] as const)(
+  'the lock stays off if its first prompt is %s',
+  async (promptResult) => {
+    const { services } = await openSettings();
+    services.biometrics.behavior = promptResult;
+
+    await setSwitch('App lock', true);
+
+    expect(screen.getByLabelText('App lock')).not.toBeChecked();
+  },
+);

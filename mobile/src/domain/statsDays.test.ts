@@ -1,0 +1,31 @@
+import { buildMeal, buildWeight, TODAY } from '@test/builders';
+
+import { averageFigure, buildEmptyDay, computeDayFigures, isDayLogged } from './statsDays';
+
+const NO_RECORDS = { meals: [], workouts: [], water: [], weights: [], fasts: [], healthDays: [] };
+
+test('a day without records has only null figures', () => {
+  expect(new Set(Object.values(computeDayFigures(NO_RECORDS, TODAY)))).toEqual(new Set([null]));
+});
+
+test('a meal of 0 kcal gives 0, not null', () => {
+  const meals = [buildMeal({ kcal: 0 })];
+  expect(computeDayFigures({ ...NO_RECORDS, meals }, TODAY).kcalIn).toBe(0);
+});
+
+test("a day's weight is the mean of its confirmed weigh-ins", () => {
+  const weights = [
+    buildWeight({ kg: 65 }),
+    buildWeight({ kg: 66 }),
+    buildWeight({ kg: 90, isDraft: true }),
+  ];
+  expect(computeDayFigures({ ...NO_RECORDS, weights }, TODAY).weightKg).toBe(65.5);
+});
+
+test('an average skips days without the figure', () => {
+  expect(averageFigure([{ glasses: 4 }, { glasses: null }, { glasses: 8 }], 'glasses')).toBe(6);
+});
+
+test('imported steps do not make a day logged', () => {
+  expect(isDayLogged({ ...buildEmptyDay(TODAY), steps: 8000 })).toBe(false);
+});

@@ -1,0 +1,170 @@
+import { screen, userEvent, within } from '@testing-library/react-native';
+
+import type { Account, Schemas } from '@/api/types';
+import { buildEmptyDay } from '@/domain/statsDays';
+import { InMemoryApi } from '@dev/fakes/inMemoryApi';
+import { buildAccount, buildMeal, buildWater, PRO_MAX_ENTITLEMENT, TODAY } from '@test/builders';
+import { advanceTime, pressControl, renderApp } from '@test/renderApp';
+
+/** The week is January 4 to 10. Every period gets the same response, with `stats` in it. */
+function createApi(stats: Partial<Schemas['StatsRead']> = {}, account: Partial<Account> = {}) {
+  const api = new InMemoryApi(buildAccount({ firstWeekday: 1, ...account }));
+  const response: Schemas['StatsRead'] = {
+    period: 'week',
+    startDate: '2027-01-04',
+    endDate: TODAY,
+    days: [],
+    targets: api.account.targets,
+    previousAverages: buildEmptyDay(TODAY),
+    weightChangeKg: null,
+    weightGoal: null,
+    insight: null,
+    streak: null,
+    ...stats,
+  };
+  api.setRoute('GET /stats', () => response);
+  return api;
+}
+
+async function openStats(api: InMemoryApi, period: 'Day' | 'Week' | 'Month') {
+  await renderApp(api);
+  await pressControl('Stats', 'tab');
+  await pressControl(period, 'radio');
+}
+
+async function pressChartDay(label: string) {
+  await userEvent.press(screen.getByLabelText(label));
+  await advanceTime(400);
+}
+
+const getCard = (title: string) => within(screen.getByLabelText(title));
+
+test("a queued write replaces the server's total in Week", async () => {
+  const api = createApi({ days: [{ ...buildEmptyDay(TODAY), glasses: 2 }] });
+  api.storeRecord('water', buildWater({ glasses: 2 }));
+  await openStats(api, 'Week');
+  api.isReachable = false;
+
+  await pressControl('Quick add');
+  await pressControl('+1 glass');
+
+  expect(getCard('Water').getByText('3.0')).toBeOnTheScreen();
+});
+
+test("offline without a cached response, Week shows the device's records", async () => {
+  const api = createApi();
+  api.storeRecord('meals', buildMeal({ kcal: 1800, localDate: '2027-01-05' }));
+  await openStats(api, 'Day');
+  api.isReachable = false;
+
+  await pressControl('Week', 'radio');
+
+  expect(getCard('Calories').getByText('1,800')).toBeOnTheScreen();
+});
+
+test('a past day is judged by its own target', async () => {
+  const api = createApi({ days: [{ ...buildEmptyDay('2027-01-04'), waterTargetGlasses: 6 }] });
+  api.storeRecord('water', buildWater({ glasses: 6, localDate: '2027-01-04' }));
+  api.storeRecord('water', buildWater({ glasses: 6 }));
+
+  await openStats(api, 'Week');
+
+  expect(screen.getByText('Target met 1 of 7')).toBeOnTheScreen();
+});
+
+test('an average is compared with the period before', async () => {
+  const api = createApi({ previousAverages: { ...buildEmptyDay(TODAY), kcalIn: 1920 } });
+  api.storeRecord('meals', buildMeal({ kcal: 1800 }));
+
+  await openStats(api, 'Week');
+
+  expect(screen.getByText('↓ 120 kcal vs the week before')).toBeOnTheScreen();
+});
+
+test("an insight is worded in the user's units", async () => {
+  const api = createApi(
+    { insight: { code: 'weight_toward_goal', parameters: { kg: 0.5 } } },
+    { units: 'imperial' },
+  );
+  api.storeRecord('water', buildWater());
+
+  await openStats(api, 'Week');
+
+  expect(screen.getByText('Your trend moved 1.1 lb closer to your goal.')).toBeOnTheScreen();
+});
+
+test('a chart has a summary for screen readers', async () => {
+  const api = createApi();
+  api.storeRecord('water', buildWater({ glasses: 1, localDate: '2027-01-05' }));
+  api.storeRecord('water', buildWater({ glasses: 7 }));
+
+  await openStats(api, 'Week');
+
+  expect(getCard('Water').getByRole('img')).toHaveAccessibleName(
+    'Water chart. 2 days with data. Lowest 1 glass, highest 7 glasses.',
+  );
+});
+
+test('a tap on a day in a chart lists its entries', async () => {
+  const api = createApi();
+  api.storeRecord('meals', buildMeal({ localDate: '2027-01-05' }));
+  await openStats(api, 'Week');
+
+  await pressChartDay('Tue, Jan 5: 562 kcal');
+
+  expect(screen.getByText('Bibimbap')).toBeOnTheScreen();
+});
+
+test('the entries of an older day load on demand', async () => {
+  const api = createApi(
+    { days: [{ ...buildEmptyDay('2026-12-01'), kcalIn: 562 }] },
+    { entitlement: PRO_MAX_ENTITLEMENT },
+  );
+  api.setRoute('GET /entries', () => ({ meals: [buildMeal({ localDate: '2026-12-01' })] }));
+  await openStats(api, 'Month');
+  await pressControl('Previous month');
+
+  await pressChartDay('Tue, Dec 1: 562 kcal');
+
+  expect(screen.getByText('Bibimbap')).toBeOnTheScreen();
+});
+
+test('a month before the history window is locked, not empty', async () => {
+  await openStats(createApi(), 'Month');
+
+  await pressControl('Previous month');
+  await pressControl('Previous month');
+
+  expect(screen.getByRole('heading', { name: 'See older days with Pro Max' })).toBeOnTheScreen();
+});
+
+test('an older month that failed to load can be retried', async () => {
+  const api = createApi(
+    { days: [{ ...buildEmptyDay('2026-11-03'), kcalIn: 1750 }] },
+    { entitlement: PRO_MAX_ENTITLEMENT },
+  );
+  await openStats(api, 'Month');
+  api.isReachable = false;
+  await pressControl('Previous month');
+  await pressControl('Previous month');
+
+  api.isReachable = true;
+  await pressControl('Try again');
+
+  expect(getCard('Calories').getByText('1,750')).toBeOnTheScreen();
+});
+
+test('a change refetches stats only once the tab is focused', async () => {
+  const api = createApi();
+  const countRequests = () => api.requests.filter(({ url }) => url.includes('/stats')).length;
+  await openStats(api, 'Day');
+  await pressControl('Chat', 'tab');
+  const initialCount = countRequests();
+
+  api.storeRecord('water', buildWater());
+  await advanceTime(400);
+  expect(countRequests()).toBe(initialCount);
+
+  await pressControl('Stats', 'tab');
+  expect(countRequests()).toBe(initialCount + 1);
+});
