@@ -20,7 +20,7 @@ export function PickerField<Value extends string>(props: PickerFieldProps<Value>
   return (
     <FieldFrame label={props.label} isActive={false}>
       <Picker
-        aria-label={props.label}
+        accessibilityLabel={props.label}
         mode="dropdown"
         selectedValue={props.value}
         onValueChange={(value) => props.onChange(value)}

@@ -5,7 +5,7 @@ export const dataExport = defineMessages({
     title: 'Export your data',
     summary: 'Your whole history, free on every plan',
     introduction:
-      'Everything in your account, in a ZIP file that is yours to keep. Many photos come in several files.',
+      "Everything in your account, in a ZIP file that is yours to keep. With lots of photos, you'll get several files.",
     contents: {
       csv: { title: 'Spreadsheets', subtitle: 'One CSV file for each kind of entry' },
       photos: { title: 'Photos', subtitle: 'Every photo that you sent' },

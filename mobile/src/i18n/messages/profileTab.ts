@@ -14,7 +14,7 @@ export const profileTab = defineMessages({
     aiMessages: 'AI messages',
     leftToday: 'of {{limit}} left today',
     allSettings: 'All settings',
-    allSettingsSummary: 'Language, reminders, privacy and your data',
+    allSettingsSummary: 'Language, reminders and privacy',
   },
   es: {
     appleAccount: 'Cuenta de Apple',
@@ -29,7 +29,7 @@ export const profileTab = defineMessages({
     aiMessages: 'Mensajes IA',
     leftToday: 'de {{limit}} disponibles hoy',
     allSettings: 'Todos los ajustes',
-    allSettingsSummary: 'Idioma, recordatorios, privacidad y tus datos',
+    allSettingsSummary: 'Idioma, recordatorios y privacidad',
   },
   ko: {
     appleAccount: 'Apple 계정',

@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { toFailure } from '@/api/errors';
 import { Button } from '@/components/Button';
+import { Illustration } from '@/components/Illustration';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { ScreenIntroduction } from '@/components/screen/ScreenIntroduction';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { Section } from '@/components/Section';
+import { Column } from '@/components/Stack';
 import { useFormat } from '@/hooks/useFormat';
 import { useQueuedWrites } from '@/hooks/useSyncStatus';
 
@@ -31,6 +33,9 @@ export function DataExportScreen() {
   const unsyncedCount = useQueuedWrites().length;
   return (
     <StackScreen area="profile" footer={<ExportControls />}>
+      <Column align="center">
+        <Illustration icon="folder-zip-outline" area="profile" />
+      </Column>
       <ScreenIntroduction title={t('dataExport.title')} message={t('dataExport.introduction')} />
       {unsyncedCount > 0 && (
         <Notice

@@ -42,23 +42,29 @@ export function IdentityCard() {
             {t('profileTab.memberSince', { month })}
           </Text>
         </Column>
+      </Row>
+      <Row gap="sm">
+        <Row grow gap="sm" wrap>
+          <Badge
+            area="profile"
+            icon="crown-outline"
+            label={t(`paywall.tiers.${entitlement.tier}`)}
+          />
+          {profile && (
+            <Badge
+              area="profile"
+              icon="walk"
+              label={t(`profile.activityLevel.${profile.activityLevel}`)}
+            />
+          )}
+        </Row>
         <IconButton
           icon="pencil-outline"
           label={t('profileTab.editProfile')}
-          variant="plain"
+
           tone="profile"
           onPress={() => navigation.navigate('ProfileDetails')}
         />
-      </Row>
-      <Row gap="sm" wrap>
-        <Badge area="profile" icon="crown-outline" label={t(`paywall.tiers.${entitlement.tier}`)} />
-        {profile && (
-          <Badge
-            area="profile"
-            icon="walk"
-            label={t(`profile.activityLevel.${profile.activityLevel}`)}
-          />
-        )}
       </Row>
     </Card>
   );

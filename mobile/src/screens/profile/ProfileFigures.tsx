@@ -46,7 +46,11 @@ export function ProfileFigures() {
           <MetricTile
             {...RECORD_APPEARANCES.weights}
             label={t('profileTab.weight')}
-            value={latestWeight ? formatWeightValue(latestWeight.kg) : UNKNOWN_VALUE}
+            value={
+              hasSynced
+                ? formatWeightValue(latestWeight?.kg ?? profile.startWeightKg)
+                : UNKNOWN_VALUE
+            }
             unit={t(`units.${weightUnit.name}`)}
             caption={t('profileTab.goalWeight', { weight: formatWeight(profile.goalWeightKg) })}
           />
