@@ -15,8 +15,9 @@ interface SegmentedControlProps<Value> {
 }
 
 export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>) {
-  const { colors } = useTheme();
-  const selectedStyle = { backgroundColor: colors.surface, boxShadow: shadows.raised };
+  const { colors, colorScheme } = useTheme();
+  const backgroundColor = colorScheme === 'dark' ? colors.border : colors.surface;
+  const selectedStyle = { backgroundColor, boxShadow: shadows.raised };
   return (
     <Row
       role="radiogroup"
