@@ -24,7 +24,8 @@ function redactEvent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
     exception: {
       values: event.exception?.values?.map(({ type, stacktrace, mechanism }) => ({
         type,
-        stacktrace,
+        // The SDK can parse a line of a multi-line message as a frame, which has no position.
+        stacktrace: { frames: stacktrace?.frames?.filter((frame) => frame.lineno !== undefined) },
         mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
       })),
     },

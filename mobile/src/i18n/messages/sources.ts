@@ -14,7 +14,7 @@ export const sources = defineMessages({
     },
     foods: {
       title: 'Foods',
-      body: "Figures that you give come first, then the USDA's food database, then an AI estimate. Each item shows its source.",
+      body: "Figures that you give come first, then the USDA's food database, then an AI estimate. Each item shows its source. Dishes are worked out from typical recipes written by AI.",
     },
     workouts: {
       title: 'Calories burned',
@@ -46,7 +46,7 @@ export const sources = defineMessages({
     },
     foods: {
       title: 'Alimentos',
-      body: 'Primero cuentan las cifras que tú das, luego la base de datos del USDA y, por último, una estimación de la IA. Cada alimento muestra su fuente.',
+      body: 'Primero cuentan las cifras que tú das, luego la base de datos del USDA y, por último, una estimación de la IA. Cada alimento muestra su fuente. Los platos se calculan con recetas típicas escritas por IA.',
     },
     workouts: {
       title: 'Calorías quemadas',
@@ -78,7 +78,7 @@ export const sources = defineMessages({
     },
     foods: {
       title: '음식',
-      body: '직접 알려 준 수치, 미국 농무부(USDA) 식품 데이터베이스, AI 추정치 순으로 사용해요. 항목마다 출처를 표시해요.',
+      body: '직접 알려 준 수치, 미국 농무부(USDA) 식품 데이터베이스, AI 추정치 순으로 사용해요. 항목마다 출처를 표시해요. 요리는 AI가 작성한 일반적인 조리법으로 계산해요.',
     },
     workouts: {
       title: '소모 칼로리',
@@ -110,7 +110,7 @@ export const sources = defineMessages({
     },
     foods: {
       title: '食品',
-      body: 'あなたが伝えた数値、米国農務省（USDA）の食品データベース、AIの推定の順に使います。品目ごとに出典を表示します。',
+      body: 'あなたが伝えた数値、米国農務省（USDA）の食品データベース、AIの推定の順に使います。品目ごとに出典を表示します。料理はAIが作成した一般的なレシピから計算します。',
     },
     workouts: {
       title: '消費カロリー',

@@ -21,7 +21,8 @@ export const CITATIONS = {
     url: 'https://doi.org/10.17226/10490',
   },
   foods: {
-    reference: 'U.S. Department of Agriculture, Agricultural Research Service. FoodData Central.',
+    reference:
+      'U.S. Department of Agriculture. National Nutrient Database for Standard Reference, Releases 28 and 24.',
     url: 'https://fdc.nal.usda.gov',
   },
   activities: {

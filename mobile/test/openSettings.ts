@@ -1,0 +1,17 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { InMemoryApi } from '@dev/fakes/inMemoryApi';
+
+import { advanceTime, pressControl, renderApp } from './renderApp';
+
+export async function openSettings(api?: InMemoryApi) {
+  const app = await renderApp(api);
+  await pressControl(/Profile$/, 'tab');
+  await pressControl('Settings');
+  return app;
+}
+
+export async function setSwitch(label: string, isOn: boolean) {
+  fireEvent(screen.getByLabelText(label), 'valueChange', isOn);
+  await advanceTime(400);
+}
