@@ -29,6 +29,8 @@ class ChipAction(StrEnum):
     OPEN_PROMISE_FORM = auto()
     END_FAST = auto()
     PICK_NEXT_GOALS = auto()
+    OPEN_GOALS = auto()
+    OPEN_PROMISES = auto()
 
 
 def derive_reply_id(user_message_id: UUID) -> UUID:

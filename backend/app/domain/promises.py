@@ -20,6 +20,12 @@ def compute_default_start_date(local_now: datetime, wall_time: str) -> date:
     return local_now.date() if is_later_today else local_now.date() + ONE_DAY
 
 
+def is_promise_due(repeat_days: Collection[int], start_date: date, day: date) -> bool:
+    if not repeat_days:
+        return day == start_date
+    return day >= start_date and day.isoweekday() in repeat_days
+
+
 def is_streak_unbroken(repeat_days: Collection[int], last_done_date: date, day: date) -> bool:
     """Return whether no due date lies strictly between `last_done_date` and `day`."""
     elapsed_day_count = (day - last_done_date).days

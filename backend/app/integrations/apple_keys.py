@@ -21,7 +21,9 @@ class AppleTokenSigner:
         self._key_id = settings.key_id
         self._key = jwt.Key.load(settings.private_key_path.read_bytes(), "ES256")
 
-    def sign_token(self, claims: dict[str, str]) -> str:
+    def sign_token(
+        self, claims: dict[str, str], lifetime_seconds: int = TOKEN_LIFETIME_SECONDS
+    ) -> str:
         issued_at = int(time.time())
-        payload = {**claims, "iat": issued_at, "exp": issued_at + TOKEN_LIFETIME_SECONDS}
+        payload = {**claims, "iat": issued_at, "exp": issued_at + lifetime_seconds}
         return jwt.encode(payload, self._key, algorithm="ES256", headers={"kid": self._key_id})

@@ -2,8 +2,21 @@
 
 from datetime import date
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, Double, Select, Subquery, bindparam, cast, func, select
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    Double,
+    Select,
+    SQLColumnExpression,
+    Subquery,
+    Uuid,
+    bindparam,
+    cast,
+    func,
+    select,
+)
 from sqlalchemy.orm import InstrumentedAttribute
 
 from app.domain.day_totals import DayTotals
@@ -15,13 +28,18 @@ from app.services.context import UserContext
 
 SECONDS_PER_HOUR = 3600
 
-_START_DATE = bindparam("start_date", type_=Date)
-_END_DATE = bindparam("end_date", type_=Date)
+# A subquery hides each date from the planner. Otherwise PostgreSQL plans a short range anew on
+# every call, which takes longer than running it.
+_USER_ID = bindparam("user_id", type_=Uuid())
+_START_DATE = select(bindparam("start_date", type_=Date)).scalar_subquery()
+_END_DATE = select(bindparam("end_date", type_=Date)).scalar_subquery()
 
 
-def build_counted_filter(model: type[SyncedRecord]) -> ColumnElement[bool]:
-    """Match the records of the `user_id` parameter that are neither deleted nor drafts."""
-    is_live = (model.user_id == bindparam("user_id")) & model.deleted_at.is_(None)
+def build_counted_filter(
+    model: type[SyncedRecord], user_id: SQLColumnExpression[UUID] = _USER_ID
+) -> ColumnElement[bool]:
+    """Match the records of `user_id` that are neither deleted nor drafts."""
+    is_live = (model.user_id == user_id) & model.deleted_at.is_(None)
     return is_live & ~model.is_draft if issubclass(model, Entry) else is_live
 
 

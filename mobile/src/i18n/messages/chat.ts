@@ -29,6 +29,8 @@ export const chat = defineMessages({
       open_promise_form: 'Make it a promise',
       end_fast: 'End my fast',
       pick_next_goals: 'Pick next 7 days',
+      open_goals: 'See my goals',
+      open_promises: 'See my promises',
     },
   },
   es: {
@@ -59,6 +61,8 @@ export const chat = defineMessages({
       open_promise_form: 'Crear una promesa',
       end_fast: 'Terminar mi ayuno',
       pick_next_goals: 'Elegir los próximos 7 días',
+      open_goals: 'Ver mis metas',
+      open_promises: 'Ver mis promesas',
     },
   },
   ko: {
@@ -88,6 +92,8 @@ export const chat = defineMessages({
       open_promise_form: '약속으로 만들기',
       end_fast: '단식 끝내기',
       pick_next_goals: '다음 7일 정하기',
+      open_goals: '내 목표 보기',
+      open_promises: '내 약속 보기',
     },
   },
   ja: {
@@ -117,6 +123,8 @@ export const chat = defineMessages({
       open_promise_form: '約束にする',
       end_fast: '断食を終了',
       pick_next_goals: '次の7日間を決める',
+      open_goals: '目標を見る',
+      open_promises: '約束を見る',
     },
   },
 });

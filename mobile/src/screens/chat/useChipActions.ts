@@ -27,6 +27,11 @@ export function useChipActions(): Partial<Record<Schemas['ChipAction'], ChipActi
   return {
     add_glass: { ...water, icon: 'water-plus-outline', onPress: addGlass },
     end_fast: activeFast && { ...fasts, onPress: () => openEndFastForm(activeFast) },
+    open_goals: { ...GOAL_APPEARANCES.manual, onPress: () => navigation.navigate('Goals') },
+    open_promises: {
+      ...RECORD_APPEARANCES.promises,
+      onPress: () => navigation.navigate('Promises'),
+    },
     open_meal_form: { ...meals, onPress: () => openNewEntryForm('meals') },
     open_workout_form: { ...workouts, onPress: () => openNewEntryForm('workouts') },
     open_promise_form: { ...RECORD_APPEARANCES.promises, onPress: () => openPromiseForm() },

@@ -1,0 +1,6 @@
+from enum import StrEnum, auto
+
+
+class DevicePlatform(StrEnum):
+    IOS = auto()
+    ANDROID = auto()
