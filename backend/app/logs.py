@@ -9,6 +9,8 @@ import structlog
 def configure_logging() -> None:
     # Uvicorn's access log prints query strings, which hold sign-in codes and food searches.
     logging.getLogger("uvicorn.access").disabled = True
+    # httpx logs each URL, and an APNs URL holds a device token.
+    logging.getLogger("httpx").setLevel(logging.WARNING)
     structlog.configure(
         processors=[
             structlog.processors.add_log_level,

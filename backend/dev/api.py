@@ -1,9 +1,5 @@
 """The production API with fakes for its external services, and the /dev routes."""
 
-import logging
-import sys
-
-import structlog
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
@@ -15,13 +11,14 @@ from dev.fakes.clock import ShiftableClock
 from dev.fakes.mail import ConsoleMailSender
 from dev.fakes.purchases import create_fake_purchase_verifiers
 from dev.language_model import choose_language_model
+from dev.logs import configure_dev_logging
 from dev.routes import build_dev_router
 
 BROWSER_PREVIEW_ORIGINS = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
 
 def create_dev_app() -> FastAPI:
-    _configure_dev_logging()
+    configure_dev_logging()
     settings = DevSettings()
     clock = ShiftableClock()
     mail_sender = ConsoleMailSender()
@@ -43,15 +40,3 @@ def create_dev_app() -> FastAPI:
         allow_headers=["*"],
     )
     return app
-
-
-def _configure_dev_logging() -> None:
-    """Print only problems, with the exception text that production logs leave out."""
-    structlog.configure(
-        processors=[
-            lambda _logger, _level, event: {"event": event["event"], "exc_info": True},
-            structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback),
-        ],
-        wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING),
-        logger_factory=structlog.PrintLoggerFactory(sys.stderr),
-    )

@@ -3,11 +3,15 @@
 import httpx
 
 from app.config import load_optional_settings
+from app.domain.devices import DevicePlatform
 from app.domain.subscriptions import Store
 from app.integrations.apple_identity import AppleIdClient, AppleSignInSettings
 from app.integrations.purchases.app_store import AppStoreSettings, AppStoreVerifier
 from app.integrations.purchases.play_store import PlayStoreSettings, PlayStoreVerifier
 from app.integrations.purchases.verifier import PurchaseVerifier
+from app.integrations.push.apns import ApnsSender, ApnsSettings
+from app.integrations.push.fcm import FcmSender, FcmSettings
+from app.integrations.push.sender import PushSender
 
 
 def create_apple_id_client(http_client: httpx.AsyncClient) -> AppleIdClient | None:
@@ -22,3 +26,12 @@ def create_purchase_verifiers(http_client: httpx.AsyncClient) -> dict[Store, Pur
     if play_store_settings := load_optional_settings(PlayStoreSettings):
         verifiers[Store.PLAY_STORE] = PlayStoreVerifier(play_store_settings, http_client)
     return verifiers
+
+
+def create_push_senders(http_client: httpx.AsyncClient) -> dict[DevicePlatform, PushSender]:
+    senders: dict[DevicePlatform, PushSender] = {}
+    if apns_settings := load_optional_settings(ApnsSettings):
+        senders[DevicePlatform.IOS] = ApnsSender(apns_settings, http_client)
+    if fcm_settings := load_optional_settings(FcmSettings):
+        senders[DevicePlatform.ANDROID] = FcmSender(fcm_settings, http_client)
+    return senders

@@ -4,10 +4,22 @@ from fastapi import APIRouter
 
 from app.models.reports import Report
 from app.routers.dependencies import Context
-from app.schemas.reports import ReportRead, ReportWrite
-from app.services.records import update_record
+from app.schemas.base import LocalDate
+from app.schemas.reports import ReportPage, ReportRead, ReportWrite
+from app.services.records import get_record, update_record
+from app.services.reports import read_report_page
 
 router = APIRouter(prefix="/reports", tags=["reports"])
+
+
+@router.get("")
+async def list_reports(context: Context, before: LocalDate | None = None) -> ReportPage:
+    return await read_report_page(context, before)
+
+
+@router.get("/{id}")
+async def get_report(context: Context, id: UUID) -> ReportRead:
+    return ReportRead.model_validate(await get_record(context, Report, id))
 
 
 @router.put("/{id}")

@@ -1,4 +1,22 @@
-from app.schemas.base import Instant, LocalDate, RecordRead, RecordWrite
+from app.schemas.base import Instant, LocalDate, RecordRead, RecordWrite, Schema
+
+
+class ReportFigures(Schema):
+    """The figures as of writing; null means not logged. A report is shareable, so it has no kg."""
+
+    meal_count: int | None
+    kcal_in: int | None
+    calorie_target: int
+    workout_min: int | None
+    glasses: int | None
+    water_target_glasses: int
+    fasting_hours: float | None
+    steps: int | None
+    has_weight_entry: bool
+    kept_promise_count: int
+    week_workout_count: int
+    """Over the report's date and the 6 days before."""
+    week_logged_day_count: int
 
 
 class ReportWrite(RecordWrite):
@@ -8,4 +26,12 @@ class ReportWrite(RecordWrite):
 class ReportRead(RecordRead, ReportWrite):
     date: LocalDate
     body: str
+    """Paragraphs, separated by a blank line."""
     suggestion: str
+    figures: ReportFigures
+
+
+class ReportPage(Schema):
+    reports: list[ReportRead]
+    """Newest first."""
+    has_more: bool

@@ -17,7 +17,7 @@ from app.services.context import UserContext
 ROWS_PER_FETCH = 1000
 CHUNK_SIZE_BYTES = 256 * 1024
 
-EXCLUDED_TABLES = {"ai_reservations", "user_sessions"}
+EXCLUDED_TABLES = {"ai_reservations", "coach_jobs", "devices", "user_sessions"}
 EXCLUDED_COLUMNS = {
     # Credentials.
     "apple_identities.refresh_token",

@@ -28,13 +28,13 @@ async def insert_water_history(context, row_count):
     await context.session.execute(INSERT_WATER_HISTORY, parameters)
 
 
-async def test_every_user_owned_table_is_exported_except_sessions_and_leases(app, client):
+async def test_every_user_owned_table_is_exported_except_credentials_and_leases(app, client):
     await insert_sample_rows(app, client.user_id)
 
     tables = await get_tables(client)
 
     missing = {table.name for table in USER_OWNED_TABLES if not tables.get(to_camel(table.name))}
-    assert missing == {"ai_reservations", "user_sessions"}
+    assert missing == {"ai_reservations", "coach_jobs", "devices", "user_sessions"}
 
 
 async def test_no_credential_is_exported(app, client):

@@ -1,0 +1,41 @@
+"""The prompt and answer of a daily report. Code supplies every figure; the model words them."""
+
+from pathlib import Path
+from typing import Annotated
+
+from pydantic import BaseModel, Field
+
+from app.ai.structured_output import AnswerModel
+from app.domain.occasions import GoalStatus
+from app.domain.preferences import Locale
+from app.integrations.language_model import PromptMessage
+from app.schemas.base import STORABLE_TEXT
+from app.schemas.reports import ReportFigures
+
+REPORT_INSTRUCTIONS = (Path(__file__).parent / "prompts" / "report.txt").read_text(encoding="utf-8")
+MAX_PARAGRAPH_COUNT = 4
+MAX_PARAGRAPH_LENGTH = 800
+
+Paragraph = Annotated[str, Field(min_length=1, max_length=MAX_PARAGRAPH_LENGTH), STORABLE_TEXT]
+
+
+class ReportContext(BaseModel):
+    locale: Locale
+    figures: ReportFigures
+    meals: list[str] = []
+    workouts: list[str] = []
+    goals: list[GoalStatus] = []
+    memories: list[str] = []
+    previous_suggestion: str | None = None
+
+
+class ReportAnswer(AnswerModel):
+    paragraphs: list[Paragraph] = Field(min_length=1, max_length=MAX_PARAGRAPH_COUNT)
+    suggestion: Paragraph
+
+
+def build_report_prompt(context: ReportContext) -> list[PromptMessage]:
+    return [
+        PromptMessage("system", REPORT_INSTRUCTIONS),
+        PromptMessage("user", context.model_dump_json()),
+    ]

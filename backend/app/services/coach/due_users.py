@@ -1,0 +1,88 @@
+"""SQL conditions on `User` that select who gets a job. The job repeats the checks in detail."""
+
+from datetime import date, datetime, timedelta
+
+from sqlalchemy import ColumnElement, or_, select, true
+
+from app.domain.coach_schedule import JobKind
+from app.domain.goals import GOAL_DAY_COUNT, GoalState
+from app.domain.occasions import (
+    INACTIVITY_DAYS,
+    MEMORY_FOLLOW_UP_DAYS,
+    REMINDER_TOPICS_BY_GOAL_DAY,
+    SHORT_SLEEP_MINUTES,
+)
+from app.domain.preferences import AI_CONSENT_VERSION
+from app.domain.promises import ONE_DAY
+from app.domain.tiers import TIER_DEFINITIONS, Feature
+from app.models.entries import MealEntry, WaterEntry, WeightEntry, WorkoutEntry
+from app.models.fasts import FastSession
+from app.models.goals import Goal
+from app.models.health_days import HealthDaily
+from app.models.memories import Memory
+from app.models.promises import DailyPromise
+from app.models.synced import SyncedRecord
+from app.models.users import User
+from app.services.day_totals import build_counted_filter
+
+Condition = ColumnElement[bool]
+
+
+def build_due_filter(kind: JobKind, day: date, now: datetime) -> Condition:
+    is_coached = _build_access_filter(Feature.COACHING, now)
+    match kind:
+        case JobKind.REPORT:
+            return _build_access_filter(Feature.REPORTS, now) & _build_entry_filter(day, day)
+        case JobKind.MORNING_MESSAGE:
+            return _build_reminder_filter(day) | (is_coached & _build_morning_filter(day, now))
+        case JobKind.EVENING_MESSAGE:
+            return is_coached & _build_evening_filter(day)
+
+
+def _build_access_filter(feature: Feature, now: datetime) -> Condition:
+    tiers = [
+        tier for tier, definition in TIER_DEFINITIONS.items() if feature in definition.features
+    ]
+    is_current = User.tier_expires_at.is_(None) | (User.tier_expires_at > now)
+    return User.tier.in_(tiers) & is_current & (User.ai_consent_version == AI_CONSENT_VERSION)
+
+
+def _build_reminder_filter(day: date) -> Condition:
+    start_dates = [day - timedelta(goal_day - 1) for goal_day in REMINDER_TOPICS_BY_GOAL_DAY]
+    return _build_open_goal_filter(Goal.start_date.in_(start_dates))
+
+
+def _build_morning_filter(day: date, now: datetime) -> Condition:
+    is_short_sleep = (HealthDaily.date == day) & (HealthDaily.sleep_min < SHORT_SLEEP_MINUTES)
+    is_recent_memory = Memory.created_at > now - timedelta(MEMORY_FOLLOW_UP_DAYS + 1)
+    return or_(
+        _build_entry_filter(day - timedelta(INACTIVITY_DAYS), day - ONE_DAY),
+        _build_record_filter(HealthDaily, is_short_sleep),
+        _build_record_filter(Memory, is_recent_memory),
+    )
+
+
+def _build_evening_filter(day: date) -> Condition:
+    return or_(
+        _build_entry_filter(day - ONE_DAY, day),
+        _build_open_goal_filter(Goal.start_date > day - timedelta(GOAL_DAY_COUNT)),
+        _build_record_filter(DailyPromise, DailyPromise.active.is_(True)),
+    )
+
+
+def _build_open_goal_filter(condition: Condition) -> Condition:
+    return _build_record_filter(Goal, (Goal.state == GoalState.ACTIVE) & condition)
+
+
+def _build_entry_filter(start_date: date, end_date: date) -> Condition:
+    filters = (
+        _build_record_filter(model, model.local_date.between(start_date, end_date))
+        for model in (MealEntry, WaterEntry, WeightEntry, WorkoutEntry, FastSession)
+    )
+    return or_(*filters)
+
+
+def _build_record_filter(model: type[SyncedRecord], condition: Condition) -> Condition:
+    # A scalar subquery stays an index lookup; EXISTS may be planned as a scan of all history.
+    lookup = select(true()).where(build_counted_filter(model, User.id), condition).limit(1)
+    return lookup.correlate(User).scalar_subquery().is_not(None)

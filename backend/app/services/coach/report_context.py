@@ -1,0 +1,74 @@
+"""Computes everything that a report may cite."""
+
+from collections.abc import Sequence
+from datetime import date
+
+from sqlalchemy import select
+from sqlalchemy.orm import InstrumentedAttribute
+
+from app.ai.report import ReportContext
+from app.domain.day_totals import DayTotals
+from app.domain.promises import ONE_DAY
+from app.models.entries import MealEntry, WorkoutEntry
+from app.models.reports import Report
+from app.schemas.reports import ReportFigures
+from app.services.coach.snapshot import list_goal_statuses, list_kept_promise_ids, list_week_totals
+from app.services.context import UserContext
+from app.services.day_totals import build_counted_filter
+from app.services.goal_progress import find_open_week
+from app.services.memories import list_memories
+from app.services.records import find_record
+from app.services.reports import derive_report_id
+from app.services.targets import get_targets
+
+MAX_NAMED_ENTRIES = 8
+
+
+async def build_report_context(context: UserContext, day: date) -> ReportContext | None:
+    """Return None if `day` has no entries."""
+    days = await list_week_totals(context, day)
+    if not days[-1].is_logged:
+        return None
+    week = await find_open_week(context)
+    previous_report = await find_record(context, Report, derive_report_id(context, day - ONE_DAY))
+    return ReportContext(
+        locale=context.user.locale,
+        figures=await _compute_figures(context, days),
+        meals=await _list_entry_names(context, MealEntry.description, day),
+        workouts=await _list_entry_names(context, WorkoutEntry.activity, day),
+        goals=list_goal_statuses(week, day) if week else [],
+        memories=[memory.fact for memory in await list_memories(context)],
+        previous_suggestion=previous_report.suggestion if previous_report else None,
+    )
+
+
+async def _compute_figures(context: UserContext, days: Sequence[DayTotals]) -> ReportFigures:
+    totals = days[-1]
+    targets = await get_targets(context, totals.date)
+    return ReportFigures(
+        meal_count=totals.meal_count,
+        kcal_in=totals.kcal_in,
+        calorie_target=targets.calorie_target,
+        workout_min=totals.workout_min,
+        glasses=totals.glasses,
+        water_target_glasses=targets.water_target_glasses,
+        fasting_hours=None if totals.fasting_hours is None else round(totals.fasting_hours, 1),
+        steps=totals.steps,
+        has_weight_entry=totals.weight_kg is not None,
+        kept_promise_count=len(await list_kept_promise_ids(context, totals.date)),
+        week_workout_count=sum(day.workout_count or 0 for day in days),
+        week_logged_day_count=sum(day.is_logged for day in days),
+    )
+
+
+async def _list_entry_names(
+    context: UserContext, name_column: InstrumentedAttribute[str], day: date
+) -> list[str]:
+    model = name_column.parent.class_
+    query = (
+        select(name_column)
+        .where(build_counted_filter(model), model.local_date == day)
+        .order_by(model.revision)
+        .limit(MAX_NAMED_ENTRIES)
+    )
+    return list(await context.session.scalars(query, {"user_id": context.user.id}))

@@ -1,0 +1,84 @@
+"""Reads the logs, goals, promises and memories from which an occasion is chosen."""
+
+from datetime import date, time, timedelta
+from uuid import UUID
+
+from app.domain.day_totals import DayTotals
+from app.domain.local_time import get_local_date, resolve_wall_time
+from app.domain.occasions import MEMORY_FOLLOW_UP_DAYS, CoachSnapshot, GoalStatus
+from app.domain.promises import is_promise_due
+from app.models.promises import DailyPromise, PromiseCheck
+from app.schemas.goals import GoalWeek
+from app.services.context import UserContext
+from app.services.day_totals import list_day_totals
+from app.services.goal_progress import find_open_week
+from app.services.logging_streak import read_logging_streak
+from app.services.memories import list_memories
+from app.services.records import select_records
+from app.services.targets import get_targets
+
+PROMISE_GRACE_PERIOD = timedelta(hours=1)
+
+
+async def load_coach_snapshot(context: UserContext) -> CoachSnapshot:
+    days = await list_week_totals(context, context.today)
+    week = await find_open_week(context)
+    streak = await read_logging_streak(context)
+    return CoachSnapshot(
+        days=days,
+        water_target_glasses=(await get_targets(context, context.today)).water_target_glasses,
+        streak_through_yesterday=streak.day_count - int(days[-1].is_logged),
+        goal_day=(context.today - week.start_date).days + 1 if week else 0,
+        goals=list_goal_statuses(week, context.today) if week else [],
+        overdue_promise_titles=await _list_overdue_promise_titles(context),
+        follow_up_facts=await _list_follow_up_facts(context),
+    )
+
+
+async def list_week_totals(context: UserContext, end_date: date) -> list[DayTotals]:
+    return await list_day_totals(context, end_date - timedelta(days=6), end_date)
+
+
+def list_goal_statuses(week: GoalWeek, day: date) -> list[GoalStatus]:
+    """The list is empty if `day` is outside `week`."""
+    return [
+        GoalStatus(
+            goal.title, goal.metric, round(goal.target), round(result.value or 0), result.met
+        )
+        for goal in week.goals
+        for result in goal.days
+        if result.date == day
+    ]
+
+
+async def list_kept_promise_ids(context: UserContext, day: date) -> list[UUID]:
+    query = select_records(context, PromiseCheck).where(PromiseCheck.date == day)
+    return [check.promise_id for check in await context.session.scalars(query) if check.done_at]
+
+
+async def _list_overdue_promise_titles(context: UserContext) -> list[str]:
+    kept_ids = await list_kept_promise_ids(context, context.today)
+    query = select_records(context, DailyPromise).filter_by(active=True)
+    promises = await context.session.scalars(query.order_by(DailyPromise.time.desc()))
+    return [
+        promise.title
+        for promise in promises
+        if promise.id not in kept_ids and _is_overdue(context, promise)
+    ]
+
+
+def _is_overdue(context: UserContext, promise: DailyPromise) -> bool:
+    if not is_promise_due(promise.repeat_days, promise.start_date, context.today):
+        return False
+    wall_time = time.fromisoformat(promise.time)
+    due_at = resolve_wall_time(context.today, wall_time, context.user.timezone)
+    return due_at + PROMISE_GRACE_PERIOD <= context.now
+
+
+async def _list_follow_up_facts(context: UserContext) -> list[str]:
+    stated_on = context.today - timedelta(MEMORY_FOLLOW_UP_DAYS)
+    return [
+        memory.fact
+        for memory in await list_memories(context)
+        if get_local_date(memory.created_at, context.user.timezone) == stated_on
+    ]

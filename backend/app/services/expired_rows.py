@@ -1,0 +1,26 @@
+"""Deletes the rows that nothing reads any more."""
+
+from datetime import datetime, timedelta
+
+from sqlalchemy import delete
+
+from app.db.engine import SessionFactory
+from app.models.ai_usage import AiReservation
+from app.models.auth import RateLimitWindow, SignInCode, UserSession
+from app.models.coach_jobs import CoachJob
+from app.services.ai_usage import UNCOUNTED_ATTEMPT_WINDOW
+
+COACH_JOB_RETENTION = timedelta(days=30)
+
+
+async def delete_expired_rows(session_factory: SessionFactory, now: datetime) -> None:
+    statements = (
+        delete(UserSession).where(UserSession.expires_at <= now),
+        delete(SignInCode).where(SignInCode.expires_at <= now),
+        delete(RateLimitWindow).where(RateLimitWindow.expires_at <= now),
+        delete(AiReservation).where(AiReservation.expires_at <= now - UNCOUNTED_ATTEMPT_WINDOW),
+        delete(CoachJob).where(CoachJob.date < (now - COACH_JOB_RETENTION).date()),
+    )
+    for statement in statements:
+        async with session_factory.begin() as session:
+            await session.execute(statement)
