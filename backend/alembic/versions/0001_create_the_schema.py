@@ -91,6 +91,75 @@ def upgrade() -> None:
         op.f("ix_apple_identities_user_id"), "apple_identities", ["user_id"], unique=False
     )
     op.create_table(
+        "coach_jobs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "morning_message",
+                "evening_message",
+                "report",
+                name="jobkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "write_pending",
+                "push_pending",
+                "finished",
+                name="jobstate",
+                native_enum=False,
+                length=32,
+            ),
+            server_default="write_pending",
+            nullable=False,
+        ),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column(
+            "topic",
+            sa.Enum(
+                "recap_due",
+                "goals_halfway",
+                "promise_overdue",
+                "goal_unmet",
+                "nothing_logged",
+                "low_water",
+                "short_sleep",
+                "inactivity",
+                "streak_milestone",
+                "memory_follow_up",
+                name="topic",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "notified_session_ids",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="[]",
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_coach_jobs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "date", "kind", name=op.f("pk_coach_jobs")),
+    )
+    op.create_index(
+        op.f("ix_coach_jobs_due_at"),
+        "coach_jobs",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("state <> 'finished'"),
+    )
+    op.create_table(
         "cycle_entries",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -571,6 +640,7 @@ def upgrade() -> None:
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("suggestion", sa.Text(), nullable=False),
+        sa.Column("figures", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
@@ -739,9 +809,35 @@ def upgrade() -> None:
         ["user_id", "revision"],
         unique=False,
     )
+    op.create_table(
+        "devices",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id", "session_id"],
+            ["user_sessions.user_id", "user_sessions.id"],
+            name=op.f("fk_devices_user_id_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_devices_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_devices")),
+    )
+    op.create_index(
+        op.f("ix_devices_user_id_session_id"), "devices", ["user_id", "session_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_devices_user_id_session_id"), table_name="devices")
+    op.drop_table("devices")
     op.drop_index(op.f("ix_workout_entries_user_id_revision"), table_name="workout_entries")
     op.drop_index(op.f("ix_workout_entries_user_id_local_date"), table_name="workout_entries")
     op.drop_table("workout_entries")
@@ -803,6 +899,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_cycle_entries_user_id_revision"), table_name="cycle_entries")
     op.drop_index(op.f("ix_cycle_entries_user_id_date"), table_name="cycle_entries")
     op.drop_table("cycle_entries")
+    op.drop_index(
+        op.f("ix_coach_jobs_due_at"),
+        table_name="coach_jobs",
+        postgresql_where=sa.text("state <> 'finished'"),
+    )
+    op.drop_table("coach_jobs")
     op.drop_index(op.f("ix_apple_identities_user_id"), table_name="apple_identities")
     op.drop_table("apple_identities")
     op.drop_table("ai_usage")
