@@ -50,6 +50,12 @@ class _ErrorResponse(BaseModel):
     error: str
 
 
+def _convert_refusal(reason: str) -> AppError:
+    if reason == "invalid_grant":
+        return AppError(ErrorCode.APPLE_TOKEN_INVALID, "authorizationCode is used or expired.")
+    return AppError(ErrorCode.SERVICE_UNAVAILABLE, f"Apple refused this server: {reason}.")
+
+
 class AppleIdClient:
     def __init__(self, settings: AppleSignInSettings, http_client: httpx.AsyncClient) -> None:
         self._settings = settings
@@ -92,8 +98,7 @@ class AppleIdClient:
             response = await self._post_form("/auth/token", form)
             if response.status_code == httpx.codes.BAD_REQUEST:
                 reason = _ErrorResponse.model_validate_json(response.content).error
-                message = f"Apple refused to exchange authorizationCode: {reason}."
-                raise AppError(ErrorCode.APPLE_TOKEN_INVALID, message)
+                raise _convert_refusal(reason)
             return _TokenResponse.model_validate_json(response.raise_for_status().content)
 
     async def _post_form(self, path: str, form: dict[str, str]) -> httpx.Response:

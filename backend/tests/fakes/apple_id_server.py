@@ -17,6 +17,7 @@ class AppleIdServer:
     def __init__(self):
         self.client_key = generate_ec_key()
         self.is_available = True
+        self.is_client_enabled = True
         self.revoked_tokens = []
         self._identity_tokens_by_code = {}
         self.app = FastAPI()
@@ -58,6 +59,8 @@ class AppleIdServer:
 
     async def _exchange_code(self, request: Request):
         code = (await self._read_client_form(request))["code"]
+        if not self.is_client_enabled:
+            return JSONResponse({"error": "invalid_client"}, status_code=400)
         identity_token = self._identity_tokens_by_code.pop(code, None)
         if identity_token is None:
             return JSONResponse({"error": "invalid_grant"}, status_code=400)

@@ -114,6 +114,12 @@ async def test_outage_is_not_reported_as_an_invalid_token(apple, sign_in):
     assert (await sign_in(apple.issue_credential()))["code"] == "service_unavailable"
 
 
+async def test_refused_server_key_is_not_reported_as_an_invalid_token(apple, sign_in):
+    apple.is_client_enabled = False
+
+    assert (await sign_in(apple.issue_credential()))["code"] == "service_unavailable"
+
+
 async def test_account_deletion_revokes_the_refresh_token(apple, sign_in, anonymous_client):
     credential = apple.issue_credential()
 
