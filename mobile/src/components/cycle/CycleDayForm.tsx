@@ -67,10 +67,10 @@ export function CycleDayForm(props: { date: LocalDate }) {
       note: note || unseenNote,
       isCycleExcluded: storedDay?.isCycleExcluded ?? false,
     };
-    const message = t('entries.added', { name: formatRelativeDate(date, today) });
+    const name = t(flow === 'spotting' ? 'cycle.flows.spotting' : 'cycle.marks.period');
     const isSaved = storedDay
       ? await saveRecord('cycleDays', fields)
-      : await createWithUndo('cycleDays', fields, message);
+      : await createWithUndo('cycleDays', fields, t('entries.added', { name }));
     if (isSaved) closeSheet();
   });
 

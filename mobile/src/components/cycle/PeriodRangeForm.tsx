@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { countRangeDays, FLOWS, listUnloggedDates, type PeriodRange } from '@/domain/cycle';
+import { countDaysBetween, shiftDate, type LocalDate } from '@/domain/dates';
 import { deriveDailyId } from '@/domain/records';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
@@ -47,10 +48,17 @@ export function PeriodRangeForm({ initialRange }: { initialRange: PeriodRange })
     resolver: zodResolver(schema),
     defaultValues: { ...initialRange, flow: 'medium' as const },
   });
-  const first = useController({ control, name: 'firstDate', rules: { deps: 'lastDate' } });
+  const first = useController({ control, name: 'firstDate' });
   const last = useController({ control, name: 'lastDate' });
   const flowInput = useController({ control, name: 'flow' });
   useDiscardGuard(formState.isDirty);
+
+  /** The last day moves with the first, as far as today. */
+  function moveRange(firstDate: LocalDate): void {
+    const lastDate = shiftDate(last.field.value, countDaysBetween(first.field.value, firstDate));
+    first.field.onChange(firstDate);
+    last.field.onChange(lastDate < today ? lastDate : today);
+  }
 
   const savePeriod = handleSubmit(async ({ flow, ...range }) => {
     const newDays = listUnloggedDates(range, days).map((date) => ({
@@ -75,7 +83,7 @@ export function PeriodRangeForm({ initialRange }: { initialRange: PeriodRange })
       <LocalDateField
         label={t('cycle.form.firstDay')}
         value={first.field.value}
-        onChange={first.field.onChange}
+        onChange={moveRange}
       />
       <LocalDateField
         label={t('cycle.form.lastDay')}

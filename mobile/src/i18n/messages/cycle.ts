@@ -18,8 +18,8 @@ export const cycle = defineMessages({
     marks: { period: 'Period', predicted: 'Predicted', fertile: 'Fertile', ovulation: 'Ovulation' },
     calendar: { previous: 'Previous month', next: 'Next month', hasNote: 'Has a note' },
     status: {
-      upcoming_one: 'Period in about {{count}} day',
-      upcoming_other: 'Period in about {{count}} days',
+      upcoming_one: 'Period in about {{count}}\u00A0day',
+      upcoming_other: 'Period in about {{count}}\u00A0days',
       due: 'Period may start today',
       late_one: '{{count}} day later than estimated',
       late_other: '{{count}} days later than estimated',
@@ -117,8 +117,8 @@ export const cycle = defineMessages({
     marks: { period: 'Periodo', predicted: 'Previsto', fertile: 'Fértil', ovulation: 'Ovulación' },
     calendar: { previous: 'Mes anterior', next: 'Mes siguiente', hasNote: 'Tiene una nota' },
     status: {
-      upcoming_one: 'Periodo en {{count}} día, más o menos',
-      upcoming_other: 'Periodo en unos {{count}} días',
+      upcoming_one: 'Periodo en {{count}}\u00A0día, más o menos',
+      upcoming_other: 'Periodo en unos {{count}}\u00A0días',
       due: 'Tu periodo puede empezar hoy',
       late_one: '{{count}} día más tarde de lo estimado',
       late_other: '{{count}} días más tarde de lo estimado',

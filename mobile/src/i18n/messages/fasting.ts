@@ -41,7 +41,7 @@ export const fasting = defineMessages({
     },
     schedule: {
       title: 'Daily schedule',
-      remind: 'Remind me every day',
+      remind: 'Remind me to start',
       help: 'A reminder never starts a fast for you.',
       off: "Get a reminder when it's time to start",
       window: 'Every day, {{start}} to {{end}}',
@@ -114,7 +114,7 @@ export const fasting = defineMessages({
     },
     schedule: {
       title: 'Horario diario',
-      remind: 'Avisarme cada día',
+      remind: 'Avisarme para empezar',
       help: 'Un aviso nunca empieza el ayuno por ti.',
       off: 'Recibe un aviso cuando toque empezar',
       window: 'Cada día, de {{start}} a {{end}}',
@@ -183,7 +183,7 @@ export const fasting = defineMessages({
     },
     schedule: {
       title: '매일 일정',
-      remind: '매일 알림 받기',
+      remind: '시작 알림 받기',
       help: '알림이 단식을 자동으로 시작하지는 않아요.',
       off: '시작할 시간에 알림을 받아 보세요',
       window: '매일 {{start}}부터 {{end}}까지',
@@ -255,7 +255,7 @@ export const fasting = defineMessages({
     },
     schedule: {
       title: '毎日のスケジュール',
-      remind: '毎日通知する',
+      remind: '開始を通知する',
       help: '通知で断食が自動的に始まることはありません。',
       off: '始める時間に通知を受け取れます',
       window: '毎日 {{start}}〜{{end}}',

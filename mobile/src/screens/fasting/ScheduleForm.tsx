@@ -15,6 +15,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFastingPlan } from '@/hooks/useFasting';
 import { useWrites } from '@/hooks/useWrites';
 import { closeSheet, openSheet } from '@/stores/overlays';
+import { useStores } from '@/stores/stores';
 
 import { useSchedule } from './useSchedule';
 
@@ -28,6 +29,7 @@ function ScheduleForm() {
   const { t } = useTranslation();
   const { updateProfile } = useWrites();
   const { startTime, formatWindow } = useSchedule();
+  const { preferences } = useStores();
   const today = useToday();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: {
@@ -42,6 +44,7 @@ function ScheduleForm() {
   useDiscardGuard(formState.isDirty);
 
   const saveSchedule = handleSubmit(async (values) => {
+    if (values.isDaily) preferences.setState({ areFastingRemindersEnabled: true });
     const fastingStartTime = values.isDaily ? values.time : null;
     if (await updateProfile({ fastingPlan: values.plan, fastingStartTime })) closeSheet();
   });

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { getLocalDate, toCalendarDate, type LocalDate } from '@/domain/dates';
-import { findWeekdayDate, listWeekdaysFrom } from '@/domain/weekdays';
+import { listWeekdaysFrom } from '@/domain/weekdays';
 import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme/tokens';
 
@@ -19,7 +19,7 @@ interface MonthHeaderProps {
 
 export function MonthHeader({ month, firstWeekday, onChange }: MonthHeaderProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatDate, formatWeekday } = useFormat();
 
   function shiftMonth(monthCount: number): void {
     onChange(getLocalDate(addMonths(toCalendarDate(month), monthCount), 'UTC'));
@@ -50,7 +50,7 @@ export function MonthHeader({ month, firstWeekday, onChange }: MonthHeaderProps)
         {listWeekdaysFrom(firstWeekday).map((weekday) => (
           <Column key={weekday} grow>
             <Text variant="caption" tone="textMuted" align="center">
-              {formatDate(findWeekdayDate(month, weekday), { weekday: 'narrow' })}
+              {formatWeekday(weekday, 'narrow')}
             </Text>
           </Column>
         ))}

@@ -1,0 +1,26 @@
+import { buildPrediction } from '@test/cycleAndFastingBuilders';
+
+import { findPredictedMark, getCycleOutlook } from './cycle';
+
+test.each([
+  ['2027-01-05', { kind: 'period', cycleDay: 5 }],
+  ['2027-01-15', { kind: 'upcoming', phase: 'ovulatory', daysUntilPeriod: 14 }],
+  ['2027-01-29', { kind: 'due', phase: 'luteal' }],
+  ['2027-04-05', { kind: 'late' }],
+  ['2027-04-06', { kind: 'stale' }],
+])('one prediction gives the outlook of %s', (today, expected) => {
+  expect(getCycleOutlook(buildPrediction(), today)).toMatchObject(expected);
+});
+
+test.each([
+  ['2027-01-02', null],
+  ['2027-01-04', 'predicted'],
+  ['2027-01-09', null],
+  ['2027-01-10', 'fertile'],
+  ['2027-01-15', 'ovulation'],
+  ['2027-01-16', 'fertile'],
+  ['2027-02-02', 'predicted'],
+  ['2027-02-03', null],
+])('on January 3, the mark of %s is %s', (date, expected) => {
+  expect(findPredictedMark(buildPrediction(), date, '2027-01-03')).toBe(expected);
+});
