@@ -13,3 +13,8 @@ export function foldText(text: string): string {
     )
     .replace(/[\s-]/g, '');
 }
+
+/** For a month or weekday that starts a line; Spanish writes them in lower case. */
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

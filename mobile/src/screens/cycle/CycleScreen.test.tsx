@@ -100,6 +100,16 @@ describe('the outlook', () => {
   });
 });
 
+test.each([
+  [7, 'SMTWTFS'],
+  [1, 'MTWTFSS'],
+])("the calendar starts on the region's first weekday, %i", async (firstWeekday, expected) => {
+  await openCycle(createApi(null, { firstWeekday }));
+
+  const initials = screen.getAllByText(/^[MTWFS]$/, { includeHiddenElements: true });
+  expect(initials.map((initial) => initial.props.children).join('')).toBe(expected);
+});
+
 describe('a long cycle', () => {
   const longCycle = { start: '2026-11-06', length: 56, status: 'counted' } as const;
   const prediction = buildPrediction({ longCycle, cycles: [longCycle] });

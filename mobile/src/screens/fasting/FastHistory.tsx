@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { openPastFastForm } from '@/components/fasting/openFastForm';
@@ -12,7 +13,6 @@ import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useHasSynced } from '@/hooks/useSyncStatus';
 import { sizes, spacing } from '@/theme/tokens';
-import { StyleSheet } from 'react-native';
 
 import { FastRow } from './FastRow';
 import { useFastHistory } from './useFastHistory';

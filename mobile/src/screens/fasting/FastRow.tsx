@@ -9,6 +9,7 @@ import { SwipeRow } from '@/components/SwipeRow';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { getFastProgress, type EndedFast } from '@/domain/fasting';
+import { capitalizeText } from '@/domain/text';
 import { useRecordSyncState } from '@/hooks/useSyncStatus';
 import { useWrites } from '@/hooks/useWrites';
 import { useToneColor } from '@/theme/theme';
@@ -20,12 +21,13 @@ export function FastRow({ fast }: { fast: EndedFast }) {
   const { deleteWithUndo } = useWrites();
   const color = useToneColor('fasting');
   const syncState = useRecordSyncState(fast.id);
+  const day = capitalizeText(formatDay(fast.localDate, 'long'));
   return (
     <SwipeRow onDelete={() => deleteWithUndo('fasts', fast)}>
       <Touchable onPress={() => openFastForm(fast)}>
         <Column gap="xs">
           <Row justify="space-between" wrap>
-            <Text variant="label">{formatDay(fast.localDate, 'long')}</Text>
+            <Text variant="label">{day}</Text>
             <Text variant="caption" tone={syncState === 'rejected' ? 'danger' : 'textMuted'}>
               {joinDetails([
                 formatResult(fast),

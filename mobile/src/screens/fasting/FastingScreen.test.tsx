@@ -25,6 +25,12 @@ async function openFasting(api = createApi()) {
   return app;
 }
 
+test('the locked Habits tile opens the paywall', async () => {
+  await openFasting(new InMemoryApi(buildAccount()));
+
+  expect(screen.getByRole('heading', { name: /A coach who/ })).toBeOnTheScreen();
+});
+
 describe('starting', () => {
   test('the chosen plan is stored with the fast', async () => {
     const { api } = await openFasting();

@@ -2,9 +2,9 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { PLAN_OPTIONS } from '@/components/fasting/PlanControl';
 import { DateTimeField } from '@/components/fields/DateTimeField';
 import { PickerField } from '@/components/fields/PickerField';
-import { PLAN_OPTIONS } from '@/components/fasting/PlanControl';
 import { SheetTitle } from '@/components/overlays/SheetTitle';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';

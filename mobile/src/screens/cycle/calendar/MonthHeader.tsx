@@ -6,6 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { getLocalDate, toCalendarDate, type LocalDate } from '@/domain/dates';
+import { capitalizeText } from '@/domain/text';
 import { listWeekdaysFrom } from '@/domain/weekdays';
 import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme/tokens';
@@ -20,6 +21,8 @@ interface MonthHeaderProps {
 export function MonthHeader({ month, firstWeekday, onChange }: MonthHeaderProps) {
   const { t } = useTranslation();
   const { formatDate, formatWeekday } = useFormat();
+  const title = capitalizeText(formatDate(month, { year: 'numeric', month: 'long' }));
+  const initials = listWeekdaysFrom(firstWeekday).map((day) => formatWeekday(day, 'narrow'));
 
   function shiftMonth(monthCount: number): void {
     onChange(getLocalDate(addMonths(toCalendarDate(month), monthCount), 'UTC'));
@@ -30,7 +33,7 @@ export function MonthHeader({ month, firstWeekday, onChange }: MonthHeaderProps)
       <Row style={styles.title}>
         <Column grow>
           <Text variant="heading" role="heading" aria-live="polite">
-            {formatDate(month, { year: 'numeric', month: 'long' })}
+            {title}
           </Text>
         </Column>
         <IconButton
@@ -47,10 +50,10 @@ export function MonthHeader({ month, firstWeekday, onChange }: MonthHeaderProps)
         />
       </Row>
       <Row aria-hidden style={styles.weekdays}>
-        {listWeekdaysFrom(firstWeekday).map((weekday) => (
-          <Column key={weekday} grow>
+        {initials.map((initial, index) => (
+          <Column key={index} grow>
             <Text variant="caption" tone="textMuted" align="center">
-              {formatWeekday(weekday, 'narrow')}
+              {initial}
             </Text>
           </Column>
         ))}
