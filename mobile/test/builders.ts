@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Account, Meal, Message, Schemas, Water, Weight, Workout } from '@/api/types';
+import type { Account, Meal, Message, Report, Schemas, Water, Weight, Workout } from '@/api/types';
 import type { DailyPromise, PromiseCheck } from '@/domain/promises';
 import { deriveDailyId } from '@/domain/records';
 import { EVERY_WEEKDAY } from '@/domain/weekdays';
@@ -136,6 +136,31 @@ export function buildMessage(overrides: Partial<Message> = {}): Message {
     entryIds: [],
     suggestions: [],
     actions: [],
+    ...overrides,
+  };
+}
+
+export function buildReport(overrides: Partial<Report> = {}): Report {
+  return {
+    ...buildSyncColumns(),
+    date: TODAY,
+    body: 'You ran for half an hour.\n\nMeals stayed close to your target.',
+    suggestion: 'Fill a bottle before lunch.',
+    readAt: null,
+    figures: {
+      mealCount: 3,
+      kcalIn: 1840,
+      calorieTarget: 2000,
+      workoutMin: 30,
+      glasses: null,
+      waterTargetGlasses: 8,
+      fastingHours: null,
+      steps: null,
+      hasWeightEntry: false,
+      keptPromiseCount: 0,
+      weekWorkoutCount: 3,
+      weekLoggedDayCount: 6,
+    },
     ...overrides,
   };
 }

@@ -27,6 +27,7 @@ export function createTestServices(api: InMemoryApi) {
       }),
       createUuid: () => randomUUID(),
       openSystemSettings: jest.fn(),
+      shareText: jest.fn(),
     },
   } satisfies Services;
 }

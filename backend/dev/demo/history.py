@@ -7,6 +7,7 @@ from app.models.entries import WeightEntry
 from app.services.context import UserContext
 from app.services.records import select_records
 from dev.demo.chat import seed_chat
+from dev.demo.coach import seed_coach
 from dev.demo.cycle import seed_cycle
 from dev.demo.entries import seed_entries
 from dev.demo.fasts import seed_fasts
@@ -24,6 +25,7 @@ SEEDERS: list[Callable[[UserContext], Awaitable[None]]] = [
     seed_goals,
     seed_promises,
     seed_memories,
+    seed_coach,
     seed_chat,
 ]
 

@@ -9,4 +9,5 @@ export const browserDevice: Device = {
     return { ...settings, units: settings.region === 'US' ? 'imperial' : 'metric' };
   },
   openSystemSettings: () => showToast({ message: 'A phone opens its Settings app here.' }),
+  shareText: async () => showToast({ message: 'A phone opens its share sheet here.' }),
 };

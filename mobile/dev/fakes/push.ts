@@ -1,5 +1,3 @@
-import { createStore } from 'zustand';
-
 import type { NotificationData } from '@/domain/notifications/notification';
 import { findNextDate, getNextAlertTime } from '@/domain/notifications/recurrence';
 import { EVERY_WEEKDAY } from '@/domain/weekdays';
@@ -13,6 +11,7 @@ import type {
   PushToken,
   ScheduledNotification,
 } from '@/services/push';
+import { createStore } from 'zustand';
 
 import { FakePermission } from './permission';
 
@@ -28,6 +27,7 @@ export class FakePush implements Push {
   readonly permission = new FakePermission();
   /** The system's list of delivered notifications, oldest first. */
   readonly delivered = createStore<Delivery[]>(() => []);
+  readonly token = createStore<PushToken>(() => ({ platform: 'ios', token: 'fake-push-token' }));
   hasExactAlarms = true;
   labels: PushLabels | null = null;
   timezone = Intl.DateTimeFormat().resolvedOptions().timeZone;
@@ -53,7 +53,11 @@ export class FakePush implements Push {
   };
 
   async getToken(): Promise<PushToken> {
-    return { platform: 'ios', token: 'fake-push-token' };
+    return this.token.getState();
+  }
+
+  onTokenChange(listener: (token: PushToken) => void): () => void {
+    return this.token.subscribe(listener);
   }
 
   onReceive(listener: (event: PushEvent) => void): () => void {

@@ -17,3 +17,4 @@ export type Workout = RecordOf<'workouts'>;
 export type Water = RecordOf<'water'>;
 export type Weight = RecordOf<'weights'>;
 export type Message = RecordOf<'messages'>;
+export type Report = RecordOf<'reports'>;

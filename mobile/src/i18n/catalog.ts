@@ -25,6 +25,7 @@ export { profileTab } from './messages/profileTab';
 export { promises } from './messages/promises';
 export { purchaseIssues } from './messages/purchaseIssues';
 export { quickAdd } from './messages/quickAdd';
+export { reports } from './messages/reports';
 export { settings } from './messages/settings';
 export { sources } from './messages/sources';
 export { stats } from './messages/stats';

@@ -1,5 +1,6 @@
 import { useActivities } from '@/hooks/useActivities';
 
+import { useDeviceRegistration } from './notifications/useDeviceRegistration';
 import { useNotificationPlan } from './notifications/useNotificationPlan';
 import { useNotificationResponses } from './notifications/useNotificationResponses';
 
@@ -7,6 +8,7 @@ import { useNotificationResponses } from './notifications/useNotificationRespons
 export function AccountEffects() {
   // Fetched ahead of need, so that the workout form has the table offline.
   useActivities();
+  useDeviceRegistration();
   useNotificationPlan();
   useNotificationResponses();
   return null;

@@ -19,6 +19,8 @@ import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { PickGoalsScreen } from '@/screens/pickGoals/PickGoalsScreen';
 import { ProfileDetailsScreen } from '@/screens/profileDetails/ProfileDetailsScreen';
 import { PromisesScreen } from '@/screens/promises/PromisesScreen';
+import { ReportScreen } from '@/screens/reports/ReportScreen';
+import { ReportsScreen } from '@/screens/reports/ReportsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { WelcomeScreen } from '@/screens/welcome/WelcomeScreen';
 
@@ -48,6 +50,8 @@ export function RootNavigator() {
           <Stack.Screen name="Goals" component={GoalsScreen} />
           <Stack.Screen name="PickGoals" component={PickGoalsScreen} />
           <Stack.Screen name="Promises" component={PromisesScreen} />
+          <Stack.Screen name="Reports" component={ReportsScreen} />
+          <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Health" component={HealthScreen} />
           <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />

@@ -1,12 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { openQuickAdd } from '@/components/quickAdd/QuickAddSheet';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsLatestReportUnread } from '@/hooks/useReports';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { useServices } from '@/services/services';
 import type { Area } from '@/theme/palettes';
@@ -29,22 +30,29 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { colors } = useTheme();
   const { haptics } = useServices();
   const { bottomOffset } = useTabBarLayout();
+  const isLatestReportUnread = useIsLatestReportUnread();
 
   function renderTab(name: keyof TabParams) {
     const { icon, area } = TAB_APPEARANCES[name];
     const isSelected = state.routes[state.index]?.name === name;
     const tone = isSelected ? area : 'textMuted';
+    const label = t(`common.tabs.${name}`);
+    const hasDot = name === 'Profile' && isLatestReportUnread;
     return (
       <Touchable
         key={name}
         role="tab"
+        aria-label={hasDot ? t('reports.unreadTab', { tab: label }) : label}
         aria-selected={isSelected}
         onPress={() => navigation.navigate(name)}
         style={[styles.tab, isSelected && { backgroundColor: getTint(area, 'soft') }]}
       >
-        <Icon name={icon} tone={tone} />
+        <View>
+          <Icon name={icon} tone={tone} />
+          {hasDot && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
+        </View>
         <Text variant="tab" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {t(`common.tabs.${name}`)}
+          {label}
         </Text>
       </Touchable>
     );
@@ -91,6 +99,13 @@ const styles = StyleSheet.create({
     gap: spacing.xxs,
     height: sizes.control,
     borderRadius: radius.sheet,
+  },
+  dot: {
+    position: 'absolute',
+    right: -spacing.xs,
+    width: spacing.sm,
+    height: spacing.sm,
+    borderRadius: radius.pill,
   },
   addButton: {
     alignItems: 'center',

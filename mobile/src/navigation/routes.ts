@@ -20,6 +20,8 @@ export type RootStackParams = {
   Fasting: undefined;
   Promises: undefined;
   Mission: { promiseId: string; date: LocalDate };
+  Reports: undefined;
+  Report: { reportId: string };
   Settings: undefined;
   Health: undefined;
   NotificationSettings: undefined;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 
 import type { Locale, Schemas } from '@/api/types';
 import { LOCALES } from '@/i18n/defineMessages';
@@ -13,6 +13,8 @@ export interface Device {
   getSettings(): DeviceSettings;
   createUuid(): string;
   openSystemSettings(): void;
+  /** Opens the system's share sheet. */
+  shareText(text: string): Promise<void>;
 }
 
 function isSupportedLocale(languageCode: string | null): languageCode is Locale {
@@ -31,4 +33,7 @@ export const nativeDevice: Device = {
   },
   createUuid: randomUUID,
   openSystemSettings: () => void Linking.openSettings(),
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
 };

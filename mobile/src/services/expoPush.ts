@@ -1,10 +1,17 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { parseNotificationData } from '@/domain/notifications/notification';
+import { parseNotificationData, parseReceivedData } from '@/domain/notifications/notification';
 
 import type { PermissionStatus } from './permission';
-import type { AlarmAction, LocalNotification, Push, PushEvent, PushLabels } from './push';
+import type {
+  AlarmAction,
+  LocalNotification,
+  Push,
+  PushEvent,
+  PushLabels,
+  PushToken,
+} from './push';
 import { canScheduleExactAlarms, openExactAlarmSettings } from '../../modules/exact-alarms';
 
 const { AndroidAudioUsage, AndroidImportance, SchedulableTriggerInputTypes } = Notifications;
@@ -36,9 +43,12 @@ export function createExpoPush(): Push {
     async requestPermission() {
       return toPermissionStatus(await Notifications.requestPermissionsAsync());
     },
-    async getToken() {
-      const { type, data } = await Notifications.getDevicePushTokenAsync();
-      return { platform: type === 'ios' ? 'ios' : 'android', token: String(data) };
+    getToken: async () => toPushToken(await Notifications.getDevicePushTokenAsync()),
+    onTokenChange(listener) {
+      const subscription = Notifications.addPushTokenListener((token) =>
+        listener(toPushToken(token)),
+      );
+      return () => subscription.remove();
     },
     async listScheduled() {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
@@ -101,6 +111,10 @@ function toPermissionStatus(response: Notifications.PermissionResponse): Permiss
   return response.canAskAgain && !response.granted ? 'undetermined' : 'denied';
 }
 
+function toPushToken({ type, data }: Notifications.DevicePushToken): PushToken {
+  return { platform: type === 'ios' ? 'ios' : 'android', token: String(data) };
+}
+
 function buildContent(notification: LocalNotification): Notifications.NotificationContentInput {
   const { title, body, data, trigger } = notification;
   return {
@@ -131,7 +145,7 @@ function buildTrigger(notification: LocalNotification): Notifications.Notificati
 
 function onReceive(listener: (event: PushEvent) => void): () => void {
   function emitEvent(action: PushEvent['action'], { request, date }: Notifications.Notification) {
-    const data = parseNotificationData(request.content.data);
+    const data = parseReceivedData(request.content.data);
     // `date` is in seconds on iOS and in milliseconds on Android.
     const deliveredAt = new Date(Platform.OS === 'ios' ? date * 1000 : date);
     if (data) listener({ action, data, deliveredAt });

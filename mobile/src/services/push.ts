@@ -1,4 +1,8 @@
-import type { NotificationData, PlannedNotification } from '@/domain/notifications/notification';
+import type {
+  NotificationData,
+  PlannedNotification,
+  ReceivedData,
+} from '@/domain/notifications/notification';
 
 import type { PermissionStatus } from './permission';
 
@@ -39,7 +43,7 @@ export interface ScheduledNotification {
 export interface PushEvent {
   /** `arrive` is a delivery while the app is open. The others are the user's responses. */
   action: 'arrive' | 'open' | AlarmAction;
-  data: NotificationData;
+  data: ReceivedData;
   deliveredAt: Date;
 }
 
@@ -53,6 +57,8 @@ export interface Push {
   openExactAlarmSettings(): void;
   /** The APNs or FCM token. */
   getToken(): Promise<PushToken>;
+  /** Returns an unsubscribe function. */
+  onTokenChange(listener: (token: PushToken) => void): () => void;
   /** Also reports the response that launched the app, once. Returns an unsubscribe function. */
   onReceive(listener: (event: PushEvent) => void): () => void;
   listScheduled(): Promise<ScheduledNotification[]>;

@@ -5,7 +5,7 @@ import { listLiveRecords, type RecordTables } from '@/domain/records';
 
 const RETAINED_DAY_COUNT = 30;
 const RETAINED_MESSAGE_COUNT = 50;
-const RETAINED_REPORT_COUNT = 30;
+export const RETAINED_REPORT_COUNT = 30;
 
 /** Returns the first date for which the device holds every entry. */
 export function getRetentionStart(today: LocalDate): LocalDate {

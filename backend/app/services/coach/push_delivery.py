@@ -1,5 +1,7 @@
 """Announces a stored message or report on each of the user's devices, outside quiet hours."""
 
+from datetime import datetime
+
 import structlog
 
 from app.domain.coach_schedule import (
@@ -32,8 +34,7 @@ async def deliver_push(runtime: WorkerRuntime, key: JobKey) -> None:
         if job.state != JobState.PUSH_PENDING:
             return
         local_now = get_local_datetime(context.now, context.user.timezone)
-        is_current = find_due_date(job.kind, local_now) == job.date
-        if not is_current or not await _is_push_needed(context, job):
+        if not await _is_push_needed(context, job, local_now):
             job.state = JobState.FINISHED
             return
         if quiet_hours_end := find_quiet_hours_end(local_now):
@@ -53,9 +54,12 @@ async def deliver_push(runtime: WorkerRuntime, key: JobKey) -> None:
             job.state = JobState.FINISHED
 
 
-async def _is_push_needed(context: UserContext, job: CoachJob) -> bool:
+async def _is_push_needed(context: UserContext, job: CoachJob, local_now: datetime) -> bool:
+    """A message is pushed only on its own date, and a report only until the next one is due."""
     if job.kind != JobKind.REPORT:
-        return context.user.coach_notifications
+        return context.user.coach_notifications and job.date == context.today
+    if job.date != find_due_date(job.kind, local_now):
+        return False
     report = await get_record(context, Report, derive_report_id(context, job.date))
     return context.user.report_notifications and report.read_at is None
 

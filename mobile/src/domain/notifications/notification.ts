@@ -15,8 +15,15 @@ const notificationDataSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('fast_overdue') }),
 ]);
 
+const serverPushDataSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('coach_message') }),
+  z.object({ kind: z.literal('report'), reportId: z.uuid() }),
+]);
+
 /** What a notification is about. The system hands it back when the user responds. */
 export type NotificationData = z.infer<typeof notificationDataSchema>;
+/** The data of a local notification or of a push from the server. */
+export type ReceivedData = NotificationData | z.infer<typeof serverPushDataSchema>;
 export type PromiseNotificationData = Extract<NotificationData, { promiseId: string }>;
 
 /** Repeating triggers follow the device's wall time. `weekday` is ISO; `at` is an ISO instant. */
@@ -35,6 +42,10 @@ export interface PlannedNotification {
 /** Returns null for data that this version of the app does not know. */
 export function parseNotificationData(data: unknown): NotificationData | null {
   return notificationDataSchema.safeParse(data).data ?? null;
+}
+
+export function parseReceivedData(data: unknown): ReceivedData | null {
+  return serverPushDataSchema.safeParse(data).data ?? parseNotificationData(data);
 }
 
 export function buildNotification(data: NotificationData, trigger: Trigger): PlannedNotification {

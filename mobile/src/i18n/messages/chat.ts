@@ -2,6 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const chat = defineMessages({
   en: {
+    fromCoach: 'From your coach',
     placeholder: 'Tell Haru about your day',
     send: 'Send',
     remainingUses_one: '{{count}} left today',
@@ -34,6 +35,7 @@ export const chat = defineMessages({
     },
   },
   es: {
+    fromCoach: 'De tu coach',
     placeholder: 'Cuéntale tu día a Haru',
     send: 'Enviar',
     remainingUses_one: 'Queda {{count}} hoy',
@@ -66,6 +68,7 @@ export const chat = defineMessages({
     },
   },
   ko: {
+    fromCoach: '코치의 메시지',
     placeholder: '오늘 하루를 들려주세요',
     send: '보내기',
     remainingUses_other: '오늘 {{count}}회 남음',
@@ -97,6 +100,7 @@ export const chat = defineMessages({
     },
   },
   ja: {
+    fromCoach: 'コーチから',
     placeholder: '今日のことを話してみて',
     send: '送信',
     remainingUses_other: '今日あと{{count}}回',

@@ -5,10 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { LocalDate } from '@/domain/dates';
 import { getAlarmDate, SNOOZE_MINUTES } from '@/domain/notifications/alarms';
-import type {
-  NotificationData,
-  PromiseNotificationData,
-} from '@/domain/notifications/notification';
+import type { PromiseNotificationData, ReceivedData } from '@/domain/notifications/notification';
 import { getActiveMission, isPromiseDone, type DailyPromise } from '@/domain/promises';
 import { useAccount } from '@/hooks/useAccount';
 import { useAuth } from '@/hooks/useAuth';
@@ -53,7 +50,7 @@ export function useNotificationResponses(): void {
 }
 
 /** Returns a function that opens the screen that a notification is about. */
-function useOpenScreen(): (data: NotificationData) => void {
+function useOpenScreen(): (data: ReceivedData) => void {
   const navigation = useNavigation();
   const isSignedIn = useAuth((state) => state.status === 'signedIn');
   const isOnboarded = useAccount((account) => account.profile !== null);
@@ -68,6 +65,10 @@ function useOpenScreen(): (data: NotificationData) => void {
       case 'fast_goal':
       case 'fast_overdue':
         return navigation.navigate('Fasting');
+      case 'coach_message':
+        return navigation.navigate('Tabs', { screen: 'Chat' }, { pop: true });
+      case 'report':
+        return navigation.navigate('Report', { reportId: data.reportId });
     }
   };
 }

@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -14,7 +15,6 @@ import { useHasFeature, useOpenPaywall } from '@/hooks/useFeature';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useWrites } from '@/hooks/useWrites';
 import { useStores } from '@/stores/stores';
-import type { ComponentProps } from 'react';
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
@@ -48,8 +48,7 @@ export function NotificationSettingsScreen() {
         {!isDenied && <TestAlarmRow />}
       </Section>
       <Section title={t('notifications.settings.coachSection')}>
-        <FeatureSwitchRow
-          feature="coaching"
+        <SwitchRow
           icon="message-text-outline"
           area="coach"
           title={t('notifications.settings.coach')}

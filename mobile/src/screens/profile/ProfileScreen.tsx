@@ -9,6 +9,7 @@ import { TargetsSection } from '@/components/targets/TargetsSection';
 
 import { IdentityCard } from './IdentityCard';
 import { ProfileFigures } from './ProfileFigures';
+import { ReportsCard } from './ReportsCard';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ export function ProfileScreen() {
         <IconButton icon="cog-outline" label={t('settings.title')} onPress={openSettings} />
       }
     >
+      <ReportsCard />
       <IdentityCard />
       <ProfileFigures />
       <TargetsSection />

@@ -11,6 +11,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme/tokens';
 
 import { MessageCard } from '../cards/MessageCard';
+import { CoachLabel } from './CoachLabel';
 import { MessageBubble } from './MessageBubble';
 import { UploadedPhoto } from './MessagePhoto';
 
@@ -29,6 +30,7 @@ export const MessageItem = memo(function MessageItem({
   return (
     <Column gap="sm" style={styles.item}>
       {startsDay && <DayDivider date={date} />}
+      {message.role === 'coach_proactive' && <CoachLabel createdAt={message.createdAt} />}
       {message.photoId !== null && <UploadedPhoto photoId={message.photoId} />}
       {message.text !== '' && <MessageBubble message={message} />}
       {message.cards.map((card, index) => (

@@ -1,0 +1,18 @@
+import { useMemo } from 'react';
+
+import type { Report } from '@/api/types';
+
+import { useRecords } from './useRecords';
+
+/** Returns the device's reports, newest first. */
+export function useReports(): Report[] {
+  const reports = useRecords('reports');
+  return useMemo(
+    () => [...reports].sort((first, second) => Date.parse(second.date) - Date.parse(first.date)),
+    [reports],
+  );
+}
+
+export function useIsLatestReportUnread(): boolean {
+  return useReports()[0]?.readAt === null;
+}

@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+
+import { readData } from '@/api/client';
+import { useAccountSession, useAuth } from '@/hooks/useAuth';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import type { PushToken } from '@/services/push';
+import { useServices } from '@/services/services';
+import { createRetryLoop } from '@/sync/retryLoop';
+
+/** Sends the push token to the server once notifications are allowed, and whenever it changes. */
+export function useDeviceRegistration(): void {
+  const { push } = useServices();
+  const { api } = useAccountSession();
+  const isSignedIn = useAuth((state) => state.status === 'signedIn');
+  const isGranted = useNotificationPermission().status === 'granted';
+
+  useEffect(() => {
+    if (!isSignedIn || !isGranted) return;
+    let changedToken: PushToken | undefined;
+    const loop = createRetryLoop(async () => {
+      // `getToken` also calls the change listener, so calling it after a change would never end.
+      const body = changedToken ?? (await push.getToken());
+      await readData(api.PUT('/devices', { body }));
+    });
+    const unsubscribe = push.onTokenChange((token) => {
+      changedToken = token;
+      void loop.trigger();
+    });
+    void loop.trigger();
+    return () => {
+      unsubscribe();
+      loop.stop();
+    };
+  }, [api, isGranted, isSignedIn, push]);
+}

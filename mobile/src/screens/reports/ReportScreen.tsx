@@ -1,0 +1,67 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+
+import type { Report } from '@/api/types';
+import { ErrorState } from '@/components/ErrorState';
+import { IconButton } from '@/components/IconButton';
+import { StackScreen } from '@/components/screen/StackScreen';
+import { Skeleton } from '@/components/Skeleton';
+import { useFormat } from '@/hooks/useFormat';
+import { useWrites } from '@/hooks/useWrites';
+import type { RootStackParams } from '@/navigation/routes';
+import { useServices } from '@/services/services';
+
+import { FigureTiles } from './FigureTiles';
+import { ReportText } from './ReportText';
+import { useOpenedReport } from './useOpenedReport';
+
+const LONG_DATE: Intl.DateTimeFormatOptions = { weekday: 'long', month: 'long', day: 'numeric' };
+const SKELETON_HEIGHT = 460;
+
+export function ReportScreen({ route }: NativeStackScreenProps<RootStackParams, 'Report'>) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const { report, failure, refetch } = useOpenedReport(route.params.reportId);
+  if (!report) {
+    return (
+      <StackScreen area="profile" title={t('reports.title')}>
+        {failure ? (
+          <ErrorState failure={failure} onRetry={refetch} />
+        ) : (
+          <Skeleton height={SKELETON_HEIGHT} />
+        )}
+      </StackScreen>
+    );
+  }
+  const title = formatDate(report.date, LONG_DATE);
+  return (
+    <StackScreen
+      area="profile"
+      title={title}
+      headerAccessory={<ShareButton title={title} report={report} />}
+    >
+      <ReportText report={report} />
+      <FigureTiles figures={report.figures} />
+    </StackScreen>
+  );
+}
+
+function ShareButton({ title, report }: { title: string; report: Report }) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const { reportOutcome } = useWrites();
+  const paragraphs = [
+    title,
+    t('reports.greeting'),
+    report.body,
+    `${t('reports.suggestion')}\n${report.suggestion}`,
+    t('reports.signature'),
+  ];
+  return (
+    <IconButton
+      icon="share-variant-outline"
+      label={t('reports.share')}
+      onPress={() => reportOutcome(device.shareText(paragraphs.join('\n\n')))}
+    />
+  );
+}

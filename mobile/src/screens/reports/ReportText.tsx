@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Report } from '@/api/types';
+import { Card } from '@/components/Card';
+import { Logo } from '@/components/Logo';
+import { Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { radius, spacing } from '@/theme/tokens';
+
+export function ReportText({ report }: { report: Report }) {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <Text variant="subtitle" role="heading">
+        {t('reports.greeting')}
+      </Text>
+      {report.body.split('\n\n').map((paragraph, index) => (
+        <Text key={index} variant="letter" selectable>
+          {paragraph}
+        </Text>
+      ))}
+      <Card area="profile" accessible style={styles.suggestion}>
+        <Text variant="caption" weight="semibold" tone="profile" style={styles.suggestionLabel}>
+          {t('reports.suggestion')}
+        </Text>
+        <Text variant="letter">{report.suggestion}</Text>
+      </Card>
+      <Row gap="md">
+        <Logo size="sm" />
+        <Text variant="letter" style={styles.signature}>
+          {t('reports.signature')}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.xxl },
+  suggestion: { gap: spacing.xs, marginBottom: spacing.xs, borderRadius: radius.bubble },
+  suggestionLabel: { textTransform: 'uppercase' },
+  signature: { flex: 1 },
+});

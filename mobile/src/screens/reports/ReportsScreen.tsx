@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ReportPreview } from '@/components/reports/ReportPreview';
+import { StackScreen } from '@/components/screen/StackScreen';
+import { useReports } from '@/hooks/useReports';
+import { RETAINED_REPORT_COUNT } from '@/sync/retention';
+import { spacing } from '@/theme/tokens';
+
+import { NoReports } from './NoReports';
+import { OlderReports } from './OlderReports';
+import { ReportsNotice } from './ReportsNotice';
+
+export function ReportsScreen() {
+  const { t } = useTranslation();
+  const reports = useReports();
+  const bottomInset = { paddingBottom: useSafeAreaInsets().bottom + spacing.lg };
+  const oldestRetained = reports[RETAINED_REPORT_COUNT - 1];
+  return (
+    <StackScreen area="profile" title={t('reports.title')} isScrollable={reports.length === 0}>
+      {reports.length === 0 ? (
+        <NoReports />
+      ) : (
+        <FlatList
+          data={reports}
+          renderItem={({ item }) => <ReportPreview report={item} />}
+          ListHeaderComponent={ReportsNotice}
+          ListFooterComponent={oldestRetained && <OlderReports before={oldestRetained.date} />}
+          contentContainerStyle={[styles.list, bottomInset]}
+        />
+      )}
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+});
