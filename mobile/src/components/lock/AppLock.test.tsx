@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { AuthenticationResult } from '@/services/biometrics';
 import { resumeFromBackground, setAppState } from '@test/appState';
 import { openSettings, setSwitch } from '@test/openSettings';
-import { advanceTime, pressControl, renderApp } from '@test/renderApp';
+import { pressControl, renderApp } from '@test/renderApp';
 
 /** Turns the lock on in Settings. Later prompts end with `promptResult`. */
 async function enableLock(promptResult: AuthenticationResult) {
@@ -38,6 +38,12 @@ test('the content is hidden in the app switcher', async () => {
   await setAppState('inactive');
 
   expect(querySettingsHeading()).toBeNull();
+});
+
+test('the platform is told to hide its preview of the app', async () => {
+  const { services } = await enableLock('authenticated');
+
+  expect(services.appearance.isRecentsPreviewHidden).toBe(true);
 });
 
 test('an interruption that never reaches the background does not lock', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useServices } from '@/services/services';
 import { dismissTransientOverlays } from '@/stores/overlays';
 import { useStores } from '@/stores/stores';
 
@@ -15,11 +16,14 @@ interface AppLockView {
 
 export function useAppLock(): AppLockView {
   const { t } = useTranslation();
+  const { appearance } = useServices();
   const { lock, preferences } = useStores();
   const { status, lockApp, unlockApp } = useStore(lock);
   const isEnabled = useStore(preferences, (state) => state.isLockEnabled);
   const [isActive, setIsActive] = useState(AppState.currentState !== 'background');
   const promptMessage = t('lock.prompt');
+
+  useEffect(() => appearance.setRecentsPreviewHidden(isEnabled), [appearance, isEnabled]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
