@@ -106,7 +106,8 @@ def _build_day(totals: DayTotals, targets: Targets, weight_trend_kg: float | Non
 
 def _average_figures(totals: Sequence[DayTotals]) -> DayFigures:
     averages = {}
+    columns = dict(zip(DayTotals._fields, zip(*totals, strict=True), strict=False))
     for name in DayFigures.model_fields:
-        values = [value for item in totals if (value := getattr(item, name)) is not None]
+        values = [value for value in columns.get(name, ()) if value is not None]
         averages[name] = sum(values) / len(values) if values else None
     return DayFigures(**averages)
