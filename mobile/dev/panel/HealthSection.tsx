@@ -1,6 +1,6 @@
-import { HEALTH_BEHAVIORS } from '../fakes/health';
 import { BehaviorChips } from './BehaviorChips';
 import { PanelSection, type PanelProps } from './PanelSection';
+import { HEALTH_BEHAVIORS } from '../fakes/health';
 
 export function HealthSection({ services, restartApp }: PanelProps) {
   return (

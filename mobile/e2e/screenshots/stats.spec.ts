@@ -1,7 +1,7 @@
+import type { Period } from '@/domain/periods';
+
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
-
-import type { Period } from '@/domain/periods';
 
 async function selectPeriod(phone: Phone, period: Period): Promise<void> {
   const name = phone.t(`stats.periods.${period}`);

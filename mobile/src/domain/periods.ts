@@ -13,7 +13,7 @@ export interface DateRange {
   end: LocalDate;
 }
 
-/** Returns the period that contains `date`. The server has the same rule; see contract/periods.json. */
+/** The server has the same rule; see contract/periods.json. */
 export function getPeriodRange(period: Period, date: LocalDate, firstWeekday: number): DateRange {
   switch (period) {
     case 'day':

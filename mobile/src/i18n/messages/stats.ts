@@ -18,7 +18,7 @@ export const stats = defineMessages({
     stepCount: '{{steps}} steps',
     tapToLog: 'Tap to log',
     openTimer: 'Open the timer',
-    weeklyTrend: 'Trend {{change}} in a week',
+    weeklyTrend: '7-day trend {{change}}',
     steadyTrend: 'Trend is steady',
     trendPending: 'No trend yet',
     noData: 'No data',

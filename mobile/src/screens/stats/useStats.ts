@@ -52,12 +52,12 @@ export function useStats(period: Period, range: DateRange): Stats {
   const failure = error && !response ? toFailure(error) : null;
 
   function getStatus(): Stats['status'] {
-    const hasSomeDays = hasSynced && range.end >= retentionStart;
+    const hasSomeDays = range.end >= retentionStart;
     const hasAllDays = hasSynced && (range.start >= retentionStart || !hasFullHistory);
     if (isLocked) return 'locked';
     if (response || hasAllDays) return 'ready';
     if (!failure) return 'loading';
-    return hasSomeDays || range.end >= today ? 'ready' : 'failed';
+    return hasSomeDays ? 'ready' : 'failed';
   }
 
   return {

@@ -16,6 +16,7 @@ import { AXIS_LABEL_WIDTH, PLOT_HEIGHT } from './usePlotProps';
 
 /** The space that gifted-charts leaves above and below a plot. */
 const PLOT_PADDING = 14;
+const NARROW_WEEKDAY: Intl.DateTimeFormatOptions = { weekday: 'narrow' };
 
 interface ChartFrameProps {
   days: StatsDay[];
@@ -92,7 +93,7 @@ function DateLabels({ days }: { days: StatsDay[] }) {
               maxFontSizeMultiplier={1.3}
               style={styles.label}
             >
-              {isWeek ? formatDate(date, { weekday: 'narrow' }) : formatNumber(index + 1)}
+              {isWeek ? formatDate(date, NARROW_WEEKDAY) : formatNumber(index + 1)}
             </Text>
           )}
         </Column>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { HEALTH_APPEARANCES } from '@/components/entries/healthAppearances';
@@ -6,7 +7,6 @@ import { averageFigure, type StatsDay } from '@/domain/statsDays';
 import { useFormat } from '@/hooks/useFormat';
 import { useHealthProviderName } from '@/hooks/useHealthConnection';
 import { useRecords } from '@/hooks/useRecords';
-import { useNavigation } from '@react-navigation/native';
 
 import { MISSING_METRIC, useStatsFormat } from '../useStatsFormat';
 

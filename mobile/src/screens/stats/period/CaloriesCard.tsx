@@ -14,6 +14,7 @@ import type { Stats } from '../useStats';
 export function CaloriesCard({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
   const { formatGrams, formatKcal, formatNumber } = useFormat();
+  const hasMeals = hasFigure(stats.days, 'kcalIn');
   const legendItems = [
     { label: t('statsCharts.kcalIn'), area: 'meal' as const },
     { label: t('statsCharts.kcalOut'), area: 'workout' as const },
@@ -32,7 +33,7 @@ export function CaloriesCard({ stats }: { stats: Stats }) {
       buildMetric={(kcal) => ({ value: formatNumber(kcal), unit: t('statsCharts.kcalPerDay') })}
       formatValue={formatKcal}
     >
-      {hasFigure(stats.days, 'kcalIn') && (
+      {hasMeals && (
         <CardFooter>
           <Row align="flex-start">
             {MACROS.map((macro) => (

@@ -35,6 +35,7 @@ export function ChartCard({ title, metric, days, figure, formatValue, ...props }
 
   function buildSummary(): string {
     const values = days.map((day) => day[figure]).filter((value) => value !== null);
+    // A trend line can continue through a period without a weigh-in.
     if (values.length === 0) return props.emptyMessage;
     return t('statsCharts.summary', {
       title,
@@ -63,7 +64,7 @@ export function ChartCard({ title, metric, days, figure, formatValue, ...props }
         {metric ? (
           <>
             <Metric {...metric} />
-            <Row gap="xs" justify="space-between" wrap>
+            <Row gap="xs" justify={props.comparison ? 'space-between' : 'flex-end'} wrap>
               {props.comparison !== undefined && (
                 <Text variant="caption" tone="textMuted">
                   {props.comparison}

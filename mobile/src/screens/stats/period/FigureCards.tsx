@@ -5,9 +5,9 @@ import { Badge } from '@/components/Badge';
 import { HEALTH_APPEARANCES } from '@/components/entries/healthAppearances';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { sumBy } from '@/domain/numbers';
+import { listViewableDays } from '@/domain/statsDays';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-import { listViewableDays } from '@/domain/statsDays';
 
 import { BarCard } from './BarCard';
 import type { Stats } from '../useStats';

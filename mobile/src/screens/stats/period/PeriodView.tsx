@@ -46,6 +46,7 @@ function PeriodCards({ stats }: { stats: Stats }) {
   const hasFasting = useHasFeature('fasting');
   const days = listViewableDays(stats.days, useToday());
   const loggedDayCount = days.filter(isDayLogged).length;
+  const hasFasts = hasFigure(days, 'fastingHours');
   const hasImportedDays = days.some(hasHealthData);
 
   if (loggedDayCount === 0 && !hasImportedDays) {
@@ -74,7 +75,7 @@ function PeriodCards({ stats }: { stats: Stats }) {
       <WeightCard stats={stats} />
       <WaterCard stats={stats} />
       <WorkoutsCard stats={stats} />
-      {(hasFasting || hasFigure(days, 'fastingHours')) && <FastingCard stats={stats} />}
+      {(hasFasting || hasFasts) && <FastingCard stats={stats} />}
       {hasImportedDays && <StepsCard stats={stats} />}
       {hasImportedDays && <SleepCard stats={stats} />}
     </>
