@@ -97,6 +97,9 @@ def _read_amount(statement: Statement, target: Target, context: ChatContext) -> 
     match target.entry.collection:
         case Collection.MEALS if target.entry.items:
             food = find_food(target.entry.items[target.item_index or 0].name, context.locale)
+            is_drink = food is not None and "glass" in dict(food.portions)
+            if statement.subject is None and statement.find_quantity("glass") and not is_drink:
+                return None
             grams = read_grams(statement.quantities, food)
             return energy or (None if grams is None else Quantity(grams, "g"))
         case Collection.WORKOUTS:

@@ -42,7 +42,8 @@ def list_unknown_foods(statements: list[Statement]) -> list[str]:
         if statement.subject is None and not _is_food(statement):
             name = statement.get_unknown_text()
             is_eaten = statement.passage.has_cue("eating")
-            max_word_count = MAX_UNKNOWN_WORD_COUNT if is_eaten else int(has_food)
+            is_listed = has_food and not statement.passage.has_cue("remark")
+            max_word_count = MAX_UNKNOWN_WORD_COUNT if is_eaten else int(is_listed)
             if 0 < len(name.split()) <= max_word_count:
                 names.append(name)
     return names

@@ -64,10 +64,10 @@ def _mark_other_people(clauses: list[Clause]) -> list[Clause]:
     previous_text = ""
     for passage, mood in clauses:
         is_companion = previous_text.endswith(("with", "con"))
-        if passage.has_cue_outside_mentions("other_person") and not is_companion:
-            is_other_person = True
-        elif passage.has_cue("first_person"):
+        if passage.has_cue("first_person"):
             is_other_person = False
+        elif passage.has_cue_outside_mentions("other_person") and not is_companion:
+            is_other_person = True
         marked_clauses.append(Clause(passage, Mood.OTHER_PERSON if is_other_person else mood))
         previous_text = passage.folded
     return marked_clauses

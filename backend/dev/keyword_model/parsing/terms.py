@@ -57,8 +57,9 @@ def _is_whole_word(text: str, start: int, end: int) -> bool:
     for form, before, after in _SHORT_TERM_RULES:
         if form.fullmatch(text, start, end):
             return not (before.search(text, max(0, start - 1), start) or after.match(text, end))
-    # A Korean name with a space in it must start a word: "어제 육개장" has no "제육".
-    return not (" " in text[start:end] and text[start - 1 : start].isalpha())
+    # Matching ignores spaces, but "어제 육개장" has no "제육" and "물만 두 잔" no "물만두".
+    starts_inside_word = " " in text[start:end] and text[start - 1 : start].isalpha()
+    return not (starts_inside_word or text[start:end].endswith(" 두"))
 
 
 def _stem_token(token: str) -> str:

@@ -10,7 +10,7 @@ export const cards = defineMessages({
     keep: 'Keep',
     portion: 'Portion',
     fastTitle: '{{plan}} fast',
-    fastStarted: 'Started {{time}}',
+    fastStarted: 'Start: {{time}}',
     whichItem: "I couldn't tell which food you meant. Use Edit on the meal's card.",
   },
   es: {

@@ -13,7 +13,6 @@ export const memories = defineMessages({
     deleteFact: 'Delete: {{fact}}',
     confirmTitle: 'Forget this?',
     forget: 'Forget',
-    forgotten: 'Forgotten',
   },
   es: {
     title: 'Lo que Haru recuerda',
@@ -27,7 +26,6 @@ export const memories = defineMessages({
     deleteFact: 'Eliminar: {{fact}}',
     confirmTitle: '¿Olvidar esto?',
     forget: 'Olvidar',
-    forgotten: 'Olvidado',
   },
   ko: {
     title: 'Haru가 기억하는 것',
@@ -40,7 +38,6 @@ export const memories = defineMessages({
     deleteFact: '삭제: {{fact}}',
     confirmTitle: '이 내용을 잊을까요?',
     forget: '잊기',
-    forgotten: '잊었어요',
   },
   ja: {
     title: 'Haruが覚えていること',
@@ -53,6 +50,5 @@ export const memories = defineMessages({
     deleteFact: '削除：{{fact}}',
     confirmTitle: 'この内容を忘れますか？',
     forget: '忘れる',
-    forgotten: '忘れました',
   },
 });

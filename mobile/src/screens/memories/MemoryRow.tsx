@@ -11,7 +11,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useWrites } from '@/hooks/useWrites';
-import { askConfirmation, showToast } from '@/stores/overlays';
+import { askConfirmation } from '@/stores/overlays';
 import { spacing } from '@/theme/tokens';
 
 export function MemoryRow({ memory }: { memory: RecordOf<'memories'> }) {
@@ -29,9 +29,7 @@ export function MemoryRow({ memory }: { memory: RecordOf<'memories'> }) {
       confirmLabel: t('memories.forget'),
       isDestructive: true,
     });
-    if (isConfirmed && (await deleteRecord('memories', memory))) {
-      showToast({ message: t('memories.forgotten') });
-    }
+    if (isConfirmed) await deleteRecord('memories', memory);
   }
 
   return (
