@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -19,6 +19,7 @@ from app.services.context import UserContext
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
+DECODED_TOKEN_CACHE_SIZE = 4096
 
 _SESSION_USER_QUERY = (
     select(User)
@@ -37,7 +38,9 @@ class SessionClaims:
     session_id: UUID
 
 
+@lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
 def decode_token(token: str, secret: SecretStr) -> SessionClaims:
+    """Verify the signature. The result can be cached because a token has no expiry of its own."""
     try:
         payload = jwt.decode(
             token,
