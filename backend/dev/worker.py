@@ -2,10 +2,11 @@
 
 import os
 from contextlib import suppress
+from threading import Thread
 
 import psycopg
 from celery import Celery
-from celery.beat import EmbeddedService, Scheduler
+from celery.beat import Scheduler, Service
 
 from app.db.engine import build_driver_url, create_database_engine, create_session_factory
 from app.domain.devices import DevicePlatform
@@ -37,7 +38,7 @@ def main() -> None:
     celery_app = _create_dev_celery_app(settings, clock)
     # The SQLAlchemy transport keeps consumed messages until the queue is purged.
     celery_app.control.purge()
-    EmbeddedService(celery_app, thread=True, scheduler_cls=Scheduler).start()
+    Thread(target=Service(celery_app, scheduler_cls=Scheduler).start, daemon=True).start()
     celery_app.worker_main(["--quiet", "worker", "--pool=solo", "--loglevel=ERROR"])
 
 

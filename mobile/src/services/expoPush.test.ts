@@ -8,6 +8,7 @@ const mockExactAlarms = { canScheduleExactAlarms: () => false, openExactAlarmSet
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => false,
   requireNativeModule: (name: string) =>
     name === 'ExactAlarms' ? mockExactAlarms : jest.requireActual('expo').requireNativeModule(name),
 }));
@@ -164,6 +165,25 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     createExpoPush().onReceive(listener);
 
     expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('a push from the server is reported', () => {
+    const listener = jest.fn();
+    const data = { kind: 'coach_message' };
+    library.getLastNotificationResponse.mockReturnValue(buildResponse('default', data));
+
+    createExpoPush().onReceive(listener);
+
+    expect(listener).toHaveBeenCalledWith(expect.objectContaining({ action: 'open', data }));
+  });
+
+  test('a changed token is reported', () => {
+    const listener = jest.fn();
+    createExpoPush().onTokenChange(listener);
+
+    library.addPushTokenListener.mock.lastCall?.[0]({ type: platform, data: 'next-token' });
+
+    expect(listener).toHaveBeenCalledWith({ platform, token: 'next-token' });
   });
 
   test('the token is the native one', async () => {

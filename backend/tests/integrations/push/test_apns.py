@@ -1,0 +1,118 @@
+import json
+import time
+
+import httpx
+import jwt
+import pytest
+
+from app.domain.errors import AppError
+from app.integrations.push.apns import ApnsSender, ApnsSettings
+from app.integrations.push.sender import PushOutcome
+from tests.fakes.apns_server import ApnsServer
+from tests.fakes.signing_keys import encode_private_key, generate_ec_key
+
+PRIVATE_KEY = generate_ec_key()
+
+
+def build_refusal(status, reason):
+    return status, json.dumps({"reason": reason})
+
+
+def count_provider_tokens(server):
+    return len({headers["authorization"] for headers in server.headers})
+
+
+@pytest.fixture
+def server():
+    return ApnsServer()
+
+
+@pytest.fixture
+async def sender(server, tmp_path):
+    key_path = tmp_path / "key.p8"
+    key_path.write_text(encode_private_key(PRIVATE_KEY))
+    # Without TLS there is no protocol negotiation, so HTTP/1.1 must be disabled.
+    http_client = httpx.AsyncClient(http1=False, http2=True, trust_env=False)
+    async with server.serve_on_loopback() as url, http_client:
+        settings = ApnsSettings(
+            team_id="TEAM", key_id="KEY", private_key_path=key_path, base_url=url
+        )
+        yield ApnsSender(settings, http_client)
+
+
+async def test_request_is_an_alert_for_the_device(sender, server, message):
+    assert await sender.send_push("abc123", message) == PushOutcome.ACCEPTED
+
+    expected = {
+        ":path": "/3/device/abc123",
+        "apns-topic": "app.haru.mobile",
+        "apns-push-type": "alert",
+        "apns-collapse-id": "report.2027-01-10",
+    }
+    assert server.headers[0].items() >= expected.items()
+    assert int(server.headers[0]["apns-expiration"]) == pytest.approx(time.time() + 3600, abs=60)
+
+
+async def test_custom_data_is_under_the_body_key(sender, server, message):
+    await sender.send_push("abc123", message)
+
+    assert server.bodies[0]["aps"]["alert"] == {"title": "Haru", "body": message.body}
+    assert server.bodies[0]["body"] == message.data
+
+
+async def test_provider_token_is_signed_with_the_key(sender, server, message):
+    await sender.send_push("abc123", message)
+
+    token = server.headers[0]["authorization"].removeprefix("bearer ")
+    assert jwt.decode(token, jwt.Key.load(PRIVATE_KEY.public_key(), "ES256"))["iss"] == "TEAM"
+    assert jwt.get_unverified_header(token)["kid"] == "KEY"
+
+
+@pytest.mark.parametrize(("elapsed_minutes", "expected_count"), [(20, 1), (55, 2)])
+async def test_provider_token_is_renewed_after_20_and_before_60_minutes(
+    sender, server, message, monkeypatch, elapsed_minutes, expected_count
+):
+    await sender.send_push("abc123", message)
+    later = time.time() + elapsed_minutes * 60
+    monkeypatch.setattr(time, "time", lambda: later)
+
+    await sender.send_push("abc123", message)
+
+    assert count_provider_tokens(server) == expected_count
+
+
+async def test_expired_provider_token_is_signed_again(sender, server, message):
+    server.responses = [build_refusal(403, "ExpiredProviderToken")]
+
+    assert await sender.send_push("abc123", message) == PushOutcome.ACCEPTED
+    assert count_provider_tokens(server) == 2
+
+
+async def test_server_error_is_retried(sender, server, message):
+    server.responses = [build_refusal(503, "Shutdown")] * 2
+
+    assert await sender.send_push("abc123", message) == PushOutcome.ACCEPTED
+
+
+async def test_410_means_an_unregistered_token(sender, server, message):
+    server.responses = [build_refusal(410, "Unregistered")]
+
+    assert await sender.send_push("abc123", message) == PushOutcome.TOKEN_UNREGISTERED
+
+
+@pytest.mark.parametrize(
+    "response",
+    [
+        build_refusal(400, "BadDeviceToken"),
+        build_refusal(429, "TooManyRequests"),
+        build_refusal(500, "InternalServerError"),
+        (200, "<html>"),
+        (410, "<html>"),
+        (400, "[]"),
+    ],
+)
+async def test_other_response_is_a_failure(sender, server, message, response):
+    server.responses = [response] * 3
+
+    with pytest.raises(AppError, match="APNs"):
+        await sender.send_push("abc123", message)
