@@ -22,11 +22,15 @@ def build_alembic_config(database_url: str) -> Config:
 
 def prepare_database(database_url: str) -> None:
     """Create the database if it is missing, and migrate it to the newest revision."""
+    create_database(database_url)
+    command.upgrade(build_alembic_config(database_url), "head")
+
+
+def create_database(database_url: str) -> None:
     name = make_url(database_url).database or ""
     with _connect_to_server(database_url) as connection:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
-    command.upgrade(build_alembic_config(database_url), "head")
 
 
 def drop_database(database_url: str) -> None:

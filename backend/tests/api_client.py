@@ -3,6 +3,7 @@ from uuid import uuid4
 import httpx
 
 from app.domain.records import compute_next_version
+from tests.polling import TIMEOUT_SECONDS
 
 ENTRY_DEFAULTS = {
     "meals": {"description": "Oatmeal", "kcal": 320},
@@ -13,12 +14,18 @@ ENTRY_DEFAULTS = {
 
 
 class ApiClient(httpx.AsyncClient):
-    """One device. Once signed in, it has `user_id` and `token`."""
+    """One device. It calls `app` in process, or `base_url` over TCP if `app` is None."""
 
-    def __init__(self, app, clock):
-        super().__init__(transport=httpx.ASGITransport(app), base_url="http://haru.test")
+    def __init__(self, app, clock, base_url="http://haru.test"):
+        transport = httpx.ASGITransport(app) if app else None
+        super().__init__(transport=transport, base_url=base_url, timeout=TIMEOUT_SECONDS)
         self._clock = clock
         self._last_version = None
+
+    def set_session(self, token, user_id):
+        self.headers["Authorization"] = f"Bearer {token}"
+        self.token = token
+        self.user_id = user_id
 
     def create_version(self):
         self._last_version = compute_next_version(self._clock.now, self._last_version)

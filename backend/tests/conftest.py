@@ -107,9 +107,7 @@ def create_client(app, clock):
         login = DevLogin(email=email or f"{uuid4().hex}@example.com", **login_fields)
         session = await start_dev_session(app.state.runtime, login)
         client = ApiClient(app, clock)
-        client.headers["Authorization"] = f"Bearer {session.token}"
-        client.token = session.token
-        client.user_id = session.account.id
+        client.set_session(session.token, session.account.id)
         return client
 
     return create_client

@@ -3,17 +3,24 @@ from email import message_from_bytes, policy
 
 from aiosmtpd.controller import Controller
 
+from dev.fakes.mail import SIGN_IN_CODE
 from tests.loopback import find_free_port
+
+ACCEPTED_REPLY = "250 OK"
 
 
 class SmtpInbox:
     def __init__(self):
         self.port = find_free_port()
         self.messages = []
+        self.data_reply = ACCEPTED_REPLY
+
+    def read_sign_in_code(self):
+        return SIGN_IN_CODE.findall(self.messages[-1]["Subject"])[0]
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802  Named by aiosmtpd.
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
+        return self.data_reply
 
 
 @contextmanager
