@@ -76,8 +76,8 @@ GREETING_TEXTS = {
 def build_greeting(locale: Locale, preferences: Collection[Preference], calorie_target: int) -> str:
     text = GREETING_TEXTS[locale]
     phrases = [phrase for name, phrase in text.preferences.items() if name in preferences]
-    paragraphs = [text.welcome]
+    lines = [text.welcome]
     if phrases:
-        paragraphs.append(text.focus.format(preferences=format_list(phrases, locale=locale)))
-    paragraphs.append(text.invitation.format(kcal=format_decimal(calorie_target, locale=locale)))
-    return "\n\n".join(paragraphs)
+        lines.append(text.focus.format(preferences=format_list(phrases, locale=locale)))
+    lines.append(text.invitation.format(kcal=format_decimal(calorie_target, locale=locale)))
+    return "\n".join(lines)

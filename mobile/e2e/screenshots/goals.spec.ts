@@ -46,6 +46,10 @@ test('a week of goals, its recap and the next week @main', async ({ phone, page 
   await phone.getButton(t('common.done')).click();
 
   await phone.setTime('2027-01-12T16:00:00.000Z');
+  // A restart clears the banner of a promise that came due while the clock moved.
+  await phone.launchApp();
+  await phone.openTab('Habits');
+  await phone.getButton(t('goals.recap.open')).click();
   await phone.captureScreen('goals-recap-due');
 
   await phone.getButton(t('goals.recap.start')).click();

@@ -53,7 +53,7 @@ function DayDot({ dayNumber, area, isMet, isToday }: DayDotProps) {
     );
   }
   const fill = isToday
-    ? { borderWidth: sizes.selectedBorder, borderColor: colors.area[area] }
+    ? { borderColor: colors.area[area] }
     : { backgroundColor: getTrackColor(colors) };
   return (
     <Column style={[styles.dot, fill]}>
@@ -72,5 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
+    borderWidth: sizes.selectedBorder,
+    borderColor: 'transparent',
   },
 });

@@ -77,7 +77,7 @@ export function ChoiceCard({ area, picture, label, hint, isSelected, ...props }:
 
 const styles = StyleSheet.create({
   tile: { flexBasis: '40%', flexGrow: 1 },
-  tileCard: { flexGrow: 1, minHeight: sizes.ring.lg, justifyContent: 'space-between' },
+  tileCard: { flexGrow: 1, justifyContent: 'space-between' },
   tileCheck: { position: 'absolute', top: spacing.lg, right: spacing.lg },
   outline: { borderWidth: sizes.selectedBorder, borderRadius: radius.card },
 });

@@ -21,6 +21,7 @@ import { submitForm, useStepperForm, type ProfileForm } from './useStepperForm';
 
 const HEIGHT_RANGE_CM = bounds.ProfileWrite.heightCm;
 const STEPPER_START_CM = 170;
+const IMPERIAL_FIELD_NAMES = ['feet', 'inches'] as const;
 
 type SubmitHeight = (heightCm: number) => unknown;
 
@@ -55,7 +56,7 @@ function useFeetAndInchesForm(heightCm: number | undefined, onSubmit: SubmitHeig
   return {
     fields: (
       <Row gap="md" align="flex-start">
-        {(['feet', 'inches'] as const).map((name) => (
+        {IMPERIAL_FIELD_NAMES.map((name) => (
           <Column key={name} grow>
             <FormTextField
               control={control}

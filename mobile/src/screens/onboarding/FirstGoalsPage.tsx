@@ -54,12 +54,12 @@ export function FirstGoalsPage() {
       )}
       {preview.data && (
         <>
+          <CalorieTargetCard {...preview.data.calories} />
           <GoalSetEditor
             proposals={goals}
             catalog={preview.data.goals.catalog}
             onChange={setEditedGoals}
           />
-          <CalorieTargetCard {...preview.data.calories} />
         </>
       )}
     </PageLayout>
