@@ -50,7 +50,9 @@ test('the phrase and photo missions', async ({ phone, page }) => {
   await phone.captureScreen('mission-photo');
   await phone.getButton(t('common.close')).click();
 
-  await page.evaluate(() => (haruServices.photos.cameraPermission.status = 'denied'));
+  await page.evaluate(() =>
+    Object.assign(haruServices.photos.cameraPermission, { status: 'denied' }),
+  );
   await page.getByRole('checkbox', { name: 'Step outside' }).click();
   await phone.captureScreen('mission-no-camera');
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -9,6 +10,7 @@ import { shiftDate, type LocalDate } from '@/domain/dates';
 import { countPromises, type DailyPromise } from '@/domain/promises';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
+import { spacing } from '@/theme/tokens';
 
 const DAY_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
 
@@ -36,7 +38,7 @@ export function WeekSummary({ promises, today }: { promises: DailyPromise[]; tod
           {keptCount > 0 ? t('promises.week.kept', { count: keptCount }) : t('promises.week.none')}
         </Text>
       </Column>
-      <Row justify="space-between">
+      <Row justify="space-around" style={styles.days}>
         {days.map(({ date, initial, dueCount, doneCount }) => (
           <Column
             key={date}
@@ -64,3 +66,5 @@ export function WeekSummary({ promises, today }: { promises: DailyPromise[]; tod
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ days: { marginHorizontal: -spacing.sm } });
