@@ -21,7 +21,9 @@ export function usePermission(permission: Permission): PermissionState {
   }, [permission]);
 
   const requestAccess = useCallback(async () => {
-    const nextStatus = await permission.requestAccess();
+    // On Android a request pauses the app, even if the permission is already granted.
+    const isGranted = (await permission.getStatus()) === 'granted';
+    const nextStatus = isGranted ? 'granted' : await permission.requestAccess();
     setStatus(nextStatus);
     return nextStatus === 'granted';
   }, [permission]);

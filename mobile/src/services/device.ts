@@ -5,6 +5,8 @@ import { Linking, Share } from 'react-native';
 import type { Locale, Schemas } from '@/api/types';
 import { LOCALES } from '@/i18n/defineMessages';
 
+import { trackSystemDialog } from './systemDialog';
+
 export type DeviceSettings = Required<
   Pick<Schemas['AccountPatch'], 'locale' | 'region' | 'units' | 'timezone'>
 >;
@@ -34,6 +36,6 @@ export const nativeDevice: Device = {
   createUuid: randomUUID,
   openSystemSettings: () => void Linking.openSettings(),
   async shareText(text) {
-    await Share.share({ message: text });
+    await trackSystemDialog(Share.share({ message: text }));
   },
 };

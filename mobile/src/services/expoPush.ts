@@ -12,6 +12,7 @@ import type {
   PushLabels,
   PushToken,
 } from './push';
+import { trackSystemDialog } from './systemDialog';
 import { canScheduleExactAlarms, openExactAlarmSettings } from '../../modules/exact-alarms';
 
 const { AndroidAudioUsage, AndroidImportance, SchedulableTriggerInputTypes } = Notifications;
@@ -41,7 +42,7 @@ export function createExpoPush(): Push {
       hasExactAlarms: canScheduleExactAlarms(),
     }),
     async requestPermission() {
-      return toPermissionStatus(await Notifications.requestPermissionsAsync());
+      return toPermissionStatus(await trackSystemDialog(Notifications.requestPermissionsAsync()));
     },
     getToken: async () => toPushToken(await Notifications.getDevicePushTokenAsync()),
     onTokenChange(listener) {

@@ -3,6 +3,8 @@ import { shareAsync } from 'expo-sharing';
 
 import { AppError } from '@/api/errors';
 
+import { trackSystemDialog } from './systemDialog';
+
 export interface ZipFile {
   name: string;
   content: Uint8Array;
@@ -35,7 +37,9 @@ function writeSharedFile({ name, content }: ZipFile): File {
 export const nativeFileSharing: FileSharing = {
   async shareZipFile(zipFile) {
     const { uri } = writeSharedFile(zipFile);
-    await shareAsync(uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
+    await trackSystemDialog(
+      shareAsync(uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' }),
+    );
   },
 
   deleteSharedFiles() {

@@ -15,6 +15,7 @@ import {
 import type { TimeInterval } from '@/domain/sleep';
 
 import type { Health, HealthAvailability } from './health';
+import { trackSystemDialog } from './systemDialog';
 
 const RECORD_TYPES = ['Steps', 'SleepSession'] as const;
 const ASLEEP_STAGES: readonly number[] = [
@@ -31,7 +32,9 @@ export const healthConnect: Health = {
 
   async requestPermission() {
     await initialize();
-    await requestPermission(RECORD_TYPES.map((recordType) => ({ accessType: 'read', recordType })));
+    await trackSystemDialog(
+      requestPermission(RECORD_TYPES.map((recordType) => ({ accessType: 'read', recordType }))),
+    );
   },
 
   hasPermission: async () => (await canRead('Steps')) || canRead('SleepSession'),

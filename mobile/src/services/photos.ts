@@ -5,6 +5,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { excludeFromBackup } from '../../modules/backup-exclusion';
 import type { Permission } from './permission';
+import { trackSystemDialog } from './systemDialog';
 
 export interface Photos {
   cameraPermission: Permission;
@@ -41,11 +42,12 @@ function getOutboxDirectory(): Directory {
 export const nativePhotos: Photos = {
   cameraPermission: {
     getStatus: async () => (await Camera.getCameraPermissionsAsync()).status,
-    requestAccess: async () => (await Camera.requestCameraPermissionsAsync()).status,
+    requestAccess: async () =>
+      (await trackSystemDialog(Camera.requestCameraPermissionsAsync())).status,
   },
 
   async pickFromLibrary() {
-    const result = await launchImageLibraryAsync({ mediaTypes: 'images' });
+    const result = await trackSystemDialog(launchImageLibraryAsync({ mediaTypes: 'images' }));
     return result.assets?.[0]?.uri ?? null;
   },
 

@@ -1,6 +1,7 @@
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
 
 import type { Permission } from './permission';
+import { trackSystemDialog } from './systemDialog';
 
 export type DictationFailure = 'noSpeech' | 'network' | 'unavailable';
 
@@ -32,7 +33,8 @@ const FAILURES_BY_ERROR: Partial<Record<string, DictationFailure>> = {
 export const nativeSpeech: Speech = {
   permission: {
     getStatus: async () => (await recognizer.getPermissionsAsync()).status,
-    requestAccess: async () => (await recognizer.requestPermissionsAsync()).status,
+    requestAccess: async () =>
+      (await trackSystemDialog(recognizer.requestPermissionsAsync())).status,
   },
 
   isAvailable: () => recognizer.isRecognitionAvailable(),

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import { isHigherTier, PAID_TIERS, PRODUCT_IDS, type PaidTier } from '@/domain/tiers';
 
 import type { Billing, Offer, Purchase } from './billing';
+import { trackSystemDialog } from './systemDialog';
 import type { StoreBillingModule, StoreProduct, StorePurchase } from '../../modules/store-billing';
 
 const MANAGEMENT_URLS: Record<Billing['store'], string> = {
@@ -57,11 +58,13 @@ export function createStoreBilling(
     },
     async purchaseTier(tier, userId) {
       const current = await getCurrentEntitlement();
-      const result = await nativeModule.purchaseProduct({
-        productId: PRODUCT_IDS[tier],
-        accountId: userId,
-        isUpgrade: isHigherTier(tier, current?.tier ?? 'basic'),
-      });
+      const result = await trackSystemDialog(
+        nativeModule.purchaseProduct({
+          productId: PRODUCT_IDS[tier],
+          accountId: userId,
+          isUpgrade: isHigherTier(tier, current?.tier ?? 'basic'),
+        }),
+      );
       if (result.status !== 'purchased') return result;
       return { status: 'purchased', purchase: toPurchase(result.purchase) };
     },

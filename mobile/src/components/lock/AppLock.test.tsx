@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 
 import type { AuthenticationResult } from '@/services/biometrics';
+import { trackSystemDialog } from '@/services/systemDialog';
 import { resumeFromBackground, setAppState } from '@test/appState';
 import { openSettings, setSwitch } from '@test/openSettings';
-import { pressControl, renderApp } from '@test/renderApp';
+import { advanceTime, pressControl, renderApp } from '@test/renderApp';
 
 /** Turns the lock on in Settings. Later prompts end with `promptResult`. */
 async function enableLock(promptResult: AuthenticationResult) {
@@ -11,6 +13,15 @@ async function enableLock(promptResult: AuthenticationResult) {
   await setSwitch('App lock', true);
   app.services.biometrics.behavior = promptResult;
   return app;
+}
+
+async function resumeFromSystemDialog(platform: 'ios' | 'android', durationMs: number) {
+  const replacedPlatform = jest.replaceProperty(Platform, 'OS', platform);
+  void trackSystemDialog(new Promise((resolve) => setTimeout(resolve, durationMs)));
+  replacedPlatform.restore();
+  await setAppState('background');
+  await advanceTime(durationMs);
+  await setAppState('active');
 }
 
 const querySettingsHeading = () => screen.queryByRole('heading', { name: 'Settings' });
@@ -53,6 +64,40 @@ test('an interruption that never reaches the background does not lock', async ()
   await setAppState('active');
 
   expect(querySettingsHeading()).toBeOnTheScreen();
+});
+
+test('a system dialog on Android does not lock', async () => {
+  await enableLock('rejected');
+
+  await resumeFromSystemDialog('android', 5000);
+
+  expect(querySettingsHeading()).toBeOnTheScreen();
+});
+
+test('a system dialog on Android locks after a minute', async () => {
+  await enableLock('rejected');
+
+  await resumeFromSystemDialog('android', 61_000);
+
+  expect(querySettingsHeading()).toBeNull();
+});
+
+test('leaving the app from a system dialog on iOS locks at once', async () => {
+  await enableLock('rejected');
+
+  await resumeFromSystemDialog('ios', 5000);
+
+  expect(querySettingsHeading()).toBeNull();
+});
+
+test('a keyboard that opens over the lock screen is dismissed', async () => {
+  await enableLock('rejected');
+  await resumeFromBackground();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } });
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test('Unlock prompts again and restores the same screen', async () => {

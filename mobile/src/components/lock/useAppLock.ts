@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
+import { AppState, Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/services/services';
@@ -18,7 +18,7 @@ export function useAppLock(): AppLockView {
   const { t } = useTranslation();
   const { appearance } = useServices();
   const { lock, preferences } = useStores();
-  const { status, lockApp, unlockApp } = useStore(lock);
+  const { status, handleBackground, handleForeground, unlockApp } = useStore(lock);
   const isEnabled = useStore(preferences, (state) => state.isLockEnabled);
   const [isActive, setIsActive] = useState(AppState.currentState !== 'background');
   const promptMessage = t('lock.prompt');
@@ -28,16 +28,24 @@ export function useAppLock(): AppLockView {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
       setIsActive(appState === 'active');
-      if (appState === 'background') lockApp();
+      if (appState === 'background') handleBackground();
+      if (appState === 'active') handleForeground();
     });
     return () => subscription.remove();
-  }, [lockApp]);
+  }, [handleBackground, handleForeground]);
 
   useEffect(() => {
     if (!isEnabled || status !== 'locked') return;
     dismissTransientOverlays();
     if (isActive) void unlockApp(promptMessage);
   }, [isEnabled, isActive, status, unlockApp, promptMessage]);
+
+  // A field under the cover can take the focus, as a mission's does, and its keyboard hides Unlock.
+  useEffect(() => {
+    if (!isEnabled || status === 'unlocked') return;
+    const subscription = Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, [isEnabled, status]);
 
   return {
     isCovered: isEnabled && (status !== 'unlocked' || !isActive),
