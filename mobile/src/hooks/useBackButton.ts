@@ -1,15 +1,21 @@
-import { useEffect, useEffectEvent } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Takes over Android's back button while the caller is mounted. The newest caller wins. */
+/**
+ * Takes over Android's back button while the caller is mounted, unless another screen covers the
+ * caller's. The newest caller wins.
+ */
 export function useBackButton(onPress: () => void): void {
-  const handlePress = useEffectEvent(onPress);
+  const screenNavigation = use(NavigationContext);
+  const handlePress = useEffectEvent(() => {
+    if (screenNavigation && !screenNavigation.isFocused()) return false;
+    onPress();
+    return true;
+  });
   useEffect(() => {
     if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handlePress();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handlePress());
     return () => subscription.remove();
   }, []);
 }

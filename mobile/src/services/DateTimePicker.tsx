@@ -1,5 +1,6 @@
-import SystemPicker from '@react-native-community/datetimepicker';
-import { Platform } from 'react-native';
+import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 
 /** A picker that is open for as long as it is mounted. */
 export interface DateTimePickerProps {
@@ -13,23 +14,46 @@ export interface DateTimePickerProps {
   onClose(): void;
 }
 
-/** An inline wheel on iOS, and a dialog that closes after one choice on Android. */
-export function NativeDateTimePicker(props: DateTimePickerProps) {
-  const isDialog = Platform.OS === 'android';
+function InlineWheel(props: DateTimePickerProps) {
   return (
     <SystemPicker
       mode={props.mode}
-      display={isDialog ? 'default' : 'spinner'}
+      display="spinner"
       accessibilityLabel={props.label}
       value={props.value}
       timeZoneName={props.timezone}
       locale={props.languageTag}
       themeVariant={props.colorScheme}
-      onValueChange={(_event, value) => {
-        if (isDialog) props.onClose();
-        props.onChange(value);
-      }}
-      onDismiss={props.onClose}
+      onValueChange={(_event, value) => props.onChange(value)}
+      style={styles.wheel}
     />
   );
 }
+
+/** Opens once. The library's component resets the user's selection whenever a callback changes. */
+function AndroidDialog(props: DateTimePickerProps) {
+  const { mode } = props;
+  const handleValue = useEffectEvent((value: Date) => {
+    props.onClose();
+    props.onChange(value);
+  });
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value: props.value,
+      timeZoneName: props.timezone,
+      onValueChange: (_event, value) => handleValue(value),
+      onDismiss: props.onClose,
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
+export const NativeDateTimePicker = Platform.OS === 'android' ? AndroidDialog : InlineWheel;
+
+const styles = StyleSheet.create({ wheel: { alignSelf: 'center' } });

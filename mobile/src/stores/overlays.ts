@@ -44,6 +44,7 @@ export function closeSheet(): void {
 }
 
 export function askConfirmation(options: DialogOptions): Promise<boolean> {
+  Keyboard.dismiss();
   useOverlays.getState().dialog?.resolve(false);
   return new Promise((resolve) => useOverlays.setState({ dialog: { ...options, resolve } }));
 }

@@ -88,6 +88,7 @@ export function CycleDayForm(props: { date: LocalDate }) {
         label={t('cycle.form.note')}
         placeholder={t('cycle.form.notePlaceholder')}
         multiline
+        scrollEnabled={false}
         style={styles.note}
       />
       {!editedDay && (

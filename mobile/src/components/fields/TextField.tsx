@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useTheme } from '@/theme/theme';
@@ -8,6 +9,7 @@ import { sizes, typography } from '@/theme/tokens';
 import { IsInSheetContext } from '../overlays/IsInSheetContext';
 import { Text } from '../Text';
 import { FieldFrame } from './FieldFrame';
+import { useInputColors } from './useInputColors';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -17,7 +19,9 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 export function TextField({ label, unit, error, accessory, style, ...props }: TextFieldProps) {
-  const { colors, colorScheme } = useTheme();
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const inputColors = useInputColors();
   const [isFocused, setIsFocused] = useState(false);
   // The sheet moves above the keyboard only for its own input component.
   const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
@@ -25,9 +29,9 @@ export function TextField({ label, unit, error, accessory, style, ...props }: Te
     <FieldFrame label={label} isActive={isFocused} error={error}>
       <Input
         aria-label={label}
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
-        keyboardAppearance={colorScheme}
+        // Adds a button above the number pads of iOS, which have no return key.
+        inputAccessoryViewButtonLabel={t('common.done')}
+        {...inputColors}
         style={[styles.input, { color: colors.text }, style]}
         {...props}
         onFocus={(event) => {

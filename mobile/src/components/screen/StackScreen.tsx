@@ -32,7 +32,12 @@ interface StackScreenProps {
 export function StackScreen({ isScrollable = true, footer, children, ...props }: StackScreenProps) {
   const bottomInset = { paddingBottom: Math.max(useSafeAreaInsets().bottom, spacing.lg) };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    // The keyboard covers the bottom safe area, so the offset subtracts its inset.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={spacing.lg - bottomInset.paddingBottom}
+      style={styles.fill}
+    >
       <ScreenBackground area={props.area}>
         <Row gap="sm" style={styles.header}>
           {props.header ?? <DefaultHeader {...props} />}

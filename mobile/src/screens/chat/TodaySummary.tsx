@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Card } from '@/components/Card';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
@@ -21,9 +22,14 @@ import { ActiveFastSummary } from './ActiveFastSummary';
 
 /** The WHO's 150 minutes a week, over five days. */
 const ACTIVE_MINUTES_TARGET = 30;
+/** Below this window height, the summary and the keyboard together leave no room for messages. */
+const MIN_HEIGHT_WITH_KEYBOARD = 700;
 
 export function TodaySummary() {
   const activeFast = useActiveFast();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { height } = useWindowDimensions();
+  if (isKeyboardVisible && height < MIN_HEIGHT_WITH_KEYBOARD) return null;
   return (
     <>
       <TotalsSummary />

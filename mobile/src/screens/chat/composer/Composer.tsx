@@ -3,6 +3,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import { bounds } from '@/api/generated/bounds';
+import { useInputColors } from '@/components/fields/useInputColors';
 import { IconButton } from '@/components/IconButton';
 import { PermissionNotice } from '@/components/PermissionNotice';
 import { Column, Row } from '@/components/Stack';
@@ -23,7 +24,8 @@ const { maxLength } = bounds.ChatForm.text;
 
 export function Composer() {
   const { t } = useTranslation();
-  const { colors, colorScheme } = useTheme();
+  const { colors } = useTheme();
+  const inputColors = useInputColors();
   const sendMessage = useSendMessage();
   const dictation = useDictation();
   const draftStore = useDraftStore();
@@ -99,9 +101,7 @@ export function Composer() {
         <TextInput
           aria-label={t('chat.placeholder')}
           placeholder={t(photoKey ? 'media.captionPlaceholder' : 'chat.placeholder')}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accent}
-          keyboardAppearance={colorScheme}
+          {...inputColors}
           multiline
           readOnly={dictation.isListening}
           value={text}

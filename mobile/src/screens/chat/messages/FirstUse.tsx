@@ -25,7 +25,11 @@ export function FirstUse({ greeting }: { greeting?: string }) {
     { ...RECORD_APPEARANCES.weights, text: t('chat.examples.weight', { weight }) },
   ];
   return (
-    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      contentContainerStyle={styles.content}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    >
       {greeting ? (
         <Bubble isFromUser={false} text={greeting} />
       ) : (
