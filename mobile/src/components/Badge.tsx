@@ -12,7 +12,7 @@ export function Badge({ label, area, icon }: { label: string; area: Area; icon?:
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: getTint(area, 'soft') }]}>
       {icon && <Icon name={icon} size="xs" tone={area} />}
-      <Text variant="caption" weight="semibold" tone={area}>
+      <Text variant="caption" weight="semibold" tone={area} style={styles.label}>
         {label}
       </Text>
     </Row>
@@ -21,4 +21,5 @@ export function Badge({ label, area, icon }: { label: string; area: Area; icon?:
 
 const styles = StyleSheet.create({
   badge: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radius.pill },
+  label: { flexShrink: 1 },
 });

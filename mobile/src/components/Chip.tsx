@@ -27,7 +27,12 @@ export function Chip({ label, onPress, role, icon, area = 'coach', isSelected }:
     <Touchable role={role} aria-label={label} aria-checked={isSelected} onPress={() => onPress()}>
       <Row gap="xs" justify="center" style={[styles.chip, fill]}>
         {icon && <Icon name={icon} size="sm" tone={area} />}
-        <Text variant="label" weight="medium" tone={isSelected ? area : 'text'}>
+        <Text
+          variant="label"
+          weight="medium"
+          tone={isSelected ? area : 'text'}
+          style={styles.label}
+        >
           {label}
         </Text>
       </Row>
@@ -42,4 +47,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     borderWidth: sizes.border,
   },
+  label: { flexShrink: 1 },
 });

@@ -17,7 +17,8 @@ export function SwitchRow({ value, onChange, ...props }: SwitchRowProps) {
       {...props}
       accessory={
         <Switch
-          aria-label={props.title}
+          // `Switch` does not translate `aria-label` into the native label.
+          accessibilityLabel={props.title}
           value={value}
           onValueChange={onChange}
           thumbColor={fixedColors.white}

@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import {
+  AccessibilityInfo,
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
@@ -28,8 +30,9 @@ export function Text({
 }: TextProps) {
   const color = useToneColor(tone);
   const isHeadline = typography[variant].fontSize > typography.heading.fontSize;
+  const Component = props.role === 'alert' ? AnnouncedText : NativeText;
   return (
-    <NativeText
+    <Component
       maxFontSizeMultiplier={isHeadline ? MAX_HEADLINE_SCALE : MAX_BODY_SCALE}
       style={[
         typography[variant],
@@ -40,4 +43,13 @@ export function Text({
       {...props}
     />
   );
+}
+
+/** Neither VoiceOver nor TalkBack reads a text aloud because of its `alert` role. */
+function AnnouncedText(props: NativeTextProps) {
+  const { children } = props;
+  useEffect(() => {
+    if (typeof children === 'string') AccessibilityInfo.announceForAccessibility(children);
+  }, [children]);
+  return <NativeText {...props} />;
 }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { openQuickAdd } from '@/components/quickAdd/QuickAddSheet';
@@ -22,6 +22,9 @@ const TAB_APPEARANCES: Record<keyof TabParams, { icon: IconName; area: Area }> =
   Habits: { icon: 'checkbox-marked-circle-outline', area: 'goal' },
   Profile: { icon: 'account-circle-outline', area: 'profile' },
 };
+/** iOS has no trait for `tab` or `tablist`: VoiceOver reads the children of a `tabbar` as tabs. */
+const BAR_ROLE: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 const LEADING_TABS = ['Chat', 'Stats'] as const;
 const TRAILING_TABS = ['Habits', 'Profile'] as const;
 
@@ -60,7 +63,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
 
   return (
     <Row
-      role="tablist"
+      {...BAR_ROLE}
+      collapsable={false}
       style={[
         styles.bar,
         { bottom: bottomOffset, backgroundColor: colors.surface, borderColor: colors.border },

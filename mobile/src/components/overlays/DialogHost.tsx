@@ -25,6 +25,7 @@ function Dialog({ title, message, confirmLabel, cancelLabel, isDestructive }: Di
       role="alertdialog"
       aria-modal
       aria-label={title}
+      onAccessibilityEscape={cancelDialog}
       style={[StyleSheet.absoluteFill, styles.layer]}
     >
       <Backdrop onPress={cancelDialog} />

@@ -65,7 +65,12 @@ function Sheet({
   }, [id, isClosing]);
 
   return (
-    <View role="dialog" style={[StyleSheet.absoluteFill, isClosing && styles.inert]}>
+    <View
+      role="dialog"
+      collapsable={false}
+      onAccessibilityEscape={requestClose}
+      style={[StyleSheet.absoluteFill, isClosing && styles.inert]}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <Backdrop onPress={requestClose} />
       </Animated.View>

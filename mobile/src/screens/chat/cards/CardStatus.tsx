@@ -51,11 +51,14 @@ export function CardStatus(props: CardStatusTexts & { state: CardState; recordId
   return (
     <Row gap="xs" style={styles.status}>
       {status.icon && <Icon name={status.icon} size="xs" tone={status.iconTone ?? 'textMuted'} />}
-      <Text variant="caption" tone="textMuted">
+      <Text variant="caption" tone="textMuted" style={styles.text}>
         {status.text}
       </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ status: { paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({
+  status: { paddingVertical: spacing.sm },
+  text: { flexShrink: 1 },
+});

@@ -17,6 +17,7 @@ import { MessageItem } from './MessageItem';
 import { OutgoingMessages } from './OutgoingMessages';
 import { useMessageHistory } from './useMessageHistory';
 import { useMessages, useOutgoingMessages } from './useMessages';
+import { useReplyAnnouncement } from './useReplyAnnouncement';
 
 const JUMP_BUTTON_OFFSET = 240;
 
@@ -47,6 +48,7 @@ function Conversation({ messages, outgoingCount }: { messages: Message[]; outgoi
   const history = useMessageHistory();
   const listRef = useRef<FlatList<Message>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
+  useReplyAnnouncement(messages[0]);
 
   useEffect(() => {
     if (outgoingCount > 0) listRef.current?.scrollToOffset({ offset: 0 });

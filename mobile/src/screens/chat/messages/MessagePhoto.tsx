@@ -46,6 +46,7 @@ function PhotoFrame({ source, isThumbnail }: { source: ImageSource; isThumbnail?
       <Image
         source={source}
         cachePolicy="memory"
+        accessible
         accessibilityLabel={t('media.photo')}
         style={StyleSheet.absoluteFill}
       />

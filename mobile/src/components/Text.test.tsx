@@ -1,0 +1,10 @@
+import { render } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { Text } from './Text';
+
+test('an alert is announced to the screen reader', () => {
+  render(<Text role="alert">Enter a weight.</Text>);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a weight.');
+});
