@@ -11,9 +11,18 @@ from app.integrations.http_client import DEFAULT_TIMEOUT_SECONDS
 CLOCK_SKEW_SECONDS = 30
 
 
+class _KeyClient(jwt.PyJWKClient):
+    def fetch_data(self) -> object:
+        """Report a malformed key set as the issuer's outage, not as an invalid token."""
+        try:
+            return super().fetch_data()
+        except (jwt.PyJWTError, OSError, ValueError) as error:
+            raise jwt.PyJWKClientConnectionError(f"{self.uri} gave no key set.") from error
+
+
 class IdentityTokenDecoder:
     def __init__(self, keys_url: str, issuer: str, audience: str, error_code: ErrorCode) -> None:
-        self._key_client = jwt.PyJWKClient(keys_url, timeout=DEFAULT_TIMEOUT_SECONDS)
+        self._key_client = _KeyClient(keys_url, timeout=DEFAULT_TIMEOUT_SECONDS)
         self._issuer = issuer
         self._audience = audience
         self._error_code = error_code

@@ -3,6 +3,7 @@ import pytest
 from app.integrations.apple_identity import AppleIdClient, AppleSignInSettings
 from app.integrations.http_client import create_http_client
 from tests.fakes.apple_id_server import TEAM_ID, AppleIdServer
+from tests.fakes.malformed_responses import MALFORMED_RESPONSES, replace_responses
 from tests.fakes.signing_keys import encode_private_key
 from tests.loopback import serve_on_loopback
 
@@ -133,3 +134,11 @@ async def test_outage_does_not_block_account_deletion(apple, sign_in, anonymous_
     apple.is_available = False
 
     assert (await delete_account(anonymous_client, session)).status_code == 204
+
+
+@pytest.mark.parametrize("path", ["/auth/keys", "/auth/token"])
+@pytest.mark.parametrize("apple_response", MALFORMED_RESPONSES)
+async def test_malformed_response_is_retryable(apple, sign_in, path, apple_response):
+    replace_responses(apple.app, path, apple_response)
+
+    assert (await sign_in(apple.issue_credential()))["code"] == "service_unavailable"

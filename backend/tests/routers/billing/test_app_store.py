@@ -14,6 +14,7 @@ from tests.fakes.app_store_server import (
     AppStoreServer,
     get_epoch_ms,
 )
+from tests.fakes.malformed_responses import MALFORMED_RESPONSES, replace_responses
 from tests.fakes.signing_keys import encode_private_key
 from tests.loopback import serve_on_loopback
 
@@ -178,3 +179,12 @@ async def test_notification_for_another_app_is_refused(client, store, send_notif
 
 async def test_notification_without_a_transaction_is_accepted(send_notification):
     assert (await send_notification(None)).status_code == 204
+
+
+@pytest.mark.parametrize("store_response", MALFORMED_RESPONSES)
+async def test_malformed_store_response_is_retryable(client, store, store_response):
+    replace_responses(store.app, "/Production", store_response)
+
+    response = await deliver_purchase(client, "app_store", store.set_subscription(client.user_id))
+
+    assert response.json()["code"] == "service_unavailable"

@@ -7,6 +7,7 @@ from app.domain.subscriptions import Store
 from app.integrations.http_client import create_http_client
 from app.integrations.purchases.play_store import PlayStoreSettings, PlayStoreVerifier
 from tests.billing_requests import deliver_purchase, get_tier
+from tests.fakes.malformed_responses import MALFORMED_RESPONSES, replace_responses
 from tests.fakes.play_server import CLIENT_EMAIL, PlayServer, build_line_item
 from tests.fakes.signing_keys import encode_private_key, get_rsa_key, sign_identity_token
 from tests.loopback import serve_on_loopback
@@ -200,3 +201,13 @@ async def test_push_fails_in_a_store_outage_so_that_it_is_sent_again(store, send
     store.is_available = False
 
     assert (await send_notification("token")).status_code == 503
+
+
+@pytest.mark.parametrize("path_prefix", ["/token", "/androidpublisher"])
+@pytest.mark.parametrize("store_response", MALFORMED_RESPONSES)
+async def test_malformed_store_response_is_retryable(client, store, path_prefix, store_response):
+    replace_responses(store.app, path_prefix, store_response)
+
+    response = await deliver_purchase(client, "play_store", "token")
+
+    assert response.json()["code"] == "service_unavailable"
