@@ -8,7 +8,7 @@ from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from app.domain.errors import AppError, ErrorCode
-from app.schemas.base import Instant
+from app.schemas.base import BoundedInstant
 from app.services.context import UserContext
 from app.services.runtime import Runtime
 from app.services.sessions import SessionClaims, decode_token, get_session_user
@@ -60,4 +60,4 @@ async def get_client_ip(request: Request) -> str:
 
 ClientIp = Annotated[str, Depends(get_client_ip)]
 
-DeletionVersion = Annotated[Instant | None, Query(alias="updatedAt")]
+DeletionVersion = Annotated[BoundedInstant | None, Query(alias="updatedAt")]

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from app.models.entries import MealEntry, WaterEntry, WeightEntry, WorkoutEntry
 from app.routers.dependencies import Context, DeletionVersion
-from app.schemas.base import LocalDate
+from app.schemas.base import BoundedDate
 from app.schemas.entries import (
     MealRead,
     MealWrite,
@@ -23,7 +23,7 @@ router = APIRouter(prefix="/entries", tags=["entries"])
 
 
 @router.get("")
-async def list_day_entries(context: Context, date: LocalDate) -> RecordSet:
+async def list_day_entries(context: Context, date: BoundedDate) -> RecordSet:
     return await entries.list_day_entries(context, date)
 
 

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from app.models.reports import Report
 from app.routers.dependencies import Context
-from app.schemas.base import LocalDate
+from app.schemas.base import BoundedDate
 from app.schemas.reports import ReportPage, ReportRead, ReportWrite
 from app.services.records import get_record, update_record
 from app.services.reports import read_report_page
@@ -13,7 +13,7 @@ router = APIRouter(prefix="/reports", tags=["reports"])
 
 
 @router.get("")
-async def list_reports(context: Context, before: LocalDate | None = None) -> ReportPage:
+async def list_reports(context: Context, before: BoundedDate | None = None) -> ReportPage:
     return await read_report_page(context, before)
 
 

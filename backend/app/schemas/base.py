@@ -2,7 +2,7 @@
 
 import re
 from datetime import UTC, date, datetime
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 from zoneinfo import available_timezones
 
@@ -14,6 +14,7 @@ from pydantic import (
     Field,
     PlainSerializer,
     WithJsonSchema,
+    model_validator,
 )
 from pydantic.alias_generators import to_camel
 
@@ -52,11 +53,13 @@ STORABLE_TEXT = AfterValidator(_check_characters)
 
 Instant = Annotated[
     AwareDatetime,
-    AfterValidator(_check_year),
     PlainSerializer(_format_instant, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
-LocalDate = Annotated[date, AfterValidator(_check_year)]
+LocalDate = date
+BoundedInstant = Annotated[Instant, AfterValidator(_check_year)]
+BoundedDate = Annotated[LocalDate, AfterValidator(_check_year)]
+"""The bounded types are for input outside a `RecordWrite`, which checks its own years."""
 WallTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 Timezone = Annotated[str, Field(max_length=64), AfterValidator(_check_timezone)]
 Name = Annotated[str, Field(min_length=1, max_length=limits.MAX_NAME_LENGTH), STORABLE_TEXT]
@@ -81,6 +84,15 @@ class Schema(BaseModel):
 class RecordWrite(Schema):
     updated_at: Instant
     """The record's version. The write is applied only if it is newer than the stored one."""
+
+    @model_validator(mode="after")
+    def check_years(self) -> Self:
+        # A stored record is exempt: its UTC instants and derived dates can cross a year bound.
+        if not isinstance(self, RecordRead):
+            for value in vars(self).values():
+                if isinstance(value, date):
+                    _check_year(value)
+        return self
 
 
 class RecordRead(Schema):

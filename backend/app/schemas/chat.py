@@ -6,7 +6,7 @@ from pydantic import Field, model_validator
 
 from app.domain.limits import MAX_MESSAGE_LENGTH
 from app.schemas.account import AiUsageRead
-from app.schemas.base import STORABLE_TEXT, Instant, Schema, Timezone
+from app.schemas.base import STORABLE_TEXT, BoundedInstant, Schema, Timezone
 from app.schemas.record_set import RecordSet
 
 
@@ -14,7 +14,7 @@ class ChatFields(Schema):
     client_id: UUID
     """Identifies the message. A repeated id returns the first result and is not counted again."""
     text: Annotated[str, Field(max_length=MAX_MESSAGE_LENGTH), STORABLE_TEXT] = ""
-    sent_at: Instant
+    sent_at: BoundedInstant
     """When the user wrote the message. Relative dates are resolved from it."""
     timezone: Timezone
 
