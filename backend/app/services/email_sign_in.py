@@ -16,7 +16,7 @@ from app.schemas.auth import (
     SignInRead,
 )
 from app.services.context import UserContext
-from app.services.rate_limits import RateLimit, enforce_rate_limit
+from app.services.rate_limits import RateLimit, enforce_rate_limit, refund_request
 from app.services.runtime import Runtime
 from app.services.sessions import start_session
 from app.services.sign_in_mail import build_sign_in_mail
@@ -30,10 +30,13 @@ ATTEMPTS_PER_CLIENT = RateLimit("code_attempts_per_client", 120, timedelta(hours
 
 
 async def send_sign_in_code(runtime: Runtime, request: EmailSignInRequest, client_ip: str) -> None:
-    """Mail a new code, which replaces the address's previous one."""
+    """Mail a new code. Once the mail is accepted, it replaces the address's previous code."""
     await enforce_rate_limit(runtime, CODES_PER_CLIENT, client_ip)
     await enforce_rate_limit(runtime, CODES_PER_ADDRESS, request.email)
     code = str(secrets.randbelow(10**SIGN_IN_CODE_LENGTH)).zfill(SIGN_IN_CODE_LENGTH)
+    await _mail_code(
+        runtime, EmailSignInLink(email=request.email, code=code, locale=request.locale)
+    )
     values = {
         "code_hash": _hash_code(runtime, request.email, code),
         "attempt_count": 0,
@@ -45,9 +48,6 @@ async def send_sign_in_code(runtime: Runtime, request: EmailSignInRequest, clien
             .values(email=request.email, **values)
             .on_conflict_do_update(index_elements=[SignInCode.email], set_=values)
         )
-    link = EmailSignInLink(email=request.email, code=code, locale=request.locale)
-    mail = build_sign_in_mail(link, runtime.settings.public_base_url)
-    await runtime.integrations.mail_sender.send_mail(mail)
 
 
 async def verify_sign_in_code(
@@ -67,6 +67,15 @@ async def verify_sign_in_code(
             stored.attempt_count += 1
     # Raised after the commit, so that the failed attempt stays counted.
     raise AppError(ErrorCode.SIGN_IN_CODE_INVALID, "The code is wrong, expired or already used.")
+
+
+async def _mail_code(runtime: Runtime, link: EmailSignInLink) -> None:
+    mail = build_sign_in_mail(link, runtime.settings.public_base_url)
+    try:
+        await runtime.integrations.mail_sender.send_mail(mail)
+    except AppError:
+        await refund_request(runtime, CODES_PER_ADDRESS, link.email)
+        raise
 
 
 def _hash_code(runtime: Runtime, email: str, code: str) -> str:

@@ -4,7 +4,7 @@ import hashlib
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import case
+from sqlalchemy import case, update
 from sqlalchemy.dialects.postgresql import insert
 
 from app.domain.errors import AppError, ErrorCode
@@ -22,7 +22,7 @@ class RateLimit:
 async def enforce_rate_limit(runtime: Runtime, limit: RateLimit, subject: str) -> None:
     """Count one request by `subject`, in a transaction of its own so that failures count too."""
     now = runtime.integrations.clock.get_time()
-    key_hash = hashlib.sha256(f"{limit.name}:{subject}".encode()).hexdigest()
+    key_hash = _hash_key(limit, subject)
     is_open = RateLimitWindow.expires_at > now
     statement = (
         insert(RateLimitWindow)
@@ -41,3 +41,17 @@ async def enforce_rate_limit(runtime: Runtime, limit: RateLimit, subject: str) -
     if request_count > limit.max_requests:
         message = f"{limit.name} allows {limit.max_requests} requests per {limit.window}."
         raise AppError(ErrorCode.RATE_LIMITED, message)
+
+
+async def refund_request(runtime: Runtime, limit: RateLimit, subject: str) -> None:
+    """Undo the count of one request that failed through no fault of `subject`."""
+    async with runtime.session_factory.begin() as session:
+        await session.execute(
+            update(RateLimitWindow)
+            .where(RateLimitWindow.key_hash == _hash_key(limit, subject))
+            .values(request_count=RateLimitWindow.request_count - 1)
+        )
+
+
+def _hash_key(limit: RateLimit, subject: str) -> str:
+    return hashlib.sha256(f"{limit.name}:{subject}".encode()).hexdigest()

@@ -1,0 +1,57 @@
+"""Email sign-in through the production adapter, against an SMTP server that misbehaves."""
+
+import pytest
+
+from app.integrations.mail import SmtpMailSender, SmtpSettings
+from app.services.email_sign_in import CODES_PER_ADDRESS
+from tests.fakes.smtp_server import ACCEPTED_REPLY, serve_smtp
+
+EMAIL = "mina@example.com"
+OUTAGE_REPLY = "421 Service not available"
+
+
+@pytest.fixture
+def inbox():
+    with serve_smtp() as inbox:
+        yield inbox
+
+
+@pytest.fixture
+def mail_sender(inbox):
+    return SmtpMailSender(
+        SmtpSettings(host="127.0.0.1", port=inbox.port, security="none", sender="hi@example.com")
+    )
+
+
+async def request_code(client):
+    return await client.post("/auth/email", json={"email": EMAIL})
+
+
+@pytest.mark.parametrize(
+    "smtp_reply",
+    [OUTAGE_REPLY, "554 Rejected", "<h1>Bad Gateway</h1>", b"\xff\x00\xfe", "5" * 100_000],
+    ids=["outage", "rejection", "html", "binary", "long-line"],
+)
+async def test_failed_delivery_is_retryable(anonymous_client, inbox, smtp_reply):
+    inbox.data_reply = smtp_reply
+
+    assert (await request_code(anonymous_client)).json()["code"] == "service_unavailable"
+
+
+async def test_failed_delivery_keeps_the_delivered_code_valid(anonymous_client, inbox):
+    await request_code(anonymous_client)
+    verification = {"email": EMAIL, "code": inbox.read_sign_in_code()}
+    inbox.data_reply = OUTAGE_REPLY
+
+    await request_code(anonymous_client)
+
+    assert (await anonymous_client.post("/auth/email/verify", json=verification)).is_success
+
+
+async def test_failed_deliveries_do_not_use_up_the_address_limit(anonymous_client, inbox):
+    inbox.data_reply = OUTAGE_REPLY
+    for _ in range(CODES_PER_ADDRESS.max_requests):
+        await request_code(anonymous_client)
+    inbox.data_reply = ACCEPTED_REPLY
+
+    assert (await request_code(anonymous_client)).status_code == 204
