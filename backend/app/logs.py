@@ -26,6 +26,6 @@ def describe_exception(error: BaseException) -> dict[str, object]:
     """Return log fields for `error` without its message, which can quote user data."""
     frames = traceback.extract_tb(error.__traceback__)
     return {
-        "exception": type(error).__qualname__,
-        "stack": [f"{frame.filename}:{frame.lineno} {frame.name}" for frame in frames],
+        "exception_type": type(error).__qualname__,
+        "frames": [f"{frame.filename}:{frame.lineno} {frame.name}" for frame in frames],
     }

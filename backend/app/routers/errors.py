@@ -1,5 +1,6 @@
 """Turns every failure into the API's one error shape."""
 
+import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -38,6 +39,9 @@ STATUS_BY_CODE = {
     ErrorCode.SERVICE_UNAVAILABLE: 503,
 }
 CODE_BY_FRAMEWORK_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.BODY_TOO_LARGE}
+DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
+
+logger = structlog.get_logger()
 
 
 def build_error_response(error: AppError, status_code: int | None = None) -> JSONResponse:
@@ -47,7 +51,11 @@ def build_error_response(error: AppError, status_code: int | None = None) -> JSO
 
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(AppError)
-    async def handle_app_error(_: Request, error: AppError) -> JSONResponse:
+    async def handle_app_error(request: Request, error: AppError) -> JSONResponse:
+        # Only a 5xx message is logged: it describes a dependency, while a 4xx can quote input.
+        if STATUS_BY_CODE[error.code] >= 500:
+            request_id = request.scope["request_id"]
+            logger.warning("dependency_failed", request_id=request_id, reason=error.message)
         return build_error_response(error)
 
     @app.exception_handler(RequestValidationError)
@@ -59,8 +67,9 @@ def register_error_handlers(app: FastAPI) -> None:
         code = CODE_BY_FRAMEWORK_STATUS.get(error.status_code, ErrorCode.VALIDATION_FAILED)
         return build_error_response(AppError(code, error.detail), error.status_code)
 
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
-    async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
+    async def handle_database_outage(request: Request, error: Exception) -> JSONResponse:
         message = f"The database is unavailable: {type(error).__name__}."
-        return build_error_response(AppError(ErrorCode.SERVICE_UNAVAILABLE, message))
+        return await handle_app_error(request, AppError(ErrorCode.SERVICE_UNAVAILABLE, message))
+
+    for error_type in DATABASE_OUTAGE_ERRORS:
+        app.add_exception_handler(error_type, handle_database_outage)

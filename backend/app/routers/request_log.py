@@ -23,6 +23,7 @@ class RequestLogMiddleware:
             await self._app(scope, receive, send)
             return
         request_id = uuid4().hex
+        scope["request_id"] = request_id
         started_at = time.perf_counter()
         status_code: int | None = None
 

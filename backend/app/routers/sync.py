@@ -7,6 +7,7 @@ from fastapi import APIRouter, Query, WebSocket, WebSocketDisconnect, status
 from app.db.revision_listener import RevisionQueue
 from app.domain.errors import AppError
 from app.routers.dependencies import AppRuntime, Context, verify_session
+from app.routers.errors import DATABASE_OUTAGE_ERRORS
 from app.schemas.sync import SyncPage
 from app.services import sessions, sync
 from app.services.runtime import Runtime
@@ -38,6 +39,8 @@ async def stream_revisions(runtime: AppRuntime, websocket: WebSocket) -> None:
                 await _serve_subscriber(runtime, websocket, token=frame.get("text") or "")
         except (AppError, TimeoutError):
             await websocket.close(status.WS_1008_POLICY_VIOLATION)
+        except DATABASE_OUTAGE_ERRORS:
+            await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
 
 async def _serve_subscriber(runtime: Runtime, websocket: WebSocket, token: str) -> None:
