@@ -1,0 +1,58 @@
+from uuid import uuid4
+
+from fastapi.routing import iter_route_contexts
+
+from app.api import build_routed_app
+from app.services.sessions import SESSION_LIFETIME
+
+PUBLIC_ROUTES = {
+    "GET /account/deletion",
+    "GET /auth/email/link",
+    "GET /billing/tiers",
+    "GET /health/live",
+    "GET /health/ready",
+    "POST /auth/apple",
+    "POST /auth/email",
+    "POST /auth/email/verify",
+    # The stores authenticate with their own signatures.
+    "POST /billing/notifications/app-store",
+    "POST /billing/notifications/play-store",
+}
+ROUTES = list(iter_route_contexts(build_routed_app().routes))
+
+
+async def list_accessible_routes(client):
+    """Return the HTTP routes that do not answer `client` with a 401."""
+    return {
+        f"{method} {route.path}"
+        for route in ROUTES
+        for method in route.methods or ()
+        if (await client.request(method, route.path.format(id=uuid4()))).status_code != 401
+    }
+
+
+async def test_request_without_a_token_reaches_only_public_routes(anonymous_client):
+    assert await list_accessible_routes(anonymous_client) == PUBLIC_ROUTES
+
+
+async def test_revoked_session_reaches_only_public_routes(client):
+    await client.post("/auth/sign-out")
+
+    assert await list_accessible_routes(client) == PUBLIC_ROUTES
+
+
+async def test_expired_session_reaches_only_public_routes(client, clock):
+    clock.advance_time(days=SESSION_LIFETIME.days)
+
+    assert await list_accessible_routes(client) == PUBLIC_ROUTES
+
+
+async def test_session_of_a_deleted_account_reaches_only_public_routes(client):
+    await client.delete("/account")
+
+    assert await list_accessible_routes(client) == PUBLIC_ROUTES
+
+
+def test_events_is_the_only_route_without_an_http_method():
+    """test_events.py covers its session check. A new WebSocket or mount needs such a test too."""
+    assert [route.path for route in ROUTES if not route.methods] == ["/events"]
