@@ -31,7 +31,7 @@ def main() -> None:
     settings = DevSettings()
     clock = DevApiClock(f"http://{settings.api_host}:{settings.api_port}")
     # The dev API answers only after it has created and migrated the database.
-    clock.get_time()
+    clock.wait_for_api()
     with psycopg.connect(settings.database_url) as connection:
         connection.execute(f"CREATE SCHEMA IF NOT EXISTS {BROKER_SCHEMA}")
 

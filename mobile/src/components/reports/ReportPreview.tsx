@@ -14,6 +14,8 @@ import { Row } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+const DATE_WITH_YEAR = { year: 'numeric', month: 'short', day: 'numeric' } as const;
+
 /** The date and first lines of a report. A press opens it. */
 export function ReportPreview({ report }: { report: Report }) {
   const { t } = useTranslation();
@@ -31,7 +33,7 @@ export function ReportPreview({ report }: { report: Report }) {
           <Text variant="label" tone={tone} style={styles.date}>
             {isCurrentYear
               ? formatRelativeDate(report.date, today)
-              : formatDate(report.date, { year: 'numeric', month: 'short', day: 'numeric' })}
+              : formatDate(report.date, DATE_WITH_YEAR)}
           </Text>
           {isUnread && <Badge area="profile" label={t('reports.unread')} />}
         </Row>

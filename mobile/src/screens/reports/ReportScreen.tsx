@@ -1,4 +1,4 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Report } from '@/api/types';
@@ -8,7 +8,6 @@ import { StackScreen } from '@/components/screen/StackScreen';
 import { Skeleton } from '@/components/Skeleton';
 import { useFormat } from '@/hooks/useFormat';
 import { useWrites } from '@/hooks/useWrites';
-import type { RootStackParams } from '@/navigation/routes';
 import { useServices } from '@/services/services';
 
 import { FigureTiles } from './FigureTiles';
@@ -18,7 +17,7 @@ import { useOpenedReport } from './useOpenedReport';
 const LONG_DATE: Intl.DateTimeFormatOptions = { weekday: 'long', month: 'long', day: 'numeric' };
 const SKELETON_HEIGHT = 460;
 
-export function ReportScreen({ route }: NativeStackScreenProps<RootStackParams, 'Report'>) {
+export function ReportScreen({ route }: StaticScreenProps<{ reportId: string }>) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { report, failure, refetch } = useOpenedReport(route.params.reportId);
