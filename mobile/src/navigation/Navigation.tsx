@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
 import { AppLock } from '@/components/lock/AppLock';
 import { DialogHost } from '@/components/overlays/DialogHost';
@@ -11,13 +11,14 @@ import { useOverlays } from '@/stores/overlays';
 import { useTheme } from '@/theme/theme';
 
 import { AccountEffects } from './AccountEffects';
-import { linking } from './linking';
+import { createLinking } from './linking';
 import { RootNavigator } from './RootNavigator';
 
 export function Navigation() {
   const { colors, colorScheme } = useTheme();
   const userId = useAuth((state) => state.session?.userId);
   const isSignedIn = useAuth((state) => state.status === 'signedIn');
+  const linking = useMemo(() => createLinking(isSignedIn), [isSignedIn]);
   const theme = {
     ...DefaultTheme,
     dark: colorScheme === 'dark',

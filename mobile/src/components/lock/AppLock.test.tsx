@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 
 import type { AuthenticationResult } from '@/services/biometrics';
@@ -95,7 +95,7 @@ test('a keyboard that opens over the lock screen is dismissed', async () => {
   await resumeFromBackground();
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
-  DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } });
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
 
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
