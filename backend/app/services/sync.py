@@ -25,6 +25,7 @@ from app.services.record_sets import (
 )
 
 SYNC_PAGE_SIZE = 500
+MAX_CURSOR_LAG = 1_000_000
 SNAPSHOT_GOAL_COUNT = 60
 SNAPSHOT_REPORT_COUNT = 30
 
@@ -73,10 +74,10 @@ _CHANGES_QUERY = _build_changes_query()
 async def pull_changes(context: UserContext, cursor: int | None) -> SyncPage:
     """Return the records written after revision `cursor`, oldest first.
 
-    A device without a cursor gets a snapshot. So does one whose cursor is ahead of the server,
-    which happens after the database is restored from a backup.
+    A device without a cursor gets a snapshot. So does one whose cursor is ahead of the server or
+    more than `MAX_CURSOR_LAG` behind it, which happens after a restore from a backup.
     """
-    if not cursor or cursor > context.user.revision:
+    if not cursor or not 0 <= context.user.revision - cursor <= MAX_CURSOR_LAG:
         return await _read_snapshot(context)
     parameters = {"user_id": context.user.id, "cursor": cursor}
     rows = (await context.session.execute(_CHANGES_QUERY, parameters)).all()

@@ -1,6 +1,6 @@
 import asyncio
 
-from app.services.sync import SYNC_PAGE_SIZE
+from app.services.sync import MAX_CURSOR_LAG, SYNC_PAGE_SIZE
 
 
 async def get_cursor(client):
@@ -49,6 +49,14 @@ async def test_snapshot_keeps_the_latest_weight_at_any_age(client):
 
 async def test_cursor_ahead_of_the_server_gets_a_snapshot(client):
     assert (await client.get_json("/sync", cursor=10**30))["isSnapshot"] is True
+
+
+async def test_cursor_from_before_a_restore_gets_a_snapshot(client, open_context):
+    cursor = await get_cursor(client)
+    async with open_context(client.user_id) as context:
+        context.user.revision += MAX_CURSOR_LAG + 1
+
+    assert (await client.get_json("/sync", cursor=cursor))["isSnapshot"] is True
 
 
 async def test_long_change_feed_is_paged(client):
