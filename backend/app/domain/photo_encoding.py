@@ -15,6 +15,7 @@ JPEG_QUALITY = 82
 
 def encode_photo(file: BinaryIO) -> bytes:
     """Return the image upright, scaled down and without its metadata."""
+    output = BytesIO()
     try:
         with Image.open(file, formats=ACCEPTED_FORMATS) as image:
             # Only the header has been read so far.
@@ -22,13 +23,13 @@ def encode_photo(file: BinaryIO) -> bytes:
                 raise Image.DecompressionBombError
             image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS), reducing_gap=1)
             upright_image = ImageOps.exif_transpose(image).convert("RGB")
+        upright_image.info.clear()
+        upright_image.save(output, "JPEG", quality=JPEG_QUALITY)
     except Image.DecompressionBombError as error:
         message = f"photo has more than {MAX_PHOTO_PIXELS} pixels."
         raise AppError(ErrorCode.PHOTO_TOO_LARGE, message) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except Exception as error:
+        # Pillow raises many exception types for a corrupt file, including IndexError.
         message = f"photo is not a readable image in one of {ACCEPTED_FORMATS}."
         raise AppError(ErrorCode.PHOTO_INVALID, message) from error
-    upright_image.info.clear()
-    output = BytesIO()
-    upright_image.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
