@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import { readData } from '@/api/client';
 import type { Period } from '@/domain/periods';
 
 import { test } from '../support/fixtures';
@@ -55,6 +58,21 @@ test('stats of a new account', async ({ phone }) => {
   await phone.page.getByRole('textbox', { name: phone.t('entries.fields.weight') }).fill('147.5');
   await phone.getButton(phone.t('common.save')).click();
   await phone.captureScreen('stats-week-one-point');
+});
+
+test('a weight trend with a gap', async ({ phone }) => {
+  const api = await phone.signIn({ tier: 'promax' });
+  for (const [day, kg] of Object.entries({ '03': 67.2, '05': 66.6, '20': 65.9, '23': 65.3 })) {
+    const at = `2026-12-${day}T12:00:00.000Z`;
+    const body = { at, kg, timezone: 'UTC', updatedAt: at };
+    await readData(
+      api.PUT('/entries/weights/{id}', { params: { path: { id: randomUUID() } }, body }),
+    );
+  }
+  await phone.openTab('Stats');
+  await selectPeriod(phone, 'month');
+  await showPreviousPeriod(phone, 'month');
+  await phone.captureScreen('stats-month-gap');
 });
 
 test('stats beyond the history window', async ({ phone }) => {

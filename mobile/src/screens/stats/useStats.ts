@@ -5,14 +5,13 @@ import { useMemo } from 'react';
 import { readData } from '@/api/client';
 import { toFailure, type Failure } from '@/api/errors';
 import type { Schemas } from '@/api/types';
-import { listEndedFasts } from '@/domain/fasting';
 import { listDates, type DateRange, type Period } from '@/domain/periods';
 import { buildEmptyDay, computeDayFigures, type StatsDay } from '@/domain/statsDays';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';
 import { useHasFeature } from '@/hooks/useFeature';
-import { useEntryLists, useRecords } from '@/hooks/useRecords';
+import { useStatsRecords } from '@/hooks/useRecords';
 import { useHasSynced } from '@/hooks/useSyncStatus';
 import { getRetentionStart } from '@/sync/retention';
 
@@ -76,13 +75,10 @@ function useMergedDays({ start, end }: DateRange, serverDays?: StatsDay[]): Stat
   const today = useToday();
   const hasFullHistory = useHasFeature('full_history');
   const { calorieTarget, waterTargetGlasses } = useAccount((account) => account.targets);
-  const entryLists = useEntryLists();
-  const fasts = useRecords('fasts');
-  const healthDays = useRecords('healthDays');
+  const records = useStatsRecords();
 
   return useMemo(() => {
     const retentionStart = getRetentionStart(today);
-    const records = { ...entryLists, fasts: listEndedFasts(fasts), healthDays };
     return listDates({ start, end }).map((date) => {
       const serverDay = serverDays?.find((day) => day.date === date);
       if (date < retentionStart) {
@@ -92,16 +88,5 @@ function useMergedDays({ start, end }: DateRange, serverDays?: StatsDay[]): Stat
       const day = { ...(serverDay ?? buildEmptyDay(date)), ...computeDayFigures(records, date) };
       return serverDay && date < today ? day : { ...day, calorieTarget, waterTargetGlasses };
     });
-  }, [
-    start,
-    end,
-    serverDays,
-    today,
-    hasFullHistory,
-    calorieTarget,
-    waterTargetGlasses,
-    entryLists,
-    fasts,
-    healthDays,
-  ]);
+  }, [start, end, serverDays, today, hasFullHistory, calorieTarget, waterTargetGlasses, records]);
 }
