@@ -1,6 +1,9 @@
 import { Row } from './Stack';
 import { Text } from './Text';
 
+/** Replaces a figure that is unknown or not logged. */
+export const MISSING_VALUE = '–';
+
 export interface MetricProps {
   value: string;
   unit?: string;

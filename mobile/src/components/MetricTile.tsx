@@ -11,7 +11,7 @@ import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface MetricTileProps extends MetricProps {
+interface MetricTileProps extends Partial<MetricProps> {
   area: Area;
   icon: IconName;
   label: string;
@@ -30,7 +30,9 @@ export function MetricTile(props: MetricTileProps) {
           {props.label}
         </Text>
       </Row>
-      <Metric value={props.value} unit={props.unit} remainder={props.remainder} />
+      {props.value !== undefined && (
+        <Metric value={props.value} unit={props.unit} remainder={props.remainder} />
+      )}
       {props.children}
       {props.caption !== undefined && (
         <Text variant="caption" tone="textMuted">
