@@ -22,6 +22,7 @@ from app.services.runtime import Runtime
 
 def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
     engine = create_database_engine(settings)
+    autocommit_engine = create_database_engine(settings, isolation_level="AUTOCOMMIT")
     listener = RevisionListener(settings.database_url)
 
     @asynccontextmanager
@@ -32,10 +33,17 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
         listener_task.cancel()
         await asyncio.wait([listener_task])
         await engine.dispose()
+        await autocommit_engine.dispose()
 
     app = build_routed_app()
     app.router.lifespan_context = lifespan
-    app.state.runtime = Runtime(settings, integrations, create_session_factory(engine), listener)
+    app.state.runtime = Runtime(
+        settings=settings,
+        integrations=integrations,
+        session_factory=create_session_factory(engine),
+        autocommit_session_factory=create_session_factory(autocommit_engine),
+        revision_listener=listener,
+    )
     return app
 
 

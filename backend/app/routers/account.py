@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from app.routers.dependencies import Context
+from app.routers.dependencies import AutocommitContext, Context
 from app.schemas.account import AccountPatch, AccountRead, ConsentWrite
 from app.services import account
 
@@ -8,7 +8,7 @@ router = APIRouter(prefix="/account", tags=["account"])
 
 
 @router.get("")
-async def get_account(context: Context) -> AccountRead:
+async def get_account(context: AutocommitContext) -> AccountRead:
     return await account.read_account(context)
 
 

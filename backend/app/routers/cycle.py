@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.models.cycle import CycleEntry
-from app.routers.dependencies import Context, DeletionVersion
+from app.routers.dependencies import AutocommitContext, Context, DeletionVersion
 from app.schemas.cycle import CycleDayRead, CycleDayWrite, CyclePredictionRead
 from app.services import cycle
 from app.services.records import delete_record
@@ -12,7 +12,7 @@ router = APIRouter(tags=["cycle"])
 
 
 @router.get("/cycle/prediction")
-async def get_cycle_prediction(context: Context) -> CyclePredictionRead | None:
+async def get_cycle_prediction(context: AutocommitContext) -> CyclePredictionRead | None:
     """Null until a period is logged."""
     prediction = await cycle.find_prediction(context)
     return CyclePredictionRead.model_validate(prediction) if prediction else None

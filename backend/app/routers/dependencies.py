@@ -6,6 +6,7 @@ from typing import Annotated
 from fastapi import Depends, Query, Request
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.domain.errors import AppError, ErrorCode
 from app.schemas.base import BoundedInstant
@@ -34,18 +35,36 @@ async def read_token_claims(runtime: AppRuntime, bearer: _Bearer) -> SessionClai
 TokenClaims = Annotated[SessionClaims, Depends(read_token_claims)]
 
 
-async def open_user_context(runtime: AppRuntime, claims: TokenClaims) -> AsyncIterator[UserContext]:
-    now = runtime.integrations.clock.get_time()
+# FastAPI resolves nested dependencies anew on each request, so the next two call theirs directly.
+async def open_user_context(request: Request, bearer: _Bearer) -> AsyncIterator[UserContext]:
+    runtime = await get_runtime(request)
     async with runtime.session_factory.begin() as session:
-        yield UserContext(session, await get_session_user(session, claims, now), now)
+        yield await _authenticate_user(runtime, session, bearer)
+
+
+async def open_autocommit_context(request: Request, bearer: _Bearer) -> AsyncIterator[UserContext]:
+    runtime = await get_runtime(request)
+    async with runtime.autocommit_session_factory() as session:
+        yield await _authenticate_user(runtime, session, bearer)
+
+
+async def _authenticate_user(
+    runtime: Runtime, session: AsyncSession, bearer: _Bearer
+) -> UserContext:
+    claims = await read_token_claims(runtime, bearer)
+    now = runtime.integrations.clock.get_time()
+    return UserContext(session, await get_session_user(session, claims, now), now)
 
 
 Context = Annotated[UserContext, Depends(open_user_context, scope="function")]
 """The signed-in user, in one transaction that commits before the response is sent."""
 
+AutocommitContext = Annotated[UserContext, Depends(open_autocommit_context, scope="function")]
+"""A cheaper `Context` without a transaction, for reads and for writes that are one statement."""
+
 
 async def verify_session(runtime: AppRuntime, claims: TokenClaims) -> SessionClaims:
-    async with runtime.session_factory() as session:
+    async with runtime.autocommit_session_factory() as session:
         await get_session_user(session, claims, runtime.integrations.clock.get_time())
     return claims
 

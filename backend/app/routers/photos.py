@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
-from app.routers.dependencies import Context
+from app.routers.dependencies import AutocommitContext
 from app.services import photos
 
 router = APIRouter(tags=["chat"])
@@ -13,6 +13,6 @@ class JpegResponse(Response):
 
 
 @router.get("/photos/{id}", response_class=JpegResponse)
-async def get_photo(context: Context, id: UUID) -> JpegResponse:
+async def get_photo(context: AutocommitContext, id: UUID) -> JpegResponse:
     photo = await photos.get_photo(context, id)
     return JpegResponse(photo.jpeg, headers={"Cache-Control": "private, no-store"})

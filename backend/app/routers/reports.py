@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.models.reports import Report
-from app.routers.dependencies import Context
+from app.routers.dependencies import AutocommitContext, Context
 from app.schemas.base import BoundedDate
 from app.schemas.reports import ReportPage, ReportRead, ReportWrite
 from app.services.records import get_record, update_record
@@ -13,12 +13,12 @@ router = APIRouter(prefix="/reports", tags=["reports"])
 
 
 @router.get("")
-async def list_reports(context: Context, before: BoundedDate | None = None) -> ReportPage:
+async def list_reports(context: AutocommitContext, before: BoundedDate | None = None) -> ReportPage:
     return await read_report_page(context, before)
 
 
 @router.get("/{id}")
-async def get_report(context: Context, id: UUID) -> ReportRead:
+async def get_report(context: AutocommitContext, id: UUID) -> ReportRead:
     return ReportRead.model_validate(await get_record(context, Report, id))
 
 

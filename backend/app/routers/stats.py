@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from app.domain.periods import StatsPeriod
-from app.routers.dependencies import Context
+from app.routers.dependencies import AutocommitContext
 from app.schemas.base import BoundedDate
 from app.schemas.stats import StatsRead
 from app.services import stats
@@ -11,7 +11,9 @@ router = APIRouter(tags=["stats"])
 
 @router.get("/stats")
 async def read_stats(
-    context: Context, period: StatsPeriod = StatsPeriod.DAY, date: BoundedDate | None = None
+    context: AutocommitContext,
+    period: StatsPeriod = StatsPeriod.DAY,
+    date: BoundedDate | None = None,
 ) -> StatsRead:
     """Return the calendar period that contains `date`, which defaults to the user's today."""
     return await stats.read_stats(context, period, date or context.today)

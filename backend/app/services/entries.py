@@ -1,23 +1,28 @@
 """What all entries share, and the entries that need nothing more: water and weight."""
 
 from datetime import date, datetime
-from typing import Any, TypeVar
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Date, Select, bindparam, union_all
+from sqlalchemy import Date, bindparam, select, union_all
 
 from app.domain.errors import AppError, ErrorCode
 from app.domain.local_time import get_local_date, reject_future_instant
-from app.models.entries import Entry, MealEntry, WaterEntry, WeightEntry, WorkoutEntry
+from app.models.entries import MealEntry, WaterEntry, WeightEntry, WorkoutEntry
 from app.models.fasts import FastSession
 from app.schemas.entries import EntryWrite, WaterWrite, WeightWrite
 from app.schemas.record_set import RecordSet
 from app.services.context import UserContext
+from app.services.day_totals import build_counted_filter
 from app.services.record_sets import build_record_set, select_tagged_rows
-from app.services.records import save_record, select_records
+from app.services.records import save_record
 
-EntryT = TypeVar("EntryT", bound=Entry)
-
+LATEST_WEIGHT_QUERY = (
+    select(WeightEntry.kg)
+    .where(build_counted_filter(WeightEntry))
+    .order_by(WeightEntry.at.desc())
+    .limit(1)
+)
 _DAY_ENTRIES_QUERY = union_all(
     *(
         select_tagged_rows(model).where(
@@ -34,11 +39,6 @@ def build_entry_values(context: UserContext, write: EntryWrite, at: datetime) ->
     return write.model_dump() | {"local_date": get_local_date(at, write.timezone)}
 
 
-def select_confirmed_entries(context: UserContext, model: type[EntryT]) -> Select[EntryT]:
-    """Start a query over the entries that count toward totals."""
-    return select_records(context, model).where(~model.is_draft)
-
-
 async def save_water(context: UserContext, entry_id: UUID, write: WaterWrite) -> WaterEntry:
     values = build_entry_values(context, write, write.at)
     return await save_record(context, WaterEntry, entry_id, values)
@@ -50,9 +50,7 @@ async def save_weight(context: UserContext, entry_id: UUID, write: WeightWrite) 
 
 
 async def find_latest_weight_kg(context: UserContext) -> float | None:
-    query = select_confirmed_entries(context, WeightEntry).order_by(WeightEntry.at.desc()).limit(1)
-    entry = await context.session.scalar(query)
-    return entry.kg if entry else None
+    return await context.session.scalar(LATEST_WEIGHT_QUERY, {"user_id": context.user.id})
 
 
 async def list_day_entries(context: UserContext, day: date) -> RecordSet:

@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from sqlalchemy import bindparam, func, select
+
 from app.data.activities import Activity, find_activity
 from app.domain.errors import AppError, ErrorCode
 from app.domain.limits import MAX_WORKOUT_KCAL, MAX_WORKOUT_MINUTES
@@ -12,8 +14,15 @@ from app.domain.workout_energy import (
 from app.models.entries import WorkoutEntry
 from app.schemas.entries import WorkoutWrite
 from app.services.context import UserContext
-from app.services.entries import build_entry_values, find_latest_weight_kg
-from app.services.records import find_record, save_record
+from app.services.entries import LATEST_WEIGHT_QUERY, build_entry_values
+from app.services.records import save_record
+
+_STORED_WEIGHT_QUERY = select(WorkoutEntry.body_weight_kg).where(
+    WorkoutEntry.user_id == bindparam("user_id"), WorkoutEntry.id == bindparam("entry_id")
+)
+_BODY_WEIGHT_QUERY = select(
+    func.coalesce(_STORED_WEIGHT_QUERY.scalar_subquery(), LATEST_WEIGHT_QUERY.scalar_subquery())
+)
 
 
 async def save_workout(context: UserContext, entry_id: UUID, write: WorkoutWrite) -> WorkoutEntry:
@@ -43,10 +52,8 @@ async def save_workout(context: UserContext, entry_id: UUID, write: WorkoutWrite
 
 async def _get_body_weight_kg(context: UserContext, entry_id: UUID) -> float:
     """An edit keeps the weight of the first save, so a later weigh-in changes nothing."""
-    stored_workout = await find_record(context, WorkoutEntry, entry_id)
-    if stored_workout:
-        return stored_workout.body_weight_kg
-    return await find_latest_weight_kg(context) or DEFAULT_BODY_WEIGHT_KG
+    parameters = {"user_id": context.user.id, "entry_id": entry_id}
+    return await context.session.scalar(_BODY_WEIGHT_QUERY, parameters) or DEFAULT_BODY_WEIGHT_KG
 
 
 def _estimate_duration_min(write: WorkoutWrite, activity: Activity | None) -> int | None:

@@ -71,7 +71,7 @@ async def test_previous_period_is_averaged_over_its_logged_days(client, get_stat
 
 
 async def test_month_takes_two_statements_after_the_session_check(app, get_stats):
-    engine = app.state.runtime.session_factory.kw["bind"].sync_engine
+    engine = app.state.runtime.autocommit_session_factory.kw["bind"].sync_engine
     executions = []
     event.listen(engine, "before_cursor_execute", lambda *arguments: executions.append(arguments))
 
