@@ -36,8 +36,7 @@ async def save_fast(context: UserContext, fast_id: UUID, write: FastWrite) -> Fa
     if stored_fast and stored_fast.updated_at >= write.updated_at:
         return stored_fast
 
-    if not _is_ending_active_fast(stored_fast, write):
-        context.require_feature(Feature.FASTING, written_at=write.updated_at)
+    _check_tier(context, stored_fast, write)
     reject_future_instant(write.end_at or write.start_at, context.now)
     await _resolve_overlaps(context, fast_id, write)
 
@@ -57,10 +56,17 @@ async def read_fast_page(context: UserContext, started_before: datetime | None) 
     )
 
 
-def _is_ending_active_fast(stored_fast: FastSession | None, write: FastWrite) -> bool:
-    if stored_fast is None or stored_fast.deleted_at is not None:
-        return False
-    return stored_fast.end_at is None and write.end_at is not None
+def _check_tier(context: UserContext, stored_fast: FastSession | None, write: FastWrite) -> None:
+    """The client sets `updated_at`, so `start_at` must be within the subscription too."""
+    if stored_fast is None or not _is_ending_active_fast(stored_fast, write):
+        context.require_feature(Feature.FASTING, max(write.updated_at, write.start_at))
+    elif write.start_at > stored_fast.start_at:
+        context.require_feature(Feature.FASTING, write.start_at)
+
+
+def _is_ending_active_fast(stored_fast: FastSession, write: FastWrite) -> bool:
+    is_active = stored_fast.end_at is None and stored_fast.deleted_at is None
+    return is_active and write.end_at is not None
 
 
 async def _resolve_overlaps(context: UserContext, fast_id: UUID, write: FastWrite) -> None:

@@ -90,6 +90,23 @@ async def test_fast_started_offline_while_entitled_is_accepted(client, expire_su
     assert (await put_fast(client, start=2, updatedAt=format_hours_ago(2)))["state"] == "active"
 
 
+async def test_backdated_version_does_not_allow_a_start_after_expiry(client, expire_subscription):
+    await expire_subscription()
+
+    response_body = await put_fast(client, start=0, updatedAt=format_hours_ago(2))
+
+    assert response_body["code"] == "tier_required"
+
+
+async def test_ending_a_fast_cannot_move_its_start_past_expiry(client, expire_subscription):
+    fast = await put_fast(client, start=16)
+    await expire_subscription()
+
+    response_body = await put_fast(client, start=0.5, end=0, fast_id=fast["id"])
+
+    assert response_body["code"] == "tier_required"
+
+
 async def test_active_fast_can_be_ended_after_a_downgrade(client, expire_subscription):
     fast = await put_fast(client, start=16)
     await expire_subscription()
