@@ -1,6 +1,5 @@
 """Turns the onboarding answers into a profile, a calorie target, a weight and a greeting."""
 
-from dataclasses import replace
 from uuid import uuid4
 
 from app.domain.calorie_target import propose_calorie_target
@@ -17,7 +16,7 @@ from app.services.entries import save_weight
 from app.services.goal_proposals import propose_goals
 from app.services.messages import save_message
 from app.services.profiles import build_body_measurements, find_profile, require_adult
-from app.services.targets import get_targets, save_targets
+from app.services.targets import update_targets
 
 
 async def preview_profile(context: UserContext, write: ProfileWrite) -> ProfilePreview:
@@ -36,8 +35,7 @@ async def save_profile(context: UserContext, write: ProfileWrite) -> None:
     await lock_user(context.session, context.user.id)
     body = build_body_measurements(context, write, write.weight_kg)
     calorie_target = propose_calorie_target(body).calorie_target
-    targets = await get_targets(context, context.today)
-    await save_targets(context, replace(targets, calorie_target=calorie_target))
+    await update_targets(context, calorie_target=calorie_target)
 
     stored = await find_profile(context)
     if stored is None:

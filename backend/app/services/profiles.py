@@ -1,4 +1,4 @@
-from dataclasses import fields, replace
+from dataclasses import fields
 
 from app.domain.calorie_target import BodyMeasurements, propose_calorie_target
 from app.domain.errors import AppError, ErrorCode
@@ -9,7 +9,7 @@ from app.services.context import UserContext
 from app.services.cycle import record_pause_change
 from app.services.entries import find_latest_weight_kg
 from app.services.records import advance_revision
-from app.services.targets import get_targets, save_targets
+from app.services.targets import update_targets
 
 MIN_AGE_YEARS = 18
 TARGET_FIELD_NAMES = {field.name for field in fields(Targets)}
@@ -70,5 +70,4 @@ async def update_profile(context: UserContext, patch: ProfilePatch) -> None:
     if profile.cycle_predictions_paused != were_predictions_paused:
         await record_pause_change(context, is_paused=profile.cycle_predictions_paused)
     if target_changes:
-        current_targets = await get_targets(context, context.today)
-        await save_targets(context, replace(current_targets, **target_changes))
+        await update_targets(context, **target_changes)

@@ -1,9 +1,9 @@
 """Targets by effective date, so that a change never alters a past day's result."""
 
-from dataclasses import asdict
+from dataclasses import asdict, replace
 from datetime import date
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, delete, select
 
 from app.domain.targets import Targets
 from app.models.users import DatedTargets
@@ -27,9 +27,16 @@ async def get_targets(context: UserContext, day: date) -> Targets:
     return Targets(**row) if row else Targets()
 
 
-async def save_targets(context: UserContext, targets: Targets) -> None:
-    """Put `targets` in force from today."""
+async def update_targets(context: UserContext, **changes: int) -> None:
+    """Put the newest targets, with `changes` to their fields, in force from today."""
     await advance_revision(context)
+    targets = replace(await get_targets(context, date.max), **changes)
+    # Travel to an earlier time zone can leave a row that is dated tomorrow.
+    await context.session.execute(
+        delete(DatedTargets).where(
+            DatedTargets.user_id == context.user.id, DatedTargets.effective_date > context.today
+        )
+    )
     await context.session.merge(
         DatedTargets(user_id=context.user.id, effective_date=context.today, **asdict(targets))
     )

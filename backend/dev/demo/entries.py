@@ -5,12 +5,11 @@ from uuid import uuid4
 
 from app.domain.entries import EntrySource
 from app.domain.preferences import Locale
-from app.domain.targets import Targets
 from app.schemas.entries import WaterWrite, WeightWrite, WorkoutWrite
 from app.services.context import UserContext
 from app.services.entries import save_water, save_weight
 from app.services.meals import save_meal
-from app.services.targets import save_targets
+from app.services.targets import update_targets
 from app.services.workouts import save_workout
 from dev.demo.menu import BREAKFASTS, DINNERS, LUNCHES, SNACKS, build_meal
 from dev.demo.timeline import (
@@ -44,7 +43,7 @@ ACTIVITY_NAMES = {
 async def seed_entries(context: UserContext) -> None:
     first_date, *later_dates = list_past_dates(context)
     first_morning = backdate_context(context, first_date, time(7))
-    await save_targets(first_morning, Targets(calorie_target=1900))
+    await update_targets(first_morning, calorie_target=1900)
     await save_weight(first_morning, uuid4(), build_weight(first_morning, START_WEIGHT_KG))
     for day in later_dates:
         if is_logged_date(context, day):

@@ -40,3 +40,24 @@ async def test_profile_patch_keeps_the_other_targets(client):
     targets = (await client.patch("/profile", json={"glassMl": 300})).json()["targets"]
 
     assert (targets["calorieTarget"], targets["glassMl"]) == (1800, 300)
+
+
+async def test_target_changed_after_westward_travel_stays_in_force(create_client, clock):
+    client = await create_client(timezone="Pacific/Auckland")
+    await client.patch("/profile", json={"waterTargetGlasses": 6})
+    await client.patch("/account", json={"timezone": "America/Los_Angeles"})
+    await client.patch("/profile", json={"waterTargetGlasses": 10})
+
+    clock.advance_time(days=1)
+
+    assert (await client.get_json("/account"))["targets"]["waterTargetGlasses"] == 10
+
+
+async def test_patch_after_westward_travel_keeps_the_other_targets(create_client):
+    client = await create_client(timezone="Pacific/Auckland")
+    await client.patch("/profile", json={"calorieTarget": 1800})
+    await client.patch("/account", json={"timezone": "America/Los_Angeles"})
+
+    response = await client.patch("/profile", json={"waterTargetGlasses": 10})
+
+    assert response.json()["targets"]["calorieTarget"] == 1800
