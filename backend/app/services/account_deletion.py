@@ -3,16 +3,22 @@
 from uuid import UUID
 
 from pydantic import NameEmail
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 
 from app.domain.preferences import Locale
 from app.locales.account_deletion import DELETION_PAGE_TEXTS
 from app.models.auth import SignInCode
+from app.models.users import User
 from app.services.apple_sign_in import revoke_apple_access
 from app.services.context import UserContext, lock_user
 from app.services.records import advance_revision
 from app.services.runtime import Runtime
 from app.services.templates import render_template
+
+
+async def find_account_id(runtime: Runtime, email: str) -> UUID | None:
+    async with runtime.session_factory() as session:
+        return await session.scalar(select(User.id).where(User.email == email))
 
 
 async def delete_account(runtime: Runtime, user_id: UUID) -> None:
