@@ -88,6 +88,8 @@ class WeightAnswer(EntryAnswer):
 class FastAnswer(TimedAnswer):
     kind: Literal["fast_start", "fast_end"]
     plan: FastPlan | None
+    hours: float | None
+    """The stated duration of a finished fast."""
 
 
 class PeriodAnswer(AnswerModel):

@@ -15,15 +15,18 @@ class ProfileContext(BaseModel):
     preferences: list[str]
 
 
-class TodayContext(BaseModel):
-    kcal_target: int
-    glasses_target: int
+class DayContext(BaseModel):
     kcal_in: int = 0
     protein_g: int = 0
     glasses: int = 0
     workout_min: int = 0
     steps: int | None = None
     sleep_min: int | None = None
+
+
+class TodayContext(DayContext):
+    kcal_target: int
+    glasses_target: int
 
 
 class WeekContext(BaseModel):
@@ -40,6 +43,12 @@ class WeekContext(BaseModel):
 class FastContext(BaseModel):
     plan: FastPlan
     elapsed_hours: float
+
+
+class GoalContext(BaseModel):
+    title: str
+    days_elapsed: int
+    days_met: int
 
 
 class ItemContext(BaseModel):
@@ -63,10 +72,12 @@ class ChatContext(BaseModel):
     may_recommend: bool
     today: TodayContext
     week: WeekContext
+    yesterday: DayContext | None = None
+    """None if yesterday has no entry."""
     profile: ProfileContext | None = None
     weight_kg: float | None = None
     active_fast: FastContext | None = None
-    goals: list[str] = []
+    goals: list[GoalContext] = []
     promises: list[str] = []
     recent_entries: list[EntryContext] = []
     """Ordered by last change, newest first."""

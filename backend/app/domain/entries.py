@@ -48,4 +48,5 @@ def convert_volume_to_glasses(volume_ml: float, glass_ml: int) -> int:
 def is_weight_outlier(weight_kg: float, previous_weight_kg: float | None) -> bool:
     if previous_weight_kg is None:
         return False
-    return abs(weight_kg - previous_weight_kg) > MAX_UNCONFIRMED_WEIGHT_CHANGE_KG
+    # Unrounded, the float difference of 65.4 and 60.4 is above 5.
+    return round(abs(weight_kg - previous_weight_kg), 3) > MAX_UNCONFIRMED_WEIGHT_CHANGE_KG

@@ -6,7 +6,12 @@ from app.domain.entries import MealType, infer_meal_type
 from app.domain.local_time import get_local_datetime, resolve_relative_time
 
 NIGHT_END_HOUR = 4
-USUAL_MEAL_TIMES = {MealType.BREAKFAST: "08:00", MealType.LUNCH: "12:30", MealType.DINNER: "19:00"}
+USUAL_MEAL_TIMES = {
+    MealType.BREAKFAST: "08:00",
+    MealType.LUNCH: "12:30",
+    MealType.SNACK: "16:00",
+    MealType.DINNER: "19:00",
+}
 
 
 def resolve_past_time(
@@ -24,8 +29,11 @@ def resolve_past_time(
     return written_at.astimezone(UTC)
 
 
-def find_implied_meal_time(meal_type: MealType | None, written_local: datetime) -> str | None:
-    """Return the usual HH:MM of a meal that is reported outside its own hours."""
-    if meal_type is None or meal_type == infer_meal_type(written_local.time()):
+def find_implied_meal_time(
+    meal_type: MealType | None, days_ago: int, written_local: datetime
+) -> str | None:
+    """Return the usual HH:MM of a meal that is reported on a later day or outside its hours."""
+    current_meal_types = (MealType.SNACK, infer_meal_type(written_local.time()))
+    if meal_type is None or (days_ago == 0 and meal_type in current_meal_types):
         return None
-    return USUAL_MEAL_TIMES.get(meal_type)
+    return USUAL_MEAL_TIMES[meal_type]

@@ -16,9 +16,12 @@ from app.domain.goals import (
     is_target_reached,
 )
 from app.models.goals import Goal, GoalCheckIn
-from app.schemas.goals import GoalDay, GoalProgress, GoalWeek
+from app.schemas.goals import GoalDay, GoalProgress, GoalRead, GoalWeek
 from app.services.context import UserContext
 from app.services.day_totals import build_counted_filter, list_day_totals
+
+CheckIns = Mapping[tuple[UUID, date], bool]
+"""The `met` value of each check-in, by goal id and date."""
 
 _OPEN_GOALS_QUERY = (
     select(Goal)
@@ -39,12 +42,19 @@ async def find_open_week(context: UserContext) -> GoalWeek | None:
     goals = await list_open_goals(context)
     if not goals:
         return None
+    parameters = {"user_id": context.user.id, "start_date": goals[0].start_date}
+    rows = await context.session.execute(_CHECK_INS_QUERY, parameters)
+    check_ins = {(goal_id, day): met for goal_id, day, met in rows}
+    return await compute_goal_week(context, goals, check_ins)
+
+
+async def compute_goal_week(
+    context: UserContext, goals: Sequence[Goal | GoalRead], check_ins: CheckIns
+) -> GoalWeek:
+    """Return the result of the open set `goals` up to today."""
     start_date = goals[0].start_date
     day_number = get_day_number(start_date, context.today)
     totals = await list_day_totals(context, start_date, start_date + timedelta(day_number - 1))
-    parameters = {"user_id": context.user.id, "start_date": start_date}
-    rows = await context.session.execute(_CHECK_INS_QUERY, parameters)
-    check_ins = {(goal_id, day): met for goal_id, day, met in rows}
     return GoalWeek(
         set_id=goals[0].set_id,
         start_date=start_date,
@@ -62,10 +72,7 @@ async def get_due_week(context: UserContext, set_id: UUID) -> GoalWeek:
 
 
 def _build_progress(
-    goal: Goal,
-    week_totals: Sequence[DayTotals],
-    check_ins: Mapping[tuple[UUID, date], bool],
-    today: date,
+    goal: Goal | GoalRead, week_totals: Sequence[DayTotals], check_ins: CheckIns, today: date
 ) -> GoalProgress:
     days = []
     for totals in week_totals:

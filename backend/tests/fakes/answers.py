@@ -66,7 +66,7 @@ def build_meal_answer(*items, **overrides):
 
 
 def build_fast_answer(kind="fast_start", **overrides):
-    return {"kind": kind, "days_ago": 0, "time": None, "plan": None, **overrides}
+    return {"kind": kind, "days_ago": 0, "time": None, "plan": None, "hours": None, **overrides}
 
 
 def build_period_answer(**overrides):

@@ -14,7 +14,7 @@ from app.domain.records import Collection
 from app.models.synced import SyncedRecord
 from app.schemas.errors import ErrorRead, convert_validation_errors
 from app.schemas.messages import MessageCard
-from app.services.chat import entries, habits, meals
+from app.services.chat import entries, fasts, habits, meals
 from app.services.chat.corrections import correct_record
 from app.services.chat.scope import AnswerScope, RecordChange
 from app.services.chat.snapshot import RecentRecord
@@ -72,9 +72,9 @@ async def _save_entry(scope: AnswerScope, entry: AnyEntryAnswer) -> RecordChange
         case chat_answer.WeightAnswer():
             return await entries.create_weight(scope, entry)
         case chat_answer.FastAnswer() if entry.kind == "fast_start":
-            return await habits.start_fast(scope, entry)
+            return await fasts.start_fast(scope, entry)
         case chat_answer.FastAnswer():
-            return await habits.end_fast(scope, entry)
+            return await fasts.end_fast(scope, entry)
         case chat_answer.PeriodAnswer():
             return await habits.save_period_day(scope, entry)
         case chat_answer.PromiseAnswer():

@@ -80,7 +80,8 @@ def _correct_amount(
             return {"glasses": convert_to_glasses(amount, unit, scope.snapshot.targets.glass_ml)}
         case WeightRead(), "kg" | "lb":
             kg = convert_to_kg(amount, unit)
-            return {"kg": kg, "is_draft": is_weight_outlier(kg, scope.snapshot.latest_weight_kg)}
+            latest_kg = scope.snapshot.find_latest_weight_kg(excluded_id=previous.id)
+            return {"kg": kg, "is_draft": is_weight_outlier(kg, latest_kg)}
     raise _build_mismatch_error(previous, "unit")
 
 

@@ -50,6 +50,6 @@ async def create_water(scope: AnswerScope, answer: WaterAnswer) -> RecordChange:
 async def create_weight(scope: AnswerScope, answer: WeightAnswer) -> RecordChange:
     kg = convert_to_kg(answer.amount, answer.unit)
     fields = scope.build_entry_fields(answer)
-    fields["is_draft"] |= is_weight_outlier(kg, scope.snapshot.latest_weight_kg)
+    fields["is_draft"] |= is_weight_outlier(kg, scope.snapshot.find_latest_weight_kg())
     write = WeightWrite(at=scope.resolve_time(answer.days_ago, answer.time), kg=kg, **fields)
     return RecordChange(await save_weight(scope.context, uuid4(), write))

@@ -1,46 +1,18 @@
-"""Saves the fasts, period days and promises of an answer through the services that forms use."""
+"""Saves the period days and promises of an answer through the services that forms use."""
 
 from datetime import date, timedelta
 from uuid import uuid4
 
-from app.ai.chat_answer import FastAnswer, PeriodAnswer, PromiseAnswer
+from app.ai.chat_answer import PeriodAnswer, PromiseAnswer
 from app.domain.errors import AppError, ErrorCode
-from app.domain.fasting import FastPlan
 from app.domain.records import Collection, compute_next_version, derive_daily_id
-from app.domain.tiers import Feature
 from app.models.cycle import CycleEntry
 from app.schemas.cycle import CycleDayRead, CycleDayWrite
-from app.schemas.fasts import FastRead, FastWrite
 from app.schemas.promises import PromiseWrite
 from app.services.chat.scope import AnswerScope, RecordChange
 from app.services.cycle import save_cycle_day
-from app.services.fasts import find_active_fast, save_fast
 from app.services.promises import save_promise
 from app.services.records import find_record
-
-
-async def start_fast(scope: AnswerScope, answer: FastAnswer) -> RecordChange:
-    if await find_active_fast(scope.context):
-        raise AppError(ErrorCode.FAST_OVERLAPS, "A fast is already active.")
-    profile = scope.snapshot.profile
-    write = FastWrite(
-        updated_at=compute_next_version(scope.context.now),
-        plan=answer.plan or (profile.fasting_plan if profile else FastPlan.HOURS_16),
-        start_at=scope.resolve_time(answer.days_ago, answer.time),
-        timezone=scope.request.timezone,
-    )
-    return RecordChange(await save_fast(scope.context, uuid4(), write))
-
-
-async def end_fast(scope: AnswerScope, answer: FastAnswer) -> RecordChange:
-    active_fast = await find_active_fast(scope.context)
-    if active_fast is None:
-        scope.context.require_feature(Feature.FASTING)
-        raise AppError(ErrorCode.FAST_NOT_ACTIVE, "No fast is active.")
-    previous = FastRead.model_validate(active_fast)
-    changes = {"end_at": scope.resolve_time(answer.days_ago, answer.time)}
-    write = FastWrite(**scope.build_updated_fields(previous, changes))
-    return RecordChange(await save_fast(scope.context, previous.id, write), previous)
 
 
 async def save_period_day(scope: AnswerScope, answer: PeriodAnswer) -> RecordChange:

@@ -25,7 +25,8 @@ async def create_meal(scope: AnswerScope, answer: MealAnswer) -> RecordChange:
     fields = scope.build_entry_fields(answer) | _build_item_fields(items)
     if has_photo:
         fields |= {"source": EntrySource.PHOTO, "photo_id": scope.request.photo_id}
-    wall_time = answer.time or find_implied_meal_time(answer.meal_type, scope.snapshot.written_at)
+    written_at = scope.snapshot.written_at
+    wall_time = answer.time or find_implied_meal_time(answer.meal_type, answer.days_ago, written_at)
     write = MealWrite(
         eaten_at=scope.resolve_time(answer.days_ago, wall_time),
         meal_type=answer.meal_type,

@@ -5,8 +5,10 @@ from statistics import fmean
 
 from app.ai.chat_context import (
     ChatContext,
+    DayContext,
     EntryContext,
     FastContext,
+    GoalContext,
     ItemContext,
     ProfileContext,
     TodayContext,
@@ -14,7 +16,6 @@ from app.ai.chat_context import (
 )
 from app.ai.chat_prompt import build_chat_prompt
 from app.domain.day_totals import DayTotals
-from app.domain.goals import GoalState
 from app.domain.messages import MessageRole
 from app.domain.tiers import Feature
 from app.integrations.language_model import PromptMessage
@@ -23,6 +24,7 @@ from app.schemas.base import RecordRead
 from app.schemas.cycle import CycleDayRead
 from app.schemas.entries import EntryRead, EntryWrite, MealRead, WaterRead, WeightRead, WorkoutRead
 from app.schemas.fasts import FastRead
+from app.schemas.goals import GoalWeek
 from app.schemas.promises import PromiseRead
 from app.services.chat.snapshot import ChatSnapshot, RecentRecord
 from app.services.context import UserContext
@@ -43,6 +45,8 @@ def build_prompt(
 
 def _describe_user(context: UserContext, snapshot: ChatSnapshot) -> ChatContext:
     today = snapshot.written_at.date()
+    yesterday_totals = snapshot.days[-2]
+    weight_kg = snapshot.find_latest_weight_kg()
     return ChatContext(
         local_time=f"{snapshot.written_at:%A %Y-%m-%d %H:%M}",
         locale=context.user.locale,
@@ -50,14 +54,11 @@ def _describe_user(context: UserContext, snapshot: ChatSnapshot) -> ChatContext:
         may_recommend=context.has_feature(Feature.RECOMMENDATIONS),
         today=_describe_today(snapshot),
         week=_describe_week(snapshot.days),
+        yesterday=_describe_day(yesterday_totals) if yesterday_totals.is_logged else None,
         profile=_describe_profile(snapshot.profile, today) if snapshot.profile else None,
-        weight_kg=round(snapshot.latest_weight_kg, 1) if snapshot.latest_weight_kg else None,
+        weight_kg=round(weight_kg, 1) if weight_kg else None,
         active_fast=_describe_active_fast(snapshot),
-        goals=[
-            f"{_truncate_name(goal.title)}, day {(today - goal.start_date).days + 1}"
-            for goal in snapshot.goals
-            if goal.state != GoalState.CLOSED
-        ],
+        goals=_describe_goals(snapshot.goal_week) if snapshot.goal_week else [],
         promises=[
             _summarize_record(promise)
             for promise in snapshot.promises
@@ -82,10 +83,15 @@ def _describe_profile(profile: Profile, today: date) -> ProfileContext:
 
 
 def _describe_today(snapshot: ChatSnapshot) -> TodayContext:
-    totals = snapshot.days[-1]
     return TodayContext(
         kcal_target=snapshot.targets.calorie_target,
         glasses_target=snapshot.targets.water_target_glasses,
+        **_describe_day(snapshot.days[-1]).model_dump(),
+    )
+
+
+def _describe_day(totals: DayTotals) -> DayContext:
+    return DayContext(
         kcal_in=totals.kcal_in or 0,
         protein_g=round(totals.protein_g or 0),
         glasses=totals.glasses or 0,
@@ -107,6 +113,17 @@ def _describe_week(days: list[DayTotals]) -> WeekContext:
         average_glasses=round(fmean(daily_glasses)) if daily_glasses else None,
         weight_change_kg=round(weights_kg[-1] - weights_kg[0], 1) if len(weights_kg) > 1 else None,
     )
+
+
+def _describe_goals(week: GoalWeek) -> list[GoalContext]:
+    return [
+        GoalContext(
+            title=_truncate_name(goal.title),
+            days_elapsed=week.day_number,
+            days_met=goal.met_day_count,
+        )
+        for goal in week.goals
+    ]
 
 
 def _describe_active_fast(snapshot: ChatSnapshot) -> FastContext | None:

@@ -44,8 +44,9 @@ def _has_meal_during_fast(snapshot: ChatSnapshot, applied: AppliedAnswer) -> boo
     fast = snapshot.active_fast
     if fast is None or _has_card(applied, Collection.FASTS, CardOutcome.UPDATED):
         return False
+    created_ids = {card.record_id for card in applied.cards if card.outcome == CardOutcome.CREATED}
     meals = (record for record in applied.records if isinstance(record, MealEntry))
-    return any(meal.eaten_at >= fast.start_at for meal in meals)
+    return any(meal.id in created_ids and meal.eaten_at >= fast.start_at for meal in meals)
 
 
 def _has_card(applied: AppliedAnswer, collection: Collection, outcome: CardOutcome) -> bool:

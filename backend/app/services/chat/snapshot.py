@@ -1,12 +1,14 @@
 """The stored data that one message is answered from."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import CompoundSelect, union_all
 
 from app.ai.crisis import detect_crisis_locale
 from app.domain.day_totals import DayTotals
+from app.domain.goals import GOAL_DAY_COUNT, MAX_GOALS_PER_SET, GoalState
 from app.domain.local_time import get_local_datetime
 from app.domain.memories import MAX_MEMORY_COUNT
 from app.domain.messages import MessageRole, derive_reply_id
@@ -18,14 +20,16 @@ from app.models.memories import Memory
 from app.models.profiles import Profile
 from app.schemas.base import RecordRead
 from app.schemas.chat import ChatRequest
+from app.schemas.entries import WeightRead
 from app.schemas.fasts import FastRead
-from app.schemas.goals import GoalRead
+from app.schemas.goals import GoalWeek
 from app.schemas.memories import MemoryRead
 from app.schemas.messages import MessageRead
 from app.schemas.promises import PromiseRead
 from app.schemas.record_set import RecordSet
 from app.services.context import UserContext
 from app.services.day_totals import list_day_totals
+from app.services.goal_progress import compute_goal_week
 from app.services.profiles import find_profile
 from app.services.record_sets import (
     MODELS_BY_COLLECTION,
@@ -39,7 +43,6 @@ SUMMARY_DAY_COUNT = 7
 HISTORY_MESSAGE_COUNT = 20
 RECENT_RECORD_COUNT = 8
 RECENT_RECORD_AGE = timedelta(hours=36)
-GOAL_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -57,13 +60,17 @@ class ChatSnapshot:
     profile: Profile | None
     targets: Targets
     days: list[DayTotals]
-    latest_weight_kg: float | None
+    confirmed_weights: list[WeightRead]
+    """The latest weight and the recently changed ones, latest first."""
     active_fast: FastRead | None
-    goals: list[GoalRead]
+    goal_week: GoalWeek | None
     promises: list[PromiseRead]
     recent_records: list[RecentRecord]
     memories: list[MemoryRead]
     history: list[MessageRead]
+
+    def find_latest_weight_kg(self, excluded_id: UUID | None = None) -> float | None:
+        return next((item.kg for item in self.confirmed_weights if item.id != excluded_id), None)
 
 
 def _select_newest_rows(collection: Collection, row_count: int) -> TaggedSelect:
@@ -103,7 +110,8 @@ def _build_snapshot_query() -> CompoundSelect[str, int, object]:
     )
     return union_all(
         *(_select_newest_rows(name, RECENT_RECORD_COUNT) for name in loggable_collections),
-        _select_newest_rows(Collection.GOALS, GOAL_COUNT),
+        _select_newest_rows(Collection.GOALS, MAX_GOALS_PER_SET),
+        _select_newest_rows(Collection.GOAL_CHECK_INS, MAX_GOALS_PER_SET * GOAL_DAY_COUNT),
         _select_newest_rows(Collection.MEMORIES, MAX_MEMORY_COUNT),
         # The extra message tells whether the oldest reply belongs to a crisis exchange.
         _select_newest_rows(Collection.MESSAGES, HISTORY_MESSAGE_COUNT + 1),
@@ -123,20 +131,31 @@ async def load_chat_snapshot(context: UserContext, request: ChatRequest) -> Chat
     unique_rows = {(row.collection, row.record["id"]): row for row in rows}.values()
     records = build_record_set(sorted(unique_rows, key=lambda row: row.revision, reverse=True))
     confirmed_weights = (weight for weight in records.weights if not weight.is_draft)
-    latest_weight = max(confirmed_weights, key=lambda weight: weight.at, default=None)
     return ChatSnapshot(
         written_at=written_at,
         profile=await find_profile(context),
         targets=await get_targets(context, today),
-        days=await list_day_totals(context, today - timedelta(SUMMARY_DAY_COUNT - 1), today),
-        latest_weight_kg=latest_weight.kg if latest_weight else None,
+        days=await _list_summary_days(context, today),
+        confirmed_weights=sorted(confirmed_weights, key=lambda weight: weight.at, reverse=True),
         active_fast=next((fast for fast in records.fasts if fast.end_at is None), None),
-        goals=records.goals,
+        goal_week=await _find_goal_week(context, records),
         promises=records.promises,
         recent_records=_list_recent_records(records, context.now),
         memories=[memory for memory in records.memories if memory.deleted_at is None],
         history=_filter_history(records),
     )
+
+
+async def _list_summary_days(context: UserContext, end_date: date) -> list[DayTotals]:
+    """The client's `sentAt` sets `end_date`, so the range can leave the history window."""
+    days = await list_day_totals(context, end_date - timedelta(SUMMARY_DAY_COUNT - 1), end_date)
+    return [DayTotals(day.date) if context.is_date_locked(day.date) else day for day in days]
+
+
+async def _find_goal_week(context: UserContext, records: RecordSet) -> GoalWeek | None:
+    goals = [goal for goal in reversed(records.goals) if goal.state == GoalState.ACTIVE]
+    check_ins = {(item.goal_id, item.date): item.met for item in records.goal_check_ins}
+    return await compute_goal_week(context, goals, check_ins) if goals else None
 
 
 def _list_recent_records(records: RecordSet, now: datetime) -> list[RecentRecord]:

@@ -12,7 +12,7 @@ from app.ai.chat_answer import (
 )
 from app.data.activities import Activity
 from app.domain.preferences import Locale, Units
-from dev.keyword_model.parsing.quantities import COUNT, Quantity
+from dev.keyword_model.parsing.quantities import COUNT, WEIGHT_UNITS, Quantity
 from dev.keyword_model.parsing.statements import Statement
 from dev.keyword_model.parsing.terms import Topic
 
@@ -27,7 +27,7 @@ def build_entry_fields(statement: Statement, *, is_guess: bool = False) -> dict[
     return {
         "confidence": GUESS_CONFIDENCE if is_guess or statement.is_hedged else SURE_CONFIDENCE,
         "days_ago": statement.days_ago or 0,
-        "time": statement.time,
+        "time": statement.time or statement.implied_time,
     }
 
 
@@ -67,7 +67,7 @@ def read_water_amount(statement: Statement) -> Quantity | None:
 
 
 def read_weight_amount(statement: Statement, units: Units) -> Quantity | None:
-    quantity = statement.find_quantity("kg", "kilo", "lb") or statement.find_quantity(COUNT)
+    quantity = statement.find_quantity(*WEIGHT_UNITS) or statement.find_quantity(COUNT)
     if quantity is None:
         return None
     is_pounds = quantity.unit == "lb" or (quantity.unit == COUNT and units is Units.IMPERIAL)
@@ -85,7 +85,7 @@ def read_water(statement: Statement) -> WaterAnswer | None:
 
 def read_weight(statement: Statement, units: Units) -> WeightAnswer | None:
     quantity = read_weight_amount(statement, units)
-    if quantity is None or not _is_about(statement, Topic.WEIGHT, implied_by=("kg", "kilo", "lb")):
+    if quantity is None or not _is_about(statement, Topic.WEIGHT, implied_by=WEIGHT_UNITS):
         return None
     unit = cast(WeightUnit, quantity.unit)
     fields = build_entry_fields(statement)
@@ -100,8 +100,9 @@ def _is_about(statement: Statement, topic: Topic, implied_by: tuple[str, ...]) -
 
 
 def _build_workout(statement: Statement, activity: Activity, language: Locale) -> WorkoutAnswer:
-    minutes = sum(quantity.amount for quantity in statement.quantities if quantity.unit == "min")
-    distance = read_distance(statement)
+    minutes = statement.sum_minutes()
+    is_kilo_a_load = statement.find_quantity("kilo") and not activity.speed_kmh
+    distance = None if is_kilo_a_load else read_distance(statement)
     sets = statement.find_quantity("sets")
     reps = statement.find_quantity("reps", "piece", COUNT) if activity.seconds_per_rep else None
     energy = statement.find_quantity("kcal")

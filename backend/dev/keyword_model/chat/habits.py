@@ -22,9 +22,14 @@ def read_fast(statement: Statement) -> FastAnswer | None:
     if not passage.has_cue("fast"):
         return None
     plan = next((plan for plan in FastPlan if plan in passage.folded), None)
+    hours = statement.sum_minutes() / 60
+    is_finished = passage.has_cue("ending") or (hours > 0 and not passage.has_cue("starting"))
+    if hours and passage.has_cue("ongoing"):
+        return None
     return FastAnswer(
-        kind="fast_end" if passage.has_cue("ending") else "fast_start",
-        plan=plan,
+        kind="fast_end" if is_finished else "fast_start",
+        plan=plan or next((plan for plan in FastPlan if plan.fasting_hours == hours), None),
+        hours=hours if hours and is_finished else None,
         days_ago=statement.days_ago or 0,
         # The plans 12:12 and 14:10 also read as times.
         time=next(
@@ -38,7 +43,7 @@ def read_period_days(statements: list[Statement]) -> list[PeriodAnswer]:
     flows_by_days_ago: dict[int, Flow] = {}
     for statement in statements:
         passage, days_ago = statement.passage, statement.days_ago or 0
-        if passage.has_cue("period"):
+        if passage.has_cue("period") and not passage.has_cue("period_remark"):
             usual_flow = Flow.LIGHT if passage.has_cue("ending") else Flow.MEDIUM
             flows_by_days_ago.setdefault(days_ago, usual_flow)
         if days_ago in flows_by_days_ago and statement.subject is None:

@@ -15,22 +15,30 @@ from dev.keyword_model.parsing.statements import Statement
 
 GRAMS_PER_UNIT = {"g": 1, "ml": 1, "kg": 1000, "kilo": 1000, "l": 1000, "oz": 28.35, "lb": 453.6}
 GRAMS_PER_SMALL_PORTION = {"teaspoon": 5, "tablespoon": 15, "handful": 30}
+WHOLE_GRAMS_BY_FOOD_ID = {
+    "cheese_pizza": 850,
+    "pepperoni_pizza": 890,
+    "fried_chicken": 700,
+    "korean_fried_chicken": 800,
+}
+"""Shared dishes, of which "half" means half of the whole and not of a portion."""
 MAX_UNKNOWN_WORD_COUNT = 2
 SAMPLE_MEAL_GRAMS = 400
 SAMPLE_MEAL_NUTRITION = Nutrition(kcal=520, protein_g=28, carbs_g=62, fat_g=17, sugar_g=6)
 
 
 def read_meals(statements: list[Statement], phrases: Phrasebook) -> list[MealAnswer]:
-    """Foods with the same day and meal type are one meal. Guesses are a meal of their own."""
+    """Foods with the same day, time and meal type are one meal. Guesses are a meal of their own."""
     groups = defaultdict(list)
     for statement in filter(_is_food, statements):
         groups[statement.days_ago or 0, statement.meal_type, _is_guess(statement)].append(statement)
     meals = []
     for (_, meal_type, is_guess), group in groups.items():
-        timed_statement = next((statement for statement in group if statement.time), group[0])
-        fields = build_entry_fields(timed_statement, is_guess=is_guess)
-        items = [_read_item(statement, phrases) for statement in group]
-        meals.append(MealAnswer(kind="meal", meal_type=meal_type, items=items, **fields))
+        for foods in _split_by_time(group):
+            timed_statement = next((statement for statement in foods if statement.time), foods[0])
+            fields = build_entry_fields(timed_statement, is_guess=is_guess)
+            items = [_read_item(statement, phrases) for statement in foods]
+            meals.append(MealAnswer(kind="meal", meal_type=meal_type, items=items, **fields))
     return meals
 
 
@@ -39,7 +47,7 @@ def list_unknown_foods(statements: list[Statement]) -> list[str]:
     has_food = any(map(_is_food, statements))
     names = []
     for statement in statements:
-        if statement.subject is None and not _is_food(statement):
+        if not (statement.subject or _is_food(statement) or statement.passage.has_cue("fast")):
             name = statement.get_unknown_text()
             is_eaten = statement.passage.has_cue("eating")
             is_listed = has_food and not statement.passage.has_cue("remark")
@@ -55,10 +63,8 @@ def read_grams(quantities: list[Quantity], food: Food | None) -> float | None:
         if quantity.unit in GRAMS_PER_UNIT:
             return quantity.amount * GRAMS_PER_UNIT[quantity.unit]
     for quantity in quantities:
-        if food and (quantity.unit == COUNT or quantity.unit in PORTION_LABELS):
-            grams_by_unit = GRAMS_PER_SMALL_PORTION | dict(food.portions)
-            unit = "piece" if quantity.unit == COUNT else quantity.unit
-            return quantity.amount * grams_by_unit.get(unit, food.default_portion.grams)
+        if food and quantity.unit in (COUNT, "whole", *PORTION_LABELS):
+            return quantity.amount * _get_unit_grams(quantity, food)
     return None
 
 
@@ -69,6 +75,24 @@ def build_sample_meal(phrases: Phrasebook) -> MealAnswer:
     return MealAnswer(
         kind="meal", confidence=SURE_CONFIDENCE, days_ago=0, time=None, meal_type=None, items=[item]
     )
+
+
+def _get_unit_grams(quantity: Quantity, food: Food) -> float:
+    is_whole = quantity.unit == "whole" or (quantity.unit == COUNT and quantity.amount < 1)
+    if is_whole and food.id in WHOLE_GRAMS_BY_FOOD_ID:
+        return WHOLE_GRAMS_BY_FOOD_ID[food.id]
+    unit = "piece" if quantity.unit in (COUNT, "whole") else quantity.unit
+    return (GRAMS_PER_SMALL_PORTION | dict(food.portions)).get(unit, food.default_portion.grams)
+
+
+def _split_by_time(statements: list[Statement]) -> list[list[Statement]]:
+    """A stated time holds until the next one, and the first also covers the foods before it."""
+    statements_by_time = defaultdict(list)
+    time = next((statement.time for statement in statements if statement.time), None)
+    for statement in statements:
+        time = statement.time or time
+        statements_by_time[time].append(statement)
+    return list(statements_by_time.values())
 
 
 def _is_food(statement: Statement) -> bool:

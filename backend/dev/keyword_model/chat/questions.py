@@ -27,6 +27,8 @@ def answer_question(
         return None
     if message.has_cue("about_week"):
         return _describe_week(context, phrases)
+    if days_ago := max([0, *(statement.days_ago or 0 for statement in message.statements)]):
+        return _describe_past_day(days_ago, context, phrases)
     if message.has_cue("about_memories"):
         return _list_texts("memories", list(context.memories.values()), phrases)
     if message.has_cue("fast") and context.active_fast:
@@ -35,7 +37,8 @@ def answer_question(
     if subject_answer := _describe_subject(message, context, phrases):
         return subject_answer
     if message.has_cue("about_goals"):
-        return _list_texts("goals", context.goals + context.promises, phrases)
+        goals = [phrases.format_phrase("goal", **goal.model_dump()) for goal in context.goals]
+        return _list_texts("goals", goals + context.promises, phrases)
     return _describe_today(context, phrases) if message.has_cue("about_today") else None
 
 
@@ -63,6 +66,12 @@ def _describe_subject(
 
 def _describe_today(context: ChatContext, phrases: Phrasebook) -> str:
     return phrases.format_phrase("today", **context.today.model_dump(exclude_none=True))
+
+
+def _describe_past_day(days_ago: int, context: ChatContext, phrases: Phrasebook) -> str:
+    if days_ago == 1 and context.yesterday:
+        return phrases.format_phrase("yesterday", **context.yesterday.model_dump(exclude_none=True))
+    return phrases.format_phrase("day_without_totals")
 
 
 def _describe_week(context: ChatContext, phrases: Phrasebook) -> str:

@@ -17,7 +17,7 @@ PHRASES_BY_MOOD = {
     Mood.OTHER_PERSON: "other_person",
     Mood.NEGATED: "negation",
 }
-SMALL_TALK_CUES = ("low_mood", "sleep", "past_fast", "greeting", "thanks")
+SMALL_TALK_CUES = ("low_mood", "sleep", "fast", "greeting", "thanks")
 SUGGESTIONS_BY_CUE = {
     "about_ideas": "ask_ideas",
     "about_week": "ask_week",
@@ -50,6 +50,8 @@ def respond_without_entries(message: ParsedMessage, phrases: Phrasebook) -> str:
         return phrases.format_phrase("nothing_to_change")
     keys = [key for mood, key in PHRASES_BY_MOOD.items() if message.has_mood(mood)]
     keys += filter(message.has_cue, SMALL_TALK_CUES)
+    if message.has_cue("period"):
+        keys.append("period_remark")
     if any(statement.meal_type for statement in message.statements):
         keys.append("meal_needs_food")
     return phrases.format_phrase(keys[0] if keys else "not_understood")

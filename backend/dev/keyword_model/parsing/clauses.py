@@ -50,6 +50,8 @@ def _find_own_mood(passage: Passage) -> Mood | None:
     for cue, mood in MOODS_BY_CUE.items():
         if passage.has_cue_outside_mentions(cue):
             return mood
+    if passage.has_cue("served_to_others"):
+        return Mood.OTHER_PERSON
     if passage.has_cue("shortage"):
         return Mood.NEGATED
     if any(day.days_ago < 0 for day in passage.list_values(RelativeDay)):

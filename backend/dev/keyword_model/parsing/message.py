@@ -1,10 +1,11 @@
 from dataclasses import dataclass
 
 from app.data.activities import Activity, find_activity
+from app.domain.foods import Food
 from app.domain.preferences import Locale
 from dev.keyword_model.parsing.clauses import Clause, Mood, split_clauses
 from dev.keyword_model.parsing.passage import Passage
-from dev.keyword_model.parsing.quantities import ENERGY_UNITS
+from dev.keyword_model.parsing.quantities import ENERGY_UNITS, WEIGHT_UNITS
 from dev.keyword_model.parsing.sentences import detect_language, parse_sentences
 from dev.keyword_model.parsing.statements import Statement, split_statements
 from dev.keyword_model.parsing.times import ClockTime
@@ -66,11 +67,20 @@ def _merge_details(statements: list[Statement]) -> list[Statement]:
     merged: list[Statement] = []
     for statement in statements:
         if merged and _is_detail_of(statement, merged[-1]):
-            merged[-1].quantities += statement.quantities
-            merged[-1].is_hedged |= statement.is_hedged
+            described = merged[-2] if _ends_with_setting(merged) else merged[-1]
+            described.quantities += statement.quantities
+            described.is_hedged |= statement.is_hedged
         else:
             merged.append(statement)
     return merged
+
+
+def _ends_with_setting(statements: list[Statement]) -> bool:
+    """In "a shake after the gym", the activity only dates the food."""
+    match statements:
+        case [*_, Statement(subject=Food()) as food, Statement(subject=Activity(), quantities=[])]:
+            return food.passage.has_cue_outside_mentions("time_reference")
+    return False
 
 
 def _is_detail_of(statement: Statement, previous: Statement) -> bool:
@@ -78,5 +88,7 @@ def _is_detail_of(statement: Statement, previous: Statement) -> bool:
         return False
     if statement.find_quantity(*ENERGY_UNITS) and previous.find_quantity(*ENERGY_UNITS):
         return False
-    has_detail = statement.is_hedged or statement.find_quantity(*DETAIL_UNITS) is not None
+    is_lift = isinstance(previous.subject, Activity) and previous.subject.seconds_per_rep
+    units = DETAIL_UNITS + WEIGHT_UNITS if is_lift else DETAIL_UNITS
+    has_detail = statement.is_hedged or statement.find_quantity(*units) is not None
     return has_detail and statement.meal_type in (None, previous.meal_type)

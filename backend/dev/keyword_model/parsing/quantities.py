@@ -10,6 +10,8 @@ from dev.keyword_model.parsing.passage import Mention
 COUNT = "count"
 """The unit of a number that stands alone."""
 ENERGY_UNITS = ("kcal", "kj", "kcal_per_100g", "kj_per_100g")
+WEIGHT_UNITS = ("kg", "kilo", "lb")
+MULTIPLIERS = (10, 100, 1000, 10_000)
 
 _VALUES_BY_WORD = index_vocabulary("numbers") | index_vocabulary("bound_numbers")
 _FREE_WORD = build_word_pattern("numbers")
@@ -20,7 +22,9 @@ _FREE_NUMBER = rf"{_DIGITS}|(?<![가-힣]){_FREE_WORD}(?:(?:[ -]|(?<=nta) y ){_F
 NUMBER_PATTERN = rf"(?:{_FREE_NUMBER}|(?<![가-힣]){_BOUND_WORD}{{1,4}})"
 _QUANTITY = re.compile(
     r"(?P<basis_before>100 ?g ?(?:당|あたり|当たり) ?)?"
-    rf"(?P<number>{NUMBER_PATTERN})[ -]?(?:(?:more|big|large|small) )?"
+    # Spanish omits the number 1 in "hora y media".
+    rf"(?:(?P<number>{NUMBER_PATTERN})(?P<multiplier>[천만千万])?|(?=(?:hora|litro) y medi))"
+    r"[ -]?(?:(?:more|big|large|small|tall) )?"
     rf"(?P<unit>{build_word_pattern('units')})"
     r"(?P<half> and a half| y medi[oa]| ?반(?!찬)|半)?"
     r"(?P<basis_after> ?(?:per|por|por cada|/) ?100 ?g[a-z]*)?"
@@ -38,7 +42,8 @@ class Quantity:
 
 def find_quantities(text: str) -> Iterator[Mention]:
     for match in _QUANTITY.finditer(text):
-        amount = parse_number(match["number"] or match["count"]) + (0.5 if match["half"] else 0)
+        number = parse_number(match["number"] or match["count"] or "1")
+        amount = number * parse_number(match["multiplier"] or "1") + (0.5 if match["half"] else 0)
         unit = index_vocabulary("units").get(match["unit"], COUNT)
         if match["basis_before"] or match["basis_after"]:
             unit += "_per_100g"
@@ -56,6 +61,6 @@ def parse_number(text: str) -> float:
     terms: list[float] = []
     for word in _NUMBER_WORD.findall(text):
         value = float(_VALUES_BY_WORD[word])
-        is_multiplier = value in (10, 100) and terms and terms[-1] < value
+        is_multiplier = value in MULTIPLIERS and terms and terms[-1] < value
         terms.append(terms.pop() * value if is_multiplier else value)
     return sum(terms)

@@ -24,11 +24,16 @@ class Statement:
     quantities: list[Quantity]
     days_ago: int | None
     time: str | None
+    implied_time: str | None
+    """The HH:MM that a part of the day, such as "this morning", stands for."""
     meal_type: MealType | None
     is_hedged: bool
 
     def find_quantity(self, *units: str) -> Quantity | None:
         return next((quantity for quantity in self.quantities if quantity.unit in units), None)
+
+    def sum_minutes(self) -> float:
+        return sum(quantity.amount for quantity in self.quantities if quantity.unit == "min")
 
     def get_unknown_text(self) -> str:
         """Return the words that are neither recognised nor filler."""
@@ -44,8 +49,8 @@ def split_statements(clauses: Sequence[Clause], today_weekday: int) -> list[Stat
     days = _share_values(passages, (RelativeDay, Weekday))
     meal_types = [
         meal_type
-        for _, run in groupby(passages, key=_may_be_part_of_meal)
-        for meal_type in _share_values(list(run), (MealType,))
+        for _, run in groupby(parts, key=_may_be_part_of_meal)
+        for meal_type in _share_values([part.passage for part in run], (MealType,))
     ]
     return [
         Statement(
@@ -55,6 +60,7 @@ def split_statements(clauses: Sequence[Clause], today_weekday: int) -> list[Stat
             quantities=passage.list_values(Quantity),
             days_ago=_count_days_ago(day, today_weekday),
             time=next((time.text for time in passage.list_values(ClockTime)), None),
+            implied_time=day.time if isinstance(day, RelativeDay) and not meal_type else None,
             meal_type=meal_type if isinstance(meal_type, MealType) else None,
             is_hedged=passage.has_cue("hedge"),
         )
@@ -70,8 +76,9 @@ def _list_subjects(passage: Passage) -> list[Mention]:
     ]
 
 
-def _may_be_part_of_meal(passage: Passage) -> bool:
-    return passage.find_value(Activity) is None
+def _may_be_part_of_meal(clause: Clause) -> bool:
+    is_skipped_meal = clause.mood is Mood.NEGATED and not _list_subjects(clause.passage)
+    return not is_skipped_meal and clause.passage.find_value(Activity) is None
 
 
 def _split_subjects(passage: Passage) -> list[Passage]:

@@ -41,6 +41,8 @@ class ClockTime:
 @dataclass(frozen=True)
 class RelativeDay:
     days_ago: int
+    time: str | None = None
+    """The usual HH:MM, if the name is also a part of the day: "last night"."""
 
 
 @dataclass(frozen=True)
@@ -64,7 +66,9 @@ def find_days(text: str) -> Iterator[Mention]:
     for match in _DAYS_AGO.finditer(text):
         yield Mention(*match.span(), RelativeDay(int(parse_number(match[1] or match[2]))))
     for match in _NAMED_DAY.finditer(text):
-        yield Mention(*match.span(), RelativeDay(int(index_vocabulary("days_ago")[match[0]])))
+        days_ago = int(index_vocabulary("days_ago")[match[0]])
+        time = index_vocabulary("day_parts").get(match[0])
+        yield Mention(*match.span(), RelativeDay(days_ago, time))
     for match in _WEEKDAY.finditer(text):
         yield Mention(*match.span(), Weekday(int(index_vocabulary("weekdays")[match[0]])))
 

@@ -21,8 +21,8 @@ def send_answer(client, language_model):
 def read_next_context(client, language_model):
     """Return a function that sends a message and returns the context that the model received."""
 
-    async def read_next_context():
-        await client.send_chat()
+    async def read_next_context(**form_fields):
+        await client.send_chat(**form_fields)
         system_message = language_model.requests[-1].messages[0]
         return json.loads(system_message.text.removeprefix(CHAT_INSTRUCTIONS))
 

@@ -9,6 +9,7 @@ from tests.fakes.answers import (
     build_water_answer,
     build_workout_answer,
 )
+from tests.goal_steps import create_goal, put_check_in
 
 UUID_PATTERN = re.compile("[0-9a-f]{8}-[0-9a-f]{4}")
 
@@ -40,6 +41,39 @@ async def test_week_averages_only_its_logged_days(client, read_next_context):
     week = (await read_next_context())["week"]
 
     assert (week["logged_days"], week["average_kcal_in"]) == (2, 1500)
+
+
+async def test_context_has_the_totals_of_yesterday(client, read_next_context):
+    await client.put_entry("meals", kcal=700, eatenAt="2027-01-09T12:00:00Z")
+
+    assert (await read_next_context())["yesterday"]["kcal_in"] == 700
+
+
+async def test_backdated_message_gets_no_totals_of_a_locked_day(client, read_next_context):
+    await client.put_entry("meals", kcal=700, eatenAt="2026-10-01T12:00:00Z")
+
+    context = await read_next_context(sentAt="2026-10-01T18:00:00Z")
+
+    assert context["today"]["kcal_in"] == 0
+
+
+async def test_goal_progress_counts_entries_and_check_ins(client, clock, read_next_context):
+    goal = await create_goal(client)
+    await put_check_in(client, goal, "2027-01-10")
+    clock.advance_time(days=2)
+    await client.put_entry("water", glasses=8)
+
+    goals = (await read_next_context())["goals"]
+
+    assert goals == [{"title": "Drink water", "days_elapsed": 3, "days_met": 2}]
+
+
+async def test_goal_stays_on_day_7_while_the_recap_waits(client, clock, read_next_context):
+    await create_goal(client)
+
+    clock.advance_time(days=20)
+
+    assert (await read_next_context())["goals"][0]["days_elapsed"] == 7
 
 
 async def test_context_lists_promises(send_answer, read_next_context):

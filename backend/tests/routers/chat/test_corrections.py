@@ -160,3 +160,15 @@ async def test_deletion_is_only_requested(client, send_answer):
 
     assert get_card(records)["outcome"] == "delete_requested"
     assert len(await client.list_records("water")) == 1
+
+
+@pytest.mark.parametrize(("corrected_kg", "expected"), [(63, False), (73, True)])
+async def test_corrected_weight_is_compared_with_the_weight_before_it(
+    send_answer, send_correction, corrected_kg, expected
+):
+    await send_answer(build_weight_answer(65, days_ago=1))
+    await send_answer(build_weight_answer(69))
+
+    [weight] = (await send_correction(amount=corrected_kg, unit="kg"))["weights"]
+
+    assert weight["isDraft"] is expected

@@ -50,6 +50,28 @@ async def test_ending_without_an_active_fast_is_rejected(send_answer):
     assert get_error_code(await send_answer(build_fast_answer("fast_end"))) == "fast_not_active"
 
 
+async def test_stated_hours_create_a_finished_fast(send_answer):
+    [fast] = (await send_answer(build_fast_answer("fast_end", hours=16)))["fasts"]
+
+    assert (fast["startAt"], fast["state"]) == ("2027-01-09T20:00:00.000Z", "completed")
+
+
+async def test_stated_hours_set_the_end_of_a_timer_that_ran_longer(send_answer):
+    await send_answer(build_fast_answer(days_ago=1, time="16:00"))
+
+    [fast] = (await send_answer(build_fast_answer("fast_end", hours=16)))["fasts"]
+
+    assert fast["endAt"] == "2027-01-10T08:00:00.000Z"
+
+
+async def test_stated_hours_set_the_start_of_a_timer_that_started_late(send_answer):
+    await send_answer(build_fast_answer(time="08:00"))
+
+    [fast] = (await send_answer(build_fast_answer("fast_end", hours=16)))["fasts"]
+
+    assert fast["startAt"] == "2027-01-09T20:00:00.000Z"
+
+
 async def test_second_fast_is_rejected(send_answer):
     await send_answer(build_fast_answer())
 
@@ -72,7 +94,22 @@ async def test_meal_from_before_the_fast_does_not_offer_to_end_it(send_answer):
     assert records["messages"][1]["actions"] == []
 
 
-@pytest.mark.parametrize("entry", [build_fast_answer(), build_promise_answer(mission="math")])
+async def test_deleting_a_meal_does_not_offer_to_end_the_fast(send_answer):
+    await send_answer(build_fast_answer(time="08:00"), build_meal_answer())
+
+    records = await send_answer(deletions=[0])
+
+    assert records["messages"][1]["actions"] == []
+
+
+@pytest.mark.parametrize(
+    "entry",
+    [
+        build_fast_answer(),
+        build_fast_answer("fast_end", hours=16),
+        build_promise_answer(mission="math"),
+    ],
+)
 async def test_pro_max_record_is_rejected_on_basic(create_client, language_model, entry):
     basic_client = await create_client(tier="basic")
     language_model.queue_answers(build_answer(entry))

@@ -43,3 +43,17 @@ async def test_dinner_of_yesterday_gets_the_usual_dinner_time(send_answer):
     records = await send_answer(build_meal_answer(meal_type="dinner", days_ago=1))
 
     assert records["meals"][0]["eatenAt"] == "2027-01-09T19:00:00.000Z"
+
+
+async def test_meal_of_yesterday_ignores_the_time_of_the_message(send_answer, clock):
+    clock.set_time("2027-01-11T04:30:00Z")
+
+    records = await send_answer(build_meal_answer(meal_type="breakfast", days_ago=1))
+
+    assert records["meals"][0]["eatenAt"] == "2027-01-10T08:00:00.000Z"
+
+
+async def test_snack_of_today_gets_the_time_of_the_message(send_answer):
+    records = await send_answer(build_meal_answer(meal_type="snack"))
+
+    assert records["meals"][0]["eatenAt"] == "2027-01-10T12:00:00.000Z"

@@ -1,0 +1,64 @@
+"""Starts and ends the fasts of an answer through the service that forms use."""
+
+from datetime import datetime, timedelta
+from typing import Any
+from uuid import uuid4
+
+from app.ai.chat_answer import FastAnswer
+from app.domain.errors import AppError, ErrorCode
+from app.domain.fasting import FastPlan
+from app.domain.records import compute_next_version
+from app.domain.stated_amounts import check_amount
+from app.domain.tiers import Feature
+from app.models.fasts import FastSession
+from app.schemas.fasts import FastRead, FastWrite
+from app.services.chat.scope import AnswerScope, RecordChange
+from app.services.fasts import find_active_fast, save_fast
+
+
+async def start_fast(scope: AnswerScope, answer: FastAnswer) -> RecordChange:
+    if await find_active_fast(scope.context):
+        raise AppError(ErrorCode.FAST_OVERLAPS, "A fast is already active.")
+    start_at = scope.resolve_time(answer.days_ago, answer.time)
+    return await _create_fast(scope, answer, {"start_at": start_at})
+
+
+async def end_fast(scope: AnswerScope, answer: FastAnswer) -> RecordChange:
+    """End the active fast. Without one, stated `hours` create a finished fast."""
+    active_fast = await find_active_fast(scope.context)
+    times = _resolve_end_times(scope, answer, active_fast)
+    if active_fast:
+        previous = FastRead.model_validate(active_fast)
+        write = FastWrite(**scope.build_updated_fields(previous, times))
+        return RecordChange(await save_fast(scope.context, previous.id, write), previous)
+    if answer.hours:
+        return await _create_fast(scope, answer, times)
+    scope.context.require_feature(Feature.FASTING)
+    raise AppError(ErrorCode.FAST_NOT_ACTIVE, "No fast is active.")
+
+
+def _resolve_end_times(
+    scope: AnswerScope, answer: FastAnswer, active_fast: FastSession | None
+) -> dict[str, datetime]:
+    """Return `end_at`, and the `start_at` that stated `hours` imply."""
+    end_at = scope.resolve_time(answer.days_ago, answer.time)
+    if not answer.hours:
+        return {"end_at": end_at}
+    duration = timedelta(hours=check_amount(answer.hours, "startAt"))
+    if active_fast and not answer.time:
+        # A timer that ran longer than `duration` keeps its start.
+        end_at = min(end_at, active_fast.start_at + duration)
+    return {"start_at": end_at - duration, "end_at": end_at}
+
+
+async def _create_fast(
+    scope: AnswerScope, answer: FastAnswer, times: dict[str, Any]
+) -> RecordChange:
+    profile = scope.snapshot.profile
+    write = FastWrite(
+        updated_at=compute_next_version(scope.context.now),
+        plan=answer.plan or (profile.fasting_plan if profile else FastPlan.HOURS_16),
+        timezone=scope.request.timezone,
+        **times,
+    )
+    return RecordChange(await save_fast(scope.context, uuid4(), write))
