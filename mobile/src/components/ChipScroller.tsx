@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import { spacing } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
 
 /** One line of chips that scrolls to the screen's edges, through its parent's page padding. */
 export function ChipScroller({ children }: { children: ReactNode }) {
@@ -20,6 +20,6 @@ export function ChipScroller({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  scroller: { flexGrow: 0, minHeight: sizes.touchTarget, marginHorizontal: -spacing.lg },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -5,8 +5,8 @@ import { closeSheet } from '@/stores/overlays';
 
 import { Button } from './Button';
 import { ConsentTerms } from './ConsentTerms';
+import { SheetFooter } from './overlays/SheetFooter';
 import { SheetTitle } from './overlays/SheetTitle';
-import { Column } from './Stack';
 
 export function ConsentSheet({ onAgree }: { onAgree?(): void }) {
   const { t } = useTranslation();
@@ -21,10 +21,10 @@ export function ConsentSheet({ onAgree }: { onAgree?(): void }) {
     <>
       <SheetTitle title={t('consent.title')} />
       <ConsentTerms />
-      <Column gap="xs">
+      <SheetFooter>
         <Button label={t('consent.agree')} onPress={grantConsent} />
         <Button label={t('common.notNow')} variant="text" tone="text" onPress={closeSheet} />
-      </Column>
+      </SheetFooter>
     </>
   );
 }

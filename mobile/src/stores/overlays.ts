@@ -16,8 +16,19 @@ export interface ToastOptions {
   action?: { label: string; onPress(): void };
 }
 
+interface SheetOptions {
+  /** For content whose height changes with each keystroke, such as search results. */
+  isFullHeight?: boolean;
+}
+
+export interface SheetState extends SheetOptions {
+  id: number;
+  content: ReactElement;
+  isClosing: boolean;
+}
+
 interface OverlayState {
-  sheet: { id: number; content: ReactElement; isClosing: boolean } | null;
+  sheet: SheetState | null;
   hasUnsavedInput: boolean;
   dialog: (DialogOptions & { resolve(isConfirmed: boolean): void }) | null;
 }
@@ -33,10 +44,10 @@ const TOAST_DURATION_MS = 5000;
 let lastSheetId = 0;
 
 /** Shows `content` in the bottom sheet, in place of any open one. */
-export function openSheet(content: ReactElement): void {
+export function openSheet(content: ReactElement, options?: SheetOptions): void {
   Keyboard.dismiss();
   Toast.hide();
-  useOverlays.setState({ sheet: { id: ++lastSheetId, content, isClosing: false } });
+  useOverlays.setState({ sheet: { ...options, id: ++lastSheetId, content, isClosing: false } });
 }
 
 export function closeSheet(): void {

@@ -9,6 +9,7 @@ import { Button } from '../Button';
 import { DateTimeField } from '../fields/DateTimeField';
 import { IconButton } from '../IconButton';
 import { RECORD_APPEARANCES } from './recordAppearances';
+import { SheetFooter } from '../overlays/SheetFooter';
 import { SheetTitle } from '../overlays/SheetTitle';
 
 interface EntryFormLayoutProps<Input extends { at: Date }, Output> {
@@ -51,7 +52,9 @@ export function EntryFormLayout<Input extends { at: Date }, Output>({
         error={time.fieldState.error?.message}
         onChange={time.field.onChange}
       />
-      <Button label={t('common.save')} tone={appearance.area} onPress={onSave} />
+      <SheetFooter>
+        <Button label={t('common.save')} tone={appearance.area} onPress={onSave} />
+      </SheetFooter>
     </>
   );
 }

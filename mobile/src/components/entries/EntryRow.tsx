@@ -9,7 +9,7 @@ import { ListRow } from '../ListRow';
 import { SwipeRow } from '../SwipeRow';
 import { EntryValue } from './EntryValue';
 import { openEntryForm } from './openEntryForm';
-import { RECORD_APPEARANCES } from './recordAppearances';
+import { getEntryIcon, RECORD_APPEARANCES } from './recordAppearances';
 import { joinDetails, useEntrySummary } from './useEntrySummary';
 
 /** A tap edits the entry, and a swipe offers to delete it. */
@@ -22,7 +22,8 @@ export function EntryRow({ entry }: { entry: Entry }) {
   return (
     <SwipeRow onDelete={() => deleteWithUndo(entry.collection, entry.record)}>
       <ListRow
-        {...RECORD_APPEARANCES[entry.collection]}
+        area={RECORD_APPEARANCES[entry.collection].area}
+        icon={getEntryIcon(entry)}
         title={summary.title}
         subtitle={joinDetails([
           formatTime(getEntryTime(entry), entry.record.timezone),

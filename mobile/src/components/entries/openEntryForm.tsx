@@ -12,13 +12,13 @@ const FORMS = { meals: MealForm, workouts: WorkoutForm, water: WaterForm, weight
 /** `date` defaults to today. */
 export function openNewEntryForm(collection: EntryCollection, date?: LocalDate): void {
   const Form = FORMS[collection];
-  openSheet(<Form date={date} />);
+  openSheet(<Form date={date} />, { isFullHeight: collection === 'meals' });
 }
 
 export function openEntryForm({ collection, record }: Entry): void {
   switch (collection) {
     case 'meals':
-      return openSheet(<MealForm record={record} />);
+      return openSheet(<MealForm record={record} />, { isFullHeight: true });
     case 'workouts':
       return openSheet(<WorkoutForm record={record} />);
     case 'water':

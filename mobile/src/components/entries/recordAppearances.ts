@@ -1,7 +1,9 @@
 import type { Collection } from '@/api/types';
+import type { Entry } from '@/domain/entries';
 import type { Area } from '@/theme/palettes';
 
 import type { IconName } from '../Icon';
+import { findActivityIcon } from './workout/activityIcons';
 
 export const RECORD_APPEARANCES = {
   meals: { area: 'meal', icon: 'silverware-fork-knife' },
@@ -12,3 +14,9 @@ export const RECORD_APPEARANCES = {
   cycleDays: { area: 'cycle', icon: 'flower-tulip-outline' },
   promises: { area: 'goal', icon: 'alarm-check' },
 } as const satisfies Partial<Record<Collection, { area: Area; icon: IconName }>>;
+
+/** Returns the icon of a workout's activity if it has one, else the icon of the entry's type. */
+export function getEntryIcon({ collection, record }: Entry): IconName {
+  const activityId = collection === 'workouts' ? record.activityId : null;
+  return (activityId && findActivityIcon(activityId)) || RECORD_APPEARANCES[collection].icon;
+}

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useBackButton } from '@/hooks/useBackButton';
 import { answerDialog, useOverlays, type DialogOptions } from '@/stores/overlays';
-import { sizes, spacing } from '@/theme/tokens';
+import { durations, sizes, spacing } from '@/theme/tokens';
 
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -21,7 +22,8 @@ function Dialog({ title, message, confirmLabel, cancelLabel, isDestructive }: Di
   const cancelDialog = () => answerDialog(false);
   useBackButton(cancelDialog);
   return (
-    <View
+    <Animated.View
+      entering={FadeIn.duration(durations.fast)}
       role="alertdialog"
       aria-modal
       aria-label={title}
@@ -30,14 +32,14 @@ function Dialog({ title, message, confirmLabel, cancelLabel, isDestructive }: Di
     >
       <Backdrop onPress={cancelDialog} />
       <Card style={styles.card}>
-        <Column gap="sm">
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
           <Text variant="subtitle" align="center" role="heading">
             {title}
           </Text>
           <Text tone="textMuted" align="center">
             {message}
           </Text>
-        </Column>
+        </ScrollView>
         <Column gap="xs">
           <Button
             label={confirmLabel}
@@ -52,7 +54,7 @@ function Dialog({ title, message, confirmLabel, cancelLabel, isDestructive }: Di
           />
         </Column>
       </Card>
-    </View>
+    </Animated.View>
   );
 }
 
@@ -61,8 +63,10 @@ const styles = StyleSheet.create({
   card: {
     width: '100%',
     maxWidth: sizes.dialog,
+    maxHeight: '90%',
     gap: spacing.xl,
     padding: spacing.xxl,
     paddingBottom: spacing.md,
   },
+  text: { gap: spacing.sm },
 });

@@ -2,20 +2,23 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/hooks/useBackButton';
 import { useConfirmDiscard } from '@/hooks/useDiscardGuard';
-import { closeSheet, useOverlays } from '@/stores/overlays';
+import { closeSheet, useOverlays, type SheetState } from '@/stores/overlays';
 import { useTheme } from '@/theme/theme';
 import { durations, radius, sizes, spacing } from '@/theme/tokens';
 
 import { Backdrop } from './Backdrop';
 import { IsInSheetContext } from './IsInSheetContext';
+import { IsSheetOverflowingContext, PinnedSheetFooter } from './SheetFooter';
 
+const HANDLE_HEIGHT = spacing.xs + spacing.md * 2;
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const ANIMATION = { duration: durations.sheet, easing: Easing.out(Easing.cubic) };
 
 export function SheetHost() {
@@ -28,19 +31,13 @@ function removeSheet(id: number): void {
   if (useOverlays.getState().sheet?.id === id) useOverlays.setState({ sheet: null });
 }
 
-function Sheet({
-  id,
-  content,
-  isClosing,
-}: {
-  id: number;
-  content: ReactElement;
-  isClosing: boolean;
-}) {
+function Sheet({ id, content, isClosing, isFullHeight }: SheetState) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const topInset = insets.top + spacing.xxl;
   const maxHeight = useWindowDimensions().height - topInset;
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.floor(contentHeight) > maxHeight - HANDLE_HEIGHT;
   const hasUnsavedInput = useOverlays((state) => state.hasUnsavedInput);
   const confirmDiscard = useConfirmDiscard();
   const sheetRef = useRef<BottomSheet>(null);
@@ -83,14 +80,25 @@ function Sheet({
         keyboardBlurBehavior="restore"
         topInset={topInset}
         maxDynamicContentSize={maxHeight}
+        enableDynamicSizing={!isFullHeight}
+        snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+        footerComponent={PinnedSheetFooter}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         backgroundStyle={{ backgroundColor: colors.background }}
         onClose={() => removeSheet(id)}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-            <IsInSheetContext value>{content}</IsInSheetContext>
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={isFullHeight && styles.fullHeight}
+        >
+          <View
+            onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+            style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
+            <IsInSheetContext value>
+              <IsSheetOverflowingContext value={isOverflowing}>{content}</IsSheetOverflowingContext>
+            </IsInSheetContext>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
@@ -117,5 +125,6 @@ const styles = StyleSheet.create({
     marginVertical: spacing.md,
     borderRadius: radius.pill,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  fullHeight: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
 });

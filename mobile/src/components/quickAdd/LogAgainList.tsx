@@ -13,7 +13,7 @@ import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
 import { closeSheet } from '@/stores/overlays';
 
-import { RECORD_APPEARANCES } from '../entries/recordAppearances';
+import { getEntryIcon, RECORD_APPEARANCES } from '../entries/recordAppearances';
 import { joinDetails, useEntrySummary } from '../entries/useEntrySummary';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
@@ -75,7 +75,8 @@ function LogAgainRow({ entry, occurrenceCount }: RepeatSuggestion) {
 
   return (
     <ListRow
-      {...RECORD_APPEARANCES[entry.collection]}
+      area={RECORD_APPEARANCES[entry.collection].area}
+      icon={getEntryIcon(entry)}
       title={title}
       subtitle={joinDetails([
         ...(entry.collection === 'meals' ? [formatKcal(entry.record.kcal)] : details),

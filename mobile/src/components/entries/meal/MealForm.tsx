@@ -1,11 +1,16 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { bounds } from '@/api/generated/bounds';
+import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 
+import { EmptyState } from '../../EmptyState';
 import { SegmentedControl } from '../../SegmentedControl';
 import { Column } from '../../Stack';
 import { Text } from '../../Text';
 import { EntryFormLayout } from '../EntryFormLayout';
+import { RECORD_APPEARANCES } from '../recordAppearances';
 import type { EntryFormProps } from '../useEntryEditor';
 import { FoodSearch } from './FoodSearch';
 import { MealItemCard } from './MealItemCard';
@@ -20,6 +25,8 @@ export function MealForm(props: EntryFormProps<'meals'>) {
   const { t } = useTranslation();
   const { editor, form, mealType, saveMeal } = useMealForm(props);
   const { drafts, ...items } = useMealItems(form);
+  const query = useWatch({ control: form.control, name: 'query' });
+  const isSmallWindow = useIsSmallWindow();
 
   return (
     <EntryFormLayout editor={editor} control={form.control} onSave={saveMeal}>
@@ -32,7 +39,16 @@ export function MealForm(props: EntryFormProps<'meals'>) {
       ) : (
         <Text tone="textMuted">{t('foods.itemLimit', { maxItems })}</Text>
       )}
-      <Column gap="sm">
+      <Column gap="sm" style={styles.items}>
+        {drafts.length === 0 && query === '' && !isSmallWindow && (
+          <Column justify="center" style={styles.items}>
+            <EmptyState
+              {...RECORD_APPEARANCES.meals}
+              title={t('foods.emptyTitle')}
+              message={t('foods.emptyMessage')}
+            />
+          </Column>
+        )}
         {drafts.map((draft) => (
           <MealItemCard
             key={draft.key}
@@ -45,12 +61,12 @@ export function MealForm(props: EntryFormProps<'meals'>) {
             onRemove={() => items.removeDraft(draft.key)}
           />
         ))}
-        <MealTotals
-          control={form.control}
-          onChangeKcal={items.changeTotalKcal}
-          onChangeMacro={items.changeTotalMacro}
-        />
       </Column>
+      <MealTotals
+        control={form.control}
+        onChangeKcal={items.changeTotalKcal}
+        onChangeMacro={items.changeTotalMacro}
+      />
       <SegmentedControl
         label={t('foods.mealType')}
         options={MEAL_TYPES.map((value) => ({ value, label: t(`entries.mealTypes.${value}`) }))}
@@ -60,3 +76,5 @@ export function MealForm(props: EntryFormProps<'meals'>) {
     </EntryFormLayout>
   );
 }
+
+const styles = StyleSheet.create({ items: { flexGrow: 1 } });

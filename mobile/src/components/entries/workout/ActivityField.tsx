@@ -8,6 +8,8 @@ import { Chip } from '../../Chip';
 import { ChipScroller } from '../../ChipScroller';
 import { TextField } from '../../fields/TextField';
 import { Column } from '../../Stack';
+import { RECORD_APPEARANCES } from '../recordAppearances';
+import { findActivityIcon } from './activityIcons';
 
 const MAX_MATCHES = 10;
 
@@ -21,9 +23,9 @@ interface ActivityFieldProps {
 export function ActivityField({ value, error, onChange }: ActivityFieldProps) {
   const { t } = useTranslation();
   const locale = useAccount((account) => account.locale);
-  const names = searchActivities(useActivities(), value)
+  const matches = searchActivities(useActivities(), value)
     .slice(0, MAX_MATCHES)
-    .map((activity) => activity.names[locale] ?? activity.id);
+    .map(({ id, names }) => ({ id, name: names[locale] ?? id }));
   return (
     <Column gap="xs">
       <TextField
@@ -34,10 +36,11 @@ export function ActivityField({ value, error, onChange }: ActivityFieldProps) {
         onChangeText={onChange}
       />
       <ChipScroller>
-        {names.map((name) => (
+        {matches.map(({ id, name }) => (
           <Chip
-            key={name}
+            key={id}
             role="radio"
+            icon={findActivityIcon(id) ?? RECORD_APPEARANCES.workouts.icon}
             label={name}
             area="workout"
             isSelected={name === value}

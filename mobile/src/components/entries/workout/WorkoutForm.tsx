@@ -17,6 +17,14 @@ export function WorkoutForm(props: EntryFormProps<'workouts'>) {
   const { editor, control, distanceUnitName, preview, saveWorkout } = useWorkoutForm(props);
   const activity = useController({ control, name: 'activity' });
 
+  function describeEnergy(): string {
+    if (!preview) return t('entries.energyHint');
+    const kcal = formatKcal(preview.kcalBurned);
+    return preview.isKcalComputed && preview.durationMin !== null
+      ? t('entries.energyPreview', { kcal, duration: formatDuration(preview.durationMin) })
+      : t('entries.statedEnergy', { kcal });
+  }
+
   return (
     <EntryFormLayout editor={editor} control={control} onSave={saveWorkout}>
       <ActivityField
@@ -70,18 +78,9 @@ export function WorkoutForm(props: EntryFormProps<'workouts'>) {
         unit={t('units.kcal')}
         inputMode="numeric"
       />
-      {preview?.isKcalComputed && preview.durationMin !== null && (
-        <Row role="status">
-          <Badge
-            icon="fire"
-            area="workout"
-            label={t('entries.energyPreview', {
-              kcal: formatKcal(preview.kcalBurned),
-              duration: formatDuration(preview.durationMin),
-            })}
-          />
-        </Row>
-      )}
+      <Row role="status">
+        <Badge icon="fire" area="workout" label={describeEnergy()} />
+      </Row>
     </EntryFormLayout>
   );
 }

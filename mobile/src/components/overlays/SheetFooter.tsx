@@ -1,0 +1,59 @@
+import { BottomSheetFooter, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
+import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { useTheme } from '@/theme/theme';
+import { sizes, spacing } from '@/theme/tokens';
+
+import { Column } from '../Stack';
+
+export const IsSheetOverflowingContext = createContext(false);
+
+/** Passes the children of `SheetFooter` to `PinnedSheetFooter`, outside the scroll view. */
+const usePinnedFooter = create<{ content: ReactNode }>(() => ({ content: null }));
+
+/**
+ * The buttons at the end of a sheet. They stay in view while the sheet's content overflows,
+ * except above the keyboard, where they could cover the focused field.
+ */
+export function SheetFooter({ children }: { children: ReactNode }) {
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isPinned = use(IsSheetOverflowingContext) && !isKeyboardVisible;
+
+  useLayoutEffect(() => {
+    if (!isPinned) return;
+    usePinnedFooter.setState({ content: children });
+    return () => usePinnedFooter.setState({ content: null });
+  }, [children, isPinned]);
+
+  // While pinned, the hidden copy reserves the footer's height at the end of the content.
+  return (
+    <Column gap="xs" aria-hidden={isPinned} style={[styles.inline, isPinned && styles.hidden]}>
+      {children}
+    </Column>
+  );
+}
+
+/** The bottom sheet's `footerComponent`. */
+export function PinnedSheetFooter(props: BottomSheetFooterProps) {
+  const { background: backgroundColor, border: borderColor } = useTheme().colors;
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
+  const content = usePinnedFooter((state) => state.content);
+  if (!content) return null;
+  return (
+    <BottomSheetFooter {...props}>
+      <Column gap="xs" style={[styles.pinned, { backgroundColor, borderColor, paddingBottom }]}>
+        {content}
+      </Column>
+    </BottomSheetFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  inline: { paddingTop: spacing.xs },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+  pinned: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, borderTopWidth: sizes.border },
+});
