@@ -6,12 +6,13 @@ import { openSheet } from '@/stores/overlays';
 import { spacing } from '@/theme/tokens';
 
 import { Chip } from '../Chip';
+import { joinDetails } from '../entries/useEntrySummary';
 import { Icon } from '../Icon';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 import { RejectedWritesSheet } from './RejectedWritesSheet';
 
-/** One line under a screen's title, shown only while offline or after a rejected write. */
+/** One line under a screen's title, shown only while sync fails or after a rejected write. */
 export function SyncNotice() {
   const { t } = useTranslation();
   const syncFailure = useSyncFailure();
@@ -31,13 +32,19 @@ export function SyncNotice() {
     );
   }
   if (!syncFailure) return null;
+  const isOffline = syncFailure.code === 'network_unavailable';
   return (
     <Row gap="xs" justify="center" role="status" style={styles.notice}>
-      <Icon name="cloud-off-outline" size="xs" tone="textMuted" />
+      <Icon
+        name={isOffline ? 'cloud-off-outline' : 'cloud-alert-outline'}
+        size="xs"
+        tone="textMuted"
+      />
       <Text variant="caption" weight="medium" tone="textMuted" style={styles.text}>
-        {writes.length > 0
-          ? t('sync.offlineWithPending', { count: writes.length })
-          : t('sync.offline')}
+        {joinDetails([
+          t(isOffline ? 'sync.offline' : 'sync.unavailable'),
+          writes.length > 0 && t('sync.pending', { count: writes.length }),
+        ])}
       </Text>
     </Row>
   );
