@@ -1,7 +1,8 @@
 import { TextInput } from 'react-native';
 
-/** Makes the browser's text inputs, scrollbars and switches behave as a phone's do. */
+/** Makes the browser's line breaks, text inputs, scrollbars and switches behave as a phone's do. */
 const PHONE_LIKE_CSS = `
+  :lang(ko) { word-break: keep-all; }
   input, textarea, select { outline: none; }
   textarea { field-sizing: content; }
   * { scrollbar-width: none; }
@@ -24,6 +25,7 @@ export function prepareBrowser(): void {
   const style = document.createElement('style');
   style.textContent = PHONE_LIKE_CSS;
   document.head.append(style);
+  document.documentElement.lang = navigator.language;
   document.addEventListener('scroll', resetClippedViewScroll, { capture: true });
 
   // The bottom sheet's input calls this on blur, and react-native-web does not have it.

@@ -13,7 +13,7 @@ interface NoticeProps {
   icon: IconName;
   area: Area;
   title: string;
-  message: string;
+  message?: string;
   /** Compact buttons. */
   children?: ReactNode;
 }
@@ -25,13 +25,15 @@ export function Notice({ icon, area, title, message, children }: NoticeProps) {
         <Icon name={icon} tone={area} />
         <Column grow gap="xxs">
           <Text weight="semibold">{title}</Text>
-          <Text variant="label" weight="regular" tone="textMuted">
-            {message}
-          </Text>
+          {message !== undefined && (
+            <Text variant="label" weight="regular" tone="textMuted">
+              {message}
+            </Text>
+          )}
         </Column>
       </Row>
       {children !== undefined && (
-        <Row gap="sm" justify="flex-end" wrap>
+        <Row justify="flex-end" wrap style={styles.buttons}>
           {children}
         </Row>
       )}
@@ -41,4 +43,5 @@ export function Notice({ icon, area, title, message, children }: NoticeProps) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingVertical: spacing.md, borderRadius: radius.bubble },
+  buttons: { columnGap: spacing.sm, marginBottom: -spacing.xs },
 });

@@ -11,7 +11,7 @@ import { sizes } from '@/theme/tokens';
 import { Column } from './Stack';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
-const STROKE_WIDTHS = { sm: 4, md: 9, lg: 12, xl: 19 };
+const STROKE_WIDTHS = { xs: 3, sm: 4, md: 9, lg: 12, xl: 19 };
 
 interface ProgressRingProps {
   /** From 0 to 1. */

@@ -33,6 +33,7 @@ export function Text({
   const Component = props.role === 'alert' ? AnnouncedText : NativeText;
   return (
     <Component
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={isHeadline ? MAX_HEADLINE_SCALE : MAX_BODY_SCALE}
       style={[
         typography[variant],

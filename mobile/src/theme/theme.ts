@@ -63,6 +63,7 @@ export function getTint(area: Area, strength: keyof typeof TINT_OPACITIES): stri
 
 export const shadows = {
   raised: `0 1px 4px ${withOpacity(fixedColors.black, 0.12)}`,
+  soft: `0 4px 12px ${withOpacity(fixedColors.black, 0.08)}`,
   floating: `0 6px 20px ${withOpacity(fixedColors.black, 0.14)}`,
 } as const;
 

@@ -20,7 +20,7 @@ export const chat = defineMessages({
     examples: {
       waterAndRun: 'Two glasses of water and a 30-minute run',
       meal: 'Oatmeal and a banana for breakfast',
-      weight: 'I weighed {{weight}} today',
+      weight: 'Weighed in at {{weight}} today',
     },
     actions: {
       add_glass: 'Add a glass',
@@ -49,11 +49,11 @@ export const chat = defineMessages({
     jumpToLatest: 'Ir al último mensaje',
     olderMessagesFailed: 'No se cargaron los mensajes anteriores.',
     firstUseTitle: '¿Cómo va tu día?',
-    firstUseMessage: 'Cuéntamelo como a un amigo y yo lo anoto. Prueba uno:',
+    firstUseMessage: 'Cuéntamelo como a un amigo y yo lo anoto. Por ejemplo:',
     examples: {
       waterAndRun: 'Dos vasos de agua y corrí 30 minutos',
       meal: 'Desayuné avena y un plátano',
-      weight: 'Hoy pesé {{weight}}',
+      weight: 'Hoy peso {{weight}}',
     },
     actions: {
       add_glass: 'Añadir un vaso',
@@ -77,11 +77,11 @@ export const chat = defineMessages({
     typing: 'Haru가 입력 중이에요',
     willSendWhenOnline: '연결되면 보낼게요',
     useForm: '직접 입력',
-    limitHelp: '자정에 초기화돼요. + 기록은 언제나 무료예요.',
+    limitHelp: '자정에 초기화돼요. + 버튼으로는 언제든 기록할 수 있어요.',
     jumpToLatest: '최신 메시지로 이동',
     olderMessagesFailed: '이전 메시지를 불러오지 못했어요.',
     firstUseTitle: '오늘 하루 어때요?',
-    firstUseMessage: '친구에게 말하듯 얘기하면 제가 기록할게요. 이렇게요:',
+    firstUseMessage: '친구에게 말하듯 얘기하면 제가 기록할게요. 하나 골라 보세요.',
     examples: {
       waterAndRun: '물 두 잔 마시고 30분 달렸어',
       meal: '점심에 비빔밥 먹었어',

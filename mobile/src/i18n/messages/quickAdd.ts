@@ -11,7 +11,7 @@ export const quickAdd = defineMessages({
     frequency: '{{times}} times lately',
   },
   es: {
-    title: 'Añadir rápido',
+    title: 'Registro rápido',
     addGlass: '+1 vaso',
     glassAdded: 'Un vaso añadido',
     waterProgress: '{{glasses}} de {{target}} vasos',

@@ -13,7 +13,7 @@ import { Touchable } from '@/components/Touchable';
 import type { Fast } from '@/domain/fasting';
 import { useFastProgress } from '@/hooks/useFasting';
 import { useFormat } from '@/hooks/useFormat';
-import { useToneColor } from '@/theme/theme';
+import { shadows, useToneColor } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
 
 export function ActiveFastSummary({ fast }: { fast: Fast }) {
@@ -47,6 +47,11 @@ export function ActiveFastSummary({ fast }: { fast: Fast }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { marginHorizontal: spacing.lg },
-  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radius.bubble },
+  summary: { justifyContent: 'flex-end' },
+  card: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.bubble,
+    boxShadow: shadows.soft,
+  },
 });

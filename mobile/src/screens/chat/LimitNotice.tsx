@@ -5,19 +5,21 @@ import { Notice } from '@/components/Notice';
 import { openQuickAdd } from '@/components/quickAdd/QuickAddSheet';
 import { useAccount } from '@/hooks/useAccount';
 import { useOpenPaywall } from '@/hooks/useFeature';
+import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 import { useRemainingAiUses } from '@/hooks/useRemainingAiUses';
 
 export function LimitNotice() {
   const { t } = useTranslation();
   const openPaywall = useOpenPaywall();
   const canUpgrade = useAccount((account) => account.entitlement.tier !== 'promax');
+  const isSmallWindow = useIsSmallWindow();
   if (useRemainingAiUses() > 0) return null;
   return (
     <Notice
       icon="creation"
       area="coach"
       title={t('errors.ai_limit_reached')}
-      message={t('chat.limitHelp')}
+      message={isSmallWindow ? undefined : t('chat.limitHelp')}
     >
       <Button label={t('quickAdd.title')} variant="text" tone="coach" onPress={openQuickAdd} />
       {canUpgrade && <Button label={t('common.seePlans')} isCompact onPress={openPaywall} />}

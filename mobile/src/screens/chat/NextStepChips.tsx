@@ -17,6 +17,7 @@ export function NextStepChips() {
   const hasOutgoingMessages = useOutgoingMessages().length > 0;
   const isAtLimit = useRemainingAiUses() === 0;
   if (!lastMessage || hasOutgoingMessages) return null;
+  if (lastMessage.actions.length + lastMessage.suggestions.length === 0) return null;
   // The limit notice takes the place of the chips, but the limit never blocks the next week.
   if (isAtLimit && !lastMessage.actions.includes('pick_next_goals')) return null;
   return (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Card } from '@/components/Card';
@@ -14,27 +14,30 @@ import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
 import { useActiveFast } from '@/hooks/useFasting';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 import { useDayTotals } from '@/hooks/useRecords';
 import type { Area } from '@/theme/palettes';
+import { shadows } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
 
 import { ActiveFastSummary } from './ActiveFastSummary';
 
 /** The WHO's 150 minutes a week, over five days. */
 const ACTIVE_MINUTES_TARGET = 30;
-/** Below this window height, the summary and the keyboard together leave no room for messages. */
-const MIN_HEIGHT_WITH_KEYBOARD = 700;
+/** The summary covers the top edge of the list by this height, so messages scroll under it. */
+export const SUMMARY_OVERLAP = radius.bubble;
 
 export function TodaySummary() {
   const activeFast = useActiveFast();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const { height } = useWindowDimensions();
-  if (isKeyboardVisible && height < MIN_HEIGHT_WITH_KEYBOARD) return null;
+  const isSmallWindow = useIsSmallWindow();
+  // The summary and the keyboard together would leave no room for messages.
+  if (isKeyboardVisible && isSmallWindow) return null;
   return (
-    <>
+    <Column style={styles.summary}>
       <TotalsSummary />
       {activeFast && <ActiveFastSummary fast={activeFast} />}
-    </>
+    </Column>
   );
 }
 
@@ -45,10 +48,7 @@ function TotalsSummary() {
   const totals = useDayTotals(useToday());
   const targets = useAccount((account) => account.targets);
   return (
-    <Touchable
-      onPress={() => navigation.navigate('Tabs', { screen: 'Stats' })}
-      style={styles.summary}
-    >
+    <Touchable onPress={() => navigation.navigate('Tabs', { screen: 'Stats' })}>
       <Card style={styles.card}>
         <Row gap="xs" justify="space-between" wrap>
           <Figure
@@ -84,9 +84,10 @@ interface FigureProps {
 }
 
 function Figure({ icon, area, progress, value, label }: FigureProps) {
+  const isSmallWindow = useIsSmallWindow();
   return (
-    <Row gap="sm">
-      <ProgressRing progress={progress} area={area} size="sm">
+    <Row gap={isSmallWindow ? 'xs' : 'sm'}>
+      <ProgressRing progress={progress} area={area} size={isSmallWindow ? 'xs' : 'sm'}>
         <Icon name={icon} size="xs" tone={area} />
       </ProgressRing>
       <Column>
@@ -100,6 +101,16 @@ function Figure({ icon, area, progress, value, label }: FigureProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: { marginHorizontal: spacing.lg, marginTop: spacing.xs },
-  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radius.bubble },
+  summary: {
+    zIndex: 1,
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.xs,
+    marginBottom: -SUMMARY_OVERLAP,
+  },
+  card: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.bubble,
+    boxShadow: shadows.soft,
+  },
 });

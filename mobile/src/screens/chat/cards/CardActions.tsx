@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { RecordOf, Schemas } from '@/api/types';
 import { Button } from '@/components/Button';
 import { useWrites } from '@/hooks/useWrites';
+import { useServices } from '@/services/services';
 import type { WritableCollection } from '@/sync/writes';
 import type { Tone } from '@/theme/theme';
 
@@ -21,9 +22,16 @@ export function CardActions<C extends WritableCollection>(
   const { card, collection, record, tone } = props;
   const { t } = useTranslation();
   const writes = useWrites();
+  const { haptics } = useServices();
   const saveRecord = () => writes.saveRecord(collection, record);
-  const deleteRecord = () => writes.deleteRecord(collection, record);
-  const confirmDraft = () => writes.saveRecord(collection, { ...record, isDraft: false });
+
+  async function deleteRecord() {
+    if (await writes.deleteRecord(collection, record)) haptics.playWarning();
+  }
+
+  async function confirmDraft() {
+    if (await writes.saveRecord(collection, { ...record, isDraft: false })) haptics.playSuccess();
+  }
 
   async function revertChange() {
     if (await writes.saveRecord(collection, getPreviousRecord(card, record))) {

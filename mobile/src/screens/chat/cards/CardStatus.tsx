@@ -59,6 +59,6 @@ export function CardStatus(props: CardStatusTexts & { state: CardState; recordId
 }
 
 const styles = StyleSheet.create({
-  status: { paddingVertical: spacing.sm },
+  status: { flexShrink: 1, paddingVertical: spacing.sm },
   text: { flexShrink: 1 },
 });

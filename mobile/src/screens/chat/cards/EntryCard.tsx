@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Meal, Schemas } from '@/api/types';
 import { EntryValue } from '@/components/entries/EntryValue';
 import { openEntryForm } from '@/components/entries/openEntryForm';
+import { getEntryIcon } from '@/components/entries/recordAppearances';
 import { joinDetails, useEntrySummary } from '@/components/entries/useEntrySummary';
 import { getEntryTime, type Entry } from '@/domain/entries';
 import { useToday } from '@/hooks/useClock';
@@ -32,6 +33,7 @@ export function EntryCard({ card, entry }: { card: Schemas['MessageCard']; entry
       card={card}
       collection={entry.collection}
       record={entry.record}
+      icon={getEntryIcon(entry)}
       title={summary.title}
       subtitle={joinDetails(summary.details)}
       accessory={<EntryValue value={summary.value} unit={summary.unit} />}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Stack';
 import { getTint, useTheme } from '@/theme/theme';
@@ -17,6 +18,8 @@ type CardCollection = keyof typeof RECORD_APPEARANCES;
 interface RecordCardProps<C extends CardCollection> extends CardActionsProps<C>, CardStatusTexts {
   title: string;
   subtitle: string;
+  /** Replaces the icon of `collection`. */
+  icon?: IconName;
   accessory?: ReactNode;
   /** Details between the title row and the footer. */
   children?: ReactNode;
@@ -41,7 +44,7 @@ export function RecordCard<C extends CardCollection>(props: RecordCardProps<C>) 
     >
       <ListRow
         area={area}
-        icon={icon}
+        icon={props.icon ?? icon}
         title={title}
         subtitle={props.subtitle}
         accessory={props.accessory}
@@ -60,7 +63,7 @@ export function RecordCard<C extends CardCollection>(props: RecordCardProps<C>) 
           savedText={props.savedText}
           previousValue={props.previousValue}
         />
-        <Row style={styles.actions}>
+        <Row justify="flex-end" wrap style={styles.actions}>
           <CardActions
             state={state}
             tone={area}
@@ -86,5 +89,5 @@ const styles = StyleSheet.create({
   },
   unsaved: { backgroundColor: 'transparent' },
   footer: { borderTopWidth: sizes.border },
-  actions: { marginLeft: 'auto', marginRight: -spacing.sm },
+  actions: { flexShrink: 1, marginLeft: 'auto', marginRight: -spacing.sm },
 });

@@ -7,17 +7,23 @@ import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { ScreenIntroduction } from '@/components/screen/ScreenIntroduction';
+import { convertFromMetric } from '@/domain/units';
 import { useFormat } from '@/hooks/useFormat';
 import { radius, spacing } from '@/theme/tokens';
 
 import { useDraftStore } from '../composer/draft';
+import { SUMMARY_OVERLAP } from '../TodaySummary';
 
 const EXAMPLE_WEIGHT_KG = 68;
 
 /** An example fills the composer instead of being sent, so that it logs nothing untrue. */
 export function FirstUse({ greeting }: { greeting?: string }) {
   const { t } = useTranslation();
-  const weight = useFormat().formatWeight(EXAMPLE_WEIGHT_KG);
+  const { formatNumber, weightUnit } = useFormat();
+  const weight = t('units.quantity', {
+    value: formatNumber(convertFromMetric(EXAMPLE_WEIGHT_KG, weightUnit)),
+    unit: t(`units.${weightUnit.name}`),
+  });
   const draftStore = useDraftStore();
   const examples = [
     { ...RECORD_APPEARANCES.water, text: t('chat.examples.waterAndRun') },
@@ -51,6 +57,12 @@ export function FirstUse({ greeting }: { greeting?: string }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    paddingTop: SUMMARY_OVERLAP + spacing.md,
+  },
   example: { paddingVertical: spacing.xs, borderRadius: radius.bubble },
 });

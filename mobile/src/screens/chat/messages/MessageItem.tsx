@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import type { Message } from '@/api/types';
 import { Column } from '@/components/Stack';
@@ -8,33 +9,46 @@ import { getLocalDate, type LocalDate } from '@/domain/dates';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-import { spacing } from '@/theme/tokens';
+import { durations, spacing } from '@/theme/tokens';
 
 import { MessageCard } from '../cards/MessageCard';
 import { CoachLabel } from './CoachLabel';
 import { MessageBubble } from './MessageBubble';
 import { UploadedPhoto } from './MessagePhoto';
 
+const STAGGER_MS = 80;
+
 interface MessageItemProps {
   message: Message;
   previousCreatedAt?: string;
+  /** Animates the message's entrance, unless the system's setting reduces motion. */
+  isNew: boolean;
 }
 
 export const MessageItem = memo(function MessageItem({
   message,
   previousCreatedAt,
+  isNew,
 }: MessageItemProps) {
   const timezone = useAccount((account) => account.timezone);
   const date = getLocalDate(message.createdAt, timezone);
   const startsDay = !previousCreatedAt || getLocalDate(previousCreatedAt, timezone) !== date;
+  const buildEntrance = (index: number) =>
+    isNew ? FadeInDown.duration(durations.entrance).delay(index * STAGGER_MS) : undefined;
   return (
     <Column gap="sm" style={styles.item}>
       {startsDay && <DayDivider date={date} />}
       {message.role === 'coach_proactive' && <CoachLabel createdAt={message.createdAt} />}
       {message.photoId !== null && <UploadedPhoto photoId={message.photoId} />}
-      {message.text !== '' && <MessageBubble message={message} />}
+      {message.text !== '' && (
+        <Animated.View entering={buildEntrance(0)}>
+          <MessageBubble message={message} />
+        </Animated.View>
+      )}
       {message.cards.map((card, index) => (
-        <MessageCard key={index} card={card} />
+        <Animated.View key={index} entering={buildEntrance(index + 1)}>
+          <MessageCard card={card} />
+        </Animated.View>
       ))}
     </Column>
   );

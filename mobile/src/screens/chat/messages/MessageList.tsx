@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -10,8 +11,10 @@ import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useHasSynced, useSyncFailure } from '@/hooks/useSyncStatus';
+import { useTheme, withOpacity } from '@/theme/theme';
 import { sizes, spacing } from '@/theme/tokens';
 
+import { SUMMARY_OVERLAP } from '../TodaySummary';
 import { FirstUse } from './FirstUse';
 import { MessageItem } from './MessageItem';
 import { OutgoingMessages } from './OutgoingMessages';
@@ -36,7 +39,10 @@ export function MessageList() {
   if (hasSynced || syncFailure) return <FirstUse greeting={greeting?.text} />;
   return (
     <Column grow gap="md" justify="flex-end" style={styles.content}>
-      <Skeleton height={sizes.control} width="70%" />
+      <Column align="flex-end">
+        <Skeleton height={sizes.touchTarget} width="60%" />
+      </Column>
+      <Skeleton height={sizes.touchTarget} width="70%" />
       <Skeleton height={sizes.ring.md} width="92%" />
     </Column>
   );
@@ -45,9 +51,11 @@ export function MessageList() {
 /** The list is inverted: index 0 and its header are at the bottom. */
 function Conversation({ messages, outgoingCount }: { messages: Message[]; outgoingCount: number }) {
   const { t } = useTranslation();
+  const { background } = useTheme().colors;
   const history = useMessageHistory();
   const listRef = useRef<FlatList<Message>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
+  const [initialNewestId] = useState(messages[0]?.id);
   useReplyAnnouncement(messages[0]);
 
   useEffect(() => {
@@ -65,11 +73,15 @@ function Conversation({ messages, outgoingCount }: { messages: Message[]; outgoi
         inverted
         data={messages}
         renderItem={({ item, index }) => (
-          <MessageItem message={item} previousCreatedAt={messages[index + 1]?.createdAt} />
+          <MessageItem
+            message={item}
+            previousCreatedAt={messages[index + 1]?.createdAt}
+            isNew={index === 0 && item.id !== initialNewestId}
+          />
         )}
         ListHeaderComponent={OutgoingMessages}
         ListFooterComponent={
-          <Column align="center">
+          <Column align="center" style={styles.history}>
             {history.isFetchingNextPage && <Skeleton height={sizes.control} width="100%" />}
             {history.isFetchNextPageError && !history.isFetching && (
               <>
@@ -90,6 +102,7 @@ function Conversation({ messages, outgoingCount }: { messages: Message[]; outgoi
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
+      <LinearGradient colors={[withOpacity(background, 0), background]} style={styles.bottomFade} />
       {isScrolledUp && (
         <View style={styles.jumpButton}>
           <IconButton
@@ -105,5 +118,7 @@ function Conversation({ messages, outgoingCount }: { messages: Message[]; outgoi
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  history: { paddingTop: SUMMARY_OVERLAP },
+  bottomFade: { height: spacing.md, marginTop: -spacing.md, pointerEvents: 'none' },
   jumpButton: { position: 'absolute', right: spacing.lg, bottom: spacing.sm },
 });

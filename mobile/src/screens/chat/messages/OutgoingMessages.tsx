@@ -49,27 +49,34 @@ export function OutgoingMessages() {
   );
 }
 
+/** Returns a function that takes `item` out of the queue and puts its content in the composer. */
+function useMoveToComposer(item: QueueItem<OutgoingMessage>): () => Promise<void> {
+  const { outbox } = useAccountSession();
+  const draftStore = useDraftStore();
+  return async () => {
+    draftStore.setState(({ text }) => ({ text: `${item.payload.text}\n${text}`.trim() }));
+    if (item.payload.photoKey) draftStore.getState().replacePhoto(item.payload.photoKey);
+    await outbox.queue.removeItem(item);
+  };
+}
+
 function DelayedStatus({ item, failure }: StatusProps) {
   const { t } = useTranslation();
   const { formatFailure } = useFormat();
-  const { outbox } = useAccountSession();
+  const moveToComposer = useMoveToComposer(item);
   const isOffline = failure.code === 'network_unavailable';
   return (
     <Status
       tone="textMuted"
       message={isOffline ? t('chat.willSendWhenOnline') : formatFailure(failure)}
     >
-      <Button
-        label={t('common.cancel')}
-        variant="text"
-        onPress={() => outbox.removeMessage(item)}
-      />
+      <Button label={t('common.cancel')} variant="text" onPress={moveToComposer} />
       {!isOffline && (
         <Button
           label={t('chat.useForm')}
           variant="text"
           onPress={async () => {
-            await outbox.removeMessage(item);
+            await moveToComposer();
             openQuickAdd();
           }}
         />
@@ -83,17 +90,11 @@ function RejectedStatus({ item, failure }: StatusProps) {
   const { formatFailure } = useFormat();
   const { outbox } = useAccountSession();
   const hasAiConsent = useAccount((account) => account.hasAiConsent);
-  const draftStore = useDraftStore();
+  const moveToComposer = useMoveToComposer(item);
 
   function retryMessage(): void {
     if (hasAiConsent) void outbox.retryMessage(item);
     else openSheet(<ConsentSheet onAgree={() => outbox.retryMessage(item)} />);
-  }
-
-  async function moveToComposer(): Promise<void> {
-    draftStore.setState(({ text }) => ({ text: `${item.payload.text}\n${text}`.trim() }));
-    if (item.payload.photoKey) draftStore.getState().replacePhoto(item.payload.photoKey);
-    await outbox.queue.removeItem(item);
   }
 
   return (
