@@ -41,3 +41,33 @@ test('at the AI limit @main', async ({ phone }) => {
   await phone.sendMessage(phone.t('chat.examples.meal'));
   await phone.captureScreen('chat-limit');
 });
+
+test('loading', async ({ phone, page }) => {
+  await page.route(`${phone.apiUrl}/sync*`, () => undefined);
+  await phone.signIn();
+  await phone.captureScreen('chat-loading');
+});
+
+test('a conversation with history @main', async ({ phone, page }) => {
+  await phone.signIn({ tier: 'promax', hasHistory: true });
+  await page.getByRole('group').first().waitFor();
+  await phone.captureScreen('chat');
+
+  await phone.openQuickAdd();
+  await phone.captureScreen('quick-add');
+});
+
+test('a crisis reply and long text', async ({ phone, page }) => {
+  const longText =
+    'For lunch I had grilled chicken breast, brown rice, steamed broccoli, half an avocado, ' +
+    'a cup of greek yogurt and two cookies, and then I went swimming for 45 minutes. ';
+  await phone.signIn();
+  await phone.sendMessage('I want to hurt myself');
+  await phone.captureScreen('chat-crisis');
+
+  await phone.sendMessage(longText);
+  await phone.captureScreen('chat-long-text');
+
+  await page.getByRole('textbox').fill(longText.repeat(13));
+  await phone.captureScreen('chat-too-long');
+});

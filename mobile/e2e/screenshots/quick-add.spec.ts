@@ -3,7 +3,6 @@ import { test } from '../support/fixtures';
 test('quick add and its forms @main', async ({ phone, page }) => {
   const { t } = phone;
   await phone.signIn();
-  await phone.openTab('Stats');
   await phone.openQuickAdd();
   await phone.getButton(t('entries.types.workouts')).click();
   await phone.getSheet().getByRole('radio').first().click();
@@ -14,8 +13,11 @@ test('quick add and its forms @main', async ({ phone, page }) => {
   await phone.captureScreen('toast-undo');
 
   await phone.openQuickAdd();
-  await phone.captureScreen('quick-add');
+  await phone.getTile(t('entries.types.water')).click();
+  await phone.captureScreen('form-water');
 
+  await phone.getButton(t('common.save')).click();
+  await phone.openQuickAdd();
   await phone.getButton(t('entries.types.weights')).click();
   await page.getByRole('textbox', { name: t('entries.fields.weight') }).fill('650');
   await phone.getButton(t('common.save')).click();
@@ -23,4 +25,18 @@ test('quick add and its forms @main', async ({ phone, page }) => {
 
   await phone.getButton(t('common.close')).click({ position: { x: 10, y: 10 } });
   await phone.captureScreen('dialog-discard');
+});
+
+test('imperial units', async ({ phone }) => {
+  await phone.signIn({ units: 'imperial' });
+  await phone.getButton(/^Weighed in/).click();
+  await phone.captureScreen('chat-first-use-imperial');
+
+  await phone.getButton('Send').click();
+  await phone.getCard('Weight').waitFor();
+  await phone.sendMessage('Cycled 10 miles');
+  await phone.captureScreen('chat-imperial');
+
+  await phone.getButton('Edit', phone.getCard('Weight')).click();
+  await phone.captureScreen('form-weight-imperial');
 });

@@ -1,0 +1,13 @@
+import { expect, test } from '../support/fixtures';
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+test('Save stays in view in a sheet that is taller than the window', async ({ phone }) => {
+  await phone.signIn();
+  await phone.openQuickAdd();
+
+  await phone.getButton('Workout').click();
+
+  await expect(phone.getButton('Save')).toBeInViewport({ ratio: 1 });
+  await expect(phone.getButton(/^Date/)).not.toBeInViewport({ ratio: 1 });
+});
