@@ -1,6 +1,5 @@
-import { execFileSync } from 'node:child_process';
-
 import type { AndroidConfig, IOSConfig } from 'expo/config-plugins';
+import { execFileSync } from 'node:child_process';
 
 import en from './locales/en.json';
 import es from './locales/es.json';

@@ -3,9 +3,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import { excludeFromBackup } from '../../modules/backup-exclusion';
 import type { Permission } from './permission';
 import { trackSystemDialog } from './systemDialog';
+import { excludeFromBackup } from '../../modules/backup-exclusion';
 
 export interface Photos {
   cameraPermission: Permission;

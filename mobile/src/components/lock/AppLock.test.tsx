@@ -3,13 +3,16 @@ import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 
 import type { AuthenticationResult } from '@/services/biometrics';
 import { trackSystemDialog } from '@/services/systemDialog';
+import type { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { resumeFromBackground, setAppState } from '@test/appState';
+import { buildPromise } from '@test/builders';
 import { openSettings, setSwitch } from '@test/openSettings';
+import { createPromiseApi, moveClockTo } from '@test/promises';
 import { advanceTime, pressControl, renderApp } from '@test/renderApp';
 
 /** Turns the lock on in Settings. Later prompts end with `promptResult`. */
-async function enableLock(promptResult: AuthenticationResult) {
-  const app = await openSettings();
+async function enableLock(promptResult: AuthenticationResult, api?: InMemoryApi) {
+  const app = await openSettings(api);
   await setSwitch('App lock', true);
   app.services.biometrics.behavior = promptResult;
   return app;
@@ -98,6 +101,18 @@ test('a keyboard that opens over the lock screen is dismissed', async () => {
   act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
 
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+test('a mission that rings while locked is shown after unlocking', async () => {
+  const api = createPromiseApi(buildPromise({ time: '13:00', mission: 'math' }));
+  const { services } = await enableLock('rejected', api);
+  await resumeFromBackground();
+  await moveClockTo('13:01');
+  services.biometrics.behavior = 'authenticated';
+
+  await pressControl('Unlock');
+
+  expect(screen.getByRole('button', { name: 'Check answer' })).toBeOnTheScreen();
 });
 
 test('Unlock prompts again and restores the same screen', async () => {
