@@ -10,8 +10,12 @@ import psycopg
 import structlog
 from sqlalchemy import make_url
 
+from app.db.engine import CONNECT_TIMEOUT_SECONDS
+
 REVISION_CHANNEL = "revisions"
 RECONNECT_DELAY_SECONDS = 1
+KEEPALIVE_SECONDS = 10
+"""A listener never writes, so only TCP keepalives reveal that its server is gone."""
 
 RevisionQueue = asyncio.Queue[int | None]
 """Holds the newest revision, or None if notifications may have been missed."""
@@ -44,8 +48,13 @@ class RevisionListener:
                 await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _listen_until_disconnected(self) -> None:
-        conninfo = self._url.render_as_string(hide_password=False)
-        async with await psycopg.AsyncConnection.connect(conninfo, autocommit=True) as connection:
+        async with await psycopg.AsyncConnection.connect(
+            self._url.render_as_string(hide_password=False),
+            autocommit=True,
+            connect_timeout=CONNECT_TIMEOUT_SECONDS,
+            keepalives_idle=KEEPALIVE_SECONDS,
+            keepalives_interval=KEEPALIVE_SECONDS,
+        ) as connection:
             await connection.execute(f"LISTEN {REVISION_CHANNEL}")
             for subscriber_id in self._queues_by_user:
                 self._publish_revision(subscriber_id, None)
