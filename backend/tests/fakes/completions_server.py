@@ -3,6 +3,8 @@ import asyncio
 from starlette.requests import Request
 from starlette.responses import JSONResponse
 
+from tests.polling import poll_until_truthy
+
 
 def build_completion(content, finish_reason="stop"):
     message = {"role": "assistant", "content": content}
@@ -17,6 +19,10 @@ class CompletionsServer:
         self.delay_seconds = 0
         self.requests = []
         self.bodies = []
+
+    @poll_until_truthy
+    async def wait_for_request(self):
+        return self.bodies
 
     async def __call__(self, scope, receive, send):
         request = Request(scope, receive)

@@ -9,31 +9,19 @@ from pathlib import Path
 
 import httpx
 import pytest
-from tenacity import retry, retry_if_result, stop_after_delay, wait_fixed
 
 from dev.routes import build_dev_router
 from tests.fakes.coach_model import REPORT_ANSWER
 from tests.fakes.completions_server import CompletionsServer, build_completion
 from tests.loopback import serve_on_loopback
+from tests.polling import TIMEOUT_SECONDS, poll_until_truthy
 
 BACKEND_DIRECTORY = Path(__file__).parents[2]
-TIMEOUT_SECONDS = 90
-
-poll_until_truthy = retry(
-    retry=retry_if_result(lambda result: not result),
-    wait=wait_fixed(0.2),
-    stop=stop_after_delay(TIMEOUT_SECONDS),
-)
 
 
 @poll_until_truthy
 async def wait_for_reports(client):
     return await client.list_records("reports")
-
-
-@poll_until_truthy
-async def wait_for_request(model_server):
-    return model_server.bodies
 
 
 @pytest.fixture
@@ -86,7 +74,7 @@ async def test_job_of_a_killed_worker_completes_once(subscriber, start_worker, c
     clock.set_time("2027-01-10T22:00Z")
     model_server.delay_seconds = TIMEOUT_SECONDS
     worker = await start_worker()
-    await wait_for_request(model_server)
+    await model_server.wait_for_request()
     await kill_worker(worker)
     model_server.delay_seconds = 0
     clock.advance_time(minutes=5)

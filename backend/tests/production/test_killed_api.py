@@ -5,16 +5,11 @@ import httpx
 import pytest
 
 from app.services.ai_usage import LEASE_DURATION
-from tests.polling import TIMEOUT_SECONDS, poll_until_truthy
+from tests.polling import TIMEOUT_SECONDS
 from tests.raw_sql import block_table_writes, execute_sql, wait_for_blocked_write
 
 CLIENT_ID = uuid4()
 ONE_EXCHANGE = {"water_count": 1, "message_count": 2, "ai_use_count": 1}
-
-
-@poll_until_truthy
-async def wait_for_model_request(model_server):
-    return model_server.bodies
 
 
 @pytest.fixture
@@ -58,7 +53,7 @@ async def test_chat_killed_in_the_model_call_completes_once(
     client, model_server, kill_api_in_chat, resend_chat
 ):
     model_server.delay_seconds = TIMEOUT_SECONDS
-    await kill_api_in_chat(wait_for_model_request(model_server))
+    await kill_api_in_chat(model_server.wait_for_request())
     model_server.delay_seconds = 0
 
     await resend_chat()
