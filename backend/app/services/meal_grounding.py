@@ -11,6 +11,7 @@ from app.domain.preferences import Locale
 from app.schemas.entries import MealItem
 from app.services.context import UserContext
 from app.services.food_corrections import find_corrections
+from app.services.meals import get_nutrition
 
 
 @dataclass(frozen=True)
@@ -86,7 +87,7 @@ def _ground_estimate(
 
 
 def _rescale_correction(correction: MealItem, estimate: ItemEstimate) -> _Grounding:
-    nutrition = Nutrition(**correction.model_dump(include=set(Nutrition._fields)))
+    nutrition = get_nutrition(correction)
     grams = correction.grams or estimate.grams
     if estimate.is_amount_known and estimate.grams:
         nutrition = nutrition.scale_by(estimate.grams / grams)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from app.domain.entries import NutritionSource, infer_meal_type
+from app.domain.entries import EntrySource, NutritionSource, infer_meal_type
 from app.domain.local_time import get_local_datetime
 from app.domain.nutrition import Nutrition
 from app.models.entries import MealEntry
@@ -22,9 +22,16 @@ async def save_meal(context: UserContext, entry_id: UUID, write: MealWrite) -> M
     return meal
 
 
+def get_nutrition(source: MealItem | MealWrite) -> Nutrition:
+    return Nutrition(**source.model_dump(include=set(Nutrition._fields)))
+
+
 def _reconcile_items(write: MealWrite) -> list[MealItem]:
     """A total that differs from the meal's only item is the user's own figure for that item."""
-    if len(write.items) != 1 or abs(write.items[0].kcal - write.kcal) < 1:
-        return write.items
-    totals = write.model_dump(include=set(Nutrition._fields))
-    return [write.items[0].model_copy(update=totals | {"nutrition_source": NutritionSource.STATED})]
+    stated_fields = get_nutrition(write)._asdict() | {"nutrition_source": NutritionSource.STATED}
+    if not write.items and write.source != EntrySource.FORM:
+        # Chat always writes items, so this is an edit that replaces them with a total.
+        return [MealItem(name=write.description, **stated_fields)]
+    if len(write.items) == 1 and abs(write.items[0].kcal - write.kcal) >= 1:
+        return [write.items[0].model_copy(update=stated_fields)]
+    return write.items

@@ -15,7 +15,7 @@ from app.domain.units import round_half_up
 from app.schemas.entries import MealItem, MealRead, MealWrite
 from app.services.chat.scope import AnswerScope, RecordChange
 from app.services.meal_grounding import ItemEstimate, StatedNutrition, ground_meal_items
-from app.services.meals import save_meal
+from app.services.meals import get_nutrition, save_meal
 
 
 async def create_meal(scope: AnswerScope, answer: MealAnswer) -> RecordChange:
@@ -41,7 +41,7 @@ def correct_meal_portion(meal: MealRead, item_index: int | None, grams: float) -
     item = _get_item(meal, item_index)
     if item.grams is None:
         raise AppError(ErrorCode.VALIDATION_FAILED, "The item has no grams.", field="items")
-    nutrition = _get_nutrition(item).scale_by(check_amount(grams, "grams") / item.grams)
+    nutrition = get_nutrition(item).scale_by(check_amount(grams, "grams") / item.grams)
     corrected_item = _replace_nutrition(item, nutrition, grams=grams)
     return _build_item_fields([corrected_item if other is item else other for other in meal.items])
 
@@ -49,13 +49,13 @@ def correct_meal_portion(meal: MealRead, item_index: int | None, grams: float) -
 def correct_meal_energy(meal: MealRead, item_index: int | None, kcal: float) -> dict[str, Any]:
     """Return the changed fields of `meal` with `kcal` as one item's energy, or else its total."""
     if not meal.items:
-        return _build_total_fields(_scale_to_kcal(_get_nutrition(meal), kcal))
+        return _build_total_fields(_scale_to_kcal(get_nutrition(meal), kcal))
     corrected_items = meal.items if item_index is None else [_get_item(meal, item_index)]
     previous_kcal = sum(item.kcal for item in corrected_items)
 
     def correct_item(item: MealItem) -> MealItem:
         share = item.kcal / previous_kcal if previous_kcal else 1 / len(corrected_items)
-        nutrition = _scale_to_kcal(_get_nutrition(item), kcal * share)
+        nutrition = _scale_to_kcal(get_nutrition(item), kcal * share)
         return _replace_nutrition(item, nutrition, nutrition_source=NutritionSource.STATED)
 
     return _build_item_fields(
@@ -94,10 +94,6 @@ def _get_item(meal: MealRead, item_index: int | None) -> MealItem:
     return meal.items[item_index]
 
 
-def _get_nutrition(source: MealItem | MealRead) -> Nutrition:
-    return Nutrition(**source.model_dump(include=set(Nutrition._fields)))
-
-
 def _scale_to_kcal(nutrition: Nutrition, kcal: float) -> Nutrition:
     return nutrition.scale_by(kcal / nutrition.kcal if nutrition.kcal else 1)._replace(kcal=kcal)
 
@@ -107,7 +103,7 @@ def _replace_nutrition(item: MealItem, nutrition: Nutrition, **changes: object) 
 
 
 def _build_item_fields(items: Sequence[MealItem]) -> dict[str, Any]:
-    return {"items": items, **_build_total_fields(sum_nutrition(map(_get_nutrition, items)))}
+    return {"items": items, **_build_total_fields(sum_nutrition(map(get_nutrition, items)))}
 
 
 def _build_total_fields(total: Nutrition) -> dict[str, Any]:

@@ -57,3 +57,12 @@ async def test_snack_of_today_gets_the_time_of_the_message(send_answer):
     records = await send_answer(build_meal_answer(meal_type="snack"))
 
     assert records["meals"][0]["eatenAt"] == "2027-01-10T12:00:00.000Z"
+
+
+async def test_total_edited_without_items_is_reused_for_the_same_name(client, send_answer):
+    latte = build_meal_answer(build_item_answer("My latte"))
+    [meal] = (await send_answer(latte))["meals"]
+    edit = {"items": [], "kcal": 120, "updatedAt": "2027-01-10T12:01:00Z"}
+    await client.put(f"/entries/meals/{meal['id']}", json=meal | edit)
+
+    assert (await send_answer(latte))["meals"][0]["kcal"] == 120
