@@ -5,7 +5,7 @@ from datetime import date, datetime, time
 from enum import StrEnum, auto
 from uuid import UUID
 
-from app.domain.promises import ONE_DAY
+from app.domain.periods import ONE_DAY
 
 MAX_MESSAGES_PER_DAY = 2
 QUIET_HOURS_START = time(22)

@@ -7,6 +7,7 @@ from enum import StrEnum, auto
 from statistics import fmean, median
 
 from app.domain.cycle import Cycle, CycleStatus, Pause, Period, list_cycles
+from app.domain.periods import ONE_DAY
 from app.domain.units import round_half_up
 
 AVERAGED_CYCLE_COUNT = 6
@@ -16,7 +17,6 @@ MAX_CYCLE_LENGTH = 45
 DEFAULT_PERIOD_LENGTH = 5
 LONG_CYCLE_RATIO = 1.75
 
-ONE_DAY = timedelta(days=1)
 OVULATION_TO_PERIOD = timedelta(days=14)
 FERTILE_BEFORE_OVULATION = timedelta(days=5)
 MAX_TIME_WITHOUT_PERIOD = timedelta(days=90)

@@ -1,10 +1,10 @@
 """Rules of a daily promise."""
 
 from collections.abc import Collection
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, time
 from enum import StrEnum, auto
 
-ONE_DAY = timedelta(days=1)
+from app.domain.periods import ONE_DAY
 
 
 class Mission(StrEnum):

@@ -14,7 +14,7 @@ from app.schemas.entries import EntryWrite, WaterWrite, WeightWrite
 from app.schemas.record_set import RecordSet
 from app.services.context import UserContext
 from app.services.day_totals import build_counted_filter
-from app.services.record_sets import build_record_set, select_tagged_rows
+from app.services.record_sets import build_record_set, select_live_rows
 from app.services.records import save_record
 
 LATEST_WEIGHT_QUERY = (
@@ -25,9 +25,7 @@ LATEST_WEIGHT_QUERY = (
 )
 _DAY_ENTRIES_QUERY = union_all(
     *(
-        select_tagged_rows(model).where(
-            model.local_date == bindparam("day", type_=Date), model.deleted_at.is_(None)
-        )
+        select_live_rows(model).where(model.local_date == bindparam("day", type_=Date))
         for model in (MealEntry, WorkoutEntry, WaterEntry, WeightEntry, FastSession)
     )
 )

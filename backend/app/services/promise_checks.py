@@ -10,7 +10,8 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 
 from app.domain.errors import AppError, ErrorCode
-from app.domain.promises import ONE_DAY, is_streak_unbroken
+from app.domain.periods import ONE_DAY
+from app.domain.promises import is_streak_unbroken
 from app.domain.records import Collection, derive_daily_id
 from app.models.promises import DailyPromise, PromiseCheck
 from app.schemas.promises import PromiseCheckWrite

@@ -54,6 +54,10 @@ def select_tagged_rows(model: type[SyncedRecord]) -> TaggedSelect:
     ).where(table.c.user_id == bindparam("user_id"))
 
 
+def select_live_rows(model: type[SyncedRecord]) -> TaggedSelect:
+    return select_tagged_rows(model).where(model.deleted_at.is_(None))
+
+
 def build_record_set(tagged_rows: Iterable[Any]) -> RecordSet:
     """Group the result rows of `select_tagged_rows` by collection."""
     return _group_records((row.collection, row.record) for row in tagged_rows)

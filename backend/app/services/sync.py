@@ -12,15 +12,14 @@ from app.models.memories import Memory
 from app.models.messages import Message
 from app.models.promises import DailyPromise, PromiseCheck
 from app.models.reports import Report
-from app.models.synced import SyncedRecord
 from app.schemas.sync import SyncPage
 from app.services.account import read_account
 from app.services.context import UserContext
 from app.services.messages import MESSAGE_PAGE_SIZE
 from app.services.record_sets import (
     MODELS_BY_COLLECTION,
-    TaggedSelect,
     build_record_set,
+    select_live_rows,
     select_tagged_rows,
 )
 
@@ -30,29 +29,25 @@ SNAPSHOT_GOAL_COUNT = 60
 SNAPSHOT_REPORT_COUNT = 30
 
 
-def _select_live_rows(model: type[SyncedRecord]) -> TaggedSelect:
-    return select_tagged_rows(model).where(model.deleted_at.is_(None))
-
-
 def _build_snapshot_query() -> CompoundSelect[str, int, object]:
     window_start = bindparam("window_start", type_=MealEntry.local_date.type)
     entry_models = (MealEntry, WorkoutEntry, WaterEntry, WeightEntry, FastSession)
     daily_models = (PromiseCheck, GoalCheckIn, HealthDaily)
     last_weight_before_window = (
-        _select_live_rows(WeightEntry)
+        select_live_rows(WeightEntry)
         .where(WeightEntry.local_date < window_start, ~WeightEntry.is_draft)
         .order_by(WeightEntry.at.desc())
         .limit(1)
     )
     return union_all(
-        *(_select_live_rows(m).where(m.local_date >= window_start) for m in entry_models),
-        *(_select_live_rows(m).where(m.date >= window_start) for m in daily_models),
-        *(_select_live_rows(m) for m in (CycleEntry, DailyPromise, Memory)),
+        *(select_live_rows(m).where(m.local_date >= window_start) for m in entry_models),
+        *(select_live_rows(m).where(m.date >= window_start) for m in daily_models),
+        *(select_live_rows(m) for m in (CycleEntry, DailyPromise, Memory)),
         last_weight_before_window,
-        _select_live_rows(FastSession).where(FastSession.end_at.is_(None)),
-        _select_live_rows(Goal).order_by(Goal.start_date.desc()).limit(SNAPSHOT_GOAL_COUNT),
-        _select_live_rows(Report).order_by(Report.date.desc()).limit(SNAPSHOT_REPORT_COUNT),
-        _select_live_rows(Message).order_by(Message.created_at.desc()).limit(MESSAGE_PAGE_SIZE),
+        select_live_rows(FastSession).where(FastSession.end_at.is_(None)),
+        select_live_rows(Goal).order_by(Goal.start_date.desc()).limit(SNAPSHOT_GOAL_COUNT),
+        select_live_rows(Report).order_by(Report.date.desc()).limit(SNAPSHOT_REPORT_COUNT),
+        select_live_rows(Message).order_by(Message.created_at.desc()).limit(MESSAGE_PAGE_SIZE),
     )
 
 

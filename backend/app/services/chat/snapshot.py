@@ -35,6 +35,7 @@ from app.services.record_sets import (
     MODELS_BY_COLLECTION,
     TaggedSelect,
     build_record_set,
+    select_live_rows,
     select_tagged_rows,
 )
 from app.services.targets import get_targets
@@ -75,8 +76,7 @@ class ChatSnapshot:
 
 def _select_newest_rows(collection: Collection, row_count: int) -> TaggedSelect:
     model = MODELS_BY_COLLECTION[collection]
-    live_rows = select_tagged_rows(model).where(model.deleted_at.is_(None))
-    return live_rows.order_by(model.revision.desc()).limit(row_count)
+    return select_live_rows(model).order_by(model.revision.desc()).limit(row_count)
 
 
 def _group_loggable_records(records: RecordSet) -> dict[Collection, list[RecordRead]]:
@@ -94,14 +94,12 @@ def _group_loggable_records(records: RecordSet) -> dict[Collection, list[RecordR
 def _build_snapshot_query() -> CompoundSelect[str, int, object]:
     loggable_collections = _group_loggable_records(RecordSet())
     latest_weight = (
-        select_tagged_rows(WeightEntry)
-        .where(WeightEntry.deleted_at.is_(None), ~WeightEntry.is_draft)
+        select_live_rows(WeightEntry)
+        .where(~WeightEntry.is_draft)
         .order_by(WeightEntry.at.desc())
         .limit(1)
     )
-    active_fast = select_tagged_rows(FastSession).where(
-        FastSession.end_at.is_(None), FastSession.deleted_at.is_(None)
-    )
+    active_fast = select_live_rows(FastSession).where(FastSession.end_at.is_(None))
     last_deleted_memory = (
         select_tagged_rows(Memory)
         .where(Memory.deleted_at.is_not(None))

@@ -12,8 +12,8 @@ from app.domain.occasions import (
     REMINDER_TOPICS_BY_GOAL_DAY,
     SHORT_SLEEP_MINUTES,
 )
+from app.domain.periods import ONE_DAY
 from app.domain.preferences import AI_CONSENT_VERSION
-from app.domain.promises import ONE_DAY
 from app.domain.tiers import TIER_DEFINITIONS, Feature
 from app.models.entries import MealEntry, WaterEntry, WeightEntry, WorkoutEntry
 from app.models.fasts import FastSession

@@ -8,7 +8,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from app.ai.report import ReportContext
 from app.domain.day_totals import DayTotals
-from app.domain.promises import ONE_DAY
+from app.domain.periods import ONE_DAY
 from app.models.entries import MealEntry, WorkoutEntry
 from app.models.reports import Report
 from app.schemas.reports import ReportFigures
