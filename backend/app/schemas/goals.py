@@ -8,14 +8,15 @@ from app.schemas.base import LocalDate, Name, RecordRead, RecordWrite, Schema
 
 
 class GoalWrite(RecordWrite):
-    set_id: UUID
-    """Goals that are accepted together share it."""
+    set_id: UUID | None = None
+    """Goals that are accepted together share it. Defaults to the open set, or else a new one."""
     title: Name
     metric: GoalMetric
     target: float = Field(ge=0, le=100_000)
 
 
 class GoalRead(RecordRead, GoalWrite):
+    set_id: UUID
     start_date: LocalDate
     """The local date on which the set was accepted."""
     state: GoalState

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from app.domain.errors import AppError, ErrorCode
 from app.domain.goals import (
@@ -41,15 +41,16 @@ async def save_goal(context: UserContext, goal_id: UUID, write: GoalWrite) -> Go
     if write.metric == GoalMetric.FASTING_HOURS:
         context.require_feature(Feature.FASTING, write.updated_at)
     open_goals = await list_open_goals(context)
-    _check_set_capacity(open_goals, goal_id, write.set_id)
-    if not open_goals and await list_set_goals(context, write.set_id):
-        message = f"Goal set {write.set_id} is closed."
+    set_id = write.set_id or (open_goals[0].set_id if open_goals else uuid4())
+    _check_set_capacity(open_goals, goal_id, set_id)
+    if not open_goals and await list_set_goals(context, set_id):
+        message = f"Goal set {set_id} is closed."
         raise AppError(ErrorCode.VALIDATION_FAILED, message, field="setId")
     # A set that was accepted offline starts on the date of the write, not of its arrival.
     written_on = get_local_date(min(write.updated_at, context.now), context.user.timezone)
     start_date = open_goals[0].start_date if open_goals else written_on
-    values = write.model_dump() | {"start_date": start_date, "state": GoalState.ACTIVE}
-    return await save_record(context, Goal, goal_id, values)
+    derived_values = {"set_id": set_id, "start_date": start_date, "state": GoalState.ACTIVE}
+    return await save_record(context, Goal, goal_id, write.model_dump() | derived_values)
 
 
 async def delete_goal(context: UserContext, goal_id: UUID, updated_at: datetime | None) -> Goal:

@@ -135,3 +135,11 @@ async def test_set_of_another_user_is_not_found(client, create_client, clock):
     clock.advance_time(days=6)
 
     assert (await close_goal_set(await create_client())).status_code == 404
+
+
+async def test_goals_without_a_set_id_form_one_set(client):
+    first_goal = await create_goal(client, setId=None)
+
+    second_goal = await create_goal(client, setId=None)
+
+    assert second_goal["setId"] == first_goal["setId"]
