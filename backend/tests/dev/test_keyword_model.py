@@ -5,6 +5,7 @@ from hypothesis import strategies as st
 from app.ai.chat_answer import ChatAnswer
 from app.ai.chat_context import ChatContext, EntryContext, ItemContext, TodayContext, WeekContext
 from app.ai.chat_prompt import build_chat_prompt
+from app.domain.entries import MIN_SAVE_CONFIDENCE
 from app.domain.preferences import Locale
 from app.integrations.language_model import CompletionRequest, PromptMessage
 from dev.keyword_model.chat.answer import build_chat_answer
@@ -45,6 +46,8 @@ def send_text(text, jpeg_image=None, **context_fields):
         ("half an hour", Quantity(30, "min")),
         ("treinta y cinco minutos", Quantity(35, "min")),
         ("삼십 분", Quantity(30, "min")),
+        ("hora y media", Quantity(90, "min")),
+        ("1万歩", Quantity(10_000, "steps")),
         ("四十五分", Quantity(45, "min")),
     ],
 )
@@ -74,6 +77,29 @@ def test_suggestion_is_answered_from_the_context_in_its_language(language, chip,
 
 def test_ideas_are_general_without_the_recommendations_feature():
     assert "Pro Max" in send_text("Ideas for dinner", may_recommend=False).reply
+
+
+@pytest.mark.parametrize(
+    "text", ["what did I eat yesterday?", "¿qué comí ayer?", "어제 뭐 먹었지?", "昨日何食べた？"]
+)
+def test_question_about_yesterday_is_answered_with_its_totals(text):
+    assert "850" in send_text(text, yesterday={"kcal_in": 850}).reply
+
+
+def test_question_about_goals_is_answered_with_their_progress():
+    goals = [{"title": "Drink water", "days_elapsed": 4, "days_met": 3}]
+
+    assert "Drink water: 3 of 4" in send_text("How are my goals going?", goals=goals).reply
+
+
+def test_remark_about_a_food_is_only_a_draft():
+    assert send_text("the pizza place was closed").entries[0].confidence < MIN_SAVE_CONFIDENCE
+
+
+def test_grams_of_protein_are_not_the_weight_of_the_food():
+    [meal] = send_text("a protein shake with 30 g of protein").entries
+
+    assert meal.items[0].is_amount_stated is False
 
 
 def test_plan_offers_a_promise():

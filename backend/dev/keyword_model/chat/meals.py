@@ -104,11 +104,12 @@ def _is_food(statement: Statement) -> bool:
 
 def _is_guess(statement: Statement) -> bool:
     """A food among other words, with no sign that it was eaten, may be only a remark."""
-    is_eaten = (
-        statement.quantities or statement.meal_type or statement.passage.has_cue("completion")
-    )
-    unknown_word_count = len(statement.get_unknown_text().split())
-    return statement.is_hedged or (not is_eaten and unknown_word_count > MAX_UNKNOWN_WORD_COUNT)
+    passage = statement.passage
+    has_verb = passage.has_cue("completion") or passage.has_cue("consumption")
+    if statement.quantities or statement.meal_type or has_verb:
+        return statement.is_hedged
+    is_wordy = len(statement.get_unknown_text().split()) > MAX_UNKNOWN_WORD_COUNT
+    return statement.is_hedged or is_wordy or passage.has_cue_outside_mentions("predicate")
 
 
 def _read_item(statement: Statement, phrases: Phrasebook) -> MealItemAnswer:

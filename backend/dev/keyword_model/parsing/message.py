@@ -5,12 +5,12 @@ from app.domain.foods import Food
 from app.domain.preferences import Locale
 from dev.keyword_model.parsing.clauses import Clause, Mood, split_clauses
 from dev.keyword_model.parsing.passage import Passage
-from dev.keyword_model.parsing.quantities import ENERGY_UNITS, WEIGHT_UNITS
+from dev.keyword_model.parsing.quantities import ENERGY_UNITS, NUTRIENT_GRAMS, WEIGHT_UNITS
 from dev.keyword_model.parsing.sentences import detect_language, parse_sentences
 from dev.keyword_model.parsing.statements import Statement, split_statements
 from dev.keyword_model.parsing.times import ClockTime
 
-DETAIL_UNITS = (*ENERGY_UNITS, "g", "min", "km", "mi", "sets", "reps")
+DETAIL_UNITS = (*ENERGY_UNITS, NUTRIENT_GRAMS, "g", "min", "km", "mi", "sets", "reps")
 
 
 @dataclass(frozen=True)

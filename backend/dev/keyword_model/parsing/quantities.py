@@ -9,8 +9,11 @@ from dev.keyword_model.parsing.passage import Mention
 
 COUNT = "count"
 """The unit of a number that stands alone."""
+NUTRIENT_GRAMS = "nutrient_g"
+"""The unit of "20 g of protein", which is not the weight of a food."""
 ENERGY_UNITS = ("kcal", "kj", "kcal_per_100g", "kj_per_100g")
 WEIGHT_UNITS = ("kg", "kilo", "lb")
+MINUTES_PER_UNIT = {"hour": 60, "second": 1 / 60}
 MULTIPLIERS = (10, 100, 1000, 10_000)
 
 _VALUES_BY_WORD = index_vocabulary("numbers") | index_vocabulary("bound_numbers")
@@ -22,7 +25,8 @@ _FREE_NUMBER = rf"{_DIGITS}|(?<![가-힣]){_FREE_WORD}(?:(?:[ -]|(?<=nta) y ){_F
 NUMBER_PATTERN = rf"(?:{_FREE_NUMBER}|(?<![가-힣]){_BOUND_WORD}{{1,4}})"
 _QUANTITY = re.compile(
     r"(?P<basis_before>100 ?g ?(?:당|あたり|当たり) ?)?"
-    # Spanish omits the number 1 in "hora y media".
+    # "半分" is a half, not half a minute. Spanish omits the number 1 in "hora y media".
+    r"(?!半分)"
     rf"(?:(?P<number>{NUMBER_PATTERN})(?P<multiplier>[천만千万])?|(?=(?:hora|litro) y medi))"
     r"[ -]?(?:(?:more|big|large|small|tall) )?"
     rf"(?P<unit>{build_word_pattern('units')})"
@@ -30,6 +34,8 @@ _QUANTITY = re.compile(
     r"(?P<basis_after> ?(?:per|por|por cada|/) ?100 ?g[a-z]*)?"
     rf"|(?P<count>{_FREE_NUMBER})(?![0-9%])"
 )
+_NUTRIENT_AFTER = re.compile(r" (?:of |de )?(?:protein|proteinas?|carbs|fat|grasas?)\b")
+_NUTRIENT_BEFORE = re.compile(r"(?:단백질|탄수화물|たんぱく質|タンパク質|糖質) ?$")
 _GROUPED_THOUSANDS = re.compile(r"[1-9][0-9]{0,2}[.,][0-9]{3}")
 
 
@@ -37,7 +43,7 @@ _GROUPED_THOUSANDS = re.compile(r"[1-9][0-9]{0,2}[.,][0-9]{3}")
 class Quantity:
     amount: float
     unit: str
-    """COUNT, one of ENERGY_UNITS or a key of the vocabulary's units. Hours are given as minutes."""
+    """A unit named above, or a key of the vocabulary's units. A duration is in minutes."""
 
 
 def find_quantities(text: str) -> Iterator[Mention]:
@@ -47,8 +53,11 @@ def find_quantities(text: str) -> Iterator[Mention]:
         unit = index_vocabulary("units").get(match["unit"], COUNT)
         if match["basis_before"] or match["basis_after"]:
             unit += "_per_100g"
-        quantity = Quantity(amount * 60, "min") if unit == "hour" else Quantity(amount, unit)
-        yield Mention(*match.span(), quantity)
+        if unit == "g" and _names_nutrient(text, match):
+            unit = NUTRIENT_GRAMS
+        if unit in MINUTES_PER_UNIT:
+            amount, unit = amount * MINUTES_PER_UNIT[unit], "min"
+        yield Mention(*match.span(), Quantity(amount, unit))
 
 
 def parse_number(text: str) -> float:
@@ -64,3 +73,8 @@ def parse_number(text: str) -> float:
         is_multiplier = value in MULTIPLIERS and terms and terms[-1] < value
         terms.append(terms.pop() * value if is_multiplier else value)
     return sum(terms)
+
+
+def _names_nutrient(text: str, match: re.Match[str]) -> bool:
+    before, after = text[: match.start()], text[match.end() :]
+    return bool(_NUTRIENT_BEFORE.search(before) or _NUTRIENT_AFTER.match(after))
