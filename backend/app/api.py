@@ -9,7 +9,11 @@ from pydantic.alias_generators import to_camel
 
 from app.config import Settings
 from app.data.foods import load_food_catalog
-from app.db.engine import create_database_engine, create_session_factory
+from app.db.engine import (
+    create_autocommit_session_factory,
+    create_database_engine,
+    create_session_factory,
+)
 from app.db.revision_listener import RevisionListener
 from app.integrations.container import Integrations
 from app.routers.body_limit import BodyLimitMiddleware
@@ -22,7 +26,6 @@ from app.services.runtime import Runtime
 
 def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
     engine = create_database_engine(settings)
-    autocommit_engine = create_database_engine(settings, isolation_level="AUTOCOMMIT")
     listener = RevisionListener(settings.database_url)
 
     @asynccontextmanager
@@ -33,7 +36,6 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
         listener_task.cancel()
         await asyncio.wait([listener_task])
         await engine.dispose()
-        await autocommit_engine.dispose()
 
     app = build_routed_app()
     app.router.lifespan_context = lifespan
@@ -41,7 +43,7 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
         settings=settings,
         integrations=integrations,
         session_factory=create_session_factory(engine),
-        autocommit_session_factory=create_session_factory(autocommit_engine),
+        autocommit_session_factory=create_autocommit_session_factory(engine),
         revision_listener=listener,
     )
     return app

@@ -2,7 +2,6 @@
 
 from pydantic_core import from_json, to_json
 from sqlalchemy import URL, make_url
-from sqlalchemy.engine.interfaces import IsolationLevel
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -21,14 +20,13 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(
-    settings: DatabaseSettings, isolation_level: IsolationLevel | None = None
-) -> AsyncEngine:
+def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+    """Return a pool of autocommit connections. `create_session_factory` adds transactions."""
     return create_async_engine(
         build_driver_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
-        isolation_level=isolation_level,
+        isolation_level="AUTOCOMMIT",
         skip_autocommit_rollback=True,
         # SQL parameters are health data and must stay out of logged exceptions.
         hide_parameters=True,
@@ -39,4 +37,10 @@ def create_database_engine(
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
-    return async_sessionmaker(engine, expire_on_commit=False)
+    transactional_engine = engine.execution_options(isolation_level="READ COMMITTED")
+    return async_sessionmaker(transactional_engine, expire_on_commit=False)
+
+
+def create_autocommit_session_factory(engine: AsyncEngine) -> SessionFactory:
+    """Its sessions commit each statement, which saves the BEGIN and COMMIT round trips."""
+    return async_sessionmaker(engine, autoflush=False)

@@ -3,11 +3,12 @@
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import Date, bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.ai.structured_output import MAX_ANSWER_ATTEMPTS
+from app.db.base import Base
 from app.domain.errors import AppError, ErrorCode
 from app.domain.tiers import TIER_DEFINITIONS
 from app.integrations.language_model import MAX_MODEL_TIMEOUT_SECONDS
@@ -19,8 +20,40 @@ LEASE_DURATION = timedelta(seconds=MAX_ANSWER_ATTEMPTS * MAX_MODEL_TIMEOUT_SECON
 UNCOUNTED_ATTEMPT_WINDOW = timedelta(minutes=10)
 MAX_UNCOUNTED_ATTEMPTS = 30
 
-_USE_COUNT_QUERY = select(AiUsage.count).where(
-    AiUsage.user_id == bindparam("user_id"), AiUsage.date == bindparam("day")
+_usage = Base.metadata.tables[AiUsage.__tablename__]
+_reservations = Base.metadata.tables[AiReservation.__tablename__]
+_is_live = _reservations.c.expires_at > bindparam("now")
+
+_USE_COUNT_QUERY = select(_usage.c.count).where(
+    _usage.c.user_id == bindparam("user_id"), _usage.c.date == bindparam("day")
+)
+_ALLOWANCE_QUERY = select(
+    func.coalesce(_USE_COUNT_QUERY.scalar_subquery(), 0).label("use_count"),
+    func.count().filter(_is_live).label("lease_count"),
+    func.count().filter(~_is_live).label("uncounted_attempt_count"),
+    func.bool_or(_is_live & (_reservations.c.client_id == bindparam("client_id"))).label(
+        "is_in_progress"
+    ),
+).where(
+    _reservations.c.user_id == bindparam("user_id"),
+    _reservations.c.expires_at > bindparam("window_start"),
+)
+_INSERT_RESERVATION = insert(_reservations)
+
+_ended_lease = (
+    delete(_reservations)
+    .filter_by(user_id=bindparam("owner_id"), id=bindparam("reservation_id"))
+    .where(_is_live)
+    .returning(_reservations.c.user_id)
+    .cte("ended_lease")
+)
+_COUNT_USE = (
+    insert(_usage)
+    .from_select(
+        ["user_id", "date", "count"], select(_ended_lease, bindparam("day", type_=Date), 1)
+    )
+    .on_conflict_do_update(constraint=_usage.primary_key, set_={"count": _usage.c.count + 1})
+    .returning(_usage.c.count)
 )
 
 
@@ -33,46 +66,29 @@ async def reserve_ai_use(context: UserContext, client_id: UUID) -> AiReservation
     """Take a lease on one of today's uses. The caller holds the user's row lock."""
     if not context.user.has_ai_consent:
         raise AppError(ErrorCode.CONSENT_REQUIRED, "The user has not consented to AI use.")
-    attempts = await _list_recent_attempts(context)
-    live_leases = [attempt for attempt in attempts if attempt.expires_at > context.now]
-    if any(lease.client_id == client_id for lease in live_leases):
-        raise AppError(ErrorCode.CHAT_IN_PROGRESS, f"clientId {client_id} is being processed.")
-    usage = await read_ai_usage(context)
-    if len(live_leases) >= usage.remaining:
-        message = f"The daily limit of {usage.limit} AI uses is reached."
-        raise AppError(ErrorCode.AI_LIMIT_REACHED, message, limit=usage.limit)
-    if len(attempts) - len(live_leases) >= MAX_UNCOUNTED_ATTEMPTS:
-        message = f"{MAX_UNCOUNTED_ATTEMPTS} attempts failed within {UNCOUNTED_ATTEMPT_WINDOW}."
-        raise AppError(ErrorCode.RATE_LIMITED, message)
-    reservation = AiReservation(
-        user_id=context.user.id,
-        id=uuid4(),
-        client_id=client_id,
-        expires_at=context.now + LEASE_DURATION,
-    )
-    context.session.add(reservation)
-    return reservation
+    await _check_allowance(context, client_id)
+    values = {
+        "user_id": context.user.id,
+        "id": uuid4(),
+        "client_id": client_id,
+        "expires_at": context.now + LEASE_DURATION,
+    }
+    await context.session.execute(_INSERT_RESERVATION, values)
+    return AiReservation(**values)
 
 
 async def count_ai_use(context: UserContext, reservation: AiReservation) -> AiUsageRead:
     """Turn a live lease into a counted use. The caller holds the user's row lock."""
-    deleted_id = await context.session.scalar(
-        delete(AiReservation)
-        .filter_by(user_id=reservation.user_id, id=reservation.id)
-        .where(AiReservation.expires_at > context.now)
-        .returning(AiReservation.id)
-    )
-    if deleted_id is None:
+    parameters = {
+        "owner_id": reservation.user_id,
+        "reservation_id": reservation.id,
+        "now": context.now,
+        "day": context.today,
+    }
+    use_count = await context.session.scalar(_COUNT_USE, parameters)
+    if use_count is None:
         raise AppError(ErrorCode.MODEL_UNAVAILABLE, "The lease expired before the model answered.")
-    result = await context.session.execute(
-        insert(AiUsage)
-        .values(user_id=context.user.id, date=context.today, count=1)
-        .on_conflict_do_update(
-            index_elements=[AiUsage.user_id, AiUsage.date], set_={"count": AiUsage.count + 1}
-        )
-        .returning(AiUsage.count)
-    )
-    return _describe_usage(context, result.scalar_one())
+    return _describe_usage(context, use_count)
 
 
 async def release_ai_use(session: AsyncSession, reservation: AiReservation, now: datetime) -> None:
@@ -83,12 +99,24 @@ async def release_ai_use(session: AsyncSession, reservation: AiReservation, now:
     )
 
 
-async def _list_recent_attempts(context: UserContext) -> list[AiReservation]:
-    query = select(AiReservation).where(
-        AiReservation.user_id == context.user.id,
-        AiReservation.expires_at > context.now - UNCOUNTED_ATTEMPT_WINDOW,
-    )
-    return list(await context.session.scalars(query))
+async def _check_allowance(context: UserContext, client_id: UUID) -> None:
+    parameters = {
+        "user_id": context.user.id,
+        "client_id": client_id,
+        "day": context.today,
+        "now": context.now,
+        "window_start": context.now - UNCOUNTED_ATTEMPT_WINDOW,
+    }
+    allowance = (await context.session.execute(_ALLOWANCE_QUERY, parameters)).one()
+    if allowance.is_in_progress:
+        raise AppError(ErrorCode.CHAT_IN_PROGRESS, f"clientId {client_id} is being processed.")
+    usage = _describe_usage(context, allowance.use_count)
+    if allowance.lease_count >= usage.remaining:
+        message = f"The daily limit of {usage.limit} AI uses is reached."
+        raise AppError(ErrorCode.AI_LIMIT_REACHED, message, limit=usage.limit)
+    if allowance.uncounted_attempt_count >= MAX_UNCOUNTED_ATTEMPTS:
+        message = f"{MAX_UNCOUNTED_ATTEMPTS} attempts failed within {UNCOUNTED_ATTEMPT_WINDOW}."
+        raise AppError(ErrorCode.RATE_LIMITED, message)
 
 
 def _describe_usage(context: UserContext, use_count: int) -> AiUsageRead:

@@ -14,5 +14,4 @@ class Runtime:
     integrations: Integrations
     session_factory: SessionFactory
     autocommit_session_factory: SessionFactory
-    """Its sessions commit each statement, which saves the BEGIN and COMMIT round trips."""
     revision_listener: RevisionListener
