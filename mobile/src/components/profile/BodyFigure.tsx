@@ -1,71 +1,98 @@
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import { useId } from 'react';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import type { Schemas } from '@/api/types';
-import { fixedColors } from '@/theme/palettes';
-import { getTint, useTheme } from '@/theme/theme';
+import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
+import { useToneColor } from '@/theme/theme';
 
 import { Column } from '../Stack';
 
+type Point = [x: number, y: number];
+
 /** Distances from the centre line, except `arm`, which is a thickness. */
 interface Proportions {
-  shoulder: number;
+  chest: number;
   waist: number;
   hip: number;
   arm: number;
 }
 
 const PROPORTIONS: Record<Schemas['BodyType'], Proportions> = {
-  slim: { shoulder: 11, waist: 8.5, hip: 10, arm: 4.5 },
-  average: { shoulder: 13, waist: 12, hip: 13.5, arm: 6 },
-  athletic: { shoulder: 16.5, waist: 10.5, hip: 13, arm: 7.5 },
-  full: { shoulder: 15, waist: 18.5, hip: 19, arm: 8 },
+  slim: { chest: 12, waist: 9.5, hip: 14, arm: 6 },
+  average: { chest: 14, waist: 12.5, hip: 17.5, arm: 7 },
+  athletic: { chest: 16, waist: 11, hip: 17, arm: 9 },
+  full: { chest: 17.5, waist: 19, hip: 23.5, arm: 9.5 },
 };
 
-/** Every figure has the same height, pose, clothes and smile; only the proportions differ. */
+const HEAD_PATH = 'M0 1c11.5 0 11 16 4.5 21q-4.5 3.5-9 0C-11 17-11.5 1 0 1Z';
+const REGULAR_HEIGHT = 148;
+const SMALL_HEIGHT = 96;
+
+/** A faceless silhouette that fades out above the knees. Only its proportions vary. */
 export function BodyFigure({ bodyType }: { bodyType: Schemas['BodyType'] }) {
-  const proportions = PROPORTIONS[bodyType];
+  const color = useToneColor('coach');
+  const gradientId = useId();
+  const height = useIsSmallWindow() ? SMALL_HEIGHT : REGULAR_HEIGHT;
+  const bodyPath = buildSymmetricPath(listOutlinePoints(PROPORTIONS[bodyType]));
   return (
-    <Column align="center" aria-hidden>
-      <Svg width={104} height={146} viewBox="-47 0 94 132">
-        <Circle cy={72} r={46} fill={getTint('coach', 'soft')} />
-        <HalfBody {...proportions} />
-        <G transform="scale(-1 1)">
-          <HalfBody {...proportions} />
-        </G>
-        <Path d="M0 20v9" stroke={fixedColors.logoTop} strokeWidth={8} strokeLinecap="round" />
-        <Circle cy={14} r={10.5} fill={fixedColors.logoTop} />
-        <Path
-          d="M-3.6 12.5v.8M3.6 12.5v.8M-3 17.5q3 2.8 6 0"
-          fill="none"
-          stroke={fixedColors.black}
-          strokeOpacity={0.7}
-          strokeWidth={1.4}
-          strokeLinecap="round"
-        />
+    <Column aria-hidden>
+      <Svg width="100%" height={height} viewBox="-40 0 80 136">
+        <Defs>
+          <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={color} stopOpacity={0.8} />
+            <Stop offset={0.65} stopColor={color} stopOpacity={0.5} />
+            <Stop offset={0.9} stopColor={color} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Path d={HEAD_PATH + bodyPath} fill={`url(#${gradientId})`} />
       </Svg>
     </Column>
   );
 }
 
-/** Shapes start 1 unit past the centre line, so that the mirrored halves show no seam. */
-function HalfBody({ shoulder, waist, hip, arm }: Proportions) {
-  const { colors } = useTheme();
-  const joint = shoulder - 1;
-  const elbow = Math.max(shoulder, waist) + arm / 2 + 3;
-  const ankle = hip / 2 + 1;
-  const armPath = `M${joint} 35 Q${elbow + 1} 52 ${elbow + 1} 74`;
-  const sleevePath = `M${joint - 1} 35 L${(joint + elbow) / 2 - 1} 43`;
-  const legPath = `M-1 68 H${hip} C${hip + 1.5} 84 ${ankle + arm} 100 ${ankle + arm / 2 + 1} 122
-    H${ankle - arm / 2} C2 106 1.5 94 0.5 82 H-1 Z`;
-  const torsoPath = `M-1 28 H4 Q${shoulder} 29 ${shoulder} 38 C${shoulder} 46 ${waist} 50 ${waist} 58
-    C${waist} 64 ${hip + 0.5} 66 ${hip + 0.5} 70 Q${hip / 2} 73 -1 73 Z`;
-  return (
-    <G fill="none" strokeLinecap="round">
-      <Path d={armPath} stroke={fixedColors.logoTop} strokeWidth={arm} />
-      <Path d={legPath} fill={colors.textMuted} />
-      <Path d={`M${ankle - 0.5} 124.5 h5`} stroke={colors.text} strokeWidth={5.5} />
-      <Path d={sleevePath} stroke={fixedColors.logoBottom} strokeWidth={arm + 3.5} />
-      <Path d={torsoPath} fill={fixedColors.logoBottom} />
-    </G>
-  );
+/** Returns the control points of the outline's right half, clockwise from the neck. */
+function listOutlinePoints({ chest, waist, hip, arm }: Proportions): Point[] {
+  const neck = 2.2 + arm / 4;
+  const shoulder = chest + arm;
+  const elbow = Math.max(chest, waist) + 2.5;
+  const wrist = hip + 3.5;
+  return Object.values<Point>({
+    neckTop: [neck, 18],
+    neckBase: [neck, 28.5],
+    collarbone: [chest - 3, 31.5],
+    shoulder: [shoulder - 0.5, 34],
+    upperArm: [shoulder + 1, 50],
+    outerElbow: [elbow + arm, 64],
+    outerForearm: [(elbow + wrist) / 2 + arm, 76],
+    outerWrist: [wrist + 4, 90],
+    knuckles: [wrist + 5.5, 97],
+    fingertips: [wrist + 2, 105],
+    palm: [wrist - 0.5, 98],
+    innerWrist: [wrist + 0.5, 90],
+    innerForearm: [(elbow + wrist) / 2, 77],
+    innerElbow: [elbow, 64],
+    innerUpperArm: [chest + 1, 50],
+    armpit: [chest, 45],
+    ribs: [chest, 56],
+    waist: [waist - 0.5, 67],
+    hip: [hip, 83],
+    outerThigh: [hip + 1, 100],
+    outerKnee: [hip - 3, 126],
+    outerCalf: [hip - 4, 150],
+    innerCalf: [3, 150],
+    innerKnee: [2.5, 126],
+    innerThigh: [1, 106],
+    inseam: [0.5, 97],
+  });
+}
+
+/** Mirrors `rightHalf` and joins the midpoints of neighbouring points with quadratic curves. */
+function buildSymmetricPath(rightHalf: Point[]): string {
+  const leftHalf = rightHalf.map(([x, y]): Point => [-x, y]).reverse();
+  const points = [...rightHalf, ...leftHalf];
+  const curves = points.map(([x, y], index) => {
+    const [nextX, nextY] = points[index + 1] ?? [x, y];
+    return `Q${x} ${y} ${(x + nextX) / 2} ${(y + nextY) / 2}`;
+  });
+  return `M${points[0]?.join(' ')}${curves.join('')}Z`;
 }
