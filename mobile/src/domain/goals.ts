@@ -1,7 +1,9 @@
 import type { RecordOf, Schemas } from '@/api/types';
 
 import { countDaysBetween, shiftDate, type LocalDate } from './dates';
+import { computeMetricValue, isTargetReached } from './goalMetrics';
 import { clampNumber } from './numbers';
+import type { StatsRecords } from './statsDays';
 
 export const GOAL_DAY_COUNT = 7;
 
@@ -42,7 +44,10 @@ export interface PastWeek {
 interface WeekSources {
   goals: readonly Goal[];
   checkIns: readonly RecordOf<'goalCheckIns'>[];
-  /** The server's figures, which may be cached or missing while offline. */
+  records: StatsRecords;
+  /** The first date for which `records` is complete. */
+  retentionStart: LocalDate;
+  /** The server's figures, for the days before `retentionStart`. */
   progress: Schemas['GoalWeek'] | null | undefined;
   today: LocalDate;
 }
@@ -55,7 +60,7 @@ export function getLastGoalDate(startDate: LocalDate): LocalDate {
   return shiftDate(startDate, GOAL_DAY_COUNT - 1);
 }
 
-/** Lays the device's check-ins over the server's figures, so a queued one shows at once. */
+/** Computes the results from the device's records, so a queued entry or check-in shows at once. */
 export function buildOpenWeek(sources: WeekSources): OpenWeek | null {
   const goals = sources.goals
     .filter(isGoalOpen)
@@ -78,11 +83,14 @@ export function buildOpenWeek(sources: WeekSources): OpenWeek | null {
 function buildOpenGoal(goal: Goal, dates: LocalDate[], sources: WeekSources): OpenGoal {
   const serverDays = sources.progress?.goals.find(({ id }) => id === goal.id)?.days;
   const days = dates.map((date, index) => {
-    const serverDay = serverDays?.find((day) => day.date === date);
+    const value =
+      date >= sources.retentionStart
+        ? computeMetricValue(goal.metric, sources.records, date)
+        : (serverDays?.find((day) => day.date === date)?.value ?? null);
+    const isReached = isTargetReached(goal, { value, isFinished: date < sources.today });
     const checkIn = sources.checkIns.find((item) => item.goalId === goal.id && item.date === date);
-    const { value = null, isTargetReached = false } = serverDay ?? {};
-    const isMet = checkIn?.met ?? isTargetReached;
-    return { dayNumber: index + 1, date, value, isTargetReached, isMet };
+    const isMet = checkIn?.met ?? isReached;
+    return { dayNumber: index + 1, date, value, isTargetReached: isReached, isMet };
   });
   return {
     ...goal,

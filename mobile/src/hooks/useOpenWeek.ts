@@ -3,10 +3,11 @@ import { useMemo } from 'react';
 
 import { readData } from '@/api/client';
 import { buildOpenWeek, isGoalOpen, type OpenWeek } from '@/domain/goals';
+import { getRetentionStart } from '@/sync/retention';
 
 import { useAccountSession } from './useAuth';
 import { useToday } from './useClock';
-import { useRecords } from './useRecords';
+import { useRecords, useStatsRecords } from './useRecords';
 
 export function useHasOpenGoals(): boolean {
   return useRecords('goals').some(isGoalOpen);
@@ -17,14 +18,16 @@ export function useOpenWeek(): OpenWeek | null {
   const { api } = useAccountSession();
   const goals = useRecords('goals');
   const checkIns = useRecords('goalCheckIns');
+  const records = useStatsRecords();
   const today = useToday();
+  const retentionStart = getRetentionStart(today);
   const { data: progress } = useQuery({
     queryKey: ['user', 'goalProgress'],
     queryFn: () => readData(api.GET('/goals/progress')),
-    enabled: useHasOpenGoals(),
+    enabled: goals.some((goal) => isGoalOpen(goal) && goal.startDate < retentionStart),
   });
   return useMemo(
-    () => buildOpenWeek({ goals, checkIns, progress, today }),
-    [goals, checkIns, progress, today],
+    () => buildOpenWeek({ goals, checkIns, records, retentionStart, progress, today }),
+    [goals, checkIns, records, retentionStart, progress, today],
   );
 }

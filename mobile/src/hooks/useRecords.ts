@@ -4,7 +4,9 @@ import { useStore } from 'zustand';
 import type { Collection, RecordOf } from '@/api/types';
 import type { LocalDate } from '@/domain/dates';
 import { sumDayTotals, type DayTotals, type EntryLists } from '@/domain/entries';
+import { listEndedFasts } from '@/domain/fasting';
 import { listLiveRecords } from '@/domain/records';
+import type { StatsRecords } from '@/domain/statsDays';
 
 import { useAccountSession } from './useAuth';
 
@@ -28,6 +30,17 @@ export function useEntryLists(): EntryLists {
   const water = useRecords('water');
   const weights = useRecords('weights');
   return useMemo(() => ({ meals, workouts, water, weights }), [meals, workouts, water, weights]);
+}
+
+/** Returns every record that counts toward a day's figures. */
+export function useStatsRecords(): StatsRecords {
+  const entryLists = useEntryLists();
+  const fasts = useRecords('fasts');
+  const healthDays = useRecords('healthDays');
+  return useMemo(
+    () => ({ ...entryLists, fasts: listEndedFasts(fasts), healthDays }),
+    [entryLists, fasts, healthDays],
+  );
 }
 
 export function useDayTotals(date: LocalDate): DayTotals {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { Account } from '@/api/types';
 import type { Goal } from '@/domain/goals';
 import { buildErrorResponse, InMemoryApi } from '@dev/fakes/inMemoryApi';
-import { buildAccount, buildMessage, TODAY } from '@test/builders';
+import { buildAccount, buildMessage, buildWater, TODAY } from '@test/builders';
 import { buildGoal, buildReachedProgress, GOAL_PROPOSALS } from '@test/goalBuilders';
 import { advanceTime, pressControl, renderApp } from '@test/renderApp';
 
@@ -40,9 +40,8 @@ test('the start date counts as day 1', async () => {
 });
 
 test('a target that the entries reached needs no check-in', async () => {
-  const goal = buildGoal();
-  const api = createApi(goal);
-  api.setRoute('GET /goals/progress', () => buildReachedProgress(goal));
+  const api = createApi(buildGoal());
+  api.storeRecord('water', buildWater({ glasses: 8 }));
 
   await openGoals(api);
 
@@ -50,14 +49,36 @@ test('a target that the entries reached needs no check-in', async () => {
 });
 
 test('a reached target can be overridden', async () => {
-  const goal = buildGoal();
-  const api = createApi(goal);
-  api.setRoute('GET /goals/progress', () => buildReachedProgress(goal));
+  const api = createApi(buildGoal());
+  api.storeRecord('water', buildWater({ glasses: 8 }));
   await openGoals(api);
 
   await pressControl('Done for today');
 
   expect(api.listRecords('goalCheckIns')).toMatchObject([{ date: TODAY, met: false }]);
+});
+
+test('an offline entry meets its goal at once', async () => {
+  const api = createApi(buildGoal());
+  api.storeRecord('water', buildWater({ glasses: 7 }));
+  await renderApp(api);
+  await pressControl('Habits', 'tab');
+  api.isReachable = false;
+
+  await pressControl('Quick add');
+  await pressControl('+1 glass');
+
+  expect(screen.getByText('Done for today', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test("a week older than the device's records shows the server's figures", async () => {
+  const goal = buildGoal({ startDate: '2026-11-01' });
+  const api = createApi(goal);
+  api.setRoute('GET /goals/progress', () => buildReachedProgress(goal));
+
+  await openGoals(api);
+
+  expect(screen.getByText('1 of 7 days')).toBeOnTheScreen();
 });
 
 test('an offline check-in shows at once', async () => {
