@@ -28,6 +28,8 @@ interface StepperFormOptions {
   /** A further check of a number that is within `rule`. */
   refinement?: z.ZodNumber;
   onSubmit(value: number): unknown;
+  /** Makes the field optional: an empty one calls this in place of `onSubmit`. */
+  onSubmitEmpty?(): void;
 }
 
 export async function submitForm<Input extends FieldValues, Output>(
@@ -47,6 +49,15 @@ export function useStepperForm(options: StepperFormOptions): ProfileForm {
     defaultValues: { value: options.initialText },
   });
   const { field, fieldState } = useController({ control, name: 'value' });
+
+  async function submit(): Promise<boolean> {
+    if (options.onSubmitEmpty && field.value.trim() === '') {
+      options.onSubmitEmpty();
+      return true;
+    }
+    return submitForm(handleSubmit, ({ value }) => options.onSubmit(value));
+  }
+
   return {
     fields: (
       <Stepper
@@ -59,6 +70,6 @@ export function useStepperForm(options: StepperFormOptions): ProfileForm {
       />
     ),
     isDirty: fieldState.isDirty,
-    submit: () => submitForm(handleSubmit, ({ value }) => options.onSubmit(value)),
+    submit,
   };
 }

@@ -10,6 +10,7 @@ export function useWeightForm(
   label: string,
   weightKg: number | undefined,
   onSubmit: (weightKg: number) => unknown,
+  onSubmitEmpty?: () => void,
 ): ProfileForm {
   const { weightUnit } = useFormat();
   const { rule, initialText, toMetric } = useMeasureField({
@@ -25,5 +26,6 @@ export function useWeightForm(
     startValue: Math.round(convertFromMetric(DEFAULT_BODY_WEIGHT_KG, weightUnit)),
     initialText,
     onSubmit: (weight) => onSubmit(toMetric(weight)),
+    onSubmitEmpty,
   });
 }

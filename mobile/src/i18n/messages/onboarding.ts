@@ -19,7 +19,7 @@ export const onboarding = defineMessages({
     },
     weight: {
       title: 'And your weight?',
-      message: 'Happy where you are? Enter the same number twice.',
+      message: 'Happy where you are? Leave the goal empty.',
       metric: 'Kilograms',
       imperial: 'Pounds',
     },
@@ -66,7 +66,7 @@ export const onboarding = defineMessages({
     },
     weight: {
       title: '¿Y tu peso?',
-      message: '¿Estás a gusto así? Escribe el mismo número dos veces.',
+      message: '¿Estás a gusto así? Deja la meta en blanco.',
       metric: 'Kilos',
       imperial: 'Libras',
     },
@@ -90,7 +90,7 @@ export const onboarding = defineMessages({
       deficit: 'Algo menos de lo que gasta tu cuerpo, para avanzar a un ritmo constante.',
       maintenance: 'Más o menos lo que gasta tu cuerpo, para mantener tu peso.',
       surplus: 'Algo más de lo que gasta tu cuerpo, para subir poco a poco.',
-      minimum: 'Haru no sugiere menos que esto, para que comas lo suficiente.',
+      minimum: 'Haru nunca sugiere menos, para que comas lo suficiente.',
       underweight_goal:
         'Tu meta está por debajo del rango saludable para tu estatura, así que esto mantiene tu peso. Un profesional de la salud puede ayudarte a elegir otra.',
     },
@@ -98,22 +98,22 @@ export const onboarding = defineMessages({
   ko: {
     pageCounter: '{{page}} / {{pageCount}}',
     sex: {
-      title: '먼저 알아 갈게요',
-      message: '성별을 알려 주세요. 몸이 쓰는 에너지를 계산하는 데 도움이 돼요.',
+      title: '만나서 반가워요',
+      message: '먼저 성별을 알려 주세요. 몸이 쓰는 에너지를 계산하는 데 도움이 돼요.',
     },
     birthYear: {
-      title: '몇 년에 태어나셨나요?',
+      title: '몇 년생이신가요?',
       message: '필요한 에너지는 나이에 따라 조금씩 달라져요.',
     },
     height: {
-      title: '키가 얼마인가요?',
+      title: '키를 알려 주세요',
       message: '대략적인 값이어도 괜찮아요.',
       metric: '센티미터',
       imperial: '피트와 인치',
     },
     weight: {
-      title: '체중은요?',
-      message: '지금이 좋다면 같은 숫자를 두 번 입력해 주세요.',
+      title: '체중도 알려 주세요',
+      message: '지금이 좋다면 목표 체중은 비워 두세요.',
       metric: '킬로그램',
       imperial: '파운드',
     },
@@ -122,7 +122,7 @@ export const onboarding = defineMessages({
       message: '정답은 없어요. 첫 목표를 정하는 데만 참고해요.',
     },
     activityLevel: {
-      title: '평소 얼마나 움직이나요?',
+      title: '평소 활동량은요?',
       message: '일, 집안일, 이동하는 시간도 포함해요.',
     },
     preferences: {
@@ -160,7 +160,7 @@ export const onboarding = defineMessages({
     },
     weight: {
       title: '体重は？',
-      message: '今のままでよければ、同じ数字を2回入力してください。',
+      message: '今のままでよければ、目標体重は空欄で大丈夫です。',
       metric: 'キログラム',
       imperial: 'ポンド',
     },

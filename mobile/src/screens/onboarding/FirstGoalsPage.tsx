@@ -26,8 +26,9 @@ export function FirstGoalsPage() {
   const { t } = useTranslation();
   const { api } = useAccountSession();
   const { answers, editedGoals, setEditedGoals } = useOnboardingFlow();
-  // No earlier page continues without its answer.
-  const profile = answers as Schemas['ProfileWrite'];
+  const goalWeightKg = answers.goalWeightKg ?? answers.weightKg;
+  // No earlier page continues without its required answers.
+  const profile = { ...answers, goalWeightKg } as Schemas['ProfileWrite'];
   const preview = useQuery({
     queryKey: ['transient', 'profilePreview', profile],
     queryFn: () => readData(api.POST('/profile/preview', { body: profile })),

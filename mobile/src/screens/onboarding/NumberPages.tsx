@@ -13,6 +13,7 @@ import { useWeightForm } from '@/components/profile/useWeightForm';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Column } from '@/components/Stack';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 import { useWrites } from '@/hooks/useWrites';
 
 import { useOnboardingFlow } from './onboardingFlow';
@@ -29,7 +30,7 @@ export function BirthYearPage() {
 export function HeightPage() {
   const { answers, updateAnswers } = useOnboardingFlow();
   const form = useHeightForm(answers.heightCm, (heightCm) => updateAnswers({ heightCm }));
-  return <NumberPage name="height" icon="human-male-height-variant" forms={[form]} />;
+  return <NumberPage name="height" icon="ruler" forms={[form]} />;
 }
 
 export function WeightPage() {
@@ -39,8 +40,11 @@ export function WeightPage() {
     useWeightForm(t('profile.fields.currentWeight'), answers.weightKg, (weightKg) =>
       updateAnswers({ weightKg }),
     ),
-    useWeightForm(t('profile.fields.goalWeight'), answers.goalWeightKg, (goalWeightKg) =>
-      updateAnswers({ goalWeightKg }),
+    useWeightForm(
+      t('profile.fields.goalWeight'),
+      answers.goalWeightKg,
+      (goalWeightKg) => updateAnswers({ goalWeightKg }),
+      () => updateAnswers({ goalWeightKg: undefined }),
     ),
   ];
   return <NumberPage name="weight" icon="scale-bathroom" forms={forms} />;
@@ -57,6 +61,7 @@ function NumberPage({ name, icon, forms }: NumberPageProps) {
   const { showNextPage } = useOnboardingFlow();
   const { updateAccount } = useWrites();
   const currentUnits = useAccount((account) => account.units);
+  const isSmallWindow = useIsSmallWindow();
 
   async function keepTypedInput(): Promise<void> {
     await Promise.all(forms.filter((form) => form.isDirty).map((form) => form.submit()));
@@ -94,9 +99,11 @@ function NumberPage({ name, icon, forms }: NumberPageProps) {
       {forms.map((form, index) => (
         <Fragment key={index}>{form.fields}</Fragment>
       ))}
-      <Column align="center" justify="center" style={styles.illustration}>
-        <Illustration icon={icon} area="coach" />
-      </Column>
+      {!isSmallWindow && (
+        <Column align="center" justify="center" style={styles.illustration}>
+          <Illustration icon={icon} area="coach" />
+        </Column>
+      )}
     </PageLayout>
   );
 }

@@ -71,6 +71,15 @@ test('a restart resumes with the earlier answers', async () => {
   expect(screen.getByRole('radio', { name: 'Male' })).toBeChecked();
 });
 
+test('the weight page continues with an empty goal weight', async () => {
+  await resumeAtPage('weight');
+
+  await fillField('Goal weight', '');
+  await pressControl('Continue');
+
+  expect(screen.getByRole('radio', { name: 'Athletic' })).toBeOnTheScreen();
+});
+
 test('Back keeps a number that was typed but not submitted', async () => {
   await resumeAtPage('birthYear');
   await fillField('Year of birth', '１９８０');
