@@ -16,7 +16,7 @@ export function useProgressText(progress: CycleProgress): { title: string; detai
   switch (progress.kind) {
     case 'learning':
       return {
-        title: t('cycle.dayNumber', { day: progress.cycleDay }),
+        title: t('cycle.status.learningTitle'),
         detail: t('cycle.status.learning'),
       };
     case 'period':

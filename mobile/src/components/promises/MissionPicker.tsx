@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { Mission } from '@/domain/promises';
 import { useHasFeature } from '@/hooks/useFeature';
 
-import { Badge } from '../Badge';
 import { ListRow } from '../ListRow';
 import { SegmentedControl } from '../SegmentedControl';
+import { ProMaxBadge } from '../upgrade/ProMaxBadge';
 
 const MISSIONS: Mission[] = ['none', 'phrase', 'math', 'photo'];
 
@@ -26,8 +26,7 @@ export function MissionPicker({ value, onChange, onUpgrade }: MissionPickerProps
   } as const;
 
   if (!hasMissionFeature) {
-    const lock = <Badge icon="lock" area="goal" label={t('promises.form.missionTier')} />;
-    return <ListRow {...row} accessory={lock} onPress={onUpgrade} />;
+    return <ListRow {...row} accessory={<ProMaxBadge />} onPress={onUpgrade} />;
   }
   return (
     <>

@@ -27,10 +27,9 @@ export const fasting = defineMessages({
       started: 'Your fast has started',
     },
     summary: {
-      leftOfPlan: 'left of {{plan}}',
+      leftOfPlan: 'left of {{hours}} hours',
       timeLeft: '{{duration}} left',
       ready: 'Ready when you are',
-      locked: 'Pro Max',
       lockedCaption: 'A timer with reminders',
     },
     history: {
@@ -100,11 +99,10 @@ export const fasting = defineMessages({
       started: 'Tu ayuno ha empezado',
     },
     summary: {
-      leftOfPlan: 'para acabar el {{plan}}',
+      leftOfPlan: 'para llegar a {{hours}} h',
       timeLeft: '{{duration}} para acabar',
       ready: 'Empieza cuando quieras',
-      locked: 'Pro Max',
-      lockedCaption: 'Temporizador con avisos',
+      lockedCaption: 'Con temporizador',
     },
     history: {
       title: 'Historial',
@@ -115,8 +113,8 @@ export const fasting = defineMessages({
     schedule: {
       title: 'Horario diario',
       remind: 'Avisarme para empezar',
-      help: 'Un aviso nunca empieza el ayuno por ti.',
-      off: 'Recibe un aviso cuando toque empezar',
+      help: 'Un recordatorio nunca empieza el ayuno por ti.',
+      off: 'Recibe un recordatorio para empezar',
       window: 'Cada día, de {{start}} a {{end}}',
     },
     overdue: {
@@ -139,14 +137,15 @@ export const fasting = defineMessages({
     },
     locked: {
       title: 'El ayuno es parte de Pro Max',
-      message: 'Temporizador en vivo, cinco planes y avisos. Tus ayunos anteriores se conservan.',
+      message:
+        'Temporizador en vivo, cinco planes y recordatorios. Tus ayunos anteriores se conservan.',
       activeMessage: 'Aún puedes terminar este ayuno. Para empezar otro necesitas Pro Max.',
     },
   },
   ko: {
     plan: '단식 플랜',
     actions: { start: '단식 시작', end: '단식 끝내기', edit: '단식 수정', add: '지난 단식 추가' },
-    states: { active: '진행 중', completed: '완료', broken: '일찍 끝냄' },
+    states: { active: '진행 중', completed: '달성', broken: '조기 종료' },
     timer: {
       fastFor: '단식 시간',
       eatingWindow: '식사 가능 {{duration}}',
@@ -169,10 +168,9 @@ export const fasting = defineMessages({
       started: '단식을 시작했어요',
     },
     summary: {
-      leftOfPlan: '{{plan}} 종료까지',
+      leftOfPlan: '{{hours}}시간 목표까지',
       timeLeft: '{{duration}} 남음',
       ready: '준비되면 시작해요',
-      locked: 'Pro Max',
       lockedCaption: '타이머와 알림',
     },
     history: {
@@ -182,7 +180,7 @@ export const fasting = defineMessages({
       noOlder: '모든 단식 기록을 불러왔어요.',
     },
     schedule: {
-      title: '매일 일정',
+      title: '단식 일정',
       remind: '시작 알림 받기',
       help: '알림이 단식을 자동으로 시작하지는 않아요.',
       off: '시작할 시간에 알림을 받아 보세요',
@@ -218,7 +216,7 @@ export const fasting = defineMessages({
       edit: '断食を編集',
       add: '過去の断食を追加',
     },
-    states: { active: '実行中', completed: '達成', broken: '早めに終了' },
+    states: { active: '断食中', completed: '達成', broken: '早めに終了' },
     timer: {
       fastFor: '断食する時間',
       eatingWindow: '食事は{{duration}}以内',
@@ -226,7 +224,7 @@ export const fasting = defineMessages({
       timeFasted: '経過時間',
       progress: '{{percent}}% · {{duration}}経過',
       goalReached: '目標達成',
-      overdue: 'まだ実行中',
+      overdue: '継続中',
       started: '開始',
       goal: '目標',
       editStart: '開始時刻を編集、{{time}}',
@@ -241,16 +239,15 @@ export const fasting = defineMessages({
       started: '断食を開始しました',
     },
     summary: {
-      leftOfPlan: '{{plan}}の終了まで',
+      leftOfPlan: '目標の{{hours}}時間まで',
       timeLeft: '残り{{duration}}',
       ready: 'いつでも始められます',
-      locked: 'Pro Max',
       lockedCaption: 'タイマーと通知',
     },
     history: {
       title: '履歴',
       empty: '終了した断食がここに表示されます。',
-      showOlder: '以前の断食を表示',
+      showOlder: '以前の断食を見る',
       noOlder: '断食の記録はこれですべてです。',
     },
     schedule: {

@@ -95,7 +95,7 @@ export const notifications = defineMessages({
         body: 'Detén el temporizador y disfruta de tu comida.',
       },
       fast_overdue: {
-        title: '¿Sigues en ayuno?',
+        title: '¿Sigues en ayunas?',
         body: 'El temporizador lleva 24 horas. Detenlo o corrige las horas.',
       },
     },

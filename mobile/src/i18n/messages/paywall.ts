@@ -66,7 +66,7 @@ export const paywall = defineMessages({
     features: {
       reports: 'Una carta cada noche',
       coaching: 'Un coach que te escribe primero',
-      recommendations: 'Recomendaciones personales',
+      recommendations: 'Recomendaciones personalizadas',
       fasting: 'Temporizador de ayuno',
       mission_alarms: 'Alarmas con misión',
       full_history: 'Todo tu historial',

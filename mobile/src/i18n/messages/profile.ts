@@ -55,13 +55,13 @@ export const profile = defineMessages({
       preferences: 'Prioridades',
       units: 'Unidades',
     },
-    units: { metric: 'Métricas', imperial: 'Imperiales' },
+    units: { metric: 'Sistema métrico', imperial: 'Sistema imperial' },
     adultsOnly: 'Haru es para personas de {{age}} años o más.',
     preference: {
       eat_less_sugar: 'Comer menos azúcar',
       move_more: 'Moverme más',
       drink_more_water: 'Beber más agua',
-      sleep_earlier: 'Dormir más temprano',
+      sleep_earlier: 'Acostarme antes',
       track_cycle: 'Seguir mi ciclo',
       try_fasting: 'Probar el ayuno',
     },
@@ -116,7 +116,7 @@ export const profile = defineMessages({
       sedentary: '운동을 거의 하지 않아요',
       light: '일주일에 1~3일 운동해요',
       moderate: '일주일에 3~5일 운동해요',
-      high: '거의 매일 고강도 운동이나 육체노동을 해요',
+      high: '거의 매일 격한 운동이나 몸 쓰는 일을 해요',
     },
   },
   ja: {
@@ -146,7 +146,7 @@ export const profile = defineMessages({
     sex: { female: '女性', male: '男性', unstated: '回答しない' },
     bodyType: { slim: '細め', average: '標準', athletic: '筋肉質', full: 'ふくよか' },
     activityLevel: {
-      sedentary: '座りがち',
+      sedentary: '座っていることが多い',
       light: 'やや活動的',
       moderate: '活動的',
       high: 'とても活動的',

@@ -5,7 +5,7 @@ export const reports = defineMessages({
     title: 'Letters',
     unread: 'New',
     unreadTab: '{{tab}}, new letter',
-    summary: 'A letter every evening, with one thing for tomorrow',
+    summary: 'Your day, every evening',
     openList: 'See all letters',
     empty: {
       title: 'Your first letter is on its way',
@@ -26,7 +26,7 @@ export const reports = defineMessages({
       title: 'Know when a letter arrives',
       message: 'Allow notifications, and Haru will tell you.',
     },
-    loadOlder: 'Show earlier letters',
+    loadOlder: 'Show older letters',
     share: 'Share this letter',
     greeting: 'Good evening,',
     suggestion: 'One thing for tomorrow',
@@ -47,7 +47,7 @@ export const reports = defineMessages({
     title: 'Cartas',
     unread: 'Nueva',
     unreadTab: '{{tab}}, carta nueva',
-    summary: 'Una carta cada noche, con una idea para mañana',
+    summary: 'Tu día, cada noche',
     openList: 'Ver todas las cartas',
     empty: {
       title: 'Tu primera carta está en camino',
@@ -89,7 +89,7 @@ export const reports = defineMessages({
     title: '편지',
     unread: '새 편지',
     unreadTab: '{{tab}}, 새 편지',
-    summary: '매일 저녁, 내일을 위한 제안 하나를 담은 편지',
+    summary: '매일 저녁 돌아보는 하루',
     openList: '편지 모두 보기',
     empty: {
       title: '첫 편지가 곧 도착해요',
@@ -112,9 +112,9 @@ export const reports = defineMessages({
     },
     loadOlder: '이전 편지 보기',
     share: '이 편지 공유하기',
-    greeting: '좋은 저녁이에요,',
+    greeting: '오늘도 수고했어요.',
     suggestion: '내일을 위한 한 가지',
-    signature: '잘 자요, Haru 드림',
+    signature: '편안한 밤 보내세요. Haru 드림',
     figures: {
       meals: '식사',
       workouts: '운동',
@@ -131,7 +131,7 @@ export const reports = defineMessages({
     title: '手紙',
     unread: '新着',
     unreadTab: '{{tab}}、新しい手紙',
-    summary: '毎晩届く、明日へのひとことを添えた手紙',
+    summary: '毎晩届く、1日の振り返り',
     openList: 'すべての手紙を見る',
     empty: {
       title: '最初の手紙がもうすぐ届きます',
@@ -140,7 +140,7 @@ export const reports = defineMessages({
     },
     locked: {
       title: '毎晩届く手紙',
-      message: 'Pro Maxでは、Haruが一日を振り返り、明日できることをひとつ提案します。',
+      message: 'Pro Maxでは、Haruが1日を振り返り、明日できることをひとつ提案します。',
       action: 'Pro Maxを見る',
     },
     consent: {

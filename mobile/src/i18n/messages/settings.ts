@@ -74,7 +74,7 @@ export const settings = defineMessages({
       unsentMessages_one: 'Hay {{count}} mensaje sin enviar.',
       unsentMessages_other: 'Hay {{count}} mensajes sin enviar.',
       lossWarning: 'Si cierras sesión ahora, perderás lo que solo está en este teléfono.',
-      confirmLoss: 'Salir de todos modos',
+      confirmLoss: 'Cerrar sesión igualmente',
     },
     version: 'Haru {{version}}',
   },
@@ -117,7 +117,7 @@ export const settings = defineMessages({
     title: '設定',
     sections: {
       account: 'アカウント',
-      preferences: '表示',
+      preferences: '表示と言語',
       tracking: '記録とリマインダー',
       privacy: 'プライバシーとデータ',
       about: 'Haruについて',

@@ -19,7 +19,7 @@ export const targets = defineMessages({
   },
   ko: {
     title: '하루 목표량',
-    calorieTarget: '칼로리 목표',
+    calorieTarget: '목표 칼로리',
     waterTargetGlasses: '물 목표',
     glassMl: '한 잔 용량',
     appliesFromToday: '오늘부터 적용돼요. 지난 날의 결과는 바뀌지 않아요.',
@@ -27,8 +27,8 @@ export const targets = defineMessages({
   },
   ja: {
     title: '1日の目標量',
-    calorieTarget: 'カロリー目標',
-    waterTargetGlasses: '水分目標',
+    calorieTarget: '目標カロリー',
+    waterTargetGlasses: '水分の目標',
     glassMl: '1杯の量',
     appliesFromToday: '今日から適用されます。過去の結果は変わりません。',
     useSuggested: 'おすすめの{{kcal}}にする',

@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Failure } from '@/api/errors';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useProgressText } from '@/components/cycle/useProgressText';
 import { Notice } from '@/components/Notice';
-import { ProgressRing } from '@/components/ProgressRing';
+import { RingSummary } from '@/components/RingSummary';
 import { Skeleton } from '@/components/Skeleton';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
 import type { CycleOutlook, CycleProgress } from '@/domain/cycle';
 import { useFormat } from '@/hooks/useFormat';
 import { useQueuedWrites, useSyncFailure } from '@/hooks/useSyncStatus';
@@ -82,28 +79,16 @@ function ProgressCard({ progress }: { progress: CycleProgress }) {
     ({ payload }) => payload.kind === 'record' && payload.collection === 'cycleDays',
   );
   return (
-    <Card area="cycle" accessible>
-      <Row gap="lg">
-        <ProgressRing progress={progress.ratio} area="cycle" size="md">
-          <Text variant="caption" tone="textMuted">
-            {t('cycle.day')}
-          </Text>
-          <Text variant="metric">{progress.cycleDay}</Text>
-        </ProgressRing>
-        <Column grow gap="xxs">
-          {progress.phase && (
-            <Text variant="caption" weight="semibold" tone="cycle" style={styles.phase}>
-              {t(`cycle.phases.${progress.phase}`)}
-            </Text>
-          )}
-          <Text variant="subtitle">{title}</Text>
-          <Text variant="caption" tone="textMuted">
-            {syncFailure && hasUnsentDays ? t('cycle.status.pending') : detail}
-          </Text>
-        </Column>
-      </Row>
+    <Card area="cycle">
+      <RingSummary
+        area="cycle"
+        progress={progress.ratio}
+        ringTitle={t('cycle.dayNumber', { day: progress.cycleDay })}
+        ringCaption={t('cycle.ofCycle')}
+        overline={progress.phase ? t(`cycle.phases.${progress.phase}`) : undefined}
+        title={title}
+        message={syncFailure && hasUnsentDays ? t('cycle.status.pending') : detail}
+      />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ phase: { textTransform: 'uppercase' } });

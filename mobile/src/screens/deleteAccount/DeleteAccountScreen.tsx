@@ -33,7 +33,7 @@ export function DeleteAccountScreen() {
         message={t('deletion.subscriptionMessage')}
       >
         <Button
-          label={t('deletion.manageSubscription')}
+          label={t('paywall.manage')}
           variant="text"
           tone="weight"
           onPress={() => billing.openSubscriptionManagement()}

@@ -4,9 +4,9 @@ import { Button } from '@/components/Button';
 import { openEndFastForm } from '@/components/fasting/openFastForm';
 import { PlanControl } from '@/components/fasting/PlanControl';
 import { Notice } from '@/components/Notice';
+import { UpgradeNotice } from '@/components/upgrade/UpgradePrompts';
 import type { Fast, FastPlan } from '@/domain/fasting';
 import { useFastProgress } from '@/hooks/useFasting';
-import { useOpenPaywall } from '@/hooks/useFeature';
 import { useWrites } from '@/hooks/useWrites';
 
 import { FastTimer } from './FastTimer';
@@ -32,7 +32,13 @@ export function ActiveFast({ fast, isLocked }: { fast: Fast; isLocked: boolean }
         tone="fasting"
         onPress={() => openEndFastForm(fast)}
       />
-      {isLocked && <LockedNotice />}
+      {isLocked && (
+        <UpgradeNotice
+          area="fasting"
+          title={t('fasting.locked.title')}
+          message={t('fasting.locked.activeMessage')}
+        />
+      )}
     </>
   );
 }
@@ -53,21 +59,6 @@ function OverdueNotice({ fast }: { fast: Fast }) {
         isCompact
         onPress={() => openEndFastForm(fast)}
       />
-    </Notice>
-  );
-}
-
-function LockedNotice() {
-  const { t } = useTranslation();
-  const openPaywall = useOpenPaywall();
-  return (
-    <Notice
-      icon="lock-outline"
-      area="fasting"
-      title={t('fasting.locked.title')}
-      message={t('fasting.locked.activeMessage')}
-    >
-      <Button label={t('common.seePlans')} variant="text" tone="fasting" onPress={openPaywall} />
     </Notice>
   );
 }

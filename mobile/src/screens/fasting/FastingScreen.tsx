@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { NotificationPermissionNotice } from '@/components/notifications/NotificationPermissionNotice';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { Column } from '@/components/Stack';
 import { SyncNotice } from '@/components/sync/SyncNotice';
+import { UpgradeState } from '@/components/upgrade/UpgradePrompts';
 import { useActiveFast } from '@/hooks/useFasting';
-import { useHasFeature, useOpenPaywall } from '@/hooks/useFeature';
+import { useHasFeature } from '@/hooks/useFeature';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 
 import { ActiveFast } from './ActiveFast';
@@ -47,15 +47,12 @@ export function FastingScreen() {
 
 function LockedState() {
   const { t } = useTranslation();
-  const openPaywall = useOpenPaywall();
   return (
     <Column grow justify="center">
-      <EmptyState
-        icon="lock-outline"
+      <UpgradeState
         area="fasting"
         title={t('fasting.locked.title')}
         message={t('fasting.locked.message')}
-        action={{ label: t('common.seePlans'), onPress: openPaywall }}
       />
     </Column>
   );

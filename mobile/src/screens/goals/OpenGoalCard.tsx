@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -15,6 +16,7 @@ import { Touchable } from '@/components/Touchable';
 import type { GoalDay, OpenGoal } from '@/domain/goals';
 import { openSheet } from '@/stores/overlays';
 import { useToneColor } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
 
 import { ReminderButton } from './ReminderButton';
 
@@ -62,17 +64,24 @@ function TodayCheckIn({ goal, today }: { goal: OpenGoal; today: GoalDay }) {
           <ProgressBar progress={(today.value ?? 0) / goal.target} color={color} />
         </Column>
       )}
-      <Row justify="space-between" wrap>
-        <Button
-          label={t(today.isMet ? 'goals.doneToday' : 'goals.checkIn')}
-          icon={today.isMet ? 'check' : undefined}
-          variant={today.isMet ? 'outlined' : 'filled'}
-          tone={area}
-          isCompact
-          onPress={() => toggleCheckIn(goal, today)}
-        />
+      <Row justify="center" wrap style={styles.actions}>
+        <Column style={styles.checkIn}>
+          <Button
+            label={t(today.isMet ? 'goals.doneToday' : 'goals.checkIn')}
+            icon={today.isMet ? 'check' : undefined}
+            variant={today.isMet ? 'outlined' : 'filled'}
+            tone={area}
+            isCompact
+            onPress={() => toggleCheckIn(goal, today)}
+          />
+        </Column>
         <ReminderButton goal={goal} area={area} />
       </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { columnGap: spacing.sm },
+  checkIn: { flexGrow: 1, flexShrink: 1 },
+});

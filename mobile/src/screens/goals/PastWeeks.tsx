@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { GOAL_APPEARANCES } from '@/components/goals/goalAppearances';
 import { useGoalText } from '@/components/goals/useGoalText';
+import { Overline } from '@/components/Overline';
 import { ProgressBar } from '@/components/ProgressBar';
+import { Section } from '@/components/Section';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { GOAL_DAY_COUNT, listPastWeeks, type Goal } from '@/domain/goals';
 import { useRecords } from '@/hooks/useRecords';
 import { useToneColor } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
 
 const WEEKS_PER_PAGE = 4;
 
@@ -23,19 +25,16 @@ export function PastWeeks() {
   if (weeks.length === 0) return null;
   return (
     <>
-      <Text variant="heading" role="heading">
-        {t('goals.pastWeeks')}
-      </Text>
-      {weeks.slice(0, visibleCount).map((week) => (
-        <Card key={week.setId}>
-          <Text variant="label" tone="textMuted">
-            {describeDates(week.startDate)}
-          </Text>
-          {week.goals.map((goal) => (
-            <ClosedGoalRow key={goal.id} goal={goal} />
-          ))}
-        </Card>
-      ))}
+      <Section title={t('goals.pastWeeks')}>
+        {weeks.slice(0, visibleCount).map((week) => (
+          <Column key={week.setId} gap="sm" style={styles.week}>
+            <Overline area="goal">{describeDates(week.startDate)}</Overline>
+            {week.goals.map((goal) => (
+              <ClosedGoalRow key={goal.id} goal={goal} />
+            ))}
+          </Column>
+        ))}
+      </Section>
       {weeks.length > visibleCount && (
         <Button
           label={t('goals.showEarlierWeeks')}
@@ -66,4 +65,4 @@ function ClosedGoalRow({ goal }: { goal: Goal }) {
   );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 } });
+const styles = StyleSheet.create({ week: { paddingVertical: spacing.md }, title: { flex: 1 } });

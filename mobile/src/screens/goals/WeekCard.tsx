@@ -2,9 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { useGoalText } from '@/components/goals/useGoalText';
-import { ProgressRing } from '@/components/ProgressRing';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { RingSummary } from '@/components/RingSummary';
 import { getLastGoalDate, GOAL_DAY_COUNT, type OpenWeek } from '@/domain/goals';
 import { sumBy } from '@/domain/numbers';
 import { useFormat } from '@/hooks/useFormat';
@@ -28,29 +26,15 @@ export function WeekCard({ week }: { week: OpenWeek }) {
     : t('goals.recap.date', { date: formatDate(getLastGoalDate(startDate), { weekday: 'long' }) });
   return (
     <Card area="goal">
-      <Row gap="lg">
-        <ProgressRing progress={dayNumber / GOAL_DAY_COUNT} area="goal" size="md">
-          <Column align="center" accessible>
-            <Text variant="heading" maxFontSizeMultiplier={1.3}>
-              {t('goals.dayCounter', { day: dayNumber })}
-            </Text>
-            <Text variant="caption" tone="textMuted" maxFontSizeMultiplier={1.3}>
-              {t('goals.dayCounterTotal')}
-            </Text>
-          </Column>
-        </ProgressRing>
-        <Column grow gap="xxs">
-          <Text variant="label" tone="goal">
-            {describeDates(startDate)}
-          </Text>
-          <Text variant="subtitle" role="heading">
-            {title}
-          </Text>
-          <Text variant="label" weight="regular" tone="textMuted">
-            {message}
-          </Text>
-        </Column>
-      </Row>
+      <RingSummary
+        area="goal"
+        progress={dayNumber / GOAL_DAY_COUNT}
+        ringTitle={t('goals.dayCounter', { day: dayNumber })}
+        ringCaption={t('goals.dayCounterTotal')}
+        overline={describeDates(startDate)}
+        title={title}
+        message={message}
+      />
       {isRecapDue && <RecapActions setId={week.setId} />}
     </Card>
   );

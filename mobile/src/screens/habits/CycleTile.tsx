@@ -4,28 +4,29 @@ import { useTranslation } from 'react-i18next';
 
 import { useProgressText } from '@/components/cycle/useProgressText';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import { MISSING_VALUE } from '@/components/Metric';
 import { MetricTile } from '@/components/MetricTile';
 import { ProgressBar } from '@/components/ProgressBar';
 import type { CycleProgress } from '@/domain/cycle';
 import { useCyclePrediction, useIsCycleTracked } from '@/hooks/useCycle';
 import { useToneColor } from '@/theme/theme';
 
-const NO_VALUE = '–';
-
 export function CycleTile() {
   const { t } = useTranslation();
   const isTracked = useIsCycleTracked();
   if (isTracked) return <OutlookTile />;
-  return <TileFrame value={t('cycle.off.value')} caption={t('cycle.off.short')} />;
+  return <TileFrame value={MISSING_VALUE} caption={t('cycle.off.short')} />;
 }
 
 function OutlookTile() {
   const { t } = useTranslation();
   const { outlook, failure } = useCyclePrediction();
   if (!outlook)
-    return <TileFrame value={NO_VALUE} caption={failure ? t('common.loadFailed') : undefined} />;
+    return (
+      <TileFrame value={MISSING_VALUE} caption={failure ? t('common.loadFailed') : undefined} />
+    );
   if ('cycleDay' in outlook) return <ProgressTile progress={outlook} />;
-  return <TileFrame value={NO_VALUE} caption={t(`cycle.prompts.${outlook.kind}.short`)} />;
+  return <TileFrame value={MISSING_VALUE} caption={t(`cycle.prompts.${outlook.kind}.short`)} />;
 }
 
 function ProgressTile({ progress }: { progress: CycleProgress }) {
@@ -33,10 +34,7 @@ function ProgressTile({ progress }: { progress: CycleProgress }) {
   const color = useToneColor('cycle');
   const { title } = useProgressText(progress);
   return (
-    <TileFrame
-      value={t('cycle.dayNumber', { day: progress.cycleDay })}
-      caption={progress.kind === 'learning' ? t('cycle.status.learningShort') : title}
-    >
+    <TileFrame value={t('cycle.dayNumber', { day: progress.cycleDay })} caption={title}>
       <ProgressBar progress={progress.ratio} color={color} />
     </TileFrame>
   );

@@ -6,18 +6,20 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { TodayCheckInSheet } from '@/components/goals/CheckInSheets';
 import { GoalCelebration } from '@/components/goals/GoalCelebration';
+import { useGoalText } from '@/components/goals/useGoalText';
 import { useToggleCheckIn } from '@/components/goals/useGoalWrites';
 import { WeekDots } from '@/components/goals/WeekDots';
 import { Icon } from '@/components/Icon';
+import { Overline } from '@/components/Overline';
 import { Skeleton } from '@/components/Skeleton';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import type { OpenWeek } from '@/domain/goals';
+import type { OpenGoal, OpenWeek } from '@/domain/goals';
 import { useOpenWeek } from '@/hooks/useOpenWeek';
 import { useHasSynced, useSyncFailure } from '@/hooks/useSyncStatus';
 import { openSheet } from '@/stores/overlays';
-import { sizes } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
 
 export function GoalCard() {
   const week = useOpenWeek();
@@ -38,12 +40,7 @@ function OpenWeekCard({ week }: { week: OpenWeek }) {
         />
         <Column gap="md">
           {week.goals.map((goal) => (
-            <Column key={goal.id} gap="sm">
-              <Text variant="heading" numberOfLines={2}>
-                {goal.title}
-              </Text>
-              <WeekDots metDays={goal.metDays} todayNumber={goal.today?.dayNumber} area="goal" />
-            </Column>
+            <GoalSummary key={goal.id} goal={goal} />
           ))}
         </Column>
       </Touchable>
@@ -58,6 +55,26 @@ function OpenWeekCard({ week }: { week: OpenWeek }) {
       )}
       <GoalCelebration week={week} />
     </Card>
+  );
+}
+
+function GoalSummary({ goal }: { goal: OpenGoal }) {
+  const { describeValue } = useGoalText();
+  const todayText = goal.today?.value ? describeValue(goal, goal.today.value) : undefined;
+  return (
+    <Column gap="sm">
+      <Row justify="space-between" align="baseline" wrap style={styles.titleRow}>
+        <Text variant="heading" style={styles.title}>
+          {goal.title}
+        </Text>
+        {todayText !== undefined && (
+          <Text variant="caption" tone="textMuted">
+            {todayText}
+          </Text>
+        )}
+      </Row>
+      <WeekDots metDays={goal.metDays} todayNumber={goal.today?.dayNumber} area="goal" />
+    </Column>
   );
 }
 
@@ -93,7 +110,9 @@ function NoGoalsCard() {
       <Touchable onPress={() => navigation.navigate('Goals')}>
         <CardHeader text={t('goals.title')} />
         <Text variant="heading">{t('goals.emptyTitle')}</Text>
-        <Text tone="textMuted">{t('goals.emptyMessage')}</Text>
+        <Text variant="label" weight="regular" tone="textMuted">
+          {t('goals.emptyMessage')}
+        </Text>
       </Touchable>
       <Button
         label={t('chat.actions.pick_next_goals')}
@@ -106,13 +125,11 @@ function NoGoalsCard() {
 
 function CardHeader({ text }: { text: string }) {
   return (
-    <Row>
-      <Text variant="caption" weight="semibold" tone="goal" style={styles.headerText}>
-        {text}
-      </Text>
+    <Row justify="space-between">
+      <Overline area="goal">{text}</Overline>
       <Icon name="chevron-right" />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ headerText: { flex: 1, textTransform: 'uppercase' } });
+const styles = StyleSheet.create({ titleRow: { columnGap: spacing.sm }, title: { flexShrink: 1 } });

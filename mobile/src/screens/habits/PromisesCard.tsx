@@ -3,12 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
 import { AlarmNotice } from '@/components/notifications/AlarmNotice';
-import { NoPromises } from '@/components/promises/NoPromises';
+import { openPromiseForm } from '@/components/promises/openPromiseForm';
 import { PromiseRow } from '@/components/promises/PromiseRow';
 import { Column, Row } from '@/components/Stack';
+import { FirstSyncGate } from '@/components/sync/FirstSyncGate';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { countPromises, hasUpcomingAlarm, listDuePromises } from '@/domain/promises';
@@ -24,7 +28,7 @@ export function PromisesCard() {
   const counts = countPromises(promises, useRecords('promiseChecks'), today);
   const areAllDone = counts.dueCount > 0 && counts.doneCount === counts.dueCount;
 
-  if (promises.length === 0) return <NoPromises />;
+  if (promises.length === 0) return <FirstPromiseCard />;
   return (
     <>
       <Card role="group" aria-label={t('promises.today')} style={styles.card}>
@@ -49,6 +53,29 @@ export function PromisesCard() {
       </Card>
       {promises.some((promise) => hasUpcomingAlarm(promise, today)) && <AlarmNotice />}
     </>
+  );
+}
+
+function FirstPromiseCard() {
+  const { t } = useTranslation();
+  return (
+    <FirstSyncGate>
+      <Card style={styles.card}>
+        <ListRow
+          {...RECORD_APPEARANCES.promises}
+          title={t('promises.empty.title')}
+          subtitle={t('promises.empty.message')}
+        />
+        <Button
+          label={t('promises.new')}
+          icon="plus"
+          variant="outlined"
+          tone="goal"
+          isCompact
+          onPress={openPromiseForm}
+        />
+      </Card>
+    </FirstSyncGate>
   );
 }
 

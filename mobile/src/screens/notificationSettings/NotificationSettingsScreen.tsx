@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { Feature } from '@/api/types';
-import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { NotificationPermissionNotice } from '@/components/notifications/NotificationPermissionNotice';
 import { TestAlarmRow } from '@/components/notifications/TestAlarmRow';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
+import { ProMaxBadge } from '@/components/upgrade/ProMaxBadge';
 import { useAccount } from '@/hooks/useAccount';
 import { useHasFeature, useOpenPaywall } from '@/hooks/useFeature';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
@@ -75,16 +75,8 @@ function FeatureSwitchRow({
   feature,
   ...row
 }: ComponentProps<typeof SwitchRow> & { feature: Feature }) {
-  const { t } = useTranslation();
   const openPaywall = useOpenPaywall();
   const hasFeature = useHasFeature(feature);
   if (hasFeature) return <SwitchRow {...row} />;
-  return (
-    <ListRow
-      {...row}
-      subtitle={t('common.requiresProMax')}
-      accessory={<Icon name="lock" size="sm" tone="textMuted" />}
-      onPress={openPaywall}
-    />
-  );
+  return <ListRow {...row} accessory={<ProMaxBadge />} onPress={openPaywall} />;
 }

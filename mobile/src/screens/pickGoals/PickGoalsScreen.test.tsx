@@ -68,6 +68,18 @@ test('a goal that the user writes is stored as manual', async () => {
   expect(api.listRecords('goals')[2]).toMatchObject({ title: 'Call my sister', metric: 'manual' });
 });
 
+test('a goal can be written while the proposals cannot be loaded', async () => {
+  await openProposals(false);
+  await screen.findByText("Suggestions didn't load");
+  await pressControl('Add a goal');
+  await pressControl(/Write my own/);
+
+  await fillField('Name', 'Call my sister');
+  await pressControl('Save');
+
+  expect(screen.getByRole('button', { name: 'Accept' })).toBeEnabled();
+});
+
 test('the last goal of a set cannot be removed', async () => {
   await openProposals();
   await pressControl('Edit Drink 8 glasses a day');

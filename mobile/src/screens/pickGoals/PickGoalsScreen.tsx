@@ -4,11 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { readData } from '@/api/client';
-import { toFailure } from '@/api/errors';
 import { Button } from '@/components/Button';
-import { ErrorState } from '@/components/ErrorState';
 import { GoalSetEditor, GoalSetSkeleton } from '@/components/goals/GoalSetEditor';
 import { useSaveGoalSet } from '@/components/goals/useGoalWrites';
+import { Notice } from '@/components/Notice';
 import { ScreenIntroduction } from '@/components/screen/ScreenIntroduction';
 import { StackScreen } from '@/components/screen/StackScreen';
 import type { GoalProposal } from '@/domain/goals';
@@ -42,21 +41,29 @@ export function PickGoalsScreen() {
         <Button
           label={t('goals.accept')}
           tone="goal"
-          isDisabled={!query.data}
+          isDisabled={proposals.length === 0}
           isLoading={acceptance.isPending}
           onPress={acceptance.mutate}
         />
       }
     >
       <ScreenIntroduction title={t('goals.pickTitle')} message={t('goals.pickMessage')} />
-      {query.isPending && <GoalSetSkeleton />}
       {query.isLoadingError && (
-        <ErrorState failure={toFailure(query.error)} onRetry={query.refetch} />
+        <Notice
+          icon="cloud-off-outline"
+          area="goal"
+          title={t('goals.proposalsFailed.title')}
+          message={t('goals.proposalsFailed.message')}
+        >
+          <Button label={t('common.retry')} tone="goal" isCompact onPress={query.refetch} />
+        </Notice>
       )}
-      {query.data && (
+      {query.isPending && !editedProposals ? (
+        <GoalSetSkeleton />
+      ) : (
         <GoalSetEditor
           proposals={proposals}
-          catalog={query.data.catalog}
+          catalog={query.data?.catalog ?? []}
           onChange={setEditedProposals}
         />
       )}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import { MISSING_VALUE } from '@/components/Metric';
 import { MetricTile } from '@/components/MetricTile';
 import { Row } from '@/components/Stack';
 import { findLatestWeight } from '@/domain/entries';
@@ -11,9 +12,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useEntryLists } from '@/hooks/useRecords';
 import { useRemainingAiUses } from '@/hooks/useRemainingAiUses';
 import { useHasSynced } from '@/hooks/useSyncStatus';
-
-/** Shown until the first pull, when a zero could be wrong. */
-const UNKNOWN_VALUE = '–';
 
 export function ProfileFigures() {
   const { t } = useTranslation();
@@ -31,13 +29,13 @@ export function ProfileFigures() {
           area="goal"
           icon="calendar-check-outline"
           label={t('profileTab.loggedDays')}
-          value={hasSynced ? formatNumber(loggedDayCount) : UNKNOWN_VALUE}
+          value={hasSynced ? formatNumber(loggedDayCount) : MISSING_VALUE}
           caption={t('profileTab.ofRecentDays', { dayCount: SUMMARY_DAY_COUNT })}
         />
         <MetricTile
           {...RECORD_APPEARANCES.workouts}
           label={t('profileTab.workouts')}
-          value={hasSynced ? formatNumber(workoutCount) : UNKNOWN_VALUE}
+          value={hasSynced ? formatNumber(workoutCount) : MISSING_VALUE}
           caption={t('profileTab.inRecentDays', { dayCount: SUMMARY_DAY_COUNT })}
         />
       </Row>
@@ -49,7 +47,7 @@ export function ProfileFigures() {
             value={
               hasSynced
                 ? formatWeightValue(latestWeight?.kg ?? profile.startWeightKg)
-                : UNKNOWN_VALUE
+                : MISSING_VALUE
             }
             unit={t(`units.${weightUnit.name}`)}
             caption={t('profileTab.goalWeight', { weight: formatWeight(profile.goalWeightKg) })}

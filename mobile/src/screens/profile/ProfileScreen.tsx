@@ -2,14 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
-import { ListRow } from '@/components/ListRow';
 import { TabScreen } from '@/components/screen/TabScreen';
-import { Section } from '@/components/Section';
 import { TargetsSection } from '@/components/targets/TargetsSection';
 
+import { CoachSection } from './CoachSection';
 import { IdentityCard } from './IdentityCard';
 import { ProfileFigures } from './ProfileFigures';
-import { ReportsCard } from './ReportsCard';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
@@ -23,19 +21,10 @@ export function ProfileScreen() {
         <IconButton icon="cog-outline" label={t('settings.title')} onPress={openSettings} />
       }
     >
-      <ReportsCard />
       <IdentityCard />
+      <CoachSection />
       <ProfileFigures />
       <TargetsSection />
-      <Section>
-        <ListRow
-          icon="cog-outline"
-          area="profile"
-          title={t('profileTab.allSettings')}
-          subtitle={t('profileTab.allSettingsSummary')}
-          onPress={openSettings}
-        />
-      </Section>
     </TabScreen>
   );
 }

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { ListRow } from '@/components/ListRow';
-import { ScreenIntroduction } from '@/components/screen/ScreenIntroduction';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { openSheet } from '@/stores/overlays';
@@ -23,11 +23,8 @@ export function ProfileDetailsScreen() {
   const { t } = useTranslation();
   const profile = useAccount((account) => account.profile);
   return (
-    <StackScreen area="profile">
-      <ScreenIntroduction
-        title={t('settings.details.title')}
-        message={t('settings.details.explanation')}
-      />
+    <StackScreen area="profile" title={t('settings.details.title')}>
+      <Text tone="textMuted">{t('settings.details.explanation')}</Text>
       {profile && <BodySection profile={profile} />}
       {profile && <LifestyleSection profile={profile} />}
     </StackScreen>
@@ -54,7 +51,7 @@ function BodySection({ profile }: { profile: Schemas['ProfileRead'] }) {
         onPress={() => openSheet(<BirthYearSheet profile={profile} />)}
       />
       <ListRow
-        icon="human-male-height"
+        icon="ruler"
         area="water"
         title={t('profile.fields.height')}
         subtitle={formatHeight(profile.heightCm)}

@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
+import { EmptyState } from '@/components/EmptyState';
+import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { IconButton } from '@/components/IconButton';
 import { AlarmNotice } from '@/components/notifications/AlarmNotice';
-import { NoPromises } from '@/components/promises/NoPromises';
 import { openPromiseForm } from '@/components/promises/openPromiseForm';
 import { PromiseRow } from '@/components/promises/PromiseRow';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { Section } from '@/components/Section';
+import { Column } from '@/components/Stack';
 import { SwipeRow } from '@/components/SwipeRow';
+import { FirstSyncGate } from '@/components/sync/FirstSyncGate';
+import { SyncNotice } from '@/components/sync/SyncNotice';
 import { shiftDate, type LocalDate } from '@/domain/dates';
 import {
   hasPromiseEnded,
@@ -57,6 +61,7 @@ export function PromisesScreen() {
         />
       }
     >
+      <SyncNotice />
       {sections.length === 0 ? <NoPromises /> : <WeekSummary promises={promises} today={today} />}
       {promises.some((promise) => hasUpcomingAlarm(promise, today)) && <AlarmNotice />}
       {sections.map(({ group, members }) => (
@@ -69,5 +74,21 @@ export function PromisesScreen() {
         </Section>
       ))}
     </StackScreen>
+  );
+}
+
+function NoPromises() {
+  const { t } = useTranslation();
+  return (
+    <FirstSyncGate>
+      <Column grow justify="center">
+        <EmptyState
+          {...RECORD_APPEARANCES.promises}
+          title={t('promises.empty.title')}
+          message={t('promises.empty.message')}
+          action={{ label: t('promises.new'), onPress: openPromiseForm }}
+        />
+      </Column>
+    </FirstSyncGate>
   );
 }

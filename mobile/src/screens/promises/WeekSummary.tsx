@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { Overline } from '@/components/Overline';
 import { ProgressRing } from '@/components/ProgressRing';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -31,9 +32,7 @@ export function WeekSummary({ promises, today }: { promises: DailyPromise[]; tod
   return (
     <Card area="goal">
       <Column gap="xxs">
-        <Text variant="label" tone="goal">
-          {t('promises.week.title')}
-        </Text>
+        <Overline area="goal">{t('promises.week.title')}</Overline>
         <Text variant="subtitle">
           {keptCount > 0 ? t('promises.week.kept', { count: keptCount }) : t('promises.week.none')}
         </Text>

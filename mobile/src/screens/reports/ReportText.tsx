@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Report } from '@/api/types';
 import { Card } from '@/components/Card';
 import { Logo } from '@/components/Logo';
+import { Overline } from '@/components/Overline';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { radius, spacing } from '@/theme/tokens';
@@ -21,9 +22,7 @@ export function ReportText({ report }: { report: Report }) {
         </Text>
       ))}
       <Card area="profile" accessible style={styles.suggestion}>
-        <Text variant="caption" weight="semibold" tone="profile" style={styles.suggestionLabel}>
-          {t('reports.suggestion')}
-        </Text>
+        <Overline area="profile">{t('reports.suggestion')}</Overline>
         <Text variant="letter">{report.suggestion}</Text>
       </Card>
       <Row gap="md">
@@ -39,6 +38,5 @@ export function ReportText({ report }: { report: Report }) {
 const styles = StyleSheet.create({
   card: { padding: spacing.xxl },
   suggestion: { gap: spacing.xs, marginBottom: spacing.xs, borderRadius: radius.bubble },
-  suggestionLabel: { textTransform: 'uppercase' },
   signature: { flex: 1 },
 });

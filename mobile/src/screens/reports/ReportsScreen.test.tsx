@@ -84,17 +84,17 @@ test('older reports are requested from before the oldest one on the device', asy
   const listReports = jest.fn((_request: Request) => ({ reports: [], hasMore: false }));
   api.setRoute('GET /reports', listReports);
 
-  await pressControl('Show earlier letters');
+  await pressControl('Show older letters');
 
   expect(listReports.mock.lastCall?.[0].url).toContain('before=2026-12-12');
-  expect(screen.queryByText('Show earlier letters')).toBeNull();
+  expect(screen.queryByText('Show older letters')).toBeNull();
 });
 
 test('a failed page offers a retry', async () => {
   const { api } = await openReports(buildMonthOfReports());
   api.setRoute('GET /reports', () => buildErrorResponse(503, 'service_unavailable'));
 
-  await pressControl('Show earlier letters');
+  await pressControl('Show older letters');
 
   expect(screen.getByRole('button', { name: 'Try again' })).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Locale } from '@/api/types';
-import { Icon } from '@/components/Icon';
+import { CheckCircle } from '@/components/CheckCircle';
 import { SheetTitle } from '@/components/overlays/SheetTitle';
 import { Section } from '@/components/Section';
 import { Column, Row } from '@/components/Stack';
@@ -49,11 +49,7 @@ export function LanguageSheet() {
                   <Text variant="heading" weight={isSelected ? 'semibold' : 'regular'}>
                     {LANGUAGE_NAMES[locale]}
                   </Text>
-                  <Icon
-                    name={isSelected ? 'check-circle' : 'circle-outline'}
-                    size="lg"
-                    tone={isSelected ? 'profile' : 'textMuted'}
-                  />
+                  <CheckCircle isChecked={isSelected} area="profile" />
                 </Row>
               </Touchable>
             );

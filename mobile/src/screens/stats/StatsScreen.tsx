@@ -1,17 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { TabScreen } from '@/components/screen/TabScreen';
 import { Section } from '@/components/Section';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Skeleton } from '@/components/Skeleton';
+import { UpgradeState } from '@/components/upgrade/UpgradePrompts';
 import { shiftDate, type LocalDate } from '@/domain/dates';
 import { getPeriodRange, type Period } from '@/domain/periods';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
-import { useOpenPaywall } from '@/hooks/useFeature';
 
 import { DayView } from './day/DayView';
 import { PeriodView } from './period/PeriodView';
@@ -68,7 +67,6 @@ export function StatsScreen() {
 
 function StatsContent({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
-  const openPaywall = useOpenPaywall();
   const [firstDay] = stats.days;
 
   if (stats.status === 'loading') {
@@ -84,12 +82,10 @@ function StatsContent({ stats }: { stats: Stats }) {
   if (stats.status === 'locked') {
     return (
       <Section>
-        <EmptyState
-          icon="lock-outline"
+        <UpgradeState
           area="meal"
           title={t('stats.lockedTitle')}
           message={t('stats.lockedMessage')}
-          action={{ label: t('common.seePlans'), onPress: openPaywall }}
         />
       </Section>
     );

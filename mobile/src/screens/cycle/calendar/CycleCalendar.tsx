@@ -1,6 +1,6 @@
 import { daysInWeek } from 'date-fns/constants';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Calendar, type CalendarProps } from 'react-native-calendars';
 
 import { Card } from '@/components/Card';
@@ -19,6 +19,9 @@ const CALENDAR_THEME: CalendarProps['theme'] = {
   weekVerticalMargin: 0,
 };
 
+/** In a narrower window, seven 44-point cells fit only without the screen's side padding. */
+const MIN_INSET_WINDOW_WIDTH = 350;
+
 const NoHeader = () => null;
 
 export function CycleCalendar({ prediction }: { prediction: CyclePrediction | null }) {
@@ -26,13 +29,14 @@ export function CycleCalendar({ prediction }: { prediction: CyclePrediction | nu
   const days = useRecords('cycleDays');
   const firstWeekday = useAccount((account) => account.firstWeekday);
   const [pickedMonth, setPickedMonth] = useState<string | null>(null);
+  const isNarrow = useWindowDimensions().width < MIN_INSET_WINDOW_WIDTH;
   const month = pickedMonth ?? today;
   const cellData = useMemo(
     () => ({ today, prediction, daysByDate: new Map(days.map((day) => [day.date, day])) }),
     [today, prediction, days],
   );
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.fullWidthCard]}>
       <MonthHeader month={month} firstWeekday={firstWeekday} onChange={setPickedMonth} />
       <DayCellContext value={cellData}>
         {/* Each month mounts anew, because the library announces its own month changes in English. */}
@@ -41,6 +45,7 @@ export function CycleCalendar({ prediction }: { prediction: CyclePrediction | nu
           current={month}
           firstDay={firstWeekday % daysInWeek}
           hideExtraDays
+          style={styles.calendar}
           theme={CALENDAR_THEME}
           customHeader={NoHeader}
           dayComponent={DayCell}
@@ -53,4 +58,11 @@ export function CycleCalendar({ prediction }: { prediction: CyclePrediction | nu
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
+  fullWidthCard: {
+    marginHorizontal: -spacing.lg,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
+  calendar: { paddingLeft: 0, paddingRight: 0 },
 });

@@ -108,12 +108,10 @@ function DayCircle({ dayOfMonth, mark, isToday, hasNote }: DayCircleProps) {
 }
 
 const styles = StyleSheet.create({
-  // Seven cells share the card's width, which on the narrowest phones is under 44 points each.
   cell: {
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 0,
     minHeight: sizes.touchTarget,
     padding: spacing.xxs,
   },

@@ -49,7 +49,7 @@ export function MonthHeader({ month, firstWeekday, onChange }: MonthHeaderProps)
           onPress={() => shiftMonth(1)}
         />
       </Row>
-      <Row aria-hidden style={styles.weekdays}>
+      <Row aria-hidden>
         {initials.map((initial, index) => (
           <Column key={index} grow>
             <Text variant="caption" tone="textMuted" align="center">
@@ -64,5 +64,4 @@ export function MonthHeader({ month, firstWeekday, onChange }: MonthHeaderProps)
 
 const styles = StyleSheet.create({
   title: { paddingLeft: spacing.md },
-  weekdays: { paddingHorizontal: spacing.xs },
 });

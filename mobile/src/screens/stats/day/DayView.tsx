@@ -32,14 +32,14 @@ export function DayView({ day, stats }: { day: StatsDay; stats: Stats }) {
           <SleepTile day={day} />
         </Row>
       )}
+      <Section>
+        <DayEntries date={day.date} />
+      </Section>
       <Row gap="md" align="stretch">
         <WorkoutTile day={day} />
         <FastingTile day={day} />
       </Row>
       {stats.response && <DayInsight response={stats.response} />}
-      <Section>
-        <DayEntries date={day.date} />
-      </Section>
       {stats.failure && <PartialStatsNotice onRetry={stats.refetch} />}
       <HealthPrompt />
     </>

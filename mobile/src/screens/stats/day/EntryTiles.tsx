@@ -1,19 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import { minutesInHour } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
 import { openNewEntryForm } from '@/components/entries/openEntryForm';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import { FastingTileFrame, LockedFastingTile } from '@/components/fasting/FastingTiles';
 import { Icon } from '@/components/Icon';
+import { MISSING_VALUE } from '@/components/Metric';
 import { MetricTile } from '@/components/MetricTile';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Column, Row } from '@/components/Stack';
+import { useDurationMetric } from '@/components/useDurationMetric';
 import type { StatsDay } from '@/domain/statsDays';
-import { useHasFeature, useOpenPaywall } from '@/hooks/useFeature';
+import { useHasFeature } from '@/hooks/useFeature';
 import { useFormat } from '@/hooks/useFormat';
 import { useToneColor } from '@/theme/theme';
 
-import { MISSING_METRIC, useStatsFormat } from '../useStatsFormat';
+import { useStatsFormat } from '../useStatsFormat';
 
 /** More drops than this do not fit a tile on the narrowest phone. */
 const MAX_DROP_COUNT = 10;
@@ -57,7 +59,7 @@ export function WeightTile({ day, weeklyChangeKg }: WeightTileProps) {
   const { formatChange } = useStatsFormat();
   const metric =
     day.weightKg === null
-      ? MISSING_METRIC
+      ? { value: MISSING_VALUE }
       : { value: formatWeightValue(day.weightKg), unit: t(`units.${weightUnit.name}`) };
 
   function getCaption(): string {
@@ -80,11 +82,11 @@ export function WeightTile({ day, weeklyChangeKg }: WeightTileProps) {
 export function WorkoutTile({ day }: { day: StatsDay }) {
   const { t } = useTranslation();
   const { formatKcal } = useFormat();
-  const { buildDurationMetric } = useStatsFormat();
+  const metric = useDurationMetric(day.workoutMin || null);
   return (
     <MetricTile
       {...RECORD_APPEARANCES.workouts}
-      {...buildDurationMetric(day.workoutMin || null)}
+      {...metric}
       label={t('stats.workouts')}
       caption={day.kcalOut === null ? t('stats.tapToLog') : formatKcal(day.kcalOut)}
       onPress={() => openNewEntryForm('workouts', day.date)}
@@ -94,18 +96,8 @@ export function WorkoutTile({ day }: { day: StatsDay }) {
 
 export function FastingTile({ day }: { day: StatsDay }) {
   const { t } = useTranslation();
-  const { buildDurationMetric } = useStatsFormat();
-  const navigation = useNavigation();
+  const metric = useDurationMetric(day.fastingHours && day.fastingHours * minutesInHour);
   const hasFasting = useHasFeature('fasting');
-  const openPaywall = useOpenPaywall();
-  return (
-    <MetricTile
-      area={RECORD_APPEARANCES.fasts.area}
-      icon={hasFasting ? RECORD_APPEARANCES.fasts.icon : 'lock'}
-      {...buildDurationMetric(day.fastingHours && day.fastingHours * minutesInHour)}
-      label={t('entries.types.fasts')}
-      caption={t(hasFasting ? 'stats.openTimer' : 'common.requiresProMax')}
-      onPress={hasFasting ? () => navigation.navigate('Fasting') : openPaywall}
-    />
-  );
+  if (!hasFasting) return <LockedFastingTile />;
+  return <FastingTileFrame {...metric} caption={t('stats.openTimer')} />;
 }

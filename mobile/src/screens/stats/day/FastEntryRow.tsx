@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { EntryValue } from '@/components/entries/EntryValue';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { joinDetails } from '@/components/entries/useEntrySummary';
 import { openFastForm } from '@/components/fasting/openFastForm';
 import { useFastFormat } from '@/components/fasting/useFastFormat';
 import { ListRow } from '@/components/ListRow';
 import { SwipeRow } from '@/components/SwipeRow';
-import { Text } from '@/components/Text';
 import type { EndedFast } from '@/domain/fasting';
 import { useRecordSyncState } from '@/hooks/useSyncStatus';
 import { useWrites } from '@/hooks/useWrites';
@@ -26,7 +26,7 @@ export function FastEntryRow({ fast }: { fast: EndedFast }) {
           syncState !== 'synced' && t(`sync.states.${syncState}`),
         ])}
         subtitleTone={syncState === 'rejected' ? 'danger' : 'textMuted'}
-        accessory={<Text variant="heading">{fast.plan}</Text>}
+        accessory={<EntryValue value={fast.plan} unit={t('stats.plan')} />}
         onPress={() => openFastForm(fast)}
       />
     </SwipeRow>

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { HEALTH_APPEARANCES } from '@/components/entries/healthAppearances';
+import { MISSING_VALUE } from '@/components/Metric';
 import { MetricTile } from '@/components/MetricTile';
+import { useDurationMetric } from '@/components/useDurationMetric';
 import { averageFigure, type StatsDay } from '@/domain/statsDays';
 import { useFormat } from '@/hooks/useFormat';
 import { useHealthProviderName } from '@/hooks/useHealthConnection';
 import { useRecords } from '@/hooks/useRecords';
-
-import { MISSING_METRIC, useStatsFormat } from '../useStatsFormat';
 
 export function StepsTile({ day: { steps } }: { day: StatsDay }) {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function StepsTile({ day: { steps } }: { day: StatsDay }) {
     <MetricTile
       {...HEALTH_APPEARANCES.steps}
       label={t('health.steps')}
-      value={steps === null ? MISSING_METRIC.value : formatNumber(steps)}
+      value={steps === null ? MISSING_VALUE : formatNumber(steps)}
       caption={steps === null ? t('stats.noData') : t('stats.fromProvider', { provider })}
       onPress={() => navigation.navigate('Health')}
     />
@@ -29,7 +29,7 @@ export function StepsTile({ day: { steps } }: { day: StatsDay }) {
 export function SleepTile({ day: { sleepMin } }: { day: StatsDay }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
-  const { buildDurationMetric } = useStatsFormat();
+  const metric = useDurationMetric(sleepMin);
   const navigation = useNavigation();
   const averageMin = averageFigure(useRecords('healthDays'), 'sleepMin');
 
@@ -45,7 +45,7 @@ export function SleepTile({ day: { sleepMin } }: { day: StatsDay }) {
   return (
     <MetricTile
       {...HEALTH_APPEARANCES.sleep}
-      {...buildDurationMetric(sleepMin)}
+      {...metric}
       label={t('health.sleep')}
       caption={getCaption()}
       onPress={() => navigation.navigate('Health')}

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { Notice } from '@/components/Notice';
 import { openQuickAdd } from '@/components/quickAdd/QuickAddSheet';
 import { Section } from '@/components/Section';
+import { UpgradeNotice } from '@/components/upgrade/UpgradePrompts';
 import { hasFigure, isDayLogged, listViewableDays } from '@/domain/statsDays';
 import { useToday } from '@/hooks/useClock';
-import { useHasFeature, useOpenPaywall } from '@/hooks/useFeature';
+import { useHasFeature } from '@/hooks/useFeature';
 import { hasHealthData } from '@/sync/healthImport';
 
 import { CaloriesCard } from './CaloriesCard';
@@ -21,18 +20,14 @@ import type { Stats } from '../useStats';
 /** A week or a month. */
 export function PeriodView({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
-  const openPaywall = useOpenPaywall();
   return (
     <>
       {stats.days.some((day) => day.isLocked) && (
-        <Notice
-          icon="lock-outline"
+        <UpgradeNotice
           area="meal"
           title={t('stats.lockedTitle')}
           message={t('stats.lockedMessage')}
-        >
-          <Button label={t('common.seePlans')} tone="meal" isCompact onPress={openPaywall} />
-        </Notice>
+        />
       )}
       {stats.failure && <PartialStatsNotice onRetry={stats.refetch} />}
       <PeriodCards stats={stats} />

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOpenPaywall } from '@/hooks/useFeature';
+import type { Area } from '@/theme/palettes';
+
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { Notice } from '../Notice';
+
+interface UpgradePromptProps {
+  area: Area;
+  title: string;
+  message: string;
+}
+
+/** Replaces content that the user's tier lacks. */
+export function UpgradeState(props: UpgradePromptProps) {
+  return <EmptyState {...props} icon="lock-outline" action={useUpgradeAction()} />;
+}
+
+/** Accompanies content that the user's tier has only in part. */
+export function UpgradeNotice(props: UpgradePromptProps) {
+  const action = useUpgradeAction();
+  return (
+    <Notice {...props} icon="lock-outline">
+      <Button {...action} tone={props.area} isCompact />
+    </Notice>
+  );
+}
+
+function useUpgradeAction() {
+  const { t } = useTranslation();
+  return { label: t('common.seePlans'), onPress: useOpenPaywall() };
+}

@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+
+import { InMemoryApi } from '@dev/fakes/inMemoryApi';
+import { buildAccount, PRO_MAX_ENTITLEMENT } from '@test/builders';
+import { pressControl, renderApp } from '@test/renderApp';
+
+test.each([/^Coaching/, /^Recommendations/])(
+  'on Basic, the row %s opens the Paywall',
+  async (name) => {
+    await renderApp();
+    await pressControl('Profile', 'tab');
+
+    await pressControl(name);
+
+    expect(screen.getByRole('button', { name: 'Restore' })).toBeOnTheScreen();
+  },
+);
+
+test('on Pro Max, coaching has no lock', async () => {
+  await renderApp(new InMemoryApi(buildAccount({ entitlement: PRO_MAX_ENTITLEMENT })));
+
+  await pressControl('Profile', 'tab');
+
+  expect(screen.queryByRole('button', { name: /^Coaching/ })).not.toBeOnTheScreen();
+});
