@@ -24,6 +24,19 @@ export function deriveDailyId(ownerId: string, collection: Collection, date: Loc
   return createUuidV5(`${collection}:${date}`, ownerId);
 }
 
+/** Returns up to `limit` of `records`, newest first by the date or instant in `timeField`. */
+export function selectNewest<Field extends string, Item extends Record<Field, string>>(
+  records: readonly Item[],
+  timeField: Field,
+  limit = records.length,
+): Item[] {
+  return records
+    .map((record) => ({ record, time: Date.parse(record[timeField]) }))
+    .sort((first, second) => second.time - first.time)
+    .slice(0, limit)
+    .map(({ record }) => record);
+}
+
 export function listLiveRecords<C extends Collection>(table: RecordsById<C>): RecordOf<C>[] {
   return Object.values(table).filter((record) => record.deletedAt === null);
 }

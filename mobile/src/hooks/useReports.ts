@@ -1,16 +1,14 @@
 import { useMemo } from 'react';
 
 import type { Report } from '@/api/types';
+import { selectNewest } from '@/domain/records';
 
 import { useRecords } from './useRecords';
 
 /** Returns the device's reports, newest first. */
 export function useReports(): Report[] {
   const reports = useRecords('reports');
-  return useMemo(
-    () => [...reports].sort((first, second) => Date.parse(second.date) - Date.parse(first.date)),
-    [reports],
-  );
+  return useMemo(() => selectNewest(reports, 'date'), [reports]);
 }
 
 export function useIsLatestReportUnread(): boolean {

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { ZodType } from 'zod';
 
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
@@ -27,13 +28,18 @@ export async function clearStorage(storage: KeyValueStorage): Promise<void> {
   await Promise.all(keys.map((key) => storage.removeItem(key)));
 }
 
-/** Returns the JSON value at `key`, or null if it is missing or unreadable. */
+/**
+ * Returns the JSON value at `key`, or null if it is missing, unreadable or fails `schema`. The
+ * schema needs only the fields that tell a `Value` from other JSON.
+ */
 export async function readJson<Value>(
   storage: KeyValueStorage,
   key: string,
+  schema: ZodType,
 ): Promise<Value | null> {
   try {
-    return JSON.parse((await storage.getItem(key)) ?? 'null') as Value | null;
+    const value: unknown = JSON.parse((await storage.getItem(key)) ?? 'null');
+    return schema.safeParse(value).success ? (value as Value) : null;
   } catch {
     return null;
   }

@@ -66,11 +66,13 @@ export async function openAccountSession(
 
   replica.store.subscribe((state, previous) => {
     const hasRecovered = previous.syncFailure !== null && state.syncFailure === null;
+    const { queryClient } = queryCache;
     if (hasRecovered) {
-      void queryCache.queryClient.invalidateQueries();
-    } else if (state.cursor !== previous.cursor) {
-      void queryCache.queryClient.invalidateQueries({ queryKey: ['user'] });
+      void queryClient.invalidateQueries({ predicate: (query) => query.state.status === 'error' });
+      void outbox.sendQueuedMessages();
     }
+    if (state.cursor !== previous.cursor)
+      void queryClient.invalidateQueries({ queryKey: ['user'] });
   });
 
   /** A socket can die unnoticed while the app is suspended, so this always opens a new one. */
@@ -78,8 +80,7 @@ export async function openAccountSession(
     closeSocket?.();
     if (token === null) return;
     closeSocket = subscribeToRevisions(transport, token, (revision) => {
-      const isPulled = revision !== null && revision <= (replica.store.getState().cursor ?? 0);
-      if (!isPulled) void replica.synchronize();
+      void (revision === null ? replica.synchronize() : replica.pullRevision(revision));
     });
     void replica.synchronize();
     void outbox.sendQueuedMessages();

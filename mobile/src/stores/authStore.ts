@@ -80,7 +80,8 @@ export function createAuthStore(services: Services): AuthStore {
         const token = session.getToken();
         set({ status: 'signedOut', session: null });
         const { outbox } = session;
-        await Promise.all(outbox.queue.store.getState().items.map(outbox.removeMessage));
+        // A file that cannot be deleted must not leave the device signed in.
+        await Promise.allSettled(outbox.queue.store.getState().items.map(outbox.removeMessage));
         await session.close();
         await tokenStorage.deleteToken();
         await deviceStorage.removeItem(USER_ID_KEY);

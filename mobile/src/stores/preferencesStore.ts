@@ -1,30 +1,27 @@
+import { z } from 'zod';
 import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import type { ColorSchemePreference } from '@/services/appearance';
 import type { Services } from '@/services/services';
 import { getDeviceStorage } from '@/sync/storageKeys';
 
-/** Settings of this device, which do not follow the account. */
-export interface Preferences {
-  colorScheme: ColorSchemePreference;
-  isLockEnabled: boolean;
-  areAlarmsEnabled: boolean;
-  areFastingRemindersEnabled: boolean;
-}
+/** Each `catch` gives the default, which also replaces an invalid stored value. */
+const preferencesSchema = z.object({
+  colorScheme: z.enum(['system', 'light', 'dark']).catch('system'),
+  isLockEnabled: z.boolean().catch(false),
+  areAlarmsEnabled: z.boolean().catch(true),
+  areFastingRemindersEnabled: z.boolean().catch(true),
+});
 
-const DEFAULT_PREFERENCES: Preferences = {
-  colorScheme: 'system',
-  areAlarmsEnabled: true,
-  areFastingRemindersEnabled: true,
-  isLockEnabled: false,
-};
+/** Settings of this device, which do not follow the account. */
+export type Preferences = z.infer<typeof preferencesSchema>;
 
 export function createPreferencesStore(services: Services) {
   return createStore<Preferences>()(
-    persist(() => DEFAULT_PREFERENCES, {
+    persist(() => preferencesSchema.parse({}), {
       name: 'preferences',
       storage: createJSONStorage(() => getDeviceStorage(services.storage)),
+      merge: (stored, defaults) => preferencesSchema.catch(defaults).parse(stored),
       skipHydration: true,
     }),
   );

@@ -5,6 +5,7 @@ import type { Services } from '@/services/services';
 import { createAuthStore, type AuthStore } from './authStore';
 import { createLockStore } from './lockStore';
 import { createNotificationScheduler, type NotificationScheduler } from './notificationScheduler';
+import { dismissTransientOverlays } from './overlays';
 import { createPreferencesStore } from './preferencesStore';
 
 export interface Stores {
@@ -27,9 +28,12 @@ export function createStores(services: Services): Stores {
   });
 
   const notifications = createNotificationScheduler(services);
-  // Sign-out cancels every alarm. A 401 keeps the session, so its alarms still ring.
-  auth.subscribe(({ session }, previous) => {
-    if (previous.session && !session) void notifications.setSource(null);
+  auth.subscribe(({ session, status }, previous) => {
+    if (previous.status === 'signedIn' && status !== 'signedIn') dismissTransientOverlays();
+    // A 401 keeps the session, so its alarms still ring.
+    const isAccountClosed =
+      previous.session !== null && previous.session.userId !== session?.userId;
+    if (isAccountClosed) void notifications.setSource(null);
   });
   return { notifications, auth, lock: createLockStore(services), preferences };
 }

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
 import { readData, type ApiClient } from '@/api/client';
@@ -15,7 +16,9 @@ export interface OutgoingMessage extends Required<Omit<Schemas['ChatForm'], 'pho
   photoKey?: string;
 }
 
-export interface OutboxActivity {
+const outgoingMessageSchema = z.object({ clientId: z.string(), text: z.string() });
+
+interface OutboxActivity {
   /** The `clientId` of the message that is being sent. */
   sendingId: string | null;
   /** Why the queue is waiting to retry; null if it is not. */
@@ -42,7 +45,10 @@ interface ChatOutboxOptions {
 
 export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOutbox> {
   const { api, photos, replica } = options;
-  const queue = await openPersistedQueue<OutgoingMessage>(scopeStorage(options.storage, 'outbox.'));
+  const queue = await openPersistedQueue<OutgoingMessage>(
+    scopeStorage(options.storage, 'outbox.'),
+    outgoingMessageSchema,
+  );
   const activity = createStore<OutboxActivity>(() => ({ sendingId: null, delay: null }));
 
   const sendLoop = createRetryLoop(async () => {
@@ -55,7 +61,7 @@ export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOu
   async function sendItem(item: QueueItem<OutgoingMessage>): Promise<void> {
     activity.setState({ sendingId: item.payload.clientId });
     try {
-      if (isConsentQueued()) await replica.synchronize();
+      await sendPendingConsent();
       const { records, aiUsage } = await postMessage(api, photos, item.payload);
       replica.mergeServerChanges({ records, account: { ...replica.getServerAccount(), aiUsage } });
       await removeMessage(item);
@@ -79,9 +85,19 @@ export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOu
     if (photoKey && isRemoved) photos.deletePhoto(photos.getStoredPhotoUri(photoKey));
   }
 
-  function isConsentQueued(): boolean {
+  /** The server must know of a grant or a withdrawal before it gets the next message. */
+  async function sendPendingConsent(): Promise<void> {
+    if (!isConsentPending()) return;
+    await replica.synchronize();
+    const { syncFailure } = replica.store.getState();
+    if (syncFailure && isConsentPending()) {
+      throw new AppError(syncFailure.code, 'The queued consent write was not sent.');
+    }
+  }
+
+  function isConsentPending(): boolean {
     const { items } = replica.writeQueue.store.getState();
-    return items.some((item) => item.payload.kind === 'consent');
+    return items.some((item) => item.payload.kind === 'consent' && !item.rejection);
   }
 
   return {

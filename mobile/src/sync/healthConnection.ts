@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
 import { readData, type ApiClient } from '@/api/client';
@@ -11,9 +12,11 @@ import type { Replica } from './replica';
 import { createRetryLoop } from './retryLoop';
 
 const STORAGE_KEY = 'healthConnection';
+const STATUSES = ['disconnected', 'connected', 'noData', 'denied', 'failed'] as const;
+const stateSchema = z.object({ status: z.enum(STATUSES), isDeletionPending: z.boolean() });
 
 export interface HealthConnectionState {
-  status: 'disconnected' | 'connected' | 'noData' | 'denied' | 'failed';
+  status: (typeof STATUSES)[number];
   /** The time of the last import that found data. */
   lastImportAt?: string;
   /** True from a disconnection until the server has deleted the imported days. */
@@ -44,7 +47,7 @@ export async function openHealthConnection(
   options: HealthConnectionOptions,
 ): Promise<HealthConnection> {
   const { api, storage, replica, clock, health } = options;
-  const storedState = await readJson<HealthConnectionState>(storage, STORAGE_KEY);
+  const storedState = await readJson<HealthConnectionState>(storage, STORAGE_KEY, stateSchema);
   const store = createStore<HealthConnectionState>(
     () => storedState ?? { status: 'disconnected', isDeletionPending: false },
   );

@@ -1,5 +1,5 @@
-import type { Account } from '@/api/types';
-import type { RecordTables } from '@/domain/records';
+import type { Account, Collection } from '@/api/types';
+import type { RecordsById, RecordTables } from '@/domain/records';
 
 import type { ServerCopy } from './serverCopy';
 import type { Write } from './writes';
@@ -13,14 +13,18 @@ export interface LocalView {
 export function buildLocalView(copy: ServerCopy, writes: readonly Write[]): LocalView {
   return {
     account: writes.reduce(applyAccountWrite, copy.account),
-    records: writes.reduce(applyRecordWrite, copy.records),
+    records: applyRecordWrites(copy.records, writes),
   };
 }
 
-function applyRecordWrite(tables: RecordTables, write: Write): RecordTables {
-  if (write.kind !== 'record') return tables;
-  const { collection, record } = write;
-  return { ...tables, [collection]: { ...tables[collection], [record.id]: record } };
+/** Copies each changed table once, however many writes are queued for it. */
+function applyRecordWrites(tables: RecordTables, writes: readonly Write[]): RecordTables {
+  const changedTables: Partial<Record<Collection, RecordsById<Collection>>> = {};
+  for (const { collection, record } of writes.filter((write) => write.kind === 'record')) {
+    const table = (changedTables[collection] ??= { ...tables[collection] });
+    table[record.id] = record;
+  }
+  return { ...tables, ...changedTables } as RecordTables;
 }
 
 export function applyAccountWrite(account: Account, write: Write): Account {

@@ -1,3 +1,4 @@
+import { z, type ZodType } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
 import { AppError, type Failure } from '@/api/errors';
@@ -17,15 +18,16 @@ export interface PersistedQueue<Payload> {
   removeItem(item: QueueItem<Payload>): Promise<void>;
   setRejection(item: QueueItem<Payload>, rejection: Failure | null): Promise<void>;
   findNextPendingItem(): QueueItem<Payload> | undefined;
-  /** Ends sending. A request that is still in flight can no longer change the stored items. */
+  /** Ends sending and adding. Work that is still in flight can no longer change the storage. */
   close(): void;
 }
 
 /** Each item has its own key, so a long queue needs no large value and damage stays local. */
 export async function openPersistedQueue<Payload>(
   storage: KeyValueStorage,
+  payloadSchema: ZodType,
 ): Promise<PersistedQueue<Payload>> {
-  const storedItems = await loadItems<Payload>(storage);
+  const storedItems = await loadItems<Payload>(storage, payloadSchema);
   const store = createStore(() => ({ items: storedItems }));
   let lastSequence = storedItems.at(-1)?.sequence ?? 0;
   let isClosed = false;
@@ -39,6 +41,7 @@ export async function openPersistedQueue<Payload>(
   return {
     store,
     async addItem(payload) {
+      if (isClosed) throw new AppError('unauthenticated', 'The queue was closed with its session.');
       const item = { sequence: ++lastSequence, payload, rejection: null };
       await storeItem(item);
       store.setState(({ items }) => ({ items: [...items, item] }));
@@ -66,9 +69,19 @@ export async function openPersistedQueue<Payload>(
   };
 }
 
-async function loadItems<Payload>(storage: KeyValueStorage): Promise<QueueItem<Payload>[]> {
+async function loadItems<Payload>(
+  storage: KeyValueStorage,
+  payloadSchema: ZodType,
+): Promise<QueueItem<Payload>[]> {
+  const itemSchema = z.object({
+    sequence: z.number(),
+    payload: payloadSchema,
+    rejection: z.object({ code: z.string() }).nullable(),
+  });
   const keys = await storage.getAllKeys();
-  const items = await Promise.all(keys.map((key) => readJson<QueueItem<Payload>>(storage, key)));
+  const items = await Promise.all(
+    keys.map((key) => readJson<QueueItem<Payload>>(storage, key, itemSchema)),
+  );
   return items
     .filter((item) => item !== null)
     .sort((first, second) => first.sequence - second.sequence);

@@ -1,6 +1,6 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
@@ -20,6 +20,8 @@ declare module '@tanstack/react-query' {
 
 const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
 const STALE_TIME_MS = 60_000;
+/** Bounds the one stored value, which start-up reads and Android cannot read above about 2 MB. */
+const STORED_USER_QUERY_COUNT = 30;
 
 export interface QueryCache {
   queryClient: QueryClient;
@@ -44,6 +46,7 @@ export async function openQueryCache(storage: KeyValueStorage): Promise<QueryCac
     maxAge: Infinity,
     persister: createAsyncStoragePersister({
       key: 'queries',
+      serialize: (client) => JSON.stringify(dropOldestUserQueries(client)),
       // The persister throttles, so its last write can come after a sign-out cleared the storage.
       storage: { ...storage, setItem: (key, value) => isClosed || storage.setItem(key, value) },
     }),
@@ -65,4 +68,14 @@ export async function openQueryCache(storage: KeyValueStorage): Promise<QueryCac
       queryClient.clear();
     },
   };
+}
+
+function dropOldestUserQueries(client: PersistedClient): PersistedClient {
+  const { clientState } = client;
+  const droppedQueries = clientState.queries
+    .filter(({ queryKey: [scope] }) => scope === 'user')
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .slice(STORED_USER_QUERY_COUNT);
+  const queries = clientState.queries.filter((query) => !droppedQueries.includes(query));
+  return { ...client, clientState: { ...clientState, queries } };
 }

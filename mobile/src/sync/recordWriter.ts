@@ -3,7 +3,7 @@ import { computeNextVersion, type RecordFields } from '@/domain/records';
 import type { Clock } from '@/services/clock';
 
 import type { Replica } from './replica';
-import { isWriteOfRecord, type WritableCollection } from './writes';
+import type { WritableCollection } from './writes';
 
 /** Both methods resolve once the write is on the device, and reject if it could not be stored. */
 export interface RecordWriter {
@@ -25,12 +25,7 @@ export function createRecordWriter(replica: Replica, clock: Clock): RecordWriter
       updatedAt: computeNextVersion(clock.getTime(), current?.updatedAt),
       revision: current?.revision ?? 0,
     } as RecordOf<C>;
-    const replacedRejections = replica.writeQueue.store
-      .getState()
-      .items.filter((item) => item.rejection && isWriteOfRecord(item.payload, record.id));
-
     await replica.enqueueWrite({ kind: 'record', collection, record });
-    await Promise.all(replacedRejections.map(replica.writeQueue.removeItem));
   }
 
   return {

@@ -1,7 +1,13 @@
 import { createApiClient } from '@/api/client';
 import { systemClock } from '@/services/clock';
 import { buildErrorResponse, InMemoryApi } from '@dev/fakes/inMemoryApi';
-import { buildAccount, buildMeal, buildWater, buildWeight } from '@test/builders';
+import {
+  buildAccount,
+  buildMeal,
+  buildWater,
+  buildWeight,
+  PRO_MAX_ENTITLEMENT,
+} from '@test/builders';
 import { MemoryStorage } from '@test/memoryStorage';
 
 import { createRecordWriter } from './recordWriter';
@@ -9,21 +15,29 @@ import { openReplica } from './replica';
 
 let server: InMemoryApi;
 let storage: MemoryStorage;
+let fetchFromServer: jest.Mock<Promise<Response>, [Request]>;
 
 beforeEach(() => {
   server = new InMemoryApi(buildAccount());
   storage = new MemoryStorage();
+  fetchFromServer = jest.fn(server.fetch);
 });
 
 async function startApp() {
-  const replica = await openReplica({ api: createApiClient(server), storage, clock: systemClock });
+  const api = createApiClient({ baseUrl: server.baseUrl, fetch: fetchFromServer });
+  const replica = await openReplica({ api, storage, clock: systemClock });
   await replica.synchronize();
   return {
     ...createRecordWriter(replica, systemClock),
-    synchronize: replica.synchronize,
+    ...replica,
+    getAccount: () => replica.store.getState().account,
     getRecords: () => replica.store.getState().records,
     getQueue: () => replica.writeQueue.store.getState().items,
   };
+}
+
+function refuseNextRequest() {
+  fetchFromServer.mockResolvedValueOnce(buildErrorResponse(422, 'validation_failed'));
 }
 
 function refuseMeals() {
@@ -155,4 +169,70 @@ test('a restart keeps only the latest weight from before the last 30 days', asyn
   const { water, weights } = (await startApp()).getRecords();
 
   expect({ ...water, ...weights }).toEqual({ [latestWeight.id]: latestWeight });
+});
+
+test('a corrected setting replaces its rejected value', async () => {
+  const app = await startApp();
+  refuseNextRequest();
+  await app.enqueueWrite({ kind: 'profile', changes: { calorieTarget: 100 } });
+  await app.synchronize();
+
+  await app.enqueueWrite({ kind: 'profile', changes: { calorieTarget: 1800 } });
+  await app.synchronize();
+
+  expect(app.getAccount().targets.calorieTarget).toBe(1800);
+});
+
+test('a rejected setting stays queued when another setting changes', async () => {
+  const app = await startApp();
+  refuseNextRequest();
+  await app.enqueueWrite({ kind: 'profile', changes: { calorieTarget: 100 } });
+  await app.synchronize();
+
+  await app.enqueueWrite({ kind: 'profile', changes: { glassMl: 300 } });
+  await app.synchronize();
+
+  expect(app.getQueue()).toMatchObject([{ payload: { changes: { calorieTarget: 100 } } }]);
+});
+
+test('a write that keeps failing on the server does not block pulls', async () => {
+  const app = await startApp();
+  server.setRoute('PUT /entries/meals/{id}', () => buildErrorResponse(500, 'internal_error'));
+  await app.saveRecord('meals', buildMeal());
+
+  const water = server.storeRecord('water', buildWater());
+  await app.synchronize();
+
+  expect(app.getRecords().water).toEqual({ [water.id]: water });
+});
+
+test('a slow pull does not undo a newer account', async () => {
+  const app = await startApp();
+  fetchFromServer.mockImplementationOnce(async (request) => {
+    const staleResponse = await server.fetch(request);
+    app.mergeServerChanges({ account: server.updateAccount({ entitlement: PRO_MAX_ENTITLEMENT }) });
+    return staleResponse;
+  });
+
+  await app.synchronize();
+
+  expect(app.getAccount().entitlement.tier).toBe('promax');
+});
+
+test('a rebuild that is interrupted while saving starts again', async () => {
+  const water = server.storeRecord('water', buildWater());
+  await startApp();
+  storage.values.set('copy.meals', '[{"id": ');
+  server.isReachable = false;
+  const app = await startApp();
+  const setItem = jest.spyOn(storage, 'setItem').mockImplementation(async (key, value) => {
+    if (key === 'copy.messages') throw new Error('database or disk is full');
+    storage.values.set(key, value);
+  });
+  await app.stop();
+
+  setItem.mockRestore();
+  server.isReachable = true;
+
+  expect((await startApp()).getRecords().water).toEqual({ [water.id]: water });
 });

@@ -12,7 +12,7 @@ import { openPersistedQueue, type PersistedQueue, type QueueItem } from './persi
 import { createRetryLoop } from './retryLoop';
 import { applySyncPage, EMPTY_TABLES, mergeRecords, type ServerCopy } from './serverCopy';
 import { loadServerCopy, saveServerCopy } from './serverCopyStorage';
-import { isWriteOfRecord, sendWrite, type ServerChanges, type Write } from './writes';
+import { isSupersededBy, sendWrite, writeSchema, type ServerChanges, type Write } from './writes';
 
 export interface ReplicaState extends LocalView {
   /** The last pulled revision; null until the first pull has finished. */
@@ -32,6 +32,8 @@ export interface Replica {
   getServerAccount(): Account;
   /** Sends the queued writes and then pulls. */
   synchronize(): Promise<void>;
+  /** Synchronizes, unless `revision` has been pulled by the end of the current run. */
+  pullRevision(revision: number): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -48,7 +50,7 @@ export async function openReplica(options: ReplicaOptions): Promise<Replica> {
   const copyStorage = scopeStorage(options.storage, 'copy.');
   const [storedCopy, writeQueue] = await Promise.all([
     loadServerCopy(copyStorage),
-    openPersistedQueue<Write>(scopeStorage(options.storage, 'writes.')),
+    openPersistedQueue<Write>(scopeStorage(options.storage, 'writes.'), writeSchema),
   ]);
   const account = options.account ?? storedCopy?.account ?? (await readData(api.GET('/account')));
   let copy: ServerCopy = { records: EMPTY_TABLES, cursor: null, ...storedCopy, account };
@@ -65,7 +67,11 @@ export async function openReplica(options: ReplicaOptions): Promise<Replica> {
 
   const syncLoop = createRetryLoop(async () => {
     try {
-      await sendQueuedWrites();
+      await sendQueuedWrites().catch(async (error) => {
+        // A write that the server keeps failing must not hide the changes of other devices.
+        if (toFailure(error).code === 'internal_error') await pullChanges();
+        throw error;
+      });
       await pullChanges();
       store.setState({ syncFailure: null });
     } catch (error) {
@@ -107,7 +113,14 @@ export async function openReplica(options: ReplicaOptions): Promise<Replica> {
   async function pullChanges(): Promise<void> {
     let hasMore = true;
     while (hasMore) {
-      const page = await readData(api.GET('/sync', { params: { query: { cursor: copy.cursor } } }));
+      const { account: accountBeforeRequest, cursor } = copy;
+      const page = await readData(api.GET('/sync', { params: { query: { cursor } } }));
+      // An account has no revision, so if another response changed it meanwhile and this page
+      // differs, only a new request shows which one is current.
+      const isAccountAmbiguous =
+        copy.account !== accountBeforeRequest &&
+        copy.account !== replaceEqualDeep(copy.account, page.account);
+      if (isAccountAmbiguous) continue;
       await replaceCopy(applySyncPage(copy, page));
       hasMore = page.hasMore;
     }
@@ -121,9 +134,17 @@ export async function openReplica(options: ReplicaOptions): Promise<Replica> {
     mergeServerChanges: (changes) => void mergeServerChanges(changes),
     getServerAccount: () => copy.account,
     synchronize: syncLoop.trigger,
+    async pullRevision(revision) {
+      await syncLoop.waitUntilIdle();
+      if (revision > (copy.cursor ?? 0)) await syncLoop.trigger();
+    },
     async enqueueWrite(write) {
+      const supersededRejections = writeQueue.store
+        .getState()
+        .items.filter((item) => item.rejection && isSupersededBy(item.payload, write));
       await writeQueue.addItem(write);
       void syncLoop.trigger();
+      await Promise.all(supersededRejections.map(writeQueue.removeItem));
     },
     async stop() {
       syncLoop.stop();
@@ -140,9 +161,7 @@ function isRejectionObsolete(
   failure: Failure,
   items: readonly QueueItem<Write>[],
 ): boolean {
-  if (payload.kind !== 'record') return false;
-  if (payload.record.deletedAt && failure.code === 'not_found') return true;
-  return items.some(
-    (other) => other.sequence > sequence && isWriteOfRecord(other.payload, payload.record.id),
-  );
+  const isDeletion = payload.kind === 'record' && payload.record.deletedAt !== null;
+  if (isDeletion && failure.code === 'not_found') return true;
+  return items.some((other) => other.sequence > sequence && isSupersededBy(payload, other.payload));
 }

@@ -1,10 +1,11 @@
 import type { RecordSet } from '@/api/types';
 import { shiftDate, type LocalDate } from '@/domain/dates';
 import { findLatestWeight } from '@/domain/entries';
-import { listLiveRecords, type RecordTables } from '@/domain/records';
+import { listLiveRecords, selectNewest, type RecordTables } from '@/domain/records';
 
 const RETAINED_DAY_COUNT = 30;
-const RETAINED_MESSAGE_COUNT = 50;
+const RETAINED_GOAL_COUNT = 60;
+export const RETAINED_MESSAGE_COUNT = 50;
 export const RETAINED_REPORT_COUNT = 30;
 
 /** Returns the first date for which the device holds every entry. */
@@ -18,6 +19,8 @@ export function selectRetainedRecords(tables: RecordTables, today: LocalDate): R
   const isRecentEntry = ({ localDate }: { localDate: LocalDate | null }) =>
     localDate === null || localDate >= startDate;
   const isRecentDay = ({ date }: { date: LocalDate }) => date >= startDate;
+  const isLiveOrRecentlyDeleted = ({ deletedAt }: { deletedAt: string | null }) =>
+    deletedAt === null || deletedAt >= startDate;
   const lastOlderWeight = findLatestWeight(
     listLiveRecords<'weights'>(tables.weights).filter((weight) => !isRecentEntry(weight)),
   );
@@ -29,19 +32,15 @@ export function selectRetainedRecords(tables: RecordTables, today: LocalDate): R
     weights: Object.values(tables.weights).filter(
       (weight) => isRecentEntry(weight) || weight === lastOlderWeight,
     ),
-    fasts: Object.values(tables.fasts).filter(isRecentEntry),
+    fasts: Object.values(tables.fasts).filter(isRecentEntry).filter(isLiveOrRecentlyDeleted),
     cycleDays: Object.values(tables.cycleDays),
-    promises: Object.values(tables.promises),
+    promises: Object.values(tables.promises).filter(isLiveOrRecentlyDeleted),
     promiseChecks: Object.values(tables.promiseChecks).filter(isRecentDay),
-    goals: Object.values(tables.goals),
+    goals: selectNewest(listLiveRecords<'goals'>(tables.goals), 'startDate', RETAINED_GOAL_COUNT),
     goalCheckIns: Object.values(tables.goalCheckIns).filter(isRecentDay),
-    messages: Object.values(tables.messages)
-      .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
-      .slice(0, RETAINED_MESSAGE_COUNT),
-    memories: Object.values(tables.memories),
-    reports: Object.values(tables.reports)
-      .sort((first, second) => Date.parse(second.date) - Date.parse(first.date))
-      .slice(0, RETAINED_REPORT_COUNT),
+    messages: selectNewest(Object.values(tables.messages), 'createdAt', RETAINED_MESSAGE_COUNT),
+    memories: Object.values(tables.memories).filter(isLiveOrRecentlyDeleted),
+    reports: selectNewest(Object.values(tables.reports), 'date', RETAINED_REPORT_COUNT),
     healthDays: Object.values(tables.healthDays).filter(isRecentDay),
   };
 }

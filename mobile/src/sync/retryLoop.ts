@@ -9,6 +9,8 @@ export function computeBackoffMs(failureCount: number): number {
 export interface RetryLoop {
   /** Runs the task now, or once more after the current run. Never rejects. */
   trigger(): Promise<void>;
+  /** Resolves when no run is in progress. */
+  waitUntilIdle(): Promise<void>;
   stop(): void;
 }
 
@@ -46,5 +48,5 @@ export function createRetryLoop(task: () => Promise<void>): RetryLoop {
     clearTimeout(retryTimer);
   }
 
-  return { trigger, stop };
+  return { trigger, stop, waitUntilIdle: () => currentRun ?? Promise.resolve() };
 }

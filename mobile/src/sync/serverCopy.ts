@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { Account, Collection, RecordOf, RecordSet, Schemas } from '@/api/types';
 import type { RecordsById, RecordTables } from '@/domain/records';
 
@@ -27,6 +29,12 @@ export const EMPTY_TABLES: RecordTables = {
 };
 
 export const COLLECTIONS = Object.keys(EMPTY_TABLES) as Collection[];
+
+export const recordSchema = z.object({
+  id: z.string(),
+  updatedAt: z.string(),
+  revision: z.number(),
+});
 
 /** Keeps the higher revision of each record. An unchanged table keeps its identity. */
 export function mergeRecords(tables: RecordTables, incoming: Partial<RecordSet>): RecordTables {

@@ -1,22 +1,36 @@
+import { z } from 'zod';
+
 import type { RecordSet } from '@/api/types';
 import { getLocalDate } from '@/domain/dates';
 import { readJson, type KeyValueStorage } from '@/services/keyValueStorage';
 
 import { selectRetainedRecords } from './retention';
-import { COLLECTIONS, EMPTY_TABLES, mergeRecords, type ServerCopy } from './serverCopy';
+import {
+  COLLECTIONS,
+  EMPTY_TABLES,
+  mergeRecords,
+  recordSchema,
+  type ServerCopy,
+} from './serverCopy';
 
 const HEADER_KEY = 'header';
 
 type Header = Pick<ServerCopy, 'account' | 'cursor'>;
 
+const headerSchema = z.object({
+  account: z.object({ id: z.string(), timezone: z.string() }),
+  cursor: z.number().nullable(),
+});
+const tableSchema = z.array(recordSchema);
+
 /** Returns null without a stored account. If a table is unreadable, the next pull rebuilds all. */
 export async function loadServerCopy(storage: KeyValueStorage): Promise<ServerCopy | null> {
   const [header, tables] = await Promise.all([
-    readJson<Header>(storage, HEADER_KEY),
-    Promise.all(COLLECTIONS.map((collection) => readJson<unknown>(storage, collection))),
+    readJson<Header>(storage, HEADER_KEY, headerSchema),
+    Promise.all(COLLECTIONS.map((collection) => readJson(storage, collection, tableSchema))),
   ]);
   if (!header) return null;
-  if (header.cursor === null || !tables.every(Array.isArray)) {
+  if (header.cursor === null || tables.includes(null)) {
     return { account: header.account, cursor: null, records: EMPTY_TABLES };
   }
   const entries = COLLECTIONS.map((collection, index) => [collection, tables[index]]);
@@ -33,12 +47,17 @@ export async function saveServerCopy(
   savedCopy: ServerCopy | null,
   now: Date,
 ): Promise<void> {
+  // An older cursor may still be stored, and would be paired with tables that it did not pull.
+  if (!savedCopy) await saveHeader(storage, { account: copy.account, cursor: null });
   const retained = selectRetainedRecords(copy.records, getLocalDate(now, copy.account.timezone));
   for (const collection of COLLECTIONS) {
     if (copy.records[collection] !== savedCopy?.records[collection]) {
       await storage.setItem(collection, JSON.stringify(retained[collection]));
     }
   }
-  const header: Header = { account: copy.account, cursor: copy.cursor };
-  await storage.setItem(HEADER_KEY, JSON.stringify(header));
+  await saveHeader(storage, copy);
+}
+
+function saveHeader(storage: KeyValueStorage, { account, cursor }: Header): Promise<void> {
+  return storage.setItem(HEADER_KEY, JSON.stringify({ account, cursor }));
 }

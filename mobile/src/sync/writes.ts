@@ -1,6 +1,10 @@
+import { z } from 'zod';
+
 import { readData, type ApiClient } from '@/api/client';
 import type { paths } from '@/api/generated/schema';
 import type { Account, Collection, RecordOf, RecordSet, Schemas } from '@/api/types';
+
+import { recordSchema } from './serverCopy';
 
 export const RECORD_PATHS = {
   meals: '/entries/meals/{id}',
@@ -32,6 +36,16 @@ export type Write =
   | { kind: 'account'; changes: Schemas['AccountPatch'] }
   | { kind: 'profile'; changes: Schemas['ProfilePatch'] }
   | { kind: 'consent'; consent: Schemas['ConsentWrite'] };
+
+export const writeSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('record'),
+    collection: z.enum(Object.keys(RECORD_PATHS)),
+    record: recordSchema,
+  }),
+  z.object({ kind: z.enum(['account', 'profile']), changes: z.object({}) }),
+  z.object({ kind: z.literal('consent'), consent: z.object({ granted: z.boolean() }) }),
+]);
 
 /** State that the server has stored. */
 export interface ServerChanges {
@@ -65,4 +79,19 @@ function sendRecord(api: ApiClient, write: RecordWrite): Promise<RecordOf<Writab
 
 export function isWriteOfRecord(write: Write, recordId: string): boolean {
   return write.kind === 'record' && write.record.id === recordId;
+}
+
+/** True if `laterWrite` sets everything that `write` sets. */
+export function isSupersededBy(write: Write, laterWrite: Write): boolean {
+  switch (write.kind) {
+    case 'record':
+      return isWriteOfRecord(laterWrite, write.record.id);
+    case 'consent':
+      return laterWrite.kind === 'consent';
+    default:
+      return (
+        laterWrite.kind === write.kind &&
+        Object.keys(write.changes).every((field) => field in laterWrite.changes)
+      );
+  }
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { z } from 'zod';
 
-import type { LocalDate } from '@/domain/dates';
 import type { OpenWeek } from '@/domain/goals';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';
@@ -32,15 +32,17 @@ export function GoalCelebration({ week }: { week: OpenWeek }) {
   return celebrationCount > 0 && <Celebration key={celebrationCount} />;
 }
 
-interface CelebratedDay {
-  setId: string;
-  date: LocalDate;
-  metGoalCount: number;
-}
+const celebratedDaySchema = z.object({
+  setId: z.string(),
+  date: z.string(),
+  metGoalCount: z.number(),
+});
+
+type CelebratedDay = z.infer<typeof celebratedDaySchema>;
 
 /** Stores `day` and returns true if it has more met goals than were celebrated so far. */
 async function recordCelebration(storage: KeyValueStorage, day: CelebratedDay): Promise<boolean> {
-  const stored = await readJson<CelebratedDay>(storage, STORAGE_KEY);
+  const stored = await readJson<CelebratedDay>(storage, STORAGE_KEY, celebratedDaySchema);
   const isSameDay = stored?.setId === day.setId && stored.date === day.date;
   if (day.metGoalCount <= (isSameDay ? stored.metGoalCount : 0)) return false;
   await storage.setItem(STORAGE_KEY, JSON.stringify(day));

@@ -1,5 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState } from 'react';
+import { z } from 'zod';
 
 import type { Schemas } from '@/api/types';
 import type { GoalProposal } from '@/domain/goals';
@@ -39,6 +40,7 @@ interface OnboardingFlow extends OnboardingDraft {
 
 const DRAFT_KEY = 'onboardingDraft';
 const EMPTY_DRAFT: OnboardingDraft = { pageName: 'sex', answers: { preferences: [] } };
+const draftSchema = z.object({ pageName: z.enum(PAGE_NAMES), answers: z.object({}) });
 
 /** Keeps the page and the answers in the account's storage. Returns null until they are read. */
 export function useStoredFlow(): OnboardingFlow | null {
@@ -46,7 +48,7 @@ export function useStoredFlow(): OnboardingFlow | null {
   const [draft, setDraft] = useState<OnboardingDraft | null>(null);
 
   useEffect(() => {
-    void readJson<OnboardingDraft>(storage, DRAFT_KEY).then((stored) =>
+    void readJson<OnboardingDraft>(storage, DRAFT_KEY, draftSchema).then((stored) =>
       setDraft(stored ?? EMPTY_DRAFT),
     );
   }, [storage]);

@@ -1,23 +1,54 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
 import { readData } from '@/api/client';
+import type { Message } from '@/api/types';
+import type { RecordTables } from '@/domain/records';
 import { useAccountSession } from '@/hooks/useAuth';
+import { RETAINED_MESSAGE_COUNT } from '@/sync/retention';
 
-/**
- * Pages through the server's messages and merges them into the local copy. The first page also
- * supplies the old or deleted records that the newest cards show, which a first pull leaves out.
- */
+import { useMessages } from './useMessages';
+
+/** Pages back from the device's oldest message, and merges each page into the local copy. */
 export function useMessageHistory() {
   const { api, replica } = useAccountSession();
-  return useInfiniteQuery({
-    queryKey: ['transient', 'messages'],
-    async queryFn({ pageParam: cursor }) {
-      const page = await readData(api.GET('/messages', { params: { query: { cursor } } }));
-      replica.mergeServerChanges({ records: page.records });
-      return { nextCursor: page.nextCursor };
-    },
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    staleTime: Infinity,
+  const messages = useMessages();
+  const oldestId = messages.at(-1)?.id ?? null;
+  const isCardRecordMissing = useStore(replica.store, ({ records }) =>
+    hasCardWithoutRecord(messages.slice(0, RETAINED_MESSAGE_COUNT), records),
+  );
+
+  async function loadPage(cursor: string | null): Promise<null> {
+    const page = await readData(api.GET('/messages', { params: { query: { cursor } } }));
+    replica.mergeServerChanges({ records: page.records });
+    return null;
+  }
+
+  // The newest page supplies the old or deleted records of cards, which the copy does not retain.
+  useQuery({
+    queryKey: ['transient', 'newestMessages'],
+    queryFn: () => loadPage(null),
+    enabled: isCardRecordMissing,
   });
+  const olderPage = useQuery({
+    queryKey: ['transient', 'olderMessages', oldestId],
+    queryFn: () => loadPage(oldestId),
+    enabled: false,
+    gcTime: 0,
+  });
+
+  return {
+    // A page with messages changes `oldestId` and so the query. Only an empty one stays successful.
+    hasNextPage: messages.length >= RETAINED_MESSAGE_COUNT && !olderPage.isSuccess,
+    isFetching: olderPage.isFetching,
+    isFetchingNextPage: olderPage.isFetching,
+    isFetchNextPageError: olderPage.isError,
+    fetchNextPage: olderPage.refetch,
+  };
+}
+
+function hasCardWithoutRecord(messages: readonly Message[], records: RecordTables): boolean {
+  return messages
+    .flatMap((message) => message.cards)
+    .some(({ collection, recordId }) => recordId && !(recordId in records[collection]));
 }

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { Message } from '@/api/types';
+import { selectNewest } from '@/domain/records';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useRecords } from '@/hooks/useRecords';
 import type { OutgoingMessage } from '@/sync/chatOutbox';
@@ -10,13 +11,7 @@ import type { QueueItem } from '@/sync/persistedQueue';
 /** Returns the stored messages, newest first. */
 export function useMessages(): Message[] {
   const messages = useRecords('messages');
-  return useMemo(
-    () =>
-      [...messages].sort(
-        (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
-      ),
-    [messages],
-  );
+  return useMemo(() => selectNewest(messages, 'createdAt'), [messages]);
 }
 
 /** Returns the queued messages that the server is not yet known to have, oldest first. */
