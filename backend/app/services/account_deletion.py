@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+import structlog
 from pydantic import NameEmail
 from sqlalchemy import delete, select
 
@@ -14,6 +15,8 @@ from app.services.context import UserContext, lock_user
 from app.services.records import advance_revision
 from app.services.runtime import Runtime
 from app.services.templates import render_template
+
+logger = structlog.get_logger()
 
 
 async def find_account_id(runtime: Runtime, email: str) -> UUID | None:
@@ -30,6 +33,8 @@ async def delete_account(runtime: Runtime, user_id: UUID) -> None:
         await advance_revision(UserContext(session, user, runtime.integrations.clock.get_time()))
         await session.execute(delete(SignInCode).where(SignInCode.email == user.email))
         await session.delete(user)
+    # After a restore from a backup, this line tells the operator which accounts to delete again.
+    logger.info("account_deleted", user_id=str(user_id))
 
 
 def render_deletion_page(locale: Locale, support_email: NameEmail | None) -> str:

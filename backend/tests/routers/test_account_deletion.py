@@ -1,5 +1,6 @@
 import pytest
 from sqlalchemy import select
+from structlog.testing import capture_logs
 
 from app.config import Settings
 from app.db.base import Base
@@ -24,6 +25,14 @@ async def test_deletion_empties_every_user_owned_table(app, client):
     await client.delete("/account")
 
     assert await list_tables_with_rows(app, client.user_id) == []
+
+
+async def test_deletion_logs_the_account_id(client):
+    with capture_logs() as log_lines:
+        await client.delete("/account")
+
+    logged_ids = [line["user_id"] for line in log_lines if line["event"] == "account_deleted"]
+    assert logged_ids == [str(client.user_id)]
 
 
 async def test_deletion_keeps_the_rows_of_other_users(app, client, create_client):
