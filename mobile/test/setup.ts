@@ -19,6 +19,11 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// Metro bundles this source. In the CommonJS build, Babel does not recognize the gesture worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
 // A query can settle during a press, which is outside `act`, where React does not flush the update.
 notifyManager.setNotifyFunction(act);
 
