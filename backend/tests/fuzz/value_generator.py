@@ -1,3 +1,4 @@
+import math
 import re
 from io import BytesIO
 
@@ -74,7 +75,9 @@ class ValueGenerator:
     def _generate_number(self, schema):
         if "maximum" not in schema:
             return self._random.choice(values.UNBOUNDED_NUMBERS)
-        minimum, maximum = schema["minimum"], schema["maximum"]
+        minimum, maximum = schema.get("minimum", 0), schema["maximum"]
+        if "exclusiveMinimum" in schema:
+            minimum = math.nextafter(schema["exclusiveMinimum"], maximum)
         return self._random.choice([minimum, maximum, self._random.uniform(minimum, maximum)])
 
     def _generate_image(self):
