@@ -2,6 +2,8 @@
 
 from app.api import create_app
 from app.config import Settings
+from app.data.foods import load_food_catalog
+from app.garbage_collection import tune_garbage_collector
 from app.integrations.clock import SystemClock
 from app.integrations.container import Integrations
 from app.integrations.http_client import create_http_client
@@ -23,3 +25,6 @@ app = create_app(
         purchase_verifiers=create_purchase_verifiers(http_client),
     ),
 )
+
+load_food_catalog()
+tune_garbage_collector()

@@ -49,12 +49,21 @@ async def find_open_week(context: UserContext) -> GoalWeek | None:
 
 
 async def compute_goal_week(
-    context: UserContext, goals: Sequence[Goal | GoalRead], check_ins: CheckIns
+    context: UserContext,
+    goals: Sequence[Goal | GoalRead],
+    check_ins: CheckIns,
+    loaded_totals: Sequence[DayTotals] = (),
 ) -> GoalWeek:
-    """Return the result of the open set `goals` up to today."""
+    """Return the result of the open set `goals` up to today.
+
+    It costs no statement if `loaded_totals` covers the dates of the set.
+    """
     start_date = goals[0].start_date
     day_number = get_day_number(start_date, context.today)
-    totals = await list_day_totals(context, start_date, start_date + timedelta(day_number - 1))
+    end_date = start_date + timedelta(day_number - 1)
+    totals = [item for item in loaded_totals if start_date <= item.date <= end_date]
+    if len(totals) < day_number:
+        totals = await list_day_totals(context, start_date, end_date)
     return GoalWeek(
         set_id=goals[0].set_id,
         start_date=start_date,

@@ -10,7 +10,7 @@ from app.models.users import DatedTargets
 from app.services.context import UserContext
 from app.services.records import advance_revision
 
-_TARGETS_QUERY = (
+TARGETS_QUERY = (
     select(DatedTargets.calorie_target, DatedTargets.water_target_glasses, DatedTargets.glass_ml)
     .where(
         DatedTargets.user_id == bindparam("user_id"),
@@ -22,7 +22,7 @@ _TARGETS_QUERY = (
 
 
 async def get_targets(context: UserContext, day: date) -> Targets:
-    result = await context.session.execute(_TARGETS_QUERY, {"user_id": context.user.id, "day": day})
+    result = await context.session.execute(TARGETS_QUERY, {"user_id": context.user.id, "day": day})
     row = result.mappings().first()
     return Targets(**row) if row else Targets()
 

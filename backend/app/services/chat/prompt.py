@@ -19,12 +19,12 @@ from app.domain.day_totals import DayTotals
 from app.domain.messages import MessageRole
 from app.domain.tiers import Feature
 from app.integrations.language_model import PromptMessage
-from app.models.profiles import Profile
 from app.schemas.base import RecordRead
 from app.schemas.cycle import CycleDayRead
 from app.schemas.entries import EntryRead, EntryWrite, MealRead, WaterRead, WeightRead, WorkoutRead
 from app.schemas.fasts import FastRead
 from app.schemas.goals import GoalWeek
+from app.schemas.profiles import ProfileRead
 from app.schemas.promises import PromiseRead
 from app.services.chat.snapshot import ChatSnapshot, RecentRecord
 from app.services.context import UserContext
@@ -72,7 +72,7 @@ def _describe_user(context: UserContext, snapshot: ChatSnapshot) -> ChatContext:
     )
 
 
-def _describe_profile(profile: Profile, today: date) -> ProfileContext:
+def _describe_profile(profile: ProfileRead, today: date) -> ProfileContext:
     return ProfileContext(
         sex=profile.sex,
         age=today.year - profile.birth_year,
