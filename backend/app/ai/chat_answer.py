@@ -50,6 +50,7 @@ class MealItemAnswer(AnswerModel):
     carbs_g: float
     fat_g: float
     sugar_g: float
+    are_macros_stated: bool
     stated_energy: float | None
     stated_unit: EnergyUnit | None
 

@@ -54,6 +54,7 @@ def build_item_answer(name="House special", **overrides):
         "carbs_g": 20,
         "fat_g": 8,
         "sugar_g": 4,
+        "are_macros_stated": False,
         "stated_energy": None,
         "stated_unit": None,
         **overrides,

@@ -1,6 +1,7 @@
 """Builds a meal from the items of an answer, and applies corrections to its items."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from typing import Any
 from uuid import uuid4
 
@@ -72,14 +73,28 @@ def _build_estimate(item: MealItemAnswer, *, has_photo: bool) -> ItemEstimate:
         standard_name=item.standard_name,
         grams=check_amount(item.grams, "grams", allow_zero=True),
         nutrition=Nutrition(item.kcal, item.protein_g, item.carbs_g, item.fat_g, item.sugar_g),
-        stated=_convert_stated_energy(item),
+        stated=_build_stated_nutrition(item),
         is_amount_known=item.is_amount_stated or has_photo,
     )
 
 
-def _convert_stated_energy(item: MealItemAnswer) -> StatedNutrition | None:
+def _build_stated_nutrition(item: MealItemAnswer) -> StatedNutrition:
+    stated = _convert_stated_energy(item)
+    if not item.are_macros_stated:
+        return stated
+    # The answer's macros are for `item.grams`, whatever the basis of its energy.
+    factor = stated.basis_grams / item.grams if stated.basis_grams and item.grams else 1
+    return replace(
+        stated,
+        protein_g=item.protein_g * factor,
+        carbs_g=item.carbs_g * factor,
+        fat_g=item.fat_g * factor,
+    )
+
+
+def _convert_stated_energy(item: MealItemAnswer) -> StatedNutrition:
     if item.stated_energy is None or item.stated_unit is None:
-        return None
+        return StatedNutrition()
     unit, _, basis = item.stated_unit.partition("_per_")
     kcal = convert_to_kcal(item.stated_energy, unit)
     return StatedNutrition(kcal=kcal, basis_grams=100 if basis else None)

@@ -141,6 +141,7 @@ def _build_item(
         carbs_g=nutrition.carbs_g,
         fat_g=nutrition.fat_g,
         sugar_g=nutrition.sugar_g,
+        are_macros_stated=False,
         stated_energy=None,
         stated_unit=None,
     )

@@ -39,6 +39,23 @@ async def test_stated_energy_is_converted_by_code(
     assert (meal["kcal"], meal["items"][0]["nutritionSource"]) == (expected_kcal, "stated")
 
 
+async def test_stated_macros_override_the_catalog(send_answer):
+    item = build_item_answer("Banana", kcal=90, protein_g=7, are_macros_stated=True)
+
+    [meal] = (await send_answer(build_meal_answer(item)))["meals"]
+
+    assert meal["proteinG"] == 7
+
+
+async def test_stated_macros_are_not_rescaled_with_energy_per_100_grams(send_answer):
+    label = {"stated_energy": 450, "stated_unit": "kcal_per_100g", "are_macros_stated": True}
+    item = build_item_answer(grams=30, protein_g=3, **label)
+
+    [meal] = (await send_answer(build_meal_answer(item)))["meals"]
+
+    assert (meal["kcal"], meal["proteinG"]) == (135, 3)
+
+
 async def test_dinner_of_yesterday_gets_the_usual_dinner_time(send_answer):
     records = await send_answer(build_meal_answer(meal_type="dinner", days_ago=1))
 
