@@ -18,8 +18,8 @@ from app.integrations.service_requests import convert_request_errors
 SERVICE_NAME = "Google Play"
 GOOGLE_ISSUER = "https://accounts.google.com"
 PUBLISHER_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
-PURCHASE_TOKEN = re.compile(r"[\w-][\w.-]*", re.ASCII)
-"""The token becomes a URL path segment, so it must not be able to change the path."""
+PURCHASE_TOKEN = re.compile(r"[\w-][\w.-]{0,4095}", re.ASCII)
+"""The token becomes a URL path segment, so it must fit in a URL and not change the path."""
 UNKNOWN_TOKEN_STATUSES = (httpx.codes.BAD_REQUEST, httpx.codes.NOT_FOUND, httpx.codes.GONE)
 
 

@@ -211,3 +211,9 @@ async def test_malformed_store_response_is_retryable(client, store, path_prefix,
     response = await deliver_purchase(client, "play_store", "token")
 
     assert response.json()["code"] == "service_unavailable"
+
+
+async def test_token_too_long_for_a_url_is_invalid(client):
+    response = await deliver_purchase(client, "play_store", "a" * 100_000)
+
+    assert response.json()["code"] == "purchase_invalid"
