@@ -1,7 +1,7 @@
 import { App } from '@/App';
 import { Button } from '@/components/Button';
 import { darkColors } from '@/theme/palettes';
-import { ThemeContext, themes } from '@/theme/theme';
+import { shadows, ThemeContext, themes } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
 import { useEffect, useReducer, useState } from 'react';
 import { DevSettings, Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -12,6 +12,7 @@ import { NotificationBanner } from './NotificationBanner';
 import { DevPanel } from './panel/DevPanel';
 
 const PHONE_SIZE = { width: 390, height: 844 };
+const PANEL_WIDTH = 720;
 
 /** A wide window shows the dev panel beside the app. A phone opens it from the developer menu. */
 export function DevApp({ services }: { services: DevServices }) {
@@ -37,7 +38,7 @@ export function DevApp({ services }: { services: DevServices }) {
         <NotificationBanner push={services.push} />
       </View>
       <ThemeContext value={themes.dark}>
-        {hasRoomForPanel && <View style={styles.phone}>{panel}</View>}
+        {hasRoomForPanel && <View style={styles.panel}>{panel}</View>}
         {isPanelOpen && (
           <Modal presentationStyle="pageSheet" onRequestClose={() => setIsPanelOpen(false)}>
             <View style={styles.modal}>
@@ -58,8 +59,17 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: spacing.xxl,
+    padding: spacing.lg,
     backgroundColor: darkColors.surfaceMuted,
   },
-  phone: { ...PHONE_SIZE, maxHeight: '100%', borderRadius: radius.sheet, overflow: 'hidden' },
+  phone: {
+    ...PHONE_SIZE,
+    maxHeight: '100%',
+    borderRadius: radius.sheet,
+    overflow: 'hidden',
+    boxShadow: shadows.floating,
+  },
+  panel: { flexShrink: 1, width: PANEL_WIDTH, maxHeight: '100%' },
   modal: { flex: 1, paddingVertical: spacing.xxxl, backgroundColor: darkColors.surfaceMuted },
 });

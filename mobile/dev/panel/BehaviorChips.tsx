@@ -7,6 +7,11 @@ interface BehaviorChipsProps<Behavior> {
   onChange?(): void;
 }
 
+function convertToSentenceCase(camelCaseName: string): string {
+  const words = camelCaseName.replace(/[A-Z]/g, ' $&').toLowerCase();
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
 /** Chooses how a fake answers. */
 export function BehaviorChips<Behavior extends string>(props: BehaviorChipsProps<Behavior>) {
   const [selectedBehavior, setSelectedBehavior] = useState(props.fake.behavior);
@@ -20,7 +25,7 @@ export function BehaviorChips<Behavior extends string>(props: BehaviorChipsProps
   return props.behaviors.map((behavior) => (
     <Chip
       key={behavior}
-      label={behavior}
+      label={convertToSentenceCase(behavior)}
       isSelected={behavior === selectedBehavior}
       onPress={() => selectBehavior(behavior)}
     />

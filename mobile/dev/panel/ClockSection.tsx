@@ -1,4 +1,5 @@
 import { Chip } from '@/components/Chip';
+import { Text } from '@/components/Text';
 import { addHours } from 'date-fns/addHours';
 
 import { createDevApi } from '../devApi';
@@ -14,10 +15,13 @@ export function ClockSection({ services, restartApp }: PanelProps) {
   }
 
   return (
-    <PanelSection title={`Clock: ${clock.getTime().toLocaleString()}`}>
+    <PanelSection title="Clock">
       <Chip label="+1 hour" onPress={() => setBothClocks(addHours(clock.getTime(), 1))} />
       <Chip label="+1 day" onPress={() => setBothClocks(addHours(clock.getTime(), 24))} />
       <Chip label="System time" onPress={() => setBothClocks(null)} />
+      <Text variant="caption" tone="textMuted">
+        {clock.getTime().toLocaleString('en-US', { dateStyle: 'medium', timeStyle: 'short' })}
+      </Text>
     </PanelSection>
   );
 }

@@ -1,7 +1,10 @@
+import { Section } from '@/components/Section';
+import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme/tokens';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { AppleSignInSection } from './AppleSignInSection';
 import { BiometricsSection } from './BiometricsSection';
 import { ClockSection } from './ClockSection';
 import { HealthSection } from './HealthSection';
@@ -15,15 +18,26 @@ import { StoreSection } from './StoreSection';
 export function DevPanel(props: PanelProps) {
   return (
     <ScrollView contentContainerStyle={styles.panel}>
-      <Text variant="subtitle">Dev panel</Text>
-      <SignInCodeSection {...props} />
-      <LoginSection {...props} />
-      <ClockSection {...props} />
-      <StoreSection {...props} />
-      <NotificationSection {...props} />
-      <MediaPermissionSection {...props} />
-      <BiometricsSection {...props} />
-      <HealthSection {...props} />
+      <Column gap="xs">
+        <Text variant="title">Dev panel</Text>
+        <Text tone="textMuted">
+          Choose “Pro Max with history” to see an account in use, or “New user” to start from
+          onboarding. A release contains neither this panel nor its fakes.
+        </Text>
+      </Column>
+      <Section>
+        <LoginSection {...props} />
+        <SignInCodeSection {...props} />
+        <ClockSection {...props} />
+      </Section>
+      <Section>
+        <StoreSection {...props} />
+        <AppleSignInSection {...props} />
+        <NotificationSection {...props} />
+        <MediaPermissionSection {...props} />
+        <BiometricsSection {...props} />
+        <HealthSection {...props} />
+      </Section>{' '}
     </ScrollView>
   );
 }

@@ -1,6 +1,8 @@
-import { Column, Row } from '@/components/Stack';
+import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { spacing } from '@/theme/tokens';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { DevServices } from '../createDevServices';
 
@@ -12,13 +14,18 @@ export interface PanelProps {
 
 export function PanelSection({ title, children }: { title: string; children: ReactNode }) {
   return (
-    <Column gap="xs">
-      <Text variant="label" tone="textMuted">
+    <Row wrap>
+      <Text variant="label" tone="textMuted" style={styles.title}>
         {title}
       </Text>
-      <Row gap="xs" wrap>
+      <Row wrap style={styles.controls}>
         {children}
       </Row>
-    </Column>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { width: 170, paddingVertical: spacing.md },
+  controls: { flexGrow: 1, flexShrink: 1, flexBasis: 280, columnGap: spacing.xs },
+});
