@@ -25,7 +25,7 @@ SIGN_IN_TEXTS = {
         heading="Qué alegría verte",
         instruction="Escribe este código en Haru o abre el enlace en tu teléfono.",
         button="Abrir Haru",
-        footnote="El código sirve una vez y dura 15 minutos. Si no lo pediste, ignóralo.",
+        footnote="El código sirve una vez y dura 15 minutos. Si no lo pediste, ignora este correo.",
     ),
     Locale.KO: SignInTexts(
         subject="Haru 로그인 코드: {code}",
@@ -37,7 +37,7 @@ SIGN_IN_TEXTS = {
     Locale.JA: SignInTexts(
         subject="Haruのログインコード: {code}",
         heading="Haruへようこそ",
-        instruction="このコードをHaruに入力するか、スマートフォンでリンクを開いてください。",
+        instruction="このコードをHaruに入力するか、スマホでリンクを開いてください。",
         button="Haruを開く",
         footnote="コードは15分間、1回だけ使えます。心当たりがない場合は無視してください。",
     ),
