@@ -31,6 +31,7 @@ class ChipAction(StrEnum):
     PICK_NEXT_GOALS = auto()
     OPEN_GOALS = auto()
     OPEN_PROMISES = auto()
+    CONTACT_HELPLINE = auto()
 
 
 def derive_reply_id(user_message_id: UUID) -> UUID:

@@ -1,4 +1,7 @@
-"""The fixed reply to a crisis signal. The helpline follows the region, not the language."""
+"""The fixed reply to a crisis signal. The helpline follows the region, not the language.
+
+The app reads the number or the address that it opens from the reply's second paragraph.
+"""
 
 from app.domain.preferences import Locale
 

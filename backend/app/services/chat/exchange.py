@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 
 from app.ai.chat_answer import ChatAnswer, FactAnswer
-from app.domain.messages import MessageRole, derive_reply_id
+from app.domain.messages import ChipAction, MessageRole, derive_reply_id
 from app.domain.records import VERSION_STEP
 from app.models.messages import Message
 from app.schemas.chat import ChatRequest
@@ -55,8 +55,9 @@ async def save_answered_exchange(scope: AnswerScope, answer: ChatAnswer) -> Reco
     return collect_records([*messages, *applied.records])
 
 
-async def save_fixed_exchange(context: UserContext, request: ChatRequest, reply: str) -> RecordSet:
-    return collect_records(await _save_messages(context, request, {"text": reply}))
+async def save_crisis_exchange(context: UserContext, request: ChatRequest, reply: str) -> RecordSet:
+    reply_fields = {"text": reply, "actions": [ChipAction.CONTACT_HELPLINE]}
+    return collect_records(await _save_messages(context, request, reply_fields))
 
 
 async def _save_fact(scope: AnswerScope, fact: FactAnswer) -> None:

@@ -8,7 +8,7 @@ from app.models.entries import MealEntry
 from app.services.chat.cards import AppliedAnswer
 from app.services.chat.snapshot import ChatSnapshot
 
-CODE_CHOSEN_ACTIONS = {ChipAction.END_FAST, ChipAction.PICK_NEXT_GOALS}
+CODE_CHOSEN_ACTIONS = {ChipAction.CONTACT_HELPLINE, ChipAction.END_FAST, ChipAction.PICK_NEXT_GOALS}
 
 
 def choose_reply_text(snapshot: ChatSnapshot, answer: ChatAnswer, applied: AppliedAnswer) -> str:

@@ -10,7 +10,7 @@ from app.schemas.chat import ChatRequest, ChatResult
 from app.schemas.record_set import RecordSet
 from app.services.ai_turn import complete_ai_use, open_locked_context
 from app.services.ai_usage import read_ai_usage, reserve_ai_use
-from app.services.chat.exchange import find_exchange, save_answered_exchange, save_fixed_exchange
+from app.services.chat.exchange import find_exchange, save_answered_exchange, save_crisis_exchange
 from app.services.chat.prompt import build_prompt
 from app.services.chat.scope import AnswerScope
 from app.services.chat.snapshot import load_chat_snapshot
@@ -37,7 +37,7 @@ async def _answer_without_model(context: UserContext, request: ChatRequest) -> C
     records = await find_exchange(context, request.client_id)
     if records is None and (locale := detect_crisis_locale(request.text)):
         reply = build_crisis_reply(locale, context.user.region)
-        records = await save_fixed_exchange(context, request, reply)
+        records = await save_crisis_exchange(context, request, reply)
     if records is None:
         return None
     return ChatResult(records=records, ai_usage=await read_ai_usage(context))

@@ -36,3 +36,17 @@ async def test_helpline_follows_the_region(create_client):
 
 async def test_crisis_reply_is_in_the_language_of_the_message(client):
     assert "고마워요" in get_reply_text(await client.send_chat("죽고 싶어"))
+
+
+async def test_crisis_reply_offers_to_contact_the_helpline(client):
+    reply = (await client.send_chat(CRISIS_MESSAGE)).json()["records"]["messages"][1]
+
+    assert reply["actions"] == ["contact_helpline"]
+
+
+async def test_helpline_is_the_second_paragraph(create_client):
+    client = await create_client(region="GB")
+
+    paragraphs = get_reply_text(await client.send_chat(CRISIS_MESSAGE)).split("\n\n")
+
+    assert paragraphs[1] == "Samaritans: 116 123"

@@ -17,6 +17,11 @@ export const chat = defineMessages({
     olderMessagesFailed: "Earlier messages didn't load.",
     firstUseTitle: "How's your day going?",
     firstUseMessage: "Say it the way you'd tell a friend, and I'll keep the record. Try one:",
+    helpline: {
+      phone: 'Call {{address}}',
+      website: 'Open {{address}}',
+      failed: "This device can't reach {{address}}. Please try from another one.",
+    },
     examples: {
       waterAndRun: 'Two glasses of water and a 30-minute run',
       meal: 'Oatmeal and a banana for breakfast',
@@ -50,6 +55,11 @@ export const chat = defineMessages({
     olderMessagesFailed: 'No se cargaron los mensajes anteriores.',
     firstUseTitle: '¿Cómo va tu día?',
     firstUseMessage: 'Cuéntamelo como a un amigo y yo lo anoto. Por ejemplo:',
+    helpline: {
+      phone: 'Llamar al {{address}}',
+      website: 'Abrir {{address}}',
+      failed: 'Este dispositivo no puede contactar con {{address}}. Prueba desde otro.',
+    },
     examples: {
       waterAndRun: 'Dos vasos de agua y corrí 30 minutos',
       meal: 'Desayuné avena y un plátano',
@@ -82,6 +92,11 @@ export const chat = defineMessages({
     olderMessagesFailed: '이전 메시지를 불러오지 못했어요.',
     firstUseTitle: '오늘 하루 어때요?',
     firstUseMessage: '친구에게 말하듯 얘기하면 제가 기록할게요. 하나 골라 보세요.',
+    helpline: {
+      phone: '{{address}}에 전화하기',
+      website: '{{address}} 열기',
+      failed: '이 기기에서는 {{address}}에 연결할 수 없어요. 다른 기기를 이용해 주세요.',
+    },
     examples: {
       waterAndRun: '물 두 잔 마시고 30분 달렸어',
       meal: '점심에 비빔밥 먹었어',
@@ -114,6 +129,11 @@ export const chat = defineMessages({
     olderMessagesFailed: '以前のメッセージを読み込めませんでした。',
     firstUseTitle: '今日はどんな一日？',
     firstUseMessage: '友だちに話すように送れば、記録しておきます。たとえば：',
+    helpline: {
+      phone: '{{address}}に電話する',
+      website: '{{address}}を開く',
+      failed: 'この端末では{{address}}に接続できません。別の端末でお試しください。',
+    },
     examples: {
       waterAndRun: '水を2杯飲んで、30分走った',
       meal: '朝ごはんに納豆とご飯',

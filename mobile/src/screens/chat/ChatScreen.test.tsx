@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import type { Schemas, Water } from '@/api/types';
 import { buildErrorResponse, InMemoryApi } from '@dev/fakes/inMemoryApi';
@@ -65,6 +66,29 @@ test('a model outage is named, with a form as the alternative', async () => {
 
   expect(screen.getByText(/AI is unavailable right now/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Use a form' })).toBeOnTheScreen();
+});
+
+test.each(['Cancel', 'Use a form'])(
+  '%s returns a delayed message to the composer',
+  async (label) => {
+    await sendRefusedMessage(503, 'model_unavailable');
+
+    await pressControl(label);
+
+    expect(screen.getByDisplayValue('an apple', { includeHiddenElements: true })).toBeOnTheScreen();
+  },
+);
+
+test("a crisis reply's button calls the helpline", async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  const api = new InMemoryApi(buildAccount());
+  const text = 'You can talk to someone:\n\nSamaritans: 116 123';
+  api.storeRecord('messages', buildMessage({ text, actions: ['contact_helpline'] }));
+  await renderApp(api);
+
+  await pressControl('Call 116 123');
+
+  expect(openUrl).toHaveBeenCalledWith('tel:116123');
 });
 
 test('a message that is refused at the limit is not retried by itself', async () => {

@@ -17,12 +17,14 @@ export function NextStepChips() {
   const hasOutgoingMessages = useOutgoingMessages().length > 0;
   const isAtLimit = useRemainingAiUses() === 0;
   if (!lastMessage || hasOutgoingMessages) return null;
-  if (lastMessage.actions.length + lastMessage.suggestions.length === 0) return null;
+  // The helpline's button is part of its message, so that it stays after later replies.
+  const actions = lastMessage.actions.filter((action) => action !== 'contact_helpline');
+  if (actions.length + lastMessage.suggestions.length === 0) return null;
   // The limit notice takes the place of the chips, but the limit never blocks the next week.
   if (isAtLimit && !lastMessage.actions.includes('pick_next_goals')) return null;
   return (
     <ChipScroller key={lastMessage.id}>
-      {[...new Set(lastMessage.actions)].map((action) => {
+      {[...new Set(actions)].map((action) => {
         const chip = chipActions[action];
         return chip && <Chip key={action} label={t(`chat.actions.${action}`)} {...chip} />;
       })}

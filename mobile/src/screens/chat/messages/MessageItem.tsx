@@ -13,6 +13,7 @@ import { durations, spacing } from '@/theme/tokens';
 
 import { MessageCard } from '../cards/MessageCard';
 import { CoachLabel } from './CoachLabel';
+import { HelplineButton } from './HelplineButton';
 import { MessageBubble } from './MessageBubble';
 import { UploadedPhoto } from './MessagePhoto';
 
@@ -44,6 +45,9 @@ export const MessageItem = memo(function MessageItem({
         <Animated.View entering={buildEntrance(0)}>
           <MessageBubble message={message} />
         </Animated.View>
+      )}
+      {message.actions.includes('contact_helpline') && (
+        <HelplineButton crisisReply={message.text} />
       )}
       {message.cards.map((card, index) => (
         <Animated.View key={index} entering={buildEntrance(index + 1)}>

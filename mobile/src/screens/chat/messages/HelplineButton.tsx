@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { parseHelpline } from '@/domain/helpline';
+import { showToast } from '@/stores/overlays';
+
+export function HelplineButton({ crisisReply }: { crisisReply: string }) {
+  const { t } = useTranslation();
+  const { kind, address, url } = parseHelpline(crisisReply);
+
+  function openHelpline(): void {
+    Linking.openURL(url).catch(() =>
+      showToast({ message: t('chat.helpline.failed', { address }) }),
+    );
+  }
+
+  return (
+    <View style={styles.button}>
+      <Button
+        icon={kind === 'phone' ? 'phone' : 'open-in-new'}
+        label={t(`chat.helpline.${kind}`, { address })}
+        tone="goal"
+        onPress={openHelpline}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ button: { width: '92%' } });
