@@ -28,5 +28,10 @@ class Food:
     def get_name(self, locale: Locale) -> str:
         return self.names.get(locale, self.names[Locale.EN])[0]
 
+    def find_whole_portion(self, grams: float) -> Portion | None:
+        """Return the first portion of which `grams` is a positive whole multiple."""
+        portions = (portion for portion in self.portions if 0 < portion.grams <= grams)
+        return next((portion for portion in portions if grams % portion.grams == 0), None)
+
     def compute_nutrition(self, grams: float) -> Nutrition:
         return self.per_100g.scale_by(grams / 100)

@@ -40,10 +40,17 @@ class Nutrients(Schema):
     fiber_g: NutrientGrams = 0
 
 
+class ItemPortion(Schema):
+    label: Name
+    grams: float = Field(gt=0, le=limits.MAX_ITEM_GRAMS)
+
+
 class MealItem(Nutrients):
     name: Name
     food_id: Name | None = None
     grams: float | None = Field(default=None, ge=0.1, le=limits.MAX_ITEM_GRAMS)
+    portion: ItemPortion | None = None
+    """One household portion of the food, such as "1 bowl", by which `grams` is counted."""
     kcal: float = Field(ge=0, le=limits.MAX_MEAL_KCAL)
     nutrition_source: NutritionSource
 

@@ -5,10 +5,11 @@ from dataclasses import dataclass, replace
 
 from app.data.foods import load_food_catalog
 from app.domain.entries import NutritionSource
-from app.domain.foods import Food
+from app.domain.foods import Food, Portion
 from app.domain.nutrition import Nutrition, is_density_plausible
 from app.domain.preferences import Locale
-from app.schemas.entries import MealItem
+from app.locales.portions import PORTION_LABELS
+from app.schemas.entries import ItemPortion, MealItem
 from app.services.context import UserContext
 from app.services.food_corrections import find_corrections
 from app.services.meals import get_nutrition
@@ -46,6 +47,7 @@ class _Grounding:
     grams: float
     nutrition: Nutrition
     food_id: str | None = None
+    portion: Portion | None = None
 
 
 async def ground_meal_items(
@@ -68,6 +70,7 @@ async def ground_meal_items(
                 name=estimate.name,
                 food_id=grounding.food_id,
                 grams=grounding.grams or None,
+                portion=_localize_portion(grounding.portion, context.user.locale),
                 nutrition_source=grounding.source,
                 **grounding.nutrition.round_to(2)._asdict(),
             )
@@ -82,8 +85,16 @@ def _ground_estimate(
         return _rescale_correction(correction, estimate)
     if food := _find_plausible_food(estimate, locale):
         grams = estimate.grams if estimate.is_amount_known else food.default_portion.grams
-        return _Grounding(NutritionSource.CATALOG, grams, food.compute_nutrition(grams), food.id)
+        nutrition, portion = food.compute_nutrition(grams), food.find_whole_portion(grams)
+        return _Grounding(NutritionSource.CATALOG, grams, nutrition, food.id, portion)
     return _Grounding(NutritionSource.ESTIMATE, estimate.grams, estimate.nutrition)
+
+
+def _localize_portion(portion: Portion | None, locale: Locale) -> ItemPortion | None:
+    """Return None for a portion that has only USDA's English text."""
+    if portion is None or portion.unit not in PORTION_LABELS:
+        return None
+    return ItemPortion(label=PORTION_LABELS[portion.unit][locale], grams=portion.grams)
 
 
 def _rescale_correction(correction: MealItem, estimate: ItemEstimate) -> _Grounding:

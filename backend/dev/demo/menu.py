@@ -4,7 +4,8 @@ from dataclasses import dataclass
 
 from app.domain.entries import EntrySource, NutritionSource
 from app.domain.preferences import Locale
-from app.schemas.entries import MealItem, MealWrite
+from app.locales.portions import PORTION_LABELS
+from app.schemas.entries import ItemPortion, MealItem, MealWrite
 from app.services.context import UserContext
 from dev.demo.timeline import build_write_fields
 
@@ -18,14 +19,18 @@ class Dish:
     grams: int
     nutrients: tuple[int, int, int, int, int, int]
     """In the order of `NUTRIENT_NAMES`."""
+    unit: str = "serving"
 
 
 OATMEAL = Dish(
     ("Oatmeal with banana", "Avena con plátano", "바나나 오트밀", "バナナ入りオートミール"),
     grams=330,
     nutrients=(372, 14, 62, 8, 19, 7),
+    unit="bowl",
 )
-BIBIMBAP = Dish(("Bibimbap", "Bibimbap", "비빔밥", "ビビンバ"), 450, (562, 24, 78, 17, 8, 6))
+BIBIMBAP = Dish(
+    ("Bibimbap", "Bibimbap", "비빔밥", "ビビンバ"), 450, (562, 24, 78, 17, 8, 6), "bowl"
+)
 
 BREAKFASTS = (
     OATMEAL,
@@ -85,7 +90,11 @@ def build_meal(
     name = dict(zip(Locale, dish.names, strict=True))[context.user.locale]
     nutrients = dict(zip(NUTRIENT_NAMES, dish.nutrients, strict=True))
     item = MealItem(
-        name=name, grams=dish.grams, nutrition_source=NutritionSource.ESTIMATE, **nutrients
+        name=name,
+        grams=dish.grams,
+        portion=ItemPortion(label=PORTION_LABELS[dish.unit][context.user.locale], grams=dish.grams),
+        nutrition_source=NutritionSource.ESTIMATE,
+        **nutrients,
     )
     return MealWrite(
         eaten_at=context.now,

@@ -126,3 +126,15 @@ async def test_meal_without_a_correction_is_one_write_statement(client):
 
     _session_lookup, *writes = statements
     assert len(writes) == 1
+
+
+async def test_whole_number_of_portions_keeps_the_portion(ground_item):
+    item = await ground_item(ItemEstimate("Eggs", "egg", 100, Nutrition(kcal=150)))
+
+    assert item.portion.grams == 50
+
+
+async def test_other_weight_has_no_portion(ground_item):
+    item = await ground_item(ItemEstimate("Eggs", "egg", 117, Nutrition(kcal=175)))
+
+    assert item.portion is None

@@ -34,6 +34,13 @@ export function scaleItem(item: MealItem, factor: number): MealItem {
   };
 }
 
+/** Returns how many of its household portion `item` weighs, if that is a multiple of 0.5. */
+export function countPortions({ grams, portion }: MealItem): number | null {
+  if (!grams || !portion) return null;
+  const count = Number((grams / portion.grams).toFixed(2));
+  return count > 0 && Number.isInteger(count * 2) ? count : null;
+}
+
 /** Returns the default portion of `food`. */
 export function convertFoodToItem(food: Food): MealItem {
   const per100g: MealItem = {
@@ -41,6 +48,7 @@ export function convertFoodToItem(food: Food): MealItem {
     foodId: food.id,
     nutritionSource: 'catalog',
     grams: 100,
+    portion: food.portions[0] ?? null,
     kcal: food.kcalPer100g,
     proteinG: food.proteinPer100g,
     carbsG: food.carbsPer100g,
@@ -53,7 +61,7 @@ export function convertFoodToItem(food: Food): MealItem {
 
 export function buildManualItem(name: string, nutrients?: Nutrients): MealItem {
   const values = buildNutrients((nutrient) => nutrients?.[nutrient] ?? 0);
-  return { name, foodId: null, grams: null, nutritionSource: 'stated', ...values };
+  return { name, foodId: null, grams: null, portion: null, nutritionSource: 'stated', ...values };
 }
 
 /** Returns the latest item of each name, newest first. A meal without items counts as one. */

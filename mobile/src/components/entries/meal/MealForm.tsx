@@ -3,18 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { bounds } from '@/api/generated/bounds';
-import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 
-import { EmptyState } from '../../EmptyState';
 import { SegmentedControl } from '../../SegmentedControl';
 import { Column } from '../../Stack';
 import { Text } from '../../Text';
 import { EntryFormLayout } from '../EntryFormLayout';
-import { RECORD_APPEARANCES } from '../recordAppearances';
 import type { EntryFormProps } from '../useEntryEditor';
 import { FoodSearch } from './FoodSearch';
 import { MealItemCard } from './MealItemCard';
 import { MealTotals } from './MealTotals';
+import { NoItems } from './NoItems';
 import { useMealForm } from './useMealForm';
 import { useMealItems } from './useMealItems';
 
@@ -26,7 +24,6 @@ export function MealForm(props: EntryFormProps<'meals'>) {
   const { editor, form, mealType, saveMeal } = useMealForm(props);
   const { drafts, ...items } = useMealItems(form);
   const query = useWatch({ control: form.control, name: 'query' });
-  const isSmallWindow = useIsSmallWindow();
 
   return (
     <EntryFormLayout editor={editor} control={form.control} onSave={saveMeal}>
@@ -40,15 +37,7 @@ export function MealForm(props: EntryFormProps<'meals'>) {
         <Text tone="textMuted">{t('foods.itemLimit', { maxItems })}</Text>
       )}
       <Column gap="sm" style={styles.items}>
-        {drafts.length === 0 && query === '' && !isSmallWindow && (
-          <Column justify="center" style={styles.items}>
-            <EmptyState
-              {...RECORD_APPEARANCES.meals}
-              title={t('foods.emptyTitle')}
-              message={t('foods.emptyMessage')}
-            />
-          </Column>
-        )}
+        {drafts.length === 0 && query === '' && <NoItems />}
         {drafts.map((draft) => (
           <MealItemCard
             key={draft.key}

@@ -14,6 +14,7 @@ import { Column, Row } from '../../Stack';
 import { joinDetails } from '../useEntrySummary';
 import { FoodRow } from './FoodRow';
 import { useItemDrafts, type AmountUnit, type ItemDraft } from './useItemDrafts';
+import { useItemText } from './useItemText';
 
 interface MealItemCardProps {
   draft: ItemDraft;
@@ -30,6 +31,7 @@ export function MealItemCard({ draft, onChange, ...props }: MealItemCardProps) {
   const { t } = useTranslation();
   const { formatGrams } = useFormat();
   const { changeAmount, changeKcal, changeUnit, findErrors, getAmountRule } = useItemDrafts();
+  const { describeWeightAndSource } = useItemText();
   const { item } = draft;
   const errors = props.isSubmitted ? findErrors(draft) : {};
   const isExpanded = props.isExpanded || Boolean(errors.amount ?? errors.kcal);
@@ -42,10 +44,7 @@ export function MealItemCard({ draft, onChange, ...props }: MealItemCardProps) {
         <Column grow>
           <FoodRow
             name={item.name}
-            details={joinDetails([
-              item.grams !== null && formatGrams(item.grams),
-              t(`foods.sources.${item.nutritionSource}`),
-            ])}
+            details={describeWeightAndSource(item)}
             kcal={draft.kcalText ? item.kcal : undefined}
             icon={isExpanded ? 'chevron-up' : 'chevron-down'}
             isExpanded={isExpanded}

@@ -58,7 +58,7 @@ export function MealTotals({ control, onChangeKcal, onChangeMacro }: MealTotalsP
         </Touchable>
       </Row>
       {isExpanded && (
-        <Row gap="sm" align="flex-start">
+        <Row gap="xs" align="flex-start">
           {MACROS.map((macro) => (
             <Column key={macro} grow>
               <FormTextField
@@ -110,7 +110,7 @@ function MacroBars({ control }: Pick<MealTotalsProps, 'control'>) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md },
+  card: { padding: spacing.md },
   kcal: { fontFamily: typography.metric.fontFamily, fontSize: typography.subtitle.fontSize },
   macros: { flex: 1 },
 });

@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { bounds } from '@/api/generated/bounds';
-import { scaleItem, type Food, type MealItem, type Nutrients } from '@/domain/mealItems';
+import {
+  countPortions,
+  scaleItem,
+  type Food,
+  type MealItem,
+  type Nutrients,
+} from '@/domain/mealItems';
 import { parseNumber } from '@/domain/numbers';
 import { useAccount } from '@/hooks/useAccount';
 import { useFieldSchemas, type NumberFieldRule } from '@/hooks/useFieldSchemas';
@@ -47,14 +53,17 @@ export function useItemDrafts() {
   const gram: AmountUnit = { kind: 'weight', label: t('foods.grams'), grams: 1, step: 10 };
   const ounce: AmountUnit = { ...gram, label: t('foods.ounces'), grams: GRAMS_PER_OUNCE, step: 1 };
 
-  /** `item` must be one of the first of `portions`. Without any, `item` itself is the portion. */
+  /** `portions` starts with `item.portion`. An item without a portion count is its own portion. */
   function createDraft(item: MealItem, portions: Food['portions'] = []): ItemDraft {
-    const [portion = { label: t('foods.portion'), grams: item.grams }, ...others] = portions;
+    const count = countPortions(item);
+    const portion = (count && item.portion) || { label: t('foods.portion'), grams: item.grams };
     const unit: AmountUnit = { ...portion, kind: 'portion', step: PORTION_STEP };
-    const units = [unit, ...others.map((other) => ({ ...unit, ...other }))];
+    const units = [unit, ...portions.slice(1).map((other) => ({ ...unit, ...other }))];
     if (item.grams) units.push(...(isImperial ? [ounce, gram] : [gram]));
     const kcalText = formatInputNumber(item.kcal, 0);
-    return { key: device.createUuid(), item, units, unit, amount: 1, amountText: '1', kcalText };
+    const amount = count ?? 1;
+    const amountText = formatInputNumber(amount);
+    return { key: device.createUuid(), item, units, unit, amount, amountText, kcalText };
   }
 
   function getAmountRule({ grams }: AmountUnit): NumberFieldRule {

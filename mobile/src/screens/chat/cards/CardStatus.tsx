@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
-import { Row } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useRecordSyncState } from '@/hooks/useSyncStatus';
 import type { Tone } from '@/theme/theme';
@@ -15,6 +15,8 @@ export interface CardStatusTexts {
   savedText?: string;
   /** What an update changed, as it was before. */
   previousValue?: string;
+  /** A second line, hidden once the record is removed. */
+  note?: string;
 }
 
 interface Status {
@@ -24,7 +26,7 @@ interface Status {
 }
 
 export function CardStatus(props: CardStatusTexts & { state: CardState; recordId: string }) {
-  const { savedText, previousValue } = props;
+  const { savedText, previousValue, note } = props;
   const { t } = useTranslation();
   const syncState = useRecordSyncState(props.recordId);
   const statusesByState: Record<CardState, Status> = {
@@ -49,12 +51,19 @@ export function CardStatus(props: CardStatusTexts & { state: CardState; recordId
       : { text: t(`sync.states.${syncState}`), icon: 'cloud-off-outline' };
 
   return (
-    <Row gap="xs" style={styles.status}>
-      {status.icon && <Icon name={status.icon} size="xs" tone={status.iconTone ?? 'textMuted'} />}
-      <Text variant="caption" tone="textMuted" style={styles.text}>
-        {status.text}
-      </Text>
-    </Row>
+    <Column style={styles.status}>
+      <Row gap="xs">
+        {status.icon && <Icon name={status.icon} size="xs" tone={status.iconTone ?? 'textMuted'} />}
+        <Text variant="caption" tone="textMuted" style={styles.text}>
+          {status.text}
+        </Text>
+      </Row>
+      {note !== undefined && props.state !== 'removed' && (
+        <Text variant="caption" tone="textMuted">
+          {note}
+        </Text>
+      )}
+    </Column>
   );
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Meal, Schemas } from '@/api/types';
 import { EntryValue } from '@/components/entries/EntryValue';
+import { useItemText } from '@/components/entries/meal/useItemText';
 import { openEntryForm } from '@/components/entries/openEntryForm';
 import { getEntryIcon } from '@/components/entries/recordAppearances';
 import { joinDetails, useEntrySummary } from '@/components/entries/useEntrySummary';
@@ -13,9 +14,14 @@ import { getPreviousRecord } from './cardState';
 import { MealItems } from './MealItems';
 import { RecordCard } from './RecordCard';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function EntryCard({ card, entry }: { card: Schemas['MessageCard']; entry: Entry }) {
   const { t } = useTranslation();
   const { formatGrams } = useFormat();
+  const { describeCount, describeWeightAndSource } = useItemText();
+  const items = entry.collection === 'meals' ? entry.record.items : [];
+  const onlyItem = items.length === 1 ? items[0] : undefined;
   const summary = useTimedSummary(entry);
   const previousEntry = { ...entry, record: getPreviousRecord(card, entry.record) } as Entry;
   const previousTexts = useTimedSummary(previousEntry).comparableTexts;
@@ -35,13 +41,14 @@ export function EntryCard({ card, entry }: { card: Schemas['MessageCard']; entry
       record={entry.record}
       icon={getEntryIcon(entry)}
       title={summary.title}
-      subtitle={joinDetails(summary.details)}
+      subtitle={joinDetails([onlyItem && describeCount(onlyItem), ...summary.details])}
       accessory={<EntryValue value={summary.value} unit={summary.unit} />}
       savedText={entry.collection === 'meals' ? formatMacros(entry.record) : undefined}
+      note={onlyItem && describeWeightAndSource(onlyItem)}
       previousValue={previousTexts.find((text) => !summary.comparableTexts.includes(text))}
       onEdit={() => openEntryForm(entry)}
     >
-      {entry.collection === 'meals' && <MealItems items={entry.record.items} />}
+      {items.length > 1 && <MealItems items={items} />}
     </RecordCard>
   );
 }
@@ -56,7 +63,7 @@ function useTimedSummary(entry: Entry) {
   const details = [
     ...summary.details,
     localDate === today
-      ? formatTime(getEntryTime(entry), timezone)
+      ? formatTime(getEntryTime(entry), timezone).replaceAll(' ', NO_BREAK_SPACE)
       : formatRelativeDate(localDate, today),
   ];
   const quantity = t('units.quantity', { value: summary.value, unit: summary.unit });

@@ -1,35 +1,28 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Meal } from '@/api/types';
 import { joinDetails } from '@/components/entries/useEntrySummary';
+import { useItemText } from '@/components/entries/meal/useItemText';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import type { MealItem } from '@/domain/mealItems';
 import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme/tokens';
 
-/** Each item's portion and nutrition source. The card's title row has a lone item's name and kcal. */
-export function MealItems({ items }: { items: Meal['items'] }) {
-  const { t } = useTranslation();
-  const { formatGrams, formatNumber } = useFormat();
-  if (items.length === 0) return null;
-  const isItemized = items.length > 1;
+/** Each item's name, portion, nutrition source and kcal. */
+export function MealItems({ items }: { items: MealItem[] }) {
+  const { formatNumber } = useFormat();
+  const { describeCount, describeWeightAndSource } = useItemText();
   return (
     <Column gap="xs" style={styles.list}>
       {items.map((item, index) => (
         <Row key={index} gap="sm" align="flex-start">
           <Text variant="caption" tone="textMuted" style={styles.description}>
-            {isItemized && <Text variant="caption" weight="semibold">{`${item.name}  `}</Text>}
-            {joinDetails([
-              item.grams !== null && formatGrams(item.grams),
-              t(`foods.sources.${item.nutritionSource}`),
-            ])}
+            <Text variant="caption" weight="semibold">{`${item.name}  `}</Text>
+            {joinDetails([describeCount(item), describeWeightAndSource(item)])}
           </Text>
-          {isItemized && (
-            <Text variant="caption" tone="textMuted">
-              {formatNumber(item.kcal)}
-            </Text>
-          )}
+          <Text variant="caption" weight="medium">
+            {formatNumber(item.kcal)}
+          </Text>
         </Row>
       ))}
     </Column>

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { RecordOf, Schemas } from '@/api/types';
+import { buildManualItem } from '@/domain/mealItems';
 import type { WritableCollection } from '@/sync/writes';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import {
@@ -41,6 +42,11 @@ function renderUpdatedWater() {
   return renderCard('water', water, { outcome: 'updated', previousValues });
 }
 
+function renderRiceCard(grams: number) {
+  const item = { ...buildManualItem('Rice'), grams, portion: { label: '1 bowl', grams: 200 } };
+  return renderCard('meals', buildMeal({ mealType: 'lunch', items: [item] }));
+}
+
 function renderDeletionRequest() {
   const previousValues = { updatedAt: NOW };
   return renderCard('water', buildWater(), { outcome: 'delete_requested', previousValues });
@@ -48,11 +54,29 @@ function renderDeletionRequest() {
 
 test('a meal card shows the portion and the nutrition source', async () => {
   const meal = buildMeal();
-  const item = { ...meal, name: 'Bibimbap', foodId: 'bibimbap', grams: 450 };
+  const item = { ...meal, name: 'Bibimbap', foodId: 'bibimbap', grams: 450, portion: null };
 
   await renderCard('meals', { ...meal, items: [{ ...item, nutritionSource: 'catalog' }] });
 
   expect(screen.getByText('450 g · USDA data')).toBeOnTheScreen();
+});
+
+test.each([
+  [200, /^1 bowl · Lunch/],
+  [300, /^×1.5 · Lunch/],
+  [230, /^Lunch/],
+])('the subtitle of %d g of a 200 g portion matches %s', async (grams, expectedSubtitle) => {
+  await renderRiceCard(grams);
+
+  expect(screen.getByText(expectedSubtitle)).toBeOnTheScreen();
+});
+
+test('Edit on a meal card starts from its portion count', async () => {
+  await renderRiceCard(400);
+
+  await pressControl('Edit');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('2');
 });
 
 test('an updated card shows the previous value', async () => {

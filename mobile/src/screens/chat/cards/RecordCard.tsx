@@ -39,7 +39,7 @@ export function RecordCard<C extends CardCollection>(props: RecordCardProps<C>) 
       style={[
         styles.card,
         (state === 'draft' || state === 'removed') && styles.unsaved,
-        state === 'draft' && { borderStyle: 'dashed', borderColor: colors.area[area] },
+        state === 'draft' && { borderStyle: 'dashed', borderColor: colors.warning },
       ]}
     >
       <ListRow
@@ -61,12 +61,13 @@ export function RecordCard<C extends CardCollection>(props: RecordCardProps<C>) 
           state={state}
           recordId={record.id}
           savedText={props.savedText}
+          note={props.note}
           previousValue={props.previousValue}
         />
         <Row justify="flex-end" wrap style={styles.actions}>
           <CardActions
             state={state}
-            tone={area}
+            tone={state === 'draft' ? 'warning' : area}
             card={card}
             collection={collection}
             record={record}
