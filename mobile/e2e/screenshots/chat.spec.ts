@@ -14,10 +14,11 @@ test('first message @main', async ({ phone }) => {
   await phone.captureScreen('chat-cards');
 });
 
-test('draft, removed and rejected cards', async ({ phone }) => {
+test('draft, removed and rejected cards @main', async ({ phone }) => {
+  const { t } = phone;
   await phone.signIn();
   await phone.sendMessage('two glasses of water, maybe a 20 minute walk, and 40 glasses of water');
-  await phone.getButton('Undo', phone.getCard('Water')).click();
+  await phone.getButton(t('common.undo'), phone.getCard(t('entries.types.water'))).click();
   await phone.captureScreen('chat-card-states');
 });
 

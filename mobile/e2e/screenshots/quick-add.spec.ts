@@ -5,6 +5,8 @@ test('quick add and its forms @main', async ({ phone, page }) => {
   await phone.signIn();
   await phone.openQuickAdd();
   await phone.getButton(t('entries.types.workouts')).click();
+  await phone.captureScreen('form-workout-empty');
+
   await phone.getSheet().getByRole('radio').first().click();
   await page.getByRole('textbox', { name: t('entries.fields.distance') }).fill('2,5');
   await phone.captureScreen('form-workout');

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import type { Area } from '@/theme/palettes';
-import { spacing } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
 
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -21,7 +21,7 @@ export function EmptyState({ icon, area, title, message, action }: EmptyStatePro
   return (
     <Column align="center" gap="md" style={styles.container}>
       <Illustration icon={icon} area={area} />
-      <Column gap="xs">
+      <Column gap="xs" style={styles.text}>
         <Text variant="heading" align="center" role="heading">
           {title}
         </Text>
@@ -34,4 +34,7 @@ export function EmptyState({ icon, area, title, message, action }: EmptyStatePro
   );
 }
 
-const styles = StyleSheet.create({ container: { padding: spacing.lg } });
+const styles = StyleSheet.create({
+  container: { padding: spacing.lg },
+  text: { maxWidth: sizes.centeredText },
+});

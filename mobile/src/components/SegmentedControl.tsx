@@ -40,6 +40,8 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
                 weight={isSelected ? 'semibold' : 'medium'}
                 tone={isSelected ? 'text' : 'textMuted'}
                 align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
               >
                 {label}
               </Text>

@@ -14,6 +14,7 @@ export const sizes = {
   tabBar: 62,
   glow: 280,
   dialog: 340,
+  centeredText: 300,
   icon: { xs: 14, sm: 17, md: 21, lg: 26, xl: 34 },
   badge: { sm: 36, md: 44, lg: 72 },
   ring: { xs: 28, sm: 36, md: 92, lg: 128, xl: 260 },

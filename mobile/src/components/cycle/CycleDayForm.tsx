@@ -24,6 +24,7 @@ import { DeleteRecordButton } from '../entries/DeleteRecordButton';
 import { RECORD_APPEARANCES } from '../entries/recordAppearances';
 import { FormTextField } from '../fields/FormTextField';
 import { LocalDateField } from '../fields/LocalDateField';
+import { SheetFooter } from '../overlays/SheetFooter';
 import { SheetTitle } from '../overlays/SheetTitle';
 
 const NOTE_BOUNDS = bounds.CycleDayWrite.note;
@@ -99,7 +100,9 @@ export function CycleDayForm(props: { date: LocalDate }) {
           onChange={dateInput.field.onChange}
         />
       )}
-      <Button label={t('common.save')} tone="cycle" onPress={saveDay} />
+      <SheetFooter>
+        <Button label={t('common.save')} tone="cycle" onPress={saveDay} />
+      </SheetFooter>
     </>
   );
 }

@@ -17,6 +17,7 @@ import { Button } from '../Button';
 import { FlowField } from './FlowField';
 import { RECORD_APPEARANCES } from '../entries/recordAppearances';
 import { LocalDateField } from '../fields/LocalDateField';
+import { SheetFooter } from '../overlays/SheetFooter';
 import { SheetTitle } from '../overlays/SheetTitle';
 
 const MAX_RANGE_DAYS = 14;
@@ -92,7 +93,9 @@ export function PeriodRangeForm({ initialRange }: { initialRange: PeriodRange })
         onChange={last.field.onChange}
       />
       <FlowField value={flowInput.field.value} onChange={flowInput.field.onChange} />
-      <Button label={t('common.save')} tone="cycle" onPress={savePeriod} />
+      <SheetFooter>
+        <Button label={t('common.save')} tone="cycle" onPress={savePeriod} />
+      </SheetFooter>
     </>
   );
 }

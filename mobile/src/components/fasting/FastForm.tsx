@@ -10,6 +10,7 @@ import { Button } from '../Button';
 import { DeleteRecordButton } from '../entries/DeleteRecordButton';
 import { RECORD_APPEARANCES } from '../entries/recordAppearances';
 import { DateTimeField } from '../fields/DateTimeField';
+import { SheetFooter } from '../overlays/SheetFooter';
 import { SheetTitle } from '../overlays/SheetTitle';
 import { Row } from '../Stack';
 import { PlanControl } from './PlanControl';
@@ -69,7 +70,9 @@ export function FastForm(props: FastFormProps) {
           endAt: end.field.value,
         })}
       />
-      <Button label={t(SUBMIT_LABELS[props.action])} tone="fasting" onPress={submitForm} />
+      <SheetFooter>
+        <Button label={t(SUBMIT_LABELS[props.action])} tone="fasting" onPress={submitForm} />
+      </SheetFooter>
     </>
   );
 }

@@ -16,6 +16,7 @@ import { GOAL_APPEARANCES } from './goalAppearances';
 import { FormTextField } from '../fields/FormTextField';
 import { Stepper } from '../fields/Stepper';
 import { IconButton } from '../IconButton';
+import { SheetFooter } from '../overlays/SheetFooter';
 import { SheetTitle } from '../overlays/SheetTitle';
 
 /** A manual goal's target is one check-in a day, and its form has no target field. */
@@ -66,7 +67,9 @@ export function GoalProposalForm({ proposal, onSave, onRemove }: GoalProposalFor
         label={t('goals.editor.name')}
         placeholder={t('goals.editor.namePlaceholder')}
       />
-      <Button label={t('common.save')} tone={appearance.area} onPress={submitProposal} />
+      <SheetFooter>
+        <Button label={t('common.save')} tone={appearance.area} onPress={submitProposal} />
+      </SheetFooter>
     </>
   );
 }

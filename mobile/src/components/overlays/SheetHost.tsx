@@ -35,7 +35,8 @@ function Sheet({ id, content, isClosing, isFullHeight }: SheetState) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const topInset = insets.top + spacing.xxl;
-  const maxHeight = useWindowDimensions().height - topInset;
+  const [hostHeight, setHostHeight] = useState(useWindowDimensions().height);
+  const maxHeight = hostHeight - topInset;
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = Math.floor(contentHeight) > maxHeight - HANDLE_HEIGHT;
   const hasUnsavedInput = useOverlays((state) => state.hasUnsavedInput);
@@ -66,6 +67,7 @@ function Sheet({ id, content, isClosing, isFullHeight }: SheetState) {
       role="dialog"
       collapsable={false}
       onAccessibilityEscape={requestClose}
+      onLayout={(event) => setHostHeight(event.nativeEvent.layout.height)}
       style={[StyleSheet.absoluteFill, isClosing && styles.inert]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>

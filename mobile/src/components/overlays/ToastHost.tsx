@@ -18,7 +18,13 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** At the top, where it covers neither the composer, the tab bar nor a sheet's Save button. */
 export function ToastHost() {
-  return <Toast config={TOAST_CONFIG} topOffset={Math.max(useSafeAreaInsets().top, spacing.md)} />;
+  return (
+    <Toast
+      type="notice"
+      config={TOAST_CONFIG}
+      topOffset={Math.max(useSafeAreaInsets().top, spacing.md)}
+    />
+  );
 }
 
 function ToastContent({ message, action, isVisible }: ToastOptions & { isVisible: boolean }) {

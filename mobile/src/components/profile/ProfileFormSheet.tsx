@@ -8,6 +8,7 @@ import { closeSheet } from '@/stores/overlays';
 
 import { Button } from '../Button';
 import type { ProfileForm } from './useStepperForm';
+import { SheetFooter } from '../overlays/SheetFooter';
 import { SheetTitle } from '../overlays/SheetTitle';
 
 interface ProfileFormSheetProps {
@@ -25,7 +26,9 @@ export function ProfileFormSheet({ title, form, children }: ProfileFormSheetProp
       <SheetTitle title={title} />
       {form.fields}
       {children}
-      <Button label={t('common.save')} tone="profile" onPress={form.submit} />
+      <SheetFooter>
+        <Button label={t('common.save')} tone="profile" onPress={form.submit} />
+      </SheetFooter>
     </>
   );
 }

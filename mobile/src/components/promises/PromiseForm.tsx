@@ -8,6 +8,7 @@ import { Button } from '../Button';
 import { RECORD_APPEARANCES } from '../entries/recordAppearances';
 import { FormTextField } from '../fields/FormTextField';
 import { IconButton } from '../IconButton';
+import { SheetFooter } from '../overlays/SheetFooter';
 import { SheetTitle } from '../overlays/SheetTitle';
 import { SwitchRow } from '../SwitchRow';
 import { AlarmFields } from './AlarmFields';
@@ -63,7 +64,9 @@ export function PromiseForm(props: PromiseFormProps) {
           onChange={(isPaused) => active.onChange(!isPaused)}
         />
       )}
-      <Button label={t('common.save')} tone="goal" onPress={handleSubmit(savePromise)} />
+      <SheetFooter>
+        <Button label={t('common.save')} tone="goal" onPress={handleSubmit(savePromise)} />
+      </SheetFooter>
     </>
   );
 }

@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const sync = defineMessages({
   en: {
     offline: 'Offline',
-    unavailable: "Can't sync right now",
+    unavailable: "Can't sync",
     pending_one: '{{count}} change saved on this phone',
     pending_other: '{{count}} changes saved on this phone',
     rejected_one: '{{count}} change needs a look',

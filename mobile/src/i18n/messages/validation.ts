@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const validation = defineMessages({
   en: {
     required: 'Fill this in to save.',
-    tooLong: 'Use {{maxLength}} characters or fewer.',
+    tooLong: 'Use {{maxLength, number}} characters or fewer.',
     range: '{{label}} must be a number from {{minimum}} to {{maximum}}.',
     integerRange: '{{label}} must be a whole number from {{minimum}} to {{maximum}}.',
     ambiguous:
@@ -11,7 +11,7 @@ export const validation = defineMessages({
   },
   es: {
     required: 'Completa este campo para guardar.',
-    tooLong: 'Usa {{maxLength}} caracteres como máximo.',
+    tooLong: 'Usa {{maxLength, number}} caracteres como máximo.',
     range: '{{label}}: debe ser un número entre {{minimum}} y {{maximum}}.',
     integerRange: '{{label}}: debe ser un número entero entre {{minimum}} y {{maximum}}.',
     ambiguous:
@@ -19,7 +19,7 @@ export const validation = defineMessages({
   },
   ko: {
     required: '저장하려면 입력해 주세요.',
-    tooLong: '{{maxLength}}자 이내로 입력해 주세요.',
+    tooLong: '{{maxLength, number}}자 이내로 입력해 주세요.',
     range: '{{label}}: {{minimum}}~{{maximum}} 사이의 숫자여야 해요.',
     integerRange: '{{label}}: {{minimum}}~{{maximum}} 사이의 정수여야 해요.',
     ambiguous:
@@ -27,7 +27,7 @@ export const validation = defineMessages({
   },
   ja: {
     required: '保存するには入力してください。',
-    tooLong: '{{maxLength}}文字以内で入力してください。',
+    tooLong: '{{maxLength, number}}文字以内で入力してください。',
     range: '{{label}}は{{minimum}}〜{{maximum}}の数値にしてください。',
     integerRange: '{{label}}は{{minimum}}〜{{maximum}}の整数にしてください。',
     ambiguous:

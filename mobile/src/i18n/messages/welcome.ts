@@ -25,7 +25,7 @@ export const welcome = defineMessages({
     codeResent: 'A new code is on its way.',
   },
   es: {
-    headline: 'Solo cuenta cómo fue tu día.',
+    headline: 'Solo cuenta\ncómo fue tu día.',
     tagline: 'Haru anota tus comidas, ejercicio, agua y hábitos mientras chateas.',
     exampleActivity: 'Correr',
     exampleWaterProgress: '5 de 8 hoy',

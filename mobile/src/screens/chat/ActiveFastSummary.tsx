@@ -47,7 +47,7 @@ export function ActiveFastSummary({ fast }: { fast: Fast }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { justifyContent: 'flex-end' },
+  summary: { justifyContent: 'flex-end', paddingTop: spacing.xs },
   card: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

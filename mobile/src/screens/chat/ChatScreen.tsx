@@ -1,9 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { ScreenBackground } from '@/components/screen/ScreenBackground';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
+import { useTheme, withOpacity } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
 import { ChatHeader } from './ChatHeader';
@@ -16,6 +18,7 @@ import { TodaySummary } from './TodaySummary';
 
 export function ChatScreen() {
   const { clearance } = useTabBarLayout();
+  const { background } = useTheme().colors;
   return (
     // The keyboard covers the tab bar, so the space that is kept free for it is given back.
     <KeyboardAvoidingView
@@ -29,6 +32,7 @@ export function ChatScreen() {
         <TodaySummary />
         <DraftProvider>
           <MessageList />
+          <LinearGradient colors={[withOpacity(background, 0), background]} style={styles.fade} />
           <View style={[styles.footer, { paddingBottom: clearance + spacing.sm }]}>
             <LimitNotice />
             <NextStepChips />
@@ -42,5 +46,6 @@ export function ChatScreen() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  fade: { height: spacing.md, marginTop: -spacing.md, pointerEvents: 'none' },
   footer: { gap: spacing.xs, paddingHorizontal: spacing.lg },
 });

@@ -24,6 +24,8 @@ import { ActiveFastSummary } from './ActiveFastSummary';
 
 /** The WHO's 150 minutes a week, over five days. */
 const ACTIVE_MINUTES_TARGET = 30;
+/** The summary does not scroll, so its text grows less than the same figures do in Stats. */
+const MAX_FONT_SCALE = 1.2;
 /** The summary covers the top edge of the list by this height, so messages scroll under it. */
 export const SUMMARY_OVERLAP = radius.bubble;
 
@@ -91,8 +93,10 @@ function Figure({ icon, area, progress, value, label }: FigureProps) {
         <Icon name={icon} size="xs" tone={area} />
       </ProgressRing>
       <Column>
-        <Text weight="semibold">{value}</Text>
-        <Text variant="caption" tone="textMuted">
+        <Text weight="semibold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {value}
+        </Text>
+        <Text variant="caption" tone="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {label}
         </Text>
       </Column>

@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { PLAN_OPTIONS } from '@/components/fasting/PlanControl';
 import { DateTimeField } from '@/components/fields/DateTimeField';
 import { PickerField } from '@/components/fields/PickerField';
+import { SheetFooter } from '@/components/overlays/SheetFooter';
 import { SheetTitle } from '@/components/overlays/SheetTitle';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
@@ -82,7 +83,9 @@ function ScheduleForm() {
       <Text variant="caption" tone="textMuted" align="center">
         {t('fasting.schedule.help')}
       </Text>
-      <Button label={t('common.save')} tone="fasting" onPress={saveSchedule} />
+      <SheetFooter>
+        <Button label={t('common.save')} tone="fasting" onPress={saveSchedule} />
+      </SheetFooter>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/Button';
+import { SheetFooter } from '@/components/overlays/SheetFooter';
 import { SheetTitle } from '@/components/overlays/SheetTitle';
 import { ActivityLevelChoice } from '@/components/profile/ActivityLevelChoice';
 import { BodyTypeChoice } from '@/components/profile/BodyTypeChoice';
@@ -86,11 +87,13 @@ export function PreferencesSheet({ profile }: ProfileSheetProps) {
     <>
       <SheetTitle title={t('profile.fields.preferences')} />
       <PreferenceChoice value={preferences} onChange={setPreferences} />
-      <Button
-        label={t('common.save')}
-        tone="profile"
-        onPress={() => saveProfile({ preferences })}
-      />
+      <SheetFooter>
+        <Button
+          label={t('common.save')}
+          tone="profile"
+          onPress={() => saveProfile({ preferences })}
+        />
+      </SheetFooter>
     </>
   );
 }

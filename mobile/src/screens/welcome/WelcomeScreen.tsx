@@ -4,10 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LegalLinks } from '@/components/LegalLinks';
 import { Logo } from '@/components/Logo';
+import { Notice } from '@/components/Notice';
 import { ScreenBackground } from '@/components/screen/ScreenBackground';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useAuth } from '@/hooks/useAuth';
+import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 import { spacing } from '@/theme/tokens';
 
 import { ChatExample } from './ChatExample';
@@ -16,27 +18,26 @@ import { SignInButtons } from './SignInButtons';
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const isSessionExpired = useAuth((state) => state.status === 'expired');
+  const isSmallWindow = useIsSmallWindow();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   return (
     <ScreenBackground area="coach">
       <ScrollView contentContainerStyle={styles.content}>
         <Logo size="lg" />
         <Column gap="sm">
-          <Text variant="hero" role="heading">
+          <Text variant={isSmallWindow ? 'title' : 'hero'} role="heading">
             {t('welcome.headline')}
           </Text>
-          <Text variant="heading" weight="regular" tone="textMuted">
+          <Text variant={isSmallWindow ? 'body' : 'heading'} weight="regular" tone="textMuted">
             {t('welcome.tagline')}
           </Text>
         </Column>
-        <ChatExample />
+        {isSessionExpired && (
+          <Notice icon="shield-check-outline" area="goal" title={t('errors.unauthenticated')} />
+        )}
+        {!isSessionExpired && !isSmallWindow && <ChatExample />}
       </ScrollView>
       <Column gap="md" style={[styles.footer, { paddingBottom }]}>
-        {isSessionExpired && (
-          <Text variant="label" tone="warning" align="center" role="status">
-            {t('errors.unauthenticated')}
-          </Text>
-        )}
         <SignInButtons />
         <Column gap="xs">
           <Text variant="caption" tone="textMuted" align="center">

@@ -28,6 +28,6 @@ test('an overlong message is kept and cannot be sent', async () => {
 
   await fillField('Tell Haru about your day', 'a'.repeat(2001));
 
-  expect(screen.getByText('Use 2000 characters or fewer.')).toBeOnTheScreen();
+  expect(screen.getByText('Use 2,000 characters or fewer.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -11,7 +10,6 @@ import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useHasSynced, useSyncFailure } from '@/hooks/useSyncStatus';
-import { useTheme, withOpacity } from '@/theme/theme';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { SUMMARY_OVERLAP } from '../TodaySummary';
@@ -51,7 +49,6 @@ export function MessageList() {
 /** The list is inverted: index 0 and its header are at the bottom. */
 function Conversation({ messages, outgoingCount }: { messages: Message[]; outgoingCount: number }) {
   const { t } = useTranslation();
-  const { background } = useTheme().colors;
   const history = useMessageHistory();
   const listRef = useRef<FlatList<Message>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
@@ -102,7 +99,6 @@ function Conversation({ messages, outgoingCount }: { messages: Message[]; outgoi
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      <LinearGradient colors={[withOpacity(background, 0), background]} style={styles.bottomFade} />
       {isScrolledUp && (
         <View style={styles.jumpButton}>
           <IconButton
@@ -119,6 +115,5 @@ function Conversation({ messages, outgoingCount }: { messages: Message[]; outgoi
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   history: { paddingTop: SUMMARY_OVERLAP },
-  bottomFade: { height: spacing.md, marginTop: -spacing.md, pointerEvents: 'none' },
   jumpButton: { position: 'absolute', right: spacing.lg, bottom: spacing.sm },
 });

@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Schemas } from '@/api/types';
+import { RECORD_PATHS, type WritableCollection } from '@/sync/writes';
+import { buildErrorResponse, InMemoryApi } from '@dev/fakes/inMemoryApi';
+import { buildAccount } from '@test/builders';
+import { fillField, pressControl, renderApp } from '@test/renderApp';
+
+async function renderWithFailingWrites(
+  collection: WritableCollection,
+  status: number,
+  code: Schemas['ErrorCode'],
+) {
+  const api = new InMemoryApi(buildAccount());
+  api.setRoute(`PUT ${RECORD_PATHS[collection]}`, () => buildErrorResponse(status, code));
+  await renderApp(api);
+  await pressControl('Quick add');
+}
+
+test('a server fault is not reported as being offline', async () => {
+  await renderWithFailingWrites('water', 500, 'internal_error');
+
+  await pressControl('+1 glass');
+
+  expect(screen.getByText("Can't sync · 1 change saved on this phone")).toBeOnTheScreen();
+});
+
+test('a rejected entry is listed with its amount and date', async () => {
+  await renderWithFailingWrites('water', 422, 'validation_failed');
+  await pressControl('+1 glass');
+
+  await pressControl('1 change needs a look');
+
+  expect(screen.getByText('Water · 1 glass · Today')).toBeOnTheScreen();
+});
+
+test('Edit on a rejected promise opens its form', async () => {
+  await renderWithFailingWrites('promises', 422, 'validation_failed');
+  await pressControl('Promise');
+  await fillField('I promise to', 'Water the plants');
+  await pressControl('Save');
+  await pressControl('1 change needs a look');
+
+  await pressControl('Edit');
+
+  expect(screen.getByDisplayValue('Water the plants')).toBeOnTheScreen();
+});
