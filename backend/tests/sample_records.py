@@ -67,14 +67,15 @@ SERVER_WRITTEN_COLUMNS = {
 }
 
 
-async def create_sample_record(client, open_context, collection):
-    """Store the record for `client`, who must have Pro Max."""
-    if collection in SERVER_WRITTEN_COLUMNS:
-        values = SERVER_WRITTEN_COLUMNS[collection] | {"updated_at": START_TIME}
-        async with open_context(client.user_id) as context:
-            await save_record(context, MODELS_BY_COLLECTION[collection], SAMPLE_ID, values)
-    else:
-        (await _put_sample_record(client, collection)).raise_for_status()
+async def create_sample_records(client, open_context):
+    """Store one record in each collection for `client`, who must have Pro Max."""
+    for collection in Collection:
+        if collection in SERVER_WRITTEN_COLUMNS:
+            values = SERVER_WRITTEN_COLUMNS[collection] | {"updated_at": START_TIME}
+            async with open_context(client.user_id) as context:
+                await save_record(context, MODELS_BY_COLLECTION[collection], SAMPLE_ID, values)
+        else:
+            (await _put_sample_record(client, collection)).raise_for_status()
 
 
 async def _put_sample_record(client, collection):

@@ -3,9 +3,8 @@ from random import Random
 
 import pytest
 
-from app.domain.records import Collection
 from tests.openapi import READ_PATHS
-from tests.sample_records import create_sample_record
+from tests.sample_records import create_sample_records
 
 SEED_COUNT = int(os.environ.get("FUZZ_SEED_COUNT", "3"))
 READ_URLS = [
@@ -26,8 +25,7 @@ def random(request):
 async def client(create_client, open_context):
     """A Pro Max user with one record in each collection."""
     client = await create_client(tier="promax")
-    for collection in Collection:
-        await create_sample_record(client, open_context, collection)
+    await create_sample_records(client, open_context)
     return client
 
 

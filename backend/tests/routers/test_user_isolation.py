@@ -1,23 +1,20 @@
-"""Runs for every `Collection`, so a new one fails until tests/sample_records.py has its case."""
+"""Covers every `Collection`, so a new one fails until tests/sample_records.py has its case."""
 
 import pytest
 
 from app.domain.records import Collection
 from tests.openapi import READ_PATHS
-from tests.sample_records import COLLECTION_PATHS, SAMPLE_DATE, create_sample_record
+from tests.sample_records import COLLECTION_PATHS, SAMPLE_DATE, create_sample_records
 
 LIST_URLS = [*READ_PATHS, "/sync?cursor=1", f"/entries?date={SAMPLE_DATE}"]
 NO_RECORD_OR_NO_ROUTE = (404, 405)
 
 
-@pytest.fixture(params=Collection)
-def collection(request):
-    return request.param
-
-
 @pytest.fixture
-async def owner(create_client):
-    return await create_client(tier="promax")
+async def owner(create_client, open_context):
+    owner = await create_client(tier="promax")
+    await create_sample_records(owner, open_context)
+    return owner
 
 
 @pytest.fixture
@@ -26,41 +23,52 @@ async def other_user(create_client):
 
 
 @pytest.fixture
-async def record(owner, open_context, collection):
-    await create_sample_record(owner, open_context, collection)
-    [record] = await owner.list_records(collection)
-    return record
+async def records_by_url(owner):
+    return await read_records_by_url(owner)
 
 
-@pytest.fixture
-def record_url(collection, record):
-    return f"{COLLECTION_PATHS[collection]}/{record['id']}"
+async def read_records_by_url(client):
+    """Return the only record of each collection."""
+    record_set = (await client.get_json("/sync"))["records"]
+    records_by_url = {}
+    for collection in Collection:
+        [record] = record_set[collection]
+        records_by_url[f"{COLLECTION_PATHS[collection]}/{record['id']}"] = record
+    return records_by_url
 
 
-async def test_another_user_cannot_read_a_record(other_user, record, record_url):
-    texts_by_url = {url: (await other_user.get(url)).raise_for_status().text for url in LIST_URLS}
+async def test_another_user_cannot_list_a_record(other_user, records_by_url):
+    for list_url in LIST_URLS:
+        text = (await other_user.get(list_url)).raise_for_status().text
 
-    assert [url for url, text in texts_by_url.items() if record["id"] in text] == []
-    assert (await other_user.get(record_url)).status_code in NO_RECORD_OR_NO_ROUTE
+        assert [url for url, record in records_by_url.items() if record["id"] in text] == []
 
 
-async def test_another_user_cannot_overwrite_a_record(
-    owner, other_user, collection, record, record_url, clock
-):
+async def test_another_user_cannot_read_a_record(other_user, records_by_url):
+    for url in records_by_url:
+        assert (await other_user.get(url)).status_code in NO_RECORD_OR_NO_ROUTE, url
+
+
+async def test_another_user_cannot_overwrite_a_record(owner, other_user, records_by_url, clock):
     clock.advance_time(minutes=1)
 
-    if collection == Collection.MESSAGES:
-        await other_user.send_chat(client_id=record["id"])
-    else:
-        await other_user.put(record_url, json=record | {"updatedAt": other_user.create_version()})
+    for url, record in records_by_url.items():
+        await other_user.put(url, json=record | {"updatedAt": other_user.create_version()})
 
-    assert await owner.list_records(collection) == [record]
+    assert await read_records_by_url(owner) == records_by_url
 
 
-async def test_another_user_cannot_delete_a_record(
-    owner, other_user, collection, record, record_url
-):
-    response = await other_user.delete(record_url)
+async def test_another_users_chat_cannot_overwrite_a_message(owner, other_user, clock):
+    [message] = await owner.list_records("messages")
+    clock.advance_time(minutes=1)
 
-    assert response.status_code in NO_RECORD_OR_NO_ROUTE
-    assert await owner.list_records(collection) == [record]
+    (await other_user.send_chat(client_id=message["id"])).raise_for_status()
+
+    assert await owner.list_records("messages") == [message]
+
+
+async def test_another_user_cannot_delete_a_record(owner, other_user, records_by_url):
+    for url in records_by_url:
+        assert (await other_user.delete(url)).status_code in NO_RECORD_OR_NO_ROUTE, url
+
+    assert await read_records_by_url(owner) == records_by_url
