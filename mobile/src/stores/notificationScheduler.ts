@@ -57,16 +57,21 @@ export function createNotificationScheduler(services: Services): NotificationSch
     const scheduledIds = scheduled.map(({ id }) => id);
     await cancelNotifications(scheduledIds.filter((id) => !plan.some((next) => next.id === id)));
     if (permissions.status === 'granted') {
+      const { timezone } = device.getSettings();
       await Promise.all(
-        plan.map((next) => scheduleIfChanged(next, scheduledIds.includes(next.id))),
+        plan.map((next) => scheduleIfChanged(next, scheduledIds.includes(next.id), timezone)),
       );
     }
     requestedAlerts.splice(0, requestCount);
   }
 
-  async function scheduleIfChanged(notification: LocalNotification, isPending: boolean) {
+  async function scheduleIfChanged(
+    notification: LocalNotification,
+    isPending: boolean,
+    timezone: string,
+  ) {
     // Android fixes an alarm's instant and exactness when it is scheduled.
-    const conditions = [device.getSettings().timezone, store.getState().hasExactAlarms];
+    const conditions = [timezone, store.getState().hasExactAlarms];
     const signature = JSON.stringify([notification, conditions]);
     const isUnchanged = isPending && signaturesById.get(notification.id) === signature;
     if (isUnchanged || hasTriggerElapsed(notification.trigger, clock.getTime())) return;

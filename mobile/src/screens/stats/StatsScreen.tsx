@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '@/components/ErrorState';
@@ -65,7 +65,7 @@ export function StatsScreen() {
   );
 }
 
-function StatsContent({ stats }: { stats: Stats }) {
+const StatsContent = memo(function StatsContent({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
   const [firstDay] = stats.days;
 
@@ -92,4 +92,4 @@ function StatsContent({ stats }: { stats: Stats }) {
   }
   if (stats.period === 'day' && firstDay) return <DayView day={firstDay} stats={stats} />;
   return <PeriodView stats={stats} />;
-}
+});

@@ -48,7 +48,7 @@ export function useStats(period: Period, range: DateRange): Stats {
     // Every write invalidates this query. Without a subscriber, it is refetched on the next focus.
     subscribed: useIsFocused(),
   });
-  const failure = error && !response ? toFailure(error) : null;
+  const failure = useMemo(() => (error && !response ? toFailure(error) : null), [error, response]);
 
   function getStatus(): Stats['status'] {
     const hasSomeDays = range.end >= retentionStart;
@@ -59,15 +59,14 @@ export function useStats(period: Period, range: DateRange): Stats {
     return hasSomeDays ? 'ready' : 'failed';
   }
 
-  return {
-    period,
-    status: getStatus(),
-    days: useMergedDays(range, response?.days),
-    targets: range.end < today && response ? response.targets : currentTargets,
-    response,
-    failure,
-    refetch: () => void refetch(),
-  };
+  const status = getStatus();
+  const days = useMergedDays(range, response?.days);
+  const targets = range.end < today && response ? response.targets : currentTargets;
+  // Every change of focus runs this hook, and must not draw the entries and charts again.
+  return useMemo(
+    () => ({ period, status, days, targets, response, failure, refetch: () => void refetch() }),
+    [period, status, days, targets, response, failure, refetch],
+  );
 }
 
 /** Days that the device holds come from its own records, so a queued write shows at once. */
