@@ -1,7 +1,7 @@
 import { toZonedDate } from './dates';
 import { getEntryTime, type Entry, type EntryLists } from './entries';
 
-export type RepeatableEntry = Extract<Entry, { collection: 'meals' | 'workouts' }>;
+type RepeatableEntry = Extract<Entry, { collection: 'meals' | 'workouts' }>;
 
 export interface RepeatSuggestion {
   /** The most recent occurrence. */

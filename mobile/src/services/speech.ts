@@ -3,7 +3,7 @@ import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recogniti
 import type { Permission } from './permission';
 import { trackSystemDialog } from './systemDialog';
 
-export type DictationFailure = 'noSpeech' | 'network' | 'unavailable';
+type DictationFailure = 'noSpeech' | 'network' | 'unavailable';
 
 export interface DictationHandlers {
   /** Gets everything that has been heard so far. */

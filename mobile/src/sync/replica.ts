@@ -14,7 +14,7 @@ import { applySyncPage, EMPTY_TABLES, mergeRecords, type ServerCopy } from './se
 import { loadServerCopy, saveServerCopy } from './serverCopyStorage';
 import { isSupersededBy, sendWrite, writeSchema, type ServerChanges, type Write } from './writes';
 
-export interface ReplicaState extends LocalView {
+interface ReplicaState extends LocalView {
   /** The last pulled revision; null until the first pull has finished. */
   cursor: number | null;
   /** Why the last attempt to sync failed; null if it succeeded. */

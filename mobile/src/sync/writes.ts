@@ -25,7 +25,7 @@ export const RECORD_PATHS = {
 export type WritableCollection = keyof typeof RECORD_PATHS;
 
 /** The record's whole next state. One with `deletedAt` is sent as a DELETE. */
-export interface RecordWrite {
+interface RecordWrite {
   kind: 'record';
   collection: WritableCollection;
   record: RecordOf<WritableCollection>;

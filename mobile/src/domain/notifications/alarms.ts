@@ -11,7 +11,7 @@ import {
 import { resolveWallTime } from '../wallTime';
 
 /** A mission alarm rings at minutes 0 to 9. */
-export const MISSION_RING_COUNT = 10;
+const MISSION_RING_COUNT = 10;
 export const SNOOZE_MINUTES = 10;
 /** Without the exact-alarm permission, Android can deliver a notification this late. */
 export const MAX_DELIVERY_DELAY_MINUTES = 60;
