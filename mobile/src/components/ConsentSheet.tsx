@@ -7,6 +7,7 @@ import { Button } from './Button';
 import { ConsentTerms } from './ConsentTerms';
 import { SheetFooter } from './overlays/SheetFooter';
 import { SheetTitle } from './overlays/SheetTitle';
+import { Text } from './Text';
 
 export function ConsentSheet({ onAgree }: { onAgree?(): void }) {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ export function ConsentSheet({ onAgree }: { onAgree?(): void }) {
   return (
     <>
       <SheetTitle title={t('consent.title')} />
+      <Text tone="textMuted">{t('consent.introduction')}</Text>
       <ConsentTerms />
       <SheetFooter>
         <Button label={t('consent.agree')} onPress={grantConsent} />

@@ -14,18 +14,15 @@ const TERMS = [
 export function ConsentTerms() {
   const { t } = useTranslation();
   return (
-    <>
-      <Text tone="textMuted">{t('consent.introduction')}</Text>
-      <Card>
-        {TERMS.map(({ name, icon, area }) => (
-          <Row key={name} gap="md" align="flex-start">
-            <IconBadge icon={icon} area={area} />
-            <Column grow>
-              <Text>{t(`consent.${name}`)}</Text>
-            </Column>
-          </Row>
-        ))}
-      </Card>
-    </>
+    <Card>
+      {TERMS.map(({ name, icon, area }) => (
+        <Row key={name} gap="md" align="flex-start">
+          <IconBadge icon={icon} area={area} />
+          <Column grow>
+            <Text>{t(`consent.${name}`)}</Text>
+          </Column>
+        </Row>
+      ))}
+    </Card>
   );
 }

@@ -24,11 +24,20 @@ interface StepperProps {
   startValue: number;
   value: string;
   error?: string;
+  autoFocus?: boolean;
   onChange(text: string): void;
 }
 
 /** A large number field with minus and plus buttons. */
-export function Stepper({ rule, step, startValue, value, error, onChange }: StepperProps) {
+export function Stepper({
+  rule,
+  step,
+  startValue,
+  value,
+  error,
+  autoFocus,
+  onChange,
+}: StepperProps) {
   const { t } = useTranslation();
   const { formatInputNumber } = useFormat();
   const { haptics } = useServices();
@@ -49,6 +58,7 @@ export function Stepper({ rule, step, startValue, value, error, onChange }: Step
       error={error}
       onChangeText={onChange}
       inputMode={rule.isInteger ? 'numeric' : 'decimal'}
+      autoFocus={autoFocus}
       selectTextOnFocus
       style={largeInputStyle}
       accessory={

@@ -63,6 +63,7 @@ function useFeetAndInchesForm(heightCm: number | undefined, onSubmit: SubmitHeig
               name={name}
               label={t(`profile.fields.${name}`)}
               inputMode={name === 'feet' ? 'numeric' : 'decimal'}
+              autoFocus={name === 'feet' && !initialHeight}
               selectTextOnFocus
               style={largeInputStyle}
             />

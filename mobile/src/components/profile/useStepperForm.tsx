@@ -66,6 +66,7 @@ export function useStepperForm(options: StepperFormOptions): ProfileForm {
         startValue={options.startValue}
         value={field.value}
         error={fieldState.error?.message}
+        autoFocus={options.initialText === '' && !options.onSubmitEmpty}
         onChange={field.onChange}
       />
     ),

@@ -5,7 +5,7 @@ import { useHasFeature } from '@/hooks/useFeature';
 
 import { ListRow } from '../ListRow';
 import { SegmentedControl } from '../SegmentedControl';
-import { ProMaxBadge } from '../upgrade/ProMaxBadge';
+import { ProMaxAccessory } from '../upgrade/ProMaxBadge';
 
 const MISSIONS: Mission[] = ['none', 'phrase', 'math', 'photo'];
 
@@ -26,7 +26,7 @@ export function MissionPicker({ value, onChange, onUpgrade }: MissionPickerProps
   } as const;
 
   if (!hasMissionFeature) {
-    return <ListRow {...row} accessory={<ProMaxBadge />} onPress={onUpgrade} />;
+    return <ListRow {...row} accessory={<ProMaxAccessory />} onPress={onUpgrade} />;
   }
   return (
     <>

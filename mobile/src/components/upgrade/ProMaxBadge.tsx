@@ -1,9 +1,25 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '../Badge';
+import { Icon } from '../Icon';
+
+const MIN_BADGE_WINDOW_WIDTH = 360;
 
 /** Marks a control whose feature the user's tier lacks. */
 export function ProMaxBadge() {
   const { t } = useTranslation();
   return <Badge icon="lock" area="profile" label={t('paywall.tiers.promax')} />;
+}
+
+/** The badge at the end of a row. Where it would squeeze the row's title, only its lock shows. */
+export function ProMaxAccessory() {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale >= MIN_BADGE_WINDOW_WIDTH) return <ProMaxBadge />;
+  return (
+    <View role="img" aria-label={t('common.requiresProMax')}>
+      <Icon name="lock" size="sm" tone="profile" />
+    </View>
+  );
 }

@@ -24,8 +24,8 @@ export const onboarding = defineMessages({
       imperial: 'Pounds',
     },
     bodyType: {
-      title: 'Which feels closest to you?',
-      message: "There's no right answer. It only shapes your first goals.",
+      title: 'Which is most like you?',
+      message: 'It only shapes your first goals.',
     },
     activityLevel: {
       title: 'How active is a usual week?',
@@ -72,7 +72,7 @@ export const onboarding = defineMessages({
     },
     bodyType: {
       title: '¿Cuál se parece más a ti?',
-      message: 'No hay respuesta correcta. Solo orienta tus primeras metas.',
+      message: 'Solo orienta tus primeras metas.',
     },
     activityLevel: {
       title: '¿Cuánto te mueves en una semana?',
@@ -119,7 +119,7 @@ export const onboarding = defineMessages({
     },
     bodyType: {
       title: '가장 가까운 체형은?',
-      message: '정답은 없어요. 첫 목표를 정하는 데만 참고해요.',
+      message: '첫 목표를 정하는 데만 참고해요.',
     },
     activityLevel: {
       title: '평소 활동량은요?',
@@ -166,7 +166,7 @@ export const onboarding = defineMessages({
     },
     bodyType: {
       title: 'いちばん近い体型は？',
-      message: '正解はありません。最初の目標の参考にするだけです。',
+      message: '最初の目標の参考にするだけです。',
     },
     activityLevel: {
       title: 'ふだんの活動量は？',

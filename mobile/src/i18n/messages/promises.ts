@@ -15,7 +15,7 @@ export const promises = defineMessages({
     opensMission: 'Opens the mission',
     empty: {
       title: 'Make a small promise',
-      message: 'Pick one easy thing and a time. Haru will remind you.',
+      message: 'One easy thing, with a timely reminder.',
     },
     groups: {
       today: 'Today',
@@ -64,7 +64,7 @@ export const promises = defineMessages({
     opensMission: 'Abre la misión',
     empty: {
       title: 'Hazte una pequeña promesa',
-      message: 'Elige algo fácil y una hora. Haru te lo recordará.',
+      message: 'Algo fácil, con un recordatorio a tiempo.',
     },
     groups: {
       today: 'Hoy',
@@ -111,7 +111,7 @@ export const promises = defineMessages({
     opensMission: '미션을 열어요',
     empty: {
       title: '작은 약속을 해 보세요',
-      message: '쉬운 일 하나와 시간을 정하면 Haru가 알려 드릴게요.',
+      message: '쉬운 일 하나를 정하면 제때 알려 드려요.',
     },
     groups: {
       today: '오늘',
@@ -158,7 +158,7 @@ export const promises = defineMessages({
     opensMission: 'ミッションを開きます',
     empty: {
       title: '小さな約束をしてみましょう',
-      message: 'かんたんなことと時間を決めれば、Haruがお知らせします。',
+      message: '決めた時間にHaruがお知らせします。',
     },
     groups: {
       today: '今日',

@@ -18,7 +18,7 @@ export const settings = defineMessages({
     },
     unitExamples: { metric: 'kg, cm, km, ml', imperial: 'lb, ft, mi, fl oz' },
     language: 'Language',
-    theme: { title: 'Theme', system: 'Automatic', light: 'Light', dark: 'Dark' },
+    theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
     cycle: { title: 'Cycle tracking', subtitle: 'Turning it off keeps what you logged' },
     ai: {
       title: 'AI chat and coaching',
@@ -55,7 +55,7 @@ export const settings = defineMessages({
     },
     unitExamples: { metric: 'kg, cm, km, ml', imperial: 'lb, ft, mi, fl oz' },
     language: 'Idioma',
-    theme: { title: 'Tema', system: 'Automático', light: 'Claro', dark: 'Oscuro' },
+    theme: { title: 'Tema', system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
     cycle: {
       title: 'Seguimiento del ciclo',
       subtitle: 'Al desactivarlo se conservan tus registros',

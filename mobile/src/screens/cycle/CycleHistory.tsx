@@ -21,13 +21,15 @@ export function CycleHistory({ prediction }: { prediction: CyclePrediction }) {
             area="cycle"
             icon="autorenew"
             label={t('cycle.history.cycleLength')}
-            value={t('cycle.days', { count: prediction.cycleLength })}
+            value={String(prediction.cycleLength)}
+            unit={t('cycle.dayUnit', { count: prediction.cycleLength })}
           />
           <MetricTile
             area="cycle"
             icon="water-outline"
             label={t('cycle.history.periodLength')}
-            value={t('cycle.days', { count: prediction.periodLength })}
+            value={String(prediction.periodLength)}
+            unit={t('cycle.dayUnit', { count: prediction.periodLength })}
           />
         </Row>
       )}

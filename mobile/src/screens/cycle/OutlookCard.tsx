@@ -8,7 +8,6 @@ import { Notice } from '@/components/Notice';
 import { RingSummary } from '@/components/RingSummary';
 import { Skeleton } from '@/components/Skeleton';
 import type { CycleOutlook, CycleProgress } from '@/domain/cycle';
-import { useFormat } from '@/hooks/useFormat';
 import { useQueuedWrites, useSyncFailure } from '@/hooks/useSyncStatus';
 import { useWrites } from '@/hooks/useWrites';
 import { sizes } from '@/theme/tokens';
@@ -27,7 +26,6 @@ interface OutlookCardProps {
 
 export function OutlookCard({ outlook, failure, onRetry }: OutlookCardProps) {
   const { t } = useTranslation();
-  const { formatFailure } = useFormat();
   if (outlook) {
     return 'cycleDay' in outlook ? (
       <ProgressCard progress={outlook} />
@@ -40,8 +38,8 @@ export function OutlookCard({ outlook, failure, onRetry }: OutlookCardProps) {
     <Notice
       icon="cloud-off-outline"
       area="cycle"
-      title={t('common.loadFailed')}
-      message={formatFailure(failure)}
+      title={t('cycle.loadFailed.title')}
+      message={t('cycle.loadFailed.message')}
     >
       <Button label={t('common.retry')} tone="cycle" isCompact onPress={onRetry} />
     </Notice>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { joinDetails } from '@/components/entries/useEntrySummary';
 import { openFastForm } from '@/components/fasting/openFastForm';
@@ -13,6 +14,7 @@ import { capitalizeText } from '@/domain/text';
 import { useRecordSyncState } from '@/hooks/useSyncStatus';
 import { useWrites } from '@/hooks/useWrites';
 import { useToneColor } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
 
 /** A tap edits the fast, and a swipe offers to delete it. */
 export function FastRow({ fast }: { fast: EndedFast }) {
@@ -24,9 +26,9 @@ export function FastRow({ fast }: { fast: EndedFast }) {
   const day = capitalizeText(formatDay(fast.localDate, 'long'));
   return (
     <SwipeRow onDelete={() => deleteWithUndo('fasts', fast)}>
-      <Touchable onPress={() => openFastForm(fast)}>
+      <Touchable onPress={() => openFastForm(fast)} style={styles.row}>
         <Column gap="xs">
-          <Row justify="space-between" wrap>
+          <Row gap="xs" justify="space-between" wrap>
             <Text variant="label">{day}</Text>
             <Text variant="caption" tone={syncState === 'rejected' ? 'danger' : 'textMuted'}>
               {joinDetails([
@@ -41,3 +43,5 @@ export function FastRow({ fast }: { fast: EndedFast }) {
     </SwipeRow>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.sm } });

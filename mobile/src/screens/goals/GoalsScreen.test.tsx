@@ -99,6 +99,12 @@ test('undoing a check-in leaves no override behind', async () => {
   expect(api.listRecords('goalCheckIns')).toEqual([]);
 });
 
+test('a step goal without imported steps offers the health connection', async () => {
+  await openGoals(createApi(buildGoal({ metric: 'step_count', target: 7000 })));
+
+  expect(screen.getByText('Connect to see steps and sleep')).toBeOnTheScreen();
+});
+
 test('an earlier day can be backfilled', async () => {
   const { api } = await openGoals(createApi(buildGoal({ startDate: '2027-01-06' })));
 

@@ -14,15 +14,20 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { GoalDay, OpenGoal } from '@/domain/goals';
+import { HealthRow } from '@/screens/health/HealthRow';
 import { openSheet } from '@/stores/overlays';
 import { useToneColor } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
 import { ReminderButton } from './ReminderButton';
 
+const HEALTH_METRICS: OpenGoal['metric'][] = ['step_count', 'sleep_minutes'];
+
 export function OpenGoalCard({ goal }: { goal: OpenGoal }) {
   const { t } = useTranslation();
   const { area, icon } = GOAL_APPEARANCES[goal.metric];
+  const lacksHealthData =
+    HEALTH_METRICS.includes(goal.metric) && goal.days.every((day) => day.value === null);
   return (
     <Card role="group" aria-label={goal.title}>
       <Row gap="md">
@@ -41,6 +46,7 @@ export function OpenGoalCard({ goal }: { goal: OpenGoal }) {
         <WeekDots metDays={goal.metDays} todayNumber={goal.today?.dayNumber} area={area} />
       </Touchable>
       {goal.today && <TodayCheckIn goal={goal} today={goal.today} />}
+      {lacksHealthData && <HealthRow />}
     </Card>
   );
 }

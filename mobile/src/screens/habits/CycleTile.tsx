@@ -23,7 +23,10 @@ function OutlookTile() {
   const { outlook, failure } = useCyclePrediction();
   if (!outlook)
     return (
-      <TileFrame value={MISSING_VALUE} caption={failure ? t('common.loadFailed') : undefined} />
+      <TileFrame
+        value={MISSING_VALUE}
+        caption={failure ? t('cycle.loadFailed.title') : undefined}
+      />
     );
   if ('cycleDay' in outlook) return <ProgressTile progress={outlook} />;
   return <TileFrame value={MISSING_VALUE} caption={t(`cycle.prompts.${outlook.kind}.short`)} />;

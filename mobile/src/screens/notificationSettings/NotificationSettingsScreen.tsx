@@ -9,7 +9,7 @@ import { TestAlarmRow } from '@/components/notifications/TestAlarmRow';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
-import { ProMaxBadge } from '@/components/upgrade/ProMaxBadge';
+import { ProMaxAccessory } from '@/components/upgrade/ProMaxBadge';
 import { useAccount } from '@/hooks/useAccount';
 import { useHasFeature, useOpenPaywall } from '@/hooks/useFeature';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
@@ -78,5 +78,5 @@ function FeatureSwitchRow({
   const openPaywall = useOpenPaywall();
   const hasFeature = useHasFeature(feature);
   if (hasFeature) return <SwitchRow {...row} />;
-  return <ListRow {...row} accessory={<ProMaxBadge />} onPress={openPaywall} />;
+  return <ListRow {...row} accessory={<ProMaxAccessory />} onPress={openPaywall} />;
 }

@@ -19,6 +19,7 @@ export function ConsentPage() {
   return (
     <PageLayout
       title={t('consent.title')}
+      message={t('consent.introduction')}
       footer={
         <>
           <Button label={t('consent.agree')} onPress={() => answerConsent(true)} />

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import { REPORT_APPEARANCE } from '@/components/reports/reportAppearance';
 import { ReportPreview } from '@/components/reports/ReportPreview';
 import { Section } from '@/components/Section';
-import { ProMaxBadge } from '@/components/upgrade/ProMaxBadge';
+import { ProMaxAccessory } from '@/components/upgrade/ProMaxBadge';
 import { useHasFeature, useOpenPaywall } from '@/hooks/useFeature';
 import { useReports } from '@/hooks/useReports';
 import { spacing } from '@/theme/tokens';
@@ -27,7 +27,7 @@ export function CoachSection() {
         {...REPORT_APPEARANCE}
         title={t('reports.title')}
         subtitle={t(latestReport ? 'reports.openList' : 'reports.summary')}
-        accessory={isLocked ? <ProMaxBadge /> : undefined}
+        accessory={isLocked ? <ProMaxAccessory /> : undefined}
         onPress={() => navigation.navigate('Reports')}
       />
       {latestReport && (
@@ -51,7 +51,7 @@ function LockedFeatureRow({ feature }: { feature: keyof typeof FEATURE_APPEARANC
       {...FEATURE_APPEARANCES[feature]}
       title={t(`profileTab.${feature}.title`)}
       subtitle={t(`profileTab.${feature}.summary`)}
-      accessory={<ProMaxBadge />}
+      accessory={<ProMaxAccessory />}
       onPress={openPaywall}
     />
   );

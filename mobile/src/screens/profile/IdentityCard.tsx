@@ -38,7 +38,7 @@ export function IdentityCard() {
             aria-hidden
             style={[styles.avatar, { backgroundColor: avatarColor }]}
           >
-            <Text variant="subtitle" tone="onAccent">
+            <Text variant="subtitle" tone="onAccent" allowFontScaling={false}>
               {name.charAt(0).toUpperCase()}
             </Text>
           </Column>

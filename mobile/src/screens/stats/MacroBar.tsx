@@ -20,7 +20,7 @@ export function MacroBar({ macro, grams, targetGrams }: MacroBarProps) {
   const { colors } = useTheme();
   return (
     <Column gap="xs" accessible>
-      <Row justify="space-between" wrap>
+      <Row gap="xs" justify="space-between" wrap>
         <Text variant="label">{t(`entries.fields.${macro}`)}</Text>
         <Text variant="caption" tone="textMuted">
           {formatNumber(grams)} / {formatGrams(targetGrams)}

@@ -1,4 +1,5 @@
-import { minutesInHour } from 'date-fns/constants';
+import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 import { useTranslation } from 'react-i18next';
 
 import { openNewEntryForm } from '@/components/entries/openEntryForm';
@@ -55,7 +56,7 @@ interface WeightTileProps {
 
 export function WeightTile({ day, weeklyChangeKg }: WeightTileProps) {
   const { t } = useTranslation();
-  const { formatWeightValue, weightUnit } = useFormat();
+  const { formatWeight, formatWeightValue, weightUnit } = useFormat();
   const { formatChange } = useStatsFormat();
   const metric =
     day.weightKg === null
@@ -63,8 +64,9 @@ export function WeightTile({ day, weeklyChangeKg }: WeightTileProps) {
       : { value: formatWeightValue(day.weightKg), unit: t(`units.${weightUnit.name}`) };
 
   function getCaption(): string {
-    if (weeklyChangeKg === null) return t(day.weightKg ? 'stats.trendPending' : 'stats.tapToLog');
-    const change = formatChange(weeklyChangeKg, formatWeightValue);
+    if (day.weightKg === null) return t('stats.tapToLog');
+    if (weeklyChangeKg === null) return t('stats.trendPending');
+    const change = formatChange(weeklyChangeKg, formatWeight);
     return change ? t('stats.weeklyTrend', { change }) : t('stats.steadyTrend');
   }
 
@@ -96,8 +98,13 @@ export function WorkoutTile({ day }: { day: StatsDay }) {
 
 export function FastingTile({ day }: { day: StatsDay }) {
   const { t } = useTranslation();
-  const metric = useDurationMetric(day.fastingHours && day.fastingHours * minutesInHour);
+  const metric = useDurationMetric(day.fastingHours && convertToWholeMinutes(day.fastingHours));
   const hasFasting = useHasFeature('fasting');
   if (!hasFasting) return <LockedFastingTile />;
   return <FastingTileFrame {...metric} caption={t('stats.openTimer')} />;
+}
+
+/** Rounds down, as the duration in a fast's own row does. */
+function convertToWholeMinutes(hours: number): number {
+  return millisecondsToMinutes(Math.round(hours * millisecondsInHour));
 }
