@@ -1,7 +1,9 @@
 import { TextInput } from 'react-native';
 
-/** Makes the browser's line breaks, text inputs, scrollbars and switches behave as a phone's do. */
+/** Makes the browser's CJK text, text inputs, scrollbars and switches behave as a phone's do. */
 const PHONE_LIKE_CSS = `
+  [style*='600SemiBold'] { font-weight: 600; font-synthesis-weight: none; }
+  :lang(ja) { line-break: strict; }
   :lang(ko) { word-break: keep-all; }
   input, textarea, select { outline: none; }
   textarea { field-sizing: content; }

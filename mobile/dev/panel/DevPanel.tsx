@@ -37,7 +37,7 @@ export function DevPanel(props: PanelProps) {
         <MediaPermissionSection {...props} />
         <BiometricsSection {...props} />
         <HealthSection {...props} />
-      </Section>{' '}
+      </Section>
     </ScrollView>
   );
 }

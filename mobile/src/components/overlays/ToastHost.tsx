@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -16,15 +18,24 @@ const TOAST_CONFIG: ToastConfig = {
   ),
 };
 
-/** At the top, where it covers neither the composer, the tab bar nor a sheet's Save button. */
+/**
+ * At the top, where it covers neither the composer, the tab bar nor a sheet's Save button. On a
+ * pushed screen it is below the Back button.
+ */
 export function ToastHost() {
-  return (
-    <Toast
-      type="notice"
-      config={TOAST_CONFIG}
-      topOffset={Math.max(useSafeAreaInsets().top, spacing.md)}
-    />
+  const topInset = Math.max(useSafeAreaInsets().top, spacing.md);
+  const topOffset = topInset + (useIsScreenPushed() ? sizes.control : 0);
+  return <Toast type="notice" config={TOAST_CONFIG} topOffset={topOffset} />;
+}
+
+function useIsScreenPushed(): boolean {
+  const navigation = useNavigation();
+  const [isScreenPushed, setIsScreenPushed] = useState(false);
+  useEffect(
+    () => navigation.addListener('state', ({ data }) => setIsScreenPushed(data.state?.index > 0)),
+    [navigation],
   );
+  return isScreenPushed;
 }
 
 function ToastContent({ message, action, isVisible }: ToastOptions & { isVisible: boolean }) {

@@ -111,7 +111,7 @@ export const entries = defineMessages({
     setsOfReps: '{{sets}} × {{reps}}',
     added: 'Registrado: {{name}}',
     saved: 'Guardado',
-    draft: 'Aún sin guardar',
+    draft: 'Sin guardar',
     dismiss: 'Quitar',
     removed: 'Eliminado',
     restore: 'Restaurar',

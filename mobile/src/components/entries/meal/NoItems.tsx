@@ -1,32 +1,43 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-
-import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { EmptyState } from '../../EmptyState';
 import { Column } from '../../Stack';
 import { Text } from '../../Text';
 import { RECORD_APPEARANCES } from '../recordAppearances';
 
-/** Fills the space that search results and items take later. */
+const MIN_HEIGHT_FOR_MESSAGE = 36;
+const MIN_HEIGHT_FOR_ILLUSTRATION = 190;
+
+/** Fills its parent's free space with as much as fits, and never makes the sheet scroll. */
 export function NoItems() {
   const { t } = useTranslation();
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const isSmallWindow = useIsSmallWindow();
+  const { fontScale } = useWindowDimensions();
+  const [height, setHeight] = useState(0);
   const message = t('foods.emptyMessage');
-  if (isKeyboardVisible) return null;
-  return (
-    <Column justify="center" style={styles.container}>
-      {isSmallWindow ? (
-        <Text variant="caption" tone="textMuted" align="center">
+
+  function renderContent() {
+    if (height < MIN_HEIGHT_FOR_MESSAGE * fontScale) return null;
+    if (height < MIN_HEIGHT_FOR_ILLUSTRATION * fontScale) {
+      return (
+        <Text variant="label" weight="regular" tone="textMuted" align="center">
           {message}
         </Text>
-      ) : (
-        <EmptyState {...RECORD_APPEARANCES.meals} title={t('foods.emptyTitle')} message={message} />
-      )}
+      );
+    }
+    return (
+      <EmptyState {...RECORD_APPEARANCES.meals} title={t('foods.emptyTitle')} message={message} />
+    );
+  }
+
+  return (
+    <Column
+      justify="center"
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={StyleSheet.absoluteFill}
+    >
+      {renderContent()}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ container: { flexGrow: 1 } });

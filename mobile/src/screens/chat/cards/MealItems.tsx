@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { joinDetails } from '@/components/entries/useEntrySummary';
 import { useItemText } from '@/components/entries/meal/useItemText';
+import { joinDetails } from '@/components/entries/useEntrySummary';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { MealItem } from '@/domain/mealItems';

@@ -7,8 +7,10 @@ import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { ScreenIntroduction } from '@/components/screen/ScreenIntroduction';
+import { findLatestWeight } from '@/domain/entries';
 import { convertFromMetric } from '@/domain/units';
 import { useFormat } from '@/hooks/useFormat';
+import { useRecords } from '@/hooks/useRecords';
 import { radius, spacing } from '@/theme/tokens';
 
 import { useDraftStore } from '../composer/draft';
@@ -20,8 +22,9 @@ const EXAMPLE_WEIGHT_KG = 68;
 export function FirstUse({ greeting }: { greeting?: string }) {
   const { t } = useTranslation();
   const { formatNumber, weightUnit } = useFormat();
+  const weightKg = findLatestWeight(useRecords('weights'))?.kg ?? EXAMPLE_WEIGHT_KG;
   const weight = t('units.quantity', {
-    value: formatNumber(convertFromMetric(EXAMPLE_WEIGHT_KG, weightUnit)),
+    value: formatNumber(convertFromMetric(weightKg, weightUnit)),
     unit: t(`units.${weightUnit.name}`),
   });
   const draftStore = useDraftStore();

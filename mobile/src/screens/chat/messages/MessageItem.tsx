@@ -11,11 +11,11 @@ import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { durations, spacing } from '@/theme/tokens';
 
-import { MessageCard } from '../cards/MessageCard';
 import { CoachLabel } from './CoachLabel';
 import { HelplineButton } from './HelplineButton';
 import { MessageBubble } from './MessageBubble';
 import { UploadedPhoto } from './MessagePhoto';
+import { MessageCard } from '../cards/MessageCard';
 
 const STAGGER_MS = 80;
 
