@@ -53,6 +53,12 @@ def upgrade() -> None:
         ),
         sa.Column("tier_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("trial_active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "previous_tier",
+            sa.Enum("basic", "pro", "promax", name="tier", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("previous_tier_ended_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
