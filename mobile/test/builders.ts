@@ -132,6 +132,7 @@ export function buildMessage(overrides: Partial<Message> = {}): Message {
     text: 'Nice work.',
     createdAt: NOW,
     photoId: null,
+    photoUrl: null,
     cards: [],
     entryIds: [],
     suggestions: [],

@@ -31,6 +31,8 @@ class User(Base):
     tier: Mapped[Tier] = mapped_column(default=Tier.BASIC)
     tier_expires_at: Mapped[datetime | None]
     trial_active: Mapped[bool] = mapped_column(default=False)
+    previous_tier: Mapped[Tier] = mapped_column(default=Tier.BASIC)
+    previous_tier_ended_at: Mapped[datetime | None]
 
     @property
     def has_ai_consent(self) -> bool:
@@ -39,6 +41,11 @@ class User(Base):
     def get_tier(self, now: datetime) -> Tier:
         has_expired = self.tier_expires_at is not None and self.tier_expires_at <= now
         return Tier.BASIC if has_expired else self.tier
+
+    def get_past_tier(self, instant: datetime) -> Tier:
+        if self.previous_tier_ended_at and instant < self.previous_tier_ended_at:
+            return self.previous_tier
+        return self.get_tier(instant)
 
 
 class DatedTargets(UserOwnedRow):

@@ -40,3 +40,9 @@ class MessageRead(RecordRead, MessageContent):
     @property
     def entry_ids(self) -> list[UUID]:
         return [card.record_id for card in self.cards if card.record_id]
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def photo_url(self) -> str | None:
+        """Relative to the API's address. The request needs the owner's bearer token."""
+        return f"/photos/{self.photo_id}" if self.photo_id else None

@@ -41,8 +41,8 @@ class UserContext:
 
     def require_feature(self, feature: Feature, written_at: datetime | None = None) -> None:
         """Refuse unless the user has `feature` now, or had it at an offline `written_at`."""
-        tier = self.user.get_tier(min(self.now, written_at or self.now))
-        if feature not in TIER_DEFINITIONS[tier].features:
+        tier = self.user.get_past_tier(min(self.now, written_at or self.now))
+        if not self.has_feature(feature) and feature not in TIER_DEFINITIONS[tier].features:
             raise AppError(
                 ErrorCode.TIER_REQUIRED, f"Tier {tier} lacks feature {feature}.", feature=feature
             )

@@ -33,12 +33,15 @@ def list_tiers() -> list[TierRead]:
 async def recompute_entitlement(context: UserContext) -> None:
     """The caller holds the user's row lock.
 
-    An expired tier stays on the row with its past expiry, so that `require_feature` still accepts
-    the offline writes that were made before it.
+    An expired or replaced tier stays on the row with its end, so that `require_feature` still
+    accepts the offline writes that were made before it.
     """
     user = context.user
     rows = await context.session.scalars(_UNREPLACED_SUBSCRIPTIONS, {"user_id": user.id})
     if subscription := _choose_subscription(rows.all(), context.now):
+        if subscription.tier != user.tier:
+            user.previous_tier = user.tier
+            user.previous_tier_ended_at = min(context.now, user.tier_expires_at or context.now)
         user.tier = subscription.tier
         user.tier_expires_at = subscription.expires_at
         user.trial_active = subscription.is_trial

@@ -40,7 +40,7 @@ export const MessageItem = memo(function MessageItem({
     <Column gap="sm" style={styles.item}>
       {startsDay && <DayDivider date={date} />}
       {message.role === 'coach_proactive' && <CoachLabel createdAt={message.createdAt} />}
-      {message.photoId !== null && <UploadedPhoto photoId={message.photoId} />}
+      {message.photoUrl !== null && <UploadedPhoto photoUrl={message.photoUrl} />}
       {message.text !== '' && (
         <Animated.View entering={buildEntrance(0)}>
           <MessageBubble message={message} />

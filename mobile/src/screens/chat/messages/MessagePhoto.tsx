@@ -22,12 +22,12 @@ export function QueuedPhoto({
   return <PhotoFrame source={{ uri }} isThumbnail={isThumbnail} />;
 }
 
-export function UploadedPhoto({ photoId }: { photoId: string }) {
+export function UploadedPhoto({ photoUrl }: { photoUrl: string }) {
   const { baseUrl } = useServices().transport;
   const token = useAccountSession().getToken();
   const source = useMemo(
-    () => ({ uri: `${baseUrl}/photos/${photoId}`, headers: { Authorization: `Bearer ${token}` } }),
-    [baseUrl, photoId, token],
+    () => ({ uri: baseUrl + photoUrl, headers: { Authorization: `Bearer ${token}` } }),
+    [baseUrl, photoUrl, token],
   );
   return <PhotoFrame source={source} />;
 }
