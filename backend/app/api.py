@@ -55,6 +55,7 @@ def build_routed_app() -> FastAPI:
         title="Haru API",
         version="1.0.0",
         openapi_url=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         responses={"default": {"model": ErrorRead, "description": "Error"}},
         generate_unique_id_function=lambda route: to_camel(route.name),
     )

@@ -8,6 +8,7 @@ from typing import Any, Literal, Protocol
 
 import httpx
 from pydantic import BaseModel, Field, SecretStr, ValidationError
+from pydantic_core import to_json
 from pydantic_settings import SettingsConfigDict
 
 from app.config import EnvironmentSettings
@@ -78,13 +79,15 @@ class ChatCompletionsModel:
 
     async def _post_completion(self, request: CompletionRequest) -> _Completion:
         api_key = self._settings.api_key
-        headers = {"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else {}
+        headers = {"Content-Type": "application/json"}
+        if api_key:
+            headers["Authorization"] = f"Bearer {api_key.get_secret_value()}"
         url = f"{self._settings.base_url.rstrip('/')}/chat/completions"
         try:
             # httpx's timeout applies to each read; the AI-use lease needs a total deadline.
             async with asyncio.timeout(self._settings.timeout_seconds):
                 response = await self._http_client.post(
-                    url, json=self._build_body(request), headers=headers, timeout=None
+                    url, content=to_json(self._build_body(request)), headers=headers, timeout=None
                 )
             return _Completion.model_validate_json(response.raise_for_status().content)
         except httpx.HTTPStatusError as error:

@@ -12,7 +12,12 @@ from app.domain.errors import AppError, ErrorCode
 from app.schemas.base import BoundedInstant
 from app.services.context import UserContext
 from app.services.runtime import Runtime
-from app.services.sessions import SessionClaims, decode_token, get_session_user
+from app.services.sessions import (
+    SessionClaims,
+    decode_token,
+    get_session_user,
+    require_live_session,
+)
 
 _Bearer = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
@@ -65,7 +70,7 @@ AutocommitContext = Annotated[UserContext, Depends(open_autocommit_context, scop
 
 async def verify_session(runtime: AppRuntime, claims: TokenClaims) -> SessionClaims:
     async with runtime.autocommit_session_factory() as session:
-        await get_session_user(session, claims, runtime.integrations.clock.get_time())
+        await require_live_session(session, claims, runtime.integrations.clock.get_time())
     return claims
 
 

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import Date, bindparam, delete, func, select, update
+from sqlalchemy import Date, Row, bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -38,7 +38,11 @@ _ALLOWANCE_QUERY = select(
     _reservations.c.user_id == bindparam("user_id"),
     _reservations.c.expires_at > bindparam("window_start"),
 )
-_INSERT_RESERVATION = insert(_reservations)
+_new_lease = insert(_reservations).values(
+    {column: bindparam(f"lease_{column.name}") for column in _reservations.c}
+)
+# The counts do not include the new lease, because a statement does not see its own writes.
+_RESERVE_USE = _ALLOWANCE_QUERY.add_cte(_new_lease.cte("new_lease"))
 
 _ended_lease = (
     delete(_reservations)
@@ -63,18 +67,29 @@ async def read_ai_usage(context: UserContext) -> AiUsageRead:
 
 
 async def reserve_ai_use(context: UserContext, client_id: UUID) -> AiReservation:
-    """Take a lease on one of today's uses. The caller holds the user's row lock."""
+    """Take a lease on one of today's uses.
+
+    The caller holds the user's row lock, and rolls back if this raises.
+    """
     if not context.user.has_ai_consent:
         raise AppError(ErrorCode.CONSENT_REQUIRED, "The user has not consented to AI use.")
-    await _check_allowance(context, client_id)
-    values = {
+    lease = {
         "user_id": context.user.id,
         "id": uuid4(),
         "client_id": client_id,
         "expires_at": context.now + LEASE_DURATION,
     }
-    await context.session.execute(_INSERT_RESERVATION, values)
-    return AiReservation(**values)
+    parameters = {
+        "user_id": context.user.id,
+        "client_id": client_id,
+        "day": context.today,
+        "now": context.now,
+        "window_start": context.now - UNCOUNTED_ATTEMPT_WINDOW,
+        **{f"lease_{name}": value for name, value in lease.items()},
+    }
+    result = await context.session.execute(_RESERVE_USE, parameters)
+    _check_allowance(context, client_id, result.one())
+    return AiReservation(**lease)
 
 
 async def count_ai_use(context: UserContext, reservation: AiReservation) -> AiUsageRead:
@@ -99,15 +114,9 @@ async def release_ai_use(session: AsyncSession, reservation: AiReservation, now:
     )
 
 
-async def _check_allowance(context: UserContext, client_id: UUID) -> None:
-    parameters = {
-        "user_id": context.user.id,
-        "client_id": client_id,
-        "day": context.today,
-        "now": context.now,
-        "window_start": context.now - UNCOUNTED_ATTEMPT_WINDOW,
-    }
-    allowance = (await context.session.execute(_ALLOWANCE_QUERY, parameters)).one()
+def _check_allowance(
+    context: UserContext, client_id: UUID, allowance: Row[int, int, int, bool | None]
+) -> None:
     if allowance.is_in_progress:
         raise AppError(ErrorCode.CHAT_IN_PROGRESS, f"clientId {client_id} is being processed.")
     usage = _describe_usage(context, allowance.use_count)

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import ARRAY, Text, any_, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from app.db.base import Base, JsonObject
@@ -23,7 +23,7 @@ _UPSERT_CORRECTION = _insertion.on_conflict_do_update(
 )
 _CORRECTED_MEALS_QUERY = select(FoodCorrection.name_key, MealEntry.items).where(
     FoodCorrection.user_id == bindparam("user_id"),
-    FoodCorrection.name_key.in_(bindparam("name_keys", expanding=True)),
+    FoodCorrection.name_key == any_(bindparam("name_keys", type_=ARRAY(Text))),
     MealEntry.user_id == FoodCorrection.user_id,
     MealEntry.id == FoodCorrection.meal_id,
     MealEntry.deleted_at.is_(None),

@@ -3,7 +3,7 @@
 from uuid import UUID, uuid5
 
 from app.ai.recap import GoalResult, RecapAnswer, RecapContext, build_recap_prompt
-from app.domain.messages import ChipAction, MessageRole, derive_reply_id
+from app.domain.messages import ChipAction, MessageRole
 from app.domain.preferences import Locale
 from app.domain.records import VERSION_STEP
 from app.integrations.language_model import PromptMessage
@@ -18,7 +18,7 @@ from app.services.chat.exchange import find_exchange
 from app.services.context import UserContext
 from app.services.goal_progress import get_due_week
 from app.services.goals import close_goal_set
-from app.services.messages import save_message
+from app.services.messages import save_message_and_reply
 from app.services.record_sets import collect_records
 from app.services.runtime import Runtime
 
@@ -73,8 +73,5 @@ async def _save_recap(context: UserContext, week: GoalWeek, answer: RecapAnswer)
         actions=[ChipAction.PICK_NEXT_GOALS],
     )
     request_id = _derive_request_id(week.set_id)
-    messages = [
-        await save_message(context, request_id, request),
-        await save_message(context, derive_reply_id(request_id), reply),
-    ]
+    messages = await save_message_and_reply(context, request_id, request, reply)
     return collect_records([*messages, *await close_goal_set(context, week.set_id)])

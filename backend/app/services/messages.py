@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import tuple_
 
+from app.domain.messages import derive_reply_id
 from app.domain.records import Collection, compute_next_version
 from app.models.messages import Message
 from app.models.synced import SyncedRecord
@@ -14,7 +15,7 @@ from app.schemas.messages import MessageCard, MessageContent
 from app.schemas.record_set import RecordSet
 from app.services.context import UserContext
 from app.services.record_sets import MODELS_BY_COLLECTION, collect_records
-from app.services.records import get_record, save_record, select_records
+from app.services.records import get_record, save_record, save_records, select_records
 
 MESSAGE_PAGE_SIZE = 50
 
@@ -22,6 +23,17 @@ MESSAGE_PAGE_SIZE = 50
 async def save_message(context: UserContext, message_id: UUID, content: MessageContent) -> Message:
     values = content.model_dump() | {"updated_at": compute_next_version(context.now)}
     return await save_record(context, Message, message_id, values)
+
+
+async def save_message_and_reply(
+    context: UserContext, message_id: UUID, message: MessageContent, reply: MessageContent
+) -> list[Message]:
+    version = {"updated_at": compute_next_version(context.now)}
+    values_by_id = {
+        message_id: message.model_dump() | version,
+        derive_reply_id(message_id): reply.model_dump() | version,
+    }
+    return await save_records(context, Message, values_by_id)
 
 
 async def list_messages(

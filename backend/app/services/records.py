@@ -12,6 +12,7 @@ from uuid import UUID
 
 from sqlalchemy import Executable, Select, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.sql.dml import ReturningUpdate
 
 from app.db.base import Base
 from app.db.revision_listener import REVISION_CHANNEL
@@ -24,15 +25,19 @@ from app.services.context import UserContext, lock_user
 RecordT = TypeVar("RecordT", bound=SyncedRecord)
 
 _users = Base.metadata.tables[User.__tablename__]
-_ADVANCE_REVISION = (
-    update(_users)
-    .where(_users.c.id == bindparam("owner_id"))
-    .values(revision=_users.c.revision + 1)
-    .returning(
-        _users.c.revision,
-        func.pg_notify(REVISION_CHANNEL, func.concat(_users.c.id, ":", _users.c.revision)),
+
+
+def _build_revision_advance(step: int) -> ReturningUpdate[int, Any]:
+    notification = func.concat(_users.c.id, ":", _users.c.revision)
+    return (
+        update(_users)
+        .where(_users.c.id == bindparam("owner_id"))
+        .values(revision=_users.c.revision + step)
+        .returning(_users.c.revision, func.pg_notify(REVISION_CHANNEL, notification))
     )
-)
+
+
+_ADVANCE_REVISION = _build_revision_advance(1)
 
 
 def select_records(
@@ -65,12 +70,29 @@ async def save_record(
     `values` holds the model's own columns and `updated_at`. The write is ignored unless
     `updated_at` is newer than the stored one, so a replay changes nothing.
     """
-    columns = {"deleted_at": None, **values, "id": record_id}
-    parameters = {f"new_{name}": value for name, value in columns.items()}
-    written_record: RecordT | None = await context.session.scalar(
-        _build_upsert(model, tuple(columns)), {"owner_id": context.user.id, **parameters}
-    )
-    return written_record or await get_record(context, model, record_id)
+    return (await save_records(context, model, {record_id: values}))[0]
+
+
+async def save_records(
+    context: UserContext, model: type[RecordT], values_by_id: Mapping[UUID, Mapping[str, Any]]
+) -> list[RecordT]:
+    """Do `save_record` in one statement for several records that have the same columns."""
+    rows = [
+        {"deleted_at": None, **values, "id": record_id}
+        for record_id, values in values_by_id.items()
+    ]
+    parameters = {
+        f"row_{index}_{name}": value
+        for index, row in enumerate(rows)
+        for name, value in row.items()
+    }
+    upsert = _build_upsert(model, tuple(rows[0]), len(rows))
+    result = await context.session.scalars(upsert, {"owner_id": context.user.id, **parameters})
+    written_records = {record.id: record for record in result.all()}
+    return [
+        written_records.get(record_id) or await get_record(context, model, record_id)
+        for record_id in values_by_id
+    ]
 
 
 async def update_record(
@@ -111,15 +133,25 @@ async def advance_revision(context: UserContext) -> int:
 
 
 @cache
-def _build_upsert(model: type[SyncedRecord], column_names: tuple[str, ...]) -> Executable:
-    """Build one statement that advances the revision and writes the row."""
+def _build_upsert(
+    model: type[SyncedRecord], column_names: tuple[str, ...], row_count: int
+) -> Executable:
+    """Build one statement that advances the revision and writes rows with consecutive revisions."""
     table = Base.metadata.tables[model.__tablename__]
-    next_revision = _ADVANCE_REVISION.cte("next_revision")
-    insertion = insert(table).values(
-        user_id=bindparam("owner_id"),
-        revision=select(next_revision.c.revision).scalar_subquery(),
-        **{name: bindparam(f"new_{name}") for name in column_names},
-    )
+    advance = _build_revision_advance(row_count).cte("advance")
+    last_revision = select(advance.c.revision).scalar_subquery()
+    rows = [
+        {
+            "user_id": bindparam("owner_id"),
+            "revision": last_revision - (row_count - 1 - index),
+            **{
+                name: bindparam(f"row_{index}_{name}", type_=table.c[name].type)
+                for name in column_names
+            },
+        }
+        for index in range(row_count)
+    ]
+    insertion = insert(table).values(rows)
     upsert = insertion.on_conflict_do_update(
         constraint=table.primary_key,
         set_={name: insertion.excluded[name] for name in (*column_names, "revision")},

@@ -65,8 +65,17 @@ async def test_photo_is_served_only_to_its_owner(client, create_client):
         (lambda: encode_image()[:700], "photo_invalid"),
         (lambda: encode_image().ljust(10 * 1024 * 1024 + 1), "photo_too_large"),
         (lambda: encode_image((8000, 7000), "PNG", mode="1"), "photo_too_large"),
+        (lambda: encode_image((4000, 3000), "PNG", mode="RGBA"), "photo_too_large"),
+        (lambda: encode_image((5000, 4000), progressive=True), "photo_too_large"),
     ],
-    ids=["not an image", "truncated", "over 10 MB", "over 50 megapixels"],
+    ids=[
+        "not an image",
+        "truncated",
+        "over 10 MB",
+        "over 50 megapixels",
+        "large PNG with alpha",
+        "large progressive JPEG",
+    ],
 )
 async def test_bad_photo_is_refused_without_an_ai_use(client, build_content, expected_code):
     response = await send_photo(client, build_content())

@@ -17,7 +17,7 @@ from app.services.chat.reply import choose_actions, choose_reply_text
 from app.services.chat.scope import AnswerScope
 from app.services.context import UserContext
 from app.services.memories import save_fact
-from app.services.messages import collect_messages_with_records, save_message
+from app.services.messages import collect_messages_with_records, save_message_and_reply
 from app.services.photos import save_photo
 from app.services.record_sets import collect_records
 
@@ -77,7 +77,4 @@ async def _save_messages(
     reply = MessageContent(
         role=MessageRole.ASSISTANT, created_at=context.now + VERSION_STEP, **reply_fields
     )
-    return [
-        await save_message(context, request.client_id, user_message),
-        await save_message(context, derive_reply_id(request.client_id), reply),
-    ]
+    return await save_message_and_reply(context, request.client_id, user_message, reply)

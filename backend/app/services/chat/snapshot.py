@@ -4,11 +4,10 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from app.ai.crisis import detect_crisis_locale
 from app.domain.day_totals import DayTotals
 from app.domain.goals import GoalState
 from app.domain.local_time import get_local_datetime
-from app.domain.messages import MessageRole, derive_reply_id
+from app.domain.messages import ChipAction, derive_reply_id
 from app.domain.records import Collection
 from app.domain.targets import Targets
 from app.schemas.base import RecordRead
@@ -22,7 +21,6 @@ from app.schemas.profiles import ProfileRead
 from app.schemas.promises import PromiseRead
 from app.schemas.record_set import RecordSet
 from app.services.chat.snapshot_rows import (
-    HISTORY_MESSAGE_COUNT,
     RECENT_RECORD_COUNT,
     load_snapshot_rows,
 )
@@ -125,14 +123,18 @@ def _filter_history(records: RecordSet) -> list[MessageRead]:
     deletion_revision = max(
         (memory.revision for memory in records.memories if memory.deleted_at), default=0
     )
-    crisis_message_ids = {
-        message.id
-        for message in records.messages
-        if message.role == MessageRole.USER and detect_crisis_locale(message.text)
+    crisis_reply_ids = {
+        message.id for message in records.messages if ChipAction.CONTACT_HELPLINE in message.actions
     }
-    excluded_ids = crisis_message_ids | set(map(derive_reply_id, crisis_message_ids))
+    messages = [
+        message
+        for message in records.messages
+        if message.text and message.revision > deletion_revision
+    ]
+    if not crisis_reply_ids:
+        return messages
     return [
         message
-        for message in records.messages[:HISTORY_MESSAGE_COUNT]
-        if message.text and message.revision > deletion_revision and message.id not in excluded_ids
+        for message in messages
+        if crisis_reply_ids.isdisjoint((message.id, derive_reply_id(message.id)))
     ]

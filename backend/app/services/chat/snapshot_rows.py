@@ -81,8 +81,7 @@ def _build_snapshot_query() -> CompoundSelect[str, int, object]:
         _select_newest_rows(Collection.GOALS, MAX_GOALS_PER_SET),
         _select_newest_rows(Collection.GOAL_CHECK_INS, MAX_GOALS_PER_SET * GOAL_DAY_COUNT),
         _select_newest_rows(Collection.MEMORIES, MAX_MEMORY_COUNT),
-        # The extra message tells whether the oldest reply belongs to a crisis exchange.
-        _select_newest_rows(Collection.MESSAGES, HISTORY_MESSAGE_COUNT + 1),
+        _select_newest_rows(Collection.MESSAGES, HISTORY_MESSAGE_COUNT),
         # A correction of the latest weight is compared with the one before it.
         _limit_rows(weights.order_by(WeightEntry.at.desc()), 2),
         _limit_rows(deleted_memories.order_by(Memory.revision.desc()), 1),
