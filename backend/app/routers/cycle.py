@@ -1,9 +1,11 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from app.models.cycle import CycleEntry
 from app.routers.dependencies import AutocommitContext, Context, DeletionVersion
+from app.schemas.base import MAX_YEAR, MIN_YEAR
 from app.schemas.cycle import CycleDayRead, CycleDayWrite, CyclePredictionRead
 from app.services import cycle
 from app.services.records import delete_record
@@ -16,6 +18,13 @@ async def get_cycle_prediction(context: AutocommitContext) -> CyclePredictionRea
     """Null until a period is logged."""
     prediction = await cycle.find_prediction(context)
     return CyclePredictionRead.model_validate(prediction) if prediction else None
+
+
+@router.get("/entries/cycle-days")
+async def list_cycle_days(
+    context: AutocommitContext, year: Annotated[int, Query(ge=MIN_YEAR, le=MAX_YEAR)]
+) -> list[CycleDayRead]:
+    return [CycleDayRead.model_validate(day) for day in await cycle.list_cycle_days(context, year)]
 
 
 @router.put("/entries/cycle-days/{id}")

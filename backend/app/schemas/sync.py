@@ -1,3 +1,5 @@
+from pydantic import Field
+
 from app.schemas.account import AccountRead
 from app.schemas.base import Schema
 from app.schemas.record_set import RecordSet
@@ -10,3 +12,5 @@ class SyncPage(Schema):
     has_more: bool
     is_snapshot: bool
     """If true, `records` replaces the device's copy instead of being merged into it."""
+    omitted_cycle_years: list[int] = Field(default=[])
+    """The years with cycle days that a snapshot omits. `GET /entries/cycle-days` lists them."""

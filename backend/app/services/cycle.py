@@ -1,6 +1,9 @@
 """Logged cycle days, pauses and the prediction that follows from them."""
 
-from sqlalchemy import bindparam, select, update
+from collections.abc import Sequence
+from datetime import date
+
+from sqlalchemy import bindparam, func, select, update
 
 from app.domain.cycle import Flow, Pause, Period, PeriodDay, group_periods
 from app.domain.cycle_prediction import CyclePrediction, predict_cycle
@@ -11,7 +14,7 @@ from app.domain.records import Collection, derive_daily_id
 from app.models.cycle import CycleEntry, CyclePause
 from app.schemas.cycle import CycleDayWrite
 from app.services.context import UserContext
-from app.services.records import save_record
+from app.services.records import save_record, select_records
 
 # About three years of periods. A prediction needs seven, plus those of cycles that do not count.
 MAX_PREDICTION_DAYS = 200
@@ -27,6 +30,9 @@ _PERIOD_DAYS_QUERY = (
     .order_by(CycleEntry.date.desc())
     .limit(MAX_PREDICTION_DAYS)
 )
+_FIRST_DATE_QUERY = select(func.min(CycleEntry.date)).where(
+    CycleEntry.user_id == bindparam("user_id"), CycleEntry.deleted_at.is_(None)
+)
 _PAUSES_QUERY = (
     select(CyclePause.start_date, CyclePause.end_date)
     .where(CyclePause.user_id == bindparam("user_id"))
@@ -41,6 +47,20 @@ async def save_cycle_day(context: UserContext, write: CycleDayWrite) -> CycleEnt
         raise AppError(ErrorCode.DATE_IN_FUTURE, "date is after the user's current local date.")
     record_id = derive_daily_id(context.user.id, Collection.CYCLE_DAYS, write.date)
     return await save_record(context, CycleEntry, record_id, write.model_dump())
+
+
+async def list_cycle_days(context: UserContext, year: int) -> Sequence[CycleEntry]:
+    is_in_year = CycleEntry.date.between(date(year, 1, 1), date(year, 12, 31))
+    query = select_records(context, CycleEntry).where(is_in_year).order_by(CycleEntry.date)
+    return (await context.session.scalars(query)).all()
+
+
+async def list_cycle_years(context: UserContext, before: date) -> list[int]:
+    """Return the years that span the cycle days earlier than `before`."""
+    first_date = await context.session.scalar(_FIRST_DATE_QUERY, {"user_id": context.user.id})
+    if first_date is None or first_date >= before:
+        return []
+    return list(range(first_date.year, before.year + 1))
 
 
 async def record_pause_change(context: UserContext, *, is_paused: bool) -> None:

@@ -12,9 +12,11 @@ from app.models.memories import Memory
 from app.models.messages import Message
 from app.models.promises import DailyPromise, PromiseCheck
 from app.models.reports import Report
+from app.schemas.record_set import RecordSet
 from app.schemas.sync import SyncPage
 from app.services.account import read_account
 from app.services.context import UserContext
+from app.services.cycle import list_cycle_years
 from app.services.messages import MESSAGE_PAGE_SIZE
 from app.services.record_sets import (
     MODELS_BY_COLLECTION,
@@ -25,6 +27,7 @@ from app.services.record_sets import (
 
 SYNC_PAGE_SIZE = 500
 MAX_CURSOR_LAG = 1_000_000
+SNAPSHOT_CYCLE_DAY_COUNT = 200
 SNAPSHOT_GOAL_COUNT = 60
 SNAPSHOT_REPORT_COUNT = 30
 
@@ -42,9 +45,12 @@ def _build_snapshot_query() -> CompoundSelect[str, int, object]:
     return union_all(
         *(select_live_rows(m).where(m.local_date >= window_start) for m in entry_models),
         *(select_live_rows(m).where(m.date >= window_start) for m in daily_models),
-        *(select_live_rows(m) for m in (CycleEntry, DailyPromise, Memory)),
+        *(select_live_rows(m) for m in (DailyPromise, Memory)),
         last_weight_before_window,
         select_live_rows(FastSession).where(FastSession.end_at.is_(None)),
+        select_live_rows(CycleEntry)
+        .order_by(CycleEntry.date.desc())
+        .limit(SNAPSHOT_CYCLE_DAY_COUNT),
         select_live_rows(Goal).order_by(Goal.start_date.desc()).limit(SNAPSHOT_GOAL_COUNT),
         select_live_rows(Report).order_by(Report.date.desc()).limit(SNAPSHOT_REPORT_COUNT),
         select_live_rows(Message).order_by(Message.created_at.desc()).limit(MESSAGE_PAGE_SIZE),
@@ -90,11 +96,19 @@ async def _read_snapshot(context: UserContext) -> SyncPage:
         "user_id": context.user.id,
         "window_start": get_history_window_start(context.today),
     }
+    records = build_record_set(await context.session.execute(_SNAPSHOT_QUERY, parameters))
     return SyncPage(
-        records=build_record_set(await context.session.execute(_SNAPSHOT_QUERY, parameters)),
+        records=records,
         account=await read_account(context),
         # The user's revision was read before the rows, so a write in between is pulled again.
         cursor=context.user.revision,
         has_more=False,
         is_snapshot=True,
+        omitted_cycle_years=await _list_omitted_cycle_years(context, records),
     )
+
+
+async def _list_omitted_cycle_years(context: UserContext, records: RecordSet) -> list[int]:
+    if len(records.cycle_days) < SNAPSHOT_CYCLE_DAY_COUNT:
+        return []
+    return await list_cycle_years(context, before=min(day.date for day in records.cycle_days))

@@ -4,6 +4,7 @@ import pytest
 
 from app.domain.records import Collection, derive_daily_id
 from app.models.cycle import CycleEntry
+from app.services.sync import SNAPSHOT_CYCLE_DAY_COUNT
 
 EMAIL = "mina@example.com"
 
@@ -49,6 +50,21 @@ async def test_local_today_is_accepted_ahead_of_utc(create_client):
     client = await create_client(timezone="Pacific/Auckland")
 
     assert (await put_day(client, "2027-01-11")).status_code == 200
+
+
+async def test_snapshot_names_the_years_of_the_days_that_it_omits(client):
+    newest_days = (date(2025, 1, 1) + timedelta(index) for index in range(SNAPSHOT_CYCLE_DAY_COUNT))
+    await log_days(client, "2023-12-31", *map(str, newest_days))
+
+    assert (await client.get_json("/sync"))["omittedCycleYears"] == [2023, 2024, 2025]
+
+
+async def test_days_are_listed_by_year(client):
+    await log_days(client, "2022-12-31", "2023-01-01", "2023-12-31", "2024-01-01")
+
+    response = await client.get("/entries/cycle-days", params={"year": 2023})
+
+    assert [day["date"] for day in response.json()] == ["2023-01-01", "2023-12-31"]
 
 
 async def test_there_is_no_prediction_without_a_period(client):
