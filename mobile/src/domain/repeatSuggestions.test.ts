@@ -22,3 +22,7 @@ test('repeats of one meal give one suggestion, from the newest', () => {
     occurrenceCount: 2,
   });
 });
+
+test('a meal from before the last 30 days is not suggested', () => {
+  expect(suggestAt('2027-03-01T19:00:00Z')).toEqual([]);
+});

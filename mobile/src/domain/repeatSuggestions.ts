@@ -1,4 +1,4 @@
-import { toZonedDate } from './dates';
+import { getLocalDate, shiftDate, toZonedDate } from './dates';
 import { getEntryTime, type Entry, type EntryLists } from './entries';
 
 type RepeatableEntry = Extract<Entry, { collection: 'meals' | 'workouts' }>;
@@ -11,6 +11,7 @@ export interface RepeatSuggestion {
 }
 
 const MAX_SUGGESTIONS = 4;
+const RANKED_DAY_COUNT = 30;
 const RECENCY_HALF_LIFE_MS = 7 * 24 * 60 * 60 * 1000;
 const SIMILAR_HOUR_RANGE = 2;
 const OTHER_HOUR_WEIGHT = 0.1;
@@ -22,12 +23,15 @@ export function suggestRepeats(
   timezone: string,
 ): RepeatSuggestion[] {
   const currentHour = toZonedDate(now, timezone).getHours();
+  const startDate = shiftDate(getLocalDate(now, timezone), 1 - RANKED_DAY_COUNT);
+  const isRanked = ({ record }: RepeatableEntry) =>
+    !record.isDraft && record.localDate >= startDate;
   const entries: RepeatableEntry[] = [
     ...lists.meals.map((record) => ({ collection: 'meals' as const, record })),
     ...lists.workouts.map((record) => ({ collection: 'workouts' as const, record })),
   ];
   const suggestionsByName = new Map<string, RepeatSuggestion>();
-  for (const entry of entries.filter(({ record }) => !record.isDraft)) {
+  for (const entry of entries.filter(isRanked)) {
     const name = getComparableName(entry);
     const previous = suggestionsByName.get(name) ?? { entry, occurrenceCount: 0, score: 0 };
     suggestionsByName.set(name, {

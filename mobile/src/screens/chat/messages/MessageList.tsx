@@ -49,7 +49,7 @@ export function MessageList() {
 /** The list is inverted: index 0 and its header are at the bottom. */
 function Conversation({ messages, outgoingCount }: { messages: Message[]; outgoingCount: number }) {
   const { t } = useTranslation();
-  const history = useMessageHistory();
+  const { isLoading, hasFailed, loadOlderMessages } = useMessageHistory(messages);
   const listRef = useRef<FlatList<Message>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const [initialNewestId] = useState(messages[0]?.id);
@@ -58,10 +58,6 @@ function Conversation({ messages, outgoingCount }: { messages: Message[]; outgoi
   useEffect(() => {
     if (outgoingCount > 0) listRef.current?.scrollToOffset({ offset: 0 });
   }, [outgoingCount]);
-
-  function loadOlderMessages(): void {
-    if (history.hasNextPage && !history.isFetching) void history.fetchNextPage();
-  }
 
   return (
     <Column grow>
@@ -79,8 +75,8 @@ function Conversation({ messages, outgoingCount }: { messages: Message[]; outgoi
         ListHeaderComponent={OutgoingMessages}
         ListFooterComponent={
           <Column align="center" style={styles.history}>
-            {history.isFetchingNextPage && <Skeleton height={sizes.control} width="100%" />}
-            {history.isFetchNextPageError && !history.isFetching && (
+            {isLoading && <Skeleton height={sizes.control} width="100%" />}
+            {hasFailed && (
               <>
                 <Text variant="caption" tone="textMuted">
                   {t('chat.olderMessagesFailed')}
@@ -90,10 +86,11 @@ function Conversation({ messages, outgoingCount }: { messages: Message[]; outgoi
             )}
           </Column>
         }
-        onEndReached={history.isFetchNextPageError ? undefined : loadOlderMessages}
+        onEndReached={hasFailed ? undefined : loadOlderMessages}
         onScroll={(event) =>
           setIsScrolledUp(event.nativeEvent.contentOffset.y > JUMP_BUTTON_OFFSET)
         }
+        initialNumToRender={6}
         windowSize={7}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

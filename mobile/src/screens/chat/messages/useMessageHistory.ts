@@ -7,12 +7,9 @@ import type { RecordTables } from '@/domain/records';
 import { useAccountSession } from '@/hooks/useAuth';
 import { RETAINED_MESSAGE_COUNT } from '@/sync/retention';
 
-import { useMessages } from './useMessages';
-
-/** Pages back from the device's oldest message, and merges each page into the local copy. */
-export function useMessageHistory() {
+/** Pages back from the last, oldest of `messages`, and merges each page into the local copy. */
+export function useMessageHistory(messages: readonly Message[]) {
   const { api, replica } = useAccountSession();
-  const messages = useMessages();
   const oldestId = messages.at(-1)?.id ?? null;
   const isCardRecordMissing = useStore(replica.store, ({ records }) =>
     hasCardWithoutRecord(messages.slice(0, RETAINED_MESSAGE_COUNT), records),
@@ -37,13 +34,15 @@ export function useMessageHistory() {
     gcTime: 0,
   });
 
+  // A page with messages changes `oldestId` and so the query. Only an empty one stays successful.
+  const hasOlderMessages = messages.length >= RETAINED_MESSAGE_COUNT && !olderPage.isSuccess;
+
   return {
-    // A page with messages changes `oldestId` and so the query. Only an empty one stays successful.
-    hasNextPage: messages.length >= RETAINED_MESSAGE_COUNT && !olderPage.isSuccess,
-    isFetching: olderPage.isFetching,
-    isFetchingNextPage: olderPage.isFetching,
-    isFetchNextPageError: olderPage.isError,
-    fetchNextPage: olderPage.refetch,
+    isLoading: olderPage.isFetching,
+    hasFailed: olderPage.isError && !olderPage.isFetching,
+    loadOlderMessages(): void {
+      if (hasOlderMessages && !olderPage.isFetching) void olderPage.refetch();
+    },
   };
 }
 
