@@ -125,6 +125,7 @@ export class InMemoryApi implements Transport {
       cursor: lastRow?.record.revision ?? this.revision,
       hasMore: lastRow !== undefined,
       isSnapshot,
+      omittedCycleYears: [],
     };
   }
 }

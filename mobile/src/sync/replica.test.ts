@@ -8,6 +8,7 @@ import {
   buildWeight,
   PRO_MAX_ENTITLEMENT,
 } from '@test/builders';
+import { buildCycleDay } from '@test/cycleAndFastingBuilders';
 import { MemoryStorage } from '@test/memoryStorage';
 
 import { createRecordWriter } from './recordWriter';
@@ -50,6 +51,15 @@ test('a cold start without a network shows the stored copy', async () => {
   server.isReachable = false;
 
   expect((await startApp()).getRecords().water).toEqual({ [water.id]: water });
+});
+
+test('the first pull adds the cycle days that the snapshot omits', async () => {
+  const oldDay = { ...buildCycleDay('2019-03-01'), revision: 1 };
+  const snapshot = await (await server.fetch(new Request(`${server.baseUrl}/sync`))).json();
+  server.setRoute('GET /sync', () => ({ ...snapshot, omittedCycleYears: [2019] }));
+  server.setRoute('GET /entries/cycle-days', () => [oldDay]);
+
+  expect((await startApp()).getRecords().cycleDays).toEqual({ [oldDay.id]: oldDay });
 });
 
 test('a queued write is retried by itself', async () => {

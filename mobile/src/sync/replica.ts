@@ -12,6 +12,7 @@ import { openPersistedQueue, type PersistedQueue, type QueueItem } from './persi
 import { createRetryLoop } from './retryLoop';
 import { applySyncPage, EMPTY_TABLES, mergeRecords, type ServerCopy } from './serverCopy';
 import { loadServerCopy, saveServerCopy } from './serverCopyStorage';
+import { fetchSyncPage } from './syncPage';
 import { isSupersededBy, sendWrite, writeSchema, type ServerChanges, type Write } from './writes';
 
 interface ReplicaState extends LocalView {
@@ -114,7 +115,7 @@ export async function openReplica(options: ReplicaOptions): Promise<Replica> {
     let hasMore = true;
     while (hasMore) {
       const { account: accountBeforeRequest, cursor } = copy;
-      const page = await readData(api.GET('/sync', { params: { query: { cursor } } }));
+      const page = await fetchSyncPage(api, cursor);
       // An account has no revision, so if another response changed it meanwhile and this page
       // differs, only a new request shows which one is current.
       const isAccountAmbiguous =
