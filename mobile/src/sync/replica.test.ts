@@ -54,7 +54,7 @@ test('a cold start without a network shows the stored copy', async () => {
 });
 
 test('the first pull adds the cycle days that the snapshot omits', async () => {
-  const oldDay = { ...buildCycleDay('2019-03-01'), revision: 1 };
+  const oldDay = { ...buildCycleDay(server.account.id, { date: '2019-03-01' }), revision: 1 };
   const snapshot = await (await server.fetch(new Request(`${server.baseUrl}/sync`))).json();
   server.setRoute('GET /sync', () => ({ ...snapshot, omittedCycleYears: [2019] }));
   server.setRoute('GET /entries/cycle-days', () => [oldDay]);
