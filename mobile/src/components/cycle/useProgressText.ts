@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CycleProgress } from '@/domain/cycle';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 
 export const LONG_DATE: Intl.DateTimeFormatOptions = {
   weekday: 'long',
@@ -11,7 +12,8 @@ export const LONG_DATE: Intl.DateTimeFormatOptions = {
 
 export function useProgressText(progress: CycleProgress): { title: string; detail: string } {
   const { t } = useTranslation();
-  const date = useFormat().formatDate(progress.nextStart, LONG_DATE);
+  const dateOptions = useIsSmallWindow() ? undefined : LONG_DATE;
+  const date = useFormat().formatDate(progress.nextStart, dateOptions);
   const count = Math.abs(progress.daysUntilPeriod);
   switch (progress.kind) {
     case 'learning':

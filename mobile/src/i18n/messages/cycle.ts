@@ -386,7 +386,7 @@ export const cycle = defineMessages({
       title: '生理周期を記録しましょう',
       message: '生理を記録すると、今の時期や妊娠可能期、次の予定日がわかります。',
       action: '周期の記録をオンにする',
-      short: 'タップして設定',
+      short: 'タップして始める',
     },
   },
 });

@@ -240,7 +240,7 @@ export const goals = defineMessages({
     pickMessage: '今日から続けられる小さな目標です。タップして自分に合わせましょう。',
     proposalsFailed: {
       title: 'おすすめの目標を読み込めませんでした',
-      message: 'もう一度試すか、自分で目標を書いてみましょう。',
+      message: '再試行するか、自分で目標を書きましょう。',
     },
     accept: 'これで始める',
     remindMe: 'リマインド',

@@ -6,7 +6,7 @@ export const profileTab = defineMessages({
     memberSince: 'Since {{month}}',
     editProfile: 'Edit profile',
     loggedDays: 'Days logged',
-    ofRecentDays: 'of the last {{dayCount}} days',
+    ofRecentDays: 'of the last {{dayCount}}',
     workouts: 'Workouts',
     inRecentDays: 'in the last {{dayCount}} days',
     weight: 'Weight',

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -10,8 +9,8 @@ import { Text } from '@/components/Text';
 import { shiftDate, type LocalDate } from '@/domain/dates';
 import { countPromises, type DailyPromise } from '@/domain/promises';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 import { useRecords } from '@/hooks/useRecords';
-import { spacing } from '@/theme/tokens';
 
 const DAY_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
 
@@ -19,6 +18,7 @@ const DAY_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
 export function WeekSummary({ promises, today }: { promises: DailyPromise[]; today: LocalDate }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const ringSize = useIsSmallWindow() ? 'xs' : 'sm';
   const checks = useRecords('promiseChecks');
   const days = DAY_OFFSETS.map((offset) => {
     const date = shiftDate(today, offset);
@@ -37,7 +37,7 @@ export function WeekSummary({ promises, today }: { promises: DailyPromise[]; tod
           {keptCount > 0 ? t('promises.week.kept', { count: keptCount }) : t('promises.week.none')}
         </Text>
       </Column>
-      <Row justify="space-around" style={styles.days}>
+      <Row justify="space-between">
         {days.map(({ date, initial, dueCount, doneCount }) => (
           <Column
             key={date}
@@ -47,7 +47,7 @@ export function WeekSummary({ promises, today }: { promises: DailyPromise[]; tod
             align="center"
             gap="xs"
           >
-            <ProgressRing area="goal" size="sm" progress={dueCount && doneCount / dueCount}>
+            <ProgressRing area="goal" size={ringSize} progress={dueCount && doneCount / dueCount}>
               {dueCount > 0 && doneCount === dueCount && (
                 <Icon name="check-bold" size="xs" tone="goal" />
               )}
@@ -65,5 +65,3 @@ export function WeekSummary({ promises, today }: { promises: DailyPromise[]; tod
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ days: { marginHorizontal: -spacing.sm } });
