@@ -87,7 +87,7 @@ function Sheet({ id, content, isClosing, isFullHeight }: SheetState) {
         footerComponent={PinnedSheetFooter}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        backgroundStyle={{ backgroundColor: colors.background }}
+        backgroundStyle={{ backgroundColor: colors.background, borderColor: colors.border }}
         onClose={() => removeSheet(id)}
       >
         <BottomSheetScrollView
@@ -119,7 +119,11 @@ function SheetHandle() {
 
 const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
-  background: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  background: {
+    borderTopWidth: sizes.border,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
   handle: {
     alignSelf: 'center',
     width: sizes.touchTarget,

@@ -100,7 +100,7 @@ export const foods = defineMessages({
     },
     searchPlaceholder: '追加する食品を検索',
     emptyTitle: '食べたものを追加',
-    emptyMessage: '1品ずつ追加するか、下にカロリーだけ入力してください。',
+    emptyMessage: '1品ずつ追加するか、\n下にカロリーだけ入力してください。',
     clearSearch: '検索をクリア',
     showMore: 'もっと見る',
     recent: '最近の記録',

@@ -50,7 +50,7 @@ export const welcome = defineMessages({
   },
   ko: {
     headline: '오늘 하루,\n말만 해 주세요.',
-    tagline: '대화하는 동안 Haru가 식사, 운동, 물, 습관을 기록해요.',
+    tagline: '식사, 운동, 물, 습관까지\n대화하는 동안 Haru가 기록해요.',
     exampleActivity: '달리기',
     exampleWaterProgress: '오늘 8잔 중 5잔',
     continueWithEmail: '이메일로 계속하기',
@@ -73,7 +73,7 @@ export const welcome = defineMessages({
   },
   ja: {
     headline: '今日のこと、\n話すだけ。',
-    tagline: 'チャットするだけで、Haruが食事・運動・水分・習慣を記録します。',
+    tagline: '食事も運動も、水分も習慣も。\nチャットするだけでHaruが記録します。',
     exampleActivity: 'ランニング',
     exampleWaterProgress: '今日 5/8杯',
     continueWithEmail: 'メールで続ける',

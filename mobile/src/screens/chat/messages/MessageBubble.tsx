@@ -63,13 +63,20 @@ function MessageOptions({ message }: { message: Message }) {
         {message.text}
       </Text>
       <Section>
-        <ListRow icon="content-copy" area="water" title={t('media.copy')} onPress={copyMessage} />
+        <ListRow
+          icon="content-copy"
+          area="water"
+          title={t('media.copy')}
+          accessory={false}
+          onPress={copyMessage}
+        />
         {message.role !== 'user' && (
           <ListRow
             icon="flag-outline"
             area="workout"
             title={t('media.report')}
             subtitle={t('media.reportHelp')}
+            accessory={false}
             onPress={reportReply}
           />
         )}
