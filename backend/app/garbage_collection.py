@@ -2,12 +2,12 @@
 
 import gc
 
-YOUNG_GENERATION_THRESHOLD = 20_000
-"""Above the object count of the requests in flight, most of which reference counting frees."""
+GENERATION_THRESHOLDS = (10_000, 1, 1)
+"""Collections are rare, but soon reach the cycles that outlived a wait for the model."""
 
 
 def tune_garbage_collector() -> None:
     """Call it after start-up: the objects that exist by then are never scanned again."""
     gc.collect()
     gc.freeze()
-    gc.set_threshold(YOUNG_GENERATION_THRESHOLD)
+    gc.set_threshold(*GENERATION_THRESHOLDS)

@@ -40,11 +40,11 @@ def encode_photo(file: BinaryIO) -> bytes:
 
 
 def _estimate_bytes_per_pixel(image: Image.Image) -> int:
-    """Return the memory that decoding takes. Only a baseline JPEG is scaled down while read."""
+    """Return an upper bound on the memory used. Only a baseline JPEG is scaled down while read."""
     if image.format == "WEBP":
-        return 14
+        return 24
     if image.format == "PNG":
-        return 8 if "A" in image.getbands() else 4
+        return 12
     if not image.info.get("progressive"):
         return 1
     is_subsampled = JpegImagePlugin.get_sampling(image) == SUBSAMPLING_420

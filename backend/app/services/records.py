@@ -10,7 +10,7 @@ from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Executable, Select, bindparam, func, select, update
+from sqlalchemy import Executable, Select, bindparam, cast, func, select, union_all, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.sql.dml import ReturningUpdate
 
@@ -140,18 +140,19 @@ def _build_upsert(
     table = Base.metadata.tables[model.__tablename__]
     advance = _build_revision_advance(row_count).cte("advance")
     last_revision = select(advance.c.revision).scalar_subquery()
-    rows = [
-        {
-            "user_id": bindparam("owner_id"),
-            "revision": last_revision - (row_count - 1 - index),
-            **{
-                name: bindparam(f"row_{index}_{name}", type_=table.c[name].type)
-                for name in column_names
-            },
-        }
+    # SQLAlchemy does not cache the SQL of a multi-row VALUES clause.
+    rows = (
+        select(
+            bindparam("owner_id", type_=table.c.user_id.type),
+            last_revision - (row_count - 1 - index),
+            *(
+                cast(bindparam(f"row_{index}_{column.name}", type_=column.type), column.type)
+                for column in table.c[column_names]
+            ),
+        )
         for index in range(row_count)
-    ]
-    insertion = insert(table).values(rows)
+    )
+    insertion = insert(table).from_select(["user_id", "revision", *column_names], union_all(*rows))
     upsert = insertion.on_conflict_do_update(
         constraint=table.primary_key,
         set_={name: insertion.excluded[name] for name in (*column_names, "revision")},

@@ -2,6 +2,8 @@ import asyncio
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import event
+from sqlalchemy.engine.interfaces import CacheStats
 
 each_collection = pytest.mark.parametrize("collection", ["meals", "workouts", "water", "weights"])
 
@@ -113,3 +115,20 @@ async def test_history_window_depends_on_the_tier(create_client, tier, date, exp
     client = await create_client(tier=tier)
 
     assert (await client.get("/entries", params={"date": date})).status_code == expected_status
+
+
+async def test_second_write_compiles_no_statement(app, client):
+    await client.put_entry("water")
+    cache_results = set()
+
+    @event.listens_for(
+        app.state.runtime.autocommit_session_factory.kw["bind"].sync_engine,
+        "before_cursor_execute",
+        named=True,
+    )
+    def record_cache_result(context, **_):
+        cache_results.add(context.cache_hit)
+
+    await client.put_entry("water")
+
+    assert cache_results == {CacheStats.CACHE_HIT}
