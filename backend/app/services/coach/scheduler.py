@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterable
 from datetime import date, datetime, timedelta
 
-from sqlalchemy import exists, literal, select, tuple_, update
+from sqlalchemy import literal, select, true, tuple_, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -44,11 +44,17 @@ def _group_timezones(
 async def _create_jobs(
     session: AsyncSession, kind: JobKind, day: date, timezones: list[str], now: datetime
 ) -> None:
-    has_job = exists().where(
-        CoachJob.user_id == User.id, CoachJob.date == day, CoachJob.kind == kind
+    # With stale statistics, NOT EXISTS is planned as one scan of the jobs for each user.
+    job_lookup = (
+        select(true())
+        .where(CoachJob.user_id == User.id, CoachJob.date == day, CoachJob.kind == kind)
+        .scalar_subquery()
     )
-    rows = select(User.id, literal(day), literal(kind.value), literal(now)).where(
-        User.timezone.in_(timezones), ~has_job, build_due_filter(kind, day, now)
+    rows = (
+        select(User.id, literal(day), literal(kind.value), literal(now))
+        .where(User.timezone.in_(timezones), job_lookup.is_(None), build_due_filter(kind, day, now))
+        # The sort finishes all lookups before the first insert, so they never scan the new rows.
+        .order_by(User.created_at)
     )
     insertion = insert(CoachJob).from_select(["user_id", "date", "kind", "due_at"], rows)
     await session.execute(insertion.on_conflict_do_nothing())
