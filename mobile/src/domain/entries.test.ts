@@ -1,7 +1,7 @@
 import { buildWater, TODAY } from '@test/builders';
 
-import mealTypeCases from '../../../contract/meal-types.json';
 import { inferMealType, sumDayTotals } from './entries';
+import mealTypeCases from '../../../contract/meal-types.json';
 
 test.each(mealTypeCases)('a meal at hour $hour is $expected', ({ hour, expected }) => {
   expect(inferMealType(hour)).toBe(expected);

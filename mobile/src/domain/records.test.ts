@@ -1,7 +1,7 @@
 import type { Collection } from '@/api/types';
 
-import dailyIdCases from '../../../contract/daily-ids.json';
 import { computeNextVersion, deriveDailyId } from './records';
+import dailyIdCases from '../../../contract/daily-ids.json';
 
 test.each(dailyIdCases)('the daily id in $collection matches the contract', (testCase) => {
   const { ownerId, collection, date, expected } = testCase;

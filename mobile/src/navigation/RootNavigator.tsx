@@ -2,9 +2,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useOptionalAccount } from '@/hooks/useAccount';
 import { useAuth } from '@/hooks/useAuth';
+import { CycleScreen } from '@/screens/cycle/CycleScreen';
 import { DataExportScreen } from '@/screens/dataExport/DataExportScreen';
 import { DeleteAccountScreen } from '@/screens/deleteAccount/DeleteAccountScreen';
-import { CycleScreen } from '@/screens/cycle/CycleScreen';
 import { EmailAddressScreen } from '@/screens/emailSignIn/EmailAddressScreen';
 import { EmailCodeScreen } from '@/screens/emailSignIn/EmailCodeScreen';
 import { FastingScreen } from '@/screens/fasting/FastingScreen';
