@@ -25,7 +25,10 @@ module.exports = defineConfig([
   { ignores: ['backend', 'artifacts', '**/.expo', 'mobile/src/api/generated'] },
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } } },
+    settings: {
+      'import/internal-regex': '^@(dev|test)?/',
+      'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } },
+    },
     rules: {
       // TypeScript already checks these, and they parse every imported package.
       'import/namespace': 'off',

@@ -1,12 +1,13 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Stack';
 import { shadows, ThemeContext, themes } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
-import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import type { Delivery, FakePush } from './fakes/push';
 

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { nativeAppearance } from '@/services/appearance';
 import { nativeBiometrics } from '@/services/biometrics';
 import { createNetInfoConnectivity } from '@/services/connectivity';
@@ -10,7 +12,6 @@ import { nativePhotos } from '@/services/photos';
 import type { Services } from '@/services/services';
 import { secureTokenStorage } from '@/services/tokenStorage';
 import { createHttpTransport } from '@/services/transport';
-import { Platform } from 'react-native';
 
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
 import { browserDevice } from './browser/browserDevice';

@@ -35,7 +35,11 @@ class ErrorCode(StrEnum):
 
 class AppError(Exception):
     def __init__(self, code: ErrorCode, message: str, **parameters: str | int | float) -> None:
-        super().__init__(message)
+        # Passing both lets pickle rebuild the error when it crosses a process boundary.
+        super().__init__(code, message)
         self.code = code
         self.message = message
         self.parameters: ErrorParameters = parameters
+
+    def __str__(self) -> str:
+        return self.message

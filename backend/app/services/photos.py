@@ -1,7 +1,7 @@
-import asyncio
-from concurrent.futures import ThreadPoolExecutor
-from typing import BinaryIO
 from uuid import UUID
+
+from anyio import CapacityLimiter, to_process
+from fastapi import UploadFile
 
 from app.domain.errors import AppError, ErrorCode
 from app.domain.limits import MAX_PHOTO_BYTES
@@ -9,14 +9,15 @@ from app.domain.photo_encoding import encode_photo
 from app.models.photos import Photo
 from app.services.context import UserContext
 
-# One photo at a time bounds the memory that decoded pixels take.
-_encoder_pool = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photo-encoder")
+_ENCODER_LIMITER = CapacityLimiter(1)
 
 
-async def encode_upload(file: BinaryIO, byte_count: int) -> bytes:
-    if byte_count > MAX_PHOTO_BYTES:
+async def encode_upload(upload: UploadFile) -> bytes:
+    """Decode in a child process, one photo at a time: a large PNG takes hundreds of megabytes."""
+    if (upload.size or 0) > MAX_PHOTO_BYTES:
         raise AppError(ErrorCode.PHOTO_TOO_LARGE, f"photo exceeds {MAX_PHOTO_BYTES} bytes.")
-    return await asyncio.get_running_loop().run_in_executor(_encoder_pool, encode_photo, file)
+    async with _ENCODER_LIMITER:
+        return await to_process.run_sync(encode_photo, await upload.read())
 
 
 def save_photo(context: UserContext, photo_id: UUID, jpeg: bytes) -> None:

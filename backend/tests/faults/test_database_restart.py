@@ -1,16 +1,16 @@
 import asyncio
-import json
 from uuid import uuid4
 
 import pytest
 from websockets import ConnectionClosedError, connect
 
 from app.services.ai_usage import LEASE_DURATION
+from tests.event_socket import receive_revision, subscribe_socket, wait_for_listeners
 from tests.fakes.answers import build_answer, build_water_answer
 from tests.fakes.database_proxy import DatabaseProxy
 from tests.loopback import serve_on_loopback
-from tests.polling import TIMEOUT_SECONDS, poll_until_truthy
-from tests.raw_sql import block_table_writes, execute_sql, wait_for_blocked_write
+from tests.polling import poll_until_truthy
+from tests.raw_sql import block_table_writes, wait_for_blocked_write
 
 POOL_SIZE = 3
 
@@ -28,21 +28,12 @@ def settings(settings, proxy):
 
 @pytest.fixture
 async def socket(app, database_url):
-    await wait_for_listener(database_url)
+    await wait_for_listeners(database_url, 1)
     async with (
         serve_on_loopback(app) as base_url,
         connect(f"{base_url.replace('http', 'ws')}/events") as socket,
     ):
         yield socket
-
-
-@poll_until_truthy
-async def wait_for_listener(database_url):
-    return await execute_sql(
-        database_url,
-        "SELECT pid FROM pg_stat_activity"
-        " WHERE datname = current_database() AND state = 'idle' AND starts_with(query, 'LISTEN')",
-    )
 
 
 async def saturate_pool(client):
@@ -54,10 +45,6 @@ async def saturate_pool(client):
 @poll_until_truthy
 async def wait_for_readiness(client):
     return (await client.get("/health/ready")).is_success
-
-
-async def receive_revision(socket):
-    return json.loads(await asyncio.wait_for(socket.recv(), TIMEOUT_SECONDS))["revision"]
 
 
 async def test_request_during_an_outage_is_retryable(client, proxy):
@@ -128,8 +115,7 @@ async def test_interrupted_chat_is_saved_and_counted_once(
 
 
 async def test_open_socket_requests_a_pull_after_a_restart(client, proxy, socket):
-    await socket.send(client.token)
-    await receive_revision(socket)
+    await subscribe_socket(socket, client)
 
     await proxy.restart_database()
 
@@ -137,8 +123,7 @@ async def test_open_socket_requests_a_pull_after_a_restart(client, proxy, socket
 
 
 async def test_open_socket_announces_writes_after_a_restart(client, proxy, socket):
-    await socket.send(client.token)
-    await receive_revision(socket)
+    await subscribe_socket(socket, client)
     await proxy.restart_database()
     await wait_for_readiness(client)
     await receive_revision(socket)

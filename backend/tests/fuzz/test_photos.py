@@ -1,5 +1,3 @@
-from io import BytesIO
-
 import pytest
 
 from app.domain.errors import AppError, ErrorCode
@@ -12,7 +10,7 @@ PHOTO_SCHEMA = {"type": "string", "format": "binary"}
 
 def find_refusal_code(photo):
     try:
-        encode_photo(BytesIO(photo))
+        encode_photo(photo)
     except AppError as error:
         return error.code
     return None

@@ -1,58 +1,43 @@
-import asyncio
-import json
-
 import pytest
 from websockets import ConnectionClosedError, connect
 
 from app.api import create_app
+from tests.event_socket import receive_revision, subscribe_socket, wait_for_listeners
 from tests.loopback import serve_on_loopback
 
 
 @pytest.fixture
-async def socket(settings, integrations):
-    """A socket to a second API instance, which shares only the database with `client`."""
+async def socket(app, settings, integrations):
+    """A socket to a second API instance, which shares only the database with `app`."""
     async with (
         serve_on_loopback(create_app(settings, integrations), lifespan="on") as base_url,
         connect(f"{base_url.replace('http', 'ws')}/events") as socket,
     ):
+        await wait_for_listeners(settings.database_url, 2)
         yield socket
 
 
-async def subscribe_socket(socket, token):
-    await socket.send(token)
-    await socket.recv()
-
-
-async def write_until_announced(socket, *clients):
-    """Write as each of `clients` until a revision arrives; LISTEN may start after the socket."""
-    async with asyncio.timeout(10):
-        while True:
-            for client in clients:
-                entry = (await client.put_entry("water")).json()
-            if revision := json.loads(await socket.recv())["revision"]:
-                return entry, revision
-
-
 async def test_write_on_one_instance_is_announced_by_another(client, socket):
-    await subscribe_socket(socket, client.token)
+    await subscribe_socket(socket, client)
 
-    entry, announced_revision = await write_until_announced(socket, client)
+    entry = (await client.put_entry("water")).json()
 
-    assert announced_revision == entry["revision"]
+    assert await receive_revision(socket) == entry["revision"]
 
 
 async def test_another_users_write_is_not_announced(client, create_client, socket):
-    other_client = await create_client()
-    await other_client.put_entry("water")
-    await subscribe_socket(socket, client.token)
+    await subscribe_socket(socket, client)
 
-    own_entry, announced_revision = await write_until_announced(socket, other_client, client)
+    await (await create_client()).put_entry("water")
+    own_entry = (await client.put_entry("water")).json()
 
-    assert announced_revision == own_entry["revision"]
+    assert await receive_revision(socket) == own_entry["revision"]
 
 
 async def test_revoked_session_cannot_subscribe(client, socket):
     await client.post("/auth/sign-out")
 
+    await socket.send(client.token)
+
     with pytest.raises(ConnectionClosedError, match="1008"):
-        await subscribe_socket(socket, client.token)
+        await receive_revision(socket)

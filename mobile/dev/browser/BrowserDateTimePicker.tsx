@@ -1,7 +1,8 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
 import { toZonedDate } from '@/domain/dates';
 import type { DateTimePickerProps } from '@/services/DateTimePicker';
 import { radius, spacing, typography } from '@/theme/tokens';
-import { lightFormat } from 'date-fns/lightFormat';
 
 /** The system picker draws nothing in a browser, so the preview uses an HTML input. */
 export function BrowserDateTimePicker(props: DateTimePickerProps) {

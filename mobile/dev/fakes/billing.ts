@@ -1,9 +1,10 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+
 import { isHigherTier, PAID_TIERS, PRODUCT_IDS, type PaidTier } from '@/domain/tiers';
 import type { Billing, Offer, Purchase, PurchaseResult } from '@/services/billing';
 import type { Clock } from '@/services/clock';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
-import { addDays } from 'date-fns/addDays';
-import { addMonths } from 'date-fns/addMonths';
 
 export const STORE_BEHAVIORS = ['grant', 'refuse', 'pending', 'cancel', 'timeout'] as const;
 export const STORE_TIMEOUT_MS = 3000;

@@ -1,7 +1,8 @@
-import type { TimeInterval } from '@/domain/sleep';
-import type { Health, HealthAvailability } from '@/services/health';
 import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInDay, minutesInDay } from 'date-fns/constants';
+
+import type { TimeInterval } from '@/domain/sleep';
+import type { Health, HealthAvailability } from '@/services/health';
 
 export const HEALTH_BEHAVIORS = [
   'grant',

@@ -1,6 +1,6 @@
-import { createUploadJpeg, nativePhotos, type Photos } from '@/services/photos';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
+import { createUploadJpeg, nativePhotos, type Photos } from '@/services/photos';
 
 import { FakePermission } from './permission';
 

@@ -1,3 +1,5 @@
+import { createStore } from 'zustand';
+
 import type { NotificationData } from '@/domain/notifications/notification';
 import { findNextDate, getNextAlertTime } from '@/domain/notifications/recurrence';
 import { EVERY_WEEKDAY } from '@/domain/weekdays';
@@ -11,7 +13,6 @@ import type {
   PushToken,
   ScheduledNotification,
 } from '@/services/push';
-import { createStore } from 'zustand';
 
 import { FakePermission } from './permission';
 

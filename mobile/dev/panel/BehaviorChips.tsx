@@ -1,5 +1,6 @@
-import { Chip } from '@/components/Chip';
 import { useState } from 'react';
+
+import { Chip } from '@/components/Chip';
 
 interface BehaviorChipsProps<Behavior> {
   fake: { behavior: Behavior };

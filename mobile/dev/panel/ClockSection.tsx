@@ -1,6 +1,7 @@
+import { addHours } from 'date-fns/addHours';
+
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
-import { addHours } from 'date-fns/addHours';
 
 import { createDevApi } from '../devApi';
 import { PanelSection, type PanelProps } from './PanelSection';

@@ -1,8 +1,9 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
 import { Section } from '@/components/Section';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme/tokens';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppleSignInSection } from './AppleSignInSection';
 import { BiometricsSection } from './BiometricsSection';

@@ -1,6 +1,7 @@
+import { useStore } from 'zustand';
+
 import { Chip } from '@/components/Chip';
 import type { PermissionStatus } from '@/services/permission';
-import { useStore } from 'zustand';
 
 import { PanelSection, type PanelProps } from './PanelSection';
 

@@ -1,8 +1,9 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme/tokens';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { DevServices } from '../createDevServices';
 

@@ -1,5 +1,6 @@
-import { Text } from '@/components/Text';
 import { useEffect, useState } from 'react';
+
+import { Text } from '@/components/Text';
 
 import { createDevApi } from '../devApi';
 import { PanelSection, type PanelProps } from './PanelSection';
