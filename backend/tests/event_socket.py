@@ -7,12 +7,12 @@ from tests.raw_sql import execute_sql
 
 @poll_until_truthy
 async def wait_for_listeners(database_url, listener_count):
-    listeners = await execute_sql(
+    current_count = await execute_sql(
         database_url,
-        "SELECT pid FROM pg_stat_activity"
+        "SELECT count(*) FROM pg_stat_activity"
         " WHERE datname = current_database() AND state = 'idle' AND starts_with(query, 'LISTEN')",
     )
-    return len(listeners) >= listener_count
+    return current_count >= listener_count
 
 
 async def receive_revision(socket):
