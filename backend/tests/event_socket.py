@@ -9,7 +9,7 @@ from tests.raw_sql import execute_sql
 async def wait_for_listeners(database_url, listener_count):
     current_count = await execute_sql(
         database_url,
-        "SELECT count(*) FROM pg_stat_activity"
+        "SELECT pid FROM pg_stat_activity"
         " WHERE datname = current_database() AND state = 'idle' AND starts_with(query, 'LISTEN')",
     )
     return current_count >= listener_count
