@@ -1,15 +1,15 @@
 """Test logins: accounts that skip the sign-in mail, onboarding and the store."""
 
+from app.domain.billing.tiers import Tier
 from app.domain.preferences import AI_CONSENT_VERSION, ActivityLevel, BodyType, Sex
-from app.domain.tiers import Tier
 from app.models.profiles import Profile
 from app.schemas.auth import DeviceDefaults, SignInRead
+from app.services.account.profiles import find_profile
+from app.services.account.users import get_or_create_user
+from app.services.auth.sessions import start_session
 from app.services.context import UserContext
-from app.services.profiles import find_profile
-from app.services.records import advance_revision
 from app.services.runtime import Runtime
-from app.services.sessions import start_session
-from app.services.users import get_or_create_user
+from app.services.sync.records import advance_revision
 from dev.demo.history import seed_history
 
 

@@ -9,7 +9,7 @@ from celery import Celery
 from celery.beat import Scheduler, Service
 
 from app.db.engine import build_driver_url, create_database_engine, create_session_factory
-from app.domain.devices import DevicePlatform
+from app.domain.account.devices import DevicePlatform
 from app.integrations.clock import Clock
 from app.jobs.celery_app import WorkerSettings, create_celery_app
 from app.services.coach.runtime import WorkerRuntime

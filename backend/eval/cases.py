@@ -2,7 +2,7 @@ from pathlib import Path
 from typing import Any
 
 from app.domain.preferences import Locale
-from app.domain.records import Collection
+from app.domain.sync.records import Collection
 from app.schemas.base import Schema
 
 CASES_PATH = Path(__file__).with_name("cases.jsonl")

@@ -8,14 +8,14 @@ from uuid import UUID, uuid4
 
 from PIL import Image, ImageDraw
 
+from app.domain.billing.tiers import Tier
 from app.domain.errors import AppError, ErrorCode
-from app.domain.records import Collection
-from app.domain.tiers import Tier
+from app.domain.sync.records import Collection
 from app.schemas.chat import ChatRequest
-from app.services.ai_turn import open_locked_context
+from app.services.chat.ai_turn import open_locked_context
 from app.services.chat.turn import answer_message
 from app.services.runtime import Runtime
-from app.services.sync import pull_changes
+from app.services.sync.sync import pull_changes
 from dev.logins import DevLogin, start_dev_session
 from eval.cases import EvalCase, RowsByCollection
 from eval.scoring import list_mismatched_collections

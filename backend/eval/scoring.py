@@ -3,7 +3,7 @@
 from itertools import permutations
 from typing import Any
 
-from app.domain.records import Collection
+from app.domain.sync.records import Collection
 from app.services.chat.cards import COLLECTIONS_BY_KIND
 from eval.cases import RowsByCollection
 

@@ -11,7 +11,7 @@ from pydantic import TypeAdapter
 
 from app.main import app
 from app.schemas.auth import EmailAddress
-from app.services.account_deletion import delete_account, find_account_id
+from app.services.account.account_deletion import delete_account, find_account_id
 
 
 def main() -> None:

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import httpx
 
-from app.domain.records import compute_next_version
+from app.domain.sync.records import compute_next_version
 from tests.polling import TIMEOUT_SECONDS
 
 ENTRY_DEFAULTS = {

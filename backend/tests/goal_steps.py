@@ -3,7 +3,7 @@
 from datetime import date
 from uuid import UUID
 
-from app.domain.records import Collection, derive_daily_id
+from app.domain.sync.records import Collection, derive_daily_id
 
 SET_ID = "7b0c1f3e-5a52-4c7e-9d1a-2f6e8b4c0a11"
 WATER_GOAL = {"setId": SET_ID, "title": "Drink water", "metric": "water_glasses", "target": 8}

@@ -9,13 +9,13 @@ from typing import Annotated, Literal
 from pydantic import Field
 
 from app.ai.structured_output import AnswerModel
-from app.domain.cycle import Flow
-from app.domain.entries import MealType
-from app.domain.fasting import FastPlan
+from app.domain.chat.messages import ChipAction
+from app.domain.entries.entries import MealType
+from app.domain.habits.cycle import Flow
+from app.domain.habits.fasting import FastPlan
+from app.domain.habits.promises import Mission
 from app.domain.limits import MAX_ENTRIES_PER_MESSAGE, MAX_MESSAGE_LENGTH
-from app.domain.messages import ChipAction
 from app.domain.preferences import Locale
-from app.domain.promises import Mission
 from app.schemas.base import STORABLE_TEXT, Name
 
 MAX_CHIP_COUNT = 3

@@ -2,9 +2,9 @@
 
 from pydantic import BaseModel
 
-from app.domain.fasting import FastPlan
+from app.domain.habits.fasting import FastPlan
 from app.domain.preferences import Locale, Sex, Units
-from app.domain.records import Collection
+from app.domain.sync.records import Collection
 
 
 class ProfileContext(BaseModel):

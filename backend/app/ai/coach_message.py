@@ -6,8 +6,8 @@ from typing import Annotated
 from pydantic import BaseModel, Field
 
 from app.ai.structured_output import AnswerModel
+from app.domain.coach.occasions import Occasion
 from app.domain.limits import MAX_NOTE_LENGTH
-from app.domain.occasions import Occasion
 from app.domain.preferences import Locale
 from app.integrations.language_model import PromptMessage
 from app.schemas.base import STORABLE_TEXT

@@ -6,7 +6,7 @@ from typing import Annotated
 from pydantic import BaseModel, Field
 
 from app.ai.structured_output import AnswerModel
-from app.domain.goals import GoalMetric
+from app.domain.goals.goals import GoalMetric
 from app.domain.limits import MAX_MESSAGE_LENGTH
 from app.domain.preferences import Locale
 from app.integrations.language_model import PromptMessage

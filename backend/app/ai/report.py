@@ -6,7 +6,7 @@ from typing import Annotated
 from pydantic import BaseModel, Field
 
 from app.ai.structured_output import AnswerModel
-from app.domain.occasions import GoalStatus
+from app.domain.coach.occasions import GoalStatus
 from app.domain.preferences import Locale
 from app.integrations.language_model import PromptMessage
 from app.schemas.base import STORABLE_TEXT

@@ -1,7 +1,7 @@
 from collections.abc import Mapping
 from dataclasses import dataclass
 
-from app.domain.subscriptions import Store
+from app.domain.billing.subscriptions import Store
 from app.integrations.apple_identity import AppleIdentityVerifier
 from app.integrations.clock import Clock
 from app.integrations.language_model import LanguageModel

@@ -3,8 +3,8 @@
 import httpx
 
 from app.config import load_optional_settings
-from app.domain.devices import DevicePlatform
-from app.domain.subscriptions import Store
+from app.domain.account.devices import DevicePlatform
+from app.domain.billing.subscriptions import Store
 from app.integrations.apple_identity import AppleIdClient, AppleSignInSettings
 from app.integrations.purchases.app_store import AppStoreSettings, AppStoreVerifier
 from app.integrations.purchases.play_store import PlayStoreSettings, PlayStoreVerifier

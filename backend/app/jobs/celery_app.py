@@ -9,7 +9,7 @@ import structlog
 from celery import Celery
 
 from app.config import DatabaseSettings
-from app.domain.coach_schedule import JobKey, JobKind
+from app.domain.coach.coach_schedule import JobKey, JobKind
 from app.logs import describe_exception
 from app.services.coach.job_runner import JOB_LEASE_DURATION, run_job
 from app.services.coach.runtime import WorkerRuntime

@@ -1,6 +1,6 @@
 """The coach's text that is written without the language model."""
 
-from app.domain.occasions import Topic
+from app.domain.coach.occasions import Topic
 from app.domain.preferences import Locale
 
 REMINDER_TEXTS = {

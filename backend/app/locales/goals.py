@@ -5,8 +5,8 @@ from datetime import time
 from babel.dates import format_time
 from babel.numbers import format_decimal
 
-from app.domain.goal_proposals import GOAL_DEFINITIONS, GoalKind
-from app.domain.goals import TARGET_RANGES
+from app.domain.goals.goal_proposals import GOAL_DEFINITIONS, GoalKind
+from app.domain.goals.goals import TARGET_RANGES
 from app.domain.preferences import Locale
 
 TITLE_TEMPLATES = {

@@ -3,8 +3,8 @@ import datetime
 from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from app.domain.coach_schedule import JobKind, JobState
-from app.domain.occasions import Topic
+from app.domain.coach.coach_schedule import JobKind, JobState
+from app.domain.coach.occasions import Topic
 from app.models.synced import UserOwnedRow
 
 

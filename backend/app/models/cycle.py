@@ -2,7 +2,7 @@ import datetime
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from app.domain.cycle import Flow
+from app.domain.habits.cycle import Flow
 from app.models.synced import SyncedRecord, UserOwnedRow, build_sync_indexes
 
 

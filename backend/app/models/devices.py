@@ -4,7 +4,7 @@ from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.db.base import Base
-from app.domain.devices import DevicePlatform
+from app.domain.account.devices import DevicePlatform
 
 
 class Device(Base):

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy.orm import Mapped
 
 from app.db.base import JsonObject
-from app.domain.entries import EntrySource, MealType
+from app.domain.entries.entries import EntrySource, MealType
 from app.models.synced import SyncedRecord, build_sync_indexes
 
 

@@ -3,7 +3,7 @@ from datetime import date, datetime
 from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped
 
-from app.domain.fasting import FastPlan, FastState
+from app.domain.habits.fasting import FastPlan, FastState
 from app.models.synced import SyncedRecord, build_sync_indexes
 
 

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from app.domain.goals import GoalMetric, GoalState
+from app.domain.goals.goals import GoalMetric, GoalState
 from app.models.synced import SyncedRecord, build_sync_indexes
 
 

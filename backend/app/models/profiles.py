@@ -1,6 +1,6 @@
 from sqlalchemy.orm import Mapped, mapped_column
 
-from app.domain.fasting import FastPlan
+from app.domain.habits.fasting import FastPlan
 from app.domain.preferences import ActivityLevel, BodyType, Sex
 from app.models.synced import UserOwnedRow
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import Index
 from sqlalchemy.orm import Mapped
 
-from app.domain.promises import Mission
+from app.domain.habits.promises import Mission
 from app.models.synced import SyncedRecord, build_sync_indexes
 
 

@@ -5,8 +5,8 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.db.base import Base
-from app.domain.subscriptions import Store
-from app.domain.tiers import Tier
+from app.domain.billing.subscriptions import Store
+from app.domain.billing.tiers import Tier
 
 
 class Subscription(Base):

@@ -20,7 +20,7 @@ class UserOwnedRow(Base):
 
 
 class SyncedRecord(UserOwnedRow):
-    """A row that devices mirror. Write it only through `app.services.records`."""
+    """A row that devices mirror. Write it only through `app.services.sync.records`."""
 
     __abstract__ = True
 

@@ -5,8 +5,8 @@ from sqlalchemy import BigInteger
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.db.base import Base
+from app.domain.billing.tiers import Tier
 from app.domain.preferences import AI_CONSENT_VERSION, Locale, Units
-from app.domain.tiers import Tier
 from app.models.synced import UserOwnedRow
 
 

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from app.routers.dependencies import AutocommitContext, Context
 from app.schemas.account import AccountPatch, AccountRead, ConsentWrite
-from app.services import account
+from app.services.account import account
 
 router = APIRouter(prefix="/account", tags=["account"])
 

@@ -4,7 +4,7 @@ from fastapi.responses import HTMLResponse, StreamingResponse
 from app.domain.preferences import Locale
 from app.routers.dependencies import AppRuntime, Claims, Context
 from app.schemas.account_export import AccountExport
-from app.services import account_deletion, account_export
+from app.services.account import account_deletion, account_export
 
 router = APIRouter(prefix="/account", tags=["account"])
 

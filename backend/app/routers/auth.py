@@ -12,7 +12,7 @@ from app.schemas.auth import (
     SignInRead,
     TokenRead,
 )
-from app.services import apple_sign_in, email_sign_in, sessions, sign_in_mail
+from app.services.auth import apple_sign_in, email_sign_in, sessions, sign_in_mail
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 

@@ -2,11 +2,11 @@ from typing import Annotated
 
 from fastapi import APIRouter, Header
 
-from app.domain.subscriptions import Store
+from app.domain.billing.subscriptions import Store
 from app.routers.dependencies import AppRuntime, Claims
 from app.schemas.account import AccountRead
 from app.schemas.billing import AppStoreNotification, PlayStoreNotification, PurchaseWrite, TierRead
-from app.services import entitlements, subscriptions
+from app.services.billing import entitlements, subscriptions
 
 router = APIRouter(prefix="/billing", tags=["billing"])
 

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Form
 
 from app.routers.dependencies import AppRuntime, AutocommitContext, Claims, Context
 from app.schemas.chat import ChatForm, ChatRequest, ChatResult, MessagePage
-from app.services import message_flags, messages, photos
+from app.services.chat import message_flags, messages, photos
 from app.services.chat.turn import answer_message
 
 router = APIRouter(tags=["chat"])

@@ -7,8 +7,8 @@ from app.models.cycle import CycleEntry
 from app.routers.dependencies import AutocommitContext, Context, DeletionVersion
 from app.schemas.base import MAX_YEAR, MIN_YEAR
 from app.schemas.cycle import CycleDayRead, CycleDayWrite, CyclePredictionRead
-from app.services import cycle
-from app.services.records import delete_record
+from app.services.habits import cycle
+from app.services.sync.records import delete_record
 
 router = APIRouter(tags=["cycle"])
 

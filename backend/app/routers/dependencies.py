@@ -10,14 +10,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.domain.errors import AppError, ErrorCode
 from app.schemas.base import BoundedInstant
-from app.services.context import UserContext
-from app.services.runtime import Runtime
-from app.services.sessions import (
+from app.services.auth.sessions import (
     SessionClaims,
     decode_token,
     get_session_user,
     require_live_session,
 )
+from app.services.context import UserContext
+from app.services.runtime import Runtime
 
 _Bearer = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 

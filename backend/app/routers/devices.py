@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from app.routers.dependencies import Context, TokenClaims
 from app.schemas.devices import DeviceWrite
-from app.services import devices
+from app.services.account import devices
 
 router = APIRouter(prefix="/devices", tags=["devices"])
 

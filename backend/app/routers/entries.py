@@ -16,8 +16,8 @@ from app.schemas.entries import (
     WorkoutWrite,
 )
 from app.schemas.record_set import RecordSet
-from app.services import entries, meals, workouts
-from app.services.records import delete_record
+from app.services.entries import entries, meals, workouts
+from app.services.sync.records import delete_record
 
 router = APIRouter(prefix="/entries", tags=["entries"])
 

@@ -6,8 +6,8 @@ from app.models.fasts import FastSession
 from app.routers.dependencies import AutocommitContext, Context, DeletionVersion
 from app.schemas.base import BoundedInstant
 from app.schemas.fasts import FastPage, FastRead, FastWrite
-from app.services import fasts
-from app.services.records import delete_record
+from app.services.habits import fasts
+from app.services.sync.records import delete_record
 
 router = APIRouter(tags=["fasts"])
 

@@ -6,7 +6,7 @@ from app.domain.limits import MAX_NAME_LENGTH
 from app.domain.preferences import Locale
 from app.routers.dependencies import AutocommitContext
 from app.schemas.foods import FoodRead
-from app.services import foods
+from app.services.foods import foods
 
 router = APIRouter(tags=["catalogs"])
 

@@ -13,8 +13,9 @@ from app.schemas.goals import (
     GoalWeek,
     GoalWrite,
 )
-from app.services import goal_progress, goal_proposals, goal_recap, goals, profiles
-from app.services.records import delete_record
+from app.services.account import profiles
+from app.services.goals import goal_progress, goal_proposals, goal_recap, goals
+from app.services.sync.records import delete_record
 
 router = APIRouter(tags=["goals"])
 

@@ -5,8 +5,8 @@ from fastapi import APIRouter
 from app.models.health_days import HealthDaily
 from app.routers.dependencies import Context, DeletionVersion
 from app.schemas.health_days import HealthDayRead, HealthDayWrite
-from app.services import health_days
-from app.services.records import delete_record
+from app.services.entries import health_days
+from app.services.sync.records import delete_record
 
 router = APIRouter(tags=["health days"])
 

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from app.routers.dependencies import Context, DeletionVersion
 from app.schemas.memories import MemoryRead
-from app.services import memories
+from app.services.chat import memories
 
 router = APIRouter(prefix="/memories", tags=["memories"])
 

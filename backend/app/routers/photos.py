@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 
 from app.routers.dependencies import AutocommitContext
-from app.services import photos
+from app.services.chat import photos
 
 router = APIRouter(tags=["chat"])
 

@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from app.routers.dependencies import AutocommitContext, Context
 from app.schemas.account import AccountRead
 from app.schemas.profiles import CalorieProposalRead, ProfilePatch, ProfilePreview, ProfileWrite
-from app.services import account, onboarding, profiles
+from app.services.account import account, onboarding, profiles
 
 router = APIRouter(prefix="/profile", tags=["account"])
 

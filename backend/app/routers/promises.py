@@ -5,8 +5,8 @@ from fastapi import APIRouter
 from app.models.promises import DailyPromise
 from app.routers.dependencies import Context, DeletionVersion
 from app.schemas.promises import PromiseCheckRead, PromiseCheckWrite, PromiseRead, PromiseWrite
-from app.services import promise_checks, promises
-from app.services.records import delete_record
+from app.services.habits import promise_checks, promises
+from app.services.sync.records import delete_record
 
 router = APIRouter(tags=["promises"])
 

@@ -6,8 +6,8 @@ from app.models.reports import Report
 from app.routers.dependencies import AutocommitContext, Context
 from app.schemas.base import BoundedDate
 from app.schemas.reports import ReportPage, ReportRead, ReportWrite
-from app.services.records import get_record, update_record
-from app.services.reports import read_report_page
+from app.services.coach.reports import read_report_page
+from app.services.sync.records import get_record, update_record
 
 router = APIRouter(prefix="/reports", tags=["reports"])
 

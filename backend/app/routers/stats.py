@@ -1,10 +1,10 @@
 from fastapi import APIRouter
 
-from app.domain.periods import StatsPeriod
+from app.domain.stats.periods import StatsPeriod
 from app.routers.dependencies import AutocommitContext
 from app.schemas.base import BoundedDate
 from app.schemas.stats import StatsRead
-from app.services import stats
+from app.services.stats import stats
 
 router = APIRouter(tags=["stats"])
 

@@ -9,8 +9,9 @@ from app.domain.errors import AppError
 from app.routers.dependencies import AppRuntime, AutocommitContext, verify_session
 from app.routers.errors import DATABASE_OUTAGE_ERRORS
 from app.schemas.sync import SyncPage
-from app.services import sessions, sync
+from app.services.auth import sessions
 from app.services.runtime import Runtime
+from app.services.sync import sync
 
 TOKEN_TIMEOUT_SECONDS = 10
 SESSION_CHECK_INTERVAL_SECONDS = 300

@@ -3,8 +3,8 @@ from uuid import UUID
 
 from pydantic import Field
 
+from app.domain.billing.tiers import Feature, Tier
 from app.domain.preferences import AI_CONSENT_VERSION, Locale, Units
-from app.domain.tiers import Feature, Tier
 from app.schemas.base import Instant, LocalDate, Schema, Timezone
 from app.schemas.patch import OMITTED, Patch
 from app.schemas.profiles import ProfileRead

@@ -1,5 +1,5 @@
-from app.domain.subscriptions import Store
-from app.domain.tiers import Feature, Tier
+from app.domain.billing.subscriptions import Store
+from app.domain.billing.tiers import Feature, Tier
 from app.schemas.base import OpaqueToken, Schema
 
 

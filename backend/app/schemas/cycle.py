@@ -1,5 +1,5 @@
-from app.domain.cycle import CycleStatus, Flow
-from app.domain.cycle_prediction import CyclePhase
+from app.domain.habits.cycle import CycleStatus, Flow
+from app.domain.habits.cycle_prediction import CyclePhase
 from app.schemas.base import LocalDate, Note, RecordRead, RecordWrite, Schema
 
 

@@ -1,6 +1,6 @@
 from pydantic import Field
 
-from app.domain.devices import DevicePlatform
+from app.domain.account.devices import DevicePlatform
 from app.schemas.base import Schema
 
 MAX_TOKEN_LENGTH = 1024

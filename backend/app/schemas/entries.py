@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from app.domain import limits
-from app.domain.entries import EntrySource, MealType, NutritionSource
+from app.domain.entries.entries import EntrySource, MealType, NutritionSource
 from app.schemas.base import (
     Instant,
     LocalDate,

@@ -2,7 +2,7 @@ from typing import Self
 
 from pydantic import model_validator
 
-from app.domain.fasting import FastPlan, FastState
+from app.domain.habits.fasting import FastPlan, FastState
 from app.schemas.base import Instant, LocalDate, RecordRead, RecordWrite, Schema, Timezone
 
 

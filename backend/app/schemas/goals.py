@@ -2,8 +2,8 @@ from uuid import UUID
 
 from pydantic import Field
 
-from app.domain.goal_proposals import GoalAdjustment
-from app.domain.goals import MAX_GOALS_PER_SET, GoalMetric, GoalState
+from app.domain.goals.goal_proposals import GoalAdjustment
+from app.domain.goals.goals import MAX_GOALS_PER_SET, GoalMetric, GoalState
 from app.schemas.base import LocalDate, Name, RecordRead, RecordWrite, Schema
 
 

@@ -3,8 +3,8 @@ from uuid import UUID
 
 from pydantic import Field, computed_field
 
-from app.domain.messages import CardOutcome, ChipAction, MessageRole
-from app.domain.records import Collection
+from app.domain.chat.messages import CardOutcome, ChipAction, MessageRole
+from app.domain.sync.records import Collection
 from app.schemas.base import Instant, RecordRead, Schema
 from app.schemas.errors import ErrorRead
 

@@ -2,8 +2,8 @@ from typing import Annotated
 
 from pydantic import Field
 
-from app.domain.calorie_target import MAX_TARGET_KCAL, CalorieBasis
-from app.domain.fasting import FastPlan
+from app.domain.account.calorie_target import MAX_TARGET_KCAL, CalorieBasis
+from app.domain.habits.fasting import FastPlan
 from app.domain.preferences import ActivityLevel, BodyType, Preference, Sex
 from app.schemas.base import Schema, WallTime, WeightKg
 from app.schemas.goals import GoalProposals

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
-from app.domain.promises import Mission
+from app.domain.habits.promises import Mission
 from app.schemas.base import Instant, LocalDate, Name, RecordRead, RecordWrite, WallTime
 
 IsoWeekday = Annotated[int, Field(ge=1, le=7)]

@@ -1,8 +1,8 @@
 import datetime
 
-from app.domain.insights import InsightCode
-from app.domain.periods import StatsPeriod
-from app.domain.weight_trend import WeightDirection
+from app.domain.stats.insights import InsightCode
+from app.domain.stats.periods import StatsPeriod
+from app.domain.stats.weight_trend import WeightDirection
 from app.schemas.account import TargetsRead
 from app.schemas.base import Schema
 

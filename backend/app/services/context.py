@@ -7,9 +7,9 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.domain.billing.tiers import TIER_DEFINITIONS, Feature, Tier, get_history_window_start
 from app.domain.errors import AppError, ErrorCode
 from app.domain.local_time import get_local_date
-from app.domain.tiers import TIER_DEFINITIONS, Feature, Tier, get_history_window_start
 from app.models.users import User
 
 _LOCK_USER = (

@@ -8,7 +8,7 @@ from app.db.engine import SessionFactory
 from app.models.ai_usage import AiReservation
 from app.models.auth import RateLimitWindow, SignInCode, UserSession
 from app.models.coach_jobs import CoachJob
-from app.services.ai_usage import UNCOUNTED_ATTEMPT_WINDOW
+from app.services.chat.ai_usage import UNCOUNTED_ATTEMPT_WINDOW
 
 COACH_JOB_RETENTION = timedelta(days=30)
 

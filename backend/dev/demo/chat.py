@@ -4,16 +4,16 @@ from dataclasses import replace
 from datetime import time, timedelta
 from uuid import UUID, uuid4
 
-from app.domain.entries import EntrySource
-from app.domain.messages import CardOutcome, ChipAction, MessageRole, derive_reply_id
+from app.domain.chat.messages import CardOutcome, ChipAction, MessageRole, derive_reply_id
+from app.domain.entries.entries import EntrySource
 from app.domain.preferences import Locale
-from app.domain.records import VERSION_STEP, Collection
+from app.domain.sync.records import VERSION_STEP, Collection
 from app.schemas.messages import MessageCard, MessageContent
+from app.services.chat.messages import save_message
 from app.services.context import UserContext
-from app.services.entries import save_water, save_weight
-from app.services.meals import save_meal
-from app.services.messages import save_message
-from app.services.workouts import save_workout
+from app.services.entries.entries import save_water, save_weight
+from app.services.entries.meals import save_meal
+from app.services.entries.workouts import save_workout
 from dev.demo.entries import CURRENT_WEIGHT_KG, build_water, build_weight, build_workout
 from dev.demo.menu import BIBIMBAP, OATMEAL, build_meal
 from dev.demo.timeline import backdate_context

@@ -5,13 +5,13 @@ from datetime import time
 from app.ai.coach_message import CoachAnswer, build_coach_prompt
 from app.ai.report import ReportAnswer, build_report_prompt
 from app.ai.structured_output import request_answer
-from app.domain.coach_schedule import REPORT_TIME, JobKind
+from app.domain.coach.coach_schedule import REPORT_TIME, JobKind
 from app.models.reports import Report
 from app.services.coach.message_job import build_coach_context, save_coach_message
 from app.services.coach.report_context import build_report_context
+from app.services.coach.reports import create_report
 from app.services.context import UserContext
-from app.services.records import update_record
-from app.services.reports import create_report
+from app.services.sync.records import update_record
 from dev.demo.timeline import backdate_context, list_past_dates
 from dev.keyword_model.model import KeywordModel
 

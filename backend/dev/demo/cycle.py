@@ -2,13 +2,13 @@
 
 from datetime import timedelta
 
-from app.domain.cycle import Flow
-from app.domain.records import compute_next_version
+from app.domain.habits.cycle import Flow
+from app.domain.sync.records import compute_next_version
 from app.schemas.cycle import CycleDayWrite
 from app.schemas.profiles import ProfilePatch
+from app.services.account.profiles import update_profile
 from app.services.context import UserContext
-from app.services.cycle import save_cycle_day
-from app.services.profiles import update_profile
+from app.services.habits.cycle import save_cycle_day
 
 PERIOD_START_DAYS_AGO = (93, 66, 37, 9)
 PERIOD_FLOWS = (Flow.MEDIUM, Flow.HEAVY, Flow.MEDIUM, Flow.LIGHT, Flow.LIGHT)

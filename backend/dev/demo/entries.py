@@ -3,14 +3,14 @@
 from datetime import date, time
 from uuid import uuid4
 
-from app.domain.entries import EntrySource
+from app.domain.entries.entries import EntrySource
 from app.domain.preferences import Locale
 from app.schemas.entries import WaterWrite, WeightWrite, WorkoutWrite
+from app.services.account.targets import update_targets
 from app.services.context import UserContext
-from app.services.entries import save_water, save_weight
-from app.services.meals import save_meal
-from app.services.targets import update_targets
-from app.services.workouts import save_workout
+from app.services.entries.entries import save_water, save_weight
+from app.services.entries.meals import save_meal
+from app.services.entries.workouts import save_workout
 from dev.demo.menu import BREAKFASTS, DINNERS, LUNCHES, SNACKS, build_meal
 from dev.demo.timeline import (
     HISTORY_DAYS,

@@ -3,13 +3,13 @@
 from datetime import date, time, timedelta
 from uuid import uuid4
 
-from app.domain.fasting import FastPlan
+from app.domain.habits.fasting import FastPlan
 from app.domain.local_time import resolve_wall_time
 from app.schemas.fasts import FastWrite
 from app.schemas.profiles import ProfilePatch
+from app.services.account.profiles import update_profile
 from app.services.context import UserContext
-from app.services.fasts import save_fast
-from app.services.profiles import update_profile
+from app.services.habits.fasts import save_fast
 from dev.demo.timeline import build_write_fields, create_random, is_logged_date, list_past_dates
 
 PLAN = FastPlan.HOURS_12

@@ -3,14 +3,14 @@
 from datetime import date, time, timedelta
 from uuid import UUID, uuid4
 
-from app.domain.goal_proposals import GOAL_DEFINITIONS, GoalKind
-from app.domain.goals import GOAL_DAY_COUNT, MANUAL_TARGET, GoalMetric
-from app.domain.records import Collection, compute_next_version, derive_daily_id
+from app.domain.goals.goal_proposals import GOAL_DEFINITIONS, GoalKind
+from app.domain.goals.goals import GOAL_DAY_COUNT, MANUAL_TARGET, GoalMetric
+from app.domain.sync.records import Collection, compute_next_version, derive_daily_id
 from app.locales.goals import build_goal_title
 from app.models.goals import Goal
 from app.schemas.goals import GoalCheckInWrite, GoalWrite
 from app.services.context import UserContext
-from app.services.goals import close_goal_set, save_goal, save_goal_check_in
+from app.services.goals.goals import close_goal_set, save_goal, save_goal_check_in
 from dev.demo.timeline import backdate_context
 
 LEVELS_BY_START_DAYS_AGO = {

@@ -2,10 +2,10 @@
 
 from datetime import date
 
-from app.domain.records import compute_next_version
+from app.domain.sync.records import compute_next_version
 from app.schemas.health_days import HealthDayWrite
 from app.services.context import UserContext
-from app.services.health_days import save_health_day
+from app.services.entries.health_days import save_health_day
 from dev.demo.timeline import create_random, list_past_dates
 
 

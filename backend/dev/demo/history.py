@@ -5,7 +5,7 @@ from datetime import timedelta
 
 from app.models.entries import WeightEntry
 from app.services.context import UserContext
-from app.services.records import select_records
+from app.services.sync.records import select_records
 from dev.demo.chat import seed_chat
 from dev.demo.coach import seed_coach
 from dev.demo.cycle import seed_cycle

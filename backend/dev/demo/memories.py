@@ -5,8 +5,8 @@ from datetime import timedelta
 from uuid import uuid4
 
 from app.domain.preferences import Locale
+from app.services.chat.memories import save_fact
 from app.services.context import UserContext
-from app.services.memories import save_fact
 
 FACT_AGES_DAYS = (40, 12, 3)
 FACTS = {

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from app.domain.entries import EntrySource, NutritionSource
+from app.domain.entries.entries import EntrySource, NutritionSource
 from app.domain.preferences import Locale
 from app.locales.portions import PORTION_LABELS
 from app.schemas.entries import ItemPortion, MealItem, MealWrite

@@ -4,14 +4,14 @@ from dataclasses import dataclass
 from datetime import date, time, timedelta
 from uuid import uuid4
 
+from app.domain.habits.promises import Mission
 from app.domain.local_time import resolve_wall_time
-from app.domain.promises import Mission
-from app.domain.records import Collection, compute_next_version, derive_daily_id
+from app.domain.sync.records import Collection, compute_next_version, derive_daily_id
 from app.models.promises import DailyPromise
 from app.schemas.promises import PromiseCheckWrite, PromiseWrite
 from app.services.context import UserContext
-from app.services.promise_checks import save_promise_check
-from app.services.promises import save_promise
+from app.services.habits.promise_checks import save_promise_check
+from app.services.habits.promises import save_promise
 
 PROMISE_AGE_DAYS = 33
 

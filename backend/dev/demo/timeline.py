@@ -6,7 +6,7 @@ from random import Random
 from typing import Any
 
 from app.domain.local_time import resolve_wall_time
-from app.domain.records import compute_next_version
+from app.domain.sync.records import compute_next_version
 from app.services.context import UserContext
 
 HISTORY_DAYS = 105

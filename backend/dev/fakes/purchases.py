@@ -2,8 +2,8 @@ from uuid import UUID
 
 from pydantic import ValidationError
 
+from app.domain.billing.subscriptions import TIER_BY_PRODUCT_ID, Store, SubscriptionState
 from app.domain.errors import AppError, ErrorCode
-from app.domain.subscriptions import TIER_BY_PRODUCT_ID, Store, SubscriptionState
 from app.integrations.clock import Clock
 from app.integrations.purchases.verifier import PurchaseVerifier
 from app.schemas.base import Instant, Schema

@@ -3,7 +3,7 @@
 from typing import NamedTuple
 
 from app.ai.recap import RECAP_INSTRUCTIONS, RecapAnswer, RecapContext
-from app.domain.goal_proposals import MAX_MET_DAYS_FOR_EASIER
+from app.domain.goals.goal_proposals import MAX_MET_DAYS_FOR_EASIER
 from app.domain.preferences import Locale
 from app.integrations.language_model import CompletionRequest
 

@@ -3,7 +3,7 @@ import pytest
 from app.ai.coach_message import CoachAnswer, CoachContext, build_coach_prompt
 from app.ai.report import ReportAnswer, ReportContext, build_report_prompt
 from app.ai.structured_output import request_answer
-from app.domain.occasions import Occasion, Topic
+from app.domain.coach.occasions import Occasion, Topic
 from app.domain.preferences import Locale
 from app.schemas.reports import ReportFigures
 from dev.keyword_model.data import load_table

@@ -5,7 +5,7 @@ from hypothesis import strategies as st
 from app.ai.chat_answer import ChatAnswer
 from app.ai.chat_context import ChatContext, EntryContext, ItemContext, TodayContext, WeekContext
 from app.ai.chat_prompt import build_chat_prompt
-from app.domain.entries import MIN_SAVE_CONFIDENCE
+from app.domain.entries.entries import MIN_SAVE_CONFIDENCE
 from app.domain.preferences import Locale
 from app.integrations.language_model import CompletionRequest, PromptMessage
 from dev.keyword_model.chat.answer import build_chat_answer

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 from websockets import ConnectionClosedError, connect
 
-from app.services.ai_usage import LEASE_DURATION
+from app.services.chat.ai_usage import LEASE_DURATION
 from tests.event_socket import receive_revision, subscribe_socket, wait_for_listeners
 from tests.fakes.answers import build_answer, build_water_answer
 from tests.fakes.database_proxy import DatabaseProxy

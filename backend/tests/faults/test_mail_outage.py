@@ -3,7 +3,7 @@
 import pytest
 
 from app.integrations.mail import SmtpMailSender, SmtpSettings
-from app.services.email_sign_in import CODES_PER_ADDRESS
+from app.services.auth.email_sign_in import CODES_PER_ADDRESS
 from tests.fakes.smtp_server import ACCEPTED_REPLY, serve_smtp
 
 EMAIL = "mina@example.com"

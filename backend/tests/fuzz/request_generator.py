@@ -3,7 +3,7 @@ from datetime import date
 from urllib.parse import quote
 from uuid import UUID
 
-from app.domain.records import Collection, derive_daily_id
+from app.domain.sync.records import Collection, derive_daily_id
 from tests.fuzz.value_generator import ValueGenerator
 
 FAULT_RATES = [0, 0.05, 0.3]

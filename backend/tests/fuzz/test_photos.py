@@ -1,7 +1,7 @@
 import pytest
 
 from app.domain.errors import AppError, ErrorCode
-from app.domain.photo_encoding import encode_photo
+from app.integrations.photo_encoding import encode_photo
 from tests.fuzz.value_generator import ValueGenerator
 
 PHOTO_COUNT = 500

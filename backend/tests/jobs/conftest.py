@@ -2,7 +2,7 @@
 
 import pytest
 
-from app.domain.devices import DevicePlatform
+from app.domain.account.devices import DevicePlatform
 from app.services.coach.job_runner import run_job
 from app.services.coach.runtime import WorkerRuntime
 from app.services.coach.scheduler import claim_due_jobs

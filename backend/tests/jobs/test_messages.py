@@ -3,8 +3,8 @@ from uuid import uuid4
 import pytest
 
 from app.locales.coach import REMINDER_TEXTS
+from app.services.chat.memories import save_fact
 from app.services.coach.message_job import save_coach_message
-from app.services.memories import save_fact
 from tests.coach_steps import list_coach_messages, withdraw_consent
 from tests.goal_steps import create_goal
 

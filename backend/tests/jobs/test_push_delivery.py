@@ -4,8 +4,8 @@ import pytest
 
 from app.domain.errors import AppError, ErrorCode
 from app.integrations.push.sender import PushOutcome
+from app.services.account.devices import list_devices
 from app.services.coach.scheduler import claim_due_jobs
-from app.services.devices import list_devices
 from tests.coach_steps import register_device
 
 REPORT_TIME = "2027-01-10T21:00Z"

@@ -1,6 +1,6 @@
 import asyncio
 
-from app.domain.tiers import Tier
+from app.domain.billing.tiers import Tier
 from app.services.coach.job_runner import run_job
 from app.services.coach.scheduler import claim_due_jobs
 from tests.coach_steps import withdraw_consent

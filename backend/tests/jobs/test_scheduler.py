@@ -3,7 +3,7 @@ from datetime import date
 
 import pytest
 
-from app.domain.records import Collection, derive_daily_id
+from app.domain.sync.records import Collection, derive_daily_id
 from app.services.coach.scheduler import RETRY_INTERVAL, claim_due_jobs
 
 LATE_EVENING = "2027-01-10T22:30Z"

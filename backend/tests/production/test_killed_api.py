@@ -4,7 +4,7 @@ from uuid import uuid4
 import httpx
 import pytest
 
-from app.services.ai_usage import LEASE_DURATION
+from app.services.chat.ai_usage import LEASE_DURATION
 from tests.polling import TIMEOUT_SECONDS
 from tests.raw_sql import block_table_writes, execute_sql, wait_for_blocked_write
 

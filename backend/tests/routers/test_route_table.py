@@ -3,7 +3,7 @@ from uuid import uuid4
 from fastapi.routing import iter_route_contexts
 
 from app.api import build_routed_app
-from app.services.sessions import SESSION_LIFETIME
+from app.services.auth.sessions import SESSION_LIFETIME
 
 PUBLIC_ROUTES = {
     "GET /account/deletion",

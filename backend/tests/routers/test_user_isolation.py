@@ -2,7 +2,7 @@
 
 import pytest
 
-from app.domain.records import Collection
+from app.domain.sync.records import Collection
 from tests.openapi import READ_PATHS
 from tests.sample_records import COLLECTION_PATHS, SAMPLE_DATE, create_sample_records
 

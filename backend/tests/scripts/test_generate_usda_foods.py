@@ -1,4 +1,4 @@
-from app.domain.foods import Portion
+from app.domain.foods.foods import Portion
 from scripts.generate_usda_foods import Sr24Food, list_portions
 
 SR28_ROW = [""] * 48 + ["75", ".5 cup", "", ""]

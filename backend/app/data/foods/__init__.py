@@ -8,7 +8,7 @@ from functools import cache
 
 from app.data.foods.catalog import FoodCatalog
 from app.data.foods.tables import read_dishes, read_everyday_foods, read_usda_foods
-from app.domain.foods import Food
+from app.domain.foods.foods import Food
 from app.domain.preferences import Locale
 
 

@@ -6,8 +6,8 @@ from heapq import nsmallest
 
 from app.data.foods.name_index import NameIndex
 from app.data.foods.prefix_index import PrefixIndex
-from app.domain.food_names import build_name_key, join_syllables, tokenize_name
-from app.domain.foods import Food
+from app.domain.foods.food_names import build_name_key, join_syllables, tokenize_name
+from app.domain.foods.foods import Food
 from app.domain.preferences import Locale
 
 # Words that a name can gain or lose and still mean the same food.

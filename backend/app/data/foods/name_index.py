@@ -9,8 +9,8 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from app.data.foods.prefix_index import PrefixIndex
-from app.domain.food_names import build_phonetic_key, tokenize_name
-from app.domain.foods import Food
+from app.domain.foods.food_names import build_phonetic_key, tokenize_name
+from app.domain.foods.foods import Food
 from app.domain.preferences import Locale
 
 CHARACTERS_PER_TYPO = 4

@@ -4,8 +4,8 @@ import csv
 from collections.abc import Iterator, Mapping
 from pathlib import Path
 
-from app.domain.foods import Food, Portion
-from app.domain.nutrition import Nutrition, sum_nutrition
+from app.domain.foods.foods import Food, Portion
+from app.domain.foods.nutrition import Nutrition, sum_nutrition
 from app.domain.preferences import Locale
 
 USDA_PATH = Path(__file__).with_name("usda.csv")

@@ -8,8 +8,8 @@ import httpx
 from pydantic import AwareDatetime, ValidationError
 from pydantic_settings import SettingsConfigDict
 
+from app.domain.billing.subscriptions import TIER_BY_PRODUCT_ID, Store, SubscriptionState
 from app.domain.errors import AppError, ErrorCode
-from app.domain.subscriptions import TIER_BY_PRODUCT_ID, Store, SubscriptionState
 from app.integrations.apple_keys import AppleKeySettings, AppleTokenSigner
 from app.integrations.purchases.apple_signatures import (
     APPLE_ROOT_CA_G3_SHA256,

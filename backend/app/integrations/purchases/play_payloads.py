@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import AliasChoices, AliasPath, AwareDatetime, Field
 
-from app.domain.subscriptions import TIER_BY_PRODUCT_ID, Store, SubscriptionState
+from app.domain.billing.subscriptions import TIER_BY_PRODUCT_ID, Store, SubscriptionState
 from app.integrations.service_requests import CamelCasePayload
 
 ACTIVE_STATES = frozenset(

@@ -8,8 +8,8 @@ from pydantic import FilePath
 from pydantic_settings import SettingsConfigDict
 
 from app.config import EnvironmentSettings
+from app.domain.billing.subscriptions import SubscriptionState
 from app.domain.errors import AppError, ErrorCode
-from app.domain.subscriptions import SubscriptionState
 from app.integrations.google_credentials import ServiceAccountCredentials
 from app.integrations.identity_tokens import IdentityTokenDecoder
 from app.integrations.purchases.play_payloads import PlayNotification, PlaySubscription

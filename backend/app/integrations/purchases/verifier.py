@@ -1,6 +1,6 @@
 from typing import Protocol
 
-from app.domain.subscriptions import SubscriptionState
+from app.domain.billing.subscriptions import SubscriptionState
 
 
 class PurchaseVerifier(Protocol):

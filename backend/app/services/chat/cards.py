@@ -8,9 +8,9 @@ from pydantic.alias_generators import to_camel
 
 from app.ai import chat_answer
 from app.ai.chat_answer import AnyEntryAnswer, ChatAnswer, EntryAnswer
+from app.domain.chat.messages import CardOutcome
 from app.domain.errors import AppError
-from app.domain.messages import CardOutcome
-from app.domain.records import Collection
+from app.domain.sync.records import Collection
 from app.models.synced import SyncedRecord
 from app.schemas.errors import ErrorRead, convert_validation_errors
 from app.schemas.messages import MessageCard
@@ -18,8 +18,8 @@ from app.services.chat import entries, fasts, habits, meals
 from app.services.chat.corrections import correct_record
 from app.services.chat.scope import AnswerScope, RecordChange
 from app.services.chat.snapshot import RecentRecord
-from app.services.record_sets import MODELS_BY_COLLECTION
-from app.services.records import get_record
+from app.services.sync.record_sets import MODELS_BY_COLLECTION
+from app.services.sync.records import get_record
 
 COLLECTIONS_BY_KIND = {
     "meal": Collection.MEALS,

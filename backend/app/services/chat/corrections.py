@@ -4,16 +4,16 @@ from datetime import datetime
 from typing import Any
 
 from app.ai.chat_answer import CorrectionAnswer
-from app.domain.entries import is_weight_outlier
-from app.domain.errors import AppError, ErrorCode
-from app.domain.local_time import get_local_datetime
-from app.domain.stated_amounts import (
+from app.domain.chat.stated_amounts import (
     convert_to_glasses,
     convert_to_kcal,
     convert_to_kg,
     convert_to_km,
     convert_to_whole_minutes,
 )
+from app.domain.entries.entries import is_weight_outlier
+from app.domain.errors import AppError, ErrorCode
+from app.domain.local_time import get_local_datetime
 from app.domain.units import round_half_up
 from app.models.synced import SyncedRecord
 from app.schemas.base import RecordRead
@@ -32,11 +32,11 @@ from app.schemas.promises import PromiseRead, PromiseWrite
 from app.services.chat.meals import correct_meal_energy, correct_meal_portion
 from app.services.chat.scope import AnswerScope, RecordChange
 from app.services.context import UserContext
-from app.services.entries import save_water, save_weight
-from app.services.fasts import save_fast
-from app.services.meals import save_meal
-from app.services.promises import save_promise
-from app.services.workouts import save_workout
+from app.services.entries.entries import save_water, save_weight
+from app.services.entries.meals import save_meal
+from app.services.entries.workouts import save_workout
+from app.services.habits.fasts import save_fast
+from app.services.habits.promises import save_promise
 
 
 async def correct_record(

@@ -4,19 +4,19 @@ from uuid import uuid4
 
 from app.ai.chat_answer import WaterAnswer, WeightAnswer, WorkoutAnswer
 from app.data.activities import find_activity
-from app.domain.entries import is_weight_outlier
-from app.domain.stated_amounts import (
+from app.domain.chat.stated_amounts import (
     convert_to_glasses,
     convert_to_kcal,
     convert_to_kg,
     convert_to_km,
     convert_to_whole_minutes,
 )
+from app.domain.entries.entries import is_weight_outlier
 from app.domain.units import round_half_up
 from app.schemas.entries import WaterWrite, WeightWrite, WorkoutWrite
 from app.services.chat.scope import AnswerScope, RecordChange
-from app.services.entries import save_water, save_weight
-from app.services.workouts import save_workout
+from app.services.entries.entries import save_water, save_weight
+from app.services.entries.workouts import save_workout
 
 
 async def create_workout(scope: AnswerScope, answer: WorkoutAnswer) -> RecordChange:

@@ -6,20 +6,20 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 
 from app.ai.chat_answer import ChatAnswer, FactAnswer
-from app.domain.messages import ChipAction, MessageRole, derive_reply_id
-from app.domain.records import VERSION_STEP
+from app.domain.chat.messages import ChipAction, MessageRole, derive_reply_id
+from app.domain.sync.records import VERSION_STEP
 from app.models.messages import Message
 from app.schemas.chat import ChatRequest
 from app.schemas.messages import MessageContent
 from app.schemas.record_set import RecordSet
 from app.services.chat.cards import apply_answer
+from app.services.chat.memories import save_fact
+from app.services.chat.messages import collect_messages_with_records, save_message_and_reply
+from app.services.chat.photos import save_photo
 from app.services.chat.reply import choose_actions, choose_reply_text
 from app.services.chat.scope import AnswerScope
 from app.services.context import UserContext
-from app.services.memories import save_fact
-from app.services.messages import collect_messages_with_records, save_message_and_reply
-from app.services.photos import save_photo
-from app.services.record_sets import collect_records
+from app.services.sync.record_sets import collect_records
 
 _EXCHANGE_QUERY = (
     select(Message)

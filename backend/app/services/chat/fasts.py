@@ -5,15 +5,15 @@ from typing import Any
 from uuid import uuid4
 
 from app.ai.chat_answer import FastAnswer
+from app.domain.billing.tiers import Feature
+from app.domain.chat.stated_amounts import check_amount
 from app.domain.errors import AppError, ErrorCode
-from app.domain.fasting import FastPlan
-from app.domain.records import compute_next_version
-from app.domain.stated_amounts import check_amount
-from app.domain.tiers import Feature
+from app.domain.habits.fasting import FastPlan
+from app.domain.sync.records import compute_next_version
 from app.models.fasts import FastSession
 from app.schemas.fasts import FastRead, FastWrite
 from app.services.chat.scope import AnswerScope, RecordChange
-from app.services.fasts import find_active_fast, save_fast
+from app.services.habits.fasts import find_active_fast, save_fast
 
 
 async def start_fast(scope: AnswerScope, answer: FastAnswer) -> RecordChange:

@@ -5,14 +5,14 @@ from uuid import uuid4
 
 from app.ai.chat_answer import PeriodAnswer, PromiseAnswer
 from app.domain.errors import AppError, ErrorCode
-from app.domain.records import Collection, compute_next_version, derive_daily_id
+from app.domain.sync.records import Collection, compute_next_version, derive_daily_id
 from app.models.cycle import CycleEntry
 from app.schemas.cycle import CycleDayRead, CycleDayWrite
 from app.schemas.promises import PromiseWrite
 from app.services.chat.scope import AnswerScope, RecordChange
-from app.services.cycle import save_cycle_day
-from app.services.promises import save_promise
-from app.services.records import find_record
+from app.services.habits.cycle import save_cycle_day
+from app.services.habits.promises import save_promise
+from app.services.sync.records import find_record
 
 
 async def save_period_day(scope: AnswerScope, answer: PeriodAnswer) -> RecordChange:

@@ -6,17 +6,17 @@ from typing import Any
 from uuid import uuid4
 
 from app.ai.chat_answer import MealAnswer, MealItemAnswer
-from app.domain.entries import EntrySource, NutritionSource
+from app.domain.chat.stated_amounts import check_amount, convert_to_kcal
+from app.domain.chat.stated_times import find_implied_meal_time
+from app.domain.entries.entries import EntrySource, NutritionSource
 from app.domain.errors import AppError, ErrorCode
+from app.domain.foods.nutrition import Nutrition, sum_nutrition
 from app.domain.limits import MAX_NAME_LENGTH
-from app.domain.nutrition import Nutrition, sum_nutrition
-from app.domain.stated_amounts import check_amount, convert_to_kcal
-from app.domain.stated_times import find_implied_meal_time
 from app.domain.units import round_half_up
 from app.schemas.entries import MealItem, MealRead, MealWrite
 from app.services.chat.scope import AnswerScope, RecordChange
-from app.services.meal_grounding import ItemEstimate, StatedNutrition, ground_meal_items
-from app.services.meals import get_nutrition, save_meal
+from app.services.entries.meals import get_nutrition, save_meal
+from app.services.foods.meal_grounding import ItemEstimate, StatedNutrition, ground_meal_items
 
 
 async def create_meal(scope: AnswerScope, answer: MealAnswer) -> RecordChange:

@@ -15,9 +15,9 @@ from app.ai.chat_context import (
     WeekContext,
 )
 from app.ai.chat_prompt import build_chat_prompt
-from app.domain.day_totals import DayTotals
-from app.domain.messages import MessageRole
-from app.domain.tiers import Feature
+from app.domain.billing.tiers import Feature
+from app.domain.chat.messages import MessageRole
+from app.domain.stats.day_totals import DayTotals
 from app.integrations.language_model import PromptMessage
 from app.schemas.base import RecordRead
 from app.schemas.cycle import CycleDayRead

@@ -1,8 +1,8 @@
 """The reply's text and action chips. Code overrides the model where the stored result differs."""
 
 from app.ai.chat_answer import MAX_CHIP_COUNT, ChatAnswer
-from app.domain.messages import CardOutcome, ChipAction
-from app.domain.records import Collection
+from app.domain.chat.messages import CardOutcome, ChipAction
+from app.domain.sync.records import Collection
 from app.locales import chat as replies
 from app.models.entries import MealEntry
 from app.services.chat.cards import AppliedAnswer

@@ -5,9 +5,9 @@ from datetime import datetime
 from typing import Any
 
 from app.ai.chat_answer import EntryAnswer
-from app.domain.entries import MIN_SAVE_CONFIDENCE, EntrySource
-from app.domain.records import compute_next_version
-from app.domain.stated_times import resolve_past_time
+from app.domain.chat.stated_times import resolve_past_time
+from app.domain.entries.entries import MIN_SAVE_CONFIDENCE, EntrySource
+from app.domain.sync.records import compute_next_version
 from app.models.synced import SyncedRecord
 from app.schemas.base import RecordRead
 from app.schemas.chat import ChatRequest

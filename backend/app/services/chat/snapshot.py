@@ -4,12 +4,12 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from app.domain.day_totals import DayTotals
-from app.domain.goals import GoalState
+from app.domain.account.targets import Targets
+from app.domain.chat.messages import ChipAction, derive_reply_id
+from app.domain.goals.goals import GoalState
 from app.domain.local_time import get_local_datetime
-from app.domain.messages import ChipAction, derive_reply_id
-from app.domain.records import Collection
-from app.domain.targets import Targets
+from app.domain.stats.day_totals import DayTotals
+from app.domain.sync.records import Collection
 from app.schemas.base import RecordRead
 from app.schemas.chat import ChatRequest
 from app.schemas.entries import WeightRead
@@ -25,8 +25,8 @@ from app.services.chat.snapshot_rows import (
     load_snapshot_rows,
 )
 from app.services.context import UserContext
-from app.services.day_totals import list_day_totals
-from app.services.goal_progress import compute_goal_week
+from app.services.goals.goal_progress import compute_goal_week
+from app.services.stats.day_totals import list_day_totals
 
 SUMMARY_DAY_COUNT = 7
 RECENT_RECORD_AGE = timedelta(hours=36)

@@ -15,25 +15,25 @@ from sqlalchemy import (
     union_all,
 )
 
-from app.domain.goals import GOAL_DAY_COUNT, MAX_GOALS_PER_SET
-from app.domain.memories import MAX_MEMORY_COUNT
-from app.domain.records import Collection
-from app.domain.targets import Targets
+from app.domain.account.targets import Targets
+from app.domain.chat.memories import MAX_MEMORY_COUNT
+from app.domain.goals.goals import GOAL_DAY_COUNT, MAX_GOALS_PER_SET
+from app.domain.sync.records import Collection
 from app.models.entries import WeightEntry
 from app.models.fasts import FastSession
 from app.models.memories import Memory
 from app.models.profiles import Profile
 from app.schemas.profiles import ProfileRead
 from app.schemas.record_set import RecordSet
+from app.services.account.targets import TARGETS_QUERY
 from app.services.context import UserContext
-from app.services.record_sets import (
+from app.services.sync.record_sets import (
     MODELS_BY_COLLECTION,
     TaggedSelect,
     build_record_set,
     select_live_rows,
     select_tagged_rows,
 )
-from app.services.targets import TARGETS_QUERY
 
 HISTORY_MESSAGE_COUNT = 20
 RECENT_RECORD_COUNT = 8

@@ -8,8 +8,8 @@ from app.integrations.language_model import PromptMessage
 from app.locales.crisis import build_crisis_reply
 from app.schemas.chat import ChatRequest, ChatResult
 from app.schemas.record_set import RecordSet
-from app.services.ai_turn import complete_ai_use, open_locked_context
-from app.services.ai_usage import read_ai_usage, reserve_ai_use
+from app.services.chat.ai_turn import complete_ai_use, open_locked_context
+from app.services.chat.ai_usage import read_ai_usage, reserve_ai_use
 from app.services.chat.exchange import find_exchange, save_answered_exchange, save_crisis_exchange
 from app.services.chat.prompt import build_prompt
 from app.services.chat.scope import AnswerScope

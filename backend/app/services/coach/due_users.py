@@ -4,17 +4,17 @@ from datetime import date, datetime, timedelta
 
 from sqlalchemy import ColumnElement, or_, select, true
 
-from app.domain.coach_schedule import JobKind
-from app.domain.goals import GOAL_DAY_COUNT, GoalState
-from app.domain.occasions import (
+from app.domain.billing.tiers import TIER_DEFINITIONS, Feature
+from app.domain.coach.coach_schedule import JobKind
+from app.domain.coach.occasions import (
     INACTIVITY_DAYS,
     MEMORY_FOLLOW_UP_DAYS,
     REMINDER_TOPICS_BY_GOAL_DAY,
     SHORT_SLEEP_MINUTES,
 )
-from app.domain.periods import ONE_DAY
+from app.domain.goals.goals import GOAL_DAY_COUNT, GoalState
 from app.domain.preferences import AI_CONSENT_VERSION
-from app.domain.tiers import TIER_DEFINITIONS, Feature
+from app.domain.stats.periods import ONE_DAY
 from app.models.entries import MealEntry, WaterEntry, WeightEntry, WorkoutEntry
 from app.models.fasts import FastSession
 from app.models.goals import Goal
@@ -23,7 +23,7 @@ from app.models.memories import Memory
 from app.models.promises import DailyPromise
 from app.models.synced import SyncedRecord
 from app.models.users import User
-from app.services.day_totals import build_counted_filter
+from app.services.stats.day_totals import build_counted_filter
 
 Condition = ColumnElement[bool]
 

@@ -4,7 +4,7 @@ from datetime import timedelta
 
 import structlog
 
-from app.domain.coach_schedule import JobKey, JobKind, JobState
+from app.domain.coach.coach_schedule import JobKey, JobKind, JobState
 from app.domain.errors import AppError
 from app.services.coach.message_job import write_message
 from app.services.coach.push_delivery import deliver_push

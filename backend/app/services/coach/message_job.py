@@ -7,21 +7,27 @@ from sqlalchemy import select
 
 from app.ai.coach_message import CoachAnswer, CoachContext, build_coach_prompt
 from app.ai.structured_output import request_answer
-from app.domain.coach_schedule import MAX_MESSAGES_PER_DAY, JobKey, JobKind, JobState, find_due_date
+from app.domain.billing.tiers import Feature
+from app.domain.chat.messages import MessageRole
+from app.domain.coach.coach_schedule import (
+    MAX_MESSAGES_PER_DAY,
+    JobKey,
+    JobKind,
+    JobState,
+    find_due_date,
+)
+from app.domain.coach.occasions import ACTIONS_BY_TOPIC, Topic, choose_occasion
 from app.domain.local_time import get_local_datetime, resolve_wall_time
-from app.domain.messages import MessageRole
-from app.domain.occasions import ACTIONS_BY_TOPIC, Topic, choose_occasion
-from app.domain.tiers import Feature
 from app.locales.coach import REMINDER_TEXTS
 from app.models.coach_jobs import CoachJob
 from app.models.messages import Message
 from app.schemas.messages import MessageContent
+from app.services.chat.memories import list_memories
+from app.services.chat.messages import save_message
 from app.services.coach.runtime import WorkerRuntime, open_job
 from app.services.coach.snapshot import load_coach_snapshot
 from app.services.context import UserContext
-from app.services.memories import list_memories
-from app.services.messages import save_message
-from app.services.records import select_records
+from app.services.sync.records import select_records
 
 
 async def write_message(runtime: WorkerRuntime, key: JobKey) -> None:

@@ -4,7 +4,7 @@ from datetime import datetime
 
 import structlog
 
-from app.domain.coach_schedule import (
+from app.domain.coach.coach_schedule import (
     QUIET_HOURS_START,
     JobKey,
     JobKind,
@@ -19,11 +19,11 @@ from app.locales.coach import MESSAGE_PUSH_BODIES, PUSH_TITLE, REPORT_PUSH_BODIE
 from app.models.coach_jobs import CoachJob
 from app.models.devices import Device
 from app.models.reports import Report
+from app.services.account.devices import delete_device, list_devices
+from app.services.coach.reports import derive_report_id
 from app.services.coach.runtime import WorkerRuntime, open_job
 from app.services.context import UserContext
-from app.services.devices import delete_device, list_devices
-from app.services.records import get_record
-from app.services.reports import derive_report_id
+from app.services.sync.records import get_record
 
 logger = structlog.get_logger()
 

@@ -7,19 +7,19 @@ from sqlalchemy import select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from app.ai.report import ReportContext
-from app.domain.day_totals import DayTotals
-from app.domain.periods import ONE_DAY
+from app.domain.stats.day_totals import DayTotals
+from app.domain.stats.periods import ONE_DAY
 from app.models.entries import MealEntry, WorkoutEntry
 from app.models.reports import Report
 from app.schemas.reports import ReportFigures
+from app.services.account.targets import get_targets
+from app.services.chat.memories import list_memories
+from app.services.coach.reports import derive_report_id
 from app.services.coach.snapshot import list_goal_statuses, list_kept_promise_ids, list_week_totals
 from app.services.context import UserContext
-from app.services.day_totals import build_counted_filter
-from app.services.goal_progress import find_open_week
-from app.services.memories import list_memories
-from app.services.records import find_record
-from app.services.reports import derive_report_id
-from app.services.targets import get_targets
+from app.services.goals.goal_progress import find_open_week
+from app.services.stats.day_totals import build_counted_filter
+from app.services.sync.records import find_record
 
 MAX_NAMED_ENTRIES = 8
 

@@ -4,14 +4,14 @@ from datetime import date
 
 from app.ai.report import ReportAnswer, build_report_prompt
 from app.ai.structured_output import request_answer
-from app.domain.coach_schedule import JobKey, JobState
-from app.domain.tiers import Feature
+from app.domain.billing.tiers import Feature
+from app.domain.coach.coach_schedule import JobKey, JobState
 from app.models.reports import Report
 from app.services.coach.report_context import build_report_context
+from app.services.coach.reports import create_report, derive_report_id
 from app.services.coach.runtime import WorkerRuntime, open_job
 from app.services.context import UserContext
-from app.services.records import find_record
-from app.services.reports import create_report, derive_report_id
+from app.services.sync.records import find_record
 
 
 async def write_report(runtime: WorkerRuntime, key: JobKey) -> None:

@@ -3,8 +3,8 @@ from contextlib import asynccontextmanager
 from dataclasses import asdict, dataclass
 
 from app.db.engine import SessionFactory
-from app.domain.coach_schedule import JobKey
-from app.domain.devices import DevicePlatform
+from app.domain.account.devices import DevicePlatform
+from app.domain.coach.coach_schedule import JobKey
 from app.integrations.clock import Clock
 from app.integrations.language_model import LanguageModel
 from app.integrations.push.sender import PushSender

@@ -8,7 +8,7 @@ from sqlalchemy import literal, select, true, tuple_, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.domain.coach_schedule import JobKey, JobKind, JobState, find_due_date
+from app.domain.coach.coach_schedule import JobKey, JobKind, JobState, find_due_date
 from app.domain.local_time import get_local_datetime
 from app.models.coach_jobs import CoachJob
 from app.models.users import User

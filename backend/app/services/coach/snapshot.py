@@ -3,19 +3,19 @@
 from datetime import date, time, timedelta
 from uuid import UUID
 
-from app.domain.day_totals import DayTotals
+from app.domain.coach.occasions import MEMORY_FOLLOW_UP_DAYS, CoachSnapshot, GoalStatus
+from app.domain.habits.promises import is_promise_due
 from app.domain.local_time import get_local_date, resolve_wall_time
-from app.domain.occasions import MEMORY_FOLLOW_UP_DAYS, CoachSnapshot, GoalStatus
-from app.domain.promises import is_promise_due
+from app.domain.stats.day_totals import DayTotals
 from app.models.promises import DailyPromise, PromiseCheck
 from app.schemas.goals import GoalWeek
+from app.services.account.targets import get_targets
+from app.services.chat.memories import list_memories
 from app.services.context import UserContext
-from app.services.day_totals import list_day_totals
-from app.services.goal_progress import find_open_week
-from app.services.logging_streak import read_logging_streak
-from app.services.memories import list_memories
-from app.services.records import select_records
-from app.services.targets import get_targets
+from app.services.goals.goal_progress import find_open_week
+from app.services.stats.day_totals import list_day_totals
+from app.services.stats.logging_streak import read_logging_streak
+from app.services.sync.records import select_records
 
 PROMISE_GRACE_PERIOD = timedelta(hours=1)
 

@@ -7,8 +7,8 @@ from app.ai.chat_answer import CorrectionAnswer, CorrectionUnit
 from app.ai.chat_context import ChatContext, EntryContext
 from app.data.activities import Activity
 from app.data.foods import find_food
-from app.domain.foods import Food
-from app.domain.records import Collection
+from app.domain.foods.foods import Food
+from app.domain.sync.records import Collection
 from dev.keyword_model.chat.entries import read_distance, read_water_amount, read_weight_amount
 from dev.keyword_model.chat.meals import read_grams
 from dev.keyword_model.parsing.clauses import VERB_FINAL_LANGUAGES, Mood

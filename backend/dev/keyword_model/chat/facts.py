@@ -5,8 +5,8 @@ from itertools import groupby
 
 from app.ai.chat_answer import MAX_FACTS_PER_MESSAGE, FactAnswer
 from app.data.activities import Activity
-from app.domain.foods import Food
-from app.domain.memories import MAX_FACT_LENGTH
+from app.domain.chat.memories import MAX_FACT_LENGTH
+from app.domain.foods.foods import Food
 from dev.keyword_model.data import get_cue
 from dev.keyword_model.parsing.clauses import Clause, Mood
 from dev.keyword_model.parsing.sentences import parse_passage

@@ -1,9 +1,9 @@
 """Reads fasts, period days and promises."""
 
 from app.ai.chat_answer import FastAnswer, PeriodAnswer, PromiseAnswer
-from app.domain.cycle import Flow
-from app.domain.fasting import FastPlan
-from app.domain.promises import Mission
+from app.domain.habits.cycle import Flow
+from app.domain.habits.fasting import FastPlan
+from app.domain.habits.promises import Mission
 from dev.keyword_model.chat.phrases import Phrasebook
 from dev.keyword_model.data import get_cue
 from dev.keyword_model.parsing.passage import Passage

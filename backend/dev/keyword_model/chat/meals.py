@@ -4,8 +4,8 @@ from collections import defaultdict
 from typing import cast
 
 from app.ai.chat_answer import EnergyUnit, MealAnswer, MealItemAnswer
-from app.domain.foods import Food
-from app.domain.nutrition import Nutrition
+from app.domain.foods.foods import Food
+from app.domain.foods.nutrition import Nutrition
 from app.domain.preferences import Locale
 from app.locales.portions import PORTION_LABELS
 from dev.keyword_model.chat.entries import SURE_CONFIDENCE, build_entry_fields

@@ -3,8 +3,8 @@
 from app.ai import chat_answer
 from app.ai.chat_answer import AnyEntryAnswer, EntryAnswer
 from app.ai.chat_context import ChatContext
-from app.domain.entries import MIN_SAVE_CONFIDENCE
-from app.domain.messages import ChipAction
+from app.domain.chat.messages import ChipAction
+from app.domain.entries.entries import MIN_SAVE_CONFIDENCE
 from app.domain.units import round_half_up
 from dev.keyword_model.chat.phrases import Phrasebook
 from dev.keyword_model.parsing.clauses import Mood

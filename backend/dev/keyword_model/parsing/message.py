@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 
 from app.data.activities import Activity, find_activity
-from app.domain.foods import Food
+from app.domain.foods.foods import Food
 from app.domain.preferences import Locale
 from dev.keyword_model.parsing.clauses import Clause, Mood, split_clauses
 from dev.keyword_model.parsing.passage import Passage

@@ -6,8 +6,8 @@ from dataclasses import dataclass
 from itertools import groupby, pairwise
 
 from app.data.activities import Activity
-from app.domain.entries import MealType
-from app.domain.foods import Food
+from app.domain.entries.entries import MealType
+from app.domain.foods.foods import Food
 from dev.keyword_model.parsing.clauses import Clause, Mood
 from dev.keyword_model.parsing.passage import Mention, Passage
 from dev.keyword_model.parsing.quantities import Quantity

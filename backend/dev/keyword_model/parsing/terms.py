@@ -7,8 +7,8 @@ from functools import cache
 
 from app.data.activities import find_activity, load_activities
 from app.data.foods import load_food_catalog
-from app.domain.entries import MealType
-from app.domain.food_names import build_name_key
+from app.domain.entries.entries import MealType
+from app.domain.foods.food_names import build_name_key
 from dev.keyword_model.data import index_vocabulary
 from dev.keyword_model.parsing.passage import Mention, fold_text
 

@@ -1,6 +1,6 @@
 import pytest
 
-from app.domain.subscriptions import Store
+from app.domain.billing.subscriptions import Store
 from app.integrations.http_client import create_http_client
 from app.integrations.purchases.app_store import AppStoreSettings, AppStoreVerifier
 from tests.billing_requests import deliver_purchase, get_entitlement, get_tier

@@ -3,7 +3,7 @@ import json
 
 import pytest
 
-from app.domain.subscriptions import Store
+from app.domain.billing.subscriptions import Store
 from app.integrations.http_client import create_http_client
 from app.integrations.purchases.play_store import PlayStoreSettings, PlayStoreVerifier
 from tests.billing_requests import deliver_purchase, get_tier

@@ -1,4 +1,4 @@
-from app.domain.subscriptions import TIER_BY_PRODUCT_ID
+from app.domain.billing.subscriptions import TIER_BY_PRODUCT_ID
 from tests.contract import load_contract_cases
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from app.domain.memories import MAX_FACT_LENGTH, MAX_MEMORY_COUNT
+from app.domain.chat.memories import MAX_FACT_LENGTH, MAX_MEMORY_COUNT
 from tests.fakes.answers import build_fact
 
 

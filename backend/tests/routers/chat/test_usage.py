@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from app.domain.errors import AppError, ErrorCode
-from app.services.ai_usage import LEASE_DURATION, MAX_UNCOUNTED_ATTEMPTS
+from app.services.chat.ai_usage import LEASE_DURATION, MAX_UNCOUNTED_ATTEMPTS
 from tests.fakes.answers import build_answer, build_water_answer
 
 MODEL_OUTAGE = AppError(ErrorCode.MODEL_UNAVAILABLE, "The model server answered HTTP 503.")

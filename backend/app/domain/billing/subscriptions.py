@@ -1,0 +1,39 @@
+"""What the stores sell, and what they report about a subscription."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from app.domain.billing.tiers import Tier
+
+TIER_BY_PRODUCT_ID = {"app.haru.pro.monthly": Tier.PRO, "app.haru.promax.monthly": Tier.PROMAX}
+
+
+class Store(StrEnum):
+    APP_STORE = auto()
+    PLAY_STORE = auto()
+
+
+@dataclass(frozen=True)
+class SubscriptionState:
+    store: Store
+    store_id: str
+    """Apple's original transaction id, or Google's purchase token."""
+    product_id: str
+    buyer_id: UUID | None
+    """The user id that the app attached to the purchase. None if it was made outside the app."""
+    is_active: bool
+    is_trial: bool
+    expires_at: datetime
+    """Includes a grace period."""
+    replaced_store_id: str | None = None
+    """The subscription that this one supersedes. Google issues a new token on a tier change."""
+    needs_acknowledgement: bool = False
+
+    @property
+    def tier(self) -> Tier:
+        return TIER_BY_PRODUCT_ID[self.product_id]
+
+    def get_access_end(self, now: datetime) -> datetime:
+        return self.expires_at if self.is_active else min(self.expires_at, now)

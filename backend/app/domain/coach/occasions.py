@@ -1,0 +1,135 @@
+"""Decides whether the coach has something to say, and what it is about."""
+
+from collections.abc import Iterator, Mapping, Sequence
+from dataclasses import dataclass
+from datetime import date
+from enum import StrEnum, auto
+
+from app.domain.chat.messages import ChipAction
+from app.domain.coach.coach_schedule import JobKind
+from app.domain.goals.goals import GOAL_DAY_COUNT, GoalMetric
+from app.domain.stats.day_totals import DayTotals
+
+INACTIVITY_DAYS = 3
+MEMORY_FOLLOW_UP_DAYS = 2
+MIN_DAYS_BETWEEN_REPEATS = 2
+SHORT_SLEEP_MINUTES = 360
+STREAK_MILESTONES = frozenset({3, 7, 14, 30, 50, 100, 200, 300})
+NUDGED_METRICS = (GoalMetric.WATER_GLASSES, GoalMetric.WORKOUT_MINUTES, GoalMetric.STEP_COUNT)
+"""The coach never urges the user to eat less or to fast longer."""
+
+
+class Topic(StrEnum):
+    RECAP_DUE = auto()
+    GOALS_HALFWAY = auto()
+    PROMISE_OVERDUE = auto()
+    GOAL_UNMET = auto()
+    NOTHING_LOGGED = auto()
+    LOW_WATER = auto()
+    SHORT_SLEEP = auto()
+    INACTIVITY = auto()
+    STREAK_MILESTONE = auto()
+    MEMORY_FOLLOW_UP = auto()
+
+
+REMINDER_TOPICS_BY_GOAL_DAY = {
+    4: Topic.GOALS_HALFWAY,
+    GOAL_DAY_COUNT: Topic.RECAP_DUE,
+    GOAL_DAY_COUNT + 3: Topic.RECAP_DUE,
+}
+"""The reminders that every tier gets. Day 1 is the start date of the open goal set."""
+
+ACTIONS_BY_TOPIC = {
+    Topic.RECAP_DUE: [ChipAction.OPEN_GOALS],
+    Topic.GOALS_HALFWAY: [ChipAction.OPEN_GOALS],
+    Topic.PROMISE_OVERDUE: [ChipAction.OPEN_PROMISES],
+    Topic.GOAL_UNMET: [ChipAction.OPEN_GOALS],
+    Topic.NOTHING_LOGGED: [ChipAction.OPEN_MEAL_FORM, ChipAction.ADD_GLASS],
+    Topic.LOW_WATER: [ChipAction.ADD_GLASS],
+    Topic.INACTIVITY: [ChipAction.ADD_GLASS],
+}
+
+
+@dataclass(frozen=True)
+class Occasion:
+    topic: Topic
+    subject: str | None = None
+    """The title of a goal or promise, or a remembered fact."""
+    value: int | None = None
+    target: int | None = None
+
+
+@dataclass(frozen=True)
+class GoalStatus:
+    """One goal on one date."""
+
+    title: str
+    metric: GoalMetric
+    target: int
+    value: int
+    is_met: bool
+
+
+@dataclass(frozen=True)
+class CoachSnapshot:
+    days: Sequence[DayTotals]
+    """The last 7 days, ending with today."""
+    water_target_glasses: int
+    streak_through_yesterday: int = 0
+    goal_day: int = 0
+    """0 without an open goal set. It exceeds GOAL_DAY_COUNT while the recap waits."""
+    goals: Sequence[GoalStatus] = ()
+    overdue_promise_titles: Sequence[str] = ()
+    follow_up_facts: Sequence[str] = ()
+
+
+def choose_occasion(
+    kind: JobKind,
+    snapshot: CoachSnapshot,
+    last_dates_by_topic: Mapping[Topic, date],
+    *,
+    is_coached: bool,
+) -> Occasion | None:
+    """Return the occasion with the highest priority whose topic was not used recently."""
+    is_morning = kind == JobKind.MORNING_MESSAGE
+    today = snapshot.days[-1].date
+    for occasion in _iterate_morning(snapshot) if is_morning else _iterate_evening(snapshot):
+        last_date = last_dates_by_topic.get(occasion.topic, date.min)
+        is_allowed = is_coached or occasion.topic in REMINDER_TOPICS_BY_GOAL_DAY.values()
+        if is_allowed and (today - last_date).days >= MIN_DAYS_BETWEEN_REPEATS:
+            return occasion
+    return None
+
+
+def _iterate_morning(snapshot: CoachSnapshot) -> Iterator[Occasion]:
+    if topic := REMINDER_TOPICS_BY_GOAL_DAY.get(snapshot.goal_day):
+        yield Occasion(topic)
+    sleep_min = snapshot.days[-1].sleep_min
+    if sleep_min and sleep_min < SHORT_SLEEP_MINUTES:
+        yield Occasion(Topic.SHORT_SLEEP)
+    if _count_days_since_entry(snapshot) == INACTIVITY_DAYS:
+        yield Occasion(Topic.INACTIVITY, value=INACTIVITY_DAYS)
+    if snapshot.streak_through_yesterday in STREAK_MILESTONES:
+        yield Occasion(Topic.STREAK_MILESTONE, value=snapshot.streak_through_yesterday)
+    for fact in snapshot.follow_up_facts:
+        yield Occasion(Topic.MEMORY_FOLLOW_UP, fact)
+
+
+def _iterate_evening(snapshot: CoachSnapshot) -> Iterator[Occasion]:
+    for title in snapshot.overdue_promise_titles:
+        yield Occasion(Topic.PROMISE_OVERDUE, title)
+    for goal in snapshot.goals:
+        if goal.metric in NUDGED_METRICS and not goal.is_met and goal.value < goal.target:
+            yield Occasion(Topic.GOAL_UNMET, goal.title, goal.value, goal.target)
+    if _count_days_since_entry(snapshot) == 1:
+        yield Occasion(Topic.NOTHING_LOGGED)
+    today = snapshot.days[-1]
+    glasses = today.glasses or 0
+    tracks_water = any(day.glasses for day in snapshot.days)
+    if today.is_logged and tracks_water and glasses < snapshot.water_target_glasses / 2:
+        yield Occasion(Topic.LOW_WATER, value=glasses, target=snapshot.water_target_glasses)
+
+
+def _count_days_since_entry(snapshot: CoachSnapshot) -> int | None:
+    newest_first = enumerate(reversed(snapshot.days))
+    return next((days_ago for days_ago, day in newest_first if day.is_logged), None)

@@ -1,0 +1,37 @@
+"""A food of the catalog and its household portions."""
+
+from dataclasses import dataclass
+from typing import NamedTuple
+
+from app.domain.foods.nutrition import Nutrition
+from app.domain.preferences import Locale
+
+
+class Portion(NamedTuple):
+    unit: str
+    """A key of `PORTION_LABELS`, such as "bowl", or USDA's own text, such as "1 cup, sliced"."""
+    grams: float
+
+
+@dataclass(frozen=True, slots=True, eq=False)
+class Food:
+    id: str
+    names: dict[Locale, list[str]]
+    """The display name, then the aliases. A plain USDA food has only its English description."""
+    per_100g: Nutrition
+    portions: tuple[Portion, ...]
+
+    @property
+    def default_portion(self) -> Portion:
+        return self.portions[0]
+
+    def get_name(self, locale: Locale) -> str:
+        return self.names.get(locale, self.names[Locale.EN])[0]
+
+    def find_whole_portion(self, grams: float) -> Portion | None:
+        """Return the first portion of which `grams` is a positive whole multiple."""
+        portions = (portion for portion in self.portions if 0 < portion.grams <= grams)
+        return next((portion for portion in portions if grams % portion.grams == 0), None)
+
+    def compute_nutrition(self, grams: float) -> Nutrition:
+        return self.per_100g.scale_by(grams / 100)

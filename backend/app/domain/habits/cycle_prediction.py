@@ -1,0 +1,158 @@
+"""The estimate of the next period, ovulation and the phases of the current cycle."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, timedelta
+from enum import StrEnum, auto
+from statistics import fmean, median
+
+from app.domain.habits.cycle import Cycle, CycleStatus, Pause, Period, list_cycles
+from app.domain.stats.periods import ONE_DAY
+from app.domain.units import round_half_up
+
+AVERAGED_CYCLE_COUNT = 6
+DEFAULT_CYCLE_LENGTH = 28
+MIN_CYCLE_LENGTH = 21
+MAX_CYCLE_LENGTH = 45
+DEFAULT_PERIOD_LENGTH = 5
+LONG_CYCLE_RATIO = 1.75
+
+OVULATION_TO_PERIOD = timedelta(days=14)
+FERTILE_BEFORE_OVULATION = timedelta(days=5)
+MAX_TIME_WITHOUT_PERIOD = timedelta(days=90)
+
+
+class CyclePhase(StrEnum):
+    MENSTRUAL = auto()
+    FOLLICULAR = auto()
+    OVULATORY = auto()
+    LUTEAL = auto()
+
+
+@dataclass(frozen=True)
+class PhaseRange:
+    phase: CyclePhase
+    start: date
+    end: date
+
+
+@dataclass(frozen=True)
+class CyclePrediction:
+    """Every date range includes its end."""
+
+    today: date
+    last_period: Period
+    cycle_length: int
+    period_length: int
+    cycles: list[Cycle]
+    long_cycle: Cycle | None
+    is_paused: bool
+
+    @property
+    def last_start(self) -> date:
+        return self.last_period.start
+
+    @property
+    def next_start(self) -> date:
+        return self.last_start + timedelta(days=self.cycle_length)
+
+    @property
+    def next_end(self) -> date:
+        return self.next_start + timedelta(days=self.period_length - 1)
+
+    @property
+    def ovulation(self) -> date:
+        return self.next_start - OVULATION_TO_PERIOD
+
+    @property
+    def fertile_start(self) -> date:
+        return self.ovulation - FERTILE_BEFORE_OVULATION
+
+    @property
+    def fertile_end(self) -> date:
+        return self.ovulation + ONE_DAY
+
+    @property
+    def valid_until(self) -> date:
+        return self.last_period.end + MAX_TIME_WITHOUT_PERIOD
+
+    @property
+    def is_stale(self) -> bool:
+        return self.today > self.valid_until
+
+    @property
+    def phases(self) -> list[PhaseRange]:
+        """A long period shortens the phases that follow it, or leaves them out."""
+        expected_period_end = self.last_start + timedelta(days=self.period_length - 1)
+        ends_by_phase = {
+            CyclePhase.MENSTRUAL: max(self.last_period.end, expected_period_end),
+            CyclePhase.FOLLICULAR: self.ovulation - 2 * ONE_DAY,
+            CyclePhase.OVULATORY: self.ovulation + ONE_DAY,
+            CyclePhase.LUTEAL: self.valid_until,
+        }
+        ranges = []
+        start = self.last_start
+        for phase, end in ends_by_phase.items():
+            if start <= end:
+                ranges.append(PhaseRange(phase, start, end))
+                start = end + ONE_DAY
+        return ranges
+
+    @property
+    def phase(self) -> CyclePhase | None:
+        if self.is_paused or self.is_stale:
+            return None
+        return next(item.phase for item in self.phases if self.today <= item.end)
+
+
+def predict_cycle(
+    periods: Sequence[Period], pauses: Sequence[Pause], today: date
+) -> CyclePrediction | None:
+    """`periods` are oldest first. Without one there is no prediction."""
+    if not periods:
+        return None
+    cycles = _select_recent_cycles(list_cycles(periods, pauses))
+    counted_cycles = [cycle for cycle in cycles if cycle.status is CycleStatus.COUNTED]
+    return CyclePrediction(
+        today=today,
+        last_period=periods[-1],
+        cycle_length=_estimate_cycle_length(counted_cycles),
+        period_length=_estimate_period_length(periods, today),
+        cycles=cycles,
+        long_cycle=_find_long_cycle(counted_cycles),
+        is_paused=any(pause.end is None for pause in pauses),
+    )
+
+
+def _select_recent_cycles(cycles: Sequence[Cycle]) -> list[Cycle]:
+    """Return the cycles back to the oldest one that is averaged, newest first."""
+    counted_starts = [cycle.start for cycle in cycles if cycle.status is CycleStatus.COUNTED]
+    has_enough_cycles = len(counted_starts) >= AVERAGED_CYCLE_COUNT
+    first_start = counted_starts[-AVERAGED_CYCLE_COUNT] if has_enough_cycles else date.min
+    return [cycle for cycle in reversed(cycles) if cycle.start >= first_start]
+
+
+def _estimate_cycle_length(cycles: Sequence[Cycle]) -> int:
+    if not cycles:
+        return DEFAULT_CYCLE_LENGTH
+    mean_length = round_half_up(fmean(cycle.length for cycle in cycles))
+    return min(max(mean_length, MIN_CYCLE_LENGTH), MAX_CYCLE_LENGTH)
+
+
+def _estimate_period_length(periods: Sequence[Period], today: date) -> int:
+    # Many users log only a period's first day, which says nothing about its length.
+    lengths = [
+        period.length for period in periods if period.is_finished_on(today) and len(period.days) > 1
+    ]
+    if not lengths:
+        return DEFAULT_PERIOD_LENGTH
+    return round_half_up(fmean(lengths[-AVERAGED_CYCLE_COUNT:]))
+
+
+def _find_long_cycle(cycles: Sequence[Cycle]) -> Cycle | None:
+    """Return the first cycle that is long enough to contain an unlogged period."""
+    for cycle in cycles:
+        other_lengths = [other.length for other in cycles if other is not cycle]
+        if other_lengths and cycle.length >= LONG_CYCLE_RATIO * median(other_lengths):
+            return cycle
+    return None

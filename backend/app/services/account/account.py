@@ -1,0 +1,61 @@
+"""Account settings and AI consent."""
+
+from app.domain.billing.tiers import TIER_DEFINITIONS, Tier
+from app.domain.regions import get_first_weekday
+from app.schemas.account import (
+    AccountPatch,
+    AccountRead,
+    ConsentWrite,
+    EntitlementRead,
+    TargetsRead,
+)
+from app.schemas.profiles import ProfileRead
+from app.services.account.profiles import find_profile
+from app.services.account.targets import get_targets
+from app.services.chat.ai_usage import read_ai_usage
+from app.services.context import UserContext
+from app.services.sync.records import advance_revision
+
+
+async def read_account(context: UserContext) -> AccountRead:
+    user = context.user
+    profile = await find_profile(context)
+    return AccountRead(
+        id=user.id,
+        email=user.email,
+        created_at=user.created_at,
+        locale=user.locale,
+        region=user.region,
+        units=user.units,
+        timezone=user.timezone,
+        first_weekday=get_first_weekday(user.region),
+        has_ai_consent=user.has_ai_consent,
+        coach_notifications=user.coach_notifications,
+        report_notifications=user.report_notifications,
+        entitlement=read_entitlement(context),
+        ai_usage=await read_ai_usage(context),
+        targets=TargetsRead.model_validate(await get_targets(context, context.today)),
+        profile=ProfileRead.model_validate(profile) if profile else None,
+    )
+
+
+def read_entitlement(context: UserContext) -> EntitlementRead:
+    is_subscribed = context.tier != Tier.BASIC
+    return EntitlementRead(
+        tier=context.tier,
+        trial_active=is_subscribed and context.user.trial_active,
+        expires_at=context.user.tier_expires_at if is_subscribed else None,
+        features=sorted(TIER_DEFINITIONS[context.tier].features),
+    )
+
+
+async def update_account(context: UserContext, patch: AccountPatch) -> None:
+    for name, value in patch.get_changes().items():
+        setattr(context.user, name, value)
+    await advance_revision(context)
+
+
+async def save_consent(context: UserContext, consent: ConsentWrite) -> None:
+    context.user.ai_consent_version = consent.version if consent.granted else None
+    context.user.ai_consent_changed_at = context.now
+    await advance_revision(context)

@@ -1,0 +1,46 @@
+"""Account deletion, and the public page that explains it."""
+
+from uuid import UUID
+
+import structlog
+from pydantic import NameEmail
+from sqlalchemy import delete, select
+
+from app.domain.preferences import Locale
+from app.locales.account_deletion import DELETION_PAGE_TEXTS
+from app.models.auth import SignInCode
+from app.models.users import User
+from app.services.auth.apple_sign_in import revoke_apple_access
+from app.services.context import UserContext, lock_user
+from app.services.runtime import Runtime
+from app.services.sync.records import advance_revision
+from app.services.templates import render_template
+
+logger = structlog.get_logger()
+
+
+async def find_account_id(runtime: Runtime, email: str) -> UUID | None:
+    async with runtime.session_factory() as session:
+        return await session.scalar(select(User.id).where(User.email == email))
+
+
+async def delete_account(runtime: Runtime, user_id: UUID) -> None:
+    """Delete the user row. Foreign keys cascade to every user-owned table, sessions included."""
+    await revoke_apple_access(runtime, user_id)
+    async with runtime.session_factory.begin() as session:
+        user = await lock_user(session, user_id)
+        # The new revision makes connected devices pull at once, and receive a 401.
+        await advance_revision(UserContext(session, user, runtime.integrations.clock.get_time()))
+        await session.execute(delete(SignInCode).where(SignInCode.email == user.email))
+        await session.delete(user)
+    # After a restore from a backup, this line tells the operator which accounts to delete again.
+    logger.info("account_deleted", user_id=str(user_id))
+
+
+def render_deletion_page(locale: Locale, support_email: NameEmail | None) -> str:
+    return render_template(
+        "account_deletion.html",
+        locale=locale,
+        texts_by_locale=DELETION_PAGE_TEXTS,
+        support_email=support_email,
+    )

@@ -1,0 +1,70 @@
+"""Turns the onboarding answers into a profile, a calorie target, a weight and a greeting."""
+
+from uuid import uuid4
+
+from app.domain.account.calorie_target import propose_calorie_target
+from app.domain.chat.messages import MessageRole
+from app.domain.preferences import Preference
+from app.domain.sync.records import compute_next_version
+from app.locales.greeting import build_greeting
+from app.models.profiles import Profile
+from app.schemas.entries import WeightWrite
+from app.schemas.messages import MessageContent
+from app.schemas.profiles import CalorieProposalRead, ProfilePreview, ProfileWrite
+from app.services.account.profiles import build_body_measurements, find_profile, require_adult
+from app.services.account.targets import update_targets
+from app.services.chat.messages import save_message
+from app.services.context import UserContext, lock_user
+from app.services.entries.entries import save_weight
+from app.services.goals.goal_proposals import propose_goals
+
+
+async def preview_profile(context: UserContext, write: ProfileWrite) -> ProfilePreview:
+    """Return the target and goals that `write` leads to, without storing anything."""
+    require_adult(context, write.birth_year)
+    body = build_body_measurements(context, write, write.weight_kg)
+    return ProfilePreview(
+        calories=CalorieProposalRead.model_validate(propose_calorie_target(body)),
+        goals=await propose_goals(context, write, body),
+    )
+
+
+async def save_profile(context: UserContext, write: ProfileWrite) -> None:
+    """Create the profile or replace its answers. A repeat adds no second weight or greeting."""
+    require_adult(context, write.birth_year)
+    await lock_user(context.session, context.user.id)
+    body = build_body_measurements(context, write, write.weight_kg)
+    calorie_target = propose_calorie_target(body).calorie_target
+    await update_targets(context, calorie_target=calorie_target)
+
+    stored = await find_profile(context)
+    if stored is None:
+        await _save_greeting(context, write, calorie_target)
+    if stored is None or stored.start_weight_kg != write.weight_kg:
+        await _save_start_weight(context, write.weight_kg)
+    await context.session.merge(
+        Profile(
+            user_id=context.user.id,
+            start_weight_kg=write.weight_kg,
+            cycle_tracking=Preference.TRACK_CYCLE in write.preferences,
+            **write.model_dump(exclude={"weight_kg"}),
+        )
+    )
+    await context.session.flush()
+
+
+async def _save_start_weight(context: UserContext, weight_kg: float) -> None:
+    weight = WeightWrite(
+        kg=weight_kg,
+        at=context.now,
+        timezone=context.user.timezone,
+        updated_at=compute_next_version(context.now),
+    )
+    await save_weight(context, uuid4(), weight)
+
+
+async def _save_greeting(context: UserContext, write: ProfileWrite, calorie_target: int) -> None:
+    """The greeting has the user's id as its message id, by which the app recognises it."""
+    text = build_greeting(context.user.locale, write.preferences, calorie_target)
+    greeting = MessageContent(role=MessageRole.ASSISTANT, text=text, created_at=context.now)
+    await save_message(context, context.user.id, greeting)

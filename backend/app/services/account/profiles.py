@@ -1,0 +1,73 @@
+from dataclasses import fields
+
+from app.domain.account.calorie_target import BodyMeasurements, propose_calorie_target
+from app.domain.account.targets import Targets
+from app.domain.errors import AppError, ErrorCode
+from app.models.profiles import Profile
+from app.schemas.profiles import CalorieProposalRead, ProfilePatch, ProfileWrite
+from app.services.account.targets import update_targets
+from app.services.context import UserContext
+from app.services.entries.entries import find_latest_weight_kg
+from app.services.habits.cycle import record_pause_change
+from app.services.sync.records import advance_revision
+
+MIN_AGE_YEARS = 18
+TARGET_FIELD_NAMES = {field.name for field in fields(Targets)}
+
+
+async def find_profile(context: UserContext) -> Profile | None:
+    return await context.session.get(Profile, context.user.id)
+
+
+async def get_profile(context: UserContext) -> Profile:
+    profile = await find_profile(context)
+    if profile is None:
+        raise AppError(ErrorCode.NOT_FOUND, "The account has no profile; PUT /profile creates it.")
+    return profile
+
+
+def require_adult(context: UserContext, birth_year: int) -> None:
+    if context.today.year - birth_year < MIN_AGE_YEARS:
+        message = f"birthYear must be at least {MIN_AGE_YEARS} years before the current year."
+        raise AppError(ErrorCode.VALIDATION_FAILED, message, field="birthYear")
+
+
+def build_body_measurements(
+    context: UserContext, profile: Profile | ProfileWrite, weight_kg: float
+) -> BodyMeasurements:
+    return BodyMeasurements(
+        sex=profile.sex,
+        age_years=context.today.year - profile.birth_year,
+        height_cm=profile.height_cm,
+        weight_kg=weight_kg,
+        goal_weight_kg=profile.goal_weight_kg,
+        activity_level=profile.activity_level,
+    )
+
+
+async def load_body_measurements(context: UserContext) -> BodyMeasurements:
+    """Return the stored profile's measurements with the latest logged weight."""
+    profile = await get_profile(context)
+    weight_kg = await find_latest_weight_kg(context) or profile.start_weight_kg
+    return build_body_measurements(context, profile, weight_kg)
+
+
+async def read_calorie_proposal(context: UserContext) -> CalorieProposalRead:
+    body = await load_body_measurements(context)
+    return CalorieProposalRead.model_validate(propose_calorie_target(body))
+
+
+async def update_profile(context: UserContext, patch: ProfilePatch) -> None:
+    await advance_revision(context)
+    profile = await get_profile(context)
+    changes = patch.get_changes()
+    if "birth_year" in changes:
+        require_adult(context, patch.birth_year)
+    target_changes = {name: changes.pop(name) for name in TARGET_FIELD_NAMES & changes.keys()}
+    were_predictions_paused = profile.cycle_predictions_paused
+    for name, value in changes.items():
+        setattr(profile, name, value)
+    if profile.cycle_predictions_paused != were_predictions_paused:
+        await record_pause_change(context, is_paused=profile.cycle_predictions_paused)
+    if target_changes:
+        await update_targets(context, **target_changes)

@@ -1,0 +1,47 @@
+"""The steps that follow a reserved AI use: call the model once, then commit or release.
+
+No database connection is held while the model runs.
+"""
+
+from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
+from contextlib import asynccontextmanager
+from uuid import UUID
+
+from app.ai.structured_output import AnswerT, request_answer
+from app.integrations.language_model import PromptMessage
+from app.models.ai_usage import AiReservation
+from app.schemas.chat import ChatResult
+from app.schemas.record_set import RecordSet
+from app.services.chat.ai_usage import count_ai_use, release_ai_use
+from app.services.context import UserContext, lock_user
+from app.services.runtime import Runtime
+
+
+@asynccontextmanager
+async def open_locked_context(runtime: Runtime, user_id: UUID) -> AsyncIterator[UserContext]:
+    """Open a transaction that holds the user's row lock and commits on exit."""
+    async with runtime.session_factory.begin() as session:
+        user = await lock_user(session, user_id)
+        yield UserContext(session, user, runtime.integrations.clock.get_time())
+
+
+async def complete_ai_use(
+    runtime: Runtime,
+    reservation: AiReservation,
+    prompt: Sequence[PromptMessage],
+    answer_type: type[AnswerT],
+    save_answer: Callable[[UserContext, AnswerT], Awaitable[RecordSet]],
+) -> ChatResult:
+    """Call the model, then count the use and run `save_answer` in one transaction.
+
+    Any failure releases `reservation`, so the use is not counted.
+    """
+    try:
+        answer = await request_answer(runtime.integrations.language_model, prompt, answer_type)
+        async with open_locked_context(runtime, reservation.user_id) as context:
+            ai_usage = await count_ai_use(context, reservation)
+            return ChatResult(records=await save_answer(context, answer), ai_usage=ai_usage)
+    except Exception:
+        async with runtime.session_factory.begin() as session:
+            await release_ai_use(session, reservation, runtime.integrations.clock.get_time())
+        raise

@@ -1,0 +1,74 @@
+"""Storage and paging of chat messages."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import tuple_
+
+from app.domain.chat.messages import derive_reply_id
+from app.domain.sync.records import Collection, compute_next_version
+from app.models.messages import Message
+from app.models.synced import SyncedRecord
+from app.schemas.chat import MessagePage
+from app.schemas.messages import MessageCard, MessageContent
+from app.schemas.record_set import RecordSet
+from app.services.context import UserContext
+from app.services.sync.record_sets import MODELS_BY_COLLECTION, collect_records
+from app.services.sync.records import get_record, save_record, save_records, select_records
+
+MESSAGE_PAGE_SIZE = 50
+
+
+async def save_message(context: UserContext, message_id: UUID, content: MessageContent) -> Message:
+    values = content.model_dump() | {"updated_at": compute_next_version(context.now)}
+    return await save_record(context, Message, message_id, values)
+
+
+async def save_message_and_reply(
+    context: UserContext, message_id: UUID, message: MessageContent, reply: MessageContent
+) -> list[Message]:
+    version = {"updated_at": compute_next_version(context.now)}
+    values_by_id = {
+        message_id: message.model_dump() | version,
+        derive_reply_id(message_id): reply.model_dump() | version,
+    }
+    return await save_records(context, Message, values_by_id)
+
+
+async def list_messages(
+    context: UserContext, limit: int, before: Message | None = None
+) -> Sequence[Message]:
+    """Return up to `limit` messages older than `before`, newest first."""
+    query = select_records(context, Message).order_by(Message.created_at.desc(), Message.id.desc())
+    if before:
+        query = query.where(tuple_(Message.created_at, Message.id) < (before.created_at, before.id))
+    return (await context.session.scalars(query.limit(limit))).all()
+
+
+async def read_message_page(context: UserContext, cursor: UUID | None) -> MessagePage:
+    """Return the page of messages that precedes the message with id `cursor`."""
+    before = await get_record(context, Message, cursor) if cursor else None
+    messages = await list_messages(context, MESSAGE_PAGE_SIZE, before)
+    return MessagePage(
+        records=await collect_messages_with_records(context, messages),
+        next_cursor=messages[-1].id if len(messages) == MESSAGE_PAGE_SIZE else None,
+    )
+
+
+async def collect_messages_with_records(
+    context: UserContext, messages: Sequence[Message]
+) -> RecordSet:
+    """Return `messages` and the current state of the records on their cards."""
+    ids_by_collection: defaultdict[Collection, set[UUID]] = defaultdict(set)
+    for message in messages:
+        for card in map(MessageCard.model_validate, message.cards):
+            if card.record_id:
+                ids_by_collection[card.collection].add(card.record_id)
+
+    records: list[SyncedRecord] = list(messages)
+    for collection, record_ids in ids_by_collection.items():
+        model = MODELS_BY_COLLECTION[collection]
+        query = select_records(context, model, include_deleted=True).where(model.id.in_(record_ids))
+        records.extend(await context.session.scalars(query))
+    return collect_records(records)

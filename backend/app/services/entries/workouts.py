@@ -1,0 +1,81 @@
+from uuid import UUID
+
+from sqlalchemy import bindparam, func, select
+
+from app.data.activities import Activity, find_activity
+from app.domain.entries.workout_energy import (
+    DEFAULT_BODY_WEIGHT_KG,
+    DEFAULT_MET,
+    compute_workout_kcal,
+    estimate_duration_min,
+)
+from app.domain.errors import AppError, ErrorCode
+from app.domain.limits import MAX_WORKOUT_KCAL, MAX_WORKOUT_MINUTES
+from app.models.entries import WorkoutEntry
+from app.schemas.entries import WorkoutWrite
+from app.services.context import UserContext
+from app.services.entries.entries import LATEST_WEIGHT_QUERY, build_entry_values
+from app.services.sync.records import save_record
+
+_STORED_WEIGHT_QUERY = select(WorkoutEntry.body_weight_kg).where(
+    WorkoutEntry.user_id == bindparam("user_id"), WorkoutEntry.id == bindparam("entry_id")
+)
+_BODY_WEIGHT_QUERY = select(
+    func.coalesce(_STORED_WEIGHT_QUERY.scalar_subquery(), LATEST_WEIGHT_QUERY.scalar_subquery())
+)
+
+
+async def save_workout(context: UserContext, entry_id: UUID, write: WorkoutWrite) -> WorkoutEntry:
+    """Store a workout, deriving the duration and the kcal that the user did not state."""
+    activity = find_activity(write.activity_id or write.activity)
+    met = activity.met if activity else write.met or DEFAULT_MET
+    body_weight_kg = await _get_body_weight_kg(context, entry_id)
+
+    stated_duration_min = None if write.is_duration_estimated else write.duration_min
+    duration_min = stated_duration_min or _estimate_duration_min(write, activity)
+    stated_kcal = None if write.is_kcal_computed else write.kcal_burned
+    kcal_burned = stated_kcal
+    if kcal_burned is None:
+        kcal_burned = _compute_kcal(met, body_weight_kg, duration_min)
+
+    values = build_entry_values(context, write, write.at) | {
+        "activity_id": activity.id if activity else None,
+        "met": met,
+        "body_weight_kg": body_weight_kg,
+        "duration_min": duration_min,
+        "is_duration_estimated": duration_min != stated_duration_min,
+        "kcal_burned": kcal_burned,
+        "is_kcal_computed": stated_kcal is None,
+    }
+    return await save_record(context, WorkoutEntry, entry_id, values)
+
+
+async def _get_body_weight_kg(context: UserContext, entry_id: UUID) -> float:
+    """An edit keeps the weight of the first save, so a later weigh-in changes nothing."""
+    parameters = {"user_id": context.user.id, "entry_id": entry_id}
+    return await context.session.scalar(_BODY_WEIGHT_QUERY, parameters) or DEFAULT_BODY_WEIGHT_KG
+
+
+def _estimate_duration_min(write: WorkoutWrite, activity: Activity | None) -> int | None:
+    duration_min = estimate_duration_min(
+        distance_km=write.distance_km,
+        sets=write.sets,
+        reps=write.reps,
+        speed_kmh=activity.speed_kmh if activity else None,
+        seconds_per_rep=activity.seconds_per_rep if activity else None,
+    )
+    if duration_min is not None and duration_min > MAX_WORKOUT_MINUTES:
+        message = f"The estimated durationMin exceeds {MAX_WORKOUT_MINUTES}."
+        raise AppError(ErrorCode.VALIDATION_FAILED, message, field="durationMin")
+    return duration_min
+
+
+def _compute_kcal(met: float, body_weight_kg: float, duration_min: int | None) -> int:
+    if duration_min is None:
+        message = "Computing kcalBurned requires durationMin, distanceKm or reps."
+        raise AppError(ErrorCode.VALIDATION_FAILED, message, field="durationMin")
+    kcal = compute_workout_kcal(met, body_weight_kg, duration_min)
+    if kcal > MAX_WORKOUT_KCAL:
+        message = f"The computed kcalBurned exceeds {MAX_WORKOUT_KCAL}."
+        raise AppError(ErrorCode.VALIDATION_FAILED, message, field="kcalBurned")
+    return kcal

@@ -1,0 +1,31 @@
+from app.data.foods import load_food_catalog
+from app.domain.foods.foods import Food, Portion
+from app.domain.preferences import Locale
+from app.locales.portions import PORTION_LABELS
+from app.schemas.foods import FoodRead, PortionRead
+
+MAX_RESULT_COUNT = 20
+
+
+def search_foods(query: str, locale: Locale) -> list[FoodRead]:
+    foods = load_food_catalog().search_foods(query, locale, MAX_RESULT_COUNT)
+    return [_localize_food(food, locale) for food in foods]
+
+
+def _localize_food(food: Food, locale: Locale) -> FoodRead:
+    return FoodRead(
+        id=food.id,
+        name=food.get_name(locale),
+        kcal_per_100g=food.per_100g.kcal,
+        protein_per_100g=food.per_100g.protein_g,
+        carbs_per_100g=food.per_100g.carbs_g,
+        fat_per_100g=food.per_100g.fat_g,
+        sugar_per_100g=food.per_100g.sugar_g,
+        fiber_per_100g=food.per_100g.fiber_g,
+        portions=[_localize_portion(portion, locale) for portion in food.portions],
+    )
+
+
+def _localize_portion(portion: Portion, locale: Locale) -> PortionRead:
+    labels = PORTION_LABELS.get(portion.unit)
+    return PortionRead(label=labels[locale] if labels else portion.unit, grams=portion.grams)

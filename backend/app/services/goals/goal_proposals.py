@@ -1,0 +1,148 @@
+"""Goal proposals by rule, from the profile and the last closed week. No model is involved."""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+
+from app.domain.account.calorie_target import BodyMeasurements
+from app.domain.billing.tiers import Feature
+from app.domain.goals.goal_proposals import (
+    DEFAULT_KINDS_BY_BODY_TYPE,
+    GOAL_DEFINITIONS,
+    MAX_MET_DAYS_FOR_EASIER,
+    GoalAdjustment,
+    GoalKind,
+    adjust_level,
+    choose_workout_minutes,
+    find_allowed_kind,
+    list_preferred_kinds,
+)
+from app.domain.goals.goals import (
+    MANUAL_TARGET,
+    MAX_GOALS_PER_SET,
+    TARGET_RANGES,
+    GoalMetric,
+    GoalState,
+)
+from app.domain.preferences import Locale
+from app.locales.goals import TITLE_TEMPLATES, build_goal_title
+from app.models.goals import Goal
+from app.models.profiles import Profile
+from app.schemas.goals import GoalProposal, GoalProposals, TargetRangeRead
+from app.schemas.profiles import ProfileWrite
+from app.services.account.targets import get_targets
+from app.services.context import UserContext
+from app.services.goals.goals import list_set_goals
+from app.services.sync.records import select_records
+
+_KINDS_BY_METRIC = {definition.metric: kind for kind, definition in GOAL_DEFINITIONS.items()}
+# A manual goal stores its time only in its title.
+_MANUAL_LEVELS_BY_TITLE = {
+    build_goal_title(kind, level, locale): (kind, level)
+    for kind, definition in GOAL_DEFINITIONS.items()
+    if definition.metric == GoalMetric.MANUAL
+    for level in definition.levels
+    for locale in Locale
+}
+
+
+@dataclass(frozen=True)
+class _ProposalBuilder:
+    """Builds the proposals that one user may get, in that user's language."""
+
+    locale: Locale
+    starting_levels: dict[GoalKind, float]
+    is_restriction_safe: bool
+    has_fasting_timer: bool
+
+    def build_new_goals(self, kinds: Iterable[GoalKind]) -> list[GoalProposal]:
+        allowed_kinds = dict.fromkeys(filter(None, map(self.find_allowed_kind, kinds)))
+        return [self._build_proposal(kind, self.starting_levels[kind]) for kind in allowed_kinds]
+
+    def build_follow_up(self, goal: Goal) -> GoalProposal | None:
+        """Return the next week's version of a closed `goal`, or None if it is no longer allowed."""
+        kind, level = _identify_goal(goal)
+        if kind is None:
+            return GoalProposal(
+                title=goal.title,
+                metric=goal.metric,
+                target=goal.target,
+                adjustment=GoalAdjustment.SAME,
+            )
+        if self.find_allowed_kind(kind) != kind:
+            return None
+        next_level, adjustment = adjust_level(kind, level, len(goal.met_days))
+        proposal = self._build_proposal(kind, next_level)
+        proposal.adjustment = adjustment
+        if adjustment == GoalAdjustment.SAME:
+            proposal.title = goal.title
+        return proposal
+
+    def find_allowed_kind(self, kind: GoalKind) -> GoalKind | None:
+        return find_allowed_kind(
+            kind,
+            is_restriction_safe=self.is_restriction_safe,
+            has_fasting_timer=self.has_fasting_timer,
+        )
+
+    def _build_proposal(self, kind: GoalKind, level: float) -> GoalProposal:
+        metric = GOAL_DEFINITIONS[kind].metric
+        title = build_goal_title(kind, level, self.locale)
+        if metric == GoalMetric.MANUAL:
+            return GoalProposal(title=title, metric=metric, target=MANUAL_TARGET)
+        return GoalProposal(
+            title=title,
+            metric=metric,
+            target=level,
+            title_template=TITLE_TEMPLATES[self.locale][kind],
+            target_range=TargetRangeRead.model_validate(TARGET_RANGES[metric]),
+        )
+
+
+async def propose_goals(
+    context: UserContext, profile: Profile | ProfileWrite, body: BodyMeasurements
+) -> GoalProposals:
+    """Continue the last week's goals, and fill the set from the preferences unless it was hard."""
+    builder = _ProposalBuilder(
+        locale=context.user.locale,
+        starting_levels=await _load_starting_levels(context, profile),
+        is_restriction_safe=body.is_restriction_safe,
+        has_fasting_timer=context.has_feature(Feature.FASTING),
+    )
+    last_goals = await _list_last_closed_goals(context)
+    proposals = list(filter(None, map(builder.build_follow_up, last_goals)))
+    if all(len(goal.met_days) > MAX_MET_DAYS_FOR_EASIER for goal in last_goals):
+        last_kinds = {_identify_goal(goal)[0] for goal in last_goals}
+        proposals += builder.build_new_goals(
+            kind
+            for kind in list_preferred_kinds(profile.preferences)
+            if builder.find_allowed_kind(kind) not in last_kinds
+        )
+    if not proposals:
+        proposals = builder.build_new_goals(DEFAULT_KINDS_BY_BODY_TYPE[profile.body_type])
+    return GoalProposals(
+        proposals=proposals[:MAX_GOALS_PER_SET], catalog=builder.build_new_goals(GoalKind)
+    )
+
+
+def _identify_goal(goal: Goal) -> tuple[GoalKind | None, float]:
+    """Return the kind and level of `goal`. The kind is None if the user wrote a manual goal."""
+    if goal.metric == GoalMetric.MANUAL:
+        return _MANUAL_LEVELS_BY_TITLE.get(goal.title, (None, goal.target))
+    return _KINDS_BY_METRIC[goal.metric], goal.target
+
+
+async def _load_starting_levels(
+    context: UserContext, profile: Profile | ProfileWrite
+) -> dict[GoalKind, float]:
+    glass_count = (await get_targets(context, context.today)).water_target_glasses
+    return {
+        **{kind: definition.default_level for kind, definition in GOAL_DEFINITIONS.items()},
+        GoalKind.WATER: max(glass_count, TARGET_RANGES[GoalMetric.WATER_GLASSES].minimum),
+        GoalKind.WORKOUT: choose_workout_minutes(profile.activity_level, profile.body_type),
+    }
+
+
+async def _list_last_closed_goals(context: UserContext) -> Sequence[Goal]:
+    query = select_records(context, Goal).where(Goal.state == GoalState.CLOSED)
+    last_goal = await context.session.scalar(query.order_by(Goal.start_date.desc()).limit(1))
+    return await list_set_goals(context, last_goal.set_id) if last_goal else []

@@ -1,0 +1,77 @@
+"""The recap of a goal set: one chat exchange that counts as an AI use and closes the set."""
+
+from uuid import UUID, uuid5
+
+from app.ai.recap import GoalResult, RecapAnswer, RecapContext, build_recap_prompt
+from app.domain.chat.messages import ChipAction, MessageRole
+from app.domain.preferences import Locale
+from app.domain.sync.records import VERSION_STEP
+from app.integrations.language_model import PromptMessage
+from app.locales.goals import RECAP_REQUESTS, RECAP_RESULT_LINES
+from app.schemas.chat import ChatResult
+from app.schemas.goals import GoalWeek
+from app.schemas.messages import MessageContent
+from app.schemas.record_set import RecordSet
+from app.services.chat.ai_turn import complete_ai_use, open_locked_context
+from app.services.chat.ai_usage import read_ai_usage, reserve_ai_use
+from app.services.chat.exchange import find_exchange
+from app.services.chat.messages import save_message_and_reply
+from app.services.context import UserContext
+from app.services.goals.goal_progress import get_due_week
+from app.services.goals.goals import close_goal_set
+from app.services.runtime import Runtime
+from app.services.sync.record_sets import collect_records
+
+
+async def recap_goal_set(runtime: Runtime, user_id: UUID, set_id: UUID) -> ChatResult:
+    """A repeated request returns the stored exchange and is not counted again."""
+    request_id = _derive_request_id(set_id)
+    async with open_locked_context(runtime, user_id) as context:
+        if records := await find_exchange(context, request_id):
+            return ChatResult(records=records, ai_usage=await read_ai_usage(context))
+        week = await get_due_week(context, set_id)
+        reservation = await reserve_ai_use(context, request_id)
+        prompt = _build_prompt(week, context.user.locale)
+
+    async def save_answer(context: UserContext, answer: RecapAnswer) -> RecordSet:
+        return await _save_recap(context, week, answer)
+
+    return await complete_ai_use(runtime, reservation, prompt, RecapAnswer, save_answer)
+
+
+def _derive_request_id(set_id: UUID) -> UUID:
+    return uuid5(set_id, "recap")
+
+
+def _build_prompt(week: GoalWeek, locale: Locale) -> list[PromptMessage]:
+    results = [
+        GoalResult(
+            title=goal.title,
+            metric=goal.metric,
+            target=goal.target,
+            met_day_count=goal.met_day_count,
+            daily_values=[None if day.value is None else round(day.value, 1) for day in goal.days],
+        )
+        for goal in week.goals
+    ]
+    return build_recap_prompt(RecapContext(locale=locale, goals=results), RECAP_REQUESTS[locale])
+
+
+async def _save_recap(context: UserContext, week: GoalWeek, answer: RecapAnswer) -> RecordSet:
+    locale = context.user.locale
+    summary = "\n".join(
+        RECAP_RESULT_LINES[locale].format(title=goal.title, met_day_count=goal.met_day_count)
+        for goal in week.goals
+    )
+    request = MessageContent(
+        role=MessageRole.USER, text=RECAP_REQUESTS[locale], created_at=context.now
+    )
+    reply = MessageContent(
+        role=MessageRole.ASSISTANT,
+        text=f"{summary}\n\n{answer.reply}",
+        created_at=context.now + VERSION_STEP,
+        actions=[ChipAction.PICK_NEXT_GOALS],
+    )
+    request_id = _derive_request_id(week.set_id)
+    messages = await save_message_and_reply(context, request_id, request, reply)
+    return collect_records([*messages, *await close_goal_set(context, week.set_id)])

@@ -1,0 +1,89 @@
+"""Logged cycle days, pauses and the prediction that follows from them."""
+
+from collections.abc import Sequence
+from datetime import date
+
+from sqlalchemy import bindparam, func, select, update
+
+from app.domain.errors import AppError, ErrorCode
+from app.domain.habits.cycle import Flow, Pause, Period, PeriodDay, group_periods
+from app.domain.habits.cycle_prediction import CyclePrediction, predict_cycle
+from app.domain.limits import MAX_FUTURE_OFFSET
+from app.domain.local_time import get_local_date
+from app.domain.sync.records import Collection, derive_daily_id
+from app.models.cycle import CycleEntry, CyclePause
+from app.schemas.cycle import CycleDayWrite
+from app.services.context import UserContext
+from app.services.sync.records import save_record, select_records
+
+# About three years of periods. A prediction needs seven, plus those of cycles that do not count.
+MAX_PREDICTION_DAYS = 200
+MAX_PREDICTION_PAUSES = 50
+
+_PERIOD_DAYS_QUERY = (
+    select(CycleEntry.date, CycleEntry.is_cycle_excluded)
+    .where(
+        CycleEntry.user_id == bindparam("user_id"),
+        CycleEntry.deleted_at.is_(None),
+        CycleEntry.flow != Flow.SPOTTING,
+    )
+    .order_by(CycleEntry.date.desc())
+    .limit(MAX_PREDICTION_DAYS)
+)
+_FIRST_DATE_QUERY = select(func.min(CycleEntry.date)).where(
+    CycleEntry.user_id == bindparam("user_id"), CycleEntry.deleted_at.is_(None)
+)
+_PAUSES_QUERY = (
+    select(CyclePause.start_date, CyclePause.end_date)
+    .where(CyclePause.user_id == bindparam("user_id"))
+    .order_by(CyclePause.start_date.desc())
+    .limit(MAX_PREDICTION_PAUSES)
+)
+
+
+async def save_cycle_day(context: UserContext, write: CycleDayWrite) -> CycleEntry:
+    """Create or replace the one record of `write.date`."""
+    if write.date > get_local_date(context.now + MAX_FUTURE_OFFSET, context.user.timezone):
+        raise AppError(ErrorCode.DATE_IN_FUTURE, "date is after the user's current local date.")
+    record_id = derive_daily_id(context.user.id, Collection.CYCLE_DAYS, write.date)
+    return await save_record(context, CycleEntry, record_id, write.model_dump())
+
+
+async def list_cycle_days(context: UserContext, year: int) -> Sequence[CycleEntry]:
+    is_in_year = CycleEntry.date.between(date(year, 1, 1), date(year, 12, 31))
+    query = select_records(context, CycleEntry).where(is_in_year).order_by(CycleEntry.date)
+    return (await context.session.scalars(query)).all()
+
+
+async def list_cycle_years(context: UserContext, before: date) -> list[int]:
+    """Return the years that span the cycle days earlier than `before`."""
+    first_date = await context.session.scalar(_FIRST_DATE_QUERY, {"user_id": context.user.id})
+    if first_date is None or first_date >= before:
+        return []
+    return list(range(first_date.year, before.year + 1))
+
+
+async def record_pause_change(context: UserContext, *, is_paused: bool) -> None:
+    """Start or end a pause today. Call it when `Profile.cycle_predictions_paused` changes."""
+    if is_paused:
+        pause = CyclePause(user_id=context.user.id, start_date=context.today, end_date=None)
+        await context.session.merge(pause)
+    else:
+        await context.session.execute(
+            update(CyclePause)
+            .where(CyclePause.user_id == context.user.id, CyclePause.end_date.is_(None))
+            .values(end_date=context.today)
+        )
+
+
+async def find_prediction(context: UserContext) -> CyclePrediction | None:
+    periods = await _list_recent_periods(context)
+    pause_rows = await context.session.execute(_PAUSES_QUERY, {"user_id": context.user.id})
+    return predict_cycle(periods, [Pause(*row) for row in pause_rows], context.today)
+
+
+async def _list_recent_periods(context: UserContext) -> list[Period]:
+    rows = (await context.session.execute(_PERIOD_DAYS_QUERY, {"user_id": context.user.id})).all()
+    periods = group_periods([PeriodDay(*row) for row in rows])
+    may_be_truncated = len(rows) == MAX_PREDICTION_DAYS and len(periods) > 1
+    return periods[1:] if may_be_truncated else periods

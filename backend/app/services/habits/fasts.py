@@ -1,0 +1,101 @@
+"""Fasting sessions. A user's fasts never overlap, so at most one is active."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+
+from app.domain.billing.tiers import Feature
+from app.domain.errors import AppError, ErrorCode
+from app.domain.habits.fasting import compute_fast_state
+from app.domain.local_time import get_local_date, reject_future_instant
+from app.models.fasts import FastSession
+from app.schemas.fasts import FastPage, FastRead, FastWrite
+from app.services.context import UserContext, lock_user
+from app.services.sync.records import delete_record, find_record, save_record, select_records
+
+FAST_PAGE_SIZE = 20
+
+_ACTIVE_FAST_QUERY = select(FastSession).where(
+    FastSession.user_id == bindparam("user_id"),
+    FastSession.end_at.is_(None),
+    FastSession.deleted_at.is_(None),
+)
+
+
+async def find_active_fast(context: UserContext) -> FastSession | None:
+    return await context.session.scalar(_ACTIVE_FAST_QUERY, {"user_id": context.user.id})
+
+
+async def save_fast(context: UserContext, fast_id: UUID, write: FastWrite) -> FastSession:
+    """Start, end or edit a fast. Ending the active one is allowed on every tier."""
+    await lock_user(context.session, context.user.id)
+    stored_fast = await find_record(context, FastSession, fast_id)
+    # A replay skips the checks, which it could fail after a downgrade or a later fast.
+    if stored_fast and stored_fast.updated_at >= write.updated_at:
+        return stored_fast
+
+    _check_tier(context, stored_fast, write)
+    reject_future_instant(write.end_at or write.start_at, context.now)
+    await _resolve_overlaps(context, fast_id, write)
+
+    values = write.model_dump() | {
+        "state": compute_fast_state(write.plan, write.start_at, write.end_at),
+        "local_date": get_local_date(write.end_at, write.timezone) if write.end_at else None,
+    }
+    return await save_record(context, FastSession, fast_id, values)
+
+
+async def read_fast_page(context: UserContext, started_before: datetime | None) -> FastPage:
+    context.require_feature(Feature.FULL_HISTORY)
+    fasts = await _list_fasts(context, started_before, limit=FAST_PAGE_SIZE + 1)
+    return FastPage(
+        fasts=[FastRead.model_validate(fast) for fast in fasts[:FAST_PAGE_SIZE]],
+        has_more=len(fasts) > FAST_PAGE_SIZE,
+    )
+
+
+def _check_tier(context: UserContext, stored_fast: FastSession | None, write: FastWrite) -> None:
+    """The client sets `updated_at`, so `start_at` must be within the subscription too."""
+    if stored_fast is None or not _is_ending_active_fast(stored_fast, write):
+        context.require_feature(Feature.FASTING, max(write.updated_at, write.start_at))
+    elif write.start_at > stored_fast.start_at:
+        context.require_feature(Feature.FASTING, write.start_at)
+
+
+def _is_ending_active_fast(stored_fast: FastSession, write: FastWrite) -> bool:
+    is_active = stored_fast.end_at is None and stored_fast.deleted_at is None
+    return is_active and write.end_at is not None
+
+
+async def _resolve_overlaps(context: UserContext, fast_id: UUID, write: FastWrite) -> None:
+    """Refuse an overlap, except that of two active fasts the earlier one replaces the later."""
+    overlapping_fasts = await _list_overlapping_fasts(context, fast_id, write)
+    for other in overlapping_fasts:
+        are_both_active = other.end_at is None and write.end_at is None
+        if not (are_both_active and write.start_at < other.start_at):
+            raise AppError(ErrorCode.FAST_OVERLAPS, f"Fast {fast_id} overlaps fast {other.id}.")
+    for other in overlapping_fasts:
+        await delete_record(context, FastSession, other.id)
+
+
+async def _list_overlapping_fasts(
+    context: UserContext, fast_id: UUID, write: FastWrite
+) -> list[FastSession]:
+    # Stored fasts are disjoint, so the latest three decide: this one, the active one and another.
+    candidates = await _list_fasts(context, started_before=write.end_at, limit=3)
+    return [
+        fast
+        for fast in candidates
+        if fast.id != fast_id and (fast.end_at is None or fast.end_at > write.start_at)
+    ]
+
+
+async def _list_fasts(
+    context: UserContext, started_before: datetime | None, limit: int
+) -> Sequence[FastSession]:
+    query = select_records(context, FastSession).order_by(FastSession.start_at.desc()).limit(limit)
+    if started_before:
+        query = query.where(FastSession.start_at < started_before)
+    return (await context.session.scalars(query)).all()

@@ -1,0 +1,114 @@
+"""Per-day figures of a date range, aggregated in one statement."""
+
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    Double,
+    Select,
+    SQLColumnExpression,
+    Subquery,
+    Uuid,
+    bindparam,
+    cast,
+    func,
+    select,
+)
+from sqlalchemy.orm import InstrumentedAttribute
+
+from app.domain.stats.day_totals import DayTotals
+from app.models.entries import Entry, MealEntry, WaterEntry, WeightEntry, WorkoutEntry
+from app.models.fasts import FastSession
+from app.models.health_days import HealthDaily
+from app.models.synced import SyncedRecord
+from app.services.context import UserContext
+
+SECONDS_PER_HOUR = 3600
+
+# A subquery hides each date from the planner. Otherwise PostgreSQL plans a short range anew on
+# every call, which takes longer than running it.
+_USER_ID = bindparam("user_id", type_=Uuid())
+_START_DATE = select(bindparam("start_date", type_=Date)).scalar_subquery()
+_END_DATE = select(bindparam("end_date", type_=Date)).scalar_subquery()
+
+
+def build_counted_filter(
+    model: type[SyncedRecord], user_id: SQLColumnExpression[UUID] = _USER_ID
+) -> ColumnElement[bool]:
+    """Match the records of `user_id` that are neither deleted nor drafts."""
+    is_live = (model.user_id == user_id) & model.deleted_at.is_(None)
+    return is_live & ~model.is_draft if issubclass(model, Entry) else is_live
+
+
+def _aggregate_by_date(
+    date_column: InstrumentedAttribute[Any], **figures: ColumnElement[Any]
+) -> Subquery:
+    return (
+        select(date_column.label("date"), *(value.label(name) for name, value in figures.items()))
+        .where(build_counted_filter(date_column.parent.class_))
+        .where(date_column.between(_START_DATE, _END_DATE))
+        .group_by(date_column)
+        .subquery()
+    )
+
+
+_FAST_SECONDS = cast(func.extract("epoch", FastSession.end_at - FastSession.start_at), Double)
+_AGGREGATES = (
+    _aggregate_by_date(
+        MealEntry.local_date,
+        meal_count=func.count(),
+        kcal_in=func.sum(MealEntry.kcal),
+        protein_g=func.sum(MealEntry.protein_g),
+        carbs_g=func.sum(MealEntry.carbs_g),
+        fat_g=func.sum(MealEntry.fat_g),
+        sugar_g=func.sum(MealEntry.sugar_g),
+    ),
+    _aggregate_by_date(
+        WorkoutEntry.local_date,
+        workout_count=func.count(),
+        kcal_out=func.sum(WorkoutEntry.kcal_burned),
+        workout_min=func.coalesce(func.sum(WorkoutEntry.duration_min), 0),
+    ),
+    _aggregate_by_date(WaterEntry.local_date, glasses=func.sum(WaterEntry.glasses)),
+    _aggregate_by_date(WeightEntry.local_date, weight_kg=func.avg(WeightEntry.kg)),
+    _aggregate_by_date(
+        FastSession.local_date, fasting_hours=func.sum(_FAST_SECONDS) / SECONDS_PER_HOUR
+    ),
+    _aggregate_by_date(
+        HealthDaily.date,
+        steps=func.max(HealthDaily.steps),
+        sleep_min=func.max(HealthDaily.sleep_min),
+    ),
+)
+
+
+def _build_day_totals_query() -> Select[Any]:
+    each_date = _START_DATE + func.generate_series(0, _END_DATE - _START_DATE)
+    dates = select(each_date.label("date")).subquery()
+    figures = {column.name: column for aggregate in _AGGREGATES for column in aggregate.c}
+    query = select(dates.c.date, *(figures[name] for name in DayTotals._fields[1:]))
+    for aggregate in _AGGREGATES:
+        query = query.outerjoin_from(dates, aggregate, aggregate.c.date == dates.c.date)
+    return query.order_by(dates.c.date)
+
+
+_DAY_TOTALS_QUERY = _build_day_totals_query()
+
+
+async def list_day_totals(
+    context: UserContext, start_date: date, end_date: date
+) -> list[DayTotals]:
+    """Return one item for each date from `start_date` to `end_date` inclusive, oldest first.
+
+    The tier's history window is not applied.
+    """
+    parameters = {"user_id": context.user.id, "start_date": start_date, "end_date": end_date}
+    result = await context.session.execute(_DAY_TOTALS_QUERY, parameters)
+    return [DayTotals._make(row) for row in result.all()]
+
+
+async def get_day_totals(context: UserContext, day: date) -> DayTotals:
+    return (await list_day_totals(context, day, day))[0]

@@ -1,0 +1,113 @@
+"""The figures of a day, week or month."""
+
+from collections.abc import Sequence
+from datetime import date, timedelta
+
+from app.domain.account.targets import Targets
+from app.domain.billing.tiers import Feature, get_history_window_start
+from app.domain.regions import get_first_weekday
+from app.domain.stats.day_totals import DayTotals
+from app.domain.stats.insights import (
+    choose_day_insight,
+    choose_habit_insight,
+    choose_weight_insight,
+)
+from app.domain.stats.periods import ONE_DAY, ONE_WEEK, StatsPeriod, get_period_range
+from app.domain.stats.weight_trend import TREND_WINDOW_DAYS, WeightGoal, compute_trend
+from app.schemas.stats import DayFigures, StatsDay, StatsRead
+from app.services.context import UserContext
+from app.services.stats.day_totals import list_day_totals
+from app.services.stats.logging_streak import read_logging_streak
+from app.services.stats.stats_basis import StatsBasis, load_stats_basis
+
+TREND_LOOKBACK = timedelta(days=TREND_WINDOW_DAYS - 1)
+
+
+async def read_stats(context: UserContext, period: StatsPeriod, day: date) -> StatsRead:
+    first_weekday = get_first_weekday(context.user.region)
+    start, end = get_period_range(period, day, first_weekday)
+    previous_start = get_period_range(period, start - ONE_DAY, first_weekday).start
+    change_start = min(start - ONE_DAY, end - ONE_WEEK)
+    unlocked_start = _get_unlocked_start(context)
+
+    totals = await list_day_totals(context, min(previous_start, change_start) - TREND_LOOKBACK, end)
+    basis = await load_stats_basis(context, start, end)
+
+    trend = _compute_unlocked_trend(totals, unlocked_start, context.today)
+    weight_goal = _build_weight_goal(basis, trend)
+    weight_change_kg = _compute_change_kg(trend, change_start)
+    locked_dates = [item.date for item in totals if start <= item.date < unlocked_start]
+    unlocked_totals = [item for item in totals if item.date >= unlocked_start]
+    previous_totals = [item for item in unlocked_totals if previous_start <= item.date < start]
+    period_totals = [item for item in unlocked_totals if item.date >= start]
+    targets = {item.date: basis.get_targets(item.date) for item in period_totals}
+
+    if period == StatsPeriod.DAY and period_totals:
+        insight = choose_day_insight(period_totals[0], targets[day], context.today)
+    else:
+        weight_insight = choose_weight_insight(weight_goal, weight_change_kg)
+        insight = weight_insight or choose_habit_insight(period_totals, targets)
+
+    return StatsRead(
+        period=period,
+        start_date=start,
+        end_date=end,
+        days=[
+            *(StatsDay(date=locked_date, is_locked=True) for locked_date in locked_dates),
+            *(_build_day(item, targets[item.date], trend.get(item.date)) for item in period_totals),
+        ],
+        targets=basis.get_targets(end),
+        previous_averages=_average_figures(previous_totals),
+        weight_change_kg=weight_change_kg,
+        weight_goal=weight_goal,
+        insight=insight,
+        streak=await read_logging_streak(context) if start == end == context.today else None,
+    )
+
+
+def _get_unlocked_start(context: UserContext) -> date:
+    if context.has_feature(Feature.FULL_HISTORY):
+        return date.min
+    return get_history_window_start(context.today)
+
+
+def _compute_unlocked_trend(
+    totals: Sequence[DayTotals], unlocked_start: date, today: date
+) -> dict[date, float]:
+    """Return trend points, oldest first. A locked day's weight counts, but it gets no point."""
+    first_date = max(unlocked_start, totals[0].date + TREND_LOOKBACK)
+    trend_kg = compute_trend([item.weight_kg for item in totals])
+    return {
+        item.date: kg
+        for item, kg in zip(totals, trend_kg, strict=True)
+        if kg is not None and first_date <= item.date <= today
+    }
+
+
+def _compute_change_kg(trend: dict[date, float], first_date: date) -> float | None:
+    points = [kg for day, kg in trend.items() if day >= first_date]
+    return points[-1] - points[0] if len(points) > 1 else None
+
+
+def _build_weight_goal(basis: StatsBasis, trend: dict[date, float]) -> WeightGoal | None:
+    if basis.start_weight_kg is None or basis.goal_weight_kg is None or not trend:
+        return None
+    return WeightGoal(basis.start_weight_kg, basis.goal_weight_kg, current_kg=trend[max(trend)])
+
+
+def _build_day(totals: DayTotals, targets: Targets, weight_trend_kg: float | None) -> StatsDay:
+    return StatsDay(
+        **totals._asdict(),
+        weight_trend_kg=weight_trend_kg,
+        calorie_target=targets.calorie_target,
+        water_target_glasses=targets.water_target_glasses,
+    )
+
+
+def _average_figures(totals: Sequence[DayTotals]) -> DayFigures:
+    averages = {}
+    columns = dict(zip(DayTotals._fields, zip(*totals, strict=True), strict=False))
+    for name in DayFigures.model_fields:
+        values = [value for value in columns.get(name, ()) if value is not None]
+        averages[name] = sum(values) / len(values) if values else None
+    return DayFigures(**averages)

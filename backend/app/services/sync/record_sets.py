@@ -1,0 +1,75 @@
+"""Reads from several collections in one statement, and so from one database snapshot."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from typing import Any
+
+from sqlalchemy import Select, bindparam, func, literal, select
+
+from app.db.base import Base
+from app.domain.sync.records import Collection
+from app.models.cycle import CycleEntry
+from app.models.entries import MealEntry, WaterEntry, WeightEntry, WorkoutEntry
+from app.models.fasts import FastSession
+from app.models.goals import Goal, GoalCheckIn
+from app.models.health_days import HealthDaily
+from app.models.memories import Memory
+from app.models.messages import Message
+from app.models.promises import DailyPromise, PromiseCheck
+from app.models.reports import Report
+from app.models.synced import SyncedRecord
+from app.schemas.record_set import RecordSet
+
+MODELS_BY_COLLECTION: dict[Collection, type[SyncedRecord]] = {
+    Collection.MEALS: MealEntry,
+    Collection.WORKOUTS: WorkoutEntry,
+    Collection.WATER: WaterEntry,
+    Collection.WEIGHTS: WeightEntry,
+    Collection.FASTS: FastSession,
+    Collection.CYCLE_DAYS: CycleEntry,
+    Collection.PROMISES: DailyPromise,
+    Collection.PROMISE_CHECKS: PromiseCheck,
+    Collection.GOALS: Goal,
+    Collection.GOAL_CHECK_INS: GoalCheckIn,
+    Collection.MESSAGES: Message,
+    Collection.MEMORIES: Memory,
+    Collection.REPORTS: Report,
+    Collection.HEALTH_DAYS: HealthDaily,
+}
+COLLECTIONS_BY_MODEL = {model: collection for collection, model in MODELS_BY_COLLECTION.items()}
+
+TaggedSelect = Select[str, int, Any]
+
+
+def select_tagged_rows(model: type[SyncedRecord]) -> TaggedSelect:
+    """Select `(collection, revision, record)` for the `user_id` parameter, deleted rows included.
+
+    All models give the same columns, so the selects can be joined by `union_all`.
+    """
+    table = Base.metadata.tables[model.__tablename__]
+    return select(
+        literal(COLLECTIONS_BY_MODEL[model].value).label("collection"),
+        table.c.revision,
+        func.to_json(table.table_valued()).label("record"),
+    ).where(table.c.user_id == bindparam("user_id"))
+
+
+def select_live_rows(model: type[SyncedRecord]) -> TaggedSelect:
+    return select_tagged_rows(model).where(model.deleted_at.is_(None))
+
+
+def build_record_set(tagged_rows: Iterable[Any]) -> RecordSet:
+    """Group the result rows of `select_tagged_rows` by collection."""
+    return _group_records((row.collection, row.record) for row in tagged_rows)
+
+
+def collect_records(records: Iterable[SyncedRecord]) -> RecordSet:
+    """Group model instances by collection."""
+    return _group_records((COLLECTIONS_BY_MODEL[type(record)], record) for record in records)
+
+
+def _group_records(pairs: Iterable[tuple[str, object]]) -> RecordSet:
+    records_by_collection = defaultdict(list)
+    for collection, record in pairs:
+        records_by_collection[collection].append(record)
+    return RecordSet.model_validate(dict(records_by_collection))

@@ -1,0 +1,114 @@
+"""The change feed that keeps a device's local copy current."""
+
+from sqlalchemy import CompoundSelect, bindparam, union_all
+
+from app.domain.billing.tiers import get_history_window_start
+from app.models.cycle import CycleEntry
+from app.models.entries import MealEntry, WaterEntry, WeightEntry, WorkoutEntry
+from app.models.fasts import FastSession
+from app.models.goals import Goal, GoalCheckIn
+from app.models.health_days import HealthDaily
+from app.models.memories import Memory
+from app.models.messages import Message
+from app.models.promises import DailyPromise, PromiseCheck
+from app.models.reports import Report
+from app.schemas.record_set import RecordSet
+from app.schemas.sync import SyncPage
+from app.services.account.account import read_account
+from app.services.chat.messages import MESSAGE_PAGE_SIZE
+from app.services.context import UserContext
+from app.services.habits.cycle import list_cycle_years
+from app.services.sync.record_sets import (
+    MODELS_BY_COLLECTION,
+    build_record_set,
+    select_live_rows,
+    select_tagged_rows,
+)
+
+SYNC_PAGE_SIZE = 500
+MAX_CURSOR_LAG = 1_000_000
+SNAPSHOT_CYCLE_DAY_COUNT = 200
+SNAPSHOT_GOAL_COUNT = 60
+SNAPSHOT_REPORT_COUNT = 30
+
+
+def _build_snapshot_query() -> CompoundSelect[str, int, object]:
+    window_start = bindparam("window_start", type_=MealEntry.local_date.type)
+    entry_models = (MealEntry, WorkoutEntry, WaterEntry, WeightEntry, FastSession)
+    daily_models = (PromiseCheck, GoalCheckIn, HealthDaily)
+    last_weight_before_window = (
+        select_live_rows(WeightEntry)
+        .where(WeightEntry.local_date < window_start, ~WeightEntry.is_draft)
+        .order_by(WeightEntry.at.desc())
+        .limit(1)
+    )
+    return union_all(
+        *(select_live_rows(m).where(m.local_date >= window_start) for m in entry_models),
+        *(select_live_rows(m).where(m.date >= window_start) for m in daily_models),
+        *(select_live_rows(m) for m in (DailyPromise, Memory)),
+        last_weight_before_window,
+        select_live_rows(FastSession).where(FastSession.end_at.is_(None)),
+        select_live_rows(CycleEntry)
+        .order_by(CycleEntry.date.desc())
+        .limit(SNAPSHOT_CYCLE_DAY_COUNT),
+        select_live_rows(Goal).order_by(Goal.start_date.desc()).limit(SNAPSHOT_GOAL_COUNT),
+        select_live_rows(Report).order_by(Report.date.desc()).limit(SNAPSHOT_REPORT_COUNT),
+        select_live_rows(Message).order_by(Message.created_at.desc()).limit(MESSAGE_PAGE_SIZE),
+    )
+
+
+def _build_changes_query() -> CompoundSelect[str, int, object]:
+    selects = (
+        select_tagged_rows(model)
+        .where(model.revision > bindparam("cursor"))
+        .order_by(model.revision)
+        .limit(SYNC_PAGE_SIZE)
+        for model in MODELS_BY_COLLECTION.values()
+    )
+    return union_all(*selects).order_by("revision").limit(SYNC_PAGE_SIZE)
+
+
+_SNAPSHOT_QUERY = _build_snapshot_query()
+_CHANGES_QUERY = _build_changes_query()
+
+
+async def pull_changes(context: UserContext, cursor: int | None) -> SyncPage:
+    """Return the records written after revision `cursor`, oldest first.
+
+    A device without a cursor gets a snapshot. So does one whose cursor is ahead of the server or
+    more than `MAX_CURSOR_LAG` behind it, which happens after a restore from a backup.
+    """
+    if not cursor or not 0 <= context.user.revision - cursor <= MAX_CURSOR_LAG:
+        return await _read_snapshot(context)
+    parameters = {"user_id": context.user.id, "cursor": cursor}
+    rows = (await context.session.execute(_CHANGES_QUERY, parameters)).all()
+    return SyncPage(
+        records=build_record_set(rows),
+        account=await read_account(context),
+        cursor=rows[-1].revision if len(rows) == SYNC_PAGE_SIZE else context.user.revision,
+        has_more=len(rows) == SYNC_PAGE_SIZE,
+        is_snapshot=False,
+    )
+
+
+async def _read_snapshot(context: UserContext) -> SyncPage:
+    parameters = {
+        "user_id": context.user.id,
+        "window_start": get_history_window_start(context.today),
+    }
+    records = build_record_set(await context.session.execute(_SNAPSHOT_QUERY, parameters))
+    return SyncPage(
+        records=records,
+        account=await read_account(context),
+        # The user's revision was read before the rows, so a write in between is pulled again.
+        cursor=context.user.revision,
+        has_more=False,
+        is_snapshot=True,
+        omitted_cycle_years=await _list_omitted_cycle_years(context, records),
+    )
+
+
+async def _list_omitted_cycle_years(context: UserContext, records: RecordSet) -> list[int]:
+    if len(records.cycle_days) < SNAPSHOT_CYCLE_DAY_COUNT:
+        return []
+    return await list_cycle_years(context, before=min(day.date for day in records.cycle_days))

@@ -1,0 +1,75 @@
+from datetime import date, timedelta
+
+import pytest
+
+from app.domain.coach.coach_schedule import JobKind
+from app.domain.coach.occasions import CoachSnapshot, GoalStatus, choose_occasion
+from app.domain.stats.day_totals import DayTotals
+
+TODAY = date(2027, 1, 10)
+MORNING = JobKind.MORNING_MESSAGE
+EVENING = JobKind.EVENING_MESSAGE
+
+
+def build_snapshot(glasses=(8, 8), sleep_min=None, **fields):
+    """`glasses` has one figure per day and ends with today's."""
+    days = [
+        DayTotals(TODAY - timedelta(len(glasses) - 1 - index), glasses=count, sleep_min=sleep_min)
+        for index, count in enumerate(glasses)
+    ]
+    return CoachSnapshot(days, water_target_glasses=8, **fields)
+
+
+def build_goal(metric, is_met=False):
+    return GoalStatus("Goal", metric, target=16, value=5, is_met=is_met)
+
+
+def choose_topic(kind, snapshot, last_dates=None, is_coached=True):
+    occasion = choose_occasion(kind, snapshot, last_dates or {}, is_coached=is_coached)
+    return occasion and occasion.topic
+
+
+@pytest.mark.parametrize(
+    ("kind", "fields", "expected_topic"),
+    [
+        (MORNING, {"goal_day": 4}, "goals_halfway"),
+        (MORNING, {"goal_day": 7, "sleep_min": 300}, "recap_due"),
+        (MORNING, {"goal_day": 10}, "recap_due"),
+        (MORNING, {"sleep_min": 359}, "short_sleep"),
+        (MORNING, {"glasses": (8, None, None, None)}, "inactivity"),
+        (MORNING, {"streak_through_yesterday": 7}, "streak_milestone"),
+        (MORNING, {"follow_up_facts": ["Knee aches"]}, "memory_follow_up"),
+        (EVENING, {"overdue_promise_titles": ["Stretch"]}, "promise_overdue"),
+        (EVENING, {"goals": [build_goal("workout_minutes")]}, "goal_unmet"),
+        (EVENING, {"glasses": (8, None)}, "nothing_logged"),
+        (EVENING, {"glasses": (8, 3)}, "low_water"),
+    ],
+)
+def test_occasion_follows_from_the_snapshot(kind, fields, expected_topic):
+    assert choose_topic(kind, build_snapshot(**fields)) == expected_topic
+
+
+@pytest.mark.parametrize(
+    ("kind", "fields"),
+    [
+        (MORNING, {"goal_day": 8, "sleep_min": 360, "streak_through_yesterday": 8}),
+        (MORNING, {"glasses": (8, None, None, None, None)}),
+        (EVENING, {"glasses": (8, 4)}),
+        (EVENING, {"glasses": (8, None, None)}),
+        (EVENING, {"goals": [build_goal("workout_minutes", is_met=True)]}),
+        (EVENING, {"goals": [build_goal("fasting_hours"), build_goal("sugar_grams")]}),
+    ],
+)
+def test_there_is_no_occasion(kind, fields):
+    assert choose_topic(kind, build_snapshot(**fields)) is None
+
+
+@pytest.mark.parametrize(("days_ago", "expected_topic"), [(1, None), (2, "low_water")])
+def test_topic_is_not_used_on_consecutive_days(days_ago, expected_topic):
+    last_dates = {"low_water": TODAY - timedelta(days_ago)}
+
+    assert choose_topic(EVENING, build_snapshot((1, 1)), last_dates) == expected_topic
+
+
+def test_caring_note_needs_coaching():
+    assert choose_topic(MORNING, build_snapshot(sleep_min=300), is_coached=False) is None

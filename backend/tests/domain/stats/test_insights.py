@@ -1,0 +1,69 @@
+from datetime import date
+
+import pytest
+
+from app.domain.account.targets import Targets
+from app.domain.stats.day_totals import DayTotals
+from app.domain.stats.insights import (
+    Insight,
+    choose_day_insight,
+    choose_habit_insight,
+    choose_weight_insight,
+)
+from app.domain.stats.weight_trend import WeightGoal
+
+YESTERDAY = date(2027, 1, 9)
+TODAY = date(2027, 1, 10)
+LOSS_GOAL = WeightGoal(start_kg=68, goal_kg=64, current_kg=66)
+
+
+@pytest.mark.parametrize(
+    ("figures", "expected"),
+    [
+        ({"steps": 8000}, None),
+        ({"meal_count": 3, "protein_g": 110}, Insight("protein_target_met", {"grams": 110})),
+        ({"glasses": 8}, Insight("water_target_met", {"count": 8})),
+        (
+            {"workout_count": 1, "workout_min": 30, "kcal_out": 280},
+            Insight("workout_logged", {"minutes": 30, "kcal": 280}),
+        ),
+        ({"glasses": 5}, Insight("water_remaining", {"count": 3})),
+    ],
+)
+def test_day_insight(figures, expected):
+    assert choose_day_insight(DayTotals(TODAY, **figures), Targets(), TODAY) == expected
+
+
+def test_past_day_does_not_report_remaining_water():
+    insight = choose_day_insight(DayTotals(YESTERDAY, glasses=5), Targets(), TODAY)
+
+    assert insight == Insight("day_logged")
+
+
+@pytest.mark.parametrize(
+    ("figures", "expected_code"),
+    [
+        ({"workout_count": 1}, "workout_days"),
+        ({"glasses": 8}, "water_target_days"),
+        ({"meal_count": 3, "kcal_in": 1850}, "calorie_target_days"),
+        ({"meal_count": 1, "kcal_in": 900}, "logged_days"),
+    ],
+)
+def test_habit_insight(figures, expected_code):
+    days = [DayTotals(YESTERDAY, **figures), DayTotals(TODAY, **figures)]
+
+    insight = choose_habit_insight(days, {YESTERDAY: Targets(), TODAY: Targets()})
+
+    assert insight == Insight(expected_code, {"count": 2})
+
+
+def test_weight_change_toward_the_goal_is_reported():
+    assert choose_weight_insight(LOSS_GOAL, -0.5) == Insight("weight_toward_goal", {"kg": 0.5})
+
+
+def test_weight_change_away_from_the_goal_is_not_reported():
+    assert choose_weight_insight(LOSS_GOAL, 0.5) is None
+
+
+def test_weight_loss_beyond_the_goal_is_not_reported():
+    assert choose_weight_insight(WeightGoal(68, 64, current_kg=62), -0.5) is None

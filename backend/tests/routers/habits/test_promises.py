@@ -1,0 +1,166 @@
+from datetime import date, timedelta
+from uuid import UUID, uuid4
+
+import pytest
+
+from app.domain.sync.records import Collection, derive_daily_id
+
+EVERY_DAY = [1, 2, 3, 4, 5, 6, 7]
+
+
+async def put_promise(client, promise_id=None, **fields):
+    body = {"title": "Stretch", "time": "22:00", "repeatDays": EVERY_DAY} | fields
+    return await client.put_record("/promises", promise_id, **body)
+
+
+async def put_check(client, promise_id, day, **fields):
+    check_id = derive_daily_id(UUID(promise_id), Collection.PROMISE_CHECKS, date.fromisoformat(day))
+    body = {"promiseId": promise_id, "date": day, "doneAt": f"{day}T08:00:00Z"} | fields
+    return await client.put_record("/promise-checks", check_id, **body)
+
+
+async def get_streaks_by_date(client):
+    return {check["date"]: check["streak"] for check in await client.list_records("promiseChecks")}
+
+
+@pytest.fixture
+async def promise_id(client):
+    return (await put_promise(client, startDate="2026-01-01")).json()["id"]
+
+
+@pytest.fixture
+async def expiring_client(create_client, open_context, clock):
+    """A Pro Max user whose subscription ends in one hour."""
+    client = await create_client(tier="promax")
+    async with open_context(client.user_id) as context:
+        context.user.tier_expires_at = clock.now + timedelta(hours=1)
+    return client
+
+
+@pytest.mark.parametrize(
+    ("wall_time", "expected_date"), [("21:01", "2027-01-10"), ("20:59", "2027-01-11")]
+)
+async def test_start_date_defaults_to_the_next_local_occurrence(
+    create_client, wall_time, expected_date
+):
+    client = await create_client(timezone="Asia/Seoul")
+
+    response = await put_promise(client, time=wall_time)
+
+    assert response.json()["startDate"] == expected_date
+
+
+async def test_edit_without_a_start_date_keeps_the_stored_one(client, promise_id):
+    response = await put_promise(client, promise_id, title="Stretch twice")
+
+    assert response.json()["startDate"] == "2026-01-01"
+
+
+async def test_repeat_days_are_sorted_and_deduplicated(client):
+    response = await put_promise(client, repeatDays=[5, 1, 5])
+
+    assert response.json()["repeatDays"] == [1, 5]
+
+
+@pytest.mark.parametrize("fields", [{"title": "  "}, {"time": "24:00"}, {"repeatDays": [0]}])
+async def test_invalid_promise_is_refused(client, fields):
+    response = await put_promise(client, **fields)
+
+    assert response.json()["code"] == "validation_failed"
+
+
+async def test_mission_requires_pro_max(client):
+    response = await put_promise(client, mission="math")
+
+    assert response.json()["code"] == "tier_required"
+
+
+async def test_mission_chosen_offline_while_entitled_is_accepted(expiring_client, clock):
+    offline_version = expiring_client.create_version()
+    clock.advance_time(hours=2)
+
+    response = await put_promise(expiring_client, mission="math", updatedAt=offline_version)
+
+    assert response.json()["mission"] == "math"
+
+
+async def test_mission_survives_an_edit_after_a_downgrade(expiring_client, clock):
+    promise = (await put_promise(expiring_client, mission="math")).json()
+    clock.advance_time(hours=2)
+
+    response = await put_promise(expiring_client, promise["id"], mission="math", time="06:30")
+
+    assert (response.json()["mission"], response.json()["time"]) == ("math", "06:30")
+
+
+async def test_another_mission_is_refused_after_a_downgrade(expiring_client, clock):
+    promise = (await put_promise(expiring_client, mission="math")).json()
+    clock.advance_time(hours=2)
+
+    response = await put_promise(expiring_client, promise["id"], mission="photo")
+
+    assert response.json()["code"] == "tier_required"
+
+
+async def test_check_with_an_underived_id_is_refused(client, promise_id):
+    response = await client.put_record(
+        "/promise-checks", uuid4(), promiseId=promise_id, date="2027-01-10", doneAt=None
+    )
+
+    assert response.json()["code"] == "validation_failed"
+
+
+async def test_check_of_another_users_promise_is_refused(create_client, promise_id):
+    response = await put_check(await create_client(), promise_id, "2027-01-10")
+
+    assert response.json()["code"] == "not_found"
+
+
+async def test_check_of_a_future_date_is_refused(client, promise_id):
+    response = await put_check(client, promise_id, "2027-01-12")
+
+    assert response.json()["code"] == "date_in_future"
+
+
+async def test_new_device_receives_a_streak_longer_than_its_history(client, promise_id):
+    for days_ago in reversed(range(35)):
+        await put_check(client, promise_id, str(date(2027, 1, 10) - timedelta(days=days_ago)))
+
+    streaks_by_date = await get_streaks_by_date(client)
+
+    assert (len(streaks_by_date), streaks_by_date["2027-01-10"]) == (30, 35)
+
+
+async def test_missed_day_restarts_the_streak(client, promise_id):
+    await put_check(client, promise_id, "2027-01-08")
+
+    response = await put_check(client, promise_id, "2027-01-10")
+
+    assert response.json()["streak"] == 1
+
+
+async def test_check_that_syncs_late_joins_two_streaks(client, promise_id):
+    for day in ("2027-01-07", "2027-01-09", "2027-01-10"):
+        await put_check(client, promise_id, day)
+
+    await put_check(client, promise_id, "2027-01-08")
+
+    assert (await get_streaks_by_date(client))["2027-01-10"] == 4
+
+
+async def test_unchecking_a_day_splits_the_streak(client, promise_id):
+    for day in ("2027-01-08", "2027-01-09", "2027-01-10"):
+        await put_check(client, promise_id, day)
+
+    await put_check(client, promise_id, "2027-01-09", doneAt=None)
+
+    assert await get_streaks_by_date(client) == {"2027-01-08": 1, "2027-01-09": 0, "2027-01-10": 1}
+
+
+async def test_deleting_a_check_splits_the_streak(client, promise_id):
+    check = (await put_check(client, promise_id, "2027-01-09")).json()
+    await put_check(client, promise_id, "2027-01-10")
+
+    await client.delete(f"/promise-checks/{check['id']}")
+
+    assert await get_streaks_by_date(client) == {"2027-01-10": 1}

@@ -1,0 +1,140 @@
+from dataclasses import replace
+
+import pytest
+from sqlalchemy import Engine, event
+
+from app.domain.foods.nutrition import Nutrition
+from app.services.foods.meal_grounding import ItemEstimate, StatedNutrition, ground_meal_items
+
+YOGURT = ItemEstimate("Greek yogurt", "greek yogurt", 200, Nutrition(kcal=170))
+LATTE = ItemEstimate("My latte", "latte", 300, Nutrition(kcal=150), is_amount_known=False)
+LATTE_ITEM = {"name": "my latte", "grams": 350, "kcal": 150, "nutritionSource": "catalog"}
+
+
+@pytest.fixture
+def ground_item(client, open_context):
+    async def ground_item(estimate):
+        async with open_context(client.user_id) as context:
+            return (await ground_meal_items(context, [estimate]))[0]
+
+    return ground_item
+
+
+async def save_latte(client, total_kcal, meal_id=None):
+    return (await client.put_entry("meals", meal_id, kcal=total_kcal, items=[LATTE_ITEM])).json()
+
+
+@pytest.mark.parametrize("estimated_kcal", [120, 146, 200])
+async def test_catalog_gives_equal_kcal_for_different_estimates(ground_item, estimated_kcal):
+    item = await ground_item(replace(YOGURT, nutrition=Nutrition(kcal=estimated_kcal)))
+
+    assert (item.kcal, item.nutrition_source) == (146, "catalog")
+
+
+async def test_implausible_density_keeps_the_estimate(ground_item):
+    item = await ground_item(ItemEstimate("Rice", "rice", 75, Nutrition(kcal=263)))
+
+    assert (item.kcal, item.nutrition_source) == (263, "estimate")
+
+
+async def test_partial_name_match_keeps_the_estimate(ground_item):
+    item = await ground_item(ItemEstimate("Banana curry", "banana curry", 100, Nutrition(kcal=95)))
+
+    assert item.nutrition_source == "estimate"
+
+
+async def test_standard_name_decides_an_ambiguous_display_name(ground_item):
+    item = await ground_item(ItemEstimate("Tortilla", "spanish omelette", 100, Nutrition(kcal=190)))
+
+    assert item.food_id == "spanish_omelette"
+
+
+async def test_usda_description_matches_in_any_word_order(ground_item):
+    item = await ground_item(ItemEstimate("현미가루", "brown rice flour", 10, Nutrition(kcal=36)))
+
+    assert item.food_id == "20090"
+
+
+async def test_unknown_amount_takes_the_default_portion(ground_item):
+    assert (await ground_item(LATTE)).grams == 350
+
+
+async def test_label_per_100_grams_is_scaled_to_the_amount_eaten(ground_item):
+    label = StatedNutrition(kcal=450, protein_g=10, basis_grams=100)
+
+    item = await ground_item(ItemEstimate("Granola", "granola", 30, Nutrition(kcal=140), label))
+
+    assert (item.kcal, item.protein_g, item.nutrition_source) == (135, 3, "stated")
+
+
+async def test_edited_total_of_a_one_item_meal_is_reused(client, ground_item):
+    await save_latte(client, total_kcal=120)
+
+    item = await ground_item(LATTE)
+
+    assert (item.kcal, item.nutrition_source) == (120, "correction")
+
+
+async def test_correction_is_scaled_to_a_known_amount(client, ground_item):
+    await save_latte(client, total_kcal=120)
+
+    assert (await ground_item(replace(LATTE, grams=700, is_amount_known=True))).kcal == 240
+
+
+async def test_latest_correction_wins(client, ground_item):
+    await save_latte(client, total_kcal=120)
+    await save_latte(client, total_kcal=90)
+
+    assert (await ground_item(LATTE)).kcal == 90
+
+
+async def test_stated_kcal_takes_precedence_over_a_correction(client, ground_item):
+    await save_latte(client, total_kcal=120)
+
+    assert (await ground_item(replace(LATTE, stated=StatedNutrition(kcal=200)))).kcal == 200
+
+
+async def test_reverted_edit_is_not_reused(client, ground_item):
+    meal = await save_latte(client, total_kcal=120)
+    await save_latte(client, total_kcal=150, meal_id=meal["id"])
+
+    assert (await ground_item(LATTE)).nutrition_source == "catalog"
+
+
+async def test_deleted_meal_is_not_reused(client, ground_item):
+    meal = await save_latte(client, total_kcal=120)
+    await client.delete(f"/entries/meals/{meal['id']}")
+
+    assert (await ground_item(LATTE)).nutrition_source == "catalog"
+
+
+async def test_correction_of_another_user_is_not_reused(create_client, ground_item):
+    await save_latte(await create_client(), total_kcal=120)
+
+    assert (await ground_item(LATTE)).nutrition_source == "catalog"
+
+
+async def test_meal_without_a_correction_is_one_write_statement(client):
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_):
+        statements.append(statement)
+
+    event.listen(Engine, "before_cursor_execute", record_statement)
+    await save_latte(client, total_kcal=150)
+    event.remove(Engine, "before_cursor_execute", record_statement)
+
+    _session_lookup, *writes = statements
+    assert len(writes) == 1
+
+
+async def test_whole_number_of_portions_keeps_the_portion(ground_item):
+    item = await ground_item(ItemEstimate("Eggs", "egg", 100, Nutrition(kcal=150)))
+
+    assert item.portion.grams == 50
+
+
+async def test_other_weight_has_no_portion(ground_item):
+    item = await ground_item(ItemEstimate("Eggs", "egg", 117, Nutrition(kcal=175)))
+
+    assert item.portion is None
