@@ -2,7 +2,7 @@ import { useEffect, useReducer, useState } from 'react';
 import { DevSettings, Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { App } from '@/App';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/ui/Button';
 import { darkColors } from '@/theme/palettes';
 import { shadows, ThemeContext, themes } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';

@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { ListRow } from '@/components/ListRow';
-import { Row } from '@/components/Stack';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Stack';
 import { shadows, ThemeContext, themes } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 

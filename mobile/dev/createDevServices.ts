@@ -1,16 +1,16 @@
 import { Platform } from 'react-native';
 
 import { nativeAppearance } from '@/services/appearance';
-import { nativeBiometrics } from '@/services/biometrics';
+import { nativeBiometrics } from '@/services/auth/biometrics';
+import { secureTokenStorage } from '@/services/auth/tokenStorage';
 import { createNetInfoConnectivity } from '@/services/connectivity';
-import { NativeDateTimePicker } from '@/services/DateTimePicker';
+import { NativeDateTimePicker } from '@/services/dateTimePicker/DateTimePicker';
 import { nativeDevice } from '@/services/device';
-import { nativeFileSharing } from '@/services/fileSharing';
 import { nativeHaptics } from '@/services/haptics';
 import { deviceStorage } from '@/services/keyValueStorage';
-import { nativePhotos } from '@/services/photos';
+import { nativeFileSharing } from '@/services/media/fileSharing';
+import { nativePhotos } from '@/services/media/photos';
 import type { Services } from '@/services/services';
-import { secureTokenStorage } from '@/services/tokenStorage';
 import { createHttpTransport } from '@/services/transport';
 
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';

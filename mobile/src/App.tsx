@@ -5,13 +5,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { Navigation } from '@/navigation/Navigation';
 import { ServicesContext, type Services } from '@/services/services';
 import { createStores, loadStores, StoresContext } from '@/stores/stores';
 import { fontAssets } from '@/theme/fonts';
 
 import { AppProviders } from './AppProviders';
+import { ErrorBoundary } from './components/ui/ErrorBoundary';
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Account, Meal, Message, Report, Schemas, Water, Weight, Workout } from '@/api/types';
-import type { DailyPromise, PromiseCheck } from '@/domain/promises';
+import type { DailyPromise, PromiseCheck } from '@/domain/promises/promises';
 import { deriveDailyId } from '@/domain/records';
 import { EVERY_WEEKDAY } from '@/domain/weekdays';
 

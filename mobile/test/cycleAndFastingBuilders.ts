@@ -1,7 +1,7 @@
 import { subHours } from 'date-fns/subHours';
 
-import type { CycleDay, CyclePrediction } from '@/domain/cycle';
-import { buildFastFields, type Fast, type FastPlan } from '@/domain/fasting';
+import type { CycleDay, CyclePrediction } from '@/domain/cycle/cycle';
+import { buildFastFields, type Fast, type FastPlan } from '@/domain/fasting/fasting';
 import { deriveDailyId } from '@/domain/records';
 
 import { buildSyncColumns, NOW } from './builders';

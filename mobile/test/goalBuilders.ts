@@ -1,5 +1,5 @@
 import type { Schemas } from '@/api/types';
-import type { Goal, GoalProposal } from '@/domain/goals';
+import type { Goal, GoalProposal } from '@/domain/goals/goals';
 
 import { buildSyncColumns, TODAY } from './builders';
 

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
-import type { DailyPromise } from '@/domain/promises';
-import type { PushEvent } from '@/services/push';
+import type { DailyPromise } from '@/domain/promises/promises';
+import type { PushEvent } from '@/services/push/push';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import type { FakePush } from '@dev/fakes/push';
 

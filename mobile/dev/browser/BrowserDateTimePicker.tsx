@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
 import { toZonedDate } from '@/domain/dates';
-import type { DateTimePickerProps } from '@/services/DateTimePicker';
+import type { DateTimePickerProps } from '@/services/dateTimePicker/DateTimePicker';
 import { radius, spacing, typography } from '@/theme/tokens';
 
 /** The system picker draws nothing in a browser, so the preview uses an HTML input. */

@@ -1,4 +1,4 @@
-import type { FileSharing } from '@/services/fileSharing';
+import type { FileSharing } from '@/services/media/fileSharing';
 
 const objectUrls: string[] = [];
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Locale } from '@/api/types';
-import { Button } from '@/components/Button';
-import type { AppleCredential, AppleSignIn } from '@/services/appleSignIn';
-import type { AppleSignInButtonProps } from '@/services/AppleSignInButton';
+import { Button } from '@/components/ui/Button';
+import type { AppleCredential, AppleSignIn } from '@/services/auth/appleSignIn';
+import type { AppleSignInButtonProps } from '@/services/auth/AppleSignInButton';
 
 export const APPLE_BEHAVIORS = ['grant', 'refuse', 'cancel', 'unavailable'] as const;
 

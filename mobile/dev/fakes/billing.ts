@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 
 import { isHigherTier, PAID_TIERS, PRODUCT_IDS, type PaidTier } from '@/domain/tiers';
-import type { Billing, Offer, Purchase, PurchaseResult } from '@/services/billing';
+import type { Billing, Offer, Purchase, PurchaseResult } from '@/services/billing/billing';
 import type { Clock } from '@/services/clock';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 

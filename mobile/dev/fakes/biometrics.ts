@@ -1,4 +1,4 @@
-import type { AuthenticationResult, Biometrics } from '@/services/biometrics';
+import type { AuthenticationResult, Biometrics } from '@/services/auth/biometrics';
 
 export class FakeBiometrics implements Biometrics {
   /** The outcome of every prompt. */

@@ -1,4 +1,4 @@
-import type { FileSharing, ZipFile } from '@/services/fileSharing';
+import type { FileSharing, ZipFile } from '@/services/media/fileSharing';
 
 export class FakeFileSharing implements FileSharing {
   sharedFiles: ZipFile[] = [];

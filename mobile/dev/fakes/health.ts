@@ -1,8 +1,8 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInDay, minutesInDay } from 'date-fns/constants';
 
-import type { TimeInterval } from '@/domain/sleep';
-import type { Health, HealthAvailability } from '@/services/health';
+import type { TimeInterval } from '@/domain/health/sleep';
+import type { Health, HealthAvailability } from '@/services/health/health';
 
 export const HEALTH_BEHAVIORS = [
   'grant',

@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { createUploadJpeg, nativePhotos, type Photos } from '@/services/photos';
+import { createUploadJpeg, nativePhotos, type Photos } from '@/services/media/photos';
 
 import { FakePermission } from './permission';
 

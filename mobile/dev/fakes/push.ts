@@ -12,7 +12,7 @@ import type {
   PushPermissions,
   PushToken,
   ScheduledNotification,
-} from '@/services/push';
+} from '@/services/push/push';
 
 import { FakePermission } from './permission';
 

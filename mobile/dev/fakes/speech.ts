@@ -1,4 +1,4 @@
-import type { Dictation, DictationHandlers, Speech } from '@/services/speech';
+import type { Dictation, DictationHandlers, Speech } from '@/services/media/speech';
 
 import { FakePermission } from './permission';
 

@@ -1,5 +1,5 @@
+import type { TokenStorage } from '@/services/auth/tokenStorage';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
-import type { TokenStorage } from '@/services/tokenStorage';
 
 export const PLAIN_TOKEN_KEY = 'haru.dev.token';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Chip } from '@/components/Chip';
+import { Chip } from '@/components/ui/Chip';
 
 interface BehaviorChipsProps<Behavior> {
   fake: { behavior: Behavior };

@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 
-import { Chip } from '@/components/Chip';
-import { Text } from '@/components/Text';
+import { Chip } from '@/components/ui/Chip';
+import { Text } from '@/components/ui/Text';
 
 import { createDevApi } from '../devApi';
 import { PanelSection, type PanelProps } from './PanelSection';

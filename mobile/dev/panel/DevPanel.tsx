@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Section } from '@/components/Section';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Section } from '@/components/ui/Section';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/tokens';
 
 import { AppleSignInSection } from './AppleSignInSection';

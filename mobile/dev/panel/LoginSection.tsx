@@ -1,4 +1,4 @@
-import { Chip } from '@/components/Chip';
+import { Chip } from '@/components/ui/Chip';
 import { storeCredentials } from '@/stores/authStore';
 
 import { createDevApi, type DevLogin } from '../devApi';

@@ -1,4 +1,4 @@
-import { Chip } from '@/components/Chip';
+import { Chip } from '@/components/ui/Chip';
 import type { PermissionStatus } from '@/services/permission';
 
 import { PanelSection, type PanelProps } from './PanelSection';

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { Chip } from '@/components/Chip';
+import { Chip } from '@/components/ui/Chip';
 import type { PermissionStatus } from '@/services/permission';
 
 import { PanelSection, type PanelProps } from './PanelSection';

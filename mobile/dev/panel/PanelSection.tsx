@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/tokens';
 
 import type { DevServices } from '../createDevServices';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/Text';
 
 import { createDevApi } from '../devApi';
 import { PanelSection, type PanelProps } from './PanelSection';

@@ -1,4 +1,4 @@
-import { Chip } from '@/components/Chip';
+import { Chip } from '@/components/ui/Chip';
 
 import { BehaviorChips } from './BehaviorChips';
 import { PanelSection, type PanelProps } from './PanelSection';

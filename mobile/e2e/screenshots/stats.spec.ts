@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { readData } from '@/api/client';
-import type { Period } from '@/domain/periods';
+import type { Period } from '@/domain/stats/periods';
 
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';

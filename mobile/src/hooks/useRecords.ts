@@ -3,10 +3,10 @@ import { useStore } from 'zustand';
 
 import type { Collection, RecordOf } from '@/api/types';
 import type { LocalDate } from '@/domain/dates';
-import { sumDayTotals, type DayTotals, type EntryLists } from '@/domain/entries';
-import { listEndedFasts } from '@/domain/fasting';
+import { sumDayTotals, type DayTotals, type EntryLists } from '@/domain/entries/entries';
+import { listEndedFasts } from '@/domain/fasting/fasting';
 import { listLiveRecords } from '@/domain/records';
-import type { StatsRecords } from '@/domain/statsDays';
+import type { StatsRecords } from '@/domain/stats/statsDays';
 
 import { useAccountSession } from './useAuth';
 

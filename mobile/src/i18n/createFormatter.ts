@@ -2,8 +2,8 @@ import type { TFunction } from 'i18next';
 
 import type { Failure } from '@/api/errors';
 import { shiftDate, toCalendarDate, type LocalDate } from '@/domain/dates';
-import { convertToFeetAndInches } from '@/domain/height';
 import type { NumberRule } from '@/domain/numbers';
+import { convertToFeetAndInches } from '@/domain/profile/height';
 import {
   convertFromMetric,
   DISTANCE_UNITS,

@@ -1,4 +1,4 @@
-import { useActivities } from '@/hooks/useActivities';
+import { useActivities } from '@/components/entries/workout/useActivities';
 
 import { useDeviceRegistration } from './notifications/useDeviceRegistration';
 import { useNotificationPlan } from './notifications/useNotificationPlan';

@@ -2,10 +2,10 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 
 import { AppLock } from '@/components/lock/AppLock';
-import { DialogHost } from '@/components/overlays/DialogHost';
-import { SheetHost } from '@/components/overlays/SheetHost';
-import { ToastHost } from '@/components/overlays/ToastHost';
-import { Column } from '@/components/Stack';
+import { DialogHost } from '@/components/ui/overlays/DialogHost';
+import { SheetHost } from '@/components/ui/overlays/SheetHost';
+import { ToastHost } from '@/components/ui/overlays/ToastHost';
+import { Column } from '@/components/ui/Stack';
 import { useAuth } from '@/hooks/useAuth';
 import { useOverlays } from '@/stores/overlays';
 import { useTheme } from '@/theme/theme';

@@ -2,12 +2,12 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
-import { Icon, type IconName } from '@/components/Icon';
 import { openQuickAdd } from '@/components/quickAdd/QuickAddSheet';
-import { Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { useIsLatestReportUnread } from '@/hooks/useReports';
+import { useIsLatestReportUnread } from '@/components/reports/useReports';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { useServices } from '@/services/services';
 import type { Area } from '@/theme/palettes';

@@ -1,25 +1,25 @@
 import { NativeModules, Platform } from 'react-native';
 
 import { nativeAppearance } from './appearance';
-import { nativeAppleSignIn } from './appleSignIn';
-import { NativeAppleSignInButton } from './AppleSignInButton';
-import { nativeBiometrics } from './biometrics';
+import { nativeAppleSignIn } from './auth/appleSignIn';
+import { NativeAppleSignInButton } from './auth/AppleSignInButton';
+import { nativeBiometrics } from './auth/biometrics';
+import { secureTokenStorage } from './auth/tokenStorage';
+import { createStoreBilling } from './billing/storeBilling';
 import { systemClock } from './clock';
 import { createNetInfoConnectivity } from './connectivity';
 import { createSentryCrashReporter } from './crashReporter';
-import { NativeDateTimePicker } from './DateTimePicker';
+import { NativeDateTimePicker } from './dateTimePicker/DateTimePicker';
 import { nativeDevice } from './device';
-import { createExpoPush } from './expoPush';
-import { nativeFileSharing } from './fileSharing';
 import { nativeHaptics } from './haptics';
-import { healthConnect } from './healthConnect';
-import { createHealthKit } from './healthKit';
+import { healthConnect } from './health/healthConnect';
+import { createHealthKit } from './health/healthKit';
 import { deviceStorage } from './keyValueStorage';
-import { nativePhotos } from './photos';
+import { nativeFileSharing } from './media/fileSharing';
+import { nativePhotos } from './media/photos';
+import { nativeSpeech } from './media/speech';
+import { createExpoPush } from './push/expoPush';
 import type { Services } from './services';
-import { nativeSpeech } from './speech';
-import { createStoreBilling } from './storeBilling';
-import { secureTokenStorage } from './tokenStorage';
 import { createHttpTransport } from './transport';
 import { storeBillingModule } from '../../modules/store-billing';
 

@@ -1,23 +1,23 @@
 import { createContext, use, type ComponentType } from 'react';
 
 import type { Appearance } from './appearance';
-import type { AppleSignIn } from './appleSignIn';
-import type { AppleSignInButtonProps } from './AppleSignInButton';
-import type { Billing } from './billing';
-import type { Biometrics } from './biometrics';
+import type { AppleSignIn } from './auth/appleSignIn';
+import type { AppleSignInButtonProps } from './auth/AppleSignInButton';
+import type { Biometrics } from './auth/biometrics';
+import type { TokenStorage } from './auth/tokenStorage';
+import type { Billing } from './billing/billing';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { CrashReporter } from './crashReporter';
-import type { DateTimePickerProps } from './DateTimePicker';
+import type { DateTimePickerProps } from './dateTimePicker/DateTimePicker';
 import type { Device } from './device';
-import type { FileSharing } from './fileSharing';
 import type { Haptics } from './haptics';
-import type { Health } from './health';
+import type { Health } from './health/health';
 import type { KeyValueStorage } from './keyValueStorage';
-import type { Photos } from './photos';
-import type { Push } from './push';
-import type { Speech } from './speech';
-import type { TokenStorage } from './tokenStorage';
+import type { FileSharing } from './media/fileSharing';
+import type { Photos } from './media/photos';
+import type { Speech } from './media/speech';
+import type { Push } from './push/push';
 import type { Transport } from './transport';
 
 /** Everything outside the JavaScript runtime. An entry point passes these to `App`. */

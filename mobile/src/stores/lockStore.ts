@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import type { AuthenticationResult } from '@/services/biometrics';
+import type { AuthenticationResult } from '@/services/auth/biometrics';
 import type { Services } from '@/services/services';
 import { isAndroidDialogOpen } from '@/services/systemDialog';
 

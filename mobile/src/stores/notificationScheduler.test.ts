@@ -1,4 +1,4 @@
-import type { LocalNotification } from '@/services/push';
+import type { LocalNotification } from '@/services/push/push';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';

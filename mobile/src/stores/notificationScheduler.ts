@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Alert } from '@/domain/notifications/alerts';
 import { hasTriggerElapsed } from '@/domain/notifications/notification';
-import type { LocalNotification, PushLabels, PushPermissions } from '@/services/push';
+import type { LocalNotification, PushLabels, PushPermissions } from '@/services/push/push';
 import type { Services } from '@/services/services';
 import { createRetryLoop } from '@/sync/retryLoop';
 

@@ -5,7 +5,7 @@ import { readData, type ApiClient } from '@/api/client';
 import { AppError, isRetryable, toFailure, type Failure } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import { scopeStorage, type KeyValueStorage } from '@/services/keyValueStorage';
-import type { Photos } from '@/services/photos';
+import type { Photos } from '@/services/media/photos';
 
 import { openPersistedQueue, type PersistedQueue, type QueueItem } from './persistedQueue';
 import type { Replica } from './replica';

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { readData, type ApiClient } from '@/api/client';
 import type { Clock } from '@/services/clock';
-import type { Health } from '@/services/health';
+import type { Health } from '@/services/health/health';
 import { readJson, type KeyValueStorage } from '@/services/keyValueStorage';
 
 import { getImportRange, hasHealthData, readHealthDays, saveChangedDays } from './healthImport';

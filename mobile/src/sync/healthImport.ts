@@ -1,9 +1,9 @@
 import { getLocalDate, shiftDate, type LocalDate } from '@/domain/dates';
-import { listDates, type DateRange } from '@/domain/periods';
+import { sumSleepByWakeDate, type TimeInterval } from '@/domain/health/sleep';
 import { deriveDailyId, type RecordFields } from '@/domain/records';
-import { sumSleepByWakeDate, type TimeInterval } from '@/domain/sleep';
+import { listDates, type DateRange } from '@/domain/stats/periods';
 import { resolveWallTime } from '@/domain/wallTime';
-import type { Health } from '@/services/health';
+import type { Health } from '@/services/health/health';
 
 import type { RecordWriter } from './recordWriter';
 import type { Replica } from './replica';

@@ -2,7 +2,7 @@ import { readData, type ApiClient } from '@/api/client';
 import { isRetryable, toFailure } from '@/api/errors';
 import type { Tier } from '@/api/types';
 import { isHigherTier } from '@/domain/tiers';
-import type { Billing, Purchase } from '@/services/billing';
+import type { Billing, Purchase } from '@/services/billing/billing';
 
 import type { Replica } from './replica';
 import { createRetryLoop } from './retryLoop';

@@ -1,6 +1,6 @@
 import type { RecordSet } from '@/api/types';
 import { shiftDate, type LocalDate } from '@/domain/dates';
-import { findLatestWeight } from '@/domain/entries';
+import { findLatestWeight } from '@/domain/entries/entries';
 import { listLiveRecords, selectNewest, type RecordTables } from '@/domain/records';
 
 const RETAINED_DAY_COUNT = 30;

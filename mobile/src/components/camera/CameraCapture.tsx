@@ -3,13 +3,12 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Column } from '@/components/ui/Stack';
+import { Touchable } from '@/components/ui/Touchable';
 import { usePermission } from '@/hooks/usePermission';
 import { useServices } from '@/services/services';
 import { fixedColors } from '@/theme/palettes';
 import { radius, sizes, spacing } from '@/theme/tokens';
-
-import { Column } from '../Stack';
-import { Touchable } from '../Touchable';
 
 interface CameraCaptureProps {
   /** Gets a temporary file, which the caller stores or deletes. */

@@ -6,7 +6,12 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { bounds } from '@/api/generated/bounds';
-import { FLOWS } from '@/domain/cycle';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/fields/FormTextField';
+import { LocalDateField } from '@/components/ui/fields/LocalDateField';
+import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
+import { FLOWS } from '@/domain/cycle/cycle';
 import type { LocalDate } from '@/domain/dates';
 import { deriveDailyId } from '@/domain/records';
 import { useAccount } from '@/hooks/useAccount';
@@ -18,14 +23,9 @@ import { useWrites } from '@/hooks/useWrites';
 import { closeSheet } from '@/stores/overlays';
 import { spacing } from '@/theme/tokens';
 
-import { Button } from '../Button';
 import { FlowField } from './FlowField';
 import { DeleteRecordButton } from '../entries/DeleteRecordButton';
 import { RECORD_APPEARANCES } from '../entries/recordAppearances';
-import { FormTextField } from '../fields/FormTextField';
-import { LocalDateField } from '../fields/LocalDateField';
-import { SheetFooter } from '../overlays/SheetFooter';
-import { SheetTitle } from '../overlays/SheetTitle';
 
 const NOTE_BOUNDS = bounds.CycleDayWrite.note;
 

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FLOWS, type Flow } from '@/domain/cycle';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { FLOWS, type Flow } from '@/domain/cycle/cycle';
 import { getTint, useTheme } from '@/theme/theme';
 import { radius, sizes, spacing } from '@/theme/tokens';
-
-import { Icon, type IconName } from '../Icon';
-import { Column, Row } from '../Stack';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 
 const FLOW_ICONS: Record<Flow, IconName[]> = {
   spotting: ['water-outline'],

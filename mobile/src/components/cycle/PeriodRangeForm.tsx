@@ -3,7 +3,11 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { countRangeDays, FLOWS, listUnloggedDates, type PeriodRange } from '@/domain/cycle';
+import { Button } from '@/components/ui/Button';
+import { LocalDateField } from '@/components/ui/fields/LocalDateField';
+import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
+import { countRangeDays, FLOWS, listUnloggedDates, type PeriodRange } from '@/domain/cycle/cycle';
 import { countDaysBetween, shiftDate, type LocalDate } from '@/domain/dates';
 import { deriveDailyId } from '@/domain/records';
 import { useAccount } from '@/hooks/useAccount';
@@ -13,12 +17,8 @@ import { useRecords } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
 import { closeSheet } from '@/stores/overlays';
 
-import { Button } from '../Button';
 import { FlowField } from './FlowField';
 import { RECORD_APPEARANCES } from '../entries/recordAppearances';
-import { LocalDateField } from '../fields/LocalDateField';
-import { SheetFooter } from '../overlays/SheetFooter';
-import { SheetTitle } from '../overlays/SheetTitle';
 
 const MAX_RANGE_DAYS = 14;
 

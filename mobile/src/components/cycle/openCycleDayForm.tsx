@@ -1,4 +1,4 @@
-import type { PeriodRange } from '@/domain/cycle';
+import type { PeriodRange } from '@/domain/cycle/cycle';
 import type { LocalDate } from '@/domain/dates';
 import { openSheet } from '@/stores/overlays';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { CycleProgress } from '@/domain/cycle';
+import type { CycleProgress } from '@/domain/cycle/cycle';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 

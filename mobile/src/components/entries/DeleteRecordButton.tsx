@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '@/components/ui/IconButton';
 import type { RecordFields } from '@/domain/records';
 import { useWrites } from '@/hooks/useWrites';
 import { closeSheet } from '@/stores/overlays';
 import type { WritableCollection } from '@/sync/writes';
-
-import { IconButton } from '../IconButton';
 
 /** Deletes the record that a sheet edits, closes the sheet and offers Undo. */
 export function DeleteRecordButton<C extends WritableCollection>(props: {

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useController, useFormState, type Control, type FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { EntryCollection } from '@/domain/entries';
+import { Button } from '@/components/ui/Button';
+import { DateTimeField } from '@/components/ui/fields/DateTimeField';
+import { IconButton } from '@/components/ui/IconButton';
+import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
+import type { EntryCollection } from '@/domain/entries/entries';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
-import { Button } from '../Button';
-import { DateTimeField } from '../fields/DateTimeField';
-import { IconButton } from '../IconButton';
 import { RECORD_APPEARANCES } from './recordAppearances';
-import { SheetFooter } from '../overlays/SheetFooter';
-import { SheetTitle } from '../overlays/SheetTitle';
 
 interface EntryFormLayoutProps<Input extends { at: Date }, Output> {
   editor: { collection: EntryCollection; timezone: string; deleteEntry?: () => void };

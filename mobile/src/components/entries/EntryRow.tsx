@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { getEntryTime, type Entry } from '@/domain/entries';
+import { ListRow } from '@/components/ui/ListRow';
+import { SwipeRow } from '@/components/ui/SwipeRow';
+import { getEntryTime, type Entry } from '@/domain/entries/entries';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordSyncState } from '@/hooks/useSyncStatus';
 import { useWrites } from '@/hooks/useWrites';
 
-import { ListRow } from '../ListRow';
-import { SwipeRow } from '../SwipeRow';
 import { EntryValue } from './EntryValue';
 import { openEntryForm } from './openEntryForm';
 import { getEntryIcon, RECORD_APPEARANCES } from './recordAppearances';

@@ -1,5 +1,5 @@
-import { Column } from '../Stack';
-import { Text } from '../Text';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 
 export function EntryValue({ value, unit }: { value: string; unit: string }) {
   return (

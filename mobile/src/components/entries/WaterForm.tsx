@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { bounds } from '@/api/generated/bounds';
+import { Stepper } from '@/components/ui/fields/Stepper';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 
 import { EntryFormLayout } from './EntryFormLayout';
 import { useEntryEditor, type EntryFormProps } from './useEntryEditor';
-import { Stepper } from '../fields/Stepper';
 
 export function WaterForm(props: EntryFormProps<'water'>) {
   const { t } = useTranslation();

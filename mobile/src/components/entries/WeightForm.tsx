@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { bounds } from '@/api/generated/bounds';
-import { findLatestWeight } from '@/domain/entries';
+import { Stepper } from '@/components/ui/fields/Stepper';
+import { findLatestWeight } from '@/domain/entries/entries';
+import { DEFAULT_BODY_WEIGHT_KG } from '@/domain/entries/workoutEnergy';
 import { convertFromMetric } from '@/domain/units';
-import { DEFAULT_BODY_WEIGHT_KG } from '@/domain/workoutEnergy';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';
 import { useMeasureField } from '@/hooks/useMeasureField';
@@ -14,7 +15,6 @@ import { useRecords } from '@/hooks/useRecords';
 
 import { EntryFormLayout } from './EntryFormLayout';
 import { useEntryEditor, type EntryFormProps } from './useEntryEditor';
-import { Stepper } from '../fields/Stepper';
 
 export function WeightForm(props: EntryFormProps<'weights'>) {
   const { t } = useTranslation();

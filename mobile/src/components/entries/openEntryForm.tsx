@@ -1,5 +1,5 @@
 import type { LocalDate } from '@/domain/dates';
-import type { Entry, EntryCollection } from '@/domain/entries';
+import type { Entry, EntryCollection } from '@/domain/entries/entries';
 import { openSheet } from '@/stores/overlays';
 
 import { MealForm } from './meal/MealForm';

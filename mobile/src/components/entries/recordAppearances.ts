@@ -1,8 +1,8 @@
 import type { Collection } from '@/api/types';
-import type { Entry } from '@/domain/entries';
+import type { IconName } from '@/components/ui/Icon';
+import type { Entry } from '@/domain/entries/entries';
 import type { Area } from '@/theme/palettes';
 
-import type { IconName } from '../Icon';
 import { findActivityIcon } from './workout/activityIcons';
 
 export const RECORD_APPEARANCES = {

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { RecordOf } from '@/api/types';
 import { countDaysBetween, getLocalDate, toZonedDate, type LocalDate } from '@/domain/dates';
-import { getEntryTime, type Entry, type EntryCollection } from '@/domain/entries';
+import { getEntryTime, type Entry, type EntryCollection } from '@/domain/entries/entries';
 import type { RecordFields } from '@/domain/records';
-import { useNewEntryFields } from '@/hooks/useNewEntry';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
 import { closeSheet } from '@/stores/overlays';
+
+import { useNewEntryFields } from './useNewEntry';
 
 export interface EntryFormProps<C extends EntryCollection> {
   /** The entry to edit. Without it, the form creates one on `date`. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Workout } from '@/api/types';
-import type { Entry } from '@/domain/entries';
+import type { Entry } from '@/domain/entries/entries';
 import { useFormat } from '@/hooks/useFormat';
 
 export interface EntrySummary {

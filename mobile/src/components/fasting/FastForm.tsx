@@ -1,22 +1,22 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getFastGoalTime, type FastFields } from '@/domain/fasting';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { DateTimeField } from '@/components/ui/fields/DateTimeField';
+import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
+import { Row } from '@/components/ui/Stack';
+import { getFastGoalTime, type FastFields } from '@/domain/fasting/fasting';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { closeSheet } from '@/stores/overlays';
 
-import { Badge } from '../Badge';
-import { Button } from '../Button';
-import { DeleteRecordButton } from '../entries/DeleteRecordButton';
-import { RECORD_APPEARANCES } from '../entries/recordAppearances';
-import { DateTimeField } from '../fields/DateTimeField';
-import { SheetFooter } from '../overlays/SheetFooter';
-import { SheetTitle } from '../overlays/SheetTitle';
-import { Row } from '../Stack';
 import { PlanControl } from './PlanControl';
 import { useFastForm, type FastFormProps } from './useFastForm';
 import { useFastFormat } from './useFastFormat';
 import { useSaveFast } from './useSaveFast';
+import { DeleteRecordButton } from '../entries/DeleteRecordButton';
+import { RECORD_APPEARANCES } from '../entries/recordAppearances';
 
 const SUBMIT_LABELS = {
   start: 'fasting.actions.start',

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { MetricProps } from '@/components/ui/Metric';
+import { MetricTile } from '@/components/ui/MetricTile';
+import { Row } from '@/components/ui/Stack';
 import { useOpenPaywall } from '@/hooks/useFeature';
 import { typography } from '@/theme/tokens';
 
 import { RECORD_APPEARANCES } from '../entries/recordAppearances';
-import type { MetricProps } from '../Metric';
-import { MetricTile } from '../MetricTile';
-import { Row } from '../Stack';
 import { ProMaxBadge } from '../upgrade/ProMaxBadge';
 
 /** A figure that opens the Fasting screen. */

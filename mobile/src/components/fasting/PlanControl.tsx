@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { FAST_PLANS, type FastPlan } from '@/domain/fasting';
-
-import { SegmentedControl } from '../SegmentedControl';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { FAST_PLANS, type FastPlan } from '@/domain/fasting/fasting';
 
 export const PLAN_OPTIONS = FAST_PLANS.map((plan) => ({ value: plan, label: plan }));
 

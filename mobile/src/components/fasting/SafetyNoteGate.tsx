@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
+import { Section } from '@/components/ui/Section';
 import { useAccount } from '@/hooks/useAccount';
 import { useWrites } from '@/hooks/useWrites';
-
-import { Button } from '../Button';
-import { ListRow } from '../ListRow';
-import { SheetTitle } from '../overlays/SheetTitle';
-import { Section } from '../Section';
 
 const TOPICS = [
   { name: 'unsuitable', icon: 'hand-back-left-outline' },

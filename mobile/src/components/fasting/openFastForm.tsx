@@ -1,5 +1,5 @@
 import type { LocalDate } from '@/domain/dates';
-import type { Fast } from '@/domain/fasting';
+import type { Fast } from '@/domain/fasting/fasting';
 import { openSheet } from '@/stores/overlays';
 
 import { FastForm } from './FastForm';

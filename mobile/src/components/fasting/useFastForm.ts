@@ -15,13 +15,14 @@ import {
   type Fast,
   type FastFields,
   type FastPlan,
-} from '@/domain/fasting';
+} from '@/domain/fasting/fasting';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
-import { useFastingPlan } from '@/hooks/useFasting';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useRecords } from '@/hooks/useRecords';
 import { useServices } from '@/services/services';
+
+import { useFastingPlan } from './useFasting';
 
 export type FastFormProps =
   | { action: 'start' }

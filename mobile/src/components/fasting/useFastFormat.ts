@@ -3,7 +3,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 
 import { countDaysBetween, getLocalDate, type LocalDate } from '@/domain/dates';
-import type { EndedFast } from '@/domain/fasting';
+import type { EndedFast } from '@/domain/fasting/fasting';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';

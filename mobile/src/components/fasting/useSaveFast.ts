@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import type { FastFields } from '@/domain/fasting';
-import { useFastingPlan } from '@/hooks/useFasting';
+import type { FastFields } from '@/domain/fasting/fasting';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
 
 import type { FastFormProps } from './useFastForm';
 import { useFastFormat } from './useFastFormat';
+import { useFastingPlan } from './useFasting';
 
 /** Returns a function that stores the form's fast, offers Undo, and resolves to its success. */
 export function useSaveFast(props: FastFormProps): (fields: FastFields) => Promise<boolean> {

@@ -1,23 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Goal, GoalDay } from '@/domain/goals';
+import { Button } from '@/components/ui/Button';
+import { CheckCircle } from '@/components/ui/CheckCircle';
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
+import { Section } from '@/components/ui/Section';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Goal, GoalDay } from '@/domain/goals/goals';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-import { useOpenWeek } from '@/hooks/useOpenWeek';
 import { closeSheet } from '@/stores/overlays';
 import { sizes, spacing } from '@/theme/tokens';
 
-import { Button } from '../Button';
-import { CheckCircle } from '../CheckCircle';
-import { SheetTitle } from '../overlays/SheetTitle';
-import { Section } from '../Section';
-import { Column, Row } from '../Stack';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { GOAL_APPEARANCES } from './goalAppearances';
 import { useGoalText } from './useGoalText';
 import { useToggleCheckIn } from './useGoalWrites';
+import { useOpenWeek } from './useOpenWeek';
 
 /** Today's check-in of every open goal. */
 export function TodayCheckInSheet() {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import type { GoalProposal } from '@/domain/goals';
+import { ListRow } from '@/components/ui/ListRow';
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
+import { Section } from '@/components/ui/Section';
+import type { GoalProposal } from '@/domain/goals/goals';
 import { closeSheet, openSheet } from '@/stores/overlays';
 
-import { ListRow } from '../ListRow';
-import { SheetTitle } from '../overlays/SheetTitle';
-import { Section } from '../Section';
 import { GOAL_APPEARANCES } from './goalAppearances';
 import { GoalProposalForm } from './GoalProposalForm';
 

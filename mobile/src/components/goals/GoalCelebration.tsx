@@ -2,13 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
 
-import type { OpenWeek } from '@/domain/goals';
+import { Celebration } from '@/components/ui/Celebration';
+import type { OpenWeek } from '@/domain/goals/goals';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';
 import { readJson, type KeyValueStorage } from '@/services/keyValueStorage';
 import { useOverlays } from '@/stores/overlays';
-
-import { Celebration } from '../Celebration';
 
 const STORAGE_KEY = 'celebratedGoals';
 

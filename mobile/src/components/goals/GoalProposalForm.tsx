@@ -4,20 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { bounds } from '@/api/generated/bounds';
-import type { GoalProposal } from '@/domain/goals';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/fields/FormTextField';
+import { Stepper } from '@/components/ui/fields/Stepper';
+import { IconButton } from '@/components/ui/IconButton';
+import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
+import type { GoalProposal } from '@/domain/goals/goals';
 import { parseNumber } from '@/domain/numbers';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';
 import { closeSheet } from '@/stores/overlays';
 
-import { Button } from '../Button';
 import { GOAL_APPEARANCES } from './goalAppearances';
-import { FormTextField } from '../fields/FormTextField';
-import { Stepper } from '../fields/Stepper';
-import { IconButton } from '../IconButton';
-import { SheetFooter } from '../overlays/SheetFooter';
-import { SheetTitle } from '../overlays/SheetTitle';
 
 /** A manual goal's target is one check-in a day, and its form has no target field. */
 const MANUAL_RANGE = { minimum: 1, maximum: 1, step: 1, displayUnitSize: 1 };

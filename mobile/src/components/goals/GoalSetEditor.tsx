@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import { bounds } from '@/api/generated/bounds';
-import type { GoalProposal } from '@/domain/goals';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { GoalProposal } from '@/domain/goals/goals';
 import { openSheet } from '@/stores/overlays';
 import { sizes } from '@/theme/tokens';
 
-import { Badge } from '../Badge';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
-import { IconBadge } from '../IconBadge';
-import { Skeleton } from '../Skeleton';
-import { Column, Row } from '../Stack';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { GOAL_APPEARANCES } from './goalAppearances';
 import { GoalCatalogSheet } from './GoalCatalogSheet';
 import { GoalProposalForm } from './GoalProposalForm';

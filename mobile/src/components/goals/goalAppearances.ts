@@ -1,8 +1,8 @@
 import type { Schemas } from '@/api/types';
+import type { IconName } from '@/components/ui/Icon';
 import type { Area } from '@/theme/palettes';
 
 import { RECORD_APPEARANCES } from '../entries/recordAppearances';
-import type { IconName } from '../Icon';
 
 export const GOAL_APPEARANCES: Record<Schemas['GoalMetric'], { area: Area; icon: IconName }> = {
   water_glasses: RECORD_APPEARANCES.water,

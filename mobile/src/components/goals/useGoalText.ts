@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { LocalDate } from '@/domain/dates';
-import { getLastGoalDate, type Goal } from '@/domain/goals';
+import { getLastGoalDate, type Goal } from '@/domain/goals/goals';
 import { useFormat } from '@/hooks/useFormat';
 
 const MONTH_AND_DAY: Intl.DateTimeFormatOptions = { month: 'short', day: 'numeric' };

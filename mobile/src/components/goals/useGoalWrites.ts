@@ -1,6 +1,6 @@
 import { v5 as createUuidV5 } from 'uuid';
 
-import type { Goal, GoalDay, GoalProposal } from '@/domain/goals';
+import type { Goal, GoalDay, GoalProposal } from '@/domain/goals/goals';
 import { deriveDailyId, type RecordFields } from '@/domain/records';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 
-import type { AuthenticationResult } from '@/services/biometrics';
+import type { AuthenticationResult } from '@/services/auth/biometrics';
 import { trackSystemDialog } from '@/services/systemDialog';
 import type { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { resumeFromBackground, setAppState } from '@test/appState';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Column } from '../Stack';
+import { Column } from '@/components/ui/Stack';
+
 import { LockScreen } from './LockScreen';
 import { useAppLock } from './useAppLock';
 

@@ -2,16 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Button } from '@/components/ui/Button';
+import { Logo } from '@/components/ui/Logo';
+import { ScreenBackground } from '@/components/ui/screen/ScreenBackground';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useSignOut } from '@/hooks/useSignOut';
 import { useOverlays } from '@/stores/overlays';
 import { spacing } from '@/theme/tokens';
-
-import { Button } from '../Button';
-import { Logo } from '../Logo';
-import { ScreenBackground } from '../screen/ScreenBackground';
-import { Column } from '../Stack';
-import { Text } from '../Text';
 
 /** Shows only the logo unless `isLocked`. */
 export function LockScreen({ isLocked, onUnlock }: { isLocked: boolean; onUnlock(): void }) {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { useStores } from '@/stores/stores';
 
-import { Button } from '../Button';
-import { Notice } from '../Notice';
 import { NotificationPermissionNotice } from './NotificationPermissionNotice';
 
 /** Says what keeps promise alarms from ringing on this device, if anything. */

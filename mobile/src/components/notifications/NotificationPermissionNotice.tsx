@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  useNotificationPermission,
-  useRequestAlarmPermissions,
-} from '@/hooks/useNotificationPermission';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { useServices } from '@/services/services';
 
-import { Button } from '../Button';
-import { Notice } from '../Notice';
-import { PermissionNotice } from '../PermissionNotice';
+import { useNotificationPermission, useRequestAlarmPermissions } from './useNotificationPermission';
 
 /** Says which missing permission keeps notifications from arriving on time, if any. */
 export function NotificationPermissionNotice() {

@@ -1,14 +1,14 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { useTranslation } from 'react-i18next';
 
-import { useRequestAlarmPermissions } from '@/hooks/useNotificationPermission';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useServices } from '@/services/services';
 import { showToast } from '@/stores/overlays';
 import { useStores } from '@/stores/stores';
 
-import { Button } from '../Button';
-import { Column, Row } from '../Stack';
-import { Text } from '../Text';
+import { useRequestAlarmPermissions } from './useNotificationPermission';
 
 const TEST_DELAY_SECONDS = 5;
 

@@ -2,10 +2,9 @@ import { useId } from 'react';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import type { Schemas } from '@/api/types';
+import { Column } from '@/components/ui/Stack';
 import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 import { useToneColor } from '@/theme/theme';
-
-import { Column } from '../Stack';
 
 type Point = [x: number, y: number];
 

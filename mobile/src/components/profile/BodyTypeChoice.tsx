@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
+import { Row } from '@/components/ui/Stack';
 
-import { Row } from '../Stack';
 import { BodyFigure } from './BodyFigure';
 import { ChoiceCard } from './ChoiceCard';
 import type { ChoiceProps } from './choiceProps';

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
+import { CheckCircle } from '@/components/ui/CheckCircle';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useServices } from '@/services/services';
 import type { Area } from '@/theme/palettes';
 import { useTheme } from '@/theme/theme';
 import { radius, sizes, spacing } from '@/theme/tokens';
-
-import { Card } from '../Card';
-import { CheckCircle } from '../CheckCircle';
-import { Column, Row } from '../Stack';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 
 interface ChoiceCardProps {
   role: 'radio' | 'checkbox';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { Row } from '@/components/ui/Stack';
 
-import { RECORD_APPEARANCES } from '../entries/recordAppearances';
-import { IconBadge } from '../IconBadge';
-import { Row } from '../Stack';
 import { ChoiceCard } from './ChoiceCard';
 import type { ChoiceProps } from './choiceProps';
+import { RECORD_APPEARANCES } from '../entries/recordAppearances';
 
 type Preference = Schemas['Preference'];
 

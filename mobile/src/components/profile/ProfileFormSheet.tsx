@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
+import { Button } from '@/components/ui/Button';
+import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useWrites } from '@/hooks/useWrites';
 import { closeSheet } from '@/stores/overlays';
 
-import { Button } from '../Button';
 import type { ProfileForm } from './useStepperForm';
-import { SheetFooter } from '../overlays/SheetFooter';
-import { SheetTitle } from '../overlays/SheetTitle';
 
 interface ProfileFormSheetProps {
   title: string;

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { Column } from '@/components/ui/Stack';
 
-import { IconBadge } from '../IconBadge';
-import { Column } from '../Stack';
 import { ChoiceCard } from './ChoiceCard';
 import type { ChoiceProps } from './choiceProps';
 

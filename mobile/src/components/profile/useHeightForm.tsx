@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { bounds } from '@/api/generated/bounds';
+import { FormTextField } from '@/components/ui/fields/FormTextField';
+import { largeInputStyle } from '@/components/ui/fields/Stepper';
+import { Column, Row } from '@/components/ui/Stack';
 import {
   convertToCm,
   convertToFeetAndInches,
   INCHES_PER_FOOT,
   narrowToWholeInches,
-} from '@/domain/height';
+} from '@/domain/profile/height';
 import { useAccount } from '@/hooks/useAccount';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';
 
-import { FormTextField } from '../fields/FormTextField';
-import { largeInputStyle } from '../fields/Stepper';
-import { Column, Row } from '../Stack';
 import { submitForm, useStepperForm, type ProfileForm } from './useStepperForm';
 
 const HEIGHT_RANGE_CM = bounds.ProfileWrite.heightCm;

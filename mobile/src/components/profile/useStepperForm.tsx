@@ -8,9 +8,8 @@ import {
 } from 'react-hook-form';
 import { z } from 'zod';
 
+import { Stepper } from '@/components/ui/fields/Stepper';
 import { useFieldSchemas, type NumberFieldRule } from '@/hooks/useFieldSchemas';
-
-import { Stepper } from '../fields/Stepper';
 
 /** Fields whose buttons belong to the caller: a page's footer, or a sheet. */
 export interface ProfileForm {

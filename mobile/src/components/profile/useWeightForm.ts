@@ -1,6 +1,6 @@
 import { bounds } from '@/api/generated/bounds';
+import { DEFAULT_BODY_WEIGHT_KG } from '@/domain/entries/workoutEnergy';
 import { convertFromMetric } from '@/domain/units';
-import { DEFAULT_BODY_WEIGHT_KG } from '@/domain/workoutEnergy';
 import { useFormat } from '@/hooks/useFormat';
 import { useMeasureField } from '@/hooks/useMeasureField';
 

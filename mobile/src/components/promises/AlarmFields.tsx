@@ -2,17 +2,17 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
 import { useStores } from '@/stores/stores';
 
+import { MissionPicker } from './MissionPicker';
+import type { PromiseFormControl } from './usePromiseForm';
 import { AlarmNotice } from '../notifications/AlarmNotice';
 import { NotificationPermissionNotice } from '../notifications/NotificationPermissionNotice';
 import { TestAlarmRow } from '../notifications/TestAlarmRow';
-import { Section } from '../Section';
-import { SwitchRow } from '../SwitchRow';
-import { Text } from '../Text';
-import { MissionPicker } from './MissionPicker';
-import type { PromiseFormControl } from './usePromiseForm';
+import { useNotificationPermission } from '../notifications/useNotificationPermission';
 
 interface AlarmFieldsProps {
   control: PromiseFormControl;

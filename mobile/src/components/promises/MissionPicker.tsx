@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Mission } from '@/domain/promises';
+import { ListRow } from '@/components/ui/ListRow';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import type { Mission } from '@/domain/promises/promises';
 import { useHasFeature } from '@/hooks/useFeature';
 
-import { ListRow } from '../ListRow';
-import { SegmentedControl } from '../SegmentedControl';
 import { ProMaxAccessory } from '../upgrade/ProMaxBadge';
 
 const MISSIONS: Mission[] = ['none', 'phrase', 'math', 'photo'];

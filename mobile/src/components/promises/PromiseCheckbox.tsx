@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { CheckCircle } from '@/components/ui/CheckCircle';
+import { Touchable } from '@/components/ui/Touchable';
 import type { LocalDate } from '@/domain/dates';
-import { isPromiseDone, type DailyPromise } from '@/domain/promises';
-import { usePromiseChecks } from '@/hooks/usePromiseChecks';
+import { isPromiseDone, type DailyPromise } from '@/domain/promises/promises';
 import { spacing } from '@/theme/tokens';
 
-import { CheckCircle } from '../CheckCircle';
-import { Touchable } from '../Touchable';
+import { usePromiseChecks } from './usePromiseChecks';
 
 interface PromiseCheckboxProps {
   promise: DailyPromise;

@@ -1,19 +1,19 @@
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/fields/FormTextField';
+import { IconButton } from '@/components/ui/IconButton';
+import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useOpenPaywall } from '@/hooks/useFeature';
 
-import { Button } from '../Button';
-import { RECORD_APPEARANCES } from '../entries/recordAppearances';
-import { FormTextField } from '../fields/FormTextField';
-import { IconButton } from '../IconButton';
-import { SheetFooter } from '../overlays/SheetFooter';
-import { SheetTitle } from '../overlays/SheetTitle';
-import { SwitchRow } from '../SwitchRow';
 import { AlarmFields } from './AlarmFields';
 import { ScheduleFields } from './ScheduleFields';
 import { usePromiseForm, type PromiseFormProps } from './usePromiseForm';
+import { RECORD_APPEARANCES } from '../entries/recordAppearances';
 
 export function PromiseForm(props: PromiseFormProps) {
   const { t } = useTranslation();

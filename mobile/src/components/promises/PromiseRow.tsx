@@ -1,24 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import type { LocalDate } from '@/domain/dates';
-import { countStreak, getActiveMission, isPromiseDue, type DailyPromise } from '@/domain/promises';
+import {
+  countStreak,
+  getActiveMission,
+  isPromiseDue,
+  type DailyPromise,
+} from '@/domain/promises/promises';
 import { useHasFeature } from '@/hooks/useFeature';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
 import { useRecordSyncState } from '@/hooks/useSyncStatus';
 import { spacing } from '@/theme/tokens';
 
-import { Badge } from '../Badge';
-import { joinDetails } from '../entries/useEntrySummary';
-import { Icon } from '../Icon';
-import { Row } from '../Stack';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { MISSION_ICONS } from './missionIcons';
 import { openPromiseForm } from './openPromiseForm';
 import { PromiseCheckbox } from './PromiseCheckbox';
 import { usePromiseSummary } from './usePromiseSummary';
+import { joinDetails } from '../entries/useEntrySummary';
 
 interface PromiseRowProps {
   promise: DailyPromise;

@@ -1,12 +1,12 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DateTimeField } from '@/components/ui/fields/DateTimeField';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { getLocalDate } from '@/domain/dates';
 import { getWallTime, resolveWallTime } from '@/domain/wallTime';
 import { EVERY_WEEKDAY } from '@/domain/weekdays';
 
-import { DateTimeField } from '../fields/DateTimeField';
-import { SegmentedControl } from '../SegmentedControl';
 import type { PromiseFormControl } from './usePromiseForm';
 import { WeekdayPicker } from './WeekdayPicker';
 

@@ -1,14 +1,13 @@
 import { StyleSheet } from 'react-native';
 
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { EVERY_WEEKDAY, listWeekdaysFrom } from '@/domain/weekdays';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { getTrackColor, useTheme } from '@/theme/theme';
 import { radius, sizes, spacing } from '@/theme/tokens';
-
-import { Column, Row } from '../Stack';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 
 interface WeekdayPickerProps {
   value: number[];

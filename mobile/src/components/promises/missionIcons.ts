@@ -1,6 +1,5 @@
-import type { Mission } from '@/domain/promises';
-
-import type { IconName } from '../Icon';
+import type { IconName } from '@/components/ui/Icon';
+import type { Mission } from '@/domain/promises/promises';
 
 export const MISSION_ICONS: Record<Mission, IconName> = {
   none: 'alarm',

@@ -1,4 +1,4 @@
-import type { DailyPromise } from '@/domain/promises';
+import type { DailyPromise } from '@/domain/promises/promises';
 import { openSheet } from '@/stores/overlays';
 
 import { PromiseForm } from './PromiseForm';

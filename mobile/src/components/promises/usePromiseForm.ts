@@ -11,7 +11,7 @@ import { toZonedDate } from '@/domain/dates';
 import { isMissionRinging } from '@/domain/notifications/alarms';
 import { canScheduleAlarm } from '@/domain/notifications/planNotifications';
 import { findNextDate } from '@/domain/notifications/recurrence';
-import type { DailyPromise, Mission, PromiseFields } from '@/domain/promises';
+import type { DailyPromise, Mission, PromiseFields } from '@/domain/promises/promises';
 import { getWallTime, resolveWallTime } from '@/domain/wallTime';
 import { EVERY_WEEKDAY } from '@/domain/weekdays';
 import { useAccount } from '@/hooks/useAccount';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { PromiseFields } from '@/domain/promises';
+import type { PromiseFields } from '@/domain/promises/promises';
 import { EVERY_WEEKDAY, listWeekdaysFrom } from '@/domain/weekdays';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { LocalDate } from '@/domain/dates';
-import { useIsCycleTracked } from '@/hooks/useCycle';
 import { closeSheet } from '@/stores/overlays';
 
 import { QuickAddTile } from './QuickAddTile';
 import { openCycleDayForm } from '../cycle/openCycleDayForm';
+import { useIsCycleTracked } from '../cycle/useCycle';
 
 /** While tracking is off, the tile leads to the Cycle screen, which offers to switch it on. */
 export function CycleQuickAddTile({ date }: { date: LocalDate }) {

@@ -1,10 +1,10 @@
 import type { LocalDate } from '@/domain/dates';
 import { useToday } from '@/hooks/useClock';
-import { useActiveFast } from '@/hooks/useFasting';
 import { useHasFeature, useOpenPaywall } from '@/hooks/useFeature';
 
 import { QuickAddTile } from './QuickAddTile';
 import { openEndFastForm, openPastFastForm, openStartFastForm } from '../fasting/openFastForm';
+import { useActiveFast } from '../fasting/useFasting';
 
 /** Starts or ends today's fast, or adds one that ended on an earlier `date`. */
 export function FastingQuickAddTile({ date }: { date: LocalDate }) {

@@ -1,13 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { toZonedDate } from '@/domain/dates';
-import { inferMealType } from '@/domain/entries';
-import { suggestRepeats, type RepeatSuggestion } from '@/domain/repeatSuggestions';
+import { inferMealType } from '@/domain/entries/entries';
+import { suggestRepeats, type RepeatSuggestion } from '@/domain/entries/repeatSuggestions';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-import { useNewEntryFields } from '@/hooks/useNewEntry';
 import { useEntryLists } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
@@ -15,10 +18,7 @@ import { closeSheet } from '@/stores/overlays';
 
 import { getEntryIcon, RECORD_APPEARANCES } from '../entries/recordAppearances';
 import { joinDetails, useEntrySummary } from '../entries/useEntrySummary';
-import { IconButton } from '../IconButton';
-import { ListRow } from '../ListRow';
-import { Column } from '../Stack';
-import { Text } from '../Text';
+import { useNewEntryFields } from '../entries/useNewEntry';
 
 export function LogAgainList() {
   const { t } = useTranslation();

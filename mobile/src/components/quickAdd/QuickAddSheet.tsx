@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
+import { Row } from '@/components/ui/Stack';
 import type { LocalDate } from '@/domain/dates';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { openSheet } from '@/stores/overlays';
 
-import { openNewEntryForm } from '../entries/openEntryForm';
-import { SheetTitle } from '../overlays/SheetTitle';
-import { openPromiseForm } from '../promises/openPromiseForm';
-import { Row } from '../Stack';
 import { CycleQuickAddTile } from './CycleQuickAddTile';
 import { FastingQuickAddTile } from './FastingQuickAddTile';
 import { LogAgainList } from './LogAgainList';
 import { QuickAddTile } from './QuickAddTile';
 import { WaterCard } from './WaterCard';
+import { openNewEntryForm } from '../entries/openEntryForm';
+import { openPromiseForm } from '../promises/openPromiseForm';
 
 /** `date` is the day to add to; it defaults to today. */
 export function openQuickAdd(date?: LocalDate): void {

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/theme/tokens';
 
-import { Card } from '../Card';
 import { RECORD_APPEARANCES } from '../entries/recordAppearances';
-import { Icon } from '../Icon';
-import { IconBadge } from '../IconBadge';
-import { Row } from '../Stack';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 
 interface QuickAddTileProps {
   collection: keyof typeof RECORD_APPEARANCES;

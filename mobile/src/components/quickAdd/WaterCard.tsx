@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Column, Row } from '@/components/ui/Stack';
 import type { LocalDate } from '@/domain/dates';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
-import { useAddGlass } from '@/hooks/useNewEntry';
 import { useDayTotals } from '@/hooks/useRecords';
 import { closeSheet } from '@/stores/overlays';
 import { spacing } from '@/theme/tokens';
 
-import { Button } from '../Button';
-import { Card } from '../Card';
 import { openNewEntryForm } from '../entries/openEntryForm';
 import { RECORD_APPEARANCES } from '../entries/recordAppearances';
-import { ListRow } from '../ListRow';
-import { Column, Row } from '../Stack';
+import { useAddGlass } from '../entries/useNewEntry';
 
 /** Its button adds a glass now. The rest of the card opens the form, for another count or time. */
 export function WaterCard({ date }: { date: LocalDate }) {

@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Report } from '@/api/types';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { radius, spacing } from '@/theme/tokens';
-
-import { Badge } from '../Badge';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
-import { Row } from '../Stack';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 
 const DATE_WITH_YEAR = { year: 'numeric', month: 'short', day: 'numeric' } as const;
 

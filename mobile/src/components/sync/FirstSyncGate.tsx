@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useHasSynced, useSyncFailure } from '@/hooks/useSyncStatus';
 import { sizes } from '@/theme/tokens';
-
-import { ErrorState } from '../ErrorState';
-import { Skeleton } from '../Skeleton';
 
 /** Renders `children` only after the first pull, before which an empty state could be wrong. */
 export function FirstSyncGate({ children }: { children: ReactNode }) {

@@ -2,20 +2,20 @@ import { useTranslation } from 'react-i18next';
 
 import type { Failure } from '@/api/errors';
 import type { RecordOf } from '@/api/types';
-import { isEntry, type Entry } from '@/domain/entries';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { isEntry, type Entry } from '@/domain/entries/entries';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import type { QueueItem } from '@/sync/persistedQueue';
 import type { Write } from '@/sync/writes';
 
-import { Button } from '../Button';
 import { openCycleDayForm } from '../cycle/openCycleDayForm';
 import { openEntryForm } from '../entries/openEntryForm';
 import { joinDetails, useEntrySummary } from '../entries/useEntrySummary';
 import { openFastForm } from '../fasting/openFastForm';
 import { useFastFormat } from '../fasting/useFastFormat';
-import { Notice } from '../Notice';
 import { openPromiseForm } from '../promises/openPromiseForm';
 
 interface RejectedWriteProps {

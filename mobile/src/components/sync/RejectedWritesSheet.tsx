@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
+import { Text } from '@/components/ui/Text';
 import { useQueuedWrites } from '@/hooks/useSyncStatus';
 import { closeSheet } from '@/stores/overlays';
 
-import { SheetTitle } from '../overlays/SheetTitle';
-import { Text } from '../Text';
 import { RejectedWrite } from './RejectedWrite';
 
 export function RejectedWritesSheet() {

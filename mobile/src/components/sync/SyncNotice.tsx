@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useQueuedWrites, useSyncFailure } from '@/hooks/useSyncStatus';
 import { openSheet } from '@/stores/overlays';
 import { spacing } from '@/theme/tokens';
 
-import { Chip } from '../Chip';
-import { joinDetails } from '../entries/useEntrySummary';
-import { Icon } from '../Icon';
-import { Row } from '../Stack';
-import { Text } from '../Text';
 import { RejectedWritesSheet } from './RejectedWritesSheet';
+import { joinDetails } from '../entries/useEntrySummary';
 
 /** One line under a screen's title, shown only while sync fails or after a rejected write. */
 export function SyncNotice() {

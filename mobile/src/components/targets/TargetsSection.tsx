@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { openSheet } from '@/stores/overlays';
 
-import { ListRow } from '../ListRow';
-import { Section } from '../Section';
 import { CalorieTargetSheet, GlassSizeSheet, WaterTargetSheet } from './targetSheets';
 
 export function TargetsSection() {

@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { readData } from '@/api/client';
 import { bounds } from '@/api/generated/bounds';
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { convertFromMetric } from '@/domain/units';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useFormat } from '@/hooks/useFormat';
 import { useMeasureField } from '@/hooks/useMeasureField';
 
-import { Chip } from '../Chip';
 import { ProfileFormSheet, useSaveProfile } from '../profile/ProfileFormSheet';
 import { useStepperForm, type ProfileForm } from '../profile/useStepperForm';
-import { Row } from '../Stack';
-import { Text } from '../Text';
 
 export function CalorieTargetSheet() {
   const { t } = useTranslation();

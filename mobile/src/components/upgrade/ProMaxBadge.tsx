@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Badge } from '../Badge';
-import { Icon } from '../Icon';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
 
 const MIN_BADGE_WINDOW_WIDTH = 360;
 

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
 import { useOpenPaywall } from '@/hooks/useFeature';
 import type { Area } from '@/theme/palettes';
-
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { Notice } from '../Notice';
 
 interface UpgradePromptProps {
   area: Area;

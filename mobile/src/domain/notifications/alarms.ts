@@ -7,7 +7,7 @@ import {
   isPromiseDue,
   type DailyPromise,
   type PromiseCheck,
-} from '../promises';
+} from '../promises/promises';
 import { resolveWallTime } from '../wallTime';
 
 /** A mission alarm rings at minutes 0 to 9. */

@@ -1,8 +1,8 @@
 import { max as getLatestTime } from 'date-fns/max';
 
 import { shiftDate } from '../dates';
-import { getFastGoalTime, getFastOverdueTime, type Fast } from '../fasting';
-import { isPromiseDone, type DailyPromise } from '../promises';
+import { getFastGoalTime, getFastOverdueTime, type Fast } from '../fasting/fasting';
+import { isPromiseDone, type DailyPromise } from '../promises/promises';
 import { resolveWallTime, type WallTime } from '../wallTime';
 import { EVERY_WEEKDAY } from '../weekdays';
 import type { AlarmState } from './alarms';

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { buildPromise, buildPromiseCheck } from '@test/builders';
 
 import { getLocalDate, shiftDate } from '../dates';
-import { isPromiseDone, isPromiseDue, type DailyPromise } from '../promises';
+import { isPromiseDone, isPromiseDue, type DailyPromise } from '../promises/promises';
 import { resolveWallTime } from '../wallTime';
 import { EVERY_WEEKDAY, getWeekday } from '../weekdays';
 import type { PlannedNotification } from './notification';

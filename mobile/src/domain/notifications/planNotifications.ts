@@ -2,7 +2,6 @@ import { addMinutes } from 'date-fns/addMinutes';
 
 import type { LocalDate } from '../dates';
 import { sumBy } from '../numbers';
-import { hasUpcomingAlarm, isPromiseDone, type PromiseFields } from '../promises';
 import {
   getAlarmDate,
   listMissionOccurrences,
@@ -18,6 +17,7 @@ import {
   type Trigger,
 } from './notification';
 import { buildExactTriggers, buildRepeatingTriggers, type Recurrence } from './recurrence';
+import { hasUpcomingAlarm, isPromiseDone, type PromiseFields } from '../promises/promises';
 
 /** iOS silently discards pending notifications beyond this count. */
 export const MAX_PENDING_COUNT = 64;

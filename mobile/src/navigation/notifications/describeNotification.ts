@@ -2,8 +2,8 @@ import type { TFunction } from 'i18next';
 
 import type { AlarmState } from '@/domain/notifications/alarms';
 import type { PlannedNotification } from '@/domain/notifications/notification';
-import { getActiveMission } from '@/domain/promises';
-import type { LocalNotification, PushLabels } from '@/services/push';
+import { getActiveMission } from '@/domain/promises/promises';
+import type { LocalNotification, PushLabels } from '@/services/push/push';
 
 export function getPushLabels(t: TFunction): PushLabels {
   return {

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
 import { readData } from '@/api/client';
+import { useNotificationPermission } from '@/components/notifications/useNotificationPermission';
 import { useAccountSession, useAuth } from '@/hooks/useAuth';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
-import type { PushToken } from '@/services/push';
+import type { PushToken } from '@/services/push/push';
 import { useServices } from '@/services/services';
 import { createRetryLoop } from '@/sync/retryLoop';
 

@@ -2,8 +2,8 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent } from 'react';
 import { AppState, Keyboard } from 'react-native';
 
+import { useCanAlarmsRing } from '@/components/notifications/useNotificationPermission';
 import { findRingingMission } from '@/domain/notifications/alarms';
-import { useCanAlarmsRing } from '@/hooks/useNotificationPermission';
 import { closeSheet, useOverlays } from '@/stores/overlays';
 
 import type { RootStackParams } from '../routes';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
-import { findActiveFast } from '@/domain/fasting';
+import { useRequestAlarmPermissions } from '@/components/notifications/useNotificationPermission';
+import { findActiveFast } from '@/domain/fasting/fasting';
 import { planNotifications } from '@/domain/notifications/planNotifications';
 import { useAccount } from '@/hooks/useAccount';
 import { useHasFeature } from '@/hooks/useFeature';
-import { useRequestAlarmPermissions } from '@/hooks/useNotificationPermission';
 import { useRecords } from '@/hooks/useRecords';
 import { useStores } from '@/stores/stores';
 

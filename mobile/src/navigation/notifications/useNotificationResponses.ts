@@ -3,15 +3,15 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePromiseChecks } from '@/components/promises/usePromiseChecks';
 import type { LocalDate } from '@/domain/dates';
 import { getAlarmDate, SNOOZE_MINUTES } from '@/domain/notifications/alarms';
 import type { PromiseNotificationData, ReceivedData } from '@/domain/notifications/notification';
-import { getActiveMission, isPromiseDone, type DailyPromise } from '@/domain/promises';
+import { getActiveMission, isPromiseDone, type DailyPromise } from '@/domain/promises/promises';
 import { useAccount } from '@/hooks/useAccount';
 import { useAuth } from '@/hooks/useAuth';
 import { useFormat } from '@/hooks/useFormat';
-import { usePromiseChecks } from '@/hooks/usePromiseChecks';
-import type { PushEvent } from '@/services/push';
+import type { PushEvent } from '@/services/push/push';
 import { useServices } from '@/services/services';
 import { showToast } from '@/stores/overlays';
 import { useStores } from '@/stores/stores';

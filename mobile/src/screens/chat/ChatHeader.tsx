@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/Chip';
-import { Logo } from '@/components/Logo';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Chip } from '@/components/ui/Chip';
+import { Logo } from '@/components/ui/Logo';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useOpenPaywall } from '@/hooks/useFeature';
 import { useRemainingAiUses } from '@/hooks/useRemainingAiUses';
 import { sizes, spacing } from '@/theme/tokens';

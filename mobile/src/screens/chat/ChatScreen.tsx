@@ -2,8 +2,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { ScreenBackground } from '@/components/screen/ScreenBackground';
 import { SyncNotice } from '@/components/sync/SyncNotice';
+import { ScreenBackground } from '@/components/ui/screen/ScreenBackground';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { useTheme, withOpacity } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
 import { openQuickAdd } from '@/components/quickAdd/QuickAddSheet';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/hooks/useAccount';
 import { useOpenPaywall } from '@/hooks/useFeature';
 import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';

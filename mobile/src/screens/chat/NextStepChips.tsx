@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/Chip';
-import { ChipScroller } from '@/components/ChipScroller';
+import { Chip } from '@/components/ui/Chip';
+import { ChipScroller } from '@/components/ui/ChipScroller';
 import { useRemainingAiUses } from '@/hooks/useRemainingAiUses';
 
 import { useMessages, useOutgoingMessages } from './messages/useMessages';

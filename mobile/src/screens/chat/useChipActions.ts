@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { Schemas } from '@/api/types';
 import { openNewEntryForm } from '@/components/entries/openEntryForm';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import { useAddGlass } from '@/components/entries/useNewEntry';
 import { openEndFastForm } from '@/components/fasting/openFastForm';
+import { useActiveFast } from '@/components/fasting/useFasting';
 import { GOAL_APPEARANCES } from '@/components/goals/goalAppearances';
-import type { IconName } from '@/components/Icon';
+import { useHasOpenGoals } from '@/components/goals/useOpenWeek';
 import { openPromiseForm } from '@/components/promises/openPromiseForm';
-import { useActiveFast } from '@/hooks/useFasting';
-import { useAddGlass } from '@/hooks/useNewEntry';
-import { useHasOpenGoals } from '@/hooks/useOpenWeek';
+import type { IconName } from '@/components/ui/Icon';
 import type { Area } from '@/theme/palettes';
 
 interface ChipAction {

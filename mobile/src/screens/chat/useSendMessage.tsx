@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { ConsentSheet } from '@/components/ConsentSheet';
+import { ConsentSheet } from '@/components/privacy/ConsentSheet';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { ListRow } from '@/components/ListRow';
-import { SheetTitle } from '@/components/overlays/SheetTitle';
-import { Section } from '@/components/Section';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
+import { Section } from '@/components/ui/Section';
 import { closeSheet } from '@/stores/overlays';
 
 const TOPICS = [

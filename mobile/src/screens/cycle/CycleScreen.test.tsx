@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Account } from '@/api/types';
-import type { CycleDay, CyclePrediction } from '@/domain/cycle';
+import type { CycleDay, CyclePrediction } from '@/domain/cycle/cycle';
 import { buildErrorResponse, InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount, buildProfile } from '@test/builders';
 import { buildCycleDay, buildPrediction } from '@test/cycleAndFastingBuilders';

@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { openCycleDayForm, openPeriodRangeForm } from '@/components/cycle/openCycleDayForm';
-import { EmptyState } from '@/components/EmptyState';
+import { useCyclePrediction, useIsCycleTracked } from '@/components/cycle/useCycle';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
-import { IconButton } from '@/components/IconButton';
-import { StackScreen } from '@/components/screen/StackScreen';
-import { Column } from '@/components/Stack';
 import { SyncNotice } from '@/components/sync/SyncNotice';
-import { Text } from '@/components/Text';
-import { countAveragedCycles, type CyclePrediction } from '@/domain/cycle';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { countAveragedCycles, type CyclePrediction } from '@/domain/cycle/cycle';
 import { shiftDate } from '@/domain/dates';
 import { useToday } from '@/hooks/useClock';
-import { useCyclePrediction, useIsCycleTracked } from '@/hooks/useCycle';
 import { useWrites } from '@/hooks/useWrites';
 import { openSheet } from '@/stores/overlays';
 

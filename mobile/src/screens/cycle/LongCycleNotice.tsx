@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { openPeriodRangeForm } from '@/components/cycle/openCycleDayForm';
-import { Notice } from '@/components/Notice';
-import { estimateMissedPeriod, type Cycle } from '@/domain/cycle';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { estimateMissedPeriod, type Cycle } from '@/domain/cycle/cycle';
 import { useFormat } from '@/hooks/useFormat';
 
 import { useCycleExclusion } from './useCycleExclusion';

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Failure } from '@/api/errors';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { useProgressText } from '@/components/cycle/useProgressText';
-import { Notice } from '@/components/Notice';
-import { RingSummary } from '@/components/RingSummary';
-import { Skeleton } from '@/components/Skeleton';
-import type { CycleOutlook, CycleProgress } from '@/domain/cycle';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { RingSummary } from '@/components/ui/RingSummary';
+import { Skeleton } from '@/components/ui/Skeleton';
+import type { CycleOutlook, CycleProgress } from '@/domain/cycle/cycle';
 import { useQueuedWrites, useSyncFailure } from '@/hooks/useSyncStatus';
 import { useWrites } from '@/hooks/useWrites';
 import { sizes } from '@/theme/tokens';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Section } from '@/components/Section';
-import { SwitchRow } from '@/components/SwitchRow';
+import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useWrites } from '@/hooks/useWrites';
 
 export function PauseSection({ isPaused }: { isPaused: boolean }) {

@@ -1,4 +1,4 @@
-import { listPeriodDays, type Cycle } from '@/domain/cycle';
+import { listPeriodDays, type Cycle } from '@/domain/cycle/cycle';
 import { useRecords } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
 

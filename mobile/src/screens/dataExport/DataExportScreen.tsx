@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { toFailure } from '@/api/errors';
-import { Button } from '@/components/Button';
-import { Illustration } from '@/components/Illustration';
-import { ListRow } from '@/components/ListRow';
-import { Notice } from '@/components/Notice';
-import { ScreenIntroduction } from '@/components/screen/ScreenIntroduction';
-import { StackScreen } from '@/components/screen/StackScreen';
-import { Section } from '@/components/Section';
-import { Column } from '@/components/Stack';
+import { Button } from '@/components/ui/Button';
+import { Illustration } from '@/components/ui/Illustration';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { ScreenIntroduction } from '@/components/ui/screen/ScreenIntroduction';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
+import { Section } from '@/components/ui/Section';
+import { Column } from '@/components/ui/Stack';
 import { useFormat } from '@/hooks/useFormat';
 import { useQueuedWrites } from '@/hooks/useSyncStatus';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/Card';
-import { ProgressBar } from '@/components/ProgressBar';
-import { Text } from '@/components/Text';
+import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
 import { useToneColor } from '@/theme/theme';
 
 import type { ExportProgress } from './exportAccount';

@@ -3,7 +3,7 @@ import JSZip from 'jszip';
 import { readData, type ApiClient } from '@/api/client';
 import type { Schemas } from '@/api/types';
 import type { LocalDate } from '@/domain/dates';
-import type { FileSharing } from '@/services/fileSharing';
+import type { FileSharing } from '@/services/media/fileSharing';
 
 import { buildCsv } from './csv';
 

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { ListRow } from '@/components/ListRow';
-import { Notice } from '@/components/Notice';
-import { ScreenIntroduction } from '@/components/screen/ScreenIntroduction';
-import { StackScreen } from '@/components/screen/StackScreen';
-import { Section } from '@/components/Section';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { ScreenIntroduction } from '@/components/ui/screen/ScreenIntroduction';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/services/services';
 

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { toFailure } from '@/api/errors';
-import { Button } from '@/components/Button';
-import { FormTextField } from '@/components/fields/FormTextField';
-import { ScreenIntroduction } from '@/components/screen/ScreenIntroduction';
-import { StackScreen } from '@/components/screen/StackScreen';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/fields/FormTextField';
+import { ScreenIntroduction } from '@/components/ui/screen/ScreenIntroduction';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
 import { useFormat } from '@/hooks/useFormat';
 
 import { useRequestCode } from './useRequestCode';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { openEndFastForm } from '@/components/fasting/openFastForm';
 import { PlanControl } from '@/components/fasting/PlanControl';
-import { Notice } from '@/components/Notice';
+import { useFastProgress } from '@/components/fasting/useFasting';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { UpgradeNotice } from '@/components/upgrade/UpgradePrompts';
-import type { Fast, FastPlan } from '@/domain/fasting';
-import { useFastProgress } from '@/hooks/useFasting';
+import type { Fast, FastPlan } from '@/domain/fasting/fasting';
 import { useWrites } from '@/hooks/useWrites';
 
 import { FastTimer } from './FastTimer';

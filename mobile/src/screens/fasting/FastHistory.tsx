@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { openPastFastForm } from '@/components/fasting/openFastForm';
-import { IconButton } from '@/components/IconButton';
-import { Section } from '@/components/Section';
-import { Skeleton } from '@/components/Skeleton';
-import { Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Section } from '@/components/ui/Section';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { shiftDate } from '@/domain/dates';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';

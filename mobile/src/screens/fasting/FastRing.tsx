@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { Badge } from '@/components/Badge';
-import type { IconName } from '@/components/Icon';
-import { ProgressRing } from '@/components/ProgressRing';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Badge } from '@/components/ui/Badge';
+import type { IconName } from '@/components/ui/Icon';
+import { ProgressRing } from '@/components/ui/ProgressRing';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/tokens';
 
 interface FastRingProps {

@@ -2,7 +2,7 @@ import { millisecondsInSecond, secondsInMinute, minutesInHour } from 'date-fns/c
 import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 import { useTranslation } from 'react-i18next';
 
-import { getFastProgress, type Fast } from '@/domain/fasting';
+import { getFastProgress, type Fast } from '@/domain/fasting/fasting';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/Card';
 import { openFastForm } from '@/components/fasting/openFastForm';
 import { useFastFormat } from '@/components/fasting/useFastFormat';
-import { Icon, type IconName } from '@/components/Icon';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { getFastGoalTime, type Fast } from '@/domain/fasting';
+import { Card } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { getFastGoalTime, type Fast } from '@/domain/fasting/fasting';
 import { spacing } from '@/theme/tokens';
 
 export function FastTimes({ fast, isEditable }: { fast: Fast; isEditable: boolean }) {

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Account } from '@/api/types';
-import * as textModule from '@/components/Text';
-import type { Fast } from '@/domain/fasting';
+import * as textModule from '@/components/ui/Text';
+import type { Fast } from '@/domain/fasting/fasting';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount, buildMessage, buildProfile, PRO_MAX_ENTITLEMENT } from '@test/builders';
 import { buildFast } from '@test/cycleAndFastingBuilders';

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
+import { useActiveFast } from '@/components/fasting/useFasting';
 import { NotificationPermissionNotice } from '@/components/notifications/NotificationPermissionNotice';
-import { StackScreen } from '@/components/screen/StackScreen';
-import { Column } from '@/components/Stack';
+import { useNotificationPermission } from '@/components/notifications/useNotificationPermission';
 import { SyncNotice } from '@/components/sync/SyncNotice';
+import { IconButton } from '@/components/ui/IconButton';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
+import { Column } from '@/components/ui/Stack';
 import { UpgradeState } from '@/components/upgrade/UpgradePrompts';
-import { useActiveFast } from '@/hooks/useFasting';
 import { useHasFeature } from '@/hooks/useFeature';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 
 import { ActiveFast } from './ActiveFast';
 import { FastHistory } from './FastHistory';

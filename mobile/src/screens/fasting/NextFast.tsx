@@ -1,13 +1,13 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { openStartFastForm } from '@/components/fasting/openFastForm';
 import { PlanControl } from '@/components/fasting/PlanControl';
-import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
-import { FASTING_HOURS } from '@/domain/fasting';
-import { useFastingPlan } from '@/hooks/useFasting';
+import { useFastingPlan } from '@/components/fasting/useFasting';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { FASTING_HOURS } from '@/domain/fasting/fasting';
 import { useFormat } from '@/hooks/useFormat';
 import { useWrites } from '@/hooks/useWrites';
 

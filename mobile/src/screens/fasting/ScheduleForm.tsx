@@ -1,19 +1,19 @@
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { PLAN_OPTIONS } from '@/components/fasting/PlanControl';
-import { DateTimeField } from '@/components/fields/DateTimeField';
-import { PickerField } from '@/components/fields/PickerField';
-import { SheetFooter } from '@/components/overlays/SheetFooter';
-import { SheetTitle } from '@/components/overlays/SheetTitle';
-import { Section } from '@/components/Section';
-import { SwitchRow } from '@/components/SwitchRow';
-import { Text } from '@/components/Text';
+import { useFastingPlan } from '@/components/fasting/useFasting';
+import { Button } from '@/components/ui/Button';
+import { DateTimeField } from '@/components/ui/fields/DateTimeField';
+import { PickerField } from '@/components/ui/fields/PickerField';
+import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
+import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
 import { getWallTime, resolveWallTime } from '@/domain/wallTime';
 import { useToday } from '@/hooks/useClock';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFastingPlan } from '@/hooks/useFasting';
 import { useWrites } from '@/hooks/useWrites';
 import { closeSheet, openSheet } from '@/stores/overlays';
 import { useStores } from '@/stores/stores';

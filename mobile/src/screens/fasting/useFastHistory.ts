@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { readData } from '@/api/client';
 import { toFailure } from '@/api/errors';
-import { listEndedFasts } from '@/domain/fasting';
+import { listEndedFasts } from '@/domain/fasting/fasting';
 import { resolveWallTime } from '@/domain/wallTime';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getFastGoalTime, type FastPlan } from '@/domain/fasting';
+import { getFastGoalTime, type FastPlan } from '@/domain/fasting/fasting';
 import { resolveWallTime, type WallTime } from '@/domain/wallTime';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Account } from '@/api/types';
-import type { Goal } from '@/domain/goals';
+import type { Goal } from '@/domain/goals/goals';
 import { buildErrorResponse, InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount, buildMessage, buildWater, TODAY } from '@test/builders';
 import { buildGoal, buildReachedProgress, GOAL_PROPOSALS } from '@test/goalBuilders';

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { GOAL_APPEARANCES } from '@/components/goals/goalAppearances';
 import { GoalCelebration } from '@/components/goals/GoalCelebration';
 import { useSaveGoalSet } from '@/components/goals/useGoalWrites';
-import { StackScreen } from '@/components/screen/StackScreen';
+import { useOpenWeek } from '@/components/goals/useOpenWeek';
 import { SyncNotice } from '@/components/sync/SyncNotice';
-import type { OpenWeek } from '@/domain/goals';
-import { useOpenWeek } from '@/hooks/useOpenWeek';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
+import type { OpenWeek } from '@/domain/goals/goals';
 import { useWrites } from '@/hooks/useWrites';
 import { askConfirmation } from '@/stores/overlays';
 

@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { GoalDaysSheet } from '@/components/goals/CheckInSheets';
 import { GOAL_APPEARANCES } from '@/components/goals/goalAppearances';
 import { useGoalText } from '@/components/goals/useGoalText';
 import { useToggleCheckIn } from '@/components/goals/useGoalWrites';
 import { WeekDots } from '@/components/goals/WeekDots';
-import { IconBadge } from '@/components/IconBadge';
-import { ProgressBar } from '@/components/ProgressBar';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import type { GoalDay, OpenGoal } from '@/domain/goals';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { GoalDay, OpenGoal } from '@/domain/goals/goals';
 import { HealthRow } from '@/screens/health/HealthRow';
 import { openSheet } from '@/stores/overlays';
 import { useToneColor } from '@/theme/theme';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { readData } from '@/api/client';
 import { toFailure } from '@/api/errors';
-import { Button } from '@/components/Button';
-import { ConsentSheet } from '@/components/ConsentSheet';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { ConsentSheet } from '@/components/privacy/ConsentSheet';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useFormat } from '@/hooks/useFormat';

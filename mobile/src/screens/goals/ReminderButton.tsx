@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { openNewPromiseForm, openPromiseForm } from '@/components/promises/openPromiseForm';
-import type { Goal } from '@/domain/goals';
+import { Button } from '@/components/ui/Button';
+import type { Goal } from '@/domain/goals/goals';
 import { EVERY_WEEKDAY } from '@/domain/weekdays';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';

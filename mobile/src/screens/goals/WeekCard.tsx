@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/Card';
 import { useGoalText } from '@/components/goals/useGoalText';
-import { RingSummary } from '@/components/RingSummary';
-import { getLastGoalDate, GOAL_DAY_COUNT, type OpenWeek } from '@/domain/goals';
+import { Card } from '@/components/ui/Card';
+import { RingSummary } from '@/components/ui/RingSummary';
+import { getLastGoalDate, GOAL_DAY_COUNT, type OpenWeek } from '@/domain/goals/goals';
 import { sumBy } from '@/domain/numbers';
 import { useFormat } from '@/hooks/useFormat';
 

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCyclePrediction, useIsCycleTracked } from '@/components/cycle/useCycle';
 import { useProgressText } from '@/components/cycle/useProgressText';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
-import { MISSING_VALUE } from '@/components/Metric';
-import { MetricTile } from '@/components/MetricTile';
-import { ProgressBar } from '@/components/ProgressBar';
-import type { CycleProgress } from '@/domain/cycle';
-import { useCyclePrediction, useIsCycleTracked } from '@/hooks/useCycle';
+import { MISSING_VALUE } from '@/components/ui/Metric';
+import { MetricTile } from '@/components/ui/MetricTile';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import type { CycleProgress } from '@/domain/cycle/cycle';
 import { useToneColor } from '@/theme/theme';
 
 export function CycleTile() {

@@ -2,10 +2,10 @@ import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
 import { FastingTileFrame, LockedFastingTile } from '@/components/fasting/FastingTiles';
-import { ProgressBar } from '@/components/ProgressBar';
-import { useDurationMetric } from '@/components/useDurationMetric';
-import { FASTING_HOURS, type Fast } from '@/domain/fasting';
-import { useActiveFast, useFastingPlan, useFastProgress } from '@/hooks/useFasting';
+import { useActiveFast, useFastingPlan, useFastProgress } from '@/components/fasting/useFasting';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useDurationMetric } from '@/components/ui/useDurationMetric';
+import { FASTING_HOURS, type Fast } from '@/domain/fasting/fasting';
 import { useHasFeature } from '@/hooks/useFeature';
 import { useToneColor } from '@/theme/theme';
 

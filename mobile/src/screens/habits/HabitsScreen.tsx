@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '@/components/screen/TabScreen';
-import { Row } from '@/components/Stack';
+import { TabScreen } from '@/components/ui/screen/TabScreen';
+import { Row } from '@/components/ui/Stack';
 
 import { CycleTile } from './CycleTile';
 import { FastingTile } from './FastingTile';

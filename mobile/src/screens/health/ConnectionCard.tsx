@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/Badge';
-import { Card } from '@/components/Card';
-import { HEALTH_APPEARANCES } from '@/components/entries/healthAppearances';
-import { Illustration } from '@/components/Illustration';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { HEALTH_APPEARANCES } from '@/components/health/healthAppearances';
+import { useHealthConnectionState } from '@/components/health/useHealthConnection';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Illustration } from '@/components/ui/Illustration';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { getLocalDate } from '@/domain/dates';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-import { useHealthConnectionState } from '@/hooks/useHealthConnection';
 
 export function ConnectionCard() {
   const { t } = useTranslation();

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { useHealthConnectionState, useHealthProviderName } from '@/hooks/useHealthConnection';
+import {
+  useHealthConnectionState,
+  useHealthProviderName,
+} from '@/components/health/useHealthConnection';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { useSyncFailure } from '@/hooks/useSyncStatus';
 import { useWrites } from '@/hooks/useWrites';
-import type { HealthAvailability } from '@/services/health';
+import type { HealthAvailability } from '@/services/health/health';
 import { useServices } from '@/services/services';
 
 /** Says what keeps data from being imported or deleted, and how to fix it. */

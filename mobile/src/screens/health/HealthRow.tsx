@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { HEALTH_APPEARANCES } from '@/components/entries/healthAppearances';
-import { ListRow } from '@/components/ListRow';
-import { useHealthConnectionState, useHealthProviderName } from '@/hooks/useHealthConnection';
+import { HEALTH_APPEARANCES } from '@/components/health/healthAppearances';
+import {
+  useHealthConnectionState,
+  useHealthProviderName,
+} from '@/components/health/useHealthConnection';
+import { ListRow } from '@/components/ui/ListRow';
 
 export function HealthRow() {
   const { t } = useTranslation();

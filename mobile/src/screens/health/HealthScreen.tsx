@@ -1,12 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { HEALTH_APPEARANCES } from '@/components/entries/healthAppearances';
-import { StackScreen } from '@/components/screen/StackScreen';
-import { Text } from '@/components/Text';
+import { HEALTH_APPEARANCES } from '@/components/health/healthAppearances';
+import {
+  useHealthConnectionState,
+  useHealthProviderName,
+} from '@/components/health/useHealthConnection';
+import { Button } from '@/components/ui/Button';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
+import { Text } from '@/components/ui/Text';
 import { useAccountSession } from '@/hooks/useAuth';
-import { useHealthConnectionState, useHealthProviderName } from '@/hooks/useHealthConnection';
 import { useRecords } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
 import { askConfirmation, showToast } from '@/stores/overlays';

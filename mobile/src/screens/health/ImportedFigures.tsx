@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { HEALTH_APPEARANCES } from '@/components/entries/healthAppearances';
-import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
-import { Text } from '@/components/Text';
+import { HEALTH_APPEARANCES } from '@/components/health/healthAppearances';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import type { HealthAvailability } from '@/services/health';
+import type { HealthAvailability } from '@/services/health/health';
 import { useServices } from '@/services/services';
 
 /** Undefined until known. Checked again on resume, because the user may have installed the app. */

@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/Notice';
-import { ScreenIntroduction } from '@/components/screen/ScreenIntroduction';
-import { StackScreen } from '@/components/screen/StackScreen';
-import { Text } from '@/components/Text';
+import { Notice } from '@/components/ui/Notice';
+import { ScreenIntroduction } from '@/components/ui/screen/ScreenIntroduction';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
+import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 
 import { LEGAL_DOCUMENTS, type LegalDocumentName } from './documents';

@@ -1,5 +1,5 @@
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
-import type { IconName } from '@/components/Icon';
+import type { IconName } from '@/components/ui/Icon';
 import type { LocalDate } from '@/domain/dates';
 import type * as catalog from '@/i18n/catalog';
 import type { Area } from '@/theme/palettes';

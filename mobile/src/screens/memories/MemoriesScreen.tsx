@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { StackScreen } from '@/components/screen/StackScreen';
-import { Section } from '@/components/Section';
 import { SyncNotice } from '@/components/sync/SyncNotice';
-import { Text } from '@/components/Text';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { useRecords } from '@/hooks/useRecords';
 
 import { MemoryRow } from './MemoryRow';

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { RecordOf } from '@/api/types';
-import { IconBadge } from '@/components/IconBadge';
-import { IconButton } from '@/components/IconButton';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { getLocalDate } from '@/domain/dates';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';

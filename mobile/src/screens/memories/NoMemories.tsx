@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
-import { Column } from '@/components/Stack';
 import { FirstSyncGate } from '@/components/sync/FirstSyncGate';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Stack';
 
 export function NoMemories() {
   const { t } = useTranslation();

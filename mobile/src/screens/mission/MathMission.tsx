@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { ProgressBar } from '@/components/ProgressBar';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { createSum, SUM_COUNT } from '@/domain/missions';
+import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { createSum, SUM_COUNT } from '@/domain/promises/missions';
 import { useServices } from '@/services/services';
 import { useTheme } from '@/theme/theme';
 import { sizes, spacing } from '@/theme/tokens';

@@ -4,18 +4,18 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge } from '@/components/Badge';
-import { IconButton } from '@/components/IconButton';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { useCanAlarmsRing } from '@/components/notifications/useNotificationPermission';
+import { Badge } from '@/components/ui/Badge';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import type { LocalDate } from '@/domain/dates';
 import { isMissionRinging, listRepeatTimes } from '@/domain/notifications/alarms';
-import type { DailyPromise } from '@/domain/promises';
+import type { DailyPromise } from '@/domain/promises/promises';
 import { resolveWallTime } from '@/domain/wallTime';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-import { useCanAlarmsRing } from '@/hooks/useNotificationPermission';
 import { useServices } from '@/services/services';
 import { sizes, spacing } from '@/theme/tokens';
 

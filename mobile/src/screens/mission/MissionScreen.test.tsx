@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { CameraCapture } from '@/components/camera/CameraCapture';
-import type { Mission } from '@/domain/promises';
+import type { Mission } from '@/domain/promises/promises';
 import * as stores from '@/stores/stores';
 import { buildErrorResponse } from '@dev/fakes/inMemoryApi';
 import { buildPromise, TODAY } from '@test/builders';

@@ -4,10 +4,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScreenBackground } from '@/components/screen/ScreenBackground';
+import { usePromiseChecks } from '@/components/promises/usePromiseChecks';
+import { ScreenBackground } from '@/components/ui/screen/ScreenBackground';
 import type { LocalDate } from '@/domain/dates';
-import { countStreak, isPromiseDone, type DailyPromise } from '@/domain/promises';
-import { usePromiseChecks } from '@/hooks/usePromiseChecks';
+import { countStreak, isPromiseDone, type DailyPromise } from '@/domain/promises/promises';
 import { useRecords } from '@/hooks/useRecords';
 import { spacing } from '@/theme/tokens';
 

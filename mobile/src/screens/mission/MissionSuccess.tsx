@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/Badge';
-import { Button } from '@/components/Button';
-import { IconBadge } from '@/components/IconBadge';
-import { ProgressRing } from '@/components/ProgressRing';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { ProgressRing } from '@/components/ui/ProgressRing';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 
 export function MissionSuccess({ title, streak }: { title: string; streak: number }) {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { CameraCapture } from '@/components/camera/CameraCapture';
-import { PermissionNotice } from '@/components/PermissionNotice';
 import { MISSION_ICONS } from '@/components/promises/missionIcons';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/ui/Button';
+import { PermissionNotice } from '@/components/ui/PermissionNotice';
+import { Text } from '@/components/ui/Text';
 import { useServices } from '@/services/services';
 
 import { MathMission } from './MathMission';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { TextField } from '@/components/fields/TextField';
-import { Text } from '@/components/Text';
-import { isPhraseMatch } from '@/domain/missions';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { TextField } from '@/components/ui/fields/TextField';
+import { Text } from '@/components/ui/Text';
+import { isPhraseMatch } from '@/domain/promises/missions';
 import { useServices } from '@/services/services';
 
 const PHRASE_KEYS = ['promise', 'steps', 'begin', 'care', 'day'] as const;

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { Feature } from '@/api/types';
-import { ListRow } from '@/components/ListRow';
 import { NotificationPermissionNotice } from '@/components/notifications/NotificationPermissionNotice';
 import { TestAlarmRow } from '@/components/notifications/TestAlarmRow';
-import { StackScreen } from '@/components/screen/StackScreen';
-import { Section } from '@/components/Section';
-import { SwitchRow } from '@/components/SwitchRow';
+import { useNotificationPermission } from '@/components/notifications/useNotificationPermission';
+import { ListRow } from '@/components/ui/ListRow';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
+import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { ProMaxAccessory } from '@/components/upgrade/ProMaxBadge';
 import { useAccount } from '@/hooks/useAccount';
 import { useHasFeature, useOpenPaywall } from '@/hooks/useFeature';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useWrites } from '@/hooks/useWrites';
 import { useStores } from '@/stores/stores';
 

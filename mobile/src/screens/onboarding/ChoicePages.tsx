@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { ActivityLevelChoice } from '@/components/profile/ActivityLevelChoice';
 import { BodyTypeChoice } from '@/components/profile/BodyTypeChoice';
 import { PreferenceChoice } from '@/components/profile/PreferenceChoice';
 import { SexChoice } from '@/components/profile/SexChoice';
+import { Button } from '@/components/ui/Button';
 
 import { useOnboardingFlow } from './onboardingFlow';
 import { PageLayout } from './PageLayout';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { ConsentTerms } from '@/components/ConsentTerms';
+import { ConsentTerms } from '@/components/privacy/ConsentTerms';
+import { Button } from '@/components/ui/Button';
 import { useWrites } from '@/hooks/useWrites';
 
 import { useOnboardingFlow } from './onboardingFlow';

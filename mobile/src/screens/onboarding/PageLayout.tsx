@@ -2,12 +2,12 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { ProgressBar } from '@/components/ProgressBar';
-import { ScreenIntroduction } from '@/components/screen/ScreenIntroduction';
-import { StackScreen } from '@/components/screen/StackScreen';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { IconButton } from '@/components/ui/IconButton';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { ScreenIntroduction } from '@/components/ui/screen/ScreenIntroduction';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useSignOut } from '@/hooks/useSignOut';
 import { useTheme } from '@/theme/theme';

@@ -3,7 +3,7 @@ import { createContext, use, useEffect, useState } from 'react';
 import { z } from 'zod';
 
 import type { Schemas } from '@/api/types';
-import type { GoalProposal } from '@/domain/goals';
+import type { GoalProposal } from '@/domain/goals/goals';
 import { useAccountSession } from '@/hooks/useAuth';
 import { readJson } from '@/services/keyValueStorage';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Tier } from '@/api/types';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/ui/Button';
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/services/services';
 

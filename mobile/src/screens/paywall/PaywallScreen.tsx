@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Tier } from '@/api/types';
-import { LegalLinks } from '@/components/LegalLinks';
-import { ScreenIntroduction } from '@/components/screen/ScreenIntroduction';
-import { StackScreen } from '@/components/screen/StackScreen';
+import { LegalLinks } from '@/components/privacy/LegalLinks';
+import { ScreenIntroduction } from '@/components/ui/screen/ScreenIntroduction';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
 import { useAccount } from '@/hooks/useAccount';
 
 import { PaywallActions } from './PaywallActions';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import type { PaidTier } from '@/domain/tiers';
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/services/services';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import type { IconName } from '@/components/Icon';
-import { Notice } from '@/components/Notice';
+import type { IconName } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
 import type { Area } from '@/theme/palettes';
 
 import type { PurchaseIssue } from './usePurchase';

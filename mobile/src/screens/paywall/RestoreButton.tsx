@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppError } from '@/api/errors';
 import type { Tier } from '@/api/types';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/ui/Button';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/services/services';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
 import { useAccount } from '@/hooks/useAccount';
 import { useOpenPaywall } from '@/hooks/useFeature';
 import { useServices } from '@/services/services';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Feature, Schemas } from '@/api/types';
-import { Icon, type IconName } from '@/components/Icon';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 
 /** In display order. */
 const FEATURE_ICONS: Record<Feature, IconName> = {

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { readData } from '@/api/client';
 import { toFailure } from '@/api/errors';
 import type { Tier } from '@/api/types';
-import { ErrorState } from '@/components/ErrorState';
-import { Skeleton } from '@/components/Skeleton';
-import { Column } from '@/components/Stack';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Column } from '@/components/ui/Stack';
 import { useAccountSession } from '@/hooks/useAuth';
 
 import { TierCard } from './TierCard';

@@ -5,7 +5,7 @@ import { isRetryable, toFailure } from '@/api/errors';
 import { isHigherTier, type PaidTier } from '@/domain/tiers';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
-import type { Purchase } from '@/services/billing';
+import type { Purchase } from '@/services/billing/billing';
 import { useServices } from '@/services/services';
 import { askConfirmation } from '@/stores/overlays';
 

@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { readData } from '@/api/client';
-import { Button } from '@/components/Button';
 import { GoalSetEditor, GoalSetSkeleton } from '@/components/goals/GoalSetEditor';
 import { useSaveGoalSet } from '@/components/goals/useGoalWrites';
-import { Notice } from '@/components/Notice';
-import { ScreenIntroduction } from '@/components/screen/ScreenIntroduction';
-import { StackScreen } from '@/components/screen/StackScreen';
-import type { GoalProposal } from '@/domain/goals';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { ScreenIntroduction } from '@/components/ui/screen/ScreenIntroduction';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
+import type { GoalProposal } from '@/domain/goals/goals';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';

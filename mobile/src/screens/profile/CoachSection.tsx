@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow } from '@/components/ListRow';
 import { REPORT_APPEARANCE } from '@/components/reports/reportAppearance';
 import { ReportPreview } from '@/components/reports/ReportPreview';
-import { Section } from '@/components/Section';
+import { useReports } from '@/components/reports/useReports';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
 import { ProMaxAccessory } from '@/components/upgrade/ProMaxBadge';
 import { useHasFeature, useOpenPaywall } from '@/hooks/useFeature';
-import { useReports } from '@/hooks/useReports';
 import { spacing } from '@/theme/tokens';
 
 const FEATURE_APPEARANCES = {

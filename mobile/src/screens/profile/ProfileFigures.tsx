@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
-import { MISSING_VALUE } from '@/components/Metric';
-import { MetricTile } from '@/components/MetricTile';
-import { Row } from '@/components/Stack';
-import { findLatestWeight } from '@/domain/entries';
-import { summarizeLogging, SUMMARY_DAY_COUNT } from '@/domain/loggingSummary';
+import { MISSING_VALUE } from '@/components/ui/Metric';
+import { MetricTile } from '@/components/ui/MetricTile';
+import { Row } from '@/components/ui/Stack';
+import { findLatestWeight } from '@/domain/entries/entries';
+import { summarizeLogging, SUMMARY_DAY_COUNT } from '@/domain/stats/loggingSummary';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
-import { TabScreen } from '@/components/screen/TabScreen';
 import { TargetsSection } from '@/components/targets/TargetsSection';
+import { IconButton } from '@/components/ui/IconButton';
+import { TabScreen } from '@/components/ui/screen/TabScreen';
 
 import { CoachSection } from './CoachSection';
 import { IdentityCard } from './IdentityCard';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
-import { ListRow } from '@/components/ListRow';
-import { StackScreen } from '@/components/screen/StackScreen';
-import { Section } from '@/components/Section';
-import { Text } from '@/components/Text';
+import { ListRow } from '@/components/ui/ListRow';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { openSheet } from '@/stores/overlays';

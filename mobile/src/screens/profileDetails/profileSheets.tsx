@@ -2,9 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
-import { Button } from '@/components/Button';
-import { SheetFooter } from '@/components/overlays/SheetFooter';
-import { SheetTitle } from '@/components/overlays/SheetTitle';
 import { ActivityLevelChoice } from '@/components/profile/ActivityLevelChoice';
 import { BodyTypeChoice } from '@/components/profile/BodyTypeChoice';
 import { PreferenceChoice } from '@/components/profile/PreferenceChoice';
@@ -13,6 +10,9 @@ import { SexChoice } from '@/components/profile/SexChoice';
 import { useBirthYearForm } from '@/components/profile/useBirthYearForm';
 import { useHeightForm } from '@/components/profile/useHeightForm';
 import { useWeightForm } from '@/components/profile/useWeightForm';
+import { Button } from '@/components/ui/Button';
+import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 interface ProfileSheetProps {

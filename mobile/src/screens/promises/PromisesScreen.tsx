@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
-import { IconButton } from '@/components/IconButton';
 import { AlarmNotice } from '@/components/notifications/AlarmNotice';
 import { openPromiseForm } from '@/components/promises/openPromiseForm';
 import { PromiseRow } from '@/components/promises/PromiseRow';
-import { StackScreen } from '@/components/screen/StackScreen';
-import { Section } from '@/components/Section';
-import { Column } from '@/components/Stack';
-import { SwipeRow } from '@/components/SwipeRow';
 import { FirstSyncGate } from '@/components/sync/FirstSyncGate';
 import { SyncNotice } from '@/components/sync/SyncNotice';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
+import { Section } from '@/components/ui/Section';
+import { Column } from '@/components/ui/Stack';
+import { SwipeRow } from '@/components/ui/SwipeRow';
 import { shiftDate, type LocalDate } from '@/domain/dates';
 import {
   hasPromiseEnded,
@@ -19,7 +19,7 @@ import {
   isPromiseDue,
   sortByTime,
   type DailyPromise,
-} from '@/domain/promises';
+} from '@/domain/promises/promises';
 import { useToday } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';

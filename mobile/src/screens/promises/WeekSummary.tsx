@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { Overline } from '@/components/Overline';
-import { ProgressRing } from '@/components/ProgressRing';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Overline } from '@/components/ui/Overline';
+import { ProgressRing } from '@/components/ui/ProgressRing';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { shiftDate, type LocalDate } from '@/domain/dates';
-import { countPromises, type DailyPromise } from '@/domain/promises';
+import { countPromises, type DailyPromise } from '@/domain/promises/promises';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 import { useRecords } from '@/hooks/useRecords';

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Report } from '@/api/types';
-import { Card } from '@/components/Card';
-import { HEALTH_APPEARANCES } from '@/components/entries/healthAppearances';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
-import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { HEALTH_APPEARANCES } from '@/components/health/healthAppearances';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme/tokens';
 

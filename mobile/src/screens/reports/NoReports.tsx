@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
 import { openQuickAdd } from '@/components/quickAdd/QuickAddSheet';
 import { REPORT_APPEARANCE } from '@/components/reports/reportAppearance';
-import { Column } from '@/components/Stack';
 import { FirstSyncGate } from '@/components/sync/FirstSyncGate';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Stack';
 import { useFormat } from '@/hooks/useFormat';
 
 import { useReportRequirement } from './useReportRequirement';

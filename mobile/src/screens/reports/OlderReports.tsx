@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { readData } from '@/api/client';
 import { toFailure } from '@/api/errors';
-import { Button } from '@/components/Button';
-import { ErrorState } from '@/components/ErrorState';
+import { Button } from '@/components/ui/Button';
+import { ErrorState } from '@/components/ui/ErrorState';
 import type { LocalDate } from '@/domain/dates';
 import { useAccountSession } from '@/hooks/useAuth';
 

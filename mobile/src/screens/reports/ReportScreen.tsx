@@ -2,10 +2,10 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Report } from '@/api/types';
-import { ErrorState } from '@/components/ErrorState';
-import { IconButton } from '@/components/IconButton';
-import { StackScreen } from '@/components/screen/StackScreen';
-import { Skeleton } from '@/components/Skeleton';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { IconButton } from '@/components/ui/IconButton';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useFormat } from '@/hooks/useFormat';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Report } from '@/api/types';
-import { Card } from '@/components/Card';
-import { Logo } from '@/components/Logo';
-import { Overline } from '@/components/Overline';
-import { Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Card } from '@/components/ui/Card';
+import { Logo } from '@/components/ui/Logo';
+import { Overline } from '@/components/ui/Overline';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/theme/tokens';
 
 export function ReportText({ report }: { report: Report }) {

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { PermissionNotice } from '@/components/PermissionNotice';
-import { REPORT_APPEARANCE } from '@/components/reports/reportAppearance';
 import {
   useNotificationPermission,
   useRequestAlarmPermissions,
-} from '@/hooks/useNotificationPermission';
+} from '@/components/notifications/useNotificationPermission';
+import { REPORT_APPEARANCE } from '@/components/reports/reportAppearance';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { PermissionNotice } from '@/components/ui/PermissionNotice';
 
 import { useReportRequirement } from './useReportRequirement';
 

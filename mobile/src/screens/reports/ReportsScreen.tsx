@@ -3,8 +3,8 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ReportPreview } from '@/components/reports/ReportPreview';
-import { StackScreen } from '@/components/screen/StackScreen';
-import { useReports } from '@/hooks/useReports';
+import { useReports } from '@/components/reports/useReports';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
 import { RETAINED_REPORT_COUNT } from '@/sync/retention';
 import { spacing } from '@/theme/tokens';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConsentSheet } from '@/components/ConsentSheet';
+import { ConsentSheet } from '@/components/privacy/ConsentSheet';
 import { useAccount } from '@/hooks/useAccount';
 import { useHasFeature, useOpenPaywall } from '@/hooks/useFeature';
 import { openSheet } from '@/stores/overlays';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConsentSheet } from '@/components/ConsentSheet';
-import { SwitchRow } from '@/components/SwitchRow';
+import { ConsentSheet } from '@/components/privacy/ConsentSheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAccount } from '@/hooks/useAccount';
 import { useWrites } from '@/hooks/useWrites';
 import { openSheet } from '@/stores/overlays';

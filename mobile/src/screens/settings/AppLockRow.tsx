@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { SwitchRow } from '@/components/SwitchRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { showToast } from '@/stores/overlays';
 import { useStores } from '@/stores/stores';
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Locale } from '@/api/types';
-import { CheckCircle } from '@/components/CheckCircle';
-import { SheetTitle } from '@/components/overlays/SheetTitle';
-import { Section } from '@/components/Section';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { CheckCircle } from '@/components/ui/CheckCircle';
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
+import { Section } from '@/components/ui/Section';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useAccount } from '@/hooks/useAccount';
 import { useWrites } from '@/hooks/useWrites';
 import { LOCALES } from '@/i18n/defineMessages';

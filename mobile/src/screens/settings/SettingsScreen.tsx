@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { StackScreen } from '@/components/screen/StackScreen';
 import { TargetsSection } from '@/components/targets/TargetsSection';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
 
 import { AboutSection } from './sections/AboutSection';
 import { AccountSection } from './sections/AccountSection';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { PickerField } from '@/components/fields/PickerField';
-import { SheetTitle } from '@/components/overlays/SheetTitle';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/ui/Button';
+import { PickerField } from '@/components/ui/fields/PickerField';
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
+import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useWrites } from '@/hooks/useWrites';
 import { closeSheet } from '@/stores/overlays';

@@ -1,5 +1,5 @@
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 
 /** A value above its label. Figures in one `Row` share its width. */
 export function Figure({ value, label }: { value: string; label: string }) {

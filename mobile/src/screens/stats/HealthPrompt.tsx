@@ -1,5 +1,5 @@
-import { Section } from '@/components/Section';
-import { useHealthConnectionState } from '@/hooks/useHealthConnection';
+import { useHealthConnectionState } from '@/components/health/useHealthConnection';
+import { Section } from '@/components/ui/Section';
 import { useRecords } from '@/hooks/useRecords';
 import { HealthRow } from '@/screens/health/HealthRow';
 

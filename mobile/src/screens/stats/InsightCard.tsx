@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/ui/Notice';
 import { useFormat } from '@/hooks/useFormat';
 
 interface InsightCardProps {

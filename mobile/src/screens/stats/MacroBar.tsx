@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { ProgressBar } from '@/components/ProgressBar';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/theme/theme';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 
 /** Says that only the device's own records are shown, because the server's figures did not load. */
 export function PartialStatsNotice({ onRetry }: { onRetry(): void }) {

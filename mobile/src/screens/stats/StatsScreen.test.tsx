@@ -1,7 +1,7 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 
 import type { Account, Schemas } from '@/api/types';
-import { buildEmptyDay } from '@/domain/statsDays';
+import { buildEmptyDay } from '@/domain/stats/statsDays';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount, buildMeal, buildWater, PRO_MAX_ENTITLEMENT, TODAY } from '@test/builders';
 import { advanceTime, pressControl, renderApp } from '@test/renderApp';

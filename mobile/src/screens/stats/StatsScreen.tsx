@@ -1,14 +1,14 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '@/components/ErrorState';
-import { TabScreen } from '@/components/screen/TabScreen';
-import { Section } from '@/components/Section';
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { Skeleton } from '@/components/Skeleton';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { TabScreen } from '@/components/ui/screen/TabScreen';
+import { Section } from '@/components/ui/Section';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { UpgradeState } from '@/components/upgrade/UpgradePrompts';
 import { shiftDate, type LocalDate } from '@/domain/dates';
-import { getPeriodRange, type Period } from '@/domain/periods';
+import { getPeriodRange, type Period } from '@/domain/stats/periods';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
 

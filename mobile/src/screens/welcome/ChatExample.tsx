@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Bubble } from '@/components/Bubble';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
-import { MetricTile } from '@/components/MetricTile';
-import { Column, Row } from '@/components/Stack';
+import { Bubble } from '@/components/ui/Bubble';
+import { MetricTile } from '@/components/ui/MetricTile';
+import { Column, Row } from '@/components/ui/Stack';
 import { useFormat } from '@/hooks/useFormat';
 
 /** An illustration of what one message turns into. */

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { readData } from '@/api/client';
 import { AppError } from '@/api/errors';
-import { Button } from '@/components/Button';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useAuth } from '@/hooks/useAuth';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/services/services';

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { LegalLinks } from '@/components/LegalLinks';
-import { Logo } from '@/components/Logo';
-import { Notice } from '@/components/Notice';
-import { ScreenBackground } from '@/components/screen/ScreenBackground';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { LegalLinks } from '@/components/privacy/LegalLinks';
+import { Logo } from '@/components/ui/Logo';
+import { Notice } from '@/components/ui/Notice';
+import { ScreenBackground } from '@/components/ui/screen/ScreenBackground';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useAuth } from '@/hooks/useAuth';
 import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 import { spacing } from '@/theme/tokens';

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { convertFoodToItem, type Food, type MealItem } from '@/domain/mealItems';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { convertFoodToItem, type Food, type MealItem } from '@/domain/entries/mealItems';
 import { foldText } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import { sizes } from '@/theme/tokens';
 
-import { Button } from '../../Button';
-import { Notice } from '../../Notice';
-import { Section } from '../../Section';
-import { Skeleton } from '../../Skeleton';
 import { joinDetails } from '../useEntrySummary';
 import { FoodRow } from './FoodRow';
 import { useFoodSearch } from './useFoodSearch';

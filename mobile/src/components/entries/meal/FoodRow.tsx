@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme/tokens';
-
-import { Icon, type IconName } from '../../Icon';
-import { Column, Row } from '../../Stack';
-import { Text } from '../../Text';
-import { Touchable } from '../../Touchable';
 
 interface FoodRowProps {
   name: string;

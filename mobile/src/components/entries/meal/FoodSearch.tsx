@@ -3,17 +3,17 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { bounds } from '@/api/generated/bounds';
-import { listRecentItems, type Food, type MealItem } from '@/domain/mealItems';
+import { Chip } from '@/components/ui/Chip';
+import { ChipScroller } from '@/components/ui/ChipScroller';
+import { TextField } from '@/components/ui/fields/TextField';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column } from '@/components/ui/Stack';
+import { listRecentItems, type Food, type MealItem } from '@/domain/entries/mealItems';
 import { useRecords } from '@/hooks/useRecords';
 
 import { FoodResults } from './FoodResults';
 import type { MealFormApi } from './useMealForm';
-import { Chip } from '../../Chip';
-import { ChipScroller } from '../../ChipScroller';
-import { TextField } from '../../fields/TextField';
-import { Icon } from '../../Icon';
-import { IconButton } from '../../IconButton';
-import { Column } from '../../Stack';
 
 const MAX_RECENT_CHIPS = 12;
 

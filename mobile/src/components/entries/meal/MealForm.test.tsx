@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { Meal } from '@/api/types';
-import { buildManualItem, type Food, type MealItem } from '@/domain/mealItems';
+import { buildManualItem, type Food, type MealItem } from '@/domain/entries/mealItems';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount, buildMeal } from '@test/builders';
 import { advanceTime, fillField, pressControl, renderApp } from '@test/renderApp';

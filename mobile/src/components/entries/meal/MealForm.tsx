@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { bounds } from '@/api/generated/bounds';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 
-import { SegmentedControl } from '../../SegmentedControl';
-import { Column } from '../../Stack';
-import { Text } from '../../Text';
 import { EntryFormLayout } from '../EntryFormLayout';
 import type { EntryFormProps } from '../useEntryEditor';
 import { FoodSearch } from './FoodSearch';

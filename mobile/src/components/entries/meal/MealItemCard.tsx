@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Chip } from '@/components/ui/Chip';
+import { ChipScroller } from '@/components/ui/ChipScroller';
+import { Stepper } from '@/components/ui/fields/Stepper';
+import { TextField } from '@/components/ui/fields/TextField';
+import { IconButton } from '@/components/ui/IconButton';
+import { Section } from '@/components/ui/Section';
+import { Column, Row } from '@/components/ui/Stack';
 import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme/tokens';
 
-import { Chip } from '../../Chip';
-import { ChipScroller } from '../../ChipScroller';
-import { Stepper } from '../../fields/Stepper';
-import { TextField } from '../../fields/TextField';
-import { IconButton } from '../../IconButton';
-import { Section } from '../../Section';
-import { Column, Row } from '../../Stack';
 import { joinDetails } from '../useEntrySummary';
 import { FoodRow } from './FoodRow';
 import { useItemDrafts, type AmountUnit, type ItemDraft } from './useItemDrafts';

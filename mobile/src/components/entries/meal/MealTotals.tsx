@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { bounds } from '@/api/generated/bounds';
+import { Card } from '@/components/ui/Card';
+import { FormTextField } from '@/components/ui/fields/FormTextField';
+import { Icon } from '@/components/ui/Icon';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { parseNumber, sumBy } from '@/domain/numbers';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/theme/theme';
 import { spacing, typography } from '@/theme/tokens';
 
 import { MACROS, type MacroField, type MealFormApi } from './useMealForm';
-import { Card } from '../../Card';
-import { FormTextField } from '../../fields/FormTextField';
-import { Icon } from '../../Icon';
-import { ProgressBar } from '../../ProgressBar';
-import { Column, Row } from '../../Stack';
-import { Text } from '../../Text';
-import { Touchable } from '../../Touchable';
 
 interface MealTotalsProps {
   control: MealFormApi['control'];

@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { EmptyState } from '../../EmptyState';
-import { Column } from '../../Stack';
-import { Text } from '../../Text';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+
 import { RECORD_APPEARANCES } from '../recordAppearances';
 
 const MIN_HEIGHT_FOR_MESSAGE = 36;

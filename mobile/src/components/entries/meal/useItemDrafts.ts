@@ -7,7 +7,7 @@ import {
   type Food,
   type MealItem,
   type Nutrients,
-} from '@/domain/mealItems';
+} from '@/domain/entries/mealItems';
 import { parseNumber } from '@/domain/numbers';
 import { useAccount } from '@/hooks/useAccount';
 import { useFieldSchemas, type NumberFieldRule } from '@/hooks/useFieldSchemas';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { countPortions, type MealItem } from '@/domain/mealItems';
+import { countPortions, type MealItem } from '@/domain/entries/mealItems';
 import { useFormat } from '@/hooks/useFormat';
 
 import { joinDetails } from '../useEntrySummary';

@@ -7,8 +7,8 @@ import { z } from 'zod';
 import { bounds } from '@/api/generated/bounds';
 import type { Meal } from '@/api/types';
 import { toZonedDate } from '@/domain/dates';
-import { inferMealType } from '@/domain/entries';
-import { describeItems, sumNutrients, type MealItem } from '@/domain/mealItems';
+import { inferMealType } from '@/domain/entries/entries';
+import { describeItems, sumNutrients, type MealItem } from '@/domain/entries/mealItems';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';
 

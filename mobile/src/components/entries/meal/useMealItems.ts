@@ -3,7 +3,12 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { bounds } from '@/api/generated/bounds';
-import { buildManualItem, sumNutrients, type Food, type MealItem } from '@/domain/mealItems';
+import {
+  buildManualItem,
+  sumNutrients,
+  type Food,
+  type MealItem,
+} from '@/domain/entries/mealItems';
 import { parseNumber } from '@/domain/numbers';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/services/services';

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { searchActivities } from '@/domain/activities';
+import { Chip } from '@/components/ui/Chip';
+import { ChipScroller } from '@/components/ui/ChipScroller';
+import { TextField } from '@/components/ui/fields/TextField';
+import { Column } from '@/components/ui/Stack';
+import { searchActivities } from '@/domain/entries/activities';
 import { useAccount } from '@/hooks/useAccount';
-import { useActivities } from '@/hooks/useActivities';
 
-import { Chip } from '../../Chip';
-import { ChipScroller } from '../../ChipScroller';
-import { TextField } from '../../fields/TextField';
-import { Column } from '../../Stack';
+import { useActivities } from './useActivities';
 import { RECORD_APPEARANCES } from '../recordAppearances';
 import { findActivityIcon } from './activityIcons';
 

@@ -1,11 +1,11 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Badge } from '@/components/ui/Badge';
+import { FormTextField } from '@/components/ui/fields/FormTextField';
+import { Column, Row } from '@/components/ui/Stack';
 import { useFormat } from '@/hooks/useFormat';
 
-import { Badge } from '../../Badge';
-import { FormTextField } from '../../fields/FormTextField';
-import { Column, Row } from '../../Stack';
 import { EntryFormLayout } from '../EntryFormLayout';
 import type { EntryFormProps } from '../useEntryEditor';
 import { ActivityField } from './ActivityField';

@@ -1,4 +1,4 @@
-import type { IconName } from '../../Icon';
+import type { IconName } from '@/components/ui/Icon';
 
 const ACTIVITY_IDS_BY_ICON: Partial<Record<IconName, string[]>> = {
   walk: ['walking', 'brisk_walking', 'dog_walking'],

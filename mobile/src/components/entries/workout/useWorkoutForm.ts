@@ -4,16 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { bounds } from '@/api/generated/bounds';
-import { findActivity } from '@/domain/activities';
-import { findLatestWeight } from '@/domain/entries';
+import { findActivity } from '@/domain/entries/activities';
+import { findLatestWeight } from '@/domain/entries/entries';
+import {
+  DEFAULT_BODY_WEIGHT_KG,
+  DEFAULT_MET,
+  deriveWorkoutEnergy,
+} from '@/domain/entries/workoutEnergy';
 import type { NumberRule } from '@/domain/numbers';
-import { DEFAULT_BODY_WEIGHT_KG, DEFAULT_MET, deriveWorkoutEnergy } from '@/domain/workoutEnergy';
-import { useActivities } from '@/hooks/useActivities';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';
 import { useMeasureField } from '@/hooks/useMeasureField';
 import { useRecords } from '@/hooks/useRecords';
 
+import { useActivities } from './useActivities';
 import { useEntryEditor, type EntryFormProps } from '../useEntryEditor';
 
 const BOUNDS = bounds.WorkoutWrite;

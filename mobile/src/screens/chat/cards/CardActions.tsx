@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { RecordOf, Schemas } from '@/api/types';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/ui/Button';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
 import type { WritableCollection } from '@/sync/writes';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from '@/components/Icon';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useRecordSyncState } from '@/hooks/useSyncStatus';
 import type { Tone } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
-import { Badge } from '@/components/Badge';
 import { openCycleDayForm } from '@/components/cycle/openCycleDayForm';
+import { Badge } from '@/components/ui/Badge';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecord } from '@/hooks/useRecords';

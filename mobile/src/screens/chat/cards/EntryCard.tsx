@@ -6,7 +6,7 @@ import { useItemText } from '@/components/entries/meal/useItemText';
 import { openEntryForm } from '@/components/entries/openEntryForm';
 import { getEntryIcon } from '@/components/entries/recordAppearances';
 import { joinDetails, useEntrySummary } from '@/components/entries/useEntrySummary';
-import { getEntryTime, type Entry } from '@/domain/entries';
+import { getEntryTime, type Entry } from '@/domain/entries/entries';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 

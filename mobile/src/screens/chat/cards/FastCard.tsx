@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { openFastForm } from '@/components/fasting/openFastForm';
 import { useFastFormat } from '@/components/fasting/useFastFormat';
-import { getFastGoalTime } from '@/domain/fasting';
+import { getFastGoalTime } from '@/domain/fasting/fasting';
 import { useRecord } from '@/hooks/useRecords';
 
 import { RecordCard } from './RecordCard';

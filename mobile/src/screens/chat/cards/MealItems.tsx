@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import { useItemText } from '@/components/entries/meal/useItemText';
 import { joinDetails } from '@/components/entries/useEntrySummary';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import type { MealItem } from '@/domain/mealItems';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { MealItem } from '@/domain/entries/mealItems';
 import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme/tokens';
 

@@ -1,5 +1,5 @@
 import type { Schemas } from '@/api/types';
-import { isEntry } from '@/domain/entries';
+import { isEntry } from '@/domain/entries/entries';
 import { useRecord } from '@/hooks/useRecords';
 
 import { CycleDayCard } from './CycleDayCard';

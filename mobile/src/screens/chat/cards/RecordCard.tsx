@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/Card';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
-import type { IconName } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
-import { Row } from '@/components/Stack';
+import { Card } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Stack';
 import { getTint, useTheme } from '@/theme/theme';
 import { radius, sizes, spacing } from '@/theme/tokens';
 

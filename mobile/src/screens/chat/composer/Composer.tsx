@@ -3,11 +3,11 @@ import { StyleSheet, TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import { bounds } from '@/api/generated/bounds';
-import { useInputColors } from '@/components/fields/useInputColors';
-import { IconButton } from '@/components/IconButton';
-import { PermissionNotice } from '@/components/PermissionNotice';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { useInputColors } from '@/components/ui/fields/useInputColors';
+import { IconButton } from '@/components/ui/IconButton';
+import { PermissionNotice } from '@/components/ui/PermissionNotice';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { openSheet } from '@/stores/overlays';
 import { useTheme } from '@/theme/theme';
 import { radius, sizes, spacing, typography } from '@/theme/tokens';

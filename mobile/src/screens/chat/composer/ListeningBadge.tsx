@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { Badge } from '@/components/Badge';
-import { usePulseStyle } from '@/hooks/usePulseStyle';
+import { Badge } from '@/components/ui/Badge';
+import { usePulseStyle } from '@/components/ui/usePulseStyle';
 
 export function ListeningBadge() {
   const { t } = useTranslation();

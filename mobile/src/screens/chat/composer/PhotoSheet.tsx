@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { CameraCapture } from '@/components/camera/CameraCapture';
-import { SheetTitle } from '@/components/overlays/SheetTitle';
-import { PermissionNotice } from '@/components/PermissionNotice';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/ui/Button';
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
+import { PermissionNotice } from '@/components/ui/PermissionNotice';
+import { Text } from '@/components/ui/Text';
 import { useServices } from '@/services/services';
 import { closeSheet, showToast } from '@/stores/overlays';
 

@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { Photos } from '@/services/photos';
+import type { Photos } from '@/services/media/photos';
 import { useServices } from '@/services/services';
 
 /** The unsent message. It is a store, so that a keystroke re-renders only its subscribers. */

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { Locale } from '@/api/types';
 import { useAccount } from '@/hooks/useAccount';
 import { usePermission } from '@/hooks/usePermission';
+import type { Dictation } from '@/services/media/speech';
 import { useServices } from '@/services/services';
-import type { Dictation } from '@/services/speech';
 import { showToast } from '@/stores/overlays';
 
 import { useDraftStore } from './draft';

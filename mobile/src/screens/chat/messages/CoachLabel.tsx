@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/Badge';
-import { Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Badge } from '@/components/ui/Badge';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 
 /** Marks a message that the coach sent without being asked. */

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Bubble } from '@/components/Bubble';
-import { Card } from '@/components/Card';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
-import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
-import { ScreenIntroduction } from '@/components/screen/ScreenIntroduction';
-import { findLatestWeight } from '@/domain/entries';
+import { Bubble } from '@/components/ui/Bubble';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { ScreenIntroduction } from '@/components/ui/screen/ScreenIntroduction';
+import { findLatestWeight } from '@/domain/entries/entries';
 import { convertFromMetric } from '@/domain/units';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { parseHelpline } from '@/domain/helpline';
+import { Button } from '@/components/ui/Button';
+import { parseHelpline } from '@/domain/chat/helpline';
 import { showToast } from '@/stores/overlays';
 
 export function HelplineButton({ crisisReply }: { crisisReply: string }) {

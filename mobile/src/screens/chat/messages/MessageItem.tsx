@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import type { Message } from '@/api/types';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { getLocalDate, type LocalDate } from '@/domain/dates';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Message } from '@/api/types';
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import { Skeleton } from '@/components/Skeleton';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useHasSynced, useSyncFailure } from '@/hooks/useSyncStatus';
 import { sizes, spacing } from '@/theme/tokens';

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { Column } from '@/components/Stack';
+import { Icon } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Stack';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useServices } from '@/services/services';
 import { useTheme } from '@/theme/theme';

@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Failure } from '@/api/errors';
-import { Bubble } from '@/components/Bubble';
-import { Button } from '@/components/Button';
-import { ConsentSheet } from '@/components/ConsentSheet';
+import { ConsentSheet } from '@/components/privacy/ConsentSheet';
 import { openQuickAdd } from '@/components/quickAdd/QuickAddSheet';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Bubble } from '@/components/ui/Bubble';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useFormat } from '@/hooks/useFormat';

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { Bubble } from '@/components/Bubble';
-import { Row } from '@/components/Stack';
-import { usePulseStyle } from '@/hooks/usePulseStyle';
+import { Bubble } from '@/components/ui/Bubble';
+import { Row } from '@/components/ui/Stack';
+import { usePulseStyle } from '@/components/ui/usePulseStyle';
 import { useTheme } from '@/theme/theme';
 import { durations, radius, spacing, typography } from '@/theme/tokens';
 

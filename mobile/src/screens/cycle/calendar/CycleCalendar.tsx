@@ -3,8 +3,8 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Calendar, type CalendarProps } from 'react-native-calendars';
 
-import { Card } from '@/components/Card';
-import type { CyclePrediction } from '@/domain/cycle';
+import { Card } from '@/components/ui/Card';
+import type { CyclePrediction } from '@/domain/cycle/cycle';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';

@@ -5,16 +5,16 @@ import type { DateData } from 'react-native-calendars';
 
 import { openCycleDayForm } from '@/components/cycle/openCycleDayForm';
 import { LONG_DATE } from '@/components/cycle/useProgressText';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import {
   findPredictedMark,
   getLoggedMark,
   type CycleDay,
   type CyclePrediction,
   type DayMark,
-} from '@/domain/cycle';
+} from '@/domain/cycle/cycle';
 import type { LocalDate } from '@/domain/dates';
 import { useFormat } from '@/hooks/useFormat';
 import { useToneColor } from '@/theme/theme';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/theme/tokens';
 
 import { useMarkAppearances } from './useMarkAppearances';

@@ -2,9 +2,9 @@ import { addMonths } from 'date-fns/addMonths';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { getLocalDate, toCalendarDate, type LocalDate } from '@/domain/dates';
 import { capitalizeText } from '@/domain/text';
 import { listWeekdaysFrom } from '@/domain/weekdays';

@@ -1,6 +1,6 @@
 import type { ViewStyle } from 'react-native';
 
-import type { DayMark } from '@/domain/cycle';
+import type { DayMark } from '@/domain/cycle/cycle';
 import { getTint, useTheme, type Tone } from '@/theme/theme';
 import { sizes } from '@/theme/tokens';
 

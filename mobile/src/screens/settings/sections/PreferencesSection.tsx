@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { Column } from '@/components/Stack';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Column } from '@/components/ui/Stack';
 import { useAccount } from '@/hooks/useAccount';
 import { openSheet } from '@/stores/overlays';
 import { useStores } from '@/stores/stores';

@@ -3,9 +3,9 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useSignOut } from '@/hooks/useSignOut';
 import { spacing } from '@/theme/tokens';
 

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
-import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
-import { SwitchRow } from '@/components/SwitchRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAccount } from '@/hooks/useAccount';
 import { useWrites } from '@/hooks/useWrites';
 import { HealthRow } from '@/screens/health/HealthRow';

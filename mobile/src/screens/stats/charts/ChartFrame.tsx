@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { listViewableDays, type StatsDay } from '@/domain/statsDays';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { listViewableDays, type StatsDay } from '@/domain/stats/statsDays';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { getTrackColor, useTheme } from '@/theme/theme';

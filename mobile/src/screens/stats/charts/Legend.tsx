@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import type { Area } from '@/theme/palettes';
 import { useTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { Card } from '@/components/Card';
-import { ProgressRing } from '@/components/ProgressRing';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import type { DayFigures } from '@/domain/statsDays';
+import { Card } from '@/components/ui/Card';
+import { ProgressRing } from '@/components/ui/ProgressRing';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { DayFigures } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
 import { getTint } from '@/theme/theme';
 import { sizes, spacing } from '@/theme/tokens';

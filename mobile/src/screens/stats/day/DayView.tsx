@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Section } from '@/components/Section';
-import { Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import type { StatsDay } from '@/domain/statsDays';
-import { useHealthConnectionState } from '@/hooks/useHealthConnection';
+import { useHealthConnectionState } from '@/components/health/useHealthConnection';
+import { Section } from '@/components/ui/Section';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { StatsDay } from '@/domain/stats/statsDays';
 import { hasHealthData } from '@/sync/healthImport';
 
 import { CalorieCard } from './CalorieCard';

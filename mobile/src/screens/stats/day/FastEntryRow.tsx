@@ -5,9 +5,9 @@ import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { joinDetails } from '@/components/entries/useEntrySummary';
 import { openFastForm } from '@/components/fasting/openFastForm';
 import { useFastFormat } from '@/components/fasting/useFastFormat';
-import { ListRow } from '@/components/ListRow';
-import { SwipeRow } from '@/components/SwipeRow';
-import type { EndedFast } from '@/domain/fasting';
+import { ListRow } from '@/components/ui/ListRow';
+import { SwipeRow } from '@/components/ui/SwipeRow';
+import type { EndedFast } from '@/domain/fasting/fasting';
 import { useRecordSyncState } from '@/hooks/useSyncStatus';
 import { useWrites } from '@/hooks/useWrites';
 

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { HEALTH_APPEARANCES } from '@/components/entries/healthAppearances';
-import { MISSING_VALUE } from '@/components/Metric';
-import { MetricTile } from '@/components/MetricTile';
-import { useDurationMetric } from '@/components/useDurationMetric';
-import { averageFigure, type StatsDay } from '@/domain/statsDays';
+import { HEALTH_APPEARANCES } from '@/components/health/healthAppearances';
+import { useHealthProviderName } from '@/components/health/useHealthConnection';
+import { MISSING_VALUE } from '@/components/ui/Metric';
+import { MetricTile } from '@/components/ui/MetricTile';
+import { useDurationMetric } from '@/components/ui/useDurationMetric';
+import { averageFigure, type StatsDay } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
-import { useHealthProviderName } from '@/hooks/useHealthConnection';
 import { useRecords } from '@/hooks/useRecords';
 
 export function StepsTile({ day: { steps } }: { day: StatsDay }) {

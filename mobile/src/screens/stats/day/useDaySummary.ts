@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { joinDetails } from '@/components/entries/useEntrySummary';
-import type { DayFigures } from '@/domain/statsDays';
+import type { DayFigures } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
 
 import { useStatsFormat } from '../useStatsFormat';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { IconName } from '@/components/Icon';
-import type { MetricProps } from '@/components/Metric';
-import { averageFigure, type FigureName } from '@/domain/statsDays';
+import type { IconName } from '@/components/ui/Icon';
+import type { MetricProps } from '@/components/ui/Metric';
+import { averageFigure, type FigureName } from '@/domain/stats/statsDays';
 import { useToday } from '@/hooks/useClock';
 import type { Area } from '@/theme/palettes';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/Stack';
-import { averageFigure, hasFigure } from '@/domain/statsDays';
+import { Row } from '@/components/ui/Stack';
+import { averageFigure, hasFigure } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
 
 import { BarCard } from './BarCard';

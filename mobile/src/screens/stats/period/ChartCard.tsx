@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/Card';
-import { Icon, type IconName } from '@/components/Icon';
-import { Metric, type MetricProps } from '@/components/Metric';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import type { FigureName, StatsDay } from '@/domain/statsDays';
+import { Card } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Metric, type MetricProps } from '@/components/ui/Metric';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { FigureName, StatsDay } from '@/domain/stats/statsDays';
 import type { Area } from '@/theme/palettes';
 
 import { openDaySheet } from './DaySheet';

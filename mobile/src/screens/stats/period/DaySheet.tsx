@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
-import { SheetTitle } from '@/components/overlays/SheetTitle';
-import { Section } from '@/components/Section';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { IconButton } from '@/components/ui/IconButton';
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
+import { Section } from '@/components/ui/Section';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { shiftDate, type LocalDate } from '@/domain/dates';
-import { listViewableDays, type StatsDay } from '@/domain/statsDays';
+import { listViewableDays, type StatsDay } from '@/domain/stats/statsDays';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useDayTotals } from '@/hooks/useRecords';

@@ -1,11 +1,11 @@
 import { minutesInHour } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/Badge';
-import { HEALTH_APPEARANCES } from '@/components/entries/healthAppearances';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import { HEALTH_APPEARANCES } from '@/components/health/healthAppearances';
+import { Badge } from '@/components/ui/Badge';
 import { sumBy } from '@/domain/numbers';
-import { listViewableDays } from '@/domain/statsDays';
+import { listViewableDays } from '@/domain/stats/statsDays';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
 import { openQuickAdd } from '@/components/quickAdd/QuickAddSheet';
-import { Section } from '@/components/Section';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Section } from '@/components/ui/Section';
 import { UpgradeNotice } from '@/components/upgrade/UpgradePrompts';
-import { hasFigure, isDayLogged, listViewableDays } from '@/domain/statsDays';
+import { hasFigure, isDayLogged, listViewableDays } from '@/domain/stats/statsDays';
 import { useToday } from '@/hooks/useClock';
 import { useHasFeature } from '@/hooks/useFeature';
 import { hasHealthData } from '@/sync/healthImport';

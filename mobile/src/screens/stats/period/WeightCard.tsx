@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
-import { Badge } from '@/components/Badge';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
-import type { MetricProps } from '@/components/Metric';
+import { Badge } from '@/components/ui/Badge';
+import type { MetricProps } from '@/components/ui/Metric';
 import { convertFromMetric } from '@/domain/units';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';

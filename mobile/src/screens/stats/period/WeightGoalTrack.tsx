@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Schemas } from '@/api/types';
-import { ProgressBar } from '@/components/ProgressBar';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { useAnimatedProgress } from '@/hooks/useAnimatedProgress';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useAnimatedProgress } from '@/components/ui/useAnimatedProgress';
 import { useFormat } from '@/hooks/useFormat';
 import { shadows, useTheme, useToneColor } from '@/theme/theme';
 import { radius } from '@/theme/tokens';

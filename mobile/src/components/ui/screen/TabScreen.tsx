@@ -1,0 +1,51 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useTabBarLayout } from '@/hooks/useTabBarLayout';
+import type { Area } from '@/theme/palettes';
+import { useTheme, withOpacity } from '@/theme/theme';
+import { sizes, spacing } from '@/theme/tokens';
+
+import { SyncNotice } from '../../sync/SyncNotice';
+import { Row } from '../Stack';
+import { Text } from '../Text';
+import { ScreenBackground } from './ScreenBackground';
+
+interface TabScreenProps {
+  area: Area;
+  title: string;
+  headerAccessory?: ReactNode;
+  children: ReactNode;
+}
+
+/** A tab's screen: a large title above content that scrolls clear of the tab bar. */
+export function TabScreen({ area, title, headerAccessory, children }: TabScreenProps) {
+  const { background } = useTheme().colors;
+  const { clearance } = useTabBarLayout();
+  const paddingBottom = clearance + spacing.lg;
+  return (
+    <ScreenBackground area={area}>
+      <Row justify="space-between" wrap style={styles.header}>
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        {headerAccessory}
+      </Row>
+      <SyncNotice />
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+        {children}
+      </ScrollView>
+      <LinearGradient
+        colors={[withOpacity(background, 0), background, background]}
+        style={[styles.tabBarFade, { height: clearance }]}
+      />
+    </ScreenBackground>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: sizes.control, paddingHorizontal: spacing.lg, alignContent: 'center' },
+  tabBarFade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+});

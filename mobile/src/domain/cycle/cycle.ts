@@ -1,0 +1,106 @@
+import type { RecordOf, Schemas } from '@/api/types';
+
+import { countDaysBetween, shiftDate, type LocalDate } from '../dates';
+
+export type CycleDay = RecordOf<'cycleDays'>;
+export type Cycle = Schemas['CycleRead'];
+export type CyclePrediction = Schemas['CyclePredictionRead'];
+export type Flow = Schemas['Flow'];
+export type DayMark = 'period' | 'spotting' | 'predicted' | 'fertile' | 'ovulation';
+
+export const FLOWS = ['spotting', 'light', 'medium', 'heavy'] as const satisfies readonly Flow[];
+
+export interface PeriodRange {
+  firstDate: LocalDate;
+  lastDate: LocalDate;
+}
+
+/** Where a date falls in the current cycle. */
+export interface CycleProgress {
+  /** `learning`: no cycle has been averaged yet, so a period cannot be called due or late. */
+  kind: 'learning' | 'period' | 'upcoming' | 'due' | 'late';
+  cycleDay: number;
+  /** The share of the estimated cycle that has passed; above 1 when the period is late. */
+  ratio: number;
+  phase: Schemas['CyclePhase'] | undefined;
+  nextStart: LocalDate;
+  daysUntilPeriod: number;
+}
+
+export type CycleOutlook = CycleProgress | { kind: 'empty' | 'stale' | 'paused' };
+
+/** Reads only the prediction's dates, so one cached on an earlier day gives today's result. */
+export function getCycleOutlook(
+  prediction: CyclePrediction | null,
+  today: LocalDate,
+): CycleOutlook {
+  if (!prediction) return { kind: 'empty' };
+  if (today > prediction.validUntil) return { kind: 'stale' };
+
+  const cycleDay = countDaysBetween(prediction.lastStart, today) + 1;
+  const daysUntilPeriod = countDaysBetween(today, prediction.nextStart);
+  const phase = findPhase(prediction, today);
+  const progress = {
+    cycleDay,
+    ratio: cycleDay / prediction.cycleLength,
+    phase,
+    nextStart: prediction.nextStart,
+    daysUntilPeriod,
+  };
+  if (countAveragedCycles(prediction) === 0) {
+    return { ...progress, kind: 'learning', phase: daysUntilPeriod > 0 ? phase : undefined };
+  }
+  if (phase === 'menstrual') return { ...progress, kind: 'period' };
+  if (daysUntilPeriod === 0) return { ...progress, kind: 'due' };
+  return { ...progress, kind: daysUntilPeriod > 0 ? 'upcoming' : 'late' };
+}
+
+export function countAveragedCycles(prediction: CyclePrediction): number {
+  return prediction.cycles.filter((cycle) => cycle.status === 'counted').length;
+}
+
+function findPhase(prediction: CyclePrediction, date: LocalDate) {
+  return prediction.phases.find(({ start, end }) => start <= date && date <= end)?.phase;
+}
+
+export function getLoggedMark(day: CycleDay): DayMark {
+  return day.flow === 'spotting' ? 'spotting' : 'period';
+}
+
+export function findPredictedMark(
+  prediction: CyclePrediction,
+  date: LocalDate,
+  today: LocalDate,
+): DayMark | null {
+  const isRestOfPeriod = date >= today && findPhase(prediction, date) === 'menstrual';
+  const isNextPeriod = prediction.nextStart <= date && date <= prediction.nextEnd;
+  if (isRestOfPeriod || isNextPeriod) return 'predicted';
+  if (date === prediction.ovulation) return 'ovulation';
+  return prediction.fertileStart <= date && date <= prediction.fertileEnd ? 'fertile' : null;
+}
+
+/** Returns the days of the period that starts `cycle`. */
+export function listPeriodDays(days: readonly CycleDay[], cycle: Cycle): CycleDay[] {
+  const nextStart = shiftDate(cycle.start, cycle.length);
+  return days.filter(
+    ({ date, flow }) => flow !== 'spotting' && cycle.start <= date && date < nextStart,
+  );
+}
+
+/** An unlogged period most likely started halfway through the long cycle. */
+export function estimateMissedPeriod(longCycle: Cycle, periodLength: number): PeriodRange {
+  const firstDate = shiftDate(longCycle.start, Math.round(longCycle.length / 2));
+  return { firstDate, lastDate: shiftDate(firstDate, periodLength - 1) };
+}
+
+export function countRangeDays({ firstDate, lastDate }: PeriodRange): number {
+  return countDaysBetween(firstDate, lastDate) + 1;
+}
+
+export function listUnloggedDates(range: PeriodRange, days: readonly CycleDay[]): LocalDate[] {
+  const loggedDates = new Set(days.map((day) => day.date));
+  const dates = Array.from({ length: countRangeDays(range) }, (_, index) =>
+    shiftDate(range.firstDate, index),
+  );
+  return dates.filter((date) => !loggedDates.has(date));
+}

@@ -1,0 +1,88 @@
+import type { Meal, Schemas } from '@/api/types';
+
+import { sumBy } from '../numbers';
+import { foldText } from '../text';
+
+export type MealItem = Meal['items'][number];
+export type Food = Schemas['FoodRead'];
+export type Nutrients = Record<
+  'kcal' | 'proteinG' | 'carbsG' | 'fatG' | 'sugarG' | 'fiberG',
+  number
+>;
+
+function buildNutrients(getValue: (nutrient: keyof Nutrients) => number): Nutrients {
+  return {
+    kcal: getValue('kcal'),
+    proteinG: getValue('proteinG'),
+    carbsG: getValue('carbsG'),
+    fatG: getValue('fatG'),
+    sugarG: getValue('sugarG'),
+    fiberG: getValue('fiberG'),
+  };
+}
+
+export function sumNutrients(items: readonly Nutrients[]): Nutrients {
+  return buildNutrients((nutrient) => sumBy(items, (item) => item[nutrient]));
+}
+
+export function scaleItem(item: MealItem, factor: number): MealItem {
+  return {
+    ...item,
+    ...buildNutrients((nutrient) => item[nutrient] * factor),
+    // Rounded to milligrams, so that a floating-point error cannot cross the server's bounds.
+    grams: item.grams && Math.round(item.grams * factor * 1000) / 1000,
+  };
+}
+
+/** Returns how many of its household portion `item` weighs, if that is a multiple of 0.5. */
+export function countPortions({ grams, portion }: MealItem): number | null {
+  if (!grams || !portion) return null;
+  const count = Number((grams / portion.grams).toFixed(2));
+  return count > 0 && Number.isInteger(count * 2) ? count : null;
+}
+
+/** Returns the default portion of `food`. */
+export function convertFoodToItem(food: Food): MealItem {
+  const per100g: MealItem = {
+    name: food.name,
+    foodId: food.id,
+    nutritionSource: 'catalog',
+    grams: 100,
+    portion: food.portions[0] ?? null,
+    kcal: food.kcalPer100g,
+    proteinG: food.proteinPer100g,
+    carbsG: food.carbsPer100g,
+    fatG: food.fatPer100g,
+    sugarG: food.sugarPer100g,
+    fiberG: food.fiberPer100g,
+  };
+  return scaleItem(per100g, (food.portions[0]?.grams ?? 100) / 100);
+}
+
+export function buildManualItem(name: string, nutrients?: Nutrients): MealItem {
+  const values = buildNutrients((nutrient) => nutrients?.[nutrient] ?? 0);
+  return { name, foodId: null, grams: null, portion: null, nutritionSource: 'stated', ...values };
+}
+
+/** Returns the latest item of each name, newest first. A meal without items counts as one. */
+export function listRecentItems(meals: readonly Meal[]): MealItem[] {
+  const items = meals
+    .filter((meal) => !meal.isDraft)
+    .sort((first, second) => Date.parse(second.eatenAt) - Date.parse(first.eatenAt))
+    .flatMap((meal) =>
+      meal.items.length > 0 ? meal.items : buildManualItem(meal.description, meal),
+    );
+  const itemsByName = new Map<string, MealItem>();
+  for (const item of items) {
+    const name = foldText(item.name);
+    if (!itemsByName.has(name)) itemsByName.set(name, item);
+  }
+  return [...itemsByName.values()];
+}
+
+/** Joins the names of `items`, truncated to `maxLength` code points. */
+export function describeItems(items: readonly MealItem[], maxLength: number): string {
+  const characters = [...items.map((item) => item.name).join(', ')];
+  if (characters.length <= maxLength) return characters.join('');
+  return `${characters.slice(0, maxLength - 1).join('')}…`;
+}

@@ -1,0 +1,40 @@
+import type { RecordOf } from '@/api/types';
+
+import type { LocalDate } from '../dates';
+import { sumBy } from '../numbers';
+import { computeDayFigures, type StatsRecords } from '../stats/statsDays';
+
+type Goal = RecordOf<'goals'>;
+
+/** Returns the total of `metric` on `date`, or null if nothing is logged. */
+export function computeMetricValue(
+  metric: Goal['metric'],
+  records: StatsRecords,
+  date: LocalDate,
+): number | null {
+  const figures = computeDayFigures(records, date);
+  const meals = records.meals.filter((meal) => meal.localDate === date && !meal.isDraft);
+  const valuesByMetric: Record<Goal['metric'], number | null> = {
+    water_glasses: figures.glasses,
+    workout_minutes: figures.workoutMin,
+    step_count: figures.steps,
+    meal_count: meals.length || null,
+    sugar_grams: meals.length > 0 ? sumBy(meals, (meal) => meal.sugarG) : null,
+    sleep_minutes: figures.sleepMin,
+    fasting_hours: figures.fastingHours,
+    manual: null,
+  };
+  return valuesByMetric[metric];
+}
+
+/**
+ * Sugar is an upper limit, so it is decided only for a finished day with a logged meal. The server
+ * has the same rule; see contract/goal-targets.json.
+ */
+export function isTargetReached(
+  { metric, target }: Pick<Goal, 'metric' | 'target'>,
+  { value, isFinished }: { value: number | null; isFinished: boolean },
+): boolean {
+  if (value === null) return false;
+  return metric === 'sugar_grams' ? isFinished && value <= target : value >= target;
+}

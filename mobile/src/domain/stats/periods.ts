@@ -1,0 +1,37 @@
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+
+import type { Schemas } from '@/api/types';
+
+import { shiftDate, toCalendarDate, type LocalDate } from '../dates';
+import { findWeekdayDate } from '../weekdays';
+
+export type Period = Schemas['StatsPeriod'];
+
+/** Both ends are inclusive. */
+export interface DateRange {
+  start: LocalDate;
+  end: LocalDate;
+}
+
+/** The server has the same rule; see contract/periods.json. */
+export function getPeriodRange(period: Period, date: LocalDate, firstWeekday: number): DateRange {
+  switch (period) {
+    case 'day':
+      return { start: date, end: date };
+    case 'week': {
+      const start = findWeekdayDate(shiftDate(date, -6), firstWeekday);
+      return { start, end: shiftDate(start, 6) };
+    }
+    case 'month': {
+      const calendarDate = toCalendarDate(date);
+      const start = shiftDate(date, 1 - calendarDate.getDate());
+      return { start, end: shiftDate(start, getDaysInMonth(calendarDate) - 1) };
+    }
+  }
+}
+
+export function listDates({ start, end }: DateRange): LocalDate[] {
+  const dates: LocalDate[] = [];
+  for (let date = start; date <= end; date = shiftDate(date, 1)) dates.push(date);
+  return dates;
+}

@@ -1,0 +1,92 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
+import type { RecordOf, Schemas } from '@/api/types';
+
+import type { LocalDate } from '../dates';
+import { sumDayTotals, type Entry, type EntryLists } from '../entries/entries';
+import type { EndedFast } from '../fasting/fasting';
+import { sumBy } from '../numbers';
+
+export type StatsDay = Schemas['StatsDay'];
+export type DayFigures = Schemas['DayFigures'];
+export type FigureName = keyof DayFigures;
+
+export interface StatsRecords extends EntryLists {
+  fasts: EndedFast[];
+  healthDays: RecordOf<'healthDays'>[];
+}
+
+const LOGGED_FIGURES = ['kcalIn', 'kcalOut', 'glasses', 'weightKg', 'fastingHours'] as const;
+
+export function buildEmptyDay(date: LocalDate): StatsDay {
+  return {
+    date,
+    isLocked: false,
+    kcalIn: null,
+    kcalOut: null,
+    proteinG: null,
+    carbsG: null,
+    fatG: null,
+    workoutMin: null,
+    glasses: null,
+    weightKg: null,
+    weightTrendKg: null,
+    fastingHours: null,
+    steps: null,
+    sleepMin: null,
+    calorieTarget: null,
+    waterTargetGlasses: null,
+  };
+}
+
+/** Sums the device's records as the server sums its own: a figure without a record is null. */
+export function computeDayFigures(records: StatsRecords, date: LocalDate): DayFigures {
+  const isCounted = (record: Entry['record']) => record.localDate === date && !record.isDraft;
+  const totals = sumDayTotals(records, date);
+  const hasMeal = records.meals.some(isCounted);
+  const hasWorkout = records.workouts.some(isCounted);
+  const fastingMs = sumBy(
+    records.fasts.filter((fast) => fast.localDate === date),
+    (fast) => Date.parse(fast.endAt) - Date.parse(fast.startAt),
+  );
+  const healthDay = records.healthDays.find((day) => day.date === date);
+  return {
+    kcalIn: hasMeal ? totals.kcalIn : null,
+    proteinG: hasMeal ? totals.proteinG : null,
+    carbsG: hasMeal ? totals.carbsG : null,
+    fatG: hasMeal ? totals.fatG : null,
+    kcalOut: hasWorkout ? totals.kcalOut : null,
+    workoutMin: hasWorkout ? totals.workoutMinutes : null,
+    glasses: totals.glasses || null,
+    weightKg: computeMean(records.weights.filter(isCounted).map((weight) => weight.kg)),
+    fastingHours: fastingMs / millisecondsInHour || null,
+    steps: healthDay?.steps ?? null,
+    sleepMin: healthDay?.sleepMin ?? null,
+  };
+}
+
+/** Imported steps and sleep do not count. */
+export function isDayLogged(day: DayFigures): boolean {
+  return LOGGED_FIGURES.some((name) => day[name] !== null);
+}
+
+export function hasFigure(days: readonly DayFigures[], name: FigureName): boolean {
+  return days.some((day) => day[name] !== null);
+}
+
+/** Returns the mean over the days that have the figure, or null if none has. */
+export function averageFigure<Name extends FigureName>(
+  days: readonly Pick<DayFigures, Name>[],
+  name: Name,
+): number | null {
+  return computeMean(days.map((day): number | null => day[name]).filter((value) => value !== null));
+}
+
+function computeMean(values: readonly number[]): number | null {
+  return values.length > 0 ? sumBy(values, (value) => value) / values.length : null;
+}
+
+/** Returns the days that are neither locked nor in the future. */
+export function listViewableDays(days: readonly StatsDay[], today: LocalDate): StatsDay[] {
+  return days.filter((day) => !day.isLocked && day.date <= today);
+}
