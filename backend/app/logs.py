@@ -1,4 +1,4 @@
-"""JSON logs. They hold ids and code locations, never text or figures that a user entered."""
+"""JSON logs. They hold ids and code locations, never text or values that a user entered."""
 
 import logging
 import traceback

@@ -15,7 +15,7 @@ from app.schemas.chat import ChatRequest
 from app.services.chat.ai_turn import open_locked_context
 from app.services.chat.turn import answer_message
 from app.services.runtime import Runtime
-from app.services.sync.sync import pull_changes
+from app.services.sync.change_feed import pull_changes
 from dev.logins import DevLogin, start_dev_session
 from eval.cases import EvalCase, RowsByCollection
 from eval.scoring import list_mismatched_collections

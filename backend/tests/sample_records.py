@@ -5,7 +5,7 @@ from uuid import UUID
 
 from app.domain.sync.records import Collection, derive_daily_id
 from app.schemas.messages import MessageContent
-from app.schemas.reports import ReportFigures
+from app.schemas.reports import ReportMetrics
 from app.services.sync.record_sets import MODELS_BY_COLLECTION
 from app.services.sync.records import save_record
 from tests.api_client import ENTRY_DEFAULTS
@@ -62,7 +62,7 @@ SERVER_WRITTEN_COLUMNS = {
         "date": SAMPLE_DATE,
         "body": "A good day.",
         "suggestion": "Take a walk.",
-        "figures": dict.fromkeys(ReportFigures.model_fields, 1),
+        "figures": dict.fromkeys(ReportMetrics.model_fields, 1),
     },
 }
 

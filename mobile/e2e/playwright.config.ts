@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 
-const PREVIEW_PORT = 8090;
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8090';
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 const chromiumPath =
   process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();

@@ -30,7 +30,7 @@ class TodayContext(DayContext):
 
 
 class WeekContext(BaseModel):
-    """Today and the 6 days before. An average leaves out the days without that figure."""
+    """Today and the 6 days before. An average leaves out the days without that metric."""
 
     logged_days: int = 0
     workouts: int = 0

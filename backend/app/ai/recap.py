@@ -1,4 +1,4 @@
-"""The prompt and answer of a goal recap. Code supplies every figure; the model words them."""
+"""The prompt and answer of a goal recap. Code supplies every metric; the model words them."""
 
 from pathlib import Path
 from typing import Annotated

@@ -1,4 +1,4 @@
-"""The prompt and answer of a daily report. Code supplies every figure; the model words them."""
+"""The prompt and answer of a daily report. Code supplies every metric; the model words them."""
 
 from pathlib import Path
 from typing import Annotated
@@ -10,7 +10,7 @@ from app.domain.coach.occasions import GoalStatus
 from app.domain.preferences import Locale
 from app.integrations.language_model import PromptMessage
 from app.schemas.base import STORABLE_TEXT
-from app.schemas.reports import ReportFigures
+from app.schemas.reports import ReportMetrics
 
 REPORT_INSTRUCTIONS = (Path(__file__).parent / "prompts" / "report.txt").read_text(encoding="utf-8")
 MAX_PARAGRAPH_COUNT = 4
@@ -21,7 +21,7 @@ Paragraph = Annotated[str, Field(min_length=1, max_length=MAX_PARAGRAPH_LENGTH),
 
 class ReportContext(BaseModel):
     locale: Locale
-    figures: ReportFigures
+    figures: ReportMetrics
     meals: list[str] = []
     workouts: list[str] = []
     goals: list[GoalStatus] = []

@@ -1,4 +1,4 @@
-"""The refusals that the API reports. The app translates the code; the message is technical."""
+"""The rejections that the API reports. The app translates the code; the message is technical."""
 
 from enum import StrEnum, auto
 

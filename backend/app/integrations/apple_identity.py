@@ -50,10 +50,10 @@ class _ErrorResponse(BaseModel):
     error: str
 
 
-def _convert_refusal(reason: str) -> AppError:
+def _convert_rejection(reason: str) -> AppError:
     if reason == "invalid_grant":
         return AppError(ErrorCode.APPLE_TOKEN_INVALID, "authorizationCode is used or expired.")
-    return AppError(ErrorCode.SERVICE_UNAVAILABLE, f"Apple refused this server: {reason}.")
+    return AppError(ErrorCode.SERVICE_UNAVAILABLE, f"Apple rejected this server: {reason}.")
 
 
 class AppleIdClient:
@@ -98,7 +98,7 @@ class AppleIdClient:
             response = await self._post_form("/auth/token", form)
             if response.status_code == httpx.codes.BAD_REQUEST:
                 reason = _ErrorResponse.model_validate_json(response.content).error
-                raise _convert_refusal(reason)
+                raise _convert_rejection(reason)
             return _TokenResponse.model_validate_json(response.raise_for_status().content)
 
     async def _post_form(self, path: str, form: dict[str, str]) -> httpx.Response:

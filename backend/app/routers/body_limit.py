@@ -1,4 +1,4 @@
-"""Refuses an oversized request body before it is read into memory."""
+"""Rejects an oversized request body before it is read into memory."""
 
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException

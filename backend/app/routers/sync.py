@@ -11,7 +11,7 @@ from app.routers.errors import DATABASE_OUTAGE_ERRORS
 from app.schemas.sync import SyncPage
 from app.services.auth import sessions
 from app.services.runtime import Runtime
-from app.services.sync import sync
+from app.services.sync import change_feed
 
 TOKEN_TIMEOUT_SECONDS = 10
 SESSION_CHECK_INTERVAL_SECONDS = 300
@@ -23,7 +23,7 @@ router = APIRouter(tags=["sync"])
 async def pull_changes(
     context: AutocommitContext, cursor: Annotated[int | None, Query(ge=0)] = None
 ) -> SyncPage:
-    return await sync.pull_changes(context, cursor)
+    return await change_feed.pull_changes(context, cursor)
 
 
 @router.websocket("/events")

@@ -1,8 +1,8 @@
 from app.schemas.base import Instant, LocalDate, RecordRead, RecordWrite, Schema
 
 
-class ReportFigures(Schema):
-    """The figures as of writing; null means not logged. A report is shareable, so it has no kg."""
+class ReportMetrics(Schema):
+    """The metrics as of writing; null means not logged. A report is shareable, so it has no kg."""
 
     meal_count: int | None
     kcal_in: int | None
@@ -28,7 +28,7 @@ class ReportRead(RecordRead, ReportWrite):
     body: str
     """Paragraphs, separated by a blank line."""
     suggestion: str
-    figures: ReportFigures
+    figures: ReportMetrics
 
 
 class ReportPage(Schema):

@@ -7,8 +7,8 @@ from app.schemas.account import TargetsRead
 from app.schemas.base import Schema
 
 
-class DayFigures(Schema):
-    """A figure is null when nothing of its type was recorded."""
+class DayMetrics(Schema):
+    """A metric is null when nothing of its type was recorded."""
 
     kcal_in: float | None = None
     kcal_out: float | None = None
@@ -23,10 +23,10 @@ class DayFigures(Schema):
     sleep_min: float | None = None
 
 
-class StatsDay(DayFigures):
+class StatsDay(DayMetrics):
     date: datetime.date
     is_locked: bool = False
-    """True outside the tier's history window. Every figure and target is then null."""
+    """True outside the tier's history window. Every metric and target is then null."""
     weight_trend_kg: float | None = None
     calorie_target: int | None = None
     water_target_glasses: int | None = None
@@ -61,8 +61,8 @@ class StatsRead(Schema):
     days: list[StatsDay]
     targets: TargetsRead
     """The targets in force on `endDate`."""
-    previous_averages: DayFigures
-    """Each figure's mean over the unlocked days of the period before that have it."""
+    previous_averages: DayMetrics
+    """Each metric's mean over the unlocked days of the period before that have it."""
     weight_change_kg: float | None
     """The change of the trend over the period; for a day, over the week up to it."""
     weight_goal: WeightGoalRead | None

@@ -40,7 +40,7 @@ class UserContext:
         return feature in TIER_DEFINITIONS[self.tier].features
 
     def require_feature(self, feature: Feature, written_at: datetime | None = None) -> None:
-        """Refuse unless the user has `feature` now, or had it at an offline `written_at`."""
+        """Reject unless the user has `feature` now, or had it at an offline `written_at`."""
         tier = self.user.get_past_tier(min(self.now, written_at or self.now))
         if not self.has_feature(feature) and feature not in TIER_DEFINITIONS[tier].features:
             raise AppError(

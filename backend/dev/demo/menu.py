@@ -1,4 +1,4 @@
-"""The demo account's dishes. Names and nutrition figures are model-written."""
+"""The demo account's dishes. Names and nutrition values are model-written."""
 
 from dataclasses import dataclass
 

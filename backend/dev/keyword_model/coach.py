@@ -1,4 +1,4 @@
-"""Words proactive messages and reports from the figures in their prompts."""
+"""Words proactive messages and reports from the metrics in their prompts."""
 
 from collections.abc import Iterable, Iterator, Mapping
 from dataclasses import asdict
@@ -9,7 +9,7 @@ from app.ai.coach_message import CoachAnswer, CoachContext
 from app.ai.report import ReportAnswer, ReportContext
 from app.domain.preferences import Locale
 from app.integrations.language_model import CompletionRequest
-from app.schemas.reports import ReportFigures
+from app.schemas.reports import ReportMetrics
 from dev.keyword_model.data import load_table
 
 CALORIE_TOLERANCE = 0.15
@@ -51,7 +51,7 @@ def _fill_template(template: str, values: Mapping[str, object], locale: Locale) 
     return template.format_map(formatted_values)
 
 
-def _iterate_activity_keys(figures: ReportFigures, *, has_met_goal: bool) -> Iterator[str]:
+def _iterate_activity_keys(figures: ReportMetrics, *, has_met_goal: bool) -> Iterator[str]:
     if figures.workout_min:
         yield "workout"
         if figures.week_workout_count > 1:
@@ -64,7 +64,7 @@ def _iterate_activity_keys(figures: ReportFigures, *, has_met_goal: bool) -> Ite
         yield "goal_met"
 
 
-def _iterate_intake_keys(figures: ReportFigures) -> Iterator[str]:
+def _iterate_intake_keys(figures: ReportMetrics) -> Iterator[str]:
     if figures.kcal_in is not None:
         deviation = figures.kcal_in / figures.calorie_target - 1
         if abs(deviation) <= CALORIE_TOLERANCE:
@@ -77,7 +77,7 @@ def _iterate_intake_keys(figures: ReportFigures) -> Iterator[str]:
         yield "fast"
 
 
-def _iterate_suggestion_keys(figures: ReportFigures) -> Iterator[str]:
+def _iterate_suggestion_keys(figures: ReportMetrics) -> Iterator[str]:
     if (figures.glasses or 0) < figures.water_target_glasses:
         yield "suggest_water"
     yield "suggest_stretch" if figures.workout_min else "suggest_walk"

@@ -1,4 +1,4 @@
-"""Words a goal recap from the figures in its prompt."""
+"""Words a goal recap from the metrics in its prompt."""
 
 from typing import NamedTuple
 

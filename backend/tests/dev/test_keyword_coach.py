@@ -5,11 +5,11 @@ from app.ai.report import ReportAnswer, ReportContext, build_report_prompt
 from app.ai.structured_output import request_answer
 from app.domain.coach.occasions import Occasion, Topic
 from app.domain.preferences import Locale
-from app.schemas.reports import ReportFigures
+from app.schemas.reports import ReportMetrics
 from dev.keyword_model.data import load_table
 from dev.keyword_model.model import KeywordModel
 
-FIGURES = ReportFigures(
+METRICS = ReportMetrics(
     meal_count=1,
     kcal_in=263,
     calorie_target=2000,
@@ -26,8 +26,8 @@ FIGURES = ReportFigures(
 
 
 @pytest.mark.parametrize("locale", Locale)
-async def test_report_cites_the_figures(locale):
-    prompt = build_report_prompt(ReportContext(locale=locale, figures=FIGURES))
+async def test_report_cites_the_metrics(locale):
+    prompt = build_report_prompt(ReportContext(locale=locale, figures=METRICS))
 
     activity, intake = (await request_answer(KeywordModel(), prompt, ReportAnswer)).paragraphs
 

@@ -11,7 +11,7 @@ from app.integrations.language_model import CompletionRequest, PromptMessage
 from dev.keyword_model.chat.answer import build_chat_answer
 from dev.keyword_model.data import load_table
 from dev.keyword_model.parsing.quantities import Quantity
-from dev.keyword_model.parsing.sentences import parse_passage
+from dev.keyword_model.parsing.sentences import parse_annotated_text
 from dev.keyword_model.parsing.times import ClockTime
 from eval.cases import load_cases
 
@@ -52,27 +52,27 @@ def send_text(text, jpeg_image=None, **context_fields):
     ],
 )
 def test_amount_is_read_from_digits_or_words(text, expected):
-    assert parse_passage(text).list_values(Quantity) == [expected]
+    assert parse_annotated_text(text).list_values(Quantity) == [expected]
 
 
 @pytest.mark.parametrize(
     "text", ["at 7:30 pm", "a las 7 y media de la tarde", "저녁 7시 반", "19時30分"]
 )
 def test_time_of_day_is_read_in_each_language(text):
-    assert parse_passage(text).list_values(ClockTime) == [ClockTime("19:30")]
+    assert parse_annotated_text(text).list_values(ClockTime) == [ClockTime("19:30")]
 
 
 @pytest.mark.parametrize("language", Locale)
 @pytest.mark.parametrize(
-    ("chip", "expected_figure"), [("ask_week", "750"), ("ask_today", "200"), ("ask_ideas", "800")]
+    ("chip", "expected_metric"), [("ask_week", "750"), ("ask_today", "200"), ("ask_ideas", "800")]
 )
-def test_suggestion_is_answered_from_the_context_in_its_language(language, chip, expected_figure):
+def test_suggestion_is_answered_from_the_context_in_its_language(language, chip, expected_metric):
     [text] = load_table("phrases")[chip][language]
 
     answer = send_text(text)
 
     assert (answer.language, answer.entries) == (language, [])
-    assert expected_figure in answer.reply
+    assert expected_metric in answer.reply
 
 
 def test_ideas_are_general_without_the_recommendations_feature():

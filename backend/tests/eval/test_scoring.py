@@ -17,7 +17,7 @@ def test_rows_match_in_any_order():
         {"kcal": 150, "items": [{}], "isDraft": True},
     ],
 )
-def test_wrong_figure_item_count_or_state_is_a_mismatch(stored_meal):
+def test_wrong_metric_item_count_or_state_is_a_mismatch(stored_meal):
     expected = {"meals": [{"kcal": {"min": 100, "max": 200}, "items": [{}]}]}
 
     assert list_mismatched_collections(expected, {"meals": [stored_meal]}) == ["meals"]

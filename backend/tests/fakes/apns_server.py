@@ -1,4 +1,4 @@
-"""An HTTP/2 server without TLS. Uvicorn speaks only HTTP/1.1, which APNs refuses."""
+"""An HTTP/2 server without TLS. Uvicorn speaks only HTTP/1.1, which APNs rejects."""
 
 import asyncio
 import json

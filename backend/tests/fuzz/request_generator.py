@@ -54,7 +54,7 @@ def _derive_path_values(operation, body):
 
 
 def _encode_body(operation, body):
-    """Bypass httpx's encoders, which refuse NaN and unpaired surrogates."""
+    """Bypass httpx's encoders, which reject NaN and unpaired surrogates."""
     if body is None:
         return {}
     if operation.media_type == "application/json":

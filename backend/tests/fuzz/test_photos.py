@@ -8,7 +8,7 @@ PHOTO_COUNT = 500
 PHOTO_SCHEMA = {"type": "string", "format": "binary"}
 
 
-def find_refusal_code(photo):
+def find_rejection_code(photo):
     try:
         encode_photo(photo)
     except AppError as error:
@@ -17,10 +17,10 @@ def find_refusal_code(photo):
 
 
 @pytest.mark.filterwarnings("ignore:::PIL")
-def test_corrupted_photo_is_encoded_or_refused(random):
+def test_corrupted_photo_is_encoded_or_rejected(random):
     generator = ValueGenerator(random, fault_rate=1)
     photos = [generator.generate_value(PHOTO_SCHEMA, "photo") for _ in range(PHOTO_COUNT)]
 
-    codes = {find_refusal_code(photo) for photo in photos}
+    codes = {find_rejection_code(photo) for photo in photos}
 
     assert codes <= {None, ErrorCode.PHOTO_INVALID, ErrorCode.PHOTO_TOO_LARGE}

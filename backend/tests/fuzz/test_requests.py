@@ -60,7 +60,7 @@ async def test_malformed_body_gives_no_server_error(client):
     [b"\xff", b"[" * 5000, b'{"alg": ["HS256"]}', b'{"alg": "none"}', b'{"alg": "\\ud800"}'],
     ids=["binary", "nested", "mistyped", "unsigned", "surrogate"],
 )
-async def test_malformed_session_token_is_refused(anonymous_client, token_header):
+async def test_malformed_session_token_is_rejected(anonymous_client, token_header):
     token = base64.urlsafe_b64encode(token_header).rstrip(b"=") + b".e30."
 
     response = await anonymous_client.get("/account", headers={"Authorization": b"Bearer " + token})

@@ -25,7 +25,7 @@ async def test_report_has_the_models_wording(subscriber, run_due_jobs):
     assert (report["body"], report["suggestion"]) == ("First.\n\nSecond.", "Take a walk.")
 
 
-async def test_report_keeps_the_figures_that_it_was_written_from(subscriber, run_due_jobs):
+async def test_report_keeps_the_metrics_that_it_was_written_from(subscriber, run_due_jobs):
     await subscriber.put_entry("meals", kcal=263)
     await subscriber.put_entry("workouts", durationMin=30)
     await run_due_jobs(REPORT_TIME)

@@ -31,7 +31,7 @@ async def test_worker_writes_a_report(client, deployment, database_url, model_se
 
 
 @pytest.mark.parametrize("secret", ["", "too-short"], ids=["missing", "short"])
-async def test_api_refuses_to_start_without_a_secret(deployment, secret):
+async def test_api_rejects_to_start_without_a_secret(deployment, secret):
     deployment.environment["SESSION_SECRET"] = secret
 
     exit_code = await deployment.run_module("uvicorn", "app.main:app", "--port=0")

@@ -23,7 +23,7 @@ class OversizedBody:
             yield chunk
 
 
-async def test_declared_oversized_body_is_refused_unread_on_every_route(client):
+async def test_declared_oversized_body_is_rejected_unread_on_every_route(client):
     for operation in BODY_OPERATIONS:
         body = OversizedBody()
         content_type = f"{operation.media_type}; boundary=x"
@@ -43,7 +43,7 @@ async def test_declared_oversized_body_is_refused_unread_on_every_route(client):
         ("/chat", MULTIPART_TYPE, MAX_PHOTO_BYTES + MAX_BODY_BYTES),
     ],
 )
-async def test_chunked_body_is_refused_at_its_limit(client, path, content_type, byte_limit):
+async def test_chunked_body_is_rejected_at_its_limit(client, path, content_type, byte_limit):
     body = OversizedBody()
 
     response = await client.post(path, content=body, headers={"Content-Type": content_type})

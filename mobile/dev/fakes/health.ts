@@ -13,7 +13,7 @@ export const HEALTH_BEHAVIORS = [
   'unavailable',
 ] as const;
 
-/** A health app in which every day has the same figures. */
+/** A health app in which every day has the same metrics. */
 export class FakeHealth implements Health {
   provider: Health['provider'] = 'appleHealth';
   behavior: (typeof HEALTH_BEHAVIORS)[number] = 'grant';

@@ -16,7 +16,7 @@ export function buildErrorResponse(status: number, code: Schemas['ErrorCode']): 
 
 /**
  * One account's API, at the transport. It stores and versions records, and has none of the
- * server's other rules: a test supplies any derived figure with `setRoute`.
+ * server's other rules: a test supplies any derived metric with `setRoute`.
  */
 export class InMemoryApi implements Transport {
   readonly baseUrl = 'http://api.test';

@@ -10,8 +10,8 @@ test('a photo becomes a meal whose edited kcal reaches Stats', async ({ phone, p
 
   const [meal] = (await readData(api.GET('/sync'))).records.meals;
   expect(meal?.source).toBe('photo');
-  for (const figure of [meal?.kcal, meal?.proteinG, meal?.carbsG, meal?.fatG]) {
-    expect(figure).toBeGreaterThan(0);
+  for (const value of [meal?.kcal, meal?.proteinG, meal?.carbsG, meal?.fatG]) {
+    expect(value).toBeGreaterThan(0);
   }
 
   await phone.getButton('Edit').click();

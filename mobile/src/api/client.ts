@@ -52,7 +52,7 @@ export async function readData<Data>(request: Promise<ApiResult<Data>>): Promise
   });
   if (response.ok) return data as Data;
   if (isErrorBody(error)) throw new AppError(error.code, error.message, error.parameters);
-  // A proxy or a captive portal answered, so the API has not refused the request.
+  // A proxy or a captive portal answered, so the API has not rejected the request.
   throw new AppError('service_unavailable', `HTTP ${response.status} had no API error body.`);
 }
 

@@ -32,7 +32,7 @@ export function useEntryLists(): EntryLists {
   return useMemo(() => ({ meals, workouts, water, weights }), [meals, workouts, water, weights]);
 }
 
-/** Returns every record that counts toward a day's figures. */
+/** Returns every record that counts toward a day's metrics. */
 export function useStatsRecords(): StatsRecords {
   const entryLists = useEntryLists();
   const fasts = useRecords('fasts');

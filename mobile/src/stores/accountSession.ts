@@ -96,7 +96,7 @@ export async function openAccountSession(
   function handleForeground(): void {
     reconnect();
     // Both are tried again on the next foreground, so a failure needs no report.
-    if (token !== null) void Promise.allSettled([renewToken(), adoptDeviceLocation()]);
+    if (token !== null) void Promise.allSettled([renewToken(), syncTimezoneAndRegion()]);
     void healthConnection.synchronize();
   }
 
@@ -107,7 +107,7 @@ export async function openAccountSession(
     await services.tokenStorage.saveToken(token);
   }
 
-  async function adoptDeviceLocation(): Promise<void> {
+  async function syncTimezoneAndRegion(): Promise<void> {
     const { timezone, region } = services.device.getSettings();
     const { account } = replica.store.getState();
     if (timezone !== account.timezone || region !== account.region) {

@@ -116,7 +116,7 @@ describe('sign-out', () => {
     expect(await session.storage.getAllKeys()).toEqual([]);
   });
 
-  test('refuses a write that arrives afterwards', async () => {
+  test('rejects a write that arrives afterwards', async () => {
     const { session, signOut } = await signIn();
 
     await signOut();

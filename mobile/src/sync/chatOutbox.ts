@@ -22,7 +22,7 @@ interface OutboxActivity {
   /** The `clientId` of the message that is being sent. */
   sendingId: string | null;
   /** Why the queue is waiting to retry; null if it is not. */
-  delay: Failure | null;
+  retryReason: Failure | null;
 }
 
 /** Chat messages have their own queue, so that a slow model never delays a form. */
@@ -49,13 +49,13 @@ export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOu
     scopeStorage(options.storage, 'outbox.'),
     outgoingMessageSchema,
   );
-  const activity = createStore<OutboxActivity>(() => ({ sendingId: null, delay: null }));
+  const activity = createStore<OutboxActivity>(() => ({ sendingId: null, retryReason: null }));
 
   const sendLoop = createRetryLoop(async () => {
     for (let item; (item = queue.findNextPendingItem());) {
       await sendItem(item);
     }
-    activity.setState({ delay: null });
+    activity.setState({ retryReason: null });
   });
 
   async function sendItem(item: QueueItem<OutgoingMessage>): Promise<void> {
@@ -65,11 +65,11 @@ export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOu
       const { records, aiUsage } = await postMessage(api, photos, item.payload);
       replica.mergeServerChanges({ records, account: { ...replica.getServerAccount(), aiUsage } });
       await removeMessage(item);
-      activity.setState({ delay: null });
+      activity.setState({ retryReason: null });
     } catch (error) {
       const failure = toFailure(error);
       if (isRetryable(failure)) {
-        activity.setState({ delay: failure });
+        activity.setState({ retryReason: failure });
         throw error;
       }
       await queue.setRejection(item, failure);

@@ -7,7 +7,7 @@ import { readJson, type KeyValueStorage } from '@/services/keyValueStorage';
 export interface QueueItem<Payload> {
   sequence: number;
   payload: Payload;
-  /** Set when the server has refused the item. It is then skipped until the user acts on it. */
+  /** Set when the server has rejected the item. It is then skipped until the user acts on it. */
   rejection: Failure | null;
 }
 

@@ -6,7 +6,7 @@ import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 /**
  * The first element of every query key:
- * - `user`: figures that the server derives. Kept offline, and refetched after every change.
+ * - `user`: metrics that the server derives. Kept offline, and refetched after every change.
  * - `catalog`: reference data. Kept offline.
  * - `transient`: neither.
  */

@@ -37,11 +37,11 @@ async function startApp() {
   };
 }
 
-function refuseNextRequest() {
+function rejectNextRequest() {
   fetchFromServer.mockResolvedValueOnce(buildErrorResponse(422, 'validation_failed'));
 }
 
-function refuseMeals() {
+function rejectMeals() {
   server.setRoute('PUT /entries/meals/{id}', () => buildErrorResponse(422, 'date_in_future'));
 }
 
@@ -77,7 +77,7 @@ test('a queued write is retried by itself', async () => {
 test('a pull does not overwrite a rejected write', async () => {
   const meal = buildMeal({ kcal: 100 });
   const app = await startApp();
-  refuseMeals();
+  rejectMeals();
   await app.saveRecord('meals', { ...meal, kcal: 200 });
 
   server.storeRecord('meals', meal);
@@ -88,7 +88,7 @@ test('a pull does not overwrite a rejected write', async () => {
 
 test('a rejected write does not block later writes', async () => {
   const app = await startApp();
-  refuseMeals();
+  rejectMeals();
 
   await app.saveRecord('meals', buildMeal());
   await app.saveRecord('water', buildWater());
@@ -101,7 +101,7 @@ test('a rejected write does not block later writes', async () => {
 test('deleting a rejected record clears its rejection', async () => {
   const meal = buildMeal();
   const app = await startApp();
-  refuseMeals();
+  rejectMeals();
   await app.saveRecord('meals', meal);
   await app.synchronize();
 
@@ -124,7 +124,7 @@ test("a proxy's error page leaves a write pending", async () => {
   expect(app.getQueue()).toMatchObject([{ rejection: null }]);
 });
 
-test('a write that cannot be stored is refused and not shown', async () => {
+test('a write that cannot be stored is rejected and not shown', async () => {
   const app = await startApp();
   storage.isFull = true;
 
@@ -183,7 +183,7 @@ test('a restart keeps only the latest weight from before the last 30 days', asyn
 
 test('a corrected setting replaces its rejected value', async () => {
   const app = await startApp();
-  refuseNextRequest();
+  rejectNextRequest();
   await app.enqueueWrite({ kind: 'profile', changes: { calorieTarget: 100 } });
   await app.synchronize();
 
@@ -195,7 +195,7 @@ test('a corrected setting replaces its rejected value', async () => {
 
 test('a rejected setting stays queued when another setting changes', async () => {
   const app = await startApp();
-  refuseNextRequest();
+  rejectNextRequest();
   await app.enqueueWrite({ kind: 'profile', changes: { calorieTarget: 100 } });
   await app.synchronize();
 

@@ -71,7 +71,7 @@ class GoalStatus:
 
 
 @dataclass(frozen=True)
-class CoachSnapshot:
+class CoachState:
     days: Sequence[DayTotals]
     """The last 7 days, ending with today."""
     water_target_glasses: int
@@ -85,15 +85,15 @@ class CoachSnapshot:
 
 def choose_occasion(
     kind: JobKind,
-    snapshot: CoachSnapshot,
+    coach_state: CoachState,
     last_dates_by_topic: Mapping[Topic, date],
     *,
     is_coached: bool,
 ) -> Occasion | None:
     """Return the occasion with the highest priority whose topic was not used recently."""
     is_morning = kind == JobKind.MORNING_MESSAGE
-    today = snapshot.days[-1].date
-    for occasion in _iterate_morning(snapshot) if is_morning else _iterate_evening(snapshot):
+    today = coach_state.days[-1].date
+    for occasion in _iterate_morning(coach_state) if is_morning else _iterate_evening(coach_state):
         last_date = last_dates_by_topic.get(occasion.topic, date.min)
         is_allowed = is_coached or occasion.topic in REMINDER_TOPICS_BY_GOAL_DAY.values()
         if is_allowed and (today - last_date).days >= MIN_DAYS_BETWEEN_REPEATS:
@@ -101,35 +101,35 @@ def choose_occasion(
     return None
 
 
-def _iterate_morning(snapshot: CoachSnapshot) -> Iterator[Occasion]:
-    if topic := REMINDER_TOPICS_BY_GOAL_DAY.get(snapshot.goal_day):
+def _iterate_morning(coach_state: CoachState) -> Iterator[Occasion]:
+    if topic := REMINDER_TOPICS_BY_GOAL_DAY.get(coach_state.goal_day):
         yield Occasion(topic)
-    sleep_min = snapshot.days[-1].sleep_min
+    sleep_min = coach_state.days[-1].sleep_min
     if sleep_min and sleep_min < SHORT_SLEEP_MINUTES:
         yield Occasion(Topic.SHORT_SLEEP)
-    if _count_days_since_entry(snapshot) == INACTIVITY_DAYS:
+    if _count_days_since_entry(coach_state) == INACTIVITY_DAYS:
         yield Occasion(Topic.INACTIVITY, value=INACTIVITY_DAYS)
-    if snapshot.streak_through_yesterday in STREAK_MILESTONES:
-        yield Occasion(Topic.STREAK_MILESTONE, value=snapshot.streak_through_yesterday)
-    for fact in snapshot.follow_up_facts:
+    if coach_state.streak_through_yesterday in STREAK_MILESTONES:
+        yield Occasion(Topic.STREAK_MILESTONE, value=coach_state.streak_through_yesterday)
+    for fact in coach_state.follow_up_facts:
         yield Occasion(Topic.MEMORY_FOLLOW_UP, fact)
 
 
-def _iterate_evening(snapshot: CoachSnapshot) -> Iterator[Occasion]:
-    for title in snapshot.overdue_promise_titles:
+def _iterate_evening(coach_state: CoachState) -> Iterator[Occasion]:
+    for title in coach_state.overdue_promise_titles:
         yield Occasion(Topic.PROMISE_OVERDUE, title)
-    for goal in snapshot.goals:
+    for goal in coach_state.goals:
         if goal.metric in NUDGED_METRICS and not goal.is_met and goal.value < goal.target:
             yield Occasion(Topic.GOAL_UNMET, goal.title, goal.value, goal.target)
-    if _count_days_since_entry(snapshot) == 1:
+    if _count_days_since_entry(coach_state) == 1:
         yield Occasion(Topic.NOTHING_LOGGED)
-    today = snapshot.days[-1]
+    today = coach_state.days[-1]
     glasses = today.glasses or 0
-    tracks_water = any(day.glasses for day in snapshot.days)
-    if today.is_logged and tracks_water and glasses < snapshot.water_target_glasses / 2:
-        yield Occasion(Topic.LOW_WATER, value=glasses, target=snapshot.water_target_glasses)
+    tracks_water = any(day.glasses for day in coach_state.days)
+    if today.is_logged and tracks_water and glasses < coach_state.water_target_glasses / 2:
+        yield Occasion(Topic.LOW_WATER, value=glasses, target=coach_state.water_target_glasses)
 
 
-def _count_days_since_entry(snapshot: CoachSnapshot) -> int | None:
-    newest_first = enumerate(reversed(snapshot.days))
+def _count_days_since_entry(coach_state: CoachState) -> int | None:
+    newest_first = enumerate(reversed(coach_state.days))
     return next((days_ago for days_ago, day in newest_first if day.is_logged), None)

@@ -23,7 +23,7 @@ class MealType(StrEnum):
 
 
 class NutritionSource(StrEnum):
-    """The origin of a meal item's figures, in order of precedence."""
+    """The origin of a meal item's values, in order of precedence."""
 
     STATED = auto()
     CORRECTION = auto()

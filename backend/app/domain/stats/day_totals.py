@@ -1,11 +1,11 @@
-"""The figures of one local date."""
+"""The metrics of one local date."""
 
 import datetime
 from typing import NamedTuple
 
 
 class DayTotals(NamedTuple):
-    """A figure is None, not 0, when the date has no record of its type."""
+    """A metric is None, not 0, when the date has no record of its type."""
 
     date: datetime.date
     meal_count: int | None = None

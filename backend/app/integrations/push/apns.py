@@ -13,7 +13,7 @@ from app.integrations.service_requests import convert_request_errors
 
 PROVIDER_TOKEN_LIFETIME_SECONDS = 3600
 PROVIDER_TOKEN_RENEWAL_SECONDS = 2400
-"""APNs refuses a token that is renewed within 20 minutes, or is older than 60."""
+"""APNs rejects a token that is renewed within 20 minutes, or is older than 60."""
 
 
 class ApnsSettings(AppleKeySettings):
@@ -46,7 +46,7 @@ class ApnsSender:
         # BadDeviceToken is excluded: a wrong APNS_BASE_URL causes it for every valid token.
         if reason in ("Unregistered", "ExpiredToken"):
             return PushOutcome.TOKEN_UNREGISTERED
-        raise AppError(ErrorCode.SERVICE_UNAVAILABLE, f"APNs refused the push: {reason}.")
+        raise AppError(ErrorCode.SERVICE_UNAVAILABLE, f"APNs rejected the push: {reason}.")
 
     def _renew_provider_token(self) -> None:
         claims = {"iss": self._settings.team_id}
@@ -54,7 +54,7 @@ class ApnsSender:
         self._renewal_time = time.time() + PROVIDER_TOKEN_RENEWAL_SECONDS
 
     async def _post_notification(self, token: str, message: PushMessage) -> str | None:
-        """Return the reason of a refusal, or None on success."""
+        """Return the reason of a rejection, or None on success."""
         url = f"{self._settings.base_url}/3/device/{token}"
         headers = {
             "authorization": f"bearer {self._provider_token}",

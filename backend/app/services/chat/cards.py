@@ -16,8 +16,8 @@ from app.schemas.errors import ErrorRead, convert_validation_errors
 from app.schemas.messages import MessageCard
 from app.services.chat import entries, fasts, habits, meals
 from app.services.chat.corrections import correct_record
-from app.services.chat.scope import AnswerScope, RecordChange
-from app.services.chat.snapshot import RecentRecord
+from app.services.chat.turn_context import ChatTurnContext, RecordChange
+from app.services.chat.user_state import RecentRecord
 from app.services.sync.record_sets import MODELS_BY_COLLECTION
 from app.services.sync.records import get_record
 
@@ -45,50 +45,50 @@ class AppliedAnswer:
             self.records.append(record)
 
 
-async def apply_answer(scope: AnswerScope, answer: ChatAnswer) -> AppliedAnswer:
+async def apply_answer(turn: ChatTurnContext, answer: ChatAnswer) -> AppliedAnswer:
     applied = AppliedAnswer()
     for correction in answer.corrections:
-        if recent := await _reload_recent_record(scope, applied, correction.entry_index):
-            write = correct_record(scope, recent.record, correction)
+        if recent := await _reload_recent_record(turn, applied, correction.entry_index):
+            write = correct_record(turn, recent.record, correction)
             await _apply_write(applied, recent.collection, write)
     for index in dict.fromkeys(answer.deletions):
-        if recent := await _reload_recent_record(scope, applied, index):
+        if recent := await _reload_recent_record(turn, applied, index):
             applied.cards.append(_build_deletion_card(recent))
     for entry in answer.entries:
         confidence = entry.confidence if isinstance(entry, EntryAnswer) else None
         collection = COLLECTIONS_BY_KIND[entry.kind]
-        await _apply_write(applied, collection, _save_entry(scope, entry), confidence)
+        await _apply_write(applied, collection, _save_entry(turn, entry), confidence)
     return applied
 
 
-async def _save_entry(scope: AnswerScope, entry: AnyEntryAnswer) -> RecordChange:
+async def _save_entry(turn: ChatTurnContext, entry: AnyEntryAnswer) -> RecordChange:
     match entry:
         case chat_answer.MealAnswer():
-            return await meals.create_meal(scope, entry)
+            return await meals.create_meal(turn, entry)
         case chat_answer.WorkoutAnswer():
-            return await entries.create_workout(scope, entry)
+            return await entries.create_workout(turn, entry)
         case chat_answer.WaterAnswer():
-            return await entries.create_water(scope, entry)
+            return await entries.create_water(turn, entry)
         case chat_answer.WeightAnswer():
-            return await entries.create_weight(scope, entry)
+            return await entries.create_weight(turn, entry)
         case chat_answer.FastAnswer() if entry.kind == "fast_start":
-            return await fasts.start_fast(scope, entry)
+            return await fasts.start_fast(turn, entry)
         case chat_answer.FastAnswer():
-            return await fasts.end_fast(scope, entry)
+            return await fasts.end_fast(turn, entry)
         case chat_answer.PeriodAnswer():
-            return await habits.save_period_day(scope, entry)
+            return await habits.save_period_day(turn, entry)
         case chat_answer.PromiseAnswer():
-            return await habits.create_promise(scope, entry)
+            return await habits.create_promise(turn, entry)
 
 
 async def _reload_recent_record(
-    scope: AnswerScope, applied: AppliedAnswer, index: int
+    turn: ChatTurnContext, applied: AppliedAnswer, index: int
 ) -> RecentRecord | None:
     """Return the current state of the record at `index`: a form may have changed it meanwhile."""
-    if 0 <= index < len(scope.snapshot.recent_records):
-        recent = scope.snapshot.recent_records[index]
+    if 0 <= index < len(turn.user_state.recent_records):
+        recent = turn.user_state.recent_records[index]
         model = MODELS_BY_COLLECTION[recent.collection]
-        stored = await get_record(scope.context, model, recent.record.id)
+        stored = await get_record(turn.context, model, recent.record.id)
         if stored.deleted_at is None:
             applied.add_record(stored)
             return RecentRecord(recent.collection, type(recent.record).model_validate(stored))
@@ -102,7 +102,7 @@ async def _apply_write(
     write: Awaitable[RecordChange],
     confidence: float | None = None,
 ) -> None:
-    """Await `write` and add its card. A refusal becomes a card, not an exception."""
+    """Await `write` and add its card. A rejection becomes a card, not an exception."""
     try:
         change = await write
     except (AppError, ValidationError) as error:

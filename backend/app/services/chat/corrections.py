@@ -30,7 +30,7 @@ from app.schemas.entries import (
 from app.schemas.fasts import FastRead, FastWrite
 from app.schemas.promises import PromiseRead, PromiseWrite
 from app.services.chat.meals import correct_meal_energy, correct_meal_portion
-from app.services.chat.scope import AnswerScope, RecordChange
+from app.services.chat.turn_context import ChatTurnContext, RecordChange
 from app.services.context import UserContext
 from app.services.entries.entries import save_water, save_weight
 from app.services.entries.meals import save_meal
@@ -40,25 +40,25 @@ from app.services.habits.promises import save_promise
 
 
 async def correct_record(
-    scope: AnswerScope, previous: RecordRead, correction: CorrectionAnswer
+    turn: ChatTurnContext, previous: RecordRead, correction: CorrectionAnswer
 ) -> RecordChange:
     changes: dict[str, Any] = {}
     if correction.amount is not None:
         # An amount that the user states confirms a draft.
         changes |= {"is_draft": False}
-        changes |= _correct_amount(scope, previous, correction, correction.amount)
+        changes |= _correct_amount(turn, previous, correction, correction.amount)
     if correction.days_ago is not None or correction.time:
-        changes |= _correct_time(scope, previous, correction)
+        changes |= _correct_time(turn, previous, correction)
     if correction.meal_type and isinstance(previous, MealRead):
         changes |= {"meal_type": correction.meal_type}
     if not changes:
         raise _build_mismatch_error(previous, "amount")
-    fields = scope.build_updated_fields(previous, changes)
-    return RecordChange(await _save_fields(scope.context, previous, fields), previous)
+    fields = turn.build_updated_fields(previous, changes)
+    return RecordChange(await _save_fields(turn.context, previous, fields), previous)
 
 
 def _correct_amount(
-    scope: AnswerScope, previous: RecordRead, correction: CorrectionAnswer, amount: float
+    turn: ChatTurnContext, previous: RecordRead, correction: CorrectionAnswer, amount: float
 ) -> dict[str, Any]:
     unit = correction.unit or ""
     match previous, unit:
@@ -77,24 +77,24 @@ def _correct_amount(
             kcal_burned = round_half_up(convert_to_kcal(amount, unit))
             return {"kcal_burned": kcal_burned, "is_kcal_computed": False}
         case WaterRead(), "glass" | "ml" | "l" | "fl_oz":
-            return {"glasses": convert_to_glasses(amount, unit, scope.snapshot.targets.glass_ml)}
+            return {"glasses": convert_to_glasses(amount, unit, turn.user_state.targets.glass_ml)}
         case WeightRead(), "kg" | "lb":
             kg = convert_to_kg(amount, unit)
-            latest_kg = scope.snapshot.find_latest_weight_kg(excluded_id=previous.id)
+            latest_kg = turn.user_state.find_latest_weight_kg(excluded_id=previous.id)
             return {"kg": kg, "is_draft": is_weight_outlier(kg, latest_kg)}
     raise _build_mismatch_error(previous, "unit")
 
 
 def _correct_time(
-    scope: AnswerScope, previous: RecordRead, correction: CorrectionAnswer
+    turn: ChatTurnContext, previous: RecordRead, correction: CorrectionAnswer
 ) -> dict[str, Any]:
     def move_instant(instant: datetime) -> datetime:
-        local = get_local_datetime(instant, scope.request.timezone)
-        stored_days_ago = (scope.snapshot.written_at.date() - local.date()).days
+        local = get_local_datetime(instant, turn.request.timezone)
+        stored_days_ago = (turn.user_state.written_at.date() - local.date()).days
         days_ago = stored_days_ago if correction.days_ago is None else correction.days_ago
-        return scope.resolve_time(days_ago, correction.time or f"{local:%H:%M}")
+        return turn.resolve_time(days_ago, correction.time or f"{local:%H:%M}")
 
-    timezone = scope.request.timezone
+    timezone = turn.request.timezone
     match previous:
         case MealRead():
             return {"eaten_at": move_instant(previous.eaten_at), "timezone": timezone}

@@ -17,7 +17,7 @@ from app.services.chat.memories import save_fact
 from app.services.chat.messages import collect_messages_with_records, save_message_and_reply
 from app.services.chat.photos import save_photo
 from app.services.chat.reply import choose_actions, choose_reply_text
-from app.services.chat.scope import AnswerScope
+from app.services.chat.turn_context import ChatTurnContext
 from app.services.context import UserContext
 from app.services.sync.record_sets import collect_records
 
@@ -41,17 +41,17 @@ async def find_exchange(context: UserContext, client_id: UUID) -> RecordSet | No
     return await collect_messages_with_records(context, messages) if messages else None
 
 
-async def save_answered_exchange(scope: AnswerScope, answer: ChatAnswer) -> RecordSet:
-    applied = await apply_answer(scope, answer)
+async def save_answered_exchange(turn: ChatTurnContext, answer: ChatAnswer) -> RecordSet:
+    applied = await apply_answer(turn, answer)
     for fact in answer.facts:
-        await _save_fact(scope, fact)
+        await _save_fact(turn, fact)
     reply_fields = {
-        "text": choose_reply_text(scope.snapshot, answer, applied),
+        "text": choose_reply_text(turn.user_state, answer, applied),
         "cards": applied.cards,
         "suggestions": list(dict.fromkeys(answer.suggestions)),
-        "actions": choose_actions(scope.snapshot, answer, applied),
+        "actions": choose_actions(turn.user_state, answer, applied),
     }
-    messages = await _save_messages(scope.context, scope.request, reply_fields)
+    messages = await _save_messages(turn.context, turn.request, reply_fields)
     return collect_records([*messages, *applied.records])
 
 
@@ -60,10 +60,10 @@ async def save_crisis_exchange(context: UserContext, request: ChatRequest, reply
     return collect_records(await _save_messages(context, request, reply_fields))
 
 
-async def _save_fact(scope: AnswerScope, fact: FactAnswer) -> None:
-    memories, index = scope.snapshot.memories, fact.replaces_index
+async def _save_fact(turn: ChatTurnContext, fact: FactAnswer) -> None:
+    memories, index = turn.user_state.memories, fact.replaces_index
     replaced_id = memories[index].id if index is not None and 0 <= index < len(memories) else None
-    await save_fact(scope.context, fact.fact, scope.request.client_id, replaced_id)
+    await save_fact(turn.context, fact.fact, turn.request.client_id, replaced_id)
 
 
 async def _save_messages(

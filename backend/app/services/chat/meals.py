@@ -14,27 +14,27 @@ from app.domain.foods.nutrition import Nutrition, sum_nutrition
 from app.domain.limits import MAX_NAME_LENGTH
 from app.domain.units import round_half_up
 from app.schemas.entries import MealItem, MealRead, MealWrite
-from app.services.chat.scope import AnswerScope, RecordChange
+from app.services.chat.turn_context import ChatTurnContext, RecordChange
 from app.services.entries.meals import get_nutrition, save_meal
 from app.services.foods.meal_grounding import ItemEstimate, StatedNutrition, ground_meal_items
 
 
-async def create_meal(scope: AnswerScope, answer: MealAnswer) -> RecordChange:
-    has_photo = scope.request.photo is not None
+async def create_meal(turn: ChatTurnContext, answer: MealAnswer) -> RecordChange:
+    has_photo = turn.request.photo is not None
     estimates = [_build_estimate(item, has_photo=has_photo) for item in answer.items]
-    items = await ground_meal_items(scope.context, estimates)
-    fields = scope.build_entry_fields(answer) | _build_item_fields(items)
+    items = await ground_meal_items(turn.context, estimates)
+    fields = turn.build_entry_fields(answer) | _build_item_fields(items)
     if has_photo:
-        fields |= {"source": EntrySource.PHOTO, "photo_id": scope.request.photo_id}
-    written_at = scope.snapshot.written_at
+        fields |= {"source": EntrySource.PHOTO, "photo_id": turn.request.photo_id}
+    written_at = turn.user_state.written_at
     wall_time = answer.time or find_implied_meal_time(answer.meal_type, answer.days_ago, written_at)
     write = MealWrite(
-        eaten_at=scope.resolve_time(answer.days_ago, wall_time),
+        eaten_at=turn.resolve_time(answer.days_ago, wall_time),
         meal_type=answer.meal_type,
         description=", ".join(item.name for item in items)[:MAX_NAME_LENGTH],
         **fields,
     )
-    return RecordChange(await save_meal(scope.context, uuid4(), write))
+    return RecordChange(await save_meal(turn.context, uuid4(), write))
 
 
 def correct_meal_portion(meal: MealRead, item_index: int | None, grams: float) -> dict[str, Any]:

@@ -1,4 +1,4 @@
-"""Turns a snapshot into what the model is told."""
+"""Turns a `UserState` into what the model is told."""
 
 from datetime import date, timedelta
 from statistics import fmean
@@ -26,7 +26,7 @@ from app.schemas.fasts import FastRead
 from app.schemas.goals import GoalWeek
 from app.schemas.profiles import ProfileRead
 from app.schemas.promises import PromiseRead
-from app.services.chat.snapshot import ChatSnapshot, RecentRecord
+from app.services.chat.user_state import RecentRecord, UserState
 from app.services.context import UserContext
 
 MAX_CONTEXT_NAME_LENGTH = 40
@@ -34,41 +34,41 @@ MAX_CONTEXT_ITEM_COUNT = 8
 
 
 def build_prompt(
-    context: UserContext, snapshot: ChatSnapshot, message: PromptMessage
+    context: UserContext, user_state: UserState, message: PromptMessage
 ) -> list[PromptMessage]:
     history = [
         PromptMessage("user" if earlier.role == MessageRole.USER else "assistant", earlier.text)
-        for earlier in snapshot.history
+        for earlier in user_state.history
     ]
-    return build_chat_prompt(_describe_user(context, snapshot), history, message)
+    return build_chat_prompt(_describe_user(context, user_state), history, message)
 
 
-def _describe_user(context: UserContext, snapshot: ChatSnapshot) -> ChatContext:
-    today = snapshot.written_at.date()
-    yesterday_totals = snapshot.days[-2]
-    weight_kg = snapshot.find_latest_weight_kg()
+def _describe_user(context: UserContext, user_state: UserState) -> ChatContext:
+    today = user_state.written_at.date()
+    yesterday_totals = user_state.days[-2]
+    weight_kg = user_state.find_latest_weight_kg()
     return ChatContext(
-        local_time=f"{snapshot.written_at:%A %Y-%m-%d %H:%M}",
+        local_time=f"{user_state.written_at:%A %Y-%m-%d %H:%M}",
         locale=context.user.locale,
         units=context.user.units,
         may_recommend=context.has_feature(Feature.RECOMMENDATIONS),
-        today=_describe_today(snapshot),
-        week=_describe_week(snapshot.days),
+        today=_describe_today(user_state),
+        week=_describe_week(user_state.days),
         yesterday=_describe_day(yesterday_totals) if yesterday_totals.is_logged else None,
-        profile=_describe_profile(snapshot.profile, today) if snapshot.profile else None,
+        profile=_describe_profile(user_state.profile, today) if user_state.profile else None,
         weight_kg=round(weight_kg, 1) if weight_kg else None,
-        active_fast=_describe_active_fast(snapshot),
-        goals=_describe_goals(snapshot.goal_week) if snapshot.goal_week else [],
+        active_fast=_describe_active_fast(user_state),
+        goals=_describe_goals(user_state.goal_week) if user_state.goal_week else [],
         promises=[
             _summarize_record(promise)
-            for promise in snapshot.promises
+            for promise in user_state.promises
             if promise.active and (promise.repeat_days or promise.start_date >= today)
         ],
         recent_entries=[
             _describe_record(index, recent, today)
-            for index, recent in enumerate(snapshot.recent_records)
+            for index, recent in enumerate(user_state.recent_records)
         ],
-        memories={index: memory.fact for index, memory in enumerate(snapshot.memories)},
+        memories={index: memory.fact for index, memory in enumerate(user_state.memories)},
     )
 
 
@@ -82,11 +82,11 @@ def _describe_profile(profile: ProfileRead, today: date) -> ProfileContext:
     )
 
 
-def _describe_today(snapshot: ChatSnapshot) -> TodayContext:
+def _describe_today(user_state: UserState) -> TodayContext:
     return TodayContext(
-        kcal_target=snapshot.targets.calorie_target,
-        glasses_target=snapshot.targets.water_target_glasses,
-        **_describe_day(snapshot.days[-1]).model_dump(),
+        kcal_target=user_state.targets.calorie_target,
+        glasses_target=user_state.targets.water_target_glasses,
+        **_describe_day(user_state.days[-1]).model_dump(),
     )
 
 
@@ -126,11 +126,11 @@ def _describe_goals(week: GoalWeek) -> list[GoalContext]:
     ]
 
 
-def _describe_active_fast(snapshot: ChatSnapshot) -> FastContext | None:
-    if snapshot.active_fast is None:
+def _describe_active_fast(user_state: UserState) -> FastContext | None:
+    if user_state.active_fast is None:
         return None
-    elapsed_hours = (snapshot.written_at - snapshot.active_fast.start_at) / timedelta(hours=1)
-    return FastContext(plan=snapshot.active_fast.plan, elapsed_hours=round(elapsed_hours, 1))
+    elapsed_hours = (user_state.written_at - user_state.active_fast.start_at) / timedelta(hours=1)
+    return FastContext(plan=user_state.active_fast.plan, elapsed_hours=round(elapsed_hours, 1))
 
 
 def _describe_record(index: int, recent: RecentRecord, today: date) -> EntryContext:

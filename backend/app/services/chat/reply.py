@@ -6,12 +6,12 @@ from app.domain.sync.records import Collection
 from app.locales import chat as replies
 from app.models.entries import MealEntry
 from app.services.chat.cards import AppliedAnswer
-from app.services.chat.snapshot import ChatSnapshot
+from app.services.chat.user_state import UserState
 
 CODE_CHOSEN_ACTIONS = {ChipAction.CONTACT_HELPLINE, ChipAction.END_FAST, ChipAction.PICK_NEXT_GOALS}
 
 
-def choose_reply_text(snapshot: ChatSnapshot, answer: ChatAnswer, applied: AppliedAnswer) -> str:
+def choose_reply_text(user_state: UserState, answer: ChatAnswer, applied: AppliedAnswer) -> str:
     """Replace a reply that may claim a write that did not happen."""
     rejected_count = sum(card.outcome == CardOutcome.REJECTED for card in applied.cards)
     if rejected_count and rejected_count == len(applied.cards):
@@ -23,25 +23,25 @@ def choose_reply_text(snapshot: ChatSnapshot, answer: ChatAnswer, applied: Appli
     else:
         text = answer.reply
 
-    has_accepted_note = snapshot.profile is not None and snapshot.profile.fasting_note_accepted
+    has_accepted_note = user_state.profile is not None and user_state.profile.fasting_note_accepted
     if _has_card(applied, Collection.FASTS, CardOutcome.CREATED) and not has_accepted_note:
         return f"{text}\n\n{replies.FASTING_SAFETY_NOTES[answer.language]}"
     return text
 
 
 def choose_actions(
-    snapshot: ChatSnapshot, answer: ChatAnswer, applied: AppliedAnswer
+    user_state: UserState, answer: ChatAnswer, applied: AppliedAnswer
 ) -> list[ChipAction]:
     actions = [
         action for action in dict.fromkeys(answer.actions) if action not in CODE_CHOSEN_ACTIONS
     ]
-    if _has_meal_during_fast(snapshot, applied):
+    if _has_meal_during_fast(user_state, applied):
         actions.insert(0, ChipAction.END_FAST)
     return actions[:MAX_CHIP_COUNT]
 
 
-def _has_meal_during_fast(snapshot: ChatSnapshot, applied: AppliedAnswer) -> bool:
-    fast = snapshot.active_fast
+def _has_meal_during_fast(user_state: UserState, applied: AppliedAnswer) -> bool:
+    fast = user_state.active_fast
     if fast is None or _has_card(applied, Collection.FASTS, CardOutcome.UPDATED):
         return False
     created_ids = {card.record_id for card in applied.cards if card.outcome == CardOutcome.CREATED}

@@ -12,8 +12,8 @@ from app.services.chat.ai_turn import complete_ai_use, open_locked_context
 from app.services.chat.ai_usage import read_ai_usage, reserve_ai_use
 from app.services.chat.exchange import find_exchange, save_answered_exchange, save_crisis_exchange
 from app.services.chat.prompt import build_prompt
-from app.services.chat.scope import AnswerScope
-from app.services.chat.snapshot import load_chat_snapshot
+from app.services.chat.turn_context import ChatTurnContext
+from app.services.chat.user_state import load_user_state
 from app.services.context import UserContext
 from app.services.runtime import Runtime
 
@@ -23,11 +23,11 @@ async def answer_message(runtime: Runtime, user_id: UUID, request: ChatRequest) 
         if free_result := await _answer_without_model(context, request):
             return free_result
         reservation = await reserve_ai_use(context, request.client_id)
-        snapshot = await load_chat_snapshot(context, request)
-    prompt = build_prompt(context, snapshot, PromptMessage("user", request.text, request.photo))
+        user_state = await load_user_state(context, request)
+    prompt = build_prompt(context, user_state, PromptMessage("user", request.text, request.photo))
 
     async def save_answer(context: UserContext, answer: ChatAnswer) -> RecordSet:
-        return await save_answered_exchange(AnswerScope(context, request, snapshot), answer)
+        return await save_answered_exchange(ChatTurnContext(context, request, user_state), answer)
 
     return await complete_ai_use(runtime, reservation, prompt, ChatAnswer, save_answer)
 

@@ -24,8 +24,8 @@ from app.models.messages import Message
 from app.schemas.messages import MessageContent
 from app.services.chat.memories import list_memories
 from app.services.chat.messages import save_message
+from app.services.coach.coach_state import load_coach_state
 from app.services.coach.runtime import WorkerRuntime, open_job
-from app.services.coach.snapshot import load_coach_snapshot
 from app.services.context import UserContext
 from app.services.sync.records import select_records
 
@@ -48,15 +48,15 @@ async def write_message(runtime: WorkerRuntime, key: JobKey) -> None:
 
 async def build_coach_context(context: UserContext, kind: JobKind) -> CoachContext | None:
     """Return None if there is nothing to say."""
-    snapshot = await load_coach_snapshot(context)
+    coach_state = await load_coach_state(context)
     last_dates = await _read_last_dates_by_topic(context)
-    occasion = choose_occasion(kind, snapshot, last_dates, is_coached=_is_coached(context))
+    occasion = choose_occasion(kind, coach_state, last_dates, is_coached=_is_coached(context))
     if occasion is None:
         return None
     return CoachContext(
         locale=context.user.locale,
         occasion=occasion,
-        goals=[goal.title for goal in snapshot.goals],
+        goals=[goal.title for goal in coach_state.goals],
         memories=[memory.fact for memory in await list_memories(context)],
     )
 

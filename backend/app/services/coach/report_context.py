@@ -11,11 +11,15 @@ from app.domain.stats.day_totals import DayTotals
 from app.domain.stats.periods import ONE_DAY
 from app.models.entries import MealEntry, WorkoutEntry
 from app.models.reports import Report
-from app.schemas.reports import ReportFigures
+from app.schemas.reports import ReportMetrics
 from app.services.account.targets import get_targets
 from app.services.chat.memories import list_memories
+from app.services.coach.coach_state import (
+    list_goal_statuses,
+    list_kept_promise_ids,
+    list_week_totals,
+)
 from app.services.coach.reports import derive_report_id
-from app.services.coach.snapshot import list_goal_statuses, list_kept_promise_ids, list_week_totals
 from app.services.context import UserContext
 from app.services.goals.goal_progress import find_open_week
 from app.services.stats.day_totals import build_counted_filter
@@ -33,7 +37,7 @@ async def build_report_context(context: UserContext, day: date) -> ReportContext
     previous_report = await find_record(context, Report, derive_report_id(context, day - ONE_DAY))
     return ReportContext(
         locale=context.user.locale,
-        figures=await _compute_figures(context, days),
+        figures=await _compute_metrics(context, days),
         meals=await _list_entry_names(context, MealEntry.description, day),
         workouts=await _list_entry_names(context, WorkoutEntry.activity, day),
         goals=list_goal_statuses(week, day) if week else [],
@@ -42,10 +46,10 @@ async def build_report_context(context: UserContext, day: date) -> ReportContext
     )
 
 
-async def _compute_figures(context: UserContext, days: Sequence[DayTotals]) -> ReportFigures:
+async def _compute_metrics(context: UserContext, days: Sequence[DayTotals]) -> ReportMetrics:
     totals = days[-1]
     targets = await get_targets(context, totals.date)
-    return ReportFigures(
+    return ReportMetrics(
         meal_count=totals.meal_count,
         kcal_in=totals.kcal_in,
         calorie_target=targets.calorie_target,

@@ -6,7 +6,7 @@ from uuid import UUID
 from app.ai.report import ReportAnswer
 from app.domain.sync.records import Collection, compute_next_version, derive_daily_id
 from app.models.reports import Report
-from app.schemas.reports import ReportFigures, ReportPage, ReportRead
+from app.schemas.reports import ReportMetrics, ReportPage, ReportRead
 from app.services.context import UserContext
 from app.services.sync.records import save_record, select_records
 
@@ -18,7 +18,7 @@ def derive_report_id(context: UserContext, day: date) -> UUID:
 
 
 async def create_report(
-    context: UserContext, day: date, figures: ReportFigures, answer: ReportAnswer
+    context: UserContext, day: date, figures: ReportMetrics, answer: ReportAnswer
 ) -> Report:
     values = {
         "date": day,

@@ -22,7 +22,7 @@ async def save_health_day(context: UserContext, write: HealthDayWrite) -> Health
 
 
 async def delete_all_health_days(context: UserContext) -> None:
-    """Erase every figure. Days that a device may hold stay as empty, deleted rows for its sync."""
+    """Erase every metric. Days that a device may hold stay as empty, deleted rows for its sync."""
     first_synced_date = get_history_window_start(context.today) - ONE_DAY
     await context.session.execute(
         delete(HealthDaily).where(

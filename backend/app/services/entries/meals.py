@@ -27,7 +27,7 @@ def get_nutrition(source: MealItem | MealWrite) -> Nutrition:
 
 
 def _reconcile_items(write: MealWrite) -> list[MealItem]:
-    """A total that differs from the meal's only item is the user's own figure for that item."""
+    """A total that differs from the meal's only item is the user's own value for that item."""
     stated_fields = get_nutrition(write)._asdict() | {"nutrition_source": NutritionSource.STATED}
     if not write.items and write.source != EntrySource.FORM:
         # Chat always writes items, so this is an edit that replaces them with a total.

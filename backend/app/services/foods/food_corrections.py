@@ -1,4 +1,4 @@
-"""Remembers the figures that a user gave for a food, to reuse when they name it again."""
+"""Remembers the values that a user gave for a food, to reuse when they name it again."""
 
 from collections.abc import Iterable
 

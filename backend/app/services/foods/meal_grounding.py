@@ -17,14 +17,14 @@ from app.services.foods.food_corrections import find_corrections
 
 @dataclass(frozen=True)
 class StatedNutrition:
-    """Figures that the user wrote or that a label shows."""
+    """Metrics that the user wrote or that a label shows."""
 
     kcal: float | None = None
     protein_g: float | None = None
     carbs_g: float | None = None
     fat_g: float | None = None
     basis_grams: float | None = None
-    """The weight that the figures describe, such as a label's 100 g. None means the whole item."""
+    """The weight that the values describe, such as a label's 100 g. None means the whole item."""
 
 
 @dataclass(frozen=True)
@@ -53,7 +53,7 @@ class _Grounding:
 async def ground_meal_items(
     context: UserContext, estimates: Sequence[ItemEstimate]
 ) -> list[MealItem]:
-    """Return one item per estimate, with figures from the first `NutritionSource` that has any.
+    """Return one item per estimate, with values from the first `NutritionSource` that has any.
 
     Raises pydantic's `ValidationError` if an item is outside the bounds of `MealItem`.
     """
@@ -120,7 +120,7 @@ def _find_plausible_food(estimate: ItemEstimate, locale: Locale) -> Food | None:
 
 
 def _apply_stated_values(grounding: _Grounding, stated: StatedNutrition) -> _Grounding:
-    """Replace the figures that `stated` has. The others keep their proportion to the kcal."""
+    """Replace the values that `stated` has. The others keep their proportion to the kcal."""
     factor = grounding.grams / stated.basis_grams if stated.basis_grams else 1
     values = {
         field: value * factor

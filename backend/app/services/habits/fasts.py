@@ -70,7 +70,7 @@ def _is_ending_active_fast(stored_fast: FastSession, write: FastWrite) -> bool:
 
 
 async def _resolve_overlaps(context: UserContext, fast_id: UUID, write: FastWrite) -> None:
-    """Refuse an overlap, except that of two active fasts the earlier one replaces the later."""
+    """Reject an overlap, except that of two active fasts the earlier one replaces the later."""
     overlapping_fasts = await _list_overlapping_fasts(context, fast_id, write)
     for other in overlapping_fasts:
         are_both_active = other.end_at is None and write.end_at is None

@@ -1,4 +1,4 @@
-"""Per-day figures of a date range, aggregated in one statement."""
+"""Per-day metrics of a date range, aggregated in one statement."""
 
 from datetime import date
 from typing import Any
@@ -44,10 +44,10 @@ def build_counted_filter(
 
 
 def _aggregate_by_date(
-    date_column: InstrumentedAttribute[Any], **figures: ColumnElement[Any]
+    date_column: InstrumentedAttribute[Any], **metrics: ColumnElement[Any]
 ) -> Subquery:
     return (
-        select(date_column.label("date"), *(value.label(name) for name, value in figures.items()))
+        select(date_column.label("date"), *(value.label(name) for name, value in metrics.items()))
         .where(build_counted_filter(date_column.parent.class_))
         .where(date_column.between(_START_DATE, _END_DATE))
         .group_by(date_column)
@@ -88,8 +88,8 @@ _AGGREGATES = (
 def _build_day_totals_query() -> Select[Any]:
     each_date = _START_DATE + func.generate_series(0, _END_DATE - _START_DATE)
     dates = select(each_date.label("date")).subquery()
-    figures = {column.name: column for aggregate in _AGGREGATES for column in aggregate.c}
-    query = select(dates.c.date, *(figures[name] for name in DayTotals._fields[1:]))
+    metrics = {column.name: column for aggregate in _AGGREGATES for column in aggregate.c}
+    query = select(dates.c.date, *(metrics[name] for name in DayTotals._fields[1:]))
     for aggregate in _AGGREGATES:
         query = query.outerjoin_from(dates, aggregate, aggregate.c.date == dates.c.date)
     return query.order_by(dates.c.date)

@@ -1,4 +1,4 @@
-"""The figures of a day, week or month."""
+"""The metrics of a day, week or month."""
 
 from collections.abc import Sequence
 from datetime import date, timedelta
@@ -14,11 +14,11 @@ from app.domain.stats.insights import (
 )
 from app.domain.stats.periods import ONE_DAY, ONE_WEEK, StatsPeriod, get_period_range
 from app.domain.stats.weight_trend import TREND_WINDOW_DAYS, WeightGoal, compute_trend
-from app.schemas.stats import DayFigures, StatsDay, StatsRead
+from app.schemas.stats import DayMetrics, StatsDay, StatsRead
 from app.services.context import UserContext
 from app.services.stats.day_totals import list_day_totals
 from app.services.stats.logging_streak import read_logging_streak
-from app.services.stats.stats_basis import StatsBasis, load_stats_basis
+from app.services.stats.target_history import TargetHistory, load_target_history
 
 TREND_LOOKBACK = timedelta(days=TREND_WINDOW_DAYS - 1)
 
@@ -31,16 +31,16 @@ async def read_stats(context: UserContext, period: StatsPeriod, day: date) -> St
     unlocked_start = _get_unlocked_start(context)
 
     totals = await list_day_totals(context, min(previous_start, change_start) - TREND_LOOKBACK, end)
-    basis = await load_stats_basis(context, start, end)
+    history = await load_target_history(context, start, end)
 
     trend = _compute_unlocked_trend(totals, unlocked_start, context.today)
-    weight_goal = _build_weight_goal(basis, trend)
+    weight_goal = _build_weight_goal(history, trend)
     weight_change_kg = _compute_change_kg(trend, change_start)
     locked_dates = [item.date for item in totals if start <= item.date < unlocked_start]
     unlocked_totals = [item for item in totals if item.date >= unlocked_start]
     previous_totals = [item for item in unlocked_totals if previous_start <= item.date < start]
     period_totals = [item for item in unlocked_totals if item.date >= start]
-    targets = {item.date: basis.get_targets(item.date) for item in period_totals}
+    targets = {item.date: history.get_targets(item.date) for item in period_totals}
 
     if period == StatsPeriod.DAY and period_totals:
         insight = choose_day_insight(period_totals[0], targets[day], context.today)
@@ -56,8 +56,8 @@ async def read_stats(context: UserContext, period: StatsPeriod, day: date) -> St
             *(StatsDay(date=locked_date, is_locked=True) for locked_date in locked_dates),
             *(_build_day(item, targets[item.date], trend.get(item.date)) for item in period_totals),
         ],
-        targets=basis.get_targets(end),
-        previous_averages=_average_figures(previous_totals),
+        targets=history.get_targets(end),
+        previous_averages=_average_metrics(previous_totals),
         weight_change_kg=weight_change_kg,
         weight_goal=weight_goal,
         insight=insight,
@@ -89,10 +89,10 @@ def _compute_change_kg(trend: dict[date, float], first_date: date) -> float | No
     return points[-1] - points[0] if len(points) > 1 else None
 
 
-def _build_weight_goal(basis: StatsBasis, trend: dict[date, float]) -> WeightGoal | None:
-    if basis.start_weight_kg is None or basis.goal_weight_kg is None or not trend:
+def _build_weight_goal(history: TargetHistory, trend: dict[date, float]) -> WeightGoal | None:
+    if history.start_weight_kg is None or history.goal_weight_kg is None or not trend:
         return None
-    return WeightGoal(basis.start_weight_kg, basis.goal_weight_kg, current_kg=trend[max(trend)])
+    return WeightGoal(history.start_weight_kg, history.goal_weight_kg, current_kg=trend[max(trend)])
 
 
 def _build_day(totals: DayTotals, targets: Targets, weight_trend_kg: float | None) -> StatsDay:
@@ -104,10 +104,10 @@ def _build_day(totals: DayTotals, targets: Targets, weight_trend_kg: float | Non
     )
 
 
-def _average_figures(totals: Sequence[DayTotals]) -> DayFigures:
+def _average_metrics(totals: Sequence[DayTotals]) -> DayMetrics:
     averages = {}
     columns = dict(zip(DayTotals._fields, zip(*totals, strict=True), strict=False))
-    for name in DayFigures.model_fields:
+    for name in DayMetrics.model_fields:
         values = [value for value in columns.get(name, ()) if value is not None]
         averages[name] = sum(values) / len(values) if values else None
-    return DayFigures(**averages)
+    return DayMetrics(**averages)

@@ -20,7 +20,7 @@ from dev.keyword_model.parsing.message import ParsedMessage, parse_message
 
 
 @dataclass
-class Reading:
+class ParseResult:
     reply: str
     entries: list[AnyEntryAnswer] = field(default_factory=list)
     corrections: list[CorrectionAnswer] = field(default_factory=list)
@@ -35,18 +35,18 @@ def build_chat_answer(request: CompletionRequest) -> ChatAnswer:
     variant_seed = crc32(user_message.text.encode()) + len(history) // 2
     phrases = Phrasebook(message.language, variant_seed)
     if user_message.jpeg_image:
-        reading = _read_caption(message, context, phrases)
+        result = _read_caption(message, context, phrases)
     else:
-        reading = _read_change(message, context, phrases) or _read_log(message, context, phrases)
+        result = _read_change(message, context, phrases) or _read_log(message, context, phrases)
     return ChatAnswer(
         language=message.language,
-        entries=reading.entries[:MAX_ENTRIES_PER_MESSAGE],
-        corrections=reading.corrections,
-        deletions=reading.deletions,
-        facts=reading.facts,
-        reply=reading.reply[:MAX_MESSAGE_LENGTH],
+        entries=result.entries[:MAX_ENTRIES_PER_MESSAGE],
+        corrections=result.corrections,
+        deletions=result.deletions,
+        facts=result.facts,
+        reply=result.reply[:MAX_MESSAGE_LENGTH],
         suggestions=replies.choose_suggestions(message, context, phrases),
-        actions=replies.choose_actions(message, reading.entries, context),
+        actions=replies.choose_actions(message, result.entries, context),
     )
 
 
@@ -55,38 +55,40 @@ def _get_weekday(context: ChatContext) -> int:
     return date.fromisoformat(iso_date).isoweekday()
 
 
-def _read_caption(message: ParsedMessage, context: ChatContext, phrases: Phrasebook) -> Reading:
+def _read_caption(message: ParsedMessage, context: ChatContext, phrases: Phrasebook) -> ParseResult:
     if entries := _read_entries(message, context, phrases):
-        return Reading(phrases.format_phrase("photo_caption"), entries)
-    return Reading(phrases.format_phrase("photo_sample"), [build_sample_meal(phrases)])
+        return ParseResult(phrases.format_phrase("photo_caption"), entries)
+    return ParseResult(phrases.format_phrase("photo_sample"), [build_sample_meal(phrases)])
 
 
 def _read_change(
     message: ParsedMessage, context: ChatContext, phrases: Phrasebook
-) -> Reading | None:
+) -> ParseResult | None:
     if message.has_cue("deletion"):
         index = read_deletion(message, context)
         if index is None:
-            return Reading(phrases.format_phrase("nothing_to_change"))
-        return Reading(phrases.format_phrase("deletion"), deletions=[index])
+            return ParseResult(phrases.format_phrase("nothing_to_change"))
+        return ParseResult(phrases.format_phrase("deletion"), deletions=[index])
     if correction := read_correction(message, context):
-        return Reading(phrases.format_phrase("correction"), corrections=[correction])
+        return ParseResult(phrases.format_phrase("correction"), corrections=[correction])
     return None
 
 
-def _read_log(message: ParsedMessage, context: ChatContext, phrases: Phrasebook) -> Reading:
+def _read_log(message: ParsedMessage, context: ChatContext, phrases: Phrasebook) -> ParseResult:
     entries = _read_entries(message, context, phrases)
     facts = read_facts(message.clauses, context.memories)
     unknown_foods = list_unknown_foods(message.list_statements(Mood.DONE))
     reply = phrases.join_sentences(
-        # The context's figures do not include this message's entries.
+        # The context's metrics do not include this message's entries.
         replies.comment_on_entries(entries, context, phrases)
         if entries
         else answer_question(message, context, phrases),
         phrases.format_phrase("fact") if facts else None,
         phrases.format_phrase("unknown_food", name=unknown_foods[0]) if unknown_foods else None,
     )
-    return Reading(reply or replies.respond_without_entries(message, phrases), entries, facts=facts)
+    return ParseResult(
+        reply or replies.respond_without_entries(message, phrases), entries, facts=facts
+    )
 
 
 def _read_entries(

@@ -14,7 +14,7 @@ from dev.keyword_model.chat.meals import read_grams
 from dev.keyword_model.parsing.clauses import VERB_FINAL_LANGUAGES, Mood
 from dev.keyword_model.parsing.message import ParsedMessage
 from dev.keyword_model.parsing.quantities import COUNT, Quantity
-from dev.keyword_model.parsing.sentences import parse_passage
+from dev.keyword_model.parsing.sentences import parse_annotated_text
 from dev.keyword_model.parsing.statements import Statement
 from dev.keyword_model.parsing.terms import Topic
 
@@ -89,7 +89,7 @@ def _list_targets(subject: object, context: ChatContext) -> list[Target]:
 
 
 def _find_activity(entry: EntryContext) -> Activity | None:
-    return parse_passage(entry.summary).find_value(Activity)
+    return parse_annotated_text(entry.summary).find_value(Activity)
 
 
 def _read_amount(statement: Statement, target: Target, context: ChatContext) -> Quantity | None:

@@ -36,7 +36,8 @@ def read_workouts(statements: list[Statement], language: Locale) -> list[Workout
     named = [(item, item.subject) for item in statements if isinstance(item.subject, Activity)]
     measured = [(statement, activity) for statement, activity in named if statement.quantities]
     is_setting = len(statements) > len(named) and any(
-        statement.passage.has_cue_outside_mentions("time_reference") for statement in statements
+        statement.annotated_text.has_cue_outside_mentions("time_reference")
+        for statement in statements
     )
     workouts = measured if measured or is_setting else named
     return [_build_workout(statement, activity, language) for statement, activity in workouts]

@@ -9,7 +9,7 @@ from app.domain.chat.memories import MAX_FACT_LENGTH
 from app.domain.foods.foods import Food
 from dev.keyword_model.data import get_cue
 from dev.keyword_model.parsing.clauses import Clause, Mood
-from dev.keyword_model.parsing.sentences import parse_passage
+from dev.keyword_model.parsing.sentences import parse_annotated_text
 
 _FRAMING = re.compile(
     r"^\W*(?:(?:remember that|recuerda que) )?|(?:\W|\b(?:and|but|y|pero)\b)+$", re.IGNORECASE
@@ -31,9 +31,11 @@ def read_facts(clauses: list[Clause], memories: dict[int, str]) -> list[FactAnsw
 
 def list_fact_subjects(fact: str) -> set[str]:
     """Return the ids of the foods and activities in `fact`, and subjects such as "knee"."""
-    passage = parse_passage(fact)
-    subjects = {value.id for _, _, value in passage.mentions if isinstance(value, Food | Activity)}
-    matches = get_cue("fact_subject").finditer(passage.folded)
+    annotated_text = parse_annotated_text(fact)
+    subjects = {
+        value.id for _, _, value in annotated_text.mentions if isinstance(value, Food | Activity)
+    }
+    matches = get_cue("fact_subject").finditer(annotated_text.folded)
     return subjects | {match.lastgroup for match in matches if match.lastgroup}
 
 
@@ -41,6 +43,8 @@ def _list_fact_texts(clauses: list[Clause]) -> list[str]:
     texts = []
     for mood, run in groupby(clauses, key=lambda clause: clause.mood):
         if mood is Mood.FACT:
-            sentences = re.split(r"[.!。](?![0-9])", "".join(item.passage.original for item in run))
+            sentences = re.split(
+                r"[.!。](?![0-9])", "".join(item.annotated_text.original for item in run)
+            )
             texts += [_FRAMING.sub("", sentence) for sentence in sentences]
     return [text[0].upper() + text[1:] for text in texts if 0 < len(text) <= MAX_FACT_LENGTH]

@@ -6,7 +6,7 @@ from app.domain.habits.fasting import FastPlan
 from app.domain.habits.promises import Mission
 from dev.keyword_model.chat.phrases import Phrasebook
 from dev.keyword_model.data import get_cue
-from dev.keyword_model.parsing.passage import Passage
+from dev.keyword_model.parsing.annotated_text import AnnotatedText
 from dev.keyword_model.parsing.statements import Statement
 from dev.keyword_model.parsing.times import ClockTime, RelativeDay, Weekday
 
@@ -18,13 +18,15 @@ REPEAT_DAYS_BY_CUE = {
 
 
 def read_fast(statement: Statement) -> FastAnswer | None:
-    passage = statement.passage
-    if not passage.has_cue("fast"):
+    annotated_text = statement.annotated_text
+    if not annotated_text.has_cue("fast"):
         return None
-    plan = next((plan for plan in FastPlan if plan in passage.folded), None)
+    plan = next((plan for plan in FastPlan if plan in annotated_text.folded), None)
     hours = statement.sum_minutes() / 60
-    is_finished = passage.has_cue("ending") or (hours > 0 and not passage.has_cue("starting"))
-    if hours and passage.has_cue("ongoing"):
+    is_finished = annotated_text.has_cue("ending") or (
+        hours > 0 and not annotated_text.has_cue("starting")
+    )
+    if hours and annotated_text.has_cue("ongoing"):
         return None
     return FastAnswer(
         kind="fast_end" if is_finished else "fast_start",
@@ -33,7 +35,7 @@ def read_fast(statement: Statement) -> FastAnswer | None:
         days_ago=statement.days_ago or 0,
         # The plans 12:12 and 14:10 also read as times.
         time=next(
-            (time.text for time in passage.list_values(ClockTime) if time.text != plan), None
+            (time.text for time in annotated_text.list_values(ClockTime) if time.text != plan), None
         ),
     )
 
@@ -42,12 +44,12 @@ def read_period_days(statements: list[Statement]) -> list[PeriodAnswer]:
     """The flow may follow in a clause of its own: "my period started, pretty heavy"."""
     flows_by_days_ago: dict[int, Flow] = {}
     for statement in statements:
-        passage, days_ago = statement.passage, statement.days_ago or 0
-        if passage.has_cue("period") and not passage.has_cue("period_remark"):
-            usual_flow = Flow.LIGHT if passage.has_cue("ending") else Flow.MEDIUM
+        annotated_text, days_ago = statement.annotated_text, statement.days_ago or 0
+        if annotated_text.has_cue("period") and not annotated_text.has_cue("period_remark"):
+            usual_flow = Flow.LIGHT if annotated_text.has_cue("ending") else Flow.MEDIUM
             flows_by_days_ago.setdefault(days_ago, usual_flow)
         if days_ago in flows_by_days_ago and statement.subject is None:
-            stated_flows = filter(passage.has_cue, (Flow.SPOTTING, Flow.LIGHT, Flow.HEAVY))
+            stated_flows = filter(annotated_text.has_cue, (Flow.SPOTTING, Flow.LIGHT, Flow.HEAVY))
             flows_by_days_ago[days_ago] = next(stated_flows, flows_by_days_ago[days_ago])
     return [
         PeriodAnswer(kind="period", days_ago=days_ago, flow=flow)
@@ -55,7 +57,9 @@ def read_period_days(statements: list[Statement]) -> list[PeriodAnswer]:
     ]
 
 
-def read_promise(request: Passage, today_weekday: int, phrases: Phrasebook) -> PromiseAnswer | None:
+def read_promise(
+    request: AnnotatedText, today_weekday: int, phrases: Phrasebook
+) -> PromiseAnswer | None:
     """Return None if `request` names no time."""
     time = request.find_value(ClockTime)
     if time is None:
@@ -71,7 +75,7 @@ def read_promise(request: Passage, today_weekday: int, phrases: Phrasebook) -> P
     )
 
 
-def _read_repeat_days(request: Passage) -> list[int]:
+def _read_repeat_days(request: AnnotatedText) -> list[int]:
     for cue, repeat_days in REPEAT_DAYS_BY_CUE.items():
         if request.has_cue(cue):
             return repeat_days
@@ -79,14 +83,14 @@ def _read_repeat_days(request: Passage) -> list[int]:
     return weekdays if len(weekdays) > 1 or request.has_cue("every_week") else []
 
 
-def _read_days_ahead(request: Passage, today_weekday: int) -> int | None:
+def _read_days_ahead(request: AnnotatedText, today_weekday: int) -> int | None:
     if weekday := request.find_value(Weekday):
         return (weekday.iso_number - today_weekday) % 7
     day = request.find_value(RelativeDay)
     return -day.days_ago if day else None
 
 
-def _read_title(request: Passage) -> str:
+def _read_title(request: AnnotatedText) -> str:
     """The title is what remains without the request's own words and its schedule."""
     spans = request.list_cue_spans(
         "promise", "notification_request", "every_week", *REPEAT_DAYS_BY_CUE

@@ -1,4 +1,4 @@
-"""Reads meals from statements. Estimates are the catalog's own figures."""
+"""Reads meals from statements. Estimates are the catalog's own values."""
 
 from collections import defaultdict
 from typing import cast
@@ -47,10 +47,12 @@ def list_unknown_foods(statements: list[Statement]) -> list[str]:
     has_food = any(map(_is_food, statements))
     names = []
     for statement in statements:
-        if not (statement.subject or _is_food(statement) or statement.passage.has_cue("fast")):
+        if not (
+            statement.subject or _is_food(statement) or statement.annotated_text.has_cue("fast")
+        ):
             name = statement.get_unknown_text()
-            is_eaten = statement.passage.has_cue("eating")
-            is_listed = has_food and not statement.passage.has_cue("remark")
+            is_eaten = statement.annotated_text.has_cue("eating")
+            is_listed = has_food and not statement.annotated_text.has_cue("remark")
             max_word_count = MAX_UNKNOWN_WORD_COUNT if is_eaten else int(is_listed)
             if 0 < len(name.split()) <= max_word_count:
                 names.append(name)
@@ -97,19 +99,19 @@ def _split_by_time(statements: list[Statement]) -> list[list[Statement]]:
 
 def _is_food(statement: Statement) -> bool:
     if statement.subject is None:
-        is_burned = statement.passage.has_cue("burning")
+        is_burned = statement.annotated_text.has_cue("burning")
         return statement.find_quantity(*ENERGY_UNITS) is not None and not is_burned
     return isinstance(statement.subject, Food)
 
 
 def _is_guess(statement: Statement) -> bool:
     """A food among other words, with no sign that it was eaten, may be only a remark."""
-    passage = statement.passage
-    has_verb = passage.has_cue("completion") or passage.has_cue("consumption")
+    annotated_text = statement.annotated_text
+    has_verb = annotated_text.has_cue("completion") or annotated_text.has_cue("consumption")
     if statement.quantities or statement.meal_type or has_verb:
         return statement.is_hedged
     is_wordy = len(statement.get_unknown_text().split()) > MAX_UNKNOWN_WORD_COUNT
-    return statement.is_hedged or is_wordy or passage.has_cue_outside_mentions("predicate")
+    return statement.is_hedged or is_wordy or annotated_text.has_cue_outside_mentions("predicate")
 
 
 def _read_item(statement: Statement, phrases: Phrasebook) -> MealItemAnswer:

@@ -1,4 +1,4 @@
-"""Answers questions from the figures of the context."""
+"""Answers questions from the metrics of the context."""
 
 from app.ai.chat_context import ChatContext
 from app.data.activities import Activity
@@ -75,12 +75,12 @@ def _describe_past_day(days_ago: int, context: ChatContext, phrases: Phrasebook)
 
 
 def _describe_week(context: ChatContext, phrases: Phrasebook) -> str:
-    figures = context.week.model_dump(exclude_none=True)
+    metrics = context.week.model_dump(exclude_none=True)
     if not context.week.logged_days:
         return phrases.format_phrase("empty_week")
     names = ("logged_days", "average_kcal_in", "average_glasses", "workout_min")
     return phrases.join_sentences(
-        *(phrases.format_phrase(f"week_{name}", **figures) for name in names if figures.get(name))
+        *(phrases.format_phrase(f"week_{name}", **metrics) for name in names if metrics.get(name))
     )
 
 

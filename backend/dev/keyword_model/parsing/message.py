@@ -3,8 +3,8 @@ from dataclasses import dataclass
 from app.data.activities import Activity, find_activity
 from app.domain.foods.foods import Food
 from app.domain.preferences import Locale
+from dev.keyword_model.parsing.annotated_text import AnnotatedText
 from dev.keyword_model.parsing.clauses import Clause, Mood, split_clauses
-from dev.keyword_model.parsing.passage import Passage
 from dev.keyword_model.parsing.quantities import ENERGY_UNITS, NUTRIENT_GRAMS, WEIGHT_UNITS
 from dev.keyword_model.parsing.sentences import detect_language, parse_sentences
 from dev.keyword_model.parsing.statements import Statement, split_statements
@@ -16,8 +16,8 @@ DETAIL_UNITS = (*ENERGY_UNITS, NUTRIENT_GRAMS, "g", "min", "km", "mi", "sets", "
 @dataclass(frozen=True)
 class ParsedMessage:
     language: Locale
-    sentences: list[Passage]
-    promise_requests: list[Passage]
+    sentences: list[AnnotatedText]
+    promise_requests: list[AnnotatedText]
     clauses: list[Clause]
     """Those of the sentences that do not request a promise."""
     statements: list[Statement]
@@ -54,10 +54,10 @@ def parse_message(text: str, default_language: Locale, today_weekday: int) -> Pa
 def _find_implied_activity(statement: Statement) -> Activity | None:
     if statement.find_quantity("steps"):
         return find_activity("walking")
-    return find_activity("running") if statement.passage.has_cue("race_distance") else None
+    return find_activity("running") if statement.annotated_text.has_cue("race_distance") else None
 
 
-def _is_promise_request(sentence: Passage) -> bool:
+def _is_promise_request(sentence: AnnotatedText) -> bool:
     has_time = sentence.find_value(ClockTime) is not None
     return sentence.has_cue("promise") or (has_time and sentence.has_cue("notification_request"))
 
@@ -79,7 +79,7 @@ def _ends_with_setting(statements: list[Statement]) -> bool:
     """In "a shake after the gym", the activity only dates the food."""
     match statements:
         case [*_, Statement(subject=Food()) as food, Statement(subject=Activity(), quantities=[])]:
-            return food.passage.has_cue_outside_mentions("time_reference")
+            return food.annotated_text.has_cue_outside_mentions("time_reference")
     return False
 
 

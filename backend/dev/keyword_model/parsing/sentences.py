@@ -5,7 +5,7 @@ import unicodedata
 
 from app.domain.preferences import Locale
 from dev.keyword_model.data import get_cue
-from dev.keyword_model.parsing.passage import Passage, fold_text
+from dev.keyword_model.parsing.annotated_text import AnnotatedText, fold_text
 from dev.keyword_model.parsing.quantities import find_quantities
 from dev.keyword_model.parsing.terms import find_terms
 from dev.keyword_model.parsing.times import find_clock_times, find_days
@@ -14,19 +14,19 @@ _SENTENCE_BOUNDARY = re.compile(r"(?<=[!?。\n])|(?<=\.)\s|\b(?:and|y) (?=remind
 _DOTTED_MERIDIEM = re.compile(r"(?<![a-z])([ap])\. ?m\.", re.IGNORECASE)
 
 
-def parse_sentences(message: str) -> list[Passage]:
+def parse_sentences(message: str) -> list[AnnotatedText]:
     text = _DOTTED_MERIDIEM.sub(r"\1m", unicodedata.normalize("NFKC", message))
     sentences = (" ".join(sentence.split()) for sentence in _SENTENCE_BOUNDARY.split(text))
-    return [parse_passage(sentence) for sentence in sentences if sentence]
+    return [parse_annotated_text(sentence) for sentence in sentences if sentence]
 
 
-def parse_passage(text: str) -> Passage:
+def parse_annotated_text(text: str) -> AnnotatedText:
     """Each finder sees only what the earlier ones left, so "at 7" is never an amount."""
     folded = fold_text(text)
-    passage = Passage(text, folded, masked=folded)
+    annotated_text = AnnotatedText(text, folded, masked=folded)
     for find_mentions in (find_clock_times, find_days, find_terms, find_quantities):
-        passage = passage.add_mentions(find_mentions(passage.masked))
-    return passage
+        annotated_text = annotated_text.add_mentions(find_mentions(annotated_text.masked))
+    return annotated_text
 
 
 def detect_language(message: str, default: Locale) -> Locale:

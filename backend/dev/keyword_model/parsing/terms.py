@@ -10,7 +10,7 @@ from app.data.foods import load_food_catalog
 from app.domain.entries.entries import MealType
 from app.domain.foods.food_names import build_name_key
 from dev.keyword_model.data import index_vocabulary
-from dev.keyword_model.parsing.passage import Mention, fold_text
+from dev.keyword_model.parsing.annotated_text import Mention, fold_text
 
 MAX_TERM_TOKENS = 14
 

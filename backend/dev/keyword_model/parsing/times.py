@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 
 from dev.keyword_model.data import build_word_pattern, get_cue, index_vocabulary
-from dev.keyword_model.parsing.passage import Mention
+from dev.keyword_model.parsing.annotated_text import Mention
 from dev.keyword_model.parsing.quantities import NUMBER_PATTERN, parse_number
 
 FIRST_ASSUMED_MORNING_HOUR = 6

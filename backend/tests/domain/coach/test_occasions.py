@@ -3,7 +3,7 @@ from datetime import date, timedelta
 import pytest
 
 from app.domain.coach.coach_schedule import JobKind
-from app.domain.coach.occasions import CoachSnapshot, GoalStatus, choose_occasion
+from app.domain.coach.occasions import CoachState, GoalStatus, choose_occasion
 from app.domain.stats.day_totals import DayTotals
 
 TODAY = date(2027, 1, 10)
@@ -11,21 +11,21 @@ MORNING = JobKind.MORNING_MESSAGE
 EVENING = JobKind.EVENING_MESSAGE
 
 
-def build_snapshot(glasses=(8, 8), sleep_min=None, **fields):
-    """`glasses` has one figure per day and ends with today's."""
+def build_coach_state(glasses=(8, 8), sleep_min=None, **fields):
+    """`glasses` has one metric per day and ends with today's."""
     days = [
         DayTotals(TODAY - timedelta(len(glasses) - 1 - index), glasses=count, sleep_min=sleep_min)
         for index, count in enumerate(glasses)
     ]
-    return CoachSnapshot(days, water_target_glasses=8, **fields)
+    return CoachState(days, water_target_glasses=8, **fields)
 
 
 def build_goal(metric, is_met=False):
     return GoalStatus("Goal", metric, target=16, value=5, is_met=is_met)
 
 
-def choose_topic(kind, snapshot, last_dates=None, is_coached=True):
-    occasion = choose_occasion(kind, snapshot, last_dates or {}, is_coached=is_coached)
+def choose_topic(kind, coach_state, last_dates=None, is_coached=True):
+    occasion = choose_occasion(kind, coach_state, last_dates or {}, is_coached=is_coached)
     return occasion and occasion.topic
 
 
@@ -45,8 +45,8 @@ def choose_topic(kind, snapshot, last_dates=None, is_coached=True):
         (EVENING, {"glasses": (8, 3)}, "low_water"),
     ],
 )
-def test_occasion_follows_from_the_snapshot(kind, fields, expected_topic):
-    assert choose_topic(kind, build_snapshot(**fields)) == expected_topic
+def test_occasion_follows_from_the_coach_state(kind, fields, expected_topic):
+    assert choose_topic(kind, build_coach_state(**fields)) == expected_topic
 
 
 @pytest.mark.parametrize(
@@ -61,15 +61,15 @@ def test_occasion_follows_from_the_snapshot(kind, fields, expected_topic):
     ],
 )
 def test_there_is_no_occasion(kind, fields):
-    assert choose_topic(kind, build_snapshot(**fields)) is None
+    assert choose_topic(kind, build_coach_state(**fields)) is None
 
 
 @pytest.mark.parametrize(("days_ago", "expected_topic"), [(1, None), (2, "low_water")])
 def test_topic_is_not_used_on_consecutive_days(days_ago, expected_topic):
     last_dates = {"low_water": TODAY - timedelta(days_ago)}
 
-    assert choose_topic(EVENING, build_snapshot((1, 1)), last_dates) == expected_topic
+    assert choose_topic(EVENING, build_coach_state((1, 1)), last_dates) == expected_topic
 
 
 def test_caring_note_needs_coaching():
-    assert choose_topic(MORNING, build_snapshot(sleep_min=300), is_coached=False) is None
+    assert choose_topic(MORNING, build_coach_state(sleep_min=300), is_coached=False) is None

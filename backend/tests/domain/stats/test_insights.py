@@ -18,7 +18,7 @@ LOSS_GOAL = WeightGoal(start_kg=68, goal_kg=64, current_kg=66)
 
 
 @pytest.mark.parametrize(
-    ("figures", "expected"),
+    ("metrics", "expected"),
     [
         ({"steps": 8000}, None),
         ({"meal_count": 3, "protein_g": 110}, Insight("protein_target_met", {"grams": 110})),
@@ -30,8 +30,8 @@ LOSS_GOAL = WeightGoal(start_kg=68, goal_kg=64, current_kg=66)
         ({"glasses": 5}, Insight("water_remaining", {"count": 3})),
     ],
 )
-def test_day_insight(figures, expected):
-    assert choose_day_insight(DayTotals(TODAY, **figures), Targets(), TODAY) == expected
+def test_day_insight(metrics, expected):
+    assert choose_day_insight(DayTotals(TODAY, **metrics), Targets(), TODAY) == expected
 
 
 def test_past_day_does_not_report_remaining_water():
@@ -41,7 +41,7 @@ def test_past_day_does_not_report_remaining_water():
 
 
 @pytest.mark.parametrize(
-    ("figures", "expected_code"),
+    ("metrics", "expected_code"),
     [
         ({"workout_count": 1}, "workout_days"),
         ({"glasses": 8}, "water_target_days"),
@@ -49,8 +49,8 @@ def test_past_day_does_not_report_remaining_water():
         ({"meal_count": 1, "kcal_in": 900}, "logged_days"),
     ],
 )
-def test_habit_insight(figures, expected_code):
-    days = [DayTotals(YESTERDAY, **figures), DayTotals(TODAY, **figures)]
+def test_habit_insight(metrics, expected_code):
+    days = [DayTotals(YESTERDAY, **metrics), DayTotals(TODAY, **metrics)]
 
     insight = choose_habit_insight(days, {YESTERDAY: Targets(), TODAY: Targets()})
 

@@ -14,7 +14,7 @@ from tests.fakes.signing_keys import encode_private_key, generate_ec_key
 PRIVATE_KEY = generate_ec_key()
 
 
-def build_refusal(status, reason):
+def build_rejection(status, reason):
     return status, json.dumps({"reason": reason})
 
 
@@ -82,20 +82,20 @@ async def test_provider_token_is_renewed_after_20_and_before_60_minutes(
 
 
 async def test_expired_provider_token_is_signed_again(sender, server, message):
-    server.responses = [build_refusal(403, "ExpiredProviderToken")]
+    server.responses = [build_rejection(403, "ExpiredProviderToken")]
 
     assert await sender.send_push("abc123", message) == PushOutcome.ACCEPTED
     assert count_provider_tokens(server) == 2
 
 
 async def test_server_error_is_retried(sender, server, message):
-    server.responses = [build_refusal(503, "Shutdown")] * 2
+    server.responses = [build_rejection(503, "Shutdown")] * 2
 
     assert await sender.send_push("abc123", message) == PushOutcome.ACCEPTED
 
 
 async def test_410_means_an_unregistered_token(sender, server, message):
-    server.responses = [build_refusal(410, "Unregistered")]
+    server.responses = [build_rejection(410, "Unregistered")]
 
     assert await sender.send_push("abc123", message) == PushOutcome.TOKEN_UNREGISTERED
 
@@ -103,9 +103,9 @@ async def test_410_means_an_unregistered_token(sender, server, message):
 @pytest.mark.parametrize(
     "response",
     [
-        build_refusal(400, "BadDeviceToken"),
-        build_refusal(429, "TooManyRequests"),
-        build_refusal(500, "InternalServerError"),
+        build_rejection(400, "BadDeviceToken"),
+        build_rejection(429, "TooManyRequests"),
+        build_rejection(500, "InternalServerError"),
         (200, "<html>"),
         (410, "<html>"),
         (400, "[]"),

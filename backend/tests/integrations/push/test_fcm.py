@@ -38,7 +38,7 @@ class FcmServer:
         return Response(content, status)
 
 
-def build_refusal(status, error_code):
+def build_rejection(status, error_code):
     return status, json.dumps({"error": {"details": [{"errorCode": error_code}]}})
 
 
@@ -80,20 +80,20 @@ async def test_request_is_a_high_priority_data_message(sender, server, message):
 
 
 async def test_server_error_is_retried(sender, server, message):
-    server.responses = [build_refusal(503, "UNAVAILABLE"), build_refusal(500, "INTERNAL")]
+    server.responses = [build_rejection(503, "UNAVAILABLE"), build_rejection(500, "INTERNAL")]
 
     assert await sender.send_push("abc:123", message) == PushOutcome.ACCEPTED
 
 
 async def test_rate_limit_is_not_retried_at_once(sender, server, message):
-    server.responses = [build_refusal(429, "QUOTA_EXCEEDED")]
+    server.responses = [build_rejection(429, "QUOTA_EXCEEDED")]
 
     with pytest.raises(AppError, match="429"):
         await sender.send_push("abc:123", message)
 
 
 async def test_unregistered_token_is_reported(sender, server, message):
-    server.responses = [build_refusal(404, "UNREGISTERED")]
+    server.responses = [build_rejection(404, "UNREGISTERED")]
 
     assert await sender.send_push("abc:123", message) == PushOutcome.TOKEN_UNREGISTERED
 
@@ -101,9 +101,9 @@ async def test_unregistered_token_is_reported(sender, server, message):
 @pytest.mark.parametrize(
     "response",
     [
-        build_refusal(400, "INVALID_ARGUMENT"),
-        build_refusal(403, "SENDER_ID_MISMATCH"),
-        build_refusal(503, "UNAVAILABLE"),
+        build_rejection(400, "INVALID_ARGUMENT"),
+        build_rejection(403, "SENDER_ID_MISMATCH"),
+        build_rejection(503, "UNAVAILABLE"),
         (404, '{"error": {"status": "NOT_FOUND"}}'),
         (404, "<html>"),
         (200, "<html>"),

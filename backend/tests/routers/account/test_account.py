@@ -21,7 +21,7 @@ async def test_patch_changes_only_the_given_fields(client):
 
 
 @pytest.mark.parametrize("timezone", ["Mars/Olympus", "../etc/passwd", None])
-async def test_invalid_timezone_is_refused(client, timezone):
+async def test_invalid_timezone_is_rejected(client, timezone):
     response = await client.patch("/account", json={"timezone": timezone})
 
     assert response.json()["parameters"] == {"field": "timezone"}

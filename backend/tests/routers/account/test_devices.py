@@ -47,7 +47,7 @@ async def test_token_of_an_expired_session_is_not_used(client, clock, list_token
 
 
 @pytest.mark.parametrize("token", ["", "a/b", "a b", "a" * 1025])
-async def test_malformed_token_is_refused(client, token):
+async def test_malformed_token_is_rejected(client, token):
     response = await register_device(client, token)
 
     assert response.json()["code"] == "validation_failed"

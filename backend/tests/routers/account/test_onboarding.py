@@ -76,7 +76,7 @@ async def test_only_an_adult_can_onboard(new_client, birth_year, expected):
     assert (await put_profile(new_client, birthYear=birth_year)).status_code == expected
 
 
-async def test_patch_refuses_the_birth_year_of_a_minor(client):
+async def test_patch_rejects_the_birth_year_of_a_minor(client):
     response = await client.patch("/profile", json={"birthYear": 2015})
 
     assert response.json()["parameters"] == {"field": "birthYear"}

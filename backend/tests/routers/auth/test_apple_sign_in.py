@@ -85,24 +85,24 @@ async def test_subjects_without_an_address_get_separate_accounts(apple, sign_in)
         {"nonce": None},
     ],
 )
-async def test_invalid_identity_token_is_refused(apple, sign_in, claims):
+async def test_invalid_identity_token_is_rejected(apple, sign_in, claims):
     assert (await sign_in(apple.issue_credential(**claims)))["code"] == "apple_token_invalid"
 
 
-async def test_malformed_identity_token_is_refused(apple, sign_in):
+async def test_malformed_identity_token_is_rejected(apple, sign_in):
     credential = apple.issue_credential() | {"identityToken": "not-a-jwt"}
 
     assert (await sign_in(credential))["code"] == "apple_token_invalid"
 
 
-async def test_replayed_credential_is_refused(apple, sign_in):
+async def test_replayed_credential_is_rejected(apple, sign_in):
     credential = apple.issue_credential()
     await sign_in(credential)
 
     assert (await sign_in(credential))["code"] == "apple_token_invalid"
 
 
-async def test_authorization_code_of_another_subject_is_refused(apple, sign_in):
+async def test_authorization_code_of_another_subject_is_rejected(apple, sign_in):
     other_code = apple.issue_credential(sub="other")["authorizationCode"]
     credential = apple.issue_credential() | {"authorizationCode": other_code}
 
@@ -115,7 +115,7 @@ async def test_outage_is_not_reported_as_an_invalid_token(apple, sign_in):
     assert (await sign_in(apple.issue_credential()))["code"] == "service_unavailable"
 
 
-async def test_refused_server_key_is_not_reported_as_an_invalid_token(apple, sign_in):
+async def test_rejected_server_key_is_not_reported_as_an_invalid_token(apple, sign_in):
     apple.is_client_enabled = False
 
     assert (await sign_in(apple.issue_credential()))["code"] == "service_unavailable"

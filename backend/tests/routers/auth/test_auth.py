@@ -57,7 +57,7 @@ async def test_code_expires_after_15_minutes(anonymous_client, code, clock):
     assert (await verify_code(anonymous_client, code)).json()["code"] == "sign_in_code_invalid"
 
 
-async def test_code_is_refused_after_five_wrong_attempts(anonymous_client, code):
+async def test_code_is_rejected_after_five_wrong_attempts(anonymous_client, code):
     wrong_code = "000001" if code == "000000" else "000000"
     for _ in range(5):
         await verify_code(anonymous_client, wrong_code)
@@ -74,7 +74,7 @@ async def test_opening_the_link_does_not_consume_the_code(anonymous_client, code
     assert (await verify_code(anonymous_client, code)).status_code == 200
 
 
-async def test_sixth_code_for_an_address_within_an_hour_is_refused(anonymous_client):
+async def test_sixth_code_for_an_address_within_an_hour_is_rejected(anonymous_client):
     responses = [
         await anonymous_client.post("/auth/email", json={"email": EMAIL}) for _ in range(6)
     ]
@@ -112,7 +112,7 @@ async def test_refresh_extends_the_session(client, clock):
     assert (await client.get("/account")).status_code == 200
 
 
-async def test_token_with_a_wrong_signature_is_refused(client):
+async def test_token_with_a_wrong_signature_is_rejected(client):
     client.headers["Authorization"] = f"Bearer {client.token.rsplit('.', 1)[0]}.AAAA"
 
     assert (await client.get("/account")).status_code == 401

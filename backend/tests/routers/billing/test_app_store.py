@@ -163,7 +163,7 @@ async def test_repeated_notification_changes_nothing(client, store, send_notific
     assert await client.get_json("/sync") == expected_page
 
 
-async def test_forged_notification_is_refused(client, store, send_notification):
+async def test_forged_notification_is_rejected(client, store, send_notification):
     transaction = store.set_subscription(client.user_id)
 
     response = await send_notification(transaction, sender=AppStoreServer())
@@ -171,7 +171,7 @@ async def test_forged_notification_is_refused(client, store, send_notification):
     assert response.status_code == 400
 
 
-async def test_notification_for_another_app_is_refused(client, store, send_notification):
+async def test_notification_for_another_app_is_rejected(client, store, send_notification):
     response = await send_notification(store.set_subscription(client.user_id), appAppleId=1)
 
     assert response.status_code == 400

@@ -183,11 +183,11 @@ async def test_resubscription_outside_the_app_finds_its_account(client, store, s
 @pytest.mark.parametrize(
     "claims", [{"signer": "forger"}, {"aud": "other"}, {"email": "other@haru.test"}, {"exp": 1}]
 )
-async def test_push_with_an_invalid_token_is_refused(send_notification, claims):
+async def test_push_with_an_invalid_token_is_rejected(send_notification, claims):
     assert (await send_notification("token", **claims)).status_code == 401
 
 
-async def test_push_without_a_token_is_refused(anonymous_client):
+async def test_push_without_a_token_is_rejected(anonymous_client):
     response = await anonymous_client.post(NOTIFICATION_PATH, json=build_push_body({}))
 
     assert response.status_code == 401

@@ -76,7 +76,7 @@ async def test_photo_is_served_only_to_its_owner(client, create_client):
         "over 50 megapixels",
     ],
 )
-async def test_bad_photo_is_refused_without_an_ai_use(client, build_content, expected_code):
+async def test_bad_photo_is_rejected_without_an_ai_use(client, build_content, expected_code):
     response = await send_photo(client, build_content())
 
     assert response.json()["code"] == expected_code
@@ -93,5 +93,5 @@ async def test_photo_can_be_resent_after_a_model_timeout(client, language_model)
     assert response.json()["aiUsage"]["remaining"] == 14
 
 
-async def test_message_without_text_or_photo_is_refused(client):
+async def test_message_without_text_or_photo_is_rejected(client):
     assert (await client.send_chat("   ")).json()["code"] == "validation_failed"

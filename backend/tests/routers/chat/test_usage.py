@@ -22,7 +22,7 @@ async def test_daily_limit_depends_on_the_tier(create_client, tier, expected):
     assert await client.get_remaining_ai_uses() == expected
 
 
-async def test_message_past_the_limit_is_refused(client):
+async def test_message_past_the_limit_is_rejected(client):
     await send_messages(client, 15)
 
     response = await client.send_chat()

@@ -88,13 +88,13 @@ async def test_local_date_follows_the_entry_timezone(client, at, timezone, expec
         ("workouts", "durationMin", 0),
     ],
 )
-async def test_out_of_range_value_is_refused_by_field_name(client, collection, field, value):
+async def test_out_of_range_value_is_rejected_by_field_name(client, collection, field, value):
     response = await client.put_entry(collection, **{field: value})
 
     assert (response.status_code, response.json()["parameters"]) == (422, {"field": field})
 
 
-async def test_entry_more_than_an_hour_ahead_is_refused(client):
+async def test_entry_more_than_an_hour_ahead_is_rejected(client):
     response = await client.put_entry("water", at="2027-01-10T13:00:01Z")
 
     assert response.json()["code"] == "date_in_future"

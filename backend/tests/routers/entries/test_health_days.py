@@ -25,7 +25,7 @@ async def test_deleting_all_days_includes_old_ones(create_client):
     assert day["steps"] is None
 
 
-async def test_deleting_all_days_syncs_as_deleted_rows_without_figures(client):
+async def test_deleting_all_days_syncs_as_deleted_rows_without_metrics(client):
     cursor = (await put_health_day(client, steps=8000, sleepMin=420)).json()["revision"]
 
     await client.delete("/health-days")

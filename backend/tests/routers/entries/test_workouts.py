@@ -38,5 +38,5 @@ async def test_unlisted_activity_uses_the_given_met(client):
     assert (await save_workout(client, activity="Quidditch", met=6))["kcalBurned"] == 210
 
 
-async def test_workout_without_any_amount_is_refused(client):
+async def test_workout_without_any_amount_is_rejected(client):
     assert (await save_workout(client, durationMin=None))["code"] == "validation_failed"

@@ -26,7 +26,7 @@ async def test_locale_parameter_overrides_the_account_locale(client):
     assert (await client.get_json("/foods", query="egg", locale="es"))[0]["name"] == "Huevo"
 
 
-async def test_oversized_query_is_refused(client):
+async def test_oversized_query_is_rejected(client):
     response = await client.get("/foods", params={"query": "a" * 201})
 
     assert response.json()["code"] == "validation_failed"

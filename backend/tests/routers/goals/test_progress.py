@@ -111,13 +111,13 @@ async def test_sugar_goal_is_not_met_by_a_day_without_meals(client, clock):
         ("2027-01-17", "validation_failed"),
     ],
 )
-async def test_check_in_outside_the_elapsed_days_is_refused(client, day, expected):
+async def test_check_in_outside_the_elapsed_days_is_rejected(client, day, expected):
     goal = await create_goal(client)
 
     assert (await put_check_in(client, goal, day)).json()["code"] == expected
 
 
-async def test_check_in_with_a_random_id_is_refused(client):
+async def test_check_in_with_a_random_id_is_rejected(client):
     goal = await create_goal(client)
 
     response = await client.put_record(

@@ -28,13 +28,13 @@ def request_recap(due_client, language_model):
     return request_recap
 
 
-async def test_recap_is_refused_before_day_7(client):
+async def test_recap_is_rejected_before_day_7(client):
     await create_goal(client)
 
     assert (await client.post(f"/goal-sets/{SET_ID}/recap")).json()["code"] == "recap_not_due"
 
 
-async def test_model_gets_the_figures_of_the_week(request_recap, language_model):
+async def test_model_gets_the_metrics_of_the_week(request_recap, language_model):
     await request_recap()
 
     [request] = language_model.requests
@@ -80,7 +80,7 @@ async def test_recap_requires_consent(due_client, request_recap, language_model)
     assert (result["code"], language_model.requests) == ("consent_required", [])
 
 
-async def test_recap_is_refused_at_the_ai_limit(due_client, request_recap):
+async def test_recap_is_rejected_at_the_ai_limit(due_client, request_recap):
     for _ in range(15):
         await due_client.send_chat()
 

@@ -31,7 +31,7 @@ async def test_concurrent_sets_leave_one_open(client):
     assert sorted(response.status_code for response in responses) == [200, 409]
 
 
-async def test_fourth_goal_is_refused(client):
+async def test_fourth_goal_is_rejected(client):
     for _ in range(3):
         await create_goal(client)
 
@@ -44,7 +44,7 @@ async def test_goal_of_a_full_set_can_be_saved_again(client):
     assert (await put_goal(client, goals[0]["id"], target=9)).json()["target"] == 9
 
 
-async def test_target_outside_the_range_of_its_metric_is_refused(client):
+async def test_target_outside_the_range_of_its_metric_is_rejected(client):
     assert (await put_goal(client, target=80)).json()["parameters"] == {"field": "target"}
 
 

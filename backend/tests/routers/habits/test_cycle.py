@@ -4,7 +4,7 @@ import pytest
 
 from app.domain.sync.records import Collection, derive_daily_id
 from app.models.cycle import CycleEntry
-from app.services.sync.sync import SNAPSHOT_CYCLE_DAY_COUNT
+from app.services.sync.change_feed import SNAPSHOT_CYCLE_DAY_COUNT
 
 EMAIL = "mina@example.com"
 
@@ -42,7 +42,7 @@ async def test_writes_with_different_ids_share_the_row_of_their_date(client):
     assert [(day["id"], day["flow"]) for day in days] == [(str(expected_id), "heavy")]
 
 
-async def test_future_date_is_refused(client):
+async def test_future_date_is_rejected(client):
     assert (await put_day(client, "2027-01-11")).json()["code"] == "date_in_future"
 
 

@@ -75,7 +75,7 @@ async def test_fast_belongs_to_the_local_date_of_its_end(client):
         (3, -2, "date_in_future"),
     ],
 )
-async def test_invalid_times_are_refused(client, start, end, expected):
+async def test_invalid_times_are_rejected(client, start, end, expected):
     assert (await put_fast(client, start, end))["code"] == expected
 
 
@@ -122,7 +122,7 @@ async def test_ended_fast_cannot_be_restarted_after_a_downgrade(client, expire_s
 
 
 @pytest.mark.parametrize(("start", "end"), [(50, 35), (35, 32), (35, 25), (50, 25), (35, None)])
-async def test_overlap_with_an_ended_fast_is_refused(client, start, end):
+async def test_overlap_with_an_ended_fast_is_rejected(client, start, end):
     await put_fast(client, start=40, end=30)
 
     assert (await put_fast(client, start, end))["code"] == "fast_overlaps"
@@ -163,7 +163,7 @@ async def test_earliest_of_concurrent_starts_stays(client):
     assert [fast["startAt"] for fast in fasts] == ["2027-01-10T08:00:00.000Z"]
 
 
-async def test_database_refuses_a_second_active_fast(client, open_context):
+async def test_database_rejects_a_second_active_fast(client, open_context):
     await put_fast(client, start=40, end=30)
     await put_fast(client, start=5)
 

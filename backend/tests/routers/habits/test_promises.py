@@ -63,7 +63,7 @@ async def test_repeat_days_are_sorted_and_deduplicated(client):
 
 
 @pytest.mark.parametrize("fields", [{"title": "  "}, {"time": "24:00"}, {"repeatDays": [0]}])
-async def test_invalid_promise_is_refused(client, fields):
+async def test_invalid_promise_is_rejected(client, fields):
     response = await put_promise(client, **fields)
 
     assert response.json()["code"] == "validation_failed"
@@ -93,7 +93,7 @@ async def test_mission_survives_an_edit_after_a_downgrade(expiring_client, clock
     assert (response.json()["mission"], response.json()["time"]) == ("math", "06:30")
 
 
-async def test_another_mission_is_refused_after_a_downgrade(expiring_client, clock):
+async def test_another_mission_is_rejected_after_a_downgrade(expiring_client, clock):
     promise = (await put_promise(expiring_client, mission="math")).json()
     clock.advance_time(hours=2)
 
@@ -102,7 +102,7 @@ async def test_another_mission_is_refused_after_a_downgrade(expiring_client, clo
     assert response.json()["code"] == "tier_required"
 
 
-async def test_check_with_an_underived_id_is_refused(client, promise_id):
+async def test_check_with_an_underived_id_is_rejected(client, promise_id):
     response = await client.put_record(
         "/promise-checks", uuid4(), promiseId=promise_id, date="2027-01-10", doneAt=None
     )
@@ -110,13 +110,13 @@ async def test_check_with_an_underived_id_is_refused(client, promise_id):
     assert response.json()["code"] == "validation_failed"
 
 
-async def test_check_of_another_users_promise_is_refused(create_client, promise_id):
+async def test_check_of_another_users_promise_is_rejected(create_client, promise_id):
     response = await put_check(await create_client(), promise_id, "2027-01-10")
 
     assert response.json()["code"] == "not_found"
 
 
-async def test_check_of_a_future_date_is_refused(client, promise_id):
+async def test_check_of_a_future_date_is_rejected(client, promise_id):
     response = await put_check(client, promise_id, "2027-01-12")
 
     assert response.json()["code"] == "date_in_future"

@@ -18,7 +18,7 @@ async def put_entry_on(client, day, collection, **fields):
     response.raise_for_status()
 
 
-def list_figure(stats, name):
+def list_metric(stats, name):
     return [day[name] for day in stats["days"]]
 
 
@@ -43,7 +43,7 @@ async def test_invalid_query_is_rejected(client, query):
 async def test_day_without_entries_is_null(client, get_stats):
     await put_entry_on(client, "2027-01-05", "meals", kcal=600)
 
-    assert list_figure(await get_stats("week"), "kcalIn") == [None, 600] + [None] * 5
+    assert list_metric(await get_stats("week"), "kcalIn") == [None, 600] + [None] * 5
 
 
 async def test_steps_add_no_calories_out(client, get_stats):
@@ -60,7 +60,7 @@ async def test_each_day_has_the_target_in_force_on_it(client, clock, get_stats):
         clock.set_time(f"{day}T09:00:00Z")
         await client.patch("/profile", json={"waterTargetGlasses": glasses})
 
-    assert list_figure(await get_stats("week"), "waterTargetGlasses") == [6, 6] + [10] * 5
+    assert list_metric(await get_stats("week"), "waterTargetGlasses") == [6, 6] + [10] * 5
 
 
 async def test_previous_period_is_averaged_over_its_logged_days(client, get_stats):
@@ -85,12 +85,12 @@ class TestWeight:
         await put_entry_on(client, "2027-01-04", "weights", kg=66)
         await put_entry_on(client, "2027-01-10", "weights", kg=65)
 
-        assert list_figure(await get_stats("day"), "weightTrendKg") == [65.5]
+        assert list_metric(await get_stats("day"), "weightTrendKg") == [65.5]
 
     async def test_trend_stops_at_today(self, client, get_stats):
         await client.put_entry("weights", kg=65)
 
-        assert list_figure(await get_stats("month"), "weightTrendKg")[9:11] == [65, None]
+        assert list_metric(await get_stats("month"), "weightTrendKg")[9:11] == [65, None]
 
     async def test_change_of_a_day_covers_one_week(self, client, get_stats):
         await put_entry_on(client, "2027-01-03", "weights", kg=66)
@@ -110,7 +110,7 @@ class TestHistoryWindow:
     async def test_days_before_the_last_30_are_locked(self, get_stats):
         stats = await get_stats("month", "2026-12-01")
 
-        assert list_figure(stats, "isLocked") == [True] * 11 + [False] * 20
+        assert list_metric(stats, "isLocked") == [True] * 11 + [False] * 20
 
     @pytest.mark.parametrize(
         ("period", "day"),
@@ -134,7 +134,7 @@ class TestHistoryWindow:
         await put_entry_on(client, "2026-12-11", "weights", kg=67)
         await put_entry_on(client, "2026-12-12", "weights", kg=66)
 
-        trend = list_figure(await get_stats("week", "2026-12-12"), "weightTrendKg")
+        trend = list_metric(await get_stats("week", "2026-12-12"), "weightTrendKg")
 
         assert trend == [None] * 5 + [66.5, 66.5]
 
@@ -142,7 +142,7 @@ class TestHistoryWindow:
         client = await create_client(tier="promax")
         await put_entry_on(client, "2020-03-01", "water", glasses=4)
 
-        assert list_figure(await client.get_json("/stats", date="2020-03-01"), "glasses") == [4]
+        assert list_metric(await client.get_json("/stats", date="2020-03-01"), "glasses") == [4]
 
 
 class TestStreak:

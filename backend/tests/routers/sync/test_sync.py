@@ -1,6 +1,6 @@
 import asyncio
 
-from app.services.sync.sync import MAX_CURSOR_LAG, SYNC_PAGE_SIZE
+from app.services.sync.change_feed import MAX_CURSOR_LAG, SYNC_PAGE_SIZE
 
 
 async def get_cursor(client):

@@ -17,7 +17,7 @@ def get_today_totals(open_context):
     return get_today_totals
 
 
-async def test_dates_without_records_have_null_figures(client, open_context):
+async def test_dates_without_records_have_null_metrics(client, open_context):
     async with open_context(client.user_id) as context:
         totals = await list_day_totals(context, date(2027, 1, 9), TODAY)
 

@@ -12,7 +12,7 @@ import { typography } from '@/theme/tokens';
 import { RECORD_APPEARANCES } from '../entries/recordAppearances';
 import { ProMaxBadge } from '../upgrade/ProMaxBadge';
 
-/** A figure that opens the Fasting screen. */
+/** A metric that opens the Fasting screen. */
 export function FastingTileFrame(props: MetricProps & { caption: string; children?: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

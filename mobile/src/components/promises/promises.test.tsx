@@ -75,7 +75,7 @@ test('a deleted promise can be restored with its alarm', async () => {
   expect(push.listPending()).toHaveLength(1);
 });
 
-test('a one-time promise in the past is refused', async () => {
+test('a one-time promise in the past is rejected', async () => {
   await openHabits(createPromiseApi(buildPromise({ time: '07:00' })));
   await pressControl(/Stretch/);
 
@@ -85,7 +85,7 @@ test('a one-time promise in the past is refused', async () => {
   expect(screen.getByText('That time has passed. Pick a later one.')).toBeOnTheScreen();
 });
 
-test('an alarm that would not fit is refused', async () => {
+test('an alarm that would not fit is rejected', async () => {
   const promises = Array.from({ length: 7 }, () =>
     buildPromise({ repeatDays: [1, 2, 3, 4, 5, 6] }),
   );

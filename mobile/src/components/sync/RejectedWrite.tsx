@@ -23,7 +23,7 @@ interface RejectedWriteProps {
   rejection: Failure;
 }
 
-/** Names the record that the server refused, and opens its form if it has one. */
+/** Names the record that the server rejected, and opens its form if it has one. */
 export function RejectedWrite(props: RejectedWriteProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();

@@ -1,17 +1,17 @@
 import { Row } from './Stack';
 import { Text } from './Text';
 
-/** Replaces a figure that is unknown or not logged. */
+/** Replaces a value that is unknown or not logged. */
 export const MISSING_VALUE = '–';
 
 export interface MetricProps {
   value: string;
   unit?: string;
-  /** A second figure in a smaller unit, such as the minutes after the hours. */
+  /** A second value in a smaller unit, such as the minutes after the hours. */
   remainder?: { value: string; unit: string };
 }
 
-/** A large figure with its unit. */
+/** A large value with its unit. */
 export function Metric({ value, unit, remainder }: MetricProps) {
   return (
     <Row gap="xs" align="baseline" wrap accessible>

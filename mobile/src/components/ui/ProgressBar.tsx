@@ -12,7 +12,7 @@ interface ProgressBarProps {
   color: string;
 }
 
-/** `progress` is from 0 to 1. The text beside the bar gives a screen reader its figures. */
+/** `progress` is from 0 to 1. The text beside the bar gives a screen reader its values. */
 export function ProgressBar({ progress, initialProgress, color }: ProgressBarProps) {
   const { colors } = useTheme();
   const animatedProgress = useAnimatedProgress(progress, initialProgress);

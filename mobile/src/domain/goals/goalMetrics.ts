@@ -2,7 +2,7 @@ import type { RecordOf } from '@/api/types';
 
 import type { LocalDate } from '../dates';
 import { sumBy } from '../numbers';
-import { computeDayFigures, type StatsRecords } from '../stats/statsDays';
+import { computeDayMetrics, type StatsRecords } from '../stats/statsDays';
 
 type Goal = RecordOf<'goals'>;
 
@@ -12,16 +12,16 @@ export function computeMetricValue(
   records: StatsRecords,
   date: LocalDate,
 ): number | null {
-  const figures = computeDayFigures(records, date);
+  const metrics = computeDayMetrics(records, date);
   const meals = records.meals.filter((meal) => meal.localDate === date && !meal.isDraft);
   const valuesByMetric: Record<Goal['metric'], number | null> = {
-    water_glasses: figures.glasses,
-    workout_minutes: figures.workoutMin,
-    step_count: figures.steps,
+    water_glasses: metrics.glasses,
+    workout_minutes: metrics.workoutMin,
+    step_count: metrics.steps,
     meal_count: meals.length || null,
     sugar_grams: meals.length > 0 ? sumBy(meals, (meal) => meal.sugarG) : null,
-    sleep_minutes: figures.sleepMin,
-    fasting_hours: figures.fastingHours,
+    sleep_minutes: metrics.sleepMin,
+    fasting_hours: metrics.fastingHours,
     manual: null,
   };
   return valuesByMetric[metric];

@@ -47,7 +47,7 @@ interface WeekSources {
   records: StatsRecords;
   /** The first date for which `records` is complete. */
   retentionStart: LocalDate;
-  /** The server's figures, for the days before `retentionStart`. */
+  /** The server's metrics, for the days before `retentionStart`. */
   progress: Schemas['GoalWeek'] | null | undefined;
   today: LocalDate;
 }

@@ -231,7 +231,7 @@ describe('canScheduleAlarm', () => {
     buildPromise({ repeatDays: [1, 2, 3, 4, 5, 6] }),
   );
 
-  test('refuses an alarm whose first alerts would not fit', () => {
+  test('rejects an alarm whose first alerts would not fit', () => {
     expect(canScheduleAlarm(buildPromise(), fullSchedule, TODAY)).toBe(false);
   });
 

@@ -41,37 +41,40 @@ export function planNotifications(input: PlanInput): PlannedNotification[] {
   const missions = listMissionOccurrences(input, MISSION_LOOKAHEAD_DAYS);
 
   /** Replaces the notifications of `source`, unless the plan would exceed the limit. */
-  function allocate(source: Alert | Occurrence, notifications: PlannedNotification[]): void {
+  function addNotificationsWithinLimit(
+    source: Alert | Occurrence,
+    notifications: PlannedNotification[],
+  ): void {
     const otherCount = sumBy([...plan], ([key, group]) => (key === source ? 0 : group.length));
     if (otherCount + notifications.length <= MAX_PENDING_COUNT) plan.set(source, notifications);
   }
 
-  function allocateAlert(alert: Alert): void {
-    allocate(alert, [buildDatedNotification(alert.data, alert.at)]);
+  function addAlert(alert: Alert): void {
+    addNotificationsWithinLimit(alert, [buildDatedNotification(alert.data, alert.at)]);
   }
 
-  function allocateRecurrences(buildTriggers: (recurrence: Recurrence) => Trigger[]): void {
+  function addRecurrences(buildTriggers: (recurrence: Recurrence) => Trigger[]): void {
     for (const alert of nextAlerts) {
       if (!alert.recurrence) continue;
       const triggers = buildTriggers(alert.recurrence);
       const notifications = triggers.map((trigger) => buildNotification(alert.data, trigger));
-      allocate(alert, notifications);
+      addNotificationsWithinLimit(alert, notifications);
     }
   }
 
-  function allocateRepeats(occurrence: Occurrence): void {
-    allocate(occurrence, buildMissionRepeats(occurrence, now));
+  function addRepeats(occurrence: Occurrence): void {
+    addNotificationsWithinLimit(occurrence, buildMissionRepeats(occurrence, now));
   }
 
-  retainedAlerts.forEach(allocateAlert);
-  nextAlerts.forEach(allocateAlert);
-  missions.slice(0, 1).forEach(allocateRepeats);
-  allocateRecurrences(({ time, weekdays }) => buildRepeatingTriggers(time, weekdays));
-  missions.filter(isFirstOfPromise).forEach(allocateRepeats);
+  retainedAlerts.forEach(addAlert);
+  nextAlerts.forEach(addAlert);
+  missions.slice(0, 1).forEach(addRepeats);
+  addRecurrences(({ time, weekdays }) => buildRepeatingTriggers(time, weekdays));
+  missions.filter(isFirstOfPromise).forEach(addRepeats);
   for (const weekCount of DATED_WEEK_COUNTS) {
-    allocateRecurrences((recurrence) => buildExactTriggers(recurrence, now, weekCount));
+    addRecurrences((recurrence) => buildExactTriggers(recurrence, now, weekCount));
   }
-  missions.forEach(allocateRepeats);
+  missions.forEach(addRepeats);
   return [...plan.values()].flat();
 }
 

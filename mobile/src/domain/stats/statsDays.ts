@@ -8,15 +8,15 @@ import type { EndedFast } from '../fasting/fasting';
 import { sumBy } from '../numbers';
 
 export type StatsDay = Schemas['StatsDay'];
-export type DayFigures = Schemas['DayFigures'];
-export type FigureName = keyof DayFigures;
+export type DayMetrics = Schemas['DayMetrics'];
+export type MetricName = keyof DayMetrics;
 
 export interface StatsRecords extends EntryLists {
   fasts: EndedFast[];
   healthDays: RecordOf<'healthDays'>[];
 }
 
-const LOGGED_FIGURES = ['kcalIn', 'kcalOut', 'glasses', 'weightKg', 'fastingHours'] as const;
+const LOGGED_METRICS = ['kcalIn', 'kcalOut', 'glasses', 'weightKg', 'fastingHours'] as const;
 
 export function buildEmptyDay(date: LocalDate): StatsDay {
   return {
@@ -39,8 +39,8 @@ export function buildEmptyDay(date: LocalDate): StatsDay {
   };
 }
 
-/** Sums the device's records as the server sums its own: a figure without a record is null. */
-export function computeDayFigures(records: StatsRecords, date: LocalDate): DayFigures {
+/** Sums the device's records as the server sums its own: a metric without a record is null. */
+export function computeDayMetrics(records: StatsRecords, date: LocalDate): DayMetrics {
   const isCounted = (record: Entry['record']) => record.localDate === date && !record.isDraft;
   const totals = sumDayTotals(records, date);
   const hasMeal = records.meals.some(isCounted);
@@ -66,17 +66,17 @@ export function computeDayFigures(records: StatsRecords, date: LocalDate): DayFi
 }
 
 /** Imported steps and sleep do not count. */
-export function isDayLogged(day: DayFigures): boolean {
-  return LOGGED_FIGURES.some((name) => day[name] !== null);
+export function isDayLogged(day: DayMetrics): boolean {
+  return LOGGED_METRICS.some((name) => day[name] !== null);
 }
 
-export function hasFigure(days: readonly DayFigures[], name: FigureName): boolean {
+export function hasMetric(days: readonly DayMetrics[], name: MetricName): boolean {
   return days.some((day) => day[name] !== null);
 }
 
-/** Returns the mean over the days that have the figure, or null if none has. */
-export function averageFigure<Name extends FigureName>(
-  days: readonly Pick<DayFigures, Name>[],
+/** Returns the mean over the days that have the metric, or null if none has. */
+export function averageMetric<Name extends MetricName>(
+  days: readonly Pick<DayMetrics, Name>[],
   name: Name,
 ): number | null {
   return computeMean(days.map((day): number | null => day[name]).filter((value) => value !== null));

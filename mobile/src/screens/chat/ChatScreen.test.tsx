@@ -16,7 +16,7 @@ async function renderChatWithCard(water: Water) {
   return renderApp(api);
 }
 
-async function sendRefusedMessage(
+async function sendRejectedMessage(
   status: number,
   code: Schemas['ErrorCode'],
   account = buildAccount(),
@@ -48,7 +48,7 @@ test('Undo can be reversed', async () => {
 });
 
 test('declining consent sends nothing and keeps the text', async () => {
-  const handleChat = await sendRefusedMessage(
+  const handleChat = await sendRejectedMessage(
     403,
     'consent_required',
     buildAccount({ hasAiConsent: false }),
@@ -62,7 +62,7 @@ test('declining consent sends nothing and keeps the text', async () => {
 });
 
 test('a model outage is named, with a form as the alternative', async () => {
-  await sendRefusedMessage(503, 'model_unavailable');
+  await sendRejectedMessage(503, 'model_unavailable');
 
   expect(screen.getByText(/AI is unavailable right now/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Use a form' })).toBeOnTheScreen();
@@ -71,7 +71,7 @@ test('a model outage is named, with a form as the alternative', async () => {
 test.each(['Cancel', 'Use a form'])(
   '%s returns a delayed message to the composer',
   async (label) => {
-    await sendRefusedMessage(503, 'model_unavailable');
+    await sendRejectedMessage(503, 'model_unavailable');
 
     await pressControl(label);
 
@@ -91,8 +91,8 @@ test("a crisis reply's button calls the helpline", async () => {
   expect(openUrl).toHaveBeenCalledWith('tel:116123');
 });
 
-test('a message that is refused at the limit is not retried by itself', async () => {
-  const handleChat = await sendRefusedMessage(429, 'ai_limit_reached');
+test('a message that is rejected at the limit is not retried by itself', async () => {
+  const handleChat = await sendRejectedMessage(429, 'ai_limit_reached');
 
   await advanceTime(10_000);
 
@@ -100,7 +100,7 @@ test('a message that is refused at the limit is not retried by itself', async ()
 });
 
 test('Edit returns a failed message to the composer', async () => {
-  await sendRefusedMessage(502, 'model_answer_invalid');
+  await sendRejectedMessage(502, 'model_answer_invalid');
 
   await pressControl('Edit');
 

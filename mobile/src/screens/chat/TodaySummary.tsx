@@ -24,7 +24,7 @@ import { ActiveFastSummary } from './ActiveFastSummary';
 
 /** The WHO's 150 minutes a week, over five days. */
 const ACTIVE_MINUTES_TARGET = 30;
-/** The summary does not scroll, so its text grows less than the same figures do in Stats. */
+/** The summary does not scroll, so its text grows less than the same metrics do in Stats. */
 const MAX_FONT_SCALE = 1.2;
 /** The summary covers the top edge of the list by this height, so messages scroll under it. */
 export const SUMMARY_OVERLAP = radius.bubble;
@@ -53,19 +53,19 @@ function TotalsSummary() {
     <Touchable onPress={() => navigation.navigate('Tabs', { screen: 'Stats' })}>
       <Card style={styles.card}>
         <Row gap="xs" justify="space-between" wrap>
-          <Figure
+          <SummaryRing
             {...RECORD_APPEARANCES.meals}
             progress={totals.kcalIn / targets.calorieTarget}
             value={formatNumber(totals.kcalIn)}
             label={t('chat.kcalIn')}
           />
-          <Figure
+          <SummaryRing
             {...RECORD_APPEARANCES.water}
             progress={totals.glasses / targets.waterTargetGlasses}
             value={`${totals.glasses} / ${targets.waterTargetGlasses}`}
             label={t('units.glasses', { count: targets.waterTargetGlasses })}
           />
-          <Figure
+          <SummaryRing
             {...RECORD_APPEARANCES.workouts}
             progress={totals.workoutMinutes / ACTIVE_MINUTES_TARGET}
             value={formatNumber(totals.workoutMinutes)}
@@ -77,7 +77,7 @@ function TotalsSummary() {
   );
 }
 
-interface FigureProps {
+interface SummaryRingProps {
   icon: IconName;
   area: Area;
   progress: number;
@@ -85,7 +85,7 @@ interface FigureProps {
   label: string;
 }
 
-function Figure({ icon, area, progress, value, label }: FigureProps) {
+function SummaryRing({ icon, area, progress, value, label }: SummaryRingProps) {
   const isSmallWindow = useIsSmallWindow();
   return (
     <Row gap={isSmallWindow ? 'xs' : 'sm'}>

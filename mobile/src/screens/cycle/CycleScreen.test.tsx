@@ -167,7 +167,7 @@ describe('logging', () => {
     ]);
   });
 
-  test('the + sheet refuses a future date', async () => {
+  test('the + sheet rejects a future date', async () => {
     const { services } = await renderApp(createApi());
 
     await pressControl('Quick add');
@@ -204,7 +204,7 @@ describe('logging', () => {
   test.each([
     ['2026-12-01', 'Add up to 14 days at a time.'],
     ['2027-01-10', "The last day can't be before the first."],
-  ])('a range from %s to January 9 is refused', async (firstDate, expected) => {
+  ])('a range from %s to January 9 is rejected', async (firstDate, expected) => {
     const { services } = await openCycle(createApi());
 
     await pressControl('Add a past period');

@@ -33,8 +33,8 @@ export function EmailAddressScreen() {
       navigation.navigate('EmailCode', { email });
     } catch (error) {
       const failure = toFailure(error);
-      const isAddressRefused = failure.code === 'validation_failed';
-      setError('email', { message: isAddressRefused ? invalidMessage : formatFailure(failure) });
+      const isAddressRejected = failure.code === 'validation_failed';
+      setError('email', { message: isAddressRejected ? invalidMessage : formatFailure(failure) });
     }
   });
 

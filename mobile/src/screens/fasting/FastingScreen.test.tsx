@@ -52,7 +52,7 @@ describe('starting', () => {
     expect(screen.getByRole('button', { name: /^Start time/ })).toBeOnTheScreen();
   });
 
-  test('a start inside an earlier fast is refused in the form', async () => {
+  test('a start inside an earlier fast is rejected in the form', async () => {
     const { services } = await openFasting(
       createApi([buildFast({ startHoursAgo: 18, endHoursAgo: 2 })]),
     );
@@ -144,7 +144,7 @@ describe('ending', () => {
     expect(api.listRecords('fasts')).toMatchObject([{ state: 'completed' }]);
   });
 
-  test('an end before the start is refused in the form', async () => {
+  test('an end before the start is rejected in the form', async () => {
     const { services } = await openFasting(createApi([buildFast({ startHoursAgo: 2 })]));
 
     await pressControl('End fast');

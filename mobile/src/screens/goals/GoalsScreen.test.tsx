@@ -71,7 +71,7 @@ test('an offline entry meets its goal at once', async () => {
   expect(screen.getByText('Done for today', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
-test("a week older than the device's records shows the server's figures", async () => {
+test("a week older than the device's records shows the server's metrics", async () => {
   const goal = buildGoal({ startDate: '2026-11-01' });
   const api = createApi(goal);
   api.setRoute('GET /goals/progress', () => buildReachedProgress(goal));

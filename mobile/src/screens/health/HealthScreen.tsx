@@ -16,7 +16,7 @@ import { askConfirmation, showToast } from '@/stores/overlays';
 
 import { ConnectionCard } from './ConnectionCard';
 import { HealthNotice } from './HealthNotice';
-import { ImportedFigures } from './ImportedFigures';
+import { ImportedMetrics } from './ImportedMetrics';
 import { useHealthAvailability } from './useHealthAvailability';
 
 export function HealthScreen() {
@@ -36,7 +36,7 @@ export function HealthScreen() {
     >
       <HealthNotice availability={availability} />
       <ConnectionCard />
-      <ImportedFigures />
+      <ImportedMetrics />
       <Text variant="caption" tone="textMuted" align="center">
         {t('health.privacy', { provider })}
       </Text>

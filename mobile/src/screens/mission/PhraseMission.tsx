@@ -10,14 +10,14 @@ import { useServices } from '@/services/services';
 
 const PHRASE_KEYS = ['promise', 'steps', 'begin', 'care', 'day'] as const;
 
-function drawPhraseKey() {
+function pickRandomPhraseKey() {
   return PHRASE_KEYS[Math.floor(Math.random() * PHRASE_KEYS.length)] ?? PHRASE_KEYS[0];
 }
 
 export function PhraseMission({ onSuccess }: { onSuccess(): void }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const [phraseKey] = useState(drawPhraseKey);
+  const [phraseKey] = useState(pickRandomPhraseKey);
   const [typedText, setTypedText] = useState('');
   const [rejectedText, setRejectedText] = useState<string | null>(null);
   const phrase = t(`missions.phrases.${phraseKey}`);

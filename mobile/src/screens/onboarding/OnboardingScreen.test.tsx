@@ -102,7 +102,7 @@ test("Android's back button shows the previous page", async () => {
   expect(screen.getByText('1 of 9')).toBeOnTheScreen();
 });
 
-test('the birth year of a minor is refused with the reason', async () => {
+test('the birth year of a minor is rejected with the reason', async () => {
   await resumeAtPage('birthYear');
 
   await fillField('Year of birth', '2010');

@@ -7,7 +7,7 @@ import { TabScreen } from '@/components/ui/screen/TabScreen';
 
 import { CoachSection } from './CoachSection';
 import { IdentityCard } from './IdentityCard';
-import { ProfileFigures } from './ProfileFigures';
+import { ProfileMetrics } from './ProfileMetrics';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function ProfileScreen() {
     >
       <IdentityCard />
       <CoachSection />
-      <ProfileFigures />
+      <ProfileMetrics />
       <TargetsSection />
     </TabScreen>
   );

@@ -10,7 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
 
-import { FigureTiles } from './FigureTiles';
+import { ReportMetricTiles } from './ReportMetricTiles';
 import { ReportText } from './ReportText';
 import { useOpenedReport } from './useOpenedReport';
 
@@ -40,7 +40,7 @@ export function ReportScreen({ route }: StaticScreenProps<{ reportId: string }>)
       headerAccessory={<ShareButton title={title} report={report} />}
     >
       <ReportText report={report} />
-      <FigureTiles figures={report.figures} />
+      <ReportMetricTiles figures={report.figures} />
     </StackScreen>
   );
 }

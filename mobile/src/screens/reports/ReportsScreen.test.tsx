@@ -21,7 +21,7 @@ function buildMonthOfReports(): Report[] {
   return Array.from({ length: 30 }, (_, index) => buildReport({ date: shiftDate(TODAY, -index) }));
 }
 
-test('a report shows its suggestion and only the figures that were logged', async () => {
+test('a report shows its suggestion and only the metrics that were logged', async () => {
   await openReports([buildReport()]);
 
   await pressControl(/You ran/);

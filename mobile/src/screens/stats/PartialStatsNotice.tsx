@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 
-/** Says that only the device's own records are shown, because the server's figures did not load. */
+/** Says that only the device's own records are shown, because the server's metrics did not load. */
 export function PartialStatsNotice({ onRetry }: { onRetry(): void }) {
   const { t } = useTranslation();
   return (

@@ -6,7 +6,7 @@ import { readData } from '@/api/client';
 import { toFailure, type Failure } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import { listDates, type DateRange, type Period } from '@/domain/stats/periods';
-import { buildEmptyDay, computeDayFigures, type StatsDay } from '@/domain/stats/statsDays';
+import { buildEmptyDay, computeDayMetrics, type StatsDay } from '@/domain/stats/statsDays';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';
@@ -21,7 +21,7 @@ export interface Stats {
   days: StatsDay[];
   /** The targets in force at the end of the period. */
   targets: Schemas['TargetsRead'];
-  /** The server's figures. Undefined until a response for this period has been cached. */
+  /** The server's metrics. Undefined until a response for this period has been cached. */
   response: Schemas['StatsRead'] | undefined;
   /** Why there is no `response`. With status `ready`, `days` then holds only the device's data. */
   failure: Failure | null;
@@ -84,7 +84,7 @@ function useMergedDays({ start, end }: DateRange, serverDays?: StatsDay[]): Stat
         if (!hasFullHistory) return { ...buildEmptyDay(date), isLocked: true };
         return serverDay ?? buildEmptyDay(date);
       }
-      const day = { ...(serverDay ?? buildEmptyDay(date)), ...computeDayFigures(records, date) };
+      const day = { ...(serverDay ?? buildEmptyDay(date)), ...computeDayMetrics(records, date) };
       return serverDay && date < today ? day : { ...day, calorieTarget, waterTargetGlasses };
     });
   }, [start, end, serverDays, today, hasFullHistory, calorieTarget, waterTargetGlasses, records]);

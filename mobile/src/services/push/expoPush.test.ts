@@ -218,7 +218,7 @@ describe('only on android', () => {
 
   test.each([
     ['before the first prompt', { granted: false, canAskAgain: true }, 'undetermined'],
-    ['after a final refusal', { granted: false, canAskAgain: false }, 'denied'],
+    ['after a final rejection', { granted: false, canAskAgain: false }, 'denied'],
     ['when switched off in the settings', { granted: true, canAskAgain: true }, 'denied'],
   ])('the status "denied" %s is interpreted', async (_name, response, expectedStatus) => {
     mockPermissions({ status: 'denied', ...response });

@@ -164,7 +164,7 @@ test('search text beside items is not dropped by Save', async () => {
   expect(screen.getByText('Add this food or clear the search to save.')).toBeOnTheScreen();
 });
 
-test("typed calories become the figure of a meal's only item", async () => {
+test("typed calories become the value of a meal's only item", async () => {
   const api = await openStoredMeal(LATTE_MEAL);
 
   await fillField('Calories', '120');

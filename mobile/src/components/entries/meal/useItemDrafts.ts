@@ -32,7 +32,7 @@ export interface AmountUnit {
 /** An item of the Meal form, with the text of its fields. */
 export interface ItemDraft {
   key: string;
-  /** The figures for `amount`. */
+  /** The values for `amount`. */
   item: MealItem;
   units: AmountUnit[];
   unit: AmountUnit;

@@ -18,7 +18,7 @@ import { MACROS, type MacroField, type MealFormApi } from './useMealForm';
 
 /**
  * Keeps a meal's items and totals consistent. A change to the items recomputes the totals, and
- * a total typed for a one-item meal becomes that item's figure.
+ * a total typed for a one-item meal becomes that item's value.
  */
 export function useMealItems({ control, setValue }: MealFormApi) {
   const { formatInputNumber } = useFormat();

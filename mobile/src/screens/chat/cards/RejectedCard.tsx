@@ -11,7 +11,7 @@ import { useOpenPaywall } from '@/hooks/useFeature';
 import type { NumberFieldRule } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';
 
-/** An entry that the message described and the server refused, with the reason. */
+/** An entry that the message described and the server rejected, with the reason. */
 export function RejectedCard({
   collection,
   failure,

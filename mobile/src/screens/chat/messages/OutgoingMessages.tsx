@@ -29,11 +29,11 @@ interface StatusProps {
   failure: Failure;
 }
 
-/** The messages that are being sent, are waiting to be sent, or were refused. */
+/** The messages that are being sent, are waiting to be sent, or were rejected. */
 export function OutgoingMessages() {
   const items = useOutgoingMessages();
-  const { sendingId, delay } = useStore(useAccountSession().outbox.activity);
-  const isAwaitingReply = !delay && items.some((item) => item.payload.clientId === sendingId);
+  const { sendingId, retryReason } = useStore(useAccountSession().outbox.activity);
+  const isAwaitingReply = !retryReason && items.some((item) => item.payload.clientId === sendingId);
   return (
     <Column>
       {items.map((item) => (
@@ -41,7 +41,7 @@ export function OutgoingMessages() {
           {item.payload.photoKey !== undefined && <QueuedPhoto photoKey={item.payload.photoKey} />}
           {item.payload.text !== '' && <Bubble isFromUser text={item.payload.text} />}
           {item.rejection && <RejectedStatus item={item} failure={item.rejection} />}
-          {!item.rejection && delay && <DelayedStatus item={item} failure={delay} />}
+          {!item.rejection && retryReason && <DelayedStatus item={item} failure={retryReason} />}
         </Column>
       ))}
       {isAwaitingReply && <TypingIndicator />}

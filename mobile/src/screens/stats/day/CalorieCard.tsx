@@ -6,16 +6,16 @@ import { Card } from '@/components/ui/Card';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import type { DayFigures } from '@/domain/stats/statsDays';
+import type { DayMetrics } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
 import { getTint } from '@/theme/theme';
 import { sizes, spacing } from '@/theme/tokens';
 
-import { Figure } from '../Figure';
+import { LabeledValue } from '../LabeledValue';
 import { MacroBar, MACROS } from '../MacroBar';
 
 interface CalorieCardProps {
-  day: DayFigures;
+  day: DayMetrics;
   targets: Schemas['TargetsRead'];
 }
 
@@ -44,17 +44,17 @@ export function CalorieCard({ day, targets }: CalorieCardProps) {
           ))}
         </Column>
       </Row>
-      <Row style={styles.figures}>
-        <Figure value={formatNumber(kcalIn)} label={t('stats.eaten')} />
-        <Figure value={formatNumber(day.kcalOut ?? 0)} label={t('stats.burned')} />
-        <Figure value={formatNumber(targets.calorieTarget)} label={t('stats.target')} />
+      <Row style={styles.metrics}>
+        <LabeledValue value={formatNumber(kcalIn)} label={t('stats.eaten')} />
+        <LabeledValue value={formatNumber(day.kcalOut ?? 0)} label={t('stats.burned')} />
+        <LabeledValue value={formatNumber(targets.calorieTarget)} label={t('stats.target')} />
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  figures: {
+  metrics: {
     paddingTop: spacing.md,
     borderTopWidth: sizes.border,
     borderTopColor: getTint('meal', 'border'),

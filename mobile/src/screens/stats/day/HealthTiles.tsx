@@ -6,7 +6,7 @@ import { useHealthProviderName } from '@/components/health/useHealthConnection';
 import { MISSING_VALUE } from '@/components/ui/Metric';
 import { MetricTile } from '@/components/ui/MetricTile';
 import { useDurationMetric } from '@/components/ui/useDurationMetric';
-import { averageFigure, type StatsDay } from '@/domain/stats/statsDays';
+import { averageMetric, type StatsDay } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
 
@@ -31,7 +31,7 @@ export function SleepTile({ day: { sleepMin } }: { day: StatsDay }) {
   const { formatDuration } = useFormat();
   const metric = useDurationMetric(sleepMin);
   const navigation = useNavigation();
-  const averageMin = averageFigure(useRecords('healthDays'), 'sleepMin');
+  const averageMin = averageMetric(useRecords('healthDays'), 'sleepMin');
 
   function getCaption(): string | undefined {
     if (sleepMin === null) return t('stats.noData');

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { joinDetails } from '@/components/entries/useEntrySummary';
-import type { DayFigures } from '@/domain/stats/statsDays';
+import type { DayMetrics } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
 
 import { useStatsFormat } from '../useStatsFormat';
 
-/** Returns a day's main figures as one line, which is empty if it has none. */
+/** Returns a day's main metrics as one line, which is empty if it has none. */
 export function useDaySummary({
   kcalIn,
   glasses,
   steps,
-}: Pick<DayFigures, 'kcalIn' | 'glasses' | 'steps'>): string {
+}: Pick<DayMetrics, 'kcalIn' | 'glasses' | 'steps'>): string {
   const { t } = useTranslation();
   const { formatKcal, formatNumber } = useFormat();
   const { formatGlasses } = useStatsFormat();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/ui/Icon';
 import type { MetricProps } from '@/components/ui/Metric';
-import { averageFigure, type FigureName } from '@/domain/stats/statsDays';
+import { averageMetric, type MetricName } from '@/domain/stats/statsDays';
 import { useToday } from '@/hooks/useClock';
 import type { Area } from '@/theme/palettes';
 
@@ -14,14 +14,14 @@ import { useStatsFormat } from '../useStatsFormat';
 
 interface BarCardProps {
   stats: Stats;
-  figure: FigureName;
+  metricName: MetricName;
   area: Area;
   icon: IconName;
   title: string;
   accessory?: ReactNode;
   emptyMessage: string;
   targetValue?: number;
-  /** How much of the figure is 1 on the axis, such as 60 to plot minutes as hours. */
+  /** How much of the metric is 1 on the axis, such as 60 to plot minutes as hours. */
   axisUnit?: number;
   secondarySeries?: BarSeries;
   buildMetric(average: number): MetricProps;
@@ -29,18 +29,18 @@ interface BarCardProps {
   children?: ReactNode;
 }
 
-/** One figure's daily average, its change from the period before, and a bar for each day. */
+/** One metric's daily average, its change from the period before, and a bar for each day. */
 export function BarCard(props: BarCardProps) {
   const { stats, targetValue, axisUnit = 1, secondarySeries, buildMetric, ...cardProps } = props;
-  const { figure, area, formatValue } = cardProps;
+  const { metricName, area, formatValue } = cardProps;
   const { t } = useTranslation();
   const { formatChange } = useStatsFormat();
   const today = useToday();
-  const average = averageFigure(stats.days, figure);
-  const values = stats.days.map(({ [figure]: value }) => value && value / axisUnit);
+  const average = averageMetric(stats.days, metricName);
+  const values = stats.days.map(({ [metricName]: value }) => value && value / axisUnit);
 
   function getComparison(): string | undefined {
-    const previousAverage = stats.response?.previousAverages[figure] ?? null;
+    const previousAverage = stats.response?.previousAverages[metricName] ?? null;
     if (average === null || previousAverage === null || stats.period === 'day') return undefined;
     const change = formatChange(average - previousAverage, formatValue);
     return change

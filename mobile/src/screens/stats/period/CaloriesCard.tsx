@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/ui/Stack';
-import { averageFigure, hasFigure } from '@/domain/stats/statsDays';
+import { averageMetric, hasMetric } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
 
 import { BarCard } from './BarCard';
 import { CardFooter } from './CardFooter';
 import { Legend } from '../charts/Legend';
-import { Figure } from '../Figure';
+import { LabeledValue } from '../LabeledValue';
 import { MACROS } from '../MacroBar';
 import type { Stats } from '../useStats';
 
 export function CaloriesCard({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
   const { formatGrams, formatKcal, formatNumber } = useFormat();
-  const hasMeals = hasFigure(stats.days, 'kcalIn');
+  const hasMeals = hasMetric(stats.days, 'kcalIn');
   const legendItems = [
     { label: t('statsCharts.kcalIn'), area: 'meal' as const },
     { label: t('statsCharts.kcalOut'), area: 'workout' as const },
@@ -22,7 +22,7 @@ export function CaloriesCard({ stats }: { stats: Stats }) {
   return (
     <BarCard
       stats={stats}
-      figure="kcalIn"
+      metricName="kcalIn"
       area="meal"
       icon="fire"
       title={t('entries.fields.kcal')}
@@ -37,9 +37,9 @@ export function CaloriesCard({ stats }: { stats: Stats }) {
         <CardFooter>
           <Row align="flex-start">
             {MACROS.map((macro) => (
-              <Figure
+              <LabeledValue
                 key={macro}
-                value={formatGrams(averageFigure(stats.days, `${macro}G`) ?? 0)}
+                value={formatGrams(averageMetric(stats.days, `${macro}G`) ?? 0)}
                 label={t(`entries.fields.${macro}`)}
               />
             ))}

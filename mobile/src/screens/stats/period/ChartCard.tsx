@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Metric, type MetricProps } from '@/components/ui/Metric';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import type { FigureName, StatsDay } from '@/domain/stats/statsDays';
+import type { MetricName, StatsDay } from '@/domain/stats/statsDays';
 import type { Area } from '@/theme/palettes';
 
 import { openDaySheet } from './DaySheet';
@@ -24,17 +24,24 @@ interface ChartCardProps {
   comparison?: string;
   targetLabel?: string;
   days: StatsDay[];
-  figure: FigureName;
+  metricName: MetricName;
   formatValue(value: number): string;
   renderPlot(width: number): ReactNode;
   children?: ReactNode;
 }
 
-export function ChartCard({ title, metric, days, figure, formatValue, ...props }: ChartCardProps) {
+export function ChartCard({
+  title,
+  metric,
+  days,
+  metricName,
+  formatValue,
+  ...props
+}: ChartCardProps) {
   const { t } = useTranslation();
 
   function buildSummary(): string {
-    const values = days.map((day) => day[figure]).filter((value) => value !== null);
+    const values = days.map((day) => day[metricName]).filter((value) => value !== null);
     // A trend line can continue through a period without a weigh-in.
     if (values.length === 0) return props.emptyMessage;
     return t('statsCharts.summary', {
@@ -45,7 +52,7 @@ export function ChartCard({ title, metric, days, figure, formatValue, ...props }
     });
   }
 
-  function describeDay({ [figure]: value }: StatsDay): string {
+  function describeDay({ [metricName]: value }: StatsDay): string {
     return value === null ? t('stats.noData') : formatValue(value);
   }
 

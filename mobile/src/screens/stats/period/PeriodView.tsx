@@ -4,13 +4,13 @@ import { openQuickAdd } from '@/components/quickAdd/QuickAddSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
 import { UpgradeNotice } from '@/components/upgrade/UpgradePrompts';
-import { hasFigure, isDayLogged, listViewableDays } from '@/domain/stats/statsDays';
+import { hasMetric, isDayLogged, listViewableDays } from '@/domain/stats/statsDays';
 import { useToday } from '@/hooks/useClock';
 import { useHasFeature } from '@/hooks/useFeature';
 import { hasHealthData } from '@/sync/healthImport';
 
 import { CaloriesCard } from './CaloriesCard';
-import { FastingCard, SleepCard, StepsCard, WaterCard, WorkoutsCard } from './FigureCards';
+import { FastingCard, SleepCard, StepsCard, WaterCard, WorkoutsCard } from './MetricCards';
 import { WeightCard } from './WeightCard';
 import { HealthPrompt } from '../HealthPrompt';
 import { InsightCard } from '../InsightCard';
@@ -41,7 +41,7 @@ function PeriodCards({ stats }: { stats: Stats }) {
   const hasFasting = useHasFeature('fasting');
   const days = listViewableDays(stats.days, useToday());
   const loggedDayCount = days.filter(isDayLogged).length;
-  const hasFasts = hasFigure(days, 'fastingHours');
+  const hasFasts = hasMetric(days, 'fastingHours');
   const hasImportedDays = days.some(hasHealthData);
 
   if (loggedDayCount === 0 && !hasImportedDays) {

@@ -50,7 +50,7 @@ export function WeightCard({ stats: { days, period, response } }: { stats: Stats
       comparison={getComparison()}
       targetLabel={goalKg === undefined ? undefined : t('statsCharts.goal')}
       days={days}
-      figure="weightKg"
+      metricName="weightKg"
       formatValue={formatWeight}
       renderPlot={(width) => (
         <TrendPlot

@@ -14,8 +14,8 @@ import { spacing } from '@/theme/tokens';
 const APPEARANCES = { ...RECORD_APPEARANCES, ...HEALTH_APPEARANCES };
 const MAX_TILE_COUNT = 3;
 
-/** The first figures that the day has. Tiles wrap when their text does not fit in one row. */
-export function FigureTiles({ figures }: { figures: Report['figures'] }) {
+/** The first metrics that the day has. Tiles wrap when their text does not fit in one row. */
+export function ReportMetricTiles({ figures }: { figures: Report['figures'] }) {
   const { t } = useTranslation();
   return (
     <Row gap="sm" align="stretch" wrap>

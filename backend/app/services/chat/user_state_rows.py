@@ -1,4 +1,4 @@
-"""The stored rows of a chat snapshot, read in one statement."""
+"""The stored rows of a `UserState`, read in one statement."""
 
 from dataclasses import dataclass
 from datetime import date
@@ -48,7 +48,7 @@ ENTRY_COLLECTIONS = (
 
 
 @dataclass(frozen=True)
-class SnapshotRows:
+class UserStateRows:
     profile: ProfileRead | None
     targets: Targets
     records: RecordSet
@@ -69,7 +69,7 @@ def _tag_row(tag: str, query: Subquery) -> TaggedSelect:
     return select(literal(tag), literal(0), func.to_json(query.table_valued()))
 
 
-def _build_snapshot_query() -> CompoundSelect[str, int, object]:
+def _build_user_state_query() -> CompoundSelect[str, int, object]:
     entries = union_all(
         *(_select_newest_rows(name, RECENT_RECORD_COUNT) for name in ENTRY_COLLECTIONS)
     )
@@ -91,17 +91,17 @@ def _build_snapshot_query() -> CompoundSelect[str, int, object]:
     )
 
 
-_SNAPSHOT_QUERY = _build_snapshot_query()
+_SNAPSHOT_QUERY = _build_user_state_query()
 
 
-async def load_snapshot_rows(context: UserContext, day: date) -> SnapshotRows:
+async def load_user_state_rows(context: UserContext, day: date) -> UserStateRows:
     result = await context.session.execute(
         _SNAPSHOT_QUERY, {"user_id": context.user.id, "day": day}
     )
     # A record can match several parts of the query. The profile and the targets have no id.
     rows = {(row.collection, row.record.get("id")): row for row in result.all()}
     profile, targets = rows.pop(("profile", None), None), rows.pop(("targets", None), None)
-    return SnapshotRows(
+    return UserStateRows(
         profile=ProfileRead.model_validate(profile.record) if profile else None,
         targets=Targets(**targets.record) if targets else Targets(),
         records=build_record_set(sorted(rows.values(), key=lambda row: row.revision, reverse=True)),

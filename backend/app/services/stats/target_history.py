@@ -16,7 +16,7 @@ _START_DATE = bindparam("start_date", type_=Date)
 
 
 @dataclass(frozen=True)
-class StatsBasis:
+class TargetHistory:
     start_weight_kg: float | None
     goal_weight_kg: float | None
     targets_by_effective_date: dict[date, Targets]
@@ -59,14 +59,16 @@ def _build_basis_query() -> Executable:
 _BASIS_QUERY = _build_basis_query()
 
 
-async def load_stats_basis(context: UserContext, start_date: date, end_date: date) -> StatsBasis:
+async def load_target_history(
+    context: UserContext, start_date: date, end_date: date
+) -> TargetHistory:
     parameters = {
         "user_id": context.user.id,
         "start_date": start_date,
         "end_date": end_date,
     }
     rows = (await context.session.execute(_BASIS_QUERY, parameters)).all()
-    return StatsBasis(
+    return TargetHistory(
         start_weight_kg=rows[0].start_weight_kg,
         goal_weight_kg=rows[0].goal_weight_kg,
         targets_by_effective_date={

@@ -11,7 +11,7 @@ from app.domain.sync.records import compute_next_version
 from app.models.synced import SyncedRecord
 from app.schemas.base import RecordRead
 from app.schemas.chat import ChatRequest
-from app.services.chat.snapshot import ChatSnapshot
+from app.services.chat.user_state import UserState
 from app.services.context import UserContext
 
 
@@ -23,13 +23,13 @@ class RecordChange:
 
 
 @dataclass(frozen=True)
-class AnswerScope:
+class ChatTurnContext:
     context: UserContext
     request: ChatRequest
-    snapshot: ChatSnapshot
+    user_state: UserState
 
     def resolve_time(self, days_ago: int, wall_time: str | None) -> datetime:
-        written_at = self.snapshot.written_at
+        written_at = self.user_state.written_at
         return resolve_past_time(written_at, self.request.timezone, days_ago, wall_time)
 
     def build_entry_fields(self, answer: EntryAnswer) -> dict[str, Any]:

@@ -24,7 +24,7 @@ export function WaterCard({ stats }: { stats: Stats }) {
     <BarCard
       {...RECORD_APPEARANCES.water}
       stats={stats}
-      figure="glasses"
+      metricName="glasses"
       title={t('entries.types.water')}
       accessory={<Badge area="water" label={badgeLabel} />}
       emptyMessage={t('statsCharts.noWater')}
@@ -46,7 +46,7 @@ export function WorkoutsCard({ stats }: { stats: Stats }) {
     <BarCard
       {...RECORD_APPEARANCES.workouts}
       stats={stats}
-      figure="workoutMin"
+      metricName="workoutMin"
       title={t('stats.workouts')}
       accessory={<Badge area="workout" label={t('statsCharts.totalBurned', { kcal })} />}
       emptyMessage={t('statsCharts.noWorkouts')}
@@ -66,7 +66,7 @@ export function FastingCard({ stats }: { stats: Stats }) {
     <BarCard
       {...RECORD_APPEARANCES.fasts}
       stats={stats}
-      figure="fastingHours"
+      metricName="fastingHours"
       title={t('entries.types.fasts')}
       emptyMessage={t('statsCharts.noFasts')}
       buildMetric={(hours) => ({
@@ -85,7 +85,7 @@ export function StepsCard({ stats }: { stats: Stats }) {
     <BarCard
       {...HEALTH_APPEARANCES.steps}
       stats={stats}
-      figure="steps"
+      metricName="steps"
       title={t('health.steps')}
       emptyMessage={t('stats.noData')}
       buildMetric={(steps) => ({ value: formatNumber(steps), unit: t('statsCharts.stepsPerDay') })}
@@ -101,7 +101,7 @@ export function SleepCard({ stats }: { stats: Stats }) {
     <BarCard
       {...HEALTH_APPEARANCES.sleep}
       stats={stats}
-      figure="sleepMin"
+      metricName="sleepMin"
       title={t('health.sleep')}
       emptyMessage={t('stats.noData')}
       axisUnit={minutesInHour}

@@ -20,9 +20,9 @@ from app.schemas.messages import MessageRead
 from app.schemas.profiles import ProfileRead
 from app.schemas.promises import PromiseRead
 from app.schemas.record_set import RecordSet
-from app.services.chat.snapshot_rows import (
+from app.services.chat.user_state_rows import (
     RECENT_RECORD_COUNT,
-    load_snapshot_rows,
+    load_user_state_rows,
 )
 from app.services.context import UserContext
 from app.services.goals.goal_progress import compute_goal_week
@@ -39,7 +39,7 @@ class RecentRecord:
 
 
 @dataclass(frozen=True)
-class ChatSnapshot:
+class UserState:
     """The model refers to `recent_records` and `memories` by their index in these lists."""
 
     written_at: datetime
@@ -72,14 +72,14 @@ def _group_loggable_records(records: RecordSet) -> dict[Collection, list[RecordR
     }
 
 
-async def load_chat_snapshot(context: UserContext, request: ChatRequest) -> ChatSnapshot:
+async def load_user_state(context: UserContext, request: ChatRequest) -> UserState:
     written_at = get_local_datetime(min(request.sent_at, context.now), request.timezone)
     today = written_at.date()
-    rows = await load_snapshot_rows(context, today)
+    rows = await load_user_state_rows(context, today)
     days = await list_day_totals(context, today - timedelta(SUMMARY_DAY_COUNT - 1), today)
     records = rows.records
     confirmed_weights = (weight for weight in records.weights if not weight.is_draft)
-    return ChatSnapshot(
+    return UserState(
         written_at=written_at,
         profile=rows.profile,
         targets=rows.targets,

@@ -1,8 +1,8 @@
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 
-/** A value above its label. Figures in one `Row` share its width. */
-export function Figure({ value, label }: { value: string; label: string }) {
+/** A value above its label. Metrics in one `Row` share its width. */
+export function LabeledValue({ value, label }: { value: string; label: string }) {
   return (
     <Column grow align="center" accessible>
       <Text weight="semibold">{value}</Text>

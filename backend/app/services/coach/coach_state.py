@@ -3,7 +3,7 @@
 from datetime import date, time, timedelta
 from uuid import UUID
 
-from app.domain.coach.occasions import MEMORY_FOLLOW_UP_DAYS, CoachSnapshot, GoalStatus
+from app.domain.coach.occasions import MEMORY_FOLLOW_UP_DAYS, CoachState, GoalStatus
 from app.domain.habits.promises import is_promise_due
 from app.domain.local_time import get_local_date, resolve_wall_time
 from app.domain.stats.day_totals import DayTotals
@@ -20,11 +20,11 @@ from app.services.sync.records import select_records
 PROMISE_GRACE_PERIOD = timedelta(hours=1)
 
 
-async def load_coach_snapshot(context: UserContext) -> CoachSnapshot:
+async def load_coach_state(context: UserContext) -> CoachState:
     days = await list_week_totals(context, context.today)
     week = await find_open_week(context)
     streak = await read_logging_streak(context)
-    return CoachSnapshot(
+    return CoachState(
         days=days,
         water_target_glasses=(await get_targets(context, context.today)).water_target_glasses,
         streak_through_yesterday=streak.day_count - int(days[-1].is_logged),

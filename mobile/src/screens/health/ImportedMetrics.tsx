@@ -8,8 +8,8 @@ import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
 
-/** Lists what Haru reads, with today's figures once there are any. */
-export function ImportedFigures() {
+/** Lists what Haru reads, with today's metrics once there are any. */
+export function ImportedMetrics() {
   const { t } = useTranslation();
   const { formatNumber, formatDuration } = useFormat();
   const today = useToday();

@@ -25,7 +25,7 @@ class Mention(NamedTuple):
 
 
 @dataclass(frozen=True)
-class Passage:
+class AnnotatedText:
     """`original`, `folded` and `masked` have the same length."""
 
     original: str
@@ -34,14 +34,14 @@ class Passage:
     """`folded` with MASK over each mention, so that no cue matches inside "mac and cheese"."""
     mentions: tuple[Mention, ...] = ()
 
-    def add_mentions(self, mentions: Iterable[Mention]) -> "Passage":
+    def add_mentions(self, mentions: Iterable[Mention]) -> "AnnotatedText":
         all_mentions = sorted([*self.mentions, *mentions], key=lambda mention: mention.start)
         masked = self.masked
         for start, end, _ in all_mentions:
             masked = masked[:start] + MASK * (end - start) + masked[end:]
-        return Passage(self.original, self.folded, masked, tuple(all_mentions))
+        return AnnotatedText(self.original, self.folded, masked, tuple(all_mentions))
 
-    def split_at(self, indexes: Iterable[int]) -> list["Passage"]:
+    def split_at(self, indexes: Iterable[int]) -> list["AnnotatedText"]:
         bounds = pairwise([0, *indexes, len(self.original)])
         return [self._slice(start, end) for start, end in bounds if self.masked[start:end].strip()]
 
@@ -67,11 +67,11 @@ class Passage:
     def list_cue_spans(self, *names: str) -> list[tuple[int, int]]:
         return [match.span() for name in names for match in get_cue(name).finditer(self.masked)]
 
-    def _slice(self, start: int, end: int) -> "Passage":
+    def _slice(self, start: int, end: int) -> "AnnotatedText":
         mentions = tuple(
             Mention(mention.start - start, mention.end - start, mention.value)
             for mention in self.mentions
             if start <= mention.start < end
         )
         part = slice(start, end)
-        return Passage(self.original[part], self.folded[part], self.masked[part], mentions)
+        return AnnotatedText(self.original[part], self.folded[part], self.masked[part], mentions)

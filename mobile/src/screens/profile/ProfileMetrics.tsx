@@ -13,7 +13,7 @@ import { useEntryLists } from '@/hooks/useRecords';
 import { useRemainingAiUses } from '@/hooks/useRemainingAiUses';
 import { useHasSynced } from '@/hooks/useSyncStatus';
 
-export function ProfileFigures() {
+export function ProfileMetrics() {
   const { t } = useTranslation();
   const { formatNumber, formatWeight, formatWeightValue, weightUnit } = useFormat();
   const { profile, aiUsage } = useAccount((account) => account);
