@@ -18,3 +18,8 @@ export function foldText(text: string): string {
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Joins the details that are present into one line. */
+export function joinDetails(details: readonly (string | null | undefined | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

@@ -36,13 +36,7 @@ function listWeakPairs(textColors: string[], fills: string[][]) {
 
 describe.each(Object.values(themes))('the $colorScheme theme', ({ colors }) => {
   const { background, surface, surfaceMuted, text, textMuted } = colors;
-  const hues = [
-    colors.accent,
-    colors.danger,
-    colors.warning,
-    colors.success,
-    ...Object.values(colors.area),
-  ];
+  const hues = [colors.accent, colors.warning, colors.success, ...Object.values(colors.area)];
 
   test('every text colour is readable on every plain fill', () => {
     expect(

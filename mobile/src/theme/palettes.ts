@@ -7,7 +7,6 @@ export const lightColors = {
   textMuted: '#665A48',
   accent: '#B93C14',
   onAccent: '#FFFFFF',
-  danger: '#B3261E',
   warning: '#805500',
   success: '#1F6B3E',
   area: {
@@ -21,6 +20,7 @@ export const lightColors = {
     goal: '#0B675F',
     sleep: '#3B4BB0',
     profile: '#7336B5',
+    danger: '#B3261E',
   },
   macro: {
     protein: '#C2452B',
@@ -31,7 +31,7 @@ export const lightColors = {
 
 export type Colors = typeof lightColors;
 
-/** A part of the app with a hue of its own. */
+/** A part of the app with a hue of its own. `danger` marks errors and destructive actions. */
 export type Area = keyof Colors['area'];
 
 export const darkColors: Colors = {
@@ -43,7 +43,6 @@ export const darkColors: Colors = {
   textMuted: '#B0BDBF',
   accent: '#FF8A5B',
   onAccent: '#1B0E08',
-  danger: '#FF8F85',
   warning: '#F2C14E',
   success: '#6FD398',
   area: {
@@ -57,6 +56,7 @@ export const darkColors: Colors = {
     goal: '#5AD6C6',
     sleep: '#A0AEFF',
     profile: '#D0A3FF',
+    danger: '#FF8F85',
   },
   macro: {
     protein: '#FF8F70',
@@ -77,6 +77,7 @@ export const areaTints: Record<Area, string> = {
   goal: '#17BFAC',
   sleep: '#6479FF',
   profile: '#AD66FF',
+  danger: '#F0443A',
 };
 
 /** Colours that are the same in both themes. */

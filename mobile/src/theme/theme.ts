@@ -26,8 +26,7 @@ export function useTheme(): Theme {
 }
 
 /** A foreground colour by name: a text role, a status, or an area. */
-export type Tone =
-  'text' | 'textMuted' | 'accent' | 'onAccent' | 'danger' | 'warning' | 'success' | Area;
+export type Tone = 'text' | 'textMuted' | 'accent' | 'onAccent' | 'warning' | 'success' | Area;
 
 function isArea(tone: Tone): tone is Area {
   return tone in areaTints;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { getEntryTime, type Entry } from '@/domain/entries/entries';
+import { joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordSyncState } from '@/hooks/useSyncStatus';
 import { useWrites } from '@/hooks/useWrites';
@@ -10,7 +11,7 @@ import { useWrites } from '@/hooks/useWrites';
 import { EntryValue } from './EntryValue';
 import { openEntryForm } from './openEntryForm';
 import { getEntryIcon, RECORD_APPEARANCES } from './recordAppearances';
-import { joinDetails, useEntrySummary } from './useEntrySummary';
+import { useEntrySummary } from './useEntrySummary';
 
 /** A tap edits the entry, and a swipe offers to delete it. */
 export function EntryRow({ entry }: { entry: Entry }) {

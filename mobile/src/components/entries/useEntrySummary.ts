@@ -11,10 +11,6 @@ export interface EntrySummary {
   unit: string;
 }
 
-export function joinDetails(details: readonly (string | null | undefined | false)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
 /** Returns the words for an entry, wherever it is listed. */
 export function useEntrySummary({ collection, record }: Entry): EntrySummary {
   const { t } = useTranslation();

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { countDaysBetween, getLocalDate, type LocalDate } from '@/domain/dates';
 import type { EndedFast } from '@/domain/fasting/fasting';
+import { joinDetails } from '@/domain/text';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-
-import { joinDetails } from '../entries/useEntrySummary';
 
 export function useFastFormat() {
   const { t } = useTranslation();

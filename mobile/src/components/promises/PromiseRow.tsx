@@ -13,6 +13,7 @@ import {
   isPromiseDue,
   type DailyPromise,
 } from '@/domain/promises/promises';
+import { joinDetails } from '@/domain/text';
 import { useHasFeature } from '@/hooks/useFeature';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
@@ -23,7 +24,6 @@ import { MISSION_ICONS } from './missionIcons';
 import { openPromiseForm } from './openPromiseForm';
 import { PromiseCheckbox } from './PromiseCheckbox';
 import { usePromiseSummary } from './usePromiseSummary';
-import { joinDetails } from '../entries/useEntrySummary';
 
 interface PromiseRowProps {
   promise: DailyPromise;

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PromiseFields } from '@/domain/promises/promises';
+import { joinDetails } from '@/domain/text';
 import { EVERY_WEEKDAY, listWeekdaysFrom } from '@/domain/weekdays';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-
-import { joinDetails } from '../entries/useEntrySummary';
 
 const WORKDAYS = [1, 2, 3, 4, 5];
 const WEEKEND_DAYS = [6, 7];

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { toZonedDate } from '@/domain/dates';
 import { inferMealType } from '@/domain/entries/entries';
 import { suggestRepeats, type RepeatSuggestion } from '@/domain/entries/repeatSuggestions';
+import { joinDetails } from '@/domain/text';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
@@ -17,7 +18,7 @@ import { useServices } from '@/services/services';
 import { closeSheet } from '@/stores/overlays';
 
 import { getEntryIcon, RECORD_APPEARANCES } from '../entries/recordAppearances';
-import { joinDetails, useEntrySummary } from '../entries/useEntrySummary';
+import { useEntrySummary } from '../entries/useEntrySummary';
 import { useNewEntryFields } from '../entries/useNewEntry';
 
 export function LogAgainList() {

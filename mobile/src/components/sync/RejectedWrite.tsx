@@ -5,6 +5,7 @@ import type { RecordOf } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { isEntry, type Entry } from '@/domain/entries/entries';
+import { joinDetails } from '@/domain/text';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
@@ -13,7 +14,7 @@ import type { Write } from '@/sync/writes';
 
 import { openCycleDayForm } from '../cycle/openCycleDayForm';
 import { openEntryForm } from '../entries/openEntryForm';
-import { joinDetails, useEntrySummary } from '../entries/useEntrySummary';
+import { useEntrySummary } from '../entries/useEntrySummary';
 import { openFastForm } from '../fasting/openFastForm';
 import { useFastFormat } from '../fasting/useFastFormat';
 import { openPromiseForm } from '../promises/openPromiseForm';
@@ -91,7 +92,7 @@ function RejectionNotice({
   return (
     <Notice
       icon="alert-circle-outline"
-      area="workout"
+      area="danger"
       title={joinDetails(titleParts)}
       message={formatFailure(rejection)}
     >

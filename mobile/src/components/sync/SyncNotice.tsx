@@ -5,12 +5,12 @@ import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { joinDetails } from '@/domain/text';
 import { useQueuedWrites, useSyncFailure } from '@/hooks/useSyncStatus';
 import { openSheet } from '@/stores/overlays';
 import { spacing } from '@/theme/tokens';
 
 import { RejectedWritesSheet } from './RejectedWritesSheet';
-import { joinDetails } from '../entries/useEntrySummary';
 
 /** One line under a screen's title, shown only while sync fails or after a rejected write. */
 export function SyncNotice() {
@@ -24,7 +24,7 @@ export function SyncNotice() {
       <Row justify="center">
         <Chip
           icon="alert-circle-outline"
-          area="workout"
+          area="danger"
           label={t('sync.rejected', { count: rejectedCount })}
           onPress={() => openSheet(<RejectedWritesSheet />)}
         />

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '@/components/entries/useEntrySummary';
 import { ListRow } from '@/components/ui/ListRow';
 import { MetricTile } from '@/components/ui/MetricTile';
 import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { countAveragedCycles, type Cycle, type CyclePrediction } from '@/domain/cycle/cycle';
+import { joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 
 import { useCycleExclusion } from './useCycleExclusion';

@@ -78,7 +78,7 @@ function ExportControls() {
       {status === 'error' && (
         <Notice
           icon="alert-circle-outline"
-          area="workout"
+          area="danger"
           title={t('dataExport.failedTitle')}
           message={formatFailure(toFailure(error))}
         />

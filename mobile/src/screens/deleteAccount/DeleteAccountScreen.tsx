@@ -23,7 +23,7 @@ export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const { billing } = useServices();
   return (
-    <StackScreen area="workout" footer={<DeletionControls />}>
+    <StackScreen area="danger" footer={<DeletionControls />}>
       <ScreenIntroduction title={t('deletion.title')} message={t('deletion.introduction')} />
       {/* Shown on Basic too, because the store may still be retrying a failed renewal. */}
       <Notice
@@ -41,7 +41,7 @@ export function DeleteAccountScreen() {
       </Notice>
       <Section>
         {CONTENTS.map(({ name, icon }) => (
-          <ListRow key={name} icon={icon} area="workout" title={t(`deletion.contents.${name}`)} />
+          <ListRow key={name} icon={icon} area="danger" title={t(`deletion.contents.${name}`)} />
         ))}
       </Section>
     </StackScreen>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { joinDetails } from '@/components/entries/useEntrySummary';
 import { openFastForm } from '@/components/fasting/openFastForm';
 import { useFastFormat } from '@/components/fasting/useFastFormat';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -10,7 +9,7 @@ import { SwipeRow } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { getFastProgress, type EndedFast } from '@/domain/fasting/fasting';
-import { capitalizeText } from '@/domain/text';
+import { capitalizeText, joinDetails } from '@/domain/text';
 import { useRecordSyncState } from '@/hooks/useSyncStatus';
 import { useWrites } from '@/hooks/useWrites';
 import { useToneColor } from '@/theme/theme';

@@ -64,7 +64,10 @@ export function MathMission({ onSuccess }: { onSuccess(): void }) {
         <Row justify="center" gap="sm" wrap aria-live="polite">
           <Text variant="equation">{`${sum.left} + ${sum.right} =`}</Text>
           <Column
-            style={[styles.answer, { borderColor: wasWrong ? colors.danger : colors.area.goal }]}
+            style={[
+              styles.answer,
+              { borderColor: wasWrong ? colors.area.danger : colors.area.goal },
+            ]}
           >
             <Text variant="equation" tone="goal" align="center">
               {answer}

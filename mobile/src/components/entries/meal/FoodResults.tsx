@@ -6,11 +6,10 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { convertFoodToItem, type Food, type MealItem } from '@/domain/entries/mealItems';
-import { foldText } from '@/domain/text';
+import { foldText, joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import { sizes } from '@/theme/tokens';
 
-import { joinDetails } from '../useEntrySummary';
 import { FoodRow } from './FoodRow';
 import { useFoodSearch } from './useFoodSearch';
 

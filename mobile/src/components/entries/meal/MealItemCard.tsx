@@ -8,10 +8,10 @@ import { TextField } from '@/components/ui/fields/TextField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
 import { Column, Row } from '@/components/ui/Stack';
+import { joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme/tokens';
 
-import { joinDetails } from '../useEntrySummary';
 import { FoodRow } from './FoodRow';
 import { useItemDrafts, type AmountUnit, type ItemDraft } from './useItemDrafts';
 import { useItemText } from './useItemText';

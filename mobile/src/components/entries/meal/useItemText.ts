@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { countPortions, type MealItem } from '@/domain/entries/mealItems';
+import { joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
-
-import { joinDetails } from '../useEntrySummary';
 
 export function useItemText() {
   const { t } = useTranslation();

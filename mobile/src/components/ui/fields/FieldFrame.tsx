@@ -18,7 +18,7 @@ interface FieldFrameProps {
 export function FieldFrame({ label, isActive, error, children }: FieldFrameProps) {
   const { colors } = useTheme();
   const idleBorderColor = isActive ? colors.text : colors.border;
-  const borderColor = error ? colors.danger : idleBorderColor;
+  const borderColor = error ? colors.area.danger : idleBorderColor;
   return (
     <Column gap="xs">
       <Text variant="label" tone="textMuted" aria-hidden>

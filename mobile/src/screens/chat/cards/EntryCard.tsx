@@ -5,8 +5,9 @@ import { EntryValue } from '@/components/entries/EntryValue';
 import { useItemText } from '@/components/entries/meal/useItemText';
 import { openEntryForm } from '@/components/entries/openEntryForm';
 import { getEntryIcon } from '@/components/entries/recordAppearances';
-import { joinDetails, useEntrySummary } from '@/components/entries/useEntrySummary';
+import { useEntrySummary } from '@/components/entries/useEntrySummary';
 import { getEntryTime, type Entry } from '@/domain/entries/entries';
+import { joinDetails } from '@/domain/text';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import { useItemText } from '@/components/entries/meal/useItemText';
-import { joinDetails } from '@/components/entries/useEntrySummary';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { MealItem } from '@/domain/entries/mealItems';
+import { joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme/tokens';
 

@@ -73,7 +73,7 @@ function MessageOptions({ message }: { message: Message }) {
         {message.role !== 'user' && (
           <ListRow
             icon="flag-outline"
-            area="workout"
+            area="danger"
             title={t('media.report')}
             subtitle={t('media.reportHelp')}
             accessory={false}

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { EntryValue } from '@/components/entries/EntryValue';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
-import { joinDetails } from '@/components/entries/useEntrySummary';
 import { openFastForm } from '@/components/fasting/openFastForm';
 import { useFastFormat } from '@/components/fasting/useFastFormat';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import type { EndedFast } from '@/domain/fasting/fasting';
+import { joinDetails } from '@/domain/text';
 import { useRecordSyncState } from '@/hooks/useSyncStatus';
 import { useWrites } from '@/hooks/useWrites';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '@/components/entries/useEntrySummary';
 import type { DayMetrics } from '@/domain/stats/statsDays';
+import { joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 
 import { useStatsFormat } from '../useStatsFormat';
