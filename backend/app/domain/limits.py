@@ -1,4 +1,4 @@
-"""Bounds on input. The app reads them from the OpenAPI file."""
+"""Bounds on input. `npm run generate:api` copies them to the app."""
 
 from datetime import timedelta
 
@@ -11,6 +11,7 @@ MAX_NAME_LENGTH = 200
 MAX_NOTE_LENGTH = 500
 MAX_FUTURE_OFFSET = timedelta(hours=1)
 
+MIN_AGE_YEARS = 18
 MIN_WEIGHT_KG = 25
 MAX_WEIGHT_KG = 300
 MAX_GLASSES_PER_ENTRY = 20

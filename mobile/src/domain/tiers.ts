@@ -1,4 +1,7 @@
+import { HISTORY_WINDOW_DAYS } from '@/api/generated/constants';
 import type { Tier } from '@/api/types';
+
+import { shiftDate, type LocalDate } from './dates';
 
 export type PaidTier = Exclude<Tier, 'basic'>;
 
@@ -14,4 +17,9 @@ export const PRODUCT_IDS: Record<PaidTier, string> = {
 
 export function isHigherTier(tier: Tier, otherTier: Tier): boolean {
   return TIER_RANKS[tier] > TIER_RANKS[otherTier];
+}
+
+/** Returns the first date that a tier without `full_history` can see. */
+export function getHistoryWindowStart(today: LocalDate): LocalDate {
+  return shiftDate(today, 1 - HISTORY_WINDOW_DAYS);
 }

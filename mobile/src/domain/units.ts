@@ -1,3 +1,4 @@
+import { KG_PER_POUND, KM_PER_MILE, ML_PER_FLUID_OUNCE } from '@/api/generated/constants';
 import type { Units } from '@/api/types';
 
 import type { NumberRule } from './numbers';
@@ -10,17 +11,17 @@ export interface DisplayUnit {
 
 export const WEIGHT_UNITS: Record<Units, DisplayUnit> = {
   metric: { name: 'kg', metricPerUnit: 1 },
-  imperial: { name: 'lb', metricPerUnit: 0.45359237 },
+  imperial: { name: 'lb', metricPerUnit: KG_PER_POUND },
 };
 
 export const DISTANCE_UNITS: Record<Units, DisplayUnit> = {
   metric: { name: 'km', metricPerUnit: 1 },
-  imperial: { name: 'mi', metricPerUnit: 1.609344 },
+  imperial: { name: 'mi', metricPerUnit: KM_PER_MILE },
 };
 
 export const VOLUME_UNITS: Record<Units, DisplayUnit> = {
   metric: { name: 'ml', metricPerUnit: 1 },
-  imperial: { name: 'flOz', metricPerUnit: 29.5735295625 },
+  imperial: { name: 'flOz', metricPerUnit: ML_PER_FLUID_OUNCE },
 };
 
 export function convertFromMetric(metricValue: number, unit: DisplayUnit): number {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { MAX_FUTURE_OFFSET_MS } from '@/domain/entries/entries';
+import { MAX_FUTURE_OFFSET_MS } from '@/api/generated/constants';
 import { parseNumber, type NumberRule } from '@/domain/numbers';
 import { useServices } from '@/services/services';
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { toFailure } from '@/api/errors';
+import { AI_CONSENT_VERSION } from '@/api/generated/constants';
 import type { Schemas } from '@/api/types';
 import type { RecordFields } from '@/domain/records';
 import { useServices } from '@/services/services';
@@ -9,9 +10,6 @@ import type { WritableCollection } from '@/sync/writes';
 
 import { useAccountSession } from './useAuth';
 import { useFormat } from './useFormat';
-
-/** The version of the consent text in i18n/messages/consent.ts. */
-const AI_CONSENT_VERSION = 1;
 
 /**
  * The one way in which screens change data. No function waits for the network. Each resolves to

@@ -1,12 +1,13 @@
+import {
+  RETAINED_DAY_COUNT,
+  RETAINED_GOAL_COUNT,
+  RETAINED_MESSAGE_COUNT,
+  RETAINED_REPORT_COUNT,
+} from '@/api/generated/constants';
 import type { RecordSet } from '@/api/types';
 import { shiftDate, type LocalDate } from '@/domain/dates';
 import { findLatestWeight } from '@/domain/entries/entries';
 import { listLiveRecords, selectNewest, type RecordTables } from '@/domain/records';
-
-const RETAINED_DAY_COUNT = 30;
-const RETAINED_GOAL_COUNT = 60;
-export const RETAINED_MESSAGE_COUNT = 50;
-export const RETAINED_REPORT_COUNT = 30;
 
 /** Returns the first date for which the device holds every entry. */
 export function getRetentionStart(today: LocalDate): LocalDate {

@@ -3,6 +3,7 @@ from dataclasses import fields
 from app.domain.account.calorie_target import BodyMeasurements, propose_calorie_target
 from app.domain.account.targets import Targets
 from app.domain.errors import AppError, ErrorCode
+from app.domain.limits import MIN_AGE_YEARS
 from app.models.profiles import Profile
 from app.schemas.profiles import CalorieProposalRead, ProfilePatch, ProfileWrite
 from app.services.account.targets import update_targets
@@ -11,7 +12,6 @@ from app.services.entries.entries import find_latest_weight_kg
 from app.services.habits.cycle import record_pause_change
 from app.services.sync.records import advance_revision
 
-MIN_AGE_YEARS = 18
 TARGET_FIELD_NAMES = {field.name for field in fields(Targets)}
 
 

@@ -3,6 +3,12 @@
 from sqlalchemy import CompoundSelect, bindparam, union_all
 
 from app.domain.billing.tiers import get_history_window_start
+from app.domain.sync.retention import (
+    RETAINED_CYCLE_DAY_COUNT,
+    RETAINED_GOAL_COUNT,
+    RETAINED_MESSAGE_COUNT,
+    RETAINED_REPORT_COUNT,
+)
 from app.models.cycle import CycleEntry
 from app.models.entries import MealEntry, WaterEntry, WeightEntry, WorkoutEntry
 from app.models.fasts import FastSession
@@ -15,7 +21,6 @@ from app.models.reports import Report
 from app.schemas.record_set import RecordSet
 from app.schemas.sync import SyncPage
 from app.services.account.account import read_account
-from app.services.chat.messages import MESSAGE_PAGE_SIZE
 from app.services.context import UserContext
 from app.services.habits.cycle import list_cycle_years
 from app.services.sync.record_sets import (
@@ -27,9 +32,6 @@ from app.services.sync.record_sets import (
 
 SYNC_PAGE_SIZE = 500
 MAX_CURSOR_LAG = 1_000_000
-SNAPSHOT_CYCLE_DAY_COUNT = 200
-SNAPSHOT_GOAL_COUNT = 60
-SNAPSHOT_REPORT_COUNT = 30
 
 
 def _build_snapshot_query() -> CompoundSelect[str, int, object]:
@@ -50,10 +52,10 @@ def _build_snapshot_query() -> CompoundSelect[str, int, object]:
         select_live_rows(FastSession).where(FastSession.end_at.is_(None)),
         select_live_rows(CycleEntry)
         .order_by(CycleEntry.date.desc())
-        .limit(SNAPSHOT_CYCLE_DAY_COUNT),
-        select_live_rows(Goal).order_by(Goal.start_date.desc()).limit(SNAPSHOT_GOAL_COUNT),
-        select_live_rows(Report).order_by(Report.date.desc()).limit(SNAPSHOT_REPORT_COUNT),
-        select_live_rows(Message).order_by(Message.created_at.desc()).limit(MESSAGE_PAGE_SIZE),
+        .limit(RETAINED_CYCLE_DAY_COUNT),
+        select_live_rows(Goal).order_by(Goal.start_date.desc()).limit(RETAINED_GOAL_COUNT),
+        select_live_rows(Report).order_by(Report.date.desc()).limit(RETAINED_REPORT_COUNT),
+        select_live_rows(Message).order_by(Message.created_at.desc()).limit(RETAINED_MESSAGE_COUNT),
     )
 
 
@@ -109,6 +111,6 @@ async def _read_snapshot(context: UserContext) -> SyncPage:
 
 
 async def _list_omitted_cycle_years(context: UserContext, records: RecordSet) -> list[int]:
-    if len(records.cycle_days) < SNAPSHOT_CYCLE_DAY_COUNT:
+    if len(records.cycle_days) < RETAINED_CYCLE_DAY_COUNT:
         return []
     return await list_cycle_years(context, before=min(day.date for day in records.cycle_days))

@@ -3,8 +3,8 @@ from datetime import date, timedelta
 import pytest
 
 from app.domain.sync.records import Collection, derive_daily_id
+from app.domain.sync.retention import RETAINED_CYCLE_DAY_COUNT
 from app.models.cycle import CycleEntry
-from app.services.sync.change_feed import SNAPSHOT_CYCLE_DAY_COUNT
 
 EMAIL = "mina@example.com"
 
@@ -53,7 +53,7 @@ async def test_local_today_is_accepted_ahead_of_utc(create_client):
 
 
 async def test_snapshot_names_the_years_of_the_days_that_it_omits(client):
-    newest_days = (date(2025, 1, 1) + timedelta(index) for index in range(SNAPSHOT_CYCLE_DAY_COUNT))
+    newest_days = (date(2025, 1, 1) + timedelta(index) for index in range(RETAINED_CYCLE_DAY_COUNT))
     await log_days(client, "2023-12-31", *map(str, newest_days))
 
     assert (await client.get_json("/sync"))["omittedCycleYears"] == [2023, 2024, 2025]

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { bounds } from '@/api/generated/bounds';
+import { DEFAULT_BODY_WEIGHT_KG } from '@/api/generated/constants';
 import { Stepper } from '@/components/ui/fields/Stepper';
 import { findLatestWeight } from '@/domain/entries/entries';
-import { DEFAULT_BODY_WEIGHT_KG } from '@/domain/entries/workoutEnergy';
 import { convertFromMetric } from '@/domain/units';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { GOAL_DAY_COUNT } from '@/api/generated/constants';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { GOAL_DAY_COUNT } from '@/domain/goals/goals';
 import type { Area } from '@/theme/palettes';
 import { getTrackColor, useTheme } from '@/theme/theme';
 import { radius, sizes } from '@/theme/tokens';

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { bounds } from '@/api/generated/bounds';
+import { MIN_AGE_YEARS } from '@/api/generated/constants';
 import { toCalendarDate } from '@/domain/dates';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 
 import { useStepperForm, type ProfileForm } from './useStepperForm';
 
-const MIN_AGE_YEARS = 18;
 const STEPPER_START_AGE_YEARS = 30;
 
 export function useBirthYearForm(

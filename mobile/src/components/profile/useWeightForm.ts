@@ -1,5 +1,5 @@
 import { bounds } from '@/api/generated/bounds';
-import { DEFAULT_BODY_WEIGHT_KG } from '@/domain/entries/workoutEnergy';
+import { DEFAULT_BODY_WEIGHT_KG } from '@/api/generated/constants';
 import { convertFromMetric } from '@/domain/units';
 import { useFormat } from '@/hooks/useFormat';
 import { useMeasureField } from '@/hooks/useMeasureField';

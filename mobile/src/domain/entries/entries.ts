@@ -23,8 +23,6 @@ export interface DayTotals {
   workoutMinutes: number;
 }
 
-export const MAX_FUTURE_OFFSET_MS = 60 * 60 * 1000;
-
 export function isEntry(tagged: { collection: Collection; record: unknown }): tagged is Entry {
   return ENTRY_COLLECTIONS.some((collection) => collection === tagged.collection);
 }

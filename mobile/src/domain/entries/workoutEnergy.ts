@@ -1,9 +1,6 @@
 // An offline preview of the server's rule. Both sides are tested on contract/workout-energy.json.
 
-export const DEFAULT_BODY_WEIGHT_KG = 70;
-export const DEFAULT_MET = 4;
-const DEFAULT_SPEED_KMH = 5;
-const DEFAULT_SECONDS_PER_REP = 4;
+import { DEFAULT_SECONDS_PER_REP, DEFAULT_SPEED_KMH } from '@/api/generated/constants';
 
 interface WorkoutAmount {
   distanceKm?: number | null;

@@ -1,11 +1,10 @@
+import { GOAL_DAY_COUNT } from '@/api/generated/constants';
 import type { RecordOf, Schemas } from '@/api/types';
 
 import { countDaysBetween, shiftDate, type LocalDate } from '../dates';
 import { computeMetricValue, isTargetReached } from './goalMetrics';
 import { clampNumber } from '../numbers';
 import type { StatsRecords } from '../stats/statsDays';
-
-export const GOAL_DAY_COUNT = 7;
 
 export type Goal = RecordOf<'goals'>;
 export type GoalProposal = Schemas['GoalProposal'];

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { GOAL_DAY_COUNT } from '@/api/generated/constants';
 import { GOAL_APPEARANCES } from '@/components/goals/goalAppearances';
 import { useGoalText } from '@/components/goals/useGoalText';
 import { Button } from '@/components/ui/Button';
@@ -10,7 +11,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section } from '@/components/ui/Section';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { GOAL_DAY_COUNT, listPastWeeks, type Goal } from '@/domain/goals/goals';
+import { listPastWeeks, type Goal } from '@/domain/goals/goals';
 import { useRecords } from '@/hooks/useRecords';
 import { useToneColor } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { GOAL_DAY_COUNT } from '@/api/generated/constants';
 import { useGoalText } from '@/components/goals/useGoalText';
 import { Card } from '@/components/ui/Card';
 import { RingSummary } from '@/components/ui/RingSummary';
-import { getLastGoalDate, GOAL_DAY_COUNT, type OpenWeek } from '@/domain/goals/goals';
+import { getLastGoalDate, type OpenWeek } from '@/domain/goals/goals';
 import { sumBy } from '@/domain/numbers';
 import { useFormat } from '@/hooks/useFormat';
 

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RETAINED_REPORT_COUNT } from '@/api/generated/constants';
 import { ReportPreview } from '@/components/reports/ReportPreview';
 import { useReports } from '@/components/reports/useReports';
 import { StackScreen } from '@/components/ui/screen/StackScreen';
-import { RETAINED_REPORT_COUNT } from '@/sync/retention';
 import { spacing } from '@/theme/tokens';
 
 import { NoReports } from './NoReports';

@@ -7,6 +7,7 @@ import { toFailure, type Failure } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import { listDates, type DateRange, type Period } from '@/domain/stats/periods';
 import { buildEmptyDay, computeDayMetrics, type StatsDay } from '@/domain/stats/statsDays';
+import { getHistoryWindowStart } from '@/domain/tiers';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';
@@ -19,7 +20,7 @@ export interface Stats {
   period: Period;
   status: 'locked' | 'loading' | 'failed' | 'ready';
   days: StatsDay[];
-  /** The targets in force at the end of the period. */
+  /** The targets that are effective at the end of the period. */
   targets: Schemas['TargetsRead'];
   /** The server's metrics. Undefined until a response for this period has been cached. */
   response: Schemas['StatsRead'] | undefined;
@@ -35,7 +36,8 @@ export function useStats(period: Period, range: DateRange): Stats {
   const hasFullHistory = useHasFeature('full_history');
   const currentTargets = useAccount((account) => account.targets);
   const retentionStart = getRetentionStart(today);
-  const isLocked = !hasFullHistory && range.end < retentionStart;
+  const historyWindowStart = getHistoryWindowStart(today);
+  const isLocked = !hasFullHistory && range.end < historyWindowStart;
   const {
     data: response,
     error,
@@ -52,7 +54,9 @@ export function useStats(period: Period, range: DateRange): Stats {
 
   function getStatus(): Stats['status'] {
     const hasSomeDays = range.end >= retentionStart;
-    const hasAllDays = hasSynced && (range.start >= retentionStart || !hasFullHistory);
+    const firstUnlockedDate =
+      hasFullHistory || range.start >= historyWindowStart ? range.start : historyWindowStart;
+    const hasAllDays = hasSynced && firstUnlockedDate >= retentionStart;
     if (isLocked) return 'locked';
     if (response || hasAllDays) return 'ready';
     if (!failure) return 'loading';
@@ -62,14 +66,14 @@ export function useStats(period: Period, range: DateRange): Stats {
   const status = getStatus();
   const days = useMergedDays(range, response?.days);
   const targets = range.end < today && response ? response.targets : currentTargets;
-  // Every change of focus runs this hook, and must not draw the entries and charts again.
+  // Every change of focus runs this hook, and must not re-render the entries and charts.
   return useMemo(
     () => ({ period, status, days, targets, response, failure, refetch: () => void refetch() }),
     [period, status, days, targets, response, failure, refetch],
   );
 }
 
-/** Days that the device holds come from its own records, so a queued write shows at once. */
+/** Retained days are computed from local records, so that they include queued writes. */
 function useMergedDays({ start, end }: DateRange, serverDays?: StatsDay[]): StatsDay[] {
   const today = useToday();
   const hasFullHistory = useHasFeature('full_history');
@@ -78,12 +82,13 @@ function useMergedDays({ start, end }: DateRange, serverDays?: StatsDay[]): Stat
 
   return useMemo(() => {
     const retentionStart = getRetentionStart(today);
+    const historyWindowStart = getHistoryWindowStart(today);
     return listDates({ start, end }).map((date) => {
-      const serverDay = serverDays?.find((day) => day.date === date);
-      if (date < retentionStart) {
-        if (!hasFullHistory) return { ...buildEmptyDay(date), isLocked: true };
-        return serverDay ?? buildEmptyDay(date);
+      if (!hasFullHistory && date < historyWindowStart) {
+        return { ...buildEmptyDay(date), isLocked: true };
       }
+      const serverDay = serverDays?.find((day) => day.date === date);
+      if (date < retentionStart) return serverDay ?? buildEmptyDay(date);
       const day = { ...(serverDay ?? buildEmptyDay(date)), ...computeDayMetrics(records, date) };
       return serverDay && date < today ? day : { ...day, calorieTarget, waterTargetGlasses };
     });

@@ -4,13 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { bounds } from '@/api/generated/bounds';
+import { DEFAULT_BODY_WEIGHT_KG, DEFAULT_MET } from '@/api/generated/constants';
 import { findActivity } from '@/domain/entries/activities';
 import { findLatestWeight } from '@/domain/entries/entries';
-import {
-  DEFAULT_BODY_WEIGHT_KG,
-  DEFAULT_MET,
-  deriveWorkoutEnergy,
-} from '@/domain/entries/workoutEnergy';
+import { deriveWorkoutEnergy } from '@/domain/entries/workoutEnergy';
 import type { NumberRule } from '@/domain/numbers';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';

@@ -2,10 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { readData } from '@/api/client';
+import { RETAINED_MESSAGE_COUNT } from '@/api/generated/constants';
 import type { Message } from '@/api/types';
 import type { RecordTables } from '@/domain/records';
 import { useAccountSession } from '@/hooks/useAuth';
-import { RETAINED_MESSAGE_COUNT } from '@/sync/retention';
 
 /** Pages back from the last, oldest of `messages`, and merges each page into the local copy. */
 export function useMessageHistory(messages: readonly Message[]) {

@@ -1,0 +1,32 @@
+"""Prints, as JSON, the constants whose values must be the same in the server and the app."""
+
+import json
+from datetime import timedelta
+
+from app.domain import limits, preferences, units
+from app.domain.billing import tiers
+from app.domain.entries import workout_energy
+from app.domain.goals import goals
+from app.domain.sync import retention
+
+SHARED_CONSTANTS = {
+    "AI_CONSENT_VERSION": preferences.AI_CONSENT_VERSION,
+    "DEFAULT_BODY_WEIGHT_KG": workout_energy.DEFAULT_BODY_WEIGHT_KG,
+    "DEFAULT_MET": workout_energy.DEFAULT_MET,
+    "DEFAULT_SECONDS_PER_REP": workout_energy.DEFAULT_SECONDS_PER_REP,
+    "DEFAULT_SPEED_KMH": workout_energy.DEFAULT_SPEED_KMH,
+    "GOAL_DAY_COUNT": goals.GOAL_DAY_COUNT,
+    "HISTORY_WINDOW_DAYS": tiers.HISTORY_WINDOW_DAYS,
+    "KG_PER_POUND": units.KG_PER_POUND,
+    "KM_PER_MILE": units.KM_PER_MILE,
+    "MAX_FUTURE_OFFSET_MS": limits.MAX_FUTURE_OFFSET // timedelta(milliseconds=1),
+    "MIN_AGE_YEARS": limits.MIN_AGE_YEARS,
+    "ML_PER_FLUID_OUNCE": units.ML_PER_FLUID_OUNCE,
+    "RETAINED_DAY_COUNT": retention.RETAINED_DAY_COUNT,
+    "RETAINED_GOAL_COUNT": retention.RETAINED_GOAL_COUNT,
+    "RETAINED_MESSAGE_COUNT": retention.RETAINED_MESSAGE_COUNT,
+    "RETAINED_REPORT_COUNT": retention.RETAINED_REPORT_COUNT,
+}
+
+if __name__ == "__main__":
+    print(json.dumps(SHARED_CONSTANTS))
