@@ -20,6 +20,7 @@ SHARED_CONSTANTS = {
     "KG_PER_POUND": units.KG_PER_POUND,
     "KM_PER_MILE": units.KM_PER_MILE,
     "MAX_FUTURE_OFFSET_MS": limits.MAX_FUTURE_OFFSET // timedelta(milliseconds=1),
+    "MAX_GOALS_PER_SET": goals.MAX_GOALS_PER_SET,
     "MIN_AGE_YEARS": limits.MIN_AGE_YEARS,
     "ML_PER_FLUID_OUNCE": units.ML_PER_FLUID_OUNCE,
     "RETAINED_DAY_COUNT": retention.RETAINED_DAY_COUNT,

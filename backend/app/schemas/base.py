@@ -1,4 +1,9 @@
-"""Base classes and field types of the JSON API."""
+"""Base classes and field types of the JSON API.
+
+A record type declares its fields in `<Name>Fields`, without bounds. `<Name>Write` overrides the
+fields that have bounds, and `<Name>Read` adds the derived ones. A read schema never extends a write
+schema, so that a stored row remains readable after a bound is tightened.
+"""
 
 import re
 from datetime import UTC, date, datetime
@@ -87,11 +92,9 @@ class RecordWrite(Schema):
 
     @model_validator(mode="after")
     def check_years(self) -> Self:
-        # A stored record is exempt: its UTC instants and derived dates can cross a year bound.
-        if not isinstance(self, RecordRead):
-            for value in vars(self).values():
-                if isinstance(value, date):
-                    _check_year(value)
+        for value in vars(self).values():
+            if isinstance(value, date):
+                _check_year(value)
         return self
 
 

@@ -3,15 +3,19 @@ from app.domain.habits.cycle_prediction import CyclePhase
 from app.schemas.base import LocalDate, Note, RecordRead, RecordWrite, Schema
 
 
-class CycleDayWrite(RecordWrite):
+class CycleDayFields(Schema):
     date: LocalDate
     flow: Flow
-    note: Note | None = None
+    note: str | None = None
     is_cycle_excluded: bool = False
-    """On a day of a period: leave the cycle that the period starts out of the average."""
+    """If true on a period day, the cycle that the period starts is excluded from the average."""
 
 
-class CycleDayRead(RecordRead, CycleDayWrite):
+class CycleDayWrite(RecordWrite, CycleDayFields):
+    note: Note | None = None
+
+
+class CycleDayRead(RecordRead, CycleDayFields):
     pass
 
 
@@ -32,7 +36,7 @@ class CyclePredictionRead(Schema):
 
     last_start: LocalDate
     next_start: LocalDate
-    """Stays in the past when the period is late."""
+    """Remains in the past when the period is late."""
     next_end: LocalDate
     ovulation: LocalDate
     fertile_start: LocalDate

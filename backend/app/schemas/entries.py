@@ -1,4 +1,4 @@
-"""Meal, workout, water and weight entries. A stored record is also a valid write body."""
+"""Meal, workout, water and weight entries."""
 
 from typing import Annotated, Self
 from uuid import UUID
@@ -21,18 +21,30 @@ from app.schemas.base import (
 NutrientGrams = Annotated[float, Field(ge=0, le=limits.MAX_NUTRIENT_GRAMS)]
 
 
-class EntryWrite(RecordWrite):
-    timezone: Timezone
+class EntryFields(Schema):
+    timezone: str
     source: EntrySource = EntrySource.FORM
     is_draft: bool = False
-    """A draft counts toward no total until the user confirms it."""
+    """A draft is excluded from every total until the user confirms it."""
 
 
-class EntryRead(RecordRead):
+class EntryWrite(RecordWrite, EntryFields):
+    timezone: Timezone
+
+
+class EntryRead(RecordRead, EntryFields):
     local_date: LocalDate
 
 
-class Nutrients(Schema):
+class NutrientFields(Schema):
+    protein_g: float = 0
+    carbs_g: float = 0
+    fat_g: float = 0
+    sugar_g: float = 0
+    fiber_g: float = 0
+
+
+class BoundedNutrients(NutrientFields):
     protein_g: NutrientGrams = 0
     carbs_g: NutrientGrams = 0
     fat_g: NutrientGrams = 0
@@ -40,51 +52,81 @@ class Nutrients(Schema):
     fiber_g: NutrientGrams = 0
 
 
-class ItemPortion(Schema):
+class ItemPortionRead(Schema):
+    label: str
+    grams: float
+
+
+class ItemPortion(ItemPortionRead):
     label: Name
     grams: float = Field(gt=0, le=limits.MAX_ITEM_GRAMS)
 
 
-class MealItem(Nutrients):
+class MealItemRead(NutrientFields):
+    name: str
+    food_id: str | None = None
+    grams: float | None = None
+    portion: ItemPortionRead | None = None
+    """One household portion of the food, such as "1 bowl", by which `grams` is counted."""
+    kcal: float
+    nutrition_source: NutritionSource
+
+
+class MealItem(BoundedNutrients, MealItemRead):
+    """An item of a `MealWrite`."""
+
     name: Name
     food_id: Name | None = None
     grams: float | None = Field(default=None, ge=0.1, le=limits.MAX_ITEM_GRAMS)
     portion: ItemPortion | None = None
-    """One household portion of the food, such as "1 bowl", by which `grams` is counted."""
     kcal: float = Field(ge=0, le=limits.MAX_MEAL_KCAL)
-    nutrition_source: NutritionSource
 
 
-class MealWrite(EntryWrite, Nutrients):
+class MealFields(NutrientFields):
     eaten_at: Instant
+    description: str
+    kcal: int
+    photo_id: UUID | None = None
+
+
+class MealWrite(EntryWrite, BoundedNutrients, MealFields):
     meal_type: MealType | None = None
     """Inferred from the local time of `eatenAt` when absent."""
     description: Name
     kcal: int = Field(ge=0, le=limits.MAX_MEAL_KCAL)
     items: list[MealItem] = Field(default=[], max_length=limits.MAX_MEAL_ITEMS)
-    photo_id: UUID | None = None
 
 
-class MealRead(EntryRead, MealWrite):
+class MealRead(EntryRead, MealFields):
     meal_type: MealType
+    items: list[MealItemRead]
 
 
-class WorkoutWrite(EntryWrite):
+class WorkoutFields(Schema):
     at: Instant
+    activity: str
+    activity_id: str | None = None
+    duration_min: int | None = None
+    is_duration_estimated: bool = False
+    """If true, `durationMin` is derived from the distance or the reps on every write."""
+    distance_km: float | None = None
+    sets: int | None = None
+    reps: int | None = None
+    is_kcal_computed: bool = False
+    """If true, `kcalBurned` is derived from the MET formula on every write."""
+
+
+class WorkoutWrite(EntryWrite, WorkoutFields):
     activity: Name
     activity_id: Name | None = None
     """A row of the activity table. When absent, `activity` is looked up by name."""
     duration_min: int | None = Field(default=None, ge=1, le=limits.MAX_WORKOUT_MINUTES)
-    is_duration_estimated: bool = False
-    """If true, `durationMin` is derived from the distance or the reps on every write."""
     distance_km: float | None = Field(default=None, ge=0.01, le=limits.MAX_WORKOUT_DISTANCE_KM)
     sets: int | None = Field(default=None, ge=1, le=limits.MAX_WORKOUT_SETS)
     reps: int | None = Field(default=None, ge=1, le=limits.MAX_WORKOUT_REPS)
     met: float | None = Field(default=None, ge=limits.MIN_MET, le=limits.MAX_MET)
     """Used only for an activity that is not in the activity table."""
     kcal_burned: int | None = Field(default=None, ge=0, le=limits.MAX_WORKOUT_KCAL)
-    is_kcal_computed: bool = False
-    """If true, `kcalBurned` is derived from the MET formula on every write."""
 
     @model_validator(mode="after")
     def require_amount(self) -> Self:
@@ -94,25 +136,33 @@ class WorkoutWrite(EntryWrite):
         return self
 
 
-class WorkoutRead(EntryRead, WorkoutWrite):
+class WorkoutRead(EntryRead, WorkoutFields):
     met: float
     kcal_burned: int
     body_weight_kg: float
 
 
-class WaterWrite(EntryWrite):
+class WaterFields(Schema):
     at: Instant
+    glasses: int
+
+
+class WaterWrite(EntryWrite, WaterFields):
     glasses: int = Field(ge=1, le=limits.MAX_GLASSES_PER_ENTRY)
 
 
-class WaterRead(EntryRead, WaterWrite):
+class WaterRead(EntryRead, WaterFields):
     pass
 
 
-class WeightWrite(EntryWrite):
+class WeightFields(Schema):
     at: Instant
+    kg: float
+
+
+class WeightWrite(EntryWrite, WeightFields):
     kg: WeightKg
 
 
-class WeightRead(EntryRead, WeightWrite):
+class WeightRead(EntryRead, WeightFields):
     pass

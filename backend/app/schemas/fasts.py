@@ -6,10 +6,14 @@ from app.domain.habits.fasting import FastPlan, FastState
 from app.schemas.base import Instant, LocalDate, RecordRead, RecordWrite, Schema, Timezone
 
 
-class FastWrite(RecordWrite):
+class FastFields(Schema):
     plan: FastPlan
     start_at: Instant
     end_at: Instant | None = None
+    timezone: str
+
+
+class FastWrite(RecordWrite, FastFields):
     timezone: Timezone
 
     @model_validator(mode="after")
@@ -19,7 +23,7 @@ class FastWrite(RecordWrite):
         return self
 
 
-class FastRead(RecordRead, FastWrite):
+class FastRead(RecordRead, FastFields):
     state: FastState
     local_date: LocalDate | None
     """The local date of `endAt`; null while the fast is active."""

@@ -3,19 +3,24 @@ from uuid import UUID
 from pydantic import Field
 
 from app.domain.goals.goal_proposals import GoalAdjustment
-from app.domain.goals.goals import MAX_GOALS_PER_SET, GoalMetric, GoalState
+from app.domain.goals.goals import GoalMetric, GoalState
 from app.schemas.base import LocalDate, Name, RecordRead, RecordWrite, Schema
 
 
-class GoalWrite(RecordWrite):
+class GoalFields(Schema):
+    title: str
+    metric: GoalMetric
+    target: float
+
+
+class GoalWrite(RecordWrite, GoalFields):
     set_id: UUID | None = None
     """Goals that are accepted together share it. Defaults to the open set, or else a new one."""
     title: Name
-    metric: GoalMetric
     target: float = Field(ge=0, le=100_000)
 
 
-class GoalRead(RecordRead, GoalWrite):
+class GoalRead(RecordRead, GoalFields):
     set_id: UUID
     start_date: LocalDate
     """The local date on which the set was accepted."""
@@ -25,13 +30,17 @@ class GoalRead(RecordRead, GoalWrite):
     """The day numbers, from 1 to 7, on which the goal was met. Empty until it is closed."""
 
 
-class GoalCheckInWrite(RecordWrite):
+class GoalCheckInFields(Schema):
     goal_id: UUID
     date: LocalDate
     met: bool
 
 
-class GoalCheckInRead(RecordRead, GoalCheckInWrite):
+class GoalCheckInWrite(RecordWrite, GoalCheckInFields):
+    pass
+
+
+class GoalCheckInRead(RecordRead, GoalCheckInFields):
     pass
 
 
@@ -58,7 +67,7 @@ class GoalWeek(Schema):
     set_id: UUID
     start_date: LocalDate
     day_number: int
-    """From 1 to 7. It stays 7 while the recap waits."""
+    """From 1 to 7. It remains 7 until the set is closed."""
     state: GoalState
     goals: list[GoalProgress]
 
@@ -83,6 +92,7 @@ class GoalProposal(Schema):
 
 
 class GoalProposals(Schema):
-    proposals: list[GoalProposal] = Field(min_length=1, max_length=MAX_GOALS_PER_SET)
+    proposals: list[GoalProposal]
+    """The goals of one set; never empty."""
     catalog: list[GoalProposal]
     """Every goal that this user can add, at its starting level."""

@@ -1,13 +1,18 @@
 from pydantic import Field
 
-from app.schemas.base import LocalDate, RecordRead, RecordWrite
+from app.schemas.base import LocalDate, RecordRead, RecordWrite, Schema
 
 
-class HealthDayWrite(RecordWrite):
+class HealthDayFields(Schema):
     date: LocalDate
+    steps: int | None = None
+    sleep_min: int | None = None
+
+
+class HealthDayWrite(RecordWrite, HealthDayFields):
     steps: int | None = Field(default=None, ge=0, le=200_000)
     sleep_min: int | None = Field(default=None, ge=0, le=1440)
 
 
-class HealthDayRead(RecordRead, HealthDayWrite):
+class HealthDayRead(RecordRead, HealthDayFields):
     pass

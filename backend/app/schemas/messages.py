@@ -10,7 +10,7 @@ from app.schemas.errors import ErrorRead
 
 
 class MessageCard(Schema):
-    """Points to a stored record, or gives the reason why none was stored."""
+    """References a stored record, or contains the reason why none was stored."""
 
     outcome: CardOutcome
     collection: Collection

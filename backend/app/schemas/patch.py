@@ -5,7 +5,7 @@ from pydantic import Field
 from app.schemas.base import Schema
 
 OMITTED: Any = Field(default_factory=lambda: None)
-"""The default of a `Patch` field: it may be left out, but is null only if its type allows."""
+"""The default of a `Patch` field: it can be omitted, but is null only if its type allows."""
 
 
 class Patch(Schema):

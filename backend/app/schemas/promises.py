@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from app.domain.habits.promises import Mission
-from app.schemas.base import Instant, LocalDate, Name, RecordRead, RecordWrite, WallTime
+from app.schemas.base import Instant, LocalDate, Name, RecordRead, RecordWrite, Schema, WallTime
 
 IsoWeekday = Annotated[int, Field(ge=1, le=7)]
 WeekdaySet = Annotated[
@@ -12,13 +12,10 @@ WeekdaySet = Annotated[
 ]
 
 
-class PromiseWrite(RecordWrite):
-    title: Name
-    time: WallTime
-    repeat_days: WeekdaySet
-    """ISO weekdays. Empty means once, on `startDate`."""
-    start_date: LocalDate | None = None
-    """The first date on which the promise is due. Defaults to the next occurrence of `time`."""
+class PromiseFields(Schema):
+    title: str
+    time: str
+    repeat_days: list[int]
     alarm: bool = True
     mission: Mission = Mission.NONE
     active: bool = True
@@ -26,16 +23,29 @@ class PromiseWrite(RecordWrite):
     """The goal that this promise is the reminder of."""
 
 
-class PromiseRead(RecordRead, PromiseWrite):
+class PromiseWrite(RecordWrite, PromiseFields):
+    title: Name
+    time: WallTime
+    repeat_days: WeekdaySet
+    """ISO weekdays. Empty means once, on `startDate`."""
+    start_date: LocalDate | None = None
+    """The first date on which the promise is due. Defaults to the next occurrence of `time`."""
+
+
+class PromiseRead(RecordRead, PromiseFields):
     start_date: LocalDate
 
 
-class PromiseCheckWrite(RecordWrite):
+class PromiseCheckFields(Schema):
     promise_id: UUID
     date: LocalDate
     done_at: Instant | None
 
 
-class PromiseCheckRead(RecordRead, PromiseCheckWrite):
+class PromiseCheckWrite(RecordWrite, PromiseCheckFields):
+    pass
+
+
+class PromiseCheckRead(RecordRead, PromiseCheckFields):
     streak: int
     """The number of consecutive due dates that were done, up to this one; 0 if it is not done."""

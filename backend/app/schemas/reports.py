@@ -23,7 +23,8 @@ class ReportWrite(RecordWrite):
     read_at: Instant | None
 
 
-class ReportRead(RecordRead, ReportWrite):
+class ReportRead(RecordRead):
+    read_at: Instant | None
     date: LocalDate
     body: str
     """Paragraphs, separated by a blank line."""

@@ -60,7 +60,7 @@ class StatsRead(Schema):
     end_date: datetime.date
     days: list[StatsDay]
     targets: TargetsRead
-    """The targets in force on `endDate`."""
+    """The targets that are effective on `endDate`."""
     previous_averages: DayMetrics
     """Each metric's mean over the unlocked days of the period before that have it."""
     weight_change_kg: float | None

@@ -13,7 +13,7 @@ from app.domain.errors import AppError, ErrorCode
 from app.domain.foods.nutrition import Nutrition, sum_nutrition
 from app.domain.limits import MAX_NAME_LENGTH
 from app.domain.units import round_half_up
-from app.schemas.entries import MealItem, MealRead, MealWrite
+from app.schemas.entries import MealItem, MealItemRead, MealRead, MealWrite
 from app.services.chat.turn_context import ChatTurnContext, RecordChange
 from app.services.entries.meals import get_nutrition, save_meal
 from app.services.foods.meal_grounding import ItemEstimate, StatedNutrition, ground_meal_items
@@ -54,7 +54,7 @@ def correct_meal_energy(meal: MealRead, item_index: int | None, kcal: float) -> 
     corrected_items = meal.items if item_index is None else [_get_item(meal, item_index)]
     previous_kcal = sum(item.kcal for item in corrected_items)
 
-    def correct_item(item: MealItem) -> MealItem:
+    def correct_item(item: MealItemRead) -> MealItem:
         share = item.kcal / previous_kcal if previous_kcal else 1 / len(corrected_items)
         nutrition = _scale_to_kcal(get_nutrition(item), kcal * share)
         return _replace_nutrition(item, nutrition, nutrition_source=NutritionSource.STATED)
@@ -100,7 +100,7 @@ def _convert_stated_energy(item: MealItemAnswer) -> StatedNutrition:
     return StatedNutrition(kcal=kcal, basis_grams=100 if basis else None)
 
 
-def _get_item(meal: MealRead, item_index: int | None) -> MealItem:
+def _get_item(meal: MealRead, item_index: int | None) -> MealItemRead:
     if item_index is None and len(meal.items) == 1:
         return meal.items[0]
     if item_index is None or not 0 <= item_index < len(meal.items):
@@ -113,11 +113,11 @@ def _scale_to_kcal(nutrition: Nutrition, kcal: float) -> Nutrition:
     return nutrition.scale_by(kcal / nutrition.kcal if nutrition.kcal else 1)._replace(kcal=kcal)
 
 
-def _replace_nutrition(item: MealItem, nutrition: Nutrition, **changes: object) -> MealItem:
+def _replace_nutrition(item: MealItemRead, nutrition: Nutrition, **changes: object) -> MealItem:
     return MealItem.model_validate(item.model_dump() | nutrition.round_to(2)._asdict() | changes)
 
 
-def _build_item_fields(items: Sequence[MealItem]) -> dict[str, Any]:
+def _build_item_fields(items: Sequence[MealItemRead]) -> dict[str, Any]:
     return {"items": items, **_build_total_fields(sum_nutrition(map(get_nutrition, items)))}
 
 

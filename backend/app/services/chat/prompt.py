@@ -21,7 +21,7 @@ from app.domain.stats.day_totals import DayTotals
 from app.integrations.language_model import PromptMessage
 from app.schemas.base import RecordRead
 from app.schemas.cycle import CycleDayRead
-from app.schemas.entries import EntryRead, EntryWrite, MealRead, WaterRead, WeightRead, WorkoutRead
+from app.schemas.entries import EntryRead, MealRead, WaterRead, WeightRead, WorkoutRead
 from app.schemas.fasts import FastRead
 from app.schemas.goals import GoalWeek
 from app.schemas.profiles import ProfileRead
@@ -140,7 +140,7 @@ def _describe_record(index: int, recent: RecentRecord, today: date) -> EntryCont
     )
     if isinstance(record, EntryRead):
         entry.days_ago = (today - record.local_date).days
-    if isinstance(record, EntryWrite) and record.is_draft:
+    if isinstance(record, EntryRead) and record.is_draft:
         entry.is_draft = True
     if isinstance(record, MealRead):
         entry.items = [

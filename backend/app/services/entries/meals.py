@@ -4,7 +4,7 @@ from app.domain.entries.entries import EntrySource, NutritionSource, infer_meal_
 from app.domain.foods.nutrition import Nutrition
 from app.domain.local_time import get_local_datetime
 from app.models.entries import MealEntry
-from app.schemas.entries import MealItem, MealWrite
+from app.schemas.entries import MealFields, MealItem, MealItemRead, MealWrite
 from app.services.context import UserContext
 from app.services.entries.entries import build_entry_values
 from app.services.foods.food_corrections import record_corrections
@@ -22,7 +22,7 @@ async def save_meal(context: UserContext, entry_id: UUID, write: MealWrite) -> M
     return meal
 
 
-def get_nutrition(source: MealItem | MealWrite) -> Nutrition:
+def get_nutrition(source: MealItemRead | MealFields) -> Nutrition:
     return Nutrition(**source.model_dump(include=set(Nutrition._fields)))
 
 

@@ -11,7 +11,7 @@ from app.domain.foods.food_names import build_name_key
 from app.domain.limits import MAX_NAME_LENGTH
 from app.models.entries import MealEntry
 from app.models.food_corrections import FoodCorrection
-from app.schemas.entries import MealItem
+from app.schemas.entries import MealItemRead
 from app.services.context import UserContext
 
 _corrections = Base.metadata.tables[FoodCorrection.__tablename__]
@@ -39,14 +39,14 @@ async def record_corrections(context: UserContext, meal: MealEntry) -> None:
         await context.session.execute(_UPSERT_CORRECTION, rows)
 
 
-async def find_corrections(context: UserContext, names: Iterable[str]) -> dict[str, MealItem]:
+async def find_corrections(context: UserContext, names: Iterable[str]) -> dict[str, MealItemRead]:
     """Return the corrected item of each of `names` that has one."""
     keys_by_name = {name: _build_correction_key(name) for name in names}
     parameters = {"user_id": context.user.id, "name_keys": list(keys_by_name.values())}
     rows = await context.session.execute(_CORRECTED_MEALS_QUERY, parameters)
     items_by_key = {key: _index_stated_items(items).get(key) for key, items in rows}
     return {
-        name: MealItem.model_validate(item)
+        name: MealItemRead.model_validate(item)
         for name, key in keys_by_name.items()
         if (item := items_by_key.get(key))
     }

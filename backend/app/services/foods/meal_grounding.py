@@ -9,7 +9,7 @@ from app.domain.foods.foods import Food, Portion
 from app.domain.foods.nutrition import Nutrition, is_density_plausible
 from app.domain.preferences import Locale
 from app.locales.portions import PORTION_LABELS
-from app.schemas.entries import ItemPortion, MealItem
+from app.schemas.entries import ItemPortion, MealItem, MealItemRead
 from app.services.context import UserContext
 from app.services.entries.meals import get_nutrition
 from app.services.foods.food_corrections import find_corrections
@@ -79,7 +79,7 @@ async def ground_meal_items(
 
 
 def _ground_estimate(
-    estimate: ItemEstimate, correction: MealItem | None, locale: Locale
+    estimate: ItemEstimate, correction: MealItemRead | None, locale: Locale
 ) -> _Grounding:
     if correction:
         return _rescale_correction(correction, estimate)
@@ -97,7 +97,7 @@ def _localize_portion(portion: Portion | None, locale: Locale) -> ItemPortion | 
     return ItemPortion(label=PORTION_LABELS[portion.unit][locale], grams=portion.grams)
 
 
-def _rescale_correction(correction: MealItem, estimate: ItemEstimate) -> _Grounding:
+def _rescale_correction(correction: MealItemRead, estimate: ItemEstimate) -> _Grounding:
     nutrition = get_nutrition(correction)
     grams = correction.grams or estimate.grams
     if estimate.is_amount_known and estimate.grams:

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { bounds } from '@/api/generated/bounds';
+import { MAX_GOALS_PER_SET } from '@/api/generated/constants';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -57,7 +57,7 @@ export function GoalSetEditor({ proposals, catalog, onChange }: GoalSetEditorPro
       {proposals.map((proposal, index) => (
         <ProposalCard key={index} proposal={proposal} onPress={() => openProposalForm(proposal)} />
       ))}
-      {proposals.length < bounds.GoalProposals.proposals.maxItems && (
+      {proposals.length < MAX_GOALS_PER_SET && (
         <Button
           label={t('goals.editor.add')}
           icon="plus"

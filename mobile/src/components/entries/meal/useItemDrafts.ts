@@ -14,7 +14,7 @@ import { useFieldSchemas, type NumberFieldRule } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/services/services';
 
-const GRAM_BOUNDS = bounds['MealItem-Input'].grams;
+const GRAM_BOUNDS = bounds.MealItem.grams;
 const GRAMS_PER_OUNCE = 28.349523125;
 const MIN_AMOUNT = 0.1;
 const MAX_UNWEIGHED_AMOUNT = 100;

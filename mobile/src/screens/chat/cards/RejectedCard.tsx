@@ -47,7 +47,7 @@ export function RejectedCard({
       label: t('entries.fields.kcal'),
       unit: t('units.kcal'),
     },
-    grams: { ...bounds['MealItem-Input'].grams, label: t('cards.portion'), unit: t('units.g') },
+    grams: { ...bounds.MealItem.grams, label: t('cards.portion'), unit: t('units.g') },
   };
   const rule = rulesByField[String(failure.parameters.field)];
   const reason =
