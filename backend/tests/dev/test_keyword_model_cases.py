@@ -15,10 +15,8 @@ def language_model():
     return KeywordModel()
 
 
-@pytest.mark.parametrize("locale", ["en", "es", "ko", "ja"])
-async def test_ordinary_sentences_store_the_expected_rows(app, locale):
-    cases = [case for case in TEXT_CASES if case.locale == locale]
+@pytest.mark.parametrize("case", TEXT_CASES, ids=lambda case: f"{case.locale}: {case.messages[-1]}")
+async def test_message_stores_the_expected_rows(app, case):
+    result = await run_case(app.state.runtime, case)
 
-    results = [await run_case(app.state.runtime, case) for case in cases]
-
-    assert [format_failure(result) for result in results if not result.is_correct] == []
+    assert result.is_correct, format_failure(result)

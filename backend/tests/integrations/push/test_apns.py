@@ -18,6 +18,10 @@ def build_rejection(status, reason):
     return status, json.dumps({"reason": reason})
 
 
+def get_provider_token(server):
+    return server.headers[0]["authorization"].removeprefix("bearer ")
+
+
 def count_provider_tokens(server):
     return len({headers["authorization"] for headers in server.headers})
 
@@ -40,31 +44,54 @@ async def sender(server, tmp_path):
         yield ApnsSender(settings, http_client)
 
 
-async def test_request_is_an_alert_for_the_device(sender, server, message):
+async def test_status_200_means_accepted(sender, message):
     assert await sender.send_push("abc123", message) == PushOutcome.ACCEPTED
 
-    expected = {
-        ":path": "/3/device/abc123",
-        "apns-topic": "app.haru.mobile",
-        "apns-push-type": "alert",
-        "apns-collapse-id": "report.2027-01-10",
-    }
-    assert server.headers[0].items() >= expected.items()
+
+@pytest.mark.parametrize(
+    ("header", "expected"),
+    [
+        (":path", "/3/device/abc123"),
+        ("apns-topic", "app.haru.mobile"),
+        ("apns-push-type", "alert"),
+        ("apns-collapse-id", "report.2027-01-10"),
+    ],
+)
+async def test_request_has_the_header(sender, server, message, header, expected):
+    await sender.send_push("abc123", message)
+
+    assert server.headers[0][header] == expected
+
+
+async def test_push_expires_after_its_time_to_live(sender, server, message):
+    await sender.send_push("abc123", message)
+
     assert int(server.headers[0]["apns-expiration"]) == pytest.approx(time.time() + 3600, abs=60)
+
+
+async def test_alert_has_the_title_and_body(sender, server, message):
+    await sender.send_push("abc123", message)
+
+    assert server.bodies[0]["aps"]["alert"] == {"title": "Haru", "body": message.body}
 
 
 async def test_custom_data_is_under_the_body_key(sender, server, message):
     await sender.send_push("abc123", message)
 
-    assert server.bodies[0]["aps"]["alert"] == {"title": "Haru", "body": message.body}
     assert server.bodies[0]["body"] == message.data
 
 
-async def test_provider_token_is_signed_with_the_key(sender, server, message):
+async def test_provider_token_is_signed_by_the_team(sender, server, message):
     await sender.send_push("abc123", message)
 
-    token = server.headers[0]["authorization"].removeprefix("bearer ")
+    token = get_provider_token(server)
     assert jwt.decode(token, jwt.Key.load(PRIVATE_KEY.public_key(), "ES256"))["iss"] == "TEAM"
+
+
+async def test_provider_token_names_its_key_id(sender, server, message):
+    await sender.send_push("abc123", message)
+
+    token = get_provider_token(server)
     assert jwt.get_unverified_header(token)["kid"] == "KEY"
 
 
