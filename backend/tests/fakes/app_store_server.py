@@ -40,11 +40,13 @@ class AppStoreServer:
             **fields,
         }
         signed_transaction = self.chain.sign_payload(transaction)
-        self.last_transaction_by_environment[transaction["environment"]] = {
+        environment = transaction["environment"]
+        renewal_claims = {"environment": environment, **(renewal_info or {})}
+        self.last_transaction_by_environment[environment] = {
             "originalTransactionId": ORIGINAL_TRANSACTION_ID,
             "status": status,
             "signedTransactionInfo": signed_transaction,
-            "signedRenewalInfo": self.chain.sign_payload(renewal_info or {}),
+            "signedRenewalInfo": self.chain.sign_payload(renewal_claims),
         }
         return signed_transaction
 

@@ -17,7 +17,25 @@ def convert_to_epoch_ms(instant):
     return int(instant.timestamp() * 1000)
 
 
+def _build_key_usage(is_authority):
+    return x509.KeyUsage(
+        digital_signature=not is_authority,
+        key_cert_sign=is_authority,
+        crl_sign=is_authority,
+        content_commitment=False,
+        key_encipherment=False,
+        data_encipherment=False,
+        key_agreement=False,
+        encipher_only=False,
+        decipher_only=False,
+    )
+
+
 def _issue_certificate(keys, subject, issuer, marker_oid=None, expires_at=START_TIME + ONE_YEAR):
+    """Return a certificate with the extensions that OpenSSL's strict verification requires."""
+    is_authority = subject != "leaf"
+    subject_key_id = x509.SubjectKeyIdentifier.from_public_key(keys[subject].public_key())
+    issuer_key_id = x509.AuthorityKeyIdentifier.from_issuer_public_key(keys[issuer].public_key())
     builder = (
         x509.CertificateBuilder()
         .subject_name(x509.Name.from_rfc4514_string(f"CN={subject}"))
@@ -26,6 +44,10 @@ def _issue_certificate(keys, subject, issuer, marker_oid=None, expires_at=START_
         .serial_number(x509.random_serial_number())
         .not_valid_before(START_TIME - ONE_YEAR)
         .not_valid_after(expires_at)
+        .add_extension(x509.BasicConstraints(ca=is_authority, path_length=None), critical=True)
+        .add_extension(_build_key_usage(is_authority), critical=True)
+        .add_extension(subject_key_id, critical=False)
+        .add_extension(issuer_key_id, critical=False)
     )
     if marker_oid:
         marker = x509.UnrecognizedExtension(x509.ObjectIdentifier(marker_oid), ASN1_NULL)
@@ -47,7 +69,7 @@ class CertificateChain:
         self.leaf = _issue_certificate(keys, "leaf", "intermediate", leaf_oid, leaf_expires_at)
         self.intermediate = _issue_certificate(keys, "intermediate", "root", intermediate_oid)
         self.root = _issue_certificate(keys, "root", "root")
-        self.root_sha256 = self.root.fingerprint(SHA256()).hex()
+        self.root_der = self.root.public_bytes(Encoding.DER)
 
     def sign_payload(self, claims):
         x5c = [

@@ -1,25 +1,19 @@
 """`PurchaseVerifier` for the App Store Server API and its Notifications V2."""
 
-from enum import IntEnum
-from typing import Literal, TypeVar
 from uuid import UUID
 
 import httpx
+from appstoreserverlibrary.models.Environment import Environment
+from appstoreserverlibrary.models.OfferDiscountType import OfferDiscountType
+from appstoreserverlibrary.models.Status import Status
 from pydantic import AwareDatetime, ValidationError
 from pydantic_settings import SettingsConfigDict
 
 from app.domain.billing.subscriptions import TIER_BY_PRODUCT_ID, Store, SubscriptionState
 from app.domain.errors import AppError, ErrorCode
 from app.integrations.apple_keys import AppleKeySettings, AppleTokenSigner
-from app.integrations.purchases.apple_signatures import (
-    APPLE_ROOT_CA_G3_SHA256,
-    decode_signed_payload,
-)
+from app.integrations.purchases.apple_signatures import APPLE_ROOT_CERTIFICATE, SignedPayloadDecoder
 from app.integrations.service_requests import CamelCasePayload, convert_request_errors
-
-PayloadT = TypeVar("PayloadT", bound=CamelCasePayload)
-Environment = Literal["Production", "Sandbox"]
-"""App Review and TestFlight send sandbox purchases to the production API."""
 
 
 class AppStoreSettings(AppleKeySettings):
@@ -31,23 +25,16 @@ class AppStoreSettings(AppleKeySettings):
     sandbox_url: str = "https://api.storekit-sandbox.apple.com"
 
 
-class _Status(IntEnum):
-    ACTIVE = 1
-    EXPIRED = 2
-    BILLING_RETRY = 3
-    GRACE_PERIOD = 4
-    REVOKED = 5
-
-
 class _Transaction(CamelCasePayload):
-    bundle_id: str
+    """The fields of a subscription's transaction. The library declares them all optional."""
+
     environment: Environment
     original_transaction_id: str
     product_id: str
     expires_date: AwareDatetime
     revocation_date: AwareDatetime | None = None
     app_account_token: UUID | None = None
-    offer_discount_type: str | None = None
+    offer_discount_type: OfferDiscountType | None = None
 
 
 class _RenewalInfo(CamelCasePayload):
@@ -56,7 +43,7 @@ class _RenewalInfo(CamelCasePayload):
 
 class _LastTransaction(CamelCasePayload):
     original_transaction_id: str
-    status: _Status
+    status: Status
     signed_transaction_info: str
     signed_renewal_info: str
 
@@ -69,56 +56,47 @@ class _StatusResponse(CamelCasePayload):
     data: list[_SubscriptionGroup]
 
 
-class _NotificationData(CamelCasePayload):
-    environment: Environment
-    app_apple_id: int | None = None
-    signed_transaction_info: str | None = None
-
-
-class _Notification(CamelCasePayload):
-    data: _NotificationData | None = None
-
-
 class AppStoreVerifier:
     def __init__(
         self,
         settings: AppStoreSettings,
         http_client: httpx.AsyncClient,
-        root_sha256: str = APPLE_ROOT_CA_G3_SHA256,
+        root_certificate: bytes = APPLE_ROOT_CERTIFICATE,
     ) -> None:
         self._settings = settings
         self._http_client = http_client
-        self._root_sha256 = root_sha256
+        self._decoder = SignedPayloadDecoder(
+            root_certificate, settings.bundle_id, settings.app_apple_id
+        )
         self._signer = AppleTokenSigner(settings)
 
     async def verify_purchase(self, proof: str) -> SubscriptionState:
-        latest = await self._fetch_last_transaction(self._decode_transaction(proof))
-        transaction = self._decode_transaction(latest.signed_transaction_info)
+        latest = await self._fetch_last_transaction(await self._decode_transaction(proof))
+        transaction = await self._decode_transaction(latest.signed_transaction_info)
         expires_at = transaction.expires_date
         if transaction.revocation_date:
             expires_at = min(expires_at, transaction.revocation_date)
-        elif latest.status == _Status.GRACE_PERIOD:
-            renewal_info = self._decode_payload(latest.signed_renewal_info, _RenewalInfo)
+        elif latest.status == Status.BILLING_GRACE_PERIOD:
+            decoded = await self._decoder.decode_renewal_info(latest.signed_renewal_info)
+            renewal_info = _RenewalInfo.model_validate(decoded, from_attributes=True)
             expires_at = renewal_info.grace_period_expires_date or expires_at
         return SubscriptionState(
             store=Store.APP_STORE,
             store_id=transaction.original_transaction_id,
             product_id=transaction.product_id,
             buyer_id=transaction.app_account_token,
-            is_active=latest.status in (_Status.ACTIVE, _Status.GRACE_PERIOD),
-            is_trial=transaction.offer_discount_type == "FREE_TRIAL",
+            is_active=latest.status in (Status.ACTIVE, Status.BILLING_GRACE_PERIOD),
+            is_trial=transaction.offer_discount_type == OfferDiscountType.FREE_TRIAL,
             expires_at=expires_at,
         )
 
     async def verify_notification(
         self, payload: str, bearer_token: str | None
     ) -> SubscriptionState | None:
-        data = self._decode_payload(payload, _Notification).data
-        if data is None or data.signed_transaction_info is None:
+        notification = await self._decoder.decode_notification(payload)
+        if notification.data is None or notification.data.signedTransactionInfo is None:
             return None
-        if data.environment == "Production" and data.app_apple_id != self._settings.app_apple_id:
-            raise AppError(ErrorCode.PURCHASE_INVALID, f"Unknown appAppleId {data.app_apple_id}.")
-        return await self.verify_purchase(data.signed_transaction_info)
+        return await self.verify_purchase(notification.data.signedTransactionInfo)
 
     async def acknowledge_purchase(self, state: SubscriptionState) -> None:
         """The App Store has no server call for this: the app finishes the transaction."""
@@ -126,7 +104,7 @@ class AppStoreVerifier:
     async def _fetch_last_transaction(self, transaction: _Transaction) -> _LastTransaction:
         settings = self._settings
         store_id = transaction.original_transaction_id
-        is_production = transaction.environment == "Production"
+        is_production = transaction.environment == Environment.PRODUCTION
         base_url = settings.production_url if is_production else settings.sandbox_url
         token = self._signer.sign_token(
             {"iss": settings.issuer_id, "aud": "appstoreconnect-v1", "bid": settings.bundle_id}
@@ -143,19 +121,14 @@ class AppStoreVerifier:
                     return latest
         raise AppError(ErrorCode.SERVICE_UNAVAILABLE, f"The App Store does not list {store_id}.")
 
-    def _decode_transaction(self, signed_transaction: str) -> _Transaction:
-        transaction = self._decode_payload(signed_transaction, _Transaction)
-        if transaction.bundle_id != self._settings.bundle_id:
-            raise AppError(ErrorCode.PURCHASE_INVALID, f"Unknown bundleId {transaction.bundle_id}.")
+    async def _decode_transaction(self, signed_transaction: str) -> _Transaction:
+        decoded = await self._decoder.decode_transaction(signed_transaction)
+        try:
+            transaction = _Transaction.model_validate(decoded, from_attributes=True)
+        except ValidationError as error:
+            message = f"The transaction has an invalid {error.errors()[0]['loc'][-1]}."
+            raise AppError(ErrorCode.PURCHASE_INVALID, message) from error
         if transaction.product_id not in TIER_BY_PRODUCT_ID:
             message = f"Unknown productId {transaction.product_id}."
             raise AppError(ErrorCode.PURCHASE_INVALID, message)
         return transaction
-
-    def _decode_payload(self, signed_payload: str, model: type[PayloadT]) -> PayloadT:
-        claims = decode_signed_payload(signed_payload, self._root_sha256)
-        try:
-            return model.model_validate(claims)
-        except ValidationError as error:
-            message = f"The signed payload has an invalid {error.errors()[0]['loc'][-1]}."
-            raise AppError(ErrorCode.PURCHASE_INVALID, message) from error

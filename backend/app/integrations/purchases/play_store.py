@@ -43,7 +43,7 @@ class PlayStoreVerifier:
             f"/applications/{settings.package_name}/purchases"
         )
         self._credentials = ServiceAccountCredentials(
-            settings.service_account_path, PUBLISHER_SCOPE, http_client
+            settings.service_account_path, PUBLISHER_SCOPE
         )
         self._push_decoder = IdentityTokenDecoder(
             keys_url=settings.push_keys_url,

@@ -44,7 +44,7 @@ class FcmSender:
         self._url = f"{settings.base_url}/v1/projects/{settings.project_id}/messages:send"
         self._http_client = http_client
         self._credentials = ServiceAccountCredentials(
-            settings.service_account_path, MESSAGING_SCOPE, http_client
+            settings.service_account_path, MESSAGING_SCOPE
         )
 
     async def send_push(self, token: str, message: PushMessage) -> PushOutcome:

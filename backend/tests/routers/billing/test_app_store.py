@@ -37,7 +37,7 @@ async def purchase_verifiers(store, tmp_path):
             production_url=f"{url}/Production",
             sandbox_url=f"{url}/Sandbox",
         )
-        yield {Store.APP_STORE: AppStoreVerifier(settings, http_client, store.chain.root_sha256)}
+        yield {Store.APP_STORE: AppStoreVerifier(settings, http_client, store.chain.root_der)}
 
 
 @pytest.fixture
@@ -175,6 +175,22 @@ async def test_notification_for_another_app_is_rejected(client, store, send_noti
     response = await send_notification(store.set_subscription(client.user_id), appAppleId=1)
 
     assert response.status_code == 400
+
+
+async def test_sandbox_notification_needs_no_app_apple_id(client, store, send_notification):
+    transaction = store.set_subscription(client.user_id, environment="Sandbox")
+
+    await send_notification(transaction, environment="Sandbox", appAppleId=None)
+
+    assert await get_tier(client) == "promax"
+
+
+async def test_transaction_without_an_expiry_is_invalid(client, store):
+    proof = store.set_subscription(client.user_id, expiresDate=None)
+
+    response = await deliver_purchase(client, "app_store", proof)
+
+    assert response.json()["code"] == "purchase_invalid"
 
 
 async def test_notification_without_a_transaction_is_accepted(send_notification):
