@@ -5,7 +5,7 @@ import structlog
 
 
 def configure_dev_logging() -> None:
-    """Print only problems, with the exception text that production logs leave out."""
+    """Print only warnings and errors, with the exception text that production logs omit."""
     structlog.configure(
         processors=[
             lambda _logger, _level, event: {"event": event["event"], "exc_info": True},

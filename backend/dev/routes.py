@@ -1,4 +1,4 @@
-"""The routes behind the dev panel and the browser tests."""
+"""The routes that the dev panel and the browser tests call."""
 
 from datetime import UTC, datetime, timedelta
 
@@ -14,7 +14,7 @@ from dev.logins import DevLogin, start_dev_session
 
 class ClockSetting(Schema):
     now: Instant | None
-    """Null returns the clock to system time."""
+    """Null resets the clock to system time."""
 
 
 def build_dev_router(clock: ShiftableClock, mail_sender: ConsoleMailSender) -> APIRouter:

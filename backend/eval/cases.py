@@ -14,7 +14,7 @@ class EvalCase(Schema):
     locale: Locale
     messages: list[str]
     photo_text: str | None = None
-    """Text that is drawn into a picture and sent with each message."""
+    """Text that is rendered into an image and sent with each message."""
     expected: RowsByCollection
     """Fields of the rows that are stored after the last message, by their JSON names."""
 

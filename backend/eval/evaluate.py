@@ -20,7 +20,7 @@ class ModelUnavailableError(Exception):
 async def evaluate_model(
     runtime: Runtime, settings: LanguageModelSettings, cases: Sequence[EvalCase]
 ) -> None:
-    """Print each failed case as it happens, and then the summary."""
+    """Print each failed case immediately, and then the summary."""
     recorder = UsageRecorder()
     results = []
     async with httpx.AsyncClient(event_hooks={"response": [recorder.record_response]}) as client:

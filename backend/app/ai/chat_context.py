@@ -1,4 +1,4 @@
-"""What the model is told about the user. It holds indexes, and never a user id or a record id."""
+"""The user data in the chat prompt. It contains indexes, and never a user id or a record id."""
 
 from pydantic import BaseModel
 
@@ -30,7 +30,7 @@ class TodayContext(DayContext):
 
 
 class WeekContext(BaseModel):
-    """Today and the 6 days before. An average leaves out the days without that metric."""
+    """Today and the 6 days before. An average excludes the days without that metric."""
 
     logged_days: int = 0
     workouts: int = 0

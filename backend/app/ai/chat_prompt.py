@@ -40,11 +40,11 @@ class _ByteBudget:
 
     def take_items(self, items: Iterable[ItemT], max_bytes: int) -> list[ItemT]:
         """Return the leading `items` that fit both `max_bytes` and the remaining budget."""
-        floor_bytes = max(0, self._remaining_bytes - max_bytes)
+        min_remaining_bytes = max(0, self._remaining_bytes - max_bytes)
         taken_items = []
         for item in items:
             bytes_after_item = self._remaining_bytes - _count_request_bytes(item)
-            if bytes_after_item < floor_bytes:
+            if bytes_after_item < min_remaining_bytes:
                 break
             self._remaining_bytes = bytes_after_item
             taken_items.append(item)

@@ -1,4 +1,4 @@
-"""The prompt and answer of a proactive message. Code picks the occasion; the model words it."""
+"""The prompt and answer of a proactive message. Code selects the occasion; the model writes."""
 
 from pathlib import Path
 from typing import Annotated

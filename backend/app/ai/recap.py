@@ -1,4 +1,4 @@
-"""The prompt and answer of a goal recap. Code supplies every metric; the model words them."""
+"""The prompt and answer of a goal recap. Code computes the metrics; the model writes the text."""
 
 from pathlib import Path
 from typing import Annotated

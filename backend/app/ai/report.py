@@ -1,4 +1,4 @@
-"""The prompt and answer of a daily report. Code supplies every metric; the model words them."""
+"""The prompt and answer of a daily report. Code computes the metrics; the model writes the text."""
 
 from pathlib import Path
 from typing import Annotated

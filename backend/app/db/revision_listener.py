@@ -15,7 +15,7 @@ from app.db.engine import CONNECT_TIMEOUT_SECONDS
 REVISION_CHANNEL = "revisions"
 RECONNECT_DELAY_SECONDS = 1
 KEEPALIVE_SECONDS = 10
-"""A listener never writes, so only TCP keepalives reveal that its server is gone."""
+"""A listener never writes, so only TCP keepalives detect a dead connection."""
 
 RevisionQueue = asyncio.Queue[int | None]
 """Holds the newest revision, or None if notifications may have been missed."""

@@ -9,5 +9,5 @@ KJ_PER_KCAL = 4.184
 
 
 def round_half_up(value: float) -> int:
-    """Round as JavaScript's `Math.round` does, so that app and server agree on a half."""
+    """Round as JavaScript's `Math.round` does, so that app and server round ties identically."""
     return math.floor(value + 0.5)

@@ -72,7 +72,7 @@ class AppleIdClient:
         self, identity_token: str, authorization_code: str, nonce: str
     ) -> VerifiedIdentity:
         claims = await self._decoder.decode_token(identity_token)
-        # The app gives Apple only the hash, so a leaked token does not reveal `nonce`.
+        # The app sends Apple only the hash, so a leaked token does not reveal `nonce`.
         if claims.get("nonce") != hashlib.sha256(nonce.encode()).hexdigest():
             raise AppError(ErrorCode.APPLE_TOKEN_INVALID, "nonce does not match identityToken.")
         # Apple exchanges a code only once, which makes the whole credential single-use.

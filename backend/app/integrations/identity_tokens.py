@@ -17,7 +17,7 @@ class _KeyClient(jwt.PyJWKClient):
         try:
             return super().fetch_data()
         except (jwt.PyJWTError, OSError, ValueError) as error:
-            raise jwt.PyJWKClientConnectionError(f"{self.uri} gave no key set.") from error
+            raise jwt.PyJWKClientConnectionError(f"{self.uri} returned no key set.") from error
 
 
 class IdentityTokenDecoder:

@@ -94,7 +94,7 @@ class ChatCompletionsModel:
             message = f"The model server answered HTTP {error.response.status_code}."
             raise AppError(ErrorCode.MODEL_UNAVAILABLE, message) from error
         except (httpx.RequestError, TimeoutError, ValidationError) as error:
-            message = f"The model server gave no completion: {type(error).__name__}."
+            message = f"The model server returned no completion: {type(error).__name__}."
             raise AppError(ErrorCode.MODEL_UNAVAILABLE, message) from error
 
     def _build_body(self, request: CompletionRequest) -> dict[str, Any]:

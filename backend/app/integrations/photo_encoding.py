@@ -1,4 +1,4 @@
-"""Turns an uploaded image into the JPEG that is stored and shown to the model."""
+"""Re-encodes an uploaded image as the JPEG that is stored and sent to the model."""
 
 from io import BytesIO
 from math import ceil

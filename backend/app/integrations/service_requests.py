@@ -23,5 +23,5 @@ def convert_request_errors(service_name: str) -> Iterator[None]:
         message = f"{service_name} answered HTTP {error.response.status_code}."
         raise AppError(ErrorCode.SERVICE_UNAVAILABLE, message) from error
     except (httpx.RequestError, ValidationError) as error:
-        message = f"{service_name} gave no readable response: {type(error).__name__}."
+        message = f"{service_name} returned no readable response: {type(error).__name__}."
         raise AppError(ErrorCode.SERVICE_UNAVAILABLE, message) from error

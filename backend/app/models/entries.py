@@ -9,7 +9,7 @@ from app.models.synced import SyncedRecord, build_sync_indexes
 
 
 class Entry(SyncedRecord):
-    """A logged event. `local_date` is fixed when it is written, so travel never moves it."""
+    """A logged event. `local_date` is fixed on write, so a time-zone change never alters it."""
 
     __abstract__ = True
 

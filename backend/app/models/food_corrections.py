@@ -7,9 +7,9 @@ from app.models.synced import UserOwnedRow
 
 
 class FoodCorrection(UserOwnedRow):
-    """Points to the latest meal in which the user gave their own values for a food name.
+    """References the latest meal in which the user gave their own values for a food name.
 
-    The values stay in the meal, so deleting or reverting the meal withdraws the correction.
+    The values stay in the meal, so deleting or reverting the meal removes the correction.
     """
 
     __tablename__ = "food_corrections"

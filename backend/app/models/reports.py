@@ -7,7 +7,7 @@ from app.models.synced import SyncedRecord, build_sync_indexes
 
 
 class Report(SyncedRecord):
-    """A daily letter. Its id is derived from the user and `date`, so a date has only one."""
+    """A daily report. Its id is derived from the user and `date`, so a date has only one."""
 
     __tablename__ = "reports"
     __table_args__ = build_sync_indexes("date")

@@ -10,7 +10,7 @@ from app.domain.billing.tiers import Tier
 
 
 class Subscription(Base):
-    """A store's last report on a subscription. The primary key allows it only one owner."""
+    """A subscription's last fetched state. The primary key allows it only one owner."""
 
     __tablename__ = "subscriptions"
 

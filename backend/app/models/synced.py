@@ -10,7 +10,7 @@ from app.db.base import Base
 
 
 class UserOwnedRow(Base):
-    """The owner leads the primary key, so one user's ids never collide with another's."""
+    """`user_id` is the first primary-key column, so ids never collide across users."""
 
     __abstract__ = True
 
@@ -20,7 +20,7 @@ class UserOwnedRow(Base):
 
 
 class SyncedRecord(UserOwnedRow):
-    """A row that devices mirror. Write it only through `app.services.sync.records`."""
+    """A row that devices replicate. Write it only through `app.services.sync.records`."""
 
     __abstract__ = True
 

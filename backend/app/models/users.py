@@ -49,7 +49,7 @@ class User(Base):
 
 
 class DatedTargets(UserOwnedRow):
-    """The targets in force from `effective_date` until the next row."""
+    """The targets effective from `effective_date` until the next row."""
 
     __tablename__ = "dated_targets"
 

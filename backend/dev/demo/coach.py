@@ -1,4 +1,4 @@
-"""A week of letters, of which the newest is unread, and yesterday's morning message."""
+"""A week of reports, of which the newest is unread, and yesterday's morning message."""
 
 from datetime import time
 

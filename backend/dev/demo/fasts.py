@@ -26,7 +26,7 @@ async def seed_fasts(context: UserContext) -> None:
 
 
 async def _seed_fast(context: UserContext, day: date) -> None:
-    """Save the fast that starts on the evening of `day`, as far as it has got by now."""
+    """Save the fast that starts on the evening of `day`, in its state at `context.now`."""
     random = create_random("fast", day)
     start_at = resolve_wall_time(day, time(19, random.randrange(20)), context.user.timezone)
     end_at = start_at + timedelta(hours=PLAN.fasting_hours, minutes=random.randint(-10, 40))

@@ -1,4 +1,4 @@
-"""Promises with streaks, one of them longer than the 30 days that a device holds."""
+"""Promises with streaks, one of them longer than the 30 days that a device stores."""
 
 from dataclasses import dataclass
 from datetime import date, time, timedelta
@@ -20,7 +20,7 @@ PROMISE_AGE_DAYS = 33
 class DemoPromise:
     titles: dict[str, str]
     time: str
-    kept_day_count: int
+    streak_day_count: int
     repeat_days: tuple[int, ...] = (1, 2, 3, 4, 5, 6, 7)
     mission: Mission = Mission.NONE
 
@@ -34,7 +34,7 @@ DEMO_PROMISES = [
             "ja": "7時に起きる",
         },
         time="07:00",
-        kept_day_count=PROMISE_AGE_DAYS,
+        streak_day_count=PROMISE_AGE_DAYS,
         mission=Mission.MATH,
     ),
     DemoPromise(
@@ -45,12 +45,12 @@ DEMO_PROMISES = [
             "ja": "昼食後に散歩",
         },
         time="12:30",
-        kept_day_count=3,
+        streak_day_count=3,
     ),
     DemoPromise(
         {"en": "Evening swim", "es": "Nadar por la tarde", "ko": "저녁 수영", "ja": "夕方に水泳"},
         time="18:30",
-        kept_day_count=12,
+        streak_day_count=12,
         repeat_days=(2, 4),
     ),
     DemoPromise(
@@ -61,7 +61,7 @@ DEMO_PROMISES = [
             "ja": "寝る前にストレッチ",
         },
         time="22:30",
-        kept_day_count=2,
+        streak_day_count=2,
     ),
 ]
 
@@ -77,7 +77,7 @@ async def seed_promises(context: UserContext) -> None:
             updated_at=compute_next_version(context.now),
         )
         promise = await save_promise(context, uuid4(), write)
-        for days_ago in range(demo.kept_day_count, -1, -1):
+        for days_ago in range(demo.streak_day_count, -1, -1):
             await _check_if_due(context, promise, context.today - timedelta(days=days_ago))
 
 

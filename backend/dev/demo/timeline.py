@@ -28,7 +28,7 @@ def create_random(topic: str, day: date) -> Random:
 
 
 def backdate_context(context: UserContext, day: date, wall_time: time) -> UserContext:
-    """Return `context` as of `wall_time` on `day`, or as of now if that is still ahead."""
+    """Return `context` as of `wall_time` on `day`, or as of now if that is in the future."""
     instant = resolve_wall_time(day, wall_time, context.user.timezone)
     return replace(context, now=min(instant, context.now))
 

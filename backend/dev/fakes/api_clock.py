@@ -10,7 +10,7 @@ POLL_INTERVAL_SECONDS = 0.5
 
 
 class DevApiClock(ShiftableClock):
-    """Follows the dev API's clock, and keeps the last offset while that API reloads."""
+    """Polls the dev API's clock, and keeps the last offset while that API reloads."""
 
     def __init__(self, api_url: str) -> None:
         super().__init__()

@@ -1,4 +1,4 @@
-"""Words proactive messages and reports from the metrics in their prompts."""
+"""Generates proactive messages and reports from the metrics in their prompts."""
 
 from collections.abc import Iterable, Iterator, Mapping
 from dataclasses import asdict
@@ -18,7 +18,7 @@ CALORIE_TOLERANCE = 0.15
 def build_coach_answer(request: CompletionRequest) -> CoachAnswer:
     context = CoachContext.model_validate_json(request.messages[-1].text)
     template = load_table("coach")[context.occasion.topic][context.locale]
-    return CoachAnswer(message=_fill_template(template, asdict(context.occasion), context.locale))
+    return CoachAnswer(message=_render_template(template, asdict(context.occasion), context.locale))
 
 
 def build_report_answer(request: CompletionRequest) -> ReportAnswer:
@@ -29,7 +29,7 @@ def build_report_answer(request: CompletionRequest) -> ReportAnswer:
 
     def join_sentences(keys: Iterable[str]) -> str:
         template = separator.join(load_table("report")[key][context.locale] for key in keys)
-        return _fill_template(template, values, context.locale)
+        return _render_template(template, values, context.locale)
 
     paragraphs = (
         join_sentences(_iterate_activity_keys(context.figures, has_met_goal=bool(met_goal))),
@@ -42,7 +42,7 @@ def build_report_answer(request: CompletionRequest) -> ReportAnswer:
     )
 
 
-def _fill_template(template: str, values: Mapping[str, object], locale: Locale) -> str:
+def _render_template(template: str, values: Mapping[str, object], locale: Locale) -> str:
     formatted_values = {
         name: format_decimal(value, locale=locale) if isinstance(value, int | float) else value
         for name, value in values.items()

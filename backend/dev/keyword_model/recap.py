@@ -1,4 +1,4 @@
-"""Words a goal recap from the metrics in its prompt."""
+"""Generates a goal recap from the metrics in its prompt."""
 
 from typing import NamedTuple
 

@@ -1,4 +1,4 @@
-"""What the stores sell, and what they report about a subscription."""
+"""Store products and the subscription state that the stores report."""
 
 from dataclasses import dataclass
 from datetime import datetime

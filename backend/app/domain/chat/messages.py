@@ -11,7 +11,7 @@ class MessageRole(StrEnum):
 
 
 class CardOutcome(StrEnum):
-    """What a message did to the record on a card."""
+    """The operation that a message applied to a card's record."""
 
     CREATED = auto()
     UPDATED = auto()

@@ -20,7 +20,7 @@ KCAL_PER_UNIT = {"kcal": 1, "kj": 1 / KJ_PER_KCAL}
 
 
 def check_amount(amount: float, field: str, *, allow_zero: bool = False) -> float:
-    """Return `amount`, or reject it in the name of `field` before rounding can hide the fault."""
+    """Return `amount`, or raise a validation error for `field` before rounding can mask it."""
     if not 0 <= amount <= MAX_STATED_AMOUNT or (amount == 0 and not allow_zero):
         message = f"The stated amount of {field} is out of range."
         raise AppError(ErrorCode.VALIDATION_FAILED, message, field=field)

@@ -1,4 +1,4 @@
-"""When something happened that a message reports as done."""
+"""Resolves the timestamp of a past event that a message reports."""
 
 from datetime import UTC, datetime
 

@@ -1,4 +1,4 @@
-"""Decides whether the coach has something to say, and what it is about."""
+"""Selects the topic of a proactive message, if any applies."""
 
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
@@ -15,7 +15,7 @@ MEMORY_FOLLOW_UP_DAYS = 2
 MIN_DAYS_BETWEEN_REPEATS = 2
 SHORT_SLEEP_MINUTES = 360
 STREAK_MILESTONES = frozenset({3, 7, 14, 30, 50, 100, 200, 300})
-NUDGED_METRICS = (GoalMetric.WATER_GLASSES, GoalMetric.WORKOUT_MINUTES, GoalMetric.STEP_COUNT)
+REMINDER_METRICS = (GoalMetric.WATER_GLASSES, GoalMetric.WORKOUT_MINUTES, GoalMetric.STEP_COUNT)
 """The coach never urges the user to eat less or to fast longer."""
 
 
@@ -77,7 +77,7 @@ class CoachState:
     water_target_glasses: int
     streak_through_yesterday: int = 0
     goal_day: int = 0
-    """0 without an open goal set. It exceeds GOAL_DAY_COUNT while the recap waits."""
+    """0 without an open goal set. It exceeds GOAL_DAY_COUNT while the recap is pending."""
     goals: Sequence[GoalStatus] = ()
     overdue_promise_titles: Sequence[str] = ()
     follow_up_facts: Sequence[str] = ()
@@ -119,7 +119,7 @@ def _iterate_evening(coach_state: CoachState) -> Iterator[Occasion]:
     for title in coach_state.overdue_promise_titles:
         yield Occasion(Topic.PROMISE_OVERDUE, title)
     for goal in coach_state.goals:
-        if goal.metric in NUDGED_METRICS and not goal.is_met and goal.value < goal.target:
+        if goal.metric in REMINDER_METRICS and not goal.is_met and goal.value < goal.target:
             yield Occasion(Topic.GOAL_UNMET, goal.title, goal.value, goal.target)
     if _count_days_since_entry(coach_state) == 1:
         yield Occasion(Topic.NOTHING_LOGGED)

@@ -55,7 +55,7 @@ def join_syllables(tokens: list[str]) -> list[str]:
 
 
 def build_phonetic_key(key: str) -> str:
-    """Merge spellings that sound alike, such as "cerveza" and "servesa"."""
+    """Merge homophonous spellings, such as "cerveza" and "servesa"."""
     for pattern, replacement in _PHONETIC_REPLACEMENTS:
         key = pattern.sub(replacement, key)
     return key

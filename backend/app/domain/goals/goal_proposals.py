@@ -53,7 +53,7 @@ GOAL_DEFINITIONS = {
     GoalKind.FASTING: GoalDefinition(GoalMetric.FASTING_HOURS, 12, (12, 14, 16)),
 }
 
-# Ordered by priority, for a user with more preferences than a set has room for.
+# Ordered by priority, for a user with more preferences than `MAX_GOALS_PER_SET`.
 KINDS_BY_PREFERENCE = {
     Preference.DRINK_MORE_WATER: GoalKind.WATER,
     Preference.MOVE_MORE: GoalKind.WORKOUT,
@@ -98,7 +98,7 @@ def choose_workout_minutes(activity_level: ActivityLevel, body_type: BodyType) -
 
 
 def adjust_level(kind: GoalKind, level: float, met_day_count: int) -> tuple[float, GoalAdjustment]:
-    """Move `level` one step according to the week's result, without passing the outer levels."""
+    """Move `level` one step according to the week's result, clamped to the kind's levels."""
     levels = GOAL_DEFINITIONS[kind].levels
     harder_level = _find_next_level(levels, level)
     easier_level = _find_next_level(levels[::-1], level)
@@ -110,6 +110,6 @@ def adjust_level(kind: GoalKind, level: float, met_day_count: int) -> tuple[floa
 
 
 def _find_next_level(levels: tuple[int, ...], level: float) -> float:
-    """Return the first of `levels` that is past `level` in their direction, or else `level`."""
+    """Return the first of `levels` that follows `level` in their order, or else `level`."""
     direction = 1 if levels[0] < levels[-1] else -1
     return next((other for other in levels if (other - level) * direction > 0), level)

@@ -82,7 +82,7 @@ class CyclePrediction:
 
     @property
     def phases(self) -> list[PhaseRange]:
-        """A long period shortens the phases that follow it, or leaves them out."""
+        """A long period shortens the phases that follow it, or omits them."""
         expected_period_end = self.last_start + timedelta(days=self.period_length - 1)
         ends_by_phase = {
             CyclePhase.MENSTRUAL: max(self.last_period.end, expected_period_end),
@@ -140,7 +140,7 @@ def _estimate_cycle_length(cycles: Sequence[Cycle]) -> int:
 
 
 def _estimate_period_length(periods: Sequence[Period], today: date) -> int:
-    # Many users log only a period's first day, which says nothing about its length.
+    # Many users log only a period's first day, so its length is unknown.
     lengths = [
         period.length for period in periods if period.is_finished_on(today) and len(period.days) > 1
     ]

@@ -15,7 +15,7 @@ class Mission(StrEnum):
 
 
 def compute_default_start_date(local_now: datetime, wall_time: str) -> date:
-    """Return the next date on which the clock shows `wall_time` (HH:MM)."""
+    """Return the next date on which `wall_time` (HH:MM) occurs."""
     is_later_today = time.fromisoformat(wall_time) > local_now.time()
     return local_now.date() if is_later_today else local_now.date() + ONE_DAY
 

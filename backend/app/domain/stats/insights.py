@@ -1,4 +1,4 @@
-"""The one observation that Stats shows for a period. The app words it from code and parameters."""
+"""The one insight that Stats shows for a period. The app formats its code and parameters."""
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
@@ -51,7 +51,7 @@ def choose_day_insight(day: DayTotals, targets: Targets, today: date) -> Insight
 
 
 def choose_weight_insight(goal: WeightGoal | None, change_kg: float | None) -> Insight | None:
-    """Report only a change toward a goal that is still ahead."""
+    """Report only a change toward a goal that is not yet reached."""
     if goal is None or change_kg is None or goal.is_reached:
         return None
     direction = WeightDirection.LOSS if change_kg < 0 else WeightDirection.GAIN
@@ -63,7 +63,7 @@ def choose_weight_insight(goal: WeightGoal | None, change_kg: float | None) -> I
 def choose_habit_insight(
     days: Sequence[DayTotals], targets_by_date: Mapping[date, Targets]
 ) -> Insight | None:
-    """Report the habit that was kept on the most days, or else the number of logged days."""
+    """Report the target that was met on the most days, or else the number of logged days."""
     day_counts = {
         InsightCode.WORKOUT_DAYS: sum(day.workout_count is not None for day in days),
         InsightCode.WATER_TARGET_DAYS: sum(

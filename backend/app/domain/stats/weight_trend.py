@@ -54,7 +54,7 @@ class WeightGoal:
 
     @property
     def progress(self) -> float:
-        """The covered share of the distance from `start_kg` to `goal_kg`, from 0 to 1."""
+        """The completed fraction of the change from `start_kg` to `goal_kg`, from 0 to 1."""
         if self.is_reached:
             return 1
         if self.direction == WeightDirection.MAINTENANCE:

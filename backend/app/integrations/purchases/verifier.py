@@ -7,7 +7,7 @@ class PurchaseVerifier(Protocol):
     """One store's server API. Each method raises `AppError(SERVICE_UNAVAILABLE)` in an outage.
 
     A proof or a notification only identifies a subscription. The returned state is the store's
-    current one, so a replayed, repeated or late message cannot bring back an earlier state.
+    current one, so a replayed, repeated or late message cannot restore an earlier state.
     """
 
     async def verify_purchase(self, proof: str) -> SubscriptionState:
@@ -19,4 +19,4 @@ class PurchaseVerifier(Protocol):
         """Raise `AppError` unless the store sent it. Return None if it names no subscription."""
 
     async def acknowledge_purchase(self, state: SubscriptionState) -> None:
-        """Tell the store that the purchase has been delivered."""
+        """Notify the store that the purchase has been delivered."""

@@ -18,7 +18,7 @@ class PushMessage:
     title: str
     body: str
     data: Mapping[str, str]
-    """Tells the app which screen to open."""
+    """Identifies the screen that the app opens."""
     collapse_id: str
     """A push replaces a delivered one with the same id."""
     time_to_live: timedelta

@@ -16,8 +16,8 @@ from dev.keyword_model.parsing.quantities import COUNT, WEIGHT_UNITS, Quantity
 from dev.keyword_model.parsing.statements import Statement
 from dev.keyword_model.parsing.terms import Topic
 
-SURE_CONFIDENCE = 0.9
-GUESS_CONFIDENCE = 0.5
+HIGH_CONFIDENCE = 0.9
+LOW_CONFIDENCE = 0.5
 GUESSED_WORKOUT_MINUTES = 30
 BOTTLE_ML = 500
 METERS_PER_STEP = 0.75
@@ -25,21 +25,21 @@ METERS_PER_STEP = 0.75
 
 def build_entry_fields(statement: Statement, *, is_guess: bool = False) -> dict[str, Any]:
     return {
-        "confidence": GUESS_CONFIDENCE if is_guess or statement.is_hedged else SURE_CONFIDENCE,
+        "confidence": LOW_CONFIDENCE if is_guess or statement.is_hedged else HIGH_CONFIDENCE,
         "days_ago": statement.days_ago or 0,
         "time": statement.time or statement.implied_time,
     }
 
 
 def read_workouts(statements: list[Statement], language: Locale) -> list[WorkoutAnswer]:
-    """An activity without an amount is a draft, unless it is only the setting of another entry."""
+    """An activity without an amount is a draft, unless it is another entry's time reference."""
     named = [(item, item.subject) for item in statements if isinstance(item.subject, Activity)]
     measured = [(statement, activity) for statement, activity in named if statement.quantities]
-    is_setting = len(statements) > len(named) and any(
+    is_time_reference = len(statements) > len(named) and any(
         statement.annotated_text.has_cue_outside_mentions("time_reference")
         for statement in statements
     )
-    workouts = measured if measured or is_setting else named
+    workouts = measured if measured or is_time_reference else named
     return [_build_workout(statement, activity, language) for statement, activity in workouts]
 
 
@@ -76,7 +76,7 @@ def read_weight_amount(statement: Statement, units: Units) -> Quantity | None:
 
 
 def read_water(statement: Statement) -> WaterAnswer | None:
-    if not _is_about(statement, Topic.WATER, implied_by=("glass",)):
+    if not _matches_topic(statement, Topic.WATER, implied_by=("glass",)):
         return None
     quantity = read_water_amount(statement) or Quantity(1, "glass")
     unit = cast(WaterUnit, quantity.unit)
@@ -86,14 +86,14 @@ def read_water(statement: Statement) -> WaterAnswer | None:
 
 def read_weight(statement: Statement, units: Units) -> WeightAnswer | None:
     quantity = read_weight_amount(statement, units)
-    if quantity is None or not _is_about(statement, Topic.WEIGHT, implied_by=WEIGHT_UNITS):
+    if quantity is None or not _matches_topic(statement, Topic.WEIGHT, implied_by=WEIGHT_UNITS):
         return None
     unit = cast(WeightUnit, quantity.unit)
     fields = build_entry_fields(statement)
     return WeightAnswer(kind="weight", amount=quantity.amount, unit=unit, **fields)
 
 
-def _is_about(statement: Statement, topic: Topic, implied_by: tuple[str, ...]) -> bool:
+def _matches_topic(statement: Statement, topic: Topic, implied_by: tuple[str, ...]) -> bool:
     """A bare amount in one of the `implied_by` units, such as "65 kg", needs no subject."""
     if statement.subject is None and not statement.get_unknown_text():
         return statement.find_quantity(*implied_by) is not None

@@ -1,4 +1,4 @@
-"""Remembers what the user says about themselves, in their own words."""
+"""Extracts the user's statements about themselves, verbatim."""
 
 import re
 from itertools import groupby

@@ -33,7 +33,7 @@ def read_fast(statement: Statement) -> FastAnswer | None:
         plan=plan or next((plan for plan in FastPlan if plan.fasting_hours == hours), None),
         hours=hours if hours and is_finished else None,
         days_ago=statement.days_ago or 0,
-        # The plans 12:12 and 14:10 also read as times.
+        # The plans 12:12 and 14:10 also parse as times.
         time=next(
             (time.text for time in annotated_text.list_values(ClockTime) if time.text != plan), None
         ),
@@ -91,7 +91,7 @@ def _read_days_ahead(request: AnnotatedText, today_weekday: int) -> int | None:
 
 
 def _read_title(request: AnnotatedText) -> str:
-    """The title is what remains without the request's own words and its schedule."""
+    """Return the text without its request cues and its schedule."""
     spans = request.list_cue_spans(
         "promise", "notification_request", "every_week", *REPEAT_DAYS_BY_CUE
     )

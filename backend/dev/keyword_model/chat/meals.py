@@ -8,7 +8,7 @@ from app.domain.foods.foods import Food
 from app.domain.foods.nutrition import Nutrition
 from app.domain.preferences import Locale
 from app.locales.portions import PORTION_LABELS
-from dev.keyword_model.chat.entries import SURE_CONFIDENCE, build_entry_fields
+from dev.keyword_model.chat.entries import HIGH_CONFIDENCE, build_entry_fields
 from dev.keyword_model.chat.phrases import Phrasebook
 from dev.keyword_model.parsing.quantities import COUNT, ENERGY_UNITS, Quantity
 from dev.keyword_model.parsing.statements import Statement
@@ -43,7 +43,7 @@ def read_meals(statements: list[Statement], phrases: Phrasebook) -> list[MealAns
 
 
 def list_unknown_foods(statements: list[Statement]) -> list[str]:
-    """Return the short unrecognised phrases that stand where a food would."""
+    """Return the short unrecognised phrases in the position of a food name."""
     has_food = any(map(_is_food, statements))
     names = []
     for statement in statements:
@@ -71,11 +71,11 @@ def read_grams(quantities: list[Quantity], food: Food | None) -> float | None:
 
 
 def build_sample_meal(phrases: Phrasebook) -> MealAnswer:
-    """Stands for a photo, which this model cannot see."""
+    """Return the fixed answer for a photo, since this model has no image input."""
     name = phrases.format_phrase("sample_meal_name")
     item = _build_item(name, name, SAMPLE_MEAL_GRAMS, SAMPLE_MEAL_NUTRITION)
     return MealAnswer(
-        kind="meal", confidence=SURE_CONFIDENCE, days_ago=0, time=None, meal_type=None, items=[item]
+        kind="meal", confidence=HIGH_CONFIDENCE, days_ago=0, time=None, meal_type=None, items=[item]
     )
 
 
@@ -88,7 +88,7 @@ def _get_unit_grams(quantity: Quantity, food: Food) -> float:
 
 
 def _split_by_time(statements: list[Statement]) -> list[list[Statement]]:
-    """A stated time holds until the next one, and the first also covers the foods before it."""
+    """A stated time applies until the next one. The first also applies to earlier foods."""
     statements_by_time = defaultdict(list)
     time = next((statement.time for statement in statements if statement.time), None)
     for statement in statements:
@@ -105,13 +105,17 @@ def _is_food(statement: Statement) -> bool:
 
 
 def _is_guess(statement: Statement) -> bool:
-    """A food among other words, with no sign that it was eaten, may be only a remark."""
+    """A food among other words, with no cue that it was eaten, may not be an entry."""
     annotated_text = statement.annotated_text
     has_verb = annotated_text.has_cue("completion") or annotated_text.has_cue("consumption")
     if statement.quantities or statement.meal_type or has_verb:
         return statement.is_hedged
-    is_wordy = len(statement.get_unknown_text().split()) > MAX_UNKNOWN_WORD_COUNT
-    return statement.is_hedged or is_wordy or annotated_text.has_cue_outside_mentions("predicate")
+    has_many_unknown_words = len(statement.get_unknown_text().split()) > MAX_UNKNOWN_WORD_COUNT
+    return (
+        statement.is_hedged
+        or has_many_unknown_words
+        or annotated_text.has_cue_outside_mentions("predicate")
+    )
 
 
 def _read_item(statement: Statement, phrases: Phrasebook) -> MealItemAnswer:

@@ -10,7 +10,7 @@ from dev.keyword_model.data import load_table
 class Phrasebook:
     language: Locale
     variant_seed: int
-    """Chooses among the wordings of a phrase, so that replies vary and tests stay repeatable."""
+    """Chooses among the variants of a phrase, so that replies vary and tests stay deterministic."""
 
     def format_phrase(self, key: str, **values: str | float) -> str:
         variants: list[str] = load_table("phrases")[key][self.language]

@@ -1,4 +1,4 @@
-"""Words the reply, and picks chips that this model can itself answer."""
+"""Builds the reply text, and selects chips that this model can itself answer."""
 
 from app.ai import chat_answer
 from app.ai.chat_answer import AnyEntryAnswer, EntryAnswer
@@ -28,7 +28,7 @@ SUGGESTIONS_BY_CUE = {
 def comment_on_entries(
     entries: list[AnyEntryAnswer], context: ChatContext, phrases: Phrasebook
 ) -> str:
-    """Ask about a draft. Otherwise remark on at most two kinds of entry."""
+    """Ask about a draft. Otherwise comment on at most two kinds of entry."""
     for entry in entries:
         if isinstance(entry, EntryAnswer) and entry.confidence < MIN_SAVE_CONFIDENCE:
             return phrases.format_phrase("draft")

@@ -1,4 +1,4 @@
-"""A piece of a message, with the names, amounts and times that were recognised in it."""
+"""A substring of a message, with the names, amounts and times that were recognised in it."""
 
 from collections.abc import Iterable
 from dataclasses import dataclass

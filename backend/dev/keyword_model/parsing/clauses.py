@@ -1,4 +1,4 @@
-"""Splits a sentence into clauses, and tells whether each reports something that the user did."""
+"""Splits a sentence into clauses, and classifies each by `Mood`."""
 
 from enum import Enum, auto
 from typing import NamedTuple
@@ -37,7 +37,7 @@ def split_clauses(sentence: AnnotatedText, language: Locale) -> list[Clause]:
     annotated_texts = sentence.split_at(
         end for _, end in sentence.list_cue_spans("clause_boundary")
     )
-    # A clause without a verb takes the mood of the clause whose verb it shares.
+    # A clause without a verb inherits the mood of the clause whose verb it shares.
     direction = -1 if language in VERB_FINAL_LANGUAGES else 1
     shared_mood = Mood.QUESTION if sentence.original.endswith("?") else Mood.DONE
     clauses = []
@@ -64,7 +64,7 @@ def _find_own_mood(annotated_text: AnnotatedText) -> Mood | None:
 
 
 def _mark_other_people(clauses: list[Clause]) -> list[Clause]:
-    """Another person stays the subject until the user speaks of themselves again."""
+    """Another person stays the subject until the next first-person clause."""
     marked_clauses = []
     is_other_person = False
     previous_text = ""

@@ -67,7 +67,7 @@ def _merge_details(statements: list[Statement]) -> list[Statement]:
     merged: list[Statement] = []
     for statement in statements:
         if merged and _is_detail_of(statement, merged[-1]):
-            described = merged[-2] if _ends_with_setting(merged) else merged[-1]
+            described = merged[-2] if _ends_with_time_reference(merged) else merged[-1]
             described.quantities += statement.quantities
             described.is_hedged |= statement.is_hedged
         else:
@@ -75,8 +75,8 @@ def _merge_details(statements: list[Statement]) -> list[Statement]:
     return merged
 
 
-def _ends_with_setting(statements: list[Statement]) -> bool:
-    """In "a shake after the gym", the activity only dates the food."""
+def _ends_with_time_reference(statements: list[Statement]) -> bool:
+    """In "a shake after the gym", the activity is only a time reference."""
     match statements:
         case [*_, Statement(subject=Food()) as food, Statement(subject=Activity(), quantities=[])]:
             return food.annotated_text.has_cue_outside_mentions("time_reference")

@@ -8,7 +8,7 @@ from dev.keyword_model.data import build_word_pattern, index_vocabulary
 from dev.keyword_model.parsing.annotated_text import Mention
 
 COUNT = "count"
-"""The unit of a number that stands alone."""
+"""The unit of a number with no stated unit."""
 NUTRIENT_GRAMS = "nutrient_g"
 """The unit of "20 g of protein", which is not the weight of a food."""
 ENERGY_UNITS = ("kcal", "kj", "kcal_per_100g", "kj_per_100g")

@@ -1,4 +1,4 @@
-"""Splits a message into sentences, and tells its language."""
+"""Splits a message into sentences, and detects its language."""
 
 import re
 import unicodedata
@@ -21,7 +21,7 @@ def parse_sentences(message: str) -> list[AnnotatedText]:
 
 
 def parse_annotated_text(text: str) -> AnnotatedText:
-    """Each finder sees only what the earlier ones left, so "at 7" is never an amount."""
+    """Each finder skips the spans that earlier ones matched, so "at 7" is never an amount."""
     folded = fold_text(text)
     annotated_text = AnnotatedText(text, folded, masked=folded)
     for find_mentions in (find_clock_times, find_days, find_terms, find_quantities):

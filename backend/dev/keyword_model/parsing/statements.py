@@ -25,7 +25,7 @@ class Statement:
     days_ago: int | None
     time: str | None
     implied_time: str | None
-    """The HH:MM that a part of the day, such as "this morning", stands for."""
+    """The HH:MM implied by a part of the day, such as "this morning"."""
     meal_type: MealType | None
     is_hedged: bool
 
@@ -52,11 +52,11 @@ def split_statements(clauses: Sequence[Clause], today_weekday: int) -> list[Stat
         for part in _split_subjects(annotated_text)
     ]
     annotated_texts = [part.annotated_text for part in parts]
-    days = _share_values(annotated_texts, (RelativeDay, Weekday))
+    days = _propagate_values(annotated_texts, (RelativeDay, Weekday))
     meal_types = [
         meal_type
         for _, run in groupby(parts, key=_may_be_part_of_meal)
-        for meal_type in _share_values([part.annotated_text for part in run], (MealType,))
+        for meal_type in _propagate_values([part.annotated_text for part in run], (MealType,))
     ]
     return [
         Statement(
@@ -106,17 +106,17 @@ def _split_subjects(annotated_text: AnnotatedText) -> list[AnnotatedText]:
     return annotated_text.split_at(indexes)
 
 
-def _share_values(
+def _propagate_values(
     annotated_texts: Sequence[AnnotatedText], value_types: tuple[type, ...]
 ) -> list[object]:
     """Return each text's own value of `value_types`, or else that of a neighbour.
 
-    A value holds until the next one. One that follows its subject ("eggs and toast for
-    breakfast") also reaches back, unless a value that precedes its subject is in force.
+    A value applies until the next one. One that follows its subject ("eggs and toast for
+    breakfast") also applies to earlier texts, unless the previous value preceded its subject.
     """
     values: list[object] = []
     current_value: object = None
-    open_index: int | None = 0
+    backfill_index: int | None = 0
     for index, annotated_text in enumerate(annotated_texts):
         own = next(
             (item for item in annotated_text.mentions if isinstance(item.value, value_types)), None
@@ -127,9 +127,9 @@ def _share_values(
             is_trailing = (
                 subjects[0].start < own.start if subjects else index == len(annotated_texts) - 1
             )
-            if is_trailing and open_index is not None:
-                values[open_index:] = [own.value] * (index - open_index)
-            open_index = index + 1 if is_trailing else None
+            if is_trailing and backfill_index is not None:
+                values[backfill_index:] = [own.value] * (index - backfill_index)
+            backfill_index = index + 1 if is_trailing else None
         values.append(current_value)
     return values
 

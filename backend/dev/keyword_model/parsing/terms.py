@@ -1,4 +1,4 @@
-"""Finds the names of foods, activities, meal types and topics. The longest name wins."""
+"""Finds the names of foods, activities, meal types and topics. The longest match is used."""
 
 import re
 from collections.abc import Iterator
@@ -72,7 +72,7 @@ def _split_name(name: str) -> list[str]:
 
 @cache
 def _index_foods() -> dict[str, object]:
-    """Index by stem, so that plurals match. Of two foods with one name, the earlier wins."""
+    """Index by stem, so that plurals match. Of two foods with one name, the first is kept."""
     return {
         "".join(map(_stem_token, _split_name(name))): food
         for food in reversed(load_food_catalog().named_foods)
