@@ -20,6 +20,7 @@ export const PRO_MAX_ENTITLEMENT: Account['entitlement'] = {
 export function buildAccount(overrides: Partial<Account> = {}): Account {
   return {
     id: randomUUID(),
+    revision: 1,
     email: 'mina@example.com',
     createdAt: NOW,
     locale: 'en',

@@ -36,6 +36,8 @@ class TargetsRead(Schema):
 
 class AccountRead(Schema):
     id: UUID
+    revision: int
+    """The user's revision when the account was read. A client ignores a lower one than it holds."""
     email: str | None
     created_at: Instant
     locale: Locale

@@ -1,6 +1,5 @@
 import type { Account, Collection, RecordOf, RecordSet, Schemas } from '@/api/types';
 import type { SocketHandlers, Transport } from '@/services/transport';
-import { applyAccountWrite } from '@/sync/localView';
 import { COLLECTIONS } from '@/sync/serverCopy';
 import { RECORD_PATHS, type WritableCollection } from '@/sync/writes';
 
@@ -30,11 +29,7 @@ export class InMemoryApi implements Transport {
   constructor(public account: Account) {
     this.setRoute('GET /account', () => this.account);
     this.setRoute('PATCH /account', async (request) => this.updateAccount(await request.json()));
-    this.setRoute('PATCH /profile', async (request) =>
-      this.updateAccount(
-        applyAccountWrite(this.account, { kind: 'profile', changes: await request.json() }),
-      ),
-    );
+    this.setRoute('PATCH /profile', async (request) => this.updateProfile(await request.json()));
     this.setRoute('PUT /account/consent', async (request) =>
       this.updateAccount({ hasAiConsent: (await request.json()).granted }),
     );
@@ -60,7 +55,7 @@ export class InMemoryApi implements Transport {
     if (stored && stored.updatedAt >= record.updatedAt) return stored;
     const row = { collection, record: { ...record, revision: ++this.revision } };
     this.rowsById.set(record.id, row);
-    this.announceRevision();
+    this.publishRevision();
     return row.record;
   }
 
@@ -70,9 +65,8 @@ export class InMemoryApi implements Transport {
   }
 
   updateAccount(changes: Partial<Account>): Account {
-    this.account = { ...this.account, ...changes };
-    this.revision++;
-    this.announceRevision();
+    this.account = { ...this.account, ...changes, revision: ++this.revision };
+    this.publishRevision();
     return this.account;
   }
 
@@ -90,7 +84,17 @@ export class InMemoryApi implements Transport {
     return () => this.sockets.delete(handlers);
   }
 
-  private announceRevision(): void {
+  /** Writes each field of `patch` to the targets if they have that field, or else to the profile. */
+  private updateProfile(patch: Schemas['ProfilePatch']): Account {
+    let { targets, profile } = this.account;
+    for (const [field, value] of Object.entries(patch)) {
+      if (field in targets) targets = { ...targets, [field]: value };
+      else profile = profile && { ...profile, [field]: value };
+    }
+    return this.updateAccount({ targets, profile });
+  }
+
+  private publishRevision(): void {
     if (!this.isReachable) return;
     for (const socket of this.sockets)
       socket.onMessage(JSON.stringify({ revision: this.revision }));

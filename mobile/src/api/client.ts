@@ -7,7 +7,7 @@ import type { Schemas } from './types';
 const REQUEST_TIMEOUT_MS = 15_000;
 /** Longer than the server's lease on an AI use. */
 const CHAT_TIMEOUT_MS = 150_000;
-/** Years of records are tens of megabytes. */
+/** An export of several years is tens of megabytes. */
 const EXPORT_TIMEOUT_MS = 600_000;
 
 export type ApiClient = Client<paths>;
@@ -52,7 +52,7 @@ export async function readData<Data>(request: Promise<ApiResult<Data>>): Promise
   });
   if (response.ok) return data as Data;
   if (isErrorBody(error)) throw new AppError(error.code, error.message, error.parameters);
-  // A proxy or a captive portal answered, so the API has not rejected the request.
+  // The response is from a proxy or a captive portal, so the API has not rejected the request.
   throw new AppError('service_unavailable', `HTTP ${response.status} had no API error body.`);
 }
 

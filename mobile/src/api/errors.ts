@@ -1,7 +1,8 @@
 import type { Schemas } from './types';
 
-/** The server's codes, and those of failures on the device. */
-export type FailureCode = Schemas['ErrorCode'] | 'network_unavailable' | 'storage_unavailable';
+/** The server's codes, and the device's. `unexpected_error` is any error that is not an `AppError`. */
+export type FailureCode =
+  Schemas['ErrorCode'] | 'network_unavailable' | 'storage_unavailable' | 'unexpected_error';
 
 /** The serializable part of an `AppError`. */
 export interface Failure {
@@ -35,9 +36,14 @@ const RETRYABLE_CODES: readonly FailureCode[] = [
 export function toFailure(error: unknown): Failure {
   return error instanceof AppError
     ? { code: error.code, parameters: error.parameters }
-    : { code: 'internal_error', parameters: {} };
+    : { code: 'unexpected_error', parameters: {} };
 }
 
 export function isRetryable(failure: Failure): boolean {
   return RETRYABLE_CODES.includes(failure.code);
+}
+
+/** True if the server has rejected the request, so that repeating it gives the same `error`. */
+export function isRejection(error: unknown): boolean {
+  return error instanceof AppError && !isRetryable(error);
 }

@@ -6,7 +6,7 @@ import type { Schemas } from '@/api/types';
 import type { RecordFields } from '@/domain/records';
 import { useServices } from '@/services/services';
 import { showToast } from '@/stores/overlays';
-import type { WritableCollection } from '@/sync/writes';
+import type { DeletableCollection, EditableCollection, SaveableCollection } from '@/sync/writes';
 
 import { useAccountSession } from './useAuth';
 import { useFormat } from './useFormat';
@@ -32,11 +32,11 @@ export function useWrites() {
     }
   }
 
-  function saveRecord<C extends WritableCollection>(collection: C, fields: RecordFields<C>) {
+  function saveRecord<C extends SaveableCollection>(collection: C, fields: RecordFields<C>) {
     return reportOutcome(writer.saveRecord(collection, fields));
   }
 
-  function deleteRecord<C extends WritableCollection>(collection: C, fields: RecordFields<C>) {
+  function deleteRecord<C extends DeletableCollection>(collection: C, fields: RecordFields<C>) {
     return reportOutcome(writer.deleteRecord(collection, fields));
   }
 
@@ -50,7 +50,7 @@ export function useWrites() {
     reportOutcome,
     offerUndo,
 
-    async createWithUndo<C extends WritableCollection>(
+    async createWithUndo<C extends EditableCollection>(
       collection: C,
       fields: RecordFields<C>,
       message: string,
@@ -61,7 +61,7 @@ export function useWrites() {
       return true;
     },
 
-    async deleteWithUndo<C extends WritableCollection>(collection: C, fields: RecordFields<C>) {
+    async deleteWithUndo<C extends EditableCollection>(collection: C, fields: RecordFields<C>) {
       if (!(await deleteRecord(collection, fields))) return false;
       haptics.playWarning();
       offerUndo(t('common.deleted'), () => saveRecord(collection, fields));

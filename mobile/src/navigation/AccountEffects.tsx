@@ -6,7 +6,7 @@ import { useNotificationResponses } from './notifications/useNotificationRespons
 
 /** Runs the background work of an account, for as long as its data is on this device. */
 export function AccountEffects() {
-  // Fetched ahead of need, so that the workout form has the table offline.
+  // Prefetched, so that the workout form has the table offline.
   useActivities();
   useDeviceRegistration();
   useNotificationPlan();

@@ -5,7 +5,7 @@ import { setRecentsPreviewHidden } from '../../modules/recents-preview';
 export type ColorSchemePreference = 'system' | 'light' | 'dark';
 
 export interface Appearance {
-  /** Themes the parts that the platform draws: pickers, keyboards and menus. */
+  /** Themes the native components: pickers, keyboards and menus. */
   setColorScheme(preference: ColorSchemePreference): void;
   setRecentsPreviewHidden(isHidden: boolean): void;
 }

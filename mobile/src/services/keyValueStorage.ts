@@ -10,7 +10,7 @@ export interface KeyValueStorage {
 
 export const deviceStorage: KeyValueStorage = AsyncStorage;
 
-/** Returns the part of `storage` whose keys start with `prefix`, with the prefix hidden. */
+/** Returns the part of `storage` whose keys start with `prefix`, with the prefix stripped. */
 export function scopeStorage(storage: KeyValueStorage, prefix: string): KeyValueStorage {
   return {
     async getAllKeys() {
@@ -30,7 +30,7 @@ export async function clearStorage(storage: KeyValueStorage): Promise<void> {
 
 /**
  * Returns the JSON value at `key`, or null if it is missing, unreadable or fails `schema`. The
- * schema needs only the fields that tell a `Value` from other JSON.
+ * schema needs only the fields that distinguish a `Value` from other JSON.
  */
 export async function readJson<Value>(
   storage: KeyValueStorage,

@@ -7,7 +7,7 @@ let openDialogCount = 0;
 
 /**
  * Wrap every `request` that shows a system dialog, such as a permission prompt, a picker or a share
- * sheet. Behind one, AppState is `inactive` on iOS but `background` on Android.
+ * sheet. While one is open, AppState is `inactive` on iOS but `background` on Android.
  */
 export function trackSystemDialog<Result>(request: Promise<Result>): Promise<Result> {
   if (Platform.OS === 'android') {

@@ -7,19 +7,21 @@ import { createTestServices } from '@test/createTestServices';
 
 import { openAccountSession } from './accountSession';
 
-async function openSession() {
-  const api = new InMemoryApi(buildAccount());
+async function openSession(
+  api = new InMemoryApi(buildAccount()),
+  services = createTestServices(api),
+) {
   const { account } = api;
   const handleChat = jest.fn(() => ({ records: {}, aiUsage: account.aiUsage }));
   api.setRoute('POST /chat', handleChat);
-  const session = await openAccountSession(createTestServices(api), {
+  const session = await openAccountSession(services, {
     userId: account.id,
     token: 'token',
     account,
     onUnauthenticated: jest.fn(),
   });
   await jest.advanceTimersByTimeAsync(0);
-  return { api, session, handleChat };
+  return { api, services, session, handleChat };
 }
 
 function buildOutgoingMessage() {
@@ -36,7 +38,7 @@ test('a glass of water costs one write and one pull', async () => {
   expect(api.requests.map((request) => request.method)).toEqual(['PUT', 'GET']);
 });
 
-test("another device's write is pulled when it is announced", async () => {
+test("another device's write is pulled when it is published", async () => {
   const { api, session } = await openSession();
 
   const water = api.storeRecord('water', buildWater());
@@ -95,5 +97,78 @@ describe('after sync recovers', () => {
     await recoverWithQuery(queryFn);
 
     expect(queryFn).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('an unexpected error while sending a message', () => {
+  const error = new TypeError('undefined is not a function');
+
+  async function sendFailingMessage() {
+    const { services, session } = await openSession();
+    jest.spyOn(services.photos, 'readPhoto').mockRejectedValue(error);
+    await session.outbox.enqueueMessage({ ...buildOutgoingMessage(), photoKey: 'lunch.jpg' });
+    await jest.advanceTimersByTimeAsync(0);
+    return { services, session };
+  }
+
+  test('is reported', async () => {
+    const { services } = await sendFailingMessage();
+
+    expect(services.crashReporter.reportedErrors).toEqual([error]);
+  });
+
+  test('keeps the message as rejected', async () => {
+    const { session } = await sendFailingMessage();
+
+    expect(session.outbox.queue.store.getState().items).toMatchObject([
+      { rejection: { code: 'unexpected_error' } },
+    ]);
+  });
+});
+
+describe('token renewal', () => {
+  function openSessionWithRenewal(response: unknown) {
+    const api = new InMemoryApi(buildAccount());
+    api.setRoute('POST /auth/refresh', () => response);
+    return openSession(api);
+  }
+
+  test('stores the new token', async () => {
+    const { services } = await openSessionWithRenewal({ token: 'renewed' });
+
+    expect(await services.tokenStorage.getToken()).toBe('renewed');
+  });
+
+  test('authorizes later requests with the new token', async () => {
+    const { api, session } = await openSessionWithRenewal({ token: 'renewed' });
+
+    await session.replica.synchronize();
+
+    expect(api.requests.at(-1)?.headers.get('Authorization')).toBe('Bearer renewed');
+  });
+
+  test('keeps the current token after a failure', async () => {
+    const { session } = await openSessionWithRenewal(buildErrorResponse(500, 'internal_error'));
+
+    expect(session.getToken()).toBe('token');
+  });
+});
+
+describe('the time zone and region', () => {
+  test("are sent when the device's differ from the account's", async () => {
+    const api = new InMemoryApi(buildAccount({ timezone: 'UTC', region: 'US' }));
+    const services = createTestServices(api);
+    const settings = { ...services.device.getSettings(), timezone: 'Asia/Seoul', region: 'KR' };
+    services.device.getSettings = () => settings;
+
+    await openSession(api, services);
+
+    expect(api.account).toMatchObject({ timezone: 'Asia/Seoul', region: 'KR' });
+  });
+
+  test('are not sent when they are unchanged', async () => {
+    const { api } = await openSession();
+
+    expect(api.requests.filter(({ method }) => method === 'PATCH')).toEqual([]);
   });
 });

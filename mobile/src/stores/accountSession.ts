@@ -6,6 +6,7 @@ import type { Account } from '@/api/types';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { Services } from '@/services/services';
 import { openChatOutbox, type ChatOutbox } from '@/sync/chatOutbox';
+import { reportUnexpectedError } from '@/sync/errorReporting';
 import { openHealthConnection, type HealthConnection } from '@/sync/healthConnection';
 import { subscribeToRevisions } from '@/sync/liveUpdates';
 import { openPurchaseDelivery, type PurchaseDelivery } from '@/sync/purchaseDelivery';
@@ -41,7 +42,7 @@ export async function openAccountSession(
   services: Services,
   options: AccountSessionOptions,
 ): Promise<AccountSession> {
-  const { clock, transport } = services;
+  const { billing, clock, crashReporter, health, photos, transport } = services;
   const storage = getAccountStorage(services.storage, options.userId);
   let token = options.token;
   let closeSocket: (() => void) | undefined;
@@ -56,13 +57,19 @@ export async function openAccountSession(
       options.onUnauthenticated();
     },
   });
-  const replica = await openReplica({ api, storage, clock, account: options.account });
+  const replica = await openReplica({
+    api,
+    storage,
+    clock,
+    crashReporter,
+    account: options.account,
+  });
   const [outbox, queryCache, healthConnection] = await Promise.all([
-    openChatOutbox({ api, storage, replica, photos: services.photos }),
+    openChatOutbox({ api, storage, replica, photos, crashReporter }),
     openQueryCache(storage),
-    openHealthConnection({ api, storage, replica, clock, health: services.health }),
+    openHealthConnection({ api, storage, replica, clock, health, crashReporter }),
   ]);
-  const purchaseDelivery = openPurchaseDelivery({ api, replica, billing: services.billing });
+  const purchaseDelivery = openPurchaseDelivery({ api, replica, billing, crashReporter });
 
   replica.store.subscribe((state, previous) => {
     const hasRecovered = previous.syncFailure !== null && state.syncFailure === null;
@@ -75,7 +82,7 @@ export async function openAccountSession(
       void queryClient.invalidateQueries({ queryKey: ['user'] });
   });
 
-  /** A socket can die unnoticed while the app is suspended, so this always opens a new one. */
+  /** A socket can disconnect without an event while the app is suspended, so this always opens a new one. */
   function reconnect(): void {
     closeSocket?.();
     if (token === null) return;
@@ -95,8 +102,12 @@ export async function openAccountSession(
 
   function handleForeground(): void {
     reconnect();
-    // Both are tried again on the next foreground, so a failure needs no report.
-    if (token !== null) void Promise.allSettled([renewToken(), syncTimezoneAndRegion()]);
+    if (token !== null) {
+      // Both run again on the next foreground, so neither needs a retry loop.
+      const reportError = (error: unknown) => reportUnexpectedError(crashReporter, error);
+      renewToken().catch(reportError);
+      syncTimezoneAndRegion().catch(reportError);
+    }
     void healthConnection.synchronize();
   }
 

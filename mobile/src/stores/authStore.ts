@@ -4,6 +4,7 @@ import { createApiClient, type ApiClient } from '@/api/client';
 import type { Account, Schemas } from '@/api/types';
 import { clearStorage } from '@/services/keyValueStorage';
 import type { Services } from '@/services/services';
+import { reportUnexpectedError } from '@/sync/errorReporting';
 import { getDeviceStorage } from '@/sync/storageKeys';
 
 import { openAccountSession, type AccountSession } from './accountSession';
@@ -62,8 +63,9 @@ export function createAuthStore(services: Services): AuthStore {
           // iOS keeps the token after an uninstall, so only the user id marks a signed-in device.
           const userId = await deviceStorage.getItem(USER_ID_KEY);
           if (userId) return await openSession(userId, await tokenStorage.getToken());
-        } catch {
-          // The stored account is unreadable. Signing in rebuilds it and finds its queues.
+        } catch (error) {
+          // The stored account is unreadable. Signing in rebuilds it and reopens its queues.
+          reportUnexpectedError(services.crashReporter, error);
         }
         set({ status: 'signedOut' });
       },
@@ -86,7 +88,7 @@ export function createAuthStore(services: Services): AuthStore {
         await tokenStorage.deleteToken();
         await deviceStorage.removeItem(USER_ID_KEY);
         await clearStorage(session.storage);
-        // Offline, the server's session expires by itself; the device no longer has its token.
+        // Offline, the server's session remains until it expires, but its token is deleted.
         const api = createApiClient({ ...transport, getToken: () => token });
         void api.POST('/auth/sign-out').catch(() => undefined);
       },

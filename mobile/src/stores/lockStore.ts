@@ -9,7 +9,7 @@ const SYSTEM_DIALOG_TIMEOUT_MS = 60_000;
 
 /** Has an effect only while the `isLockEnabled` preference is on. */
 interface LockState {
-  /** `locked` prompts as soon as the app is visible; `rejected` waits for the user to ask. */
+  /** `locked` prompts as soon as the app is visible; `rejected` prompts only after a user action. */
   status: 'locked' | 'prompting' | 'rejected' | 'unlocked';
   handleBackground(): void;
   handleForeground(): void;

@@ -94,3 +94,29 @@ test('a failed request is retried', async () => {
 
   expect(push.listPending()).toMatchObject([{ id: 'second' }]);
 });
+
+describe('an error in the planner', () => {
+  const error = new RangeError('Invalid time value');
+  const failingSource: NotificationSource = {
+    ...createSource(),
+    planNotifications() {
+      throw error;
+    },
+  };
+
+  test('is reported', async () => {
+    const { services, scheduler } = await startScheduler();
+
+    await scheduler.setSource(failingSource);
+
+    expect(services.crashReporter.reportedErrors).toEqual([error]);
+  });
+
+  test('keeps the scheduled notifications', async () => {
+    const { push, scheduler } = await startScheduler();
+
+    await scheduler.setSource(failingSource);
+
+    expect(push.listPending()).toMatchObject([{ id: REMINDER.id }]);
+  });
+});

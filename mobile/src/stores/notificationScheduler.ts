@@ -6,7 +6,7 @@ import type { LocalNotification, PushLabels, PushPermissions } from '@/services/
 import type { Services } from '@/services/services';
 import { createRetryLoop } from '@/sync/retryLoop';
 
-/** The signed-in account's side of scheduling. */
+/** Supplies the signed-in account's labels and plan. */
 export interface NotificationSource {
   labels: PushLabels;
   planNotifications(pendingAlerts: Alert[]): LocalNotification[];
@@ -16,7 +16,7 @@ interface SchedulerState extends PushPermissions {
   hasPlannedNotifications: boolean;
 }
 
-/** Keeps the system's pending notifications equal to the plan. A failed run is retried. */
+/** Synchronizes the system's pending notifications with the plan. A failed run is retried. */
 export interface NotificationScheduler {
   store: StoreApi<SchedulerState>;
   /** Replans from `source`. Null cancels and dismisses every notification. */
@@ -28,7 +28,7 @@ export interface NotificationScheduler {
 }
 
 export function createNotificationScheduler(services: Services): NotificationScheduler {
-  const { push, clock, device } = services;
+  const { push, clock, device, crashReporter } = services;
   const store = createStore<SchedulerState>(() => ({
     status: 'undetermined',
     hasExactAlarms: true,
@@ -40,7 +40,7 @@ export function createNotificationScheduler(services: Services): NotificationSch
   const requestedAlerts: Alert[] = [];
   let source: NotificationSource | null | undefined;
 
-  const loop = createRetryLoop(async () => {
+  const loop = createRetryLoop(crashReporter, async () => {
     if (source) await applyPlan(source);
     else if (source === null) await removeAllNotifications();
   });

@@ -33,7 +33,7 @@ interface OverlayState {
   dialog: (DialogOptions & { resolve(isConfirmed: boolean): void }) | null;
 }
 
-/** What covers the current screen. The hosts in components/overlays draw it. */
+/** The open sheet and dialog, which the overlay hosts render. */
 export const useOverlays = create<OverlayState>(() => ({
   sheet: null,
   hasUnsavedInput: false,
@@ -43,7 +43,7 @@ export const useOverlays = create<OverlayState>(() => ({
 const TOAST_DURATION_MS = 5000;
 let lastSheetId = 0;
 
-/** Shows `content` in the bottom sheet, in place of any open one. */
+/** Shows `content` in the bottom sheet, replacing any open one. */
 export function openSheet(content: ReactElement, options?: SheetOptions): void {
   Keyboard.dismiss();
   Toast.hide();

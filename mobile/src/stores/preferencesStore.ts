@@ -13,7 +13,7 @@ const preferencesSchema = z.object({
   areFastingRemindersEnabled: z.boolean().catch(true),
 });
 
-/** Settings of this device, which do not follow the account. */
+/** Settings of this device, which are not synchronized. */
 export type Preferences = z.infer<typeof preferencesSchema>;
 
 export function createPreferencesStore(services: Services) {

@@ -4,9 +4,11 @@ import { createStore, type StoreApi } from 'zustand';
 import { readData, type ApiClient } from '@/api/client';
 import { AppError, isRetryable, toFailure, type Failure } from '@/api/errors';
 import type { Schemas } from '@/api/types';
+import type { CrashReporter } from '@/services/crashReporter';
 import { scopeStorage, type KeyValueStorage } from '@/services/keyValueStorage';
 import type { Photos } from '@/services/media/photos';
 
+import { reportUnexpectedError } from './errorReporting';
 import { openPersistedQueue, type PersistedQueue, type QueueItem } from './persistedQueue';
 import type { Replica } from './replica';
 import { createRetryLoop } from './retryLoop';
@@ -21,7 +23,7 @@ const outgoingMessageSchema = z.object({ clientId: z.string(), text: z.string() 
 interface OutboxActivity {
   /** The `clientId` of the message that is being sent. */
   sendingId: string | null;
-  /** Why the queue is waiting to retry; null if it is not. */
+  /** The failure that caused the pending retry, or null. */
   retryReason: Failure | null;
 }
 
@@ -41,17 +43,18 @@ interface ChatOutboxOptions {
   storage: KeyValueStorage;
   photos: Photos;
   replica: Replica;
+  crashReporter: CrashReporter;
 }
 
 export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOutbox> {
-  const { api, photos, replica } = options;
+  const { api, photos, replica, crashReporter } = options;
   const queue = await openPersistedQueue<OutgoingMessage>(
     scopeStorage(options.storage, 'outbox.'),
     outgoingMessageSchema,
   );
   const activity = createStore<OutboxActivity>(() => ({ sendingId: null, retryReason: null }));
 
-  const sendLoop = createRetryLoop(async () => {
+  const sendLoop = createRetryLoop(crashReporter, async () => {
     for (let item; (item = queue.findNextPendingItem());) {
       await sendItem(item);
     }
@@ -72,6 +75,7 @@ export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOu
         activity.setState({ retryReason: failure });
         throw error;
       }
+      reportUnexpectedError(crashReporter, error);
       await queue.setRejection(item, failure);
     } finally {
       activity.setState({ sendingId: null });
@@ -85,7 +89,7 @@ export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOu
     if (photoKey && isRemoved) photos.deletePhoto(photos.getStoredPhotoUri(photoKey));
   }
 
-  /** The server must know of a grant or a withdrawal before it gets the next message. */
+  /** The server must receive a queued consent write before the next message. */
   async function sendPendingConsent(): Promise<void> {
     if (!isConsentPending()) return;
     await replica.synchronize();

@@ -4,6 +4,7 @@ import { createApiClient } from '@/api/client';
 import type { Water } from '@/api/types';
 import { listLiveRecords } from '@/domain/records';
 import { systemClock } from '@/services/clock';
+import { FakeCrashReporter } from '@dev/fakes/crashReporter';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount, buildWater } from '@test/builders';
 import { MemoryStorage } from '@test/memoryStorage';
@@ -28,7 +29,14 @@ async function createDevice(server: InMemoryApi) {
   }
 
   const api = createApiClient({ baseUrl: server.baseUrl, fetch: fetchOverNetwork });
-  const startApp = () => openReplica({ api, storage, clock: systemClock, account: server.account });
+  const startApp = () =>
+    openReplica({
+      api,
+      storage,
+      clock: systemClock,
+      crashReporter: new FakeCrashReporter(),
+      account: server.account,
+    });
   let replica = await startApp();
   return {
     network,

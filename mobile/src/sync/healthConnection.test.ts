@@ -1,5 +1,6 @@
 import { createApiClient } from '@/api/client';
 import { systemClock } from '@/services/clock';
+import { FakeCrashReporter } from '@dev/fakes/crashReporter';
 import { FakeHealth } from '@dev/fakes/health';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount, TODAY } from '@test/builders';
@@ -17,6 +18,7 @@ async function openConnectedDevice(timezone = 'UTC') {
     api: createApiClient(server),
     storage: new MemoryStorage(),
     clock: systemClock,
+    crashReporter: new FakeCrashReporter(),
   };
   const replica = await openReplica(options);
   const openConnection = () => openHealthConnection({ ...options, replica, health });

@@ -2,10 +2,13 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
 import { readData, type ApiClient } from '@/api/client';
+import { AppError } from '@/api/errors';
 import type { Clock } from '@/services/clock';
+import type { CrashReporter } from '@/services/crashReporter';
 import type { Health } from '@/services/health/health';
 import { readJson, type KeyValueStorage } from '@/services/keyValueStorage';
 
+import { reportUnexpectedError } from './errorReporting';
 import { getImportRange, hasHealthData, readHealthDays, saveChangedDays } from './healthImport';
 import { createRecordWriter } from './recordWriter';
 import type { Replica } from './replica';
@@ -23,12 +26,12 @@ export interface HealthConnectionState {
   isDeletionPending: boolean;
 }
 
-/** The link between one account and this device's health app. */
+/** Imports one account's steps and sleep from this device's health app. */
 export interface HealthConnection {
   store: StoreApi<HealthConnectionState>;
-  /** Asks for permission, and imports. */
+  /** Requests permission, and imports. */
   connect(): Promise<void>;
-  /** Ends imports at once, and deletes every imported day as soon as the server is reachable. */
+  /** Stops imports immediately, and deletes every imported day as soon as the server is reachable. */
   disconnect(): Promise<void>;
   /** Finishes a pending deletion, and imports unless disconnected. Never rejects. */
   synchronize(): Promise<void>;
@@ -41,22 +44,26 @@ interface HealthConnectionOptions {
   replica: Replica;
   clock: Clock;
   health: Health;
+  crashReporter: CrashReporter;
 }
 
 export async function openHealthConnection(
   options: HealthConnectionOptions,
 ): Promise<HealthConnection> {
-  const { api, storage, replica, clock, health } = options;
+  const { api, storage, replica, clock, health, crashReporter } = options;
   const storedState = await readJson<HealthConnectionState>(storage, STORAGE_KEY, stateSchema);
   const store = createStore<HealthConnectionState>(
     () => storedState ?? { status: 'disconnected', isDeletionPending: false },
   );
   let isStopped = false;
 
-  const syncLoop = createRetryLoop(async () => {
+  const syncLoop = createRetryLoop(crashReporter, async () => {
     if (store.getState().isDeletionPending) await deleteImportedDays();
     if (!isImportEnabled()) return;
-    const outcome = await importDays().catch(() => ({ status: 'failed' as const }));
+    const outcome = await importDays().catch((error) => {
+      reportUnexpectedError(crashReporter, error);
+      return { status: 'failed' as const };
+    });
     if (isImportEnabled()) await saveState(outcome);
   });
 
@@ -76,7 +83,7 @@ export async function openHealthConnection(
     const { timezone } = replica.store.getState().account;
     const range = getImportRange(now, timezone, store.getState().lastImportAt);
     const readings = await readHealthDays(health, range, timezone);
-    // On iOS a withdrawn permission looks like no data, which must not erase the stored days.
+    // On iOS a revoked permission returns no data, which must not erase the stored days.
     if (!readings.some(hasHealthData)) return { status: 'noData' };
     if (isImportEnabled()) {
       await saveChangedDays(readings, replica, createRecordWriter(replica, clock));
@@ -87,10 +94,22 @@ export async function openHealthConnection(
   async function deleteImportedDays(): Promise<void> {
     // A queued day that reached the server after the deletion would be stored again.
     await replica.synchronize();
-    if (replica.store.getState().syncFailure) throw new Error('The write queue was not sent.');
+    const { syncFailure } = replica.store.getState();
+    if (syncFailure && hasPendingDays()) {
+      throw new AppError(syncFailure.code, 'The queued healthDays writes were not sent.');
+    }
     await readData(api.DELETE('/health-days'));
     await replica.synchronize();
     await saveState({ isDeletionPending: false });
+  }
+
+  function hasPendingDays(): boolean {
+    return replica.writeQueue.store
+      .getState()
+      .items.some(
+        ({ payload, rejection }) =>
+          !rejection && payload.kind === 'record' && payload.collection === 'healthDays',
+      );
   }
 
   return {

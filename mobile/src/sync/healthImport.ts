@@ -11,7 +11,7 @@ import { getRetentionStart } from './retention';
 
 type HealthReading = Omit<RecordFields<'healthDays'>, 'id'>;
 
-/** A watch can deliver its data days late, so each import reads this many days again. */
+/** A watch can deliver its data days late, so each import rereads this many days. */
 const REIMPORTED_DAY_COUNT = 7;
 
 /** Returns 30 days at first, then the last 7, or every day since `lastImportAt` up to 30. */

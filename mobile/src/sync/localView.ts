@@ -4,7 +4,7 @@ import type { RecordsById, RecordTables } from '@/domain/records';
 import type { ServerCopy } from './serverCopy';
 import type { Write } from './writes';
 
-/** What screens show: the server's state with the queued writes applied on top. */
+/** The state that screens read: the server copy with the queued writes applied. */
 export interface LocalView {
   account: Account;
   records: RecordTables;
@@ -27,7 +27,7 @@ function applyRecordWrites(tables: RecordTables, writes: readonly Write[]): Reco
   return { ...tables, ...changedTables } as RecordTables;
 }
 
-export function applyAccountWrite(account: Account, write: Write): Account {
+function applyAccountWrite(account: Account, write: Write): Account {
   switch (write.kind) {
     case 'record':
       return account;

@@ -7,7 +7,7 @@ import { readJson, type KeyValueStorage } from '@/services/keyValueStorage';
 export interface QueueItem<Payload> {
   sequence: number;
   payload: Payload;
-  /** Set when the server has rejected the item. It is then skipped until the user acts on it. */
+  /** Set after a failure that is not retryable. The item is skipped until the user retries it. */
   rejection: Failure | null;
 }
 
@@ -17,12 +17,14 @@ export interface PersistedQueue<Payload> {
   addItem(payload: Payload): Promise<void>;
   removeItem(item: QueueItem<Payload>): Promise<void>;
   setRejection(item: QueueItem<Payload>, rejection: Failure | null): Promise<void>;
-  findNextPendingItem(): QueueItem<Payload> | undefined;
-  /** Ends sending and adding. Work that is still in flight can no longer change the storage. */
+  findNextPendingItem(
+    excludedItems?: readonly QueueItem<Payload>[],
+  ): QueueItem<Payload> | undefined;
+  /** Stops sending and adding. A pending request can no longer change the storage. */
   close(): void;
 }
 
-/** Each item has its own key, so a long queue needs no large value and damage stays local. */
+/** Each item has its own key, so a long queue needs no large value and a corrupt key loses one item. */
 export async function openPersistedQueue<Payload>(
   storage: KeyValueStorage,
   payloadSchema: ZodType,
@@ -48,7 +50,9 @@ export async function openPersistedQueue<Payload>(
     },
     async removeItem({ sequence }) {
       if (isClosed) return;
-      await storage.removeItem(String(sequence));
+      await storage.removeItem(String(sequence)).catch(() => {
+        throw new AppError('storage_unavailable', `Queue item ${sequence} was not removed.`);
+      });
       store.setState(({ items }) => ({
         items: items.filter((item) => item.sequence !== sequence),
       }));
@@ -61,8 +65,11 @@ export async function openPersistedQueue<Payload>(
       }));
       await storeItem(changedItem);
     },
-    findNextPendingItem: () =>
-      isClosed ? undefined : store.getState().items.find((item) => item.rejection === null),
+    findNextPendingItem(excludedItems = []) {
+      if (isClosed) return undefined;
+      const excluded = new Set(excludedItems);
+      return store.getState().items.find((item) => item.rejection === null && !excluded.has(item));
+    },
     close() {
       isClosed = true;
     },

@@ -83,3 +83,13 @@ test("resends the store's entitlement when the server has missed a renewal", asy
 
   expect(countDeliveries()).toBe(2);
 });
+
+test('retries a purchase that the store failed to finish', async () => {
+  const error = new Error('The store is unreachable.');
+  jest.spyOn(services.billing, 'finishPurchase').mockRejectedValueOnce(error);
+  await startSession();
+
+  await jest.advanceTimersByTimeAsync(MAX_BACKOFF_MS);
+
+  expect(await services.billing.listUnfinishedPurchases()).toEqual([]);
+});

@@ -1,8 +1,9 @@
 import { readData, type ApiClient } from '@/api/client';
-import { isRetryable, toFailure } from '@/api/errors';
+import { isRejection } from '@/api/errors';
 import type { Tier } from '@/api/types';
 import { isHigherTier } from '@/domain/tiers';
 import type { Billing, Purchase } from '@/services/billing/billing';
+import type { CrashReporter } from '@/services/crashReporter';
 
 import type { Replica } from './replica';
 import { createRetryLoop } from './retryLoop';
@@ -12,7 +13,7 @@ import { createRetryLoop } from './retryLoop';
  * so the store's list of unfinished purchases is the persistent queue.
  */
 export interface PurchaseDelivery {
-  /** Returns the account's resulting tier. A retryable failure rejects and is also retried. */
+  /** Returns the account's resulting tier. Any failure but a rejection is also retried. */
   deliverPurchase(purchase: Purchase): Promise<Tier>;
   deliverOutstandingPurchases(): Promise<void>;
   stop(): void;
@@ -22,10 +23,11 @@ interface PurchaseDeliveryOptions {
   api: ApiClient;
   replica: Replica;
   billing: Billing;
+  crashReporter: CrashReporter;
 }
 
 export function openPurchaseDelivery(options: PurchaseDeliveryOptions): PurchaseDelivery {
-  const { api, replica, billing } = options;
+  const { api, replica, billing, crashReporter } = options;
   const rejectedIds = new Set<string>();
 
   async function sendPurchase(purchase: Purchase): Promise<Tier> {
@@ -41,16 +43,16 @@ export function openPurchaseDelivery(options: PurchaseDeliveryOptions): Purchase
     try {
       await sendPurchase(purchase);
     } catch (error) {
-      if (isRetryable(toFailure(error))) throw error;
+      if (!isRejection(error)) throw error;
       rejectedIds.add(purchase.id);
     }
   }
 
-  const loop = createRetryLoop(async () => {
+  const loop = createRetryLoop(crashReporter, async () => {
     for (const purchase of await billing.listUnfinishedPurchases()) {
       await sendUnlessRejected(purchase);
     }
-    // The store is ahead of the server if a renewal's notification was lost.
+    // The store's tier is higher than the server's if a renewal notification was lost.
     const current = await billing.getCurrentEntitlement();
     if (current && isHigherTier(current.tier, replica.getServerAccount().entitlement.tier)) {
       await sendUnlessRejected(current);
@@ -68,7 +70,7 @@ export function openPurchaseDelivery(options: PurchaseDeliveryOptions): Purchase
       try {
         return await sendPurchase(purchase);
       } catch (error) {
-        if (isRetryable(toFailure(error))) void loop.trigger();
+        if (!isRejection(error)) void loop.trigger();
         throw error;
       }
     },

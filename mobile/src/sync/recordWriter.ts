@@ -3,34 +3,40 @@ import { computeNextVersion, type RecordFields } from '@/domain/records';
 import type { Clock } from '@/services/clock';
 
 import type { Replica } from './replica';
-import type { WritableCollection } from './writes';
+import type { DeletableCollection, SaveableCollection, WritableCollection } from './writes';
 
 /** Both methods resolve once the write is on the device, and reject if it could not be stored. */
 export interface RecordWriter {
   /** Creates, replaces or restores a record. */
-  saveRecord<C extends WritableCollection>(collection: C, fields: RecordFields<C>): Promise<void>;
-  deleteRecord<C extends WritableCollection>(collection: C, fields: RecordFields<C>): Promise<void>;
+  saveRecord<C extends SaveableCollection>(collection: C, fields: RecordFields<C>): Promise<void>;
+  deleteRecord<C extends DeletableCollection>(
+    collection: C,
+    fields: RecordFields<C>,
+  ): Promise<void>;
 }
 
 export function createRecordWriter(replica: Replica, clock: Clock): RecordWriter {
-  async function writeRecord<C extends WritableCollection>(
+  function buildNextVersion<C extends WritableCollection>(
     collection: C,
     fields: RecordFields<C>,
-    deletedAt: string | null,
-  ): Promise<void> {
+  ): RecordOf<C> {
     const current = replica.store.getState().records[collection][fields.id];
-    const record = {
+    return {
       ...fields,
-      deletedAt,
       updatedAt: computeNextVersion(clock.getTime(), current?.updatedAt),
       revision: current?.revision ?? 0,
     } as RecordOf<C>;
-    await replica.enqueueWrite({ kind: 'record', collection, record });
   }
 
   return {
-    saveRecord: (collection, fields) => writeRecord(collection, fields, null),
-    deleteRecord: (collection, fields) =>
-      writeRecord(collection, fields, clock.getTime().toISOString()),
+    async saveRecord(collection, fields) {
+      const record = { ...buildNextVersion(collection, fields), deletedAt: null };
+      await replica.enqueueWrite({ kind: 'record', collection, record });
+    },
+    async deleteRecord(collection, fields) {
+      const deletedAt = clock.getTime().toISOString();
+      const record = { ...buildNextVersion(collection, fields), deletedAt };
+      await replica.enqueueWrite({ kind: 'record', collection, record });
+    },
   };
 }

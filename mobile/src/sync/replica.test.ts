@@ -1,5 +1,3 @@
-import { createApiClient } from '@/api/client';
-import { systemClock } from '@/services/clock';
 import { buildErrorResponse, InMemoryApi } from '@dev/fakes/inMemoryApi';
 import {
   buildAccount,
@@ -10,9 +8,7 @@ import {
 } from '@test/builders';
 import { buildCycleDay } from '@test/cycleAndFastingBuilders';
 import { MemoryStorage } from '@test/memoryStorage';
-
-import { createRecordWriter } from './recordWriter';
-import { openReplica } from './replica';
+import { startReplica } from '@test/startReplica';
 
 let server: InMemoryApi;
 let storage: MemoryStorage;
@@ -24,17 +20,8 @@ beforeEach(() => {
   fetchFromServer = jest.fn(server.fetch);
 });
 
-async function startApp() {
-  const api = createApiClient({ baseUrl: server.baseUrl, fetch: fetchFromServer });
-  const replica = await openReplica({ api, storage, clock: systemClock });
-  await replica.synchronize();
-  return {
-    ...createRecordWriter(replica, systemClock),
-    ...replica,
-    getAccount: () => replica.store.getState().account,
-    getRecords: () => replica.store.getState().records,
-    getQueue: () => replica.writeQueue.store.getState().items,
-  };
+function startApp() {
+  return startReplica({ baseUrl: server.baseUrl, fetch: fetchFromServer }, storage);
 }
 
 function rejectNextRequest() {
@@ -62,7 +49,7 @@ test('the first pull adds the cycle days that the snapshot omits', async () => {
   expect((await startApp()).getRecords().cycleDays).toEqual({ [oldDay.id]: oldDay });
 });
 
-test('a queued write is retried by itself', async () => {
+test('a queued write is retried automatically', async () => {
   const app = await startApp();
   server.isReachable = false;
   await app.saveRecord('water', buildWater());
@@ -245,4 +232,70 @@ test('a rebuild that is interrupted while saving starts again', async () => {
   server.isReachable = true;
 
   expect((await startApp()).getRecords().water).toEqual({ [water.id]: water });
+});
+
+test('an account that changes without a new revision is applied', async () => {
+  const app = await startApp();
+
+  server.account = { ...server.account, aiUsage: { date: '2027-01-11', limit: 15, remaining: 15 } };
+  await app.synchronize();
+
+  expect(app.getAccount().aiUsage.date).toBe('2027-01-11');
+});
+
+test('a new revision alone keeps the identity of the profile', async () => {
+  const app = await startApp();
+  const { profile } = app.getAccount();
+
+  server.updateAccount({});
+  await app.synchronize();
+
+  expect(app.getAccount().profile).toBe(profile);
+});
+
+test('a stored account without a revision opens with revision 0', async () => {
+  const account = { ...server.account, revision: undefined };
+  storage.values.set('copy.header', JSON.stringify({ account, cursor: 1 }));
+  server.isReachable = false;
+
+  expect((await startApp()).getAccount()).toEqual({ ...server.account, revision: 0 });
+});
+
+describe('a snapshot that replaces a copy', () => {
+  /** Starts the app, then restores the server to before its glass of water and change of units. */
+  async function startAppAndRestoreServer() {
+    const backup = await (await server.fetch(new Request(`${server.baseUrl}/sync`))).json();
+    server.storeRecord('water', buildWater());
+    server.updateAccount({ units: 'imperial' });
+    const app = await startApp();
+    server.setRoute('GET /sync', () => backup);
+    return app;
+  }
+
+  test('removes the records that the server no longer has', async () => {
+    const app = await startAppAndRestoreServer();
+
+    await app.synchronize();
+
+    expect(app.getRecords().water).toEqual({});
+  });
+
+  test('replaces an account that has a higher revision', async () => {
+    const app = await startAppAndRestoreServer();
+
+    await app.synchronize();
+
+    expect(app.getAccount().units).toBe('metric');
+  });
+
+  test('keeps the queued writes', async () => {
+    const meal = buildMeal();
+    const app = await startAppAndRestoreServer();
+    rejectMeals();
+    await app.saveRecord('meals', meal);
+
+    await app.synchronize();
+
+    expect(Object.keys(app.getRecords().meals)).toEqual([meal.id]);
+  });
 });

@@ -1,28 +1,30 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 
 import { readData, type ApiClient } from '@/api/client';
-import { isRetryable, toFailure, type Failure } from '@/api/errors';
+import { toFailure, type Failure } from '@/api/errors';
 import type { Account } from '@/api/types';
 import type { Clock } from '@/services/clock';
+import type { CrashReporter } from '@/services/crashReporter';
 import { scopeStorage, type KeyValueStorage } from '@/services/keyValueStorage';
 
 import { buildLocalView, type LocalView } from './localView';
-import { openPersistedQueue, type PersistedQueue, type QueueItem } from './persistedQueue';
+import { mergeAccount } from './mergeAccount';
+import { openPersistedQueue, type PersistedQueue } from './persistedQueue';
 import { createRetryLoop } from './retryLoop';
 import { applySyncPage, EMPTY_TABLES, mergeRecords, type ServerCopy } from './serverCopy';
 import { loadServerCopy, saveServerCopy } from './serverCopyStorage';
 import { fetchSyncPage } from './syncPage';
-import { isSupersededBy, sendWrite, writeSchema, type ServerChanges, type Write } from './writes';
+import { isSupersededBy, writeSchema, type ServerChanges, type Write } from './writes';
+import { createWriteSender, isServerFault } from './writeSender';
 
 interface ReplicaState extends LocalView {
   /** The last pulled revision; null until the first pull has finished. */
   cursor: number | null;
-  /** Why the last attempt to sync failed; null if it succeeded. */
+  /** The failure of the last synchronization, or null if it succeeded. */
   syncFailure: Failure | null;
 }
 
-/** One account's data on this device, and the loop that keeps it in step with the server. */
+/** One account's data on this device, and the loop that synchronizes it with the server. */
 export interface Replica {
   store: StoreApi<ReplicaState>;
   writeQueue: PersistedQueue<Write>;
@@ -42,12 +44,13 @@ interface ReplicaOptions {
   api: ApiClient;
   storage: KeyValueStorage;
   clock: Clock;
-  /** The account as a sign-in just returned it. */
+  crashReporter: CrashReporter;
+  /** The account from the sign-in response. It replaces the stored one. */
   account?: Account;
 }
 
 export async function openReplica(options: ReplicaOptions): Promise<Replica> {
-  const { api, clock } = options;
+  const { api, clock, crashReporter } = options;
   const copyStorage = scopeStorage(options.storage, 'copy.');
   const [storedCopy, writeQueue] = await Promise.all([
     loadServerCopy(copyStorage),
@@ -60,17 +63,24 @@ export async function openReplica(options: ReplicaOptions): Promise<Replica> {
   const store = createStore<ReplicaState>(() => ({ ...buildState(), syncFailure: null }));
   writeQueue.store.subscribe(() => store.setState(buildState()));
 
-  const saveLoop = createRetryLoop(async () => {
+  const saveLoop = createRetryLoop(crashReporter, async () => {
     const currentCopy = copy;
     await saveServerCopy(copyStorage, currentCopy, savedCopy, clock.getTime());
     savedCopy = currentCopy;
   });
 
-  const syncLoop = createRetryLoop(async () => {
+  const sender = createWriteSender({
+    api,
+    queue: writeQueue,
+    crashReporter,
+    onSent: mergeServerChanges,
+  });
+
+  const syncLoop = createRetryLoop(crashReporter, async () => {
     try {
-      await sendQueuedWrites().catch(async (error) => {
-        // A write that the server keeps failing must not hide the changes of other devices.
-        if (toFailure(error).code === 'internal_error') await pullChanges();
+      await sender.sendQueuedWrites().catch(async (error) => {
+        // The server is reachable, so a failing write must not block the pull.
+        if (isServerFault(error)) await pullChanges();
         throw error;
       });
       await pullChanges();
@@ -87,41 +97,23 @@ export async function openReplica(options: ReplicaOptions): Promise<Replica> {
   }
 
   async function replaceCopy(nextCopy: ServerCopy): Promise<void> {
-    copy = { ...nextCopy, account: replaceEqualDeep(copy.account, nextCopy.account) };
+    copy = nextCopy;
     store.setState(buildState());
     await saveLoop.trigger();
   }
 
   function mergeServerChanges({ records = {}, account = copy.account }: ServerChanges) {
-    return replaceCopy({ ...copy, account, records: mergeRecords(copy.records, records) });
-  }
-
-  async function sendQueuedWrites(): Promise<void> {
-    for (let item; (item = writeQueue.findNextPendingItem());) {
-      try {
-        await mergeServerChanges(await sendWrite(api, item.payload));
-        await writeQueue.removeItem(item);
-      } catch (error) {
-        const failure = toFailure(error);
-        if (isRetryable(failure)) throw error;
-        await (isRejectionObsolete(item, failure, writeQueue.store.getState().items)
-          ? writeQueue.removeItem(item)
-          : writeQueue.setRejection(item, failure));
-      }
-    }
+    return replaceCopy({
+      ...copy,
+      account: mergeAccount(copy.account, account),
+      records: mergeRecords(copy.records, records),
+    });
   }
 
   async function pullChanges(): Promise<void> {
     let hasMore = true;
     while (hasMore) {
-      const { account: accountBeforeRequest, cursor } = copy;
-      const page = await fetchSyncPage(api, cursor);
-      // An account has no revision, so if another response changed it meanwhile and this page
-      // differs, only a new request shows which one is current.
-      const isAccountAmbiguous =
-        copy.account !== accountBeforeRequest &&
-        copy.account !== replaceEqualDeep(copy.account, page.account);
-      if (isAccountAmbiguous) continue;
+      const page = await fetchSyncPage(api, copy.cursor);
       await replaceCopy(applySyncPage(copy, page));
       hasMore = page.hasMore;
     }
@@ -154,15 +146,4 @@ export async function openReplica(options: ReplicaOptions): Promise<Replica> {
       saveLoop.stop();
     },
   };
-}
-
-/** A rejection needs no attention if a later write replaces it, or there was nothing to delete. */
-function isRejectionObsolete(
-  { payload, sequence }: QueueItem<Write>,
-  failure: Failure,
-  items: readonly QueueItem<Write>[],
-): boolean {
-  const isDeletion = payload.kind === 'record' && payload.record.deletedAt !== null;
-  if (isDeletion && failure.code === 'not_found') return true;
-  return items.some((other) => other.sequence > sequence && isSupersededBy(payload, other.payload));
 }

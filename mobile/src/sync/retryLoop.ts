@@ -1,3 +1,7 @@
+import type { CrashReporter } from '@/services/crashReporter';
+
+import { reportUnexpectedError } from './errorReporting';
+
 const BASE_DELAY_MS = 1000;
 const MAX_DELAY_MS = 60_000;
 
@@ -14,13 +18,20 @@ export interface RetryLoop {
   stop(): void;
 }
 
-/** Runs `task` one run at a time, and again with backoff whenever it throws. */
-export function createRetryLoop(task: () => Promise<void>): RetryLoop {
+/**
+ * Runs `task` serially, and again with backoff whenever it throws. Each distinct unexpected error
+ * is reported once until a run succeeds.
+ */
+export function createRetryLoop(
+  crashReporter: CrashReporter,
+  task: () => Promise<void>,
+): RetryLoop {
   let currentRun: Promise<void> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isRunRequested = false;
   let isStopped = false;
   let failureCount = 0;
+  const seenErrors = new Set<string>();
 
   async function runWhileRequested(): Promise<void> {
     while (isRunRequested && !isStopped) {
@@ -29,7 +40,10 @@ export function createRetryLoop(task: () => Promise<void>): RetryLoop {
       try {
         await task();
         failureCount = 0;
-      } catch {
+        seenErrors.clear();
+      } catch (error) {
+        if (!seenErrors.has(String(error))) reportUnexpectedError(crashReporter, error);
+        seenErrors.add(String(error));
         if (!isStopped) retryTimer = setTimeout(trigger, computeBackoffMs(failureCount++));
       }
     }

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import type { Account, Collection, RecordOf, RecordSet, Schemas } from '@/api/types';
 import type { RecordsById, RecordTables } from '@/domain/records';
 
+import { mergeAccount } from './mergeAccount';
+
 /** What the server is known to hold. It can always be rebuilt by a pull. */
 export interface ServerCopy {
   account: Account;
@@ -58,7 +60,7 @@ export function applySyncPage(copy: ServerCopy, page: Schemas['SyncPage']): Serv
   // Before the first pull, the copy holds only fresh responses, which may be newer than the page.
   const isCopyObsolete = page.isSnapshot && copy.cursor !== null;
   return {
-    account: page.account,
+    account: isCopyObsolete ? page.account : mergeAccount(copy.account, page.account),
     records: mergeRecords(isCopyObsolete ? EMPTY_TABLES : copy.records, page.records),
     cursor: page.cursor,
   };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { RecordSet } from '@/api/types';
+import type { Account, RecordSet } from '@/api/types';
 import { getLocalDate } from '@/domain/dates';
 import { readJson, type KeyValueStorage } from '@/services/keyValueStorage';
 
@@ -17,6 +17,11 @@ const HEADER_KEY = 'header';
 
 type Header = Pick<ServerCopy, 'account' | 'cursor'>;
 
+/** The first release stored the account without a revision. */
+interface StoredHeader extends Omit<Header, 'account'> {
+  account: Omit<Account, 'revision'> & { revision?: number };
+}
+
 const headerSchema = z.object({
   account: z.object({ id: z.string(), timezone: z.string() }),
   cursor: z.number().nullable(),
@@ -26,21 +31,23 @@ const tableSchema = z.array(recordSchema);
 /** Returns null without a stored account. If a table is unreadable, the next pull rebuilds all. */
 export async function loadServerCopy(storage: KeyValueStorage): Promise<ServerCopy | null> {
   const [header, tables] = await Promise.all([
-    readJson<Header>(storage, HEADER_KEY, headerSchema),
+    readJson<StoredHeader>(storage, HEADER_KEY, headerSchema),
     Promise.all(COLLECTIONS.map((collection) => readJson(storage, collection, tableSchema))),
   ]);
   if (!header) return null;
+  const account = { revision: 0, ...header.account };
   if (header.cursor === null || tables.includes(null)) {
-    return { account: header.account, cursor: null, records: EMPTY_TABLES };
+    return { account, cursor: null, records: EMPTY_TABLES };
   }
   const entries = COLLECTIONS.map((collection, index) => [collection, tables[index]]);
   return {
-    ...header,
+    account,
+    cursor: header.cursor,
     records: mergeRecords(EMPTY_TABLES, Object.fromEntries(entries) as RecordSet),
   };
 }
 
-/** Writes the tables that differ from `savedCopy`, and then the cursor, so it never runs ahead. */
+/** Writes the tables that differ from `savedCopy` first, so the cursor is never newer than they are. */
 export async function saveServerCopy(
   storage: KeyValueStorage,
   copy: ServerCopy,

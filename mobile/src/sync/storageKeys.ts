@@ -3,7 +3,7 @@ import { scopeStorage, type KeyValueStorage } from '@/services/keyValueStorage';
 /** The stored format's version. A change to the format needs a migration from this prefix. */
 const FORMAT_PREFIX = 'haru.v1.';
 
-/** Returns the storage for values that outlive a sign-out. */
+/** Returns the storage for values that persist across a sign-out. */
 export function getDeviceStorage(storage: KeyValueStorage): KeyValueStorage {
   return scopeStorage(storage, `${FORMAT_PREFIX}device.`);
 }

@@ -24,12 +24,29 @@ export const RECORD_PATHS = {
 
 export type WritableCollection = keyof typeof RECORD_PATHS;
 
-/** The record's whole next state. One with `deletedAt` is sent as a DELETE. */
-interface RecordWrite {
+/** The collections whose path has an operation for `Method` in the OpenAPI file. */
+type CollectionWithMethod<Method extends 'put' | 'delete'> = {
+  [C in WritableCollection]: paths[(typeof RECORD_PATHS)[C]][Method] extends object ? C : never;
+}[WritableCollection];
+
+export type SaveableCollection = CollectionWithMethod<'put'>;
+export type DeletableCollection = CollectionWithMethod<'delete'>;
+export type EditableCollection = SaveableCollection & DeletableCollection;
+
+interface RecordSave {
   kind: 'record';
-  collection: WritableCollection;
-  record: RecordOf<WritableCollection>;
+  collection: SaveableCollection;
+  record: RecordOf<SaveableCollection> & { deletedAt: null };
 }
+
+interface RecordDeletion {
+  kind: 'record';
+  collection: DeletableCollection;
+  record: RecordOf<DeletableCollection> & { deletedAt: string };
+}
+
+/** Holds the record's whole next state. */
+export type RecordWrite = RecordSave | RecordDeletion;
 
 export type Write =
   | RecordWrite
@@ -67,14 +84,17 @@ export async function sendWrite(api: ApiClient, write: Write): Promise<ServerCha
 }
 
 function sendRecord(api: ApiClient, write: RecordWrite): Promise<RecordOf<WritableCollection>> {
-  // TypeScript cannot pair a union of paths with a union of bodies. All record routes have the
-  // same parameters, so one of them stands for the rest.
-  const path = RECORD_PATHS[write.collection] as typeof RECORD_PATHS.water;
-  const record = write.record as RecordOf<'water'>;
-  const { id, updatedAt } = record;
-  return record.deletedAt
-    ? readData(api.DELETE(path, { params: { path: { id }, query: { updatedAt } } }))
-    : readData(api.PUT(path, { params: { path: { id } }, body: record }));
+  const { id, updatedAt } = write.record;
+  if (isDeletion(write)) {
+    const params = { path: { id }, query: { updatedAt } };
+    return readData(api.DELETE(RECORD_PATHS[write.collection], { params }));
+  }
+  const params = { path: { id } };
+  return readData(api.PUT(RECORD_PATHS[write.collection], { params, body: write.record }));
+}
+
+export function isDeletion(write: Write): write is RecordDeletion {
+  return write.kind === 'record' && write.record.deletedAt !== null;
 }
 
 export function isWriteOfRecord(write: Write, recordId: string): boolean {

@@ -22,6 +22,7 @@ async def read_account(context: UserContext) -> AccountRead:
     profile = await find_profile(context)
     return AccountRead(
         id=user.id,
+        revision=user.revision,
         email=user.email,
         created_at=user.created_at,
         locale=user.locale,

@@ -12,6 +12,7 @@ from uuid import UUID
 
 from sqlalchemy import Executable, Select, bindparam, cast, func, select, union_all, update
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm.attributes import set_committed_value
 from sqlalchemy.sql.dml import ReturningUpdate
 
 from app.db.base import Base
@@ -129,6 +130,7 @@ async def advance_revision(context: UserContext) -> int:
     """Increment the user's revision; their devices are notified on commit."""
     result = await context.session.execute(_ADVANCE_REVISION, {"owner_id": context.user.id})
     revision: int = result.scalar_one()
+    set_committed_value(context.user, "revision", revision)
     return revision
 
 

@@ -61,3 +61,17 @@ async def test_patch_after_westward_travel_keeps_the_other_targets(create_client
     response = await client.patch("/profile", json={"waterTargetGlasses": 10})
 
     assert response.json()["targets"]["calorieTarget"] == 1800
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [
+        ("PATCH", "/account", {"locale": "ja"}),
+        ("PATCH", "/profile", {"glassMl": 300}),
+        ("PUT", "/account/consent", {"granted": False}),
+    ],
+)
+async def test_write_returns_the_account_at_its_new_revision(client, method, path, body):
+    account = (await client.request(method, path, json=body)).json()
+
+    assert account["revision"] == (await client.get_json("/sync"))["cursor"]

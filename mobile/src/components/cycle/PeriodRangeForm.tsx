@@ -69,7 +69,7 @@ export function PeriodRangeForm({ initialRange }: { initialRange: PeriodRange })
       note: null,
       isCycleExcluded: false,
     }));
-    const writeDays = async (write: typeof saveRecord) =>
+    const writeDays = async (write: typeof saveRecord<'cycleDays'>) =>
       (await Promise.all(newDays.map((day) => write('cycleDays', day)))).every(Boolean);
 
     if (!(await writeDays(saveRecord))) return;

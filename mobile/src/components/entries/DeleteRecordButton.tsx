@@ -4,10 +4,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import type { RecordFields } from '@/domain/records';
 import { useWrites } from '@/hooks/useWrites';
 import { closeSheet } from '@/stores/overlays';
-import type { WritableCollection } from '@/sync/writes';
+import type { EditableCollection } from '@/sync/writes';
 
 /** Deletes the record that a sheet edits, closes the sheet and offers Undo. */
-export function DeleteRecordButton<C extends WritableCollection>(props: {
+export function DeleteRecordButton<C extends EditableCollection>(props: {
   collection: C;
   record: RecordFields<C>;
 }) {

@@ -15,6 +15,7 @@ async function renderWithFailingWrites(
   api.setRoute(`PUT ${RECORD_PATHS[collection]}`, () => buildErrorResponse(status, code));
   await renderApp(api);
   await pressControl('Quick add');
+  return api;
 }
 
 test('a server fault is not reported as being offline', async () => {
@@ -44,4 +45,27 @@ test('Edit on a rejected promise opens its form', async () => {
   await pressControl('Edit');
 
   expect(screen.getByDisplayValue('Water the plants')).toBeOnTheScreen();
+});
+
+test('Try again sends a rejected entry', async () => {
+  const api = await renderWithFailingWrites('water', 422, 'validation_failed');
+  await pressControl('+1 glass');
+  await pressControl('1 change needs a look');
+  api.setRoute('PUT /entries/water/{id}', async (request) =>
+    api.storeRecord('water', await request.json()),
+  );
+
+  await pressControl('Try again');
+
+  expect(api.listRecords('water')).toHaveLength(1);
+});
+
+test('Discard removes a rejected entry', async () => {
+  await renderWithFailingWrites('water', 422, 'validation_failed');
+  await pressControl('+1 glass');
+  await pressControl('1 change needs a look');
+
+  await pressControl('Discard');
+
+  expect(screen.queryByText('1 change needs a look')).not.toBeOnTheScreen();
 });

@@ -60,7 +60,7 @@ export function isMissionRinging(alarmTime: Date, now: Date): boolean {
   return alarmTime <= now && now < addMinutes(alarmTime, MISSION_RING_COUNT);
 }
 
-/** Returns those of minutes 1 to 9 after `alarmTime` that are still ahead. */
+/** Returns the instants 1 to 9 minutes after `alarmTime` that are later than `now`. */
 export function listRepeatTimes(alarmTime: Date, now: Date): Date[] {
   return Array.from({ length: MISSION_RING_COUNT - 1 }, (_, index) =>
     addMinutes(alarmTime, index + 1),

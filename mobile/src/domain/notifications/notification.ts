@@ -20,7 +20,7 @@ const serverPushDataSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('report'), reportId: z.uuid() }),
 ]);
 
-/** What a notification is about. The system hands it back when the user responds. */
+/** A notification's payload, which the system includes in the response event. */
 export type NotificationData = z.infer<typeof notificationDataSchema>;
 /** The data of a local notification or of a push from the server. */
 export type ReceivedData = NotificationData | z.infer<typeof serverPushDataSchema>;
@@ -33,13 +33,13 @@ export type Trigger =
   | { type: 'date'; at: string };
 
 export interface PlannedNotification {
-  /** Follows from the subject and the trigger, so that a replan gives the same id. */
+  /** Derived from the subject and the trigger, so that a replan gives the same id. */
   id: string;
   data: NotificationData;
   trigger: Trigger;
 }
 
-/** Returns null for data that this version of the app does not know. */
+/** Returns null for data that this version of the app does not recognize. */
 export function parseNotificationData(data: unknown): NotificationData | null {
   return notificationDataSchema.safeParse(data).data ?? null;
 }

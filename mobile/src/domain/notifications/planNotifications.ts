@@ -21,14 +21,14 @@ import { hasUpcomingAlarm, isPromiseDone, type PromiseFields } from '../promises
 
 /** iOS silently discards pending notifications beyond this count. */
 export const MAX_PENDING_COUNT = 64;
-/** Leaves room for a mission's repeats, an early completion, snoozes and fasting reminders. */
+/** Reserves capacity for a mission's repeats, an early completion, snoozes and fasting reminders. */
 const MAX_FIRST_ALERT_COUNT = 42;
 const MISSION_LOOKAHEAD_DAYS = 14;
-/** A weekday without its repeating trigger is covered for as many of these weeks as fit. */
+/** A weekday without its repeating trigger gets the largest of these counts within the limit. */
 const DATED_WEEK_COUNTS = [1, 3, 8];
 
 export interface PlanInput extends AlertState {
-  /** The dated notifications that the system holds, and any that the user has just requested. */
+  /** The dated notifications that are pending in the system, and any that the user has just requested. */
   pendingAlerts: readonly Alert[];
 }
 
@@ -36,7 +36,7 @@ export interface PlanInput extends AlertState {
 export function planNotifications(input: PlanInput): PlannedNotification[] {
   const { now } = input;
   const plan = new Map<Alert | Occurrence, PlannedNotification[]>();
-  const retainedAlerts = input.pendingAlerts.filter((alert) => shouldRetain(alert, input));
+  const retainedAlerts = input.pendingAlerts.filter((alert) => shouldRetainAlert(alert, input));
   const nextAlerts = listNextAlerts(input);
   const missions = listMissionOccurrences(input, MISSION_LOOKAHEAD_DAYS);
 
@@ -94,8 +94,8 @@ export function canScheduleAlarm(
   return triggerCount <= MAX_FIRST_ALERT_COUNT;
 }
 
-/** Snoozes, test alarms and late deliveries do not follow from the records, so they carry over. */
-function shouldRetain({ data, at }: Alert, input: PlanInput): boolean {
+/** Snoozes, test alarms and late deliveries are not derived from the records, so they are retained. */
+function shouldRetainAlert({ data, at }: Alert, input: PlanInput): boolean {
   const { now, timezone, promises, checks } = input;
   const isRequested = data.kind === 'snooze' || data.kind === 'test_alarm';
   const isExpired = addMinutes(at, MAX_DELIVERY_DELAY_MINUTES) <= now;

@@ -13,7 +13,7 @@ export interface Recurrence {
   firstDate: LocalDate;
 }
 
-/** Returns the first date on which the clock shows `time` after `instant`. */
+/** Returns the first date on which the wall time `time` occurs after `instant`. */
 export function findNextDate(time: WallTime, instant: Date, timezone: string): LocalDate {
   const date = getLocalDate(instant, timezone);
   return resolveWallTime(date, time, timezone) > instant ? date : shiftDate(date, 1);

@@ -9,7 +9,7 @@ import { createRetryLoop } from '@/sync/retryLoop';
 
 /** Sends the push token to the server once notifications are allowed, and whenever it changes. */
 export function useDeviceRegistration(): void {
-  const { push } = useServices();
+  const { push, crashReporter } = useServices();
   const { api } = useAccountSession();
   const isSignedIn = useAuth((state) => state.status === 'signedIn');
   const isGranted = useNotificationPermission().status === 'granted';
@@ -17,8 +17,8 @@ export function useDeviceRegistration(): void {
   useEffect(() => {
     if (!isSignedIn || !isGranted) return;
     let changedToken: PushToken | undefined;
-    const loop = createRetryLoop(async () => {
-      // `getToken` also calls the change listener, so calling it after a change would never end.
+    const loop = createRetryLoop(crashReporter, async () => {
+      // `getToken` also calls the change listener, so calling it after a change would loop forever.
       const body = changedToken ?? (await push.getToken());
       await readData(api.PUT('/devices', { body }));
     });
@@ -31,5 +31,5 @@ export function useDeviceRegistration(): void {
       unsubscribe();
       loop.stop();
     };
-  }, [api, isGranted, isSignedIn, push]);
+  }, [api, crashReporter, isGranted, isSignedIn, push]);
 }

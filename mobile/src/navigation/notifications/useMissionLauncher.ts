@@ -9,7 +9,7 @@ import { closeSheet, useOverlays } from '@/stores/overlays';
 import type { RootStackParams } from '../routes';
 import { useAlarmState } from './useAlarmState';
 
-/** Keeps the Mission screen in front for as long as a mission alarm is ringing. */
+/** Keeps the Mission screen on top of the stack for as long as a mission alarm is ringing. */
 export function useMissionLauncher() {
   const navigation = use(NavigationContainerRefContext);
   const readAlarmState = useAlarmState();

@@ -40,7 +40,7 @@ export function useNotificationPlan(): void {
   }, [notifications]);
 }
 
-/** After a downgrade an active fast keeps its reminders, but none invites the user to start one. */
+/** After a downgrade an active fast keeps its reminders, but the start reminder is disabled. */
 function useFastingReminders() {
   const isEnabled = useStore(useStores().preferences, (state) => state.areFastingRemindersEnabled);
   const activeFast = findActiveFast(useRecords('fasts'));
@@ -52,7 +52,7 @@ function useFastingReminders() {
   };
 }
 
-/** Asks for permission when the first notification is planned, whichever feature caused it. */
+/** Requests permission when the first notification is planned, whichever feature caused it. */
 function usePermissionPrompt(): void {
   const requestPermissions = useEffectEvent(useRequestAlarmPermissions());
   const isPromptDue = useStore(

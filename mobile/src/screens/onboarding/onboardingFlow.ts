@@ -1,4 +1,4 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
+import isDeepEqual from 'fast-deep-equal';
 import { createContext, use, useEffect, useState } from 'react';
 import { z } from 'zod';
 
@@ -77,8 +77,8 @@ export function useStoredFlow(): OnboardingFlow | null {
 }
 
 function applyAnswers(draft: OnboardingDraft, changes: Answers): OnboardingDraft {
-  const answers = replaceEqualDeep(draft.answers, { ...draft.answers, ...changes });
-  return answers === draft.answers ? draft : { pageName: draft.pageName, answers };
+  const answers = { ...draft.answers, ...changes };
+  return isDeepEqual(answers, draft.answers) ? draft : { pageName: draft.pageName, answers };
 }
 
 export const OnboardingFlowContext = createContext<OnboardingFlow | null>(null);

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { isRetryable, toFailure } from '@/api/errors';
+import { isRejection, toFailure } from '@/api/errors';
 import { isHigherTier, type PaidTier } from '@/domain/tiers';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
@@ -44,9 +44,8 @@ export function usePurchase() {
       if (grantedTier === tier) return 'subscribed';
       return isHigherTier(grantedTier, tier) ? 'scheduled' : 'pending';
     } catch (error) {
-      const failure = toFailure(error);
-      if (isRetryable(failure)) return 'undelivered';
-      return failure.code === 'purchase_owned_by_other_account' ? 'foreign' : 'invalid';
+      if (!isRejection(error)) return 'undelivered';
+      return toFailure(error).code === 'purchase_owned_by_other_account' ? 'foreign' : 'invalid';
     }
   }
 

@@ -4,7 +4,7 @@ import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-lo
 export type AuthenticationResult = 'authenticated' | 'rejected' | 'unavailable';
 
 export interface Biometrics {
-  /** Asks for a face or fingerprint, with the device's passcode as the fallback. Never throws. */
+  /** Prompts for a face or fingerprint, with the device's passcode as the fallback. Never throws. */
   authenticateUser(promptMessage: string): Promise<AuthenticationResult>;
 }
 

@@ -12,7 +12,7 @@ export interface Offer {
 export interface Purchase {
   id: string;
   tier: PaidTier;
-  /** What the server verifies with the store. */
+  /** The signed transaction or purchase token that the server verifies. */
   proof: string;
 }
 
@@ -25,7 +25,7 @@ export interface Billing {
   getOffers(): Promise<Offer[]>;
   /** The store records `userId` in the purchase, which binds it to that account. */
   purchaseTier(tier: PaidTier, userId: string): Promise<PurchaseResult>;
-  /** May ask for the store's password, so it needs a user action. */
+  /** May prompt for the store's password, so it needs a user action. */
   restorePurchases(): Promise<Purchase[]>;
   getCurrentEntitlement(): Promise<Purchase | null>;
   /** The store keeps a purchase in this list, across restarts, until it is finished. */

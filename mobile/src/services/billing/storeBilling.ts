@@ -15,7 +15,7 @@ const MANAGEMENT_URLS: Record<Billing['store'], string> = {
   play_store: 'https://play.google.com/store/account/subscriptions',
 };
 
-/** The shortest length of each unit, so that the Paywall never promises too long a trial. */
+/** The minimum day count of each unit, so that the Paywall never overstates a trial. */
 const DAYS_BY_PERIOD_UNIT: Record<string, number> = { D: 1, W: 7, M: 28, Y: 365 };
 
 function getTier(productId: string): PaidTier {

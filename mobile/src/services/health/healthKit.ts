@@ -33,7 +33,7 @@ export function createHealthKit(nativeModule: HealthKitModule): Health {
       return isAvailable ? 'available' : 'unavailable';
     },
 
-    // HealthKit never reveals a read denial: its queries return no samples instead.
+    // HealthKit never reports a read denial: its queries return no samples instead.
     hasPermission: async () => true,
 
     async readStepCount(interval) {

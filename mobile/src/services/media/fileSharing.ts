@@ -13,7 +13,7 @@ export interface ZipFile {
 export interface FileSharing {
   /** Opens the share sheet, and resolves when it closes. */
   shareZipFile(file: ZipFile): Promise<void>;
-  /** Not done after sharing, because on Android the receiving app reads the file later. */
+  /** Separate from sharing, because on Android the receiving app reads the file later. */
   deleteSharedFiles(): void;
 }
 

@@ -11,7 +11,7 @@ export interface Photos {
   cameraPermission: Permission;
   /** Returns the chosen photo's URI, or null. The system's picker needs no permission. */
   pickFromLibrary(): Promise<string | null>;
-  /** Moves a photo, scaled down, to where it can wait for upload, and returns its key. */
+  /** Stores a downscaled photo in persistent storage until its upload, and returns its key. */
   storePhoto(uri: string): Promise<string>;
   /** Persist the key and not this URI, which changes when iOS updates the app. */
   getStoredPhotoUri(key: string): string;

@@ -6,15 +6,15 @@ import { trackSystemDialog } from '../systemDialog';
 type DictationFailure = 'noSpeech' | 'network' | 'unavailable';
 
 export interface DictationHandlers {
-  /** Gets everything that has been heard so far. */
+  /** Receives the cumulative transcript. */
   onTranscript(text: string): void;
   onEnd(failure: DictationFailure | null): void;
 }
 
 export interface Dictation {
-  /** Stops listening; the final transcript and `onEnd` follow. */
+  /** Stops recognition; the final transcript and `onEnd` follow. */
   finish(): void;
-  /** Stops listening, and calls no handler again. */
+  /** Aborts recognition. No handler is called afterwards. */
   cancel(): void;
 }
 

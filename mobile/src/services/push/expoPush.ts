@@ -106,7 +106,7 @@ async function createChannels(names: PushLabels['channels']): Promise<void> {
   });
 }
 
-/** Android 13 reports `denied` before its first prompt, and `granted: true` when switched off. */
+/** Android 13 reports `denied` before its first prompt, and `granted: true` when disabled. */
 function toPermissionStatus(response: Notifications.PermissionResponse): PermissionStatus {
   if (response.status === 'granted') return 'granted';
   return response.canAskAgain && !response.granted ? 'undetermined' : 'denied';
@@ -154,7 +154,7 @@ function onReceive(listener: (event: PushEvent) => void): () => void {
 
   function handleResponse({ actionIdentifier, notification }: Notifications.NotificationResponse) {
     Notifications.clearLastNotificationResponse();
-    // Android leaves a notification in place when one of its actions is pressed.
+    // Android does not dismiss a notification when one of its actions is pressed.
     void Notifications.dismissNotificationAsync(notification.request.identifier);
     emitEvent(ALARM_ACTIONS.find((action) => action === actionIdentifier) ?? 'open', notification);
   }

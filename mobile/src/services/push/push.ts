@@ -49,7 +49,7 @@ export interface PushEvent {
 
 /** Local and remote notifications. */
 export interface Push {
-  /** Creates or renames the channels and actions. Call it before asking or scheduling. */
+  /** Creates or renames the channels and actions. Call it before requesting permission or scheduling. */
   configure(labels: PushLabels): Promise<void>;
   getPermissions(): Promise<PushPermissions>;
   /** Shows the system's prompt, if it still allows one. */

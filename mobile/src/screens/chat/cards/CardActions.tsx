@@ -4,19 +4,19 @@ import type { RecordOf, Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
-import type { WritableCollection } from '@/sync/writes';
+import type { EditableCollection } from '@/sync/writes';
 import type { Tone } from '@/theme/theme';
 
 import { getPreviousRecord, type CardState } from './cardState';
 
-export interface CardActionsProps<C extends WritableCollection> {
+export interface CardActionsProps<C extends EditableCollection> {
   card: Schemas['MessageCard'];
   collection: C;
   record: RecordOf<C>;
   onEdit(): void;
 }
 
-export function CardActions<C extends WritableCollection>(
+export function CardActions<C extends EditableCollection>(
   props: CardActionsProps<C> & { state: CardState; tone: Tone },
 ) {
   const { card, collection, record, tone } = props;

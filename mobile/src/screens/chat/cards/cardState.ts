@@ -1,4 +1,4 @@
-import { hashKey } from '@tanstack/react-query';
+import isDeepEqual from 'fast-deep-equal';
 
 import type { RecordOf, Schemas } from '@/api/types';
 import type { WritableCollection } from '@/sync/writes';
@@ -14,9 +14,8 @@ export function getCardState(card: Card, record: RecordOf<WritableCollection>): 
     return 'deleteRequested';
   }
   if ('isDraft' in record && record.isDraft) return 'draft';
-  // `hashKey` serialises with sorted keys, which the stored JSON does not keep in order.
   const isChanged =
-    card.outcome === 'updated' && hashKey([getPreviousRecord(card, record)]) !== hashKey([record]);
+    card.outcome === 'updated' && !isDeepEqual(getPreviousRecord(card, record), record);
   return isChanged ? 'updated' : 'saved';
 }
 
