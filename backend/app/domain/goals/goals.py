@@ -65,7 +65,8 @@ def get_metric_value(metric: GoalMetric, totals: DayTotals) -> float | None:
         GoalMetric.WORKOUT_MINUTES: totals.workout_min,
         GoalMetric.STEP_COUNT: totals.steps,
         GoalMetric.MEAL_COUNT: totals.meal_count,
-        GoalMetric.SUGAR_GRAMS: totals.sugar_g,
+        # Rounded to milligrams, because a floating-point sum depends on the order of its terms.
+        GoalMetric.SUGAR_GRAMS: None if totals.sugar_g is None else round(totals.sugar_g, 3),
         GoalMetric.SLEEP_MINUTES: totals.sleep_min,
         GoalMetric.FASTING_HOURS: totals.fasting_hours,
         GoalMetric.MANUAL: None,

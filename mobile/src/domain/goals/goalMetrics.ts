@@ -19,12 +19,17 @@ export function computeMetricValue(
     workout_minutes: metrics.workoutMin,
     step_count: metrics.steps,
     meal_count: meals.length || null,
-    sugar_grams: meals.length > 0 ? sumBy(meals, (meal) => meal.sugarG) : null,
+    sugar_grams: meals.length > 0 ? sumSugarGrams(meals) : null,
     sleep_minutes: metrics.sleepMin,
     fasting_hours: metrics.fastingHours,
     manual: null,
   };
   return valuesByMetric[metric];
+}
+
+/** Rounded to milligrams, because a floating-point sum depends on the order of its terms. */
+function sumSugarGrams(meals: readonly RecordOf<'meals'>[]): number {
+  return Math.round(sumBy(meals, (meal) => meal.sugarG) * 1000) / 1000;
 }
 
 /**

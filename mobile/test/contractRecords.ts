@@ -1,0 +1,39 @@
+import type { RecordOf } from '@/api/types';
+import { buildFastFields, listEndedFasts } from '@/domain/fasting/fasting';
+import type { StatsRecords } from '@/domain/stats/statsDays';
+
+import { buildMeal, buildSyncColumns, buildWater, buildWeight, buildWorkout } from './builders';
+
+interface ContractRecords {
+  meals?: Partial<RecordOf<'meals'>>[];
+  workouts?: Partial<RecordOf<'workouts'>>[];
+  water?: Partial<RecordOf<'water'>>[];
+  weights?: Partial<RecordOf<'weights'>>[];
+  fasts?: Pick<RecordOf<'fasts'>, 'startAt' | 'endAt'>[];
+  healthDays?: { date: string; steps?: number; sleepMin?: number }[];
+}
+
+/** Converts the `records` of a contract case to complete records. */
+export function buildStatsRecords(records: ContractRecords): StatsRecords {
+  const { meals = [], workouts = [], water = [], weights = [] } = records;
+  const { fasts = [], healthDays = [] } = records;
+  return {
+    meals: meals.map((fields) => buildMeal(fields)),
+    workouts: workouts.map((fields) => buildWorkout(fields)),
+    water: water.map((fields) => buildWater(fields)),
+    weights: weights.map((fields) => buildWeight(fields)),
+    fasts: listEndedFasts(
+      fasts.map((times) => {
+        const columns = buildSyncColumns();
+        const fields = buildFastFields({ id: columns.id, plan: '16:8', timezone: 'UTC', ...times });
+        return { ...columns, ...fields };
+      }),
+    ),
+    healthDays: healthDays.map((fields) => ({
+      ...buildSyncColumns(),
+      steps: null,
+      sleepMin: null,
+      ...fields,
+    })),
+  };
+}
