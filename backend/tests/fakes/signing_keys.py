@@ -1,3 +1,4 @@
+import json
 import time
 from functools import cache
 
@@ -21,6 +22,18 @@ def encode_private_key(key):
     return key.private_bytes(
         serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
     ).decode()
+
+
+def write_service_account_key(directory, client_email, token_uri):
+    """Write a Google service account's JSON key, and return its path."""
+    service_account = {
+        "client_email": client_email,
+        "private_key": encode_private_key(get_rsa_key(client_email)),
+        "token_uri": token_uri,
+    }
+    key_path = directory / "service-account.json"
+    key_path.write_text(json.dumps(service_account))
+    return key_path
 
 
 def build_issuer_key_set():

@@ -1,5 +1,4 @@
 import asyncio
-import json
 
 import pytest
 from fastapi import FastAPI, HTTPException
@@ -7,7 +6,7 @@ from fastapi import FastAPI, HTTPException
 from app.domain.errors import AppError
 from app.integrations import google_credentials
 from app.integrations.google_credentials import ServiceAccountCredentials
-from tests.fakes.signing_keys import encode_private_key, get_rsa_key
+from tests.fakes.signing_keys import write_service_account_key
 from tests.loopback import serve_on_loopback
 
 CLIENT_EMAIL = "api@haru.test"
@@ -40,13 +39,7 @@ def server():
 @pytest.fixture
 async def credentials(server, tmp_path):
     async with serve_on_loopback(server.app) as url:
-        service_account = {
-            "client_email": CLIENT_EMAIL,
-            "private_key": encode_private_key(get_rsa_key(CLIENT_EMAIL)),
-            "token_uri": f"{url}/token",
-        }
-        key_path = tmp_path / "service-account.json"
-        key_path.write_text(json.dumps(service_account))
+        key_path = write_service_account_key(tmp_path, CLIENT_EMAIL, f"{url}/token")
         yield ServiceAccountCredentials(key_path, "test-scope")
 
 

@@ -9,7 +9,7 @@ from app.domain.errors import AppError
 from app.integrations.http_client import create_http_client
 from app.integrations.push.fcm import FcmSender, FcmSettings
 from app.integrations.push.sender import PushOutcome
-from tests.fakes.signing_keys import encode_private_key, get_rsa_key
+from tests.fakes.signing_keys import get_rsa_key, write_service_account_key
 from tests.loopback import serve_on_loopback
 
 CLIENT_EMAIL = "api@haru.test"
@@ -50,13 +50,7 @@ def server():
 @pytest.fixture
 async def sender(server, tmp_path):
     async with serve_on_loopback(server.app) as url, create_http_client() as http_client:
-        service_account = {
-            "client_email": CLIENT_EMAIL,
-            "private_key": encode_private_key(get_rsa_key(CLIENT_EMAIL)),
-            "token_uri": f"{url}/token",
-        }
-        key_path = tmp_path / "service-account.json"
-        key_path.write_text(json.dumps(service_account))
+        key_path = write_service_account_key(tmp_path, CLIENT_EMAIL, f"{url}/token")
         settings = FcmSettings(project_id="haru", service_account_path=key_path, base_url=url)
         yield FcmSender(settings, http_client)
 

@@ -9,7 +9,7 @@ from app.integrations.purchases.play_store import PlayStoreSettings, PlayStoreVe
 from tests.billing_requests import deliver_purchase, get_tier
 from tests.fakes.malformed_responses import MALFORMED_RESPONSES, replace_responses
 from tests.fakes.play_server import CLIENT_EMAIL, PlayServer, build_line_item
-from tests.fakes.signing_keys import encode_private_key, get_rsa_key, sign_identity_token
+from tests.fakes.signing_keys import sign_identity_token, write_service_account_key
 from tests.loopback import serve_on_loopback
 
 NOTIFICATION_PATH = "/billing/notifications/play-store"
@@ -34,13 +34,7 @@ def store():
 @pytest.fixture
 async def purchase_verifiers(store, tmp_path):
     async with serve_on_loopback(store.app) as url, create_http_client() as http_client:
-        service_account = {
-            "client_email": CLIENT_EMAIL,
-            "private_key": encode_private_key(get_rsa_key(CLIENT_EMAIL)),
-            "token_uri": f"{url}/token",
-        }
-        key_path = tmp_path / "service-account.json"
-        key_path.write_text(json.dumps(service_account))
+        key_path = write_service_account_key(tmp_path, CLIENT_EMAIL, f"{url}/token")
         settings = PlayStoreSettings(
             service_account_path=key_path,
             push_service_account_email=PUSH_CLAIMS["email"],
