@@ -6,7 +6,7 @@ from uuid import UUID
 from app.domain.sync.records import Collection, derive_daily_id
 from app.schemas.messages import MessageContent
 from app.schemas.reports import ReportMetrics
-from app.services.sync.record_sets import MODELS_BY_COLLECTION
+from app.services.sync.collections import MODELS_BY_COLLECTION
 from app.services.sync.records import save_record
 from tests.api_client import ENTRY_DEFAULTS
 from tests.fakes.clock import START_TIME

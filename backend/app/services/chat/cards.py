@@ -18,7 +18,7 @@ from app.services.chat import entries, fasts, habits, meals
 from app.services.chat.corrections import correct_record
 from app.services.chat.turn_context import ChatTurnContext, RecordChange
 from app.services.chat.user_state import RecentRecord
-from app.services.sync.record_sets import MODELS_BY_COLLECTION
+from app.services.sync.collections import MODELS_BY_COLLECTION
 from app.services.sync.records import get_record
 
 COLLECTIONS_BY_KIND = {

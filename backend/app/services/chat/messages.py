@@ -14,7 +14,8 @@ from app.schemas.chat import MessagePage
 from app.schemas.messages import MessageCard, MessageContent
 from app.schemas.record_set import RecordSet
 from app.services.context import UserContext
-from app.services.sync.record_sets import MODELS_BY_COLLECTION, collect_records
+from app.services.sync.collections import MODELS_BY_COLLECTION
+from app.services.sync.record_sets import collect_records
 from app.services.sync.records import get_record, save_record, save_records, select_records
 
 MESSAGE_PAGE_SIZE = 50

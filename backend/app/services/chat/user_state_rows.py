@@ -27,8 +27,8 @@ from app.schemas.profiles import ProfileRead
 from app.schemas.record_set import RecordSet
 from app.services.account.targets import TARGETS_QUERY
 from app.services.context import UserContext
+from app.services.sync.collections import MODELS_BY_COLLECTION
 from app.services.sync.record_sets import (
-    MODELS_BY_COLLECTION,
     TaggedSelect,
     build_record_set,
     select_live_rows,

@@ -1,30 +1,25 @@
 """The change feed that keeps a device's local copy current."""
 
-from sqlalchemy import CompoundSelect, bindparam, union_all
+from sqlalchemy import CompoundSelect, Date, bindparam, union_all
 
 from app.domain.billing.tiers import get_history_window_start
-from app.domain.sync.retention import (
-    RETAINED_CYCLE_DAY_COUNT,
-    RETAINED_GOAL_COUNT,
-    RETAINED_MESSAGE_COUNT,
-    RETAINED_REPORT_COUNT,
-)
-from app.models.cycle import CycleEntry
-from app.models.entries import MealEntry, WaterEntry, WeightEntry, WorkoutEntry
-from app.models.fasts import FastSession
-from app.models.goals import Goal, GoalCheckIn
-from app.models.health_days import HealthDaily
-from app.models.memories import Memory
-from app.models.messages import Message
-from app.models.promises import DailyPromise, PromiseCheck
-from app.models.reports import Report
+from app.domain.sync.retention import RETAINED_CYCLE_DAY_COUNT
+from app.models.entries import WeightEntry
 from app.schemas.record_set import RecordSet
 from app.schemas.sync import SyncPage
 from app.services.account.account import read_account
 from app.services.context import UserContext
 from app.services.habits.cycle import list_cycle_years
-from app.services.sync.record_sets import (
+from app.services.sync.collections import (
+    COLLECTIONS,
     MODELS_BY_COLLECTION,
+    AllRows,
+    CollectionDefinition,
+    NewestRows,
+    RowsInHistoryWindow,
+)
+from app.services.sync.record_sets import (
+    TaggedSelect,
     build_record_set,
     select_live_rows,
     select_tagged_rows,
@@ -33,30 +28,30 @@ from app.services.sync.record_sets import (
 SYNC_PAGE_SIZE = 500
 MAX_CURSOR_LAG = 1_000_000
 
+_WINDOW_START = bindparam("window_start", type_=Date)
+
+
+def _select_snapshot_rows(definition: CollectionDefinition) -> TaggedSelect:
+    rows = select_live_rows(definition.model)
+    match definition.snapshot_rule:
+        case AllRows():
+            return rows
+        case RowsInHistoryWindow():
+            date_column = definition.get_date_column()
+            return rows.where((date_column >= _WINDOW_START) | date_column.is_(None))
+        case NewestRows(sort_column, row_count):
+            return rows.order_by(sort_column.desc()).limit(row_count)
+
 
 def _build_snapshot_query() -> CompoundSelect[str, int, object]:
-    window_start = bindparam("window_start", type_=MealEntry.local_date.type)
-    entry_models = (MealEntry, WorkoutEntry, WaterEntry, WeightEntry, FastSession)
-    daily_models = (PromiseCheck, GoalCheckIn, HealthDaily)
+    # The app needs the latest weight to compute a workout's kcal, however old it is.
     last_weight_before_window = (
         select_live_rows(WeightEntry)
-        .where(WeightEntry.local_date < window_start, ~WeightEntry.is_draft)
+        .where(WeightEntry.local_date < _WINDOW_START, ~WeightEntry.is_draft)
         .order_by(WeightEntry.at.desc())
         .limit(1)
     )
-    return union_all(
-        *(select_live_rows(m).where(m.local_date >= window_start) for m in entry_models),
-        *(select_live_rows(m).where(m.date >= window_start) for m in daily_models),
-        *(select_live_rows(m) for m in (DailyPromise, Memory)),
-        last_weight_before_window,
-        select_live_rows(FastSession).where(FastSession.end_at.is_(None)),
-        select_live_rows(CycleEntry)
-        .order_by(CycleEntry.date.desc())
-        .limit(RETAINED_CYCLE_DAY_COUNT),
-        select_live_rows(Goal).order_by(Goal.start_date.desc()).limit(RETAINED_GOAL_COUNT),
-        select_live_rows(Report).order_by(Report.date.desc()).limit(RETAINED_REPORT_COUNT),
-        select_live_rows(Message).order_by(Message.created_at.desc()).limit(RETAINED_MESSAGE_COUNT),
-    )
+    return union_all(*map(_select_snapshot_rows, COLLECTIONS.values()), last_weight_before_window)
 
 
 def _build_changes_query() -> CompoundSelect[str, int, object]:

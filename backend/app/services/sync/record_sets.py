@@ -7,36 +7,9 @@ from typing import Any
 from sqlalchemy import Select, bindparam, func, literal, select
 
 from app.db.base import Base
-from app.domain.sync.records import Collection
-from app.models.cycle import CycleEntry
-from app.models.entries import MealEntry, WaterEntry, WeightEntry, WorkoutEntry
-from app.models.fasts import FastSession
-from app.models.goals import Goal, GoalCheckIn
-from app.models.health_days import HealthDaily
-from app.models.memories import Memory
-from app.models.messages import Message
-from app.models.promises import DailyPromise, PromiseCheck
-from app.models.reports import Report
 from app.models.synced import SyncedRecord
 from app.schemas.record_set import RecordSet
-
-MODELS_BY_COLLECTION: dict[Collection, type[SyncedRecord]] = {
-    Collection.MEALS: MealEntry,
-    Collection.WORKOUTS: WorkoutEntry,
-    Collection.WATER: WaterEntry,
-    Collection.WEIGHTS: WeightEntry,
-    Collection.FASTS: FastSession,
-    Collection.CYCLE_DAYS: CycleEntry,
-    Collection.PROMISES: DailyPromise,
-    Collection.PROMISE_CHECKS: PromiseCheck,
-    Collection.GOALS: Goal,
-    Collection.GOAL_CHECK_INS: GoalCheckIn,
-    Collection.MESSAGES: Message,
-    Collection.MEMORIES: Memory,
-    Collection.REPORTS: Report,
-    Collection.HEALTH_DAYS: HealthDaily,
-}
-COLLECTIONS_BY_MODEL = {model: collection for collection, model in MODELS_BY_COLLECTION.items()}
+from app.services.sync.collections import COLLECTIONS_BY_MODEL
 
 TaggedSelect = Select[str, int, Any]
 

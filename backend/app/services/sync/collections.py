@@ -1,0 +1,116 @@
+"""The table of synced collections. Every list of record types on the server derives from it."""
+
+from dataclasses import dataclass
+from typing import Any
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, true
+
+from app.domain.sync import retention
+from app.domain.sync.records import Collection
+from app.models.cycle import CycleEntry
+from app.models.entries import Entry, MealEntry, WaterEntry, WeightEntry, WorkoutEntry
+from app.models.fasts import FastSession
+from app.models.goals import Goal, GoalCheckIn
+from app.models.health_days import HealthDaily
+from app.models.memories import Memory
+from app.models.messages import Message
+from app.models.promises import DailyPromise, PromiseCheck
+from app.models.reports import Report
+from app.models.synced import SyncedRecord
+
+
+@dataclass(frozen=True)
+class AllRows:
+    """A snapshot has every live row."""
+
+
+@dataclass(frozen=True)
+class RowsInHistoryWindow:
+    """A snapshot has the rows whose `date_column` is in the history window, or null."""
+
+
+@dataclass(frozen=True)
+class NewestRows:
+    """A snapshot has the `row_count` rows with the greatest `sort_column`."""
+
+    sort_column: SQLColumnExpression[Any]
+    row_count: int
+
+
+@dataclass(frozen=True)
+class CollectionDefinition:
+    model: type[SyncedRecord]
+    snapshot_rule: AllRows | RowsInHistoryWindow | NewestRows
+    date_column: SQLColumnExpression[Any] | None = None
+    """The local date that a record belongs to. None if the collection is not kept by day."""
+    logged_filter: ColumnElement[bool] | None = None
+    """Matches the rows that make their date a logged day. None if no row does."""
+    is_day_entry: bool = False
+    """Whether the day's entry list in Stats includes the collection."""
+    is_editable_in_chat: bool = False
+    """Whether a chat message can correct or delete a recent record."""
+
+    def get_date_column(self) -> SQLColumnExpression[Any]:
+        if self.date_column is None:
+            raise TypeError(f"The definition of {self.model.__name__} has no date_column.")
+        return self.date_column
+
+
+def _define_entry_collection(model: type[Entry]) -> CollectionDefinition:
+    return CollectionDefinition(
+        model,
+        RowsInHistoryWindow(),
+        date_column=model.local_date,
+        logged_filter=~model.is_draft,
+        is_day_entry=True,
+        is_editable_in_chat=True,
+    )
+
+
+COLLECTIONS: dict[Collection, CollectionDefinition] = {
+    Collection.MEALS: _define_entry_collection(MealEntry),
+    Collection.WORKOUTS: _define_entry_collection(WorkoutEntry),
+    Collection.WATER: _define_entry_collection(WaterEntry),
+    Collection.WEIGHTS: _define_entry_collection(WeightEntry),
+    Collection.FASTS: CollectionDefinition(
+        FastSession,
+        RowsInHistoryWindow(),
+        date_column=FastSession.local_date,
+        logged_filter=true(),
+        is_day_entry=True,
+        is_editable_in_chat=True,
+    ),
+    Collection.CYCLE_DAYS: CollectionDefinition(
+        CycleEntry,
+        NewestRows(CycleEntry.date, retention.RETAINED_CYCLE_DAY_COUNT),
+        date_column=CycleEntry.date,
+        logged_filter=true(),
+        is_editable_in_chat=True,
+    ),
+    Collection.PROMISES: CollectionDefinition(DailyPromise, AllRows(), is_editable_in_chat=True),
+    Collection.PROMISE_CHECKS: CollectionDefinition(
+        PromiseCheck,
+        RowsInHistoryWindow(),
+        date_column=PromiseCheck.date,
+        logged_filter=PromiseCheck.done_at.is_not(None),
+    ),
+    Collection.GOALS: CollectionDefinition(
+        Goal, NewestRows(Goal.start_date, retention.RETAINED_GOAL_COUNT)
+    ),
+    Collection.GOAL_CHECK_INS: CollectionDefinition(
+        GoalCheckIn, RowsInHistoryWindow(), date_column=GoalCheckIn.date, logged_filter=true()
+    ),
+    Collection.MESSAGES: CollectionDefinition(
+        Message, NewestRows(Message.created_at, retention.RETAINED_MESSAGE_COUNT)
+    ),
+    Collection.MEMORIES: CollectionDefinition(Memory, AllRows()),
+    Collection.REPORTS: CollectionDefinition(
+        Report, NewestRows(Report.date, retention.RETAINED_REPORT_COUNT), date_column=Report.date
+    ),
+    Collection.HEALTH_DAYS: CollectionDefinition(
+        HealthDaily, RowsInHistoryWindow(), date_column=HealthDaily.date
+    ),
+}
+
+MODELS_BY_COLLECTION = {name: definition.model for name, definition in COLLECTIONS.items()}
+COLLECTIONS_BY_MODEL = {definition.model: name for name, definition in COLLECTIONS.items()}
