@@ -27,6 +27,8 @@ class StatsDay(DayMetrics):
     date: datetime.date
     is_locked: bool = False
     """True outside the tier's history window. Every metric and target is then null."""
+    is_logged: bool = False
+    """Whether the date has a record that the user made, or lies inside a fast."""
     weight_trend_kg: float | None = None
     calorie_target: int | None = None
     water_target_glasses: int | None = None
@@ -58,6 +60,8 @@ class StatsRead(Schema):
     period: StatsPeriod
     start_date: datetime.date
     end_date: datetime.date
+    first_counted_date: datetime.date
+    """Earlier days precede both sign-up and the first record, so they do not count as missed."""
     days: list[StatsDay]
     targets: TargetsRead
     """The targets that are effective on `endDate`."""

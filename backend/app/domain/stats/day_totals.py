@@ -22,14 +22,5 @@ class DayTotals(NamedTuple):
     fasting_hours: float | None = None
     steps: int | None = None
     sleep_min: int | None = None
-
-    @property
-    def is_logged(self) -> bool:
-        """Whether the user made an entry. Imported steps and sleep do not count."""
-        return bool(
-            self.meal_count
-            or self.workout_count
-            or self.glasses
-            or self.weight_kg
-            or self.fasting_hours
-        )
+    is_logged: bool = False
+    """Whether the date has a record that the user made, or lies inside a fast."""

@@ -3,12 +3,12 @@
 from collections.abc import Iterator
 from contextlib import ExitStack
 from dataclasses import dataclass
-from functools import cache
 from tempfile import TemporaryFile
 from typing import IO, Any
+from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Column, Executable, Table, Text, bindparam, func, select
+from sqlalchemy import Column, ColumnElement, Executable, Table, Text, func, select
 
 from app.db.base import Base
 from app.models.users import User
@@ -26,7 +26,7 @@ EXCLUDED_COLUMNS = {
     # Served by GET /photos/{id}.
     "photos.jpeg",
 }
-BOOKKEEPING_COLUMN_NAMES = {"deleted_at", "revision", "user_id"}
+INTERNAL_COLUMN_NAMES = {"deleted_at", "revision", "user_id"}
 SORT_COLUMN_NAMES = (
     "eaten_at",
     "at",
@@ -57,7 +57,7 @@ async def create_export_file(context: UserContext) -> ExportFile:
         file = close_on_error.enter_context(TemporaryFile())
         file.write(f'{{"exportedAt":"{context.now.isoformat()}","tables":{{'.encode())
         separator = ""
-        for table_name, query in _build_queries().items():
+        for table_name, query in _build_queries(context.user.id).items():
             file.write(f'{separator}\n"{table_name}":'.encode())
             await _write_json_array(context, query, file)
             separator = ","
@@ -67,7 +67,7 @@ async def create_export_file(context: UserContext) -> ExportFile:
 
 
 async def _write_json_array(context: UserContext, query: Executable, file: IO[bytes]) -> None:
-    result = await context.session.stream_scalars(query, {"owner_id": context.user.id})
+    result = await context.session.stream_scalars(query)
     file.write(b"[\n")
     separator = ""
     async for json_rows in result.partitions(ROWS_PER_FETCH):
@@ -76,20 +76,19 @@ async def _write_json_array(context: UserContext, query: Executable, file: IO[by
     file.write(b"]")
 
 
-@cache
-def _build_queries() -> dict[str, Executable]:
+def _build_queries(user_id: UUID) -> dict[str, Executable]:
     queries = {}
     for table in Base.metadata.sorted_tables:
         owner_column = table.c.get("id" if table.name == User.__tablename__ else "user_id")
         if owner_column is not None and table.name not in EXCLUDED_TABLES:
-            queries[to_camel(table.name)] = _build_query(table, owner_column)
+            queries[to_camel(table.name)] = _build_query(table, owner_column == user_id)
     return queries
 
 
-def _build_query(table: Table, owner_column: Column[Any]) -> Executable:
-    """Select the live rows of `owner_id`, each serialized to JSON by PostgreSQL."""
+def _build_query(table: Table, owner_filter: ColumnElement[bool]) -> Executable:
+    """Select the live rows that match `owner_filter`, each serialized to JSON by PostgreSQL."""
     columns = [column.label(to_camel(column.name)) for column in table.c if _is_exported(column)]
-    owned_rows = select(*columns).where(owner_column == bindparam("owner_id"))
+    owned_rows = select(*columns).where(owner_filter)
     if "deleted_at" in table.c:
         owned_rows = owned_rows.where(table.c.deleted_at.is_(None))
     rows = owned_rows.subquery()
@@ -99,4 +98,4 @@ def _build_query(table: Table, owner_column: Column[Any]) -> Executable:
 
 def _is_exported(column: Column[Any]) -> bool:
     qualified_name = f"{column.table.name}.{column.name}"
-    return column.name not in BOOKKEEPING_COLUMN_NAMES and qualified_name not in EXCLUDED_COLUMNS
+    return column.name not in INTERNAL_COLUMN_NAMES and qualified_name not in EXCLUDED_COLUMNS

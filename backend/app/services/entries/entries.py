@@ -1,33 +1,28 @@
-"""What all entries share, and the entries that need nothing more: water and weight."""
+"""Logic common to all entry types, and the writes of water and weight entries."""
 
 from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Date, bindparam, select, union_all
+from sqlalchemy import select
 
 from app.domain.errors import AppError, ErrorCode
 from app.domain.local_time import get_local_date, reject_future_instant
-from app.models.entries import MealEntry, WaterEntry, WeightEntry, WorkoutEntry
-from app.models.fasts import FastSession
+from app.models.entries import WaterEntry, WeightEntry
+from app.models.synced import SyncedRecord
 from app.schemas.entries import EntryWrite, WaterWrite, WeightWrite
 from app.schemas.record_set import RecordSet
 from app.services.context import UserContext
 from app.services.stats.day_totals import build_counted_filter
-from app.services.sync.record_sets import build_record_set, select_live_rows
-from app.services.sync.records import save_record
+from app.services.sync.collections import COLLECTIONS
+from app.services.sync.record_sets import collect_records
+from app.services.sync.records import save_record, select_records
 
 LATEST_WEIGHT_QUERY = (
     select(WeightEntry.kg)
     .where(build_counted_filter(WeightEntry))
     .order_by(WeightEntry.at.desc())
     .limit(1)
-)
-_DAY_ENTRIES_QUERY = union_all(
-    *(
-        select_live_rows(model).where(model.local_date == bindparam("day", type_=Date))
-        for model in (MealEntry, WorkoutEntry, WaterEntry, WeightEntry, FastSession)
-    )
 )
 
 
@@ -48,11 +43,19 @@ async def save_weight(context: UserContext, entry_id: UUID, write: WeightWrite) 
 
 
 async def find_latest_weight_kg(context: UserContext) -> float | None:
-    return await context.session.scalar(LATEST_WEIGHT_QUERY, {"user_id": context.user.id})
+    query = select_records(context, WeightEntry).where(~WeightEntry.is_draft)
+    weight = await context.session.scalar(query.order_by(WeightEntry.at.desc()).limit(1))
+    return weight.kg if weight else None
 
 
 async def list_day_entries(context: UserContext, day: date) -> RecordSet:
     if context.is_date_locked(day):
         raise AppError(ErrorCode.HISTORY_LOCKED, f"{day} is outside the tier's history window.")
-    parameters = {"user_id": context.user.id, "day": day}
-    return build_record_set(await context.session.execute(_DAY_ENTRIES_QUERY, parameters))
+    records: list[SyncedRecord] = []
+    for definition in COLLECTIONS.values():
+        if definition.is_day_entry:
+            query = select_records(context, definition.model)
+            records += await context.session.scalars(
+                query.where(definition.get_date_column() == day)
+            )
+    return collect_records(records)

@@ -1,4 +1,4 @@
-"""Per-day metrics of a date range, aggregated in one statement."""
+"""Per-day metrics of a date range. The aggregate statement is built once, at import."""
 
 from datetime import date
 from typing import Any
@@ -16,6 +16,7 @@ from sqlalchemy import (
     cast,
     func,
     select,
+    union,
 )
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -25,11 +26,12 @@ from app.models.fasts import FastSession
 from app.models.health_days import HealthDaily
 from app.models.synced import SyncedRecord
 from app.services.context import UserContext
+from app.services.stats.logged_days import list_fasting_dates, select_logged_record_dates
 
 SECONDS_PER_HOUR = 3600
 
-# A subquery hides each date from the planner. Otherwise PostgreSQL plans a short range anew on
-# every call, which takes longer than running it.
+# Each date is a scalar subquery so that PostgreSQL reuses a generic plan. Otherwise it replans a
+# short range on every call, which takes longer than executing it.
 _USER_ID = bindparam("user_id", type_=Uuid())
 _START_DATE = select(bindparam("start_date", type_=Date)).scalar_subquery()
 _END_DATE = select(bindparam("end_date", type_=Date)).scalar_subquery()
@@ -89,7 +91,9 @@ def _build_day_totals_query() -> Select[Any]:
     each_date = _START_DATE + func.generate_series(0, _END_DATE - _START_DATE)
     dates = select(each_date.label("date")).subquery()
     metrics = {column.name: column for aggregate in _AGGREGATES for column in aggregate.c}
-    query = select(dates.c.date, *(metrics[name] for name in DayTotals._fields[1:]))
+    logged_dates = union(*select_logged_record_dates(_USER_ID, _START_DATE, _END_DATE))
+    columns = metrics | {"date": dates.c.date, "is_logged": dates.c.date.in_(logged_dates)}
+    query = select(*(columns[name] for name in DayTotals._fields))
     for aggregate in _AGGREGATES:
         query = query.outerjoin_from(dates, aggregate, aggregate.c.date == dates.c.date)
     return query.order_by(dates.c.date)
@@ -106,9 +110,7 @@ async def list_day_totals(
     The tier's history window is not applied.
     """
     parameters = {"user_id": context.user.id, "start_date": start_date, "end_date": end_date}
-    result = await context.session.execute(_DAY_TOTALS_QUERY, parameters)
-    return [DayTotals._make(row) for row in result.all()]
-
-
-async def get_day_totals(context: UserContext, day: date) -> DayTotals:
-    return (await list_day_totals(context, day, day))[0]
+    rows = await context.session.execute(_DAY_TOTALS_QUERY, parameters)
+    fasting_dates = await list_fasting_dates(context, start_date, end_date)
+    days = map(DayTotals._make, rows)
+    return [day._replace(is_logged=True) if day.date in fasting_dates else day for day in days]

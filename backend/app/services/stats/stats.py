@@ -17,6 +17,7 @@ from app.domain.stats.weight_trend import TREND_WINDOW_DAYS, WeightGoal, compute
 from app.schemas.stats import DayMetrics, StatsDay, StatsRead
 from app.services.context import UserContext
 from app.services.stats.day_totals import list_day_totals
+from app.services.stats.logged_days import find_first_counted_date
 from app.services.stats.logging_streak import read_logging_streak
 from app.services.stats.target_history import TargetHistory, load_target_history
 
@@ -52,6 +53,9 @@ async def read_stats(context: UserContext, period: StatsPeriod, day: date) -> St
         period=period,
         start_date=start,
         end_date=end,
+        first_counted_date=await find_first_counted_date(
+            context, [item for item in totals if item.date >= start]
+        ),
         days=[
             *(StatsDay(date=locked_date, is_locked=True) for locked_date in locked_dates),
             *(_build_day(item, targets[item.date], trend.get(item.date)) for item in period_totals),

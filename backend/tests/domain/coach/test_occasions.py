@@ -14,7 +14,12 @@ EVENING = JobKind.EVENING_MESSAGE
 def build_coach_state(glasses=(8, 8), sleep_min=None, **fields):
     """`glasses` has one metric per day and ends with today's."""
     days = [
-        DayTotals(TODAY - timedelta(len(glasses) - 1 - index), glasses=count, sleep_min=sleep_min)
+        DayTotals(
+            TODAY - timedelta(len(glasses) - 1 - index),
+            glasses=count,
+            sleep_min=sleep_min,
+            is_logged=bool(count),
+        )
         for index, count in enumerate(glasses)
     ]
     return CoachState(days, water_target_glasses=8, **fields)

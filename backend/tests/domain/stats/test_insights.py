@@ -20,7 +20,6 @@ LOSS_GOAL = WeightGoal(start_kg=68, goal_kg=64, current_kg=66)
 @pytest.mark.parametrize(
     ("metrics", "expected"),
     [
-        ({"steps": 8000}, None),
         ({"meal_count": 3, "protein_g": 110}, Insight("protein_target_met", {"grams": 110})),
         ({"glasses": 8}, Insight("water_target_met", {"count": 8})),
         (
@@ -31,11 +30,17 @@ LOSS_GOAL = WeightGoal(start_kg=68, goal_kg=64, current_kg=66)
     ],
 )
 def test_day_insight(metrics, expected):
-    assert choose_day_insight(DayTotals(TODAY, **metrics), Targets(), TODAY) == expected
+    day = DayTotals(TODAY, is_logged=True, **metrics)
+
+    assert choose_day_insight(day, Targets(), TODAY) == expected
+
+
+def test_unlogged_day_has_no_insight():
+    assert choose_day_insight(DayTotals(TODAY, steps=8000), Targets(), TODAY) is None
 
 
 def test_past_day_does_not_report_remaining_water():
-    insight = choose_day_insight(DayTotals(YESTERDAY, glasses=5), Targets(), TODAY)
+    insight = choose_day_insight(DayTotals(YESTERDAY, glasses=5, is_logged=True), Targets(), TODAY)
 
     assert insight == Insight("day_logged")
 
@@ -50,7 +55,7 @@ def test_past_day_does_not_report_remaining_water():
     ],
 )
 def test_habit_insight(metrics, expected_code):
-    days = [DayTotals(YESTERDAY, **metrics), DayTotals(TODAY, **metrics)]
+    days = [DayTotals(day, is_logged=True, **metrics) for day in (YESTERDAY, TODAY)]
 
     insight = choose_habit_insight(days, {YESTERDAY: Targets(), TODAY: Targets()})
 

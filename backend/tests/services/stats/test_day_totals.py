@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 
 from app.domain.stats.day_totals import DayTotals
-from app.services.stats.day_totals import get_day_totals, list_day_totals
+from app.services.stats.day_totals import list_day_totals
 
 TODAY = date(2027, 1, 10)
 
@@ -12,7 +12,7 @@ TODAY = date(2027, 1, 10)
 def get_today_totals(open_context):
     async def get_today_totals(client):
         async with open_context(client.user_id) as context:
-            return await get_day_totals(context, TODAY)
+            return (await list_day_totals(context, TODAY, TODAY))[0]
 
     return get_today_totals
 

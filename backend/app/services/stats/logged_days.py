@@ -1,0 +1,77 @@
+"""A logged day has a record that the user made, or lies inside a fast.
+
+The app has the same rule; see contract/logged-days.json.
+"""
+
+from collections.abc import Sequence
+from datetime import UTC, date, datetime, time, timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, or_, select, union_all
+
+from app.domain.local_time import get_local_date
+from app.domain.stats.day_totals import DayTotals
+from app.domain.stats.periods import ONE_DAY
+from app.models.fasts import FastSession
+from app.services.context import UserContext
+from app.services.sync.collections import COLLECTIONS
+from app.services.sync.records import select_records
+
+MAX_OFFSET_BEHIND_UTC = timedelta(hours=12)
+
+
+def select_logged_record_dates(
+    user_id: UUID | SQLColumnExpression[UUID],
+    start_date: date | SQLColumnExpression[date],
+    end_date: date | SQLColumnExpression[date],
+) -> list[Select[Any]]:
+    """Return one query per collection for the dates of its records that make a logged day."""
+    return [
+        select(definition.get_date_column()).where(
+            definition.model.user_id == user_id,
+            definition.model.deleted_at.is_(None),
+            definition.get_date_column().between(start_date, end_date),
+            definition.logged_filter,
+        )
+        for definition in COLLECTIONS.values()
+        if definition.logged_filter is not None
+    ]
+
+
+def build_fast_overlap_filter(start_date: date, end_date: date) -> ColumnElement[bool]:
+    """Match the fasts that overlap the date range in at least one time zone."""
+    latest_end = datetime.combine(end_date, time.max, UTC) + MAX_OFFSET_BEHIND_UTC
+    is_open_at_start = or_(FastSession.local_date >= start_date, FastSession.local_date.is_(None))
+    return is_open_at_start & (FastSession.start_at <= latest_end)
+
+
+async def list_fasting_dates(context: UserContext, start_date: date, end_date: date) -> set[date]:
+    """Return the dates in the range that lie inside a fast. An active fast lasts until today."""
+    query = select_records(context, FastSession).where(
+        build_fast_overlap_filter(start_date, end_date)
+    )
+    dates: set[date] = set()
+    for fast in await context.session.scalars(query):
+        first_date = max(start_date, get_local_date(fast.start_at, fast.timezone))
+        last_date = min(end_date, fast.local_date or context.today)
+        day_count = (last_date - first_date).days + 1
+        dates.update(first_date + timedelta(offset) for offset in range(day_count))
+    return dates
+
+
+async def find_first_counted_date(context: UserContext, days: Sequence[DayTotals]) -> date:
+    """Return the date from which `days` count as logged or missed; it can be after the last one.
+
+    Counting starts at sign-up, or at the first logged day if that is earlier.
+    """
+    start_date = days[0].date
+    sign_up_date = get_local_date(context.user.created_at, context.user.timezone)
+    if sign_up_date <= start_date or await _has_logged_record_before(context, start_date):
+        return start_date
+    return min([sign_up_date, *(day.date for day in days if day.is_logged)])
+
+
+async def _has_logged_record_before(context: UserContext, day: date) -> bool:
+    queries = select_logged_record_dates(context.user.id, date.min, day - ONE_DAY)
+    return await context.session.scalar(union_all(*queries).limit(1)) is not None
