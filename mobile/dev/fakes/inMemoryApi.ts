@@ -1,6 +1,6 @@
 import type { Account, Collection, RecordOf, RecordSet, Schemas } from '@/api/types';
+import { COLLECTIONS } from '@/domain/collections';
 import type { SocketHandlers, Transport } from '@/services/transport';
-import { COLLECTIONS } from '@/sync/serverCopy';
 import { RECORD_PATHS, type WritableCollection } from '@/sync/writes';
 
 type StoredRecord = RecordOf<Collection>;

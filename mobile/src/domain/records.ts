@@ -38,5 +38,9 @@ export function selectNewest<Field extends string, Item extends Record<Field, st
 }
 
 export function listLiveRecords<C extends Collection>(table: RecordsById<C>): RecordOf<C>[] {
-  return Object.values(table).filter((record) => record.deletedAt === null);
+  return Object.values(table).filter(isLive);
+}
+
+export function isLive({ deletedAt }: { deletedAt: string | null }): boolean {
+  return deletedAt === null;
 }

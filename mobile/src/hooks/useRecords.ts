@@ -1,11 +1,13 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { Collection, RecordOf } from '@/api/types';
+import { ENTRY_COLLECTIONS, mapCollections } from '@/domain/collections';
 import type { LocalDate } from '@/domain/dates';
 import { sumDayTotals, type DayTotals, type EntryLists } from '@/domain/entries/entries';
 import { listEndedFasts } from '@/domain/fasting/fasting';
-import { listLiveRecords } from '@/domain/records';
+import { listLiveRecords, type RecordTables } from '@/domain/records';
 import type { StatsRecords } from '@/domain/stats/statsDays';
 
 import { useAccountSession } from './useAuth';
@@ -24,12 +26,29 @@ export function useRecord<C extends Collection>(
   return useStore(useAccountSession().replica.store, (state) => state.records[collection][id]);
 }
 
+/** Returns the tables of `collections`. The result keeps its identity until one of them changes. */
+export function useRecordTables<C extends Collection>(
+  collections: readonly C[],
+): Pick<RecordTables, C> {
+  const { store } = useAccountSession().replica;
+  return useStore(
+    store,
+    useShallow(
+      ({ records }) =>
+        mapCollections(collections, (name) => records[name]) as Pick<RecordTables, C>,
+    ),
+  );
+}
+
 export function useEntryLists(): EntryLists {
-  const meals = useRecords('meals');
-  const workouts = useRecords('workouts');
-  const water = useRecords('water');
-  const weights = useRecords('weights');
-  return useMemo(() => ({ meals, workouts, water, weights }), [meals, workouts, water, weights]);
+  const tables = useRecordTables(ENTRY_COLLECTIONS);
+  return useMemo(
+    () =>
+      mapCollections(ENTRY_COLLECTIONS, (name) =>
+        listLiveRecords<Collection>(tables[name]),
+      ) as EntryLists,
+    [tables],
+  );
 }
 
 /** Returns every record that counts toward a day's metrics. */

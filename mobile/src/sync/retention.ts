@@ -1,13 +1,8 @@
-import {
-  RETAINED_DAY_COUNT,
-  RETAINED_GOAL_COUNT,
-  RETAINED_MESSAGE_COUNT,
-  RETAINED_REPORT_COUNT,
-} from '@/api/generated/constants';
-import type { RecordSet } from '@/api/types';
+import { RETAINED_DAY_COUNT } from '@/api/generated/constants';
+import type { Collection, RecordOf, RecordSet } from '@/api/types';
+import { COLLECTION_RULES, COLLECTIONS, mapCollections } from '@/domain/collections';
 import { shiftDate, type LocalDate } from '@/domain/dates';
-import { findLatestWeight } from '@/domain/entries/entries';
-import { listLiveRecords, selectNewest, type RecordTables } from '@/domain/records';
+import type { RecordTables } from '@/domain/records';
 
 /** Returns the first date for which the device holds every entry. */
 export function getRetentionStart(today: LocalDate): LocalDate {
@@ -17,31 +12,11 @@ export function getRetentionStart(today: LocalDate): LocalDate {
 /** Returns the records to keep on the device, so that start-up work does not grow with history. */
 export function selectRetainedRecords(tables: RecordTables, today: LocalDate): RecordSet {
   const startDate = getRetentionStart(today);
-  const isRecentEntry = ({ localDate }: { localDate: LocalDate | null }) =>
-    localDate === null || localDate >= startDate;
-  const isRecentDay = ({ date }: { date: LocalDate }) => date >= startDate;
-  const isLiveOrRecentlyDeleted = ({ deletedAt }: { deletedAt: string | null }) =>
-    deletedAt === null || deletedAt >= startDate;
-  const lastOlderWeight = findLatestWeight(
-    listLiveRecords<'weights'>(tables.weights).filter((weight) => !isRecentEntry(weight)),
-  );
 
-  return {
-    meals: Object.values(tables.meals).filter(isRecentEntry),
-    workouts: Object.values(tables.workouts).filter(isRecentEntry),
-    water: Object.values(tables.water).filter(isRecentEntry),
-    weights: Object.values(tables.weights).filter(
-      (weight) => isRecentEntry(weight) || weight === lastOlderWeight,
-    ),
-    fasts: Object.values(tables.fasts).filter(isRecentEntry).filter(isLiveOrRecentlyDeleted),
-    cycleDays: Object.values(tables.cycleDays),
-    promises: Object.values(tables.promises).filter(isLiveOrRecentlyDeleted),
-    promiseChecks: Object.values(tables.promiseChecks).filter(isRecentDay),
-    goals: selectNewest(listLiveRecords<'goals'>(tables.goals), 'startDate', RETAINED_GOAL_COUNT),
-    goalCheckIns: Object.values(tables.goalCheckIns).filter(isRecentDay),
-    messages: selectNewest(Object.values(tables.messages), 'createdAt', RETAINED_MESSAGE_COUNT),
-    memories: Object.values(tables.memories).filter(isLiveOrRecentlyDeleted),
-    reports: selectNewest(Object.values(tables.reports), 'date', RETAINED_REPORT_COUNT),
-    healthDays: Object.values(tables.healthDays).filter(isRecentDay),
-  };
+  function selectRetained<C extends Collection>(collection: C): RecordOf<C>[] {
+    const records = Object.values<RecordOf<C>>(tables[collection]);
+    return COLLECTION_RULES[collection].selectRetained(records, startDate);
+  }
+
+  return mapCollections(COLLECTIONS, selectRetained) as RecordSet;
 }

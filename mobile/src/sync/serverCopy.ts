@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Account, Collection, RecordOf, RecordSet, Schemas } from '@/api/types';
+import { COLLECTIONS, mapCollections } from '@/domain/collections';
 import type { RecordsById, RecordTables } from '@/domain/records';
 
 import { mergeAccount } from './mergeAccount';
@@ -13,24 +14,7 @@ export interface ServerCopy {
   cursor: number | null;
 }
 
-export const EMPTY_TABLES: RecordTables = {
-  meals: {},
-  workouts: {},
-  water: {},
-  weights: {},
-  fasts: {},
-  cycleDays: {},
-  promises: {},
-  promiseChecks: {},
-  goals: {},
-  goalCheckIns: {},
-  messages: {},
-  memories: {},
-  reports: {},
-  healthDays: {},
-};
-
-export const COLLECTIONS = Object.keys(EMPTY_TABLES) as Collection[];
+export const EMPTY_TABLES: RecordTables = mapCollections(COLLECTIONS, () => ({}));
 
 export const recordSchema = z.object({
   id: z.string(),

@@ -1,17 +1,12 @@
 import { z } from 'zod';
 
 import type { Account, RecordSet } from '@/api/types';
+import { COLLECTIONS } from '@/domain/collections';
 import { getLocalDate } from '@/domain/dates';
 import { readJson, type KeyValueStorage } from '@/services/keyValueStorage';
 
 import { selectRetainedRecords } from './retention';
-import {
-  COLLECTIONS,
-  EMPTY_TABLES,
-  mergeRecords,
-  recordSchema,
-  type ServerCopy,
-} from './serverCopy';
+import { EMPTY_TABLES, mergeRecords, recordSchema, type ServerCopy } from './serverCopy';
 
 const HEADER_KEY = 'header';
 

@@ -60,18 +60,18 @@ async def list_fasting_dates(context: UserContext, start_date: date, end_date: d
     return dates
 
 
-async def find_first_counted_date(context: UserContext, days: Sequence[DayTotals]) -> date:
-    """Return the date from which `days` count as logged or missed; it can be after the last one.
+async def find_first_counted_date(
+    context: UserContext, start_date: date, days: Sequence[DayTotals], unlocked_start: date
+) -> date:
+    """Return the first date from `start_date` on that counts as logged or missed.
 
-    Counting starts at sign-up, or at the first logged day if that is earlier.
+    Counting starts at sign-up, or at the first logged day if that is earlier. `days` are the
+    unlocked days of the period; records before `unlocked_start` are ignored.
     """
-    start_date = days[0].date
     sign_up_date = get_local_date(context.user.created_at, context.user.timezone)
-    if sign_up_date <= start_date or await _has_logged_record_before(context, start_date):
+    if sign_up_date <= start_date:
+        return start_date
+    earlier_dates = select_logged_record_dates(context.user.id, unlocked_start, start_date - ONE_DAY)
+    if await context.session.scalar(union_all(*earlier_dates).limit(1)):
         return start_date
     return min([sign_up_date, *(day.date for day in days if day.is_logged)])
-
-
-async def _has_logged_record_before(context: UserContext, day: date) -> bool:
-    queries = select_logged_record_dates(context.user.id, date.min, day - ONE_DAY)
-    return await context.session.scalar(union_all(*queries).limit(1)) is not None

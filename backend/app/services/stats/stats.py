@@ -54,7 +54,7 @@ async def read_stats(context: UserContext, period: StatsPeriod, day: date) -> St
         start_date=start,
         end_date=end,
         first_counted_date=await find_first_counted_date(
-            context, [item for item in totals if item.date >= start]
+            context, start, period_totals, unlocked_start
         ),
         days=[
             *(StatsDay(date=locked_date, is_locked=True) for locked_date in locked_dates),

@@ -58,5 +58,6 @@ async def test_logged_dates(case, user_id, open_context):
 async def test_first_counted_date(case, user_id, open_context):
     async with open_context(user_id) as context:
         days = await list_day_totals(context, START_DATE, TODAY)
+        first_date = await find_first_counted_date(context, START_DATE, days, date.min)
 
-        assert str(await find_first_counted_date(context, days)) == case["firstCountedDate"]
+    assert str(first_date) == case["firstCountedDate"]

@@ -7,7 +7,7 @@ import { DateTimeField } from '@/components/ui/fields/DateTimeField';
 import { IconButton } from '@/components/ui/IconButton';
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
-import type { EntryCollection } from '@/domain/entries/entries';
+import type { EntryCollection } from '@/domain/collections';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 import { RECORD_APPEARANCES } from './recordAppearances';

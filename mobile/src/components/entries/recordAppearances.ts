@@ -5,6 +5,12 @@ import type { Area } from '@/theme/palettes';
 
 import { findActivityIcon } from './workout/activityIcons';
 
+/** A new collection is a type error here until it gets an appearance or joins the exclusions. */
+export type FormCollection = Exclude<
+  Collection,
+  'promiseChecks' | 'goals' | 'goalCheckIns' | 'messages' | 'memories' | 'reports' | 'healthDays'
+>;
+
 export const RECORD_APPEARANCES = {
   meals: { area: 'meal', icon: 'silverware-fork-knife' },
   workouts: { area: 'workout', icon: 'run' },
@@ -13,7 +19,7 @@ export const RECORD_APPEARANCES = {
   fasts: { area: 'fasting', icon: 'timer-sand' },
   cycleDays: { area: 'cycle', icon: 'flower-tulip-outline' },
   promises: { area: 'goal', icon: 'alarm-check' },
-} as const satisfies Partial<Record<Collection, { area: Area; icon: IconName }>>;
+} as const satisfies Record<FormCollection, { area: Area; icon: IconName }>;
 
 /** Returns the icon of a workout's activity if it has one, else the icon of the entry's type. */
 export function getEntryIcon({ collection, record }: Entry): IconName {

@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RecordOf } from '@/api/types';
+import type { EntryCollection } from '@/domain/collections';
 import { countDaysBetween, getLocalDate, toZonedDate, type LocalDate } from '@/domain/dates';
-import { getEntryTime, type Entry, type EntryCollection } from '@/domain/entries/entries';
+import { getEntryTime, type Entry } from '@/domain/entries/entries';
 import type { RecordFields } from '@/domain/records';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';

@@ -4,20 +4,15 @@ import type { Failure } from '@/api/errors';
 import type { RecordOf } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { isEntry, type Entry } from '@/domain/entries/entries';
 import { joinDetails } from '@/domain/text';
 import { useAccountSession } from '@/hooks/useAuth';
-import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import type { QueueItem } from '@/sync/persistedQueue';
 import type { Write } from '@/sync/writes';
 
-import { openCycleDayForm } from '../cycle/openCycleDayForm';
-import { openEntryForm } from '../entries/openEntryForm';
-import { useEntrySummary } from '../entries/useEntrySummary';
-import { openFastForm } from '../fasting/openFastForm';
-import { useFastFormat } from '../fasting/useFastFormat';
-import { openPromiseForm } from '../promises/openPromiseForm';
+import type { FormCollection } from '../entries/recordAppearances';
+import { hasForm, RECORD_TYPES } from '../entries/recordTypes';
+import { useSummaryContext } from '../entries/useSummaryContext';
 
 interface RejectedWriteProps {
   item: QueueItem<Write>;
@@ -27,51 +22,25 @@ interface RejectedWriteProps {
 /** Names the record that the server rejected, and opens its form if it has one. */
 export function RejectedWrite(props: RejectedWriteProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
-  const { formatDayAndTime } = useFastFormat();
   const write = props.item.payload;
-  if (write.kind !== 'record')
+  if (write.kind !== 'record') {
     return <RejectionNotice {...props} titleParts={[t('sync.settings')]} />;
-  if (isEntry(write)) return <RejectedEntry {...props} entry={write} />;
-
-  const typeName = t(`entries.types.${write.collection}`);
-  switch (write.collection) {
-    case 'fasts': {
-      const fast = write.record as RecordOf<'fasts'>;
-      const titleParts = [typeName, formatDayAndTime(fast.startAt)];
-      return (
-        <RejectionNotice {...props} titleParts={titleParts} onEdit={() => openFastForm(fast)} />
-      );
-    }
-    case 'cycleDays': {
-      const { date } = write.record as RecordOf<'cycleDays'>;
-      const titleParts = [typeName, formatDate(date)];
-      return (
-        <RejectionNotice {...props} titleParts={titleParts} onEdit={() => openCycleDayForm(date)} />
-      );
-    }
-    case 'promises': {
-      const promise = write.record as RecordOf<'promises'>;
-      const titleParts = [typeName, promise.title];
-      return (
-        <RejectionNotice
-          {...props}
-          titleParts={titleParts}
-          onEdit={() => openPromiseForm(promise)}
-        />
-      );
-    }
-    default:
-      return <RejectionNotice {...props} titleParts={[typeName]} />;
   }
+  if (!hasForm(write.collection)) {
+    return <RejectionNotice {...props} titleParts={[t(`entries.types.${write.collection}`)]} />;
+  }
+  const record = write.record as RecordOf<FormCollection>;
+  return <RejectedRecord {...props} collection={write.collection} record={record} />;
 }
 
-function RejectedEntry({ entry, ...props }: RejectedWriteProps & { entry: Entry }) {
-  const { t } = useTranslation();
-  const { title, value, unit } = useEntrySummary(entry);
-  const date = useFormat().formatRelativeDate(entry.record.localDate, useToday());
-  const titleParts = [title, t('units.quantity', { value, unit }), date];
-  return <RejectionNotice {...props} titleParts={titleParts} onEdit={() => openEntryForm(entry)} />;
+function RejectedRecord<C extends FormCollection>({
+  collection,
+  record,
+  ...props
+}: RejectedWriteProps & { collection: C; record: RecordOf<C> }) {
+  const { describe, openForm } = RECORD_TYPES[collection];
+  const titleParts = describe(record, useSummaryContext());
+  return <RejectionNotice {...props} titleParts={titleParts} onEdit={() => openForm({ record })} />;
 }
 
 function RejectionNotice({

@@ -1,17 +1,15 @@
 import type { Collection, RecordOf, Schemas, Weight } from '@/api/types';
 
+import { ENTRY_COLLECTIONS, isEntryCollection, type EntryCollection } from '../collections';
 import type { LocalDate } from '../dates';
 import { sumBy } from '../numbers';
 
-const ENTRY_COLLECTIONS = ['meals', 'workouts', 'water', 'weights'] as const;
-
-export type EntryCollection = (typeof ENTRY_COLLECTIONS)[number];
 export type EntryLists = { [C in EntryCollection]: RecordOf<C>[] };
 
 /** An entry of any type, tagged so that a `switch` on `collection` narrows `record`. */
-export type Entry = {
-  [C in EntryCollection]: { collection: C; record: RecordOf<C> };
-}[EntryCollection];
+export type Entry<Selected extends EntryCollection = EntryCollection> = {
+  [C in Selected]: { collection: C; record: RecordOf<C> };
+}[Selected];
 
 export interface DayTotals {
   kcalIn: number;
@@ -24,7 +22,7 @@ export interface DayTotals {
 }
 
 export function isEntry(tagged: { collection: Collection; record: unknown }): tagged is Entry {
-  return ENTRY_COLLECTIONS.some((collection) => collection === tagged.collection);
+  return isEntryCollection(tagged.collection);
 }
 
 export function getEntryTime({ record }: Entry): string {
@@ -33,13 +31,9 @@ export function getEntryTime({ record }: Entry): string {
 
 /** Returns the entries of `date`, drafts included, newest first. */
 export function listDayEntries(lists: EntryLists, date: LocalDate): Entry[] {
-  const entries: Entry[] = [
-    ...lists.meals.map((record) => ({ collection: 'meals' as const, record })),
-    ...lists.workouts.map((record) => ({ collection: 'workouts' as const, record })),
-    ...lists.water.map((record) => ({ collection: 'water' as const, record })),
-    ...lists.weights.map((record) => ({ collection: 'weights' as const, record })),
-  ];
-  return entries
+  const listEntries = <C extends EntryCollection>(collection: C): Entry<C>[] =>
+    lists[collection].map((record) => ({ collection, record }));
+  return ENTRY_COLLECTIONS.flatMap(listEntries)
     .filter((entry) => entry.record.localDate === date)
     .sort((first, second) => Date.parse(getEntryTime(second)) - Date.parse(getEntryTime(first)));
 }

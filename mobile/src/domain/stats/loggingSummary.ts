@@ -1,22 +1,30 @@
+import type { Workout } from '@/api/types';
+
+import type { LoggedDays } from './loggedDays';
+import { listDates } from './periods';
 import { shiftDate, type LocalDate } from '../dates';
-import type { Entry, EntryLists } from '../entries/entries';
 
 /** Every device holds this many days of entries, on every tier. */
 export const SUMMARY_DAY_COUNT = 30;
 
 interface LoggingSummary {
+  /** Fewer than `SUMMARY_DAY_COUNT` for a new account, and at least 1. */
+  countedDayCount: number;
   loggedDayCount: number;
   workoutCount: number;
 }
 
-/** Counts the confirmed entries of the `SUMMARY_DAY_COUNT` days that end on `today`. */
-export function summarizeLogging(lists: EntryLists, today: LocalDate): LoggingSummary {
-  const firstDate = shiftDate(today, 1 - SUMMARY_DAY_COUNT);
-  const isCounted = ({ isDraft, localDate }: Entry['record']) =>
-    !isDraft && localDate >= firstDate && localDate <= today;
-  const records = Object.values(lists).flat().filter(isCounted);
+/** Counts the logged days and confirmed workouts of the `SUMMARY_DAY_COUNT` days up to `today`. */
+export function summarizeLogging(
+  { loggedDates, firstCountedDate }: LoggedDays,
+  workouts: readonly Workout[],
+  today: LocalDate,
+): LoggingSummary {
+  const dates = listDates({ start: shiftDate(today, 1 - SUMMARY_DAY_COUNT), end: today });
+  const isCounted = ({ isDraft, localDate }: Workout) => !isDraft && dates.includes(localDate);
   return {
-    loggedDayCount: new Set(records.map((record) => record.localDate)).size,
-    workoutCount: lists.workouts.filter(isCounted).length,
+    countedDayCount: Math.max(1, dates.filter((date) => date >= firstCountedDate).length),
+    loggedDayCount: dates.filter((date) => loggedDates.has(date)).length,
+    workoutCount: workouts.filter(isCounted).length,
   };
 }

@@ -16,12 +16,11 @@ export interface StatsRecords extends EntryLists {
   healthDays: RecordOf<'healthDays'>[];
 }
 
-const LOGGED_METRICS = ['kcalIn', 'kcalOut', 'glasses', 'weightKg', 'fastingHours'] as const;
-
 export function buildEmptyDay(date: LocalDate): StatsDay {
   return {
     date,
     isLocked: false,
+    isLogged: false,
     kcalIn: null,
     kcalOut: null,
     proteinG: null,
@@ -63,11 +62,6 @@ export function computeDayMetrics(records: StatsRecords, date: LocalDate): DayMe
     steps: healthDay?.steps ?? null,
     sleepMin: healthDay?.sleepMin ?? null,
   };
-}
-
-/** Imported steps and sleep do not count. */
-export function isDayLogged(day: DayMetrics): boolean {
-  return LOGGED_METRICS.some((name) => day[name] !== null);
 }
 
 export function hasMetric(days: readonly DayMetrics[], name: MetricName): boolean {

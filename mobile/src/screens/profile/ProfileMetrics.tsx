@@ -9,7 +9,8 @@ import { summarizeLogging, SUMMARY_DAY_COUNT } from '@/domain/stats/loggingSumma
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-import { useEntryLists } from '@/hooks/useRecords';
+import { useLoggedDays } from '@/hooks/useLoggedDays';
+import { useRecords } from '@/hooks/useRecords';
 import { useRemainingAiUses } from '@/hooks/useRemainingAiUses';
 import { useHasSynced } from '@/hooks/useSyncStatus';
 
@@ -19,9 +20,12 @@ export function ProfileMetrics() {
   const { profile, aiUsage } = useAccount((account) => account);
   const remainingAiUses = useRemainingAiUses();
   const hasSynced = useHasSynced();
-  const lists = useEntryLists();
-  const { loggedDayCount, workoutCount } = summarizeLogging(lists, useToday());
-  const latestWeight = findLatestWeight(lists.weights);
+  const { countedDayCount, loggedDayCount, workoutCount } = summarizeLogging(
+    useLoggedDays(),
+    useRecords('workouts'),
+    useToday(),
+  );
+  const latestWeight = findLatestWeight(useRecords('weights'));
   return (
     <>
       <Row gap="md" align="stretch">
@@ -30,7 +34,7 @@ export function ProfileMetrics() {
           icon="calendar-check-outline"
           label={t('profileTab.loggedDays')}
           value={hasSynced ? formatNumber(loggedDayCount) : MISSING_VALUE}
-          caption={t('profileTab.ofRecentDays', { dayCount: SUMMARY_DAY_COUNT })}
+          caption={t('profileTab.ofRecentDays', { dayCount: countedDayCount })}
         />
         <MetricTile
           {...RECORD_APPEARANCES.workouts}

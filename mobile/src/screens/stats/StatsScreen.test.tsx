@@ -12,6 +12,7 @@ function createApi(stats: Partial<Schemas['StatsRead']> = {}, account: Partial<A
   const response: Schemas['StatsRead'] = {
     period: 'week',
     startDate: '2027-01-04',
+    firstCountedDate: '2027-01-04',
     endDate: TODAY,
     days: [],
     targets: api.account.targets,
@@ -117,7 +118,7 @@ test('a tap on a day in a chart lists its entries', async () => {
 
 test('the entries of an older day load on demand', async () => {
   const api = createApi(
-    { days: [{ ...buildEmptyDay('2026-12-01'), kcalIn: 562 }] },
+    { days: [{ ...buildEmptyDay('2026-12-01'), isLogged: true, kcalIn: 562 }] },
     { entitlement: PRO_MAX_ENTITLEMENT },
   );
   api.setRoute('GET /entries', () => ({ meals: [buildMeal({ localDate: '2026-12-01' })] }));
@@ -140,7 +141,7 @@ test('a month before the history window is locked, not empty', async () => {
 
 test('an older month that failed to load can be retried', async () => {
   const api = createApi(
-    { days: [{ ...buildEmptyDay('2026-11-03'), kcalIn: 1750 }] },
+    { days: [{ ...buildEmptyDay('2026-11-03'), isLogged: true, kcalIn: 1750 }] },
     { entitlement: PRO_MAX_ENTITLEMENT },
   );
   await openStats(api, 'Month');

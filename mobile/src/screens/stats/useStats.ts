@@ -5,6 +5,8 @@ import { useMemo } from 'react';
 import { readData } from '@/api/client';
 import { toFailure, type Failure } from '@/api/errors';
 import type { Schemas } from '@/api/types';
+import type { LocalDate } from '@/domain/dates';
+import { getEarlierDate } from '@/domain/stats/loggedDays';
 import { listDates, type DateRange, type Period } from '@/domain/stats/periods';
 import { buildEmptyDay, computeDayMetrics, type StatsDay } from '@/domain/stats/statsDays';
 import { getHistoryWindowStart } from '@/domain/tiers';
@@ -12,6 +14,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';
 import { useHasFeature } from '@/hooks/useFeature';
+import { useLoggedDays } from '@/hooks/useLoggedDays';
 import { useStatsRecords } from '@/hooks/useRecords';
 import { useHasSynced } from '@/hooks/useSyncStatus';
 import { getRetentionStart } from '@/sync/retention';
@@ -20,6 +23,8 @@ export interface Stats {
   period: Period;
   status: 'locked' | 'loading' | 'failed' | 'ready';
   days: StatsDay[];
+  /** Earlier days precede both sign-up and the first record, so they do not count as missed. */
+  firstCountedDate: LocalDate;
   /** The targets that are effective at the end of the period. */
   targets: Schemas['TargetsRead'];
   /** The server's metrics. Undefined until a response for this period has been cached. */
@@ -64,17 +69,33 @@ export function useStats(period: Period, range: DateRange): Stats {
   }
 
   const status = getStatus();
-  const days = useMergedDays(range, response?.days);
+  const { loggedDates, firstCountedDate: deviceFirstDate } = useLoggedDays();
+  const days = useMergedDays(range, loggedDates, response?.days);
+  const serverFirstDate = response?.firstCountedDate ?? deviceFirstDate;
+  const firstCountedDate = getEarlierDate(deviceFirstDate, serverFirstDate);
   const targets = range.end < today && response ? response.targets : currentTargets;
   // Every change of focus runs this hook, and must not re-render the entries and charts.
   return useMemo(
-    () => ({ period, status, days, targets, response, failure, refetch: () => void refetch() }),
-    [period, status, days, targets, response, failure, refetch],
+    () => ({
+      period,
+      status,
+      days,
+      firstCountedDate,
+      targets,
+      response,
+      failure,
+      refetch: () => void refetch(),
+    }),
+    [period, status, days, firstCountedDate, targets, response, failure, refetch],
   );
 }
 
 /** Retained days are computed from local records, so that they include queued writes. */
-function useMergedDays({ start, end }: DateRange, serverDays?: StatsDay[]): StatsDay[] {
+function useMergedDays(
+  { start, end }: DateRange,
+  loggedDates: ReadonlySet<LocalDate>,
+  serverDays?: StatsDay[],
+): StatsDay[] {
   const today = useToday();
   const hasFullHistory = useHasFeature('full_history');
   const { calorieTarget, waterTargetGlasses } = useAccount((account) => account.targets);
@@ -89,8 +110,22 @@ function useMergedDays({ start, end }: DateRange, serverDays?: StatsDay[]): Stat
       }
       const serverDay = serverDays?.find((day) => day.date === date);
       if (date < retentionStart) return serverDay ?? buildEmptyDay(date);
-      const day = { ...(serverDay ?? buildEmptyDay(date)), ...computeDayMetrics(records, date) };
+      const day = {
+        ...(serverDay ?? buildEmptyDay(date)),
+        ...computeDayMetrics(records, date),
+        isLogged: loggedDates.has(date),
+      };
       return serverDay && date < today ? day : { ...day, calorieTarget, waterTargetGlasses };
     });
-  }, [start, end, serverDays, today, hasFullHistory, calorieTarget, waterTargetGlasses, records]);
+  }, [
+    start,
+    end,
+    serverDays,
+    today,
+    hasFullHistory,
+    calorieTarget,
+    waterTargetGlasses,
+    records,
+    loggedDates,
+  ]);
 }

@@ -1,4 +1,6 @@
 import type { Schemas } from '@/api/types';
+import { hasForm } from '@/components/entries/recordTypes';
+import type { EntryCollection } from '@/domain/collections';
 import { isEntry } from '@/domain/entries/entries';
 import { useRecord } from '@/hooks/useRecords';
 
@@ -13,7 +15,7 @@ type Card = Schemas['MessageCard'];
 /** Shows the record as it is stored now, never as the message described it. */
 export function MessageCard({ card }: { card: Card }) {
   if (card.error) return <RejectedCard collection={card.collection} failure={card.error} />;
-  if (!card.recordId) return null;
+  if (!card.recordId || !hasForm(card.collection)) return null;
   switch (card.collection) {
     case 'fasts':
       return <FastCard card={card} id={card.recordId} />;
@@ -22,11 +24,19 @@ export function MessageCard({ card }: { card: Card }) {
     case 'promises':
       return <PromiseCard card={card} id={card.recordId} />;
     default:
-      return <StoredEntryCard card={card} id={card.recordId} />;
+      return <StoredEntryCard card={card} collection={card.collection} id={card.recordId} />;
   }
 }
 
-function StoredEntryCard({ card, id }: { card: Card; id: string }) {
-  const tagged = { collection: card.collection, record: useRecord(card.collection, id) };
+function StoredEntryCard({
+  card,
+  collection,
+  id,
+}: {
+  card: Card;
+  collection: EntryCollection;
+  id: string;
+}) {
+  const tagged = { collection, record: useRecord(collection, id) };
   return tagged.record && isEntry(tagged) ? <EntryCard card={card} entry={tagged} /> : null;
 }

@@ -4,7 +4,7 @@ import { openQuickAdd } from '@/components/quickAdd/QuickAddSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
 import { UpgradeNotice } from '@/components/upgrade/UpgradePrompts';
-import { hasMetric, isDayLogged, listViewableDays } from '@/domain/stats/statsDays';
+import { hasMetric, listViewableDays } from '@/domain/stats/statsDays';
 import { useToday } from '@/hooks/useClock';
 import { useHasFeature } from '@/hooks/useFeature';
 import { hasHealthData } from '@/sync/healthImport';
@@ -40,7 +40,8 @@ function PeriodCards({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
   const hasFasting = useHasFeature('fasting');
   const days = listViewableDays(stats.days, useToday());
-  const loggedDayCount = days.filter(isDayLogged).length;
+  const loggedDayCount = days.filter((day) => day.isLogged).length;
+  const countedDayCount = days.filter((day) => day.date >= stats.firstCountedDate).length;
   const hasFasts = hasMetric(days, 'fastingHours');
   const hasImportedDays = days.some(hasHealthData);
 
@@ -59,9 +60,9 @@ function PeriodCards({ stats }: { stats: Stats }) {
   }
   return (
     <>
-      {!stats.failure && (
+      {!stats.failure && countedDayCount > 0 && (
         <InsightCard
-          title={t('statsCharts.loggedDays', { logged: loggedDayCount, count: days.length })}
+          title={t('statsCharts.loggedDays', { logged: loggedDayCount, count: countedDayCount })}
           insight={stats.response?.insight}
           fallbackMessage={t('statsCharts.tapHint')}
         />

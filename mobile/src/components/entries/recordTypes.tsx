@@ -1,0 +1,98 @@
+import type { Collection, RecordOf } from '@/api/types';
+import type { EntryCollection } from '@/domain/collections';
+import { openSheet } from '@/stores/overlays';
+
+import { MealForm } from './meal/MealForm';
+import type { FormCollection } from './recordAppearances';
+import type { EntryFormProps } from './useEntryEditor';
+import type { EntrySummary, SummaryContext } from './useSummaryContext';
+import { WaterForm } from './WaterForm';
+import { WeightForm } from './WeightForm';
+import { summarizeWorkout } from './workout/summarizeWorkout';
+import { WorkoutForm } from './workout/WorkoutForm';
+import { openCycleDayForm } from '../cycle/openCycleDayForm';
+import { openFastForm } from '../fasting/openFastForm';
+import { openPromiseForm } from '../promises/openPromiseForm';
+
+interface RecordType<C extends FormCollection> {
+  openForm(props: { record: RecordOf<C> }): void;
+  /** Returns the parts of a title that identifies `record` outside its own screen. */
+  describe(record: RecordOf<C>, context: SummaryContext): string[];
+}
+
+interface EntryType<C extends EntryCollection> extends RecordType<C> {
+  openForm(props: EntryFormProps<C>): void;
+  summarize(record: RecordOf<C>, context: SummaryContext): EntrySummary;
+}
+
+function defineEntryType<C extends EntryCollection>(
+  entryType: Omit<EntryType<C>, 'describe'>,
+): EntryType<C> {
+  return {
+    ...entryType,
+    describe(record, context) {
+      const { t, format, today } = context;
+      const { title, value, unit } = entryType.summarize(record, context);
+      const date = format.formatRelativeDate(record.localDate, today);
+      return [title, t('units.quantity', { value, unit }), date];
+    },
+  };
+}
+
+export const ENTRY_TYPES: { [C in EntryCollection]: EntryType<C> } = {
+  meals: defineEntryType({
+    openForm: (props) => openSheet(<MealForm {...props} />, { isFullHeight: true }),
+    summarize: (meal, { t, format }) => ({
+      title: meal.description,
+      details: [t(`entries.mealTypes.${meal.mealType}`)],
+      value: format.formatNumber(meal.kcal),
+      unit: t('units.kcal'),
+    }),
+  }),
+  workouts: defineEntryType({
+    openForm: (props) => openSheet(<WorkoutForm {...props} />),
+    summarize: summarizeWorkout,
+  }),
+  water: defineEntryType({
+    openForm: (props) => openSheet(<WaterForm {...props} />),
+    summarize: ({ glasses }, { t, format }) => ({
+      title: t('entries.types.water'),
+      details: [],
+      value: format.formatNumber(glasses),
+      unit: t('units.glasses', { count: glasses }),
+    }),
+  }),
+  weights: defineEntryType({
+    openForm: (props) => openSheet(<WeightForm {...props} />),
+    summarize: ({ kg }, { t, format }) => ({
+      title: t('entries.types.weights'),
+      details: [],
+      value: format.formatWeightValue(kg),
+      unit: t(`units.${format.weightUnit.name}`),
+    }),
+  }),
+};
+
+/** The form and summary of each record type. The forms import `RECORD_APPEARANCES` themselves. */
+export const RECORD_TYPES: { [C in FormCollection]: RecordType<C> } = {
+  ...ENTRY_TYPES,
+  fasts: {
+    openForm: ({ record }) => openFastForm(record),
+    describe: ({ startAt }, { t, fastFormat }) => [
+      t('entries.types.fasts'),
+      fastFormat.formatDayAndTime(startAt),
+    ],
+  },
+  cycleDays: {
+    openForm: ({ record }) => openCycleDayForm(record.date),
+    describe: ({ date }, { t, format }) => [t('entries.types.cycleDays'), format.formatDate(date)],
+  },
+  promises: {
+    openForm: ({ record }) => openPromiseForm(record),
+    describe: ({ title }, { t }) => [t('entries.types.promises'), title],
+  },
+};
+
+export function hasForm(collection: Collection): collection is FormCollection {
+  return collection in RECORD_TYPES;
+}
