@@ -71,7 +71,9 @@ async def find_first_counted_date(
     sign_up_date = get_local_date(context.user.created_at, context.user.timezone)
     if sign_up_date <= start_date:
         return start_date
-    earlier_dates = select_logged_record_dates(context.user.id, unlocked_start, start_date - ONE_DAY)
+    earlier_dates = select_logged_record_dates(
+        context.user.id, unlocked_start, start_date - ONE_DAY
+    )
     if await context.session.scalar(union_all(*earlier_dates).limit(1)):
         return start_date
     return min([sign_up_date, *(day.date for day in days if day.is_logged)])

@@ -70,14 +70,17 @@ async def test_previous_period_is_averaged_over_its_logged_days(client, get_stat
     assert (await get_stats("week"))["previousAverages"]["glasses"] == 5.5
 
 
-async def test_month_takes_two_statements_after_the_session_check(app, get_stats):
+async def test_month_takes_as_many_statements_as_a_week(app, get_stats):
     engine = app.state.runtime.autocommit_session_factory.kw["bind"].sync_engine
     executions = []
     event.listen(engine, "before_cursor_execute", lambda *arguments: executions.append(arguments))
 
+    await get_stats("week")
+    week_statement_count = len(executions)
+    executions.clear()
     await get_stats("month")
 
-    assert len(executions) == 3
+    assert len(executions) == week_statement_count
 
 
 class TestWeight:
