@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from app.routers.dependencies import AutocommitContext, Context
+from app.routers.dependencies import Context, ReadOnlyContext
 from app.schemas.account import AccountPatch, AccountRead, ConsentWrite
 from app.services.account import account
 
@@ -8,7 +8,7 @@ router = APIRouter(prefix="/account", tags=["account"])
 
 
 @router.get("")
-async def get_account(context: AutocommitContext) -> AccountRead:
+async def get_account(context: ReadOnlyContext) -> AccountRead:
     return await account.read_account(context)
 
 

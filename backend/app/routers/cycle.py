@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from app.models.cycle import CycleEntry
-from app.routers.dependencies import AutocommitContext, Context, DeletionVersion
+from app.routers.dependencies import Context, DeletionVersion, ReadOnlyContext
 from app.schemas.base import MAX_YEAR, MIN_YEAR
 from app.schemas.cycle import CycleDayRead, CycleDayWrite, CyclePredictionRead
 from app.services.habits import cycle
@@ -14,7 +14,7 @@ router = APIRouter(tags=["cycle"])
 
 
 @router.get("/cycle/prediction")
-async def get_cycle_prediction(context: AutocommitContext) -> CyclePredictionRead | None:
+async def get_cycle_prediction(context: ReadOnlyContext) -> CyclePredictionRead | None:
     """Null until a period is logged."""
     prediction = await cycle.find_prediction(context)
     return CyclePredictionRead.model_validate(prediction) if prediction else None
@@ -22,7 +22,7 @@ async def get_cycle_prediction(context: AutocommitContext) -> CyclePredictionRea
 
 @router.get("/entries/cycle-days")
 async def list_cycle_days(
-    context: AutocommitContext, year: Annotated[int, Query(ge=MIN_YEAR, le=MAX_YEAR)]
+    context: ReadOnlyContext, year: Annotated[int, Query(ge=MIN_YEAR, le=MAX_YEAR)]
 ) -> list[CycleDayRead]:
     return [CycleDayRead.model_validate(day) for day in await cycle.list_cycle_days(context, year)]
 

@@ -40,23 +40,21 @@ async def read_token_claims(runtime: AppRuntime, bearer: _Bearer) -> SessionClai
 TokenClaims = Annotated[SessionClaims, Depends(read_token_claims)]
 
 
-# FastAPI resolves nested dependencies anew on each request, so the next two call theirs directly.
-async def open_user_context(request: Request, bearer: _Bearer) -> AsyncIterator[UserContext]:
-    runtime = await get_runtime(request)
+async def open_user_context(runtime: AppRuntime, claims: TokenClaims) -> AsyncIterator[UserContext]:
     async with runtime.session_factory.begin() as session:
-        yield await _authenticate_user(runtime, session, bearer)
+        yield await _authenticate_user(runtime, session, claims)
 
 
-async def open_autocommit_context(request: Request, bearer: _Bearer) -> AsyncIterator[UserContext]:
-    runtime = await get_runtime(request)
+async def open_read_only_context(
+    runtime: AppRuntime, claims: TokenClaims
+) -> AsyncIterator[UserContext]:
     async with runtime.autocommit_session_factory() as session:
-        yield await _authenticate_user(runtime, session, bearer)
+        yield await _authenticate_user(runtime, session, claims)
 
 
 async def _authenticate_user(
-    runtime: Runtime, session: AsyncSession, bearer: _Bearer
+    runtime: Runtime, session: AsyncSession, claims: SessionClaims
 ) -> UserContext:
-    claims = await read_token_claims(runtime, bearer)
     now = runtime.integrations.clock.get_time()
     return UserContext(session, await get_session_user(session, claims, now), now)
 
@@ -64,8 +62,8 @@ async def _authenticate_user(
 Context = Annotated[UserContext, Depends(open_user_context, scope="function")]
 """The signed-in user, in one transaction that commits before the response is sent."""
 
-AutocommitContext = Annotated[UserContext, Depends(open_autocommit_context, scope="function")]
-"""A cheaper `Context` without a transaction, for reads and for writes that are one statement."""
+ReadOnlyContext = Annotated[UserContext, Depends(open_read_only_context, scope="function")]
+"""The signed-in user without a transaction, for GET routes. It neither flushes nor holds locks."""
 
 
 async def verify_session(runtime: AppRuntime, claims: TokenClaims) -> SessionClaims:

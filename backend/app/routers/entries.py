@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.models.entries import MealEntry, WaterEntry, WeightEntry, WorkoutEntry
-from app.routers.dependencies import AutocommitContext, Context, DeletionVersion
+from app.routers.dependencies import Context, DeletionVersion, ReadOnlyContext
 from app.schemas.base import BoundedDate
 from app.schemas.entries import (
     MealRead,
@@ -23,12 +23,12 @@ router = APIRouter(prefix="/entries", tags=["entries"])
 
 
 @router.get("")
-async def list_day_entries(context: AutocommitContext, date: BoundedDate) -> RecordSet:
+async def list_day_entries(context: ReadOnlyContext, date: BoundedDate) -> RecordSet:
     return await entries.list_day_entries(context, date)
 
 
 @router.put("/meals/{id}")
-async def save_meal(context: AutocommitContext, id: UUID, body: MealWrite) -> MealRead:
+async def save_meal(context: Context, id: UUID, body: MealWrite) -> MealRead:
     return MealRead.model_validate(await meals.save_meal(context, id, body))
 
 
@@ -38,7 +38,7 @@ async def delete_meal(context: Context, id: UUID, version: DeletionVersion = Non
 
 
 @router.put("/workouts/{id}")
-async def save_workout(context: AutocommitContext, id: UUID, body: WorkoutWrite) -> WorkoutRead:
+async def save_workout(context: Context, id: UUID, body: WorkoutWrite) -> WorkoutRead:
     return WorkoutRead.model_validate(await workouts.save_workout(context, id, body))
 
 
@@ -50,7 +50,7 @@ async def delete_workout(
 
 
 @router.put("/water/{id}")
-async def save_water(context: AutocommitContext, id: UUID, body: WaterWrite) -> WaterRead:
+async def save_water(context: Context, id: UUID, body: WaterWrite) -> WaterRead:
     return WaterRead.model_validate(await entries.save_water(context, id, body))
 
 
@@ -60,7 +60,7 @@ async def delete_water(context: Context, id: UUID, version: DeletionVersion = No
 
 
 @router.put("/weights/{id}")
-async def save_weight(context: AutocommitContext, id: UUID, body: WeightWrite) -> WeightRead:
+async def save_weight(context: Context, id: UUID, body: WeightWrite) -> WeightRead:
     return WeightRead.model_validate(await entries.save_weight(context, id, body))
 
 

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.models.fasts import FastSession
-from app.routers.dependencies import AutocommitContext, Context, DeletionVersion
+from app.routers.dependencies import Context, DeletionVersion, ReadOnlyContext
 from app.schemas.base import BoundedInstant
 from app.schemas.fasts import FastPage, FastRead, FastWrite
 from app.services.habits import fasts
@@ -13,7 +13,7 @@ router = APIRouter(tags=["fasts"])
 
 
 @router.get("/entries/fasts")
-async def list_fasts(context: AutocommitContext, before: BoundedInstant | None = None) -> FastPage:
+async def list_fasts(context: ReadOnlyContext, before: BoundedInstant | None = None) -> FastPage:
     """List the fasts that started before `before`."""
     return await fasts.read_fast_page(context, before)
 

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Query
 
 from app.domain.limits import MAX_NAME_LENGTH
 from app.domain.preferences import Locale
-from app.routers.dependencies import AutocommitContext
+from app.routers.dependencies import ReadOnlyContext
 from app.schemas.foods import FoodRead
 from app.services.foods import foods
 
@@ -13,7 +13,7 @@ router = APIRouter(tags=["catalogs"])
 
 @router.get("/foods")
 async def search_foods(
-    context: AutocommitContext,
+    context: ReadOnlyContext,
     query: Annotated[str, Query(max_length=MAX_NAME_LENGTH)],
     locale: Locale | None = None,
 ) -> list[FoodRead]:

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.models.goals import GoalCheckIn
-from app.routers.dependencies import AppRuntime, AutocommitContext, Claims, Context, DeletionVersion
+from app.routers.dependencies import AppRuntime, Claims, Context, DeletionVersion, ReadOnlyContext
 from app.schemas.chat import ChatResult
 from app.schemas.goals import (
     GoalCheckInRead,
@@ -21,14 +21,14 @@ router = APIRouter(tags=["goals"])
 
 
 @router.get("/goals/proposals")
-async def propose_goals(context: AutocommitContext) -> GoalProposals:
+async def propose_goals(context: ReadOnlyContext) -> GoalProposals:
     profile = await profiles.get_profile(context)
     body = await profiles.load_body_measurements(context)
     return await goal_proposals.propose_goals(context, profile, body)
 
 
 @router.get("/goals/progress")
-async def read_goal_progress(context: AutocommitContext) -> GoalWeek | None:
+async def read_goal_progress(context: ReadOnlyContext) -> GoalWeek | None:
     return await goal_progress.find_open_week(context)
 
 

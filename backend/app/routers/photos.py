@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
-from app.routers.dependencies import AutocommitContext
+from app.routers.dependencies import ReadOnlyContext
 from app.services.chat import photos
 
 router = APIRouter(tags=["chat"])
@@ -13,6 +13,6 @@ class JpegResponse(Response):
 
 
 @router.get("/photos/{id}", response_class=JpegResponse)
-async def get_photo(context: AutocommitContext, id: UUID) -> JpegResponse:
+async def get_photo(context: ReadOnlyContext, id: UUID) -> JpegResponse:
     photo = await photos.get_photo(context, id)
     return JpegResponse(photo.jpeg, headers={"Cache-Control": "private, no-store"})

@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from app.routers.dependencies import AutocommitContext, Context
+from app.routers.dependencies import Context, ReadOnlyContext
 from app.schemas.account import AccountRead
 from app.schemas.profiles import CalorieProposalRead, ProfilePatch, ProfilePreview, ProfileWrite
 from app.services.account import account, onboarding, profiles
@@ -20,7 +20,7 @@ async def preview_profile(context: Context, body: ProfileWrite) -> ProfilePrevie
 
 
 @router.get("/calorie-target")
-async def read_calorie_proposal(context: AutocommitContext) -> CalorieProposalRead:
+async def read_calorie_proposal(context: ReadOnlyContext) -> CalorieProposalRead:
     return await profiles.read_calorie_proposal(context)
 
 

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.models.reports import Report
-from app.routers.dependencies import AutocommitContext, Context
+from app.routers.dependencies import Context, ReadOnlyContext
 from app.schemas.base import BoundedDate
 from app.schemas.reports import ReportPage, ReportRead, ReportWrite
 from app.services.coach.reports import read_report_page
@@ -13,12 +13,12 @@ router = APIRouter(prefix="/reports", tags=["reports"])
 
 
 @router.get("")
-async def list_reports(context: AutocommitContext, before: BoundedDate | None = None) -> ReportPage:
+async def list_reports(context: ReadOnlyContext, before: BoundedDate | None = None) -> ReportPage:
     return await read_report_page(context, before)
 
 
 @router.get("/{id}")
-async def get_report(context: AutocommitContext, id: UUID) -> ReportRead:
+async def get_report(context: ReadOnlyContext, id: UUID) -> ReportRead:
     return ReportRead.model_validate(await get_record(context, Report, id))
 
 

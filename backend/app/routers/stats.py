@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from app.domain.stats.periods import StatsPeriod
-from app.routers.dependencies import AutocommitContext
+from app.routers.dependencies import ReadOnlyContext
 from app.schemas.base import BoundedDate
 from app.schemas.stats import StatsRead
 from app.services.stats import stats
@@ -11,7 +11,7 @@ router = APIRouter(tags=["stats"])
 
 @router.get("/stats")
 async def read_stats(
-    context: AutocommitContext,
+    context: ReadOnlyContext,
     period: StatsPeriod = StatsPeriod.DAY,
     date: BoundedDate | None = None,
 ) -> StatsRead:

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query, WebSocket, WebSocketDisconnect, status
 
 from app.db.revision_listener import RevisionQueue
 from app.domain.errors import AppError
-from app.routers.dependencies import AppRuntime, AutocommitContext, verify_session
+from app.routers.dependencies import AppRuntime, ReadOnlyContext, verify_session
 from app.routers.errors import DATABASE_OUTAGE_ERRORS
 from app.schemas.sync import SyncPage
 from app.services.auth import sessions
@@ -21,7 +21,7 @@ router = APIRouter(tags=["sync"])
 
 @router.get("/sync")
 async def pull_changes(
-    context: AutocommitContext, cursor: Annotated[int | None, Query(ge=0)] = None
+    context: ReadOnlyContext, cursor: Annotated[int | None, Query(ge=0)] = None
 ) -> SyncPage:
     return await change_feed.pull_changes(context, cursor)
 

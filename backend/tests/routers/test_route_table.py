@@ -3,6 +3,7 @@ from uuid import uuid4
 from fastapi.routing import iter_route_contexts
 
 from app.api import build_routed_app
+from app.routers.dependencies import open_read_only_context
 from app.services.auth.sessions import SESSION_LIFETIME
 
 PUBLIC_ROUTES = {
@@ -56,3 +57,21 @@ async def test_session_of_a_deleted_account_reaches_only_public_routes(client):
 def test_events_is_the_only_route_without_an_http_method():
     """test_events.py covers its session check. A new WebSocket or mount needs such a test too."""
     assert [route.path for route in ROUTES if not route.methods] == ["/events"]
+
+
+def list_dependencies(dependant):
+    """Return the callables that `dependant` depends on, directly or through another one."""
+    return [
+        call for child in dependant.dependencies for call in (child.call, *list_dependencies(child))
+    ]
+
+
+def test_only_get_routes_take_the_read_only_context():
+    methods = {
+        method
+        for route in ROUTES
+        for method in route.methods or ()
+        if open_read_only_context in list_dependencies(route.dependant)
+    }
+
+    assert methods == {"GET"}

@@ -17,7 +17,6 @@ async def save_meal(context: UserContext, entry_id: UUID, write: MealWrite) -> M
     values["meal_type"] = write.meal_type or infer_meal_type(wall_time)
     values["items"] = [item.model_dump() for item in _reconcile_items(write)]
     meal = await save_record(context, MealEntry, entry_id, values)
-    # Also on a replay, which thereby completes a request that failed between the two statements.
     await record_corrections(context, meal)
     return meal
 
