@@ -17,7 +17,7 @@ async def send_chat_message(
     claims: Claims,
     body: Annotated[ChatForm, Form(media_type="multipart/form-data")],
 ) -> ChatResult:
-    jpeg = await photos.encode_upload(body.photo) if body.photo else None
+    jpeg = await photos.encode_upload(await body.photo.read()) if body.photo else None
     request = ChatRequest(**body.model_dump(exclude={"photo"}), photo=jpeg)
     return await answer_message(runtime, claims.user_id, request)
 

@@ -14,7 +14,6 @@ from app.services.auth.sessions import (
     SessionClaims,
     decode_token,
     get_session_user,
-    require_live_session,
 )
 from app.services.context import UserContext
 from app.services.runtime import Runtime
@@ -68,7 +67,7 @@ ReadOnlyContext = Annotated[UserContext, Depends(open_read_only_context, scope="
 
 async def verify_session(runtime: AppRuntime, claims: TokenClaims) -> SessionClaims:
     async with runtime.autocommit_session_factory() as session:
-        await require_live_session(session, claims, runtime.integrations.clock.get_time())
+        await get_session_user(session, claims, runtime.integrations.clock.get_time())
     return claims
 
 

@@ -4,20 +4,12 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.domain.billing.tiers import TIER_DEFINITIONS, Feature, Tier, get_history_window_start
 from app.domain.errors import AppError, ErrorCode
 from app.domain.local_time import get_local_date
 from app.models.users import User
-
-_LOCK_USER = (
-    select(User)
-    .where(User.id == bindparam("user_id"))
-    .with_for_update(key_share=True)
-    .execution_options(populate_existing=True)
-)
 
 
 @dataclass(frozen=True)
@@ -57,7 +49,9 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> User:
 
     Call it before a write that depends on a read. A plain record write takes the same lock itself.
     """
-    user = await session.scalar(_LOCK_USER, {"user_id": user_id})
+    user = await session.get(
+        User, user_id, with_for_update={"key_share": True}, populate_existing=True
+    )
     if user is None:
         raise AppError(ErrorCode.UNAUTHENTICATED, "The account has been deleted.")
     return user

@@ -8,8 +8,6 @@ from functools import cache
 
 from app.data.foods.catalog import FoodCatalog
 from app.data.foods.tables import read_dishes, read_everyday_foods, read_usda_foods
-from app.domain.foods.foods import Food
-from app.domain.preferences import Locale
 
 
 @cache
@@ -19,8 +17,3 @@ def load_food_catalog() -> FoodCatalog:
     everyday_foods = read_everyday_foods(usda_foods)
     dishes = read_dishes(usda_foods | everyday_foods)
     return FoodCatalog([*everyday_foods.values(), *dishes.values()], usda_foods.values())
-
-
-def find_food(name: str, locale: Locale = Locale.EN) -> Food | None:
-    """Return the food called `name` in any language. `locale` decides between homonyms."""
-    return next(iter(load_food_catalog().list_strong_matches(name, locale)), None)

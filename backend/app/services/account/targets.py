@@ -1,34 +1,41 @@
 """Targets by effective date, so that a change never alters a past day's result."""
 
-from dataclasses import asdict, replace
+from dataclasses import asdict, dataclass, replace
 from datetime import date
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import Select, delete
 
 from app.domain.account.targets import Targets
 from app.models.users import DatedTargets
 from app.services.context import UserContext
-from app.services.sync.records import advance_revision
+from app.services.sync.records import advance_revision, select_user_rows
 
-TARGETS_QUERY = (
-    select(DatedTargets.calorie_target, DatedTargets.water_target_glasses, DatedTargets.glass_ml)
-    .where(
-        DatedTargets.user_id == bindparam("user_id"),
-        DatedTargets.effective_date <= bindparam("day"),
-    )
-    .order_by(DatedTargets.effective_date.desc())
-    .limit(1)
-)
+
+@dataclass(frozen=True)
+class TargetHistory:
+    targets_by_effective_date: dict[date, Targets]
+    """Newest first."""
+
+    def get_targets(self, day: date) -> Targets:
+        for effective_date, targets in self.targets_by_effective_date.items():
+            if effective_date <= day:
+                return targets
+        return Targets()
+
+
+async def load_target_history(context: UserContext, end_date: date) -> TargetHistory:
+    """Return the targets that became effective on or before `end_date`."""
+    rows = await context.session.scalars(_select_targets(context, end_date))
+    return TargetHistory({row.effective_date: _convert_row(row) for row in rows})
 
 
 async def get_targets(context: UserContext, day: date) -> Targets:
-    result = await context.session.execute(TARGETS_QUERY, {"user_id": context.user.id, "day": day})
-    row = result.mappings().first()
-    return Targets(**row) if row else Targets()
+    row = await context.session.scalar(_select_targets(context, day).limit(1))
+    return _convert_row(row) if row else Targets()
 
 
 async def update_targets(context: UserContext, **changes: int) -> None:
-    """Put the newest targets, with `changes` to their fields, in force from today."""
+    """Make the newest targets, with `changes` to their fields, effective from today."""
     await advance_revision(context)
     targets = replace(await get_targets(context, date.max), **changes)
     # Travel to an earlier time zone can leave a row that is dated tomorrow.
@@ -40,3 +47,15 @@ async def update_targets(context: UserContext, **changes: int) -> None:
     await context.session.merge(
         DatedTargets(user_id=context.user.id, effective_date=context.today, **asdict(targets))
     )
+
+
+def _select_targets(context: UserContext, end_date: date) -> Select[DatedTargets]:
+    return (
+        select_user_rows(context, DatedTargets)
+        .where(DatedTargets.effective_date <= end_date)
+        .order_by(DatedTargets.effective_date.desc())
+    )
+
+
+def _convert_row(row: DatedTargets) -> Targets:
+    return Targets(row.calorie_target, row.water_target_glasses, row.glass_ml)

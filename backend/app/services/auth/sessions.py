@@ -3,12 +3,11 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import cache, lru_cache
-from typing import TypeVar
 from uuid import UUID, uuid4
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import Select, and_, bindparam, delete, select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.domain.errors import AppError, ErrorCode
@@ -21,16 +20,6 @@ from app.services.context import UserContext
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
 DECODED_TOKEN_CACHE_SIZE = 4096
-
-_IS_LIVE_SESSION = and_(
-    UserSession.user_id == bindparam("user_id"),
-    UserSession.id == bindparam("session_id"),
-    UserSession.expires_at > bindparam("now"),
-)
-_SESSION_ID_QUERY = select(UserSession.id).where(_IS_LIVE_SESSION)
-_SESSION_USER_QUERY = select(User).join(UserSession).where(_IS_LIVE_SESSION)
-
-ValueT = TypeVar("ValueT")
 
 
 @dataclass(frozen=True)
@@ -55,11 +44,19 @@ def decode_token(token: str, secret: SecretStr) -> SessionClaims:
 
 
 async def get_session_user(session: AsyncSession, claims: SessionClaims, now: datetime) -> User:
-    return await _query_live_session(session, _SESSION_USER_QUERY, claims, now)
-
-
-async def require_live_session(session: AsyncSession, claims: SessionClaims, now: datetime) -> None:
-    await _query_live_session(session, _SESSION_ID_QUERY, claims, now)
+    """Return the user of a session that has neither expired nor been revoked."""
+    user = await session.scalar(
+        select(User)
+        .join(UserSession)
+        .where(
+            UserSession.user_id == claims.user_id,
+            UserSession.id == claims.session_id,
+            UserSession.expires_at > now,
+        )
+    )
+    if user is None:
+        raise AppError(ErrorCode.UNAUTHENTICATED, "The session has expired or was revoked.")
+    return user
 
 
 async def start_session(context: UserContext, secret: SecretStr) -> SignInRead:
@@ -85,16 +82,6 @@ async def revoke_session(context: UserContext, claims: SessionClaims) -> None:
     await context.session.execute(
         delete(UserSession).filter_by(user_id=claims.user_id, id=claims.session_id)
     )
-
-
-async def _query_live_session(
-    session: AsyncSession, query: Select[ValueT], claims: SessionClaims, now: datetime
-) -> ValueT:
-    parameters = {"user_id": claims.user_id, "session_id": claims.session_id, "now": now}
-    value = await session.scalar(query, parameters)
-    if value is None:
-        raise AppError(ErrorCode.UNAUTHENTICATED, "The session has expired or was revoked.")
-    return value
 
 
 def _encode_token(claims: SessionClaims, secret: SecretStr) -> str:

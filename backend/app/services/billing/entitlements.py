@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import exists, select
 from sqlalchemy.orm import aliased
 
 from app.domain.billing.tiers import TIER_DEFINITIONS, Tier
@@ -11,12 +11,6 @@ from app.models.subscriptions import Subscription
 from app.schemas.billing import TierRead
 from app.services.context import UserContext
 from app.services.sync.records import advance_revision
-
-_Successor = aliased(Subscription)
-_UNREPLACED_SUBSCRIPTIONS = select(Subscription).where(
-    Subscription.user_id == bindparam("user_id"),
-    ~exists().where(_Successor.replaced_store_id == Subscription.store_id),
-)
 
 
 def list_tiers() -> list[TierRead]:
@@ -37,8 +31,8 @@ async def recompute_entitlement(context: UserContext) -> None:
     accepts the offline writes that were made before it.
     """
     user = context.user
-    rows = await context.session.scalars(_UNREPLACED_SUBSCRIPTIONS, {"user_id": user.id})
-    if subscription := _choose_subscription(rows.all(), context.now):
+    subscriptions = await _list_unreplaced_subscriptions(context)
+    if subscription := _choose_subscription(subscriptions, context.now):
         if subscription.tier != user.tier:
             user.previous_tier = user.tier
             user.previous_tier_ended_at = min(context.now, user.tier_expires_at or context.now)
@@ -49,6 +43,13 @@ async def recompute_entitlement(context: UserContext) -> None:
         user.tier_expires_at = context.now
     if context.session.is_modified(user):
         await advance_revision(context)
+
+
+async def _list_unreplaced_subscriptions(context: UserContext) -> Sequence[Subscription]:
+    successor = aliased(Subscription)
+    is_replaced = exists().where(successor.replaced_store_id == Subscription.store_id)
+    query = select(Subscription).where(Subscription.user_id == context.user.id, ~is_replaced)
+    return (await context.session.scalars(query)).all()
 
 
 def _choose_subscription(rows: Sequence[Subscription], now: datetime) -> Subscription | None:

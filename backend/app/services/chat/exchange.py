@@ -3,8 +3,6 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
-
 from app.ai.chat_answer import ChatAnswer, FactAnswer
 from app.domain.chat.messages import ChipAction, MessageRole, derive_reply_id
 from app.domain.sync.records import VERSION_STEP
@@ -20,24 +18,16 @@ from app.services.chat.reply import choose_actions, choose_reply_text
 from app.services.chat.turn_context import ChatTurnContext
 from app.services.context import UserContext
 from app.services.sync.record_sets import collect_records
-
-_EXCHANGE_QUERY = (
-    select(Message)
-    .where(
-        Message.user_id == bindparam("user_id"),
-        Message.id.in_([bindparam("client_id"), bindparam("reply_id")]),
-    )
-    .order_by(Message.created_at)
-)
+from app.services.sync.records import select_records
 
 
 async def find_exchange(context: UserContext, client_id: UUID) -> RecordSet | None:
-    parameters = {
-        "user_id": context.user.id,
-        "client_id": client_id,
-        "reply_id": derive_reply_id(client_id),
-    }
-    messages = (await context.session.scalars(_EXCHANGE_QUERY, parameters)).all()
+    query = (
+        select_records(context, Message, include_deleted=True)
+        .where(Message.id.in_([client_id, derive_reply_id(client_id)]))
+        .order_by(Message.created_at)
+    )
+    messages = (await context.session.scalars(query)).all()
     return await collect_messages_with_records(context, messages) if messages else None
 
 

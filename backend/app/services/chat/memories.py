@@ -1,11 +1,13 @@
 """Facts about the user, which chat extracts and the user can delete.
 
 A replaced or evicted fact is overwritten in its row, so `deleted_at` always means that the user
-asked to forget.
+deleted the fact.
 """
 
 from datetime import datetime
 from uuid import UUID, uuid4
+
+from sqlalchemy import func
 
 from app.domain.chat.memories import MAX_FACT_LENGTH, MAX_MEMORY_COUNT, build_fact_key
 from app.domain.sync.records import compute_next_version
@@ -18,6 +20,14 @@ async def list_memories(context: UserContext) -> list[Memory]:
     """Return the user's facts, newest first."""
     query = select_records(context, Memory).order_by(Memory.revision.desc())
     return list(await context.session.scalars(query))
+
+
+async def get_last_deletion_revision(context: UserContext) -> int:
+    """Return the revision at which the user last deleted a memory, or 0 if they never did."""
+    query = select_records(context, Memory, include_deleted=True).where(
+        Memory.deleted_at.is_not(None)
+    )
+    return await context.session.scalar(query.with_only_columns(func.max(Memory.revision))) or 0
 
 
 async def save_fact(
@@ -48,6 +58,6 @@ async def save_fact(
 async def delete_memory(
     context: UserContext, memory_id: UUID, updated_at: datetime | None
 ) -> Memory:
-    """Erase the fact. The empty row stays, so that other devices learn of the deletion."""
+    """Erase the fact. The empty row stays as a tombstone, which syncs to other devices."""
     changes = {"deleted_at": context.now, "fact": ""}
     return await update_record(context, Memory, memory_id, changes, updated_at)

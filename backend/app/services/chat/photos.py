@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from anyio import CapacityLimiter, to_process
-from fastapi import UploadFile
 
 from app.domain.errors import AppError, ErrorCode
 from app.domain.limits import MAX_PHOTO_BYTES
@@ -12,12 +11,12 @@ from app.services.context import UserContext
 _ENCODER_LIMITER = CapacityLimiter(1)
 
 
-async def encode_upload(upload: UploadFile) -> bytes:
+async def encode_upload(upload: bytes) -> bytes:
     """Decode in a child process, one photo at a time: a large PNG takes hundreds of megabytes."""
-    if (upload.size or 0) > MAX_PHOTO_BYTES:
+    if len(upload) > MAX_PHOTO_BYTES:
         raise AppError(ErrorCode.PHOTO_TOO_LARGE, f"photo exceeds {MAX_PHOTO_BYTES} bytes.")
     async with _ENCODER_LIMITER:
-        return await to_process.run_sync(encode_photo, await upload.read())
+        return await to_process.run_sync(encode_photo, upload)
 
 
 def save_photo(context: UserContext, photo_id: UUID, jpeg: bytes) -> None:

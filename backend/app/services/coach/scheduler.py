@@ -1,4 +1,4 @@
-"""Creates and hands out due jobs. The table holds all state, so the broker may lose a task."""
+"""Creates and enqueues due jobs. The table holds all state, so the broker may lose a task."""
 
 from collections import defaultdict
 from collections.abc import Iterable

@@ -1,7 +1,5 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
-
 from app.data.activities import Activity, find_activity
 from app.domain.entries.workout_energy import (
     DEFAULT_BODY_WEIGHT_KG,
@@ -14,15 +12,8 @@ from app.domain.limits import MAX_WORKOUT_KCAL, MAX_WORKOUT_MINUTES
 from app.models.entries import WorkoutEntry
 from app.schemas.entries import WorkoutWrite
 from app.services.context import UserContext
-from app.services.entries.entries import LATEST_WEIGHT_QUERY, build_entry_values
-from app.services.sync.records import save_record
-
-_STORED_WEIGHT_QUERY = select(WorkoutEntry.body_weight_kg).where(
-    WorkoutEntry.user_id == bindparam("user_id"), WorkoutEntry.id == bindparam("entry_id")
-)
-_BODY_WEIGHT_QUERY = select(
-    func.coalesce(_STORED_WEIGHT_QUERY.scalar_subquery(), LATEST_WEIGHT_QUERY.scalar_subquery())
-)
+from app.services.entries.entries import build_entry_values, find_latest_weight_kg
+from app.services.sync.records import find_record, save_record
 
 
 async def save_workout(context: UserContext, entry_id: UUID, write: WorkoutWrite) -> WorkoutEntry:
@@ -52,8 +43,9 @@ async def save_workout(context: UserContext, entry_id: UUID, write: WorkoutWrite
 
 async def _get_body_weight_kg(context: UserContext, entry_id: UUID) -> float:
     """An edit keeps the weight of the first save, so a later weigh-in changes nothing."""
-    parameters = {"user_id": context.user.id, "entry_id": entry_id}
-    return await context.session.scalar(_BODY_WEIGHT_QUERY, parameters) or DEFAULT_BODY_WEIGHT_KG
+    if stored_workout := await find_record(context, WorkoutEntry, entry_id):
+        return stored_workout.body_weight_kg
+    return await find_latest_weight_kg(context) or DEFAULT_BODY_WEIGHT_KG
 
 
 def _estimate_duration_min(write: WorkoutWrite, activity: Activity | None) -> int | None:

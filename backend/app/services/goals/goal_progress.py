@@ -4,8 +4,6 @@ from collections.abc import Mapping, Sequence
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
-
 from app.domain.errors import AppError, ErrorCode
 from app.domain.goals.goals import (
     GoalState,
@@ -16,25 +14,18 @@ from app.domain.goals.goals import (
 )
 from app.domain.stats.day_totals import DayTotals
 from app.models.goals import Goal, GoalCheckIn
-from app.schemas.goals import GoalDay, GoalProgress, GoalRead, GoalWeek
+from app.schemas.goals import GoalDay, GoalProgress, GoalWeek
 from app.services.context import UserContext
-from app.services.stats.day_totals import build_counted_filter, list_day_totals
+from app.services.stats.day_totals import list_day_totals
+from app.services.sync.records import select_records
 
 CheckIns = Mapping[tuple[UUID, date], bool]
 """The `met` value of each check-in, by goal id and date."""
 
-_OPEN_GOALS_QUERY = (
-    select(Goal)
-    .where(build_counted_filter(Goal), Goal.state == GoalState.ACTIVE)
-    .order_by(Goal.revision)
-)
-_CHECK_INS_QUERY = select(GoalCheckIn.goal_id, GoalCheckIn.date, GoalCheckIn.met).where(
-    build_counted_filter(GoalCheckIn), GoalCheckIn.date >= bindparam("start_date")
-)
-
 
 async def list_open_goals(context: UserContext) -> Sequence[Goal]:
-    return (await context.session.scalars(_OPEN_GOALS_QUERY, {"user_id": context.user.id})).all()
+    query = select_records(context, Goal).where(Goal.state == GoalState.ACTIVE)
+    return (await context.session.scalars(query.order_by(Goal.revision))).all()
 
 
 async def find_open_week(context: UserContext) -> GoalWeek | None:
@@ -42,28 +33,10 @@ async def find_open_week(context: UserContext) -> GoalWeek | None:
     goals = await list_open_goals(context)
     if not goals:
         return None
-    parameters = {"user_id": context.user.id, "start_date": goals[0].start_date}
-    rows = await context.session.execute(_CHECK_INS_QUERY, parameters)
-    check_ins = {(goal_id, day): met for goal_id, day, met in rows}
-    return await compute_goal_week(context, goals, check_ins)
-
-
-async def compute_goal_week(
-    context: UserContext,
-    goals: Sequence[Goal | GoalRead],
-    check_ins: CheckIns,
-    loaded_totals: Sequence[DayTotals] = (),
-) -> GoalWeek:
-    """Return the result of the open set `goals` up to today.
-
-    It costs no statement if `loaded_totals` covers the dates of the set.
-    """
     start_date = goals[0].start_date
     day_number = get_day_number(start_date, context.today)
-    end_date = start_date + timedelta(day_number - 1)
-    totals = [item for item in loaded_totals if start_date <= item.date <= end_date]
-    if len(totals) < day_number:
-        totals = await list_day_totals(context, start_date, end_date)
+    totals = await list_day_totals(context, start_date, start_date + timedelta(day_number - 1))
+    check_ins = await _load_check_ins(context, start_date)
     return GoalWeek(
         set_id=goals[0].set_id,
         start_date=start_date,
@@ -80,8 +53,14 @@ async def get_due_week(context: UserContext, set_id: UUID) -> GoalWeek:
     return week
 
 
+async def _load_check_ins(context: UserContext, start_date: date) -> CheckIns:
+    query = select_records(context, GoalCheckIn).where(GoalCheckIn.date >= start_date)
+    check_ins = await context.session.scalars(query)
+    return {(check_in.goal_id, check_in.date): check_in.met for check_in in check_ins}
+
+
 def _build_progress(
-    goal: Goal | GoalRead, week_totals: Sequence[DayTotals], check_ins: CheckIns, today: date
+    goal: Goal, week_totals: Sequence[DayTotals], check_ins: CheckIns, today: date
 ) -> GoalProgress:
     days = []
     for totals in week_totals:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import date
 
-from sqlalchemy import bindparam, func, select, update
+from sqlalchemy import update
 
 from app.domain.errors import AppError, ErrorCode
 from app.domain.habits.cycle import Flow, Pause, Period, PeriodDay, group_periods
@@ -14,31 +14,11 @@ from app.domain.sync.records import Collection, derive_daily_id
 from app.models.cycle import CycleEntry, CyclePause
 from app.schemas.cycle import CycleDayWrite
 from app.services.context import UserContext
-from app.services.sync.records import save_record, select_records
+from app.services.sync.records import save_record, select_records, select_user_rows
 
 # About three years of periods. A prediction needs seven, plus those of cycles that do not count.
 MAX_PREDICTION_DAYS = 200
 MAX_PREDICTION_PAUSES = 50
-
-_PERIOD_DAYS_QUERY = (
-    select(CycleEntry.date, CycleEntry.is_cycle_excluded)
-    .where(
-        CycleEntry.user_id == bindparam("user_id"),
-        CycleEntry.deleted_at.is_(None),
-        CycleEntry.flow != Flow.SPOTTING,
-    )
-    .order_by(CycleEntry.date.desc())
-    .limit(MAX_PREDICTION_DAYS)
-)
-_FIRST_DATE_QUERY = select(func.min(CycleEntry.date)).where(
-    CycleEntry.user_id == bindparam("user_id"), CycleEntry.deleted_at.is_(None)
-)
-_PAUSES_QUERY = (
-    select(CyclePause.start_date, CyclePause.end_date)
-    .where(CyclePause.user_id == bindparam("user_id"))
-    .order_by(CyclePause.start_date.desc())
-    .limit(MAX_PREDICTION_PAUSES)
-)
 
 
 async def save_cycle_day(context: UserContext, write: CycleDayWrite) -> CycleEntry:
@@ -57,10 +37,11 @@ async def list_cycle_days(context: UserContext, year: int) -> Sequence[CycleEntr
 
 async def list_cycle_years(context: UserContext, before: date) -> list[int]:
     """Return the years that span the cycle days earlier than `before`."""
-    first_date = await context.session.scalar(_FIRST_DATE_QUERY, {"user_id": context.user.id})
-    if first_date is None or first_date >= before:
+    query = select_records(context, CycleEntry).order_by(CycleEntry.date).limit(1)
+    first_day = await context.session.scalar(query)
+    if first_day is None or first_day.date >= before:
         return []
-    return list(range(first_date.year, before.year + 1))
+    return list(range(first_day.date.year, before.year + 1))
 
 
 async def record_pause_change(context: UserContext, *, is_paused: bool) -> None:
@@ -78,12 +59,26 @@ async def record_pause_change(context: UserContext, *, is_paused: bool) -> None:
 
 async def find_prediction(context: UserContext) -> CyclePrediction | None:
     periods = await _list_recent_periods(context)
-    pause_rows = await context.session.execute(_PAUSES_QUERY, {"user_id": context.user.id})
-    return predict_cycle(periods, [Pause(*row) for row in pause_rows], context.today)
+    return predict_cycle(periods, await _list_recent_pauses(context), context.today)
+
+
+async def _list_recent_pauses(context: UserContext) -> list[Pause]:
+    pauses = await context.session.scalars(
+        select_user_rows(context, CyclePause)
+        .order_by(CyclePause.start_date.desc())
+        .limit(MAX_PREDICTION_PAUSES)
+    )
+    return [Pause(pause.start_date, pause.end_date) for pause in pauses]
 
 
 async def _list_recent_periods(context: UserContext) -> list[Period]:
-    rows = (await context.session.execute(_PERIOD_DAYS_QUERY, {"user_id": context.user.id})).all()
-    periods = group_periods([PeriodDay(*row) for row in rows])
-    may_be_truncated = len(rows) == MAX_PREDICTION_DAYS and len(periods) > 1
+    query = (
+        select_records(context, CycleEntry)
+        .where(CycleEntry.flow != Flow.SPOTTING)
+        .order_by(CycleEntry.date.desc())
+        .limit(MAX_PREDICTION_DAYS)
+    )
+    days = (await context.session.scalars(query)).all()
+    periods = group_periods([PeriodDay(day.date, day.is_cycle_excluded) for day in days])
+    may_be_truncated = len(days) == MAX_PREDICTION_DAYS and len(periods) > 1
     return periods[1:] if may_be_truncated else periods

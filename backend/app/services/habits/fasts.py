@@ -4,8 +4,6 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
-
 from app.domain.billing.tiers import Feature
 from app.domain.errors import AppError, ErrorCode
 from app.domain.habits.fasting import compute_fast_state
@@ -17,15 +15,10 @@ from app.services.sync.records import delete_record, find_record, save_record, s
 
 FAST_PAGE_SIZE = 20
 
-_ACTIVE_FAST_QUERY = select(FastSession).where(
-    FastSession.user_id == bindparam("user_id"),
-    FastSession.end_at.is_(None),
-    FastSession.deleted_at.is_(None),
-)
-
 
 async def find_active_fast(context: UserContext) -> FastSession | None:
-    return await context.session.scalar(_ACTIVE_FAST_QUERY, {"user_id": context.user.id})
+    query = select_records(context, FastSession).where(FastSession.end_at.is_(None))
+    return await context.session.scalar(query)
 
 
 async def save_fast(context: UserContext, fast_id: UUID, write: FastWrite) -> FastSession:

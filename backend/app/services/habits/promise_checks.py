@@ -7,7 +7,7 @@ and a device that holds only recent checks still knows a streak of any length.
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Select
 
 from app.domain.errors import AppError, ErrorCode
 from app.domain.habits.promises import is_streak_unbroken
@@ -16,21 +16,12 @@ from app.domain.sync.records import Collection, derive_daily_id
 from app.models.promises import DailyPromise, PromiseCheck
 from app.schemas.promises import PromiseCheckWrite
 from app.services.context import UserContext, lock_user
-from app.services.sync.records import delete_record, get_record, save_record, update_record
-
-_DONE_CHECKS = select(PromiseCheck).where(
-    PromiseCheck.user_id == bindparam("user_id"),
-    PromiseCheck.promise_id == bindparam("promise_id"),
-    PromiseCheck.done_at.is_not(None),
-    PromiseCheck.deleted_at.is_(None),
-)
-_PREVIOUS_DONE_CHECK = (
-    _DONE_CHECKS.where(PromiseCheck.date < bindparam("day"))
-    .order_by(PromiseCheck.date.desc())
-    .limit(1)
-)
-_LATER_DONE_CHECKS = _DONE_CHECKS.where(PromiseCheck.date > bindparam("day")).order_by(
-    PromiseCheck.date
+from app.services.sync.records import (
+    delete_record,
+    get_record,
+    save_record,
+    select_records,
+    update_record,
 )
 
 
@@ -62,10 +53,20 @@ async def delete_promise_check(
     return check
 
 
+def _select_done_checks(context: UserContext, promise: DailyPromise) -> Select[PromiseCheck]:
+    return select_records(context, PromiseCheck).where(
+        PromiseCheck.promise_id == promise.id, PromiseCheck.done_at.is_not(None)
+    )
+
+
 async def _count_streak(context: UserContext, promise: DailyPromise, day: date) -> int:
     """Return the streak of a check that is done on `day`."""
-    parameters = {"user_id": context.user.id, "promise_id": promise.id, "day": day}
-    previous = await context.session.scalar(_PREVIOUS_DONE_CHECK, parameters)
+    previous = await context.session.scalar(
+        _select_done_checks(context, promise)
+        .where(PromiseCheck.date < day)
+        .order_by(PromiseCheck.date.desc())
+        .limit(1)
+    )
     if previous and is_streak_unbroken(promise.repeat_days, previous.date, day):
         return previous.streak + 1
     return 1
@@ -73,8 +74,8 @@ async def _count_streak(context: UserContext, promise: DailyPromise, day: date) 
 
 async def _recount_later_streaks(context: UserContext, promise: DailyPromise, day: date) -> None:
     """Correct the checks after `day`, which exist when an offline device syncs late."""
-    parameters = {"user_id": context.user.id, "promise_id": promise.id, "day": day}
-    for check in await context.session.scalars(_LATER_DONE_CHECKS, parameters):
+    query = _select_done_checks(context, promise).where(PromiseCheck.date > day)
+    for check in await context.session.scalars(query.order_by(PromiseCheck.date)):
         streak = await _count_streak(context, promise, check.date)
         if streak == check.streak:
             return

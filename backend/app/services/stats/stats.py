@@ -14,12 +14,14 @@ from app.domain.stats.insights import (
 )
 from app.domain.stats.periods import ONE_DAY, ONE_WEEK, StatsPeriod, get_period_range
 from app.domain.stats.weight_trend import TREND_WINDOW_DAYS, WeightGoal, compute_trend
+from app.models.profiles import Profile
 from app.schemas.stats import DayMetrics, StatsDay, StatsRead
+from app.services.account.profiles import find_profile
+from app.services.account.targets import load_target_history
 from app.services.context import UserContext
 from app.services.stats.day_totals import list_day_totals
 from app.services.stats.logged_days import find_first_counted_date
 from app.services.stats.logging_streak import read_logging_streak
-from app.services.stats.target_history import TargetHistory, load_target_history
 
 TREND_LOOKBACK = timedelta(days=TREND_WINDOW_DAYS - 1)
 
@@ -32,10 +34,11 @@ async def read_stats(context: UserContext, period: StatsPeriod, day: date) -> St
     unlocked_start = _get_unlocked_start(context)
 
     totals = await list_day_totals(context, min(previous_start, change_start) - TREND_LOOKBACK, end)
-    history = await load_target_history(context, start, end)
+    history = await load_target_history(context, end)
+    profile = await find_profile(context)
 
     trend = _compute_unlocked_trend(totals, unlocked_start, context.today)
-    weight_goal = _build_weight_goal(history, trend)
+    weight_goal = _build_weight_goal(profile, trend)
     weight_change_kg = _compute_change_kg(trend, change_start)
     locked_dates = [item.date for item in totals if start <= item.date < unlocked_start]
     unlocked_totals = [item for item in totals if item.date >= unlocked_start]
@@ -93,10 +96,10 @@ def _compute_change_kg(trend: dict[date, float], first_date: date) -> float | No
     return points[-1] - points[0] if len(points) > 1 else None
 
 
-def _build_weight_goal(history: TargetHistory, trend: dict[date, float]) -> WeightGoal | None:
-    if history.start_weight_kg is None or history.goal_weight_kg is None or not trend:
+def _build_weight_goal(profile: Profile | None, trend: dict[date, float]) -> WeightGoal | None:
+    if profile is None or not trend:
         return None
-    return WeightGoal(history.start_weight_kg, history.goal_weight_kg, current_kg=trend[max(trend)])
+    return WeightGoal(profile.start_weight_kg, profile.goal_weight_kg, current_kg=trend[max(trend)])
 
 
 def _build_day(totals: DayTotals, targets: Targets, weight_trend_kg: float | None) -> StatsDay:

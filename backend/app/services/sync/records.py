@@ -4,49 +4,46 @@ Each write increments the owner's revision counter, which locks the user's row u
 Revisions therefore become visible in order, and a puller's cursor never skips one.
 """
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Executable, Select, bindparam, cast, func, select, union_all, update
+from sqlalchemy import Executable, Select, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm.attributes import set_committed_value
-from sqlalchemy.sql.dml import ReturningUpdate
 
-from app.db.base import Base
 from app.db.revision_listener import REVISION_CHANNEL
 from app.domain.errors import AppError, ErrorCode
 from app.domain.sync.records import compute_next_version
-from app.models.synced import SyncedRecord
+from app.models.synced import SyncedRecord, UserOwnedRow
 from app.models.users import User
 from app.services.context import UserContext, lock_user
 
 RecordT = TypeVar("RecordT", bound=SyncedRecord)
-
-_users = Base.metadata.tables[User.__tablename__]
-
-
-def _build_revision_advance(step: int) -> ReturningUpdate[int, Any]:
-    notification = func.concat(_users.c.id, ":", _users.c.revision)
-    return (
-        update(_users)
-        .where(_users.c.id == bindparam("owner_id"))
-        .values(revision=_users.c.revision + step)
-        .returning(_users.c.revision, func.pg_notify(REVISION_CHANNEL, notification))
-    )
+RowT = TypeVar("RowT", bound=UserOwnedRow)
 
 
-_ADVANCE_REVISION = _build_revision_advance(1)
+def select_user_rows(context: UserContext, model: type[RowT]) -> Select[RowT]:
+    """Start a query over the user's own rows of any table."""
+    return select(model).where(model.user_id == context.user.id)
 
 
 def select_records(
     context: UserContext, model: type[RecordT], *, include_deleted: bool = False
 ) -> Select[RecordT]:
-    """Start a query over the user's own records."""
-    query = select(model).where(model.user_id == context.user.id)
+    """Start a query over the user's own synced records."""
+    query = select_user_rows(context, model)
     return query if include_deleted else query.where(model.deleted_at.is_(None))
+
+
+async def list_last_changed_records(
+    context: UserContext, model: type[RecordT], limit: int
+) -> Sequence[RecordT]:
+    """Return up to `limit` records, highest revision first."""
+    query = select_records(context, model).order_by(model.revision.desc()).limit(limit)
+    return (await context.session.scalars(query)).all()
 
 
 async def find_record(
@@ -77,19 +74,25 @@ async def save_record(
 async def save_records(
     context: UserContext, model: type[RecordT], values_by_id: Mapping[UUID, Mapping[str, Any]]
 ) -> list[RecordT]:
-    """Do `save_record` in one statement for several records that have the same columns."""
+    """Do `save_record` for several records with the same columns, in consecutive revisions."""
+    last_revision = await advance_revision(context, step=len(values_by_id))
+    first_revision = last_revision - len(values_by_id) + 1
     rows = [
-        {"deleted_at": None, **values, "id": record_id}
-        for record_id, values in values_by_id.items()
+        {
+            "deleted_at": None,
+            **values,
+            "user_id": context.user.id,
+            "id": record_id,
+            "revision": revision,
+        }
+        for revision, (record_id, values) in enumerate(values_by_id.items(), start=first_revision)
     ]
-    parameters = {
-        f"row_{index}_{name}": value
-        for index, row in enumerate(rows)
-        for name, value in row.items()
-    }
-    upsert = _build_upsert(model, tuple(rows[0]), len(rows))
-    result = await context.session.scalars(upsert, {"owner_id": context.user.id, **parameters})
-    written_records = {record.id: record for record in result.all()}
+    result = await context.session.scalars(
+        _build_upsert(model, column_names=tuple(rows[0])),
+        rows,
+        execution_options={"populate_existing": True, "render_nulls": True},
+    )
+    written_records = {record.id: record for record in result}
     return [
         written_records.get(record_id) or await get_record(context, model, record_id)
         for record_id in values_by_id
@@ -122,43 +125,31 @@ async def update_record(
 async def delete_record(
     context: UserContext, model: type[RecordT], record_id: UUID, updated_at: datetime | None = None
 ) -> RecordT:
-    """Mark a record as deleted. The row stays, so that other devices learn of the deletion."""
+    """Mark a record as deleted. The row stays as a tombstone, which syncs to other devices."""
     return await update_record(context, model, record_id, {"deleted_at": context.now}, updated_at)
 
 
-async def advance_revision(context: UserContext) -> int:
-    """Increment the user's revision; their devices are notified on commit."""
-    result = await context.session.execute(_ADVANCE_REVISION, {"owner_id": context.user.id})
+async def advance_revision(context: UserContext, step: int = 1) -> int:
+    """Add `step` to the user's revision and return it. Their devices are notified on commit."""
+    notification = func.pg_notify(REVISION_CHANNEL, func.concat(User.id, ":", User.revision))
+    result = await context.session.execute(
+        update(User)
+        .where(User.id == context.user.id)
+        .values(revision=User.revision + step)
+        .returning(User.revision, notification)
+        .execution_options(synchronize_session=False)
+    )
     revision: int = result.scalar_one()
     set_committed_value(context.user, "revision", revision)
     return revision
 
 
 @cache
-def _build_upsert(
-    model: type[SyncedRecord], column_names: tuple[str, ...], row_count: int
-) -> Executable:
-    """Build one statement that advances the revision and writes rows with consecutive revisions."""
-    table = Base.metadata.tables[model.__tablename__]
-    advance = _build_revision_advance(row_count).cte("advance")
-    last_revision = select(advance.c.revision).scalar_subquery()
-    # SQLAlchemy does not cache the SQL of a multi-row VALUES clause.
-    rows = (
-        select(
-            bindparam("owner_id", type_=table.c.user_id.type),
-            last_revision - (row_count - 1 - index),
-            *(
-                cast(bindparam(f"row_{index}_{column.name}", type_=column.type), column.type)
-                for column in table.c[column_names]
-            ),
-        )
-        for index in range(row_count)
-    )
-    insertion = insert(table).from_select(["user_id", "revision", *column_names], union_all(*rows))
-    upsert = insertion.on_conflict_do_update(
-        constraint=table.primary_key,
-        set_={name: insertion.excluded[name] for name in (*column_names, "revision")},
-        where=table.c.updated_at < insertion.excluded.updated_at,
-    )
-    statement = select(model).from_statement(upsert.returning(table))
-    return statement.execution_options(populate_existing=True)
+def _build_upsert(model: type[SyncedRecord], column_names: tuple[str, ...]) -> Executable:
+    """Insert a row, or replace one with an older `updated_at`. Cached: `excluded` is slow."""
+    insertion = insert(model)
+    return insertion.on_conflict_do_update(
+        index_elements=[model.user_id, model.id],
+        set_={name: insertion.excluded[name] for name in column_names},
+        where=model.updated_at < insertion.excluded.updated_at,
+    ).returning(model)

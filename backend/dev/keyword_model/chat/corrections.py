@@ -6,10 +6,10 @@ from typing import NamedTuple, cast
 from app.ai.chat_answer import CorrectionAnswer, CorrectionUnit
 from app.ai.chat_context import ChatContext, EntryContext
 from app.data.activities import Activity
-from app.data.foods import find_food
 from app.domain.foods.foods import Food
 from app.domain.sync.records import Collection
 from dev.keyword_model.chat.entries import read_distance, read_water_amount, read_weight_amount
+from dev.keyword_model.chat.foods import find_food
 from dev.keyword_model.chat.meals import read_grams
 from dev.keyword_model.parsing.clauses import VERB_FINAL_LANGUAGES, Mood
 from dev.keyword_model.parsing.message import ParsedMessage

@@ -2,11 +2,11 @@
 
 from app.ai.chat_context import ChatContext
 from app.data.activities import Activity
-from app.data.foods import find_food
 from app.domain.foods.foods import Food
 from app.domain.preferences import Units
 from app.domain.units import KG_PER_POUND
 from dev.keyword_model.chat.facts import list_fact_subjects
+from dev.keyword_model.chat.foods import find_food
 from dev.keyword_model.chat.meals import read_grams
 from dev.keyword_model.chat.phrases import Phrasebook
 from dev.keyword_model.parsing.clauses import Mood
