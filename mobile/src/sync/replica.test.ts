@@ -141,6 +141,26 @@ test.each(['copy.water', 'copy.header'])('a corrupt %s is rebuilt from the serve
   expect((await startApp()).getRecords().water).toEqual({ [water.id]: water });
 });
 
+describe('a stored copy that lacks a collection', () => {
+  test('shows the other collections offline', async () => {
+    const water = server.storeRecord('water', buildWater());
+    await startApp();
+    storage.values.delete('copy.meals');
+    server.isReachable = false;
+
+    expect((await startApp()).getRecords().water).toEqual({ [water.id]: water });
+  });
+
+  test('is complete again after the next pull', async () => {
+    await startApp();
+    storage.values.delete('copy.meals');
+
+    await startApp();
+
+    expect(storage.values.get('copy.meals')).toBe('[]');
+  });
+});
+
 test('one corrupt queue item does not lose the others', async () => {
   const app = await startApp();
   server.isReachable = false;

@@ -58,7 +58,8 @@ export async function openReplica(options: ReplicaOptions): Promise<Replica> {
   ]);
   const account = options.account ?? storedCopy?.account ?? (await readData(api.GET('/account')));
   let copy: ServerCopy = { records: EMPTY_TABLES, cursor: null, ...storedCopy, account };
-  let savedCopy = copy.cursor === null ? null : storedCopy;
+  // With a cursor of null or 0 the stored tables may be incomplete, so the next save writes all.
+  let savedCopy = copy.cursor ? storedCopy : null;
 
   const store = createStore<ReplicaState>(() => ({ ...buildState(), syncFailure: null }));
   writeQueue.store.subscribe(() => store.setState(buildState()));

@@ -23,7 +23,10 @@ const headerSchema = z.object({
 });
 const tableSchema = z.array(recordSchema);
 
-/** Returns null without a stored account. If a table is unreadable, the next pull rebuilds all. */
+/**
+ * Returns null without a stored account. If a table is missing or unreadable, the others are kept
+ * and the cursor is 0, so the next pull returns a snapshot that replaces them all.
+ */
 export async function loadServerCopy(storage: KeyValueStorage): Promise<ServerCopy | null> {
   const [header, tables] = await Promise.all([
     readJson<StoredHeader>(storage, HEADER_KEY, headerSchema),
@@ -31,13 +34,13 @@ export async function loadServerCopy(storage: KeyValueStorage): Promise<ServerCo
   ]);
   if (!header) return null;
   const account = { revision: 0, ...header.account };
-  if (header.cursor === null || tables.includes(null)) {
+  if (header.cursor === null) {
     return { account, cursor: null, records: EMPTY_TABLES };
   }
-  const entries = COLLECTIONS.map((collection, index) => [collection, tables[index]]);
+  const entries = COLLECTIONS.map((collection, index) => [collection, tables[index] ?? []]);
   return {
     account,
-    cursor: header.cursor,
+    cursor: tables.includes(null) ? 0 : header.cursor,
     records: mergeRecords(EMPTY_TABLES, Object.fromEntries(entries) as RecordSet),
   };
 }
