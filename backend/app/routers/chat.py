@@ -4,7 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Form
 
 from app.routers.dependencies import AppRuntime, Claims, Context, ReadOnlyContext
-from app.schemas.chat import ChatForm, ChatRequest, ChatResult, MessagePage
+from app.schemas.chat import ChatForm, ChatRequest, ChatResult
+from app.schemas.pages import RecordPage
 from app.services.chat import message_flags, messages, photos
 from app.services.chat.turn import answer_message
 
@@ -23,7 +24,7 @@ async def send_chat_message(
 
 
 @router.get("/messages")
-async def list_messages(context: ReadOnlyContext, cursor: UUID | None = None) -> MessagePage:
+async def list_messages(context: ReadOnlyContext, cursor: UUID | None = None) -> RecordPage:
     return await messages.read_message_page(context, cursor)
 
 

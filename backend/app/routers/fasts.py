@@ -5,7 +5,8 @@ from fastapi import APIRouter
 from app.models.fasts import FastSession
 from app.routers.dependencies import Context, DeletionVersion, ReadOnlyContext
 from app.schemas.base import BoundedInstant
-from app.schemas.fasts import FastPage, FastRead, FastWrite
+from app.schemas.fasts import FastRead, FastWrite
+from app.schemas.pages import RecordPage
 from app.services.habits import fasts
 from app.services.sync.records import delete_record
 
@@ -13,9 +14,11 @@ router = APIRouter(tags=["fasts"])
 
 
 @router.get("/entries/fasts")
-async def list_fasts(context: ReadOnlyContext, before: BoundedInstant | None = None) -> FastPage:
+async def list_fasts(
+    context: ReadOnlyContext, before: BoundedInstant | None = None, cursor: UUID | None = None
+) -> RecordPage:
     """List the fasts that started before `before`."""
-    return await fasts.read_fast_page(context, before)
+    return await fasts.read_fast_page(context, before, cursor)
 
 
 @router.put("/entries/fasts/{id}")

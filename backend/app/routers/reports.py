@@ -5,7 +5,8 @@ from fastapi import APIRouter
 from app.models.reports import Report
 from app.routers.dependencies import Context, ReadOnlyContext
 from app.schemas.base import BoundedDate
-from app.schemas.reports import ReportPage, ReportRead, ReportWrite
+from app.schemas.pages import RecordPage
+from app.schemas.reports import ReportRead, ReportWrite
 from app.services.coach.reports import read_report_page
 from app.services.sync.records import get_record, update_record
 
@@ -13,8 +14,11 @@ router = APIRouter(prefix="/reports", tags=["reports"])
 
 
 @router.get("")
-async def list_reports(context: ReadOnlyContext, before: BoundedDate | None = None) -> ReportPage:
-    return await read_report_page(context, before)
+async def list_reports(
+    context: ReadOnlyContext, before: BoundedDate | None = None, cursor: UUID | None = None
+) -> RecordPage:
+    """List the reports dated before `before`."""
+    return await read_report_page(context, before, cursor)
 
 
 @router.get("/{id}")

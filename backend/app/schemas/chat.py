@@ -43,9 +43,3 @@ class ChatResult(Schema):
     records: RecordSet
     """The user's message, the reply, and the current state of the records on its cards."""
     ai_usage: AiUsageRead
-
-
-class MessagePage(Schema):
-    records: RecordSet
-    """Messages, newest first, and the records on their cards."""
-    next_cursor: UUID | None

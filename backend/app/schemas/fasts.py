@@ -27,9 +27,3 @@ class FastRead(RecordRead, FastFields):
     state: FastState
     local_date: LocalDate | None
     """The local date of `endAt`; null while the fast is active."""
-
-
-class FastPage(Schema):
-    fasts: list[FastRead]
-    """Newest first."""
-    has_more: bool

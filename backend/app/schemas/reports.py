@@ -30,9 +30,3 @@ class ReportRead(RecordRead):
     """Paragraphs, separated by a blank line."""
     suggestion: str
     figures: ReportMetrics
-
-
-class ReportPage(Schema):
-    reports: list[ReportRead]
-    """Newest first."""
-    has_more: bool

@@ -12,7 +12,7 @@ const CASES = [
 for (const { hours, state, text } of CASES) {
   test(`a 16:8 fast that ends after ${hours} hours is ${state}`, async ({ phone }) => {
     const api = await phone.signIn({ tier: 'promax' });
-    const fetchFast = async () => (await readData(api.GET('/entries/fasts'))).fasts[0];
+    const fetchFast = async () => (await readData(api.GET('/entries/fasts'))).records.fasts[0];
     await phone.openTab('Habits');
     await phone.getTile('Fasting').click();
     await phone.getButton('Start fast').click();

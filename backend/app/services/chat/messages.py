@@ -4,19 +4,18 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import tuple_
-
 from app.domain.chat.messages import derive_reply_id
 from app.domain.sync.records import Collection, compute_next_version
 from app.models.messages import Message
 from app.models.synced import SyncedRecord
-from app.schemas.chat import MessagePage
 from app.schemas.messages import MessageCard, MessageContent
+from app.schemas.pages import RecordPage
 from app.schemas.record_set import RecordSet
 from app.services.context import UserContext
 from app.services.sync.collections import MODELS_BY_COLLECTION
+from app.services.sync.paging import read_row_page
 from app.services.sync.record_sets import collect_records
-from app.services.sync.records import get_record, save_record, save_records, select_records
+from app.services.sync.records import save_record, save_records, select_records
 
 MESSAGE_PAGE_SIZE = 50
 
@@ -37,24 +36,12 @@ async def save_message_and_reply(
     return await save_records(context, Message, values_by_id)
 
 
-async def list_messages(
-    context: UserContext, limit: int, before: Message | None = None
-) -> Sequence[Message]:
-    """Return up to `limit` messages older than `before`, newest first."""
-    query = select_records(context, Message).order_by(Message.created_at.desc(), Message.id.desc())
-    if before:
-        query = query.where(tuple_(Message.created_at, Message.id) < (before.created_at, before.id))
-    return (await context.session.scalars(query.limit(limit))).all()
-
-
-async def read_message_page(context: UserContext, cursor: UUID | None) -> MessagePage:
-    """Return the page of messages that precedes the message with id `cursor`."""
-    before = await get_record(context, Message, cursor) if cursor else None
-    messages = await list_messages(context, MESSAGE_PAGE_SIZE, before)
-    return MessagePage(
-        records=await collect_messages_with_records(context, messages),
-        next_cursor=messages[-1].id if len(messages) == MESSAGE_PAGE_SIZE else None,
+async def read_message_page(context: UserContext, cursor: UUID | None) -> RecordPage:
+    page = await read_row_page(
+        context, Message, sort_column=Message.created_at, page_size=MESSAGE_PAGE_SIZE, cursor=cursor
     )
+    records = await collect_messages_with_records(context, page.rows)
+    return RecordPage(records=records, next_cursor=page.next_cursor)
 
 
 async def collect_messages_with_records(

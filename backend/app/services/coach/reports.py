@@ -6,9 +6,12 @@ from uuid import UUID
 from app.ai.report import ReportAnswer
 from app.domain.sync.records import Collection, compute_next_version, derive_daily_id
 from app.models.reports import Report
-from app.schemas.reports import ReportMetrics, ReportPage, ReportRead
+from app.schemas.pages import RecordPage
+from app.schemas.reports import ReportMetrics
 from app.services.context import UserContext
-from app.services.sync.records import save_record, select_records
+from app.services.sync.paging import read_row_page
+from app.services.sync.record_sets import collect_records
+from app.services.sync.records import save_record
 
 REPORT_PAGE_SIZE = 30
 
@@ -30,12 +33,15 @@ async def create_report(
     return await save_record(context, Report, derive_report_id(context, day), values)
 
 
-async def read_report_page(context: UserContext, before: date | None) -> ReportPage:
-    query = select_records(context, Report).order_by(Report.date.desc())
-    if before:
-        query = query.where(Report.date < before)
-    reports = (await context.session.scalars(query.limit(REPORT_PAGE_SIZE + 1))).all()
-    return ReportPage(
-        reports=[ReportRead.model_validate(report) for report in reports[:REPORT_PAGE_SIZE]],
-        has_more=len(reports) > REPORT_PAGE_SIZE,
+async def read_report_page(
+    context: UserContext, before: date | None, cursor: UUID | None
+) -> RecordPage:
+    page = await read_row_page(
+        context,
+        Report,
+        sort_column=Report.date,
+        page_size=REPORT_PAGE_SIZE,
+        cursor=cursor,
+        filters=[Report.date < before] if before else [],
     )
+    return RecordPage(records=collect_records(page.rows), next_cursor=page.next_cursor)

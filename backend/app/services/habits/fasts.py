@@ -9,8 +9,11 @@ from app.domain.errors import AppError, ErrorCode
 from app.domain.habits.fasting import compute_fast_state
 from app.domain.local_time import get_local_date, reject_future_instant
 from app.models.fasts import FastSession
-from app.schemas.fasts import FastPage, FastRead, FastWrite
+from app.schemas.fasts import FastWrite
+from app.schemas.pages import RecordPage
 from app.services.context import UserContext, lock_user
+from app.services.sync.paging import read_row_page
+from app.services.sync.record_sets import collect_records
 from app.services.sync.records import delete_record, find_record, save_record, select_records
 
 FAST_PAGE_SIZE = 20
@@ -40,13 +43,19 @@ async def save_fast(context: UserContext, fast_id: UUID, write: FastWrite) -> Fa
     return await save_record(context, FastSession, fast_id, values)
 
 
-async def read_fast_page(context: UserContext, started_before: datetime | None) -> FastPage:
+async def read_fast_page(
+    context: UserContext, started_before: datetime | None, cursor: UUID | None
+) -> RecordPage:
     context.require_feature(Feature.FULL_HISTORY)
-    fasts = await _list_fasts(context, started_before, limit=FAST_PAGE_SIZE + 1)
-    return FastPage(
-        fasts=[FastRead.model_validate(fast) for fast in fasts[:FAST_PAGE_SIZE]],
-        has_more=len(fasts) > FAST_PAGE_SIZE,
+    page = await read_row_page(
+        context,
+        FastSession,
+        sort_column=FastSession.start_at,
+        page_size=FAST_PAGE_SIZE,
+        cursor=cursor,
+        filters=[FastSession.start_at < started_before] if started_before else [],
     )
+    return RecordPage(records=collect_records(page.rows), next_cursor=page.next_cursor)
 
 
 def _check_tier(context: UserContext, stored_fast: FastSession | None, write: FastWrite) -> None:

@@ -27,11 +27,20 @@ async def test_reports_are_paged_newest_first(client, add_report):
         await add_report()
 
     first_page = await client.get_json("/reports")
-    last_page = await client.get_json("/reports", before=first_page["reports"][-1]["date"])
+    last_page = await client.get_json("/reports", cursor=first_page["nextCursor"])
 
-    assert (first_page["reports"][0]["date"], first_page["hasMore"]) == ("2027-02-09", True)
-    assert [report["date"] for report in last_page["reports"]] == ["2027-01-10"]
-    assert last_page["hasMore"] is False
+    assert first_page["records"]["reports"][0]["date"] == "2027-02-09"
+    assert [report["date"] for report in last_page["records"]["reports"]] == ["2027-01-10"]
+    assert last_page["nextCursor"] is None
+
+
+async def test_before_excludes_reports_from_its_date_onward(client, add_report):
+    await add_report()
+    await add_report()
+
+    page = await client.get_json("/reports", before="2027-01-11")
+
+    assert [report["date"] for report in page["records"]["reports"]] == ["2027-01-10"]
 
 
 async def test_report_is_readable_without_pro_max(client, add_report):

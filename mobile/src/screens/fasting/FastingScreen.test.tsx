@@ -201,7 +201,7 @@ describe('history', () => {
   test('older fasts load on demand', async () => {
     const { api } = await openFasting(createApi([endedFast]));
     const fasts = [buildFast({ startHoursAgo: 1009, endHoursAgo: 1000 })];
-    api.setRoute('GET /entries/fasts', () => ({ fasts, hasMore: false }));
+    api.setRoute('GET /entries/fasts', () => ({ records: { fasts }, nextCursor: null }));
 
     await pressControl('Show older fasts');
 

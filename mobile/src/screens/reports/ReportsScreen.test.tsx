@@ -81,13 +81,28 @@ test('a received report stays readable on Basic', async () => {
 
 test('older reports are requested from before the oldest one on the device', async () => {
   const { api } = await openReports(buildMonthOfReports());
-  const listReports = jest.fn((_request: Request) => ({ reports: [], hasMore: false }));
+  const listReports = jest.fn((_request: Request) => ({ records: {}, nextCursor: null }));
   api.setRoute('GET /reports', listReports);
 
   await pressControl('Show older letters');
 
   expect(listReports.mock.lastCall?.[0].url).toContain('before=2026-12-12');
   expect(screen.queryByText('Show older letters')).toBeNull();
+});
+
+test('the second page of older reports is requested with the cursor of the first', async () => {
+  const { api } = await openReports(buildMonthOfReports());
+  const report = buildReport({ date: '2026-12-11' });
+  const listReports = jest.fn((_request: Request) => ({
+    records: { reports: [report] },
+    nextCursor: report.id,
+  }));
+  api.setRoute('GET /reports', listReports);
+
+  await pressControl('Show older letters');
+  await pressControl('Show older letters');
+
+  expect(listReports.mock.lastCall?.[0].url).toContain(`cursor=${report.id}`);
 });
 
 test('a failed page offers a retry', async () => {

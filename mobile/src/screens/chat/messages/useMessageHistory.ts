@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { readData } from '@/api/client';
@@ -6,8 +5,9 @@ import { RETAINED_MESSAGE_COUNT } from '@/api/generated/constants';
 import type { Message } from '@/api/types';
 import type { RecordTables } from '@/domain/records';
 import { useAccountSession } from '@/hooks/useAuth';
+import { useRecordPages } from '@/hooks/useRecordPages';
 
-/** Pages back from the last, oldest of `messages`, and merges each page into the local copy. */
+/** Loads the messages that precede `messages`, which is sorted newest first. */
 export function useMessageHistory(messages: readonly Message[]) {
   const { api, replica } = useAccountSession();
   const oldestId = messages.at(-1)?.id ?? null;
@@ -15,33 +15,29 @@ export function useMessageHistory(messages: readonly Message[]) {
     hasCardWithoutRecord(messages.slice(0, RETAINED_MESSAGE_COUNT), records),
   );
 
-  async function loadPage(cursor: string | null): Promise<null> {
-    const page = await readData(api.GET('/messages', { params: { query: { cursor } } }));
-    replica.mergeServerChanges({ records: page.records });
-    return null;
+  function fetchPage(cursor: string | null) {
+    return readData(api.GET('/messages', { params: { query: { cursor } } }));
   }
 
   // The newest page supplies the old or deleted records of cards, which the copy does not retain.
-  useQuery({
-    queryKey: ['transient', 'newestMessages'],
-    queryFn: () => loadPage(null),
-    enabled: isCardRecordMissing,
+  useRecordPages({
+    listKey: ['newestMessages'],
+    fetchPage,
+    shouldLoadFirstPage: isCardRecordMissing,
   });
-  const olderPage = useQuery({
-    queryKey: ['transient', 'olderMessages', oldestId],
-    queryFn: () => loadPage(oldestId),
-    enabled: false,
+  // Paging always restarts from `oldestId`, because a sync snapshot can evict the loaded pages.
+  const olderPages = useRecordPages({
+    listKey: ['olderMessages'],
+    fetchPage,
+    initialCursor: oldestId,
     gcTime: 0,
   });
 
-  // A page with messages changes `oldestId` and so the query. Only an empty one stays successful.
-  const hasOlderMessages = messages.length >= RETAINED_MESSAGE_COUNT && !olderPage.isSuccess;
-
   return {
-    isLoading: olderPage.isFetching,
-    hasFailed: olderPage.isError && !olderPage.isFetching,
+    isLoading: olderPages.isLoading,
+    hasFailed: olderPages.failure !== null,
     loadOlderMessages(): void {
-      if (hasOlderMessages && !olderPage.isFetching) void olderPage.refetch();
+      if (messages.length >= RETAINED_MESSAGE_COUNT) olderPages.loadNextPage();
     },
   };
 }
