@@ -1,5 +1,7 @@
 """How many records a snapshot contains, and a device retains in its local copy."""
 
+from datetime import date, timedelta
+
 from app.domain.billing.tiers import HISTORY_WINDOW_DAYS
 
 RETAINED_DAY_COUNT = HISTORY_WINDOW_DAYS
@@ -8,3 +10,8 @@ RETAINED_CYCLE_DAY_COUNT = 200
 RETAINED_GOAL_COUNT = 60
 RETAINED_MESSAGE_COUNT = 50
 RETAINED_REPORT_COUNT = 30
+
+
+def get_retention_start(today: date) -> date:
+    """Return the first date for which a snapshot contains every entry."""
+    return today - timedelta(days=RETAINED_DAY_COUNT - 1)

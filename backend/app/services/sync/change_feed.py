@@ -2,8 +2,7 @@
 
 from sqlalchemy import CompoundSelect, Date, bindparam, union_all
 
-from app.domain.billing.tiers import get_history_window_start
-from app.domain.sync.retention import RETAINED_CYCLE_DAY_COUNT
+from app.domain.sync.retention import RETAINED_CYCLE_DAY_COUNT, get_retention_start
 from app.models.entries import WeightEntry
 from app.schemas.record_set import RecordSet
 from app.schemas.sync import SyncPage
@@ -91,7 +90,7 @@ async def pull_changes(context: UserContext, cursor: int | None) -> SyncPage:
 async def _read_snapshot(context: UserContext) -> SyncPage:
     parameters = {
         "user_id": context.user.id,
-        "window_start": get_history_window_start(context.today),
+        "window_start": get_retention_start(context.today),
     }
     records = build_record_set(await context.session.execute(_SNAPSHOT_QUERY, parameters))
     return SyncPage(
