@@ -76,7 +76,8 @@ async def load_user_state(context: UserContext, request: ChatRequest) -> UserSta
     profile = await find_profile(context)
     days = await list_day_totals(context, today - timedelta(SUMMARY_DAY_COUNT - 1), today)
     active_fast = await find_active_fast(context)
-    promises = await list_last_changed_records(context, DailyPromise, RECENT_RECORD_COUNT)
+    editable_records = await _list_editable_records(context)
+    promises = [record for record in editable_records if isinstance(record, DailyPromise)]
     return UserState(
         written_at=written_at,
         profile=ProfileRead.model_validate(profile) if profile else None,
@@ -87,7 +88,7 @@ async def load_user_state(context: UserContext, request: ChatRequest) -> UserSta
         active_fast=FastRead.model_validate(active_fast) if active_fast else None,
         goal_week=await find_open_week(context),
         promises=[PromiseRead.model_validate(promise) for promise in promises],
-        recent_records=await _list_recent_records(context),
+        recent_records=_filter_recent_records(editable_records, context.now),
         memories=[MemoryRead.model_validate(memory) for memory in await list_memories(context)],
         history=await _list_history(context),
     )
@@ -99,17 +100,20 @@ async def _list_confirmed_weights(context: UserContext) -> list[WeightRead]:
     return [WeightRead.model_validate(weight) for weight in weights]
 
 
-async def _list_recent_records(context: UserContext) -> list[RecentRecord]:
-    """Return the records that the message can correct or delete, last changed first."""
+async def _list_editable_records(context: UserContext) -> list[SyncedRecord]:
+    """Return the last changed records of each collection that chat can edit, newest first."""
     records: list[SyncedRecord] = []
     for definition in COLLECTIONS.values():
         if definition.is_editable_in_chat:
             records += await list_last_changed_records(
                 context, definition.model, RECENT_RECORD_COUNT
             )
-    records = [record for record in records if record.updated_at > context.now - RECENT_RECORD_AGE]
-    records.sort(key=lambda record: record.revision, reverse=True)
-    return [_build_recent_record(record) for record in records[:RECENT_RECORD_COUNT]]
+    return sorted(records, key=lambda record: record.revision, reverse=True)
+
+
+def _filter_recent_records(records: list[SyncedRecord], now: datetime) -> list[RecentRecord]:
+    recent_records = [record for record in records if record.updated_at > now - RECENT_RECORD_AGE]
+    return [_build_recent_record(record) for record in recent_records[:RECENT_RECORD_COUNT]]
 
 
 def _build_recent_record(record: SyncedRecord) -> RecentRecord:

@@ -107,7 +107,7 @@ def _suggest_ideas(message: ParsedMessage, context: ChatContext, phrases: Phrase
 
 
 def _list_ideas(context: ChatContext, max_kcal: int) -> list[Food]:
-    """Leave out every food that a memory names, since the memory may be an allergy."""
+    """Exclude every food that a memory names, since the memory may be an allergy."""
     remembered = set().union(*map(list_fact_subjects, context.memories.values()))
     names = PLANT_BASED_IDEAS if "diet" in remembered else PLANT_BASED_IDEAS + OTHER_IDEAS
     return [
