@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Account, Meal, Message, Report, Schemas, Water, Weight, Workout } from '@/api/types';
+import { ENTRY_COLLECTIONS, mapCollections } from '@/domain/collections';
 import type { DailyPromise, PromiseCheck } from '@/domain/promises/promises';
 import { deriveDailyId } from '@/domain/records';
 import { EVERY_WEEKDAY } from '@/domain/weekdays';
@@ -66,6 +67,11 @@ export function buildProfile(
     ...overrides,
   };
 }
+
+export const NO_STATS_RECORDS = mapCollections(
+  [...ENTRY_COLLECTIONS, 'fasts', 'healthDays'],
+  () => [],
+);
 
 export function buildSyncColumns() {
   return { id: randomUUID() as string, updatedAt: NOW, deletedAt: null, revision: 1 };

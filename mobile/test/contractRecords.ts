@@ -2,7 +2,14 @@ import type { RecordOf } from '@/api/types';
 import { buildFastFields, listEndedFasts } from '@/domain/fasting/fasting';
 import type { StatsRecords } from '@/domain/stats/statsDays';
 
-import { buildMeal, buildSyncColumns, buildWater, buildWeight, buildWorkout } from './builders';
+import {
+  buildMeal,
+  buildSyncColumns,
+  buildWater,
+  buildWeight,
+  buildWorkout,
+  NO_STATS_RECORDS,
+} from './builders';
 
 interface ContractRecords {
   meals?: Partial<RecordOf<'meals'>>[];
@@ -18,6 +25,7 @@ export function buildStatsRecords(records: ContractRecords): StatsRecords {
   const { meals = [], workouts = [], water = [], weights = [] } = records;
   const { fasts = [], healthDays = [] } = records;
   return {
+    ...NO_STATS_RECORDS,
     meals: meals.map((fields) => buildMeal(fields)),
     workouts: workouts.map((fields) => buildWorkout(fields)),
     water: water.map((fields) => buildWater(fields)),

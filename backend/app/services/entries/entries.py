@@ -4,8 +4,6 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
-
 from app.domain.errors import AppError, ErrorCode
 from app.domain.local_time import get_local_date, reject_future_instant
 from app.models.entries import WaterEntry, WeightEntry
@@ -13,17 +11,9 @@ from app.models.synced import SyncedRecord
 from app.schemas.entries import EntryWrite, WaterWrite, WeightWrite
 from app.schemas.record_set import RecordSet
 from app.services.context import UserContext
-from app.services.stats.day_totals import build_counted_filter
 from app.services.sync.collections import COLLECTIONS
 from app.services.sync.record_sets import collect_records
 from app.services.sync.records import save_record, select_records
-
-LATEST_WEIGHT_QUERY = (
-    select(WeightEntry.kg)
-    .where(build_counted_filter(WeightEntry))
-    .order_by(WeightEntry.at.desc())
-    .limit(1)
-)
 
 
 def build_entry_values(context: UserContext, write: EntryWrite, at: datetime) -> dict[str, Any]:

@@ -1,4 +1,4 @@
-import { buildWater, TODAY } from '@test/builders';
+import { buildWater, NO_STATS_RECORDS, TODAY } from '@test/builders';
 
 import { inferMealType, sumDayTotals } from './entries';
 import mealTypeCases from '../../../../contract/meal-types.json';
@@ -14,5 +14,5 @@ test('day totals leave out drafts and other days', () => {
     buildWater({ glasses: 4, localDate: '2027-01-09' }),
   ];
 
-  expect(sumDayTotals({ water, meals: [], weights: [], workouts: [] }, TODAY).glasses).toBe(1);
+  expect(sumDayTotals({ ...NO_STATS_RECORDS, water }, TODAY).glasses).toBe(1);
 });

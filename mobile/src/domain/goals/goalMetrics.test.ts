@@ -1,18 +1,8 @@
-import { buildMeal, TODAY } from '@test/builders';
+import { buildMeal, NO_STATS_RECORDS, TODAY } from '@test/builders';
 
 import { computeMetricValue, isTargetReached } from './goalMetrics';
 import type { Goal } from './goals';
 import targetCases from '../../../../contract/goal-targets.json';
-import type { StatsRecords } from '../stats/statsDays';
-
-const NO_RECORDS: StatsRecords = {
-  meals: [],
-  workouts: [],
-  water: [],
-  weights: [],
-  fasts: [],
-  healthDays: [],
-};
 
 test.each(targetCases)(
   '$value of $target $metric with isFinished $isFinished gives $expected',
@@ -22,11 +12,11 @@ test.each(targetCases)(
 );
 
 test('sugar has no value on a day without a meal', () => {
-  expect(computeMetricValue('sugar_grams', NO_RECORDS, TODAY)).toBeNull();
+  expect(computeMetricValue('sugar_grams', NO_STATS_RECORDS, TODAY)).toBeNull();
 });
 
 test('a draft is not counted as a meal', () => {
   const meals = [buildMeal(), buildMeal({ isDraft: true })];
 
-  expect(computeMetricValue('meal_count', { ...NO_RECORDS, meals }, TODAY)).toBe(1);
+  expect(computeMetricValue('meal_count', { ...NO_STATS_RECORDS, meals }, TODAY)).toBe(1);
 });

@@ -1,16 +1,16 @@
-import { buildMeal, buildWeight, TODAY } from '@test/builders';
+import { buildMeal, buildWeight, NO_STATS_RECORDS, TODAY } from '@test/builders';
 
 import { averageMetric, computeDayMetrics } from './statsDays';
 
-const NO_RECORDS = { meals: [], workouts: [], water: [], weights: [], fasts: [], healthDays: [] };
-
 test('a day without records has only null metrics', () => {
-  expect(new Set(Object.values(computeDayMetrics(NO_RECORDS, TODAY)))).toEqual(new Set([null]));
+  expect(new Set(Object.values(computeDayMetrics(NO_STATS_RECORDS, TODAY)))).toEqual(
+    new Set([null]),
+  );
 });
 
 test('a meal of 0 kcal gives 0, not null', () => {
   const meals = [buildMeal({ kcal: 0 })];
-  expect(computeDayMetrics({ ...NO_RECORDS, meals }, TODAY).kcalIn).toBe(0);
+  expect(computeDayMetrics({ ...NO_STATS_RECORDS, meals }, TODAY).kcalIn).toBe(0);
 });
 
 test("a day's weight is the mean of its confirmed weigh-ins", () => {
@@ -19,7 +19,7 @@ test("a day's weight is the mean of its confirmed weigh-ins", () => {
     buildWeight({ kg: 66 }),
     buildWeight({ kg: 90, isDraft: true }),
   ];
-  expect(computeDayMetrics({ ...NO_RECORDS, weights }, TODAY).weightKg).toBe(65.5);
+  expect(computeDayMetrics({ ...NO_STATS_RECORDS, weights }, TODAY).weightKg).toBe(65.5);
 });
 
 test('an average skips days without the metric', () => {
