@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from datetime import date
 
-from sqlalchemy import select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from app.ai.report import ReportContext
@@ -22,8 +21,7 @@ from app.services.coach.coach_state import (
 from app.services.coach.reports import derive_report_id
 from app.services.context import UserContext
 from app.services.goals.goal_progress import find_open_week
-from app.services.stats.day_totals import build_counted_filter
-from app.services.sync.records import find_record
+from app.services.sync.records import find_record, select_records
 
 MAX_NAMED_ENTRIES = 8
 
@@ -70,9 +68,10 @@ async def _list_entry_names(
 ) -> list[str]:
     model = name_column.parent.class_
     query = (
-        select(name_column)
-        .where(build_counted_filter(model), model.local_date == day)
+        select_records(context, model)
+        .with_only_columns(name_column)
+        .where(~model.is_draft, model.local_date == day)
         .order_by(model.revision)
         .limit(MAX_NAMED_ENTRIES)
     )
-    return list(await context.session.scalars(query, {"user_id": context.user.id}))
+    return list(await context.session.scalars(query))
