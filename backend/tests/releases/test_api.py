@@ -85,7 +85,7 @@ async def test_the_message_page_has_every_message(client, live_records):
 async def test_the_report_page_has_every_report(client, live_records):
     page = await client.get_json("/reports")
 
-    assert list_lost_rows(page, select_collections(live_records, "reports")) == []
+    assert list_lost_rows(page["records"], select_collections(live_records, "reports")) == []
 
 
 async def test_the_fast_page_has_every_finished_fast(client, live_records):
@@ -93,7 +93,7 @@ async def test_the_fast_page_has_every_finished_fast(client, live_records):
 
     page = await client.get_json("/entries/fasts")
 
-    assert list_lost_rows(page, {"fasts": finished_fasts}) == []
+    assert list_lost_rows(page["records"], {"fasts": finished_fasts}) == []
 
 
 async def test_every_cycle_day_is_listed_in_its_year(client, live_records):
