@@ -38,7 +38,7 @@ _END_DATE = select(bindparam("end_date", type_=Date)).scalar_subquery()
 
 
 def build_counted_filter(
-    model: type[SyncedRecord], user_id: SQLColumnExpression[UUID] = _USER_ID
+    model: type[SyncedRecord], user_id: SQLColumnExpression[UUID]
 ) -> ColumnElement[bool]:
     """Match the records of `user_id` that are neither deleted nor drafts."""
     is_live = (model.user_id == user_id) & model.deleted_at.is_(None)
@@ -50,7 +50,7 @@ def _aggregate_by_date(
 ) -> Subquery:
     return (
         select(date_column.label("date"), *(value.label(name) for name, value in metrics.items()))
-        .where(build_counted_filter(date_column.parent.class_))
+        .where(build_counted_filter(date_column.parent.class_, _USER_ID))
         .where(date_column.between(_START_DATE, _END_DATE))
         .group_by(date_column)
         .subquery()
