@@ -23,7 +23,7 @@ async def test_delivers_text_and_html():
     assert [part.get_content().strip() for part in message.iter_parts()] == [MAIL.text, MAIL.html]
 
 
-async def test_refuses_a_server_without_tls_by_default():
+async def test_rejects_a_server_without_tls_by_default():
     with serve_smtp() as inbox, pytest.raises(AppError, match="SMTP delivery failed"):
         await create_sender(inbox.port).send_mail(MAIL)
 
