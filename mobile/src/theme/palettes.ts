@@ -77,7 +77,7 @@ export const areaTints: Record<Area, string> = {
   goal: '#17BFAC',
   sleep: '#6479FF',
   profile: '#AD66FF',
-  danger: '#F0443A',
+  danger: '#FF5A4E',
 };
 
 /** Colours that are the same in both themes. */
