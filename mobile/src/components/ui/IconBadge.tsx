@@ -5,6 +5,8 @@ import { radius, sizes } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 
+const ICON_SIZES = { xs: 'sm', sm: 'md', md: 'md', lg: 'xl' } as const;
+
 interface IconBadgeProps {
   icon: IconName;
   area: Area;
@@ -20,7 +22,7 @@ export function IconBadge({ icon, area, size = 'sm' }: IconBadgeProps) {
   };
   return (
     <Column align="center" justify="center" style={style}>
-      <Icon name={icon} tone={area} size={size === 'lg' ? 'xl' : 'md'} />
+      <Icon name={icon} tone={area} size={ICON_SIZES[size]} />
     </Column>
   );
 }

@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { Area } from '@/theme/palettes';
+import { spacing } from '@/theme/tokens';
+
+interface CardCaptionProps {
+  icon: IconName;
+  area: Area;
+  title: string;
+  detail?: string;
+}
+
+/** The small heading of a card whose main content is a figure, a list or a text. */
+export function CardCaption({ icon, area, title, detail }: CardCaptionProps) {
+  return (
+    <Row gap="sm" style={styles.row}>
+      <Icon name={icon} size="sm" tone={area} />
+      <Text variant="label" style={styles.title}>
+        {title}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="caption" tone="textMuted">
+          {detail}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingTop: spacing.sm + spacing.xxs, paddingBottom: spacing.xxs },
+  title: { flex: 1 },
+});
