@@ -1,27 +1,13 @@
-from typing import Any
 from uuid import UUID
 
 from pydantic import Field, computed_field
 
-from app.domain.chat.messages import CardOutcome, ChipAction, MessageRole
-from app.domain.sync.records import Collection
+from app.domain.chat.messages import ChipAction, MessageRole
 from app.schemas.base import Instant, RecordRead, Schema
-from app.schemas.errors import ErrorRead
+from app.schemas.cards import MessageCard
 
-
-class MessageCard(Schema):
-    """References a stored record, or contains the reason why none was stored."""
-
-    outcome: CardOutcome
-    collection: Collection
-    record_id: UUID | None = None
-    confidence: float | None = None
-    previous_values: dict[str, Any] | None = None
-    """For `updated`: the record's JSON fields before the change. Writing them back reverts it.
-
-    For `delete_requested`: the record's `updatedAt` when the deletion was requested.
-    """
-    error: ErrorRead | None = None
+AnyCard = MessageCard
+"""The union of the card kinds. A stored card without `kind` is a `MessageCard`."""
 
 
 class MessageContent(Schema):
@@ -29,7 +15,7 @@ class MessageContent(Schema):
     text: str
     created_at: Instant
     photo_id: UUID | None = None
-    cards: list[MessageCard] = Field(default=[])
+    cards: list[AnyCard] = Field(default=[])
     suggestions: list[str] = Field(default=[])
     """Chips that send their text as a message."""
     actions: list[ChipAction] = Field(default=[])
@@ -39,7 +25,7 @@ class MessageRead(RecordRead, MessageContent):
     @computed_field  # type: ignore[prop-decorator]
     @property
     def entry_ids(self) -> list[UUID]:
-        return [card.record_id for card in self.cards if card.record_id]
+        return [record_id for card in self.cards for _, record_id in card.list_record_keys()]
 
     @computed_field  # type: ignore[prop-decorator]
     @property

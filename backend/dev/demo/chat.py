@@ -8,7 +8,8 @@ from app.domain.chat.messages import CardOutcome, ChipAction, MessageRole, deriv
 from app.domain.entries.entries import EntrySource
 from app.domain.preferences import Locale
 from app.domain.sync.records import VERSION_STEP, Collection
-from app.schemas.messages import MessageCard, MessageContent
+from app.schemas.cards import MessageCard
+from app.schemas.messages import MessageContent
 from app.services.chat.messages import save_message
 from app.services.context import UserContext
 from app.services.entries.entries import save_water, save_weight

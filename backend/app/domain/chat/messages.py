@@ -17,6 +17,9 @@ class CardOutcome(StrEnum):
     UPDATED = auto()
     DELETE_REQUESTED = auto()
     REJECTED = auto()
+    UNCHANGED = auto()
+    NOT_FOUND = auto()
+    CHOICE_REQUESTED = auto()
 
 
 class ChipAction(StrEnum):

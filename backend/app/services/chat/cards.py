@@ -12,8 +12,8 @@ from app.domain.chat.messages import CardOutcome
 from app.domain.errors import AppError
 from app.domain.sync.records import Collection
 from app.models.synced import SyncedRecord
+from app.schemas.cards import MessageCard
 from app.schemas.errors import ErrorRead, convert_validation_errors
-from app.schemas.messages import MessageCard
 from app.services.chat import entries, fasts, habits, meals
 from app.services.chat.corrections import correct_record
 from app.services.chat.turn_context import ChatTurnContext, RecordChange

@@ -8,7 +8,7 @@ from app.domain.chat.messages import derive_reply_id
 from app.domain.sync.records import Collection, compute_next_version
 from app.models.messages import Message
 from app.models.synced import SyncedRecord
-from app.schemas.messages import MessageCard, MessageContent
+from app.schemas.messages import MessageContent
 from app.schemas.pages import RecordPage
 from app.schemas.record_set import RecordSet
 from app.services.context import UserContext
@@ -50,9 +50,9 @@ async def collect_messages_with_records(
     """Return `messages` and the current state of the records on their cards."""
     ids_by_collection: defaultdict[Collection, set[UUID]] = defaultdict(set)
     for message in messages:
-        for card in map(MessageCard.model_validate, message.cards):
-            if card.record_id:
-                ids_by_collection[card.collection].add(card.record_id)
+        for card in MessageContent.model_validate(message).cards:
+            for collection, record_id in card.list_record_keys():
+                ids_by_collection[collection].add(record_id)
 
     records: list[SyncedRecord] = list(messages)
     for collection, record_ids in ids_by_collection.items():

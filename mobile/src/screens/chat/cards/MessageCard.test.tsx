@@ -23,11 +23,19 @@ function renderCard<C extends WritableCollection>(
 ) {
   const api = new InMemoryApi(buildAccount());
   const card: Schemas['MessageCard'] = {
+    kind: 'record',
     outcome: 'created',
     collection,
     recordId: record.id,
     confidence: null,
+    additionalRecordIds: [],
     previousValues: null,
+    newValues: null,
+    copiedFromDate: null,
+    missingField: null,
+    statedVolumeMl: null,
+    searchedDate: null,
+    choice: null,
     error: null,
     ...overrides,
   };
