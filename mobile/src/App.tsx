@@ -12,6 +12,7 @@ import { fontAssets } from '@/theme/fonts';
 
 import { AppProviders } from './AppProviders';
 import { ErrorBoundary } from './components/ui/ErrorBoundary';
+import { DoubleTapBlocker } from './components/ui/overlays/DoubleTapBlocker';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -38,6 +39,7 @@ export function App({ services }: { services: Services }) {
                   <Navigation />
                 </ErrorBoundary>
               </AppProviders>
+              <DoubleTapBlocker />
             </StoresContext>
           </ServicesContext>
         </KeyboardProvider>

@@ -17,6 +17,7 @@ interface ButtonProps {
   isCompact?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function Button(props: ButtonProps) {
@@ -36,7 +37,8 @@ export function Button(props: ButtonProps) {
       aria-label={label}
       aria-busy={isLoading}
       disabled={props.isDisabled || isLoading}
-      onPress={() => props.onPress()}
+      isRepeatable={props.isRepeatable}
+      onPress={props.onPress}
     >
       <Row
         gap="sm"

@@ -16,15 +16,30 @@ interface ChipProps {
   icon?: IconName;
   area?: Area;
   isSelected?: boolean;
+  isRepeatable?: boolean;
 }
 
-export function Chip({ label, onPress, role, icon, area = 'coach', isSelected }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  role,
+  icon,
+  area = 'coach',
+  isSelected,
+  isRepeatable,
+}: ChipProps) {
   const { colors } = useTheme();
   const fill = isSelected
     ? { backgroundColor: getTint(area, 'soft'), borderColor: colors.area[area] }
     : { backgroundColor: colors.surface, borderColor: colors.border };
   return (
-    <Touchable role={role} aria-label={label} aria-checked={isSelected} onPress={() => onPress()}>
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={isSelected}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
+    >
       <Row gap="xs" justify="center" style={[styles.chip, fill]}>
         {icon && <Icon name={icon} size="sm" tone={area} />}
         <Text

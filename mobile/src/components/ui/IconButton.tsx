@@ -13,6 +13,7 @@ interface IconButtonProps {
   variant?: 'filled' | 'outlined' | 'plain';
   tone?: Tone;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton(props: IconButtonProps) {
@@ -31,7 +32,8 @@ export function IconButton(props: IconButtonProps) {
     <Touchable
       aria-label={props.label}
       disabled={props.isDisabled}
-      onPress={() => props.onPress()}
+      isRepeatable={props.isRepeatable}
+      onPress={props.onPress}
       style={[styles.circle, variantStyles[variant]]}
     >
       <Icon name={props.icon} tone={variant === 'filled' ? 'onAccent' : tone} />

@@ -39,7 +39,7 @@ export function ListRow({ onPress, ...props }: ListRowProps) {
       {props.accessory ?? (onPress && <Icon name="chevron-right" tone="textMuted" />)}
     </Row>
   );
-  return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
 }
 
 const styles = StyleSheet.create({

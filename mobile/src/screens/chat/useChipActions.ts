@@ -15,6 +15,7 @@ import type { Area } from '@/theme/palettes';
 interface ChipAction {
   icon: IconName;
   area: Area;
+  isRepeatable?: boolean;
   onPress(): void;
 }
 
@@ -25,7 +26,7 @@ export function useChipActions(): Partial<Record<Schemas['ChipAction'], ChipActi
   const activeFast = useActiveFast();
   const { fasts, meals, water, weights, workouts } = RECORD_APPEARANCES;
   return {
-    add_glass: { ...water, icon: 'water-plus-outline', onPress: addGlass },
+    add_glass: { ...water, icon: 'water-plus-outline', isRepeatable: true, onPress: addGlass },
     end_fast: activeFast && { ...fasts, onPress: () => openEndFastForm(activeFast) },
     open_goals: { ...GOAL_APPEARANCES.manual, onPress: () => navigation.navigate('Goals') },
     open_promises: {

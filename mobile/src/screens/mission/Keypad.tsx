@@ -50,7 +50,12 @@ function Key({ label, icon, isPrimary, onPress }: KeyProps) {
     ? { backgroundColor: colors.area.goal, borderColor: colors.area.goal }
     : { backgroundColor: colors.surface, borderColor: colors.border };
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.key, fill]}>
+    <Touchable
+      aria-label={label}
+      isRepeatable={!isPrimary}
+      onPress={onPress}
+      style={[styles.key, fill]}
+    >
       {icon ? (
         <Icon name={icon} size="lg" tone={isPrimary ? 'onAccent' : 'text'} />
       ) : (

@@ -30,6 +30,7 @@ export function PeriodStepper({ period, range, ...props }: PeriodStepperProps) {
     <Row style={[styles.pill, { backgroundColor: colors.surface, borderColor: colors.border }]}>
       <IconButton
         icon="chevron-left"
+        isRepeatable
         variant="plain"
         label={t(`stats.previous.${period}`)}
         isDisabled={!props.hasPrevious}
@@ -42,6 +43,7 @@ export function PeriodStepper({ period, range, ...props }: PeriodStepperProps) {
       </Touchable>
       <IconButton
         icon="chevron-right"
+        isRepeatable
         variant="plain"
         label={t(`stats.next.${period}`)}
         isDisabled={range.end >= today}

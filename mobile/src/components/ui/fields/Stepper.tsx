@@ -65,11 +65,13 @@ export function Stepper({
         <Row gap="sm" style={styles.buttons}>
           <IconButton
             icon="minus"
+            isRepeatable
             label={t('common.decrease', { label })}
             onPress={() => addToValue(-step)}
           />
           <IconButton
             icon="plus"
+            isRepeatable
             label={t('common.increase', { label })}
             onPress={() => addToValue(step)}
           />

@@ -38,12 +38,14 @@ export function MonthHeader({ month, firstWeekday, onChange }: MonthHeaderProps)
         </Column>
         <IconButton
           icon="chevron-left"
+          isRepeatable
           label={t('cycle.calendar.previous')}
           variant="plain"
           onPress={() => shiftMonth(-1)}
         />
         <IconButton
           icon="chevron-right"
+          isRepeatable
           label={t('cycle.calendar.next')}
           variant="plain"
           onPress={() => shiftMonth(1)}

@@ -38,12 +38,14 @@ function DaySheet({ days, initialDate }: { days: StatsDay[]; initialDate: LocalD
           <Row gap="sm">
             <IconButton
               icon="chevron-left"
+              isRepeatable
               label={t('stats.previous.day')}
               isDisabled={date === viewableDays.at(0)?.date}
               onPress={() => setDate(shiftDate(date, -1))}
             />
             <IconButton
               icon="chevron-right"
+              isRepeatable
               label={t('stats.next.day')}
               isDisabled={date === viewableDays.at(-1)?.date}
               onPress={() => setDate(shiftDate(date, 1))}

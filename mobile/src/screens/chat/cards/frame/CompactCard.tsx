@@ -24,7 +24,7 @@ interface CompactCardProps extends CardSummary {
 
 export function CompactCard({ icon, area, title, value, valueIcon, onPress }: CompactCardProps) {
   return (
-    <Touchable aria-expanded={false} onPress={() => onPress()} style={styles.target}>
+    <Touchable aria-expanded={false} onPress={onPress} style={styles.target}>
       <Card style={styles.card}>
         <Row gap="md">
           <IconBadge icon={icon} area={area} size="xs" />
