@@ -48,13 +48,15 @@ def build_fast_overlap_filter(start_date: date, end_date: date) -> ColumnElement
 
 async def list_fasting_dates(context: UserContext, start_date: date, end_date: date) -> set[date]:
     """Return the dates in the range that lie inside a fast. An active fast lasts until today."""
-    query = select_records(context, FastSession).where(
-        build_fast_overlap_filter(start_date, end_date)
+    query = (
+        select_records(context, FastSession)
+        .with_only_columns(FastSession.start_at, FastSession.timezone, FastSession.local_date)
+        .where(build_fast_overlap_filter(start_date, end_date))
     )
     dates: set[date] = set()
-    for fast in await context.session.scalars(query):
-        first_date = max(start_date, get_local_date(fast.start_at, fast.timezone))
-        last_date = min(end_date, fast.local_date or context.today)
+    for start_at, timezone, fast_end_date in await context.session.execute(query):
+        first_date = max(start_date, get_local_date(start_at, timezone))
+        last_date = min(end_date, fast_end_date or context.today)
         day_count = (last_date - first_date).days + 1
         dates.update(first_date + timedelta(offset) for offset in range(day_count))
     return dates
