@@ -5,6 +5,7 @@ from datetime import timedelta
 
 from app.domain import limits, preferences, units
 from app.domain.billing import tiers
+from app.domain.chat import memories
 from app.domain.entries import workout_energy
 from app.domain.goals import goals
 from app.domain.sync import retention
@@ -15,12 +16,14 @@ SHARED_CONSTANTS = {
     "DEFAULT_MET": workout_energy.DEFAULT_MET,
     "DEFAULT_SECONDS_PER_REP": workout_energy.DEFAULT_SECONDS_PER_REP,
     "DEFAULT_SPEED_KMH": workout_energy.DEFAULT_SPEED_KMH,
+    "FACT_OVERHEAD_BYTES": memories.FACT_OVERHEAD_BYTES,
     "GOAL_DAY_COUNT": goals.GOAL_DAY_COUNT,
     "HISTORY_WINDOW_DAYS": tiers.HISTORY_WINDOW_DAYS,
     "KG_PER_POUND": units.KG_PER_POUND,
     "KM_PER_MILE": units.KM_PER_MILE,
     "MAX_FUTURE_OFFSET_MS": limits.MAX_FUTURE_OFFSET // timedelta(milliseconds=1),
     "MAX_GOALS_PER_SET": goals.MAX_GOALS_PER_SET,
+    "MAX_PINNED_FACT_BYTES": memories.MAX_PINNED_FACT_BYTES,
     "MIN_AGE_YEARS": limits.MIN_AGE_YEARS,
     "ML_PER_FLUID_OUNCE": units.ML_PER_FLUID_OUNCE,
     "RETAINED_DAY_COUNT": retention.RETAINED_DAY_COUNT,

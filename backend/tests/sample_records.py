@@ -50,14 +50,10 @@ WRITE_BODIES = {
     Collection.GOALS: {"setId": str(SAMPLE_ID), "title": "Walk", "metric": "manual", "target": 0},
     Collection.GOAL_CHECK_INS: {"goalId": str(SAMPLE_ID), "date": str(SAMPLE_DATE), "met": True},
     Collection.HEALTH_DAYS: {"date": str(SAMPLE_DATE), "steps": 8000},
+    Collection.MEMORIES: {"fact": "Is vegetarian", "category": "diet"},
 }
 SERVER_WRITTEN_COLUMNS = {
     Collection.MESSAGES: dict(MessageContent(role="assistant", text="Hi.", created_at=START_TIME)),
-    Collection.MEMORIES: {
-        "fact": "Is vegetarian",
-        "created_at": START_TIME,
-        "source_message_id": SAMPLE_ID,
-    },
     Collection.REPORTS: {
         "date": SAMPLE_DATE,
         "body": "A good day.",

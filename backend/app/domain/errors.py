@@ -17,6 +17,7 @@ class ErrorCode(StrEnum):
     GOALS_ALREADY_ACTIVE = auto()
     HISTORY_LOCKED = auto()
     INTERNAL_ERROR = auto()
+    MEMORY_FULL = auto()
     MODEL_ANSWER_INVALID = auto()
     MODEL_UNAVAILABLE = auto()
     NOT_FOUND = auto()

@@ -1,8 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy.orm import Mapped
+from sqlalchemy import false
+from sqlalchemy.orm import Mapped, mapped_column
 
+from app.domain.chat.memories import MemoryCategory
 from app.models.synced import SyncedRecord, build_sync_indexes
 
 
@@ -11,5 +13,8 @@ class Memory(SyncedRecord):
     __table_args__ = build_sync_indexes("created_at")
 
     fact: Mapped[str]
+    category: Mapped[MemoryCategory] = mapped_column(server_default=MemoryCategory.UNCLASSIFIED)
     created_at: Mapped[datetime]
-    source_message_id: Mapped[UUID]
+    source_message_id: Mapped[UUID | None]
+    is_superseded: Mapped[bool] = mapped_column(server_default=false())
+    """True if the fact was replaced or evicted, and false if it is live or the user deleted it."""

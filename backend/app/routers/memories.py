@@ -3,10 +3,15 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.routers.dependencies import Context, DeletionVersion
-from app.schemas.memories import MemoryRead
+from app.schemas.memories import MemoryRead, MemoryWrite
 from app.services.chat import memories
 
 router = APIRouter(prefix="/memories", tags=["memories"])
+
+
+@router.put("/{id}")
+async def save_memory(context: Context, id: UUID, body: MemoryWrite) -> MemoryRead:
+    return MemoryRead.model_validate(await memories.save_memory(context, id, body))
 
 
 @router.delete("/{id}")

@@ -4,11 +4,13 @@ from dataclasses import replace
 from datetime import timedelta
 from uuid import uuid4
 
+from app.domain.chat.memories import MemoryCategory
 from app.domain.preferences import Locale
 from app.services.chat.memories import save_fact
 from app.services.context import UserContext
 
 FACT_AGES_DAYS = (40, 12, 3)
+CATEGORIES = (MemoryCategory.ALLERGY, MemoryCategory.INJURY, MemoryCategory.OTHER)
 FACTS = {
     Locale.EN: ("Allergic to shrimp", "Left knee aches after long runs", "Loves spicy food"),
     Locale.ES: (
@@ -22,5 +24,7 @@ FACTS = {
 
 
 async def seed_memories(context: UserContext) -> None:
-    for fact, age_days in zip(FACTS[context.user.locale], FACT_AGES_DAYS, strict=True):
-        await save_fact(replace(context, now=context.now - timedelta(age_days)), fact, uuid4())
+    facts = FACTS[context.user.locale]
+    for fact, category, age_days in zip(facts, CATEGORIES, FACT_AGES_DAYS, strict=True):
+        past_context = replace(context, now=context.now - timedelta(age_days))
+        await save_fact(past_context, fact, uuid4(), category=category)

@@ -1,63 +1,148 @@
-"""Facts about the user, which chat extracts and the user can delete.
+"""Facts about the user, which chat extracts and the user can add, edit and delete."""
 
-A replaced or evicted fact is overwritten in its row, so `deleted_at` always means that the user
-deleted the fact.
-"""
-
+from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import func
 
-from app.domain.chat.memories import MAX_FACT_LENGTH, MAX_MEMORY_COUNT, build_fact_key
+from app.domain.chat.memories import (
+    MAX_MEMORY_COUNT,
+    MAX_PINNED_FACT_BYTES,
+    MemoryCategory,
+    build_fact_key,
+    compute_relevance,
+    count_fact_bytes,
+    shorten_fact,
+)
+from app.domain.errors import AppError, ErrorCode
 from app.domain.sync.records import compute_next_version
 from app.models.memories import Memory
-from app.services.context import UserContext
-from app.services.sync.records import save_record, select_records, update_record
+from app.schemas.memories import MemoryFields, MemoryWrite
+from app.services.context import UserContext, lock_user
+from app.services.sync.records import find_record, save_record, select_records, update_record
+
+MAX_UNPINNED_PROMPT_BYTES = 1000
+
+
+@dataclass(frozen=True)
+class SavedFact:
+    memory: Memory
+    is_new: bool
+    replaced: MemoryFields | None
 
 
 async def list_memories(context: UserContext) -> list[Memory]:
-    """Return the user's facts, newest first."""
+    """Return the user's facts, the last stated one first."""
     query = select_records(context, Memory).order_by(Memory.revision.desc())
     return list(await context.session.scalars(query))
+
+
+async def list_prompt_memories(context: UserContext, message_text: str = "") -> list[Memory]:
+    """Return every pinned fact, then the others that fit MAX_UNPINNED_PROMPT_BYTES.
+
+    The others are ordered by relevance to `message_text`, then by recency.
+    """
+    memories = await list_memories(context)
+    selected = [memory for memory in memories if memory.category.is_pinned]
+    unpinned = [memory for memory in memories if not memory.category.is_pinned]
+    unpinned.sort(key=lambda memory: compute_relevance(memory.fact, message_text), reverse=True)
+    remaining_bytes = MAX_UNPINNED_PROMPT_BYTES
+    for memory in unpinned:
+        remaining_bytes -= count_fact_bytes([memory.fact])
+        if remaining_bytes < 0:
+            break
+        selected.append(memory)
+    return selected
 
 
 async def get_last_deletion_revision(context: UserContext) -> int:
     """Return the revision at which the user last deleted a memory, or 0 if they never did."""
     query = select_records(context, Memory, include_deleted=True).where(
-        Memory.deleted_at.is_not(None)
+        Memory.deleted_at.is_not(None), ~Memory.is_superseded
     )
     return await context.session.scalar(query.with_only_columns(func.max(Memory.revision))) or 0
 
 
-async def save_fact(
-    context: UserContext, fact: str, source_message_id: UUID, replaced_id: UUID | None = None
-) -> None:
-    """Store `fact`, unless it is empty, longer than MAX_FACT_LENGTH or already stored.
-
-    It overwrites the memory with `replaced_id`, or else the oldest one at MAX_MEMORY_COUNT.
-    """
-    key = build_fact_key(fact)
-    if not key or len(fact) > MAX_FACT_LENGTH:
-        return
+async def save_memory(
+    context: UserContext, memory_id: UUID, write: MemoryWrite, source_message_id: UUID | None = None
+) -> Memory:
+    """Create, edit or restore a fact. At MAX_MEMORY_COUNT, evict the oldest unpinned one."""
+    await lock_user(context.session, context.user.id)
+    stored = await find_record(context, Memory, memory_id)
+    if stored and stored.updated_at >= write.updated_at:
+        return stored
     memories = await list_memories(context)
-    if any(build_fact_key(memory.fact) == key for memory in memories):
-        return
-    replaced = next((memory for memory in memories if memory.id == replaced_id), None)
-    if replaced is None and len(memories) >= MAX_MEMORY_COUNT:
-        replaced = memories[-1]
-    values = {
-        "fact": fact,
-        "created_at": context.now,
-        "source_message_id": source_message_id,
-        "updated_at": compute_next_version(context.now, replaced.updated_at if replaced else None),
+    others = [memory for memory in memories if memory.id != memory_id]
+    # Unclassified facts can already exceed the limit, so a write that adds no bytes is accepted.
+    max_bytes = max(MAX_PINNED_FACT_BYTES, _count_pinned_bytes(memories))
+    if _count_pinned_bytes([*others, write]) > max_bytes:
+        message = f"Pinned facts would exceed {MAX_PINNED_FACT_BYTES} bytes."
+        raise AppError(ErrorCode.MEMORY_FULL, message)
+    if len(others) >= MAX_MEMORY_COUNT:
+        await _evict_oldest_memory(context, others)
+    values = write.model_dump() | {
+        "created_at": stored.created_at if stored else min(write.updated_at, context.now),
+        "source_message_id": stored.source_message_id if stored else source_message_id,
+        "is_superseded": False,
     }
-    await save_record(context, Memory, replaced.id if replaced else uuid4(), values)
+    return await save_record(context, Memory, memory_id, values)
+
+
+async def save_fact(
+    context: UserContext,
+    fact: str,
+    source_message_id: UUID,
+    replaced_id: UUID | None = None,
+    category: MemoryCategory = MemoryCategory.OTHER,
+) -> SavedFact:
+    """Store a fact that a message states, or refresh the memory that has the same text.
+
+    The fact does not reuse `replaced_id`, so an offline deletion of the old text cannot erase it.
+    """
+    text = shorten_fact(fact)
+    key = build_fact_key(text)
+    if not key:
+        raise AppError(ErrorCode.VALIDATION_FAILED, "fact has no letter or digit.", field="fact")
+    memories = await list_memories(context)
+    stored = next((memory for memory in memories if build_fact_key(memory.fact) == key), None)
+    if stored and stored.category.is_pinned and not category.is_pinned:
+        category = stored.category
+    replaced = next((memory for memory in memories if memory.id == replaced_id), None)
+    replaced_fields = None
+    if replaced and replaced is not stored:
+        replaced_fields = MemoryFields.model_validate(replaced)
+        await _supersede_memory(context, replaced.id)
+    write = MemoryWrite(
+        fact=stored.fact if stored else text,
+        category=category,
+        updated_at=compute_next_version(context.now, stored.updated_at if stored else None),
+    )
+    memory = await save_memory(context, stored.id if stored else uuid4(), write, source_message_id)
+    return SavedFact(memory, is_new=stored is None, replaced=replaced_fields)
 
 
 async def delete_memory(
-    context: UserContext, memory_id: UUID, updated_at: datetime | None
+    context: UserContext, memory_id: UUID, updated_at: datetime | None = None
 ) -> Memory:
     """Erase the fact. The empty row stays as a tombstone, which syncs to other devices."""
-    changes = {"deleted_at": context.now, "fact": ""}
+    changes = {"deleted_at": context.now, "fact": "", "is_superseded": False}
     return await update_record(context, Memory, memory_id, changes, updated_at)
+
+
+async def _supersede_memory(context: UserContext, memory_id: UUID) -> Memory:
+    """Erase a replaced or evicted fact. Unlike a deletion, this keeps the chat history in use."""
+    changes = {"deleted_at": context.now, "fact": "", "is_superseded": True}
+    return await update_record(context, Memory, memory_id, changes)
+
+
+def _count_pinned_bytes(memories: Sequence[Memory | MemoryFields]) -> int:
+    return count_fact_bytes(memory.fact for memory in memories if memory.category.is_pinned)
+
+
+async def _evict_oldest_memory(context: UserContext, memories: Sequence[Memory]) -> None:
+    unpinned = [memory for memory in memories if not memory.category.is_pinned]
+    if not unpinned:
+        raise AppError(ErrorCode.MEMORY_FULL, f"All {len(memories)} facts are pinned.")
+    await _supersede_memory(context, unpinned[-1].id)

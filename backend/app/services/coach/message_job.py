@@ -22,7 +22,7 @@ from app.locales.coach import REMINDER_TEXTS
 from app.models.coach_jobs import CoachJob
 from app.models.messages import Message
 from app.schemas.messages import MessageContent
-from app.services.chat.memories import list_memories
+from app.services.chat.memories import list_prompt_memories
 from app.services.chat.messages import save_message
 from app.services.coach.coach_state import load_coach_state
 from app.services.coach.runtime import WorkerRuntime, open_job
@@ -57,7 +57,7 @@ async def build_coach_context(context: UserContext, kind: JobKind) -> CoachConte
         locale=context.user.locale,
         occasion=occasion,
         goals=[goal.title for goal in coach_state.goals],
-        memories=[memory.fact for memory in await list_memories(context)],
+        memories=[memory.fact for memory in await list_prompt_memories(context)],
     )
 
 

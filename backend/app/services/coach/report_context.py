@@ -12,7 +12,7 @@ from app.models.entries import MealEntry, WorkoutEntry
 from app.models.reports import Report
 from app.schemas.reports import ReportMetrics
 from app.services.account.targets import get_targets
-from app.services.chat.memories import list_memories
+from app.services.chat.memories import list_prompt_memories
 from app.services.coach.coach_state import (
     list_goal_statuses,
     list_kept_promise_ids,
@@ -39,7 +39,7 @@ async def build_report_context(context: UserContext, day: date) -> ReportContext
         meals=await _list_entry_names(context, MealEntry.description, day),
         workouts=await _list_entry_names(context, WorkoutEntry.activity, day),
         goals=list_goal_statuses(week, day) if week else [],
-        memories=[memory.fact for memory in await list_memories(context)],
+        memories=[memory.fact for memory in await list_prompt_memories(context)],
         previous_suggestion=previous_report.suggestion if previous_report else None,
     )
 

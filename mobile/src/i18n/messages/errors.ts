@@ -13,6 +13,7 @@ export const errors = defineMessages({
     goals_already_active: 'You already have goals for these 7 days.',
     history_locked: 'Days older than 30 days open with Pro Max.',
     internal_error: 'Something went wrong on our side. Please try again.',
+    memory_full: "Haru's list of things to always remember is full. Remove or shorten one first.",
     model_answer_invalid: "Haru couldn't work that one out. It didn't use an AI message.",
     model_unavailable: "Haru's AI is unavailable right now. This will send when it's back.",
     network_unavailable: "Haru can't connect. Check your connection and try again.",
@@ -42,6 +43,8 @@ export const errors = defineMessages({
     goals_already_active: 'Ya tienes metas para estos 7 días.',
     history_locked: 'Lo anterior a 30 días se ve con Pro Max.',
     internal_error: 'Algo falló por nuestra parte. Inténtalo de nuevo.',
+    memory_full:
+      'La lista de lo que Haru recuerda siempre está llena. Antes elimina o acorta algo.',
     model_answer_invalid: 'Haru no pudo procesarlo. No se gastó ningún mensaje de IA.',
     model_unavailable: 'La IA de Haru no está disponible. Se enviará cuando vuelva.',
     network_unavailable: 'Haru no puede conectarse. Revisa tu conexión e inténtalo de nuevo.',
@@ -71,6 +74,7 @@ export const errors = defineMessages({
     goals_already_active: '이번 7일 목표가 이미 있어요.',
     history_locked: '30일이 지난 기록은 Pro Max에서 볼 수 있어요.',
     internal_error: '일시적인 문제가 생겼어요. 다시 시도해 주세요.',
+    memory_full: '항상 기억하는 목록이 가득 찼어요. 먼저 하나를 지우거나 줄여 주세요.',
     model_answer_invalid: 'Haru가 답을 만들지 못했어요. 사용 횟수는 그대로예요.',
     model_unavailable: '지금은 AI를 쓸 수 없어요. 복구되면 보낼게요.',
     network_unavailable: '연결할 수 없어요. 네트워크를 확인하고 다시 시도해 주세요.',
@@ -100,6 +104,8 @@ export const errors = defineMessages({
     goals_already_active: 'この7日間の目標はすでにあります。',
     history_locked: '30日より前の記録はPro Maxで見られます。',
     internal_error: '問題が発生しました。もう一度お試しください。',
+    memory_full:
+      'いつも覚えておくことのリストがいっぱいです。先にどれかを削除するか短くしてください。',
     model_answer_invalid: 'うまく返答できませんでした。利用回数は減っていません。',
     model_unavailable: '現在AIを利用できません。復旧したら送信します。',
     network_unavailable: '接続できません。通信環境を確認してもう一度お試しください。',
