@@ -107,6 +107,7 @@ export function buildMeal(overrides: Partial<Meal> = {}): Meal {
     fatG: 17,
     sugarG: 8,
     fiberG: 6,
+    sodiumMg: null,
     items: [],
     photoId: null,
     ...overrides,

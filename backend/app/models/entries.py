@@ -31,7 +31,8 @@ class MealEntry(Entry):
     carbs_g: Mapped[float]
     fat_g: Mapped[float]
     sugar_g: Mapped[float]
-    fiber_g: Mapped[float]
+    fiber_g: Mapped[float | None]
+    sodium_mg: Mapped[float | None]
     items: Mapped[list[JsonObject]]
     photo_id: Mapped[UUID | None]
 

@@ -7,6 +7,7 @@ from pydantic import Field, model_validator
 
 from app.domain import limits
 from app.domain.entries.entries import EntrySource, MealType, NutritionSource
+from app.domain.foods.quantities import FoodUnit, PortionSize
 from app.schemas.base import (
     Instant,
     LocalDate,
@@ -41,7 +42,10 @@ class NutrientFields(Schema):
     carbs_g: float = 0
     fat_g: float = 0
     sugar_g: float = 0
-    fiber_g: float = 0
+    fiber_g: float | None = None
+    """Null if unknown. A meal's value is the sum over the items that have one."""
+    sodium_mg: float | None = None
+    """Null if unknown, as `fiberG` is."""
 
 
 class BoundedNutrients(NutrientFields):
@@ -49,7 +53,8 @@ class BoundedNutrients(NutrientFields):
     carbs_g: NutrientGrams = 0
     fat_g: NutrientGrams = 0
     sugar_g: NutrientGrams = 0
-    fiber_g: NutrientGrams = 0
+    fiber_g: NutrientGrams | None = None
+    sodium_mg: float | None = Field(default=None, ge=0, le=limits.MAX_SODIUM_MG)
 
 
 class ItemPortionRead(Schema):
@@ -62,12 +67,25 @@ class ItemPortion(ItemPortionRead):
     grams: float = Field(gt=0, le=limits.MAX_ITEM_GRAMS)
 
 
+class ItemQuantityRead(Schema):
+    amount: float
+    unit: FoodUnit | None = None
+    """Null for a count of the item's `portion`, or of the food itself."""
+    size: PortionSize | None = None
+
+
+class ItemQuantity(ItemQuantityRead):
+    amount: float = Field(gt=0, le=limits.MAX_ITEM_AMOUNT)
+
+
 class MealItemRead(NutrientFields):
     name: str
     food_id: str | None = None
     grams: float | None = None
     portion: ItemPortionRead | None = None
     """One household portion of the food, such as "1 bowl", by which `grams` is counted."""
+    quantity: ItemQuantityRead | None = None
+    """The amount as the user entered it, such as 6 oz or 2 slices."""
     kcal: float
     nutrition_source: NutritionSource
 
@@ -77,8 +95,9 @@ class MealItem(BoundedNutrients, MealItemRead):
 
     name: Name
     food_id: Name | None = None
-    grams: float | None = Field(default=None, ge=0.1, le=limits.MAX_ITEM_GRAMS)
+    grams: float | None = Field(default=None, ge=limits.MIN_ITEM_GRAMS, le=limits.MAX_ITEM_GRAMS)
     portion: ItemPortion | None = None
+    quantity: ItemQuantity | None = None
     kcal: float = Field(ge=0, le=limits.MAX_MEAL_KCAL)
 
 
@@ -95,6 +114,7 @@ class MealWrite(EntryWrite, BoundedNutrients, MealFields):
     description: Name
     kcal: int = Field(ge=0, le=limits.MAX_MEAL_KCAL)
     items: list[MealItem] = Field(default=[], max_length=limits.MAX_MEAL_ITEMS)
+    """Scaled to the totals that the write has. A write without items is stored with one."""
 
 
 class MealRead(EntryRead, MealFields):

@@ -17,6 +17,6 @@ class FoodRead(Schema):
     carbs_per_100g: float = Field(alias="carbsPer100g")
     fat_per_100g: float = Field(alias="fatPer100g")
     sugar_per_100g: float = Field(alias="sugarPer100g")
-    fiber_per_100g: float = Field(alias="fiberPer100g")
+    fiber_per_100g: float | None = Field(alias="fiberPer100g")
     portions: list[PortionRead]
     """The first is the default."""

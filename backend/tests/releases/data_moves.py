@@ -19,6 +19,20 @@ EXPORT_MOVES = []
 """The `tables` of `haru.json`."""
 
 
+def scale_queued_items_to_totals(tables):
+    """The queued 700 kcal meal has 540 kcal of items. Its totals stay, and its items scale."""
+    [meal] = [row for row in tables["records"] if row.get("description") == "Pancakes for dinner"]
+    pancakes, latte = meal["items"]
+    meal["items"] = [
+        pancakes | {"kcal": 700 * (350 / 540), "proteinG": 22, "nutritionSource": "adjusted"},
+        latte | {"kcal": 700 * (190 / 540), "nutritionSource": "adjusted"},
+    ]
+
+
+QUEUE_MOVES = [scale_queued_items_to_totals]
+"""The bodies of the queued writes, as `records`."""
+
+
 def apply_moves(moves, tables):
     for move in moves:
         move(tables)

@@ -3,6 +3,7 @@
 import pytest
 
 from tests.fakes.answers import build_answer, build_meal_answer, build_water_answer
+from tests.releases.data_moves import QUEUE_MOVES, apply_moves
 from tests.releases.first_release import FIXTURE_DIRECTORY, list_lost_rows, read_fixture
 
 REQUESTS = read_fixture("queued-requests.json")
@@ -45,9 +46,10 @@ async def test_every_queued_record_is_stored_whole(changes):
         for request in REQUESTS
         if "id" in request.get("json", {})
     ]
+    expected = apply_moves(QUEUE_MOVES, {"records": expected_records})
 
     records = [record for records in changes["records"].values() for record in records]
-    assert list_lost_rows({"records": records}, {"records": expected_records}) == []
+    assert list_lost_rows({"records": records}, expected) == []
 
 
 async def test_the_queued_deletion_is_applied(changes):

@@ -20,6 +20,7 @@ class FoodCatalog:
     def __init__(self, named_foods: Iterable[Food], usda_foods: Iterable[Food]) -> None:
         self.named_foods = list(named_foods)
         self.usda_foods = sorted(usda_foods, key=_rank_usda_food)
+        self._foods_by_id = {food.id: food for food in (*self.usda_foods, *self.named_foods)}
         self._name_index = NameIndex(self.named_foods)
         descriptions = [tokenize_name(food.get_name(Locale.EN)) for food in self.usda_foods]
         self._usda_index = PrefixIndex(descriptions)
@@ -27,6 +28,9 @@ class FoodCatalog:
             _build_unordered_key(tokens): food
             for tokens, food in zip(descriptions, self.usda_foods, strict=True)
         }
+
+    def find_food(self, food_id: str) -> Food | None:
+        return self._foods_by_id.get(food_id)
 
     def list_strong_matches(self, name: str, locale: Locale) -> list[Food]:
         """Return the foods whose name, alias or USDA description has the same words as `name`."""

@@ -6,6 +6,7 @@ from pathlib import Path
 
 from app.domain.foods.foods import Food, Portion
 from app.domain.foods.nutrition import Nutrition, sum_nutrition
+from app.domain.foods.preparation import Preparation, find_preparation
 from app.domain.preferences import Locale
 
 USDA_PATH = Path(__file__).with_name("usda.csv")
@@ -18,8 +19,9 @@ def read_usda_foods() -> dict[str, Food]:
         row["id"]: Food(
             id=row["id"],
             names={Locale.EN: [row["description"]]},
-            per_100g=Nutrition(*(float(row[field] or 0) for field in Nutrition._fields)),
+            per_100g=_parse_nutrition(row),
             portions=_parse_portions(row["portions"]),
+            preparation=find_preparation(row["description"]),
         )
         for row in _read_rows(USDA_PATH)
     }
@@ -32,6 +34,7 @@ def read_everyday_foods(usda_foods: Mapping[str, Food]) -> dict[str, Food]:
             names=_parse_names(row),
             per_100g=usda_foods[row["usda_id"]].per_100g,
             portions=_parse_portions(row["portions"]),
+            preparation=usda_foods[row["usda_id"]].preparation,
         )
         for row in _read_rows(EVERYDAY_PATH)
     }
@@ -50,13 +53,19 @@ def read_dishes(base_foods: Mapping[str, Food]) -> dict[str, Food]:
             for food_id, grams in _parse_weights(row["recipe"])
         )
         per_100g = total.scale_by(100 / portions[0].grams).round_to(1)
-        dishes[row["id"]] = Food(row["id"], _parse_names(row), per_100g, portions)
+        dishes[row["id"]] = Food(
+            row["id"], _parse_names(row), per_100g, portions, Preparation.COOKED
+        )
     return dishes
 
 
 def _read_rows(path: Path) -> Iterator[dict[str, str]]:
     with path.open(encoding="utf-8", newline="") as file:
         yield from csv.DictReader(line for line in file if not line.startswith("#"))
+
+
+def _parse_nutrition(row: Mapping[str, str]) -> Nutrition:
+    return Nutrition(**{field: float(row[field]) for field in Nutrition._fields if row.get(field)})
 
 
 def _parse_names(row: Mapping[str, str]) -> dict[Locale, list[str]]:

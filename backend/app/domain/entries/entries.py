@@ -23,12 +23,14 @@ class MealType(StrEnum):
 
 
 class NutritionSource(StrEnum):
-    """The origin of a meal item's values, in order of precedence."""
+    """The origin of a meal item's values. The first four are in order of precedence."""
 
     STATED = auto()
     CORRECTION = auto()
     CATALOG = auto()
     ESTIMATE = auto()
+    ADJUSTED = auto()
+    """Scaled to a stated total of the meal. Never reused as a correction."""
 
 
 def infer_meal_type(wall_time: time) -> MealType:

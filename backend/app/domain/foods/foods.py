@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from typing import NamedTuple
 
 from app.domain.foods.nutrition import Nutrition
+from app.domain.foods.preparation import Preparation
 from app.domain.preferences import Locale
 
 
@@ -20,6 +21,7 @@ class Food:
     """The display name, then the aliases. A plain USDA food has only its English description."""
     per_100g: Nutrition
     portions: tuple[Portion, ...]
+    preparation: Preparation | None
 
     @property
     def default_portion(self) -> Portion:

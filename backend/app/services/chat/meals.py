@@ -10,13 +10,14 @@ from app.domain.chat.stated_amounts import check_amount, convert_to_kcal
 from app.domain.chat.stated_times import find_implied_meal_time
 from app.domain.entries.entries import EntrySource, NutritionSource
 from app.domain.errors import AppError, ErrorCode
-from app.domain.foods.nutrition import Nutrition, sum_nutrition
+from app.domain.foods.nutrition import Nutrition, StatedNutrition, sum_nutrition
 from app.domain.limits import MAX_NAME_LENGTH
 from app.domain.units import round_half_up
 from app.schemas.entries import MealItem, MealItemRead, MealRead, MealWrite
 from app.services.chat.turn_context import ChatTurnContext, RecordChange
-from app.services.entries.meals import get_nutrition, save_meal
-from app.services.foods.meal_grounding import ItemEstimate, StatedNutrition, ground_meal_items
+from app.services.entries.meals import save_meal
+from app.services.foods.meal_grounding import ItemEstimate, ground_meal_items
+from app.services.foods.meal_items import get_nutrition
 
 
 async def create_meal(turn: ChatTurnContext, answer: MealAnswer) -> RecordChange:

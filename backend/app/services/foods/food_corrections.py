@@ -33,7 +33,7 @@ async def record_corrections(context: UserContext, meal: MealEntry) -> None:
 
 async def find_corrections(context: UserContext, names: Iterable[str]) -> dict[str, MealItemRead]:
     """Return the corrected item of each of `names` that has one."""
-    keys_by_name = {name: _build_correction_key(name) for name in names}
+    keys_by_name = {name: build_item_key(name) for name in names}
     is_source_meal = and_(
         FoodCorrection.user_id == MealEntry.user_id, FoodCorrection.meal_id == MealEntry.id
     )
@@ -53,12 +53,12 @@ async def find_corrections(context: UserContext, names: Iterable[str]) -> dict[s
 
 def _index_stated_items(items: list[JsonObject]) -> dict[str, JsonObject]:
     return {
-        _build_correction_key(item["name"]): item
+        build_item_key(item["name"]): item
         for item in items
         if item["nutrition_source"] == NutritionSource.STATED
     }
 
 
-def _build_correction_key(name: str) -> str:
+def build_item_key(name: str) -> str:
     """Normalisation empties a name of symbols and can lengthen another past the index's limit."""
     return build_name_key(name)[:MAX_NAME_LENGTH] or ascii(name)[:MAX_NAME_LENGTH]

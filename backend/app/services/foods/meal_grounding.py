@@ -1,30 +1,24 @@
-"""Chooses the nutrition of each item that the language model has read from a message."""
+"""Chooses the amount and the nutrition of each item that the language model has read."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 
 from app.data.foods import load_food_catalog
 from app.domain.entries.entries import NutritionSource
-from app.domain.foods.foods import Food, Portion
-from app.domain.foods.nutrition import Nutrition, is_density_plausible
+from app.domain.foods.amounts import Amount, convert_quantity
+from app.domain.foods.corrections import Correction, scale_correction
+from app.domain.foods.foods import Food
+from app.domain.foods.nutrition import Nutrition, StatedNutrition, is_density_plausible
+from app.domain.foods.preparation import find_preparation, is_preparation_compatible
+from app.domain.foods.quantities import Quantity
+from app.domain.foods.totals import fit_to_totals
 from app.domain.preferences import Locale
-from app.locales.portions import PORTION_LABELS
-from app.schemas.entries import ItemPortion, MealItem, MealItemRead
+from app.schemas.entries import MealItem, MealItemRead
 from app.services.context import UserContext
-from app.services.entries.meals import get_nutrition
 from app.services.foods.food_corrections import find_corrections
-
-
-@dataclass(frozen=True)
-class StatedNutrition:
-    """Metrics that the user wrote or that a label shows."""
-
-    kcal: float | None = None
-    protein_g: float | None = None
-    carbs_g: float | None = None
-    fat_g: float | None = None
-    basis_grams: float | None = None
-    """The weight that the values describe, such as a label's 100 g. None means the whole item."""
+from app.services.foods.item_amounts import build_amount_fields, get_quantity
+from app.services.foods.last_portions import find_last_item, list_recent_items
+from app.services.foods.meal_items import get_nutrition
 
 
 @dataclass(frozen=True)
@@ -32,22 +26,31 @@ class ItemEstimate:
     name: str
     """The display name, in the user's words."""
     standard_name: str
-    """The usual English name."""
+    """The usual English name, with "raw" or "dry" if the amount is for the uncooked food."""
     grams: float
+    """The model's estimate of the whole item's weight. 0 if it has none."""
     nutrition: Nutrition
     """The model's own estimate for `grams`."""
     stated: StatedNutrition | None = None
+    quantity: Quantity | None = None
+    """The weight, volume or count that the message gives."""
     is_amount_known: bool = True
-    """If false, `grams` is a guess, and the usual portion of a matched food replaces it."""
+    """False if the message has no quantity, no description of the amount and no photo."""
 
+    @property
+    def kcal_per_100g(self) -> float:
+        return self.nutrition.kcal / self.grams * 100 if self.grams else 0
 
-@dataclass(frozen=True)
-class _Grounding:
-    source: NutritionSource
-    grams: float
-    nutrition: Nutrition
-    food_id: str | None = None
-    portion: Portion | None = None
+    @property
+    def has_stated_values(self) -> bool:
+        return bool(self.stated and self.stated.compute_values(self.grams))
+
+    @property
+    def needs_last_portion(self) -> bool:
+        return not (self.quantity or self.is_amount_known or self.has_stated_values)
+
+    def compute_nutrition(self, grams: float) -> Nutrition:
+        return self.nutrition.scale_by(grams / self.grams if self.grams else 1)
 
 
 async def ground_meal_items(
@@ -57,53 +60,43 @@ async def ground_meal_items(
 
     Raises pydantic's `ValidationError` if an item is outside the bounds of `MealItem`.
     """
-    names = [name for estimate in estimates for name in (estimate.name, estimate.standard_name)]
-    corrections = await find_corrections(context, names)
-    items = []
-    for estimate in estimates:
-        correction = corrections.get(estimate.name) or corrections.get(estimate.standard_name)
-        grounding = _ground_estimate(estimate, correction, context.user.locale)
-        if estimate.stated:
-            grounding = _apply_stated_values(grounding, estimate.stated)
-        items.append(
-            MealItem(
-                name=estimate.name,
-                food_id=grounding.food_id,
-                grams=grounding.grams or None,
-                portion=_localize_portion(grounding.portion, context.user.locale),
-                nutrition_source=grounding.source,
-                **grounding.nutrition.round_to(2)._asdict(),
+    corrections = await find_corrections(context, [estimate.name for estimate in estimates])
+    needs_history = any(estimate.needs_last_portion for estimate in estimates)
+    recent_items = await list_recent_items(context) if needs_history else []
+    return [
+        _ground_item(estimate, corrections.get(estimate.name), recent_items, context.user.locale)
+        for estimate in estimates
+    ]
+
+
+def _ground_item(
+    estimate: ItemEstimate,
+    corrected_item: MealItemRead | None,
+    recent_items: Sequence[MealItemRead],
+    locale: Locale,
+) -> MealItem:
+    food = _find_plausible_food(estimate, locale)
+    food_id = food.id if food else None
+    amount = _choose_amount(estimate, food)
+    amount_fields = build_amount_fields(amount, locale)
+    if estimate.needs_last_portion:
+        last_item = find_last_item(recent_items, estimate.name, food_id)
+        if last_item and last_item.grams:
+            amount = Amount(
+                last_item.grams, get_quantity(last_item) if last_item.quantity else None
             )
-        )
-    return items
-
-
-def _ground_estimate(
-    estimate: ItemEstimate, correction: MealItemRead | None, locale: Locale
-) -> _Grounding:
-    if correction:
-        return _rescale_correction(correction, estimate)
-    if food := _find_plausible_food(estimate, locale):
-        grams = estimate.grams if estimate.is_amount_known else food.default_portion.grams
-        nutrition, portion = food.compute_nutrition(grams), food.find_whole_portion(grams)
-        return _Grounding(NutritionSource.CATALOG, grams, nutrition, food.id, portion)
-    return _Grounding(NutritionSource.ESTIMATE, estimate.grams, estimate.nutrition)
-
-
-def _localize_portion(portion: Portion | None, locale: Locale) -> ItemPortion | None:
-    """Return None for a portion that has only USDA's English text."""
-    if portion is None or portion.unit not in PORTION_LABELS:
-        return None
-    return ItemPortion(label=PORTION_LABELS[portion.unit][locale], grams=portion.grams)
-
-
-def _rescale_correction(correction: MealItemRead, estimate: ItemEstimate) -> _Grounding:
-    nutrition = get_nutrition(correction)
-    grams = correction.grams or estimate.grams
-    if estimate.is_amount_known and estimate.grams:
-        nutrition = nutrition.scale_by(estimate.grams / grams)
-        grams = estimate.grams
-    return _Grounding(NutritionSource.CORRECTION, grams, nutrition, correction.food_id)
+            amount_fields = last_item.model_dump(include=set(amount_fields))
+    source, nutrition = _choose_nutrition(estimate, amount, food, corrected_item)
+    if estimate.stated and estimate.has_stated_values:
+        source = NutritionSource.STATED
+        [nutrition] = fit_to_totals([nutrition], estimate.stated.compute_values(amount.grams))
+    return MealItem(
+        name=estimate.name,
+        food_id=food_id,
+        nutrition_source=source,
+        **amount_fields,
+        **nutrition.round_to(2)._asdict(),
+    )
 
 
 def _find_plausible_food(estimate: ItemEstimate, locale: Locale) -> Food | None:
@@ -114,22 +107,37 @@ def _find_plausible_food(estimate: ItemEstimate, locale: Locale) -> Food | None:
     display_matches = catalog.list_strong_matches(estimate.name, locale)
     standard_matches = catalog.list_strong_matches(estimate.standard_name, Locale.EN)
     common_matches = [food for food in display_matches if food in standard_matches]
-    foods = [*common_matches, *display_matches, *standard_matches]
-    density = estimate.nutrition.kcal / estimate.grams * 100
-    return next((food for food in foods if is_density_plausible(food.per_100g.kcal, density)), None)
+    preparation = find_preparation(estimate.standard_name)
+    plausible_foods = (
+        food
+        for food in (*common_matches, *display_matches, *standard_matches)
+        if is_preparation_compatible(food.preparation, preparation)
+        and is_density_plausible(food.per_100g.kcal, estimate.kcal_per_100g)
+    )
+    return next(plausible_foods, None)
 
 
-def _apply_stated_values(grounding: _Grounding, stated: StatedNutrition) -> _Grounding:
-    """Replace the values that `stated` has. The others keep their proportion to the kcal."""
-    factor = grounding.grams / stated.basis_grams if stated.basis_grams else 1
-    values = {
-        field: value * factor
-        for field, value in vars(stated).items()
-        if field in Nutrition._fields and value is not None
-    }
-    if not values:
-        return grounding
-    nutrition = grounding.nutrition
-    if "kcal" in values and nutrition.kcal:
-        nutrition = nutrition.scale_by(values["kcal"] / nutrition.kcal)
-    return replace(grounding, source=NutritionSource.STATED, nutrition=nutrition._replace(**values))
+def _choose_amount(estimate: ItemEstimate, food: Food | None) -> Amount:
+    # A label describes a product, whose portions are not those of the catalog's generic food.
+    portion_food = None if estimate.has_stated_values else food
+    if estimate.quantity:
+        return convert_quantity(
+            estimate.quantity, portion_food, estimate.grams, estimate.kcal_per_100g
+        )
+    return Amount(estimate.grams, portion=food.find_whole_portion(estimate.grams) if food else None)
+
+
+def _choose_nutrition(
+    estimate: ItemEstimate, amount: Amount, food: Food | None, corrected_item: MealItemRead | None
+) -> tuple[NutritionSource, Nutrition]:
+    estimated_nutrition = estimate.compute_nutrition(amount.grams)
+    if corrected_item:
+        correction = Correction(
+            get_nutrition(corrected_item), corrected_item.grams, get_quantity(corrected_item)
+        )
+        estimated_kcal = estimated_nutrition.kcal if estimate.grams else None
+        if nutrition := scale_correction(correction, amount, estimated_kcal):
+            return NutritionSource.CORRECTION, nutrition
+    if food:
+        return NutritionSource.CATALOG, food.compute_nutrition(amount.grams)
+    return NutritionSource.ESTIMATE, estimated_nutrition

@@ -3,8 +3,8 @@ from dataclasses import replace
 import pytest
 from sqlalchemy import Engine, event
 
-from app.domain.foods.nutrition import Nutrition
-from app.services.foods.meal_grounding import ItemEstimate, StatedNutrition, ground_meal_items
+from app.domain.foods.nutrition import Nutrition, StatedNutrition
+from app.services.foods.meal_grounding import ItemEstimate, ground_meal_items
 
 YOGURT = ItemEstimate("Greek yogurt", "greek yogurt", 200, Nutrition(kcal=170))
 LATTE = ItemEstimate("My latte", "latte", 300, Nutrition(kcal=150), is_amount_known=False)
@@ -55,8 +55,8 @@ async def test_usda_description_matches_in_any_word_order(ground_item):
     assert item.food_id == "20090"
 
 
-async def test_unknown_amount_takes_the_default_portion(ground_item):
-    assert (await ground_item(LATTE)).grams == 350
+async def test_unknown_amount_of_a_new_food_takes_the_estimated_grams(ground_item):
+    assert (await ground_item(LATTE)).grams == 300
 
 
 async def test_label_per_100_grams_is_scaled_to_the_amount_eaten(ground_item):

@@ -1,36 +1,18 @@
 import type { Meal, Schemas } from '@/api/types';
 
-import { sumBy } from '../numbers';
 import { foldText } from '../text';
+import { scaleNutrients, sumNutrients, type Nutrients } from './nutrients';
 
 export type MealItem = Meal['items'][number];
 export type Food = Schemas['FoodRead'];
-export type Nutrients = Record<
-  'kcal' | 'proteinG' | 'carbsG' | 'fatG' | 'sugarG' | 'fiberG',
-  number
->;
-
-function buildNutrients(getValue: (nutrient: keyof Nutrients) => number): Nutrients {
-  return {
-    kcal: getValue('kcal'),
-    proteinG: getValue('proteinG'),
-    carbsG: getValue('carbsG'),
-    fatG: getValue('fatG'),
-    sugarG: getValue('sugarG'),
-    fiberG: getValue('fiberG'),
-  };
-}
-
-export function sumNutrients(items: readonly Nutrients[]): Nutrients {
-  return buildNutrients((nutrient) => sumBy(items, (item) => item[nutrient]));
-}
 
 export function scaleItem(item: MealItem, factor: number): MealItem {
   return {
     ...item,
-    ...buildNutrients((nutrient) => item[nutrient] * factor),
+    ...scaleNutrients(item, factor),
     // Rounded to milligrams, so that a floating-point error cannot cross the server's bounds.
     grams: item.grams && Math.round(item.grams * factor * 1000) / 1000,
+    quantity: item.quantity && { ...item.quantity, amount: item.quantity.amount * factor },
   };
 }
 
@@ -49,19 +31,29 @@ export function convertFoodToItem(food: Food): MealItem {
     nutritionSource: 'catalog',
     grams: 100,
     portion: food.portions[0] ?? null,
+    quantity: null,
     kcal: food.kcalPer100g,
     proteinG: food.proteinPer100g,
     carbsG: food.carbsPer100g,
     fatG: food.fatPer100g,
     sugarG: food.sugarPer100g,
     fiberG: food.fiberPer100g,
+    sodiumMg: null,
   };
   return scaleItem(per100g, (food.portions[0]?.grams ?? 100) / 100);
 }
 
 export function buildManualItem(name: string, nutrients?: Nutrients): MealItem {
-  const values = buildNutrients((nutrient) => nutrients?.[nutrient] ?? 0);
-  return { name, foodId: null, grams: null, portion: null, nutritionSource: 'stated', ...values };
+  const values = sumNutrients(nutrients ? [nutrients] : []);
+  return {
+    name,
+    foodId: null,
+    grams: null,
+    portion: null,
+    quantity: null,
+    nutritionSource: 'stated',
+    ...values,
+  };
 }
 
 /** Returns the latest item of each name, newest first. A meal without items counts as one. */

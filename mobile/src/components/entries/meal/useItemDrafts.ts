@@ -1,13 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { bounds } from '@/api/generated/bounds';
-import {
-  countPortions,
-  scaleItem,
-  type Food,
-  type MealItem,
-  type Nutrients,
-} from '@/domain/entries/mealItems';
+import { countPortions, scaleItem, type Food, type MealItem } from '@/domain/entries/mealItems';
+import type { Nutrients } from '@/domain/entries/nutrients';
 import { parseNumber } from '@/domain/numbers';
 import { useAccount } from '@/hooks/useAccount';
 import { useFieldSchemas, type NumberFieldRule } from '@/hooks/useFieldSchemas';

@@ -8,7 +8,8 @@ import { bounds } from '@/api/generated/bounds';
 import type { Meal } from '@/api/types';
 import { toZonedDate } from '@/domain/dates';
 import { inferMealType } from '@/domain/entries/entries';
-import { describeItems, sumNutrients, type MealItem } from '@/domain/entries/mealItems';
+import { describeItems, type MealItem } from '@/domain/entries/mealItems';
+import { sumNutrients } from '@/domain/entries/nutrients';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -85,7 +86,7 @@ export function useMealForm(props: EntryFormProps<'meals'>) {
   const saveMeal = form.handleSubmit((values) => {
     const items = values.drafts.map((draft) => draft.item);
     const isUnitemised = record?.items.length === 0 && items.length === 0;
-    const { sugarG, fiberG } = isUnitemised ? record : sumNutrients(items);
+    const { sugarG, fiberG, sodiumMg } = isUnitemised ? record : sumNutrients(items);
     const meal = {
       ...editor.buildSharedFields(values.at),
       eatenAt: values.at.toISOString(),
@@ -98,6 +99,7 @@ export function useMealForm(props: EntryFormProps<'meals'>) {
       fatG: resolveMacro('fatG', values.fatG),
       sugarG,
       fiberG,
+      sodiumMg,
       photoId: record?.photoId ?? null,
     };
     return editor.saveEntry(meal, meal.description);

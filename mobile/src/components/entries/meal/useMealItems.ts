@@ -3,12 +3,8 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { bounds } from '@/api/generated/bounds';
-import {
-  buildManualItem,
-  sumNutrients,
-  type Food,
-  type MealItem,
-} from '@/domain/entries/mealItems';
+import { buildManualItem, type Food, type MealItem } from '@/domain/entries/mealItems';
+import { sumNutrients } from '@/domain/entries/nutrients';
 import { parseNumber } from '@/domain/numbers';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/services/services';

@@ -62,7 +62,14 @@ function renderDeletionRequest() {
 
 test('a meal card shows the portion and the nutrition source', async () => {
   const meal = buildMeal();
-  const item = { ...meal, name: 'Bibimbap', foodId: 'bibimbap', grams: 450, portion: null };
+  const item = {
+    ...meal,
+    name: 'Bibimbap',
+    foodId: 'bibimbap',
+    grams: 450,
+    portion: null,
+    quantity: null,
+  };
 
   await renderCard('meals', { ...meal, items: [{ ...item, nutritionSource: 'catalog' }] });
 

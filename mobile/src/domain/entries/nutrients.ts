@@ -1,0 +1,34 @@
+import type { Meal } from '@/api/types';
+
+import { sumBy } from '../numbers';
+
+export type Nutrient = 'kcal' | 'proteinG' | 'carbsG' | 'fatG' | 'sugarG' | 'fiberG' | 'sodiumMg';
+/** Fiber and sodium are null when unknown. */
+export type Nutrients = Pick<Meal, Nutrient>;
+
+export function buildNutrients(getValue: (nutrient: Nutrient) => number | null): Nutrients {
+  return {
+    kcal: getValue('kcal') ?? 0,
+    proteinG: getValue('proteinG') ?? 0,
+    carbsG: getValue('carbsG') ?? 0,
+    fatG: getValue('fatG') ?? 0,
+    sugarG: getValue('sugarG') ?? 0,
+    fiberG: getValue('fiberG') ?? null,
+    sodiumMg: getValue('sodiumMg') ?? null,
+  };
+}
+
+export function scaleNutrients(nutrients: Nutrients, factor: number): Nutrients {
+  return buildNutrients((nutrient) => {
+    const value = nutrients[nutrient];
+    return value && value * factor;
+  });
+}
+
+/** A nutrient of the sum is unknown only if it is unknown in every part. */
+export function sumNutrients(parts: readonly Nutrients[]): Nutrients {
+  return buildNutrients((nutrient) => {
+    const values = parts.map((part) => part[nutrient]).filter((value) => typeof value === 'number');
+    return values.length > 0 ? sumBy(values, (value) => value) : null;
+  });
+}
