@@ -4,11 +4,13 @@ import json
 from datetime import timedelta
 
 from app.domain import limits, preferences, units
+from app.domain.account import calorie_target
 from app.domain.billing import tiers
 from app.domain.chat import memories
 from app.domain.entries import workout_energy
 from app.domain.goals import goals
 from app.domain.sync import retention
+from app.schemas.base import MIN_YEAR
 
 SHARED_CONSTANTS = {
     "AI_CONSENT_VERSION": preferences.AI_CONSENT_VERSION,
@@ -26,7 +28,11 @@ SHARED_CONSTANTS = {
     "MAX_GOALS_PER_SET": goals.MAX_GOALS_PER_SET,
     "MAX_PINNED_FACT_BYTES": memories.MAX_PINNED_FACT_BYTES,
     "MIN_AGE_YEARS": limits.MIN_AGE_YEARS,
+    "MIN_HEALTHY_BMI": calorie_target.MIN_HEALTHY_BMI,
+    "MIN_TARGET_KCAL": calorie_target.MIN_TARGET_KCAL,
+    "MIN_YEAR": MIN_YEAR,
     "ML_PER_FLUID_OUNCE": units.ML_PER_FLUID_OUNCE,
+    "REST_SECONDS_BETWEEN_SETS": workout_energy.REST_SECONDS_BETWEEN_SETS,
     "RETAINED_DAY_COUNT": retention.RETAINED_DAY_COUNT,
     "RETAINED_GOAL_COUNT": retention.RETAINED_GOAL_COUNT,
     "RETAINED_MESSAGE_COUNT": retention.RETAINED_MESSAGE_COUNT,

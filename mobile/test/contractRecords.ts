@@ -37,11 +37,6 @@ export function buildStatsRecords(records: ContractRecords): StatsRecords {
         return { ...columns, ...fields };
       }),
     ),
-    healthDays: healthDays.map((fields) => ({
-      ...buildSyncColumns(),
-      steps: null,
-      sleepMin: null,
-      ...fields,
-    })),
+    healthDays: healthDays.map((fields) => ({ steps: null, sleepMin: null, ...fields })),
   };
 }

@@ -33,6 +33,7 @@ export function buildCycleDay(
     flow: 'medium',
     note: null,
     isCycleExcluded: false,
+    isPeriodStart: null,
     ...fields,
   };
 }
@@ -47,6 +48,8 @@ export function buildPrediction(overrides: Partial<CyclePrediction> = {}): Cycle
     fertileStart: '2027-01-10',
     fertileEnd: '2027-01-16',
     cycleLength: 28,
+    meanCycleLength: 28,
+    dueDate: overrides.nextStart ?? '2027-01-29',
     periodLength: 5,
     phase: 'follicular',
     phases: [
@@ -60,6 +63,7 @@ export function buildPrediction(overrides: Partial<CyclePrediction> = {}): Cycle
     isPaused: false,
     cycles: [{ start: '2026-12-04', length: 28, status: 'counted' }],
     longCycle: null,
+    unconfirmedStart: null,
     ...overrides,
   };
 }

@@ -9,6 +9,7 @@ from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
 
+from app.domain.entries.activity_names import find_contained_name
 from app.domain.preferences import Locale
 from app.domain.text import normalize_text
 
@@ -35,6 +36,12 @@ def load_activities() -> list[Activity]:
 def find_activity(name: str) -> Activity | None:
     """Return the activity with `name` as its id, its name in any language or an alias."""
     return _index_activities_by_name().get(normalize_text(name))
+
+
+def find_activity_in_name(name: str) -> Activity | None:
+    """Return the activity that a longer `name`, such as "Morning run", contains."""
+    known_name = find_contained_name(name, _index_activities_by_name())
+    return find_activity(known_name) if known_name else None
 
 
 @cache

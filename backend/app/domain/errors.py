@@ -21,6 +21,7 @@ class ErrorCode(StrEnum):
     MODEL_ANSWER_INVALID = auto()
     MODEL_UNAVAILABLE = auto()
     NOT_FOUND = auto()
+    PERIOD_START_REQUIRED = auto()
     PHOTO_INVALID = auto()
     PHOTO_TOO_LARGE = auto()
     PURCHASE_INVALID = auto()

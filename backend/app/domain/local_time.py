@@ -42,9 +42,11 @@ def resolve_relative_time(
         raise AppError(ErrorCode.VALIDATION_FAILED, message, field="at") from error
 
 
-def reject_future_instant(instant: datetime, now: datetime) -> None:
-    if instant > now + MAX_FUTURE_OFFSET:
+def reject_future_instant(
+    instant: datetime, now: datetime, tolerance: timedelta = MAX_FUTURE_OFFSET
+) -> None:
+    if instant > now + tolerance:
         raise AppError(
             ErrorCode.DATE_IN_FUTURE,
-            f"{instant.isoformat()} is more than {MAX_FUTURE_OFFSET} after the current time.",
+            f"{instant.isoformat()} is more than {tolerance} after the current time.",
         )

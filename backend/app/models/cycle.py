@@ -14,6 +14,7 @@ class CycleEntry(SyncedRecord):
     flow: Mapped[Flow]
     note: Mapped[str | None]
     is_cycle_excluded: Mapped[bool]
+    is_period_start: Mapped[bool | None]
 
 
 class CyclePause(UserOwnedRow):

@@ -1,4 +1,5 @@
 from datetime import date, datetime
+from uuid import UUID
 
 from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped
@@ -27,3 +28,5 @@ class FastSession(SyncedRecord):
     state: Mapped[FastState]
     timezone: Mapped[str]
     local_date: Mapped[date | None]
+    displaced_by_id: Mapped[UUID | None]
+    """The earlier active fast that caused this one's deletion."""

@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.domain.habits.fasting import FastPlan
@@ -13,6 +15,8 @@ class Profile(UserOwnedRow):
     height_cm: Mapped[float]
     start_weight_kg: Mapped[float]
     goal_weight_kg: Mapped[float]
+    goal_weight_set_at: Mapped[datetime | None]
+    """Progress starts from the weight at this time, or from `start_weight_kg` if it is null."""
     body_type: Mapped[BodyType]
     activity_level: Mapped[ActivityLevel]
     preferences: Mapped[list[str]]

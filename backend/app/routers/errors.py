@@ -22,6 +22,7 @@ STATUS_BY_CODE = {
     ErrorCode.NOT_FOUND: 404,
     ErrorCode.CHAT_IN_PROGRESS: 409,
     ErrorCode.FAST_NOT_ACTIVE: 409,
+    ErrorCode.PERIOD_START_REQUIRED: 409,
     ErrorCode.FAST_OVERLAPS: 409,
     ErrorCode.GOALS_ALREADY_ACTIVE: 409,
     ErrorCode.MEMORY_FULL: 409,

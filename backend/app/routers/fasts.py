@@ -2,13 +2,11 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from app.models.fasts import FastSession
 from app.routers.dependencies import Context, DeletionVersion, ReadOnlyContext
 from app.schemas.base import BoundedInstant
 from app.schemas.fasts import FastRead, FastWrite
 from app.schemas.pages import RecordPage
 from app.services.habits import fasts
-from app.services.sync.records import delete_record
 
 router = APIRouter(tags=["fasts"])
 
@@ -28,4 +26,4 @@ async def save_fast(context: Context, id: UUID, body: FastWrite) -> FastRead:
 
 @router.delete("/entries/fasts/{id}")
 async def delete_fast(context: Context, id: UUID, version: DeletionVersion = None) -> FastRead:
-    return FastRead.model_validate(await delete_record(context, FastSession, id, version))
+    return FastRead.model_validate(await fasts.delete_fast(context, id, version))

@@ -9,6 +9,6 @@ class ActivityRead(Schema):
     speed_kmh: float | None
     """The usual pace of an activity that is measured by distance."""
     seconds_per_rep: float | None
-    """The usual pace of an activity that is measured in repetitions, rest included."""
+    """The usual pace of an activity that is measured in repetitions."""
     names: dict[Locale, str]
     aliases: list[str]

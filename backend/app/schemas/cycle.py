@@ -9,6 +9,8 @@ class CycleDayFields(Schema):
     note: str | None = None
     is_cycle_excluded: bool = False
     """If true on a period day, the cycle that the period starts is excluded from the average."""
+    is_period_start: bool | None = None
+    """Whether flow 11 to 14 days after a period's start began another. Null until answered."""
 
 
 class CycleDayWrite(RecordWrite, CycleDayFields):
@@ -42,6 +44,10 @@ class CyclePredictionRead(Schema):
     fertile_start: LocalDate
     fertile_end: LocalDate
     cycle_length: int
+    """`meanCycleLength` clamped to 21-45, or 28 without it."""
+    mean_cycle_length: int | None
+    due_date: LocalDate
+    """A period is late after this date, which follows from the mean that is not clamped."""
     period_length: int
     phase: CyclePhase | None
     """Today's phase; null while the prediction is paused or stale."""
@@ -55,3 +61,5 @@ class CyclePredictionRead(Schema):
     """The finished cycles back to the oldest one that is averaged, newest first."""
     long_cycle: CycleRead | None
     """An averaged cycle that may contain an unlogged period."""
+    unconfirmed_start: LocalDate | None
+    """Flow on this date begins a period only if the user sets `isPeriodStart`."""

@@ -6,9 +6,12 @@ import type { Health, HealthAvailability } from '@/services/health/health';
 
 export const HEALTH_BEHAVIORS = [
   'grant',
+  'grantStepsOnly',
+  'grantSleepOnly',
   'deny',
   'noData',
   'fail',
+  'hang',
   'updateRequired',
   'unavailable',
 ] as const;
@@ -33,11 +36,14 @@ export class FakeHealth implements Health {
 
   async readStepCount(_interval: TimeInterval): Promise<number | null> {
     if (this.behavior === 'fail') throw new Error('FakeHealth.behavior is "fail".');
-    return this.behavior === 'grant' ? this.dailyStepCount : null;
+    if (this.behavior === 'hang') return new Promise(() => {});
+    return this.behavior === 'grant' || this.behavior === 'grantStepsOnly'
+      ? this.dailyStepCount
+      : null;
   }
 
   async readAsleepIntervals({ start, end }: TimeInterval): Promise<TimeInterval[]> {
-    if (this.behavior !== 'grant') return [];
+    if (this.behavior !== 'grant' && this.behavior !== 'grantSleepOnly') return [];
     const dayCount = Math.round((end.getTime() - start.getTime()) / millisecondsInDay);
     return Array.from({ length: dayCount }, (_, index) => {
       const bedtime = addMinutes(start, index * minutesInDay);

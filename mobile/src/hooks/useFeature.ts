@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { Feature } from '@/api/types';
-import { closeSheet } from '@/stores/overlays';
+import { closeAllSheets } from '@/stores/overlays';
 
 import { useAccount } from './useAccount';
 
@@ -12,7 +12,7 @@ export function useHasFeature(feature: Feature): boolean {
 export function useOpenPaywall(): () => void {
   const navigation = useNavigation();
   return () => {
-    closeSheet();
+    closeAllSheets();
     navigation.navigate('Paywall');
   };
 }

@@ -1,10 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { MAX_FUTURE_OFFSET_MS } from '@/api/generated/constants';
+import { MAX_FUTURE_OFFSET_MS, MIN_YEAR } from '@/api/generated/constants';
+import { getLocalDate } from '@/domain/dates';
 import { parseNumber, type NumberRule } from '@/domain/numbers';
+import { getHistoryWindowStart } from '@/domain/tiers';
 import { useServices } from '@/services/services';
 
+import { useAccount } from './useAccount';
+import { useToday } from './useClock';
+import { useHasFeature } from './useFeature';
 import { useFormat } from './useFormat';
 
 export interface NumberFieldRule extends NumberRule {
@@ -15,8 +20,11 @@ export interface NumberFieldRule extends NumberRule {
 /** Returns zod schemas for form fields, with errors that name the field and its range. */
 export function useFieldSchemas() {
   const { t } = useTranslation();
-  const { formatInputNumber, formatRangeError } = useFormat();
+  const { formatDate, formatInputNumber, formatRangeError } = useFormat();
   const { clock } = useServices();
+  const today = useToday();
+  const timezone = useAccount((account) => account.timezone);
+  const hasFullHistory = useHasFeature('full_history');
 
   function readNumber(text: string, rule: NumberFieldRule, context: z.RefinementCtx): number {
     const parsed = parseNumber(text, rule);
@@ -30,6 +38,19 @@ export function useFieldSchemas() {
         : formatRangeError(rule);
     context.addIssue({ code: 'custom', message });
     return z.NEVER;
+  }
+
+  function buildPastTimeSchema(toleranceMs = 0) {
+    return z
+      .date()
+      .refine(
+        (time) => time.getTime() <= clock.getTime().getTime() + toleranceMs,
+        t('errors.date_in_future'),
+      )
+      .refine(
+        (time) => time.getUTCFullYear() >= MIN_YEAR,
+        t('validation.beforeMinYear', { year: MIN_YEAR }),
+      );
   }
 
   return {
@@ -49,12 +70,13 @@ export function useFieldSchemas() {
         .min(1, t('validation.required'))
         .max(maxLength, t('validation.tooLong', { maxLength })),
 
-    buildPastTimeSchema: () =>
-      z
-        .date()
-        .refine(
-          (time) => time.getTime() <= clock.getTime().getTime() + MAX_FUTURE_OFFSET_MS,
-          t('errors.date_in_future'),
-        ),
+    buildPastTimeSchema,
+
+    /** An entry before the history window could be neither seen nor corrected. */
+    buildEntryTimeSchema: () =>
+      buildPastTimeSchema(MAX_FUTURE_OFFSET_MS).refine(
+        (time) => hasFullHistory || getLocalDate(time, timezone) >= getHistoryWindowStart(today),
+        t('validation.beforeHistoryWindow', { date: formatDate(getHistoryWindowStart(today)) }),
+      ),
   };
 }

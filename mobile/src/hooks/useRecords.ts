@@ -7,6 +7,7 @@ import { ENTRY_COLLECTIONS, mapCollections } from '@/domain/collections';
 import type { LocalDate } from '@/domain/dates';
 import { sumDayTotals, type DayTotals, type EntryLists } from '@/domain/entries/entries';
 import { listEndedFasts } from '@/domain/fasting/fasting';
+import { mergeHealthReadings, type HealthDay } from '@/domain/health/healthDays';
 import { listLiveRecords, type RecordTables } from '@/domain/records';
 import type { StatsRecords } from '@/domain/stats/statsDays';
 
@@ -51,11 +52,17 @@ export function useEntryLists(): EntryLists {
   );
 }
 
+/** Returns one day per date, whichever devices read it. */
+export function useHealthDays(): HealthDay[] {
+  const readings = useRecords('healthDays');
+  return useMemo(() => mergeHealthReadings(readings), [readings]);
+}
+
 /** Returns every record that counts toward a day's metrics. */
 export function useStatsRecords(): StatsRecords {
   const entryLists = useEntryLists();
   const fasts = useRecords('fasts');
-  const healthDays = useRecords('healthDays');
+  const healthDays = useHealthDays();
   return useMemo(
     () => ({ ...entryLists, fasts: listEndedFasts(fasts), healthDays }),
     [entryLists, fasts, healthDays],

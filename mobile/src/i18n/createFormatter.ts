@@ -84,7 +84,7 @@ export function createFormatter(t: TFunction, settings: DeviceSettings) {
     formatDistance: (km: number) =>
       appendUnit(formatInputNumber(convertFromMetric(km, distanceUnit), 2), distanceUnit.name),
     formatVolume: (ml: number) =>
-      appendUnit(formatNumber(convertFromMetric(ml, volumeUnit)), volumeUnit.name),
+      appendUnit(formatInputNumber(convertFromMetric(ml, volumeUnit), 1), volumeUnit.name),
 
     formatDuration(totalMinutes: number): string {
       const hours = Math.floor(Math.round(totalMinutes) / 60);

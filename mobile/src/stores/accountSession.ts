@@ -42,7 +42,7 @@ export async function openAccountSession(
   services: Services,
   options: AccountSessionOptions,
 ): Promise<AccountSession> {
-  const { billing, clock, crashReporter, health, photos, transport } = services;
+  const { billing, clock, crashReporter, device, health, photos, transport } = services;
   const storage = getAccountStorage(services.storage, options.userId);
   let token = options.token;
   let closeSocket: (() => void) | undefined;
@@ -67,7 +67,7 @@ export async function openAccountSession(
   const [outbox, queryCache, healthConnection] = await Promise.all([
     openChatOutbox({ api, storage, replica, photos, crashReporter }),
     openQueryCache(storage),
-    openHealthConnection({ api, storage, replica, clock, health, crashReporter }),
+    openHealthConnection({ api, storage, replica, clock, health, device, crashReporter }),
   ]);
   const purchaseDelivery = openPurchaseDelivery({ api, replica, billing, crashReporter });
 

@@ -25,6 +25,10 @@ export interface SheetState extends SheetOptions {
   id: number;
   content: ReactElement;
   isClosing: boolean;
+  /** The content to show again after a sheet that replaces this one has closed. */
+  returnContent?: ReactElement;
+  /** The content to show after this sheet has closed. */
+  parentContent?: ReactElement;
 }
 
 interface OverlayState {
@@ -47,11 +51,41 @@ let lastSheetId = 0;
 export function openSheet(content: ReactElement, options?: SheetOptions): void {
   Keyboard.dismiss();
   Toast.hide();
-  useOverlays.setState({ sheet: { ...options, id: ++lastSheetId, content, isClosing: false } });
+  const { sheet } = useOverlays.getState();
+  const parentContent = sheet?.isClosing
+    ? undefined
+    : (sheet?.returnContent ?? sheet?.parentContent);
+  useOverlays.setState({
+    sheet: { ...options, id: ++lastSheetId, content, isClosing: false, parentContent },
+  });
 }
 
 export function closeSheet(): void {
-  useOverlays.setState(({ sheet }) => ({ sheet: sheet && { ...sheet, isClosing: true } }));
+  updateSheet({ isClosing: true });
+}
+
+/** Closes the sheet without returning to its parent, as is needed before a navigation. */
+export function closeAllSheets(): void {
+  updateSheet({ isClosing: true, parentContent: undefined });
+}
+
+/** Makes `returnContent` the parent of the sheets that replace the open one. */
+export function setSheetReturnContent(returnContent: ReactElement): void {
+  updateSheet({ returnContent });
+}
+
+/** Removes the sheet with `id` after its closing animation, and shows its parent. */
+export function removeSheet(id: number): void {
+  const { sheet } = useOverlays.getState();
+  if (sheet?.id !== id) return;
+  const content = sheet.parentContent;
+  useOverlays.setState({
+    sheet: content ? { id: ++lastSheetId, content, isClosing: false } : null,
+  });
+}
+
+function updateSheet(changes: Partial<SheetState>): void {
+  useOverlays.setState(({ sheet }) => ({ sheet: sheet && { ...sheet, ...changes } }));
 }
 
 export function askConfirmation(options: DialogOptions): Promise<boolean> {

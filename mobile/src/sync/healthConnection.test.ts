@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createApiClient } from '@/api/client';
 import { systemClock } from '@/services/clock';
 import { FakeCrashReporter } from '@dev/fakes/crashReporter';
@@ -18,6 +20,7 @@ async function openConnectedDevice(timezone = 'UTC') {
     api: createApiClient(server),
     storage: new MemoryStorage(),
     clock: systemClock,
+    device: { createUuid: randomUUID },
     crashReporter: new FakeCrashReporter(),
   };
   const replica = await openReplica(options);
@@ -27,6 +30,7 @@ async function openConnectedDevice(timezone = 'UTC') {
   await replica.synchronize();
   return {
     server,
+    storage: options.storage,
     health,
     connection,
     handleDeletion,
@@ -144,4 +148,36 @@ test('queued days are sent before the deletion', async () => {
   await device.importAgain();
 
   expect(device.server.requests.findLast(({ method }) => method !== 'GET')?.method).toBe('DELETE');
+});
+
+test('a withdrawn sleep permission keeps the stored sleep', async () => {
+  const device = await openConnectedDevice();
+  device.health.behavior = 'grantStepsOnly';
+  device.health.dailyStepCount = 9000;
+
+  await device.importAgain();
+
+  expect(device.findStoredToday()).toMatchObject({ steps: 9000, sleepMin: 440 });
+});
+
+test('a health app that does not answer gives status failed', async () => {
+  const device = await openConnectedDevice();
+  device.health.behavior = 'hang';
+
+  void device.connection.synchronize();
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(device.connection.store.getState().status).toBe('failed');
+});
+
+test("a connection from the first release also owns the readings with the user's id", async () => {
+  const device = await openConnectedDevice();
+  await device.storage.setItem(
+    'healthConnection',
+    '{"status":"connected","isDeletionPending":false}',
+  );
+
+  const connection = await device.openConnection();
+
+  expect(connection.store.getState().deviceIds[1]).toBe(device.server.account.id);
 });

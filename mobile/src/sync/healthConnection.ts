@@ -1,38 +1,42 @@
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
 import { readData, type ApiClient } from '@/api/client';
 import { AppError } from '@/api/errors';
+import { findMissingMetric } from '@/domain/health/healthDays';
 import type { Clock } from '@/services/clock';
 import type { CrashReporter } from '@/services/crashReporter';
+import type { Device } from '@/services/device';
 import type { Health } from '@/services/health/health';
-import { readJson, type KeyValueStorage } from '@/services/keyValueStorage';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 import { reportUnexpectedError } from './errorReporting';
-import { getImportRange, hasHealthData, readHealthDays, saveChangedDays } from './healthImport';
+import {
+  readConnectionState,
+  writeConnectionState,
+  type HealthConnectionState,
+} from './healthConnectionState';
+import {
+  getImportRange,
+  hasHealthData,
+  listDeviceReadings,
+  readHealthDays,
+  saveChangedDays,
+} from './healthImport';
 import { createRecordWriter } from './recordWriter';
 import type { Replica } from './replica';
 import { createRetryLoop } from './retryLoop';
 
-const STORAGE_KEY = 'healthConnection';
-const STATUSES = ['disconnected', 'connected', 'noData', 'denied', 'failed'] as const;
-const stateSchema = z.object({ status: z.enum(STATUSES), isDeletionPending: z.boolean() });
-
-export interface HealthConnectionState {
-  status: (typeof STATUSES)[number];
-  /** The time of the last import that found data. */
-  lastImportAt?: string;
-  /** True from a disconnection until the server has deleted the imported days. */
-  isDeletionPending: boolean;
-}
+const READ_TIMEOUT_MS = 30_000;
 
 /** Imports one account's steps and sleep from this device's health app. */
 export interface HealthConnection {
   store: StoreApi<HealthConnectionState>;
   /** Requests permission, and imports. */
   connect(): Promise<void>;
-  /** Stops imports immediately, and deletes every imported day as soon as the server is reachable. */
+  /** Stops imports immediately, and deletes this device's readings once the server is reachable. */
   disconnect(): Promise<void>;
+  /** Does `disconnect`, and deletes the readings of other devices too. */
+  deleteAllReadings(): Promise<void>;
   /** Finishes a pending deletion, and imports unless disconnected. Never rejects. */
   synchronize(): Promise<void>;
   stop(): void;
@@ -44,6 +48,7 @@ interface HealthConnectionOptions {
   replica: Replica;
   clock: Clock;
   health: Health;
+  device: Pick<Device, 'createUuid'>;
   crashReporter: CrashReporter;
 }
 
@@ -51,10 +56,11 @@ export async function openHealthConnection(
   options: HealthConnectionOptions,
 ): Promise<HealthConnection> {
   const { api, storage, replica, clock, health, crashReporter } = options;
-  const storedState = await readJson<HealthConnectionState>(storage, STORAGE_KEY, stateSchema);
-  const store = createStore<HealthConnectionState>(
-    () => storedState ?? { status: 'disconnected', isDeletionPending: false },
-  );
+  const initialState = await readConnectionState(storage, {
+    userId: replica.store.getState().account.id,
+    newDeviceId: options.device.createUuid(),
+  });
+  const store = createStore<HealthConnectionState>(() => initialState);
   let isStopped = false;
 
   const syncLoop = createRetryLoop(crashReporter, async () => {
@@ -74,21 +80,34 @@ export async function openHealthConnection(
 
   async function saveState(changes: Partial<HealthConnectionState>): Promise<void> {
     store.setState(changes);
-    if (!isStopped) await storage.setItem(STORAGE_KEY, JSON.stringify(store.getState()));
+    if (!isStopped) await writeConnectionState(storage, store.getState());
   }
 
   async function importDays(): Promise<Partial<HealthConnectionState>> {
-    if (!(await health.hasPermission())) return { status: 'denied' };
+    if (!(await rejectAfterTimeout(health.hasPermission()))) return { status: 'denied' };
     const now = clock.getTime();
     const { timezone } = replica.store.getState().account;
-    const range = getImportRange(now, timezone, store.getState().lastImportAt);
-    const readings = await readHealthDays(health, range, timezone);
-    // On iOS a revoked permission returns no data, which must not erase the stored days.
+    const { deviceIds, lastImportAt } = store.getState();
+    const range = getImportRange(now, timezone, lastImportAt);
+    const readings = await rejectAfterTimeout(readHealthDays(health, range, timezone));
+    // On iOS a withdrawn permission returns no data.
     if (!readings.some(hasHealthData)) return { status: 'noData' };
     if (isImportEnabled()) {
-      await saveChangedDays(readings, replica, createRecordWriter(replica, clock));
+      const writer = createRecordWriter(replica, clock);
+      await saveChangedDays(readings, deviceIds[0], { replica, writer });
     }
-    return { status: 'connected', lastImportAt: now.toISOString() };
+    const missingMetric = findMissingMetric(readings, listDeviceReadings(replica, deviceIds));
+    return { status: 'connected', lastImportAt: now.toISOString(), missingMetric };
+  }
+
+  async function requestDeletion(isDeletingAllDevices: boolean): Promise<void> {
+    await saveState({
+      status: 'disconnected',
+      lastImportAt: undefined,
+      isDeletionPending: true,
+      isDeletingAllDevices,
+    });
+    void syncLoop.trigger();
   }
 
   async function deleteImportedDays(): Promise<void> {
@@ -98,7 +117,9 @@ export async function openHealthConnection(
     if (syncFailure && hasPendingDays()) {
       throw new AppError(syncFailure.code, 'The queued healthDays writes were not sent.');
     }
-    await readData(api.DELETE('/health-days'));
+    const { deviceIds, isDeletingAllDevices } = store.getState();
+    const query = isDeletingAllDevices ? {} : { deviceId: deviceIds };
+    await readData(api.DELETE('/health-days', { params: { query } }));
     await replica.synchronize();
     await saveState({ isDeletionPending: false });
   }
@@ -120,13 +141,22 @@ export async function openHealthConnection(
       await saveState({ status: 'connected' });
       await syncLoop.trigger();
     },
-    async disconnect() {
-      await saveState({ status: 'disconnected', lastImportAt: undefined, isDeletionPending: true });
-      void syncLoop.trigger();
-    },
+    disconnect: () => requestDeletion(false),
+    deleteAllReadings: () => requestDeletion(true),
     stop() {
       isStopped = true;
       syncLoop.stop();
     },
   };
+}
+
+function rejectAfterTimeout<Result>(read: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const message = `The health app did not answer within ${READ_TIMEOUT_MS} ms.`;
+    const timer = setTimeout(
+      () => reject(new AppError('service_unavailable', message)),
+      READ_TIMEOUT_MS,
+    );
+    read.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 }

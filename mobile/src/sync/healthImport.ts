@@ -1,6 +1,7 @@
 import { getLocalDate, shiftDate, type LocalDate } from '@/domain/dates';
+import type { HealthDay } from '@/domain/health/healthDays';
 import { sumSleepByWakeDate, type TimeInterval } from '@/domain/health/sleep';
-import { deriveDailyId, type RecordFields } from '@/domain/records';
+import { deriveDailyId, isLive, listLiveRecords } from '@/domain/records';
 import { listDates, type DateRange } from '@/domain/stats/periods';
 import { resolveWallTime } from '@/domain/wallTime';
 import type { Health } from '@/services/health/health';
@@ -8,8 +9,6 @@ import type { Health } from '@/services/health/health';
 import type { RecordWriter } from './recordWriter';
 import type { Replica } from './replica';
 import { getRetentionStart } from './retention';
-
-type HealthReading = Omit<RecordFields<'healthDays'>, 'id'>;
 
 /** A watch can deliver its data days late, so each import rereads this many days. */
 const REIMPORTED_DAY_COUNT = 7;
@@ -29,7 +28,7 @@ export async function readHealthDays(
   health: Health,
   range: DateRange,
   timezone: string,
-): Promise<HealthReading[]> {
+): Promise<HealthDay[]> {
   const buildInterval = (firstDate: LocalDate, lastDate: LocalDate): TimeInterval => ({
     start: resolveWallTime(firstDate, '00:00', timezone),
     end: resolveWallTime(shiftDate(lastDate, 1), '00:00', timezone),
@@ -46,23 +45,32 @@ export async function readHealthDays(
   );
 }
 
-export function hasHealthData({ steps, sleepMin }: Omit<HealthReading, 'date'>): boolean {
+export function hasHealthData({ steps, sleepMin }: Omit<HealthDay, 'date'>): boolean {
   return steps !== null || sleepMin !== null;
 }
 
+export function listDeviceReadings(replica: Replica, deviceIds: readonly string[]): HealthDay[] {
+  const { account, records } = replica.store.getState();
+  // A record that the first release stored on the device has no `deviceId`.
+  return listLiveRecords<'healthDays'>(records.healthDays).filter(({ deviceId = account.id }) =>
+    deviceIds.includes(deviceId),
+  );
+}
+
+/** A null metric keeps the value that `deviceId` stored before. */
 export async function saveChangedDays(
-  readings: readonly HealthReading[],
-  replica: Replica,
-  writer: RecordWriter,
+  readings: readonly HealthDay[],
+  deviceId: string,
+  { replica, writer }: { replica: Replica; writer: RecordWriter },
 ): Promise<void> {
-  for (const reading of readings) {
-    const { account, records } = replica.store.getState();
-    const id = deriveDailyId(account.id, 'healthDays', reading.date);
-    const stored = records.healthDays[id];
-    const isChanged =
-      stored?.deletedAt === null
-        ? stored.steps !== reading.steps || stored.sleepMin !== reading.sleepMin
-        : hasHealthData(reading);
-    if (isChanged) await writer.saveRecord('healthDays', { id, ...reading });
+  for (const { date, ...reading } of readings) {
+    const id = deriveDailyId(deviceId, 'healthDays', date);
+    const record = replica.store.getState().records.healthDays[id];
+    const stored = record && isLive(record) ? record : { steps: null, sleepMin: null };
+    const steps = reading.steps ?? stored.steps;
+    const sleepMin = reading.sleepMin ?? stored.sleepMin;
+    if (steps !== stored.steps || sleepMin !== stored.sleepMin) {
+      await writer.saveRecord('healthDays', { id, deviceId, date, steps, sleepMin });
+    }
   }
 }

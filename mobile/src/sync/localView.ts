@@ -1,5 +1,6 @@
 import type { Account, Collection } from '@/api/types';
 import type { RecordsById, RecordTables } from '@/domain/records';
+import { computeMacroTargets } from '@/domain/targets';
 
 import type { ServerCopy } from './serverCopy';
 import type { Write } from './writes';
@@ -44,7 +45,12 @@ function applyAccountWrite(account: Account, write: Write): Account {
       } = write.changes;
       return {
         ...account,
-        targets: { ...account.targets, calorieTarget, waterTargetGlasses, glassMl },
+        targets: {
+          ...computeMacroTargets(calorieTarget),
+          calorieTarget,
+          waterTargetGlasses,
+          glassMl,
+        },
         profile: account.profile && { ...account.profile, ...profileChanges },
       };
     }

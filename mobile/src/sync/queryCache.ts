@@ -19,6 +19,8 @@ declare module '@tanstack/react-query' {
 }
 
 const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
+/** Increment it when a cached response gains a field: a cache of another version is discarded. */
+const RESPONSE_FORMAT_VERSION = '2';
 const STALE_TIME_MS = 60_000;
 /** Bounds the one stored value, which start-up reads and Android cannot read above about 2 MB. */
 const STORED_USER_QUERY_COUNT = 30;
@@ -44,6 +46,7 @@ export async function openQueryCache(storage: KeyValueStorage): Promise<QueryCac
   const [stopPersisting, restoration] = persistQueryClient({
     queryClient,
     maxAge: Infinity,
+    buster: RESPONSE_FORMAT_VERSION,
     persister: createAsyncStoragePersister({
       key: 'queries',
       serialize: (client) => JSON.stringify(dropOldestUserQueries(client)),

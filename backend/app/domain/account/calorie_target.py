@@ -47,14 +47,17 @@ class BodyMeasurements:
     @property
     def is_restriction_safe(self) -> bool:
         """False if the current or the goal weight gives a BMI under `MIN_HEALTHY_BMI`."""
-        lowest_weight_kg = min(self.weight_kg, self.goal_weight_kg)
-        return lowest_weight_kg / (self.height_cm / 100) ** 2 >= MIN_HEALTHY_BMI
+        return not is_underweight(min(self.weight_kg, self.goal_weight_kg), self.height_cm)
 
 
 @dataclass(frozen=True)
 class CalorieProposal:
     calorie_target: int
     basis: CalorieBasis
+
+
+def is_underweight(weight_kg: float, height_cm: float) -> bool:
+    return weight_kg / (height_cm / 100) ** 2 < MIN_HEALTHY_BMI
 
 
 def compute_maintenance_kcal(body: BodyMeasurements) -> float:

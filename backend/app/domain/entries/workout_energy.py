@@ -6,6 +6,7 @@ DEFAULT_BODY_WEIGHT_KG = 70.0
 DEFAULT_MET = 4.0
 DEFAULT_SPEED_KMH = 5.0
 DEFAULT_SECONDS_PER_REP = 4.0
+REST_SECONDS_BETWEEN_SETS = 90
 
 
 def estimate_duration_min(
@@ -20,7 +21,9 @@ def estimate_duration_min(
     if distance_km is not None:
         minutes = distance_km / (speed_kmh or DEFAULT_SPEED_KMH) * 60
     elif reps is not None:
-        minutes = (sets or 1) * reps * (seconds_per_rep or DEFAULT_SECONDS_PER_REP) / 60
+        set_count = sets or 1
+        set_seconds = reps * (seconds_per_rep or DEFAULT_SECONDS_PER_REP)
+        minutes = (set_count * set_seconds + (set_count - 1) * REST_SECONDS_BETWEEN_SETS) / 60
     else:
         return None
     return max(1, round_half_up(minutes))

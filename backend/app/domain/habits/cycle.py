@@ -7,6 +7,8 @@ from enum import StrEnum, auto
 from itertools import pairwise
 
 MAX_UNLOGGED_DAYS_IN_PERIOD = 2
+MAX_DAYS_AFTER_START_IN_PERIOD = 10
+MAX_DAYS_AFTER_START_TO_CONFIRM = 14
 MAX_PAUSED_DAYS_IN_CYCLE = 7
 
 
@@ -31,6 +33,8 @@ class PeriodDay:
 
     date: date
     is_cycle_excluded: bool = False
+    is_period_start: bool | None = None
+    """The user's answer to whether this flow began a period; None without one."""
 
 
 @dataclass(frozen=True)
@@ -58,7 +62,7 @@ class Period:
         return (self.end - self.start).days + 1
 
     def is_finished_on(self, day: date) -> bool:
-        """Return whether flow on `day` would start another period."""
+        """Return whether flow on `day` would follow too many unlogged days to continue it."""
         unlogged_day_count = (day - self.end).days - 1
         return unlogged_day_count > MAX_UNLOGGED_DAYS_IN_PERIOD
 
@@ -75,12 +79,38 @@ class Cycle:
 def group_periods(days: Sequence[PeriodDay]) -> list[Period]:
     """Return the periods that `days` form, oldest first."""
     periods: list[Period] = []
-    for day in sorted(days, key=lambda day: day.date):
-        if not periods or periods[-1].is_finished_on(day.date):
-            periods.append(Period([day]))
-        else:
-            periods[-1].days.append(day)
+    for run in _group_consecutive_days(days):
+        if not periods:
+            periods.append(run)
+            continue
+        days_after_start = (run.start - periods[-1].start).days
+        is_confirmed = any(day.is_period_start for day in run.days)
+        if days_after_start <= MAX_DAYS_AFTER_START_IN_PERIOD:
+            periods[-1].days.extend(run.days)
+        elif days_after_start > MAX_DAYS_AFTER_START_TO_CONFIRM or is_confirmed:
+            periods.append(run)
     return periods
+
+
+def find_unconfirmed_start(days: Sequence[PeriodDay]) -> date | None:
+    """Return the first date of the latest flow that is in no period and has no answer."""
+    period_days = {day for period in group_periods(days) for day in period.days}
+    other_runs = _group_consecutive_days([day for day in days if day not in period_days])
+    starts = [
+        run.start for run in other_runs if all(day.is_period_start is None for day in run.days)
+    ]
+    return max(starts, default=None)
+
+
+def _group_consecutive_days(days: Sequence[PeriodDay]) -> list[Period]:
+    """Return the runs of days with at most `MAX_UNLOGGED_DAYS_IN_PERIOD` between them."""
+    runs: list[Period] = []
+    for day in sorted(days, key=lambda day: day.date):
+        if not runs or runs[-1].is_finished_on(day.date):
+            runs.append(Period([day]))
+        else:
+            runs[-1].days.append(day)
+    return runs
 
 
 def list_cycles(periods: Sequence[Period], pauses: Sequence[Pause]) -> list[Cycle]:

@@ -42,11 +42,22 @@ class CyclePrediction:
 
     today: date
     last_period: Period
-    cycle_length: int
+    mean_cycle_length: int | None
     period_length: int
     cycles: list[Cycle]
     long_cycle: Cycle | None
     is_paused: bool
+    unconfirmed_start: date | None
+
+    @property
+    def cycle_length(self) -> int:
+        length = self.mean_cycle_length or DEFAULT_CYCLE_LENGTH
+        return min(max(length, MIN_CYCLE_LENGTH), MAX_CYCLE_LENGTH)
+
+    @property
+    def due_date(self) -> date:
+        """A period is late after this date. Unlike `next_start`, it is not clamped."""
+        return self.last_start + timedelta(days=self.mean_cycle_length or DEFAULT_CYCLE_LENGTH)
 
     @property
     def last_start(self) -> date:
@@ -106,7 +117,10 @@ class CyclePrediction:
 
 
 def predict_cycle(
-    periods: Sequence[Period], pauses: Sequence[Pause], today: date
+    periods: Sequence[Period],
+    pauses: Sequence[Pause],
+    today: date,
+    unconfirmed_start: date | None = None,
 ) -> CyclePrediction | None:
     """`periods` are oldest first. Without one there is no prediction."""
     if not periods:
@@ -116,11 +130,12 @@ def predict_cycle(
     return CyclePrediction(
         today=today,
         last_period=periods[-1],
-        cycle_length=_estimate_cycle_length(counted_cycles),
+        mean_cycle_length=_compute_mean_length(counted_cycles),
         period_length=_estimate_period_length(periods, today),
         cycles=cycles,
         long_cycle=_find_long_cycle(counted_cycles),
         is_paused=any(pause.end is None for pause in pauses),
+        unconfirmed_start=unconfirmed_start,
     )
 
 
@@ -132,11 +147,8 @@ def _select_recent_cycles(cycles: Sequence[Cycle]) -> list[Cycle]:
     return [cycle for cycle in reversed(cycles) if cycle.start >= first_start]
 
 
-def _estimate_cycle_length(cycles: Sequence[Cycle]) -> int:
-    if not cycles:
-        return DEFAULT_CYCLE_LENGTH
-    mean_length = round_half_up(fmean(cycle.length for cycle in cycles))
-    return min(max(mean_length, MIN_CYCLE_LENGTH), MAX_CYCLE_LENGTH)
+def _compute_mean_length(cycles: Sequence[Cycle]) -> int | None:
+    return round_half_up(fmean(cycle.length for cycle in cycles)) if cycles else None
 
 
 def _estimate_period_length(periods: Sequence[Period], today: date) -> int:

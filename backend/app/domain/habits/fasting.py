@@ -3,6 +3,9 @@
 from datetime import datetime, timedelta
 from enum import StrEnum, auto
 
+MAX_CLOCK_SKEW = timedelta(minutes=5)
+"""How far after the server's time a fast may start or end."""
+
 
 class FastPlan(StrEnum):
     """Hours of fasting and hours of eating in a day."""
@@ -24,9 +27,15 @@ class FastState(StrEnum):
     BROKEN = auto()
 
 
+def truncate_to_minute(instant: datetime) -> datetime:
+    """A fast's times are shown and picked as minutes, so they are compared as minutes."""
+    return instant.replace(second=0, microsecond=0)
+
+
 def compute_fast_state(plan: FastPlan, start_at: datetime, end_at: datetime | None) -> FastState:
     """The app has the same rule; see contract/fast-states.json."""
     if end_at is None:
         return FastState.ACTIVE
-    has_reached_goal = end_at - start_at >= timedelta(hours=plan.fasting_hours)
+    duration = truncate_to_minute(end_at) - truncate_to_minute(start_at)
+    has_reached_goal = duration >= timedelta(hours=plan.fasting_hours)
     return FastState.COMPLETED if has_reached_goal else FastState.BROKEN

@@ -1,10 +1,13 @@
 """The weight trend, and progress from the start weight to the goal."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from datetime import date, timedelta
 from enum import StrEnum, auto
 
 TREND_WINDOW_DAYS = 7
+TREND_LOOKBACK = timedelta(days=TREND_WINDOW_DAYS - 1)
+MIN_WEIGH_IN_SPAN = timedelta(days=5)
 MAINTENANCE_TOLERANCE_KG = 1
 GOAL_TOLERANCE_KG = 0.05
 
@@ -23,6 +26,23 @@ def compute_trend(daily_weights_kg: Sequence[float | None]) -> list[float | None
         weights_kg = [kg for kg in window if kg is not None]
         trend.append(sum(weights_kg) / len(weights_kg) if weights_kg else None)
     return trend
+
+
+def compute_trend_change_kg(
+    trend: Mapping[date, float], weigh_in_dates: Sequence[date], first_date: date
+) -> float | None:
+    """Return the change of `trend` since `first_date`, or None without enough weigh-ins.
+
+    They must span `MIN_WEIGH_IN_SPAN`, and one must follow the first trend point.
+    """
+    trend_dates = [day for day in trend if day >= first_date]
+    if not trend_dates:
+        return None
+    start, end = min(trend_dates), max(trend_dates)
+    counted_dates = [day for day in weigh_in_dates if start - TREND_LOOKBACK <= day <= end]
+    if max(counted_dates) <= start or max(counted_dates) - min(counted_dates) < MIN_WEIGH_IN_SPAN:
+        return None
+    return trend[end] - trend[start]
 
 
 @dataclass(frozen=True)

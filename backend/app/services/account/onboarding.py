@@ -46,6 +46,7 @@ async def save_profile(context: UserContext, write: ProfileWrite) -> None:
         Profile(
             user_id=context.user.id,
             start_weight_kg=write.weight_kg,
+            goal_weight_set_at=context.now,
             cycle_tracking=Preference.TRACK_CYCLE in write.preferences,
             **write.model_dump(exclude={"weight_kg"}),
         )

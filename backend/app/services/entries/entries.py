@@ -32,8 +32,12 @@ async def save_weight(context: UserContext, entry_id: UUID, write: WeightWrite) 
     return await save_record(context, WeightEntry, entry_id, values)
 
 
-async def find_latest_weight_kg(context: UserContext) -> float | None:
+async def find_latest_weight_kg(
+    context: UserContext, until: datetime | None = None
+) -> float | None:
     query = select_records(context, WeightEntry).where(~WeightEntry.is_draft)
+    if until:
+        query = query.where(WeightEntry.at <= until)
     weight = await context.session.scalar(query.order_by(WeightEntry.at.desc()).limit(1))
     return weight.kg if weight else None
 

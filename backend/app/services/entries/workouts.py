@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from app.data.activities import Activity, find_activity
+from app.data.activities import Activity, find_activity, find_activity_in_name
 from app.domain.entries.workout_energy import (
     DEFAULT_BODY_WEIGHT_KG,
     DEFAULT_MET,
@@ -18,7 +18,7 @@ from app.services.sync.records import find_record, save_record
 
 async def save_workout(context: UserContext, entry_id: UUID, write: WorkoutWrite) -> WorkoutEntry:
     """Store a workout, deriving the duration and the kcal that the user did not state."""
-    activity = find_activity(write.activity_id or write.activity)
+    activity = _resolve_activity(write)
     met = activity.met if activity else write.met or DEFAULT_MET
     body_weight_kg = await _get_body_weight_kg(context, entry_id)
 
@@ -39,6 +39,13 @@ async def save_workout(context: UserContext, entry_id: UUID, write: WorkoutWrite
         "is_kcal_computed": stated_kcal is None,
     }
     return await save_record(context, WorkoutEntry, entry_id, values)
+
+
+def _resolve_activity(write: WorkoutWrite) -> Activity | None:
+    """A match inside the name replaces the default MET, but not an estimate for that name."""
+    if activity := find_activity(write.activity_id or write.activity):
+        return activity
+    return find_activity_in_name(write.activity) if write.met in {None, DEFAULT_MET} else None
 
 
 async def _get_body_weight_kg(context: UserContext, entry_id: UUID) -> float:

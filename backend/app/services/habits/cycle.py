@@ -1,20 +1,28 @@
 """Logged cycle days, pauses and the prediction that follows from them."""
 
 from collections.abc import Sequence
-from datetime import date
+from datetime import date, timedelta
 
 from sqlalchemy import update
 
 from app.domain.errors import AppError, ErrorCode
-from app.domain.habits.cycle import Flow, Pause, Period, PeriodDay, group_periods
+from app.domain.habits.cycle import (
+    MAX_DAYS_AFTER_START_IN_PERIOD,
+    Flow,
+    Pause,
+    Period,
+    PeriodDay,
+    find_unconfirmed_start,
+    group_periods,
+)
 from app.domain.habits.cycle_prediction import CyclePrediction, predict_cycle
 from app.domain.limits import MAX_FUTURE_OFFSET
 from app.domain.local_time import get_local_date
-from app.domain.sync.records import Collection, derive_daily_id
+from app.domain.sync.records import Collection, compute_next_version, derive_daily_id
 from app.models.cycle import CycleEntry, CyclePause
 from app.schemas.cycle import CycleDayWrite
 from app.services.context import UserContext
-from app.services.sync.records import save_record, select_records, select_user_rows
+from app.services.sync.records import find_record, save_record, select_records, select_user_rows
 
 # About three years of periods. A prediction needs seven, plus those of cycles that do not count.
 MAX_PREDICTION_DAYS = 200
@@ -27,6 +35,35 @@ async def save_cycle_day(context: UserContext, write: CycleDayWrite) -> CycleEnt
         raise AppError(ErrorCode.DATE_IN_FUTURE, "date is after the user's current local date.")
     record_id = derive_daily_id(context.user.id, Collection.CYCLE_DAYS, write.date)
     return await save_record(context, CycleEntry, record_id, write.model_dump())
+
+
+async def end_period(
+    context: UserContext, end_date: date, start_date: date | None = None
+) -> list[CycleEntry]:
+    """Log flow on the unlogged days from a period's start to `end_date`, and return those days.
+
+    `start_date` defaults to the start of the latest period up to `end_date`.
+    """
+    if start_date is None:
+        periods = _group_recent_periods(await _list_recent_days(context))
+        start_date = max((item.start for item in periods if item.start <= end_date), default=None)
+    if (
+        start_date is None
+        or not 0 <= (end_date - start_date).days <= MAX_DAYS_AFTER_START_IN_PERIOD
+    ):
+        message = f"No period starts within {MAX_DAYS_AFTER_START_IN_PERIOD} days before end_date."
+        raise AppError(ErrorCode.PERIOD_START_REQUIRED, message)
+
+    new_days = []
+    for offset in range((end_date - start_date).days + 1):
+        day = start_date + timedelta(days=offset)
+        record_id = derive_daily_id(context.user.id, Collection.CYCLE_DAYS, day)
+        stored = await find_record(context, CycleEntry, record_id)
+        if stored is None or stored.deleted_at is not None:
+            version = compute_next_version(context.now, stored.updated_at if stored else None)
+            write = CycleDayWrite(date=day, flow=Flow.MEDIUM, updated_at=version)
+            new_days.append(await save_cycle_day(context, write))
+    return new_days
 
 
 async def list_cycle_days(context: UserContext, year: int) -> Sequence[CycleEntry]:
@@ -58,8 +95,11 @@ async def record_pause_change(context: UserContext, *, is_paused: bool) -> None:
 
 
 async def find_prediction(context: UserContext) -> CyclePrediction | None:
-    periods = await _list_recent_periods(context)
-    return predict_cycle(periods, await _list_recent_pauses(context), context.today)
+    days = await _list_recent_days(context)
+    pauses = await _list_recent_pauses(context)
+    return predict_cycle(
+        _group_recent_periods(days), pauses, context.today, find_unconfirmed_start(days)
+    )
 
 
 async def _list_recent_pauses(context: UserContext) -> list[Pause]:
@@ -71,14 +111,18 @@ async def _list_recent_pauses(context: UserContext) -> list[Pause]:
     return [Pause(pause.start_date, pause.end_date) for pause in pauses]
 
 
-async def _list_recent_periods(context: UserContext) -> list[Period]:
+async def _list_recent_days(context: UserContext) -> list[PeriodDay]:
     query = (
         select_records(context, CycleEntry)
         .where(CycleEntry.flow != Flow.SPOTTING)
         .order_by(CycleEntry.date.desc())
         .limit(MAX_PREDICTION_DAYS)
     )
-    days = (await context.session.scalars(query)).all()
-    periods = group_periods([PeriodDay(day.date, day.is_cycle_excluded) for day in days])
+    days = await context.session.scalars(query)
+    return [PeriodDay(day.date, day.is_cycle_excluded, day.is_period_start) for day in days]
+
+
+def _group_recent_periods(days: Sequence[PeriodDay]) -> list[Period]:
+    periods = group_periods(days)
     may_be_truncated = len(days) == MAX_PREDICTION_DAYS and len(periods) > 1
     return periods[1:] if may_be_truncated else periods

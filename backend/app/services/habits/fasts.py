@@ -6,15 +6,22 @@ from uuid import UUID
 
 from app.domain.billing.tiers import Feature
 from app.domain.errors import AppError, ErrorCode
-from app.domain.habits.fasting import compute_fast_state
+from app.domain.habits.fasting import MAX_CLOCK_SKEW, compute_fast_state, truncate_to_minute
 from app.domain.local_time import get_local_date, reject_future_instant
+from app.domain.sync.records import VERSION_STEP
 from app.models.fasts import FastSession
 from app.schemas.fasts import FastWrite
 from app.schemas.pages import RecordPage
 from app.services.context import UserContext, lock_user
 from app.services.sync.paging import read_row_page
 from app.services.sync.record_sets import collect_records
-from app.services.sync.records import delete_record, find_record, save_record, select_records
+from app.services.sync.records import (
+    delete_record,
+    find_record,
+    save_record,
+    select_records,
+    update_record,
+)
 
 FAST_PAGE_SIZE = 20
 
@@ -25,7 +32,7 @@ async def find_active_fast(context: UserContext) -> FastSession | None:
 
 
 async def save_fast(context: UserContext, fast_id: UUID, write: FastWrite) -> FastSession:
-    """Start, end or edit a fast. Ending the active one is allowed on every tier."""
+    """Start, end, edit or restore a fast."""
     await lock_user(context.session, context.user.id)
     stored_fast = await find_record(context, FastSession, fast_id)
     # A replay skips the checks, which it could fail after a downgrade or a later fast.
@@ -33,14 +40,23 @@ async def save_fast(context: UserContext, fast_id: UUID, write: FastWrite) -> Fa
         return stored_fast
 
     _check_tier(context, stored_fast, write)
-    reject_future_instant(write.end_at or write.start_at, context.now)
+    reject_future_instant(write.end_at or write.start_at, context.now, MAX_CLOCK_SKEW)
     await _resolve_overlaps(context, fast_id, write)
 
     values = write.model_dump() | {
         "state": compute_fast_state(write.plan, write.start_at, write.end_at),
         "local_date": get_local_date(write.end_at, write.timezone) if write.end_at else None,
+        "displaced_by_id": None,
     }
-    return await save_record(context, FastSession, fast_id, values)
+    fast = await save_record(context, FastSession, fast_id, values)
+    await _restore_displaced_fast(context, fast_id)
+    return fast
+
+
+async def delete_fast(context: UserContext, fast_id: UUID, version: datetime | None) -> FastSession:
+    fast = await delete_record(context, FastSession, fast_id, version)
+    await _restore_displaced_fast(context, fast_id)
+    return fast
 
 
 async def read_fast_page(
@@ -59,38 +75,61 @@ async def read_fast_page(
 
 
 def _check_tier(context: UserContext, stored_fast: FastSession | None, write: FastWrite) -> None:
-    """The client sets `updated_at`, so `start_at` must be within the subscription too."""
-    if stored_fast is None or not _is_ending_active_fast(stored_fast, write):
+    """An existing fast can be changed on every tier, unless its start moves past the expiry."""
+    if stored_fast is None:
+        # The client sets `updated_at`, so `start_at` must be within the subscription too.
         context.require_feature(Feature.FASTING, max(write.updated_at, write.start_at))
     elif write.start_at > stored_fast.start_at:
         context.require_feature(Feature.FASTING, write.start_at)
 
 
-def _is_ending_active_fast(stored_fast: FastSession, write: FastWrite) -> bool:
-    is_active = stored_fast.end_at is None and stored_fast.deleted_at is None
-    return is_active and write.end_at is not None
-
-
 async def _resolve_overlaps(context: UserContext, fast_id: UUID, write: FastWrite) -> None:
-    """Reject an overlap, except that of two active fasts the earlier one replaces the later."""
+    """Reject an overlap, except that of two active fasts the earlier one displaces the later."""
     overlapping_fasts = await _list_overlapping_fasts(context, fast_id, write)
     for other in overlapping_fasts:
         are_both_active = other.end_at is None and write.end_at is None
         if not (are_both_active and write.start_at < other.start_at):
             raise AppError(ErrorCode.FAST_OVERLAPS, f"Fast {fast_id} overlaps fast {other.id}.")
     for other in overlapping_fasts:
-        await delete_record(context, FastSession, other.id)
+        await _set_displacement(context, other, displaced_by_id=fast_id)
+
+
+async def _restore_displaced_fast(context: UserContext, displacing_id: UUID) -> None:
+    """Restore a fast that `displacing_id` displaced, once it overlaps none.
+
+    A device that was offline sends the start of a finished fast before its end.
+    """
+    query = (
+        select_records(context, FastSession, include_deleted=True)
+        .where(FastSession.displaced_by_id == displacing_id)
+        .order_by(FastSession.start_at)
+    )
+    for fast in (await context.session.scalars(query)).all():
+        if not await _list_overlapping_fasts(context, fast.id, fast):
+            await _set_displacement(context, fast, displaced_by_id=None)
+
+
+async def _set_displacement(
+    context: UserContext, fast: FastSession, displaced_by_id: UUID | None
+) -> None:
+    """The version advances by one step, so that a queued write of the fast still applies."""
+    deleted_at = context.now if displaced_by_id else None
+    changes = {"displaced_by_id": displaced_by_id, "deleted_at": deleted_at}
+    await update_record(context, FastSession, fast.id, changes, fast.updated_at + VERSION_STEP)
 
 
 async def _list_overlapping_fasts(
-    context: UserContext, fast_id: UUID, write: FastWrite
+    context: UserContext, fast_id: UUID, times: FastWrite | FastSession
 ) -> list[FastSession]:
+    start_at = truncate_to_minute(times.start_at)
+    end_at = truncate_to_minute(times.end_at) if times.end_at else None
     # Stored fasts are disjoint, so the latest three decide: this one, the active one and another.
-    candidates = await _list_fasts(context, started_before=write.end_at, limit=3)
+    candidates = await _list_fasts(context, started_before=end_at, limit=3)
     return [
         fast
         for fast in candidates
-        if fast.id != fast_id and (fast.end_at is None or fast.end_at > write.start_at)
+        if fast.id != fast_id
+        and (fast.end_at is None or truncate_to_minute(fast.end_at) > start_at)
     ]
 
 

@@ -57,7 +57,10 @@ def _aggregate_by_date(
     )
 
 
-_FAST_SECONDS = cast(func.extract("epoch", FastSession.end_at - FastSession.start_at), Double)
+_FAST_DURATION = func.date_trunc("minute", FastSession.end_at) - func.date_trunc(
+    "minute", FastSession.start_at
+)
+_FAST_SECONDS = cast(func.extract("epoch", _FAST_DURATION), Double)
 _AGGREGATES = (
     _aggregate_by_date(
         MealEntry.local_date,

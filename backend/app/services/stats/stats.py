@@ -1,10 +1,11 @@
 """The metrics of a day, week or month."""
 
 from collections.abc import Sequence
-from datetime import date, timedelta
+from datetime import date
 
 from app.domain.account.targets import Targets
 from app.domain.billing.tiers import Feature, get_history_window_start
+from app.domain.local_time import get_local_date
 from app.domain.regions import get_first_weekday
 from app.domain.stats.day_totals import DayTotals
 from app.domain.stats.insights import (
@@ -13,17 +14,20 @@ from app.domain.stats.insights import (
     choose_weight_insight,
 )
 from app.domain.stats.periods import ONE_DAY, ONE_WEEK, StatsPeriod, get_period_range
-from app.domain.stats.weight_trend import TREND_WINDOW_DAYS, WeightGoal, compute_trend
-from app.models.profiles import Profile
+from app.domain.stats.weight_trend import (
+    TREND_LOOKBACK,
+    WeightGoal,
+    compute_trend,
+    compute_trend_change_kg,
+)
 from app.schemas.stats import DayMetrics, StatsDay, StatsRead
 from app.services.account.profiles import find_profile
 from app.services.account.targets import load_target_history
 from app.services.context import UserContext
+from app.services.entries.entries import find_latest_weight_kg
 from app.services.stats.day_totals import list_day_totals
 from app.services.stats.logged_days import find_first_counted_date
 from app.services.stats.logging_streak import read_logging_streak
-
-TREND_LOOKBACK = timedelta(days=TREND_WINDOW_DAYS - 1)
 
 
 async def read_stats(context: UserContext, period: StatsPeriod, day: date) -> StatsRead:
@@ -35,11 +39,11 @@ async def read_stats(context: UserContext, period: StatsPeriod, day: date) -> St
 
     totals = await list_day_totals(context, min(previous_start, change_start) - TREND_LOOKBACK, end)
     history = await load_target_history(context, end)
-    profile = await find_profile(context)
 
     trend = _compute_unlocked_trend(totals, unlocked_start, context.today)
-    weight_goal = _build_weight_goal(profile, trend)
-    weight_change_kg = _compute_change_kg(trend, change_start)
+    weight_goal = await _find_weight_goal(context, trend, end)
+    weigh_in_dates = [item.date for item in totals if item.weight_kg is not None]
+    weight_change_kg = compute_trend_change_kg(trend, weigh_in_dates, change_start)
     locked_dates = [item.date for item in totals if start <= item.date < unlocked_start]
     unlocked_totals = [item for item in totals if item.date >= unlocked_start]
     previous_totals = [item for item in unlocked_totals if previous_start <= item.date < start]
@@ -91,15 +95,20 @@ def _compute_unlocked_trend(
     }
 
 
-def _compute_change_kg(trend: dict[date, float], first_date: date) -> float | None:
-    points = [kg for day, kg in trend.items() if day >= first_date]
-    return points[-1] - points[0] if len(points) > 1 else None
-
-
-def _build_weight_goal(profile: Profile | None, trend: dict[date, float]) -> WeightGoal | None:
+async def _find_weight_goal(
+    context: UserContext, trend: dict[date, float], end_date: date
+) -> WeightGoal | None:
+    """A period that ended before the goal was set has no progress toward it."""
+    profile = await find_profile(context)
     if profile is None or not trend:
         return None
-    return WeightGoal(profile.start_weight_kg, profile.goal_weight_kg, current_kg=trend[max(trend)])
+    set_at = profile.goal_weight_set_at
+    if set_at and end_date < get_local_date(set_at, context.user.timezone):
+        return None
+    start_kg = await find_latest_weight_kg(context, until=set_at) if set_at else None
+    return WeightGoal(
+        start_kg or profile.start_weight_kg, profile.goal_weight_kg, current_kg=trend[max(trend)]
+    )
 
 
 def _build_day(totals: DayTotals, targets: Targets, weight_trend_kg: float | None) -> StatsDay:

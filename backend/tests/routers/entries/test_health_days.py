@@ -1,3 +1,8 @@
+from uuid import uuid4
+
+PHONE_A, PHONE_B = str(uuid4()), str(uuid4())
+
+
 async def put_health_day(client, day="2027-01-10", **fields):
     return await client.put_record("/health-days", date=day, **fields)
 
@@ -51,3 +56,31 @@ async def test_deleting_all_days_keeps_those_of_other_users(client, create_clien
     await (await create_client()).delete("/health-days")
 
     assert len(await client.list_records("healthDays")) == 1
+
+
+async def get_metrics(client):
+    [day] = (await client.get_json("/stats", date="2027-01-10"))["days"]
+    return day["steps"], day["sleepMin"]
+
+
+async def test_day_has_the_largest_reading_of_each_metric(client):
+    await put_health_day(client, deviceId=PHONE_A, steps=9000, sleepMin=420)
+    await put_health_day(client, deviceId=PHONE_B, steps=300)
+
+    assert await get_metrics(client) == (9000, 420)
+
+
+async def test_missing_metric_keeps_the_stored_one(client):
+    await put_health_day(client, deviceId=PHONE_A, steps=9000, sleepMin=420)
+    await put_health_day(client, deviceId=PHONE_A, steps=9100)
+
+    assert await get_metrics(client) == (9100, 420)
+
+
+async def test_deleting_one_device_keeps_the_readings_of_another(client):
+    await put_health_day(client, deviceId=PHONE_A, steps=9000, sleepMin=420)
+    await put_health_day(client, deviceId=PHONE_B, steps=300)
+
+    await client.delete("/health-days", params={"deviceId": PHONE_A})
+
+    assert await get_metrics(client) == (300, None)

@@ -40,3 +40,9 @@ async def test_unlisted_activity_uses_the_given_met(client):
 
 async def test_workout_without_any_amount_is_rejected(client):
     assert (await save_workout(client, durationMin=None))["code"] == "validation_failed"
+
+
+async def test_activity_is_found_inside_a_longer_name(client):
+    workout = await save_workout(client, activity="Morning run")
+
+    assert workout["activityId"] == "running"

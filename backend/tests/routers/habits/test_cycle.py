@@ -2,9 +2,11 @@ from datetime import date, timedelta
 
 import pytest
 
+from app.domain.errors import AppError
 from app.domain.sync.records import Collection, derive_daily_id
 from app.domain.sync.retention import RETAINED_CYCLE_DAY_COUNT
 from app.models.cycle import CycleEntry
+from app.services.habits.cycle import end_period
 
 EMAIL = "mina@example.com"
 
@@ -213,3 +215,46 @@ async def test_ten_years_of_history_give_the_last_six_cycles(client, open_contex
     prediction = await get_prediction(client)
 
     assert [cycle["length"] for cycle in prediction["cycles"]] == [30] * 6
+
+
+async def test_first_and_last_day_form_one_period(sign_in_on):
+    client = await sign_in_on("2027-01-30")
+    await log_days(client, "2027-01-01", "2027-01-05", "2027-01-29")
+
+    assert (await get_prediction(client))["nextStart"] == "2027-02-26"
+
+
+@pytest.mark.parametrize(
+    ("answer", "expected"),
+    [
+        (None, ("2026-12-25", "2027-01-06")),
+        (False, ("2026-12-25", None)),
+        (True, ("2027-01-06", None)),
+    ],
+)
+async def test_flow_12_days_after_a_start_needs_confirmation(client, answer, expected):
+    await log_days(client, "2026-12-25")
+    await put_day(client, "2027-01-06", isPeriodStart=answer)
+
+    prediction = await get_prediction(client)
+
+    assert (prediction["lastStart"], prediction["unconfirmedStart"]) == expected
+
+
+async def test_ending_a_period_fills_its_unlogged_days(client, open_context):
+    await log_days(client, "2027-01-06", "2027-01-08")
+
+    async with open_context(client.user_id) as context:
+        new_days = await end_period(context, date(2027, 1, 10))
+
+    assert [day.date.day for day in new_days] == [7, 9, 10]
+
+
+async def test_ending_a_period_needs_a_start_at_most_10_days_back(client, open_context):
+    await log_days(client, "2026-12-30")
+
+    with pytest.raises(AppError) as raised:
+        async with open_context(client.user_id) as context:
+            await end_period(context, date(2027, 1, 10))
+
+    assert raised.value.code == "period_start_required"

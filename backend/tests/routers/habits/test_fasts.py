@@ -230,3 +230,55 @@ async def test_listing_needs_full_history(client, expire_subscription):
     await expire_subscription()
 
     assert (await client.get("/entries/fasts")).json()["code"] == "tier_required"
+
+
+async def list_states(client):
+    return sorted(fast["state"] for fast in await client.list_records("fasts"))
+
+
+async def test_finished_fast_sent_as_start_and_end_keeps_the_active_one(client):
+    await put_fast(client, start=3)
+    offline_fast = await put_fast(client, start=60)
+
+    await put_fast(client, start=60, end=44, fast_id=offline_fast["id"])
+
+    assert await list_states(client) == ["active", "completed"]
+
+
+async def test_displaced_fast_stays_deleted_while_it_overlaps(client):
+    await put_fast(client, start=3)
+    earlier_fast = await put_fast(client, start=17)
+
+    await put_fast(client, start=17, end=1, fast_id=earlier_fast["id"])
+
+    assert await list_states(client) == ["completed"]
+
+
+async def test_deleting_the_earlier_fast_restores_the_displaced_one(client):
+    displaced_fast = await put_fast(client, start=3)
+    earlier_fast = await put_fast(client, start=4)
+
+    await client.delete(f"/entries/fasts/{earlier_fast['id']}")
+
+    assert [fast["id"] for fast in await client.list_records("fasts")] == [displaced_fast["id"]]
+
+
+async def test_deleted_fast_can_be_restored_after_a_downgrade(client, clock, expire_subscription):
+    fast = await put_fast(client, start=20, end=4)
+    await expire_subscription()
+    await client.delete(f"/entries/fasts/{fast['id']}")
+    clock.advance_time(seconds=3)
+
+    await put_fast(client, start=20, end=4, fast_id=fast["id"])
+
+    assert await list_states(client) == ["completed"]
+
+
+async def test_start_45_minutes_ahead_is_rejected(client):
+    assert (await put_fast(client, start=-0.75))["code"] == "date_in_future"
+
+
+async def test_fast_can_start_in_the_minute_in_which_the_previous_one_ended(client):
+    await put_fast(client, start=20, endAt="2027-01-10T08:00:26Z")
+
+    assert (await put_fast(client, start=4))["state"] == "active"

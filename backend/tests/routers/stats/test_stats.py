@@ -101,6 +101,22 @@ class TestWeight:
 
         assert (await get_stats("day"))["weightChangeKg"] == -0.5
 
+    @pytest.mark.parametrize("days", [["2027-01-09", "2027-01-10"], ["2027-01-04"]])
+    async def test_too_few_days_give_no_change(self, client, get_stats, days):
+        for day in days:
+            await put_entry_on(client, day, "weights", kg=70)
+
+        assert (await get_stats("day"))["weightChangeKg"] is None
+
+    async def test_progress_starts_at_the_weight_when_the_goal_was_set(self, client, get_stats):
+        await put_entry_on(client, "2026-12-15", "weights", kg=90)
+        await put_entry_on(client, "2027-01-09", "weights", kg=70)
+
+        (await client.patch("/profile", json={"goalWeightKg": 78})).raise_for_status()
+
+        goal = (await get_stats("day"))["weightGoal"]
+        assert (goal["direction"], goal["remainingKg"]) == ("gain", 8)
+
     async def test_progress_starts_at_the_profile_start_weight(self, client, get_stats):
         await client.put_entry("weights", kg=65)
 

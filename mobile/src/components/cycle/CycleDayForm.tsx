@@ -11,6 +11,7 @@ import { FormTextField } from '@/components/ui/fields/FormTextField';
 import { LocalDateField } from '@/components/ui/fields/LocalDateField';
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { FLOWS } from '@/domain/cycle/cycle';
 import type { LocalDate } from '@/domain/dates';
 import { deriveDailyId } from '@/domain/records';
@@ -43,6 +44,7 @@ export function CycleDayForm(props: { date: LocalDate }) {
   const schema = z.object({
     date: z.string().refine((date) => date <= today, t('cycle.form.futureDate')),
     flow: z.enum(FLOWS),
+    isPeriodStart: z.boolean().nullable(),
     note: z.string().trim().max(NOTE_BOUNDS.maxLength, t('validation.tooLong', NOTE_BOUNDS)),
   });
   const { control, handleSubmit, formState } = useForm({
@@ -50,14 +52,16 @@ export function CycleDayForm(props: { date: LocalDate }) {
     defaultValues: {
       date: props.date,
       flow: editedDay?.flow ?? 'medium',
+      isPeriodStart: editedDay?.isPeriodStart ?? null,
       note: editedDay?.note ?? '',
     },
   });
   const dateInput = useController({ control, name: 'date' });
   const flowInput = useController({ control, name: 'flow' });
+  const startInput = useController({ control, name: 'isPeriodStart' });
   useDiscardGuard(formState.isDirty);
 
-  const saveDay = handleSubmit(async ({ date, flow, note }) => {
+  const saveDay = handleSubmit(async ({ date, flow, note, isPeriodStart }) => {
     const storedDay = findDay(date);
     // A date picked in the form can have a note that the form never showed.
     const unseenNote = editedDay ? null : (storedDay?.note ?? null);
@@ -67,6 +71,7 @@ export function CycleDayForm(props: { date: LocalDate }) {
       flow,
       note: note || unseenNote,
       isCycleExcluded: storedDay?.isCycleExcluded ?? false,
+      isPeriodStart: isPeriodStart ?? storedDay?.isPeriodStart ?? null,
     };
     const name = t(flow === 'spotting' ? 'cycle.flows.spotting' : 'cycle.marks.period');
     const isSaved = storedDay
@@ -83,6 +88,15 @@ export function CycleDayForm(props: { date: LocalDate }) {
         accessory={editedDay && <DeleteRecordButton collection="cycleDays" record={editedDay} />}
       />
       <FlowField value={flowInput.field.value} onChange={flowInput.field.onChange} />
+      {startInput.field.value !== null && (
+        <SwitchRow
+          icon="calendar-start"
+          area="cycle"
+          title={t('cycle.earlyFlow.switch')}
+          value={startInput.field.value}
+          onChange={startInput.field.onChange}
+        />
+      )}
       <FormTextField
         control={control}
         name="note"

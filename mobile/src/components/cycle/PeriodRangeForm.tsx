@@ -68,6 +68,7 @@ export function PeriodRangeForm({ initialRange }: { initialRange: PeriodRange })
       flow,
       note: null,
       isCycleExcluded: false,
+      isPeriodStart: null,
     }));
     const writeDays = async (write: typeof saveRecord<'cycleDays'>) =>
       (await Promise.all(newDays.map((day) => write('cycleDays', day)))).every(Boolean);

@@ -15,6 +15,8 @@ export function useProgressText(progress: CycleProgress): { title: string; detai
   const dateOptions = useIsSmallWindow() ? undefined : LONG_DATE;
   const date = useFormat().formatDate(progress.nextStart, dateOptions);
   const count = Math.abs(progress.daysUntilPeriod);
+  const { unclampedLength: length } = progress;
+  const clampedDetail = length === null ? null : t('cycle.status.clamped', { length, date });
   switch (progress.kind) {
     case 'learning':
       return {
@@ -22,11 +24,14 @@ export function useProgressText(progress: CycleProgress): { title: string; detai
         detail: t('cycle.status.learning'),
       };
     case 'period':
-      return { title: t('cycle.status.period'), detail: t('cycle.status.nextAround', { date }) };
+      return {
+        title: t('cycle.status.period'),
+        detail: clampedDetail ?? t('cycle.status.nextAround', { date }),
+      };
     case 'upcoming':
       return {
         title: t('cycle.status.upcoming', { count }),
-        detail: t('cycle.status.around', { date }),
+        detail: clampedDetail ?? t('cycle.status.around', { date }),
       };
     case 'due':
       return { title: t('cycle.status.due'), detail: t('cycle.status.lateHelp') };

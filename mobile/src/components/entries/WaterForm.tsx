@@ -12,7 +12,7 @@ import { useEntryEditor, type EntryFormProps } from './useEntryEditor';
 
 export function WaterForm(props: EntryFormProps<'water'>) {
   const { t } = useTranslation();
-  const { buildNumberSchema, buildPastTimeSchema } = useFieldSchemas();
+  const { buildNumberSchema, buildEntryTimeSchema } = useFieldSchemas();
   const editor = useEntryEditor('water', props);
   const rule = {
     ...bounds.WaterWrite.glasses,
@@ -21,7 +21,7 @@ export function WaterForm(props: EntryFormProps<'water'>) {
   };
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(
-      z.object({ glasses: buildNumberSchema(rule), at: buildPastTimeSchema() }),
+      z.object({ glasses: buildNumberSchema(rule), at: buildEntryTimeSchema() }),
     ),
     defaultValues: { glasses: String(props.record?.glasses ?? 1), at: editor.initialTime },
   });

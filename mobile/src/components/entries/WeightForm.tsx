@@ -19,7 +19,7 @@ import { useEntryEditor, type EntryFormProps } from './useEntryEditor';
 export function WeightForm(props: EntryFormProps<'weights'>) {
   const { t } = useTranslation();
   const { weightUnit, formatWeight } = useFormat();
-  const { buildNumberSchema, buildPastTimeSchema } = useFieldSchemas();
+  const { buildNumberSchema, buildEntryTimeSchema } = useFieldSchemas();
   const editor = useEntryEditor('weights', props);
   const latestWeight = findLatestWeight(useRecords('weights'));
   const { rule, initialText, toMetric } = useMeasureField({
@@ -30,7 +30,9 @@ export function WeightForm(props: EntryFormProps<'weights'>) {
     fractionDigits: 1,
   });
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ weight: buildNumberSchema(rule), at: buildPastTimeSchema() })),
+    resolver: zodResolver(
+      z.object({ weight: buildNumberSchema(rule), at: buildEntryTimeSchema() }),
+    ),
     defaultValues: { weight: initialText, at: editor.initialTime },
   });
   const { field, fieldState } = useController({ control, name: 'weight' });

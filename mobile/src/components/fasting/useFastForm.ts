@@ -18,6 +18,7 @@ import {
 } from '@/domain/fasting/fasting';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
+import { useHasFeature } from '@/hooks/useFeature';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useRecords } from '@/hooks/useRecords';
 import { useServices } from '@/services/services';
@@ -59,6 +60,7 @@ export function useFastForm(props: FastFormProps) {
   const { t } = useTranslation();
   const { device } = useServices();
   const { buildPastTimeSchema } = useFieldSchemas();
+  const hasFasting = useHasFeature('fasting');
   const fasts = useRecords('fasts');
   const currentTimezone = useAccount((account) => account.timezone);
   const timezone = props.action === 'edit' ? props.fast.timezone : currentTimezone;
@@ -79,6 +81,11 @@ export function useFastForm(props: FastFormProps) {
     return otherFasts.some((fast) => doFastsOverlap(fast, fields));
   }
 
+  /** After a downgrade, the server refuses a start that moves past the subscription's end. */
+  function isStartAllowed({ startAt }: FastFormValues): boolean {
+    return hasFasting || !('fast' in props) || startAt <= new Date(props.fast.startAt);
+  }
+
   const schema = z
     .object({
       plan: z.enum(FAST_PLANS),
@@ -89,6 +96,7 @@ export function useFastForm(props: FastFormProps) {
       path: ['endAt'],
       message: t('fasting.form.endBeforeStart'),
     })
+    .refine(isStartAllowed, { path: ['startAt'], message: t('fasting.form.laterStartLocked') })
     .refine((values) => !hasOverlap(values), {
       path: ['startAt'],
       message: t('errors.fast_overlaps'),

@@ -1,9 +1,8 @@
 import { daysInWeek } from 'date-fns/constants';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 
 import { countDaysBetween, getLocalDate, type LocalDate } from '@/domain/dates';
-import type { EndedFast } from '@/domain/fasting/fasting';
+import { countFastMinutes, type EndedFast } from '@/domain/fasting/fasting';
 import { joinDetails } from '@/domain/text';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
@@ -28,10 +27,9 @@ export function useFastFormat() {
     formatDayAndTime: (instant: Date | string) =>
       `${formatDay(getLocalDate(instant, timezone), 'short')} ${formatTime(instant)}`,
 
-    /** Rounds down, so that a fast that ended seconds early never shows its plan's full hours. */
     formatResult: ({ startAt, endAt, state }: Pick<EndedFast, 'startAt' | 'endAt' | 'state'>) =>
       joinDetails([
-        formatDuration(differenceInMinutes(endAt, startAt)),
+        formatDuration(countFastMinutes({ startAt, endAt })),
         t(`fasting.states.${state}`),
       ]),
   };

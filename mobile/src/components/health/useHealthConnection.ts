@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useAccountSession } from '@/hooks/useAuth';
 import { useServices } from '@/services/services';
-import type { HealthConnectionState } from '@/sync/healthConnection';
+import type { HealthConnectionState } from '@/sync/healthConnectionState';
 
 export function useHealthConnectionState(): HealthConnectionState {
   return useStore(useAccountSession().healthConnection.store);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { LocalDate } from '@/domain/dates';
-import { closeSheet } from '@/stores/overlays';
+import { closeAllSheets } from '@/stores/overlays';
 
 import { QuickAddTile } from './QuickAddTile';
 import { openCycleDayForm } from '../cycle/openCycleDayForm';
@@ -13,7 +13,7 @@ export function CycleQuickAddTile({ date }: { date: LocalDate }) {
   const isTracked = useIsCycleTracked();
 
   function openCycleScreen(): void {
-    closeSheet();
+    closeAllSheets();
     navigation.navigate('Cycle');
   }
 

@@ -7,12 +7,14 @@ import { bounds } from '@/api/generated/bounds';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { findCalorieTargetCaution } from '@/domain/targets';
 import { convertFromMetric } from '@/domain/units';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useFormat } from '@/hooks/useFormat';
 import { useMeasureField } from '@/hooks/useMeasureField';
 
+import { useConfirmCaution } from './useConfirmCaution';
 import { ProfileFormSheet, useSaveProfile } from '../profile/ProfileFormSheet';
 import { useStepperForm, type ProfileForm } from '../profile/useStepperForm';
 
@@ -21,6 +23,8 @@ export function CalorieTargetSheet() {
   const { formatInputNumber, formatKcal } = useFormat();
   const { api } = useAccountSession();
   const saveProfile = useSaveProfile();
+  const confirmCaution = useConfirmCaution();
+  const sex = useAccount((account) => account.profile?.sex ?? 'unstated');
   const currentKcal = useAccount((account) => account.targets.calorieTarget);
   const { data: suggestion } = useQuery({
     queryKey: ['user', 'suggestedCalorieTarget'],
@@ -36,7 +40,10 @@ export function CalorieTargetSheet() {
     step: 50,
     startValue: currentKcal,
     initialText: formatInputNumber(currentKcal),
-    onSubmit: (calorieTarget) => saveProfile({ calorieTarget }),
+    async onSubmit(calorieTarget) {
+      const caution = findCalorieTargetCaution(calorieTarget, sex);
+      if (await confirmCaution(caution)) await saveProfile({ calorieTarget });
+    },
   });
   return (
     <TargetSheet form={form}>

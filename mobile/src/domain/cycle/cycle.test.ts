@@ -24,3 +24,17 @@ test.each([
 ])('on January 3, the mark of %s is %s', (date, expected) => {
   expect(findPredictedMark(buildPrediction(), date, '2027-01-03')).toBe(expected);
 });
+
+test.each([
+  ['2027-02-21', 'upcoming'],
+  ['2027-02-23', 'late'],
+])('with a mean of 52 days from January 1, %s is %s', (today, kind) => {
+  const prediction = buildPrediction({
+    cycleLength: 45,
+    nextStart: '2027-02-15',
+    meanCycleLength: 52,
+    dueDate: '2027-02-22',
+  });
+
+  expect(getCycleOutlook(prediction, today)).toMatchObject({ kind, unclampedLength: 52 });
+});

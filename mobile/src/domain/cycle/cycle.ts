@@ -25,6 +25,8 @@ export interface CycleProgress {
   phase: Schemas['CyclePhase'] | undefined;
   nextStart: LocalDate;
   daysUntilPeriod: number;
+  /** The mean cycle length, if it is outside the range that `nextStart` is clamped to. */
+  unclampedLength: number | null;
 }
 
 export type CycleOutlook = CycleProgress | { kind: 'empty' | 'stale' | 'paused' };
@@ -38,14 +40,16 @@ export function getCycleOutlook(
   if (today > prediction.validUntil) return { kind: 'stale' };
 
   const cycleDay = countDaysBetween(prediction.lastStart, today) + 1;
-  const daysUntilPeriod = countDaysBetween(today, prediction.nextStart);
+  const daysUntilPeriod = countDaysBetween(today, prediction.dueDate);
   const phase = findPhase(prediction, today);
   const progress = {
     cycleDay,
-    ratio: cycleDay / prediction.cycleLength,
+    ratio: cycleDay / countDaysBetween(prediction.lastStart, prediction.dueDate),
     phase,
     nextStart: prediction.nextStart,
     daysUntilPeriod,
+    unclampedLength:
+      prediction.dueDate === prediction.nextStart ? null : prediction.meanCycleLength,
   };
   if (countAveragedCycles(prediction) === 0) {
     return { ...progress, kind: 'learning', phase: daysUntilPeriod > 0 ? phase : undefined };

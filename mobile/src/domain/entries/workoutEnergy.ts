@@ -1,6 +1,11 @@
 // An offline preview of the server's rule. Both sides are tested on contract/workout-energy.json.
 
-import { DEFAULT_SECONDS_PER_REP, DEFAULT_SPEED_KMH } from '@/api/generated/constants';
+import { bounds } from '@/api/generated/bounds';
+import {
+  DEFAULT_SECONDS_PER_REP,
+  DEFAULT_SPEED_KMH,
+  REST_SECONDS_BETWEEN_SETS,
+} from '@/api/generated/constants';
 
 interface WorkoutAmount {
   distanceKm?: number | null;
@@ -15,8 +20,10 @@ function estimateDurationMin(amount: WorkoutAmount): number | null {
     return roundToPositive((amount.distanceKm / (amount.speedKmh ?? DEFAULT_SPEED_KMH)) * 60);
   }
   if (amount.reps) {
-    const repCount = (amount.sets ?? 1) * amount.reps;
-    return roundToPositive((repCount * (amount.secondsPerRep ?? DEFAULT_SECONDS_PER_REP)) / 60);
+    const setCount = amount.sets ?? 1;
+    const setSeconds = amount.reps * (amount.secondsPerRep ?? DEFAULT_SECONDS_PER_REP);
+    const restSeconds = (setCount - 1) * REST_SECONDS_BETWEEN_SETS;
+    return roundToPositive((setCount * setSeconds + restSeconds) / 60);
   }
   return null;
 }
@@ -50,4 +57,16 @@ export function deriveWorkoutEnergy(input: WorkoutInput) {
     kcalBurned: input.kcalBurned ?? computeWorkoutKcal(met, bodyWeightKg, durationMin ?? 0),
     isKcalComputed: input.kcalBurned === null,
   };
+}
+
+/** Returns the stated amount from which a duration or kcal past the server's bounds follows. */
+export function findExcessiveAmount(
+  workout: WorkoutAmount & ReturnType<typeof deriveWorkoutEnergy>,
+): 'durationMin' | 'distanceKm' | 'reps' | null {
+  const { durationMin, kcalBurned } = bounds.WorkoutWrite;
+  const isInBounds =
+    (workout.durationMin ?? 0) <= durationMin.maximum && workout.kcalBurned <= kcalBurned.maximum;
+  if (isInBounds) return null;
+  if (!workout.isDurationEstimated) return 'durationMin';
+  return workout.distanceKm ? 'distanceKm' : 'reps';
 }

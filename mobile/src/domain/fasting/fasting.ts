@@ -1,4 +1,4 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 
 import type { RecordOf, Schemas } from '@/api/types';
 
@@ -66,10 +66,24 @@ export function getFastProgress(fast: Pick<Fast, 'plan' | 'startAt'>, at: Date):
   };
 }
 
+/** A fast's times are shown and picked as minutes, so they are compared as minutes. */
+function toEpochMinutes(instant: string): number {
+  return Math.floor(Date.parse(instant) / millisecondsInMinute);
+}
+
+export function countFastMinutes({ startAt, endAt }: Pick<EndedFast, 'startAt' | 'endAt'>): number {
+  return toEpochMinutes(endAt) - toEpochMinutes(startAt);
+}
+
 /** The server has the same rule; see contract/fast-states.json. */
-export function computeFastState(fast: FastTimes & { plan: FastPlan }): Fast['state'] {
-  if (fast.endAt === null) return 'active';
-  return new Date(fast.endAt) >= getFastGoalTime(fast) ? 'completed' : 'broken';
+export function computeFastState({
+  plan,
+  startAt,
+  endAt,
+}: FastTimes & { plan: FastPlan }): Fast['state'] {
+  if (endAt === null) return 'active';
+  const goalMinutes = FASTING_HOURS[plan] * minutesInHour;
+  return countFastMinutes({ startAt, endAt }) >= goalMinutes ? 'completed' : 'broken';
 }
 
 /** Adds the fields that the server derives, so that a queued write shows them too. */
@@ -82,8 +96,7 @@ export function buildFastFields(fast: Omit<FastFields, 'state' | 'localDate'>): 
 }
 
 export function doFastsOverlap(first: FastTimes, second: FastTimes): boolean {
-  const getEndMs = ({ endAt }: FastTimes) => (endAt ? Date.parse(endAt) : Infinity);
-  return (
-    Date.parse(first.startAt) < getEndMs(second) && Date.parse(second.startAt) < getEndMs(first)
-  );
+  const startsBeforeEnd = ({ startAt }: FastTimes, { endAt }: FastTimes) =>
+    endAt === null || toEpochMinutes(startAt) < toEpochMinutes(endAt);
+  return startsBeforeEnd(first, second) && startsBeforeEnd(second, first);
 }

@@ -1,5 +1,3 @@
-import { max as getLatestTime } from 'date-fns/max';
-
 import { shiftDate } from '../dates';
 import { getFastGoalTime, getFastOverdueTime, type Fast } from '../fasting/fasting';
 import { isPromiseDone, type DailyPromise } from '../promises/promises';
@@ -52,17 +50,14 @@ function listFastingAlerts({ activeFast, fastingStartTime, now, timezone }: Aler
       { data: { kind: 'fast_goal' }, at: getFastGoalTime(activeFast) },
       { data: { kind: 'fast_overdue' }, at: getFastOverdueTime(activeFast) },
     );
-  }
-  if (fastingStartTime) {
-    // A fast that began early needs no reminder to begin.
-    const earliestTime = activeFast ? getLatestTime([now, getFastGoalTime(activeFast)]) : now;
+  } else if (fastingStartTime) {
     alerts.push(
       toAlert({
         data: { kind: 'fast_start' },
         time: fastingStartTime,
         timezone,
         weekdays: EVERY_WEEKDAY,
-        firstDate: findNextDate(fastingStartTime, earliestTime, timezone),
+        firstDate: findNextDate(fastingStartTime, now, timezone),
       }),
     );
   }

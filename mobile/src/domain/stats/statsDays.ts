@@ -1,10 +1,11 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { minutesInHour } from 'date-fns/constants';
 
-import type { RecordOf, Schemas } from '@/api/types';
+import type { Schemas } from '@/api/types';
 
 import type { LocalDate } from '../dates';
 import { sumDayTotals, type Entry, type EntryLists } from '../entries/entries';
-import type { EndedFast } from '../fasting/fasting';
+import { countFastMinutes, type EndedFast } from '../fasting/fasting';
+import type { HealthDay } from '../health/healthDays';
 import { sumBy } from '../numbers';
 
 export type StatsDay = Schemas['StatsDay'];
@@ -13,7 +14,7 @@ export type MetricName = keyof DayMetrics;
 
 export interface StatsRecords extends EntryLists {
   fasts: EndedFast[];
-  healthDays: RecordOf<'healthDays'>[];
+  healthDays: HealthDay[];
 }
 
 export function buildEmptyDay(date: LocalDate): StatsDay {
@@ -44,9 +45,9 @@ export function computeDayMetrics(records: StatsRecords, date: LocalDate): DayMe
   const totals = sumDayTotals(records, date);
   const hasMeal = records.meals.some(isCounted);
   const hasWorkout = records.workouts.some(isCounted);
-  const fastingMs = sumBy(
+  const fastingMinutes = sumBy(
     records.fasts.filter((fast) => fast.localDate === date),
-    (fast) => Date.parse(fast.endAt) - Date.parse(fast.startAt),
+    countFastMinutes,
   );
   const healthDay = records.healthDays.find((day) => day.date === date);
   return {
@@ -58,7 +59,7 @@ export function computeDayMetrics(records: StatsRecords, date: LocalDate): DayMe
     workoutMin: hasWorkout ? totals.workoutMinutes : null,
     glasses: totals.glasses || null,
     weightKg: computeMean(records.weights.filter(isCounted).map((weight) => weight.kg)),
-    fastingHours: fastingMs / millisecondsInHour || null,
+    fastingHours: fastingMinutes / minutesInHour || null,
     steps: healthDay?.steps ?? null,
     sleepMin: healthDay?.sleepMin ?? null,
   };

@@ -28,6 +28,8 @@ export const cycle = defineMessages({
       period: 'On your period',
       around: 'Around {{date}}',
       nextAround: 'Next one around {{date}}',
+      clamped:
+        'From your {{length}}-day average. The calendar keeps to 21–45 days and shows {{date}}.',
       lateHelp: 'Cycles vary. Log your period when it starts.',
       learning: 'Log your next period and Haru will learn your rhythm.',
       learningTitle: 'Learning your rhythm',
@@ -58,6 +60,14 @@ export const cycle = defineMessages({
     resume: 'Resume predictions',
     pause: 'Pause predictions',
     pauseHelp: 'For pregnancy, or any other break',
+    earlyFlow: {
+      title: 'Did a new period start?',
+      message:
+        'The flow on {{date}} came soon after your last period began, so it has not changed your estimates.',
+      confirm: 'Yes, a new period',
+      decline: 'No',
+      switch: 'Starts a new period',
+    },
     longCycle: {
       title: 'Did you miss logging a period?',
       message: 'The cycle from {{date}} lasted {{length}} days, much longer than your others.',
@@ -132,6 +142,8 @@ export const cycle = defineMessages({
       period: 'Con el periodo',
       around: 'Hacia el {{date}}',
       nextAround: 'El próximo, hacia el {{date}}',
+      clamped:
+        'Según tu media de {{length}} días. El calendario se limita a 21–45 días y muestra el {{date}}.',
       lateHelp: 'Los ciclos varían. Registra tu periodo cuando empiece.',
       learning: 'Registra tu próximo periodo y Haru aprenderá tu ritmo.',
       learningTitle: 'Aprendiendo tu ritmo',
@@ -162,6 +174,14 @@ export const cycle = defineMessages({
     resume: 'Reanudar predicciones',
     pause: 'Pausar predicciones',
     pauseHelp: 'Por embarazo o cualquier otra pausa',
+    earlyFlow: {
+      title: '¿Empezó una nueva regla?',
+      message:
+        'El sangrado del {{date}} llegó poco después de empezar tu última regla, así que no ha cambiado tus estimaciones.',
+      confirm: 'Sí, una nueva',
+      decline: 'No',
+      switch: 'Inicia una nueva regla',
+    },
     longCycle: {
       title: '¿Olvidaste registrar un periodo?',
       message: 'El ciclo del {{date}} duró {{length}} días, mucho más que los demás.',
@@ -227,6 +247,7 @@ export const cycle = defineMessages({
       period: '생리 중이에요',
       around: '{{date}} 무렵',
       nextAround: '다음 생리는 {{date}} 무렵',
+      clamped: '평균 {{length}}일 기준이에요. 달력은 21~45일 범위에 맞춰 {{date}}에 표시해요.',
       lateHelp: '주기는 달라질 수 있어요. 시작하면 기록해 주세요.',
       learning: '다음 생리를 기록하면 Haru가 주기를 알아 가요.',
       learningTitle: '주기를 알아 가는 중',
@@ -256,6 +277,13 @@ export const cycle = defineMessages({
     resume: '예측 다시 시작',
     pause: '예측 일시 중지',
     pauseHelp: '임신 등으로 잠시 쉬어 갈 때',
+    earlyFlow: {
+      title: '새 생리가 시작됐나요?',
+      message: '{{date}}의 출혈은 지난 생리 시작일과 가까워서 예측에 반영하지 않았어요.',
+      confirm: '네, 새 생리예요',
+      decline: '아니요',
+      switch: '새 생리 시작일',
+    },
     longCycle: {
       title: '빠뜨린 생리 기록이 있나요?',
       message: '{{date}}에 시작한 주기가 {{length}}일로 평소보다 많이 길어요.',
@@ -317,6 +345,8 @@ export const cycle = defineMessages({
       period: '生理中です',
       around: '{{date}}ごろ',
       nextAround: '次回は{{date}}ごろ',
+      clamped:
+        '平均{{length}}日をもとにしています。カレンダーは21〜45日の範囲で{{date}}と表示します。',
       lateHelp: '周期は変動します。始まったら記録してください。',
       learning: '次の生理を記録すると、Haruがあなたのリズムを学びます。',
       learningTitle: 'リズムを学習中',
@@ -346,6 +376,13 @@ export const cycle = defineMessages({
     resume: '予測を再開',
     pause: '予測を一時停止',
     pauseHelp: '妊娠中など、お休みしたいときに',
+    earlyFlow: {
+      title: '新しい生理が始まりましたか？',
+      message: '{{date}}の出血は前回の生理開始から間もないため、予測には反映していません。',
+      confirm: 'はい、新しい生理',
+      decline: 'いいえ',
+      switch: '新しい生理の開始日',
+    },
     longCycle: {
       title: '記録し忘れた生理はありませんか？',
       message: '{{date}}からの周期は{{length}}日で、ほかの周期よりかなり長めです。',

@@ -42,6 +42,13 @@ export const entries = defineMessages({
     optional: 'Optional',
     searchActivities: 'Search, or type your own',
     amountRequired: 'Enter a duration, a distance or reps.',
+    generalEstimate:
+      "A general estimate: Haru doesn't know this activity. Pick a close one, or enter the calories.",
+    excessiveAmounts: {
+      durationMin: 'This duration is too long for one workout.',
+      distanceKm: 'This distance is too far for one workout.',
+      reps: 'These are too many reps for one workout.',
+    },
     energyHint: 'Haru works out the calories',
     statedEnergy: '{{kcal}} burned',
     energyPreview: 'About {{kcal}} burned in {{duration}}',
@@ -100,6 +107,13 @@ export const entries = defineMessages({
     optional: 'Opcional',
     searchActivities: 'Busca o escribe una actividad',
     amountRequired: 'Indica duración, distancia o repeticiones.',
+    generalEstimate:
+      'Es una estimación general: Haru no conoce esta actividad. Elige una parecida o escribe las calorías.',
+    excessiveAmounts: {
+      durationMin: 'Esta duración es excesiva para un entrenamiento.',
+      distanceKm: 'Esta distancia es excesiva para un entrenamiento.',
+      reps: 'Son demasiadas repeticiones para un entrenamiento.',
+    },
     energyHint: 'Haru calcula las calorías',
     statedEnergy: '{{kcal}} quemadas',
     energyPreview: 'Unas {{kcal}} quemadas en {{duration}}',
@@ -158,6 +172,13 @@ export const entries = defineMessages({
     optional: '선택 사항',
     searchActivities: '검색하거나 직접 입력',
     amountRequired: '시간, 거리, 횟수 중 하나를 입력해 주세요.',
+    generalEstimate:
+      'Haru가 모르는 운동이라 일반적인 추정치예요. 비슷한 운동을 고르거나 칼로리를 입력해 주세요.',
+    excessiveAmounts: {
+      durationMin: '한 번의 운동으로는 시간이 너무 길어요.',
+      distanceKm: '한 번의 운동으로는 거리가 너무 멀어요.',
+      reps: '한 번의 운동으로는 횟수가 너무 많아요.',
+    },
     energyHint: '칼로리는 Haru가 계산해요',
     statedEnergy: '{{kcal}} 소모',
     energyPreview: '{{duration}} 동안 약 {{kcal}} 소모',
@@ -215,6 +236,13 @@ export const entries = defineMessages({
     optional: '任意',
     searchActivities: '検索または自由に入力',
     amountRequired: '時間・距離・回数のいずれかを入力してください。',
+    generalEstimate:
+      'Haruが知らない運動のため、一般的な目安です。近い運動を選ぶか、カロリーを入力してください。',
+    excessiveAmounts: {
+      durationMin: '1回の運動としては時間が長すぎます。',
+      distanceKm: '1回の運動としては距離が長すぎます。',
+      reps: '1回の運動としては回数が多すぎます。',
+    },
     energyHint: 'カロリーはHaruが計算します',
     statedEnergy: '{{kcal}}消費',
     energyPreview: '{{duration}}で約{{kcal}}消費',

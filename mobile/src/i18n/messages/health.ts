@@ -29,6 +29,10 @@ export const health = defineMessages({
     deleteTitle: 'Delete your steps and sleep?',
     deleteMessage:
       'Every imported day is deleted from Haru. Your data in {{provider}} stays as it is.',
+    disconnectMessage:
+      'The days that this phone imported are deleted from Haru. Those from other phones, and your data in {{provider}}, stay.',
+    missingTitles: { steps: 'No new steps are coming in', sleepMin: 'No new sleep is coming in' },
+    missingMessage: 'Your earlier days are kept. {{help}}',
     deletionPending: "The imported days will be deleted as soon as you're online.",
     unavailableTitle: "{{provider}} isn't available",
     unavailableMessage:
@@ -73,6 +77,10 @@ export const health = defineMessages({
     deleteTitle: '¿Eliminar tus pasos y tu sueño?',
     deleteMessage:
       'Se eliminan de Haru todos los días importados. Tus datos de {{provider}} no cambian.',
+    disconnectMessage:
+      'Se eliminan de Haru los días que importó este teléfono. Los de otros teléfonos y tus datos de {{provider}} no cambian.',
+    missingTitles: { steps: 'No llegan pasos nuevos', sleepMin: 'No llegan datos nuevos de sueño' },
+    missingMessage: 'Tus días anteriores se conservan. {{help}}',
     deletionPending: 'Los días importados se eliminarán en cuanto tengas conexión.',
     unavailableTitle: '{{provider}} no está disponible',
     unavailableMessage:
@@ -115,6 +123,13 @@ export const health = defineMessages({
     deleteImported: '가져온 데이터 삭제',
     deleteTitle: '걸음 수와 수면 기록을 삭제할까요?',
     deleteMessage: '가져온 기록이 Haru에서 모두 삭제돼요. {{provider}}의 데이터는 그대로 남아요.',
+    disconnectMessage:
+      '이 휴대폰에서 가져온 기록이 Haru에서 삭제돼요. 다른 휴대폰의 기록과 {{provider}}의 데이터는 그대로 남아요.',
+    missingTitles: {
+      steps: '새 걸음 기록이 들어오지 않아요',
+      sleepMin: '새 수면 기록이 들어오지 않아요',
+    },
+    missingMessage: '이전 기록은 그대로 있어요. {{help}}',
     deletionPending: '인터넷에 연결되면 가져온 기록이 바로 삭제돼요.',
     unavailableTitle: '{{provider}} 앱을 사용할 수 없어요',
     unavailableMessage:
@@ -158,6 +173,10 @@ export const health = defineMessages({
     deleteTitle: '歩数と睡眠の記録を削除しますか？',
     deleteMessage:
       '取り込んだ記録をHaruからすべて削除します。{{provider}}のデータはそのまま残ります。',
+    disconnectMessage:
+      'このスマートフォンから取り込んだ記録をHaruから削除します。ほかの端末の記録と{{provider}}のデータは残ります。',
+    missingTitles: { steps: '新しい歩数が届いていません', sleepMin: '新しい睡眠が届いていません' },
+    missingMessage: 'これまでの記録は残っています。{{help}}',
     deletionPending: 'オンラインになり次第、取り込んだ記録を削除します。',
     unavailableTitle: '{{provider}}を利用できません',
     unavailableMessage:

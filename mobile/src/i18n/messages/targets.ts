@@ -7,6 +7,19 @@ export const targets = defineMessages({
     waterTargetGlasses: 'Water target',
     glassMl: 'Glass size',
     appliesFromToday: 'Applies from today. Past days stay as they were.',
+    saveAnyway: 'Save anyway',
+    cautions: {
+      low_calorie_target: {
+        title: 'This target is very low',
+        message:
+          "Haru doesn't suggest so little, so that you get enough to eat. Please check with a doctor first.",
+      },
+      underweight_goal: {
+        title: 'This goal is very low',
+        message:
+          'It is below the healthy range for your height. A doctor can help you find a goal that suits you.',
+      },
+    },
     useSuggested: 'Use suggested: {{kcal}}',
   },
   es: {
@@ -15,6 +28,19 @@ export const targets = defineMessages({
     waterTargetGlasses: 'Objetivo de agua',
     glassMl: 'Tamaño del vaso',
     appliesFromToday: 'Se aplica desde hoy. Los días anteriores no cambian.',
+    saveAnyway: 'Guardar igualmente',
+    cautions: {
+      low_calorie_target: {
+        title: 'Este objetivo es muy bajo',
+        message:
+          'Haru nunca sugiere tan poco, para que comas lo suficiente. Consúltalo antes con un profesional de la salud.',
+      },
+      underweight_goal: {
+        title: 'Esta meta es muy baja',
+        message:
+          'Está por debajo del rango saludable para tu estatura. Un profesional de la salud puede ayudarte a elegir otra.',
+      },
+    },
     useSuggested: 'Usar lo sugerido: {{kcal}}',
   },
   ko: {
@@ -23,6 +49,18 @@ export const targets = defineMessages({
     waterTargetGlasses: '물 목표',
     glassMl: '한 잔 용량',
     appliesFromToday: '오늘부터 적용돼요. 지난 날의 결과는 바뀌지 않아요.',
+    saveAnyway: '그래도 저장',
+    cautions: {
+      low_calorie_target: {
+        title: '목표 칼로리가 너무 낮아요',
+        message:
+          '충분히 드실 수 있도록 Haru는 이렇게 적은 양을 권하지 않아요. 먼저 의사와 상의해 보세요.',
+      },
+      underweight_goal: {
+        title: '목표 체중이 너무 낮아요',
+        message: '키에 맞는 건강 범위보다 낮아요. 알맞은 목표는 의사와 상의해 보세요.',
+      },
+    },
     useSuggested: '추천값 {{kcal}} 사용',
   },
   ja: {
@@ -31,6 +69,18 @@ export const targets = defineMessages({
     waterTargetGlasses: '水分の目標',
     glassMl: '1杯の量',
     appliesFromToday: '今日から適用されます。過去の結果は変わりません。',
+    saveAnyway: 'このまま保存',
+    cautions: {
+      low_calorie_target: {
+        title: '目標カロリーがとても低いです',
+        message:
+          'しっかり食べられるよう、Haruはここまで少ない量を提案しません。まず医師に相談してください。',
+      },
+      underweight_goal: {
+        title: '目標体重がとても低いです',
+        message: '身長に対する健康的な範囲を下回っています。合う目標は医師に相談してみてください。',
+      },
+    },
     useSuggested: 'おすすめの{{kcal}}にする',
   },
 });

@@ -4,7 +4,7 @@ import { AppState, Keyboard } from 'react-native';
 
 import { useCanAlarmsRing } from '@/components/notifications/useNotificationPermission';
 import { findRingingMission } from '@/domain/notifications/alarms';
-import { closeSheet, useOverlays } from '@/stores/overlays';
+import { closeAllSheets, useOverlays } from '@/stores/overlays';
 
 import type { RootStackParams } from '../routes';
 import { useAlarmState } from './useAlarmState';
@@ -18,7 +18,7 @@ export function useMissionLauncher() {
   /** A mission that is already open keeps its progress, and a form keeps its unsaved input. */
   function openMission({ promiseId, date }: RootStackParams['Mission']): void {
     if (!navigation || navigation.getCurrentRoute()?.name === 'Mission') return;
-    if (!useOverlays.getState().hasUnsavedInput) closeSheet();
+    if (!useOverlays.getState().hasUnsavedInput) closeAllSheets();
     Keyboard.dismiss();
     navigation.navigate('Mission', { promiseId, date });
   }

@@ -5,7 +5,7 @@ import { MetricTile } from '@/components/ui/MetricTile';
 import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { countAveragedCycles, type Cycle, type CyclePrediction } from '@/domain/cycle/cycle';
+import { type Cycle, type CyclePrediction } from '@/domain/cycle/cycle';
 import { joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -15,14 +15,14 @@ export function CycleHistory({ prediction }: { prediction: CyclePrediction }) {
   const { t } = useTranslation();
   return (
     <>
-      {countAveragedCycles(prediction) > 0 && (
+      {prediction.meanCycleLength !== null && (
         <Row gap="md" align="stretch">
           <MetricTile
             area="cycle"
             icon="autorenew"
             label={t('cycle.history.cycleLength')}
-            value={String(prediction.cycleLength)}
-            unit={t('cycle.dayUnit', { count: prediction.cycleLength })}
+            value={String(prediction.meanCycleLength)}
+            unit={t('cycle.dayUnit', { count: prediction.meanCycleLength })}
           />
           <MetricTile
             area="cycle"

@@ -22,6 +22,7 @@ import { CycleHistory } from './CycleHistory';
 import { LongCycleNotice } from './LongCycleNotice';
 import { OutlookCard } from './OutlookCard';
 import { PauseSection } from './PauseSection';
+import { UnconfirmedStartNotice } from './UnconfirmedStartNotice';
 
 const SUGGESTED_RANGE_DAYS = 5;
 
@@ -75,6 +76,9 @@ function TrackedCycle() {
   return (
     <>
       <OutlookCard outlook={outlook} failure={failure} onRetry={retry} />
+      {prediction?.unconfirmedStart && (
+        <UnconfirmedStartNotice date={prediction.unconfirmedStart} />
+      )}
       {prediction?.longCycle && (
         <LongCycleNotice cycle={prediction.longCycle} periodLength={prediction.periodLength} />
       )}

@@ -12,7 +12,7 @@ import { useWrites } from '@/hooks/useWrites';
 import { FastTimer } from './FastTimer';
 import { FastTimes } from './FastTimes';
 
-/** `isLocked` is true after a downgrade, when the fast can be ended but not changed. */
+/** `isLocked` is true after a downgrade, when the fast can be ended or corrected. */
 export function ActiveFast({ fast, isLocked }: { fast: Fast; isLocked: boolean }) {
   const { t } = useTranslation();
   const { saveRecord, updateProfile } = useWrites();
@@ -26,7 +26,7 @@ export function ActiveFast({ fast, isLocked }: { fast: Fast; isLocked: boolean }
       <OverdueNotice fast={fast} />
       {!isLocked && <PlanControl value={fast.plan} onChange={changePlan} />}
       <FastTimer fast={fast} />
-      <FastTimes fast={fast} isEditable={!isLocked} />
+      <FastTimes fast={fast} />
       <Button
         label={t('fasting.actions.end')}
         tone="fasting"

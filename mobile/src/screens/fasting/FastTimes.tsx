@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { getFastGoalTime, type Fast } from '@/domain/fasting/fasting';
 import { spacing } from '@/theme/tokens';
 
-export function FastTimes({ fast, isEditable }: { fast: Fast; isEditable: boolean }) {
+export function FastTimes({ fast }: { fast: Fast }) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFastFormat();
   const start = { label: t('fasting.timer.started'), time: formatDayAndTime(fast.startAt) };
@@ -19,16 +19,12 @@ export function FastTimes({ fast, isEditable }: { fast: Fast; isEditable: boolea
     <Card style={styles.card}>
       <Row gap="sm">
         <Column grow>
-          {isEditable ? (
-            <Touchable
-              aria-label={t('fasting.timer.editStart', { time: start.time })}
-              onPress={() => openFastForm(fast)}
-            >
-              <LabeledTime {...start} icon="pencil-outline" />
-            </Touchable>
-          ) : (
-            <LabeledTime {...start} />
-          )}
+          <Touchable
+            aria-label={t('fasting.timer.editStart', { time: start.time })}
+            onPress={() => openFastForm(fast)}
+          >
+            <LabeledTime {...start} icon="pencil-outline" />
+          </Touchable>
         </Column>
         <Column grow>
           <LabeledTime

@@ -15,6 +15,7 @@ function createApi(fasts: Fast[] = [], account: Partial<Account> = {}): InMemory
     buildAccount({ entitlement: PRO_MAX_ENTITLEMENT, profile, ...account }),
   );
   for (const fast of fasts) api.storeRecord('fasts', fast);
+  api.setRoute('GET /entries/fasts', () => ({ records: {}, nextCursor: null }));
   return api;
 }
 
@@ -198,22 +199,36 @@ describe('history', () => {
     expect(api.listRecords('fasts')).toEqual([]);
   });
 
-  test('older fasts load on demand', async () => {
-    const { api } = await openFasting(createApi([endedFast]));
-    const fasts = [buildFast({ startHoursAgo: 1009, endHoursAgo: 1000 })];
-    api.setRoute('GET /entries/fasts', () => ({ records: { fasts }, nextCursor: null }));
+  test('without older fasts, none are offered', async () => {
+    await openFasting(createApi([endedFast]));
 
-    await pressControl('Show older fasts');
-
-    expect(screen.getByText('9 h · Ended early')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Show older fasts' })).toBeNull();
   });
 
-  test('older fasts offer a retry while offline', async () => {
-    const { api } = await openFasting(createApi([endedFast]));
-    api.isReachable = false;
+  describe('with a second page', () => {
+    async function openFirstPage() {
+      const api = createApi([endedFast]);
+      api.setRoute('GET /entries/fasts', () => ({ records: {}, nextCursor: endedFast.id }));
+      return openFasting(api);
+    }
 
-    await pressControl('Show older fasts');
+    test('older fasts load on demand', async () => {
+      const { api } = await openFirstPage();
+      const fasts = [buildFast({ startHoursAgo: 1009, endHoursAgo: 1000 })];
+      api.setRoute('GET /entries/fasts', () => ({ records: { fasts }, nextCursor: null }));
 
-    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+      await pressControl('Show older fasts');
+
+      expect(screen.getByText('9 h · Ended early')).toBeOnTheScreen();
+    });
+
+    test('older fasts offer a retry while offline', async () => {
+      const { api } = await openFirstPage();
+      api.isReachable = false;
+
+      await pressControl('Show older fasts');
+
+      expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    });
   });
 });

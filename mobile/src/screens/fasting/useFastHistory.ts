@@ -16,25 +16,24 @@ const PREVIEW_COUNT = 5;
 export function useFastHistory() {
   const { api } = useAccountSession();
   const timezone = useAccount((account) => account.timezone);
-  const createdAt = useAccount((account) => account.createdAt);
   const retentionStart = resolveWallTime(getRetentionStart(useToday()), '00:00', timezone);
   const fasts = listEndedFasts(useRecords('fasts'));
   const [isExpanded, setIsExpanded] = useState(false);
   const before = retentionStart.toISOString();
   const olderPages = useRecordPages({
     listKey: ['fasts', before],
+    // The first page tells whether there are older fasts to offer.
+    shouldLoadFirstPage: true,
     fetchPage: (cursor) =>
       readData(api.GET('/entries/fasts', { params: { query: { before, cursor } } })),
   });
   const hasHiddenFasts = !isExpanded && fasts.length > PREVIEW_COUNT;
-  const isFirstUse = fasts.length === 0 && new Date(createdAt) >= retentionStart;
-  const hasUnreadPages = olderPages.hasNextPage && !isFirstUse;
 
   return {
     fasts: hasHiddenFasts ? fasts.slice(0, PREVIEW_COUNT) : fasts,
-    mayHaveOlder: hasHiddenFasts || hasUnreadPages,
-    isLoading: olderPages.isLoading,
-    failure: olderPages.failure,
+    mayHaveOlder: hasHiddenFasts || olderPages.hasNextPage,
+    isLoading: !hasHiddenFasts && olderPages.isLoading,
+    failure: hasHiddenFasts ? null : olderPages.failure,
     showOlder(): void {
       setIsExpanded(true);
       if (!hasHiddenFasts) olderPages.loadNextPage();

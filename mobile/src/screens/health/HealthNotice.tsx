@@ -17,7 +17,7 @@ export function HealthNotice({ availability }: { availability?: HealthAvailabili
   const { health } = useServices();
   const { reportOutcome } = useWrites();
   const provider = useHealthProviderName();
-  const { status, isDeletionPending } = useHealthConnectionState();
+  const { status, missingMetric, isDeletionPending } = useHealthConnectionState();
   const syncFailure = useSyncFailure();
   const appearance = { icon: 'alert-circle-outline', area: 'weight' } as const;
   const openButton = (
@@ -48,6 +48,19 @@ export function HealthNotice({ availability }: { availability?: HealthAvailabili
         {...appearance}
         title={t(`health.${status}Title`)}
         message={t(`health.permissionHelp.${health.provider}`)}
+      >
+        {openButton}
+      </Notice>
+    );
+  }
+  if (status === 'connected' && missingMetric) {
+    return (
+      <Notice
+        {...appearance}
+        title={t(`health.missingTitles.${missingMetric}`)}
+        message={t('health.missingMessage', {
+          help: t(`health.permissionHelp.${health.provider}`),
+        })}
       >
         {openButton}
       </Notice>

@@ -32,6 +32,24 @@ test('a denial replaces the button with instructions', async () => {
   expect(screen.getByText(/turn on Steps and Sleep/)).toBeOnTheScreen();
 });
 
+test('a denial leaves nothing to disconnect', async () => {
+  await openHealthScreen('deny');
+
+  await pressControl('Connect');
+
+  expect(screen.queryByRole('button', { name: 'Disconnect' })).toBeNull();
+});
+
+test('a withdrawn sleep permission shows a hint', async () => {
+  const { services } = await openHealthScreen('grant');
+  await pressControl('Connect');
+  services.health.behavior = 'grantStepsOnly';
+
+  await pressControl('Sync now');
+
+  expect(screen.getByText('No new sleep is coming in')).toBeOnTheScreen();
+});
+
 test('a permission granted in the health app takes effect on resume', async () => {
   await openHealthScreen('deny');
   await pressControl('Connect');

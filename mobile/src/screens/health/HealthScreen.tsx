@@ -65,26 +65,32 @@ function ImportButton() {
   );
 }
 
-/** Also deletes the days that another phone imported. */
+/** Deletes this phone's readings; once it is disconnected, those of other phones. */
 function DisconnectButton() {
   const { t } = useTranslation();
   const provider = useHealthProviderName();
   const { reportOutcome } = useWrites();
   const { healthConnection } = useAccountSession();
-  const { status, isDeletionPending } = useHealthConnectionState();
+  const { status, lastImportAt, isDeletionPending } = useHealthConnectionState();
   const hasImportedDays = useRecords('healthDays').length > 0;
   const isDisconnected = status === 'disconnected';
 
   async function confirmDisconnection(): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: t('health.deleteTitle'),
-      message: t('health.deleteMessage', { provider }),
+      message: t(isDisconnected ? 'health.deleteMessage' : 'health.disconnectMessage', {
+        provider,
+      }),
       confirmLabel: t(isDisconnected ? 'common.delete' : 'health.disconnectAndDelete'),
       isDestructive: true,
     });
-    if (isConfirmed) await reportOutcome(healthConnection.disconnect());
+    if (!isConfirmed) return;
+    await reportOutcome(
+      isDisconnected ? healthConnection.deleteAllReadings() : healthConnection.disconnect(),
+    );
   }
 
+  if (status === 'denied' && !lastImportAt) return null;
   if (isDisconnected && (isDeletionPending || !hasImportedDays)) return null;
   return (
     <Button

@@ -10,9 +10,11 @@ import { SexChoice } from '@/components/profile/SexChoice';
 import { useBirthYearForm } from '@/components/profile/useBirthYearForm';
 import { useHeightForm } from '@/components/profile/useHeightForm';
 import { useWeightForm } from '@/components/profile/useWeightForm';
+import { useConfirmCaution } from '@/components/targets/useConfirmCaution';
 import { Button } from '@/components/ui/Button';
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
+import { findGoalWeightCaution } from '@/domain/targets';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 interface ProfileSheetProps {
@@ -47,9 +49,14 @@ export function HeightSheet({ profile }: ProfileSheetProps) {
 export function GoalWeightSheet({ profile }: ProfileSheetProps) {
   const { t } = useTranslation();
   const saveProfile = useSaveProfile();
-  const form = useWeightForm(t('profile.fields.goalWeight'), profile.goalWeightKg, (goalWeightKg) =>
-    saveProfile({ goalWeightKg }),
-  );
+  const confirmCaution = useConfirmCaution();
+
+  async function saveGoalWeight(goalWeightKg: number): Promise<void> {
+    const caution = findGoalWeightCaution(goalWeightKg, profile.heightCm);
+    if (await confirmCaution(caution)) await saveProfile({ goalWeightKg });
+  }
+
+  const form = useWeightForm(t('profile.fields.goalWeight'), profile.goalWeightKg, saveGoalWeight);
   return <ProfileFormSheet title={t('settings.details.title')} form={form} />;
 }
 

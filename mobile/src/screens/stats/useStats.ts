@@ -19,6 +19,8 @@ import { useStatsRecords } from '@/hooks/useRecords';
 import { useHasSynced } from '@/hooks/useSyncStatus';
 import { getRetentionStart } from '@/sync/retention';
 
+import { removeWeightMetrics, useIsTrendOutdated } from './outdatedTrend';
+
 export interface Stats {
   period: Period;
   status: 'locked' | 'loading' | 'failed' | 'ready';
@@ -31,6 +33,8 @@ export interface Stats {
   response: Schemas['StatsRead'] | undefined;
   /** Why there is no `response`. With status `ready`, `days` then holds only the device's data. */
   failure: Failure | null;
+  /** True while an unsent write changes the weight trend. `response` then has no weight metrics. */
+  isTrendOutdated: boolean;
   refetch(): void;
 }
 
@@ -43,11 +47,7 @@ export function useStats(period: Period, range: DateRange): Stats {
   const retentionStart = getRetentionStart(today);
   const historyWindowStart = getHistoryWindowStart(today);
   const isLocked = !hasFullHistory && range.end < historyWindowStart;
-  const {
-    data: response,
-    error,
-    refetch,
-  } = useQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: ['user', 'stats', period, range.start],
     queryFn: () =>
       readData(api.GET('/stats', { params: { query: { period, date: range.start } } })),
@@ -55,6 +55,11 @@ export function useStats(period: Period, range: DateRange): Stats {
     // Every write invalidates this query. Without a subscriber, it is refetched on the next focus.
     subscribed: useIsFocused(),
   });
+  const isTrendOutdated = useIsTrendOutdated();
+  const response = useMemo(
+    () => (data && isTrendOutdated ? removeWeightMetrics(data) : data),
+    [data, isTrendOutdated],
+  );
   const failure = useMemo(() => (error && !response ? toFailure(error) : null), [error, response]);
 
   function getStatus(): Stats['status'] {
@@ -84,9 +89,10 @@ export function useStats(period: Period, range: DateRange): Stats {
       targets,
       response,
       failure,
+      isTrendOutdated,
       refetch: () => void refetch(),
     }),
-    [period, status, days, firstCountedDate, targets, response, failure, refetch],
+    [period, status, days, firstCountedDate, targets, response, failure, isTrendOutdated, refetch],
   );
 }
 

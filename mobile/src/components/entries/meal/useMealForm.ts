@@ -24,7 +24,7 @@ const { maxLength } = bounds.MealWrite.description;
 
 function useMealSchema() {
   const { t } = useTranslation();
-  const { buildNumberSchema, buildOptionalNumberSchema, buildPastTimeSchema } = useFieldSchemas();
+  const { buildNumberSchema, buildOptionalNumberSchema, buildEntryTimeSchema } = useFieldSchemas();
   const { kcalRule, findErrors } = useItemDrafts();
   const buildMacroSchema = (macro: (typeof MACROS)[number]) =>
     buildOptionalNumberSchema({
@@ -42,7 +42,7 @@ function useMealSchema() {
       carbsG: buildMacroSchema('carbs'),
       fatG: buildMacroSchema('fat'),
       chosenMealType: z.custom<Meal['mealType'] | null>(),
-      at: buildPastTimeSchema(),
+      at: buildEntryTimeSchema(),
     })
     .refine(({ query, drafts }) => !query || drafts.length === 0, {
       path: ['query'],

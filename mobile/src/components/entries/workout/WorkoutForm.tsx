@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { FormTextField } from '@/components/ui/fields/FormTextField';
 import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 
 import { EntryFormLayout } from '../EntryFormLayout';
@@ -81,6 +82,11 @@ export function WorkoutForm(props: EntryFormProps<'workouts'>) {
       <Row role="status">
         <Badge icon="fire" area="workout" label={describeEnergy()} />
       </Row>
+      {preview?.isKcalComputed && preview.activityId === null && (
+        <Text variant="caption" tone="textMuted">
+          {t('entries.generalEstimate')}
+        </Text>
+      )}
     </EntryFormLayout>
   );
 }

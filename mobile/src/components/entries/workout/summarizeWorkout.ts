@@ -2,7 +2,10 @@ import type { Workout } from '@/api/types';
 
 import type { EntrySummary, SummaryContext } from '../useSummaryContext';
 
-export function summarizeWorkout(workout: Workout, { t, format }: SummaryContext): EntrySummary {
+export function summarizeWorkout(
+  workout: Workout,
+  { t, format, formatActivity }: SummaryContext,
+): EntrySummary {
   const { distanceKm, sets, reps, durationMin } = workout;
   const details: string[] = [];
   if (distanceKm) details.push(format.formatDistance(distanceKm));
@@ -18,7 +21,7 @@ export function summarizeWorkout(workout: Workout, { t, format }: SummaryContext
     );
   }
   return {
-    title: workout.activity,
+    title: formatActivity(workout.activity),
     details,
     value: format.formatNumber(workout.kcalBurned),
     unit: t('entries.kcalBurned'),

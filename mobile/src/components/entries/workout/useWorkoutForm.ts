@@ -7,7 +7,7 @@ import { bounds } from '@/api/generated/bounds';
 import { DEFAULT_BODY_WEIGHT_KG, DEFAULT_MET } from '@/api/generated/constants';
 import { findActivity } from '@/domain/entries/activities';
 import { findLatestWeight } from '@/domain/entries/entries';
-import { deriveWorkoutEnergy } from '@/domain/entries/workoutEnergy';
+import { deriveWorkoutEnergy, findExcessiveAmount } from '@/domain/entries/workoutEnergy';
 import type { NumberRule } from '@/domain/numbers';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';
@@ -23,7 +23,7 @@ export function useWorkoutForm(props: EntryFormProps<'workouts'>) {
   const { record } = props;
   const { t } = useTranslation();
   const { distanceUnit, formatInputNumber } = useFormat();
-  const { buildOptionalNumberSchema, buildPastTimeSchema, buildTextSchema } = useFieldSchemas();
+  const { buildOptionalNumberSchema, buildEntryTimeSchema, buildTextSchema } = useFieldSchemas();
   const editor = useEntryEditor('workouts', props);
   const activities = useActivities();
   const latestWeight = findLatestWeight(useRecords('weights'));
@@ -45,14 +45,14 @@ export function useWorkoutForm(props: EntryFormProps<'workouts'>) {
       sets: buildCountSchema(BOUNDS.sets, t('entries.fields.sets')),
       reps: buildCountSchema(BOUNDS.reps, t('entries.fields.reps')),
       kcalBurned: buildCountSchema(BOUNDS.kcalBurned, t('entries.fields.kcal')),
-      at: buildPastTimeSchema(),
+      at: buildEntryTimeSchema(),
     })
     .refine((values) => values.durationMin ?? values.distance ?? values.reps ?? values.kcalBurned, {
       path: ['durationMin'],
       message: t('entries.amountRequired'),
     });
 
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
       activity: record?.activity ?? '',
@@ -88,6 +88,14 @@ export function useWorkoutForm(props: EntryFormProps<'workouts'>) {
     };
   }
 
+  const saveWorkout = handleSubmit(async (values) => {
+    const workout = buildWorkout(values);
+    const amount = findExcessiveAmount(workout);
+    if (amount === null) return editor.saveEntry(workout, values.activity);
+    const message = t(`entries.excessiveAmounts.${amount}`);
+    setError(amount === 'distanceKm' ? 'distance' : amount, { message }, { shouldFocus: true });
+  });
+
   const currentValues = schema.safeParse(useWatch({ control })).data;
 
   return {
@@ -95,6 +103,6 @@ export function useWorkoutForm(props: EntryFormProps<'workouts'>) {
     control,
     distanceUnitName: distanceField.rule.unit,
     preview: currentValues && buildWorkout(currentValues),
-    saveWorkout: handleSubmit((values) => editor.saveEntry(buildWorkout(values), values.activity)),
+    saveWorkout,
   };
 }

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/hooks/useBackButton';
 import { useConfirmDiscard } from '@/hooks/useDiscardGuard';
-import { closeSheet, useOverlays, type SheetState } from '@/stores/overlays';
+import { closeSheet, removeSheet, useOverlays, type SheetState } from '@/stores/overlays';
 import { useTheme } from '@/theme/theme';
 import { durations, radius, sizes, spacing } from '@/theme/tokens';
 
@@ -25,10 +25,6 @@ export function SheetHost() {
   const sheet = useOverlays((state) => state.sheet);
   useEffect(() => () => useOverlays.setState({ sheet: null }), []);
   return sheet && <Sheet key={sheet.id} {...sheet} />;
-}
-
-function removeSheet(id: number): void {
-  if (useOverlays.getState().sheet?.id === id) useOverlays.setState({ sheet: null });
 }
 
 function Sheet({ id, content, isClosing, isFullHeight }: SheetState) {

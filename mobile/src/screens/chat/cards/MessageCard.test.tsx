@@ -135,7 +135,13 @@ test('Edit on a promise card opens its form', async () => {
 });
 
 test('Undo on a cycle card removes the day', async () => {
-  const day = { ...buildSyncColumns(), date: TODAY, note: null, isCycleExcluded: false };
+  const day = {
+    ...buildSyncColumns(),
+    date: TODAY,
+    note: null,
+    isCycleExcluded: false,
+    isPeriodStart: null,
+  };
   await renderCard('cycleDays', { ...day, flow: 'light' });
 
   await pressControl('Undo');

@@ -24,7 +24,11 @@ export function DayView({ day, stats }: { day: StatsDay; stats: Stats }) {
       <CalorieCard day={day} targets={stats.targets} />
       <Row gap="md" align="stretch">
         <WaterTile day={day} targetGlasses={stats.targets.waterTargetGlasses} />
-        <WeightTile day={day} weeklyChangeKg={stats.response?.weightChangeKg ?? null} />
+        <WeightTile
+          day={day}
+          weeklyChangeKg={stats.response?.weightChangeKg ?? null}
+          isTrendOutdated={stats.isTrendOutdated}
+        />
       </Row>
       {(isHealthConnected || hasHealthData(day)) && (
         <Row gap="md" align="stretch">

@@ -52,9 +52,10 @@ export function WaterTile({ day, targetGlasses }: { day: StatsDay; targetGlasses
 interface WeightTileProps {
   day: StatsDay;
   weeklyChangeKg: number | null;
+  isTrendOutdated: boolean;
 }
 
-export function WeightTile({ day, weeklyChangeKg }: WeightTileProps) {
+export function WeightTile({ day, weeklyChangeKg, isTrendOutdated }: WeightTileProps) {
   const { t } = useTranslation();
   const { formatWeight, formatWeightValue, weightUnit } = useFormat();
   const { formatChange } = useStatsFormat();
@@ -65,6 +66,7 @@ export function WeightTile({ day, weeklyChangeKg }: WeightTileProps) {
 
   function getCaption(): string {
     if (day.weightKg === null) return t('stats.tapToLog');
+    if (isTrendOutdated) return t('stats.trendAwaitsSync');
     if (weeklyChangeKg === null) return t('stats.trendPending');
     const change = formatChange(weeklyChangeKg, formatWeight);
     return change ? t('stats.weeklyTrend', { change }) : t('stats.steadyTrend');

@@ -8,7 +8,7 @@ import { MetricTile } from '@/components/ui/MetricTile';
 import { useDurationMetric } from '@/components/ui/useDurationMetric';
 import { averageMetric, type StatsDay } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
-import { useRecords } from '@/hooks/useRecords';
+import { useHealthDays } from '@/hooks/useRecords';
 
 export function StepsTile({ day: { steps } }: { day: StatsDay }) {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function SleepTile({ day: { sleepMin } }: { day: StatsDay }) {
   const { formatDuration } = useFormat();
   const metric = useDurationMetric(sleepMin);
   const navigation = useNavigation();
-  const averageMin = averageMetric(useRecords('healthDays'), 'sleepMin');
+  const averageMin = averageMetric(useHealthDays(), 'sleepMin');
 
   function getCaption(): string | undefined {
     if (sleepMin === null) return t('stats.noData');

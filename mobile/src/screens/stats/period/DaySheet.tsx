@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,7 +11,7 @@ import { listViewableDays, type StatsDay } from '@/domain/stats/statsDays';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useDayTotals } from '@/hooks/useRecords';
-import { openSheet } from '@/stores/overlays';
+import { openSheet, setSheetReturnContent } from '@/stores/overlays';
 
 import { DayEntries } from '../day/DayEntries';
 import { useDaySummary } from '../day/useDaySummary';
@@ -30,6 +30,7 @@ function DaySheet({ days, initialDate }: { days: StatsDay[]; initialDate: LocalD
   const { kcalIn, glasses } = useDayTotals(date);
   const steps = days.find((day) => day.date === date)?.steps ?? null;
   const summary = useDaySummary({ kcalIn, glasses, steps });
+  useEffect(() => setSheetReturnContent(<DaySheet days={days} initialDate={date} />), [days, date]);
   return (
     <Column gap="sm">
       <SheetTitle

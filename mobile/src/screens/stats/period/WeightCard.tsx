@@ -15,7 +15,11 @@ import { TrendPlot } from '../charts/TrendPlot';
 import type { Stats } from '../useStats';
 import { useStatsFormat } from '../useStatsFormat';
 
-export function WeightCard({ stats: { days, period, response } }: { stats: Stats }) {
+export function WeightCard({
+  stats: { days, period, response, isTrendOutdated },
+}: {
+  stats: Stats;
+}) {
   const { t } = useTranslation();
   const { formatWeight, formatWeightValue, weightUnit } = useFormat();
   const { formatChange } = useStatsFormat();
@@ -34,6 +38,7 @@ export function WeightCard({ stats: { days, period, response } }: { stats: Stats
   }
 
   function getComparison(): string | undefined {
+    if (isTrendOutdated) return t('stats.trendAwaitsSync');
     const changeKg = response?.weightChangeKg ?? null;
     if (changeKg === null || period === 'day') return undefined;
     const change = formatChange(changeKg, formatWeight);

@@ -1,0 +1,23 @@
+import { findContainedName, localizeActivityName, type Activity } from './activities';
+import contract from '../../../../contract/activity-names.json';
+
+const running: Activity = {
+  id: 'running',
+  compendiumCode: '12150',
+  met: 8,
+  speedKmh: 9,
+  secondsPerRep: null,
+  names: { en: 'Running', es: 'Correr', ko: '달리기', ja: 'ランニング' },
+  aliases: ['run'],
+};
+
+test.each(contract.cases)('$name contains $expected', ({ name, expected }) => {
+  expect(findContainedName(name, contract.knownNames)).toBe(expected);
+});
+
+test.each([
+  ['Running', 'Correr'],
+  ['Morning run', 'Morning run'],
+])('in Spanish, %s is shown as %s', (name, expected) => {
+  expect(localizeActivityName([running], name, 'es')).toBe(expected);
+});
