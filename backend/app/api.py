@@ -20,6 +20,7 @@ from app.routers.body_limit import BodyLimitMiddleware
 from app.routers.errors import register_error_handlers
 from app.routers.registry import ROUTERS
 from app.routers.request_log import RequestLogMiddleware
+from app.routers.response_headers import ResponseHeadersMiddleware
 from app.schemas.errors import ErrorRead
 from app.services.runtime import Runtime
 
@@ -61,6 +62,7 @@ def build_routed_app() -> FastAPI:
     )
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(ResponseHeadersMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -5,6 +5,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from app.api import create_app
 from app.integrations.container import Integrations
+from app.routers.response_headers import SERVER_TIME_HEADER
 from dev.config import DevSettings
 from dev.fakes.apple_identity import FakeAppleIdentityVerifier
 from dev.fakes.clock import ShiftableClock
@@ -38,5 +39,6 @@ def create_dev_app() -> FastAPI:
         allow_origin_regex=BROWSER_PREVIEW_ORIGINS,
         allow_methods=["*"],
         allow_headers=["*"],
+        expose_headers=[SERVER_TIME_HEADER],
     )
     return app

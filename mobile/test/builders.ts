@@ -22,6 +22,7 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
   return {
     id: randomUUID(),
     revision: 1,
+    settingsUpdatedAt: null,
     email: 'mina@example.com',
     createdAt: NOW,
     locale: 'en',

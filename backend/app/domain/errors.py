@@ -6,6 +6,7 @@ ErrorParameters = dict[str, str | int | float]
 
 
 class ErrorCode(StrEnum):
+    ACCOUNT_DELETED = auto()
     AI_LIMIT_REACHED = auto()
     APPLE_TOKEN_INVALID = auto()
     BODY_TOO_LARGE = auto()

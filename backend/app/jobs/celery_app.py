@@ -1,4 +1,4 @@
-"""Assembles the Celery application: three thin tasks and their schedule."""
+"""Assembles the Celery application: thin tasks and their schedule."""
 
 import asyncio
 from collections.abc import Coroutine
@@ -15,6 +15,7 @@ from app.services.coach.job_runner import JOB_LEASE_DURATION, run_job
 from app.services.coach.runtime import WorkerRuntime
 from app.services.coach.scheduler import RETRY_INTERVAL, claim_due_jobs
 from app.services.expired_rows import delete_expired_rows
+from app.services.sync.erasure import erase_deleted_records
 
 PURGE_INTERVAL = timedelta(hours=1)
 
@@ -73,3 +74,4 @@ def _register_tasks(celery_app: Celery, runtime: WorkerRuntime) -> None:
     @celery_app.task(name="purge_expired_rows")
     def purge_expired_rows() -> None:
         run_coroutine(delete_expired_rows(runtime.session_factory, runtime.clock.get_time()))
+        run_coroutine(erase_deleted_records(runtime.session_factory, runtime.clock.get_time()))

@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import BigInteger
 from sqlalchemy.orm import Mapped, mapped_column
 
-from app.db.base import Base
+from app.db.base import Base, JsonObject
 from app.domain.billing.tiers import Tier
 from app.domain.preferences import AI_CONSENT_VERSION, Locale, Units
 from app.models.synced import UserOwnedRow
@@ -26,6 +26,9 @@ class User(Base):
     ai_consent_changed_at: Mapped[datetime | None]
     coach_notifications: Mapped[bool] = mapped_column(default=True)
     report_notifications: Mapped[bool] = mapped_column(default=True)
+
+    setting_versions: Mapped[JsonObject] = mapped_column(default=dict, server_default="{}")
+    """The ISO instant of each setting's last change, by its name."""
 
     # The entitlement is part of this row because every request needs it.
     tier: Mapped[Tier] = mapped_column(default=Tier.BASIC)

@@ -1,15 +1,17 @@
 """Dependencies that route handlers declare as parameter types."""
 
 from collections.abc import AsyncIterator
+from contextlib import AsyncExitStack
 from typing import Annotated
+from uuid import UUID
 
-from fastapi import Depends, Query, Request
+from fastapi import Depends, Header, Query, Request
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.domain.errors import AppError, ErrorCode
-from app.schemas.base import BoundedInstant
+from app.schemas.base import BoundedInstant, Instant
 from app.services.auth.sessions import (
     SessionClaims,
     decode_token,
@@ -17,6 +19,7 @@ from app.services.auth.sessions import (
 )
 from app.services.context import UserContext
 from app.services.runtime import Runtime
+from app.services.sync.conflicts import keep_overwritten_version
 
 _Bearer = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
@@ -39,9 +42,33 @@ async def read_token_claims(runtime: AppRuntime, bearer: _Bearer) -> SessionClai
 TokenClaims = Annotated[SessionClaims, Depends(read_token_claims)]
 
 
-async def open_user_context(runtime: AppRuntime, claims: TokenClaims) -> AsyncIterator[UserContext]:
-    async with runtime.session_factory.begin() as session:
-        yield await _authenticate_user(runtime, session, claims)
+_BaseVersion = Annotated[
+    Instant | None,
+    Header(
+        alias="X-Base-Version",
+        description="For a record's PUT or DELETE: the `updatedAt` that the device last saw.",
+    ),
+]
+
+
+async def open_user_context(
+    request: Request, runtime: AppRuntime, claims: TokenClaims, base_version: _BaseVersion = None
+) -> AsyncIterator[UserContext]:
+    async with runtime.session_factory.begin() as session, AsyncExitStack() as stack:
+        is_write = request.method != "GET"
+        context = await _authenticate_user(runtime, session, claims, with_lock=is_write)
+        if base_version and (record_id := _find_record_id(request)):
+            await stack.enter_async_context(
+                keep_overwritten_version(context, claims.session_id, record_id, base_version)
+            )
+        yield context
+
+
+def _find_record_id(request: Request) -> UUID | None:
+    try:
+        return UUID(request.path_params["id"])
+    except (KeyError, ValueError):
+        return None
 
 
 async def open_read_only_context(
@@ -52,14 +79,18 @@ async def open_read_only_context(
 
 
 async def _authenticate_user(
-    runtime: Runtime, session: AsyncSession, claims: SessionClaims
+    runtime: Runtime, session: AsyncSession, claims: SessionClaims, *, with_lock: bool = False
 ) -> UserContext:
     now = runtime.integrations.clock.get_time()
-    return UserContext(session, await get_session_user(session, claims, now), now)
+    user = await get_session_user(session, claims, now, with_lock=with_lock)
+    return UserContext(session, user, now)
 
 
 Context = Annotated[UserContext, Depends(open_user_context, scope="function")]
-"""The signed-in user, in one transaction that commits before the response is sent."""
+"""The signed-in user, in one transaction that commits before the response is sent.
+
+A write holds the user's lock from the start, so it cannot race the account's deletion.
+"""
 
 ReadOnlyContext = Annotated[UserContext, Depends(open_read_only_context, scope="function")]
 """The signed-in user without a transaction, for GET routes. It neither flushes nor holds locks."""

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query, WebSocket, WebSocketDisconnect, status
 
 from app.db.revision_listener import RevisionQueue
 from app.domain.errors import AppError
-from app.routers.dependencies import AppRuntime, ReadOnlyContext, verify_session
+from app.routers.dependencies import AppRuntime, ReadOnlyContext, TokenClaims, verify_session
 from app.routers.errors import DATABASE_OUTAGE_ERRORS
 from app.schemas.sync import SyncPage
 from app.services.auth import sessions
@@ -21,9 +21,9 @@ router = APIRouter(tags=["sync"])
 
 @router.get("/sync")
 async def pull_changes(
-    context: ReadOnlyContext, cursor: Annotated[int | None, Query(ge=0)] = None
+    context: ReadOnlyContext, claims: TokenClaims, cursor: Annotated[int | None, Query(ge=0)] = None
 ) -> SyncPage:
-    return await change_feed.pull_changes(context, cursor)
+    return await change_feed.pull_changes(context, cursor, claims.session_id)
 
 
 @router.websocket("/events")

@@ -6,7 +6,7 @@ from pydantic import Field
 from app.domain.billing.tiers import Feature, Tier
 from app.domain.preferences import AI_CONSENT_VERSION, Locale, Units
 from app.schemas.base import Instant, LocalDate, Schema, Timezone
-from app.schemas.patch import OMITTED, Patch
+from app.schemas.patch import OMITTED, Patch, SettingsWrite
 from app.schemas.profiles import ProfileRead
 
 Region = Annotated[str, Field(pattern=r"^([A-Z]{2}|[0-9]{3})$")]
@@ -38,6 +38,8 @@ class AccountRead(Schema):
     id: UUID
     revision: int
     """The user's revision when the account was read. A client ignores a lower one than it holds."""
+    settings_updated_at: Instant | None
+    """The newest version of any setting. A client's next change must be newer."""
     email: str | None
     created_at: Instant
     locale: Locale
@@ -65,7 +67,7 @@ class AccountPatch(Patch):
     report_notifications: bool = OMITTED
 
 
-class ConsentWrite(Schema):
+class ConsentWrite(SettingsWrite):
     granted: bool
     version: int = Field(default=AI_CONSENT_VERSION, ge=1, le=AI_CONSENT_VERSION)
     """The version of the consent text that the user saw."""

@@ -53,5 +53,5 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> User:
         User, user_id, with_for_update={"key_share": True}, populate_existing=True
     )
     if user is None:
-        raise AppError(ErrorCode.UNAUTHENTICATED, "The account has been deleted.")
+        raise AppError(ErrorCode.ACCOUNT_DELETED, "The account has been deleted.")
     return user

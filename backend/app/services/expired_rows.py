@@ -5,9 +5,11 @@ from datetime import datetime, timedelta
 from sqlalchemy import delete
 
 from app.db.engine import SessionFactory
+from app.domain.sync.retention import RESTORE_PERIOD
 from app.models.ai_usage import AiReservation
 from app.models.auth import RateLimitWindow, SignInCode, UserSession
 from app.models.coach_jobs import CoachJob
+from app.models.overwritten_records import OverwrittenRecord
 from app.services.chat.ai_usage import UNCOUNTED_ATTEMPT_WINDOW
 
 COACH_JOB_RETENTION = timedelta(days=30)
@@ -20,6 +22,7 @@ async def delete_expired_rows(session_factory: SessionFactory, now: datetime) ->
         delete(RateLimitWindow).where(RateLimitWindow.expires_at <= now),
         delete(AiReservation).where(AiReservation.expires_at <= now - UNCOUNTED_ATTEMPT_WINDOW),
         delete(CoachJob).where(CoachJob.date < (now - COACH_JOB_RETENTION).date()),
+        delete(OverwrittenRecord).where(OverwrittenRecord.created_at <= now - RESTORE_PERIOD),
     )
     for statement in statements:
         async with session_factory.begin() as session:

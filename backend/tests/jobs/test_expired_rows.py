@@ -6,10 +6,18 @@ from sqlalchemy import func, select
 from app.models.ai_usage import AiReservation
 from app.models.auth import RateLimitWindow, SignInCode, UserSession
 from app.models.coach_jobs import CoachJob
+from app.models.overwritten_records import OverwrittenRecord
 from app.services.expired_rows import delete_expired_rows
 from tests.user_tables import insert_sample_rows
 
-EXPIRING_MODELS = [AiReservation, CoachJob, RateLimitWindow, SignInCode, UserSession]
+EXPIRING_MODELS = [
+    AiReservation,
+    CoachJob,
+    OverwrittenRecord,
+    RateLimitWindow,
+    SignInCode,
+    UserSession,
+]
 
 
 @pytest.fixture(autouse=True)

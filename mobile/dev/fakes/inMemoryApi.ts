@@ -28,8 +28,12 @@ export class InMemoryApi implements Transport {
 
   constructor(public account: Account) {
     this.setRoute('GET /account', () => this.account);
-    this.setRoute('PATCH /account', async (request) => this.updateAccount(await request.json()));
-    this.setRoute('PATCH /profile', async (request) => this.updateProfile(await request.json()));
+    this.setRoute('PATCH /account', async (request) =>
+      this.updateAccount(await readChanges(request)),
+    );
+    this.setRoute('PATCH /profile', async (request) =>
+      this.updateProfile(await readChanges(request)),
+    );
     this.setRoute('PUT /account/consent', async (request) =>
       this.updateAccount({ hasAiConsent: (await request.json()).granted }),
     );
@@ -125,6 +129,7 @@ export class InMemoryApi implements Transport {
     const lastRow = isSnapshot ? undefined : rows[SYNC_PAGE_SIZE - 1];
     return {
       records: groupRows(lastRow ? rows.slice(0, SYNC_PAGE_SIZE) : rows),
+      overwrittenRecords: groupRows([]),
       account: this.account,
       cursor: lastRow?.record.revision ?? this.revision,
       hasMore: lastRow !== undefined,
@@ -132,6 +137,12 @@ export class InMemoryApi implements Transport {
       omittedCycleYears: [],
     };
   }
+}
+
+async function readChanges(request: Request) {
+  const patch = await request.json();
+  delete patch.updatedAt;
+  return patch;
 }
 
 function groupRows(rows: { collection: Collection; record: StoredRecord }[]): RecordSet {

@@ -16,7 +16,7 @@ interface ApiClientOptions {
   baseUrl: string;
   fetch: (request: Request, init: RequestInit) => Promise<Response>;
   getToken?: () => string | null;
-  onUnauthenticated?: () => void;
+  onUnauthenticated?: (isAccountDeleted: boolean) => void;
 }
 
 function getTimeoutMs(request: Request): number {
@@ -32,11 +32,19 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     if (token) request.headers.set('Authorization', `Bearer ${token}`);
     const timeoutMs = getTimeoutMs(request);
     const response = await options.fetch(request, { signal: AbortSignal.timeout(timeoutMs) });
-    if (response.status === 401) options.onUnauthenticated?.();
+    if (response.status === 401) options.onUnauthenticated?.(await hasDeletionCode(response));
     return response;
   }
 
   return createClient<paths>({ baseUrl: options.baseUrl, fetch: sendRequest });
+}
+
+async function hasDeletionCode(response: Response): Promise<boolean> {
+  const body: unknown = await response
+    .clone()
+    .json()
+    .catch(() => null);
+  return isErrorBody(body) && body.code === 'account_deleted';
 }
 
 interface ApiResult<Data> {

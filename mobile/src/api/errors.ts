@@ -2,7 +2,11 @@ import type { Schemas } from './types';
 
 /** The server's codes, and the device's. `unexpected_error` is any error that is not an `AppError`. */
 export type FailureCode =
-  Schemas['ErrorCode'] | 'network_unavailable' | 'storage_unavailable' | 'unexpected_error';
+  | Schemas['ErrorCode']
+  | 'network_unavailable'
+  | 'storage_unavailable'
+  | 'unexpected_error'
+  | 'write_conflict';
 
 /** The serializable part of an `AppError`. */
 export interface Failure {
@@ -23,6 +27,7 @@ export class AppError extends Error {
 
 /** After these, the same request may succeed later, or may already have been applied. */
 const RETRYABLE_CODES: readonly FailureCode[] = [
+  'account_deleted',
   'chat_in_progress',
   'internal_error',
   'model_unavailable',

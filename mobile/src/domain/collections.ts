@@ -51,7 +51,7 @@ export const COLLECTION_RULES: { [C in Collection]: CollectionRules<C> } = {
   },
   cycleDays: {
     isEntry: false,
-    selectRetained: (days) => days,
+    selectRetained: selectLiveOrRecentlyDeleted,
     listLoggedDates: ({ date }) => [date],
   },
   promises: { isEntry: false, selectRetained: selectLiveOrRecentlyDeleted, listLoggedDates: null },

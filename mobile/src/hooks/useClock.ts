@@ -2,9 +2,10 @@ import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { getLocalDate, type LocalDate } from '@/domain/dates';
-import { useServices } from '@/services/services';
+import type { Clock } from '@/services/clock';
 
 import { useAccount } from './useAccount';
+import { useAccountSession } from './useAuth';
 
 const DATE_CHECK_INTERVAL_MS = 15_000;
 
@@ -18,9 +19,12 @@ function subscribeToTicks(intervalMs: number, listener: () => void): () => void 
   };
 }
 
-/** Returns the current time, and re-renders the caller every `intervalMs`. */
+/** Returns the server's current time, and re-renders the caller every `intervalMs`. */
 export function useNow(intervalMs: number): Date {
-  const { clock } = useServices();
+  return useClockTime(useAccountSession().clock, intervalMs);
+}
+
+export function useClockTime(clock: Clock, intervalMs: number): Date {
   const [now, setNow] = useState(() => clock.getTime());
   useEffect(() => subscribeToTicks(intervalMs, () => setNow(clock.getTime())), [clock, intervalMs]);
   return now;
@@ -28,7 +32,7 @@ export function useNow(intervalMs: number): Date {
 
 /** Returns the user's local date, and re-renders the caller only when it changes. */
 export function useToday(): LocalDate {
-  const { clock } = useServices();
+  const { clock } = useAccountSession();
   const timezone = useAccount((account) => account.timezone);
   const subscribe = useCallback(
     (listener: () => void) => subscribeToTicks(DATE_CHECK_INTERVAL_MS, listener),

@@ -5,9 +5,9 @@ import { MAX_FUTURE_OFFSET_MS, MIN_YEAR } from '@/api/generated/constants';
 import { getLocalDate } from '@/domain/dates';
 import { parseNumber, type NumberRule } from '@/domain/numbers';
 import { getHistoryWindowStart } from '@/domain/tiers';
-import { useServices } from '@/services/services';
 
 import { useAccount } from './useAccount';
+import { useAccountSession } from './useAuth';
 import { useToday } from './useClock';
 import { useHasFeature } from './useFeature';
 import { useFormat } from './useFormat';
@@ -21,7 +21,7 @@ export interface NumberFieldRule extends NumberRule {
 export function useFieldSchemas() {
   const { t } = useTranslation();
   const { formatDate, formatInputNumber, formatRangeError } = useFormat();
-  const { clock } = useServices();
+  const { clock } = useAccountSession();
   const today = useToday();
   const timezone = useAccount((account) => account.timezone);
   const hasFullHistory = useHasFeature('full_history');

@@ -3,10 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { toFailure } from '@/api/errors';
 import { AI_CONSENT_VERSION } from '@/api/generated/constants';
 import type { Schemas } from '@/api/types';
-import type { RecordFields } from '@/domain/records';
+import { hasChangedFields, type RecordFields } from '@/domain/records';
 import { useServices } from '@/services/services';
 import { showToast } from '@/stores/overlays';
-import type { DeletableCollection, EditableCollection, SaveableCollection } from '@/sync/writes';
+import {
+  isWriteOfRecord,
+  type DeletableCollection,
+  type EditableCollection,
+  type SaveableCollection,
+  type Write,
+} from '@/sync/writes';
 
 import { useAccountSession } from './useAuth';
 import { useFormat } from './useFormat';
@@ -40,6 +46,19 @@ export function useWrites() {
     return reportOutcome(writer.deleteRecord(collection, fields));
   }
 
+  /** A rejected record is the exception: its untouched form still has something to send. */
+  function isUntouched<C extends SaveableCollection>(
+    original: RecordFields<C>,
+    fields: RecordFields<C>,
+  ): boolean {
+    const { items } = replica.writeQueue.store.getState();
+    const isRejected = items.some(
+      ({ payload, rejection }) =>
+        rejection && rejection.code !== 'write_conflict' && isWriteOfRecord(payload, fields.id),
+    );
+    return !isRejected && !hasChangedFields(original, fields);
+  }
+
   function offerUndo(message: string, undo: () => Promise<boolean>): void {
     showToast({ message, action: { label: t('common.undo'), onPress: () => void undo() } });
   }
@@ -49,6 +68,17 @@ export function useWrites() {
     deleteRecord,
     reportOutcome,
     offerUndo,
+
+    /** Saves a form that opened with `original`. An untouched form writes nothing. */
+    async saveEdit<C extends SaveableCollection>(
+      collection: C,
+      original: RecordFields<C>,
+      fields: RecordFields<C>,
+    ) {
+      return isUntouched(original, fields) || saveRecord(collection, fields);
+    },
+
+    repeatWrite: (write: Write) => reportOutcome(writer.repeatWrite(write)),
 
     async createWithUndo<C extends EditableCollection>(
       collection: C,

@@ -166,6 +166,29 @@ describe('the time zone and region', () => {
     expect(api.account).toMatchObject({ timezone: 'Asia/Seoul', region: 'KR' });
   });
 
+  describe('after another device has set its own zone', () => {
+    async function resumeInZone(timezone: string) {
+      const { api, services, session } = await openSession();
+      api.updateAccount({ timezone: 'Asia/Seoul' });
+      await session.replica.synchronize();
+      await session.close();
+      const settings = { ...services.device.getSettings(), timezone };
+      services.device.getSettings = () => settings;
+      const options = { userId: api.account.id, token: 'token', onUnauthenticated: jest.fn() };
+      await openAccountSession(services, options);
+      await jest.advanceTimersByTimeAsync(0);
+      return api.account.timezone;
+    }
+
+    test('are not sent by a device that stayed in its zone', async () => {
+      expect(await resumeInZone('UTC')).toBe('Asia/Seoul');
+    });
+
+    test('are sent by a device that changed its zone', async () => {
+      expect(await resumeInZone('Europe/Madrid')).toBe('Europe/Madrid');
+    });
+  });
+
   test('are not sent when they are unchanged', async () => {
     const { api } = await openSession();
 

@@ -3,9 +3,11 @@ import { AppState } from 'react-native';
 
 import { createApiClient, readData, type ApiClient } from '@/api/client';
 import type { Account } from '@/api/types';
+import type { Clock } from '@/services/clock';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { Services } from '@/services/services';
 import { openChatOutbox, type ChatOutbox } from '@/sync/chatOutbox';
+import { forgetDeviceLocation, syncDeviceLocation } from '@/sync/deviceLocation';
 import { reportUnexpectedError } from '@/sync/errorReporting';
 import { openHealthConnection, type HealthConnection } from '@/sync/healthConnection';
 import { subscribeToRevisions } from '@/sync/liveUpdates';
@@ -13,12 +15,15 @@ import { openPurchaseDelivery, type PurchaseDelivery } from '@/sync/purchaseDeli
 import { openQueryCache } from '@/sync/queryCache';
 import { createRecordWriter, type RecordWriter } from '@/sync/recordWriter';
 import { openReplica, type Replica } from '@/sync/replica';
+import { openServerClock } from '@/sync/serverClock';
 import { getAccountStorage } from '@/sync/storageKeys';
 
 /** Everything that belongs to one account on this device. */
 export interface AccountSession {
   userId: string;
   api: ApiClient;
+  /** The server's time, for versions and default entry times. Alarms follow the device's clock. */
+  clock: Clock;
   storage: KeyValueStorage;
   replica: Replica;
   writer: RecordWriter;
@@ -34,27 +39,30 @@ interface AccountSessionOptions {
   userId: string;
   /** Null opens the local data without a connection, as after a 401. */
   token: string | null;
+  /** From the sign-in response. */
   account?: Account;
-  onUnauthenticated(): void;
+  onUnauthenticated(isAccountDeleted: boolean): void;
 }
 
 export async function openAccountSession(
   services: Services,
   options: AccountSessionOptions,
 ): Promise<AccountSession> {
-  const { billing, clock, crashReporter, device, health, photos, transport } = services;
+  const { billing, crashReporter, device, health, photos, transport } = services;
   const storage = getAccountStorage(services.storage, options.userId);
+  if (options.account) await forgetDeviceLocation(storage);
+  const clock = await openServerClock(services.clock, transport, storage);
   let token = options.token;
   let closeSocket: (() => void) | undefined;
 
   const api = createApiClient({
     baseUrl: transport.baseUrl,
-    fetch: transport.fetch,
+    fetch: clock.fetch,
     getToken: () => token,
-    onUnauthenticated() {
+    onUnauthenticated(isAccountDeleted) {
       if (token === null) return;
       disconnect();
-      options.onUnauthenticated();
+      options.onUnauthenticated(isAccountDeleted);
     },
   });
   const replica = await openReplica({
@@ -106,7 +114,7 @@ export async function openAccountSession(
       // Both run again on the next foreground, so neither needs a retry loop.
       const reportError = (error: unknown) => reportUnexpectedError(crashReporter, error);
       renewToken().catch(reportError);
-      syncTimezoneAndRegion().catch(reportError);
+      syncDeviceLocation(device.getSettings(), replica, storage).catch(reportError);
     }
     void healthConnection.synchronize();
   }
@@ -116,14 +124,6 @@ export async function openAccountSession(
     if (token === null) return;
     token = renewed.token;
     await services.tokenStorage.saveToken(token);
-  }
-
-  async function syncTimezoneAndRegion(): Promise<void> {
-    const { timezone, region } = services.device.getSettings();
-    const { account } = replica.store.getState();
-    if (timezone !== account.timezone || region !== account.region) {
-      await replica.enqueueWrite({ kind: 'account', changes: { timezone, region } });
-    }
   }
 
   let wasOnline = true;
@@ -139,6 +139,7 @@ export async function openAccountSession(
   return {
     userId: options.userId,
     api,
+    clock,
     storage,
     replica,
     writer: createRecordWriter(replica, clock),
@@ -154,6 +155,7 @@ export async function openAccountSession(
       outbox.stop();
       healthConnection.stop();
       queryCache.close();
+      clock.close();
       await replica.stop();
     },
   };

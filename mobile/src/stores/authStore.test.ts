@@ -1,3 +1,4 @@
+import { getAccountStorage } from '@/sync/storageKeys';
 import { buildErrorResponse, InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount, buildWater } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
@@ -74,4 +75,85 @@ test('sign-out leaves nothing on the device', async () => {
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(await services.storage.getAllKeys()).toEqual([]);
+});
+
+async function signIn() {
+  const api = new InMemoryApi(buildAccount());
+  const services = createTestServices(api);
+  const auth = createAuthStore(services);
+  await auth.getState().completeSignIn({ token: 'token', account: api.account });
+  await jest.advanceTimersByTimeAsync(0);
+  return { api, auth, services };
+}
+
+test('a deleted account leaves nothing on the device', async () => {
+  const { api, auth, services } = await signIn();
+  jest
+    .spyOn(api, 'fetch')
+    .mockImplementation(async () => buildErrorResponse(401, 'account_deleted'));
+
+  await auth.getState().session?.writer.saveRecord('water', buildWater());
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(await services.storage.getAllKeys()).toEqual([]);
+});
+
+describe('after another account signs in', () => {
+  async function replaceAccount() {
+    const { api, auth, services, signInAgain } = await expireSessionWithQueuedWrites();
+    const firstStorage = getAccountStorage(services.storage, api.account.id);
+    api.account = buildAccount();
+    await signInAgain();
+    return { auth, firstStorage };
+  }
+
+  test("only the first account's unsent writes remain", async () => {
+    const { firstStorage } = await replaceAccount();
+
+    expect(await firstStorage.getAllKeys()).toEqual(['writes.1', 'writes.2', 'writes.3']);
+  });
+
+  test('the unsent writes are counted', async () => {
+    const { auth } = await replaceAccount();
+
+    expect(auth.getState().waitingItemCount).toBe(3);
+  });
+
+  test('the unsent writes can be discarded', async () => {
+    const { auth, firstStorage } = await replaceAccount();
+
+    await auth.getState().discardWaitingItems();
+
+    expect(await firstStorage.getAllKeys()).toEqual([]);
+  });
+});
+
+describe('a session that was signed out offline', () => {
+  async function signOutOffline() {
+    const { api, auth, services } = await signIn();
+    const handleSignOut = jest.fn();
+    api.setRoute('POST /auth/sign-out', handleSignOut);
+    api.isReachable = false;
+    await auth.getState().signOut();
+    await jest.advanceTimersByTimeAsync(0);
+    api.isReachable = true;
+    return { services, handleSignOut };
+  }
+
+  test('is revoked once after reconnecting', async () => {
+    const { handleSignOut } = await signOutOffline();
+
+    await jest.advanceTimersByTimeAsync(120_000);
+
+    expect(handleSignOut).toHaveBeenCalledTimes(1);
+  });
+
+  test('is revoked at the next launch', async () => {
+    const { services, handleSignOut } = await signOutOffline();
+
+    await createAuthStore(services).getState().restoreSession();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(handleSignOut).toHaveBeenCalledTimes(1);
+  });
 });

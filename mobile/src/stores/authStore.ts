@@ -8,6 +8,8 @@ import { reportUnexpectedError } from '@/sync/errorReporting';
 import { getDeviceStorage } from '@/sync/storageKeys';
 
 import { openAccountSession, type AccountSession } from './accountSession';
+import { clearPreviousAccounts, discardPreviousQueues } from './previousAccounts';
+import { createSessionRevoker } from './sessionRevoker';
 
 const USER_ID_KEY = 'userId';
 
@@ -15,12 +17,17 @@ export interface AuthState {
   /** `expired` follows a 401: the user sees Welcome, but `session` keeps its data and queues. */
   status: 'loading' | 'signedOut' | 'signedIn' | 'expired';
   session: AccountSession | null;
+  /** True after the server reported the account as deleted, until the next sign-in. */
+  isAccountDeleted: boolean;
+  /** The number of unsent writes and messages that wait for another account's sign-in. */
+  waitingItemCount: number;
   /** A client for the routes that need no session. */
   publicApi: ApiClient;
   restoreSession(): Promise<void>;
   completeSignIn(signIn: Schemas['SignInRead']): Promise<void>;
-  /** Revokes the session if the server is reachable, and removes the account's data. */
+  /** Removes the account's data, and revokes the session as soon as the server is reachable. */
   signOut(): Promise<void>;
+  discardWaitingItems(): Promise<void>;
 }
 
 export type AuthStore = StoreApi<AuthState>;
@@ -38,6 +45,7 @@ export async function storeCredentials(
 export function createAuthStore(services: Services): AuthStore {
   const { tokenStorage, transport } = services;
   const deviceStorage = getDeviceStorage(services.storage);
+  const revoker = createSessionRevoker(services);
 
   return createStore<AuthState>((set, get) => {
     async function openSession(userId: string, token: string | null, account?: Account) {
@@ -45,23 +53,32 @@ export function createAuthStore(services: Services): AuthStore {
         userId,
         token,
         account,
-        onUnauthenticated() {
-          set({ status: 'expired' });
-          void tokenStorage.deleteToken();
+        onUnauthenticated(isAccountDeleted) {
+          if (isAccountDeleted) {
+            set({ isAccountDeleted });
+            void get().signOut();
+          } else {
+            set({ status: 'expired' });
+            void tokenStorage.deleteToken();
+          }
         },
       });
-      set({ session, status: token ? 'signedIn' : 'expired' });
+      set({ session, status: token ? 'signedIn' : 'expired', isAccountDeleted: false });
     }
 
     return {
       status: 'loading',
       session: null,
+      isAccountDeleted: false,
+      waitingItemCount: 0,
       publicApi: createApiClient(transport),
 
       async restoreSession() {
+        void revoker.revokeQueuedSessions();
         try {
           // iOS keeps the token after an uninstall, so only the user id marks a signed-in device.
           const userId = await deviceStorage.getItem(USER_ID_KEY);
+          set({ waitingItemCount: await clearPreviousAccounts(services, userId) });
           if (userId) return await openSession(userId, await tokenStorage.getToken());
         } catch (error) {
           // The stored account is unreadable. Signing in rebuilds it and reopens its queues.
@@ -73,6 +90,7 @@ export function createAuthStore(services: Services): AuthStore {
       async completeSignIn({ token, account }) {
         await get().session?.close();
         await storeCredentials(services, { token, account });
+        set({ waitingItemCount: await clearPreviousAccounts(services, account.id) });
         await openSession(account.id, token, account);
       },
 
@@ -88,9 +106,12 @@ export function createAuthStore(services: Services): AuthStore {
         await tokenStorage.deleteToken();
         await deviceStorage.removeItem(USER_ID_KEY);
         await clearStorage(session.storage);
-        // Offline, the server's session remains until it expires, but its token is deleted.
-        const api = createApiClient({ ...transport, getToken: () => token });
-        void api.POST('/auth/sign-out').catch(() => undefined);
+        if (token) await revoker.enqueueToken(token);
+      },
+
+      async discardWaitingItems() {
+        set({ waitingItemCount: 0 });
+        await discardPreviousQueues(services, get().session?.userId ?? null);
       },
     };
   });

@@ -16,9 +16,11 @@ const preferencesSchema = z.object({
 /** Settings of this device, which are not synchronized. */
 export type Preferences = z.infer<typeof preferencesSchema>;
 
+export const DEFAULT_PREFERENCES: Preferences = preferencesSchema.parse({});
+
 export function createPreferencesStore(services: Services) {
   return createStore<Preferences>()(
-    persist(() => preferencesSchema.parse({}), {
+    persist(() => DEFAULT_PREFERENCES, {
       name: 'preferences',
       storage: createJSONStorage(() => getDeviceStorage(services.storage)),
       merge: (stored, defaults) => preferencesSchema.catch(defaults).parse(stored),

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { shiftDate } from '@/domain/dates';
 import { getAccountStorage, getDeviceStorage } from '@/sync/storageKeys';
-import { InMemoryApi } from '@dev/fakes/inMemoryApi';
+import { buildErrorResponse, InMemoryApi } from '@dev/fakes/inMemoryApi';
 import {
   buildAccount,
   buildMeal,
@@ -176,6 +176,15 @@ describe('sign-out', () => {
     expect(await session.storage.getAllKeys()).toEqual([]);
   });
 
+  test("resets the device's settings", async () => {
+    const { stores, signOut } = await signIn();
+    stores.preferences.setState({ areAlarmsEnabled: false });
+
+    await signOut();
+
+    expect(stores.preferences.getState().areAlarmsEnabled).toBe(true);
+  });
+
   test("closes the account's open dialog", async () => {
     const { signOut } = await signIn();
     void askConfirmation({ title: 'Delete this meal?', message: '', confirmLabel: 'Delete' });
@@ -191,6 +200,26 @@ test("another account's sign-in dismisses the first account's notifications", as
   const dismissNotifications = jest.spyOn(services.push, 'dismissNotifications');
 
   await stores.auth.getState().completeSignIn({ token: 'second', account: buildAccount() });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(dismissNotifications).toHaveBeenCalled();
+});
+
+test("another account's sign-in resets the device's settings", async () => {
+  const { stores } = await signIn();
+  stores.preferences.setState({ areAlarmsEnabled: false });
+
+  await stores.auth.getState().completeSignIn({ token: 'second', account: buildAccount() });
+
+  expect(stores.preferences.getState().areAlarmsEnabled).toBe(true);
+});
+
+test("a deleted account's notifications are removed", async () => {
+  const { api, services, session } = await signIn();
+  const dismissNotifications = jest.spyOn(services.push, 'dismissNotifications');
+  api.setRoute('GET /sync', () => buildErrorResponse(401, 'account_deleted'));
+
+  await session.replica.synchronize();
   await jest.advanceTimersByTimeAsync(0);
 
   expect(dismissNotifications).toHaveBeenCalled();

@@ -6,7 +6,7 @@ import { createAuthStore, type AuthStore } from './authStore';
 import { createLockStore } from './lockStore';
 import { createNotificationScheduler, type NotificationScheduler } from './notificationScheduler';
 import { dismissTransientOverlays } from './overlays';
-import { createPreferencesStore } from './preferencesStore';
+import { createPreferencesStore, DEFAULT_PREFERENCES } from './preferencesStore';
 
 export interface Stores {
   auth: AuthStore;
@@ -20,20 +20,19 @@ export function createStores(services: Services): Stores {
   const preferences = createPreferencesStore(services);
 
   preferences.subscribe(({ colorScheme }) => services.appearance.setColorScheme(colorScheme));
-  auth.subscribe(({ session, status }) => {
-    services.crashReporter.setUserId(session?.userId ?? null);
-    if (status !== 'signedOut') return;
-    preferences.setState({ isLockEnabled: false });
-    services.fileSharing.deleteSharedFiles();
-  });
 
   const notifications = createNotificationScheduler(services);
   auth.subscribe(({ session, status }, previous) => {
+    services.crashReporter.setUserId(session?.userId ?? null);
     if (previous.status === 'signedIn' && status !== 'signedIn') dismissTransientOverlays();
     // A 401 keeps the session, so its alarms still ring.
     const isAccountClosed =
       previous.session !== null && previous.session.userId !== session?.userId;
     if (isAccountClosed) void notifications.setSource(null);
+    if (isAccountClosed || status === 'signedOut') {
+      preferences.setState(DEFAULT_PREFERENCES);
+      services.fileSharing.deleteSharedFiles();
+    }
   });
   return { notifications, auth, lock: createLockStore(services), preferences };
 }

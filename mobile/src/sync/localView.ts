@@ -5,7 +5,7 @@ import { computeMacroTargets } from '@/domain/targets';
 import type { ServerCopy } from './serverCopy';
 import type { Write } from './writes';
 
-/** The state that screens read: the server copy with the queued writes applied. */
+/** The state that screens read: the server copy with the pending writes applied. */
 export interface LocalView {
   account: Account;
   records: RecordTables;
@@ -28,10 +28,10 @@ function applyRecordWrites(tables: RecordTables, writes: readonly Write[]): Reco
   return { ...tables, ...changedTables } as RecordTables;
 }
 
-function applyAccountWrite(account: Account, write: Write): Account {
+function applyAccountWrite(previous: Account, write: Write): Account {
+  if (write.kind === 'record') return previous;
+  const account = { ...previous, settingsUpdatedAt: write.updatedAt ?? previous.settingsUpdatedAt };
   switch (write.kind) {
-    case 'record':
-      return account;
     case 'account':
       return { ...account, ...write.changes };
     case 'consent':

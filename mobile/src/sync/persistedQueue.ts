@@ -14,7 +14,7 @@ export interface QueueItem<Payload> {
 export interface PersistedQueue<Payload> {
   store: StoreApi<{ items: QueueItem<Payload>[] }>;
   /** Resolves once the item is stored, and rejects with `storage_unavailable` if it is not. */
-  addItem(payload: Payload): Promise<void>;
+  addItem(payload: Payload, rejection?: Failure): Promise<void>;
   removeItem(item: QueueItem<Payload>): Promise<void>;
   setRejection(item: QueueItem<Payload>, rejection: Failure | null): Promise<void>;
   findNextPendingItem(
@@ -42,9 +42,9 @@ export async function openPersistedQueue<Payload>(
 
   return {
     store,
-    async addItem(payload) {
+    async addItem(payload, rejection) {
       if (isClosed) throw new AppError('unauthenticated', 'The queue was closed with its session.');
-      const item = { sequence: ++lastSequence, payload, rejection: null };
+      const item = { sequence: ++lastSequence, payload, rejection: rejection ?? null };
       await storeItem(item);
       store.setState(({ items }) => ({ items: [...items, item] }));
     },

@@ -1,11 +1,17 @@
-import type { RecordOf } from '@/api/types';
-import { computeNextVersion, type RecordFields } from '@/domain/records';
+import { computeNextVersion, NO_VERSION, type RecordFields } from '@/domain/records';
 import type { Clock } from '@/services/clock';
 
+import { hasConflictNotices } from './conflicts';
 import type { Replica } from './replica';
-import type { DeletableCollection, SaveableCollection, WritableCollection } from './writes';
+import type {
+  DeletableCollection,
+  RecordWrite,
+  SaveableCollection,
+  WritableCollection,
+  Write,
+} from './writes';
 
-/** Both methods resolve once the write is on the device, and reject if it could not be stored. */
+/** Each method resolves once the write is on the device, and rejects if it could not be stored. */
 export interface RecordWriter {
   /** Creates, replaces or restores a record. */
   saveRecord<C extends SaveableCollection>(collection: C, fields: RecordFields<C>): Promise<void>;
@@ -13,30 +19,32 @@ export interface RecordWriter {
     collection: C,
     fields: RecordFields<C>,
   ): Promise<void>;
+  /** Makes a rejected write again, as the newest version. */
+  repeatWrite(write: Write): Promise<void>;
 }
 
 export function createRecordWriter(replica: Replica, clock: Clock): RecordWriter {
-  function buildNextVersion<C extends WritableCollection>(
+  function enqueueNextVersion<C extends WritableCollection>(
     collection: C,
     fields: RecordFields<C>,
-  ): RecordOf<C> {
+    deletedAt: string | null,
+  ): Promise<void> {
     const current = replica.store.getState().records[collection][fields.id];
-    return {
-      ...fields,
-      updatedAt: computeNextVersion(clock.getTime(), current?.updatedAt),
-      revision: current?.revision ?? 0,
-    } as RecordOf<C>;
+    const updatedAt = computeNextVersion(clock.getTime(), current?.updatedAt);
+    const record = { ...fields, updatedAt, deletedAt, revision: current?.revision ?? 0 };
+    const baseVersion = hasConflictNotices(collection)
+      ? (current?.updatedAt ?? NO_VERSION)
+      : undefined;
+    return replica.enqueueWrite({ kind: 'record', collection, record, baseVersion } as RecordWrite);
   }
 
   return {
-    async saveRecord(collection, fields) {
-      const record = { ...buildNextVersion(collection, fields), deletedAt: null };
-      await replica.enqueueWrite({ kind: 'record', collection, record });
-    },
-    async deleteRecord(collection, fields) {
-      const deletedAt = clock.getTime().toISOString();
-      const record = { ...buildNextVersion(collection, fields), deletedAt };
-      await replica.enqueueWrite({ kind: 'record', collection, record });
-    },
+    saveRecord: (collection, fields) => enqueueNextVersion(collection, fields, null),
+    deleteRecord: (collection, fields) =>
+      enqueueNextVersion(collection, fields, clock.getTime().toISOString()),
+    repeatWrite: (write) =>
+      write.kind === 'record'
+        ? enqueueNextVersion(write.collection, write.record, write.record.deletedAt)
+        : replica.enqueueWrite(write),
   };
 }

@@ -61,7 +61,7 @@ test('a queued write is retried automatically', async () => {
   expect(server.listRecords('water')).toHaveLength(1);
 });
 
-test('a pull does not overwrite a rejected write', async () => {
+test('a pull keeps a rejected write in the queue', async () => {
   const meal = buildMeal({ kcal: 100 });
   const app = await startApp();
   rejectMeals();
@@ -70,7 +70,17 @@ test('a pull does not overwrite a rejected write', async () => {
   server.storeRecord('meals', meal);
   await app.synchronize();
 
-  expect(app.getRecords().meals[meal.id]?.kcal).toBe(200);
+  expect(app.getQueue()).toMatchObject([{ payload: { record: { kcal: 200 } } }]);
+});
+
+test('a rejected write counts nowhere', async () => {
+  const app = await startApp();
+  rejectMeals();
+
+  await app.saveRecord('meals', buildMeal());
+  await app.synchronize();
+
+  expect(app.getRecords().meals).toEqual({});
 });
 
 test('a rejected write does not block later writes', async () => {
@@ -316,6 +326,6 @@ describe('a snapshot that replaces a copy', () => {
 
     await app.synchronize();
 
-    expect(Object.keys(app.getRecords().meals)).toEqual([meal.id]);
+    expect(app.getQueue()).toMatchObject([{ payload: { record: { id: meal.id } } }]);
   });
 });

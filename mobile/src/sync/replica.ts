@@ -2,11 +2,13 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { readData, type ApiClient } from '@/api/client';
 import { toFailure, type Failure } from '@/api/errors';
-import type { Account } from '@/api/types';
+import type { Account, Schemas } from '@/api/types';
+import { computeNextVersion } from '@/domain/records';
 import type { Clock } from '@/services/clock';
 import type { CrashReporter } from '@/services/crashReporter';
 import { scopeStorage, type KeyValueStorage } from '@/services/keyValueStorage';
 
+import { listRestoringWrites, WRITE_CONFLICT } from './conflicts';
 import { buildLocalView, type LocalView } from './localView';
 import { mergeAccount } from './mergeAccount';
 import { openPersistedQueue, type PersistedQueue } from './persistedQueue';
@@ -14,7 +16,13 @@ import { createRetryLoop } from './retryLoop';
 import { applySyncPage, EMPTY_TABLES, mergeRecords, type ServerCopy } from './serverCopy';
 import { loadServerCopy, saveServerCopy } from './serverCopyStorage';
 import { fetchSyncPage } from './syncPage';
-import { isSupersededBy, writeSchema, type ServerChanges, type Write } from './writes';
+import {
+  isSupersededBy,
+  isWriteOfRecord,
+  writeSchema,
+  type ServerChanges,
+  type Write,
+} from './writes';
 import { createWriteSender, isServerFault } from './writeSender';
 
 interface ReplicaState extends LocalView {
@@ -93,7 +101,8 @@ export async function openReplica(options: ReplicaOptions): Promise<Replica> {
   });
 
   function buildState(): Omit<ReplicaState, 'syncFailure'> {
-    const writes = writeQueue.store.getState().items.map((item) => item.payload);
+    const { items } = writeQueue.store.getState();
+    const writes = items.filter((item) => !item.rejection).map((item) => item.payload);
     return { ...buildLocalView(copy, writes), cursor: copy.cursor };
   }
 
@@ -115,9 +124,26 @@ export async function openReplica(options: ReplicaOptions): Promise<Replica> {
     let hasMore = true;
     while (hasMore) {
       const page = await fetchSyncPage(api, copy.cursor);
+      await enqueueConflicts(page);
       await replaceCopy(applySyncPage(copy, page));
       hasMore = page.hasMore;
     }
+  }
+
+  /** Runs before the cursor moves past `page`, so that an interruption loses no notice. */
+  async function enqueueConflicts(page: Schemas['SyncPage']): Promise<void> {
+    const tables = mergeRecords(copy.records, page.records);
+    for (const write of listRestoringWrites(page.overwrittenRecords, tables).reverse()) {
+      const { items } = writeQueue.store.getState();
+      const isQueued = items.some((item) => isWriteOfRecord(item.payload, write.record.id));
+      if (!isQueued) await writeQueue.addItem(write, WRITE_CONFLICT);
+    }
+  }
+
+  function addSettingsVersion(write: Write): Write {
+    if (write.kind === 'record') return write;
+    const { settingsUpdatedAt } = store.getState().account;
+    return { ...write, updatedAt: computeNextVersion(clock.getTime(), settingsUpdatedAt) };
   }
 
   if (!storedCopy) await saveLoop.trigger();
@@ -136,7 +162,7 @@ export async function openReplica(options: ReplicaOptions): Promise<Replica> {
       const supersededRejections = writeQueue.store
         .getState()
         .items.filter((item) => item.rejection && isSupersededBy(item.payload, write));
-      await writeQueue.addItem(write);
+      await writeQueue.addItem(addSettingsVersion(write));
       void syncLoop.trigger();
       await Promise.all(supersededRejections.map(writeQueue.removeItem));
     },

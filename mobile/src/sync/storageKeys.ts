@@ -8,7 +8,12 @@ export function getDeviceStorage(storage: KeyValueStorage): KeyValueStorage {
   return scopeStorage(storage, `${FORMAT_PREFIX}device.`);
 }
 
+/** Returns the storage of every account. A key starts with the account's id and a dot. */
+export function getAllAccountsStorage(storage: KeyValueStorage): KeyValueStorage {
+  return scopeStorage(storage, `${FORMAT_PREFIX}account.`);
+}
+
 /** Returns one account's storage, which is cleared when that account signs out. */
 export function getAccountStorage(storage: KeyValueStorage, userId: string): KeyValueStorage {
-  return scopeStorage(storage, `${FORMAT_PREFIX}account.${userId}.`);
+  return scopeStorage(getAllAccountsStorage(storage), `${userId}.`);
 }

@@ -2,6 +2,7 @@ import type { ApiClient } from '@/api/client';
 import { isRetryable, toFailure, type Failure } from '@/api/errors';
 import type { CrashReporter } from '@/services/crashReporter';
 
+import { hasLostConflict, WRITE_CONFLICT } from './conflicts';
 import { reportUnexpectedError } from './errorReporting';
 import type { PersistedQueue, QueueItem } from './persistedQueue';
 import { isOrderSignificant } from './writeOrder';
@@ -59,15 +60,26 @@ export function createWriteSender(options: WriteSenderOptions): WriteSender {
 
   /** Removes `item` or marks it as rejected. Throws if the failure is retryable. */
   async function sendItem(item: QueueItem<Write>): Promise<void> {
+    const rejection = await deliverWrite(item.payload);
+    if (rejection && !isRejectionObsolete(item, rejection)) {
+      await queue.setRejection(item, rejection);
+    } else {
+      await queue.removeItem(item);
+    }
+  }
+
+  /** Returns why the server did not apply `write`, or null if it did. */
+  async function deliverWrite(write: Write): Promise<Failure | null> {
     try {
-      await onSent(await sendWrite(api, item.payload));
+      const changes = await sendWrite(api, write);
+      await onSent(changes);
+      return hasLostConflict(write, changes) ? WRITE_CONFLICT : null;
     } catch (error) {
       const failure = toFailure(error);
       if (isRetryable(failure)) throw error;
       reportUnexpectedError(crashReporter, error);
-      if (!isRejectionObsolete(item, failure)) return queue.setRejection(item, failure);
+      return failure;
     }
-    await queue.removeItem(item);
   }
 
   function incrementFaultCount(item: QueueItem<Write>): number {

@@ -46,13 +46,18 @@ interface RecordDeletion {
 }
 
 /** Holds the record's whole next state. */
-export type RecordWrite = RecordSave | RecordDeletion;
+export type RecordWrite = (RecordSave | RecordDeletion) & {
+  /** The version that the user saw. With it, the server keeps an unseen one that this replaces. */
+  baseVersion?: string;
+};
 
-export type Write =
-  | RecordWrite
+type SettingsChange =
   | { kind: 'account'; changes: Schemas['AccountPatch'] }
   | { kind: 'profile'; changes: Schemas['ProfilePatch'] }
   | { kind: 'consent'; consent: Schemas['ConsentWrite'] };
+
+/** The replica sets `updatedAt` of a settings change. The first release queued them without it. */
+export type Write = RecordWrite | (SettingsChange & { updatedAt?: string });
 
 export const writeSchema = z.discriminatedUnion('kind', [
   z.object({
@@ -71,25 +76,34 @@ export interface ServerChanges {
 }
 
 export async function sendWrite(api: ApiClient, write: Write): Promise<ServerChanges> {
-  switch (write.kind) {
-    case 'record':
-      return { records: { [write.collection]: [await sendRecord(api, write)] } };
+  return write.kind === 'record'
+    ? { records: { [write.collection]: [await sendRecord(api, write)] } }
+    : { account: await sendSettings(api, write, write.updatedAt) };
+}
+
+function sendSettings(
+  api: ApiClient,
+  change: SettingsChange,
+  updatedAt?: string,
+): Promise<Account> {
+  switch (change.kind) {
     case 'account':
-      return { account: await readData(api.PATCH('/account', { body: write.changes })) };
+      return readData(api.PATCH('/account', { body: { ...change.changes, updatedAt } }));
     case 'profile':
-      return { account: await readData(api.PATCH('/profile', { body: write.changes })) };
+      return readData(api.PATCH('/profile', { body: { ...change.changes, updatedAt } }));
     case 'consent':
-      return { account: await readData(api.PUT('/account/consent', { body: write.consent })) };
+      return readData(api.PUT('/account/consent', { body: { ...change.consent, updatedAt } }));
   }
 }
 
 function sendRecord(api: ApiClient, write: RecordWrite): Promise<RecordOf<WritableCollection>> {
   const { id, updatedAt } = write.record;
+  const header = { 'X-Base-Version': write.baseVersion };
   if (isDeletion(write)) {
-    const params = { path: { id }, query: { updatedAt } };
+    const params = { path: { id }, header, query: { updatedAt } };
     return readData(api.DELETE(RECORD_PATHS[write.collection], { params }));
   }
-  const params = { path: { id } };
+  const params = { path: { id }, header };
   return readData(api.PUT(RECORD_PATHS[write.collection], { params, body: write.record }));
 }
 

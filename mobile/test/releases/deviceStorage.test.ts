@@ -27,13 +27,13 @@ async function relaunchApp({ isOnline }: { isOnline: boolean }) {
   await launchApp();
 }
 
-/** Returns the released copy with the queued records over it, by collection and id. */
+/** Returns the released copy with the pending records over it, by collection and id. */
 function buildExpectedRecords() {
   const tables: Record<string, Record<string, object>> = {};
   for (const [collection, records] of Object.entries<{ id: string }[]>(releasedTables)) {
     tables[collection] = Object.fromEntries(records.map((record) => [record.id, record]));
   }
-  for (const { payload } of releasedWrites) {
+  for (const { payload } of releasedWrites.filter(({ rejection }) => !rejection)) {
     if (payload.kind === 'record') tables[payload.collection]![payload.record.id] = payload.record;
   }
   return tables;

@@ -1,10 +1,16 @@
 """Identity and versioning of synced records."""
 
-from datetime import date, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from enum import StrEnum
 from uuid import UUID, uuid5
 
+from app.domain.errors import AppError, ErrorCode
+
 VERSION_STEP = timedelta(milliseconds=1)
+NO_VERSION = datetime(1970, 1, 1, tzinfo=UTC)
+"""The base version of a write by a device that does not hold the record."""
+MAX_VERSION_LEAD = timedelta(days=1)
+"""Covers a device whose clock was changed while it could not measure the offset."""
 
 
 class Collection(StrEnum):
@@ -32,6 +38,15 @@ def compute_next_version(now: datetime, previous_version: datetime | None = None
     if previous_version is None:
         return version
     return max(version, previous_version + VERSION_STEP)
+
+
+def reject_future_version(
+    version: datetime, now: datetime, stored_version: datetime | None = None
+) -> None:
+    """A version far ahead would beat every later write. One that is stored can still be passed."""
+    if version > max(now, stored_version or now) + MAX_VERSION_LEAD:
+        message = f"updatedAt is more than {MAX_VERSION_LEAD} after the current time."
+        raise AppError(ErrorCode.DATE_IN_FUTURE, message, field="updatedAt")
 
 
 def derive_daily_id(owner_id: UUID, collection: Collection, day: date) -> UUID:

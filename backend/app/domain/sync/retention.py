@@ -10,6 +10,9 @@ RETAINED_CYCLE_DAY_COUNT = 200
 RETAINED_GOAL_COUNT = 60
 RETAINED_MESSAGE_COUNT = 50
 RETAINED_REPORT_COUNT = 30
+RESTORE_DAY_COUNT = 30
+RESTORE_PERIOD = timedelta(days=RESTORE_DAY_COUNT)
+"""How long the server keeps the content of a deleted or overwritten record."""
 
 
 def get_retention_start(today: date) -> date:

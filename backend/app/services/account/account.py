@@ -11,10 +11,10 @@ from app.schemas.account import (
 )
 from app.schemas.profiles import ProfileRead
 from app.services.account.profiles import find_profile
+from app.services.account.setting_versions import claim_setting_changes, find_latest_setting_version
 from app.services.account.targets import get_targets
 from app.services.chat.ai_usage import read_ai_usage
 from app.services.context import UserContext
-from app.services.sync.records import advance_revision
 
 
 async def read_account(context: UserContext) -> AccountRead:
@@ -23,6 +23,7 @@ async def read_account(context: UserContext) -> AccountRead:
     return AccountRead(
         id=user.id,
         revision=user.revision,
+        settings_updated_at=find_latest_setting_version(user),
         email=user.email,
         created_at=user.created_at,
         locale=user.locale,
@@ -51,12 +52,12 @@ def read_entitlement(context: UserContext) -> EntitlementRead:
 
 
 async def update_account(context: UserContext, patch: AccountPatch) -> None:
-    for name, value in patch.get_changes().items():
+    changes = await claim_setting_changes(context, patch.get_changes(), patch.updated_at)
+    for name, value in changes.items():
         setattr(context.user, name, value)
-    await advance_revision(context)
 
 
 async def save_consent(context: UserContext, consent: ConsentWrite) -> None:
-    context.user.ai_consent_version = consent.version if consent.granted else None
-    context.user.ai_consent_changed_at = context.now
-    await advance_revision(context)
+    if await claim_setting_changes(context, {"ai_consent": consent.granted}, consent.updated_at):
+        context.user.ai_consent_version = consent.version if consent.granted else None
+        context.user.ai_consent_changed_at = context.now

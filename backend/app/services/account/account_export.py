@@ -17,7 +17,13 @@ from app.services.context import UserContext
 ROWS_PER_FETCH = 1000
 CHUNK_SIZE_BYTES = 256 * 1024
 
-EXCLUDED_TABLES = {"ai_reservations", "coach_jobs", "devices", "user_sessions"}
+EXCLUDED_TABLES = {
+    "ai_reservations",
+    "coach_jobs",
+    "devices",
+    "overwritten_records",
+    "user_sessions",
+}
 EXCLUDED_COLUMNS = {
     # Credentials.
     "apple_identities.refresh_token",
@@ -26,7 +32,7 @@ EXCLUDED_COLUMNS = {
     # Served by GET /photos/{id}.
     "photos.jpeg",
 }
-INTERNAL_COLUMN_NAMES = {"deleted_at", "revision", "user_id"}
+INTERNAL_COLUMN_NAMES = {"deleted_at", "revision", "setting_versions", "user_id"}
 SORT_COLUMN_NAMES = (
     "eaten_at",
     "at",

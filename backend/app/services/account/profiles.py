@@ -6,11 +6,11 @@ from app.domain.errors import AppError, ErrorCode
 from app.domain.limits import MIN_AGE_YEARS
 from app.models.profiles import Profile
 from app.schemas.profiles import CalorieProposalRead, ProfilePatch, ProfileWrite
+from app.services.account.setting_versions import claim_setting_changes
 from app.services.account.targets import update_targets
 from app.services.context import UserContext
 from app.services.entries.entries import find_latest_weight_kg
 from app.services.habits.cycle import record_pause_change
-from app.services.sync.records import advance_revision
 
 TARGET_FIELD_NAMES = {field.name for field in fields(Targets)}
 
@@ -58,9 +58,8 @@ async def read_calorie_proposal(context: UserContext) -> CalorieProposalRead:
 
 
 async def update_profile(context: UserContext, patch: ProfilePatch) -> None:
-    await advance_revision(context)
+    changes = await claim_setting_changes(context, patch.get_changes(), patch.updated_at)
     profile = await get_profile(context)
-    changes = patch.get_changes()
     if "birth_year" in changes:
         require_adult(context, patch.birth_year)
     target_changes = {name: changes.pop(name) for name in TARGET_FIELD_NAMES & changes.keys()}

@@ -43,9 +43,14 @@ def decode_token(token: str, secret: SecretStr) -> SessionClaims:
     return SessionClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))
 
 
-async def get_session_user(session: AsyncSession, claims: SessionClaims, now: datetime) -> User:
-    """Return the user of a session that has neither expired nor been revoked."""
-    user = await session.scalar(
+async def get_session_user(
+    session: AsyncSession, claims: SessionClaims, now: datetime, *, with_lock: bool = False
+) -> User:
+    """Return the user of a session that has neither expired nor been revoked.
+
+    `with_lock` takes the lock of `lock_user`, so the account outlives the transaction.
+    """
+    query = (
         select(User)
         .join(UserSession)
         .where(
@@ -54,9 +59,14 @@ async def get_session_user(session: AsyncSession, claims: SessionClaims, now: da
             UserSession.expires_at > now,
         )
     )
-    if user is None:
-        raise AppError(ErrorCode.UNAUTHENTICATED, "The session has expired or was revoked.")
-    return user
+    if with_lock:
+        query = query.with_for_update(of=User, key_share=True)
+    if user := await session.scalar(query):
+        return user
+    # The token's signature shows that the account existed.
+    if await session.get(User, claims.user_id) is None:
+        raise AppError(ErrorCode.ACCOUNT_DELETED, "The account has been deleted.")
+    raise AppError(ErrorCode.UNAUTHENTICATED, "The session has expired or was revoked.")
 
 
 async def start_session(context: UserContext, secret: SecretStr) -> SignInRead:

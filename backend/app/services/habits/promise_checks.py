@@ -21,7 +21,7 @@ from app.services.sync.records import (
     get_record,
     save_record,
     select_records,
-    update_record,
+    update_derived_columns,
 )
 
 
@@ -79,4 +79,4 @@ async def _recount_later_streaks(context: UserContext, promise: DailyPromise, da
         streak = await _count_streak(context, promise, check.date)
         if streak == check.streak:
             return
-        await update_record(context, PromiseCheck, check.id, {"streak": streak})
+        await update_derived_columns(context, check, {"streak": streak})

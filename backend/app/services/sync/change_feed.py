@@ -1,5 +1,7 @@
 """The change feed that keeps a device's local copy current."""
 
+from uuid import UUID
+
 from sqlalchemy import CompoundSelect, Date, bindparam, union_all
 
 from app.domain.sync.retention import RETAINED_CYCLE_DAY_COUNT, get_retention_start
@@ -17,6 +19,7 @@ from app.services.sync.collections import (
     NewestRows,
     RowsInHistoryWindow,
 )
+from app.services.sync.conflicts import list_overwritten_records
 from app.services.sync.record_sets import (
     TaggedSelect,
     build_record_set,
@@ -68,7 +71,9 @@ _SNAPSHOT_QUERY = _build_snapshot_query()
 _CHANGES_QUERY = _build_changes_query()
 
 
-async def pull_changes(context: UserContext, cursor: int | None) -> SyncPage:
+async def pull_changes(
+    context: UserContext, cursor: int | None, session_id: UUID | None = None
+) -> SyncPage:
     """Return the records written after revision `cursor`, oldest first.
 
     A device without a cursor gets a snapshot. So does one whose cursor is ahead of the server or
@@ -78,10 +83,14 @@ async def pull_changes(context: UserContext, cursor: int | None) -> SyncPage:
         return await _read_snapshot(context)
     parameters = {"user_id": context.user.id, "cursor": cursor}
     rows = (await context.session.execute(_CHANGES_QUERY, parameters)).all()
+    next_cursor = rows[-1].revision if len(rows) == SYNC_PAGE_SIZE else context.user.revision
     return SyncPage(
         records=build_record_set(rows),
+        overwritten_records=await list_overwritten_records(
+            context, session_id, after_revision=cursor, until_revision=next_cursor
+        ),
         account=await read_account(context),
-        cursor=rows[-1].revision if len(rows) == SYNC_PAGE_SIZE else context.user.revision,
+        cursor=next_cursor,
         has_more=len(rows) == SYNC_PAGE_SIZE,
         is_snapshot=False,
     )

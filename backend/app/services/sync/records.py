@@ -16,7 +16,7 @@ from sqlalchemy.orm.attributes import set_committed_value
 
 from app.db.revision_listener import REVISION_CHANNEL
 from app.domain.errors import AppError, ErrorCode
-from app.domain.sync.records import compute_next_version
+from app.domain.sync.records import MAX_VERSION_LEAD, compute_next_version, reject_future_version
 from app.models.synced import SyncedRecord, UserOwnedRow
 from app.models.users import User
 from app.services.context import UserContext, lock_user
@@ -75,6 +75,8 @@ async def save_records(
     context: UserContext, model: type[RecordT], values_by_id: Mapping[UUID, Mapping[str, Any]]
 ) -> list[RecordT]:
     """Do `save_record` for several records with the same columns, in consecutive revisions."""
+    for record_id, values in values_by_id.items():
+        await _check_version(context, model, record_id, values["updated_at"])
     last_revision = await advance_revision(context, step=len(values_by_id))
     first_revision = last_revision - len(values_by_id) + 1
     rows = [
@@ -113,13 +115,17 @@ async def update_record(
     await lock_user(context.session, context.user.id)
     record = await get_record(context, model, record_id)
     version = updated_at or compute_next_version(context.now, record.updated_at)
+    reject_future_version(version, context.now, record.updated_at)
     if version > record.updated_at:
-        record.revision = await advance_revision(context)
-        record.updated_at = version
-        for name, value in changes.items():
-            setattr(record, name, value)
-        await context.session.flush()
+        await _write_columns(context, record, {**changes, "updated_at": version})
     return record
+
+
+async def update_derived_columns(
+    context: UserContext, record: SyncedRecord, changes: Mapping[str, Any]
+) -> None:
+    """Change columns that only the server sets. The version stays, so no queued write loses."""
+    await _write_columns(context, record, changes)
 
 
 async def delete_record(
@@ -139,9 +145,28 @@ async def advance_revision(context: UserContext, step: int = 1) -> int:
         .returning(User.revision, notification)
         .execution_options(synchronize_session=False)
     )
-    revision: int = result.scalar_one()
+    revision: int | None = result.scalar()
+    if revision is None:
+        raise AppError(ErrorCode.ACCOUNT_DELETED, "The account has been deleted.")
     set_committed_value(context.user, "revision", revision)
     return revision
+
+
+async def _write_columns(
+    context: UserContext, record: SyncedRecord, changes: Mapping[str, Any]
+) -> None:
+    record.revision = await advance_revision(context)
+    for name, value in changes.items():
+        setattr(record, name, value)
+    await context.session.flush()
+
+
+async def _check_version(
+    context: UserContext, model: type[SyncedRecord], record_id: UUID, version: datetime
+) -> None:
+    if version > context.now + MAX_VERSION_LEAD:
+        stored = await find_record(context, model, record_id)
+        reject_future_version(version, context.now, stored.updated_at if stored else None)
 
 
 @cache

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 from sqlalchemy import select
 from structlog.testing import capture_logs
@@ -51,6 +53,38 @@ async def test_deletion_revokes_the_sessions_of_other_devices(create_client):
     await first_device.delete("/account")
 
     assert (await second_device.get("/account")).status_code == 401
+
+
+async def test_other_device_is_told_that_the_account_is_deleted(create_client):
+    first_device = await create_client("mina@example.com")
+    second_device = await create_client("mina@example.com")
+
+    await first_device.delete("/account")
+
+    assert (await second_device.get("/sync")).json()["code"] == "account_deleted"
+
+
+async def test_revoked_session_is_not_reported_as_a_deleted_account(client):
+    await client.post("/auth/sign-out")
+
+    assert (await client.get("/sync")).json()["code"] == "unauthenticated"
+
+
+async def test_writes_that_race_the_deletion_succeed_or_get_401(client):
+    def start_writes():
+        device = {"platform": "ios", "token": "abc"}
+        patch = {"calorieTarget": 1800}
+        return [
+            client.put_entry("water"),
+            client.put("/devices", json=device),
+            client.patch("/profile", json=patch),
+        ]
+
+    responses = await asyncio.gather(
+        *start_writes(), client.delete("/account"), *start_writes(), *start_writes()
+    )
+
+    assert {response.status_code for response in responses} <= {200, 204, 401}
 
 
 async def test_deletion_removes_only_its_own_sign_in_code(app, create_client):

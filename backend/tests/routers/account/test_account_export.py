@@ -34,7 +34,13 @@ async def test_every_user_owned_table_is_exported_except_credentials_and_leases(
     tables = await get_tables(client)
 
     missing = {table.name for table in USER_OWNED_TABLES if not tables.get(to_camel(table.name))}
-    assert missing == {"ai_reservations", "coach_jobs", "devices", "user_sessions"}
+    assert missing == {
+        "ai_reservations",
+        "coach_jobs",
+        "devices",
+        "overwritten_records",
+        "user_sessions",
+    }
 
 
 async def test_no_credential_is_exported(app, client):

@@ -62,6 +62,7 @@ export function CycleDayForm(props: { date: LocalDate }) {
   useDiscardGuard(formState.isDirty);
 
   const saveDay = handleSubmit(async ({ date, flow, note, isPeriodStart }) => {
+    if (editedDay && !formState.isDirty) return closeSheet();
     const storedDay = findDay(date);
     // A date picked in the form can have a note that the form never showed.
     const unseenNote = editedDay ? null : (storedDay?.note ?? null);

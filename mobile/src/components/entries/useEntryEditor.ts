@@ -7,6 +7,7 @@ import type { EntryCollection } from '@/domain/collections';
 import { countDaysBetween, getLocalDate, toZonedDate, type LocalDate } from '@/domain/dates';
 import { getEntryTime, type Entry } from '@/domain/entries/entries';
 import type { RecordFields } from '@/domain/records';
+import { useAccountSession } from '@/hooks/useAuth';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
 import { closeSheet } from '@/stores/overlays';
@@ -25,7 +26,8 @@ export function useEntryEditor<C extends EntryCollection>(
   { record, date }: EntryFormProps<C>,
 ) {
   const { t } = useTranslation();
-  const { clock, haptics } = useServices();
+  const { clock } = useAccountSession();
+  const { haptics } = useServices();
   const writes = useWrites();
   const buildEntryFields = useNewEntryFields();
   const [openedAt] = useState(() => clock.getTime());
@@ -53,7 +55,7 @@ export function useEntryEditor<C extends EntryCollection>(
 
     async saveEntry(fields: RecordFields<C>, name: string): Promise<void> {
       const isSaved = record
-        ? await writes.saveRecord(collection, fields)
+        ? await writes.saveEdit(collection, record, fields)
         : await writes.createWithUndo(collection, fields, t('entries.added', { name }));
       if (isSaved && record) haptics.playSuccess();
       if (isSaved) closeSheet();

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getLocalDate } from '@/domain/dates';
 import { useAccount } from '@/hooks/useAccount';
+import { useAccountSession } from '@/hooks/useAuth';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
 
@@ -20,7 +21,7 @@ export function useNewEntryFields() {
 
 export function useAddGlass(): () => Promise<boolean> {
   const { t } = useTranslation();
-  const { clock } = useServices();
+  const { clock } = useAccountSession();
   const buildEntryFields = useNewEntryFields();
   const { createWithUndo } = useWrites();
   return () => {

@@ -17,6 +17,7 @@ import {
   type FastPlan,
 } from '@/domain/fasting/fasting';
 import { useAccount } from '@/hooks/useAccount';
+import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';
 import { useHasFeature } from '@/hooks/useFeature';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
@@ -37,7 +38,7 @@ export interface FastFormValues {
 }
 
 function useInitialValues(props: FastFormProps): FastFormValues {
-  const { clock } = useServices();
+  const { clock } = useAccountSession();
   const today = useToday();
   const plan = useFastingPlan();
   const timezone = useAccount((account) => account.timezone);

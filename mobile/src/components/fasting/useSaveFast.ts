@@ -27,7 +27,7 @@ export function useSaveFast(props: FastFormProps): (fields: FastFields) => Promi
     const { endAt } = fields;
     const message = endAt ? formatResult({ ...fields, endAt }) : t('entries.saved');
     if (props.action === 'add') return writes.createWithUndo('fasts', fields, message);
-    if (!(await writes.saveRecord('fasts', fields))) return false;
+    if (!(await writes.saveEdit('fasts', props.fast, fields))) return false;
     haptics.playSuccess();
     writes.offerUndo(message, () => writes.saveRecord('fasts', props.fast));
     return true;

@@ -27,7 +27,11 @@ export function ProfileFormSheet({ title, form, children }: ProfileFormSheetProp
       {form.fields}
       {children}
       <SheetFooter>
-        <Button label={t('common.save')} tone="profile" onPress={form.submit} />
+        <Button
+          label={t('common.save')}
+          tone="profile"
+          onPress={form.isDirty ? form.submit : closeSheet}
+        />
       </SheetFooter>
     </>
   );

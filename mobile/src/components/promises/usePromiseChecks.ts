@@ -1,12 +1,14 @@
 import type { LocalDate } from '@/domain/dates';
 import { buildCheckFields, type DailyPromise } from '@/domain/promises/promises';
+import { useAccountSession } from '@/hooks/useAuth';
 import { useRecords } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
 
 /** Both functions resolve to true once the check is stored on the device. */
 export function usePromiseChecks() {
-  const { clock, haptics, push } = useServices();
+  const { clock } = useAccountSession();
+  const { haptics, push } = useServices();
   const { saveRecord } = useWrites();
   const checks = useRecords('promiseChecks');
 

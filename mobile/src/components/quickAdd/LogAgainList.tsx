@@ -10,11 +10,11 @@ import { inferMealType } from '@/domain/entries/entries';
 import { suggestRepeats, type RepeatSuggestion } from '@/domain/entries/repeatSuggestions';
 import { joinDetails } from '@/domain/text';
 import { useAccount } from '@/hooks/useAccount';
+import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useEntryLists } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
-import { useServices } from '@/services/services';
 import { closeSheet } from '@/stores/overlays';
 
 import { getEntryIcon, RECORD_APPEARANCES } from '../entries/recordAppearances';
@@ -23,7 +23,7 @@ import { useNewEntryFields } from '../entries/useNewEntry';
 
 export function LogAgainList() {
   const { t } = useTranslation();
-  const { clock } = useServices();
+  const { clock } = useAccountSession();
   const lists = useEntryLists();
   const timezone = useAccount((account) => account.timezone);
   // Ranked once, so that rows do not move under a finger when a sync arrives.
@@ -44,7 +44,7 @@ export function LogAgainList() {
 function LogAgainRow({ entry, occurrenceCount }: RepeatSuggestion) {
   const { t } = useTranslation();
   const { formatKcal, formatRelativeDate } = useFormat();
-  const { clock } = useServices();
+  const { clock } = useAccountSession();
   const { createWithUndo } = useWrites();
   const buildEntryFields = useNewEntryFields();
   const today = useToday();

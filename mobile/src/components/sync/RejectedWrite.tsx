@@ -4,15 +4,16 @@ import type { Failure } from '@/api/errors';
 import type { RecordOf } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { joinDetails } from '@/domain/text';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useFormat } from '@/hooks/useFormat';
+import { useWrites } from '@/hooks/useWrites';
 import type { QueueItem } from '@/sync/persistedQueue';
 import type { Write } from '@/sync/writes';
 
+import { ConflictNotice } from './ConflictNotice';
+import { useDescribeRecord } from './useDescribeRecord';
 import type { FormCollection } from '../entries/recordAppearances';
 import { hasForm, RECORD_TYPES } from '../entries/recordTypes';
-import { useSummaryContext } from '../entries/useSummaryContext';
 
 interface RejectedWriteProps {
   item: QueueItem<Write>;
@@ -20,49 +21,24 @@ interface RejectedWriteProps {
 }
 
 /** Names the record that the server rejected, and opens its form if it has one. */
-export function RejectedWrite(props: RejectedWriteProps) {
-  const { t } = useTranslation();
-  const write = props.item.payload;
-  if (write.kind !== 'record') {
-    return <RejectionNotice {...props} titleParts={[t('sync.settings')]} />;
-  }
-  if (!hasForm(write.collection)) {
-    return <RejectionNotice {...props} titleParts={[t(`entries.types.${write.collection}`)]} />;
-  }
-  const record = write.record as RecordOf<FormCollection>;
-  return <RejectedRecord {...props} collection={write.collection} record={record} />;
-}
-
-function RejectedRecord<C extends FormCollection>({
-  collection,
-  record,
-  ...props
-}: RejectedWriteProps & { collection: C; record: RecordOf<C> }) {
-  const { describe, openForm } = RECORD_TYPES[collection];
-  const titleParts = describe(record, useSummaryContext());
-  return <RejectionNotice {...props} titleParts={titleParts} onEdit={() => openForm({ record })} />;
-}
-
-function RejectionNotice({
-  item,
-  rejection,
-  titleParts,
-  onEdit,
-}: RejectedWriteProps & { titleParts: string[]; onEdit?(): void }) {
+export function RejectedWrite({ item, rejection }: RejectedWriteProps) {
   const { t } = useTranslation();
   const { formatFailure } = useFormat();
   const { replica } = useAccountSession();
+  const { repeatWrite } = useWrites();
+  const describeRecord = useDescribeRecord();
+  const write = item.payload;
+  const isRecord = write.kind === 'record';
 
-  async function retryWrite(): Promise<void> {
-    await replica.writeQueue.setRejection(item, null);
-    await replica.synchronize();
+  if (isRecord && rejection.code === 'write_conflict') {
+    return <ConflictNotice item={item} write={write} />;
   }
-
+  const openForm = findFormOpener(write);
   return (
     <Notice
       icon="alert-circle-outline"
       area="danger"
-      title={joinDetails(titleParts)}
+      title={isRecord ? describeRecord(write.collection, write.record) : t('sync.settings')}
       message={formatFailure(rejection)}
     >
       <Button
@@ -71,8 +47,23 @@ function RejectionNotice({
         tone="workout"
         onPress={() => replica.writeQueue.removeItem(item)}
       />
-      <Button label={t('common.retry')} variant="text" tone="workout" onPress={retryWrite} />
-      {onEdit && <Button label={t('common.edit')} tone="workout" isCompact onPress={onEdit} />}
+      <Button
+        label={t('common.retry')}
+        variant="text"
+        tone="workout"
+        onPress={() => repeatWrite(write)}
+      />
+      {openForm && <Button label={t('common.edit')} tone="workout" isCompact onPress={openForm} />}
     </Notice>
   );
+}
+
+function findFormOpener(write: Write): (() => void) | null {
+  if (write.kind !== 'record' || !hasForm(write.collection)) return null;
+  const { collection } = write;
+  return () => openRecordForm(collection, write.record as RecordOf<FormCollection>);
+}
+
+function openRecordForm<C extends FormCollection>(collection: C, record: RecordOf<C>): void {
+  RECORD_TYPES[collection].openForm({ record });
 }

@@ -2,6 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const errors = defineMessages({
   en: {
+    account_deleted: 'This account has been deleted.',
     ai_limit_reached: 'Daily AI limit reached',
     apple_token_invalid: "Apple couldn't confirm that sign-in. Please try again.",
     body_too_large: "That's too large to send.",
@@ -31,8 +32,10 @@ export const errors = defineMessages({
     tier_required: "That's part of Pro Max.",
     unauthenticated: 'Please sign in again. Nothing you logged is lost.',
     validation_failed: 'One of the values is missing or out of range.',
+    write_conflict: 'Another device changed this later, so your edit was replaced.',
   },
   es: {
+    account_deleted: 'Esta cuenta se ha eliminado.',
     ai_limit_reached: 'Límite diario de IA alcanzado',
     apple_token_invalid: 'Apple no pudo confirmar el inicio de sesión. Inténtalo de nuevo.',
     body_too_large: 'Es demasiado grande para enviarlo.',
@@ -63,8 +66,10 @@ export const errors = defineMessages({
     tier_required: 'Eso forma parte de Pro Max.',
     unauthenticated: 'Vuelve a iniciar sesión. No se ha perdido nada.',
     validation_failed: 'Falta un valor o está fuera de rango.',
+    write_conflict: 'Otro dispositivo lo cambió después y reemplazó tu edición.',
   },
   ko: {
+    account_deleted: '삭제된 계정이에요.',
     ai_limit_reached: '오늘 AI 메시지를 다 썼어요',
     apple_token_invalid: 'Apple 로그인을 확인하지 못했어요. 다시 시도해 주세요.',
     body_too_large: '너무 커서 보낼 수 없어요.',
@@ -94,8 +99,10 @@ export const errors = defineMessages({
     tier_required: 'Pro Max에서 쓸 수 있어요.',
     unauthenticated: '다시 로그인해 주세요. 기록은 그대로 있어요.',
     validation_failed: '빠졌거나 범위를 벗어난 값이 있어요.',
+    write_conflict: '다른 기기에서 나중에 바꿔서 이 수정이 반영되지 않았어요.',
   },
   ja: {
+    account_deleted: 'このアカウントは削除されました。',
     ai_limit_reached: '本日のAI利用上限に達しました',
     apple_token_invalid: 'Appleでのサインインを確認できませんでした。もう一度お試しください。',
     body_too_large: 'サイズが大きすぎて送信できません。',
@@ -126,5 +133,6 @@ export const errors = defineMessages({
     tier_required: 'Pro Maxで利用できます。',
     unauthenticated: 'もう一度ログインしてください。記録は残っています。',
     validation_failed: '値が不足しているか、範囲外です。',
+    write_conflict: '別の端末で後から変更されたため、この編集は置き換えられました。',
   },
 });

@@ -11,7 +11,8 @@ type MessageContent = Omit<OutgoingMessage, 'clientId' | 'sentAt' | 'timezone'>;
 
 /** Returns a function that queues a message, after asking for AI consent if it is missing. */
 export function useSendMessage(): (content: MessageContent, onQueued?: () => void) => void {
-  const { clock, device, haptics } = useServices();
+  const { clock } = useAccountSession();
+  const { device, haptics } = useServices();
   const { outbox, replica } = useAccountSession();
   const { reportOutcome } = useWrites();
   // Stops a double tap from queuing a message twice while the first is being stored.

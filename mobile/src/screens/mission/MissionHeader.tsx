@@ -14,7 +14,7 @@ import { isMissionRinging, listRepeatTimes } from '@/domain/notifications/alarms
 import type { DailyPromise } from '@/domain/promises/promises';
 import { resolveWallTime } from '@/domain/wallTime';
 import { useBackButton } from '@/hooks/useBackButton';
-import { useNow } from '@/hooks/useClock';
+import { useClockTime } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/services/services';
 import { sizes, spacing } from '@/theme/tokens';
@@ -25,7 +25,7 @@ export function MissionHeader({ promise, date }: { promise: DailyPromise; date: 
   const { formatTime } = useFormat();
   const navigation = useNavigation();
   const { timezone } = useServices().device.getSettings();
-  const now = useNow(millisecondsInSecond);
+  const now = useClockTime(useServices().clock, millisecondsInSecond);
   const alarmTime = resolveWallTime(date, promise.time, timezone);
   const isRinging = useCanAlarmsRing() && isMissionRinging(alarmTime, now);
 

@@ -4,20 +4,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LegalLinks } from '@/components/privacy/LegalLinks';
 import { Logo } from '@/components/ui/Logo';
-import { Notice } from '@/components/ui/Notice';
 import { ScreenBackground } from '@/components/ui/screen/ScreenBackground';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useAuth } from '@/hooks/useAuth';
 import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 import { spacing } from '@/theme/tokens';
 
+import { AccountNotices, useHasAccountNotices } from './AccountNotices';
 import { ChatExample } from './ChatExample';
 import { SignInButtons } from './SignInButtons';
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
-  const isSessionExpired = useAuth((state) => state.status === 'expired');
+  const hasNotices = useHasAccountNotices();
   const isSmallWindow = useIsSmallWindow();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   return (
@@ -32,10 +31,8 @@ export function WelcomeScreen() {
             {t('welcome.tagline')}
           </Text>
         </Column>
-        {isSessionExpired && (
-          <Notice icon="shield-check-outline" area="goal" title={t('errors.unauthenticated')} />
-        )}
-        {!isSessionExpired && !isSmallWindow && <ChatExample />}
+        {hasNotices && <AccountNotices />}
+        {!hasNotices && !isSmallWindow && <ChatExample />}
       </ScrollView>
       <Column gap="md" style={[styles.footer, { paddingBottom }]}>
         <SignInButtons />
