@@ -4,7 +4,7 @@ from itertools import permutations
 from typing import Any
 
 from app.domain.sync.records import Collection
-from app.services.chat.cards import COLLECTIONS_BY_KIND
+from app.services.chat.record_types import RECORD_TYPES
 from eval.cases import RowsByCollection
 
 
@@ -14,7 +14,7 @@ def list_mismatched_collections(
     """A collection that `expected` omits must be empty. Memories count only if it names them."""
     return [
         collection
-        for collection in dict.fromkeys([*COLLECTIONS_BY_KIND.values(), *expected])
+        for collection in dict.fromkeys([*RECORD_TYPES, *expected])
         if not _match_rows(expected.get(collection, []), stored.get(collection, []))
     ]
 

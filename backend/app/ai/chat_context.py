@@ -1,10 +1,11 @@
 """The user data in the chat prompt. It contains indexes, and never a user id or a record id."""
 
+from typing import Literal
+
 from pydantic import BaseModel
 
 from app.domain.habits.fasting import FastPlan
 from app.domain.preferences import Locale, Sex, Units
-from app.domain.sync.records import Collection
 
 
 class ProfileContext(BaseModel):
@@ -58,11 +59,16 @@ class ItemContext(BaseModel):
 
 class EntryContext(BaseModel):
     index: int
-    collection: Collection
+    kind: str
     summary: str
-    days_ago: int | None = None
+    day: str | None = None
     is_draft: bool | None = None
     items: list[ItemContext] | None = None
+
+
+class MessageContext(BaseModel):
+    role: Literal["user", "haru"]
+    text: str
 
 
 class ChatContext(BaseModel):
@@ -82,4 +88,6 @@ class ChatContext(BaseModel):
     recent_entries: list[EntryContext] = []
     """Ordered by last change, newest first."""
     memories: dict[int, str] = {}
-    """Facts by index, newest first."""
+    """Facts by index."""
+    conversation: list[MessageContext] = []
+    """Oldest first. As messages of their own, plain replies would be examples of a wrong format."""

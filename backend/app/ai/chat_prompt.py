@@ -1,37 +1,24 @@
 """The chat prompt: a constant prefix, which model servers cache, and then a bounded context."""
 
-from collections.abc import Iterable, Sequence
-from dataclasses import replace
+from collections.abc import Iterable
 from pathlib import Path
 from typing import TypeVar
 
 from pydantic_core import to_json
 
-from app.ai.chat_answer import ChatAnswer
 from app.ai.chat_context import ChatContext
-from app.ai.structured_output import build_json_schema
 from app.integrations.language_model import PromptMessage
 
-CHAT_INSTRUCTIONS = (Path(__file__).parent / "prompts" / "chat.txt").read_text(encoding="utf-8")
+INSTRUCTIONS_TEMPLATE = (Path(__file__).parent / "prompts" / "chat.txt").read_text(encoding="utf-8")
 
-MAX_REQUEST_BYTES = 16_000
-"""The size of the whole HTTP body, without a photo."""
-REQUEST_ENVELOPE_BYTES = 400
-"""Reserved for the model name, the options and the JSON around the messages and the schema."""
+MAX_PROMPT_BYTES = 16_000
+"""The text of all messages. The memories and the user's message are never cut to meet it."""
 MAX_RECENT_ENTRY_BYTES = 1400
-MAX_MEMORY_BYTES = 2000
 MAX_GOAL_BYTES = 550
-MAX_PROMISE_BYTES = 400
-MAX_HISTORY_BYTES = 2500
-MAX_HISTORY_MESSAGE_LENGTH = 300
+MAX_PROMISE_BYTES = 500
+MAX_CONVERSATION_BYTES = 2500
 
 ItemT = TypeVar("ItemT")
-
-_FIXED_BYTES = (
-    REQUEST_ENVELOPE_BYTES
-    + len(to_json(CHAT_INSTRUCTIONS))
-    + len(to_json(build_json_schema(ChatAnswer)))
-)
 
 
 class _ByteBudget:
@@ -43,7 +30,7 @@ class _ByteBudget:
         min_remaining_bytes = max(0, self._remaining_bytes - max_bytes)
         taken_items = []
         for item in items:
-            bytes_after_item = self._remaining_bytes - _count_request_bytes(item)
+            bytes_after_item = self._remaining_bytes - _count_bytes(item) - len(",")
             if bytes_after_item < min_remaining_bytes:
                 break
             self._remaining_bytes = bytes_after_item
@@ -51,27 +38,28 @@ class _ByteBudget:
         return taken_items
 
 
+def build_instructions(operation_prompts: Iterable[str]) -> str:
+    operation_lines = "\n".join(f"- {prompt}" for prompt in operation_prompts)
+    return INSTRUCTIONS_TEMPLATE.replace("<operations>", operation_lines)
+
+
 def build_chat_prompt(
-    context: ChatContext, history: Sequence[PromptMessage], message: PromptMessage
+    instructions: str, context: ChatContext, message: PromptMessage
 ) -> list[PromptMessage]:
-    """Fit the lists of `context`, and then `history` (newest first), into the request size."""
+    """Fit the lists of `context` into MAX_PROMPT_BYTES, dropping their oldest items."""
     bounded = context.model_copy(
-        update={"recent_entries": [], "memories": {}, "goals": [], "promises": []}
+        update={"recent_entries": [], "goals": [], "promises": [], "conversation": []}
     )
-    required_bytes = _FIXED_BYTES + _count_request_bytes(bounded) + len(to_json(message.text))
-    budget = _ByteBudget(MAX_REQUEST_BYTES - required_bytes)
+    required_bytes = len((instructions + message.text).encode()) + _count_bytes(bounded)
+    budget = _ByteBudget(MAX_PROMPT_BYTES - required_bytes)
     bounded.recent_entries = budget.take_items(context.recent_entries, MAX_RECENT_ENTRY_BYTES)
-    bounded.memories = dict(budget.take_items(context.memories.items(), MAX_MEMORY_BYTES))
     bounded.goals = budget.take_items(context.goals, MAX_GOAL_BYTES)
     bounded.promises = budget.take_items(context.promises, MAX_PROMISE_BYTES)
-    bounded_history = budget.take_items(
-        (replace(earlier, text=earlier.text[:MAX_HISTORY_MESSAGE_LENGTH]) for earlier in history),
-        MAX_HISTORY_BYTES,
-    )
-    system_text = CHAT_INSTRUCTIONS + bounded.model_dump_json(exclude_none=True)
-    return [PromptMessage("system", system_text), *reversed(bounded_history), message]
+    newest_messages = budget.take_items(reversed(context.conversation), MAX_CONVERSATION_BYTES)
+    bounded.conversation = newest_messages[::-1]
+    system_text = instructions + bounded.model_dump_json(exclude_none=True)
+    return [PromptMessage("system", system_text), message]
 
 
-def _count_request_bytes(value: object) -> int:
-    """The context is JSON inside a JSON string, so `value` is encoded twice."""
-    return len(to_json(to_json(value, exclude_none=True).decode()))
+def _count_bytes(value: object) -> int:
+    return len(to_json(value, exclude_none=True))

@@ -25,23 +25,6 @@ def resolve_wall_time(day: date, wall_time: time, timezone: str) -> datetime:
     return instant
 
 
-def resolve_relative_time(
-    written_at: datetime, timezone: str, days_ago: int, wall_time: str | None
-) -> datetime:
-    """Resolve "`days_ago` days ago at `wall_time`" as of the moment a message was written.
-
-    `wall_time` is HH:MM, and defaults to the wall time of `written_at`.
-    """
-    written_local = get_local_datetime(written_at, timezone)
-    try:
-        day = written_local.date() - timedelta(days=days_ago)
-        time_of_day = time.fromisoformat(wall_time.zfill(5)) if wall_time else written_local.time()
-        return resolve_wall_time(day, time_of_day, timezone)
-    except (ValueError, OverflowError) as error:
-        message = f"days_ago={days_ago} or the wall time is not valid."
-        raise AppError(ErrorCode.VALIDATION_FAILED, message, field="at") from error
-
-
 def reject_future_instant(
     instant: datetime, now: datetime, tolerance: timedelta = MAX_FUTURE_OFFSET
 ) -> None:

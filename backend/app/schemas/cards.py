@@ -18,6 +18,17 @@ class Card(Schema):
         """Return the records that the card shows. A response sends them with the message."""
         return []
 
+    def get_history_text(self) -> str | None:
+        """Return the line that the model reads about this card in later messages."""
+        return None
+
+
+class ProvisionalCard(Schema):
+    """An operation that the model has written, and that is not applied yet."""
+
+    collection: Collection
+    title: str | None
+
 
 class CardChoice(Schema):
     """An operation that matched several records, and waits for the user to pick one."""
@@ -27,6 +38,10 @@ class CardChoice(Schema):
     """The operation as the model wrote it."""
     sent_at: Instant
     timezone: str
+
+
+class CardChoiceWrite(Schema):
+    record_id: UUID
 
 
 class MessageCard(Card):

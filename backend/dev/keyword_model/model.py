@@ -16,4 +16,6 @@ ANSWER_BUILDERS_BY_SCHEMA_NAME: dict[str, Callable[[CompletionRequest], AnswerMo
 
 class KeywordModel:
     async def complete_json(self, request: CompletionRequest) -> str:
-        return ANSWER_BUILDERS_BY_SCHEMA_NAME[request.schema_name](request).model_dump_json()
+        return ANSWER_BUILDERS_BY_SCHEMA_NAME[request.schema_name](request).model_dump_json(
+            exclude_unset=True
+        )

@@ -3,7 +3,9 @@ from datetime import UTC, date, datetime, time, timedelta
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from app.domain.local_time import get_local_date, resolve_relative_time, resolve_wall_time
+from app.domain.chat.stated_days import resolve_stated_day
+from app.domain.chat.stated_times import resolve_past_time
+from app.domain.local_time import get_local_date, get_local_datetime, resolve_wall_time
 from app.schemas.base import TIMEZONE_NAMES
 
 DST_TRANSITIONS = [
@@ -46,8 +48,10 @@ def test_date_changes_exactly_at_local_midnight(zoned_date):
 def test_days_ago_counts_calendar_days(zoned_date, utc_time, days_ago):
     timezone, day = zoned_date
     written_at = datetime.combine(day + timedelta(days=1), utc_time, UTC)
+    written_local = get_local_datetime(written_at, timezone)
 
-    instant = resolve_relative_time(written_at, timezone, days_ago, wall_time=None)
+    stated_day = resolve_stated_day(days_ago, written_local.date())
+    instant = resolve_past_time(written_local, timezone, stated_day, None, default=written_local)
 
     elapsed = get_local_date(written_at, timezone) - get_local_date(instant, timezone)
     assert elapsed.days == days_ago

@@ -1,5 +1,5 @@
-from app.ai.chat_answer import ChatAnswer
 from app.ai.structured_output import build_json_schema
+from app.services.chat.answer import ChatAnswer
 from tests.fuzz.value_generator import ValueGenerator
 
 ANSWER_COUNT = 40

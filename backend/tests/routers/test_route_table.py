@@ -19,6 +19,7 @@ PUBLIC_ROUTES = {
     "POST /billing/notifications/app-store",
     "POST /billing/notifications/play-store",
 }
+PATH_VALUES = {"id": uuid4(), "card_index": 0}
 ROUTES = list(iter_route_contexts(build_routed_app().routes))
 
 
@@ -28,7 +29,7 @@ async def list_accessible_routes(client):
         f"{method} {route.path}"
         for route in ROUTES
         for method in route.methods or ()
-        if (await client.request(method, route.path.format(id=uuid4()))).status_code != 401
+        if (await client.request(method, route.path.format(**PATH_VALUES))).status_code != 401
     }
 
 

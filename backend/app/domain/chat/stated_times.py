@@ -1,39 +1,57 @@
 """Resolves the timestamp of a past event that a message reports."""
 
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime, time
 
 from app.domain.entries.entries import MealType, infer_meal_type
-from app.domain.local_time import get_local_datetime, resolve_relative_time
+from app.domain.errors import AppError, ErrorCode
+from app.domain.limits import MAX_FUTURE_OFFSET
+from app.domain.local_time import resolve_wall_time
+from app.domain.stats.periods import ONE_DAY
 
-NIGHT_END_HOUR = 4
 USUAL_MEAL_TIMES = {
-    MealType.BREAKFAST: "08:00",
-    MealType.LUNCH: "12:30",
-    MealType.SNACK: "16:00",
-    MealType.DINNER: "19:00",
+    MealType.BREAKFAST: time(8),
+    MealType.LUNCH: time(12, 30),
+    MealType.SNACK: time(16),
+    MealType.DINNER: time(19),
 }
 
 
+def parse_wall_time(text: str, written_local: datetime) -> time:
+    """Parse H:MM, HH:MM or "now"."""
+    if text == "now":
+        return written_local.time()
+    try:
+        return time.fromisoformat(text.zfill(len("HH:MM"))).replace(tzinfo=None)
+    except ValueError as error:
+        raise AppError(ErrorCode.VALIDATION_FAILED, "time is not HH:MM.", field="time") from error
+
+
 def resolve_past_time(
-    written_at: datetime, timezone: str, days_ago: int, wall_time: str | None
+    written_local: datetime,
+    timezone: str,
+    day: date | None,
+    wall_time: time | None,
+    default: datetime,
 ) -> datetime:
-    """Resolve a stated time, which cannot be later today than `written_at`.
+    """Return the instant of `day` at `wall_time`. The local time `default` fills an absent one.
 
-    Before NIGHT_END_HOUR a later `wall_time` means the day before; after it, `written_at` is used.
+    A `wall_time` without a `day` is its latest past occurrence. Any other instant later today,
+    and one within MAX_FUTURE_OFFSET, becomes `written_local`, so that a stated day is obeyed.
     """
-    instant = resolve_relative_time(written_at, timezone, days_ago, wall_time)
-    if days_ago != 0 or instant <= written_at:
+    local_date = day or default.date()
+    written_at = written_local.astimezone(UTC)
+    instant = resolve_wall_time(local_date, wall_time or default.time(), timezone)
+    if local_date != written_local.date() or instant <= written_at:
         return instant
-    if get_local_datetime(written_at, timezone).hour < NIGHT_END_HOUR:
-        return resolve_relative_time(written_at, timezone, 1, wall_time)
-    return written_at.astimezone(UTC)
+    if wall_time and not day and instant > written_at + MAX_FUTURE_OFFSET:
+        return resolve_wall_time(local_date - ONE_DAY, wall_time, timezone)
+    return written_at
 
 
-def find_implied_meal_time(
-    meal_type: MealType | None, days_ago: int, written_local: datetime
-) -> str | None:
-    """Return the usual HH:MM of a meal that is reported on a later day or outside its hours."""
+def infer_meal_time(meal_type: MealType | None, day: date, written_local: datetime) -> datetime:
+    """Return `written_local`, at the meal's usual time if it is reported outside its hours."""
+    is_today = day == written_local.date()
     current_meal_types = (MealType.SNACK, infer_meal_type(written_local.time()))
-    if meal_type is None or (days_ago == 0 and meal_type in current_meal_types):
-        return None
-    return USUAL_MEAL_TIMES[meal_type]
+    if meal_type is None or (is_today and meal_type in current_meal_types):
+        return written_local
+    return datetime.combine(written_local.date(), USUAL_MEAL_TIMES[meal_type], written_local.tzinfo)

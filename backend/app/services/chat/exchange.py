@@ -3,18 +3,21 @@
 from typing import Any
 from uuid import UUID
 
-from app.ai.chat_answer import ChatAnswer, FactAnswer
 from app.domain.chat.messages import ChipAction, MessageRole, derive_reply_id
 from app.domain.sync.records import VERSION_STEP
 from app.models.messages import Message
 from app.schemas.chat import ChatRequest
 from app.schemas.messages import MessageContent
 from app.schemas.record_set import RecordSet
-from app.services.chat.cards import apply_answer
-from app.services.chat.memories import save_fact
-from app.services.chat.messages import collect_messages_with_records, save_message_and_reply
+from app.services.chat.answer import ChatAnswer
+from app.services.chat.apply import apply_operations
+from app.services.chat.messages import (
+    collect_messages_with_records,
+    load_card_records,
+    save_message_and_reply,
+)
 from app.services.chat.photos import save_photo
-from app.services.chat.reply import choose_actions, choose_reply_text
+from app.services.chat.reply import choose_chips, choose_reply_text
 from app.services.chat.turn_context import ChatTurnContext
 from app.services.context import UserContext
 from app.services.sync.record_sets import collect_records
@@ -32,28 +35,21 @@ async def find_exchange(context: UserContext, client_id: UUID) -> RecordSet | No
 
 
 async def save_answered_exchange(turn: ChatTurnContext, answer: ChatAnswer) -> RecordSet:
-    applied = await apply_answer(turn, answer)
-    for fact in answer.facts:
-        await _save_fact(turn, fact)
+    applied = await apply_operations(turn, answer.operations)
+    records = await load_card_records(turn.context, applied.cards)
     reply_fields = {
-        "text": choose_reply_text(turn.user_state, answer, applied),
+        "text": choose_reply_text(turn, answer, applied),
         "cards": applied.cards,
-        "suggestions": list(dict.fromkeys(answer.suggestions)),
-        "actions": choose_actions(turn.user_state, answer, applied),
+        **choose_chips(turn.user_state, answer, applied, records)._asdict(),
     }
     messages = await _save_messages(turn.context, turn.request, reply_fields)
-    return collect_records([*messages, *applied.records])
+    records.messages = collect_records(messages).messages
+    return records
 
 
 async def save_crisis_exchange(context: UserContext, request: ChatRequest, reply: str) -> RecordSet:
     reply_fields = {"text": reply, "actions": [ChipAction.CONTACT_HELPLINE]}
     return collect_records(await _save_messages(context, request, reply_fields))
-
-
-async def _save_fact(turn: ChatTurnContext, fact: FactAnswer) -> None:
-    memories, index = turn.user_state.memories, fact.replaces_index
-    replaced_id = memories[index].id if index is not None and 0 <= index < len(memories) else None
-    await save_fact(turn.context, fact.fact, turn.request.client_id, replaced_id)
 
 
 async def _save_messages(

@@ -2,20 +2,22 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from functools import lru_cache
 from uuid import UUID
+
+from sqlalchemy import ARRAY, Executable, Uuid, any_, bindparam, union_all
 
 from app.domain.chat.messages import derive_reply_id
 from app.domain.sync.records import Collection, compute_next_version
 from app.models.messages import Message
-from app.models.synced import SyncedRecord
-from app.schemas.messages import MessageContent
+from app.schemas.messages import AnyCard, MessageContent
 from app.schemas.pages import RecordPage
 from app.schemas.record_set import RecordSet
 from app.services.context import UserContext
 from app.services.sync.collections import MODELS_BY_COLLECTION
 from app.services.sync.paging import read_row_page
-from app.services.sync.record_sets import collect_records
-from app.services.sync.records import save_record, save_records, select_records
+from app.services.sync.record_sets import build_record_set, collect_records, select_tagged_rows
+from app.services.sync.records import save_record, save_records
 
 MESSAGE_PAGE_SIZE = 50
 
@@ -48,15 +50,32 @@ async def collect_messages_with_records(
     context: UserContext, messages: Sequence[Message]
 ) -> RecordSet:
     """Return `messages` and the current state of the records on their cards."""
-    ids_by_collection: defaultdict[Collection, set[UUID]] = defaultdict(set)
-    for message in messages:
-        for card in MessageContent.model_validate(message).cards:
-            for collection, record_id in card.list_record_keys():
-                ids_by_collection[collection].add(record_id)
+    read_messages = collect_records(messages).messages
+    cards = [card for message in read_messages for card in message.cards]
+    records = await load_card_records(context, cards)
+    records.messages = read_messages
+    return records
 
-    records: list[SyncedRecord] = list(messages)
-    for collection, record_ids in ids_by_collection.items():
+
+async def load_card_records(context: UserContext, cards: Sequence[AnyCard]) -> RecordSet:
+    """Return the current state of the records on `cards`, deleted ones included."""
+    ids_by_collection: defaultdict[Collection, list[UUID]] = defaultdict(list)
+    for card in cards:
+        for collection, record_id in card.list_record_keys():
+            ids_by_collection[collection].append(record_id)
+    if not ids_by_collection:
+        return RecordSet()
+    query = _build_card_records_query(frozenset(ids_by_collection))
+    parameters = {f"{collection}_ids": ids for collection, ids in ids_by_collection.items()}
+    rows = await context.session.execute(query, parameters | {"user_id": context.user.id})
+    return build_record_set(rows)
+
+
+@lru_cache
+def _build_card_records_query(collections: frozenset[Collection]) -> Executable:
+    selects = []
+    for collection in collections:
         model = MODELS_BY_COLLECTION[collection]
-        query = select_records(context, model, include_deleted=True).where(model.id.in_(record_ids))
-        records.extend(await context.session.scalars(query))
-    return collect_records(records)
+        is_on_card = model.id == any_(bindparam(f"{collection}_ids", type_=ARRAY(Uuid())))
+        selects.append(select_tagged_rows(model).where(is_on_card))
+    return union_all(*selects).order_by("revision")

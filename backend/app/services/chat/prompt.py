@@ -10,11 +10,12 @@ from app.ai.chat_context import (
     FastContext,
     GoalContext,
     ItemContext,
+    MessageContext,
     ProfileContext,
     TodayContext,
     WeekContext,
 )
-from app.ai.chat_prompt import build_chat_prompt
+from app.ai.chat_prompt import build_chat_prompt, build_instructions
 from app.domain.billing.tiers import Feature
 from app.domain.chat.messages import MessageRole
 from app.domain.stats.day_totals import DayTotals
@@ -24,23 +25,26 @@ from app.schemas.cycle import CycleDayRead
 from app.schemas.entries import EntryRead, MealRead, WaterRead, WeightRead, WorkoutRead
 from app.schemas.fasts import FastRead
 from app.schemas.goals import GoalWeek
+from app.schemas.messages import MessageRead
 from app.schemas.profiles import ProfileRead
 from app.schemas.promises import PromiseRead
-from app.services.chat.user_state import RecentRecord, UserState
+from app.services.chat.operations.registry import OPERATIONS
+from app.services.chat.record_types import RECORD_TYPES, TaggedRecord
+from app.services.chat.user_state import UserState
 from app.services.context import UserContext
 
 MAX_CONTEXT_NAME_LENGTH = 40
 MAX_CONTEXT_ITEM_COUNT = 8
+MAX_CONTEXT_MESSAGE_LENGTH = 300
+DAY_NAMES = {0: "today", 1: "yesterday"}
+
+CHAT_INSTRUCTIONS = build_instructions(definition.prompt for definition in OPERATIONS.values())
 
 
 def build_prompt(
     context: UserContext, user_state: UserState, message: PromptMessage
 ) -> list[PromptMessage]:
-    history = [
-        PromptMessage("user" if earlier.role == MessageRole.USER else "assistant", earlier.text)
-        for earlier in user_state.history
-    ]
-    return build_chat_prompt(_describe_user(context, user_state), history, message)
+    return build_chat_prompt(CHAT_INSTRUCTIONS, _describe_user(context, user_state), message)
 
 
 def _describe_user(context: UserContext, user_state: UserState) -> ChatContext:
@@ -69,6 +73,15 @@ def _describe_user(context: UserContext, user_state: UserState) -> ChatContext:
             for index, recent in enumerate(user_state.recent_records)
         ],
         memories={index: memory.fact for index, memory in enumerate(user_state.memories)},
+        conversation=[_describe_message(message) for message in reversed(user_state.history)],
+    )
+
+
+def _describe_message(message: MessageRead) -> MessageContext:
+    card_texts = filter(None, (card.get_history_text() for card in message.cards))
+    return MessageContext(
+        role="user" if message.role == MessageRole.USER else "haru",
+        text=" ".join([message.text[:MAX_CONTEXT_MESSAGE_LENGTH], *card_texts]),
     )
 
 
@@ -133,13 +146,12 @@ def _describe_active_fast(user_state: UserState) -> FastContext | None:
     return FastContext(plan=user_state.active_fast.plan, elapsed_hours=round(elapsed_hours, 1))
 
 
-def _describe_record(index: int, recent: RecentRecord, today: date) -> EntryContext:
+def _describe_record(index: int, recent: TaggedRecord, today: date) -> EntryContext:
     record = recent.record
-    entry = EntryContext(
-        index=index, collection=recent.collection, summary=_summarize_record(record)
-    )
+    kind = RECORD_TYPES[recent.collection].kind
+    entry = EntryContext(index=index, kind=kind, summary=_summarize_record(record))
     if isinstance(record, EntryRead):
-        entry.days_ago = (today - record.local_date).days
+        entry.day = DAY_NAMES.get((today - record.local_date).days, record.local_date.isoformat())
     if isinstance(record, EntryRead) and record.is_draft:
         entry.is_draft = True
     if isinstance(record, MealRead):

@@ -1,53 +1,100 @@
-"""The reply's text and action chips. Code overrides the model where the stored result differs."""
+"""The reply's text and chips. Code overrides the model where the stored result differs."""
 
-from app.ai.chat_answer import MAX_CHIP_COUNT, ChatAnswer
+from typing import NamedTuple
+
 from app.domain.chat.messages import CardOutcome, ChipAction
+from app.domain.errors import ErrorCode
+from app.domain.preferences import Locale
 from app.domain.sync.records import Collection
 from app.locales import chat as replies
-from app.models.entries import MealEntry
-from app.services.chat.cards import AppliedAnswer
+from app.schemas.cards import MessageCard
+from app.schemas.record_set import RecordSet
+from app.services.chat.answer import ChatAnswer
+from app.services.chat.apply import AppliedOperations
+from app.services.chat.turn_context import ChatTurnContext
 from app.services.chat.user_state import UserState
 
-CODE_CHOSEN_ACTIONS = {ChipAction.CONTACT_HELPLINE, ChipAction.END_FAST, ChipAction.PICK_NEXT_GOALS}
+MAX_CHIP_COUNT = 3
+MODEL_CHOSEN_ACTIONS = (
+    ChipAction.ADD_GLASS,
+    ChipAction.OPEN_MEAL_FORM,
+    ChipAction.OPEN_WORKOUT_FORM,
+    ChipAction.OPEN_WEIGHT_FORM,
+    ChipAction.OPEN_PROMISE_FORM,
+)
+REPLIES_BY_OUTCOME = {
+    CardOutcome.NOT_FOUND: replies.NOT_FOUND_REPLIES,
+    CardOutcome.UNCHANGED: replies.UNCHANGED_REPLIES,
+    CardOutcome.CHOICE_REQUESTED: replies.CHOICE_REPLIES,
+    CardOutcome.DELETE_REQUESTED: replies.DELETION_REPLIES,
+}
+"""The outcomes, other than a rejection, after which the model's reply may claim too much."""
 
 
-def choose_reply_text(user_state: UserState, answer: ChatAnswer, applied: AppliedAnswer) -> str:
-    """Replace a reply that may claim a write that did not happen."""
-    rejected_count = sum(card.outcome == CardOutcome.REJECTED for card in applied.cards)
-    if rejected_count and rejected_count == len(applied.cards):
-        text = replies.NOTHING_SAVED_REPLIES[answer.language]
-    elif rejected_count:
-        text = replies.PARTLY_SAVED_REPLIES[answer.language]
-    elif applied.has_unknown_index:
-        text = replies.UNKNOWN_ENTRY_REPLIES[answer.language]
-    else:
-        text = answer.reply
+class Chips(NamedTuple):
+    suggestions: list[str]
+    actions: list[ChipAction]
 
-    has_accepted_note = user_state.profile is not None and user_state.profile.fasting_note_accepted
-    if _has_card(applied, Collection.FASTS, CardOutcome.CREATED) and not has_accepted_note:
-        return f"{text}\n\n{replies.FASTING_SAFETY_NOTES[answer.language]}"
+
+def choose_reply_text(turn: ChatTurnContext, answer: ChatAnswer, applied: AppliedOperations) -> str:
+    locale = answer.language or turn.context.user.locale
+    overrides = [texts[locale] for texts in _list_overrides(applied)]
+    fallback = replies.DONE_REPLIES if applied.cards else replies.NOT_UNDERSTOOD_REPLIES
+    text = "\n".join(overrides) or answer.reply or fallback[locale]
+
+    profile = turn.user_state.profile
+    has_accepted_note = profile is not None and profile.fasting_note_accepted
+    if _list_cards(applied, CardOutcome.CREATED, Collection.FASTS) and not has_accepted_note:
+        return f"{text}\n\n{replies.FASTING_SAFETY_NOTES[locale]}"
     return text
 
 
-def choose_actions(
-    user_state: UserState, answer: ChatAnswer, applied: AppliedAnswer
-) -> list[ChipAction]:
-    actions = [
-        action for action in dict.fromkeys(answer.actions) if action not in CODE_CHOSEN_ACTIONS
-    ]
-    if _has_meal_during_fast(user_state, applied):
+def choose_chips(
+    user_state: UserState, answer: ChatAnswer, applied: AppliedOperations, records: RecordSet
+) -> Chips:
+    """`records` are the ones on the cards of `applied`."""
+    texts = list(dict.fromkeys(filter(None, answer.suggestions)))
+    actions = [ChipAction(text) for text in texts if text in MODEL_CHOSEN_ACTIONS]
+    if _has_meal_during_fast(user_state, applied, records):
         actions.insert(0, ChipAction.END_FAST)
-    return actions[:MAX_CHIP_COUNT]
+    suggestions = [text for text in texts if text not in list(ChipAction)]
+    return Chips(suggestions[:MAX_CHIP_COUNT], actions[:MAX_CHIP_COUNT])
 
 
-def _has_meal_during_fast(user_state: UserState, applied: AppliedAnswer) -> bool:
+def _list_overrides(applied: AppliedOperations) -> list[dict[Locale, str]]:
+    """Return the texts that replace a reply which may claim a write that did not happen."""
+    overrides = []
+    if rejected_cards := _list_cards(applied, CardOutcome.REJECTED):
+        is_total = len(rejected_cards) == len(applied.cards)
+        overrides.append(
+            replies.NOTHING_SAVED_REPLIES if is_total else replies.PARTLY_SAVED_REPLIES
+        )
+    if ErrorCode.NOT_FOUND in applied.error_codes:
+        overrides.append(replies.UNKNOWN_ENTRY_REPLIES)
+    elif applied.error_codes:
+        overrides.append(replies.PARTLY_DONE_REPLIES if applied.cards else replies.NOT_DONE_REPLIES)
+    return overrides + [
+        texts for outcome, texts in REPLIES_BY_OUTCOME.items() if _list_cards(applied, outcome)
+    ]
+
+
+def _has_meal_during_fast(
+    user_state: UserState, applied: AppliedOperations, records: RecordSet
+) -> bool:
     fast = user_state.active_fast
-    if fast is None or _has_card(applied, Collection.FASTS, CardOutcome.UPDATED):
+    if fast is None or any(other.id == fast.id and other.end_at for other in records.fasts):
         return False
-    created_ids = {card.record_id for card in applied.cards if card.outcome == CardOutcome.CREATED}
-    meals = (record for record in applied.records if isinstance(record, MealEntry))
-    return any(meal.id in created_ids and meal.eaten_at >= fast.start_at for meal in meals)
+    created_ids = {card.record_id for card in _list_cards(applied, CardOutcome.CREATED)}
+    return any(meal.id in created_ids and meal.eaten_at >= fast.start_at for meal in records.meals)
 
 
-def _has_card(applied: AppliedAnswer, collection: Collection, outcome: CardOutcome) -> bool:
-    return any(card.collection == collection and card.outcome == outcome for card in applied.cards)
+def _list_cards(
+    applied: AppliedOperations, outcome: CardOutcome, collection: Collection | None = None
+) -> list[MessageCard]:
+    return [
+        card
+        for card in applied.cards
+        if isinstance(card, MessageCard)
+        and card.outcome == outcome
+        and collection in (None, card.collection)
+    ]

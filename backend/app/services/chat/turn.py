@@ -2,7 +2,6 @@
 
 from uuid import UUID
 
-from app.ai.chat_answer import ChatAnswer
 from app.ai.crisis import detect_crisis_locale
 from app.integrations.language_model import PromptMessage
 from app.locales.crisis import build_crisis_reply
@@ -10,6 +9,7 @@ from app.schemas.chat import ChatRequest, ChatResult
 from app.schemas.record_set import RecordSet
 from app.services.chat.ai_turn import complete_ai_use, open_locked_context
 from app.services.chat.ai_usage import read_ai_usage, reserve_ai_use
+from app.services.chat.answer import ChatAnswer
 from app.services.chat.exchange import find_exchange, save_answered_exchange, save_crisis_exchange
 from app.services.chat.prompt import build_prompt
 from app.services.chat.turn_context import ChatTurnContext

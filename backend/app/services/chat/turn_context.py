@@ -1,14 +1,16 @@
-"""What the steps that apply one answer take and return."""
+"""The argument that every chat operation takes."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import date, datetime
 from typing import Any
+from uuid import UUID
 
-from app.ai.chat_answer import EntryAnswer
-from app.domain.chat.stated_times import resolve_past_time
+from app.ai.chat_fields import Day, Timing
+from app.domain.chat.stated_days import resolve_stated_day
+from app.domain.chat.stated_times import parse_wall_time, resolve_past_time
 from app.domain.entries.entries import MIN_SAVE_CONFIDENCE, EntrySource
+from app.domain.local_time import get_local_datetime
 from app.domain.sync.records import compute_next_version
-from app.models.synced import SyncedRecord
 from app.schemas.base import RecordRead
 from app.schemas.chat import ChatRequest
 from app.services.chat.user_state import UserState
@@ -16,29 +18,39 @@ from app.services.context import UserContext
 
 
 @dataclass(frozen=True)
-class RecordChange:
-    record: SyncedRecord
-    previous: RecordRead | None = None
-    """The state before an update; None for a new record."""
-
-
-@dataclass(frozen=True)
 class ChatTurnContext:
     context: UserContext
     request: ChatRequest
     user_state: UserState
+    chosen_record_id: UUID | None = None
+    """The record that the user picked on a choice card."""
 
-    def resolve_time(self, days_ago: int, wall_time: str | None) -> datetime:
-        written_at = self.user_state.written_at
-        return resolve_past_time(written_at, self.request.timezone, days_ago, wall_time)
+    @property
+    def today(self) -> date:
+        """The local date on which the message was written."""
+        return self.user_state.written_at.date()
 
-    def build_entry_fields(self, answer: EntryAnswer) -> dict[str, Any]:
+    def resolve_day(self, day: Day | None) -> date:
+        return self.today if day is None else resolve_stated_day(day, self.today)
+
+    def resolve_time(self, timing: Timing, default: datetime | None = None) -> datetime:
+        """Return the instant of `timing`. Absent parts come from `default`, or the message's."""
+        written_at, timezone = self.user_state.written_at, self.request.timezone
+        return resolve_past_time(
+            written_at,
+            timezone,
+            day=None if timing.day is None else self.resolve_day(timing.day),
+            wall_time=parse_wall_time(timing.time, written_at) if timing.time else None,
+            default=get_local_datetime(default or written_at, timezone),
+        )
+
+    def build_entry_fields(self, confidence: float | None = None) -> dict[str, Any]:
         """Return the write fields that every new entry has."""
         return {
             "updated_at": compute_next_version(self.context.now),
             "timezone": self.request.timezone,
             "source": EntrySource.CHAT,
-            "is_draft": answer.confidence < MIN_SAVE_CONFIDENCE,
+            "is_draft": confidence is not None and confidence < MIN_SAVE_CONFIDENCE,
         }
 
     def build_updated_fields(self, previous: RecordRead, changes: dict[str, Any]) -> dict[str, Any]:

@@ -2,11 +2,12 @@ from dataclasses import dataclass, field
 from datetime import date
 from zlib import crc32
 
-from app.ai.chat_answer import AnyEntryAnswer, ChatAnswer, CorrectionAnswer, FactAnswer
 from app.ai.chat_context import ChatContext
-from app.ai.chat_prompt import CHAT_INSTRUCTIONS
-from app.domain.limits import MAX_ENTRIES_PER_MESSAGE, MAX_MESSAGE_LENGTH
 from app.integrations.language_model import CompletionRequest
+from app.services.chat.answer import ChatAnswer
+from app.services.chat.operations.base import Operation
+from app.services.chat.operations.delete import DeleteOperation
+from app.services.chat.prompt import CHAT_INSTRUCTIONS
 from dev.keyword_model.chat import replies
 from dev.keyword_model.chat.corrections import read_correction, read_deletion
 from dev.keyword_model.chat.entries import read_water, read_weight, read_workouts
@@ -22,31 +23,27 @@ from dev.keyword_model.parsing.message import ParsedMessage, parse_message
 @dataclass
 class ParseResult:
     reply: str
-    entries: list[AnyEntryAnswer] = field(default_factory=list)
-    corrections: list[CorrectionAnswer] = field(default_factory=list)
-    deletions: list[int] = field(default_factory=list)
-    facts: list[FactAnswer] = field(default_factory=list)
+    operations: list[Operation] = field(default_factory=list)
 
 
 def build_chat_answer(request: CompletionRequest) -> ChatAnswer:
-    system_message, *history, user_message = request.messages
+    system_message, user_message = request.messages
     context = ChatContext.model_validate_json(system_message.text.removeprefix(CHAT_INSTRUCTIONS))
     message = parse_message(user_message.text, context.locale, _get_weekday(context))
-    variant_seed = crc32(user_message.text.encode()) + len(history) // 2
+    variant_seed = crc32(user_message.text.encode()) + len(context.conversation) // 2
     phrases = Phrasebook(message.language, variant_seed)
     if user_message.jpeg_image:
         result = _read_caption(message, context, phrases)
     else:
         result = _read_change(message, context, phrases) or _read_log(message, context, phrases)
     return ChatAnswer(
+        operations=result.operations,
+        reply=result.reply,
+        suggestions=[
+            *replies.choose_suggestions(message, context, phrases),
+            replies.choose_action(message, result.operations, context),
+        ],
         language=message.language,
-        entries=result.entries[:MAX_ENTRIES_PER_MESSAGE],
-        corrections=result.corrections,
-        deletions=result.deletions,
-        facts=result.facts,
-        reply=result.reply[:MAX_MESSAGE_LENGTH],
-        suggestions=replies.choose_suggestions(message, context, phrases),
-        actions=replies.choose_actions(message, result.entries, context),
     )
 
 
@@ -68,9 +65,10 @@ def _read_change(
         index = read_deletion(message, context)
         if index is None:
             return ParseResult(phrases.format_phrase("nothing_to_change"))
-        return ParseResult(phrases.format_phrase("deletion"), deletions=[index])
+        deletion = DeleteOperation(action="delete", entry=index)
+        return ParseResult(phrases.format_phrase("deletion"), [deletion])
     if correction := read_correction(message, context):
-        return ParseResult(phrases.format_phrase("correction"), corrections=[correction])
+        return ParseResult(phrases.format_phrase("correction"), [correction])
     return None
 
 
@@ -87,22 +85,21 @@ def _read_log(message: ParsedMessage, context: ChatContext, phrases: Phrasebook)
         phrases.format_phrase("unknown_food", name=unknown_foods[0]) if unknown_foods else None,
     )
     return ParseResult(
-        reply or replies.respond_without_entries(message, phrases), entries, facts=facts
+        reply or replies.respond_without_entries(message, phrases), [*entries, *facts]
     )
 
 
 def _read_entries(
     message: ParsedMessage, context: ChatContext, phrases: Phrasebook
-) -> list[AnyEntryAnswer]:
+) -> list[Operation]:
     statements = message.list_statements(Mood.DONE)
-    weekday = _get_weekday(context)
-    entries: list[AnyEntryAnswer | None] = [
+    entries: list[Operation | None] = [
         *map(read_fast, statements),
         *read_meals(statements, phrases),
         *map(read_water, statements),
         *read_workouts(statements, message.language),
         *(read_weight(statement, context.units) for statement in statements),
         *read_period_days(statements),
-        *(read_promise(request, weekday, phrases) for request in message.promise_requests),
+        *(read_promise(request, phrases) for request in message.promise_requests),
     ]
     return [entry for entry in entries if entry]

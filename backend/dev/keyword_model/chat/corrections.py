@@ -1,14 +1,18 @@
 """Reads "make that three eggs" and "delete that" against the context's recent entries."""
 
 from dataclasses import replace
-from typing import NamedTuple, cast
+from typing import NamedTuple
 
-from app.ai.chat_answer import CorrectionAnswer, CorrectionUnit
 from app.ai.chat_context import ChatContext, EntryContext
 from app.data.activities import Activity
 from app.domain.foods.foods import Food
-from app.domain.sync.records import Collection
-from dev.keyword_model.chat.entries import read_distance, read_water_amount, read_weight_amount
+from app.services.chat.operations.amend import AmendOperation
+from dev.keyword_model.chat.entries import (
+    build_amount_fields,
+    read_distance,
+    read_water_amount,
+    read_weight_amount,
+)
 from dev.keyword_model.chat.foods import find_food
 from dev.keyword_model.chat.meals import read_grams
 from dev.keyword_model.parsing.clauses import VERB_FINAL_LANGUAGES, Mood
@@ -18,7 +22,7 @@ from dev.keyword_model.parsing.sentences import parse_annotated_text
 from dev.keyword_model.parsing.statements import Statement
 from dev.keyword_model.parsing.terms import Topic
 
-COLLECTIONS_BY_TOPIC = {Topic.WATER: Collection.WATER, Topic.WEIGHT: Collection.WEIGHTS}
+KINDS_BY_TOPIC = {Topic.WATER: "water", Topic.WEIGHT: "weight"}
 
 
 class Target(NamedTuple):
@@ -31,7 +35,7 @@ def read_deletion(message: ParsedMessage, context: ChatContext) -> int | None:
     return next((target.entry.index for target in _list_targets(subject, context)), None)
 
 
-def read_correction(message: ParsedMessage, context: ChatContext) -> CorrectionAnswer | None:
+def read_correction(message: ParsedMessage, context: ChatContext) -> AmendOperation | None:
     statement = next(filter(_states_change, message.statements), None)
     if statement is None:
         return None
@@ -84,7 +88,7 @@ def _list_targets(subject: object, context: ChatContext) -> list[Target]:
         case Activity():
             entries = [entry for entry in entries if _find_activity(entry) == subject]
         case Topic():
-            entries = [item for item in entries if item.collection == COLLECTIONS_BY_TOPIC[subject]]
+            entries = [item for item in entries if item.kind == KINDS_BY_TOPIC[subject]]
     return [Target(entry) for entry in entries]
 
 
@@ -94,19 +98,19 @@ def _find_activity(entry: EntryContext) -> Activity | None:
 
 def _read_amount(statement: Statement, target: Target, context: ChatContext) -> Quantity | None:
     energy = statement.find_quantity("kcal", "kj")
-    match target.entry.collection:
-        case Collection.MEALS if target.entry.items:
+    match target.entry.kind:
+        case "meal" if target.entry.items:
             food = find_food(target.entry.items[target.item_index or 0].name, context.locale)
             is_drink = food is not None and "glass" in dict(food.portions)
             if statement.subject is None and statement.find_quantity("glass") and not is_drink:
                 return None
             grams = read_grams(statement.quantities, food)
             return energy or (None if grams is None else Quantity(grams, "g"))
-        case Collection.WORKOUTS:
+        case "workout":
             return energy or _read_workout_amount(statement, _find_activity(target.entry))
-        case Collection.WATER:
+        case "water":
             return read_water_amount(statement)
-        case Collection.WEIGHTS:
+        case "weight":
             return read_weight_amount(statement, context.units)
     return None
 
@@ -119,14 +123,17 @@ def _read_workout_amount(statement: Statement, activity: Activity | None) -> Qua
 
 def _build_correction(
     statement: Statement, target: Target, quantity: Quantity | None
-) -> CorrectionAnswer:
-    is_portion = quantity is not None and quantity.unit == "g"
-    return CorrectionAnswer(
-        entry_index=target.entry.index,
-        item_index=(target.item_index or 0) if is_portion else target.item_index,
-        amount=quantity.amount if quantity else None,
-        unit=cast(CorrectionUnit, quantity.unit) if quantity else None,
-        days_ago=statement.days_ago,
+) -> AmendOperation:
+    fields = build_amount_fields(quantity)
+    if "g" in fields or (fields and target.item_index is not None):
+        item = (target.entry.items or [])[target.item_index or 0]
+        change = {"name": item.name, "grams": fields.get("g"), "stated": fields.get("stated")}
+        fields = {"change": [change]}
+    return AmendOperation(
+        action="amend",
+        entry=target.entry.index,
+        day=statement.days_ago,
         time=statement.time,
-        meal_type=statement.meal_type,
+        type=statement.meal_type if target.entry.kind == "meal" else None,
+        **fields,
     )

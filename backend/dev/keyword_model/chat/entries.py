@@ -1,37 +1,46 @@
 """Reads workouts, water and weights from statements."""
 
-from typing import Any, cast
+from typing import Any
 
-from app.ai.chat_answer import (
-    DistanceUnit,
-    WaterAnswer,
-    WaterUnit,
-    WeightAnswer,
-    WeightUnit,
-    WorkoutAnswer,
-)
 from app.data.activities import Activity
 from app.domain.preferences import Locale, Units
-from dev.keyword_model.parsing.quantities import COUNT, WEIGHT_UNITS, Quantity
+from app.services.chat.operations.water import WaterOperation
+from app.services.chat.operations.weight import WeightOperation
+from app.services.chat.operations.workout import WorkoutOperation
+from dev.keyword_model.parsing.quantities import COUNT, ENERGY_UNITS, WEIGHT_UNITS, Quantity
 from dev.keyword_model.parsing.statements import Statement
 from dev.keyword_model.parsing.terms import Topic
 
-HIGH_CONFIDENCE = 0.9
 LOW_CONFIDENCE = 0.5
-GUESSED_WORKOUT_MINUTES = 30
 BOTTLE_ML = 500
 METERS_PER_STEP = 0.75
+KEYS_BY_UNIT = {"glass": "glasses", "l": "liters", "m": "meters", "mi": "miles", "min": "minutes"}
+"""Every other unit is its own key."""
+
+
+def build_amount_fields(*quantities: Quantity | None) -> dict[str, Any]:
+    fields: dict[str, Any] = {}
+    for quantity in filter(None, quantities):
+        amount, unit = quantity.amount, quantity.unit
+        if unit in ENERGY_UNITS:
+            key, _, basis = unit.partition("_per_")
+            fields["stated"] = {key: amount, "per_grams": 100 if basis else None}
+        else:
+            fields[KEYS_BY_UNIT.get(unit, unit)] = (
+                round(amount) if unit in ("sets", "reps") else amount
+            )
+    return fields
 
 
 def build_entry_fields(statement: Statement, *, is_guess: bool = False) -> dict[str, Any]:
     return {
-        "confidence": LOW_CONFIDENCE if is_guess or statement.is_hedged else HIGH_CONFIDENCE,
-        "days_ago": statement.days_ago or 0,
+        "confidence": LOW_CONFIDENCE if is_guess or statement.is_hedged else None,
+        "day": statement.days_ago,
         "time": statement.time or statement.implied_time,
     }
 
 
-def read_workouts(statements: list[Statement], language: Locale) -> list[WorkoutAnswer]:
+def read_workouts(statements: list[Statement], language: Locale) -> list[WorkoutOperation]:
     """An activity without an amount is a draft, unless it is another entry's time reference."""
     named = [(item, item.subject) for item in statements if isinstance(item.subject, Activity)]
     measured = [(statement, activity) for statement, activity in named if statement.quantities]
@@ -75,22 +84,20 @@ def read_weight_amount(statement: Statement, units: Units) -> Quantity | None:
     return Quantity(quantity.amount, "lb" if is_pounds else "kg")
 
 
-def read_water(statement: Statement) -> WaterAnswer | None:
+def read_water(statement: Statement) -> WaterOperation | None:
     if not _matches_topic(statement, Topic.WATER, implied_by=("glass",)):
         return None
     quantity = read_water_amount(statement) or Quantity(1, "glass")
-    unit = cast(WaterUnit, quantity.unit)
-    fields = build_entry_fields(statement)
-    return WaterAnswer(kind="water", amount=quantity.amount, unit=unit, **fields)
+    fields = build_entry_fields(statement) | build_amount_fields(quantity)
+    return WaterOperation(action="water", **fields)
 
 
-def read_weight(statement: Statement, units: Units) -> WeightAnswer | None:
+def read_weight(statement: Statement, units: Units) -> WeightOperation | None:
     quantity = read_weight_amount(statement, units)
     if quantity is None or not _matches_topic(statement, Topic.WEIGHT, implied_by=WEIGHT_UNITS):
         return None
-    unit = cast(WeightUnit, quantity.unit)
-    fields = build_entry_fields(statement)
-    return WeightAnswer(kind="weight", amount=quantity.amount, unit=unit, **fields)
+    fields = build_entry_fields(statement) | build_amount_fields(quantity)
+    return WeightOperation(action="weight", **fields)
 
 
 def _matches_topic(statement: Statement, topic: Topic, implied_by: tuple[str, ...]) -> bool:
@@ -100,24 +107,22 @@ def _matches_topic(statement: Statement, topic: Topic, implied_by: tuple[str, ..
     return statement.subject is topic
 
 
-def _build_workout(statement: Statement, activity: Activity, language: Locale) -> WorkoutAnswer:
+def _build_workout(statement: Statement, activity: Activity, language: Locale) -> WorkoutOperation:
     minutes = statement.sum_minutes()
     is_kilo_a_load = statement.find_quantity("kilo") and not activity.speed_kmh
     distance = None if is_kilo_a_load else read_distance(statement)
     sets = statement.find_quantity("sets")
     reps = statement.find_quantity("reps", "piece", COUNT) if activity.seconds_per_rep else None
-    energy = statement.find_quantity("kcal")
-    is_guess = not (minutes or distance or reps or energy)
-    return WorkoutAnswer(
-        kind="workout",
+    amount_fields = build_amount_fields(
+        Quantity(minutes, "min") if minutes else None,
+        distance,
+        sets,
+        reps and Quantity(reps.amount, "reps"),
+        statement.find_quantity("kcal"),
+    )
+    return WorkoutOperation(
+        action="workout",
         name=activity.names[language],
-        standard_name=activity.id,
-        met=activity.met,
-        minutes=GUESSED_WORKOUT_MINUTES if is_guess else minutes or None,
-        distance=distance.amount if distance else None,
-        distance_unit=cast(DistanceUnit, distance.unit) if distance else None,
-        sets=round(sets.amount) if sets else None,
-        reps=round(reps.amount) if reps else None,
-        stated_kcal=energy.amount if energy else None,
-        **build_entry_fields(statement, is_guess=is_guess),
+        english=activity.id,
+        **build_entry_fields(statement) | amount_fields,
     )

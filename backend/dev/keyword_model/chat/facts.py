@@ -3,10 +3,10 @@
 import re
 from itertools import groupby
 
-from app.ai.chat_answer import MAX_FACTS_PER_MESSAGE, FactAnswer
 from app.data.activities import Activity
 from app.domain.chat.memories import MAX_FACT_LENGTH
 from app.domain.foods.foods import Food
+from app.services.chat.operations.remember import RememberOperation
 from dev.keyword_model.data import get_cue
 from dev.keyword_model.parsing.clauses import Clause, Mood
 from dev.keyword_model.parsing.sentences import parse_annotated_text
@@ -16,7 +16,7 @@ _FRAMING = re.compile(
 )
 
 
-def read_facts(clauses: list[Clause], memories: dict[int, str]) -> list[FactAnswer]:
+def read_facts(clauses: list[Clause], memories: dict[int, str]) -> list[RememberOperation]:
     """A fact replaces the memory that has the same subjects."""
     facts = []
     for text in _list_fact_texts(clauses):
@@ -25,8 +25,8 @@ def read_facts(clauses: list[Clause], memories: dict[int, str]) -> list[FactAnsw
             index for index, memory in memories.items() if list_fact_subjects(memory) == subjects
         )
         replaces_index = next(same_subjects, None) if subjects else None
-        facts.append(FactAnswer(fact=text, replaces_index=replaces_index))
-    return facts[:MAX_FACTS_PER_MESSAGE]
+        facts.append(RememberOperation(action="remember", fact=text, replaces=replaces_index))
+    return facts
 
 
 def list_fact_subjects(fact: str) -> set[str]:

@@ -1,23 +1,24 @@
 """Reads fasts, period days and promises."""
 
-from app.ai.chat_answer import FastAnswer, PeriodAnswer, PromiseAnswer
+from typing import Any
+
+from app.domain.chat.stated_days import WEEKDAY_NAMES
 from app.domain.habits.cycle import Flow
 from app.domain.habits.fasting import FastPlan
-from app.domain.habits.promises import Mission
+from app.services.chat.operations.fast_end import FastEndOperation
+from app.services.chat.operations.fast_start import FastStartOperation
+from app.services.chat.operations.period import PeriodOperation
+from app.services.chat.operations.promise import PromiseOperation
 from dev.keyword_model.chat.phrases import Phrasebook
 from dev.keyword_model.data import get_cue
 from dev.keyword_model.parsing.annotated_text import AnnotatedText
 from dev.keyword_model.parsing.statements import Statement
 from dev.keyword_model.parsing.times import ClockTime, RelativeDay, Weekday
 
-REPEAT_DAYS_BY_CUE = {
-    "workdays": [1, 2, 3, 4, 5],
-    "weekends": [6, 7],
-    "every_day": [1, 2, 3, 4, 5, 6, 7],
-}
+REPEATS_BY_CUE = {"workdays": "weekdays", "weekends": "weekends", "every_day": "daily"}
 
 
-def read_fast(statement: Statement) -> FastAnswer | None:
+def read_fast(statement: Statement) -> FastStartOperation | FastEndOperation | None:
     annotated_text = statement.annotated_text
     if not annotated_text.has_cue("fast"):
         return None
@@ -28,19 +29,19 @@ def read_fast(statement: Statement) -> FastAnswer | None:
     )
     if hours and annotated_text.has_cue("ongoing"):
         return None
-    return FastAnswer(
-        kind="fast_end" if is_finished else "fast_start",
-        plan=plan or next((plan for plan in FastPlan if plan.fasting_hours == hours), None),
-        hours=hours if hours and is_finished else None,
-        days_ago=statement.days_ago or 0,
-        # The plans 12:12 and 14:10 also parse as times.
-        time=next(
-            (time.text for time in annotated_text.list_values(ClockTime) if time.text != plan), None
-        ),
-    )
+    # The plans 12:12 and 14:10 also parse as times.
+    times = (time.text for time in annotated_text.list_values(ClockTime) if time.text != plan)
+    fields: dict[str, Any] = {
+        "plan": plan or next((plan for plan in FastPlan if plan.fasting_hours == hours), None),
+        "day": statement.days_ago,
+        "time": next(times, None),
+    }
+    if is_finished:
+        return FastEndOperation(action="fast_end", hours=hours or None, **fields)
+    return FastStartOperation(action="fast_start", **fields)
 
 
-def read_period_days(statements: list[Statement]) -> list[PeriodAnswer]:
+def read_period_days(statements: list[Statement]) -> list[PeriodOperation]:
     """The flow may follow in a clause of its own: "my period started, pretty heavy"."""
     flows_by_days_ago: dict[int, Flow] = {}
     for statement in statements:
@@ -52,49 +53,35 @@ def read_period_days(statements: list[Statement]) -> list[PeriodAnswer]:
             stated_flows = filter(annotated_text.has_cue, (Flow.SPOTTING, Flow.LIGHT, Flow.HEAVY))
             flows_by_days_ago[days_ago] = next(stated_flows, flows_by_days_ago[days_ago])
     return [
-        PeriodAnswer(kind="period", days_ago=days_ago, flow=flow)
+        PeriodOperation(action="period", day=days_ago, flow=flow)
         for days_ago, flow in flows_by_days_ago.items()
     ]
 
 
-def read_promise(
-    request: AnnotatedText, today_weekday: int, phrases: Phrasebook
-) -> PromiseAnswer | None:
+def read_promise(request: AnnotatedText, phrases: Phrasebook) -> PromiseOperation | None:
     """Return None if `request` names no time."""
     time = request.find_value(ClockTime)
     if time is None:
         return None
-    repeat_days = _read_repeat_days(request)
-    return PromiseAnswer(
-        kind="promise",
-        title=_read_title(request) or phrases.format_phrase("promise_title"),
-        time=time.text,
-        repeat_days=repeat_days,
-        days_ahead=None if repeat_days else _read_days_ahead(request, today_weekday),
-        mission=Mission.NONE,
+    weekdays = [WEEKDAY_NAMES[day.iso_number - 1] for day in request.list_values(Weekday)]
+    repeat = [name for cue, name in REPEATS_BY_CUE.items() if request.has_cue(cue)][:1]
+    if not repeat and (len(weekdays) > 1 or request.has_cue("every_week")):
+        repeat = weekdays
+    days = [*weekdays, *(day.days_ago for day in request.list_values(RelativeDay))]
+    return PromiseOperation.model_validate(
+        {
+            "action": "promise",
+            "name": _read_title(request) or phrases.format_phrase("promise_title"),
+            "time": time.text,
+            "repeat": repeat,
+            "day": days[0] if days and not repeat else None,
+        }
     )
-
-
-def _read_repeat_days(request: AnnotatedText) -> list[int]:
-    for cue, repeat_days in REPEAT_DAYS_BY_CUE.items():
-        if request.has_cue(cue):
-            return repeat_days
-    weekdays = [weekday.iso_number for weekday in request.list_values(Weekday)]
-    return weekdays if len(weekdays) > 1 or request.has_cue("every_week") else []
-
-
-def _read_days_ahead(request: AnnotatedText, today_weekday: int) -> int | None:
-    if weekday := request.find_value(Weekday):
-        return (weekday.iso_number - today_weekday) % 7
-    day = request.find_value(RelativeDay)
-    return -day.days_ago if day else None
 
 
 def _read_title(request: AnnotatedText) -> str:
     """Return the text without its request cues and its schedule."""
-    spans = request.list_cue_spans(
-        "promise", "notification_request", "every_week", *REPEAT_DAYS_BY_CUE
-    )
+    spans = request.list_cue_spans("promise", "notification_request", "every_week", *REPEATS_BY_CUE)
     spans += [
         (start, end)
         for start, end, value in request.mentions

@@ -1,14 +1,13 @@
 """Reads meals from statements. Estimates are the catalog's own values."""
 
 from collections import defaultdict
-from typing import cast
 
-from app.ai.chat_answer import EnergyUnit, MealAnswer, MealItemAnswer
 from app.domain.foods.foods import Food
 from app.domain.foods.nutrition import Nutrition
 from app.domain.preferences import Locale
 from app.locales.portions import PORTION_LABELS
-from dev.keyword_model.chat.entries import HIGH_CONFIDENCE, build_entry_fields
+from app.services.chat.operations.meal import FoodItem, MealOperation
+from dev.keyword_model.chat.entries import build_amount_fields, build_entry_fields
 from dev.keyword_model.chat.phrases import Phrasebook
 from dev.keyword_model.parsing.quantities import COUNT, ENERGY_UNITS, Quantity
 from dev.keyword_model.parsing.statements import Statement
@@ -27,7 +26,7 @@ SAMPLE_MEAL_GRAMS = 400
 SAMPLE_MEAL_NUTRITION = Nutrition(kcal=520, protein_g=28, carbs_g=62, fat_g=17, sugar_g=6)
 
 
-def read_meals(statements: list[Statement], phrases: Phrasebook) -> list[MealAnswer]:
+def read_meals(statements: list[Statement], phrases: Phrasebook) -> list[MealOperation]:
     """Foods with the same day, time and meal type are one meal. Guesses are a meal of their own."""
     groups = defaultdict(list)
     for statement in filter(_is_food, statements):
@@ -38,7 +37,7 @@ def read_meals(statements: list[Statement], phrases: Phrasebook) -> list[MealAns
             timed_statement = next((statement for statement in foods if statement.time), foods[0])
             fields = build_entry_fields(timed_statement, is_guess=is_guess)
             items = [_read_item(statement, phrases) for statement in foods]
-            meals.append(MealAnswer(kind="meal", meal_type=meal_type, items=items, **fields))
+            meals.append(MealOperation(action="meal", type=meal_type, items=items, **fields))
     return meals
 
 
@@ -70,13 +69,11 @@ def read_grams(quantities: list[Quantity], food: Food | None) -> float | None:
     return None
 
 
-def build_sample_meal(phrases: Phrasebook) -> MealAnswer:
+def build_sample_meal(phrases: Phrasebook) -> MealOperation:
     """Return the fixed answer for a photo, since this model has no image input."""
     name = phrases.format_phrase("sample_meal_name")
-    item = _build_item(name, name, SAMPLE_MEAL_GRAMS, SAMPLE_MEAL_NUTRITION)
-    return MealAnswer(
-        kind="meal", confidence=HIGH_CONFIDENCE, days_ago=0, time=None, meal_type=None, items=[item]
-    )
+    item = _build_item(name, SAMPLE_MEAL_GRAMS, SAMPLE_MEAL_NUTRITION)
+    return MealOperation(action="meal", items=[item])
 
 
 def _get_unit_grams(quantity: Quantity, food: Food) -> float:
@@ -118,36 +115,21 @@ def _is_guess(statement: Statement) -> bool:
     )
 
 
-def _read_item(statement: Statement, phrases: Phrasebook) -> MealItemAnswer:
+def _read_item(statement: Statement, phrases: Phrasebook) -> FoodItem:
     food = statement.subject if isinstance(statement.subject, Food) else None
     stated_grams = read_grams(statement.quantities, food)
-    if food:
-        grams = food.default_portion.grams if stated_grams is None else stated_grams
-        name, standard_name = food.get_name(phrases.language), food.get_name(Locale.EN)
-        item = _build_item(name, standard_name, grams, food.compute_nutrition(grams))
-    else:
+    fields = build_amount_fields(statement.find_quantity(*ENERGY_UNITS))
+    fields["unit"] = "unstated" if stated_grams is None else "described"
+    if food is None:
         name = statement.get_unknown_text().capitalize() or phrases.format_phrase("meal_name")
-        item = _build_item(name, name, stated_grams or 0, Nutrition())
-    item.is_amount_stated = stated_grams is not None
-    if energy := statement.find_quantity(*ENERGY_UNITS):
-        item.stated_energy, item.stated_unit = energy.amount, cast(EnergyUnit, energy.unit)
-    return item
-
-
-def _build_item(
-    name: str, standard_name: str, grams: float, nutrition: Nutrition
-) -> MealItemAnswer:
-    return MealItemAnswer(
-        name=name,
-        standard_name=standard_name,
-        grams=grams,
-        is_amount_stated=False,
-        kcal=nutrition.kcal,
-        protein_g=nutrition.protein_g,
-        carbs_g=nutrition.carbs_g,
-        fat_g=nutrition.fat_g,
-        sugar_g=nutrition.sugar_g,
-        are_macros_stated=False,
-        stated_energy=None,
-        stated_unit=None,
+        return _build_item(name, stated_grams or 0, Nutrition(), **fields)
+    grams = food.default_portion.grams if stated_grams is None else stated_grams
+    fields["english"] = food.get_name(Locale.EN)
+    return _build_item(
+        food.get_name(phrases.language), grams, food.compute_nutrition(grams), **fields
     )
+
+
+def _build_item(name: str, grams: float, nutrition: Nutrition, **fields: object) -> FoodItem:
+    estimate = dict(zip(("kcal", "protein", "carbs", "fat", "sugar"), nutrition, strict=False))
+    return FoodItem.model_validate({"name": name, "grams": grams, **estimate, **fields})

@@ -1,11 +1,13 @@
 """Builds the reply text, and selects chips that this model can itself answer."""
 
-from app.ai import chat_answer
-from app.ai.chat_answer import AnyEntryAnswer, EntryAnswer
 from app.ai.chat_context import ChatContext
+from app.ai.chat_fields import EntryTiming
 from app.domain.chat.messages import ChipAction
-from app.domain.entries.entries import MIN_SAVE_CONFIDENCE
 from app.domain.units import round_half_up
+from app.services.chat.operations.base import Operation
+from app.services.chat.operations.meal import MealOperation
+from app.services.chat.operations.water import WaterOperation
+from app.services.chat.operations.workout import WorkoutAmounts, WorkoutOperation
 from dev.keyword_model.chat.phrases import Phrasebook
 from dev.keyword_model.parsing.clauses import Mood
 from dev.keyword_model.parsing.message import ParsedMessage
@@ -25,19 +27,14 @@ SUGGESTIONS_BY_CUE = {
 }
 
 
-def comment_on_entries(
-    entries: list[AnyEntryAnswer], context: ChatContext, phrases: Phrasebook
-) -> str:
+def comment_on_entries(entries: list[Operation], context: ChatContext, phrases: Phrasebook) -> str:
     """Ask about a draft. Otherwise comment on at most two kinds of entry."""
-    for entry in entries:
-        if isinstance(entry, EntryAnswer) and entry.confidence < MIN_SAVE_CONFIDENCE:
-            return phrases.format_phrase("draft")
-    if all(isinstance(entry, EntryAnswer) and entry.days_ago for entry in entries):
+    if any(map(_is_draft, entries)):
+        return phrases.format_phrase("draft")
+    todays_entries = [item for item in entries if not (isinstance(item, EntryTiming) and item.day)]
+    if not todays_entries:
         return phrases.format_phrase("past_day")
-    kinds = list(dict.fromkeys(entry.kind for entry in entries))[:2]
-    todays_entries: list[EntryAnswer] = [
-        item for item in entries if isinstance(item, EntryAnswer) and not item.days_ago
-    ]
+    kinds = list(dict.fromkeys(entry.action for entry in entries))[:2]
     return phrases.join_sentences(
         *(_comment_on_kind(kind, todays_entries, context, phrases) for kind in kinds)
     )
@@ -70,37 +67,46 @@ def choose_suggestions(
     return [phrases.format_phrase(key) for key in keys[:SUGGESTION_COUNT]]
 
 
-def choose_actions(
-    message: ParsedMessage, entries: list[AnyEntryAnswer], context: ChatContext
-) -> list[ChipAction]:
-    if message.has_mood(Mood.PLANNED) or (message.promise_requests and not entries):
-        return [ChipAction.OPEN_PROMISE_FORM]
-    if not entries:
-        return [ChipAction.OPEN_MEAL_FORM]
+def choose_action(
+    message: ParsedMessage, operations: list[Operation], context: ChatContext
+) -> ChipAction:
+    if message.has_mood(Mood.PLANNED) or (message.promise_requests and not operations):
+        return ChipAction.OPEN_PROMISE_FORM
+    if not operations:
+        return ChipAction.OPEN_MEAL_FORM
     if context.today.glasses < context.today.glasses_target:
-        return [ChipAction.ADD_GLASS]
-    return [ChipAction.OPEN_WORKOUT_FORM]
+        return ChipAction.ADD_GLASS
+    return ChipAction.OPEN_WORKOUT_FORM
+
+
+def _is_draft(entry: Operation) -> bool:
+    """This model sets `confidence` only for a guess."""
+    if isinstance(entry, WorkoutOperation) and entry.model_fields_set.isdisjoint(
+        WorkoutAmounts.model_fields
+    ):
+        return True
+    return isinstance(entry, EntryTiming) and entry.confidence is not None
 
 
 def _comment_on_kind(
-    kind: str, todays_entries: list[EntryAnswer], context: ChatContext, phrases: Phrasebook
+    kind: str, todays_entries: list[Operation], context: ChatContext, phrases: Phrasebook
 ) -> str:
     if kind == "water":
         return _comment_on_water(todays_entries, context, phrases)
-    meals = [entry for entry in todays_entries if isinstance(entry, chat_answer.MealAnswer)]
-    protein_g = sum(item.protein_g for meal in meals for item in meal.items)
+    meals = [entry for entry in todays_entries if isinstance(entry, MealOperation)]
+    protein_g = sum(item.protein for meal in meals for item in meal.items)
     is_high_protein = kind == "meal" and protein_g >= HIGH_PROTEIN_GRAMS
     return phrases.format_phrase("high_protein_meal" if is_high_protein else kind)
 
 
 def _comment_on_water(
-    todays_entries: list[EntryAnswer], context: ChatContext, phrases: Phrasebook
+    todays_entries: list[Operation], context: ChatContext, phrases: Phrasebook
 ) -> str:
-    drinks = [entry for entry in todays_entries if isinstance(entry, chat_answer.WaterAnswer)]
+    drinks = [entry for entry in todays_entries if isinstance(entry, WaterOperation)]
     # The context has no glass size, so the total after a volume is unknown.
-    if not drinks or any(drink.unit != "glass" for drink in drinks):
+    if not drinks or any(drink.glasses is None for drink in drinks):
         return phrases.format_phrase("water")
-    glasses = context.today.glasses + sum(round_half_up(drink.amount) for drink in drinks)
+    glasses = context.today.glasses + sum(round_half_up(drink.glasses or 0) for drink in drinks)
     target = context.today.glasses_target
     key = "water_target_met" if glasses >= target else "water_progress"
     return phrases.format_phrase(key, glasses=glasses, target=target)

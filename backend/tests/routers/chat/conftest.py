@@ -2,7 +2,7 @@ import json
 
 import pytest
 
-from app.ai.chat_prompt import CHAT_INSTRUCTIONS
+from app.services.chat.prompt import CHAT_INSTRUCTIONS
 from tests.fakes.answers import build_answer
 
 
@@ -10,8 +10,8 @@ from tests.fakes.answers import build_answer
 def send_answer(client, language_model):
     """Return a function that sends a message, has it answered as given, and returns the records."""
 
-    async def send_answer(*entries, text="Hello", **answer_fields):
-        language_model.queue_answers(build_answer(*entries, **answer_fields))
+    async def send_answer(*operations, text="Hello", **answer_fields):
+        language_model.queue_answers(build_answer(*operations, **answer_fields))
         return (await client.send_chat(text)).raise_for_status().json()["records"]
 
     return send_answer

@@ -52,22 +52,23 @@ async def test_weight_far_from_the_last_one_is_a_draft(client, send_answer):
 
 
 async def test_pounds_are_stored_as_unrounded_kilograms(send_answer):
-    records = await send_answer(build_weight_answer(233, unit="lb"))
+    records = await send_answer(build_weight_answer(None, lb=233))
 
     assert records["weights"][0]["kg"] == pytest.approx(105.68702221)
 
 
 @pytest.mark.parametrize(
-    ("amount", "unit", "expected"), [(1, "l", 4), (50, "ml", 1), (16, "fl_oz", 2)]
+    ("amount", "unit", "expected"),
+    [(1, "liters", 4), (2, "bottles", 4), (3, "cups", 3), (50, "ml", 1), (16, "fl_oz", 2)],
 )
 async def test_volume_becomes_the_nearest_glass_count(send_answer, amount, unit, expected):
-    records = await send_answer(build_water_answer(amount, unit=unit))
+    records = await send_answer(build_water_answer(None, **{unit: amount}))
 
     assert records["water"][0]["glasses"] == expected
 
 
 async def test_yesterday_is_resolved_from_when_the_message_was_written(client, language_model):
-    language_model.queue_answers(build_answer(build_water_answer(days_ago=1, time="19:00")))
+    language_model.queue_answers(build_answer(build_water_answer(day=1, time="19:00")))
 
     response = await client.send_chat(sentAt="2027-01-09T08:00:00+09:00", timezone="Asia/Seoul")
 
@@ -75,7 +76,7 @@ async def test_yesterday_is_resolved_from_when_the_message_was_written(client, l
 
 
 async def test_entry_for_tomorrow_is_rejected(send_answer):
-    records = await send_answer(build_workout_answer(days_ago=-1))
+    records = await send_answer(build_workout_answer(day=-1))
 
     assert records["messages"][1]["cards"][0]["error"]["code"] == "date_in_future"
 
@@ -86,8 +87,8 @@ async def test_rejection_reply_is_in_the_language_of_the_message(send_answer):
     assert records["messages"][1]["text"].startswith("저장하지 못했어요.")
 
 
-async def test_time_later_today_is_replaced_by_the_time_of_the_message(send_answer):
-    records = await send_answer(build_water_answer(time="19:00"))
+async def test_time_later_on_a_stated_today_becomes_the_time_of_the_message(send_answer):
+    records = await send_answer(build_water_answer(day="today", time="19:00"))
 
     assert records["water"][0]["at"] == "2027-01-10T12:00:00.000Z"
 
@@ -109,22 +110,22 @@ async def test_rejected_field_has_its_json_name(send_answer):
 @pytest.mark.parametrize(
     "entry",
     [
-        build_water_answer(1e308, unit="l"),
+        build_water_answer(None, liters=1e308),
         build_water_answer(-2),
-        build_water_answer(days_ago=10**30),
-        build_water_answer(days_ago=700_000),
+        build_water_answer(day=10**30),
+        build_water_answer(day=700_000),
         build_water_answer(time="25:99"),
         build_workout_answer(minutes=-30),
-        build_workout_answer(distance=1.7e308, distance_unit="mi"),
+        build_workout_answer(miles=1.7e308),
         build_workout_answer(reps=10**30),
-        build_workout_answer(name="Juggling", standard_name="juggling", met=900),
+        build_workout_answer(name="Juggling", english="juggling", met=900),
         build_meal_answer(items=[]),
         build_meal_answer(build_item_answer(kcal=1e308, grams=1e-300)),
-        build_meal_answer(build_item_answer(kcal=1e-320, stated_energy=9, stated_unit="kcal")),
+        build_meal_answer(build_item_answer(kcal=1e-320, stated={"kcal": 9})),
         build_meal_answer(build_item_answer(grams=-1)),
-        build_period_answer(days_ago=10**30),
-        build_promise_answer(repeat_days=[9]),
-        build_promise_answer(days_ahead=10**30),
+        build_period_answer(day=10**30),
+        build_promise_answer(repeat=[9]),
+        build_promise_answer(day=-(10**30)),
     ],
 )
 async def test_absurd_value_rejects_only_its_own_entry(send_answer, entry):

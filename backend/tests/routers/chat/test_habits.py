@@ -6,6 +6,7 @@ from tests.fakes.answers import (
     build_meal_answer,
     build_period_answer,
     build_promise_answer,
+    build_reference_answer,
 )
 
 
@@ -57,7 +58,7 @@ async def test_stated_hours_create_a_finished_fast(send_answer):
 
 
 async def test_stated_hours_set_the_end_of_a_timer_that_ran_longer(send_answer):
-    await send_answer(build_fast_answer(days_ago=1, time="16:00"))
+    await send_answer(build_fast_answer(day=1, time="16:00"))
 
     [fast] = (await send_answer(build_fast_answer("fast_end", hours=16)))["fasts"]
 
@@ -89,7 +90,7 @@ async def test_meal_during_a_fast_offers_to_end_it(send_answer):
 async def test_meal_from_before_the_fast_does_not_offer_to_end_it(send_answer):
     await send_answer(build_fast_answer())
 
-    records = await send_answer(build_meal_answer(days_ago=1))
+    records = await send_answer(build_meal_answer(day=1))
 
     assert records["messages"][1]["actions"] == []
 
@@ -97,7 +98,7 @@ async def test_meal_from_before_the_fast_does_not_offer_to_end_it(send_answer):
 async def test_deleting_a_meal_does_not_offer_to_end_the_fast(send_answer):
     await send_answer(build_fast_answer(time="08:00"), build_meal_answer())
 
-    records = await send_answer(deletions=[0])
+    records = await send_answer(build_reference_answer("delete"))
 
     assert records["messages"][1]["actions"] == []
 
@@ -120,7 +121,7 @@ async def test_pro_max_record_is_rejected_on_basic(create_client, language_model
 
 
 async def test_promise_for_tomorrow_starts_on_that_date(send_answer):
-    [promise] = (await send_answer(build_promise_answer(time="7:30", days_ahead=1)))["promises"]
+    [promise] = (await send_answer(build_promise_answer(time="7:30", day="tomorrow")))["promises"]
 
     assert (promise["time"], promise["startDate"]) == ("07:30", "2027-01-11")
 

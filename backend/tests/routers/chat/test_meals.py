@@ -20,19 +20,17 @@ async def test_catalog_food_has_the_same_kcal_whatever_the_estimate(send_answer)
 
 
 @pytest.mark.parametrize(
-    ("grams", "stated_energy", "stated_unit", "expected_kcal"),
+    ("grams", "stated", "expected_kcal"),
     [
-        (100, 150, "kcal", 150),
-        (40, 500, "kj", 120),
-        (30, 450, "kcal_per_100g", 135),
-        (75, 351, "kcal_per_100g", 263),
-        (50, 1000, "kj_per_100g", 120),
+        (100, {"kcal": 150}, 150),
+        (40, {"kj": 500}, 120),
+        (30, {"kcal": 450, "per_grams": 100}, 135),
+        (75, {"kcal": 351, "per_grams": 100}, 263),
+        (50, {"kj": 1000, "per_grams": 100}, 120),
     ],
 )
-async def test_stated_energy_is_converted_by_code(
-    send_answer, grams, stated_energy, stated_unit, expected_kcal
-):
-    item = build_item_answer(grams=grams, stated_energy=stated_energy, stated_unit=stated_unit)
+async def test_stated_energy_is_converted_by_code(send_answer, grams, stated, expected_kcal):
+    item = build_item_answer(grams=grams, stated=stated)
 
     [meal] = (await send_answer(build_meal_answer(item)))["meals"]
 
@@ -40,16 +38,15 @@ async def test_stated_energy_is_converted_by_code(
 
 
 async def test_stated_macros_override_the_catalog(send_answer):
-    item = build_item_answer("Banana", kcal=90, protein_g=7, are_macros_stated=True)
+    item = build_item_answer("Banana", kcal=90, stated={"protein": 7})
 
     [meal] = (await send_answer(build_meal_answer(item)))["meals"]
 
     assert meal["proteinG"] == 7
 
 
-async def test_stated_macros_are_not_rescaled_with_energy_per_100_grams(send_answer):
-    label = {"stated_energy": 450, "stated_unit": "kcal_per_100g", "are_macros_stated": True}
-    item = build_item_answer(grams=30, protein_g=3, **label)
+async def test_macros_of_a_label_are_scaled_like_its_energy(send_answer):
+    item = build_item_answer(grams=30, stated={"kcal": 450, "protein": 10, "per_grams": 100})
 
     [meal] = (await send_answer(build_meal_answer(item)))["meals"]
 
@@ -57,7 +54,7 @@ async def test_stated_macros_are_not_rescaled_with_energy_per_100_grams(send_ans
 
 
 async def test_dinner_of_yesterday_gets_the_usual_dinner_time(send_answer):
-    records = await send_answer(build_meal_answer(meal_type="dinner", days_ago=1))
+    records = await send_answer(build_meal_answer(type="dinner", day=1))
 
     assert records["meals"][0]["eatenAt"] == "2027-01-09T19:00:00.000Z"
 
@@ -65,13 +62,13 @@ async def test_dinner_of_yesterday_gets_the_usual_dinner_time(send_answer):
 async def test_meal_of_yesterday_ignores_the_time_of_the_message(send_answer, clock):
     clock.set_time("2027-01-11T04:30:00Z")
 
-    records = await send_answer(build_meal_answer(meal_type="breakfast", days_ago=1))
+    records = await send_answer(build_meal_answer(type="breakfast", day=1))
 
     assert records["meals"][0]["eatenAt"] == "2027-01-10T08:00:00.000Z"
 
 
 async def test_snack_of_today_gets_the_time_of_the_message(send_answer):
-    records = await send_answer(build_meal_answer(meal_type="snack"))
+    records = await send_answer(build_meal_answer(type="snack"))
 
     assert records["meals"][0]["eatenAt"] == "2027-01-10T12:00:00.000Z"
 

@@ -11,13 +11,13 @@ async def delete_only_memory(client):
 
 
 async def test_fact_is_in_a_later_request(send_answer, read_next_context):
-    await send_answer(facts=[build_fact("Allergic to peanuts")])
+    await send_answer(build_fact("Allergic to peanuts"))
 
     assert (await read_next_context())["memories"] == {"0": "Allergic to peanuts"}
 
 
 async def test_deleted_fact_is_in_no_part_of_a_later_request(client, send_answer, language_model):
-    await send_answer(text="I can't eat peanuts", facts=[build_fact("Allergic to peanuts")])
+    await send_answer(build_fact("Allergic to peanuts"), text="I can't eat peanuts")
     await send_answer(reply="That has no peanuts in it.")
     await delete_only_memory(client)
 
@@ -27,13 +27,13 @@ async def test_deleted_fact_is_in_no_part_of_a_later_request(client, send_answer
 
 
 async def test_deletion_erases_the_stored_text(client, send_answer):
-    await send_answer(facts=[build_fact("Allergic to peanuts")])
+    await send_answer(build_fact("Allergic to peanuts"))
 
     assert (await delete_only_memory(client))["fact"] == ""
 
 
 async def test_another_user_cannot_delete_a_fact(client, create_client, send_answer):
-    await send_answer(facts=[build_fact("Vegetarian")])
+    await send_answer(build_fact("Vegetarian"))
     [memory] = await client.list_records("memories")
 
     response = await (await create_client()).delete(f"/memories/{memory['id']}")
@@ -42,16 +42,16 @@ async def test_another_user_cannot_delete_a_fact(client, create_client, send_ans
 
 
 async def test_repeated_fact_is_stored_once(client, send_answer):
-    await send_answer(facts=[build_fact("Likes kimchi")])
+    await send_answer(build_fact("Likes kimchi"))
 
-    await send_answer(facts=[build_fact("likes  Kimchi.")])
+    await send_answer(build_fact("likes  Kimchi."))
 
     assert await list_facts(client) == ["Likes kimchi"]
 
 
 async def test_newer_fact_replaces_the_one_it_contradicts(client, send_answer):
-    await send_answer(facts=[build_fact("Vegetarian")])
+    await send_answer(build_fact("Vegetarian"))
 
-    await send_answer(facts=[build_fact("Eats fish again", replaces_index=0)])
+    await send_answer(build_fact("Eats fish again", replaces=0))
 
     assert await list_facts(client) == ["Eats fish again"]

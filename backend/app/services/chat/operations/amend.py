@@ -1,0 +1,55 @@
+"""Changes the fields that the message names, and no others, of a stored record."""
+
+from datetime import date
+from typing import Any, Literal
+
+from app.domain.sync.records import Collection
+from app.schemas.cycle import CycleDayRead
+from app.schemas.messages import AnyCard
+from app.services.chat.cards import (
+    build_deletion_card,
+    build_updated_card,
+    report_rejection,
+)
+from app.services.chat.operations.base import OperationDefinition
+from app.services.chat.operations.changes import RecordChanges, build_changed_fields
+from app.services.chat.operations.period import save_day
+from app.services.chat.operations.references import ReferenceOperation, find_referenced_record
+from app.services.chat.operations.water import find_rounded_volume_ml
+from app.services.chat.record_types import save_fields
+from app.services.chat.turn_context import ChatTurnContext
+
+PROMPT = """\
+amend: entry, then only the keys that change, as above. Also to answer your question about a draft.
+A meal takes [remove: item names, add: items, change: a list of {name, [unit, amount, grams, size,
+stated]} with the new total, scale: 0.5 for half]; to replace an item, remove and add. A fast takes
+[started, ended], each {day, time}."""
+
+
+class AmendOperation(RecordChanges, ReferenceOperation):
+    action: Literal["amend"]
+
+
+async def apply_operation(turn: ChatTurnContext, operation: AmendOperation) -> list[AnyCard]:
+    collection, previous = await find_referenced_record(turn, operation)
+    with report_rejection(collection, previous.id):
+        changes = await build_changed_fields(turn, previous, operation)
+        if isinstance(previous, CycleDayRead) and operation.day is not None:
+            day = turn.resolve_day(operation.day)
+            if day != previous.date:
+                return await _move_cycle_day(turn, previous, day, changes)
+        fields = turn.build_updated_fields(previous, changes)
+        record = await save_fields(turn.context, collection, previous.id, fields)
+        volume_ml = find_rounded_volume_ml(turn, operation)
+        return [build_updated_card(previous, record, stated_volume_ml=volume_ml)]
+
+
+async def _move_cycle_day(
+    turn: ChatTurnContext, previous: CycleDayRead, day: date, changes: dict[str, Any]
+) -> list[AnyCard]:
+    """The date is a cycle day's identity, so a move logs `day` and asks to delete `previous`."""
+    fields = previous.model_dump(include={"flow", "note"}, exclude_none=True) | changes
+    return [await save_day(turn, day, fields), build_deletion_card(Collection.CYCLE_DAYS, previous)]
+
+
+DEFINITION = OperationDefinition(AmendOperation, PROMPT, apply_operation)
