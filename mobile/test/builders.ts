@@ -187,6 +187,8 @@ export function buildPromise(overrides: Partial<DailyPromise> = {}): DailyPromis
     mission: 'none',
     active: true,
     goalId: null,
+    pastSchedules: [],
+    alarmChangedAt: null,
     ...overrides,
   };
 }

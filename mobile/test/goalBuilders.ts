@@ -13,6 +13,8 @@ export function buildGoal(overrides: Partial<Goal> = {}): Goal {
     startDate: TODAY,
     state: 'active',
     metDays: [],
+    pastTargets: [],
+    isProvisional: false,
     ...overrides,
   };
 }
@@ -34,7 +36,6 @@ const WATER_PROPOSAL: GoalProposal = {
   title: 'Drink 8 glasses a day',
   metric: 'water_glasses',
   target: 8,
-  titleTemplate: 'Drink {target} glasses a day',
   targetRange: { minimum: 2, maximum: 30, step: 1, displayUnitSize: 1 },
   adjustment: null,
 };
@@ -43,7 +44,6 @@ const SLEEP_PROPOSAL: GoalProposal = {
   title: 'Sleep 7 hours a night',
   metric: 'sleep_minutes',
   target: 420,
-  titleTemplate: 'Sleep {target} hours a night',
   targetRange: { minimum: 300, maximum: 720, step: 30, displayUnitSize: 60 },
   adjustment: null,
 };

@@ -5,8 +5,8 @@ from datetime import time
 from babel.dates import format_time
 from babel.numbers import format_decimal
 
-from app.domain.goals.goal_proposals import GOAL_DEFINITIONS, GoalKind
-from app.domain.goals.goals import TARGET_RANGES
+from app.domain.goals.goal_proposals import GOAL_DEFINITIONS, KINDS_BY_MEASURABLE_METRIC, GoalKind
+from app.domain.goals.goals import TARGET_RANGES, GoalMetric
 from app.domain.preferences import Locale
 
 TITLE_TEMPLATES = {
@@ -86,3 +86,26 @@ def build_goal_title(kind: GoalKind, level: float, locale: Locale) -> str:
         hour, minute = divmod(int(level), 60)
         target = format_time(time(hour, minute), EVENING_TIME_PATTERNS[locale], locale=locale)
     return TITLE_TEMPLATES[locale][kind].format(target=target)
+
+
+def derive_goal_title(metric: GoalMetric, target: float, locale: Locale) -> str | None:
+    """Return None for a manual goal, whose title is stored."""
+    kind = KINDS_BY_MEASURABLE_METRIC.get(metric)
+    return build_goal_title(kind, target, locale) if kind else None
+
+
+# A manual goal stores its time only in its title.
+_MANUAL_LEVELS_BY_TITLE = {
+    build_goal_title(kind, level, locale): (kind, level)
+    for kind, definition in GOAL_DEFINITIONS.items()
+    if definition.metric == GoalMetric.MANUAL
+    for level in definition.levels
+    for locale in Locale
+}
+
+
+def identify_goal(metric: GoalMetric, target: float, title: str) -> tuple[GoalKind | None, float]:
+    """Return a goal's kind and level. The kind is None if the user wrote a manual goal."""
+    if metric == GoalMetric.MANUAL:
+        return _MANUAL_LEVELS_BY_TITLE.get(title, (None, target))
+    return KINDS_BY_MEASURABLE_METRIC[metric], target

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlalchemy.orm import Mapped, mapped_column
 
+from app.db.base import JsonObject
 from app.domain.goals.goals import GoalMetric, GoalState
 from app.models.synced import SyncedRecord, build_sync_indexes
 
@@ -20,6 +21,8 @@ class Goal(SyncedRecord):
     start_date: Mapped[datetime.date]
     state: Mapped[GoalState]
     met_days: Mapped[list[int]] = mapped_column(server_default="[]")
+    past_targets: Mapped[list[JsonObject]] = mapped_column(server_default="[]")
+    is_provisional: Mapped[bool] = mapped_column(server_default="false")
 
 
 class GoalCheckIn(SyncedRecord):

@@ -2,8 +2,9 @@ import datetime
 from uuid import UUID
 
 from sqlalchemy import Index
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
+from app.db.base import JsonObject
 from app.domain.habits.promises import Mission
 from app.models.synced import SyncedRecord, build_sync_indexes
 
@@ -20,6 +21,8 @@ class DailyPromise(SyncedRecord):
     mission: Mapped[Mission]
     active: Mapped[bool]
     goal_id: Mapped[UUID | None]
+    past_schedules: Mapped[list[JsonObject]] = mapped_column(server_default="[]")
+    alarm_changed_at: Mapped[datetime.datetime | None]
 
 
 class PromiseCheck(SyncedRecord):

@@ -2,7 +2,6 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from app.models.goals import GoalCheckIn
 from app.routers.dependencies import AppRuntime, Claims, Context, DeletionVersion, ReadOnlyContext
 from app.schemas.chat import ChatResult
 from app.schemas.goals import (
@@ -14,8 +13,7 @@ from app.schemas.goals import (
     GoalWrite,
 )
 from app.services.account import profiles
-from app.services.goals import goal_progress, goal_proposals, goal_recap, goals
-from app.services.sync.records import delete_record
+from app.services.goals import goal_closing, goal_progress, goal_proposals, goal_recap, goals
 
 router = APIRouter(tags=["goals"])
 
@@ -49,7 +47,9 @@ async def recap_goal_set(runtime: AppRuntime, claims: Claims, id: UUID) -> ChatR
 
 @router.post("/goal-sets/{id}/close")
 async def close_goal_set(context: Context, id: UUID) -> list[GoalRead]:
-    return [GoalRead.model_validate(goal) for goal in await goals.close_goal_set(context, id)]
+    return [
+        GoalRead.model_validate(goal) for goal in await goal_closing.close_goal_set(context, id)
+    ]
 
 
 @router.put("/goal-check-ins/{id}")
@@ -61,4 +61,4 @@ async def save_goal_check_in(context: Context, id: UUID, body: GoalCheckInWrite)
 async def delete_goal_check_in(
     context: Context, id: UUID, version: DeletionVersion = None
 ) -> GoalCheckInRead:
-    return GoalCheckInRead.model_validate(await delete_record(context, GoalCheckIn, id, version))
+    return GoalCheckInRead.model_validate(await goals.delete_goal_check_in(context, id, version))

@@ -17,17 +17,28 @@ class GoalWrite(RecordWrite, GoalFields):
     set_id: UUID | None = None
     """Goals that are accepted together share it. Defaults to the open set, or else a new one."""
     title: Name
+    """Replaced for a measurable goal, whose title follows from its target."""
     target: float = Field(ge=0, le=100_000)
+
+
+class PastTarget(Schema):
+    target: float
+    end_date: LocalDate
+    """The last date on which this target applied."""
 
 
 class GoalRead(RecordRead, GoalFields):
     set_id: UUID
     start_date: LocalDate
-    """The local date on which the set was accepted."""
+    """The local date on which the set was accepted, or the day after the previous set's day 7."""
     state: GoalState
     """`active` or `closed`. `GET /goals/progress` derives `recap_due` from the date."""
     met_days: list[int]
     """The day numbers, from 1 to 7, on which the goal was met. Empty until it is closed."""
+    past_targets: list[PastTarget]
+    """Oldest first. A date has the first one that has not ended, or else `target`."""
+    is_provisional: bool
+    """True for a closed goal through day 8, while entries and check-ins still change `metDays`."""
 
 
 class GoalCheckInFields(Schema):
@@ -67,7 +78,7 @@ class GoalWeek(Schema):
     set_id: UUID
     start_date: LocalDate
     day_number: int
-    """From 1 to 7. It remains 7 until the set is closed."""
+    """0 before `startDate`, then from 1 to 7. It remains 7 until the set is closed."""
     state: GoalState
     goals: list[GoalProgress]
 
@@ -84,8 +95,6 @@ class GoalProposal(Schema):
     title: str
     metric: GoalMetric
     target: float
-    title_template: str | None = None
-    """The title with a `{target}` placeholder. Null for a manual goal."""
     target_range: TargetRangeRead | None = None
     adjustment: GoalAdjustment | None = None
     """Null for a goal that the previous week did not have."""

@@ -32,8 +32,20 @@ class PromiseWrite(RecordWrite, PromiseFields):
     """The first date on which the promise is due. Defaults to the next occurrence of `time`."""
 
 
+class PastSchedule(Schema):
+    repeat_days: list[int]
+    start_date: LocalDate
+    active: bool
+    end_date: LocalDate
+    """The last date on which this schedule applied."""
+
+
 class PromiseRead(RecordRead, PromiseFields):
     start_date: LocalDate
+    past_schedules: list[PastSchedule]
+    """Oldest first. A date follows the first one that has not ended, or else the promise."""
+    alarm_changed_at: Instant | None
+    """An alarm that was due before this instant does not ring."""
 
 
 class PromiseCheckFields(Schema):

@@ -5,7 +5,7 @@ from datetime import time
 from app.ai.coach_message import CoachAnswer, build_coach_prompt
 from app.ai.report import ReportAnswer, build_report_prompt
 from app.ai.structured_output import request_answer
-from app.domain.coach.coach_schedule import REPORT_TIME, JobKind
+from app.domain.coach.coach_schedule import REPORT_TIME
 from app.models.reports import Report
 from app.services.coach.message_job import build_coach_context, save_coach_message
 from app.services.coach.report_context import build_report_context
@@ -37,7 +37,7 @@ async def _seed_report(context: UserContext, *, is_read: bool) -> None:
 
 
 async def _seed_message(context: UserContext) -> None:
-    coach_context = await build_coach_context(context, JobKind.MORNING_MESSAGE)
+    coach_context = await build_coach_context(context)
     if coach_context is None:
         return
     answer = await request_answer(KeywordModel(), build_coach_prompt(coach_context), CoachAnswer)

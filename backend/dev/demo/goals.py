@@ -10,7 +10,8 @@ from app.locales.goals import build_goal_title
 from app.models.goals import Goal
 from app.schemas.goals import GoalCheckInWrite, GoalWrite
 from app.services.context import UserContext
-from app.services.goals.goals import close_goal_set, save_goal, save_goal_check_in
+from app.services.goals.goal_closing import close_goal_set
+from app.services.goals.goals import save_goal, save_goal_check_in
 from dev.demo.timeline import backdate_context
 
 LEVELS_BY_START_DAYS_AGO = {

@@ -1,7 +1,9 @@
+from datetime import date
 from uuid import uuid4
 
 import pytest
 
+from app.domain.sync.records import Collection, derive_daily_id
 from app.locales.coach import REMINDER_TEXTS
 from app.services.chat.memories import save_fact
 from app.services.coach.message_job import save_coach_message
@@ -9,7 +11,7 @@ from tests.coach_steps import list_coach_messages, withdraw_consent
 from tests.goal_steps import create_goal
 
 EVENING = "2027-01-10T17:00Z"
-RECAP_MORNING = "2027-01-16T09:00Z"
+RECAP_EVENING = "2027-01-16T19:00Z"
 
 
 async def test_model_words_the_occasion_that_code_picked(subscriber, run_due_jobs, coach_model):
@@ -58,7 +60,7 @@ async def test_reminder_is_a_template_without_coaching(
     client = await create_client(locale="ko", **login)
     await create_goal(client)
 
-    await run_due_jobs(RECAP_MORNING)
+    await run_due_jobs(RECAP_EVENING)
 
     [message] = await list_coach_messages(client)
     assert message["text"] == REMINDER_TEXTS["recap_due"]["ko"]
@@ -104,3 +106,27 @@ async def test_cap_counts_every_message_of_the_local_day(subscriber, run_due_job
     await run_due_jobs(EVENING)
 
     assert len(await list_coach_messages(subscriber)) == 2
+
+
+async def test_promise_missed_after_an_earlier_message_is_noticed(
+    subscriber, run_due_jobs, coach_model
+):
+    promise = {"title": "Stretch", "time": "18:00", "repeatDays": []}
+    (await subscriber.put_record("/promises", **promise)).raise_for_status()
+    await run_due_jobs(EVENING)
+
+    await run_due_jobs("2027-01-10T19:00Z")
+
+    topics = [context["occasion"]["topic"] for context in coach_model.contexts]
+    assert topics == ["low_water", "promise_overdue"]
+
+
+async def test_short_sleep_that_arrives_after_9_is_noticed(subscriber, run_due_jobs, coach_model):
+    await run_due_jobs("2027-01-11T09:00Z", "morning_message")
+    day_id = derive_daily_id(subscriber.user_id, Collection.HEALTH_DAYS, date(2027, 1, 11))
+    health_day = {"date": "2027-01-11", "steps": None, "sleepMin": 300}
+    (await subscriber.put_record("/health-days", day_id, **health_day)).raise_for_status()
+
+    await run_due_jobs("2027-01-11T09:30Z", "morning_message")
+
+    assert coach_model.contexts[0]["occasion"] == {"topic": "short_sleep"}

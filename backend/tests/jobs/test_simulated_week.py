@@ -14,7 +14,7 @@ from tests.goal_steps import create_goal
 
 ENTRY_TIME = time(8)
 REPORT_TIME = time(21)
-MESSAGE_TIMES = {time(9), time(17)}
+MESSAGE_TIMES = {time(9), time(17), time(19)}
 
 
 class Week(NamedTuple):
@@ -67,7 +67,7 @@ async def test_report_is_written_each_day_at_21(client_after_week, week):
     assert report_times == [datetime.combine(day, REPORT_TIME) for day in week.dates]
 
 
-async def test_messages_are_written_only_at_9_and_17(client_after_week, week):
+async def test_messages_are_written_when_their_occasion_arises(client_after_week, week):
     messages = await list_coach_messages(client_after_week)
 
     assert {at.time() for at in list_local_times(messages, week.timezone)} == MESSAGE_TIMES

@@ -1,4 +1,5 @@
 import {
+  RETAINED_GOAL_CHECK_IN_COUNT,
   RETAINED_GOAL_COUNT,
   RETAINED_MESSAGE_COUNT,
   RETAINED_REPORT_COUNT,
@@ -67,7 +68,7 @@ export const COLLECTION_RULES: { [C in Collection]: CollectionRules<C> } = {
   },
   goalCheckIns: {
     isEntry: false,
-    selectRetained: selectRecentDays,
+    selectRetained: (checkIns) => selectNewest(checkIns, 'date', RETAINED_GOAL_CHECK_IN_COUNT),
     listLoggedDates: ({ date }) => [date],
   },
   messages: {

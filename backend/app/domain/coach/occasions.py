@@ -2,11 +2,16 @@
 
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, time
 from enum import StrEnum, auto
 
 from app.domain.chat.messages import ChipAction
-from app.domain.coach.coach_schedule import JobKind
+from app.domain.coach.coach_schedule import (
+    EVENING_START,
+    MAX_MESSAGES_PER_DAY,
+    MORNING_END,
+    RECAP_INVITATION_TIME,
+)
 from app.domain.goals.goals import GOAL_DAY_COUNT, GoalMetric
 from app.domain.stats.day_totals import DayTotals
 
@@ -32,12 +37,10 @@ class Topic(StrEnum):
     MEMORY_FOLLOW_UP = auto()
 
 
-REMINDER_TOPICS_BY_GOAL_DAY = {
-    4: Topic.GOALS_HALFWAY,
-    GOAL_DAY_COUNT: Topic.RECAP_DUE,
-    GOAL_DAY_COUNT + 3: Topic.RECAP_DUE,
-}
-"""The reminders that every tier gets. Day 1 is the start date of the open goal set."""
+REMINDER_TOPICS = (Topic.GOALS_HALFWAY, Topic.RECAP_DUE)
+"""The topics that every tier gets."""
+HALFWAY_GOAL_DAY = 4
+RECAP_GOAL_DAYS = (GOAL_DAY_COUNT, GOAL_DAY_COUNT + 3)
 
 ACTIONS_BY_TOPIC = {
     Topic.RECAP_DUE: [ChipAction.OPEN_GOALS],
@@ -81,29 +84,47 @@ class CoachState:
     goals: Sequence[GoalStatus] = ()
     overdue_promise_titles: Sequence[str] = ()
     follow_up_facts: Sequence[str] = ()
+    message_count: int = 0
+    """The coach's messages so far today."""
 
 
 def choose_occasion(
-    kind: JobKind,
+    local_time: time,
     coach_state: CoachState,
     last_dates_by_topic: Mapping[Topic, date],
     *,
     is_coached: bool,
 ) -> Occasion | None:
     """Return the occasion with the highest priority whose topic was not used recently."""
-    is_morning = kind == JobKind.MORNING_MESSAGE
+    is_invitation_ahead = (
+        coach_state.goal_day in RECAP_GOAL_DAYS and local_time < RECAP_INVITATION_TIME
+    )
+    # The day's last message is reserved for the invitation.
+    if coach_state.message_count + is_invitation_ahead >= MAX_MESSAGES_PER_DAY:
+        return None
     today = coach_state.days[-1].date
-    for occasion in _iterate_morning(coach_state) if is_morning else _iterate_evening(coach_state):
+    for occasion in _iterate_occasions(local_time, coach_state):
         last_date = last_dates_by_topic.get(occasion.topic, date.min)
-        is_allowed = is_coached or occasion.topic in REMINDER_TOPICS_BY_GOAL_DAY.values()
+        is_allowed = is_coached or occasion.topic in REMINDER_TOPICS
         if is_allowed and (today - last_date).days >= MIN_DAYS_BETWEEN_REPEATS:
             return occasion
     return None
 
 
+def _iterate_occasions(local_time: time, coach_state: CoachState) -> Iterator[Occasion]:
+    if local_time >= RECAP_INVITATION_TIME and coach_state.goal_day in RECAP_GOAL_DAYS:
+        yield Occasion(Topic.RECAP_DUE)
+    if local_time < MORNING_END:
+        yield from _iterate_morning(coach_state)
+    for title in coach_state.overdue_promise_titles:
+        yield Occasion(Topic.PROMISE_OVERDUE, title)
+    if local_time >= EVENING_START:
+        yield from _iterate_evening(coach_state)
+
+
 def _iterate_morning(coach_state: CoachState) -> Iterator[Occasion]:
-    if topic := REMINDER_TOPICS_BY_GOAL_DAY.get(coach_state.goal_day):
-        yield Occasion(topic)
+    if coach_state.goal_day == HALFWAY_GOAL_DAY:
+        yield Occasion(Topic.GOALS_HALFWAY)
     sleep_min = coach_state.days[-1].sleep_min
     if sleep_min and sleep_min < SHORT_SLEEP_MINUTES:
         yield Occasion(Topic.SHORT_SLEEP)
@@ -116,8 +137,6 @@ def _iterate_morning(coach_state: CoachState) -> Iterator[Occasion]:
 
 
 def _iterate_evening(coach_state: CoachState) -> Iterator[Occasion]:
-    for title in coach_state.overdue_promise_titles:
-        yield Occasion(Topic.PROMISE_OVERDUE, title)
     for goal in coach_state.goals:
         if goal.metric in REMINDER_METRICS and not goal.is_met and goal.value < goal.target:
             yield Occasion(Topic.GOAL_UNMET, goal.title, goal.value, goal.target)

@@ -53,6 +53,12 @@ GOAL_DEFINITIONS = {
     GoalKind.FASTING: GoalDefinition(GoalMetric.FASTING_HOURS, 12, (12, 14, 16)),
 }
 
+KINDS_BY_MEASURABLE_METRIC: dict[GoalMetric, GoalKind] = {
+    definition.metric: kind
+    for kind, definition in GOAL_DEFINITIONS.items()
+    if definition.metric != GoalMetric.MANUAL
+}
+
 # Ordered by priority, for a user with more preferences than `MAX_GOALS_PER_SET`.
 KINDS_BY_PREFERENCE = {
     Preference.DRINK_MORE_WATER: GoalKind.WATER,

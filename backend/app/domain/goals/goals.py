@@ -1,7 +1,7 @@
 """Rules of a 7-day goal."""
 
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, timedelta
 from enum import StrEnum, auto
 
 from app.domain.stats.day_totals import DayTotals
@@ -50,8 +50,17 @@ TARGET_RANGES = {
 
 
 def get_day_number(start_date: date, today: date) -> int:
-    """Return 1 on `start_date`, and `GOAL_DAY_COUNT` from the last day onward."""
-    return min(max((today - start_date).days + 1, 1), GOAL_DAY_COUNT)
+    """Return 0 before `start_date`, 1 on it, and `GOAL_DAY_COUNT` from the last day onward."""
+    return min(max((today - start_date).days + 1, 0), GOAL_DAY_COUNT)
+
+
+def get_last_goal_date(start_date: date) -> date:
+    return start_date + timedelta(GOAL_DAY_COUNT - 1)
+
+
+def get_last_check_in_date(start_date: date) -> date:
+    """Return day 8, the last date on which a closed set accepts check-ins."""
+    return start_date + timedelta(GOAL_DAY_COUNT)
 
 
 def get_open_state(start_date: date, today: date) -> GoalState:

@@ -7,6 +7,8 @@ from app.domain.billing.tiers import HISTORY_WINDOW_DAYS
 RETAINED_DAY_COUNT = HISTORY_WINDOW_DAYS
 """A snapshot is the same on every tier, so it cannot exceed the history window."""
 RETAINED_CYCLE_DAY_COUNT = 200
+RETAINED_GOAL_CHECK_IN_COUNT = 150
+"""Covers the retained days, and an open set of any age."""
 RETAINED_GOAL_COUNT = 60
 RETAINED_MESSAGE_COUNT = 50
 RETAINED_REPORT_COUNT = 30

@@ -8,6 +8,7 @@ from sqlalchemy import Select, delete
 from app.domain.account.targets import Targets
 from app.models.users import DatedTargets
 from app.services.context import UserContext
+from app.services.goals.goal_targets import align_water_goal
 from app.services.sync.records import advance_revision, select_user_rows
 
 
@@ -47,6 +48,8 @@ async def update_targets(context: UserContext, **changes: int) -> None:
     await context.session.merge(
         DatedTargets(user_id=context.user.id, effective_date=context.today, **asdict(targets))
     )
+    if "water_target_glasses" in changes:
+        await align_water_goal(context, targets.water_target_glasses)
 
 
 def _select_targets(context: UserContext, end_date: date) -> Select[DatedTargets]:

@@ -1,18 +1,21 @@
 """Reads the logs, goals, promises and memories from which an occasion is chosen."""
 
-from datetime import date, time, timedelta
+from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
+from app.domain.chat.messages import MessageRole
 from app.domain.coach.occasions import MEMORY_FOLLOW_UP_DAYS, CoachState, GoalStatus
 from app.domain.habits.promises import is_promise_due
 from app.domain.local_time import get_local_date, resolve_wall_time
 from app.domain.stats.day_totals import DayTotals
+from app.models.messages import Message
 from app.models.promises import DailyPromise, PromiseCheck
 from app.schemas.goals import GoalWeek
 from app.services.account.targets import get_targets
 from app.services.chat.memories import list_memories
 from app.services.context import UserContext
 from app.services.goals.goal_progress import find_open_week
+from app.services.habits.promises import list_schedules
 from app.services.stats.day_totals import list_day_totals
 from app.services.stats.logging_streak import read_logging_streak
 from app.services.sync.records import select_records
@@ -32,7 +35,17 @@ async def load_coach_state(context: UserContext) -> CoachState:
         goals=list_goal_statuses(week, context.today) if week else [],
         overdue_promise_titles=await _list_overdue_promise_titles(context),
         follow_up_facts=await _list_follow_up_facts(context),
+        message_count=len(await list_message_times(context)),
     )
+
+
+async def list_message_times(context: UserContext) -> list[datetime]:
+    """Return the times of today's coach messages, including any that the user deleted."""
+    query = select_records(context, Message, include_deleted=True).where(
+        Message.role == MessageRole.COACH_PROACTIVE,
+        Message.created_at >= resolve_wall_time(context.today, time.min, context.user.timezone),
+    )
+    return list(await context.session.scalars(query.with_only_columns(Message.created_at)))
 
 
 async def list_week_totals(context: UserContext, end_date: date) -> list[DayTotals]:
@@ -68,7 +81,7 @@ async def _list_overdue_promise_titles(context: UserContext) -> list[str]:
 
 
 def _is_overdue(context: UserContext, promise: DailyPromise) -> bool:
-    if not is_promise_due(promise.repeat_days, promise.start_date, context.today):
+    if not is_promise_due(list_schedules(context, promise), context.today):
         return False
     wall_time = time.fromisoformat(promise.time)
     due_at = resolve_wall_time(context.today, wall_time, context.user.timezone)

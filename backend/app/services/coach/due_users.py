@@ -1,5 +1,6 @@
 """SQL conditions on `User` that select who gets a job. The job repeats the checks in detail."""
 
+from collections.abc import Iterable
 from datetime import date, datetime, timedelta
 from typing import Any
 
@@ -8,9 +9,10 @@ from sqlalchemy import ColumnElement, Select, or_, select, true
 from app.domain.billing.tiers import TIER_DEFINITIONS, Feature
 from app.domain.coach.coach_schedule import JobKind
 from app.domain.coach.occasions import (
+    HALFWAY_GOAL_DAY,
     INACTIVITY_DAYS,
     MEMORY_FOLLOW_UP_DAYS,
-    REMINDER_TOPICS_BY_GOAL_DAY,
+    RECAP_GOAL_DAYS,
     SHORT_SLEEP_MINUTES,
 )
 from app.domain.goals.goals import GOAL_DAY_COUNT, GoalState
@@ -35,9 +37,16 @@ def build_due_filter(kind: JobKind, day: date, now: datetime) -> Condition:
         case JobKind.REPORT:
             return _build_access_filter(Feature.REPORTS, now) & _build_logged_filter(day, day)
         case JobKind.MORNING_MESSAGE:
-            return _build_reminder_filter(day) | (is_coached & _build_morning_filter(day, now))
+            return _build_goal_day_filter(day, [HALFWAY_GOAL_DAY]) | (
+                is_coached & _build_morning_filter(day, now)
+            )
         case JobKind.EVENING_MESSAGE:
-            return is_coached & _build_evening_filter(day)
+            return _build_goal_day_filter(day, RECAP_GOAL_DAYS) | (
+                is_coached & _build_evening_filter(day)
+            )
+        case JobKind.GOAL_RESULTS:
+            has_ended = Goal.start_date <= day - timedelta(GOAL_DAY_COUNT)
+            return _build_record_filter(Goal, Goal.is_provisional & has_ended)
 
 
 def _build_access_filter(feature: Feature, now: datetime) -> Condition:
@@ -48,8 +57,8 @@ def _build_access_filter(feature: Feature, now: datetime) -> Condition:
     return User.tier.in_(tiers) & is_current & (User.ai_consent_version == AI_CONSENT_VERSION)
 
 
-def _build_reminder_filter(day: date) -> Condition:
-    start_dates = [day - timedelta(goal_day - 1) for goal_day in REMINDER_TOPICS_BY_GOAL_DAY]
+def _build_goal_day_filter(day: date, goal_days: Iterable[int]) -> Condition:
+    start_dates = [day - timedelta(goal_day - 1) for goal_day in goal_days]
     return _build_open_goal_filter(Goal.start_date.in_(start_dates))
 
 
@@ -60,6 +69,7 @@ def _build_morning_filter(day: date, now: datetime) -> Condition:
         _build_logged_filter(day - timedelta(INACTIVITY_DAYS), day - ONE_DAY),
         _build_record_filter(HealthDaily, is_short_sleep),
         _build_record_filter(Memory, is_recent_memory),
+        _build_record_filter(DailyPromise, DailyPromise.active.is_(True)),
     )
 
 

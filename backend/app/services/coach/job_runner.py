@@ -11,11 +11,26 @@ from app.services.coach.push_delivery import deliver_push
 from app.services.coach.report_job import write_report
 from app.services.coach.runtime import WorkerRuntime, open_job
 from app.services.coach.scheduler import RETRY_INTERVAL
+from app.services.goals.goal_closing import update_provisional_results
 
 JOB_LEASE_DURATION = timedelta(minutes=4)
 MAX_RETRY_DELAY = timedelta(minutes=30)
 
 logger = structlog.get_logger()
+
+
+async def _write_goal_results(runtime: WorkerRuntime, key: JobKey) -> None:
+    async with open_job(runtime, key) as (context, job):
+        await update_provisional_results(context)
+        job.state = JobState.FINISHED
+
+
+WRITERS_BY_KIND = {
+    JobKind.MORNING_MESSAGE: write_message,
+    JobKind.EVENING_MESSAGE: write_message,
+    JobKind.REPORT: write_report,
+    JobKind.GOAL_RESULTS: _write_goal_results,
+}
 
 
 async def run_job(runtime: WorkerRuntime, key: JobKey) -> None:
@@ -25,8 +40,7 @@ async def run_job(runtime: WorkerRuntime, key: JobKey) -> None:
         if state is None:
             return
         if state == JobState.WRITE_PENDING:
-            write_content = write_report if key.kind == JobKind.REPORT else write_message
-            await write_content(runtime, key)
+            await WRITERS_BY_KIND[key.kind](runtime, key)
         await deliver_push(runtime, key)
     except AppError as error:
         logger.warning("job_interrupted", user_id=str(key.user_id), kind=key.kind, code=error.code)

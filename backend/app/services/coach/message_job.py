@@ -1,6 +1,6 @@
 """Writes a proactive message. No database connection is held while the model runs."""
 
-from datetime import date, time
+from datetime import date
 from uuid import uuid4
 
 from sqlalchemy import select
@@ -11,31 +11,31 @@ from app.domain.billing.tiers import Feature
 from app.domain.chat.messages import MessageRole
 from app.domain.coach.coach_schedule import (
     MAX_MESSAGES_PER_DAY,
+    MIN_MESSAGE_INTERVAL,
+    OCCASION_CHECK_INTERVAL,
     JobKey,
-    JobKind,
     JobState,
     find_due_date,
 )
 from app.domain.coach.occasions import ACTIONS_BY_TOPIC, Topic, choose_occasion
-from app.domain.local_time import get_local_datetime, resolve_wall_time
+from app.domain.local_time import get_local_datetime
 from app.locales.coach import REMINDER_TEXTS
 from app.models.coach_jobs import CoachJob
-from app.models.messages import Message
 from app.schemas.messages import MessageContent
 from app.services.chat.memories import list_prompt_memories
 from app.services.chat.messages import save_message
-from app.services.coach.coach_state import load_coach_state
-from app.services.coach.runtime import WorkerRuntime, open_job
+from app.services.coach.coach_state import list_message_times, load_coach_state
+from app.services.coach.runtime import WorkerRuntime, open_job, postpone_job
 from app.services.context import UserContext
-from app.services.sync.records import select_records
 
 
 async def write_message(runtime: WorkerRuntime, key: JobKey) -> None:
     async with open_job(runtime, key) as (context, job):
-        may_write = await _may_write(context, key)
-        coach_context = await build_coach_context(context, key.kind) if may_write else None
+        if not await _check_message_slot(context, job):
+            return
+        coach_context = await build_coach_context(context)
         if coach_context is None:
-            job.state = JobState.FINISHED
+            postpone_job(job, context.now + OCCASION_CHECK_INTERVAL)
             return
         is_coached = _is_coached(context)
 
@@ -46,11 +46,12 @@ async def write_message(runtime: WorkerRuntime, key: JobKey) -> None:
     await _commit_message(runtime, key, coach_context.occasion.topic, model_text)
 
 
-async def build_coach_context(context: UserContext, kind: JobKind) -> CoachContext | None:
+async def build_coach_context(context: UserContext) -> CoachContext | None:
     """Return None if there is nothing to say."""
     coach_state = await load_coach_state(context)
     last_dates = await _read_last_dates_by_topic(context)
-    occasion = choose_occasion(kind, coach_state, last_dates, is_coached=_is_coached(context))
+    local_time = get_local_datetime(context.now, context.user.timezone).time()
+    occasion = choose_occasion(local_time, coach_state, last_dates, is_coached=_is_coached(context))
     if occasion is None:
         return None
     return CoachContext(
@@ -76,11 +77,11 @@ async def _commit_message(
 ) -> None:
     """Repeat every check, because time, tier and consent can change during the model call."""
     async with open_job(runtime, key) as (context, job):
-        if job.state != JobState.WRITE_PENDING:
+        if job.state != JobState.WRITE_PENDING or not await _check_message_slot(context, job):
             return
         template_text = REMINDER_TEXTS.get(topic, {}).get(context.user.locale)
         text = model_text if model_text and _is_coached(context) else template_text
-        if text is None or not await _may_write(context, key):
+        if text is None:
             job.state = JobState.FINISHED
             return
         await save_coach_message(context, topic, text)
@@ -92,16 +93,18 @@ def _is_coached(context: UserContext) -> bool:
     return context.user.has_ai_consent and context.has_feature(Feature.COACHING)
 
 
-async def _may_write(context: UserContext, key: JobKey) -> bool:
-    timezone = context.user.timezone
-    if find_due_date(key.kind, get_local_datetime(context.now, timezone)) != key.date:
-        return False
+async def _check_message_slot(context: UserContext, job: CoachJob) -> bool:
+    """Return whether `job` may write now. If not, it is finished or postponed."""
+    local_now = get_local_datetime(context.now, context.user.timezone)
     # After a time zone change, jobs of two dates can fall on one local day.
-    query = select_records(context, Message).where(
-        Message.role == MessageRole.COACH_PROACTIVE,
-        Message.created_at >= resolve_wall_time(key.date, time.min, timezone),
-    )
-    return len((await context.session.scalars(query)).all()) < MAX_MESSAGES_PER_DAY
+    message_times = await list_message_times(context)
+    if find_due_date(job.kind, local_now) != job.date or len(message_times) >= MAX_MESSAGES_PER_DAY:
+        job.state = JobState.FINISHED
+        return False
+    if message_times and context.now < max(message_times) + MIN_MESSAGE_INTERVAL:
+        postpone_job(job, max(message_times) + MIN_MESSAGE_INTERVAL)
+        return False
+    return True
 
 
 async def _read_last_dates_by_topic(context: UserContext) -> dict[Topic, date]:

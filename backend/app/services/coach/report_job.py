@@ -1,22 +1,33 @@
 """Writes a daily report. No database connection is held while the model runs."""
 
-from datetime import date
+from datetime import date, datetime
+
+from sqlalchemy import union_all
 
 from app.ai.report import ReportAnswer, build_report_prompt
 from app.ai.structured_output import request_answer
 from app.domain.billing.tiers import Feature
-from app.domain.coach.coach_schedule import JobKey, JobState
+from app.domain.coach.coach_schedule import REPORT_DELAY, JobKey, JobState
+from app.domain.local_time import get_local_date
 from app.models.reports import Report
 from app.services.coach.report_context import build_report_context
 from app.services.coach.reports import create_report, derive_report_id
-from app.services.coach.runtime import WorkerRuntime, open_job
+from app.services.coach.runtime import WorkerRuntime, open_job, postpone_job
 from app.services.context import UserContext
-from app.services.sync.records import find_record
+from app.services.sync.collections import COLLECTIONS
+from app.services.sync.records import find_record, select_records
 
 
 async def write_report(runtime: WorkerRuntime, key: JobKey) -> None:
     async with open_job(runtime, key) as (context, job):
-        may_write = await _may_write(context, key.date)
+        write_times = await _list_write_times(context, key.date)
+        if write_times and context.now < max(write_times) + REPORT_DELAY:
+            postpone_job(job, max(write_times) + REPORT_DELAY)
+            return
+        is_backfilled = bool(write_times) and (
+            get_local_date(min(write_times), context.user.timezone) > key.date
+        )
+        may_write = not is_backfilled and await _may_write(context, key.date)
         report_context = await build_report_context(context, key.date) if may_write else None
         if report_context is None:
             job.state = JobState.FINISHED
@@ -38,3 +49,15 @@ async def write_report(runtime: WorkerRuntime, key: JobKey) -> None:
 async def _may_write(context: UserContext, day: date) -> bool:
     has_access = context.user.has_ai_consent and context.has_feature(Feature.REPORTS)
     return has_access and not await find_record(context, Report, derive_report_id(context, day))
+
+
+async def _list_write_times(context: UserContext, day: date) -> list[datetime]:
+    """Return `updated_at` of each record that makes `day` a logged day."""
+    queries = (
+        select_records(context, definition.model)
+        .with_only_columns(definition.model.updated_at)
+        .where(definition.get_date_column() == day, definition.logged_filter)
+        for definition in COLLECTIONS.values()
+        if definition.logged_filter is not None
+    )
+    return list(await context.session.scalars(union_all(*queries)))

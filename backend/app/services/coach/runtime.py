@@ -1,6 +1,7 @@
 from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from dataclasses import asdict, dataclass
+from datetime import datetime
 
 from app.db.engine import SessionFactory
 from app.domain.account.devices import DevicePlatform
@@ -32,3 +33,10 @@ async def open_job(
         user = await lock_user(session, key.user_id)
         job = await session.get_one(CoachJob, asdict(key))
         yield UserContext(session, user, runtime.clock.get_time()), job
+
+
+def postpone_job(job: CoachJob, due_at: datetime) -> None:
+    """Release `job` until `due_at`. The run does not count as a failed attempt."""
+    job.due_at = due_at
+    job.lease_expires_at = None
+    job.attempt_count = 0

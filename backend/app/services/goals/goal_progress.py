@@ -1,4 +1,4 @@
-"""The progress of the open goal set, derived on every read so that no job has to run."""
+"""The progress of a goal set, derived from its entries and check-ins on every read."""
 
 from collections.abc import Mapping, Sequence
 from datetime import date, timedelta
@@ -13,9 +13,11 @@ from app.domain.goals.goals import (
     is_target_reached,
 )
 from app.domain.stats.day_totals import DayTotals
+from app.locales.goals import derive_goal_title
 from app.models.goals import Goal, GoalCheckIn
 from app.schemas.goals import GoalDay, GoalProgress, GoalWeek
 from app.services.context import UserContext
+from app.services.goals.goal_targets import get_goal_target
 from app.services.stats.day_totals import list_day_totals
 from app.services.sync.records import select_records
 
@@ -28,22 +30,42 @@ async def list_open_goals(context: UserContext) -> Sequence[Goal]:
     return (await context.session.scalars(query.order_by(Goal.revision))).all()
 
 
+async def list_set_goals(context: UserContext, set_id: UUID) -> Sequence[Goal]:
+    query = select_records(context, Goal).where(Goal.set_id == set_id).order_by(Goal.revision)
+    return (await context.session.scalars(query)).all()
+
+
+async def list_last_closed_goals(context: UserContext) -> Sequence[Goal]:
+    query = select_records(context, Goal).where(Goal.state == GoalState.CLOSED)
+    last_goal = await context.session.scalar(query.order_by(Goal.start_date.desc()).limit(1))
+    return await list_set_goals(context, last_goal.set_id) if last_goal else []
+
+
 async def find_open_week(context: UserContext) -> GoalWeek | None:
     """Return the open set with each goal's result up to today, or None if no set is open."""
     goals = await list_open_goals(context)
     if not goals:
         return None
     start_date = goals[0].start_date
-    day_number = get_day_number(start_date, context.today)
-    totals = await list_day_totals(context, start_date, start_date + timedelta(day_number - 1))
-    check_ins = await _load_check_ins(context, start_date)
     return GoalWeek(
         set_id=goals[0].set_id,
         start_date=start_date,
-        day_number=day_number,
+        day_number=get_day_number(start_date, context.today),
         state=get_open_state(start_date, context.today),
-        goals=[_build_progress(goal, totals, check_ins, context.today) for goal in goals],
+        goals=await _compute_progress(context, goals),
     )
+
+
+async def compute_met_days(context: UserContext, goal: Goal) -> list[int]:
+    [progress] = await _compute_progress(context, [goal])
+    return [number for number, day in enumerate(progress.days, start=1) if day.met]
+
+
+async def read_met_days(context: UserContext, closed_goal: Goal) -> list[int]:
+    """The stored `met_days` of a provisional goal can lack its latest entries."""
+    if closed_goal.is_provisional:
+        return await compute_met_days(context, closed_goal)
+    return closed_goal.met_days
 
 
 async def get_due_week(context: UserContext, set_id: UUID) -> GoalWeek:
@@ -53,6 +75,15 @@ async def get_due_week(context: UserContext, set_id: UUID) -> GoalWeek:
     return week
 
 
+async def _compute_progress(context: UserContext, goals: Sequence[Goal]) -> list[GoalProgress]:
+    """`goals` belong to one set."""
+    start_date = goals[0].start_date
+    day_number = get_day_number(start_date, context.today)
+    totals = await list_day_totals(context, start_date, start_date + timedelta(day_number - 1))
+    check_ins = await _load_check_ins(context, start_date)
+    return [_build_progress(context, goal, totals, check_ins) for goal in goals]
+
+
 async def _load_check_ins(context: UserContext, start_date: date) -> CheckIns:
     query = select_records(context, GoalCheckIn).where(GoalCheckIn.date >= start_date)
     check_ins = await context.session.scalars(query)
@@ -60,11 +91,12 @@ async def _load_check_ins(context: UserContext, start_date: date) -> CheckIns:
 
 
 def _build_progress(
-    goal: Goal, week_totals: Sequence[DayTotals], check_ins: CheckIns, today: date
+    context: UserContext, goal: Goal, week_totals: Sequence[DayTotals], check_ins: CheckIns
 ) -> GoalProgress:
     days = []
     for totals in week_totals:
-        is_reached = is_target_reached(goal.metric, goal.target, totals, today)
+        target = get_goal_target(goal, totals.date)
+        is_reached = is_target_reached(goal.metric, target, totals, context.today)
         days.append(
             GoalDay(
                 date=totals.date,
@@ -75,7 +107,7 @@ def _build_progress(
         )
     return GoalProgress(
         id=goal.id,
-        title=goal.title,
+        title=derive_goal_title(goal.metric, goal.target, context.user.locale) or goal.title,
         metric=goal.metric,
         target=goal.target,
         met_day_count=sum(day.met for day in days),

@@ -1,6 +1,6 @@
 """Goal proposals by rule, from the profile and the last closed week. No model is involved."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from dataclasses import dataclass
 
 from app.domain.account.calorie_target import BodyMeasurements
@@ -21,28 +21,16 @@ from app.domain.goals.goals import (
     MAX_GOALS_PER_SET,
     TARGET_RANGES,
     GoalMetric,
-    GoalState,
 )
 from app.domain.preferences import Locale
-from app.locales.goals import TITLE_TEMPLATES, build_goal_title
+from app.locales.goals import build_goal_title, identify_goal
 from app.models.goals import Goal
 from app.models.profiles import Profile
 from app.schemas.goals import GoalProposal, GoalProposals, TargetRangeRead
 from app.schemas.profiles import ProfileWrite
 from app.services.account.targets import get_targets
 from app.services.context import UserContext
-from app.services.goals.goals import list_set_goals
-from app.services.sync.records import select_records
-
-_KINDS_BY_METRIC = {definition.metric: kind for kind, definition in GOAL_DEFINITIONS.items()}
-# A manual goal stores its time only in its title.
-_MANUAL_LEVELS_BY_TITLE = {
-    build_goal_title(kind, level, locale): (kind, level)
-    for kind, definition in GOAL_DEFINITIONS.items()
-    if definition.metric == GoalMetric.MANUAL
-    for level in definition.levels
-    for locale in Locale
-}
+from app.services.goals.goal_progress import list_last_closed_goals, read_met_days
 
 
 @dataclass(frozen=True)
@@ -58,9 +46,9 @@ class _ProposalBuilder:
         allowed_kinds = dict.fromkeys(filter(None, map(self.find_allowed_kind, kinds)))
         return [self._build_proposal(kind, self.starting_levels[kind]) for kind in allowed_kinds]
 
-    def build_follow_up(self, goal: Goal) -> GoalProposal | None:
+    def build_follow_up(self, goal: Goal, met_day_count: int) -> GoalProposal | None:
         """Return the next week's version of a closed `goal`, or None if it is no longer allowed."""
-        kind, level = _identify_goal(goal)
+        kind, level = identify_goal(goal.metric, goal.target, goal.title)
         if kind is None:
             return GoalProposal(
                 title=goal.title,
@@ -70,11 +58,9 @@ class _ProposalBuilder:
             )
         if self.find_allowed_kind(kind) != kind:
             return None
-        next_level, adjustment = adjust_level(kind, level, len(goal.met_days))
+        next_level, adjustment = adjust_level(kind, level, met_day_count)
         proposal = self._build_proposal(kind, next_level)
         proposal.adjustment = adjustment
-        if adjustment == GoalAdjustment.SAME:
-            proposal.title = goal.title
         return proposal
 
     def find_allowed_kind(self, kind: GoalKind) -> GoalKind | None:
@@ -93,7 +79,6 @@ class _ProposalBuilder:
             title=title,
             metric=metric,
             target=level,
-            title_template=TITLE_TEMPLATES[self.locale][kind],
             target_range=TargetRangeRead.model_validate(TARGET_RANGES[metric]),
         )
 
@@ -108,10 +93,11 @@ async def propose_goals(
         is_restriction_safe=body.is_restriction_safe,
         has_fasting_timer=context.has_feature(Feature.FASTING),
     )
-    last_goals = await _list_last_closed_goals(context)
-    proposals = list(filter(None, map(builder.build_follow_up, last_goals)))
-    if all(len(goal.met_days) > MAX_MET_DAYS_FOR_EASIER for goal in last_goals):
-        last_kinds = {_identify_goal(goal)[0] for goal in last_goals}
+    last_goals = await list_last_closed_goals(context)
+    met_day_counts = [len(await read_met_days(context, goal)) for goal in last_goals]
+    proposals = list(filter(None, map(builder.build_follow_up, last_goals, met_day_counts)))
+    if all(count > MAX_MET_DAYS_FOR_EASIER for count in met_day_counts):
+        last_kinds = {identify_goal(goal.metric, goal.target, goal.title)[0] for goal in last_goals}
         proposals += builder.build_new_goals(
             kind
             for kind in list_preferred_kinds(profile.preferences)
@@ -124,13 +110,6 @@ async def propose_goals(
     )
 
 
-def _identify_goal(goal: Goal) -> tuple[GoalKind | None, float]:
-    """Return the kind and level of `goal`. The kind is None if the user wrote a manual goal."""
-    if goal.metric == GoalMetric.MANUAL:
-        return _MANUAL_LEVELS_BY_TITLE.get(goal.title, (None, goal.target))
-    return _KINDS_BY_METRIC[goal.metric], goal.target
-
-
 async def _load_starting_levels(
     context: UserContext, profile: Profile | ProfileWrite
 ) -> dict[GoalKind, float]:
@@ -140,9 +119,3 @@ async def _load_starting_levels(
         GoalKind.WATER: max(glass_count, TARGET_RANGES[GoalMetric.WATER_GLASSES].minimum),
         GoalKind.WORKOUT: choose_workout_minutes(profile.activity_level, profile.body_type),
     }
-
-
-async def _list_last_closed_goals(context: UserContext) -> Sequence[Goal]:
-    query = select_records(context, Goal).where(Goal.state == GoalState.CLOSED)
-    last_goal = await context.session.scalar(query.order_by(Goal.start_date.desc()).limit(1))
-    return await list_set_goals(context, last_goal.set_id) if last_goal else []

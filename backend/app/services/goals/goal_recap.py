@@ -17,8 +17,8 @@ from app.services.chat.ai_usage import read_ai_usage, reserve_ai_use
 from app.services.chat.exchange import find_exchange
 from app.services.chat.messages import save_message_and_reply
 from app.services.context import UserContext
+from app.services.goals.goal_closing import close_goal_set
 from app.services.goals.goal_progress import get_due_week
-from app.services.goals.goals import close_goal_set
 from app.services.runtime import Runtime
 from app.services.sync.record_sets import collect_records
 

@@ -16,6 +16,7 @@ from app.domain.sync.records import Collection, derive_daily_id
 from app.models.promises import DailyPromise, PromiseCheck
 from app.schemas.promises import PromiseCheckWrite
 from app.services.context import UserContext, lock_user
+from app.services.habits.promises import list_schedules
 from app.services.sync.records import (
     delete_record,
     get_record,
@@ -67,7 +68,7 @@ async def _count_streak(context: UserContext, promise: DailyPromise, day: date) 
         .order_by(PromiseCheck.date.desc())
         .limit(1)
     )
-    if previous and is_streak_unbroken(promise.repeat_days, previous.date, day):
+    if previous and is_streak_unbroken(list_schedules(context, promise), previous.date, day):
         return previous.streak + 1
     return 1
 

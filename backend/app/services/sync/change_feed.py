@@ -18,6 +18,7 @@ from app.services.sync.collections import (
     CollectionDefinition,
     NewestRows,
     RowsInHistoryWindow,
+    RowsLiveInHistoryWindow,
 )
 from app.services.sync.conflicts import list_overwritten_records
 from app.services.sync.record_sets import (
@@ -38,6 +39,10 @@ def _select_snapshot_rows(definition: CollectionDefinition) -> TaggedSelect:
     match definition.snapshot_rule:
         case AllRows():
             return rows
+        case RowsLiveInHistoryWindow():
+            deleted_at = definition.model.deleted_at
+            was_live = deleted_at.is_(None) | (deleted_at >= _WINDOW_START)
+            return select_tagged_rows(definition.model).where(was_live)
         case RowsInHistoryWindow():
             date_column = definition.get_date_column()
             return rows.where((date_column >= _WINDOW_START) | date_column.is_(None))

@@ -25,6 +25,11 @@ class AllRows:
 
 
 @dataclass(frozen=True)
+class RowsLiveInHistoryWindow:
+    """A snapshot has every live row, and the rows that were deleted in the history window."""
+
+
+@dataclass(frozen=True)
 class RowsInHistoryWindow:
     """A snapshot has the rows whose `date_column` is in the history window, or null."""
 
@@ -40,7 +45,7 @@ class NewestRows:
 @dataclass(frozen=True)
 class CollectionDefinition:
     model: type[SyncedRecord]
-    snapshot_rule: AllRows | RowsInHistoryWindow | NewestRows
+    snapshot_rule: AllRows | RowsLiveInHistoryWindow | RowsInHistoryWindow | NewestRows
     date_column: SQLColumnExpression[Any] | None = None
     """The local date that a record belongs to. None if the collection is not kept by day."""
     logged_filter: ColumnElement[bool] | None = None
@@ -89,7 +94,9 @@ COLLECTIONS: dict[Collection, CollectionDefinition] = {
         logged_filter=true(),
         is_editable_in_chat=True,
     ),
-    Collection.PROMISES: CollectionDefinition(DailyPromise, AllRows(), is_editable_in_chat=True),
+    Collection.PROMISES: CollectionDefinition(
+        DailyPromise, RowsLiveInHistoryWindow(), is_editable_in_chat=True
+    ),
     Collection.PROMISE_CHECKS: CollectionDefinition(
         PromiseCheck,
         RowsInHistoryWindow(),
@@ -100,7 +107,10 @@ COLLECTIONS: dict[Collection, CollectionDefinition] = {
         Goal, NewestRows(Goal.start_date, retention.RETAINED_GOAL_COUNT)
     ),
     Collection.GOAL_CHECK_INS: CollectionDefinition(
-        GoalCheckIn, RowsInHistoryWindow(), date_column=GoalCheckIn.date, logged_filter=true()
+        GoalCheckIn,
+        NewestRows(GoalCheckIn.date, retention.RETAINED_GOAL_CHECK_IN_COUNT),
+        date_column=GoalCheckIn.date,
+        logged_filter=true(),
     ),
     Collection.MESSAGES: CollectionDefinition(
         Message, NewestRows(Message.created_at, retention.RETAINED_MESSAGE_COUNT)

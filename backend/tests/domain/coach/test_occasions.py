@@ -1,14 +1,13 @@
-from datetime import date, timedelta
+from datetime import date, time, timedelta
 
 import pytest
 
-from app.domain.coach.coach_schedule import JobKind
 from app.domain.coach.occasions import CoachState, GoalStatus, choose_occasion
 from app.domain.stats.day_totals import DayTotals
 
 TODAY = date(2027, 1, 10)
-MORNING = JobKind.MORNING_MESSAGE
-EVENING = JobKind.EVENING_MESSAGE
+MORNING = time(9)
+EVENING = time(19)
 
 
 def build_coach_state(glasses=(8, 8), sleep_min=None, **fields):
@@ -29,17 +28,17 @@ def build_goal(metric, is_met=False):
     return GoalStatus("Goal", metric, target=16, value=5, is_met=is_met)
 
 
-def choose_topic(kind, coach_state, last_dates=None, is_coached=True):
-    occasion = choose_occasion(kind, coach_state, last_dates or {}, is_coached=is_coached)
+def choose_topic(local_time, coach_state, last_dates=None, is_coached=True):
+    occasion = choose_occasion(local_time, coach_state, last_dates or {}, is_coached=is_coached)
     return occasion and occasion.topic
 
 
 @pytest.mark.parametrize(
-    ("kind", "fields", "expected_topic"),
+    ("local_time", "fields", "expected_topic"),
     [
         (MORNING, {"goal_day": 4}, "goals_halfway"),
-        (MORNING, {"goal_day": 7, "sleep_min": 300}, "recap_due"),
-        (MORNING, {"goal_day": 10}, "recap_due"),
+        (EVENING, {"goal_day": 7, "glasses": (8, 3)}, "recap_due"),
+        (EVENING, {"goal_day": 10}, "recap_due"),
         (MORNING, {"sleep_min": 359}, "short_sleep"),
         (MORNING, {"glasses": (8, None, None, None)}, "inactivity"),
         (MORNING, {"streak_through_yesterday": 7}, "streak_milestone"),
@@ -50,23 +49,24 @@ def choose_topic(kind, coach_state, last_dates=None, is_coached=True):
         (EVENING, {"glasses": (8, 3)}, "low_water"),
     ],
 )
-def test_occasion_follows_from_the_coach_state(kind, fields, expected_topic):
-    assert choose_topic(kind, build_coach_state(**fields)) == expected_topic
+def test_occasion_follows_from_the_coach_state(local_time, fields, expected_topic):
+    assert choose_topic(local_time, build_coach_state(**fields)) == expected_topic
 
 
 @pytest.mark.parametrize(
-    ("kind", "fields"),
+    ("local_time", "fields"),
     [
         (MORNING, {"goal_day": 8, "sleep_min": 360, "streak_through_yesterday": 8}),
         (MORNING, {"glasses": (8, None, None, None, None)}),
+        (MORNING, {"goal_day": 7}),
         (EVENING, {"glasses": (8, 4)}),
         (EVENING, {"glasses": (8, None, None)}),
         (EVENING, {"goals": [build_goal("workout_minutes", is_met=True)]}),
         (EVENING, {"goals": [build_goal("fasting_hours"), build_goal("sugar_grams")]}),
     ],
 )
-def test_there_is_no_occasion(kind, fields):
-    assert choose_topic(kind, build_coach_state(**fields)) is None
+def test_there_is_no_occasion(local_time, fields):
+    assert choose_topic(local_time, build_coach_state(**fields)) is None
 
 
 @pytest.mark.parametrize(("days_ago", "expected_topic"), [(1, None), (2, "low_water")])
@@ -78,3 +78,9 @@ def test_topic_is_not_used_on_consecutive_days(days_ago, expected_topic):
 
 def test_caring_note_needs_coaching():
     assert choose_topic(MORNING, build_coach_state(sleep_min=300), is_coached=False) is None
+
+
+def test_last_message_of_day_7_is_reserved_for_the_recap():
+    coach_state = build_coach_state((8, 3), goal_day=7, message_count=1)
+
+    assert choose_topic(time(17), coach_state) is None

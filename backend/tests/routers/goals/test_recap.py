@@ -44,7 +44,7 @@ async def test_model_gets_the_metrics_of_the_week(request_recap, language_model)
 async def test_reply_starts_with_the_computed_results(request_recap):
     _, reply = (await request_recap())["records"]["messages"]
 
-    assert reply["text"] == "• Drink water: 1 of 7 days\n\nA good start."
+    assert reply["text"] == "• Drink 8 glasses a day: 1 of 7 days\n\nA good start."
 
 
 async def test_reply_offers_the_next_goals(request_recap):

@@ -164,3 +164,52 @@ async def test_deleting_a_check_splits_the_streak(client, promise_id):
     await client.delete(f"/promise-checks/{check['id']}")
 
     assert await get_streaks_by_date(client) == {"2027-01-10": 1}
+
+
+async def test_added_weekday_does_not_break_the_streak(client, clock):
+    promise = (await put_promise(client, repeatDays=[1, 5], startDate="2027-01-01")).json()
+    await put_check(client, promise["id"], "2027-01-08")
+    clock.set_time("2027-01-11T12:00Z")
+    await put_promise(client, promise["id"], repeatDays=[1, 5, 6])
+
+    assert (await put_check(client, promise["id"], "2027-01-11")).json()["streak"] == 2
+
+
+async def test_offline_pause_applies_from_its_own_date(client, promise_id, clock):
+    offline_version = client.create_version()
+    clock.advance_time(days=3)
+
+    response = await put_promise(client, promise_id, active=False, updatedAt=offline_version)
+
+    assert [past["endDate"] for past in response.json()["pastSchedules"]] == ["2027-01-09"]
+
+
+async def test_restored_promise_was_not_due_while_deleted(client, promise_id, clock):
+    await put_check(client, promise_id, "2027-01-09")
+    await client.delete(f"/promises/{promise_id}")
+    clock.advance_time(days=3)
+    await put_promise(client, promise_id)
+
+    assert (await put_check(client, promise_id, "2027-01-13")).json()["streak"] == 2
+
+
+async def test_new_device_receives_a_recently_deleted_promise(client, promise_id):
+    await client.delete(f"/promises/{promise_id}")
+
+    promises = (await client.get("/sync")).json()["records"]["promises"]
+
+    assert [promise["id"] for promise in promises] == [promise_id]
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_hour"),
+    [({"time": "12:58"}, "2027-01-10T13"), ({"title": "Yoga"}, "2027-01-10T12")],
+)
+async def test_only_a_change_of_the_alarm_is_dated(
+    client, promise_id, clock, fields, expected_hour
+):
+    clock.advance_time(hours=1)
+
+    response = await put_promise(client, promise_id, **fields)
+
+    assert response.json()["alarmChangedAt"].startswith(expected_hour)

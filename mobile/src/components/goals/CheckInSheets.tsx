@@ -17,7 +17,7 @@ import { sizes, spacing } from '@/theme/tokens';
 import { GOAL_APPEARANCES } from './goalAppearances';
 import { useGoalText } from './useGoalText';
 import { useToggleCheckIn } from './useGoalWrites';
-import { useOpenWeek } from './useOpenWeek';
+import { useOpenGoal, useOpenWeek } from './useOpenWeek';
 
 /** Today's check-in of every open goal. */
 export function TodayCheckInSheet() {
@@ -44,7 +44,7 @@ export function GoalDaysSheet({ goalId }: { goalId: string }) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormat();
   const today = useToday();
-  const goal = useOpenWeek()?.goals.find(({ id }) => id === goalId);
+  const goal = useOpenGoal(goalId);
   if (!goal) return null;
   const appearance = GOAL_APPEARANCES[goal.metric];
   return (
@@ -68,7 +68,7 @@ export function GoalDaysSheet({ goalId }: { goalId: string }) {
 
 function CheckInRow({ title, goal, day }: { title: string; goal: Goal; day: GoalDay }) {
   const toggleCheckIn = useToggleCheckIn();
-  const valueText = useGoalText().describeValue(goal, day.value);
+  const valueText = useGoalText().describeValue({ ...goal, target: day.target }, day.value);
   return (
     <Touchable
       role="checkbox"

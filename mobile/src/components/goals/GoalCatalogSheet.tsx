@@ -13,7 +13,6 @@ const BLANK_PROPOSAL: GoalProposal = {
   title: '',
   metric: 'manual',
   target: 1,
-  titleTemplate: null,
   targetRange: null,
   adjustment: null,
 };

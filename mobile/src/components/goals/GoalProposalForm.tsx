@@ -18,12 +18,10 @@ import { useFormat } from '@/hooks/useFormat';
 import { closeSheet } from '@/stores/overlays';
 
 import { GOAL_APPEARANCES } from './goalAppearances';
+import { useGoalTitle } from './useGoalTitle';
 
 /** A manual goal's target is one check-in a day, and its form has no target field. */
 const MANUAL_RANGE = { minimum: 1, maximum: 1, step: 1, displayUnitSize: 1 };
-const TARGET_PLACEHOLDER = '{target}';
-/** Includes one decimal or group separator, as in 7.5 or 7,000. */
-const LAST_NUMBER = /\d+([.,'’\s]\d+)?(?=\D*$)/;
 
 interface GoalProposalFormProps {
   proposal: GoalProposal;
@@ -33,10 +31,13 @@ interface GoalProposalFormProps {
 
 export function GoalProposalForm({ proposal, onSave, onRemove }: GoalProposalFormProps) {
   const { t } = useTranslation();
-  const { control, stepperProps, submitProposal } = useProposalForm(proposal, (edited) => {
-    onSave(edited);
-    closeSheet();
-  });
+  const { control, derivedTitle, stepperProps, submitProposal } = useProposalForm(
+    proposal,
+    (edited) => {
+      onSave(edited);
+      closeSheet();
+    },
+  );
   const appearance = GOAL_APPEARANCES[proposal.metric];
 
   function removeProposal(): void {
@@ -47,7 +48,7 @@ export function GoalProposalForm({ proposal, onSave, onRemove }: GoalProposalFor
   return (
     <>
       <SheetTitle
-        title={t('entries.types.goals')}
+        title={proposal.targetRange ? derivedTitle : t('entries.types.goals')}
         badge={appearance}
         accessory={
           onRemove && (
@@ -60,13 +61,16 @@ export function GoalProposalForm({ proposal, onSave, onRemove }: GoalProposalFor
           )
         }
       />
-      {proposal.targetRange && <Stepper {...stepperProps} />}
-      <FormTextField
-        control={control}
-        name="title"
-        label={t('goals.editor.name')}
-        placeholder={t('goals.editor.namePlaceholder')}
-      />
+      {proposal.targetRange ? (
+        <Stepper {...stepperProps} />
+      ) : (
+        <FormTextField
+          control={control}
+          name="title"
+          label={t('goals.editor.name')}
+          placeholder={t('goals.editor.namePlaceholder')}
+        />
+      )}
       <SheetFooter>
         <Button label={t('common.save')} tone={appearance.area} onPress={submitProposal} />
       </SheetFooter>
@@ -76,7 +80,8 @@ export function GoalProposalForm({ proposal, onSave, onRemove }: GoalProposalFor
 
 function useProposalForm(proposal: GoalProposal, onSubmit: (proposal: GoalProposal) => void) {
   const { t } = useTranslation();
-  const { formatInputNumber, formatNumber } = useFormat();
+  const { formatInputNumber } = useFormat();
+  const getTitle = useGoalTitle();
   const { buildNumberSchema, buildTextSchema } = useFieldSchemas();
   const { minimum, maximum, step, displayUnitSize } = proposal.targetRange ?? MANUAL_RANGE;
   const startValue = proposal.target / displayUnitSize;
@@ -86,7 +91,7 @@ function useProposalForm(proposal: GoalProposal, onSubmit: (proposal: GoalPropos
     isInteger: displayUnitSize === 1,
     label: t('goals.editor.target'),
   };
-  const { control, handleSubmit, getValues, setValue } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(
       z.object({ title: buildTextSchema(bounds.GoalWrite.title), target: buildNumberSchema(rule) }),
     ),
@@ -95,31 +100,29 @@ function useProposalForm(proposal: GoalProposal, onSubmit: (proposal: GoalPropos
   const { field, fieldState } = useController({ control, name: 'target' });
   useDiscardGuard(useFormState({ control }).isDirty);
 
-  /** The title follows the target, unless the user has reworded it. */
-  function changeTarget(text: string): void {
-    field.onChange(text);
-    const parsed = parseNumber(text, rule);
-    const { titleTemplate } = proposal;
-    const typedTemplate = getValues('title').replace(LAST_NUMBER, TARGET_PLACEHOLDER);
-    if (parsed.status !== 'valid' || typedTemplate !== titleTemplate) return;
-    const amount = rule.isInteger ? formatNumber(parsed.value) : formatInputNumber(parsed.value, 2);
-    setValue('title', titleTemplate.replace(TARGET_PLACEHOLDER, amount));
-  }
+  const typedTarget = parseNumber(field.value, rule);
+  const target =
+    typedTarget.status === 'valid' ? typedTarget.value * displayUnitSize : proposal.target;
 
   return {
     control,
+    derivedTitle: getTitle({ ...proposal, target }),
     stepperProps: {
       rule,
       startValue,
       step: step / displayUnitSize,
       value: field.value,
       error: fieldState.error?.message,
-      onChange: changeTarget,
+      onChange: field.onChange,
     },
-    submitProposal: handleSubmit(({ title, target }) => {
-      const isTargetUnchanged = target === startValue;
-      const adjustment = isTargetUnchanged ? proposal.adjustment : null;
-      onSubmit({ ...proposal, title, target: target * displayUnitSize, adjustment });
+    submitProposal: handleSubmit(({ title }) => {
+      const adjustment = target === proposal.target ? proposal.adjustment : null;
+      onSubmit({
+        ...proposal,
+        title: getTitle({ ...proposal, title, target }),
+        target,
+        adjustment,
+      });
     }),
   };
 }

@@ -11,6 +11,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { GoalProposal } from '@/domain/goals/goals';
+import { isSameGoal } from '@/domain/goals/proposalEdits';
 import { openSheet } from '@/stores/overlays';
 import { sizes } from '@/theme/tokens';
 
@@ -77,10 +78,6 @@ export function GoalSetSkeleton() {
       <Skeleton height={sizes.ring.md} />
     </>
   );
-}
-
-function isSameGoal(first: GoalProposal, second: GoalProposal): boolean {
-  return first.metric === 'manual' ? first.title === second.title : first.metric === second.metric;
 }
 
 function ProposalCard({ proposal, onPress }: { proposal: GoalProposal; onPress(): void }) {

@@ -2,11 +2,19 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { readData } from '@/api/client';
-import { buildOpenWeek, isGoalOpen, type OpenWeek } from '@/domain/goals/goals';
+import {
+  buildOpenGoal,
+  buildOpenWeek,
+  isGoalOpen,
+  type OpenGoal,
+  type OpenWeek,
+} from '@/domain/goals/goals';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';
 import { useRecords, useStatsRecords } from '@/hooks/useRecords';
 import { getRetentionStart } from '@/sync/retention';
+
+import { useGoals } from './useGoals';
 
 export function useHasOpenGoals(): boolean {
   return useRecords('goals').some(isGoalOpen);
@@ -14,8 +22,22 @@ export function useHasOpenGoals(): boolean {
 
 /** Returns the open set of goals with each day's result, or null if no set is open. */
 export function useOpenWeek(): OpenWeek | null {
+  const sources = useWeekSources();
+  return useMemo(() => buildOpenWeek(sources), [sources]);
+}
+
+/** Returns a goal with each day's result, or undefined if it accepts no check-ins. */
+export function useOpenGoal(goalId: string): OpenGoal | undefined {
+  const sources = useWeekSources();
+  const goal = sources.goals.find(({ id }) => id === goalId);
+  return goal && (isGoalOpen(goal) || goal.isProvisional)
+    ? buildOpenGoal(goal, sources)
+    : undefined;
+}
+
+function useWeekSources() {
   const { api } = useAccountSession();
-  const goals = useRecords('goals');
+  const goals = useGoals();
   const checkIns = useRecords('goalCheckIns');
   const records = useStatsRecords();
   const today = useToday();
@@ -26,7 +48,7 @@ export function useOpenWeek(): OpenWeek | null {
     enabled: goals.some((goal) => isGoalOpen(goal) && goal.startDate < retentionStart),
   });
   return useMemo(
-    () => buildOpenWeek({ goals, checkIns, records, retentionStart, progress, today }),
+    () => ({ goals, checkIns, records, retentionStart, progress, today }),
     [goals, checkIns, records, retentionStart, progress, today],
   );
 }

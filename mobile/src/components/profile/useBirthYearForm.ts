@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { bounds } from '@/api/generated/bounds';
 import { MIN_AGE_YEARS } from '@/api/generated/constants';
 import { toCalendarDate } from '@/domain/dates';
+import { parseNumber } from '@/domain/numbers';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -18,16 +19,21 @@ export function useBirthYearForm(
   const { t } = useTranslation();
   const { formatInputNumber } = useFormat();
   const currentYear = toCalendarDate(useToday()).getFullYear();
+  const latestYear = currentYear - MIN_AGE_YEARS;
+  const minorYears = { minimum: latestYear + 1, maximum: currentYear, isInteger: true };
   return useStepperForm({
     rule: {
       minimum: bounds.ProfileWrite.birthYear.minimum,
-      maximum: currentYear,
+      maximum: latestYear,
       isInteger: true,
       label: t('profile.fields.birthYear'),
     },
-    refinement: z
-      .number()
-      .max(currentYear - MIN_AGE_YEARS, t('profile.adultsOnly', { age: MIN_AGE_YEARS })),
+    precheck: z
+      .string()
+      .refine(
+        (text) => parseNumber(text, minorYears).status !== 'valid',
+        t('profile.adultsOnly', { age: MIN_AGE_YEARS }),
+      ),
     step: 1,
     startValue: currentYear - STEPPER_START_AGE_YEARS,
     initialText: formatInputNumber(birthYear),

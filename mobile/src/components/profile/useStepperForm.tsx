@@ -24,8 +24,8 @@ interface StepperFormOptions {
   step: number;
   startValue: number;
   initialText: string;
-  /** A further check of a number that is within `rule`. */
-  refinement?: z.ZodNumber;
+  /** A check of the text whose error has priority over that of `rule`. */
+  precheck?: z.ZodString;
   onSubmit(value: number): unknown;
   /** Makes the field optional: an empty one calls this in place of `onSubmit`. */
   onSubmitEmpty?(): void;
@@ -41,10 +41,10 @@ export async function submitForm<Input extends FieldValues, Output>(
 }
 
 export function useStepperForm(options: StepperFormOptions): ProfileForm {
-  const { rule, refinement = z.number() } = options;
+  const { rule, precheck = z.string() } = options;
   const { buildNumberSchema } = useFieldSchemas();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ value: buildNumberSchema(rule).pipe(refinement) })),
+    resolver: zodResolver(z.object({ value: precheck.pipe(buildNumberSchema(rule)) })),
     defaultValues: { value: options.initialText },
   });
   const { field, fieldState } = useController({ control, name: 'value' });

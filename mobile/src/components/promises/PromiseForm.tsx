@@ -8,7 +8,7 @@ import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useOpenPaywall } from '@/hooks/useFeature';
+import { useOpenPaywallFromSheet } from '@/hooks/useOpenPaywallFromSheet';
 
 import { AlarmFields } from './AlarmFields';
 import { ScheduleFields } from './ScheduleFields';
@@ -17,17 +17,16 @@ import { RECORD_APPEARANCES } from '../entries/recordAppearances';
 
 export function PromiseForm(props: PromiseFormProps) {
   const { t } = useTranslation();
-  const openPaywall = useOpenPaywall();
+  const openPaywall = useOpenPaywallFromSheet();
   const { form, savePromise, deletePromise } = usePromiseForm(props);
   const { control, handleSubmit } = form;
   const { isDirty } = useFormState({ control });
   const active = useController({ control, name: 'active' }).field;
   useDiscardGuard(isDirty);
 
-  // The Paywall replaces the sheet, which would discard the input.
-  const saveAndOpenPaywall = handleSubmit(async (values) => {
-    if (await savePromise(values)) openPaywall();
-  });
+  function showPaywall(): void {
+    openPaywall(<PromiseForm {...props} draft={form.getValues()} />);
+  }
 
   return (
     <>
@@ -53,7 +52,7 @@ export function PromiseForm(props: PromiseFormProps) {
         returnKeyType="done"
       />
       <ScheduleFields control={control} />
-      <AlarmFields control={control} onUpgrade={isDirty ? saveAndOpenPaywall : openPaywall} />
+      <AlarmFields control={control} onUpgrade={showPaywall} />
       {props.promise && (
         <SwitchRow
           icon="pause"

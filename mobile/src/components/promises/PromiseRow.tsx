@@ -7,12 +7,8 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { LocalDate } from '@/domain/dates';
-import {
-  countStreak,
-  getActiveMission,
-  isPromiseDue,
-  type DailyPromise,
-} from '@/domain/promises/promises';
+import { countStreak, getActiveMission, type DailyPromise } from '@/domain/promises/promises';
+import { isPromiseDue } from '@/domain/promises/schedules';
 import { joinDetails } from '@/domain/text';
 import { useHasFeature } from '@/hooks/useFeature';
 import { useFormat } from '@/hooks/useFormat';

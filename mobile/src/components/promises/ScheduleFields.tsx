@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +20,14 @@ export function ScheduleFields({ control }: { control: PromiseFormControl }) {
   const date = useController({ control, name: 'date' }).field;
   const { field: time, fieldState } = useController({ control, name: 'time' });
   const isRepeating = repeatDays.value.length > 0;
+  const [hiddenRepeatDays, setHiddenRepeatDays] = useState(EVERY_WEEKDAY);
+
+  function changeMode(mode: 'repeat' | 'once'): void {
+    if (isRepeating === (mode === 'repeat')) return;
+    if (isRepeating) setHiddenRepeatDays(repeatDays.value);
+    repeatDays.onChange(isRepeating ? [] : hiddenRepeatDays);
+  }
+
   return (
     <>
       <SegmentedControl
@@ -28,7 +37,7 @@ export function ScheduleFields({ control }: { control: PromiseFormControl }) {
           { value: 'once', label: t('promises.form.once') },
         ]}
         value={isRepeating ? 'repeat' : 'once'}
-        onChange={(mode) => repeatDays.onChange(mode === 'once' ? [] : EVERY_WEEKDAY)}
+        onChange={changeMode}
       />
       {isRepeating && <WeekdayPicker value={repeatDays.value} onChange={repeatDays.onChange} />}
       <DateTimeField

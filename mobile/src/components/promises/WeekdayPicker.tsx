@@ -6,6 +6,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { EVERY_WEEKDAY, listWeekdaysFrom } from '@/domain/weekdays';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
+import { useServices } from '@/services/services';
 import { getTrackColor, useTheme } from '@/theme/theme';
 import { radius, sizes, spacing } from '@/theme/tokens';
 
@@ -14,8 +15,10 @@ interface WeekdayPickerProps {
   onChange(weekdays: number[]): void;
 }
 
+/** At least one weekday stays selected. */
 export function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
   const { colors } = useTheme();
+  const { haptics } = useServices();
   const { formatWeekday } = useFormat();
   const firstWeekday = useAccount((account) => account.firstWeekday);
   const options = listWeekdaysFrom(firstWeekday).map((weekday) => ({
@@ -25,7 +28,11 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
   }));
 
   function setSelected(weekday: number, isSelected: boolean): void {
-    onChange(EVERY_WEEKDAY.filter((day) => (day === weekday ? isSelected : value.includes(day))));
+    const weekdays = EVERY_WEEKDAY.filter((day) =>
+      day === weekday ? isSelected : value.includes(day),
+    );
+    if (weekdays.length > 0) onChange(weekdays);
+    else haptics.playWarning();
   }
 
   return (

@@ -1,23 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { addHours } from 'date-fns/addHours';
 import { startOfHour } from 'date-fns/startOfHour';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { bounds } from '@/api/generated/bounds';
 import { toZonedDate } from '@/domain/dates';
-import { isMissionRinging } from '@/domain/notifications/alarms';
 import { canScheduleAlarm } from '@/domain/notifications/planNotifications';
-import { findNextDate } from '@/domain/notifications/recurrence';
-import type { DailyPromise, Mission, PromiseFields } from '@/domain/promises/promises';
+import {
+  applyPromiseChange,
+  pauseIfDeleted,
+  type DailyPromise,
+  type Mission,
+  type PromiseFields,
+} from '@/domain/promises/promises';
 import { getWallTime, resolveWallTime } from '@/domain/wallTime';
 import { EVERY_WEEKDAY } from '@/domain/weekdays';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecord, useRecords } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
 import { closeSheet } from '@/stores/overlays';
@@ -26,11 +30,13 @@ export interface PromiseFormProps {
   promise?: DailyPromise;
   /** The initial values of a new promise. */
   defaults?: Partial<Pick<PromiseFields, 'title' | 'time' | 'repeatDays' | 'goalId'>>;
+  /** The unsaved input of an earlier form for the same promise. */
+  draft?: FormValues;
 }
 
 type FormValues = z.infer<ReturnType<typeof usePromiseSchema>>;
 
-export function usePromiseForm({ promise, defaults }: PromiseFormProps) {
+export function usePromiseForm({ promise, defaults, draft }: PromiseFormProps) {
   const { t } = useTranslation();
   const { clock, device } = useServices();
   const writes = useWrites();
@@ -47,8 +53,11 @@ export function usePromiseForm({ promise, defaults }: PromiseFormProps) {
     mission: 'none',
     active: true,
     goalId: null,
+    pastSchedules: [],
+    alarmChangedAt: null,
     ...(promise ?? defaults),
   }));
+  const stored = useRecord('promises', initial.id);
   const form = useForm<FormValues>({
     resolver: zodResolver(usePromiseSchema(initial, promise === undefined)),
     defaultValues: {
@@ -57,23 +66,27 @@ export function usePromiseForm({ promise, defaults }: PromiseFormProps) {
     },
   });
 
-  function chooseStartDate({ repeatDays, date, time, mission }: FormValues): string {
+  useEffect(() => {
+    if (draft) form.reset(draft, { keepDefaultValues: true });
+  }, [draft, form]);
+
+  function chooseStartDate({ repeatDays, date }: FormValues): string {
     if (repeatDays.length === 0) return date;
-    if (promise?.repeatDays.length) return promise.startDate;
-    const now = clock.getTime();
-    const wouldRingAtOnce =
-      mission !== 'none' && isMissionRinging(resolveWallTime(today, time, timezone), now);
-    return wouldRingAtOnce ? findNextDate(time, now, timezone) : today;
+    return promise?.repeatDays.length ? promise.startDate : today;
   }
 
-  async function savePromise(values: FormValues): Promise<boolean> {
+  async function savePromise(values: FormValues): Promise<void> {
     const { date, ...editedFields } = values;
-    const fields = { ...initial, ...editedFields, startDate: chooseStartDate(values) };
+    const fields = applyPromiseChange(
+      stored && pauseIfDeleted(stored, timezone),
+      { ...initial, ...editedFields, startDate: chooseStartDate(values) },
+      clock.getTime(),
+      timezone,
+    );
     const isSaved = promise
       ? await writes.saveRecord('promises', fields)
       : await writes.createWithUndo('promises', fields, t('promises.created'));
     if (isSaved) closeSheet();
-    return isSaved;
   }
 
   async function deletePromise(): Promise<void> {

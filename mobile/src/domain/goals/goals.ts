@@ -14,21 +14,24 @@ export interface GoalDay {
   date: LocalDate;
   /** The day's total of the goal's metric; null if nothing is logged. */
   value: number | null;
+  target: number;
   isTargetReached: boolean;
   /** The user's check-in if there is one, and otherwise `isTargetReached`. */
   isMet: boolean;
 }
 
+/** A goal that still accepts check-ins. */
 export interface OpenGoal extends Goal {
   /** From day 1 to the week's `dayNumber`. */
   days: GoalDay[];
-  /** Undefined after day 7, while the recap waits. */
+  /** Undefined before day 1 and after day 7. */
   today: GoalDay | undefined;
 }
 
 export interface OpenWeek {
   setId: string;
   startDate: LocalDate;
+  /** 0 before `startDate`. It remains 7 while the recap waits. */
   dayNumber: number;
   isRecapDue: boolean;
   goals: OpenGoal[];
@@ -40,14 +43,16 @@ export interface PastWeek {
   goals: Goal[];
 }
 
-interface WeekSources {
-  goals: readonly Goal[];
+/** A goal that the first release stored on the device has no `pastTargets`. */
+type TargetHistory = Pick<Goal, 'target'> & Partial<Pick<Goal, 'pastTargets'>>;
+
+interface DaySources {
   checkIns: readonly RecordOf<'goalCheckIns'>[];
   records: StatsRecords;
   /** The first date for which `records` is complete. */
   retentionStart: LocalDate;
   /** The server's metrics, for the days before `retentionStart`. */
-  progress: Schemas['GoalWeek'] | null | undefined;
+  progress?: Schemas['GoalWeek'] | null;
   today: LocalDate;
 }
 
@@ -60,36 +65,39 @@ export function getLastGoalDate(startDate: LocalDate): LocalDate {
 }
 
 /** Computes the results from the device's records, so a queued entry or check-in shows at once. */
-export function buildOpenWeek(sources: WeekSources): OpenWeek | null {
+export function buildOpenWeek(sources: DaySources & { goals: readonly Goal[] }): OpenWeek | null {
   const goals = sources.goals
     .filter(isGoalOpen)
     .sort((first, second) => Date.parse(first.updatedAt) - Date.parse(second.updatedAt));
   if (!goals[0]) return null;
   const { setId, startDate } = goals[0];
-  const dayNumber = clampNumber(countDaysBetween(startDate, sources.today) + 1, 1, GOAL_DAY_COUNT);
-  const dates = Array.from({ length: dayNumber }, (_, index) => shiftDate(startDate, index));
+  const dayNumber = getDayNumber(startDate, sources.today);
   return {
     setId,
     startDate,
     dayNumber,
     isRecapDue: dayNumber === GOAL_DAY_COUNT,
-    goals: goals
-      .filter((goal) => goal.setId === setId)
-      .map((goal) => buildOpenGoal(goal, dates, sources)),
+    goals: goals.filter((goal) => goal.setId === setId).map((goal) => buildOpenGoal(goal, sources)),
   };
 }
 
-function buildOpenGoal(goal: Goal, dates: LocalDate[], sources: WeekSources): OpenGoal {
+export function buildOpenGoal(goal: Goal, sources: DaySources): OpenGoal {
+  const length = getDayNumber(goal.startDate, sources.today);
+  const dates = Array.from({ length }, (_, index) => shiftDate(goal.startDate, index));
   const serverDays = sources.progress?.goals.find(({ id }) => id === goal.id)?.days;
   const days = dates.map((date, index) => {
     const value =
       date >= sources.retentionStart
         ? computeMetricValue(goal.metric, sources.records, date)
         : (serverDays?.find((day) => day.date === date)?.value ?? null);
-    const isReached = isTargetReached(goal, { value, isFinished: date < sources.today });
+    const target = getTarget(goal, date);
+    const isReached = isTargetReached(
+      { metric: goal.metric, target },
+      { value, isFinished: date < sources.today },
+    );
     const checkIn = sources.checkIns.find((item) => item.goalId === goal.id && item.date === date);
     const isMet = checkIn?.met ?? isReached;
-    return { dayNumber: index + 1, date, value, isTargetReached: isReached, isMet };
+    return { dayNumber: index + 1, date, value, target, isTargetReached: isReached, isMet };
   });
   return {
     ...goal,
@@ -97,6 +105,38 @@ function buildOpenGoal(goal: Goal, dates: LocalDate[], sources: WeekSources): Op
     today: days.find((day) => day.date === sources.today),
     metDays: days.filter((day) => day.isMet).map((day) => day.dayNumber),
   };
+}
+
+/** Recomputes a provisional result, which entries and check-ins change through day 8. */
+export function computeClosedResults(goal: Goal, sources: DaySources): Goal {
+  if (!goal.isProvisional) return goal;
+  const isProvisional = countDaysBetween(goal.startDate, sources.today) <= GOAL_DAY_COUNT;
+  const hasRecords = goal.startDate >= sources.retentionStart;
+  const { metDays } = hasRecords ? buildOpenGoal(goal, sources) : goal;
+  return { ...goal, metDays, isProvisional };
+}
+
+/** Previews an open water goal once the server has applied `waterTarget` from `today`. */
+export function previewWaterTarget(goal: Goal, waterTarget: number | null, today: LocalDate): Goal {
+  if (waterTarget === null || goal.metric !== 'water_glasses' || !isGoalOpen(goal)) return goal;
+  const { pastTargets = [] }: TargetHistory = goal;
+  const endedTarget = { target: goal.target, endDate: shiftDate(today, -1) };
+  return { ...goal, target: waterTarget, pastTargets: [...pastTargets, endedTarget] };
+}
+
+/** Returns day 1 of a set that is accepted `today`. It never overlaps the previous set. */
+export function getNextStartDate(goals: readonly Goal[], today: LocalDate): LocalDate {
+  const [lastWeek] = listPastWeeks(goals);
+  const firstFreeDate = lastWeek ? shiftDate(lastWeek.startDate, GOAL_DAY_COUNT) : today;
+  return firstFreeDate > today ? firstFreeDate : today;
+}
+
+function getDayNumber(startDate: LocalDate, today: LocalDate): number {
+  return clampNumber(countDaysBetween(startDate, today) + 1, 0, GOAL_DAY_COUNT);
+}
+
+function getTarget({ target, pastTargets }: TargetHistory, date: LocalDate): number {
+  return pastTargets?.find(({ endDate }) => date <= endDate)?.target ?? target;
 }
 
 /** Groups the closed goals by set, newest first. */

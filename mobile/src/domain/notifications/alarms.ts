@@ -4,10 +4,10 @@ import { getLocalDate, shiftDate, type LocalDate } from '../dates';
 import {
   getActiveMission,
   isPromiseDone,
-  isPromiseDue,
   type DailyPromise,
   type PromiseCheck,
 } from '../promises/promises';
+import { isPromiseDue } from '../promises/schedules';
 import { resolveWallTime } from '../wallTime';
 
 /** A mission alarm rings at minutes 0 to 9. */
@@ -46,18 +46,30 @@ export function listMissionOccurrences(state: AlarmState, dayCount: number): Occ
           promiseId: promise.id,
           date,
           at: resolveWallTime(date, promise.time, timezone),
-        })),
+        }))
+        .filter(({ at }) => isAlarmSet(promise, at)),
     )
     .filter(({ at }) => at > ringingSince)
     .sort((first, second) => first.at.getTime() - second.at.getTime());
 }
 
 export function findRingingMission(state: AlarmState): Occurrence | undefined {
-  return listMissionOccurrences(state, 1).find(({ at }) => isMissionRinging(at, state.now));
+  return listMissionOccurrences(state, 1).find(({ at }) => at <= state.now);
 }
 
-export function isMissionRinging(alarmTime: Date, now: Date): boolean {
-  return alarmTime <= now && now < addMinutes(alarmTime, MISSION_RING_COUNT);
+/** True during the minutes in which the mission alarm of `promise` rings on `date`. */
+export function isMissionRinging(
+  promise: DailyPromise,
+  date: LocalDate,
+  { now, timezone }: Pick<AlarmState, 'now' | 'timezone'>,
+): boolean {
+  const at = resolveWallTime(date, promise.time, timezone);
+  return isAlarmSet(promise, at) && at <= now && now < addMinutes(at, MISSION_RING_COUNT);
+}
+
+/** False if `alarmTime` had already passed when the alarm was created, moved or resumed. */
+function isAlarmSet({ alarmChangedAt }: DailyPromise, alarmTime: Date): boolean {
+  return !alarmChangedAt || new Date(alarmChangedAt) <= alarmTime;
 }
 
 /** Returns the instants 1 to 9 minutes after `alarmTime` that are later than `now`. */

@@ -4,7 +4,8 @@ import fc from 'fast-check';
 import { buildPromise, buildPromiseCheck } from '@test/builders';
 
 import { getLocalDate, shiftDate } from '../dates';
-import { isPromiseDone, isPromiseDue, type DailyPromise } from '../promises/promises';
+import { isPromiseDone, type DailyPromise } from '../promises/promises';
+import { isPromiseDue } from '../promises/schedules';
 import { resolveWallTime } from '../wallTime';
 import { EVERY_WEEKDAY, getWeekday } from '../weekdays';
 import type { PlannedNotification } from './notification';

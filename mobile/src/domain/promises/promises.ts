@@ -1,18 +1,44 @@
+import { min as getEarliestTime } from 'date-fns/min';
+import isDeepEqual from 'fast-deep-equal';
+
 import type { RecordOf, Schemas } from '@/api/types';
 
-import { shiftDate, type LocalDate } from '../dates';
+import { getLocalDate, type LocalDate } from '../dates';
 import { deriveDailyId, type RecordFields } from '../records';
-import { findWeekdayDate, getWeekday } from '../weekdays';
+import { changeSchedule, isPromiseDue, isStreakUnbroken } from './schedules';
 
 export type DailyPromise = RecordOf<'promises'>;
 export type PromiseFields = RecordFields<'promises'>;
 export type PromiseCheck = RecordOf<'promiseChecks'>;
 export type Mission = Schemas['Mission'];
 
-export function isPromiseDue(promise: PromiseFields, date: LocalDate): boolean {
-  if (!promise.active || date < promise.startDate) return false;
-  if (promise.repeatDays.length === 0) return date === promise.startDate;
-  return promise.repeatDays.includes(getWeekday(date));
+const ALARM_FIELDS = ['time', 'repeatDays', 'startDate', 'alarm', 'mission', 'active'] as const;
+
+/** Previews the history that the server derives when `fields` replace `stored` at `now`. */
+export function applyPromiseChange(
+  stored: PromiseFields | undefined,
+  fields: PromiseFields,
+  now: Date,
+  timezone: string,
+): PromiseFields {
+  const isAlarmKept =
+    stored && ALARM_FIELDS.every((name) => isDeepEqual(stored[name], fields[name]));
+  return {
+    ...fields,
+    ...changeSchedule(stored ?? fields, fields, getLocalDate(now, timezone)),
+    alarmChangedAt: isAlarmKept ? stored.alarmChangedAt : now.toISOString(),
+  };
+}
+
+/** A deleted promise counts as paused from the date of its deletion. */
+export function pauseIfDeleted(promise: DailyPromise, timezone: string): DailyPromise {
+  if (promise.deletedAt === null) return promise;
+  // For an offline deletion, `deletedAt` is the time of its arrival at the server.
+  const deletionDate = getLocalDate(
+    getEarliestTime([promise.updatedAt, promise.deletedAt]),
+    timezone,
+  );
+  return { ...promise, ...changeSchedule(promise, { ...promise, active: false }, deletionDate) };
 }
 
 /** True for a one-time promise whose date is before `date`. */
@@ -55,17 +81,6 @@ export function countPromises(
   return { dueCount: duePromises.length, doneCount: donePromises.length };
 }
 
-/** The server has the same rule; see contract/promise-streaks.json. */
-export function isStreakUnbroken(
-  repeatDays: readonly number[],
-  lastDoneDate: LocalDate,
-  date: LocalDate,
-): boolean {
-  const nextDate = shiftDate(lastDoneDate, 1);
-  const [nextDueDate] = repeatDays.map((weekday) => findWeekdayDate(nextDate, weekday)).sort();
-  return date <= (nextDueDate ?? lastDoneDate);
-}
-
 /**
  * Returns the streak as of `date`, which does not break it while it is still pending. Each check
  * stores the streak that ends with it, so only the latest one is needed.
@@ -79,7 +94,7 @@ export function countStreak(
     .filter((check) => check.date <= date)
     .sort((first, second) => Date.parse(second.date) - Date.parse(first.date));
   if (!latestCheck) return 0;
-  return isStreakUnbroken(promise.repeatDays, latestCheck.date, date) ? latestCheck.streak : 0;
+  return isStreakUnbroken(promise, latestCheck.date, date) ? latestCheck.streak : 0;
 }
 
 /** Previews the streak that the server derives. A null `doneAt` unchecks the promise. */

@@ -53,9 +53,20 @@ test('a reached target can be overridden', async () => {
   api.storeRecord('water', buildWater({ glasses: 8 }));
   await openGoals(api);
 
-  await pressControl('Done for today');
+  await pressControl('Edit days');
+  await pressControl('Today', 'checkbox');
 
   expect(api.listRecords('goalCheckIns')).toMatchObject([{ date: TODAY, met: false }]);
+});
+
+test('"Done for today" does not turn a met day into a miss', async () => {
+  const api = createApi(buildGoal());
+  api.storeRecord('water', buildWater({ glasses: 8 }));
+  await openGoals(api);
+
+  await pressControl('Done for today');
+
+  expect(api.listRecords('goalCheckIns')).toEqual([]);
 });
 
 test('an offline entry meets its goal at once', async () => {
@@ -190,4 +201,51 @@ test('a closed goal is listed with its result', async () => {
   await openGoals(createApi(CLOSED_GOAL));
 
   expect(screen.getByText('3 of 7 days')).toBeOnTheScreen();
+});
+
+test("a measurable goal's title comes from its target", async () => {
+  await openGoals(createApi(buildGoal({ title: 'Beber 8 vasos al día', target: 10 })));
+
+  expect(screen.getByText('Drink 10 glasses a day')).toBeOnTheScreen();
+});
+
+test('a past day keeps the target that it had', async () => {
+  const pastTargets = [{ target: 6, endDate: '2027-01-09' }];
+  const api = createApi(buildGoal({ startDate: '2027-01-09', pastTargets }));
+  api.storeRecord('water', buildWater({ glasses: 6, localDate: '2027-01-09' }));
+
+  await openGoals(api);
+
+  expect(screen.getByText('1 of 7 days')).toBeOnTheScreen();
+});
+
+test('day 7 still counts after the week is closed', async () => {
+  const api = createApi({ ...CLOSED_GOAL, metDays: [], isProvisional: true });
+  api.storeRecord('water', buildWater({ glasses: 8 }));
+
+  await openGoals(api);
+
+  expect(screen.getByText('1 of 7 days')).toBeOnTheScreen();
+});
+
+test('a set picked on day 7 starts tomorrow', async () => {
+  const api = createApi(CLOSED_GOAL);
+  await openGoals(api);
+  await pressControl('Pick next 7 days');
+
+  await pressControl('Accept');
+
+  expect(screen.getByText('Starts tomorrow')).toBeOnTheScreen();
+});
+
+test("the recap's connection error disappears once the connection is back", async () => {
+  const api = createApi(DUE_GOAL);
+  await openGoals(api);
+  api.isReachable = false;
+  await pressControl('Recap with Haru');
+
+  api.isReachable = true;
+  await advanceTime(60_000);
+
+  expect(await screen.findByText('Uses 1 AI message')).toBeOnTheScreen();
 });

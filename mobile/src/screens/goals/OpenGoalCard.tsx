@@ -41,16 +41,23 @@ export function OpenGoalCard({ goal }: { goal: OpenGoal }) {
       </Row>
       <Touchable
         aria-label={t('goals.editDays')}
-        onPress={() => openSheet(<GoalDaysSheet goalId={goal.id} />)}
+        disabled={goal.days.length === 0}
+        onPress={() => openGoalDays(goal)}
       >
         <WeekDots metDays={goal.metDays} todayNumber={goal.today?.dayNumber} area={area} />
       </Touchable>
       {goal.today && <TodayCheckIn goal={goal} today={goal.today} />}
+      {goal.days.length === 0 && <ReminderButton goal={goal} area={area} />}
       {lacksHealthData && <HealthRow />}
     </Card>
   );
 }
 
+function openGoalDays(goal: OpenGoal): void {
+  openSheet(<GoalDaysSheet goalId={goal.id} />);
+}
+
+/** On a day that the entries met, the button opens the days instead of recording a miss. */
 function TodayCheckIn({ goal, today }: { goal: OpenGoal; today: GoalDay }) {
   const { t } = useTranslation();
   const toggleCheckIn = useToggleCheckIn();
@@ -78,7 +85,9 @@ function TodayCheckIn({ goal, today }: { goal: OpenGoal; today: GoalDay }) {
             variant={today.isMet ? 'outlined' : 'filled'}
             tone={area}
             isCompact
-            onPress={() => toggleCheckIn(goal, today)}
+            onPress={() =>
+              today.isMet && today.isTargetReached ? openGoalDays(goal) : toggleCheckIn(goal, today)
+            }
           />
         </Column>
         <ReminderButton goal={goal} area={area} />

@@ -3,25 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { GOAL_DAY_COUNT } from '@/api/generated/constants';
-import { GOAL_APPEARANCES } from '@/components/goals/goalAppearances';
+import { useGoals } from '@/components/goals/useGoals';
 import { useGoalText } from '@/components/goals/useGoalText';
 import { Button } from '@/components/ui/Button';
 import { Overline } from '@/components/ui/Overline';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section } from '@/components/ui/Section';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { listPastWeeks, type Goal } from '@/domain/goals/goals';
-import { useRecords } from '@/hooks/useRecords';
-import { useToneColor } from '@/theme/theme';
+import { shiftDate } from '@/domain/dates';
+import { listPastWeeks } from '@/domain/goals/goals';
+import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme/tokens';
+
+import { ClosedGoalRow } from './ClosedGoalRow';
 
 const WEEKS_PER_PAGE = 4;
 
 export function PastWeeks() {
   const { t } = useTranslation();
   const { describeDates } = useGoalText();
-  const weeks = listPastWeeks(useRecords('goals'));
+  const { formatDate } = useFormat();
+  const weeks = listPastWeeks(useGoals());
   const [visibleCount, setVisibleCount] = useState(WEEKS_PER_PAGE);
   if (weeks.length === 0) return null;
   return (
@@ -30,6 +32,13 @@ export function PastWeeks() {
         {weeks.slice(0, visibleCount).map((week) => (
           <Column key={week.setId} gap="sm" style={styles.week}>
             <Overline area="goal">{describeDates(week.startDate)}</Overline>
+            {week.goals.some((goal) => goal.isProvisional) && (
+              <Text variant="caption" tone="textMuted">
+                {t('goals.stillCounting', {
+                  date: formatDate(shiftDate(week.startDate, GOAL_DAY_COUNT), { weekday: 'long' }),
+                })}
+              </Text>
+            )}
             {week.goals.map((goal) => (
               <ClosedGoalRow key={goal.id} goal={goal} />
             ))}
@@ -48,22 +57,4 @@ export function PastWeeks() {
   );
 }
 
-function ClosedGoalRow({ goal }: { goal: Goal }) {
-  const { t } = useTranslation();
-  const color = useToneColor(GOAL_APPEARANCES[goal.metric].area);
-  return (
-    <Column gap="xs" accessible>
-      <Row gap="sm" align="baseline">
-        <Text weight="semibold" numberOfLines={2} style={styles.title}>
-          {goal.title}
-        </Text>
-        <Text variant="caption" tone="textMuted">
-          {t('goals.metDays', { count: goal.metDays.length })}
-        </Text>
-      </Row>
-      <ProgressBar progress={goal.metDays.length / GOAL_DAY_COUNT} color={color} />
-    </Column>
-  );
-}
-
-const styles = StyleSheet.create({ week: { paddingVertical: spacing.md }, title: { flex: 1 } });
+const styles = StyleSheet.create({ week: { paddingVertical: spacing.md } });

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { readData } from '@/api/client';
@@ -12,6 +13,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useFormat } from '@/hooks/useFormat';
 import { useRemainingAiUses } from '@/hooks/useRemainingAiUses';
+import { useSyncFailure } from '@/hooks/useSyncStatus';
 import { openSheet } from '@/stores/overlays';
 
 export function RecapActions({ setId }: { setId: string }) {
@@ -19,8 +21,15 @@ export function RecapActions({ setId }: { setId: string }) {
   const { formatFailure } = useFormat();
   const hasAiConsent = useAccount((account) => account.hasAiConsent);
   const isAtLimit = useRemainingAiUses() === 0;
-  const { mutate: endWeek, variables: ending, isPending, error } = useEndWeek(setId);
+  const { mutate: endWeek, variables: ending, isPending, error, reset } = useEndWeek(setId);
   const failure = error && toFailure(error);
+  const canSync = useSyncFailure() === null;
+
+  const clearFailure = useEffectEvent(() => error && reset());
+  // A failure from the time without a connection no longer applies once it is back.
+  useEffect(() => {
+    if (canSync) clearFailure();
+  }, [canSync]);
 
   function startRecap(): void {
     if (hasAiConsent) endWeek('recap');

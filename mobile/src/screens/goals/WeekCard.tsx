@@ -16,9 +16,10 @@ export function WeekCard({ week }: { week: OpenWeek }) {
   const { formatDate } = useFormat();
   const { describeDates } = useGoalText();
   const { dayNumber, goals, isRecapDue, startDate } = week;
-  const title = isRecapDue
-    ? t('goals.recap.title')
-    : t('goals.daysLeft', { count: GOAL_DAY_COUNT - dayNumber });
+  const hasStarted = dayNumber > 0;
+  const countdown = hasStarted
+    ? t('goals.daysLeft', { count: GOAL_DAY_COUNT - dayNumber })
+    : t('goals.startsTomorrow');
   const message = isRecapDue
     ? t('goals.recap.summary', {
         met: sumBy(goals, (goal) => goal.metDays.length),
@@ -30,10 +31,10 @@ export function WeekCard({ week }: { week: OpenWeek }) {
       <RingSummary
         area="goal"
         progress={dayNumber / GOAL_DAY_COUNT}
-        ringTitle={t('goals.dayCounter', { day: dayNumber })}
+        ringTitle={t('goals.dayCounter', { day: hasStarted ? dayNumber : 1 })}
         ringCaption={t('goals.dayCounterTotal')}
         overline={describeDates(startDate)}
-        title={title}
+        title={isRecapDue ? t('goals.recap.title') : countdown}
         message={message}
       />
       {isRecapDue && <RecapActions setId={week.setId} />}

@@ -17,6 +17,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { OpenGoal, OpenWeek } from '@/domain/goals/goals';
+import { joinDetails } from '@/domain/text';
 import { useHasSynced, useSyncFailure } from '@/hooks/useSyncStatus';
 import { openSheet } from '@/stores/overlays';
 import { sizes, spacing } from '@/theme/tokens';
@@ -36,7 +37,11 @@ function OpenWeekCard({ week }: { week: OpenWeek }) {
     <Card area="goal" role="group" aria-label={t('goals.title')}>
       <Touchable onPress={() => navigation.navigate('Goals')}>
         <CardHeader
-          text={t('goals.cardTitle', { count: week.goals.length, day: week.dayNumber })}
+          text={
+            week.dayNumber > 0
+              ? t('goals.cardTitle', { count: week.goals.length, day: week.dayNumber })
+              : joinDetails([t('goals.title'), t('goals.startsTomorrow')])
+          }
         />
         <Column gap="md">
           {week.goals.map((goal) => (
@@ -51,7 +56,7 @@ function OpenWeekCard({ week }: { week: OpenWeek }) {
           onPress={() => navigation.navigate('Goals')}
         />
       ) : (
-        <CheckInButton week={week} />
+        week.dayNumber > 0 && <CheckInButton week={week} />
       )}
       <GoalCelebration week={week} />
     </Card>

@@ -27,7 +27,7 @@ export function MissionHeader({ promise, date }: { promise: DailyPromise; date: 
   const { timezone } = useServices().device.getSettings();
   const now = useClockTime(useServices().clock, millisecondsInSecond);
   const alarmTime = resolveWallTime(date, promise.time, timezone);
-  const isRinging = useCanAlarmsRing() && isMissionRinging(alarmTime, now);
+  const isRinging = useCanAlarmsRing() && isMissionRinging(promise, date, { now, timezone });
 
   return (
     <>

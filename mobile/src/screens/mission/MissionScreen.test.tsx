@@ -5,6 +5,7 @@ import type { Mission } from '@/domain/promises/promises';
 import * as stores from '@/stores/stores';
 import { buildErrorResponse } from '@dev/fakes/inMemoryApi';
 import { buildPromise, TODAY } from '@test/builders';
+import { pickDateTime } from '@test/pickDateTime';
 import { createPromiseApi, listDeliveredKinds, moveClockTo, respondToLatest } from '@test/promises';
 import { advanceTime, fillField, pressControl, renderApp } from '@test/renderApp';
 
@@ -158,4 +159,41 @@ test('without the camera another mission is offered', async () => {
   await pressControl('Solve 3 sums');
 
   expect(screen.getByText('Sum 1 of 3')).toBeOnTheScreen();
+});
+
+test("tapping the next day's alarm replaces a mission that was left open", async () => {
+  const { api, push } = await renderWithMission();
+  await moveClockTo('13:02');
+  jest.setSystemTime(Date.parse('2027-01-11T13:30Z'));
+  await advanceTime(1000);
+
+  await respondToLatest(push, 'open');
+  await solveSums(3);
+
+  expect(api.listRecords('promiseChecks')).toMatchObject([{ date: '2027-01-11' }]);
+});
+
+test('a ringing mission replaces one that has stopped ringing', async () => {
+  const firstPromise = buildPromise({ time: '13:00', mission: 'math' });
+  await renderApp(
+    createPromiseApi(firstPromise, buildPromise({ title: 'Walk', time: '14:00', mission: 'math' })),
+  );
+  await moveClockTo('13:02');
+
+  await moveClockTo('14:01');
+
+  expect(screen.getByRole('heading', { name: 'Walk' })).toBeOnTheScreen();
+});
+
+test('a mission that is moved to a few minutes ago does not ring today', async () => {
+  const { services, push } = await renderWithMission();
+  await pressControl(/Habits$/, 'tab');
+  await pressControl(/Stretch/);
+  await pickDateTime(services, 'Time', `${TODAY}T11:57Z`);
+
+  await pressControl('Save');
+  await moveClockTo('12:03');
+
+  expect(screen.queryByRole('button', { name: 'Check answer' })).toBeNull();
+  expect(listDeliveredKinds(push)).toEqual([]);
 });

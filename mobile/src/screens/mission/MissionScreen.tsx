@@ -30,7 +30,8 @@ export function MissionScreen({
 }: StaticScreenProps<{ promiseId: string; date: LocalDate }>) {
   const navigation = useNavigation();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
-  const promise = useRecords('promises').find(({ id }) => id === route.params.promiseId);
+  const { promiseId, date } = route.params;
+  const promise = useRecords('promises').find(({ id }) => id === promiseId);
   const isDeleted = promise === undefined;
 
   useEffect(() => {
@@ -45,7 +46,7 @@ export function MissionScreen({
           alwaysBounceVertical={false}
           contentContainerStyle={[styles.content, { paddingBottom }]}
         >
-          {promise && <MissionContent promise={promise} date={route.params.date} />}
+          {promise && <MissionContent key={promiseId + date} promise={promise} date={date} />}
         </ScrollView>
       </ScreenBackground>
     </KeyboardAvoidingView>

@@ -15,7 +15,10 @@ import { Metric } from '@/components/ui/Metric';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { GoalProposal } from '@/domain/goals/goals';
+import { rebaseProposalEdits } from '@/domain/goals/proposalEdits';
+import { deriveDailyId } from '@/domain/records';
 import { useAccountSession } from '@/hooks/useAuth';
+import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useWrites } from '@/hooks/useWrites';
 
@@ -25,7 +28,7 @@ import { PageLayout } from './PageLayout';
 export function FirstGoalsPage() {
   const { t } = useTranslation();
   const { api } = useAccountSession();
-  const { answers, editedGoals, setEditedGoals } = useOnboardingFlow();
+  const { answers, editedGoals, baseGoals, setEditedGoals } = useOnboardingFlow();
   const goalWeightKg = answers.goalWeightKg ?? answers.weightKg;
   // No earlier page continues without its required answers.
   const profile = { ...answers, goalWeightKg } as Schemas['ProfileWrite'];
@@ -33,7 +36,11 @@ export function FirstGoalsPage() {
     queryKey: ['transient', 'profilePreview', profile],
     queryFn: () => readData(api.POST('/profile/preview', { body: profile })),
   });
-  const goals = editedGoals ?? preview.data?.goals.proposals ?? [];
+  const proposals = preview.data?.goals.proposals ?? [];
+  const goals =
+    editedGoals && preview.data
+      ? rebaseProposalEdits(baseGoals ?? proposals, editedGoals, preview.data.goals)
+      : proposals;
   const completion = useCompleteOnboarding(profile, goals);
 
   return (
@@ -59,7 +66,7 @@ export function FirstGoalsPage() {
           <GoalSetEditor
             proposals={goals}
             catalog={preview.data.goals.catalog}
-            onChange={setEditedGoals}
+            onChange={(changedGoals) => setEditedGoals(changedGoals, proposals)}
           />
         </>
       )}
@@ -72,8 +79,8 @@ function useCompleteOnboarding(profile: Schemas['ProfileWrite'], goals: GoalProp
   const { api, replica, userId } = useAccountSession();
   const { deleteDraft } = useOnboardingFlow();
   const { reportOutcome } = useWrites();
-  // The first set has the user's id, so a retry after a restart writes the same set.
-  const saveGoalSet = useSaveGoalSet(userId);
+  // A retry on the same date writes the same set. A later one starts a new set on day 1.
+  const saveGoalSet = useSaveGoalSet(deriveDailyId(userId, 'goals', useToday()));
 
   async function completeOnboarding(): Promise<void> {
     // The profile ends onboarding, so the goals are stored before it.

@@ -182,3 +182,46 @@ test('accepting again after a network failure stores only the final goals', asyn
 
   expect(api.listRecords('goals')).toMatchObject([{ metric: 'sleep_minutes' }]);
 });
+
+test('accepting two days after a failure starts the goals on that day', async () => {
+  const { api } = await resumeAtPage('goals');
+  await screen.findByText('1,540');
+  api.isReachable = false;
+  await pressControl('Accept');
+  jest.setSystemTime(Date.parse('2027-01-12T12:00Z'));
+  await advanceTime(60_000);
+
+  api.isReachable = true;
+  await pressControl('Accept');
+  await advanceTime(100);
+
+  expect(api.listRecords('goals').map((goal) => goal.startDate)).toEqual([
+    '2027-01-12',
+    '2027-01-12',
+  ]);
+});
+
+test('an edited goal survives a change of preferences', async () => {
+  await resumeAtPage('goals');
+  await screen.findByText('1,540');
+  await pressControl('Edit Drink 8 glasses a day');
+  await fillField('Daily target', '10');
+  await pressControl('Save');
+  await pressControl('Back');
+  await pressControl('Back');
+
+  await pressControl('Move more', 'checkbox');
+  await pressControl('Continue');
+  await pressControl('Continue without AI');
+
+  expect(await screen.findByText('Drink 10 glasses a day')).toBeOnTheScreen();
+});
+
+test("the birth year's range ends with the youngest adults", async () => {
+  await resumeAtPage('birthYear');
+
+  await fillField('Year of birth', '94');
+  await pressControl('Continue');
+
+  expect(screen.getByText(/to 2009/)).toBeOnTheScreen();
+});

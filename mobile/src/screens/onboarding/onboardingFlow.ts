@@ -1,4 +1,3 @@
-import isDeepEqual from 'fast-deep-equal';
 import { createContext, use, useEffect, useState } from 'react';
 import { z } from 'zod';
 
@@ -25,8 +24,10 @@ type Answers = Partial<Schemas['ProfileWrite']>;
 interface OnboardingDraft {
   pageName: PageName;
   answers: Answers;
-  /** Set once the user changes the proposals, and dropped when an answer changes. */
+  /** Set once the user changes the proposals. */
   editedGoals?: GoalProposal[];
+  /** The proposals that `editedGoals` were made from. */
+  baseGoals?: GoalProposal[];
 }
 
 interface OnboardingFlow extends OnboardingDraft {
@@ -34,7 +35,7 @@ interface OnboardingFlow extends OnboardingDraft {
   showNextPage(): void;
   showPreviousPage(): void;
   updateAnswers(changes: Answers): void;
-  setEditedGoals(goals: GoalProposal[]): void;
+  setEditedGoals(editedGoals: GoalProposal[], baseGoals: GoalProposal[]): void;
   deleteDraft(): Promise<void>;
 }
 
@@ -70,15 +71,12 @@ export function useStoredFlow(): OnboardingFlow | null {
     pageIndex,
     showNextPage: () => showPage(PAGE_NAMES[pageIndex + 1]),
     showPreviousPage: () => showPage(PAGE_NAMES[pageIndex - 1]),
-    updateAnswers: (changes) => setDraft((current) => current && applyAnswers(current, changes)),
-    setEditedGoals: (editedGoals) => setDraft((current) => current && { ...current, editedGoals }),
+    updateAnswers: (changes) =>
+      setDraft((current) => current && { ...current, answers: { ...current.answers, ...changes } }),
+    setEditedGoals: (editedGoals, baseGoals) =>
+      setDraft((current) => current && { ...current, editedGoals, baseGoals }),
     deleteDraft: () => storage.removeItem(DRAFT_KEY),
   };
-}
-
-function applyAnswers(draft: OnboardingDraft, changes: Answers): OnboardingDraft {
-  const answers = { ...draft.answers, ...changes };
-  return isDeepEqual(answers, draft.answers) ? draft : { pageName: draft.pageName, answers };
 }
 
 export const OnboardingFlowContext = createContext<OnboardingFlow | null>(null);

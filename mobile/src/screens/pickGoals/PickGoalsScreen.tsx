@@ -10,8 +10,10 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenIntroduction } from '@/components/ui/screen/ScreenIntroduction';
 import { StackScreen } from '@/components/ui/screen/StackScreen';
-import type { GoalProposal } from '@/domain/goals/goals';
+import { getNextStartDate, type GoalProposal } from '@/domain/goals/goals';
 import { useAccountSession } from '@/hooks/useAuth';
+import { useToday } from '@/hooks/useClock';
+import { useRecords } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
 
@@ -24,6 +26,8 @@ export function PickGoalsScreen() {
   const [setId] = useState(() => device.createUuid());
   const [editedProposals, setEditedProposals] = useState<GoalProposal[]>();
   const saveGoalSet = useSaveGoalSet(setId);
+  const today = useToday();
+  const startsToday = getNextStartDate(useRecords('goals'), today) === today;
   const query = useQuery({
     queryKey: ['transient', 'goalProposals', setId],
     queryFn: () => readData(api.GET('/goals/proposals')),
@@ -47,7 +51,10 @@ export function PickGoalsScreen() {
         />
       }
     >
-      <ScreenIntroduction title={t('goals.pickTitle')} message={t('goals.pickMessage')} />
+      <ScreenIntroduction
+        title={t('goals.pickTitle')}
+        message={t(startsToday ? 'goals.pickMessage' : 'goals.pickMessageTomorrow')}
+      />
       {query.isLoadingError && (
         <Notice
           icon="cloud-off-outline"

@@ -16,10 +16,10 @@ import { shiftDate, type LocalDate } from '@/domain/dates';
 import {
   hasPromiseEnded,
   hasUpcomingAlarm,
-  isPromiseDue,
   sortByTime,
   type DailyPromise,
 } from '@/domain/promises/promises';
+import { isPromiseDue } from '@/domain/promises/schedules';
 import { useToday } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
@@ -62,7 +62,7 @@ export function PromisesScreen() {
       }
     >
       <SyncNotice />
-      {sections.length === 0 ? <NoPromises /> : <WeekSummary promises={promises} today={today} />}
+      {sections.length === 0 ? <NoPromises /> : <WeekSummary today={today} />}
       {promises.some((promise) => hasUpcomingAlarm(promise, today)) && <AlarmNotice />}
       {sections.map(({ group, members }) => (
         <Section key={group} title={t(`promises.groups.${group}`)}>

@@ -7,18 +7,23 @@ import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { shiftDate, type LocalDate } from '@/domain/dates';
-import { countPromises, type DailyPromise } from '@/domain/promises/promises';
+import { countPromises, pauseIfDeleted } from '@/domain/promises/promises';
+import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords, useRecordTables } from '@/hooks/useRecords';
 
 const DAY_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
 
-/** One ring for each of the last seven days. */
-export function WeekSummary({ promises, today }: { promises: DailyPromise[]; today: LocalDate }) {
+/** One ring for each of the last seven days. A deleted promise counts until its deletion. */
+export function WeekSummary({ today }: { today: LocalDate }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const ringSize = useIsSmallWindow() ? 'xs' : 'sm';
+  const timezone = useAccount((account) => account.timezone);
+  const promises = Object.values(useRecordTables(['promises']).promises).map((promise) =>
+    pauseIfDeleted(promise, timezone),
+  );
   const checks = useRecords('promiseChecks');
   const days = DAY_OFFSETS.map((offset) => {
     const date = shiftDate(today, offset);
