@@ -207,3 +207,25 @@ export function buildPromiseCheck(
     ...overrides,
   };
 }
+
+export function buildRecordCard(
+  overrides: Partial<Schemas['MessageCard']> = {},
+): Schemas['MessageCard'] {
+  return {
+    kind: 'record',
+    outcome: 'created',
+    collection: 'water',
+    recordId: null,
+    additionalRecordIds: [],
+    confidence: null,
+    previousValues: null,
+    newValues: null,
+    copiedFromDate: null,
+    missingField: null,
+    statedVolumeMl: null,
+    searchedDate: null,
+    choice: null,
+    error: null,
+    ...overrides,
+  };
+}

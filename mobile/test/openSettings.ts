@@ -11,6 +11,12 @@ export async function openSettings(api?: InMemoryApi) {
   return app;
 }
 
+export async function navigateToPaywall() {
+  await pressControl(/Profile$/, 'tab');
+  await pressControl('Settings');
+  await pressControl(/See plans/);
+}
+
 export async function setSwitch(label: string, isOn: boolean) {
   fireEvent(screen.getByLabelText(label), 'valueChange', isOn);
   await advanceTime(400);

@@ -71,13 +71,6 @@ RECAP_REQUESTS = {
     Locale.JA: "この7日間を振り返りたいです。",
 }
 
-RECAP_RESULT_LINES = {
-    Locale.EN: "• {title}: {met_day_count} of 7 days",
-    Locale.ES: "• {title}: {met_day_count} de 7 días",
-    Locale.KO: "• {title}: 7일 중 {met_day_count}일",
-    Locale.JA: "・{title}：7日中{met_day_count}日",
-}
-
 
 def build_goal_title(kind: GoalKind, level: float, locale: Locale) -> str:
     if target_range := TARGET_RANGES.get(GOAL_DEFINITIONS[kind].metric):

@@ -3,10 +3,11 @@ from uuid import UUID
 
 from fastapi import APIRouter, Form
 
-from app.routers.dependencies import AppRuntime, Claims, Context, ReadOnlyContext
+from app.routers.dependencies import AppRuntime, Claims, Context, DeletionVersion, ReadOnlyContext
 from app.schemas.chat import ChatForm, ChatRequest, ChatResult
+from app.schemas.messages import MessageRead
 from app.schemas.pages import RecordPage
-from app.services.chat import message_flags, messages, photos
+from app.services.chat import message_deletion, message_flags, messages, photos
 from app.services.chat.turn import answer_message
 
 router = APIRouter(tags=["chat"])
@@ -26,6 +27,14 @@ async def send_chat_message(
 @router.get("/messages")
 async def list_messages(context: ReadOnlyContext, cursor: UUID | None = None) -> RecordPage:
     return await messages.read_message_page(context, cursor)
+
+
+@router.delete("/messages/{id}")
+async def delete_message(
+    context: Context, id: UUID, _version: DeletionVersion = None
+) -> MessageRead:
+    """Erase the text and photo of a message and of its reply or request, at any version."""
+    return MessageRead.model_validate(await message_deletion.delete_message(context, id))
 
 
 @router.post("/messages/{id}/flag", status_code=204)

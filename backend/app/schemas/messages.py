@@ -5,8 +5,9 @@ from pydantic import Field, computed_field
 from app.domain.chat.messages import ChipAction, MessageRole
 from app.schemas.base import Instant, RecordRead, Schema
 from app.schemas.cards import MessageCard
+from app.schemas.coach_cards import RecapCard, ReportCard
 
-AnyCard = MessageCard
+AnyCard = MessageCard | RecapCard | ReportCard
 """The union of the card kinds. A stored card without `kind` is a `MessageCard`."""
 
 

@@ -9,7 +9,7 @@ from app.domain.coach.coach_schedule import REPORT_TIME
 from app.models.reports import Report
 from app.services.coach.message_job import build_coach_context, save_coach_message
 from app.services.coach.report_context import build_report_context
-from app.services.coach.reports import create_report
+from app.services.coach.reports import create_report, save_report_message
 from app.services.context import UserContext
 from app.services.sync.records import update_record
 from dev.demo.timeline import backdate_context, list_past_dates
@@ -34,6 +34,8 @@ async def _seed_report(context: UserContext, *, is_read: bool) -> None:
     report = await create_report(context, context.today, report_context.figures, answer)
     if is_read:
         await update_record(context, Report, report.id, {"read_at": context.now})
+    else:
+        await save_report_message(context, report)
 
 
 async def _seed_message(context: UserContext) -> None:

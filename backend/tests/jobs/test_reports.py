@@ -37,6 +37,15 @@ async def test_report_keeps_the_metrics_that_it_was_written_from(subscriber, run
     assert report["figures"].items() >= expected.items()
 
 
+async def test_report_has_a_card_in_the_chat(subscriber, run_due_jobs):
+    await run_due_jobs(REPORT_TIME)
+
+    [report] = await subscriber.list_records("reports")
+    messages = await subscriber.list_records("messages")
+    cards = [card for message in messages for card in message["cards"]]
+    assert cards == [{"kind": "report", "reportId": report["id"]}]
+
+
 async def test_report_is_not_an_ai_use(subscriber, run_due_jobs):
     await run_due_jobs(REPORT_TIME)
 

@@ -2,7 +2,7 @@ import { readData } from '@/api/client';
 
 import { expect, test } from '../support/fixtures';
 
-test('after 7 days, the recap leads to new active goals', async ({ phone, page }) => {
+test('after 7 days, the recap leads to new active goals', async ({ phone }) => {
   const api = await phone.signIn();
   const readWeek = () => readData(api.GET('/goals/progress'));
   await phone.openTab('Habits');
@@ -12,7 +12,7 @@ test('after 7 days, the recap leads to new active goals', async ({ phone, page }
   await phone.setTime('2027-01-17T17:40:00.000Z');
 
   await phone.getButton('Recap with Haru').click();
-  await expect(page.getByText('Drink 8 glasses a day: 0 of 7 days')).toBeVisible();
+  await expect(phone.getCard('Your 7 days')).toContainText('Drink 8 glasses a day0 of 7');
   await phone.getButton('Pick next 7 days').click();
   await phone.getButton('Accept').click();
 

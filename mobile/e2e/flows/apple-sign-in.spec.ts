@@ -10,5 +10,5 @@ test('Sign in with Apple reaches the account that has the same address', async (
 
   await phone.getButton('Sign in with Apple').click();
 
-  await expect(phone.getButton('60 left today')).toBeVisible();
+  await expect(phone.getRemainingMessages(60)).toBeVisible();
 });

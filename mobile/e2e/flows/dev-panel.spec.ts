@@ -7,5 +7,5 @@ test("a wide window's dev panel signs in with a test login", async ({ phone }) =
 
   await phone.getButton('Pro').click();
 
-  await expect(phone.getButton('60 left today')).toBeVisible();
+  await expect(phone.getRemainingMessages(60)).toBeVisible();
 });

@@ -14,5 +14,5 @@ test('a message written offline survives a restart and is counted once', async (
   await page.unrouteAll();
 
   await expect(phone.getCard('Water')).toHaveCount(1);
-  await expect(phone.getButton('14 left today')).toBeVisible();
+  await expect(phone.getRemainingMessages(14)).toBeVisible();
 });

@@ -7,17 +7,19 @@ const AFTER_TRIAL = '2027-01-13T18:00:00.000Z';
 
 async function startTrial(phone: Phone): Promise<ApiClient> {
   const api = await phone.signIn({ tier: 'basic' });
-  await phone.getButton('15 left today').click();
+  await phone.openPaywall();
   await phone.getButton('Start 3-day free trial').click();
   await expect(phone.page.getByText('Free trial until January 13')).toBeVisible();
   await phone.getButton('Continue').click();
+  await phone.getButton('Back').click();
+  await phone.openTab('Chat');
   return api;
 }
 
 test('a trial raises the AI limit', async ({ phone }) => {
   await startTrial(phone);
 
-  await expect(phone.getButton('200 left today')).toBeVisible();
+  await expect(phone.getRemainingMessages(200)).toBeVisible();
 });
 
 test('an expired trial returns to Basic', async ({ phone }) => {
@@ -25,7 +27,7 @@ test('an expired trial returns to Basic', async ({ phone }) => {
 
   await phone.setTime(AFTER_TRIAL);
 
-  await expect(phone.getButton('15 left today')).toBeVisible();
+  await expect(phone.getRemainingMessages(15)).toBeVisible();
   expect((await api.GET('/account')).data?.entitlement.tier).toBe('basic');
 });
 
@@ -45,7 +47,7 @@ test('a purchase made while the server is unreachable is delivered after a resta
 }) => {
   await phone.signIn({ tier: 'basic' });
   await page.route('**/billing/purchases', (route) => route.abort());
-  await phone.getButton('15 left today').click();
+  await phone.openPaywall();
   await phone.getButton('Start 3-day free trial').click();
   await expect(page.getByText('Your purchase is safe')).toBeVisible();
   await page.goto('about:blank');
@@ -53,5 +55,5 @@ test('a purchase made while the server is unreachable is delivered after a resta
   await page.unroute('**/billing/purchases');
   await phone.launchApp();
 
-  await expect(phone.getButton('200 left today')).toBeVisible();
+  await expect(phone.getRemainingMessages(200)).toBeVisible();
 });

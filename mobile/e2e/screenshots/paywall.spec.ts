@@ -7,10 +7,6 @@ async function setStoreBehavior(phone: Phone, behavior: FakeBilling['behavior'])
   await phone.page.evaluate((value) => (haruServices.billing.behavior = value), behavior);
 }
 
-async function openPaywall(phone: Phone) {
-  await phone.getButton(phone.t('chat.remainingUses', { count: 15 })).click();
-}
-
 async function startTrial(phone: Phone, storeBehavior: FakeBilling['behavior']) {
   await setStoreBehavior(phone, storeBehavior);
   await phone.getButton(phone.t('paywall.startTrial', { count: 3 })).click();
@@ -18,7 +14,7 @@ async function startTrial(phone: Phone, storeBehavior: FakeBilling['behavior']) 
 
 test('paywall @main', async ({ phone, page }) => {
   await phone.signIn();
-  await openPaywall(phone);
+  await phone.openPaywall();
   await page.getByText('$9.99', { exact: true }).waitFor();
   await phone.captureScreen('paywall');
 
@@ -42,7 +38,7 @@ test('paywall failures', async ({ phone, page }) => {
   const { t } = phone;
   await phone.signIn();
   await setStoreBehavior(phone, 'timeout');
-  await openPaywall(phone);
+  await phone.openPaywall();
   await phone.captureScreen('paywall-loading');
 
   await page.getByText(t('paywall.pricesFailedTitle')).waitFor();

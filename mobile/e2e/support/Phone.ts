@@ -100,6 +100,17 @@ export class Phone {
     await this.getButton(this.t('quickAdd.title'), this.page.getByRole('tablist')).click();
   }
 
+  async openPaywall(): Promise<void> {
+    await this.openTab('Profile');
+    await this.getButton(this.t('settings.title')).click();
+    await this.getButton(new RegExp(this.t('common.seePlans'))).click();
+  }
+
+  /** The composer's caption, if it shows `count`. */
+  getRemainingMessages(count: number): Locator {
+    return this.page.getByText(this.t('chat.remainingUses', { count }), { exact: true });
+  }
+
   async submitMessage(text: string): Promise<void> {
     await this.page.getByRole('textbox', { name: this.t('chat.placeholder') }).fill(text);
     await this.getButton(this.t('chat.send')).click();

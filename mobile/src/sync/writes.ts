@@ -17,6 +17,7 @@ export const RECORD_PATHS = {
   promiseChecks: '/promise-checks/{id}',
   goals: '/goals/{id}',
   goalCheckIns: '/goal-check-ins/{id}',
+  messages: '/messages/{id}',
   memories: '/memories/{id}',
   reports: '/reports/{id}',
   healthDays: '/health-days/{id}',

@@ -11,7 +11,7 @@ from app.domain.coach.coach_schedule import REPORT_DELAY, JobKey, JobState
 from app.domain.local_time import get_local_date
 from app.models.reports import Report
 from app.services.coach.report_context import build_report_context
-from app.services.coach.reports import create_report, derive_report_id
+from app.services.coach.reports import create_report, derive_report_id, save_report_message
 from app.services.coach.runtime import WorkerRuntime, open_job, postpone_job
 from app.services.context import UserContext
 from app.services.sync.collections import COLLECTIONS
@@ -40,7 +40,8 @@ async def write_report(runtime: WorkerRuntime, key: JobKey) -> None:
         if job.state != JobState.WRITE_PENDING:
             return
         if await _may_write(context, key.date):
-            await create_report(context, key.date, report_context.figures, answer)
+            report = await create_report(context, key.date, report_context.figures, answer)
+            await save_report_message(context, report)
             job.state = JobState.PUSH_PENDING
         else:
             job.state = JobState.FINISHED

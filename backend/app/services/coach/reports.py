@@ -1,13 +1,17 @@
 """Storage and paging of reports. A stored report is readable on every tier."""
 
 from datetime import date
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from app.ai.report import ReportAnswer
+from app.domain.chat.messages import MessageRole
 from app.domain.sync.records import Collection, compute_next_version, derive_daily_id
 from app.models.reports import Report
+from app.schemas.coach_cards import ReportCard
+from app.schemas.messages import MessageContent
 from app.schemas.pages import RecordPage
 from app.schemas.reports import ReportMetrics
+from app.services.chat.messages import save_message
 from app.services.context import UserContext
 from app.services.sync.paging import read_row_page
 from app.services.sync.record_sets import collect_records
@@ -31,6 +35,17 @@ async def create_report(
         "updated_at": compute_next_version(context.now),
     }
     return await save_record(context, Report, derive_report_id(context, day), values)
+
+
+async def save_report_message(context: UserContext, report: Report) -> None:
+    """Show `report` in the chat. It is not a proactive message, so their daily cap ignores it."""
+    content = MessageContent(
+        role=MessageRole.ASSISTANT,
+        text="",
+        created_at=context.now,
+        cards=[ReportCard(report_id=report.id)],
+    )
+    await save_message(context, uuid5(report.id, "message"), content)
 
 
 async def read_report_page(

@@ -7,7 +7,7 @@ from app.domain.chat.messages import ChipAction, MessageRole
 from app.domain.preferences import Locale
 from app.domain.sync.records import VERSION_STEP
 from app.integrations.language_model import PromptMessage
-from app.locales.goals import RECAP_REQUESTS, RECAP_RESULT_LINES
+from app.locales.goals import RECAP_REQUESTS
 from app.schemas.chat import ChatResult
 from app.schemas.goals import GoalWeek
 from app.schemas.messages import MessageContent
@@ -19,6 +19,7 @@ from app.services.chat.messages import save_message_and_reply
 from app.services.context import UserContext
 from app.services.goals.goal_closing import close_goal_set
 from app.services.goals.goal_progress import get_due_week
+from app.services.goals.recap_card import build_recap_card
 from app.services.runtime import Runtime
 from app.services.sync.record_sets import collect_records
 
@@ -59,16 +60,13 @@ def _build_prompt(week: GoalWeek, locale: Locale) -> list[PromptMessage]:
 
 async def _save_recap(context: UserContext, week: GoalWeek, answer: RecapAnswer) -> RecordSet:
     locale = context.user.locale
-    summary = "\n".join(
-        RECAP_RESULT_LINES[locale].format(title=goal.title, met_day_count=goal.met_day_count)
-        for goal in week.goals
-    )
     request = MessageContent(
         role=MessageRole.USER, text=RECAP_REQUESTS[locale], created_at=context.now
     )
     reply = MessageContent(
         role=MessageRole.ASSISTANT,
-        text=f"{summary}\n\n{answer.reply}",
+        text=answer.reply,
+        cards=[await build_recap_card(context, week)],
         created_at=context.now + VERSION_STEP,
         actions=[ChipAction.PICK_NEXT_GOALS],
     )

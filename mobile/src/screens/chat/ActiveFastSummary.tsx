@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { useFastProgress } from '@/components/fasting/useFasting';
-import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
@@ -13,8 +12,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Fast } from '@/domain/fasting/fasting';
 import { useFormat } from '@/hooks/useFormat';
-import { shadows, useToneColor } from '@/theme/theme';
-import { radius, spacing } from '@/theme/tokens';
+import { useToneColor } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
 
 export function ActiveFastSummary({ fast }: { fast: Fast }) {
   const { t } = useTranslation();
@@ -30,28 +29,18 @@ export function ActiveFastSummary({ fast }: { fast: Fast }) {
   };
   return (
     <Touchable onPress={() => navigation.navigate('Fasting')} style={styles.summary}>
-      <Card area="fasting" style={styles.card}>
-        <Row gap="sm" wrap>
-          <Icon name={RECORD_APPEARANCES.fasts.icon} size="sm" tone="fasting" />
-          <Text variant="label">{t('entries.types.fasts')}</Text>
-          <Column grow>
-            <ProgressBar progress={ratio} color={color} />
-          </Column>
-          <Text variant="caption" weight="medium" tone="textMuted">
-            {textsByStage[stage]}
-          </Text>
-        </Row>
-      </Card>
+      <Row gap="sm" wrap>
+        <Icon name={RECORD_APPEARANCES.fasts.icon} size="sm" tone="fasting" />
+        <Text variant="label">{t('entries.types.fasts')}</Text>
+        <Column grow>
+          <ProgressBar progress={ratio} color={color} />
+        </Column>
+        <Text variant="caption" weight="medium" tone="textMuted">
+          {textsByStage[stage]}
+        </Text>
+      </Row>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  summary: { justifyContent: 'flex-end', paddingTop: spacing.xs },
-  card: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.bubble,
-    boxShadow: shadows.soft,
-  },
-});
+const styles = StyleSheet.create({ summary: { marginTop: -spacing.sm } });

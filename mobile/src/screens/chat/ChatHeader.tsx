@@ -1,35 +1,35 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Chip } from '@/components/ui/Chip';
+import { useActiveFast } from '@/components/fasting/useFasting';
 import { Logo } from '@/components/ui/Logo';
 import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { useOpenPaywall } from '@/hooks/useFeature';
-import { useRemainingAiUses } from '@/hooks/useRemainingAiUses';
+import { getTrackColor, useTheme } from '@/theme/theme';
 import { sizes, spacing } from '@/theme/tokens';
+
+import { ActiveFastSummary } from './ActiveFastSummary';
+import { TodayRings } from './TodayRings';
 
 export function ChatHeader() {
   const { t } = useTranslation();
-  const remainingUses = useRemainingAiUses();
-  const openPaywall = useOpenPaywall();
+  const borderBottomColor = getTrackColor(useTheme().colors);
+  const activeFast = useActiveFast();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   return (
-    <Row gap="md" style={styles.header}>
-      <Logo size="sm" />
-      <Column grow>
-        <Text variant="subtitle" role="heading">
-          {t('common.appName')}
-        </Text>
-      </Column>
-      <Chip
-        icon="creation"
-        label={t('chat.remainingUses', { count: remainingUses })}
-        onPress={openPaywall}
-      />
-    </Row>
+    <Column style={[styles.header, { borderBottomColor }]}>
+      <Row gap="sm" justify="space-between" style={styles.row}>
+        <View accessible role="heading" aria-label={t('common.appName')}>
+          <Logo size="sm" />
+        </View>
+        <TodayRings />
+      </Row>
+      {activeFast && !isKeyboardVisible && <ActiveFastSummary fast={activeFast} />}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: sizes.control, paddingHorizontal: spacing.lg },
+  header: { paddingHorizontal: spacing.lg, borderBottomWidth: sizes.border },
+  row: { minHeight: sizes.control + spacing.xs },
 });

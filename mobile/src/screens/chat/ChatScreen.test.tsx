@@ -112,5 +112,5 @@ test("yesterday's exhausted allowance is not shown today", async () => {
 
   await renderApp(new InMemoryApi(buildAccount({ aiUsage })));
 
-  expect(screen.getByText('15 left today')).toBeOnTheScreen();
+  expect(screen.getByText('15 messages left today')).toBeOnTheScreen();
 });

@@ -14,7 +14,6 @@ import { DraftProvider } from './composer/draft';
 import { LimitNotice } from './LimitNotice';
 import { MessageList } from './messages/MessageList';
 import { NextStepChips } from './NextStepChips';
-import { TodaySummary } from './TodaySummary';
 
 export function ChatScreen() {
   const { clearance } = useTabBarLayout();
@@ -29,7 +28,6 @@ export function ChatScreen() {
       <ScreenBackground area="coach">
         <ChatHeader />
         <SyncNotice />
-        <TodaySummary />
         <DraftProvider>
           <MessageList />
           <LinearGradient colors={[withOpacity(background, 0), background]} style={styles.fade} />

@@ -5,13 +5,14 @@ import { buildErrorResponse } from '@dev/fakes/inMemoryApi';
 import { createBillingApi } from '@test/billingApi';
 import { buildAccount } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
+import { navigateToPaywall } from '@test/openSettings';
 import { advanceTime, pressControl, renderApp } from '@test/renderApp';
 
 const START_TRIAL = 'Start 3-day free trial';
 
 async function openPaywall(api = createBillingApi(), services = createTestServices(api)) {
   await renderApp(api, services);
-  await pressControl(/left today/);
+  await navigateToPaywall();
   return { api, billing: services.billing };
 }
 

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import type { RecordCardData } from '@/domain/chat/cards';
+import type { CardState } from '@/domain/chat/cardState';
 import { useRecordSyncState } from '@/hooks/useSyncStatus';
 import type { Tone } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
-
-import type { CardState } from './cardState';
 
 export interface CardStatusTexts {
   /** Replaces "Saved". */
@@ -19,25 +19,39 @@ export interface CardStatusTexts {
   note?: string;
 }
 
+const SETTLED_TEXT_KEYS: Partial<
+  Record<RecordCardData['outcome'], 'cards.superseded' | 'cards.kept'>
+> = { updated: 'cards.superseded', delete_requested: 'cards.kept' };
+
 interface Status {
   text: string;
   icon?: IconName;
   iconTone?: Tone;
 }
 
-export function CardStatus(props: CardStatusTexts & { state: CardState; recordId: string }) {
-  const { savedText, previousValue, note } = props;
+interface CardStatusProps extends CardStatusTexts {
+  card: RecordCardData;
+  record: { id: string };
+  state: CardState;
+}
+
+export function CardStatus(props: CardStatusProps) {
+  const { card, savedText, previousValue, note } = props;
   const { t } = useTranslation();
-  const syncState = useRecordSyncState(props.recordId);
+  const syncState = useRecordSyncState(props.record.id);
   const statusesByState: Record<CardState, Status> = {
     saved: savedText
       ? { text: savedText }
       : { text: t('entries.saved'), icon: 'check-circle', iconTone: 'success' },
-    updated: {
-      text: previousValue ? t('cards.updatedFrom', { value: previousValue }) : t('cards.updated'),
-      icon: 'history',
-    },
-    draft: { text: t('entries.draft') },
+    updated: previousValue
+      ? { text: t('cards.updatedFrom', { value: previousValue }) }
+      : {
+          text: t(card.previousValues?.isDraft ? 'cards.confirmed' : 'cards.updated'),
+          icon: 'check-circle',
+          iconTone: 'success',
+        },
+    settled: { text: t(SETTLED_TEXT_KEYS[card.outcome] ?? 'cards.unchanged') },
+    draft: { text: t(card.missingField ? 'cards.assumed' : 'entries.draft') },
     deleteRequested: {
       text: t('cards.deleteQuestion'),
       icon: 'trash-can-outline',

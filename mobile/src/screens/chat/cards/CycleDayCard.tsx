@@ -15,13 +15,18 @@ export function CycleDayCard({ card, id }: { card: Schemas['MessageCard']; id: s
   const today = useToday();
   const day = useRecord('cycleDays', id);
   if (!day) return null;
+  const dateText = formatRelativeDate(day.date, today);
+  const dayCount = 1 + (card.additionalRecordIds?.length ?? 0);
   return (
     <RecordCard
       card={card}
       collection="cycleDays"
       record={day}
       title={t('entries.types.cycleDays')}
-      subtitle={formatRelativeDate(day.date, today)}
+      subtitle={
+        dayCount > 1 ? t('cards.periodDays', { count: dayCount, date: dateText }) : dateText
+      }
+      compactValue={dateText}
       accessory={<Badge area="cycle" label={t(`cycle.flows.${day.flow}`)} />}
       onEdit={() => openCycleDayForm(day.date)}
     />

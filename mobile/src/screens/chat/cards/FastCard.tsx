@@ -23,6 +23,7 @@ export function FastCard({ card, id }: { card: Schemas['MessageCard']; id: strin
       record={fast}
       title={t('cards.fastTitle', { plan: fast.plan })}
       subtitle={endAt ? formatResult({ ...fast, endAt }) : startText}
+      compactValue={endAt ? formatResult({ ...fast, endAt }) : formatDayAndTime(fast.startAt)}
       savedText={endAt ? undefined : goalText}
       onEdit={() => openFastForm(fast)}
     />

@@ -1,31 +1,84 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useItemText } from '@/components/entries/meal/useItemText';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import type { ItemChange } from '@/domain/chat/itemChanges';
 import type { MealItem } from '@/domain/entries/mealItems';
 import { joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme/tokens';
 
-/** Each item's name, portion, nutrition source and kcal. */
-export function MealItems({ items }: { items: MealItem[] }) {
-  const { formatNumber } = useFormat();
-  const { describeCount, describeWeightAndSource } = useItemText();
+import { PreviousText } from './PreviousText';
+
+/** Each item's name, portion, nutrition source and kcal, with what a message changed. */
+export function MealItems({ changes }: { changes: ItemChange[] }) {
   return (
     <Column gap="xs" style={styles.list}>
-      {items.map((item, index) => (
-        <Row key={index} gap="sm" align="flex-start">
-          <Text variant="caption" tone="textMuted" style={styles.description}>
-            <Text variant="caption" weight="semibold">{`${item.name}  `}</Text>
-            {joinDetails([describeCount(item), describeWeightAndSource(item)])}
-          </Text>
-          <Text variant="caption" weight="medium">
-            {formatNumber(item.kcal)}
-          </Text>
-        </Row>
-      ))}
+      {changes.map(({ before, after }, index) =>
+        after ? (
+          <ItemRow key={index} item={after} previous={before} />
+        ) : (
+          before && <RemovedItemRow key={index} item={before} />
+        ),
+      )}
     </Column>
+  );
+}
+
+function ItemRow({ item, previous }: { item: MealItem; previous: MealItem | undefined }) {
+  const { formatGrams, formatNumber } = useFormat();
+  const { describeCount, describeWeightAndSource } = useItemText();
+  const previousGrams = previous?.grams !== item.grams && previous?.grams;
+  const kcalText = formatNumber(item.kcal);
+  const previousKcalText = previous ? formatNumber(previous.kcal) : kcalText;
+  return (
+    <Row gap="sm" align="baseline">
+      <Text variant="caption" tone="textMuted" style={styles.description}>
+        <Text variant="label">{`${item.name}  `}</Text>
+        {previousGrams ? (
+          <>
+            <PreviousText>{formatGrams(previousGrams)}</PreviousText>
+            {` ${describeWeightAndSource(item)}`}
+          </>
+        ) : (
+          joinDetails([describeCount(item), describeWeightAndSource(item)])
+        )}
+        {!previous && <ChangeLabel change="added" />}
+      </Text>
+      {!previousGrams && previousKcalText !== kcalText && (
+        <PreviousText>{previousKcalText}</PreviousText>
+      )}
+      <Text variant="label" weight="regular">
+        {kcalText}
+      </Text>
+    </Row>
+  );
+}
+
+function RemovedItemRow({ item }: { item: MealItem }) {
+  const { formatNumber } = useFormat();
+  return (
+    <Row gap="sm" align="baseline">
+      <Text variant="caption" tone="textMuted" style={styles.description}>
+        <PreviousText>{item.name}</PreviousText>
+        <ChangeLabel change="removed" />
+      </Text>
+      <PreviousText>{formatNumber(item.kcal)}</PreviousText>
+    </Row>
+  );
+}
+
+function ChangeLabel({ change }: { change: 'added' | 'removed' }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {' · '}
+      <Text variant="caption" weight="semibold" tone="meal">
+        {t(`cards.items.${change}`)}
+      </Text>
+    </>
   );
 }
 

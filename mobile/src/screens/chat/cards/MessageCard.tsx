@@ -1,20 +1,35 @@
-import type { Schemas } from '@/api/types';
 import { hasForm } from '@/components/entries/recordTypes';
+import type { AnyCard, RecordCardData } from '@/domain/chat/cards';
 import type { EntryCollection } from '@/domain/collections';
-import { isEntry } from '@/domain/entries/entries';
+import { isEntry, type Entry } from '@/domain/entries/entries';
 import { useRecord } from '@/hooks/useRecords';
 
 import { CycleDayCard } from './CycleDayCard';
 import { EntryCard } from './EntryCard';
 import { FastCard } from './FastCard';
+import { MealCard } from './MealCard';
+import { NotFoundCard } from './NotFoundCard';
 import { PromiseCard } from './PromiseCard';
+import { RecapCard } from './RecapCard';
 import { RejectedCard } from './RejectedCard';
+import { ReportCard } from './ReportCard';
 
-type Card = Schemas['MessageCard'];
+export function MessageCard({ card }: { card: AnyCard }) {
+  switch (card.kind) {
+    case 'recap':
+      return <RecapCard card={card} />;
+    case 'report':
+      return <ReportCard card={card} />;
+    // A card that the first release stored on the device has no `kind`.
+    default:
+      return <OperationCard card={card} />;
+  }
+}
 
 /** Shows the record as it is stored now, never as the message described it. */
-export function MessageCard({ card }: { card: Card }) {
-  if (card.error) return <RejectedCard collection={card.collection} failure={card.error} />;
+function OperationCard({ card }: { card: RecordCardData }) {
+  if (card.error) return <RejectedCard card={card} failure={card.error} />;
+  if (card.outcome === 'not_found') return <NotFoundCard card={card} />;
   if (!card.recordId || !hasForm(card.collection)) return null;
   switch (card.collection) {
     case 'fasts':
@@ -33,10 +48,16 @@ function StoredEntryCard({
   collection,
   id,
 }: {
-  card: Card;
+  card: RecordCardData;
   collection: EntryCollection;
   id: string;
 }) {
   const tagged = { collection, record: useRecord(collection, id) };
-  return tagged.record && isEntry(tagged) ? <EntryCard card={card} entry={tagged} /> : null;
+  if (!tagged.record || !isEntry(tagged)) return null;
+  const entry: Entry = tagged;
+  return entry.collection === 'meals' ? (
+    <MealCard card={card} meal={entry.record} />
+  ) : (
+    <EntryCard card={card} entry={entry} />
+  );
 }

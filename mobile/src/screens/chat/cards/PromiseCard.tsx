@@ -16,6 +16,7 @@ export function PromiseCard({ card, id }: { card: Schemas['MessageCard']; id: st
       record={promise}
       title={promise.title}
       subtitle={describeSchedule(promise)}
+      compactValue={describeSchedule(promise)}
       onEdit={() => openPromiseForm(promise)}
     />
   );

@@ -1,19 +1,28 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
-import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import { RECORD_APPEARANCES, type FormCollection } from '@/components/entries/recordAppearances';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { isUpdatedLater } from '@/domain/chat/cards';
+import { getCardState, revertChange, type CardState } from '@/domain/chat/cardState';
+import { isRestorable } from '@/domain/records';
+import { useAccountSession } from '@/hooks/useAuth';
 
 import { CardActions, type CardActionsProps } from './CardActions';
-import { getCardState } from './cardState';
+import { CardOriginContext } from './CardOriginContext';
 import { CardStatus, type CardStatusTexts } from './CardStatus';
-import { CardFrame } from './frame/CardFrame';
+import { FieldChanges } from './FieldChanges';
+import { CardFrame, type CardFrameProps } from './frame/CardFrame';
+import type { CardSummary } from './frame/CompactCard';
 
-type CardCollection = keyof typeof RECORD_APPEARANCES;
-
-interface RecordCardProps<C extends CardCollection> extends CardActionsProps<C>, CardStatusTexts {
+interface RecordCardProps<C extends FormCollection> extends CardActionsProps<C>, CardStatusTexts {
   title: string;
+  /** Replaces `title` in the full form. */
+  heading?: string;
   subtitle: string;
+  compactValue: string;
   /** Replaces the icon of `collection`. */
   icon?: IconName;
   accessory?: ReactNode;
@@ -21,51 +30,74 @@ interface RecordCardProps<C extends CardCollection> extends CardActionsProps<C>,
   children?: ReactNode;
 }
 
-const FRAME_VARIANTS = {
+const FRAME_VARIANTS: Record<CardState, CardFrameProps['variant']> = {
   saved: 'tinted',
   updated: 'tinted',
+  settled: 'plain',
   draft: 'draft',
   deleteRequested: 'plain',
   removed: 'removed',
-} as const;
+};
 
-export function RecordCard<C extends CardCollection>(props: RecordCardProps<C>) {
+export function RecordCard<C extends FormCollection>(props: RecordCardProps<C>) {
   const { card, collection, record, title } = props;
-  const { area, icon } = RECORD_APPEARANCES[collection];
+  const { t } = useTranslation();
+  const { clock } = useAccountSession();
+  const isUpdatedBelow = useIsUpdatedBelow(record.id);
+  const { area } = RECORD_APPEARANCES[collection];
+  const icon = props.icon ?? RECORD_APPEARANCES[collection].icon;
   const state = getCardState(card, record);
+
+  if (!isRestorable(record, clock.getTime())) {
+    // The server has erased the record's content.
+    const type = t(`entries.types.${collection}`);
+    return (
+      <CardFrame area={area} title={type} variant="removed">
+        <ListRow area={area} icon={icon} title={type} subtitle={t('entries.removed')} />
+      </CardFrame>
+    );
+  }
+
+  /** A card that waits for an answer has no compact form. */
+  function getSummary(): CardSummary | undefined {
+    if (state === 'removed') return { icon, value: t('entries.removed') };
+    if (isUpdatedBelow) return { icon, value: t('cards.updatedBelow'), valueIcon: 'arrow-down' };
+    if (state === 'draft' || state === 'deleteRequested') return undefined;
+    return { icon, value: props.compactValue };
+  }
+
   return (
     <CardFrame
       area={area}
       title={title}
+      summary={getSummary()}
       variant={FRAME_VARIANTS[state]}
-      status={
-        <CardStatus
-          state={state}
-          recordId={record.id}
-          savedText={props.savedText}
-          note={props.note}
-          previousValue={props.previousValue}
-        />
-      }
-      actions={
-        <CardActions
-          state={state}
-          tone={state === 'draft' ? 'warning' : area}
-          card={card}
-          collection={collection}
-          record={record}
-          onEdit={props.onEdit}
-        />
-      }
+      status={<CardStatus {...props} state={state} />}
+      actions={<CardActions {...props} state={state} tone={state === 'draft' ? 'warning' : area} />}
     >
       <ListRow
         area={area}
-        icon={props.icon ?? icon}
-        title={title}
+        icon={icon}
+        title={state === 'removed' ? title : (props.heading ?? title)}
         subtitle={props.subtitle}
         accessory={props.accessory}
       />
-      {state !== 'removed' && props.children}
+      {state !== 'removed' && (
+        <>
+          {props.children}
+          <FieldChanges
+            collection={collection}
+            previous={revertChange(card, record)}
+            record={record}
+          />
+        </>
+      )}
     </CardFrame>
   );
+}
+
+function useIsUpdatedBelow(recordId: string): boolean {
+  const origin = use(CardOriginContext);
+  const messages = useStore(useAccountSession().replica.store, (state) => state.records.messages);
+  return origin !== null && isUpdatedLater(recordId, origin.message, Object.values(messages));
 }

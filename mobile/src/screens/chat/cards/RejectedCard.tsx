@@ -3,22 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Failure } from '@/api/errors';
 import { bounds } from '@/api/generated/bounds';
-import type { Collection } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import type { RecordCardData } from '@/domain/chat/cards';
 import { convertRange } from '@/domain/units';
 import { useOpenPaywall } from '@/hooks/useFeature';
 import type { NumberFieldRule } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';
 
-/** An entry that the message described and the server rejected, with the reason. */
-export function RejectedCard({
-  collection,
-  failure,
-}: {
-  collection: Collection;
-  failure: Failure;
-}) {
+/** An entry or a change that the server rejected, with the reason. */
+export function RejectedCard({ card, failure }: { card: RecordCardData; failure: Failure }) {
   const { t } = useTranslation();
   const { formatFailure, formatRangeError, distanceUnit, weightUnit } = useFormat();
   const openPaywall = useOpenPaywall();
@@ -52,14 +46,16 @@ export function RejectedCard({
   const rule = rulesByField[String(failure.parameters.field)];
   const reason =
     failure.parameters.field === 'items' ? t('cards.whichItem') : formatFailure(failure);
+  const message = rule ? formatRangeError(rule) : reason;
+  const type = t(`entries.types.${card.collection}`);
   const isLocked = failure.code === 'tier_required';
   return (
     <View style={styles.card}>
       <Notice
         icon={isLocked ? 'lock-outline' : 'alert-circle-outline'}
         area={isLocked ? 'profile' : 'weight'}
-        title={t('entries.notSaved', { type: t(`entries.types.${collection}`) })}
-        message={rule ? formatRangeError(rule) : reason}
+        title={t(card.recordId ? 'cards.notChanged' : 'entries.notSaved', { type })}
+        message={card.recordId ? `${message}\n${t('cards.stillStored')}` : message}
       >
         {isLocked ? (
           <Button label={t('common.seePlans')} tone="profile" isCompact onPress={openPaywall} />

@@ -13,13 +13,34 @@ test("dictation uses the app's language, not the phone's", async () => {
   expect(screen.getByDisplayValue('물 두 잔')).toBeOnTheScreen();
 });
 
-test('a denied microphone replaces its button with help', async () => {
+test('dictation adds to typed text', async () => {
+  await renderApp();
+  await fillField('Tell Haru about your day', 'An apple and');
+
+  await pressControl('Dictate');
+  await pressControl('Stop listening');
+
+  expect(screen.getByDisplayValue(/^An apple and two glasses of water/i)).toBeOnTheScreen();
+});
+
+test('unsent text is kept over a restart', async () => {
+  const { api, services } = await renderApp();
+  await fillField('Tell Haru about your day', 'An apple');
+  screen.unmount();
+
+  await renderApp(api, services);
+
+  expect(screen.getByDisplayValue('An apple')).toBeOnTheScreen();
+});
+
+test('a denied microphone shows its help again after a dismissal', async () => {
   const { services } = await renderApp();
   services.speech.permission.promptAnswer = 'denied';
 
   await pressControl('Dictate');
+  await pressControl('Not now');
+  await pressControl('Dictate');
 
-  expect(screen.queryByRole('button', { name: 'Dictate' })).toBeNull();
   expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 });
 

@@ -1,31 +1,29 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { bounds } from '@/api/generated/bounds';
-import { useInputColors } from '@/components/ui/fields/useInputColors';
 import { IconButton } from '@/components/ui/IconButton';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { openSheet } from '@/stores/overlays';
 import { useTheme } from '@/theme/theme';
-import { radius, sizes, spacing, typography } from '@/theme/tokens';
+import { radius, sizes, spacing } from '@/theme/tokens';
 
 import { QueuedPhoto } from '../messages/MessagePhoto';
 import { useSendMessage } from '../useSendMessage';
+import { ComposerInput } from './ComposerInput';
 import { useDraftStore } from './draft';
 import { ListeningBadge } from './ListeningBadge';
 import { PhotoSheet } from './PhotoSheet';
 import { useDictation } from './useDictation';
 
-const MAX_VISIBLE_LINES = 5;
 const { maxLength } = bounds.ChatForm.text;
 
 export function Composer() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const inputColors = useInputColors();
   const sendMessage = useSendMessage();
   const dictation = useDictation();
   const draftStore = useDraftStore();
@@ -38,29 +36,6 @@ export function Composer() {
     sendMessage({ text: text.trim(), photoKey }, () =>
       draftStore.setState({ text: '', photoKey: undefined }),
     );
-  }
-
-  function getMainAction() {
-    if (dictation.isListening) {
-      return {
-        icon: 'stop',
-        label: t('media.stopDictation'),
-        onPress: dictation.stopListening,
-      } as const;
-    }
-    if (isEmpty && dictation.canListen) {
-      return {
-        icon: 'microphone',
-        label: t('media.dictate'),
-        onPress: dictation.startListening,
-      } as const;
-    }
-    return {
-      icon: 'arrow-up',
-      label: t('chat.send'),
-      onPress: sendDraft,
-      isDisabled: isEmpty || isTooLong,
-    } as const;
   }
 
   return (
@@ -98,17 +73,35 @@ export function Composer() {
           tone="textMuted"
           onPress={() => openSheet(<PhotoSheet onStored={replacePhoto} />)}
         />
-        <TextInput
-          aria-label={t('chat.placeholder')}
-          placeholder={t(photoKey ? 'media.captionPlaceholder' : 'chat.placeholder')}
-          {...inputColors}
-          multiline
-          readOnly={dictation.isListening}
-          value={text}
-          onChangeText={(nextText) => draftStore.setState({ text: nextText })}
-          style={[styles.input, { color: colors.text }]}
-        />
-        <IconButton {...getMainAction()} variant="filled" tone="accent" />
+        <ComposerInput isReadOnly={dictation.isListening} />
+        {dictation.isSupported && !dictation.isListening && (
+          <IconButton
+            icon="microphone-outline"
+            label={t('media.dictate')}
+            variant="plain"
+            tone="textMuted"
+            onPress={dictation.startListening}
+          />
+        )}
+        {dictation.isListening && (
+          <IconButton
+            icon="stop"
+            label={t('media.stopDictation')}
+            variant="filled"
+            tone="accent"
+            onPress={dictation.stopListening}
+          />
+        )}
+        {!dictation.isListening && !isEmpty && (
+          <IconButton
+            icon="arrow-up"
+            label={t('chat.send')}
+            variant="filled"
+            tone="accent"
+            isDisabled={isTooLong}
+            onPress={sendDraft}
+          />
+        )}
       </Row>
     </Column>
   );
@@ -116,11 +109,4 @@ export function Composer() {
 
 const styles = StyleSheet.create({
   bar: { padding: spacing.xs, borderRadius: radius.sheet, borderWidth: sizes.border },
-  input: {
-    ...typography.body,
-    flex: 1,
-    maxHeight: typography.body.lineHeight * MAX_VISIBLE_LINES + spacing.xxl,
-    paddingHorizontal: spacing.xxs,
-    paddingVertical: (sizes.touchTarget - typography.body.lineHeight) / 2,
-  },
 });

@@ -1,8 +1,11 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
+import { useAccountSession } from '@/hooks/useAuth';
 import type { Photos } from '@/services/media/photos';
 import { useServices } from '@/services/services';
+
+import { persistDraftText } from './draftStorage';
 
 /** The unsent message. It is a store, so that a keystroke re-renders only its subscribers. */
 interface Draft {
@@ -27,9 +30,14 @@ function createDraftStore(photos: Photos): StoreApi<Draft> {
 const DraftContext = createContext<StoreApi<Draft> | null>(null);
 
 export function DraftProvider({ children }: { children: ReactNode }) {
-  const { photos } = useServices();
+  const { crashReporter, photos } = useServices();
+  const { storage } = useAccountSession();
   const [store] = useState(() => createDraftStore(photos));
   useEffect(() => () => store.getState().replacePhoto(undefined), [store]);
+  useEffect(
+    () => persistDraftText(store, storage, (error) => crashReporter.reportError(error)),
+    [crashReporter, storage, store],
+  );
   return <DraftContext value={store}>{children}</DraftContext>;
 }
 

@@ -70,7 +70,7 @@ export function useDictation() {
   );
 
   return {
-    canListen: isSupported && status !== 'denied',
+    isSupported,
     isListening,
     isDenialNoticeVisible: wasJustDenied && status === 'denied',
     dismissDenialNotice: () => setWasJustDenied(false),

@@ -14,7 +14,6 @@ import { useRecords } from '@/hooks/useRecords';
 import { radius, spacing } from '@/theme/tokens';
 
 import { useDraftStore } from '../composer/draft';
-import { SUMMARY_OVERLAP } from '../TodaySummary';
 
 const EXAMPLE_WEIGHT_KG = 68;
 
@@ -65,7 +64,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     padding: spacing.lg,
-    paddingTop: SUMMARY_OVERLAP + spacing.md,
   },
   example: { paddingVertical: spacing.xs, borderRadius: radius.bubble },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import type { Message } from '@/api/types';
+import { Bubble } from '@/components/ui/Bubble';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { getLocalDate, type LocalDate } from '@/domain/dates';
@@ -13,8 +14,10 @@ import { durations, spacing } from '@/theme/tokens';
 
 import { CoachLabel } from './CoachLabel';
 import { HelplineButton } from './HelplineButton';
-import { MessageBubble } from './MessageBubble';
+import { MessageOptionsTrigger } from './MessageOptions';
 import { UploadedPhoto } from './MessagePhoto';
+import { CardOriginContext } from '../cards/CardOriginContext';
+import { CardModeContext } from '../cards/frame/CardModeContext';
 import { MessageCard } from '../cards/MessageCard';
 
 const STAGGER_MS = 80;
@@ -22,6 +25,8 @@ const STAGGER_MS = 80;
 interface MessageItemProps {
   message: Message;
   previousCreatedAt?: string;
+  /** True if no newer reply has cards. Only those cards are shown in full, and only on their day. */
+  hasLatestCards: boolean;
   /** Animates the message's entrance, unless the system's setting reduces motion. */
   isNew: boolean;
 }
@@ -29,10 +34,12 @@ interface MessageItemProps {
 export const MessageItem = memo(function MessageItem({
   message,
   previousCreatedAt,
+  hasLatestCards,
   isNew,
 }: MessageItemProps) {
   const timezone = useAccount((account) => account.timezone);
   const date = getLocalDate(message.createdAt, timezone);
+  const isCurrent = date === useToday() && hasLatestCards;
   const startsDay = !previousCreatedAt || getLocalDate(previousCreatedAt, timezone) !== date;
   const buildEntrance = (index: number) =>
     isNew ? FadeInDown.duration(durations.entrance).delay(index * STAGGER_MS) : undefined;
@@ -40,20 +47,30 @@ export const MessageItem = memo(function MessageItem({
     <Column gap="sm" style={styles.item}>
       {startsDay && <DayDivider date={date} />}
       {message.role === 'coach_proactive' && <CoachLabel createdAt={message.createdAt} />}
-      {message.photoUrl !== null && <UploadedPhoto photoUrl={message.photoUrl} />}
+      {message.photoUrl !== null && (
+        <MessageOptionsTrigger message={message}>
+          <UploadedPhoto photoUrl={message.photoUrl} />
+        </MessageOptionsTrigger>
+      )}
+      <CardModeContext value={isCurrent ? 'full' : 'compact'}>
+        {message.cards.map((card, cardIndex) => (
+          <Animated.View key={cardIndex} entering={buildEntrance(cardIndex)}>
+            <CardOriginContext value={{ message, cardIndex }}>
+              <MessageCard card={card} />
+            </CardOriginContext>
+          </Animated.View>
+        ))}
+      </CardModeContext>
       {message.text !== '' && (
-        <Animated.View entering={buildEntrance(0)}>
-          <MessageBubble message={message} />
+        <Animated.View entering={buildEntrance(message.cards.length)}>
+          <MessageOptionsTrigger message={message}>
+            <Bubble isFromUser={message.role === 'user'} text={message.text} />
+          </MessageOptionsTrigger>
         </Animated.View>
       )}
       {message.actions.includes('contact_helpline') && (
         <HelplineButton crisisReply={message.text} />
       )}
-      {message.cards.map((card, index) => (
-        <Animated.View key={index} entering={buildEntrance(index + 1)}>
-          <MessageCard card={card} />
-        </Animated.View>
-      ))}
     </Column>
   );
 });

@@ -8,11 +8,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { isReportMessage } from '@/domain/chat/cards';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useHasSynced, useSyncFailure } from '@/hooks/useSyncStatus';
 import { sizes, spacing } from '@/theme/tokens';
 
-import { SUMMARY_OVERLAP } from '../TodaySummary';
 import { FirstUse } from './FirstUse';
 import { MessageItem } from './MessageItem';
 import { OutgoingMessages } from './OutgoingMessages';
@@ -53,6 +53,9 @@ function Conversation({ messages, outgoingCount }: { messages: Message[]; outgoi
   const listRef = useRef<FlatList<Message>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const [initialNewestId] = useState(messages[0]?.id);
+  const latestCardsId = messages.find(
+    (message) => message.cards.length > 0 && !isReportMessage(message),
+  )?.id;
   useReplyAnnouncement(messages[0]);
 
   useEffect(() => {
@@ -69,12 +72,13 @@ function Conversation({ messages, outgoingCount }: { messages: Message[]; outgoi
           <MessageItem
             message={item}
             previousCreatedAt={messages[index + 1]?.createdAt}
+            hasLatestCards={item.id === latestCardsId}
             isNew={index === 0 && item.id !== initialNewestId}
           />
         )}
         ListHeaderComponent={OutgoingMessages}
         ListFooterComponent={
-          <Column align="center" style={styles.history}>
+          <Column align="center">
             {isLoading && <Skeleton height={sizes.control} width="100%" />}
             {hasFailed && (
               <>
@@ -111,6 +115,5 @@ function Conversation({ messages, outgoingCount }: { messages: Message[]; outgoi
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  history: { paddingTop: SUMMARY_OVERLAP },
   jumpButton: { position: 'absolute', right: spacing.lg, bottom: spacing.sm },
 });

@@ -63,7 +63,10 @@ test('a card gets a record that the device does not retain', async () => {
   const api = new InMemoryApi(buildAccount());
   const water = buildWater({ localDate: '2026-06-01', at: '2026-06-01T12:00:00.000Z' });
   const card = { outcome: 'created', collection: 'water', recordId: water.id, error: null };
-  api.storeRecord('messages', buildMessage({ cards: [card as Schemas['MessageCard']] }));
+  api.storeRecord(
+    'messages',
+    buildMessage({ entryIds: [water.id], cards: [card as Schemas['MessageCard']] }),
+  );
   api.setRoute('GET /messages', () => ({ records: { water: [water] }, nextCursor: null }));
 
   await renderApp(api);

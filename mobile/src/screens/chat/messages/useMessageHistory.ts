@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { readData } from '@/api/client';
 import { RETAINED_MESSAGE_COUNT } from '@/api/generated/constants';
 import type { Message } from '@/api/types';
+import { COLLECTIONS } from '@/domain/collections';
 import type { RecordTables } from '@/domain/records';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useRecordPages } from '@/hooks/useRecordPages';
@@ -37,13 +38,15 @@ export function useMessageHistory(messages: readonly Message[]) {
     isLoading: olderPages.isLoading,
     hasFailed: olderPages.failure !== null,
     loadOlderMessages(): void {
-      if (messages.length >= RETAINED_MESSAGE_COUNT) olderPages.loadNextPage();
+      // Deleted messages count, because each takes one of the retained rows.
+      const rowCount = Object.keys(replica.store.getState().records.messages).length;
+      if (rowCount >= RETAINED_MESSAGE_COUNT) olderPages.loadNextPage();
     },
   };
 }
 
 function hasCardWithoutRecord(messages: readonly Message[], records: RecordTables): boolean {
   return messages
-    .flatMap((message) => message.cards)
-    .some(({ collection, recordId }) => recordId && !(recordId in records[collection]));
+    .flatMap((message) => message.entryIds)
+    .some((recordId) => COLLECTIONS.every((collection) => !(recordId in records[collection])));
 }

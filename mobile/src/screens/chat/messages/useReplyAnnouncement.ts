@@ -12,7 +12,7 @@ export function useReplyAnnouncement(newestMessage: Message | undefined): void {
     if (newestMessage?.id === previousIdRef.current) return;
     previousIdRef.current = newestMessage?.id;
     const isLocked = preferences.getState().isLockEnabled && lock.getState().status !== 'unlocked';
-    if (newestMessage?.role === 'assistant' && !isLocked) {
+    if (newestMessage?.role === 'assistant' && newestMessage.text !== '' && !isLocked) {
       AccessibilityInfo.announceForAccessibility(newestMessage.text);
     }
   }, [lock, newestMessage, preferences]);

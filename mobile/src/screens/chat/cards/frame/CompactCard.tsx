@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -24,22 +24,24 @@ interface CompactCardProps extends CardSummary {
 
 export function CompactCard({ icon, area, title, value, valueIcon, onPress }: CompactCardProps) {
   return (
-    <Touchable aria-expanded={false} onPress={onPress} style={styles.target}>
-      <Card style={styles.card}>
-        <Row gap="md">
-          <IconBadge icon={icon} area={area} size="xs" />
-          <Text weight="medium" numberOfLines={1} style={styles.title}>
-            {title}
-          </Text>
-          <Row gap="xs" style={styles.value}>
-            <Text variant="caption" tone="textMuted" align="right" style={styles.valueText}>
-              {value}
+    <View role="group" aria-label={title} style={styles.target}>
+      <Touchable aria-expanded={false} onPress={onPress}>
+        <Card style={styles.card}>
+          <Row gap="md">
+            <IconBadge icon={icon} area={area} size="xs" />
+            <Text weight="medium" numberOfLines={1} style={styles.title}>
+              {title}
             </Text>
-            {valueIcon && <Icon name={valueIcon} size="xs" tone="textMuted" />}
+            <Row gap="xs" style={styles.value}>
+              <Text variant="caption" tone="textMuted" align="right" style={styles.valueText}>
+                {value}
+              </Text>
+              {valueIcon && <Icon name={valueIcon} size="xs" tone="textMuted" />}
+            </Row>
           </Row>
-        </Row>
-      </Card>
-    </Touchable>
+        </Card>
+      </Touchable>
+    </View>
   );
 }
 

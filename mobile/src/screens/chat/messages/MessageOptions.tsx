@@ -1,11 +1,11 @@
 import { setStringAsync as copyToClipboard } from 'expo-clipboard';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import { readData } from '@/api/client';
 import { toFailure } from '@/api/errors';
 import type { Message } from '@/api/types';
-import { Bubble } from '@/components/ui/Bubble';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -14,8 +14,16 @@ import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/services/services';
 import { closeSheet, openSheet, showToast } from '@/stores/overlays';
 
-/** A long press offers to copy the message, or to report a reply. */
-export function MessageBubble({ message }: { message: Message }) {
+import { useDeleteMessage } from './useDeleteMessage';
+
+/** A long press on `children` offers to copy, report or delete `message`. */
+export function MessageOptionsTrigger({
+  message,
+  children,
+}: {
+  message: Message;
+  children: ReactNode;
+}) {
   const { t } = useTranslation();
   const { haptics } = useServices();
 
@@ -30,7 +38,7 @@ export function MessageBubble({ message }: { message: Message }) {
       accessibilityActions={[{ name: 'options', label: t('media.messageOptions') }]}
       onAccessibilityAction={openOptions}
     >
-      <Bubble isFromUser={message.role === 'user'} text={message.text} />
+      {children}
     </Pressable>
   );
 }
@@ -39,6 +47,8 @@ function MessageOptions({ message }: { message: Message }) {
   const { t } = useTranslation();
   const { formatFailure } = useFormat();
   const { api } = useAccountSession();
+  const deleteMessage = useDeleteMessage();
+  const hasText = message.text !== '';
 
   async function copyMessage(): Promise<void> {
     closeSheet();
@@ -60,26 +70,39 @@ function MessageOptions({ message }: { message: Message }) {
   return (
     <>
       <Text tone="textMuted" numberOfLines={3}>
-        {message.text}
+        {hasText ? message.text : t('media.photo')}
       </Text>
       <Section>
-        <ListRow
-          icon="content-copy"
-          area="water"
-          title={t('media.copy')}
-          accessory={false}
-          onPress={copyMessage}
-        />
+        {hasText && (
+          <ListRow
+            icon="content-copy"
+            area="water"
+            title={t('media.copy')}
+            accessory={false}
+            onPress={copyMessage}
+          />
+        )}
         {message.role !== 'user' && (
           <ListRow
             icon="flag-outline"
-            area="danger"
+            area="weight"
             title={t('media.report')}
             subtitle={t('media.reportHelp')}
             accessory={false}
             onPress={reportReply}
           />
         )}
+        <ListRow
+          icon="trash-can-outline"
+          area="danger"
+          title={t('common.delete')}
+          subtitle={t('chat.deletion.help')}
+          accessory={false}
+          onPress={() => {
+            closeSheet();
+            return deleteMessage(message);
+          }}
+        />
       </Section>
     </>
   );

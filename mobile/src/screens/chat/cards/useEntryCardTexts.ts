@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { useEntrySummary } from '@/components/entries/useEntrySummary';
+import type { RecordCardData } from '@/domain/chat/cards';
+import { revertChange } from '@/domain/chat/cardState';
+import { getEntryTime, type Entry } from '@/domain/entries/entries';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+
+const NO_BREAK_SPACE = '\u00A0';
+
+/** Returns the texts that the cards of all entry types share. */
+export function useEntryCardTexts(card: RecordCardData, entry: Entry) {
+  const { t } = useTranslation();
+  const { formatRelativeDate, formatTime } = useFormat();
+  const today = useToday();
+  const summary = useEntrySummary(entry);
+  const previous = useEntrySummary({ ...entry, record: revertChange(card, entry.record) } as Entry);
+  const { localDate, timezone } = entry.record;
+  const formatQuantity = ({ value, unit }: typeof summary) => t('units.quantity', { value, unit });
+  return {
+    ...summary,
+    quantity: formatQuantity(summary),
+    previousQuantity: previous.value === summary.value ? undefined : formatQuantity(previous),
+    /** The time of an entry of today, or the date of any other. */
+    timeText:
+      localDate === today
+        ? formatTime(getEntryTime(entry), timezone).replaceAll(' ', NO_BREAK_SPACE)
+        : formatRelativeDate(localDate, today),
+    copyText: card.copiedFromDate
+      ? t('cards.copiedFrom', { date: formatRelativeDate(card.copiedFromDate, today) })
+      : undefined,
+  };
+}

@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Message } from '@/api/types';
+import { InMemoryApi } from '@dev/fakes/inMemoryApi';
+import {
+  buildAccount,
+  buildMessage,
+  buildRecordCard,
+  buildReport,
+  buildWater,
+} from '@test/builders';
+import { pressControl, renderApp } from '@test/renderApp';
+
+const YESTERDAY = '2027-01-09T12:00:00.000Z';
+const water = buildWater({ glasses: 3 });
+const createdCard = buildRecordCard({ recordId: water.id });
+const report = buildReport({ body: 'You ran today.' });
+
+function renderMessages(...messages: Partial<Message>[]) {
+  const api = new InMemoryApi(buildAccount());
+  api.storeRecord('water', water);
+  api.storeRecord('reports', report);
+  for (const message of messages) api.storeRecord('messages', buildMessage(message));
+  return renderApp(api);
+}
+
+test("yesterday's card has no Undo", async () => {
+  await renderMessages({ cards: [createdCard], createdAt: YESTERDAY });
+
+  expect(screen.getByText('3 glasses')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('a compact card expands to show Undo', async () => {
+  await renderMessages({ cards: [createdCard], createdAt: YESTERDAY });
+
+  await pressControl(/3 glasses/);
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
+test('a card says that a later message changed its record', async () => {
+  await renderMessages(
+    { cards: [createdCard], createdAt: YESTERDAY },
+    { cards: [{ ...createdCard, outcome: 'updated' }] },
+  );
+
+  expect(screen.getAllByText('Updated below')).toHaveLength(1);
+});
+
+test('a changed field shows its previous value', async () => {
+  const change = {
+    previousValues: { localDate: '2027-01-09' },
+    newValues: { localDate: water.localDate },
+  };
+
+  await renderMessages({ cards: [{ ...createdCard, outcome: 'updated', ...change }] });
+
+  expect(screen.getByText('Date Yesterday Today')).toBeOnTheScreen();
+});
+
+test('a rejected change says that the record is still stored', async () => {
+  const error = {
+    code: 'validation_failed',
+    message: '',
+    parameters: { field: 'glasses' },
+  } as const;
+
+  await renderMessages({ cards: [{ ...createdCard, outcome: 'rejected', error }] });
+
+  expect(screen.getByText(/It is still saved as it was/)).toBeOnTheScreen();
+});
+
+test('a search without a match says so', async () => {
+  await renderMessages({ cards: [buildRecordCard({ outcome: 'not_found' })] });
+
+  expect(screen.getByText('No matching entry')).toBeOnTheScreen();
+});
+
+test('a report card opens its letter', async () => {
+  await renderMessages({ text: '', cards: [{ kind: 'report', reportId: report.id }] });
+
+  await pressControl('Read the letter');
+
+  expect(screen.getByText('Good evening,')).toBeOnTheScreen();
+});
