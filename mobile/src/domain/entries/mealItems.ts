@@ -1,7 +1,7 @@
 import type { Meal, Schemas } from '@/api/types';
 
 import { foldText } from '../text';
-import { scaleNutrients, sumNutrients, type Nutrients } from './nutrients';
+import { buildNutrients, scaleNutrients, type Nutrient } from './nutrients';
 
 export type MealItem = Meal['items'][number];
 export type Food = Schemas['FoodRead'];
@@ -14,13 +14,6 @@ export function scaleItem(item: MealItem, factor: number): MealItem {
     grams: item.grams && Math.round(item.grams * factor * 1000) / 1000,
     quantity: item.quantity && { ...item.quantity, amount: item.quantity.amount * factor },
   };
-}
-
-/** Returns how many of its household portion `item` weighs, if that is a multiple of 0.5. */
-export function countPortions({ grams, portion }: MealItem): number | null {
-  if (!grams || !portion) return null;
-  const count = Number((grams / portion.grams).toFixed(2));
-  return count > 0 && Number.isInteger(count * 2) ? count : null;
 }
 
 /** Returns the default portion of `food`. */
@@ -43,8 +36,8 @@ export function convertFoodToItem(food: Food): MealItem {
   return scaleItem(per100g, (food.portions[0]?.grams ?? 100) / 100);
 }
 
-export function buildManualItem(name: string, nutrients?: Nutrients): MealItem {
-  const values = sumNutrients(nutrients ? [nutrients] : []);
+export function buildManualItem(name: string, nutrients: Partial<Record<Nutrient, number | null>> = {}): MealItem {
+  const values = buildNutrients((nutrient) => nutrients[nutrient] ?? null);
   return {
     name,
     foodId: null,

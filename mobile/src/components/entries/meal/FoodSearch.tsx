@@ -56,7 +56,7 @@ export function FoodSearch({ control, ...actions }: FoodSearchProps) {
           )
         }
       />
-      {query !== '' && fieldState.isDirty && !isTooLong && (
+      {query !== '' && !isTooLong && (
         <FoodResults query={query} recentItems={recentItems} {...actions} />
       )}
       {query === '' && recentItems.length > 0 && (

@@ -1,71 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Meal } from '@/api/types';
-import { buildManualItem, type Food, type MealItem } from '@/domain/entries/mealItems';
-import { InMemoryApi } from '@dev/fakes/inMemoryApi';
-import { buildAccount, buildMeal } from '@test/builders';
-import { advanceTime, fillField, pressControl, renderApp } from '@test/renderApp';
+import { addRice, LATTE, LATTE_MEAL, openNewMeal, openStoredMeal, searchFoods } from '@test/mealForm';
+import { fillField, pressControl } from '@test/renderApp';
 
-import { openEntryForm, openNewEntryForm } from '../openEntryForm';
-
-const SEARCH_LABEL = 'What did you eat?';
-const RICE: Food = {
-  id: 'white_rice',
-  name: 'White rice',
-  kcalPer100g: 130,
-  proteinPer100g: 3,
-  carbsPer100g: 28,
-  fatPer100g: 0.5,
-  sugarPer100g: 1,
-  fiberPer100g: 0.5,
-  portions: [
-    { label: '1 bowl', grams: 200 },
-    { label: '1 cup', grams: 150 },
-  ],
+const OUNCE_MEAL: Meal = {
+  ...LATTE_MEAL,
+  items: [{ ...LATTE, grams: 170.097, quantity: { amount: 6, unit: 'oz', size: null } }],
 };
-const LATTE: MealItem = {
-  ...buildManualItem('Latte'),
-  grams: 350,
-  kcal: 150,
-  proteinG: 9.64,
-  nutritionSource: 'estimate',
-};
-const LATTE_MEAL = buildMeal({
-  description: 'Morning latte',
-  kcal: 150,
-  proteinG: 9.64,
-  items: [LATTE],
-});
-
-async function renderWithMeals(meals: Meal[]): Promise<InMemoryApi> {
-  const api = new InMemoryApi(buildAccount());
-  api.setRoute('GET /foods', ({ url }) => (url.includes('rice') ? [RICE] : []));
-  for (const meal of meals) api.storeRecord('meals', meal);
-  await renderApp(api);
-  return api;
-}
-
-async function openNewMeal(earlierMeals: Meal[] = []): Promise<InMemoryApi> {
-  const api = await renderWithMeals(earlierMeals);
-  await act(async () => openNewEntryForm('meals'));
-  return api;
-}
-
-async function openStoredMeal(record: Meal): Promise<InMemoryApi> {
-  const api = await renderWithMeals([record]);
-  await act(async () => openEntryForm({ collection: 'meals', record }));
-  return api;
-}
-
-async function searchFoods(query: string): Promise<void> {
-  await fillField(SEARCH_LABEL, query);
-  await advanceTime(200);
-}
-
-async function addRice(): Promise<void> {
-  await searchFoods('rice');
-  await pressControl(/^White rice/);
-}
 
 test('a search result fills the nutrition of its default portion', async () => {
   const api = await openNewMeal();
@@ -145,14 +87,14 @@ test('calories alone make a meal', async () => {
   expect(api.listRecords('meals')).toMatchObject([{ description: 'Quick calories', kcal: 1200 }]);
 });
 
-test('the search text names a meal without items', async () => {
+test('the search text and typed calories make one item', async () => {
   const api = await openNewMeal();
 
   await searchFoods('Office lunch');
   await fillField('Calories', '640');
   await pressControl('Save');
 
-  expect(api.listRecords('meals')).toMatchObject([{ description: 'Office lunch', kcal: 640 }]);
+  expect(api.listRecords('meals')).toMatchObject([{ description: 'Office lunch', kcal: 640, items: [{ name: 'Office lunch', kcal: 640 }] }]);
 });
 
 test('search text beside items is not dropped by Save', async () => {
@@ -204,4 +146,44 @@ test('offline, the search finds recent foods', async () => {
 
   expect(screen.getByRole('button', { name: 'Latte' })).toHaveTextContent(/Recent · 350 g/);
   expect(screen.getByText("Food search isn't available")).toBeOnTheScreen();
+});
+
+test("a slow search hides the previous query's results", async () => {
+  const api = await openNewMeal();
+  await searchFoods('rice');
+  api.setRoute('GET /foods', () => new Promise(() => undefined));
+
+  await searchFoods('salmon');
+
+  expect(screen.queryByText('White rice')).not.toBeOnTheScreen();
+});
+
+test('an amount in ounces is saved with its unit', async () => {
+  const api = await openStoredMeal(OUNCE_MEAL);
+
+  await fillField('Amount', '3');
+  await pressControl('Save');
+
+  expect(api.listRecords('meals')).toMatchObject([
+    { kcal: 75, items: [{ quantity: { amount: 3, unit: 'oz' } }] },
+  ]);
+});
+
+test('an amount in ounces reopens in ounces', async () => {
+  await openStoredMeal(OUNCE_MEAL);
+
+  expect(screen.getByRole('radio', { name: 'Ounces' })).toBeChecked();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('6');
+});
+
+test('a chosen portion is saved with its count', async () => {
+  const api = await openNewMeal();
+  await addRice();
+
+  await pressControl(/^1 cup/, 'radio');
+  await pressControl('Save');
+
+  expect(api.listRecords('meals')).toMatchObject([
+    { items: [{ portion: { label: '1 cup' }, quantity: { amount: 1 } }] },
+  ]);
 });

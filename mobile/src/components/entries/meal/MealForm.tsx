@@ -22,7 +22,7 @@ const { maxItems } = bounds.MealWrite.items;
 export function MealForm(props: EntryFormProps<'meals'>) {
   const { t } = useTranslation();
   const { editor, form, mealType, saveMeal } = useMealForm(props);
-  const { drafts, ...items } = useMealItems(form);
+  const { drafts, ...items } = useMealItems(form, props.record?.source ?? 'form');
   const query = useWatch({ control: form.control, name: 'query' });
 
   return (
@@ -53,8 +53,7 @@ export function MealForm(props: EntryFormProps<'meals'>) {
       </Column>
       <MealTotals
         control={form.control}
-        onChangeKcal={items.changeTotalKcal}
-        onChangeMacro={items.changeTotalMacro}
+        onChange={items.changeTotal}
       />
       <SegmentedControl
         label={t('foods.mealType')}

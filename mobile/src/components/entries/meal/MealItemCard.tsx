@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { bounds } from '@/api/generated/bounds';
 import { Chip } from '@/components/ui/Chip';
 import { ChipScroller } from '@/components/ui/ChipScroller';
 import { Stepper } from '@/components/ui/fields/Stepper';
@@ -13,7 +14,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme/tokens';
 
 import { FoodRow } from './FoodRow';
-import { useItemDrafts, type AmountUnit, type ItemDraft } from './useItemDrafts';
+import type { AmountUnit } from './useAmountUnits';
+import { useItemDrafts, type ItemDraft } from './useItemDrafts';
 import { useItemText } from './useItemText';
 
 interface MealItemCardProps {
@@ -30,11 +32,11 @@ interface MealItemCardProps {
 export function MealItemCard({ draft, onChange, ...props }: MealItemCardProps) {
   const { t } = useTranslation();
   const { formatGrams } = useFormat();
-  const { changeAmount, changeKcal, changeUnit, findErrors, getAmountRule } = useItemDrafts();
+  const { changeAmount, changeKcal, changeName, changeUnit, findErrors, getAmountRule } = useItemDrafts();
   const { describeWeightAndSource } = useItemText();
   const { item } = draft;
   const errors = props.isSubmitted ? findErrors(draft) : {};
-  const isExpanded = props.isExpanded || Boolean(errors.amount ?? errors.kcal);
+  const isExpanded = props.isExpanded || Boolean(errors.name ?? errors.amount ?? errors.kcal);
   const describeUnit = ({ kind, label, grams }: AmountUnit) =>
     joinDetails([label, kind === 'portion' && grams !== null && formatGrams(grams)]);
 
@@ -61,6 +63,15 @@ export function MealItemCard({ draft, onChange, ...props }: MealItemCardProps) {
       </Row>
       {isExpanded && (
         <Column gap="xs" style={styles.editor}>
+          {item.grams === null && (
+            <TextField
+              label={t('foods.itemName')}
+              maxLength={bounds.MealItem.name.maxLength}
+              value={item.name}
+              error={errors.name}
+              onChangeText={(text) => onChange(changeName(draft, text))}
+            />
+          )}
           {draft.units.length > 1 && (
             <ChipScroller>
               {draft.units.map((unit) => (

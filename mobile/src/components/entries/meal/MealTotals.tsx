@@ -20,11 +20,10 @@ import { MACROS, type MacroField, type MealFormApi } from './useMealForm';
 
 interface MealTotalsProps {
   control: MealFormApi['control'];
-  onChangeKcal(text: string): void;
-  onChangeMacro(field: MacroField, text: string): void;
+  onChange(field: 'kcal' | MacroField, text: string): void;
 }
 
-export function MealTotals({ control, onChangeKcal, onChangeMacro }: MealTotalsProps) {
+export function MealTotals({ control, onChange }: MealTotalsProps) {
   const { t } = useTranslation();
   const { errors } = useFormState({ control });
   const [isEditingMacros, setIsEditingMacros] = useState(false);
@@ -42,7 +41,7 @@ export function MealTotals({ control, onChangeKcal, onChangeMacro }: MealTotalsP
             inputMode="numeric"
             selectTextOnFocus
             style={styles.kcal}
-            onChangeText={onChangeKcal}
+            onChangeText={(text) => onChange('kcal', text)}
           />
         </Column>
         <Touchable
@@ -68,7 +67,7 @@ export function MealTotals({ control, onChangeKcal, onChangeMacro }: MealTotalsP
                 unit={t('units.g')}
                 inputMode="decimal"
                 selectTextOnFocus
-                onChangeText={(text) => onChangeMacro(`${macro}G`, text)}
+                onChangeText={(text) => onChange(`${macro}G`, text)}
               />
             </Column>
           ))}

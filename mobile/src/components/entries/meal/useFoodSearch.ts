@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { readData } from '@/api/client';
@@ -8,21 +8,21 @@ import { useAccountSession } from '@/hooks/useAuth';
 const DEBOUNCE_MS = 120;
 const CACHE_LIFETIME_MS = 10 * 60 * 1000;
 
-/** Searches the food catalog. The previous results stay until the next ones arrive. */
+/** Searches the food catalog. The search is pending until the results for `text` arrive. */
 export function useFoodSearch(text: string) {
   const { api } = useAccountSession();
   const locale = useAccount((account) => account.locale);
-  const [query, setQuery] = useState(text);
+  const [debouncedText, setDebouncedText] = useState(text);
 
   useEffect(() => {
-    const timer = setTimeout(() => setQuery(text), DEBOUNCE_MS);
+    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [text]);
 
   return useQuery({
-    queryKey: ['transient', 'foods', locale, query],
-    queryFn: () => readData(api.GET('/foods', { params: { query: { query, locale } } })),
-    placeholderData: keepPreviousData,
+    queryKey: ['transient', 'foods', locale, text],
+    queryFn: () => readData(api.GET('/foods', { params: { query: { query: text, locale } } })),
+    enabled: text === debouncedText,
     staleTime: CACHE_LIFETIME_MS,
     gcTime: CACHE_LIFETIME_MS,
   });

@@ -1,34 +1,27 @@
 import { useTranslation } from 'react-i18next';
 
 import { bounds } from '@/api/generated/bounds';
-import { countPortions, scaleItem, type Food, type MealItem } from '@/domain/entries/mealItems';
-import type { Nutrients } from '@/domain/entries/nutrients';
+import { scaleItem, type Food, type MealItem } from '@/domain/entries/mealItems';
+import { applyStatedTotals } from '@/domain/entries/mealTotals';
 import { parseNumber } from '@/domain/numbers';
-import { useAccount } from '@/hooks/useAccount';
 import { useFieldSchemas, type NumberFieldRule } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/services/services';
 
+import { useAmountUnits, type AmountUnit } from './useAmountUnits';
+
 const GRAM_BOUNDS = bounds.MealItem.grams;
-const GRAMS_PER_OUNCE = 28.349523125;
 const MIN_AMOUNT = 0.1;
 const MAX_UNWEIGHED_AMOUNT = 100;
-const PORTION_STEP = 0.5;
-
-/** What an item's amount counts: a household portion, grams or ounces. */
-export interface AmountUnit {
-  kind: 'portion' | 'weight';
-  label: string;
-  /** Null for an item of unknown weight, which has no other unit. */
-  grams: number | null;
-  step: number;
-}
+const AMOUNT_FRACTION_DIGITS = 2;
 
 /** An item of the Meal form, with the text of its fields. */
 export interface ItemDraft {
   key: string;
   /** The values for `amount`. */
   item: MealItem;
+  /** `item` before its kcal were typed. Each keystroke scales this one, so a 0 loses no macros. */
+  baseItem: MealItem;
   units: AmountUnit[];
   unit: AmountUnit;
   /** The last valid value of `amountText`. */
@@ -43,22 +36,21 @@ export function useItemDrafts() {
   const { formatInputNumber } = useFormat();
   const { buildNumberSchema } = useFieldSchemas();
   const { device } = useServices();
-  const isImperial = useAccount((account) => account.units === 'imperial');
+  const { getEnteredAmount, listUnits } = useAmountUnits();
   const kcalRule = { ...bounds.MealWrite.kcal, isInteger: true, label: t('entries.fields.kcal') };
-  const gram: AmountUnit = { kind: 'weight', label: t('foods.grams'), grams: 1, step: 10 };
-  const ounce: AmountUnit = { ...gram, label: t('foods.ounces'), grams: GRAMS_PER_OUNCE, step: 1 };
 
-  /** `portions` starts with `item.portion`. An item without a portion count is its own portion. */
-  function createDraft(item: MealItem, portions: Food['portions'] = []): ItemDraft {
-    const count = countPortions(item);
-    const portion = (count && item.portion) || { label: t('foods.portion'), grams: item.grams };
-    const unit: AmountUnit = { ...portion, kind: 'portion', step: PORTION_STEP };
-    const units = [unit, ...portions.slice(1).map((other) => ({ ...unit, ...other }))];
-    if (item.grams) units.push(...(isImperial ? [ounce, gram] : [gram]));
-    const kcalText = formatInputNumber(item.kcal, 0);
-    const amount = count ?? 1;
-    const amountText = formatInputNumber(amount);
-    return { key: device.createUuid(), item, units, unit, amount, amountText, kcalText };
+  function createDraft(item: MealItem, portions?: Food['portions']): ItemDraft {
+    const { unit, amount } = getEnteredAmount(item);
+    return {
+      key: device.createUuid(),
+      item,
+      baseItem: item,
+      units: listUnits(unit, portions ?? []),
+      unit,
+      amount,
+      amountText: formatInputNumber(amount, AMOUNT_FRACTION_DIGITS),
+      kcalText: formatInputNumber(item.kcal, 0),
+    };
   }
 
   function getAmountRule({ grams }: AmountUnit): NumberFieldRule {
@@ -69,40 +61,49 @@ export function useItemDrafts() {
     };
   }
 
-  function scaleDraft(draft: ItemDraft, factor: number): ItemDraft {
-    const item = scaleItem(draft.item, factor);
-    return { ...draft, item, kcalText: draft.kcalText && formatInputNumber(item.kcal, 0) };
+  /** The kcal field of a manual item stays empty until the item has a value. */
+  function replaceItem(draft: ItemDraft, item: MealItem): ItemDraft {
+    const hasKcal = draft.kcalText !== '' || item.kcal > 0;
+    return { ...draft, item, baseItem: item, kcalText: hasKcal ? formatInputNumber(item.kcal, 0) : '' };
+  }
+
+  function resizeDraft(draft: ItemDraft, unit: AmountUnit, amount: number, factor: number): ItemDraft {
+    const quantity = { ...unit.quantity, amount };
+    const item = { ...scaleItem(draft.item, factor), portion: unit.portion, quantity };
+    return { ...replaceItem(draft, item), unit, amount };
   }
 
   function changeAmount(draft: ItemDraft, amountText: string): ItemDraft {
     const parsed = parseNumber(amountText, getAmountRule(draft.unit));
     if (parsed.status !== 'valid') return { ...draft, amountText };
-    return { ...scaleDraft(draft, parsed.value / draft.amount), amount: parsed.value, amountText };
+    return { ...resizeDraft(draft, draft.unit, parsed.value, parsed.value / draft.amount), amountText };
   }
 
-  /** A weight unit keeps the item's weight; a portion starts at one. */
+  /** A unit of weight or volume keeps the item's weight; a portion starts at one. */
   function changeUnit(draft: ItemDraft, unit: AmountUnit): ItemDraft {
     if (!draft.item.grams || !unit.grams) return draft;
     const equivalentAmount = draft.item.grams / unit.grams;
-    const amount = unit.kind === 'weight' ? equivalentAmount : 1;
+    const amount = unit.kind === 'measure' ? equivalentAmount : 1;
     const amountText = formatInputNumber(amount);
-    return { ...scaleDraft(draft, amount / equivalentAmount), unit, amount, amountText };
-  }
-
-  function overrideNutrients(draft: ItemDraft, nutrients: Partial<Nutrients>): ItemDraft {
-    return { ...draft, item: { ...draft.item, ...nutrients, nutritionSource: 'stated' } };
+    return { ...resizeDraft(draft, unit, amount, amount / equivalentAmount), amountText };
   }
 
   function changeKcal(draft: ItemDraft, kcalText: string): ItemDraft {
     const parsed = parseNumber(kcalText, kcalRule);
     if (parsed.status !== 'valid') return { ...draft, kcalText };
-    return { ...overrideNutrients(draft, { kcal: parsed.value }), kcalText };
+    const [item = draft.item] = applyStatedTotals([draft.baseItem], { kcal: parsed.value }, 'form');
+    return { ...draft, item, kcalText };
   }
 
-  function findErrors(draft: ItemDraft): { amount?: string; kcal?: string } {
+  function changeName(draft: ItemDraft, name: string): ItemDraft {
+    return replaceItem(draft, { ...draft.item, name });
+  }
+
+  function findErrors(draft: ItemDraft): { name?: string; amount?: string; kcal?: string } {
     const findError = (text: string, rule: NumberFieldRule) =>
       buildNumberSchema(rule).safeParse(text).error?.issues[0]?.message;
     return {
+      name: draft.item.name.trim() ? undefined : t('validation.required'),
       amount: findError(draft.amountText, getAmountRule(draft.unit)),
       kcal: findError(draft.kcalText, kcalRule),
     };
@@ -112,10 +113,11 @@ export function useItemDrafts() {
     kcalRule,
     createDraft,
     getAmountRule,
+    replaceItem,
     changeAmount,
     changeUnit,
     changeKcal,
-    overrideNutrients,
+    changeName,
     findErrors,
   };
 }

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import isDeepEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +9,9 @@ import { bounds } from '@/api/generated/bounds';
 import type { Meal } from '@/api/types';
 import { toZonedDate } from '@/domain/dates';
 import { inferMealType } from '@/domain/entries/entries';
-import { describeItems, type MealItem } from '@/domain/entries/mealItems';
-import { sumNutrients } from '@/domain/entries/nutrients';
+import { buildManualItem, describeItems, type MealItem } from '@/domain/entries/mealItems';
+import { listMealItems } from '@/domain/entries/mealTotals';
+import { buildNutrients, sumNutrients } from '@/domain/entries/nutrients';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -34,7 +36,7 @@ function useMealSchema() {
   const isDraftValid = (draft: ItemDraft) => !Object.values(findErrors(draft)).some(Boolean);
   return z
     .object({
-      // The search text, which also names a meal that has no items.
+      // The search text, which also names the item of a meal with only typed totals.
       query: z.string().trim().max(maxLength, t('validation.tooLong', { maxLength })),
       drafts: z.array(z.custom<ItemDraft>().refine(isDraftValid)),
       kcal: buildNumberSchema(kcalRule),
@@ -56,9 +58,10 @@ export function useMealForm(props: EntryFormProps<'meals'>) {
   const { formatInputNumber } = useFormat();
   const { createDraft } = useItemDrafts();
   const editor = useEntryEditor('meals', props);
+  const [storedItems] = useState(() => (record ? listMealItems(record) : []));
   const [defaultValues] = useState(() => ({
-    query: record?.items.length === 0 ? record.description : '',
-    drafts: record?.items.map((item) => createDraft(item)) ?? [],
+    query: '',
+    drafts: storedItems.map((item) => createDraft(item)),
     kcal: formatInputNumber(record?.kcal),
     proteinG: formatInputNumber(record?.proteinG),
     carbsG: formatInputNumber(record?.carbsG),
@@ -70,36 +73,30 @@ export function useMealForm(props: EntryFormProps<'meals'>) {
   const [chosenMealType, at] = useWatch({ control: form.control, name: ['chosenMealType', 'at'] });
   const mealType = chosenMealType ?? inferMealType(toZonedDate(at, editor.timezone).getHours());
 
-  function buildDescription(items: MealItem[], query: string): string {
-    if (items.length === 0) return query || t('foods.unnamedMeal');
+  function buildDescription(items: MealItem[]): string {
     const names = describeItems(items, maxLength);
-    return record && names === describeItems(record.items, maxLength) ? record.description : names;
+    return record && names === describeItems(storedItems, maxLength) ? record.description : names;
   }
 
-  /** An untouched field keeps its unrounded stored value. */
-  function resolveMacro(field: MacroField, typedValue: number | null): number {
-    return record && form.getValues(field) === defaultValues[field]
-      ? record[field]
-      : (typedValue ?? 0);
+  /** A meal whose items are untouched keeps its stored values. */
+  function buildNutritionFields(items: MealItem[], kcal: number) {
+    return record && isDeepEqual(items, storedItems)
+      ? { ...buildNutrients((nutrient) => record[nutrient]), items: record.items }
+      : { ...sumNutrients(items), kcal, items };
   }
 
   const saveMeal = form.handleSubmit((values) => {
-    const items = values.drafts.map((draft) => draft.item);
-    const isUnitemised = record?.items.length === 0 && items.length === 0;
-    const { sugarG, fiberG, sodiumMg } = isUnitemised ? record : sumNutrients(items);
+    const { drafts, query } = values;
+    const items =
+      drafts.length > 0
+        ? drafts.map(({ item }) => ({ ...item, name: item.name.trim() }))
+        : [buildManualItem(query || t('foods.unnamedMeal'), values)];
     const meal = {
       ...editor.buildSharedFields(values.at),
       eatenAt: values.at.toISOString(),
       mealType,
-      description: buildDescription(items, values.query),
-      items,
-      kcal: values.kcal,
-      proteinG: resolveMacro('proteinG', values.proteinG),
-      carbsG: resolveMacro('carbsG', values.carbsG),
-      fatG: resolveMacro('fatG', values.fatG),
-      sugarG,
-      fiberG,
-      sodiumMg,
+      description: buildDescription(items),
+      ...buildNutritionFields(items, values.kcal),
       photoId: record?.photoId ?? null,
     };
     return editor.saveEntry(meal, meal.description);
