@@ -1,12 +1,11 @@
 import { act } from '@testing-library/react-native';
 
 import type { Meal } from '@/api/types';
+import { openEntryForm, openNewEntryForm } from '@/components/entries/openEntryForm';
 import { buildManualItem, type Food, type MealItem } from '@/domain/entries/mealItems';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount, buildMeal } from '@test/builders';
 import { advanceTime, fillField, pressControl, renderApp } from '@test/renderApp';
-
-import { openEntryForm, openNewEntryForm } from '@/components/entries/openEntryForm';
 
 const SEARCH_LABEL = 'What did you eat?';
 const RICE: Food = {
@@ -66,4 +65,3 @@ export async function addRice(): Promise<void> {
   await searchFoods('rice');
   await pressControl(/^White rice/);
 }
-

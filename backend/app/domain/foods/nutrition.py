@@ -5,8 +5,8 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import NamedTuple
 
-MAX_DENSITY_RATIO = 1.6
-DENSITY_TOLERANCE_KCAL_PER_100G = 20
+MAX_DENSITY_RATIO = 1.2
+DENSITY_TOLERANCE_KCAL_PER_100G = 10
 
 
 class Nutrition(NamedTuple):

@@ -14,7 +14,8 @@ def fit_to_totals(parts: Sequence[Nutrition], totals: Mapping[str, float]) -> li
     """Return `parts` scaled to `totals`. A field that `totals` lacks scales with the kcal."""
     kcal = sum_nutrition(parts).kcal
     target_kcal = totals.get("kcal", kcal)
-    factor = target_kcal / kcal if kcal and abs(target_kcal - kcal) > KCAL_TOLERANCE else 1
+    is_scaled = kcal > KCAL_TOLERANCE and abs(target_kcal - kcal) > KCAL_TOLERANCE
+    factor = target_kcal / kcal if is_scaled else 1
     columns = {field: _fit_field(parts, field, total) for field, total in totals.items()}
     return [
         part.scale_by(factor)._replace(**{field: columns[field][index] for field in columns})

@@ -1,6 +1,9 @@
 from uuid import UUID
 
+from pydantic import ValidationError
+
 from app.domain.entries.entries import infer_meal_type
+from app.domain.errors import AppError, ErrorCode
 from app.domain.local_time import get_local_datetime
 from app.models.entries import MealEntry
 from app.schemas.entries import MealWrite
@@ -13,7 +16,11 @@ from app.services.sync.records import save_record
 
 async def save_meal(context: UserContext, entry_id: UUID, write: MealWrite) -> MealEntry:
     """Store the totals that `write` has, and items that add up to them."""
-    items = list_meal_items(write)
+    try:
+        items = list_meal_items(write)
+    except ValidationError as error:
+        message = "Scaling the items to kcal puts a nutrient out of range."
+        raise AppError(ErrorCode.VALIDATION_FAILED, message, field="kcal") from error
     wall_time = get_local_datetime(write.eaten_at, write.timezone).time()
     values = {
         **build_entry_values(context, write, write.eaten_at),

@@ -6,7 +6,9 @@ const MEASURES = ['g', 'oz', 'lb', 'ml', 'fl_oz'] as const;
 export type Measure = (typeof MEASURES)[number];
 
 /** Returns the weight or volume that `item` was entered in, with kg as g and l as ml. */
-export function findMeasuredAmount({ quantity }: MealItem): { amount: number; measure: Measure } | null {
+export function findMeasuredAmount({
+  quantity,
+}: MealItem): { amount: number; measure: Measure } | null {
   if (!quantity) return null;
   if (quantity.unit === 'kg') return { amount: quantity.amount * 1000, measure: 'g' };
   if (quantity.unit === 'l') return { amount: quantity.amount * 1000, measure: 'ml' };

@@ -36,7 +36,10 @@ export function convertFoodToItem(food: Food): MealItem {
   return scaleItem(per100g, (food.portions[0]?.grams ?? 100) / 100);
 }
 
-export function buildManualItem(name: string, nutrients: Partial<Record<Nutrient, number | null>> = {}): MealItem {
+export function buildManualItem(
+  name: string,
+  nutrients: Partial<Record<Nutrient, number | null>> = {},
+): MealItem {
   const values = buildNutrients((nutrient) => nutrients[nutrient] ?? null);
   return {
     name,

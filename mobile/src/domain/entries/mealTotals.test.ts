@@ -3,17 +3,21 @@ import fc from 'fast-check';
 import type { Meal } from '@/api/types';
 import { buildMeal } from '@test/builders';
 
-import totalCases from '../../../../contract/meal-totals.json';
 import { buildManualItem, scaleItem, type MealItem } from './mealItems';
 import { applyStatedTotals, listMealItems } from './mealTotals';
 import { sumNutrients } from './nutrients';
+import totalCases from '../../../../contract/meal-totals.json';
 
 function buildItem(nutrients: Partial<MealItem>): MealItem {
   return { ...buildManualItem('Food', nutrients), nutritionSource: 'estimate' };
 }
 
 test.each(totalCases)('$name', ({ items, totals, entrySource, expected }) => {
-  const fittedItems = applyStatedTotals(items.map(buildItem), totals, entrySource as Meal['source']);
+  const fittedItems = applyStatedTotals(
+    items.map(buildItem),
+    totals,
+    entrySource as Meal['source'],
+  );
 
   expect(fittedItems).toMatchObject(expected);
 });
@@ -38,9 +42,12 @@ test('after any sequence of edits, the items add up to typed totals', () => {
     nutrients.map((values) => (items: MealItem[]) => [...items, buildItem(values)]),
     nutrients.map((totals) => (items: MealItem[]) => applyStatedTotals(items, totals, 'form')),
     fc.nat(900).map((kcal) => (items: MealItem[]) => applyStatedTotals(items, { kcal }, 'form')),
-    fc.constantFrom(0.1, 0.5, 3).map((factor) => (items: MealItem[]) =>
-      items.map((item, index) => (index === 0 ? scaleItem(item, factor) : item)),
-    ),
+    fc
+      .constantFrom(0.1, 0.5, 3)
+      .map(
+        (factor) => (items: MealItem[]) =>
+          items.map((item, index) => (index === 0 ? scaleItem(item, factor) : item)),
+      ),
     fc.constant((items: MealItem[]) => (items.length > 1 ? items.slice(1) : items)),
   );
 

@@ -2,7 +2,13 @@ import type { Meal } from '@/api/types';
 
 import { sumBy } from '../numbers';
 import { buildManualItem, type MealItem } from './mealItems';
-import { buildNutrients, NUTRIENTS, scaleNutrients, type Nutrient, type Nutrients } from './nutrients';
+import {
+  buildNutrients,
+  NUTRIENTS,
+  scaleNutrients,
+  type Nutrient,
+  type Nutrients,
+} from './nutrients';
 
 type NutritionSource = MealItem['nutritionSource'];
 
@@ -21,15 +27,20 @@ export function applyStatedTotals(
 ): MealItem[] {
   const kcal = sumBy(items, (item) => item.kcal);
   const targetKcal = totals.kcal ?? kcal;
-  const factor = kcal > 0 && Math.abs(targetKcal - kcal) > KCAL_TOLERANCE ? targetKcal / kcal : 1;
+  const isScaled = kcal > KCAL_TOLERANCE && Math.abs(targetKcal - kcal) > KCAL_TOLERANCE;
+  const factor = isScaled ? targetKcal / kcal : 1;
   const nutritionSource = chooseFittedSource(items.length, entrySource);
   return items.map((item) => {
     const scaled = scaleNutrients(item, factor);
     const fitted = buildNutrients((nutrient) => {
       const total = totals[nutrient];
-      return typeof total === 'number' ? computeShare(item, items, nutrient, total) : scaled[nutrient];
+      return typeof total === 'number'
+        ? computeShare(item, items, nutrient, total)
+        : scaled[nutrient];
     });
-    const isUnchanged = NUTRIENTS.every((nutrient) => fitted[nutrient] === (item[nutrient] ?? null));
+    const isUnchanged = NUTRIENTS.every(
+      (nutrient) => fitted[nutrient] === (item[nutrient] ?? null),
+    );
     return isUnchanged ? item : { ...item, ...fitted, nutritionSource };
   });
 }

@@ -2,7 +2,15 @@ import type { Meal } from '@/api/types';
 
 import { sumBy } from '../numbers';
 
-export const NUTRIENTS = ['kcal', 'proteinG', 'carbsG', 'fatG', 'sugarG', 'fiberG', 'sodiumMg'] as const;
+export const NUTRIENTS = [
+  'kcal',
+  'proteinG',
+  'carbsG',
+  'fatG',
+  'sugarG',
+  'fiberG',
+  'sodiumMg',
+] as const;
 export type Nutrient = (typeof NUTRIENTS)[number];
 /** Fiber and sodium are null when unknown. */
 export type Nutrients = Pick<Meal, Nutrient>;

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Meal } from '@/api/types';
-import { addRice, LATTE, LATTE_MEAL, openNewMeal, openStoredMeal, searchFoods } from '@test/mealForm';
+import {
+  addRice,
+  LATTE,
+  LATTE_MEAL,
+  openNewMeal,
+  openStoredMeal,
+  searchFoods,
+} from '@test/mealForm';
 import { fillField, pressControl } from '@test/renderApp';
 
 const OUNCE_MEAL: Meal = {
@@ -94,7 +101,9 @@ test('the search text and typed calories make one item', async () => {
   await fillField('Calories', '640');
   await pressControl('Save');
 
-  expect(api.listRecords('meals')).toMatchObject([{ description: 'Office lunch', kcal: 640, items: [{ name: 'Office lunch', kcal: 640 }] }]);
+  expect(api.listRecords('meals')).toMatchObject([
+    { description: 'Office lunch', kcal: 640, items: [{ name: 'Office lunch', kcal: 640 }] },
+  ]);
 });
 
 test('search text beside items is not dropped by Save', async () => {

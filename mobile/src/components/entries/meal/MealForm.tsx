@@ -51,10 +51,7 @@ export function MealForm(props: EntryFormProps<'meals'>) {
           />
         ))}
       </Column>
-      <MealTotals
-        control={form.control}
-        onChange={items.changeTotal}
-      />
+      <MealTotals control={form.control} onChange={items.changeTotal} />
       <SegmentedControl
         label={t('foods.mealType')}
         options={MEAL_TYPES.map((value) => ({ value, label: t(`entries.mealTypes.${value}`) }))}

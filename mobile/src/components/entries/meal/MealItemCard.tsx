@@ -32,7 +32,8 @@ interface MealItemCardProps {
 export function MealItemCard({ draft, onChange, ...props }: MealItemCardProps) {
   const { t } = useTranslation();
   const { formatGrams } = useFormat();
-  const { changeAmount, changeKcal, changeName, changeUnit, findErrors, getAmountRule } = useItemDrafts();
+  const { changeAmount, changeKcal, changeName, changeUnit, findErrors, getAmountRule } =
+    useItemDrafts();
   const { describeWeightAndSource } = useItemText();
   const { item } = draft;
   const errors = props.isSubmitted ? findErrors(draft) : {};

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildManualItem } from '@/domain/entries/mealItems';
 import { buildMeal } from '@test/builders';
@@ -32,7 +32,7 @@ test('halving an item lowers a typed total', async () => {
   await openStoredMeal(BRUNCH);
   await fillField('Calories', '400');
 
-  await pressControl(/^Pancakes/);
+  await userEvent.press(screen.getByRole('button', { name: 'Pancakes', expanded: false }));
   await fillField('Amount', '0.5');
 
   expect(screen.getByLabelText('Calories')).toHaveDisplayValue('300');

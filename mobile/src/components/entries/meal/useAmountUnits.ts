@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { GRAMS_PER_OUNCE } from '@/api/generated/constants';
-import { countPortions, findMeasuredAmount, type Measure, type Quantity } from '@/domain/entries/itemQuantities';
+import {
+  countPortions,
+  findMeasuredAmount,
+  type Measure,
+  type Quantity,
+} from '@/domain/entries/itemQuantities';
 import type { Food, MealItem } from '@/domain/entries/mealItems';
 import { useAccount } from '@/hooks/useAccount';
 

@@ -64,10 +64,20 @@ export function useItemDrafts() {
   /** The kcal field of a manual item stays empty until the item has a value. */
   function replaceItem(draft: ItemDraft, item: MealItem): ItemDraft {
     const hasKcal = draft.kcalText !== '' || item.kcal > 0;
-    return { ...draft, item, baseItem: item, kcalText: hasKcal ? formatInputNumber(item.kcal, 0) : '' };
+    return {
+      ...draft,
+      item,
+      baseItem: item,
+      kcalText: hasKcal ? formatInputNumber(item.kcal, 0) : '',
+    };
   }
 
-  function resizeDraft(draft: ItemDraft, unit: AmountUnit, amount: number, factor: number): ItemDraft {
+  function resizeDraft(
+    draft: ItemDraft,
+    unit: AmountUnit,
+    amount: number,
+    factor: number,
+  ): ItemDraft {
     const quantity = { ...unit.quantity, amount };
     const item = { ...scaleItem(draft.item, factor), portion: unit.portion, quantity };
     return { ...replaceItem(draft, item), unit, amount };
@@ -76,7 +86,10 @@ export function useItemDrafts() {
   function changeAmount(draft: ItemDraft, amountText: string): ItemDraft {
     const parsed = parseNumber(amountText, getAmountRule(draft.unit));
     if (parsed.status !== 'valid') return { ...draft, amountText };
-    return { ...resizeDraft(draft, draft.unit, parsed.value, parsed.value / draft.amount), amountText };
+    return {
+      ...resizeDraft(draft, draft.unit, parsed.value, parsed.value / draft.amount),
+      amountText,
+    };
   }
 
   /** A unit of weight or volume keeps the item's weight; a portion starts at one. */

@@ -5,7 +5,12 @@ import type { MealItem } from '@/domain/entries/mealItems';
 import { joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 
-const MEASURE_KEYS = { oz: 'units.oz', lb: 'units.lb', ml: 'units.ml', fl_oz: 'units.flOz' } as const;
+const MEASURE_KEYS = {
+  oz: 'units.oz',
+  lb: 'units.lb',
+  ml: 'units.ml',
+  fl_oz: 'units.flOz',
+} as const;
 
 export function useItemText() {
   const { t } = useTranslation();
@@ -14,7 +19,8 @@ export function useItemText() {
   /** Returns the weight or volume in the unit that it was entered in. */
   function describeWeight(item: MealItem): string | false {
     const measured = findMeasuredAmount(item);
-    if (!measured || measured.measure === 'g') return item.grams !== null && formatGrams(item.grams);
+    if (!measured || measured.measure === 'g')
+      return item.grams !== null && formatGrams(item.grams);
     const value = formatInputNumber(measured.amount, 2);
     return t('units.quantity', { value, unit: t(MEASURE_KEYS[measured.measure]) });
   }

@@ -51,7 +51,9 @@ export function useMealItems({ control, setValue }: MealFormApi, entrySource: Me
   function changeTotal(field: 'kcal' | MacroField, text: string): void {
     setValue(field, text, options);
     const parsed =
-      field === 'kcal' ? parseNumber(text, kcalRule) : parseNumber(text || '0', bounds.MealWrite[field]);
+      field === 'kcal'
+        ? parseNumber(text, kcalRule)
+        : parseNumber(text || '0', bounds.MealWrite[field]);
     const baseItems = totalsEdit.current?.baseItems ?? drafts.map(({ item }) => item);
     const value = parsed.status === 'valid' ? parsed.value : undefined;
     const totals = { ...totalsEdit.current?.totals, [field]: value };
@@ -96,7 +98,10 @@ export function useMealItems({ control, setValue }: MealFormApi, entrySource: Me
     },
 
     addManualItem(name: string): void {
-      addDraft(drafts, findTypedDraft(name) ?? { ...createDraft(buildManualItem(name)), kcalText: '' });
+      addDraft(
+        drafts,
+        findTypedDraft(name) ?? { ...createDraft(buildManualItem(name)), kcalText: '' },
+      );
     },
   };
 }
