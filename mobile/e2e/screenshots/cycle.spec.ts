@@ -55,3 +55,20 @@ test('the states of a prediction', async ({ phone, page }) => {
   await phone.getButton(t('cycle.resume')).scrollIntoViewIfNeeded();
   await phone.captureScreen('cycle-paused');
 });
+
+test('cycles outside the usual range', async ({ phone }) => {
+  const { t } = phone;
+  const api = await phone.signIn();
+  await logPeriods(api, ['2026-10-04', '2026-11-25']);
+  await phone.openTab('Habits');
+  await phone.getTile(t('entries.types.cycleDays')).click();
+  await phone.captureScreen('cycle-long-average');
+
+  await logPeriods(api, ['2026-12-27', '2027-01-08'], 2);
+  await phone.getButton(t('cycle.earlyFlow.decline')).waitFor();
+  await phone.captureScreen('cycle-early-flow');
+
+  await phone.getButton(t('cycle.earlyFlow.decline')).click();
+  await phone.getButton(/\b8\b/).first().click();
+  await phone.captureScreen('cycle-early-flow-form');
+});

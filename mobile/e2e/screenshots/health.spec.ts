@@ -10,7 +10,7 @@ test('health connection @main', async ({ phone, page }) => {
   await phone.getButton(t('health.connect')).click();
   await phone.captureScreen('health-connected');
 
-  for (const behavior of ['deny', 'noData', 'unavailable'] as const) {
+  for (const behavior of ['grantStepsOnly', 'deny', 'noData', 'unavailable'] as const) {
     await page.evaluate((value) => {
       haruServices.health.behavior = value;
       document.dispatchEvent(new Event('visibilitychange'));

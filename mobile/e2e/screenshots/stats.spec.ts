@@ -97,3 +97,23 @@ test('stats offline', async ({ phone }) => {
   await showPreviousPeriod(phone, 'month');
   await phone.captureScreen('stats-error');
 });
+
+test('a weight that waits to sync', async ({ phone, page }) => {
+  const { t } = phone;
+  await phone.signIn({ hasHistory: true });
+  await phone.openTab('Stats');
+  await selectPeriod(phone, 'week');
+  await showPreviousPeriod(phone, 'week');
+  await phone.getCard(t('entries.types.weights')).getByRole('button').nth(2).click();
+  await phone.setOffline(true);
+  await phone.getButton(t('common.add'), phone.getSheet()).click();
+  await phone.getButton(t('entries.types.weights'), phone.getSheet()).click();
+  await page.getByRole('textbox', { name: t('entries.fields.weight') }).fill('69');
+  await phone.getButton(t('common.save')).click();
+  await phone.getButton(t('common.add'), phone.getSheet()).waitFor();
+  await phone.captureScreen('stats-day-sheet-after-adding');
+
+  await phone.getButton(t('common.close')).click({ position: { x: 10, y: 10 } });
+  await scrollToCard(phone, t('entries.types.weights'));
+  await phone.captureScreen('stats-weight-unsynced');
+});

@@ -16,7 +16,7 @@ import { openQueryCache } from '@/sync/queryCache';
 import { createRecordWriter, type RecordWriter } from '@/sync/recordWriter';
 import { openReplica, type Replica } from '@/sync/replica';
 import { openServerClock } from '@/sync/serverClock';
-import { getAccountStorage } from '@/sync/storageKeys';
+import { getAccountStorage, getDeviceStorage } from '@/sync/storageKeys';
 
 /** Everything that belongs to one account on this device. */
 export interface AccountSession {
@@ -75,7 +75,7 @@ export async function openAccountSession(
   const [outbox, queryCache, healthConnection] = await Promise.all([
     openChatOutbox({ api, storage, replica, photos, crashReporter }),
     openQueryCache(storage),
-    openHealthConnection({ api, storage, replica, clock, health, device, crashReporter }),
+    openHealthConnection({ api, storage, replica, clock, health, device, deviceStorage: getDeviceStorage(services.storage), crashReporter }),
   ]);
   const purchaseDelivery = openPurchaseDelivery({ api, replica, billing, crashReporter });
 

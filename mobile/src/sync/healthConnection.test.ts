@@ -19,6 +19,7 @@ async function openConnectedDevice(timezone = 'UTC') {
   const options = {
     api: createApiClient(server),
     storage: new MemoryStorage(),
+    deviceStorage: new MemoryStorage(),
     clock: systemClock,
     device: { createUuid: randomUUID },
     crashReporter: new FakeCrashReporter(),
@@ -180,4 +181,13 @@ test("a connection from the first release also owns the readings with the user's
   const connection = await device.openConnection();
 
   expect(connection.store.getState().deviceIds[1]).toBe(device.server.account.id);
+});
+
+test("the device's id outlasts the account's storage", async () => {
+  const device = await openConnectedDevice();
+  await device.storage.removeItem('healthConnection');
+
+  const connection = await device.openConnection();
+
+  expect(connection.store.getState().deviceIds).toEqual([device.findStoredToday()?.deviceId]);
 });

@@ -5,14 +5,13 @@ import { AppError } from '@/api/errors';
 import { findMissingMetric } from '@/domain/health/healthDays';
 import type { Clock } from '@/services/clock';
 import type { CrashReporter } from '@/services/crashReporter';
-import type { Device } from '@/services/device';
 import type { Health } from '@/services/health/health';
-import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 import { reportUnexpectedError } from './errorReporting';
 import {
   readConnectionState,
   writeConnectionState,
+  type ConnectionStorage,
   type HealthConnectionState,
 } from './healthConnectionState';
 import {
@@ -42,24 +41,19 @@ export interface HealthConnection {
   stop(): void;
 }
 
-interface HealthConnectionOptions {
+interface HealthConnectionOptions extends ConnectionStorage {
   api: ApiClient;
-  storage: KeyValueStorage;
   replica: Replica;
   clock: Clock;
   health: Health;
-  device: Pick<Device, 'createUuid'>;
   crashReporter: CrashReporter;
 }
 
 export async function openHealthConnection(
   options: HealthConnectionOptions,
 ): Promise<HealthConnection> {
-  const { api, storage, replica, clock, health, crashReporter } = options;
-  const initialState = await readConnectionState(storage, {
-    userId: replica.store.getState().account.id,
-    newDeviceId: options.device.createUuid(),
-  });
+  const { api, replica, clock, health, crashReporter } = options;
+  const initialState = await readConnectionState(options, replica.store.getState().account.id);
   const store = createStore<HealthConnectionState>(() => initialState);
   let isStopped = false;
 
@@ -80,7 +74,7 @@ export async function openHealthConnection(
 
   async function saveState(changes: Partial<HealthConnectionState>): Promise<void> {
     store.setState(changes);
-    if (!isStopped) await writeConnectionState(storage, store.getState());
+    if (!isStopped) await writeConnectionState(options, store.getState());
   }
 
   async function importDays(): Promise<Partial<HealthConnectionState>> {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
-import { buildAccount, buildWeight } from '@test/builders';
+import { buildAccount, buildWeight, PRO_MAX_ENTITLEMENT } from '@test/builders';
+import { pickDateTime } from '@test/pickDateTime';
 import { fillField, pressControl, renderApp } from '@test/renderApp';
 
 async function openWeightForm(api?: InMemoryApi) {
@@ -48,4 +49,17 @@ test('a full device keeps the form open with its input', async () => {
 
   expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('65');
+});
+
+test.each([
+  ['Basic', {}, '2026-12-11T12:00Z', /Your plan goes back to .*Dec 12/],
+  ['Pro Max', { entitlement: PRO_MAX_ENTITLEMENT }, '1999-06-01T12:00Z', /in 2000 or later/],
+])('on %s, a date that is too early is refused', async (_, account, instant, expected) => {
+  const { services } = await openWeightForm(new InMemoryApi(buildAccount(account)));
+  await fillField('Weight', '65');
+
+  await pickDateTime(services, 'Date', instant);
+  await pressControl('Save');
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });

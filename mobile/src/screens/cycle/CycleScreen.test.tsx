@@ -215,3 +215,12 @@ describe('logging', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 });
+
+test('confirming early flow marks its day as the start of a period', async () => {
+  const api = createApi(buildPrediction({ unconfirmedStart: '2027-01-09' }));
+  await openCycle(storeDay(api, '2027-01-09'));
+
+  await pressControl('Yes, a new period');
+
+  expect(api.listRecords('cycleDays')).toMatchObject([{ isPeriodStart: true }]);
+});

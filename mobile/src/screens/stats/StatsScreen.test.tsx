@@ -4,7 +4,7 @@ import type { Account, Schemas } from '@/api/types';
 import { buildEmptyDay } from '@/domain/stats/statsDays';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount, buildMeal, buildWater, PRO_MAX_ENTITLEMENT, TODAY } from '@test/builders';
-import { advanceTime, pressControl, renderApp } from '@test/renderApp';
+import { advanceTime, fillField, pressControl, renderApp } from '@test/renderApp';
 
 /** The week is January 4 to 10. Every period gets the same response, with `stats` in it. */
 function createApi(stats: Partial<Schemas['StatsRead']> = {}, account: Partial<Account> = {}) {
@@ -114,6 +114,34 @@ test('a tap on a day in a chart lists its entries', async () => {
   await pressChartDay('Tue, Jan 5: 562 kcal');
 
   expect(screen.getByText('Bibimbap')).toBeOnTheScreen();
+});
+
+test("a day's sheet returns after an entry is added to it", async () => {
+  const api = createApi();
+  api.storeRecord('meals', buildMeal({ localDate: '2027-01-05' }));
+  await openStats(api, 'Week');
+  await pressChartDay('Tue, Jan 5: 562 kcal');
+
+  await pressControl('Add');
+  await pressControl(/Weight$/);
+  await fillField('Weight', '65');
+  await pressControl('Save');
+  await advanceTime(1000);
+
+  expect(screen.getByText('Bibimbap')).toBeOnTheScreen();
+});
+
+test('a weight saved offline marks the trend as waiting to sync', async () => {
+  const api = createApi({ weightChangeKg: -0.5 });
+  await openStats(api, 'Day');
+  api.isReachable = false;
+
+  await pressControl('Quick add');
+  await pressControl(/Weight$/);
+  await fillField('Weight', '69');
+  await pressControl('Save');
+
+  expect(screen.getByText('Trend is waiting to sync')).toBeOnTheScreen();
 });
 
 test('the entries of an older day load on demand', async () => {

@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+
+import { InMemoryApi } from '@dev/fakes/inMemoryApi';
+import { buildAccount } from '@test/builders';
+import { openSettings } from '@test/openSettings';
+import { fillField, pressControl } from '@test/renderApp';
+
+async function saveTarget(label: string, text: string, api?: InMemoryApi) {
+  const app = await openSettings(api);
+  await pressControl(new RegExp(label));
+  await fillField(label, text);
+  await pressControl('Save');
+  return app;
+}
+
+test('a target of 800 kcal is not saved before its caution is accepted', async () => {
+  const { api } = await saveTarget('Calorie target', '800');
+
+  expect(screen.getByText('This target is very low')).toBeOnTheScreen();
+  expect(api.account.targets.calorieTarget).not.toBe(800);
+});
+
+test('accepting the caution saves the target', async () => {
+  const { api } = await saveTarget('Calorie target', '800');
+
+  await pressControl('Save anyway');
+
+  expect(api.account.targets.calorieTarget).toBe(800);
+});
+
+test('a glass size keeps its half ounce', async () => {
+  await saveTarget('Glass size', '12.5', new InMemoryApi(buildAccount({ units: 'imperial' })));
+
+  expect(screen.getByText(/^12\.5\sfl\soz$/)).toBeOnTheScreen();
+});
