@@ -75,7 +75,16 @@ export async function openAccountSession(
   const [outbox, queryCache, healthConnection] = await Promise.all([
     openChatOutbox({ api, storage, replica, photos, crashReporter }),
     openQueryCache(storage),
-    openHealthConnection({ api, storage, replica, clock, health, device, deviceStorage: getDeviceStorage(services.storage), crashReporter }),
+    openHealthConnection({
+      api,
+      storage,
+      replica,
+      clock,
+      health,
+      device,
+      deviceStorage: getDeviceStorage(services.storage),
+      crashReporter,
+    }),
   ]);
   const purchaseDelivery = openPurchaseDelivery({ api, replica, billing, crashReporter });
 

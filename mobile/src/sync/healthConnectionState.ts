@@ -38,8 +38,7 @@ export async function readConnectionState(
 ): Promise<HealthConnectionState> {
   const deviceId = (await deviceStorage.getItem(DEVICE_ID_KEY)) ?? device.createUuid();
   const stored = await readJson<StoredState>(storage, STORAGE_KEY, stateSchema);
-  if (!stored)
-    return { status: 'disconnected', deviceIds: [deviceId], isDeletionPending: false };
+  if (!stored) return { status: 'disconnected', deviceIds: [deviceId], isDeletionPending: false };
   // The first release stored no `deviceIds`, and its readings have the user's id.
   return { ...stored, deviceIds: stored.deviceIds ?? [deviceId, userId] };
 }

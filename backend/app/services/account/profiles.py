@@ -64,7 +64,7 @@ async def update_profile(context: UserContext, patch: ProfilePatch) -> None:
         require_adult(context, patch.birth_year)
     target_changes = {name: changes.pop(name) for name in TARGET_FIELD_NAMES & changes.keys()}
     if changes.get("goal_weight_kg", profile.goal_weight_kg) != profile.goal_weight_kg:
-        profile.goal_weight_set_at = context.now
+        profile.goal_weight_set_at = patch.updated_at or context.now
     were_predictions_paused = profile.cycle_predictions_paused
     for name, value in changes.items():
         setattr(profile, name, value)

@@ -8,7 +8,6 @@ from app.domain.billing.tiers import Feature
 from app.domain.errors import AppError, ErrorCode
 from app.domain.habits.fasting import MAX_CLOCK_SKEW, compute_fast_state, truncate_to_minute
 from app.domain.local_time import get_local_date, reject_future_instant
-from app.domain.sync.records import VERSION_STEP
 from app.models.fasts import FastSession
 from app.schemas.fasts import FastWrite
 from app.schemas.pages import RecordPage
@@ -20,7 +19,7 @@ from app.services.sync.records import (
     find_record,
     save_record,
     select_records,
-    update_record,
+    update_derived_columns,
 )
 
 FAST_PAGE_SIZE = 20
@@ -112,10 +111,10 @@ async def _restore_displaced_fast(context: UserContext, displacing_id: UUID) -> 
 async def _set_displacement(
     context: UserContext, fast: FastSession, displaced_by_id: UUID | None
 ) -> None:
-    """The version advances by one step, so that a queued write of the fast still applies."""
+    """The version stays, so that a queued write of the fast still applies."""
     deleted_at = context.now if displaced_by_id else None
     changes = {"displaced_by_id": displaced_by_id, "deleted_at": deleted_at}
-    await update_record(context, FastSession, fast.id, changes, fast.updated_at + VERSION_STEP)
+    await update_derived_columns(context, fast, changes)
 
 
 async def _list_overlapping_fasts(

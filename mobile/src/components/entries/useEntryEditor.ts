@@ -13,6 +13,7 @@ import { useServices } from '@/services/services';
 import { closeSheet } from '@/stores/overlays';
 
 import { useNewEntryFields } from './useNewEntry';
+import { useOfferEndFast } from '../fasting/useOfferEndFast';
 
 export interface EntryFormProps<C extends EntryCollection> {
   /** The entry to edit. Without it, the form creates one on `date`. */
@@ -30,6 +31,7 @@ export function useEntryEditor<C extends EntryCollection>(
   const { haptics } = useServices();
   const writes = useWrites();
   const buildEntryFields = useNewEntryFields();
+  const offerEndFast = useOfferEndFast();
   const [openedAt] = useState(() => clock.getTime());
   // The id is fixed when the form opens, so a double tap on Save writes one entry.
   const [newFields] = useState(() => buildEntryFields(openedAt));
@@ -57,8 +59,11 @@ export function useEntryEditor<C extends EntryCollection>(
       const isSaved = record
         ? await writes.saveEdit(collection, record, fields)
         : await writes.createWithUndo(collection, fields, t('entries.added', { name }));
-      if (isSaved && record) haptics.playSuccess();
-      if (isSaved) closeSheet();
+      if (!isSaved) return;
+      closeSheet();
+      if (record) haptics.playSuccess();
+      else if (collection === 'meals')
+        void offerEndFast(getEntryTime({ collection, record: fields } as Entry));
     },
 
     deleteEntry:

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOfferEndFast } from '@/components/fasting/useOfferEndFast';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';
@@ -47,16 +48,17 @@ function LogAgainRow({ entry, occurrenceCount }: RepeatSuggestion) {
   const { clock } = useAccountSession();
   const { createWithUndo } = useWrites();
   const buildEntryFields = useNewEntryFields();
+  const offerEndFast = useOfferEndFast();
   const today = useToday();
   const { title, details } = useEntrySummary(entry);
 
-  function logAgain(): void {
+  async function logAgain(): Promise<void> {
     const now = clock.getTime();
     const fields = buildEntryFields(now);
     const message = t('entries.added', { name: title });
     closeSheet();
     if (entry.collection === 'workouts') {
-      void createWithUndo(
+      await createWithUndo(
         'workouts',
         { ...entry.record, ...fields, at: now.toISOString() },
         message,
@@ -71,7 +73,7 @@ function LogAgainRow({ entry, occurrenceCount }: RepeatSuggestion) {
       mealType,
       photoId: null,
     };
-    void createWithUndo('meals', meal, message);
+    if (await createWithUndo('meals', meal, message)) await offerEndFast(meal.eatenAt);
   }
 
   return (

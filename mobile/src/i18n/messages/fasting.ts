@@ -63,6 +63,11 @@ export const fasting = defineMessages({
       listen: 'Keep drinking water, and eat if you feel dizzy or unwell. Ending early is fine.',
       accept: 'I understand',
     },
+    mealOffer: {
+      title: 'End your fast?',
+      message: 'Your meal is logged, and your fast is still running.',
+      decline: 'Keep fasting',
+    },
     locked: {
       title: 'Fasting is part of Pro Max',
       message: 'A live timer, five plans and reminders. Your past fasts are kept for you.',
@@ -137,6 +142,11 @@ export const fasting = defineMessages({
         'Sigue bebiendo agua y come si te mareas o te sientes mal. No pasa nada por terminar antes.',
       accept: 'Entendido',
     },
+    mealOffer: {
+      title: '¿Terminar el ayuno?',
+      message: 'Tu comida está registrada y tu ayuno sigue en marcha.',
+      decline: 'Seguir ayunando',
+    },
     locked: {
       title: 'El ayuno es parte de Pro Max',
       message:
@@ -204,6 +214,11 @@ export const fasting = defineMessages({
       listenTitle: '몸의 신호에 귀 기울이세요',
       listen: '물을 충분히 마시고, 어지럽거나 몸이 좋지 않으면 식사하세요. 일찍 끝내도 괜찮아요.',
       accept: '확인했어요',
+    },
+    mealOffer: {
+      title: '단식을 끝낼까요?',
+      message: '식사를 기록했어요. 단식은 아직 진행 중이에요.',
+      decline: '단식 계속하기',
     },
     locked: {
       title: '단식은 Pro Max 기능이에요',
@@ -276,6 +291,11 @@ export const fasting = defineMessages({
       listenTitle: '体の声を聞きましょう',
       listen: '水分をとり、めまいや不調を感じたら食事をしてください。早めに終えても大丈夫です。',
       accept: '確認しました',
+    },
+    mealOffer: {
+      title: '断食を終了しますか？',
+      message: '食事を記録しました。断食はまだ続いています。',
+      decline: '断食を続ける',
     },
     locked: {
       title: '断食はPro Maxの機能です',

@@ -4,7 +4,13 @@ import type { Account } from '@/api/types';
 import * as textModule from '@/components/ui/Text';
 import type { Fast } from '@/domain/fasting/fasting';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
-import { buildAccount, buildMessage, buildProfile, PRO_MAX_ENTITLEMENT } from '@test/builders';
+import {
+  buildAccount,
+  buildMeal,
+  buildMessage,
+  buildProfile,
+  PRO_MAX_ENTITLEMENT,
+} from '@test/builders';
 import { buildFast } from '@test/cycleAndFastingBuilders';
 import { pickDateTime } from '@test/pickDateTime';
 import { advanceTime, pressControl, renderApp } from '@test/renderApp';
@@ -231,4 +237,28 @@ describe('history', () => {
       expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
     });
   });
+});
+
+test('a meal logged during a fast offers to end it', async () => {
+  const api = createApi([buildFast({ startHoursAgo: 2 })]);
+  api.storeRecord(
+    'meals',
+    buildMeal({ localDate: '2027-01-09', eatenAt: '2027-01-09T12:00:00.000Z' }),
+  );
+  await renderApp(api);
+  await pressControl('Quick add');
+
+  await pressControl(/Bibimbap/);
+
+  expect(screen.getByText('End your fast?')).toBeOnTheScreen();
+});
+
+test('a start 45 minutes ahead is refused', async () => {
+  const { api, services } = await openFasting();
+  await pressControl('Start fast');
+
+  await pickDateTime(services, 'Start time', '2027-01-10T12:45Z');
+  await pressControl('Start fast');
+
+  expect(api.listRecords('fasts')).toEqual([]);
 });

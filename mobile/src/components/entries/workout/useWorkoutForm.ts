@@ -97,12 +97,13 @@ export function useWorkoutForm(props: EntryFormProps<'workouts'>) {
   });
 
   const currentValues = schema.safeParse(useWatch({ control })).data;
+  const preview = currentValues && buildWorkout(currentValues);
 
   return {
     editor,
     control,
     distanceUnitName: distanceField.rule.unit,
-    preview: currentValues && buildWorkout(currentValues),
+    preview: preview && !findExcessiveAmount(preview) ? preview : undefined,
     saveWorkout,
   };
 }
