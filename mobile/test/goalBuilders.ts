@@ -22,7 +22,9 @@ export function buildGoal(overrides: Partial<Goal> = {}): Goal {
 /** The progress of a goal whose entries reached its target on day 1. */
 export function buildReachedProgress(goal: Goal): Schemas['GoalWeek'] {
   const { setId, startDate } = goal;
-  const days = [{ date: startDate, value: goal.target, isTargetReached: true, met: true }];
+  const days = [
+    { date: startDate, value: goal.target, target: goal.target, isTargetReached: true, met: true },
+  ];
   return {
     setId,
     startDate,

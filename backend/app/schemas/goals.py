@@ -59,6 +59,7 @@ class GoalDay(Schema):
     date: LocalDate
     value: float | None
     """The day's total of the goal's metric. Null without entries and for a manual goal."""
+    target: float
     is_target_reached: bool
     met: bool
     """The user's check-in if there is one, and otherwise `isTargetReached`."""

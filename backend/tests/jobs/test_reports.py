@@ -4,6 +4,7 @@ from app.domain.billing.tiers import Tier
 from app.services.coach.job_runner import run_job
 from app.services.coach.scheduler import claim_due_jobs
 from tests.coach_steps import withdraw_consent
+from tests.goal_steps import close_goal_set, create_goal
 
 REPORT_TIME = "2027-01-10T21:00Z"
 
@@ -167,3 +168,16 @@ async def test_backfilled_day_gets_no_report(create_client, run_due_jobs):
     await run_due_jobs("2027-01-10T13:00Z")
 
     assert await list_report_dates(client) == []
+
+
+async def test_report_of_day_7_has_the_goals_of_a_closed_set(
+    subscriber, run_due_jobs, clock, coach_model
+):
+    await create_goal(subscriber)
+    clock.set_time("2027-01-16T19:00Z")
+    await subscriber.put_entry("water", glasses=8)
+    await close_goal_set(subscriber)
+
+    await run_due_jobs("2027-01-16T21:00Z", "report")
+
+    assert [goal["title"] for goal in coach_model.contexts[0]["goals"]] == ["Drink 8 glasses a day"]

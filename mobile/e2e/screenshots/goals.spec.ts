@@ -69,4 +69,11 @@ test('a week of goals, its recap and the next week @main', async ({ phone, page 
   await phone.setOffline(false);
   await expect(phone.getButton(t('goals.accept'))).toBeEnabled();
   await phone.captureScreen('goals-next');
+
+  await phone.getButton(t('goals.accept')).click();
+  await page.getByText(t('goals.startsTomorrow'), { exact: true }).waitFor();
+  await phone.captureScreen('goals-starts-tomorrow');
+
+  await phone.getButton(t('common.back')).click();
+  await phone.captureScreen('goals-habits-starts-tomorrow');
 });

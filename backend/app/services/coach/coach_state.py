@@ -1,5 +1,6 @@
 """Reads the logs, goals, promises and memories from which an occasion is chosen."""
 
+from collections.abc import Sequence
 from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
@@ -10,7 +11,7 @@ from app.domain.local_time import get_local_date, resolve_wall_time
 from app.domain.stats.day_totals import DayTotals
 from app.models.messages import Message
 from app.models.promises import DailyPromise, PromiseCheck
-from app.schemas.goals import GoalWeek
+from app.schemas.goals import GoalProgress
 from app.services.account.targets import get_targets
 from app.services.chat.memories import list_memories
 from app.services.context import UserContext
@@ -32,7 +33,7 @@ async def load_coach_state(context: UserContext) -> CoachState:
         water_target_glasses=(await get_targets(context, context.today)).water_target_glasses,
         streak_through_yesterday=streak.day_count - int(days[-1].is_logged),
         goal_day=(context.today - week.start_date).days + 1 if week else 0,
-        goals=list_goal_statuses(week, context.today) if week else [],
+        goals=list_goal_statuses(week.goals, context.today) if week else [],
         overdue_promise_titles=await _list_overdue_promise_titles(context),
         follow_up_facts=await _list_follow_up_facts(context),
         message_count=len(await list_message_times(context)),
@@ -52,13 +53,13 @@ async def list_week_totals(context: UserContext, end_date: date) -> list[DayTota
     return await list_day_totals(context, end_date - timedelta(days=6), end_date)
 
 
-def list_goal_statuses(week: GoalWeek, day: date) -> list[GoalStatus]:
-    """The list is empty if `day` is outside `week`."""
+def list_goal_statuses(goals: Sequence[GoalProgress], day: date) -> list[GoalStatus]:
+    """The list is empty if `day` is outside the week of `goals`."""
     return [
         GoalStatus(
-            goal.title, goal.metric, round(goal.target), round(result.value or 0), result.met
+            goal.title, goal.metric, round(result.target), round(result.value or 0), result.met
         )
-        for goal in week.goals
+        for goal in goals
         for result in goal.days
         if result.date == day
     ]

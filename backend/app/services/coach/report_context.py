@@ -20,7 +20,7 @@ from app.services.coach.coach_state import (
 )
 from app.services.coach.reports import derive_report_id
 from app.services.context import UserContext
-from app.services.goals.goal_progress import find_open_week
+from app.services.goals.goal_progress import list_progress_on_date
 from app.services.sync.records import find_record, select_records
 
 MAX_NAMED_ENTRIES = 8
@@ -31,14 +31,13 @@ async def build_report_context(context: UserContext, day: date) -> ReportContext
     days = await list_week_totals(context, day)
     if not days[-1].is_logged:
         return None
-    week = await find_open_week(context)
     previous_report = await find_record(context, Report, derive_report_id(context, day - ONE_DAY))
     return ReportContext(
         locale=context.user.locale,
         figures=await _compute_metrics(context, days),
         meals=await _list_entry_names(context, MealEntry.description, day),
         workouts=await _list_entry_names(context, WorkoutEntry.activity, day),
-        goals=list_goal_statuses(week, day) if week else [],
+        goals=list_goal_statuses(await list_progress_on_date(context, day), day),
         memories=[memory.fact for memory in await list_prompt_memories(context)],
         previous_suggestion=previous_report.suggestion if previous_report else None,
     )

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from app.domain.errors import AppError, ErrorCode
 from app.domain.goals.goals import (
+    GOAL_DAY_COUNT,
     GoalState,
     get_day_number,
     get_metric_value,
@@ -56,6 +57,18 @@ async def find_open_week(context: UserContext) -> GoalWeek | None:
     )
 
 
+async def list_progress_on_date(context: UserContext, day: date) -> list[GoalProgress]:
+    """Return the goals whose seven days include `day`, even if their set is already closed."""
+    query = select_records(context, Goal).where(
+        Goal.start_date.between(day - timedelta(GOAL_DAY_COUNT - 1), day)
+    )
+    goals = (await context.session.scalars(query.order_by(Goal.revision))).all()
+    # Sets of the first release can overlap by one day; the later set has that day.
+    start_date = max((goal.start_date for goal in goals), default=None)
+    set_goals = [goal for goal in goals if goal.start_date == start_date]
+    return await _compute_progress(context, set_goals) if set_goals else []
+
+
 async def compute_met_days(context: UserContext, goal: Goal) -> list[int]:
     [progress] = await _compute_progress(context, [goal])
     return [number for number, day in enumerate(progress.days, start=1) if day.met]
@@ -101,6 +114,7 @@ def _build_progress(
             GoalDay(
                 date=totals.date,
                 value=get_metric_value(goal.metric, totals),
+                target=target,
                 is_target_reached=is_reached,
                 met=check_ins.get((goal.id, totals.date), is_reached),
             )

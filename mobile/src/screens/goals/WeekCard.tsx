@@ -17,6 +17,10 @@ export function WeekCard({ week }: { week: OpenWeek }) {
   const { describeDates } = useGoalText();
   const { dayNumber, goals, isRecapDue, startDate } = week;
   const hasStarted = dayNumber > 0;
+  // Before day 1, the recap's weekday is today's.
+  const recapDateFormat: Intl.DateTimeFormatOptions = hasStarted
+    ? { weekday: 'long' }
+    : { month: 'long', day: 'numeric' };
   const countdown = hasStarted
     ? t('goals.daysLeft', { count: GOAL_DAY_COUNT - dayNumber })
     : t('goals.startsTomorrow');
@@ -25,7 +29,7 @@ export function WeekCard({ week }: { week: OpenWeek }) {
         met: sumBy(goals, (goal) => goal.metDays.length),
         total: goals.length * GOAL_DAY_COUNT,
       })
-    : t('goals.recap.date', { date: formatDate(getLastGoalDate(startDate), { weekday: 'long' }) });
+    : t('goals.recap.date', { date: formatDate(getLastGoalDate(startDate), recapDateFormat) });
   return (
     <Card area="goal">
       <RingSummary
