@@ -40,6 +40,9 @@ def _remove_null(schema: dict[str, Any]) -> dict[str, Any]:
 class AnswerPart(AnswerModel):
     """In the JSON schema, only a key whose default is None is optional.
 
+    A server that enforces the schema also enforces its key order, so the prompt must show the same
+    order. Keys of the last base class come first.
+
     Validation is more lenient, for servers that do not enforce the schema: it ignores unknown
     keys and nulls, and applies defaults.
     """

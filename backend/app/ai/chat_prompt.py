@@ -39,7 +39,7 @@ class _ByteBudget:
 
 
 def build_instructions(operation_prompts: Iterable[str]) -> str:
-    operation_lines = "\n".join(f"- {prompt}" for prompt in operation_prompts)
+    operation_lines = "\n".join("- " + prompt.replace("\n", " ") for prompt in operation_prompts)
     return INSTRUCTIONS_TEMPLATE.replace("<operations>", operation_lines)
 
 

@@ -7,7 +7,6 @@ from PIL import ExifTags, Image
 from tests.fuzz import values
 from tests.openapi import DOCUMENT
 
-OPTIONAL_FIELD_RATE = 0.7
 MAX_ITEM_COUNT = 3
 CORRUPTED_BYTE_COUNT = 3
 ROTATED_90_DEGREES = 6
@@ -15,6 +14,8 @@ ROTATED_90_DEGREES = 6
 
 class ValueGenerator:
     """Generates values for a JSON schema. Each is invalid or extreme at `fault_rate`."""
+
+    optional_field_rate = 0.7
 
     def __init__(self, random, fault_rate):
         self._random = random
@@ -69,7 +70,8 @@ class ValueGenerator:
         return {
             name: self.generate_value(field_schema, name)
             for name, field_schema in schema["properties"].items()
-            if name in schema.get("required", ()) or self._random.random() < OPTIONAL_FIELD_RATE
+            if name in schema.get("required", ())
+            or self._random.random() < self.optional_field_rate
         }
 
     def _generate_number(self, schema):
@@ -94,6 +96,21 @@ class ValueGenerator:
         for index in self._random.sample(range(len(content)), CORRUPTED_BYTE_COUNT):
             corrupted[index] = self._random.randrange(256)
         return bytes(corrupted)
+
+
+class SchemaValidGenerator(ValueGenerator):
+    """Generates only values that the schema allows, with few optional keys and some extremes."""
+
+    optional_field_rate = 0.15
+
+    def __init__(self, random):
+        super().__init__(random, fault_rate=0.05)
+
+    def _generate_faulty_value(self, schema):
+        is_enum = "enum" in schema or "const" in schema
+        if is_enum or schema["type"] not in values.SCHEMA_VALID_EXTREMES_BY_TYPE:
+            return self._generate_valid_value(schema, field_name=None)
+        return self._random.choice(values.SCHEMA_VALID_EXTREMES_BY_TYPE[schema["type"]])
 
 
 def _list_valid_strings(schema, field_name):

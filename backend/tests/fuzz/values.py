@@ -21,6 +21,7 @@ VALID_STRINGS_BY_FORMAT = {
 VALID_STRINGS_BY_FIELD = {
     "timezone": ["UTC", "Asia/Seoul", "Pacific/Kiritimati", "Etc/GMT+12", "Australia/Lord_Howe"],
     "time": ["00:00", "07:30", "23:59"],
+    "day": ["today", "tomorrow", "friday", "last sunday", "2027-01-02", "9999-12-31"],
 }
 PATTERN_CANDIDATES = ["00:00", "23:59", "US", "ZZ", "419", "123456", "a.b.c", "abc"]
 VALID_TEXTS = [
@@ -40,6 +41,11 @@ EXTREME_NUMBERS = [
     *(0, -1, -0.0, 0.5, 5e-324, 9999, 700_000, 2**31, 2**63, -(2**63), 10**30, 10**400),
     *(1e308, -1e308, float("nan"), float("inf"), float("-inf"), "NaN", "1e999"),
 ]
+SCHEMA_VALID_EXTREMES_BY_TYPE = {
+    "integer": [-1, 9999, 2**63, 10**400],
+    "number": [-1, 0.5, 5e-324, 9999, 1e308, -1e308, 10**400],
+    "string": ["", " ", "\x00", "a" * 5000, "24:00", "12:00+09:00"],
+}
 EXTREME_INSTANTS = [
     *("0001-01-01", "9999-12-31", "1999-12-31", "2027-02-30", "2027-01-10T12:00:00"),
     *("0001-01-01T00:00:00+23:59", "9999-12-31T23:59:59-23:59", "0000-01-01T00:00:00Z"),

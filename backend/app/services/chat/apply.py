@@ -60,7 +60,8 @@ async def _apply_in_savepoint(turn: ChatTurnContext, operation: Operation) -> li
         async with session.begin_nested():
             return await OPERATIONS[operation.action].apply_operation(turn, operation)
     except (CardError, AppError, ValidationError):
-        # The rollback expires the user's attributes if the operation changed them.
+        # Loaded rows, the user's included, can hold values that were rolled back.
+        session.expire_all()
         await session.refresh(user)
         raise
 

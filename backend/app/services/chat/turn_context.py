@@ -9,6 +9,7 @@ from app.ai.chat_fields import Day, Timing
 from app.domain.chat.stated_days import resolve_stated_day
 from app.domain.chat.stated_times import parse_wall_time, resolve_past_time
 from app.domain.entries.entries import MIN_SAVE_CONFIDENCE, EntrySource
+from app.domain.errors import AppError, ErrorCode
 from app.domain.local_time import get_local_datetime
 from app.domain.sync.records import compute_next_version
 from app.schemas.base import RecordRead
@@ -33,13 +34,20 @@ class ChatTurnContext:
     def resolve_day(self, day: Day | None) -> date:
         return self.today if day is None else resolve_stated_day(day, self.today)
 
+    def require_unlocked_day(self, day: date) -> None:
+        if self.context.is_date_locked(day):
+            raise AppError(ErrorCode.HISTORY_LOCKED, f"{day} is outside the tier's history window.")
+
     def resolve_time(self, timing: Timing, default: datetime | None = None) -> datetime:
         """Return the instant of `timing`. Absent parts come from `default`, or the message's."""
         written_at, timezone = self.user_state.written_at, self.request.timezone
+        day = None if timing.day is None else self.resolve_day(timing.day)
+        if day:
+            self.require_unlocked_day(day)
         return resolve_past_time(
             written_at,
             timezone,
-            day=None if timing.day is None else self.resolve_day(timing.day),
+            day=day,
             wall_time=parse_wall_time(timing.time, written_at) if timing.time else None,
             default=get_local_datetime(default or written_at, timezone),
         )

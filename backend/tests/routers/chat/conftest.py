@@ -3,7 +3,7 @@ import json
 import pytest
 
 from app.services.chat.prompt import CHAT_INSTRUCTIONS
-from tests.fakes.answers import build_answer
+from tests.fakes.answers import build_answer, build_reference_answer
 
 
 @pytest.fixture
@@ -27,3 +27,11 @@ def read_next_context(client, language_model):
         return json.loads(system_message.text.removeprefix(CHAT_INSTRUCTIONS))
 
     return read_next_context
+
+
+@pytest.fixture
+def send_amend(send_answer):
+    async def send_amend(**fields):
+        return await send_answer(build_reference_answer("amend", **fields))
+
+    return send_amend

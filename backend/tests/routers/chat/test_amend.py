@@ -5,62 +5,17 @@ import pytest
 from tests.fakes.answers import (
     build_item_answer,
     build_meal_answer,
+    build_period_answer,
     build_promise_answer,
-    build_reference_answer,
     build_water_answer,
     build_weight_answer,
     build_workout_answer,
 )
+from tests.routers.chat.cards import get_card, get_reply
 
 TWO_ITEM_MEAL = build_meal_answer(
     build_item_answer("Starter", kcal=100), build_item_answer("Main", kcal=300)
 )
-
-
-@pytest.fixture
-def send_amend(send_answer):
-    async def send_amend(**fields):
-        return await send_answer(build_reference_answer("amend", **fields))
-
-    return send_amend
-
-
-def get_card(records):
-    return records["messages"][1]["cards"][0]
-
-
-async def test_portion_correction_rescales_one_item(client, send_answer, send_amend):
-    await send_answer(TWO_ITEM_MEAL)
-
-    await send_amend(change=[{"name": "main", "unit": "g", "amount": 150}])
-
-    [meal] = await client.list_records("meals")
-    assert (meal["kcal"], [item["kcal"] for item in meal["items"]]) == (550, [100, 450])
-
-
-async def test_stated_total_is_shared_among_the_items(send_answer, send_amend):
-    await send_answer(TWO_ITEM_MEAL)
-
-    [meal] = (await send_amend(stated={"kcal": 200}))["meals"]
-
-    assert (meal["kcal"], [item["kcal"] for item in meal["items"]]) == (200, [50, 150])
-
-
-async def test_corrected_kcal_is_reused_for_the_same_food(send_answer, send_amend):
-    await send_answer(build_meal_answer())
-    await send_amend(stated={"kcal": 120})
-
-    [meal] = (await send_answer(build_meal_answer()))["meals"]
-
-    assert meal["kcal"] == 120
-
-
-async def test_meal_from_a_form_can_be_corrected(client, send_amend):
-    await client.put_entry("meals", kcal=320)
-
-    [meal] = (await send_amend(stated={"kcal": 150}))["meals"]
-
-    assert meal["kcal"] == 150
 
 
 async def test_day_correction_keeps_the_time_and_the_amount(send_answer, send_amend):
@@ -152,15 +107,6 @@ async def test_entry_saved_during_the_model_call_does_not_shift_the_index(
     assert get_card(await correction)["recordId"] == first_entry["id"]
 
 
-async def test_deletion_is_only_requested(client, send_answer):
-    await send_answer(build_water_answer())
-
-    records = await send_answer(build_reference_answer("delete"))
-
-    assert get_card(records)["outcome"] == "delete_requested"
-    assert len(await client.list_records("water")) == 1
-
-
 @pytest.mark.parametrize(("corrected_kg", "expected"), [(63, False), (73, True)])
 async def test_corrected_weight_is_compared_with_the_weight_before_it(
     send_answer, send_amend, corrected_kg, expected
@@ -171,3 +117,84 @@ async def test_corrected_weight_is_compared_with_the_weight_before_it(
     [weight] = (await send_amend(kg=corrected_kg))["weights"]
 
     assert weight["isDraft"] is expected
+
+
+async def test_new_activity_recomputes_the_kcal(send_answer, send_amend):
+    [ride] = (await send_answer(build_workout_answer(name="Ride", english="cycling")))["workouts"]
+
+    [swim] = (await send_amend(name="Swim", english="swimming"))["workouts"]
+
+    assert (swim["activityId"], swim["durationMin"]) == ("swimming", 30)
+    assert swim["kcalBurned"] != ride["kcalBurned"]
+
+
+async def test_distance_replaces_an_assumed_duration(send_answer, send_amend):
+    await send_answer(build_workout_answer(minutes=None))
+
+    [workout] = (await send_amend(km=10))["workouts"]
+
+    assert (workout["isDraft"], workout["isDurationEstimated"]) == (False, True)
+
+
+async def test_restated_outlier_weight_is_confirmed(send_answer, send_amend):
+    await send_answer(build_weight_answer(65, day=1))
+    await send_answer(build_weight_answer(75))
+
+    assert (await send_amend(kg=75))["weights"][0]["isDraft"] is False
+
+
+async def test_promise_can_be_limited_to_weekends(send_answer, send_amend):
+    await send_answer(build_promise_answer(repeat=["daily"]))
+
+    assert (await send_amend(repeat=["weekends"]))["promises"][0]["repeatDays"] == [6, 7]
+
+
+async def test_moved_period_day_asks_to_delete_the_old_one(send_answer, send_amend):
+    await send_answer(build_period_answer(flow="heavy"))
+
+    records = await send_amend(day="yesterday")
+
+    assert [card["outcome"] for card in get_reply(records)["cards"]] == [
+        "created",
+        "delete_requested",
+    ]
+    assert [(day["date"], day["flow"]) for day in records["cycleDays"]][-1] == (
+        "2027-01-09",
+        "heavy",
+    )
+
+
+async def test_stated_day_is_obeyed_after_midnight(send_answer, send_amend, clock):
+    clock.set_time("2027-01-11T00:30:00Z")
+    await send_answer(build_meal_answer(type="dinner", day="yesterday"))
+
+    [meal] = (await send_amend(day="today"))["meals"]
+
+    assert meal["eatenAt"] == "2027-01-11T00:30:00.000Z"
+
+
+async def test_card_has_only_the_changed_fields(send_answer, send_amend):
+    await send_answer(build_water_answer(2))
+
+    card = get_card(await send_amend(glasses=3))
+
+    assert (card["previousValues"], card["newValues"]) == ({"glasses": 2}, {"glasses": 3})
+
+
+@pytest.mark.parametrize(
+    ("entry", "fields"),
+    [
+        (build_water_answer(2), {}),
+        (build_water_answer(2), {"glasses": 2}),
+        (build_water_answer(2), {"day": "today"}),
+        (build_workout_answer(), {"minutes": 30, "remove": []}),
+        (TWO_ITEM_MEAL, {"scale": 1}),
+        (build_promise_answer(), {"time": "22:00"}),
+    ],
+)
+async def test_amend_without_an_effect_gets_no_confirming_reply(
+    send_answer, send_amend, entry, fields
+):
+    await send_answer(entry)
+
+    assert get_reply(await send_amend(**fields))["text"].startswith("That's how it was already")

@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import Engine, event
 
 from tests.fakes.answers import (
+    build_answer,
     build_fact,
     build_promise_answer,
     build_water_answer,
@@ -115,9 +116,33 @@ async def test_conversation_leaves_out_a_crisis_exchange(client, read_next_conte
     assert conversation == [{"role": "user", "text": "First"}, {"role": "haru", "text": "Nice."}]
 
 
-async def test_message_with_two_entries_takes_at_most_34_statements(send_answer, statements):
+async def test_message_with_two_entries_takes_at_most_29_statements(send_answer, statements):
     statements.clear()
 
     await send_answer(build_water_answer(), build_workout_answer())
 
-    assert len(statements) <= 34
+    assert len(statements) <= 29
+
+
+async def test_form_entry_made_after_a_queued_message_is_not_recent(
+    client, clock, read_next_context
+):
+    await client.put_entry("water")
+    sent_at = clock.now.isoformat()
+    clock.advance_time(minutes=5)
+    await client.put_entry("weights")
+
+    recent_entries = (await read_next_context(sentAt=sent_at))["recent_entries"]
+
+    assert [entry["kind"] for entry in recent_entries] == ["water"]
+
+
+async def test_entry_of_an_earlier_queued_message_is_recent(
+    client, language_model, read_next_context
+):
+    language_model.queue_answers(build_answer(build_water_answer()))
+    await client.send_chat(sentAt="2027-01-10T09:00:00Z")
+
+    recent_entries = (await read_next_context(sentAt="2027-01-10T09:01:00Z"))["recent_entries"]
+
+    assert [entry["kind"] for entry in recent_entries] == ["water"]

@@ -10,6 +10,7 @@ from tests.fakes.answers import (
     build_weight_answer,
     build_workout_answer,
 )
+from tests.routers.chat.cards import get_card, get_reply
 
 
 async def test_one_message_saves_several_entries(client, send_answer):
@@ -132,3 +133,56 @@ async def test_absurd_value_rejects_only_its_own_entry(send_answer, entry):
     records = await send_answer(entry, build_weight_answer())
 
     assert [card["outcome"] for card in records["messages"][1]["cards"]] == ["rejected", "created"]
+
+
+@pytest.mark.parametrize(("volume_ml", "expected"), [(50, 50), (500, None)])
+async def test_card_has_the_stated_volume_if_it_was_rounded(send_answer, volume_ml, expected):
+    records = await send_answer(build_water_answer(None, ml=volume_ml))
+
+    assert get_card(records)["statedVolumeMl"] == expected
+
+
+async def test_stone_and_pounds_are_added(send_answer):
+    records = await send_answer(build_weight_answer(None, stone=11, lb=4))
+
+    assert records["weights"][0]["kg"] == pytest.approx(71.6676, abs=0.001)
+
+
+async def test_hours_minutes_and_seconds_are_added(send_answer):
+    records = await send_answer(build_workout_answer(hours=1, minutes=10, seconds=90))
+
+    assert records["workouts"][0]["durationMin"] == 72
+
+
+async def test_workout_without_an_amount_is_a_draft_with_the_question(send_answer):
+    records = await send_answer(build_workout_answer(minutes=None), reply="How long was it?")
+
+    assert records["workouts"][0]["isDraft"] is True
+    assert get_card(records)["missingField"] == "durationMin"
+    assert get_reply(records)["text"] == "How long was it?"
+
+
+async def test_time_without_a_day_is_its_latest_past_occurrence(send_answer):
+    records = await send_answer(build_water_answer(time="19:00"))
+
+    assert records["water"][0]["at"] == "2027-01-09T19:00:00.000Z"
+
+
+async def test_time_a_few_minutes_ahead_is_the_time_of_the_message(send_answer):
+    records = await send_answer(build_water_answer(time="12:05"))
+
+    assert records["water"][0]["at"] == "2027-01-10T12:00:00.000Z"
+
+
+async def test_dinner_reported_after_midnight_is_at_the_time_of_the_message(send_answer, clock):
+    clock.set_time("2027-01-11T00:30:00Z")
+
+    records = await send_answer(build_meal_answer(type="dinner"))
+
+    assert records["meals"][0]["eatenAt"] == "2027-01-11T00:30:00.000Z"
+
+
+async def test_day_outside_the_history_window_is_rejected(send_answer):
+    records = await send_answer(build_water_answer(day=30))
+
+    assert get_card(records)["error"]["code"] == "history_locked"

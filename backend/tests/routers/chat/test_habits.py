@@ -8,6 +8,7 @@ from tests.fakes.answers import (
     build_promise_answer,
     build_reference_answer,
 )
+from tests.routers.chat.cards import get_card
 
 
 @pytest.fixture
@@ -141,3 +142,50 @@ async def test_undone_period_day_can_be_logged_again(client, send_answer):
     await send_answer(build_period_answer())
 
     assert len(await client.list_records("cycleDays")) == 1
+
+
+async def test_start_of_a_finished_fast_can_be_changed(send_answer):
+    await send_answer(build_fast_answer("fast_end", hours=16))
+
+    [fast] = (await send_answer(build_reference_answer("amend", started={"time": "22:00"})))[
+        "fasts"
+    ]
+
+    assert (fast["startAt"], fast["state"]) == ("2027-01-09T22:00:00.000Z", "broken")
+
+
+async def test_earlier_fast_is_logged_beside_the_active_one(client, send_answer):
+    await send_answer(build_fast_answer())
+
+    await send_answer(build_fast_answer("fast_end", hours=16, day="thursday"))
+
+    assert {fast["state"] for fast in await client.list_records("fasts")} == {"active", "completed"}
+
+
+async def test_period_end_fills_the_days_since_the_start_on_one_card(send_answer):
+    await send_answer(build_period_answer(day=3))
+
+    records = await send_answer({"action": "period_end"})
+
+    assert [day["date"] for day in records["cycleDays"]] == [
+        "2027-01-08",
+        "2027-01-09",
+        "2027-01-10",
+    ]
+    assert len(get_card(records)["additionalRecordIds"]) == 2
+
+
+async def test_period_end_without_a_start_asks_for_it(send_answer):
+    assert get_error_code(await send_answer({"action": "period_end"})) == "period_start_required"
+
+
+async def test_period_on_a_spotting_day_replaces_its_flow(send_answer):
+    await send_answer(build_period_answer(flow="spotting"))
+
+    assert (await send_answer(build_period_answer()))["cycleDays"][0]["flow"] == "medium"
+
+
+async def test_weekday_of_a_promise_is_its_next_occurrence(send_answer):
+    [promise] = (await send_answer(build_promise_answer(day="friday")))["promises"]
+
+    assert promise["startDate"] == "2027-01-15"

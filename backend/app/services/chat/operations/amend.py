@@ -20,10 +20,11 @@ from app.services.chat.record_types import save_fields
 from app.services.chat.turn_context import ChatTurnContext
 
 PROMPT = """\
-amend: entry, then only the keys that change, as above. Also to answer your question about a draft.
-A meal takes [remove: item names, add: items, change: a list of {name, [unit, amount, grams, size,
-stated]} with the new total, scale: 0.5 for half]; to replace an item, remove and add. A fast takes
-[started, ended], each {day, time}."""
+amend: entry, [name, type, remove, add, change, scale, amounts as above, stated, day, time, other
+keys as above]. Only what changes; also for the answer to your question about a draft. For a meal,
+remove: item names; add: items; to replace an item, use both. change: a list of {name, [unit,
+amount, grams, size, stated]} with an item's new total. scale: 0.5 for half of all. A fast takes
+started or ended: {day, time}."""
 
 
 class AmendOperation(RecordChanges, ReferenceOperation):

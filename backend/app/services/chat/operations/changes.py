@@ -23,14 +23,16 @@ CONFIRMED = {"is_draft": False}
 """An amount that the user states confirms a draft."""
 
 
-class EntryChanges(Volume, workout.WorkoutAmounts, workout.Activity, ItemChanges, Timing):
+class Labels(AnswerPart):
+    name: Text | None = None
+    type: MealType | None = None
+
+
+class EntryChanges(Timing, Volume, workout.WorkoutAmounts, workout.Activity, ItemChanges, Labels):
     """The changes of the records that can be copied."""
 
-    type: MealType | None = None
-    name: Text | None = None
 
-
-class RecordChanges(promise.PromiseOptions, BodyWeight, EntryChanges):
+class RecordChanges(promise.PromiseOptions, EntryChanges, BodyWeight):
     plan: FastPlan | None = None
     started: Timing | None = None
     ended: Timing | None = None
@@ -43,7 +45,7 @@ def _list_keys(*parts: type[AnswerPart]) -> set[str]:
 
 
 KEYS_BY_RECORD_TYPE: dict[type[RecordRead], set[str]] = {
-    MealRead: _list_keys(ItemChanges) | {"type", "name", "stated"},
+    MealRead: _list_keys(Labels, ItemChanges) | {"stated"},
     WorkoutRead: _list_keys(workout.WorkoutAmounts, workout.Activity) | {"name"},
     WaterRead: _list_keys(Volume),
     WeightRead: _list_keys(BodyWeight),
@@ -56,7 +58,7 @@ KEYS_BY_RECORD_TYPE: dict[type[RecordRead], set[str]] = {
 async def build_changed_fields(
     turn: ChatTurnContext, record: RecordRead, changes: RecordChanges
 ) -> dict[str, Any]:
-    stated_keys = changes.model_fields_set & set(RecordChanges.model_fields)
+    stated_keys = {key for key in RecordChanges.model_fields if getattr(changes, key)}
     if foreign_keys := stated_keys - KEYS_BY_RECORD_TYPE[type(record)]:
         message = f"{min(foreign_keys)} does not apply to a {type(record).__name__}."
         raise AppError(ErrorCode.VALIDATION_FAILED, message, field=min(foreign_keys))

@@ -3,6 +3,7 @@
 from typing import Literal
 from uuid import uuid4
 
+from app.domain.entries.entries import MealType
 from app.domain.errors import AppError, ErrorCode
 from app.schemas.base import RecordRead
 from app.schemas.entries import MealRead, WaterRead, WorkoutRead
@@ -36,11 +37,20 @@ async def apply_operation(turn: ChatTurnContext, operation: CopyOperation) -> li
         fields = source.model_dump() | await build_changed_fields(turn, source, changes)
         fields |= turn.build_entry_fields() | {"photo_id": None}
         if isinstance(source, MealRead):
-            fields["eaten_at"] = resolve_meal_time(turn, operation, fields["meal_type"])
+            meal_type = _choose_meal_type(operation, source)
+            fields["meal_type"] = meal_type
+            fields["eaten_at"] = resolve_meal_time(turn, operation, meal_type)
         else:
             fields["at"] = turn.resolve_time(operation)
         record = await save_fields(turn.context, collection, uuid4(), fields)
         return [build_created_card(record, copied_from_date=source.local_date)]
+
+
+def _choose_meal_type(operation: CopyOperation, source: MealRead) -> MealType | None:
+    """Return None, which infers it from the time, for a copy of now with no stated meal type."""
+    described_type = None if isinstance(operation.entry, int) else operation.entry.type
+    has_only_day = operation.day is not None and not operation.time
+    return operation.type or described_type or (source.meal_type if has_only_day else None)
 
 
 def _list_distinct_sources(records: list[RecordRead]) -> list[RecordRead]:

@@ -26,11 +26,11 @@ from app.services.foods.meal_grounding import ItemEstimate, ground_meal_items
 from app.services.foods.meal_items import apply_stated_totals, build_item_fields, describe_items
 
 PROMPT = f"""\
-meal: items, [day, time, confidence, type, stated]. One per sitting; drinks with calories too. type:
+meal: items, [type, stated, day, time, confidence]. One per sitting; drinks with calories too. type:
 breakfast, lunch, dinner or snack. An item: name, unit, amount, then your estimate of its total
 grams, kcal, protein, carbs, fat, sugar, [size, english, stated]. unit: count ("2 eggs"), described
 ("a splash", a photo), unstated (no amount given), {", ".join(FoodUnit)}.
-size: small, medium or large. english: its plain English name, with raw or dry if weighed so."""
+size: small, medium or large. english: its English name if name is not; say raw or dry if so."""
 
 
 def _replace_unknown_unit(unit: object) -> object:
@@ -58,11 +58,14 @@ class FoodItem(AnswerPart):
     stated: StatedValues | None = None
 
 
-class MealOperation(EntryTiming, Operation):
-    action: Literal["meal"]
+class MealContent(AnswerPart):
     items: list[FoodItem]
     type: MealType | None = None
     stated: StatedValues | None = None
+
+
+class MealOperation(EntryTiming, MealContent, Operation):
+    action: Literal["meal"]
 
     def get_title(self) -> str:
         return ", ".join(item.name for item in self.items)

@@ -17,6 +17,8 @@ from app.services.sync.records import find_record
 
 PROMPT = "period: [day, flow, note]. One per day. flow: spotting, light, medium or heavy."
 
+DEFAULT_FIELDS = {"flow": Flow.MEDIUM}
+
 
 class PeriodOperation(Operation):
     action: Literal["period"]
@@ -36,11 +38,13 @@ async def save_day(turn: ChatTurnContext, day: date, fields: dict[str, Any]) -> 
     stored = await find_record(turn.context, CycleEntry, record_id)
     if stored and stored.deleted_at is None:
         previous = CycleDayRead.model_validate(stored)
+        if previous.flow == Flow.SPOTTING:
+            fields = DEFAULT_FIELDS | fields
         with report_rejection(Collection.CYCLE_DAYS, previous.id):
             write = CycleDayWrite(**turn.build_updated_fields(previous, fields))
             return build_updated_card(previous, await save_cycle_day(turn.context, write))
     version = compute_next_version(turn.context.now, stored.updated_at if stored else None)
-    write = CycleDayWrite(updated_at=version, date=day, **{"flow": Flow.MEDIUM} | fields)
+    write = CycleDayWrite(updated_at=version, date=day, **DEFAULT_FIELDS | fields)
     return build_created_card(await save_cycle_day(turn.context, write))
 
 

@@ -11,7 +11,6 @@ from app.data.activities import find_activity
 from app.domain.billing.tiers import get_history_window_start
 from app.domain.chat.stated_names import list_matching_indexes
 from app.domain.entries.entries import MealType
-from app.domain.errors import AppError, ErrorCode
 from app.domain.foods.food_names import build_name_key
 from app.domain.local_time import get_local_date
 from app.domain.sync.records import Collection
@@ -90,8 +89,8 @@ def _build_date_condition(
         start_date = get_history_window_start(turn.context.today)
         return (definition.date_column >= start_date) | is_undated if has_window else true()
     date = turn.resolve_day(day)
-    if has_window and turn.context.is_date_locked(date):
-        raise AppError(ErrorCode.HISTORY_LOCKED, f"{date} is outside the tier's history window.")
+    if has_window:
+        turn.require_unlocked_day(date)
     is_on_date = definition.date_column == date
     active_fast = turn.user_state.active_fast
     if active_fast and date >= get_local_date(active_fast.start_at, turn.request.timezone):
