@@ -52,8 +52,6 @@ class CollectionDefinition:
     """Matches the rows that make their date a logged day. None if no row does."""
     is_day_entry: bool = False
     """Whether the day's entry list in Stats includes the collection."""
-    is_editable_in_chat: bool = False
-    """Whether a chat message can correct or delete a recent record. The prompt must describe it."""
 
     def get_date_column(self) -> SQLColumnExpression[Any]:
         if self.date_column is None:
@@ -61,42 +59,35 @@ class CollectionDefinition:
         return self.date_column
 
 
-def _define_entry_collection(
-    model: type[Entry], *, is_editable_in_chat: bool
-) -> CollectionDefinition:
+def _define_entry_collection(model: type[Entry]) -> CollectionDefinition:
     return CollectionDefinition(
         model,
         RowsInHistoryWindow(),
         date_column=model.local_date,
         logged_filter=~model.is_draft,
         is_day_entry=True,
-        is_editable_in_chat=is_editable_in_chat,
     )
 
 
 COLLECTIONS: dict[Collection, CollectionDefinition] = {
-    Collection.MEALS: _define_entry_collection(MealEntry, is_editable_in_chat=True),
-    Collection.WORKOUTS: _define_entry_collection(WorkoutEntry, is_editable_in_chat=True),
-    Collection.WATER: _define_entry_collection(WaterEntry, is_editable_in_chat=True),
-    Collection.WEIGHTS: _define_entry_collection(WeightEntry, is_editable_in_chat=True),
+    Collection.MEALS: _define_entry_collection(MealEntry),
+    Collection.WORKOUTS: _define_entry_collection(WorkoutEntry),
+    Collection.WATER: _define_entry_collection(WaterEntry),
+    Collection.WEIGHTS: _define_entry_collection(WeightEntry),
     Collection.FASTS: CollectionDefinition(
         FastSession,
         RowsInHistoryWindow(),
         date_column=FastSession.local_date,
         logged_filter=true(),
         is_day_entry=True,
-        is_editable_in_chat=True,
     ),
     Collection.CYCLE_DAYS: CollectionDefinition(
         CycleEntry,
         NewestRows(CycleEntry.date, retention.RETAINED_CYCLE_DAY_COUNT),
         date_column=CycleEntry.date,
         logged_filter=true(),
-        is_editable_in_chat=True,
     ),
-    Collection.PROMISES: CollectionDefinition(
-        DailyPromise, RowsLiveInHistoryWindow(), is_editable_in_chat=True
-    ),
+    Collection.PROMISES: CollectionDefinition(DailyPromise, RowsLiveInHistoryWindow()),
     Collection.PROMISE_CHECKS: CollectionDefinition(
         PromiseCheck,
         RowsInHistoryWindow(),
