@@ -1,0 +1,121 @@
+import { subMinutes } from 'date-fns/subMinutes';
+import { v5 as createUuidV5 } from 'uuid';
+
+import type { Collection, RecordOf } from '@/api/types';
+import { shiftDate } from '@/domain/dates';
+import { deriveDailyId } from '@/domain/records';
+import { buildMeal, buildPromise, buildPromiseCheck, buildSyncColumns, buildWater, buildWeight, buildWorkout, NOW, TODAY } from '@test/builders';
+import { buildCycleDay, buildFast } from '@test/cycleAndFastingBuilders';
+import { buildGoal } from '@test/goalBuilders';
+
+/** Stored before each run, as the parents of the checks and check-ins. */
+export const PARENT_PROMISE = buildPromise();
+export const PARENT_GOAL = buildGoal({ metric: 'manual', target: 0, title: 'Read' });
+
+export const RECORD_COUNT = 2;
+
+interface RecordKey {
+  userId: string;
+  deviceId: string;
+  /** Below `RECORD_COUNT`. */
+  recordIndex: number;
+}
+
+export interface RecordDriver<C extends Collection> {
+  /** Returns the version of a record that step `stepIndex` writes. */
+  buildRecord(key: RecordKey, stepIndex: number): RecordOf<C>;
+  /** Returns the part of `record` that `buildRecord` varies. */
+  readValue(record: RecordOf<C>): unknown;
+}
+
+function deriveId({ userId, recordIndex }: RecordKey): string {
+  return createUuidV5(String(recordIndex), userId);
+}
+
+function getDate({ recordIndex }: RecordKey): string {
+  return shiftDate(TODAY, -recordIndex);
+}
+
+/** Null for a collection that only the server creates. */
+export const RECORD_DRIVERS: { [C in Collection]: RecordDriver<C> | null } = {
+  meals: {
+    buildRecord: (key, stepIndex) => buildMeal({ id: deriveId(key), kcal: 500 + stepIndex }),
+    readValue: ({ kcal }) => kcal,
+  },
+  workouts: {
+    buildRecord: (key, stepIndex) => buildWorkout({ id: deriveId(key), durationMin: 1 + stepIndex }),
+    readValue: ({ durationMin }) => durationMin,
+  },
+  water: {
+    buildRecord: (key, stepIndex) => buildWater({ id: deriveId(key), at: subMinutes(NOW, stepIndex).toISOString() }),
+    readValue: ({ at }) => at,
+  },
+  weights: {
+    buildRecord: (key, stepIndex) => buildWeight({ id: deriveId(key), kg: 60 + stepIndex }),
+    readValue: ({ kg }) => kg,
+  },
+  // One running fast, and one that ended two days before it.
+  fasts: {
+    buildRecord: (key, stepIndex) => ({
+      ...buildFast(
+        key.recordIndex === 0
+          ? { startHoursAgo: 1 + stepIndex }
+          : { startHoursAgo: 64 + stepIndex, endHoursAgo: 48 },
+      ),
+      id: deriveId(key),
+    }),
+    readValue: ({ startAt }) => startAt,
+  },
+  cycleDays: {
+    buildRecord: (key, stepIndex) => buildCycleDay(key.userId, { date: getDate(key), note: `Note ${stepIndex}` }),
+    readValue: ({ note }) => note,
+  },
+  promises: {
+    buildRecord: (key, stepIndex) => buildPromise({ id: deriveId(key), title: `Promise ${stepIndex}` }),
+    readValue: ({ title }) => title,
+  },
+  promiseChecks: {
+    buildRecord: (key, stepIndex) =>
+      buildPromiseCheck(PARENT_PROMISE, { date: getDate(key), doneAt: stepIndex % 2 ? NOW : null }),
+    readValue: ({ doneAt }) => doneAt,
+  },
+  goals: {
+    buildRecord: (key, stepIndex) => ({ ...PARENT_GOAL, id: deriveId(key), title: `Goal ${stepIndex}` }),
+    readValue: ({ title }) => title,
+  },
+  goalCheckIns: {
+    buildRecord: (_, stepIndex) => ({
+      ...buildSyncColumns(),
+      id: deriveDailyId(PARENT_GOAL.id, 'goalCheckIns', TODAY),
+      goalId: PARENT_GOAL.id,
+      date: TODAY,
+      met: stepIndex % 2 === 0,
+    }),
+    readValue: ({ met }) => met,
+  },
+  memories: {
+    buildRecord: (key, stepIndex) => ({
+      ...buildSyncColumns(),
+      id: deriveId(key),
+      fact: `Fact ${stepIndex}`,
+      category: 'other',
+      createdAt: NOW,
+      sourceMessageId: null,
+    }),
+    readValue: ({ fact }) => fact,
+  },
+  // Both devices read the same dates, and neither may replace the other's reading.
+  healthDays: {
+    buildRecord: (key, stepIndex) => ({
+      ...buildSyncColumns(),
+      id: deriveDailyId(key.deviceId, 'healthDays', getDate(key)),
+      deviceId: key.deviceId,
+      date: getDate(key),
+      steps: 1000 + stepIndex,
+      sleepMin: null,
+    }),
+    readValue: ({ steps }) => steps,
+  },
+  messages: null,
+  reports: null,
+};

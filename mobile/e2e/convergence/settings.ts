@@ -1,0 +1,32 @@
+import type { Schemas } from '@/api/types';
+
+type Choices<Patch> = {
+  [Name in Exclude<keyof Patch, 'updatedAt'>]: Exclude<Patch[Name], undefined>[];
+};
+
+export const ACCOUNT_CHOICES: Choices<Schemas['AccountPatch']> = {
+  locale: ['en', 'es', 'ko', 'ja'],
+  region: ['US', 'KR', null],
+  units: ['metric', 'imperial'],
+  timezone: ['UTC', 'Europe/Madrid', 'America/New_York'],
+  coachNotifications: [true, false],
+  reportNotifications: [true, false],
+};
+
+export const PROFILE_CHOICES: Choices<Schemas['ProfilePatch']> = {
+  sex: ['female', 'male'],
+  birthYear: [1980, 1990, 2000],
+  heightCm: [160, 170, 180],
+  goalWeightKg: [62, 66, 70],
+  bodyType: ['average', 'slim'],
+  activityLevel: ['light', 'moderate'],
+  preferences: [[], ['track_cycle']],
+  cycleTracking: [true, false],
+  cyclePredictionsPaused: [true, false],
+  fastingPlan: ['16:8', '18:6'],
+  fastingStartTime: ['19:00', '20:00', null],
+  fastingNoteAccepted: [true, false],
+  calorieTarget: [1800, 2000, 2200],
+  waterTargetGlasses: [6, 8, 10],
+  glassMl: [200, 250, 300],
+};
