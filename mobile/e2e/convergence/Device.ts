@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { createApiClient, type ApiClient } from '@/api/client';
+import { createApiClient } from '@/api/client';
 import type { Schemas } from '@/api/types';
 import type { Clock } from '@/services/clock';
 import { createRecordWriter, type RecordWriter } from '@/sync/recordWriter';
 import { openReplica, type Replica } from '@/sync/replica';
 import { openServerClock } from '@/sync/serverClock';
+import { createDevApi, type DevLogin } from '@dev/devApi';
 import { FakeCrashReporter } from '@dev/fakes/crashReporter';
 import { MemoryStorage } from '@test/memoryStorage';
 
@@ -15,11 +16,10 @@ export type NetworkState = (typeof NETWORK_STATES)[number];
 /** The app's real sync code, with its own session, storage, clock and network. */
 export class Device {
   readonly id = randomUUID();
-  readonly crashReporter = new FakeCrashReporter();
-  api!: ApiClient;
   replica!: Replica;
   writer!: RecordWriter;
   private readonly storage = new MemoryStorage();
+  private readonly crashReporter = new FakeCrashReporter();
   private network: NetworkState = 'offline';
 
   constructor(
@@ -31,8 +31,8 @@ export class Device {
   async launchApp(account?: Schemas['AccountRead']): Promise<void> {
     const { baseUrl, storage, crashReporter } = this;
     const clock = await openServerClock(this.deviceClock, { fetch: this.sendRequest }, storage);
-    this.api = createApiClient({ baseUrl, fetch: clock.fetch, getToken: () => this.signIn.token });
-    this.replica = await openReplica({ api: this.api, storage, clock, crashReporter, account });
+    const api = createApiClient({ baseUrl, fetch: clock.fetch, getToken: () => this.signIn.token });
+    this.replica = await openReplica({ api, storage, clock, crashReporter, account });
     this.writer = createRecordWriter(this.replica, clock);
   }
 
@@ -56,4 +56,13 @@ export class Device {
     if (network === 'losesResponses') throw new TypeError('Network request failed');
     return response;
   };
+}
+
+/** Returns a device with a session of its own, after its first pull. */
+export async function signInDevice(apiUrl: string, login: DevLogin, clock: Clock): Promise<Device> {
+  const signIn = await createDevApi(apiUrl).createSession(login);
+  const device = new Device(apiUrl, signIn, clock);
+  await device.launchApp(signIn.account);
+  await device.synchronize();
+  return device;
 }

@@ -45,7 +45,13 @@ export function createRecordWorkload<C extends EditableCollection>(
     const seenVersion = findRecord(author, recordId)?.updatedAt;
     await write();
     const record = findRecord(author, recordId)!;
-    writes.push({ author, recordId, seenVersion, value: readValue(record), version: record.updatedAt });
+    writes.push({
+      author,
+      recordId,
+      seenVersion,
+      value: readValue(record),
+      version: record.updatedAt,
+    });
   }
 
   /** True if the user knowingly replaced `write`, or if `later` says the same. */
@@ -60,12 +66,16 @@ export function createRecordWorkload<C extends EditableCollection>(
   }
 
   function hasVanished(write: ConfirmedWrite, index: number): boolean {
-    const laterWrites = writes.slice(index + 1).filter(({ recordId }) => recordId === write.recordId);
+    const laterWrites = writes
+      .slice(index + 1)
+      .filter(({ recordId }) => recordId === write.recordId);
     const hasNotice = listNotices(write.author, write.recordId).some(
       (notice) => notice.kind === 'record' && notice.record.updatedAt === write.version,
     );
     const isLast = laterWrites.length === 0;
-    return !isLast && !hasNotice && !laterWrites.some((later) => isReplacedHarmlessly(write, later));
+    return (
+      !isLast && !hasNotice && !laterWrites.some((later) => isReplacedHarmlessly(write, later))
+    );
   }
 
   return {
@@ -104,9 +114,15 @@ export function createRecordWorkload<C extends EditableCollection>(
         const { items } = device.replica.writeQueue.store.getState();
         const failed = items.filter(({ rejection }) => rejection?.code !== 'write_conflict');
         expect(failed, 'unsent or refused writes').toEqual([]);
-        expect(readValues((id) => findRecord(device, id)), 'a device').toEqual(lastValues);
+        expect(
+          readValues((id) => findRecord(device, id)),
+          'a device',
+        ).toEqual(lastValues);
       }
-      expect(readValues((id) => stored.find((record) => record.id === id)), 'the server').toEqual(lastValues);
+      expect(
+        readValues((id) => stored.find((record) => record.id === id)),
+        'the server',
+      ).toEqual(lastValues);
       const vanishedValues = writes.filter(hasVanished).map(({ value }) => value);
       expect(vanishedValues, 'writes that vanished without a notice').toEqual([]);
     },

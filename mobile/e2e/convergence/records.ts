@@ -4,7 +4,17 @@ import { v5 as createUuidV5 } from 'uuid';
 import type { Collection, RecordOf } from '@/api/types';
 import { shiftDate } from '@/domain/dates';
 import { deriveDailyId } from '@/domain/records';
-import { buildMeal, buildPromise, buildPromiseCheck, buildSyncColumns, buildWater, buildWeight, buildWorkout, NOW, TODAY } from '@test/builders';
+import {
+  buildMeal,
+  buildPromise,
+  buildPromiseCheck,
+  buildSyncColumns,
+  buildWater,
+  buildWeight,
+  buildWorkout,
+  NOW,
+  TODAY,
+} from '@test/builders';
 import { buildCycleDay, buildFast } from '@test/cycleAndFastingBuilders';
 import { buildGoal } from '@test/goalBuilders';
 
@@ -43,11 +53,13 @@ export const RECORD_DRIVERS: { [C in Collection]: RecordDriver<C> | null } = {
     readValue: ({ kcal }) => kcal,
   },
   workouts: {
-    buildRecord: (key, stepIndex) => buildWorkout({ id: deriveId(key), durationMin: 1 + stepIndex }),
+    buildRecord: (key, stepIndex) =>
+      buildWorkout({ id: deriveId(key), durationMin: 1 + stepIndex }),
     readValue: ({ durationMin }) => durationMin,
   },
   water: {
-    buildRecord: (key, stepIndex) => buildWater({ id: deriveId(key), at: subMinutes(NOW, stepIndex).toISOString() }),
+    buildRecord: (key, stepIndex) =>
+      buildWater({ id: deriveId(key), at: subMinutes(NOW, stepIndex).toISOString() }),
     readValue: ({ at }) => at,
   },
   weights: {
@@ -67,11 +79,13 @@ export const RECORD_DRIVERS: { [C in Collection]: RecordDriver<C> | null } = {
     readValue: ({ startAt }) => startAt,
   },
   cycleDays: {
-    buildRecord: (key, stepIndex) => buildCycleDay(key.userId, { date: getDate(key), note: `Note ${stepIndex}` }),
+    buildRecord: (key, stepIndex) =>
+      buildCycleDay(key.userId, { date: getDate(key), note: `Note ${stepIndex}` }),
     readValue: ({ note }) => note,
   },
   promises: {
-    buildRecord: (key, stepIndex) => buildPromise({ id: deriveId(key), title: `Promise ${stepIndex}` }),
+    buildRecord: (key, stepIndex) =>
+      buildPromise({ id: deriveId(key), title: `Promise ${stepIndex}` }),
     readValue: ({ title }) => title,
   },
   promiseChecks: {
@@ -80,7 +94,11 @@ export const RECORD_DRIVERS: { [C in Collection]: RecordDriver<C> | null } = {
     readValue: ({ doneAt }) => doneAt,
   },
   goals: {
-    buildRecord: (key, stepIndex) => ({ ...PARENT_GOAL, id: deriveId(key), title: `Goal ${stepIndex}` }),
+    buildRecord: (key, stepIndex) => ({
+      ...PARENT_GOAL,
+      id: deriveId(key),
+      title: `Goal ${stepIndex}`,
+    }),
     readValue: ({ title }) => title,
   },
   goalCheckIns: {

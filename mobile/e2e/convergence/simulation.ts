@@ -7,7 +7,7 @@ import type { Schemas } from '@/api/types';
 import { createDevApi } from '@dev/devApi';
 import { NOW } from '@test/builders';
 
-import { Device, NETWORK_STATES } from './Device';
+import { NETWORK_STATES, signInDevice, type Device } from './Device';
 
 const SEED = 20270110;
 const STEP_COUNT = 24;
@@ -67,11 +67,7 @@ async function runScenario(apiUrl: string, scenario: Scenario, workload: Workloa
   const devices: Device[] = [];
   try {
     for (const skewMs of scenario.skewsMs) {
-      const signIn = await devApi.createSession(login);
-      const device = new Device(apiUrl, signIn, { getTime: () => new Date(nowMs + skewMs) });
-      await device.launchApp(signIn.account);
-      devices.push(device);
-      await device.synchronize();
+      devices.push(await signInDevice(apiUrl, login, { getTime: () => new Date(nowMs + skewMs) }));
     }
     for (const [stepIndex, step] of scenario.steps.entries()) {
       const isTooLate = nowMs + step.delayMs > startMs + MAX_ELAPSED_MS;

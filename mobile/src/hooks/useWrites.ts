@@ -68,6 +68,7 @@ export function useWrites() {
     deleteRecord,
     reportOutcome,
     offerUndo,
+    isUntouched,
 
     /** Saves a form that opened with `original`. An untouched form writes nothing. */
     async saveEdit<C extends SaveableCollection>(

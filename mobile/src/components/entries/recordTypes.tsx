@@ -32,9 +32,9 @@ function defineEntryType<C extends EntryCollection>(
     ...entryType,
     describe(record, context) {
       const { t, format, today } = context;
-      const { title, value, unit } = entryType.summarize(record, context);
+      const { title, details, value, unit } = entryType.summarize(record, context);
       const date = format.formatRelativeDate(record.localDate, today);
-      return [title, t('units.quantity', { value, unit }), date];
+      return [title, ...details, t('units.quantity', { value, unit }), date];
     },
   };
 }
@@ -85,7 +85,12 @@ export const RECORD_TYPES: { [C in FormCollection]: RecordType<C> } = {
   },
   cycleDays: {
     openForm: ({ record }) => openCycleDayForm(record.date),
-    describe: ({ date }, { t, format }) => [t('entries.types.cycleDays'), format.formatDate(date)],
+    describe: ({ date, flow, note }, { t, format }) => [
+      t('entries.types.cycleDays'),
+      format.formatDate(date),
+      t(`cycle.flows.${flow}`),
+      note ?? '',
+    ],
   },
   promises: {
     openForm: ({ record }) => openPromiseForm(record),

@@ -109,6 +109,7 @@ function useMemoryForm(memory?: Memory) {
   useDiscardGuard(formState.isDirty);
 
   const saveMemory = handleSubmit(async (fields) => {
+    if (memory && !formState.isDirty) return closeSheet();
     const createdAt = memory?.createdAt ?? clock.getTime().toISOString();
     const sourceMessageId = memory?.sourceMessageId ?? null;
     if (await saveRecord('memories', { id, createdAt, sourceMessageId, ...fields })) closeSheet();

@@ -77,9 +77,11 @@ export function usePromiseForm({ promise, defaults, draft }: PromiseFormProps) {
 
   async function savePromise(values: FormValues): Promise<void> {
     const { date, ...editedFields } = values;
+    const edited = { ...initial, ...editedFields, startDate: chooseStartDate(values) };
+    if (promise && writes.isUntouched<'promises'>(initial, edited)) return closeSheet();
     const fields = applyPromiseChange(
       stored && pauseIfDeleted(stored, timezone),
-      { ...initial, ...editedFields, startDate: chooseStartDate(values) },
+      edited,
       clock.getTime(),
       timezone,
     );

@@ -12,7 +12,7 @@ export const sync = defineMessages({
     states: { pending: 'Waiting to sync', rejected: 'Not synced' },
     settings: 'Settings',
     conflict: {
-      edited: 'Another device later changed this to: {{summary}}',
+      edited: 'Another device later changed this to:\n{{summary}}',
       deleted: 'Another device deleted this after you edited it.',
       editedAfterDeletion: 'You deleted this, but another device changed it later.',
       keepOther: 'Keep theirs',
@@ -40,7 +40,7 @@ export const sync = defineMessages({
     states: { pending: 'Pendiente de sincronizar', rejected: 'Sin sincronizar' },
     settings: 'Ajustes',
     conflict: {
-      edited: 'Otro dispositivo lo cambió después a: {{summary}}',
+      edited: 'Otro dispositivo lo cambió después a:\n{{summary}}',
       deleted: 'Otro dispositivo lo eliminó después de tu edición.',
       editedAfterDeletion: 'Lo eliminaste, pero otro dispositivo lo cambió después.',
       keepOther: 'Dejarlo así',
@@ -66,7 +66,7 @@ export const sync = defineMessages({
     states: { pending: '동기화 대기 중', rejected: '동기화되지 않음' },
     settings: '설정',
     conflict: {
-      edited: '다른 기기에서 나중에 이렇게 바꿨어요: {{summary}}',
+      edited: '다른 기기에서 나중에 이렇게 바꿨어요:\n{{summary}}',
       deleted: '수정한 뒤에 다른 기기에서 삭제했어요.',
       editedAfterDeletion: '삭제한 뒤에 다른 기기에서 수정했어요.',
       keepOther: '그대로 두기',
@@ -91,7 +91,7 @@ export const sync = defineMessages({
     states: { pending: '同期待ち', rejected: '未同期' },
     settings: '設定',
     conflict: {
-      edited: '別の端末で後から次の内容に変更されました：{{summary}}',
+      edited: '別の端末で後から次の内容に変更されました：\n{{summary}}',
       deleted: '編集した後に、別の端末で削除されました。',
       editedAfterDeletion: '削除した後に、別の端末で変更されました。',
       keepOther: 'このままにする',
