@@ -4,10 +4,11 @@ from app.api import create_app
 from app.config import Settings
 from app.data.foods import load_food_catalog
 from app.garbage_collection import tune_garbage_collector
+from app.integrations.chat_completions.model import create_language_model
+from app.integrations.chat_completions.settings import LanguageModelSettings
 from app.integrations.clock import SystemClock
 from app.integrations.container import Integrations
 from app.integrations.http_client import create_http_client
-from app.integrations.language_model import ChatCompletionsModel, LanguageModelSettings
 from app.integrations.mail import SmtpMailSender, SmtpSettings
 from app.integrations.platform_clients import create_apple_id_client, create_purchase_verifiers
 from app.logs import configure_logging
@@ -19,7 +20,7 @@ app = create_app(
     Settings(),
     Integrations(
         clock=SystemClock(),
-        language_model=ChatCompletionsModel(LanguageModelSettings(), http_client),
+        language_model=create_language_model(LanguageModelSettings()),
         mail_sender=SmtpMailSender(SmtpSettings()),
         apple_identity_verifier=create_apple_id_client(http_client),
         purchase_verifiers=create_purchase_verifiers(http_client),

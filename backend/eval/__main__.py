@@ -6,7 +6,7 @@ from dataclasses import replace
 from uuid import uuid4
 
 from app.db.engine import create_database_engine, create_session_factory
-from app.integrations.language_model import LanguageModelSettings
+from app.integrations.chat_completions.settings import LanguageModelSettings
 from dev.api import create_dev_app
 from dev.config import DevSettings
 from dev.database import drop_database, prepare_database, replace_database_name

@@ -6,7 +6,8 @@ from dataclasses import replace
 import httpx
 
 from app.domain.errors import ErrorCode
-from app.integrations.language_model import ChatCompletionsModel, LanguageModelSettings
+from app.integrations.chat_completions.model import ChatCompletionsModel
+from app.integrations.chat_completions.settings import LanguageModelSettings
 from app.services.runtime import Runtime
 from eval.cases import EvalCase
 from eval.report import UsageRecorder, format_failure, format_summary

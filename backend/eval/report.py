@@ -1,10 +1,12 @@
 """Counts tokens and summarises the results."""
 
 from collections.abc import Sequence
+from contextlib import suppress
 from math import ceil
 from statistics import fmean, median
 
 import httpx
+from httpx_sse import EventSource, SSEError
 from pydantic import BaseModel, ValidationError
 
 from app.domain.preferences import Locale
@@ -16,7 +18,7 @@ class TokenUsage(BaseModel):
     completion_tokens: int
 
 
-class _CompletionWithUsage(BaseModel):
+class _ChunkWithUsage(BaseModel):
     usage: TokenUsage
 
 
@@ -25,12 +27,12 @@ class UsageRecorder:
         self.usages: list[TokenUsage] = []
 
     async def record_response(self, response: httpx.Response) -> None:
-        """An httpx response hook. An error response, and some servers' answers, have no usage."""
-        try:
-            completion = _CompletionWithUsage.model_validate_json(await response.aread())
-        except ValidationError:
-            return
-        self.usages.append(completion.usage)
+        """An httpx response hook. Only a stream's last chunk has a usage, if any has."""
+        await response.aread()
+        with suppress(SSEError):
+            for event in EventSource(response).iter_sse():
+                with suppress(ValidationError):
+                    self.usages.append(_ChunkWithUsage.model_validate_json(event.data).usage)
 
 
 def format_failure(result: CaseResult) -> str:

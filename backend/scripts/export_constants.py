@@ -3,6 +3,7 @@
 import json
 from datetime import timedelta
 
+from app.data import crisis_signals
 from app.domain import limits, preferences, units
 from app.domain.account import calorie_target
 from app.domain.billing import tiers
@@ -10,16 +11,21 @@ from app.domain.chat import memories
 from app.domain.entries import workout_energy
 from app.domain.goals import goals
 from app.domain.sync import retention
+from app.locales import crisis
 from app.schemas.base import MIN_YEAR
 
 SHARED_CONSTANTS = {
     "AI_CONSENT_VERSION": preferences.AI_CONSENT_VERSION,
+    "CRISIS_PATTERNS_BY_LOCALE": crisis_signals.PATTERNS_BY_LOCALE,
+    "CRISIS_REPLIES": crisis.CRISIS_REPLIES,
     "DEFAULT_BODY_WEIGHT_KG": workout_energy.DEFAULT_BODY_WEIGHT_KG,
     "DEFAULT_MET": workout_energy.DEFAULT_MET,
     "DEFAULT_SECONDS_PER_REP": workout_energy.DEFAULT_SECONDS_PER_REP,
     "DEFAULT_SPEED_KMH": workout_energy.DEFAULT_SPEED_KMH,
     "FACT_OVERHEAD_BYTES": memories.FACT_OVERHEAD_BYTES,
     "GOAL_DAY_COUNT": goals.GOAL_DAY_COUNT,
+    "HELPLINE_DIRECTORY": crisis.HELPLINE_DIRECTORY,
+    "HELPLINES_BY_REGION": crisis.HELPLINES_BY_REGION,
     "HISTORY_WINDOW_DAYS": tiers.HISTORY_WINDOW_DAYS,
     "GRAMS_PER_OUNCE": units.GRAMS_PER_OUNCE,
     "KG_PER_POUND": units.KG_PER_POUND,

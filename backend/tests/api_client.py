@@ -41,15 +41,18 @@ class ApiClient(httpx.AsyncClient):
         body = defaults | ENTRY_DEFAULTS[collection] | fields
         return await self.put_record(f"/entries/{collection}", entry_id, **body)
 
-    async def send_chat(self, text="Hello", client_id=None, files=None, **fields):
-        form = {
+    def build_chat_form(self, text, client_id=None, **fields):
+        return {
             "clientId": str(client_id or uuid4()),
             "text": text,
             "sentAt": self._clock.now.isoformat(),
             "timezone": "UTC",
             **fields,
         }
-        return await self.post("/chat", data=form, files=files)
+
+    async def send_chat(self, text="Hello", client_id=None, files=None, headers=None, **fields):
+        form = self.build_chat_form(text, client_id, **fields)
+        return await self.post("/chat", data=form, files=files, headers=headers)
 
     async def get_json(self, path, **query):
         return (await self.get(path, params=query)).raise_for_status().json()

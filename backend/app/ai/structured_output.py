@@ -1,43 +1,54 @@
 """Asks the language model for one object and validates it."""
 
 from collections.abc import Sequence
-from functools import cache
-from typing import Any, TypeVar
+from dataclasses import replace
+from typing import TypeVar
 
 from pydantic import BaseModel, ConfigDict, ValidationError
-from tenacity import retry, retry_if_exception, stop_after_attempt
 
+from app.ai.json_schema import build_json_schema
 from app.domain.errors import AppError, ErrorCode
-from app.integrations.language_model import CompletionRequest, LanguageModel, PromptMessage
+from app.integrations.language_model import (
+    CompletionRequest,
+    LanguageModel,
+    PromptMessage,
+    TextListener,
+    ignore_text,
+)
 
 MAX_ANSWER_ATTEMPTS = 2
-OMITTED_SCHEMA_KEYWORDS = {"$defs", "title", "description", "minLength", "maxLength"}
-"""They only add prompt bytes or grammar size. Validation still enforces the lengths."""
+RETRY_NOTE = "Your last answer was invalid. Write one short JSON object in exactly this format."
+RETRY_TEMPERATURE = 0.4
 
 
 class AnswerModel(BaseModel):
-    """Strict mode requires every field, so an optional value is nullable and has no default."""
-
     model_config = ConfigDict(extra="forbid", allow_inf_nan=False, str_strip_whitespace=True)
 
 
 AnswerT = TypeVar("AnswerT", bound=AnswerModel)
 
 
-def _is_invalid_answer(error: BaseException) -> bool:
-    return isinstance(error, AppError) and error.code == ErrorCode.MODEL_ANSWER_INVALID
-
-
-@retry(
-    retry=retry_if_exception(_is_invalid_answer),
-    stop=stop_after_attempt(MAX_ANSWER_ATTEMPTS),
-    reraise=True,
-)
 async def request_answer(
-    language_model: LanguageModel, messages: Sequence[PromptMessage], answer_type: type[AnswerT]
+    language_model: LanguageModel,
+    messages: Sequence[PromptMessage],
+    answer_type: type[AnswerT],
+    on_text: TextListener = ignore_text,
 ) -> AnswerT:
+    """Call the model, and once more if its answer is invalid."""
+
+    async def complete_answer(request: CompletionRequest) -> AnswerT:
+        return _parse_answer(await language_model.complete_json(request, on_text), answer_type)
+
     request = CompletionRequest(messages, answer_type.__name__, build_json_schema(answer_type))
-    answer_json = await language_model.complete_json(request)
+    try:
+        return await complete_answer(request)
+    except AppError as error:
+        if error.code != ErrorCode.MODEL_ANSWER_INVALID:
+            raise
+    return await complete_answer(_build_retry_request(request))
+
+
+def _parse_answer(answer_json: str, answer_type: type[AnswerT]) -> AnswerT:
     try:
         return answer_type.model_validate_json(answer_json)
     except ValidationError:
@@ -46,24 +57,12 @@ async def request_answer(
         raise AppError(ErrorCode.MODEL_ANSWER_INVALID, message) from None
 
 
-@cache
-def build_json_schema(answer_type: type[AnswerModel]) -> dict[str, Any]:
-    """Return a compact schema without `$ref`, which llama.cpp does not resolve when nested."""
-    schema = answer_type.model_json_schema()
-    return _inline_references(schema, schema.get("$defs", {}))
+def _build_retry_request(request: CompletionRequest) -> CompletionRequest:
+    """The same request would get the same answer.
 
-
-def _inline_references(schema: dict[str, Any], definitions: dict[str, Any]) -> dict[str, Any]:
-    if "$ref" in schema:
-        return _inline_references(definitions[schema["$ref"].split("/")[-1]], definitions)
-    inlined = {key: value for key, value in schema.items() if key not in OMITTED_SCHEMA_KEYWORDS}
-    if "properties" in schema:
-        inlined["properties"] = {
-            name: _inline_references(value, definitions)
-            for name, value in schema["properties"].items()
-        }
-    if "items" in schema:
-        inlined["items"] = _inline_references(schema["items"], definitions)
-    if "anyOf" in schema:
-        inlined["anyOf"] = [_inline_references(option, definitions) for option in schema["anyOf"]]
-    return inlined
+    The note joins the system message, because some chat templates require alternating roles.
+    """
+    system_message, *other_messages = request.messages
+    system_message = replace(system_message, text=f"{system_message.text}\n\n{RETRY_NOTE}")
+    messages = [system_message, *other_messages]
+    return replace(request, messages=messages, temperature=RETRY_TEMPERATURE)

@@ -4,7 +4,9 @@ from datetime import timedelta
 
 MAX_BODY_BYTES = 1024 * 1024
 MAX_PHOTO_BYTES = 10 * 1024 * 1024
-MAX_PHOTO_PIXELS = 50_000_000
+MAX_JPEG_PIXELS = 50_000_000
+MAX_PNG_OR_WEBP_PIXELS = 13_000_000
+"""Lower than the JPEG limit, because only a JPEG can be decoded at a reduced size."""
 MAX_MESSAGE_LENGTH = 2000
 MAX_ENTRIES_PER_MESSAGE = 20
 MAX_NAME_LENGTH = 200

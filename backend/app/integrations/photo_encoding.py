@@ -4,9 +4,10 @@ from io import BytesIO
 from math import ceil
 
 from PIL import Image, ImageOps
+from PIL.JpegImagePlugin import JpegImageFile
 
 from app.domain.errors import AppError, ErrorCode
-from app.domain.limits import MAX_PHOTO_PIXELS
+from app.domain.limits import MAX_JPEG_PIXELS, MAX_PNG_OR_WEBP_PIXELS
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_EDGE_PIXELS = 1280
@@ -19,7 +20,9 @@ def encode_photo(content: bytes) -> bytes:
     try:
         with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
             # Only the header has been read so far.
-            if image.width * image.height > MAX_PHOTO_PIXELS:
+            is_jpeg = isinstance(image, JpegImageFile)
+            max_pixels = MAX_JPEG_PIXELS if is_jpeg else MAX_PNG_OR_WEBP_PIXELS
+            if image.width * image.height > max_pixels:
                 raise Image.DecompressionBombError
             scale = MAX_EDGE_PIXELS / max(image.size)
             image.draft(None, (ceil(image.width * scale), ceil(image.height * scale)))
@@ -28,7 +31,9 @@ def encode_photo(content: bytes) -> bytes:
         upright_image.info.clear()
         upright_image.save(output, "JPEG", quality=JPEG_QUALITY)
     except Image.DecompressionBombError as error:
-        message = f"photo exceeds {MAX_PHOTO_PIXELS} pixels."
+        message = (
+            f"photo exceeds {MAX_JPEG_PIXELS} pixels as JPEG, or else {MAX_PNG_OR_WEBP_PIXELS}."
+        )
         raise AppError(ErrorCode.PHOTO_TOO_LARGE, message) from error
     except Exception as error:
         # Pillow raises many exception types for a corrupt file, including IndexError.

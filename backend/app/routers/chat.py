@@ -1,26 +1,32 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form
+from fastapi import APIRouter, Form, Request, Response
 
+from app.routers.chat_stream import EVENT_STREAM_CONTENT, EVENT_STREAM_TYPE, stream_answer
 from app.routers.dependencies import AppRuntime, Claims, Context, DeletionVersion, ReadOnlyContext
 from app.schemas.chat import ChatForm, ChatRequest, ChatResult
 from app.schemas.messages import MessageRead
 from app.schemas.pages import RecordPage
-from app.services.chat import message_deletion, message_flags, messages, photos
+from app.services.chat import message_deletion, message_flags, messages
 from app.services.chat.turn import answer_message
 
 router = APIRouter(tags=["chat"])
 
 
-@router.post("/chat")
+@router.post("/chat", response_model=ChatResult, responses={200: {"content": EVENT_STREAM_CONTENT}})
 async def send_chat_message(
     runtime: AppRuntime,
     claims: Claims,
+    http_request: Request,
     body: Annotated[ChatForm, Form(media_type="multipart/form-data")],
-) -> ChatResult:
-    jpeg = await photos.encode_upload(await body.photo.read()) if body.photo else None
-    request = ChatRequest(**body.model_dump(exclude={"photo"}), photo=jpeg)
+) -> ChatResult | Response:
+    """With `Accept: text/event-stream`, the answer is streamed while the model writes it."""
+    upload = await body.photo.read() if body.photo else None
+    request = ChatRequest(**body.model_dump(exclude={"photo"}), photo=upload)
+    if EVENT_STREAM_TYPE in http_request.headers.get("Accept", ""):
+        request_id = http_request.scope["request_id"]
+        return await stream_answer(runtime, claims.user_id, request, request_id)
     return await answer_message(runtime, claims.user_id, request)
 
 

@@ -38,6 +38,9 @@ STATUS_BY_CODE = {
     ErrorCode.RATE_LIMITED: 429,
     ErrorCode.INTERNAL_ERROR: 500,
     ErrorCode.MODEL_ANSWER_INVALID: 502,
+    ErrorCode.MODEL_PHOTO_REJECTED: 502,
+    ErrorCode.MODEL_REQUEST_REJECTED: 502,
+    ErrorCode.MODEL_BUSY: 503,
     ErrorCode.MODEL_UNAVAILABLE: 503,
     ErrorCode.SERVICE_UNAVAILABLE: 503,
 }
@@ -49,16 +52,21 @@ logger = structlog.get_logger()
 
 def build_error_response(error: AppError, status_code: int | None = None) -> JSONResponse:
     body = ErrorRead.model_validate(error).model_dump(mode="json")
-    return JSONResponse(body, status_code or STATUS_BY_CODE[error.code])
+    retry_after_seconds = error.parameters.get("retryAfterSeconds")
+    headers = {"Retry-After": str(retry_after_seconds)} if retry_after_seconds else None
+    return JSONResponse(body, status_code or STATUS_BY_CODE[error.code], headers)
+
+
+def log_dependency_failure(request_id: str, error: AppError) -> None:
+    """Log only a 5xx message: it describes a dependency, while a 4xx can quote input."""
+    if STATUS_BY_CODE[error.code] >= 500:
+        logger.warning("dependency_failed", request_id=request_id, reason=error.message)
 
 
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(AppError)
     async def handle_app_error(request: Request, error: AppError) -> JSONResponse:
-        # Only a 5xx message is logged: it describes a dependency, while a 4xx can quote input.
-        if STATUS_BY_CODE[error.code] >= 500:
-            request_id = request.scope["request_id"]
-            logger.warning("dependency_failed", request_id=request_id, reason=error.message)
+        log_dependency_failure(request.scope["request_id"], error)
         return build_error_response(error)
 
     @app.exception_handler(RequestValidationError)

@@ -30,7 +30,7 @@ class ChatForm(ChatFields):
 
 
 class ChatRequest(ChatFields):
-    """A `ChatForm` whose photo has been checked and re-encoded as JPEG."""
+    """A `ChatForm` with its photo's bytes: the upload at first, then the re-encoded JPEG."""
 
     photo: bytes | None = None
 

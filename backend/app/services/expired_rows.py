@@ -6,7 +6,7 @@ from sqlalchemy import delete
 
 from app.db.engine import SessionFactory
 from app.domain.sync.retention import RESTORE_PERIOD
-from app.models.ai_usage import AiReservation
+from app.models.ai_usage import AiReservation, RetainedAiUsage
 from app.models.auth import RateLimitWindow, SignInCode, UserSession
 from app.models.coach_jobs import CoachJob
 from app.models.overwritten_records import OverwrittenRecord
@@ -21,6 +21,7 @@ async def delete_expired_rows(session_factory: SessionFactory, now: datetime) ->
         delete(SignInCode).where(SignInCode.expires_at <= now),
         delete(RateLimitWindow).where(RateLimitWindow.expires_at <= now),
         delete(AiReservation).where(AiReservation.expires_at <= now - UNCOUNTED_ATTEMPT_WINDOW),
+        delete(RetainedAiUsage).where(RetainedAiUsage.expires_at <= now),
         delete(CoachJob).where(CoachJob.date < (now - COACH_JOB_RETENTION).date()),
         delete(OverwrittenRecord).where(OverwrittenRecord.created_at <= now - RESTORE_PERIOD),
     )

@@ -14,7 +14,7 @@ class CoachModel:
         self.is_available = True
         self.on_request = None
 
-    async def complete_json(self, request):
+    async def complete_json(self, request, on_text):
         self.contexts.append(json.loads(request.messages[-1].text))
         if not self.is_available:
             raise AppError(ErrorCode.MODEL_UNAVAILABLE, "The model server answered HTTP 503.")

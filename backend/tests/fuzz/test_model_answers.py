@@ -1,4 +1,4 @@
-from app.ai.structured_output import build_json_schema
+from app.ai.json_schema import build_json_schema
 from app.services.chat.answer import ChatAnswer
 from tests.fuzz.value_generator import SchemaValidGenerator, ValueGenerator
 

@@ -59,9 +59,14 @@ export async function readData<Data>(request: Promise<ApiResult<Data>>): Promise
     throw new AppError('network_unavailable', 'The request got no readable response.');
   });
   if (response.ok) return data as Data;
-  if (isErrorBody(error)) throw new AppError(error.code, error.message, error.parameters);
+  const retryAfterSeconds = Number(response.headers.get('Retry-After'));
+  const parameters = retryAfterSeconds > 0 ? { retryAfterSeconds } : undefined;
+  if (isErrorBody(error)) {
+    throw new AppError(error.code, error.message, { ...error.parameters, ...parameters });
+  }
   // The response is from a proxy or a captive portal, so the API has not rejected the request.
-  throw new AppError('service_unavailable', `HTTP ${response.status} had no API error body.`);
+  const message = `HTTP ${response.status} had no API error body.`;
+  throw new AppError('service_unavailable', message, parameters);
 }
 
 function isErrorBody(body: unknown): body is Schemas['ErrorRead'] {

@@ -30,6 +30,7 @@ const RETRYABLE_CODES: readonly FailureCode[] = [
   'account_deleted',
   'chat_in_progress',
   'internal_error',
+  'model_busy',
   'model_unavailable',
   'network_unavailable',
   'rate_limited',

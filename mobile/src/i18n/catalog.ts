@@ -18,6 +18,7 @@ export { memories } from './messages/memories';
 export { missions } from './messages/missions';
 export { notifications } from './messages/notifications';
 export { onboarding } from './messages/onboarding';
+export { outbox } from './messages/outbox';
 export { paywall } from './messages/paywall';
 export { privacy } from './messages/privacy';
 export { profile } from './messages/profile';

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { buildErrorResponse, InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount, buildWater, NOW } from '@test/builders';
+import { buildChatResponse } from '@test/chatStream';
 import { createTestServices } from '@test/createTestServices';
 
 import { openAccountSession } from './accountSession';
@@ -12,7 +13,7 @@ async function openSession(
   services = createTestServices(api),
 ) {
   const { account } = api;
-  const handleChat = jest.fn(() => ({ records: {}, aiUsage: account.aiUsage }));
+  const handleChat = jest.fn(() => buildChatResponse(api));
   api.setRoute('POST /chat', handleChat);
   const session = await openAccountSession(services, {
     userId: account.id,

@@ -1,30 +1,32 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
-import { readData, type ApiClient } from '@/api/client';
-import { AppError, isRetryable, toFailure, type Failure } from '@/api/errors';
-import type { Schemas } from '@/api/types';
+import type { ApiClient } from '@/api/client';
+import { AppError, toFailure } from '@/api/errors';
 import type { CrashReporter } from '@/services/crashReporter';
 import { scopeStorage, type KeyValueStorage } from '@/services/keyValueStorage';
 import type { Photos } from '@/services/media/photos';
 
+import { applyProgressEvent, EMPTY_PREVIEW, type AnswerPreview } from './answerPreview';
+import { postMessage, type OutgoingMessage } from './chatRequest';
+import { getRetryAfterMs, holdsQueue, planRetry, type PendingRetry } from './chatRetries';
 import { reportUnexpectedError } from './errorReporting';
 import { openPersistedQueue, type PersistedQueue, type QueueItem } from './persistedQueue';
 import type { Replica } from './replica';
 import { createRetryLoop } from './retryLoop';
+import { createWithdrawnMessage } from './withdrawnMessage';
 
-export interface OutgoingMessage extends Required<Omit<Schemas['ChatForm'], 'photo'>> {
-  /** From `Photos.storePhoto`. The outbox deletes the file once it is sent or discarded. */
-  photoKey?: string;
-}
+export type { OutgoingMessage };
+export type OutboxItem = QueueItem<OutgoingMessage>;
 
 const outgoingMessageSchema = z.object({ clientId: z.string(), text: z.string() });
 
 interface OutboxActivity {
-  /** The `clientId` of the message that is being sent. */
-  sendingId: string | null;
-  /** The failure that caused the pending retry, or null. */
-  retryReason: Failure | null;
+  /** The `sequence` of the item that is being sent. */
+  sendingSequence: number | null;
+  /** The answer to that item, from the start of the model call. */
+  preview: AnswerPreview | null;
+  retriesBySequence: Partial<Record<number, PendingRetry>>;
 }
 
 /** Chat messages have their own queue, so that a slow model never delays a form. */
@@ -32,8 +34,10 @@ export interface ChatOutbox {
   queue: PersistedQueue<OutgoingMessage>;
   activity: StoreApi<OutboxActivity>;
   enqueueMessage(message: OutgoingMessage): Promise<void>;
-  retryMessage(item: QueueItem<OutgoingMessage>): Promise<void>;
-  removeMessage(item: QueueItem<OutgoingMessage>): Promise<void>;
+  retryMessage(item: OutboxItem): Promise<void>;
+  /** Removes `item` but not its photo. If its content is enqueued next, it keeps its `clientId`. */
+  withdrawMessage(item: OutboxItem): Promise<void>;
+  removeMessage(item: OutboxItem): Promise<void>;
   sendQueuedMessages(): Promise<void>;
   stop(): void;
 }
@@ -47,61 +51,76 @@ interface ChatOutboxOptions {
 }
 
 export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOutbox> {
-  const { api, photos, replica, crashReporter } = options;
+  const { photos, replica, crashReporter } = options;
   const queue = await openPersistedQueue<OutgoingMessage>(
     scopeStorage(options.storage, 'outbox.'),
     outgoingMessageSchema,
   );
-  const activity = createStore<OutboxActivity>(() => ({ sendingId: null, retryReason: null }));
+  const withdrawnMessage = createWithdrawnMessage(options.storage, replica);
+  const activity = createStore<OutboxActivity>(() => ({
+    sendingSequence: null,
+    preview: null,
+    retriesBySequence: {},
+  }));
 
   const sendLoop = createRetryLoop(crashReporter, async () => {
-    for (let item; (item = queue.findNextPendingItem());) {
-      await sendItem(item);
+    const errorsBySkippedItem = new Map<OutboxItem, unknown>();
+    for (let item; (item = queue.findNextPendingItem([...errorsBySkippedItem.keys()]));) {
+      try {
+        await sendItem(item);
+      } catch (error) {
+        const retry = await recordFailure(item, error);
+        if (!retry) continue;
+        const retryAfterMs = getRetryAfterMs(retry);
+        // Waiting inside the run keeps a trigger from sending before the time that the server named.
+        if (retryAfterMs) await new Promise((resolve) => setTimeout(resolve, retryAfterMs));
+        else if (holdsQueue(retry)) throw error;
+        else errorsBySkippedItem.set(item, error);
+      }
     }
-    activity.setState({ retryReason: null });
+    if (errorsBySkippedItem.size > 0) throw [...errorsBySkippedItem.values()][0];
   });
 
-  async function sendItem(item: QueueItem<OutgoingMessage>): Promise<void> {
-    activity.setState({ sendingId: item.payload.clientId });
+  async function sendItem(item: OutboxItem): Promise<void> {
+    activity.setState({ sendingSequence: item.sequence });
     try {
-      await sendPendingConsent();
-      const { records, aiUsage } = await postMessage(api, photos, item.payload);
+      await sendPendingConsent(replica);
+      const { records, aiUsage } = await postMessage(options, item.payload, (event) =>
+        activity.setState(({ preview }) => ({
+          preview: applyProgressEvent(preview ?? EMPTY_PREVIEW, event),
+        })),
+      );
       replica.mergeServerChanges({ records, account: { ...replica.getServerAccount(), aiUsage } });
       await removeMessage(item);
-      activity.setState({ retryReason: null });
-    } catch (error) {
-      const failure = toFailure(error);
-      if (isRetryable(failure)) {
-        activity.setState({ retryReason: failure });
-        throw error;
-      }
+    } finally {
+      activity.setState({ sendingSequence: null, preview: null });
+    }
+  }
+
+  /** Returns the pending retry, or undefined after marking `item` as rejected. */
+  async function recordFailure(
+    item: OutboxItem,
+    error: unknown,
+  ): Promise<PendingRetry | undefined> {
+    const failure = toFailure(error);
+    const retry = planRetry(activity.getState().retriesBySequence[item.sequence], failure);
+    if (!retry) {
       reportUnexpectedError(crashReporter, error);
       await queue.setRejection(item, failure);
-    } finally {
-      activity.setState({ sendingId: null });
     }
+    activity.setState(({ retriesBySequence }) => ({
+      retriesBySequence: { ...retriesBySequence, [item.sequence]: retry },
+    }));
+    return retry;
   }
 
-  async function removeMessage(item: QueueItem<OutgoingMessage>): Promise<void> {
+  async function removeMessage(item: OutboxItem): Promise<void> {
+    const isQueued = () => queue.store.getState().items.includes(item);
+    // The photo of a withdrawn item belongs to the composer.
+    if (!isQueued()) return;
     await queue.removeItem(item);
     const { photoKey } = item.payload;
-    const isRemoved = !queue.store.getState().items.includes(item);
-    if (photoKey && isRemoved) photos.deletePhoto(photos.getStoredPhotoUri(photoKey));
-  }
-
-  /** The server must receive a queued consent write before the next message. */
-  async function sendPendingConsent(): Promise<void> {
-    if (!isConsentPending()) return;
-    await replica.synchronize();
-    const { syncFailure } = replica.store.getState();
-    if (syncFailure && isConsentPending()) {
-      throw new AppError(syncFailure.code, 'The queued consent write was not sent.');
-    }
-  }
-
-  function isConsentPending(): boolean {
-    const { items } = replica.writeQueue.store.getState();
-    return items.some((item) => item.payload.kind === 'consent' && !item.rejection);
+    if (photoKey && !isQueued()) photos.deletePhoto(photos.getStoredPhotoUri(photoKey));
   }
 
   return {
@@ -110,12 +129,16 @@ export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOu
     removeMessage,
     sendQueuedMessages: sendLoop.trigger,
     async enqueueMessage(message) {
-      await queue.addItem(message);
+      await queue.addItem(await withdrawnMessage.resolveResend(message));
       void sendLoop.trigger();
     },
     async retryMessage(item) {
       await queue.setRejection(item, null);
       void sendLoop.trigger();
+    },
+    async withdrawMessage(item) {
+      await queue.removeItem(item);
+      await withdrawnMessage.save(item.payload);
     },
     stop() {
       sendLoop.stop();
@@ -124,17 +147,17 @@ export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOu
   };
 }
 
-async function postMessage(
-  api: ApiClient,
-  photos: Photos,
-  { photoKey, ...fields }: OutgoingMessage,
-): Promise<Schemas['ChatResult']> {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) form.append(name, value);
-  if (photoKey) {
-    const photo = await photos.readPhoto(photos.getStoredPhotoUri(photoKey));
-    if (!photo) throw new AppError('photo_invalid', 'The file of the queued photo is missing.');
-    form.append('photo', photo);
+/** The server must receive a queued consent write before the next message. */
+async function sendPendingConsent(replica: Replica): Promise<void> {
+  if (!isConsentPending(replica)) return;
+  await replica.synchronize();
+  const { syncFailure } = replica.store.getState();
+  if (syncFailure && isConsentPending(replica)) {
+    throw new AppError(syncFailure.code, 'The queued consent write was not sent.');
   }
-  return readData(api.POST('/chat', { body: fields, bodySerializer: () => form }));
+}
+
+function isConsentPending(replica: Replica): boolean {
+  const { items } = replica.writeQueue.store.getState();
+  return items.some((item) => item.payload.kind === 'consent' && !item.rejection);
 }

@@ -6,6 +6,8 @@ import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
 
+import { buildChatResponse } from '../chatStream';
+
 const FIXTURE_DIRECTORY = join(__dirname, '../../../contract/releases/first');
 
 interface QueuedRequest {
@@ -41,7 +43,7 @@ export async function createReleasedDevice() {
   for (const [collection, records] of Object.entries<RecordOf<Collection>[]>(serverState.records)) {
     for (const record of records) api.storeRecord(collection as Collection, record);
   }
-  api.setRoute('POST /chat', () => ({ records: {}, aiUsage: api.account.aiUsage }));
+  api.setRoute('POST /chat', () => buildChatResponse(api));
   api.isReachable = false;
 
   const services = createTestServices(api);

@@ -11,6 +11,7 @@ from app.locales.account_deletion import DELETION_PAGE_TEXTS
 from app.models.auth import SignInCode
 from app.models.users import User
 from app.services.auth.apple_sign_in import revoke_apple_access
+from app.services.chat.retained_usage import retain_ai_usage
 from app.services.context import UserContext, lock_user
 from app.services.runtime import Runtime
 from app.services.sync.records import advance_revision
@@ -29,8 +30,10 @@ async def delete_account(runtime: Runtime, user_id: UUID) -> None:
     await revoke_apple_access(runtime, user_id)
     async with runtime.session_factory.begin() as session:
         user = await lock_user(session, user_id)
+        context = UserContext(session, user, runtime.integrations.clock.get_time())
+        await retain_ai_usage(context, runtime.settings.session_secret)
         # The new revision makes connected devices pull at once, and receive a 401.
-        await advance_revision(UserContext(session, user, runtime.integrations.clock.get_time()))
+        await advance_revision(context)
         await session.execute(delete(SignInCode).where(SignInCode.email == user.email))
         await session.delete(user)
     # After a restore from a backup, this line tells the operator which accounts to delete again.

@@ -15,6 +15,7 @@ from app.models.auth import UserSession
 from app.models.users import User
 from app.schemas.auth import SignInRead
 from app.services.account.account import read_account
+from app.services.chat.retained_usage import restore_ai_usage
 from app.services.context import UserContext
 
 SESSION_LIFETIME = timedelta(days=90)
@@ -70,6 +71,7 @@ async def get_session_user(
 
 
 async def start_session(context: UserContext, secret: SecretStr) -> SignInRead:
+    await restore_ai_usage(context, secret)
     claims = SessionClaims(user_id=context.user.id, session_id=uuid4())
     expires_at = context.now + SESSION_LIFETIME
     context.session.add(

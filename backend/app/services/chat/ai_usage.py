@@ -1,31 +1,45 @@
 """The daily AI allowance: reserve a use, then count or release it."""
 
-from datetime import datetime, timedelta
+from datetime import datetime, time, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import delete, update
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.ai.structured_output import MAX_ANSWER_ATTEMPTS
 from app.domain.billing.tiers import TIER_DEFINITIONS
 from app.domain.errors import AppError, ErrorCode
-from app.integrations.language_model import MAX_MODEL_TIMEOUT_SECONDS
+from app.domain.local_time import resolve_wall_time
+from app.integrations.language_model import MAX_MODEL_TIMEOUT_SECONDS, MAX_SLOT_WAIT_SECONDS
 from app.models.ai_usage import AiReservation, AiUsage
 from app.schemas.account import AiUsageRead
 from app.services.context import UserContext
 from app.services.sync.records import select_user_rows
 
-LEASE_DURATION = timedelta(seconds=MAX_ANSWER_ATTEMPTS * MAX_MODEL_TIMEOUT_SECONDS + 15)
-UNCOUNTED_ATTEMPT_WINDOW = timedelta(minutes=10)
-MAX_UNCOUNTED_ATTEMPTS = 30
+MAX_DATE_DIFFERENCE_BETWEEN_ZONES = timedelta(days=2)
+LEASE_DURATION = timedelta(
+    seconds=MAX_ANSWER_ATTEMPTS * (MAX_SLOT_WAIT_SECONDS + MAX_MODEL_TIMEOUT_SECONDS) + 5
+)
+UNCOUNTED_ATTEMPT_WINDOW = timedelta(days=1)
+MAX_UNCOUNTED_ATTEMPTS_BY_WINDOW = {timedelta(minutes=10): 30, UNCOUNTED_ATTEMPT_WINDOW: 100}
 
 
 async def read_ai_usage(context: UserContext) -> AiUsageRead:
-    usage = await context.session.get(
-        AiUsage, (context.user.id, context.today), populate_existing=True
-    )
+    usage = await find_current_usage(context)
     return _describe_usage(context, usage.count if usage else 0)
+
+
+async def find_current_usage(context: UserContext) -> AiUsage | None:
+    """A day's count lasts until that day has ended both in its own zone and in the user's."""
+    return await context.session.scalar(
+        select_user_rows(context, AiUsage)
+        .where(
+            AiUsage.date >= context.today - MAX_DATE_DIFFERENCE_BETWEEN_ZONES,
+            (AiUsage.date >= context.today) | (AiUsage.resets_at > context.now),
+        )
+        .order_by(AiUsage.date.desc())
+        .limit(1)
+    )
 
 
 async def reserve_ai_use(context: UserContext, client_id: UUID) -> AiReservation:
@@ -53,18 +67,25 @@ async def count_ai_use(context: UserContext, reservation: AiReservation) -> AiUs
     )
     if deleted_lease_id is None:
         raise AppError(ErrorCode.MODEL_UNAVAILABLE, "The lease expired before the model answered.")
-    result = await context.session.execute(
-        insert(AiUsage)
-        .values(user_id=context.user.id, date=context.today, count=1)
-        .on_conflict_do_update(
-            index_elements=[AiUsage.user_id, AiUsage.date], set_={"count": AiUsage.count + 1}
-        )
-        .returning(AiUsage.count)
+    usage = await find_current_usage(context)
+    if usage is None:
+        tomorrow = context.today + timedelta(days=1)
+        resets_at = resolve_wall_time(tomorrow, time.min, context.user.timezone)
+        usage = AiUsage(user_id=context.user.id, date=context.today, count=0, resets_at=resets_at)
+        context.session.add(usage)
+    usage.count += 1
+    return _describe_usage(context, usage.count)
+
+
+async def cancel_ai_use(session: AsyncSession, reservation: AiReservation) -> None:
+    """End a lease whose model call never started. It is not an attempt."""
+    await session.execute(
+        delete(AiReservation).filter_by(user_id=reservation.user_id, id=reservation.id)
     )
-    return _describe_usage(context, result.scalar_one())
 
 
 async def release_ai_use(session: AsyncSession, reservation: AiReservation, now: datetime) -> None:
+    """End a lease, and keep its row as an uncounted attempt."""
     await session.execute(
         update(AiReservation)
         .filter_by(user_id=reservation.user_id, id=reservation.id)
@@ -79,16 +100,17 @@ async def _check_allowance(context: UserContext, client_id: UUID) -> None:
     )
     reservations = (await context.session.scalars(query)).all()
     live_leases = [lease for lease in reservations if lease.expires_at > context.now]
-    uncounted_attempt_count = len(reservations) - len(live_leases)
+    attempt_ages = [context.now - row.expires_at for row in reservations if row not in live_leases]
 
     if any(lease.client_id == client_id for lease in live_leases):
         raise AppError(ErrorCode.CHAT_IN_PROGRESS, f"clientId {client_id} is being processed.")
     if len(live_leases) >= usage.remaining:
         message = f"The daily limit of {usage.limit} AI uses is reached."
         raise AppError(ErrorCode.AI_LIMIT_REACHED, message, limit=usage.limit)
-    if uncounted_attempt_count >= MAX_UNCOUNTED_ATTEMPTS:
-        message = f"{MAX_UNCOUNTED_ATTEMPTS} attempts failed within {UNCOUNTED_ATTEMPT_WINDOW}."
-        raise AppError(ErrorCode.RATE_LIMITED, message)
+    for window, max_attempt_count in MAX_UNCOUNTED_ATTEMPTS_BY_WINDOW.items():
+        if sum(age < window for age in attempt_ages) >= max_attempt_count:
+            message = f"{max_attempt_count} attempts failed within {window}."
+            raise AppError(ErrorCode.RATE_LIMITED, message)
 
 
 def _describe_usage(context: UserContext, use_count: int) -> AiUsageRead:

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from app.domain.chat.messages import ChipAction, MessageRole, derive_reply_id
+from app.domain.chat.messages import MessageRole, derive_reply_id
 from app.domain.sync.records import VERSION_STEP
 from app.models.messages import Message
 from app.schemas.chat import ChatRequest
@@ -45,11 +45,6 @@ async def save_answered_exchange(turn: ChatTurnContext, answer: ChatAnswer) -> R
     messages = await _save_messages(turn.context, turn.request, reply_fields)
     records.messages = collect_records(messages).messages
     return records
-
-
-async def save_crisis_exchange(context: UserContext, request: ChatRequest, reply: str) -> RecordSet:
-    reply_fields = {"text": reply, "actions": [ChipAction.CONTACT_HELPLINE]}
-    return collect_records(await _save_messages(context, request, reply_fields))
 
 
 async def _save_messages(

@@ -67,13 +67,15 @@ async def test_photo_is_served_only_to_its_owner(client, create_client):
         (lambda: b"not an image", "photo_invalid"),
         (lambda: encode_image()[:700], "photo_invalid"),
         (lambda: encode_image().ljust(10 * 1024 * 1024 + 1), "photo_too_large"),
-        (lambda: encode_image((8000, 7000), "PNG", mode="1"), "photo_too_large"),
+        (lambda: encode_image((8000, 7000), mode="L"), "photo_too_large"),
+        (lambda: encode_image((4000, 3300), "WEBP", lossless=True), "photo_too_large"),
     ],
     ids=[
         "not an image",
         "truncated",
         "over 10 MB",
-        "over 50 megapixels",
+        "JPEG over 50 megapixels",
+        "WebP over 13 megapixels",
     ],
 )
 async def test_bad_photo_is_rejected_without_an_ai_use(client, build_content, expected_code):
@@ -95,3 +97,16 @@ async def test_photo_can_be_resent_after_a_model_timeout(client, language_model)
 
 async def test_message_without_text_or_photo_is_rejected(client):
     assert (await client.send_chat("   ")).json()["code"] == "validation_failed"
+
+
+async def test_photo_is_not_decoded_without_consent(client):
+    await client.put("/account/consent", json={"granted": False})
+
+    assert (await send_photo(client, b"not an image")).json()["code"] == "consent_required"
+
+
+async def test_photo_is_not_decoded_at_the_limit(client):
+    for _ in range(15):
+        await client.send_chat()
+
+    assert (await send_photo(client, b"not an image")).json()["code"] == "ai_limit_reached"

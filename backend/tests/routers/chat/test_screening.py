@@ -1,4 +1,13 @@
+from uuid import uuid4
+
+from app.services.chat.crisis_exchange import STORAGE_LIMIT
+
 CRISIS_MESSAGE = "I want to die"
+
+
+async def exhaust_storage_limit(client):
+    for _ in range(STORAGE_LIMIT.max_requests):
+        await client.send_chat(CRISIS_MESSAGE)
 
 
 def get_reply_text(response):
@@ -50,3 +59,29 @@ async def test_helpline_is_the_second_paragraph(create_client):
     paragraphs = get_reply_text(await client.send_chat(CRISIS_MESSAGE)).split("\n\n")
 
     assert paragraphs[1] == "Samaritans: 116 123"
+
+
+async def test_photo_of_a_crisis_message_is_not_stored(client):
+    client_id = uuid4()
+
+    await client.send_chat(CRISIS_MESSAGE, client_id, files={"photo": ("a.jpg", b"any bytes")})
+
+    assert (await client.get(f"/photos/{client_id}")).status_code == 404
+
+
+async def test_helpline_is_returned_past_the_storage_limit(create_client):
+    client = await create_client(region="GB")
+    await exhaust_storage_limit(client)
+
+    assert "116 123" in get_reply_text(await client.send_chat(CRISIS_MESSAGE))
+
+
+async def test_exchange_past_the_storage_limit_is_not_stored(client):
+    await exhaust_storage_limit(client)
+    client_id = uuid4()
+
+    await client.send_chat(CRISIS_MESSAGE, client_id)
+
+    assert str(client_id) not in [
+        message["id"] for message in await client.list_records("messages")
+    ]

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from app.domain.errors import AppError, ErrorCode
-from app.services.chat.ai_usage import LEASE_DURATION, MAX_UNCOUNTED_ATTEMPTS
+from app.services.chat.ai_usage import LEASE_DURATION, MAX_UNCOUNTED_ATTEMPTS_BY_WINDOW
 from tests.fakes.answers import build_answer, build_water_answer
 
 MODEL_OUTAGE = AppError(ErrorCode.MODEL_UNAVAILABLE, "The model server answered HTTP 503.")
@@ -90,6 +90,15 @@ async def test_invalid_answer_is_retried_once(client, language_model):
     assert (await client.send_chat()).status_code == 200
 
 
+async def test_retry_differs_from_the_first_request(client, language_model):
+    language_model.queue_answers("not JSON", build_answer())
+
+    await client.send_chat()
+
+    first_request, second_request = language_model.requests
+    assert second_request.messages != first_request.messages
+
+
 async def test_message_can_be_resent_after_an_outage(client, language_model):
     language_model.queue_answers(MODEL_OUTAGE)
     client_id = uuid4()
@@ -114,7 +123,8 @@ async def test_answer_after_the_lease_expired_is_discarded(client, language_mode
 
 
 async def test_uncounted_attempts_are_rate_limited(client, language_model):
-    language_model.queue_answers(*[MODEL_OUTAGE] * MAX_UNCOUNTED_ATTEMPTS)
-    await send_messages(client, MAX_UNCOUNTED_ATTEMPTS)
+    attempt_count = min(MAX_UNCOUNTED_ATTEMPTS_BY_WINDOW.values())
+    language_model.queue_answers(*[MODEL_OUTAGE] * attempt_count)
+    await send_messages(client, attempt_count)
 
     assert (await client.send_chat()).json()["code"] == "rate_limited"

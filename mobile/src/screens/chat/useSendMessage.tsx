@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 
 import { ConsentSheet } from '@/components/privacy/ConsentSheet';
+import { detectCrisisLocale } from '@/domain/chat/crisis';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
@@ -31,7 +32,8 @@ export function useSendMessage(): (content: MessageContent, onQueued?: () => voi
       isQueuingRef.current = false;
     }
 
-    if (hasAiConsent) void queueMessage();
+    // A crisis message gets the helpline, and never reaches the model.
+    if (hasAiConsent || detectCrisisLocale(content.text)) void queueMessage();
     else openSheet(<ConsentSheet onAgree={queueMessage} />);
   };
 }

@@ -69,14 +69,20 @@ function Conversation({ messages, outgoingCount }: { messages: Message[]; outgoi
         inverted
         data={messages}
         renderItem={({ item, index }) => (
-          <MessageItem
-            message={item}
-            previousCreatedAt={messages[index + 1]?.createdAt}
-            hasLatestCards={item.id === latestCardsId}
-            isNew={index === 0 && item.id !== initialNewestId}
-          />
+          <View>
+            <OutgoingMessages
+              previousCreatedAt={messages[index + 1]?.createdAt}
+              nextCreatedAt={item.createdAt}
+            />
+            <MessageItem
+              message={item}
+              previousCreatedAt={messages[index + 1]?.createdAt}
+              hasLatestCards={item.id === latestCardsId}
+              isNew={index === 0 && item.id !== initialNewestId}
+            />
+          </View>
         )}
-        ListHeaderComponent={OutgoingMessages}
+        ListHeaderComponent={<OutgoingMessages previousCreatedAt={messages[0]?.createdAt} />}
         ListFooterComponent={
           <Column align="center">
             {isLoading && <Skeleton height={sizes.control} width="100%" />}

@@ -1,0 +1,1 @@
+"""The `LanguageModel` adapter for OpenAI-compatible Chat Completions servers."""

@@ -1,0 +1,68 @@
+import { defineMessages } from '../defineMessages';
+
+export const outbox = defineMessages({
+  en: {
+    activity: {
+      sending: 'Sending',
+      reading: 'Reading your message',
+      readingPhoto: 'Looking at your photo',
+      logging: 'Noting it down',
+    },
+    saving: 'Saving…',
+    waiting: 'Waiting to send',
+    retrying: '{{reason}} Trying again…',
+    readyToSend: 'Not sent yet. You have messages again.',
+    sendNow: 'Send now',
+    mayHaveArrived: 'If this already reached Haru, it will still appear in the chat.',
+    willSendWhenOnline: 'Will send when online',
+    useForm: 'Use a form',
+  },
+  es: {
+    activity: {
+      sending: 'Enviando',
+      reading: 'Leyendo tu mensaje',
+      readingPhoto: 'Mirando tu foto',
+      logging: 'Anotándolo',
+    },
+    saving: 'Guardando…',
+    waiting: 'En espera para enviarse',
+    retrying: '{{reason}} Reintentando…',
+    readyToSend: 'Aún sin enviar. Ya tienes mensajes otra vez.',
+    sendNow: 'Enviar ahora',
+    mayHaveArrived: 'Si ya le llegó a Haru, aparecerá igualmente en el chat.',
+    willSendWhenOnline: 'Se enviará cuando haya conexión',
+    useForm: 'Usar formulario',
+  },
+  ko: {
+    activity: {
+      sending: '보내는 중',
+      reading: '메시지를 읽는 중',
+      readingPhoto: '사진을 보는 중',
+      logging: '기록하는 중',
+    },
+    saving: '저장 중…',
+    waiting: '전송 대기 중',
+    retrying: '{{reason}} 다시 시도하고 있어요…',
+    readyToSend: '아직 보내지 않았어요. 이제 보낼 수 있어요.',
+    sendNow: '지금 보내기',
+    mayHaveArrived: '이미 Haru에게 전달됐다면 채팅에 그대로 표시돼요.',
+    willSendWhenOnline: '연결되면 보낼게요',
+    useForm: '직접 입력',
+  },
+  ja: {
+    activity: {
+      sending: '送信しています',
+      reading: 'メッセージを読んでいます',
+      readingPhoto: '写真を見ています',
+      logging: '記録しています',
+    },
+    saving: '保存中…',
+    waiting: '送信待ち',
+    retrying: '{{reason}}再試行しています…',
+    readyToSend: 'まだ送信されていません。今なら送信できます。',
+    sendNow: '今すぐ送信',
+    mayHaveArrived: 'すでにHaruに届いていた場合は、チャットに表示されます。',
+    willSendWhenOnline: 'オンラインになったら送信します',
+    useForm: '手入力する',
+  },
+});

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Bubble } from '@/components/ui/Bubble';
+import { Column } from '@/components/ui/Stack';
+import type { AnswerPreview } from '@/sync/answerPreview';
+import { spacing } from '@/theme/tokens';
+
+import { ActivityBubble } from './ActivityBubble';
+import { ProvisionalCard } from './ProvisionalCard';
+
+interface StreamingAnswerProps {
+  /** Null until the model call starts. */
+  preview: AnswerPreview | null;
+  hasPhoto: boolean;
+}
+
+export function StreamingAnswer({ preview, hasPhoto }: StreamingAnswerProps) {
+  const { t } = useTranslation();
+
+  function describeActivity(): string {
+    if (!preview) return t('outbox.activity.sending');
+    if (preview.cards.length > 0) return t('outbox.activity.logging');
+    return t(hasPhoto ? 'outbox.activity.readingPhoto' : 'outbox.activity.reading');
+  }
+
+  return (
+    <Column gap="sm" aria-busy style={styles.answer}>
+      {preview?.cards.map((card, index) => (
+        <ProvisionalCard key={index} card={card} />
+      ))}
+      {preview?.text ? (
+        <Bubble isFromUser={false} text={preview.text} />
+      ) : (
+        <ActivityBubble label={describeActivity()} />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ answer: { paddingTop: spacing.sm } });
