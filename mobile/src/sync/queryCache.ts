@@ -19,7 +19,7 @@ declare module '@tanstack/react-query' {
 }
 
 const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
-/** Increment it when a cached response gains a field: a cache of another version is discarded. */
+/** Increment it when a `user` response gains a field: those of another version are discarded. */
 const RESPONSE_FORMAT_VERSION = '2';
 const STALE_TIME_MS = 60_000;
 /** Bounds the one stored value, which start-up reads and Android cannot read above about 2 MB. */
@@ -50,6 +50,7 @@ export async function openQueryCache(storage: KeyValueStorage): Promise<QueryCac
     persister: createAsyncStoragePersister({
       key: 'queries',
       serialize: (client) => JSON.stringify(dropOldestUserQueries(client)),
+      deserialize: (json) => dropOutdatedUserQueries(JSON.parse(json) as PersistedClient),
       // The persister throttles, so its last write can come after a sign-out cleared the storage.
       storage: { ...storage, setItem: (key, value) => isClosed || storage.setItem(key, value) },
     }),
@@ -81,4 +82,12 @@ function dropOldestUserQueries(client: PersistedClient): PersistedClient {
     .slice(STORED_USER_QUERY_COUNT);
   const queries = clientState.queries.filter((query) => !droppedQueries.includes(query));
   return { ...client, clientState: { ...clientState, queries } };
+}
+
+/** The library would discard the catalogs too, which forms need offline. */
+function dropOutdatedUserQueries(client: PersistedClient): PersistedClient {
+  if (client.buster === RESPONSE_FORMAT_VERSION) return client;
+  const { clientState } = client;
+  const queries = clientState.queries.filter(({ queryKey: [scope] }) => scope !== 'user');
+  return { ...client, buster: RESPONSE_FORMAT_VERSION, clientState: { ...clientState, queries } };
 }

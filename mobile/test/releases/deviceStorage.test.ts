@@ -101,12 +101,17 @@ describe.each([
     expect(session.healthConnection.store.getState()).toMatchObject({ lastImportAt });
   });
 
-  test('every cached query is restored', () => {
+  test('every cached catalog is restored', () => {
     const { queries } = readReleasedValues('').queries.clientState;
 
     for (const { queryKey, state } of queries) {
+      if (queryKey[0] !== 'catalog') continue;
       expect(session.queryClient.getQueryData(queryKey)).toMatchObject(state.data);
     }
+  });
+
+  test('the cached stats and prediction, which lack newer fields, are discarded', () => {
+    expect(session.queryClient.getQueriesData({ queryKey: ['user'] })).toEqual([]);
   });
 });
 

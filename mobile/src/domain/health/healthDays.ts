@@ -1,6 +1,6 @@
 import type { RecordOf } from '@/api/types';
 
-export const HEALTH_METRICS = ['steps', 'sleepMin'] as const;
+const HEALTH_METRICS = ['steps', 'sleepMin'] as const;
 
 export type HealthMetric = (typeof HEALTH_METRICS)[number];
 export type HealthDay = Pick<RecordOf<'healthDays'>, 'date' | HealthMetric>;
