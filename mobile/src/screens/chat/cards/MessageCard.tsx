@@ -4,6 +4,7 @@ import type { EntryCollection } from '@/domain/collections';
 import { isEntry, type Entry } from '@/domain/entries/entries';
 import { useRecord } from '@/hooks/useRecords';
 
+import { ChoiceCard } from './ChoiceCard';
 import { CycleDayCard } from './CycleDayCard';
 import { EntryCard } from './EntryCard';
 import { FastCard } from './FastCard';
@@ -30,7 +31,10 @@ export function MessageCard({ card }: { card: AnyCard }) {
 function OperationCard({ card }: { card: RecordCardData }) {
   if (card.error) return <RejectedCard card={card} failure={card.error} />;
   if (card.outcome === 'not_found') return <NotFoundCard card={card} />;
-  if (!card.recordId || !hasForm(card.collection)) return null;
+  if (!hasForm(card.collection)) return null;
+  if (card.choice)
+    return <ChoiceCard collection={card.collection} recordIds={card.choice.recordIds} />;
+  if (!card.recordId) return null;
   switch (card.collection) {
     case 'fasts':
       return <FastCard card={card} id={card.recordId} />;

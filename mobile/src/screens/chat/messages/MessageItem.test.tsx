@@ -77,6 +77,33 @@ test('a search without a match says so', async () => {
   expect(screen.getByText('No matching entry')).toBeOnTheScreen();
 });
 
+function renderChoice() {
+  const choice = { recordIds: [water.id], operation: {}, sentAt: YESTERDAY, timezone: 'UTC' };
+  return renderMessages({ cards: [buildRecordCard({ outcome: 'choice_requested', choice })] });
+}
+
+test('a choice is replaced by its result', async () => {
+  const { api } = await renderChoice();
+  const [message] = api.listRecords('messages');
+  api.setRoute('POST /messages/{id}/cards/0/choice', () => ({
+    messages: [{ ...message, revision: 100, cards: [createdCard] }],
+  }));
+
+  await pressControl(/3 glasses/);
+
+  expect(screen.queryByText('Which one do you mean?')).toBeNull();
+});
+
+test('a choice that fails says why and stays open', async () => {
+  const { api } = await renderChoice();
+  api.isReachable = false;
+
+  await pressControl(/3 glasses/);
+
+  expect(screen.getByRole('alert')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /3 glasses/ })).toBeEnabled();
+});
+
 test('a report card opens its letter', async () => {
   await renderMessages({ text: '', cards: [{ kind: 'report', reportId: report.id }] });
 

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Failure } from '@/api/errors';
+import { bounds } from '@/api/generated/bounds';
+import { convertRange } from '@/domain/units';
+import type { NumberFieldRule } from '@/hooks/useFieldSchemas';
+import { useFormat } from '@/hooks/useFormat';
+
+/** Returns why an operation failed, naming the field that caused it. */
+export function useRejectionReason(failure: Failure): string {
+  const { t } = useTranslation();
+  const { formatFailure, formatRangeError, distanceUnit, weightUnit } = useFormat();
+  const rulesByField: Record<string, NumberFieldRule> = {
+    kg: {
+      ...convertRange(bounds.WeightWrite.kg, weightUnit),
+      label: t('entries.fields.weight'),
+      unit: t(`units.${weightUnit.name}`),
+    },
+    glasses: { ...bounds.WaterWrite.glasses, label: t('entries.fields.glasses') },
+    kcal: { ...bounds.MealWrite.kcal, label: t('entries.fields.kcal'), unit: t('units.kcal') },
+    durationMin: {
+      ...bounds.WorkoutWrite.durationMin,
+      label: t('entries.fields.duration'),
+      unit: t('units.min'),
+    },
+    distanceKm: {
+      ...convertRange(bounds.WorkoutWrite.distanceKm, distanceUnit),
+      label: t('entries.fields.distance'),
+      unit: t(`units.${distanceUnit.name}`),
+    },
+    sets: { ...bounds.WorkoutWrite.sets, label: t('entries.fields.sets') },
+    reps: { ...bounds.WorkoutWrite.reps, label: t('entries.fields.reps') },
+    kcalBurned: {
+      ...bounds.WorkoutWrite.kcalBurned,
+      label: t('entries.fields.kcal'),
+      unit: t('units.kcal'),
+    },
+    grams: { ...bounds.MealItem.grams, label: t('cards.portion'), unit: t('units.g') },
+  };
+  const textsByField: Record<string, string> = {
+    items: t('cards.whichItem'),
+    date: t('cards.unclearField', { field: t('cards.fields.date') }),
+    time: t('cards.unclearField', { field: t('cards.fields.time') }),
+  };
+  if (failure.code !== 'validation_failed') return formatFailure(failure);
+  const field = String(failure.parameters.field);
+  const rule = rulesByField[field];
+  return rule ? formatRangeError(rule) : (textsByField[field] ?? t('cards.notApplicable'));
+}
