@@ -20,7 +20,11 @@ const CHOICE_SELECTORS: { [C in WritableCollection]: ChoiceSelector<C> | null } 
   weights: omitSyncColumns,
   fasts: omitSyncColumns,
   cycleDays: omitSyncColumns,
-  promises: omitSyncColumns,
+  promises: (promise) => ({
+    ...omitSyncColumns(promise),
+    pastSchedules: null,
+    alarmChangedAt: null,
+  }),
   promiseChecks: ({ doneAt }) => doneAt !== null,
   goals: ({ title, metric, target }) => [title, metric, target],
   goalCheckIns: ({ met }) => met,

@@ -195,3 +195,12 @@ test('closing the Paywall returns to the editor with its unsaved input', async (
 
   expect(screen.getByLabelText('I promise to')).toHaveDisplayValue('Read');
 });
+
+test('saving an untouched promise writes nothing', async () => {
+  const { api } = await openHabits(createPromiseApi(buildPromise()));
+  await pressControl(/Stretch/);
+
+  await pressControl('Save');
+
+  expect(api.requests.filter(({ url }) => url.includes('/promises/'))).toEqual([]);
+});

@@ -67,9 +67,11 @@ export function isMissionRinging(
   return isAlarmSet(promise, at) && at <= now && now < addMinutes(at, MISSION_RING_COUNT);
 }
 
-/** False if `alarmTime` had already passed when the alarm was created, moved or resumed. */
+/** False if the alarm was created, moved or resumed in the minutes in which it would have rung. */
 function isAlarmSet({ alarmChangedAt }: DailyPromise, alarmTime: Date): boolean {
-  return !alarmChangedAt || new Date(alarmChangedAt) <= alarmTime;
+  if (!alarmChangedAt) return true;
+  const changedAt = new Date(alarmChangedAt);
+  return changedAt <= alarmTime || changedAt >= addMinutes(alarmTime, MISSION_RING_COUNT);
 }
 
 /** Returns the instants 1 to 9 minutes after `alarmTime` that are later than `now`. */
