@@ -17,6 +17,8 @@ const RICE: Food = {
   fatPer100g: 0.5,
   sugarPer100g: 1,
   fiberPer100g: 0.5,
+  sodiumPer100g: null,
+  isApproximate: false,
   portions: [
     { label: '1 bowl', grams: 200 },
     { label: '1 cup', grams: 150 },

@@ -18,5 +18,9 @@ class FoodRead(Schema):
     fat_per_100g: float = Field(alias="fatPer100g")
     sugar_per_100g: float = Field(alias="sugarPer100g")
     fiber_per_100g: float | None = Field(alias="fiberPer100g")
+    sodium_per_100g: float | None = Field(alias="sodiumPer100g")
+    """In mg. The other nutrients are in grams, and null means unknown."""
     portions: list[PortionRead]
     """The first is the default."""
+    is_approximate: bool
+    """The food only resembles the query, so the app offers it as "did you mean"."""

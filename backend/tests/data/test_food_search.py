@@ -16,7 +16,7 @@ def read_everyday_queries():
 
 
 def search_foods(query, locale=Locale.EN):
-    return load_food_catalog().search_foods(query, locale, limit=5)
+    return load_food_catalog().search_foods(query, locale, limit=5).foods
 
 
 @pytest.mark.parametrize("case", read_everyday_queries(), ids=lambda case: case["query"])

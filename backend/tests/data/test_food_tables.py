@@ -56,7 +56,7 @@ def test_display_name_finds_its_own_food_first(named_foods, locale):
     shadowed_ids = [
         food.id
         for food in named_foods
-        if catalog.search_foods(food.get_name(locale), locale, limit=1) != [food]
+        if catalog.search_foods(food.get_name(locale), locale, limit=1).foods != [food]
     ]
 
     assert shadowed_ids == []

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterable
 from heapq import nsmallest
+from typing import NamedTuple
 
 from app.data.foods.name_index import NameIndex
 from app.data.foods.prefix_index import PrefixIndex
@@ -14,6 +15,12 @@ from app.domain.preferences import Locale
 NEUTRAL_TOKENS = frozenset(tokenize_name("cooked raw plain steamed sliced small medium large"))
 ACCOMPANIMENT = re.compile(r" (with|in|on) .*", re.IGNORECASE)
 MAX_QUERY_TOKEN_COUNT = 16
+
+
+class SearchResult(NamedTuple):
+    foods: list[Food]
+    is_approximate: bool = False
+    """True if no name contains the query, and `foods` only resemble it."""
 
 
 class FoodCatalog:
@@ -43,11 +50,11 @@ class FoodCatalog:
             *([usda_food] if usda_food else []),
         ]
 
-    def search_foods(self, query: str, locale: Locale, limit: int) -> list[Food]:
+    def search_foods(self, query: str, locale: Locale, limit: int) -> SearchResult:
         """Return named foods, then USDA foods. Approximate matches apply only if there are none."""
         tokens = _tokenize_query(query)
         if not tokens:
-            return []
+            return SearchResult([])
         words = join_syllables(tokens)
         keys = (build_name_key(query), build_name_key(query.replace(" ", "")), "".join(tokens))
         foods = [food for key in keys for food in self._name_index.match_exactly(key, locale)]
@@ -55,11 +62,12 @@ class FoodCatalog:
         foods = foods or self.list_strong_matches(query, locale)
         if len(set(foods)) < limit:
             foods += self._search_usda_foods(words, limit)
-        if not foods:
+        is_approximate = not foods
+        if is_approximate:
             main_tokens = _tokenize_query(ACCOMPANIMENT.sub("", query))
             foods += self._name_index.match_misspelled("".join(tokens), locale)
             foods += self._name_index.match_contained(main_tokens, locale)
-        return list(dict.fromkeys(foods))[:limit]
+        return SearchResult(list(dict.fromkeys(foods))[:limit], is_approximate)
 
     def _search_usda_foods(self, words: list[str], limit: int) -> list[Food]:
         indexes = self._usda_index.match_terms(words) or self._usda_index.match_prefixes(words)

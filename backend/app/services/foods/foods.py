@@ -8,11 +8,11 @@ MAX_RESULT_COUNT = 20
 
 
 def search_foods(query: str, locale: Locale) -> list[FoodRead]:
-    foods = load_food_catalog().search_foods(query, locale, MAX_RESULT_COUNT)
-    return [_localize_food(food, locale) for food in foods]
+    result = load_food_catalog().search_foods(query, locale, MAX_RESULT_COUNT)
+    return [_localize_food(food, locale, result.is_approximate) for food in result.foods]
 
 
-def _localize_food(food: Food, locale: Locale) -> FoodRead:
+def _localize_food(food: Food, locale: Locale, is_approximate: bool) -> FoodRead:
     return FoodRead(
         id=food.id,
         name=food.get_name(locale),
@@ -22,7 +22,9 @@ def _localize_food(food: Food, locale: Locale) -> FoodRead:
         fat_per_100g=food.per_100g.fat_g,
         sugar_per_100g=food.per_100g.sugar_g,
         fiber_per_100g=food.per_100g.fiber_g,
+        sodium_per_100g=food.per_100g.sodium_mg,
         portions=[_localize_portion(portion, locale) for portion in food.portions],
+        is_approximate=is_approximate,
     )
 
 

@@ -10,8 +10,16 @@ async def test_food_has_nutrition_per_100_grams_and_portions(client):
         "fatPer100g": 10.61,
         "sugarPer100g": 1.12,
         "fiberPer100g": 0,
+        "sodiumPer100g": 124,
         "portions": [{"label": "1 piece", "grams": 50}],
+        "isApproximate": False,
     }
+
+
+async def test_match_of_a_misspelled_query_is_approximate(client):
+    food = (await client.get_json("/foods", query="brocolli"))[0]
+
+    assert (food["id"], food["isApproximate"]) == ("broccoli", True)
 
 
 async def test_names_follow_the_account_locale(create_client):

@@ -155,6 +155,12 @@ async def test_estimate_has_unknown_fiber_and_sodium(ground_item):
     assert (item.fiber_g, item.sodium_mg) == (None, None)
 
 
+async def test_catalog_gives_fiber_and_sodium(ground_item):
+    item = await ground_item(ItemEstimate("Banana", "banana", 200, Nutrition(kcal=180)))
+
+    assert (item.fiber_g, item.sodium_mg) == (5.2, 2)
+
+
 async def test_label_gives_sodium(ground_item):
     label = StatedNutrition(sodium_mg=400, basis_grams=100)
 

@@ -31,7 +31,7 @@ export function convertFoodToItem(food: Food): MealItem {
     fatG: food.fatPer100g,
     sugarG: food.sugarPer100g,
     fiberG: food.fiberPer100g,
-    sodiumMg: null,
+    sodiumMg: food.sodiumPer100g,
   };
   return scaleItem(per100g, (food.portions[0]?.grams ?? 100) / 100);
 }
