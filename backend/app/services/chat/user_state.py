@@ -109,7 +109,7 @@ async def load_user_state(context: UserContext, request: ChatRequest) -> UserSta
         days=[DayTotals(day.date) if context.is_date_locked(day.date) else day for day in days],
         confirmed_weights=[item for item in weights if not item.is_draft][:CONFIRMED_WEIGHT_COUNT],
         active_fast=next((fast for fast in records.fasts if fast.end_at is None), None),
-        goal_week=await find_open_week(context),
+        goal_week=await find_open_week(context, loaded_totals=days),
         promises=records.promises,
         recent_records=_list_recent_records(records, written_at),
         memories=[MemoryRead.model_validate(memory) for memory in memories],

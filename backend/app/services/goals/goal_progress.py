@@ -42,8 +42,13 @@ async def list_last_closed_goals(context: UserContext) -> Sequence[Goal]:
     return await list_set_goals(context, last_goal.set_id) if last_goal else []
 
 
-async def find_open_week(context: UserContext) -> GoalWeek | None:
-    """Return the open set with each goal's result up to today, or None if no set is open."""
+async def find_open_week(
+    context: UserContext, loaded_totals: Sequence[DayTotals] = ()
+) -> GoalWeek | None:
+    """Return the open set with each goal's result up to today, or None if no set is open.
+
+    If `loaded_totals` covers the set's days, they are not read again.
+    """
     goals = await list_open_goals(context)
     if not goals:
         return None
@@ -53,7 +58,7 @@ async def find_open_week(context: UserContext) -> GoalWeek | None:
         start_date=start_date,
         day_number=get_day_number(start_date, context.today),
         state=get_open_state(start_date, context.today),
-        goals=await _compute_progress(context, goals),
+        goals=await _compute_progress(context, goals, loaded_totals),
     )
 
 
@@ -88,11 +93,14 @@ async def get_due_week(context: UserContext, set_id: UUID) -> GoalWeek:
     return week
 
 
-async def _compute_progress(context: UserContext, goals: Sequence[Goal]) -> list[GoalProgress]:
+async def _compute_progress(context: UserContext, goals: Sequence[Goal], loaded_totals: Sequence[DayTotals] = ()) -> list[GoalProgress]:
     """`goals` belong to one set."""
     start_date = goals[0].start_date
     day_number = get_day_number(start_date, context.today)
-    totals = await list_day_totals(context, start_date, start_date + timedelta(day_number - 1))
+    end_date = start_date + timedelta(day_number - 1)
+    totals = [day for day in loaded_totals if start_date <= day.date <= end_date]
+    if len(totals) < day_number:
+        totals = await list_day_totals(context, start_date, end_date)
     check_ins = await _load_check_ins(context, start_date)
     return [_build_progress(context, goal, totals, check_ins) for goal in goals]
 

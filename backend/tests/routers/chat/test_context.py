@@ -124,6 +124,19 @@ async def test_message_with_two_entries_takes_at_most_30_statements(send_answer,
     assert len(statements) <= 30
 
 
+async def test_open_goal_adds_one_statement(client, send_answer, statements):
+    await send_answer()
+    statements.clear()
+    await send_answer()
+    count_without_goal = len(statements)
+    await create_goal(client)
+    statements.clear()
+
+    await send_answer()
+
+    assert len(statements) == count_without_goal + 1
+
+
 async def test_form_entry_made_after_a_queued_message_is_not_recent(
     client, clock, read_next_context
 ):
