@@ -93,7 +93,9 @@ async def get_due_week(context: UserContext, set_id: UUID) -> GoalWeek:
     return week
 
 
-async def _compute_progress(context: UserContext, goals: Sequence[Goal], loaded_totals: Sequence[DayTotals] = ()) -> list[GoalProgress]:
+async def _compute_progress(
+    context: UserContext, goals: Sequence[Goal], loaded_totals: Sequence[DayTotals] = ()
+) -> list[GoalProgress]:
     """`goals` belong to one set."""
     start_date = goals[0].start_date
     day_number = get_day_number(start_date, context.today)
