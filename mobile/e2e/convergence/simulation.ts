@@ -30,7 +30,7 @@ const scenarioArbitrary = fc.record({
 });
 
 type Scenario = typeof scenarioArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
-export type Step = Scenario['steps'][number];
+type Step = Scenario['steps'][number];
 
 /** What a test does in one run, and what it then expects. */
 export interface Workload {
