@@ -116,11 +116,12 @@ export class Phone {
     await this.getButton(this.t('chat.send')).click();
   }
 
-  /** Submits a message and waits for the server's response. */
+  /** Submits a message and waits for the end of the answer's stream. */
   async sendMessage(text: string): Promise<void> {
     const response = this.page.waitForResponse(`${this.apiUrl}/chat`);
     await this.submitMessage(text);
     await response;
+    await this.page.getByTestId('streaming-answer').waitFor({ state: 'detached' });
   }
 
   /** Writes artifacts/screenshots/<variant>/<name>.png. */

@@ -25,7 +25,7 @@ export function StreamingAnswer({ preview, hasPhoto }: StreamingAnswerProps) {
   }
 
   return (
-    <Column gap="sm" aria-busy style={styles.answer}>
+    <Column gap="sm" aria-busy testID="streaming-answer" style={styles.answer}>
       {preview?.cards.map((card, index) => (
         <ProvisionalCard key={index} card={card} />
       ))}
