@@ -41,7 +41,10 @@ async def stream_answer(
         yield _build_last_event(turn).model_dump_json(by_alias=True)
 
     return EventSourceResponse(
-        serialize_events(), background=BackgroundTask(_wait_for_turn, turn, request_id)
+        serialize_events(),
+        # `no-transform` keeps a proxy from compressing, and so buffering, the events.
+        headers={"Cache-Control": "no-store, no-transform"},
+        background=BackgroundTask(_wait_for_turn, turn, request_id),
     )
 
 

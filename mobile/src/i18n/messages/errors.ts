@@ -19,7 +19,7 @@ export const errors = defineMessages({
     model_busy: 'Haru is answering a lot of people right now.',
     model_photo_rejected:
       "Haru's AI couldn't look at that photo. Try describing the meal in words.",
-    model_request_rejected: "Haru's AI couldn't take that message. It didn't use an AI message.",
+    model_request_rejected: "Haru's AI couldn't take that one. It wasn't counted.",
     model_unavailable: "Haru's AI is unavailable right now.",
     network_unavailable: "Haru can't connect. Check your connection and try again.",
     not_found: 'That no longer exists.',

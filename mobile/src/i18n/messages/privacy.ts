@@ -27,7 +27,7 @@ export const privacy = defineMessages({
     },
     retention: {
       title: 'How long we keep it',
-      body: 'Until you delete your account, which erases everything from our database at once. Backups are gone within 30 days. A single entry that you delete stays hidden for 30 days, so that you can undo it. Then its content and its photo are erased.',
+      body: 'Until you delete your account, which erases everything from our database at once. Backups are gone within 30 days. For 48 hours we keep a keyed hash of your address with the number of AI messages that you used that day. A single entry that you delete stays hidden for 30 days, so that you can undo it. Then its content and its photo are erased.',
     },
     rights: {
       title: 'Your choices',
@@ -59,7 +59,7 @@ export const privacy = defineMessages({
     },
     retention: {
       title: 'Cuánto tiempo lo guardamos',
-      body: 'Hasta que elimines tu cuenta: entonces todo se borra de nuestra base de datos al instante, y de las copias de seguridad en un máximo de 30 días. Un registro suelto que elimines queda oculto 30 días, para que puedas deshacerlo. Después se borran su contenido y su foto.',
+      body: 'Hasta que elimines tu cuenta: entonces todo se borra de nuestra base de datos al instante, y de las copias de seguridad en un máximo de 30 días. Durante 48 horas guardamos un hash con clave de tu correo y el número de mensajes de IA que usaste ese día. Un registro suelto que elimines queda oculto 30 días, para que puedas deshacerlo. Después se borran su contenido y su foto.',
     },
     rights: {
       title: 'Tus opciones',
@@ -91,7 +91,7 @@ export const privacy = defineMessages({
     },
     retention: {
       title: '보관 기간',
-      body: '계정을 삭제할 때까지 보관해요. 삭제하면 데이터베이스에서는 즉시, 백업에서는 30일 안에 지워져요. 개별 삭제한 기록은 되돌릴 수 있도록 30일 동안 숨겨 두었다가 내용과 사진을 지워요.',
+      body: '계정을 삭제할 때까지 보관해요. 삭제하면 데이터베이스에서는 즉시, 백업에서는 30일 안에 지워져요. 이메일 주소의 해시값과 그날의 AI 사용 횟수만 48시간 동안 남아요. 개별 삭제한 기록은 되돌릴 수 있도록 30일 동안 숨겨 두었다가 내용과 사진을 지워요.',
     },
     rights: {
       title: '이용자의 권리',
@@ -123,7 +123,7 @@ export const privacy = defineMessages({
     },
     retention: {
       title: '保存期間',
-      body: 'アカウントを削除するまで保存します。削除するとデータベースからは直ちに、バックアップからは30日以内に消去されます。個別に削除した記録は、取り消せるように30日間非表示で保存し、その後内容と写真を消去します。',
+      body: 'アカウントを削除するまで保存します。削除するとデータベースからは直ちに、バックアップからは30日以内に消去されます。メールアドレスのハッシュ値とその日のAI利用回数のみ、48時間保持します。個別に削除した記録は、取り消せるように30日間非表示で保存し、その後内容と写真を消去します。',
     },
     rights: {
       title: 'あなたの権利',

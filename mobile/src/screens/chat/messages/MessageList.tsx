@@ -24,15 +24,16 @@ const JUMP_BUTTON_OFFSET = 240;
 
 export function MessageList() {
   const messages = useMessages();
-  const outgoingCount = useOutgoingMessages().length;
+  const outgoingItems = useOutgoingMessages();
   const hasSynced = useHasSynced();
   const syncFailure = useSyncFailure();
   const { userId } = useAccountSession();
   // The greeting that onboarding writes has the user's id as its id.
   const greeting = messages.find((message) => message.id === userId);
 
-  if (outgoingCount > 0 || messages.some((message) => message !== greeting)) {
-    return <Conversation messages={messages} outgoingCount={outgoingCount} />;
+  if (outgoingItems.length > 0 || messages.some((message) => message !== greeting)) {
+    const pendingCount = outgoingItems.filter((item) => !item.rejection).length;
+    return <Conversation messages={messages} pendingCount={pendingCount} />;
   }
   if (hasSynced || syncFailure) return <FirstUse greeting={greeting?.text} />;
   return (
@@ -47,7 +48,7 @@ export function MessageList() {
 }
 
 /** The list is inverted: index 0 and its header are at the bottom. */
-function Conversation({ messages, outgoingCount }: { messages: Message[]; outgoingCount: number }) {
+function Conversation({ messages, pendingCount }: { messages: Message[]; pendingCount: number }) {
   const { t } = useTranslation();
   const { isLoading, hasFailed, loadOlderMessages } = useMessageHistory(messages);
   const listRef = useRef<FlatList<Message>>(null);
@@ -56,11 +57,13 @@ function Conversation({ messages, outgoingCount }: { messages: Message[]; outgoi
   const latestCardsId = messages.find(
     (message) => message.cards.length > 0 && !isReportMessage(message),
   )?.id;
+  // An answer is already on the screen when it is stored, so it has no entrance.
+  const endsWithAnswer = messages[1]?.role === 'user';
   useReplyAnnouncement(messages[0]);
 
   useEffect(() => {
-    if (outgoingCount > 0) listRef.current?.scrollToOffset({ offset: 0 });
-  }, [outgoingCount]);
+    if (pendingCount > 0) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [pendingCount]);
 
   return (
     <Column grow>
@@ -78,7 +81,7 @@ function Conversation({ messages, outgoingCount }: { messages: Message[]; outgoi
               message={item}
               previousCreatedAt={messages[index + 1]?.createdAt}
               hasLatestCards={item.id === latestCardsId}
-              isNew={index === 0 && item.id !== initialNewestId}
+              isNew={index === 0 && item.id !== initialNewestId && !endsWithAnswer}
             />
           </View>
         )}

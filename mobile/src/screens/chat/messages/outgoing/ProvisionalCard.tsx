@@ -26,12 +26,11 @@ export const ProvisionalCard = memo(function ProvisionalCard({
   const cardTitle = title ?? t(`entries.types.${collection}`);
   return (
     <Animated.View entering={FadeInDown.duration(durations.entrance)}>
-      <CardFrame area={area} title={cardTitle}>
+      <CardFrame area={area} title={cardTitle} status={t('outbox.saving')}>
         <ListRow
           area={area}
           icon={icon}
           title={cardTitle}
-          subtitle={t('outbox.saving')}
           accessory={<Skeleton height={spacing.xl} width={sizes.touchTarget} />}
         />
       </CardFrame>
