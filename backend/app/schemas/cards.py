@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import Field
 
 from app.domain.chat.messages import CardOutcome
+from app.domain.preferences import Locale
 from app.domain.sync.records import Collection
 from app.schemas.base import Instant, LocalDate, Schema
 from app.schemas.errors import ErrorRead
@@ -20,6 +21,10 @@ class Card(Schema):
 
     def get_history_text(self) -> str | None:
         """Return the line that the model reads about this card in later messages."""
+        return None
+
+    def get_reply_override(self) -> dict[Locale, str] | None:
+        """Return the text that replaces the model's reply, if the operation wrote nothing."""
         return None
 
 

@@ -17,6 +17,12 @@ class MemoryWrite(RecordWrite, MemoryFields):
     fact: Annotated[str, Field(min_length=1, max_length=MAX_FACT_LENGTH), STORABLE_TEXT]
 
 
+class RemovedMemory(MemoryFields):
+    """A card keeps the erased text so that Undo can restore it."""
+
+    id: UUID
+
+
 class MemoryRead(RecordRead, MemoryFields):
     created_at: Instant
     source_message_id: UUID | None

@@ -3,11 +3,22 @@ from uuid import UUID
 from pydantic import Field, computed_field
 
 from app.domain.chat.messages import ChipAction, MessageRole
+from app.schemas.action_cards import GoalCheckInCard, MemoryCard, PromiseCheckCard, SettingCard
 from app.schemas.base import Instant, RecordRead, Schema
 from app.schemas.cards import MessageCard
 from app.schemas.coach_cards import RecapCard, ReportCard
+from app.schemas.queries import QueryCard
 
-AnyCard = MessageCard | RecapCard | ReportCard
+AnyCard = (
+    MessageCard
+    | RecapCard
+    | ReportCard
+    | QueryCard
+    | PromiseCheckCard
+    | GoalCheckInCard
+    | SettingCard
+    | MemoryCard
+)
 """The union of the card kinds. A stored card without `kind` is a `MessageCard`."""
 
 

@@ -54,5 +54,5 @@ def build_reference_answer(action, entry=0, **changes):
     return {"action": action, "entry": entry, **changes}
 
 
-def build_fact(fact, replaces=None):
-    return {"action": "remember", "fact": fact, "replaces": replaces}
+def build_fact(fact, replaces=None, category="other"):
+    return {"action": "remember", "fact": fact, "category": category, "replaces": replaces}

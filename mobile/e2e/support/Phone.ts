@@ -124,6 +124,17 @@ export class Phone {
     await this.page.getByTestId('streaming-answer').waitFor({ state: 'detached' });
   }
 
+  /** Stores `text` as if the model had answered it with `operations`, and waits until it shows. */
+  async arrangeExchange(text: string, ...operations: object[]): Promise<void> {
+    const token = await this.page.evaluate((key) => localStorage.getItem(key), PLAIN_TOKEN_KEY);
+    await this.page.request.post(`${this.apiUrl}/dev/exchanges`, {
+      headers: { Authorization: `Bearer ${token}` },
+      data: { text, answer: { operations, reply: '', suggestions: [] } },
+      failOnStatusCode: true,
+    });
+    await expect(this.page.getByText(text, { exact: true })).toBeAttached();
+  }
+
   /** Writes artifacts/screenshots/<variant>/<name>.png. */
   async captureScreen(name: string): Promise<void> {
     const variant = test.info().project.name.replace('screenshots-', '');

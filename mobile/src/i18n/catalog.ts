@@ -1,5 +1,6 @@
 export { cards } from './messages/cards';
 export { chat } from './messages/chat';
+export { chatActions } from './messages/chatActions';
 export { common } from './messages/common';
 export { consent } from './messages/consent';
 export { cycle } from './messages/cycle';

@@ -1,11 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { LocalDate } from '@/domain/dates';
+import type { Period } from '@/domain/stats/periods';
 import type { LegalDocumentName } from '@/screens/legal/documents';
 
 export type TabParams = {
   Chat: undefined;
-  Stats: undefined;
+  /** Shows the period that contains `date`. */
+  Stats: { period: Period; date: LocalDate } | undefined;
   Habits: undefined;
   Profile: undefined;
 };

@@ -15,14 +15,15 @@ from app.models.synced import SyncedRecord
 from app.schemas.base import RecordRead
 from app.schemas.cards import MessageCard
 from app.schemas.errors import ErrorRead, convert_validation_errors
+from app.schemas.messages import AnyCard
 from app.services.sync.collections import COLLECTIONS_BY_MODEL
 
 
 class CardError(Exception):
     """Rolls the operation back, and shows `card` as the reason."""
 
-    def __init__(self, card: MessageCard) -> None:
-        super().__init__(card.outcome)
+    def __init__(self, card: AnyCard) -> None:
+        super().__init__(card.kind)
         self.card = card
 
 

@@ -19,7 +19,7 @@ from app.domain.chat.memories import (
 from app.domain.errors import AppError, ErrorCode
 from app.domain.sync.records import compute_next_version
 from app.models.memories import Memory
-from app.schemas.memories import MemoryFields, MemoryWrite
+from app.schemas.memories import MemoryFields, MemoryWrite, RemovedMemory
 from app.services.context import UserContext, lock_user
 from app.services.sync.records import find_record, save_record, select_records, update_record
 
@@ -30,7 +30,7 @@ MAX_UNPINNED_PROMPT_BYTES = 1000
 class SavedFact:
     memory: Memory
     is_new: bool
-    replaced: MemoryFields | None
+    replaced: RemovedMemory | None
 
 
 async def list_memories(context: UserContext) -> list[Memory]:
@@ -112,7 +112,7 @@ async def save_fact(
     replaced = next((memory for memory in memories if memory.id == replaced_id), None)
     replaced_fields = None
     if replaced and replaced is not stored:
-        replaced_fields = MemoryFields.model_validate(replaced)
+        replaced_fields = RemovedMemory.model_validate(replaced)
         await _supersede_memory(context, replaced.id)
     write = MemoryWrite(
         fact=stored.fact if stored else text,

@@ -73,6 +73,9 @@ def _list_overrides(applied: AppliedOperations) -> list[dict[Locale, str]]:
         overrides.append(replies.UNKNOWN_ENTRY_REPLIES)
     elif applied.error_codes:
         overrides.append(replies.PARTLY_DONE_REPLIES if applied.cards else replies.NOT_DONE_REPLIES)
+    for card in applied.cards:
+        if (texts := card.get_reply_override()) and texts not in overrides:
+            overrides.append(texts)
     return overrides + [
         texts for outcome, texts in REPLIES_BY_OUTCOME.items() if _list_cards(applied, outcome)
     ]

@@ -64,6 +64,11 @@ class UserState:
     history: list[MessageRead]
     """Newest first."""
 
+    def find_memory(self, index: int | None) -> MemoryRead | None:
+        if index is None or not 0 <= index < len(self.memories):
+            return None
+        return self.memories[index]
+
     def find_latest_weight_kg(self, excluded_id: UUID | None = None) -> float | None:
         return next((item.kg for item in self.confirmed_weights if item.id != excluded_id), None)
 
@@ -146,15 +151,19 @@ def _filter_history(messages: list[MessageRead], deletion_revision: int) -> list
     """Return `messages`, except those that must not be sent to the model.
 
     A crisis exchange is stored even without consent. Any message older than the last deletion of
-    a memory, at `deletion_revision`, may state the deleted fact.
+    a memory, at `deletion_revision`, may state the deleted fact, as may the exchange that
+    deleted it.
     """
-    crisis_reply_ids = {
-        message.id for message in messages if ChipAction.CONTACT_HELPLINE in message.actions
+    excluded_reply_ids = {
+        message.id
+        for message in messages
+        if ChipAction.CONTACT_HELPLINE in message.actions
+        or any(card.kind == "memory" and card.outcome == "forgotten" for card in message.cards)
     }
     return [
         message
         for message in messages
         if message.text
         and message.revision > deletion_revision
-        and crisis_reply_ids.isdisjoint((message.id, derive_reply_id(message.id)))
+        and excluded_reply_ids.isdisjoint((message.id, derive_reply_id(message.id)))
     ]

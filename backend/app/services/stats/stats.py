@@ -35,12 +35,12 @@ async def read_stats(context: UserContext, period: StatsPeriod, day: date) -> St
     start, end = get_period_range(period, day, first_weekday)
     previous_start = get_period_range(period, start - ONE_DAY, first_weekday).start
     change_start = min(start - ONE_DAY, end - ONE_WEEK)
-    unlocked_start = _get_unlocked_start(context)
+    unlocked_start = get_unlocked_start(context)
 
     totals = await list_day_totals(context, min(previous_start, change_start) - TREND_LOOKBACK, end)
     history = await load_target_history(context, end)
 
-    trend = _compute_unlocked_trend(totals, unlocked_start, context.today)
+    trend = compute_unlocked_trend(totals, unlocked_start, context.today)
     weight_goal = await _find_weight_goal(context, trend, end)
     weigh_in_dates = [item.date for item in totals if item.weight_kg is not None]
     weight_change_kg = compute_trend_change_kg(trend, weigh_in_dates, change_start)
@@ -76,13 +76,13 @@ async def read_stats(context: UserContext, period: StatsPeriod, day: date) -> St
     )
 
 
-def _get_unlocked_start(context: UserContext) -> date:
+def get_unlocked_start(context: UserContext) -> date:
     if context.has_feature(Feature.FULL_HISTORY):
         return date.min
     return get_history_window_start(context.today)
 
 
-def _compute_unlocked_trend(
+def compute_unlocked_trend(
     totals: Sequence[DayTotals], unlocked_start: date, today: date
 ) -> dict[date, float]:
     """Return trend points, oldest first. A locked day's weight counts, but it gets no point."""

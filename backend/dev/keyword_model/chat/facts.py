@@ -4,13 +4,14 @@ import re
 from itertools import groupby
 
 from app.data.activities import Activity
-from app.domain.chat.memories import MAX_FACT_LENGTH
+from app.domain.chat.memories import MAX_FACT_LENGTH, MemoryCategory
 from app.domain.foods.foods import Food
 from app.services.chat.operations.remember import RememberOperation
 from dev.keyword_model.data import get_cue
 from dev.keyword_model.parsing.clauses import Clause, Mood
 from dev.keyword_model.parsing.sentences import parse_annotated_text
 
+_ALLERGY = re.compile("al+[eé]rg|알레르기|アレルギー", re.IGNORECASE)
 _FRAMING = re.compile(
     r"^\W*(?:(?:remember that|recuerda que) )?|(?:\W|\b(?:and|but|y|pero)\b)+$", re.IGNORECASE
 )
@@ -25,7 +26,12 @@ def read_facts(clauses: list[Clause], memories: dict[int, str]) -> list[Remember
             index for index, memory in memories.items() if list_fact_subjects(memory) == subjects
         )
         replaces_index = next(same_subjects, None) if subjects else None
-        facts.append(RememberOperation(action="remember", fact=text, replaces=replaces_index))
+        category = MemoryCategory.ALLERGY if _ALLERGY.search(text) else MemoryCategory.UNCLASSIFIED
+        facts.append(
+            RememberOperation(
+                action="remember", fact=text, category=category, replaces=replaces_index
+            )
+        )
     return facts
 
 

@@ -1,3 +1,4 @@
+from app.domain.chat.memories import MAX_FACT_LENGTH
 from tests.fakes.answers import build_fact
 
 
@@ -55,3 +56,30 @@ async def test_newer_fact_replaces_the_one_it_contradicts(client, send_answer):
     await send_answer(build_fact("Eats fish again", replaces=0))
 
     assert await list_facts(client) == ["Eats fish again"]
+
+
+async def test_card_of_a_replacement_has_the_earlier_fact(send_answer):
+    await send_answer(build_fact("Vegetarian"))
+
+    records = await send_answer(build_fact("Eats fish again", replaces=0))
+
+    assert records["messages"][-1]["cards"][0]["removed"]["fact"] == "Vegetarian"
+
+
+async def test_forgotten_fact_is_in_no_part_of_a_later_request(client, send_answer, language_model):
+    await send_answer(build_fact("Loves durian"))
+    await send_answer({"action": "forget", "memory": 0}, text="Forget that I love durian")
+
+    await client.send_chat()
+
+    assert "durian" not in str(language_model.requests[-1].messages)
+
+
+async def test_replacement_that_does_not_fit_keeps_the_earlier_fact(client, send_answer):
+    facts = ["Asthma", *(syllable * MAX_FACT_LENGTH for syllable in "가나다")]
+    await send_answer(*(build_fact(fact, category="condition") for fact in facts))
+
+    records = await send_answer(build_fact("라" * MAX_FACT_LENGTH, 3, category="allergy"))
+
+    assert records["messages"][-1]["cards"][0]["outcome"] == "full"
+    assert set(await list_facts(client)) == set(facts)

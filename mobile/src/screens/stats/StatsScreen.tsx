@@ -20,13 +20,23 @@ import { useStats, type Stats } from './useStats';
 const PERIODS: Period[] = ['day', 'week', 'month'];
 const SKELETON_HEIGHTS = [224, 112, 240];
 
-export function StatsScreen() {
+export function StatsScreen({
+  route,
+}: {
+  route: { params?: { period: Period; date: LocalDate } };
+}) {
   const { t } = useTranslation();
   const today = useToday();
   const firstWeekday = useAccount((account) => account.firstWeekday);
   const [period, setPeriod] = useState<Period>('day');
   // Null follows today, also past midnight.
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
+  const [appliedParams, setAppliedParams] = useState<typeof route.params>();
+  if (route.params && route.params !== appliedParams) {
+    setAppliedParams(route.params);
+    setPeriod(route.params.period);
+    setSelectedDate(route.params.date < today ? route.params.date : null);
+  }
   const range = getPeriodRange(period, selectedDate ?? today, firstWeekday);
   const stats = useStats(period, range);
 

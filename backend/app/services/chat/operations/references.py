@@ -47,9 +47,9 @@ async def find_referenced_record(
         matches = narrow(await list_matching_records(turn, operation.entry))
     if not matches:
         day = operation.entry.day
-        raise _build_not_found_error(collection, None if day is None else turn.resolve_day(day))
+        raise build_not_found_error(collection, None if day is None else turn.resolve_day(day))
     if len(matches) > 1:
-        raise _build_choice_error(turn, operation, collection, matches)
+        raise build_choice_error(turn, operation, collection, matches)
     return TaggedRecord(collection, matches[0])
 
 
@@ -66,17 +66,17 @@ async def _reload_record(
 ) -> TaggedRecord:
     stored = await find_record(turn.context, MODELS_BY_COLLECTION[collection], record_id)
     if stored is None or stored.deleted_at:
-        raise _build_not_found_error(collection)
+        raise build_not_found_error(collection)
     return tag_record(stored)
 
 
-def _build_not_found_error(collection: Collection, day: date | None = None) -> CardError:
+def build_not_found_error(collection: Collection, day: date | None = None) -> CardError:
     return CardError(
         MessageCard(outcome=CardOutcome.NOT_FOUND, collection=collection, searched_date=day)
     )
 
 
-def _build_choice_error(
+def build_choice_error(
     turn: ChatTurnContext,
     operation: Operation,
     collection: Collection,

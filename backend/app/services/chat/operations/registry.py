@@ -4,16 +4,21 @@ from typing import Any
 
 from app.services.chat.operations import (
     amend,
+    complete,
     confirm,
     copy,
     delete,
     fast_end,
     fast_start,
+    forget,
     meal,
+    pause,
     period,
     period_end,
     promise,
+    query,
     remember,
+    set_target,
     water,
     weight,
     workout,
@@ -34,7 +39,12 @@ _DEFINITIONS: list[OperationDefinition[Any]] = [
     confirm.DEFINITION,
     copy.DEFINITION,
     delete.DEFINITION,
+    complete.DEFINITION,
+    set_target.DEFINITION,
+    pause.DEFINITION,
     remember.DEFINITION,
+    forget.DEFINITION,
+    query.DEFINITION,
 ]
 
 OPERATIONS = {definition.action: definition for definition in _DEFINITIONS}

@@ -5,12 +5,17 @@ import { isEntry, type Entry } from '@/domain/entries/entries';
 import { useRecord } from '@/hooks/useRecords';
 
 import { ChoiceCard } from './ChoiceCard';
+import { GoalCheckInCard } from './actions/GoalCheckInCard';
+import { MemoryCard } from './actions/MemoryCard';
+import { PromiseCheckCard } from './actions/PromiseCheckCard';
+import { SettingCard } from './actions/SettingCard';
 import { CycleDayCard } from './CycleDayCard';
 import { EntryCard } from './EntryCard';
 import { FastCard } from './FastCard';
 import { MealCard } from './MealCard';
 import { NotFoundCard } from './NotFoundCard';
 import { PromiseCard } from './PromiseCard';
+import { QueryCard } from './query/QueryCard';
 import { RecapCard } from './RecapCard';
 import { RejectedCard } from './RejectedCard';
 import { ReportCard } from './ReportCard';
@@ -21,6 +26,16 @@ export function MessageCard({ card }: { card: AnyCard }) {
       return <RecapCard card={card} />;
     case 'report':
       return <ReportCard card={card} />;
+    case 'query':
+      return <QueryCard card={card} />;
+    case 'promise_check':
+      return <PromiseCheckCard card={card} />;
+    case 'goal_check_in':
+      return <GoalCheckInCard card={card} />;
+    case 'setting':
+      return <SettingCard card={card} />;
+    case 'memory':
+      return <MemoryCard card={card} />;
     // A card that the first release stored on the device has no `kind`.
     default:
       return <OperationCard card={card} />;

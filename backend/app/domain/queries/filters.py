@@ -1,0 +1,25 @@
+"""Matching of a query's filter to the names of entries."""
+
+from app.domain.foods.food_names import build_name_key, tokenize_name
+
+# An activity also covers every id that contains its own, as `running` covers `trail_running`.
+RELATED_ACTIVITY_IDS = {
+    "running": {"jogging"},
+    "jogging": {"running", "trail_running"},
+    "cycling": {"stationary_bike", "spinning", "mountain_biking", "electric_bike"},
+    "strength_training": {"gym", "bench_press", "deadlifts", "squats", "powerlifting"},
+    "gym": {"strength_training", "bench_press", "deadlifts", "squats", "powerlifting"},
+}
+
+
+def is_name_match(filter_text: str, name: str) -> bool:
+    """Latin text matches whole words, so that "egg" matches "Boiled eggs" but not "Eggplant"."""
+    tokens = tokenize_name(filter_text)
+    if all(token.isascii() for token in tokens):
+        return bool(tokens) and set(tokens) <= set(tokenize_name(name))
+    return build_name_key(filter_text) in build_name_key(name)
+
+
+def is_activity_match(filter_id: str, activity_id: str) -> bool:
+    is_variant = f"_{filter_id}_" in f"_{activity_id}_"
+    return is_variant or activity_id in RELATED_ACTIVITY_IDS.get(filter_id, ())

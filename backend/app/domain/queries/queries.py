@@ -1,0 +1,74 @@
+"""The parts of a question about stored data."""
+
+from enum import StrEnum, auto
+
+
+class QueryMetric(StrEnum):
+    KCAL = auto()
+    PROTEIN = auto()
+    CARBS = auto()
+    FAT = auto()
+    SUGAR = auto()
+    MEALS = auto()
+    WORKOUTS = auto()
+    WORKOUT_MINUTES = auto()
+    KCAL_BURNED = auto()
+    DISTANCE = auto()
+    WATER = auto()
+    WEIGHT = auto()
+    FASTING_HOURS = auto()
+    STEPS = auto()
+    SLEEP = auto()
+    LOGGED_DAYS = auto()
+    ENTRIES = auto()
+    TOP_FOODS = auto()
+    LEFT_TODAY = auto()
+    STREAK = auto()
+    WEIGHT_GOAL = auto()
+    GOALS = auto()
+    PROMISES = auto()
+    ACTIVE_FAST = auto()
+    CYCLE = auto()
+
+
+class Aggregation(StrEnum):
+    TOTAL = auto()
+    MEAN = auto()
+    CHANGE = auto()
+    MAX = auto()
+    MIN = auto()
+    LAST = auto()
+
+
+class QueryTopic(StrEnum):
+    """Selects a card's icon and colour."""
+
+    MEALS = auto()
+    WORKOUTS = auto()
+    WATER = auto()
+    WEIGHT = auto()
+    FASTING = auto()
+    STEPS = auto()
+    SLEEP = auto()
+    DIARY = auto()
+    STREAK = auto()
+    GOALS = auto()
+    PROMISES = auto()
+    CYCLE = auto()
+
+
+class Measure(StrEnum):
+    """What a value measures. Values are metric, and a duration is in minutes."""
+
+    KCAL = auto()
+    GRAMS = auto()
+    DURATION = auto()
+    DISTANCE = auto()
+    WEIGHT = auto()
+    GLASSES = auto()
+    STEPS = auto()
+    MEALS = auto()
+    WORKOUTS = auto()
+    DAYS = auto()
+    TIMES = auto()
+    ENTRIES = auto()

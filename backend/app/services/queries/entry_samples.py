@@ -1,0 +1,91 @@
+"""Reads the entries that match a query's filter, oldest first."""
+
+from collections.abc import Callable
+from typing import Any, TypeVar
+
+from sqlalchemy.orm import InstrumentedAttribute
+
+from app.domain.queries.filters import is_activity_match, is_name_match
+from app.domain.queries.samples import Sample
+from app.domain.stats.periods import DateRange
+from app.models.entries import Entry, MealEntry, WeightEntry, WorkoutEntry
+from app.schemas.entries import MealItemRead
+from app.services.queries.query import Query
+from app.services.sync.records import select_records
+
+EntryT = TypeVar("EntryT", bound=Entry)
+
+
+async def list_entries(
+    query: Query, model: type[EntryT], time_column: InstrumentedAttribute[Any], dates: DateRange
+) -> list[EntryT]:
+    """Return the entries that count toward totals, whatever the filter."""
+    statement = (
+        select_records(query.context, model)
+        .where(~model.is_draft, model.local_date.between(*dates))
+        .order_by(model.local_date, time_column)
+    )
+    return list(await query.context.session.scalars(statement))
+
+
+async def list_meals(query: Query, dates: DateRange) -> list[MealEntry]:
+    meals = await list_entries(query, MealEntry, MealEntry.eaten_at, dates)
+    if query.meal_type:
+        return [meal for meal in meals if meal.meal_type == query.meal_type]
+    if food := query.filter_text:
+        return [
+            meal
+            for meal in meals
+            if is_name_match(food, meal.description) or _list_matching_items(query, meal)
+        ]
+    return meals
+
+
+async def list_workouts(query: Query, dates: DateRange) -> list[WorkoutEntry]:
+    workouts = await list_entries(query, WorkoutEntry, WorkoutEntry.at, dates)
+    if not (name := query.filter_text):
+        return workouts
+    activity = query.activity
+    return [
+        workout
+        for workout in workouts
+        if is_name_match(name, workout.activity)
+        or (activity and is_activity_match(activity.id, workout.activity_id or ""))
+    ]
+
+
+async def list_nutrient_samples(field_name: str, query: Query, dates: DateRange) -> list[Sample]:
+    """For a food filter, a meal counts only with its matching items."""
+    samples = []
+    for meal in await list_meals(query, dates):
+        items = _list_matching_items(query, meal)
+        item_sum = sum(getattr(item, field_name) for item in items)
+        value = item_sum if items else getattr(meal, field_name)
+        samples.append(Sample(meal.local_date, value, meal.description))
+    return samples
+
+
+async def list_meal_samples(query: Query, dates: DateRange) -> list[Sample]:
+    return [Sample(meal.local_date, 1, meal.description) for meal in await list_meals(query, dates)]
+
+
+async def list_workout_samples(
+    get_value: Callable[[WorkoutEntry], float | None], query: Query, dates: DateRange
+) -> list[Sample]:
+    return [
+        Sample(workout.local_date, value, workout.activity)
+        for workout in await list_workouts(query, dates)
+        if (value := get_value(workout)) is not None
+    ]
+
+
+async def list_weight_samples(query: Query, dates: DateRange) -> list[Sample]:
+    weights = await list_entries(query, WeightEntry, WeightEntry.at, dates)
+    return [Sample(weight.local_date, weight.kg) for weight in weights]
+
+
+def _list_matching_items(query: Query, meal: MealEntry) -> list[MealItemRead]:
+    if query.meal_type or not query.filter_text:
+        return []
+    items = map(MealItemRead.model_validate, meal.items)
+    return [item for item in items if is_name_match(query.filter_text, item.name)]

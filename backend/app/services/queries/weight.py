@@ -1,0 +1,71 @@
+"""Answers about the body weight."""
+
+from app.domain.queries.queries import Aggregation, Measure
+from app.domain.queries.samples import Sample
+from app.domain.stats.periods import ONE_DAY, ONE_WEEK, StatsPeriod
+from app.domain.stats.weight_trend import TREND_LOOKBACK, compute_trend_change_kg
+from app.schemas.queries import QueryCard, QueryLink
+from app.services.queries.charts import build_chart
+from app.services.queries.entry_samples import list_weight_samples
+from app.services.queries.query import Query
+from app.services.queries.series import Series, answer_series
+from app.services.stats.day_totals import list_day_totals
+from app.services.stats.stats import compute_unlocked_trend, get_unlocked_start, read_stats
+
+WEIGHT_SERIES = Series(
+    Measure.WEIGHT,
+    (Aggregation.LAST, Aggregation.MEAN, Aggregation.MAX, Aggregation.MIN),
+    get_day_value=lambda day: day.weight_kg,
+    list_entry_samples=list_weight_samples,
+    is_selected_by_entry=True,
+)
+
+
+async def answer_weight(query: Query) -> QueryCard:
+    if query.aggregation in (Aggregation.CHANGE, Aggregation.TOTAL):
+        return await _answer_change(query)
+    return await answer_series(WEIGHT_SERIES, query)
+
+
+async def answer_weight_goal(query: Query) -> QueryCard:
+    goal = (await read_stats(query.context, StatsPeriod.MONTH, query.today)).weight_goal
+    if goal is None:
+        return query.build_empty_card()
+    formatter = query.formatter
+    target = formatter.format_quantity(goal.goal_kg, Measure.WEIGHT)
+    current = formatter.format_quantity(goal.current_kg, Measure.WEIGHT)
+    return query.build_card(
+        value=goal.remaining_kg,
+        figure=[] if goal.is_reached else formatter.build_figure(goal.remaining_kg, Measure.WEIGHT),
+        caption=formatter.format_phrase(
+            "goal_reached" if goal.is_reached else "to_goal", target=target
+        ),
+        progress=goal.progress,
+        note=formatter.format_phrase("trend_now", weight=current),
+        link=QueryLink(screen="stats", period=StatsPeriod.MONTH, date=query.today),
+    )
+
+
+async def _answer_change(query: Query) -> QueryCard:
+    """Measure the trend over the same dates as Stats does: at least a week."""
+    context, formatter = query.context, query.formatter
+    first_date = min(query.dates.start - ONE_DAY, query.dates.end - ONE_WEEK)
+    totals = await list_day_totals(context, first_date - TREND_LOOKBACK, query.visible_dates.end)
+    trend = compute_unlocked_trend(totals, get_unlocked_start(context), query.today)
+    weigh_in_dates = [day.date for day in totals if day.weight_kg is not None]
+    change_kg = compute_trend_change_kg(trend, weigh_in_dates, first_date)
+    if change_kg is None:
+        return query.build_empty_card("too_few_weights")
+
+    [part] = formatter.build_figure(abs(change_kg), Measure.WEIGHT)
+    if part.value != formatter.format_number(0, Measure.WEIGHT):
+        part.value = ("+" if change_kg > 0 else "−") + part.value
+    samples = [Sample(day, kg) for day, kg in trend.items()]
+    current = formatter.format_quantity(samples[-1].value, Measure.WEIGHT)
+    return query.build_card(
+        value=change_kg,
+        figure=[part],
+        caption=formatter.format_phrase("trend_change"),
+        chart=build_chart(query, query.dates, samples, Aggregation.LAST, Measure.WEIGHT),
+        note=formatter.format_phrase("trend_now", weight=current),
+    )

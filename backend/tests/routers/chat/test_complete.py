@@ -1,0 +1,93 @@
+import pytest
+
+from tests.fakes.answers import build_answer
+
+DAILY = [1, 2, 3, 4, 5, 6, 7]
+
+
+@pytest.fixture
+def complete(send_answer):
+    async def complete(name, **fields):
+        records = await send_answer({"action": "complete", "name": name, **fields})
+        return records["messages"][-1]
+
+    return complete
+
+
+async def add_promise(client, title="Take vitamins", **fields):
+    defaults = {"time": "08:00", "repeatDays": DAILY, "startDate": "2027-01-01"}
+    response = await client.put_record("/promises", title=title, **defaults | fields)
+    return response.raise_for_status().json()["id"]
+
+
+async def list_checks(client):
+    return [
+        (check["promiseId"], check["date"]) for check in await client.list_records("promiseChecks")
+    ]
+
+
+async def test_promise_is_checked_by_a_part_of_its_title(client, complete):
+    promise_id = await add_promise(client)
+
+    await complete("vitamin", day="yesterday")
+
+    assert await list_checks(client) == [(promise_id, "2027-01-09")]
+
+
+async def test_second_completion_is_unchanged(client, complete):
+    await add_promise(client)
+    await complete("Take vitamins")
+
+    assert (await complete("Take vitamins"))["cards"][0]["outcome"] == "unchanged"
+
+
+async def test_promise_that_is_not_due_is_not_checked(client, complete):
+    await add_promise(client, repeatDays=[1])
+
+    reply = await complete("Take vitamins")
+
+    assert (reply["cards"][0]["outcome"], await list_checks(client)) == ("not_due", [])
+
+
+async def test_mission_promise_is_not_checked(create_client, language_model):
+    client = await create_client(tier="promax")
+    await add_promise(client, mission="math")
+    language_model.queue_answers(build_answer({"action": "complete", "name": "vitamins"}))
+
+    reply = (await client.send_chat()).json()["records"]["messages"][-1]
+
+    assert (reply["text"].startswith("That one has a mission"), await list_checks(client)) == (
+        True,
+        [],
+    )
+
+
+async def test_earliest_open_promise_of_one_title_is_checked(client, complete):
+    await add_promise(client, time="20:00")
+    morning_id = await add_promise(client, time="08:00")
+
+    await complete("Take vitamins")
+
+    assert await list_checks(client) == [(morning_id, "2027-01-10")]
+
+
+async def test_chosen_one_of_several_matches_is_checked(client, complete):
+    await add_promise(client, "Morning stretch")
+    evening_id = await add_promise(client, "Evening stretch")
+    reply = await complete("stretch")
+
+    await client.post(f"/messages/{reply['id']}/cards/0/choice", json={"recordId": evening_id})
+
+    assert await list_checks(client) == [(evening_id, "2027-01-10")]
+
+
+async def test_unknown_name_is_not_found(complete):
+    assert (await complete("Floss"))["cards"][0]["outcome"] == "not_found"
+
+
+async def test_goal_is_checked_in(client, complete):
+    await client.put_record("/goals", title="Read a chapter", metric="manual", target=1)
+
+    await complete("Read a chapter")
+
+    assert [item["met"] for item in await client.list_records("goalCheckIns")] == [True]

@@ -1,0 +1,64 @@
+import pytest
+
+
+@pytest.fixture
+def set_target(send_answer):
+    async def set_target(target, amount, unit):
+        operation = {"action": "set", "target": target, "amount": amount, "unit": unit}
+        return (await send_answer(operation))["messages"][-1]
+
+    return set_target
+
+
+async def read_settings(client):
+    account = await client.get_json("/account")
+    return account["targets"] | account["profile"]
+
+
+@pytest.mark.parametrize(
+    ("target", "amount", "unit", "field", "expected"),
+    [
+        ("water", 9, "glasses", "waterTargetGlasses", 9),
+        ("water", 2.5, "liters", "waterTargetGlasses", 10),
+        ("calories", 7531, "kj", "calorieTarget", 1800),
+        ("glass_size", 12, "fl_oz", "glassMl", 355),
+        ("goal_weight", 135, "lb", "goalWeightKg", pytest.approx(61.235, abs=0.001)),
+    ],
+)
+async def test_setting_is_stored(client, set_target, target, amount, unit, field, expected):
+    await set_target(target, amount, unit)
+
+    assert (await read_settings(client))[field] == expected
+
+
+@pytest.mark.parametrize(
+    ("target", "amount", "unit", "outcome"),
+    [
+        ("calories", 900, "kcal", "confirmation_required"),
+        ("goal_weight", 45, "kg", "confirmation_required"),
+        ("calories", 300, "kcal", "out_of_range"),
+        ("water", 8, "glasses", "unchanged"),
+    ],
+)
+async def test_setting_is_not_stored(client, set_target, target, amount, unit, outcome):
+    settings = await read_settings(client)
+
+    [card] = (await set_target(target, amount, unit))["cards"]
+
+    assert (card["outcome"], await read_settings(client)) == (outcome, settings)
+
+
+@pytest.mark.parametrize(("amount", "unit"), [(900, "kcal"), (1800, "kg")])
+async def test_unstored_setting_gets_no_confirming_reply(set_target, amount, unit):
+    assert (await set_target("calories", amount, unit))["text"] != "Nice."
+
+
+@pytest.mark.parametrize("is_resumed", [False, True])
+async def test_promise_is_paused_or_resumed(client, send_answer, is_resumed):
+    fields = {"title": "Stretch", "time": "22:00", "repeatDays": [7], "active": not is_resumed}
+    await client.put_record("/promises", **fields)
+    entry = {"kind": "promise", "name": "stretch"}
+
+    records = await send_answer({"action": "pause", "entry": entry, "resume": is_resumed})
+
+    assert records["promises"][0]["active"] is is_resumed
