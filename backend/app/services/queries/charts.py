@@ -17,6 +17,7 @@ from app.schemas.queries import ChartPoint, QueryChart
 from app.services.queries.query import Query
 
 MIN_POINT_COUNT = 2
+MAX_TREND_POINT_COUNT = 5
 
 
 def build_chart(
@@ -50,6 +51,21 @@ def build_chart(
     if sum(point.value is not None for point in points) < MIN_POINT_COUNT:
         return None
     return QueryChart(style="line" if measure == Measure.WEIGHT else "bars", points=points)
+
+
+def build_trend_chart(query: Query, samples: Sequence[Sample], measure: Measure) -> QueryChart:
+    """Plot the first sample, the last one and evenly spaced ones between them."""
+    step = (len(samples) - 1) / (MAX_TREND_POINT_COUNT - 1)
+    indexes = sorted({round(number * step) for number in range(MAX_TREND_POINT_COUNT)})
+    points = [
+        ChartPoint(
+            label=query.formatter.format_skeleton(sample.date, "MMMd"),
+            value=sample.value,
+            value_text=query.formatter.format_number(sample.value, measure),
+        )
+        for sample in (samples[index] for index in indexes)
+    ]
+    return QueryChart(style="line", points=points)
 
 
 def _build_label(

@@ -106,6 +106,8 @@ async def _answer_selection(series: Series, query: Query, samples: Sequence[Samp
         note=sample.name,
         link=QueryLink(screen="stats", period=StatsPeriod.DAY, date=sample.date),
     )
+    if card.note and card.title.startswith(card.note):
+        card.note = None
     if series.measure in COUNT_MEASURES:
         card.figure = [FigurePart(value=formatter.format_relative_date(sample.date))]
         card.caption = formatter.format_phrase("last_time")

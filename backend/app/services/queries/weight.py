@@ -5,7 +5,7 @@ from app.domain.queries.samples import Sample
 from app.domain.stats.periods import ONE_DAY, ONE_WEEK, StatsPeriod
 from app.domain.stats.weight_trend import TREND_LOOKBACK, compute_trend_change_kg
 from app.schemas.queries import QueryCard, QueryLink
-from app.services.queries.charts import build_chart
+from app.services.queries.charts import build_trend_chart
 from app.services.queries.entry_samples import list_weight_samples
 from app.services.queries.query import Query
 from app.services.queries.series import Series, answer_series
@@ -60,12 +60,12 @@ async def _answer_change(query: Query) -> QueryCard:
     [part] = formatter.build_figure(abs(change_kg), Measure.WEIGHT)
     if part.value != formatter.format_number(0, Measure.WEIGHT):
         part.value = ("+" if change_kg > 0 else "−") + part.value
-    samples = [Sample(day, kg) for day, kg in trend.items()]
+    samples = [Sample(day, kg) for day, kg in trend.items() if day >= first_date]
     current = formatter.format_quantity(samples[-1].value, Measure.WEIGHT)
     return query.build_card(
         value=change_kg,
         figure=[part],
         caption=formatter.format_phrase("trend_change"),
-        chart=build_chart(query, query.dates, samples, Aggregation.LAST, Measure.WEIGHT),
+        chart=build_trend_chart(query, samples, Measure.WEIGHT),
         note=formatter.format_phrase("trend_now", weight=current),
     )

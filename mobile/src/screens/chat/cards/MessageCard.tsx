@@ -4,11 +4,11 @@ import type { EntryCollection } from '@/domain/collections';
 import { isEntry, type Entry } from '@/domain/entries/entries';
 import { useRecord } from '@/hooks/useRecords';
 
-import { ChoiceCard } from './ChoiceCard';
 import { GoalCheckInCard } from './actions/GoalCheckInCard';
 import { MemoryCard } from './actions/MemoryCard';
 import { PromiseCheckCard } from './actions/PromiseCheckCard';
 import { SettingCard } from './actions/SettingCard';
+import { ChoiceCard } from './ChoiceCard';
 import { CycleDayCard } from './CycleDayCard';
 import { EntryCard } from './EntryCard';
 import { FastCard } from './FastCard';
