@@ -9,6 +9,7 @@ from pydantic.alias_generators import to_camel
 
 from app.config import Settings
 from app.data.foods import load_food_catalog
+from app.db.connection_timeout import limit_checkout_duration
 from app.db.engine import (
     create_autocommit_session_factory,
     create_database_engine,
@@ -27,6 +28,7 @@ from app.services.runtime import Runtime
 
 def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
     engine = create_database_engine(settings)
+    limit_checkout_duration(engine, settings.database_timeout_seconds)
     listener = RevisionListener(settings.database_url)
 
     @asynccontextmanager

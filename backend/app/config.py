@@ -20,6 +20,8 @@ class DatabaseSettings(EnvironmentSettings):
 class Settings(DatabaseSettings):
     session_secret: SecretStr = Field(min_length=32)
     public_base_url: str
+    body_timeout_seconds: float = 60
+    database_timeout_seconds: float = 20
     support_email: NameEmail | None = Field(
         default=None, validation_alias=AliasChoices("support_email", "smtp_sender")
     )

@@ -14,6 +14,7 @@ from app.config import DatabaseSettings
 SessionFactory = async_sessionmaker[AsyncSession]
 
 CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 15
 
 
 def build_driver_url(database_url: str) -> URL:
@@ -26,6 +27,7 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         build_driver_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         isolation_level="AUTOCOMMIT",
         skip_autocommit_rollback=True,
         # SQL parameters are health data and must stay out of logged exceptions.

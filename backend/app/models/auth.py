@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.db.base import Base
@@ -22,6 +23,18 @@ class SignInCode(Base):
     email: Mapped[str] = mapped_column(primary_key=True)
     code_hash: Mapped[str]
     attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]
+
+
+class SignInLink(Base):
+    """One mail's link. Wrong codes and later mails, which anyone can cause, leave it valid."""
+
+    __tablename__ = "sign_in_links"
+
+    email: Mapped[str] = mapped_column(
+        ForeignKey("sign_in_codes.email", ondelete="CASCADE"), primary_key=True
+    )
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
     expires_at: Mapped[datetime]
 
 

@@ -1,4 +1,6 @@
-"""Rejects an oversized request body before it is read into memory."""
+"""Rejects a request body that is oversized, before it is read into memory, or that stalls."""
+
+import asyncio
 
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
@@ -20,16 +22,29 @@ class BodyLimitMiddleware:
         byte_limit = BYTE_LIMITS_BY_PATH.get(scope["path"], MAX_BODY_BYTES)
         declared_byte_count = int(Headers(scope=scope).get("content-length", 0))
         received_byte_count = 0
+        timeout_seconds = scope["app"].state.runtime.settings.body_timeout_seconds
+        deadline: float | None = asyncio.get_running_loop().time() + timeout_seconds
 
         async def receive_within_limit() -> Message:
-            nonlocal received_byte_count
+            nonlocal received_byte_count, deadline
             _check_byte_count(declared_byte_count, byte_limit)
-            message = await receive()
+            message = await _receive_before_deadline(receive, deadline)
+            if not message.get("more_body"):
+                # Later calls wait for the client to disconnect from a streamed response.
+                deadline = None
             received_byte_count += len(message.get("body", b""))
             _check_byte_count(received_byte_count, byte_limit)
             return message
 
         await self._app(scope, receive_within_limit, send)
+
+
+async def _receive_before_deadline(receive: Receive, deadline: float | None) -> Message:
+    try:
+        async with asyncio.timeout_at(deadline):
+            return await receive()
+    except TimeoutError as error:
+        raise HTTPException(408, "The request body did not arrive in time.") from error
 
 
 def _check_byte_count(byte_count: int, byte_limit: int) -> None:

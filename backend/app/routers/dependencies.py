@@ -2,6 +2,7 @@
 
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack
+from ipaddress import AddressValueError, IPv6Address, IPv6Network
 from typing import Annotated
 from uuid import UUID
 
@@ -107,7 +108,13 @@ Claims = Annotated[SessionClaims, Depends(verify_session)]
 
 
 async def get_client_ip(request: Request) -> str:
-    return request.client.host if request.client else "unknown"
+    """Return the address that rate limits count. An IPv6 client controls its whole /64."""
+    host = request.client.host if request.client else "unknown"
+    try:
+        address = IPv6Address(host)
+    except AddressValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
 
 
 ClientIp = Annotated[str, Depends(get_client_ip)]

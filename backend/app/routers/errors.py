@@ -14,6 +14,7 @@ from app.schemas.errors import ErrorRead, convert_validation_errors
 STATUS_BY_CODE = {
     ErrorCode.APPLE_TOKEN_INVALID: 400,
     ErrorCode.PURCHASE_INVALID: 400,
+    ErrorCode.SIGN_IN_CODE_EXHAUSTED: 400,
     ErrorCode.SIGN_IN_CODE_INVALID: 400,
     ErrorCode.ACCOUNT_DELETED: 401,
     ErrorCode.UNAUTHENTICATED: 401,
@@ -21,13 +22,16 @@ STATUS_BY_CODE = {
     ErrorCode.HISTORY_LOCKED: 403,
     ErrorCode.TIER_REQUIRED: 403,
     ErrorCode.NOT_FOUND: 404,
+    ErrorCode.REQUEST_TIMEOUT: 408,
     ErrorCode.CHAT_IN_PROGRESS: 409,
+    ErrorCode.EXPORT_IN_PROGRESS: 409,
     ErrorCode.FAST_NOT_ACTIVE: 409,
-    ErrorCode.PERIOD_START_REQUIRED: 409,
     ErrorCode.FAST_OVERLAPS: 409,
     ErrorCode.GOALS_ALREADY_ACTIVE: 409,
     ErrorCode.MEMORY_FULL: 409,
+    ErrorCode.PERIOD_START_REQUIRED: 409,
     ErrorCode.PURCHASE_OWNED_BY_OTHER_ACCOUNT: 409,
+    ErrorCode.QUOTA_EXCEEDED: 409,
     ErrorCode.RECAP_NOT_DUE: 409,
     ErrorCode.BODY_TOO_LARGE: 413,
     ErrorCode.PHOTO_TOO_LARGE: 413,
@@ -36,6 +40,7 @@ STATUS_BY_CODE = {
     ErrorCode.VALIDATION_FAILED: 422,
     ErrorCode.AI_LIMIT_REACHED: 429,
     ErrorCode.RATE_LIMITED: 429,
+    ErrorCode.SIGN_IN_MAIL_ALREADY_SENT: 429,
     ErrorCode.INTERNAL_ERROR: 500,
     ErrorCode.MODEL_ANSWER_INVALID: 502,
     ErrorCode.MODEL_PHOTO_REJECTED: 502,
@@ -44,7 +49,11 @@ STATUS_BY_CODE = {
     ErrorCode.MODEL_UNAVAILABLE: 503,
     ErrorCode.SERVICE_UNAVAILABLE: 503,
 }
-CODE_BY_FRAMEWORK_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.BODY_TOO_LARGE}
+CODE_BY_FRAMEWORK_STATUS = {
+    404: ErrorCode.NOT_FOUND,
+    408: ErrorCode.REQUEST_TIMEOUT,
+    413: ErrorCode.BODY_TOO_LARGE,
+}
 DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
 
 logger = structlog.get_logger()

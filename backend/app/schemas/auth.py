@@ -44,11 +44,14 @@ class EmailSignInRequest(Schema):
 
 class EmailSignInLink(EmailSignInRequest):
     code: SignInCodeText
+    token: OpaqueToken
 
 
 class EmailVerification(DeviceDefaults):
     email: EmailAddress
     code: SignInCodeText
+    token: OpaqueToken | None = None
+    """The token of the mail's link. A valid one signs in even if `code` no longer does."""
 
 
 class AppleCredential(DeviceDefaults):

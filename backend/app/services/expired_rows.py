@@ -7,7 +7,7 @@ from sqlalchemy import delete
 from app.db.engine import SessionFactory
 from app.domain.sync.retention import RESTORE_PERIOD
 from app.models.ai_usage import AiReservation, RetainedAiUsage
-from app.models.auth import RateLimitWindow, SignInCode, UserSession
+from app.models.auth import RateLimitWindow, SignInCode, SignInLink, UserSession
 from app.models.coach_jobs import CoachJob
 from app.models.overwritten_records import OverwrittenRecord
 from app.services.chat.ai_usage import UNCOUNTED_ATTEMPT_WINDOW
@@ -19,6 +19,7 @@ async def delete_expired_rows(session_factory: SessionFactory, now: datetime) ->
     statements = (
         delete(UserSession).where(UserSession.expires_at <= now),
         delete(SignInCode).where(SignInCode.expires_at <= now),
+        delete(SignInLink).where(SignInLink.expires_at <= now),
         delete(RateLimitWindow).where(RateLimitWindow.expires_at <= now),
         delete(AiReservation).where(AiReservation.expires_at <= now - UNCOUNTED_ATTEMPT_WINDOW),
         delete(RetainedAiUsage).where(RetainedAiUsage.expires_at <= now),

@@ -20,7 +20,16 @@ class RateLimit:
 
 
 async def enforce_rate_limit(runtime: Runtime, limit: RateLimit, subject: str) -> None:
-    """Count one request by `subject`, in a transaction of its own so that failures count too."""
+    if not await count_request(runtime, limit, subject):
+        message = f"{limit.name} allows {limit.max_requests} requests per {limit.window}."
+        raise AppError(ErrorCode.RATE_LIMITED, message)
+
+
+async def count_request(runtime: Runtime, limit: RateLimit, subject: str) -> bool:
+    """Count one request by `subject`, and return whether it is within `limit`.
+
+    The count has a transaction of its own, so that failed requests count too.
+    """
     now = runtime.integrations.clock.get_time()
     key_hash = _hash_key(limit, subject)
     is_open = RateLimitWindow.expires_at > now
@@ -38,9 +47,7 @@ async def enforce_rate_limit(runtime: Runtime, limit: RateLimit, subject: str) -
     )
     async with runtime.session_factory.begin() as session:
         request_count = (await session.execute(statement)).scalar_one()
-    if request_count > limit.max_requests:
-        message = f"{limit.name} allows {limit.max_requests} requests per {limit.window}."
-        raise AppError(ErrorCode.RATE_LIMITED, message)
+    return request_count <= limit.max_requests
 
 
 async def refund_request(runtime: Runtime, limit: RateLimit, subject: str) -> None:

@@ -13,13 +13,15 @@ APPLICATION_NAME = "haru-test-proxy"
 
 
 class DatabaseProxy:
-    """A loopback TCP proxy that simulates a PostgreSQL restart for one database."""
+    """A loopback TCP proxy that simulates a PostgreSQL restart or stall for one database."""
 
     def __init__(self, database_url):
         self._database_url = database_url
         self._listener = socket.create_server(("127.0.0.1", 0))
         self._is_database_running = True
         self._client_writers = []
+        self._forwarding = asyncio.Event()
+        self._forwarding.set()
         host, port = self._listener.getsockname()
         query = {"application_name": APPLICATION_NAME}
         proxied_url = make_url(database_url).set(host=host, port=port, query=query)
@@ -31,6 +33,7 @@ class DatabaseProxy:
 
     async def __aexit__(self, *_):
         self._server.close()
+        self.resume_connections()
         self._abort_connections()
 
     async def stop_database(self):
@@ -51,6 +54,13 @@ class DatabaseProxy:
         await self.stop_database()
         self.start_database()
 
+    def stall_connections(self):
+        """Keep every connection open, but forward nothing."""
+        self._forwarding.clear()
+
+    def resume_connections(self):
+        self._forwarding.set()
+
     def _abort_connections(self):
         while self._client_writers:
             self._client_writers.pop().transport.abort()
@@ -65,13 +75,14 @@ class DatabaseProxy:
             url.host or "localhost", url.port or POSTGRESQL_PORT
         )
         await asyncio.gather(
-            _copy_stream(client_reader, server_writer), _copy_stream(server_reader, client_writer)
+            self._copy_stream(client_reader, server_writer),
+            self._copy_stream(server_reader, client_writer),
         )
 
-
-async def _copy_stream(reader, writer):
-    with suppress(ConnectionError):
-        while chunk := await reader.read(CHUNK_BYTES):
-            writer.write(chunk)
-            await writer.drain()
-    writer.close()
+    async def _copy_stream(self, reader, writer):
+        with suppress(ConnectionError):
+            while chunk := await reader.read(CHUNK_BYTES):
+                await self._forwarding.wait()
+                writer.write(chunk)
+                await writer.drain()
+        writer.close()

@@ -3,7 +3,7 @@
 import pytest
 
 from app.integrations.mail import SmtpMailSender, SmtpSettings
-from app.services.auth.email_sign_in import CODES_PER_ADDRESS
+from app.services.auth.mail_limits import EXTRA_MAILS, MAILS_PER_MAILBOX
 from tests.fakes.smtp_server import ACCEPTED_REPLY, serve_smtp
 
 EMAIL = "mina@example.com"
@@ -50,7 +50,7 @@ async def test_failed_delivery_keeps_the_delivered_code_valid(anonymous_client, 
 
 async def test_failed_deliveries_do_not_use_up_the_address_limit(anonymous_client, inbox):
     inbox.data_reply = OUTAGE_REPLY
-    for _ in range(CODES_PER_ADDRESS.max_requests):
+    for _ in range(MAILS_PER_MAILBOX.max_requests + EXTRA_MAILS.max_requests):
         await request_code(anonymous_client)
     inbox.data_reply = ACCEPTED_REPLY
 

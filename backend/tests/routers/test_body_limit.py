@@ -30,7 +30,10 @@ async def test_declared_oversized_body_is_rejected_unread_on_every_route(client)
         headers = {"Content-Type": content_type, "Content-Length": str(BODY_BYTES)}
 
         response = await client.request(
-            operation.method, operation.path.format(id=uuid4()), content=body, headers=headers
+            operation.method,
+            operation.path.format(id=uuid4(), card_index=0),
+            content=body,
+            headers=headers,
         )
 
         assert (response.status_code, body.read_byte_count) == (413, 0), str(operation)

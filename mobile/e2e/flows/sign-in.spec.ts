@@ -27,6 +27,29 @@ test('opening the mailed link signs in', async ({ phone, page }) => {
   await expect(page.getByRole('tab', { name: 'Chat' })).toBeVisible();
 });
 
+test('after five wrong codes the screen asks for a new one', async ({ phone, page }) => {
+  const code = await requestCode(phone);
+  const wrongCodes = ['000001', '000002', '000003', '000004', '000005', '000006'];
+
+  for (const wrongCode of wrongCodes.filter((other) => other !== code).slice(0, 5)) {
+    const response = page.waitForResponse('**/auth/email/verify');
+    await page.getByRole('textbox', { name: 'Code' }).fill(wrongCode);
+    await response;
+  }
+
+  await expect(page.getByText('Too many wrong tries. Ask for a new code')).toBeVisible();
+});
+
+test('an address past its mail limit is sent to its newest mail', async ({ phone, page }) => {
+  for (let index = 0; index < 6; index++) {
+    await page.request.post(`${phone.apiUrl}/auth/email`, { data: { email: phone.email } });
+  }
+
+  await requestCode(phone);
+
+  await expect(page.getByRole('alert')).toContainText('Open the link in your newest Haru email');
+});
+
 test('a revoked session returns to Welcome', async ({ phone, page }) => {
   const api = await phone.signIn();
 

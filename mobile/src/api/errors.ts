@@ -34,6 +34,7 @@ const RETRYABLE_CODES: readonly FailureCode[] = [
   'model_unavailable',
   'network_unavailable',
   'rate_limited',
+  'request_timeout',
   'service_unavailable',
   'storage_unavailable',
   'unauthenticated',

@@ -118,7 +118,8 @@ export function createFormatter(t: TFunction, settings: DeviceSettings) {
     },
 
     formatFailure(failure: Failure): string {
-      return t(`errors.${failure.code}`, { defaultValue: t('errors.internal_error') });
+      const defaultValue = t('errors.internal_error');
+      return t(`errors.${failure.code}`, { defaultValue, limit: failure.parameters.limit });
     },
 
     formatRangeError(rule: NumberRule & { label: string; unit?: string }): string {

@@ -15,7 +15,7 @@ export type TabParams = {
 export type RootStackParams = {
   Welcome: undefined;
   EmailAddress: undefined;
-  EmailCode: { email: string; code?: string };
+  EmailCode: { email: string; code?: string; token?: string };
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Cycle: undefined;

@@ -11,6 +11,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import Column, ColumnElement, Executable, Table, Text, func, select
 
 from app.db.base import Base
+from app.domain.errors import AppError, ErrorCode
 from app.models.users import User
 from app.services.context import UserContext
 
@@ -59,6 +60,7 @@ class ExportFile:
 
 async def create_export_file(context: UserContext) -> ExportFile:
     """Buffer on disk, so that memory stays bounded and a slow download holds no connection."""
+    await _lock_export(context)
     with ExitStack() as close_on_error:
         file = close_on_error.enter_context(TemporaryFile())
         file.write(f'{{"exportedAt":"{context.now.isoformat()}","tables":{{'.encode())
@@ -70,6 +72,13 @@ async def create_export_file(context: UserContext) -> ExportFile:
         file.write(b"}}")
         close_on_error.pop_all()
     return ExportFile(file, size_bytes=file.tell())
+
+
+async def _lock_export(context: UserContext) -> None:
+    """Allow one export per account until the transaction ends, without blocking its writes."""
+    lock_key = func.hashtextextended(f"export:{context.user.id}", 0)
+    if not await context.session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+        raise AppError(ErrorCode.EXPORT_IN_PROGRESS, "Another export of this account is running.")
 
 
 async def _write_json_array(context: UserContext, query: Executable, file: IO[bytes]) -> None:

@@ -5,6 +5,7 @@ from typing import Any
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, true
 
+from app.domain.limits import MAX_PROMISES
 from app.domain.sync import retention
 from app.domain.sync.records import Collection
 from app.models.cycle import CycleEntry
@@ -52,6 +53,10 @@ class CollectionDefinition:
     """Matches the rows that make their date a logged day. None if no row does."""
     is_day_entry: bool = False
     """Whether the day's entry list in Stats includes the collection."""
+    has_quota: bool = True
+    """False only if a daily limit already bounds the collection's growth."""
+    max_live_count: int | None = None
+    """A quota on the records that are not deleted, for a collection that a snapshot holds whole."""
 
     def get_date_column(self) -> SQLColumnExpression[Any]:
         if self.date_column is None:
@@ -87,7 +92,9 @@ COLLECTIONS: dict[Collection, CollectionDefinition] = {
         date_column=CycleEntry.date,
         logged_filter=true(),
     ),
-    Collection.PROMISES: CollectionDefinition(DailyPromise, RowsLiveInHistoryWindow()),
+    Collection.PROMISES: CollectionDefinition(
+        DailyPromise, RowsLiveInHistoryWindow(), max_live_count=MAX_PROMISES
+    ),
     Collection.PROMISE_CHECKS: CollectionDefinition(
         PromiseCheck,
         RowsInHistoryWindow(),
@@ -104,7 +111,7 @@ COLLECTIONS: dict[Collection, CollectionDefinition] = {
         logged_filter=true(),
     ),
     Collection.MESSAGES: CollectionDefinition(
-        Message, NewestRows(Message.created_at, retention.RETAINED_MESSAGE_COUNT)
+        Message, NewestRows(Message.created_at, retention.RETAINED_MESSAGE_COUNT), has_quota=False
     ),
     Collection.MEMORIES: CollectionDefinition(Memory, AllRows()),
     Collection.REPORTS: CollectionDefinition(

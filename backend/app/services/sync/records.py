@@ -20,6 +20,7 @@ from app.domain.sync.records import MAX_VERSION_LEAD, compute_next_version, reje
 from app.models.synced import SyncedRecord, UserOwnedRow
 from app.models.users import User
 from app.services.context import UserContext, lock_user
+from app.services.sync.quotas import enforce_quotas
 
 RecordT = TypeVar("RecordT", bound=SyncedRecord)
 RowT = TypeVar("RowT", bound=UserOwnedRow)
@@ -78,6 +79,7 @@ async def save_records(
     for record_id, values in values_by_id.items():
         await _check_version(context, model, record_id, values["updated_at"])
     last_revision = await advance_revision(context, step=len(values_by_id))
+    await enforce_quotas(context, model, values_by_id)
     first_revision = last_revision - len(values_by_id) + 1
     rows = [
         {

@@ -18,7 +18,13 @@ def test_only_known_tables_lack_a_user_id():
     """A table without `user_id` is invisible to export and deletion."""
     unowned_names = Base.metadata.tables.keys() - {table.name for table in USER_OWNED_TABLES}
 
-    assert unowned_names == {"rate_limit_windows", "retained_ai_usage", "sign_in_codes", "users"}
+    assert unowned_names == {
+        "rate_limit_windows",
+        "retained_ai_usage",
+        "sign_in_codes",
+        "sign_in_links",
+        "users",
+    }
 
 
 async def test_deletion_empties_every_user_owned_table(app, client):

@@ -10,6 +10,7 @@ import { FormTextField } from '@/components/ui/fields/FormTextField';
 import { ScreenIntroduction } from '@/components/ui/screen/ScreenIntroduction';
 import { StackScreen } from '@/components/ui/screen/StackScreen';
 import { useFormat } from '@/hooks/useFormat';
+import { showToast } from '@/stores/overlays';
 
 import { useRequestCode } from './useRequestCode';
 
@@ -33,6 +34,11 @@ export function EmailAddressScreen() {
       navigation.navigate('EmailCode', { email });
     } catch (error) {
       const failure = toFailure(error);
+      if (failure.code === 'sign_in_mail_already_sent') {
+        showToast({ message: formatFailure(failure) });
+        navigation.navigate('EmailCode', { email });
+        return;
+      }
       const isAddressRejected = failure.code === 'validation_failed';
       setError('email', { message: isAddressRejected ? invalidMessage : formatFailure(failure) });
     }

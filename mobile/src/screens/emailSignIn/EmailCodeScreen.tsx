@@ -24,9 +24,11 @@ import { useRequestCode } from './useRequestCode';
 
 const CODE_PATTERN = new RegExp(`^\\d{${bounds.EmailVerification.code.maxLength}}$`);
 
-/** The mail's link opens this screen with `code`. */
-export function EmailCodeScreen({ route }: StaticScreenProps<{ email: string; code?: string }>) {
-  const { email, code: linkedCode = '' } = route.params;
+/** The mail's link opens this screen with `code` and `token`. */
+export function EmailCodeScreen({
+  route,
+}: StaticScreenProps<{ email: string; code?: string; token?: string }>) {
+  const { email, code: linkedCode = '', token } = route.params;
   const { t } = useTranslation();
   const { formatFailure } = useFormat();
   const { device } = useServices();
@@ -44,7 +46,7 @@ export function EmailCodeScreen({ route }: StaticScreenProps<{ email: string; co
 
   const verifyCode = handleSubmit(async ({ code }) => {
     try {
-      const body = { email, code, ...device.getSettings() };
+      const body = { email, code, token, ...device.getSettings() };
       await completeSignIn(await readData(api.POST('/auth/email/verify', { body })));
     } catch (error) {
       setError('code', { message: formatFailure(toFailure(error)) });
@@ -55,7 +57,7 @@ export function EmailCodeScreen({ route }: StaticScreenProps<{ email: string; co
   const submitCompleteCode = useEffectEvent(() => void verifyCode());
   useEffect(() => {
     if (completeCode) submitCompleteCode();
-  }, [completeCode]);
+  }, [completeCode, token]);
 
   async function resendCode(): Promise<void> {
     try {
