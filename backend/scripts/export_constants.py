@@ -9,6 +9,7 @@ from app.domain.account import calorie_target
 from app.domain.billing import tiers
 from app.domain.chat import memories
 from app.domain.entries import workout_energy
+from app.domain.foods import saved_foods
 from app.domain.goals import goals
 from app.domain.sync import retention
 from app.locales import crisis
@@ -33,6 +34,7 @@ SHARED_CONSTANTS = {
     "MAX_FUTURE_OFFSET_MS": limits.MAX_FUTURE_OFFSET // timedelta(milliseconds=1),
     "MAX_GOALS_PER_SET": goals.MAX_GOALS_PER_SET,
     "MAX_PINNED_FACT_BYTES": memories.MAX_PINNED_FACT_BYTES,
+    "MAX_SAVED_FOODS": saved_foods.MAX_SAVED_FOODS,
     "MIN_AGE_YEARS": limits.MIN_AGE_YEARS,
     "MIN_HEALTHY_BMI": calorie_target.MIN_HEALTHY_BMI,
     "MIN_TARGET_KCAL": calorie_target.MIN_TARGET_KCAL,
@@ -45,6 +47,7 @@ SHARED_CONSTANTS = {
     "RETAINED_GOAL_COUNT": retention.RETAINED_GOAL_COUNT,
     "RETAINED_MESSAGE_COUNT": retention.RETAINED_MESSAGE_COUNT,
     "RETAINED_REPORT_COUNT": retention.RETAINED_REPORT_COUNT,
+    "SAVED_FOOD_ID_PREFIX": saved_foods.SAVED_FOOD_ID_PREFIX,
 }
 
 if __name__ == "__main__":

@@ -28,6 +28,7 @@ COLLECTION_PATHS = {
     Collection.HEALTH_DAYS: "/health-days",
     Collection.MESSAGES: "/messages",
     Collection.MEMORIES: "/memories",
+    Collection.SAVED_FOODS: "/saved-foods",
     Collection.REPORTS: "/reports",
 }
 PARENT_COLLECTIONS = {
@@ -51,6 +52,11 @@ WRITE_BODIES = {
     Collection.GOAL_CHECK_INS: {"goalId": str(SAMPLE_ID), "date": str(SAMPLE_DATE), "met": True},
     Collection.HEALTH_DAYS: {"date": str(SAMPLE_DATE), "steps": 8000},
     Collection.MEMORIES: {"fact": "Is vegetarian", "category": "diet"},
+    Collection.SAVED_FOODS: {
+        "kind": "food",
+        "name": "Protein bar",
+        "label": {"basis": "per_serving", "kcal": 200},
+    },
 }
 SERVER_WRITTEN_COLUMNS = {
     Collection.MESSAGES: dict(MessageContent(role="assistant", text="Hi.", created_at=START_TIME)),

@@ -21,6 +21,7 @@ from app.routers import (
     profiles,
     promises,
     reports,
+    saved_foods,
     stats,
     sync,
 )
@@ -38,6 +39,7 @@ ROUTERS = [
     promises.router,
     goals.router,
     memories.router,
+    saved_foods.router,
     reports.router,
     devices.router,
     account.router,

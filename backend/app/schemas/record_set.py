@@ -10,6 +10,7 @@ from app.schemas.memories import MemoryRead
 from app.schemas.messages import MessageRead
 from app.schemas.promises import PromiseCheckRead, PromiseRead
 from app.schemas.reports import ReportRead
+from app.schemas.saved_foods import SavedFoodRead
 
 
 class RecordSet(Schema):
@@ -27,5 +28,6 @@ class RecordSet(Schema):
     goal_check_ins: list[GoalCheckInRead] = Field(default_factory=list)
     messages: list[MessageRead] = Field(default_factory=list)
     memories: list[MemoryRead] = Field(default_factory=list)
+    saved_foods: list[SavedFoodRead] = Field(default_factory=list)
     reports: list[ReportRead] = Field(default_factory=list)
     health_days: list[HealthDayRead] = Field(default_factory=list)

@@ -17,6 +17,7 @@ import {
 } from '@test/builders';
 import { buildCycleDay, buildFast } from '@test/cycleAndFastingBuilders';
 import { buildGoal } from '@test/goalBuilders';
+import { buildRecipe } from '@test/savedFoodBuilders';
 
 /** Stored before each run, as the parents of the checks and check-ins. */
 export const PARENT_PROMISE = buildPromise();
@@ -121,6 +122,10 @@ export const RECORD_DRIVERS: { [C in Collection]: RecordDriver<C> | null } = {
       sourceMessageId: null,
     }),
     readValue: ({ fact }) => fact,
+  },
+  savedFoods: {
+    buildRecord: (key, stepIndex) => buildRecipe({ id: deriveId(key), name: `Stew ${stepIndex}` }),
+    readValue: ({ name }) => name,
   },
   // Both devices read the same dates, and neither may replace the other's reading.
   healthDays: {

@@ -77,6 +77,11 @@ export const COLLECTION_RULES: { [C in Collection]: CollectionRules<C> } = {
     listLoggedDates: null,
   },
   memories: { isEntry: false, selectRetained: selectLiveOrRecentlyDeleted, listLoggedDates: null },
+  savedFoods: {
+    isEntry: false,
+    selectRetained: selectLiveOrRecentlyDeleted,
+    listLoggedDates: null,
+  },
   reports: {
     isEntry: false,
     selectRetained: (reports) => selectNewest(reports, 'date', RETAINED_REPORT_COUNT),

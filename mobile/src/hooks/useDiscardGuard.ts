@@ -3,11 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { askConfirmation, useOverlays } from '@/stores/overlays';
 
+/** A form and a step inside it can each have unsaved input. */
+let activeGuardCount = 0;
+
+function addActiveGuards(count: number): void {
+  activeGuardCount += count;
+  useOverlays.setState({ hasUnsavedInput: activeGuardCount > 0 });
+}
+
 /** Makes the open sheet ask before it closes, while `hasUnsavedInput` is true. */
 export function useDiscardGuard(hasUnsavedInput: boolean): void {
   useEffect(() => {
-    useOverlays.setState({ hasUnsavedInput });
-    return () => useOverlays.setState({ hasUnsavedInput: false });
+    if (!hasUnsavedInput) return;
+    addActiveGuards(1);
+    return () => addActiveGuards(-1);
   }, [hasUnsavedInput]);
 }
 

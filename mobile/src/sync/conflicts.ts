@@ -29,6 +29,7 @@ const CHOICE_SELECTORS: { [C in WritableCollection]: ChoiceSelector<C> | null } 
   goals: ({ title, metric, target }) => [title, metric, target],
   goalCheckIns: ({ met }) => met,
   memories: ({ fact, category }) => [fact, category],
+  savedFoods: omitSyncColumns,
   messages: null,
   reports: null,
   healthDays: null,

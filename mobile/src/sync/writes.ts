@@ -19,6 +19,7 @@ export const RECORD_PATHS = {
   goalCheckIns: '/goal-check-ins/{id}',
   messages: '/messages/{id}',
   memories: '/memories/{id}',
+  savedFoods: '/saved-foods/{id}',
   reports: '/reports/{id}',
   healthDays: '/health-days/{id}',
 } as const satisfies Partial<Record<Collection, keyof paths>>;

@@ -23,9 +23,10 @@ class MealType(StrEnum):
 
 
 class NutritionSource(StrEnum):
-    """The origin of a meal item's values. The first four are in order of precedence."""
+    """The origin of a meal item's values. The first five are in order of precedence."""
 
     STATED = auto()
+    SAVED = auto()
     CORRECTION = auto()
     CATALOG = auto()
     ESTIMATE = auto()

@@ -28,6 +28,7 @@ class Collection(StrEnum):
     GOAL_CHECK_INS = "goalCheckIns"
     MESSAGES = "messages"
     MEMORIES = "memories"
+    SAVED_FOODS = "savedFoods"
     REPORTS = "reports"
     HEALTH_DAYS = "healthDays"
 

@@ -5,6 +5,7 @@ from typing import Any
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, true
 
+from app.domain.foods.saved_foods import MAX_SAVED_FOODS
 from app.domain.limits import MAX_PROMISES
 from app.domain.sync import retention
 from app.domain.sync.records import Collection
@@ -17,6 +18,7 @@ from app.models.memories import Memory
 from app.models.messages import Message
 from app.models.promises import DailyPromise, PromiseCheck
 from app.models.reports import Report
+from app.models.saved_foods import SavedFood
 from app.models.synced import SyncedRecord
 
 
@@ -114,6 +116,9 @@ COLLECTIONS: dict[Collection, CollectionDefinition] = {
         Message, NewestRows(Message.created_at, retention.RETAINED_MESSAGE_COUNT), has_quota=False
     ),
     Collection.MEMORIES: CollectionDefinition(Memory, AllRows()),
+    Collection.SAVED_FOODS: CollectionDefinition(
+        SavedFood, AllRows(), max_live_count=MAX_SAVED_FOODS
+    ),
     Collection.REPORTS: CollectionDefinition(
         Report, NewestRows(Report.date, retention.RETAINED_REPORT_COUNT), date_column=Report.date
     ),

@@ -8,7 +8,14 @@ import { findActivityIcon } from './workout/activityIcons';
 /** A new collection is a type error here until it gets an appearance or joins the exclusions. */
 export type FormCollection = Exclude<
   Collection,
-  'promiseChecks' | 'goals' | 'goalCheckIns' | 'messages' | 'memories' | 'reports' | 'healthDays'
+  | 'promiseChecks'
+  | 'goals'
+  | 'goalCheckIns'
+  | 'messages'
+  | 'memories'
+  | 'savedFoods'
+  | 'reports'
+  | 'healthDays'
 >;
 
 export const RECORD_APPEARANCES = {

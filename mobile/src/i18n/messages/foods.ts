@@ -4,6 +4,7 @@ export const foods = defineMessages({
   en: {
     sources: {
       stated: 'Your figures',
+      saved: 'Your saved food',
       correction: 'Your earlier edit',
       catalog: 'USDA data',
       estimate: 'AI estimate',
@@ -36,6 +37,7 @@ export const foods = defineMessages({
   es: {
     sources: {
       stated: 'Tus datos',
+      saved: 'Tu alimento guardado',
       correction: 'Tu corrección anterior',
       catalog: 'Datos del USDA',
       estimate: 'Estimación de IA',
@@ -68,6 +70,7 @@ export const foods = defineMessages({
   ko: {
     sources: {
       stated: '직접 입력',
+      saved: '저장한 음식',
       correction: '이전 수정값',
       catalog: 'USDA 자료',
       estimate: 'AI 추정',
@@ -100,6 +103,7 @@ export const foods = defineMessages({
   ja: {
     sources: {
       stated: '入力した値',
+      saved: '保存した食品',
       correction: '前回の修正値',
       catalog: 'USDAデータ',
       estimate: 'AIの推定',

@@ -1,0 +1,93 @@
+import { useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { DateTimeField } from '@/components/ui/fields/DateTimeField';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { getLocalDate } from '@/domain/dates';
+import { joinDetails } from '@/domain/text';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useTheme } from '@/theme/theme';
+import { radius, sizes, spacing } from '@/theme/tokens';
+
+interface TimeChipTitleProps {
+  title: string;
+  value: Date;
+  timezone: string;
+  onChange(value: Date): void;
+  /** Expands the chip. */
+  error?: string;
+  /** Precedes the date in the chip, such as "Lunch". */
+  typeLabel?: string;
+  accessory?: ReactNode;
+  /** The control that changes the type. */
+  children?: ReactNode;
+}
+
+/** A sheet's title row, with one chip that expands to the entry's type, date and time. */
+export function TimeChipTitle({
+  title,
+  typeLabel,
+  accessory,
+  children,
+  ...time
+}: TimeChipTitleProps) {
+  const { formatRelativeDate, formatTime } = useFormat();
+  const { surface: backgroundColor, border: borderColor } = useTheme().colors;
+  const today = useToday();
+  const [isOpen, setIsOpen] = useState(false);
+  const isExpanded = isOpen || time.error !== undefined;
+  const dateText = formatRelativeDate(getLocalDate(time.value, time.timezone), today);
+  const label = joinDetails([typeLabel, `${dateText} ${formatTime(time.value, time.timezone)}`]);
+
+  function toggleFields(): void {
+    Keyboard.dismiss();
+    setIsOpen(!isExpanded);
+  }
+
+  return (
+    <Column gap="sm">
+      <Row justify="space-between" wrap style={styles.titleRow}>
+        <Text variant="subtitle" role="heading" numberOfLines={2} style={styles.shrinking}>
+          {title}
+        </Text>
+        <Row gap="xs" style={styles.shrinking}>
+          <Touchable
+            aria-label={label}
+            aria-expanded={isExpanded}
+            onPress={toggleFields}
+            style={styles.shrinking}
+          >
+            <Row gap="xs" style={[styles.chip, { backgroundColor, borderColor }]}>
+              <Text variant="label" style={styles.shrinking}>
+                {label}
+              </Text>
+              <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size="sm" />
+            </Row>
+          </Touchable>
+          {accessory}
+        </Row>
+      </Row>
+      {isExpanded && (
+        <>
+          {children}
+          <DateTimeField {...time} />
+        </>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { columnGap: spacing.sm },
+  shrinking: { flexShrink: 1 },
+  chip: {
+    minHeight: sizes.compactControl,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.pill,
+    borderWidth: sizes.border,
+  },
+});
