@@ -9,7 +9,7 @@ async function startTrial(phone: Phone): Promise<ApiClient> {
   const api = await phone.signIn({ tier: 'basic' });
   await phone.openPaywall();
   await phone.getButton('Start 3-day free trial').click();
-  await expect(phone.page.getByText('Free trial until January 13')).toBeVisible();
+  await expect(phone.page.getByText('Free trial until January 13', { exact: true })).toBeVisible();
   await phone.getButton('Continue').click();
   await phone.getButton('Back').click();
   await phone.openTab('Chat');

@@ -23,3 +23,8 @@ export function capitalizeText(text: string): string {
 export function joinDetails(details: readonly (string | null | undefined | false)[]): string {
   return details.filter(Boolean).join(' · ');
 }
+
+/** Replaces each space in `text` with a no-break space. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}

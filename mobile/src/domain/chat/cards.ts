@@ -4,7 +4,7 @@ export type AnyCard = Message['cards'][number];
 export type RecordCardData = Schemas['MessageCard'];
 
 /** A card that the first release stored on the device has no `kind`. */
-export function isRecordCard(card: AnyCard): card is RecordCardData {
+function isRecordCard(card: AnyCard): card is RecordCardData {
   return (card.kind ?? 'record') === 'record';
 }
 

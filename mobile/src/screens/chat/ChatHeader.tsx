@@ -18,7 +18,7 @@ export function ChatHeader() {
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   return (
     <Column style={[styles.header, { borderBottomColor }]}>
-      <Row gap="sm" justify="space-between" style={styles.row}>
+      <Row gap="xs" justify="space-between" style={styles.row}>
         <View accessible role="heading" aria-label={t('common.appName')}>
           <Logo size="sm" />
         </View>

@@ -32,7 +32,7 @@ export function TodayRings() {
       onPress={() => navigation.navigate('Tabs', { screen: 'Stats' })}
       style={styles.shrink}
     >
-      <Row gap={isSmallWindow ? 'sm' : 'md'}>
+      <Row gap={isSmallWindow ? 'xs' : 'md'}>
         <MetricRing
           {...RECORD_APPEARANCES.meals}
           progress={totals.kcalIn / targets.calorieTarget}
@@ -76,7 +76,13 @@ function MetricRing({ icon, area, progress, value, label }: MetricRingProps) {
         <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {value}
         </Text>
-        <Text variant="caption" tone="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text
+          variant="caption"
+          tone="textMuted"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {label}
         </Text>
       </Column>

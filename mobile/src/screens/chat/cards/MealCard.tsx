@@ -8,7 +8,7 @@ import { openEntryForm } from '@/components/entries/openEntryForm';
 import type { RecordCardData } from '@/domain/chat/cards';
 import { revertChange } from '@/domain/chat/cardState';
 import { pairItems } from '@/domain/chat/itemChanges';
-import { joinDetails } from '@/domain/text';
+import { joinDetails, preventLineBreaks } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 
 import { MealItems } from './MealItems';
@@ -44,7 +44,7 @@ export function MealCard({ card, meal }: { card: RecordCardData; meal: Meal }) {
       <RecordCard
         {...sharedProps}
         heading={t(`entries.mealTypes.${meal.mealType}`)}
-        subtitle={joinDetails([texts.timeText, macrosText])}
+        subtitle={joinDetails([texts.timeText, preventLineBreaks(macrosText)])}
         savedText={texts.copyText}
       >
         <MealItems changes={pairItems(previousItems, meal.items)} />

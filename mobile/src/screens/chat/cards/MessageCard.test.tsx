@@ -9,6 +9,7 @@ import {
   buildMeal,
   buildMessage,
   buildPromise,
+  buildRecordCard,
   buildSyncColumns,
   buildWater,
   NOW,
@@ -22,23 +23,7 @@ function renderCard<C extends WritableCollection>(
   overrides: Partial<Schemas['MessageCard']> = {},
 ) {
   const api = new InMemoryApi(buildAccount());
-  const card: Schemas['MessageCard'] = {
-    kind: 'record',
-    outcome: 'created',
-    collection,
-    recordId: record.id,
-    confidence: null,
-    additionalRecordIds: [],
-    previousValues: null,
-    newValues: null,
-    copiedFromDate: null,
-    missingField: null,
-    statedVolumeMl: null,
-    searchedDate: null,
-    choice: null,
-    error: null,
-    ...overrides,
-  };
+  const card = buildRecordCard({ collection, recordId: record.id, ...overrides });
   api.storeRecord(collection, record);
   api.storeRecord('messages', buildMessage({ cards: [card] }));
   return renderApp(api);

@@ -4,10 +4,9 @@ import { useEntrySummary } from '@/components/entries/useEntrySummary';
 import type { RecordCardData } from '@/domain/chat/cards';
 import { revertChange } from '@/domain/chat/cardState';
 import { getEntryTime, type Entry } from '@/domain/entries/entries';
+import { preventLineBreaks } from '@/domain/text';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 /** Returns the texts that the cards of all entry types share. */
 export function useEntryCardTexts(card: RecordCardData, entry: Entry) {
@@ -25,7 +24,7 @@ export function useEntryCardTexts(card: RecordCardData, entry: Entry) {
     /** The time of an entry of today, or the date of any other. */
     timeText:
       localDate === today
-        ? formatTime(getEntryTime(entry), timezone).replaceAll(' ', NO_BREAK_SPACE)
+        ? preventLineBreaks(formatTime(getEntryTime(entry), timezone))
         : formatRelativeDate(localDate, today),
     copyText: card.copiedFromDate
       ? t('cards.copiedFrom', { date: formatRelativeDate(card.copiedFromDate, today) })
