@@ -68,7 +68,7 @@ PHRASES = {
     "in_count": _build_texts("in {count}", "en {count}", "{count} 합계", "{count}の合計"),
     "of_target": _build_texts("of {target}", "de {target}", "/ {target}", "/ {target}"),
     "mean_per_day": _build_texts(
-        "a day, over {count}", "al día, en {count}", "{count} 평균", "{count}の平均"
+        "a day, over {count}", "al día, en {count}", "{count}간 평균", "{count}間の平均"
     ),
     "mean": _build_texts(
         "on average, over {count}", "de media, en {count}", "{count} 평균", "{count}の平均"

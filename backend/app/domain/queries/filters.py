@@ -1,5 +1,8 @@
 """Matching of a query's filter to the names of entries."""
 
+from functools import lru_cache
+
+from app.domain.entries.entries import MealType
 from app.domain.foods.food_names import build_name_key, tokenize_name
 
 # An activity also covers every id that contains its own, as `running` covers `trail_running`.
@@ -10,8 +13,23 @@ RELATED_ACTIVITY_IDS = {
     "strength_training": {"gym", "bench_press", "deadlifts", "squats", "powerlifting"},
     "gym": {"strength_training", "bench_press", "deadlifts", "squats", "powerlifting"},
 }
+GENERIC_FILTER_KEYS = {
+    build_name_key(word)
+    for word in ("", "all", "any", "none", "meal", "food", "workout", "exercise")
+}
 
 
+def is_generic_filter(filter_text: str) -> bool:
+    """Whether the text names no particular thing, and so must not exclude any entry."""
+    return build_name_key(filter_text) in GENERIC_FILTER_KEYS
+
+
+def find_meal_type(filter_text: str) -> MealType | None:
+    key = build_name_key(filter_text)
+    return next((meal_type for meal_type in MealType if build_name_key(meal_type) == key), None)
+
+
+@lru_cache(maxsize=4096)
 def is_name_match(filter_text: str, name: str) -> bool:
     """Latin text matches whole words, so that "egg" matches "Boiled eggs" but not "Eggplant"."""
     tokens = tokenize_name(filter_text)

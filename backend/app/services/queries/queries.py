@@ -4,6 +4,7 @@ from datetime import date
 
 from sqlalchemy import func, select
 
+from app.domain.queries.filters import is_generic_filter
 from app.domain.queries.queries import Aggregation, QueryMetric
 from app.domain.queries.ranges import MIN_DATE, parse_range
 from app.domain.queries.samples import SELECTING_AGGREGATIONS
@@ -32,6 +33,8 @@ async def answer_query(
     filter_text: str | None = None,
 ) -> QueryCard:
     """`today` is the date on which the question was asked; `range_text` is relative to it."""
+    if is_generic_filter(filter_text or ""):
+        filter_text = None
     if metric == QueryMetric.STREAK and filter_text:
         metric = QueryMetric.PROMISES
     definition = METRICS[metric]
@@ -47,7 +50,7 @@ async def answer_query(
         metric=metric,
         topic=definition.topic,
         aggregation=aggregation,
-        filter_text=(filter_text or None) if definition.is_filterable else None,
+        filter_text=filter_text if definition.is_filterable else None,
         dates=dates,
         range_label=range_label,
     )

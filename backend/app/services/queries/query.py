@@ -7,10 +7,10 @@ from typing import Any
 from app.data.activities import Activity, find_activity
 from app.domain.billing.tiers import HISTORY_WINDOW_DAYS, get_history_window_start
 from app.domain.entries.entries import MealType
+from app.domain.queries.filters import find_meal_type
 from app.domain.queries.queries import Aggregation, Measure, QueryMetric, QueryTopic
 from app.domain.queries.ranges import count_days
 from app.domain.stats.periods import ONE_WEEK, DateRange, StatsPeriod
-from app.domain.text import normalize_text
 from app.locales.queries import METRIC_NAMES
 from app.schemas.queries import QueryCard, QueryLink
 from app.services.context import UserContext
@@ -41,13 +41,15 @@ class Query:
 
     @property
     def meal_type(self) -> MealType | None:
-        name = normalize_text(self.filter_text or "")
-        return next((meal_type for meal_type in MealType if name.startswith(meal_type)), None)
+        if self.topic not in (QueryTopic.MEALS, QueryTopic.DIARY):
+            return None
+        return find_meal_type(self.filter_text or "")
 
     @property
     def activity(self) -> Activity | None:
-        is_applicable = self.filter_text and self.topic != QueryTopic.MEALS
-        return find_activity(self.filter_text or "") if is_applicable else None
+        if self.topic not in (QueryTopic.WORKOUTS, QueryTopic.DIARY) or not self.filter_text:
+            return None
+        return find_activity(self.filter_text)
 
     def clip_range(self, dates: DateRange) -> DateRange:
         """Remove the locked and future dates. If none remains, `start` is after `end`."""

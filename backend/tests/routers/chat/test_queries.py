@@ -124,6 +124,19 @@ async def test_food_filter_counts_only_the_matching_items(client, ask):
     assert (await ask("kcal", filter="egg"))["value"] == 140
 
 
+async def test_meal_type_filter_counts_only_those_meals(client, ask):
+    await log_entry(client, "meals", "2027-01-10", kcal=500, mealType="lunch")
+    await log_entry(client, "meals", "2027-01-10", kcal=90, mealType="snack")
+
+    assert (await ask("kcal", filter="Lunches"))["value"] == 500
+
+
+async def test_generic_filter_excludes_nothing(client, ask):
+    await log_run(client, "2027-01-09", 5)
+
+    assert (await ask("workouts", filter="workouts"))["value"] == 1
+
+
 async def test_last_meal_with_a_food_gives_its_date(client, ask):
     await log_entry(client, "meals", "2027-01-03", description="Pizza margherita")
     await log_entry(client, "meals", "2027-01-05")

@@ -18,6 +18,7 @@ const DOT_RADIUS = 3.5;
 const LABEL_WIDTH = 64;
 /** With more points than this, labels would overlap at 320 points. */
 const MAX_LABELED_POINTS = 7;
+const DENSE_LABEL_COUNT = 3;
 const BAR_OPACITIES = { emphasized: 1, normal: 0.72, muted: 0.36 };
 
 /** A chart of at most about 14 points. It has no axis: the values are written above the marks. */
@@ -27,7 +28,6 @@ export function QueryChart({ chart, area }: { chart: Schemas['QueryChart']; area
   const color = colors.area[area];
   const heights = computeHeights(chart);
   const isDense = points.length > MAX_LABELED_POINTS;
-  const labelStep = isDense ? Math.ceil(points.length / 4) : 1;
   const hasEmphasis = points.some((point) => point.isEmphasized);
   const maxIndex = heights.indexOf(Math.max(...heights));
   const description = points.flatMap(({ label, valueText }) =>
@@ -56,24 +56,39 @@ export function QueryChart({ chart, area }: { chart: Schemas['QueryChart']; area
           </Column>
         ))}
       </Row>
-      <Row>
-        {points.map(({ label, isEmphasized }, index) => (
-          <Column key={index} grow align="center" style={styles.column}>
-            {index % labelStep === 0 && <ChartLabel text={label} isEmphasized={isEmphasized} />}
-          </Column>
-        ))}
-      </Row>
+      <AxisLabels points={points} />
     </Column>
   );
 }
 
-function ChartLabel({ text, isEmphasized }: { text: string | null; isEmphasized: boolean }) {
+function AxisLabels({ points }: { points: Point[] }) {
+  const isDense = points.length > MAX_LABELED_POINTS;
+  const labelStep = isDense ? Math.ceil(points.length / DENSE_LABEL_COUNT) : 1;
+  return (
+    <Row>
+      {points.map(({ label, isEmphasized }, index) => {
+        // Centred under a narrow first column, the label would leave the card.
+        const isLeading = isDense && index === 0;
+        return (
+          <Column key={index} grow align={isLeading ? 'flex-start' : 'center'} style={styles.column}>
+            {index % labelStep === 0 && (
+              <ChartLabel text={label} isEmphasized={isEmphasized} isLeading={isLeading} />
+            )}
+          </Column>
+        );
+      })}
+    </Row>
+  );
+}
+
+function ChartLabel(props: { text: string | null; isEmphasized: boolean; isLeading?: boolean }) {
+  const { text, isEmphasized, isLeading } = props;
   return (
     <Text
       variant="tab"
       weight={isEmphasized ? 'semibold' : 'regular'}
       tone={isEmphasized ? 'text' : 'textMuted'}
-      align="center"
+      align={isLeading ? 'left' : 'center'}
       allowFontScaling={false}
       style={styles.label}
     >
