@@ -70,7 +70,12 @@ function AxisLabels({ points }: { points: Point[] }) {
         // Centred under a narrow first column, the label would leave the card.
         const isLeading = isDense && index === 0;
         return (
-          <Column key={index} grow align={isLeading ? 'flex-start' : 'center'} style={styles.column}>
+          <Column
+            key={index}
+            grow
+            align={isLeading ? 'flex-start' : 'center'}
+            style={styles.column}
+          >
             {index % labelStep === 0 && (
               <ChartLabel text={label} isEmphasized={isEmphasized} isLeading={isLeading} />
             )}
