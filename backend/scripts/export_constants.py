@@ -17,6 +17,7 @@ from app.schemas.base import MIN_YEAR
 
 SHARED_CONSTANTS = {
     "AI_CONSENT_VERSION": preferences.AI_CONSENT_VERSION,
+    "BASIC_DAILY_AI_LIMIT": tiers.TIER_DEFINITIONS[tiers.Tier.BASIC].daily_ai_limit,
     "CRISIS_PATTERNS_BY_LOCALE": crisis_signals.PATTERNS_BY_LOCALE,
     "CRISIS_REPLIES": crisis.CRISIS_REPLIES,
     "DEFAULT_BODY_WEIGHT_KG": workout_energy.DEFAULT_BODY_WEIGHT_KG,

@@ -13,6 +13,7 @@ export const TODAY = '2027-01-10';
 export const PRO_MAX_ENTITLEMENT: Account['entitlement'] = {
   tier: 'promax',
   trialActive: false,
+  scheduledTier: null,
   expiresAt: null,
   features: ['coaching', 'fasting', 'full_history', 'mission_alarms', 'recommendations', 'reports'],
 };
@@ -33,7 +34,13 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
     hasAiConsent: true,
     coachNotifications: true,
     reportNotifications: true,
-    entitlement: { tier: 'basic', trialActive: false, expiresAt: null, features: [] },
+    entitlement: {
+      tier: 'basic',
+      trialActive: false,
+      expiresAt: null,
+      scheduledTier: null,
+      features: [],
+    },
     aiUsage: { date: TODAY, limit: 15, remaining: 15 },
     targets: {
       calorieTarget: 2000,

@@ -18,6 +18,7 @@ class Subscription(Base):
     store_id: Mapped[str] = mapped_column(primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     tier: Mapped[Tier]
+    scheduled_tier: Mapped[Tier | None]
     is_trial: Mapped[bool]
     expires_at: Mapped[datetime]
     replaced_store_id: Mapped[str | None] = mapped_column(index=True)

@@ -17,6 +17,8 @@ class EntitlementRead(Schema):
     trial_active: bool
     expires_at: Instant | None
     features: list[Feature]
+    scheduled_tier: Tier | None = None
+    """The tier that the store changes to at `expires_at`."""
 
 
 class AiUsageRead(Schema):

@@ -15,6 +15,7 @@ class FakeProof(Schema):
     buyer_id: UUID
     is_trial: bool
     expires_at: Instant
+    renewal_product_id: str | None = None
 
 
 class FakePurchaseVerifier:
@@ -39,6 +40,7 @@ class FakePurchaseVerifier:
             is_active=fields.expires_at > self._clock.get_time(),
             is_trial=fields.is_trial,
             expires_at=fields.expires_at,
+            renewal_product_id=fields.renewal_product_id,
         )
 
     async def verify_notification(

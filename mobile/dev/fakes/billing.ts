@@ -7,7 +7,6 @@ import type { Clock } from '@/services/clock';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 export const STORE_BEHAVIORS = ['grant', 'refuse', 'pending', 'cancel', 'timeout'] as const;
-export const STORE_TIMEOUT_MS = 3000;
 
 const STORAGE_KEY = 'fakeStoreAccount';
 const TRIAL_DAY_COUNT = 3;
@@ -20,11 +19,20 @@ interface Subscription {
   isTrial: boolean;
   expiresAt: string;
   isFinished: boolean;
+  scheduledTier?: PaidTier;
 }
 
 /** `proof` has the fields that backend/dev/fakes/purchases.py accepts. */
-function toPurchase({ subscriptionId, tier, buyerId, isTrial, expiresAt }: Subscription): Purchase {
-  const proof = { subscriptionId, productId: PRODUCT_IDS[tier], buyerId, isTrial, expiresAt };
+function toPurchase(subscription: Subscription): Purchase {
+  const { subscriptionId, tier, buyerId, isTrial, expiresAt, scheduledTier } = subscription;
+  const proof = {
+    subscriptionId,
+    productId: PRODUCT_IDS[tier],
+    buyerId,
+    isTrial,
+    expiresAt,
+    renewalProductId: scheduledTier && PRODUCT_IDS[scheduledTier],
+  };
   return { id: `${tier}-${expiresAt}`, tier, proof: JSON.stringify(proof) };
 }
 
@@ -54,11 +62,13 @@ export class FakeBilling implements Billing {
       this.pendingOrder = { tier, buyerId };
       return { status: 'pending' };
     }
-    const current = await this.getCurrentEntitlement();
-    if (current && !isHigherTier(tier, current.tier)) {
+    const current = await this.loadSubscription();
+    if (current && (await this.getCurrentEntitlement()) && !isHigherTier(tier, current.tier)) {
       // A downgrade starts with the next period.
       this.pendingOrder = { tier, buyerId };
-      return { status: 'purchased', purchase: current };
+      const subscription = { ...current, scheduledTier: tier };
+      await this.saveSubscription(subscription);
+      return { status: 'purchased', purchase: toPurchase(subscription) };
     }
     return { status: 'purchased', purchase: await this.startPeriod(tier, buyerId) };
   }
@@ -70,6 +80,7 @@ export class FakeBilling implements Billing {
   }
 
   async getCurrentEntitlement(): Promise<Purchase | null> {
+    await this.connectToStore();
     const subscription = await this.loadSubscription();
     const isActive = subscription && new Date(subscription.expiresAt) > this.clock.getTime();
     return isActive ? toPurchase(subscription) : null;
@@ -123,10 +134,9 @@ export class FakeBilling implements Billing {
     return toPurchase(subscription);
   }
 
+  /** A store that times out never answers. */
   private async connectToStore(): Promise<void> {
-    if (this.behavior !== 'timeout') return;
-    await new Promise((resolve) => setTimeout(resolve, STORE_TIMEOUT_MS));
-    throw new Error(`The store did not answer within ${STORE_TIMEOUT_MS} ms.`);
+    if (this.behavior === 'timeout') await new Promise(() => undefined);
   }
 
   private async loadSubscription(): Promise<Subscription | null> {

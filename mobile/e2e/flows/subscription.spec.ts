@@ -57,3 +57,42 @@ test('a purchase made while the server is unreachable is delivered after a resta
 
   await expect(phone.getRemainingMessages(200)).toBeVisible();
 });
+
+test('a trial that expires offline returns to Basic', async ({ phone }) => {
+  await startTrial(phone);
+  await phone.setOffline(true);
+
+  await phone.setTime(AFTER_TRIAL);
+
+  await expect(phone.getRemainingMessages(15)).toBeVisible();
+});
+
+test('a scheduled downgrade is still shown after a restart', async ({ phone, page }) => {
+  await phone.signIn({ tier: 'basic' });
+  await phone.openPaywall();
+  await phone.getButton('Start 3-day free trial').click();
+  await page.getByRole('radio', { name: /60 AI messages/ }).click();
+  await phone.getButton('Switch to Pro').click();
+  await page.getByText('Your change is scheduled').waitFor();
+
+  await phone.launchApp();
+  await phone.openTab('Profile');
+  await phone.getButton('Settings').click();
+
+  await expect(page.getByText('Changes to Pro on January 13')).toBeVisible();
+});
+
+test('a pending payment is still shown after a restart', async ({ phone, page }) => {
+  await phone.signIn({ tier: 'basic' });
+  await phone.openPaywall();
+  await page.evaluate(() => (haruServices.billing.behavior = 'pending'));
+  await phone.getButton('Start 3-day free trial').click();
+  await page.getByText('Waiting for the store').waitFor();
+
+  await phone.launchApp();
+  await phone.openPaywall();
+
+  await expect(
+    page.getByText('Your plan starts as soon as the payment is approved.'),
+  ).toBeVisible();
+});

@@ -1,5 +1,5 @@
-import { HISTORY_WINDOW_DAYS } from '@/api/generated/constants';
-import type { Tier } from '@/api/types';
+import { BASIC_DAILY_AI_LIMIT, HISTORY_WINDOW_DAYS } from '@/api/generated/constants';
+import type { Account, Tier } from '@/api/types';
 
 import { shiftDate, type LocalDate } from './dates';
 
@@ -22,4 +22,28 @@ export function isHigherTier(tier: Tier, otherTier: Tier): boolean {
 /** Returns the first date that a tier without `full_history` can see. */
 export function getHistoryWindowStart(today: LocalDate): LocalDate {
   return shiftDate(today, 1 - HISTORY_WINDOW_DAYS);
+}
+
+const BASIC_ENTITLEMENT: Account['entitlement'] = {
+  tier: 'basic',
+  trialActive: false,
+  expiresAt: null,
+  scheduledTier: null,
+  features: [],
+};
+
+/** Returns `account` as the server reads it at `now`, unless the subscription has renewed. */
+export function applyTierExpiry(account: Account, now: Date): Account {
+  const { entitlement, aiUsage } = account;
+  if (entitlement.expiresAt === null || new Date(entitlement.expiresAt) > now) return account;
+  const useCount = aiUsage.limit - aiUsage.remaining;
+  return {
+    ...account,
+    entitlement: BASIC_ENTITLEMENT,
+    aiUsage: {
+      ...aiUsage,
+      limit: BASIC_DAILY_AI_LIMIT,
+      remaining: Math.max(0, BASIC_DAILY_AI_LIMIT - useCount),
+    },
+  };
 }

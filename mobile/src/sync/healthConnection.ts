@@ -6,6 +6,7 @@ import { findMissingMetric } from '@/domain/health/healthDays';
 import type { Clock } from '@/services/clock';
 import type { CrashReporter } from '@/services/crashReporter';
 import type { Health } from '@/services/health/health';
+import { rejectAfterTimeout } from '@/services/timeout';
 
 import { reportUnexpectedError } from './errorReporting';
 import {
@@ -78,12 +79,16 @@ export async function openHealthConnection(
   }
 
   async function importDays(): Promise<Partial<HealthConnectionState>> {
-    if (!(await rejectAfterTimeout(health.hasPermission()))) return { status: 'denied' };
+    if (!(await rejectAfterTimeout(health.hasPermission(), READ_TIMEOUT_MS)))
+      return { status: 'denied' };
     const now = clock.getTime();
     const { timezone } = replica.store.getState().account;
     const { deviceIds, lastImportAt } = store.getState();
     const range = getImportRange(now, timezone, lastImportAt);
-    const readings = await rejectAfterTimeout(readHealthDays(health, range, timezone));
+    const readings = await rejectAfterTimeout(
+      readHealthDays(health, range, timezone),
+      READ_TIMEOUT_MS,
+    );
     // On iOS a withdrawn permission returns no data.
     if (!readings.some(hasHealthData)) return { status: 'noData' };
     if (isImportEnabled()) {
@@ -142,15 +147,4 @@ export async function openHealthConnection(
       syncLoop.stop();
     },
   };
-}
-
-function rejectAfterTimeout<Result>(read: Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const message = `The health app did not answer within ${READ_TIMEOUT_MS} ms.`;
-    const timer = setTimeout(
-      () => reject(new AppError('service_unavailable', message)),
-      READ_TIMEOUT_MS,
-    );
-    read.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
 }

@@ -3,6 +3,7 @@ import { isRejection } from '@/api/errors';
 import type { Tier } from '@/api/types';
 import { isHigherTier } from '@/domain/tiers';
 import type { Billing, Purchase } from '@/services/billing/billing';
+import { waitForStore } from '@/services/billing/storeTimeout';
 import type { CrashReporter } from '@/services/crashReporter';
 
 import type { Replica } from './replica';
@@ -34,7 +35,7 @@ export function openPurchaseDelivery(options: PurchaseDeliveryOptions): Purchase
     const body = { store: billing.store, proof: purchase.proof };
     const account = await readData(api.POST('/billing/purchases', { body }));
     replica.mergeServerChanges({ account });
-    await billing.finishPurchase(purchase);
+    await waitForStore(billing.finishPurchase(purchase));
     return account.entitlement.tier;
   }
 
@@ -49,11 +50,11 @@ export function openPurchaseDelivery(options: PurchaseDeliveryOptions): Purchase
   }
 
   const loop = createRetryLoop(crashReporter, async () => {
-    for (const purchase of await billing.listUnfinishedPurchases()) {
+    for (const purchase of await waitForStore(billing.listUnfinishedPurchases())) {
       await sendUnlessRejected(purchase);
     }
     // The store's tier is higher than the server's if a renewal notification was lost.
-    const current = await billing.getCurrentEntitlement();
+    const current = await waitForStore(billing.getCurrentEntitlement());
     if (current && isHigherTier(current.tier, replica.getServerAccount().entitlement.tier)) {
       await sendUnlessRejected(current);
     }

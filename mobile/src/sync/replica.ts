@@ -4,6 +4,7 @@ import { readData, type ApiClient } from '@/api/client';
 import { toFailure, type Failure } from '@/api/errors';
 import type { Account, Schemas } from '@/api/types';
 import { computeNextVersion } from '@/domain/records';
+import { applyTierExpiry } from '@/domain/tiers';
 import type { Clock } from '@/services/clock';
 import type { CrashReporter } from '@/services/crashReporter';
 import { scopeStorage, type KeyValueStorage } from '@/services/keyValueStorage';
@@ -24,6 +25,8 @@ import {
   type Write,
 } from './writes';
 import { createWriteSender, isServerFault } from './writeSender';
+
+const EXPIRY_CHECK_INTERVAL_MS = 5000;
 
 interface ReplicaState extends LocalView {
   /** The last pulled revision; null until the first pull has finished. */
@@ -103,7 +106,16 @@ export async function openReplica(options: ReplicaOptions): Promise<Replica> {
   function buildState(): Omit<ReplicaState, 'syncFailure'> {
     const { items } = writeQueue.store.getState();
     const writes = items.filter((item) => !item.rejection).map((item) => item.payload);
-    return { ...buildLocalView(copy, writes), cursor: copy.cursor };
+    const { account, records } = buildLocalView(copy, writes);
+    return { account: applyTierExpiry(account, clock.getTime()), records, cursor: copy.cursor };
+  }
+
+  /** No write announces an expiry. The pull shows whether the subscription has renewed. */
+  function checkTierExpiry(): void {
+    const { account } = store.getState();
+    if (applyTierExpiry(account, clock.getTime()) === account) return;
+    store.setState(buildState());
+    void syncLoop.trigger();
   }
 
   async function replaceCopy(nextCopy: ServerCopy): Promise<void> {
@@ -147,6 +159,7 @@ export async function openReplica(options: ReplicaOptions): Promise<Replica> {
   }
 
   if (!storedCopy) await saveLoop.trigger();
+  const expiryTimer = setInterval(checkTierExpiry, EXPIRY_CHECK_INTERVAL_MS);
 
   return {
     store,
@@ -167,6 +180,7 @@ export async function openReplica(options: ReplicaOptions): Promise<Replica> {
       await Promise.all(supersededRejections.map(writeQueue.removeItem));
     },
     async stop() {
+      clearInterval(expiryTimer);
       syncLoop.stop();
       writeQueue.close();
       await saveLoop.trigger();

@@ -30,10 +30,18 @@ class SubscriptionState:
     replaced_store_id: str | None = None
     """The subscription that this one supersedes. Google issues a new token on a tier change."""
     needs_acknowledgement: bool = False
+    renewal_product_id: str | None = None
+    """The product of the next period, if the store reports one."""
 
     @property
     def tier(self) -> Tier:
         return TIER_BY_PRODUCT_ID[self.product_id]
+
+    @property
+    def scheduled_tier(self) -> Tier | None:
+        """The tier of the next period, if it differs from the current one."""
+        tier = TIER_BY_PRODUCT_ID.get(self.renewal_product_id or self.product_id)
+        return None if tier == self.tier else tier
 
     def get_access_end(self, now: datetime) -> datetime:
         return self.expires_at if self.is_active else min(self.expires_at, now)

@@ -39,6 +39,8 @@ class _Transaction(CamelCasePayload):
 
 class _RenewalInfo(CamelCasePayload):
     grace_period_expires_date: AwareDatetime | None = None
+    auto_renew_status: int | None = None
+    auto_renew_product_id: str | None = None
 
 
 class _LastTransaction(CamelCasePayload):
@@ -73,12 +75,12 @@ class AppStoreVerifier:
     async def verify_purchase(self, proof: str) -> SubscriptionState:
         latest = await self._fetch_last_transaction(await self._decode_transaction(proof))
         transaction = await self._decode_transaction(latest.signed_transaction_info)
+        decoded = await self._decoder.decode_renewal_info(latest.signed_renewal_info)
+        renewal_info = _RenewalInfo.model_validate(decoded, from_attributes=True)
         expires_at = transaction.expires_date
         if transaction.revocation_date:
             expires_at = min(expires_at, transaction.revocation_date)
         elif latest.status == Status.BILLING_GRACE_PERIOD:
-            decoded = await self._decoder.decode_renewal_info(latest.signed_renewal_info)
-            renewal_info = _RenewalInfo.model_validate(decoded, from_attributes=True)
             expires_at = renewal_info.grace_period_expires_date or expires_at
         return SubscriptionState(
             store=Store.APP_STORE,
@@ -88,6 +90,9 @@ class AppStoreVerifier:
             is_active=latest.status in (Status.ACTIVE, Status.BILLING_GRACE_PERIOD),
             is_trial=transaction.offer_discount_type == OfferDiscountType.FREE_TRIAL,
             expires_at=expires_at,
+            renewal_product_id=(
+                renewal_info.auto_renew_product_id if renewal_info.auto_renew_status else None
+            ),
         )
 
     async def verify_notification(

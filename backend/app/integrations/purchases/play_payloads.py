@@ -71,6 +71,10 @@ class PlaySubscription(CamelCasePayload):
         buyer = self.external_account_identifiers or context.expired_external_account_identifiers
         is_active = self.subscription_state in ACTIVE_STATES
         is_unacknowledged = self.acknowledgement_state == "ACKNOWLEDGEMENT_STATE_PENDING"
+        is_renewing = self.subscription_state != "SUBSCRIPTION_STATE_CANCELED"
+        deferred_product_ids = (
+            line_item.product_id for line_item in self.line_items if line_item.expiry_time is None
+        )
         return SubscriptionState(
             store=Store.PLAY_STORE,
             store_id=purchase_token,
@@ -81,4 +85,5 @@ class PlaySubscription(CamelCasePayload):
             expires_at=expires_at,
             replaced_store_id=self.linked_purchase_token or context.expired_purchase_token,
             needs_acknowledgement=is_active and is_unacknowledged,
+            renewal_product_id=next(deferred_product_ids, None) if is_renewing else None,
         )

@@ -106,6 +106,7 @@ async def _save_subscription(
             store_id=state.store_id,
             user_id=owner_id,
             tier=state.tier,
+            scheduled_tier=state.scheduled_tier,
             is_trial=state.is_trial,
             expires_at=state.get_access_end(queried_at),
             replaced_store_id=state.replaced_store_id,

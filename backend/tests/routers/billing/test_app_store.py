@@ -60,6 +60,24 @@ async def test_trial_grants_the_tier_until_its_end(client, store):
     assert entitlement["expiresAt"] == "2027-01-13T12:00:00.000Z"
 
 
+@pytest.mark.parametrize(
+    ("product", "auto_renew_status", "expected_tier"),
+    [("pro", 1, "pro"), ("pro", 0, None), ("promax", 1, None)],
+)
+async def test_only_a_renewal_to_another_tier_is_scheduled(
+    client, store, product, auto_renew_status, expected_tier
+):
+    renewal_info = {
+        "autoRenewProductId": f"app.haru.{product}.monthly",
+        "autoRenewStatus": auto_renew_status,
+    }
+    proof = store.set_subscription(client.user_id, renewal_info=renewal_info)
+
+    account = (await deliver_purchase(client, "app_store", proof)).json()
+
+    assert account["entitlement"]["scheduledTier"] == expected_tier
+
+
 async def test_sandbox_purchase_is_checked_with_the_sandbox(client, store):
     proof = store.set_subscription(client.user_id, environment="Sandbox")
 

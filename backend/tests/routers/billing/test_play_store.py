@@ -164,6 +164,15 @@ async def test_deferred_downgrade_keeps_the_higher_tier(client, store):
     assert await get_tier(client) == "promax"
 
 
+async def test_deferred_downgrade_is_reported_as_scheduled(client, store):
+    line_items = [{"productId": "app.haru.pro.monthly"}, build_line_item("promax")]
+    store.set_subscription("token", client.user_id, lineItems=line_items)
+
+    account = (await deliver_purchase(client, "play_store", "token")).json()
+
+    assert account["entitlement"]["scheduledTier"] == "pro"
+
+
 async def test_resubscription_outside_the_app_finds_its_account(client, store, send_notification):
     identifiers = {"obfuscatedExternalAccountId": str(client.user_id)}
     context = {"expiredExternalAccountIdentifiers": identifiers}

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { STORE_TIMEOUT_MS } from '@dev/fakes/billing';
+import { STORE_SHEET_TIMEOUT_MS, STORE_TIMEOUT_MS } from '@/services/billing/storeTimeout';
 import { buildErrorResponse } from '@dev/fakes/inMemoryApi';
 import { createBillingApi } from '@test/billingApi';
 import { buildAccount } from '@test/builders';
@@ -103,6 +103,20 @@ test('says that a downgrade starts with the next period', async () => {
   await pressControl('Switch to Pro');
 
   expect(screen.getByText('The new plan starts when your current period ends.')).toBeOnTheScreen();
+});
+
+test('delivers a purchase whose sheet stayed open past the timeout', async () => {
+  const { billing } = await openPaywall();
+  const purchaseTier = billing.purchaseTier.bind(billing);
+  billing.purchaseTier = async (...order) => {
+    await new Promise((resolve) => setTimeout(resolve, STORE_SHEET_TIMEOUT_MS + 1000));
+    return purchaseTier(...order);
+  };
+
+  await pressControl(START_TRIAL);
+  await advanceTime(STORE_SHEET_TIMEOUT_MS + 2000);
+
+  expect(screen.getByText("You're on Pro Max")).toBeOnTheScreen();
 });
 
 test('warns before adding to a subscription of another store account', async () => {

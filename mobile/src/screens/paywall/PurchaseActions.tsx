@@ -10,6 +10,7 @@ import { useServices } from '@/services/services';
 import { PurchaseNotice } from './PurchaseNotice';
 import { SmallPrint } from './SmallPrint';
 import { useOffer } from './useOffer';
+import { usePendingOrder } from './usePendingOrder';
 import { usePurchase, type PurchaseIssue } from './usePurchase';
 
 /** The store has accepted the order, so buying again would only duplicate it. */
@@ -22,7 +23,11 @@ export function PurchaseActions({ tier }: { tier: PaidTier }) {
   const store = t(`paywall.stores.${useServices().billing.store}`);
   const isSubscribed = useAccount((account) => account.entitlement.tier !== 'basic');
   const { data: offer, isFetching, refetch } = useOffer(tier);
-  const { purchaseTier, isPurchasing, issue } = usePurchase();
+  const { purchaseTier, isPurchasing, issue: attemptIssue } = usePurchase();
+  const isScheduled = useAccount((account) => account.entitlement.scheduledTier === tier);
+  const issue = isScheduled ? 'scheduled' : attemptIssue;
+  // An earlier order may have been declined since, so its notice leaves the purchase button.
+  const isAwaitingPayment = usePendingOrder().pendingTier === tier;
 
   if (!offer) return <MissingOffer isLoading={isFetching} onRetry={refetch} />;
 
@@ -33,7 +38,7 @@ export function PurchaseActions({ tier }: { tier: PaidTier }) {
     : t(isSubscribed ? 'paywall.switchTo' : 'paywall.subscribeTo', { tier: tierName });
   return (
     <>
-      {issue && <PurchaseNotice issue={issue} />}
+      {(issue ?? isAwaitingPayment) && <PurchaseNotice issue={issue ?? 'pending'} />}
       {issue && ORDERED_ISSUES.includes(issue) ? (
         <Button label={t('common.done')} tone="profile" onPress={navigation.goBack} />
       ) : (

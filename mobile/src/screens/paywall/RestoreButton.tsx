@@ -6,6 +6,7 @@ import type { Tier } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useFormat } from '@/hooks/useFormat';
+import { waitForStoreSheet } from '@/services/billing/storeTimeout';
 import { useServices } from '@/services/services';
 import { showToast } from '@/stores/overlays';
 
@@ -18,7 +19,8 @@ export function RestoreButton() {
   const restoration = useMutation({
     async mutationFn(): Promise<Tier> {
       let tier: Tier = 'basic';
-      for (const purchase of await billing.restorePurchases()) {
+      const purchases = await waitForStoreSheet(billing.restorePurchases());
+      for (const purchase of purchases) {
         tier = await purchaseDelivery.deliverPurchase(purchase);
       }
       return tier;
@@ -31,7 +33,8 @@ export function RestoreButton() {
       showToast({ message });
     },
     onError(error) {
-      const message = error instanceof AppError ? formatFailure(error) : t('paywall.restoreFailed');
+      const isStoreFailure = !(error instanceof AppError) || error.code === 'service_unavailable';
+      const message = isStoreFailure ? t('paywall.restoreFailed') : formatFailure(error);
       showToast({ message });
     },
   });

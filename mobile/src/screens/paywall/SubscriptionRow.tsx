@@ -6,6 +6,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useOpenPaywall } from '@/hooks/useFeature';
 import { useServices } from '@/services/services';
 
+import { usePendingOrder } from './usePendingOrder';
 import { usePeriodEndText } from './usePeriodEndText';
 
 /** Opens the Paywall on Basic, and the store's management page for a subscriber. */
@@ -14,7 +15,9 @@ export function SubscriptionRow() {
   const { billing } = useServices();
   const tier = useAccount((account) => account.entitlement.tier);
   const isSubscribed = tier !== 'basic';
-  const detail = usePeriodEndText() ?? t(isSubscribed ? 'paywall.manage' : 'common.seePlans');
+  const { pendingTier } = usePendingOrder();
+  const periodDetail = usePeriodEndText() ?? t(isSubscribed ? 'paywall.manage' : 'common.seePlans');
+  const detail = pendingTier ? t('purchaseIssues.pending.title') : periodDetail;
   const openPaywall = useOpenPaywall();
   return (
     <ListRow

@@ -5,9 +5,16 @@ import { isRejection, toFailure } from '@/api/errors';
 import { isHigherTier, type PaidTier } from '@/domain/tiers';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
-import type { Purchase } from '@/services/billing/billing';
+import type { Purchase, PurchaseResult } from '@/services/billing/billing';
+import {
+  STORE_SHEET_TIMEOUT_MS,
+  waitForStore,
+  waitForStoreSheet,
+} from '@/services/billing/storeTimeout';
 import { useServices } from '@/services/services';
 import { askConfirmation } from '@/stores/overlays';
+
+import { usePendingOrder } from './usePendingOrder';
 
 /** Why a purchase attempt has not changed the tier. */
 export type PurchaseIssue =
@@ -27,15 +34,25 @@ export function usePurchase() {
   const { billing, haptics } = useServices();
   const { purchaseDelivery, userId } = useAccountSession();
   const currentTier = useAccount((account) => account.entitlement.tier);
+  const { savePendingTier } = usePendingOrder();
 
   /** A store replaces only its own account's subscription, so any other would keep billing. */
   async function confirmSecondSubscription(): Promise<boolean> {
-    if (currentTier === 'basic' || (await billing.getCurrentEntitlement())) return true;
+    const storeSubscription = await waitForStore(billing.getCurrentEntitlement());
+    if (currentTier === 'basic' || storeSubscription) return true;
     return askConfirmation({
       title: t('paywall.secondSubscriptionTitle'),
       message: t('paywall.secondSubscriptionMessage', { tier: t(`paywall.tiers.${currentTier}`) }),
       confirmLabel: t('common.continue'),
     });
+  }
+
+  async function placeOrder(tier: PaidTier): Promise<PurchaseResult> {
+    const orderedAt = Date.now();
+    const result = await billing.purchaseTier(tier, userId);
+    const hasTimedOut = Date.now() - orderedAt >= STORE_SHEET_TIMEOUT_MS;
+    if (hasTimedOut) void purchaseDelivery.deliverOutstandingPurchases();
+    return result;
   }
 
   async function activateTier(tier: PaidTier, purchase: Purchase): Promise<PurchaseOutcome> {
@@ -52,7 +69,8 @@ export function usePurchase() {
   const mutation = useMutation({
     async mutationFn(tier: PaidTier): Promise<PurchaseOutcome> {
       if (!(await confirmSecondSubscription())) return 'cancelled';
-      const result = await billing.purchaseTier(tier, userId);
+      const result = await waitForStoreSheet(placeOrder(tier));
+      if (result.status === 'pending') await savePendingTier(tier);
       return result.status === 'purchased' ? activateTier(tier, result.purchase) : result.status;
     },
     onSuccess(outcome) {
