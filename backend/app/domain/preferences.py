@@ -2,7 +2,7 @@
 
 from enum import StrEnum, auto
 
-AI_CONSENT_VERSION = 1
+AI_CONSENT_VERSION = 2
 """Increment when the consent text changes; every user is then asked again."""
 
 

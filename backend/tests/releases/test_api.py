@@ -48,6 +48,8 @@ async def test_the_account_keeps_its_settings_and_tier(client, released_account)
     # The tier table and the macro formula derive these, and either may change.
     del expected["aiUsage"], expected["entitlement"]["features"]
     del expected["targets"]["proteinG"], expected["targets"]["carbsG"], expected["targets"]["fatG"]
+    # The consent text has changed since, so every account is asked again.
+    expected["hasAiConsent"] = False
 
     account = await client.get_json("/account")
 

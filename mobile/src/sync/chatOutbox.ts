@@ -35,6 +35,8 @@ export interface ChatOutbox {
   activity: StoreApi<OutboxActivity>;
   enqueueMessage(message: OutgoingMessage): Promise<void>;
   retryMessage(item: OutboxItem): Promise<void>;
+  /** Sends, in their order, the messages that the server refused for lack of consent. */
+  retryMessagesAwaitingConsent(): Promise<void>;
   /** Removes `item` but not its photo. If its content is enqueued next, it keeps its `clientId`. */
   withdrawMessage(item: OutboxItem): Promise<void>;
   removeMessage(item: OutboxItem): Promise<void>;
@@ -134,6 +136,12 @@ export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOu
     },
     async retryMessage(item) {
       await queue.setRejection(item, null);
+      void sendLoop.trigger();
+    },
+    async retryMessagesAwaitingConsent() {
+      for (const item of queue.store.getState().items) {
+        if (item.rejection?.code === 'consent_required') await queue.setRejection(item, null);
+      }
       void sendLoop.trigger();
     },
     async withdrawMessage(item) {

@@ -1,3 +1,4 @@
+import { AI_CONSENT_VERSION } from '@/api/generated/constants';
 import type { Account, Collection } from '@/api/types';
 import type { RecordsById, RecordTables } from '@/domain/records';
 import { computeMacroTargets } from '@/domain/targets';
@@ -34,8 +35,14 @@ function applyAccountWrite(previous: Account, write: Write): Account {
   switch (write.kind) {
     case 'account':
       return { ...account, ...write.changes };
-    case 'consent':
-      return { ...account, hasAiConsent: write.consent.granted };
+    case 'consent': {
+      // A grant that an earlier release queued does not cover the current text.
+      const { granted, version } = write.consent;
+      return {
+        ...account,
+        hasAiConsent: granted && (version === AI_CONSENT_VERSION || account.hasAiConsent),
+      };
+    }
     case 'profile': {
       const {
         calorieTarget = account.targets.calorieTarget,

@@ -60,5 +60,7 @@ async def update_account(context: UserContext, patch: AccountPatch) -> None:
 
 async def save_consent(context: UserContext, consent: ConsentWrite) -> None:
     if await claim_setting_changes(context, {"ai_consent": consent.granted}, consent.updated_at):
-        context.user.ai_consent_version = consent.version if consent.granted else None
+        # A grant that an older app queued must not replace the grant of a newer text.
+        version = max(consent.version, context.user.ai_consent_version or 0)
+        context.user.ai_consent_version = version if consent.granted else None
         context.user.ai_consent_changed_at = context.now

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
 import { Text } from '@/components/ui/Text';
+import { useAccountSession } from '@/hooks/useAuth';
 import { useWrites } from '@/hooks/useWrites';
 import { closeSheet } from '@/stores/overlays';
 
@@ -11,11 +12,14 @@ import { ConsentTerms } from './ConsentTerms';
 
 export function ConsentSheet({ onAgree }: { onAgree?(): void }) {
   const { t } = useTranslation();
-  const { setAiConsent } = useWrites();
+  const { setAiConsent, reportOutcome } = useWrites();
+  const { outbox } = useAccountSession();
 
   async function grantConsent(): Promise<void> {
     closeSheet();
-    if (await setAiConsent(true)) onAgree?.();
+    if (!(await setAiConsent(true))) return;
+    await reportOutcome(outbox.retryMessagesAwaitingConsent());
+    onAgree?.();
   }
 
   return (

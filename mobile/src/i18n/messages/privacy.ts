@@ -7,7 +7,7 @@ export const privacy = defineMessages({
     summary: "What you tell Haru is personal. We don't sell it, and we show no ads.",
     storedData: {
       title: 'What we keep',
-      body: "Your email address or Apple sign-in, your profile and settings, your subscription's status, and what you log: meals, workouts, water, weight, fasts, cycle, promises and goals. We also keep your chat messages, photos and letters, and the facts that your coach remembers.",
+      body: "Your email address or Apple sign-in, your profile and settings, your subscription's status, and what you log: meals and saved foods, workouts and their sets, water, weight, waist, hips and body fat, steps and sleep, fasts, cycle, mood, symptoms and notes, promises and goals. We also keep your chat messages, photos and letters, and the facts that your coach remembers.",
     },
     purpose: {
       title: 'What we use it for',
@@ -15,11 +15,11 @@ export const privacy = defineMessages({
     },
     ai: {
       title: 'The AI model',
-      body: "If you agree, your messages, photos, profile, goals and recent logs go to the AI model that Haru's server uses. Your email address never does. You can withdraw in Settings at any time and keep logging with forms.",
+      body: "If you agree, the AI model that Haru's server uses receives your messages, photos of meals and labels, profile, goals, promises, saved foods and what your coach remembers. It also receives your recent logs: meals, water, fasts, workouts and sets, weight and measurements, steps and sleep, cycle, mood, symptoms and notes. It never receives your email address. You can withdraw in Settings at any time and keep logging with forms.",
     },
     healthApp: {
       title: 'Your health app',
-      body: 'If you connect Apple Health or Health Connect, Haru reads your steps and sleep and keeps their daily totals. It writes nothing back.',
+      body: 'If you connect Apple Health or Health Connect, Haru reads your steps and sleep and keeps their daily totals. They reach the AI model only if you agree to it. Haru writes nothing back.',
     },
     recipients: {
       title: 'Who else is involved',
@@ -39,7 +39,7 @@ export const privacy = defineMessages({
     summary: 'Lo que le cuentas a Haru es personal. No lo vendemos ni mostramos anuncios.',
     storedData: {
       title: 'Qué guardamos',
-      body: 'Tu correo o tu acceso con Apple, tu perfil y tus ajustes, el estado de tu suscripción y lo que registras: comidas, ejercicio, agua, peso, ayunos, ciclo, promesas y metas. También tus mensajes, fotos y cartas, y los datos que recuerda tu coach.',
+      body: 'Tu correo o tu acceso con Apple, tu perfil y tus ajustes, el estado de tu suscripción y lo que registras: comidas y alimentos guardados, ejercicio y sus series, agua, peso, cintura, cadera y grasa corporal, pasos y sueño, ayunos, ciclo, ánimo, síntomas y notas, promesas y metas. También tus mensajes, fotos y cartas, y los datos que recuerda tu coach.',
     },
     purpose: {
       title: 'Para qué lo usamos',
@@ -47,11 +47,11 @@ export const privacy = defineMessages({
     },
     ai: {
       title: 'El modelo de IA',
-      body: 'Si aceptas, tus mensajes, fotos, perfil, metas y registros recientes van al modelo de IA que usa el servidor de Haru. Tu correo, nunca. Puedes retirar el permiso en Ajustes cuando quieras y seguir registrando con formularios.',
+      body: 'Si aceptas, el modelo de IA que usa el servidor de Haru recibe tus mensajes, fotos de comidas y etiquetas, perfil, metas, promesas, alimentos guardados y lo que recuerda tu coach. También tus registros recientes: comidas, agua, ayunos, ejercicio y series, peso y medidas, pasos y sueño, ciclo, ánimo, síntomas y notas. Tu correo, nunca. Puedes retirar el permiso en Ajustes cuando quieras y seguir registrando con formularios.',
     },
     healthApp: {
       title: 'Tu app de salud',
-      body: 'Si conectas Salud de Apple o Health Connect, Haru lee tus pasos y tu sueño y guarda sus totales diarios. No escribe nada en ellas.',
+      body: 'Si conectas Salud de Apple o Health Connect, Haru lee tus pasos y tu sueño y guarda sus totales diarios. Solo llegan al modelo de IA si lo aceptas. Haru no escribe nada en esas apps.',
     },
     recipients: {
       title: 'Quién más interviene',
@@ -71,7 +71,7 @@ export const privacy = defineMessages({
     summary: 'Haru에 남긴 이야기는 소중한 개인정보예요. 판매하지 않고, 광고도 보여 주지 않아요.',
     storedData: {
       title: '보관하는 정보',
-      body: '이메일 주소 또는 Apple 로그인 정보, 프로필과 설정, 구독 상태, 그리고 식사, 운동, 물, 체중, 단식, 생리 주기, 약속, 목표 기록을 보관해요. 채팅 메시지, 사진, 편지와 코치가 기억하는 내용도 보관해요.',
+      body: '이메일 주소 또는 Apple 로그인 정보, 프로필과 설정, 구독 상태, 그리고 식사와 저장한 음식, 운동과 세트, 물, 체중, 허리·엉덩이 둘레와 체지방률, 걸음 수와 수면, 단식, 생리 주기, 기분, 증상, 메모, 약속, 목표 기록을 보관해요. 채팅 메시지, 사진, 편지와 코치가 기억하는 내용도 보관해요.',
     },
     purpose: {
       title: '이용 목적',
@@ -79,11 +79,11 @@ export const privacy = defineMessages({
     },
     ai: {
       title: 'AI 모델',
-      body: '동의하면 메시지, 사진, 프로필, 목표, 최근 기록이 Haru 서버가 쓰는 AI 모델로 전송돼요. 이메일 주소는 보내지 않아요. 설정에서 언제든 동의를 철회하고 직접 입력으로 계속 기록할 수 있어요.',
+      body: '동의하면 메시지, 음식과 영양성분표 사진, 프로필, 목표, 약속, 저장한 음식, 코치가 기억하는 내용이 Haru 서버가 쓰는 AI 모델로 전송돼요. 최근의 식사, 물, 단식, 운동과 세트, 체중과 신체 치수, 걸음 수와 수면, 생리 주기, 기분, 증상, 메모 기록도 전송돼요. 이메일 주소는 보내지 않아요. 설정에서 언제든 동의를 철회하고 직접 입력으로 계속 기록할 수 있어요.',
     },
     healthApp: {
       title: '건강 앱',
-      body: 'Apple 건강 또는 헬스 커넥트를 연결하면 걸음 수와 수면을 읽어 하루 합계를 보관해요. 건강 앱에는 아무것도 쓰지 않아요.',
+      body: 'Apple 건강 또는 헬스 커넥트를 연결하면 걸음 수와 수면을 읽어 하루 합계를 보관해요. 동의한 경우에만 AI 모델로 전송돼요. 건강 앱에는 아무것도 쓰지 않아요.',
     },
     recipients: {
       title: '함께 처리하는 곳',
@@ -103,7 +103,7 @@ export const privacy = defineMessages({
     summary: 'Haruに話したことは、あなたの大切な情報です。販売せず、広告も表示しません。',
     storedData: {
       title: '保存する情報',
-      body: 'メールアドレスまたはAppleのサインイン情報、プロフィールと設定、サブスクリプションの状態、そして食事、運動、水分、体重、断食、生理周期、約束、目標の記録を保存します。チャットのメッセージ、写真、手紙、コーチが覚えている内容も保存します。',
+      body: 'メールアドレスまたはAppleのサインイン情報、プロフィールと設定、サブスクリプションの状態、そして食事と保存した食品、運動とセット、水分、体重、ウエスト・ヒップ・体脂肪率、歩数と睡眠、断食、生理周期、気分、症状、メモ、約束、目標の記録を保存します。チャットのメッセージ、写真、手紙、コーチが覚えている内容も保存します。',
     },
     purpose: {
       title: '利用目的',
@@ -111,11 +111,11 @@ export const privacy = defineMessages({
     },
     ai: {
       title: 'AIモデル',
-      body: '同意すると、メッセージ、写真、プロフィール、目標、最近の記録が、Haruのサーバーが使うAIモデルに送られます。メールアドレスは送られません。同意は設定でいつでも撤回でき、手入力で記録を続けられます。',
+      body: '同意すると、メッセージ、食事や栄養成分表示の写真、プロフィール、目標、約束、保存した食品、コーチが覚えている内容が、Haruのサーバーが使うAIモデルに送られます。最近の食事、水分、断食、運動とセット、体重と体のサイズ、歩数と睡眠、生理周期、気分、症状、メモの記録も送られます。メールアドレスは送られません。同意は設定でいつでも撤回でき、手入力で記録を続けられます。',
     },
     healthApp: {
       title: 'ヘルスケアアプリ',
-      body: 'Appleヘルスケアやヘルスコネクトと連携すると、歩数と睡眠を読み取り、1日の合計を保存します。書き込みは行いません。',
+      body: 'Appleヘルスケアやヘルスコネクトと連携すると、歩数と睡眠を読み取り、1日の合計を保存します。同意した場合にのみAIモデルに送られます。書き込みは行いません。',
     },
     recipients: {
       title: '関係する事業者',

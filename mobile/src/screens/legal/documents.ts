@@ -29,7 +29,7 @@ interface LegalDocument {
 
 export const LEGAL_DOCUMENTS: Record<LegalDocumentName, LegalDocument> = {
   privacy: {
-    effectiveDate: '2027-01-10',
+    effectiveDate: '2027-01-11',
     sections: [
       { textKey: 'privacy.storedData', icon: 'database-outline', area: 'profile' },
       { textKey: 'privacy.purpose', icon: 'target', area: 'goal' },

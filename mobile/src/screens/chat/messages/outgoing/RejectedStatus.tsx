@@ -20,28 +20,31 @@ export function RejectedStatus({ item, failure }: { item: OutboxItem; failure: F
   const hasAiConsent = useAccount((account) => account.hasAiConsent);
   const moveToComposer = useMoveToComposer(item);
   const isReady = useRemainingAiUses() > 0 && failure.code === 'ai_limit_reached';
+  const isAwaitingConsent = failure.code === 'consent_required';
 
   function retryMessage(): void {
-    if (hasAiConsent) void outbox.retryMessage(item);
+    if (isAwaitingConsent) openSheet(<ConsentSheet />);
+    else if (hasAiConsent) void outbox.retryMessage(item);
     else openSheet(<ConsentSheet onAgree={() => outbox.retryMessage(item)} />);
   }
 
+  function describeStatus() {
+    if (isReady) return { message: t('outbox.readyToSend'), retryLabel: t('outbox.sendNow') };
+    return isAwaitingConsent
+      ? { message: t('outbox.awaitingConsent'), retryLabel: t('outbox.review') }
+      : { message: formatFailure(failure), retryLabel: t('common.retry') };
+  }
+
+  const { message, retryLabel } = describeStatus();
   return (
-    <StatusLine
-      tone={isReady ? 'textMuted' : 'danger'}
-      message={isReady ? t('outbox.readyToSend') : formatFailure(failure)}
-    >
+    <StatusLine tone={isReady || isAwaitingConsent ? 'textMuted' : 'danger'} message={message}>
       <Button
         label={t('common.discard')}
         variant="text"
         onPress={() => outbox.removeMessage(item)}
       />
       <Button label={t('common.edit')} variant="text" onPress={moveToComposer} />
-      <Button
-        label={t(isReady ? 'outbox.sendNow' : 'common.retry')}
-        variant="text"
-        onPress={retryMessage}
-      />
+      <Button label={retryLabel} variant="text" onPress={retryMessage} />
     </StatusLine>
   );
 }
