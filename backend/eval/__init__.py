@@ -1,1 +1,1 @@
-"""Scores a language model by the rows that chat stores for model-labelled messages."""
+"""Scores a language model by the rows and cards that chat produces for model-labelled messages."""

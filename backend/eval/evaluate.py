@@ -13,6 +13,8 @@ from eval.cases import EvalCase
 from eval.report import UsageRecorder, format_failure, format_summary
 from eval.runner import run_case
 
+TURN_ID_HEADER = "X-Eval-Turn"
+
 
 class ModelUnavailableError(Exception):
     pass
@@ -28,7 +30,9 @@ async def evaluate_model(
         model = ChatCompletionsModel(settings, client)
         runtime = replace(runtime, integrations=replace(runtime.integrations, language_model=model))
         for case in cases:
-            result = await run_case(runtime, case)
+            result = await run_case(
+                runtime, case, lambda turn_id: client.headers.update({TURN_ID_HEADER: turn_id})
+            )
             if result.error_code is ErrorCode.MODEL_UNAVAILABLE and case is cases[0]:
                 raise ModelUnavailableError(f"{settings.model} did not answer at LLM_BASE_URL.")
             if not result.is_correct:

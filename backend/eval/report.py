@@ -36,17 +36,20 @@ class UsageRecorder:
 
 
 def format_failure(result: CaseResult) -> str:
-    lines = [f"FAIL {' / '.join(result.case.messages)}"]
+    lines = [f"FAIL {result.case.id}: {' / '.join(result.case.messages)}"]
     if result.error_code:
         lines.append(f"  error: {result.error_code}")
     for collection, rows in result.mismatched_rows.items():
         lines.append(f"  expected {collection}: {result.case.expected.get(collection, [])}")
         lines.append(f"  stored {collection}: {rows}")
+    if result.mismatched_cards is not None:
+        lines.append(f"  expected cards: {result.case.cards}")
+        lines.append(f"  shown cards: {result.mismatched_cards}")
     return "\n".join(lines)
 
 
 def format_summary(results: Sequence[CaseResult], usages: Sequence[TokenUsage]) -> str:
-    lines = [f"Stored-row accuracy: {_format_accuracy(results)}"]
+    lines = [f"Accuracy: {_format_accuracy(results)}"]
     for locale in Locale:
         if locale_results := [result for result in results if result.case.locale is locale]:
             lines.append(f"  {locale}: {_format_accuracy(locale_results)}")

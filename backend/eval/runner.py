@@ -1,5 +1,6 @@
 """Sends a case's messages through the chat service, as a new Pro Max user."""
 
+from collections.abc import Callable
 from dataclasses import dataclass, field, replace
 from datetime import UTC, datetime
 from io import BytesIO
@@ -17,17 +18,24 @@ from app.services.chat.turn import answer_message
 from app.services.runtime import Runtime
 from app.services.sync.change_feed import pull_changes
 from dev.logins import DevLogin, start_dev_session
-from eval.cases import EvalCase, RowsByCollection
-from eval.scoring import list_mismatched_collections
+from eval.cases import EvalCase, JsonFields, RowsByCollection
+from eval.history import seed_history
+from eval.scoring import list_mismatched_collections, match_cards, subtract_rows
 
 CASE_TIME = datetime(2027, 1, 10, 20, tzinfo=UTC)
 """A Sunday evening. The dates in the cases are relative to it."""
+SIGN_UP_TIME = datetime(2026, 10, 1, tzinfo=UTC)
+REGION = "GB"
+"""Its week starts on Monday."""
 PHOTO_SIZE = (640, 480)
 
 
-class CaseClock:
+@dataclass(frozen=True)
+class FixedClock:
+    instant: datetime
+
     def get_time(self) -> datetime:
-        return CASE_TIME
+        return self.instant
 
 
 @dataclass
@@ -36,32 +44,58 @@ class CaseResult:
     latencies_seconds: list[float] = field(default_factory=list)
     error_code: ErrorCode | None = None
     mismatched_rows: RowsByCollection = field(default_factory=dict)
-    """The stored rows of each collection that differs from the expected one."""
+    """The written rows of each collection that differs from the expected one."""
+    mismatched_cards: list[JsonFields] | None = None
+    """The last reply's cards, if they differ from the expected ones."""
 
     @property
     def is_correct(self) -> bool:
-        return self.error_code is None and not self.mismatched_rows
+        return not self.error_code and not self.mismatched_rows and self.mismatched_cards is None
 
 
-async def run_case(runtime: Runtime, case: EvalCase) -> CaseResult:
-    runtime = replace(runtime, integrations=replace(runtime.integrations, clock=CaseClock()))
-    login = DevLogin(email=f"{uuid4().hex}@example.com", tier=Tier.PROMAX, locale=case.locale)
-    user_id = (await start_dev_session(runtime, login)).account.id
+async def run_case(
+    runtime: Runtime, case: EvalCase, on_turn: Callable[[str], None] | None = None
+) -> CaseResult:
+    """`on_turn` receives the id of each turn, such as `en-02.1`, before its message is sent."""
+    user_id = await _create_user(runtime, case)
+    runtime = _fix_clock(runtime, CASE_TIME)
+    initial_rows = await _read_stored_rows(runtime, user_id)
     photo = _draw_photo(case.photo_text) if case.photo_text else None
     result = CaseResult(case)
-    for text in case.messages:
+    for turn_number, text in enumerate(case.messages, start=1):
+        if on_turn:
+            on_turn(f"{case.id}.{turn_number}")
         request = ChatRequest(
             client_id=uuid4(), text=text, sent_at=CASE_TIME, timezone="UTC", photo=photo
         )
         started_at = perf_counter()
         try:
-            await answer_message(runtime, user_id, request)
+            exchange = await answer_message(runtime, user_id, request)
         except AppError as error:
             return replace(result, error_code=error.code)
         result.latencies_seconds.append(perf_counter() - started_at)
-    stored = await _read_stored_rows(runtime, user_id)
-    mismatched_collections = list_mismatched_collections(case.expected, stored)
-    return replace(result, mismatched_rows={name: stored[name] for name in mismatched_collections})
+    rows = subtract_rows(await _read_stored_rows(runtime, user_id), initial_rows)
+    collections = list_mismatched_collections(case.expected, rows)
+    result.mismatched_rows = {collection: rows[collection] for collection in collections}
+    cards = exchange.records.messages[-1].model_dump(mode="json", by_alias=True)["cards"]
+    if case.cards is not None and not match_cards(case.cards, cards):
+        result.mismatched_cards = cards
+    return result
+
+
+def _fix_clock(runtime: Runtime, instant: datetime) -> Runtime:
+    return replace(runtime, integrations=replace(runtime.integrations, clock=FixedClock(instant)))
+
+
+async def _create_user(runtime: Runtime, case: EvalCase) -> UUID:
+    runtime = _fix_clock(runtime, SIGN_UP_TIME)
+    email = f"{uuid4().hex}@example.com"
+    login = DevLogin(email=email, tier=Tier.PROMAX, locale=case.locale, region=REGION)
+    user_id = (await start_dev_session(runtime, login)).account.id
+    if case.has_history:
+        async with open_locked_context(runtime, user_id) as context:
+            await seed_history(context)
+    return user_id
 
 
 async def _read_stored_rows(runtime: Runtime, user_id: UUID) -> RowsByCollection:

@@ -3,11 +3,11 @@
 import pytest
 
 from dev.keyword_model.model import KeywordModel
-from eval.cases import load_cases
+from eval.cases import LOGGING_CASES_PATH, load_cases
 from eval.report import format_failure
 from eval.runner import run_case
 
-TEXT_CASES = [case for case in load_cases() if case.photo_text is None]
+TEXT_CASES = [case for case in load_cases(LOGGING_CASES_PATH) if case.photo_text is None]
 
 
 @pytest.fixture

@@ -8,12 +8,12 @@ from eval.cases import EvalCase
 from eval.evaluate import ModelUnavailableError, evaluate_model
 from tests.fakes.answers import build_answer, build_water_answer
 from tests.fakes.completions_server import CompletionsServer, build_completion
-from tests.loopback import serve_on_loopback
+from dev.loopback import serve_on_loopback
 
 
 def build_water_case(glasses, **overrides):
     expected = {"water": [{"glasses": glasses}]}
-    return EvalCase(locale="en", messages=[f"{glasses} glasses"], expected=expected, **overrides)
+    return EvalCase(id="water", locale="en", messages=[f"{glasses} glasses"], expected=expected, **overrides)
 
 
 @pytest.fixture
@@ -39,8 +39,8 @@ def evaluate_cases(app, server, capsys):
 async def test_accuracy_counts_the_cases_whose_stored_rows_match(evaluate_cases):
     output = await evaluate_cases(build_water_case(2), build_water_case(3))
 
-    assert "Stored-row accuracy: 1/2 (50%)" in output
-    assert "FAIL 3 glasses" in output
+    assert "Accuracy: 1/2 (50%)" in output
+    assert "FAIL water: 3 glasses" in output
 
 
 async def test_summary_has_latency_and_tokens(evaluate_cases):
