@@ -4,16 +4,18 @@ import pytest
 from starlette.responses import Response
 
 from app.integrations.chat_completions.settings import LanguageModelSettings
+from dev.loopback import serve_on_loopback
 from eval.cases import EvalCase
 from eval.evaluate import ModelUnavailableError, evaluate_model
 from tests.fakes.answers import build_answer, build_water_answer
 from tests.fakes.completions_server import CompletionsServer, build_completion
-from dev.loopback import serve_on_loopback
 
 
 def build_water_case(glasses, **overrides):
     expected = {"water": [{"glasses": glasses}]}
-    return EvalCase(id="water", locale="en", messages=[f"{glasses} glasses"], expected=expected, **overrides)
+    return EvalCase(
+        id="water", locale="en", messages=[f"{glasses} glasses"], expected=expected, **overrides
+    )
 
 
 @pytest.fixture

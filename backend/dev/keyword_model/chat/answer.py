@@ -7,15 +7,15 @@ from app.integrations.language_model import CompletionRequest
 from app.services.chat.answer import ChatAnswer
 from app.services.chat.operations.base import Operation
 from app.services.chat.operations.delete import DeleteOperation
-from app.services.chat.prompt import CHAT_INSTRUCTIONS
 from dev.keyword_model.chat import replies
+from dev.keyword_model.chat.commands import read_command
 from dev.keyword_model.chat.corrections import read_correction, read_deletion
 from dev.keyword_model.chat.entries import read_water, read_weight, read_workouts
 from dev.keyword_model.chat.facts import read_facts
 from dev.keyword_model.chat.habits import read_fast, read_period_days, read_promise
 from dev.keyword_model.chat.meals import build_sample_meal, list_unknown_foods, read_meals
 from dev.keyword_model.chat.phrases import Phrasebook
-from dev.keyword_model.chat.questions import answer_question
+from dev.keyword_model.chat.questions import answer_question, read_query
 from dev.keyword_model.parsing.clauses import Mood
 from dev.keyword_model.parsing.message import ParsedMessage, parse_message
 
@@ -28,19 +28,22 @@ class ParseResult:
 
 def build_chat_answer(request: CompletionRequest) -> ChatAnswer:
     system_message, user_message = request.messages
-    context = ChatContext.model_validate_json(system_message.text.removeprefix(CHAT_INSTRUCTIONS))
+    context = ChatContext.model_validate_json(system_message.text.rpartition("\n")[2])
     message = parse_message(user_message.text, context.locale, _get_weekday(context))
     variant_seed = crc32(user_message.text.encode()) + len(context.conversation) // 2
     phrases = Phrasebook(message.language, variant_seed)
     if user_message.jpeg_image:
         result = _read_caption(message, context, phrases)
+    elif command := read_command(user_message.text, context.memories):
+        reply_key = "deletion" if command.action == "delete" else "command"
+        result = ParseResult(phrases.format_phrase(reply_key), [command])
     else:
         result = _read_change(message, context, phrases) or _read_log(message, context, phrases)
     return ChatAnswer(
         operations=result.operations,
         reply=result.reply,
         suggestions=[
-            *replies.choose_suggestions(message, context, phrases),
+            *replies.choose_suggestions(user_message.text, context, phrases),
             replies.choose_action(message, result.operations, context),
         ],
         language=message.language,
@@ -76,17 +79,16 @@ def _read_log(message: ParsedMessage, context: ChatContext, phrases: Phrasebook)
     entries = _read_entries(message, context, phrases)
     facts = read_facts(message.clauses, context.memories)
     unknown_foods = list_unknown_foods(message.list_statements(Mood.DONE))
+    answer = None if entries else answer_question(message, context, phrases)
+    query = None if answer else read_query(message)
     reply = phrases.join_sentences(
-        # The context's metrics do not include this message's entries.
-        replies.comment_on_entries(entries, context, phrases)
-        if entries
-        else answer_question(message, context, phrases),
+        replies.comment_on_entries(entries, phrases) if entries else answer,
+        phrases.format_phrase("query") if query else None,
         phrases.format_phrase("fact") if facts else None,
         phrases.format_phrase("unknown_food", name=unknown_foods[0]) if unknown_foods else None,
     )
-    return ParseResult(
-        reply or replies.respond_without_entries(message, phrases), [*entries, *facts]
-    )
+    operations = [*entries, *facts, *filter(None, [query])]
+    return ParseResult(reply or replies.respond_without_entries(message, phrases), operations)
 
 
 def _read_entries(

@@ -1,93 +1,52 @@
-"""Answers questions from the metrics of the context."""
+"""Reads a question as a query, or answers it from the food catalog."""
+
+import re
 
 from app.ai.chat_context import ChatContext
 from app.data.activities import Activity
 from app.domain.foods.foods import Food
-from app.domain.preferences import Units
-from app.domain.units import KG_PER_POUND
+from app.services.chat.answer import parse_operation
+from app.services.chat.operations.base import Operation
 from dev.keyword_model.chat.facts import list_fact_subjects
 from dev.keyword_model.chat.foods import find_food
 from dev.keyword_model.chat.meals import read_grams
 from dev.keyword_model.chat.phrases import Phrasebook
+from dev.keyword_model.data import load_table
 from dev.keyword_model.parsing.clauses import Mood
 from dev.keyword_model.parsing.message import ParsedMessage
-from dev.keyword_model.parsing.terms import Topic
 
 PLANT_BASED_IDEAS = ("vegetable stir-fry", "pasta with tomato sauce", "avocado toast")
 OTHER_IDEAS = ("grilled chicken salad", "bibimbap", "chicken fajitas", "poke bowl")
-MAX_LISTED_COUNT = 5
 
 
 def answer_question(
     message: ParsedMessage, context: ChatContext, phrases: Phrasebook
 ) -> str | None:
+    """Answer a request for ideas, or a question about a food's energy."""
     if message.has_cue("about_ideas"):
         return _suggest_ideas(message, context, phrases)
-    if not message.has_mood(Mood.QUESTION):
-        return None
-    if message.has_cue("about_week"):
-        return _describe_week(context, phrases)
-    if days_ago := max([0, *(statement.days_ago or 0 for statement in message.statements)]):
-        return _describe_past_day(days_ago, context, phrases)
-    if message.has_cue("about_memories"):
-        return _list_texts("memories", list(context.memories.values()), phrases)
-    if message.has_cue("fast") and context.active_fast:
-        fast = context.active_fast
-        return phrases.format_phrase("fast_status", plan=fast.plan, hours=fast.elapsed_hours)
-    if subject_answer := _describe_subject(message, context, phrases):
-        return subject_answer
-    if message.has_cue("about_goals"):
-        goals = [phrases.format_phrase("goal", **goal.model_dump()) for goal in context.goals]
-        return _list_texts("goals", goals + context.promises, phrases)
-    return _describe_today(context, phrases) if message.has_cue("about_today") else None
-
-
-def _describe_subject(
-    message: ParsedMessage, context: ChatContext, phrases: Phrasebook
-) -> str | None:
-    for statement in message.statements:
-        match statement.subject:
-            case Food() as food:
-                grams = read_grams(statement.quantities, food) or food.default_portion.grams
-                kcal = round(food.compute_nutrition(grams).kcal)
-                name = food.get_name(phrases.language)
-                return phrases.format_phrase("food_energy", name=name, grams=grams, kcal=kcal)
-            case Topic.WEIGHT if context.weight_kg is None:
-                return phrases.format_phrase("no_weight")
-            case Topic.WEIGHT if context.weight_kg:
-                is_metric = context.units is Units.METRIC
-                amount = context.weight_kg / (1 if is_metric else KG_PER_POUND)
-                unit = "kg" if is_metric else "lb"
-                return phrases.format_phrase("latest_weight", amount=amount, unit=unit)
-            case Topic.WATER | Activity():
-                return _describe_today(context, phrases)
+    is_about_energy = _find_key("metrics", message) in (None, "kcal")
+    for statement in message.list_statements(Mood.QUESTION):
+        if isinstance(food := statement.subject, Food) and is_about_energy:
+            grams = read_grams(statement.quantities, food) or food.default_portion.grams
+            kcal, name = round(food.compute_nutrition(grams).kcal), food.get_name(phrases.language)
+            return phrases.format_phrase("food_energy", name=name, grams=grams, kcal=kcal)
     return None
 
 
-def _describe_today(context: ChatContext, phrases: Phrasebook) -> str:
-    return phrases.format_phrase("today", **context.today.model_dump(exclude_none=True))
+def read_query(message: ParsedMessage) -> Operation | None:
+    metric = _find_key("metrics", message)
+    if metric is None or not message.has_mood(Mood.QUESTION):
+        return None
+    days_ago = max([0, *(statement.days_ago or 0 for statement in message.statements)])
+    date_range = str(days_ago) if days_ago else _find_key("ranges", message)
+    return parse_operation({"action": "query", "metric": metric, "range": date_range})
 
 
-def _describe_past_day(days_ago: int, context: ChatContext, phrases: Phrasebook) -> str:
-    if days_ago == 1 and context.yesterday:
-        return phrases.format_phrase("yesterday", **context.yesterday.model_dump(exclude_none=True))
-    return phrases.format_phrase("day_without_totals")
-
-
-def _describe_week(context: ChatContext, phrases: Phrasebook) -> str:
-    metrics = context.week.model_dump(exclude_none=True)
-    if not context.week.logged_days:
-        return phrases.format_phrase("empty_week")
-    names = ("logged_days", "average_kcal_in", "average_glasses", "workout_min")
-    return phrases.join_sentences(
-        *(phrases.format_phrase(f"week_{name}", **metrics) for name in names if metrics.get(name))
-    )
-
-
-def _list_texts(key: str, texts: list[str], phrases: Phrasebook) -> str:
-    if not texts:
-        return phrases.format_phrase(f"no_{key}")
-    return "\n• ".join([phrases.format_phrase(key), *texts[:MAX_LISTED_COUNT]])
+def _find_key(section: str, message: ParsedMessage) -> str | None:
+    text = " ".join(sentence.folded for sentence in message.sentences)
+    patterns: dict[str, str] = load_table("commands")[section]
+    return next((key for key, pattern in patterns.items() if re.search(pattern, text)), None)
 
 
 def _suggest_ideas(message: ParsedMessage, context: ChatContext, phrases: Phrasebook) -> str:

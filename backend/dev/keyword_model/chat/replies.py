@@ -3,16 +3,12 @@
 from app.ai.chat_context import ChatContext
 from app.ai.chat_fields import EntryTiming
 from app.domain.chat.messages import ChipAction
-from app.domain.units import round_half_up
 from app.services.chat.operations.base import Operation
-from app.services.chat.operations.meal import MealOperation
-from app.services.chat.operations.water import WaterOperation
 from app.services.chat.operations.workout import WorkoutAmounts, WorkoutOperation
 from dev.keyword_model.chat.phrases import Phrasebook
 from dev.keyword_model.parsing.clauses import Mood
 from dev.keyword_model.parsing.message import ParsedMessage
 
-HIGH_PROTEIN_GRAMS = 25
 SUGGESTION_COUNT = 2
 PHRASES_BY_MOOD = {
     Mood.PLANNED: "plan",
@@ -20,24 +16,16 @@ PHRASES_BY_MOOD = {
     Mood.NEGATED: "negation",
 }
 SMALL_TALK_CUES = ("low_mood", "sleep", "fast", "greeting", "thanks")
-SUGGESTIONS_BY_CUE = {
-    "about_ideas": "ask_ideas",
-    "about_week": "ask_week",
-    "about_today": "ask_today",
-}
 
 
-def comment_on_entries(entries: list[Operation], context: ChatContext, phrases: Phrasebook) -> str:
+def comment_on_entries(entries: list[Operation], phrases: Phrasebook) -> str:
     """Ask about a draft. Otherwise comment on at most two kinds of entry."""
     if any(map(_is_draft, entries)):
         return phrases.format_phrase("draft")
-    todays_entries = [item for item in entries if not (isinstance(item, EntryTiming) and item.day)]
-    if not todays_entries:
+    if all(isinstance(entry, EntryTiming) and entry.day for entry in entries):
         return phrases.format_phrase("past_day")
     kinds = list(dict.fromkeys(entry.action for entry in entries))[:2]
-    return phrases.join_sentences(
-        *(_comment_on_kind(kind, todays_entries, context, phrases) for kind in kinds)
-    )
+    return phrases.join_sentences(*map(phrases.format_phrase, kinds))
 
 
 def respond_without_entries(message: ParsedMessage, phrases: Phrasebook) -> str:
@@ -54,17 +42,9 @@ def respond_without_entries(message: ParsedMessage, phrases: Phrasebook) -> str:
     return phrases.format_phrase(keys[0] if keys else "not_understood")
 
 
-def choose_suggestions(
-    message: ParsedMessage, context: ChatContext, phrases: Phrasebook
-) -> list[str]:
-    is_question = message.has_mood(Mood.QUESTION)
-    keys = [
-        key
-        for cue, key in SUGGESTIONS_BY_CUE.items()
-        if not (is_question and message.has_cue(cue))
-        and (context.may_recommend or cue != "about_ideas")
-    ]
-    return [phrases.format_phrase(key) for key in keys[:SUGGESTION_COUNT]]
+def choose_suggestions(text: str, context: ChatContext, phrases: Phrasebook) -> list[str]:
+    keys = ["ask_ideas"] * context.may_recommend + ["ask_week", "ask_today"]
+    return [chip for chip in map(phrases.format_phrase, keys) if chip != text][:SUGGESTION_COUNT]
 
 
 def choose_action(
@@ -86,27 +66,3 @@ def _is_draft(entry: Operation) -> bool:
     ):
         return True
     return isinstance(entry, EntryTiming) and entry.confidence is not None
-
-
-def _comment_on_kind(
-    kind: str, todays_entries: list[Operation], context: ChatContext, phrases: Phrasebook
-) -> str:
-    if kind == "water":
-        return _comment_on_water(todays_entries, context, phrases)
-    meals = [entry for entry in todays_entries if isinstance(entry, MealOperation)]
-    protein_g = sum(item.protein for meal in meals for item in meal.items)
-    is_high_protein = kind == "meal" and protein_g >= HIGH_PROTEIN_GRAMS
-    return phrases.format_phrase("high_protein_meal" if is_high_protein else kind)
-
-
-def _comment_on_water(
-    todays_entries: list[Operation], context: ChatContext, phrases: Phrasebook
-) -> str:
-    drinks = [entry for entry in todays_entries if isinstance(entry, WaterOperation)]
-    # The context has no glass size, so the total after a volume is unknown.
-    if not drinks or any(drink.glasses is None for drink in drinks):
-        return phrases.format_phrase("water")
-    glasses = context.today.glasses + sum(round_half_up(drink.glasses or 0) for drink in drinks)
-    target = context.today.glasses_target
-    key = "water_target_met" if glasses >= target else "water_progress"
-    return phrases.format_phrase(key, glasses=glasses, target=target)
