@@ -19,5 +19,5 @@ test('a photo becomes a meal whose edited kcal reaches Stats', async ({ phone, p
   await phone.getButton('Save').click();
   await phone.openTab('Stats');
 
-  await expect(phone.getCard('Calories')).toContainText(/\D400eaten/);
+  await expect(phone.getCard('Calories')).toContainText(/400\skcal eaten/);
 });

@@ -6,6 +6,7 @@ export { consent } from './messages/consent';
 export { cycle } from './messages/cycle';
 export { dataExport } from './messages/dataExport';
 export { deletion } from './messages/deletion';
+export { diary } from './messages/diary';
 export { entries } from './messages/entries';
 export { errors } from './messages/errors';
 export { fasting } from './messages/fasting';

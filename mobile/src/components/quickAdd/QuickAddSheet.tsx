@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
 import { Row } from '@/components/ui/Stack';
@@ -6,11 +8,15 @@ import type { LocalDate } from '@/domain/dates';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { openSheet } from '@/stores/overlays';
+import { spacing } from '@/theme/tokens';
 
 import { CycleQuickAddTile } from './CycleQuickAddTile';
 import { FastingQuickAddTile } from './FastingQuickAddTile';
+import { FoodSearchButton } from './FoodSearchButton';
+import { LogAgainHistory } from './LogAgainHistory';
 import { LogAgainList } from './LogAgainList';
 import { QuickAddTile } from './QuickAddTile';
+import { useLogAgain } from './useLogAgain';
 import { WaterCard } from './WaterCard';
 import { openNewEntryForm } from '../entries/openEntryForm';
 import { openPromiseForm } from '../promises/openPromiseForm';
@@ -25,21 +31,34 @@ function QuickAddSheet(props: { date?: LocalDate }) {
   const { formatDate } = useFormat();
   const today = useToday();
   const date = props.date ?? today;
+  const logAgain = useLogAgain(date);
+  const [isHistoryShown, setIsHistoryShown] = useState(false);
+
+  if (isHistoryShown) {
+    return <LogAgainHistory logAgain={logAgain} onBack={() => setIsHistoryShown(false)} />;
+  }
   return (
     <>
-      <SheetTitle title={date === today ? t('quickAdd.title') : formatDate(date)} />
-      <WaterCard date={date} />
-      <Row gap="md" align="stretch">
+      {date !== today && <SheetTitle title={formatDate(date)} />}
+      <FoodSearchButton onPress={() => openNewEntryForm('meals', date)} />
+      <Row wrap align="stretch" style={styles.tiles}>
         <QuickAddTile collection="meals" onPress={() => openNewEntryForm('meals', date)} />
+        <QuickAddTile
+          collection="meals"
+          icon="fire"
+          label={t('entries.fields.kcal')}
+          onPress={() => openNewEntryForm('meals', date)}
+        />
         <QuickAddTile collection="workouts" onPress={() => openNewEntryForm('workouts', date)} />
         <QuickAddTile collection="weights" onPress={() => openNewEntryForm('weights', date)} />
-      </Row>
-      <Row gap="md" align="stretch">
         <FastingQuickAddTile date={date} />
         <CycleQuickAddTile date={date} />
         <QuickAddTile collection="promises" onPress={openPromiseForm} />
       </Row>
-      {date === today && <LogAgainList />}
+      <WaterCard date={date} />
+      <LogAgainList logAgain={logAgain} onSeeAll={() => setIsHistoryShown(true)} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ tiles: { rowGap: spacing.md } });

@@ -1,45 +1,59 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { Row } from '@/components/ui/Stack';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { spacing } from '@/theme/tokens';
+import { getTint } from '@/theme/theme';
+import { radius, sizes, spacing } from '@/theme/tokens';
 
 import { RECORD_APPEARANCES } from '../entries/recordAppearances';
 
+/** Above this text scale, a label is wider than a quarter of the sheet. */
+const MAX_FOUR_COLUMN_FONT_SCALE = 1.2;
+
 interface QuickAddTileProps {
   collection: keyof typeof RECORD_APPEARANCES;
+  /** Defaults to the name of `collection`. */
+  label?: string;
+  /** Defaults to the icon of `collection`. */
+  icon?: IconName;
   isLocked?: boolean;
   onPress(): void;
 }
 
-export function QuickAddTile({ collection, isLocked, onPress }: QuickAddTileProps) {
+/** One cell of a wrapping `Row`. */
+export function QuickAddTile({ collection, isLocked, onPress, ...props }: QuickAddTileProps) {
   const { t } = useTranslation();
   const { area, icon } = RECORD_APPEARANCES[collection];
+  const label = props.label ?? t(`entries.types.${collection}`);
+  const width = useWindowDimensions().fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? '50%' : '25%';
   return (
     <Touchable
+      aria-label={label}
       accessibilityHint={isLocked ? t('common.requiresProMax') : undefined}
       onPress={() => onPress()}
-      style={styles.tile}
+      style={[styles.tile, { width }]}
     >
-      <Card area={area} style={styles.card}>
-        <IconBadge icon={icon} area={area} size="md" />
-        <Row gap="xs" justify="center" wrap>
-          <Text weight="semibold" align="center">
-            {t(`entries.types.${collection}`)}
-          </Text>
-          {isLocked && <Icon name="lock" size="xs" />}
-        </Row>
-      </Card>
+      <Column
+        align="center"
+        justify="center"
+        style={[styles.circle, { backgroundColor: getTint(area, 'fill') }]}
+      >
+        <Icon name={props.icon ?? icon} tone={area} size="lg" />
+      </Column>
+      <Row gap="xxs" justify="center" wrap>
+        <Text variant="label" align="center">
+          {label}
+        </Text>
+        {isLocked && <Icon name="lock" size="xs" />}
+      </Row>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1 },
-  card: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
+  tile: { alignItems: 'center', justifyContent: 'flex-start', gap: spacing.xs },
+  circle: { width: sizes.control, height: sizes.control, borderRadius: radius.pill },
 });

@@ -51,4 +51,4 @@ export function WaterCard({ date }: { date: LocalDate }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({ card: { paddingVertical: spacing.xs } });

@@ -63,13 +63,15 @@ export function StatsScreen({
           onReset={() => setSelectedDate(null)}
         />
       }
-    >
+      pinnedControl={
       <SegmentedControl<Period>
         label={t('stats.period')}
         options={PERIODS.map((value) => ({ value, label: t(`stats.periods.${value}`) }))}
         value={period}
         onChange={setPeriod}
       />
+}
+    >
       <StatsContent stats={stats} />
     </TabScreen>
   );

@@ -8,7 +8,7 @@ import { useTheme, withOpacity } from '@/theme/theme';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { SyncNotice } from '../../sync/SyncNotice';
-import { Row } from '../Stack';
+import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { ScreenBackground } from './ScreenBackground';
 
@@ -16,11 +16,13 @@ interface TabScreenProps {
   area: Area;
   title: string;
   headerAccessory?: ReactNode;
+  /** Stays below the title while the content scrolls. */
+  pinnedControl?: ReactNode;
   children: ReactNode;
 }
 
 /** A tab's screen: a large title above content that scrolls clear of the tab bar. */
-export function TabScreen({ area, title, headerAccessory, children }: TabScreenProps) {
+export function TabScreen({ area, title, headerAccessory, pinnedControl, children }: TabScreenProps) {
   const { background } = useTheme().colors;
   const { clearance } = useTabBarLayout();
   const paddingBottom = clearance + spacing.lg;
@@ -32,6 +34,7 @@ export function TabScreen({ area, title, headerAccessory, children }: TabScreenP
         </Text>
         {headerAccessory}
       </Row>
+      {pinnedControl && <Column style={styles.pinnedControl}>{pinnedControl}</Column>}
       <SyncNotice />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
         {children}
@@ -46,6 +49,7 @@ export function TabScreen({ area, title, headerAccessory, children }: TabScreenP
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.control, paddingHorizontal: spacing.lg, alignContent: 'center' },
+  pinnedControl: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   tabBarFade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

@@ -6,34 +6,47 @@ import { Card } from '@/components/ui/Card';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import type { DayMetrics } from '@/domain/stats/statsDays';
+import type { StatsDay } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
-import { getTint } from '@/theme/theme';
-import { sizes, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
-import { LabeledValue } from '../LabeledValue';
+import { NutrientRow } from './NutrientRow';
 import { MacroBar, MACROS } from '../MacroBar';
 
 interface CalorieCardProps {
-  day: DayMetrics;
+  day: StatsDay;
   targets: Schemas['TargetsRead'];
 }
 
 export function CalorieCard({ day, targets }: CalorieCardProps) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
-  const kcalIn = day.kcalIn ?? 0;
+  const { formatKcal, formatNumber } = useFormat();
+  const kcalIn = Math.round(day.kcalIn ?? 0);
   const remainingKcal = targets.calorieTarget - kcalIn;
+  const isOver = remainingKcal < 0;
+  // Amber, since red would read as an error.
+  const area = isOver ? 'weight' : 'meal';
+  const target = formatNumber(targets.calorieTarget);
   return (
-    <Card area="meal" role="group" aria-label={t('entries.fields.kcal')}>
+    <Card area={area} role="group" aria-label={t('entries.fields.kcal')}>
       <Row gap="lg">
-        <ProgressRing progress={kcalIn / targets.calorieTarget} area="meal" size="lg">
-          <Text variant="metric">{formatNumber(Math.abs(remainingKcal))}</Text>
-          <Text variant="caption" tone="textMuted" maxFontSizeMultiplier={1.2}>
-            {t(remainingKcal >= 0 ? 'stats.kcalLeft' : 'stats.kcalOver')}
+        <ProgressRing progress={kcalIn / targets.calorieTarget} area={area} size="lg">
+          <Text variant="metric" tone={isOver ? area : 'text'}>
+            {isOver && '+'}
+            {formatNumber(Math.abs(remainingKcal))}
+          </Text>
+          <Text
+            variant="caption"
+            tone="textMuted"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            style={styles.ringCaption}
+          >
+            {t(isOver ? 'diary.overTarget' : 'diary.leftOfTarget', { target })}
           </Text>
         </ProgressRing>
-        <Column grow gap="md">
+        <Column grow gap="sm">
+          <Text weight="semibold">{t('diary.eaten', { kcal: formatKcal(kcalIn) })}</Text>
           {MACROS.map((macro) => (
             <MacroBar
               key={macro}
@@ -44,19 +57,9 @@ export function CalorieCard({ day, targets }: CalorieCardProps) {
           ))}
         </Column>
       </Row>
-      <Row style={styles.metrics}>
-        <LabeledValue value={formatNumber(kcalIn)} label={t('stats.eaten')} />
-        <LabeledValue value={formatNumber(day.kcalOut ?? 0)} label={t('stats.burned')} />
-        <LabeledValue value={formatNumber(targets.calorieTarget)} label={t('stats.target')} />
-      </Row>
+      {day.kcalIn !== null && <NutrientRow date={day.date} />}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  metrics: {
-    paddingTop: spacing.md,
-    borderTopWidth: sizes.border,
-    borderTopColor: getTint('meal', 'border'),
-  },
-});
+const styles = StyleSheet.create({ ringCaption: { paddingHorizontal: spacing.lg } });

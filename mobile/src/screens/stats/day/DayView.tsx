@@ -1,48 +1,32 @@
 import { useTranslation } from 'react-i18next';
 
-import { useHealthConnectionState } from '@/components/health/useHealthConnection';
-import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { StatsDay } from '@/domain/stats/statsDays';
-import { hasHealthData } from '@/sync/healthImport';
 
 import { CalorieCard } from './CalorieCard';
-import { DayEntries } from './DayEntries';
-import { FastingTile, WaterTile, WeightTile, WorkoutTile } from './EntryTiles';
-import { SleepTile, StepsTile } from './HealthTiles';
+import { DayTiles } from './DayTiles';
+import { FastingTile } from './FastingTile';
+import { SleepTile } from './SleepTile';
 import { useDaySummary } from './useDaySummary';
+import { WeightTrendRow } from './WeightTrendRow';
+import { Diary } from '../diary/Diary';
 import { HealthPrompt } from '../HealthPrompt';
 import { InsightCard } from '../InsightCard';
 import { PartialStatsNotice } from '../PartialStatsNotice';
 import type { Stats } from '../useStats';
 
 export function DayView({ day, stats }: { day: StatsDay; stats: Stats }) {
-  const isHealthConnected = useHealthConnectionState().status === 'connected';
   return (
     <>
       <CalorieCard day={day} targets={stats.targets} />
+      <DayTiles day={day} targetGlasses={stats.targets.waterTargetGlasses} />
+      <Diary date={day.date} />
       <Row gap="md" align="stretch">
-        <WaterTile day={day} targetGlasses={stats.targets.waterTargetGlasses} />
-        <WeightTile
-          day={day}
-          weeklyChangeKg={stats.response?.weightChangeKg ?? null}
-          isTrendOutdated={stats.isTrendOutdated}
-        />
-      </Row>
-      {(isHealthConnected || hasHealthData(day)) && (
-        <Row gap="md" align="stretch">
-          <StepsTile day={day} />
-          <SleepTile day={day} />
-        </Row>
-      )}
-      <Section>
-        <DayEntries date={day.date} />
-      </Section>
-      <Row gap="md" align="stretch">
-        <WorkoutTile day={day} />
+        <SleepTile day={day} />
         <FastingTile day={day} />
       </Row>
+      {day.weightKg !== null && <WeightTrendRow stats={stats} />}
       {stats.response && <DayInsight response={stats.response} />}
       {stats.failure && <PartialStatsNotice onRetry={stats.refetch} />}
       <HealthPrompt />

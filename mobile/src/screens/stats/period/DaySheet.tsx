@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
-import { Section } from '@/components/ui/Section';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { shiftDate, type LocalDate } from '@/domain/dates';
@@ -13,8 +12,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { useDayTotals } from '@/hooks/useRecords';
 import { openSheet, setSheetReturnContent } from '@/stores/overlays';
 
-import { DayEntries } from '../day/DayEntries';
 import { useDaySummary } from '../day/useDaySummary';
+import { Diary } from '../diary/Diary';
 
 export function openDaySheet(days: StatsDay[], date: LocalDate): void {
   openSheet(<DaySheet days={days} initialDate={date} />);
@@ -55,9 +54,7 @@ function DaySheet({ days, initialDate }: { days: StatsDay[]; initialDate: LocalD
         }
       />
       {summary !== '' && <Text tone="textMuted">{summary}</Text>}
-      <Section>
-        <DayEntries date={date} />
-      </Section>
+      <Diary date={date} />
     </Column>
   );
 }

@@ -2,29 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { HEALTH_APPEARANCES } from '@/components/health/healthAppearances';
-import { useHealthProviderName } from '@/components/health/useHealthConnection';
-import { MISSING_VALUE } from '@/components/ui/Metric';
 import { MetricTile } from '@/components/ui/MetricTile';
 import { useDurationMetric } from '@/components/ui/useDurationMetric';
 import { averageMetric, type StatsDay } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
 import { useHealthDays } from '@/hooks/useRecords';
-
-export function StepsTile({ day: { steps } }: { day: StatsDay }) {
-  const { t } = useTranslation();
-  const { formatNumber } = useFormat();
-  const navigation = useNavigation();
-  const provider = useHealthProviderName();
-  return (
-    <MetricTile
-      {...HEALTH_APPEARANCES.steps}
-      label={t('health.steps')}
-      value={steps === null ? MISSING_VALUE : formatNumber(steps)}
-      caption={steps === null ? t('stats.noData') : t('stats.fromProvider', { provider })}
-      onPress={() => navigation.navigate('Health')}
-    />
-  );
-}
 
 export function SleepTile({ day: { sleepMin } }: { day: StatsDay }) {
   const { t } = useTranslation();

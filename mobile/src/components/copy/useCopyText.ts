@@ -1,0 +1,39 @@
+import type { EntryCollection } from '@/domain/collections';
+import type { CopyableEntry } from '@/domain/entries/copies';
+import { listDiaryItems } from '@/domain/entries/diary';
+import type { Entry } from '@/domain/entries/entries';
+import { sumBy } from '@/domain/numbers';
+import { joinDetails } from '@/domain/text';
+
+import { useItemText } from '../entries/meal/useItemText';
+import { ENTRY_TYPES } from '../entries/recordTypes';
+import { useSummaryContext } from '../entries/useSummaryContext';
+
+/** Describes what a copy of `entries` would log. Several entries must be of one collection. */
+export function useCopyText() {
+  const context = useSummaryContext();
+  const { describeAmount: describeItemAmount } = useItemText();
+
+  function summarizeEntry<C extends EntryCollection>({ collection, record }: Entry<C>) {
+    return ENTRY_TYPES[collection].summarize(record, context);
+  }
+
+  function describeEntryAmount(entry: CopyableEntry): string {
+    const { details, value, unit } = summarizeEntry(entry);
+    return joinDetails(details) || context.t('units.quantity', { value, unit });
+  }
+
+  return {
+    describeTitle: (entries: CopyableEntry[]) =>
+      entries.map((entry) => summarizeEntry(entry).title).join(', '),
+
+    describeAmount(entries: CopyableEntry[]): string {
+      const meals = entries.flatMap((entry) => (entry.collection === 'meals' ? entry.record : []));
+      if (meals.length === 0) return joinDetails(entries.map(describeEntryAmount));
+      const items = meals.flatMap(listDiaryItems);
+      const portions = items.length === 1 ? items.map(describeItemAmount) : [];
+      const kcal = sumBy(meals, (meal) => meal.kcal);
+      return joinDetails([...portions, context.format.formatKcal(kcal)]);
+    },
+  };
+}

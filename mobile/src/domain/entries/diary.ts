@@ -1,0 +1,55 @@
+import type { Meal } from '@/api/types';
+
+import type { LocalDate } from '../dates';
+import { sumBy } from '../numbers';
+import type { Entry } from './entries';
+import { buildManualItem, type MealItem } from './mealItems';
+
+export const DIARY_MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
+
+export const MINOR_NUTRIENTS = ['fiberG', 'sugarG', 'sodiumMg'] as const;
+export type MinorNutrient = (typeof MINOR_NUTRIENTS)[number];
+
+export interface NutrientSum {
+  /** Null if no item has a value. */
+  value: number | null;
+  /** True if `value` omits items without a value, which makes it a lower bound. */
+  isPartial: boolean;
+}
+
+/** Returns the meals of one type on `date`, drafts included, oldest first. */
+export function listMealGroup(
+  meals: readonly Meal[],
+  date: LocalDate,
+  mealType: Meal['mealType'],
+): Entry<'meals'>[] {
+  return meals
+    .filter((meal) => meal.localDate === date && meal.mealType === mealType)
+    .sort((first, second) => Date.parse(first.eatenAt) - Date.parse(second.eatenAt))
+    .map((record) => ({ collection: 'meals', record }));
+}
+
+/** A meal without items counts as one item. */
+export function listDiaryItems(meal: Meal): MealItem[] {
+  return meal.items.length > 0 ? meal.items : [buildManualItem(meal.description, meal)];
+}
+
+export function sumMinorNutrient(
+  meals: readonly Meal[],
+  date: LocalDate,
+  nutrient: MinorNutrient,
+): NutrientSum {
+  const items = meals
+    .filter((meal) => meal.localDate === date && !meal.isDraft)
+    .flatMap(listDiaryItems);
+  const values = items.map((item) => findKnownValue(item, nutrient)).filter((value) => value !== null);
+  if (values.length === 0) return { value: null, isPartial: false };
+  return { value: sumBy(values, (value) => value), isPartial: values.length < items.length };
+}
+
+/** `sugarG` is not nullable: a typed item that has neither sugar nor fiber stores unknown as 0. */
+function findKnownValue(item: MealItem, nutrient: MinorNutrient): number | null {
+  const isSugarUnknown =
+    item.nutritionSource === 'stated' && item.sugarG === 0 && typeof item.fiberG !== 'number';
+  return nutrient === 'sugarG' && isSugarUnknown ? null : (item[nutrient] ?? null);
+}

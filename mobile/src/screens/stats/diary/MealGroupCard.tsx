@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Meal } from '@/api/types';
+import { openCopySheet } from '@/components/copy/CopySheet';
+import { useCopyDateError } from '@/components/copy/useCopyDateError';
+import { useCopyEntries } from '@/components/copy/useCopyEntries';
+import { openNewEntryForm } from '@/components/entries/openEntryForm';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { shiftDate, type LocalDate } from '@/domain/dates';
+import { isCopyable } from '@/domain/entries/copies';
+import { listMealGroup } from '@/domain/entries/diary';
+import { sumNutrients } from '@/domain/entries/nutrients';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useRecords } from '@/hooks/useRecords';
+
+import { DiaryCard } from './DiaryCard';
+import { MealRow } from './MealRow';
+
+interface MealGroupProps {
+  date: LocalDate;
+  mealType: Meal['mealType'];
+}
+
+export function MealGroupCard({ date, mealType }: MealGroupProps) {
+  const { t } = useTranslation();
+  const { formatGrams, formatKcal } = useFormat();
+  const entries = listMealGroup(useRecords('meals'), date, mealType);
+  const savedEntries = entries.filter(isCopyable);
+  const hasSavedEntries = savedEntries.length > 0;
+  const { kcal, proteinG } = sumNutrients(savedEntries.map(({ record }) => record));
+  const title = t(`entries.mealTypes.${mealType}`);
+  return (
+    <DiaryCard
+      title={title}
+      detail={
+        hasSavedEntries ? (
+          <Text variant="caption" tone="textMuted">
+            {t('diary.subtotal', { kcal: formatKcal(kcal), protein: formatGrams(proteinG) })}
+          </Text>
+        ) : (
+          <CopyPreviousDayButton date={date} mealType={mealType} />
+        )
+      }
+      addLabel={t('diary.addToMeal', { meal: title })}
+      onAdd={() => openNewEntryForm('meals', date)}
+      onCopy={hasSavedEntries ? () => openCopySheet({ entries: savedEntries, mealType }) : undefined}
+      rows={entries.map(({ record }) => <MealRow key={record.id} meal={record} />)}
+    />
+  );
+}
+
+function CopyPreviousDayButton({ date, mealType }: MealGroupProps) {
+  const { t } = useTranslation();
+  const copyEntries = useCopyEntries();
+  const isToday = date === useToday();
+  const previousDate = shiftDate(date, -1);
+  const isLocked = useCopyDateError(previousDate) !== undefined;
+  const sources = listMealGroup(useRecords('meals'), previousDate, mealType).filter(isCopyable);
+  if (isLocked || sources.length === 0) return null;
+  return (
+    <Button
+      label={t(isToday ? 'diary.copyYesterday' : 'diary.copyDayBefore')}
+      variant="text"
+      tone="meal"
+      onPress={() => copyEntries(sources, { date })}
+    />
+  );
+}

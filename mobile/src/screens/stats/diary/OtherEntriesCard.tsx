@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { openCopySheet } from '@/components/copy/CopySheet';
+import { EntryRow } from '@/components/entries/EntryRow';
+import { openQuickAdd } from '@/components/quickAdd/QuickAddSheet';
+import type { LocalDate } from '@/domain/dates';
+import { isCopyable } from '@/domain/entries/copies';
+import { listDayEntries } from '@/domain/entries/entries';
+import { listEndedFasts } from '@/domain/fasting/fasting';
+import { useEntryLists, useRecords } from '@/hooks/useRecords';
+
+import { DiaryCard } from './DiaryCard';
+import { FastEntryRow } from './FastEntryRow';
+
+/** The day's entries that are not meals, and the fasts that ended on it. */
+export function OtherEntriesCard({ date }: { date: LocalDate }) {
+  const { t } = useTranslation();
+  const entries = listDayEntries({ ...useEntryLists(), meals: [] }, date);
+  const fasts = listEndedFasts(useRecords('fasts')).filter((fast) => fast.localDate === date);
+  const copyableEntries = entries.filter(isCopyable);
+  return (
+    <DiaryCard
+      title={t('diary.otherEntries')}
+      emptyMessage={t('diary.noOtherEntries')}
+      addLabel={t('common.add')}
+      onAdd={() => openQuickAdd(date)}
+      onCopy={copyableEntries.length > 0 ? () => openCopySheet({ entries: copyableEntries }) : undefined}
+      rows={[
+        ...entries.map((entry) => <EntryRow key={entry.record.id} entry={entry} />),
+        ...fasts.map((fast) => <FastEntryRow key={fast.id} fast={fast} />),
+      ]}
+    />
+  );
+}
