@@ -43,7 +43,9 @@ function CopySheet({ entries, mealType: initialMealType }: CopySheetProps) {
   const today = useToday();
   const [date, setDate] = useState(today);
   const [mealType, setMealType] = useState(initialMealType);
-  const [selection, setSelection] = useState(initialMealType || entries.length === 1 ? entries : []);
+  const [selection, setSelection] = useState(
+    initialMealType || entries.length === 1 ? entries : [],
+  );
   const dateError = useCopyDateError(date);
   const destination = joinDetails([
     formatRelativeDate(date, today),
@@ -84,7 +86,12 @@ function CopySheet({ entries, mealType: initialMealType }: CopySheetProps) {
           {t('diary.nothingSelected')}
         </Text>
       )}
-      <LocalDateField label={t('diary.copyDate')} value={date} error={dateError} onChange={setDate} />
+      <LocalDateField
+        label={t('diary.copyDate')}
+        value={date}
+        error={dateError}
+        onChange={setDate}
+      />
       {mealType && (
         <Row wrap role="radiogroup" aria-label={t('diary.copyMealType')} style={styles.chips}>
           {DIARY_MEAL_TYPES.map((type) => (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import type { LocalDate } from '@/domain/dates';
 import { MIN_YEAR } from '@/api/generated/constants';
+import type { LocalDate } from '@/domain/dates';
 import { getHistoryWindowStart } from '@/domain/tiers';
 import { useToday } from '@/hooks/useClock';
 import { useHasFeature } from '@/hooks/useFeature';

@@ -12,7 +12,7 @@ import { useSummaryContext } from '../entries/useSummaryContext';
 /** Describes what a copy of `entries` would log. Several entries must be of one collection. */
 export function useCopyText() {
   const context = useSummaryContext();
-  const { describeAmount: describeItemAmount } = useItemText();
+  const { describeCount: describeItemAmount } = useItemText();
 
   function summarizeEntry<C extends EntryCollection>({ collection, record }: Entry<C>) {
     return ENTRY_TYPES[collection].summarize(record, context);

@@ -15,7 +15,11 @@ export function FoodSearchButton(props: { onPress(): void; accessory?: ReactNode
   const { surface: backgroundColor, border: borderColor } = useTheme().colors;
   return (
     <Row style={[styles.field, { backgroundColor, borderColor }]}>
-      <Touchable aria-label={t('quickAdd.searchFood')} onPress={props.onPress} style={styles.button}>
+      <Touchable
+        aria-label={t('quickAdd.searchFood')}
+        onPress={props.onPress}
+        style={styles.button}
+      >
         <Row gap="md">
           <Icon name="magnify" tone="textMuted" />
           <Text tone="textMuted" style={styles.placeholder}>

@@ -32,7 +32,11 @@ export function LogAgainList({ logAgain, onSeeAll }: { logAgain: LogAgain; onSee
         </Text>
         <Button label={t('quickAdd.seeAll')} variant="text" onPress={onSeeAll} />
       </Row>
-      <LogAgainRows rows={logAgain.suggestions} logAgain={logAgain} describeOccasion={describeOccasion} />
+      <LogAgainRows
+        rows={logAgain.suggestions}
+        logAgain={logAgain}
+        describeOccasion={describeOccasion}
+      />
     </Column>
   );
 }

@@ -30,7 +30,10 @@ export function LogAgainRows({ rows, logAgain, describeOccasion }: LogAgainRowsP
           const isLogged = entries.every(logAgain.isLogged);
           return (
             <Row key={entries.map(({ record }) => record.id).join()} gap="sm">
-              <CopySourceText entries={entries} occasion={entries[0] && describeOccasion(entries[0])} />
+              <CopySourceText
+                entries={entries}
+                occasion={entries[0] && describeOccasion(entries[0])}
+              />
               <AddButton
                 label={t(isLogged ? 'quickAdd.loggedLabel' : 'quickAdd.logAgainLabel', { name })}
                 isAdded={isLogged}

@@ -20,7 +20,9 @@ export function useLogAgain(date: LocalDate) {
   // A snapshot, so that rows do not move under a finger after a copy or a sync.
   const [sourceLists] = useState(lists);
   const [suggestions] = useState(() => suggestRepeats(lists, date, clock.getTime(), timezone));
-  const [copiesBySourceId, setCopiesBySourceId] = useState<Record<string, CopyableEntry | undefined>>({});
+  const [copiesBySourceId, setCopiesBySourceId] = useState<
+    Record<string, CopyableEntry | undefined>
+  >({});
 
   /** False again once Undo has deleted the copy. */
   function isLogged(source: RepeatableEntry): boolean {

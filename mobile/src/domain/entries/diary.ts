@@ -42,7 +42,9 @@ export function sumMinorNutrient(
   const items = meals
     .filter((meal) => meal.localDate === date && !meal.isDraft)
     .flatMap(listDiaryItems);
-  const values = items.map((item) => findKnownValue(item, nutrient)).filter((value) => value !== null);
+  const values = items
+    .map((item) => findKnownValue(item, nutrient))
+    .filter((value) => value !== null);
   if (values.length === 0) return { value: null, isPartial: false };
   return { value: sumBy(values, (value) => value), isPartial: values.length < items.length };
 }

@@ -3,7 +3,11 @@ import { buildMeal } from '@test/builders';
 
 import { suggestRepeats } from './repeatSuggestions';
 
-function buildPastMeal(description: string, eatenAt: string, mealType: Meal['mealType'] = 'dinner') {
+function buildPastMeal(
+  description: string,
+  eatenAt: string,
+  mealType: Meal['mealType'] = 'dinner',
+) {
   return buildMeal({ description, eatenAt, mealType, localDate: eatenAt.slice(0, 10) });
 }
 

@@ -3,7 +3,13 @@ import { listDates } from '../stats/periods';
 import { getHistoryWindowStart } from '../tiers';
 import { isCopyable } from './copies';
 import { listMealGroup } from './diary';
-import { getEntryTime, inferMealType, listDayEntries, type Entry, type EntryLists } from './entries';
+import {
+  getEntryTime,
+  inferMealType,
+  listDayEntries,
+  type Entry,
+  type EntryLists,
+} from './entries';
 
 export type RepeatableEntry = Entry<'meals' | 'workouts'>;
 type RepeatableLists = Pick<EntryLists, 'meals' | 'workouts'>;
@@ -26,7 +32,10 @@ export function suggestRepeats(
   const isPreviousDayViewable = date > getHistoryWindowStart(getLocalDate(now, timezone));
   const currentHour = toZonedDate(now, timezone).getHours();
   const meals = isPreviousDayViewable ? listPreviousDayMeals(lists, date, currentHour) : [];
-  const wholeMealNames = meals.filter((meal) => meal.length === 1).flat().map(getComparableName);
+  const wholeMealNames = meals
+    .filter((meal) => meal.length === 1)
+    .flat()
+    .map(getComparableName);
   const entries = rankEntries(lists, now, timezone).filter(
     (entry) => !wholeMealNames.includes(getComparableName(entry)),
   );

@@ -64,13 +64,13 @@ export function StatsScreen({
         />
       }
       pinnedControl={
-      <SegmentedControl<Period>
-        label={t('stats.period')}
-        options={PERIODS.map((value) => ({ value, label: t(`stats.periods.${value}`) }))}
-        value={period}
-        onChange={setPeriod}
-      />
-}
+        <SegmentedControl<Period>
+          label={t('stats.period')}
+          options={PERIODS.map((value) => ({ value, label: t(`stats.periods.${value}`) }))}
+          value={period}
+          onChange={setPeriod}
+        />
+      }
     >
       <StatsContent stats={stats} />
     </TabScreen>

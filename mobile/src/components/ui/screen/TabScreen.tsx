@@ -22,7 +22,13 @@ interface TabScreenProps {
 }
 
 /** A tab's screen: a large title above content that scrolls clear of the tab bar. */
-export function TabScreen({ area, title, headerAccessory, pinnedControl, children }: TabScreenProps) {
+export function TabScreen({
+  area,
+  title,
+  headerAccessory,
+  pinnedControl,
+  children,
+}: TabScreenProps) {
   const { background } = useTheme().colors;
   const { clearance } = useTabBarLayout();
   const paddingBottom = clearance + spacing.lg;
@@ -49,7 +55,11 @@ export function TabScreen({ area, title, headerAccessory, pinnedControl, childre
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.control, paddingHorizontal: spacing.lg, alignContent: 'center' },
-  pinnedControl: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  pinnedControl: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   tabBarFade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

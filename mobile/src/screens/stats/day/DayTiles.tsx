@@ -75,7 +75,12 @@ function DayTile({ area, icon, label, value, onPress }: DayTileProps) {
     >
       <Card area={area} style={styles.card}>
         <Icon name={icon} tone={area} />
-        <Text variant={variant} weight="semibold" tone={value ? 'text' : 'textMuted'} align="center">
+        <Text
+          variant={variant}
+          weight="semibold"
+          tone={value ? 'text' : 'textMuted'}
+          align="center"
+        >
           {value ?? MISSING_VALUE}
         </Text>
       </Card>

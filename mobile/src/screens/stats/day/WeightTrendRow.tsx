@@ -22,7 +22,12 @@ export function WeightTrendRow({ stats }: { stats: Stats }) {
 
   return (
     <Section>
-      <ListRow icon="chart-line" area="weight" title={t('diary.weightTrend')} subtitle={describeTrend()} />
+      <ListRow
+        icon="chart-line"
+        area="weight"
+        title={t('diary.weightTrend')}
+        subtitle={describeTrend()}
+      />
     </Section>
   );
 }

@@ -36,14 +36,22 @@ export function DiaryCard({ title, rows, onCopy, ...props }: DiaryCardProps) {
           {props.detail}
         </Row>
         {onCopy && (
-          <Touchable aria-label={t('diary.copyLabel', { name: title })} onPress={onCopy} style={styles.copyButton}>
+          <Touchable
+            aria-label={t('diary.copyLabel', { name: title })}
+            onPress={onCopy}
+            style={styles.copyButton}
+          >
             <Icon name="content-copy" size="sm" tone="textMuted" />
           </Touchable>
         )}
         <AddButton label={props.addLabel} onPress={props.onAdd} />
       </Row>
       {rows.length > 0 && (
-        <DividedList hasLeadingDivider role="list" aria-label={joinDetails([t('stats.entries'), title])}>
+        <DividedList
+          hasLeadingDivider
+          role="list"
+          aria-label={joinDetails([t('stats.entries'), title])}
+        >
           {rows}
         </DividedList>
       )}

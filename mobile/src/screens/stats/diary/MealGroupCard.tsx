@@ -45,8 +45,12 @@ export function MealGroupCard({ date, mealType }: MealGroupProps) {
       }
       addLabel={t('diary.addToMeal', { meal: title })}
       onAdd={() => openNewEntryForm('meals', date)}
-      onCopy={hasSavedEntries ? () => openCopySheet({ entries: savedEntries, mealType }) : undefined}
-      rows={entries.map(({ record }) => <MealRow key={record.id} meal={record} />)}
+      onCopy={
+        hasSavedEntries ? () => openCopySheet({ entries: savedEntries, mealType }) : undefined
+      }
+      rows={entries.map(({ record }) => (
+        <MealRow key={record.id} meal={record} />
+      ))}
     />
   );
 }

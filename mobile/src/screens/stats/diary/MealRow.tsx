@@ -27,7 +27,10 @@ export function MealRow({ meal }: { meal: Meal }) {
   ]);
   return (
     <SwipeRow onDelete={() => deleteWithUndo('meals', meal)}>
-      <Touchable onPress={() => openEntryForm({ collection: 'meals', record: meal })} style={styles.row}>
+      <Touchable
+        onPress={() => openEntryForm({ collection: 'meals', record: meal })}
+        style={styles.row}
+      >
         {listDiaryItems(meal).map((item, index) => (
           <ItemLine key={index} item={item} isDraft={meal.isDraft} />
         ))}
@@ -43,7 +46,7 @@ export function MealRow({ meal }: { meal: Meal }) {
 
 function ItemLine({ item, isDraft }: { item: MealItem; isDraft: boolean }) {
   const { formatKcal, formatNumber } = useFormat();
-  const { describeAmount } = useItemText();
+  const { describeCount } = useItemText();
   const tone = isDraft ? 'textMuted' : 'text';
   return (
     <Row gap="md" align="flex-start">
@@ -52,7 +55,7 @@ function ItemLine({ item, isDraft }: { item: MealItem; isDraft: boolean }) {
           {item.name}
         </Text>
         <Text variant="caption" tone="textMuted">
-          {describeAmount(item)}
+          {describeCount(item)}
         </Text>
       </Row>
       <Text tone={tone} aria-label={formatKcal(item.kcal)}>

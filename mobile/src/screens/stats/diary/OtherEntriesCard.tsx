@@ -24,7 +24,9 @@ export function OtherEntriesCard({ date }: { date: LocalDate }) {
       emptyMessage={t('diary.noOtherEntries')}
       addLabel={t('common.add')}
       onAdd={() => openQuickAdd(date)}
-      onCopy={copyableEntries.length > 0 ? () => openCopySheet({ entries: copyableEntries }) : undefined}
+      onCopy={
+        copyableEntries.length > 0 ? () => openCopySheet({ entries: copyableEntries }) : undefined
+      }
       rows={[
         ...entries.map((entry) => <EntryRow key={entry.record.id} entry={entry} />),
         ...fasts.map((fast) => <FastEntryRow key={fast.id} fast={fast} />),
