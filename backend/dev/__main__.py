@@ -11,6 +11,7 @@ from sqlalchemy import make_url
 
 from dev.config import DevSettings
 from dev.database import drop_database, prepare_database, replace_database_name
+from dev.demo.products import load_demo_products
 
 
 def main() -> None:
@@ -26,6 +27,7 @@ def main() -> None:
             f"Cannot connect to {make_url(settings.database_url)}: "
             "start PostgreSQL, or set DATABASE_URL in backend/.env."
         )
+    load_demo_products(settings.database_url)
     model_name = settings.llm_base_url or "keyword matcher (set LLM_BASE_URL for a real one)"
     print(f"API: http://{settings.api_host}:{settings.api_port}")
     print(f"Language model: {model_name}", flush=True)

@@ -19,6 +19,7 @@ const RICE: Food = {
   fiberPer100g: 0.5,
   sodiumPer100g: null,
   isApproximate: false,
+  product: null,
   portions: [
     { label: '1 bowl', grams: 200 },
     { label: '1 cup', grams: 150 },

@@ -19,6 +19,7 @@ class ErrorCode(StrEnum):
     GOALS_ALREADY_ACTIVE = auto()
     HISTORY_LOCKED = auto()
     INTERNAL_ERROR = auto()
+    LABEL_UNREADABLE = auto()
     MEMORY_FULL = auto()
     MODEL_ANSWER_INVALID = auto()
     MODEL_BUSY = auto()

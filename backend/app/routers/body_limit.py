@@ -8,7 +8,10 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from app.domain.limits import MAX_BODY_BYTES, MAX_PHOTO_BYTES
 
-BYTE_LIMITS_BY_PATH = {"/chat": MAX_PHOTO_BYTES + MAX_BODY_BYTES}
+BYTE_LIMITS_BY_PATH = {
+    "/chat": MAX_PHOTO_BYTES + MAX_BODY_BYTES,
+    "/label-readings": MAX_PHOTO_BYTES + MAX_BODY_BYTES,
+}
 
 
 class BodyLimitMiddleware:

@@ -36,6 +36,7 @@ STATUS_BY_CODE = {
     ErrorCode.BODY_TOO_LARGE: 413,
     ErrorCode.PHOTO_TOO_LARGE: 413,
     ErrorCode.DATE_IN_FUTURE: 422,
+    ErrorCode.LABEL_UNREADABLE: 422,
     ErrorCode.PHOTO_INVALID: 422,
     ErrorCode.VALIDATION_FAILED: 422,
     ErrorCode.AI_LIMIT_REACHED: 429,

@@ -17,5 +17,8 @@ async def search_foods(
     query: Annotated[str, Query(max_length=MAX_NAME_LENGTH)],
     locale: Locale | None = None,
 ) -> list[FoodRead]:
-    """`query` may be in any language. Names are in `locale`, by default the account's."""
-    return foods.search_foods(query, locale or context.user.locale)
+    """`query` may be in any language. Names are in `locale`, by default the account's.
+
+    Packaged products follow the catalog's foods, under their own names.
+    """
+    return await foods.search_foods(context.session, query, locale or context.user.locale)

@@ -1,6 +1,7 @@
 from pydantic import Field
 
 from app.schemas.base import Schema
+from app.schemas.products import ProductRead
 
 
 class PortionRead(Schema):
@@ -24,3 +25,5 @@ class FoodRead(Schema):
     """The first is the default."""
     is_approximate: bool
     """The food only resembles the query, so the app offers it as "did you mean"."""
+    product: ProductRead | None = None
+    """Set for a packaged food, whose data comes from Open Food Facts."""

@@ -9,6 +9,7 @@ from app.domain.sync.retention import RESTORE_PERIOD
 from app.models.ai_usage import AiReservation, RetainedAiUsage
 from app.models.auth import RateLimitWindow, SignInCode, SignInLink, UserSession
 from app.models.coach_jobs import CoachJob
+from app.models.label_readings import LabelReading
 from app.models.overwritten_records import OverwrittenRecord
 from app.services.chat.ai_usage import UNCOUNTED_ATTEMPT_WINDOW
 
@@ -23,6 +24,7 @@ async def delete_expired_rows(session_factory: SessionFactory, now: datetime) ->
         delete(RateLimitWindow).where(RateLimitWindow.expires_at <= now),
         delete(AiReservation).where(AiReservation.expires_at <= now - UNCOUNTED_ATTEMPT_WINDOW),
         delete(RetainedAiUsage).where(RetainedAiUsage.expires_at <= now),
+        delete(LabelReading).where(LabelReading.expires_at <= now),
         delete(CoachJob).where(CoachJob.date < (now - COACH_JOB_RETENTION).date()),
         delete(OverwrittenRecord).where(OverwrittenRecord.created_at <= now - RESTORE_PERIOD),
     )

@@ -6,12 +6,14 @@ from app.ai.structured_output import AnswerModel
 from app.integrations.language_model import CompletionRequest, TextListener, ignore_text
 from dev.keyword_model.chat.answer import build_chat_answer
 from dev.keyword_model.coach import build_coach_answer, build_report_answer
+from dev.keyword_model.label import build_label_answer
 from dev.keyword_model.recap import build_recap_answer
 
 CHUNK_LENGTH = 12
 ANSWER_BUILDERS_BY_SCHEMA_NAME: dict[str, Callable[[CompletionRequest], AnswerModel]] = {
     "ChatAnswer": build_chat_answer,
     "CoachAnswer": build_coach_answer,
+    "LabelAnswer": build_label_answer,
     "RecapAnswer": build_recap_answer,
     "ReportAnswer": build_report_answer,
 }

@@ -19,7 +19,7 @@ PUBLIC_ROUTES = {
     "POST /billing/notifications/app-store",
     "POST /billing/notifications/play-store",
 }
-PATH_VALUES = {"id": uuid4(), "card_index": 0}
+PATH_VALUES = {"id": uuid4(), "card_index": 0, "barcode": "4006381333931"}
 ROUTES = list(iter_route_contexts(build_routed_app().routes))
 
 

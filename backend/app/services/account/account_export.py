@@ -22,6 +22,7 @@ EXCLUDED_TABLES = {
     "ai_reservations",
     "coach_jobs",
     "devices",
+    "label_readings",
     "overwritten_records",
     "user_sessions",
 }

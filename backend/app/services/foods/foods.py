@@ -1,15 +1,21 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
 from app.data.foods import load_food_catalog
 from app.domain.foods.foods import Food, Portion
 from app.domain.preferences import Locale
 from app.locales.portions import PORTION_LABELS
 from app.schemas.foods import FoodRead, PortionRead
+from app.schemas.products import ProductRead
+from app.services.products.products import search_products
 
 MAX_RESULT_COUNT = 20
 
 
-def search_foods(query: str, locale: Locale) -> list[FoodRead]:
+async def search_foods(session: AsyncSession, query: str, locale: Locale) -> list[FoodRead]:
     result = load_food_catalog().search_foods(query, locale, MAX_RESULT_COUNT)
-    return [_localize_food(food, locale, result.is_approximate) for food in result.foods]
+    foods = [_localize_food(food, locale, result.is_approximate) for food in result.foods]
+    products = await search_products(session, query)
+    return foods + [_convert_product(product, locale) for product in products]
 
 
 def _localize_food(food: Food, locale: Locale, is_approximate: bool) -> FoodRead:
@@ -25,6 +31,26 @@ def _localize_food(food: Food, locale: Locale, is_approximate: bool) -> FoodRead
         sodium_per_100g=food.per_100g.sodium_mg,
         portions=[_localize_portion(portion, locale) for portion in food.portions],
         is_approximate=is_approximate,
+    )
+
+
+def _convert_product(product: ProductRead, locale: Locale) -> FoodRead:
+    label = product.label
+    grams = label.serving_grams
+    portion = Portion("serving", grams) if grams else Portion("100 g", 100)
+    return FoodRead(
+        id=f"product:{product.barcode}",
+        name=product.name,
+        kcal_per_100g=label.kcal,
+        protein_per_100g=label.protein_g,
+        carbs_per_100g=label.carbs_g,
+        fat_per_100g=label.fat_g,
+        sugar_per_100g=label.sugar_g or 0,
+        fiber_per_100g=label.fiber_g,
+        sodium_per_100g=label.sodium_mg,
+        portions=[_localize_portion(portion, locale)],
+        is_approximate=False,
+        product=product,
     )
 
 

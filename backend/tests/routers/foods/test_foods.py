@@ -13,6 +13,7 @@ async def test_food_has_nutrition_per_100_grams_and_portions(client):
         "sodiumPer100g": 124,
         "portions": [{"label": "1 piece", "grams": 50}],
         "isApproximate": False,
+        "product": None,
     }
 
 
