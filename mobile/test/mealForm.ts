@@ -1,14 +1,15 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Meal } from '@/api/types';
 import { openEntryForm, openNewEntryForm } from '@/components/entries/openEntryForm';
 import { buildManualItem, type Food, type MealItem } from '@/domain/entries/mealItems';
+import type { SavedFood } from '@/domain/entries/savedFoods';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount, buildMeal } from '@test/builders';
 import { advanceTime, fillField, pressControl, renderApp } from '@test/renderApp';
 
-const SEARCH_LABEL = 'What did you eat?';
-const RICE: Food = {
+const SEARCH_LABEL = 'Search a food';
+export const RICE: Food = {
   id: 'white_rice',
   name: 'White rice',
   kcalPer100g: 130,
@@ -39,16 +40,20 @@ export const LATTE_MEAL = buildMeal({
   items: [LATTE],
 });
 
-async function renderWithMeals(meals: Meal[]): Promise<InMemoryApi> {
+async function renderWithMeals(meals: Meal[], savedFoods: SavedFood[] = []): Promise<InMemoryApi> {
   const api = new InMemoryApi(buildAccount());
   api.setRoute('GET /foods', ({ url }) => (url.includes('rice') ? [RICE] : []));
   for (const meal of meals) api.storeRecord('meals', meal);
+  for (const food of savedFoods) api.storeRecord('savedFoods', food);
   await renderApp(api);
   return api;
 }
 
-export async function openNewMeal(earlierMeals: Meal[] = []): Promise<InMemoryApi> {
-  const api = await renderWithMeals(earlierMeals);
+export async function openNewMeal(
+  earlierMeals: Meal[] = [],
+  savedFoods: SavedFood[] = [],
+): Promise<InMemoryApi> {
+  const api = await renderWithMeals(earlierMeals, savedFoods);
   await act(async () => openNewEntryForm('meals'));
   return api;
 }
@@ -59,7 +64,11 @@ export async function openStoredMeal(record: Meal): Promise<InMemoryApi> {
   return api;
 }
 
+export const SAVE_BUTTON = /^Save\b/;
+
+/** Goes to the picker first, if the form shows the meal's items. */
 export async function searchFoods(query: string): Promise<void> {
+  if (screen.queryByRole('button', { name: 'Add a food' })) await pressControl('Add a food');
   await fillField(SEARCH_LABEL, query);
   await advanceTime(200);
 }

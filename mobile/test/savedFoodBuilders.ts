@@ -21,3 +21,24 @@ export function buildRecipe(fields: Partial<SavedFood> = {}): SavedFood {
     ...fields,
   };
 }
+
+/** 200 kcal per bar of 50 g. */
+export function buildLabelledFood(fields: Partial<SavedFood> = {}): SavedFood {
+  const nutrients = { kcal: 200, proteinG: 15, carbsG: 18, fatG: 8 };
+  const unlisted = { sugarG: null, fiberG: null, sodiumMg: null };
+  return buildRecipe({
+    kind: 'food',
+    name: 'Peanut bar',
+    brand: 'Oakfield',
+    label: {
+      basis: 'per_serving',
+      servingName: '1 bar',
+      servingGrams: 50,
+      ...nutrients,
+      ...unlisted,
+    },
+    items: [],
+    servingCount: null,
+    ...fields,
+  });
+}

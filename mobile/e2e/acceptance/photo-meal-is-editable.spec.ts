@@ -16,7 +16,7 @@ test('a photo becomes a meal whose edited kcal reaches Stats', async ({ phone, p
 
   await phone.getButton('Edit').click();
   await page.getByRole('textbox', { name: 'Calories', exact: true }).fill('400');
-  await phone.getButton('Save').click();
+  await phone.getButton(/^Save · 400/).click();
   await phone.openTab('Stats');
 
   await expect(phone.getCard('Calories')).toContainText(/400\skcal eaten/);

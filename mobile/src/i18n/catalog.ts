@@ -29,6 +29,7 @@ export { promises } from './messages/promises';
 export { purchaseIssues } from './messages/purchaseIssues';
 export { quickAdd } from './messages/quickAdd';
 export { reports } from './messages/reports';
+export { savedFoods } from './messages/savedFoods';
 export { settings } from './messages/settings';
 export { sources } from './messages/sources';
 export { stats } from './messages/stats';

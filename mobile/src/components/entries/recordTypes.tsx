@@ -2,7 +2,7 @@ import type { Collection, RecordOf } from '@/api/types';
 import type { EntryCollection } from '@/domain/collections';
 import { openSheet } from '@/stores/overlays';
 
-import { MealForm } from './meal/MealForm';
+import { openMealForm } from './meal/openMealForm';
 import type { FormCollection } from './recordAppearances';
 import type { EntryFormProps } from './useEntryEditor';
 import type { EntrySummary, SummaryContext } from './useSummaryContext';
@@ -41,7 +41,7 @@ function defineEntryType<C extends EntryCollection>(
 
 export const ENTRY_TYPES: { [C in EntryCollection]: EntryType<C> } = {
   meals: defineEntryType({
-    openForm: (props) => openSheet(<MealForm {...props} />, { isFullHeight: true }),
+    openForm: openMealForm,
     summarize: (meal, { t, format }) => ({
       title: meal.description,
       details: [t(`entries.mealTypes.${meal.mealType}`)],

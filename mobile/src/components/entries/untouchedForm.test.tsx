@@ -41,7 +41,7 @@ async function saveAfterRemoteDeletion<C extends FormCollection>(collection: C) 
   api.storeRecord(collection, { ...record, updatedAt: LATER, deletedAt: LATER });
   await advanceTime(400);
 
-  await pressControl('Save');
+  await pressControl(/^Save\b/);
   return api.listRecords(collection);
 }
 

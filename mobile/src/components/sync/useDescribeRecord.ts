@@ -26,6 +26,7 @@ export function useDescribeRecord(): (
 
   function findTitle(record: WritableRecord): string | undefined {
     if ('title' in record) return record.title;
+    if ('barcode' in record) return record.name;
     if ('fact' in record) return record.fact;
     if ('promiseId' in record) return promises[record.promiseId]?.title;
     return 'goalId' in record ? goals[record.goalId]?.title : undefined;

@@ -24,3 +24,8 @@ export function countPortions(item: MealItem): number | null {
   const count = Number((grams / portion.grams).toFixed(2));
   return count > 0 && Number.isInteger(count * 2) ? count : null;
 }
+
+/** Returns a portion's label without its leading count of one: "cup" for "1 cup". */
+export function getUnitName(portionLabel: string): string {
+  return portionLabel.replace(/^1\s?(?=\p{L})/u, '');
+}

@@ -1,3 +1,4 @@
+import { bounds } from '@/api/generated/bounds';
 import type { Meal, Schemas } from '@/api/types';
 
 import { foldText } from '../text';
@@ -11,7 +12,9 @@ export function scaleItem(item: MealItem, factor: number): MealItem {
     ...item,
     ...scaleNutrients(item, factor),
     // Rounded to milligrams, so that a floating-point error cannot cross the server's bounds.
-    grams: item.grams && Math.round(item.grams * factor * 1000) / 1000,
+    grams:
+      item.grams &&
+      Math.max(Math.round(item.grams * factor * 1000) / 1000, bounds.MealItem.grams.minimum),
     quantity: item.quantity && { ...item.quantity, amount: item.quantity.amount * factor },
   };
 }
@@ -52,7 +55,12 @@ export function buildManualItem(
   };
 }
 
-/** Returns the latest item of each name, newest first. A meal without items counts as one. */
+/** Items with equal keys are the same food: one saved food, or else one name. */
+export function getItemKey({ nutritionSource, foodId, name }: MealItem): string {
+  return nutritionSource === 'saved' && foodId ? foodId : foldText(name);
+}
+
+/** Returns the latest item of each food, newest first. A meal without items counts as one. */
 export function listRecentItems(meals: readonly Meal[]): MealItem[] {
   const items = meals
     .filter((meal) => !meal.isDraft)
@@ -60,12 +68,12 @@ export function listRecentItems(meals: readonly Meal[]): MealItem[] {
     .flatMap((meal) =>
       meal.items.length > 0 ? meal.items : buildManualItem(meal.description, meal),
     );
-  const itemsByName = new Map<string, MealItem>();
+  const itemsByKey = new Map<string, MealItem>();
   for (const item of items) {
-    const name = foldText(item.name);
-    if (!itemsByName.has(name)) itemsByName.set(name, item);
+    const key = getItemKey(item);
+    if (!itemsByKey.has(key)) itemsByKey.set(key, item);
   }
-  return [...itemsByName.values()];
+  return [...itemsByKey.values()];
 }
 
 /** Joins the names of `items`, truncated to `maxLength` code points. */

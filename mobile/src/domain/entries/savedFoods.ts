@@ -3,6 +3,7 @@ import type { RecordOf } from '@/api/types';
 
 import { sumBy } from '../numbers';
 import type { RecordFields } from '../records';
+import { countPortions } from './itemQuantities';
 import { buildManualItem, scaleItem, type MealItem } from './mealItems';
 import { buildNutrients, scaleNutrients, sumNutrients, type Nutrients } from './nutrients';
 
@@ -59,6 +60,14 @@ export function findServing(food: SavedFoodFields, servingLabel: string): MealIt
   const { grams, servingCount } = computeBatch(food);
   if (!grams || !servingCount) return null;
   return { label: food.label?.servingName ?? servingLabel, grams: grams / servingCount };
+}
+
+/** Returns the amount of an earlier `item` of `food`, if `food` still has a yield in its unit. */
+export function findEatenAmount(food: SavedFoodFields, item: MealItem): SavedAmount | undefined {
+  const { grams, servingCount } = computeBatch(food);
+  const count = countPortions(item);
+  if (count && servingCount) return { unit: 'serving', amount: count };
+  return item.grams && grams ? { unit: 'g', amount: item.grams } : undefined;
 }
 
 /**

@@ -1,78 +1,83 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { convertFoodToItem, type Food, type MealItem } from '@/domain/entries/mealItems';
-import { foldText, joinDetails } from '@/domain/text';
-import { useFormat } from '@/hooks/useFormat';
-import { sizes } from '@/theme/tokens';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { Food } from '@/domain/entries/mealItems';
+import { foldText } from '@/domain/text';
+import { sizes, spacing } from '@/theme/tokens';
 
+import { ChoiceRow } from './ChoiceRow';
 import { FoodRow } from './FoodRow';
+import { RowList } from './RowList';
+import { useFoodChoices, type FoodChoice } from './useFoodChoices';
 import { useFoodSearch } from './useFoodSearch';
 
-const MAX_RECENT_MATCHES = 2;
-const INITIAL_FOOD_COUNT = 4;
+const INITIAL_OWN_COUNT = 3;
+const INITIAL_FOOD_COUNT = 5;
 
 interface FoodResultsProps {
   query: string;
-  recentItems: MealItem[];
-  onAddItem(item: MealItem, portions?: Food['portions']): void;
+  /** The saved and recent foods, which need no network. */
+  ownChoices: FoodChoice[];
+  onOpen(choice: FoodChoice): void;
+  onAdd(choice: FoodChoice): void;
   onAddManualItem(name: string): void;
 }
 
-/** Matching recent items, then catalog foods, then manual entry. Only the catalog needs the network. */
-export function FoodResults({ query, recentItems, onAddItem, onAddManualItem }: FoodResultsProps) {
+/** The user's own matching foods, then the catalog's, then its weak matches, then manual entry. */
+export function FoodResults({ query, ownChoices, ...actions }: FoodResultsProps) {
   const { t } = useTranslation();
+  const { buildCatalogChoice } = useFoodChoices();
   const search = useFoodSearch(query);
   const [expandedQuery, setExpandedQuery] = useState<string>();
+  const isExpanded = query === expandedQuery;
+  const ownMatches = ownChoices.filter((choice) => matchesQuery(choice, query));
   const foods = search.data ?? [];
-  const visibleFoods = query === expandedQuery ? foods : foods.slice(0, INITIAL_FOOD_COUNT);
-  const recentMatches = recentItems
-    .filter((item) => foldText(item.name).includes(foldText(query)))
-    .slice(0, MAX_RECENT_MATCHES + (search.isError ? INITIAL_FOOD_COUNT : 0));
-  const hasNoMatch = search.isSuccess && foods.length + recentMatches.length === 0;
+  const visibleOwn = isExpanded ? ownMatches : ownMatches.slice(0, INITIAL_OWN_COUNT);
+  const visibleFoods = isExpanded ? foods : foods.slice(0, INITIAL_FOOD_COUNT);
+  const matches = visibleFoods.filter((food) => !food.isApproximate);
+  const suggestions = visibleFoods.filter((food) => food.isApproximate);
+  const hasMatch = visibleOwn.length + matches.length > 0;
+
+  const renderChoice = (choice: FoodChoice, key = choice.key) => (
+    <ChoiceRow key={key} choice={choice} onOpen={actions.onOpen} onToggle={actions.onAdd} />
+  );
+  const renderFood = (food: Food) => renderChoice(buildCatalogChoice(food), `catalog:${food.id}`);
 
   return (
     <>
-      <Section>
-        {recentMatches.map((item) => (
-          <ResultRow
-            key={item.name}
-            item={item}
-            label={t('foods.recent')}
-            onPress={() => onAddItem(item)}
-          />
-        ))}
-        {search.isPending && <Skeleton height={sizes.touchTarget} />}
-        {visibleFoods.map((food) => {
-          const item = convertFoodToItem(food);
-          return (
-            <ResultRow
-              key={food.id}
-              item={item}
-              label={food.portions[0]?.label}
-              onPress={() => onAddItem(item, food.portions)}
-            />
-          );
-        })}
-        {visibleFoods.length < foods.length && (
-          <Button
-            variant="text"
-            tone="meal"
-            label={t('foods.showMore')}
-            onPress={() => setExpandedQuery(query)}
-          />
-        )}
-        <FoodRow
-          name={t('foods.addManually', { name: query })}
-          details={t(hasNoMatch ? 'foods.noMatch' : 'foods.manualHint')}
-          icon="pencil-circle-outline"
-          onPress={() => onAddManualItem(query)}
+      {(hasMatch || search.isPending) && (
+        <RowList>
+          {visibleOwn.map((choice) => renderChoice(choice))}
+          {matches.map(renderFood)}
+          {search.isPending && (
+            <Column style={styles.skeleton}>
+              <Skeleton height={sizes.compactControl} />
+            </Column>
+          )}
+        </RowList>
+      )}
+      {suggestions.length > 0 && (
+        <Column gap="sm">
+          <Text variant="label" tone="textMuted" role="heading" style={styles.heading}>
+            {t('foods.didYouMean')}
+          </Text>
+          <RowList>{suggestions.map(renderFood)}</RowList>
+        </Column>
+      )}
+      {visibleOwn.length + visibleFoods.length < ownMatches.length + foods.length && (
+        <Button
+          variant="text"
+          tone="meal"
+          label={t('foods.showMore')}
+          onPress={() => setExpandedQuery(query)}
         />
-      </Section>
+      )}
       {search.isError && (
         <Notice
           icon="cloud-off-outline"
@@ -83,20 +88,24 @@ export function FoodResults({ query, recentItems, onAddItem, onAddManualItem }: 
           <Button variant="text" tone="weight" label={t('common.retry')} onPress={search.refetch} />
         </Notice>
       )}
+      <RowList>
+        <FoodRow
+          name={t('foods.addManually', { name: query })}
+          details={t(search.isSuccess && !hasMatch ? 'foods.noMatch' : 'foods.manualHint')}
+          onPress={() => actions.onAddManualItem(query)}
+        />
+      </RowList>
     </>
   );
 }
 
-function ResultRow({ item, label, onPress }: { item: MealItem; label?: string; onPress(): void }) {
-  const { formatGrams } = useFormat();
-  const details = joinDetails([label, item.grams !== null && formatGrams(item.grams)]);
-  return (
-    <FoodRow
-      name={item.name}
-      details={details}
-      kcal={item.kcal}
-      icon="plus-circle"
-      onPress={onPress}
-    />
-  );
+/** Every word of `query` must occur in the name or the brand, in any order. */
+function matchesQuery({ name, savedFood }: FoodChoice, query: string): boolean {
+  const text = foldText(`${savedFood?.brand ?? ''} ${name}`);
+  return query.split(/\s+/).every((word) => text.includes(foldText(word)));
 }
+
+const styles = StyleSheet.create({
+  heading: { marginLeft: spacing.xs },
+  skeleton: { paddingVertical: spacing.sm },
+});

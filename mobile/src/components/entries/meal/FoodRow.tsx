@@ -1,39 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { useFormat } from '@/hooks/useFormat';
-import { spacing } from '@/theme/tokens';
+import { getTint, useTheme } from '@/theme/theme';
+import { radius, sizes, spacing } from '@/theme/tokens';
 
 interface FoodRowProps {
   name: string;
   details: string;
   kcal?: number;
-  icon: IconName;
+  isSaved?: boolean;
   isExpanded?: boolean;
   onPress(): void;
+  /** A `RowAction`. */
+  action?: ReactNode;
 }
 
-export function FoodRow({ name, details, kcal, icon, isExpanded, onPress }: FoodRowProps) {
-  const { formatKcal } = useFormat();
+export function FoodRow({ name, details, kcal, action, ...props }: FoodRowProps) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
   return (
-    <Touchable aria-expanded={isExpanded} onPress={() => onPress()}>
-      <Row gap="sm" style={styles.row}>
-        <Column grow>
-          <Text weight="semibold" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="caption" tone="textMuted">
-            {details}
-          </Text>
-        </Column>
-        {kcal !== undefined && <Text variant="label">{formatKcal(kcal)}</Text>}
-        <Icon name={icon} size="lg" tone="meal" />
-      </Row>
+    <Row gap="xs">
+      <Touchable aria-expanded={props.isExpanded} onPress={props.onPress} style={styles.body}>
+        <Row gap="sm">
+          <Column grow>
+            <Row gap="xs">
+              <Text weight="semibold" numberOfLines={2} style={styles.name}>
+                {name}
+              </Text>
+              {props.isSaved && <Icon name="star" size="xs" tone="warning" />}
+            </Row>
+            <Text variant="caption" tone="textMuted">
+              {details}
+            </Text>
+          </Column>
+          {kcal !== undefined && (
+            <Column align="flex-end">
+              <Text weight="semibold">{formatNumber(kcal)}</Text>
+              <Text variant="caption" tone="textMuted">
+                {t('units.kcal')}
+              </Text>
+            </Column>
+          )}
+        </Row>
+      </Touchable>
+      {action}
+    </Row>
+  );
+}
+
+export function RowAction({ icon, ...props }: TouchableProps & { icon: IconName }) {
+  const { colors } = useTheme();
+  const isFilled = props['aria-checked'];
+  const backgroundColor = isFilled ? colors.area.meal : getTint('meal', 'fill');
+  return (
+    <Touchable {...props} style={styles.action}>
+      <Column align="center" justify="center" style={[styles.circle, { backgroundColor }]}>
+        <Icon name={icon} tone={isFilled ? 'onAccent' : 'meal'} />
+      </Column>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({
+  body: { flex: 1, paddingVertical: spacing.sm },
+  name: { flexShrink: 1 },
+  action: { alignItems: 'flex-end' },
+  circle: { width: sizes.badge.sm, height: sizes.badge.sm, borderRadius: radius.pill },
+});

@@ -1,115 +1,131 @@
 import { useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { bounds } from '@/api/generated/bounds';
 import { Card } from '@/components/ui/Card';
-import { FormTextField } from '@/components/ui/fields/FormTextField';
 import { Icon } from '@/components/ui/Icon';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { parseNumber, sumBy } from '@/domain/numbers';
+import type { Nutrients } from '@/domain/entries/nutrients';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/theme/theme';
-import { spacing, typography } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
-import { MACROS, type MacroField, type MealFormApi } from './useMealForm';
+import { FormNumberField } from './NumberField';
+import { RowList } from './RowList';
+import { MACROS, type MacroField, type MealFormApi } from './useMealFields';
 
-interface MealTotalsProps {
+interface TotalFieldsProps {
   control: MealFormApi['control'];
   onChange(field: 'kcal' | MacroField, text: string): void;
+  hasMacros: boolean;
+  shouldFocus: boolean;
 }
 
-export function MealTotals({ control, onChange }: MealTotalsProps) {
+export function TotalFields({ control, onChange, hasMacros, shouldFocus }: TotalFieldsProps) {
   const { t } = useTranslation();
-  const { errors } = useFormState({ control });
-  const [isEditingMacros, setIsEditingMacros] = useState(false);
-  const isExpanded = isEditingMacros || MACROS.some((macro) => errors[`${macro}G`]);
-
   return (
-    <Card area="meal" style={styles.card}>
-      <Row gap="lg">
-        <Column grow>
-          <FormTextField
+    <RowList>
+      <FormNumberField
+        control={control}
+        name="kcal"
+        label={t('entries.fields.kcal')}
+        unit={t('units.kcal')}
+        inputMode="numeric"
+        autoFocus={shouldFocus}
+        onChangeText={(text) => onChange('kcal', text)}
+      />
+      {hasMacros &&
+        MACROS.map((macro) => (
+          <FormNumberField
+            key={macro}
             control={control}
-            name="kcal"
-            label={t('entries.fields.kcal')}
-            unit={t('units.kcal')}
-            inputMode="numeric"
-            selectTextOnFocus
-            style={styles.kcal}
-            onChangeText={(text) => onChange('kcal', text)}
+            name={`${macro}G`}
+            label={t(`entries.fields.${macro}`)}
+            unit={t('units.g')}
+            onChangeText={(text) => onChange(`${macro}G`, text)}
           />
-        </Column>
-        <Touchable
-          aria-expanded={isExpanded}
-          accessibilityHint={t('foods.editMacros')}
-          style={styles.macros}
-          onPress={() => setIsEditingMacros(!isExpanded)}
-        >
-          <Row gap="sm">
-            <MacroBars control={control} />
-            <Icon name={isExpanded ? 'chevron-up' : 'pencil-outline'} size="sm" tone="meal" />
-          </Row>
-        </Touchable>
-      </Row>
-      {isExpanded && (
-        <Row gap="xs" align="flex-start">
-          {MACROS.map((macro) => (
-            <Column key={macro} grow>
-              <FormTextField
-                control={control}
-                name={`${macro}G`}
-                label={t(`entries.fields.${macro}`)}
-                unit={t('units.g')}
-                inputMode="decimal"
-                selectTextOnFocus
-                onChangeText={(text) => onChange(`${macro}G`, text)}
-              />
-            </Column>
-          ))}
-        </Row>
-      )}
-    </Card>
+        ))}
+    </RowList>
   );
 }
 
-/** Each bar is the macro's share of the three by weight. */
-function MacroBars({ control }: Pick<MealTotalsProps, 'control'>) {
+interface MealTotalsProps extends Omit<TotalFieldsProps, 'hasMacros'> {
+  /** Of the part that is eaten. */
+  nutrients: Nutrients;
+  /** False for a batch, whose totals are not those that are shown. */
+  isEditable: boolean;
+}
+
+/** The nutrient row, which expands to the fields of the meal's totals. */
+export function MealTotals({ nutrients, isEditable, ...fields }: MealTotalsProps) {
+  const { t } = useTranslation();
+  const { errors } = useFormState({ control: fields.control });
+  const [isOpen, setIsOpen] = useState(false);
+  const hasMacroError = MACROS.some((macro) => errors[`${macro}G`]);
+  const isExpanded = (isOpen && isEditable) || hasMacroError;
+
+  return (
+    <>
+      <Card area="meal" style={styles.card}>
+        {isEditable ? (
+          <Touchable
+            aria-expanded={isExpanded}
+            accessibilityHint={t('foods.editMacros')}
+            onPress={() => setIsOpen(!isExpanded)}
+          >
+            <Row>
+              <NutrientRow nutrients={nutrients} />
+              <Icon name={isExpanded ? 'chevron-up' : 'pencil-outline'} size="sm" tone="meal" />
+            </Row>
+          </Touchable>
+        ) : (
+          <Row>
+            <NutrientRow nutrients={nutrients} />
+          </Row>
+        )}
+      </Card>
+      {(isEditable || hasMacroError || errors.kcal) && (
+        <TotalFields {...fields} hasMacros={isExpanded} />
+      )}
+    </>
+  );
+}
+
+function NutrientRow({ nutrients }: { nutrients: Nutrients }) {
   const { t } = useTranslation();
   const { formatGrams } = useFormat();
   const { colors } = useTheme();
-  const values = useWatch({ control });
-  const amounts = MACROS.map((macro) => {
-    const parsed = parseNumber(values[`${macro}G`] ?? '', bounds.MealWrite[`${macro}G`]);
-    return { macro, grams: parsed.status === 'valid' ? parsed.value : 0 };
-  });
-  const totalGrams = sumBy(amounts, ({ grams }) => grams);
-
+  const columns = [
+    ...MACROS.map((macro) => ({
+      label: t(`entries.fields.${macro}`),
+      grams: nutrients[`${macro}G`],
+      color: colors.macro[macro],
+    })),
+    { label: t('savedFoods.fiber'), grams: nutrients.fiberG, color: colors.text },
+  ];
   return (
-    <Column grow gap="xs">
-      {amounts.map(({ macro, grams }) => (
-        <Column key={macro}>
-          <Row justify="space-between" wrap>
-            <Text variant="caption" tone="textMuted">
-              {t(`entries.fields.${macro}`)}
-            </Text>
-            <Text variant="caption" weight="semibold">
-              {formatGrams(grams)}
-            </Text>
-          </Row>
-          <ProgressBar progress={grams && grams / totalGrams} color={colors.macro[macro]} />
-        </Column>
-      ))}
-    </Column>
+    <Row grow wrap justify="space-around" style={styles.nutrients}>
+      {columns.map(
+        ({ label, grams, color }) =>
+          grams !== null && (
+            <Column key={label} align="center">
+              <Text weight="semibold" style={{ color }}>
+                {formatGrams(grams)}
+              </Text>
+              <Text variant="caption" tone="textMuted">
+                {label}
+              </Text>
+            </Column>
+          ),
+      )}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
-  kcal: { fontFamily: typography.metric.fontFamily, fontSize: typography.subtitle.fontSize },
-  macros: { flex: 1 },
+  nutrients: { columnGap: spacing.sm },
 });

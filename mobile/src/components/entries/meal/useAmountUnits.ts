@@ -10,14 +10,7 @@ import {
 import type { Food, MealItem } from '@/domain/entries/mealItems';
 import { useAccount } from '@/hooks/useAccount';
 
-const PORTION_STEP = 0.5;
-const MEASURE_OPTIONS = {
-  g: { labelKey: 'foods.grams', step: 10 },
-  oz: { labelKey: 'foods.ounces', step: 1 },
-  lb: { labelKey: 'units.lb', step: 0.5 },
-  ml: { labelKey: 'units.ml', step: 10 },
-  fl_oz: { labelKey: 'units.flOz', step: 1 },
-} as const;
+import { MEASURE_KEYS } from './useItemText';
 
 /** What an item's amount counts: a household portion, or a unit of weight or volume. */
 export interface AmountUnit {
@@ -25,7 +18,6 @@ export interface AmountUnit {
   label: string;
   /** Null for an item of unknown weight, which has no other unit. */
   grams: number | null;
-  step: number;
   /** What an item stores to reopen in this unit. */
   portion: MealItem['portion'];
   quantity: Omit<Quantity, 'amount'>;
@@ -40,16 +32,14 @@ export function useAmountUnits() {
       kind: 'portion',
       label: portion?.label ?? t('foods.portion'),
       grams: portion?.grams ?? null,
-      step: PORTION_STEP,
       portion,
       quantity: { unit: null, size: null },
     };
   }
 
   function buildMeasureUnit(measure: Measure, grams: number): AmountUnit {
-    const { labelKey, step } = MEASURE_OPTIONS[measure];
     const quantity = { unit: measure, size: null };
-    return { kind: 'measure', label: t(labelKey), grams, step, portion: null, quantity };
+    return { kind: 'measure', label: t(MEASURE_KEYS[measure]), grams, portion: null, quantity };
   }
 
   /** Returns the unit and the amount that `item` was entered in. The default is one of itself. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { bounds } from '@/api/generated/bounds';
-import { scaleItem, type Food, type MealItem } from '@/domain/entries/mealItems';
+import { getItemKey, scaleItem, type MealItem } from '@/domain/entries/mealItems';
 import { applyStatedTotals } from '@/domain/entries/mealTotals';
 import { parseNumber } from '@/domain/numbers';
 import { useFieldSchemas, type NumberFieldRule } from '@/hooks/useFieldSchemas';
@@ -9,6 +9,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/services/services';
 
 import { useAmountUnits, type AmountUnit } from './useAmountUnits';
+import type { FoodChoice } from './useFoodChoices';
 
 const GRAM_BOUNDS = bounds.MealItem.grams;
 const MIN_AMOUNT = 0.1;
@@ -18,6 +19,8 @@ const AMOUNT_FRACTION_DIGITS = 2;
 /** An item of the Meal form, with the text of its fields. */
 export interface ItemDraft {
   key: string;
+  /** The picker's row that added the item. A saved meal adds several. */
+  choice: Pick<FoodChoice, 'key' | 'savedFood'>;
   /** The values for `amount`. */
   item: MealItem;
   /** `item` before its kcal were typed. Each keystroke scales this one, so a 0 loses no macros. */
@@ -37,15 +40,16 @@ export function useItemDrafts() {
   const { buildNumberSchema } = useFieldSchemas();
   const { device } = useServices();
   const { getEnteredAmount, listUnits } = useAmountUnits();
-  const kcalRule = { ...bounds.MealWrite.kcal, isInteger: true, label: t('entries.fields.kcal') };
+  const kcalRule = { ...bounds.Ingredient.kcal, isInteger: true, label: t('entries.fields.kcal') };
 
-  function createDraft(item: MealItem, portions?: Food['portions']): ItemDraft {
+  function createDraft(item: MealItem, choice?: FoodChoice): ItemDraft {
     const { unit, amount } = getEnteredAmount(item);
     return {
       key: device.createUuid(),
+      choice: choice ?? { key: getItemKey(item) },
       item,
       baseItem: item,
-      units: listUnits(unit, portions ?? []),
+      units: listUnits(unit, choice?.portions ?? []),
       unit,
       amount,
       amountText: formatInputNumber(amount, AMOUNT_FRACTION_DIGITS),
@@ -125,7 +129,6 @@ export function useItemDrafts() {
   return {
     kcalRule,
     createDraft,
-    getAmountRule,
     replaceItem,
     changeAmount,
     changeUnit,

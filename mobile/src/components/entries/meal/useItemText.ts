@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { countPortions, findMeasuredAmount } from '@/domain/entries/itemQuantities';
+import { countPortions, findMeasuredAmount, getUnitName } from '@/domain/entries/itemQuantities';
 import type { MealItem } from '@/domain/entries/mealItems';
 import { joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 
-const MEASURE_KEYS = {
+export const MEASURE_KEYS = {
+  g: 'units.g',
   oz: 'units.oz',
   lb: 'units.lb',
   ml: 'units.ml',
@@ -25,7 +26,21 @@ export function useItemText() {
     return t('units.quantity', { value, unit: t(MEASURE_KEYS[measured.measure]) });
   }
 
+  /** Returns "1 bowl" or "2 × bowl", or false for an item that is not counted. */
+  function describeCountedPortion(item: MealItem): string | false {
+    const count = countPortions(item);
+    const isServing = item.quantity?.unit === 'serving';
+    const label = item.portion?.label ?? (isServing ? t('savedFoods.oneServing') : undefined);
+    if (count === null || count === 1) return count === 1 && (label ?? false);
+    return `${formatInputNumber(count, 2)} × ${getUnitName(label ?? t('foods.portion'))}`;
+  }
+
   return {
+    describeCountedPortion,
+
+    describeAmount: (item: MealItem) =>
+      joinDetails([describeCountedPortion(item), describeWeight(item)]) || t('foods.portion'),
+
     /** A portion's label, such as "1 bowl", has no plural, so any other count reads "×2". */
     describeCount(item: MealItem): string | undefined {
       const count = countPortions(item);

@@ -1,77 +1,64 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import isDeepEqual from 'fast-deep-equal';
-import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { bounds } from '@/api/generated/bounds';
 import type { Meal } from '@/api/types';
 import { toZonedDate } from '@/domain/dates';
+import { readEatenShare, readYield } from '@/domain/entries/batches';
 import { inferMealType } from '@/domain/entries/entries';
-import { buildManualItem, describeItems, type MealItem } from '@/domain/entries/mealItems';
+import {
+  buildManualItem,
+  describeItems,
+  scaleItem,
+  type MealItem,
+} from '@/domain/entries/mealItems';
 import { listMealItems } from '@/domain/entries/mealTotals';
 import { buildNutrients, sumNutrients } from '@/domain/entries/nutrients';
-import { useFieldSchemas } from '@/hooks/useFieldSchemas';
-import { useFormat } from '@/hooks/useFormat';
+import { listSavedFoodItems } from '@/domain/entries/savedFoods';
+import { useWrites } from '@/hooks/useWrites';
+import { closeSheet, showToast } from '@/stores/overlays';
 
 import { useEntryEditor, type EntryFormProps } from '../useEntryEditor';
-import { useItemDrafts, type ItemDraft } from './useItemDrafts';
+import { listDraftItems, useMealFields, type MealValues } from './useMealFields';
 
-export const MACROS = ['protein', 'carbs', 'fat'] as const;
-export type MacroField = `${(typeof MACROS)[number]}G`;
-export type MealFormApi = ReturnType<typeof useMealForm>['form'];
+export interface MealFormProps extends EntryFormProps<'meals'> {
+  mealType?: Meal['mealType'];
+  /** The items that a new meal starts with. */
+  items?: MealItem[];
+  initialView?: 'picker' | 'calories';
+  /** A step to show first, such as the scanner. */
+  initialStep?: ReactElement;
+}
 
 const { maxLength } = bounds.MealWrite.description;
 
-function useMealSchema() {
-  const { t } = useTranslation();
-  const { buildNumberSchema, buildOptionalNumberSchema, buildEntryTimeSchema } = useFieldSchemas();
-  const { kcalRule, findErrors } = useItemDrafts();
-  const buildMacroSchema = (macro: (typeof MACROS)[number]) =>
-    buildOptionalNumberSchema({
-      ...bounds.MealWrite[`${macro}G`],
-      label: t(`entries.fields.${macro}`),
-    });
-  const isDraftValid = (draft: ItemDraft) => !Object.values(findErrors(draft)).some(Boolean);
-  return z
-    .object({
-      // The search text, which also names the item of a meal with only typed totals.
-      query: z.string().trim().max(maxLength, t('validation.tooLong', { maxLength })),
-      drafts: z.array(z.custom<ItemDraft>().refine(isDraftValid)),
-      kcal: buildNumberSchema(kcalRule),
-      proteinG: buildMacroSchema('protein'),
-      carbsG: buildMacroSchema('carbs'),
-      fatG: buildMacroSchema('fat'),
-      chosenMealType: z.custom<Meal['mealType'] | null>(),
-      at: buildEntryTimeSchema(),
-    })
-    .refine(({ query, drafts }) => !query || drafts.length === 0, {
-      path: ['query'],
-      message: t('foods.unfinishedSearch'),
-    });
-}
-
-export function useMealForm(props: EntryFormProps<'meals'>) {
+export function useMealForm(props: MealFormProps) {
   const { record } = props;
   const { t } = useTranslation();
-  const { formatInputNumber } = useFormat();
-  const { createDraft } = useItemDrafts();
+  const { saveRecord } = useWrites();
   const editor = useEntryEditor('meals', props);
   const [storedItems] = useState(() => (record ? listMealItems(record) : []));
-  const [defaultValues] = useState(() => ({
-    query: '',
-    drafts: storedItems.map((item) => createDraft(item)),
-    kcal: formatInputNumber(record?.kcal),
-    proteinG: formatInputNumber(record?.proteinG),
-    carbsG: formatInputNumber(record?.carbsG),
-    fatG: formatInputNumber(record?.fatG),
-    chosenMealType: record?.mealType ?? null,
+  const { form, buildSavedFood } = useMealFields({
+    items: props.items ?? storedItems,
+    totals: record,
     at: editor.initialTime,
-  }));
-  const form = useForm({ resolver: zodResolver(useMealSchema()), defaultValues });
+    mealType: record?.mealType ?? props.mealType,
+    isLogged: true,
+    isNewEntry: !record,
+  });
   const [chosenMealType, at] = useWatch({ control: form.control, name: ['chosenMealType', 'at'] });
   const mealType = chosenMealType ?? inferMealType(toZonedDate(at, editor.timezone).getHours());
+
+  function listEatenItems(values: MealValues, share: number): MealItem[] {
+    const { drafts, query, yieldUnit: unit } = values;
+    if (drafts.length === 0) return [buildManualItem(query || t('foods.unnamedMeal'), values)];
+    const items = listDraftItems(drafts);
+    if (!values.isKept) return share === 1 ? items : items.map((item) => scaleItem(item, share));
+    const amount = Number((share * (readYield(values, unit) ?? 1)).toFixed(3));
+    return listSavedFoodItems(buildSavedFood(values), t('savedFoods.oneServing'), { unit, amount });
+  }
 
   function buildDescription(items: MealItem[]): string {
     const names = describeItems(items, maxLength);
@@ -79,28 +66,33 @@ export function useMealForm(props: EntryFormProps<'meals'>) {
   }
 
   /** A meal whose items are untouched keeps its stored values. */
-  function buildNutritionFields(items: MealItem[], kcal: number) {
+  function buildNutritionFields(items: MealItem[], typedKcal?: number) {
+    const totals = sumNutrients(items);
     return record && isDeepEqual(items, storedItems)
       ? { ...buildNutrients((nutrient) => record[nutrient]), items: record.items }
-      : { ...sumNutrients(items), kcal, items };
+      : { ...totals, kcal: typedKcal ?? Math.round(totals.kcal), items };
   }
 
-  const saveMeal = form.handleSubmit((values) => {
-    const { drafts, query } = values;
-    const items =
-      drafts.length > 0
-        ? drafts.map(({ item }) => ({ ...item, name: item.name.trim() }))
-        : [buildManualItem(query || t('foods.unnamedMeal'), values)];
+  async function saveMeal(values: MealValues): Promise<void> {
+    const isKept = values.isKept && values.drafts.length > 0;
+    if (isKept && !(await saveRecord('savedFoods', buildSavedFood(values)))) return;
+    const share = readEatenShare(values) ?? 1;
+    if (isKept && share === 0) {
+      closeSheet();
+      showToast({ message: t('savedFoods.kept', { name: values.name }) });
+      return;
+    }
+    const items = listEatenItems(values, share);
     const meal = {
       ...editor.buildSharedFields(values.at),
       eatenAt: values.at.toISOString(),
       mealType,
-      description: buildDescription(items),
-      ...buildNutritionFields(items, values.kcal),
+      description: isKept ? values.name : buildDescription(items),
+      ...buildNutritionFields(items, share === 1 ? values.kcal : undefined),
       photoId: record?.photoId ?? null,
     };
-    return editor.saveEntry(meal, meal.description);
-  });
+    await editor.saveEntry(meal, meal.description);
+  }
 
   return { editor, form, mealType, saveMeal };
 }

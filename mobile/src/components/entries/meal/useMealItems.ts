@@ -1,19 +1,25 @@
 import { useRef, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { bounds } from '@/api/generated/bounds';
 import type { Meal } from '@/api/types';
-import { buildManualItem, type Food, type MealItem } from '@/domain/entries/mealItems';
+import { buildManualItem, type MealItem } from '@/domain/entries/mealItems';
 import { applyStatedTotals } from '@/domain/entries/mealTotals';
 import { sumNutrients, type Nutrients } from '@/domain/entries/nutrients';
 import { parseNumber } from '@/domain/numbers';
+import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/services/services';
+import { showToast } from '@/stores/overlays';
 
+import { useFoodChoices, type FoodChoice } from './useFoodChoices';
 import { useItemDrafts, type ItemDraft } from './useItemDrafts';
-import { MACROS, type MacroField, type MealFormApi } from './useMealForm';
+import { MACROS, type MacroField, type MealFormApi } from './useMealFields';
+
+export type MealItemsApi = ReturnType<typeof useMealItems>;
+
+const { maxItems } = bounds.MealWrite.items;
 
 /** The totals typed since the items last changed. Each keystroke scales `baseItems` anew. */
 interface TotalsEdit {
@@ -22,13 +28,17 @@ interface TotalsEdit {
 }
 
 /** Keeps a meal's totals equal to its items: either one recomputes the other. */
-export function useMealItems({ control, setValue }: MealFormApi, entrySource: Meal['source']) {
+export function useMealItems(form: MealFormApi, entrySource: Meal['source']) {
+  const { control, getValues, setValue } = form;
   const { t } = useTranslation();
   const { formatInputNumber } = useFormat();
   const { haptics } = useServices();
-  const { kcalRule, createDraft, replaceItem } = useItemDrafts();
+  const { kcalRule, changeUnit, createDraft, replaceItem } = useItemDrafts();
+  const { buildSelectedChoice } = useFoodChoices();
+  const isMetric = useAccount((account) => account.units === 'metric');
   const drafts = useWatch({ control, name: 'drafts' });
   const [expandedKey, setExpandedKey] = useState(findOnlyDraft(drafts)?.key);
+  const [focusedKey, setFocusedKey] = useState<string>();
   const totalsEdit = useRef<TotalsEdit>(null);
   const { isSubmitted } = useFormState({ control });
   const options = { shouldDirty: true, shouldValidate: isSubmitted };
@@ -67,41 +77,88 @@ export function useMealItems({ control, setValue }: MealFormApi, entrySource: Me
     showTotals(nextDrafts, totals);
   }
 
-  /** Returns the totals that were typed before the meal had any item, as an item. */
-  function findTypedDraft(name: string): ItemDraft | undefined {
-    const totals = totalsEdit.current?.totals;
-    if (drafts.length > 0 || !totals?.kcal) return undefined;
-    return createDraft(buildManualItem(name, totals));
+  /** Returns false, and says why, if the meal has no room for `newDrafts`. */
+  function addDrafts(newDrafts: ItemDraft[]): boolean {
+    if (drafts.length + newDrafts.length > maxItems) {
+      showToast({ message: t('foods.itemLimit', { maxItems }) });
+      return false;
+    }
+    haptics.playTap();
+    setValue('query', '', options);
+    setDrafts([...drafts, ...newDrafts]);
+    return true;
   }
 
-  function addDraft(earlierDrafts: ItemDraft[], draft: ItemDraft): void {
-    haptics.playTap();
-    Keyboard.dismiss();
-    setValue('query', '', options);
-    setDrafts([...earlierDrafts, draft]);
-    setExpandedKey(draft.key);
+  function createDrafts(choice: FoodChoice): ItemDraft[] {
+    return choice.items.map((item) => createDraft(item, choice));
+  }
+
+  /** A catalog food opens as a weight, ready to be typed over, where grams are the usual unit. */
+  function prepareAmount(draft: ItemDraft, choice: FoodChoice): ItemDraft {
+    const gramUnit = draft.units.find((unit) => unit.quantity.unit === 'g');
+    return choice.isFromCatalog && isMetric && gramUnit ? changeUnit(draft, gramUnit) : draft;
+  }
+
+  function expandDraft(draft: ItemDraft | undefined): void {
+    setExpandedKey(draft?.key);
+    setFocusedKey(draft?.key);
+  }
+
+  function listChoiceDrafts(key: string): ItemDraft[] {
+    return drafts.filter(({ choice }) => choice.key === key);
   }
 
   return {
     drafts,
     expandedKey,
+    focusedKey,
     isSubmitted,
     changeTotal,
-    toggleDraft: (key: string) => setExpandedKey(key === expandedKey ? undefined : key),
+    toggleDraft: (key: string) => {
+      setExpandedKey(key === expandedKey ? undefined : key);
+      setFocusedKey(undefined);
+    },
     removeDraft: (key: string) => setDrafts(drafts.filter((draft) => draft.key !== key)),
     replaceDraft: (next: ItemDraft) =>
       setDrafts(drafts.map((draft) => (draft.key === next.key ? next : draft))),
 
-    addItem(item: MealItem, portions?: Food['portions']): void {
-      const typedDraft = findTypedDraft(t('foods.unnamedMeal'));
-      addDraft(typedDraft ? [typedDraft] : drafts, createDraft(item, portions));
+    addChoice(choice: FoodChoice): void {
+      if (addDrafts(createDrafts(choice))) expandDraft(undefined);
     },
 
+    removeChoice: ({ key }: FoodChoice) =>
+      setDrafts(drafts.filter(({ choice }) => choice.key !== key)),
+
+    /** Expands the item of `choice`, after adding it unless the meal has it. */
+    openChoice(choice: FoodChoice): void {
+      const addedDrafts = choice.isFromCatalog ? [] : listChoiceDrafts(choice.key);
+      if (addedDrafts.length > 0) {
+        setValue('query', '', options);
+        return expandDraft(findOnlyDraft(addedDrafts));
+      }
+      const newDrafts = createDrafts(choice).map((draft) => prepareAmount(draft, choice));
+      if (addDrafts(newDrafts)) expandDraft(findOnlyDraft(newDrafts));
+    },
+
+    /** Returns one choice for each food of the meal, with its amount as edited. */
+    listSelectedChoices: () =>
+      [...new Map(drafts.map(({ choice }) => [choice.key, choice])).values()].map((choice) =>
+        buildSelectedChoice(
+          choice,
+          listChoiceDrafts(choice.key).map(({ item }) => item),
+        ),
+      ),
+
     addManualItem(name: string): void {
-      addDraft(
-        drafts,
-        findTypedDraft(name) ?? { ...createDraft(buildManualItem(name)), kcalText: '' },
-      );
+      const draft = { ...createDraft(buildManualItem(name)), kcalText: '' };
+      if (addDrafts([draft])) expandDraft(draft);
+    },
+
+    /** Turns the totals of "Calories only" into an item, so that further foods add to them. */
+    keepTypedTotals(): void {
+      const totals = totalsEdit.current?.totals;
+      const name = getValues('query').trim() || t('foods.unnamedMeal');
+      if (totals?.kcal) addDrafts([createDraft(buildManualItem(name, totals))]);
     },
   };
 }

@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Row } from '@/components/ui/Stack';
+import type { SavedFoodFields } from '@/domain/entries/savedFoods';
+
+import { ChoiceRow } from './ChoiceRow';
+import { FoodRow, RowAction } from './FoodRow';
+import { RowList } from './RowList';
+import type { FoodChoice } from './useFoodChoices';
+import type { FoodTab } from './useOwnChoices';
+
+const PAGE_SIZE = 7;
+const EMPTY_ICONS = { recent: 'history', saved: 'star-outline', recipes: 'pot-steam' } as const;
+
+interface FoodListProps {
+  tab: FoodTab;
+  choices: FoodChoice[];
+  /** The selected choices, with their amounts as edited. */
+  selectedChoices: FoodChoice[];
+  onOpen(choice: FoodChoice): void;
+  onToggle(choice: FoodChoice): void;
+  /** Without `food`, starts a new recipe. Undefined where saved foods cannot be edited. */
+  onEdit?(food?: SavedFoodFields): void;
+}
+
+/** One tab of the picker, under the selected foods that the tab does not show. */
+export function FoodList({ tab, choices, selectedChoices, onEdit, ...actions }: FoodListProps) {
+  const { t } = useTranslation();
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [isEditing, setIsEditing] = useState(false);
+  const visibleChoices = choices.slice(0, visibleCount);
+  const unlistedChoices = selectedChoices.filter(
+    ({ key }) => !visibleChoices.some((choice) => choice.key === key),
+  );
+
+  function renderChoice(choice: FoodChoice) {
+    const { key, name, savedFood } = choice;
+    if (isEditing && onEdit && savedFood) {
+      const editFood = () => onEdit(savedFood);
+      const label = t('savedFoods.editNamed', { name });
+      const action = <RowAction icon="pencil-outline" aria-label={label} onPress={editFood} />;
+      return (
+        <FoodRow
+          key={key}
+          name={name}
+          details={choice.amountText}
+          action={action}
+          onPress={editFood}
+        />
+      );
+    }
+    const selected = selectedChoices.find((candidate) => candidate.key === key);
+    return (
+      <ChoiceRow
+        key={key}
+        choice={selected ?? choice}
+        isSelected={Boolean(selected)}
+        {...actions}
+      />
+    );
+  }
+
+  const link = { variant: 'text', tone: 'meal' } as const;
+  return (
+    <>
+      {unlistedChoices.length > 0 && <RowList>{unlistedChoices.map(renderChoice)}</RowList>}
+      {choices.length > 0 && <RowList>{visibleChoices.map(renderChoice)}</RowList>}
+      {choices.length + unlistedChoices.length === 0 && (
+        <EmptyState
+          area="meal"
+          icon={EMPTY_ICONS[tab]}
+          title={t(`foods.empty.${tab}.title`)}
+          message={t(`foods.empty.${tab}.message`)}
+        />
+      )}
+      {(visibleCount < choices.length || (onEdit && tab !== 'recent')) && (
+        <Row justify="center" wrap>
+          {visibleCount < choices.length && (
+            <Button
+              {...link}
+              label={t('foods.showMore')}
+              onPress={() => setVisibleCount(visibleCount * 3)}
+            />
+          )}
+          {onEdit && tab === 'recipes' && (
+            <Button
+              {...link}
+              icon="plus"
+              label={t('savedFoods.newRecipe')}
+              onPress={() => onEdit()}
+            />
+          )}
+          {onEdit && tab !== 'recent' && choices.length > 0 && (
+            <Button
+              {...link}
+              icon={isEditing ? 'check' : 'playlist-edit'}
+              label={t(isEditing ? 'common.done' : 'savedFoods.editList')}
+              onPress={() => setIsEditing(!isEditing)}
+            />
+          )}
+        </Row>
+      )}
+    </>
+  );
+}
