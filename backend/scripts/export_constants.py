@@ -11,6 +11,7 @@ from app.domain.chat import memories
 from app.domain.entries import workout_energy
 from app.domain.foods import saved_foods
 from app.domain.goals import goals
+from app.domain.strength import exercises, sets
 from app.domain.sync import retention
 from app.locales import crisis
 from app.schemas.base import MIN_YEAR
@@ -20,10 +21,12 @@ SHARED_CONSTANTS = {
     "BASIC_DAILY_AI_LIMIT": tiers.TIER_DEFINITIONS[tiers.Tier.BASIC].daily_ai_limit,
     "CRISIS_PATTERNS_BY_LOCALE": crisis_signals.PATTERNS_BY_LOCALE,
     "CRISIS_REPLIES": crisis.CRISIS_REPLIES,
+    "CUSTOM_EXERCISE_ID_PREFIX": exercises.CUSTOM_ID_PREFIX,
     "DEFAULT_BODY_WEIGHT_KG": workout_energy.DEFAULT_BODY_WEIGHT_KG,
     "DEFAULT_MET": workout_energy.DEFAULT_MET,
     "DEFAULT_SECONDS_PER_REP": workout_energy.DEFAULT_SECONDS_PER_REP,
     "DEFAULT_SPEED_KMH": workout_energy.DEFAULT_SPEED_KMH,
+    "EPLEY_DIVISOR": sets.EPLEY_DIVISOR,
     "FACT_OVERHEAD_BYTES": memories.FACT_OVERHEAD_BYTES,
     "GOAL_DAY_COUNT": goals.GOAL_DAY_COUNT,
     "HELPLINE_DIRECTORY": crisis.HELPLINE_DIRECTORY,
@@ -32,6 +35,7 @@ SHARED_CONSTANTS = {
     "GRAMS_PER_OUNCE": units.GRAMS_PER_OUNCE,
     "KG_PER_POUND": units.KG_PER_POUND,
     "KM_PER_MILE": units.KM_PER_MILE,
+    "MAX_ESTIMATED_REPS": sets.MAX_ESTIMATED_REPS,
     "MAX_FUTURE_OFFSET_MS": limits.MAX_FUTURE_OFFSET // timedelta(milliseconds=1),
     "MAX_GOALS_PER_SET": goals.MAX_GOALS_PER_SET,
     "MAX_PINNED_FACT_BYTES": memories.MAX_PINNED_FACT_BYTES,
@@ -49,6 +53,7 @@ SHARED_CONSTANTS = {
     "RETAINED_MESSAGE_COUNT": retention.RETAINED_MESSAGE_COUNT,
     "RETAINED_REPORT_COUNT": retention.RETAINED_REPORT_COUNT,
     "SAVED_FOOD_ID_PREFIX": saved_foods.SAVED_FOOD_ID_PREFIX,
+    "STRENGTH_ACTIVITY_ID": exercises.STRENGTH_ACTIVITY_ID,
 }
 
 if __name__ == "__main__":

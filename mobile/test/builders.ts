@@ -137,6 +137,7 @@ export function buildWorkout(overrides: Partial<Workout> = {}): Workout {
     bodyWeightKg: 70,
     kcalBurned: 280,
     isKcalComputed: true,
+    exercises: null,
     ...overrides,
   };
 }

@@ -55,6 +55,14 @@ class Repetitions(AnswerPart):
     reps: int | None = None
 
 
+class Load(AnswerPart):
+    kg: float | None = None
+    lb: float | None = None
+
+    def convert_to_load_kg(self) -> float | None:
+        return _convert_first("loadKg", (self.kg, 1), (self.lb, KG_PER_POUND))
+
+
 class Volume(AnswerPart):
     glasses: float | None = None
     ml: float | None = None

@@ -15,6 +15,8 @@ METRIC_NAMES = {
         "Calories burned", "Calorías quemadas", "소모 칼로리", "消費カロリー"
     ),
     "distance": build_texts("Distance", "Distancia", "거리", "距離"),
+    "best_set": build_texts("Best set", "Mejor serie", "최고 세트", "ベストセット"),
+    "volume": build_texts("Volume", "Volumen", "볼륨", "総負荷量"),
     "water": build_texts("Water", "Agua", "물", "水分"),
     "weight": build_texts("Weight", "Peso", "체중", "体重"),
     "fasting_hours": build_texts("Fasting", "Ayuno", "단식", "断食"),
@@ -37,6 +39,8 @@ UNIT_NAMES = {
     "grams": build_texts("g", "g", "g", "g"),
     "kg": build_texts("kg", "kg", "kg", "kg"),
     "lb": build_texts("lb", "lb", "lb", "lb"),
+    "reps": build_texts("rep|reps", "rep.|reps.", "회", "回"),
+    "seconds": build_texts("s", "s", "초", "秒"),
     "km": build_texts("km", "km", "km", "km"),
     "mi": build_texts("mi", "mi", "마일", "マイル"),
     "hours": build_texts("h", "h", "시간", "時間"),
@@ -52,6 +56,13 @@ UNIT_NAMES = {
 """A bar separates the singular from the plural."""
 
 PHRASES = {
+    "lifted": build_texts("lifted", "levantados", "들어 올린 무게", "挙げた重量"),
+    "one_rep_max": build_texts(
+        "Estimated one-rep max: {weight}",
+        "1RM estimado: {weight}",
+        "예상 1RM: {weight}",
+        "推定1RM: {weight}",
+    ),
     "quantity": build_texts("{value} {unit}", "{value} {unit}", "{value}{unit}", "{value}{unit}"),
     "today": build_texts("Today", "Hoy", "오늘", "今日"),
     "yesterday": build_texts("Yesterday", "Ayer", "어제", "昨日"),

@@ -49,6 +49,7 @@ class WorkoutEntry(Entry):
     distance_km: Mapped[float | None]
     sets: Mapped[int | None]
     reps: Mapped[int | None]
+    exercises: Mapped[list[JsonObject] | None]
     met: Mapped[float]
     body_weight_kg: Mapped[float]
     kcal_burned: Mapped[int]

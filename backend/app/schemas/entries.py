@@ -18,6 +18,7 @@ from app.schemas.base import (
     Timezone,
     WeightKg,
 )
+from app.schemas.exercises import WorkoutExercise, WorkoutExerciseRead
 
 NutrientGrams = Annotated[float, Field(ge=0, le=limits.MAX_NUTRIENT_GRAMS)]
 
@@ -128,7 +129,7 @@ class WorkoutFields(Schema):
     activity_id: str | None = None
     duration_min: int | None = None
     is_duration_estimated: bool = False
-    """If true, `durationMin` is derived from the distance or the reps on every write."""
+    """If true, `durationMin` is derived from the distance, reps or exercises on every write."""
     distance_km: float | None = None
     sets: int | None = None
     reps: int | None = None
@@ -144,19 +145,25 @@ class WorkoutWrite(EntryWrite, WorkoutFields):
     distance_km: float | None = Field(default=None, ge=0.01, le=limits.MAX_WORKOUT_DISTANCE_KM)
     sets: int | None = Field(default=None, ge=1, le=limits.MAX_WORKOUT_SETS)
     reps: int | None = Field(default=None, ge=1, le=limits.MAX_WORKOUT_REPS)
+    exercises: list[WorkoutExercise] | None = Field(
+        default=None, min_length=1, max_length=limits.MAX_WORKOUT_EXERCISES
+    )
+    """They determine `activityId`, and replace `distanceKm`, `sets` and `reps`."""
     met: float | None = Field(default=None, ge=limits.MIN_MET, le=limits.MAX_MET)
     """Used only for an activity that is not in the activity table."""
     kcal_burned: int | None = Field(default=None, ge=0, le=limits.MAX_WORKOUT_KCAL)
 
     @model_validator(mode="after")
     def require_amount(self) -> Self:
-        amounts = (self.duration_min, self.distance_km, self.reps, self.kcal_burned)
+        amounts = (self.duration_min, self.distance_km, self.reps, self.exercises, self.kcal_burned)
         if all(amount is None for amount in amounts):
-            raise ValueError("one of durationMin, distanceKm, reps and kcalBurned is required")
+            raise ValueError("durationMin, distanceKm, reps, exercises or kcalBurned is required")
         return self
 
 
 class WorkoutRead(EntryRead, WorkoutFields):
+    exercises: list[WorkoutExerciseRead] | None
+    """Null unless it is a strength workout."""
     met: float
     kcal_burned: int
     body_weight_kg: float

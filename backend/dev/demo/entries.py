@@ -12,6 +12,7 @@ from app.services.entries.entries import save_water, save_weight
 from app.services.entries.meals import save_meal
 from app.services.entries.workouts import save_workout
 from dev.demo.menu import BREAKFASTS, DINNERS, LUNCHES, SNACKS, build_meal
+from dev.demo.strength import seed_strength_workouts
 from dev.demo.timeline import (
     HISTORY_DAYS,
     backdate_context,
@@ -51,6 +52,7 @@ async def seed_entries(context: UserContext) -> None:
             await _seed_meals(context, day)
             await _seed_water(context, day)
             await _seed_workout(context, day)
+    await seed_strength_workouts(context)
 
 
 def build_weight(

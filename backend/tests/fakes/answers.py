@@ -56,3 +56,12 @@ def build_reference_answer(action, entry=0, **changes):
 
 def build_fact(fact, replaces=None, category="other"):
     return {"action": "remember", "fact": fact, "category": category, "replaces": replaces}
+
+
+def build_exercise_answer(name="Bench press", **overrides):
+    return {"name": name, "sets": 3, "reps": 8, "kg": 80, **overrides}
+
+
+def build_strength_answer(*exercises, **overrides):
+    exercises = exercises or [build_exercise_answer()]
+    return {"action": "workout", "name": "Push day", "exercises": exercises, **overrides}

@@ -1,5 +1,8 @@
 """Duration and energy of a workout. The app previews the same rules offline."""
 
+from collections.abc import Sequence
+
+from app.domain.strength.sets import SetValues
 from app.domain.units import round_half_up
 
 DEFAULT_BODY_WEIGHT_KG = 70.0
@@ -16,17 +19,25 @@ def estimate_duration_min(
     reps: int | None,
     speed_kmh: float | None,
     seconds_per_rep: float | None,
+    exercise_sets: Sequence[SetValues] = (),
 ) -> int | None:
-    """Return the minutes that a distance or `sets` x `reps` takes, or None without either."""
-    if distance_km is not None:
+    """Return the minutes that `exercise_sets`, a distance or `sets` x `reps` take, or None."""
+    rep_seconds = seconds_per_rep or DEFAULT_SECONDS_PER_REP
+    if exercise_sets:
+        minutes = _sum_minutes_with_rest(
+            [item.seconds or (item.reps or 0) * rep_seconds for item in exercise_sets]
+        )
+    elif distance_km is not None:
         minutes = distance_km / (speed_kmh or DEFAULT_SPEED_KMH) * 60
     elif reps is not None:
-        set_count = sets or 1
-        set_seconds = reps * (seconds_per_rep or DEFAULT_SECONDS_PER_REP)
-        minutes = (set_count * set_seconds + (set_count - 1) * REST_SECONDS_BETWEEN_SETS) / 60
+        minutes = _sum_minutes_with_rest([reps * rep_seconds] * (sets or 1))
     else:
         return None
     return max(1, round_half_up(minutes))
+
+
+def _sum_minutes_with_rest(set_seconds: list[float]) -> float:
+    return (sum(set_seconds) + (len(set_seconds) - 1) * REST_SECONDS_BETWEEN_SETS) / 60
 
 
 def compute_workout_kcal(met: float, body_weight_kg: float, duration_min: int) -> int:

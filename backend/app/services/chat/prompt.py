@@ -33,6 +33,7 @@ from app.services.chat.record_types import RECORD_TYPES, TaggedRecord
 from app.services.chat.user_state import UserState
 from app.services.context import UserContext
 
+MAX_LISTED_EXERCISE_COUNT = 6
 MAX_CONTEXT_NAME_LENGTH = 40
 MAX_CONTEXT_ITEM_COUNT = 8
 MAX_CONTEXT_MESSAGE_LENGTH = 300
@@ -168,6 +169,12 @@ def _summarize_record(record: RecordRead) -> str:
     match record:
         case MealRead():
             return f"{record.meal_type}, {record.kcal} kcal"
+        case WorkoutRead() if record.exercises:
+            exercises = ", ".join(
+                f"{_truncate_name(item.name)} {sum(not each.is_warm_up for each in item.sets)} sets"
+                for item in record.exercises[:MAX_LISTED_EXERCISE_COUNT]
+            )
+            return f"{_truncate_name(record.activity)}: {exercises}"
         case WorkoutRead():
             return f"{_truncate_name(record.activity)}, {record.duration_min or 0} min"
         case WaterRead():

@@ -13,11 +13,13 @@ from app.models.entries import WorkoutEntry
 from app.schemas.entries import WorkoutWrite
 from app.services.context import UserContext
 from app.services.entries.entries import build_entry_values, find_latest_weight_kg
+from app.services.strength.workout_exercises import choose_activity_id, resolve_exercise
 from app.services.sync.records import find_record, save_record
 
 
 async def save_workout(context: UserContext, entry_id: UUID, write: WorkoutWrite) -> WorkoutEntry:
     """Store a workout, deriving the duration and the kcal that the user did not state."""
+    write = _resolve_exercises(write)
     activity = _resolve_activity(write)
     met = activity.met if activity else write.met or DEFAULT_MET
     body_weight_kg = await _get_body_weight_kg(context, entry_id)
@@ -41,6 +43,14 @@ async def save_workout(context: UserContext, entry_id: UUID, write: WorkoutWrite
     return await save_record(context, WorkoutEntry, entry_id, values)
 
 
+def _resolve_exercises(write: WorkoutWrite) -> WorkoutWrite:
+    if not write.exercises:
+        return write
+    exercises = [resolve_exercise(exercise) for exercise in write.exercises]
+    fields = {"exercises": exercises, "activity_id": choose_activity_id(exercises)}
+    return write.model_copy(update=fields | {"distance_km": None, "sets": None, "reps": None})
+
+
 def _resolve_activity(write: WorkoutWrite) -> Activity | None:
     """A match inside the name replaces the default MET, but not an estimate for that name."""
     if activity := find_activity(write.activity_id or write.activity):
@@ -60,6 +70,7 @@ def _estimate_duration_min(write: WorkoutWrite, activity: Activity | None) -> in
         distance_km=write.distance_km,
         sets=write.sets,
         reps=write.reps,
+        exercise_sets=[item for exercise in write.exercises or [] for item in exercise.sets],
         speed_kmh=activity.speed_kmh if activity else None,
         seconds_per_rep=activity.seconds_per_rep if activity else None,
     )

@@ -22,6 +22,8 @@ MAX_AGE_WITHOUT_YEAR = timedelta(days=300)
 DISPLAY_UNITS = {
     (Measure.WEIGHT, Units.METRIC): ("kg", 1),
     (Measure.WEIGHT, Units.IMPERIAL): ("lb", KG_PER_POUND),
+    (Measure.LOAD, Units.METRIC): ("kg", 1),
+    (Measure.LOAD, Units.IMPERIAL): ("lb", KG_PER_POUND),
     (Measure.DISTANCE, Units.METRIC): ("km", 1),
     (Measure.DISTANCE, Units.IMPERIAL): ("mi", KM_PER_MILE),
 }
@@ -93,6 +95,8 @@ class QueryFormatter:
     def _build_part(self, value: float, measure: Measure) -> FigurePart:
         unit_name, unit_size = DISPLAY_UNITS.get((measure, self._units), (measure, 1))
         scale = 10 if measure in FRACTIONAL_MEASURES else 1
+        if measure == Measure.LOAD:
+            scale = 100
         rounded = Decimal(round_half_up(value / unit_size * scale)) / scale
         return self._attach_unit(rounded, unit_name)
 

@@ -22,6 +22,7 @@ from app.services.queries.entry_samples import (
 from app.services.queries.formatter import MINUTES_PER_HOUR
 from app.services.queries.query import Query
 from app.services.queries.series import Series, answer_series
+from app.services.queries.strength import answer_best_set, answer_volume
 
 TOTAL_FIRST = (
     Aggregation.TOTAL,
@@ -123,6 +124,12 @@ METRICS: dict[QueryMetric, MetricDefinition] = {
         Measure.KCAL, attrgetter("kcal_burned"), attrgetter("kcal_out")
     ),
     QueryMetric.DISTANCE: _define_workout_metric(Measure.DISTANCE, attrgetter("distance_km")),
+    QueryMetric.BEST_SET: MetricDefinition(
+        QueryTopic.WORKOUTS, answer_best_set, "all", is_filterable=True
+    ),
+    QueryMetric.VOLUME: MetricDefinition(
+        QueryTopic.WORKOUTS, answer_volume, "this_week", is_filterable=True
+    ),
     QueryMetric.WATER: _define_series(
         QueryTopic.WATER,
         Series(

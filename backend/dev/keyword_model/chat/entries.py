@@ -113,12 +113,14 @@ def _build_workout(statement: Statement, activity: Activity, language: Locale) -
     distance = None if is_kilo_a_load else read_distance(statement)
     sets = statement.find_quantity("sets")
     reps = statement.find_quantity("reps", "piece", COUNT) if activity.seconds_per_rep else None
+    has_load = statement.find_quantity(*WEIGHT_UNITS) is not None
     amount_fields = build_amount_fields(
         Quantity(minutes, "min") if minutes else None,
         distance,
         sets,
         reps and Quantity(reps.amount, "reps"),
         statement.find_quantity("kcal"),
+        read_weight_amount(statement, Units.METRIC) if reps and has_load else None,
     )
     return WorkoutOperation(
         action="workout",

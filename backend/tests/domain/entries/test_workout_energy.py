@@ -1,6 +1,7 @@
 import pytest
 
 from app.domain.entries.workout_energy import compute_workout_kcal, estimate_duration_min
+from app.schemas.exercises import ExerciseSetRead
 from tests.contract import load_contract_cases
 
 
@@ -14,6 +15,7 @@ def test_workout_energy_matches_the_contract(case):
         reps=case.get("reps"),
         speed_kmh=case.get("speedKmh"),
         seconds_per_rep=case.get("secondsPerRep"),
+        exercise_sets=[ExerciseSetRead(**fields) for fields in case.get("exerciseSets", [])],
     )
 
     kcal = compute_workout_kcal(case["met"], case["bodyWeightKg"], duration_min)

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from typing import Any
 
-from app.ai.chat_amounts import BodyWeight, Duration, Volume
+from app.ai.chat_amounts import BodyWeight, Duration, Load, Volume
 from app.ai.chat_fields import AnswerPart, LongText, Text, Timing
 from app.domain.entries.entries import MealType, is_weight_outlier
 from app.domain.errors import AppError, ErrorCode
@@ -15,7 +15,7 @@ from app.schemas.cycle import CycleDayRead
 from app.schemas.entries import MealRead, WaterRead, WeightRead, WorkoutRead
 from app.schemas.fasts import FastRead
 from app.schemas.promises import PromiseRead
-from app.services.chat.operations import promise, water, workout
+from app.services.chat.operations import promise, water, workout, workout_exercises
 from app.services.chat.operations.meal_changes import ItemChanges, build_item_changes
 from app.services.chat.turn_context import ChatTurnContext
 
@@ -46,7 +46,7 @@ def _list_keys(*parts: type[AnswerPart]) -> set[str]:
 
 KEYS_BY_RECORD_TYPE: dict[type[RecordRead], set[str]] = {
     MealRead: _list_keys(Labels, ItemChanges) | {"stated"},
-    WorkoutRead: _list_keys(workout.WorkoutAmounts, workout.Activity) | {"name"},
+    WorkoutRead: _list_keys(workout.WorkoutAmounts, workout.Activity, Load) | {"name", "remove"},
     WaterRead: _list_keys(Volume),
     WeightRead: _list_keys(BodyWeight),
     FastRead: _list_keys(Duration) | {"plan", "started", "ended"},
@@ -103,7 +103,7 @@ async def _change_meal(
 
 
 def _change_workout(record: WorkoutRead, changes: RecordChanges) -> dict[str, Any]:
-    fields = workout.build_amount_fields(changes)
+    fields = workout.build_amount_fields(changes) | _change_exercises(record, changes)
     if not workout.AMOUNT_FIELDS.isdisjoint(fields):
         if workout.has_assumed_duration(record):
             fields = {"duration_min": None} | fields
@@ -111,6 +111,27 @@ def _change_workout(record: WorkoutRead, changes: RecordChanges) -> dict[str, An
     if name := changes.name or changes.english:
         fields |= workout.build_activity_fields(name, changes)
     return fields
+
+
+def _change_exercises(record: WorkoutRead, changes: RecordChanges) -> dict[str, Any]:
+    """Sets, reps or a load without an exercise's name refer to the workout's only exercise."""
+    exercises = record.exercises or []
+    amounts = changes.model_dump(include={"sets", "reps", "kg", "lb"}, exclude_none=True)
+    has_load = bool(changes.kg or changes.lb)
+    stated_exercises = changes.exercises or []
+    if not stated_exercises and (has_load or (exercises and any(amounts.values()))):
+        if len(exercises) > 1:
+            message = "The change names no exercise, and the workout has several."
+            raise AppError(ErrorCode.VALIDATION_FAILED, message, field="exercises")
+        subject = {"name": record.activity, "sets": record.sets, "reps": record.reps}
+        if exercises:
+            subject = {"name": exercises[0].name, "english": exercises[0].exercise_id}
+        stated_exercises = [workout_exercises.StatedExercise(**subject | amounts)]
+    if not stated_exercises and not changes.remove:
+        return {}
+    exercises = workout_exercises.remove_exercises(exercises, changes.remove or [])
+    exercises = workout_exercises.apply_stated_exercises(exercises, stated_exercises)
+    return workout_exercises.dump_exercises(exercises)
 
 
 def _change_weight(

@@ -13,13 +13,13 @@ PROMPT = """\
 query: metric, [range, aggregation, filter]. For every question about the user's own data; the
 card gives the answer, so reply without it.
   metric: kcal, protein, carbs, fat, sugar, meals (what or how often they ate), top_foods,
-workouts (count), workout_minutes, kcal_burned, distance, water, weight, fasting_hours, steps,
-sleep, logged_days, entries (a day's log), promises; without range: left_today, streak,
-weight_goal, goals, active_fast, cycle (next period).
+workouts (count), workout_minutes, kcal_burned, distance, best_set, volume (lifted), water, weight,
+fasting_hours, steps, sleep, logged_days, entries (a day's log), promises; without range:
+left_today, streak, weight_goal, goals, active_fast, cycle (next period).
   range: a day, this_week, last_week, this_month, last_month, this_year, last_year, last_30_days
 (any number), YYYY-MM, day..day or all. Last night's sleep is today.
-  aggregation: total, mean, change, max, min or last. filter: an activity, a promise, a food in the
-user's words, or breakfast, lunch, dinner or snack.
+  aggregation: total, mean, change, max, min or last. filter: an activity, an exercise, a promise,
+a food in the user's words, or breakfast, lunch, dinner or snack.
   "My longest run?": {"action":"query","metric":"distance","range":"all","aggregation":"max",\
 "filter":"running"}"""
 

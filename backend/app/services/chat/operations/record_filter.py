@@ -69,6 +69,8 @@ def build_content_key(record: RecordRead) -> Hashable:
         case MealRead():
             names = [item.name for item in record.items] or [record.description]
             return frozenset(map(build_name_key, names))
+        case WorkoutRead() if record.exercises:
+            return frozenset(exercise.exercise_id for exercise in record.exercises)
         case WorkoutRead():
             return record.activity_id or build_name_key(record.activity), record.duration_min
         case WaterRead():
@@ -123,7 +125,7 @@ def _list_names(record: RecordRead) -> list[str]:
         case MealRead():
             return [record.description, *(item.name for item in record.items)]
         case WorkoutRead():
-            return [record.activity]
+            return [record.activity, *(exercise.name for exercise in record.exercises or [])]
         case PromiseRead():
             return [record.title]
     return []

@@ -78,6 +78,7 @@ export function useWorkoutForm(props: EntryFormProps<'workouts'>) {
       at: at.toISOString(),
       activityId: activity?.id ?? stored?.activityId ?? null,
       distanceKm,
+      exercises: record?.exercises ?? null,
       ...deriveWorkoutEnergy({
         ...activity,
         ...values,

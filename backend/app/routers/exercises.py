@@ -1,0 +1,28 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from app.data.exercises import load_exercises
+from app.routers.dependencies import Claims, ReadOnlyContext
+from app.schemas.exercises import ExerciseHistoryRead, ExerciseId, ExerciseRead, PerformanceRead
+from app.services.strength import performances
+
+router = APIRouter(prefix="/exercises", tags=["exercises"])
+
+
+@router.get("")
+async def list_exercises(_: Claims) -> list[ExerciseRead]:
+    return [ExerciseRead.model_validate(exercise) for exercise in load_exercises()]
+
+
+@router.get("/baselines")
+async def list_baselines(context: ReadOnlyContext) -> list[PerformanceRead]:
+    """Each exercise's best and last performance, both before the history window and in it."""
+    return await performances.list_baselines(context)
+
+
+@router.get("/history")
+async def get_exercise_history(
+    context: ReadOnlyContext, exercise_id: Annotated[ExerciseId, Query(alias="exerciseId")]
+) -> ExerciseHistoryRead:
+    return await performances.get_exercise_history(context, exercise_id)
