@@ -2,7 +2,7 @@
 
 from typing import Literal
 
-from pydantic import BaseModel
+from pydantic import BaseModel, Field
 
 from app.domain.habits.fasting import FastPlan
 from app.domain.preferences import Locale, Sex, Units
@@ -77,7 +77,7 @@ class ChatContext(BaseModel):
     units: Units
     may_recommend: bool
     today: TodayContext
-    week: WeekContext
+    week: WeekContext | None = None
     yesterday: DayContext | None = None
     """None if yesterday has no entry."""
     profile: ProfileContext | None = None
@@ -88,6 +88,7 @@ class ChatContext(BaseModel):
     recent_entries: list[EntryContext] = []
     """Ordered by last change, newest first."""
     memories: dict[int, str] = {}
-    """Facts by index."""
+    """Facts by index. The pinned ones are first."""
+    pinned_memory_count: int = Field(default=0, exclude=True)
     conversation: list[MessageContext] = []
     """Oldest first. As messages of their own, plain replies would be examples of a wrong format."""

@@ -17,7 +17,7 @@ from app.integrations.language_model import (
 )
 
 MAX_ANSWER_ATTEMPTS = 2
-RETRY_NOTE = "Your last answer was invalid. Write one short JSON object in exactly this format."
+RETRY_NOTE = "\n\nYour last answer was invalid. Write one short JSON object in exactly this format."
 RETRY_TEMPERATURE = 0.4
 
 
@@ -63,6 +63,6 @@ def _build_retry_request(request: CompletionRequest) -> CompletionRequest:
     The note joins the system message, because some chat templates require alternating roles.
     """
     system_message, *other_messages = request.messages
-    system_message = replace(system_message, text=f"{system_message.text}\n\n{RETRY_NOTE}")
+    system_message = replace(system_message, text=system_message.text + RETRY_NOTE)
     messages = [system_message, *other_messages]
     return replace(request, messages=messages, temperature=RETRY_TEMPERATURE)

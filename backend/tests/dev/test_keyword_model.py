@@ -9,7 +9,7 @@ from app.domain.preferences import Locale
 from app.domain.queries.queries import QueryMetric
 from app.integrations.language_model import CompletionRequest, PromptMessage
 from app.services.chat.answer import ChatAnswer
-from app.services.chat.prompt import CHAT_INSTRUCTIONS
+from app.services.chat.prompt import INSTRUCTION_VARIANTS
 from dev.keyword_model.chat.answer import build_chat_answer
 from dev.keyword_model.data import load_table
 from dev.keyword_model.parsing.quantities import Quantity
@@ -63,7 +63,7 @@ def send_text(text, jpeg_image=None, **context_fields):
         "recent_entries": RECENT_ENTRIES,
     }
     context = ChatContext(**defaults | context_fields)
-    prompt = build_chat_prompt(CHAT_INSTRUCTIONS, context, PromptMessage("user", text, jpeg_image))
+    prompt = build_chat_prompt(INSTRUCTION_VARIANTS, context, PromptMessage("user", text, jpeg_image))
     return build_chat_answer(CompletionRequest(prompt, "ChatAnswer", {}))
 
 

@@ -15,7 +15,7 @@ from app.ai.chat_context import (
     TodayContext,
     WeekContext,
 )
-from app.ai.chat_prompt import build_chat_prompt, build_instructions
+from app.ai.chat_prompt import build_chat_prompt, list_instruction_variants
 from app.domain.billing.tiers import Feature
 from app.domain.chat.messages import MessageRole
 from app.domain.stats.day_totals import DayTotals
@@ -39,13 +39,13 @@ MAX_CONTEXT_ITEM_COUNT = 8
 MAX_CONTEXT_MESSAGE_LENGTH = 300
 DAY_NAMES = {0: "today", 1: "yesterday"}
 
-CHAT_INSTRUCTIONS = build_instructions(definition.prompt for definition in OPERATIONS.values())
+INSTRUCTION_VARIANTS = list_instruction_variants(item.prompt for item in OPERATIONS.values())
 
 
 def build_prompt(
     context: UserContext, user_state: UserState, message: PromptMessage
 ) -> list[PromptMessage]:
-    return build_chat_prompt(CHAT_INSTRUCTIONS, _describe_user(context, user_state), message)
+    return build_chat_prompt(INSTRUCTION_VARIANTS, _describe_user(context, user_state), message)
 
 
 def _describe_user(context: UserContext, user_state: UserState) -> ChatContext:
@@ -74,6 +74,7 @@ def _describe_user(context: UserContext, user_state: UserState) -> ChatContext:
             for index, recent in enumerate(user_state.recent_records)
         ],
         memories={index: memory.fact for index, memory in enumerate(user_state.memories)},
+        pinned_memory_count=sum(memory.category.is_pinned for memory in user_state.memories),
         conversation=[_describe_message(message) for message in reversed(user_state.history)],
     )
 

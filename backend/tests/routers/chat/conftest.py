@@ -2,7 +2,6 @@ import json
 
 import pytest
 
-from app.services.chat.prompt import CHAT_INSTRUCTIONS
 from tests.fakes.answers import build_answer, build_reference_answer
 
 
@@ -24,7 +23,7 @@ def read_next_context(client, language_model):
     async def read_next_context(**form_fields):
         await client.send_chat(**form_fields)
         system_message = language_model.requests[-1].messages[0]
-        return json.loads(system_message.text.removeprefix(CHAT_INSTRUCTIONS))
+        return json.loads(system_message.text.rpartition("\n")[2])
 
     return read_next_context
 

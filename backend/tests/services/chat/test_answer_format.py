@@ -8,9 +8,10 @@ import pytest
 from app.ai.structured_output import build_json_schema
 from app.services.chat.answer import ChatAnswer, describe_operation
 from app.services.chat.operations.registry import OPERATIONS
-from app.services.chat.prompt import CHAT_INSTRUCTIONS
+from app.services.chat.prompt import INSTRUCTION_VARIANTS
 from tests.fakes.answers import build_answer, build_item_answer, build_meal_answer
 
+CHAT_INSTRUCTIONS = INSTRUCTION_VARIANTS[0]
 SCHEMA = build_json_schema(ChatAnswer)
 EXAMPLE_OPERATIONS = [
     operation

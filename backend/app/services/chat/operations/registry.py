@@ -35,6 +35,7 @@ _DEFINITIONS: list[OperationDefinition[Any]] = [
     period.DEFINITION,
     period_end.DEFINITION,
     promise.DEFINITION,
+    remember.DEFINITION,
     amend.DEFINITION,
     confirm.DEFINITION,
     copy.DEFINITION,
@@ -42,9 +43,9 @@ _DEFINITIONS: list[OperationDefinition[Any]] = [
     complete.DEFINITION,
     set_target.DEFINITION,
     pause.DEFINITION,
-    remember.DEFINITION,
     forget.DEFINITION,
     query.DEFINITION,
 ]
+"""A prompt that exceeds its size omits operations from the end."""
 
 OPERATIONS = {definition.action: definition for definition in _DEFINITIONS}
