@@ -63,7 +63,9 @@ def send_text(text, jpeg_image=None, **context_fields):
         "recent_entries": RECENT_ENTRIES,
     }
     context = ChatContext(**defaults | context_fields)
-    prompt = build_chat_prompt(INSTRUCTION_VARIANTS, context, PromptMessage("user", text, jpeg_image))
+    prompt = build_chat_prompt(
+        INSTRUCTION_VARIANTS, context, PromptMessage("user", text, jpeg_image)
+    )
     return build_chat_answer(CompletionRequest(prompt, "ChatAnswer", {}))
 
 

@@ -35,7 +35,7 @@ def build_chat_answer(request: CompletionRequest) -> ChatAnswer:
     phrases = Phrasebook(message.language, variant_seed)
     if user_message.jpeg_image:
         result = _read_caption(message, context, phrases)
-    elif command := read_command(user_message.text, context.memories):
+    elif command := read_command(user_message.text, context):
         reply_key = "deletion" if command.action == "delete" else "command"
         result = ParseResult(phrases.format_phrase(reply_key), [command])
     elif workout := read_strength_workout(user_message.text, message.language):
