@@ -46,6 +46,8 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
       calorieTarget: 2000,
       waterTargetGlasses: 8,
       glassMl: 250,
+      proteinTargetG: null,
+      fatTargetG: null,
       proteinG: 100,
       carbsG: 250,
       fatG: 67,

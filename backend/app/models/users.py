@@ -61,3 +61,5 @@ class DatedTargets(UserOwnedRow):
     calorie_target: Mapped[int]
     water_target_glasses: Mapped[int]
     glass_ml: Mapped[int]
+    protein_target_g: Mapped[int | None]
+    fat_target_g: Mapped[int | None]

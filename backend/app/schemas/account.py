@@ -31,7 +31,11 @@ class TargetsRead(Schema):
     calorie_target: int
     water_target_glasses: int
     glass_ml: int
+    protein_target_g: int | None
+    """What the user chose, as is `fat_target_g`. Null follows the calorie target."""
+    fat_target_g: int | None
     protein_g: int
+    """The effective target, as are `carbs_g` and `fat_g`."""
     carbs_g: int
     fat_g: int
 

@@ -12,7 +12,9 @@ from app.schemas.base import LocalDate
 from app.schemas.cards import Card
 from app.schemas.memories import MemoryFields, RemovedMemory
 
-SettingName = Literal["calorieTarget", "waterTargetGlasses", "glassMl", "goalWeightKg"]
+SettingName = Literal[
+    "calorieTarget", "waterTargetGlasses", "glassMl", "goalWeightKg", "proteinTargetG", "fatTargetG"
+]
 """The fields of `ProfilePatch` that chat can change."""
 
 
@@ -56,6 +58,8 @@ class SettingCard(Card):
     outcome: Literal["changed", "unchanged", "confirmation_required", "out_of_range"]
     setting: SettingName
     previous_value: float
+    was_default: bool = False
+    """Whether `previous_value` followed the calorie target. Revert then writes null."""
     value: float
     """Stored only if `outcome` is `changed`."""
     caution: Caution | None = None

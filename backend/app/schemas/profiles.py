@@ -14,6 +14,8 @@ HeightCm = Annotated[float, Field(ge=100, le=250)]
 Preferences = Annotated[list[Preference], Field(max_length=len(Preference))]
 CalorieTarget = Annotated[int, Field(ge=800, le=MAX_TARGET_KCAL)]
 WaterTargetGlasses = Annotated[int, Field(ge=1, le=30)]
+ProteinTargetG = Annotated[int, Field(ge=20, le=400)]
+FatTargetG = Annotated[int, Field(ge=20, le=300)]
 GlassMl = Annotated[int, Field(ge=50, le=1000)]
 
 
@@ -72,3 +74,5 @@ class ProfilePatch(Patch):
     calorie_target: CalorieTarget = OMITTED
     water_target_glasses: WaterTargetGlasses = OMITTED
     glass_ml: GlassMl = OMITTED
+    protein_target_g: ProteinTargetG | None = OMITTED
+    fat_target_g: FatTargetG | None = OMITTED

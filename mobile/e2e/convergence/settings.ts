@@ -28,5 +28,7 @@ export const PROFILE_CHOICES: Choices<Schemas['ProfilePatch']> = {
   fastingNoteAccepted: [true, false],
   calorieTarget: [1800, 2000, 2200],
   waterTargetGlasses: [6, 8, 10],
+  proteinTargetG: [120, 150, null],
+  fatTargetG: [50, 70, null],
   glassMl: [200, 250, 300],
 };

@@ -14,6 +14,9 @@ test.each(cautions.goalWeights)('$goalWeightKg kg at $heightCm cm gives $expecte
   expect(findGoalWeightCaution(item.goalWeightKg, item.heightCm)).toBe(item.expected);
 });
 
-test.each(macroCases)('the macro targets of $calorieTarget kcal match the contract', (item) => {
-  expect(computeMacroTargets(item.calorieTarget)).toEqual(item.expected);
-});
+test.each(macroCases)(
+  '$calorieTarget kcal with protein $proteinTargetG and fat $fatTargetG matches the contract',
+  (item) => {
+    expect(computeMacroTargets(item)).toEqual(item.expected);
+  },
+);

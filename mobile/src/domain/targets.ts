@@ -3,7 +3,11 @@
 import { MIN_HEALTHY_BMI, MIN_TARGET_KCAL } from '@/api/generated/constants';
 import type { Schemas } from '@/api/types';
 
-export type Caution = 'low_calorie_target' | 'underweight_goal';
+export type Caution = Schemas['Caution'];
+type MacroChoices = Pick<Schemas['TargetsRead'], 'calorieTarget' | 'proteinTargetG' | 'fatTargetG'>;
+
+const DEFAULT_PERCENTS = { protein: 20, fat: 30 };
+const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 };
 
 export function findCalorieTargetCaution(
   calorieTarget: number,
@@ -16,12 +20,23 @@ export function findGoalWeightCaution(goalWeightKg: number, heightCm: number): C
   return goalWeightKg / (heightCm / 100) ** 2 < MIN_HEALTHY_BMI ? 'underweight_goal' : null;
 }
 
-export function computeMacroTargets(calorieTarget: number) {
-  const computeGrams = (energyShare: number, kcalPerGram: number) =>
-    Math.round((calorieTarget * energyShare) / kcalPerGram);
+export function findMacroCaution(choices: MacroChoices): Caution | null {
+  return computeMacroTargets(choices).carbsG === 0 ? 'no_carbs_left' : null;
+}
+
+/** Carbohydrate gets the energy that protein and fat leave, or 0 if they leave none. */
+export function computeMacroTargets({ calorieTarget, proteinTargetG, fatTargetG }: MacroChoices) {
+  const computeKcal = (percent: number) => (calorieTarget * percent) / 100;
+  const remainingPercent =
+    100 - (proteinTargetG ? 0 : DEFAULT_PERCENTS.protein) - (fatTargetG ? 0 : DEFAULT_PERCENTS.fat);
+  const remainingKcal =
+    computeKcal(remainingPercent) -
+    (proteinTargetG ?? 0) * KCAL_PER_GRAM.protein -
+    (fatTargetG ?? 0) * KCAL_PER_GRAM.fat;
   return {
-    proteinG: computeGrams(0.2, 4),
-    carbsG: computeGrams(0.5, 4),
-    fatG: computeGrams(0.3, 9),
+    proteinG:
+      proteinTargetG ?? Math.round(computeKcal(DEFAULT_PERCENTS.protein) / KCAL_PER_GRAM.protein),
+    carbsG: Math.max(Math.round(remainingKcal / KCAL_PER_GRAM.carbs), 0),
+    fatG: fatTargetG ?? Math.round(computeKcal(DEFAULT_PERCENTS.fat) / KCAL_PER_GRAM.fat),
   };
 }

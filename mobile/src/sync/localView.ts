@@ -48,13 +48,16 @@ function applyAccountWrite(previous: Account, write: Write): Account {
         calorieTarget = account.targets.calorieTarget,
         waterTargetGlasses = account.targets.waterTargetGlasses,
         glassMl = account.targets.glassMl,
+        proteinTargetG = account.targets.proteinTargetG,
+        fatTargetG = account.targets.fatTargetG,
         ...profileChanges
       } = write.changes;
+      const macroChoices = { calorieTarget, proteinTargetG, fatTargetG };
       return {
         ...account,
         targets: {
-          ...computeMacroTargets(calorieTarget),
-          calorieTarget,
+          ...macroChoices,
+          ...computeMacroTargets(macroChoices),
           waterTargetGlasses,
           glassMl,
         },

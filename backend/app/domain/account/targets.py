@@ -1,8 +1,14 @@
-"""Daily targets."""
+"""Daily targets. The app has the same rule; see contract/macro-targets.json."""
 
 from dataclasses import dataclass
 
 from app.domain.units import round_half_up
+
+DEFAULT_PROTEIN_PERCENT = 20
+DEFAULT_FAT_PERCENT = 30
+KCAL_PER_GRAM_PROTEIN = 4
+KCAL_PER_GRAM_CARBS = 4
+KCAL_PER_GRAM_FAT = 9
 
 
 @dataclass(frozen=True)
@@ -10,18 +16,34 @@ class Targets:
     calorie_target: int = 2000
     water_target_glasses: int = 8
     glass_ml: int = 250
+    protein_target_g: int | None = None
+    """None follows `calorie_target` at the default percentage, as for `fat_target_g`."""
+    fat_target_g: int | None = None
 
     @property
     def protein_g(self) -> int:
-        return self._compute_macro_grams(energy_share=0.2, kcal_per_gram=4)
-
-    @property
-    def carbs_g(self) -> int:
-        return self._compute_macro_grams(energy_share=0.5, kcal_per_gram=4)
+        default_kcal = self._compute_kcal(DEFAULT_PROTEIN_PERCENT)
+        return self.protein_target_g or round_half_up(default_kcal / KCAL_PER_GRAM_PROTEIN)
 
     @property
     def fat_g(self) -> int:
-        return self._compute_macro_grams(energy_share=0.3, kcal_per_gram=9)
+        default_kcal = self._compute_kcal(DEFAULT_FAT_PERCENT)
+        return self.fat_target_g or round_half_up(default_kcal / KCAL_PER_GRAM_FAT)
 
-    def _compute_macro_grams(self, energy_share: float, kcal_per_gram: int) -> int:
-        return round_half_up(self.calorie_target * energy_share / kcal_per_gram)
+    @property
+    def carbs_g(self) -> int:
+        """The energy that protein and fat leave, or 0 if they leave none."""
+        remaining_percent = (
+            100
+            - (0 if self.protein_target_g else DEFAULT_PROTEIN_PERCENT)
+            - (0 if self.fat_target_g else DEFAULT_FAT_PERCENT)
+        )
+        remaining_kcal = (
+            self._compute_kcal(remaining_percent)
+            - (self.protein_target_g or 0) * KCAL_PER_GRAM_PROTEIN
+            - (self.fat_target_g or 0) * KCAL_PER_GRAM_FAT
+        )
+        return max(round_half_up(remaining_kcal / KCAL_PER_GRAM_CARBS), 0)
+
+    def _compute_kcal(self, percent: int) -> float:
+        return self.calorie_target * percent / 100

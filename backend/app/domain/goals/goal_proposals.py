@@ -16,6 +16,7 @@ class GoalKind(StrEnum):
     WORKOUT = auto()
     STEPS = auto()
     MEALS = auto()
+    PROTEIN = auto()
     SUGAR = auto()
     BEDTIME = auto()
     SLEEP = auto()
@@ -46,6 +47,7 @@ GOAL_DEFINITIONS = {
     GoalKind.WORKOUT: GoalDefinition(GoalMetric.WORKOUT_MINUTES, 20, (10, 15, 20, 30, 40, 50, 60)),
     GoalKind.STEPS: GoalDefinition(GoalMetric.STEP_COUNT, 7000, tuple(range(3000, 13_000, 1000))),
     GoalKind.MEALS: GoalDefinition(GoalMetric.MEAL_COUNT, 3, (2, 3)),
+    GoalKind.PROTEIN: GoalDefinition(GoalMetric.PROTEIN_GRAMS, 100, tuple(range(40, 170, 10))),
     GoalKind.SUGAR: GoalDefinition(GoalMetric.SUGAR_GRAMS, 50, (80, 70, 60, 50, 40, 30)),
     GoalKind.BEDTIME: GoalDefinition(GoalMetric.MANUAL, 1380, (1410, 1380, 1350, 1320)),
     GoalKind.SLEEP: GoalDefinition(GoalMetric.SLEEP_MINUTES, 420, (390, 420, 450, 480)),

@@ -17,6 +17,7 @@ class GoalMetric(StrEnum):
     WORKOUT_MINUTES = auto()
     STEP_COUNT = auto()
     MEAL_COUNT = auto()
+    PROTEIN_GRAMS = auto()
     SUGAR_GRAMS = auto()
     SLEEP_MINUTES = auto()
     FASTING_HOURS = auto()
@@ -43,6 +44,7 @@ TARGET_RANGES = {
     GoalMetric.WORKOUT_MINUTES: TargetRange(5, 300, step=5),
     GoalMetric.STEP_COUNT: TargetRange(1000, 40_000, step=500),
     GoalMetric.MEAL_COUNT: TargetRange(2, 6, step=1),
+    GoalMetric.PROTEIN_GRAMS: TargetRange(20, 400, step=5),
     GoalMetric.SUGAR_GRAMS: TargetRange(10, 150, step=5),
     GoalMetric.SLEEP_MINUTES: TargetRange(300, 720, step=30, display_unit_size=60),
     GoalMetric.FASTING_HOURS: TargetRange(12, 20, step=1),
@@ -74,8 +76,8 @@ def get_metric_value(metric: GoalMetric, totals: DayTotals) -> float | None:
         GoalMetric.WORKOUT_MINUTES: totals.workout_min,
         GoalMetric.STEP_COUNT: totals.steps,
         GoalMetric.MEAL_COUNT: totals.meal_count,
-        # Rounded to milligrams, because a floating-point sum depends on the order of its terms.
-        GoalMetric.SUGAR_GRAMS: None if totals.sugar_g is None else round(totals.sugar_g, 3),
+        GoalMetric.PROTEIN_GRAMS: _round_grams(totals.protein_g),
+        GoalMetric.SUGAR_GRAMS: _round_grams(totals.sugar_g),
         GoalMetric.SLEEP_MINUTES: totals.sleep_min,
         GoalMetric.FASTING_HOURS: totals.fasting_hours,
         GoalMetric.MANUAL: None,
@@ -91,3 +93,8 @@ def is_target_reached(metric: GoalMetric, target: float, totals: DayTotals, toda
     if metric == GoalMetric.SUGAR_GRAMS:
         return totals.date < today and value <= target
     return value >= target
+
+
+def _round_grams(grams: float | None) -> float | None:
+    """Round to milligrams, because a floating-point sum depends on the order of its terms."""
+    return None if grams is None else round(grams, 3)

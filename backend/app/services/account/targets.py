@@ -1,6 +1,6 @@
 """Targets by effective date, so that a change never alters a past day's result."""
 
-from dataclasses import asdict, dataclass, replace
+from dataclasses import asdict, dataclass
 from datetime import date
 
 from sqlalchemy import Select, delete
@@ -35,10 +35,10 @@ async def get_targets(context: UserContext, day: date) -> Targets:
     return _convert_row(row) if row else Targets()
 
 
-async def update_targets(context: UserContext, **changes: int) -> None:
+async def update_targets(context: UserContext, **changes: int | None) -> None:
     """Make the newest targets, with `changes` to their fields, effective from today."""
     await advance_revision(context)
-    targets = replace(await get_targets(context, date.max), **changes)
+    targets = Targets(**asdict(await get_targets(context, date.max)) | changes)
     # Travel to an earlier time zone can leave a row that is dated tomorrow.
     await context.session.execute(
         delete(DatedTargets).where(
@@ -61,4 +61,10 @@ def _select_targets(context: UserContext, end_date: date) -> Select[DatedTargets
 
 
 def _convert_row(row: DatedTargets) -> Targets:
-    return Targets(row.calorie_target, row.water_target_glasses, row.glass_ml)
+    return Targets(
+        row.calorie_target,
+        row.water_target_glasses,
+        row.glass_ml,
+        row.protein_target_g,
+        row.fat_target_g,
+    )

@@ -113,9 +113,11 @@ async def propose_goals(
 async def _load_starting_levels(
     context: UserContext, profile: Profile | ProfileWrite
 ) -> dict[GoalKind, float]:
-    glass_count = (await get_targets(context, context.today)).water_target_glasses
+    targets = await get_targets(context, context.today)
+    glass_count = targets.water_target_glasses
     return {
         **{kind: definition.default_level for kind, definition in GOAL_DEFINITIONS.items()},
         GoalKind.WATER: max(glass_count, TARGET_RANGES[GoalMetric.WATER_GLASSES].minimum),
+        GoalKind.PROTEIN: targets.protein_g,
         GoalKind.WORKOUT: choose_workout_minutes(profile.activity_level, profile.body_type),
     }

@@ -12,7 +12,7 @@ TODAY = date(2027, 1, 10)
 @pytest.mark.parametrize("case", load_contract_cases("goal-targets"))
 def test_target_result_matches_the_contract(case):
     day = TODAY - timedelta(days=1) if case["isFinished"] else TODAY
-    totals = DayTotals(day, glasses=case["value"], sugar_g=case["value"])
+    totals = DayTotals(day, glasses=case["value"], protein_g=case["value"], sugar_g=case["value"])
 
     is_reached = is_target_reached(GoalMetric(case["metric"]), case["target"], totals, TODAY)
 

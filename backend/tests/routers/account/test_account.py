@@ -8,6 +8,8 @@ async def test_account_without_a_profile_has_default_targets(create_client):
         "calorieTarget": 2000,
         "waterTargetGlasses": 8,
         "glassMl": 250,
+        "proteinTargetG": None,
+        "fatTargetG": None,
         "proteinG": 100,
         "carbsG": 250,
         "fatG": 67,

@@ -21,6 +21,8 @@ async def read_settings(client):
         ("water", 9, "glasses", "waterTargetGlasses", 9),
         ("water", 2.5, "liters", "waterTargetGlasses", 10),
         ("calories", 7531, "kj", "calorieTarget", 1800),
+        ("protein", 140, "g", "proteinG", 140),
+        ("fat", 55.4, "g", "fatG", 55),
         ("glass_size", 12, "fl_oz", "glassMl", 355),
         ("goal_weight", 135, "lb", "goalWeightKg", pytest.approx(61.235, abs=0.001)),
     ],
@@ -36,6 +38,8 @@ async def test_setting_is_stored(client, set_target, target, amount, unit, field
     [
         ("calories", 900, "kcal", "confirmation_required"),
         ("goal_weight", 45, "kg", "confirmation_required"),
+        ("fat", 250, "g", "confirmation_required"),
+        ("protein", 900, "g", "out_of_range"),
         ("calories", 300, "kcal", "out_of_range"),
         ("water", 8, "glasses", "unchanged"),
     ],
@@ -62,3 +66,11 @@ async def test_promise_is_paused_or_resumed(client, send_answer, is_resumed):
     records = await send_answer({"action": "pause", "entry": entry, "resume": is_resumed})
 
     assert records["promises"][0]["active"] is is_resumed
+
+
+async def test_first_protein_target_reports_the_default_that_it_replaced(client, set_target):
+    default_grams = (await read_settings(client))["proteinG"]
+
+    [card] = (await set_target("protein", 140, "g"))["cards"]
+
+    assert (card["previousValue"], card["wasDefault"]) == (default_grams, True)

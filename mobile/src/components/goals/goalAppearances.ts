@@ -9,6 +9,7 @@ export const GOAL_APPEARANCES: Record<Schemas['GoalMetric'], { area: Area; icon:
   workout_minutes: RECORD_APPEARANCES.workouts,
   step_count: { area: 'weight', icon: 'shoe-print' },
   meal_count: RECORD_APPEARANCES.meals,
+  protein_grams: { area: 'workout', icon: 'food-drumstick-outline' },
   sugar_grams: { area: 'meal', icon: 'candy-off-outline' },
   sleep_minutes: { area: 'sleep', icon: 'weather-night' },
   fasting_hours: RECORD_APPEARANCES.fasts,

@@ -11,7 +11,7 @@ export function useGoalText() {
   const { formatDate, formatDuration, formatGrams, formatNumber } = useFormat();
 
   function formatAmount(metric: Goal['metric'], amount: number): string {
-    if (metric === 'sugar_grams') return formatGrams(amount);
+    if (metric === 'protein_grams' || metric === 'sugar_grams') return formatGrams(amount);
     if (metric === 'sleep_minutes') return formatDuration(amount);
     if (metric === 'fasting_hours') return formatDuration(amount * 60);
     return formatNumber(amount);

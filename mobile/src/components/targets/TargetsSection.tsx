@@ -6,12 +6,20 @@ import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { openSheet } from '@/stores/overlays';
 
+import { MacroTargetSheet } from './MacroTargetSheet';
 import { CalorieTargetSheet, GlassSizeSheet, WaterTargetSheet } from './targetSheets';
 
 export function TargetsSection() {
   const { t } = useTranslation();
-  const { formatKcal, formatVolume } = useFormat();
-  const { calorieTarget, waterTargetGlasses, glassMl } = useAccount((account) => account.targets);
+  const { formatGrams, formatKcal, formatVolume } = useFormat();
+  const targets = useAccount((account) => account.targets);
+  const { calorieTarget, waterTargetGlasses, glassMl } = targets;
+
+  function describeMacroTarget(macro: 'protein' | 'fat'): string {
+    const grams = formatGrams(targets[`${macro}G`]);
+    return targets[`${macro}TargetG`] ? grams : t('targets.defaultGrams', { grams });
+  }
+
   return (
     <Section title={t('targets.title')}>
       <ListRow
@@ -20,6 +28,26 @@ export function TargetsSection() {
         title={t('targets.calorieTarget')}
         subtitle={formatKcal(calorieTarget)}
         onPress={() => openSheet(<CalorieTargetSheet />)}
+      />
+      <ListRow
+        icon="food-drumstick-outline"
+        area="meal"
+        title={t('targets.proteinTargetG')}
+        subtitle={describeMacroTarget('protein')}
+        onPress={() => openSheet(<MacroTargetSheet macro="protein" />)}
+      />
+      <ListRow
+        icon="peanut-outline"
+        area="meal"
+        title={t('targets.fatTargetG')}
+        subtitle={describeMacroTarget('fat')}
+        onPress={() => openSheet(<MacroTargetSheet macro="fat" />)}
+      />
+      <ListRow
+        icon="barley"
+        area="meal"
+        title={t('targets.carbsTarget')}
+        subtitle={t('targets.remainingGrams', { grams: formatGrams(targets.carbsG) })}
       />
       <ListRow
         icon="water-outline"

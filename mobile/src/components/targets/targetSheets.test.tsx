@@ -33,3 +33,32 @@ test('a glass size keeps its half ounce', async () => {
 
   expect(screen.getByText(/^12\.5\sfl\soz$/)).toBeOnTheScreen();
 });
+
+test('a protein target saved offline leaves carbohydrate the rest', async () => {
+  const { api } = await openSettings();
+  api.isReachable = false;
+
+  await pressControl(/Protein target/);
+  await fillField('Protein target', '150');
+  await pressControl('Save');
+
+  expect(screen.getByText(/^200\sg · the rest of your calories$/)).toBeOnTheScreen();
+});
+
+test('a fat target that leaves no carbohydrate asks first', async () => {
+  const { api } = await saveTarget('Fat target', '200');
+
+  expect(screen.getByText('No calories are left for carbs')).toBeOnTheScreen();
+  expect(api.account.targets.fatTargetG).toBeNull();
+});
+
+test('a protein target can follow the calories again', async () => {
+  const account = buildAccount();
+  const targets = { ...account.targets, proteinTargetG: 150, proteinG: 150 };
+  const { api } = await openSettings(new InMemoryApi({ ...account, targets }));
+
+  await pressControl(/Protein target/);
+  await pressControl(/^Follow my calories/);
+
+  expect(api.account.targets.proteinTargetG).toBeNull();
+});

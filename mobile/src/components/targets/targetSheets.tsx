@@ -1,22 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { readData } from '@/api/client';
 import { bounds } from '@/api/generated/bounds';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { findCalorieTargetCaution } from '@/domain/targets';
+import { findCalorieTargetCaution, findMacroCaution } from '@/domain/targets';
 import { convertFromMetric } from '@/domain/units';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useFormat } from '@/hooks/useFormat';
 import { useMeasureField } from '@/hooks/useMeasureField';
 
+import { TargetSheet } from './TargetSheet';
 import { useConfirmCaution } from './useConfirmCaution';
-import { ProfileFormSheet, useSaveProfile } from '../profile/ProfileFormSheet';
-import { useStepperForm, type ProfileForm } from '../profile/useStepperForm';
+import { useSaveProfile } from '../profile/ProfileFormSheet';
+import { useStepperForm } from '../profile/useStepperForm';
 
 export function CalorieTargetSheet() {
   const { t } = useTranslation();
@@ -25,7 +24,7 @@ export function CalorieTargetSheet() {
   const saveProfile = useSaveProfile();
   const confirmCaution = useConfirmCaution();
   const sex = useAccount((account) => account.profile?.sex ?? 'unstated');
-  const currentKcal = useAccount((account) => account.targets.calorieTarget);
+  const targets = useAccount((account) => account.targets);
   const { data: suggestion } = useQuery({
     queryKey: ['user', 'suggestedCalorieTarget'],
     queryFn: () => readData(api.GET('/profile/calorie-target')),
@@ -38,10 +37,12 @@ export function CalorieTargetSheet() {
       unit: t('units.kcal'),
     },
     step: 50,
-    startValue: currentKcal,
-    initialText: formatInputNumber(currentKcal),
+    startValue: targets.calorieTarget,
+    initialText: formatInputNumber(targets.calorieTarget),
     async onSubmit(calorieTarget) {
-      const caution = findCalorieTargetCaution(calorieTarget, sex);
+      const caution =
+        findCalorieTargetCaution(calorieTarget, sex) ??
+        findMacroCaution({ ...targets, calorieTarget });
       if (await confirmCaution(caution)) await saveProfile({ calorieTarget });
     },
   });
@@ -102,16 +103,4 @@ export function GlassSizeSheet() {
     onSubmit: (volume) => saveProfile({ glassMl: Math.round(toMetric(volume)) }),
   });
   return <TargetSheet form={form} />;
-}
-
-function TargetSheet({ form, children }: { form: ProfileForm; children?: ReactNode }) {
-  const { t } = useTranslation();
-  return (
-    <ProfileFormSheet title={t('targets.title')} form={form}>
-      {children}
-      <Text variant="caption" tone="textMuted">
-        {t('targets.appliesFromToday')}
-      </Text>
-    </ProfileFormSheet>
-  );
 }

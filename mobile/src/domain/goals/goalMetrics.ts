@@ -19,7 +19,8 @@ export function computeMetricValue(
     workout_minutes: metrics.workoutMin,
     step_count: metrics.steps,
     meal_count: meals.length || null,
-    sugar_grams: meals.length > 0 ? sumSugarGrams(meals) : null,
+    protein_grams: sumGrams(meals, 'proteinG'),
+    sugar_grams: sumGrams(meals, 'sugarG'),
     sleep_minutes: metrics.sleepMin,
     fasting_hours: metrics.fastingHours,
     manual: null,
@@ -28,8 +29,12 @@ export function computeMetricValue(
 }
 
 /** Rounded to milligrams, because a floating-point sum depends on the order of its terms. */
-function sumSugarGrams(meals: readonly RecordOf<'meals'>[]): number {
-  return Math.round(sumBy(meals, (meal) => meal.sugarG) * 1000) / 1000;
+function sumGrams(
+  meals: readonly RecordOf<'meals'>[],
+  nutrient: 'proteinG' | 'sugarG',
+): number | null {
+  if (meals.length === 0) return null;
+  return Math.round(sumBy(meals, (meal) => meal[nutrient]) * 1000) / 1000;
 }
 
 /**

@@ -26,7 +26,7 @@ export function MacroBar({ macro, grams, targetGrams }: MacroBarProps) {
           {formatNumber(grams)} / {formatGrams(targetGrams)}
         </Text>
       </Row>
-      <ProgressBar progress={grams / targetGrams} color={colors.macro[macro]} />
+      <ProgressBar progress={grams / Math.max(targetGrams, 1)} color={colors.macro[macro]} />
     </Column>
   );
 }

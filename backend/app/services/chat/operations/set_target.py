@@ -1,5 +1,6 @@
 """Changes a daily target, the glass size or the goal weight."""
 
+from dataclasses import asdict
 from typing import Literal
 
 from pydantic import ValidationError
@@ -10,7 +11,9 @@ from app.domain.account.cautions import (
     Caution,
     find_calorie_target_caution,
     find_goal_weight_caution,
+    find_macro_caution,
 )
+from app.domain.account.targets import Targets
 from app.domain.errors import AppError, ErrorCode
 from app.domain.units import round_half_up
 from app.models.profiles import Profile
@@ -23,12 +26,15 @@ from app.services.chat.operations.base import Operation, OperationDefinition
 from app.services.chat.turn_context import ChatTurnContext
 
 PROMPT = """\
-set: target, amount, unit. Changes a setting to a new total. target: calories, water (both per
-day), glass_size or goal_weight. unit: kcal, kj, glasses, ml, liters, fl_oz, kg, lb or stone."""
+set: target, amount, unit. Changes a setting to a new total. target: calories, protein, fat,
+water (all per day), glass_size or goal_weight. unit: kcal, kj, g, glasses, ml, liters, fl_oz,
+kg, lb or stone."""
 
-Target = Literal["calories", "water", "glass_size", "goal_weight"]
+Target = Literal["calories", "protein", "fat", "water", "glass_size", "goal_weight"]
 SETTINGS_BY_TARGET: dict[Target, SettingName] = {
     "calories": "calorieTarget",
+    "protein": "proteinTargetG",
+    "fat": "fatTargetG",
     "water": "waterTargetGlasses",
     "glass_size": "glassMl",
     "goal_weight": "goalWeightKg",
@@ -39,7 +45,7 @@ class SetOperation(Operation):
     action: Literal["set"]
     target: Target
     amount: float
-    unit: Literal["kcal", "kj", "glasses", "ml", "liters", "fl_oz", "kg", "lb", "stone"]
+    unit: Literal["kcal", "kj", "g", "glasses", "ml", "liters", "fl_oz", "kg", "lb", "stone"]
 
 
 async def apply_operation(turn: ChatTurnContext, operation: SetOperation) -> list[AnyCard]:
@@ -47,9 +53,15 @@ async def apply_operation(turn: ChatTurnContext, operation: SetOperation) -> lis
     context, setting = turn.context, SETTINGS_BY_TARGET[operation.target]
     profile, targets = await get_profile(context), await get_targets(context, context.today)
     value = _convert_amount(operation, targets.glass_ml)
-    previous_value = getattr(profile if setting == "goalWeightKg" else targets, to_snake(setting))
+    stored_value = getattr(profile if setting == "goalWeightKg" else targets, to_snake(setting))
+    macro_grams = {"protein": targets.protein_g, "fat": targets.fat_g}
+    previous_value = macro_grams.get(operation.target, stored_value)
     card = SettingCard(
-        outcome="changed", setting=setting, previous_value=previous_value, value=value
+        outcome="changed",
+        setting=setting,
+        previous_value=previous_value,
+        was_default=stored_value is None,
+        value=value,
     )
     try:
         patch = ProfilePatch.model_validate({setting: value})
@@ -58,7 +70,7 @@ async def apply_operation(turn: ChatTurnContext, operation: SetOperation) -> lis
         return [card]
     if value == previous_value:
         card.outcome = "unchanged"
-    elif caution := _find_caution(profile, setting, value):
+    elif caution := _find_caution(profile, targets, setting, value):
         card.outcome, card.caution = "confirmation_required", caution
     else:
         await update_profile(context, patch)
@@ -69,6 +81,8 @@ def _convert_amount(operation: SetOperation, glass_ml: int) -> float:
     amounts = {operation.unit: operation.amount}
     if operation.target == "calories":
         value = StatedValues.model_validate(amounts).convert_to_kcal()
+    elif operation.target in ("protein", "fat"):
+        value = amounts.get("g") or None
     elif operation.target == "goal_weight":
         value = BodyWeight.model_validate(amounts).convert_to_kg()
     else:
@@ -81,9 +95,15 @@ def _convert_amount(operation: SetOperation, glass_ml: int) -> float:
     return round_half_up(value / glass_ml if operation.target == "water" else value)
 
 
-def _find_caution(profile: Profile, setting: SettingName, value: float) -> Caution | None:
-    if setting == "calorieTarget":
-        return find_calorie_target_caution(round(value), profile.sex)
+def _find_caution(
+    profile: Profile, targets: Targets, setting: SettingName, value: float
+) -> Caution | None:
+    if setting == "calorieTarget" and (
+        caution := find_calorie_target_caution(round(value), profile.sex)
+    ):
+        return caution
+    if setting in ("calorieTarget", "proteinTargetG", "fatTargetG"):
+        return find_macro_caution(Targets(**asdict(targets) | {to_snake(setting): value}))
     if setting == "goalWeightKg":
         return find_goal_weight_caution(value, profile.height_cm)
     return None

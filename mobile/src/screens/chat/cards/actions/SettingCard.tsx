@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { bounds } from '@/api/generated/bounds';
-import type { Schemas } from '@/api/types';
+import type { Account, Schemas } from '@/api/types';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { Button } from '@/components/ui/Button';
 import { joinDetails } from '@/domain/text';
@@ -19,13 +19,13 @@ export function SettingCard({ card }: { card: Card }) {
   const { t } = useTranslation();
   const { updateProfile } = useWrites();
   const { appearance, label, formatValue } = useSettingDisplay(setting);
-  const storedValue = useAccount(({ targets, profile }) =>
-    setting === 'goalWeightKg' ? (profile?.goalWeightKg ?? previousValue) : targets[setting],
+  const storedValue = useAccount(
+    (account) => findEffectiveValue(account, setting) ?? previousValue,
   );
   const row = { ...appearance, title: formatValue(value) };
   const withState = (state: string) => joinDetails([label, state]);
 
-  function renderButton(buttonLabel: string, nextValue: number) {
+  function renderButton(buttonLabel: string, nextValue: number | null) {
     const onPress = () => updateProfile({ [setting]: nextValue });
     return <Button variant="text" tone={appearance.area} label={buttonLabel} onPress={onPress} />;
   }
@@ -49,7 +49,7 @@ export function SettingCard({ card }: { card: Card }) {
       <ActionCard
         {...row}
         subtitle={withState(t('chatActions.was', { value: formatValue(previousValue) }))}
-        action={renderButton(t('cards.revert'), previousValue)}
+        action={renderButton(t('cards.revert'), card.wasDefault ? null : previousValue)}
       />
     );
   }
@@ -80,9 +80,17 @@ export function SettingCard({ card }: { card: Card }) {
   );
 }
 
+function findEffectiveValue(
+  { targets, profile }: Account,
+  setting: Card['setting'],
+): number | undefined {
+  const { proteinG: proteinTargetG, fatG: fatTargetG } = targets;
+  return { ...targets, proteinTargetG, fatTargetG, goalWeightKg: profile?.goalWeightKg }[setting];
+}
+
 function useSettingDisplay(setting: Card['setting']) {
   const { t } = useTranslation();
-  const { formatKcal, formatNumber, formatVolume, formatWeight } = useFormat();
+  const { formatGrams, formatKcal, formatNumber, formatVolume, formatWeight } = useFormat();
   const { meals, water, weights } = RECORD_APPEARANCES;
   const formatGlasses = (count: number) =>
     t('units.quantity', { value: formatNumber(count), unit: t('units.glasses', { count }) });
@@ -92,6 +100,12 @@ function useSettingDisplay(setting: Card['setting']) {
       label: t('targets.calorieTarget'),
       formatValue: formatKcal,
     },
+    proteinTargetG: {
+      appearance: meals,
+      label: t('targets.proteinTargetG'),
+      formatValue: formatGrams,
+    },
+    fatTargetG: { appearance: meals, label: t('targets.fatTargetG'), formatValue: formatGrams },
     waterTargetGlasses: {
       appearance: water,
       label: t('targets.waterTargetGlasses'),
