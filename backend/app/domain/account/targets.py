@@ -1,6 +1,8 @@
 """Daily targets. The app has the same rule; see contract/macro-targets.json."""
 
-from dataclasses import dataclass
+from collections.abc import Mapping
+from dataclasses import dataclass, replace
+from typing import Any, Self
 
 from app.domain.units import round_half_up
 
@@ -44,6 +46,9 @@ class Targets:
             - (self.fat_target_g or 0) * KCAL_PER_GRAM_FAT
         )
         return max(round_half_up(remaining_kcal / KCAL_PER_GRAM_CARBS), 0)
+
+    def apply_changes(self, changes: Mapping[str, Any]) -> Self:
+        return replace(self, **changes)
 
     def _compute_kcal(self, percent: int) -> float:
         return self.calorie_target * percent / 100

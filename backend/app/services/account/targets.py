@@ -38,7 +38,7 @@ async def get_targets(context: UserContext, day: date) -> Targets:
 async def update_targets(context: UserContext, **changes: int | None) -> None:
     """Make the newest targets, with `changes` to their fields, effective from today."""
     await advance_revision(context)
-    targets = Targets(**asdict(await get_targets(context, date.max)) | changes)
+    targets = (await get_targets(context, date.max)).apply_changes(changes)
     # Travel to an earlier time zone can leave a row that is dated tomorrow.
     await context.session.execute(
         delete(DatedTargets).where(

@@ -18,6 +18,7 @@ import { LogAgainList } from './LogAgainList';
 import { QuickAddTile } from './QuickAddTile';
 import { useLogAgain } from './useLogAgain';
 import { WaterCard } from './WaterCard';
+import { openMealForm } from '../entries/meal/openMealForm';
 import { openNewEntryForm } from '../entries/openEntryForm';
 import { openPromiseForm } from '../promises/openPromiseForm';
 
@@ -40,14 +41,14 @@ function QuickAddSheet(props: { date?: LocalDate }) {
   return (
     <>
       {date !== today && <SheetTitle title={formatDate(date)} />}
-      <FoodSearchButton onPress={() => openNewEntryForm('meals', date)} />
+      <FoodSearchButton onPress={() => openMealForm({ date })} />
       <Row wrap align="stretch" style={styles.tiles}>
-        <QuickAddTile collection="meals" onPress={() => openNewEntryForm('meals', date)} />
+        <QuickAddTile collection="meals" onPress={() => openMealForm({ date })} />
         <QuickAddTile
           collection="meals"
           icon="fire"
           label={t('entries.fields.kcal')}
-          onPress={() => openNewEntryForm('meals', date)}
+          onPress={() => openMealForm({ date, initialView: 'calories' })}
         />
         <QuickAddTile collection="workouts" onPress={() => openNewEntryForm('workouts', date)} />
         <QuickAddTile collection="weights" onPress={() => openNewEntryForm('weights', date)} />

@@ -63,6 +63,7 @@ export function StatsScreen({
           onReset={() => setSelectedDate(null)}
         />
       }
+      contentKey={period}
       pinnedControl={
         <SegmentedControl<Period>
           label={t('stats.period')}

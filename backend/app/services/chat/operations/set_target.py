@@ -1,6 +1,5 @@
 """Changes a daily target, the glass size or the goal weight."""
 
-from dataclasses import asdict
 from typing import Literal
 
 from pydantic import ValidationError
@@ -103,7 +102,7 @@ def _find_caution(
     ):
         return caution
     if setting in ("calorieTarget", "proteinTargetG", "fatTargetG"):
-        return find_macro_caution(Targets(**asdict(targets) | {to_snake(setting): value}))
+        return find_macro_caution(targets.apply_changes({to_snake(setting): value}))
     if setting == "goalWeightKg":
         return find_goal_weight_caution(value, profile.height_cm)
     return None

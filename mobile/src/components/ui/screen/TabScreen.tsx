@@ -18,17 +18,14 @@ interface TabScreenProps {
   headerAccessory?: ReactNode;
   /** Stays below the title while the content scrolls. */
   pinnedControl?: ReactNode;
+  /** A change scrolls back to the top. */
+  contentKey?: string;
   children: ReactNode;
 }
 
 /** A tab's screen: a large title above content that scrolls clear of the tab bar. */
-export function TabScreen({
-  area,
-  title,
-  headerAccessory,
-  pinnedControl,
-  children,
-}: TabScreenProps) {
+export function TabScreen(props: TabScreenProps) {
+  const { area, title, headerAccessory, pinnedControl, contentKey, children } = props;
   const { background } = useTheme().colors;
   const { clearance } = useTabBarLayout();
   const paddingBottom = clearance + spacing.lg;
@@ -42,7 +39,7 @@ export function TabScreen({
       </Row>
       {pinnedControl && <Column style={styles.pinnedControl}>{pinnedControl}</Column>}
       <SyncNotice />
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <ScrollView key={contentKey} contentContainerStyle={[styles.content, { paddingBottom }]}>
         {children}
       </ScrollView>
       <LinearGradient

@@ -4,7 +4,7 @@ import type { Meal } from '@/api/types';
 import { openCopySheet } from '@/components/copy/CopySheet';
 import { useCopyDateError } from '@/components/copy/useCopyDateError';
 import { useCopyEntries } from '@/components/copy/useCopyEntries';
-import { openNewEntryForm } from '@/components/entries/openEntryForm';
+import { openMealForm } from '@/components/entries/meal/openMealForm';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { shiftDate, type LocalDate } from '@/domain/dates';
@@ -44,7 +44,7 @@ export function MealGroupCard({ date, mealType }: MealGroupProps) {
         )
       }
       addLabel={t('diary.addToMeal', { meal: title })}
-      onAdd={() => openNewEntryForm('meals', date)}
+      onAdd={() => openMealForm({ date, mealType })}
       onCopy={
         hasSavedEntries ? () => openCopySheet({ entries: savedEntries, mealType }) : undefined
       }

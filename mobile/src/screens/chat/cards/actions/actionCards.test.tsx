@@ -32,6 +32,7 @@ function renderSettingCard(fields: Partial<Schemas['SettingCard']>) {
     outcome: 'changed',
     setting: 'calorieTarget',
     previousValue: calorieTarget,
+    wasDefault: false,
     value: calorieTarget,
     caution: null,
     ...fields,
@@ -111,4 +112,18 @@ test('Undo restores a forgotten fact', async () => {
   await pressControl('Undo');
 
   expect(api.listRecords('memories')).toMatchObject([{ fact: 'Vegetarian' }]);
+});
+
+test('Revert makes a first protein target follow the calories again', async () => {
+  api.updateAccount({ targets: { ...api.account.targets, proteinTargetG: 140, proteinG: 140 } });
+  await renderSettingCard({
+    setting: 'proteinTargetG',
+    previousValue: 100,
+    wasDefault: true,
+    value: 140,
+  });
+
+  await pressControl('Revert');
+
+  expect(api.account.targets.proteinTargetG).toBeNull();
 });
