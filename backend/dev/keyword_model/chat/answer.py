@@ -74,7 +74,7 @@ def _read_change(
         deletion = DeleteOperation(action="delete", entry=index)
         return ParseResult(phrases.format_phrase("deletion"), [deletion])
     if correction := read_correction(message, context):
-        return ParseResult(phrases.format_phrase("correction"), [correction])
+        return ParseResult(phrases.format_phrase("command"), [correction])
     return None
 
 

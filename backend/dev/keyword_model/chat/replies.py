@@ -10,11 +10,7 @@ from dev.keyword_model.parsing.clauses import Mood
 from dev.keyword_model.parsing.message import ParsedMessage
 
 SUGGESTION_COUNT = 2
-PHRASES_BY_MOOD = {
-    Mood.PLANNED: "plan",
-    Mood.OTHER_PERSON: "other_person",
-    Mood.NEGATED: "negation",
-}
+PHRASES_BY_MOOD = {Mood.PLANNED: "plan", Mood.OTHER_PERSON: "negation", Mood.NEGATED: "negation"}
 SMALL_TALK_CUES = ("low_mood", "sleep", "fast", "greeting", "thanks")
 
 
@@ -22,8 +18,6 @@ def comment_on_entries(entries: list[Operation], phrases: Phrasebook) -> str:
     """Ask about a draft. Otherwise comment on at most two kinds of entry."""
     if any(map(_is_draft, entries)):
         return phrases.format_phrase("draft")
-    if all(isinstance(entry, EntryTiming) and entry.day for entry in entries):
-        return phrases.format_phrase("past_day")
     kinds = list(dict.fromkeys(entry.action for entry in entries))[:2]
     return phrases.join_sentences(*map(phrases.format_phrase, kinds))
 
@@ -37,8 +31,6 @@ def respond_without_entries(message: ParsedMessage, phrases: Phrasebook) -> str:
     keys += filter(message.has_cue, SMALL_TALK_CUES)
     if message.has_cue("period"):
         keys.append("period_remark")
-    if any(statement.meal_type for statement in message.statements):
-        keys.append("meal_needs_food")
     return phrases.format_phrase(keys[0] if keys else "not_understood")
 
 
