@@ -27,8 +27,8 @@ from app.services.habits.promises import list_schedules
 from app.services.sync.records import find_record, select_records
 
 PROMPT = """\
-complete: name, [day]. The user did one of the promises or goals in the context; name is its title.
-  "took my vitamins": {"action":"complete","name":"Take vitamins"}"""
+complete: name, [day]. The user did one of the promises or goals in the context; name is its
+title."""
 
 OUTCOME_PRIORITY = ("completed", "mission_required", "unchanged", "not_due")
 """Of several promises that match, those with the first of these outcomes are meant."""

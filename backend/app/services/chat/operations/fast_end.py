@@ -17,7 +17,9 @@ from app.services.chat.operations.fast_start import create_fast
 from app.services.chat.turn_context import ChatTurnContext
 from app.services.habits.fasts import find_active_fast, save_fast
 
-PROMPT = 'fast_end: [hours, minutes, seconds, day, time, plan]. Also for "I fasted 16 hours".'
+PROMPT = """\
+fast_end: [hours, minutes, seconds, day, time, plan]. Also for "I fasted 16 hours", or after a past
+fast_start."""
 
 
 class FastEndOperation(Timing, Duration, Operation):

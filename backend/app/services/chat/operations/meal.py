@@ -30,7 +30,8 @@ meal: items, [type, stated, day, time, confidence]. One per sitting; drinks with
 breakfast, lunch, dinner or snack. An item: name, unit, amount, then your estimate of its total
 grams, kcal, protein, carbs, fat, sugar, [size, english, stated]. unit: count ("2 eggs"), described
 ("a splash", a photo), unstated (no amount given), {", ".join(FoodUnit)}.
-size: small, medium or large. english: its English name if name is not; say raw or dry if so."""
+Without a number, amount is 1. size: small, medium or large. english: its English name if name is
+not; cooked unless it says raw or dry."""
 
 
 def _replace_unknown_unit(unit: object) -> object:
