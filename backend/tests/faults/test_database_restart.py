@@ -5,10 +5,10 @@ import pytest
 from websockets import ConnectionClosedError, connect
 
 from app.services.chat.ai_usage import LEASE_DURATION
+from dev.loopback import serve_on_loopback
 from tests.event_socket import receive_revision, subscribe_socket, wait_for_listeners
 from tests.fakes.answers import build_answer, build_water_answer
 from tests.fakes.database_proxy import DatabaseProxy
-from tests.loopback import serve_on_loopback
 from tests.polling import poll_until_truthy
 from tests.raw_sql import block_table_writes, wait_for_blocked_write
 

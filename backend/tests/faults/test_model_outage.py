@@ -8,10 +8,10 @@ import pytest
 from app.integrations.chat_completions.model import ChatCompletionsModel
 from app.integrations.chat_completions.settings import LanguageModelSettings
 from app.integrations.http_client import create_http_client
+from dev.loopback import serve_on_loopback
 from tests.fakes.answers import build_answer, build_water_answer
 from tests.fakes.completions_server import CompletionsServer, build_completion
 from tests.fakes.malformed_responses import MALFORMED_RESPONSES
-from tests.loopback import serve_on_loopback
 
 
 @pytest.fixture

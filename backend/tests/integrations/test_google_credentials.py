@@ -6,8 +6,8 @@ from fastapi import FastAPI, HTTPException
 from app.domain.errors import AppError
 from app.integrations import google_credentials
 from app.integrations.google_credentials import ServiceAccountCredentials
+from dev.loopback import serve_on_loopback
 from tests.fakes.signing_keys import write_service_account_key
-from tests.loopback import serve_on_loopback
 
 CLIENT_EMAIL = "api@haru.test"
 

@@ -10,10 +10,10 @@ from pathlib import Path
 import httpx
 import pytest
 
+from dev.loopback import serve_on_loopback
 from dev.routes import build_dev_router
 from tests.fakes.coach_model import REPORT_ANSWER
 from tests.fakes.completions_server import CompletionsServer, build_completion
-from tests.loopback import serve_on_loopback
 from tests.polling import TIMEOUT_SECONDS, poll_until_truthy
 
 BACKEND_DIRECTORY = Path(__file__).parents[2]

@@ -11,11 +11,11 @@ import pytest
 
 from dev.config import DevSettings
 from dev.database import create_database, drop_database, replace_database_name
+from dev.loopback import serve_on_loopback
 from tests.api_client import ApiClient
 from tests.fakes.answers import build_answer, build_water_answer
 from tests.fakes.completions_server import CompletionsServer, build_completion
 from tests.fakes.smtp_server import serve_smtp
-from tests.loopback import serve_on_loopback
 from tests.production.processes import BACKEND_DIRECTORY, Deployment
 
 

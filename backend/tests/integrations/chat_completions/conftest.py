@@ -2,8 +2,8 @@ import pytest
 
 from app.integrations.chat_completions.model import create_language_model
 from app.integrations.chat_completions.settings import LanguageModelSettings
+from dev.loopback import serve_on_loopback
 from tests.fakes.completions_server import CompletionsServer
-from tests.loopback import serve_on_loopback
 
 
 @pytest.fixture

@@ -9,8 +9,8 @@ from app.domain.errors import AppError
 from app.integrations.http_client import create_http_client
 from app.integrations.push.fcm import FcmSender, FcmSettings
 from app.integrations.push.sender import PushOutcome
+from dev.loopback import serve_on_loopback
 from tests.fakes.signing_keys import get_rsa_key, write_service_account_key
-from tests.loopback import serve_on_loopback
 
 CLIENT_EMAIL = "api@haru.test"
 

@@ -2,10 +2,10 @@ import pytest
 
 from app.integrations.apple_identity import AppleIdClient, AppleSignInSettings
 from app.integrations.http_client import create_http_client
+from dev.loopback import serve_on_loopback
 from tests.fakes.apple_id_server import TEAM_ID, AppleIdServer
 from tests.fakes.malformed_responses import MALFORMED_RESPONSES, replace_responses
 from tests.fakes.signing_keys import encode_private_key
-from tests.loopback import serve_on_loopback
 
 
 @pytest.fixture

@@ -3,6 +3,7 @@ import pytest
 from app.domain.billing.subscriptions import Store
 from app.integrations.http_client import create_http_client
 from app.integrations.purchases.app_store import AppStoreSettings, AppStoreVerifier
+from dev.loopback import serve_on_loopback
 from tests.billing_requests import deliver_purchase, get_entitlement, get_tier
 from tests.fakes.app_store_server import (
     APP_APPLE_ID,
@@ -16,7 +17,6 @@ from tests.fakes.app_store_server import (
 )
 from tests.fakes.malformed_responses import MALFORMED_RESPONSES, replace_responses
 from tests.fakes.signing_keys import encode_private_key
-from tests.loopback import serve_on_loopback
 
 
 @pytest.fixture

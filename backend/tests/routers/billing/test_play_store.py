@@ -6,11 +6,11 @@ import pytest
 from app.domain.billing.subscriptions import Store
 from app.integrations.http_client import create_http_client
 from app.integrations.purchases.play_store import PlayStoreSettings, PlayStoreVerifier
+from dev.loopback import serve_on_loopback
 from tests.billing_requests import deliver_purchase, get_tier
 from tests.fakes.malformed_responses import MALFORMED_RESPONSES, replace_responses
 from tests.fakes.play_server import CLIENT_EMAIL, PlayServer, build_line_item
 from tests.fakes.signing_keys import sign_identity_token, write_service_account_key
-from tests.loopback import serve_on_loopback
 
 NOTIFICATION_PATH = "/billing/notifications/play-store"
 PUSH_CLAIMS = {

@@ -5,9 +5,9 @@ import pytest
 from httpx_sse import EventSource
 
 from app.domain.errors import AppError, ErrorCode
+from dev.loopback import serve_on_loopback
 from tests.api_client import ApiClient
 from tests.fakes.answers import build_answer, build_water_answer
-from tests.loopback import serve_on_loopback
 from tests.polling import poll_until_truthy
 
 STREAM_HEADERS = {"Accept": "text/event-stream"}

@@ -2,8 +2,8 @@ import pytest
 from websockets import ConnectionClosedError, connect
 
 from app.api import create_app
+from dev.loopback import serve_on_loopback
 from tests.event_socket import receive_revision, subscribe_socket, wait_for_listeners
-from tests.loopback import serve_on_loopback
 
 
 @pytest.fixture
