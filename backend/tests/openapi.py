@@ -12,6 +12,7 @@ class Operation:
     method: str
     path: str
     parameters: list
+    """Those of the path and the query."""
     media_type: str | None
     body_schema: dict | None
 
@@ -25,7 +26,7 @@ def _parse_operation(path, method, description):
     return Operation(
         method=method.upper(),
         path=path,
-        parameters=description.get("parameters", []),
+        parameters=[item for item in description.get("parameters", []) if item["in"] != "header"],
         media_type=media_type,
         body_schema=content[media_type]["schema"] if media_type else None,
     )

@@ -18,7 +18,8 @@ async def test_chat_cards_refer_to_entries_of_today(create_client, clock, now):
     entries = await client.get_json("/entries", date="2027-01-10")
     messages = await client.list_records("messages")
 
-    card_ids = {entry_id for message in messages for entry_id in message["entryIds"]}
+    cards = [card for message in messages for card in message["cards"]]
+    card_ids = {card["recordId"] for card in cards if card["kind"] == "record"}
     logged_entries = entries["meals"] + entries["workouts"] + entries["weights"]
     assert card_ids == {entry["id"] for entry in logged_entries}
 

@@ -3,6 +3,7 @@ from random import Random
 
 import pytest
 
+from dev.keyword_model.model import KeywordModel
 from tests.fuzz.request_generator import generate_request
 from tests.fuzz.values import MALFORMED_BODIES
 from tests.openapi import BODY_OPERATIONS, OPERATIONS
@@ -21,6 +22,12 @@ async def pass_validation(client, operation, random):
         if (await client.send(generate_request(client, operation, random))).status_code != 422:
             return True
     return False
+
+
+@pytest.fixture
+def language_model():
+    """A model that answers every route's schema."""
+    return KeywordModel()
 
 
 async def test_generated_requests_break_no_route(client, random, list_failing_reads):
@@ -47,7 +54,7 @@ async def test_malformed_body_gives_no_server_error(client):
         for name, (content_type, content) in MALFORMED_BODIES.items():
             response = await client.request(
                 operation.method,
-                operation.path.format(id=SAMPLE_ID),
+                operation.path.format(id=SAMPLE_ID, card_index=0),
                 content=content,
                 headers={"Content-Type": content_type},
             )

@@ -3,6 +3,7 @@ from datetime import timedelta
 
 import pytest
 
+from app.domain.coach.coach_schedule import REPORT_DELAY
 from tests.fakes.coach_model import REPORT_ANSWER
 from tests.fakes.completions_server import build_completion
 from tests.polling import poll_until_truthy
@@ -21,8 +22,10 @@ async def test_worker_writes_a_report(client, deployment, database_url, model_se
         database_url, "UPDATE users SET tier = 'promax' WHERE id = %s", client.user_id
     )
     # At any time of day, the report of one of these two dates is due.
-    await client.put_entry("water")
-    await client.put_entry("water", at=(clock.now - timedelta(days=1)).isoformat())
+    now = clock.now
+    for age in (timedelta(days=1), REPORT_DELAY):
+        clock.now = now - age
+        await client.put_entry("water")
 
     deployment.start_worker()
 

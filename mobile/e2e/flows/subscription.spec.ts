@@ -87,7 +87,7 @@ test('a pending payment is still shown after a restart', async ({ phone, page })
   await phone.openPaywall();
   await page.evaluate(() => (haruServices.billing.behavior = 'pending'));
   await phone.getButton('Start 3-day free trial').click();
-  await page.getByText('Waiting for the store').waitFor();
+  await page.getByText('Waiting for the store', { exact: true }).waitFor();
 
   await phone.launchApp();
   await phone.openPaywall();

@@ -122,7 +122,6 @@ async def test_rejected_field_has_its_json_name(send_answer):
         build_workout_answer(name="Juggling", english="juggling", met=900),
         build_meal_answer(items=[]),
         build_meal_answer(build_item_answer(kcal=1e308, grams=1e-300)),
-        build_meal_answer(build_item_answer(kcal=1e-320, stated={"kcal": 9})),
         build_meal_answer(build_item_answer(grams=-1)),
         build_period_answer(day=10**30),
         build_promise_answer(repeat=[9]),
@@ -133,6 +132,14 @@ async def test_absurd_value_rejects_only_its_own_entry(send_answer, entry):
     records = await send_answer(entry, build_weight_answer())
 
     assert [card["outcome"] for card in records["messages"][1]["cards"]] == ["rejected", "created"]
+
+
+async def test_stated_energy_replaces_a_vanishing_estimate(send_answer):
+    records = await send_answer(
+        build_meal_answer(build_item_answer(kcal=1e-320, stated={"kcal": 9}))
+    )
+
+    assert records["meals"][0]["kcal"] == 9
 
 
 @pytest.mark.parametrize(("volume_ml", "expected"), [(50, 50), (500, None)])

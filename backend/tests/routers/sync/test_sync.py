@@ -59,9 +59,10 @@ async def test_cursor_from_before_a_restore_gets_a_snapshot(client, open_context
     assert (await client.get_json("/sync", cursor=cursor))["isSnapshot"] is True
 
 
-async def test_long_change_feed_is_paged(client):
+async def test_long_change_feed_is_paged(client, clock):
     cursor = await get_cursor(client)
     for index in range(SYNC_PAGE_SIZE + 1):
+        clock.advance_time(minutes=10)
         await client.put_entry("water" if index % 2 else "weights")
 
     first_page = await client.get_json("/sync", cursor=cursor)

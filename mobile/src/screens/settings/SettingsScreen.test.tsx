@@ -65,7 +65,7 @@ describe('preferences', () => {
     fireEvent(screen.getByLabelText('Units'), 'valueChange', 'imperial');
     await pressControl('Done');
 
-    expect(screen.getByText('8 fl oz')).toBeOnTheScreen();
+    expect(screen.getByText('8.5 fl oz')).toBeOnTheScreen();
   });
 
   test('the chosen theme is passed to the platform', async () => {
