@@ -22,6 +22,8 @@ interface TimeChipTitleProps {
   error?: string;
   /** Precedes the date in the chip, such as "Lunch". */
   typeLabel?: string;
+  /** For a record of a whole day. */
+  isDateOnly?: boolean;
   accessory?: ReactNode;
   /** The control that changes the type. */
   children?: ReactNode;
@@ -31,6 +33,7 @@ interface TimeChipTitleProps {
 export function TimeChipTitle({
   title,
   typeLabel,
+  isDateOnly,
   accessory,
   children,
   ...time
@@ -41,7 +44,8 @@ export function TimeChipTitle({
   const [isOpen, setIsOpen] = useState(false);
   const isExpanded = isOpen || time.error !== undefined;
   const dateText = formatRelativeDate(getLocalDate(time.value, time.timezone), today);
-  const label = joinDetails([typeLabel, `${dateText} ${formatTime(time.value, time.timezone)}`]);
+  const timeText = formatTime(time.value, time.timezone);
+  const label = joinDetails([typeLabel, isDateOnly ? dateText : `${dateText} ${timeText}`]);
 
   function toggleFields(): void {
     Keyboard.dismiss();
@@ -74,7 +78,7 @@ export function TimeChipTitle({
       {isExpanded && (
         <>
           {children}
-          <DateTimeField {...time} />
+          <DateTimeField {...time} modes={isDateOnly ? ['date'] : undefined} />
         </>
       )}
     </Column>

@@ -6,6 +6,7 @@ export const validation = defineMessages({
     tooLong: 'Use {{maxLength, number}} characters or fewer.',
     range: '{{label}} must be a number from {{minimum}} to {{maximum}}.',
     integerRange: '{{label}} must be a whole number from {{minimum}} to {{maximum}}.',
+    beforeDate: 'Choose {{date}} or a later date.',
     beforeMinYear: 'Pick a date in {{year}} or later.',
     beforeHistoryWindow: 'Your plan goes back to {{date}}. Pick that date or a later one.',
     ambiguous:
@@ -16,6 +17,7 @@ export const validation = defineMessages({
     tooLong: 'Usa {{maxLength, number}} caracteres como máximo.',
     range: '{{label}}: debe ser un número entre {{minimum}} y {{maximum}}.',
     integerRange: '{{label}}: debe ser un número entero entre {{minimum}} y {{maximum}}.',
+    beforeDate: 'Elige el {{date}} o una fecha posterior.',
     beforeMinYear: 'Elige una fecha de {{year}} o posterior.',
     beforeHistoryWindow: 'Tu plan llega hasta el {{date}}. Elige esa fecha o una posterior.',
     ambiguous:
@@ -26,6 +28,7 @@ export const validation = defineMessages({
     tooLong: '{{maxLength, number}}자 이내로 입력해 주세요.',
     range: '{{label}}: {{minimum}}~{{maximum}} 사이의 숫자여야 해요.',
     integerRange: '{{label}}: {{minimum}}~{{maximum}} 사이의 정수여야 해요.',
+    beforeDate: '{{date}} 또는 그 이후 날짜를 선택해 주세요.',
     beforeMinYear: '{{year}}년 이후의 날짜를 골라 주세요.',
     beforeHistoryWindow: '지금 요금제에서는 {{date}}부터 기록할 수 있어요.',
     ambiguous:
@@ -36,6 +39,7 @@ export const validation = defineMessages({
     tooLong: '{{maxLength, number}}文字以内で入力してください。',
     range: '{{label}}は{{minimum}}〜{{maximum}}の数値にしてください。',
     integerRange: '{{label}}は{{minimum}}〜{{maximum}}の整数にしてください。',
+    beforeDate: '{{date}}以降の日付を選んでください。',
     beforeMinYear: '{{year}}年以降の日付を選んでください。',
     beforeHistoryWindow: '現在のプランで記録できるのは{{date}}以降です。',
     ambiguous:

@@ -13,7 +13,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { durations, spacing } from '@/theme/tokens';
 
 import { CoachLabel } from './CoachLabel';
-import { HelplineButton } from './HelplineButton';
+import { HelplineButton } from '@/components/crisis/HelplineButton';
 import { MessageOptionsTrigger } from './MessageOptions';
 import { UploadedPhoto } from './MessagePhoto';
 import { CardOriginContext } from '../cards/CardOriginContext';

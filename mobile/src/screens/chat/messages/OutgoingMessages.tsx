@@ -7,7 +7,7 @@ import { detectCrisisLocale } from '@/domain/chat/crisis';
 import type { OutboxItem } from '@/sync/chatOutbox';
 import { spacing } from '@/theme/tokens';
 
-import { CrisisReply } from './CrisisReply';
+import { CrisisReply } from '@/components/crisis/CrisisReply';
 import { QueuedPhoto } from './MessagePhoto';
 import { PendingStatus } from './outgoing/PendingStatus';
 import { RejectedStatus } from './outgoing/RejectedStatus';

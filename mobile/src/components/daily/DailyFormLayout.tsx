@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
+import { Text } from '@/components/ui/Text';
+import { getLocalDate } from '@/domain/dates';
+import type { EditableCollection } from '@/sync/writes';
+import type { Area } from '@/theme/palettes';
+
+import type { DailyEditor } from './useDailyEditor';
+import { DeleteRecordButton } from '../entries/DeleteRecordButton';
+import { TimeChipTitle } from '../entries/TimeChipTitle';
+
+interface DailyFormLayoutProps<C extends EditableCollection> {
+  editor: DailyEditor<C>;
+  title: string;
+  area: Area;
+  /** Says what to fill in, after an attempt to save an empty form. */
+  emptyMessage: string | undefined;
+  onSave(): void;
+  children: ReactNode;
+}
+
+/** The date picker runs in UTC, so that no time zone can shift the date. */
+export function DailyFormLayout<C extends EditableCollection>(props: DailyFormLayoutProps<C>) {
+  const { t } = useTranslation();
+  const { collection, record, date, dateError, setDate, wasSavedEmpty } = props.editor;
+  return (
+    <>
+      <TimeChipTitle
+        isDateOnly
+        title={props.title}
+        value={new Date(date)}
+        timezone="UTC"
+        error={dateError}
+        onChange={(instant) => setDate(getLocalDate(instant, 'UTC'))}
+        accessory={record && <DeleteRecordButton collection={collection} record={record} />}
+      />
+      {props.children}
+      <SheetFooter>
+        {wasSavedEmpty && props.emptyMessage !== undefined && (
+          <Text variant="label" tone="danger" role="alert" align="center">
+            {props.emptyMessage}
+          </Text>
+        )}
+        <Button label={t('common.save')} tone={props.area} onPress={props.onSave} />
+      </SheetFooter>
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MIN_YEAR } from '@/api/generated/constants';
+import type { RecordOf } from '@/api/types';
+import type { LocalDate } from '@/domain/dates';
+import { deriveDailyId, isLive, type RecordFields } from '@/domain/records';
+import { useAccount } from '@/hooks/useAccount';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useRecord } from '@/hooks/useRecords';
+import { useWrites } from '@/hooks/useWrites';
+import { closeSheet } from '@/stores/overlays';
+import type { EditableCollection } from '@/sync/writes';
+
+interface DailyEditorOptions {
+  /** Defaults to today. */
+  initialDate?: LocalDate;
+  earliestDate?: LocalDate;
+  /** The first argument of `deriveDailyId`. Defaults to the user's id. */
+  ownerId?: string;
+}
+
+export interface DailyEditor<C extends EditableCollection> {
+  collection: C;
+  date: LocalDate;
+  setDate(date: LocalDate): void;
+  dateError: string | undefined;
+  /** The id of the record of `date`, whether or not it exists. */
+  id: string;
+  record: RecordOf<C> | undefined;
+  /** True after an attempt to save an empty form for a date without a record. */
+  wasSavedEmpty: boolean;
+  /** Closes the sheet on success. Null stands for an empty form, which deletes `record`. */
+  saveFields(fields: RecordFields<C> | null): Promise<boolean>;
+}
+
+/** Edits the one record of a date. Picking another date switches to that date's record. */
+export function useDailyEditor<C extends EditableCollection>(
+  collection: C,
+  { initialDate, earliestDate = `${MIN_YEAR}-01-01`, ownerId }: DailyEditorOptions,
+): DailyEditor<C> {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const writes = useWrites();
+  const today = useToday();
+  const userId = useAccount((account) => account.id);
+  const [date, setDate] = useState(initialDate ?? today);
+  const [wasSavedEmpty, setWasSavedEmpty] = useState(false);
+  const id = deriveDailyId(ownerId ?? userId, collection, date);
+  const storedRecord = useRecord(collection, id);
+  const record = storedRecord && isLive(storedRecord) ? storedRecord : undefined;
+
+  function getDateError(): string | undefined {
+    if (date > today) return t('cycle.form.futureDate');
+    if (date >= earliestDate) return undefined;
+    return t('validation.beforeDate', { date: formatDate(earliestDate, { dateStyle: 'medium' }) });
+  }
+
+  async function writeFields(fields: RecordFields<C> | null): Promise<boolean> {
+    if (record) {
+      return fields
+        ? writes.saveEdit(collection, record, fields)
+        : writes.deleteWithUndo(collection, record);
+    }
+    setWasSavedEmpty(fields === null);
+    const name = t(`entries.types.${collection}`);
+    return fields !== null && writes.createWithUndo(collection, fields, t('entries.added', { name }));
+  }
+
+  const dateError = getDateError();
+
+  async function saveFields(fields: RecordFields<C> | null): Promise<boolean> {
+    const isSaved = dateError === undefined && (await writeFields(fields));
+    if (isSaved) closeSheet();
+    return isSaved;
+  }
+
+  return { collection, date, setDate, dateError, id, record, wasSavedEmpty, saveFields };
+}
