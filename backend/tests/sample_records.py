@@ -21,6 +21,7 @@ COLLECTION_PATHS = {
     Collection.WEIGHTS: "/entries/weights",
     Collection.FASTS: "/entries/fasts",
     Collection.CYCLE_DAYS: "/entries/cycle-days",
+    Collection.MOOD_DAYS: "/entries/mood-days",
     Collection.PROMISES: "/promises",
     Collection.PROMISE_CHECKS: "/promise-checks",
     Collection.GOALS: "/goals",
@@ -42,6 +43,7 @@ WRITE_BODIES = {
         "timezone": "UTC",
     },
     Collection.CYCLE_DAYS: {"date": str(SAMPLE_DATE), "flow": "medium"},
+    Collection.MOOD_DAYS: {"date": str(SAMPLE_DATE), "mood": "good", "symptoms": ["tired"]},
     Collection.PROMISES: {"title": "Stretch", "time": "22:00", "repeatDays": [7]},
     Collection.PROMISE_CHECKS: {
         "promiseId": str(SAMPLE_ID),

@@ -8,6 +8,7 @@ from app.schemas.goals import GoalCheckInRead, GoalRead
 from app.schemas.health_days import HealthDayRead
 from app.schemas.memories import MemoryRead
 from app.schemas.messages import MessageRead
+from app.schemas.mood_days import MoodDayRead
 from app.schemas.promises import PromiseCheckRead, PromiseRead
 from app.schemas.reports import ReportRead
 from app.schemas.saved_foods import SavedFoodRead
@@ -22,6 +23,7 @@ class RecordSet(Schema):
     weights: list[WeightRead] = Field(default_factory=list)
     fasts: list[FastRead] = Field(default_factory=list)
     cycle_days: list[CycleDayRead] = Field(default_factory=list)
+    mood_days: list[MoodDayRead] = Field(default_factory=list)
     promises: list[PromiseRead] = Field(default_factory=list)
     promise_checks: list[PromiseCheckRead] = Field(default_factory=list)
     goals: list[GoalRead] = Field(default_factory=list)

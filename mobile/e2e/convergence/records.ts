@@ -84,6 +84,17 @@ export const RECORD_DRIVERS: { [C in Collection]: RecordDriver<C> | null } = {
       buildCycleDay(key.userId, { date: getDate(key), note: `Note ${stepIndex}` }),
     readValue: ({ note }) => note,
   },
+  moodDays: {
+    buildRecord: (key, stepIndex) => ({
+      ...buildSyncColumns(),
+      id: deriveDailyId(key.userId, 'moodDays', getDate(key)),
+      date: getDate(key),
+      mood: 'good',
+      symptoms: [],
+      note: `Note ${stepIndex}`,
+    }),
+    readValue: ({ note }) => note,
+  },
   promises: {
     buildRecord: (key, stepIndex) =>
       buildPromise({ id: deriveId(key), title: `Promise ${stepIndex}` }),

@@ -31,6 +31,12 @@ const ENTRY_RULES = {
   listLoggedDates: ({ isDraft, localDate }: EntryColumns) => (isDraft ? [] : [localDate]),
 };
 
+const DAILY_RULES = {
+  isEntry: false as const,
+  selectRetained: selectLiveOrRecentlyDeleted,
+  listLoggedDates: ({ date }: { date: LocalDate }) => [date],
+};
+
 /** The data rules of every synced collection. The app's lists of collections derive from it. */
 export const COLLECTION_RULES: { [C in Collection]: CollectionRules<C> } = {
   meals: ENTRY_RULES,
@@ -50,11 +56,8 @@ export const COLLECTION_RULES: { [C in Collection]: CollectionRules<C> } = {
     listLoggedDates: ({ startAt, timezone, localDate }, today) =>
       listDates({ start: getLocalDate(startAt, timezone), end: localDate ?? today }),
   },
-  cycleDays: {
-    isEntry: false,
-    selectRetained: selectLiveOrRecentlyDeleted,
-    listLoggedDates: ({ date }) => [date],
-  },
+  cycleDays: DAILY_RULES,
+  moodDays: DAILY_RULES,
   promises: { isEntry: false, selectRetained: selectLiveOrRecentlyDeleted, listLoggedDates: null },
   promiseChecks: {
     isEntry: false,

@@ -18,6 +18,7 @@ export { lock } from './messages/lock';
 export { media } from './messages/media';
 export { memories } from './messages/memories';
 export { missions } from './messages/missions';
+export { mood } from './messages/mood';
 export { notifications } from './messages/notifications';
 export { onboarding } from './messages/onboarding';
 export { outbox } from './messages/outbox';

@@ -20,6 +20,7 @@ const CHOICE_SELECTORS: { [C in WritableCollection]: ChoiceSelector<C> | null } 
   weights: omitSyncColumns,
   fasts: omitSyncColumns,
   cycleDays: omitSyncColumns,
+  moodDays: omitSyncColumns,
   promises: (promise) => ({
     ...omitSyncColumns(promise),
     pastSchedules: null,

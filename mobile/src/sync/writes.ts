@@ -13,6 +13,7 @@ export const RECORD_PATHS = {
   weights: '/entries/weights/{id}',
   fasts: '/entries/fasts/{id}',
   cycleDays: '/entries/cycle-days/{id}',
+  moodDays: '/entries/mood-days/{id}',
   promises: '/promises/{id}',
   promiseChecks: '/promise-checks/{id}',
   goals: '/goals/{id}',

@@ -22,6 +22,7 @@ class Collection(StrEnum):
     WEIGHTS = "weights"
     FASTS = "fasts"
     CYCLE_DAYS = "cycleDays"
+    MOOD_DAYS = "moodDays"
     PROMISES = "promises"
     PROMISE_CHECKS = "promiseChecks"
     GOALS = "goals"

@@ -16,6 +16,7 @@ from app.models.goals import Goal, GoalCheckIn
 from app.models.health_days import HealthDaily
 from app.models.memories import Memory
 from app.models.messages import Message
+from app.models.mood_days import MoodDay
 from app.models.promises import DailyPromise, PromiseCheck
 from app.models.reports import Report
 from app.models.saved_foods import SavedFood
@@ -93,6 +94,9 @@ COLLECTIONS: dict[Collection, CollectionDefinition] = {
         NewestRows(CycleEntry.date, retention.RETAINED_CYCLE_DAY_COUNT),
         date_column=CycleEntry.date,
         logged_filter=true(),
+    ),
+    Collection.MOOD_DAYS: CollectionDefinition(
+        MoodDay, AllRows(), date_column=MoodDay.date, logged_filter=true()
     ),
     Collection.PROMISES: CollectionDefinition(
         DailyPromise, RowsLiveInHistoryWindow(), max_live_count=MAX_PROMISES

@@ -25,6 +25,7 @@ export const RECORD_APPEARANCES = {
   weights: { area: 'weight', icon: 'scale-bathroom' },
   fasts: { area: 'fasting', icon: 'timer-sand' },
   cycleDays: { area: 'cycle', icon: 'flower-tulip-outline' },
+  moodDays: { area: 'sleep', icon: 'emoticon-happy-outline' },
   promises: { area: 'goal', icon: 'alarm-check' },
 } as const satisfies Record<FormCollection, { area: Area; icon: IconName }>;
 

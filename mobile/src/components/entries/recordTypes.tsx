@@ -12,6 +12,8 @@ import { summarizeWorkout } from './workout/summarizeWorkout';
 import { WorkoutForm } from './workout/WorkoutForm';
 import { openCycleDayForm } from '../cycle/openCycleDayForm';
 import { openFastForm } from '../fasting/openFastForm';
+import { describeMoodDay } from '../mood/describeMoodDay';
+import { openMoodForm } from '../mood/MoodForm';
 import { openPromiseForm } from '../promises/openPromiseForm';
 
 interface RecordType<C extends FormCollection> {
@@ -90,6 +92,14 @@ export const RECORD_TYPES: { [C in FormCollection]: RecordType<C> } = {
       format.formatDate(date),
       t(`cycle.flows.${flow}`),
       note ?? '',
+    ],
+  },
+  moodDays: {
+    openForm: ({ record }) => openMoodForm(record.date),
+    describe: (day, { t, format }) => [
+      t('entries.types.moodDays'),
+      format.formatDate(day.date),
+      describeMoodDay(day, t),
     ],
   },
   promises: {

@@ -2,6 +2,7 @@ import type { RecordOf } from '@/api/types';
 import type { FormCollection } from '@/components/entries/recordAppearances';
 import type { SummaryContext } from '@/components/entries/useSummaryContext';
 import type { PromiseFields } from '@/domain/promises/promises';
+import { joinDetails } from '@/domain/text';
 
 interface FieldContext extends SummaryContext {
   describeSchedule(promise: PromiseFields): string;
@@ -56,6 +57,11 @@ export const FIELD_DESCRIBERS: {
   ],
   cycleDays: ({ flow, note }, { t }) => [
     [t('cards.fields.flow'), t(`cycle.flows.${flow}`)],
+    [t('cards.fields.note'), note],
+  ],
+  moodDays: ({ mood, symptoms, note }, { t }) => [
+    [t('entries.types.moodDays'), mood && t(`mood.moods.${mood}`)],
+    [t('mood.symptomsField'), joinDetails(symptoms.map((name) => t(`mood.symptoms.${name}`))) || null],
     [t('cards.fields.note'), note],
   ],
   promises: (promise, { t, describeSchedule }) => [
