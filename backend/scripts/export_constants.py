@@ -12,13 +12,14 @@ from app.domain.entries import workout_energy
 from app.domain.foods import saved_foods
 from app.domain.goals import goals
 from app.domain.strength import exercises, sets
-from app.domain.sync import retention
+from app.domain.sync import records, retention
 from app.locales import crisis
 from app.schemas.base import MIN_YEAR
 
 SHARED_CONSTANTS = {
     "AI_CONSENT_VERSION": preferences.AI_CONSENT_VERSION,
     "BASIC_DAILY_AI_LIMIT": tiers.TIER_DEFINITIONS[tiers.Tier.BASIC].daily_ai_limit,
+    "CM_PER_INCH": units.CM_PER_INCH,
     "CRISIS_PATTERNS_BY_LOCALE": crisis_signals.PATTERNS_BY_LOCALE,
     "CRISIS_REPLIES": crisis.CRISIS_REPLIES,
     "CUSTOM_EXERCISE_ID_PREFIX": exercises.CUSTOM_ID_PREFIX,
@@ -54,6 +55,7 @@ SHARED_CONSTANTS = {
     "RETAINED_REPORT_COUNT": retention.RETAINED_REPORT_COUNT,
     "SAVED_FOOD_ID_PREFIX": saved_foods.SAVED_FOOD_ID_PREFIX,
     "STRENGTH_ACTIVITY_ID": exercises.STRENGTH_ACTIVITY_ID,
+    "TYPED_DEVICE_ID": str(records.TYPED_DEVICE_ID),
 }
 
 if __name__ == "__main__":

@@ -22,6 +22,7 @@ COLLECTION_PATHS = {
     Collection.FASTS: "/entries/fasts",
     Collection.CYCLE_DAYS: "/entries/cycle-days",
     Collection.MOOD_DAYS: "/entries/mood-days",
+    Collection.MEASUREMENTS: "/entries/measurements",
     Collection.PROMISES: "/promises",
     Collection.PROMISE_CHECKS: "/promise-checks",
     Collection.GOALS: "/goals",
@@ -44,6 +45,7 @@ WRITE_BODIES = {
     },
     Collection.CYCLE_DAYS: {"date": str(SAMPLE_DATE), "flow": "medium"},
     Collection.MOOD_DAYS: {"date": str(SAMPLE_DATE), "mood": "good", "symptoms": ["tired"]},
+    Collection.MEASUREMENTS: {"date": str(SAMPLE_DATE), "waistCm": 78},
     Collection.PROMISES: {"title": "Stretch", "time": "22:00", "repeatDays": [7]},
     Collection.PROMISE_CHECKS: {
         "promiseId": str(SAMPLE_ID),

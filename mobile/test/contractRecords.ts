@@ -1,5 +1,6 @@
 import type { RecordOf } from '@/api/types';
 import { buildFastFields, listEndedFasts } from '@/domain/fasting/fasting';
+import { mergeHealthReadings, type HealthReading } from '@/domain/health/healthDays';
 import type { StatsRecords } from '@/domain/stats/statsDays';
 
 import {
@@ -17,7 +18,7 @@ interface ContractRecords {
   water?: Partial<RecordOf<'water'>>[];
   weights?: Partial<RecordOf<'weights'>>[];
   fasts?: Pick<RecordOf<'fasts'>, 'startAt' | 'endAt'>[];
-  healthDays?: { date: string; steps?: number; sleepMin?: number }[];
+  healthDays?: (Partial<HealthReading> & { date: string })[];
 }
 
 /** Converts the `records` of a contract case to complete records. */
@@ -37,6 +38,8 @@ export function buildStatsRecords(records: ContractRecords): StatsRecords {
         return { ...columns, ...fields };
       }),
     ),
-    healthDays: healthDays.map((fields) => ({ steps: null, sleepMin: null, ...fields })),
+    healthDays: mergeHealthReadings(
+      healthDays.map((fields) => ({ steps: null, sleepMin: null, ...fields })),
+    ),
   };
 }

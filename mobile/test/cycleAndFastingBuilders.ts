@@ -52,6 +52,7 @@ export function buildPrediction(overrides: Partial<CyclePrediction> = {}): Cycle
     dueDate: overrides.nextStart ?? '2027-01-29',
     periodLength: 5,
     phase: 'follicular',
+    pastPhases: [],
     phases: [
       { phase: 'menstrual', start: '2027-01-01', end: '2027-01-05' },
       { phase: 'follicular', start: '2027-01-06', end: '2027-01-13' },

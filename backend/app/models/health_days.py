@@ -3,11 +3,12 @@ from uuid import UUID
 
 from sqlalchemy.orm import Mapped
 
+from app.domain.sync.records import TYPED_DEVICE_ID
 from app.models.synced import SyncedRecord, build_sync_indexes
 
 
 class HealthDaily(SyncedRecord):
-    """One device's reading of one date. A day's metric is the largest of its readings."""
+    """One device's reading of one date, or the values that the user typed for it."""
 
     __tablename__ = "health_days"
     __table_args__ = build_sync_indexes("date")
@@ -16,3 +17,7 @@ class HealthDaily(SyncedRecord):
     date: Mapped[datetime.date]
     steps: Mapped[int | None]
     sleep_min: Mapped[int | None]
+    is_step_minimum: Mapped[bool | None]
+
+
+IS_TYPED_READING = HealthDaily.device_id == TYPED_DEVICE_ID

@@ -23,7 +23,7 @@ async def delete_health_days(
     context: Context,
     device_ids: Annotated[list[UUID] | None, Query(alias="deviceId", max_length=10)] = None,
 ) -> None:
-    """Without `deviceId`, the readings of every device are deleted."""
+    """Without `deviceId`, the readings of every device are deleted. Typed values stay."""
     await health_days.delete_health_days(context, device_ids)
 
 

@@ -53,6 +53,8 @@ class CyclePredictionRead(Schema):
     """Today's phase; null while the prediction is paused or stale."""
     phases: list[PhaseRangeRead]
     """The current cycle's phases, in which an offline device looks up a later date."""
+    past_phases: list[PhaseRangeRead]
+    """The estimated phases of the averaged cycles."""
     valid_until: LocalDate
     """The prediction is stale after this date."""
     is_stale: bool

@@ -6,6 +6,7 @@ from app.schemas.entries import MealRead, WaterRead, WeightRead, WorkoutRead
 from app.schemas.fasts import FastRead
 from app.schemas.goals import GoalCheckInRead, GoalRead
 from app.schemas.health_days import HealthDayRead
+from app.schemas.measurements import MeasurementRead
 from app.schemas.memories import MemoryRead
 from app.schemas.messages import MessageRead
 from app.schemas.mood_days import MoodDayRead
@@ -24,6 +25,7 @@ class RecordSet(Schema):
     fasts: list[FastRead] = Field(default_factory=list)
     cycle_days: list[CycleDayRead] = Field(default_factory=list)
     mood_days: list[MoodDayRead] = Field(default_factory=list)
+    measurements: list[MeasurementRead] = Field(default_factory=list)
     promises: list[PromiseRead] = Field(default_factory=list)
     promise_checks: list[PromiseCheckRead] = Field(default_factory=list)
     goals: list[GoalRead] = Field(default_factory=list)

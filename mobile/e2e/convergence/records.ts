@@ -16,6 +16,7 @@ import {
   TODAY,
 } from '@test/builders';
 import { buildCycleDay, buildFast } from '@test/cycleAndFastingBuilders';
+import { buildMeasurement, buildMoodDay } from '@test/dailyBuilders';
 import { buildGoal } from '@test/goalBuilders';
 import { buildRecipe } from '@test/savedFoodBuilders';
 
@@ -85,15 +86,14 @@ export const RECORD_DRIVERS: { [C in Collection]: RecordDriver<C> | null } = {
     readValue: ({ note }) => note,
   },
   moodDays: {
-    buildRecord: (key, stepIndex) => ({
-      ...buildSyncColumns(),
-      id: deriveDailyId(key.userId, 'moodDays', getDate(key)),
-      date: getDate(key),
-      mood: 'good',
-      symptoms: [],
-      note: `Note ${stepIndex}`,
-    }),
+    buildRecord: (key, stepIndex) =>
+      buildMoodDay(key.userId, { date: getDate(key), note: `Note ${stepIndex}` }),
     readValue: ({ note }) => note,
+  },
+  measurements: {
+    buildRecord: (key, stepIndex) =>
+      buildMeasurement(key.userId, { date: getDate(key), waistCm: 70 + stepIndex }),
+    readValue: ({ waistCm }) => waistCm,
   },
   promises: {
     buildRecord: (key, stepIndex) =>
@@ -147,6 +147,7 @@ export const RECORD_DRIVERS: { [C in Collection]: RecordDriver<C> | null } = {
       date: getDate(key),
       steps: 1000 + stepIndex,
       sleepMin: null,
+      isStepMinimum: null,
     }),
     readValue: ({ steps }) => steps,
   },

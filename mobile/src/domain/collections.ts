@@ -7,6 +7,7 @@ import {
 import type { Collection, RecordOf, Weight } from '@/api/types';
 
 import { getLocalDate, type LocalDate } from './dates';
+import { isTypedReading } from './health/healthDays';
 import { isLive, selectNewest } from './records';
 import { listDates } from './stats/periods';
 
@@ -58,6 +59,7 @@ export const COLLECTION_RULES: { [C in Collection]: CollectionRules<C> } = {
   },
   cycleDays: DAILY_RULES,
   moodDays: DAILY_RULES,
+  measurements: DAILY_RULES,
   promises: { isEntry: false, selectRetained: selectLiveOrRecentlyDeleted, listLoggedDates: null },
   promiseChecks: {
     isEntry: false,
@@ -90,7 +92,11 @@ export const COLLECTION_RULES: { [C in Collection]: CollectionRules<C> } = {
     selectRetained: (reports) => selectNewest(reports, 'date', RETAINED_REPORT_COUNT),
     listLoggedDates: null,
   },
-  healthDays: { isEntry: false, selectRetained: selectRecentDays, listLoggedDates: null },
+  healthDays: {
+    isEntry: false,
+    selectRetained: selectRecentDays,
+    listLoggedDates: (reading) => (isTypedReading(reading) ? [reading.date] : []),
+  },
 };
 
 export const COLLECTIONS = Object.keys(COLLECTION_RULES) as Collection[];

@@ -1,11 +1,16 @@
-import { KG_PER_POUND, KM_PER_MILE, ML_PER_FLUID_OUNCE } from '@/api/generated/constants';
+import {
+  CM_PER_INCH,
+  KG_PER_POUND,
+  KM_PER_MILE,
+  ML_PER_FLUID_OUNCE,
+} from '@/api/generated/constants';
 import type { Units } from '@/api/types';
 
 import type { NumberRule } from './numbers';
 
 /** A unit that the user sees. Records always store the metric value, unrounded. */
 export interface DisplayUnit {
-  name: 'kg' | 'lb' | 'km' | 'mi' | 'ml' | 'flOz';
+  name: 'kg' | 'lb' | 'km' | 'mi' | 'ml' | 'flOz' | 'cm' | 'in' | 'percent';
   metricPerUnit: number;
 }
 
@@ -17,6 +22,11 @@ export const WEIGHT_UNITS: Record<Units, DisplayUnit> = {
 export const DISTANCE_UNITS: Record<Units, DisplayUnit> = {
   metric: { name: 'km', metricPerUnit: 1 },
   imperial: { name: 'mi', metricPerUnit: KM_PER_MILE },
+};
+
+export const LENGTH_UNITS: Record<Units, DisplayUnit> = {
+  metric: { name: 'cm', metricPerUnit: 1 },
+  imperial: { name: 'in', metricPerUnit: CM_PER_INCH },
 };
 
 export const VOLUME_UNITS: Record<Units, DisplayUnit> = {

@@ -7,7 +7,7 @@ import { ENTRY_COLLECTIONS, mapCollections } from '@/domain/collections';
 import type { LocalDate } from '@/domain/dates';
 import { sumDayTotals, type DayTotals, type EntryLists } from '@/domain/entries/entries';
 import { listEndedFasts } from '@/domain/fasting/fasting';
-import { mergeHealthReadings, type HealthDay } from '@/domain/health/healthDays';
+import { isTypedReading, mergeHealthReadings, type HealthDay } from '@/domain/health/healthDays';
 import { listLiveRecords, type RecordTables } from '@/domain/records';
 import type { StatsRecords } from '@/domain/stats/statsDays';
 
@@ -56,6 +56,15 @@ export function useEntryLists(): EntryLists {
 export function useHealthDays(): HealthDay[] {
   const readings = useRecords('healthDays');
   return useMemo(() => mergeHealthReadings(readings), [readings]);
+}
+
+/** Returns one day per date of the health apps' readings, without typed values. */
+export function useImportedHealthDays(): HealthDay[] {
+  const readings = useRecords('healthDays');
+  return useMemo(
+    () => mergeHealthReadings(readings.filter((reading) => !isTypedReading(reading))),
+    [readings],
+  );
 }
 
 /** Returns every record that counts toward a day's metrics. */

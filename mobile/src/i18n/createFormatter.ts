@@ -7,6 +7,7 @@ import { convertToFeetAndInches } from '@/domain/profile/height';
 import {
   convertFromMetric,
   DISTANCE_UNITS,
+  LENGTH_UNITS,
   VOLUME_UNITS,
   WEIGHT_UNITS,
   type DisplayUnit,
@@ -53,7 +54,7 @@ export function createFormatter(t: TFunction, settings: DeviceSettings) {
     return getNumberFormat({ maximumFractionDigits, useGrouping: false }).format(value);
   }
 
-  function appendUnit(value: string, unit: DisplayUnit['name'] | 'kcal' | 'g' | 'cm'): string {
+  function appendUnit(value: string, unit: DisplayUnit['name'] | 'kcal' | 'g'): string {
     return t('units.quantity', { value, unit: t(`units.${unit}`) });
   }
 
@@ -70,6 +71,7 @@ export function createFormatter(t: TFunction, settings: DeviceSettings) {
     weightUnit,
     distanceUnit,
     volumeUnit,
+    lengthUnit: LENGTH_UNITS[settings.units],
     formatNumber,
     formatInputNumber,
     formatWeightValue,

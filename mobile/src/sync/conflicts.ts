@@ -21,6 +21,7 @@ const CHOICE_SELECTORS: { [C in WritableCollection]: ChoiceSelector<C> | null } 
   fasts: omitSyncColumns,
   cycleDays: omitSyncColumns,
   moodDays: omitSyncColumns,
+  measurements: omitSyncColumns,
   promises: (promise) => ({
     ...omitSyncColumns(promise),
     pastSchedules: null,

@@ -70,7 +70,14 @@ export async function saveChangedDays(
     const steps = reading.steps ?? stored.steps;
     const sleepMin = reading.sleepMin ?? stored.sleepMin;
     if (steps !== stored.steps || sleepMin !== stored.sleepMin) {
-      await writer.saveRecord('healthDays', { id, deviceId, date, steps, sleepMin });
+      await writer.saveRecord('healthDays', {
+        id,
+        deviceId,
+        date,
+        steps,
+        sleepMin,
+        isStepMinimum: null,
+      });
     }
   }
 }

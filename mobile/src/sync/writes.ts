@@ -14,6 +14,7 @@ export const RECORD_PATHS = {
   fasts: '/entries/fasts/{id}',
   cycleDays: '/entries/cycle-days/{id}',
   moodDays: '/entries/mood-days/{id}',
+  measurements: '/entries/measurements/{id}',
   promises: '/promises/{id}',
   promiseChecks: '/promise-checks/{id}',
   goals: '/goals/{id}',

@@ -93,20 +93,20 @@ class CyclePrediction:
 
     @property
     def phases(self) -> list[PhaseRange]:
-        """A long period shortens the phases that follow it, or omits them."""
         expected_period_end = self.last_start + timedelta(days=self.period_length - 1)
-        ends_by_phase = {
-            CyclePhase.MENSTRUAL: max(self.last_period.end, expected_period_end),
-            CyclePhase.FOLLICULAR: self.ovulation - 2 * ONE_DAY,
-            CyclePhase.OVULATORY: self.ovulation + ONE_DAY,
-            CyclePhase.LUTEAL: self.valid_until,
-        }
+        period_end = max(self.last_period.end, expected_period_end)
+        return _divide_cycle(self.last_start, period_end, self.ovulation, self.valid_until)
+
+    @property
+    def past_phases(self) -> list[PhaseRange]:
+        """The phases of the averaged cycles, each with a period of the usual length."""
         ranges = []
-        start = self.last_start
-        for phase, end in ends_by_phase.items():
-            if start <= end:
-                ranges.append(PhaseRange(phase, start, end))
-                start = end + ONE_DAY
+        for cycle in self.cycles:
+            if cycle.status == CycleStatus.COUNTED:
+                period_end = cycle.start + timedelta(days=self.period_length - 1)
+                next_start = cycle.start + timedelta(days=cycle.length)
+                ovulation = next_start - OVULATION_TO_PERIOD
+                ranges += _divide_cycle(cycle.start, period_end, ovulation, next_start - ONE_DAY)
         return ranges
 
     @property
@@ -114,6 +114,22 @@ class CyclePrediction:
         if self.is_paused or self.is_stale:
             return None
         return next(item.phase for item in self.phases if self.today <= item.end)
+
+
+def _divide_cycle(start: date, period_end: date, ovulation: date, end: date) -> list[PhaseRange]:
+    """A long period shortens the phases that follow it, or omits them."""
+    ends_by_phase = {
+        CyclePhase.MENSTRUAL: period_end,
+        CyclePhase.FOLLICULAR: ovulation - 2 * ONE_DAY,
+        CyclePhase.OVULATORY: ovulation + ONE_DAY,
+        CyclePhase.LUTEAL: end,
+    }
+    ranges = []
+    for phase, phase_end in ends_by_phase.items():
+        if start <= phase_end:
+            ranges.append(PhaseRange(phase, start, phase_end))
+            start = phase_end + ONE_DAY
+    return ranges
 
 
 def predict_cycle(

@@ -11,6 +11,8 @@ NO_VERSION = datetime(1970, 1, 1, tzinfo=UTC)
 """The base version of a write by a device that does not hold the record."""
 MAX_VERSION_LEAD = timedelta(days=1)
 """Covers a device whose clock was changed while it could not measure the offset."""
+TYPED_DEVICE_ID = UUID(int=0)
+"""The `device_id` of the steps and sleep that the user typed."""
 
 
 class Collection(StrEnum):
@@ -23,6 +25,7 @@ class Collection(StrEnum):
     FASTS = "fasts"
     CYCLE_DAYS = "cycleDays"
     MOOD_DAYS = "moodDays"
+    MEASUREMENTS = "measurements"
     PROMISES = "promises"
     PROMISE_CHECKS = "promiseChecks"
     GOALS = "goals"

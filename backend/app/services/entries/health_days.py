@@ -1,15 +1,15 @@
-"""Steps and sleep, as a device imports them from its health app."""
+"""Steps and sleep, as a device imports them from its health app or the user types them."""
 
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, true
+from sqlalchemy import delete
 
 from app.domain.billing.tiers import get_history_window_start
 from app.domain.errors import AppError, ErrorCode
 from app.domain.stats.periods import ONE_DAY
-from app.domain.sync.records import Collection, derive_daily_id
-from app.models.health_days import HealthDaily
+from app.domain.sync.records import TYPED_DEVICE_ID, Collection, derive_daily_id
+from app.models.health_days import IS_TYPED_READING, HealthDaily
 from app.schemas.health_days import HealthDayWrite
 from app.services.context import UserContext, lock_user
 from app.services.sync.records import find_record, save_record, select_records, update_record
@@ -18,7 +18,7 @@ METRIC_NAMES = ("steps", "sleep_min")
 
 
 async def save_health_day(context: UserContext, write: HealthDayWrite) -> HealthDaily:
-    """Create or replace one device's reading of `write.date`. A null metric erases nothing."""
+    """Create or replace one device's reading of `write.date`. A null erases no import."""
     # A device in a time zone east of the account's is up to one day ahead.
     if write.date > context.today + ONE_DAY:
         raise AppError(ErrorCode.DATE_IN_FUTURE, "date is after the user's current local date.")
@@ -27,7 +27,7 @@ async def save_health_day(context: UserContext, write: HealthDayWrite) -> Health
     await lock_user(context.session, context.user.id)
     stored = await find_record(context, HealthDaily, record_id)
     values = write.model_dump() | {"device_id": device_id}
-    if stored and stored.deleted_at is None:
+    if stored and stored.deleted_at is None and device_id != TYPED_DEVICE_ID:
         values |= {name: getattr(stored, name) for name in METRIC_NAMES if values[name] is None}
     return await save_record(context, HealthDaily, record_id, values)
 
@@ -37,7 +37,7 @@ async def delete_health_days(context: UserContext, device_ids: Sequence[UUID] | 
 
     Days that a device may hold stay as empty, deleted rows for its sync.
     """
-    is_selected = true() if device_ids is None else HealthDaily.device_id.in_(device_ids)
+    is_selected = ~IS_TYPED_READING if device_ids is None else HealthDaily.device_id.in_(device_ids)
     first_synced_date = get_history_window_start(context.today) - ONE_DAY
     await context.session.execute(
         delete(HealthDaily).where(

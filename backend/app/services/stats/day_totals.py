@@ -23,7 +23,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from app.domain.stats.day_totals import DayTotals
 from app.models.entries import Entry, MealEntry, WaterEntry, WeightEntry, WorkoutEntry
 from app.models.fasts import FastSession
-from app.models.health_days import HealthDaily
+from app.models.health_days import IS_TYPED_READING, HealthDaily
 from app.models.synced import SyncedRecord
 from app.services.context import UserContext
 from app.services.stats.logged_days import list_fasting_dates, select_logged_record_dates
@@ -57,6 +57,13 @@ def _aggregate_by_date(
     )
 
 
+def _merge_readings(
+    metric: InstrumentedAttribute[int | None], has_precedence: ColumnElement[bool]
+) -> ColumnElement[Any]:
+    """Select the value that has precedence, or else the largest; see contract/day-totals.json."""
+    return func.coalesce(func.max(metric).filter(has_precedence), func.max(metric))
+
+
 _FAST_DURATION = func.date_trunc("minute", FastSession.end_at) - func.date_trunc(
     "minute", FastSession.start_at
 )
@@ -84,8 +91,10 @@ _AGGREGATES = (
     ),
     _aggregate_by_date(
         HealthDaily.date,
-        steps=func.max(HealthDaily.steps),
-        sleep_min=func.max(HealthDaily.sleep_min),
+        steps=_merge_readings(
+            HealthDaily.steps, IS_TYPED_READING & HealthDaily.is_step_minimum.is_not(True)
+        ),
+        sleep_min=_merge_readings(HealthDaily.sleep_min, IS_TYPED_READING),
     ),
 )
 

@@ -13,7 +13,8 @@ from app.models.cycle import CycleEntry
 from app.models.entries import Entry, MealEntry, WaterEntry, WeightEntry, WorkoutEntry
 from app.models.fasts import FastSession
 from app.models.goals import Goal, GoalCheckIn
-from app.models.health_days import HealthDaily
+from app.models.health_days import IS_TYPED_READING, HealthDaily
+from app.models.measurements import Measurement
 from app.models.memories import Memory
 from app.models.messages import Message
 from app.models.mood_days import MoodDay
@@ -98,6 +99,9 @@ COLLECTIONS: dict[Collection, CollectionDefinition] = {
     Collection.MOOD_DAYS: CollectionDefinition(
         MoodDay, AllRows(), date_column=MoodDay.date, logged_filter=true()
     ),
+    Collection.MEASUREMENTS: CollectionDefinition(
+        Measurement, AllRows(), date_column=Measurement.date, logged_filter=true()
+    ),
     Collection.PROMISES: CollectionDefinition(
         DailyPromise, RowsLiveInHistoryWindow(), max_live_count=MAX_PROMISES
     ),
@@ -127,7 +131,10 @@ COLLECTIONS: dict[Collection, CollectionDefinition] = {
         Report, NewestRows(Report.date, retention.RETAINED_REPORT_COUNT), date_column=Report.date
     ),
     Collection.HEALTH_DAYS: CollectionDefinition(
-        HealthDaily, RowsInHistoryWindow(), date_column=HealthDaily.date
+        HealthDaily,
+        RowsInHistoryWindow(),
+        date_column=HealthDaily.date,
+        logged_filter=IS_TYPED_READING,
     ),
 }
 

@@ -9,6 +9,7 @@ import { bounds } from '@/api/generated/bounds';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/fields/FormTextField';
 import { LocalDateField } from '@/components/ui/fields/LocalDateField';
+import { ListRow } from '@/components/ui/ListRow';
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -27,6 +28,8 @@ import { spacing } from '@/theme/tokens';
 import { FlowField } from './FlowField';
 import { DeleteRecordButton } from '../entries/DeleteRecordButton';
 import { RECORD_APPEARANCES } from '../entries/recordAppearances';
+import { describeMoodDay } from '../mood/describeMoodDay';
+import { openMoodForm } from '../mood/MoodForm';
 
 const NOTE_BOUNDS = bounds.CycleDayWrite.note;
 
@@ -59,6 +62,7 @@ export function CycleDayForm(props: { date: LocalDate }) {
   const dateInput = useController({ control, name: 'date' });
   const flowInput = useController({ control, name: 'flow' });
   const startInput = useController({ control, name: 'isPeriodStart' });
+  const moodDay = useRecords('moodDays').find(({ date }) => date === dateInput.field.value);
   useDiscardGuard(formState.isDirty);
 
   const saveDay = handleSubmit(async ({ date, flow, note, isPeriodStart }) => {
@@ -107,6 +111,15 @@ export function CycleDayForm(props: { date: LocalDate }) {
         scrollEnabled={false}
         style={styles.note}
       />
+      {moodDay && (
+        <ListRow
+          {...RECORD_APPEARANCES.moodDays}
+          title={t('entries.types.moodDays')}
+          subtitle={describeMoodDay(moodDay, t)}
+          // Another sheet would replace this one, and its input.
+          onPress={formState.isDirty ? undefined : () => openMoodForm(moodDay.date)}
+        />
+      )}
       {!editedDay && (
         <LocalDateField
           label={t('common.date')}

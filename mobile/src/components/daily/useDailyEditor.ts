@@ -65,7 +65,9 @@ export function useDailyEditor<C extends EditableCollection>(
     }
     setWasSavedEmpty(fields === null);
     const name = t(`entries.types.${collection}`);
-    return fields !== null && writes.createWithUndo(collection, fields, t('entries.added', { name }));
+    return (
+      fields !== null && writes.createWithUndo(collection, fields, t('entries.added', { name }))
+    );
   }
 
   const dateError = getDateError();

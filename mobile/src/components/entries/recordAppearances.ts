@@ -8,14 +8,7 @@ import { findActivityIcon } from './workout/activityIcons';
 /** A new collection is a type error here until it gets an appearance or joins the exclusions. */
 export type FormCollection = Exclude<
   Collection,
-  | 'promiseChecks'
-  | 'goals'
-  | 'goalCheckIns'
-  | 'messages'
-  | 'memories'
-  | 'savedFoods'
-  | 'reports'
-  | 'healthDays'
+  'promiseChecks' | 'goals' | 'goalCheckIns' | 'messages' | 'memories' | 'savedFoods' | 'reports'
 >;
 
 export const RECORD_APPEARANCES = {
@@ -26,6 +19,8 @@ export const RECORD_APPEARANCES = {
   fasts: { area: 'fasting', icon: 'timer-sand' },
   cycleDays: { area: 'cycle', icon: 'flower-tulip-outline' },
   moodDays: { area: 'sleep', icon: 'emoticon-happy-outline' },
+  measurements: { area: 'weight', icon: 'tape-measure' },
+  healthDays: { area: 'goal', icon: 'shoe-print' },
   promises: { area: 'goal', icon: 'alarm-check' },
 } as const satisfies Record<FormCollection, { area: Area; icon: IconName }>;
 

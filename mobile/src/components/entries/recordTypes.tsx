@@ -11,9 +11,8 @@ import { WeightForm } from './WeightForm';
 import { summarizeWorkout } from './workout/summarizeWorkout';
 import { WorkoutForm } from './workout/WorkoutForm';
 import { openCycleDayForm } from '../cycle/openCycleDayForm';
+import { DAILY_TYPES, type DailyCollection } from '../daily/dailyTypes';
 import { openFastForm } from '../fasting/openFastForm';
-import { describeMoodDay } from '../mood/describeMoodDay';
-import { openMoodForm } from '../mood/MoodForm';
 import { openPromiseForm } from '../promises/openPromiseForm';
 
 interface RecordType<C extends FormCollection> {
@@ -38,6 +37,17 @@ function defineEntryType<C extends EntryCollection>(
       const date = format.formatRelativeDate(record.localDate, today);
       return [title, ...details, t('units.quantity', { value, unit }), date];
     },
+  };
+}
+
+function defineDailyType<C extends DailyCollection>(collection: C): RecordType<C> {
+  return {
+    openForm: ({ record }) => DAILY_TYPES[collection].openForm(record.date),
+    describe: (record, context) => [
+      context.t(`entries.types.${collection}`),
+      context.format.formatDate(record.date),
+      DAILY_TYPES[collection].describeValues(record, context),
+    ],
   };
 }
 
@@ -94,14 +104,9 @@ export const RECORD_TYPES: { [C in FormCollection]: RecordType<C> } = {
       note ?? '',
     ],
   },
-  moodDays: {
-    openForm: ({ record }) => openMoodForm(record.date),
-    describe: (day, { t, format }) => [
-      t('entries.types.moodDays'),
-      format.formatDate(day.date),
-      describeMoodDay(day, t),
-    ],
-  },
+  moodDays: defineDailyType('moodDays'),
+  measurements: defineDailyType('measurements'),
+  healthDays: defineDailyType('healthDays'),
   promises: {
     openForm: ({ record }) => openPromiseForm(record),
     describe: ({ title }, { t }) => [t('entries.types.promises'), title],

@@ -13,6 +13,7 @@ import {
   TODAY,
 } from '@test/builders';
 import { buildCycleDay, buildFast } from '@test/cycleAndFastingBuilders';
+import { buildMeasurement, buildMoodDay, buildTypedHealthDay } from '@test/dailyBuilders';
 import { advanceTime, pressControl, renderApp } from '@test/renderApp';
 
 import type { FormCollection } from './recordAppearances';
@@ -28,6 +29,9 @@ const RECORDS: { [C in FormCollection]: RecordOf<C> } = {
   weights: buildWeight(),
   fasts: buildFast({ startHoursAgo: 20, endHoursAgo: 2 }),
   cycleDays: buildCycleDay(ACCOUNT.id, { date: TODAY }),
+  moodDays: buildMoodDay(ACCOUNT.id),
+  measurements: buildMeasurement(ACCOUNT.id, { waistCm: 78 }),
+  healthDays: buildTypedHealthDay({ steps: 5000 }),
   promises: buildPromise(),
 };
 

@@ -23,11 +23,12 @@ export const MOOD_ICONS: Record<Mood, IconName> = {
 export function MoodField(props: { value: Mood | null; onChange(mood: Mood | null): void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const idleColor = getTint('sleep', 'fill');
   return (
     <Row gap="xs" align="flex-start" role="radiogroup" aria-label={t('entries.types.moodDays')}>
       {MOODS.map((mood) => {
         const isSelected = mood === props.value;
-        const backgroundColor = isSelected ? colors.area.sleep : getTint('sleep', 'fill');
+        const backgroundColor = isSelected ? colors.area.sleep : idleColor;
         return (
           <Touchable
             key={mood}

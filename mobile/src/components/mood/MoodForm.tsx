@@ -16,6 +16,7 @@ import { openSheet } from '@/stores/overlays';
 import { spacing } from '@/theme/tokens';
 
 import { MoodField } from './MoodField';
+import { RecentMoods } from './RecentMoods';
 import { CrisisReply } from '../crisis/CrisisReply';
 import { DailyFormLayout } from '../daily/DailyFormLayout';
 import { useDailyEditor } from '../daily/useDailyEditor';
@@ -73,6 +74,7 @@ function MoodForm({ initialDate }: { initialDate?: LocalDate }) {
         style={styles.note}
       />
       <CrisisReply userText={trimmedNote} />
+      <RecentMoods hasStatsLink={!hasChanges} />
     </DailyFormLayout>
   );
 }

@@ -15,11 +15,13 @@ import { FastingQuickAddTile } from './FastingQuickAddTile';
 import { FoodSearchButton } from './FoodSearchButton';
 import { LogAgainHistory } from './LogAgainHistory';
 import { LogAgainList } from './LogAgainList';
+import { MoreRecordChips } from './MoreRecordChips';
 import { QuickAddTile } from './QuickAddTile';
 import { useLogAgain } from './useLogAgain';
 import { WaterCard } from './WaterCard';
 import { openMealForm } from '../entries/meal/openMealForm';
 import { openNewEntryForm } from '../entries/openEntryForm';
+import { openMoodForm } from '../mood/MoodForm';
 import { openPromiseForm } from '../promises/openPromiseForm';
 
 /** `date` is the day to add to; it defaults to today. */
@@ -52,10 +54,12 @@ function QuickAddSheet(props: { date?: LocalDate }) {
         />
         <QuickAddTile collection="workouts" onPress={() => openNewEntryForm('workouts', date)} />
         <QuickAddTile collection="weights" onPress={() => openNewEntryForm('weights', date)} />
+        <QuickAddTile collection="moodDays" onPress={() => openMoodForm(date)} />
         <FastingQuickAddTile date={date} />
         <CycleQuickAddTile date={date} />
         <QuickAddTile collection="promises" onPress={openPromiseForm} />
       </Row>
+      <MoreRecordChips date={date} />
       <WaterCard date={date} />
       <LogAgainList logAgain={logAgain} onSeeAll={() => setIsHistoryShown(true)} />
     </>

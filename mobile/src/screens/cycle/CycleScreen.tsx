@@ -22,6 +22,7 @@ import { CycleHistory } from './CycleHistory';
 import { LongCycleNotice } from './LongCycleNotice';
 import { OutlookCard } from './OutlookCard';
 import { PauseSection } from './PauseSection';
+import { PhaseSymptoms } from './PhaseSymptoms';
 import { UnconfirmedStartNotice } from './UnconfirmedStartNotice';
 
 const SUGGESTED_RANGE_DAYS = 5;
@@ -93,6 +94,7 @@ function TrackedCycle() {
         />
         {prediction && <EstimateDisclaimer prediction={prediction} />}
       </Column>
+      <PhaseSymptoms prediction={prediction} />
       {prediction && prediction.cycles.length > 0 && <CycleHistory prediction={prediction} />}
       <PauseSection isPaused={outlook?.kind === 'paused'} />
     </>

@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { StackScreen } from '@/components/ui/screen/StackScreen';
 import { Text } from '@/components/ui/Text';
 import { useAccountSession } from '@/hooks/useAuth';
-import { useRecords } from '@/hooks/useRecords';
+import { useImportedHealthDays } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
 import { askConfirmation, showToast } from '@/stores/overlays';
 
@@ -72,7 +72,7 @@ function DisconnectButton() {
   const { reportOutcome } = useWrites();
   const { healthConnection } = useAccountSession();
   const { status, lastImportAt, isDeletionPending } = useHealthConnectionState();
-  const hasImportedDays = useRecords('healthDays').length > 0;
+  const hasImportedDays = useImportedHealthDays().length > 0;
   const isDisconnected = status === 'disconnected';
 
   async function confirmDisconnection(): Promise<void> {

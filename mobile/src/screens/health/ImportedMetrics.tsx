@@ -6,14 +6,14 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-import { useHealthDays } from '@/hooks/useRecords';
+import { useImportedHealthDays } from '@/hooks/useRecords';
 
 /** Lists what Haru reads, with today's metrics once there are any. */
 export function ImportedMetrics() {
   const { t } = useTranslation();
   const { formatNumber, formatDuration } = useFormat();
   const today = useToday();
-  const day = useHealthDays().find(({ date }) => date === today);
+  const day = useImportedHealthDays().find(({ date }) => date === today);
   return (
     <Section title={t('health.reads')}>
       <ListRow

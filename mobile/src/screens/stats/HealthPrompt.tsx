@@ -1,12 +1,12 @@
 import { useHealthConnectionState } from '@/components/health/useHealthConnection';
 import { Section } from '@/components/ui/Section';
-import { useRecords } from '@/hooks/useRecords';
+import { useImportedHealthDays } from '@/hooks/useRecords';
 import { HealthRow } from '@/screens/health/HealthRow';
 
 /** Offers the health connection until steps or sleep arrive, and points to it when it fails. */
 export function HealthPrompt() {
   const { status } = useHealthConnectionState();
-  const hasImportedDays = useRecords('healthDays').length > 0;
+  const hasImportedDays = useImportedHealthDays().length > 0;
   if (status === 'connected' || (status === 'disconnected' && hasImportedDays)) return null;
   return (
     <Section>

@@ -10,6 +10,7 @@ import { PromiseCheckCard } from './actions/PromiseCheckCard';
 import { SettingCard } from './actions/SettingCard';
 import { ChoiceCard } from './ChoiceCard';
 import { CycleDayCard } from './CycleDayCard';
+import { DailyCard } from './DailyCard';
 import { EntryCard } from './EntryCard';
 import { FastCard } from './FastCard';
 import { MealCard } from './MealCard';
@@ -55,6 +56,10 @@ function OperationCard({ card }: { card: RecordCardData }) {
       return <FastCard card={card} id={card.recordId} />;
     case 'cycleDays':
       return <CycleDayCard card={card} id={card.recordId} />;
+    case 'moodDays':
+    case 'measurements':
+    case 'healthDays':
+      return <DailyCard card={card} collection={card.collection} id={card.recordId} />;
     case 'promises':
       return <PromiseCard card={card} id={card.recordId} />;
     default:

@@ -1,6 +1,8 @@
 import type { RecordOf } from '@/api/types';
 import type { FormCollection } from '@/components/entries/recordAppearances';
 import type { SummaryContext } from '@/components/entries/useSummaryContext';
+import { formatMeasurement } from '@/components/measurements/formatMeasurement';
+import { MEASUREMENT_NAMES } from '@/domain/measurements/measurements';
 import type { PromiseFields } from '@/domain/promises/promises';
 import { joinDetails } from '@/domain/text';
 
@@ -61,8 +63,21 @@ export const FIELD_DESCRIBERS: {
   ],
   moodDays: ({ mood, symptoms, note }, { t }) => [
     [t('entries.types.moodDays'), mood && t(`mood.moods.${mood}`)],
-    [t('mood.symptomsField'), joinDetails(symptoms.map((name) => t(`mood.symptoms.${name}`))) || null],
+    [
+      t('mood.symptomsField'),
+      joinDetails(symptoms.map((name) => t(`mood.symptoms.${name}`))) || null,
+    ],
     [t('cards.fields.note'), note],
+  ],
+  measurements: (measurement, context) =>
+    MEASUREMENT_NAMES.map((name) => {
+      const value = measurement[name];
+      const text = value === null ? null : formatMeasurement(name, value, context);
+      return [context.t(`measurements.${name}`), text];
+    }),
+  healthDays: ({ steps, sleepMin }, { t, format }) => [
+    [t('health.steps'), steps === null ? null : format.formatNumber(steps)],
+    [t('health.sleep'), sleepMin === null ? null : format.formatDuration(sleepMin)],
   ],
   promises: (promise, { t, describeSchedule }) => [
     [t('cards.fields.name'), promise.title],

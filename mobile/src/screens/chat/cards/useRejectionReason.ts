@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Failure } from '@/api/errors';
 import { bounds } from '@/api/generated/bounds';
+import { getMeasurementUnit } from '@/components/measurements/formatMeasurement';
+import type { MeasurementName } from '@/domain/measurements/measurements';
 import { convertRange } from '@/domain/units';
 import type { NumberFieldRule } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';
@@ -9,13 +11,25 @@ import { useFormat } from '@/hooks/useFormat';
 /** Returns why an operation failed, naming the field that caused it. */
 export function useRejectionReason(failure: Failure): string {
   const { t } = useTranslation();
-  const { formatFailure, formatRangeError, distanceUnit, weightUnit } = useFormat();
+  const { formatFailure, formatRangeError, distanceUnit, lengthUnit, weightUnit } = useFormat();
+
+  function buildMeasurementRule(name: MeasurementName): NumberFieldRule {
+    const unit = getMeasurementUnit(name, lengthUnit);
+    const range = convertRange(bounds.MeasurementWrite[name], unit);
+    return { ...range, label: t(`measurements.${name}`), unit: t(`units.${unit.name}`) };
+  }
+
   const rulesByField: Record<string, NumberFieldRule> = {
     kg: {
       ...convertRange(bounds.WeightWrite.kg, weightUnit),
       label: t('entries.fields.weight'),
       unit: t(`units.${weightUnit.name}`),
     },
+    waistCm: buildMeasurementRule('waistCm'),
+    hipsCm: buildMeasurementRule('hipsCm'),
+    bodyFatPercent: buildMeasurementRule('bodyFatPercent'),
+    steps: { ...bounds.HealthDayWrite.steps, label: t('health.steps') },
+    sleepMin: { ...bounds.HealthDayWrite.sleepMin, label: t('health.sleep'), unit: t('units.min') },
     glasses: { ...bounds.WaterWrite.glasses, label: t('entries.fields.glasses') },
     kcal: { ...bounds.MealWrite.kcal, label: t('entries.fields.kcal'), unit: t('units.kcal') },
     durationMin: {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import type { Message } from '@/api/types';
+import { HelplineButton } from '@/components/crisis/HelplineButton';
 import { Bubble } from '@/components/ui/Bubble';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +14,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { durations, spacing } from '@/theme/tokens';
 
 import { CoachLabel } from './CoachLabel';
-import { HelplineButton } from '@/components/crisis/HelplineButton';
 import { MessageOptionsTrigger } from './MessageOptions';
 import { UploadedPhoto } from './MessagePhoto';
 import { CardOriginContext } from '../cards/CardOriginContext';

@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CrisisReply } from '@/components/crisis/CrisisReply';
 import { Bubble } from '@/components/ui/Bubble';
 import { Column } from '@/components/ui/Stack';
 import { detectCrisisLocale } from '@/domain/chat/crisis';
 import type { OutboxItem } from '@/sync/chatOutbox';
 import { spacing } from '@/theme/tokens';
 
-import { CrisisReply } from '@/components/crisis/CrisisReply';
 import { QueuedPhoto } from './MessagePhoto';
 import { PendingStatus } from './outgoing/PendingStatus';
 import { RejectedStatus } from './outgoing/RejectedStatus';

@@ -27,13 +27,19 @@ const NoHeader = () => null;
 export function CycleCalendar({ prediction }: { prediction: CyclePrediction | null }) {
   const today = useToday();
   const days = useRecords('cycleDays');
+  const moodDays = useRecords('moodDays');
   const firstWeekday = useAccount((account) => account.firstWeekday);
   const [pickedMonth, setPickedMonth] = useState<string | null>(null);
   const isNarrow = useWindowDimensions().width < MIN_INSET_WINDOW_WIDTH;
   const month = pickedMonth ?? today;
   const cellData = useMemo(
-    () => ({ today, prediction, daysByDate: new Map(days.map((day) => [day.date, day])) }),
-    [today, prediction, days],
+    () => ({
+      today,
+      prediction,
+      daysByDate: new Map(days.map((day) => [day.date, day])),
+      moodDaysByDate: new Map(moodDays.map((day) => [day.date, day])),
+    }),
+    [today, prediction, days, moodDays],
   );
   return (
     <Card style={[styles.card, isNarrow && styles.fullWidthCard]}>

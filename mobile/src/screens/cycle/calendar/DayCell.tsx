@@ -5,6 +5,9 @@ import type { DateData } from 'react-native-calendars';
 
 import { openCycleDayForm } from '@/components/cycle/openCycleDayForm';
 import { LONG_DATE } from '@/components/cycle/useProgressText';
+import { describeMoodDay } from '@/components/mood/describeMoodDay';
+import { MOOD_ICONS } from '@/components/mood/MoodField';
+import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -16,8 +19,9 @@ import {
   type DayMark,
 } from '@/domain/cycle/cycle';
 import type { LocalDate } from '@/domain/dates';
+import type { MoodDay } from '@/domain/mood/mood';
 import { useFormat } from '@/hooks/useFormat';
-import { useToneColor } from '@/theme/theme';
+import { useTheme, useToneColor } from '@/theme/theme';
 import { radius, sizes, spacing } from '@/theme/tokens';
 
 import { useMarkAppearances } from './useMarkAppearances';
@@ -27,6 +31,7 @@ export const DayCellContext = createContext<{
   today: LocalDate;
   prediction: CyclePrediction | null;
   daysByDate: ReadonlyMap<LocalDate, CycleDay>;
+  moodDaysByDate: ReadonlyMap<LocalDate, MoodDay>;
 } | null>(null);
 
 /** Today and earlier days open their form. A future day is only described. */
@@ -36,9 +41,10 @@ export function DayCell(props: { date?: DateData }) {
   const cellData = use(DayCellContext);
   if (!cellData || !props.date) return null;
 
-  const { today, prediction, daysByDate } = cellData;
+  const { today, prediction, daysByDate, moodDaysByDate } = cellData;
   const date = props.date.dateString;
   const day = daysByDate.get(date);
+  const moodDay = moodDaysByDate.get(date);
   const mark = day ? getLoggedMark(day) : prediction && findPredictedMark(prediction, date, today);
   const labelParts = [
     formatDate(date, LONG_DATE),
@@ -46,6 +52,7 @@ export function DayCell(props: { date?: DateData }) {
     mark && mark !== 'spotting' && t(`cycle.marks.${mark}`),
     day && t(`cycle.flows.${day.flow}`),
     day?.note && t('cycle.calendar.hasNote'),
+    moodDay && describeMoodDay(moodDay, t),
   ];
   const label = labelParts.filter(Boolean).join(', ');
   const circle = (
@@ -67,7 +74,17 @@ export function DayCell(props: { date?: DateData }) {
   return (
     <Touchable aria-label={label} onPress={() => openCycleDayForm(date)} style={styles.cell}>
       {circle}
+      {moodDay && <MoodMark moodDay={moodDay} />}
     </Touchable>
+  );
+}
+
+function MoodMark({ moodDay: { mood } }: { moodDay: MoodDay }) {
+  const backgroundColor = useTheme().colors.surface;
+  return (
+    <View style={[styles.moodMark, { backgroundColor }]}>
+      <Icon name={mood ? MOOD_ICONS[mood] : 'note-text-outline'} size="xs" tone="sleep" />
+    </View>
   );
 }
 
@@ -121,6 +138,7 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     borderRadius: radius.pill,
   },
+  moodMark: { position: 'absolute', right: 0, bottom: 0, borderRadius: radius.pill },
   today: { borderWidth: sizes.selectedBorder },
   note: {
     position: 'absolute',

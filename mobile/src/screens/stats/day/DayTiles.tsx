@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { openNewEntryForm } from '@/components/entries/openEntryForm';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { HEALTH_APPEARANCES } from '@/components/health/healthAppearances';
+import { openHealthDayForm } from '@/components/health/HealthDayForm';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { MISSING_VALUE } from '@/components/ui/Metric';
@@ -23,7 +23,6 @@ const MIN_TILE_WIDTH = 64;
 export function DayTiles({ day, targetGlasses }: { day: StatsDay; targetGlasses: number }) {
   const { t } = useTranslation();
   const { formatNumber, formatWeight } = useFormat();
-  const navigation = useNavigation();
   const { date, glasses, workoutMin, steps, weightKg } = day;
   return (
     <Row gap="sm" align="stretch" wrap>
@@ -43,7 +42,7 @@ export function DayTiles({ day, targetGlasses }: { day: StatsDay; targetGlasses:
         {...HEALTH_APPEARANCES.steps}
         label={t('health.steps')}
         value={steps === null ? null : formatNumber(steps)}
-        onPress={() => navigation.navigate('Health')}
+        onPress={() => openHealthDayForm(date)}
       />
       <DayTile
         {...RECORD_APPEARANCES.weights}

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { StatsDay } from '@/domain/stats/statsDays';
 
 import { CalorieCard } from './CalorieCard';
+import { DailyRow } from './DailyRow';
 import { DayTiles } from './DayTiles';
 import { FastingTile } from './FastingTile';
 import { SleepTile } from './SleepTile';
@@ -26,6 +28,10 @@ export function DayView({ day, stats }: { day: StatsDay; stats: Stats }) {
         <SleepTile day={day} />
         <FastingTile day={day} />
       </Row>
+      <Section>
+        <DailyRow collection="moodDays" date={day.date} />
+        <DailyRow collection="measurements" date={day.date} />
+      </Section>
       {day.weightKg !== null && <WeightTrendRow stats={stats} />}
       {stats.response && <DayInsight response={stats.response} />}
       {stats.failure && <PartialStatsNotice onRetry={stats.refetch} />}

@@ -1,18 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { HEALTH_APPEARANCES } from '@/components/health/healthAppearances';
+import { openHealthDayForm } from '@/components/health/HealthDayForm';
 import { MetricTile } from '@/components/ui/MetricTile';
 import { useDurationMetric } from '@/components/ui/useDurationMetric';
 import { averageMetric, type StatsDay } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
 import { useHealthDays } from '@/hooks/useRecords';
 
-export function SleepTile({ day: { sleepMin } }: { day: StatsDay }) {
+export function SleepTile({ day: { date, sleepMin } }: { day: StatsDay }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
   const metric = useDurationMetric(sleepMin);
-  const navigation = useNavigation();
   const averageMin = averageMetric(useHealthDays(), 'sleepMin');
 
   function getCaption(): string | undefined {
@@ -30,7 +29,7 @@ export function SleepTile({ day: { sleepMin } }: { day: StatsDay }) {
       {...metric}
       label={t('health.sleep')}
       caption={getCaption()}
-      onPress={() => navigation.navigate('Health')}
+      onPress={() => openHealthDayForm(date)}
     />
   );
 }

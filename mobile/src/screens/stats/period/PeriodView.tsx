@@ -14,6 +14,8 @@ import { FastingCard, SleepCard, StepsCard, WaterCard, WorkoutsCard } from './Me
 import { WeightCard } from './WeightCard';
 import { HealthPrompt } from '../HealthPrompt';
 import { InsightCard } from '../InsightCard';
+import { MeasurementTiles } from '../measurements/MeasurementTiles';
+import { MoodCard } from '../mood/MoodCard';
 import { PartialStatsNotice } from '../PartialStatsNotice';
 import type { Stats } from '../useStats';
 
@@ -42,6 +44,7 @@ function PeriodCards({ stats }: { stats: Stats }) {
   const days = listViewableDays(stats.days, useToday());
   const loggedDayCount = days.filter((day) => day.isLogged).length;
   const countedDayCount = days.filter((day) => day.date >= stats.firstCountedDate).length;
+  const lastDay = days.at(-1);
   const hasFasts = hasMetric(days, 'fastingHours');
   const hasImportedDays = days.some(hasHealthData);
 
@@ -53,7 +56,7 @@ function PeriodCards({ stats }: { stats: Stats }) {
           area="meal"
           title={t('statsCharts.emptyTitle')}
           message={t('statsCharts.emptyMessage')}
-          action={{ label: t('common.add'), onPress: () => openQuickAdd(days.at(-1)?.date) }}
+          action={{ label: t('common.add'), onPress: () => openQuickAdd(lastDay?.date) }}
         />
       </Section>
     );
@@ -69,8 +72,10 @@ function PeriodCards({ stats }: { stats: Stats }) {
       )}
       <CaloriesCard stats={stats} />
       <WeightCard stats={stats} />
+      {lastDay && <MeasurementTiles endDate={lastDay.date} />}
       <WaterCard stats={stats} />
       <WorkoutsCard stats={stats} />
+      <MoodCard stats={stats} />
       {(hasFasting || hasFasts) && <FastingCard stats={stats} />}
       {hasImportedDays && <StepsCard stats={stats} />}
       {hasImportedDays && <SleepCard stats={stats} />}

@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from '@/components/ui/fields/FormTextField';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { LocalDate } from '@/domain/dates';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useImportedHealthDays } from '@/hooks/useRecords';
+import { openSheet } from '@/stores/overlays';
+
+import { useHealthDayForm } from './useHealthDayForm';
+import { DailyFormLayout } from '../daily/DailyFormLayout';
+
+/** Edits the steps and sleep that the user typed for `date`, which defaults to today. */
+export function openHealthDayForm(date?: LocalDate): void {
+  openSheet(<HealthDayForm initialDate={date} />);
+}
+
+function HealthDayForm({ initialDate }: { initialDate?: LocalDate }) {
+  const { t } = useTranslation();
+  const { editor, control, isDirty, saveDay } = useHealthDayForm(initialDate);
+  const hints = useFieldHints(editor.date);
+  return (
+    <DailyFormLayout
+      editor={editor}
+      title={t('entries.types.healthDays')}
+      area="goal"
+      emptyMessage={isDirty ? undefined : t('typedHealth.nothingTyped')}
+      onSave={saveDay}
+    >
+      <Column gap="xs">
+        <Row gap="md" align="flex-start">
+          <Column grow>
+            <FormTextField
+              control={control}
+              name="hours"
+              label={t('typedHealth.sleepHours')}
+              unit={t('units.h')}
+              keyboardType="decimal-pad"
+            />
+          </Column>
+          <Column grow>
+            <FormTextField
+              control={control}
+              name="minutes"
+              label={t('typedHealth.sleepMinutes')}
+              unit={t('units.min')}
+              keyboardType="number-pad"
+            />
+          </Column>
+        </Row>
+        <Text variant="caption" tone="textMuted">
+          {hints.sleep}
+        </Text>
+      </Column>
+      <Column gap="xs">
+        <FormTextField
+          control={control}
+          name="steps"
+          label={t('health.steps')}
+          keyboardType="number-pad"
+        />
+        <Text variant="caption" tone="textMuted">
+          {hints.steps}
+        </Text>
+      </Column>
+    </DailyFormLayout>
+  );
+}
+
+/** Where a health app has a reading, the hint says which of the two values counts. */
+function useFieldHints(date: LocalDate): { sleep: string; steps: string } {
+  const { t } = useTranslation();
+  const { formatDuration, formatNumber } = useFormat();
+  const today = useToday();
+  const { steps = null, sleepMin = null } =
+    useImportedHealthDays().find((day) => day.date === date) ?? {};
+
+  function getStepsHint(): string {
+    if (steps === null) return t('typedHealth.stepsHint');
+    if (date === today) return t('typedHealth.stepMinimum');
+    return t('typedHealth.imported', {
+      value: t('stats.stepCount', { steps: formatNumber(steps) }),
+    });
+  }
+
+  return {
+    sleep:
+      sleepMin === null
+        ? t('typedHealth.sleepHint')
+        : t('typedHealth.imported', { value: formatDuration(sleepMin) }),
+    steps: getStepsHint(),
+  };
+}

@@ -1,0 +1,40 @@
+import { DAILY_TYPES, type DailyCollection } from '@/components/daily/dailyTypes';
+import { useSummaryContext } from '@/components/entries/useSummaryContext';
+import { MOOD_ICONS } from '@/components/mood/MoodField';
+import { Text } from '@/components/ui/Text';
+import type { RecordCardData } from '@/domain/chat/cards';
+import { joinDetails } from '@/domain/text';
+import { useRecord } from '@/hooks/useRecords';
+
+import { RecordCard } from './RecordCard';
+
+export function DailyCard<C extends DailyCollection>(props: {
+  card: RecordCardData;
+  collection: C;
+  id: string;
+}) {
+  const { card, collection } = props;
+  const context = useSummaryContext();
+  const record = useRecord(collection, props.id);
+  if (!record) return null;
+  const { t, format, today } = context;
+  const { openForm, describeValues } = DAILY_TYPES[collection];
+  const dateText = format.formatRelativeDate(record.date, today);
+  const valueText = describeValues(record, context);
+  const { mood = null, note = null } = 'mood' in record ? record : {};
+  return (
+    <RecordCard
+      card={card}
+      collection={collection}
+      record={record}
+      icon={mood ? MOOD_ICONS[mood] : undefined}
+      title={t(`entries.types.${collection}`)}
+      heading={valueText}
+      subtitle={joinDetails([t(`entries.types.${collection}`), dateText])}
+      compactValue={mood ? t(`mood.moods.${mood}`) : dateText}
+      onEdit={() => openForm(record.date)}
+    >
+      {note !== null && note !== valueText && <Text tone="textMuted">{note}</Text>}
+    </RecordCard>
+  );
+}

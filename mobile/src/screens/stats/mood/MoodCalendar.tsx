@@ -1,0 +1,102 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LONG_DATE } from '@/components/cycle/useProgressText';
+import { describeMoodDay } from '@/components/mood/describeMoodDay';
+import { MOOD_ICONS } from '@/components/mood/MoodField';
+import { openMoodForm } from '@/components/mood/MoodForm';
+import { useMoodCellStyle } from '@/components/mood/useMoodCellStyle';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { toCalendarDate } from '@/domain/dates';
+import type { MoodDay } from '@/domain/mood/mood';
+import type { StatsDay } from '@/domain/stats/statsDays';
+import { getWeekday, listWeekdaysFrom } from '@/domain/weekdays';
+import { useAccount } from '@/hooks/useAccount';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { radius, sizes, spacing } from '@/theme/tokens';
+
+/** `days` are consecutive. `moodDays` has no record of a locked day. */
+export function MoodCalendar({ days, moodDays }: { days: StatsDay[]; moodDays: MoodDay[] }) {
+  const { formatWeekday } = useFormat();
+  const formatInitial = (weekday: number) => formatWeekday(weekday, 'narrow');
+  const weekdays = listWeekdaysFrom(useAccount((account) => account.firstWeekday));
+  const leadingWeekdays = days[0]
+    ? weekdays.slice(0, weekdays.indexOf(getWeekday(days[0].date)))
+    : [];
+  return (
+    <Row wrap align="stretch" style={styles.grid}>
+      {weekdays.map((weekday) => (
+        <View key={weekday} aria-hidden style={styles.slot}>
+          <Text variant="caption" tone="textMuted" align="center">
+            {formatInitial(weekday)}
+          </Text>
+        </View>
+      ))}
+      {leadingWeekdays.map((weekday) => (
+        <View key={weekday} style={styles.slot} />
+      ))}
+      {days.map((day) => (
+        <DayCell
+          key={day.date}
+          day={day}
+          moodDay={moodDays.find(({ date }) => date === day.date)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+function DayCell({ day: { date, isLocked }, moodDay }: { day: StatsDay; moodDay?: MoodDay }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const getCellStyle = useMoodCellStyle();
+  const isEditable = date <= useToday() && !isLocked;
+
+  function getIcon(): IconName | undefined {
+    if (isLocked) return 'lock';
+    if (!moodDay) return undefined;
+    return moodDay.mood ? MOOD_ICONS[moodDay.mood] : 'note-text-outline';
+  }
+
+  const icon = getIcon();
+  const tone = moodDay ? 'text' : 'textMuted';
+  const cell = (
+    <Column
+      align="center"
+      justify="center"
+      style={[styles.cell, isEditable && getCellStyle(moodDay?.mood)]}
+    >
+      <Text variant="tab" tone={tone}>
+        {toCalendarDate(date).getDate()}
+      </Text>
+      {icon && <Icon name={icon} size={isLocked ? 'xs' : 'md'} tone={tone} />}
+    </Column>
+  );
+  if (!isEditable) {
+    return (
+      <View aria-hidden style={styles.slot}>
+        {cell}
+      </View>
+    );
+  }
+  const description = moodDay ? describeMoodDay(moodDay, t) : t('stats.noData');
+  return (
+    <Touchable
+      aria-label={`${formatDate(date, LONG_DATE)}, ${description}`}
+      onPress={() => openMoodForm(date)}
+      style={styles.slot}
+    >
+      {cell}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { marginHorizontal: -spacing.sm },
+  slot: { width: '14.28%', minWidth: 0, padding: spacing.xxs },
+  cell: { flexGrow: 1, minHeight: sizes.touchTarget, borderRadius: radius.control },
+});

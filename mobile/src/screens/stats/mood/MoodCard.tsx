@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+
+import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import { openMoodForm } from '@/components/mood/MoodForm';
+import { SymptomCounts } from '@/components/mood/SymptomCounts';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Metric } from '@/components/ui/Metric';
+import { Section } from '@/components/ui/Section';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { countSymptoms, findMostFrequentMood } from '@/domain/mood/mood';
+import { findMoodInsight } from '@/domain/mood/moodInsight';
+import { listViewableDays } from '@/domain/stats/statsDays';
+import { useToday } from '@/hooks/useClock';
+import { useRecords } from '@/hooks/useRecords';
+
+import { MoodCalendar } from './MoodCalendar';
+import type { Stats } from '../useStats';
+
+export function MoodCard({ stats }: { stats: Stats }) {
+  const { t } = useTranslation();
+  const days = listViewableDays(stats.days, useToday());
+  const dates = new Set(days.map((day) => day.date));
+  const moodDays = useRecords('moodDays').filter(({ date }) => dates.has(date));
+  const { area, icon } = RECORD_APPEARANCES.moodDays;
+  const title = t('entries.types.moodDays');
+
+  if (moodDays.length === 0) {
+    return (
+      <Section>
+        <ListRow
+          area={area}
+          icon={icon}
+          title={title}
+          subtitle={t('mood.emptyPeriod')}
+          accessory={<Icon name="plus" tone={area} />}
+          onPress={() => openMoodForm(days.at(-1)?.date)}
+        />
+      </Section>
+    );
+  }
+
+  const usualMood = findMostFrequentMood(moodDays);
+  const symptomCounts = countSymptoms(moodDays);
+  // After a failure, older days lack their workouts and sleep.
+  const insight = stats.failure ? undefined : findMoodInsight(days, moodDays);
+  return (
+    <Card role="group" aria-label={title}>
+      <Column gap="xs">
+        <Row gap="sm">
+          <Icon name={icon} size="sm" tone={area} />
+          <Text variant="label" role="heading">
+            {title}
+          </Text>
+        </Row>
+        {usualMood && <Metric value={t(`mood.moods.${usualMood}`)} unit={t('mood.mostFrequent')} />}
+      </Column>
+      <MoodCalendar days={stats.days} moodDays={moodDays} />
+      {symptomCounts.length > 0 && <SymptomCounts counts={symptomCounts} area={area} />}
+      {insight && (
+        <Text tone="textMuted">
+          {t(`mood.insights.${insight.side}`, { days: insight.dayCount })}
+        </Text>
+      )}
+    </Card>
+  );
+}
