@@ -1,4 +1,5 @@
 import csv
+import re
 from pathlib import Path
 
 import pytest
@@ -24,6 +25,97 @@ def test_everyday_query_puts_the_expected_food_first(case):
     foods = search_foods(case["query"], Locale(case["locale"]))
 
     assert foods[0].id in case["expected_ids"].split("|")
+
+
+@pytest.mark.parametrize(
+    ("locale", "query", "expected_id"),
+    [
+        (Locale.EN, "ghee", "ghee"),
+        (Locale.EN, "polenta", "polenta"),
+        (Locale.EN, "paneer", "paneer"),
+        (Locale.KO, "부추무침", "seasoned_chives"),
+    ],
+)
+def test_less_common_food_is_found(locale, query, expected_id):
+    assert search_foods(query, locale)[0].id == expected_id
+
+
+@pytest.mark.parametrize("query", ["1% milk", "milk 1 %", "1 percent milk", "１％ milk"])
+def test_percentage_decides_the_match(query):
+    assert search_foods(query)[0].id == "1_percent_milk"
+
+
+def test_lean_ratio_is_a_percentage():
+    assert "93% lean" in search_foods("93/7 ground beef")[0].get_name(Locale.EN)
+
+
+@pytest.mark.parametrize("query", ["2 bananas", "200g banana"])
+def test_quantity_does_not_decide_the_match(query):
+    assert search_foods(query)[0].id == "banana"
+
+
+@pytest.mark.parametrize(
+    ("locale", "query", "expected_id"),
+    [
+        (Locale.EN, "non-alcoholic beer", "alcohol_free_beer"),
+        (Locale.EN, "cola no sugar", "diet_cola"),
+        (Locale.ES, "cerveza sin alcohol", "alcohol_free_beer"),
+        (Locale.KO, "논알콜 맥주", "alcohol_free_beer"),
+        (Locale.JA, "ノンアルビール", "alcohol_free_beer"),
+    ],
+)
+def test_qualifier_decides_the_match(locale, query, expected_id):
+    assert search_foods(query, locale)[0].id == expected_id
+
+
+@pytest.mark.parametrize(
+    ("locale", "query", "expected_id"),
+    [
+        (Locale.EN, "basmati rice", "white_rice"),
+        (Locale.EN, "basmati rice dry", "uncooked_rice"),
+        (Locale.EN, "steamed spinach", "cooked_spinach"),
+        (Locale.ES, "lentejas crudas", "dry_lentils"),
+        (Locale.KO, "생새우", "raw_shrimp"),
+        (Locale.JA, "ゆでキャベツ", "cooked_cabbage"),
+    ],
+)
+def test_state_decides_the_match(locale, query, expected_id):
+    assert search_foods(query, locale)[0].id == expected_id
+
+
+@pytest.mark.parametrize(
+    ("locale", "query", "expected_id"),
+    [
+        (Locale.ES, "pescado con papas fritas", "fish_and_chips"),
+        (Locale.KO, "부추계란볶음", "egg_with_chives"),
+        (Locale.JA, "鯖の竜田揚", "mackerel_tatsuta"),
+    ],
+)
+def test_spelling_variant_is_a_strong_match(locale, query, expected_id):
+    result = load_food_catalog().search_foods(query, locale, limit=1)
+
+    assert (result.foods[0].id, result.is_approximate) == (expected_id, False)
+
+
+def test_dry_does_not_match_the_fresh_food():
+    assert "mango" not in [food.id for food in search_foods("dry mango")]
+
+
+@pytest.mark.parametrize("query", ["eggnog", "gravy", "herring", "stuffing"])
+def test_prepared_food_ranks_above_its_powder_mix_oil_or_baby_food(query):
+    name = search_foods(query)[0].get_name(Locale.EN)
+
+    assert not re.search(r"powder|mix\b|oil\b|baby", name, re.IGNORECASE)
+
+
+def test_plain_usda_food_ranks_above_a_dish_that_contains_it():
+    assert "porridge" not in search_foods("abalone")[0].get_name(Locale.EN)
+
+
+def test_food_named_inside_a_longer_query_is_approximate():
+    result = load_food_catalog().search_foods("grandma's lasagna", Locale.EN, limit=5)
+
+    assert (result.foods[0].id, result.is_approximate) == ("lasagna", True)
 
 
 @pytest.mark.parametrize(

@@ -3,8 +3,9 @@ from collections import Counter
 import pytest
 
 from app.data.foods import load_food_catalog
-from app.data.foods.tables import read_dishes, read_everyday_foods, read_usda_foods
+from app.data.foods.tables import DISHES_PATH, EVERYDAY_PATH, SURVEY_PATH, USDA_PATH, read_rows
 from app.domain.preferences import Locale
+from app.locales.food_states import format_food_name
 from app.locales.portions import PORTION_LABELS
 
 
@@ -13,13 +14,30 @@ def named_foods():
     return load_food_catalog().named_foods
 
 
-def test_catalog_has_its_minimum_size():
-    usda_foods = read_usda_foods()
-    everyday_foods = read_everyday_foods(usda_foods)
+@pytest.mark.parametrize(
+    ("path", "min_row_count"), [(USDA_PATH, 8000), (SURVEY_PATH, 3900), (EVERYDAY_PATH, 400)]
+)
+def test_table_has_its_minimum_size(path, min_row_count):
+    assert len(list(read_rows(path))) >= min_row_count
 
-    assert len(usda_foods) >= 8000
-    assert len(everyday_foods) >= 400
-    assert len(read_dishes(usda_foods | everyday_foods)) >= 200
+
+@pytest.mark.parametrize(
+    ("cuisine", "min_dish_count"), [("korean", 300), ("japanese", 300), ("hispanic", 200)]
+)
+def test_cuisine_has_its_minimum_dish_count(cuisine, min_dish_count):
+    assert sum(row["cuisine"] == cuisine for row in read_rows(DISHES_PATH)) >= min_dish_count
+
+
+def test_ids_are_unique_across_tables():
+    paths = (USDA_PATH, SURVEY_PATH, EVERYDAY_PATH, DISHES_PATH)
+    id_counts = Counter(row["id"] for path in paths for row in read_rows(path))
+
+    assert [food_id for food_id, count in id_counts.items() if count > 1] == []
+
+
+def test_no_default_portion_exceeds_1300_kcal(named_foods):
+    for food in named_foods:
+        assert food.compute_nutrition(food.default_portion.grams).kcal <= 1300, food.id
 
 
 def test_dish_has_the_energy_of_its_ingredients(named_foods):
@@ -44,7 +62,7 @@ def test_portion_units_and_labels_correspond(named_foods):
 
 @pytest.mark.parametrize("locale", Locale)
 def test_display_names_are_unique(named_foods, locale):
-    name_counts = Counter(food.get_name(locale) for food in named_foods)
+    name_counts = Counter(format_food_name(food, locale) for food in named_foods)
 
     assert [name for name, count in name_counts.items() if count > 1] == []
 
@@ -56,7 +74,7 @@ def test_display_name_finds_its_own_food_first(named_foods, locale):
     shadowed_ids = [
         food.id
         for food in named_foods
-        if catalog.search_foods(food.get_name(locale), locale, limit=1).foods != [food]
+        if catalog.search_foods(format_food_name(food, locale), locale, limit=1).foods != [food]
     ]
 
     assert shadowed_ids == []

@@ -1,6 +1,7 @@
 """The food catalog.
 
-Nutrition: USDA National Nutrient Database for Standard Reference, Releases 28 and 24.
+Nutrition: USDA National Nutrient Database for Standard Reference, Releases 28 and 24, and
+USDA Food and Nutrient Database for Dietary Studies 2021-2023.
 Names, aliases, default portions and recipes are model-written.
 """
 

@@ -1,19 +1,27 @@
 """Lookup and search over all foods."""
 
 import re
-from collections.abc import Iterable
-from heapq import nsmallest
+from collections.abc import Iterable, Iterator
 from typing import NamedTuple
 
+from app.data.foods.description_index import DescriptionIndex
 from app.data.foods.name_index import NameIndex
-from app.data.foods.prefix_index import PrefixIndex
 from app.domain.foods.food_names import build_name_key, join_syllables, tokenize_name
+from app.domain.foods.food_states import split_states
 from app.domain.foods.foods import Food
 from app.domain.preferences import Locale
 
 # Words that a name can gain or lose and still mean the same food.
-NEUTRAL_TOKENS = frozenset(tokenize_name("cooked raw plain steamed sliced small medium large"))
+NEUTRAL_TOKENS = frozenset(
+    tokenize_name("cooked uncooked raw dry plain steamed sliced small medium large")
+)
 ACCOMPANIMENT = re.compile(r" (with|in|on) .*", re.IGNORECASE)
+QUANTITY_TOKEN = re.compile(r"\d[^%]*")
+LEADING_MEASURE = re.compile(
+    r"\b(glass|cup|bowl|plate|slice|piece|can|bottle|vaso|taza|plato|rebanada|trozo|lata)e?s?"
+    r" (of|de) ",
+    re.IGNORECASE,
+)
 MAX_QUERY_TOKEN_COUNT = 16
 
 
@@ -26,15 +34,10 @@ class SearchResult(NamedTuple):
 class FoodCatalog:
     def __init__(self, named_foods: Iterable[Food], usda_foods: Iterable[Food]) -> None:
         self.named_foods = list(named_foods)
-        self.usda_foods = sorted(usda_foods, key=_rank_usda_food)
+        self.usda_foods = list(usda_foods)
         self._foods_by_id = {food.id: food for food in (*self.usda_foods, *self.named_foods)}
         self._name_index = NameIndex(self.named_foods)
-        descriptions = [tokenize_name(food.get_name(Locale.EN)) for food in self.usda_foods]
-        self._usda_index = PrefixIndex(descriptions)
-        self._usda_foods_by_key = {
-            _build_unordered_key(tokens): food
-            for tokens, food in zip(descriptions, self.usda_foods, strict=True)
-        }
+        self._description_index = DescriptionIndex(self.usda_foods)
 
     def find_food(self, food_id: str) -> Food | None:
         return self._foods_by_id.get(food_id)
@@ -43,48 +46,54 @@ class FoodCatalog:
         """Return the foods whose name, alias or USDA description has the same words as `name`."""
         tokens = tokenize_name(name)
         essential_key = "".join(token for token in tokens if token not in NEUTRAL_TOKENS)
-        usda_food = self._usda_foods_by_key.get(_build_unordered_key(tokens))
         return [
             *self._name_index.match_exactly("".join(tokens), locale),
             *self._name_index.match_exactly(essential_key, locale),
-            *([usda_food] if usda_food else []),
+            *self._description_index.match_exactly(tokens),
         ]
 
     def search_foods(self, query: str, locale: Locale, limit: int) -> SearchResult:
-        """Return named foods, then USDA foods. Approximate matches apply only if there are none."""
+        """Return the best matches first. Approximate matches apply only if there are no others."""
         tokens = _tokenize_query(query)
         if not tokens:
             return SearchResult([])
-        words = join_syllables(tokens)
-        keys = (build_name_key(query), build_name_key(query.replace(" ", "")), "".join(tokens))
-        foods = [food for key in keys for food in self._name_index.match_exactly(key, locale)]
-        foods += self._name_index.match_partially(words, locale)
-        foods = foods or self.list_strong_matches(query, locale)
-        if len(set(foods)) < limit:
-            foods += self._search_usda_foods(words, limit)
-        is_approximate = not foods
-        if is_approximate:
-            main_tokens = _tokenize_query(ACCOMPANIMENT.sub("", query))
-            foods += self._name_index.match_misspelled("".join(tokens), locale)
-            foods += self._name_index.match_contained(main_tokens, locale)
-        return SearchResult(list(dict.fromkeys(foods))[:limit], is_approximate)
+        foods: dict[Food, None] = {}
+        for matches in self._iterate_matches(query, tokens, locale, limit):
+            foods |= dict.fromkeys(matches)
+            if len(foods) >= limit:
+                break
+        if foods:
+            return SearchResult(list(foods)[:limit])
+        similar_foods = [
+            *self._name_index.match_misspelled("".join(tokens), locale),
+            *self._name_index.match_contained(
+                _tokenize_query(ACCOMPANIMENT.sub("", query)), locale
+            ),
+        ]
+        return SearchResult(list(dict.fromkeys(similar_foods))[:limit], is_approximate=True)
 
-    def _search_usda_foods(self, words: list[str], limit: int) -> list[Food]:
-        indexes = self._usda_index.match_terms(words) or self._usda_index.match_prefixes(words)
-        return [self.usda_foods[index] for index in nsmallest(limit, indexes)]
+    def _iterate_matches(
+        self, query: str, tokens: list[str], locale: Locale, limit: int
+    ) -> Iterator[list[Food]]:
+        """Yield groups of matches in descending strength, so that the caller can stop early."""
+        words = join_syllables(tokens)
+        for key in (build_name_key(query), build_name_key(query.replace(" ", "")), "".join(tokens)):
+            yield self._name_index.match_exactly(key, locale)
+        yield self._name_index.match_variants("".join(tokens), locale)
+        name, states = split_states(query)
+        if states:
+            foods = self._name_index.match_variants("".join(_tokenize_query(name)), locale)
+            yield [food for food in foods if food.weighed_state in states]
+        yield self._description_index.match_essentially(tokens)
+        yield self._name_index.match_words(words, locale)
+        yield self._description_index.match_words(words, limit)
+        yield self._name_index.match_prefixes(words, locale)
+        if locale == Locale.EN:
+            yield self._description_index.match_prefixes(words, limit)
 
 
 def _tokenize_query(query: str) -> list[str]:
-    """Return the tokens of `query` without quantities, such as the 2 of "2 eggs"."""
-    tokens = [token for token in tokenize_name(query) if not token[0].isdigit()]
-    return tokens[:MAX_QUERY_TOKEN_COUNT]
-
-
-def _rank_usda_food(food: Food) -> tuple[bool, int]:
-    """Put generic foods with short descriptions first. USDA writes brand names in capitals."""
-    description = food.get_name(Locale.EN)
-    return any(word.isupper() for word in description.split() if len(word) > 2), len(description)
-
-
-def _build_unordered_key(tokens: list[str]) -> str:
-    return " ".join(sorted(set(tokens) - {"raw"}))
+    """Return the tokens of `query` without quantities, such as "200g" or "cup of". "2%" stays."""
+    tokens = tokenize_name(LEADING_MEASURE.sub("", query))
+    name_tokens = [token for token in tokens if not QUANTITY_TOKEN.fullmatch(token)]
+    return name_tokens[:MAX_QUERY_TOKEN_COUNT]

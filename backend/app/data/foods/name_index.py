@@ -11,10 +11,11 @@ from rapidfuzz.distance import OSA
 from app.data.foods.prefix_index import PrefixIndex
 from app.domain.foods.food_names import build_phonetic_key, tokenize_name
 from app.domain.foods.foods import Food
+from app.domain.foods.spelling_variants import build_variant_key
 from app.domain.preferences import Locale
 
 CHARACTERS_PER_TYPO = 4
-MAX_TYPO_COUNT = 3
+MAX_TYPO_COUNT = 2
 
 
 class IndexedName(NamedTuple):
@@ -30,6 +31,7 @@ class NameIndex:
     def __init__(self, foods: Iterable[Food]) -> None:
         self._names: list[IndexedName] = []
         self._names_by_key: dict[str, list[IndexedName]] = defaultdict(list)
+        self._names_by_variant_key: dict[str, list[IndexedName]] = defaultdict(list)
         documents = []
         for food in foods:
             for locale, texts in food.names.items():
@@ -38,6 +40,7 @@ class NameIndex:
                     name = IndexedName(food, locale, text != texts[0], "".join(tokens))
                     self._names.append(name)
                     self._names_by_key[name.key].append(name)
+                    self._names_by_variant_key[build_variant_key(name.key)].append(name)
                     documents.append(_list_terms(tokens))
         self._prefix_index = PrefixIndex(documents)
         self._phonetic_keys_by_length: dict[int, dict[int, str]] = defaultdict(dict)
@@ -46,21 +49,26 @@ class NameIndex:
             self._phonetic_keys_by_length[len(phonetic_key)][index] = phonetic_key
 
     def match_exactly(self, key: str, locale: Locale) -> list[Food]:
-        names = self._names_by_key.get(key, [])
-        return [name.food for name in sorted(names, key=lambda name: name.locale != locale)]
+        return _list_foods(self._names_by_key.get(key, []), locale)
 
-    def match_partially(self, words: list[str], locale: Locale) -> list[Food]:
+    def match_variants(self, key: str, locale: Locale) -> list[Food]:
+        return _list_foods(self._names_by_variant_key.get(build_variant_key(key), []), locale)
+
+    def match_words(self, words: list[str], locale: Locale) -> list[Food]:
+        """Return the foods with a name that contains each of `words`."""
+        return self._rank_matches(self._prefix_index.match_terms(words), words, locale)
+
+    def match_prefixes(self, words: list[str], locale: Locale) -> list[Food]:
         """Return the foods with a name in which each of `words` begins at some token."""
-        matches = self._prefix_index.match_prefixes(words)
-        whole_word_matches = self._prefix_index.match_terms(words)
+        return self._rank_matches(self._prefix_index.match_prefixes(words), words, locale)
 
+    def _rank_matches(self, indexes: set[int], words: list[str], locale: Locale) -> list[Food]:
         def get_rank(index: int) -> tuple[int, ...]:
             name = self._names[index]
-            is_leading = name.key.startswith(words[0])
-            return index not in whole_word_matches, not is_leading, name.is_alias, index
+            return not name.key.startswith(words[0]), name.is_alias, index
 
-        local_matches = [index for index in matches if self._names[index].locale == locale]
-        return [self._names[index].food for index in sorted(local_matches or matches, key=get_rank)]
+        local_indexes = [index for index in indexes if self._names[index].locale == locale]
+        return [self._names[index].food for index in sorted(local_indexes or indexes, key=get_rank)]
 
     def match_misspelled(self, key: str, locale: Locale) -> list[Food]:
         """At equal edit distance the longer name wins, since omissions are the commonest typo."""
@@ -93,6 +101,10 @@ class NameIndex:
                 head_distance = start if locale == Locale.ES else len(tokens) - end
                 matches.append((is_syllable, head_distance, start - end, key))
         return [food for *_, key in sorted(matches) for food in self.match_exactly(key, locale)]
+
+
+def _list_foods(names: list[IndexedName], locale: Locale) -> list[Food]:
+    return [name.food for name in sorted(names, key=lambda name: name.locale != locale)]
 
 
 def _list_terms(tokens: list[str]) -> list[str]:

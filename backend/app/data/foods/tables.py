@@ -2,14 +2,17 @@
 
 import csv
 from collections.abc import Iterator, Mapping
+from functools import cache
 from pathlib import Path
 
+from app.domain.foods.food_states import FoodState
 from app.domain.foods.foods import Food, Portion
 from app.domain.foods.nutrition import Nutrition, sum_nutrition
 from app.domain.foods.preparation import Preparation, find_preparation
 from app.domain.preferences import Locale
 
 USDA_PATH = Path(__file__).with_name("usda.csv")
+SURVEY_PATH = Path(__file__).with_name("survey.csv")
 EVERYDAY_PATH = Path(__file__).with_name("everyday.csv")
 DISHES_PATH = Path(__file__).with_name("dishes.csv")
 
@@ -23,7 +26,8 @@ def read_usda_foods() -> dict[str, Food]:
             portions=_parse_portions(row["portions"]),
             preparation=find_preparation(row["description"]),
         )
-        for row in _read_rows(USDA_PATH)
+        for path in (SURVEY_PATH, USDA_PATH)
+        for row in read_rows(path)
     }
 
 
@@ -35,8 +39,9 @@ def read_everyday_foods(usda_foods: Mapping[str, Food]) -> dict[str, Food]:
             per_100g=usda_foods[row["usda_id"]].per_100g,
             portions=_parse_portions(row["portions"]),
             preparation=usda_foods[row["usda_id"]].preparation,
+            state=FoodState(row["state"]) if row["state"] else None,
         )
-        for row in _read_rows(EVERYDAY_PATH)
+        for row in read_rows(EVERYDAY_PATH)
     }
 
 
@@ -46,7 +51,7 @@ def read_dishes(base_foods: Mapping[str, Food]) -> dict[str, Food]:
     A recipe yields the dish's first portion. Any difference in weight is water.
     """
     dishes: dict[str, Food] = {}
-    for row in _read_rows(DISHES_PATH):
+    for row in read_rows(DISHES_PATH):
         portions = _parse_portions(row["portions"])
         total = sum_nutrition(
             (dishes.get(food_id) or base_foods[food_id]).compute_nutrition(grams)
@@ -59,7 +64,7 @@ def read_dishes(base_foods: Mapping[str, Food]) -> dict[str, Food]:
     return dishes
 
 
-def _read_rows(path: Path) -> Iterator[dict[str, str]]:
+def read_rows(path: Path) -> Iterator[dict[str, str]]:
     with path.open(encoding="utf-8", newline="") as file:
         yield from csv.DictReader(line for line in file if not line.startswith("#"))
 
@@ -72,6 +77,7 @@ def _parse_names(row: Mapping[str, str]) -> dict[Locale, list[str]]:
     return {locale: row[locale].split("|") for locale in Locale}
 
 
+@cache
 def _parse_portions(cell: str) -> tuple[Portion, ...]:
     return tuple(Portion(unit, grams) for unit, grams in _parse_weights(cell))
 

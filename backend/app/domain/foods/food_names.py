@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from functools import lru_cache
 from itertools import groupby
 
 from app.domain.text import normalize_text
@@ -11,10 +12,35 @@ STOP_WORDS = frozenset(
     | {"al", "con", "de", "del", "el", "en", "la", "las", "los", "un", "una", "y"}
 )
 MIN_STEM_LENGTH = 3
+MAX_CACHED_TOKEN_COUNT = 8192
 
 _IGNORED_CHARACTER = re.compile("[\u0300-\u036f'’ー]")
 # Korean and Japanese compounds have no spaces, so each syllable is a token.
-_TOKEN = re.compile(r"[a-z0-9]+|[^\W_]")
+_TOKEN = re.compile(r"\d+(?:\.\d+)?%|[a-z0-9]+|[^\W_]")
+# Each spelling of a qualifier becomes one token, so that "sugar-free" does not match "sugar".
+_QUALIFIER_PATTERNS = {
+    "sugarfree": r"sugar[ -]?(?:free|less)|(?:no|zero) (?:added )?sugar(?: added)?|unsweetened"
+    "|sin azucar(?:es)?|무설탕|무가당|無糖|砂糖不使用|シュガレス",
+    "alcoholfree": "alcohol[ -]free|non[ -]?alcoholic|sin alcohol|[무논]알(?:코올|콜)|ノンアル(?:コル)?",
+    "glutenfree": "gluten[ -]free|sin gluten|글루텐 ?프리|グルテンフリ",
+    "lactosefree": "lactose[ -]free|sin lactosa|deslactosad[oa]|락토 ?프리",
+    "nonfat": "fat[ -]free|non-fat|무지방|無脂肪",
+    "lowfat": "low[ -]fat|저지방|低脂肪",
+}
+_QUALIFIER = re.compile(
+    "|".join(f"(?P<{token}>{pattern})" for token, pattern in _QUALIFIER_PATTERNS.items())
+)
+_PERCENTAGE = re.compile(r"(\d+)(?:[.,](\d+))? ?(?:%|percent|por ciento|퍼센트|パセント)")
+_LEAN_RATIO = re.compile(r"\b([7-9]\d)/\d\d?\b")
+_SYNONYMS = {
+    "aubergin": "eggplant",
+    "beetroot": "beet",
+    "bluberri": "blueberri",  # USDA's own misspelling
+    "courgett": "zucchini",
+    "prawn": "shrimp",
+    "wholemeal": "wholewheat",
+    "yoghurt": "yogurt",
+}
 _FINAL_Y = re.compile("(?<=.[^aeiou])y$")
 _KATAKANA_TO_HIRAGANA = {code: code - 0x60 for code in range(ord("ァ"), ord("ヶ") + 1)}
 _KANA_VARIANTS = str.maketrans("ぁぃぅぇぉっゃゅょぢづ", "あいうえおつやゆよじず")
@@ -35,10 +61,10 @@ def tokenize_name(name: str) -> list[str]:
     Tokens are in NFD, so an unfinished Hangul syllable is a prefix of the finished one.
     """
     text = _IGNORED_CHARACTER.sub("", unicodedata.normalize("NFD", normalize_text(name)))
-    text = unicodedata.normalize("NFC", text)
+    text = _fold_qualifiers(unicodedata.normalize("NFC", text))
     words = _TOKEN.findall(text.translate(_KATAKANA_TO_HIRAGANA).translate(_KANA_VARIANTS))
     content_words = [word for word in words if word not in STOP_WORDS] or words
-    return [unicodedata.normalize("NFD", _stem_word(word)) for word in content_words]
+    return [_build_token(word) for word in content_words]
 
 
 def build_name_key(name: str) -> str:
@@ -59,6 +85,19 @@ def build_phonetic_key(key: str) -> str:
     for pattern, replacement in _PHONETIC_REPLACEMENTS:
         key = pattern.sub(replacement, key)
     return key
+
+
+def _fold_qualifiers(text: str) -> str:
+    """Give each qualifier and percentage one spelling. Ground meat sold as "90/10" is 90% lean."""
+    text = _LEAN_RATIO.sub(r"\1%", text)
+    text = _PERCENTAGE.sub(lambda match: f" {float(f'{match[1]}.{match[2] or 0}'):g}% ", text)
+    return _QUALIFIER.sub(lambda match: f" {match.lastgroup} ", text)
+
+
+@lru_cache(maxsize=MAX_CACHED_TOKEN_COUNT)
+def _build_token(word: str) -> str:
+    stem = _stem_word(word)
+    return unicodedata.normalize("NFD", _SYNONYMS.get(stem, stem))
 
 
 def _stem_word(word: str) -> str:

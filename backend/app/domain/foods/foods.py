@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from typing import NamedTuple
 
+from app.domain.foods.food_states import FoodState
 from app.domain.foods.nutrition import Nutrition
 from app.domain.foods.preparation import Preparation
 from app.domain.preferences import Locale
@@ -22,10 +23,18 @@ class Food:
     per_100g: Nutrition
     portions: tuple[Portion, ...]
     preparation: Preparation | None
+    state: FoodState | None = None
+    """Set if the name alone does not say whether the figures are for the cooked food."""
 
     @property
     def default_portion(self) -> Portion:
         return self.portions[0]
+
+    @property
+    def weighed_state(self) -> FoodState | None:
+        """The `state`, or else cooked unless the figures are known to be for the uncooked food."""
+        is_uncooked = self.preparation is Preparation.UNCOOKED
+        return self.state or (None if is_uncooked else FoodState.COOKED)
 
     def get_name(self, locale: Locale) -> str:
         return self.names.get(locale, self.names[Locale.EN])[0]

@@ -3,6 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.data.foods import load_food_catalog
 from app.domain.foods.foods import Food, Portion
 from app.domain.preferences import Locale
+from app.locales.food_states import format_food_name
 from app.locales.portions import PORTION_LABELS
 from app.schemas.foods import FoodRead, PortionRead
 from app.schemas.products import ProductRead
@@ -21,7 +22,7 @@ async def search_foods(session: AsyncSession, query: str, locale: Locale) -> lis
 def _localize_food(food: Food, locale: Locale, is_approximate: bool) -> FoodRead:
     return FoodRead(
         id=food.id,
-        name=food.get_name(locale),
+        name=format_food_name(food, locale),
         kcal_per_100g=food.per_100g.kcal,
         protein_per_100g=food.per_100g.protein_g,
         carbs_per_100g=food.per_100g.carbs_g,

@@ -23,6 +23,12 @@ async def test_match_of_a_misspelled_query_is_approximate(client):
     assert (food["id"], food["isApproximate"]) == ("broccoli", True)
 
 
+async def test_names_say_cooked_or_raw(client):
+    foods = await client.get_json("/foods", query="chicken breast")
+
+    assert [food["name"] for food in foods[:2]] == ["Chicken breast, cooked", "Chicken breast, raw"]
+
+
 async def test_names_follow_the_account_locale(create_client):
     client = await create_client(locale="ko")
 

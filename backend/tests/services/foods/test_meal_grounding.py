@@ -23,9 +23,15 @@ async def test_catalog_gives_equal_kcal_for_different_estimates(ground_item, est
 
 
 async def test_implausible_density_keeps_the_estimate(ground_item):
+    item = await ground_item(ItemEstimate("Rice", "rice", 75, Nutrition(kcal=170)))
+
+    assert (item.kcal, item.nutrition_source) == (170, "estimate")
+
+
+async def test_density_decides_between_the_cooked_and_the_dry_food(ground_item):
     item = await ground_item(ItemEstimate("Rice", "rice", 75, Nutrition(kcal=263)))
 
-    assert (item.kcal, item.nutrition_source) == (263, "estimate")
+    assert item.food_id == "uncooked_rice"
 
 
 async def test_partial_name_match_keeps_the_estimate(ground_item):
