@@ -108,6 +108,10 @@ def test_prepared_food_ranks_above_its_powder_mix_oil_or_baby_food(query):
     assert not re.search(r"powder|mix\b|oil\b|baby", name, re.IGNORECASE)
 
 
+def test_cooked_legume_ranks_above_the_dry_one():
+    assert "raw" not in search_foods("great northern beans")[0].get_name(Locale.EN)
+
+
 def test_plain_usda_food_ranks_above_a_dish_that_contains_it():
     assert "porridge" not in search_foods("abalone")[0].get_name(Locale.EN)
 

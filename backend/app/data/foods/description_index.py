@@ -22,7 +22,7 @@ _CLASS_NAME = re.compile(
 )
 _INGREDIENT_FORM = re.compile(
     r"\b(baby ?food|toddler|infant|powder|mix|oil|flour|dehydrated|concentrate|condensed"
-    r"|unprepared|dough|imitation|as ingredient|for use)\b|^fat,",
+    r"|unprepared|dough|imitation|as ingredient|for use)\b|^fat,|mature seeds, raw",
     re.IGNORECASE,
 )
 _BRAND_NAME = re.compile(r"\b(?!NFS|BBQ)[A-Z]{3}")

@@ -21,7 +21,8 @@ _TOKEN = re.compile(r"\d+(?:\.\d+)?%|[a-z0-9]+|[^\W_]")
 _QUALIFIER_PATTERNS = {
     "sugarfree": r"sugar[ -]?(?:free|less)|(?:no|zero) (?:added )?sugar(?: added)?|unsweetened"
     "|sin azucar(?:es)?|무설탕|무가당|無糖|砂糖不使用|シュガレス",
-    "alcoholfree": "alcohol[ -]free|non[ -]?alcoholic|sin alcohol|[무논]알(?:코올|콜)|ノンアル(?:コル)?",
+    "alcoholfree": "alcohol[ -]free|non[ -]?alcoholic|sin alcohol"
+    "|[무논]알(?:코올|콜)|ノンアル(?:コル)?",
     "glutenfree": "gluten[ -]free|sin gluten|글루텐 ?프리|グルテンフリ",
     "lactosefree": "lactose[ -]free|sin lactosa|deslactosad[oa]|락토 ?프리",
     "nonfat": "fat[ -]free|non-fat|무지방|無脂肪",
