@@ -8,6 +8,7 @@ import { NativeDateTimePicker } from '@/services/dateTimePicker/DateTimePicker';
 import { nativeDevice } from '@/services/device';
 import { nativeHaptics } from '@/services/haptics';
 import { deviceStorage } from '@/services/keyValueStorage';
+import { NativeBarcodeCamera } from '@/services/media/BarcodeCamera';
 import { nativeFileSharing } from '@/services/media/fileSharing';
 import { nativePhotos } from '@/services/media/photos';
 import type { Services } from '@/services/services';
@@ -31,6 +32,7 @@ export function createDevServices(apiUrl: string) {
         }
       : {
           appearance: nativeAppearance,
+          BarcodeCamera: NativeBarcodeCamera,
           biometrics: nativeBiometrics,
           DateTimePicker: NativeDateTimePicker,
           device: nativeDevice,

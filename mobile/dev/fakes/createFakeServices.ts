@@ -3,6 +3,7 @@ import type { Services } from '@/services/services';
 
 import { FakeAppearance } from './appearance';
 import { FakeAppleSignIn, FakeAppleSignInButton } from './appleSignIn';
+import { createFakeBarcodeCamera } from './barcodeCamera';
 import { FakeBilling } from './billing';
 import { FakeBiometrics } from './biometrics';
 import { createShiftableClock } from './clock';
@@ -22,6 +23,7 @@ export function createFakeServices(storage: KeyValueStorage) {
     appearance: new FakeAppearance(),
     appleSignIn: new FakeAppleSignIn(),
     AppleSignInButton: FakeAppleSignInButton,
+    BarcodeCamera: createFakeBarcodeCamera(),
     billing: new FakeBilling(storage, clock),
     biometrics: new FakeBiometrics(),
     clock,

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/tokens';
 
 import { AppleSignInSection } from './AppleSignInSection';
+import { BarcodeSection } from './BarcodeSection';
 import { BiometricsSection } from './BiometricsSection';
 import { ClockSection } from './ClockSection';
 import { HealthSection } from './HealthSection';
@@ -36,6 +37,7 @@ export function DevPanel(props: PanelProps) {
         <AppleSignInSection {...props} />
         <NotificationSection {...props} />
         <MediaPermissionSection {...props} />
+        <BarcodeSection {...props} />
         <BiometricsSection {...props} />
         <HealthSection {...props} />
       </Section>

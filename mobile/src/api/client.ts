@@ -7,6 +7,7 @@ import type { Schemas } from './types';
 const REQUEST_TIMEOUT_MS = 15_000;
 /** Longer than the server's lease on an AI use. */
 const CHAT_TIMEOUT_MS = 150_000;
+const MODEL_PATHS = ['/chat', '/label-readings', '/recap'];
 /** An export of several years is tens of megabytes. */
 const EXPORT_TIMEOUT_MS = 600_000;
 
@@ -21,7 +22,7 @@ interface ApiClientOptions {
 
 function getTimeoutMs(request: Request): number {
   if (request.url.endsWith('/account/export')) return EXPORT_TIMEOUT_MS;
-  const callsModel = request.url.endsWith('/chat') || request.url.endsWith('/recap');
+  const callsModel = MODEL_PATHS.some((path) => request.url.endsWith(path));
   return callsModel ? CHAT_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
 }
 

@@ -25,6 +25,7 @@ export { onboarding } from './messages/onboarding';
 export { outbox } from './messages/outbox';
 export { paywall } from './messages/paywall';
 export { privacy } from './messages/privacy';
+export { products } from './messages/products';
 export { profile } from './messages/profile';
 export { profileTab } from './messages/profileTab';
 export { promises } from './messages/promises';

@@ -15,6 +15,7 @@ import { nativeHaptics } from './haptics';
 import { healthConnect } from './health/healthConnect';
 import { createHealthKit } from './health/healthKit';
 import { deviceStorage } from './keyValueStorage';
+import { NativeBarcodeCamera } from './media/BarcodeCamera';
 import { nativeFileSharing } from './media/fileSharing';
 import { nativePhotos } from './media/photos';
 import { nativeSpeech } from './media/speech';
@@ -28,6 +29,7 @@ export function createNativeServices(apiUrl: string, sentryDsn?: string): Servic
     appearance: nativeAppearance,
     appleSignIn: nativeAppleSignIn,
     AppleSignInButton: NativeAppleSignInButton,
+    BarcodeCamera: NativeBarcodeCamera,
     billing: createStoreBilling(
       storeBillingModule,
       Platform.OS === 'ios' ? 'app_store' : 'play_store',

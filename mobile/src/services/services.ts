@@ -14,6 +14,7 @@ import type { Device } from './device';
 import type { Haptics } from './haptics';
 import type { Health } from './health/health';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { BarcodeCameraProps } from './media/BarcodeCamera';
 import type { FileSharing } from './media/fileSharing';
 import type { Photos } from './media/photos';
 import type { Speech } from './media/speech';
@@ -25,6 +26,7 @@ export interface Services {
   appearance: Appearance;
   appleSignIn: AppleSignIn;
   AppleSignInButton: ComponentType<AppleSignInButtonProps>;
+  BarcodeCamera: ComponentType<BarcodeCameraProps>;
   billing: Billing;
   biometrics: Biometrics;
   clock: Clock;

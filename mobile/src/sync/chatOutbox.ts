@@ -156,7 +156,7 @@ export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOu
 }
 
 /** The server must receive a queued consent write before the next message. */
-async function sendPendingConsent(replica: Replica): Promise<void> {
+export async function sendPendingConsent(replica: Replica): Promise<void> {
   if (!isConsentPending(replica)) return;
   await replica.synchronize();
   const { syncFailure } = replica.store.getState();

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ScanButton } from '@/components/products/ScanButton';
+import { ScannerStep } from '@/components/products/ScannerStep';
 import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
 import { Row } from '@/components/ui/Stack';
 import type { LocalDate } from '@/domain/dates';
@@ -43,7 +45,12 @@ function QuickAddSheet(props: { date?: LocalDate }) {
   return (
     <>
       {date !== today && <SheetTitle title={formatDate(date)} />}
-      <FoodSearchButton onPress={() => openMealForm({ date })} />
+      <FoodSearchButton
+        onPress={() => openMealForm({ date })}
+        accessory={
+          <ScanButton onPress={() => openMealForm({ date, initialStep: <ScannerStep /> })} />
+        }
+      />
       <Row wrap align="stretch" style={styles.tiles}>
         <QuickAddTile collection="meals" onPress={() => openMealForm({ date })} />
         <QuickAddTile

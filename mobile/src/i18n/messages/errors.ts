@@ -25,8 +25,7 @@ export const errors = defineMessages({
     network_unavailable: "Haru can't connect. Check your connection and try again.",
     not_found: 'That no longer exists.',
     period_start_required: 'When did this period start? Haru needs its first day.',
-    label_unreadable:
-      'No nutrition label could be read. Fill the photo with the table and try again.',
+    label_unreadable: 'Take a closer, sharper photo of the nutrition table. This one was free.',
     photo_invalid: "That photo couldn't be read. Try another one.",
     photo_too_large: 'That photo is too large. The limit is 10 MB and 50 megapixels.',
     purchase_invalid: "The store couldn't confirm that purchase.",
@@ -74,7 +73,8 @@ export const errors = defineMessages({
     network_unavailable: 'Haru no puede conectarse. Revisa tu conexión e inténtalo de nuevo.',
     not_found: 'Eso ya no existe.',
     period_start_required: '¿Cuándo empezó esta regla? Haru necesita el primer día.',
-    label_unreadable: 'No se pudo leer la etiqueta. Encuadra bien la tabla e inténtalo de nuevo.',
+    label_unreadable:
+      'Haz una foto más cercana y nítida de la tabla nutricional. Esta no se ha contado.',
     photo_invalid: 'No se pudo leer la foto. Prueba con otra.',
     photo_too_large: 'La foto es demasiado grande. El límite es de 10 MB y 50 megapíxeles.',
     purchase_invalid: 'La tienda no pudo confirmar la compra.',
@@ -118,7 +118,8 @@ export const errors = defineMessages({
     network_unavailable: '연결할 수 없어요. 네트워크를 확인하고 다시 시도해 주세요.',
     not_found: '찾을 수 없는 항목이에요.',
     period_start_required: '이번 생리는 언제 시작했나요? 시작일이 필요해요.',
-    label_unreadable: '영양 정보를 읽지 못했어요. 표가 화면에 가득 차게 다시 찍어 주세요.',
+    label_unreadable:
+      '영양 정보 표를 더 가까이에서 선명하게 찍어 주세요. 이번에는 차감되지 않았어요.',
     photo_invalid: '사진을 읽지 못했어요. 다른 사진을 골라 주세요.',
     photo_too_large: '사진이 너무 커요. 10MB, 5천만 화소까지 보낼 수 있어요.',
     purchase_invalid: '스토어에서 구매를 확인하지 못했어요.',
@@ -161,8 +162,7 @@ export const errors = defineMessages({
     network_unavailable: '接続できません。通信環境を確認してもう一度お試しください。',
     not_found: 'この項目は見つかりません。',
     period_start_required: '今回の生理はいつ始まりましたか？開始日が必要です。',
-    label_unreadable:
-      '栄養成分表示を読み取れませんでした。表を大きく写してもう一度お試しください。',
+    label_unreadable: '栄養成分表示を近くからはっきり写してください。今回は回数に数えていません。',
     photo_invalid: '写真を読み込めませんでした。別の写真をお試しください。',
     photo_too_large: '写真が大きすぎます。上限は10MB、5,000万画素です。',
     purchase_invalid: 'ストアで購入を確認できませんでした。',

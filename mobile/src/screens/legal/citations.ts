@@ -25,6 +25,11 @@ export const CITATIONS = {
       'U.S. Department of Agriculture. National Nutrient Database for Standard Reference, Releases 28 and 24.',
     url: 'https://fdc.nal.usda.gov',
   },
+  products: {
+    reference:
+      'Open Food Facts contributors. Open Food Facts, under the Open Database License 1.0.',
+    url: 'https://world.openfoodfacts.org/terms-of-use',
+  },
   activities: {
     reference:
       'Herrmann SD et al. 2024 Adult Compendium of Physical Activities. J Sport Health Sci, 2024.',

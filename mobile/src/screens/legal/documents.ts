@@ -65,7 +65,11 @@ export const LEGAL_DOCUMENTS: Record<LegalDocumentName, LegalDocument> = {
         area: 'profile',
         citations: [CITATIONS.macros],
       },
-      { textKey: 'sources.foods', ...RECORD_APPEARANCES.meals, citations: [CITATIONS.foods] },
+      {
+        textKey: 'sources.foods',
+        ...RECORD_APPEARANCES.meals,
+        citations: [CITATIONS.foods, CITATIONS.products],
+      },
       {
         textKey: 'sources.workouts',
         ...RECORD_APPEARANCES.workouts,

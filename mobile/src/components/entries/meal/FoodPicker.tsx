@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { bounds } from '@/api/generated/bounds';
+import { ScanButton } from '@/components/products/ScanButton';
+import { ScannerStep } from '@/components/products/ScannerStep';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { SavedFoodFields } from '@/domain/entries/savedFoods';
 
+import { useFoodActions } from './foodActions';
 import { FoodList } from './FoodList';
 import { FoodResults } from './FoodResults';
 import { FoodSearchField } from './FoodSearchField';
@@ -30,6 +33,7 @@ interface FoodPickerProps {
 export function FoodPicker({ control, items, tab, ...props }: FoodPickerProps) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'query' });
+  const { showStep } = useFoodActions();
   const choicesByTab = useOwnChoices();
   const query = field.value.trim();
   const isTooLong = query.length > maxLength;
@@ -53,6 +57,7 @@ export function FoodPicker({ control, items, tab, ...props }: FoodPickerProps) {
         value={field.value}
         error={isTooLong ? t('validation.tooLong', { maxLength }) : fieldState.error?.message}
         onChange={field.onChange}
+        accessory={<ScanButton onPress={() => showStep(<ScannerStep />)} />}
       />
       {query === '' && (
         <>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ProductResults } from '@/components/products/ProductResults';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -19,6 +20,7 @@ import { useFoodSearch } from './useFoodSearch';
 
 const INITIAL_OWN_COUNT = 3;
 const INITIAL_FOOD_COUNT = 5;
+const INITIAL_PRODUCT_COUNT = 3;
 
 interface FoodResultsProps {
   query: string;
@@ -29,7 +31,7 @@ interface FoodResultsProps {
   onAddManualItem(name: string): void;
 }
 
-/** The user's own matching foods, then the catalog's, then its weak matches, then manual entry. */
+/** The user's own matching foods, the catalog's, products, weak matches, and manual entry. */
 export function FoodResults({ query, ownChoices, ...actions }: FoodResultsProps) {
   const { t } = useTranslation();
   const { buildCatalogChoice } = useFoodChoices();
@@ -37,9 +39,15 @@ export function FoodResults({ query, ownChoices, ...actions }: FoodResultsProps)
   const [expandedQuery, setExpandedQuery] = useState<string>();
   const isExpanded = query === expandedQuery;
   const ownMatches = ownChoices.filter((choice) => matchesQuery(choice, query));
-  const foods = search.data ?? [];
+  const results = search.data ?? [];
+  const foods = results.filter((food) => !food.product);
+  const products = results
+    .flatMap((food) => food.product ?? [])
+    .filter(({ barcode }) => !ownMatches.some((choice) => choice.savedFood?.barcode === barcode));
   const visibleOwn = isExpanded ? ownMatches : ownMatches.slice(0, INITIAL_OWN_COUNT);
   const visibleFoods = isExpanded ? foods : foods.slice(0, INITIAL_FOOD_COUNT);
+  const visibleProducts = isExpanded ? products : products.slice(0, INITIAL_PRODUCT_COUNT);
+  const visibleCount = visibleOwn.length + visibleFoods.length + visibleProducts.length;
   const matches = visibleFoods.filter((food) => !food.isApproximate);
   const suggestions = visibleFoods.filter((food) => food.isApproximate);
   const hasMatch = visibleOwn.length + matches.length > 0;
@@ -62,6 +70,9 @@ export function FoodResults({ query, ownChoices, ...actions }: FoodResultsProps)
           )}
         </RowList>
       )}
+      {products.length > 0 && (
+        <ProductResults products={visibleProducts} onOpen={actions.onOpen} onAdd={actions.onAdd} />
+      )}
       {suggestions.length > 0 && (
         <Column gap="sm">
           <Text variant="label" tone="textMuted" role="heading" style={styles.heading}>
@@ -70,7 +81,7 @@ export function FoodResults({ query, ownChoices, ...actions }: FoodResultsProps)
           <RowList>{suggestions.map(renderFood)}</RowList>
         </Column>
       )}
-      {visibleOwn.length + visibleFoods.length < ownMatches.length + foods.length && (
+      {visibleCount < ownMatches.length + foods.length + products.length && (
         <Button
           variant="text"
           tone="meal"
@@ -91,7 +102,11 @@ export function FoodResults({ query, ownChoices, ...actions }: FoodResultsProps)
       <RowList>
         <FoodRow
           name={t('foods.addManually', { name: query })}
-          details={t(search.isSuccess && !hasMatch ? 'foods.noMatch' : 'foods.manualHint')}
+          details={t(
+            search.isSuccess && !hasMatch && products.length === 0
+              ? 'foods.noMatch'
+              : 'foods.manualHint',
+          )}
           onPress={() => actions.onAddManualItem(query)}
         />
       </RowList>

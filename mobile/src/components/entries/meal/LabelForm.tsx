@@ -1,6 +1,9 @@
+import { useState } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { LabelOrigin } from '@/components/products/LabelOrigin';
+import { LabelPhotoStep } from '@/components/products/LabelPhotoStep';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/fields/FormTextField';
 import { Icon } from '@/components/ui/Icon';
@@ -9,6 +12,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { NUTRIENTS } from '@/domain/entries/nutrients';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 import { DeleteFoodButton } from './DeleteFoodButton';
 import { FormNumberField } from './NumberField';
@@ -22,21 +26,45 @@ const BASES = ['per_100g', 'per_serving'] as const;
 export function LabelForm(props: LabelFormProps) {
   const { food, onClose } = props;
   const { t } = useTranslation();
-  const { control, barcode, saveFood } = useLabelForm(props);
+  const { control, barcode, isFromPhoto, fillFromPhoto, saveFood } = useLabelForm(props);
+  const [isTakingPhoto, setIsTakingPhoto] = useState(false);
   const { field: basis } = useController({ control, name: 'label.basis' });
   const { isDirty, isSubmitted, isValid } = useFormState({ control });
   const units = { kcal: t('units.kcal'), sodiumMg: t('savedFoods.mg') };
   const optional = t('entries.optional');
+  const hasUnsavedInput = isDirty || isFromPhoto;
+  useDiscardGuard(isTakingPhoto && hasUnsavedInput);
+
+  if (isTakingPhoto) {
+    const closePhotoStep = () => setIsTakingPhoto(false);
+    return (
+      <LabelPhotoStep
+        onRead={(reading) => {
+          fillFromPhoto(reading);
+          closePhotoStep();
+        }}
+        onTypeInstead={closePhotoStep}
+        onBack={closePhotoStep}
+      />
+    );
+  }
 
   return (
     <>
       <StepTitle
         title={t(food ? 'savedFoods.editFood' : 'savedFoods.createFood')}
-        hasUnsavedInput={isDirty}
+        hasUnsavedInput={hasUnsavedInput}
         onBack={onClose}
         accessory={food && <DeleteFoodButton food={food} onDeleted={onClose} />}
       />
-      {barcode !== null && (
+      {!food && (
+        <LabelOrigin
+          barcode={barcode}
+          isFromPhoto={isFromPhoto}
+          onReadLabel={() => setIsTakingPhoto(true)}
+        />
+      )}
+      {food && barcode !== null && (
         <Row gap="sm">
           <Icon name="barcode" tone="textMuted" />
           <Text variant="label" tone="textMuted">
@@ -48,7 +76,7 @@ export function LabelForm(props: LabelFormProps) {
         control={control}
         name="name"
         label={t('foods.itemName')}
-        autoFocus={!food && !props.initialValues?.name}
+        autoFocus={!food && !props.initialValues?.name && barcode === null && !isFromPhoto}
       />
       <FormTextField
         control={control}

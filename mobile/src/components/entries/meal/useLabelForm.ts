@@ -15,8 +15,12 @@ import { useServices } from '@/services/services';
 
 import { useSavedFoodName } from './useSavedFoodName';
 
-export interface LabelValues extends Partial<Pick<SavedFoodFields, 'name' | 'brand' | 'barcode'>> {
-  label?: Partial<FoodLabel> | null;
+export interface LabelValues {
+  name?: string | null;
+  brand?: string | null;
+  barcode?: string | null;
+  label?: { [Field in keyof FoodLabel]?: FoodLabel[Field] | null } | null;
+  isFromPhoto?: boolean;
 }
 
 export interface LabelFormProps {
@@ -95,27 +99,40 @@ export function useLabelForm({ food, initialValues, onSaved }: LabelFormProps) {
   const { saveEdit, saveRecord } = useWrites();
   const [id] = useState(() => food?.id ?? device.createUuid());
   const { name, brand, barcode = null, label } = food ?? initialValues ?? {};
-  const formatValue = (field: Nutrient | 'servingGrams') => formatInputNumber(label?.[field], 2);
+  const [isFromPhoto, setIsFromPhoto] = useState(initialValues?.isFromPhoto ?? false);
+
+  function formatLabel(values: LabelValues['label']) {
+    const formatValue = (field: Nutrient | 'servingGrams') => formatInputNumber(values?.[field], 2);
+    return {
+      basis: values?.basis ?? 'per_100g',
+      servingName: values?.servingName ?? '',
+      servingGrams: formatValue('servingGrams'),
+      kcal: formatValue('kcal'),
+      proteinG: formatValue('proteinG'),
+      carbsG: formatValue('carbsG'),
+      fatG: formatValue('fatG'),
+      sugarG: formatValue('sugarG'),
+      fiberG: formatValue('fiberG'),
+      sodiumMg: formatValue('sodiumMg'),
+    };
+  }
 
   const form = useForm({
     resolver: zodResolver(useLabelSchema(id)),
-    defaultValues: {
-      name: name ?? '',
-      brand: brand ?? '',
-      label: {
-        basis: label?.basis ?? 'per_100g',
-        servingName: label?.servingName ?? '',
-        servingGrams: formatValue('servingGrams'),
-        kcal: formatValue('kcal'),
-        proteinG: formatValue('proteinG'),
-        carbsG: formatValue('carbsG'),
-        fatG: formatValue('fatG'),
-        sugarG: formatValue('sugarG'),
-        fiberG: formatValue('fiberG'),
-        sodiumMg: formatValue('sodiumMg'),
-      },
-    },
+    defaultValues: { name: name ?? '', brand: brand ?? '', label: formatLabel(label) },
   });
+
+  /** The photo's figures replace the typed ones. A typed name or brand stays. */
+  function fillFromPhoto(reading: LabelValues): void {
+    const typed = form.getValues();
+    const values = {
+      name: typed.name || (reading.name ?? ''),
+      brand: typed.brand || (reading.brand ?? ''),
+      label: formatLabel(reading.label),
+    };
+    form.reset(values, { keepDefaultValues: true });
+    setIsFromPhoto(true);
+  }
 
   const saveFood = form.handleSubmit(async (values) => {
     const fields: SavedFoodFields = {
@@ -132,5 +149,5 @@ export function useLabelForm({ food, initialValues, onSaved }: LabelFormProps) {
     if (await write) onSaved(fields);
   });
 
-  return { control: form.control, barcode, saveFood };
+  return { control: form.control, barcode, isFromPhoto, fillFromPhoto, saveFood };
 }

@@ -7,7 +7,7 @@ import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useRecords } from '@/hooks/useRecords';
 
 /** Returns a builder of the name schema of the saved food `id`. Chat needs its name to be unique. */
-export function useSavedFoodName(id: string) {
+export function useSavedFoodName(id?: string) {
   const { t } = useTranslation();
   const { buildTextSchema } = useFieldSchemas();
   const otherFoods = useRecords('savedFoods').filter((food) => food.id !== id);
