@@ -57,6 +57,11 @@ class ItemContext(BaseModel):
     grams: int | None = None
 
 
+class SavedFoodContext(BaseModel):
+    name: str
+    brand: str | None = None
+
+
 class EntryContext(BaseModel):
     index: int
     kind: str
@@ -85,6 +90,8 @@ class ChatContext(BaseModel):
     active_fast: FastContext | None = None
     goals: list[GoalContext] = []
     promises: list[str] = []
+    saved_foods: list[SavedFoodContext] = []
+    """Those that the message seems to mention."""
     recent_entries: list[EntryContext] = []
     """Ordered by last change, newest first."""
     memories: dict[int, str] = {}

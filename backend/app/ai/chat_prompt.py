@@ -17,6 +17,7 @@ EXAMPLES = (PROMPTS_DIRECTORY / "chat_examples.txt").read_text(encoding="utf-8")
 MAX_PROMPT_BYTES = 16_000
 """The text of all messages, in a retry too. The message and pinned memories are never cut."""
 MAX_RECENT_ENTRY_BYTES = 1400
+MAX_SAVED_FOOD_BYTES = 400
 MAX_GOAL_BYTES = 550
 MAX_PROMISE_BYTES = 500
 MAX_CONVERSATION_BYTES = 2500
@@ -59,7 +60,7 @@ def build_chat_prompt(
     pinned_count = context.pinned_memory_count
     bounded = context.model_copy(
         update=dict.fromkeys(SUMMARY_FIELDS)
-        | {"recent_entries": [], "goals": [], "promises": [], "conversation": []}
+        | {"recent_entries": [], "saved_foods": [], "goals": [], "promises": [], "conversation": []}
         | {"memories": dict(memories[:pinned_count])}
     )
     free_bytes = (
@@ -72,6 +73,7 @@ def build_chat_prompt(
     budget = _ByteBudget(free_bytes - len(instructions.encode()))
     summaries = [(name, getattr(context, name)) for name in SUMMARY_FIELDS]
     bounded = bounded.model_copy(update=dict(budget.take_items(summaries)))
+    bounded.saved_foods = budget.take_items(context.saved_foods, MAX_SAVED_FOOD_BYTES)
     bounded.recent_entries = budget.take_items(context.recent_entries, MAX_RECENT_ENTRY_BYTES)
     bounded.memories |= budget.take_items(memories[pinned_count:])
     bounded.goals = budget.take_items(context.goals, MAX_GOAL_BYTES)

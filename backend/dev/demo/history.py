@@ -15,6 +15,7 @@ from dev.demo.goals import seed_goals
 from dev.demo.health_days import seed_health_days
 from dev.demo.memories import seed_memories
 from dev.demo.promises import seed_promises
+from dev.demo.saved_foods import seed_saved_foods
 from dev.demo.timeline import HISTORY_DAYS
 
 SEEDERS: list[Callable[[UserContext], Awaitable[None]]] = [
@@ -25,6 +26,7 @@ SEEDERS: list[Callable[[UserContext], Awaitable[None]]] = [
     seed_goals,
     seed_promises,
     seed_memories,
+    seed_saved_foods,
     seed_coach,
     seed_chat,
 ]

@@ -12,6 +12,7 @@ from app.ai.chat_context import (
     ItemContext,
     MessageContext,
     ProfileContext,
+    SavedFoodContext,
     TodayContext,
     WeekContext,
 )
@@ -68,6 +69,9 @@ def _describe_user(context: UserContext, user_state: UserState) -> ChatContext:
             _summarize_record(promise)
             for promise in user_state.promises
             if promise.active and (promise.repeat_days or promise.start_date >= today)
+        ],
+        saved_foods=[
+            SavedFoodContext(name=food.name, brand=food.brand) for food in user_state.saved_foods
         ],
         recent_entries=[
             _describe_record(index, recent, today)

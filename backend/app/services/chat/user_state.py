@@ -30,6 +30,7 @@ from app.services.account.targets import get_targets
 from app.services.chat.memories import get_last_deletion_revision, list_prompt_memories
 from app.services.chat.record_types import RECORD_TYPES, TaggedRecord
 from app.services.context import UserContext
+from app.services.foods.saved_food_names import SavedFoodName, list_mentioned_foods
 from app.services.goals.goal_progress import find_open_week
 from app.services.stats.day_totals import list_day_totals
 from app.services.sync.collections import MODELS_BY_COLLECTION
@@ -59,6 +60,7 @@ class UserState:
     active_fast: FastRead | None
     goal_week: GoalWeek | None
     promises: list[PromiseRead]
+    saved_foods: list[SavedFoodName]
     recent_records: list[TaggedRecord]
     memories: list[MemoryRead]
     history: list[MessageRead]
@@ -116,6 +118,7 @@ async def load_user_state(context: UserContext, request: ChatRequest) -> UserSta
         active_fast=next((fast for fast in records.fasts if fast.end_at is None), None),
         goal_week=await find_open_week(context, loaded_totals=days),
         promises=records.promises,
+        saved_foods=await list_mentioned_foods(context, request.text),
         recent_records=_list_recent_records(records, written_at),
         memories=[MemoryRead.model_validate(memory) for memory in memories],
         history=_filter_history(records.messages, await get_last_deletion_revision(context)),

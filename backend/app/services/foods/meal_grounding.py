@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from app.data.foods import load_food_catalog
-from app.domain.entries.entries import NutritionSource
+from app.domain.entries.entries import EntrySource, NutritionSource
 from app.domain.foods.amounts import Amount, convert_quantity
 from app.domain.foods.corrections import Correction, scale_correction
 from app.domain.foods.foods import Food
@@ -14,11 +14,14 @@ from app.domain.foods.quantities import Quantity
 from app.domain.foods.totals import fit_to_totals
 from app.domain.preferences import Locale
 from app.schemas.entries import MealItem, MealItemRead
+from app.schemas.saved_foods import SavedFoodRead
 from app.services.context import UserContext
 from app.services.foods.food_corrections import find_corrections
 from app.services.foods.item_amounts import build_amount_fields, get_quantity
 from app.services.foods.last_portions import find_last_item, list_recent_items
-from app.services.foods.meal_items import get_nutrition
+from app.services.foods.meal_items import apply_stated_totals, get_nutrition
+from app.services.foods.saved_food_items import list_saved_food_items
+from app.services.foods.saved_food_names import find_saved_foods
 
 
 @dataclass(frozen=True)
@@ -56,17 +59,35 @@ class ItemEstimate:
 async def ground_meal_items(
     context: UserContext, estimates: Sequence[ItemEstimate]
 ) -> list[MealItem]:
-    """Return one item per estimate, with values from the first `NutritionSource` that has any.
+    """Return items with values from the first `NutritionSource` that has any.
 
+    An estimate gives one item, unless it names a saved meal.
     Raises pydantic's `ValidationError` if an item is outside the bounds of `MealItem`.
     """
-    corrections = await find_corrections(context, [estimate.name for estimate in estimates])
+    names = [estimate.name for estimate in estimates]
+    locale = context.user.locale
+    saved_foods = await find_saved_foods(context, names)
+    corrections = await find_corrections(context, names)
     needs_history = any(estimate.needs_last_portion for estimate in estimates)
     recent_items = await list_recent_items(context) if needs_history else []
-    return [
-        _ground_item(estimate, corrections.get(estimate.name), recent_items, context.user.locale)
-        for estimate in estimates
-    ]
+    items: list[MealItem] = []
+    for estimate in estimates:
+        saved_food = saved_foods.get(estimate.name)
+        saved_items = _list_saved_items(estimate, saved_food, locale) if saved_food else []
+        items += saved_items or [
+            _ground_item(estimate, corrections.get(estimate.name), recent_items, locale)
+        ]
+    return items
+
+
+def _list_saved_items(
+    estimate: ItemEstimate, food: SavedFoodRead, locale: Locale
+) -> list[MealItem]:
+    estimated_grams = estimate.grams if estimate.quantity or estimate.is_amount_known else 0
+    items = list_saved_food_items(food, estimate.quantity, estimated_grams, locale)
+    if items and estimate.stated:
+        return apply_stated_totals(items, estimate.stated, EntrySource.CHAT)
+    return items
 
 
 def _ground_item(

@@ -16,6 +16,7 @@ from dev.keyword_model.chat.habits import read_fast, read_period_days, read_prom
 from dev.keyword_model.chat.meals import build_sample_meal, list_unknown_foods, read_meals
 from dev.keyword_model.chat.phrases import Phrasebook
 from dev.keyword_model.chat.questions import answer_question, read_query
+from dev.keyword_model.chat.saved_foods import read_saved_food
 from dev.keyword_model.chat.strength import read_strength_workout
 from dev.keyword_model.parsing.clauses import Mood
 from dev.keyword_model.parsing.message import ParsedMessage, parse_message
@@ -40,6 +41,8 @@ def build_chat_answer(request: CompletionRequest) -> ChatAnswer:
         result = ParseResult(phrases.format_phrase(reply_key), [command])
     elif workout := read_strength_workout(user_message.text, message.language):
         result = ParseResult(replies.comment_on_entries([workout], phrases), [workout])
+    elif meal := read_saved_food(user_message.text, context, _get_weekday(context)):
+        result = ParseResult(replies.comment_on_entries([meal], phrases), [meal])
     else:
         result = _read_change(message, context, phrases) or _read_log(message, context, phrases)
     return ChatAnswer(

@@ -116,12 +116,12 @@ async def test_conversation_leaves_out_a_crisis_exchange(client, read_next_conte
     assert conversation == [{"role": "user", "text": "First"}, {"role": "haru", "text": "Nice."}]
 
 
-async def test_message_with_two_entries_takes_at_most_33_statements(send_answer, statements):
+async def test_message_with_two_entries_takes_at_most_34_statements(send_answer, statements):
     statements.clear()
 
     await send_answer(build_water_answer(), build_workout_answer())
 
-    assert len(statements) <= 33
+    assert len(statements) <= 34
 
 
 async def test_open_goal_adds_one_statement(client, send_answer, statements):

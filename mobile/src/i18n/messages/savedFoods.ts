@@ -24,10 +24,9 @@ export const savedFoods = defineMessages({
     pastEntriesStay: 'Meals that you already logged stay as they are.',
     checkFields: 'Check the fields marked in red.',
     labelProblems: {
-      exceedsWeight:
-        '{{field}} is too high for {{weight}} of food. Check the label and its serving.',
+      exceedsWeight: '{{field}}: too much for {{weight}} of food. Check the label and its serving.',
       exceedsCarbs: "{{field}} is part of the carbs, so it can't be more than they are.",
-      belowMacros: '{{field}} is too low for this much protein and fat.',
+      belowMacros: '{{field}}: too few for this much protein and fat.',
     },
     nameTaken: 'You already saved something with this name.',
     makes: 'Makes',

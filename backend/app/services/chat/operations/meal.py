@@ -31,7 +31,8 @@ breakfast, lunch, dinner or snack. An item: name, unit, amount, then your estima
 grams, kcal, protein, carbs, fat, sugar, [size, english, stated]. unit: count ("2 eggs"), described
 ("a splash", a photo), unstated (no amount given), {", ".join(FoodUnit)}.
 Without a number, amount is 1. size: small, medium or large. english: its English name if name is
-not; cooked unless it says raw or dry."""
+not; cooked unless it says raw or dry.
+A food in saved_foods is one item, with exactly that name."""
 
 
 def _replace_unknown_unit(unit: object) -> object:

@@ -1,10 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { DividedList } from '@/components/ui/DividedList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import type { SavedFoodFields } from '@/domain/entries/savedFoods';
+import { spacing } from '@/theme/tokens';
 
 import { ChoiceRow } from './ChoiceRow';
 import { FoodRow, RowAction } from './FoodRow';
@@ -66,9 +71,16 @@ export function FoodList({ tab, choices, selectedChoices, onEdit, ...actions }: 
   const link = { variant: 'text', tone: 'meal' } as const;
   return (
     <>
-      {unlistedChoices.length > 0 && <RowList>{unlistedChoices.map(renderChoice)}</RowList>}
+      {unlistedChoices.length > 0 && (
+        <Card area="meal" style={styles.selection}>
+          <Text variant="label" tone="meal" role="heading">
+            {t('foods.added')}
+          </Text>
+          <DividedList>{unlistedChoices.map(renderChoice)}</DividedList>
+        </Card>
+      )}
       {choices.length > 0 && <RowList>{visibleChoices.map(renderChoice)}</RowList>}
-      {choices.length + unlistedChoices.length === 0 && (
+      {choices.length === 0 && (tab !== 'recent' || unlistedChoices.length === 0) && (
         <EmptyState
           area="meal"
           icon={EMPTY_ICONS[tab]}
@@ -106,3 +118,7 @@ export function FoodList({ tab, choices, selectedChoices, onEdit, ...actions }: 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  selection: { gap: 0, paddingTop: spacing.md, paddingBottom: spacing.xs },
+});

@@ -36,6 +36,7 @@ export function ItemEditor({ draft, onChange, ...props }: ItemEditorProps) {
   const errors = props.isSubmitted ? findErrors(draft) : {};
   const isExpanded = props.isExpanded || Boolean(errors.name ?? errors.amount ?? errors.kcal);
   const needsKcal = draft.kcalText === '';
+  const isJustPicked = props.shouldFocus && !needsKcal && item.grams !== null;
 
   return (
     <Column>
@@ -91,7 +92,7 @@ export function ItemEditor({ draft, onChange, ...props }: ItemEditorProps) {
               onChangeText={(text) => onChange(changeName(draft, text))}
             />
           )}
-          {!props.isOnlyItem && item.nutritionSource !== 'catalog' && (
+          {!props.isOnlyItem && !isJustPicked && (
             <NumberField
               label={t('foods.itemKcal')}
               unit={t('units.kcal')}

@@ -37,7 +37,7 @@ test('an impossible label names the field and keeps the input', async () => {
   await fillField('Calories', '1880');
   await pressControl('Save food');
 
-  expect(screen.getByText(/^Calories is too high for 100\sg of food/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Calories: too much for 100\sg of food/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Calories')).toHaveDisplayValue('1880');
   expect(api.listRecords('savedFoods')).toEqual([]);
 });
