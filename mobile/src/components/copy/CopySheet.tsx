@@ -4,10 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import type { Meal } from '@/api/types';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { CheckCircle } from '@/components/ui/CheckCircle';
 import { Chip } from '@/components/ui/Chip';
-import { DividedList } from '@/components/ui/DividedList';
 import { LocalDateField } from '@/components/ui/fields/LocalDateField';
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
@@ -25,6 +23,7 @@ import { spacing } from '@/theme/tokens';
 import { CopySourceText } from './CopySourceText';
 import { useCopyDateError } from './useCopyDateError';
 import { useCopyEntries } from './useCopyEntries';
+import { RowList } from '../entries/meal/RowList';
 
 interface CopySheetProps {
   entries: CopyableEntry[];
@@ -64,23 +63,21 @@ function CopySheet({ entries, mealType: initialMealType }: CopySheetProps) {
   return (
     <>
       <SheetTitle title={t('diary.copyTitle')} badge={{ icon: 'content-copy', area: 'meal' }} />
-      <Card style={styles.card}>
-        <DividedList>
-          {entries.map((entry) => (
-            <Touchable
-              key={entry.record.id}
-              role="checkbox"
-              aria-checked={selection.includes(entry)}
-              onPress={() => toggleEntry(entry)}
-            >
-              <Row gap="md">
-                <CopySourceText entries={[entry]} />
-                <CheckCircle isChecked={selection.includes(entry)} area="meal" />
-              </Row>
-            </Touchable>
-          ))}
-        </DividedList>
-      </Card>
+      <RowList>
+        {entries.map((entry) => (
+          <Touchable
+            key={entry.record.id}
+            role="checkbox"
+            aria-checked={selection.includes(entry)}
+            onPress={() => toggleEntry(entry)}
+          >
+            <Row gap="md">
+              <CopySourceText entries={[entry]} />
+              <CheckCircle isChecked={selection.includes(entry)} area="meal" />
+            </Row>
+          </Touchable>
+        ))}
+      </RowList>
       {selection.length === 0 && (
         <Text variant="caption" tone="textMuted">
           {t('diary.nothingSelected')}
@@ -119,6 +116,5 @@ function CopySheet({ entries, mealType: initialMealType }: CopySheetProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.xs },
   chips: { columnGap: spacing.sm },
 });

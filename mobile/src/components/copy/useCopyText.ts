@@ -1,7 +1,7 @@
 import type { EntryCollection } from '@/domain/collections';
 import type { CopyableEntry } from '@/domain/entries/copies';
-import { listDiaryItems } from '@/domain/entries/diary';
 import type { Entry } from '@/domain/entries/entries';
+import { listMealItems } from '@/domain/entries/mealItems';
 import { sumBy } from '@/domain/numbers';
 import { joinDetails } from '@/domain/text';
 
@@ -12,7 +12,7 @@ import { useSummaryContext } from '../entries/useSummaryContext';
 /** Describes what a copy of `entries` would log. Several entries must be of one collection. */
 export function useCopyText() {
   const context = useSummaryContext();
-  const { describeCount: describeItemAmount } = useItemText();
+  const { describeShortAmount } = useItemText();
 
   function summarizeEntry<C extends EntryCollection>({ collection, record }: Entry<C>) {
     return ENTRY_TYPES[collection].summarize(record, context);
@@ -30,8 +30,8 @@ export function useCopyText() {
     describeAmount(entries: CopyableEntry[]): string {
       const meals = entries.flatMap((entry) => (entry.collection === 'meals' ? entry.record : []));
       if (meals.length === 0) return joinDetails(entries.map(describeEntryAmount));
-      const items = meals.flatMap(listDiaryItems);
-      const portions = items.length === 1 ? items.map(describeItemAmount) : [];
+      const items = meals.flatMap(listMealItems);
+      const portions = items.length === 1 ? items.map(describeShortAmount) : [];
       const kcal = sumBy(meals, (meal) => meal.kcal);
       return joinDetails([...portions, context.format.formatKcal(kcal)]);
     },

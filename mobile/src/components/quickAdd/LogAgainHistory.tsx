@@ -2,9 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
-import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { listRepeatableDays, type RepeatableEntry } from '@/domain/entries/repeatSuggestions';
 import { useToday } from '@/hooks/useClock';
@@ -12,6 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 
 import { LogAgainRows } from './LogAgainRows';
 import type { LogAgain } from './useLogAgain';
+import { StepTitle } from '../entries/meal/StepTitle';
 
 const PAGE_DAY_COUNT = 7;
 
@@ -29,12 +28,7 @@ export function LogAgainHistory({ logAgain, onBack }: { logAgain: LogAgain; onBa
 
   return (
     <>
-      <Row gap="md">
-        <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />
-        <Column grow>
-          <SheetTitle title={t('quickAdd.logAgain')} />
-        </Column>
-      </Row>
+      <StepTitle title={t('quickAdd.logAgain')} onBack={onBack} />
       {days.slice(0, shownDayCount).map(({ date, entries }) => (
         <Column key={date} gap="sm">
           <Text variant="label" tone="textMuted" role="heading">

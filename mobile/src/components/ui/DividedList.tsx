@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, isValidElement, type ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 
 import { useTheme } from '@/theme/theme';
@@ -17,9 +17,13 @@ export function DividedList({ hasLeadingDivider, children, ...props }: DividedLi
   const divider = { borderTopWidth: sizes.border, borderTopColor: useTheme().colors.border };
   return (
     <Column {...props}>
-      {Children.map(children, (row, index) => (
-        <Column style={(index > 0 || hasLeadingDivider) && divider}>{row}</Column>
-      ))}
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((row, index) => (
+          <Column key={row.key} style={(index > 0 || hasLeadingDivider) && divider}>
+            {row}
+          </Column>
+        ))}
     </Column>
   );
 }

@@ -3,7 +3,7 @@ import type { Meal } from '@/api/types';
 import type { LocalDate } from '../dates';
 import { sumBy } from '../numbers';
 import type { Entry } from './entries';
-import { buildManualItem, type MealItem } from './mealItems';
+import { listMealItems, type MealItem } from './mealItems';
 
 export const DIARY_MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 
@@ -29,11 +29,6 @@ export function listMealGroup(
     .map((record) => ({ collection: 'meals', record }));
 }
 
-/** A meal without items counts as one item. */
-export function listDiaryItems(meal: Meal): MealItem[] {
-  return meal.items.length > 0 ? meal.items : [buildManualItem(meal.description, meal)];
-}
-
 export function sumMinorNutrient(
   meals: readonly Meal[],
   date: LocalDate,
@@ -41,7 +36,7 @@ export function sumMinorNutrient(
 ): NutrientSum {
   const items = meals
     .filter((meal) => meal.localDate === date && !meal.isDraft)
-    .flatMap(listDiaryItems);
+    .flatMap(listMealItems);
   const values = items
     .map((item) => findKnownValue(item, nutrient))
     .filter((value) => value !== null);

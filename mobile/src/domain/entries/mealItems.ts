@@ -60,14 +60,17 @@ export function getItemKey({ nutritionSource, foodId, name }: MealItem): string 
   return nutritionSource === 'saved' && foodId ? foodId : foldText(name);
 }
 
-/** Returns the latest item of each food, newest first. A meal without items counts as one. */
+/** A meal without items counts as one item. */
+export function listMealItems(meal: Meal): MealItem[] {
+  return meal.items.length > 0 ? meal.items : [buildManualItem(meal.description, meal)];
+}
+
+/** Returns the latest item of each food, newest first. */
 export function listRecentItems(meals: readonly Meal[]): MealItem[] {
   const items = meals
     .filter((meal) => !meal.isDraft)
     .sort((first, second) => Date.parse(second.eatenAt) - Date.parse(first.eatenAt))
-    .flatMap((meal) =>
-      meal.items.length > 0 ? meal.items : buildManualItem(meal.description, meal),
-    );
+    .flatMap(listMealItems);
   const itemsByKey = new Map<string, MealItem>();
   for (const item of items) {
     const key = getItemKey(item);

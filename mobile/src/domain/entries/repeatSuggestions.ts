@@ -85,8 +85,10 @@ function rankEntries(lists: RepeatableLists, now: Date, timezone: string): Repea
 }
 
 function getComparableName({ collection, record }: RepeatableEntry): string {
-  const name = collection === 'meals' ? record.description : (record.activityId ?? record.activity);
-  return `${collection}:${name.toLowerCase()}`;
+  if (collection === 'meals') return `meals:${record.description.toLowerCase()}`;
+  // Strength sessions share one activity, and differ in their exercises.
+  const exerciseIds = (record.exercises ?? []).map(({ exerciseId }) => exerciseId).sort();
+  return `workouts:${(record.activityId ?? record.activity).toLowerCase()}:${exerciseIds.join()}`;
 }
 
 function scoreOccurrence(entry: RepeatableEntry, now: Date, currentHour: number): number {

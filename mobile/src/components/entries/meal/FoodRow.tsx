@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ActionCircle } from '@/components/ui/ActionCircle';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { useFormat } from '@/hooks/useFormat';
-import { getTint, useTheme } from '@/theme/theme';
-import { radius, sizes, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 interface FoodRowProps {
   name: string;
@@ -55,14 +55,9 @@ export function FoodRow({ name, details, kcal, action, ...props }: FoodRowProps)
 }
 
 export function RowAction({ icon, ...props }: TouchableProps & { icon: IconName }) {
-  const { colors } = useTheme();
-  const isFilled = props['aria-checked'];
-  const backgroundColor = isFilled ? colors.area.meal : getTint('meal', 'fill');
   return (
     <Touchable {...props} style={styles.action}>
-      <Column align="center" justify="center" style={[styles.circle, { backgroundColor }]}>
-        <Icon name={icon} tone={isFilled ? 'onAccent' : 'meal'} />
-      </Column>
+      <ActionCircle icon={icon} isFilled={props['aria-checked'] === true} />
     </Touchable>
   );
 }
@@ -71,5 +66,4 @@ const styles = StyleSheet.create({
   body: { flex: 1, paddingVertical: spacing.sm },
   name: { flexShrink: 1 },
   action: { alignItems: 'flex-end' },
-  circle: { width: sizes.badge.sm, height: sizes.badge.sm, borderRadius: radius.pill },
 });

@@ -38,6 +38,10 @@ export function useItemText() {
   return {
     describeCountedPortion,
 
+    /** Returns the count, else the weight, or an empty text for an item with neither. */
+    describeShortAmount: (item: MealItem) =>
+      describeCountedPortion(item) || describeWeight(item) || '',
+
     describeAmount: (item: MealItem) =>
       joinDetails([describeCountedPortion(item), describeWeight(item)]) || t('foods.portion'),
 

@@ -66,8 +66,7 @@ export function DiaryCard({ title, rows, onCopy, ...props }: DiaryCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.xxs },
-  // The + is narrower than its touch target, which extends into the card's padding.
-  header: { paddingVertical: spacing.xs, marginRight: -spacing.xs },
+  header: { paddingVertical: spacing.xs },
   titleRow: { columnGap: spacing.sm },
   copyButton: { alignItems: 'center' },
   emptyMessage: { paddingBottom: spacing.md },

@@ -8,8 +8,7 @@ import { Row } from '@/components/ui/Stack';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { listDiaryItems } from '@/domain/entries/diary';
-import type { MealItem } from '@/domain/entries/mealItems';
+import { listMealItems, type MealItem } from '@/domain/entries/mealItems';
 import { joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordSyncState } from '@/hooks/useSyncStatus';
@@ -31,7 +30,7 @@ export function MealRow({ meal }: { meal: Meal }) {
         onPress={() => openEntryForm({ collection: 'meals', record: meal })}
         style={styles.row}
       >
-        {listDiaryItems(meal).map((item, index) => (
+        {listMealItems(meal).map((item, index) => (
           <ItemLine key={index} item={item} isDraft={meal.isDraft} />
         ))}
         {status !== '' && (
@@ -46,7 +45,7 @@ export function MealRow({ meal }: { meal: Meal }) {
 
 function ItemLine({ item, isDraft }: { item: MealItem; isDraft: boolean }) {
   const { formatKcal, formatNumber } = useFormat();
-  const { describeCount } = useItemText();
+  const { describeShortAmount } = useItemText();
   const tone = isDraft ? 'textMuted' : 'text';
   return (
     <Row gap="md" align="flex-start">
@@ -55,7 +54,7 @@ function ItemLine({ item, isDraft }: { item: MealItem; isDraft: boolean }) {
           {item.name}
         </Text>
         <Text variant="caption" tone="textMuted">
-          {describeCount(item)}
+          {describeShortAmount(item)}
         </Text>
       </Row>
       <Text tone={tone} aria-label={formatKcal(item.kcal)}>
