@@ -5,6 +5,8 @@ import { ENTRY_COLLECTIONS, mapCollections } from '@/domain/collections';
 import type { DailyPromise, PromiseCheck } from '@/domain/promises/promises';
 import { deriveDailyId } from '@/domain/records';
 import { EVERY_WEEKDAY } from '@/domain/weekdays';
+import type { WorkoutExercise } from '@/domain/strength/exercises';
+import type { ExerciseSet } from '@/domain/strength/sets';
 
 /** The system time at the start of every test. */
 export const NOW = '2027-01-10T12:00:00.000Z';
@@ -236,6 +238,20 @@ export function buildRecordCard(
     searchedDate: null,
     choice: null,
     error: null,
+    ...overrides,
+  };
+}
+
+export function buildSet(overrides: Partial<ExerciseSet> = {}): ExerciseSet {
+  return { reps: 8, seconds: null, loadKg: 60, isWarmUp: false, ...overrides };
+}
+
+export function buildExercise(overrides: Partial<WorkoutExercise> = {}): WorkoutExercise {
+  return {
+    exerciseId: 'bench_press',
+    name: 'Bench press',
+    muscleGroup: 'chest',
+    sets: [buildSet(), buildSet(), buildSet()],
     ...overrides,
   };
 }

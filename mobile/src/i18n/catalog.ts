@@ -38,6 +38,7 @@ export { sources } from './messages/sources';
 export { stats } from './messages/stats';
 export { statsCharts } from './messages/statsCharts';
 export { statsInsights } from './messages/statsInsights';
+export { strength } from './messages/strength';
 export { sync } from './messages/sync';
 export { targets } from './messages/targets';
 export { terms } from './messages/terms';

@@ -1,4 +1,6 @@
 import { useActivities } from '@/components/entries/workout/useActivities';
+import { useExercises } from '@/components/strength/useExercises';
+import { usePrefetchBaselines } from '@/components/strength/usePerformances';
 
 import { useDeviceRegistration } from './notifications/useDeviceRegistration';
 import { useNotificationPlan } from './notifications/useNotificationPlan';
@@ -6,8 +8,10 @@ import { useNotificationResponses } from './notifications/useNotificationRespons
 
 /** Runs the background work of an account, for as long as its data is on this device. */
 export function AccountEffects() {
-  // Prefetched, so that the workout form has the table offline.
+  // Prefetched, so that the workout form works offline.
   useActivities();
+  useExercises();
+  usePrefetchBaselines();
   useDeviceRegistration();
   useNotificationPlan();
   useNotificationResponses();

@@ -7,6 +7,7 @@ import { DataExportScreen } from '@/screens/dataExport/DataExportScreen';
 import { DeleteAccountScreen } from '@/screens/deleteAccount/DeleteAccountScreen';
 import { EmailAddressScreen } from '@/screens/emailSignIn/EmailAddressScreen';
 import { EmailCodeScreen } from '@/screens/emailSignIn/EmailCodeScreen';
+import { ExerciseHistoryScreen } from '@/screens/exerciseHistory/ExerciseHistoryScreen';
 import { FastingScreen } from '@/screens/fasting/FastingScreen';
 import { GoalsScreen } from '@/screens/goals/GoalsScreen';
 import { HealthScreen } from '@/screens/health/HealthScreen';
@@ -56,6 +57,7 @@ export function RootNavigator() {
           <Stack.Screen name="Health" component={HealthScreen} />
           <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
           <Stack.Screen name="ProfileDetails" component={ProfileDetailsScreen} />
+          <Stack.Screen name="ExerciseHistory" component={ExerciseHistoryScreen} />
           <Stack.Screen name="Memories" component={MemoriesScreen} />
           <Stack.Screen name="DataExport" component={DataExportScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

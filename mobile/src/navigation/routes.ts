@@ -18,6 +18,7 @@ export type RootStackParams = {
   EmailCode: { email: string; code?: string; token?: string };
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  ExerciseHistory: { exerciseId: string; name: string };
   Cycle: undefined;
   Fasting: undefined;
   Promises: undefined;

@@ -9,7 +9,7 @@ import type { EntrySummary, SummaryContext } from './useSummaryContext';
 import { WaterForm } from './WaterForm';
 import { WeightForm } from './WeightForm';
 import { summarizeWorkout } from './workout/summarizeWorkout';
-import { WorkoutForm } from './workout/WorkoutForm';
+import { openWorkoutForm } from './workout/WorkoutForm';
 import { openCycleDayForm } from '../cycle/openCycleDayForm';
 import { DAILY_TYPES, type DailyCollection } from '../daily/dailyTypes';
 import { openFastForm } from '../fasting/openFastForm';
@@ -62,7 +62,7 @@ export const ENTRY_TYPES: { [C in EntryCollection]: EntryType<C> } = {
     }),
   }),
   workouts: defineEntryType({
-    openForm: (props) => openSheet(<WorkoutForm {...props} />),
+    openForm: openWorkoutForm,
     summarize: summarizeWorkout,
   }),
   water: defineEntryType({

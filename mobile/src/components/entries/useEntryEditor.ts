@@ -55,15 +55,17 @@ export function useEntryEditor<C extends EntryCollection>(
       isDraft: false,
     }),
 
-    async saveEntry(fields: RecordFields<C>, name: string): Promise<void> {
+    /** Returns whether the entry was saved. */
+    async saveEntry(fields: RecordFields<C>, name: string): Promise<boolean> {
       const isSaved = record
         ? await writes.saveEdit(collection, record, fields)
         : await writes.createWithUndo(collection, fields, t('entries.added', { name }));
-      if (!isSaved) return;
+      if (!isSaved) return false;
       closeSheet();
       if (record) haptics.playSuccess();
       else if (collection === 'meals')
         void offerEndFast(getEntryTime({ collection, record: fields } as Entry));
+      return true;
     },
 
     deleteEntry:

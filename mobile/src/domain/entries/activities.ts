@@ -1,6 +1,6 @@
 import type { Schemas } from '@/api/types';
 
-import { foldText } from '../text';
+import { hasName, listNames } from '../nameSearch';
 
 export type Activity = Schemas['ActivityRead'];
 
@@ -8,22 +8,9 @@ const WORD_SEPARATORS = /[\s,.()]+/g;
 /** Korean and Japanese put a modifier before a noun without a space. */
 const UNSPACED_SCRIPT = /^[\u1100-\ud7af]/;
 
-/** Returns the activities with a name or alias that contains `query`, prefix matches first. */
-export function searchActivities(activities: readonly Activity[], query: string): Activity[] {
-  const foldedQuery = foldText(query);
-  const prefixMatches = activities.filter((activity) =>
-    listFoldedNames(activity).some((name) => name.startsWith(foldedQuery)),
-  );
-  const substringMatches = activities.filter((activity) =>
-    listFoldedNames(activity).some((name) => name.includes(foldedQuery)),
-  );
-  return [...new Set([...prefixMatches, ...substringMatches])];
-}
-
 /** Returns the activity with `name` as a name or alias, or else the one that `name` contains. */
 export function findActivity(activities: readonly Activity[], name: string): Activity | undefined {
-  const findByName = (text: string) =>
-    activities.find((activity) => listFoldedNames(activity).includes(foldText(text)));
+  const findByName = (text: string) => activities.find((activity) => hasName(activity, text));
   const containedName = findContainedName(name, activities.flatMap(listNames));
   return findByName(name) ?? (containedName ? findByName(containedName) : undefined);
 }
@@ -48,12 +35,4 @@ export function localizeActivityName(
 ): string {
   const activity = activities.find(({ names }) => Object.values(names).includes(name));
   return activity?.names[locale] ?? name;
-}
-
-function listNames(activity: Activity): string[] {
-  return [...Object.values(activity.names), ...activity.aliases];
-}
-
-function listFoldedNames(activity: Activity): string[] {
-  return listNames(activity).map(foldText);
 }

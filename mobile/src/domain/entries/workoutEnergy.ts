@@ -7,7 +7,10 @@ import {
   REST_SECONDS_BETWEEN_SETS,
 } from '@/api/generated/constants';
 
+import { sumBy } from '../numbers';
+
 interface WorkoutAmount {
+  exerciseSets?: readonly { reps?: number | null; seconds?: number | null }[];
   distanceKm?: number | null;
   sets?: number | null;
   reps?: number | null;
@@ -16,16 +19,23 @@ interface WorkoutAmount {
 }
 
 function estimateDurationMin(amount: WorkoutAmount): number | null {
+  const repSeconds = amount.secondsPerRep ?? DEFAULT_SECONDS_PER_REP;
+  if (amount.exerciseSets?.length) {
+    const workSeconds = sumBy(amount.exerciseSets, (set) => set.seconds ?? (set.reps ?? 0) * repSeconds);
+    return computeMinutesWithRest(workSeconds, amount.exerciseSets.length);
+  }
   if (amount.distanceKm) {
     return roundToPositive((amount.distanceKm / (amount.speedKmh ?? DEFAULT_SPEED_KMH)) * 60);
   }
   if (amount.reps) {
     const setCount = amount.sets ?? 1;
-    const setSeconds = amount.reps * (amount.secondsPerRep ?? DEFAULT_SECONDS_PER_REP);
-    const restSeconds = (setCount - 1) * REST_SECONDS_BETWEEN_SETS;
-    return roundToPositive((setCount * setSeconds + restSeconds) / 60);
+    return computeMinutesWithRest(setCount * amount.reps * repSeconds, setCount);
   }
   return null;
+}
+
+function computeMinutesWithRest(workSeconds: number, setCount: number): number {
+  return roundToPositive((workSeconds + (setCount - 1) * REST_SECONDS_BETWEEN_SETS) / 60);
 }
 
 function computeWorkoutKcal(met: number, bodyWeightKg: number, durationMin: number): number {

@@ -6,6 +6,7 @@ import type { LocalDate } from '@/domain/dates';
 import type { FileSharing } from '@/services/media/fileSharing';
 
 import { buildCsv } from './csv';
+import { listExerciseSetRows } from './exerciseSetRows';
 
 /** JSZip holds a whole archive in memory, so further photos go into further archives. */
 export const PHOTOS_PER_ARCHIVE = 300;
@@ -48,7 +49,8 @@ function addRecords(zip: JSZip, data: Schemas['AccountExport']): void {
   // JSZip encodes a string in chunks, which corrupts an emoji that spans two of them.
   const encoder = new TextEncoder();
   zip.file('haru.json', encoder.encode(JSON.stringify(data)));
-  for (const [tableName, rows] of Object.entries(data.tables)) {
+  const exerciseSets = listExerciseSetRows(data.tables.workoutEntries ?? []);
+  for (const [tableName, rows] of Object.entries({ ...data.tables, exerciseSets })) {
     if (rows.length > 0) zip.file(`csv/${tableName}.csv`, encoder.encode(buildCsv(rows)));
   }
 }

@@ -4,7 +4,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipScroller } from '@/components/ui/ChipScroller';
 import { TextField } from '@/components/ui/fields/TextField';
 import { Column } from '@/components/ui/Stack';
-import { searchActivities } from '@/domain/entries/activities';
+import { searchByName } from '@/domain/nameSearch';
 import { useAccount } from '@/hooks/useAccount';
 
 import { useActivities } from './useActivities';
@@ -23,7 +23,7 @@ interface ActivityFieldProps {
 export function ActivityField({ value, error, onChange }: ActivityFieldProps) {
   const { t } = useTranslation();
   const locale = useAccount((account) => account.locale);
-  const matches = searchActivities(useActivities(), value)
+  const matches = searchByName(useActivities(), value)
     .slice(0, MAX_MATCHES)
     .map(({ id, names }) => ({ id, name: names[locale] ?? id }));
   return (

@@ -1,92 +1,157 @@
-import { useController } from 'react-hook-form';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/ui/Badge';
-import { FormTextField } from '@/components/ui/fields/FormTextField';
-import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/useFormat';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { ScrollSheetToTopContext } from '@/components/ui/overlays/ScrollSheetToTopContext';
+import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Column } from '@/components/ui/Stack';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { useNavigateFromSheet } from '@/hooks/useNavigateFromSheet';
+import { openSheet } from '@/stores/overlays';
 
-import { EntryFormLayout } from '../EntryFormLayout';
-import type { EntryFormProps } from '../useEntryEditor';
-import { ActivityField } from './ActivityField';
-import { useWorkoutForm } from './useWorkoutForm';
+import { CardioFields } from './CardioFields';
+import { useCardioForm } from './useCardioForm';
+import { TimeChipTitle } from '../TimeChipTitle';
+import { useEntryEditor, type EntryFormProps } from '../useEntryEditor';
+import { ExercisePicker } from './strength/ExercisePicker';
+import { RoutineList } from './strength/RoutineList';
+import { StrengthFields } from './strength/StrengthFields';
+import type { ExerciseValues } from './strength/strengthValues';
+import {
+  useStoredWorkout,
+  useStoreWorkout,
+  type UnfinishedWorkout,
+} from './strength/unfinishedWorkout';
+import { useStrengthForm } from './strength/useStrengthForm';
 
-export function WorkoutForm(props: EntryFormProps<'workouts'>) {
+const KINDS = ['cardio', 'strength'] as const;
+
+interface WorkoutFormProps extends EntryFormProps<'workouts'> {
+  /** The input to continue with. */
+  unfinished?: UnfinishedWorkout;
+}
+
+export function openWorkoutForm(props: WorkoutFormProps): void {
+  const Form = props.record || props.unfinished ? WorkoutForm : NewWorkoutForm;
+  openSheet(<Form {...props} />, { isFullHeight: true });
+}
+
+function NewWorkoutForm(props: WorkoutFormProps) {
+  const unfinished = useStoredWorkout();
+  if (unfinished === undefined) return null;
+  return <WorkoutForm {...props} unfinished={unfinished ?? undefined} />;
+}
+
+function WorkoutForm(props: WorkoutFormProps) {
+  const { record, unfinished } = props;
   const { t } = useTranslation();
-  const { formatDuration, formatKcal } = useFormat();
-  const { editor, control, distanceUnitName, preview, saveWorkout } = useWorkoutForm(props);
-  const activity = useController({ control, name: 'activity' });
+  const navigateFromSheet = useNavigateFromSheet();
+  const scrollToTop = use(ScrollSheetToTopContext);
+  const editor = useEntryEditor('workouts', props);
+  const [time, setTime] = useState(unfinished ? new Date(unfinished.at) : editor.initialTime);
+  const [kind, setKind] = useState<(typeof KINDS)[number]>(
+    unfinished || record?.exercises ? 'strength' : 'cardio',
+  );
+  const [isPicking, setIsPicking] = useState(false);
+  const cardio = useCardioForm({ editor, record, time });
+  const strength = useStrengthForm({ editor, record, time }, unfinished?.values);
+  const timeError = useFieldSchemas().buildEntryTimeSchema().safeParse(time).error?.issues[0];
+  const isStrength = kind === 'strength';
+  const hasExercises = strength.values.exercises.length > 0;
+  const input = { at: time.toISOString(), values: strength.values };
 
-  function describeEnergy(): string {
-    if (!preview) return t('entries.energyHint');
-    const kcal = formatKcal(preview.kcalBurned);
-    return preview.isKcalComputed && preview.durationMin !== null
-      ? t('entries.energyPreview', { kcal, duration: formatDuration(preview.durationMin) })
-      : t('entries.statedEnergy', { kcal });
+  useStoreWorkout(input, { isEnabled: !record });
+  const isEdited = strength.isDirty || time.getTime() !== editor.initialTime.getTime();
+  useDiscardGuard(cardio.isDirty || (record !== undefined && isEdited));
+
+  function openHistory({ exerciseId }: ExerciseValues, name: string): void {
+    navigateFromSheet('ExerciseHistory', { exerciseId, name }, () =>
+      openWorkoutForm({ ...props, unfinished: input }),
+    );
   }
 
+  function setPickerShown(isShown: boolean): void {
+    setIsPicking(isShown);
+    scrollToTop?.();
+  }
+
+  function discardWorkout(): void {
+    strength.clearValues();
+    setTime(editor.initialTime);
+  }
+
+  async function saveWorkout(): Promise<void> {
+    if (!timeError) await (isStrength ? strength : cardio).saveWorkout();
+  }
+
+  if (isPicking) {
+    return (
+      <ExercisePicker
+        excludedIds={strength.values.exercises.map(({ exerciseId }) => exerciseId)}
+        onBack={() => setPickerShown(false)}
+        onPick={(exercise, measure) => {
+          strength.addExercise(exercise, measure);
+          setPickerShown(false);
+        }}
+      />
+    );
+  }
   return (
-    <EntryFormLayout editor={editor} control={control} onSave={saveWorkout}>
-      <ActivityField
-        value={activity.field.value}
-        error={activity.fieldState.error?.message}
-        onChange={activity.field.onChange}
+    <>
+      <TimeChipTitle
+        title={(isStrength && strength.values.name.trim()) || t('entries.types.workouts')}
+        value={time}
+        timezone={editor.timezone}
+        error={timeError?.message}
+        onChange={setTime}
+        accessory={
+          editor.deleteEntry && (
+            <IconButton
+              icon="trash-can-outline"
+              label={t('common.delete')}
+              tone="danger"
+              onPress={editor.deleteEntry}
+            />
+          )
+        }
       />
-      <Row gap="md" align="flex-start">
-        <Column grow>
-          <FormTextField
-            control={control}
-            name="durationMin"
-            label={t('entries.fields.duration')}
-            unit={t('units.min')}
-            inputMode="numeric"
-          />
-        </Column>
-        <Column grow>
-          <FormTextField
-            control={control}
-            name="distance"
-            label={t('entries.fields.distance')}
-            unit={distanceUnitName}
-            inputMode="decimal"
-          />
-        </Column>
-      </Row>
-      <Row gap="md" align="flex-start">
-        <Column grow>
-          <FormTextField
-            control={control}
-            name="sets"
-            label={t('entries.fields.sets')}
-            inputMode="numeric"
-          />
-        </Column>
-        <Column grow>
-          <FormTextField
-            control={control}
-            name="reps"
-            label={t('entries.fields.reps')}
-            inputMode="numeric"
-          />
-        </Column>
-      </Row>
-      <FormTextField
-        control={control}
-        name="kcalBurned"
-        label={t('entries.fields.kcalBurned')}
-        placeholder={t('entries.optional')}
-        unit={t('units.kcal')}
-        inputMode="numeric"
-      />
-      <Row role="status">
-        <Badge icon="fire" area="workout" label={describeEnergy()} />
-      </Row>
-      {preview?.isKcalComputed && preview.activityId === null && (
-        <Text variant="caption" tone="textMuted">
-          {t('entries.generalEstimate')}
-        </Text>
+      {!record && (
+        <SegmentedControl
+          label={t('strength.kind')}
+          options={KINDS.map((value) => ({ value, label: t(`strength.kinds.${value}`) }))}
+          value={kind}
+          onChange={setKind}
+        />
       )}
-    </EntryFormLayout>
+      {isStrength ? (
+        <StrengthFields
+          form={strength}
+          onAddExercise={() => setPickerShown(true)}
+          onOpenHistory={openHistory}
+          onDiscard={record ? undefined : discardWorkout}
+        />
+      ) : (
+        <CardioFields form={cardio} />
+      )}
+      {!record && !hasExercises && (isStrength || !cardio.isDirty) && (
+        <RoutineList
+          onPick={(routine) => {
+            strength.repeatWorkout(routine);
+            setKind('strength');
+          }}
+        />
+      )}
+      <Column grow />
+      <SheetFooter>
+        <Button
+          label={t('common.save')}
+          isDisabled={isStrength && !hasExercises}
+          onPress={saveWorkout}
+        />
+      </SheetFooter>
+    </>
   );
 }

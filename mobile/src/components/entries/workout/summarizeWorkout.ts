@@ -1,4 +1,6 @@
 import type { Workout } from '@/api/types';
+import { describeSets } from '@/components/strength/describeSets';
+import { formatPace } from '@/domain/entries/pace';
 
 import type { EntrySummary, SummaryContext } from '../useSummaryContext';
 
@@ -8,6 +10,14 @@ export function summarizeWorkout(
 ): EntrySummary {
   const { distanceKm, sets, reps, durationMin } = workout;
   const details: string[] = [];
+  const [exercise, ...otherExercises] = workout.exercises ?? [];
+  if (exercise) {
+    details.push(
+      otherExercises.length > 0
+        ? t('strength.exerciseCount', { count: otherExercises.length + 1 })
+        : describeSets(exercise.sets, { t, format }),
+    );
+  }
   if (distanceKm) details.push(format.formatDistance(distanceKm));
   if (reps) {
     details.push(
@@ -19,6 +29,10 @@ export function summarizeWorkout(
     details.push(
       workout.isDurationEstimated ? t('entries.estimatedDuration', { duration }) : duration,
     );
+  }
+  const pace = formatPace(workout, format.distanceUnit);
+  if (pace) {
+    details.push(t('strength.paceValue', { pace, unit: t(`units.${format.distanceUnit.name}`) }));
   }
   return {
     title: formatActivity(workout.activity),

@@ -1,8 +1,9 @@
 import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +16,7 @@ import { durations, radius, sizes, spacing } from '@/theme/tokens';
 
 import { Backdrop } from './Backdrop';
 import { IsInSheetContext } from './IsInSheetContext';
+import { ScrollSheetToTopContext } from './ScrollSheetToTopContext';
 import { IsSheetOverflowingContext, PinnedSheetFooter } from './SheetFooter';
 
 const HANDLE_HEIGHT = spacing.xs + spacing.md * 2;
@@ -38,6 +40,8 @@ function Sheet({ id, content, isClosing, isFullHeight }: SheetState) {
   const hasUnsavedInput = useOverlays((state) => state.hasUnsavedInput);
   const confirmDiscard = useConfirmDiscard();
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const scrollToTop = useCallback(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), []);
   // The index runs from -1 when closed to 0 when open.
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
@@ -87,6 +91,7 @@ function Sheet({ id, content, isClosing, isFullHeight }: SheetState) {
         onClose={() => removeSheet(id)}
       >
         <BottomSheetScrollView
+ ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={isFullHeight && styles.fullHeight}
         >
@@ -95,7 +100,7 @@ function Sheet({ id, content, isClosing, isFullHeight }: SheetState) {
             style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
           >
             <IsInSheetContext value>
-              <IsSheetOverflowingContext value={isOverflowing}>{content}</IsSheetOverflowingContext>
+              <IsSheetOverflowingContext value={isOverflowing}><ScrollSheetToTopContext value={scrollToTop}>{content}</ScrollSheetToTopContext></IsSheetOverflowingContext>
             </IsInSheetContext>
           </View>
         </BottomSheetScrollView>

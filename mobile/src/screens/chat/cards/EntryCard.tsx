@@ -10,6 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 
 import { RecordCard } from './RecordCard';
 import { useEntryCardTexts } from './useEntryCardTexts';
+import { WorkoutExercises } from './WorkoutExercises';
 
 export function EntryCard({ card, entry }: { card: RecordCardData; entry: Entry }) {
   const { t } = useTranslation();
@@ -31,6 +32,8 @@ export function EntryCard({ card, entry }: { card: RecordCardData; entry: Entry 
       previousValue={texts.previousQuantity}
       note={texts.copyText ?? volumeText}
       onEdit={() => openEntryForm(entry)}
-    />
+    >
+{entry.collection === 'workouts' && entry.record.exercises && <WorkoutExercises card={card} workout={entry.record} />}
+</RecordCard>
   );
 }

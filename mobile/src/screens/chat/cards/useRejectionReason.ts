@@ -44,6 +44,12 @@ export function useRejectionReason(failure: Failure): string {
     },
     sets: { ...bounds.WorkoutWrite.sets, label: t('entries.fields.sets') },
     reps: { ...bounds.WorkoutWrite.reps, label: t('entries.fields.reps') },
+    loadKg: {
+      ...convertRange(bounds.ExerciseSet.loadKg, weightUnit),
+      label: t('strength.load'),
+      unit: t(`units.${weightUnit.name}`),
+    },
+    seconds: { ...bounds.ExerciseSet.seconds, label: t('strength.secondsLabel') },
     kcalBurned: {
       ...bounds.WorkoutWrite.kcalBurned,
       label: t('entries.fields.kcal'),
@@ -52,6 +58,7 @@ export function useRejectionReason(failure: Failure): string {
     grams: { ...bounds.MealItem.grams, label: t('cards.portion'), unit: t('units.g') },
   };
   const textsByField: Record<string, string> = {
+    exercises: t('strength.whichExercise'),
     items: t('cards.whichItem'),
     date: t('cards.unclearField', { field: t('cards.fields.date') }),
     time: t('cards.unclearField', { field: t('cards.fields.time') }),

@@ -7,7 +7,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { BarCard } from './BarCard';
 import { CardFooter } from './CardFooter';
 import { Legend } from '../charts/Legend';
-import { LabeledValue } from '../LabeledValue';
+import { LabeledValue } from '@/components/ui/LabeledValue';
 import { MACROS } from '../MacroBar';
 import type { Stats } from '../useStats';
 

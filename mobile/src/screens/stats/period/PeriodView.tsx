@@ -10,6 +10,7 @@ import { useHasFeature } from '@/hooks/useFeature';
 import { hasHealthData } from '@/sync/healthImport';
 
 import { CaloriesCard } from './CaloriesCard';
+import { ExercisesCard } from './ExercisesCard';
 import { FastingCard, SleepCard, StepsCard, WaterCard, WorkoutsCard } from './MetricCards';
 import { WeightCard } from './WeightCard';
 import { HealthPrompt } from '../HealthPrompt';
@@ -75,6 +76,7 @@ function PeriodCards({ stats }: { stats: Stats }) {
       {lastDay && <MeasurementTiles endDate={lastDay.date} />}
       <WaterCard stats={stats} />
       <WorkoutsCard stats={stats} />
+      <ExercisesCard />
       <MoodCard stats={stats} />
       {(hasFasting || hasFasts) && <FastingCard stats={stats} />}
       {hasImportedDays && <StepsCard stats={stats} />}

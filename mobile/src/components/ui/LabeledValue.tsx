@@ -1,5 +1,5 @@
-import { Column } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { Column } from './Stack';
+import { Text } from './Text';
 
 /** A value above its label. Metrics in one `Row` share its width. */
 export function LabeledValue({ value, label }: { value: string; label: string }) {

@@ -4,29 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { bounds } from '@/api/generated/bounds';
-import { DEFAULT_BODY_WEIGHT_KG, DEFAULT_MET } from '@/api/generated/constants';
+import { DEFAULT_MET } from '@/api/generated/constants';
 import { findActivity } from '@/domain/entries/activities';
-import { findLatestWeight } from '@/domain/entries/entries';
 import { deriveWorkoutEnergy, findExcessiveAmount } from '@/domain/entries/workoutEnergy';
 import type { NumberRule } from '@/domain/numbers';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';
 import { useMeasureField } from '@/hooks/useMeasureField';
-import { useRecords } from '@/hooks/useRecords';
 
 import { useActivities } from './useActivities';
-import { useEntryEditor, type EntryFormProps } from '../useEntryEditor';
+import { useBodyWeightKg, type WorkoutInput } from './workoutInput';
 
 const BOUNDS = bounds.WorkoutWrite;
 
-export function useWorkoutForm(props: EntryFormProps<'workouts'>) {
-  const { record } = props;
+/** A workout without exercises: one activity with a duration, a distance or reps. */
+export function useCardioForm({ editor, record, time }: WorkoutInput) {
   const { t } = useTranslation();
   const { distanceUnit, formatInputNumber } = useFormat();
-  const { buildOptionalNumberSchema, buildEntryTimeSchema, buildTextSchema } = useFieldSchemas();
-  const editor = useEntryEditor('workouts', props);
+  const { buildOptionalNumberSchema, buildTextSchema } = useFieldSchemas();
   const activities = useActivities();
-  const latestWeight = findLatestWeight(useRecords('weights'));
+  const bodyWeightKg = useBodyWeightKg(record);
   const distanceField = useMeasureField({
     label: t('entries.fields.distance'),
     unit: distanceUnit,
@@ -45,14 +42,13 @@ export function useWorkoutForm(props: EntryFormProps<'workouts'>) {
       sets: buildCountSchema(BOUNDS.sets, t('entries.fields.sets')),
       reps: buildCountSchema(BOUNDS.reps, t('entries.fields.reps')),
       kcalBurned: buildCountSchema(BOUNDS.kcalBurned, t('entries.fields.kcal')),
-      at: buildEntryTimeSchema(),
     })
     .refine((values) => values.durationMin ?? values.distance ?? values.reps ?? values.kcalBurned, {
       path: ['durationMin'],
       message: t('entries.amountRequired'),
     });
 
-  const { control, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
       activity: record?.activity ?? '',
@@ -61,30 +57,30 @@ export function useWorkoutForm(props: EntryFormProps<'workouts'>) {
       sets: formatInputNumber(record?.sets),
       reps: formatInputNumber(record?.reps),
       kcalBurned: record?.isKcalComputed ? '' : formatInputNumber(record?.kcalBurned),
-      at: editor.initialTime,
     },
   });
+  const texts = useWatch({ control });
+  // Chat names a workout in the user's words, so an unchanged name keeps its stored match.
+  const stored = texts.activity?.trim() === record?.activity ? record : undefined;
+  const activity = stored
+    ? activities.find(({ id }) => id === stored.activityId)
+    : findActivity(activities, texts.activity ?? '');
 
-  function buildWorkout({ at, distance, ...values }: z.output<typeof schema>) {
-    // Chat names a workout in the user's words, so an unchanged name keeps its stored match.
-    const stored = values.activity === record?.activity ? record : undefined;
-    const activity = stored
-      ? activities.find(({ id }) => id === stored.activityId)
-      : findActivity(activities, values.activity);
+  function buildWorkout({ distance, ...values }: z.output<typeof schema>) {
     const distanceKm = distance && distanceField.toMetric(distance);
     return {
-      ...editor.buildSharedFields(at),
+      ...editor.buildSharedFields(time),
       ...values,
-      at: at.toISOString(),
+      at: time.toISOString(),
       activityId: activity?.id ?? stored?.activityId ?? null,
       distanceKm,
-      exercises: record?.exercises ?? null,
+      exercises: null,
       ...deriveWorkoutEnergy({
         ...activity,
         ...values,
         distanceKm,
         met: activity?.met ?? stored?.met ?? DEFAULT_MET,
-        bodyWeightKg: record?.bodyWeightKg ?? latestWeight?.kg ?? DEFAULT_BODY_WEIGHT_KG,
+        bodyWeightKg,
       }),
     };
   }
@@ -97,13 +93,20 @@ export function useWorkoutForm(props: EntryFormProps<'workouts'>) {
     setError(amount === 'distanceKm' ? 'distance' : amount, { message }, { shouldFocus: true });
   });
 
-  const currentValues = schema.safeParse(useWatch({ control })).data;
+  const currentValues = schema.safeParse(texts).data;
   const preview = currentValues && buildWorkout(currentValues);
+  const { dirtyFields } = formState;
 
   return {
-    editor,
     control,
-    distanceUnitName: distanceField.rule.unit,
+    isDirty: formState.isDirty,
+    // A field that has or had a value stays, so that no hidden value is saved.
+    hasDistance: Boolean(
+      !activity || activity.speedKmh || texts.distance || dirtyFields.distance,
+    ),
+    hasReps: Boolean(
+      activity?.secondsPerRep || texts.sets || texts.reps || dirtyFields.sets || dirtyFields.reps,
+    ),
     preview: preview && !findExcessiveAmount(preview) ? preview : undefined,
     saveWorkout,
   };

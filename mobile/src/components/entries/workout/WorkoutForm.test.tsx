@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+
+import { InMemoryApi } from '@dev/fakes/inMemoryApi';
+import { buildAccount, buildExercise, buildSet, buildWorkout } from '@test/builders';
+import { fillField, pressControl, renderApp } from '@test/renderApp';
+
+const EXACT_LOAD_KG = 61.2345;
+
+async function repeatPushDay(units: 'metric' | 'imperial' = 'metric') {
+  const api = new InMemoryApi(buildAccount({ units }));
+  const exercises = [buildExercise({ sets: [buildSet({ loadKg: EXACT_LOAD_KG })] })];
+  api.storeRecord('workouts', buildWorkout({ activity: 'Push day', exercises }));
+  await renderApp(api);
+  await pressControl('Quick add');
+  await pressControl(/Workout$/);
+  await pressControl(/Push day/);
+  return { getSavedSets: () => api.listRecords('workouts')[1]?.exercises?.[0]?.sets };
+}
+
+test('an untouched load in pounds keeps the exact stored kilograms', async () => {
+  const { getSavedSets } = await repeatPushDay('imperial');
+
+  await pressControl('Save');
+
+  expect(getSavedSets()).toMatchObject([{ loadKg: EXACT_LOAD_KG }]);
+});
+
+test('a typed load in pounds is stored unrounded', async () => {
+  const { getSavedSets } = await repeatPushDay('imperial');
+
+  await fillField('Set 1, lb', '137,5');
+  await pressControl('Save');
+
+  expect(getSavedSets()).toMatchObject([{ loadKg: 137.5 * 0.45359237 }]);
+});
+
+test('an impossible load names its range', async () => {
+  await repeatPushDay();
+
+  await fillField('Set 1, kg', '800');
+  await pressControl('Save');
+
+  expect(screen.getByText(/^Load must be a number from 0 to 700\skg\.$/)).toBeOnTheScreen();
+});
+
+test('a set can be a warm-up', async () => {
+  const { getSavedSets } = await repeatPushDay();
+
+  await pressControl('Add a set');
+  await pressControl('Options for Set 1');
+  await pressControl('Warm-up');
+  await pressControl('Save');
+
+  expect(getSavedSets()).toMatchObject([{ isWarmUp: true }, { isWarmUp: false }]);
+});

@@ -1,0 +1,43 @@
+import type { LocalDate } from '../dates';
+import type { Performance } from './performances';
+import { estimateOneRepMaxKg, findBestSet, sumVolumeKg, type ExerciseSet } from './sets';
+
+export type ProgressMetric = 'oneRepMax' | 'volume' | 'reps' | 'seconds';
+
+export interface ProgressPoint {
+  date: LocalDate;
+  value: number;
+}
+
+const VALUE_READERS: Record<ProgressMetric, (sets: ExerciseSet[]) => number | null | undefined> = {
+  oneRepMax(sets) {
+    const bestSet = findBestSet(sets);
+    return bestSet && estimateOneRepMaxKg(bestSet);
+  },
+  volume: sumVolumeKg,
+  reps: (sets) => findBestSet(sets)?.reps,
+  seconds: (sets) => findBestSet(sets)?.seconds,
+};
+
+/** Returns the metrics that apply to an exercise whose best set is `bestSet`. */
+export function listProgressMetrics(bestSet: ExerciseSet): [ProgressMetric, ...ProgressMetric[]] {
+  if (bestSet.seconds) return ['seconds'];
+  return bestSet.loadKg ? ['oneRepMax', 'volume'] : ['reps'];
+}
+
+/** Beyond `maxPointCount` performances, a point is the highest of several consecutive ones. */
+export function listProgressPoints(
+  performances: readonly Performance[],
+  metric: ProgressMetric,
+  maxPointCount: number,
+): ProgressPoint[] {
+  const points = performances
+    .map(({ localDate, sets }) => ({ date: localDate, value: VALUE_READERS[metric](sets) ?? 0 }))
+    .filter(({ value }) => value > 0);
+  const groupSize = Math.ceil(points.length / maxPointCount) || 1;
+  return Array.from({ length: Math.ceil(points.length / groupSize) }, (_, index) =>
+    points
+      .slice(index * groupSize, (index + 1) * groupSize)
+      .reduce((highest, point) => (point.value > highest.value ? point : highest)),
+  );
+}

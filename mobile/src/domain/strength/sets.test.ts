@@ -1,0 +1,26 @@
+import { buildSet } from '@test/builders';
+
+import { estimateOneRepMaxKg, findBestSet, findNewBestSet, sumVolumeKg } from './sets';
+import cases from '../../../../contract/strength-sets.json';
+
+test.each(cases)('$name matches the contract', ({ sets: inputs, expected }) => {
+  const sets = inputs.map((input) => buildSet({ reps: null, loadKg: null, ...input }));
+
+  const bestSet = findBestSet(sets) ?? buildSet();
+
+  expect({
+    bestIndex: sets.indexOf(bestSet),
+    oneRepMaxKg: estimateOneRepMaxKg(bestSet),
+    volumeKg: sumVolumeKg(sets),
+  }).toEqual(expected);
+});
+
+test('a first attempt is not a new best', () => {
+  expect(findNewBestSet([buildSet()], [])).toBeUndefined();
+});
+
+test('the same load, retyped in pounds, is not a new best', () => {
+  const retyped = buildSet({ loadKg: 132.28 * 0.45359237 });
+
+  expect(findNewBestSet([retyped], [buildSet({ loadKg: 60 })])).toBeUndefined();
+});

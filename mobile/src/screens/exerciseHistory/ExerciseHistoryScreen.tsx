@@ -1,0 +1,91 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { toFailure } from '@/api/errors';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { UpgradeNotice } from '@/components/upgrade/UpgradePrompts';
+import { listNewBestSets } from '@/domain/strength/performances';
+import type { RootStackParams } from '@/navigation/routes';
+import { sizes, spacing } from '@/theme/tokens';
+
+import { ExerciseSummary } from './ExerciseSummary';
+import { PerformanceCard } from './PerformanceCard';
+import { useExerciseHistory } from './useExerciseHistory';
+import { PartialStatsNotice } from '../stats/PartialStatsNotice';
+
+export function ExerciseHistoryScreen({
+  route,
+}: StaticScreenProps<RootStackParams['ExerciseHistory']>) {
+  const { t } = useTranslation();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const history = useExerciseHistory(route.params.exerciseId);
+  const { performances, hasLockedDays, error } = history;
+  const latestFirst = useMemo(() => [...performances].reverse(), [performances]);
+  const newBestSets = useMemo(() => new Set(listNewBestSets(performances)), [performances]);
+  // A set that beats only part of the history may not be a best.
+  const isComplete = !history.isPending && !error && !hasLockedDays;
+
+  function renderEmptyState() {
+    if (history.isPending) return <Skeleton height={sizes.glow} />;
+    if (error) return <ErrorState failure={toFailure(error)} onRetry={history.refetch} />;
+    if (hasLockedDays) return null;
+    return (
+      <EmptyState
+        icon="chart-line"
+        area="workout"
+        title={t('strength.history.emptyTitle')}
+        message={t('strength.history.emptyMessage')}
+      />
+    );
+  }
+
+  return (
+    <StackScreen area="workout" title={route.params.name} isScrollable={false}>
+      <FlatList
+        data={latestFirst}
+        keyExtractor={({ workoutId }) => workoutId}
+        contentContainerStyle={[styles.list, { paddingBottom }]}
+        ListHeaderComponent={
+          performances.length === 0 ? null : (
+            <Column gap="md">
+              {error && <PartialStatsNotice onRetry={history.refetch} />}
+              <ExerciseSummary performances={performances} hasLockedDays={hasLockedDays} />
+              <Text variant="label" tone="textMuted" role="heading" style={styles.heading}>
+                {t('strength.history.workoutCount', { count: performances.length })}
+              </Text>
+            </Column>
+          )
+        }
+        renderItem={({ item }) => (
+          <PerformanceCard
+            performance={item}
+            hasNewBest={isComplete && item.sets.some((set) => newBestSets.has(set))}
+          />
+        )}
+        ListEmptyComponent={renderEmptyState()}
+        ListFooterComponent={
+          hasLockedDays ? (
+            <UpgradeNotice
+              area="workout"
+              title={t('stats.lockedTitle')}
+              message={t('stats.lockedMessage')}
+            />
+          ) : null
+        }
+      />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm, padding: spacing.lg },
+  heading: { marginLeft: spacing.xs },
+});

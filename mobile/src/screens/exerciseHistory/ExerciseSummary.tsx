@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+
+import { HISTORY_WINDOW_DAYS } from '@/api/generated/constants';
+import { useSetTexts } from '@/components/strength/useSetTexts';
+import { MetricTile } from '@/components/ui/MetricTile';
+import { Row } from '@/components/ui/Stack';
+import type { Performance } from '@/domain/strength/performances';
+import { listProgressMetrics } from '@/domain/strength/progress';
+import { estimateOneRepMaxKg, findBestSet, listAllSets, sumVolumeKg } from '@/domain/strength/sets';
+import { joinDetails } from '@/domain/text';
+import { convertFromMetric } from '@/domain/units';
+import { useFormat } from '@/hooks/useFormat';
+
+import { ProgressCard } from './ProgressCard';
+import { useHistoryDate } from './useHistoryDate';
+
+interface ExerciseSummaryProps {
+  performances: Performance[];
+  hasLockedDays: boolean;
+}
+
+export function ExerciseSummary({ performances, hasLockedDays }: ExerciseSummaryProps) {
+  const { t } = useTranslation();
+  const { formatNumber, formatWeightValue, weightUnit } = useFormat();
+  const { describeSet } = useSetTexts();
+  const formatHistoryDate = useHistoryDate();
+  const sets = listAllSets(performances);
+  const bestSet = findBestSet(sets);
+  if (!bestSet) return null;
+  const bestDate = performances.find((item) => item.sets.includes(bestSet))?.localDate;
+  const oneRepMaxKg = estimateOneRepMaxKg(bestSet);
+  const unit = t(`units.${weightUnit.name}`);
+  const windowText = hasLockedDays && t('strength.history.window', { days: HISTORY_WINDOW_DAYS });
+  return (
+    <>
+      <Row>
+        <MetricTile
+          area="weight"
+          icon="trophy"
+          label={joinDetails([t('strength.history.bestSet'), windowText])}
+          value={describeSet(bestSet)}
+          caption={bestDate && formatHistoryDate(bestDate)}
+        />
+      </Row>
+      {oneRepMaxKg !== null && (
+        <Row gap="md" align="stretch">
+          <MetricTile
+            area="workout"
+            icon="weight-lifter"
+            label={t('strength.history.metrics.oneRepMax')}
+            value={formatWeightValue(oneRepMaxKg)}
+            unit={unit}
+            caption={t('strength.history.oneRepMaxCaption')}
+          />
+          <MetricTile
+            area="workout"
+            icon="dumbbell"
+            label={t('strength.history.metrics.volume')}
+            value={formatNumber(convertFromMetric(sumVolumeKg(sets), weightUnit))}
+            unit={unit}
+            caption={t('strength.history.volumeCaption')}
+          />
+        </Row>
+      )}
+      <ProgressCard performances={performances} metrics={listProgressMetrics(bestSet)} />
+    </>
+  );
+}
