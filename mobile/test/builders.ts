@@ -4,9 +4,9 @@ import type { Account, Meal, Message, Report, Schemas, Water, Weight, Workout } 
 import { ENTRY_COLLECTIONS, mapCollections } from '@/domain/collections';
 import type { DailyPromise, PromiseCheck } from '@/domain/promises/promises';
 import { deriveDailyId } from '@/domain/records';
-import { EVERY_WEEKDAY } from '@/domain/weekdays';
 import type { WorkoutExercise } from '@/domain/strength/exercises';
 import type { ExerciseSet } from '@/domain/strength/sets';
+import { EVERY_WEEKDAY } from '@/domain/weekdays';
 
 /** The system time at the start of every test. */
 export const NOW = '2027-01-10T12:00:00.000Z';

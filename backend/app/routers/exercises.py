@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 from app.data.exercises import load_exercises
 from app.routers.dependencies import Claims, ReadOnlyContext
 from app.schemas.exercises import ExerciseHistoryRead, ExerciseId, ExerciseRead, PerformanceRead
-from app.services.strength import performances
+from app.services.strength import baselines, performances
 
 router = APIRouter(prefix="/exercises", tags=["exercises"])
 
@@ -18,7 +18,7 @@ async def list_exercises(_: Claims) -> list[ExerciseRead]:
 @router.get("/baselines")
 async def list_baselines(context: ReadOnlyContext) -> list[PerformanceRead]:
     """Each exercise's best and last performance, both before the history window and in it."""
-    return await performances.list_baselines(context)
+    return await baselines.list_baselines(context)
 
 
 @router.get("/history")

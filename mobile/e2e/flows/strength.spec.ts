@@ -6,7 +6,11 @@ const FIVE_EXERCISE_IDS = ['bench_press', 'squat', 'deadlift', 'barbell_row', 'o
 
 test('repeating a five-exercise workout takes 4 actions', async ({ phone, page }) => {
   const api = await phone.signIn();
-  await storeWorkout(api, 2, FIVE_EXERCISE_IDS.map((id) => buildLift(id, 50)));
+  await storeWorkout(
+    api,
+    2,
+    FIVE_EXERCISE_IDS.map((id) => buildLift(id, 50)),
+  );
 
   const actionCount = await countActions(page, async () => {
     await openWorkoutForm(phone);
@@ -65,7 +69,10 @@ test('a new best is celebrated once', async ({ phone, page }) => {
   await phone.getButton('Done').click();
 
   await phone.openTab('Stats');
-  await phone.getButton(/Push day/).first().click();
+  await phone
+    .getButton(/Push day/)
+    .first()
+    .click();
   await page.getByLabel('Set 1, Reps').fill('7');
   await phone.getButton('Save').click();
 

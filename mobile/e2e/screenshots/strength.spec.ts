@@ -17,8 +17,11 @@ test('a strength workout and its history @main', async ({ phone, page }) => {
   await page.getByLabel(loadLabel).fill('62.5');
   await phone.captureScreen('form-strength');
 
-  await phone.getSheet().getByRole('button', { name: t('strength.openHistory', { name: '' }).trim() }).click();
-  await page.getByText(t('strength.history.bestSet')).waitFor();
+  await phone
+    .getSheet()
+    .getByRole('button', { name: t('strength.openHistory', { name: '' }).trim() })
+    .click();
+  await page.getByText(t('strength.history.bestSet'), { exact: true }).waitFor();
   await phone.captureScreen('exercise-history');
 
   await phone.getButton(t('common.back')).click();

@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import { subDays } from 'date-fns/subDays';
+import { randomUUID } from 'node:crypto';
 
 import { readData, type ApiClient } from '@/api/client';
 import type { WorkoutExercise } from '@/domain/strength/exercises';
@@ -38,6 +37,6 @@ export async function addExercise(phone: Phone, query: string): Promise<void> {
   const sheet = phone.getSheet();
   await phone.getButton(t('strength.addExercise')).click();
   await sheet.getByRole('textbox', { name: t('strength.exercise') }).fill(query);
-  // The first button goes back.
-  await sheet.getByRole('button').nth(1).click();
+  // The first two buttons close the sheet and go back.
+  await sheet.getByRole('button').nth(2).click();
 }

@@ -1,15 +1,14 @@
 import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
 import { use } from 'react';
 
-import type { RootStackParams } from '@/navigation/routes';
 import { closeAllSheets } from '@/stores/overlays';
 
 /** The returned function opens a screen, and calls `onReturn` once the user is back from it. */
 export function useNavigateFromSheet() {
   const navigation = use(NavigationContainerRefContext);
-  return <Name extends keyof RootStackParams>(
+  return <Name extends keyof ReactNavigation.RootParamList>(
     name: Name,
-    params: RootStackParams[Name],
+    params: ReactNavigation.RootParamList[Name],
     onReturn: () => void,
   ): void => {
     const originKey = navigation?.getCurrentRoute()?.key;

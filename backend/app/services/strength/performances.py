@@ -2,29 +2,34 @@
 
 from collections import defaultdict
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select
 
-from app.domain.billing.tiers import get_history_window_start
 from app.domain.strength.sets import find_best_set
 from app.models.entries import WorkoutEntry
 from app.schemas.exercises import ExerciseHistoryRead, PerformanceRead
 from app.services.context import UserContext
+from app.services.sync.records import select_records
+
+
+def select_strength_workouts(
+    context: UserContext, exercise_id: str | None = None
+) -> Select[WorkoutEntry]:
+    """Select the confirmed workouts that have `exercise_id`, or any exercise."""
+    exercise_pattern = {"exercise_id": exercise_id} if exercise_id else {}
+    has_exercise = WorkoutEntry.exercises.contains([exercise_pattern])
+    return select_records(context, WorkoutEntry).where(~WorkoutEntry.is_draft, has_exercise)
 
 
 async def list_performances(
     context: UserContext, *conditions: ColumnElement[bool], exercise_id: str | None = None
 ) -> list[PerformanceRead]:
     """Return the exercises of the confirmed workouts that match `conditions`, oldest first."""
-    exercise_pattern = {"exercise_id": exercise_id} if exercise_id else {}
     rows = await context.session.execute(
-        select(WorkoutEntry.id, WorkoutEntry.at, WorkoutEntry.local_date, WorkoutEntry.exercises)
-        .where(
-            WorkoutEntry.user_id == context.user.id,
-            WorkoutEntry.deleted_at.is_(None),
-            ~WorkoutEntry.is_draft,
-            WorkoutEntry.exercises.contains([exercise_pattern]),
-            *conditions,
+        select_strength_workouts(context, exercise_id)
+        .with_only_columns(
+            WorkoutEntry.id, WorkoutEntry.at, WorkoutEntry.local_date, WorkoutEntry.exercises
         )
+        .where(*conditions)
         .order_by(WorkoutEntry.at, WorkoutEntry.id)
     )
     return [
@@ -41,21 +46,6 @@ async def get_exercise_history(context: UserContext, exercise_id: str) -> Exerci
     return ExerciseHistoryRead(
         performances=unlocked, has_locked_days=len(unlocked) < len(performances)
     )
-
-
-async def list_baselines(context: UserContext) -> list[PerformanceRead]:
-    """Return each exercise's best and last performance before the history window, and in it.
-
-    A device has only the window's workouts, and needs these to prefill sets and detect a best.
-    Those in the window keep a cached response valid while the window moves.
-    """
-    is_before_window = WorkoutEntry.local_date < get_history_window_start(context.today)
-    baselines = []
-    for condition in (is_before_window, ~is_before_window):
-        for performances in group_by_exercise(await list_performances(context, condition)):
-            best, last = find_best_performance(performances), performances[-1]
-            baselines += [best, last] if best and best is not last else [last]
-    return baselines
 
 
 def group_by_exercise(performances: list[PerformanceRead]) -> list[list[PerformanceRead]]:

@@ -60,6 +60,12 @@ async def test_baselines_have_the_best_and_last_sets_before_the_window(client, p
     assert list_loads(await client.get_json("/exercises/baselines")) == [100, 85]
 
 
+async def test_a_workout_without_exercises_has_no_baseline(client):
+    await client.put_entry("workouts")
+
+    assert await client.get_json("/exercises/baselines") == []
+
+
 async def test_a_deleted_workout_is_no_longer_the_best(client, put_workout):
     await put_workout(build_exercise(load_kg=70), days_ago=60)
     best = (await put_workout(build_exercise(load_kg=100), days_ago=80)).json()

@@ -21,7 +21,10 @@ interface WorkoutAmount {
 function estimateDurationMin(amount: WorkoutAmount): number | null {
   const repSeconds = amount.secondsPerRep ?? DEFAULT_SECONDS_PER_REP;
   if (amount.exerciseSets?.length) {
-    const workSeconds = sumBy(amount.exerciseSets, (set) => set.seconds ?? (set.reps ?? 0) * repSeconds);
+    const workSeconds = sumBy(
+      amount.exerciseSets,
+      (set) => set.seconds ?? (set.reps ?? 0) * repSeconds,
+    );
     return computeMinutesWithRest(workSeconds, amount.exerciseSets.length);
   }
   if (amount.distanceKm) {

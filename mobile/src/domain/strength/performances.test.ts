@@ -30,7 +30,9 @@ test('a deletion on the device passes the best to the next workout', () => {
 test('an edit on the device replaces the stored sets', () => {
   const edited = buildBenchWorkout(1, 80);
 
-  expect(listNewBestSets(mergePerformances(SERVER_PERFORMANCES, { [edited.id]: edited }))).toEqual([]);
+  expect(listNewBestSets(mergePerformances(SERVER_PERFORMANCES, { [edited.id]: edited }))).toEqual(
+    [],
+  );
 });
 
 test('a long history is charted by the highest value of each group', () => {

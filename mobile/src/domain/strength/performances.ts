@@ -52,7 +52,10 @@ export function listNewBestSets(performances: readonly Performance[]): ExerciseS
 
 /** Returns a key that is equal for workouts of the same exercises. */
 export function buildRoutineKey({ exercises }: Workout): string {
-  return (exercises ?? []).map(({ exerciseId }) => exerciseId).sort().join();
+  return (exercises ?? [])
+    .map(({ exerciseId }) => exerciseId)
+    .sort()
+    .join();
 }
 
 /** Returns the latest workout of each combination of exercises, the latest first. */

@@ -7,7 +7,12 @@ interface StoredExercise {
   exercise_id: string;
   name: string;
   muscle_group: string | null;
-  sets: { reps: number | null; seconds: number | null; load_kg: number | null; is_warm_up: boolean }[];
+  sets: {
+    reps: number | null;
+    seconds: number | null;
+    load_kg: number | null;
+    is_warm_up: boolean;
+  }[];
 }
 
 /** Returns one row per set of `workouts`, which a spreadsheet can read without parsing JSON. */

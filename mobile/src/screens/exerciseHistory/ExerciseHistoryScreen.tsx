@@ -13,7 +13,6 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { UpgradeNotice } from '@/components/upgrade/UpgradePrompts';
 import { listNewBestSets } from '@/domain/strength/performances';
-import type { RootStackParams } from '@/navigation/routes';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { ExerciseSummary } from './ExerciseSummary';
@@ -23,7 +22,7 @@ import { PartialStatsNotice } from '../stats/PartialStatsNotice';
 
 export function ExerciseHistoryScreen({
   route,
-}: StaticScreenProps<RootStackParams['ExerciseHistory']>) {
+}: StaticScreenProps<ReactNavigation.RootParamList['ExerciseHistory']>) {
   const { t } = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   const history = useExerciseHistory(route.params.exerciseId);

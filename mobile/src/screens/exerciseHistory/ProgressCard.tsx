@@ -36,14 +36,19 @@ export function ProgressCard({ performances, metrics }: ProgressCardProps) {
   const metric = metrics.find((item) => item === selectedMetric) ?? metrics[0];
   const points = listProgressPoints(performances, metric, MAX_POINT_COUNT);
   const isWeight = metric === 'oneRepMax' || metric === 'volume';
-  const values = points.map(({ value }) => (isWeight ? convertFromMetric(value, weightUnit) : value));
+  const values = points.map(({ value }) =>
+    isWeight ? convertFromMetric(value, weightUnit) : value,
+  );
   const endPoints = points.filter((_, index) => index === 0 || index === points.length - 1);
   return (
     <Card>
       {metrics.length > 1 ? (
-        <SegmentedControl
+        <SegmentedControl<ProgressMetric>
           label={t('strength.history.progress')}
-          options={metrics.map((value) => ({ value, label: t(`strength.history.metrics.${value}`) }))}
+          options={metrics.map((value) => ({
+            value,
+            label: t(`strength.history.metrics.${value}`),
+          }))}
           value={metric}
           onChange={setSelectedMetric}
         />

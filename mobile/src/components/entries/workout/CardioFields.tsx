@@ -13,6 +13,8 @@ import { ActivityField } from './ActivityField';
 import { EnergyValues } from './EnergyValues';
 import type { useCardioForm } from './useCardioForm';
 
+const REP_FIELD_NAMES = ['sets', 'reps'] as const;
+
 export function CardioFields({ form }: { form: ReturnType<typeof useCardioForm> }) {
   const { t } = useTranslation();
   const { distanceUnit } = useFormat();
@@ -51,7 +53,7 @@ export function CardioFields({ form }: { form: ReturnType<typeof useCardioForm> 
       </Row>
       {form.hasReps && (
         <Row gap="md" align="flex-start">
-          {(['sets', 'reps'] as const).map((name) => (
+          {REP_FIELD_NAMES.map((name) => (
             <Column key={name} grow>
               <FormTextField
                 control={control}

@@ -28,6 +28,7 @@ import {
 import { useStrengthForm } from './strength/useStrengthForm';
 
 const KINDS = ['cardio', 'strength'] as const;
+type WorkoutKind = (typeof KINDS)[number];
 
 interface WorkoutFormProps extends EntryFormProps<'workouts'> {
   /** The input to continue with. */
@@ -52,7 +53,7 @@ function WorkoutForm(props: WorkoutFormProps) {
   const scrollToTop = use(ScrollSheetToTopContext);
   const editor = useEntryEditor('workouts', props);
   const [time, setTime] = useState(unfinished ? new Date(unfinished.at) : editor.initialTime);
-  const [kind, setKind] = useState<(typeof KINDS)[number]>(
+  const [kind, setKind] = useState<WorkoutKind>(
     unfinished || record?.exercises ? 'strength' : 'cardio',
   );
   const [isPicking, setIsPicking] = useState(false);
@@ -119,7 +120,7 @@ function WorkoutForm(props: WorkoutFormProps) {
         }
       />
       {!record && (
-        <SegmentedControl
+        <SegmentedControl<WorkoutKind>
           label={t('strength.kind')}
           options={KINDS.map((value) => ({ value, label: t(`strength.kinds.${value}`) }))}
           value={kind}

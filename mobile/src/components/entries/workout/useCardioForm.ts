@@ -101,9 +101,7 @@ export function useCardioForm({ editor, record, time }: WorkoutInput) {
     control,
     isDirty: formState.isDirty,
     // A field that has or had a value stays, so that no hidden value is saved.
-    hasDistance: Boolean(
-      !activity || activity.speedKmh || texts.distance || dirtyFields.distance,
-    ),
+    hasDistance: Boolean(!activity || activity.speedKmh || texts.distance || dirtyFields.distance),
     hasReps: Boolean(
       activity?.secondsPerRep || texts.sets || texts.reps || dirtyFields.sets || dirtyFields.reps,
     ),

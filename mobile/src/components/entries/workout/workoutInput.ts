@@ -1,5 +1,5 @@
-import type { Workout } from '@/api/types';
 import { DEFAULT_BODY_WEIGHT_KG } from '@/api/generated/constants';
+import type { Workout } from '@/api/types';
 import { findLatestWeight } from '@/domain/entries/entries';
 import { useRecords } from '@/hooks/useRecords';
 

@@ -91,7 +91,7 @@ function Sheet({ id, content, isClosing, isFullHeight }: SheetState) {
         onClose={() => removeSheet(id)}
       >
         <BottomSheetScrollView
- ref={scrollRef}
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={isFullHeight && styles.fullHeight}
         >
@@ -100,7 +100,9 @@ function Sheet({ id, content, isClosing, isFullHeight }: SheetState) {
             style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
           >
             <IsInSheetContext value>
-              <IsSheetOverflowingContext value={isOverflowing}><ScrollSheetToTopContext value={scrollToTop}>{content}</ScrollSheetToTopContext></IsSheetOverflowingContext>
+              <IsSheetOverflowingContext value={isOverflowing}>
+                <ScrollSheetToTopContext value={scrollToTop}>{content}</ScrollSheetToTopContext>
+              </IsSheetOverflowingContext>
             </IsInSheetContext>
           </View>
         </BottomSheetScrollView>

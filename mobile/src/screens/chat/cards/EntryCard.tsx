@@ -33,7 +33,9 @@ export function EntryCard({ card, entry }: { card: RecordCardData; entry: Entry 
       note={texts.copyText ?? volumeText}
       onEdit={() => openEntryForm(entry)}
     >
-{entry.collection === 'workouts' && entry.record.exercises && <WorkoutExercises card={card} workout={entry.record} />}
-</RecordCard>
+      {entry.collection === 'workouts' && entry.record.exercises && (
+        <WorkoutExercises card={card} workout={entry.record} />
+      )}
+    </RecordCard>
   );
 }

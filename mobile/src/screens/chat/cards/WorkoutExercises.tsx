@@ -31,7 +31,13 @@ export function WorkoutExercises({ card, workout }: { card: RecordCardData; work
   // The card's own title and subtitle describe a single exercise.
   const [firstRow] = rows;
   if (rows.length === 1 && firstRow?.exercise.name === workout.activity && !firstRow.replacedText) {
-    return firstRow.hasNewBest && <Row><BestBadge /></Row>;
+    return (
+      firstRow.hasNewBest && (
+        <Row>
+          <BestBadge />
+        </Row>
+      )
+    );
   }
   return (
     <Column>
@@ -39,7 +45,15 @@ export function WorkoutExercises({ card, workout }: { card: RecordCardData; work
         <SetsRow
           key={exercise.exerciseId}
           title={getExerciseName(exercise)}
-          detail={replacedText ? <><PreviousText>{replacedText}</PreviousText> {text}</> : text}
+          detail={
+            replacedText ? (
+              <>
+                <PreviousText>{replacedText}</PreviousText> {text}
+              </>
+            ) : (
+              text
+            )
+          }
           hasNewBest={hasNewBest}
         />
       ))}

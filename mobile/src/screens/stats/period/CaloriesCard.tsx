@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Row } from '@/components/ui/Stack';
 import { averageMetric, hasMetric } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
@@ -7,7 +8,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { BarCard } from './BarCard';
 import { CardFooter } from './CardFooter';
 import { Legend } from '../charts/Legend';
-import { LabeledValue } from '@/components/ui/LabeledValue';
 import { MACROS } from '../MacroBar';
 import type { Stats } from '../useStats';
 

@@ -59,12 +59,14 @@ export function ExerciseEditor({ state, loadUnit, ...props }: ExerciseEditorProp
         </Column>
         <IconButton
           icon="chart-line"
+          variant="plain"
           tone="workout"
           label={t('strength.openHistory', { name })}
           onPress={() => props.onOpenHistory(name)}
         />
         <IconButton
           icon="dots-horizontal"
+          variant="plain"
           label={t('strength.options', { name })}
           onPress={() => toggleMenu('exercise')}
         />
@@ -81,7 +83,9 @@ export function ExerciseEditor({ state, loadUnit, ...props }: ExerciseEditorProp
           <Chip
             icon={isTimed ? 'counter' : 'timer-outline'}
             label={t(isTimed ? 'strength.countReps' : 'strength.countSeconds')}
-            onPress={() => changeValues({ sets: sets.map((set) => ({ ...set, isTimed: !isTimed })) })}
+            onPress={() =>
+              changeValues({ sets: sets.map((set) => ({ ...set, isTimed: !isTimed })) })
+            }
           />
           {props.onMoveUp && (
             <Chip icon="arrow-up" label={t('strength.moveUp')} onPress={props.onMoveUp} />
@@ -96,7 +100,9 @@ export function ExerciseEditor({ state, loadUnit, ...props }: ExerciseEditorProp
           <SetRow
             key={index}
             values={set}
-            number={sets.slice(0, index + 1).filter((item) => item.isWarmUp === set.isWarmUp).length}
+            number={
+              sets.slice(0, index + 1).filter((item) => item.isWarmUp === set.isWarmUp).length
+            }
             unitName={unitName}
             lastSets={state.lastSets}
             isNewBest={state.newBestSet !== undefined && parsedSet?.set === state.newBestSet}

@@ -7,7 +7,9 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipScroller } from '@/components/ui/ChipScroller';
 import { TextField } from '@/components/ui/fields/TextField';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
 import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';
 import { hasName, searchByName } from '@/domain/nameSearch';
@@ -18,9 +20,9 @@ import {
   type MuscleGroup,
   type SetMeasure,
 } from '@/domain/strength/exercises';
+import { useBackButton } from '@/hooks/useBackButton';
 
 import { useExerciseOptions } from './useExerciseOptions';
-import { StepTitle } from '../../meal/StepTitle';
 
 /** More than the largest muscle group has, so that every exercise can be found without typing. */
 const MAX_ROW_COUNT = 40;
@@ -36,6 +38,7 @@ export function ExercisePicker({ excludedIds, onPick, onBack }: ExercisePickerPr
   const options = useExerciseOptions();
   const [query, setQuery] = useState('');
   const [muscleGroup, setMuscleGroup] = useState<MuscleGroup | null>(null);
+  useBackButton(onBack);
   const name = query.trim();
   const matches = searchByName(options, name)
     .filter((option) => !excludedIds.includes(option.exerciseId))
@@ -51,7 +54,10 @@ export function ExercisePicker({ excludedIds, onPick, onBack }: ExercisePickerPr
 
   return (
     <>
-      <StepTitle title={t('strength.addExercise')} onBack={onBack} />
+      <SheetTitle
+        title={t('strength.addExercise')}
+        accessory={<IconButton icon="close" label={t('common.back')} onPress={onBack} />}
+      />
       <TextField
         autoFocus
         label={t('strength.exercise')}

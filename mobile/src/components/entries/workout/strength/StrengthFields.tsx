@@ -1,19 +1,18 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { bounds } from '@/api/generated/bounds';
 import { SetsRow } from '@/components/strength/SetsRow';
 import { useExerciseName } from '@/components/strength/useExercises';
 import { useSetTexts } from '@/components/strength/useSetTexts';
 import { Button } from '@/components/ui/Button';
+import { DividedList } from '@/components/ui/DividedList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
-import { useTheme } from '@/theme/theme';
-import { sizes, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 import { ExerciseEditor } from './ExerciseEditor';
 import { StrengthTotals } from './StrengthTotals';
@@ -35,10 +34,18 @@ export function StrengthFields({ form, ...props }: StrengthFieldsProps) {
   const index = exercises.findIndex(({ exerciseId }) => exerciseId === form.expandedId);
   const expandedState = states[index];
   const addAction = { label: t('strength.addExercise'), onPress: props.onAddExercise };
+  const rows = states.map((state) => {
+    const { exerciseId } = state.exercise;
+    return (
+      <ExerciseRow key={exerciseId} state={state} onExpand={() => form.setExpandedId(exerciseId)} />
+    );
+  });
 
   function replaceExpanded(...replacements: ExerciseValues[]): void {
     form.changeValues({
-      exercises: exercises.flatMap((item, itemIndex) => (itemIndex === index ? replacements : item)),
+      exercises: exercises.flatMap((item, itemIndex) =>
+        itemIndex === index ? replacements : item,
+      ),
     });
   }
 
@@ -65,7 +72,7 @@ export function StrengthFields({ form, ...props }: StrengthFieldsProps) {
     <>
       {index > 0 && (
         <Section>
-          <ExerciseRows states={states.slice(0, index)} onExpand={form.setExpandedId} />
+          <DividedList>{rows.slice(0, index)}</DividedList>
         </Section>
       )}
       {expandedState && (
@@ -81,52 +88,38 @@ export function StrengthFields({ form, ...props }: StrengthFieldsProps) {
         />
       )}
       <Section>
-        <ExerciseRows states={states.slice(index + 1)} onExpand={form.setExpandedId} />
-        {index + 1 < states.length && <Divider />}
-        <Row style={styles.textButton}>
-          <Button
-            {...addAction}
-            variant="text"
-            tone="workout"
-            icon="plus"
-            isDisabled={states.length >= bounds.WorkoutWrite.exercises.maxItems}
-          />
-        </Row>
+        <DividedList>
+          {rows.slice(index + 1)}
+          <Row style={styles.textButton}>
+            <Button
+              {...addAction}
+              variant="text"
+              tone="workout"
+              icon="plus"
+              isDisabled={states.length >= bounds.WorkoutWrite.exercises.maxItems}
+            />
+          </Row>
+        </DividedList>
       </Section>
       <StrengthTotals form={form} onDiscard={props.onDiscard} />
     </>
   );
 }
 
-interface ExerciseRowsProps {
-  states: ExerciseState[];
-  onExpand(exerciseId: string): void;
-}
-
-function ExerciseRows({ states, onExpand }: ExerciseRowsProps) {
+function ExerciseRow({ state, onExpand }: { state: ExerciseState; onExpand(): void }) {
   const { t } = useTranslation();
   const getExerciseName = useExerciseName();
   const { describeSets } = useSetTexts();
-  return states.map(({ exercise, isValid, newBestSet }, index) => (
-    <Fragment key={exercise.exerciseId}>
-      {index > 0 && <Divider />}
-      <Touchable aria-expanded={false} onPress={() => onExpand(exercise.exerciseId)}>
-        <SetsRow
-          title={getExerciseName(exercise)}
-          detail={isValid ? describeSets(exercise.sets) : t('strength.incomplete')}
-          hasNewBest={newBestSet !== undefined}
-          accessory={<Icon name="chevron-down" />}
-        />
-      </Touchable>
-    </Fragment>
-  ));
+  return (
+    <Touchable aria-expanded={false} onPress={onExpand}>
+      <SetsRow
+        title={getExerciseName(state.exercise)}
+        detail={state.isValid ? describeSets(state.exercise.sets) : t('strength.incomplete')}
+        hasNewBest={state.newBestSet !== undefined}
+        accessory={<Icon name="chevron-down" />}
+      />
+    </Touchable>
+  );
 }
 
-function Divider() {
-  return <View style={[styles.divider, { backgroundColor: useTheme().colors.border }]} />;
-}
-
-const styles = StyleSheet.create({
-  divider: { height: sizes.border },
-  textButton: { marginLeft: -spacing.sm },
-});
+const styles = StyleSheet.create({ textButton: { marginLeft: -spacing.sm } });
