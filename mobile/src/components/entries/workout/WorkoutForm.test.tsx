@@ -48,7 +48,7 @@ test('a set can be a warm-up', async () => {
 
   await pressControl('Add a set');
   await pressControl('Options for Set 1');
-  await pressControl('Warm-up');
+  await pressControl('Warm-up', 'checkbox');
   await pressControl('Save');
 
   expect(getSavedSets()).toMatchObject([{ isWarmUp: true }, { isWarmUp: false }]);
