@@ -31,5 +31,5 @@ export function SetsRow({ title, detail, hasNewBest, accessory }: SetsRowProps) 
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  row: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
 });

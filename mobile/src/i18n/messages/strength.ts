@@ -51,7 +51,7 @@ export const strength = defineMessages({
     best: 'Best',
     newBest_one: 'A new best',
     newBest_other: '{{count}} new bests',
-    newBestMessage: "Your workout is saved, and you're stronger than before.",
+    newBestMessage: "Saved. You're stronger than before.",
     yourExercises: 'Your exercises',
     showAll: 'Show all {{exerciseCount}}',
     history: {

@@ -42,4 +42,4 @@ export function PerformanceCard({ performance, hasNewBest }: PerformanceCardProp
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({ card: { paddingVertical: spacing.xs } });

@@ -26,19 +26,21 @@ export function StrengthTotals({ form, onDiscard }: { form: StrengthForm; onDisc
   const isExpanded = isOpen || Object.keys(detailErrors).length > 0;
   return (
     <>
-      <Card role="status">
-        <Row align="flex-start">
-          {volumeKg > 0 && (
-            <LabeledValue value={formatVolume(volumeKg)} label={t('strength.lifted')} />
+      {workout.durationMin !== null && (
+        <Card role="status">
+          <Row align="flex-start">
+            {volumeKg > 0 && (
+              <LabeledValue value={formatVolume(volumeKg)} label={t('strength.lifted')} />
+            )}
+            <EnergyValues workout={workout} />
+          </Row>
+          {form.isExcessive && (
+            <Text variant="caption" tone="danger" align="center">
+              {t('entries.excessiveAmounts.durationMin')}
+            </Text>
           )}
-          <EnergyValues workout={workout} />
-        </Row>
-        {form.isExcessive && (
-          <Text variant="caption" tone="danger" align="center">
-            {t('entries.excessiveAmounts.durationMin')}
-          </Text>
-        )}
-      </Card>
+        </Card>
+      )}
       {isExpanded && (
         <>
           <TextField
