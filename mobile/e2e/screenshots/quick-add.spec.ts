@@ -7,7 +7,8 @@ test('quick add and its forms @main', async ({ phone, page }) => {
   await phone.getButton(t('entries.types.workouts')).click();
   await phone.captureScreen('form-workout-empty');
 
-  await phone.getSheet().getByRole('radio').first().click();
+  // The first two radio buttons choose between cardio and strength.
+  await phone.getSheet().getByRole('radio').nth(2).click();
   await page.getByRole('textbox', { name: t('entries.fields.distance') }).fill('2,5');
   await phone.captureScreen('form-workout');
 

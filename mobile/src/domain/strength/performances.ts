@@ -51,7 +51,7 @@ export function listNewBestSets(performances: readonly Performance[]): ExerciseS
 }
 
 /** Returns a key that is equal for workouts of the same exercises. */
-export function buildRoutineKey({ exercises }: Workout): string {
+function buildRoutineKey({ exercises }: Workout): string {
   return (exercises ?? [])
     .map(({ exerciseId }) => exerciseId)
     .sort()
