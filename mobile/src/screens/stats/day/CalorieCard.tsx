@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { StatsDay } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 import { spacing } from '@/theme/tokens';
 
 import { NutrientRow } from './NutrientRow';
@@ -21,6 +22,7 @@ interface CalorieCardProps {
 export function CalorieCard({ day, targets }: CalorieCardProps) {
   const { t } = useTranslation();
   const { formatKcal, formatNumber } = useFormat();
+  const isSmallWindow = useIsSmallWindow();
   const kcalIn = Math.round(day.kcalIn ?? 0);
   const remainingKcal = targets.calorieTarget - kcalIn;
   const isOver = remainingKcal < 0;
@@ -46,7 +48,9 @@ export function CalorieCard({ day, targets }: CalorieCardProps) {
           </Text>
         </ProgressRing>
         <Column grow gap="sm">
-          <Text weight="semibold">{t('diary.eaten', { kcal: formatKcal(kcalIn) })}</Text>
+          <Text variant={isSmallWindow ? 'label' : 'body'} weight="semibold">
+            {t('diary.eaten', { kcal: formatKcal(kcalIn) })}
+          </Text>
           {MACROS.map((macro) => (
             <MacroBar
               key={macro}
