@@ -48,6 +48,7 @@ def settings(database_url):
         database_url=database_url,
         session_secret="test-secret-with-at-least-32-bytes",
         public_base_url="http://haru.test",
+        database_timeout_seconds=DevSettings().database_timeout_seconds,
     )
 
 
