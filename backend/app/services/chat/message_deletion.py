@@ -5,10 +5,17 @@ from uuid import UUID
 from sqlalchemy import delete
 
 from app.domain.chat.messages import MessageRole, derive_reply_id
+from app.models.entries import MealEntry
 from app.models.messages import Message
 from app.models.photos import Photo
 from app.services.context import UserContext, lock_user
-from app.services.sync.records import find_record, get_record, select_records, update_record
+from app.services.sync.records import (
+    find_record,
+    get_record,
+    select_records,
+    update_derived_columns,
+    update_record,
+)
 
 
 async def delete_message(context: UserContext, message_id: UUID) -> Message:
@@ -40,9 +47,7 @@ async def _find_counterpart(context: UserContext, message: Message) -> Message |
 
 async def _erase_message(context: UserContext, message: Message) -> None:
     if message.photo_id:
-        await context.session.execute(
-            delete(Photo).filter_by(user_id=context.user.id, id=message.photo_id)
-        )
+        await _delete_photo(context, message.photo_id)
     tombstone = {
         "deleted_at": context.now,
         "text": "",
@@ -52,3 +57,10 @@ async def _erase_message(context: UserContext, message: Message) -> None:
         "actions": [],
     }
     await update_record(context, Message, message.id, tombstone)
+
+
+async def _delete_photo(context: UserContext, photo_id: UUID) -> None:
+    await context.session.execute(delete(Photo).filter_by(user_id=context.user.id, id=photo_id))
+    query = select_records(context, MealEntry, include_deleted=True).filter_by(photo_id=photo_id)
+    for meal in (await context.session.scalars(query)).all():
+        await update_derived_columns(context, meal, {"photo_id": None})

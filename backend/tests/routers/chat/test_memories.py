@@ -1,4 +1,9 @@
+from datetime import timedelta
+
+import pytest
+
 from app.domain.chat.memories import MAX_FACT_LENGTH
+from app.services.sync.erasure import erase_deleted_records
 from tests.fakes.answers import build_fact
 
 
@@ -73,6 +78,19 @@ async def test_forgotten_fact_is_in_no_part_of_a_later_request(client, send_answ
     await client.send_chat()
 
     assert "durian" not in str(language_model.requests[-1].messages)
+
+
+@pytest.mark.parametrize(("day_count", "is_kept"), [(29, True), (31, False)])
+async def test_card_keeps_a_forgotten_fact_for_30_days(
+    app, client, clock, send_answer, day_count, is_kept
+):
+    await send_answer(build_fact("Loves durian"))
+    await send_answer({"action": "forget", "memory": 0})
+
+    now = clock.now + timedelta(days=day_count)
+    await erase_deleted_records(app.state.runtime.session_factory, now)
+
+    assert ("durian" in str(await client.list_records("messages"))) == is_kept
 
 
 async def test_replacement_that_does_not_fit_keeps_the_earlier_fact(client, send_answer):

@@ -4,6 +4,7 @@ import pytest
 from PIL import Image
 
 from tests.fakes.answers import build_answer, build_water_answer
+from tests.routers.chat.test_photos import encode_image
 
 
 async def send_message(client, text="A secret", **options):
@@ -29,6 +30,15 @@ async def test_other_exchanges_remain(client):
 
     messages = (await client.get_json("/messages"))["records"]["messages"]
     assert {message["id"] for message in messages} == expected_ids
+
+
+async def test_meal_no_longer_references_the_erased_photo(client):
+    request, _ = await send_message(client, files={"photo": ("meal.jpg", encode_image())})
+    await client.put_entry("meals", photoId=request["photoId"])
+
+    await client.delete(f"/messages/{request['id']}")
+
+    assert [meal["photoId"] for meal in await client.list_records("meals")] == [None]
 
 
 async def test_photo_is_erased(client):
