@@ -1,4 +1,5 @@
 from typing import Self
+from uuid import UUID
 
 from pydantic import model_validator
 
@@ -27,3 +28,5 @@ class FastRead(RecordRead, FastFields):
     state: FastState
     local_date: LocalDate | None
     """The local date of `endAt`; null while the fast is active."""
+    displaced_by_id: UUID | None = None
+    """For a fast that the server deleted: the active fast that started earlier."""

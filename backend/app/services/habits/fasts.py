@@ -15,11 +15,11 @@ from app.services.context import UserContext, lock_user
 from app.services.sync.paging import read_row_page
 from app.services.sync.record_sets import collect_records
 from app.services.sync.records import (
-    delete_record,
     find_record,
     save_record,
     select_records,
     update_derived_columns,
+    update_record,
 )
 
 FAST_PAGE_SIZE = 20
@@ -53,7 +53,9 @@ async def save_fast(context: UserContext, fast_id: UUID, write: FastWrite) -> Fa
 
 
 async def delete_fast(context: UserContext, fast_id: UUID, version: datetime | None) -> FastSession:
-    fast = await delete_record(context, FastSession, fast_id, version)
+    """Once the user deletes a displaced fast, it is no longer restored."""
+    changes = {"deleted_at": context.now, "displaced_by_id": None}
+    fast = await update_record(context, FastSession, fast_id, changes, version)
     await _restore_displaced_fast(context, fast_id)
     return fast
 

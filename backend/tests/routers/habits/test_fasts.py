@@ -263,6 +263,25 @@ async def test_deleting_the_earlier_fast_restores_the_displaced_one(client):
     assert [fast["id"] for fast in await client.list_records("fasts")] == [displaced_fast["id"]]
 
 
+async def test_displaced_fast_names_the_earlier_one(client):
+    await put_fast(client, start=3)
+    earlier_fast = await put_fast(client, start=4)
+
+    fasts = (await client.get_json("/sync", cursor=1))["records"]["fasts"]
+
+    assert [fast["displacedById"] for fast in fasts if fast["deletedAt"]] == [earlier_fast["id"]]
+
+
+async def test_displaced_fast_that_the_user_deleted_is_not_restored(client):
+    displaced_fast = await put_fast(client, start=3)
+    earlier_fast = await put_fast(client, start=4)
+    await client.delete(f"/entries/fasts/{displaced_fast['id']}")
+
+    await client.delete(f"/entries/fasts/{earlier_fast['id']}")
+
+    assert await client.list_records("fasts") == []
+
+
 async def test_deleted_fast_can_be_restored_after_a_downgrade(client, clock, expire_subscription):
     fast = await put_fast(client, start=20, end=4)
     await expire_subscription()

@@ -87,9 +87,12 @@ export function computeFastState({
 }
 
 /** Adds the fields that the server derives, so that a queued write shows them too. */
-export function buildFastFields(fast: Omit<FastFields, 'state' | 'localDate'>): FastFields {
+export function buildFastFields(
+  fast: Omit<FastFields, 'state' | 'localDate' | 'displacedById'>,
+): FastFields {
   return {
     ...fast,
+    displacedById: null,
     state: computeFastState(fast),
     localDate: fast.endAt && getLocalDate(fast.endAt, fast.timezone),
   };

@@ -46,6 +46,13 @@ export const fasting = defineMessages({
       off: "Get a reminder when it's time to start",
       window: 'Every day, {{start}} to {{end}}',
     },
+    displaced: {
+      title: 'Two devices started a fast',
+      message:
+        'The timer runs from the earlier start ({{earlier}}), not the later one ({{later}}).',
+      useLater: 'Use the later',
+      keep: 'Keep',
+    },
     overdue: {
       title: 'Still fasting?',
       message:
@@ -124,6 +131,13 @@ export const fasting = defineMessages({
       off: 'Recibe un recordatorio para empezar',
       window: 'Cada día, de {{start}} a {{end}}',
     },
+    displaced: {
+      title: 'Dos dispositivos iniciaron un ayuno',
+      message:
+        'El temporizador cuenta desde el primer inicio ({{earlier}}), no desde el segundo ({{later}}).',
+      useLater: 'Usar el segundo',
+      keep: 'Mantener',
+    },
     overdue: {
       title: '¿Sigues en ayunas?',
       message:
@@ -198,6 +212,13 @@ export const fasting = defineMessages({
       help: '알림이 단식을 자동으로 시작하지는 않아요.',
       off: '시작할 시간에 알림을 받아 보세요',
       window: '매일 {{start}}부터 {{end}}까지',
+    },
+    displaced: {
+      title: '두 기기에서 단식을 시작했어요',
+      message:
+        '타이머는 나중 시작({{later}})이 아닌 먼저 시작한 시각({{earlier}})부터 재고 있어요.',
+      useLater: '나중 시각 사용',
+      keep: '그대로 두기',
     },
     overdue: {
       title: '아직 단식 중인가요?',
@@ -275,6 +296,13 @@ export const fasting = defineMessages({
       help: '通知で断食が自動的に始まることはありません。',
       off: '始める時間に通知を受け取れます',
       window: '毎日 {{start}}〜{{end}}',
+    },
+    displaced: {
+      title: '2台の端末で断食が開始されました',
+      message:
+        'タイマーは後の開始（{{later}}）ではなく、先の開始（{{earlier}}）から計測しています。',
+      useLater: '後の時刻を使う',
+      keep: 'このままにする',
     },
     overdue: {
       title: 'まだ断食中ですか？',

@@ -9,6 +9,7 @@ import { UpgradeNotice } from '@/components/upgrade/UpgradePrompts';
 import type { Fast, FastPlan } from '@/domain/fasting/fasting';
 import { useWrites } from '@/hooks/useWrites';
 
+import { DisplacedFastNotice } from './DisplacedFastNotice';
 import { FastTimer } from './FastTimer';
 import { FastTimes } from './FastTimes';
 
@@ -23,6 +24,7 @@ export function ActiveFast({ fast, isLocked }: { fast: Fast; isLocked: boolean }
 
   return (
     <>
+      <DisplacedFastNotice fast={fast} />
       <OverdueNotice fast={fast} />
       {!isLocked && <PlanControl value={fast.plan} onChange={changePlan} />}
       <FastTimer fast={fast} />

@@ -262,3 +262,42 @@ test('a start 45 minutes ahead is refused', async () => {
 
   expect(api.listRecords('fasts')).toEqual([]);
 });
+
+describe('a fast that an earlier one displaced', () => {
+  const earlier = buildFast({ startHoursAgo: 4 });
+  const later = buildFast({ startHoursAgo: 3 });
+
+  async function openDisplacedFast() {
+    const app = await openFasting(createApi([earlier]));
+    app.api.storeRecord('fasts', {
+      ...later,
+      deletedAt: later.updatedAt,
+      displacedById: earlier.id,
+    });
+    await advanceTime(1000);
+    return app;
+  }
+
+  test('is named in a notice', async () => {
+    await openDisplacedFast();
+
+    expect(screen.getByText(/not the later one \(Today 9:00\sAM\)/)).toBeOnTheScreen();
+  });
+
+  test('can give its start to the active fast', async () => {
+    const { api } = await openDisplacedFast();
+
+    await pressControl('Use the later');
+
+    expect(api.listRecords('fasts')).toMatchObject([{ startAt: later.startAt }]);
+  });
+
+  test('has no notice after Keep', async () => {
+    const { api } = await openDisplacedFast();
+    api.isReachable = false;
+
+    await pressControl('Keep');
+
+    expect(screen.queryByText('Two devices started a fast')).not.toBeOnTheScreen();
+  });
+});

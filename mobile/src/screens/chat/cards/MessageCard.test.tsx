@@ -141,6 +141,7 @@ test('an ended fast shows its length and result', async () => {
     startAt: '2027-01-10T02:00:00.000Z',
     endAt: NOW,
     state: 'broken',
+    displacedById: null,
     timezone: 'UTC',
     localDate: TODAY,
   });
