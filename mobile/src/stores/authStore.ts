@@ -8,6 +8,7 @@ import { reportUnexpectedError } from '@/sync/errorReporting';
 import { getDeviceStorage } from '@/sync/storageKeys';
 
 import { openAccountSession, type AccountSession } from './accountSession';
+import { deleteDraftPhoto } from './draftPhoto';
 import { clearPreviousAccounts, discardPreviousQueues } from './previousAccounts';
 import { createSessionRevoker } from './sessionRevoker';
 
@@ -101,7 +102,10 @@ export function createAuthStore(services: Services): AuthStore {
         set({ status: 'signedOut', session: null });
         const { outbox } = session;
         // A file that cannot be deleted must not leave the device signed in.
-        await Promise.allSettled(outbox.queue.store.getState().items.map(outbox.removeMessage));
+        await Promise.allSettled([
+          ...outbox.queue.store.getState().items.map(outbox.removeMessage),
+          deleteDraftPhoto(services.photos, session.storage),
+        ]);
         await session.close();
         await tokenStorage.deleteToken();
         await deviceStorage.removeItem(USER_ID_KEY);

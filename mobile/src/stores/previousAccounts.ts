@@ -2,7 +2,9 @@ import { z } from 'zod';
 
 import { readJson } from '@/services/keyValueStorage';
 import type { Services } from '@/services/services';
-import { getAllAccountsStorage } from '@/sync/storageKeys';
+import { getAccountStorage, getAllAccountsStorage } from '@/sync/storageKeys';
+
+import { deleteDraftPhoto } from './draftPhoto';
 
 /** Matches `<user id>.writes.<n>` and `<user id>.outbox.<n>`. */
 const QUEUE_KEY_PATTERN = /^[^.]+\.(writes|outbox)\./;
@@ -20,6 +22,11 @@ export async function clearPreviousAccounts(
   const storage = getAllAccountsStorage(services.storage);
   const keys = await listPreviousAccountKeys(services, currentUserId);
   const copyKeys = keys.filter((key) => !QUEUE_KEY_PATTERN.test(key));
+  const userIds = [...new Set(keys.map(getUserId))];
+  // A file that cannot be deleted must not keep the copy on the device.
+  await Promise.allSettled(
+    userIds.map((id) => deleteDraftPhoto(services.photos, getAccountStorage(services.storage, id))),
+  );
   await Promise.all(copyKeys.map((key) => storage.removeItem(key)));
   return keys.length - copyKeys.length;
 }
@@ -43,5 +50,9 @@ async function listPreviousAccountKeys(
   currentUserId: string | null,
 ): Promise<string[]> {
   const keys = await getAllAccountsStorage(services.storage).getAllKeys();
-  return keys.filter((key) => key.split('.')[0] !== currentUserId);
+  return keys.filter((key) => getUserId(key) !== currentUserId);
+}
+
+function getUserId(key: string): string {
+  return key.slice(0, key.indexOf('.'));
 }

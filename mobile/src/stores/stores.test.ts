@@ -20,6 +20,7 @@ import { buildCycleDay } from '@test/cycleAndFastingBuilders';
 import { buildGoal } from '@test/goalBuilders';
 
 import { storeCredentials } from './authStore';
+import { DRAFT_PHOTO_KEY } from './draftPhoto';
 import { askConfirmation, useOverlays } from './overlays';
 import { createStores, loadStores } from './stores';
 
@@ -165,6 +166,16 @@ describe('sign-out', () => {
 
     expect(deletePhoto).toHaveBeenCalledWith('lunch.jpg');
     expect(await session.storage.getAllKeys()).toEqual([]);
+  });
+
+  test("deletes the unsent message's photo", async () => {
+    const { services, session, signOut } = await signIn();
+    const deletePhoto = jest.spyOn(services.photos, 'deletePhoto');
+    await session.storage.setItem(DRAFT_PHOTO_KEY, 'lunch.jpg');
+
+    await signOut();
+
+    expect(deletePhoto).toHaveBeenCalledWith('lunch.jpg');
   });
 
   test('rejects a write that arrives afterwards', async () => {

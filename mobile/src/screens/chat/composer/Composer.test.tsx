@@ -33,6 +33,19 @@ test('unsent text is kept over a restart', async () => {
   expect(screen.getByDisplayValue('An apple')).toBeOnTheScreen();
 });
 
+test('an attached photo is kept over a restart', async () => {
+  const { api, services } = await renderApp();
+  jest.spyOn(services.photos, 'pickFromLibrary').mockResolvedValue('picked.jpg');
+  jest.spyOn(services.photos, 'storePhoto').mockResolvedValue('lunch.jpg');
+  await pressControl('Add a photo');
+  await pressControl('Choose from library');
+  screen.unmount();
+
+  await renderApp(api, services);
+
+  expect(screen.getByRole('button', { name: 'Remove photo' })).toBeOnTheScreen();
+});
+
 test('a denied microphone shows its help again after a dismissal', async () => {
   const { services } = await renderApp();
   services.speech.permission.promptAnswer = 'denied';

@@ -5,7 +5,7 @@ import { useAccountSession } from '@/hooks/useAuth';
 import type { Photos } from '@/services/media/photos';
 import { useServices } from '@/services/services';
 
-import { persistDraftText } from './draftStorage';
+import { persistDraft } from './draftStorage';
 
 /** The unsent message. It is a store, so that a keystroke re-renders only its subscribers. */
 interface Draft {
@@ -33,9 +33,8 @@ export function DraftProvider({ children }: { children: ReactNode }) {
   const { crashReporter, photos } = useServices();
   const { storage } = useAccountSession();
   const [store] = useState(() => createDraftStore(photos));
-  useEffect(() => () => store.getState().replacePhoto(undefined), [store]);
   useEffect(
-    () => persistDraftText(store, storage, (error) => crashReporter.reportError(error)),
+    () => persistDraft(store, storage, (error) => crashReporter.reportError(error)),
     [crashReporter, storage, store],
   );
   return <DraftContext value={store}>{children}</DraftContext>;

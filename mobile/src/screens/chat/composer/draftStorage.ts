@@ -1,22 +1,28 @@
 import type { StoreApi } from 'zustand';
 
 import type { KeyValueStorage } from '@/services/keyValueStorage';
+import { DRAFT_PHOTO_KEY } from '@/stores/draftPhoto';
 
-const STORAGE_KEY = 'composerText';
+const STORAGE_KEYS = { text: 'composerText', photoKey: DRAFT_PHOTO_KEY };
+const FIELD_NAMES = ['text', 'photoKey'] as const;
 
-/** Restores the draft's text from `storage`, and stores each change until the result is called. */
-export function persistDraftText<Draft extends { text: string }>(
+/** Restores the draft from `storage`, and stores each change until the result is called. */
+export function persistDraft<Draft extends { text: string; photoKey: string | undefined }>(
   store: StoreApi<Draft>,
   storage: KeyValueStorage,
   onError: (error: unknown) => void,
 ): () => void {
-  storage.getItem(STORAGE_KEY).then((text) => {
-    if (text) store.setState((draft) => (draft.text === '' ? { ...draft, text } : draft));
-  }, onError);
+  for (const name of FIELD_NAMES) {
+    storage.getItem(STORAGE_KEYS[name]).then((value) => {
+      if (value) store.setState((draft) => (draft[name] ? draft : { ...draft, [name]: value }));
+    }, onError);
+  }
 
-  return store.subscribe(({ text }, previous) => {
-    if (text === previous.text) return;
-    const write = text ? storage.setItem(STORAGE_KEY, text) : storage.removeItem(STORAGE_KEY);
-    write.catch(onError);
+  return store.subscribe((draft, previous) => {
+    for (const name of FIELD_NAMES.filter((field) => draft[field] !== previous[field])) {
+      const key = STORAGE_KEYS[name];
+      const value = draft[name];
+      (value ? storage.setItem(key, value) : storage.removeItem(key)).catch(onError);
+    }
   });
 }
