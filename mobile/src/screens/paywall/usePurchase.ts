@@ -50,6 +50,7 @@ export function usePurchase() {
   async function placeOrder(tier: PaidTier): Promise<PurchaseResult> {
     const orderedAt = Date.now();
     const result = await billing.purchaseTier(tier, userId);
+    if (result.status === 'pending') await savePendingTier(tier);
     const hasTimedOut = Date.now() - orderedAt >= STORE_SHEET_TIMEOUT_MS;
     if (hasTimedOut) void purchaseDelivery.deliverOutstandingPurchases();
     return result;
@@ -70,7 +71,6 @@ export function usePurchase() {
     async mutationFn(tier: PaidTier): Promise<PurchaseOutcome> {
       if (!(await confirmSecondSubscription())) return 'cancelled';
       const result = await waitForStoreSheet(placeOrder(tier));
-      if (result.status === 'pending') await savePendingTier(tier);
       return result.status === 'purchased' ? activateTier(tier, result.purchase) : result.status;
     },
     onSuccess(outcome) {
