@@ -60,6 +60,9 @@ TITLE_TEMPLATES = {
     },
 }
 
+SINGULAR_WATER_TITLES = {Locale.EN: "Drink 1 glass a day", Locale.ES: "Beber 1 vaso al día"}
+"""A water goal follows the water target, so only it can have a target of 1."""
+
 # Every time in a title is in the late evening.
 EVENING_TIME_PATTERNS = {
     Locale.EN: "h:mm a",
@@ -77,6 +80,8 @@ RECAP_REQUESTS = {
 
 
 def build_goal_title(kind: GoalKind, level: float, locale: Locale) -> str:
+    if kind == GoalKind.WATER and level == 1 and locale in SINGULAR_WATER_TITLES:
+        return SINGULAR_WATER_TITLES[locale]
     if target_range := TARGET_RANGES.get(GOAL_DEFINITIONS[kind].metric):
         target = format_decimal(level / target_range.display_unit_size, locale=locale)
     else:

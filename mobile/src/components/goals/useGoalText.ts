@@ -25,6 +25,7 @@ export function useGoalText() {
       return t(`goals.values.${metric}`, {
         value: formatAmount(metric, value),
         target: formatAmount(metric, target),
+        count: target,
       });
     },
 

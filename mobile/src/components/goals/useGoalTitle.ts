@@ -16,7 +16,7 @@ export function useGoalTitle(): (goal: Pick<Goal, 'metric' | 'target' | 'title'>
         metric === 'sleep_minutes'
           ? formatInputNumber(target / minutesInHour, 2)
           : formatNumber(target);
-      return t(`goals.titles.${metric}`, { amount });
+      return t(`goals.titles.${metric}`, { amount, count: target });
     },
     [t, formatInputNumber, formatNumber],
   );

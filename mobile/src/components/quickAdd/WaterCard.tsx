@@ -30,7 +30,9 @@ export function WaterCard({ date }: { date: LocalDate }) {
           <ListRow
             {...RECORD_APPEARANCES.water}
             title={t('entries.types.water')}
-            subtitle={isToday ? t('quickAdd.waterProgress', { glasses, target }) : undefined}
+            subtitle={
+              isToday ? t('quickAdd.waterProgress', { glasses, target, count: target }) : undefined
+            }
             accessory={isToday ? false : undefined}
             onPress={() => openNewEntryForm('water', date)}
           />

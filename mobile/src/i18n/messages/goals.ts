@@ -33,7 +33,8 @@ export const goals = defineMessages({
     pickMessageTomorrow: 'Small enough to keep, starting tomorrow. Tap a goal to make it yours.',
     stillCounting: 'Day 7 still counts. You can check in through {{date}}.',
     titles: {
-      water_glasses: 'Drink {{amount}} glasses a day',
+      water_glasses_one: 'Drink {{amount}} glass a day',
+      water_glasses_other: 'Drink {{amount}} glasses a day',
       workout_minutes: 'Move {{amount}} minutes a day',
       step_count: 'Walk {{amount}} steps a day',
       meal_count: 'Log {{amount}} meals a day',
@@ -43,7 +44,8 @@ export const goals = defineMessages({
       fasting_hours: 'Fast {{amount}} hours a day',
     },
     values: {
-      water_glasses: '{{value}} of {{target}} glasses',
+      water_glasses_one: '{{value}} of {{target}} glass',
+      water_glasses_other: '{{value}} of {{target}} glasses',
       workout_minutes: '{{value}} of {{target}} min',
       step_count: '{{value}} of {{target}} steps',
       meal_count: '{{value}} of {{target}} meals',
@@ -121,7 +123,8 @@ export const goals = defineMessages({
     pickMessageTomorrow: 'Metas pequeñas que empiezan mañana. Toca una para hacerla tuya.',
     stillCounting: 'El día 7 aún cuenta. Puedes marcarlo hasta el {{date}}.',
     titles: {
-      water_glasses: 'Beber {{amount}} vasos al día',
+      water_glasses_one: 'Beber {{amount}} vaso al día',
+      water_glasses_other: 'Beber {{amount}} vasos al día',
       workout_minutes: 'Moverme {{amount}} minutos al día',
       step_count: 'Caminar {{amount}} pasos al día',
       meal_count: 'Registrar {{amount}} comidas al día',
@@ -131,7 +134,8 @@ export const goals = defineMessages({
       fasting_hours: 'Ayunar {{amount}} horas al día',
     },
     values: {
-      water_glasses: '{{value}} de {{target}} vasos',
+      water_glasses_one: '{{value}} de {{target}} vaso',
+      water_glasses_other: '{{value}} de {{target}} vasos',
       workout_minutes: '{{value}} de {{target}} min',
       step_count: '{{value}} de {{target}} pasos',
       meal_count: '{{value}} de {{target}} comidas',
@@ -209,7 +213,7 @@ export const goals = defineMessages({
     pickMessageTomorrow: '내일부터 지킬 수 있는 작은 목표예요. 눌러서 나에게 맞게 바꿔 보세요.',
     stillCounting: '7일째도 반영돼요. {{date}}까지 체크할 수 있어요.',
     titles: {
-      water_glasses: '하루 물 {{amount}}잔 마시기',
+      water_glasses_other: '하루 물 {{amount}}잔 마시기',
       workout_minutes: '하루 {{amount}}분 움직이기',
       step_count: '하루 {{amount}}보 걷기',
       meal_count: '하루 {{amount}}끼 기록하기',
@@ -219,7 +223,7 @@ export const goals = defineMessages({
       fasting_hours: '하루 {{amount}}시간 단식하기',
     },
     values: {
-      water_glasses: '{{target}}잔 중 {{value}}잔',
+      water_glasses_other: '{{target}}잔 중 {{value}}잔',
       workout_minutes: '{{target}}분 중 {{value}}분',
       step_count: '{{target}}보 중 {{value}}보',
       meal_count: '{{target}}끼 중 {{value}}끼',
@@ -295,7 +299,7 @@ export const goals = defineMessages({
     pickMessageTomorrow: '明日から続けられる小さな目標です。タップして自分に合わせましょう。',
     stillCounting: '7日目も反映されます。{{date}}までチェックできます。',
     titles: {
-      water_glasses: '1日{{amount}}杯の水を飲む',
+      water_glasses_other: '1日{{amount}}杯の水を飲む',
       workout_minutes: '1日{{amount}}分体を動かす',
       step_count: '1日{{amount}}歩あるく',
       meal_count: '1日{{amount}}食を記録する',
@@ -305,7 +309,7 @@ export const goals = defineMessages({
       fasting_hours: '1日{{amount}}時間断食する',
     },
     values: {
-      water_glasses: '{{value}} / {{target}}杯',
+      water_glasses_other: '{{value}} / {{target}}杯',
       workout_minutes: '{{value}} / {{target}}分',
       step_count: '{{value}} / {{target}}歩',
       meal_count: '{{value}} / {{target}}食',

@@ -203,6 +203,12 @@ test('a closed goal is listed with its result', async () => {
   expect(screen.getByText('3 of 7 days')).toBeOnTheScreen();
 });
 
+test('a water goal of 1 is in the singular', async () => {
+  await openGoals(createApi(buildGoal({ target: 1 })));
+
+  expect(screen.getByText('Drink 1 glass a day')).toBeOnTheScreen();
+});
+
 test("a measurable goal's title comes from its target", async () => {
   await openGoals(createApi(buildGoal({ title: 'Beber 8 vasos al día', target: 10 })));
 

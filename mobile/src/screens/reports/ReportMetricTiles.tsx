@@ -42,7 +42,7 @@ function useTiles(figures: Report['figures']) {
   const candidates = [
     ['meals', figures.kcalIn, t('units.kcal')],
     ['workouts', figures.workoutMin, t('reports.figures.minutesUnit')],
-    ['water', figures.glasses, t('reports.figures.glassesUnit', { target })],
+    ['water', figures.glasses, t('reports.figures.glassesUnit', { target, count: target })],
     ['fasts', figures.fastingHours, t('reports.figures.hoursUnit')],
     ['steps', figures.steps, t('reports.figures.stepsUnit')],
   ] as const;

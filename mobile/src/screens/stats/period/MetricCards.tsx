@@ -31,7 +31,7 @@ export function WaterCard({ stats }: { stats: Stats }) {
       targetValue={stats.targets.waterTargetGlasses}
       buildMetric={(glasses) => ({
         value: formatNumber(glasses, 1),
-        unit: t('statsCharts.glassesPerDay'),
+        unit: t('statsCharts.glassesPerDay', { count: glasses }),
       })}
       formatValue={formatGlasses}
     />
