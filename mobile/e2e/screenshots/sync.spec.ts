@@ -1,6 +1,7 @@
 import { createApiClient, readData, type ApiClient } from '@/api/client';
 import { buildWorkout } from '@test/builders';
 
+import { logFast } from '../support/arrangeCycleAndFasting';
 import { failRequests } from '../support/failures';
 import { expect, START_TIME, test } from '../support/fixtures';
 
@@ -46,4 +47,36 @@ test("an earlier account's unsent write @main", async ({ phone, page }) => {
 
   await expect(page.getByText(t('sync.waiting.title', { count: 1 }))).toBeVisible();
   await phone.captureScreen('welcome-waiting-writes');
+});
+
+test('a setting that another device changed later @main', async ({ phone }) => {
+  const { t } = phone;
+  const api = await phone.signIn();
+  const body = { calorieTarget: 2200, updatedAt: '2027-01-10T17:44:00.000Z' };
+  await phone.setOffline(true);
+  await phone.openTab('Profile');
+  await phone.getButton(t('settings.title')).click();
+  await phone.getButton(new RegExp(t('targets.calorieTarget'))).click();
+  await phone.getSheet().getByRole('textbox').fill('1800');
+  await phone.getButton(t('common.save')).click();
+  await phone.getButton(t('common.back')).click();
+  await phone.openTab('Chat');
+  await readData(api.PATCH('/profile', { body }));
+
+  await phone.setOffline(false);
+
+  await phone.getButton(t('sync.rejected', { count: 1 })).click();
+  await phone.captureScreen('sync-setting-conflict');
+});
+
+test('a fast that an earlier one displaced @main', async ({ phone, page }) => {
+  const api = await phone.signIn({ tier: 'promax' });
+  await logFast(api, 3);
+  await phone.openTab('Habits');
+  await phone.getTile(phone.t('entries.types.fasts')).click();
+
+  await logFast(api, 4);
+
+  await expect(page.getByText(phone.t('fasting.displaced.title'))).toBeVisible();
+  await phone.captureScreen('sync-displaced-fast');
 });

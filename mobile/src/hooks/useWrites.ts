@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { toFailure } from '@/api/errors';
 import { AI_CONSENT_VERSION } from '@/api/generated/constants';
 import type { Schemas } from '@/api/types';
-import { hasChangedFields, type RecordFields } from '@/domain/records';
+import { hasChangedFields, isLive, type RecordFields } from '@/domain/records';
 import { useServices } from '@/services/services';
-import { showToast } from '@/stores/overlays';
+import { askConfirmation, showToast } from '@/stores/overlays';
+import { findRejectedWrite } from '@/sync/conflicts';
 import {
-  isWriteOfRecord,
   type DeletableCollection,
   type EditableCollection,
   type SaveableCollection,
@@ -16,6 +16,9 @@ import {
 
 import { useAccountSession } from './useAuth';
 import { useFormat } from './useFormat';
+
+/** A record that a form opened with. It has no `updatedAt` if it was not read from the replica. */
+type OpenedRecord<C extends SaveableCollection> = RecordFields<C> & { updatedAt?: string };
 
 /**
  * The one way in which screens change data. No function waits for the network. Each resolves to
@@ -46,17 +49,31 @@ export function useWrites() {
     return reportOutcome(writer.deleteRecord(collection, fields));
   }
 
+  function isRejected(recordId: string): boolean {
+    return findRejectedWrite(replica.writeQueue.store.getState().items, recordId) !== undefined;
+  }
+
   /** A rejected record is the exception: its untouched form still has something to send. */
   function isUntouched<C extends SaveableCollection>(
     original: RecordFields<C>,
     fields: RecordFields<C>,
   ): boolean {
-    const { items } = replica.writeQueue.store.getState();
-    const isRejected = items.some(
-      ({ payload, rejection }) =>
-        rejection && rejection.code !== 'write_conflict' && isWriteOfRecord(payload, fields.id),
-    );
-    return !isRejected && !hasChangedFields(original, fields);
+    return !isRejected(fields.id) && !hasChangedFields(original, fields);
+  }
+
+  /** Asks only if the record has changed since its form opened with `original`. */
+  async function confirmOverwrite<C extends SaveableCollection>(
+    collection: C,
+    original: OpenedRecord<C>,
+  ): Promise<boolean> {
+    const current = replica.store.getState().records[collection][original.id];
+    if (!current || !original.updatedAt || isRejected(original.id)) return true;
+    if (Date.parse(current.updatedAt) <= Date.parse(original.updatedAt)) return true;
+    return askConfirmation({
+      title: t(isLive(current) ? 'sync.overwrite.editedTitle' : 'sync.overwrite.deletedTitle'),
+      message: t('sync.overwrite.message'),
+      confirmLabel: t('sync.conflict.useOwn'),
+    });
   }
 
   function offerUndo(message: string, undo: () => Promise<boolean>): void {
@@ -69,14 +86,16 @@ export function useWrites() {
     reportOutcome,
     offerUndo,
     isUntouched,
+    confirmOverwrite,
 
     /** Saves a form that opened with `original`. An untouched form writes nothing. */
     async saveEdit<C extends SaveableCollection>(
       collection: C,
-      original: RecordFields<C>,
+      original: OpenedRecord<C>,
       fields: RecordFields<C>,
     ) {
-      return isUntouched(original, fields) || saveRecord(collection, fields);
+      if (isUntouched<C>(original, fields)) return true;
+      return (await confirmOverwrite(collection, original)) && saveRecord(collection, fields);
     },
 
     repeatWrite: (write: Write) => reportOutcome(writer.repeatWrite(write)),

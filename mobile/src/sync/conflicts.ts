@@ -4,6 +4,8 @@ import type { Failure } from '@/api/errors';
 import type { RecordOf, RecordSet } from '@/api/types';
 import { isLive, type RecordTables } from '@/domain/records';
 
+import type { QueueItem } from './persistedQueue';
+import { listLostSettings } from './settingConflicts';
 import type { RecordWrite, ServerChanges, WritableCollection, Write } from './writes';
 
 /** The rejection of a write that lost to another device's newer version. */
@@ -47,9 +49,23 @@ export function hasConflictNotices(collection: WritableCollection): boolean {
 
 /** True if the server answered `write` with another device's version. */
 export function hasLostConflict(write: Write, response: ServerChanges): boolean {
-  if (write.kind !== 'record') return false;
+  if (write.kind !== 'record') {
+    return response.account !== undefined && listLostSettings(write, response.account).length > 0;
+  }
   const stored = response.records?.[write.collection]?.[0];
   return stored !== undefined && isConflict(write.collection, write.record, stored);
+}
+
+/** Returns the record's write that the server rejected for a reason other than a conflict. */
+export function findRejectedWrite(
+  items: readonly QueueItem<Write>[],
+  recordId: string,
+): RecordWrite | undefined {
+  return items
+    .filter(({ rejection }) => rejection && rejection.code !== WRITE_CONFLICT.code)
+    .map(({ payload }) => payload)
+    .filter((write) => write.kind === 'record')
+    .find(({ record }) => record.id === recordId);
 }
 
 /** Returns a write that restores each of `overwritten` that differs from its record in `tables`. */

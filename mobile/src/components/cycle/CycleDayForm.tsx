@@ -21,6 +21,7 @@ import { useToday } from '@/hooks/useClock';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
+import { useRejectedRecord } from '@/hooks/useRejectedRecord';
 import { useWrites } from '@/hooks/useWrites';
 import { closeSheet } from '@/stores/overlays';
 import { spacing } from '@/theme/tokens';
@@ -37,12 +38,16 @@ const NOTE_BOUNDS = bounds.CycleDayWrite.note;
 export function CycleDayForm(props: { date: LocalDate }) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormat();
-  const { saveRecord, createWithUndo } = useWrites();
+  const { confirmOverwrite, saveRecord, createWithUndo } = useWrites();
   const today = useToday();
   const userId = useAccount((account) => account.id);
   const days = useRecords('cycleDays');
   const findDay = (date: LocalDate) => days.find((day) => day.date === date);
   const [editedDay] = useState(() => findDay(props.date));
+  const rejectedDay = useRejectedRecord<'cycleDays'>(
+    deriveDailyId(userId, 'cycleDays', props.date),
+  );
+  const initialDay = rejectedDay ?? editedDay;
 
   const schema = z.object({
     date: z.string().refine((date) => date <= today, t('cycle.form.futureDate')),
@@ -54,9 +59,9 @@ export function CycleDayForm(props: { date: LocalDate }) {
     resolver: zodResolver(schema),
     defaultValues: {
       date: props.date,
-      flow: editedDay?.flow ?? 'medium',
-      isPeriodStart: editedDay?.isPeriodStart ?? null,
-      note: editedDay?.note ?? '',
+      flow: initialDay?.flow ?? 'medium',
+      isPeriodStart: initialDay?.isPeriodStart ?? null,
+      note: initialDay?.note ?? '',
     },
   });
   const dateInput = useController({ control, name: 'date' });
@@ -66,7 +71,8 @@ export function CycleDayForm(props: { date: LocalDate }) {
   useDiscardGuard(formState.isDirty);
 
   const saveDay = handleSubmit(async ({ date, flow, note, isPeriodStart }) => {
-    if (editedDay && !formState.isDirty) return closeSheet();
+    if (editedDay && !rejectedDay && !formState.isDirty) return closeSheet();
+    if (editedDay && !(await confirmOverwrite('cycleDays', editedDay))) return;
     const storedDay = findDay(date);
     // A date picked in the form can have a note that the form never showed.
     const unseenNote = editedDay ? null : (storedDay?.note ?? null);

@@ -9,6 +9,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecord } from '@/hooks/useRecords';
+import { useRejectedRecord } from '@/hooks/useRejectedRecord';
 import { useWrites } from '@/hooks/useWrites';
 import { closeSheet } from '@/stores/overlays';
 import type { EditableCollection } from '@/sync/writes';
@@ -49,7 +50,8 @@ export function useDailyEditor<C extends EditableCollection>(
   const [wasSavedEmpty, setWasSavedEmpty] = useState(false);
   const id = deriveDailyId(ownerId ?? userId, collection, date);
   const storedRecord = useRecord(collection, id);
-  const record = storedRecord && isLive(storedRecord) ? storedRecord : undefined;
+  const record =
+    useRejectedRecord<C>(id) ?? (storedRecord && isLive(storedRecord) ? storedRecord : undefined);
 
   function getDateError(): string | undefined {
     if (date > today) return t('cycle.form.futureDate');

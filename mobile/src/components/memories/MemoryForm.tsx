@@ -83,7 +83,7 @@ function MemoryForm({ memory }: { memory?: Memory }) {
 function useMemoryForm(memory?: Memory) {
   const { t } = useTranslation();
   const { buildTextSchema } = useFieldSchemas();
-  const { saveRecord } = useWrites();
+  const { confirmOverwrite, saveRecord } = useWrites();
   const { clock, device } = useServices();
   const [id] = useState(() => memory?.id ?? device.createUuid());
   const memories = useRecords('memories');
@@ -110,6 +110,7 @@ function useMemoryForm(memory?: Memory) {
 
   const saveMemory = handleSubmit(async (fields) => {
     if (memory && !formState.isDirty) return closeSheet();
+    if (memory && !(await confirmOverwrite('memories', memory))) return;
     const createdAt = memory?.createdAt ?? clock.getTime().toISOString();
     const sourceMessageId = memory?.sourceMessageId ?? null;
     if (await saveRecord('memories', { id, createdAt, sourceMessageId, ...fields })) closeSheet();

@@ -79,6 +79,7 @@ export function usePromiseForm({ promise, defaults, draft }: PromiseFormProps) {
     const { date, ...editedFields } = values;
     const edited = { ...initial, ...editedFields, startDate: chooseStartDate(values) };
     if (promise && writes.isUntouched<'promises'>(initial, edited)) return closeSheet();
+    if (promise && !(await writes.confirmOverwrite('promises', promise))) return;
     const fields = applyPromiseChange(
       stored && pauseIfDeleted(stored, timezone),
       edited,

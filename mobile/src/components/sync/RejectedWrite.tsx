@@ -11,6 +11,7 @@ import type { QueueItem } from '@/sync/persistedQueue';
 import type { Write } from '@/sync/writes';
 
 import { ConflictNotice } from './ConflictNotice';
+import { SettingConflictNotice } from './SettingConflictNotice';
 import { useDescribeRecord } from './useDescribeRecord';
 import type { FormCollection } from '../entries/recordAppearances';
 import { hasForm, RECORD_TYPES } from '../entries/recordTypes';
@@ -30,8 +31,12 @@ export function RejectedWrite({ item, rejection }: RejectedWriteProps) {
   const write = item.payload;
   const isRecord = write.kind === 'record';
 
-  if (isRecord && rejection.code === 'write_conflict') {
-    return <ConflictNotice item={item} write={write} />;
+  if (rejection.code === 'write_conflict') {
+    return isRecord ? (
+      <ConflictNotice item={item} write={write} />
+    ) : (
+      <SettingConflictNotice item={item} write={write} />
+    );
   }
   const openForm = findFormOpener(write);
   return (

@@ -19,6 +19,11 @@ export const sync = defineMessages({
       useOwn: 'Use mine',
       deleteAgain: 'Delete again',
     },
+    overwrite: {
+      editedTitle: 'This changed while you were editing',
+      deletedTitle: 'This was deleted while you were editing',
+      message: 'Saving keeps your version instead.',
+    },
     accountDeletedHelp: 'Its data is gone from this phone, and its alarms have stopped.',
     removeAccount: 'Remove my data from this phone',
     waiting: {
@@ -47,6 +52,11 @@ export const sync = defineMessages({
       useOwn: 'Usar el mío',
       deleteAgain: 'Volver a eliminar',
     },
+    overwrite: {
+      editedTitle: 'Esto cambió mientras lo editabas',
+      deletedTitle: 'Esto se eliminó mientras lo editabas',
+      message: 'Si guardas, se conservará tu versión.',
+    },
     accountDeletedHelp: 'Sus datos se borraron de este teléfono y sus alarmas ya no sonarán.',
     removeAccount: 'Quitar mis datos del teléfono',
     waiting: {
@@ -73,6 +83,11 @@ export const sync = defineMessages({
       useOwn: '내 수정 사용',
       deleteAgain: '다시 삭제',
     },
+    overwrite: {
+      editedTitle: '수정하는 동안 내용이 바뀌었어요',
+      deletedTitle: '수정하는 동안 삭제됐어요',
+      message: '저장하면 내가 수정한 내용이 대신 남아요.',
+    },
     accountDeletedHelp: '이 휴대폰에서 데이터를 지우고 알람도 껐어요.',
     removeAccount: '이 휴대폰에서 내 데이터 지우기',
     waiting: {
@@ -97,6 +112,11 @@ export const sync = defineMessages({
       keepOther: 'このままにする',
       useOwn: '自分の編集を使う',
       deleteAgain: 'もう一度削除',
+    },
+    overwrite: {
+      editedTitle: '編集中に内容が変更されました',
+      deletedTitle: '編集中に削除されました',
+      message: '保存すると、あなたの編集内容が残ります。',
     },
     accountDeletedHelp: 'この端末のデータを消去し、アラームも停止しました。',
     removeAccount: 'この端末からデータを消去',

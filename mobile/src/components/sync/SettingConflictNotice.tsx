@@ -1,0 +1,70 @@
+import type { ParseKeys } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { joinDetails } from '@/domain/text';
+import { useAccountSession } from '@/hooks/useAuth';
+import { useWrites } from '@/hooks/useWrites';
+import type { QueueItem } from '@/sync/persistedQueue';
+import { listLostSettings, type SettingsWrite } from '@/sync/settingConflicts';
+import type { Write } from '@/sync/writes';
+
+const SETTING_LABELS: Partial<Record<string, ParseKeys>> = {
+  activityLevel: 'profile.fields.activityLevel',
+  birthYear: 'profile.fields.birthYear',
+  bodyType: 'profile.fields.bodyType',
+  calorieTarget: 'targets.calorieTarget',
+  coachNotifications: 'notifications.settings.coach',
+  cycleTracking: 'settings.cycle.title',
+  fastingPlan: 'fasting.plan',
+  fastingStartTime: 'fasting.schedule.title',
+  glassMl: 'targets.glassMl',
+  goalWeightKg: 'profile.fields.goalWeight',
+  hasAiConsent: 'settings.ai.title',
+  heightCm: 'profile.fields.height',
+  locale: 'settings.language',
+  preferences: 'profile.fields.preferences',
+  reportNotifications: 'notifications.settings.reports',
+  sex: 'profile.fields.sex',
+  units: 'profile.fields.units',
+  waterTargetGlasses: 'targets.waterTargetGlasses',
+};
+
+interface SettingConflictNoticeProps {
+  item: QueueItem<Write>;
+  write: SettingsWrite;
+}
+
+/** Names the settings that another device changed later, and offers this device's values. */
+export function SettingConflictNotice({ item, write }: SettingConflictNoticeProps) {
+  const { t } = useTranslation();
+  const { replica } = useAccountSession();
+  const { repeatWrite } = useWrites();
+  const labels = listLostSettings(write, replica.getServerAccount()).map((name) => {
+    const label = SETTING_LABELS[name];
+    return label && t(label);
+  });
+
+  return (
+    <Notice
+      icon="cellphone-link"
+      area="goal"
+      title={joinDetails([t('sync.settings'), ...labels])}
+      message={t('errors.write_conflict')}
+    >
+      <Button
+        label={t('sync.conflict.keepOther')}
+        variant="text"
+        tone="goal"
+        onPress={() => replica.writeQueue.removeItem(item)}
+      />
+      <Button
+        label={t('sync.conflict.useOwn')}
+        tone="goal"
+        isCompact
+        onPress={() => repeatWrite(write)}
+      />
+    </Notice>
+  );
+}
