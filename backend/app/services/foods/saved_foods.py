@@ -3,6 +3,7 @@ from uuid import UUID
 from pydantic.alias_generators import to_camel
 
 from app.domain.errors import AppError, ErrorCode
+from app.domain.foods.barcodes import normalize_barcode
 from app.domain.foods.labels import find_impossible_field
 from app.domain.foods.saved_foods import SavedFoodKind
 from app.models.saved_foods import SavedFood
@@ -15,7 +16,8 @@ async def save_food(context: UserContext, food_id: UUID, write: SavedFoodWrite) 
     _check_content(write)
     if write.label:
         _check_label(write.label)
-    return await save_record(context, SavedFood, food_id, write.model_dump())
+    barcode = normalize_barcode(write.barcode) if write.barcode else None
+    return await save_record(context, SavedFood, food_id, write.model_dump() | {"barcode": barcode})
 
 
 def _check_content(write: SavedFoodWrite) -> None:

@@ -19,6 +19,7 @@ def test_only_known_tables_lack_a_user_id():
     unowned_names = Base.metadata.tables.keys() - {table.name for table in USER_OWNED_TABLES}
 
     assert unowned_names == {
+        "products",
         "rate_limit_windows",
         "retained_ai_usage",
         "sign_in_codes",

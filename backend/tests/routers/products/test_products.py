@@ -112,3 +112,13 @@ async def test_search_returns_the_ten_most_scanned_products(client, store_produc
 
     expected = [f"Bar {count}" for count in range(14, 4, -1)]
     assert await search_product_names(client, "bar") == expected
+
+
+async def test_barcode_of_a_saved_food_is_normalized(client):
+    label = {"basis": "per_100g", "kcal": 400}
+
+    response = await client.put_record(
+        "/saved-foods", kind="food", name="Bar", barcode="04252614", label=label
+    )
+
+    assert response.json()["barcode"] == "0042100005264"
