@@ -35,6 +35,8 @@ test('an unknown code with a photographed label is found offline afterwards', as
   await scanBarcode(phone, UNKNOWN_BARCODE);
   await phone.getButton('Read a label').click();
   await takeCameraPhoto(phone);
+  // The long form pins its footer after the first layout.
+  await expect(phone.getButton('Save food')).toBeInViewport();
   await phone.getButton('Save food').click();
   await saveMeal(phone);
   await phone.setOffline(true);

@@ -41,3 +41,11 @@ export function sumNutrients(parts: readonly Nutrients[]): Nutrients {
     return values.length > 0 ? sumBy(values, (value) => value) : null;
   });
 }
+
+/** Rounds to two decimals, as the server does with the totals of a meal from chat. */
+export function roundNutrients(nutrients: Nutrients): Nutrients {
+  return buildNutrients((nutrient) => {
+    const value = nutrients[nutrient];
+    return value === null ? null : Number(value.toFixed(2));
+  });
+}

@@ -15,7 +15,7 @@ import {
   type MealItem,
 } from '@/domain/entries/mealItems';
 import { listMealItems } from '@/domain/entries/mealTotals';
-import { buildNutrients, sumNutrients } from '@/domain/entries/nutrients';
+import { buildNutrients, roundNutrients, sumNutrients } from '@/domain/entries/nutrients';
 import { listSavedFoodItems } from '@/domain/entries/savedFoods';
 import { useWrites } from '@/hooks/useWrites';
 import { closeSheet, showToast } from '@/stores/overlays';
@@ -70,7 +70,7 @@ export function useMealForm(props: MealFormProps) {
     const totals = sumNutrients(items);
     return record && isDeepEqual(items, storedItems)
       ? { ...buildNutrients((nutrient) => record[nutrient]), items: record.items }
-      : { ...totals, kcal: typedKcal ?? Math.round(totals.kcal), items };
+      : { ...roundNutrients(totals), kcal: typedKcal ?? Math.round(totals.kcal), items };
   }
 
   async function saveMeal(values: MealValues): Promise<void> {
