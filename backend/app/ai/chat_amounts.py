@@ -7,6 +7,7 @@ from app.ai.chat_fields import AnswerPart
 from app.domain.chat.stated_amounts import check_amount
 from app.domain.foods.nutrition import StatedNutrition
 from app.domain.units import (
+    CM_PER_INCH,
     KG_PER_POUND,
     KJ_PER_KCAL,
     KM_PER_MILE,
@@ -91,6 +92,23 @@ class BodyWeight(AnswerPart):
     def convert_to_kg(self) -> float | None:
         imperial = (self.stone, POUNDS_PER_STONE * KG_PER_POUND), (self.lb, KG_PER_POUND)
         return _convert_first("kg", (self.kg, 1)) or _convert_sum("kg", *imperial)
+
+
+class BodyMeasurements(AnswerPart):
+    waist_cm: float | None = None
+    waist_in: float | None = None
+    hips_cm: float | None = None
+    hips_in: float | None = None
+    body_fat: float | None = None
+
+    def convert_to_fields(self) -> dict[str, float]:
+        """Return the stated fields of `MeasurementWrite`."""
+        fields = {
+            "waist_cm": _convert_first("waistCm", (self.waist_cm, 1), (self.waist_in, CM_PER_INCH)),
+            "hips_cm": _convert_first("hipsCm", (self.hips_cm, 1), (self.hips_in, CM_PER_INCH)),
+            "body_fat_percent": _convert_first("bodyFatPercent", (self.body_fat, 1)),
+        }
+        return {name: value for name, value in fields.items() if value is not None}
 
 
 class StatedValues(AnswerPart):

@@ -22,6 +22,10 @@ METRIC_NAMES = {
     "fasting_hours": build_texts("Fasting", "Ayuno", "단식", "断食"),
     "steps": build_texts("Steps", "Pasos", "걸음 수", "歩数"),
     "sleep": build_texts("Sleep", "Sueño", "수면", "睡眠"),
+    "mood": build_texts("Mood", "Ánimo", "기분", "気分"),
+    "waist": build_texts("Waist", "Cintura", "허리둘레", "ウエスト"),
+    "hips": build_texts("Hips", "Cadera", "엉덩이둘레", "ヒップ"),
+    "body_fat": build_texts("Body fat", "Grasa corporal", "체지방률", "体脂肪率"),
     "logged_days": build_texts("Days logged", "Días registrados", "기록한 날", "記録した日"),
     "entries": build_texts("Entries", "Registros", "기록", "記録"),
     "top_foods": build_texts("Most eaten", "Lo que más comes", "자주 먹은 음식", "よく食べたもの"),
@@ -34,6 +38,25 @@ METRIC_NAMES = {
     "cycle": build_texts("Next period", "Próxima regla", "다음 생리", "次の生理"),
 }
 
+FEELING_NAMES = {
+    "awful": build_texts("Awful", "Fatal", "최악", "つらい"),
+    "low": build_texts("Low", "Mal", "별로", "低め"),
+    "okay": build_texts("Okay", "Normal", "보통", "ふつう"),
+    "good": build_texts("Good", "Bien", "좋음", "良い"),
+    "great": build_texts("Great", "Genial", "최고", "最高"),
+    "tired": build_texts("Tired", "Cansancio", "피곤함", "疲れ"),
+    "headache": build_texts("Headache", "Dolor de cabeza", "두통", "頭痛"),
+    "cramps": build_texts("Cramps", "Cólicos", "생리통", "生理痛"),
+    "bloated": build_texts("Bloated", "Hinchazón", "더부룩함", "お腹の張り"),
+    "sore": build_texts("Sore", "Dolor muscular", "근육통", "筋肉痛"),
+    "stressed": build_texts("Stressed", "Estrés", "스트레스", "ストレス"),
+    "cravings": build_texts("Cravings", "Antojos", "식욕 증가", "食欲増加"),
+    "nausea": build_texts("Nausea", "Náuseas", "메스꺼움", "吐き気"),
+    "poor_sleep": build_texts("Poor sleep", "Dormí mal", "잠 설침", "寝不足"),
+    "energetic": build_texts("Energetic", "Con energía", "활기참", "元気"),
+}
+"""Moods and symptoms."""
+
 UNIT_NAMES = {
     "kcal": build_texts("kcal", "kcal", "kcal", "kcal"),
     "grams": build_texts("g", "g", "g", "g"),
@@ -41,6 +64,9 @@ UNIT_NAMES = {
     "lb": build_texts("lb", "lb", "lb", "lb"),
     "reps": build_texts("rep|reps", "rep.|reps.", "회", "回"),
     "seconds": build_texts("s", "s", "초", "秒"),
+    "cm": build_texts("cm", "cm", "cm", "cm"),
+    "in": build_texts("in", "in", "인치", "インチ"),
+    "percent": build_texts("%", "%", "%", "%"),
     "km": build_texts("km", "km", "km", "km"),
     "mi": build_texts("mi", "mi", "마일", "マイル"),
     "hours": build_texts("h", "h", "시간", "時間"),
@@ -72,6 +98,13 @@ PHRASES = {
     "dinner": build_texts("Dinner", "Cena", "저녁", "夕食"),
     "snack": build_texts("Snack", "Snack", "간식", "間食"),
     "in_count": build_texts("in {count}", "en {count}", "{count} 합계", "{count}の合計"),
+    "most_often": build_texts(
+        "most often, over {count}",
+        "lo más frecuente, en {count}",
+        "{count} 중 가장 많음",
+        "{count}のうち最多",
+    ),
+    "since": build_texts("since {date}", "desde el {date}", "{date} 이후", "{date}から"),
     "of_target": build_texts("of {target}", "de {target}", "/ {target}", "/ {target}"),
     "mean_per_day": build_texts(
         "a day, over {count}", "al día, en {count}", "{count}간 평균", "{count}間の平均"

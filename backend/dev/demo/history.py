@@ -9,6 +9,7 @@ from app.services.sync.records import select_records
 from dev.demo.chat import seed_chat
 from dev.demo.coach import seed_coach
 from dev.demo.cycle import seed_cycle
+from dev.demo.daily_records import seed_daily_records
 from dev.demo.entries import seed_entries
 from dev.demo.fasts import seed_fasts
 from dev.demo.goals import seed_goals
@@ -21,6 +22,7 @@ from dev.demo.timeline import HISTORY_DAYS
 SEEDERS: list[Callable[[UserContext], Awaitable[None]]] = [
     seed_entries,
     seed_health_days,
+    seed_daily_records,
     seed_fasts,
     seed_cycle,
     seed_goals,

@@ -16,6 +16,7 @@ from app.domain.goals.goals import GOAL_DAY_COUNT, GoalMetric
 from app.domain.stats.day_totals import DayTotals
 
 INACTIVITY_DAYS = 3
+LOW_MOOD_DAYS = 3
 MEMORY_FOLLOW_UP_DAYS = 2
 MIN_DAYS_BETWEEN_REPEATS = 2
 SHORT_SLEEP_MINUTES = 360
@@ -32,6 +33,7 @@ class Topic(StrEnum):
     NOTHING_LOGGED = auto()
     LOW_WATER = auto()
     SHORT_SLEEP = auto()
+    LOW_MOOD = auto()
     INACTIVITY = auto()
     STREAK_MILESTONE = auto()
     MEMORY_FOLLOW_UP = auto()
@@ -39,6 +41,8 @@ class Topic(StrEnum):
 
 REMINDER_TOPICS = (Topic.GOALS_HALFWAY, Topic.RECAP_DUE)
 """The topics that every tier gets."""
+DAYS_BETWEEN_REPEATS_BY_TOPIC = {Topic.LOW_MOOD: 7}
+"""The exceptions to MIN_DAYS_BETWEEN_REPEATS."""
 HALFWAY_GOAL_DAY = 4
 RECAP_GOAL_DAYS = (GOAL_DAY_COUNT, GOAL_DAY_COUNT + 3)
 
@@ -84,6 +88,7 @@ class CoachState:
     goals: Sequence[GoalStatus] = ()
     overdue_promise_titles: Sequence[str] = ()
     follow_up_facts: Sequence[str] = ()
+    low_mood_day_count: int = 0
     message_count: int = 0
     """The coach's messages so far today."""
 
@@ -106,7 +111,8 @@ def choose_occasion(
     for occasion in _iterate_occasions(local_time, coach_state):
         last_date = last_dates_by_topic.get(occasion.topic, date.min)
         is_allowed = is_coached or occasion.topic in REMINDER_TOPICS
-        if is_allowed and (today - last_date).days >= MIN_DAYS_BETWEEN_REPEATS:
+        gap_days = DAYS_BETWEEN_REPEATS_BY_TOPIC.get(occasion.topic, MIN_DAYS_BETWEEN_REPEATS)
+        if is_allowed and (today - last_date).days >= gap_days:
             return occasion
     return None
 
@@ -114,6 +120,8 @@ def choose_occasion(
 def _iterate_occasions(local_time: time, coach_state: CoachState) -> Iterator[Occasion]:
     if local_time >= RECAP_INVITATION_TIME and coach_state.goal_day in RECAP_GOAL_DAYS:
         yield Occasion(Topic.RECAP_DUE)
+    if coach_state.low_mood_day_count >= LOW_MOOD_DAYS:
+        yield Occasion(Topic.LOW_MOOD)
     if local_time < MORNING_END:
         yield from _iterate_morning(coach_state)
     for title in coach_state.overdue_promise_titles:

@@ -26,7 +26,10 @@ from app.schemas.cycle import CycleDayRead
 from app.schemas.entries import EntryRead, MealRead, WaterRead, WeightRead, WorkoutRead
 from app.schemas.fasts import FastRead
 from app.schemas.goals import GoalWeek
+from app.schemas.health_days import HealthDayRead
+from app.schemas.measurements import MeasurementRead
 from app.schemas.messages import MessageRead
+from app.schemas.mood_days import MoodDayRead
 from app.schemas.profiles import ProfileRead
 from app.schemas.promises import PromiseRead
 from app.services.chat.operations.registry import OPERATIONS
@@ -38,6 +41,7 @@ MAX_LISTED_EXERCISE_COUNT = 6
 MAX_CONTEXT_NAME_LENGTH = 40
 MAX_CONTEXT_ITEM_COUNT = 8
 MAX_CONTEXT_MESSAGE_LENGTH = 300
+DAILY_AMOUNT_FIELDS = {"waist_cm", "hips_cm", "body_fat_percent", "steps", "sleep_min"}
 DAY_NAMES = {0: "today", 1: "yesterday"}
 
 INSTRUCTION_VARIANTS = list_instruction_variants(item.prompt for item in OPERATIONS.values())
@@ -190,6 +194,14 @@ def _summarize_record(record: RecordRead) -> str:
             return f"{record.plan}, {record.state}"
         case CycleDayRead():
             return f"{record.date}, {record.flow}"
+        case MoodDayRead():
+            # Without the note, which the form stores even if it has a crisis signal.
+            feelings = filter(None, [record.mood, *record.symptoms])
+            return ", ".join([str(record.date), *feelings])
+        case MeasurementRead() | HealthDayRead():
+            amounts = record.model_dump(include=DAILY_AMOUNT_FIELDS, exclude_none=True)
+            texts = (f"{name} {amount:g}" for name, amount in amounts.items())
+            return ", ".join([str(record.date), *texts])
         case PromiseRead():
             return f"{_truncate_name(record.title)}, {record.time}"
     raise TypeError(f"{type(record).__name__} is not a record that chat can create.")

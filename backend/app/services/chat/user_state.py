@@ -83,9 +83,10 @@ def _build_records_query() -> Executable:
     """Select every record that `UserState` holds in one statement. A row can occur twice."""
     recent_selects = [
         _select_last_changed(model, RECENT_RECORD_COUNT).where(
-            model.updated_at > bindparam("changed_after")
+            model.updated_at > bindparam("changed_after"), RECORD_TYPES[collection].row_filter
         )
-        for model in (MODELS_BY_COLLECTION[collection] for collection in RECORD_TYPES)
+        for collection, model in MODELS_BY_COLLECTION.items()
+        if collection in RECORD_TYPES
     ]
     confirmed_weights = select_live_rows(WeightEntry).where(~WeightEntry.is_draft)
     return union_all(

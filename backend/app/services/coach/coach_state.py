@@ -5,11 +5,13 @@ from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
 from app.domain.chat.messages import MessageRole
-from app.domain.coach.occasions import MEMORY_FOLLOW_UP_DAYS, CoachState, GoalStatus
+from app.domain.coach.occasions import LOW_MOOD_DAYS, MEMORY_FOLLOW_UP_DAYS, CoachState, GoalStatus
+from app.domain.entries.mood import count_low_days
 from app.domain.habits.promises import is_promise_due
 from app.domain.local_time import get_local_date, resolve_wall_time
 from app.domain.stats.day_totals import DayTotals
 from app.models.messages import Message
+from app.models.mood_days import MoodDay
 from app.models.promises import DailyPromise, PromiseCheck
 from app.schemas.goals import GoalProgress
 from app.services.account.targets import get_targets
@@ -36,6 +38,7 @@ async def load_coach_state(context: UserContext) -> CoachState:
         goals=list_goal_statuses(week.goals, context.today) if week else [],
         overdue_promise_titles=await _list_overdue_promise_titles(context),
         follow_up_facts=await _list_follow_up_facts(context),
+        low_mood_day_count=await _count_low_mood_days(context),
         message_count=len(await list_message_times(context)),
     )
 
@@ -96,3 +99,10 @@ async def _list_follow_up_facts(context: UserContext) -> list[str]:
         for memory in await list_memories(context)
         if get_local_date(memory.created_at, context.user.timezone) == stated_on
     ]
+
+
+async def _count_low_mood_days(context: UserContext) -> int:
+    first_date = context.today - timedelta(LOW_MOOD_DAYS)
+    query = select_records(context, MoodDay).where(MoodDay.date >= first_date)
+    days = await context.session.scalars(query)
+    return count_low_days({day.date: day.mood for day in days if day.mood}, context.today)

@@ -12,7 +12,7 @@ from app.domain.preferences import Units
 from app.domain.queries.queries import Measure
 from app.domain.queries.ranges import get_month_range, get_year_range
 from app.domain.stats.periods import ONE_DAY, DateRange
-from app.domain.units import KG_PER_POUND, KM_PER_MILE, round_half_up
+from app.domain.units import CM_PER_INCH, KG_PER_POUND, KM_PER_MILE, round_half_up
 from app.locales.queries import PHRASES, UNIT_NAMES
 from app.models.users import User
 from app.schemas.queries import FigurePart
@@ -24,11 +24,20 @@ DISPLAY_UNITS = {
     (Measure.WEIGHT, Units.IMPERIAL): ("lb", KG_PER_POUND),
     (Measure.LOAD, Units.METRIC): ("kg", 1),
     (Measure.LOAD, Units.IMPERIAL): ("lb", KG_PER_POUND),
+    (Measure.LENGTH, Units.METRIC): ("cm", 1),
+    (Measure.LENGTH, Units.IMPERIAL): ("in", CM_PER_INCH),
     (Measure.DISTANCE, Units.METRIC): ("km", 1),
     (Measure.DISTANCE, Units.IMPERIAL): ("mi", KM_PER_MILE),
 }
 """A unit's name and its size in metric units. Any other measure is its own unit."""
-FRACTIONAL_MEASURES = {Measure.WEIGHT, Measure.DISTANCE, Measure.GLASSES, Measure.MEALS}
+FRACTIONAL_MEASURES = {
+    Measure.LENGTH,
+    Measure.PERCENT,
+    Measure.WEIGHT,
+    Measure.DISTANCE,
+    Measure.GLASSES,
+    Measure.MEALS,
+}
 
 
 class QueryFormatter:
@@ -57,6 +66,13 @@ class QueryFormatter:
         if minutes or not hours:
             parts.append(self._attach_unit(Decimal(minutes), "minutes"))
         return parts
+
+    def build_change_figure(self, change: float, measure: Measure) -> list[FigurePart]:
+        """The figure has a sign, unless it rounds to 0."""
+        part = self._build_part(abs(change), measure)
+        if part.value != self.format_number(0, measure):
+            part.value = ("+" if change > 0 else "−") + part.value
+        return [part]
 
     def format_quantity(self, value: float, measure: Measure) -> str:
         return " ".join(

@@ -13,7 +13,7 @@ from app.domain.queries.queries import Aggregation, Measure, QueryMetric, QueryT
 from app.domain.stats.day_totals import DayTotals
 from app.models.entries import WorkoutEntry
 from app.schemas.queries import QueryCard
-from app.services.queries import current_state, diary, habits, weight
+from app.services.queries import current_state, diary, habits, measurements, mood, weight
 from app.services.queries.entry_samples import (
     list_meal_samples,
     list_nutrient_samples,
@@ -90,6 +90,11 @@ def _define_workout_metric(
     return _define_series(QueryTopic.WORKOUTS, series, "this_week")
 
 
+def _define_measurement(field: str, measure: Measure) -> MetricDefinition:
+    answer_query = partial(measurements.answer_measurement, field, measure)
+    return MetricDefinition(QueryTopic.MEASUREMENTS, answer_query, "all")
+
+
 def _get_fasting_minutes(day: DayTotals) -> float | None:
     return None if day.fasting_hours is None else day.fasting_hours * MINUTES_PER_HOUR
 
@@ -151,6 +156,10 @@ METRICS: dict[QueryMetric, MetricDefinition] = {
     QueryMetric.SLEEP: _define_series(
         QueryTopic.SLEEP, Series(Measure.DURATION, MEAN_FIRST, attrgetter("sleep_min"))
     ),
+    QueryMetric.MOOD: MetricDefinition(QueryTopic.MOOD, mood.answer_mood, "last_7_days"),
+    QueryMetric.WAIST: _define_measurement("waist_cm", Measure.LENGTH),
+    QueryMetric.HIPS: _define_measurement("hips_cm", Measure.LENGTH),
+    QueryMetric.BODY_FAT: _define_measurement("body_fat_percent", Measure.PERCENT),
     QueryMetric.LOGGED_DAYS: _define_series(
         QueryTopic.DIARY,
         Series(Measure.DAYS, COUNTING, lambda day: day.is_logged or None),

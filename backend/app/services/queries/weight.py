@@ -57,14 +57,11 @@ async def _answer_change(query: Query) -> QueryCard:
     if change_kg is None:
         return query.build_empty_card("too_few_weights")
 
-    [part] = formatter.build_figure(abs(change_kg), Measure.WEIGHT)
-    if part.value != formatter.format_number(0, Measure.WEIGHT):
-        part.value = ("+" if change_kg > 0 else "−") + part.value
     samples = [Sample(day, kg) for day, kg in trend.items() if day >= first_date]
     current = formatter.format_quantity(samples[-1].value, Measure.WEIGHT)
     return query.build_card(
         value=change_kg,
-        figure=[part],
+        figure=formatter.build_change_figure(change_kg, Measure.WEIGHT),
         caption=formatter.format_phrase("trend_change"),
         chart=build_trend_chart(query, samples, Measure.WEIGHT),
         note=formatter.format_phrase("trend_now", weight=current),

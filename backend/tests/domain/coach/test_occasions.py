@@ -84,3 +84,12 @@ def test_last_message_of_day_7_is_reserved_for_the_recap():
     coach_state = build_coach_state((8, 3), goal_day=7, message_count=1)
 
     assert choose_topic(time(17), coach_state) is None
+
+
+@pytest.mark.parametrize(("days_ago", "expected_topic"), [(6, None), (7, "low_mood")])
+def test_low_mood_is_repeated_only_after_a_week(days_ago, expected_topic):
+    coach_state = build_coach_state(low_mood_day_count=4)
+
+    topic = choose_topic(MORNING, coach_state, {"low_mood": TODAY - timedelta(days_ago)})
+
+    assert topic == expected_topic

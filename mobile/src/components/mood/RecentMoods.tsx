@@ -76,8 +76,8 @@ export function RecentMoods({ hasStatsLink }: { hasStatsLink: boolean }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingTop: spacing.xs },
-  header: { minHeight: sizes.touchTarget },
-  grid: { marginHorizontal: -spacing.xxs },
+  header: { minHeight: sizes.touchTarget, alignContent: 'center' },
+  grid: { marginHorizontal: -spacing.xxs, marginBottom: spacing.xs },
   // Seven widths of exactly 100/7 % can round to more than the row, and wrap.
   slot: { width: '14.28%', padding: spacing.xxs },
   cell: { height: CELL_HEIGHT, borderRadius: radius.tail },

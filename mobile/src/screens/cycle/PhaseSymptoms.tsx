@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { openMoodForm } from '@/components/mood/MoodForm';
@@ -10,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import type { CyclePrediction } from '@/domain/cycle/cycle';
 import { countSymptoms, selectDaysInRanges } from '@/domain/mood/mood';
 import { useRecords } from '@/hooks/useRecords';
+import { spacing } from '@/theme/tokens';
 
 const PHASES = ['menstrual', 'follicular', 'ovulatory', 'luteal'] as const;
 
@@ -31,7 +33,7 @@ export function PhaseSymptoms({ prediction }: { prediction: CyclePrediction | nu
         onPress={() => openMoodForm()}
       />
       {hasSymptoms && (
-        <Column gap="md">
+        <Column gap="md" style={styles.phases}>
           {countsByPhase.map(({ phase, counts }) => (
             <Column key={phase} gap="xs" role="group" aria-label={t(`cycle.phases.${phase}`)}>
               <Text variant="label">{t(`cycle.phases.${phase}`)}</Text>
@@ -52,3 +54,5 @@ export function PhaseSymptoms({ prediction }: { prediction: CyclePrediction | nu
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ phases: { paddingBottom: spacing.sm } });

@@ -3,8 +3,8 @@
 from datetime import timedelta
 from typing import Any
 
-from app.ai.chat_amounts import BodyWeight, Duration, Load, Volume
-from app.ai.chat_fields import AnswerPart, LongText, Text, Timing
+from app.ai.chat_amounts import BodyMeasurements, BodyWeight, Duration, Load, Volume
+from app.ai.chat_fields import AnswerPart, Text, Timing
 from app.domain.entries.entries import MealType, is_weight_outlier
 from app.domain.errors import AppError, ErrorCode
 from app.domain.habits.cycle import Flow
@@ -14,8 +14,11 @@ from app.schemas.base import RecordRead
 from app.schemas.cycle import CycleDayRead
 from app.schemas.entries import MealRead, WaterRead, WeightRead, WorkoutRead
 from app.schemas.fasts import FastRead
+from app.schemas.health_days import HealthDayRead
+from app.schemas.measurements import MeasurementRead
+from app.schemas.mood_days import MoodDayRead
 from app.schemas.promises import PromiseRead
-from app.services.chat.operations import promise, water, workout, workout_exercises
+from app.services.chat.operations import health, mood, promise, water, workout, workout_exercises
 from app.services.chat.operations.meal_changes import ItemChanges, build_item_changes
 from app.services.chat.turn_context import ChatTurnContext
 
@@ -32,12 +35,14 @@ class EntryChanges(Timing, Volume, workout.WorkoutAmounts, workout.Activity, Ite
     """The changes of the records that can be copied."""
 
 
-class RecordChanges(promise.PromiseOptions, EntryChanges, BodyWeight):
+class RecordChanges(
+    BodyMeasurements, mood.MoodValues, promise.PromiseOptions, EntryChanges, BodyWeight
+):
     plan: FastPlan | None = None
     started: Timing | None = None
     ended: Timing | None = None
     flow: Flow | None = None
-    note: LongText | None = None
+    steps: int | None = None
 
 
 def _list_keys(*parts: type[AnswerPart]) -> set[str]:
@@ -51,6 +56,9 @@ KEYS_BY_RECORD_TYPE: dict[type[RecordRead], set[str]] = {
     WeightRead: _list_keys(BodyWeight),
     FastRead: _list_keys(Duration) | {"plan", "started", "ended"},
     CycleDayRead: {"day", "flow", "note"},
+    MoodDayRead: _list_keys(mood.MoodValues) | {"remove"},
+    MeasurementRead: _list_keys(BodyMeasurements),
+    HealthDayRead: _list_keys(Duration) | {"steps"},
     PromiseRead: _list_keys(promise.PromiseOptions) | {"name"},
 }
 
@@ -76,6 +84,19 @@ async def build_changed_fields(
             return _change_fast(turn, record, changes)
         case PromiseRead():
             return _change_promise(turn, record, changes)
+    return _change_daily_record(turn, record, changes)
+
+
+def _change_daily_record(
+    turn: ChatTurnContext, record: RecordRead, changes: RecordChanges
+) -> dict[str, Any]:
+    match record:
+        case MoodDayRead():
+            return mood.build_mood_fields(changes, record, changes.remove)
+        case MeasurementRead():
+            return changes.convert_to_fields()
+        case HealthDayRead():
+            return health.build_health_fields(turn, record.date, changes, changes.steps)
     return changes.model_dump(include={"flow", "note"}, exclude_none=True)
 
 

@@ -5,15 +5,12 @@ from typing import Any, Literal
 
 from app.ai.chat_fields import Day, LongText
 from app.domain.habits.cycle import Flow
-from app.domain.sync.records import Collection, compute_next_version, derive_daily_id
-from app.models.cycle import CycleEntry
-from app.schemas.cycle import CycleDayRead, CycleDayWrite
+from app.domain.sync.records import Collection
+from app.schemas.cycle import CycleDayRead
 from app.schemas.messages import AnyCard
-from app.services.chat.cards import build_created_card, build_updated_card, report_rejection
 from app.services.chat.operations.base import Operation, OperationDefinition
+from app.services.chat.operations.daily import save_daily_fields
 from app.services.chat.turn_context import ChatTurnContext
-from app.services.habits.cycle import save_cycle_day
-from app.services.sync.records import find_record
 
 PROMPT = "period: [day, flow, note]. One per day. flow: spotting, light, medium or heavy."
 
@@ -34,18 +31,12 @@ async def apply_operation(turn: ChatTurnContext, operation: PeriodOperation) -> 
 
 async def save_day(turn: ChatTurnContext, day: date, fields: dict[str, Any]) -> AnyCard:
     """A date has one record, so a date that is already logged is updated with `fields`."""
-    record_id = derive_daily_id(turn.context.user.id, Collection.CYCLE_DAYS, day)
-    stored = await find_record(turn.context, CycleEntry, record_id)
-    if stored and stored.deleted_at is None:
-        previous = CycleDayRead.model_validate(stored)
-        if previous.flow == Flow.SPOTTING:
-            fields = DEFAULT_FIELDS | fields
-        with report_rejection(Collection.CYCLE_DAYS, previous.id):
-            write = CycleDayWrite(**turn.build_updated_fields(previous, fields))
-            return build_updated_card(previous, await save_cycle_day(turn.context, write))
-    version = compute_next_version(turn.context.now, stored.updated_at if stored else None)
-    write = CycleDayWrite(updated_at=version, date=day, **DEFAULT_FIELDS | fields)
-    return build_created_card(await save_cycle_day(turn.context, write))
+
+    def build_fields(stored: CycleDayRead | None) -> dict[str, Any]:
+        has_flow = stored is not None and stored.flow != Flow.SPOTTING
+        return fields if has_flow else DEFAULT_FIELDS | fields
+
+    return await save_daily_fields(turn, Collection.CYCLE_DAYS, day, build_fields)
 
 
 DEFINITION = OperationDefinition(PeriodOperation, PROMPT, apply_operation, Collection.CYCLE_DAYS)

@@ -14,7 +14,8 @@ query: metric, [range, aggregation, filter]. For every question about the user's
 card gives the answer, so reply without it.
   metric: kcal, protein, carbs, fat, sugar, meals (what or how often they ate), top_foods,
 workouts (count), workout_minutes, kcal_burned, distance, best_set, volume (lifted), water, weight,
-fasting_hours, steps, sleep, logged_days, entries (a day's log), promises; without range:
+fasting_hours, steps, sleep, mood, waist, hips, body_fat,
+logged_days, entries (a day's log), promises; without range:
 left_today, streak, weight_goal, goals, active_fast, cycle (next period).
   range: a day, this_week, last_week, this_month, last_month, this_year, last_year, last_30_days
 (any number), YYYY-MM, day..day or all. Last night's sleep is today.

@@ -46,6 +46,7 @@ async def list_matching_records(
     query = (
         select_records(turn.context, COLLECTIONS[collection].model)
         .where(_build_date_condition(turn, collection, record_filter.day))
+        .where(RECORD_TYPES[collection].row_filter)
         .order_by(RECORD_TYPES[collection].time_column.desc())
         .limit(MAX_SEARCHED_RECORD_COUNT)
     )

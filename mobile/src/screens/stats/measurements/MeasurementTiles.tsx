@@ -79,7 +79,9 @@ function TrendTile(props: {
   if (!first || !last) return null;
 
   const buildMetric = (value: number) => buildMeasurementMetric(name, value, { t, format });
-  const date = format.formatDate(first.date, { month: 'short', day: 'numeric' });
+  const date = format
+    .formatDate(first.date, { month: 'short', day: 'numeric' })
+    .replaceAll(' ', '\u00a0');
 
   function describeChange(change: number): string {
     const metric = buildMetric(Math.abs(change));

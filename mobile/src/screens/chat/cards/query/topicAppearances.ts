@@ -21,6 +21,8 @@ const TOPIC_APPEARANCES: Record<Schemas['QueryTopic'], Appearance> = {
   goals: { area: 'goal', icon: 'flag-outline' },
   steps: HEALTH_APPEARANCES.steps,
   sleep: HEALTH_APPEARANCES.sleep,
+  mood: RECORD_APPEARANCES.moodDays,
+  measurements: RECORD_APPEARANCES.measurements,
   diary: { area: 'coach', icon: 'notebook-outline' },
   streak: { area: 'coach', icon: 'fire' },
 };
