@@ -1,6 +1,7 @@
 import pytest
 
 from tests.fakes.answers import build_answer
+from tests.goal_steps import close_goal_set, create_goal
 
 DAILY = [1, 2, 3, 4, 5, 6, 7]
 
@@ -91,3 +92,27 @@ async def test_goal_is_checked_in(client, complete):
     await complete("Read a chapter")
 
     assert [item["met"] for item in await client.list_records("goalCheckIns")] == [True]
+
+
+@pytest.fixture
+async def closed_goal(client, clock):
+    goal = await create_goal(client, title="Read a chapter", metric="manual", target=1)
+    clock.set_time("2027-01-16T19:00Z")
+    (await close_goal_set(client)).raise_for_status()
+    return goal
+
+
+async def test_closed_goal_is_checked_in_on_day_8(client, complete, clock, closed_goal):
+    clock.set_time("2027-01-17T09:00Z")
+
+    await complete(closed_goal["title"], day="yesterday")
+
+    assert [goal["metDays"] for goal in await client.list_records("goals")] == [[7]]
+
+
+async def test_closed_goal_rejects_a_check_in_on_day_9(complete, clock, closed_goal):
+    clock.set_time("2027-01-18T09:00Z")
+
+    message = await complete(closed_goal["title"], day="2027-01-16")
+
+    assert [card["outcome"] for card in message["cards"]] == ["rejected"]

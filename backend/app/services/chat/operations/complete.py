@@ -20,15 +20,13 @@ from app.services.chat.operations.base import Operation, OperationDefinition
 from app.services.chat.operations.references import build_choice_error, build_not_found_error
 from app.services.chat.turn_context import ChatTurnContext
 from app.services.context import UserContext
-from app.services.goals.goal_progress import find_open_week
+from app.services.goals.goal_progress import find_open_week, list_progress_on_date
 from app.services.goals.goals import save_goal_check_in
 from app.services.habits.promise_checks import save_promise_check
 from app.services.habits.promises import list_schedules
 from app.services.sync.records import find_record, select_records
 
-PROMPT = """\
-complete: name, [day]. The user did one of the promises or goals in the context; name is its
-title."""
+PROMPT = "complete: name, [day]. The user did a promise or goal; name is its title."
 
 OUTCOME_PRIORITY = ("completed", "mission_required", "unchanged", "not_due")
 """Of several promises that match, those with the first of these outcomes are meant."""
@@ -46,7 +44,7 @@ async def apply_operation(turn: ChatTurnContext, operation: CompleteOperation) -
         day = turn.resolve_day(operation.day)
         if day > turn.context.today:
             raise AppError(ErrorCode.DATE_IN_FUTURE, f"day {day} is in the future.")
-    promises, goals = await _list_matches(turn, operation.name)
+    promises, goals = await _list_matches(turn, operation.name, day)
     if not promises and not goals:
         raise build_not_found_error(Collection.PROMISES)
     if len(goals) > 1:
@@ -61,20 +59,27 @@ async def apply_operation(turn: ChatTurnContext, operation: CompleteOperation) -
 
 
 async def _list_matches(
-    turn: ChatTurnContext, name: str
+    turn: ChatTurnContext, name: str, day: date
 ) -> tuple[list[DailyPromise], list[GoalProgress]]:
     query = select_records(turn.context, DailyPromise).order_by(DailyPromise.time)
     promises = list(await turn.context.session.scalars(query))
     if turn.chosen_record_id:
         return [promise for promise in promises if promise.id == turn.chosen_record_id], []
-    week = await find_open_week(turn.context)
-    goals = week.goals if week else []
+    goals = await _list_goals(turn.context, day)
     titles = [promise.title for promise in promises] + [goal.title for goal in goals]
     matching_titles = {titles[index] for index in list_matching_indexes(name, titles)}
     return (
         [promise for promise in promises if promise.title in matching_titles],
         [goal for goal in goals if goal.title in matching_titles],
     )
+
+
+async def _list_goals(context: UserContext, day: date) -> list[GoalProgress]:
+    """Return the set that includes `day`, or else the open set, whose check-in rejects `day`."""
+    if goals := await list_progress_on_date(context, day):
+        return goals
+    week = await find_open_week(context)
+    return week.goals if week else []
 
 
 async def _complete_promise(
