@@ -3,6 +3,7 @@
 from collections import Counter
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cache
 from itertools import groupby
 
 from app.domain.foods.food_names import build_name_key
@@ -51,10 +52,11 @@ async def answer_meal_list(query: Query) -> QueryCard:
 async def answer_top_foods(query: Query) -> QueryCard:
     names_by_key: dict[str, str] = {}
     meal_counts: Counter[str] = Counter()
+    get_name_key = cache(build_name_key)
     for meal in reversed(await list_meals(query, query.visible_dates)):
-        meal_names = {build_name_key(name): name for name in _list_food_names(meal)}
-        meal_counts.update(meal_names.keys())
-        names_by_key = meal_names | names_by_key
+        for key, name in {get_name_key(name): name for name in _list_food_names(meal)}.items():
+            meal_counts[key] += 1
+            names_by_key.setdefault(key, name)
     ranking = meal_counts.most_common(MAX_FOOD_ROWS)
     if not ranking:
         return query.build_empty_card()

@@ -15,30 +15,38 @@ from app.services.sync.records import select_records
 
 EntryT = TypeVar("EntryT", bound=Entry)
 
+FETCH_BATCH_SIZE = 250
+"""Other requests run between batches, so that years of entries do not block the event loop."""
+
 
 async def list_entries(
-    query: Query, model: type[EntryT], time_column: InstrumentedAttribute[Any], dates: DateRange
+    query: Query,
+    model: type[EntryT],
+    time_column: InstrumentedAttribute[Any],
+    dates: DateRange,
+    is_match: Callable[[EntryT], bool] = lambda _: True,
 ) -> list[EntryT]:
-    """Return the entries that count toward totals, whatever the filter."""
+    """Return the entries that count toward totals and satisfy `is_match`."""
     statement = (
         select_records(query.context, model)
         .where(~model.is_draft, model.local_date.between(*dates))
         .order_by(model.local_date, time_column)
+        .execution_options(yield_per=FETCH_BATCH_SIZE)
     )
-    return list(await query.context.session.scalars(statement))
+    entries = await query.context.session.stream_scalars(statement)
+    return [entry async for batch in entries.partitions() for entry in batch if is_match(entry)]
 
 
 async def list_meals(query: Query, dates: DateRange) -> list[MealEntry]:
-    meals = await list_entries(query, MealEntry, MealEntry.eaten_at, dates)
-    if query.meal_type:
-        return [meal for meal in meals if meal.meal_type == query.meal_type]
-    if food := query.filter_text:
-        return [
-            meal
-            for meal in meals
-            if is_name_match(food, meal.description) or _list_matching_items(query, meal)
-        ]
-    return meals
+    meal_type, food = query.meal_type, query.filter_text
+
+    def is_match(meal: MealEntry) -> bool:
+        if meal_type:
+            return meal.meal_type == meal_type
+        names = [meal.description, *(item["name"] for item in meal.items)]
+        return not food or any(is_name_match(food, name) for name in names)
+
+    return await list_entries(query, MealEntry, MealEntry.eaten_at, dates, is_match)
 
 
 async def list_workouts(query: Query, dates: DateRange) -> list[WorkoutEntry]:
@@ -56,9 +64,10 @@ async def list_workouts(query: Query, dates: DateRange) -> list[WorkoutEntry]:
 
 async def list_nutrient_samples(field_name: str, query: Query, dates: DateRange) -> list[Sample]:
     """For a food filter, a meal counts only with its matching items."""
+    food = None if query.meal_type else query.filter_text
     samples = []
     for meal in await list_meals(query, dates):
-        items = _list_matching_items(query, meal)
+        items = _list_matching_items(meal, food) if food else []
         item_sum = sum(getattr(item, field_name) for item in items)
         value = item_sum if items else getattr(meal, field_name)
         samples.append(Sample(meal.local_date, value, meal.description))
@@ -84,8 +93,6 @@ async def list_weight_samples(query: Query, dates: DateRange) -> list[Sample]:
     return [Sample(weight.local_date, weight.kg) for weight in weights]
 
 
-def _list_matching_items(query: Query, meal: MealEntry) -> list[MealItemRead]:
-    if query.meal_type or not query.filter_text:
-        return []
-    items = map(MealItemRead.model_validate, meal.items)
-    return [item for item in items if is_name_match(query.filter_text, item.name)]
+def _list_matching_items(meal: MealEntry, food: str) -> list[MealItemRead]:
+    matching_items = [item for item in meal.items if is_name_match(food, item["name"])]
+    return [MealItemRead.model_validate(item) for item in matching_items]
