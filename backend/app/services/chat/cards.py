@@ -18,6 +18,9 @@ from app.schemas.errors import ErrorRead, convert_validation_errors
 from app.schemas.messages import AnyCard
 from app.services.sync.collections import COLLECTIONS_BY_MODEL
 
+BOOKKEEPING_FIELDS = {*RecordRead.model_fields, "past_schedules", "alarm_changed_at"}
+"""No write restores these fields, so a card that listed one would offer Revert forever."""
+
 
 class CardError(Exception):
     """Rolls the operation back, and shows `card` as the reason."""
@@ -91,4 +94,4 @@ def _build_card(outcome: CardOutcome, record: SyncedRecord, **details: object) -
 
 
 def _dump_content(record: RecordRead) -> dict[str, Any]:
-    return record.model_dump(mode="json", by_alias=True, exclude=set(RecordRead.model_fields))
+    return record.model_dump(mode="json", by_alias=True, exclude=BOOKKEEPING_FIELDS)

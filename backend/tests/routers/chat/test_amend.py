@@ -149,6 +149,17 @@ async def test_promise_can_be_limited_to_weekends(send_answer, send_amend):
     assert (await send_amend(repeat=["weekends"]))["promises"][0]["repeatDays"] == [6, 7]
 
 
+async def test_card_of_a_promise_lists_only_revertible_fields(send_answer, clock):
+    await send_answer(build_promise_answer(repeat=["daily"]))
+    clock.set_time("2027-01-12T12:00Z")
+
+    records = await send_answer(
+        {"action": "amend", "entry": {"kind": "promise"}, "repeat": ["weekends"]}
+    )
+
+    assert set(records["messages"][-1]["cards"][0]["newValues"]) == {"repeatDays"}
+
+
 async def test_moved_period_day_asks_to_delete_the_old_one(send_answer, send_amend):
     await send_answer(build_period_answer(flow="heavy"))
 
