@@ -29,7 +29,9 @@ export function MealItems({ changes }: { changes: ItemChange[] }) {
 
 function ItemRow({ item, previous }: { item: MealItem; previous: MealItem | undefined }) {
   const { formatGrams, formatNumber } = useFormat();
-  const { describeCount, describeWeightAndSource } = useItemText();
+  const { describeCount, describeCountedPortion, describeWeightAndSource } = useItemText();
+  // A count that derives from the weight needs its unit: a splash of milk is not "×2".
+  const countText = item.quantity ? describeCount(item) : describeCountedPortion(item);
   const previousGrams = previous?.grams !== item.grams && previous?.grams;
   const kcalText = formatNumber(item.kcal);
   const previousKcalText = previous ? formatNumber(previous.kcal) : kcalText;
@@ -43,7 +45,7 @@ function ItemRow({ item, previous }: { item: MealItem; previous: MealItem | unde
             {` ${describeWeightAndSource(item)}`}
           </>
         ) : (
-          joinDetails([describeCount(item), describeWeightAndSource(item)])
+          joinDetails([countText, describeWeightAndSource(item)])
         )}
         {!previous && <ChangeLabel change="added" />}
       </Text>

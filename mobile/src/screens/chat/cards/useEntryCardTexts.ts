@@ -11,7 +11,7 @@ import { useFormat } from '@/hooks/useFormat';
 /** Returns the texts that the cards of all entry types share. */
 export function useEntryCardTexts(card: RecordCardData, entry: Entry) {
   const { t } = useTranslation();
-  const { formatRelativeDate, formatTime } = useFormat();
+  const { formatDate, formatRelativeDate, formatTime } = useFormat();
   const today = useToday();
   const summary = useEntrySummary(entry);
   const previous = useEntrySummary({ ...entry, record: revertChange(card, entry.record) } as Entry);
@@ -27,7 +27,7 @@ export function useEntryCardTexts(card: RecordCardData, entry: Entry) {
         ? preventLineBreaks(formatTime(getEntryTime(entry), timezone))
         : formatRelativeDate(localDate, today),
     copyText: card.copiedFromDate
-      ? t('cards.copiedFrom', { date: formatRelativeDate(card.copiedFromDate, today) })
+      ? t('cards.copiedFrom', { date: formatDate(card.copiedFromDate) })
       : undefined,
   };
 }
