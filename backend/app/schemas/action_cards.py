@@ -69,8 +69,10 @@ class SettingCard(Card):
         return {
             "unchanged": replies.UNCHANGED_REPLIES,
             "confirmation_required": action_replies.CAUTION_REPLIES,
-            "out_of_range": replies.NOTHING_SAVED_REPLIES,
         }.get(self.outcome)
+
+    def is_rejected(self) -> bool:
+        return self.outcome == "out_of_range"
 
 
 class MemoryCard(Card):

@@ -23,6 +23,9 @@ class Card(Schema):
         """Return the line that the model reads about this card in later messages."""
         return None
 
+    def is_rejected(self) -> bool:
+        return False
+
     def get_reply_override(self) -> dict[Locale, str] | None:
         """Return the text that replaces the model's reply, if the operation wrote nothing."""
         return None
@@ -90,3 +93,6 @@ class MessageCard(Card):
             *(self.choice.record_ids if self.choice else []),
         ]
         return [(self.collection, record_id) for record_id in record_ids if record_id]
+
+    def is_rejected(self) -> bool:
+        return self.outcome == CardOutcome.REJECTED

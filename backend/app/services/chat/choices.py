@@ -6,11 +6,12 @@ from app.domain.errors import AppError, ErrorCode
 from app.models.messages import Message
 from app.schemas.cards import CardChoice, MessageCard
 from app.schemas.chat import ChatRequest
-from app.schemas.messages import AnyCard, MessageContent
+from app.schemas.messages import MessageContent
 from app.schemas.record_set import RecordSet
 from app.services.chat.answer import parse_operation
-from app.services.chat.apply import apply_operations
+from app.services.chat.apply import AppliedOperations, apply_operations
 from app.services.chat.messages import collect_messages_with_records
+from app.services.chat.reply import replace_choice_request
 from app.services.chat.turn_context import ChatTurnContext
 from app.services.chat.user_state import load_user_state
 from app.services.context import UserContext, lock_user
@@ -28,20 +29,21 @@ async def apply_choice(
         raise AppError(ErrorCode.NOT_FOUND, f"Message {message_id} has no card {card_index}.")
     card = cards[card_index]
     if isinstance(card, MessageCard) and card.choice:
-        cards[card_index : card_index + 1] = await _apply_to_record(
-            context, message_id, card.choice, record_id
-        )
-        changes = {"cards": [item.model_dump(mode="json") for item in cards]}
+        applied = await _apply_to_record(context, message_id, card.choice, record_id)
+        cards[card_index : card_index + 1] = applied.cards
+        has_open_choice = any(isinstance(item, MessageCard) and item.choice for item in cards)
+        text = message.text if has_open_choice else replace_choice_request(message.text, applied)
+        changes = {"text": text, "cards": [item.model_dump(mode="json") for item in cards]}
         message = await update_record(context, Message, message_id, changes)
     return await collect_messages_with_records(context, [message])
 
 
 async def _apply_to_record(
     context: UserContext, message_id: UUID, choice: CardChoice, record_id: UUID
-) -> list[AnyCard]:
+) -> AppliedOperations:
     if record_id not in choice.record_ids:
         message = f"recordId {record_id} is not one of the card's choices."
         raise AppError(ErrorCode.VALIDATION_FAILED, message, field="recordId")
     request = ChatRequest(client_id=message_id, sent_at=choice.sent_at, timezone=choice.timezone)
     turn = ChatTurnContext(context, request, await load_user_state(context, request), record_id)
-    return (await apply_operations(turn, [parse_operation(choice.operation)])).cards
+    return await apply_operations(turn, [parse_operation(choice.operation)])

@@ -49,6 +49,14 @@ def choose_reply_text(turn: ChatTurnContext, answer: ChatAnswer, applied: Applie
     return text
 
 
+def replace_choice_request(text: str, applied: AppliedOperations) -> str:
+    """Return the reply `text` with the result of a choice in place of the request to choose."""
+    results = _list_overrides(applied) or [replies.DONE_REPLIES]
+    for locale, request_text in replies.CHOICE_REPLIES.items():
+        text = text.replace(request_text, "\n".join(texts[locale] for texts in results))
+    return text
+
+
 def choose_chips(
     user_state: UserState, answer: ChatAnswer, applied: AppliedOperations, records: RecordSet
 ) -> Chips:
@@ -64,8 +72,8 @@ def choose_chips(
 def _list_overrides(applied: AppliedOperations) -> list[dict[Locale, str]]:
     """Return the texts that replace a reply which may claim a write that did not happen."""
     overrides = []
-    if rejected_cards := _list_cards(applied, CardOutcome.REJECTED):
-        is_total = len(rejected_cards) == len(applied.cards)
+    if rejected_count := sum(card.is_rejected() for card in applied.cards):
+        is_total = rejected_count == len(applied.cards)
         overrides.append(
             replies.NOTHING_SAVED_REPLIES if is_total else replies.PARTLY_SAVED_REPLIES
         )

@@ -148,3 +148,17 @@ async def test_record_outside_the_choices_is_rejected(client, choice_reply):
 
 async def test_another_user_cannot_choose(create_client, choice_reply):
     assert (await post_choice(await create_client(), choice_reply)).status_code == 404
+
+
+async def test_choice_replaces_the_request_to_choose(client, choice_reply):
+    response = await post_choice(client, choice_reply)
+
+    assert get_reply(response.json())["text"] == "Here you go."
+
+
+async def test_choice_of_a_deletion_asks_for_its_confirmation(client, send_answer, choice_reply):
+    reply = get_reply(await send_answer(build_reference_answer("delete", MONDAY_WEIGHT)))
+
+    response = await post_choice(client, reply)
+
+    assert get_reply(response.json())["text"].startswith("Tap Delete")

@@ -74,3 +74,12 @@ async def test_first_protein_target_reports_the_default_that_it_replaced(client,
     [card] = (await set_target("protein", 140, "g"))["cards"]
 
     assert (card["previousValue"], card["wasDefault"]) == (default_grams, True)
+
+
+async def test_rejected_setting_beside_a_stored_one_is_reported_as_partly_saved(send_answer):
+    records = await send_answer(
+        {"action": "set", "target": "water", "amount": 9, "unit": "glasses"},
+        {"action": "set", "target": "calories", "amount": 300, "unit": "kcal"},
+    )
+
+    assert records["messages"][-1]["text"].startswith("I couldn't save all of that.")
