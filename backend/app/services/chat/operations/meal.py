@@ -29,7 +29,7 @@ PROMPT = f"""\
 meal: items, [type, stated, day, time, confidence]. One per sitting; drinks with calories too. type:
 breakfast, lunch, dinner or snack. An item: name, unit, amount, then your estimate of its total
 grams, kcal, protein, carbs, fat, sugar, [size, english, stated]. unit: count ("2 eggs"), described
-("a splash", a photo), unstated (no amount given), {", ".join(FoodUnit)}.
+("a splash", a photo), unstated (no amount given), {", ".join(FoodUnit)} (a pack).
 Without a number, amount is 1. size: small, medium or large. english: its English name if name is
 not; cooked unless it says raw or dry.
 A food in saved_foods is one item, with exactly that name."""

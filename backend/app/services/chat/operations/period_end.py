@@ -12,7 +12,9 @@ from app.services.chat.operations.base import Operation, OperationDefinition
 from app.services.chat.turn_context import ChatTurnContext
 from app.services.habits.cycle import end_period
 
-PROMPT = "period_end: [day, start_day]. The period ended; code fills its days."
+PROMPT = """\
+period_end: [day, start_day]. The period ended, or has lasted since start_day; code fills its
+days."""
 
 
 class PeriodEndOperation(Operation):
