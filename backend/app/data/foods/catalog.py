@@ -18,8 +18,8 @@ NEUTRAL_TOKENS = frozenset(
 ACCOMPANIMENT = re.compile(r" (with|in|on) .*", re.IGNORECASE)
 QUANTITY_TOKEN = re.compile(r"\d[^%]*")
 LEADING_MEASURE = re.compile(
-    r"\b(glass|cup|bowl|plate|slice|piece|can|bottle|vaso|taza|plato|rebanada|trozo|lata)e?s?"
-    r" (of|de) ",
+    r"\b(glass|cup|bowl|plate|slice|piece|can|bottle|vaso|copa|taza|plato|rebanada|trozo|lata)"
+    r"e?s? (of|de) ",
     re.IGNORECASE,
 )
 MAX_QUERY_TOKEN_COUNT = 16
