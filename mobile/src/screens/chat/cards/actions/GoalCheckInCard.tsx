@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
+import { useGoals } from '@/components/goals/useGoals';
 import { Button } from '@/components/ui/Button';
+import { isGoalOpen } from '@/domain/goals/goals';
 import { joinDetails } from '@/domain/text';
 import { useRecord } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
@@ -12,7 +14,7 @@ import { useDateDetail } from './useDateDetail';
 export function GoalCheckInCard({ card }: { card: Schemas['GoalCheckInCard'] }) {
   const { t } = useTranslation();
   const { saveRecord, deleteRecord } = useWrites();
-  const goal = useRecord('goals', card.goalId);
+  const goal = useGoals().find(({ id }) => id === card.goalId);
   const storedCheckIn = useRecord('goalCheckIns', card.checkInId);
   const dateDetail = useDateDetail(card.date);
   if (!goal?.title) return null;
@@ -21,7 +23,7 @@ export function GoalCheckInCard({ card }: { card: Schemas['GoalCheckInCard'] }) 
   // Without a check-in, an `unchanged` goal was met by the day's entries.
   const isMet =
     storedCheckIn?.deletedAt === null ? storedCheckIn.met : card.outcome === 'unchanged';
-  const isEditable = card.outcome === 'completed' && goal.state !== 'closed' && !goal.deletedAt;
+  const isEditable = card.outcome === 'completed' && (isGoalOpen(goal) || goal.isProvisional);
 
   function toggleCheckIn() {
     if (!isMet) return saveRecord('goalCheckIns', checkIn);

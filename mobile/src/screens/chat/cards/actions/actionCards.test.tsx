@@ -12,6 +12,7 @@ import {
   NOW,
   TODAY,
 } from '@test/builders';
+import { buildGoal } from '@test/goalBuilders';
 import { pressControl, renderApp } from '@test/renderApp';
 
 let api: InMemoryApi;
@@ -126,4 +127,23 @@ test('Revert makes a first protein target follow the calories again', async () =
   await pressControl('Revert');
 
   expect(api.account.targets.proteinTargetG).toBeNull();
+});
+
+test("Undo removes a closed goal's check-in on its day 8", async () => {
+  const goal = buildGoal({ state: 'closed', isProvisional: true, startDate: '2027-01-03' });
+  const checkIn = { goalId: goal.id, date: '2027-01-09' };
+  const checkInId = deriveDailyId(goal.id, 'goalCheckIns', checkIn.date);
+  api.storeRecord('goals', goal);
+  api.storeRecord('goalCheckIns', { ...buildSyncColumns(), ...checkIn, id: checkInId, met: true });
+  await renderCard({
+    kind: 'goal_check_in',
+    outcome: 'completed',
+    wasMarkedMissed: false,
+    checkInId,
+    ...checkIn,
+  });
+
+  await pressControl('Undo');
+
+  expect(screen.queryByText(/Goal met/)).not.toBeOnTheScreen();
 });
