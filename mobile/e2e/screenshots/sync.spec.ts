@@ -56,7 +56,7 @@ test('a setting that another device changed later @main', async ({ phone }) => {
   await phone.setOffline(true);
   await phone.openTab('Profile');
   await phone.getButton(t('settings.title')).click();
-  await phone.getButton(new RegExp(t('targets.calorieTarget'))).click();
+  await phone.getButton(new RegExp(`^${t('targets.calorieTarget')}`)).click();
   await phone.getSheet().getByRole('textbox').fill('1800');
   await phone.getButton(t('common.save')).click();
   await phone.getButton(t('common.back')).click();

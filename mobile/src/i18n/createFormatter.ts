@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Failure } from '@/api/errors';
-import { shiftDate, toCalendarDate, type LocalDate } from '@/domain/dates';
+import { countDaysBetween, shiftDate, toCalendarDate, type LocalDate } from '@/domain/dates';
 import type { NumberRule } from '@/domain/numbers';
 import { convertToFeetAndInches } from '@/domain/profile/height';
 import {
@@ -21,6 +21,8 @@ export type Formatter = ReturnType<typeof createFormatter>;
 /** An arbitrary date, for formatting a time or a weekday that belongs to none. */
 const REFERENCE_DATE = '2024-01-01';
 const SHORT_DATE: Intl.DateTimeFormatOptions = { weekday: 'short', month: 'short', day: 'numeric' };
+/** Within half a year of today, a month and a day name one date. */
+const MAX_DAYS_WITHOUT_YEAR = 182;
 
 /** Constructing an Intl formatter is slow on Hermes, so each one is built once. */
 function cacheByOptions<Options, Value>(create: (options: Options) => Value) {
@@ -116,7 +118,8 @@ export function createFormatter(t: TFunction, settings: DeviceSettings) {
       if (date === today) return t('common.today');
       if (date === shiftDate(today, -1)) return t('common.yesterday');
       if (date === shiftDate(today, 1)) return t('common.tomorrow');
-      return formatDate(date);
+      const isDistant = Math.abs(countDaysBetween(date, today)) > MAX_DAYS_WITHOUT_YEAR;
+      return formatDate(date, isDistant ? { dateStyle: 'medium' } : SHORT_DATE);
     },
 
     formatFailure(failure: Failure): string {

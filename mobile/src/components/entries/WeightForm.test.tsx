@@ -63,3 +63,11 @@ test.each([
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
+
+test('a date of another year is shown with its year', async () => {
+  const { services } = await openWeightForm();
+
+  await pickDateTime(services, 'Date', '2025-05-05T12:00Z');
+
+  expect(screen.getByText('May 5, 2025')).toBeOnTheScreen();
+});
