@@ -94,7 +94,7 @@ function TrackedCycle() {
         />
         {prediction && <EstimateDisclaimer prediction={prediction} />}
       </Column>
-      <PhaseSymptoms prediction={prediction} />
+      {outlook?.kind !== 'stale' && <PhaseSymptoms prediction={prediction} />}
       {prediction && prediction.cycles.length > 0 && <CycleHistory prediction={prediction} />}
       <PauseSection isPaused={outlook?.kind === 'paused'} />
     </>
