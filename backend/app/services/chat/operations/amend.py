@@ -28,7 +28,7 @@ amend: entry, [name, type, remove, add, change, scale, amounts as above, stated,
 keys as above]. Only what changes; also for the answer to your question about a draft. For a meal,
 remove: item names; add: items; to replace an item, use both. change: a list of {name, [unit,
 amount, grams, size, stated]} with an item's new total. scale: 0.5 for half of all. A fast takes
-started or ended: {day, time}."""
+started or ended: {day, time}. stated is the whole entry's; one item's goes in change."""
 
 DailyRead = CycleDayRead | MoodDayRead | MeasurementRead | HealthDayRead
 MOVED_FIELDS = {

@@ -21,6 +21,7 @@ left_today, streak, weight_goal, goals, active_fast, cycle (next period).
 (any number), YYYY-MM, day..day or all. Last night's sleep is today.
   aggregation: total, mean, change, max, min or last. filter: an activity, an exercise, a promise,
 a food in the user's words, or breakfast, lunch, dinner or snack.
+Omit what is not asked: code picks a fitting range and aggregation.
   "My longest run?": {"action":"query","metric":"distance","range":"all","aggregation":"max",\
 "filter":"running"}"""
 
