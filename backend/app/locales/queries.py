@@ -244,6 +244,12 @@ PHRASES = {
         "예측을 일시 중지했어요.",
         "予測は一時停止中です。",
     ),
+    "no_distance": build_texts(
+        "No distance logged for this.",
+        "No hay ninguna distancia registrada.",
+        "기록된 거리가 없어요.",
+        "距離の記録はありません。",
+    ),
     "no_data": build_texts(
         "Nothing logged for this.",
         "No hay registros de esto.",

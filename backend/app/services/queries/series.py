@@ -68,7 +68,9 @@ async def answer_series(series: Series, query: Query) -> QueryCard:
     samples = await series.list_samples(query, query.visible_dates)
     value = aggregate_samples(samples, aggregation)
     if value is None:
-        return query.build_empty_card()
+        # A workout can be logged without its distance.
+        is_distance = series.measure == Measure.DISTANCE
+        return query.build_empty_card("no_distance" if is_distance else "no_data")
     if aggregation in SELECTING_AGGREGATIONS:
         return await _answer_selection(series, query, samples)
     if count_days(query.dates) == 1:

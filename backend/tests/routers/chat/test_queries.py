@@ -247,3 +247,11 @@ async def test_every_metric_has_a_result_for_the_demo_account(create_client, ope
         ]
 
     assert {card.metric for card in cards if card.value is None} <= {QueryMetric.ACTIVE_FAST}
+
+
+async def test_run_without_a_distance_is_not_reported_as_absent(client, ask):
+    await log_entry(client, "workouts", "2027-01-09", activity="Running", durationMin=30)
+
+    card = await ask("distance", filter="running")
+
+    assert card["caption"] == "No distance logged for this."
