@@ -27,6 +27,12 @@ test('the sugar of a meal with only calories is unknown', () => {
   expect(sumMinorNutrient([buildMeal({ items })], TODAY, 'sugarG').value).toBeNull();
 });
 
+test('the sugar of a saved food whose label omits it is unknown', () => {
+  const item = { ...buildManualItem('Oat bar', { kcal: 160 }), nutritionSource: 'saved' as const };
+
+  expect(sumMinorNutrient([buildMeal({ items: [item] })], TODAY, 'sugarG').value).toBeNull();
+});
+
 test('a draft does not count', () => {
   const meals = [buildMeal({ fiberG: 6 }), buildMeal({ fiberG: 4, isDraft: true })];
 

@@ -44,9 +44,9 @@ export function sumMinorNutrient(
   return { value: sumBy(values, (value) => value), isPartial: values.length < items.length };
 }
 
-/** `sugarG` is not nullable: a typed item that has neither sugar nor fiber stores unknown as 0. */
+/** `sugarG` is not nullable: typed figures or a label without sugar and fiber store unknown as 0. */
 function findKnownValue(item: MealItem, nutrient: MinorNutrient): number | null {
-  const isSugarUnknown =
-    item.nutritionSource === 'stated' && item.sugarG === 0 && typeof item.fiberG !== 'number';
+  const isUserSupplied = item.nutritionSource === 'stated' || item.nutritionSource === 'saved';
+  const isSugarUnknown = isUserSupplied && item.sugarG === 0 && typeof item.fiberG !== 'number';
   return nutrient === 'sugarG' && isSugarUnknown ? null : (item[nutrient] ?? null);
 }
