@@ -45,6 +45,11 @@ def test_percentage_decides_the_match(query):
     assert search_foods(query)[0].id == "1_percent_milk"
 
 
+@pytest.mark.parametrize("query", ["canned tomatoes", "canned chicken"])
+def test_canned_ingredient_ranks_above_its_soup(query):
+    assert "soup" not in search_foods(query)[0].get_name(Locale.EN).lower()
+
+
 def test_lean_ratio_is_a_percentage():
     assert "93% lean" in search_foods("93/7 ground beef")[0].get_name(Locale.EN)
 

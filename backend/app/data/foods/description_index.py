@@ -15,10 +15,11 @@ _DEFAULT_DETAIL = re.compile(
     r"\(.*?\)|\b(NFS|NS as to [^,]*|raw|cooked|boiled|drained|plain|regular|(dry|moist) heat"
     r"|without salt|no added fat|mixed species|mature seeds|ready-to-\w+)\b"
 )
-# USDA's class name before the food's own, as in "Fish, haddock".
+# USDA's class name before the food's own, as in "Fish, haddock". "Soup" is excluded, because
+# "Soup, tomato, canned" is not canned tomato.
 _CLASS_NAME = re.compile(
     "(Alcoholic beverage|Beverages|Bread|Candies|Cheese|Cookie|Crustaceans|Fish|Game meat|Melons"
-    "|Mollusks|Mushrooms|Nuts|Sauce|Seeds|Snacks|Soup|Spices|Squash|Tea),"
+    "|Mollusks|Mushrooms|Nuts|Sauce|Seeds|Snacks|Spices|Squash|Tea),"
 )
 _INGREDIENT_FORM = re.compile(
     r"\b(baby ?food|toddler|infant|powder|mix|oil|flour|dehydrated|concentrate|condensed"
@@ -38,7 +39,7 @@ class Description(NamedTuple):
 
 
 class DescriptionIndex:
-    """Every method returns the best match first: prepared, unbranded, then with fewest details."""
+    """Every method returns the best match first: prepared, unbranded, no soup, fewest details."""
 
     def __init__(self, foods: Iterable[Food]) -> None:
         descriptions = sorted(map(_parse_description, foods), key=lambda item: item.rank)
@@ -80,6 +81,7 @@ def _parse_description(food: Food) -> Description:
     rank = (
         bool(_INGREDIENT_FORM.search(text)),
         bool(_BRAND_NAME.search(text)),
+        "soup" in tokens,
         len(essential_tokens) - class_token_count,
         len(text),
     )

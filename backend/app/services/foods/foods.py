@@ -16,7 +16,15 @@ async def search_foods(session: AsyncSession, query: str, locale: Locale) -> lis
     result = load_food_catalog().search_foods(query, locale, MAX_RESULT_COUNT)
     foods = [_localize_food(food, locale, result.is_approximate) for food in result.foods]
     products = await search_products(session, query)
-    return foods + [_convert_product(product, locale) for product in products]
+    return _remove_duplicates(foods) + [_convert_product(product, locale) for product in products]
+
+
+def _remove_duplicates(foods: list[FoodRead]) -> list[FoodRead]:
+    """Keep the first food of each name. The catalog's tables overlap, with different figures."""
+    foods_by_name: dict[str, FoodRead] = {}
+    for food in foods:
+        foods_by_name.setdefault(food.name, food)
+    return list(foods_by_name.values())
 
 
 def _localize_food(food: Food, locale: Locale, is_approximate: bool) -> FoodRead:

@@ -29,6 +29,12 @@ async def test_names_say_cooked_or_raw(client):
     assert [food["name"] for food in foods[:2]] == ["Chicken breast, cooked", "Chicken breast, raw"]
 
 
+async def test_food_in_two_tables_is_listed_once(client):
+    foods = await client.get_json("/foods", query="olive oil")
+
+    assert [food["id"] for food in foods if food["name"] == "Olive oil"] == ["olive_oil"]
+
+
 async def test_names_follow_the_account_locale(create_client):
     client = await create_client(locale="ko")
 
