@@ -22,6 +22,8 @@ export function DailyCard<C extends DailyCollection>(props: {
   const dateText = format.formatRelativeDate(record.date, today);
   const valueText = describeValues(record, context);
   const { mood = null, note = null } = 'mood' in record ? record : {};
+  // The `valueText` of a mood record can be a whole note, which the compact form cannot fit.
+  const moodText = mood ? t(`mood.moods.${mood}`) : dateText;
   return (
     <RecordCard
       card={card}
@@ -31,7 +33,7 @@ export function DailyCard<C extends DailyCollection>(props: {
       title={t(`entries.types.${collection}`)}
       heading={valueText}
       subtitle={joinDetails([t(`entries.types.${collection}`), dateText])}
-      compactValue={mood ? t(`mood.moods.${mood}`) : dateText}
+      compactValue={collection === 'moodDays' ? moodText : valueText}
       onEdit={() => openForm(record.date)}
     >
       {note !== null && note !== valueText && <Text tone="textMuted">{note}</Text>}

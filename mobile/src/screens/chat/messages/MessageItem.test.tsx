@@ -9,16 +9,19 @@ import {
   buildReport,
   buildWater,
 } from '@test/builders';
+import { buildTypedHealthDay } from '@test/dailyBuilders';
 import { pressControl, renderApp } from '@test/renderApp';
 
 const YESTERDAY = '2027-01-09T12:00:00.000Z';
 const water = buildWater({ glasses: 3 });
 const createdCard = buildRecordCard({ recordId: water.id });
+const healthDay = buildTypedHealthDay({ steps: 9000, sleepMin: null });
 const report = buildReport({ body: 'You ran today.' });
 
 function renderMessages(...messages: Partial<Message>[]) {
   const api = new InMemoryApi(buildAccount());
   api.storeRecord('water', water);
+  api.storeRecord('healthDays', healthDay);
   api.storeRecord('reports', report);
   for (const message of messages) api.storeRecord('messages', buildMessage(message));
   return renderApp(api);
@@ -37,6 +40,14 @@ test('a compact card expands to show Undo', async () => {
   await pressControl(/3 glasses/);
 
   expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
+test('a compact card of typed steps shows their count', async () => {
+  const card = buildRecordCard({ collection: 'healthDays', recordId: healthDay.id });
+
+  await renderMessages({ cards: [card], createdAt: YESTERDAY });
+
+  expect(screen.getByRole('button', { name: /9,000 steps/ })).toBeOnTheScreen();
 });
 
 test('a card says that a later message changed its record', async () => {
