@@ -84,7 +84,7 @@ class Query:
     def _build_title(self) -> str:
         parts = [self._get_filter_name(), self.range_label]
         # The figure's unit names these metrics, so a filter replaces their name.
-        is_name_implied = self.topic == QueryTopic.WORKOUTS or self.metric in (
+        is_name_implied = self._is_workout_total() or self.metric in (
             QueryMetric.MEALS,
             QueryMetric.ENTRIES,
             QueryMetric.PROMISES,
@@ -92,6 +92,10 @@ class Query:
         if not (self.filter_text and is_name_implied):
             parts.insert(0, METRIC_NAMES[self.metric][self.formatter.language])
         return " · ".join(capitalize_text(part) for part in parts if part)
+
+    def _is_workout_total(self) -> bool:
+        is_strength_metric = self.metric in (QueryMetric.BEST_SET, QueryMetric.VOLUME)
+        return self.topic == QueryTopic.WORKOUTS and not is_strength_metric
 
     def _get_filter_name(self) -> str | None:
         if self.meal_type:

@@ -132,3 +132,11 @@ async def test_a_month_by_chat_and_by_form_has_the_right_volume(send_answer):
     card = get_card(await send_answer(query))
 
     assert card["value"] == 3 * 3 * 8 * (60 + 62.5 + 65 + 67.5)
+
+
+async def test_a_best_set_card_names_its_metric_and_its_filter(send_answer):
+    await send_answer(TWO_EXERCISES)
+
+    card = get_card(await send_answer({"action": "query", "metric": "best_set", "filter": "bench"}))
+
+    assert card["title"] == "Best set · Bench · All time"
