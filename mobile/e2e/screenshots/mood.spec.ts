@@ -98,6 +98,8 @@ test('the chat cards of daily records', async ({ phone, page }) => {
   await phone.openQuickAdd();
   await phone.getButton(t('entries.types.moodDays')).click();
   await page.getByLabel(t('mood.note'), { exact: true }).fill('I want to die');
+  await phone.captureScreen('mood-form-crisis');
+
   await phone.getButton(t('common.save')).click();
   await phone.captureScreen('mood-crisis');
 });

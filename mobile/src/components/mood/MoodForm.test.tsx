@@ -75,3 +75,9 @@ test('a crisis note shows the helpline after an offline save', async () => {
   expect(screen.getByText("You're not alone")).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Call 988' })).toBeOnTheScreen();
 });
+
+test('an empty calendar invites a first mood', async () => {
+  await openForm();
+
+  expect(screen.getByText('Log how you feel to fill in this calendar.')).toBeOnTheScreen();
+});

@@ -38,10 +38,8 @@ export function RecentMoods({ hasStatsLink }: { hasStatsLink: boolean }) {
       insight: findMoodInsight(days, moodDays),
     };
   }, [today, moodDays, records]);
-  const summary = t('mood.recentSummary', {
-    logged: moods.filter(Boolean).length,
-    total: DAY_COUNT,
-  });
+  const moodCount = moods.filter(Boolean).length;
+  const summary = t('mood.recentSummary', { logged: moodCount, total: DAY_COUNT });
 
   function openStats(): void {
     closeAllSheets();
@@ -68,7 +66,7 @@ export function RecentMoods({ hasStatsLink }: { hasStatsLink: boolean }) {
       <Text variant="caption" tone="textMuted">
         {insight
           ? t(`mood.insights.${insight.side}`, { days: insight.dayCount })
-          : t('mood.insightPending')}
+          : t(moodCount > 0 ? 'mood.insightPending' : 'mood.emptyPeriod')}
       </Text>
     </Card>
   );
