@@ -16,10 +16,11 @@ import { useHistoryDate } from './useHistoryDate';
 
 interface ExerciseSummaryProps {
   performances: Performance[];
-  hasLockedDays: boolean;
+  /** False if there can be workouts before `performances`. */
+  isComplete: boolean;
 }
 
-export function ExerciseSummary({ performances, hasLockedDays }: ExerciseSummaryProps) {
+export function ExerciseSummary({ performances, isComplete }: ExerciseSummaryProps) {
   const { t } = useTranslation();
   const { formatNumber, formatWeightValue, weightUnit } = useFormat();
   const { describeSet } = useSetTexts();
@@ -30,7 +31,7 @@ export function ExerciseSummary({ performances, hasLockedDays }: ExerciseSummary
   const bestDate = performances.find((item) => item.sets.includes(bestSet))?.localDate;
   const oneRepMaxKg = estimateOneRepMaxKg(bestSet);
   const unit = t(`units.${weightUnit.name}`);
-  const windowText = hasLockedDays && t('strength.history.window', { days: HISTORY_WINDOW_DAYS });
+  const windowText = !isComplete && t('strength.history.window', { days: HISTORY_WINDOW_DAYS });
   return (
     <>
       <Row>

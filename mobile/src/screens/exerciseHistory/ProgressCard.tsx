@@ -21,6 +21,8 @@ import { AXIS_LABEL_WIDTH, PLOT_HEIGHT, usePlotProps } from '../stats/charts/use
 
 const MAX_POINT_COUNT = 30;
 const LINE_THICKNESS = 2.5;
+/** The axis starts below the lowest value, because the chart clips a point on its bottom edge. */
+const AXIS_MINIMUM_RATIO = 0.95;
 
 interface ProgressCardProps {
   performances: Performance[];
@@ -77,7 +79,7 @@ export function ProgressCard({ performances, metrics }: ProgressCardProps) {
 
 function ProgressPlot({ width, values }: { width: number; values: number[] }) {
   const color = useTheme().colors.area.workout;
-  const axis = computeAxis(Math.min(...values), Math.max(...values));
+  const axis = computeAxis(Math.min(...values) * AXIS_MINIMUM_RATIO, Math.max(...values));
   const plotProps = usePlotProps(width, axis);
   return (
     <LineChart

@@ -10,11 +10,15 @@ async function repeatPushDay(units: 'metric' | 'imperial' = 'metric') {
   const api = new InMemoryApi(buildAccount({ units }));
   const exercises = [buildExercise({ sets: [buildSet({ loadKg: EXACT_LOAD_KG })] })];
   api.storeRecord('workouts', buildWorkout({ activity: 'Push day', exercises }));
-  await renderApp(api);
+  const { services } = await renderApp(api);
   await pressControl('Quick add');
   await pressControl(/Workout$/);
   await pressControl(/Push day/);
-  return { getSavedSets: () => api.listRecords('workouts')[1]?.exercises?.[0]?.sets };
+  return {
+    api,
+    services,
+    getSavedSets: () => api.listRecords('workouts')[1]?.exercises?.[0]?.sets,
+  };
 }
 
 test('an untouched load in pounds keeps the exact stored kilograms', async () => {
@@ -52,4 +56,28 @@ test('a set can be a warm-up', async () => {
   await pressControl('Save');
 
   expect(getSavedSets()).toMatchObject([{ isWarmUp: true }, { isWarmUp: false }]);
+});
+
+test('a cardio workout does not take the time of an unfinished strength workout', async () => {
+  const { api, services } = await repeatPushDay();
+  await pressControl('Close');
+  services.clock.setTime('2027-01-12T17:00:00Z');
+  await pressControl('Quick add');
+  await pressControl(/Workout$/);
+
+  await pressControl('Cardio and sport', 'radio');
+  await fillField('Activity', 'Walk');
+  await fillField('Duration', '30');
+  await pressControl('Save');
+
+  expect(api.listRecords('workouts')[1]).toMatchObject({ localDate: '2027-01-12' });
+});
+
+test('an offline history limits its best set to the last 30 days', async () => {
+  const { api } = await repeatPushDay();
+  api.isReachable = false;
+
+  await pressControl('History of Bench press');
+
+  expect(await screen.findByText('Best set · last 30 days')).toBeOnTheScreen();
 });

@@ -52,17 +52,21 @@ function WorkoutForm(props: WorkoutFormProps) {
   const navigateFromSheet = useNavigateFromSheet();
   const scrollToTop = use(ScrollSheetToTopContext);
   const editor = useEntryEditor('workouts', props);
-  const [time, setTime] = useState(unfinished ? new Date(unfinished.at) : editor.initialTime);
+  const [cardioTime, setCardioTime] = useState(editor.initialTime);
+  const [strengthTime, setStrengthTime] = useState(
+    unfinished ? new Date(unfinished.at) : editor.initialTime,
+  );
   const [kind, setKind] = useState<WorkoutKind>(
     unfinished || record?.exercises ? 'strength' : 'cardio',
   );
   const [isPicking, setIsPicking] = useState(false);
-  const cardio = useCardioForm({ editor, record, time });
-  const strength = useStrengthForm({ editor, record, time }, unfinished?.values);
-  const timeError = useFieldSchemas().buildEntryTimeSchema().safeParse(time).error?.issues[0];
+  const cardio = useCardioForm({ editor, record, time: cardioTime });
+  const strength = useStrengthForm({ editor, record, time: strengthTime }, unfinished?.values);
   const isStrength = kind === 'strength';
+  const time = isStrength ? strengthTime : cardioTime;
+  const timeError = useFieldSchemas().buildEntryTimeSchema().safeParse(time).error?.issues[0];
   const hasExercises = strength.values.exercises.length > 0;
-  const input = { at: time.toISOString(), values: strength.values };
+  const input = { at: strengthTime.toISOString(), values: strength.values };
 
   useStoreWorkout(input, { isEnabled: !record });
   const isEdited = strength.isDirty || time.getTime() !== editor.initialTime.getTime();
@@ -81,7 +85,13 @@ function WorkoutForm(props: WorkoutFormProps) {
 
   function discardWorkout(): void {
     strength.clearValues();
-    setTime(editor.initialTime);
+    setStrengthTime(editor.initialTime);
+  }
+
+  /** Both kinds share a picked time until the strength workout has an exercise. */
+  function changeTime(pickedTime: Date): void {
+    if (isStrength || !hasExercises) setStrengthTime(pickedTime);
+    if (!isStrength || !hasExercises) setCardioTime(pickedTime);
   }
 
   async function saveWorkout(): Promise<void> {
@@ -107,7 +117,7 @@ function WorkoutForm(props: WorkoutFormProps) {
         value={time}
         timezone={editor.timezone}
         error={timeError?.message}
-        onChange={setTime}
+        onChange={changeTime}
         accessory={
           editor.deleteEntry && (
             <IconButton
