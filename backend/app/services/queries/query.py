@@ -82,7 +82,7 @@ class Query:
         return card.model_copy(update={"note": None, "link": None})
 
     def _build_title(self) -> str:
-        parts = [self._get_filter_name(), self.range_label]
+        parts = [self._get_filter_name(), self._build_range_label()]
         # The figure's unit names these metrics, so a filter replaces their name.
         is_name_implied = self._is_workout_total() or self.metric in (
             QueryMetric.MEALS,
@@ -92,6 +92,12 @@ class Query:
         if not (self.filter_text and is_name_implied):
             parts.insert(0, METRIC_NAMES[self.metric][self.formatter.language])
         return " · ".join(capitalize_text(part) for part in parts if part)
+
+    def _build_range_label(self) -> str | None:
+        """A partly locked range is labelled with `visible_dates`, which the result covers."""
+        dates = self.visible_dates
+        is_partly_locked = self.has_locked_days and dates.start <= dates.end
+        return self.formatter.format_range(dates) if is_partly_locked else self.range_label
 
     def _is_workout_total(self) -> bool:
         is_strength_metric = self.metric in (QueryMetric.BEST_SET, QueryMetric.VOLUME)

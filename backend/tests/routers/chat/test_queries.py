@@ -232,6 +232,21 @@ async def test_days_outside_the_history_window_are_locked(
     assert (card["hasLockedDays"], card["value"]) == (True, expected_value)
 
 
+@pytest.mark.parametrize(
+    ("range_text", "expected_label"),
+    [("all", "Dec 12 – Jan 10"), ("2026-12", "Dec 12 – Dec 31"), ("2026-11", "November")],
+)
+async def test_title_names_the_covered_dates_of_a_partly_locked_range(
+    client, create_client, ask, range_text, expected_label
+):
+    await log_run(client, "2026-11-20", 5)
+    await create_client((await client.get_json("/account"))["email"], tier="basic")
+
+    card = await ask("distance", range=range_text)
+
+    assert card["title"] == f"Distance · {expected_label}"
+
+
 @pytest.mark.parametrize("locale", Locale)
 async def test_every_metric_has_a_result_for_the_demo_account(create_client, open_context, locale):
     client = await create_client(tier="promax", has_history=True, locale=locale)
