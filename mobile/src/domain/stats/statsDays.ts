@@ -77,6 +77,16 @@ export function averageMetric<Name extends MetricName>(
   return computeMean(days.map((day): number | null => day[name]).filter((value) => value !== null));
 }
 
+/** Returns the mean over the days before `date` that have the metric, or null if none has. */
+export function averageMetricBefore<Name extends MetricName>(
+  days: readonly (Pick<DayMetrics, Name> & { date: LocalDate })[],
+  name: Name,
+  date: LocalDate,
+): number | null {
+  const earlierDays = days.filter((day) => day.date < date);
+  return averageMetric(earlierDays, name);
+}
+
 function computeMean(values: readonly number[]): number | null {
   return values.length > 0 ? sumBy(values, (value) => value) / values.length : null;
 }

@@ -4,7 +4,7 @@ import { HEALTH_APPEARANCES } from '@/components/health/healthAppearances';
 import { openHealthDayForm } from '@/components/health/HealthDayForm';
 import { MetricTile } from '@/components/ui/MetricTile';
 import { useDurationMetric } from '@/components/ui/useDurationMetric';
-import { averageMetric, type StatsDay } from '@/domain/stats/statsDays';
+import { averageMetricBefore, type StatsDay } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
 import { useHealthDays } from '@/hooks/useRecords';
 
@@ -12,7 +12,7 @@ export function SleepTile({ day: { date, sleepMin } }: { day: StatsDay }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
   const metric = useDurationMetric(sleepMin);
-  const averageMin = averageMetric(useHealthDays(), 'sleepMin');
+  const averageMin = averageMetricBefore(useHealthDays(), 'sleepMin', date);
 
   function getCaption(): string | undefined {
     if (sleepMin === null) return t('stats.noData');
