@@ -18,6 +18,7 @@ from app.schemas.base import MIN_YEAR
 
 SHARED_CONSTANTS = {
     "AI_CONSENT_VERSION": preferences.AI_CONSENT_VERSION,
+    "ASSISTED_EXERCISE_IDS": sets.ASSISTED_EXERCISE_IDS,
     "BASIC_DAILY_AI_LIMIT": tiers.TIER_DEFINITIONS[tiers.Tier.BASIC].daily_ai_limit,
     "CM_PER_INCH": units.CM_PER_INCH,
     "CRISIS_PATTERNS_BY_LOCALE": crisis_signals.PATTERNS_BY_LOCALE,

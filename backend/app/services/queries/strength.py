@@ -25,14 +25,14 @@ async def answer_best_set(query: Query) -> QueryCard:
     bests = [
         (performance, best_set)
         for performance in filter(None, map(find_best_performance, groups))
-        if (best_set := find_best_set(performance.sets))
+        if (best_set := find_best_set(performance.sets, performance.exercise_id))
     ]
     if not bests:
         return query.build_empty_card()
     formatter = query.formatter
     (performance, best_set), *other_bests = bests
     note = None
-    if one_rep_max_kg := estimate_one_rep_max_kg(best_set):
+    if one_rep_max_kg := estimate_one_rep_max_kg(best_set, performance.exercise_id):
         weight = formatter.format_quantity(one_rep_max_kg, Measure.WEIGHT)
         note = formatter.format_phrase("one_rep_max", weight=weight)
     date = formatter.format_relative_date(performance.local_date)
@@ -51,7 +51,9 @@ async def answer_best_set(query: Query) -> QueryCard:
 async def answer_volume(query: Query) -> QueryCard:
     volumes_kg: dict[str, float] = defaultdict(float)
     for performance in await _list_matches(query):
-        volumes_kg[_get_name(query, performance)] += sum_volume_kg(performance.sets)
+        volumes_kg[_get_name(query, performance)] += sum_volume_kg(
+            performance.sets, performance.exercise_id
+        )
     total_kg = sum(volumes_kg.values())
     if not total_kg:
         return query.build_empty_card()

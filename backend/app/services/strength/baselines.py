@@ -36,7 +36,11 @@ async def list_baselines(context: UserContext) -> list[PerformanceRead]:
     for (exercise_id, _), occurrences in (await _group_distinct_sets(context)).items():
         last = max(occurrences, key=lambda item: item.at)
         working_sets = [item for item in occurrences if not item.exercise_set.is_warm_up]
-        best = max(working_sets, key=lambda item: compute_set_rank(item.exercise_set), default=last)
+        best = max(
+            working_sets,
+            key=lambda item: compute_set_rank(item.exercise_set, exercise_id),
+            default=last,
+        )
         keys |= {(best.workout_id, exercise_id), (last.workout_id, exercise_id)}
     is_selected = WorkoutEntry.id.in_({workout_id for workout_id, _ in keys})
     performances = await list_performances(context, is_selected)

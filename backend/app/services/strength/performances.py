@@ -56,6 +56,7 @@ def group_by_exercise(performances: list[PerformanceRead]) -> list[list[Performa
 
 
 def find_best_performance(performances: list[PerformanceRead]) -> PerformanceRead | None:
-    """Return the first of `performances` that has the best set."""
-    best_set = find_best_set(item for performance in performances for item in performance.sets)
+    """Return the first of one exercise's `performances` that has the best set."""
+    sets = [item for performance in performances for item in performance.sets]
+    best_set = find_best_set(sets, performances[0].exercise_id)
     return next((item for item in performances if best_set in item.sets), None)

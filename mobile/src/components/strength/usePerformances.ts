@@ -53,7 +53,7 @@ export function usePerformances() {
   ): ExerciseSet | undefined {
     if (!baselines || workout.localDate < getHistoryWindowStart(today)) return undefined;
     const earlierPerformances = listEarlierPerformances(performances, exerciseId, workout);
-    return findNewBestSet(sets, listAllSets(earlierPerformances));
+    return findNewBestSet(sets, listAllSets(earlierPerformances), exerciseId);
   }
 
   return { performances, findNewBest };

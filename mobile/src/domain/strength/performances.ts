@@ -42,10 +42,10 @@ export function listLastPerformances(performances: readonly Performance[]): Perf
 /** Returns the set of each of one exercise's `performances` that beat every earlier one. */
 export function listNewBestSets(performances: readonly Performance[]): ExerciseSet[] {
   const bestSets: ExerciseSet[] = [];
-  for (const performance of performances) {
-    const set = findBestSet(performance.sets);
+  for (const { sets, exerciseId } of performances) {
+    const set = findBestSet(sets, exerciseId);
     const previousBest = bestSets.at(-1);
-    if (set && (!previousBest || isBetterSet(set, previousBest))) bestSets.push(set);
+    if (set && (!previousBest || isBetterSet(set, previousBest, exerciseId))) bestSets.push(set);
   }
   return bestSets.slice(1);
 }

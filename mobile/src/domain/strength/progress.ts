@@ -1,6 +1,12 @@
 import type { LocalDate } from '../dates';
 import type { Performance } from './performances';
-import { estimateOneRepMaxKg, findBestSet, sumVolumeKg, type ExerciseSet } from './sets';
+import {
+  estimateOneRepMaxKg,
+  findBestSet,
+  isAssistedExercise,
+  sumVolumeKg,
+  type ExerciseSet,
+} from './sets';
 
 export type ProgressMetric = 'oneRepMax' | 'volume' | 'reps' | 'seconds';
 
@@ -9,20 +15,26 @@ export interface ProgressPoint {
   value: number;
 }
 
-const VALUE_READERS: Record<ProgressMetric, (sets: ExerciseSet[]) => number | null | undefined> = {
-  oneRepMax(sets) {
-    const bestSet = findBestSet(sets);
-    return bestSet && estimateOneRepMaxKg(bestSet);
+const VALUE_READERS: Record<
+  ProgressMetric,
+  (sets: ExerciseSet[], exerciseId: string) => number | null | undefined
+> = {
+  oneRepMax(sets, exerciseId) {
+    const bestSet = findBestSet(sets, exerciseId);
+    return bestSet && estimateOneRepMaxKg(bestSet, exerciseId);
   },
   volume: sumVolumeKg,
-  reps: (sets) => findBestSet(sets)?.reps,
-  seconds: (sets) => findBestSet(sets)?.seconds,
+  reps: (sets, exerciseId) => findBestSet(sets, exerciseId)?.reps,
+  seconds: (sets, exerciseId) => findBestSet(sets, exerciseId)?.seconds,
 };
 
 /** Returns the metrics that apply to an exercise whose best set is `bestSet`. */
-export function listProgressMetrics(bestSet: ExerciseSet): [ProgressMetric, ...ProgressMetric[]] {
+export function listProgressMetrics(
+  bestSet: ExerciseSet,
+  exerciseId: string,
+): [ProgressMetric, ...ProgressMetric[]] {
   if (bestSet.seconds) return ['seconds'];
-  return bestSet.loadKg ? ['oneRepMax', 'volume'] : ['reps'];
+  return bestSet.loadKg && !isAssistedExercise(exerciseId) ? ['oneRepMax', 'volume'] : ['reps'];
 }
 
 /** Beyond `maxPointCount` performances, a point is the highest of several consecutive ones. */
@@ -32,7 +44,10 @@ export function listProgressPoints(
   maxPointCount: number,
 ): ProgressPoint[] {
   const points = performances
-    .map(({ localDate, sets }) => ({ date: localDate, value: VALUE_READERS[metric](sets) ?? 0 }))
+    .map(({ localDate, sets, exerciseId }) => ({
+      date: localDate,
+      value: VALUE_READERS[metric](sets, exerciseId) ?? 0,
+    }))
     .filter(({ value }) => value > 0);
   const groupSize = Math.ceil(points.length / maxPointCount) || 1;
   return Array.from({ length: Math.ceil(points.length / groupSize) }, (_, index) =>

@@ -1,21 +1,35 @@
 // The server has the same rules. Both sides are tested on contract/strength-sets.json.
 
-import { EPLEY_DIVISOR, MAX_ESTIMATED_REPS } from '@/api/generated/constants';
+import {
+  ASSISTED_EXERCISE_IDS,
+  EPLEY_DIVISOR,
+  MAX_ESTIMATED_REPS,
+} from '@/api/generated/constants';
 import type { Schemas } from '@/api/types';
 
 import { sumBy } from '../numbers';
 
 export type ExerciseSet = Schemas['ExerciseSetRead'];
 
-/** Applies Epley's formula. Returns null for a set without a load or reps. */
-export function estimateOneRepMaxKg({ loadKg, reps }: ExerciseSet): number | null {
-  if (!loadKg || !reps) return null;
+const UNKNOWN_ASSISTANCE_RANK = Number.MIN_SAFE_INTEGER;
+
+/** The `loadKg` of an assisted exercise is a counterweight: more of it makes a set easier. */
+export function isAssistedExercise(exerciseId: string): boolean {
+  return ASSISTED_EXERCISE_IDS.some((id) => id === exerciseId);
+}
+
+/** Applies Epley's formula. Returns null for an assisted set, or one without a load or reps. */
+export function estimateOneRepMaxKg(
+  { loadKg, reps }: ExerciseSet,
+  exerciseId: string,
+): number | null {
+  if (isAssistedExercise(exerciseId) || !loadKg || !reps) return null;
   return reps === 1 ? loadKg : loadKg * (1 + Math.min(reps, MAX_ESTIMATED_REPS) / EPLEY_DIVISOR);
 }
 
-export function isBetterSet(set: ExerciseSet, other: ExerciseSet): boolean {
+export function isBetterSet(set: ExerciseSet, other: ExerciseSet, exerciseId: string): boolean {
   const differences = [
-    computeLoadRank(set) - computeLoadRank(other),
+    computeLoadRank(set, exerciseId) - computeLoadRank(other, exerciseId),
     (set.reps ?? 0) - (other.reps ?? 0),
     (set.seconds ?? 0) - (other.seconds ?? 0),
   ];
@@ -23,8 +37,11 @@ export function isBetterSet(set: ExerciseSet, other: ExerciseSet): boolean {
 }
 
 /** In tenths of a kg, so that a unit conversion is not an improvement. */
-function computeLoadRank(set: ExerciseSet): number {
-  return Math.round((estimateOneRepMaxKg(set) ?? set.loadKg ?? 0) * 10);
+function computeLoadRank(set: ExerciseSet, exerciseId: string): number {
+  if (isAssistedExercise(exerciseId)) {
+    return set.loadKg === null ? UNKNOWN_ASSISTANCE_RANK : -Math.round(set.loadKg * 10);
+  }
+  return Math.round((estimateOneRepMaxKg(set, exerciseId) ?? set.loadKg ?? 0) * 10);
 }
 
 export function listWorkingSets(sets: readonly ExerciseSet[]): ExerciseSet[] {
@@ -32,9 +49,12 @@ export function listWorkingSets(sets: readonly ExerciseSet[]): ExerciseSet[] {
 }
 
 /** Returns the first working set of the highest rank. */
-export function findBestSet(sets: readonly ExerciseSet[]): ExerciseSet | undefined {
+export function findBestSet(
+  sets: readonly ExerciseSet[],
+  exerciseId: string,
+): ExerciseSet | undefined {
   return listWorkingSets(sets).reduce<ExerciseSet | undefined>(
-    (best, set) => (best && !isBetterSet(set, best) ? best : set),
+    (best, set) => (best && !isBetterSet(set, best, exerciseId) ? best : set),
     undefined,
   );
 }
@@ -43,13 +63,15 @@ export function findBestSet(sets: readonly ExerciseSet[]): ExerciseSet | undefin
 export function findNewBestSet(
   sets: readonly ExerciseSet[],
   earlierSets: readonly ExerciseSet[],
+  exerciseId: string,
 ): ExerciseSet | undefined {
-  const best = findBestSet(sets);
-  const earlierBest = findBestSet(earlierSets);
-  return best && earlierBest && isBetterSet(best, earlierBest) ? best : undefined;
+  const best = findBestSet(sets, exerciseId);
+  const earlierBest = findBestSet(earlierSets, exerciseId);
+  return best && earlierBest && isBetterSet(best, earlierBest, exerciseId) ? best : undefined;
 }
 
-export function sumVolumeKg(sets: readonly ExerciseSet[]): number {
+export function sumVolumeKg(sets: readonly ExerciseSet[], exerciseId: string): number {
+  if (isAssistedExercise(exerciseId)) return 0;
   return sumBy(listWorkingSets(sets), ({ loadKg, reps }) => (loadKg ?? 0) * (reps ?? 0));
 }
 

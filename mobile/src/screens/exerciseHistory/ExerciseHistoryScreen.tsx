@@ -56,7 +56,11 @@ export function ExerciseHistoryScreen({
           performances.length === 0 ? null : (
             <Column gap="md">
               {error && <PartialStatsNotice onRetry={history.refetch} />}
-              <ExerciseSummary performances={performances} isComplete={isComplete} />
+              <ExerciseSummary
+                exerciseId={route.params.exerciseId}
+                performances={performances}
+                isComplete={isComplete}
+              />
               <Text variant="label" tone="textMuted" role="heading" style={styles.heading}>
                 {t('strength.history.workoutCount', { count: performances.length })}
               </Text>

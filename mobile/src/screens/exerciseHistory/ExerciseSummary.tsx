@@ -15,21 +15,22 @@ import { ProgressCard } from './ProgressCard';
 import { useHistoryDate } from './useHistoryDate';
 
 interface ExerciseSummaryProps {
+  exerciseId: string;
   performances: Performance[];
   /** False if there can be workouts before `performances`. */
   isComplete: boolean;
 }
 
-export function ExerciseSummary({ performances, isComplete }: ExerciseSummaryProps) {
+export function ExerciseSummary({ exerciseId, performances, isComplete }: ExerciseSummaryProps) {
   const { t } = useTranslation();
   const { formatNumber, formatWeightValue, weightUnit } = useFormat();
   const { describeSet } = useSetTexts();
   const formatHistoryDate = useHistoryDate();
   const sets = listAllSets(performances);
-  const bestSet = findBestSet(sets);
+  const bestSet = findBestSet(sets, exerciseId);
   if (!bestSet) return null;
   const bestDate = performances.find((item) => item.sets.includes(bestSet))?.localDate;
-  const oneRepMaxKg = estimateOneRepMaxKg(bestSet);
+  const oneRepMaxKg = estimateOneRepMaxKg(bestSet, exerciseId);
   const unit = t(`units.${weightUnit.name}`);
   const windowText = !isComplete && t('strength.history.window', { days: HISTORY_WINDOW_DAYS });
   return (
@@ -57,13 +58,16 @@ export function ExerciseSummary({ performances, isComplete }: ExerciseSummaryPro
             area="workout"
             icon="dumbbell"
             label={t('strength.history.metrics.volume')}
-            value={formatNumber(convertFromMetric(sumVolumeKg(sets), weightUnit))}
+            value={formatNumber(convertFromMetric(sumVolumeKg(sets, exerciseId), weightUnit))}
             unit={unit}
             caption={t('strength.history.volumeCaption')}
           />
         </Row>
       )}
-      <ProgressCard performances={performances} metrics={listProgressMetrics(bestSet)} />
+      <ProgressCard
+        performances={performances}
+        metrics={listProgressMetrics(bestSet, exerciseId)}
+      />
     </>
   );
 }

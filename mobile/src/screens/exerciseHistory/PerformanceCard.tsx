@@ -20,7 +20,7 @@ export function PerformanceCard({ performance, hasNewBest }: PerformanceCardProp
   const { t } = useTranslation();
   const { describeSets, formatVolume } = useSetTexts();
   const formatHistoryDate = useHistoryDate();
-  const volumeKg = sumVolumeKg(performance.sets);
+  const volumeKg = sumVolumeKg(performance.sets, performance.exerciseId);
   return (
     <Card accessible style={styles.card}>
       <SetsRow

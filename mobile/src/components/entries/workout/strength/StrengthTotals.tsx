@@ -9,7 +9,8 @@ import { TextField } from '@/components/ui/fields/TextField';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { listAllSets, sumVolumeKg } from '@/domain/strength/sets';
+import { sumBy } from '@/domain/numbers';
+import { sumVolumeKg } from '@/domain/strength/sets';
 import { useConfirmDiscard } from '@/hooks/useDiscardGuard';
 
 import type { StrengthForm } from './useStrengthForm';
@@ -22,7 +23,9 @@ export function StrengthTotals({ form, onDiscard }: { form: StrengthForm; onDisc
   const confirmDiscard = useConfirmDiscard();
   const [isOpen, setIsOpen] = useState(false);
   const { values, workout, detailErrors, changeValues } = form;
-  const volumeKg = sumVolumeKg(listAllSets(workout.exercises));
+  const volumeKg = sumBy(workout.exercises, ({ sets, exerciseId }) =>
+    sumVolumeKg(sets, exerciseId),
+  );
   const isExpanded = isOpen || Object.keys(detailErrors).length > 0;
   return (
     <>
