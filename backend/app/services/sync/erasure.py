@@ -32,6 +32,7 @@ from app.models.food_corrections import FoodCorrection
 from app.models.messages import Message
 from app.models.photos import Photo
 from app.services.context import UserContext, lock_user
+from app.services.sync.card_erasure import erase_record_values, erase_removed_facts
 from app.services.sync.collections import MODELS_BY_COLLECTION
 from app.services.sync.records import update_derived_columns
 
@@ -58,7 +59,8 @@ async def erase_deleted_records(session_factory: SessionFactory, now: datetime) 
             await _erase_rows(session, table, cutoff)
     async with session_factory.begin() as session:
         await _delete_food_corrections(session, cutoff)
-    await _erase_removed_facts(session_factory, cutoff, now)
+    await erase_removed_facts(session_factory, cutoff, now)
+    await erase_record_values(session_factory, cutoff, now)
 
 
 def _select_expired_photo_keys(cutoff: datetime) -> Select[UUID, UUID]:
@@ -111,26 +113,6 @@ async def _delete_food_corrections(session: AsyncSession, cutoff: datetime) -> N
             MealEntry.deleted_at <= cutoff,
         )
     )
-
-
-async def _erase_removed_facts(
-    session_factory: SessionFactory, cutoff: datetime, now: datetime
-) -> None:
-    """Erase the text of a forgotten or replaced fact, which its card keeps for Undo."""
-    query = select(Message.user_id, Message.id).where(
-        Message.created_at <= cutoff, Message.cards.contains([{"kind": "memory", "removed": {}}])
-    )
-    async with session_factory() as session:
-        message_keys = (await session.execute(query)).all()
-    for user_id, message_id in message_keys:
-        async with session_factory.begin() as session:
-            context = UserContext(session, await lock_user(session, user_id), now)
-            message = await session.get_one(Message, (user_id, message_id))
-            cards = [
-                card | {"removed": None} if card.get("kind") == "memory" else card
-                for card in message.cards
-            ]
-            await update_derived_columns(context, message, {"cards": cards})
 
 
 def _is_content(column: Column[Any]) -> bool:

@@ -94,6 +94,14 @@ test('Revert stores the previous values', async () => {
   expect(screen.queryByRole('button', { name: 'Revert' })).not.toBeOnTheScreen();
 });
 
+test('an updated card whose values were erased shows its meal as removed', async () => {
+  const meal = buildMeal({ description: '', kcal: 0, items: [], deletedAt: NOW });
+
+  await renderCard('meals', meal, { outcome: 'updated', previousValues: null, newValues: null });
+
+  expect(screen.getByText('Removed')).toBeOnTheScreen();
+});
+
 test('Delete on a deletion request removes the entry', async () => {
   await renderDeletionRequest();
 
