@@ -62,9 +62,9 @@ export function useWrites() {
   }
 
   /** Asks only if the record has changed since its form opened with `original`. */
-  async function confirmOverwrite<C extends SaveableCollection>(
-    collection: C,
-    original: OpenedRecord<C>,
+  async function confirmOverwrite(
+    collection: SaveableCollection,
+    original: { id: string; updatedAt?: string },
   ): Promise<boolean> {
     const current = replica.store.getState().records[collection][original.id];
     if (!current || !original.updatedAt || isRejected(original.id)) return true;

@@ -14,6 +14,9 @@ import { useWrites } from '@/hooks/useWrites';
 import { closeSheet } from '@/stores/overlays';
 import type { EditableCollection } from '@/sync/writes';
 
+/** The `updatedAt` of a date without a record: any stored version is newer. */
+const MISSING_RECORD_VERSION = new Date(0).toISOString();
+
 interface DailyEditorOptions {
   /** Defaults to today. */
   initialDate?: LocalDate;
@@ -52,6 +55,8 @@ export function useDailyEditor<C extends EditableCollection>(
   const storedRecord = useRecord(collection, id);
   const record =
     useRejectedRecord<C>(id) ?? (storedRecord && isLive(storedRecord) ? storedRecord : undefined);
+  const openedVersion = useOpenedVersion(id, storedRecord?.updatedAt);
+  const confirmOverwrite = () => writes.confirmOverwrite(collection, openedVersion);
 
   function getDateError(): string | undefined {
     if (date > today) return t('cycle.form.futureDate');
@@ -60,16 +65,16 @@ export function useDailyEditor<C extends EditableCollection>(
   }
 
   async function writeFields(fields: RecordFields<C> | null): Promise<boolean> {
-    if (record) {
-      return fields
-        ? writes.saveEdit(collection, record, fields)
-        : writes.deleteWithUndo(collection, record);
+    setWasSavedEmpty(!record && !fields);
+    if (!fields) {
+      if (!record || !(await confirmOverwrite())) return false;
+      return writes.deleteWithUndo(collection, record);
     }
-    setWasSavedEmpty(fields === null);
+    if (record && writes.isUntouched<C>(record, fields)) return true;
+    if (!(await confirmOverwrite())) return false;
+    if (record) return writes.saveRecord(collection, fields);
     const name = t(`entries.types.${collection}`);
-    return (
-      fields !== null && writes.createWithUndo(collection, fields, t('entries.added', { name }))
-    );
+    return writes.createWithUndo(collection, fields, t('entries.added', { name }));
   }
 
   const dateError = getDateError();
@@ -81,4 +86,11 @@ export function useDailyEditor<C extends EditableCollection>(
   }
 
   return { collection, date, setDate, dateError, id, record, wasSavedEmpty, saveFields };
+}
+
+/** Returns the `updatedAt` that the record had when the form first showed `id`. */
+function useOpenedVersion(id: string, updatedAt = MISSING_RECORD_VERSION) {
+  const [openedVersion, setOpenedVersion] = useState({ id, updatedAt });
+  if (openedVersion.id !== id) setOpenedVersion({ id, updatedAt });
+  return openedVersion;
 }
