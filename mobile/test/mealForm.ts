@@ -40,7 +40,10 @@ export const LATTE_MEAL = buildMeal({
   items: [LATTE],
 });
 
-async function renderWithMeals(meals: Meal[], savedFoods: SavedFood[] = []): Promise<InMemoryApi> {
+export async function renderWithMeals(
+  meals: Meal[],
+  savedFoods: SavedFood[] = [],
+): Promise<InMemoryApi> {
   const api = new InMemoryApi(buildAccount());
   api.setRoute('GET /foods', ({ url }) => (url.includes('rice') ? [RICE] : []));
   for (const meal of meals) api.storeRecord('meals', meal);

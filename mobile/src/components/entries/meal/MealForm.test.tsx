@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Meal } from '@/api/types';
 import {
@@ -7,10 +7,13 @@ import {
   LATTE_MEAL,
   openNewMeal,
   openStoredMeal,
+  renderWithMeals,
   SAVE_BUTTON,
   searchFoods,
 } from '@test/mealForm';
 import { fillField, pressControl } from '@test/renderApp';
+
+import { openMealForm } from './openMealForm';
 
 const OUNCE_MEAL: Meal = {
   ...LATTE_MEAL,
@@ -200,4 +203,15 @@ test('a chosen portion is saved with its count', async () => {
   expect(api.listRecords('meals')).toMatchObject([
     { items: [{ portion: { label: '1 cup' }, quantity: { amount: 1 } }] },
   ]);
+});
+
+test('Save does not restore a photo that was deleted after the form read the meal', async () => {
+  const api = await renderWithMeals([{ ...LATTE_MEAL, photoId: null }]);
+  const staleRecord = { ...LATTE_MEAL, photoId: 'deleted-photo-id' };
+  await act(async () => openMealForm({ record: staleRecord }));
+
+  await addRice();
+  await pressControl(SAVE_BUTTON);
+
+  expect(api.listRecords('meals')).toMatchObject([{ kcal: 410, photoId: null }]);
 });

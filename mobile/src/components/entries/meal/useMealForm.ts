@@ -17,6 +17,7 @@ import {
 import { listMealItems } from '@/domain/entries/mealTotals';
 import { buildNutrients, roundNutrients, sumNutrients } from '@/domain/entries/nutrients';
 import { listSavedFoodItems } from '@/domain/entries/savedFoods';
+import { useRecord } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
 import { closeSheet, showToast } from '@/stores/overlays';
 
@@ -35,10 +36,10 @@ export interface MealFormProps extends EntryFormProps<'meals'> {
 const { maxLength } = bounds.MealWrite.description;
 
 export function useMealForm(props: MealFormProps) {
-  const { record } = props;
+  const record = useMealWithCurrentPhoto(props.record);
   const { t } = useTranslation();
   const { saveRecord } = useWrites();
-  const editor = useEntryEditor('meals', props);
+  const editor = useEntryEditor('meals', { ...props, record });
   const [storedItems] = useState(() => (record ? listMealItems(record) : []));
   const { form, buildSavedFood } = useMealFields({
     items: props.items ?? storedItems,
@@ -95,4 +96,10 @@ export function useMealForm(props: MealFormProps) {
   }
 
   return { editor, form, mealType, saveMeal };
+}
+
+/** Deleting a photo clears `photoId` without changing `updatedAt`, so no conflict reveals it. */
+function useMealWithCurrentPhoto(meal: Meal | undefined): Meal | undefined {
+  const storedMeal = useRecord('meals', meal?.id ?? '');
+  return meal && storedMeal ? { ...meal, photoId: storedMeal.photoId } : meal;
 }
