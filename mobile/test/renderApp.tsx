@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { storeCredentials } from '@/stores/authStore';
@@ -28,6 +28,16 @@ export async function advanceTime(durationMs: number) {
 
 export async function pressControl(name: string | RegExp, role = 'button') {
   await userEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime(400);
+}
+
+/** Jest has no hit testing, so the second press is dropped here if `DoubleTapBlocker` covers it. */
+export async function doublePressControl(name: string | RegExp, role = 'button') {
+  const event = { nativeEvent: { pageX: 100, pageY: 100 } };
+  fireEvent.press(await screen.findByRole(role, { name }), event);
+  await advanceTime(100);
+  const blocker = screen.queryByTestId('double-tap-blocker', { includeHiddenElements: true });
+  if (!blocker) fireEvent.press(screen.getByRole(role, { name }), event);
   await advanceTime(400);
 }
 

@@ -64,6 +64,18 @@ test.each([
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
+test('a date in 1999 is not stored, and its error names the date', async () => {
+  const account = buildAccount({ entitlement: PRO_MAX_ENTITLEMENT });
+  const { api, services } = await openWeightForm(new InMemoryApi(account));
+  await fillField('Weight', '65');
+
+  await pickDateTime(services, 'Date', '1999-06-01T12:00Z');
+  await pressControl('Save');
+
+  expect(screen.getByText('Pick a date in 2000 or later.')).toBeOnTheScreen();
+  expect(api.listRecords('weights')).toEqual([]);
+});
+
 test('a date of another year is shown with its year', async () => {
   const { services } = await openWeightForm();
 

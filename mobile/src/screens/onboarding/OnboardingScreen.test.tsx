@@ -7,7 +7,13 @@ import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount, buildMessage, buildProfile } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
 import { GOAL_PROPOSALS } from '@test/goalBuilders';
-import { advanceTime, fillField, pressControl, renderApp } from '@test/renderApp';
+import {
+  advanceTime,
+  doublePressControl,
+  fillField,
+  pressControl,
+  renderApp,
+} from '@test/renderApp';
 
 import type { PageName } from './onboardingFlow';
 
@@ -48,6 +54,14 @@ test('a choice page cannot be left without an answer', async () => {
   await renderApp(createNewUserApi());
 
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});
+
+test('a double tap on Continue advances one page', async () => {
+  await resumeAtPage('sex');
+
+  await doublePressControl('Continue');
+
+  expect(screen.getByText(/^2 of \d+$/)).toBeOnTheScreen();
 });
 
 test('the first page offers to sign out', async () => {

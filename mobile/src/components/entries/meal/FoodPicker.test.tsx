@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildManualItem } from '@/domain/entries/mealItems';
 import { buildMeal } from '@test/builders';
 import { LATTE_MEAL, openNewMeal, RICE, SAVE_BUTTON, searchFoods } from '@test/mealForm';
-import { pressControl } from '@test/renderApp';
+import { doublePressControl, pressControl } from '@test/renderApp';
 import { buildLabelledFood } from '@test/savedFoodBuilders';
 
 import { openMealForm } from './openMealForm';
@@ -66,4 +66,14 @@ test('the form logs the meal type and the items that it was opened with', async 
   await pressControl(SAVE_BUTTON);
 
   expect(api.listRecords('meals')).toMatchObject([{ mealType: 'dinner', kcal: 105 }]);
+});
+
+test('a double tap on a search result adds it once', async () => {
+  const api = await openNewMeal();
+  await searchFoods('rice');
+
+  await doublePressControl('White rice', 'checkbox');
+  await pressControl(SAVE_BUTTON);
+
+  expect(api.listRecords('meals')).toMatchObject([{ items: [{ foodId: 'white_rice' }] }]);
 });

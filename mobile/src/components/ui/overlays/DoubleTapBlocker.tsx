@@ -42,6 +42,7 @@ export function DoubleTapBlocker() {
     <View ref={layerRef} onLayout={measureOrigin} style={[StyleSheet.absoluteFill, styles.layer]}>
       {point && (
         <View
+          testID="double-tap-blocker"
           collapsable={false}
           style={[styles.blocker, { left: point.pageX - origin.x, top: point.pageY - origin.y }]}
         />
