@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { setTimeout } from 'node:timers/promises';
 
 import { expect, test } from '../support/fixtures';
 
@@ -8,10 +9,10 @@ const TAP_INTERVAL_MS = 120;
 async function doubleTap(page: Page, control: Locator) {
   await control.hover();
   await page.mouse.down();
-  await page.mouse.up();
-  await page.waitForTimeout(TAP_INTERVAL_MS);
-  await page.mouse.down();
-  await page.mouse.up();
+  // A finger does not wait for the app to render the first tap's result.
+  const firstRelease = page.mouse.up();
+  await setTimeout(TAP_INTERVAL_MS);
+  await Promise.all([firstRelease, page.mouse.down(), page.mouse.up()]);
 }
 
 test('a double tap on Confirm does not reach Undo', async ({ phone, page }) => {

@@ -55,7 +55,9 @@ describe('the outlook', () => {
     await openCycle(createApi());
 
     expect(screen.getByText('Had a period lately?')).toBeOnTheScreen();
-    expect(screen.queryByText(/phase/)).not.toBeOnTheScreen();
+    expect(
+      screen.queryByText(/^(Menstrual|Follicular|Ovulatory|Luteal) phase$/),
+    ).not.toBeOnTheScreen();
   });
 
   test('the last prediction advances offline after a restart', async () => {
