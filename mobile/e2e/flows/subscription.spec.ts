@@ -90,7 +90,9 @@ test('a pending payment is still shown after a restart', async ({ phone, page })
   await page.getByText('Waiting for the store', { exact: true }).waitFor();
 
   await phone.launchApp();
-  await phone.openPaywall();
+  await phone.openTab('Profile');
+  await phone.getButton('Settings').click();
+  await phone.getButton(/Waiting for the store/).click();
 
   await expect(
     page.getByText('Your plan starts as soon as the payment is approved.'),
