@@ -24,7 +24,9 @@ async def apply_choice(
     """Replace the card with the operation's result. A repeated call changes nothing."""
     await lock_user(context.session, context.user.id)
     message = await get_record(context, Message, message_id)
-    cards = MessageContent.model_validate(message).cards
+    # A failed operation expires the loaded rows, so the content is copied first.
+    content = MessageContent.model_validate(message)
+    cards = content.cards
     if not 0 <= card_index < len(cards):
         raise AppError(ErrorCode.NOT_FOUND, f"Message {message_id} has no card {card_index}.")
     card = cards[card_index]
@@ -32,7 +34,7 @@ async def apply_choice(
         applied = await _apply_to_record(context, message_id, card.choice, record_id)
         cards[card_index : card_index + 1] = applied.cards
         has_open_choice = any(isinstance(item, MessageCard) and item.choice for item in cards)
-        text = message.text if has_open_choice else replace_choice_request(message.text, applied)
+        text = content.text if has_open_choice else replace_choice_request(content.text, applied)
         changes = {"text": text, "cards": [item.model_dump(mode="json") for item in cards]}
         message = await update_record(context, Message, message_id, changes)
     return await collect_messages_with_records(context, [message])
