@@ -8,7 +8,7 @@ from datetime import UTC, date, datetime, time, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, or_, select, union_all
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, or_, select, union, union_all
 
 from app.domain.local_time import get_local_date
 from app.domain.stats.day_totals import DayTotals
@@ -60,6 +60,12 @@ async def list_fasting_dates(context: UserContext, start_date: date, end_date: d
         day_count = (last_date - first_date).days + 1
         dates.update(first_date + timedelta(offset) for offset in range(day_count))
     return dates
+
+
+async def list_logged_dates(context: UserContext, start_date: date, end_date: date) -> set[date]:
+    query = union(*select_logged_record_dates(context.user.id, start_date, end_date))
+    record_dates = set(await context.session.scalars(query))
+    return record_dates | await list_fasting_dates(context, start_date, end_date)
 
 
 async def find_first_counted_date(
