@@ -79,3 +79,27 @@ test('a serving of a recipe has the same figures by form and by chat', async ({ 
   const [firstMeal, secondMeal] = await listChiliMeals();
   expect(secondMeal).toEqual(firstMeal);
 });
+
+test('an amount in ounces reopens in ounces', async ({ phone, page }) => {
+  const api = await phone.signIn();
+  await api.PATCH('/account', { body: { units: 'imperial' } });
+  const sheet = phone.getSheet();
+  await phone.openQuickAdd();
+  await phone.getButton('Search a food').click();
+  await sheet.getByRole('textbox', { name: 'Search a food' }).fill('salmon');
+  await phone
+    .getButton(/^Salmon/, sheet)
+    .first()
+    .click();
+  await sheet.getByRole('radio', { name: 'oz', exact: true }).click();
+  await sheet.getByRole('textbox', { name: 'Amount' }).fill('6');
+  await phone.getButton(/^Save · /).click();
+  await expect.poll(async () => (await readData(api.GET('/sync'))).records.meals).toHaveLength(1);
+
+  await phone.launchApp();
+  await phone.openTab('Stats');
+  await page.getByText(/^Salmon/).click();
+
+  await expect(sheet.getByRole('radio', { name: 'oz', exact: true })).toBeChecked();
+  await expect(sheet.getByRole('textbox', { name: 'Amount' })).toHaveValue('6');
+});
