@@ -13,3 +13,5 @@ class DevSettings(Settings):
     """Loopback by default, because this API lets anyone sign in as anyone."""
     api_port: int = 8000
     llm_base_url: str | None = None
+    keyword_chunk_seconds: float = 0.02
+    """The pause between the keyword model's chunks, which makes streaming visible."""

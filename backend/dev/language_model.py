@@ -7,5 +7,5 @@ from dev.keyword_model.model import KeywordModel
 
 def choose_language_model(settings: DevSettings) -> LanguageModel:
     if settings.llm_base_url is None:
-        return KeywordModel(chunk_interval_seconds=0.02)
+        return KeywordModel(chunk_interval_seconds=settings.keyword_chunk_seconds)
     return create_language_model(LanguageModelSettings())
