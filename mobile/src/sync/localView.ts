@@ -1,7 +1,7 @@
 import { AI_CONSENT_VERSION } from '@/api/generated/constants';
 import type { Account, Collection } from '@/api/types';
+import { computeMacroTargets } from '@/domain/profile/targets';
 import type { RecordsById, RecordTables } from '@/domain/records';
-import { computeMacroTargets } from '@/domain/targets';
 
 import type { ServerCopy } from './serverCopy';
 import type { Write } from './writes';

@@ -4,7 +4,7 @@ import { bounds } from '@/api/generated/bounds';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { computeMacroTargets, findMacroCaution } from '@/domain/targets';
+import { computeMacroTargets, findMacroCaution } from '@/domain/profile/targets';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 

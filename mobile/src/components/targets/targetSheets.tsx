@@ -5,7 +5,7 @@ import { readData } from '@/api/client';
 import { bounds } from '@/api/generated/bounds';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Stack';
-import { findCalorieTargetCaution, findMacroCaution } from '@/domain/targets';
+import { findCalorieTargetCaution, findMacroCaution } from '@/domain/profile/targets';
 import { convertFromMetric } from '@/domain/units';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';

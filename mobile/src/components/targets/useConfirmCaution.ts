@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Caution } from '@/domain/targets';
+import type { Caution } from '@/domain/profile/targets';
 import { askConfirmation } from '@/stores/overlays';
 
 /** Returns a function that resolves to true if there is no caution, or the user accepts it. */

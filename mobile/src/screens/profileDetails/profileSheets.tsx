@@ -14,7 +14,7 @@ import { useConfirmCaution } from '@/components/targets/useConfirmCaution';
 import { Button } from '@/components/ui/Button';
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
-import { findGoalWeightCaution } from '@/domain/targets';
+import { findGoalWeightCaution } from '@/domain/profile/targets';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 interface ProfileSheetProps {

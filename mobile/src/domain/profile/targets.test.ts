@@ -1,8 +1,8 @@
 import type { Schemas } from '@/api/types';
 
 import { computeMacroTargets, findCalorieTargetCaution, findGoalWeightCaution } from './targets';
-import cautions from '../../../contract/cautions.json';
-import macroCases from '../../../contract/macro-targets.json';
+import cautions from '../../../../contract/cautions.json';
+import macroCases from '../../../../contract/macro-targets.json';
 
 test.each(cautions.calorieTargets)('$calorieTarget kcal for $sex gives $expected', (item) => {
   const caution = findCalorieTargetCaution(item.calorieTarget, item.sex as Schemas['Sex']);
