@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Account, Meal, Message, Report, Schemas, Water, Weight, Workout } from '@/api/types';
 import { ENTRY_COLLECTIONS, mapCollections } from '@/domain/collections';
+import { DEFAULT_TRACKING_SETTINGS } from '@/domain/profile/tracking';
 import type { DailyPromise, PromiseCheck } from '@/domain/promises/promises';
 import { deriveDailyId } from '@/domain/records';
 import type { WorkoutExercise } from '@/domain/strength/exercises';
@@ -36,6 +37,7 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
     hasAiConsent: true,
     coachNotifications: true,
     reportNotifications: true,
+    ...DEFAULT_TRACKING_SETTINGS,
     entitlement: {
       tier: 'basic',
       trialActive: false,

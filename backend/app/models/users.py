@@ -5,6 +5,7 @@ from sqlalchemy import BigInteger
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.db.base import Base, JsonObject
+from app.domain.account.tracking import Tracking
 from app.domain.billing.tiers import Tier
 from app.domain.preferences import AI_CONSENT_VERSION, Locale, Units
 from app.models.synced import UserOwnedRow
@@ -27,6 +28,16 @@ class User(Base):
     coach_notifications: Mapped[bool] = mapped_column(default=True)
     report_notifications: Mapped[bool] = mapped_column(default=True)
 
+    meal_tracking: Mapped[bool] = mapped_column(default=True, server_default="true")
+    calorie_tracking: Mapped[bool] = mapped_column(default=True, server_default="true")
+    weight_tracking: Mapped[bool] = mapped_column(default=True, server_default="true")
+    workout_tracking: Mapped[bool] = mapped_column(default=True, server_default="true")
+    water_tracking: Mapped[bool] = mapped_column(default=True, server_default="true")
+    mood_tracking: Mapped[bool] = mapped_column(default=True, server_default="true")
+    sleep_tracking: Mapped[bool] = mapped_column(default=True, server_default="true")
+    step_tracking: Mapped[bool] = mapped_column(default=True, server_default="true")
+    fasting_tracking: Mapped[bool] = mapped_column(default=True, server_default="true")
+
     setting_versions: Mapped[JsonObject] = mapped_column(default=dict, server_default="{}")
     """The ISO instant of each setting's last change, by its name."""
 
@@ -41,6 +52,20 @@ class User(Base):
     @property
     def has_ai_consent(self) -> bool:
         return self.ai_consent_version == AI_CONSENT_VERSION
+
+    @property
+    def tracking(self) -> Tracking:
+        return Tracking(
+            meals=self.meal_tracking,
+            calories=self.meal_tracking and self.calorie_tracking,
+            weight=self.weight_tracking,
+            workouts=self.workout_tracking,
+            water=self.water_tracking,
+            mood=self.mood_tracking,
+            sleep=self.sleep_tracking,
+            steps=self.step_tracking,
+            fasting=self.fasting_tracking,
+        )
 
     def get_tier(self, now: datetime) -> Tier:
         has_expired = self.tier_expires_at is not None and self.tier_expires_at <= now

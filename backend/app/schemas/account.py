@@ -57,6 +57,15 @@ class AccountRead(Schema):
     has_ai_consent: bool
     coach_notifications: bool
     report_notifications: bool
+    meal_tracking: bool
+    calorie_tracking: bool
+    weight_tracking: bool
+    workout_tracking: bool
+    water_tracking: bool
+    mood_tracking: bool
+    sleep_tracking: bool
+    step_tracking: bool
+    fasting_tracking: bool
     entitlement: EntitlementRead
     ai_usage: AiUsageRead
     targets: TargetsRead
@@ -71,6 +80,15 @@ class AccountPatch(Patch):
     timezone: Timezone = OMITTED
     coach_notifications: bool = OMITTED
     report_notifications: bool = OMITTED
+    meal_tracking: bool = OMITTED
+    calorie_tracking: bool = OMITTED
+    weight_tracking: bool = OMITTED
+    workout_tracking: bool = OMITTED
+    water_tracking: bool = OMITTED
+    mood_tracking: bool = OMITTED
+    sleep_tracking: bool = OMITTED
+    step_tracking: bool = OMITTED
+    fasting_tracking: bool = OMITTED
 
 
 class ConsentWrite(SettingsWrite):

@@ -11,6 +11,15 @@ export const ACCOUNT_CHOICES: Choices<Schemas['AccountPatch']> = {
   timezone: ['UTC', 'Europe/Madrid', 'America/New_York'],
   coachNotifications: [true, false],
   reportNotifications: [true, false],
+  mealTracking: [true, false],
+  calorieTracking: [true, false],
+  weightTracking: [true, false],
+  workoutTracking: [true, false],
+  waterTracking: [true, false],
+  moodTracking: [true, false],
+  sleepTracking: [true, false],
+  stepTracking: [true, false],
+  fastingTracking: [true, false],
 };
 
 export const PROFILE_CHOICES: Choices<Schemas['ProfilePatch']> = {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Account, RecordSet } from '@/api/types';
 import { COLLECTIONS } from '@/domain/collections';
 import { getLocalDate } from '@/domain/dates';
+import { DEFAULT_TRACKING_SETTINGS } from '@/domain/profile/tracking';
 import { readJson, type KeyValueStorage } from '@/services/keyValueStorage';
 
 import { selectRetainedRecords } from './retention';
@@ -33,7 +34,7 @@ export async function loadServerCopy(storage: KeyValueStorage): Promise<ServerCo
     Promise.all(COLLECTIONS.map((collection) => readJson(storage, collection, tableSchema))),
   ]);
   if (!header) return null;
-  const account = { revision: 0, ...header.account };
+  const account = { revision: 0, ...DEFAULT_TRACKING_SETTINGS, ...header.account };
   if (header.cursor === null) {
     return { account, cursor: null, records: EMPTY_TABLES };
   }
