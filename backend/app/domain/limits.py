@@ -4,6 +4,9 @@ from datetime import timedelta
 
 MAX_BODY_BYTES = 1024 * 1024
 MAX_PHOTO_BYTES = 10 * 1024 * 1024
+MAX_IMPORT_BYTES = 20 * 1024 * 1024
+MAX_IMPORT_UNPACKED_BYTES = 200 * 1024 * 1024
+MAX_IMPORT_ROWS = 500_000
 MAX_JPEG_PIXELS = 50_000_000
 MAX_PNG_OR_WEBP_PIXELS = 13_000_000
 """Lower than the JPEG limit, because only a JPEG can be decoded at a reduced size."""
