@@ -28,6 +28,8 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
     revision: 1,
     settingsUpdatedAt: null,
     email: 'mina@example.com',
+    displayName: null,
+    coachTone: 'warm',
     createdAt: NOW,
     locale: 'en',
     region: 'US',

@@ -18,6 +18,12 @@ class Units(StrEnum):
     IMPERIAL = auto()
 
 
+class CoachTone(StrEnum):
+    WARM = auto()
+    ENERGETIC = auto()
+    PLAIN = auto()
+
+
 class Sex(StrEnum):
     FEMALE = auto()
     MALE = auto()

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from app.db.base import Base, JsonObject
 from app.domain.account.tracking import Tracking
 from app.domain.billing.tiers import Tier
-from app.domain.preferences import AI_CONSENT_VERSION, Locale, Units
+from app.domain.preferences import AI_CONSENT_VERSION, CoachTone, Locale, Units
 from app.models.synced import UserOwnedRow
 
 
@@ -37,6 +37,9 @@ class User(Base):
     sleep_tracking: Mapped[bool] = mapped_column(default=True, server_default="true")
     step_tracking: Mapped[bool] = mapped_column(default=True, server_default="true")
     fasting_tracking: Mapped[bool] = mapped_column(default=True, server_default="true")
+
+    display_name: Mapped[str | None]
+    coach_tone: Mapped[CoachTone] = mapped_column(default=CoachTone.WARM, server_default="warm")
 
     setting_versions: Mapped[JsonObject] = mapped_column(default=dict, server_default="{}")
     """The ISO instant of each setting's last change, by its name."""

@@ -4,12 +4,14 @@ from uuid import UUID
 from pydantic import Field
 
 from app.domain.billing.tiers import Feature, Tier
-from app.domain.preferences import AI_CONSENT_VERSION, Locale, Units
-from app.schemas.base import Instant, LocalDate, Schema, Timezone
+from app.domain.limits import MAX_DISPLAY_NAME_LENGTH
+from app.domain.preferences import AI_CONSENT_VERSION, CoachTone, Locale, Units
+from app.schemas.base import STORABLE_TEXT, Instant, LocalDate, Schema, Timezone
 from app.schemas.patch import OMITTED, Patch, SettingsWrite
 from app.schemas.profiles import ProfileRead
 
 Region = Annotated[str, Field(pattern=r"^([A-Z]{2}|[0-9]{3})$")]
+DisplayName = Annotated[str, Field(min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH), STORABLE_TEXT]
 
 
 class EntitlementRead(Schema):
@@ -47,6 +49,8 @@ class AccountRead(Schema):
     settings_updated_at: Instant | None
     """The newest version of any setting. A client's next change must be newer."""
     email: str | None
+    display_name: str | None
+    coach_tone: CoachTone
     created_at: Instant
     locale: Locale
     region: str | None
@@ -74,6 +78,8 @@ class AccountRead(Schema):
 
 
 class AccountPatch(Patch):
+    display_name: DisplayName | None = OMITTED
+    coach_tone: CoachTone = OMITTED
     locale: Locale = OMITTED
     region: Region | None = OMITTED
     units: Units = OMITTED

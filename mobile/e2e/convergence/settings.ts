@@ -5,6 +5,8 @@ type Choices<Patch> = {
 };
 
 export const ACCOUNT_CHOICES: Choices<Schemas['AccountPatch']> = {
+  displayName: ['Mina', 'Sol', null],
+  coachTone: ['warm', 'energetic', 'plain'],
   locale: ['en', 'es', 'ko', 'ja'],
   region: ['US', 'KR', null],
   units: ['metric', 'imperial'],

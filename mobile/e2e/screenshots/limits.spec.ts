@@ -20,6 +20,7 @@ test('a calorie target below the minimum', async ({ phone, page }) => {
   const { t } = phone;
   await phone.signIn();
   await phone.openTab('Profile');
+  await phone.getTile(t('profileTab.targets')).click();
   await phone.getButton(new RegExp(t('targets.calorieTarget'))).click();
   await page.getByRole('textbox', { name: t('targets.calorieTarget') }).fill('800');
   await phone.getButton(t('common.save')).click();

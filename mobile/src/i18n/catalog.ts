@@ -20,6 +20,7 @@ export { media } from './messages/media';
 export { memories } from './messages/memories';
 export { missions } from './messages/missions';
 export { mood } from './messages/mood';
+export { myCoach } from './messages/myCoach';
 export { notifications } from './messages/notifications';
 export { onboarding } from './messages/onboarding';
 export { outbox } from './messages/outbox';

@@ -14,6 +14,7 @@ import { HealthScreen } from '@/screens/health/HealthScreen';
 import { LegalScreen } from '@/screens/legal/LegalScreen';
 import { MemoriesScreen } from '@/screens/memories/MemoriesScreen';
 import { MissionScreen } from '@/screens/mission/MissionScreen';
+import { MyCoachScreen } from '@/screens/myCoach/MyCoachScreen';
 import { NotificationSettingsScreen } from '@/screens/notificationSettings/NotificationSettingsScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
@@ -23,6 +24,7 @@ import { PromisesScreen } from '@/screens/promises/PromisesScreen';
 import { ReportScreen } from '@/screens/reports/ReportScreen';
 import { ReportsScreen } from '@/screens/reports/ReportsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { TargetsScreen } from '@/screens/targets/TargetsScreen';
 import { WelcomeScreen } from '@/screens/welcome/WelcomeScreen';
 
 import type { RootStackParams } from './routes';
@@ -51,6 +53,8 @@ export function RootNavigator() {
           <Stack.Screen name="Goals" component={GoalsScreen} />
           <Stack.Screen name="PickGoals" component={PickGoalsScreen} />
           <Stack.Screen name="Promises" component={PromisesScreen} />
+          <Stack.Screen name="Targets" component={TargetsScreen} />
+          <Stack.Screen name="MyCoach" component={MyCoachScreen} />
           <Stack.Screen name="Reports" component={ReportsScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />

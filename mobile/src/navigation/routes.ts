@@ -29,6 +29,8 @@ export type RootStackParams = {
   Health: undefined;
   NotificationSettings: undefined;
   ProfileDetails: undefined;
+  Targets: undefined;
+  MyCoach: undefined;
   Memories: undefined;
   DataExport: undefined;
   DeleteAccount: undefined;

@@ -10,6 +10,7 @@ import { selectRetainedRecords } from './retention';
 import { EMPTY_TABLES, mergeRecords, recordSchema, type ServerCopy } from './serverCopy';
 
 const HEADER_KEY = 'header';
+const DEFAULT_COACH_SETTINGS = { displayName: null, coachTone: 'warm' } as const;
 
 type Header = Pick<ServerCopy, 'account' | 'cursor'>;
 
@@ -34,7 +35,12 @@ export async function loadServerCopy(storage: KeyValueStorage): Promise<ServerCo
     Promise.all(COLLECTIONS.map((collection) => readJson(storage, collection, tableSchema))),
   ]);
   if (!header) return null;
-  const account = { revision: 0, ...DEFAULT_TRACKING_SETTINGS, ...header.account };
+  const account = {
+    revision: 0,
+    ...DEFAULT_TRACKING_SETTINGS,
+    ...DEFAULT_COACH_SETTINGS,
+    ...header.account,
+  };
   if (header.cursor === null) {
     return { account, cursor: null, records: EMPTY_TABLES };
   }

@@ -25,6 +25,8 @@ async def read_account(context: UserContext) -> AccountRead:
         revision=user.revision,
         settings_updated_at=find_latest_setting_version(user),
         email=user.email,
+        display_name=user.display_name,
+        coach_tone=user.coach_tone,
         created_at=user.created_at,
         locale=user.locale,
         region=user.region,

@@ -13,7 +13,7 @@ import type { ProfileForm } from './useStepperForm';
 
 interface ProfileFormSheetProps {
   title: string;
-  form: ProfileForm;
+  form: Omit<ProfileForm, 'submit'> & { submit(): unknown };
   /** Shown between the fields and the Save button. */
   children?: ReactNode;
 }

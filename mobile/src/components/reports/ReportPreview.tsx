@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { collapseWhitespace } from '@/domain/text';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { radius, spacing } from '@/theme/tokens';
@@ -37,7 +38,7 @@ export function ReportPreview({ report }: { report: Report }) {
           {isUnread && <Badge area="profile" label={t('reports.unread')} />}
         </Row>
         <Text variant="letter" numberOfLines={2}>
-          {report.body.replace(/\s+/g, ' ')}
+          {collapseWhitespace(report.body)}
         </Text>
       </Card>
     </Touchable>

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { TargetsSection } from '@/components/targets/TargetsSection';
 import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen } from '@/components/ui/screen/TabScreen';
 
-import { CoachSection } from './CoachSection';
-import { IdentityCard } from './IdentityCard';
-import { ProfileMetrics } from './ProfileMetrics';
+import { LockedFeatures } from './LockedFeatures';
+import { ProfileHeadline } from './ProfileHeadline';
+import { ProfileRows } from './ProfileRows';
+import { ReportsCard } from './ReportsCard';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
@@ -17,14 +17,14 @@ export function ProfileScreen() {
     <TabScreen
       area="profile"
       title={t('common.tabs.Profile')}
+      headline={<ProfileHeadline />}
       headerAccessory={
         <IconButton icon="cog-outline" label={t('settings.title')} onPress={openSettings} />
       }
     >
-      <IdentityCard />
-      <CoachSection />
-      <ProfileMetrics />
-      <TargetsSection />
+      <ReportsCard />
+      <ProfileRows />
+      <LockedFeatures />
     </TabScreen>
   );
 }

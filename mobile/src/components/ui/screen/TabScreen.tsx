@@ -15,6 +15,8 @@ import { ScreenBackground } from './ScreenBackground';
 interface TabScreenProps {
   area: Area;
   title: string;
+  /** Replaces the title. */
+  headline?: ReactNode;
   headerAccessory?: ReactNode;
   /** Stays below the title while the content scrolls. */
   pinnedControl?: ReactNode;
@@ -32,9 +34,11 @@ export function TabScreen(props: TabScreenProps) {
   return (
     <ScreenBackground area={area}>
       <Row justify="space-between" wrap style={styles.header}>
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
+        {props.headline ?? (
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+        )}
         {headerAccessory}
       </Row>
       {pinnedControl && <Column style={styles.pinnedControl}>{pinnedControl}</Column>}

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useAccount } from '@/hooks/useAccount';
 import { useSignOut } from '@/hooks/useSignOut';
 import { spacing } from '@/theme/tokens';
 
@@ -13,8 +14,12 @@ export function SignOutSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const signOut = useSignOut();
+  const email = useAccount((account) => account.email);
   return (
     <Column gap="sm" style={styles.section}>
+      <Text variant="caption" tone="textMuted" align="center">
+        {email ?? t('profileTab.appleAccount')}
+      </Text>
       <Button
         label={t('settings.signOut.action')}
         icon="logout"

@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { DividedList } from '@/components/ui/DividedList';
+import { useTracking } from '@/hooks/useTracking';
+import { spacing } from '@/theme/tokens';
+
+import { MyCoachRow } from './MyCoachRow';
+import { TargetsRow } from './TargetsRow';
+
+export function ProfileRows() {
+  const tracking = useTracking();
+  return (
+    <Card style={styles.card}>
+      <DividedList>
+        {(tracking.calories || tracking.water) && <TargetsRow />}
+        <MyCoachRow />
+      </DividedList>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: spacing.xs } });
