@@ -23,6 +23,23 @@ test.each([
   expect(onPress).toHaveBeenCalledTimes(expectedCount);
 });
 
+test('a quick return to a control after pressing another is not a double tap', async () => {
+  const onPress = jest.fn();
+  render(
+    <>
+      <Touchable aria-label="first" onPress={onPress} />
+      <Touchable aria-label="second" onPress={jest.fn()} />
+    </>,
+  );
+
+  for (const label of ['first', 'second', 'first']) {
+    fireEvent.press(screen.getByLabelText(label));
+    await advanceTime(50);
+  }
+
+  expect(onPress).toHaveBeenCalledTimes(2);
+});
+
 test('a press is ignored while the action is in progress', async () => {
   const onPress = jest.fn(() => new Promise(() => {}));
   render(<Touchable onPress={onPress} />);
