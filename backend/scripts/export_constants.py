@@ -4,7 +4,7 @@ import json
 from datetime import timedelta
 
 from app.data import crisis_signals
-from app.domain import limits, preferences, units
+from app.domain import diary_date, limits, preferences, units
 from app.domain.account import calorie_target
 from app.domain.billing import tiers
 from app.domain.chat import memories
@@ -37,6 +37,7 @@ SHARED_CONSTANTS = {
     "GRAMS_PER_OUNCE": units.GRAMS_PER_OUNCE,
     "KG_PER_POUND": units.KG_PER_POUND,
     "KM_PER_MILE": units.KM_PER_MILE,
+    "MAX_DAY_START_HOUR": diary_date.MAX_DAY_START_HOUR,
     "MAX_ESTIMATED_REPS": sets.MAX_ESTIMATED_REPS,
     "MAX_FUTURE_OFFSET_MS": limits.MAX_FUTURE_OFFSET // timedelta(milliseconds=1),
     "MAX_GOALS_PER_SET": goals.MAX_GOALS_PER_SET,

@@ -39,6 +39,10 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
     hasAiConsent: true,
     coachNotifications: true,
     reportNotifications: true,
+    dayStartHour: 0,
+    dayStartChanges: [],
+    periodReminder: false,
+    fertileWindowHidden: false,
     ...DEFAULT_TRACKING_SETTINGS,
     entitlement: {
       tier: 'basic',

@@ -9,7 +9,7 @@ from app.models.synced import SyncedRecord, build_sync_indexes
 
 
 class Entry(SyncedRecord):
-    """A logged event. `local_date` is fixed on write, so a time-zone change never alters it."""
+    """A logged event. `local_date` is its diary date, which no later setting alters."""
 
     __abstract__ = True
 

@@ -2,11 +2,13 @@ from datetime import date, datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.db.base import Base, JsonObject
 from app.domain.account.tracking import Tracking
 from app.domain.billing.tiers import Tier
+from app.domain.diary_date import DayStartChange
 from app.domain.preferences import AI_CONSENT_VERSION, CoachTone, Locale, Units
 from app.models.synced import UserOwnedRow
 
@@ -27,6 +29,8 @@ class User(Base):
     ai_consent_changed_at: Mapped[datetime | None]
     coach_notifications: Mapped[bool] = mapped_column(default=True)
     report_notifications: Mapped[bool] = mapped_column(default=True)
+    period_reminder: Mapped[bool] = mapped_column(default=False, server_default="false")
+    fertile_window_hidden: Mapped[bool] = mapped_column(default=False, server_default="false")
 
     meal_tracking: Mapped[bool] = mapped_column(default=True, server_default="true")
     calorie_tracking: Mapped[bool] = mapped_column(default=True, server_default="true")
@@ -40,6 +44,11 @@ class User(Base):
 
     display_name: Mapped[str | None]
     coach_tone: Mapped[CoachTone] = mapped_column(default=CoachTone.WARM, server_default="warm")
+
+    day_start_history: Mapped[list[JsonObject]] = mapped_column(
+        JSONB, default=list, server_default="[]"
+    )
+    """Each `DayStartChange`, oldest first. It is in this row because every request needs it."""
 
     setting_versions: Mapped[JsonObject] = mapped_column(default=dict, server_default="{}")
     """The ISO instant of each setting's last change, by its name."""
@@ -69,6 +78,17 @@ class User(Base):
             steps=self.step_tracking,
             fasting=self.fasting_tracking,
         )
+
+    @property
+    def day_start_changes(self) -> list[DayStartChange]:
+        return [
+            DayStartChange(datetime.fromisoformat(change["since"]), change["hour"])
+            for change in self.day_start_history
+        ]
+
+    @property
+    def day_start_hour(self) -> int:
+        return self.day_start_changes[-1].hour if self.day_start_history else 0
 
     def get_tier(self, now: datetime) -> Tier:
         has_expired = self.tier_expires_at is not None and self.tier_expires_at <= now

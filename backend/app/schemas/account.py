@@ -5,6 +5,7 @@ from pydantic import Field
 
 from app.domain.billing.tiers import Feature, Tier
 from app.domain.limits import MAX_DISPLAY_NAME_LENGTH
+from app.domain.diary_date import MAX_DAY_START_HOUR
 from app.domain.preferences import AI_CONSENT_VERSION, CoachTone, Locale, Units
 from app.schemas.base import STORABLE_TEXT, Instant, LocalDate, Schema, Timezone
 from app.schemas.patch import OMITTED, Patch, SettingsWrite
@@ -12,6 +13,12 @@ from app.schemas.profiles import ProfileRead
 
 Region = Annotated[str, Field(pattern=r"^([A-Z]{2}|[0-9]{3})$")]
 DisplayName = Annotated[str, Field(min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH), STORABLE_TEXT]
+DayStartHour = Annotated[int, Field(ge=0, le=MAX_DAY_START_HOUR)]
+
+
+class DayStartChangeRead(Schema):
+    since: Instant
+    hour: int
 
 
 class EntitlementRead(Schema):
@@ -58,9 +65,14 @@ class AccountRead(Schema):
     timezone: str
     first_weekday: int
     """The ISO weekday on which the region's week starts."""
+    day_start_hour: int
+    day_start_changes: list[DayStartChangeRead]
+    """Oldest first. An instant's diary date follows the last change that is not after it."""
     has_ai_consent: bool
     coach_notifications: bool
     report_notifications: bool
+    period_reminder: bool
+    fertile_window_hidden: bool
     meal_tracking: bool
     calorie_tracking: bool
     weight_tracking: bool
@@ -86,6 +98,9 @@ class AccountPatch(Patch):
     timezone: Timezone = OMITTED
     coach_notifications: bool = OMITTED
     report_notifications: bool = OMITTED
+    day_start_hour: DayStartHour = OMITTED
+    period_reminder: bool = OMITTED
+    fertile_window_hidden: bool = OMITTED
     meal_tracking: bool = OMITTED
     calorie_tracking: bool = OMITTED
     weight_tracking: bool = OMITTED

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.domain.billing.tiers import TIER_DEFINITIONS, Feature, Tier, get_history_window_start
+from app.domain.diary_date import get_diary_date
 from app.domain.errors import AppError, ErrorCode
 from app.domain.local_time import get_local_date
 from app.models.users import User
@@ -22,7 +23,17 @@ class UserContext:
 
     @property
     def today(self) -> date:
+        """The diary date of `now`, for entries, totals, goals and streaks."""
+        return self.get_diary_date(self.now)
+
+    @property
+    def calendar_date(self) -> date:
+        """The local date of `now`, for promises, cycle days, steps, sleep and the AI allowance."""
         return get_local_date(self.now, self.user.timezone)
+
+    def get_diary_date(self, instant: datetime, timezone: str | None = None) -> date:
+        """`timezone` defaults to the account's. Pass a record's own for its instant."""
+        return get_diary_date(instant, timezone or self.user.timezone, self.user.day_start_changes)
 
     @property
     def tier(self) -> Tier:

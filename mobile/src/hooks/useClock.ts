@@ -1,7 +1,8 @@
-import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { getLocalDate, type LocalDate } from '@/domain/dates';
+import { getDiaryDate, type DiaryZone } from '@/domain/diary/diaryDate';
 import type { Clock } from '@/services/clock';
 
 import { useAccount } from './useAccount';
@@ -30,13 +31,33 @@ export function useClockTime(clock: Clock, intervalMs: number): Date {
   return now;
 }
 
-/** Returns the user's local date, and re-renders the caller only when it changes. */
-export function useToday(): LocalDate {
-  const { clock } = useAccountSession();
-  const timezone = useAccount((account) => account.timezone);
-  const subscribe = useCallback(
-    (listener: () => void) => subscribeToTicks(DATE_CHECK_INTERVAL_MS, listener),
-    [],
+/** Returns the account's day starts with `timezone`, which defaults to the account's. */
+export function useDiaryZone(timezone?: string): DiaryZone {
+  const accountTimezone = useAccount((account) => account.timezone);
+  const dayStartChanges = useAccount((account) => account.dayStartChanges);
+  return useMemo(
+    () => ({ timezone: timezone ?? accountTimezone, dayStartChanges }),
+    [timezone, accountTimezone, dayStartChanges],
   );
-  return useSyncExternalStore(subscribe, () => getLocalDate(clock.getTime(), timezone));
+}
+
+/** Returns the current diary date, for entries, totals, goals and streaks. */
+export function useToday(): LocalDate {
+  const zone = useDiaryZone();
+  return useCurrentDate((now) => getDiaryDate(now, zone));
+}
+
+/** Returns the current local date, for promises, cycle days, steps, sleep and the AI allowance. */
+export function useCalendarDate(): LocalDate {
+  const timezone = useAccount((account) => account.timezone);
+  return useCurrentDate((now) => getLocalDate(now, timezone));
+}
+
+const subscribeToDateChecks = (listener: () => void) =>
+  subscribeToTicks(DATE_CHECK_INTERVAL_MS, listener);
+
+/** Re-renders the caller only when the result of `getDate` changes. */
+function useCurrentDate(getDate: (now: Date) => LocalDate): LocalDate {
+  const { clock } = useAccountSession();
+  return useSyncExternalStore(subscribeToDateChecks, () => getDate(clock.getTime()));
 }

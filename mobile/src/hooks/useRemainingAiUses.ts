@@ -1,8 +1,8 @@
 import { useAccount } from './useAccount';
-import { useToday } from './useClock';
+import { useCalendarDate } from './useClock';
 
 /** The allowance resets at local midnight, even before the next sync says so. */
 export function useRemainingAiUses(): number {
-  const today = useToday();
+  const today = useCalendarDate();
   return useAccount(({ aiUsage }) => (aiUsage.date < today ? aiUsage.limit : aiUsage.remaining));
 }

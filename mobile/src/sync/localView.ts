@@ -29,12 +29,26 @@ function applyRecordWrites(tables: RecordTables, writes: readonly Write[]): Reco
   return { ...tables, ...changedTables } as RecordTables;
 }
 
+/** A queued change of the day start applies from its version on, as it will on the server. */
+function listDayStartChanges(
+  account: Account,
+  { changes, updatedAt }: Extract<Write, { kind: 'account' }>,
+): Account['dayStartChanges'] {
+  const hour = changes.dayStartHour ?? account.dayStartHour;
+  if (hour === account.dayStartHour || !updatedAt) return account.dayStartChanges;
+  return [...account.dayStartChanges, { since: updatedAt, hour }];
+}
+
 function applyAccountWrite(previous: Account, write: Write): Account {
   if (write.kind === 'record') return previous;
   const account = { ...previous, settingsUpdatedAt: write.updatedAt ?? previous.settingsUpdatedAt };
   switch (write.kind) {
     case 'account':
-      return { ...account, ...write.changes };
+      return {
+...account,
+...write.changes,
+dayStartChanges: listDayStartChanges(previous, write),
+};
     case 'consent': {
       // A grant that an earlier release queued does not cover the current text.
       const { granted, version } = write.consent;

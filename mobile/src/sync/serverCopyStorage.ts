@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Account, RecordSet } from '@/api/types';
 import { COLLECTIONS } from '@/domain/collections';
-import { getLocalDate } from '@/domain/dates';
+import { getDiaryDate } from '@/domain/diary/diaryDate';
 import { DEFAULT_TRACKING_SETTINGS } from '@/domain/profile/tracking';
 import { readJson, type KeyValueStorage } from '@/services/keyValueStorage';
 
@@ -14,9 +14,17 @@ const DEFAULT_COACH_SETTINGS = { displayName: null, coachTone: 'warm' } as const
 
 type Header = Pick<ServerCopy, 'account' | 'cursor'>;
 
-/** The first release stored the account without a revision. */
+/** The values of the fields that an account from an earlier release lacks. */
+const ACCOUNT_DEFAULTS = {
+  revision: 0,
+  dayStartHour: 0,
+  dayStartChanges: [],
+  periodReminder: false,
+  fertileWindowHidden: false,
+} satisfies Partial<Account>;
+
 interface StoredHeader extends Omit<Header, 'account'> {
-  account: Omit<Account, 'revision'> & { revision?: number };
+  account: Omit<Account, keyof typeof ACCOUNT_DEFAULTS> & Partial<Account>;
 }
 
 const headerSchema = z.object({
@@ -61,7 +69,7 @@ export async function saveServerCopy(
 ): Promise<void> {
   // An older cursor may still be stored, and would be paired with tables that it did not pull.
   if (!savedCopy) await saveHeader(storage, { account: copy.account, cursor: null });
-  const retained = selectRetainedRecords(copy.records, getLocalDate(now, copy.account.timezone));
+  const retained = selectRetainedRecords(copy.records, getDiaryDate(now, copy.account));
   for (const collection of COLLECTIONS) {
     if (copy.records[collection] !== savedCopy?.records[collection]) {
       await storage.setItem(collection, JSON.stringify(retained[collection]));

@@ -1,11 +1,16 @@
 """Account settings and AI consent."""
 
+from datetime import datetime
+
 from app.domain.billing.tiers import TIER_DEFINITIONS, Tier
+from app.domain.diary_date import MAX_DAY_START_CHANGES
 from app.domain.regions import get_first_weekday
+from app.models.users import User
 from app.schemas.account import (
     AccountPatch,
     AccountRead,
     ConsentWrite,
+    DayStartChangeRead,
     EntitlementRead,
     TargetsRead,
 )
@@ -33,6 +38,8 @@ async def read_account(context: UserContext) -> AccountRead:
         units=user.units,
         timezone=user.timezone,
         first_weekday=get_first_weekday(user.region),
+        day_start_hour=user.day_start_hour,
+        day_start_changes=[DayStartChangeRead.model_validate(item) for item in user.day_start_changes],
         has_ai_consent=user.has_ai_consent,
         coach_notifications=user.coach_notifications,
         report_notifications=user.report_notifications,
@@ -45,6 +52,8 @@ async def read_account(context: UserContext) -> AccountRead:
         sleep_tracking=user.sleep_tracking,
         step_tracking=user.step_tracking,
         fasting_tracking=user.fasting_tracking,
+        period_reminder=user.period_reminder,
+        fertile_window_hidden=user.fertile_window_hidden,
         entitlement=read_entitlement(context),
         ai_usage=await read_ai_usage(context),
         targets=TargetsRead.model_validate(await get_targets(context, context.today)),
@@ -65,8 +74,18 @@ def read_entitlement(context: UserContext) -> EntitlementRead:
 
 async def update_account(context: UserContext, patch: AccountPatch) -> None:
     changes = await claim_setting_changes(context, patch.get_changes(), patch.updated_at)
+    if "day_start_hour" in changes:
+        # A change that was made offline also applies to the entries that are queued after it.
+        since = min(patch.updated_at or context.now, context.now)
+        _append_day_start_change(context.user, changes.pop("day_start_hour"), since)
     for name, value in changes.items():
         setattr(context.user, name, value)
+
+
+def _append_day_start_change(user: User, hour: int, since: datetime) -> None:
+    if hour != user.day_start_hour:
+        history = [*user.day_start_history, {"since": since.isoformat(), "hour": hour}]
+        user.day_start_history = history[-MAX_DAY_START_CHANGES:]
 
 
 async def save_consent(context: UserContext, consent: ConsentWrite) -> None:

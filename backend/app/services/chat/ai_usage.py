@@ -34,8 +34,8 @@ async def find_current_usage(context: UserContext) -> AiUsage | None:
     return await context.session.scalar(
         select_user_rows(context, AiUsage)
         .where(
-            AiUsage.date >= context.today - MAX_DATE_DIFFERENCE_BETWEEN_ZONES,
-            (AiUsage.date >= context.today) | (AiUsage.resets_at > context.now),
+            AiUsage.date >= context.calendar_date - MAX_DATE_DIFFERENCE_BETWEEN_ZONES,
+            (AiUsage.date >= context.calendar_date) | (AiUsage.resets_at > context.now),
         )
         .order_by(AiUsage.date.desc())
         .limit(1)
@@ -69,9 +69,9 @@ async def count_ai_use(context: UserContext, reservation: AiReservation) -> AiUs
         raise AppError(ErrorCode.MODEL_UNAVAILABLE, "The lease expired before the model answered.")
     usage = await find_current_usage(context)
     if usage is None:
-        tomorrow = context.today + timedelta(days=1)
+        tomorrow = context.calendar_date + timedelta(days=1)
         resets_at = resolve_wall_time(tomorrow, time.min, context.user.timezone)
-        usage = AiUsage(user_id=context.user.id, date=context.today, count=0, resets_at=resets_at)
+        usage = AiUsage(user_id=context.user.id, date=context.calendar_date, count=0, resets_at=resets_at)
         context.session.add(usage)
     usage.count += 1
     return _describe_usage(context, usage.count)
@@ -115,4 +115,4 @@ async def _check_allowance(context: UserContext, client_id: UUID) -> None:
 
 def _describe_usage(context: UserContext, use_count: int) -> AiUsageRead:
     limit = TIER_DEFINITIONS[context.tier].daily_ai_limit
-    return AiUsageRead(date=context.today, limit=limit, remaining=max(0, limit - use_count))
+    return AiUsageRead(date=context.calendar_date, limit=limit, remaining=max(0, limit - use_count))

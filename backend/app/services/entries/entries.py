@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from app.domain.errors import AppError, ErrorCode
-from app.domain.local_time import get_local_date, reject_future_instant
+from app.domain.local_time import reject_future_instant
 from app.models.entries import WaterEntry, WeightEntry
 from app.models.synced import SyncedRecord
 from app.schemas.entries import EntryWrite, WaterWrite, WeightWrite
@@ -19,7 +19,7 @@ from app.services.sync.records import save_record, select_records
 def build_entry_values(context: UserContext, write: EntryWrite, at: datetime) -> dict[str, Any]:
     """Return the column values of an entry that happened at `at`."""
     reject_future_instant(at, context.now)
-    return write.model_dump() | {"local_date": get_local_date(at, write.timezone)}
+    return write.model_dump() | {"local_date": context.get_diary_date(at, write.timezone)}
 
 
 async def save_water(context: UserContext, entry_id: UUID, write: WaterWrite) -> WaterEntry:

@@ -20,7 +20,7 @@ METRIC_NAMES = ("steps", "sleep_min")
 async def save_health_day(context: UserContext, write: HealthDayWrite) -> HealthDaily:
     """Create or replace one device's reading of `write.date`. A null erases no import."""
     # A device in a time zone east of the account's is up to one day ahead.
-    if write.date > context.today + ONE_DAY:
+    if write.date > context.calendar_date + ONE_DAY:
         raise AppError(ErrorCode.DATE_IN_FUTURE, "date is after the user's current local date.")
     device_id = write.device_id or context.user.id
     record_id = derive_daily_id(device_id, Collection.HEALTH_DAYS, write.date)

@@ -16,7 +16,6 @@ from app.domain.goals.goals import (
     get_last_goal_date,
 )
 from app.domain.limits import MAX_FUTURE_OFFSET
-from app.domain.local_time import get_local_date
 from app.domain.stats.periods import ONE_DAY
 from app.domain.sync.records import Collection, derive_daily_id
 from app.locales.goals import derive_goal_title, identify_goal
@@ -119,7 +118,7 @@ def _is_within_check_in_period(context: UserContext, goal: Goal, version: dateti
 
 
 def _get_write_date(context: UserContext, version: datetime) -> date:
-    return get_local_date(min(version, context.now), context.user.timezone)
+    return context.get_diary_date(min(version, context.now))
 
 
 def _choose_start_date(
@@ -164,5 +163,5 @@ def _check_date(context: UserContext, goal: Goal, day: date) -> None:
     if not goal.start_date <= day <= get_last_goal_date(goal.start_date):
         message = f"date {day} is outside the {GOAL_DAY_COUNT} days from {goal.start_date}."
         raise AppError(ErrorCode.VALIDATION_FAILED, message, field="date")
-    if day > get_local_date(context.now + MAX_FUTURE_OFFSET, context.user.timezone):
+    if day > context.get_diary_date(context.now + MAX_FUTURE_OFFSET):
         raise AppError(ErrorCode.DATE_IN_FUTURE, f"date {day} is after the current local date.")

@@ -84,13 +84,13 @@ async def list_cycle_years(context: UserContext, before: date) -> list[int]:
 async def record_pause_change(context: UserContext, *, is_paused: bool) -> None:
     """Start or end a pause today. Call it when `Profile.cycle_predictions_paused` changes."""
     if is_paused:
-        pause = CyclePause(user_id=context.user.id, start_date=context.today, end_date=None)
+        pause = CyclePause(user_id=context.user.id, start_date=context.calendar_date, end_date=None)
         await context.session.merge(pause)
     else:
         await context.session.execute(
             update(CyclePause)
             .where(CyclePause.user_id == context.user.id, CyclePause.end_date.is_(None))
-            .values(end_date=context.today)
+            .values(end_date=context.calendar_date)
         )
 
 
@@ -98,7 +98,7 @@ async def find_prediction(context: UserContext) -> CyclePrediction | None:
     days = await _list_recent_days(context)
     pauses = await _list_recent_pauses(context)
     return predict_cycle(
-        _group_recent_periods(days), pauses, context.today, find_unconfirmed_start(days)
+        _group_recent_periods(days), pauses, context.calendar_date, find_unconfirmed_start(days)
     )
 
 

@@ -7,7 +7,7 @@ from uuid import UUID
 from app.domain.billing.tiers import Feature
 from app.domain.errors import AppError, ErrorCode
 from app.domain.habits.fasting import MAX_CLOCK_SKEW, compute_fast_state, truncate_to_minute
-from app.domain.local_time import get_local_date, reject_future_instant
+from app.domain.local_time import reject_future_instant
 from app.models.fasts import FastSession
 from app.schemas.fasts import FastWrite
 from app.schemas.pages import RecordPage
@@ -44,7 +44,7 @@ async def save_fast(context: UserContext, fast_id: UUID, write: FastWrite) -> Fa
 
     values = write.model_dump() | {
         "state": compute_fast_state(write.plan, write.start_at, write.end_at),
-        "local_date": get_local_date(write.end_at, write.timezone) if write.end_at else None,
+        "local_date": context.get_diary_date(write.end_at, write.timezone) if write.end_at else None,
         "displaced_by_id": None,
     }
     fast = await save_record(context, FastSession, fast_id, values)

@@ -33,7 +33,7 @@ async def save_promise_check(
         message = f"id {record_id} is not derived from promiseId and date."
         raise AppError(ErrorCode.VALIDATION_FAILED, message, field="id")
     # A device east of the account's time zone can be one date ahead.
-    if write.date > context.today + ONE_DAY:
+    if write.date > context.calendar_date + ONE_DAY:
         raise AppError(ErrorCode.DATE_IN_FUTURE, f"date {write.date} is in the future.")
 
     await lock_user(context.session, context.user.id)

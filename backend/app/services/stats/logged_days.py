@@ -10,7 +10,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, or_, select, union, union_all
 
-from app.domain.local_time import get_local_date
+from app.domain.diary_date import MAX_DAY_START_HOUR
 from app.domain.stats.day_totals import DayTotals
 from app.domain.stats.periods import ONE_DAY
 from app.models.fasts import FastSession
@@ -40,8 +40,8 @@ def select_logged_record_dates(
 
 
 def build_fast_overlap_filter(start_date: date, end_date: date) -> ColumnElement[bool]:
-    """Match the fasts that overlap the date range in at least one time zone."""
-    latest_end = datetime.combine(end_date, time.max, UTC) + MAX_OFFSET_BEHIND_UTC
+    """Match the fasts that overlap the date range for at least one time zone and day start."""
+    latest_end = datetime.combine(end_date + ONE_DAY, time(MAX_DAY_START_HOUR), UTC) + MAX_OFFSET_BEHIND_UTC
     is_open_at_start = or_(FastSession.local_date >= start_date, FastSession.local_date.is_(None))
     return is_open_at_start & (FastSession.start_at <= latest_end)
 
@@ -55,7 +55,7 @@ async def list_fasting_dates(context: UserContext, start_date: date, end_date: d
     )
     dates: set[date] = set()
     for start_at, timezone, fast_end_date in await context.session.execute(query):
-        first_date = max(start_date, get_local_date(start_at, timezone))
+        first_date = max(start_date, context.get_diary_date(start_at, timezone))
         last_date = min(end_date, fast_end_date or context.today)
         day_count = (last_date - first_date).days + 1
         dates.update(first_date + timedelta(offset) for offset in range(day_count))
@@ -76,7 +76,7 @@ async def find_first_counted_date(
     Counting starts at sign-up, or at the first logged day if that is earlier. `days` are the
     unlocked days of the period; records before `unlocked_start` are ignored.
     """
-    sign_up_date = get_local_date(context.user.created_at, context.user.timezone)
+    sign_up_date = context.get_diary_date(context.user.created_at)
     if sign_up_date <= start_date:
         return start_date
     earlier_dates = select_logged_record_dates(

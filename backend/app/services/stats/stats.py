@@ -5,7 +5,6 @@ from datetime import date
 
 from app.domain.account.targets import Targets
 from app.domain.billing.tiers import Feature, get_history_window_start
-from app.domain.local_time import get_local_date
 from app.domain.regions import get_first_weekday
 from app.domain.stats.day_totals import DayTotals
 from app.domain.stats.insights import (
@@ -103,7 +102,7 @@ async def _find_weight_goal(
     if profile is None or not trend:
         return None
     set_at = profile.goal_weight_set_at
-    if set_at and end_date < get_local_date(set_at, context.user.timezone):
+    if set_at and end_date < context.get_diary_date(set_at):
         return None
     start_kg = await find_latest_weight_kg(context, until=set_at) if set_at else None
     return WeightGoal(

@@ -17,7 +17,7 @@ import { FLOWS } from '@/domain/cycle/cycle';
 import type { LocalDate } from '@/domain/dates';
 import { deriveDailyId } from '@/domain/records';
 import { useAccount } from '@/hooks/useAccount';
-import { useToday } from '@/hooks/useClock';
+import { useCalendarDate } from '@/hooks/useClock';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
@@ -39,7 +39,7 @@ export function CycleDayForm(props: { date: LocalDate }) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormat();
   const { confirmOverwrite, saveRecord, createWithUndo } = useWrites();
-  const today = useToday();
+  const today = useCalendarDate();
   const userId = useAccount((account) => account.id);
   const days = useRecords('cycleDays');
   const findDay = (date: LocalDate) => days.find((day) => day.date === date);

@@ -11,7 +11,7 @@ import { countRangeDays, FLOWS, listUnloggedDates, type PeriodRange } from '@/do
 import { countDaysBetween, shiftDate, type LocalDate } from '@/domain/dates';
 import { deriveDailyId } from '@/domain/records';
 import { useAccount } from '@/hooks/useAccount';
-import { useToday } from '@/hooks/useClock';
+import { useCalendarDate } from '@/hooks/useClock';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useRecords } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
@@ -26,7 +26,7 @@ const MAX_RANGE_DAYS = 14;
 export function PeriodRangeForm({ initialRange }: { initialRange: PeriodRange }) {
   const { t } = useTranslation();
   const { saveRecord, deleteRecord, offerUndo } = useWrites();
-  const today = useToday();
+  const today = useCalendarDate();
   const userId = useAccount((account) => account.id);
   const days = useRecords('cycleDays');
 

@@ -5,7 +5,7 @@ import { toFailure, type Failure } from '@/api/errors';
 import { getCycleOutlook, type CycleOutlook, type CyclePrediction } from '@/domain/cycle/cycle';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
-import { useToday } from '@/hooks/useClock';
+import { useCalendarDate } from '@/hooks/useClock';
 
 export function useIsCycleTracked(): boolean {
   return useAccount((account) => account.profile?.cycleTracking ?? false);
@@ -22,7 +22,7 @@ interface CyclePredictionState {
 
 export function useCyclePrediction(): CyclePredictionState {
   const { api } = useAccountSession();
-  const today = useToday();
+  const today = useCalendarDate();
   const isPaused = useAccount((account) => account.profile?.cyclePredictionsPaused ?? false);
   const { data, error, refetch } = useQuery({
     queryKey: ['user', 'cyclePrediction'],

@@ -5,13 +5,13 @@ import { countDaysBetween, getLocalDate, type LocalDate } from '@/domain/dates';
 import { countFastMinutes, type EndedFast } from '@/domain/fasting/fasting';
 import { joinDetails } from '@/domain/text';
 import { useAccount } from '@/hooks/useAccount';
-import { useToday } from '@/hooks/useClock';
+import { useCalendarDate } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 
 export function useFastFormat() {
   const { t } = useTranslation();
   const { formatDate, formatDuration, formatTime } = useFormat();
-  const today = useToday();
+  const today = useCalendarDate();
   const timezone = useAccount((account) => account.timezone);
 
   /** Within a week of today, the weekday alone names a date. */

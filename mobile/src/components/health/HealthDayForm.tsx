@@ -4,7 +4,7 @@ import { FormTextField } from '@/components/ui/fields/FormTextField';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { LocalDate } from '@/domain/dates';
-import { useToday } from '@/hooks/useClock';
+import { useCalendarDate } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useImportedHealthDays } from '@/hooks/useRecords';
 import { openSheet } from '@/stores/overlays';
@@ -73,7 +73,7 @@ function HealthDayForm({ initialDate }: { initialDate?: LocalDate }) {
 function useFieldHints(date: LocalDate): { sleep: string; steps: string } {
   const { t } = useTranslation();
   const { formatDuration, formatNumber } = useFormat();
-  const today = useToday();
+  const today = useCalendarDate();
   const { steps = null, sleepMin = null } =
     useImportedHealthDays().find((day) => day.date === date) ?? {};
 

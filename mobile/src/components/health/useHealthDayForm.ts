@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { bounds } from '@/api/generated/bounds';
 import { TYPED_DEVICE_ID } from '@/api/generated/constants';
 import type { LocalDate } from '@/domain/dates';
-import { useToday } from '@/hooks/useClock';
+import { useCalendarDate } from '@/hooks/useClock';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';
@@ -19,7 +19,7 @@ const MAX_SLEEP_MINUTES = bounds.HealthDayWrite.sleepMin.maximum;
 
 export function useHealthDayForm(initialDate?: LocalDate) {
   const { formatInputNumber } = useFormat();
-  const today = useToday();
+  const today = useCalendarDate();
   // The device holds no older reading, so a save would replace one unseen.
   const earliestDate = getRetentionStart(today);
   const editor = useDailyEditor('healthDays', {

@@ -12,7 +12,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { countAveragedCycles, type CyclePrediction } from '@/domain/cycle/cycle';
 import { shiftDate } from '@/domain/dates';
-import { useToday } from '@/hooks/useClock';
+import { useCalendarDate } from '@/hooks/useClock';
 import { useWrites } from '@/hooks/useWrites';
 import { openSheet } from '@/stores/overlays';
 
@@ -68,7 +68,7 @@ function TrackingOffer() {
 
 function TrackedCycle() {
   const { t } = useTranslation();
-  const today = useToday();
+  const today = useCalendarDate();
   const { prediction, outlook, failure, retry } = useCyclePrediction();
   const recentRange = {
     firstDate: shiftDate(today, -SUGGESTED_RANGE_DAYS),

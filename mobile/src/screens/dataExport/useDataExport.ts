@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import { useAccountSession } from '@/hooks/useAuth';
-import { useToday } from '@/hooks/useClock';
+import { useCalendarDate } from '@/hooks/useClock';
 import { useServices } from '@/services/services';
 
 import { exportAccount, type ExportProgress } from './exportAccount';
@@ -11,7 +11,7 @@ import { exportAccount, type ExportProgress } from './exportAccount';
 export function useDataExport() {
   const { api, replica } = useAccountSession();
   const { fileSharing } = useServices();
-  const today = useToday();
+  const today = useCalendarDate();
   const [progress, setProgress] = useState<ExportProgress>({ step: 'records' });
   const abortController = useRef<AbortController>(null);
   useEffect(() => () => abortController.current?.abort(), []);

@@ -9,7 +9,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { getLocalDate } from '@/domain/dates';
 import { useAccount } from '@/hooks/useAccount';
-import { useToday } from '@/hooks/useClock';
+import { useCalendarDate } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 
 export function ConnectionCard() {
@@ -17,7 +17,7 @@ export function ConnectionCard() {
   const { formatRelativeDate, formatTime } = useFormat();
   const { status, lastImportAt } = useHealthConnectionState();
   const timezone = useAccount((account) => account.timezone);
-  const today = useToday();
+  const today = useCalendarDate();
   return (
     <Card area={HEALTH_APPEARANCES.connection.area}>
       <Column align="center" gap="sm">

@@ -4,7 +4,7 @@ import { HEALTH_APPEARANCES } from '@/components/health/healthAppearances';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useToday } from '@/hooks/useClock';
+import { useCalendarDate } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useImportedHealthDays } from '@/hooks/useRecords';
 
@@ -12,7 +12,7 @@ import { useImportedHealthDays } from '@/hooks/useRecords';
 export function ImportedMetrics() {
   const { t } = useTranslation();
   const { formatNumber, formatDuration } = useFormat();
-  const today = useToday();
+  const today = useCalendarDate();
   const day = useImportedHealthDays().find(({ date }) => date === today);
   return (
     <Section title={t('health.reads')}>

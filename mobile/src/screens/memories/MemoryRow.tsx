@@ -12,7 +12,7 @@ import { getCategory, isPinned, type Memory } from '@/domain/chat/memories';
 import { getLocalDate } from '@/domain/dates';
 import { joinDetails } from '@/domain/text';
 import { useAccount } from '@/hooks/useAccount';
-import { useToday } from '@/hooks/useClock';
+import { useCalendarDate } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useWrites } from '@/hooks/useWrites';
 import { askConfirmation } from '@/stores/overlays';
@@ -22,7 +22,7 @@ export function MemoryRow({ memory }: { memory: Memory }) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormat();
   const { deleteRecord } = useWrites();
-  const today = useToday();
+  const today = useCalendarDate();
   const timezone = useAccount((account) => account.timezone);
   const category = getCategory(memory);
 

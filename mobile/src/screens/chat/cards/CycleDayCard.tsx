@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { openCycleDayForm } from '@/components/cycle/openCycleDayForm';
 import { Badge } from '@/components/ui/Badge';
-import { useToday } from '@/hooks/useClock';
+import { useCalendarDate } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecord } from '@/hooks/useRecords';
 
@@ -12,7 +12,7 @@ import { RecordCard } from './RecordCard';
 export function CycleDayCard({ card, id }: { card: Schemas['MessageCard']; id: string }) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormat();
-  const today = useToday();
+  const today = useCalendarDate();
   const day = useRecord('cycleDays', id);
   if (!day) return null;
   const dateText = formatRelativeDate(day.date, today);

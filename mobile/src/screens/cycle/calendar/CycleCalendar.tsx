@@ -6,7 +6,7 @@ import { Calendar, type CalendarProps } from 'react-native-calendars';
 import { Card } from '@/components/ui/Card';
 import type { CyclePrediction } from '@/domain/cycle/cycle';
 import { useAccount } from '@/hooks/useAccount';
-import { useToday } from '@/hooks/useClock';
+import { useCalendarDate } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
 import { spacing } from '@/theme/tokens';
 
@@ -25,7 +25,7 @@ const MIN_INSET_WINDOW_WIDTH = 350;
 const NoHeader = () => null;
 
 export function CycleCalendar({ prediction }: { prediction: CyclePrediction | null }) {
-  const today = useToday();
+  const today = useCalendarDate();
   const days = useRecords('cycleDays');
   const moodDays = useRecords('moodDays');
   const firstWeekday = useAccount((account) => account.firstWeekday);
