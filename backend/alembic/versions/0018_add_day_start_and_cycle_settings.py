@@ -14,7 +14,9 @@ def upgrade() -> None:
         sa.Column("day_start_history", postgresql.JSONB(), server_default="[]", nullable=False),
     )
     for name in ("period_reminder", "fertile_window_hidden"):
-        op.add_column("users", sa.Column(name, sa.Boolean(), server_default="false", nullable=False))
+        op.add_column(
+            "users", sa.Column(name, sa.Boolean(), server_default="false", nullable=False)
+        )
 
 
 def downgrade() -> None:

@@ -2,7 +2,6 @@ from datetime import date, datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger
-from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.db.base import Base, JsonObject
@@ -45,9 +44,7 @@ class User(Base):
     display_name: Mapped[str | None]
     coach_tone: Mapped[CoachTone] = mapped_column(default=CoachTone.WARM, server_default="warm")
 
-    day_start_history: Mapped[list[JsonObject]] = mapped_column(
-        JSONB, default=list, server_default="[]"
-    )
+    day_start_history: Mapped[list[JsonObject]] = mapped_column(default=list, server_default="[]")
     """Each `DayStartChange`, oldest first. It is in this row because every request needs it."""
 
     setting_versions: Mapped[JsonObject] = mapped_column(default=dict, server_default="{}")

@@ -4,8 +4,8 @@ from uuid import UUID
 from pydantic import Field
 
 from app.domain.billing.tiers import Feature, Tier
-from app.domain.limits import MAX_DISPLAY_NAME_LENGTH
 from app.domain.diary_date import MAX_DAY_START_HOUR
+from app.domain.limits import MAX_DISPLAY_NAME_LENGTH
 from app.domain.preferences import AI_CONSENT_VERSION, CoachTone, Locale, Units
 from app.schemas.base import STORABLE_TEXT, Instant, LocalDate, Schema, Timezone
 from app.schemas.patch import OMITTED, Patch, SettingsWrite

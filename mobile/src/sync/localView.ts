@@ -45,10 +45,10 @@ function applyAccountWrite(previous: Account, write: Write): Account {
   switch (write.kind) {
     case 'account':
       return {
-...account,
-...write.changes,
-dayStartChanges: listDayStartChanges(previous, write),
-};
+        ...account,
+        ...write.changes,
+        dayStartChanges: listDayStartChanges(previous, write),
+      };
     case 'consent': {
       // A grant that an earlier release queued does not cover the current text.
       const { granted, version } = write.consent;

@@ -10,13 +10,15 @@ import { selectRetainedRecords } from './retention';
 import { EMPTY_TABLES, mergeRecords, recordSchema, type ServerCopy } from './serverCopy';
 
 const HEADER_KEY = 'header';
-const DEFAULT_COACH_SETTINGS = { displayName: null, coachTone: 'warm' } as const;
 
 type Header = Pick<ServerCopy, 'account' | 'cursor'>;
 
 /** The values of the fields that an account from an earlier release lacks. */
 const ACCOUNT_DEFAULTS = {
   revision: 0,
+  ...DEFAULT_TRACKING_SETTINGS,
+  displayName: null,
+  coachTone: 'warm',
   dayStartHour: 0,
   dayStartChanges: [],
   periodReminder: false,
@@ -43,12 +45,7 @@ export async function loadServerCopy(storage: KeyValueStorage): Promise<ServerCo
     Promise.all(COLLECTIONS.map((collection) => readJson(storage, collection, tableSchema))),
   ]);
   if (!header) return null;
-  const account = {
-    revision: 0,
-    ...DEFAULT_TRACKING_SETTINGS,
-    ...DEFAULT_COACH_SETTINGS,
-    ...header.account,
-  };
+  const account = { ...ACCOUNT_DEFAULTS, ...header.account };
   if (header.cursor === null) {
     return { account, cursor: null, records: EMPTY_TABLES };
   }

@@ -39,7 +39,9 @@ async def read_account(context: UserContext) -> AccountRead:
         timezone=user.timezone,
         first_weekday=get_first_weekday(user.region),
         day_start_hour=user.day_start_hour,
-        day_start_changes=[DayStartChangeRead.model_validate(item) for item in user.day_start_changes],
+        day_start_changes=[
+            DayStartChangeRead.model_validate(item) for item in user.day_start_changes
+        ],
         has_ai_consent=user.has_ai_consent,
         coach_notifications=user.coach_notifications,
         report_notifications=user.report_notifications,

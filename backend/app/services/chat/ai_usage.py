@@ -71,7 +71,9 @@ async def count_ai_use(context: UserContext, reservation: AiReservation) -> AiUs
     if usage is None:
         tomorrow = context.calendar_date + timedelta(days=1)
         resets_at = resolve_wall_time(tomorrow, time.min, context.user.timezone)
-        usage = AiUsage(user_id=context.user.id, date=context.calendar_date, count=0, resets_at=resets_at)
+        usage = AiUsage(
+            user_id=context.user.id, date=context.calendar_date, count=0, resets_at=resets_at
+        )
         context.session.add(usage)
     usage.count += 1
     return _describe_usage(context, usage.count)

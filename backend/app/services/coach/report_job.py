@@ -23,9 +23,7 @@ async def write_report(runtime: WorkerRuntime, key: JobKey) -> None:
         if write_times and context.now < max(write_times) + REPORT_DELAY:
             postpone_job(job, max(write_times) + REPORT_DELAY)
             return
-        is_backfilled = bool(write_times) and (
-            context.get_diary_date(min(write_times)) > key.date
-        )
+        is_backfilled = bool(write_times) and (context.get_diary_date(min(write_times)) > key.date)
         may_write = not is_backfilled and await _may_write(context, key.date)
         report_context = await build_report_context(context, key.date) if may_write else None
         if report_context is None:

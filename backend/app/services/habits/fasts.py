@@ -44,7 +44,9 @@ async def save_fast(context: UserContext, fast_id: UUID, write: FastWrite) -> Fa
 
     values = write.model_dump() | {
         "state": compute_fast_state(write.plan, write.start_at, write.end_at),
-        "local_date": context.get_diary_date(write.end_at, write.timezone) if write.end_at else None,
+        "local_date": context.get_diary_date(write.end_at, write.timezone)
+        if write.end_at
+        else None,
         "displaced_by_id": None,
     }
     fast = await save_record(context, FastSession, fast_id, values)

@@ -41,7 +41,9 @@ def select_logged_record_dates(
 
 def build_fast_overlap_filter(start_date: date, end_date: date) -> ColumnElement[bool]:
     """Match the fasts that overlap the date range for at least one time zone and day start."""
-    latest_end = datetime.combine(end_date + ONE_DAY, time(MAX_DAY_START_HOUR), UTC) + MAX_OFFSET_BEHIND_UTC
+    latest_end = (
+        datetime.combine(end_date + ONE_DAY, time(MAX_DAY_START_HOUR), UTC) + MAX_OFFSET_BEHIND_UTC
+    )
     is_open_at_start = or_(FastSession.local_date >= start_date, FastSession.local_date.is_(None))
     return is_open_at_start & (FastSession.start_at <= latest_end)
 
