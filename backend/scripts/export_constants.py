@@ -13,8 +13,17 @@ from app.domain.foods import saved_foods
 from app.domain.goals import goals
 from app.domain.strength import exercises, sets
 from app.domain.sync import records, retention
-from app.locales import crisis
+from app.locales import crisis, legal
 from app.schemas.base import MIN_YEAR
+
+
+def build_messages(document: legal.LegalDocument) -> dict[str, object]:
+    """Return `document` as a topic of the app's message catalog, with a key for each section."""
+    return {
+        locale: {"title": text.title, "summary": text.summary, **text.model_dump()["sections"]}
+        for locale, text in document.texts.items()
+    }
+
 
 SHARED_CONSTANTS = {
     "AI_CONSENT_VERSION": preferences.AI_CONSENT_VERSION,
@@ -48,6 +57,8 @@ SHARED_CONSTANTS = {
     "MIN_TARGET_KCAL": calorie_target.MIN_TARGET_KCAL,
     "MIN_YEAR": MIN_YEAR,
     "ML_PER_FLUID_OUNCE": units.ML_PER_FLUID_OUNCE,
+    "PRIVACY_EFFECTIVE_DATE": legal.PRIVACY_POLICY.effective_date.isoformat(),
+    "PRIVACY_MESSAGES": build_messages(legal.PRIVACY_POLICY),
     "REST_SECONDS_BETWEEN_SETS": workout_energy.REST_SECONDS_BETWEEN_SETS,
     "RESTORE_DAY_COUNT": retention.RESTORE_DAY_COUNT,
     "RETAINED_DAY_COUNT": retention.RETAINED_DAY_COUNT,
@@ -57,6 +68,8 @@ SHARED_CONSTANTS = {
     "RETAINED_REPORT_COUNT": retention.RETAINED_REPORT_COUNT,
     "SAVED_FOOD_ID_PREFIX": saved_foods.SAVED_FOOD_ID_PREFIX,
     "STRENGTH_ACTIVITY_ID": exercises.STRENGTH_ACTIVITY_ID,
+    "TERMS_EFFECTIVE_DATE": legal.TERMS_OF_USE.effective_date.isoformat(),
+    "TERMS_MESSAGES": build_messages(legal.TERMS_OF_USE),
     "TYPED_DEVICE_ID": str(records.TYPED_DEVICE_ID),
 }
 

@@ -5,7 +5,6 @@ from app.domain.preferences import Locale
 
 @dataclass(frozen=True)
 class DeletionPageTexts:
-    language_name: str
     title: str
     in_app_heading: str
     in_app_steps: str
@@ -18,7 +17,6 @@ class DeletionPageTexts:
 
 DELETION_PAGE_TEXTS = {
     Locale.EN: DeletionPageTexts(
-        language_name="English",
         title="Delete your Haru account",
         in_app_heading="In the app",
         in_app_steps="Open Profile, then Settings, then Delete account. It takes effect at once.",
@@ -38,7 +36,6 @@ DELETION_PAGE_TEXTS = {
         ),
     ),
     Locale.ES: DeletionPageTexts(
-        language_name="Español",
         title="Eliminar tu cuenta de Haru",
         in_app_heading="En la app",
         in_app_steps="Abre Perfil, luego Ajustes y Eliminar cuenta. El efecto es inmediato.",
@@ -57,7 +54,6 @@ DELETION_PAGE_TEXTS = {
         ),
     ),
     Locale.KO: DeletionPageTexts(
-        language_name="한국어",
         title="Haru 계정 삭제",
         in_app_heading="앱에서 삭제하기",
         in_app_steps="프로필에서 설정을 열고 계정 삭제를 눌러 주세요. 바로 삭제돼요.",
@@ -73,7 +69,6 @@ DELETION_PAGE_TEXTS = {
         ),
     ),
     Locale.JA: DeletionPageTexts(
-        language_name="日本語",
         title="Haruのアカウント削除",
         in_app_heading="アプリで削除する",
         in_app_steps="マイページの設定で「アカウントを削除」を選びます。すぐに削除されます。",

@@ -1,7 +1,6 @@
 from fastapi import APIRouter
-from fastapi.responses import HTMLResponse, StreamingResponse
+from fastapi.responses import StreamingResponse
 
-from app.domain.preferences import Locale
 from app.routers.dependencies import AppRuntime, Claims, Context
 from app.schemas.account_export import AccountExport
 from app.services.account import account_deletion, account_export
@@ -22,8 +21,3 @@ async def export_account(context: Context) -> StreamingResponse:
 @router.delete("", status_code=204)
 async def delete_account(runtime: AppRuntime, claims: Claims) -> None:
     await account_deletion.delete_account(runtime, claims.user_id)
-
-
-@router.get("/deletion", response_class=HTMLResponse)
-async def get_deletion_page(runtime: AppRuntime, locale: Locale = Locale.EN) -> str:
-    return account_deletion.render_deletion_page(locale, runtime.settings.support_email)

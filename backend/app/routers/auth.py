@@ -4,6 +4,7 @@ from fastapi import APIRouter, Query
 from fastapi.responses import HTMLResponse
 
 from app.routers.dependencies import AppRuntime, ClientIp, Context, TokenClaims
+from app.routers.media_types import declare_media_type
 from app.schemas.auth import (
     AppleCredential,
     EmailSignInLink,
@@ -36,7 +37,7 @@ async def verify_email_code(
     return await email_sign_in.verify_sign_in_code(runtime, body, ip)
 
 
-@router.get("/email/link", response_class=HTMLResponse)
+@router.get("/email/link", **declare_media_type("text/html"))
 async def open_email_link(link: Annotated[EmailSignInLink, Query()]) -> HTMLResponse:
     headers = {"Cache-Control": "no-store", "Referrer-Policy": "no-referrer"}
     return HTMLResponse(sign_in_mail.render_link_page(link), headers=headers)

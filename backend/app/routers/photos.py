@@ -3,16 +3,17 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 
 from app.routers.dependencies import ReadOnlyContext
+from app.routers.media_types import declare_media_type
 from app.services.chat import photos
 
 router = APIRouter(tags=["chat"])
 
-
-class JpegResponse(Response):
-    media_type = "image/jpeg"
+JPEG_TYPE = "image/jpeg"
 
 
-@router.get("/photos/{id}", response_class=JpegResponse)
-async def get_photo(context: ReadOnlyContext, id: UUID) -> JpegResponse:
+@router.get("/photos/{id}", **declare_media_type(JPEG_TYPE))
+async def get_photo(context: ReadOnlyContext, id: UUID) -> Response:
     photo = await photos.get_photo(context, id)
-    return JpegResponse(photo.jpeg, headers={"Cache-Control": "private, no-store"})
+    return Response(
+        photo.jpeg, media_type=JPEG_TYPE, headers={"Cache-Control": "private, no-store"}
+    )

@@ -23,6 +23,7 @@ from app.routers import (
     products,
     profiles,
     promises,
+    public_pages,
     reports,
     saved_foods,
     stats,
@@ -55,5 +56,6 @@ ROUTERS = [
     exercises.router,
     billing.router,
     auth.router,
+    public_pages.router,
     health.router,
 ]

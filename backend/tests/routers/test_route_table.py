@@ -5,6 +5,7 @@ from fastapi.routing import iter_route_contexts
 from app.api import build_routed_app
 from app.routers.dependencies import open_read_only_context
 from app.services.auth.sessions import SESSION_LIFETIME
+from tests.openapi import DOCUMENT
 
 PUBLIC_ROUTES = {
     "GET /account/deletion",
@@ -12,6 +13,8 @@ PUBLIC_ROUTES = {
     "GET /billing/tiers",
     "GET /health/live",
     "GET /health/ready",
+    "GET /privacy",
+    "GET /terms",
     "POST /auth/apple",
     "POST /auth/email",
     "POST /auth/email/verify",
@@ -76,3 +79,14 @@ def test_only_get_routes_take_the_read_only_context():
     }
 
     assert methods == {"GET"}
+
+
+def test_every_error_is_declared_as_json():
+    media_types = {
+        media_type
+        for operations in DOCUMENT["paths"].values()
+        for operation in operations.values()
+        for media_type in operation["responses"]["default"]["content"]
+    }
+
+    assert media_types == {"application/json"}

@@ -1,13 +1,10 @@
-"""Account deletion, and the public page that explains it."""
+"""Account deletion."""
 
 from uuid import UUID
 
 import structlog
-from pydantic import NameEmail
 from sqlalchemy import delete, select
 
-from app.domain.preferences import Locale
-from app.locales.account_deletion import DELETION_PAGE_TEXTS
 from app.models.auth import SignInCode
 from app.models.users import User
 from app.services.auth.apple_sign_in import revoke_apple_access
@@ -15,7 +12,6 @@ from app.services.chat.retained_usage import retain_ai_usage
 from app.services.context import UserContext, lock_user
 from app.services.runtime import Runtime
 from app.services.sync.records import advance_revision
-from app.services.templates import render_template
 
 logger = structlog.get_logger()
 
@@ -38,12 +34,3 @@ async def delete_account(runtime: Runtime, user_id: UUID) -> None:
         await session.delete(user)
     # After a restore from a backup, this line tells the operator which accounts to delete again.
     logger.info("account_deleted", user_id=str(user_id))
-
-
-def render_deletion_page(locale: Locale, support_email: NameEmail | None) -> str:
-    return render_template(
-        "account_deletion.html",
-        locale=locale,
-        texts_by_locale=DELETION_PAGE_TEXTS,
-        support_email=support_email,
-    )

@@ -10,7 +10,7 @@ from app.domain.preferences import Locale
 from app.locales.account_deletion import DELETION_PAGE_TEXTS
 from app.models.apple_identities import AppleIdentity
 from app.models.auth import SignInCode
-from app.services.account.account_deletion import render_deletion_page
+from app.services.account.public_pages import render_deletion_page
 from tests.user_tables import USER_OWNED_TABLES, insert_sample_rows, list_tables_with_rows
 
 

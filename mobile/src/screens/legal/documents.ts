@@ -1,3 +1,4 @@
+import { PRIVACY_EFFECTIVE_DATE, TERMS_EFFECTIVE_DATE } from '@/api/generated/constants';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import type { IconName } from '@/components/ui/Icon';
 import type { LocalDate } from '@/domain/dates';
@@ -29,7 +30,7 @@ interface LegalDocument {
 
 export const LEGAL_DOCUMENTS: Record<LegalDocumentName, LegalDocument> = {
   privacy: {
-    effectiveDate: '2027-01-11',
+    effectiveDate: PRIVACY_EFFECTIVE_DATE,
     sections: [
       { textKey: 'privacy.storedData', icon: 'database-outline', area: 'profile' },
       { textKey: 'privacy.purpose', icon: 'target', area: 'goal' },
@@ -41,7 +42,7 @@ export const LEGAL_DOCUMENTS: Record<LegalDocumentName, LegalDocument> = {
     ],
   },
   terms: {
-    effectiveDate: '2027-01-10',
+    effectiveDate: TERMS_EFFECTIVE_DATE,
     sections: [
       { textKey: 'terms.eligibility', icon: 'account-outline', area: 'profile' },
       { textKey: 'terms.medical', icon: 'stethoscope', area: 'water' },
