@@ -5,7 +5,7 @@ from typing import Literal
 from pydantic import BaseModel, Field
 
 from app.domain.habits.fasting import FastPlan
-from app.domain.preferences import Locale, Sex, Units
+from app.domain.preferences import CoachTone, Locale, Sex, Units
 
 
 class ProfileContext(BaseModel):
@@ -79,6 +79,7 @@ class MessageContext(BaseModel):
 class ChatContext(BaseModel):
     local_time: str
     locale: Locale
+    tone: CoachTone = CoachTone.WARM
     units: Units
     may_recommend: bool
     today: TodayContext

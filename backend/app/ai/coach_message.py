@@ -8,7 +8,7 @@ from pydantic import BaseModel, Field
 from app.ai.structured_output import AnswerModel
 from app.domain.coach.occasions import Occasion
 from app.domain.limits import MAX_NOTE_LENGTH
-from app.domain.preferences import Locale
+from app.domain.preferences import CoachTone, Locale
 from app.integrations.language_model import PromptMessage
 from app.schemas.base import STORABLE_TEXT
 
@@ -17,6 +17,7 @@ COACH_INSTRUCTIONS = (Path(__file__).parent / "prompts" / "coach.txt").read_text
 
 class CoachContext(BaseModel):
     locale: Locale
+    tone: CoachTone = CoachTone.WARM
     occasion: Occasion
     goals: list[str] = []
     memories: list[str] = []

@@ -8,7 +8,7 @@ from pydantic import BaseModel, Field
 from app.ai.structured_output import AnswerModel
 from app.domain.goals.goals import GoalMetric
 from app.domain.limits import MAX_MESSAGE_LENGTH
-from app.domain.preferences import Locale
+from app.domain.preferences import CoachTone, Locale
 from app.integrations.language_model import PromptMessage
 from app.schemas.base import STORABLE_TEXT
 
@@ -25,6 +25,7 @@ class GoalResult(BaseModel):
 
 class RecapContext(BaseModel):
     locale: Locale
+    tone: CoachTone = CoachTone.WARM
     goals: list[GoalResult]
 
 

@@ -7,7 +7,8 @@ from pydantic import BaseModel, Field
 
 from app.ai.structured_output import AnswerModel
 from app.domain.coach.occasions import GoalStatus
-from app.domain.preferences import Locale
+from app.domain.entries.mood import Mood
+from app.domain.preferences import CoachTone, Locale
 from app.integrations.language_model import PromptMessage
 from app.schemas.base import STORABLE_TEXT
 from app.schemas.reports import ReportMetrics
@@ -19,11 +20,22 @@ MAX_PARAGRAPH_LENGTH = 800
 Paragraph = Annotated[str, Field(min_length=1, max_length=MAX_PARAGRAPH_LENGTH), STORABLE_TEXT]
 
 
+class ProteinContext(BaseModel):
+    eaten_g: int
+    target_g: int
+
+
 class ReportContext(BaseModel):
     locale: Locale
+    tone: CoachTone = CoachTone.WARM
     figures: ReportMetrics
     meals: list[str] = []
     workouts: list[str] = []
+    achievements: list[str] = []
+    protein: ProteinContext | None = None
+    mood: Mood | None = None
+    has_measurement: bool = False
+    """A report is shareable, so the model gets no body measurement's value."""
     goals: list[GoalStatus] = []
     memories: list[str] = []
     previous_suggestion: str | None = None

@@ -73,8 +73,6 @@ def _iterate_intake_keys(figures: ReportMetrics) -> Iterator[str]:
             yield "meals_above_target" if deviation > 0 else "meals_below_target"
     if figures.glasses:
         yield "water_met" if figures.glasses >= figures.water_target_glasses else "water_unmet"
-    if figures.fasting_hours:
-        yield "fast"
 
 
 def _iterate_suggestion_keys(figures: ReportMetrics) -> Iterator[str]:

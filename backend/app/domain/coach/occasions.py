@@ -36,6 +36,7 @@ class Topic(StrEnum):
     LOW_MOOD = auto()
     INACTIVITY = auto()
     STREAK_MILESTONE = auto()
+    ACHIEVEMENT = auto()
     MEMORY_FOLLOW_UP = auto()
 
 
@@ -61,7 +62,7 @@ ACTIONS_BY_TOPIC = {
 class Occasion:
     topic: Topic
     subject: str | None = None
-    """The title of a goal or promise, or a remembered fact."""
+    """The title of a goal or promise, an achievement, or a remembered fact."""
     value: int | None = None
     target: int | None = None
 
@@ -87,6 +88,8 @@ class CoachState:
     """0 without an open goal set. It exceeds GOAL_DAY_COUNT while the recap is pending."""
     goals: Sequence[GoalStatus] = ()
     overdue_promise_titles: Sequence[str] = ()
+    achievements: Sequence[str] = ()
+    """Yesterday's. They are loaded only before MORNING_END."""
     follow_up_facts: Sequence[str] = ()
     low_mood_day_count: int = 0
     message_count: int = 0
@@ -140,6 +143,8 @@ def _iterate_morning(coach_state: CoachState) -> Iterator[Occasion]:
         yield Occasion(Topic.INACTIVITY, value=INACTIVITY_DAYS)
     if coach_state.streak_through_yesterday in STREAK_MILESTONES:
         yield Occasion(Topic.STREAK_MILESTONE, value=coach_state.streak_through_yesterday)
+    for achievement in coach_state.achievements:
+        yield Occasion(Topic.ACHIEVEMENT, achievement)
     for fact in coach_state.follow_up_facts:
         yield Occasion(Topic.MEMORY_FOLLOW_UP, fact)
 

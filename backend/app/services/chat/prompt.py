@@ -60,6 +60,7 @@ def _describe_user(context: UserContext, user_state: UserState) -> ChatContext:
     return ChatContext(
         local_time=f"{user_state.written_at:%A %Y-%m-%d %H:%M}",
         locale=context.user.locale,
+        tone=context.user.coach_tone,
         units=context.user.units,
         may_recommend=context.has_feature(Feature.RECOMMENDATIONS),
         today=_describe_today(user_state),

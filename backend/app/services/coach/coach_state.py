@@ -5,10 +5,11 @@ from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
 from app.domain.chat.messages import MessageRole
+from app.domain.coach.coach_schedule import MORNING_END
 from app.domain.coach.occasions import LOW_MOOD_DAYS, MEMORY_FOLLOW_UP_DAYS, CoachState, GoalStatus
 from app.domain.entries.mood import count_low_days
 from app.domain.habits.promises import is_promise_due
-from app.domain.local_time import get_local_date, resolve_wall_time
+from app.domain.local_time import get_local_date, get_local_datetime, resolve_wall_time
 from app.domain.stats.day_totals import DayTotals
 from app.models.messages import Message
 from app.models.mood_days import MoodDay
@@ -16,6 +17,7 @@ from app.models.promises import DailyPromise, PromiseCheck
 from app.schemas.goals import GoalProgress
 from app.services.account.targets import get_targets
 from app.services.chat.memories import list_memories
+from app.services.coach.achievements import list_achievements
 from app.services.context import UserContext
 from app.services.goals.goal_progress import find_open_week
 from app.services.habits.promises import list_schedules
@@ -37,6 +39,7 @@ async def load_coach_state(context: UserContext) -> CoachState:
         goal_day=(context.today - week.start_date).days + 1 if week else 0,
         goals=list_goal_statuses(week.goals, context.today) if week else [],
         overdue_promise_titles=await _list_overdue_promise_titles(context),
+        achievements=await _list_morning_achievements(context, days[:-1]),
         follow_up_facts=await _list_follow_up_facts(context),
         low_mood_day_count=await _count_low_mood_days(context),
         message_count=len(await list_message_times(context)),
@@ -90,6 +93,11 @@ def _is_overdue(context: UserContext, promise: DailyPromise) -> bool:
     wall_time = time.fromisoformat(promise.time)
     due_at = resolve_wall_time(context.today, wall_time, context.user.timezone)
     return due_at + PROMISE_GRACE_PERIOD <= context.now
+
+
+async def _list_morning_achievements(context: UserContext, days: Sequence[DayTotals]) -> list[str]:
+    is_morning = get_local_datetime(context.now, context.user.timezone).time() < MORNING_END
+    return await list_achievements(context, days) if is_morning else []
 
 
 async def _list_follow_up_facts(context: UserContext) -> list[str]:

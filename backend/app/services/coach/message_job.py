@@ -56,6 +56,7 @@ async def build_coach_context(context: UserContext) -> CoachContext | None:
         return None
     return CoachContext(
         locale=context.user.locale,
+        tone=context.user.coach_tone,
         occasion=occasion,
         goals=[goal.title for goal in coach_state.goals],
         memories=[memory.fact for memory in await list_prompt_memories(context)],

@@ -5,14 +5,19 @@ from datetime import date
 
 from sqlalchemy.orm import InstrumentedAttribute
 
-from app.ai.report import ReportContext
+from app.ai.report import ProteinContext, ReportContext
+from app.domain.entries.mood import Mood
 from app.domain.stats.day_totals import DayTotals
 from app.domain.stats.periods import ONE_DAY
+from app.domain.units import round_half_up
 from app.models.entries import MealEntry, WorkoutEntry
+from app.models.measurements import Measurement
+from app.models.mood_days import MoodDay
 from app.models.reports import Report
 from app.schemas.reports import ReportMetrics
 from app.services.account.targets import get_targets
 from app.services.chat.memories import list_prompt_memories
+from app.services.coach.achievements import list_achievements
 from app.services.coach.coach_state import (
     list_goal_statuses,
     list_kept_promise_ids,
@@ -31,12 +36,18 @@ async def build_report_context(context: UserContext, day: date) -> ReportContext
     days = await list_week_totals(context, day)
     if not days[-1].is_logged:
         return None
+    tracking = context.user.tracking
     previous_report = await find_record(context, Report, derive_report_id(context, day - ONE_DAY))
     return ReportContext(
         locale=context.user.locale,
+        tone=context.user.coach_tone,
         figures=await _compute_metrics(context, days),
         meals=await _list_entry_names(context, MealEntry.description, day),
         workouts=await _list_entry_names(context, WorkoutEntry.activity, day),
+        achievements=await list_achievements(context, days),
+        protein=await _describe_protein(context, days[-1]) if tracking.calories else None,
+        mood=await _find_mood(context, day) if tracking.mood else None,
+        has_measurement=tracking.weight and await _has_measurement(context, day),
         goals=list_goal_statuses(await list_progress_on_date(context, day), day),
         memories=[memory.fact for memory in await list_prompt_memories(context)],
         previous_suggestion=previous_report.suggestion if previous_report else None,
@@ -60,6 +71,23 @@ async def _compute_metrics(context: UserContext, days: Sequence[DayTotals]) -> R
         week_workout_count=sum(day.workout_count or 0 for day in days),
         week_logged_day_count=sum(day.is_logged for day in days),
     )
+
+
+async def _describe_protein(context: UserContext, totals: DayTotals) -> ProteinContext | None:
+    if not totals.protein_g:
+        return None
+    targets = await get_targets(context, totals.date)
+    return ProteinContext(eaten_g=round_half_up(totals.protein_g), target_g=targets.protein_g)
+
+
+async def _find_mood(context: UserContext, day: date) -> Mood | None:
+    mood_day = await context.session.scalar(select_records(context, MoodDay).filter_by(date=day))
+    return mood_day.mood if mood_day else None
+
+
+async def _has_measurement(context: UserContext, day: date) -> bool:
+    query = select_records(context, Measurement).filter_by(date=day)
+    return await context.session.scalar(query) is not None
 
 
 async def _list_entry_names(

@@ -4,7 +4,7 @@ from uuid import UUID, uuid5
 
 from app.ai.recap import GoalResult, RecapAnswer, RecapContext, build_recap_prompt
 from app.domain.chat.messages import ChipAction, MessageRole
-from app.domain.preferences import Locale
+from app.domain.preferences import CoachTone, Locale
 from app.domain.sync.records import VERSION_STEP
 from app.integrations.language_model import PromptMessage
 from app.locales.goals import RECAP_REQUESTS
@@ -32,7 +32,7 @@ async def recap_goal_set(runtime: Runtime, user_id: UUID, set_id: UUID) -> ChatR
             return ChatResult(records=records, ai_usage=await read_ai_usage(context))
         week = await get_due_week(context, set_id)
         reservation = await reserve_ai_use(context, request_id)
-        prompt = _build_prompt(week, context.user.locale)
+        prompt = _build_prompt(week, context.user.locale, context.user.coach_tone)
 
     async def save_answer(context: UserContext, answer: RecapAnswer) -> RecordSet:
         return await _save_recap(context, week, answer)
@@ -44,7 +44,7 @@ def _derive_request_id(set_id: UUID) -> UUID:
     return uuid5(set_id, "recap")
 
 
-def _build_prompt(week: GoalWeek, locale: Locale) -> list[PromptMessage]:
+def _build_prompt(week: GoalWeek, locale: Locale, tone: CoachTone) -> list[PromptMessage]:
     results = [
         GoalResult(
             title=goal.title,
@@ -55,7 +55,8 @@ def _build_prompt(week: GoalWeek, locale: Locale) -> list[PromptMessage]:
         )
         for goal in week.goals
     ]
-    return build_recap_prompt(RecapContext(locale=locale, goals=results), RECAP_REQUESTS[locale])
+    recap_context = RecapContext(locale=locale, tone=tone, goals=results)
+    return build_recap_prompt(recap_context, RECAP_REQUESTS[locale])
 
 
 async def _save_recap(context: UserContext, week: GoalWeek, answer: RecapAnswer) -> RecordSet:
