@@ -2,11 +2,10 @@
 
 import re
 import tomllib
-import unicodedata
 from pathlib import Path
 
 from app.domain.preferences import Locale
-from app.domain.text import normalize_text
+from app.domain.text import normalize_text, remove_accents
 
 _SIGNALS_TOML = Path(__file__).with_suffix(".toml").read_text(encoding="utf-8")
 PATTERNS_BY_LOCALE: dict[str, list[str]] = tomllib.loads(_SIGNALS_TOML)
@@ -15,17 +14,12 @@ _SIGNALS_BY_LOCALE = {
     Locale(locale): re.compile("|".join(patterns), re.ASCII)
     for locale, patterns in PATTERNS_BY_LOCALE.items()
 }
-_LATIN_ACCENTS = re.compile(r"[\u0300-\u036f]")
 
 
 def detect_crisis_locale(text: str) -> Locale | None:
     """Return the language of the crisis signal in `text`, or None if it has none."""
-    normalized_text = _remove_accents(normalize_text(text)).replace("’", "'")
+    normalized_text = remove_accents(normalize_text(text)).replace("’", "'")
     for locale, signals in _SIGNALS_BY_LOCALE.items():
         if signals.search(normalized_text):
             return locale
     return None
-
-
-def _remove_accents(text: str) -> str:
-    return unicodedata.normalize("NFC", _LATIN_ACCENTS.sub("", unicodedata.normalize("NFD", text)))
