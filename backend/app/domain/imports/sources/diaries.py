@@ -1,0 +1,77 @@
+"""The meal and exercise rows that the food diaries have in common."""
+
+import datetime as dt
+from dataclasses import dataclass
+
+from app.domain import limits
+from app.domain.entries.entries import MealType
+from app.domain.imports.errors import RowError, SkipReason
+from app.domain.imports.headers import build_label_key
+from app.domain.imports.records import ImportedMeal, ImportedWorkout
+from app.domain.imports.table import Row
+from app.domain.units import round_half_up
+
+MEAL_LABELS = {
+    MealType.BREAKFAST: "breakfast,desayuno,frühstück,petit-déjeuner,café da manhã,colazione,"
+    "ontbijt,아침,아침 식사,朝食",
+    MealType.LUNCH: "lunch,almuerzo,comida,mittagessen,déjeuner,almoço,pranzo,점심,점심 식사,昼食",
+    MealType.DINNER: "dinner,supper,cena,abendessen,dîner,jantar,저녁,저녁 식사,夕食",
+    MealType.SNACK: "snack,snacks,aperitivos,merienda,tentempiés,collations,lanches,spuntini,"
+    "tussendoortjes,간식,間食,おやつ",
+}
+"""Model-written, in the languages of the column translations."""
+MEAL_TYPES_BY_KEY = {
+    build_label_key(label): meal_type
+    for meal_type, labels in MEAL_LABELS.items()
+    for label in labels.split(",")
+}
+
+
+@dataclass(frozen=True)
+class MealColumns:
+    date: str
+    meal: str
+    name: str
+    kcal: str = "Calories"
+    carbs: str = "Carbohydrates (g)"
+    sugar: str = "Sugars (g)"
+    fiber: str = "Fiber (g)"
+
+
+def parse_meal(row: Row, columns: MealColumns, grams: float | None = None) -> ImportedMeal:
+    date, time = row.read_date_time(columns.date)
+    is_grams_valid = grams is not None and limits.MIN_ITEM_GRAMS <= grams <= limits.MAX_ITEM_GRAMS
+    return ImportedMeal(
+        date=date,
+        time=time,
+        meal_type=MEAL_TYPES_BY_KEY.get(row.read_keyword(columns.meal)),
+        name=row.read_name(columns.name),
+        kcal=row.require_number(columns.kcal, limits.MAX_MEAL_KCAL),
+        protein_g=row.read_number("Protein (g)") or 0,
+        carbs_g=row.read_number(columns.carbs) or 0,
+        fat_g=row.read_number("Fat (g)") or 0,
+        sugar_g=row.read_number(columns.sugar) or 0,
+        fiber_g=row.read_number(columns.fiber),
+        sodium_mg=row.read_number("Sodium (mg)", limits.MAX_SODIUM_MG),
+        grams=grams if is_grams_valid else None,
+    )
+
+
+def build_workout(
+    start: tuple[dt.date, dt.time | None], name: str, minutes: float | None, kcal: float | None
+) -> ImportedWorkout:
+    """`kcal` can have either sign, since diaries subtract it from the intake."""
+    if not minutes and not kcal:
+        raise RowError(SkipReason.MISSING_VALUE)
+    return ImportedWorkout(
+        *start,
+        name=name,
+        duration_min=round_minutes(minutes),
+        kcal_burned=round_half_up(abs(kcal)) if kcal else None,
+    )
+
+
+def round_minutes(minutes: float | None) -> int | None:
+    if not minutes:
+        return None
+    return 1 if 0 < minutes < 1 else round_half_up(minutes)

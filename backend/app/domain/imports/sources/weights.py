@@ -1,0 +1,56 @@
+"""Weight columns and their units."""
+
+from statistics import median
+
+from app.domain import limits
+from app.domain.imports.errors import FileErrorReason, ImportFileError
+from app.domain.imports.headers import Header
+from app.domain.imports.options import ImportWeightUnit
+from app.domain.imports.table import Table
+from app.domain.units import KG_PER_POUND
+
+KG_PER_UNIT = {ImportWeightUnit.KG: 1.0, ImportWeightUnit.LB: KG_PER_POUND}
+UNITS_BY_LABEL = {
+    **dict.fromkeys(("kg", "kgs", "kilograms"), ImportWeightUnit.KG),
+    **dict.fromkeys(("lb", "lbs", "pounds"), ImportWeightUnit.LB),
+}
+UNITS_BY_COLUMN = {
+    **{f"Weight ({label})": unit for label, unit in UNITS_BY_LABEL.items()},
+    **UNITS_BY_LABEL,
+}
+EXERCISE_COLUMNS = ("Exercise", "Exercise Name", "exercise_title", "Set Order", "Reps")
+
+
+def find_weight_column(header: Header) -> tuple[str, ImportWeightUnit | None]:
+    """Return the weight column, and the unit that its name states."""
+    column = header.find_column(*UNITS_BY_COLUMN)
+    return (column, UNITS_BY_COLUMN[column]) if column else ("Weight", None)
+
+
+def has_exercise_columns(header: Header) -> bool:
+    """Whether a weight in the table would be a load, and not a body weight."""
+    return header.find_column(*EXERCISE_COLUMNS) is not None
+
+
+def resolve_body_weight_unit(
+    table: Table, answer: ImportWeightUnit | None, hint: ImportWeightUnit | None = None
+) -> ImportWeightUnit:
+    """Use `answer`, then a median that is a valid body weight in one unit only, then `hint`."""
+    if answer:
+        return answer
+    weights = list(table.read_numbers("Weight"))
+    if not weights:
+        return hint or ImportWeightUnit.KG
+    median_weight = median(weights)
+    if median_weight > limits.MAX_WEIGHT_KG:
+        return ImportWeightUnit.LB
+    if median_weight * KG_PER_POUND < limits.MIN_WEIGHT_KG:
+        return ImportWeightUnit.KG
+    if hint:
+        return hint
+    raise build_weight_unit_error(table, weights[0])
+
+
+def build_weight_unit_error(table: Table, weight: float) -> ImportFileError:
+    message = f"{table.file.name} needs weightUnit to read the weight {weight:g}."
+    return ImportFileError(FileErrorReason.WEIGHT_UNIT_REQUIRED, message, f"{weight:g}")
