@@ -13,7 +13,7 @@ from app.domain.foods import saved_foods
 from app.domain.goals import goals
 from app.domain.strength import exercises, sets
 from app.domain.sync import records, retention
-from app.locales import crisis, legal
+from app.locales import crisis, legal, queries
 from app.schemas.base import MIN_YEAR
 
 
@@ -39,6 +39,7 @@ SHARED_CONSTANTS = {
     "DEFAULT_SPEED_KMH": workout_energy.DEFAULT_SPEED_KMH,
     "EPLEY_DIVISOR": sets.EPLEY_DIVISOR,
     "FACT_OVERHEAD_BYTES": memories.FACT_OVERHEAD_BYTES,
+    "FERTILE_ROW_LABELS": queries.FERTILE_ROW_LABELS,
     "GOAL_DAY_COUNT": goals.GOAL_DAY_COUNT,
     "HELPLINE_DIRECTORY": crisis.HELPLINE_DIRECTORY,
     "HELPLINES_BY_REGION": crisis.HELPLINES_BY_REGION,

@@ -257,3 +257,6 @@ PHRASES = {
         "該当する記録はありません。",
     ),
 }
+
+FERTILE_ROW_LABELS = list(PHRASES["fertile_days"].values())
+"""A stored card holds only text, so these identify its row of the fertile window."""

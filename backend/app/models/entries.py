@@ -13,6 +13,8 @@ class Entry(SyncedRecord):
 
     __abstract__ = True
 
+    local_date_sources = ("at", "timezone")
+
     timezone: Mapped[str]
     local_date: Mapped[date]
     source: Mapped[EntrySource]
@@ -22,6 +24,8 @@ class Entry(SyncedRecord):
 class MealEntry(Entry):
     __tablename__ = "meal_entries"
     __table_args__ = build_sync_indexes("local_date")
+
+    local_date_sources = ("eaten_at", "timezone")
 
     eaten_at: Mapped[datetime]
     meal_type: Mapped[MealType]

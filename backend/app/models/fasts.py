@@ -9,7 +9,7 @@ from app.models.synced import SyncedRecord, build_sync_indexes
 
 
 class FastSession(SyncedRecord):
-    """`local_date` is the date of `end_at`, and null while the fast is active."""
+    """`local_date` is the diary date of `end_at`, and null while the fast is active."""
 
     __tablename__ = "fast_sessions"
     __table_args__ = (
@@ -21,6 +21,8 @@ class FastSession(SyncedRecord):
             postgresql_where=text("end_at IS NULL AND deleted_at IS NULL"),
         ),
     )
+
+    local_date_sources = ("end_at", "timezone")
 
     plan: Mapped[FastPlan]
     start_at: Mapped[datetime]

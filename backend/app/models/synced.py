@@ -1,6 +1,7 @@
 """Columns that every user-owned and every synced table shares."""
 
 from datetime import datetime
+from typing import ClassVar
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Index
@@ -23,6 +24,9 @@ class SyncedRecord(UserOwnedRow):
     """A row that devices replicate. Write it only through `app.services.sync.records`."""
 
     __abstract__ = True
+
+    local_date_sources: ClassVar[tuple[str, ...]] = ()
+    """The columns that `local_date` derives from. A write that changes none of them keeps it."""
 
     id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
     updated_at: Mapped[datetime]

@@ -45,6 +45,17 @@ async def test_entry_after_the_recap_counts_when_day_7_ends(client, close_goal, 
     assert await get_met_days(client) == [7]
 
 
+async def test_day_7_ends_at_the_day_start(client, close_goal, run_due_jobs):
+    await client.patch("/account", json={"dayStartHour": 4})
+    await close_goal()
+    await run_due_jobs(DAY_8_START)
+    await client.put_entry("water", glasses=8)
+
+    await run_due_jobs("2027-01-17T04:00Z")
+
+    assert await get_met_days(client) == [7]
+
+
 async def test_closed_set_accepts_a_check_in_on_day_8(client, close_goal, clock):
     goal = await close_goal()
     clock.set_time(DAY_8_START)

@@ -6,7 +6,8 @@ import {
 } from '@/api/generated/constants';
 import type { Collection, RecordOf, Weight } from '@/api/types';
 
-import { getLocalDate, type LocalDate } from './dates';
+import type { LocalDate } from './dates';
+import { getDiaryDate, type DiaryZone } from './diary/diaryDate';
 import { isTypedReading } from './health/healthDays';
 import { isLive, selectNewest } from './records';
 import { listDates } from './stats/periods';
@@ -23,7 +24,13 @@ interface CollectionRules<C extends Collection> {
   /** Returns the records to store on the device, which holds every day from `startDate`. */
   selectRetained(records: RecordOf<C>[], startDate: LocalDate): RecordOf<C>[];
   /** Returns the dates that a live record makes logged days. Null if no record does. */
-  listLoggedDates: ((record: RecordOf<C>, today: LocalDate) => LocalDate[]) | null;
+  listLoggedDates:
+    | ((
+        record: RecordOf<C>,
+        today: LocalDate,
+        dayStartChanges: DiaryZone['dayStartChanges'],
+      ) => LocalDate[])
+    | null;
 }
 
 const ENTRY_RULES = {
@@ -54,8 +61,11 @@ export const COLLECTION_RULES: { [C in Collection]: CollectionRules<C> } = {
     isEntry: false,
     selectRetained: (fasts, startDate) =>
       selectLiveOrRecentlyDeleted(selectRecentEntries(fasts, startDate), startDate),
-    listLoggedDates: ({ startAt, timezone, localDate }, today) =>
-      listDates({ start: getLocalDate(startAt, timezone), end: localDate ?? today }),
+    listLoggedDates: ({ startAt, timezone, localDate }, today, dayStartChanges) =>
+      listDates({
+        start: getDiaryDate(startAt, { timezone, dayStartChanges }),
+        end: localDate ?? today,
+      }),
   },
   cycleDays: DAILY_RULES,
   moodDays: DAILY_RULES,

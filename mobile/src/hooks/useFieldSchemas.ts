@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { MAX_FUTURE_OFFSET_MS, MIN_YEAR } from '@/api/generated/constants';
-import { getLocalDate } from '@/domain/dates';
+import { getDiaryDate } from '@/domain/diary/diaryDate';
 import { parseNumber, type NumberRule } from '@/domain/numbers';
 import { getHistoryWindowStart } from '@/domain/tiers';
 
-import { useAccount } from './useAccount';
 import { useAccountSession } from './useAuth';
-import { useToday } from './useClock';
+import { useDiaryZone, useToday } from './useClock';
 import { useHasFeature } from './useFeature';
 import { useFormat } from './useFormat';
 
@@ -23,7 +22,7 @@ export function useFieldSchemas() {
   const { formatDate, formatInputNumber, formatRangeError } = useFormat();
   const { clock } = useAccountSession();
   const today = useToday();
-  const timezone = useAccount((account) => account.timezone);
+  const zone = useDiaryZone();
   const hasFullHistory = useHasFeature('full_history');
 
   function readNumber(text: string, rule: NumberFieldRule, context: z.RefinementCtx): number {
@@ -75,7 +74,7 @@ export function useFieldSchemas() {
     /** An entry before the history window could be neither seen nor corrected. */
     buildEntryTimeSchema: () =>
       buildPastTimeSchema(MAX_FUTURE_OFFSET_MS).refine(
-        (time) => hasFullHistory || getLocalDate(time, timezone) >= getHistoryWindowStart(today),
+        (time) => hasFullHistory || getDiaryDate(time, zone) >= getHistoryWindowStart(today),
         t('validation.beforeHistoryWindow', { date: formatDate(getHistoryWindowStart(today)) }),
       ),
   };

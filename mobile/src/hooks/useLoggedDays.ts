@@ -4,17 +4,17 @@ import { getLocalDate } from '@/domain/dates';
 import { computeLoggedDays, LOGGED_COLLECTIONS, type LoggedDays } from '@/domain/stats/loggedDays';
 
 import { useAccount } from './useAccount';
-import { useToday } from './useClock';
+import { useDiaryZone, useToday } from './useClock';
 import { useRecordTables } from './useRecords';
 
 /** Covers only the records that the device holds. */
 export function useLoggedDays(): LoggedDays {
   const today = useToday();
   const createdAt = useAccount((account) => account.createdAt);
-  const timezone = useAccount((account) => account.timezone);
+  const { timezone, dayStartChanges } = useDiaryZone();
   const tables = useRecordTables(LOGGED_COLLECTIONS);
   return useMemo(
-    () => computeLoggedDays(tables, getLocalDate(createdAt, timezone), today),
-    [tables, createdAt, timezone, today],
+    () => computeLoggedDays(tables, getLocalDate(createdAt, timezone), today, dayStartChanges),
+    [tables, createdAt, timezone, today, dayStartChanges],
   );
 }

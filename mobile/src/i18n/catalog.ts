@@ -5,6 +5,7 @@ export { common } from './messages/common';
 export { consent } from './messages/consent';
 export { cycle } from './messages/cycle';
 export { dataExport } from './messages/dataExport';
+export { dayStart } from './messages/dayStart';
 export { deletion } from './messages/deletion';
 export { diary } from './messages/diary';
 export { entries } from './messages/entries';

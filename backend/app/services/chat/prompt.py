@@ -21,6 +21,7 @@ from app.domain.billing.tiers import Feature
 from app.domain.chat.messages import MessageRole
 from app.domain.stats.day_totals import DayTotals
 from app.integrations.language_model import PromptMessage
+from app.locales.queries import FERTILE_ROW_LABELS
 from app.schemas.base import RecordRead
 from app.schemas.cycle import CycleDayRead
 from app.schemas.entries import EntryRead, MealRead, WaterRead, WeightRead, WorkoutRead
@@ -28,7 +29,7 @@ from app.schemas.fasts import FastRead
 from app.schemas.goals import GoalWeek
 from app.schemas.health_days import HealthDayRead
 from app.schemas.measurements import MeasurementRead
-from app.schemas.messages import MessageRead
+from app.schemas.messages import AnyCard, MessageRead
 from app.schemas.mood_days import MoodDayRead
 from app.schemas.profiles import ProfileRead
 from app.schemas.promises import PromiseRead
@@ -54,11 +55,11 @@ def build_prompt(
 
 
 def _describe_user(context: UserContext, user_state: UserState) -> ChatContext:
-    today = user_state.written_at.date()
+    today = user_state.today
     yesterday_totals = user_state.days[-2]
     weight_kg = user_state.find_latest_weight_kg()
     return ChatContext(
-        local_time=f"{user_state.written_at:%A %Y-%m-%d %H:%M}",
+        local_time=_describe_local_time(user_state),
         locale=context.user.locale,
         tone=context.user.coach_tone,
         units=context.user.units,
@@ -84,12 +85,31 @@ def _describe_user(context: UserContext, user_state: UserState) -> ChatContext:
         ],
         memories={index: memory.fact for index, memory in enumerate(user_state.memories)},
         pinned_memory_count=sum(memory.category.is_pinned for memory in user_state.memories),
-        conversation=[_describe_message(message) for message in reversed(user_state.history)],
+        conversation=[
+            _describe_message(context, message) for message in reversed(user_state.history)
+        ],
     )
 
 
-def _describe_message(message: MessageRead) -> MessageContext:
-    card_texts = filter(None, (card.get_history_text() for card in message.cards))
+def _describe_local_time(user_state: UserState) -> str:
+    local_time = f"{user_state.written_at:%A %Y-%m-%d %H:%M}"
+    if user_state.today == user_state.written_at.date():
+        return local_time
+    return f"{local_time}; today and tonight are still {user_state.today:%A}"
+
+
+def _omit_fertile_window(card: AnyCard) -> AnyCard:
+    if card.kind != "query":
+        return card
+    rows = [row for row in card.rows if row.label not in FERTILE_ROW_LABELS]
+    return card.model_copy(update={"rows": rows})
+
+
+def _describe_message(context: UserContext, message: MessageRead) -> MessageContext:
+    cards = message.cards
+    if context.user.fertile_window_hidden:
+        cards = [_omit_fertile_window(card) for card in cards]
+    card_texts = filter(None, (card.get_history_text() for card in cards))
     return MessageContext(
         role="user" if message.role == MessageRole.USER else "haru",
         text=" ".join([message.text[:MAX_CONTEXT_MESSAGE_LENGTH], *card_texts]),

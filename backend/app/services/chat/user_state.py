@@ -1,7 +1,7 @@
 """The stored data that one message is answered from."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from pydantic.alias_generators import to_snake
@@ -52,6 +52,8 @@ class UserState:
 
     written_at: datetime
     """When the user wrote the message, in their time zone."""
+    today: date
+    """The diary date of `written_at`."""
     profile: ProfileRead | None
     targets: Targets
     days: list[DayTotals]
@@ -103,7 +105,7 @@ _RECORDS_QUERY = _build_records_query()
 
 async def load_user_state(context: UserContext, request: ChatRequest) -> UserState:
     written_at = get_local_datetime(min(request.sent_at, context.now), request.timezone)
-    today = written_at.date()
+    today = context.get_diary_date(written_at, request.timezone)
     profile = await find_profile(context)
     days = await list_day_totals(context, today - timedelta(SUMMARY_DAY_COUNT - 1), today)
     records = await _load_records(context, changed_after=written_at - RECENT_RECORD_AGE)
@@ -111,6 +113,7 @@ async def load_user_state(context: UserContext, request: ChatRequest) -> UserSta
     memories = await list_prompt_memories(context, request.text)
     return UserState(
         written_at=written_at,
+        today=today,
         profile=ProfileRead.model_validate(profile) if profile else None,
         targets=await get_targets(context, today),
         # The client's `sentAt` sets `today`, so `days` can be outside the history window.

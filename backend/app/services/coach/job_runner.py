@@ -1,15 +1,16 @@
 """Runs one job: write, then push. Each step commits its result with the job's next state."""
 
-from datetime import timedelta
+from datetime import time, timedelta
 
 import structlog
 
 from app.domain.coach.coach_schedule import JobKey, JobKind, JobState
 from app.domain.errors import AppError
+from app.domain.local_time import resolve_wall_time
 from app.services.coach.message_job import write_message
 from app.services.coach.push_delivery import deliver_push
 from app.services.coach.report_job import write_report
-from app.services.coach.runtime import WorkerRuntime, open_job
+from app.services.coach.runtime import WorkerRuntime, open_job, postpone_job
 from app.services.coach.scheduler import RETRY_INTERVAL
 from app.services.goals.goal_closing import update_provisional_results
 
@@ -21,6 +22,10 @@ logger = structlog.get_logger()
 
 async def _write_goal_results(runtime: WorkerRuntime, key: JobKey) -> None:
     async with open_job(runtime, key) as (context, job):
+        if context.today < key.date:
+            day_start = time(context.user.day_start_hour)
+            postpone_job(job, resolve_wall_time(key.date, day_start, context.user.timezone))
+            return
         await update_provisional_results(context)
         job.state = JobState.FINISHED
 

@@ -83,10 +83,10 @@ async def answer_cycle(query: Query) -> QueryCard:
     values_by_key = {
         "cycle_day": str((prediction.today - prediction.last_start).days + 1),
         "last_period": formatter.format_date(prediction.last_start),
-        "fertile_days": formatter.format_range(
-            DateRange(prediction.fertile_start, prediction.fertile_end)
-        ),
     }
+    if not query.context.user.fertile_window_hidden:
+        fertile_window = DateRange(prediction.fertile_start, prediction.fertile_end)
+        values_by_key["fertile_days"] = formatter.format_range(fertile_window)
     if length := prediction.mean_cycle_length:
         values_by_key["cycle_length"] = formatter.format_quantity(length, Measure.DAYS)
     return query.build_card(

@@ -2,7 +2,7 @@
 
 from collections import Counter
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from functools import cache
 from itertools import groupby
 
@@ -24,6 +24,7 @@ MAX_FOOD_ROWS = 5
 
 @dataclass(frozen=True)
 class ListedEntry:
+    local_date: date
     local_time: datetime
     name: str
     value: float
@@ -87,7 +88,7 @@ def _build_entries_card(query: Query, entries: list[ListedEntry]) -> QueryCard:
             value_text=formatter.format_quantity(entry.value, entry.measure),
             detail=formatter.format_time(entry.local_time)
             if is_one_day
-            else formatter.format_relative_date(entry.local_time.date()),
+            else formatter.format_relative_date(entry.local_date),
         )
         for entry in sorted(entries, key=lambda entry: entry.local_time)[-MAX_ENTRY_ROWS:]
     ]
@@ -103,6 +104,7 @@ def _build_entries_card(query: Query, entries: list[ListedEntry]) -> QueryCard:
 async def _list_meals(query: Query) -> list[ListedEntry]:
     return [
         ListedEntry(
+            meal.local_date,
             get_local_datetime(meal.eaten_at, meal.timezone),
             meal.description,
             meal.kcal,
@@ -118,7 +120,9 @@ async def _list_workouts(query: Query) -> list[ListedEntry]:
         local_time = get_local_datetime(workout.at, workout.timezone)
         measure = Measure.DURATION if workout.duration_min else Measure.KCAL
         value = workout.duration_min or workout.kcal_burned
-        entries.append(ListedEntry(local_time, workout.activity, value, measure))
+        entries.append(
+            ListedEntry(workout.local_date, local_time, workout.activity, value, measure)
+        )
     return entries
 
 
@@ -128,24 +132,30 @@ async def _list_unnamed_entries(query: Query) -> list[ListedEntry]:
     names = {metric: texts[query.formatter.language] for metric, texts in METRIC_NAMES.items()}
     entries = [
         ListedEntry(
-            get_local_datetime(item.at, item.timezone), names["weight"], item.kg, Measure.WEIGHT
+            item.local_date,
+            get_local_datetime(item.at, item.timezone),
+            names["weight"],
+            item.kg,
+            Measure.WEIGHT,
         )
         for item in await list_entries(query, WeightEntry, WeightEntry.at, dates)
     ]
     water = await list_entries(query, WaterEntry, WaterEntry.at, dates)
-    for _, group in groupby(water, key=lambda item: item.local_date):
+    for day, group in groupby(water, key=lambda item: item.local_date):
         items = list(group)
         local_time = get_local_datetime(items[-1].at, items[-1].timezone)
         glasses = sum(item.glasses for item in items)
-        entries.append(ListedEntry(local_time, names["water"], glasses, Measure.GLASSES))
+        entries.append(ListedEntry(day, local_time, names["water"], glasses, Measure.GLASSES))
     statement = select_records(query.context, FastSession).where(
         FastSession.local_date.between(*dates)
     )
     for fast in await query.context.session.scalars(statement):
-        if fast.end_at:
+        if fast.end_at and fast.local_date:
             local_time = get_local_datetime(fast.end_at, fast.timezone)
             minutes = (fast.end_at - fast.start_at) / timedelta(minutes=1)
             entries.append(
-                ListedEntry(local_time, names["fasting_hours"], minutes, Measure.DURATION)
+                ListedEntry(
+                    fast.local_date, local_time, names["fasting_hours"], minutes, Measure.DURATION
+                )
             )
     return entries

@@ -21,6 +21,13 @@ from app.services.sync.records import select_records
 
 ALL_TIME = "all"
 DEFAULT_TREND_RANGE = "last_30_days"
+CALENDAR_METRICS = {
+    QueryMetric.ACTIVE_FAST,
+    QueryMetric.CYCLE,
+    QueryMetric.PROMISES,
+    QueryMetric.SLEEP,
+    QueryMetric.STEPS,
+}
 
 
 async def answer_query(
@@ -28,15 +35,21 @@ async def answer_query(
     today: date,
     metric: QueryMetric,
     *,
+    calendar_date: date | None = None,
     range_text: str | None = None,
     aggregation: Aggregation | None = None,
     filter_text: str | None = None,
 ) -> QueryCard:
-    """`today` is the date on which the question was asked; `range_text` is relative to it."""
+    """`range_text` is relative to `today`, the diary date on which the question was asked.
+
+    For CALENDAR_METRICS it is relative to `calendar_date`, which defaults to `today`.
+    """
     if is_generic_filter(filter_text or ""):
         filter_text = None
     if metric == QueryMetric.STREAK and filter_text:
         metric = QueryMetric.PROMISES
+    if calendar_date and metric in CALENDAR_METRICS:
+        today = calendar_date
     definition = METRICS[metric]
     formatter = QueryFormatter(context.user, today)
     dates, range_label = DateRange(today, today), None

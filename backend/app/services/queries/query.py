@@ -114,7 +114,7 @@ class Query:
         return QueryLink(
             screen="stats",
             period=StatsPeriod.DAY if day_count == 1 else period,
-            date=self.visible_dates.end,
+            date=min(self.visible_dates.end, self.context.today),
         )
 
 

@@ -10,7 +10,7 @@ from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Executable, Select, func, select, update
+from sqlalchemy import Executable, Select, and_, case, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm.attributes import set_committed_value
 
@@ -175,8 +175,17 @@ async def _check_version(
 def _build_upsert(model: type[SyncedRecord], column_names: tuple[str, ...]) -> Executable:
     """Insert a row, or replace one with an older `updated_at`. Cached: `excluded` is slow."""
     insertion = insert(model)
+    updates: dict[str, Any] = {name: insertion.excluded[name] for name in column_names}
+    if model.local_date_sources:
+        stored, written = model.__table__.c, insertion.excluded
+        is_time_unchanged = and_(
+            *(stored[name] == written[name] for name in model.local_date_sources)
+        )
+        updates["local_date"] = case(
+            (is_time_unchanged, stored.local_date), else_=written.local_date
+        )
     return insertion.on_conflict_do_update(
         index_elements=[model.user_id, model.id],
-        set_={name: insertion.excluded[name] for name in column_names},
+        set_=updates,
         where=model.updated_at < insertion.excluded.updated_at,
     ).returning(model)

@@ -84,6 +84,7 @@ function CopySheet({ entries, mealType: initialMealType }: CopySheetProps) {
         </Text>
       )}
       <LocalDateField
+        today={today}
         label={t('diary.copyDate')}
         value={date}
         error={dateError}

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { resolveCopyTime, type CopyableEntry, type CopyDestination } from '@/domain/entries/copies';
 import { getEntryTime } from '@/domain/entries/entries';
-import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
+import { useDiaryZone } from '@/hooks/useClock';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
 
@@ -21,12 +21,12 @@ export function useCopyEntries() {
   const { haptics } = useServices();
   const { saveRecord, deleteRecord, offerUndo } = useWrites();
   const { describeTitle } = useCopyText();
-  const timezone = useAccount((account) => account.timezone);
+  const zone = useDiaryZone();
   const buildEntryFields = useNewEntryFields();
   const offerEndFast = useOfferEndFast();
 
   function buildCopy(source: CopyableEntry, { date, mealType }: CopyDestination): CopyableEntry {
-    const time = resolveCopyTime(source, date, clock.getTime(), timezone);
+    const time = resolveCopyTime(source, date, clock.getTime(), zone);
     const fields = buildEntryFields(time);
     if (source.collection !== 'meals') {
       const record = { ...source.record, ...fields, at: time.toISOString() };

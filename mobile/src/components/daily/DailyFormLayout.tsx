@@ -25,11 +25,12 @@ interface DailyFormLayoutProps<C extends EditableCollection> {
 /** The date picker runs in UTC, so that no time zone can shift the date. */
 export function DailyFormLayout<C extends EditableCollection>(props: DailyFormLayoutProps<C>) {
   const { t } = useTranslation();
-  const { collection, record, date, dateError, setDate, wasSavedEmpty } = props.editor;
+  const { collection, record, today, date, dateError, setDate, wasSavedEmpty } = props.editor;
   return (
     <>
       <TimeChipTitle
         isDateOnly
+        today={today}
         title={props.title}
         value={new Date(date)}
         timezone="UTC"

@@ -6,7 +6,7 @@ import type { RecordOf } from '@/api/types';
 import type { LocalDate } from '@/domain/dates';
 import { deriveDailyId, isLive, type RecordFields } from '@/domain/records';
 import { useAccount } from '@/hooks/useAccount';
-import { useToday } from '@/hooks/useClock';
+import { useCalendarDate, useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecord } from '@/hooks/useRecords';
 import { useRejectedRecord } from '@/hooks/useRejectedRecord';
@@ -27,6 +27,7 @@ interface DailyEditorOptions {
 
 export interface DailyEditor<C extends EditableCollection> {
   collection: C;
+  today: LocalDate;
   date: LocalDate;
   setDate(date: LocalDate): void;
   dateError: string | undefined;
@@ -47,7 +48,10 @@ export function useDailyEditor<C extends EditableCollection>(
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const writes = useWrites();
-  const today = useToday();
+  const diaryDate = useToday();
+  const calendarDate = useCalendarDate();
+  // Steps and sleep keep the calendar, whatever the day start.
+  const today = collection === 'healthDays' ? calendarDate : diaryDate;
   const userId = useAccount((account) => account.id);
   const [date, setDate] = useState(initialDate ?? today);
   const [wasSavedEmpty, setWasSavedEmpty] = useState(false);
@@ -85,7 +89,7 @@ export function useDailyEditor<C extends EditableCollection>(
     return isSaved;
   }
 
-  return { collection, date, setDate, dateError, id, record, wasSavedEmpty, saveFields };
+  return { collection, today, date, setDate, dateError, id, record, wasSavedEmpty, saveFields };
 }
 
 /** Returns the `updatedAt` that the record had when the form first showed `id`. */

@@ -3,7 +3,7 @@ import { useController, useFormState, type Control, type FieldPath } from 'react
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { DateTimeField } from '@/components/ui/fields/DateTimeField';
+import { DiaryTimeField } from '@/components/ui/fields/DiaryTimeField';
 import { IconButton } from '@/components/ui/IconButton';
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
@@ -46,7 +46,7 @@ export function EntryFormLayout<Input extends { at: Date }, Output>({
         }
       />
       {children}
-      <DateTimeField
+      <DiaryTimeField
         value={time.field.value}
         timezone={editor.timezone}
         error={time.fieldState.error?.message}

@@ -2,13 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { DateTimeField } from '@/components/ui/fields/DateTimeField';
+import { DiaryTimeField } from '@/components/ui/fields/DiaryTimeField';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { getLocalDate } from '@/domain/dates';
+import { getLocalDate, type LocalDate } from '@/domain/dates';
+import { getDiaryDate } from '@/domain/diary/diaryDate';
 import { joinDetails } from '@/domain/text';
-import { useToday } from '@/hooks/useClock';
+import { useDiaryZone, useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/theme/theme';
 import { radius, sizes, spacing } from '@/theme/tokens';
@@ -24,6 +26,8 @@ interface TimeChipTitleProps {
   typeLabel?: string;
   /** For a record of a whole day. */
   isDateOnly?: boolean;
+  /** Defaults to the current diary date. */
+  today?: LocalDate;
   accessory?: ReactNode;
   /** The control that changes the type. */
   children?: ReactNode;
@@ -34,16 +38,21 @@ export function TimeChipTitle({
   title,
   typeLabel,
   isDateOnly,
+  today,
   accessory,
   children,
   ...time
 }: TimeChipTitleProps) {
   const { formatRelativeDate, formatTime } = useFormat();
   const { surface: backgroundColor, border: borderColor } = useTheme().colors;
-  const today = useToday();
+  const diaryToday = useToday();
+  const zone = useDiaryZone(time.timezone);
   const [isOpen, setIsOpen] = useState(false);
   const isExpanded = isOpen || time.error !== undefined;
-  const dateText = formatRelativeDate(getLocalDate(time.value, time.timezone), today);
+  const date = isDateOnly
+    ? getLocalDate(time.value, time.timezone)
+    : getDiaryDate(time.value, zone);
+  const dateText = formatRelativeDate(date, today ?? diaryToday);
   const timeText = formatTime(time.value, time.timezone);
   const label = joinDetails([typeLabel, isDateOnly ? dateText : `${dateText} ${timeText}`]);
 
@@ -78,7 +87,11 @@ export function TimeChipTitle({
       {isExpanded && (
         <>
           {children}
-          <DateTimeField {...time} modes={isDateOnly ? ['date'] : undefined} />
+          {isDateOnly ? (
+            <DateTimeField {...time} modes={['date']} today={today} />
+          ) : (
+            <DiaryTimeField {...time} />
+          )}
         </>
       )}
     </Column>

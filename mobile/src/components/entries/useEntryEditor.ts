@@ -1,13 +1,14 @@
-import { addDays } from 'date-fns/addDays';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RecordOf } from '@/api/types';
 import type { EntryCollection } from '@/domain/collections';
-import { countDaysBetween, getLocalDate, toZonedDate, type LocalDate } from '@/domain/dates';
+import type { LocalDate } from '@/domain/dates';
+import { getDiaryDate, moveToDiaryDate } from '@/domain/diary/diaryDate';
 import { getEntryTime, type Entry } from '@/domain/entries/entries';
 import type { RecordFields } from '@/domain/records';
 import { useAccountSession } from '@/hooks/useAuth';
+import { useDiaryZone } from '@/hooks/useClock';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
 import { closeSheet } from '@/stores/overlays';
@@ -36,10 +37,10 @@ export function useEntryEditor<C extends EntryCollection>(
   // The id is fixed when the form opens, so a double tap on Save writes one entry.
   const [newFields] = useState(() => buildEntryFields(openedAt));
   const { id, timezone, source } = record ?? newFields;
-  const dayOffset = date ? countDaysBetween(newFields.localDate, date) : 0;
+  const zone = useDiaryZone(timezone);
   const initialTime = record
     ? getEntryTime({ collection, record } as Entry)
-    : addDays(toZonedDate(openedAt, timezone), dayOffset).getTime();
+    : moveToDiaryDate(openedAt, date ?? newFields.localDate, zone).getTime();
 
   return {
     collection,
@@ -51,7 +52,7 @@ export function useEntryEditor<C extends EntryCollection>(
       id,
       timezone,
       source,
-      localDate: getLocalDate(at, timezone),
+      localDate: record && at.getTime() === initialTime ? record.localDate : getDiaryDate(at, zone),
       isDraft: false,
     }),
 

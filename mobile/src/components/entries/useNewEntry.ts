@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import { getLocalDate } from '@/domain/dates';
-import { useAccount } from '@/hooks/useAccount';
+import { getDiaryDate } from '@/domain/diary/diaryDate';
 import { useAccountSession } from '@/hooks/useAuth';
+import { useDiaryZone } from '@/hooks/useClock';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
 
 /** Returns a function that builds the fields shared by all entries that a form creates at `at`. */
 export function useNewEntryFields() {
   const { device } = useServices();
-  const timezone = useAccount((account) => account.timezone);
+  const zone = useDiaryZone();
   return (at: Date) => ({
     id: device.createUuid(),
-    timezone,
-    localDate: getLocalDate(at, timezone),
+    timezone: zone.timezone,
+    localDate: getDiaryDate(at, zone),
     source: 'form' as const,
     isDraft: false,
   });

@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { addDays } from 'date-fns/addDays';
 import { subHours } from 'date-fns/subHours';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { countDaysBetween, toZonedDate, type LocalDate } from '@/domain/dates';
+import type { LocalDate } from '@/domain/dates';
+import { moveToDiaryDate } from '@/domain/diary/diaryDate';
 import {
   buildFastFields,
   doFastsOverlap,
@@ -16,9 +16,8 @@ import {
   type FastFields,
   type FastPlan,
 } from '@/domain/fasting/fasting';
-import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
-import { useToday } from '@/hooks/useClock';
+import { useDiaryZone } from '@/hooks/useClock';
 import { useHasFeature } from '@/hooks/useFeature';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useRecords } from '@/hooks/useRecords';
@@ -39,15 +38,13 @@ export interface FastFormValues {
 
 function useInitialValues(props: FastFormProps): FastFormValues {
   const { clock } = useAccountSession();
-  const today = useToday();
   const plan = useFastingPlan();
-  const timezone = useAccount((account) => account.timezone);
+  const zone = useDiaryZone();
   const [now] = useState(() => clock.getTime());
 
   if (props.action === 'start') return { plan, startAt: now, endAt: null };
   if (props.action === 'add') {
-    const dayOffset = countDaysBetween(today, props.endDate);
-    const endAt = new Date(addDays(toZonedDate(now, timezone), dayOffset).getTime());
+    const endAt = moveToDiaryDate(now, props.endDate, zone);
     return { plan, startAt: subHours(endAt, FASTING_HOURS[plan]), endAt };
   }
   const { fast } = props;
@@ -63,14 +60,15 @@ export function useFastForm(props: FastFormProps) {
   const { buildPastTimeSchema } = useFieldSchemas();
   const hasFasting = useHasFeature('fasting');
   const fasts = useRecords('fasts');
-  const currentTimezone = useAccount((account) => account.timezone);
-  const timezone = props.action === 'edit' ? props.fast.timezone : currentTimezone;
+  const { timezone, dayStartChanges } = useDiaryZone(
+    props.action === 'edit' ? props.fast.timezone : undefined,
+  );
   // The id is fixed when the form opens, so a double tap writes one fast.
   const [id] = useState(() => ('fast' in props ? props.fast.id : device.createUuid()));
 
   function toFields({ plan, startAt, endAt }: FastFormValues): FastFields {
     const times = { startAt: startAt.toISOString(), endAt: endAt && endAt.toISOString() };
-    return buildFastFields({ id, plan, timezone, ...times });
+    return buildFastFields({ id, plan, timezone, ...times }, dayStartChanges);
   }
 
   function hasOverlap(values: FastFormValues): boolean {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { LocalDate } from '@/domain/dates';
+import { useCalendarDate, useToday } from '@/hooks/useClock';
 import { closeAllSheets } from '@/stores/overlays';
 
 import { QuickAddTile } from './QuickAddTile';
@@ -11,6 +12,8 @@ import { useIsCycleTracked } from '../cycle/useCycle';
 export function CycleQuickAddTile({ date }: { date: LocalDate }) {
   const navigation = useNavigation();
   const isTracked = useIsCycleTracked();
+  const calendarDate = useCalendarDate();
+  const cycleDate = date === useToday() ? calendarDate : date;
 
   function openCycleScreen(): void {
     closeAllSheets();
@@ -20,7 +23,7 @@ export function CycleQuickAddTile({ date }: { date: LocalDate }) {
   return (
     <QuickAddTile
       collection="cycleDays"
-      onPress={isTracked ? () => openCycleDayForm(date) : openCycleScreen}
+      onPress={isTracked ? () => openCycleDayForm(cycleDate) : openCycleScreen}
     />
   );
 }

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import type { LocalDate } from '@/domain/dates';
 import type { CopyableEntry } from '@/domain/entries/copies';
 import { suggestRepeats, type RepeatableEntry } from '@/domain/entries/repeatSuggestions';
-import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
+import { useDiaryZone } from '@/hooks/useClock';
 import { useEntryLists } from '@/hooks/useRecords';
 
 import { useCopyEntries } from '../copy/useCopyEntries';
@@ -14,12 +14,12 @@ export type LogAgain = ReturnType<typeof useLogAgain>;
 /** The state of "Log again" while one sheet is open, in which each entry is copied at most once. */
 export function useLogAgain(date: LocalDate) {
   const { clock } = useAccountSession();
-  const timezone = useAccount((account) => account.timezone);
+  const zone = useDiaryZone();
   const copyEntries = useCopyEntries();
   const lists = useEntryLists();
   // A snapshot, so that rows do not move under a finger after a copy or a sync.
   const [sourceLists] = useState(lists);
-  const [suggestions] = useState(() => suggestRepeats(lists, date, clock.getTime(), timezone));
+  const [suggestions] = useState(() => suggestRepeats(lists, date, clock.getTime(), zone));
   const [copiesBySourceId, setCopiesBySourceId] = useState<
     Record<string, CopyableEntry | undefined>
   >({});

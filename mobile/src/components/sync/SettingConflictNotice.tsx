@@ -19,6 +19,7 @@ const SETTING_LABELS: Partial<Record<string, ParseKeys>> = {
   coachTone: 'myCoach.tone',
   cycleTracking: 'settings.cycle.title',
   displayName: 'myCoach.name.title',
+  dayStartHour: 'dayStart.title',
   fastingPlan: 'fasting.plan',
   fastingStartTime: 'fasting.schedule.title',
   fatTargetG: 'targets.fatTargetG',

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { Account } from '@/api/types';
 
 import { getLocalDate, shiftDate, toZonedDate, type LocalDate } from '../dates';
@@ -32,5 +34,6 @@ export function resolveDiaryTime(date: LocalDate, time: WallTime, zone: DiaryZon
 /** Returns the wall time of `instant` in the diary date `date`; `instant` if it is already in it. */
 export function moveToDiaryDate(instant: Date, date: LocalDate, zone: DiaryZone): Date {
   if (getDiaryDate(instant, zone) === date) return instant;
-  return resolveDiaryTime(date, getWallTime(instant, zone.timezone), zone);
+  const minuteStart = resolveDiaryTime(date, getWallTime(instant, zone.timezone), zone);
+  return new Date(minuteStart.getTime() + (instant.getTime() % millisecondsInMinute));
 }

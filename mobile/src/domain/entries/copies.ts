@@ -1,8 +1,8 @@
-import { set as setTimeParts } from 'date-fns/set';
-
 import type { Meal } from '@/api/types';
 
-import { getLocalDate, toCalendarDate, toZonedDate, type LocalDate } from '../dates';
+import type { LocalDate } from '../dates';
+import { getDiaryDate, resolveDiaryTime, type DiaryZone } from '../diary/diaryDate';
+import { getWallTime } from '../wallTime';
 import { getEntryTime, type Entry } from './entries';
 
 /** A weight is a measurement, so it cannot be copied. Chat's copy operation has the same rule. */
@@ -18,17 +18,9 @@ export function isCopyable(entry: Entry): entry is CopyableEntry {
   return ['meals', 'workouts', 'water'].includes(entry.collection) && !entry.record.isDraft;
 }
 
-/** Returns `now` if `date` is today, else the wall time of `source` on `date`. */
-export function resolveCopyTime(source: Entry, date: LocalDate, now: Date, timezone: string): Date {
-  if (date === getLocalDate(now, timezone)) return now;
-  const calendarDate = toCalendarDate(date);
-  const sourceTime = toZonedDate(getEntryTime(source), source.record.timezone);
-  const copyTime = setTimeParts(toZonedDate(now, timezone), {
-    year: calendarDate.getFullYear(),
-    month: calendarDate.getMonth(),
-    date: calendarDate.getDate(),
-    hours: sourceTime.getHours(),
-    minutes: sourceTime.getMinutes(),
-  });
-  return new Date(copyTime.getTime());
+/** Returns `now` if `date` is today, else the wall time of `source` in the diary date `date`. */
+export function resolveCopyTime(source: Entry, date: LocalDate, now: Date, zone: DiaryZone): Date {
+  if (date === getDiaryDate(now, zone)) return now;
+  const wallTime = getWallTime(new Date(getEntryTime(source)), source.record.timezone);
+  return resolveDiaryTime(date, wallTime, zone);
 }

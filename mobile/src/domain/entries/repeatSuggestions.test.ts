@@ -19,7 +19,10 @@ const wine = buildPastMeal('Wine', '2027-01-09T19:30:00.000Z');
 
 function suggestAt(instant: string, meals = [oatmeal, olderPasta, pasta]) {
   const lists = { meals, workouts: [] };
-  const suggestions = suggestRepeats(lists, instant.slice(0, 10), new Date(instant), 'UTC');
+  const suggestions = suggestRepeats(lists, instant.slice(0, 10), new Date(instant), {
+    timezone: 'UTC',
+    dayStartChanges: [],
+  });
   return suggestions.map((entries) => entries.map(({ record }) => record));
 }
 

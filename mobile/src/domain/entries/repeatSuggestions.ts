@@ -1,4 +1,5 @@
-import { getLocalDate, shiftDate, toZonedDate, type LocalDate } from '../dates';
+import { shiftDate, toZonedDate, type LocalDate } from '../dates';
+import { getDiaryDate, type DiaryZone } from '../diary/diaryDate';
 import { listDates } from '../stats/periods';
 import { getHistoryWindowStart } from '../tiers';
 import { isCopyable } from './copies';
@@ -27,16 +28,16 @@ export function suggestRepeats(
   lists: RepeatableLists,
   date: LocalDate,
   now: Date,
-  timezone: string,
+  zone: DiaryZone,
 ): RepeatableEntry[][] {
-  const isPreviousDayViewable = date > getHistoryWindowStart(getLocalDate(now, timezone));
-  const currentHour = toZonedDate(now, timezone).getHours();
+  const isPreviousDayViewable = date > getHistoryWindowStart(getDiaryDate(now, zone));
+  const currentHour = toZonedDate(now, zone.timezone).getHours();
   const meals = isPreviousDayViewable ? listPreviousDayMeals(lists, date, currentHour) : [];
   const wholeMealNames = meals
     .filter((meal) => meal.length === 1)
     .flat()
     .map(getComparableName);
-  const entries = rankEntries(lists, now, timezone).filter(
+  const entries = rankEntries(lists, now, zone).filter(
     (entry) => !wholeMealNames.includes(getComparableName(entry)),
   );
   return [...meals, ...entries.map((entry) => [entry])].slice(0, MAX_SUGGESTIONS);
@@ -61,9 +62,9 @@ function listPreviousDayMeals({ meals }: RepeatableLists, date: LocalDate, curre
 }
 
 /** Returns the newest entry of each name, by how often and how recently it was logged at this hour. */
-function rankEntries(lists: RepeatableLists, now: Date, timezone: string): RepeatableEntry[] {
-  const currentHour = toZonedDate(now, timezone).getHours();
-  const startDate = getHistoryWindowStart(getLocalDate(now, timezone));
+function rankEntries(lists: RepeatableLists, now: Date, zone: DiaryZone): RepeatableEntry[] {
+  const currentHour = toZonedDate(now, zone.timezone).getHours();
+  const startDate = getHistoryWindowStart(getDiaryDate(now, zone));
   const isRanked = ({ record }: RepeatableEntry) =>
     !record.isDraft && record.localDate >= startDate;
   const entries: RepeatableEntry[] = [

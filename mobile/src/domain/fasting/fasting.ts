@@ -2,7 +2,7 @@ import { millisecondsInHour, millisecondsInMinute, minutesInHour } from 'date-fn
 
 import type { RecordOf, Schemas } from '@/api/types';
 
-import { getLocalDate } from '../dates';
+import { getDiaryDate, type DiaryZone } from '../diary/diaryDate';
 import type { RecordFields } from '../records';
 
 export type Fast = RecordOf<'fasts'>;
@@ -89,12 +89,13 @@ export function computeFastState({
 /** Adds the fields that the server derives, so that a queued write shows them too. */
 export function buildFastFields(
   fast: Omit<FastFields, 'state' | 'localDate' | 'displacedById'>,
+  dayStartChanges: DiaryZone['dayStartChanges'] = [],
 ): FastFields {
   return {
     ...fast,
     displacedById: null,
     state: computeFastState(fast),
-    localDate: fast.endAt && getLocalDate(fast.endAt, fast.timezone),
+    localDate: fast.endAt && getDiaryDate(fast.endAt, { timezone: fast.timezone, dayStartChanges }),
   };
 }
 

@@ -2,6 +2,7 @@ import type { Collection } from '@/api/types';
 
 import { COLLECTION_RULES, COLLECTIONS } from '../collections';
 import type { LocalDate } from '../dates';
+import type { DiaryZone } from '../diary/diaryDate';
 import { listLiveRecords, type RecordTables } from '../records';
 
 export const LOGGED_COLLECTIONS = COLLECTIONS.filter(
@@ -22,11 +23,12 @@ export function computeLoggedDays(
   tables: Partial<RecordTables>,
   signUpDate: LocalDate,
   today: LocalDate,
+  dayStartChanges: DiaryZone['dayStartChanges'] = [],
 ): LoggedDays {
   function listCollectionDates<C extends Collection>(collection: C): LocalDate[] {
     const { listLoggedDates } = COLLECTION_RULES[collection];
     const records = listLiveRecords<C>(tables[collection] ?? {});
-    return records.flatMap((record) => listLoggedDates?.(record, today) ?? []);
+    return records.flatMap((record) => listLoggedDates?.(record, today, dayStartChanges) ?? []);
   }
 
   const dates = LOGGED_COLLECTIONS.flatMap(listCollectionDates);

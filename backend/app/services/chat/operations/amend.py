@@ -49,7 +49,7 @@ async def apply_operation(turn: ChatTurnContext, operation: AmendOperation) -> l
     with report_rejection(collection, previous.id):
         changes = await build_changed_fields(turn, previous, operation)
         if isinstance(previous, DailyRead) and operation.day is not None:
-            day = turn.resolve_day(operation.day)
+            day = turn.resolve_record_day(collection, operation.day)
             if day != previous.date:
                 tagged = TaggedRecord(collection, previous)
                 return await _move_daily_record(turn, tagged, day, changes)
@@ -67,7 +67,7 @@ async def _move_daily_record(
     fields = previous.model_dump(include=MOVED_FIELDS, exclude_defaults=True) | changes
     if collection == Collection.HEALTH_DAYS:
         if "steps" in fields:
-            fields["is_step_minimum"] = day == turn.today
+            fields["is_step_minimum"] = day == turn.calendar_date
         card = await save_health_fields(turn, day, fields)
     else:
         card = await save_daily_fields(turn, collection, day, lambda _: fields)

@@ -41,20 +41,21 @@ class CompleteOperation(Operation):
 async def apply_operation(turn: ChatTurnContext, operation: CompleteOperation) -> list[AnyCard]:
     """A goal and its reminder can have the same title, and are then both completed."""
     with report_rejection(Collection.PROMISE_CHECKS):
-        day = turn.resolve_day(operation.day)
-        if day > turn.context.today:
-            raise AppError(ErrorCode.DATE_IN_FUTURE, f"day {day} is in the future.")
-    promises, goals = await _list_matches(turn, operation.name, day)
+        promise_date = turn.resolve_calendar_day(operation.day)
+        if promise_date > turn.context.calendar_date:
+            raise AppError(ErrorCode.DATE_IN_FUTURE, f"day {promise_date} is in the future.")
+        goal_date = turn.resolve_day(operation.day)
+    promises, goals = await _list_matches(turn, operation.name, goal_date)
     if not promises and not goals:
         raise build_not_found_error(Collection.PROMISES)
     if len(goals) > 1:
         raise AppError(ErrorCode.NOT_FOUND, f"name matches {len(goals)} goals.")
     cards: list[AnyCard] = []
     if promises:
-        cards.append(await _complete_promise(turn, operation, promises, day))
+        cards.append(await _complete_promise(turn, operation, promises, promise_date))
     for goal in goals:
         with report_rejection(Collection.GOAL_CHECK_INS):
-            cards.append(await _check_in_goal(turn.context, goal, day))
+            cards.append(await _check_in_goal(turn.context, goal, goal_date))
     return cards
 
 

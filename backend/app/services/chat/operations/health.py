@@ -24,7 +24,7 @@ class HealthOperation(Duration, Operation):
 
 
 async def apply_operation(turn: ChatTurnContext, operation: HealthOperation) -> list[AnyCard]:
-    day = turn.resolve_day(operation.day)
+    day = turn.resolve_calendar_day(operation.day)
     fields = build_health_fields(turn, day, operation, operation.steps)
     return [await save_health_fields(turn, day, fields)]
 
@@ -36,13 +36,13 @@ def build_health_fields(
     if minutes := sleep.convert_to_minutes():
         fields["sleep_min"] = round_half_up(minutes)
     if steps:
-        fields |= {"steps": steps, "is_step_minimum": day == turn.today}
+        fields |= {"steps": steps, "is_step_minimum": day == turn.calendar_date}
     return fields
 
 
 async def save_health_fields(turn: ChatTurnContext, day: date, fields: dict[str, Any]) -> AnyCard:
     turn.require_unlocked_day(day)
-    if day > turn.today:
+    if day > turn.calendar_date:
         raise AppError(ErrorCode.DATE_IN_FUTURE, "day is after the date of the message.")
     return await save_daily_fields(turn, Collection.HEALTH_DAYS, day, lambda _: fields)
 

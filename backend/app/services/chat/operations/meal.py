@@ -104,7 +104,8 @@ def resolve_meal_time(
     turn: ChatTurnContext, timing: Timing, meal_type: MealType | None
 ) -> datetime:
     day = turn.resolve_day(timing.day)
-    return turn.resolve_time(timing, infer_meal_time(meal_type, day, turn.user_state.written_at))
+    default = infer_meal_time(meal_type, day, turn.user_state.written_at, turn.today)
+    return turn.resolve_time(timing, default)
 
 
 def build_quantity(

@@ -26,7 +26,7 @@ class PeriodOperation(Operation):
 
 async def apply_operation(turn: ChatTurnContext, operation: PeriodOperation) -> list[AnyCard]:
     fields = operation.model_dump(include={"flow", "note"}, exclude_none=True)
-    return [await save_day(turn, turn.resolve_day(operation.day), fields)]
+    return [await save_day(turn, turn.resolve_calendar_day(operation.day), fields)]
 
 
 async def save_day(turn: ChatTurnContext, day: date, fields: dict[str, Any]) -> AnyCard:

@@ -24,8 +24,10 @@ class PeriodEndOperation(Operation):
 
 
 async def apply_operation(turn: ChatTurnContext, operation: PeriodEndOperation) -> list[AnyCard]:
-    end_date = turn.resolve_day(operation.day)
-    start_date = None if operation.start_day is None else turn.resolve_day(operation.start_day)
+    end_date = turn.resolve_calendar_day(operation.day)
+    start_date = (
+        None if operation.start_day is None else turn.resolve_calendar_day(operation.start_day)
+    )
     days = await end_period(turn.context, end_date, start_date)
     if not days:
         collection = Collection.CYCLE_DAYS

@@ -71,7 +71,7 @@ def build_schedule_fields(
     if time:
         fields["time"] = f"{parse_wall_time(time, turn.user_state.written_at):%H:%M}"
     if day is not None:
-        fields["start_date"] = resolve_stated_day(day, turn.today, is_upcoming=True)
+        fields["start_date"] = resolve_stated_day(day, turn.calendar_date, is_upcoming=True)
     if options.repeat is not None:
         weekdays = {number for name in options.repeat for number in ISO_WEEKDAYS_BY_REPEAT[name]}
         fields["repeat_days"] = sorted(weekdays)

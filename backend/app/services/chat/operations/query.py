@@ -39,6 +39,7 @@ async def apply_operation(turn: ChatTurnContext, operation: QueryOperation) -> l
         turn.context,
         turn.today,
         operation.metric,
+        calendar_date=turn.calendar_date,
         range_text=operation.range,
         aggregation=operation.aggregation,
         filter_text=operation.filter,

@@ -12,7 +12,6 @@ from app.domain.billing.tiers import get_history_window_start
 from app.domain.chat.stated_names import list_matching_indexes
 from app.domain.entries.entries import MealType
 from app.domain.foods.food_names import build_name_key
-from app.domain.local_time import get_local_date
 from app.domain.sync.records import Collection
 from app.schemas.base import RecordRead
 from app.schemas.entries import EntryRead, MealRead, WaterRead, WorkoutRead
@@ -91,12 +90,14 @@ def _build_date_condition(
     if day is None:
         start_date = get_history_window_start(turn.context.today)
         return (definition.date_column >= start_date) | is_undated if has_window else true()
-    date = turn.resolve_day(day)
+    date = turn.resolve_record_day(collection, day)
     if has_window:
         turn.require_unlocked_day(date)
     is_on_date = definition.date_column == date
     active_fast = turn.user_state.active_fast
-    if active_fast and date >= get_local_date(active_fast.start_at, turn.request.timezone):
+    if active_fast and date >= turn.context.get_diary_date(
+        active_fast.start_at, turn.request.timezone
+    ):
         return is_on_date | is_undated
     return is_on_date
 

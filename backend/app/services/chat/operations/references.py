@@ -47,7 +47,8 @@ async def find_referenced_record(
         matches = narrow(await list_matching_records(turn, operation.entry))
     if not matches:
         day = operation.entry.day
-        raise build_not_found_error(collection, None if day is None else turn.resolve_day(day))
+        stated_date = None if day is None else turn.resolve_record_day(collection, day)
+        raise build_not_found_error(collection, stated_date)
     if len(matches) > 1:
         raise build_choice_error(turn, operation, collection, matches)
     return TaggedRecord(collection, matches[0])

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { getLocalDate } from '@/domain/dates';
-import { useToday } from '@/hooks/useClock';
+import { getLocalDate, type LocalDate } from '@/domain/dates';
+import { useCalendarDate } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/services/services';
 import { useTheme } from '@/theme/theme';
@@ -16,10 +16,14 @@ import { FieldFrame } from './FieldFrame';
 
 type Mode = 'date' | 'time';
 
-interface DateTimeFieldProps {
+export interface DateTimeFieldProps {
   value: Date;
   timezone: string;
   onChange(value: Date): void;
+  /** Replaces `value` and `onChange` for the date alone. */
+  datePart?: { value: Date; onChange(value: Date): void };
+  /** The date that reads "Today". Defaults to the calendar's. */
+  today?: LocalDate;
   modes?: readonly Mode[];
   labels?: Partial<Record<Mode, string>>;
   error?: string;
@@ -33,11 +37,12 @@ export function DateTimeField(props: DateTimeFieldProps) {
   const { formatRelativeDate, formatTime, languageTag } = useFormat();
   const { DateTimePicker } = useServices();
   const { colorScheme } = useTheme();
-  const today = useToday();
+  const calendarDate = useCalendarDate();
+  const parts = { date: props.datePart ?? props, time: props };
   const [openMode, setOpenMode] = useState<Mode | null>(null);
   const labels = { date: t('common.date'), time: t('common.time'), ...props.labels };
   const texts = {
-    date: formatRelativeDate(getLocalDate(value, timezone), today),
+    date: formatRelativeDate(getLocalDate(parts.date.value, timezone), props.today ?? calendarDate),
     time: formatTime(value, timezone),
   };
 
@@ -76,11 +81,11 @@ export function DateTimeField(props: DateTimeFieldProps) {
           key={openMode}
           mode={openMode}
           label={labels[openMode]}
-          value={value}
+          value={parts[openMode].value}
           timezone={timezone}
           languageTag={languageTag}
           colorScheme={colorScheme}
-          onChange={props.onChange}
+          onChange={parts[openMode].onChange}
           onClose={() => setOpenMode(null)}
         />
       )}

@@ -7,10 +7,11 @@ interface LocalDateFieldProps {
   value: LocalDate;
   onChange(value: LocalDate): void;
   error?: string;
+  today?: LocalDate;
 }
 
 /** Picks a calendar date. The picker runs in UTC, so that no time zone can shift it. */
-export function LocalDateField({ label, value, onChange, error }: LocalDateFieldProps) {
+export function LocalDateField({ label, value, onChange, error, today }: LocalDateFieldProps) {
   return (
     <DateTimeField
       modes={['date']}
@@ -18,6 +19,7 @@ export function LocalDateField({ label, value, onChange, error }: LocalDateField
       value={new Date(value)}
       timezone="UTC"
       error={error}
+      today={today}
       onChange={(instant) => onChange(getLocalDate(instant, 'UTC'))}
     />
   );

@@ -7,9 +7,9 @@ import { HelplineButton } from '@/components/crisis/HelplineButton';
 import { Bubble } from '@/components/ui/Bubble';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { getLocalDate, type LocalDate } from '@/domain/dates';
-import { useAccount } from '@/hooks/useAccount';
-import { useToday } from '@/hooks/useClock';
+import type { LocalDate } from '@/domain/dates';
+import { getDiaryDate } from '@/domain/diary/diaryDate';
+import { useDiaryZone, useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { durations, spacing } from '@/theme/tokens';
 
@@ -37,10 +37,10 @@ export const MessageItem = memo(function MessageItem({
   hasLatestCards,
   isNew,
 }: MessageItemProps) {
-  const timezone = useAccount((account) => account.timezone);
-  const date = getLocalDate(message.createdAt, timezone);
+  const zone = useDiaryZone();
+  const date = getDiaryDate(message.createdAt, zone);
   const isCurrent = date === useToday() && hasLatestCards;
-  const startsDay = !previousCreatedAt || getLocalDate(previousCreatedAt, timezone) !== date;
+  const startsDay = !previousCreatedAt || getDiaryDate(previousCreatedAt, zone) !== date;
   const buildEntrance = (index: number) =>
     isNew ? FadeInDown.duration(durations.entrance).delay(index * STAGGER_MS) : undefined;
   return (

@@ -9,6 +9,8 @@ import { useAccount } from '@/hooks/useAccount';
 import { useWrites } from '@/hooks/useWrites';
 import { HealthRow } from '@/screens/health/HealthRow';
 
+import { DayStartRow } from '../DayStartRow';
+
 export function TrackingSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -23,6 +25,7 @@ export function TrackingSection() {
         onPress={() => navigation.navigate('NotificationSettings')}
       />
       <HealthRow />
+      <DayStartRow />
       <SwitchRow
         {...RECORD_APPEARANCES.cycleDays}
         title={t('settings.cycle.title')}

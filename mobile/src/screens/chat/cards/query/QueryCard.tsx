@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { FERTILE_ROW_LABELS } from '@/api/generated/constants';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useAccount } from '@/hooks/useAccount';
 import { useHasFeature, useOpenPaywall } from '@/hooks/useFeature';
 import type { Area } from '@/theme/palettes';
 import { useToneColor } from '@/theme/theme';
@@ -32,6 +34,7 @@ export function QueryCard({ card }: { card: Card }) {
   const { t } = useTranslation();
   const { area, icon } = getQueryAppearance(card);
   const color = useToneColor(area);
+  const rows = useVisibleRows(card);
   const hasResult = card.figure.length > 0 || card.rows.length > 0 || card.progress !== null;
   const isLocked = card.hasLockedDays && card.link === null;
   const figureText = card.figure
@@ -54,10 +57,17 @@ export function QueryCard({ card }: { card: Card }) {
           <ProgressBar progress={card.progress} initialProgress={card.progress} color={color} />
         )}
         {card.chart && <QueryChart chart={card.chart} area={area} />}
-        {card.rows.length > 0 && <QueryRows rows={card.rows} area={area} />}
+        {rows.length > 0 && <QueryRows rows={rows} area={area} />}
       </Column>
     </CardFrame>
   );
+}
+
+/** A card from before the fertile window was hidden still holds its row. */
+function useVisibleRows({ rows }: Card): Card['rows'] {
+  const isFertileWindowHidden = useAccount((account) => account.fertileWindowHidden);
+  if (!isFertileWindowHidden) return rows;
+  return rows.filter((row) => !FERTILE_ROW_LABELS.some((label) => label === row.label));
 }
 
 function QueryFigure({ card }: { card: Card }) {

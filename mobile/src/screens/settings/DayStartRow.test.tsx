@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+
+import { InMemoryApi } from '@dev/fakes/inMemoryApi';
+import { buildAccount } from '@test/builders';
+import { openSettings } from '@test/openSettings';
+import { pressControl } from '@test/renderApp';
+
+async function chooseDayStart(time: RegExp) {
+  await pressControl(/My day starts at/);
+  await pressControl(time, 'radio');
+  await pressControl('Save');
+}
+
+test('the chosen hour is saved', async () => {
+  const { api } = await openSettings();
+
+  await chooseDayStart(/^4:00/);
+
+  expect(api.account.dayStartHour).toBe(4);
+});
+
+test('a choice made offline shows at once', async () => {
+  const api = new InMemoryApi(buildAccount());
+  await openSettings(api);
+  api.isReachable = false;
+
+  await chooseDayStart(/^4:00/);
+
+  expect(screen.getByText(/^4:00/)).toBeOnTheScreen();
+});
