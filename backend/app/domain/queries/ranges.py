@@ -46,7 +46,7 @@ def get_month_range(day: date) -> DateRange:
 
 
 def get_year_range(year: int) -> DateRange:
-    return DateRange(date(year, 1, 1), date(year, 12, 31))
+    return get_period_range(StatsPeriod.YEAR, date(year, 1, 1), first_weekday=1)
 
 
 def get_previous_range(dates: DateRange) -> DateRange:
@@ -61,11 +61,7 @@ def get_previous_range(dates: DateRange) -> DateRange:
 
 def _parse_period(name: str, today: date, first_weekday: int) -> DateRange:
     if match := _CALENDAR_PERIOD.fullmatch(name):
-        current = (
-            get_year_range(today.year)
-            if match[2] == "year"
-            else get_period_range(StatsPeriod(match[2]), today, first_weekday)
-        )
+        current = get_period_range(StatsPeriod(match[2]), today, first_weekday)
         return current if match[1] == "this" else get_previous_range(current)
     if match := _TRAILING_DAYS.fullmatch(name):
         return get_trailing_range(today, max(1, int(match[1]) * DAYS_PER_UNIT[match[2]]))

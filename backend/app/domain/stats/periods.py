@@ -1,4 +1,4 @@
-"""Calendar days, weeks and months."""
+"""Calendar days, weeks, months and years."""
 
 from calendar import monthrange
 from datetime import date, timedelta
@@ -13,6 +13,7 @@ class StatsPeriod(StrEnum):
     DAY = auto()
     WEEK = auto()
     MONTH = auto()
+    YEAR = auto()
 
 
 class DateRange(NamedTuple):
@@ -33,3 +34,5 @@ def get_period_range(period: StatsPeriod, day: date, first_weekday: int) -> Date
         case StatsPeriod.MONTH:
             _, day_count = monthrange(day.year, day.month)
             return DateRange(day.replace(day=1), day.replace(day=day_count))
+        case StatsPeriod.YEAR:
+            return DateRange(date(day.year, 1, 1), date(day.year, 12, 31))

@@ -1,12 +1,13 @@
 """Answers about waist, hips and body fat."""
 
+from datetime import date
 from functools import partial
 
 from app.domain.queries.queries import Aggregation, Measure
 from app.domain.queries.samples import Sample
-from app.domain.stats.periods import DateRange
 from app.models.measurements import Measurement
 from app.schemas.queries import QueryCard
+from app.services.context import UserContext
 from app.services.queries.charts import build_trend_chart
 from app.services.queries.query import Query
 from app.services.queries.series import Series, answer_series
@@ -15,25 +16,31 @@ from app.services.sync.records import select_records
 AGGREGATIONS = (Aggregation.LAST, Aggregation.MEAN, Aggregation.MAX, Aggregation.MIN)
 
 
-async def answer_measurement(field: str, measure: Measure, query: Query) -> QueryCard:
-    """`field` is a column of `Measurement`. A change needs two values."""
+def define_series(field: str, measure: Measure) -> Series:
+    """`field` is a column of `Measurement`."""
+    return Series(measure, AGGREGATIONS, read_day_values=partial(_read_values, field))
+
+
+async def answer_measurement(series: Series, query: Query) -> QueryCard:
+    """A change needs two values."""
     if query.aggregation == Aggregation.CHANGE:
-        samples = await _list_samples(field, query, query.visible_dates)
+        samples = await series.list_samples(query, query.visible_dates)
         if len(samples) > 1:
-            return _build_change_card(query, samples, measure)
-    series = Series(measure, AGGREGATIONS, list_entry_samples=partial(_list_samples, field))
+            return _build_change_card(query, samples, series.measure)
     return await answer_series(series, query)
 
 
-async def _list_samples(field: str, query: Query, dates: DateRange) -> list[Sample]:
+async def _read_values(
+    field: str, context: UserContext, start_date: date, end_date: date
+) -> dict[date, float]:
     column = getattr(Measurement, field)
-    rows = await query.context.session.execute(
-        select_records(query.context, Measurement)
+    rows = await context.session.execute(
+        select_records(context, Measurement)
         .with_only_columns(Measurement.date, column)
-        .where(Measurement.date.between(*dates), column.is_not(None))
+        .where(Measurement.date.between(start_date, end_date), column.is_not(None))
         .order_by(Measurement.date)
     )
-    return [Sample(day, value) for day, value in rows]
+    return dict(rows.all())
 
 
 def _build_change_card(query: Query, samples: list[Sample], measure: Measure) -> QueryCard:

@@ -1,18 +1,19 @@
-"""The table of query metrics.
+"""The table of metrics, for chat's queries and for trends.
 
 A new metric needs a member of `QueryMetric`, a row here and a name in `locales/queries.py`.
 """
 
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
+from datetime import date
 from functools import partial
 from operator import attrgetter
 
 from app.domain.account.targets import Targets
 from app.domain.queries.queries import Aggregation, Measure, QueryMetric, QueryTopic
-from app.domain.stats.day_totals import DayTotals
 from app.models.entries import WorkoutEntry
 from app.schemas.queries import QueryCard
+from app.services.context import UserContext
 from app.services.queries import current_state, diary, habits, measurements, mood, weight
 from app.services.queries.entry_samples import (
     list_meal_samples,
@@ -21,8 +22,10 @@ from app.services.queries.entry_samples import (
 )
 from app.services.queries.formatter import MINUTES_PER_HOUR
 from app.services.queries.query import Query
-from app.services.queries.series import Series, answer_series
+from app.services.queries.series import DayValueReader, Series, answer_series
 from app.services.queries.strength import answer_best_set, answer_volume
+from app.services.stats.day_totals import read_day_totals_field
+from app.services.stats.logged_days import list_logged_dates
 
 TOTAL_FIRST = (
     Aggregation.TOTAL,
@@ -48,13 +51,20 @@ class MetricDefinition:
     default_range: str | None = None
     """None for a metric of the present, which ignores the range."""
     is_filterable: bool = False
+    series: Series | None = None
+    """Required for a member of `TrendMetric`."""
+
+
+def _create_reader(day_field: str) -> DayValueReader:
+    return partial(read_day_totals_field, day_field)
 
 
 def _define_series(
     topic: QueryTopic, series: Series, default_range: str = "today"
 ) -> MetricDefinition:
     is_filterable = series.list_entry_samples is not None
-    return MetricDefinition(topic, partial(answer_series, series), default_range, is_filterable)
+    answer_query = partial(answer_series, series)
+    return MetricDefinition(topic, answer_query, default_range, is_filterable, series)
 
 
 def _define_nutrient(
@@ -66,7 +76,7 @@ def _define_nutrient(
     series = Series(
         measure,
         MEAN_FIRST,
-        get_day_value=attrgetter(day_field),
+        read_day_values=_create_reader(day_field),
         list_entry_samples=partial(list_nutrient_samples, meal_field),
         entry_measure=Measure.MEALS,
         get_target=get_target,
@@ -77,12 +87,12 @@ def _define_nutrient(
 def _define_workout_metric(
     measure: Measure,
     get_workout_value: Callable[[WorkoutEntry], float | None],
-    get_day_value: Callable[[DayTotals], float | None] | None = None,
+    read_day_values: DayValueReader | None = None,
 ) -> MetricDefinition:
     series = Series(
         measure,
         COUNTING if measure == Measure.WORKOUTS else TOTAL_FIRST,
-        get_day_value=get_day_value,
+        read_day_values=read_day_values,
         list_entry_samples=partial(list_workout_samples, get_workout_value),
         entry_measure=Measure.WORKOUTS,
         is_selected_by_entry=True,
@@ -91,12 +101,18 @@ def _define_workout_metric(
 
 
 def _define_measurement(field: str, measure: Measure) -> MetricDefinition:
-    answer_query = partial(measurements.answer_measurement, field, measure)
-    return MetricDefinition(QueryTopic.MEASUREMENTS, answer_query, "all")
+    series = measurements.define_series(field, measure)
+    answer_query = partial(measurements.answer_measurement, series)
+    return MetricDefinition(QueryTopic.MEASUREMENTS, answer_query, "all", series=series)
 
 
-def _get_fasting_minutes(day: DayTotals) -> float | None:
-    return None if day.fasting_hours is None else day.fasting_hours * MINUTES_PER_HOUR
+async def _read_fasting_minutes(context: UserContext, start: date, end: date) -> dict[date, float]:
+    hours_by_date = await read_day_totals_field("fasting_hours", context, start, end)
+    return {day: hours * MINUTES_PER_HOUR for day, hours in hours_by_date.items()}
+
+
+async def _read_logged_days(context: UserContext, start: date, end: date) -> dict[date, float]:
+    return dict.fromkeys(sorted(await list_logged_dates(context, start, end)), 1)
 
 
 async def _answer_meals(query: Query) -> QueryCard:
@@ -123,10 +139,10 @@ METRICS: dict[QueryMetric, MetricDefinition] = {
     ),
     QueryMetric.WORKOUTS: _define_workout_metric(Measure.WORKOUTS, lambda _: 1),
     QueryMetric.WORKOUT_MINUTES: _define_workout_metric(
-        Measure.DURATION, attrgetter("duration_min"), attrgetter("workout_min")
+        Measure.DURATION, attrgetter("duration_min"), _create_reader("workout_min")
     ),
     QueryMetric.KCAL_BURNED: _define_workout_metric(
-        Measure.KCAL, attrgetter("kcal_burned"), attrgetter("kcal_out")
+        Measure.KCAL, attrgetter("kcal_burned"), _create_reader("kcal_out")
     ),
     QueryMetric.DISTANCE: _define_workout_metric(Measure.DISTANCE, attrgetter("distance_km")),
     QueryMetric.BEST_SET: MetricDefinition(
@@ -140,21 +156,21 @@ METRICS: dict[QueryMetric, MetricDefinition] = {
         Series(
             Measure.GLASSES,
             MEAN_FIRST,
-            attrgetter("glasses"),
+            _create_reader("glasses"),
             get_target=attrgetter("water_target_glasses"),
         ),
     ),
-    QueryMetric.WEIGHT: MetricDefinition(QueryTopic.WEIGHT, weight.answer_weight, "last_30_days"),
+    QueryMetric.WEIGHT: MetricDefinition(QueryTopic.WEIGHT, weight.answer_weight, "last_30_days", series=weight.WEIGHT_SERIES),
     QueryMetric.FASTING_HOURS: _define_series(
         QueryTopic.FASTING,
-        Series(Measure.DURATION, MEAN_FIRST, _get_fasting_minutes),
+        Series(Measure.DURATION, MEAN_FIRST, _read_fasting_minutes),
         "last_7_days",
     ),
     QueryMetric.STEPS: _define_series(
-        QueryTopic.STEPS, Series(Measure.STEPS, MEAN_FIRST, attrgetter("steps"))
+        QueryTopic.STEPS, Series(Measure.STEPS, MEAN_FIRST, _create_reader("steps"))
     ),
     QueryMetric.SLEEP: _define_series(
-        QueryTopic.SLEEP, Series(Measure.DURATION, MEAN_FIRST, attrgetter("sleep_min"))
+        QueryTopic.SLEEP, Series(Measure.DURATION, MEAN_FIRST, _create_reader("sleep_min"))
     ),
     QueryMetric.MOOD: MetricDefinition(QueryTopic.MOOD, mood.answer_mood, "last_7_days"),
     QueryMetric.WAIST: _define_measurement("waist_cm", Measure.LENGTH),
@@ -162,7 +178,7 @@ METRICS: dict[QueryMetric, MetricDefinition] = {
     QueryMetric.BODY_FAT: _define_measurement("body_fat_percent", Measure.PERCENT),
     QueryMetric.LOGGED_DAYS: _define_series(
         QueryTopic.DIARY,
-        Series(Measure.DAYS, COUNTING, lambda day: day.is_logged or None),
+        Series(Measure.DAYS, COUNTING, _read_logged_days),
         "this_month",
     ),
     QueryMetric.ENTRIES: MetricDefinition(

@@ -2,7 +2,7 @@
 
 from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import date, timedelta
 
 from app.domain.account.targets import Targets
 from app.domain.queries.queries import Aggregation, Measure
@@ -13,16 +13,18 @@ from app.domain.queries.samples import (
     aggregate_samples,
     select_sample,
 )
-from app.domain.stats.day_totals import DayTotals
 from app.domain.stats.periods import ONE_WEEK, DateRange, StatsPeriod
 from app.schemas.queries import FigurePart, QueryCard, QueryChart, QueryLink
 from app.services.account.targets import get_targets
+from app.services.context import UserContext
 from app.services.queries.charts import build_chart
 from app.services.queries.query import Query
-from app.services.stats.day_totals import list_day_totals
 
 COUNT_MEASURES = (Measure.MEALS, Measure.WORKOUTS, Measure.DAYS)
 """Each entry or day is a sample of 1."""
+
+DayValueReader = Callable[[UserContext, date, date], Awaitable[dict[date, float]]]
+"""Returns the values of an inclusive date range, oldest first. A missing day has no key."""
 
 
 @dataclass(frozen=True)
@@ -30,10 +32,10 @@ class Series:
     measure: Measure
     aggregations: tuple[Aggregation, ...]
     """The meaningful ones. The first is the default."""
-    get_day_value: Callable[[DayTotals], float | None] | None = None
-    """Reads the figure that Stats shows for a day."""
+    read_day_values: DayValueReader | None = None
+    """Reads the figure that Stats and trends show for a day."""
     list_entry_samples: Callable[[Query, DateRange], Awaitable[list[Sample]]] | None = None
-    """Used for a filter, and without `get_day_value`."""
+    """Used for a filter, and without `read_day_values`."""
     entry_measure: Measure = Measure.ENTRIES
     is_selected_by_entry: bool = False
     """Whether the highest, lowest and last value is one entry's, and not a day's."""
@@ -51,16 +53,13 @@ class Series:
     def is_read_by_entry(self, query: Query) -> bool:
         is_selecting = self.choose_aggregation(query) in SELECTING_AGGREGATIONS
         needs_entries = bool(query.filter_text) or (is_selecting and self.is_selected_by_entry)
-        return self.get_day_value is None or (needs_entries and bool(self.list_entry_samples))
+        return self.read_day_values is None or (needs_entries and bool(self.list_entry_samples))
 
     async def list_samples(self, query: Query, dates: DateRange) -> list[Sample]:
         if self.list_entry_samples and self.is_read_by_entry(query):
             return await self.list_entry_samples(query, dates)
-        return [
-            Sample(day.date, value)
-            for day in await list_day_totals(query.context, *dates)
-            if self.get_day_value and (value := self.get_day_value(day)) is not None
-        ]
+        values = await self.read_day_values(query.context, *dates) if self.read_day_values else {}
+        return [Sample(day, value) for day, value in values.items()]
 
 
 async def answer_series(series: Series, query: Query) -> QueryCard:
@@ -135,7 +134,7 @@ def _describe_basis(series: Series, query: Query, sample_count: int) -> str | No
     count_measure = series.entry_measure if is_by_entry else Measure.DAYS
     count = query.formatter.format_quantity(sample_count, count_measure)
     if series.choose_aggregation(query) == Aggregation.MEAN:
-        is_daily_amount = not is_by_entry and series.measure != Measure.WEIGHT
+        is_daily_amount = not is_by_entry and series.aggregations[0] != Aggregation.LAST
         phrase_key = "mean_per_day" if is_daily_amount else "mean"
         return query.formatter.format_phrase(phrase_key, count=count)
     if series.measure in COUNT_MEASURES:

@@ -1,5 +1,7 @@
 """Answers about the body weight."""
 
+from functools import partial
+
 from app.domain.queries.queries import Aggregation, Measure
 from app.domain.queries.samples import Sample
 from app.domain.stats.periods import ONE_DAY, ONE_WEEK, StatsPeriod
@@ -9,13 +11,13 @@ from app.services.queries.charts import build_trend_chart
 from app.services.queries.entry_samples import list_weight_samples
 from app.services.queries.query import Query
 from app.services.queries.series import Series, answer_series
-from app.services.stats.day_totals import list_day_totals
+from app.services.stats.day_totals import list_day_totals, read_day_totals_field
 from app.services.stats.stats import compute_unlocked_trend, get_unlocked_start, read_stats
 
 WEIGHT_SERIES = Series(
     Measure.WEIGHT,
     (Aggregation.LAST, Aggregation.MEAN, Aggregation.MAX, Aggregation.MIN),
-    get_day_value=lambda day: day.weight_kg,
+    read_day_values=partial(read_day_totals_field, "weight_kg"),
     list_entry_samples=list_weight_samples,
     is_selected_by_entry=True,
 )

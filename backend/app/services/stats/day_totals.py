@@ -1,4 +1,4 @@
-"""Per-day metrics of a date range. The aggregate statement is built once, at import."""
+"""Per-day metrics of a date range. The aggregate statements are built once, at import."""
 
 from datetime import date
 from typing import Any
@@ -112,6 +112,14 @@ def _build_day_totals_query() -> Select[Any]:
 
 
 _DAY_TOTALS_QUERY = _build_day_totals_query()
+_QUERIES_BY_FIELD = {
+    column.name: select(aggregate.c.date, cast(column, Double))
+    .where(column.is_not(None))
+    .order_by(aggregate.c.date)
+    for aggregate in _AGGREGATES
+    for column in aggregate.c
+    if column is not aggregate.c.date
+}
 
 
 async def list_day_totals(
@@ -126,3 +134,12 @@ async def list_day_totals(
     fasting_dates = await list_fasting_dates(context, start_date, end_date)
     days = map(DayTotals._make, rows)
     return [day._replace(is_logged=True) if day.date in fasting_dates else day for day in days]
+
+
+async def read_day_totals_field(
+    field: str, context: UserContext, start_date: date, end_date: date
+) -> dict[date, float]:
+    """Return one `DayTotals` field for the dates that have it, oldest first. Reads one table."""
+    parameters = {"user_id": context.user.id, "start_date": start_date, "end_date": end_date}
+    rows = await context.session.execute(_QUERIES_BY_FIELD[field], parameters)
+    return dict(rows.all())

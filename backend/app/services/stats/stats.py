@@ -1,4 +1,4 @@
-"""The metrics of a day, week or month."""
+"""The metrics of a day, week, month or year."""
 
 from collections.abc import Sequence
 from datetime import date
@@ -40,7 +40,7 @@ async def read_stats(context: UserContext, period: StatsPeriod, day: date) -> St
     history = await load_target_history(context, end)
 
     trend = compute_unlocked_trend(totals, unlocked_start, context.today)
-    weight_goal = await _find_weight_goal(context, trend, end)
+    weight_goal = await find_weight_goal(context, trend, end)
     weigh_in_dates = [item.date for item in totals if item.weight_kg is not None]
     weight_change_kg = compute_trend_change_kg(trend, weigh_in_dates, change_start)
     locked_dates = [item.date for item in totals if start <= item.date < unlocked_start]
@@ -94,7 +94,7 @@ def compute_unlocked_trend(
     }
 
 
-async def _find_weight_goal(
+async def find_weight_goal(
     context: UserContext, trend: dict[date, float], end_date: date
 ) -> WeightGoal | None:
     """A period that ended before the goal was set has no progress toward it."""

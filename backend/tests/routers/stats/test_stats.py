@@ -35,7 +35,7 @@ async def test_date_defaults_to_the_local_today(create_client):
     assert (await client.get_json("/stats"))["startDate"] == "2027-01-11"
 
 
-@pytest.mark.parametrize("query", [{"period": "year"}, {"date": "0001-01-01"}])
+@pytest.mark.parametrize("query", [{"period": "decade"}, {"date": "0001-01-01"}])
 async def test_invalid_query_is_rejected(client, query):
     assert (await client.get("/stats", params=query)).json()["code"] == "validation_failed"
 
@@ -187,3 +187,12 @@ class TestStreak:
             await put_entry_on(client, date(2027, 1, 10) - timedelta(days=days_ago), "water")
 
         assert (await get_stats("day"))["streak"] == {"dayCount": 365, "isCapped": True}
+
+
+async def test_year_is_compared_with_the_year_before(create_client):
+    client = await create_client(tier="promax")
+    await put_entry_on(client, "2026-03-05", "meals", kcal=1800)
+
+    stats = await client.get_json("/stats", period="year")
+
+    assert (len(stats["days"]), stats["previousAverages"]["kcalIn"]) == (365, 1800)
