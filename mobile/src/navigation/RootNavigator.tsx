@@ -25,6 +25,7 @@ import { ReportScreen } from '@/screens/reports/ReportScreen';
 import { ReportsScreen } from '@/screens/reports/ReportsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { TargetsScreen } from '@/screens/targets/TargetsScreen';
+import { TrendScreen } from '@/screens/trend/TrendScreen';
 import { WelcomeScreen } from '@/screens/welcome/WelcomeScreen';
 
 import type { RootStackParams } from './routes';
@@ -61,6 +62,7 @@ export function RootNavigator() {
           <Stack.Screen name="Health" component={HealthScreen} />
           <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
           <Stack.Screen name="ProfileDetails" component={ProfileDetailsScreen} />
+          <Stack.Screen name="Trend" component={TrendScreen} />
           <Stack.Screen name="ExerciseHistory" component={ExerciseHistoryScreen} />
           <Stack.Screen name="Memories" component={MemoriesScreen} />
           <Stack.Screen name="DataExport" component={DataExportScreen} />

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { LocalDate } from '@/domain/dates';
 import type { Period } from '@/domain/stats/periods';
+import type { TrendMetric, TrendRange } from '@/domain/stats/trends';
 import type { LegalDocumentName } from '@/screens/legal/documents';
 
 export type TabParams = {
@@ -18,6 +19,7 @@ export type RootStackParams = {
   EmailCode: { email: string; code?: string; token?: string };
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Trend: { metric: TrendMetric; range?: TrendRange };
   ExerciseHistory: { exerciseId: string; name: string };
   Cycle: undefined;
   Fasting: undefined;

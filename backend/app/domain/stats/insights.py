@@ -6,6 +6,7 @@ from datetime import date
 from enum import StrEnum, auto
 
 from app.domain.account.targets import Targets
+from app.domain.account.tracking import Tracking
 from app.domain.stats.day_totals import DayTotals
 from app.domain.stats.weight_trend import WeightDirection, WeightGoal
 
@@ -33,18 +34,18 @@ class Insight:
     parameters: dict[str, float] = field(default_factory=dict)
 
 
-def choose_day_insight(day: DayTotals, targets: Targets, today: date) -> Insight | None:
+def choose_day_insight(day: DayTotals, targets: Targets, today: date, tracking: Tracking) -> Insight | None:
     if not day.is_logged:
         return None
     glasses = day.glasses or 0
-    if day.protein_g and day.protein_g >= targets.protein_g:
+    if tracking.calories and day.protein_g and day.protein_g >= targets.protein_g:
         return Insight(InsightCode.PROTEIN_TARGET_MET, {"grams": day.protein_g})
-    if glasses >= targets.water_target_glasses:
+    if tracking.water and glasses >= targets.water_target_glasses:
         return Insight(InsightCode.WATER_TARGET_MET, {"count": glasses})
-    if day.workout_min and day.kcal_out:
+    if tracking.workouts and tracking.calories and day.workout_min and day.kcal_out:
         parameters: dict[str, float] = {"minutes": day.workout_min, "kcal": day.kcal_out}
         return Insight(InsightCode.WORKOUT_LOGGED, parameters)
-    if day.date == today:
+    if tracking.water and day.date == today:
         remaining_glasses = targets.water_target_glasses - glasses
         return Insight(InsightCode.WATER_REMAINING, {"count": remaining_glasses})
     return Insight(InsightCode.DAY_LOGGED)
@@ -61,9 +62,9 @@ def choose_weight_insight(goal: WeightGoal | None, change_kg: float | None) -> I
 
 
 def choose_habit_insight(
-    days: Sequence[DayTotals], targets_by_date: Mapping[date, Targets]
+    days: Sequence[DayTotals], targets_by_date: Mapping[date, Targets], tracking: Tracking
 ) -> Insight | None:
-    """Report the target that was met on the most days, or else the number of logged days."""
+    """Report the tracked target that was met on the most days, or else the number of logged days."""
     day_counts = {
         InsightCode.WORKOUT_DAYS: sum(day.workout_count is not None for day in days),
         InsightCode.WATER_TARGET_DAYS: sum(
@@ -74,7 +75,13 @@ def choose_habit_insight(
             for day in days
         ),
     }
-    code, day_count = max(day_counts.items(), key=lambda item: item[1])
+    is_tracked = {
+        InsightCode.WORKOUT_DAYS: tracking.workouts,
+        InsightCode.WATER_TARGET_DAYS: tracking.water,
+        InsightCode.CALORIE_TARGET_DAYS: tracking.calories,
+    }
+    tracked_counts = {code: count if is_tracked[code] else 0 for code, count in day_counts.items()}
+    code, day_count = max(tracked_counts.items(), key=lambda item: item[1])
     if day_count >= MIN_NOTABLE_DAY_COUNT:
         return Insight(code, {"count": day_count})
     logged_count = sum(day.is_logged for day in days)

@@ -49,11 +49,12 @@ async def read_stats(context: UserContext, period: StatsPeriod, day: date) -> St
     period_totals = [item for item in unlocked_totals if item.date >= start]
     targets = {item.date: history.get_targets(item.date) for item in period_totals}
 
+    tracking = context.user.tracking
     if period == StatsPeriod.DAY and period_totals:
-        insight = choose_day_insight(period_totals[0], targets[day], context.today)
+        insight = choose_day_insight(period_totals[0], targets[day], context.today, tracking)
     else:
-        weight_insight = choose_weight_insight(weight_goal, weight_change_kg)
-        insight = weight_insight or choose_habit_insight(period_totals, targets)
+        weight_insight = choose_weight_insight(weight_goal if tracking.weight else None, weight_change_kg)
+        insight = weight_insight or choose_habit_insight(period_totals, targets, tracking)
 
     return StatsRead(
         period=period,

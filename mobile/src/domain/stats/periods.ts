@@ -27,6 +27,10 @@ export function getPeriodRange(period: Period, date: LocalDate, firstWeekday: nu
       const start = shiftDate(date, 1 - calendarDate.getDate());
       return { start, end: shiftDate(start, getDaysInMonth(calendarDate) - 1) };
     }
+    case 'year': {
+      const year = toCalendarDate(date).getFullYear();
+      return { start: `${year}-01-01`, end: `${year}-12-31` };
+    }
   }
 }
 

@@ -87,6 +87,33 @@ export function averageMetricBefore<Name extends MetricName>(
   return averageMetric(earlierDays, name);
 }
 
+/** Returns `days` by the first date of their month. */
+export function groupByMonth(days: readonly StatsDay[]): Map<LocalDate, StatsDay[]> {
+  const daysByMonth = new Map<LocalDate, StatsDay[]>();
+  for (const day of days) {
+    const monthStart = `${day.date.slice(0, 'YYYY-MM'.length)}-01`;
+    daysByMonth.set(monthStart, [...(daysByMonth.get(monthStart) ?? []), day]);
+  }
+  return daysByMonth;
+}
+
+/** Returns one item per month, with the daily mean of each metric that a chart plots. */
+export function averageByMonth(days: readonly StatsDay[]): StatsDay[] {
+  return [...groupByMonth(days)].map(([monthStart, monthDays]) => ({
+    ...buildEmptyDay(monthStart),
+    isLocked: monthDays.every((day) => day.isLocked),
+    kcalIn: averageMetric(monthDays, 'kcalIn'),
+    kcalOut: averageMetric(monthDays, 'kcalOut'),
+    workoutMin: averageMetric(monthDays, 'workoutMin'),
+    glasses: averageMetric(monthDays, 'glasses'),
+    weightKg: averageMetric(monthDays, 'weightKg'),
+    weightTrendKg: computeMean(monthDays.flatMap((day) => day.weightTrendKg ?? [])),
+    fastingHours: averageMetric(monthDays, 'fastingHours'),
+    steps: averageMetric(monthDays, 'steps'),
+    sleepMin: averageMetric(monthDays, 'sleepMin'),
+  }));
+}
+
 function computeMean(values: readonly number[]): number | null {
   return values.length > 0 ? sumBy(values, (value) => value) / values.length : null;
 }

@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { DateRange, Period } from '@/domain/stats/periods';
+import { capitalizeText } from '@/domain/text';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/theme/theme';
@@ -15,19 +16,19 @@ interface PeriodStepperProps {
   period: Period;
   range: DateRange;
   hasPrevious: boolean;
+  isFullWidth: boolean;
   onPrevious(): void;
   onNext(): void;
-  /** Called on a tap on the label, to return to today. */
-  onReset(): void;
+  onOpenCalendar(): void;
 }
 
 export function PeriodStepper({ period, range, ...props }: PeriodStepperProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const today = useToday();
-  const label = usePeriodLabel(period, range);
+  const label = capitalizeText(usePeriodLabel(period, range));
   return (
-    <Row style={[styles.pill, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+    <Row justify="space-between" style={[styles.pill, props.isFullWidth && styles.fill, { backgroundColor: colors.surface, borderColor: colors.border }]}>
       <IconButton
         icon="chevron-left"
         isRepeatable
@@ -36,7 +37,7 @@ export function PeriodStepper({ period, range, ...props }: PeriodStepperProps) {
         isDisabled={!props.hasPrevious}
         onPress={props.onPrevious}
       />
-      <Touchable accessibilityHint={t('stats.resetHint')} onPress={props.onReset}>
+      <Touchable accessibilityHint={t('stats.calendarHint')} onPress={props.onOpenCalendar} style={props.isFullWidth && styles.fill}>
         <Text variant="label" aria-live="polite" align="center" style={styles.label}>
           {label}
         </Text>
@@ -60,6 +61,7 @@ function usePeriodLabel(period: Period, { start, end }: DateRange): string {
   const isPastYear = new Date(end).getUTCFullYear() < new Date(today).getUTCFullYear();
   const year = isPastYear ? 'numeric' : undefined;
 
+  if (period === 'year') return formatDate(start, { year: 'numeric' });
   if (period === 'month') return formatDate(start, { year, month: year ? 'short' : 'long' });
   if (period === 'day') {
     return year
@@ -80,6 +82,7 @@ function usePeriodLabel(period: Period, { start, end }: DateRange): string {
 
 const styles = StyleSheet.create({
   pill: { borderRadius: radius.pill, borderWidth: sizes.border },
+  fill: { flexGrow: 1 },
   // The arrows' touch targets are wider than their icons, so the label can extend into them.
   label: { marginHorizontal: -spacing.sm },
 });

@@ -3,7 +3,7 @@ import { screen, userEvent, within } from '@testing-library/react-native';
 import type { Account, Schemas } from '@/api/types';
 import { buildEmptyDay } from '@/domain/stats/statsDays';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
-import { buildAccount, buildMeal, buildWater, PRO_MAX_ENTITLEMENT, TODAY } from '@test/builders';
+import { buildAccount, buildMeal, buildWater, buildWorkout, PRO_MAX_ENTITLEMENT, TODAY } from '@test/builders';
 import { advanceTime, fillField, pressControl, renderApp } from '@test/renderApp';
 
 /** The week is January 4 to 10. Every period gets the same response, with `stats` in it. */
@@ -27,7 +27,7 @@ function createApi(stats: Partial<Schemas['StatsRead']> = {}, account: Partial<A
   return api;
 }
 
-async function openStats(api: InMemoryApi, period: 'Day' | 'Week' | 'Month') {
+async function openStats(api: InMemoryApi, period: 'Day' | 'Week' | 'Month' | 'Year') {
   await renderApp(api);
   await pressControl('Stats', 'tab');
   await pressControl(period, 'radio');
@@ -196,4 +196,46 @@ test('a change refetches stats only once the tab is focused', async () => {
 
   await pressControl('Stats', 'tab');
   expect(countRequests()).toBe(initialCount + 1);
+});
+
+test("a month in Year shows the mean of its logged days", async () => {
+  const api = createApi();
+  api.storeRecord('meals', buildMeal({ kcal: 1000, localDate: '2027-01-05' }));
+  api.storeRecord('meals', buildMeal({ kcal: 2000 }));
+  await openStats(api, 'Year');
+
+  await pressChartDay('January · average 1,500 kcal');
+
+  expect(screen.getByText('January · average 1,500 kcal')).toBeOnTheScreen();
+});
+
+test('a date in the calendar opens its day', async () => {
+  const api = createApi();
+  api.storeRecord('meals', buildMeal({ localDate: '2027-01-05' }));
+  await openStats(api, 'Month');
+
+  await pressControl('January');
+  await pressControl(/January 5.*Has entries/);
+
+  expect(screen.getByText('Bibimbap')).toBeOnTheScreen();
+});
+
+test('a metric without a value is offered in place of an empty chart', async () => {
+  const api = createApi();
+  api.storeRecord('meals', buildMeal());
+
+  await openStats(api, 'Week');
+
+  expect(getCard('Not logged on these days').getByText('Water')).toBeOnTheScreen();
+});
+
+test.each(['Day', 'Week', 'Year'] as const)('%s omits hidden topics', async (period) => {
+  const api = createApi({}, { calorieTracking: false, waterTracking: false });
+  api.storeRecord('meals', buildMeal());
+  api.storeRecord('workouts', buildWorkout());
+  api.storeRecord('water', buildWater());
+
+  await openStats(api, period);
+
+  expect(screen.queryAllByText(/kcal|Calories|Protein|glass|Water/)).toEqual([]);
 });

@@ -11,13 +11,16 @@ import { shiftDate, type LocalDate } from '@/domain/dates';
 import { getPeriodRange, type Period } from '@/domain/stats/periods';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
+import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
+import { openSheet } from '@/stores/overlays';
 
+import { CalendarSheet } from './calendar/CalendarSheet';
 import { DayView } from './day/DayView';
 import { PeriodView } from './period/PeriodView';
 import { PeriodStepper } from './PeriodStepper';
 import { useStats, type Stats } from './useStats';
 
-const PERIODS: Period[] = ['day', 'week', 'month'];
+const PERIODS: Period[] = ['day', 'week', 'month', 'year'];
 const SKELETON_HEIGHTS = [224, 112, 240];
 
 export function StatsScreen({
@@ -28,6 +31,8 @@ export function StatsScreen({
   const { t } = useTranslation();
   const today = useToday();
   const firstWeekday = useAccount((account) => account.firstWeekday);
+  // The tab bar names the screen, so a small window gives the title's row to the date.
+  const hasTitle = !useIsSmallWindow();
   const [period, setPeriod] = useState<Period>('day');
   // Null follows today, also past midnight.
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
@@ -49,10 +54,25 @@ export function StatsScreen({
     setSelectedDate(end < today ? end : null);
   }
 
+  /** A date selects its week in Week, and its own day in every other view. */
+  function openCalendar(): void {
+    const date = selectedDate ?? today;
+    const isWeek = period === 'week';
+    openSheet(
+      <CalendarSheet
+        selection={isWeek ? range : { start: date, end: date }}
+        onSelect={(pickedDate) => {
+          setPeriod(isWeek ? 'week' : 'day');
+          setSelectedDate(pickedDate < today ? pickedDate : null);
+        }}
+      />,
+    );
+  }
+
   return (
     <TabScreen
       area="meal"
-      title={t('common.tabs.Stats')}
+      title={hasTitle ? t('common.tabs.Stats') : undefined}
       headerAccessory={
         <PeriodStepper
           period={period}
@@ -60,7 +80,8 @@ export function StatsScreen({
           hasPrevious={stats.status !== 'locked'}
           onPrevious={showPreviousPeriod}
           onNext={showNextPeriod}
-          onReset={() => setSelectedDate(null)}
+          isFullWidth={!hasTitle}
+          onOpenCalendar={openCalendar}
         />
       }
       contentKey={period}

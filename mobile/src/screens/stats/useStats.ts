@@ -8,7 +8,7 @@ import type { Schemas } from '@/api/types';
 import type { LocalDate } from '@/domain/dates';
 import { getEarlierDate } from '@/domain/stats/loggedDays';
 import { listDates, type DateRange, type Period } from '@/domain/stats/periods';
-import { buildEmptyDay, computeDayMetrics, type StatsDay } from '@/domain/stats/statsDays';
+import { averageByMonth, buildEmptyDay, computeDayMetrics, type StatsDay } from '@/domain/stats/statsDays';
 import { getHistoryWindowStart } from '@/domain/tiers';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
@@ -25,6 +25,8 @@ export interface Stats {
   period: Period;
   status: 'locked' | 'loading' | 'failed' | 'ready';
   days: StatsDay[];
+  /** What a chart plots: `days`, or for a year the daily means of each month. */
+  columns: StatsDay[];
   /** Earlier days precede both sign-up and the first record, so they do not count as missed. */
   firstCountedDate: LocalDate;
   /** The targets that are effective at the end of the period. */
@@ -76,6 +78,7 @@ export function useStats(period: Period, range: DateRange): Stats {
   const status = getStatus();
   const { loggedDates, firstCountedDate: deviceFirstDate } = useLoggedDays();
   const days = useMergedDays(range, loggedDates, response?.days);
+  const columns = useMemo(() => (period === 'year' ? averageByMonth(days) : days), [period, days]);
   const serverFirstDate = response?.firstCountedDate ?? deviceFirstDate;
   const firstCountedDate = getEarlierDate(deviceFirstDate, serverFirstDate);
   const targets = range.end < today && response ? response.targets : currentTargets;
@@ -85,6 +88,7 @@ export function useStats(period: Period, range: DateRange): Stats {
       period,
       status,
       days,
+      columns,
       firstCountedDate,
       targets,
       response,
@@ -92,7 +96,7 @@ export function useStats(period: Period, range: DateRange): Stats {
       isTrendOutdated,
       refetch: () => void refetch(),
     }),
-    [period, status, days, firstCountedDate, targets, response, failure, isTrendOutdated, refetch],
+    [period, status, days, columns, firstCountedDate, targets, response, failure, isTrendOutdated, refetch],
   );
 }
 
@@ -110,11 +114,12 @@ function useMergedDays(
   return useMemo(() => {
     const retentionStart = getRetentionStart(today);
     const historyWindowStart = getHistoryWindowStart(today);
+    const serverDaysByDate = new Map(serverDays?.map((day) => [day.date, day]));
     return listDates({ start, end }).map((date) => {
       if (!hasFullHistory && date < historyWindowStart) {
         return { ...buildEmptyDay(date), isLocked: true };
       }
-      const serverDay = serverDays?.find((day) => day.date === date);
+      const serverDay = serverDaysByDate.get(date);
       if (date < retentionStart) return serverDay ?? buildEmptyDay(date);
       const day = {
         ...(serverDay ?? buildEmptyDay(date)),

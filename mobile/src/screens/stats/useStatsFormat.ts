@@ -2,6 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/useFormat';
 
+/** The start of a range needs no year within this many days of its end. */
+export const MAX_DAYS_WITHOUT_YEAR = 330;
+
 export function useStatsFormat() {
   const { t } = useTranslation();
   const { formatInputNumber } = useFormat();

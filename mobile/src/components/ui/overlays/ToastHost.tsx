@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { findFocusedRoute, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,24 +18,33 @@ const TOAST_CONFIG: ToastConfig = {
   ),
 };
 
+/** These keep a period selector below their header. */
+const ROUTES_WITH_PINNED_CONTROL = ['Stats', 'Trend'];
+
 /**
- * At the top, where it covers neither the composer, the tab bar nor a sheet's Save button. On a
- * pushed screen it is below the Back button.
+ * At the top, where it covers neither the composer, the tab bar nor a sheet's Save button. It is
+ * below a Back button, date arrows and a period selector.
  */
 export function ToastHost() {
   const topInset = Math.max(useSafeAreaInsets().top, spacing.md);
-  const topOffset = topInset + (useIsScreenPushed() ? sizes.control : 0);
+  const topOffset = topInset + useControlRowCount() * sizes.control;
   return <Toast type="notice" config={TOAST_CONFIG} topOffset={topOffset} />;
 }
 
-function useIsScreenPushed(): boolean {
+/** Returns how many rows of controls the focused screen has at its top. */
+function useControlRowCount(): number {
   const navigation = useNavigation();
-  const [isScreenPushed, setIsScreenPushed] = useState(false);
+  const [rowCount, setRowCount] = useState(0);
   useEffect(
-    () => navigation.addListener('state', ({ data }) => setIsScreenPushed(data.state?.index > 0)),
+    () =>
+      navigation.addListener('state', ({ data: { state } }) => {
+        const routeName = state && findFocusedRoute(state)?.name;
+        if (routeName && ROUTES_WITH_PINNED_CONTROL.includes(routeName)) setRowCount(2);
+        else setRowCount(state?.index > 0 ? 1 : 0);
+      }),
     [navigation],
   );
-  return isScreenPushed;
+  return rowCount;
 }
 
 function ToastContent({ message, action, isVisible }: ToastOptions & { isVisible: boolean }) {

@@ -21,6 +21,8 @@ interface StackScreenProps {
   headerAccessory?: ReactNode;
   /** Replaces the back button, the title and the accessory. */
   header?: ReactNode;
+  /** Stays below the header while the content scrolls. */
+  pinnedControl?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   /** False when `children` is a list that scrolls by itself. */
@@ -42,6 +44,7 @@ export function StackScreen({ isScrollable = true, footer, children, ...props }:
         <Row gap="sm" style={styles.header}>
           {props.header ?? <DefaultHeader {...props} />}
         </Row>
+        {props.pinnedControl && <View style={styles.pinnedControl}>{props.pinnedControl}</View>}
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -91,6 +94,7 @@ function DefaultHeader(props: Pick<StackScreenProps, 'title' | 'isModal' | 'head
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { minHeight: sizes.control, paddingHorizontal: spacing.lg },
+  pinnedControl: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   accessory: { minWidth: sizes.touchTarget },
   content: {
     flexGrow: 1,

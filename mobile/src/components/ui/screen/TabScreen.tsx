@@ -14,7 +14,8 @@ import { ScreenBackground } from './ScreenBackground';
 
 interface TabScreenProps {
   area: Area;
-  title: string;
+  /** Omitted when `headerAccessory` needs the whole width. */
+  title?: string;
   /** Replaces the title. */
   headline?: ReactNode;
   headerAccessory?: ReactNode;

@@ -6,6 +6,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import type { LocalDate } from '@/domain/dates';
+import type { Period } from '@/domain/stats/periods';
 import { listViewableDays, type StatsDay } from '@/domain/stats/statsDays';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
@@ -17,57 +19,55 @@ import { AXIS_LABEL_WIDTH, PLOT_HEIGHT } from './usePlotProps';
 /** The space that gifted-charts leaves above and below a plot. */
 const PLOT_PADDING = 14;
 const NARROW_WEEKDAY: Intl.DateTimeFormatOptions = { weekday: 'narrow' };
+const MONTHS_PER_LABEL = 2;
 
 interface ChartFrameProps {
-  days: StatsDay[];
+  period: Period;
+  /** One for each day, or for each month of a year. */
+  columns: StatsDay[];
+  selectedDate?: LocalDate;
   /** What a screen reader says in place of the plot. */
   summary: string;
-  describeDay(day: StatsDay): string;
-  onSelectDay(day: StatsDay): void;
+  describeColumn(column: StatsDay): string;
+  onSelectColumn(column: StatsDay): void;
   renderPlot(width: number): ReactNode;
 }
 
-/** Gives a plot its width, its date labels, a lock over locked days and a button on each day. */
-export function ChartFrame({
-  days,
-  summary,
-  describeDay,
-  onSelectDay,
-  renderPlot,
-}: ChartFrameProps) {
+/** Gives a plot its width, its date labels, a lock over locked columns and a button on the others. */
+export function ChartFrame(props: ChartFrameProps) {
+  const { period, columns, selectedDate, summary, renderPlot } = props;
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
   const shade = { backgroundColor: getTrackColor(useTheme().colors) };
   const today = useToday();
   const [frameWidth, setFrameWidth] = useState(0);
   const plotWidth = Math.max(0, frameWidth - AXIS_LABEL_WIDTH);
-  const dayWidth = plotWidth / days.length;
-  const lockedDayCount = days.filter((day) => day.isLocked).length;
+  const columnWidth = plotWidth / columns.length;
+  const lockedCount = columns.filter((column) => column.isLocked).length;
 
   return (
     <View style={styles.frame} onLayout={(event) => setFrameWidth(event.nativeEvent.layout.width)}>
       <View role="img" accessible aria-label={summary} style={styles.plot}>
         {plotWidth > 0 && renderPlot(plotWidth)}
       </View>
-      <DateLabels days={days} />
+      <DateLabels period={period} columns={columns} />
       <Row align="stretch" style={styles.overlay}>
-        {lockedDayCount > 0 && (
+        {lockedCount > 0 && (
           <Column
             align="center"
             justify="center"
-            style={[styles.column, shade, { width: lockedDayCount * dayWidth }]}
+            style={[styles.column, shade, { width: lockedCount * columnWidth }]}
           >
             <Icon name="lock" size="xs" tone="textMuted" />
           </Column>
         )}
-        {listViewableDays(days, today).map((day) => (
+        {listViewableDays(columns, today).map((column) => (
           <Pressable
-            key={day.date}
+            key={column.date}
             role="button"
-            aria-label={`${formatDate(day.date)}: ${describeDay(day)}`}
-            accessibilityHint={t('statsCharts.dayHint')}
-            onPress={() => onSelectDay(day)}
-            style={({ pressed }) => [styles.column, { width: dayWidth }, pressed && shade]}
+            aria-label={props.describeColumn(column)}
+            accessibilityHint={period === 'year' ? undefined : t('statsCharts.dayHint')}
+            onPress={() => props.onSelectColumn(column)}
+            style={({ pressed }) => [styles.column, { width: columnWidth }, (pressed || column.date === selectedDate) && shade]}
           />
         ))}
       </Row>
@@ -75,16 +75,22 @@ export function ChartFrame({
   );
 }
 
-/** A week labels each weekday, and a month every seventh date. */
-function DateLabels({ days }: { days: StatsDay[] }) {
+/** A week labels each weekday, a month every seventh date, and a year every other month. */
+function DateLabels({ period, columns }: Pick<ChartFrameProps, 'period' | 'columns'>) {
   const { formatDate, formatNumber } = useFormat();
   const today = useToday();
-  const isWeek = days.length === daysInWeek;
+
+  function getLabel(date: LocalDate, index: number): string | null {
+    if (period === 'week') return formatDate(date, NARROW_WEEKDAY);
+    if (period === 'month') return index % daysInWeek === 0 ? formatNumber(index + 1) : null;
+    return index % MONTHS_PER_LABEL === 0 ? formatDate(date, { month: 'short' }) : null;
+  }
+
   return (
     <Row aria-hidden style={styles.labels}>
-      {days.map(({ date }, index) => (
+      {columns.map(({ date }, index) => (
         <Column key={date} grow align="center">
-          {(isWeek || index % daysInWeek === 0) && (
+          {getLabel(date, index) !== null && (
             <Text
               variant="tab"
               align="center"
@@ -93,7 +99,7 @@ function DateLabels({ days }: { days: StatsDay[] }) {
               maxFontSizeMultiplier={1.3}
               style={styles.label}
             >
-              {isWeek ? formatDate(date, NARROW_WEEKDAY) : formatNumber(index + 1)}
+              {getLabel(date, index)}
             </Text>
           )}
         </Column>
@@ -114,5 +120,5 @@ const styles = StyleSheet.create({
   },
   column: { borderRadius: radius.tail },
   labels: { marginLeft: AXIS_LABEL_WIDTH },
-  label: { minWidth: sizes.icon.lg },
+  label: { minWidth: sizes.touchTarget },
 });

@@ -6,9 +6,11 @@ import { Card } from '@/components/ui/Card';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import type { StatsDay } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
+import { useOpenTrend } from '@/hooks/useOpenTrend';
 import { spacing } from '@/theme/tokens';
 
 import { NutrientRow } from './NutrientRow';
@@ -23,6 +25,7 @@ export function CalorieCard({ day, targets }: CalorieCardProps) {
   const { t } = useTranslation();
   const { formatKcal, formatNumber } = useFormat();
   const isSmallWindow = useIsSmallWindow();
+  const openTrend = useOpenTrend();
   const kcalIn = Math.round(day.kcalIn ?? 0);
   const remainingKcal = targets.calorieTarget - kcalIn;
   const isOver = remainingKcal < 0;
@@ -31,7 +34,7 @@ export function CalorieCard({ day, targets }: CalorieCardProps) {
   const target = formatNumber(targets.calorieTarget);
   return (
     <Card area={area} role="group" aria-label={t('entries.fields.kcal')}>
-      <Row gap="lg">
+<Touchable role="link" accessibilityHint={t('trends.openHint')} onPress={() => openTrend('kcal')}><Row gap="lg">
         <ProgressRing progress={kcalIn / targets.calorieTarget} area={area} size="lg">
           <Text variant="metric" tone={isOver ? area : 'text'}>
             {isOver && '+'}
@@ -60,7 +63,7 @@ export function CalorieCard({ day, targets }: CalorieCardProps) {
             />
           ))}
         </Column>
-      </Row>
+      </Row></Touchable>
       {day.kcalIn !== null && <NutrientRow date={day.date} />}
     </Card>
   );

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { openNewEntryForm } from '@/components/entries/openEntryForm';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { HEALTH_APPEARANCES } from '@/components/health/healthAppearances';
-import { openHealthDayForm } from '@/components/health/HealthDayForm';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { MISSING_VALUE } from '@/components/ui/Metric';
@@ -14,6 +12,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { StatsDay } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
+import { useOpenTrend } from '@/hooks/useOpenTrend';
+import { useTracking } from '@/hooks/useTracking';
 import type { Area } from '@/theme/palettes';
 import { radius, spacing } from '@/theme/tokens';
 
@@ -23,33 +23,32 @@ const MIN_TILE_WIDTH = 64;
 export function DayTiles({ day, targetGlasses }: { day: StatsDay; targetGlasses: number }) {
   const { t } = useTranslation();
   const { formatNumber, formatWeight } = useFormat();
-  const { date, glasses, workoutMin, steps, weightKg } = day;
+  const tracking = useTracking();
+  const openTrend = useOpenTrend();
+  const { glasses, workoutMin, steps, weightKg } = day;
+  if (!(tracking.water || tracking.workouts || tracking.steps || tracking.weight)) return null;
   return (
     <Row gap="sm" align="stretch" wrap>
-      <DayTile
+      {tracking.water && (<DayTile
         {...RECORD_APPEARANCES.water}
         label={t('entries.types.water')}
         value={`${formatNumber(glasses ?? 0)} / ${formatNumber(targetGlasses)}`}
-        onPress={() => openNewEntryForm('water', date)}
-      />
-      <DayTile
+        onPress={() => openTrend('water')} />)}
+      {tracking.workouts && (<DayTile
         {...RECORD_APPEARANCES.workouts}
         label={t('stats.workouts')}
         value={workoutMin ? t('units.minutes', { minutes: formatNumber(workoutMin) }) : null}
-        onPress={() => openNewEntryForm('workouts', date)}
-      />
-      <DayTile
+        onPress={() => openTrend('workout_minutes')} />)}
+      {tracking.steps && (<DayTile
         {...HEALTH_APPEARANCES.steps}
         label={t('health.steps')}
         value={steps === null ? null : formatNumber(steps)}
-        onPress={() => openHealthDayForm(date)}
-      />
-      <DayTile
+        onPress={() => openTrend('steps')} />)}
+      {tracking.weight && (<DayTile
         {...RECORD_APPEARANCES.weights}
         label={t('entries.types.weights')}
         value={weightKg === null ? null : formatWeight(weightKg)}
-        onPress={() => openNewEntryForm('weights', date)}
-      />
+        onPress={() => openTrend('weight')} />)}
     </Row>
   );
 }
@@ -68,7 +67,8 @@ function DayTile({ area, icon, label, value, onPress }: DayTileProps) {
   const variant = useIsSmallWindow() ? 'label' : 'body';
   return (
     <Touchable
-      aria-label={`${label} ${value ?? t('stats.tapToLog')}`}
+      aria-label={`${label} ${value ?? t('stats.noData')}`}
+ accessibilityHint={t('trends.openHint')}
       onPress={onPress}
       style={[styles.tile, { flexBasis }]}
     >

@@ -4,6 +4,7 @@ import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { StatsDay } from '@/domain/stats/statsDays';
+import { useTracking } from '@/hooks/useTracking';
 
 import { CalorieCard } from './CalorieCard';
 import { DailyRow } from './DailyRow';
@@ -19,20 +20,21 @@ import { PartialStatsNotice } from '../PartialStatsNotice';
 import type { Stats } from '../useStats';
 
 export function DayView({ day, stats }: { day: StatsDay; stats: Stats }) {
+  const tracking = useTracking();
   return (
     <>
-      <CalorieCard day={day} targets={stats.targets} />
+      {tracking.calories && <CalorieCard day={day} targets={stats.targets} />}
       <DayTiles day={day} targetGlasses={stats.targets.waterTargetGlasses} />
       <Diary date={day.date} />
-      <Row gap="md" align="stretch">
-        <SleepTile day={day} />
-        <FastingTile day={day} />
-      </Row>
-      <Section>
-        <DailyRow collection="moodDays" date={day.date} />
-        <DailyRow collection="measurements" date={day.date} />
-      </Section>
-      {day.weightKg !== null && <WeightTrendRow stats={stats} />}
+      {(tracking.sleep || tracking.fasting) && (<Row gap="md" align="stretch">
+        {tracking.sleep && <SleepTile day={day} />}
+        {tracking.fasting && <FastingTile day={day} />}
+      </Row>)}
+      {(tracking.mood || tracking.weight) && (<Section>
+        {tracking.mood && <DailyRow collection="moodDays" date={day.date} />}
+        {tracking.weight && <DailyRow collection="measurements" date={day.date} />}
+      </Section>)}
+      {tracking.weight && day.weightKg !== null && <WeightTrendRow stats={stats} />}
       {stats.response && <DayInsight response={stats.response} />}
       {stats.failure && <PartialStatsNotice onRetry={stats.refetch} />}
       <HealthPrompt />

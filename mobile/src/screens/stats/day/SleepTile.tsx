@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { HEALTH_APPEARANCES } from '@/components/health/healthAppearances';
-import { openHealthDayForm } from '@/components/health/HealthDayForm';
 import { MetricTile } from '@/components/ui/MetricTile';
 import { useDurationMetric } from '@/components/ui/useDurationMetric';
 import { averageMetricBefore, type StatsDay } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
+import { useOpenTrend } from '@/hooks/useOpenTrend';
 import { useHealthDays } from '@/hooks/useRecords';
 
 export function SleepTile({ day: { date, sleepMin } }: { day: StatsDay }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
+  const openTrend = useOpenTrend();
   const metric = useDurationMetric(sleepMin);
   const averageMin = averageMetricBefore(useHealthDays(), 'sleepMin', date);
 
@@ -29,7 +30,7 @@ export function SleepTile({ day: { date, sleepMin } }: { day: StatsDay }) {
       {...metric}
       label={t('health.sleep')}
       caption={getCaption()}
-      onPress={() => openHealthDayForm(date)}
+      onPress={() => openTrend('sleep')}
     />
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useFormat } from '@/hooks/useFormat';
+import { useOpenTrend } from '@/hooks/useOpenTrend';
 
 import type { Stats } from '../useStats';
 import { useStatsFormat } from '../useStatsFormat';
@@ -11,6 +12,7 @@ export function WeightTrendRow({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
   const { formatWeight } = useFormat();
   const { formatChange } = useStatsFormat();
+  const openTrend = useOpenTrend();
   const weeklyChangeKg = stats.response?.weightChangeKg ?? null;
 
   function describeTrend(): string {
@@ -26,7 +28,7 @@ export function WeightTrendRow({ stats }: { stats: Stats }) {
         icon="chart-line"
         area="weight"
         title={t('diary.weightTrend')}
-        subtitle={describeTrend()}
+        subtitle={describeTrend()} onPress={() => openTrend('weight')}
       />
     </Section>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { DayMetrics } from '@/domain/stats/statsDays';
 import { joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
+import { useTracking } from '@/hooks/useTracking';
 
 import { useStatsFormat } from '../useStatsFormat';
 
@@ -15,9 +16,10 @@ export function useDaySummary({
   const { t } = useTranslation();
   const { formatKcal, formatNumber } = useFormat();
   const { formatGlasses } = useStatsFormat();
+  const tracking = useTracking();
   return joinDetails([
-    kcalIn ? formatKcal(kcalIn) : null,
-    glasses ? formatGlasses(glasses) : null,
-    steps ? t('stats.stepCount', { steps: formatNumber(steps) }) : null,
+    tracking.calories && kcalIn ? formatKcal(kcalIn) : null,
+    tracking.water && glasses ? formatGlasses(glasses) : null,
+    tracking.steps && steps ? t('stats.stepCount', { steps: formatNumber(steps) }) : null,
   ]);
 }

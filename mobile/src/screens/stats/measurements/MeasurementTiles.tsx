@@ -8,38 +8,48 @@ import { ListRow } from '@/components/ui/ListRow';
 import { MetricTile } from '@/components/ui/MetricTile';
 import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
-import { shiftDate, type LocalDate } from '@/domain/dates';
+import { countDaysBetween, type LocalDate } from '@/domain/dates';
 import {
   listMeasurementSamples,
   MEASUREMENT_NAMES,
   type MeasurementName,
   type MeasurementSample,
 } from '@/domain/measurements/measurements';
+import type { TrendRange } from '@/domain/stats/trends';
 import { getHistoryWindowStart } from '@/domain/tiers';
 import { useToday } from '@/hooks/useClock';
 import { useHasFeature } from '@/hooks/useFeature';
 import { useFormat } from '@/hooks/useFormat';
+import { useOpenTrend } from '@/hooks/useOpenTrend';
 import { useRecords } from '@/hooks/useRecords';
 
 import { Sparkline } from './Sparkline';
+import { MAX_DAYS_WITHOUT_YEAR } from '../useStatsFormat';
 
-/** People measure less often than they weigh, so a trend spans more than the period shown. */
-const TREND_DAY_COUNT = 183;
 const TILES_PER_ROW = 2;
+const TREND_METRICS = { waistCm: 'waist', hipsCm: 'hips', bodyFatPercent: 'body_fat' } as const;
 
-/** Each measurement's latest value and trend up to `endDate`. A tile opens that date's form. */
-export function MeasurementTiles({ endDate }: { endDate: LocalDate }) {
+interface MeasurementTilesProps {
+  /** Defaults to the first measurement. The tier's history window applies. */
+  startDate?: LocalDate;
+  endDate: LocalDate;
+  /** The range that a tile opens. */
+  trendRange: TrendRange;
+}
+
+/** Each measurement's latest value and its change between two dates. */
+export function MeasurementTiles({ startDate, endDate, trendRange }: MeasurementTilesProps) {
   const { t } = useTranslation();
   const today = useToday();
   const measurements = useRecords('measurements');
+  const openTrend = useOpenTrend();
   const start = useHasFeature('full_history')
-    ? shiftDate(endDate, -TREND_DAY_COUNT)
+ ? startDate
     : getHistoryWindowStart(today);
   const trends = MEASUREMENT_NAMES.map((name) => ({
     name,
     samples: listMeasurementSamples(measurements, name, { start, end: endDate }),
   })).filter(({ samples }) => samples.length > 0);
-  const openForm = () => openMeasurementForm(endDate);
 
   if (trends.length === 0) {
     return (
@@ -49,7 +59,7 @@ export function MeasurementTiles({ endDate }: { endDate: LocalDate }) {
           title={t('entries.types.measurements')}
           subtitle={t('measurements.invitation')}
           accessory={<Icon name="plus" tone="weight" />}
-          onPress={openForm}
+          onPress={() => openMeasurementForm(endDate)}
         />
       </Section>
     );
@@ -60,7 +70,7 @@ export function MeasurementTiles({ endDate }: { endDate: LocalDate }) {
     .map((row, index) => (
       <Row key={index} gap="md" align="stretch">
         {row.map((trend) => (
-          <TrendTile key={trend.name} {...trend} onPress={openForm} />
+          <TrendTile key={trend.name} {...trend} onPress={() => openTrend(TREND_METRICS[trend.name], trendRange)} />
         ))}
       </Row>
     ));
@@ -74,13 +84,15 @@ function TrendTile(props: {
   const { name, samples } = props;
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useToday();
   const [first] = samples;
   const last = samples.at(-1);
   if (!first || !last) return null;
 
   const buildMetric = (value: number) => buildMeasurementMetric(name, value, { t, format });
+  const year = countDaysBetween(first.date, today) > MAX_DAYS_WITHOUT_YEAR ? 'numeric' : undefined;
   const date = format
-    .formatDate(first.date, { month: 'short', day: 'numeric' })
+    .formatDate(first.date, { year, month: 'short', day: 'numeric' })
     .replaceAll(' ', '\u00a0');
 
   function describeChange(change: number): string {

@@ -15,13 +15,16 @@ import { findMoodInsight } from '@/domain/mood/moodInsight';
 import { listViewableDays } from '@/domain/stats/statsDays';
 import { useToday } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
+import { useTracking } from '@/hooks/useTracking';
 
 import { MoodCalendar } from './MoodCalendar';
+import { MoodYear } from './MoodYear';
 import type { Stats } from '../useStats';
 
 export function MoodCard({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
   const days = listViewableDays(stats.days, useToday());
+  const tracking = useTracking();
   const dates = new Set(days.map((day) => day.date));
   const moodDays = useRecords('moodDays').filter(({ date }) => dates.has(date));
   const { area, icon } = RECORD_APPEARANCES.moodDays;
@@ -44,8 +47,9 @@ export function MoodCard({ stats }: { stats: Stats }) {
 
   const usualMood = findMostFrequentMood(moodDays);
   const symptomCounts = countSymptoms(moodDays);
+  const trackedDays = days.map((day) => ({ ...day, workoutMin: tracking.workouts ? day.workoutMin : null, sleepMin: tracking.sleep ? day.sleepMin : null }));
   // After a failure, older days lack their workouts and sleep.
-  const insight = stats.failure ? undefined : findMoodInsight(days, moodDays);
+  const insight = stats.failure ? undefined : findMoodInsight(trackedDays, moodDays);
   return (
     <Card role="group" aria-label={title}>
       <Column gap="xs">
@@ -57,7 +61,7 @@ export function MoodCard({ stats }: { stats: Stats }) {
         </Row>
         {usualMood && <Metric value={t(`mood.moods.${usualMood}`)} unit={t('mood.mostFrequent')} />}
       </Column>
-      <MoodCalendar days={stats.days} moodDays={moodDays} />
+      {stats.period === 'year' ? <MoodYear days={days} moodDays={moodDays} /> : <MoodCalendar days={stats.days} moodDays={moodDays} />}
       {symptomCounts.length > 0 && <SymptomCounts counts={symptomCounts} area={area} />}
       {insight && (
         <Text tone="textMuted">

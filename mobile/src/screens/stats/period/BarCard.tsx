@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/ui/Icon';
 import type { MetricProps } from '@/components/ui/Metric';
 import { averageMetric, type MetricName } from '@/domain/stats/statsDays';
+import type { TrendMetric } from '@/domain/stats/trends';
 import { useToday } from '@/hooks/useClock';
 import type { Area } from '@/theme/palettes';
 
@@ -19,7 +20,7 @@ interface BarCardProps {
   icon: IconName;
   title: string;
   accessory?: ReactNode;
-  emptyMessage: string;
+  trendMetric: TrendMetric;
   targetValue?: number;
   /** How much of the metric is 1 on the axis, such as 60 to plot minutes as hours. */
   axisUnit?: number;
@@ -29,7 +30,7 @@ interface BarCardProps {
   children?: ReactNode;
 }
 
-/** One metric's daily average, its change from the period before, and a bar for each day. */
+/** One metric's daily average, its change from the period before, and a bar for each column. */
 export function BarCard(props: BarCardProps) {
   const { stats, targetValue, axisUnit = 1, secondarySeries, buildMetric, ...cardProps } = props;
   const { metricName, area, formatValue } = cardProps;
@@ -37,7 +38,10 @@ export function BarCard(props: BarCardProps) {
   const { formatChange } = useStatsFormat();
   const today = useToday();
   const average = averageMetric(stats.days, metricName);
-  const values = stats.days.map(({ [metricName]: value }) => value && value / axisUnit);
+  const values = stats.columns.map(({ [metricName]: value }) => value && value / axisUnit);
+
+  const hasToday = stats.days.some((day) => day.date === today);
+  if (average === null) return null;
 
   function getComparison(): string | undefined {
     const previousAverage = stats.response?.previousAverages[metricName] ?? null;
@@ -51,8 +55,8 @@ export function BarCard(props: BarCardProps) {
   return (
     <ChartCard
       {...cardProps}
-      days={stats.days}
-      metric={average === null ? null : buildMetric(average)}
+      stats={stats}
+ metric={buildMetric(average)}
       comparison={getComparison()}
       targetLabel={targetValue === undefined ? undefined : t('statsCharts.target')}
       renderPlot={(width) => (
@@ -60,7 +64,7 @@ export function BarCard(props: BarCardProps) {
           width={width}
           series={secondarySeries ? [{ area, values }, secondarySeries] : [{ area, values }]}
           targetValue={targetValue}
-          todayIndex={stats.days.findIndex((day) => day.date === today)}
+          todayIndex={hasToday ? stats.columns.findLastIndex(({ date }) => date <= today) : -1}
         />
       )}
     />

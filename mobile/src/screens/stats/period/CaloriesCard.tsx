@@ -4,6 +4,7 @@ import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Row } from '@/components/ui/Stack';
 import { averageMetric, hasMetric } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
+import { useTracking } from '@/hooks/useTracking';
 
 import { BarCard } from './BarCard';
 import { CardFooter } from './CardFooter';
@@ -14,7 +15,7 @@ import type { Stats } from '../useStats';
 export function CaloriesCard({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
   const { formatGrams, formatKcal, formatNumber } = useFormat();
-  const hasMeals = hasMetric(stats.days, 'kcalIn');
+  const hasKcalOut = useTracking().workouts && hasMetric(stats.days, 'kcalOut');
   const legendItems = [
     { label: t('statsCharts.kcalIn'), area: 'meal' as const },
     { label: t('statsCharts.kcalOut'), area: 'workout' as const },
@@ -26,14 +27,13 @@ export function CaloriesCard({ stats }: { stats: Stats }) {
       area="meal"
       icon="fire"
       title={t('entries.fields.kcal')}
-      accessory={<Legend items={legendItems} />}
-      emptyMessage={t('statsCharts.noMeals')}
+      accessory={hasKcalOut && <Legend items={legendItems} />}
+      trendMetric="kcal"
       targetValue={stats.targets.calorieTarget}
-      secondarySeries={{ area: 'workout', values: stats.days.map((day) => day.kcalOut) }}
+      secondarySeries={hasKcalOut ? { area: 'workout', values: stats.columns.map((column) => column.kcalOut) } : undefined}
       buildMetric={(kcal) => ({ value: formatNumber(kcal), unit: t('statsCharts.kcalPerDay') })}
       formatValue={formatKcal}
     >
-      {hasMeals && (
         <CardFooter>
           <Row align="flex-start">
             {MACROS.map((macro) => (
@@ -45,7 +45,6 @@ export function CaloriesCard({ stats }: { stats: Stats }) {
             ))}
           </Row>
         </CardFooter>
-      )}
     </BarCard>
   );
 }

@@ -1,49 +1,57 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Metric, type MetricProps } from '@/components/ui/Metric';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { LocalDate } from '@/domain/dates';
 import type { MetricName, StatsDay } from '@/domain/stats/statsDays';
+import type { TrendMetric } from '@/domain/stats/trends';
+import { capitalizeText, joinDetails } from '@/domain/text';
+import { useFormat } from '@/hooks/useFormat';
+import { useOpenTrend } from '@/hooks/useOpenTrend';
 import type { Area } from '@/theme/palettes';
+import { spacing } from '@/theme/tokens';
 
 import { openDaySheet } from './DaySheet';
 import { ChartFrame } from '../charts/ChartFrame';
 import { Legend } from '../charts/Legend';
+import type { Stats } from '../useStats';
 
 interface ChartCardProps {
+  stats: Stats;
   area: Area;
   icon: IconName;
   title: string;
+  /** The trend that the title opens. */
+  trendMetric: TrendMetric;
   accessory?: ReactNode;
-  /** Null when the period has no value, which shows `emptyMessage` in place of the chart. */
-  metric: MetricProps | null;
-  emptyMessage: string;
+  metric: MetricProps;
   comparison?: string;
   targetLabel?: string;
-  days: StatsDay[];
   metricName: MetricName;
   formatValue(value: number): string;
   renderPlot(width: number): ReactNode;
   children?: ReactNode;
 }
 
-export function ChartCard({
-  title,
-  metric,
-  days,
-  metricName,
-  formatValue,
-  ...props
-}: ChartCardProps) {
+/** A tap on a column shows its value. On a day, it also opens that day's entries. */
+export function ChartCard({ stats, title, metricName, formatValue, ...props }: ChartCardProps) {
   const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const openTrend = useOpenTrend();
+  const [selectedDate, setSelectedDate] = useState<LocalDate>();
+  const isYear = stats.period === 'year';
+  const selectedColumn = stats.columns.find((column) => column.date === selectedDate);
 
   function buildSummary(): string {
-    const values = days.map((day) => day[metricName]).filter((value) => value !== null);
+    const values = stats.days.map((day) => day[metricName]).filter((value) => value !== null);
     // A trend line can continue through a period without a weigh-in.
-    if (values.length === 0) return props.emptyMessage;
+    if (values.length === 0) return t('statsCharts.noWeights');
     return t('statsCharts.summary', {
       title,
       count: values.length,
@@ -52,46 +60,62 @@ export function ChartCard({
     });
   }
 
-  function describeDay({ [metricName]: value }: StatsDay): string {
-    return value === null ? t('stats.noData') : formatValue(value);
+  function describeColumn({ date, [metricName]: value }: StatsDay): string {
+    const valueText = value === null ? t('stats.noData') : formatValue(value);
+    if (!isYear) return `${formatDate(date)}: ${valueText}`;
+    return joinDetails([
+      capitalizeText(formatDate(date, { month: 'long' })),
+      value === null ? valueText : t('trends.average', { value: valueText }),
+    ]);
   }
 
+  function selectColumn({ date }: StatsDay): void {
+    setSelectedDate(date);
+    if (!isYear) openDaySheet(stats.days, date);
+  }
+
+  const caption = selectedColumn ? describeColumn(selectedColumn) : props.comparison;
   return (
     <Card role="group" aria-label={title}>
       <Column gap="xs">
         <Row gap="sm" justify="space-between" wrap>
-          <Row gap="sm">
-            <Icon name={props.icon} size="sm" tone={props.area} />
-            <Text variant="label" role="heading">
-              {title}
-            </Text>
-          </Row>
-          {metric && props.accessory}
-        </Row>
-        {metric ? (
-          <>
-            <Metric {...metric} />
-            <Row gap="xs" justify={props.comparison ? 'space-between' : 'flex-end'} wrap>
-              {props.comparison !== undefined && (
-                <Text variant="caption" tone="textMuted">
-                  {props.comparison}
-                </Text>
-              )}
-              {props.targetLabel !== undefined && <Legend items={[{ label: props.targetLabel }]} />}
+          <Touchable
+            role="link"
+            accessibilityHint={t('trends.openHint')}
+            onPress={() => openTrend(props.trendMetric, isYear ? 'year' : 'month')}
+            style={styles.title}
+          >
+            <Row gap="xs">
+              <Icon name={props.icon} size="sm" tone={props.area} />
+              <Text variant="label">{title}</Text>
+              <Icon name="chevron-right" size="sm" tone="textMuted" />
             </Row>
-            <ChartFrame
-              days={days}
-              summary={buildSummary()}
-              describeDay={describeDay}
-              onSelectDay={(day) => openDaySheet(days, day.date)}
-              renderPlot={props.renderPlot}
-            />
-          </>
-        ) : (
-          <Text tone="textMuted">{props.emptyMessage}</Text>
-        )}
+          </Touchable>
+          {props.accessory}
+        </Row>
+        <Metric {...props.metric} />
+        <Row gap="xs" justify={caption ? 'space-between' : 'flex-end'} wrap>
+          {caption !== undefined && (
+            <Text variant="caption" tone={selectedColumn ? props.area : 'textMuted'}>
+              {caption}
+            </Text>
+          )}
+          {props.targetLabel !== undefined && <Legend items={[{ label: props.targetLabel }]} />}
+        </Row>
+        <ChartFrame
+          period={stats.period}
+          columns={stats.columns}
+          selectedDate={selectedDate}
+          summary={buildSummary()}
+          describeColumn={describeColumn}
+          onSelectColumn={selectColumn}
+          renderPlot={props.renderPlot}
+        />
       </Column>
       {props.children}
     </Card>
   );
 }
+
+// The touch target is taller than the title, and extends into the card's padding.
+const styles = StyleSheet.create({ title: { marginVertical: -spacing.md } });

@@ -8,6 +8,7 @@ import { sumBy } from '@/domain/numbers';
 import { listViewableDays } from '@/domain/stats/statsDays';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
+import { useTracking } from '@/hooks/useTracking';
 
 import { BarCard } from './BarCard';
 import type { Stats } from '../useStats';
@@ -17,7 +18,7 @@ export function WaterCard({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const { formatGlasses } = useStatsFormat();
-  const days = listViewableDays(stats.days, useToday());
+  const days = listViewableDays(stats.days, useToday()).filter((day) => day.date >= stats.firstCountedDate);
   const metDays = days.filter((day) => (day.glasses ?? 0) >= (day.waterTargetGlasses ?? Infinity));
   const badgeLabel = t('statsCharts.targetMet', { met: metDays.length, total: days.length });
   return (
@@ -27,7 +28,7 @@ export function WaterCard({ stats }: { stats: Stats }) {
       metricName="glasses"
       title={t('entries.types.water')}
       accessory={<Badge area="water" label={badgeLabel} />}
-      emptyMessage={t('statsCharts.noWater')}
+      trendMetric="water"
       targetValue={stats.targets.waterTargetGlasses}
       buildMetric={(glasses) => ({
         value: formatNumber(glasses, 1),
@@ -41,6 +42,7 @@ export function WaterCard({ stats }: { stats: Stats }) {
 export function WorkoutsCard({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
   const { formatDuration, formatKcal, formatNumber } = useFormat();
+  const tracking = useTracking();
   const kcal = formatKcal(sumBy(stats.days, (day) => day.kcalOut ?? 0));
   return (
     <BarCard
@@ -48,8 +50,8 @@ export function WorkoutsCard({ stats }: { stats: Stats }) {
       stats={stats}
       metricName="workoutMin"
       title={t('stats.workouts')}
-      accessory={<Badge area="workout" label={t('statsCharts.totalBurned', { kcal })} />}
-      emptyMessage={t('statsCharts.noWorkouts')}
+      accessory={tracking.calories && <Badge area="workout" label={t('statsCharts.totalBurned', { kcal })} />}
+      trendMetric="workout_minutes"
       buildMetric={(minutes) => ({
         value: formatNumber(minutes),
         unit: t('statsCharts.minutesPerActiveDay'),
@@ -68,7 +70,7 @@ export function FastingCard({ stats }: { stats: Stats }) {
       stats={stats}
       metricName="fastingHours"
       title={t('entries.types.fasts')}
-      emptyMessage={t('statsCharts.noFasts')}
+      trendMetric="fasting_hours"
       buildMetric={(hours) => ({
         value: formatNumber(hours, 1),
         unit: t('statsCharts.hoursPerFastingDay'),
@@ -87,7 +89,7 @@ export function StepsCard({ stats }: { stats: Stats }) {
       stats={stats}
       metricName="steps"
       title={t('health.steps')}
-      emptyMessage={t('stats.noData')}
+      trendMetric="steps"
       buildMetric={(steps) => ({ value: formatNumber(steps), unit: t('statsCharts.stepsPerDay') })}
       formatValue={(steps) => t('stats.stepCount', { steps: formatNumber(steps) })}
     />
@@ -103,7 +105,7 @@ export function SleepCard({ stats }: { stats: Stats }) {
       stats={stats}
       metricName="sleepMin"
       title={t('health.sleep')}
-      emptyMessage={t('stats.noData')}
+      trendMetric="sleep"
       axisUnit={minutesInHour}
       buildMetric={(minutes) => ({
         value: formatNumber(minutes / minutesInHour, 1),

@@ -5,13 +5,15 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
 import { UpgradeNotice } from '@/components/upgrade/UpgradePrompts';
 import { hasMetric, listViewableDays } from '@/domain/stats/statsDays';
+import { getTrendStart } from '@/domain/stats/trends';
 import { useToday } from '@/hooks/useClock';
 import { useHasFeature } from '@/hooks/useFeature';
-import { hasHealthData } from '@/sync/healthImport';
+import { useTracking } from '@/hooks/useTracking';
 
 import { CaloriesCard } from './CaloriesCard';
 import { ExercisesCard } from './ExercisesCard';
 import { FastingCard, SleepCard, StepsCard, WaterCard, WorkoutsCard } from './MetricCards';
+import { MissingMetrics } from './MissingMetrics';
 import { WeightCard } from './WeightCard';
 import { HealthPrompt } from '../HealthPrompt';
 import { InsightCard } from '../InsightCard';
@@ -20,7 +22,17 @@ import { MoodCard } from '../mood/MoodCard';
 import { PartialStatsNotice } from '../PartialStatsNotice';
 import type { Stats } from '../useStats';
 
-/** A week or a month. */
+const CHARTS = [
+  { topic: 'calories', metricName: 'kcalIn', trendMetric: 'kcal' },
+  { topic: 'weight', metricName: 'weightKg', trendMetric: 'weight' },
+  { topic: 'water', metricName: 'glasses', trendMetric: 'water' },
+  { topic: 'workouts', metricName: 'workoutMin', trendMetric: 'workout_minutes' },
+  { topic: 'fasting', metricName: 'fastingHours', trendMetric: 'fasting_hours' },
+  { topic: 'steps', metricName: 'steps', trendMetric: 'steps' },
+  { topic: 'sleep', metricName: 'sleepMin', trendMetric: 'sleep' },
+] as const;
+
+/** A week, a month or a year. A chart without a value is left out. */
 export function PeriodView({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
   return (
@@ -41,15 +53,20 @@ export function PeriodView({ stats }: { stats: Stats }) {
 
 function PeriodCards({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
+  const tracking = useTracking();
   const hasFasting = useHasFeature('fasting');
   const days = listViewableDays(stats.days, useToday());
   const loggedDayCount = days.filter((day) => day.isLogged).length;
   const countedDayCount = days.filter((day) => day.date >= stats.firstCountedDate).length;
-  const lastDay = days.at(-1);
-  const hasFasts = hasMetric(days, 'fastingHours');
-  const hasImportedDays = days.some(hasHealthData);
+  const lastDate = days.at(-1)?.date;
+  // People measure less often than they weigh, so these tiles span more than a week or a month.
+  const measurementRange = stats.period === 'year' ? 'year' : 'halfYear';
+  const charts = CHARTS.filter(({ topic }) => tracking[topic]);
+  const missingMetrics = charts
+    .filter(({ metricName }) => !hasMetric(days, metricName))
+    .map(({ trendMetric }) => trendMetric);
 
-  if (loggedDayCount === 0 && !hasImportedDays) {
+  if (loggedDayCount === 0 && missingMetrics.length === charts.length) {
     return (
       <Section>
         <EmptyState
@@ -57,7 +74,7 @@ function PeriodCards({ stats }: { stats: Stats }) {
           area="meal"
           title={t('statsCharts.emptyTitle')}
           message={t('statsCharts.emptyMessage')}
-          action={{ label: t('common.add'), onPress: () => openQuickAdd(lastDay?.date) }}
+          action={{ label: t('common.add'), onPress: () => openQuickAdd(lastDate) }}
         />
       </Section>
     );
@@ -68,19 +85,29 @@ function PeriodCards({ stats }: { stats: Stats }) {
         <InsightCard
           title={t('statsCharts.loggedDays', { logged: loggedDayCount, count: countedDayCount })}
           insight={stats.response?.insight}
-          fallbackMessage={t('statsCharts.tapHint')}
+          fallbackMessage={t(stats.period === 'year' ? 'trends.touchHint' : 'statsCharts.tapHint')}
         />
       )}
-      <CaloriesCard stats={stats} />
-      <WeightCard stats={stats} />
-      {lastDay && <MeasurementTiles endDate={lastDay.date} />}
-      <WaterCard stats={stats} />
-      <WorkoutsCard stats={stats} />
-      <ExercisesCard />
-      <MoodCard stats={stats} />
-      {(hasFasting || hasFasts) && <FastingCard stats={stats} />}
-      {hasImportedDays && <StepsCard stats={stats} />}
-      {hasImportedDays && <SleepCard stats={stats} />}
+      {tracking.calories && <CaloriesCard stats={stats} />}
+      {tracking.weight && <WeightCard stats={stats} />}
+      {tracking.weight && lastDate && (
+        <MeasurementTiles
+          startDate={getTrendStart(measurementRange, lastDate)}
+          endDate={lastDate}
+          trendRange={measurementRange}
+        />
+      )}
+      {tracking.water && <WaterCard stats={stats} />}
+      {tracking.workouts && <WorkoutsCard stats={stats} />}
+      {tracking.workouts && <ExercisesCard />}
+      {tracking.mood && <MoodCard stats={stats} />}
+      {tracking.fasting && <FastingCard stats={stats} />}
+      {tracking.steps && <StepsCard stats={stats} />}
+      {tracking.sleep && <SleepCard stats={stats} />}
+      <MissingMetrics
+        metrics={missingMetrics.filter((metric) => hasFasting || metric !== 'fasting_hours')}
+        date={lastDate}
+      />
     </>
   );
 }

@@ -15,11 +15,8 @@ import { TrendPlot } from '../charts/TrendPlot';
 import type { Stats } from '../useStats';
 import { useStatsFormat } from '../useStatsFormat';
 
-export function WeightCard({
-  stats: { days, period, response, isTrendOutdated },
-}: {
-  stats: Stats;
-}) {
+export function WeightCard({ stats }: { stats: Stats }) {
+  const { days, columns, period, response, isTrendOutdated } = stats;
   const { t } = useTranslation();
   const { formatWeight, formatWeightValue, weightUnit } = useFormat();
   const { formatChange } = useStatsFormat();
@@ -45,23 +42,25 @@ export function WeightCard({
     return change ? t(`statsCharts.trendChanged.${period}`, { change }) : t('stats.steadyTrend');
   }
 
+  const metric = getMetric();
+  if (!metric) return null;
   return (
     <ChartCard
       {...RECORD_APPEARANCES.weights}
       title={t('entries.types.weights')}
       accessory={goal && <GoalBadge goal={goal} />}
-      metric={getMetric()}
-      emptyMessage={t('statsCharts.noWeights')}
+      metric={metric}
+      trendMetric="weight"
       comparison={getComparison()}
       targetLabel={goalKg === undefined ? undefined : t('statsCharts.goal')}
-      days={days}
+      stats={stats}
       metricName="weightKg"
       formatValue={formatWeight}
       renderPlot={(width) => (
         <TrendPlot
           width={width}
-          weights={days.map((day) => day.weightKg && convertWeight(day.weightKg))}
-          trend={days.map((day) => day.weightTrendKg && convertWeight(day.weightTrendKg))}
+          weights={columns.map((day) => day.weightKg && convertWeight(day.weightKg))}
+          trend={columns.map((day) => day.weightTrendKg && convertWeight(day.weightTrendKg))}
           goal={goalKg && convertWeight(goalKg)}
         />
       )}

@@ -1,0 +1,107 @@
+import { daysInWeek } from 'date-fns/constants';
+import { createContext, use, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, type CalendarProps, type DateData } from 'react-native-calendars';
+
+import { Button } from '@/components/ui/Button';
+import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
+import { Column } from '@/components/ui/Stack';
+import type { LocalDate } from '@/domain/dates';
+import { getPeriodRange, type DateRange } from '@/domain/stats/periods';
+import type { StatsDay } from '@/domain/stats/statsDays';
+import { useAccount } from '@/hooks/useAccount';
+import { useToday } from '@/hooks/useClock';
+import { MonthHeader } from '@/screens/cycle/calendar/MonthHeader';
+import { closeSheet } from '@/stores/overlays';
+import { sizes, spacing } from '@/theme/tokens';
+
+import { CalendarDay } from './CalendarDay';
+import { Legend } from '../charts/Legend';
+import { useStats } from '../useStats';
+
+const CALENDAR_THEME: CalendarProps['theme'] = {
+  calendarBackground: 'transparent',
+  weekVerticalMargin: 0,
+};
+const MAX_WEEK_COUNT = 6;
+
+interface CalendarSheetProps {
+  /** The dates to highlight. The sheet opens on the month of the last one up to today. */
+  selection: DateRange;
+  onSelect(date: LocalDate): void;
+}
+
+/** The calendar passes a cell only its date, so the rest arrives by context. */
+const CellContext = createContext<(CalendarSheetProps & { days: StatsDay[] }) | null>(null);
+
+const NoHeader = () => null;
+
+export function CalendarSheet({ selection, onSelect }: CalendarSheetProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const firstWeekday = useAccount((account) => account.firstWeekday);
+  const limitToToday = (date: LocalDate) => (date < today ? date : today);
+  const [month, setMonth] = useState(limitToToday(selection.end));
+  const { days } = useStats('month', getPeriodRange('month', month, firstWeekday));
+
+  function selectDate(date: LocalDate): void {
+    closeSheet();
+    onSelect(date);
+  }
+
+  return (
+    <Column gap="xs">
+      <SheetTitle
+        title={t('stats.calendarTitle')}
+        accessory={
+          <Button label={t('common.today')} variant="text" onPress={() => selectDate(today)} />
+        }
+      />
+      <Column gap="xs" style={styles.month}>
+        <MonthHeader
+          month={month}
+          firstWeekday={firstWeekday}
+          onChange={(date) => setMonth(limitToToday(date))}
+        />
+        <CellContext value={{ days, selection, onSelect: selectDate }}>
+          {/* Each month mounts anew, because the library announces month changes in English. */}
+          <Calendar
+            key={month}
+            current={month}
+            firstDay={firstWeekday % daysInWeek}
+            hideExtraDays
+            style={styles.calendar}
+            theme={CALENDAR_THEME}
+            customHeader={NoHeader}
+            dayComponent={Cell}
+          />
+        </CellContext>
+      </Column>
+      <View style={styles.legend}>
+        <Legend items={[{ label: t('stats.hasEntries'), area: 'meal' }]} />
+      </View>
+    </Column>
+  );
+}
+
+function Cell({ date }: { date?: DateData }) {
+  const context = use(CellContext);
+  const day = context?.days.find((item) => item.date === date?.dateString);
+  if (!context || !day) return null;
+  return (
+    <CalendarDay
+      day={day}
+      isSelected={context.selection.start <= day.date && day.date <= context.selection.end}
+      onPress={() => context.onSelect(day.date)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Seven 44-point cells fit a 320-point window only without most of the sheet's padding.
+  month: { marginHorizontal: -spacing.md },
+  // A constant height keeps the arrows in place from month to month.
+  calendar: { minHeight: MAX_WEEK_COUNT * sizes.touchTarget, paddingLeft: 0, paddingRight: 0 },
+  legend: { alignItems: 'center' },
+});

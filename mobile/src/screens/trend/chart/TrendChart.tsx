@@ -1,0 +1,143 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { LocalDate } from '@/domain/dates';
+import type { Trend, TrendMetric, TrendPoint } from '@/domain/stats/trends';
+import { capitalizeText, joinDetails } from '@/domain/text';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { getTrackColor, useTheme } from '@/theme/theme';
+import { radius, spacing } from '@/theme/tokens';
+
+import { DateLabels, ValueLabels } from './AxisLabels';
+import { Plot, type Reference } from './Plot';
+import { createScales, findNearestPoint, PLOT_HEIGHT } from './scales';
+import { Legend } from '../../stats/charts/Legend';
+import { TREND_METRICS } from '../trendMetrics';
+import { useValueFormat } from '../useValueFormat';
+
+export interface TrendChartProps {
+  metric: TrendMetric;
+  /** Has at least one point. */
+  trend: Trend;
+  reference?: Reference;
+}
+
+/** A touch or a drag selects the nearest point, whose value is shown above the plot. */
+export function TrendChart({ metric, trend, reference }: TrendChartProps) {
+  const { t } = useTranslation();
+  const backgroundColor = getTrackColor(useTheme().colors);
+  const { axisUnit } = useValueFormat(metric);
+  const describePoint = useDescribePoint(metric, trend.bucketPeriod);
+  const [width, setWidth] = useState(0);
+  const [selectedDate, setSelectedDate] = useState<LocalDate>();
+  const { area, summary, titleKey } = TREND_METRICS[metric];
+  const scales = useMemo(
+    () => createScales({ trend, width, axisUnit, isLine: summary === 'last', reference }),
+    [trend, width, axisUnit, summary, reference],
+  );
+  const selectedPoint = trend.points.find((point) => point.startDate === selectedDate);
+  const lockedWidth = trend.unlockedStartDate ? scales.getX(trend.unlockedStartDate) : 0;
+
+  function selectTouchedPoint({ nativeEvent }: GestureResponderEvent): void {
+    setSelectedDate(findNearestPoint(trend.points, scales, nativeEvent.locationX)?.startDate);
+  }
+
+  /** The first step selects the newest point. */
+  function selectAdjacentPoint(offset: number): void {
+    const point = selectedPoint
+      ? trend.points[trend.points.indexOf(selectedPoint) + offset]
+      : trend.points.at(-1);
+    if (point) setSelectedDate(point.startDate);
+  }
+
+  return (
+    <Column gap="lg">
+      <Row gap="xs" justify="space-between" wrap>
+        {selectedPoint ? (
+          <Text variant="caption" weight="semibold" tone={area}>
+            {describePoint(selectedPoint)}
+          </Text>
+        ) : (
+          <>
+            <Text variant="caption" tone="textMuted">
+              {t('trends.touchHint')}
+            </Text>
+            {reference && scales.hasValue(reference.value) && (
+              <Legend items={[{ label: reference.label }]} />
+            )}
+          </>
+        )}
+      </Row>
+      <Row gap="sm" align="flex-start">
+        <ValueLabels axis={scales.axis} />
+        <View
+          accessible
+          role="slider"
+          aria-label={t('trends.chart', { title: t(titleKey) })}
+          aria-valuetext={selectedPoint && describePoint(selectedPoint)}
+          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            selectAdjacentPoint(nativeEvent.actionName === 'increment' ? 1 : -1)
+          }
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={selectTouchedPoint}
+          onResponderMove={selectTouchedPoint}
+          style={styles.touchArea}
+        >
+          <View style={styles.plot}>
+            {lockedWidth > 0 && (
+              <View style={[styles.lock, { backgroundColor, width: lockedWidth }]}>
+                <Icon name="lock" size="sm" tone="textMuted" />
+              </View>
+            )}
+            {width > 0 && <Plot {...{ metric, trend, scales, reference, selectedPoint }} />}
+          </View>
+          {width > 0 && <DateLabels scales={scales} />}
+        </View>
+      </Row>
+    </Column>
+  );
+}
+
+function useDescribePoint(metric: TrendMetric, period: Trend['bucketPeriod']) {
+  const { t } = useTranslation();
+  const { formatDate, formatRelativeDate } = useFormat();
+  const { formatValue } = useValueFormat(metric);
+  const today = useToday();
+
+  function formatBucket({ startDate }: TrendPoint): string {
+    if (period === 'day') return formatRelativeDate(startDate, today);
+    if (period === 'month') return formatDate(startDate, { year: 'numeric', month: 'long' });
+    return t('trends.weekOf', { date: formatDate(startDate, { dateStyle: 'medium' }) });
+  }
+
+  return (point: TrendPoint): string => {
+    const date = capitalizeText(formatBucket(point));
+    const value = point.value === null ? null : formatValue(point.value);
+    if (period === 'day') {
+      const average = point.movingAverage && formatValue(point.movingAverage);
+      return joinDetails([date, value, !!average && t('trends.trendValue', { value: average })]);
+    }
+    const key = TREND_METRICS[metric].summary === 'total' ? 'trends.total' : 'trends.average';
+    return joinDetails([date, value === null ? t('stats.noData') : t(key, { value })]);
+  };
+}
+
+const styles = StyleSheet.create({
+  // Its children take no touch, so that `locationX` is relative to it.
+  touchArea: { flex: 1, pointerEvents: 'box-only', marginRight: spacing.xs },
+  plot: { height: PLOT_HEIGHT },
+  lock: {
+    position: 'absolute',
+    height: PLOT_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.tail,
+  },
+});
