@@ -6,7 +6,10 @@ test('a six-month weight trend is 3 taps away', async ({ phone, page }) => {
 
   const actionCount = await countActions(page, async () => {
     await phone.openTab('Stats');
-    await phone.getButton(/^Weight (\d|No data)/).first().click();
+    await phone
+      .getButton(/^Weight (\d|No data)/)
+      .first()
+      .click();
     await page.getByRole('radio', { name: '6M' }).click();
   });
 
@@ -18,7 +21,10 @@ test('a six-month weight trend is 3 taps away', async ({ phone, page }) => {
 test("a touch on a trend's chart shows a day's value", async ({ phone, page }) => {
   await phone.signIn({ hasHistory: true });
   await phone.openTab('Stats');
-  await phone.getButton(/^Water \d/).first().click();
+  await phone
+    .getButton(/^Water \d/)
+    .first()
+    .click();
 
   await page.getByRole('slider', { name: 'Water chart' }).click({ position: { x: 1, y: 50 } });
 

@@ -12,7 +12,10 @@ async function selectRange(phone: Phone, range: TrendRange): Promise<void> {
 }
 
 async function openTile(phone: Phone, label: string): Promise<void> {
-  await phone.getButton(new RegExp(`^${label} `)).first().click();
+  await phone
+    .getButton(new RegExp(`^${label} `))
+    .first()
+    .click();
 }
 
 test('the weight trend @main', async ({ phone, page }) => {

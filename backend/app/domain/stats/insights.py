@@ -34,7 +34,9 @@ class Insight:
     parameters: dict[str, float] = field(default_factory=dict)
 
 
-def choose_day_insight(day: DayTotals, targets: Targets, today: date, tracking: Tracking) -> Insight | None:
+def choose_day_insight(
+    day: DayTotals, targets: Targets, today: date, tracking: Tracking
+) -> Insight | None:
     if not day.is_logged:
         return None
     glasses = day.glasses or 0
@@ -64,7 +66,7 @@ def choose_weight_insight(goal: WeightGoal | None, change_kg: float | None) -> I
 def choose_habit_insight(
     days: Sequence[DayTotals], targets_by_date: Mapping[date, Targets], tracking: Tracking
 ) -> Insight | None:
-    """Report the tracked target that was met on the most days, or else the number of logged days."""
+    """Report the tracked target that was met on the most days, or else the logged day count."""
     day_counts = {
         InsightCode.WORKOUT_DAYS: sum(day.workout_count is not None for day in days),
         InsightCode.WATER_TARGET_DAYS: sum(

@@ -160,7 +160,9 @@ METRICS: dict[QueryMetric, MetricDefinition] = {
             get_target=attrgetter("water_target_glasses"),
         ),
     ),
-    QueryMetric.WEIGHT: MetricDefinition(QueryTopic.WEIGHT, weight.answer_weight, "last_30_days", series=weight.WEIGHT_SERIES),
+    QueryMetric.WEIGHT: MetricDefinition(
+        QueryTopic.WEIGHT, weight.answer_weight, "last_30_days", series=weight.WEIGHT_SERIES
+    ),
     QueryMetric.FASTING_HOURS: _define_series(
         QueryTopic.FASTING,
         Series(Measure.DURATION, MEAN_FIRST, _read_fasting_minutes),

@@ -53,7 +53,9 @@ async def read_stats(context: UserContext, period: StatsPeriod, day: date) -> St
     if period == StatsPeriod.DAY and period_totals:
         insight = choose_day_insight(period_totals[0], targets[day], context.today, tracking)
     else:
-        weight_insight = choose_weight_insight(weight_goal if tracking.weight else None, weight_change_kg)
+        weight_insight = choose_weight_insight(
+            weight_goal if tracking.weight else None, weight_change_kg
+        )
         insight = weight_insight or choose_habit_insight(period_totals, targets, tracking)
 
     return StatsRead(

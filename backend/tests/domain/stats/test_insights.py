@@ -41,7 +41,9 @@ def test_unlogged_day_has_no_insight():
 
 
 def test_past_day_does_not_report_remaining_water():
-    insight = choose_day_insight(DayTotals(YESTERDAY, glasses=5, is_logged=True), Targets(), TODAY, Tracking())
+    insight = choose_day_insight(
+        DayTotals(YESTERDAY, glasses=5, is_logged=True), Targets(), TODAY, Tracking()
+    )
 
     assert insight == Insight("day_logged")
 

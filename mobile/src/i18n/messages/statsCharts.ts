@@ -10,9 +10,21 @@ export const statsCharts = defineMessages({
       '{{title}} chart. {{count}} day with data. Lowest {{lowest}}, highest {{highest}}.',
     summary_other:
       '{{title}} chart. {{count}} days with data. Lowest {{lowest}}, highest {{highest}}.',
-    changed: { week: '{{change}} vs the week before', month: '{{change}} vs the month before', year: '{{change}} vs the year before' },
-    unchanged: { week: 'Same as the week before', month: 'Same as the month before', year: 'Same as the year before' },
-    trendChanged: { week: '{{change}} over the week', month: '{{change}} over the month', year: '{{change}} over the year' },
+    changed: {
+      week: '{{change}} vs the week before',
+      month: '{{change}} vs the month before',
+      year: '{{change}} vs the year before',
+    },
+    unchanged: {
+      week: 'Same as the week before',
+      month: 'Same as the month before',
+      year: 'Same as the year before',
+    },
+    trendChanged: {
+      week: '{{change}} over the week',
+      month: '{{change}} over the month',
+      year: '{{change}} over the year',
+    },
     kcalIn: 'Eaten',
     kcalOut: 'Burned',
     target: 'Target',
@@ -46,9 +58,21 @@ export const statsCharts = defineMessages({
       'Gráfico: {{title}}. {{count}} día con datos. Mínimo {{lowest}}, máximo {{highest}}.',
     summary_other:
       'Gráfico: {{title}}. {{count}} días con datos. Mínimo {{lowest}}, máximo {{highest}}.',
-    changed: { week: '{{change}} vs. semana anterior', month: '{{change}} vs. mes anterior', year: '{{change}} vs. año anterior' },
-    unchanged: { week: 'Igual que la semana anterior', month: 'Igual que el mes anterior', year: 'Igual que el año anterior' },
-    trendChanged: { week: '{{change}} en la semana', month: '{{change}} en el mes', year: '{{change}} en el año' },
+    changed: {
+      week: '{{change}} vs. semana anterior',
+      month: '{{change}} vs. mes anterior',
+      year: '{{change}} vs. año anterior',
+    },
+    unchanged: {
+      week: 'Igual que la semana anterior',
+      month: 'Igual que el mes anterior',
+      year: 'Igual que el año anterior',
+    },
+    trendChanged: {
+      week: '{{change}} en la semana',
+      month: '{{change}} en el mes',
+      year: '{{change}} en el año',
+    },
     kcalIn: 'Consumidas',
     kcalOut: 'Quemadas',
     target: 'Objetivo',
@@ -79,9 +103,17 @@ export const statsCharts = defineMessages({
     dayHint: '이날의 기록을 보여 줘요',
     summary_other:
       '{{title}} 차트. 데이터가 있는 날 {{count}}일. 최저 {{lowest}}, 최고 {{highest}}.',
-    changed: { week: '전주 대비 {{change}}', month: '전월 대비 {{change}}', year: '전년 대비 {{change}}' },
+    changed: {
+      week: '전주 대비 {{change}}',
+      month: '전월 대비 {{change}}',
+      year: '전년 대비 {{change}}',
+    },
     unchanged: { week: '전주와 같아요', month: '전월과 같아요', year: '전년과 같아요' },
-    trendChanged: { week: '한 주 동안 {{change}}', month: '한 달 동안 {{change}}', year: '한 해 동안 {{change}}' },
+    trendChanged: {
+      week: '한 주 동안 {{change}}',
+      month: '한 달 동안 {{change}}',
+      year: '한 해 동안 {{change}}',
+    },
     kcalIn: '섭취',
     kcalOut: '소모',
     target: '목표',
@@ -113,7 +145,11 @@ export const statsCharts = defineMessages({
       '{{title}}のグラフ。データのある日は{{count}}日。最小{{lowest}}、最大{{highest}}。',
     changed: { week: '前週比 {{change}}', month: '前月比 {{change}}', year: '前年比 {{change}}' },
     unchanged: { week: '前週と同じ', month: '前月と同じ', year: '前年と同じ' },
-    trendChanged: { week: 'この週で {{change}}', month: 'この月で {{change}}', year: 'この年で {{change}}' },
+    trendChanged: {
+      week: 'この週で {{change}}',
+      month: 'この月で {{change}}',
+      year: 'この年で {{change}}',
+    },
     kcalIn: '摂取',
     kcalOut: '消費',
     target: '目標',

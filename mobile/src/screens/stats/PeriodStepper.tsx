@@ -28,7 +28,14 @@ export function PeriodStepper({ period, range, ...props }: PeriodStepperProps) {
   const today = useToday();
   const label = capitalizeText(usePeriodLabel(period, range));
   return (
-    <Row justify="space-between" style={[styles.pill, props.isFullWidth && styles.fill, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+    <Row
+      justify="space-between"
+      style={[
+        styles.pill,
+        props.isFullWidth && styles.fill,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+      ]}
+    >
       <IconButton
         icon="chevron-left"
         isRepeatable
@@ -37,7 +44,11 @@ export function PeriodStepper({ period, range, ...props }: PeriodStepperProps) {
         isDisabled={!props.hasPrevious}
         onPress={props.onPrevious}
       />
-      <Touchable accessibilityHint={t('stats.calendarHint')} onPress={props.onOpenCalendar} style={props.isFullWidth && styles.fill}>
+      <Touchable
+        accessibilityHint={t('stats.calendarHint')}
+        onPress={props.onOpenCalendar}
+        style={props.isFullWidth && styles.fill}
+      >
         <Text variant="label" aria-live="polite" align="center" style={styles.label}>
           {label}
         </Text>

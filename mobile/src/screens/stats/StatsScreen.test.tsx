@@ -3,7 +3,14 @@ import { screen, userEvent, within } from '@testing-library/react-native';
 import type { Account, Schemas } from '@/api/types';
 import { buildEmptyDay } from '@/domain/stats/statsDays';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
-import { buildAccount, buildMeal, buildWater, buildWorkout, PRO_MAX_ENTITLEMENT, TODAY } from '@test/builders';
+import {
+  buildAccount,
+  buildMeal,
+  buildWater,
+  buildWorkout,
+  PRO_MAX_ENTITLEMENT,
+  TODAY,
+} from '@test/builders';
 import { advanceTime, fillField, pressControl, renderApp } from '@test/renderApp';
 
 /** The week is January 4 to 10. Every period gets the same response, with `stats` in it. */
@@ -198,7 +205,7 @@ test('a change refetches stats only once the tab is focused', async () => {
   expect(countRequests()).toBe(initialCount + 1);
 });
 
-test("a month in Year shows the mean of its logged days", async () => {
+test('a month in Year shows the mean of its logged days', async () => {
   const api = createApi();
   api.storeRecord('meals', buildMeal({ kcal: 1000, localDate: '2027-01-05' }));
   api.storeRecord('meals', buildMeal({ kcal: 2000 }));

@@ -32,7 +32,7 @@ export function StatsScreen({
   const today = useToday();
   const firstWeekday = useAccount((account) => account.firstWeekday);
   // The tab bar names the screen, so a small window gives the title's row to the date.
-  const hasTitle = !useIsSmallWindow();
+  const isSmallWindow = useIsSmallWindow();
   const [period, setPeriod] = useState<Period>('day');
   // Null follows today, also past midnight.
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
@@ -69,21 +69,21 @@ export function StatsScreen({
     );
   }
 
-  return (
-    <TabScreen
-      area="meal"
-      title={hasTitle ? t('common.tabs.Stats') : undefined}
-      headerAccessory={
-        <PeriodStepper
+  const stepper = (        <PeriodStepper
           period={period}
           range={range}
           hasPrevious={stats.status !== 'locked'}
           onPrevious={showPreviousPeriod}
           onNext={showNextPeriod}
-          isFullWidth={!hasTitle}
+          isFullWidth={isSmallWindow}
           onOpenCalendar={openCalendar}
-        />
-      }
+        />);
+  return (
+    <TabScreen
+      area="meal"
+      title={t('common.tabs.Stats')}
+      headline={isSmallWindow ? stepper : undefined}
+headerAccessory={!isSmallWindow && stepper}
       contentKey={period}
       pinnedControl={
         <SegmentedControl<Period>

@@ -8,7 +8,12 @@ import type { Schemas } from '@/api/types';
 import type { LocalDate } from '@/domain/dates';
 import { getEarlierDate } from '@/domain/stats/loggedDays';
 import { listDates, type DateRange, type Period } from '@/domain/stats/periods';
-import { averageByMonth, buildEmptyDay, computeDayMetrics, type StatsDay } from '@/domain/stats/statsDays';
+import {
+  averageByMonth,
+  buildEmptyDay,
+  computeDayMetrics,
+  type StatsDay,
+} from '@/domain/stats/statsDays';
 import { getHistoryWindowStart } from '@/domain/tiers';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
@@ -96,7 +101,18 @@ export function useStats(period: Period, range: DateRange): Stats {
       isTrendOutdated,
       refetch: () => void refetch(),
     }),
-    [period, status, days, columns, firstCountedDate, targets, response, failure, isTrendOutdated, refetch],
+    [
+      period,
+      status,
+      days,
+      columns,
+      firstCountedDate,
+      targets,
+      response,
+      failure,
+      isTrendOutdated,
+      refetch,
+    ],
   );
 }
 

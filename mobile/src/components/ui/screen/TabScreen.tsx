@@ -14,8 +14,7 @@ import { ScreenBackground } from './ScreenBackground';
 
 interface TabScreenProps {
   area: Area;
-  /** Omitted when `headerAccessory` needs the whole width. */
-  title?: string;
+  title: string;
   /** Replaces the title. */
   headline?: ReactNode;
   headerAccessory?: ReactNode;

@@ -67,7 +67,11 @@ export function ChartFrame(props: ChartFrameProps) {
             aria-label={props.describeColumn(column)}
             accessibilityHint={period === 'year' ? undefined : t('statsCharts.dayHint')}
             onPress={() => props.onSelectColumn(column)}
-            style={({ pressed }) => [styles.column, { width: columnWidth }, (pressed || column.date === selectedDate) && shade]}
+            style={({ pressed }) => [
+              styles.column,
+              { width: columnWidth },
+              (pressed || column.date === selectedDate) && shade,
+            ]}
           />
         ))}
       </Row>

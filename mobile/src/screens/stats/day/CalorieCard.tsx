@@ -34,36 +34,42 @@ export function CalorieCard({ day, targets }: CalorieCardProps) {
   const target = formatNumber(targets.calorieTarget);
   return (
     <Card area={area} role="group" aria-label={t('entries.fields.kcal')}>
-<Touchable role="link" accessibilityHint={t('trends.openHint')} onPress={() => openTrend('kcal')}><Row gap="lg">
-        <ProgressRing progress={kcalIn / targets.calorieTarget} area={area} size="lg">
-          <Text variant="metric" tone={isOver ? area : 'text'}>
-            {isOver && '+'}
-            {formatNumber(Math.abs(remainingKcal))}
-          </Text>
-          <Text
-            variant="caption"
-            tone="textMuted"
-            align="center"
-            maxFontSizeMultiplier={1.2}
-            style={styles.ringCaption}
-          >
-            {t(isOver ? 'diary.overTarget' : 'diary.leftOfTarget', { target })}
-          </Text>
-        </ProgressRing>
-        <Column grow gap="sm">
-          <Text variant={isSmallWindow ? 'label' : 'body'} weight="semibold">
-            {t('diary.eaten', { kcal: formatKcal(kcalIn) })}
-          </Text>
-          {MACROS.map((macro) => (
-            <MacroBar
-              key={macro}
-              macro={macro}
-              grams={day[`${macro}G`] ?? 0}
-              targetGrams={targets[`${macro}G`]}
-            />
-          ))}
-        </Column>
-      </Row></Touchable>
+      <Touchable
+        role="link"
+        accessibilityHint={t('trends.openHint')}
+        onPress={() => openTrend('kcal')}
+      >
+        <Row gap="lg">
+          <ProgressRing progress={kcalIn / targets.calorieTarget} area={area} size="lg">
+            <Text variant="metric" tone={isOver ? area : 'text'}>
+              {isOver && '+'}
+              {formatNumber(Math.abs(remainingKcal))}
+            </Text>
+            <Text
+              variant="caption"
+              tone="textMuted"
+              align="center"
+              maxFontSizeMultiplier={1.2}
+              style={styles.ringCaption}
+            >
+              {t(isOver ? 'diary.overTarget' : 'diary.leftOfTarget', { target })}
+            </Text>
+          </ProgressRing>
+          <Column grow gap="sm">
+            <Text variant={isSmallWindow ? 'label' : 'body'} weight="semibold">
+              {t('diary.eaten', { kcal: formatKcal(kcalIn) })}
+            </Text>
+            {MACROS.map((macro) => (
+              <MacroBar
+                key={macro}
+                macro={macro}
+                grams={day[`${macro}G`] ?? 0}
+                targetGrams={targets[`${macro}G`]}
+              />
+            ))}
+          </Column>
+        </Row>
+      </Touchable>
       {day.kcalIn !== null && <NutrientRow date={day.date} />}
     </Card>
   );

@@ -29,26 +29,38 @@ export function DayTiles({ day, targetGlasses }: { day: StatsDay; targetGlasses:
   if (!(tracking.water || tracking.workouts || tracking.steps || tracking.weight)) return null;
   return (
     <Row gap="sm" align="stretch" wrap>
-      {tracking.water && (<DayTile
-        {...RECORD_APPEARANCES.water}
-        label={t('entries.types.water')}
-        value={`${formatNumber(glasses ?? 0)} / ${formatNumber(targetGlasses)}`}
-        onPress={() => openTrend('water')} />)}
-      {tracking.workouts && (<DayTile
-        {...RECORD_APPEARANCES.workouts}
-        label={t('stats.workouts')}
-        value={workoutMin ? t('units.minutes', { minutes: formatNumber(workoutMin) }) : null}
-        onPress={() => openTrend('workout_minutes')} />)}
-      {tracking.steps && (<DayTile
-        {...HEALTH_APPEARANCES.steps}
-        label={t('health.steps')}
-        value={steps === null ? null : formatNumber(steps)}
-        onPress={() => openTrend('steps')} />)}
-      {tracking.weight && (<DayTile
-        {...RECORD_APPEARANCES.weights}
-        label={t('entries.types.weights')}
-        value={weightKg === null ? null : formatWeight(weightKg)}
-        onPress={() => openTrend('weight')} />)}
+      {tracking.water && (
+        <DayTile
+          {...RECORD_APPEARANCES.water}
+          label={t('entries.types.water')}
+          value={`${formatNumber(glasses ?? 0)} / ${formatNumber(targetGlasses)}`}
+          onPress={() => openTrend('water')}
+        />
+      )}
+      {tracking.workouts && (
+        <DayTile
+          {...RECORD_APPEARANCES.workouts}
+          label={t('stats.workouts')}
+          value={workoutMin ? t('units.minutes', { minutes: formatNumber(workoutMin) }) : null}
+          onPress={() => openTrend('workout_minutes')}
+        />
+      )}
+      {tracking.steps && (
+        <DayTile
+          {...HEALTH_APPEARANCES.steps}
+          label={t('health.steps')}
+          value={steps === null ? null : formatNumber(steps)}
+          onPress={() => openTrend('steps')}
+        />
+      )}
+      {tracking.weight && (
+        <DayTile
+          {...RECORD_APPEARANCES.weights}
+          label={t('entries.types.weights')}
+          value={weightKg === null ? null : formatWeight(weightKg)}
+          onPress={() => openTrend('weight')}
+        />
+      )}
     </Row>
   );
 }
@@ -68,7 +80,7 @@ function DayTile({ area, icon, label, value, onPress }: DayTileProps) {
   return (
     <Touchable
       aria-label={`${label} ${value ?? t('stats.noData')}`}
- accessibilityHint={t('trends.openHint')}
+      accessibilityHint={t('trends.openHint')}
       onPress={onPress}
       style={[styles.tile, { flexBasis }]}
     >

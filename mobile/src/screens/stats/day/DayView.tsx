@@ -26,14 +26,18 @@ export function DayView({ day, stats }: { day: StatsDay; stats: Stats }) {
       {tracking.calories && <CalorieCard day={day} targets={stats.targets} />}
       <DayTiles day={day} targetGlasses={stats.targets.waterTargetGlasses} />
       <Diary date={day.date} />
-      {(tracking.sleep || tracking.fasting) && (<Row gap="md" align="stretch">
-        {tracking.sleep && <SleepTile day={day} />}
-        {tracking.fasting && <FastingTile day={day} />}
-      </Row>)}
-      {(tracking.mood || tracking.weight) && (<Section>
-        {tracking.mood && <DailyRow collection="moodDays" date={day.date} />}
-        {tracking.weight && <DailyRow collection="measurements" date={day.date} />}
-      </Section>)}
+      {(tracking.sleep || tracking.fasting) && (
+        <Row gap="md" align="stretch">
+          {tracking.sleep && <SleepTile day={day} />}
+          {tracking.fasting && <FastingTile day={day} />}
+        </Row>
+      )}
+      {(tracking.mood || tracking.weight) && (
+        <Section>
+          {tracking.mood && <DailyRow collection="moodDays" date={day.date} />}
+          {tracking.weight && <DailyRow collection="measurements" date={day.date} />}
+        </Section>
+      )}
       {tracking.weight && day.weightKg !== null && <WeightTrendRow stats={stats} />}
       {stats.response && <DayInsight response={stats.response} />}
       {stats.failure && <PartialStatsNotice onRetry={stats.refetch} />}

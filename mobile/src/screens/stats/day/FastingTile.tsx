@@ -16,7 +16,15 @@ export function FastingTile({ day }: { day: StatsDay }) {
   const hasFasting = useHasFeature('fasting');
   const openTrend = useOpenTrend();
   if (!hasFasting) return <LockedFastingTile />;
-  return <MetricTile {...RECORD_APPEARANCES.fasts} {...metric} label={t('entries.types.fasts')} caption={day.fastingHours === null ? t('stats.noData') : undefined} onPress={() => openTrend('fasting_hours')} />;
+  return (
+    <MetricTile
+      {...RECORD_APPEARANCES.fasts}
+      {...metric}
+      label={t('entries.types.fasts')}
+      caption={day.fastingHours === null ? t('stats.noData') : undefined}
+      onPress={() => openTrend('fasting_hours')}
+    />
+  );
 }
 
 /** Rounds down, as the duration in a fast's own row does. */

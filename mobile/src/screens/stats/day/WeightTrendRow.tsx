@@ -28,7 +28,8 @@ export function WeightTrendRow({ stats }: { stats: Stats }) {
         icon="chart-line"
         area="weight"
         title={t('diary.weightTrend')}
-        subtitle={describeTrend()} onPress={() => openTrend('weight')}
+        subtitle={describeTrend()}
+        onPress={() => openTrend('weight')}
       />
     </Section>
   );

@@ -43,9 +43,7 @@ export function MeasurementTiles({ startDate, endDate, trendRange }: Measurement
   const today = useToday();
   const measurements = useRecords('measurements');
   const openTrend = useOpenTrend();
-  const start = useHasFeature('full_history')
- ? startDate
-    : getHistoryWindowStart(today);
+  const start = useHasFeature('full_history') ? startDate : getHistoryWindowStart(today);
   const trends = MEASUREMENT_NAMES.map((name) => ({
     name,
     samples: listMeasurementSamples(measurements, name, { start, end: endDate }),
@@ -70,7 +68,11 @@ export function MeasurementTiles({ startDate, endDate, trendRange }: Measurement
     .map((row, index) => (
       <Row key={index} gap="md" align="stretch">
         {row.map((trend) => (
-          <TrendTile key={trend.name} {...trend} onPress={() => openTrend(TREND_METRICS[trend.name], trendRange)} />
+          <TrendTile
+            key={trend.name}
+            {...trend}
+            onPress={() => openTrend(TREND_METRICS[trend.name], trendRange)}
+          />
         ))}
       </Row>
     ));

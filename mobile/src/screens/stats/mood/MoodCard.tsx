@@ -47,7 +47,11 @@ export function MoodCard({ stats }: { stats: Stats }) {
 
   const usualMood = findMostFrequentMood(moodDays);
   const symptomCounts = countSymptoms(moodDays);
-  const trackedDays = days.map((day) => ({ ...day, workoutMin: tracking.workouts ? day.workoutMin : null, sleepMin: tracking.sleep ? day.sleepMin : null }));
+  const trackedDays = days.map((day) => ({
+    ...day,
+    workoutMin: tracking.workouts ? day.workoutMin : null,
+    sleepMin: tracking.sleep ? day.sleepMin : null,
+  }));
   // After a failure, older days lack their workouts and sleep.
   const insight = stats.failure ? undefined : findMoodInsight(trackedDays, moodDays);
   return (
@@ -61,7 +65,11 @@ export function MoodCard({ stats }: { stats: Stats }) {
         </Row>
         {usualMood && <Metric value={t(`mood.moods.${usualMood}`)} unit={t('mood.mostFrequent')} />}
       </Column>
-      {stats.period === 'year' ? <MoodYear days={days} moodDays={moodDays} /> : <MoodCalendar days={stats.days} moodDays={moodDays} />}
+      {stats.period === 'year' ? (
+        <MoodYear days={days} moodDays={moodDays} />
+      ) : (
+        <MoodCalendar days={stats.days} moodDays={moodDays} />
+      )}
       {symptomCounts.length > 0 && <SymptomCounts counts={symptomCounts} area={area} />}
       {insight && (
         <Text tone="textMuted">

@@ -10,6 +10,7 @@ import { getTrackColor, useTheme } from '@/theme/theme';
 import { sizes, spacing } from '@/theme/tokens';
 
 const MAX_DAYS_IN_MONTH = 31;
+const SHORT_MONTH: Intl.DateTimeFormatOptions = { month: 'short' };
 const MAX_LABEL_SCALE = 1.3;
 
 /** A row for each month and a cell for each day: the better the mood, the stronger its fill. */
@@ -28,7 +29,7 @@ export function MoodYear({ days, moodDays }: { days: StatsDay[]; moodDays: MoodD
             maxFontSizeMultiplier={MAX_LABEL_SCALE}
             style={styles.month}
           >
-            {formatDate(monthStart, { month: 'short' })}
+            {formatDate(monthStart, SHORT_MONTH)}
           </Text>
           <Row align="stretch" style={styles.fill}>
             {monthDays.map(({ date }) => {

@@ -56,7 +56,7 @@ export function BarCard(props: BarCardProps) {
     <ChartCard
       {...cardProps}
       stats={stats}
- metric={buildMetric(average)}
+      metric={buildMetric(average)}
       comparison={getComparison()}
       targetLabel={targetValue === undefined ? undefined : t('statsCharts.target')}
       renderPlot={(width) => (

@@ -30,21 +30,25 @@ export function CaloriesCard({ stats }: { stats: Stats }) {
       accessory={hasKcalOut && <Legend items={legendItems} />}
       trendMetric="kcal"
       targetValue={stats.targets.calorieTarget}
-      secondarySeries={hasKcalOut ? { area: 'workout', values: stats.columns.map((column) => column.kcalOut) } : undefined}
+      secondarySeries={
+        hasKcalOut
+          ? { area: 'workout', values: stats.columns.map((column) => column.kcalOut) }
+          : undefined
+      }
       buildMetric={(kcal) => ({ value: formatNumber(kcal), unit: t('statsCharts.kcalPerDay') })}
       formatValue={formatKcal}
     >
-        <CardFooter>
-          <Row align="flex-start">
-            {MACROS.map((macro) => (
-              <LabeledValue
-                key={macro}
-                value={formatGrams(averageMetric(stats.days, `${macro}G`) ?? 0)}
-                label={t(`entries.fields.${macro}`)}
-              />
-            ))}
-          </Row>
-        </CardFooter>
+      <CardFooter>
+        <Row align="flex-start">
+          {MACROS.map((macro) => (
+            <LabeledValue
+              key={macro}
+              value={formatGrams(averageMetric(stats.days, `${macro}G`) ?? 0)}
+              label={t(`entries.fields.${macro}`)}
+            />
+          ))}
+        </Row>
+      </CardFooter>
     </BarCard>
   );
 }

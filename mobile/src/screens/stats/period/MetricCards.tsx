@@ -18,7 +18,9 @@ export function WaterCard({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const { formatGlasses } = useStatsFormat();
-  const days = listViewableDays(stats.days, useToday()).filter((day) => day.date >= stats.firstCountedDate);
+  const days = listViewableDays(stats.days, useToday()).filter(
+    (day) => day.date >= stats.firstCountedDate,
+  );
   const metDays = days.filter((day) => (day.glasses ?? 0) >= (day.waterTargetGlasses ?? Infinity));
   const badgeLabel = t('statsCharts.targetMet', { met: metDays.length, total: days.length });
   return (
@@ -50,7 +52,9 @@ export function WorkoutsCard({ stats }: { stats: Stats }) {
       stats={stats}
       metricName="workoutMin"
       title={t('stats.workouts')}
-      accessory={tracking.calories && <Badge area="workout" label={t('statsCharts.totalBurned', { kcal })} />}
+      accessory={
+        tracking.calories && <Badge area="workout" label={t('statsCharts.totalBurned', { kcal })} />
+      }
       trendMetric="workout_minutes"
       buildMetric={(minutes) => ({
         value: formatNumber(minutes),

@@ -107,7 +107,8 @@ export function listDateTicks(range: DateRange): DateTicks {
       ? shiftDate(date, daysInWeek)
       : shiftDate(getPeriodRange(period, date, 1).end, 1);
   const starts: LocalDate[] = [];
-  let date = period === 'week' ? shiftDate(range.start, FIRST_WEEK_TICK_OFFSET) : getNextStart(range.start);
+  let date =
+    period === 'week' ? shiftDate(range.start, FIRST_WEEK_TICK_OFFSET) : getNextStart(range.start);
   for (; date <= range.end; date = getNextStart(date)) starts.push(date);
   return { period, dates: starts };
 }
