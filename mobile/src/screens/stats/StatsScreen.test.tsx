@@ -244,5 +244,5 @@ test.each(['Day', 'Week', 'Year'] as const)('%s omits hidden topics', async (per
 
   await openStats(api, period);
 
-  expect(screen.queryAllByText(/kcal|Calories|Protein|glass|Water/)).toEqual([]);
+  expect(screen.queryAllByText(/kcal|Calories|Protein|glass|Water/).length).toBe(0);
 });

@@ -69,21 +69,23 @@ export function StatsScreen({
     );
   }
 
-  const stepper = (        <PeriodStepper
-          period={period}
-          range={range}
-          hasPrevious={stats.status !== 'locked'}
-          onPrevious={showPreviousPeriod}
-          onNext={showNextPeriod}
-          isFullWidth={isSmallWindow}
-          onOpenCalendar={openCalendar}
-        />);
+  const stepper = (
+    <PeriodStepper
+      period={period}
+      range={range}
+      hasPrevious={stats.status !== 'locked'}
+      onPrevious={showPreviousPeriod}
+      onNext={showNextPeriod}
+      isFullWidth={isSmallWindow}
+      onOpenCalendar={openCalendar}
+    />
+  );
   return (
     <TabScreen
       area="meal"
       title={t('common.tabs.Stats')}
       headline={isSmallWindow ? stepper : undefined}
-headerAccessory={!isSmallWindow && stepper}
+      headerAccessory={!isSmallWindow && stepper}
       contentKey={period}
       pinnedControl={
         <SegmentedControl<Period>
