@@ -6,6 +6,7 @@ from datetime import timedelta
 from app.models.entries import WeightEntry
 from app.services.context import UserContext
 from app.services.sync.records import select_records
+from dev.demo.badges import seed_badges
 from dev.demo.chat import seed_chat
 from dev.demo.coach import seed_coach
 from dev.demo.cycle import seed_cycle
@@ -31,6 +32,7 @@ SEEDERS: list[Callable[[UserContext], Awaitable[None]]] = [
     seed_saved_foods,
     seed_coach,
     seed_chat,
+    seed_badges,
 ]
 
 
@@ -40,5 +42,6 @@ async def seed_history(context: UserContext) -> None:
     if await context.session.scalar(any_weight):
         return
     context.user.created_at = context.now - timedelta(days=HISTORY_DAYS)
+    context.user.display_name = "Mina"
     for seed_feature in SEEDERS:
         await seed_feature(context)

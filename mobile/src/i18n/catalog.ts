@@ -1,3 +1,4 @@
+export { badges } from './messages/badges';
 export { cards } from './messages/cards';
 export { chat } from './messages/chat';
 export { chatActions } from './messages/chatActions';

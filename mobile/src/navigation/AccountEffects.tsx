@@ -1,3 +1,4 @@
+import { usePrefetchBadges } from '@/components/badges/useBadges';
 import { useActivities } from '@/components/entries/workout/useActivities';
 import { useExercises } from '@/components/strength/useExercises';
 import { usePrefetchBaselines } from '@/components/strength/usePerformances';
@@ -12,6 +13,7 @@ export function AccountEffects() {
   useActivities();
   useExercises();
   usePrefetchBaselines();
+  usePrefetchBadges();
   useDeviceRegistration();
   useNotificationPlan();
   useNotificationResponses();

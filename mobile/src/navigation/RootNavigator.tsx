@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useOptionalAccount } from '@/hooks/useAccount';
 import { useAuth } from '@/hooks/useAuth';
+import { BadgesScreen } from '@/screens/badges/BadgesScreen';
 import { CycleScreen } from '@/screens/cycle/CycleScreen';
 import { DataExportScreen } from '@/screens/dataExport/DataExportScreen';
 import { DeleteAccountScreen } from '@/screens/deleteAccount/DeleteAccountScreen';
@@ -55,6 +56,7 @@ export function RootNavigator() {
           <Stack.Screen name="PickGoals" component={PickGoalsScreen} />
           <Stack.Screen name="Promises" component={PromisesScreen} />
           <Stack.Screen name="Targets" component={TargetsScreen} />
+          <Stack.Screen name="Badges" component={BadgesScreen} />
           <Stack.Screen name="MyCoach" component={MyCoachScreen} />
           <Stack.Screen name="Reports" component={ReportsScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />

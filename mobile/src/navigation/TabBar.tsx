@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
+import { useHasUnclaimedBadge } from '@/components/badges/useBadges';
 import { openQuickAdd } from '@/components/quickAdd/QuickAddSheet';
 import { useIsLatestReportUnread } from '@/components/reports/useReports';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -33,26 +34,26 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { colors } = useTheme();
   const { haptics } = useServices();
   const { bottomOffset } = useTabBarLayout();
-  const isLatestReportUnread = useIsLatestReportUnread();
+  const profileNewsLabel = useProfileNewsLabel();
 
   function renderTab(name: keyof TabParams) {
     const { icon, area } = TAB_APPEARANCES[name];
     const isSelected = state.routes[state.index]?.name === name;
     const tone = isSelected ? area : 'textMuted';
     const label = t(`common.tabs.${name}`);
-    const hasDot = name === 'Profile' && isLatestReportUnread;
+    const newsLabel = name === 'Profile' ? profileNewsLabel : null;
     return (
       <Touchable
         key={name}
         role="tab"
-        aria-label={hasDot ? t('reports.unreadTab', { tab: label }) : label}
+        aria-label={newsLabel ?? label}
         aria-selected={isSelected}
         onPress={() => navigation.navigate(name)}
         style={[styles.tab, isSelected && { backgroundColor: getTint(area, 'soft') }]}
       >
         <View>
           <Icon name={icon} tone={tone} />
-          {hasDot && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
+          {newsLabel !== null && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
         </View>
         <Text variant="tab" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {label}
@@ -84,6 +85,16 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
       {TRAILING_TABS.map(renderTab)}
     </Row>
   );
+}
+
+/** Returns the Profile tab's screen-reader label while it has a dot, or else null. */
+function useProfileNewsLabel(): string | null {
+  const { t } = useTranslation();
+  const isLatestReportUnread = useIsLatestReportUnread();
+  const hasUnclaimedBadge = useHasUnclaimedBadge();
+  const tab = t('common.tabs.Profile');
+  if (isLatestReportUnread) return t('reports.unreadTab', { tab });
+  return hasUnclaimedBadge ? t('badges.unclaimedTab', { tab }) : null;
 }
 
 const styles = StyleSheet.create({

@@ -33,6 +33,7 @@ export type RootStackParams = {
   ProfileDetails: undefined;
   Targets: undefined;
   MyCoach: undefined;
+  Badges: undefined;
   Memories: undefined;
   DataExport: undefined;
   DeleteAccount: undefined;

@@ -17,7 +17,7 @@ export const sizes = {
   centeredText: 300,
   icon: { xs: 14, sm: 17, md: 21, lg: 26, xl: 34 },
   badge: { xs: 28, sm: 36, md: 44, lg: 72 },
-  ring: { xs: 28, sm: 36, md: 92, lg: 128, xl: 260 },
+  ring: { xs: 28, sm: 36, medal: 62, md: 92, lg: 128, xl: 260 },
   logo: { sm: 32, lg: 60 },
 } as const;
 

@@ -9,18 +9,19 @@ import { Column } from './Stack';
 interface DividedListProps extends ViewProps {
   /** Draws a line above the first row too, which separates it from a header. */
   hasLeadingDivider?: boolean;
+  rowStyle?: ViewProps['style'];
   children: ReactNode;
 }
 
 /** Rows with a line between each two. */
-export function DividedList({ hasLeadingDivider, children, ...props }: DividedListProps) {
+export function DividedList({ hasLeadingDivider, rowStyle, children, ...props }: DividedListProps) {
   const divider = { borderTopWidth: sizes.border, borderTopColor: useTheme().colors.border };
   return (
     <Column {...props}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((row, index) => (
-          <Column key={row.key} style={(index > 0 || hasLeadingDivider) && divider}>
+          <Column key={row.key} style={[rowStyle, (index > 0 || hasLeadingDivider) && divider]}>
             {row}
           </Column>
         ))}

@@ -11,7 +11,7 @@ import { Column } from './Stack';
 import { useAnimatedProgress } from './useAnimatedProgress';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
-const STROKE_WIDTHS = { xs: 3, sm: 4, md: 9, lg: 12, xl: 19 };
+const STROKE_WIDTHS = { xs: 3, sm: 4, medal: 3, md: 9, lg: 12, xl: 19 };
 
 interface ProgressRingProps {
   /** From 0 to 1. */

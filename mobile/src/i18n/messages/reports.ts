@@ -5,8 +5,7 @@ export const reports = defineMessages({
     title: 'Letters',
     unread: 'New',
     unreadTab: '{{tab}}, new letter',
-    summary: 'Your day, every evening',
-    openList: 'See all letters',
+    summary: 'Every evening, Haru looks back on your day and writes you a letter.',
     empty: {
       title: 'Your first letter is on its way',
       message: 'Log anything today, and Haru will write to you at {{time}}.',
@@ -29,6 +28,7 @@ export const reports = defineMessages({
     loadOlder: 'Show older letters',
     share: 'Share this letter',
     greeting: 'Good evening,',
+    namedGreeting: 'Good evening, {{name}}.',
     suggestion: 'One thing for tomorrow',
     signature: 'Sleep well, Haru',
     figures: {
@@ -48,8 +48,7 @@ export const reports = defineMessages({
     title: 'Cartas',
     unread: 'Nueva',
     unreadTab: '{{tab}}, carta nueva',
-    summary: 'Tu día, cada noche',
-    openList: 'Ver todas las cartas',
+    summary: 'Cada noche, Haru repasa tu día y te escribe una carta.',
     empty: {
       title: 'Tu primera carta está en camino',
       message: 'Registra algo hoy y Haru te escribirá a las {{time}}.',
@@ -72,6 +71,7 @@ export const reports = defineMessages({
     loadOlder: 'Ver cartas anteriores',
     share: 'Compartir esta carta',
     greeting: 'Buenas noches:',
+    namedGreeting: 'Buenas noches, {{name}}:',
     suggestion: 'Una cosa para mañana',
     signature: 'Que descanses, Haru',
     figures: {
@@ -91,8 +91,7 @@ export const reports = defineMessages({
     title: '편지',
     unread: '새 편지',
     unreadTab: '{{tab}}, 새 편지',
-    summary: '매일 저녁 돌아보는 하루',
-    openList: '편지 모두 보기',
+    summary: '매일 저녁, Haru가 하루를 돌아보고 편지를 써요.',
     empty: {
       title: '첫 편지가 곧 도착해요',
       message: '오늘 무엇이든 기록하면 {{time}}에 Haru가 편지를 보내요.',
@@ -115,6 +114,7 @@ export const reports = defineMessages({
     loadOlder: '이전 편지 보기',
     share: '이 편지 공유하기',
     greeting: '오늘도 수고했어요.',
+    namedGreeting: '{{name}}님, 오늘도 수고했어요.',
     suggestion: '내일을 위한 한 가지',
     signature: '편안한 밤 보내세요. Haru 드림',
     figures: {
@@ -133,8 +133,7 @@ export const reports = defineMessages({
     title: '手紙',
     unread: '新着',
     unreadTab: '{{tab}}、新しい手紙',
-    summary: '毎晩届く、1日の振り返り',
-    openList: 'すべての手紙を見る',
+    summary: '毎晩、Haruが1日を振り返って手紙を書きます。',
     empty: {
       title: '最初の手紙がもうすぐ届きます',
       message: '今日なにか記録すると、{{time}}にHaruから手紙が届きます。',
@@ -157,6 +156,7 @@ export const reports = defineMessages({
     loadOlder: '以前の手紙を見る',
     share: 'この手紙を共有',
     greeting: 'こんばんは。',
+    namedGreeting: '{{name}}さん、こんばんは。',
     suggestion: '明日のためにひとつ',
     signature: 'おやすみなさい。Haruより',
     figures: {

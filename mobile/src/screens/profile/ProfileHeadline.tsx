@@ -7,13 +7,13 @@ import { Touchable } from '@/components/ui/Touchable';
 import { countDaysBetween, getLocalDate } from '@/domain/dates';
 import { joinDetails, preventLineBreaks } from '@/domain/text';
 import { useAccount } from '@/hooks/useAccount';
-import { useToday } from '@/hooks/useClock';
+import { useCalendarDate } from '@/hooks/useClock';
 import { spacing } from '@/theme/tokens';
 
 export function ProfileHeadline() {
   const { t } = useTranslation();
   const { displayName, createdAt, timezone, entitlement } = useAccount((account) => account);
-  const elapsedDayCount = countDaysBetween(getLocalDate(createdAt, timezone), useToday());
+  const elapsedDayCount = countDaysBetween(getLocalDate(createdAt, timezone), useCalendarDate());
   return (
     <Touchable
       accessibilityHint={t('myCoach.name.edit')}

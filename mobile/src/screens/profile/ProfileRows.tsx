@@ -12,7 +12,7 @@ export function ProfileRows() {
   const tracking = useTracking();
   return (
     <Card style={styles.card}>
-      <DividedList>
+      <DividedList rowStyle={styles.row}>
         {(tracking.calories || tracking.water) && <TargetsRow />}
         <MyCoachRow />
       </DividedList>
@@ -20,4 +20,7 @@ export function ProfileRows() {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xs },
+  row: { paddingVertical: spacing.xs },
+});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen } from '@/components/ui/screen/TabScreen';
 
+import { BadgesCard } from './BadgesCard';
 import { LockedFeatures } from './LockedFeatures';
 import { ProfileHeadline } from './ProfileHeadline';
 import { ProfileRows } from './ProfileRows';
@@ -23,6 +24,7 @@ export function ProfileScreen() {
       }
     >
       <ReportsCard />
+      <BadgesCard />
       <ProfileRows />
       <LockedFeatures />
     </TabScreen>

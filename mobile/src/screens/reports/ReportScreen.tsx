@@ -12,6 +12,7 @@ import { useServices } from '@/services/services';
 
 import { ReportMetricTiles } from './ReportMetricTiles';
 import { ReportText } from './ReportText';
+import { useGreeting } from './useGreeting';
 import { useOpenedReport } from './useOpenedReport';
 
 const LONG_DATE: Intl.DateTimeFormatOptions = { weekday: 'long', month: 'long', day: 'numeric' };
@@ -49,9 +50,10 @@ function ShareButton({ title, report }: { title: string; report: Report }) {
   const { t } = useTranslation();
   const { device } = useServices();
   const { reportOutcome } = useWrites();
+  const greeting = useGreeting();
   const paragraphs = [
     title,
-    t('reports.greeting'),
+    greeting,
     report.body,
     `${t('reports.suggestion')}\n${report.suggestion}`,
     t('reports.signature'),

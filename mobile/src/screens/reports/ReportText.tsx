@@ -9,12 +9,15 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/theme/tokens';
 
+import { useGreeting } from './useGreeting';
+
 export function ReportText({ report }: { report: Report }) {
   const { t } = useTranslation();
+  const greeting = useGreeting();
   return (
     <Card style={styles.card}>
       <Text variant="subtitle" role="heading">
-        {t('reports.greeting')}
+        {greeting}
       </Text>
       {report.body.split('\n\n').map((paragraph, index) => (
         <Text key={index} variant="letter" selectable>

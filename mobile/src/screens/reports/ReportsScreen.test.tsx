@@ -31,6 +31,22 @@ test('a report shows its suggestion and only the metrics that were logged', asyn
   expect(screen.queryByText('of 8 glasses')).toBeNull();
 });
 
+test('a report omits the metrics of a hidden topic', async () => {
+  await openReports([buildReport()], { ...PRO_MAX, calorieTracking: false });
+
+  await pressControl(/You ran/);
+
+  expect(screen.queryByText('1,840')).toBeNull();
+});
+
+test('the greeting has the display name as plain text', async () => {
+  await openReports([buildReport()], { ...PRO_MAX, displayName: '$t(common.save) {{name}}' });
+
+  await pressControl(/You ran/);
+
+  expect(screen.getByText('Good evening, $t(common.save) {{name}}.')).toBeVisible();
+});
+
 test('opening a report marks it as read', async () => {
   const { api } = await openReports([buildReport()]);
   expect(screen.getByText('New')).toBeVisible();

@@ -3,13 +3,13 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RETAINED_REPORT_COUNT } from '@/api/generated/constants';
-import { ReportPreview } from '@/components/reports/ReportPreview';
 import { useReports } from '@/components/reports/useReports';
 import { StackScreen } from '@/components/ui/screen/StackScreen';
 import { spacing } from '@/theme/tokens';
 
 import { NoReports } from './NoReports';
 import { OlderReports } from './OlderReports';
+import { ReportListItem } from './ReportListItem';
 import { ReportsNotice } from './ReportsNotice';
 
 export function ReportsScreen() {
@@ -24,7 +24,9 @@ export function ReportsScreen() {
       ) : (
         <FlatList
           data={reports}
-          renderItem={({ item }) => <ReportPreview report={item} />}
+          renderItem={({ item, index }) => (
+            <ReportListItem reports={reports} report={item} index={index} />
+          )}
           ListHeaderComponent={ReportsNotice}
           ListFooterComponent={oldestRetained && <OlderReports before={oldestRetained.date} />}
           contentContainerStyle={[styles.list, bottomInset]}
@@ -35,5 +37,5 @@ export function ReportsScreen() {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  list: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

@@ -1,0 +1,46 @@
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { readData, type ApiClient } from '@/api/client';
+import { toFailure } from '@/api/errors';
+import { listTrackedBadges, listUnclaimedNames } from '@/domain/badges/badges';
+import { useAccountSession } from '@/hooks/useAuth';
+import { useToday } from '@/hooks/useClock';
+import { useTracking } from '@/hooks/useTracking';
+
+export function buildBadgesQuery(api: ApiClient) {
+  return queryOptions({
+    queryKey: ['user', 'badges'] as const,
+    queryFn: () => readData(api.GET('/badges')),
+  });
+}
+
+/** Fills the cache at launch and on each new day, for the tab's dot and for offline use. */
+export function usePrefetchBadges(): void {
+  const { api } = useAccountSession();
+  const queryClient = useQueryClient();
+  const today = useToday();
+  useEffect(() => {
+    void queryClient.prefetchQuery(buildBadgesQuery(api));
+  }, [api, queryClient, today]);
+}
+
+/**
+ * Returns the badges of the tracked topics. While `isVisible` is false it reads only the cache,
+ * so that a write causes no request.
+ */
+export function useBadges({ isVisible }: { isVisible: boolean }) {
+  const { api } = useAccountSession();
+  const tracking = useTracking();
+  const { data, error, refetch } = useQuery({ ...buildBadgesQuery(api), enabled: isVisible });
+  return {
+    badges: data && listTrackedBadges(data, tracking),
+    failure: error && toFailure(error),
+    refetch,
+  };
+}
+
+export function useHasUnclaimedBadge(): boolean {
+  const { badges = [] } = useBadges({ isVisible: false });
+  return listUnclaimedNames(badges).length > 0;
+}
