@@ -5,12 +5,13 @@ from datetime import timedelta
 
 from app.data import crisis_signals
 from app.domain import diary_date, limits, preferences, units
-from app.domain.account import calorie_target
+from app.domain.account import calorie_target, calorie_text
 from app.domain.billing import tiers
 from app.domain.chat import memories
 from app.domain.entries import workout_energy
 from app.domain.foods import saved_foods
 from app.domain.goals import goals
+from app.domain.queries import queries
 from app.domain.strength import exercises, sets
 from app.domain.sync import records, retention
 from app.locales import crisis, legal, queries
@@ -29,6 +30,8 @@ SHARED_CONSTANTS = {
     "AI_CONSENT_VERSION": preferences.AI_CONSENT_VERSION,
     "ASSISTED_EXERCISE_IDS": sets.ASSISTED_EXERCISE_IDS,
     "BASIC_DAILY_AI_LIMIT": tiers.TIER_DEFINITIONS[tiers.Tier.BASIC].daily_ai_limit,
+    "CALORIE_METRICS": queries.CALORIE_METRICS,
+    "CALORIE_TERM_PATTERN": calorie_text.CALORIE_TERM_PATTERN,
     "CM_PER_INCH": units.CM_PER_INCH,
     "CRISIS_PATTERNS_BY_LOCALE": crisis_signals.PATTERNS_BY_LOCALE,
     "CRISIS_REPLIES": crisis.CRISIS_REPLIES,
@@ -68,6 +71,7 @@ SHARED_CONSTANTS = {
     "RETAINED_MESSAGE_COUNT": retention.RETAINED_MESSAGE_COUNT,
     "RETAINED_REPORT_COUNT": retention.RETAINED_REPORT_COUNT,
     "SAVED_FOOD_ID_PREFIX": saved_foods.SAVED_FOOD_ID_PREFIX,
+    "SENTENCE_BOUNDARY_PATTERN": calorie_text.SENTENCE_BOUNDARY_PATTERN,
     "STRENGTH_ACTIVITY_ID": exercises.STRENGTH_ACTIVITY_ID,
     "TERMS_EFFECTIVE_DATE": legal.TERMS_OF_USE.effective_date.isoformat(),
     "TERMS_MESSAGES": build_messages(legal.TERMS_OF_USE),

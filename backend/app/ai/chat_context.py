@@ -11,31 +11,33 @@ from app.domain.preferences import CoachTone, Locale, Sex, Units
 class ProfileContext(BaseModel):
     sex: Sex
     age: int
-    height_cm: int
-    goal_weight_kg: float
+    height_cm: int | None = None
+    goal_weight_kg: float | None = None
     preferences: list[str]
 
 
 class DayContext(BaseModel):
-    kcal_in: int = 0
-    protein_g: int = 0
-    glasses: int = 0
-    workout_min: int = 0
+    """The figures of a hidden topic are None, here and in the other summaries."""
+
+    kcal_in: int | None = 0
+    protein_g: int | None = 0
+    glasses: int | None = 0
+    workout_min: int | None = 0
     steps: int | None = None
     sleep_min: int | None = None
 
 
 class TodayContext(DayContext):
-    kcal_target: int
-    glasses_target: int
+    kcal_target: int | None
+    glasses_target: int | None
 
 
 class WeekContext(BaseModel):
     """Today and the 6 days before. An average excludes the days without that metric."""
 
     logged_days: int = 0
-    workouts: int = 0
-    workout_min: int = 0
+    workouts: int | None = 0
+    workout_min: int | None = 0
     average_kcal_in: int | None = None
     average_glasses: int | None = None
     weight_change_kg: float | None = None
@@ -82,6 +84,8 @@ class ChatContext(BaseModel):
     tone: CoachTone = CoachTone.WARM
     units: Units
     may_recommend: bool
+    never_mention: list[str] | None = None
+    """The topics that the user hides."""
     today: TodayContext
     week: WeekContext | None = None
     yesterday: DayContext | None = None

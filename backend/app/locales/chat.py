@@ -89,3 +89,10 @@ FASTING_SAFETY_NOTES = {
     Locale.JA: "断食は誰にでも合うものではありません。妊娠中の方、糖尿病や摂食障害のある方は"
     "先に医師に相談し、体調が悪いときは中止してください。",
 }
+
+HIDDEN_NUMBERS_REPLIES = {
+    Locale.EN: "You've chosen to hide those numbers. You can change that in What I track.",
+    Locale.ES: "Elegiste ocultar esas cifras. Puedes cambiarlo en Lo que registro.",
+    Locale.KO: "그 숫자는 숨겨 두셨어요. '기록할 항목'에서 바꿀 수 있어요.",
+    Locale.JA: "その数値は非表示になっています。「記録する項目」で変更できます。",
+}

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from babel.lists import format_list
 from babel.numbers import format_decimal
 
+from app.domain.account.tracking import Tracking
 from app.domain.preferences import Locale, Preference
 
 
@@ -13,7 +14,9 @@ from app.domain.preferences import Locale, Preference
 class GreetingText:
     welcome: str
     focus: str
+    target: str
     invitation: str
+    wellbeing_invitation: str
     preferences: dict[Preference, str]
 
 
@@ -21,7 +24,9 @@ GREETING_TEXTS = {
     Locale.EN: GreetingText(
         welcome="Hi, I'm Haru. It's good to meet you!",
         focus="You'd like to {preferences}. We'll take it one day at a time.",
-        invitation="Your daily target is {kcal} kcal. Just tell me what you eat, drink or do.",
+        target="Your daily target is {kcal} kcal. ",
+        invitation="Just tell me what you eat, drink or do.",
+        wellbeing_invitation="Just tell me how you slept and how you feel.",
         preferences={
             Preference.EAT_LESS_SUGAR: "eat less sugar",
             Preference.MOVE_MORE: "move more",
@@ -34,7 +39,9 @@ GREETING_TEXTS = {
     Locale.ES: GreetingText(
         welcome="Hola, soy Haru. ¡Qué gusto conocerte!",
         focus="Quieres {preferences}. Iremos día a día.",
-        invitation="Tu objetivo diario es de {kcal} kcal. Cuéntame qué comes, bebes o haces.",
+        target="Tu objetivo diario es de {kcal} kcal. ",
+        invitation="Cuéntame qué comes, bebes o haces.",
+        wellbeing_invitation="Cuéntame cómo dormiste y cómo te sientes.",
         preferences={
             Preference.EAT_LESS_SUGAR: "tomar menos azúcar",
             Preference.MOVE_MORE: "moverte más",
@@ -47,7 +54,9 @@ GREETING_TEXTS = {
     Locale.KO: GreetingText(
         welcome="안녕하세요, Haru예요. 만나서 반가워요!",
         focus="{preferences}에 관심이 있으시군요. 하루씩 함께해요.",
-        invitation="하루 목표는 {kcal}kcal예요. 먹고 마시고 움직인 일을 편하게 말해 주세요.",
+        target="하루 목표는 {kcal}kcal예요. ",
+        invitation="먹고 마시고 움직인 일을 편하게 말해 주세요.",
+        wellbeing_invitation="잠은 어땠는지, 기분은 어떤지 편하게 말해 주세요.",
         preferences={
             Preference.EAT_LESS_SUGAR: "당 줄이기",
             Preference.MOVE_MORE: "더 움직이기",
@@ -60,7 +69,9 @@ GREETING_TEXTS = {
     Locale.JA: GreetingText(
         welcome="はじめまして、Haruです。よろしくお願いします！",
         focus="気になっているのは、{preferences}ですね。1日ずつ進めましょう。",
-        invitation="1日の目標は{kcal}kcalです。食べたものや運動を、気軽に話してください。",
+        target="1日の目標は{kcal}kcalです。",
+        invitation="食べたものや運動を、気軽に話してください。",
+        wellbeing_invitation="睡眠や気分のことを、気軽に話してください。",
         preferences={
             Preference.EAT_LESS_SUGAR: "糖分の量",
             Preference.MOVE_MORE: "運動",
@@ -73,11 +84,20 @@ GREETING_TEXTS = {
 }
 
 
-def build_greeting(locale: Locale, preferences: Collection[Preference], calorie_target: int) -> str:
+def build_greeting(
+    locale: Locale,
+    preferences: Collection[Preference],
+    tracking: Tracking,
+    calorie_target: int | None,
+) -> str:
     text = GREETING_TEXTS[locale]
     phrases = [phrase for name, phrase in text.preferences.items() if name in preferences]
     lines = [text.welcome]
     if phrases:
         lines.append(text.focus.format(preferences=format_list(phrases, locale=locale)))
-    lines.append(text.invitation.format(kcal=format_decimal(calorie_target, locale=locale)))
+    invitation = text.invitation if tracking.meals else text.wellbeing_invitation
+    if tracking.calories and calorie_target:
+        kcal = format_decimal(calorie_target, locale=locale)
+        invitation = text.target.format(kcal=kcal) + invitation
+    lines.append(invitation)
     return "\n".join(lines)

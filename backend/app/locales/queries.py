@@ -82,6 +82,13 @@ UNIT_NAMES = {
 """A bar separates the singular from the plural."""
 
 PHRASES = {
+    "hidden": build_texts("Hidden", "Oculto", "숨김", "非表示"),
+    "switched_off": build_texts(
+        "Switched off in What I track",
+        "Desactivado en Lo que registro",
+        "'기록할 항목'에서 꺼져 있어요",
+        "「記録する項目」でオフになっています",
+    ),
     "lifted": build_texts("lifted", "levantados", "들어 올린 무게", "挙げた重量"),
     "one_rep_max": build_texts(
         "Estimated one-rep max: {weight}",

@@ -12,13 +12,14 @@ class Profile(UserOwnedRow):
 
     sex: Mapped[Sex]
     birth_year: Mapped[int]
-    height_cm: Mapped[float]
-    start_weight_kg: Mapped[float]
-    goal_weight_kg: Mapped[float]
+    height_cm: Mapped[float | None]
+    """Null if onboarding skipped it, as are the weights, the body type and the activity level."""
+    start_weight_kg: Mapped[float | None]
+    goal_weight_kg: Mapped[float | None]
     goal_weight_set_at: Mapped[datetime | None]
     """Progress starts from the weight at this time, or from `start_weight_kg` if it is null."""
-    body_type: Mapped[BodyType]
-    activity_level: Mapped[ActivityLevel]
+    body_type: Mapped[BodyType | None]
+    activity_level: Mapped[ActivityLevel | None]
     preferences: Mapped[list[str]]
     cycle_tracking: Mapped[bool] = mapped_column(default=False)
     cycle_predictions_paused: Mapped[bool] = mapped_column(default=False)

@@ -22,7 +22,7 @@ router = APIRouter(tags=["goals"])
 async def propose_goals(context: ReadOnlyContext) -> GoalProposals:
     profile = await profiles.get_profile(context)
     body = await profiles.load_body_measurements(context)
-    return await goal_proposals.propose_goals(context, profile, body)
+    return await goal_proposals.propose_goals(context, profile, body, context.user.tracking)
 
 
 @router.get("/goals/progress")

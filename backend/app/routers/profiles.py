@@ -20,7 +20,7 @@ async def preview_profile(context: Context, body: ProfileWrite) -> ProfilePrevie
 
 
 @router.get("/calorie-target")
-async def read_calorie_proposal(context: ReadOnlyContext) -> CalorieProposalRead:
+async def read_calorie_proposal(context: ReadOnlyContext) -> CalorieProposalRead | None:
     return await profiles.read_calorie_proposal(context)
 
 

@@ -1,8 +1,9 @@
-from typing import Annotated
+from typing import Annotated, Self
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from app.domain.account.calorie_target import MAX_TARGET_KCAL, CalorieBasis
+from app.domain.account.tracking import TRACKING_BY_PRESET, TrackingPreset
 from app.domain.habits.fasting import FastPlan
 from app.domain.preferences import ActivityLevel, BodyType, Preference, Sex
 from app.schemas.base import Schema, WallTime, WeightKg
@@ -24,12 +25,21 @@ class ProfileWrite(Schema):
 
     sex: Sex
     birth_year: BirthYear
-    height_cm: HeightCm
-    weight_kg: WeightKg
-    goal_weight_kg: WeightKg
-    body_type: BodyType
-    activity_level: ActivityLevel
+    height_cm: HeightCm | None = None
+    weight_kg: WeightKg | None = None
+    goal_weight_kg: WeightKg | None = None
+    body_type: BodyType | None = None
+    activity_level: ActivityLevel | None = None
     preferences: Preferences
+    tracking_preset: TrackingPreset = TrackingPreset.EVERYTHING
+    """Sets the account's tracking switches when the profile is created."""
+
+    @model_validator(mode="after")
+    def require_body_answers(self) -> Self:
+        has_calories = TRACKING_BY_PRESET[self.tracking_preset].calories
+        if has_calories and None in self.model_dump().values():
+            raise ValueError(f"trackingPreset {self.tracking_preset} requires every answer.")
+        return self
 
 
 class CalorieProposalRead(Schema):
@@ -38,18 +48,19 @@ class CalorieProposalRead(Schema):
 
 
 class ProfilePreview(Schema):
-    calories: CalorieProposalRead
+    calories: CalorieProposalRead | None
+    """Null if the answers do not determine a target."""
     goals: GoalProposals
 
 
 class ProfileRead(Schema):
     sex: Sex
     birth_year: int
-    height_cm: float
-    start_weight_kg: float
-    goal_weight_kg: float
-    body_type: BodyType
-    activity_level: ActivityLevel
+    height_cm: float | None
+    start_weight_kg: float | None
+    goal_weight_kg: float | None
+    body_type: BodyType | None
+    activity_level: ActivityLevel | None
     preferences: list[Preference]
     cycle_tracking: bool
     cycle_predictions_paused: bool

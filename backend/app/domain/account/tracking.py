@@ -1,6 +1,9 @@
 """What the user has chosen to track. A hidden topic keeps its records."""
 
-from dataclasses import dataclass
+from dataclasses import asdict, dataclass
+from enum import StrEnum, auto
+
+from app.domain.account.calorie_text import remove_calorie_sentences
 
 
 @dataclass(frozen=True)
@@ -18,3 +21,33 @@ class Tracking:
     sleep: bool = True
     steps: bool = True
     fasting: bool = True
+
+    def list_hidden_topics(self) -> list[str]:
+        return [topic for topic, is_shown in asdict(self).items() if not is_shown]
+
+    def redact_text(self, text: str) -> str:
+        """Return the model's `text` as this user may see it. The result can be empty."""
+        return text if self.calories else remove_calorie_sentences(text)
+
+
+class TrackingPreset(StrEnum):
+    """The choices that onboarding offers."""
+
+    EVERYTHING = auto()
+    HABITS = auto()
+    WELLBEING = auto()
+
+
+TRACKING_BY_PRESET = {
+    TrackingPreset.EVERYTHING: Tracking(),
+    TrackingPreset.HABITS: Tracking(calories=False, weight=False, fasting=False),
+    TrackingPreset.WELLBEING: Tracking(
+        meals=False,
+        calories=False,
+        weight=False,
+        workouts=False,
+        water=False,
+        steps=False,
+        fasting=False,
+    ),
+}

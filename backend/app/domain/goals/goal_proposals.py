@@ -4,6 +4,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from enum import StrEnum, auto
 
+from app.domain.account.tracking import Tracking
 from app.domain.goals.goals import GoalMetric
 from app.domain.preferences import ActivityLevel, BodyType, Preference
 
@@ -76,6 +77,8 @@ DEFAULT_KINDS_BY_BODY_TYPE = {
     BodyType.ATHLETIC: [GoalKind.WORKOUT, GoalKind.BEDTIME],
     BodyType.FULL: [GoalKind.WORKOUT, GoalKind.MEALS],
 }
+FALLBACK_KINDS = [GoalKind.SLEEP, GoalKind.STEPS, GoalKind.WATER, GoalKind.MEALS, GoalKind.BEDTIME]
+"""For a user who hides every default kind. The first allowed one is proposed."""
 
 WORKOUT_MINUTES_BY_ACTIVITY_LEVEL = {
     ActivityLevel.SEDENTARY: 15,
@@ -83,6 +86,22 @@ WORKOUT_MINUTES_BY_ACTIVITY_LEVEL = {
     ActivityLevel.MODERATE: 30,
     ActivityLevel.HIGH: 40,
 }
+
+
+def is_kind_tracked(kind: GoalKind, tracking: Tracking) -> bool:
+    """A bedtime goal is checked in by hand, so that every user has at least one kind."""
+    return {
+        GoalKind.WATER: tracking.water,
+        GoalKind.WORKOUT: tracking.workouts,
+        GoalKind.STEPS: tracking.steps,
+        GoalKind.MEALS: tracking.meals,
+        GoalKind.PROTEIN: tracking.calories,
+        GoalKind.SUGAR: tracking.calories,
+        GoalKind.BEDTIME: True,
+        GoalKind.SLEEP: tracking.sleep,
+        GoalKind.LAST_MEAL: tracking.fasting,
+        GoalKind.FASTING: tracking.fasting,
+    }[kind]
 
 
 def find_allowed_kind(
@@ -98,8 +117,10 @@ def list_preferred_kinds(preferences: Collection[str]) -> list[GoalKind]:
     return [kind for preference, kind in KINDS_BY_PREFERENCE.items() if preference in preferences]
 
 
-def choose_workout_minutes(activity_level: ActivityLevel, body_type: BodyType) -> float:
-    minutes = WORKOUT_MINUTES_BY_ACTIVITY_LEVEL[activity_level]
+def choose_workout_minutes(
+    activity_level: ActivityLevel | None, body_type: BodyType | None
+) -> float:
+    minutes = WORKOUT_MINUTES_BY_ACTIVITY_LEVEL[activity_level or ActivityLevel.LIGHT]
     if body_type == BodyType.ATHLETIC:
         return _find_next_level(GOAL_DEFINITIONS[GoalKind.WORKOUT].levels, minutes)
     return minutes

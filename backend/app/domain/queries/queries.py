@@ -2,6 +2,8 @@
 
 from enum import StrEnum, auto
 
+from app.domain.account.tracking import Tracking
+
 
 class QueryMetric(StrEnum):
     KCAL = auto()
@@ -63,6 +65,24 @@ class QueryTopic(StrEnum):
     GOALS = auto()
     PROMISES = auto()
     CYCLE = auto()
+
+
+CALORIE_METRICS = (
+    QueryMetric.KCAL,
+    QueryMetric.PROTEIN,
+    QueryMetric.CARBS,
+    QueryMetric.FAT,
+    QueryMetric.SUGAR,
+    QueryMetric.KCAL_BURNED,
+    QueryMetric.LEFT_TODAY,
+)
+
+
+def is_query_hidden(metric: QueryMetric, topic: QueryTopic, tracking: Tracking) -> bool:
+    if metric in CALORIE_METRICS and not tracking.calories:
+        return True
+    tracked_topic = QueryTopic.WEIGHT if topic == QueryTopic.MEASUREMENTS else topic
+    return tracked_topic in tracking.list_hidden_topics()
 
 
 class Measure(StrEnum):

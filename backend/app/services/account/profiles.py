@@ -33,28 +33,34 @@ def require_adult(context: UserContext, birth_year: int) -> None:
 
 
 def build_body_measurements(
-    context: UserContext, profile: Profile | ProfileWrite, weight_kg: float
-) -> BodyMeasurements:
+    context: UserContext, profile: Profile | ProfileWrite, weight_kg: float | None
+) -> BodyMeasurements | None:
+    """Return None if an answer is missing. Without a goal weight, the goal is to maintain."""
+    if weight_kg is None or profile.height_cm is None or profile.activity_level is None:
+        return None
     return BodyMeasurements(
         sex=profile.sex,
         age_years=context.today.year - profile.birth_year,
         height_cm=profile.height_cm,
         weight_kg=weight_kg,
-        goal_weight_kg=profile.goal_weight_kg,
+        goal_weight_kg=profile.goal_weight_kg or weight_kg,
         activity_level=profile.activity_level,
     )
 
 
-async def load_body_measurements(context: UserContext) -> BodyMeasurements:
+async def load_body_measurements(context: UserContext) -> BodyMeasurements | None:
     """Return the stored profile's measurements with the latest logged weight."""
     profile = await get_profile(context)
     weight_kg = await find_latest_weight_kg(context) or profile.start_weight_kg
     return build_body_measurements(context, profile, weight_kg)
 
 
-async def read_calorie_proposal(context: UserContext) -> CalorieProposalRead:
-    body = await load_body_measurements(context)
-    return CalorieProposalRead.model_validate(propose_calorie_target(body))
+async def read_calorie_proposal(context: UserContext) -> CalorieProposalRead | None:
+    return build_calorie_proposal(await load_body_measurements(context))
+
+
+def build_calorie_proposal(body: BodyMeasurements | None) -> CalorieProposalRead | None:
+    return CalorieProposalRead.model_validate(propose_calorie_target(body)) if body else None
 
 
 async def update_profile(context: UserContext, patch: ProfilePatch) -> None:

@@ -5,6 +5,7 @@ from collections.abc import Callable
 from pydantic import BaseModel, JsonValue
 from pydantic_core import from_json
 
+from app.domain.account.calorie_text import remove_calorie_sentences
 from app.domain.limits import MAX_ENTRIES_PER_MESSAGE, MAX_MESSAGE_LENGTH
 from app.schemas.chat_events import ChatCardEvent, ChatStartEvent, ChatTextEvent, ProgressEvent
 from app.services.chat.answer import describe_operation
@@ -28,8 +29,11 @@ def _parse_partial_answer(answer_json: str) -> _PartialAnswer:
 class AnswerProgress:
     """Emits each operation and each part of the reply once per model call."""
 
-    def __init__(self, emit_event: Callable[[ProgressEvent], None]) -> None:
+    def __init__(
+        self, emit_event: Callable[[ProgressEvent], None], *, shows_calories: bool = True
+    ) -> None:
         self._emit_event = emit_event
+        self._shows_calories = shows_calories
         self._emitted = _PartialAnswer()
 
     def handle_text(self, answer_json: str) -> None:
@@ -42,6 +46,8 @@ class AnswerProgress:
         except ValueError:
             # The complete answer is validated, and retried if necessary, when the call ends.
             return
+        if not self._shows_calories:
+            answer.reply = remove_calorie_sentences(answer.reply, is_partial=True)
         for operation in answer.operations[len(self._emitted.operations) : MAX_ENTRIES_PER_MESSAGE]:
             if card := describe_operation(operation):
                 self._emit_event(ChatCardEvent(card=card))

@@ -40,7 +40,7 @@ async def save_answered_exchange(turn: ChatTurnContext, answer: ChatAnswer) -> R
     reply_fields = {
         "text": choose_reply_text(turn, answer, applied),
         "cards": applied.cards,
-        **choose_chips(turn.user_state, answer, applied, records)._asdict(),
+        **choose_chips(turn, answer, applied, records)._asdict(),
     }
     messages = await _save_messages(turn.context, turn.request, reply_fields)
     records.messages = collect_records(messages).messages

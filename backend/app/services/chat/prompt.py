@@ -17,6 +17,7 @@ from app.ai.chat_context import (
     WeekContext,
 )
 from app.ai.chat_prompt import build_chat_prompt, list_instruction_variants
+from app.domain.account.tracking import Tracking
 from app.domain.billing.tiers import Feature
 from app.domain.chat.messages import MessageRole
 from app.domain.stats.day_totals import DayTotals
@@ -33,6 +34,7 @@ from app.schemas.messages import AnyCard, MessageRead
 from app.schemas.mood_days import MoodDayRead
 from app.schemas.profiles import ProfileRead
 from app.schemas.promises import PromiseRead
+from app.services.chat.hidden_topics import remove_hidden_topics
 from app.services.chat.operations.registry import OPERATIONS
 from app.services.chat.record_types import RECORD_TYPES, TaggedRecord
 from app.services.chat.user_state import UserState
@@ -51,7 +53,8 @@ INSTRUCTION_VARIANTS = list_instruction_variants(item.prompt for item in OPERATI
 def build_prompt(
     context: UserContext, user_state: UserState, message: PromptMessage
 ) -> list[PromptMessage]:
-    return build_chat_prompt(INSTRUCTION_VARIANTS, _describe_user(context, user_state), message)
+    chat_context = remove_hidden_topics(_describe_user(context, user_state), context.user.tracking)
+    return build_chat_prompt(INSTRUCTION_VARIANTS, chat_context, message)
 
 
 def _describe_user(context: UserContext, user_state: UserState) -> ChatContext:
@@ -80,7 +83,7 @@ def _describe_user(context: UserContext, user_state: UserState) -> ChatContext:
             SavedFoodContext(name=food.name, brand=food.brand) for food in user_state.saved_foods
         ],
         recent_entries=[
-            _describe_record(index, recent, today)
+            _describe_record(index, recent, today, context.user.tracking)
             for index, recent in enumerate(user_state.recent_records)
         ],
         memories={index: memory.fact for index, memory in enumerate(user_state.memories)},
@@ -120,8 +123,8 @@ def _describe_profile(profile: ProfileRead, today: date) -> ProfileContext:
     return ProfileContext(
         sex=profile.sex,
         age=today.year - profile.birth_year,
-        height_cm=round(profile.height_cm),
-        goal_weight_kg=round(profile.goal_weight_kg, 1),
+        height_cm=round(profile.height_cm) if profile.height_cm else None,
+        goal_weight_kg=round(profile.goal_weight_kg, 1) if profile.goal_weight_kg else None,
         preferences=profile.preferences,
     )
 
@@ -177,7 +180,9 @@ def _describe_active_fast(user_state: UserState) -> FastContext | None:
     return FastContext(plan=user_state.active_fast.plan, elapsed_hours=round(elapsed_hours, 1))
 
 
-def _describe_record(index: int, recent: TaggedRecord, today: date) -> EntryContext:
+def _describe_record(
+    index: int, recent: TaggedRecord, today: date, tracking: Tracking
+) -> EntryContext:
     record = recent.record
     kind = RECORD_TYPES[recent.collection].kind
     entry = EntryContext(index=index, kind=kind, summary=_summarize_record(record))
@@ -185,6 +190,8 @@ def _describe_record(index: int, recent: TaggedRecord, today: date) -> EntryCont
         entry.day = DAY_NAMES.get((today - record.local_date).days, record.local_date.isoformat())
     if isinstance(record, EntryRead) and record.is_draft:
         entry.is_draft = True
+    if isinstance(record, MealRead) and tracking.calories:
+        entry.summary += f", {record.kcal} kcal"
     if isinstance(record, MealRead):
         entry.items = [
             ItemContext(
@@ -198,7 +205,7 @@ def _describe_record(index: int, recent: TaggedRecord, today: date) -> EntryCont
 def _summarize_record(record: RecordRead) -> str:
     match record:
         case MealRead():
-            return f"{record.meal_type}, {record.kcal} kcal"
+            return record.meal_type
         case WorkoutRead() if record.exercises:
             exercises = ", ".join(
                 f"{_truncate_name(item.name)} {sum(not each.is_warm_up for each in item.sets)} sets"

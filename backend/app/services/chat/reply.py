@@ -39,8 +39,8 @@ class Chips(NamedTuple):
 def choose_reply_text(turn: ChatTurnContext, answer: ChatAnswer, applied: AppliedOperations) -> str:
     locale = answer.language or turn.context.user.locale
     overrides = [texts[locale] for texts in _list_overrides(applied)]
-    fallback = replies.DONE_REPLIES if applied.cards else replies.NOT_UNDERSTOOD_REPLIES
-    text = "\n".join(overrides) or answer.reply or fallback[locale]
+    reply = turn.context.user.tracking.redact_text(answer.reply)
+    text = "\n".join(overrides) or reply or _choose_fallback(answer, applied)[locale]
 
     profile = turn.user_state.profile
     has_accepted_note = profile is not None and profile.fasting_note_accepted
@@ -58,15 +58,23 @@ def replace_choice_request(text: str, applied: AppliedOperations) -> str:
 
 
 def choose_chips(
-    user_state: UserState, answer: ChatAnswer, applied: AppliedOperations, records: RecordSet
+    turn: ChatTurnContext, answer: ChatAnswer, applied: AppliedOperations, records: RecordSet
 ) -> Chips:
     """`records` are the ones on the cards of `applied`."""
-    texts = list(dict.fromkeys(filter(None, answer.suggestions)))
+    tracking = turn.context.user.tracking
+    texts = list(dict.fromkeys(filter(None, map(tracking.redact_text, answer.suggestions))))
     actions = [ChipAction(text) for text in texts if text in MODEL_CHOSEN_ACTIONS]
-    if _has_meal_during_fast(user_state, applied, records):
+    if _has_meal_during_fast(turn.user_state, applied, records):
         actions.insert(0, ChipAction.END_FAST)
     suggestions = [text for text in texts if text not in list(ChipAction)]
     return Chips(suggestions[:MAX_CHIP_COUNT], actions[:MAX_CHIP_COUNT])
+
+
+def _choose_fallback(answer: ChatAnswer, applied: AppliedOperations) -> dict[Locale, str]:
+    """Return the texts for a reply that is empty, or of which redaction left nothing."""
+    if applied.cards:
+        return replies.DONE_REPLIES
+    return replies.HIDDEN_NUMBERS_REPLIES if answer.reply else replies.NOT_UNDERSTOOD_REPLIES
 
 
 def _list_overrides(applied: AppliedOperations) -> list[dict[Locale, str]]:

@@ -45,5 +45,7 @@ async def answer_message(
     async def save_answer(context: UserContext, answer: ChatAnswer) -> RecordSet:
         return await save_answered_exchange(ChatTurnContext(context, request, user_state), answer)
 
-    on_text = AnswerProgress(on_progress).handle_text if on_progress else ignore_text
+    shows_calories = context.user.tracking.calories
+    progress = on_progress and AnswerProgress(on_progress, shows_calories=shows_calories)
+    on_text = progress.handle_text if progress else ignore_text
     return await complete_ai_use(runtime, reservation, prompt, ChatAnswer, save_answer, on_text)

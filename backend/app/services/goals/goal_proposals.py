@@ -4,9 +4,11 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 
 from app.domain.account.calorie_target import BodyMeasurements
+from app.domain.account.tracking import Tracking
 from app.domain.billing.tiers import Feature
 from app.domain.goals.goal_proposals import (
     DEFAULT_KINDS_BY_BODY_TYPE,
+    FALLBACK_KINDS,
     GOAL_DEFINITIONS,
     MAX_MET_DAYS_FOR_EASIER,
     GoalAdjustment,
@@ -14,6 +16,7 @@ from app.domain.goals.goal_proposals import (
     adjust_level,
     choose_workout_minutes,
     find_allowed_kind,
+    is_kind_tracked,
     list_preferred_kinds,
 )
 from app.domain.goals.goals import (
@@ -22,7 +25,7 @@ from app.domain.goals.goals import (
     TARGET_RANGES,
     GoalMetric,
 )
-from app.domain.preferences import Locale
+from app.domain.preferences import BodyType, Locale
 from app.locales.goals import build_goal_title, identify_goal
 from app.models.goals import Goal
 from app.models.profiles import Profile
@@ -41,6 +44,7 @@ class _ProposalBuilder:
     starting_levels: dict[GoalKind, float]
     is_restriction_safe: bool
     has_fasting_timer: bool
+    tracking: Tracking
 
     def build_new_goals(self, kinds: Iterable[GoalKind]) -> list[GoalProposal]:
         allowed_kinds = dict.fromkeys(filter(None, map(self.find_allowed_kind, kinds)))
@@ -64,6 +68,8 @@ class _ProposalBuilder:
         return proposal
 
     def find_allowed_kind(self, kind: GoalKind) -> GoalKind | None:
+        if not is_kind_tracked(kind, self.tracking):
+            return None
         return find_allowed_kind(
             kind,
             is_restriction_safe=self.is_restriction_safe,
@@ -84,13 +90,17 @@ class _ProposalBuilder:
 
 
 async def propose_goals(
-    context: UserContext, profile: Profile | ProfileWrite, body: BodyMeasurements
+    context: UserContext,
+    profile: Profile | ProfileWrite,
+    body: BodyMeasurements | None,
+    tracking: Tracking,
 ) -> GoalProposals:
     """Continue the last week's goals, and fill the set from the preferences unless it was hard."""
     builder = _ProposalBuilder(
         locale=context.user.locale,
         starting_levels=await _load_starting_levels(context, profile),
-        is_restriction_safe=body.is_restriction_safe,
+        is_restriction_safe=body is not None and body.is_restriction_safe,
+        tracking=tracking,
         has_fasting_timer=context.has_feature(Feature.FASTING),
     )
     last_goals = await list_last_closed_goals(context)
@@ -104,7 +114,10 @@ async def propose_goals(
             if builder.find_allowed_kind(kind) not in last_kinds
         )
     if not proposals:
-        proposals = builder.build_new_goals(DEFAULT_KINDS_BY_BODY_TYPE[profile.body_type])
+        default_kinds = DEFAULT_KINDS_BY_BODY_TYPE[profile.body_type or BodyType.AVERAGE]
+        proposals = (
+            builder.build_new_goals(default_kinds) or builder.build_new_goals(FALLBACK_KINDS)[:1]
+        )
     return GoalProposals(
         proposals=proposals[:MAX_GOALS_PER_SET], catalog=builder.build_new_goals(GoalKind)
     )

@@ -66,7 +66,7 @@ async def _save_recap(context: UserContext, week: GoalWeek, answer: RecapAnswer)
     )
     reply = MessageContent(
         role=MessageRole.ASSISTANT,
-        text=answer.reply,
+        text=context.user.tracking.redact_text(answer.reply),
         cards=[await build_recap_card(context, week)],
         created_at=context.now + VERSION_STEP,
         actions=[ChipAction.PICK_NEXT_GOALS],

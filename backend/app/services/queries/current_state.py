@@ -26,8 +26,11 @@ async def answer_left_today(query: Query) -> QueryCard:
         (QueryMetric.PROTEIN, Measure.GRAMS, totals.protein_g, targets.protein_g),
         (QueryMetric.CARBS, Measure.GRAMS, totals.carbs_g, targets.carbs_g),
         (QueryMetric.FAT, Measure.GRAMS, totals.fat_g, targets.fat_g),
-        (QueryMetric.WATER, Measure.GLASSES, totals.glasses, targets.water_target_glasses),
     ]
+    if query.context.user.tracking.water:
+        amounts.append(
+            (QueryMetric.WATER, Measure.GLASSES, totals.glasses, targets.water_target_glasses)
+        )
     return query.build_card(
         value=left_kcal,
         figure=formatter.build_figure(abs(left_kcal), Measure.KCAL),

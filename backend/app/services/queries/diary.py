@@ -8,7 +8,7 @@ from itertools import groupby
 
 from app.domain.foods.food_names import build_name_key
 from app.domain.local_time import get_local_datetime
-from app.domain.queries.queries import Measure
+from app.domain.queries.queries import Measure, QueryTopic, is_query_hidden
 from app.domain.queries.ranges import count_days
 from app.locales.queries import METRIC_NAMES
 from app.models.entries import MealEntry, WaterEntry, WeightEntry
@@ -29,6 +29,7 @@ class ListedEntry:
     name: str
     value: float
     measure: Measure
+    topic: QueryTopic
 
 
 async def answer_entries(query: Query) -> QueryCard:
@@ -36,13 +37,17 @@ async def answer_entries(query: Query) -> QueryCard:
     entries = [*await _list_meals(query), *await _list_workouts(query)]
     if not query.filter_text:
         entries += await _list_unnamed_entries(query)
-    return _build_entries_card(query, entries)
+    tracking = query.context.user.tracking
+    shown_entries = [
+        entry for entry in entries if not is_query_hidden(query.metric, entry.topic, tracking)
+    ]
+    return _build_entries_card(query, shown_entries)
 
 
 async def answer_meal_list(query: Query) -> QueryCard:
     entries = await _list_meals(query)
     card = _build_entries_card(query, entries)
-    if entries:
+    if entries and query.context.user.tracking.calories:
         count = query.formatter.format_quantity(len(entries), Measure.MEALS)
         card.value = sum(entry.value for entry in entries)
         card.figure = query.formatter.build_figure(card.value, Measure.KCAL)
@@ -85,7 +90,7 @@ def _build_entries_card(query: Query, entries: list[ListedEntry]) -> QueryCard:
     rows = [
         QueryRow(
             label=entry.name,
-            value_text=formatter.format_quantity(entry.value, entry.measure),
+            value_text=_format_value(query, entry),
             detail=formatter.format_time(entry.local_time)
             if is_one_day
             else formatter.format_relative_date(entry.local_date),
@@ -101,6 +106,12 @@ def _build_entries_card(query: Query, entries: list[ListedEntry]) -> QueryCard:
     )
 
 
+def _format_value(query: Query, entry: ListedEntry) -> str:
+    if entry.measure == Measure.KCAL and not query.context.user.tracking.calories:
+        return ""
+    return query.formatter.format_quantity(entry.value, entry.measure)
+
+
 async def _list_meals(query: Query) -> list[ListedEntry]:
     return [
         ListedEntry(
@@ -109,6 +120,7 @@ async def _list_meals(query: Query) -> list[ListedEntry]:
             meal.description,
             meal.kcal,
             Measure.KCAL,
+            QueryTopic.MEALS,
         )
         for meal in await list_meals(query, query.visible_dates)
     ]
@@ -121,7 +133,7 @@ async def _list_workouts(query: Query) -> list[ListedEntry]:
         measure = Measure.DURATION if workout.duration_min else Measure.KCAL
         value = workout.duration_min or workout.kcal_burned
         entries.append(
-            ListedEntry(workout.local_date, local_time, workout.activity, value, measure)
+            ListedEntry(workout.local_date, local_time, workout.activity, value, measure, QueryTopic.WORKOUTS)
         )
     return entries
 
@@ -137,6 +149,7 @@ async def _list_unnamed_entries(query: Query) -> list[ListedEntry]:
             names["weight"],
             item.kg,
             Measure.WEIGHT,
+            QueryTopic.WEIGHT,
         )
         for item in await list_entries(query, WeightEntry, WeightEntry.at, dates)
     ]
@@ -145,7 +158,7 @@ async def _list_unnamed_entries(query: Query) -> list[ListedEntry]:
         items = list(group)
         local_time = get_local_datetime(items[-1].at, items[-1].timezone)
         glasses = sum(item.glasses for item in items)
-        entries.append(ListedEntry(day, local_time, names["water"], glasses, Measure.GLASSES))
+        entries.append(ListedEntry(day, local_time, names["water"], glasses, Measure.GLASSES, QueryTopic.WATER))
     statement = select_records(query.context, FastSession).where(
         FastSession.local_date.between(*dates)
     )
@@ -155,7 +168,7 @@ async def _list_unnamed_entries(query: Query) -> list[ListedEntry]:
             minutes = (fast.end_at - fast.start_at) / timedelta(minutes=1)
             entries.append(
                 ListedEntry(
-                    fast.local_date, local_time, names["fasting_hours"], minutes, Measure.DURATION
+                    fast.local_date, local_time, names["fasting_hours"], minutes, Measure.DURATION, QueryTopic.FASTING
                 )
             )
     return entries

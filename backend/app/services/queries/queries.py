@@ -5,7 +5,7 @@ from datetime import date
 from sqlalchemy import func, select
 
 from app.domain.queries.filters import is_generic_filter
-from app.domain.queries.queries import Aggregation, QueryMetric
+from app.domain.queries.queries import Aggregation, QueryMetric, is_query_hidden
 from app.domain.queries.ranges import MIN_DATE, parse_range
 from app.domain.queries.samples import SELECTING_AGGREGATIONS
 from app.domain.regions import get_first_weekday
@@ -50,6 +50,9 @@ async def answer_query(
         metric = QueryMetric.PROMISES
     if calendar_date and metric in CALENDAR_METRICS:
         today = calendar_date
+    tracking = context.user.tracking
+    if metric == QueryMetric.LEFT_TODAY and not tracking.calories and tracking.water:
+        metric, range_text = QueryMetric.WATER, None
     definition = METRICS[metric]
     formatter = QueryFormatter(context.user, today)
     dates, range_label = DateRange(today, today), None
@@ -67,6 +70,8 @@ async def answer_query(
         dates=dates,
         range_label=range_label,
     )
+    if is_query_hidden(metric, definition.topic, tracking):
+        return query.build_hidden_card()
     if query.visible_dates.start > query.visible_dates.end:
         return query.build_locked_card()
     return await definition.answer_query(query)

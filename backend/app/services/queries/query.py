@@ -81,6 +81,14 @@ class Query:
         card = self.build_card(caption=self.formatter.format_phrase("locked", count=window))
         return card.model_copy(update={"note": None, "link": None})
 
+    def build_hidden_card(self) -> QueryCard:
+        return QueryCard(
+            metric=self.metric,
+            topic=self.topic,
+            title=self.formatter.format_phrase("hidden"),
+            caption=self.formatter.format_phrase("switched_off"),
+        )
+
     def _build_title(self) -> str:
         parts = [self._get_filter_name(), self._build_range_label()]
         # The figure's unit names these metrics, so a filter replaces their name.

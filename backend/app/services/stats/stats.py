@@ -102,14 +102,16 @@ async def find_weight_goal(
 ) -> WeightGoal | None:
     """A period that ended before the goal was set has no progress toward it."""
     profile = await find_profile(context)
-    if profile is None or not trend:
+    if profile is None or profile.goal_weight_kg is None or not trend:
         return None
     set_at = profile.goal_weight_set_at
     if set_at and end_date < context.get_diary_date(set_at):
         return None
     start_kg = await find_latest_weight_kg(context, until=set_at) if set_at else None
     return WeightGoal(
-        start_kg or profile.start_weight_kg, profile.goal_weight_kg, current_kg=trend[max(trend)]
+        start_kg or profile.start_weight_kg or trend[min(trend)],
+        profile.goal_weight_kg,
+        current_kg=trend[max(trend)],
     )
 
 

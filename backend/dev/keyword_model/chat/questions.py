@@ -56,7 +56,7 @@ def _suggest_ideas(message: ParsedMessage, context: ChatContext, phrases: Phrase
         return phrases.join_sentences(
             phrases.format_phrase("meal_tip"), phrases.format_phrase("ideas_need_upgrade")
         )
-    remaining_kcal = context.today.kcal_target - context.today.kcal_in
+    remaining_kcal = (context.today.kcal_target or 0) - (context.today.kcal_in or 0)
     names = [food.get_name(phrases.language) for food in _list_ideas(context, remaining_kcal)]
     if len(names) < 2:
         return phrases.format_phrase("meal_tip")

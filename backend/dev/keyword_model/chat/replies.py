@@ -36,6 +36,7 @@ def respond_without_entries(message: ParsedMessage, phrases: Phrasebook) -> str:
 
 def choose_suggestions(text: str, context: ChatContext, phrases: Phrasebook) -> list[str]:
     keys = ["ask_ideas"] * context.may_recommend + ["ask_week", "ask_today"]
+    keys *= context.today.kcal_target is not None
     return [chip for chip in map(phrases.format_phrase, keys) if chip != text][:SUGGESTION_COUNT]
 
 
@@ -46,7 +47,7 @@ def choose_action(
         return ChipAction.OPEN_PROMISE_FORM
     if not operations:
         return ChipAction.OPEN_MEAL_FORM
-    if context.today.glasses < context.today.glasses_target:
+    if (context.today.glasses or 0) < (context.today.glasses_target or 0):
         return ChipAction.ADD_GLASS
     return ChipAction.OPEN_WORKOUT_FORM
 

@@ -151,3 +151,57 @@ async def test_suggested_target_uses_the_latest_weight(client):
     proposal = await client.get_json("/profile/calorie-target")
 
     assert proposal == {"calorieTarget": 1860, "basis": "maintenance"}
+
+
+WELLBEING_ANSWERS = {
+    "sex": "unstated",
+    "birthYear": 1994,
+    "preferences": [],
+    "trackingPreset": "wellbeing",
+}
+
+
+async def test_preset_sets_the_switches(new_client):
+    account = (await new_client.put("/profile", json=WELLBEING_ANSWERS)).json()
+
+    shown_names = {name for name in account if name.endswith("Tracking") and account[name]}
+    assert shown_names == {"moodTracking", "sleepTracking"}
+
+
+async def test_skipped_weight_creates_no_entry(new_client):
+    (await new_client.put("/profile", json=WELLBEING_ANSWERS)).raise_for_status()
+
+    assert await new_client.list_records("weights") == []
+
+
+async def test_greeting_without_calories_has_no_target(new_client):
+    await new_client.put("/profile", json=WELLBEING_ANSWERS)
+
+    [greeting] = await new_client.list_records("messages")
+    assert greeting["text"].endswith("you!\nJust tell me how you slept and how you feel.")
+
+
+async def test_preview_proposes_only_tracked_goals(new_client):
+    goals = (await new_client.post("/profile/preview", json=WELLBEING_ANSWERS)).json()["goals"]
+
+    assert [goal["metric"] for goal in goals["proposals"]] == ["sleep_minutes"]
+    assert {goal["metric"] for goal in goals["catalog"]} == {"sleep_minutes", "manual"}
+
+
+async def test_calorie_target_needs_the_skipped_answers(new_client):
+    await new_client.put("/profile", json=WELLBEING_ANSWERS)
+
+    assert await new_client.get_json("/profile/calorie-target") is None
+
+
+async def test_default_preset_requires_the_body_answers(new_client):
+    assert (await put_profile(new_client, heightCm=None)).status_code == 422
+
+
+async def test_repeat_keeps_later_switches(new_client):
+    await new_client.put("/profile", json=WELLBEING_ANSWERS)
+    await new_client.patch("/account", json={"waterTracking": True})
+
+    account = (await new_client.put("/profile", json=WELLBEING_ANSWERS)).json()
+
+    assert account["waterTracking"] is True

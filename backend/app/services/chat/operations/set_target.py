@@ -103,7 +103,7 @@ def _find_caution(
         return caution
     if setting in ("calorieTarget", "proteinTargetG", "fatTargetG"):
         return find_macro_caution(targets.apply_changes({to_snake(setting): value}))
-    if setting == "goalWeightKg":
+    if setting == "goalWeightKg" and profile.height_cm:
         return find_goal_weight_caution(value, profile.height_cm)
     return None
 
