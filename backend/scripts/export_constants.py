@@ -1,11 +1,12 @@
 """Prints, as JSON, the constants whose values must be the same in the server and the app."""
 
 import json
+from dataclasses import asdict
 from datetime import timedelta
 
 from app.data import crisis_signals
 from app.domain import diary_date, limits, preferences, units
-from app.domain.account import calorie_target, calorie_text
+from app.domain.account import calorie_target, calorie_text, tracking
 from app.domain.billing import tiers
 from app.domain.chat import memories
 from app.domain.entries import workout_energy
@@ -75,6 +76,9 @@ SHARED_CONSTANTS = {
     "STRENGTH_ACTIVITY_ID": exercises.STRENGTH_ACTIVITY_ID,
     "TERMS_EFFECTIVE_DATE": legal.TERMS_OF_USE.effective_date.isoformat(),
     "TERMS_MESSAGES": build_messages(legal.TERMS_OF_USE),
+    "TRACKING_BY_PRESET": {
+        preset: asdict(topics) for preset, topics in tracking.TRACKING_BY_PRESET.items()
+    },
     "TYPED_DEVICE_ID": str(records.TYPED_DEVICE_ID),
 }
 

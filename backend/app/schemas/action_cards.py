@@ -57,7 +57,8 @@ class SettingCard(Card):
     kind: Literal["setting"] = "setting"
     outcome: Literal["changed", "unchanged", "confirmation_required", "out_of_range"]
     setting: SettingName
-    previous_value: float
+    previous_value: float | None
+    """Null for a goal weight that was not set."""
     was_default: bool = False
     """Whether `previous_value` followed the calorie target. Revert then writes null."""
     value: float

@@ -79,7 +79,9 @@ test('the states of export, sign-out and the lock', async ({ phone, page }) => {
   await openSettings(phone);
   await page.getByRole('switch', { name: t('lock.setting') }).click();
   await phone.setOffline(true);
-  await page.getByRole('switch', { name: t('settings.cycle.title') }).click();
+  await pressRow(phone, t('tracking.title'));
+  await page.getByRole('switch', { name: t('tracking.topics.cycle') }).click();
+  await phone.getButton(t('common.back')).click();
   await phone.getButton(t('settings.signOut.action')).click();
   await phone.captureScreen('settings-sign-out-unsynced');
   await phone.getButton(t('common.cancel')).click();

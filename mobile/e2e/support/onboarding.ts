@@ -17,6 +17,7 @@ export async function answerOnboardingPages(
     await phone.getButton(label).click();
   }
 
+  await submitPage('tracking');
   await chooseOption(t('profile.sex.female'));
   await submitPage('sex');
   await fillField(t('profile.fields.birthYear'), '1994');

@@ -45,6 +45,7 @@ export { strength } from './messages/strength';
 export { sync } from './messages/sync';
 export { targets } from './messages/targets';
 export { terms } from './messages/terms';
+export { tracking } from './messages/tracking';
 export { trends } from './messages/trends';
 export { typedHealth } from './messages/typedHealth';
 export { units } from './messages/units';

@@ -26,6 +26,7 @@ import { ReportScreen } from '@/screens/reports/ReportScreen';
 import { ReportsScreen } from '@/screens/reports/ReportsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { TargetsScreen } from '@/screens/targets/TargetsScreen';
+import { TrackingScreen } from '@/screens/tracking/TrackingScreen';
 import { TrendScreen } from '@/screens/trend/TrendScreen';
 import { WelcomeScreen } from '@/screens/welcome/WelcomeScreen';
 
@@ -63,6 +64,7 @@ export function RootNavigator() {
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Health" component={HealthScreen} />
           <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+          <Stack.Screen name="Tracking" component={TrackingScreen} />
           <Stack.Screen name="ProfileDetails" component={ProfileDetailsScreen} />
           <Stack.Screen name="Trend" component={TrendScreen} />
           <Stack.Screen name="ExerciseHistory" component={ExerciseHistoryScreen} />

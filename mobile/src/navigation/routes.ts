@@ -31,6 +31,7 @@ export type RootStackParams = {
   Health: undefined;
   NotificationSettings: undefined;
   ProfileDetails: undefined;
+  Tracking: undefined;
   Targets: undefined;
   MyCoach: undefined;
   Badges: undefined;

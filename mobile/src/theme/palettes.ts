@@ -88,3 +88,13 @@ export const fixedColors = {
   logoBottom: '#D8431A',
   logoMark: '#FFF6E8',
 };
+
+/** The drawn person's colours, which are the same in both themes. */
+export const figureColors = {
+  skin: '#E8AC80',
+  hair: '#6B4130',
+  face: '#3A2218',
+  trousers: '#51628C',
+  shoes: '#C9B79A',
+  print: '#FFF6E8',
+};

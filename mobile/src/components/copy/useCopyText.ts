@@ -7,7 +7,7 @@ import { joinDetails } from '@/domain/text';
 
 import { useItemText } from '../entries/meal/useItemText';
 import { ENTRY_TYPES } from '../entries/recordTypes';
-import { useSummaryContext } from '../entries/useSummaryContext';
+import { formatSummaryValue, useSummaryContext } from '../entries/useSummaryContext';
 
 /** Describes what a copy of `entries` would log. Several entries must be of one collection. */
 export function useCopyText() {
@@ -19,8 +19,8 @@ export function useCopyText() {
   }
 
   function describeEntryAmount(entry: CopyableEntry): string {
-    const { details, value, unit } = summarizeEntry(entry);
-    return joinDetails(details) || context.t('units.quantity', { value, unit });
+    const summary = summarizeEntry(entry);
+    return joinDetails(summary.details) || formatSummaryValue(summary, context.t);
   }
 
   return {
@@ -33,7 +33,7 @@ export function useCopyText() {
       const items = meals.flatMap(listMealItems);
       const portions = items.length === 1 ? items.map(describeShortAmount) : [];
       const kcal = sumBy(meals, (meal) => meal.kcal);
-      return joinDetails([...portions, context.format.formatKcal(kcal)]);
+      return joinDetails([...portions, context.tracking.calories && context.format.formatKcal(kcal)]);
     },
   };
 }

@@ -5,7 +5,7 @@ import { openSheet } from '@/stores/overlays';
 import { openMealForm } from './meal/openMealForm';
 import type { FormCollection } from './recordAppearances';
 import type { EntryFormProps } from './useEntryEditor';
-import type { EntrySummary, SummaryContext } from './useSummaryContext';
+import { formatSummaryValue, type EntrySummary, type SummaryContext } from './useSummaryContext';
 import { WaterForm } from './WaterForm';
 import { WeightForm } from './WeightForm';
 import { summarizeWorkout } from './workout/summarizeWorkout';
@@ -33,9 +33,9 @@ function defineEntryType<C extends EntryCollection>(
     ...entryType,
     describe(record, context) {
       const { t, format, today } = context;
-      const { title, details, value, unit } = entryType.summarize(record, context);
+      const summary = entryType.summarize(record, context);
       const date = format.formatRelativeDate(record.localDate, today);
-      return [title, ...details, t('units.quantity', { value, unit }), date];
+      return [summary.title, ...summary.details, formatSummaryValue(summary, t), date];
     },
   };
 }
@@ -54,11 +54,11 @@ function defineDailyType<C extends DailyCollection>(collection: C): RecordType<C
 export const ENTRY_TYPES: { [C in EntryCollection]: EntryType<C> } = {
   meals: defineEntryType({
     openForm: openMealForm,
-    summarize: (meal, { t, format }) => ({
+    summarize: (meal, { t, format, tracking }) => ({
       title: meal.description,
       details: [t(`entries.mealTypes.${meal.mealType}`)],
-      value: format.formatNumber(meal.kcal),
-      unit: t('units.kcal'),
+      value: tracking.calories ? format.formatNumber(meal.kcal) : '',
+      unit: tracking.calories ? t('units.kcal') : '',
     }),
   }),
   workouts: defineEntryType({

@@ -1,9 +1,11 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { localizeActivityName } from '@/domain/entries/activities';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
+import { useTracking } from '@/hooks/useTracking';
 
 import { useActivities } from './workout/useActivities';
 import { useFastFormat } from '../fasting/useFastFormat';
@@ -11,8 +13,13 @@ import { useFastFormat } from '../fasting/useFastFormat';
 export interface EntrySummary {
   title: string;
   details: string[];
+  /** Empty, as is `unit`, if the user hides the entry's figure. */
   value: string;
   unit: string;
+}
+
+export function formatSummaryValue({ value, unit }: EntrySummary, t: TFunction): string {
+  return value && t('units.quantity', { value, unit });
 }
 
 export type SummaryContext = ReturnType<typeof useSummaryContext>;
@@ -28,5 +35,6 @@ export function useSummaryContext() {
     format: useFormat(),
     fastFormat: useFastFormat(),
     today: useToday(),
+    tracking: useTracking(),
   };
 }

@@ -7,9 +7,11 @@ import type { LocalDate } from '@/domain/dates';
 import { useCalendarDate } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useImportedHealthDays } from '@/hooks/useRecords';
+import { useTracking } from '@/hooks/useTracking';
 import { openSheet } from '@/stores/overlays';
 
 import { useHealthDayForm } from './useHealthDayForm';
+import { useHealthDayHeading } from './useHealthDayHeading';
 import { DailyFormLayout } from '../daily/DailyFormLayout';
 
 /** Edits the steps and sleep that the user typed for `date`, which defaults to today. */
@@ -19,17 +21,19 @@ export function openHealthDayForm(date?: LocalDate): void {
 
 function HealthDayForm({ initialDate }: { initialDate?: LocalDate }) {
   const { t } = useTranslation();
+  const tracking = useTracking();
   const { editor, control, isDirty, saveDay } = useHealthDayForm(initialDate);
+  const heading = useHealthDayHeading();
   const hints = useFieldHints(editor.date);
   return (
     <DailyFormLayout
       editor={editor}
-      title={t('entries.types.healthDays')}
-      area="goal"
+      title={heading.label}
+      area={heading.area}
       emptyMessage={isDirty ? undefined : t('typedHealth.nothingTyped')}
       onSave={saveDay}
     >
-      <Column gap="xs">
+      {(tracking.sleep || !tracking.steps) && <Column gap="xs">
         <Row gap="md" align="flex-start">
           <Column grow>
             <FormTextField
@@ -53,8 +57,8 @@ function HealthDayForm({ initialDate }: { initialDate?: LocalDate }) {
         <Text variant="caption" tone="textMuted">
           {hints.sleep}
         </Text>
-      </Column>
-      <Column gap="xs">
+      </Column>}
+      {(tracking.steps || !tracking.sleep) && <Column gap="xs">
         <FormTextField
           control={control}
           name="steps"
@@ -64,7 +68,7 @@ function HealthDayForm({ initialDate }: { initialDate?: LocalDate }) {
         <Text variant="caption" tone="textMuted">
           {hints.steps}
         </Text>
-      </Column>
+      </Column>}
     </DailyFormLayout>
   );
 }

@@ -1,97 +1,101 @@
-import { useId } from 'react';
-import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import type { Schemas } from '@/api/types';
 import { Column } from '@/components/ui/Stack';
-import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
-import { useToneColor } from '@/theme/theme';
-
-type Point = [x: number, y: number];
+import { areaTints, figureColors, type Area } from '@/theme/palettes';
 
 /** Distances from the centre line, except `arm`, which is a thickness. */
-interface Proportions {
+interface Build {
   chest: number;
   waist: number;
   hip: number;
   arm: number;
+  sweater: Area;
 }
 
-const PROPORTIONS: Record<Schemas['BodyType'], Proportions> = {
-  slim: { chest: 12, waist: 9.5, hip: 14, arm: 6 },
-  average: { chest: 14, waist: 12.5, hip: 17.5, arm: 7 },
-  athletic: { chest: 16, waist: 11, hip: 17, arm: 9 },
-  full: { chest: 17.5, waist: 19, hip: 23.5, arm: 9.5 },
+const BUILDS: Record<Schemas['BodyType'], Build> = {
+  slim: { chest: 11.5, waist: 10, hip: 11.5, arm: 7, sweater: 'goal' },
+  average: { chest: 14.5, waist: 14.5, hip: 15, arm: 8.5, sweater: 'coach' },
+  athletic: { chest: 19, waist: 11.5, hip: 14.5, arm: 11, sweater: 'water' },
+  full: { chest: 18, waist: 26, hip: 21, arm: 11, sweater: 'profile' },
 };
 
-const HEAD_PATH = 'M0 1c11.5 0 11 16 4.5 21q-4.5 3.5-9 0C-11 17-11.5 1 0 1Z';
-const REGULAR_HEIGHT = 148;
-const SMALL_HEIGHT = 96;
+const ROUND_STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
-/** A faceless silhouette that fades out above the knees. Only its proportions vary. */
-export function BodyFigure({ bodyType }: { bodyType: Schemas['BodyType'] }) {
-  const color = useToneColor('coach');
-  const gradientId = useId();
-  const height = useIsSmallWindow() ? SMALL_HEIGHT : REGULAR_HEIGHT;
-  const bodyPath = buildSymmetricPath(listOutlinePoints(PROPORTIONS[bodyType]));
+/** A person in a sweater and trousers, who waves. */
+export function BodyFigure({ bodyType, height }: { bodyType: Schemas['BodyType']; height: number }) {
+  const build = BUILDS[bodyType];
   return (
     <Column aria-hidden>
-      <Svg width="100%" height={height} viewBox="-40 0 80 136">
-        <Defs>
-          <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={color} stopOpacity={0.8} />
-            <Stop offset={0.65} stopColor={color} stopOpacity={0.5} />
-            <Stop offset={0.9} stopColor={color} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Path d={HEAD_PATH + bodyPath} fill={`url(#${gradientId})`} />
+      <Svg width="100%" height={height} viewBox="-50 0 100 136">
+        <Legs {...build} />
+        <Arms {...build} />
+        <Sweater {...build} />
+        <Head />
       </Svg>
     </Column>
   );
 }
 
-/** Returns the control points of the outline's right half, clockwise from the neck. */
-function listOutlinePoints({ chest, waist, hip, arm }: Proportions): Point[] {
-  const neck = 2.2 + arm / 4;
-  const shoulder = chest + arm;
-  const elbow = Math.max(chest, waist) + 2.5;
-  const wrist = hip + 3.5;
-  return Object.values<Point>({
-    neckTop: [neck, 18],
-    neckBase: [neck, 28.5],
-    collarbone: [chest - 3, 31.5],
-    shoulder: [shoulder - 0.5, 34],
-    upperArm: [shoulder + 1, 50],
-    outerElbow: [elbow + arm, 64],
-    outerForearm: [(elbow + wrist) / 2 + arm, 76],
-    outerWrist: [wrist + 4, 90],
-    knuckles: [wrist + 5.5, 97],
-    fingertips: [wrist + 2, 105],
-    palm: [wrist - 0.5, 98],
-    innerWrist: [wrist + 0.5, 90],
-    innerForearm: [(elbow + wrist) / 2, 77],
-    innerElbow: [elbow, 64],
-    innerUpperArm: [chest + 1, 50],
-    armpit: [chest, 45],
-    ribs: [chest, 56],
-    waist: [waist - 0.5, 67],
-    hip: [hip, 83],
-    outerThigh: [hip + 1, 100],
-    outerKnee: [hip - 3, 126],
-    outerCalf: [hip - 4, 150],
-    innerCalf: [3, 150],
-    innerKnee: [2.5, 126],
-    innerThigh: [1, 106],
-    inseam: [0.5, 97],
-  });
+function Legs({ hip }: Build) {
+  const ankle = hip / 2 + 1;
+  const cuff = hip / 4 + 1.5;
+  return [1, -1].map((side) => (
+    <G key={side} transform={`scale(${side} 1)`}>
+      <Ellipse cx={ankle + 2} cy={131} rx={cuff + 2.5} ry={4} fill={figureColors.shoes} />
+      <Path
+        d={`M-1 80H${hip - 0.5}Q${hip + 1} 100 ${ankle + cuff} 128H${ankle - cuff}L0.5 96H-1Z`}
+        fill={figureColors.trousers}
+      />
+    </G>
+  ));
 }
 
-/** Mirrors `rightHalf` and joins the midpoints of neighbouring points with quadratic curves. */
-function buildSymmetricPath(rightHalf: Point[]): string {
-  const leftHalf = rightHalf.map(([x, y]): Point => [-x, y]).reverse();
-  const points = [...rightHalf, ...leftHalf];
-  const curves = points.map(([x, y], index) => {
-    const [nextX, nextY] = points[index + 1] ?? [x, y];
-    return `Q${x} ${y} ${(x + nextX) / 2} ${(y + nextY) / 2}`;
-  });
-  return `M${points[0]?.join(' ')}${curves.join('')}Z`;
+function Arms({ chest, waist, hip, arm, sweater }: Build) {
+  const shoulder = chest - 2;
+  const loweredWrist = Math.max(chest, (waist + hip) / 2) + arm / 2 + 3;
+  const raisedWrist = chest + 18;
+  return (
+    <>
+      <Circle cx={-loweredWrist} cy={82} r={4.2} fill={figureColors.skin} />
+      <Circle cx={raisedWrist + 0.5} cy={28} r={4.6} fill={figureColors.skin} />
+      <Path
+        d={`M${-shoulder} 45Q${-loweredWrist} 50 ${-loweredWrist} 75M${shoulder} 45Q${raisedWrist} 60 ${raisedWrist} 36`}
+        stroke={areaTints[sweater]}
+        strokeWidth={arm}
+        {...ROUND_STROKE}
+      />
+    </>
+  );
+}
+
+function Sweater({ chest, waist, hip, sweater }: Build) {
+  return (
+    <>
+      <Path
+        d={`M0 37Q${chest} 37 ${chest} 48Q${waist} 68 ${hip + 1} 83Q0 88 ${-hip - 1} 83Q${-waist} 68 ${-chest} 48Q${-chest} 37 0 37Z`}
+        fill={areaTints[sweater]}
+      />
+      <Path
+        d="M-6 62a6 6 0 0 1 12 0ZM-8.5 65.5h17"
+        stroke={figureColors.print}
+        strokeWidth={1.6}
+        {...ROUND_STROKE}
+        fill={figureColors.print}
+      />
+    </>
+  );
+}
+
+function Head() {
+  return (
+    <>
+      <Path d="M-4 30h8v8a4 4 0 0 1-8 0Z" fill={figureColors.skin} />
+      <Ellipse cx={0} cy={18} rx={14} ry={14.5} fill={figureColors.hair} />
+      <Path d="M-11.5 20q10-1 15-8q3 6 8 8a11.5 13.5 0 0 1-23 0Z" fill={figureColors.skin} />
+      <Circle cx={-4.4} cy={23} r={1.2} fill={figureColors.face} />
+      <Circle cx={4.4} cy={23} r={1.2} fill={figureColors.face} />
+      <Path d="M-3 27.5q3 3 6 0" stroke={figureColors.face} strokeWidth={1.2} {...ROUND_STROKE} />
+    </>
+  );
 }

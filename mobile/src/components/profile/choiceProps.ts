@@ -1,5 +1,5 @@
 export interface ChoiceProps<Value> {
-  /** Undefined until the user has chosen. */
-  value: Value | undefined;
+  /** Null or undefined until the user has chosen. */
+  value: Value | null | undefined;
   onChange(value: Value): void;
 }

@@ -8,7 +8,7 @@ import { useStepperForm, type ProfileForm } from './useStepperForm';
 
 export function useWeightForm(
   label: string,
-  weightKg: number | undefined,
+  weightKg: number | null | undefined,
   onSubmit: (weightKg: number) => unknown,
   onSubmitEmpty?: () => void,
 ): ProfileForm {
@@ -17,7 +17,7 @@ export function useWeightForm(
     label,
     unit: weightUnit,
     metricRange: bounds.ProfileWrite.weightKg,
-    metricValue: weightKg,
+    metricValue: weightKg ?? undefined,
     fractionDigits: 1,
   });
   return useStepperForm({

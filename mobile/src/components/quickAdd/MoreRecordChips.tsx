@@ -4,26 +4,30 @@ import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Stack';
 import type { LocalDate } from '@/domain/dates';
+import { useTracking } from '@/hooks/useTracking';
 import { spacing } from '@/theme/tokens';
 
-import { DAILY_TYPES } from '../daily/dailyTypes';
 import { RECORD_APPEARANCES } from '../entries/recordAppearances';
-
-const COLLECTIONS = ['healthDays', 'measurements'] as const;
+import { openHealthDayForm } from '../health/HealthDayForm';
+import { useHealthDayHeading } from '../health/useHealthDayHeading';
+import { openMeasurementForm } from '../measurements/MeasurementForm';
 
 /** The records that are added too rarely for a tile. */
-export function MoreRecordChips({ date }: { date: LocalDate }) {
+export function MoreRecordChips({ date, hasHealthChip }: { date: LocalDate; hasHealthChip: boolean }) {
   const { t } = useTranslation();
+  const tracking = useTracking();
+  const healthDayHeading = useHealthDayHeading();
+  if (!hasHealthChip && !tracking.weight) return null;
   return (
     <Row justify="center" wrap style={styles.chips}>
-      {COLLECTIONS.map((collection) => (
+      {hasHealthChip && <Chip {...healthDayHeading} onPress={() => openHealthDayForm(date)} />}
+      {tracking.weight && (
         <Chip
-          key={collection}
-          {...RECORD_APPEARANCES[collection]}
-          label={t(`entries.types.${collection}`)}
-          onPress={() => DAILY_TYPES[collection].openForm(date)}
+          {...RECORD_APPEARANCES.measurements}
+          label={t('entries.types.measurements')}
+          onPress={() => openMeasurementForm(date)}
         />
-      ))}
+      )}
     </Row>
   );
 }

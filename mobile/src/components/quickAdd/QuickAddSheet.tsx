@@ -9,10 +9,10 @@ import { Row } from '@/components/ui/Stack';
 import type { LocalDate } from '@/domain/dates';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
+import { useTracking } from '@/hooks/useTracking';
 import { openSheet } from '@/stores/overlays';
 import { spacing } from '@/theme/tokens';
 
-import { CycleQuickAddTile } from './CycleQuickAddTile';
 import { FastingQuickAddTile } from './FastingQuickAddTile';
 import { FoodSearchButton } from './FoodSearchButton';
 import { LogAgainHistory } from './LogAgainHistory';
@@ -21,8 +21,12 @@ import { MoreRecordChips } from './MoreRecordChips';
 import { QuickAddTile } from './QuickAddTile';
 import { useLogAgain } from './useLogAgain';
 import { WaterCard } from './WaterCard';
+import { openCycleDayForm } from '../cycle/openCycleDayForm';
 import { openMealForm } from '../entries/meal/openMealForm';
 import { openNewEntryForm } from '../entries/openEntryForm';
+import { useActiveFast } from '../fasting/useFasting';
+import { openHealthDayForm } from '../health/HealthDayForm';
+import { useHealthDayHeading } from '../health/useHealthDayHeading';
 import { openMoodForm } from '../mood/MoodForm';
 import { openPromiseForm } from '../promises/openPromiseForm';
 
@@ -33,9 +37,14 @@ export function openQuickAdd(date?: LocalDate): void {
 
 function QuickAddSheet(props: { date?: LocalDate }) {
   const { t } = useTranslation();
+  const tracking = useTracking();
   const { formatDate } = useFormat();
   const today = useToday();
   const date = props.date ?? today;
+  const activeFast = useActiveFast();
+  const healthDayHeading = useHealthDayHeading();
+  // Without meals, the grid has room for sleep and steps, which otherwise have a chip.
+  const hasHealthTile = !tracking.meals && (tracking.sleep || tracking.steps);
   const logAgain = useLogAgain(date);
   const [isHistoryShown, setIsHistoryShown] = useState(false);
 
@@ -45,29 +54,30 @@ function QuickAddSheet(props: { date?: LocalDate }) {
   return (
     <>
       {date !== today && <SheetTitle title={formatDate(date)} />}
-      <FoodSearchButton
+      {tracking.meals && <FoodSearchButton
         onPress={() => openMealForm({ date })}
         accessory={
           <ScanButton onPress={() => openMealForm({ date, initialStep: <ScannerStep /> })} />
         }
-      />
+      />}
       <Row wrap align="stretch" style={styles.tiles}>
-        <QuickAddTile collection="meals" onPress={() => openMealForm({ date })} />
-        <QuickAddTile
+        {tracking.meals && <QuickAddTile collection="meals" onPress={() => openMealForm({ date })} />}
+        {tracking.calories && <QuickAddTile
           collection="meals"
           icon="fire"
           label={t('entries.fields.kcal')}
           onPress={() => openMealForm({ date, initialView: 'calories' })}
-        />
-        <QuickAddTile collection="workouts" onPress={() => openNewEntryForm('workouts', date)} />
-        <QuickAddTile collection="weights" onPress={() => openNewEntryForm('weights', date)} />
-        <QuickAddTile collection="moodDays" onPress={() => openMoodForm(date)} />
-        <FastingQuickAddTile date={date} />
-        <CycleQuickAddTile date={date} />
+        />}
+        {tracking.workouts && <QuickAddTile collection="workouts" onPress={() => openNewEntryForm('workouts', date)} />}
+        {tracking.weight && <QuickAddTile collection="weights" onPress={() => openNewEntryForm('weights', date)} />}
+        {hasHealthTile && <QuickAddTile collection="healthDays" {...healthDayHeading} onPress={() => openHealthDayForm(date)} />}
+        {tracking.mood && <QuickAddTile collection="moodDays" onPress={() => openMoodForm(date)} />}
+        {(tracking.fasting || activeFast) && <FastingQuickAddTile date={date} />}
+        {tracking.cycle && <QuickAddTile collection="cycleDays" onPress={() => openCycleDayForm(date)} />}
         <QuickAddTile collection="promises" onPress={openPromiseForm} />
       </Row>
-      <MoreRecordChips date={date} />
-      <WaterCard date={date} />
+      <MoreRecordChips date={date} hasHealthChip={!hasHealthTile && (tracking.sleep || tracking.steps)} />
+      {tracking.water && <WaterCard date={date} />}
       <LogAgainList logAgain={logAgain} onSeeAll={() => setIsHistoryShown(true)} />
     </>
   );

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import type { Area } from '@/theme/palettes';
 import { getTint } from '@/theme/theme';
 import { radius, sizes, spacing } from '@/theme/tokens';
 
@@ -19,6 +20,8 @@ interface QuickAddTileProps {
   label?: string;
   /** Defaults to the icon of `collection`. */
   icon?: IconName;
+  /** Defaults to the area of `collection`. */
+  area?: Area;
   isLocked?: boolean;
   onPress(): void;
 }
@@ -26,7 +29,7 @@ interface QuickAddTileProps {
 /** One cell of a wrapping `Row`. */
 export function QuickAddTile({ collection, isLocked, onPress, ...props }: QuickAddTileProps) {
   const { t } = useTranslation();
-  const { area, icon } = RECORD_APPEARANCES[collection];
+  const { area, icon } = { ...RECORD_APPEARANCES[collection], ...props };
   const label = props.label ?? t(`entries.types.${collection}`);
   const width = useWindowDimensions().fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? '50%' : '25%';
   return (
@@ -41,7 +44,7 @@ export function QuickAddTile({ collection, isLocked, onPress, ...props }: QuickA
         justify="center"
         style={[styles.circle, { backgroundColor: getTint(area, 'fill') }]}
       >
-        <Icon name={props.icon ?? icon} tone={area} size="lg" />
+        <Icon name={icon} tone={area} size="lg" />
       </Column>
       <Row gap="xxs" justify="center" wrap>
         <Text variant="label" align="center">

@@ -3,9 +3,11 @@ import { useState } from 'react';
 import type { LocalDate } from '@/domain/dates';
 import type { CopyableEntry } from '@/domain/entries/copies';
 import { suggestRepeats, type RepeatableEntry } from '@/domain/entries/repeatSuggestions';
+import { selectTrackedEntries } from '@/domain/profile/tracking';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useDiaryZone } from '@/hooks/useClock';
 import { useEntryLists } from '@/hooks/useRecords';
+import { useTracking } from '@/hooks/useTracking';
 
 import { useCopyEntries } from '../copy/useCopyEntries';
 
@@ -16,7 +18,7 @@ export function useLogAgain(date: LocalDate) {
   const { clock } = useAccountSession();
   const zone = useDiaryZone();
   const copyEntries = useCopyEntries();
-  const lists = useEntryLists();
+  const lists = selectTrackedEntries(useEntryLists(), useTracking());
   // A snapshot, so that rows do not move under a finger after a copy or a sync.
   const [sourceLists] = useState(lists);
   const [suggestions] = useState(() => suggestRepeats(lists, date, clock.getTime(), zone));

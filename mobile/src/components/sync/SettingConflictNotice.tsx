@@ -17,7 +17,7 @@ const SETTING_LABELS: Partial<Record<string, ParseKeys>> = {
   calorieTarget: 'targets.calorieTarget',
   coachNotifications: 'notifications.settings.coach',
   coachTone: 'myCoach.tone',
-  cycleTracking: 'settings.cycle.title',
+  cycleTracking: 'tracking.topics.cycle',
   displayName: 'myCoach.name.title',
   dayStartHour: 'dayStart.title',
   fastingPlan: 'fasting.plan',
@@ -34,6 +34,15 @@ const SETTING_LABELS: Partial<Record<string, ParseKeys>> = {
   sex: 'profile.fields.sex',
   units: 'profile.fields.units',
   waterTargetGlasses: 'targets.waterTargetGlasses',
+  mealTracking: 'tracking.topics.meals',
+  calorieTracking: 'tracking.topics.calories',
+  weightTracking: 'tracking.topics.weight',
+  workoutTracking: 'tracking.topics.workouts',
+  waterTracking: 'tracking.topics.water',
+  moodTracking: 'tracking.topics.mood',
+  sleepTracking: 'tracking.topics.sleep',
+  stepTracking: 'tracking.topics.steps',
+  fastingTracking: 'tracking.topics.fasting',
 };
 
 interface SettingConflictNoticeProps {

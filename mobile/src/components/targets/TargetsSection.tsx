@@ -4,6 +4,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
+import { useTracking } from '@/hooks/useTracking';
 import { openSheet } from '@/stores/overlays';
 
 import { MacroTargetSheet } from './MacroTargetSheet';
@@ -11,6 +12,7 @@ import { CalorieTargetSheet, GlassSizeSheet, WaterTargetSheet } from './targetSh
 
 export function TargetsSection() {
   const { t } = useTranslation();
+  const tracking = useTracking();
   const { formatGrams, formatKcal, formatVolume } = useFormat();
   const targets = useAccount((account) => account.targets);
   const { calorieTarget, waterTargetGlasses, glassMl } = targets;
@@ -20,9 +22,10 @@ export function TargetsSection() {
     return targets[`${macro}TargetG`] ? grams : t('targets.defaultGrams', { grams });
   }
 
+  if (!tracking.calories && !tracking.water) return null;
   return (
     <Section title={t('targets.title')}>
-      <ListRow
+{tracking.calories && <>      <ListRow
         icon="fire"
         area="meal"
         title={t('targets.calorieTarget')}
@@ -49,7 +52,7 @@ export function TargetsSection() {
         title={t('targets.carbsTarget')}
         subtitle={t('targets.remainingGrams', { grams: formatGrams(targets.carbsG) })}
       />
-      <ListRow
+</>}{tracking.water && <>      <ListRow
         icon="water-outline"
         area="water"
         title={t('targets.waterTargetGlasses')}
@@ -66,6 +69,6 @@ export function TargetsSection() {
         subtitle={formatVolume(glassMl)}
         onPress={() => openSheet(<GlassSizeSheet />)}
       />
-    </Section>
+</>}</Section>
   );
 }

@@ -19,7 +19,6 @@ export const settings = defineMessages({
     unitExamples: { metric: 'kg, cm, km, ml', imperial: 'lb, ft, mi, fl oz' },
     language: 'Language',
     theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
-    cycle: { title: 'Cycle tracking', subtitle: 'Turning it off keeps what you logged' },
     ai: {
       title: 'AI chat and coaching',
       on: 'Messages and logs go to the AI model',
@@ -56,10 +55,6 @@ export const settings = defineMessages({
     unitExamples: { metric: 'kg, cm, km, ml', imperial: 'lb, ft, mi, fl oz' },
     language: 'Idioma',
     theme: { title: 'Tema', system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
-    cycle: {
-      title: 'Seguimiento del ciclo',
-      subtitle: 'Al desactivarlo se conservan tus registros',
-    },
     ai: {
       title: 'Chat y coach con IA',
       on: 'Los mensajes y registros van al modelo de IA',
@@ -96,7 +91,6 @@ export const settings = defineMessages({
     unitExamples: { metric: 'kg, cm, km, ml', imperial: 'lb, ft, 마일, fl oz' },
     language: '언어',
     theme: { title: '화면 테마', system: '자동', light: '라이트', dark: '다크' },
-    cycle: { title: '생리 주기 기록', subtitle: '꺼도 지금까지의 기록은 남아요' },
     ai: {
       title: 'AI 채팅과 코칭',
       on: '메시지와 기록이 AI 모델로 전송돼요',
@@ -131,7 +125,6 @@ export const settings = defineMessages({
     unitExamples: { metric: 'kg、cm、km、ml', imperial: 'lb、ft、マイル、fl oz' },
     language: '言語',
     theme: { title: 'テーマ', system: '自動', light: 'ライト', dark: 'ダーク' },
-    cycle: { title: '生理周期の記録', subtitle: 'オフにしても記録は残ります' },
     ai: {
       title: 'AIチャットとコーチング',
       on: 'メッセージと記録がAIモデルに送られます',

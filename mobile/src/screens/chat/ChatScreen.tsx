@@ -8,7 +8,7 @@ import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { useTheme, withOpacity } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
-import { ChatHeader } from './ChatHeader';
+import { ChatHeader } from './header/ChatHeader';
 import { Composer } from './composer/Composer';
 import { DraftProvider } from './composer/draft';
 import { LimitNotice } from './LimitNotice';

@@ -4,6 +4,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipScroller } from '@/components/ui/ChipScroller';
 import { isReportMessage } from '@/domain/chat/cards';
 import { useRemainingAiUses } from '@/hooks/useRemainingAiUses';
+import { useRedactText } from '@/hooks/useTracking';
 
 import { useMessages, useOutgoingMessages } from './messages/useMessages';
 import { useChipActions } from './useChipActions';
@@ -17,6 +18,7 @@ export function NextStepChips() {
   const lastMessage = useMessages().find((message) => !isReportMessage(message));
   const hasOutgoingMessages = useOutgoingMessages().length > 0;
   const isAtLimit = useRemainingAiUses() === 0;
+  const redactText = useRedactText();
   if (!lastMessage || hasOutgoingMessages) return null;
   // The helpline's button and a recap card's button are part of their message.
   const hasRecapCard = lastMessage.cards.some((card) => card.kind === 'recap');
@@ -32,7 +34,7 @@ export function NextStepChips() {
         const chip = chipActions[action];
         return chip && <Chip key={action} label={t(`chat.actions.${action}`)} {...chip} />;
       })}
-      {[...new Set(lastMessage.suggestions)].map((text) => (
+      {[...new Set(lastMessage.suggestions.filter(redactText))].map((text) => (
         <Chip key={text} label={text} onPress={() => sendMessage({ text })} />
       ))}
     </ChipScroller>

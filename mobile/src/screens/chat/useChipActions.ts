@@ -10,6 +10,7 @@ import { GOAL_APPEARANCES } from '@/components/goals/goalAppearances';
 import { useHasOpenGoals } from '@/components/goals/useOpenWeek';
 import { openPromiseForm } from '@/components/promises/openPromiseForm';
 import type { IconName } from '@/components/ui/Icon';
+import { useTracking } from '@/hooks/useTracking';
 import type { Area } from '@/theme/palettes';
 
 interface ChipAction {
@@ -19,24 +20,25 @@ interface ChipAction {
   onPress(): void;
 }
 
-export function useChipActions(): Partial<Record<Schemas['ChipAction'], ChipAction>> {
+export function useChipActions(): Partial<Record<Schemas['ChipAction'], ChipAction | false>> {
   const navigation = useNavigation();
   const hasOpenGoals = useHasOpenGoals();
   const addGlass = useAddGlass();
   const activeFast = useActiveFast();
+  const tracking = useTracking();
   const { fasts, meals, water, weights, workouts } = RECORD_APPEARANCES;
   return {
-    add_glass: { ...water, icon: 'water-plus-outline', isRepeatable: true, onPress: addGlass },
+    add_glass: tracking.water && { ...water, icon: 'water-plus-outline', isRepeatable: true, onPress: addGlass },
     end_fast: activeFast && { ...fasts, onPress: () => openEndFastForm(activeFast) },
     open_goals: { ...GOAL_APPEARANCES.manual, onPress: () => navigation.navigate('Goals') },
     open_promises: {
       ...RECORD_APPEARANCES.promises,
       onPress: () => navigation.navigate('Promises'),
     },
-    open_meal_form: { ...meals, onPress: () => openNewEntryForm('meals') },
-    open_workout_form: { ...workouts, onPress: () => openNewEntryForm('workouts') },
+    open_meal_form: tracking.meals && { ...meals, onPress: () => openNewEntryForm('meals') },
+    open_workout_form: tracking.workouts && { ...workouts, onPress: () => openNewEntryForm('workouts') },
     open_promise_form: { ...RECORD_APPEARANCES.promises, onPress: () => openPromiseForm() },
-    open_weight_form: { ...weights, onPress: () => openNewEntryForm('weights') },
+    open_weight_form: tracking.weight && { ...weights, onPress: () => openNewEntryForm('weights') },
     pick_next_goals: hasOpenGoals
       ? undefined
       : { ...GOAL_APPEARANCES.manual, onPress: () => navigation.navigate('PickGoals') },

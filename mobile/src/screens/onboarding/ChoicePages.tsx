@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TRACKING_BY_PRESET } from '@/api/generated/constants';
 import { ActivityLevelChoice } from '@/components/profile/ActivityLevelChoice';
 import { BodyTypeChoice } from '@/components/profile/BodyTypeChoice';
 import { PreferenceChoice } from '@/components/profile/PreferenceChoice';
@@ -9,12 +10,14 @@ import { Button } from '@/components/ui/Button';
 
 import { useOnboardingFlow } from './onboardingFlow';
 import { PageLayout } from './PageLayout';
+import { PageScene } from './PageScene';
 
 export function SexPage() {
   const { answers, updateAnswers } = useOnboardingFlow();
   return (
     <ChoicePage name="sex">
       <SexChoice value={answers.sex} onChange={(sex) => updateAnswers({ sex })} />
+      <PageScene icon="hand-wave-outline" area="coach" />
     </ChoicePage>
   );
 }
@@ -39,18 +42,21 @@ export function ActivityLevelPage() {
         value={answers.activityLevel}
         onChange={(activityLevel) => updateAnswers({ activityLevel })}
       />
+      <PageScene icon="shoe-sneaker" area="goal" />
     </ChoicePage>
   );
 }
 
 export function PreferencesPage() {
-  const { answers, updateAnswers } = useOnboardingFlow();
+  const { answers, trackingPreset, updateAnswers } = useOnboardingFlow();
   return (
     <ChoicePage name="preferences">
       <PreferenceChoice
         value={answers.preferences}
+        tracking={TRACKING_BY_PRESET[trackingPreset]}
         onChange={(preferences) => updateAnswers({ preferences })}
       />
+      <PageScene icon="target" area="goal" />
     </ChoicePage>
   );
 }

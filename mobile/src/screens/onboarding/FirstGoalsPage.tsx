@@ -24,14 +24,15 @@ import { useWrites } from '@/hooks/useWrites';
 
 import { useOnboardingFlow } from './onboardingFlow';
 import { PageLayout } from './PageLayout';
+import { PageScene } from './PageScene';
+import { buildProfileWrite } from './profileWrite';
 
 export function FirstGoalsPage() {
   const { t } = useTranslation();
   const { api } = useAccountSession();
-  const { answers, editedGoals, baseGoals, setEditedGoals } = useOnboardingFlow();
-  const goalWeightKg = answers.goalWeightKg ?? answers.weightKg;
-  // No earlier page continues without its required answers.
-  const profile = { ...answers, goalWeightKg } as Schemas['ProfileWrite'];
+  const flow = useOnboardingFlow();
+  const { editedGoals, baseGoals, setEditedGoals } = flow;
+  const profile = buildProfileWrite(flow);
   const preview = useQuery({
     queryKey: ['transient', 'profilePreview', profile],
     queryFn: () => readData(api.POST('/profile/preview', { body: profile })),
@@ -62,12 +63,13 @@ export function FirstGoalsPage() {
       )}
       {preview.data && (
         <>
-          <CalorieTargetCard {...preview.data.calories} />
+          {preview.data.calories && <CalorieTargetCard {...preview.data.calories} />}
           <GoalSetEditor
             proposals={goals}
             catalog={preview.data.goals.catalog}
             onChange={(changedGoals) => setEditedGoals(changedGoals, proposals)}
           />
+          <PageScene icon="flag-variant-outline" area="coach" />
         </>
       )}
     </PageLayout>

@@ -1,6 +1,5 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Units } from '@/api/types';
 import { useBirthYearForm } from '@/components/profile/useBirthYearForm';
@@ -9,28 +8,27 @@ import type { ProfileForm } from '@/components/profile/useStepperForm';
 import { useWeightForm } from '@/components/profile/useWeightForm';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
-import { Illustration } from '@/components/ui/Illustration';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Column } from '@/components/ui/Stack';
 import { useAccount } from '@/hooks/useAccount';
-import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 import { useWrites } from '@/hooks/useWrites';
+import type { Area } from '@/theme/palettes';
 
 import { useOnboardingFlow } from './onboardingFlow';
 import { PageLayout } from './PageLayout';
+import { PageScene } from './PageScene';
 
 const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 
 export function BirthYearPage() {
   const { answers, updateAnswers } = useOnboardingFlow();
   const form = useBirthYearForm(answers.birthYear, (birthYear) => updateAnswers({ birthYear }));
-  return <NumberPage name="birthYear" icon="cake-variant-outline" forms={[form]} />;
+  return <NumberPage name="birthYear" icon="cake-variant-outline" area="cycle" forms={[form]} />;
 }
 
 export function HeightPage() {
   const { answers, updateAnswers } = useOnboardingFlow();
   const form = useHeightForm(answers.heightCm, (heightCm) => updateAnswers({ heightCm }));
-  return <NumberPage name="height" icon="ruler" forms={[form]} />;
+  return <NumberPage name="height" icon="ruler" area="water" forms={[form]} />;
 }
 
 export function WeightPage() {
@@ -47,21 +45,21 @@ export function WeightPage() {
       () => updateAnswers({ goalWeightKg: undefined }),
     ),
   ];
-  return <NumberPage name="weight" icon="scale-bathroom" forms={forms} />;
+  return <NumberPage name="weight" icon="scale-bathroom" area="weight" forms={forms} />;
 }
 
 interface NumberPageProps {
   name: 'birthYear' | 'height' | 'weight';
   icon: IconName;
+  area: Area;
   forms: ProfileForm[];
 }
 
-function NumberPage({ name, icon, forms }: NumberPageProps) {
+function NumberPage({ name, icon, area, forms }: NumberPageProps) {
   const { t } = useTranslation();
   const { showNextPage } = useOnboardingFlow();
   const { updateAccount } = useWrites();
   const currentUnits = useAccount((account) => account.units);
-  const isSmallWindow = useIsSmallWindow();
 
   async function keepTypedInput(): Promise<void> {
     await Promise.all(forms.filter((form) => form.isDirty).map((form) => form.submit()));
@@ -99,13 +97,7 @@ function NumberPage({ name, icon, forms }: NumberPageProps) {
       {forms.map((form, index) => (
         <Fragment key={index}>{form.fields}</Fragment>
       ))}
-      {!isSmallWindow && (
-        <Column align="center" justify="center" style={styles.illustration}>
-          <Illustration icon={icon} area="coach" />
-        </Column>
-      )}
+      <PageScene icon={icon} area={area} />
     </PageLayout>
   );
 }
-
-const styles = StyleSheet.create({ illustration: { flexGrow: 1 } });

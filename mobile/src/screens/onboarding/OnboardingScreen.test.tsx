@@ -52,12 +52,13 @@ afterEach(() => jest.restoreAllMocks());
 
 test('a choice page cannot be left without an answer', async () => {
   await renderApp(createNewUserApi());
+  await pressControl('Continue');
 
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
 
 test('a double tap on Continue advances one page', async () => {
-  await resumeAtPage('sex');
+  await resumeAtPage('tracking');
 
   await doublePressControl('Continue');
 
@@ -75,6 +76,7 @@ test('the first page offers to sign out', async () => {
 
 test('a restart resumes with the earlier answers', async () => {
   const { api, services } = await renderApp(createNewUserApi());
+  await pressControl('Continue');
   await pressControl('Male', 'radio');
   await pressControl('Continue');
 
@@ -105,7 +107,7 @@ test('Back keeps a number that was typed but not submitted', async () => {
 });
 
 test("Android's back button shows the previous page", async () => {
-  await resumeAtPage('sex');
+  await resumeAtPage('tracking');
   jest.replaceProperty(Platform, 'OS', 'android');
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await pressControl('Continue');
@@ -113,7 +115,7 @@ test("Android's back button shows the previous page", async () => {
   const pressBackButton = addListener.mock.lastCall?.[1] as () => void;
   await act(async () => pressBackButton());
 
-  expect(screen.getByText('1 of 9')).toBeOnTheScreen();
+  expect(screen.getByText('1 of 10')).toBeOnTheScreen();
 });
 
 test('the birth year of a minor is rejected with the reason', async () => {
@@ -238,4 +240,29 @@ test("the birth year's range ends with the youngest adults", async () => {
   await pressControl('Continue');
 
   expect(screen.getByText(/to 2009/)).toBeOnTheScreen();
+});
+
+test('"How I feel" leaves five pages', async () => {
+  await renderApp(createNewUserApi());
+
+  await pressControl('How I feel', 'radio');
+
+  expect(screen.getByText('1 of 5')).toBeOnTheScreen();
+});
+
+test('answers on pages that the preset skips are not sent', async () => {
+  const { api } = await resumeAtPage('tracking');
+  await pressControl('How I feel', 'radio');
+
+  for (const label of ['Continue', 'Continue', 'Continue', 'Continue without AI']) {
+    await pressControl(label);
+  }
+
+  const request = api.requests.find(({ url }) => url.endsWith('/profile/preview'));
+  expect(await request?.json()).toEqual({
+    sex: 'unstated',
+    birthYear: 1994,
+    preferences: [],
+    trackingPreset: 'wellbeing',
+  });
 });

@@ -7,8 +7,10 @@ import { ConsentPage } from './ConsentPage';
 import { FirstGoalsPage } from './FirstGoalsPage';
 import { BirthYearPage, HeightPage, WeightPage } from './NumberPages';
 import { OnboardingFlowContext, useStoredFlow, type PageName } from './onboardingFlow';
+import { TrackingPage } from './TrackingPage';
 
 const PAGES: Record<PageName, ComponentType> = {
+  tracking: TrackingPage,
   sex: SexPage,
   birthYear: BirthYearPage,
   height: HeightPage,

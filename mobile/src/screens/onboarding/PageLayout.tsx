@@ -12,7 +12,7 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { useSignOut } from '@/hooks/useSignOut';
 import { useTheme } from '@/theme/theme';
 
-import { PAGE_NAMES, useOnboardingFlow } from './onboardingFlow';
+import { useOnboardingFlow } from './onboardingFlow';
 
 interface PageLayoutProps {
   title: string;
@@ -39,9 +39,8 @@ export function PageLayout({ title, message, footer, onBack, children }: PageLay
 function PageHeader({ onBack }: Pick<PageLayoutProps, 'onBack'>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { pageIndex, showPreviousPage } = useOnboardingFlow();
+  const { pageIndex, pageCount, showPreviousPage } = useOnboardingFlow();
   const signOut = useSignOut();
-  const pageCount = PAGE_NAMES.length;
 
   async function goBack(): Promise<void> {
     await onBack?.();

@@ -1,12 +1,14 @@
 import { createContext, use, useEffect, useState } from 'react';
 import { z } from 'zod';
 
+import { TRACKING_BY_PRESET } from '@/api/generated/constants';
 import type { Schemas } from '@/api/types';
 import type { GoalProposal } from '@/domain/goals/goals';
 import { useAccountSession } from '@/hooks/useAuth';
 import { readJson } from '@/services/keyValueStorage';
 
-export const PAGE_NAMES = [
+const PAGE_NAMES = [
+  'tracking',
   'sex',
   'birthYear',
   'height',
@@ -30,7 +32,9 @@ interface OnboardingDraft {
   baseGoals?: GoalProposal[];
 }
 
-interface OnboardingFlow extends OnboardingDraft {
+export interface OnboardingFlow extends OnboardingDraft {
+  trackingPreset: Schemas['TrackingPreset'];
+  pageCount: number;
   pageIndex: number;
   showNextPage(): void;
   showPreviousPage(): void;
@@ -40,8 +44,21 @@ interface OnboardingFlow extends OnboardingDraft {
 }
 
 const DRAFT_KEY = 'onboardingDraft';
-const EMPTY_DRAFT: OnboardingDraft = { pageName: 'sex', answers: { preferences: [] } };
+const EMPTY_DRAFT: OnboardingDraft = { pageName: 'tracking', answers: { preferences: [] } };
 const draftSchema = z.object({ pageName: z.enum(PAGE_NAMES), answers: z.object({}) });
+
+/** Returns the pages whose answers `preset` needs. */
+function listPageNames(preset: Schemas['TrackingPreset']): PageName[] {
+  const { calories, workouts } = TRACKING_BY_PRESET[preset];
+  const isAskedByPage: Partial<Record<PageName, boolean>> = {
+    sex: calories,
+    height: calories,
+    weight: calories,
+    bodyType: calories,
+    activityLevel: workouts,
+  };
+  return PAGE_NAMES.filter((name) => isAskedByPage[name] ?? true);
+}
 
 /** Keeps the page and the answers in the account's storage. Returns null until they are read. */
 export function useStoredFlow(): OnboardingFlow | null {
@@ -60,7 +77,9 @@ export function useStoredFlow(): OnboardingFlow | null {
   }, [storage, draft]);
 
   if (!draft) return null;
-  const pageIndex = PAGE_NAMES.indexOf(draft.pageName);
+  const { trackingPreset = 'everything' } = draft.answers;
+  const pageNames = listPageNames(trackingPreset);
+  const pageIndex = pageNames.indexOf(draft.pageName);
 
   function showPage(pageName: PageName | undefined): void {
     if (pageName) setDraft((current) => current && { ...current, pageName });
@@ -68,9 +87,11 @@ export function useStoredFlow(): OnboardingFlow | null {
 
   return {
     ...draft,
+    trackingPreset,
     pageIndex,
-    showNextPage: () => showPage(PAGE_NAMES[pageIndex + 1]),
-    showPreviousPage: () => showPage(PAGE_NAMES[pageIndex - 1]),
+    pageCount: pageNames.length,
+    showNextPage: () => showPage(pageNames[pageIndex + 1]),
+    showPreviousPage: () => showPage(pageNames[pageIndex - 1]),
     updateAnswers: (changes) =>
       setDraft((current) => current && { ...current, answers: { ...current.answers, ...changes } }),
     setEditedGoals: (editedGoals, baseGoals) =>

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { TrackingRow } from '@/components/tracking/TrackingRow';
 import { Card } from '@/components/ui/Card';
 import { DividedList } from '@/components/ui/DividedList';
 import { useTracking } from '@/hooks/useTracking';
@@ -14,6 +15,7 @@ export function ProfileRows() {
     <Card style={styles.card}>
       <DividedList rowStyle={styles.row}>
         {(tracking.calories || tracking.water) && <TargetsRow />}
+        <TrackingRow />
         <MyCoachRow />
       </DividedList>
     </Card>

@@ -7,6 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
+import { useTracking } from '@/hooks/useTracking';
 import { openSheet } from '@/stores/overlays';
 
 import {
@@ -21,10 +22,11 @@ import {
 
 export function ProfileDetailsScreen() {
   const { t } = useTranslation();
+  const tracking = useTracking();
   const profile = useAccount((account) => account.profile);
   return (
     <StackScreen area="profile" title={t('settings.details.title')}>
-      <Text tone="textMuted">{t('settings.details.explanation')}</Text>
+      {tracking.calories && <Text tone="textMuted">{t('settings.details.explanation')}</Text>}
       {profile && <BodySection profile={profile} />}
       {profile && <LifestyleSection profile={profile} />}
     </StackScreen>
@@ -54,14 +56,14 @@ function BodySection({ profile }: { profile: Schemas['ProfileRead'] }) {
         icon="ruler"
         area="water"
         title={t('profile.fields.height')}
-        subtitle={formatHeight(profile.heightCm)}
+        subtitle={profile.heightCm ? formatHeight(profile.heightCm) : t('tracking.notSet')}
         onPress={() => openSheet(<HeightSheet profile={profile} />)}
       />
       <ListRow
         icon="human"
         area="sleep"
         title={t('profile.fields.bodyType')}
-        subtitle={t(`profile.bodyType.${profile.bodyType}`)}
+        subtitle={t(profile.bodyType ? `profile.bodyType.${profile.bodyType}` : 'tracking.notSet')}
         onPress={() => openSheet(<BodyTypeSheet profile={profile} />)}
       />
     </Section>
@@ -70,22 +72,23 @@ function BodySection({ profile }: { profile: Schemas['ProfileRead'] }) {
 
 function LifestyleSection({ profile }: { profile: Schemas['ProfileRead'] }) {
   const { t } = useTranslation();
+  const tracking = useTracking();
   const { formatWeight } = useFormat();
   const preferenceNames = profile.preferences.map((name) => t(`profile.preference.${name}`));
   return (
     <Section>
-      <ListRow
+      {tracking.weight && <ListRow
         icon="scale-bathroom"
         area="weight"
         title={t('profile.fields.goalWeight')}
-        subtitle={formatWeight(profile.goalWeightKg)}
+        subtitle={profile.goalWeightKg ? formatWeight(profile.goalWeightKg) : t('tracking.notSet')}
         onPress={() => openSheet(<GoalWeightSheet profile={profile} />)}
-      />
+      />}
       <ListRow
         icon="walk"
         area="workout"
         title={t('profile.fields.activityLevel')}
-        subtitle={t(`profile.activityLevel.${profile.activityLevel}`)}
+        subtitle={t(profile.activityLevel ? `profile.activityLevel.${profile.activityLevel}` : 'tracking.notSet')}
         onPress={() => openSheet(<ActivityLevelSheet profile={profile} />)}
       />
       <ListRow

@@ -16,6 +16,7 @@ import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
 import { findGoalWeightCaution } from '@/domain/profile/targets';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useTracking } from '@/hooks/useTracking';
 
 interface ProfileSheetProps {
   profile: Schemas['ProfileRead'];
@@ -52,7 +53,7 @@ export function GoalWeightSheet({ profile }: ProfileSheetProps) {
   const confirmCaution = useConfirmCaution();
 
   async function saveGoalWeight(goalWeightKg: number): Promise<void> {
-    const caution = findGoalWeightCaution(goalWeightKg, profile.heightCm);
+    const caution = profile.heightCm === null ? null : findGoalWeightCaution(goalWeightKg, profile.heightCm);
     if (await confirmCaution(caution)) await saveProfile({ goalWeightKg });
   }
 
@@ -87,13 +88,14 @@ export function ActivityLevelSheet({ profile }: ProfileSheetProps) {
 
 export function PreferencesSheet({ profile }: ProfileSheetProps) {
   const { t } = useTranslation();
+  const tracking = useTracking();
   const saveProfile = useSaveProfile();
   const [preferences, setPreferences] = useState(profile.preferences);
   useDiscardGuard(preferences !== profile.preferences);
   return (
     <>
       <SheetTitle title={t('profile.fields.preferences')} />
-      <PreferenceChoice value={preferences} onChange={setPreferences} />
+      <PreferenceChoice value={preferences} tracking={tracking} onChange={setPreferences} />
       <SheetFooter>
         <Button
           label={t('common.save')}

@@ -79,7 +79,8 @@ describe('preferences', () => {
   test('the cycle switch turns tracking on', async () => {
     const { api } = await openSettings();
 
-    await setSwitch('Cycle tracking', true);
+    await pressControl(/What I track/);
+    await setSwitch('Cycle', true);
 
     expect(api.account.profile?.cycleTracking).toBe(true);
   });
@@ -144,7 +145,9 @@ describe('sign-out', () => {
   test('the confirmation counts unsynced writes', async () => {
     const { api } = await openSettings();
     api.isReachable = false;
-    await setSwitch('Cycle tracking', true);
+    await pressControl(/What I track/);
+    await setSwitch('Cycle', true);
+    await pressControl('Back');
 
     await pressControl('Sign out');
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { sumNutrients } from '@/domain/entries/nutrients';
 import { joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
+import { useTracking } from '@/hooks/useTracking';
 
 import { FoodRow, RowAction } from './FoodRow';
 import type { FoodChoice } from './useFoodChoices';
@@ -17,9 +18,10 @@ interface ChoiceRowProps {
 
 export function ChoiceRow({ choice, isSelected = false, onOpen, onToggle }: ChoiceRowProps) {
   const { t } = useTranslation();
+  const { calories: showsCalories } = useTracking();
   const { formatGrams } = useFormat();
   const { kcal, proteinG } = sumNutrients(choice.items);
-  const protein = proteinG >= 0.5 && t('foods.proteinAmount', { amount: formatGrams(proteinG) });
+  const protein = showsCalories && proteinG >= 0.5 && t('foods.proteinAmount', { amount: formatGrams(proteinG) });
   return (
     <FoodRow
       name={choice.name}

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import { Column } from '@/components/ui/Stack';
 import type { SavedFoodFields } from '@/domain/entries/savedFoods';
+import { useTracking } from '@/hooks/useTracking';
 import { spacing } from '@/theme/tokens';
 
 import { FoodActionsContext, useFoodActions, type FoodActions } from './foodActions';
@@ -40,6 +41,7 @@ interface FoodComposerProps {
 /** Switches between the picker, the chosen items, "Calories only" and steps such as a label. */
 export function FoodComposer({ form, isLogged, ...props }: FoodComposerProps) {
   const { t } = useTranslation();
+  const { calories: showsCalories } = useTracking();
   const { buildCatalogChoice, buildSavedChoice } = useFoodChoices();
   const items = useMealItems(form, props.entrySource);
   const [chosenView, setView] = useState<View>(
@@ -113,7 +115,7 @@ export function FoodComposer({ form, isLogged, ...props }: FoodComposerProps) {
     if (view === 'picker' && !hasItems) {
       const label = t('foods.caloriesOnly');
       return (
-        isLogged && (
+        isLogged && showsCalories && (
           <Button
             variant="outlined"
             tone="meal"

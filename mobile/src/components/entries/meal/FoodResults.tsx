@@ -10,6 +10,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { Food } from '@/domain/entries/mealItems';
 import { foldText } from '@/domain/text';
+import { useTracking } from '@/hooks/useTracking';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { ChoiceRow } from './ChoiceRow';
@@ -34,6 +35,7 @@ interface FoodResultsProps {
 /** The user's own matching foods, the catalog's, products, weak matches, and manual entry. */
 export function FoodResults({ query, ownChoices, ...actions }: FoodResultsProps) {
   const { t } = useTranslation();
+  const { calories: showsCalories } = useTracking();
   const { buildCatalogChoice } = useFoodChoices();
   const search = useFoodSearch(query);
   const [expandedQuery, setExpandedQuery] = useState<string>();
@@ -51,6 +53,8 @@ export function FoodResults({ query, ownChoices, ...actions }: FoodResultsProps)
   const matches = visibleFoods.filter((food) => !food.isApproximate);
   const suggestions = visibleFoods.filter((food) => food.isApproximate);
   const hasMatch = visibleOwn.length + matches.length > 0;
+  const isUnmatched = search.isSuccess && !hasMatch && products.length === 0;
+  const manualHintKey = isUnmatched ? 'foods.noMatch' : 'foods.manualHint';
 
   const renderChoice = (choice: FoodChoice, key = choice.key) => (
     <ChoiceRow key={key} choice={choice} onOpen={actions.onOpen} onToggle={actions.onAdd} />
@@ -94,7 +98,7 @@ export function FoodResults({ query, ownChoices, ...actions }: FoodResultsProps)
           icon="cloud-off-outline"
           area="weight"
           title={t('foods.searchFailed')}
-          message={t('foods.searchFailedHint')}
+          message={t(showsCalories ? 'foods.searchFailedHint' : 'tracking.searchFailedHint')}
         >
           <Button variant="text" tone="weight" label={t('common.retry')} onPress={search.refetch} />
         </Notice>
@@ -102,11 +106,7 @@ export function FoodResults({ query, ownChoices, ...actions }: FoodResultsProps)
       <RowList>
         <FoodRow
           name={t('foods.addManually', { name: query })}
-          details={t(
-            search.isSuccess && !hasMatch && products.length === 0
-              ? 'foods.noMatch'
-              : 'foods.manualHint',
-          )}
+          details={t(showsCalories ? manualHintKey : 'tracking.addByName')}
           onPress={() => actions.onAddManualItem(query)}
         />
       </RowList>

@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { useFormat } from '@/hooks/useFormat';
+import { useTracking } from '@/hooks/useTracking';
 import { spacing } from '@/theme/tokens';
 
 interface FoodRowProps {
@@ -23,6 +24,7 @@ interface FoodRowProps {
 
 export function FoodRow({ name, details, kcal, action, ...props }: FoodRowProps) {
   const { t } = useTranslation();
+  const { calories: showsCalories } = useTracking();
   const { formatNumber } = useFormat();
   return (
     <Row gap="xs">
@@ -39,7 +41,7 @@ export function FoodRow({ name, details, kcal, action, ...props }: FoodRowProps)
               {details}
             </Text>
           </Column>
-          {kcal !== undefined && (
+          {showsCalories && kcal !== undefined && (
             <Column align="flex-end">
               <Text weight="semibold">{formatNumber(kcal)}</Text>
               <Text variant="caption" tone="textMuted">

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { getUnitName } from '@/domain/entries/itemQuantities';
 import { joinDetails } from '@/domain/text';
+import { useTracking } from '@/hooks/useTracking';
 import { spacing } from '@/theme/tokens';
 
 import { FoodRow } from './FoodRow';
@@ -30,6 +31,7 @@ interface ItemEditorProps {
 /** A row of the meal, which expands to its amount and unit. */
 export function ItemEditor({ draft, onChange, ...props }: ItemEditorProps) {
   const { t } = useTranslation();
+  const { calories: showsCalories } = useTracking();
   const { changeAmount, changeKcal, changeName, changeUnit, findErrors } = useItemDrafts();
   const { describeCountedPortion, describeWeightAndSource } = useItemText();
   const { item } = draft;
@@ -92,7 +94,7 @@ export function ItemEditor({ draft, onChange, ...props }: ItemEditorProps) {
               onChangeText={(text) => onChange(changeName(draft, text))}
             />
           )}
-          {!props.isOnlyItem && !isJustPicked && (
+          {showsCalories && !props.isOnlyItem && !isJustPicked && (
             <NumberField
               label={t('foods.itemKcal')}
               unit={t('units.kcal')}

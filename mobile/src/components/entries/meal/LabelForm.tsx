@@ -13,6 +13,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { NUTRIENTS } from '@/domain/entries/nutrients';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useTracking } from '@/hooks/useTracking';
 
 import { DeleteFoodButton } from './DeleteFoodButton';
 import { FormNumberField } from './NumberField';
@@ -26,10 +27,12 @@ const BASES = ['per_100g', 'per_serving'] as const;
 export function LabelForm(props: LabelFormProps) {
   const { food, onClose } = props;
   const { t } = useTranslation();
+  const { calories: showsCalories } = useTracking();
   const { control, barcode, isFromPhoto, fillFromPhoto, saveFood } = useLabelForm(props);
   const [isTakingPhoto, setIsTakingPhoto] = useState(false);
   const { field: basis } = useController({ control, name: 'label.basis' });
-  const { isDirty, isSubmitted, isValid } = useFormState({ control });
+  const { errors, isDirty, isSubmitted, isValid } = useFormState({ control });
+  const hasNutrientError = NUTRIENTS.some((nutrient) => errors.label?.[nutrient]);
   const units = { kcal: t('units.kcal'), sodiumMg: t('savedFoods.mg') };
   const optional = t('entries.optional');
   const hasUnsavedInput = isDirty || isFromPhoto;
@@ -110,7 +113,7 @@ export function LabelForm(props: LabelFormProps) {
           />
         </Column>
       </Row>
-      <RowList>
+      {showsCalories ? <><RowList>
         {NUTRIENTS.map((nutrient) => (
           <FormNumberField
             key={nutrient}
@@ -123,7 +126,10 @@ export function LabelForm(props: LabelFormProps) {
       </RowList>
       <Text variant="caption" tone="textMuted" align="center">
         {t(food ? 'savedFoods.pastEntriesStay' : 'savedFoods.labelHint')}
-      </Text>
+      </Text></> : (
+      <Text variant="caption" tone={hasNutrientError ? 'danger' : 'textMuted'} align="center">
+        {t(hasNutrientError ? 'tracking.labelMismatch' : 'tracking.labelHidden')}
+      </Text>)}
       <SheetFooter>
         {isSubmitted && !isValid && (
           <Text variant="caption" tone="danger" align="center">

@@ -10,10 +10,11 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Nutrients } from '@/domain/entries/nutrients';
 import { useFormat } from '@/hooks/useFormat';
+import { useTracking } from '@/hooks/useTracking';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
-import { FormNumberField } from './NumberField';
+import { FieldError, FormNumberField } from './NumberField';
 import { RowList } from './RowList';
 import { MACROS, type MacroField, type MealFormApi } from './useMealFields';
 
@@ -62,11 +63,15 @@ interface MealTotalsProps extends Omit<TotalFieldsProps, 'hasMacros'> {
 /** The nutrient row, which expands to the fields of the meal's totals. */
 export function MealTotals({ nutrients, isEditable, ...fields }: MealTotalsProps) {
   const { t } = useTranslation();
+  const { calories: showsCalories } = useTracking();
   const { errors } = useFormState({ control: fields.control });
   const [isOpen, setIsOpen] = useState(false);
   const hasMacroError = MACROS.some((macro) => errors[`${macro}G`]);
   const isExpanded = (isOpen && isEditable) || hasMacroError;
 
+  if (!showsCalories) {
+    return <FieldError error={hasMacroError || errors.kcal ? t('tracking.amountTooLarge') : undefined} />;
+  }
   return (
     <>
       <Card area="meal" style={styles.card}>

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { isRecipe, readEatenShare, readYield } from '@/domain/entries/batches';
 import { scaleNutrients, sumNutrients } from '@/domain/entries/nutrients';
 import { useFormat } from '@/hooks/useFormat';
+import { useTracking } from '@/hooks/useTracking';
 
 import { BatchFields } from './BatchFields';
 import { ItemList } from './ItemList';
@@ -45,6 +46,7 @@ export function CaloriesView({ form: { control }, items, onAddFood }: ViewProps)
 export function ItemsView({ form, items, isLogged, onAddFood }: ViewProps & { isLogged: boolean }) {
   const { control } = form;
   const { t } = useTranslation();
+  const { calories: showsCalories } = useTracking();
   const { formatKcal } = useFormat();
   const [yieldUnit, makes, eaten, isKept] = useWatch({
     control,
@@ -65,7 +67,7 @@ export function ItemsView({ form, items, isLogged, onAddFood }: ViewProps & { is
       {(drafts.length > 1 || isKept || !isWholeMeal) && (
         <BatchFields control={control} isLogged={isLogged} />
       )}
-      {!eatenShare && referenceShare > 0 && (
+      {showsCalories && !eatenShare && referenceShare > 0 && (
         <Text variant="label" tone="textMuted" align="center">
           {t(yieldUnit === 'g' ? 'savedFoods.kcalPer100g' : 'savedFoods.kcalPerServing', {
             kcal: formatKcal(nutrients.kcal),

@@ -10,6 +10,7 @@ import { buildNutrients, type Nutrient } from '@/domain/entries/nutrients';
 import { getLabelGrams, type FoodLabel, type SavedFoodFields } from '@/domain/entries/savedFoods';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';
+import { useTracking } from '@/hooks/useTracking';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
 
@@ -95,6 +96,7 @@ function useLabelSchema(id: string) {
 
 export function useLabelForm({ food, initialValues, onSaved }: LabelFormProps) {
   const { formatInputNumber } = useFormat();
+  const { calories: showsCalories } = useTracking();
   const { device } = useServices();
   const { saveEdit, saveRecord } = useWrites();
   const [id] = useState(() => food?.id ?? device.createUuid());
@@ -107,7 +109,8 @@ export function useLabelForm({ food, initialValues, onSaved }: LabelFormProps) {
       basis: values?.basis ?? 'per_100g',
       servingName: values?.servingName ?? '',
       servingGrams: formatValue('servingGrams'),
-      kcal: formatValue('kcal'),
+      // The field is required, so it needs a value while it is hidden.
+      kcal: formatValue('kcal') || (showsCalories ? '' : '0'),
       proteinG: formatValue('proteinG'),
       carbsG: formatValue('carbsG'),
       fatG: formatValue('fatG'),

@@ -10,6 +10,7 @@ import { sumNutrients, type Nutrients } from '@/domain/entries/nutrients';
 import { parseNumber } from '@/domain/numbers';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
+import { useTracking } from '@/hooks/useTracking';
 import { useServices } from '@/services/services';
 import { showToast } from '@/stores/overlays';
 
@@ -31,6 +32,7 @@ interface TotalsEdit {
 export function useMealItems(form: MealFormApi, entrySource: Meal['source']) {
   const { control, getValues, setValue } = form;
   const { t } = useTranslation();
+  const { calories: showsCalories } = useTracking();
   const { formatInputNumber } = useFormat();
   const { haptics } = useServices();
   const { kcalRule, changeUnit, createDraft, replaceItem } = useItemDrafts();
@@ -150,7 +152,7 @@ export function useMealItems(form: MealFormApi, entrySource: Meal['source']) {
       ),
 
     addManualItem(name: string): void {
-      const draft = { ...createDraft(buildManualItem(name)), kcalText: '' };
+      const draft = { ...createDraft(buildManualItem(name)), kcalText: showsCalories ? '' : '0' };
       if (addDrafts([draft])) expandDraft(draft);
     },
 

@@ -6,6 +6,7 @@ import { readEatenShare } from '@/domain/entries/batches';
 import { parseNumber, sumBy } from '@/domain/numbers';
 import { joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
+import { useTracking } from '@/hooks/useTracking';
 
 import type { MealFormApi } from './useMealFields';
 
@@ -15,6 +16,7 @@ export function useSaveLabel(
   { isLogged, hasFoodCount }: { isLogged: boolean; hasFoodCount: boolean },
 ): string {
   const { t } = useTranslation();
+  const { calories: showsCalories } = useTracking();
   const { formatKcal } = useFormat();
   const [drafts, kcalText, yieldUnit, makes, eaten] = useWatch({
     control,
@@ -29,7 +31,7 @@ export function useSaveLabel(
     return share ? sumBy(drafts, ({ item }) => item.kcal) * share : null;
   }
 
-  const kcal = isLogged ? findKcal() : null;
+  const kcal = isLogged && showsCalories ? findKcal() : null;
   const action = hasFoodCount ? t('foods.saveFoods', { count: drafts.length }) : t('common.save');
   return joinDetails([action, kcal !== null && formatKcal(kcal)]);
 }

@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatPace } from '@/domain/entries/pace';
 import { useFormat } from '@/hooks/useFormat';
+import { useTracking } from '@/hooks/useTracking';
 
 import { ActivityField } from './ActivityField';
 import { EnergyValues } from './EnergyValues';
@@ -17,6 +18,7 @@ const REP_FIELD_NAMES = ['sets', 'reps'] as const;
 
 export function CardioFields({ form }: { form: ReturnType<typeof useCardioForm> }) {
   const { t } = useTranslation();
+  const { calories: showsCalories } = useTracking();
   const { distanceUnit } = useFormat();
   const { control, preview } = form;
   const activity = useController({ control, name: 'activity' });
@@ -65,7 +67,7 @@ export function CardioFields({ form }: { form: ReturnType<typeof useCardioForm> 
           ))}
         </Row>
       )}
-      {activity.field.value !== '' && (
+      {showsCalories && activity.field.value !== '' && (
         <FormTextField
           control={control}
           name="kcalBurned"
@@ -85,7 +87,7 @@ export function CardioFields({ form }: { form: ReturnType<typeof useCardioForm> 
           </Row>
         </Card>
       )}
-      {preview?.isKcalComputed && preview.activityId === null && (
+      {showsCalories && preview?.isKcalComputed && preview.activityId === null && (
         <Text variant="caption" tone="textMuted">
           {t('entries.generalEstimate')}
         </Text>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Workout } from '@/api/types';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { useFormat } from '@/hooks/useFormat';
+import { useTracking } from '@/hooks/useTracking';
 
 interface EnergyValuesProps {
   workout: Pick<Workout, 'durationMin' | 'isDurationEstimated' | 'kcalBurned'>;
@@ -11,6 +12,7 @@ interface EnergyValuesProps {
 /** The duration and the kcal, as cells of a `Row`. */
 export function EnergyValues({ workout }: EnergyValuesProps) {
   const { t } = useTranslation();
+  const { calories: showsCalories } = useTracking();
   const { formatDuration, formatNumber } = useFormat();
   return (
     <>
@@ -20,7 +22,7 @@ export function EnergyValues({ workout }: EnergyValuesProps) {
           label={t(workout.isDurationEstimated ? 'strength.estimated' : 'strength.duration')}
         />
       )}
-      <LabeledValue value={formatNumber(workout.kcalBurned)} label={t('units.kcal')} />
+      {showsCalories && <LabeledValue value={formatNumber(workout.kcalBurned)} label={t('units.kcal')} />}
     </>
   );
 }

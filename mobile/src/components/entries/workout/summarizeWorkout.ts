@@ -6,7 +6,7 @@ import type { EntrySummary, SummaryContext } from '../useSummaryContext';
 
 export function summarizeWorkout(
   workout: Workout,
-  { t, format, formatActivity }: SummaryContext,
+  { t, format, formatActivity, tracking }: SummaryContext,
 ): EntrySummary {
   const { distanceKm, sets, reps, durationMin } = workout;
   const details: string[] = [];
@@ -37,7 +37,7 @@ export function summarizeWorkout(
   return {
     title: formatActivity(workout.activity),
     details,
-    value: format.formatNumber(workout.kcalBurned),
-    unit: t('entries.kcalBurned'),
+    value: tracking.calories ? format.formatNumber(workout.kcalBurned) : '',
+    unit: tracking.calories ? t('entries.kcalBurned') : '',
   };
 }

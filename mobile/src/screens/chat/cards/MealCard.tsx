@@ -10,6 +10,7 @@ import { revertChange } from '@/domain/chat/cardState';
 import { pairItems } from '@/domain/chat/itemChanges';
 import { joinDetails, preventLineBreaks } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
+import { useTracking } from '@/hooks/useTracking';
 
 import { MealItems } from './MealItems';
 import { RecordCard } from './RecordCard';
@@ -17,16 +18,17 @@ import { useEntryCardTexts } from './useEntryCardTexts';
 
 export function MealCard({ card, meal }: { card: RecordCardData; meal: Meal }) {
   const { t } = useTranslation();
+  const { calories: showsCalories } = useTracking();
   const { formatNumber } = useFormat();
   const { describeCount, describeWeightAndSource } = useItemText();
   const entry = { collection: 'meals', record: meal } as const;
   const texts = useEntryCardTexts(card, entry);
   const previousItems = revertChange(card, meal).items;
-  const macrosText = t('entries.macros', {
+  const macrosText = showsCalories ? t('entries.macros', {
     protein: formatNumber(meal.proteinG),
     carbs: formatNumber(meal.carbsG),
     fat: formatNumber(meal.fatG),
-  });
+  }) : undefined;
   const sharedProps = {
     ...entry,
     card,
@@ -44,7 +46,7 @@ export function MealCard({ card, meal }: { card: RecordCardData; meal: Meal }) {
       <RecordCard
         {...sharedProps}
         heading={t(`entries.mealTypes.${meal.mealType}`)}
-        subtitle={joinDetails([texts.timeText, preventLineBreaks(macrosText)])}
+        subtitle={joinDetails([texts.timeText, macrosText && preventLineBreaks(macrosText)])}
         savedText={texts.copyText}
       >
         <MealItems changes={pairItems(previousItems, meal.items)} />

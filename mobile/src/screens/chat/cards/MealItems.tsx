@@ -8,6 +8,7 @@ import type { ItemChange } from '@/domain/chat/itemChanges';
 import type { MealItem } from '@/domain/entries/mealItems';
 import { joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
+import { useTracking } from '@/hooks/useTracking';
 import { spacing } from '@/theme/tokens';
 
 import { PreviousText } from './PreviousText';
@@ -29,6 +30,7 @@ export function MealItems({ changes }: { changes: ItemChange[] }) {
 
 function ItemRow({ item, previous }: { item: MealItem; previous: MealItem | undefined }) {
   const { formatGrams, formatNumber } = useFormat();
+  const { calories: showsCalories } = useTracking();
   const { describeCount, describeCountedPortion, describeWeightAndSource } = useItemText();
   // A count that derives from the weight needs its unit: a splash of milk is not "×2".
   const countText = item.quantity ? describeCount(item) : describeCountedPortion(item);
@@ -49,25 +51,26 @@ function ItemRow({ item, previous }: { item: MealItem; previous: MealItem | unde
         )}
         {!previous && <ChangeLabel change="added" />}
       </Text>
-      {!previousGrams && previousKcalText !== kcalText && (
+      {showsCalories && !previousGrams && previousKcalText !== kcalText && (
         <PreviousText>{previousKcalText}</PreviousText>
       )}
-      <Text variant="label" weight="regular">
+      {showsCalories && <Text variant="label" weight="regular">
         {kcalText}
-      </Text>
+      </Text>}
     </Row>
   );
 }
 
 function RemovedItemRow({ item }: { item: MealItem }) {
   const { formatNumber } = useFormat();
+  const { calories: showsCalories } = useTracking();
   return (
     <Row gap="sm" align="baseline">
       <Text variant="caption" tone="textMuted" style={styles.description}>
         <PreviousText>{item.name}</PreviousText>
         <ChangeLabel change="removed" />
       </Text>
-      <PreviousText>{formatNumber(item.kcal)}</PreviousText>
+      {showsCalories && <PreviousText>{formatNumber(item.kcal)}</PreviousText>}
     </Row>
   );
 }

@@ -1,8 +1,10 @@
 import { hasForm } from '@/components/entries/recordTypes';
 import type { AnyCard, RecordCardData } from '@/domain/chat/cards';
+import { isQueryCardHidden, isSettingCardHidden } from '@/domain/chat/hiddenCards';
 import type { EntryCollection } from '@/domain/collections';
 import { isEntry, type Entry } from '@/domain/entries/entries';
 import { useRecord } from '@/hooks/useRecords';
+import { useTracking } from '@/hooks/useTracking';
 
 import { GoalCheckInCard } from './actions/GoalCheckInCard';
 import { MemoryCard } from './actions/MemoryCard';
@@ -13,6 +15,7 @@ import { CycleDayCard } from './CycleDayCard';
 import { DailyCard } from './DailyCard';
 import { EntryCard } from './EntryCard';
 import { FastCard } from './FastCard';
+import { HiddenCard } from './HiddenCard';
 import { MealCard } from './MealCard';
 import { NotFoundCard } from './NotFoundCard';
 import { PromiseCard } from './PromiseCard';
@@ -22,19 +25,20 @@ import { RejectedCard } from './RejectedCard';
 import { ReportCard } from './ReportCard';
 
 export function MessageCard({ card }: { card: AnyCard }) {
+  const tracking = useTracking();
   switch (card.kind) {
     case 'recap':
       return <RecapCard card={card} />;
     case 'report':
       return <ReportCard card={card} />;
     case 'query':
-      return <QueryCard card={card} />;
+      return isQueryCardHidden(card, tracking) ? <HiddenCard /> : <QueryCard card={card} />;
     case 'promise_check':
       return <PromiseCheckCard card={card} />;
     case 'goal_check_in':
       return <GoalCheckInCard card={card} />;
     case 'setting':
-      return <SettingCard card={card} />;
+      return isSettingCardHidden(card, tracking) ? <HiddenCard /> : <SettingCard card={card} />;
     case 'memory':
       return <MemoryCard card={card} />;
     // A card that the first release stored on the device has no `kind`.

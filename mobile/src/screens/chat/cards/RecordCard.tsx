@@ -7,8 +7,10 @@ import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { isUpdatedLater } from '@/domain/chat/cards';
 import { getCardState, revertChange, type CardState } from '@/domain/chat/cardState';
+import { isCollectionTracked } from '@/domain/profile/tracking';
 import { isRestorable } from '@/domain/records';
 import { useAccountSession } from '@/hooks/useAuth';
+import { useTracking } from '@/hooks/useTracking';
 
 import { CardActions, type CardActionsProps } from './CardActions';
 import { CardOriginContext } from './CardOriginContext';
@@ -44,9 +46,11 @@ export function RecordCard<C extends FormCollection>(props: RecordCardProps<C>) 
   const { t } = useTranslation();
   const { clock } = useAccountSession();
   const isUpdatedBelow = useIsUpdatedBelow(record.id);
+  const isTracked = isCollectionTracked(useTracking(), collection);
   const { area } = RECORD_APPEARANCES[collection];
   const icon = props.icon ?? RECORD_APPEARANCES[collection].icon;
   const state = getCardState(card, record);
+  const note = isTracked ? props.note : t('tracking.hiddenElsewhere');
 
   if (!isRestorable(record, clock.getTime())) {
     // The server has erased the record's content.
@@ -63,7 +67,7 @@ export function RecordCard<C extends FormCollection>(props: RecordCardProps<C>) 
     if (state === 'removed') return { icon, value: t('entries.removed') };
     if (isUpdatedBelow) return { icon, value: t('cards.updatedBelow'), valueIcon: 'arrow-down' };
     if (state === 'draft' || state === 'deleteRequested') return undefined;
-    return { icon, value: props.compactValue };
+    return { icon, value: isTracked ? props.compactValue : t('tracking.hidden') };
   }
 
   return (
@@ -72,7 +76,7 @@ export function RecordCard<C extends FormCollection>(props: RecordCardProps<C>) 
       title={title}
       summary={getSummary()}
       variant={FRAME_VARIANTS[state]}
-      status={<CardStatus {...props} state={state} />}
+      status={<CardStatus {...props} note={note} state={state} />}
       actions={<CardActions {...props} state={state} tone={state === 'draft' ? 'warning' : area} />}
     >
       <ListRow

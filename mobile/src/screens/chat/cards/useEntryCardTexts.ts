@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useEntrySummary } from '@/components/entries/useEntrySummary';
+import { formatSummaryValue } from '@/components/entries/useSummaryContext';
 import type { RecordCardData } from '@/domain/chat/cards';
 import { revertChange } from '@/domain/chat/cardState';
 import { getEntryTime, type Entry } from '@/domain/entries/entries';
@@ -16,11 +17,10 @@ export function useEntryCardTexts(card: RecordCardData, entry: Entry) {
   const summary = useEntrySummary(entry);
   const previous = useEntrySummary({ ...entry, record: revertChange(card, entry.record) } as Entry);
   const { localDate, timezone } = entry.record;
-  const formatQuantity = ({ value, unit }: typeof summary) => t('units.quantity', { value, unit });
   return {
     ...summary,
-    quantity: formatQuantity(summary),
-    previousQuantity: previous.value === summary.value ? undefined : formatQuantity(previous),
+    quantity: formatSummaryValue(summary, t),
+    previousQuantity: previous.value === summary.value ? undefined : formatSummaryValue(previous, t),
     /** The time of an entry of today, or the date of any other. */
     timeText:
       localDate === today

@@ -7,10 +7,12 @@ import type { MeasurementName } from '@/domain/measurements/measurements';
 import { convertRange } from '@/domain/units';
 import type { NumberFieldRule } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';
+import { useTracking } from '@/hooks/useTracking';
 
 /** Returns why an operation failed, naming the field that caused it. */
 export function useRejectionReason(failure: Failure): string {
   const { t } = useTranslation();
+  const { calories: showsCalories } = useTracking();
   const { formatFailure, formatRangeError, distanceUnit, lengthUnit, weightUnit } = useFormat();
 
   function buildMeasurementRule(name: MeasurementName): NumberFieldRule {
@@ -65,6 +67,7 @@ export function useRejectionReason(failure: Failure): string {
   };
   if (failure.code !== 'validation_failed') return formatFailure(failure);
   const field = String(failure.parameters.field);
+  if (!showsCalories && field.startsWith('kcal')) return t('tracking.amountTooLarge');
   const rule = rulesByField[field];
   return rule ? formatRangeError(rule) : (textsByField[field] ?? t('cards.notApplicable'));
 }

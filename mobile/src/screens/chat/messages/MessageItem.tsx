@@ -11,6 +11,7 @@ import type { LocalDate } from '@/domain/dates';
 import { getDiaryDate } from '@/domain/diary/diaryDate';
 import { useDiaryZone, useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
+import { useRedactText } from '@/hooks/useTracking';
 import { durations, spacing } from '@/theme/tokens';
 
 import { CoachLabel } from './CoachLabel';
@@ -41,6 +42,8 @@ export const MessageItem = memo(function MessageItem({
   const date = getDiaryDate(message.createdAt, zone);
   const isCurrent = date === useToday() && hasLatestCards;
   const startsDay = !previousCreatedAt || getDiaryDate(previousCreatedAt, zone) !== date;
+  const redactText = useRedactText();
+  const text = message.role === 'user' ? message.text : redactText(message.text);
   const buildEntrance = (index: number) =>
     isNew ? FadeInDown.duration(durations.entrance).delay(index * STAGGER_MS) : undefined;
   return (
@@ -61,10 +64,10 @@ export const MessageItem = memo(function MessageItem({
           </Animated.View>
         ))}
       </CardModeContext>
-      {message.text !== '' && (
+      {text !== '' && (
         <Animated.View entering={buildEntrance(message.cards.length)}>
           <MessageOptionsTrigger message={message}>
-            <Bubble isFromUser={message.role === 'user'} text={message.text} />
+            <Bubble isFromUser={message.role === 'user'} text={text} />
           </MessageOptionsTrigger>
         </Animated.View>
       )}

@@ -10,6 +10,7 @@ import type { LocalDate } from '@/domain/dates';
 import { DIARY_MEAL_TYPES } from '@/domain/entries/diary';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';
+import { useTracking } from '@/hooks/useTracking';
 import { getRetentionStart } from '@/sync/retention';
 
 import { MealGroupCard } from './MealGroupCard';
@@ -20,6 +21,7 @@ const SKELETON_HEIGHT = 220;
 /** Everything that was logged on `date`: a card for each meal, and one for the other entries. */
 export function Diary({ date }: { date: LocalDate }) {
   const { isMissing, error, refetch } = useOlderEntries(date);
+  const tracking = useTracking();
   if (isMissing && error) {
     return (
       <Section>
@@ -30,7 +32,7 @@ export function Diary({ date }: { date: LocalDate }) {
   if (isMissing) return <Skeleton height={SKELETON_HEIGHT} />;
   return (
     <Column gap="md">
-      {DIARY_MEAL_TYPES.map((mealType) => (
+      {tracking.meals && DIARY_MEAL_TYPES.map((mealType) => (
         <MealGroupCard key={mealType} date={date} mealType={mealType} />
       ))}
       <OtherEntriesCard date={date} />

@@ -14,6 +14,7 @@ import { sumNutrients } from '@/domain/entries/nutrients';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
+import { useTracking } from '@/hooks/useTracking';
 
 import { DiaryCard } from './DiaryCard';
 import { MealRow } from './MealRow';
@@ -25,6 +26,7 @@ interface MealGroupProps {
 
 export function MealGroupCard({ date, mealType }: MealGroupProps) {
   const { t } = useTranslation();
+  const { calories: showsCalories } = useTracking();
   const { formatGrams, formatKcal } = useFormat();
   const entries = listMealGroup(useRecords('meals'), date, mealType);
   const savedEntries = entries.filter(isCopyable);
@@ -36,7 +38,7 @@ export function MealGroupCard({ date, mealType }: MealGroupProps) {
       title={title}
       detail={
         hasSavedEntries ? (
-          <Text variant="caption" tone="textMuted">
+          showsCalories && <Text variant="caption" tone="textMuted">
             {t('diary.subtotal', { kcal: formatKcal(kcal), protein: formatGrams(proteinG) })}
           </Text>
         ) : (

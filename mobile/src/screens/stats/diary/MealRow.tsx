@@ -12,6 +12,7 @@ import { listMealItems, type MealItem } from '@/domain/entries/mealItems';
 import { joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordSyncState } from '@/hooks/useSyncStatus';
+import { useTracking } from '@/hooks/useTracking';
 import { useWrites } from '@/hooks/useWrites';
 import { spacing } from '@/theme/tokens';
 
@@ -46,6 +47,7 @@ export function MealRow({ meal }: { meal: Meal }) {
 function ItemLine({ item, isDraft }: { item: MealItem; isDraft: boolean }) {
   const { formatKcal, formatNumber } = useFormat();
   const { describeShortAmount } = useItemText();
+  const { calories: showsCalories } = useTracking();
   const tone = isDraft ? 'textMuted' : 'text';
   return (
     <Row gap="md" align="flex-start">
@@ -57,9 +59,9 @@ function ItemLine({ item, isDraft }: { item: MealItem; isDraft: boolean }) {
           {describeShortAmount(item)}
         </Text>
       </Row>
-      <Text tone={tone} aria-label={formatKcal(item.kcal)}>
+      {showsCalories && <Text tone={tone} aria-label={formatKcal(item.kcal)}>
         {formatNumber(item.kcal)}
-      </Text>
+      </Text>}
     </Row>
   );
 }

@@ -7,7 +7,9 @@ import type { LocalDate } from '@/domain/dates';
 import { isCopyable } from '@/domain/entries/copies';
 import { listDayEntries } from '@/domain/entries/entries';
 import { listEndedFasts } from '@/domain/fasting/fasting';
+import { selectTrackedEntries } from '@/domain/profile/tracking';
 import { useEntryLists, useRecords } from '@/hooks/useRecords';
+import { useTracking } from '@/hooks/useTracking';
 
 import { DiaryCard } from './DiaryCard';
 import { FastEntryRow } from './FastEntryRow';
@@ -15,9 +17,12 @@ import { FastEntryRow } from './FastEntryRow';
 /** The day's entries that are not meals, and the fasts that ended on it. */
 export function OtherEntriesCard({ date }: { date: LocalDate }) {
   const { t } = useTranslation();
-  const entries = listDayEntries({ ...useEntryLists(), meals: [] }, date);
-  const fasts = listEndedFasts(useRecords('fasts')).filter((fast) => fast.localDate === date);
+  const tracking = useTracking();
+  const lists = selectTrackedEntries(useEntryLists(), tracking);
+  const entries = listDayEntries({ ...lists, meals: [] }, date);
+  const fasts = listEndedFasts(useRecords('fasts')).filter((fast) => tracking.fasting && fast.localDate === date);
   const copyableEntries = entries.filter(isCopyable);
+  if (!tracking.workouts && !tracking.water && !tracking.weight && !tracking.fasting) return null;
   return (
     <DiaryCard
       title={t('diary.otherEntries')}

@@ -20,7 +20,7 @@ export function WeightCard({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
   const { formatWeight, formatWeightValue, weightUnit } = useFormat();
   const { formatChange } = useStatsFormat();
-  const goalKg = useAccount((account) => account.profile?.goalWeightKg);
+  const goalKg = useAccount((account) => account.profile?.goalWeightKg ?? undefined);
   const goal = response?.weightGoal;
   const convertWeight = (kg: number) => convertFromMetric(kg, weightUnit);
 

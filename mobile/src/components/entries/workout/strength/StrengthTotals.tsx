@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { sumBy } from '@/domain/numbers';
 import { sumVolumeKg } from '@/domain/strength/sets';
 import { useConfirmDiscard } from '@/hooks/useDiscardGuard';
+import { useTracking } from '@/hooks/useTracking';
 
 import type { StrengthForm } from './useStrengthForm';
 import { EnergyValues } from '../EnergyValues';
@@ -19,6 +20,7 @@ import { EnergyValues } from '../EnergyValues';
 /** The workout's figures, and the optional fields that name it or override them. */
 export function StrengthTotals({ form, onDiscard }: { form: StrengthForm; onDiscard?(): void }) {
   const { t } = useTranslation();
+  const { calories: showsCalories } = useTracking();
   const { formatVolume } = useSetTexts();
   const confirmDiscard = useConfirmDiscard();
   const [isOpen, setIsOpen] = useState(false);
@@ -63,7 +65,7 @@ export function StrengthTotals({ form, onDiscard }: { form: StrengthForm; onDisc
             onFocus={() => setIsOpen(true)}
             onChangeText={(durationMin) => changeValues({ durationMin })}
           />
-          <TextField
+          {showsCalories && <TextField
             label={t('entries.fields.kcalBurned')}
             placeholder={t('entries.optional')}
             unit={t('units.kcal')}
@@ -72,7 +74,7 @@ export function StrengthTotals({ form, onDiscard }: { form: StrengthForm; onDisc
             error={detailErrors.kcalBurned?.[0]}
             onFocus={() => setIsOpen(true)}
             onChangeText={(kcalBurned) => changeValues({ kcalBurned })}
-          />
+          />}
         </>
       )}
       <Row justify="space-between" wrap>

@@ -22,6 +22,8 @@ export function SettingCard({ card }: { card: Card }) {
   const storedValue = useAccount(
     (account) => findEffectiveValue(account, setting) ?? previousValue,
   );
+  const formatOptional = (amount: number | null) =>
+    amount === null ? t('tracking.notSet') : formatValue(amount);
   const row = { ...appearance, title: formatValue(value) };
   const withState = (state: string) => joinDetails([label, state]);
 
@@ -38,7 +40,7 @@ export function SettingCard({ card }: { card: Card }) {
         {...row}
         variant="removed"
         subtitle={withState(t('chatActions.notSaved'))}
-        status={t('chatActions.outOfRange', { ...range, value: formatValue(storedValue) })}
+        status={t('chatActions.outOfRange', { ...range, value: formatOptional(storedValue) })}
       />
     );
   }
@@ -48,13 +50,13 @@ export function SettingCard({ card }: { card: Card }) {
     ) : (
       <ActionCard
         {...row}
-        subtitle={withState(t('chatActions.was', { value: formatValue(previousValue) }))}
-        action={renderButton(t('cards.revert'), card.wasDefault ? null : previousValue)}
+        subtitle={withState(t('chatActions.was', { value: formatOptional(previousValue) }))}
+        action={previousValue !== null && renderButton(t('cards.revert'), card.wasDefault ? null : previousValue)}
       />
     );
   }
   if (storedValue !== previousValue || card.outcome === 'unchanged') {
-    const state = t('chatActions.changedSince', { value: formatValue(storedValue) });
+    const state = t('chatActions.changedSince', { value: formatOptional(storedValue) });
     return <ActionCard {...row} variant="removed" subtitle={withState(state)} />;
   }
   if (caution) {
@@ -72,7 +74,7 @@ export function SettingCard({ card }: { card: Card }) {
     <ActionCard
       {...appearance}
       variant="plain"
-      title={formatValue(previousValue)}
+      title={formatOptional(previousValue)}
       previousText={formatValue(value)}
       subtitle={withState(t('chatActions.reverted'))}
       action={renderButton(t('chatActions.redo'), value)}
@@ -83,7 +85,7 @@ export function SettingCard({ card }: { card: Card }) {
 function findEffectiveValue(
   { targets, profile }: Account,
   setting: Card['setting'],
-): number | undefined {
+): number | null | undefined {
   const { proteinG: proteinTargetG, fatG: fatTargetG } = targets;
   return { ...targets, proteinTargetG, fatTargetG, goalWeightKg: profile?.goalWeightKg }[setting];
 }

@@ -9,7 +9,7 @@ import { getTrackColor, useTheme } from '@/theme/theme';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { ActiveFastSummary } from './ActiveFastSummary';
-import { TodayRings } from './TodayRings';
+import { TodaySummary } from './TodaySummary';
 
 export function ChatHeader() {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function ChatHeader() {
         <View accessible role="heading" aria-label={t('common.appName')}>
           <Logo size="sm" />
         </View>
-        <TodayRings />
+        <TodaySummary />
       </Row>
       {activeFast && !isKeyboardVisible && <ActiveFastSummary fast={activeFast} />}
     </Column>

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+
+import { ActionCard } from './actions/ActionCard';
+
+/** Stands for a card whose figures the user hides. */
+export function HiddenCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ActionCard
+      variant="plain"
+      area="profile"
+      icon="eye-off-outline"
+      title={t('tracking.hidden')}
+      subtitle={t('tracking.switchedOff')}
+      action={
+        <Button
+          variant="text"
+          tone="profile"
+          label={t('tracking.change')}
+          onPress={() => navigation.navigate('Tracking')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentType } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Row } from '@/components/ui/Stack';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Topic } from '@/domain/profile/tracking';
+import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
+import { useTracking } from '@/hooks/useTracking';
+
+import {
+  CycleMetric,
+  EnergyMetric,
+  MealCountMetric,
+  MoodMetric,
+  ProteinMetric,
+  SleepMetric,
+  StepMetric,
+  WaterMetric,
+  WorkoutMetric,
+} from './todayMetrics';
+
+const MAX_METRIC_COUNT = 3;
+
+/** In order of priority. */
+const METRICS: { topic: Topic; Metric: ComponentType }[] = [
+  { topic: 'calories', Metric: EnergyMetric },
+  { topic: 'calories', Metric: ProteinMetric },
+  { topic: 'water', Metric: WaterMetric },
+  { topic: 'meals', Metric: MealCountMetric },
+  { topic: 'workouts', Metric: WorkoutMetric },
+  { topic: 'sleep', Metric: SleepMetric },
+  { topic: 'mood', Metric: MoodMetric },
+  { topic: 'cycle', Metric: CycleMetric },
+  { topic: 'steps', Metric: StepMetric },
+];
+
+/** Today's figures of the first tracked topics. A press opens Stats. */
+export function TodaySummary() {
+  const navigation = useNavigation();
+  const isSmallWindow = useIsSmallWindow();
+  const tracking = useTracking();
+  const metrics = METRICS.filter(({ topic }) => tracking[topic]).slice(0, MAX_METRIC_COUNT);
+  if (metrics.length === 0) return null;
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Tabs', { screen: 'Stats' })}
+      style={styles.shrink}
+    >
+      <Row gap={isSmallWindow ? 'xs' : 'md'}>
+        {metrics.map(({ Metric }, index) => (
+          <Metric key={index} />
+        ))}
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });
