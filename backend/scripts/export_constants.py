@@ -12,7 +12,7 @@ from app.domain.chat import memories
 from app.domain.entries import workout_energy
 from app.domain.foods import saved_foods
 from app.domain.goals import goals
-from app.domain.queries import queries
+from app.domain.queries.queries import CALORIE_METRICS
 from app.domain.strength import exercises, sets
 from app.domain.sync import records, retention
 from app.locales import crisis, legal, queries
@@ -31,7 +31,7 @@ SHARED_CONSTANTS = {
     "AI_CONSENT_VERSION": preferences.AI_CONSENT_VERSION,
     "ASSISTED_EXERCISE_IDS": sets.ASSISTED_EXERCISE_IDS,
     "BASIC_DAILY_AI_LIMIT": tiers.TIER_DEFINITIONS[tiers.Tier.BASIC].daily_ai_limit,
-    "CALORIE_METRICS": queries.CALORIE_METRICS,
+    "CALORIE_METRICS": CALORIE_METRICS,
     "CALORIE_TERM_PATTERN": calorie_text.CALORIE_TERM_PATTERN,
     "CM_PER_INCH": units.CM_PER_INCH,
     "CRISIS_PATTERNS_BY_LOCALE": crisis_signals.PATTERNS_BY_LOCALE,

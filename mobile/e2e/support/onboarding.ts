@@ -2,6 +2,24 @@ import type { Schemas } from '@/api/types';
 
 import type { Phone } from './Phone';
 
+/** Chooses "How I feel" with the cycle, and answers the pages that remain before the goals. */
+export async function answerWellbeingPages(
+  phone: Phone,
+  onPageAnswered?: (pageName: string) => Promise<void>,
+): Promise<void> {
+  const { page, t } = phone;
+  await page.getByRole('radio', { name: t('onboarding.tracking.presets.wellbeing') }).click();
+  await onPageAnswered?.('tracking');
+  await phone.getButton(t('common.continue')).click();
+  await page.getByRole('textbox', { name: t('profile.fields.birthYear') }).fill('1994');
+  await onPageAnswered?.('birth-year');
+  await phone.getButton(t('common.continue')).click();
+  await page.getByRole('checkbox', { name: t('profile.preference.track_cycle') }).click();
+  await onPageAnswered?.('preferences');
+  await phone.getButton(t('common.continue')).click();
+  await phone.getButton(t('consent.agree')).click();
+}
+
 /** Answers every page before the goals. `onPageAnswered` runs before each page is left. */
 export async function answerOnboardingPages(
   phone: Phone,

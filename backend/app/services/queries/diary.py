@@ -133,7 +133,14 @@ async def _list_workouts(query: Query) -> list[ListedEntry]:
         measure = Measure.DURATION if workout.duration_min else Measure.KCAL
         value = workout.duration_min or workout.kcal_burned
         entries.append(
-            ListedEntry(workout.local_date, local_time, workout.activity, value, measure, QueryTopic.WORKOUTS)
+            ListedEntry(
+                workout.local_date,
+                local_time,
+                workout.activity,
+                value,
+                measure,
+                QueryTopic.WORKOUTS,
+            )
         )
     return entries
 
@@ -158,7 +165,9 @@ async def _list_unnamed_entries(query: Query) -> list[ListedEntry]:
         items = list(group)
         local_time = get_local_datetime(items[-1].at, items[-1].timezone)
         glasses = sum(item.glasses for item in items)
-        entries.append(ListedEntry(day, local_time, names["water"], glasses, Measure.GLASSES, QueryTopic.WATER))
+        entries.append(
+            ListedEntry(day, local_time, names["water"], glasses, Measure.GLASSES, QueryTopic.WATER)
+        )
     statement = select_records(query.context, FastSession).where(
         FastSession.local_date.between(*dates)
     )
@@ -168,7 +177,12 @@ async def _list_unnamed_entries(query: Query) -> list[ListedEntry]:
             minutes = (fast.end_at - fast.start_at) / timedelta(minutes=1)
             entries.append(
                 ListedEntry(
-                    fast.local_date, local_time, names["fasting_hours"], minutes, Measure.DURATION, QueryTopic.FASTING
+                    fast.local_date,
+                    local_time,
+                    names["fasting_hours"],
+                    minutes,
+                    Measure.DURATION,
+                    QueryTopic.FASTING,
                 )
             )
     return entries

@@ -33,7 +33,10 @@ export function useCopyText() {
       const items = meals.flatMap(listMealItems);
       const portions = items.length === 1 ? items.map(describeShortAmount) : [];
       const kcal = sumBy(meals, (meal) => meal.kcal);
-      return joinDetails([...portions, context.tracking.calories && context.format.formatKcal(kcal)]);
+      return joinDetails([
+        ...portions,
+        context.tracking.calories && context.format.formatKcal(kcal),
+      ]);
     },
   };
 }

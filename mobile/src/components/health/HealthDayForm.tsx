@@ -33,42 +33,46 @@ function HealthDayForm({ initialDate }: { initialDate?: LocalDate }) {
       emptyMessage={isDirty ? undefined : t('typedHealth.nothingTyped')}
       onSave={saveDay}
     >
-      {(tracking.sleep || !tracking.steps) && <Column gap="xs">
-        <Row gap="md" align="flex-start">
-          <Column grow>
-            <FormTextField
-              control={control}
-              name="hours"
-              label={t('typedHealth.sleepHours')}
-              unit={t('units.h')}
-              keyboardType="decimal-pad"
-            />
-          </Column>
-          <Column grow>
-            <FormTextField
-              control={control}
-              name="minutes"
-              label={t('typedHealth.sleepMinutes')}
-              unit={t('units.min')}
-              keyboardType="number-pad"
-            />
-          </Column>
-        </Row>
-        <Text variant="caption" tone="textMuted">
-          {hints.sleep}
-        </Text>
-      </Column>}
-      {(tracking.steps || !tracking.sleep) && <Column gap="xs">
-        <FormTextField
-          control={control}
-          name="steps"
-          label={t('health.steps')}
-          keyboardType="number-pad"
-        />
-        <Text variant="caption" tone="textMuted">
-          {hints.steps}
-        </Text>
-      </Column>}
+      {(tracking.sleep || !tracking.steps) && (
+        <Column gap="xs">
+          <Row gap="md" align="flex-start">
+            <Column grow>
+              <FormTextField
+                control={control}
+                name="hours"
+                label={t('typedHealth.sleepHours')}
+                unit={t('units.h')}
+                keyboardType="decimal-pad"
+              />
+            </Column>
+            <Column grow>
+              <FormTextField
+                control={control}
+                name="minutes"
+                label={t('typedHealth.sleepMinutes')}
+                unit={t('units.min')}
+                keyboardType="number-pad"
+              />
+            </Column>
+          </Row>
+          <Text variant="caption" tone="textMuted">
+            {hints.sleep}
+          </Text>
+        </Column>
+      )}
+      {(tracking.steps || !tracking.sleep) && (
+        <Column gap="xs">
+          <FormTextField
+            control={control}
+            name="steps"
+            label={t('health.steps')}
+            keyboardType="number-pad"
+          />
+          <Text variant="caption" tone="textMuted">
+            {hints.steps}
+          </Text>
+        </Column>
+      )}
     </DailyFormLayout>
   );
 }

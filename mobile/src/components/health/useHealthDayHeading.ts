@@ -9,7 +9,8 @@ import { RECORD_APPEARANCES } from '../entries/recordAppearances';
 export function useHealthDayHeading() {
   const { t } = useTranslation();
   const { sleep, steps } = useTracking();
-  if (sleep === steps) return { ...RECORD_APPEARANCES.healthDays, label: t('entries.types.healthDays') };
+  if (sleep === steps)
+    return { ...RECORD_APPEARANCES.healthDays, label: t('entries.types.healthDays') };
   const metric = sleep ? 'sleep' : 'steps';
   return { ...HEALTH_APPEARANCES[metric], label: t(`health.${metric}`) };
 }

@@ -23,7 +23,13 @@ const BUILDS: Record<Schemas['BodyType'], Build> = {
 const ROUND_STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
 /** A person in a sweater and trousers, who waves. */
-export function BodyFigure({ bodyType, height }: { bodyType: Schemas['BodyType']; height: number }) {
+export function BodyFigure({
+  bodyType,
+  height,
+}: {
+  bodyType: Schemas['BodyType'];
+  height: number;
+}) {
   const build = BUILDS[bodyType];
   return (
     <Column aria-hidden>

@@ -26,7 +26,10 @@ function listOptions(tracking: ShownTopics) {
   return OPTIONS.filter(({ topic }) => topic === null || tracking[topic]);
 }
 
-export function selectOfferedPreferences(preferences: Preference[], tracking: ShownTopics): Preference[] {
+export function selectOfferedPreferences(
+  preferences: Preference[],
+  tracking: ShownTopics,
+): Preference[] {
   const options = listOptions(tracking);
   return preferences.filter((name) => options.some(({ preference }) => preference === name));
 }

@@ -26,7 +26,10 @@ const IMPERIAL_FIELD_NAMES = ['feet', 'inches'] as const;
 type SubmitHeight = (heightCm: number) => unknown;
 
 /** Edits a height in the account's units. */
-export function useHeightForm(heightCm: number | null | undefined, onSubmit: SubmitHeight): ProfileForm {
+export function useHeightForm(
+  heightCm: number | null | undefined,
+  onSubmit: SubmitHeight,
+): ProfileForm {
   const { t } = useTranslation();
   const { formatInputNumber } = useFormat();
   const units = useAccount((account) => account.units);
@@ -41,7 +44,10 @@ export function useHeightForm(heightCm: number | null | undefined, onSubmit: Sub
   return units === 'metric' ? metricForm : imperialForm;
 }
 
-function useFeetAndInchesForm(heightCm: number | null | undefined, onSubmit: SubmitHeight): ProfileForm {
+function useFeetAndInchesForm(
+  heightCm: number | null | undefined,
+  onSubmit: SubmitHeight,
+): ProfileForm {
   const { t } = useTranslation();
   const { formatInputNumber } = useFormat();
   const initialHeight = heightCm ? convertToFeetAndInches(heightCm) : undefined;

@@ -13,7 +13,13 @@ import { useHealthDayHeading } from '../health/useHealthDayHeading';
 import { openMeasurementForm } from '../measurements/MeasurementForm';
 
 /** The records that are added too rarely for a tile. */
-export function MoreRecordChips({ date, hasHealthChip }: { date: LocalDate; hasHealthChip: boolean }) {
+export function MoreRecordChips({
+  date,
+  hasHealthChip,
+}: {
+  date: LocalDate;
+  hasHealthChip: boolean;
+}) {
   const { t } = useTranslation();
   const tracking = useTracking();
   const healthDayHeading = useHealthDayHeading();

@@ -13,6 +13,7 @@ import { useTracking } from '@/hooks/useTracking';
 import { openSheet } from '@/stores/overlays';
 import { spacing } from '@/theme/tokens';
 
+import { CycleQuickAddTile } from './CycleQuickAddTile';
 import { FastingQuickAddTile } from './FastingQuickAddTile';
 import { FoodSearchButton } from './FoodSearchButton';
 import { LogAgainHistory } from './LogAgainHistory';
@@ -21,7 +22,6 @@ import { MoreRecordChips } from './MoreRecordChips';
 import { QuickAddTile } from './QuickAddTile';
 import { useLogAgain } from './useLogAgain';
 import { WaterCard } from './WaterCard';
-import { openCycleDayForm } from '../cycle/openCycleDayForm';
 import { openMealForm } from '../entries/meal/openMealForm';
 import { openNewEntryForm } from '../entries/openEntryForm';
 import { useActiveFast } from '../fasting/useFasting';
@@ -54,29 +54,48 @@ function QuickAddSheet(props: { date?: LocalDate }) {
   return (
     <>
       {date !== today && <SheetTitle title={formatDate(date)} />}
-      {tracking.meals && <FoodSearchButton
-        onPress={() => openMealForm({ date })}
-        accessory={
-          <ScanButton onPress={() => openMealForm({ date, initialStep: <ScannerStep /> })} />
-        }
-      />}
+      {tracking.meals && (
+        <FoodSearchButton
+          onPress={() => openMealForm({ date })}
+          accessory={
+            <ScanButton onPress={() => openMealForm({ date, initialStep: <ScannerStep /> })} />
+          }
+        />
+      )}
       <Row wrap align="stretch" style={styles.tiles}>
-        {tracking.meals && <QuickAddTile collection="meals" onPress={() => openMealForm({ date })} />}
-        {tracking.calories && <QuickAddTile
-          collection="meals"
-          icon="fire"
-          label={t('entries.fields.kcal')}
-          onPress={() => openMealForm({ date, initialView: 'calories' })}
-        />}
-        {tracking.workouts && <QuickAddTile collection="workouts" onPress={() => openNewEntryForm('workouts', date)} />}
-        {tracking.weight && <QuickAddTile collection="weights" onPress={() => openNewEntryForm('weights', date)} />}
-        {hasHealthTile && <QuickAddTile collection="healthDays" {...healthDayHeading} onPress={() => openHealthDayForm(date)} />}
+        {tracking.meals && (
+          <QuickAddTile collection="meals" onPress={() => openMealForm({ date })} />
+        )}
+        {tracking.calories && (
+          <QuickAddTile
+            collection="meals"
+            icon="fire"
+            label={t('entries.fields.kcal')}
+            onPress={() => openMealForm({ date, initialView: 'calories' })}
+          />
+        )}
+        {tracking.workouts && (
+          <QuickAddTile collection="workouts" onPress={() => openNewEntryForm('workouts', date)} />
+        )}
+        {tracking.weight && (
+          <QuickAddTile collection="weights" onPress={() => openNewEntryForm('weights', date)} />
+        )}
+        {hasHealthTile && (
+          <QuickAddTile
+            collection="healthDays"
+            {...healthDayHeading}
+            onPress={() => openHealthDayForm(date)}
+          />
+        )}
         {tracking.mood && <QuickAddTile collection="moodDays" onPress={() => openMoodForm(date)} />}
         {(tracking.fasting || activeFast) && <FastingQuickAddTile date={date} />}
-        {tracking.cycle && <QuickAddTile collection="cycleDays" onPress={() => openCycleDayForm(date)} />}
+        {tracking.cycle && <CycleQuickAddTile date={date} />}
         <QuickAddTile collection="promises" onPress={openPromiseForm} />
       </Row>
-      <MoreRecordChips date={date} hasHealthChip={!hasHealthTile && (tracking.sleep || tracking.steps)} />
+      <MoreRecordChips
+        date={date}
+        hasHealthChip={!hasHealthTile && (tracking.sleep || tracking.steps)}
+      />
       {tracking.water && <WaterCard date={date} />}
       <LogAgainList logAgain={logAgain} onSeeAll={() => setIsHistoryShown(true)} />
     </>

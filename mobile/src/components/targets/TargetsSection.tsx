@@ -25,50 +25,60 @@ export function TargetsSection() {
   if (!tracking.calories && !tracking.water) return null;
   return (
     <Section title={t('targets.title')}>
-{tracking.calories && <>      <ListRow
-        icon="fire"
-        area="meal"
-        title={t('targets.calorieTarget')}
-        subtitle={formatKcal(calorieTarget)}
-        onPress={() => openSheet(<CalorieTargetSheet />)}
-      />
-      <ListRow
-        icon="food-drumstick-outline"
-        area="meal"
-        title={t('targets.proteinTargetG')}
-        subtitle={describeMacroTarget('protein')}
-        onPress={() => openSheet(<MacroTargetSheet macro="protein" />)}
-      />
-      <ListRow
-        icon="peanut-outline"
-        area="meal"
-        title={t('targets.fatTargetG')}
-        subtitle={describeMacroTarget('fat')}
-        onPress={() => openSheet(<MacroTargetSheet macro="fat" />)}
-      />
-      <ListRow
-        icon="barley"
-        area="meal"
-        title={t('targets.carbsTarget')}
-        subtitle={t('targets.remainingGrams', { grams: formatGrams(targets.carbsG) })}
-      />
-</>}{tracking.water && <>      <ListRow
-        icon="water-outline"
-        area="water"
-        title={t('targets.waterTargetGlasses')}
-        subtitle={t('units.quantity', {
-          value: waterTargetGlasses,
-          unit: t('units.glasses', { count: waterTargetGlasses }),
-        })}
-        onPress={() => openSheet(<WaterTargetSheet />)}
-      />
-      <ListRow
-        icon="cup-outline"
-        area="water"
-        title={t('targets.glassMl')}
-        subtitle={formatVolume(glassMl)}
-        onPress={() => openSheet(<GlassSizeSheet />)}
-      />
-</>}</Section>
+      {tracking.calories && (
+        <>
+          {' '}
+          <ListRow
+            icon="fire"
+            area="meal"
+            title={t('targets.calorieTarget')}
+            subtitle={formatKcal(calorieTarget)}
+            onPress={() => openSheet(<CalorieTargetSheet />)}
+          />
+          <ListRow
+            icon="food-drumstick-outline"
+            area="meal"
+            title={t('targets.proteinTargetG')}
+            subtitle={describeMacroTarget('protein')}
+            onPress={() => openSheet(<MacroTargetSheet macro="protein" />)}
+          />
+          <ListRow
+            icon="peanut-outline"
+            area="meal"
+            title={t('targets.fatTargetG')}
+            subtitle={describeMacroTarget('fat')}
+            onPress={() => openSheet(<MacroTargetSheet macro="fat" />)}
+          />
+          <ListRow
+            icon="barley"
+            area="meal"
+            title={t('targets.carbsTarget')}
+            subtitle={t('targets.remainingGrams', { grams: formatGrams(targets.carbsG) })}
+          />
+        </>
+      )}
+      {tracking.water && (
+        <>
+          {' '}
+          <ListRow
+            icon="water-outline"
+            area="water"
+            title={t('targets.waterTargetGlasses')}
+            subtitle={t('units.quantity', {
+              value: waterTargetGlasses,
+              unit: t('units.glasses', { count: waterTargetGlasses }),
+            })}
+            onPress={() => openSheet(<WaterTargetSheet />)}
+          />
+          <ListRow
+            icon="cup-outline"
+            area="water"
+            title={t('targets.glassMl')}
+            subtitle={formatVolume(glassMl)}
+            onPress={() => openSheet(<GlassSizeSheet />)}
+          />
+        </>
+      )}
+    </Section>
   );
 }

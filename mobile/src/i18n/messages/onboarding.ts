@@ -4,10 +4,15 @@ export const onboarding = defineMessages({
   en: {
     pageCounter: '{{page}} of {{pageCount}}',
     tracking: {
- title: 'What would you like to track?', message: 'You can change this any time in Profile.',
- presets: { everything: 'Everything', habits: 'Habits, not numbers', wellbeing: 'How I feel' },
- hints: { everything: 'Meals, calories, weight, workouts and more', habits: 'Meals, water and movement, with no calories or weight', wellbeing: 'Sleep, mood and, if you like, your cycle' },
-},
+      title: 'What would you like to track?',
+      message: 'You can change this any time in Profile.',
+      presets: { everything: 'Everything', habits: 'Habits, not numbers', wellbeing: 'How I feel' },
+      hints: {
+        everything: 'Meals, calories, weight, workouts and more',
+        habits: 'Meals, water and movement, with no calories or weight',
+        wellbeing: 'Sleep, mood and, if you like, your cycle',
+      },
+    },
     sex: {
       title: "Let's get to know you",
       message: "First, what's your sex? It helps estimate the energy your body uses.",
@@ -56,10 +61,15 @@ export const onboarding = defineMessages({
   es: {
     pageCounter: '{{page}} de {{pageCount}}',
     tracking: {
- title: '¿Qué quieres registrar?', message: 'Puedes cambiarlo cuando quieras en Perfil.',
- presets: { everything: 'Todo', habits: 'Hábitos, no cifras', wellbeing: 'Cómo me siento' },
- hints: { everything: 'Comidas, calorías, peso, ejercicio y más', habits: 'Comidas, agua y movimiento, sin calorías ni peso', wellbeing: 'Sueño, ánimo y, si quieres, tu ciclo' },
-},
+      title: '¿Qué quieres registrar?',
+      message: 'Puedes cambiarlo cuando quieras en Perfil.',
+      presets: { everything: 'Todo', habits: 'Hábitos, no cifras', wellbeing: 'Cómo me siento' },
+      hints: {
+        everything: 'Comidas, calorías, peso, ejercicio y más',
+        habits: 'Comidas, agua y movimiento, sin calorías ni peso',
+        wellbeing: 'Sueño, ánimo y, si quieres, tu ciclo',
+      },
+    },
     sex: {
       title: 'Vamos a conocerte',
       message: 'Primero, ¿cuál es tu sexo? Ayuda a estimar la energía que gasta tu cuerpo.',
@@ -108,10 +118,15 @@ export const onboarding = defineMessages({
   ko: {
     pageCounter: '{{page}} / {{pageCount}}',
     tracking: {
- title: '무엇을 기록할까요?', message: '프로필에서 언제든 바꿀 수 있어요.',
- presets: { everything: '모두', habits: '숫자보다 습관', wellbeing: '컨디션만' },
- hints: { everything: '식사, 칼로리, 체중, 운동 등', habits: '칼로리와 체중 없이 식사, 물, 운동', wellbeing: '수면, 기분, 원하면 생리 주기까지' },
-},
+      title: '무엇을 기록할까요?',
+      message: '프로필에서 언제든 바꿀 수 있어요.',
+      presets: { everything: '모두', habits: '숫자보다 습관', wellbeing: '컨디션만' },
+      hints: {
+        everything: '식사, 칼로리, 체중, 운동 등',
+        habits: '칼로리와 체중 없이 식사, 물, 운동',
+        wellbeing: '수면, 기분, 원하면 생리 주기까지',
+      },
+    },
     sex: {
       title: '만나서 반가워요',
       message: '먼저 성별을 알려 주세요. 몸이 쓰는 에너지를 계산하는 데 도움이 돼요.',
@@ -160,10 +175,15 @@ export const onboarding = defineMessages({
   ja: {
     pageCounter: '{{page}} / {{pageCount}}',
     tracking: {
- title: '何を記録しますか？', message: 'プロフィールでいつでも変更できます。',
- presets: { everything: 'すべて', habits: '数値より習慣', wellbeing: '体調だけ' },
- hints: { everything: '食事、カロリー、体重、運動など', habits: 'カロリーと体重なしで、食事・水分・運動', wellbeing: '睡眠と気分、必要なら生理周期も' },
-},
+      title: '何を記録しますか？',
+      message: 'プロフィールでいつでも変更できます。',
+      presets: { everything: 'すべて', habits: '数値より習慣', wellbeing: '体調だけ' },
+      hints: {
+        everything: '食事、カロリー、体重、運動など',
+        habits: 'カロリーと体重なしで、食事・水分・運動',
+        wellbeing: '睡眠と気分、必要なら生理周期も',
+      },
+    },
     sex: {
       title: 'あなたについて',
       message: 'まず性別を教えてください。体が使うエネルギーの計算に役立ちます。',

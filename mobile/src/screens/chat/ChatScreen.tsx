@@ -8,9 +8,9 @@ import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { useTheme, withOpacity } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
-import { ChatHeader } from './header/ChatHeader';
 import { Composer } from './composer/Composer';
 import { DraftProvider } from './composer/draft';
+import { ChatHeader } from './header/ChatHeader';
 import { LimitNotice } from './LimitNotice';
 import { MessageList } from './messages/MessageList';
 import { NextStepChips } from './NextStepChips';

@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import type { Account, Message } from '@/api/types';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
-import { buildAccount, buildMeal, buildMessage, buildRecordCard, buildWeight } from '@test/builders';
+import {
+  buildAccount,
+  buildMeal,
+  buildMessage,
+  buildRecordCard,
+  buildWeight,
+} from '@test/builders';
 import { pressControl, renderApp } from '@test/renderApp';
 
 const meal = buildMeal({ kcal: 613 });

@@ -28,7 +28,12 @@ export function useChipActions(): Partial<Record<Schemas['ChipAction'], ChipActi
   const tracking = useTracking();
   const { fasts, meals, water, weights, workouts } = RECORD_APPEARANCES;
   return {
-    add_glass: tracking.water && { ...water, icon: 'water-plus-outline', isRepeatable: true, onPress: addGlass },
+    add_glass: tracking.water && {
+      ...water,
+      icon: 'water-plus-outline',
+      isRepeatable: true,
+      onPress: addGlass,
+    },
     end_fast: activeFast && { ...fasts, onPress: () => openEndFastForm(activeFast) },
     open_goals: { ...GOAL_APPEARANCES.manual, onPress: () => navigation.navigate('Goals') },
     open_promises: {
@@ -36,7 +41,10 @@ export function useChipActions(): Partial<Record<Schemas['ChipAction'], ChipActi
       onPress: () => navigation.navigate('Promises'),
     },
     open_meal_form: tracking.meals && { ...meals, onPress: () => openNewEntryForm('meals') },
-    open_workout_form: tracking.workouts && { ...workouts, onPress: () => openNewEntryForm('workouts') },
+    open_workout_form: tracking.workouts && {
+      ...workouts,
+      onPress: () => openNewEntryForm('workouts'),
+    },
     open_promise_form: { ...RECORD_APPEARANCES.promises, onPress: () => openPromiseForm() },
     open_weight_form: tracking.weight && { ...weights, onPress: () => openNewEntryForm('weights') },
     pick_next_goals: hasOpenGoals

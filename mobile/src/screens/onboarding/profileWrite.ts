@@ -5,7 +5,10 @@ import { selectOfferedPreferences } from '@/components/profile/PreferenceChoice'
 import type { OnboardingFlow } from './onboardingFlow';
 
 /** Omits what the user answered on pages that a later choice of preset skips. */
-export function buildProfileWrite({ answers, trackingPreset }: OnboardingFlow): Schemas['ProfileWrite'] {
+export function buildProfileWrite({
+  answers,
+  trackingPreset,
+}: OnboardingFlow): Schemas['ProfileWrite'] {
   const tracking = TRACKING_BY_PRESET[trackingPreset];
   const preferences = selectOfferedPreferences(answers.preferences ?? [], tracking);
   const askedAnswers = tracking.calories

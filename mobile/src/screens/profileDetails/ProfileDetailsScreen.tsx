@@ -77,18 +77,26 @@ function LifestyleSection({ profile }: { profile: Schemas['ProfileRead'] }) {
   const preferenceNames = profile.preferences.map((name) => t(`profile.preference.${name}`));
   return (
     <Section>
-      {tracking.weight && <ListRow
-        icon="scale-bathroom"
-        area="weight"
-        title={t('profile.fields.goalWeight')}
-        subtitle={profile.goalWeightKg ? formatWeight(profile.goalWeightKg) : t('tracking.notSet')}
-        onPress={() => openSheet(<GoalWeightSheet profile={profile} />)}
-      />}
+      {tracking.weight && (
+        <ListRow
+          icon="scale-bathroom"
+          area="weight"
+          title={t('profile.fields.goalWeight')}
+          subtitle={
+            profile.goalWeightKg ? formatWeight(profile.goalWeightKg) : t('tracking.notSet')
+          }
+          onPress={() => openSheet(<GoalWeightSheet profile={profile} />)}
+        />
+      )}
       <ListRow
         icon="walk"
         area="workout"
         title={t('profile.fields.activityLevel')}
-        subtitle={t(profile.activityLevel ? `profile.activityLevel.${profile.activityLevel}` : 'tracking.notSet')}
+        subtitle={t(
+          profile.activityLevel
+            ? `profile.activityLevel.${profile.activityLevel}`
+            : 'tracking.notSet',
+        )}
         onPress={() => openSheet(<ActivityLevelSheet profile={profile} />)}
       />
       <ListRow

@@ -53,7 +53,8 @@ export function GoalWeightSheet({ profile }: ProfileSheetProps) {
   const confirmCaution = useConfirmCaution();
 
   async function saveGoalWeight(goalWeightKg: number): Promise<void> {
-    const caution = profile.heightCm === null ? null : findGoalWeightCaution(goalWeightKg, profile.heightCm);
+    const caution =
+      profile.heightCm === null ? null : findGoalWeightCaution(goalWeightKg, profile.heightCm);
     if (await confirmCaution(caution)) await saveProfile({ goalWeightKg });
   }
 

@@ -21,7 +21,8 @@ export function ChoiceRow({ choice, isSelected = false, onOpen, onToggle }: Choi
   const { calories: showsCalories } = useTracking();
   const { formatGrams } = useFormat();
   const { kcal, proteinG } = sumNutrients(choice.items);
-  const protein = showsCalories && proteinG >= 0.5 && t('foods.proteinAmount', { amount: formatGrams(proteinG) });
+  const protein =
+    showsCalories && proteinG >= 0.5 && t('foods.proteinAmount', { amount: formatGrams(proteinG) });
   return (
     <FoodRow
       name={choice.name}

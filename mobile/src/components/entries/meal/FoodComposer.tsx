@@ -115,7 +115,8 @@ export function FoodComposer({ form, isLogged, ...props }: FoodComposerProps) {
     if (view === 'picker' && !hasItems) {
       const label = t('foods.caloriesOnly');
       return (
-        isLogged && showsCalories && (
+        isLogged &&
+        showsCalories && (
           <Button
             variant="outlined"
             tone="meal"

@@ -113,23 +113,30 @@ export function LabelForm(props: LabelFormProps) {
           />
         </Column>
       </Row>
-      {showsCalories ? <><RowList>
-        {NUTRIENTS.map((nutrient) => (
-          <FormNumberField
-            key={nutrient}
-            control={control}
-            name={`label.${nutrient}`}
-            label={t(NUTRIENT_LABEL_KEYS[nutrient])}
-            unit={nutrient === 'kcal' || nutrient === 'sodiumMg' ? units[nutrient] : t('units.g')}
-          />
-        ))}
-      </RowList>
-      <Text variant="caption" tone="textMuted" align="center">
-        {t(food ? 'savedFoods.pastEntriesStay' : 'savedFoods.labelHint')}
-      </Text></> : (
-      <Text variant="caption" tone={hasNutrientError ? 'danger' : 'textMuted'} align="center">
-        {t(hasNutrientError ? 'tracking.labelMismatch' : 'tracking.labelHidden')}
-      </Text>)}
+      {showsCalories ? (
+        <>
+          <RowList>
+            {NUTRIENTS.map((nutrient) => (
+              <FormNumberField
+                key={nutrient}
+                control={control}
+                name={`label.${nutrient}`}
+                label={t(NUTRIENT_LABEL_KEYS[nutrient])}
+                unit={
+                  nutrient === 'kcal' || nutrient === 'sodiumMg' ? units[nutrient] : t('units.g')
+                }
+              />
+            ))}
+          </RowList>
+          <Text variant="caption" tone="textMuted" align="center">
+            {t(food ? 'savedFoods.pastEntriesStay' : 'savedFoods.labelHint')}
+          </Text>
+        </>
+      ) : (
+        <Text variant="caption" tone={hasNutrientError ? 'danger' : 'textMuted'} align="center">
+          {t(hasNutrientError ? 'tracking.labelMismatch' : 'tracking.labelHidden')}
+        </Text>
+      )}
       <SheetFooter>
         {isSubmitted && !isValid && (
           <Text variant="caption" tone="danger" align="center">

@@ -70,7 +70,9 @@ export function MealTotals({ nutrients, isEditable, ...fields }: MealTotalsProps
   const isExpanded = (isOpen && isEditable) || hasMacroError;
 
   if (!showsCalories) {
-    return <FieldError error={hasMacroError || errors.kcal ? t('tracking.amountTooLarge') : undefined} />;
+    return (
+      <FieldError error={hasMacroError || errors.kcal ? t('tracking.amountTooLarge') : undefined} />
+    );
   }
   return (
     <>

@@ -22,7 +22,9 @@ export function EnergyValues({ workout }: EnergyValuesProps) {
           label={t(workout.isDurationEstimated ? 'strength.estimated' : 'strength.duration')}
         />
       )}
-      {showsCalories && <LabeledValue value={formatNumber(workout.kcalBurned)} label={t('units.kcal')} />}
+      {showsCalories && (
+        <LabeledValue value={formatNumber(workout.kcalBurned)} label={t('units.kcal')} />
+      )}
     </>
   );
 }

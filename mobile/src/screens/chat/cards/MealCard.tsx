@@ -24,11 +24,13 @@ export function MealCard({ card, meal }: { card: RecordCardData; meal: Meal }) {
   const entry = { collection: 'meals', record: meal } as const;
   const texts = useEntryCardTexts(card, entry);
   const previousItems = revertChange(card, meal).items;
-  const macrosText = showsCalories ? t('entries.macros', {
-    protein: formatNumber(meal.proteinG),
-    carbs: formatNumber(meal.carbsG),
-    fat: formatNumber(meal.fatG),
-  }) : undefined;
+  const macrosText = showsCalories
+    ? t('entries.macros', {
+        protein: formatNumber(meal.proteinG),
+        carbs: formatNumber(meal.carbsG),
+        fat: formatNumber(meal.fatG),
+      })
+    : undefined;
   const sharedProps = {
     ...entry,
     card,

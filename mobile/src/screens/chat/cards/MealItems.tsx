@@ -54,9 +54,11 @@ function ItemRow({ item, previous }: { item: MealItem; previous: MealItem | unde
       {showsCalories && !previousGrams && previousKcalText !== kcalText && (
         <PreviousText>{previousKcalText}</PreviousText>
       )}
-      {showsCalories && <Text variant="label" weight="regular">
-        {kcalText}
-      </Text>}
+      {showsCalories && (
+        <Text variant="label" weight="regular">
+          {kcalText}
+        </Text>
+      )}
     </Row>
   );
 }

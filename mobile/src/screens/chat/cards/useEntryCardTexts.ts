@@ -20,7 +20,8 @@ export function useEntryCardTexts(card: RecordCardData, entry: Entry) {
   return {
     ...summary,
     quantity: formatSummaryValue(summary, t),
-    previousQuantity: previous.value === summary.value ? undefined : formatSummaryValue(previous, t),
+    previousQuantity:
+      previous.value === summary.value ? undefined : formatSummaryValue(previous, t),
     /** The time of an entry of today, or the date of any other. */
     timeText:
       localDate === today

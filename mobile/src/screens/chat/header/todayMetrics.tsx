@@ -65,7 +65,12 @@ export function MealCountMetric() {
 export function WorkoutMetric() {
   const { formatDuration } = useFormat();
   const { workoutMinutes } = useDayTotals(useToday());
-  return <TopicMetric topic="workouts" value={workoutMinutes ? formatDuration(workoutMinutes) : undefined} />;
+  return (
+    <TopicMetric
+      topic="workouts"
+      value={workoutMinutes ? formatDuration(workoutMinutes) : undefined}
+    />
+  );
 }
 
 export function SleepMetric() {
@@ -74,8 +79,13 @@ export function SleepMetric() {
   const sleepMin = useTodayHealth()?.sleepMin ?? null;
   // Decimal hours, because hours and minutes do not fit beside two other metrics.
   const formatHours = (minutes: number) =>
-    t('units.quantity', { value: formatInputNumber(minutes / minutesInHour, 1), unit: t('units.h') });
-  return <TopicMetric topic="sleep" value={sleepMin === null ? undefined : formatHours(sleepMin)} />;
+    t('units.quantity', {
+      value: formatInputNumber(minutes / minutesInHour, 1),
+      unit: t('units.h'),
+    });
+  return (
+    <TopicMetric topic="sleep" value={sleepMin === null ? undefined : formatHours(sleepMin)} />
+  );
 }
 
 export function StepMetric() {
@@ -101,7 +111,11 @@ export function CycleMetric() {
 function TopicMetric({ topic, value }: { topic: Topic; value: string | undefined }) {
   const { t } = useTranslation();
   return (
-    <HeaderMetric {...TOPIC_APPEARANCES[topic]} value={value} label={t(`tracking.topics.${topic}`)} />
+    <HeaderMetric
+      {...TOPIC_APPEARANCES[topic]}
+      value={value}
+      label={t(`tracking.topics.${topic}`)}
+    />
   );
 }
 

@@ -32,9 +32,10 @@ export function Diary({ date }: { date: LocalDate }) {
   if (isMissing) return <Skeleton height={SKELETON_HEIGHT} />;
   return (
     <Column gap="md">
-      {tracking.meals && DIARY_MEAL_TYPES.map((mealType) => (
-        <MealGroupCard key={mealType} date={date} mealType={mealType} />
-      ))}
+      {tracking.meals &&
+        DIARY_MEAL_TYPES.map((mealType) => (
+          <MealGroupCard key={mealType} date={date} mealType={mealType} />
+        ))}
       <OtherEntriesCard date={date} />
     </Column>
   );

@@ -38,9 +38,11 @@ export function MealGroupCard({ date, mealType }: MealGroupProps) {
       title={title}
       detail={
         hasSavedEntries ? (
-          showsCalories && <Text variant="caption" tone="textMuted">
-            {t('diary.subtotal', { kcal: formatKcal(kcal), protein: formatGrams(proteinG) })}
-          </Text>
+          showsCalories && (
+            <Text variant="caption" tone="textMuted">
+              {t('diary.subtotal', { kcal: formatKcal(kcal), protein: formatGrams(proteinG) })}
+            </Text>
+          )
         ) : (
           <CopyPreviousDayButton date={date} mealType={mealType} />
         )

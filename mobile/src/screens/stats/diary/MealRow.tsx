@@ -59,9 +59,11 @@ function ItemLine({ item, isDraft }: { item: MealItem; isDraft: boolean }) {
           {describeShortAmount(item)}
         </Text>
       </Row>
-      {showsCalories && <Text tone={tone} aria-label={formatKcal(item.kcal)}>
-        {formatNumber(item.kcal)}
-      </Text>}
+      {showsCalories && (
+        <Text tone={tone} aria-label={formatKcal(item.kcal)}>
+          {formatNumber(item.kcal)}
+        </Text>
+      )}
     </Row>
   );
 }

@@ -20,7 +20,9 @@ export function OtherEntriesCard({ date }: { date: LocalDate }) {
   const tracking = useTracking();
   const lists = selectTrackedEntries(useEntryLists(), tracking);
   const entries = listDayEntries({ ...lists, meals: [] }, date);
-  const fasts = listEndedFasts(useRecords('fasts')).filter((fast) => tracking.fasting && fast.localDate === date);
+  const fasts = listEndedFasts(useRecords('fasts')).filter(
+    (fast) => tracking.fasting && fast.localDate === date,
+  );
   const copyableEntries = entries.filter(isCopyable);
   if (!tracking.workouts && !tracking.water && !tracking.weight && !tracking.fasting) return null;
   return (

@@ -65,16 +65,18 @@ export function StrengthTotals({ form, onDiscard }: { form: StrengthForm; onDisc
             onFocus={() => setIsOpen(true)}
             onChangeText={(durationMin) => changeValues({ durationMin })}
           />
-          {showsCalories && <TextField
-            label={t('entries.fields.kcalBurned')}
-            placeholder={t('entries.optional')}
-            unit={t('units.kcal')}
-            inputMode="numeric"
-            value={values.kcalBurned}
-            error={detailErrors.kcalBurned?.[0]}
-            onFocus={() => setIsOpen(true)}
-            onChangeText={(kcalBurned) => changeValues({ kcalBurned })}
-          />}
+          {showsCalories && (
+            <TextField
+              label={t('entries.fields.kcalBurned')}
+              placeholder={t('entries.optional')}
+              unit={t('units.kcal')}
+              inputMode="numeric"
+              value={values.kcalBurned}
+              error={detailErrors.kcalBurned?.[0]}
+              onFocus={() => setIsOpen(true)}
+              onChangeText={(kcalBurned) => changeValues({ kcalBurned })}
+            />
+          )}
         </>
       )}
       <Row justify="space-between" wrap>

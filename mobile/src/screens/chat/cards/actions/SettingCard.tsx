@@ -51,7 +51,10 @@ export function SettingCard({ card }: { card: Card }) {
       <ActionCard
         {...row}
         subtitle={withState(t('chatActions.was', { value: formatOptional(previousValue) }))}
-        action={previousValue !== null && renderButton(t('cards.revert'), card.wasDefault ? null : previousValue)}
+        action={
+          previousValue !== null &&
+          renderButton(t('cards.revert'), card.wasDefault ? null : previousValue)
+        }
       />
     );
   }
