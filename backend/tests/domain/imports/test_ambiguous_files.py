@@ -1,0 +1,72 @@
+from datetime import date
+
+import pytest
+
+from app.domain.units import KG_PER_POUND
+from tests.domain.imports import samples
+from tests.domain.imports.samples import build_zip, read_error, read_records
+
+
+def build_weights(*dates):
+    return "Date,Weight (kg)\n" + "".join(f"{text},70\n" for text in dates)
+
+
+def test_body_weight_without_a_unit_requires_one():
+    error = read_error(samples.MYFITNESSPAL_MEASUREMENTS)
+
+    assert (error.reason, error.example) == ("weight_unit_required", "154")
+
+
+def test_load_without_a_unit_requires_one():
+    assert read_error(samples.STRONG_COMMA).reason == "weight_unit_required"
+
+
+def test_workouts_without_loads_require_no_unit():
+    assert len(read_records(samples.STRONG_COMMA.replace("62.5", "0"))) == 1
+
+
+@pytest.mark.parametrize(("weight", "expected_kg"), [(52, 52), (320, 320 * KG_PER_POUND)])
+def test_body_weight_that_is_valid_in_one_unit_requires_none(weight, expected_kg):
+    assert read_records(f"Date,Weight\n2027-01-04,{weight}\n")[0].kg == expected_kg
+
+
+@pytest.mark.parametrize(("answer", "expected_kg"), [(None, 154 * KG_PER_POUND), ("kg", 154)])
+def test_myfitnesspal_exercise_header_gives_the_unit_unless_it_is_answered(answer, expected_kg):
+    archive = build_zip(
+        {"a.csv": samples.MYFITNESSPAL_MEASUREMENTS, "b.csv": samples.MYFITNESSPAL_EXERCISES}
+    )
+
+    assert read_records(archive, weight_unit=answer)[0].kg == expected_kg
+
+
+def test_ambiguous_date_requires_the_order():
+    error = read_error(build_weights("1/5/2027"))
+
+    assert (error.reason, error.example) == ("date_order_required", "1/5/2027")
+
+
+def test_contradictory_dates_require_the_order():
+    assert read_error(build_weights("13/1/2027", "1/13/2027")).reason == "date_order_required"
+
+
+@pytest.mark.parametrize(
+    ("order", "expected"), [("dmy", date(2027, 5, 1)), ("mdy", date(2027, 1, 5))]
+)
+def test_answer_decides_the_date_order(order, expected):
+    assert read_records(build_weights("1/5/2027"), date_order=order)[0].date == expected
+
+
+def test_last_row_can_decide_the_date_order():
+    content = build_weights(*["1/5/2027"] * 5000, "13/5/2027")
+
+    assert read_records(content)[0].date == date(2027, 5, 1)
+
+
+def test_another_file_of_the_archive_can_decide_the_date_order():
+    archive = build_zip({"a.csv": build_weights("1/5/2027"), "b.csv": build_weights("1/13/2027")})
+
+    assert read_records(archive)[0].date == date(2027, 1, 5)
+
+
+def test_equal_day_and_month_require_no_order():
+    assert read_records(build_weights("2/2/2027"))[0].date == date(2027, 2, 2)
