@@ -16,7 +16,6 @@ from app.domain.queries.queries import CALORIE_METRICS
 from app.domain.strength import exercises, sets
 from app.domain.sync import records, retention
 from app.locales import crisis, legal, queries
-from app.schemas.base import MIN_YEAR
 
 
 def build_messages(document: legal.LegalDocument) -> dict[str, object]:
@@ -58,9 +57,9 @@ SHARED_CONSTANTS = {
     "MAX_PINNED_FACT_BYTES": memories.MAX_PINNED_FACT_BYTES,
     "MAX_SAVED_FOODS": saved_foods.MAX_SAVED_FOODS,
     "MIN_AGE_YEARS": limits.MIN_AGE_YEARS,
+    "MIN_YEAR": limits.MIN_YEAR,
     "MIN_HEALTHY_BMI": calorie_target.MIN_HEALTHY_BMI,
     "MIN_TARGET_KCAL": calorie_target.MIN_TARGET_KCAL,
-    "MIN_YEAR": MIN_YEAR,
     "ML_PER_FLUID_OUNCE": units.ML_PER_FLUID_OUNCE,
     "PRIVACY_EFFECTIVE_DATE": legal.PRIVACY_POLICY.effective_date.isoformat(),
     "PRIVACY_MESSAGES": build_messages(legal.PRIVACY_POLICY),

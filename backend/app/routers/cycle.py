@@ -3,9 +3,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
+from app.domain.limits import MAX_YEAR, MIN_YEAR
 from app.models.cycle import CycleEntry
 from app.routers.dependencies import Context, DeletionVersion, ReadOnlyContext
-from app.schemas.base import MAX_YEAR, MIN_YEAR
 from app.schemas.cycle import CycleDayRead, CycleDayWrite, CyclePredictionRead
 from app.services.habits import cycle
 from app.services.sync.records import delete_record

@@ -25,15 +25,13 @@ from pydantic.alias_generators import to_camel
 
 from app.domain import limits
 
-MIN_YEAR = 2000
-MAX_YEAR = 2100
 TIMEZONE_NAMES = frozenset(available_timezones())
 UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
 
 
 def _check_year(value: date) -> date:
-    if not MIN_YEAR <= value.year <= MAX_YEAR:
-        raise ValueError(f"year must be between {MIN_YEAR} and {MAX_YEAR}")
+    if not limits.MIN_YEAR <= value.year <= limits.MAX_YEAR:
+        raise ValueError(f"year must be between {limits.MIN_YEAR} and {limits.MAX_YEAR}")
     return value
 
 

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from app.domain import limits
 from app.schemas.base import LocalDate, RecordRead, RecordWrite, Schema
 
 
@@ -18,7 +19,7 @@ class HealthDayWrite(RecordWrite, HealthDayFields):
 
     device_id: UUID | None = None
     """Defaults to the user's id. The nil UUID marks values that the user typed."""
-    steps: int | None = Field(default=None, ge=0, le=200_000)
+    steps: int | None = Field(default=None, ge=0, le=limits.MAX_DAILY_STEPS)
     sleep_min: int | None = Field(default=None, ge=0, le=1440)
 
 

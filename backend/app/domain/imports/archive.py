@@ -18,7 +18,7 @@ ZIP_SIGNATURES = (b"PK\x03\x04", b"PK\x05\x06")
 ZIP_ERRORS = (BadZipFile, EOFError, NotImplementedError, OverflowError, ValueError, zlib.error)
 ENCRYPTED_FLAG = 0x1
 DATA_SUFFIXES = {".csv", ".tsv", ".txt", ".json", ".cluedata"}
-MAX_DATA_FILES = 500
+MAX_DATA_FILES = 250
 HEAD_LENGTH = 32 * 1024
 
 

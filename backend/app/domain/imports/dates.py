@@ -129,7 +129,7 @@ def _find_named_month(text: str) -> int:
 
 @cache
 def _index_months_by_name() -> dict[str, int]:
-    """Index every prefix of at least three letters that belongs to one month only."""
+    """Index each name, and each prefix of three or more letters, that belongs to one month only."""
     months_by_prefix: dict[str, set[int]] = {"mrz": {3}}
     for language in MONTH_LANGUAGES:
         names = [
@@ -139,7 +139,7 @@ def _index_months_by_name() -> dict[str, int]:
         ]
         for month, name in names:
             word = WORD.findall(remove_accents(name.casefold()))[-1]
-            for length in range(3, len(word) + 1):
+            for length in range(min(3, len(word)), len(word) + 1):
                 months_by_prefix.setdefault(word[:length], set()).add(month)
     unique = {name: min(months) for name, months in months_by_prefix.items() if len(months) == 1}
     # "mar" is also a prefix of Finnish November.

@@ -35,19 +35,20 @@ class KeyGenerator:
     """
 
     def __init__(self) -> None:
-        self._upload_counts: dict[bytes, int] = {}
+        self._earlier_counts: dict[bytes, int] = {}
         self._file_counts: dict[bytes, int] = {}
 
     def start_file(self) -> None:
+        for identity, count in self._file_counts.items():
+            self._earlier_counts[identity] = max(count, self._earlier_counts.get(identity, 0))
         self._file_counts = {}
 
     def generate_key(self, source: ImportSource, record: ImportedRecord) -> str | None:
         """Return None if an earlier file of the upload had the record."""
         identity = _compute_digest(f"{source}|{record.date}|{_format_identity(record)}".encode())
         occurrence = self._file_counts[identity] = self._file_counts.get(identity, 0) + 1
-        if occurrence <= self._upload_counts.get(identity, 0):
+        if occurrence <= self._earlier_counts.get(identity, 0):
             return None
-        self._upload_counts[identity] = occurrence
         return _compute_digest(b"%b|%d" % (identity, occurrence)).hex()
 
 

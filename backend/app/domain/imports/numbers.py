@@ -2,6 +2,8 @@
 
 import re
 import unicodedata
+from collections.abc import Iterable
+from dataclasses import dataclass
 
 from app.domain.imports.errors import RowError, SkipReason
 
@@ -11,17 +13,25 @@ PLAIN_NUMBER = re.compile(r"-?[0-9]{1,9}(\.[0-9]{1,2})?")
 AMBIGUOUS_NUMBER = re.compile(r"[-+]?[1-9]\d{0,2}([.,])\d{3}")
 """Either separator can mark decimals or thousands in "1,200" and "1.200"."""
 NUMBER_BY_DECIMAL_SEPARATOR = {
-    ".": re.compile(r"[-+]?(\d*|[1-9]\d{0,2}([, '’]\d{3})+)(\.\d+(e[-+]?\d{1,2})?)?"),
-    ",": re.compile(r"[-+]?(\d*|[1-9]\d{0,2}([. '’]\d{3})+)(,\d+(e[-+]?\d{1,2})?)?"),
+    ".": re.compile(r"[-+]?(?=[.,]?\d)(\d*|[1-9]\d{0,2}([, '’]\d{3})+)(\.\d+)?(e[-+]?\d\d?)?"),
+    ",": re.compile(r"[-+]?(?=[.,]?\d)(\d*|[1-9]\d{0,2}([. '’]\d{3})+)(,\d+)?(e[-+]?\d\d?)?"),
 }
-NON_DECIMAL_CHARACTERS = re.compile(r"[., '’]")
+GROUP_SEPARATOR = re.compile(r"[., '’]")
 
 
-def parse_number(text: str, decimal_separator: str | None, max_grouped: float = 0) -> float | None:
+@dataclass(frozen=True)
+class NumberFormat:
+    """What the unambiguous numbers of a file show about it."""
+
+    decimal_separator: str | None = None
+    has_three_decimals: bool = False
+
+
+def parse_number(text: str, number_format: NumberFormat, max_grouped: float = 0) -> float | None:
     """Return None for an empty value.
 
-    `decimal_separator` is the file's, and decides only a value such as "1,200". Without one, that
-    value is read as thousands if the result is at most `max_grouped`.
+    If `number_format` does not decide a value such as "1,200", it is read as thousands when the
+    result is at most `max_grouped`.
     """
     if PLAIN_NUMBER.fullmatch(text):
         return float(text)
@@ -30,27 +40,28 @@ def parse_number(text: str, decimal_separator: str | None, max_grouped: float = 
         return None
     if ambiguous := AMBIGUOUS_NUMBER.fullmatch(text):
         grouped = float(text.replace(ambiguous[1], ""))
-        if decimal_separator is None:
-            is_grouped = abs(grouped) <= max_grouped
-        else:
-            is_grouped = ambiguous[1] != decimal_separator
-        return grouped if is_grouped else grouped / 1000
+        if number_format.decimal_separator not in (None, ambiguous[1]):
+            return grouped
+        is_decimal = number_format.has_three_decimals or abs(grouped) > max_grouped
+        return grouped / 1000 if is_decimal else grouped
     for separator, pattern in NUMBER_BY_DECIMAL_SEPARATOR.items():
-        if len(text) <= MAX_NUMBER_LENGTH and text != "+" and pattern.fullmatch(text):
-            whole, _, fraction = text.partition(separator)
-            return float(f"{NON_DECIMAL_CHARACTERS.sub('', whole)}.{fraction or 0}")
+        if len(text) <= MAX_NUMBER_LENGTH and pattern.fullmatch(text):
+            return float(".".join(GROUP_SEPARATOR.sub("", part) for part in text.split(separator)))
     raise RowError(SkipReason.INVALID_NUMBER)
 
 
-def find_decimal_separator(text: str) -> str | None:
-    """Return the decimal separator of `text`, if it is a number with only one reading."""
-    text = _normalize_number(text)
-    if AMBIGUOUS_NUMBER.fullmatch(text):
-        return None
-    for separator, pattern in NUMBER_BY_DECIMAL_SEPARATOR.items():
-        if separator in text and pattern.fullmatch(text):
-            return separator
-    return None
+def detect_number_format(cells: Iterable[str]) -> NumberFormat:
+    decimal_counts: dict[str, list[int]] = {}
+    for text in map(_normalize_number, cells):
+        if len(text) > MAX_NUMBER_LENGTH or AMBIGUOUS_NUMBER.fullmatch(text):
+            continue
+        for separator, pattern in NUMBER_BY_DECIMAL_SEPARATOR.items():
+            if separator in text and pattern.fullmatch(text):
+                decimal_counts.setdefault(separator, []).append(len(text.partition(separator)[2]))
+    if not decimal_counts:
+        return NumberFormat()
+    separator = max(decimal_counts, key=lambda candidate: len(decimal_counts[candidate]))
+    return NumberFormat(separator, has_three_decimals=max(decimal_counts[separator]) >= 3)
 
 
 def _normalize_number(text: str) -> str:

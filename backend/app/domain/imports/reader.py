@@ -2,9 +2,7 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
-from itertools import islice
 
-from app.domain import limits
 from app.domain.imports.archive import UploadedFile, build_encoding_error, list_files
 from app.domain.imports.date_orders import assign_date_orders
 from app.domain.imports.days import merge_days
@@ -23,7 +21,7 @@ from app.domain.imports.sources import (
     strong,
     withings,
 )
-from app.domain.imports.table import Table, list_table_candidates
+from app.domain.imports.table import Table, check_total_size, list_table_candidates
 from app.domain.imports.validation import is_record_in_range
 
 LAYOUTS = (
@@ -66,7 +64,7 @@ def open_import(content: bytes, file_name: str, options: ImportOptions) -> Parse
     if not tables and not json_results:
         raise _build_unrecognized_error(files)
 
-    _check_row_count([table for _, table in tables])
+    check_total_size([table for _, table in tables])
     assign_date_orders(tables, options.date_order)
     context = ReadContext(options.weight_unit, [table.header for _, table in tables])
     file_results = [
@@ -92,13 +90,6 @@ def _build_unrecognized_error(files: list[UploadedFile]) -> ImportFileError:
         if is_text and "\N{REPLACEMENT CHARACTER}" in head and not head.startswith("%PDF"):
             return build_encoding_error(file)
     return ImportFileError(FileErrorReason.UNKNOWN_FORMAT, "No file matches a supported export.")
-
-
-def _check_row_count(tables: list[Table]) -> None:
-    rows = (row for table in tables for row in table.read_rows())
-    if next(islice(rows, limits.MAX_IMPORT_ROWS, None), None):
-        message = f"The upload has more than {limits.MAX_IMPORT_ROWS} rows."
-        raise ImportFileError(FileErrorReason.TOO_LARGE, message)
 
 
 def _stream_rows(files: list[FileResults]) -> Iterator[ParsedRow | SkippedRow]:

@@ -3,7 +3,7 @@
 import csv
 import datetime as dt
 import io
-from collections import Counter
+import re
 from collections.abc import Iterator
 from contextlib import suppress
 from dataclasses import dataclass
@@ -15,17 +15,19 @@ from app.domain.imports.archive import UploadedFile
 from app.domain.imports.dates import parse_date_time, parse_time
 from app.domain.imports.errors import FileErrorReason, ImportFileError, RowError, SkipReason
 from app.domain.imports.headers import Header, build_label_key
-from app.domain.imports.numbers import find_decimal_separator, parse_number
+from app.domain.imports.numbers import NumberFormat, detect_number_format, parse_number
 from app.domain.imports.options import DateOrder
 from app.domain.text import normalize_text
 
 DELIMITERS = ",;\t|"
 MAX_ROWS_ABOVE_HEADER = 20
-MAX_COLUMNS = 250
+MAX_COLUMNS = 150
 MAX_ROW_LENGTH = 100_000
-MAX_LINES = 2 * limits.MAX_IMPORT_ROWS
-SEPARATOR_SAMPLE_ROWS = 200
-TRUE_VALUES = {"1", "true", "yes", "verdadero", "verdadeiro", "wahr", "vrai", "vero", "waar"}
+MAX_EMPTY_ROWS = 2**20
+"""A spreadsheet can save the empty rows of a whole sheet."""
+NUMBER_SAMPLE_ROWS = 200
+TRUE_NUMBER = re.compile(r"1([.,]0+)?")
+TRUE_WORDS = {"true", "yes", "verdadero", "verdadeiro", "wahr", "vrai", "vero", "waar"}
 
 
 @dataclass
@@ -50,15 +52,9 @@ class Table:
                     yield number
 
     @cached_property
-    def decimal_separator(self) -> str | None:
-        """The separator that most unambiguous decimals in the first rows use."""
-        separators = Counter(
-            find_decimal_separator(cell)
-            for row in islice(self.read_rows(), SEPARATOR_SAMPLE_ROWS)
-            for cell in row.cells
-        )
-        del separators[None]
-        return separators.most_common(1)[0][0] if separators else None
+    def number_format(self) -> NumberFormat:
+        rows = islice(self.read_rows(), NUMBER_SAMPLE_ROWS)
+        return detect_number_format(cell for row in rows for cell in row.cells[:MAX_COLUMNS])
 
 
 # Consecutive rows usually have the same date.
@@ -92,12 +88,13 @@ class Row:
         return build_label_key(self.read_text(column))
 
     def read_flag(self, column: str) -> bool:
-        return normalize_text(self.read_text(column)) in TRUE_VALUES
+        text = normalize_text(self.read_text(column))
+        return text in TRUE_WORDS or TRUE_NUMBER.fullmatch(text) is not None
 
     def read_number(self, column: str | None, max_grouped: float = 0) -> float | None:
         """`max_grouped` is the largest plausible value of a column that reaches the thousands."""
         text = self.read_text(column)
-        return parse_number(text, self.table.decimal_separator, max_grouped) if text else None
+        return parse_number(text, self.table.number_format, max_grouped) if text else None
 
     def require_number(self, column: str | None, max_grouped: float = 0) -> float:
         number = self.read_number(column, max_grouped)
@@ -110,6 +107,17 @@ class Row:
         date, time = _parse_cached_date_time(self.read_text(column), self.table.date_order)
         time_text = self.read_text("Time")
         return date, parse_time(time_text) if time_text else time
+
+
+def check_total_size(tables: list[Table]) -> None:
+    """Read every table once, which also finds damage and encoding errors."""
+    rows = (cells for table in tables for _, cells in _read_cells(table.file, table.delimiter))
+    data_row_count = -len(tables)
+    for row_count, cells in enumerate(rows, start=1):
+        data_row_count += any(cells)
+        if data_row_count > limits.MAX_IMPORT_ROWS or row_count - data_row_count > MAX_EMPTY_ROWS:
+            message = f"The upload has more than {limits.MAX_IMPORT_ROWS} rows."
+            raise ImportFileError(FileErrorReason.TOO_LARGE, message)
 
 
 def list_table_candidates(file: UploadedFile, head: str) -> Iterator[Table]:
@@ -144,8 +152,5 @@ def _read_cells(file: UploadedFile, delimiter: str) -> Iterator[tuple[int, list[
 
     reader = csv.reader(read_lines(), delimiter=delimiter, skipinitialspace=True)
     for cells in reader:
-        if row_line > MAX_LINES:
-            message = f"{file.name} has more than {MAX_LINES} lines."
-            raise ImportFileError(FileErrorReason.TOO_LARGE, message)
         yield row_line, cells
         row_line, row_length = reader.line_num + 1, 0

@@ -13,9 +13,6 @@ from app.domain.imports.records import (
     ImportedWorkout,
 )
 
-MIN_YEAR = 2000
-MAX_YEAR = 2100
-MAX_DAILY_STEPS = 200_000
 MAX_DAILY_WATER_ML = 20_000
 MINUTES_PER_DAY = 1440
 
@@ -47,7 +44,7 @@ BOUNDS_BY_TYPE: dict[type, dict[str, tuple[float, float]]] = {
         "body_fat_percent": (limits.MIN_BODY_FAT_PERCENT, limits.MAX_BODY_FAT_PERCENT),
     },
     ImportedWater: {"ml": (1, MAX_DAILY_WATER_ML)},
-    ImportedSteps: {"steps": (1, MAX_DAILY_STEPS)},
+    ImportedSteps: {"steps": (1, limits.MAX_DAILY_STEPS)},
     ImportedSleep: {"sleep_min": (1, MINUTES_PER_DAY)},
 }
 
@@ -61,4 +58,4 @@ def has_values_in_range(item: ImportedRecord | ImportedSet) -> bool:
 
 
 def is_record_in_range(record: ImportedRecord) -> bool:
-    return MIN_YEAR <= record.date.year <= MAX_YEAR and has_values_in_range(record)
+    return limits.MIN_YEAR <= record.date.year <= limits.MAX_YEAR and has_values_in_range(record)

@@ -146,7 +146,9 @@ def open_sample(content, *, file_name="export.csv", weight_unit=None, date_order
     options = ImportOptions(
         weight_unit and ImportWeightUnit(weight_unit), date_order and DateOrder(date_order)
     )
-    return open_import(content.encode() if isinstance(content, str) else content, file_name, options)
+    return open_import(
+        content.encode() if isinstance(content, str) else content, file_name, options
+    )
 
 
 def read_parsed_rows(content, **options):

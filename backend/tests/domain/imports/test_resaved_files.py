@@ -8,7 +8,7 @@ from babel.dates import format_date
 
 from app.domain.imports.dates import MONTH_LANGUAGES, parse_date_time
 from app.domain.imports.errors import RowError
-from app.domain.imports.numbers import parse_number
+from app.domain.imports.numbers import NumberFormat, detect_number_format, parse_number
 from tests.domain.imports import samples
 from tests.domain.imports.samples import read_error, read_parsed_rows, read_records
 
@@ -45,6 +45,7 @@ VARIANTS = {
     "header_spacing": lambda text: convert_header(text, lambda line: line.replace(" ", "  ")),
     "dotted_dates": lambda text: re.sub(r"(\d{4})-(\d\d)-(\d\d)", r"\3.\2.\1", text),
     "us_dates": lambda text: re.sub(r"20(\d\d)-0?(\d+)-0?(\d+)", r"\2/\3/\1", text),
+    "whole_numbers_with_point": lambda text: re.sub(r",(\d+)(?=,)", r",\1.0", text),
     "full_width_digits": lambda text: text.translate(FULL_WIDTH_DIGITS),
 }
 
@@ -107,27 +108,29 @@ def test_month_names_of_a_language(language):
 
 
 @pytest.mark.parametrize(
-    ("text", "decimal_separator", "expected"),
+    ("text", "other_cell", "expected"),
     [
-        ("1,234.5", None, 1234.5),
-        ("1.234,5", None, 1234.5),
-        ("1\u202f234,5", None, 1234.5),
-        ("1'234.5", None, 1234.5),
-        ("0,125", None, 0.125),
-        ("1.200", None, 1200),
-        ("70.125", None, 70.125),
-        ("1.200", ".", 1.2),
-        ("1.200", ",", 1200),
-        ("1.2E+03", ".", 1200),
-        ("−５，５", None, -5.5),
-        ("n/a", None, None),
+        ("1,234.5", "7", 1234.5),
+        ("1.234,5", "7", 1234.5),
+        ("1\u202f234,5", "7", 1234.5),
+        ("1'234.5", "7", 1234.5),
+        ("0,125", "7", 0.125),
+        ("1.200", "7", 1200),
+        ("70.125", "7", 70.125),
+        ("1.200", "0.125", 1.2),
+        ("1.200", "0.5", 1200),
+        ("4e-1", "7", 0.4),
+        ("12.000", "0,5", 12000),
+        ("1.2E+03", "7", 1200),
+        ("−５，５", "7", -5.5),
+        ("n/a", "7", None),
     ],
 )
-def test_number_spelling(text, decimal_separator, expected):
-    assert parse_number(text, decimal_separator, max_grouped=5000) == expected
+def test_number_spelling(text, other_cell, expected):
+    assert parse_number(text, detect_number_format([other_cell]), max_grouped=5000) == expected
 
 
-@pytest.mark.parametrize("text", ["inf", "1e999", "1_000", "1,2,3", "12 34", "+", "9" * 400])
+@pytest.mark.parametrize("text", ["inf", "1e999", "1_000", "1,2,3", "12 34", "+", "e5", "9" * 400])
 def test_invalid_number_is_rejected(text):
     with pytest.raises(RowError):
-        parse_number(text, ".")
+        parse_number(text, NumberFormat())

@@ -57,7 +57,7 @@ def test_strong_2017_layout_has_the_unit_as_its_column_name():
 
 
 def test_strong_translated_header_is_matched_by_position():
-    header = "Date,Nom de l'entraînement,Durée,Exercice,Série,Poids,Réps,Distance,Secondes,Notes,RPE"
+    header = "Date,Entraînement,Durée,Exercice,Série,Poids,Réps,Distance,Secondes,Notes,RPE"
     translated = header + "\n" + samples.STRONG_COMMA.partition("\n")[2]
 
     assert read_records(translated, weight_unit="kg") == read_records(

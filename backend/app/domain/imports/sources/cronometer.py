@@ -37,7 +37,7 @@ def _read_grams(row: Row) -> float | None:
     amount, _, unit = normalize_text(row.read_text("Amount")).rpartition(" ")
     if unit == "g":
         with suppress(RowError):
-            return parse_number(amount, row.table.decimal_separator, limits.MAX_ITEM_GRAMS)
+            return parse_number(amount, row.table.number_format, limits.MAX_ITEM_GRAMS)
     return None
 
 

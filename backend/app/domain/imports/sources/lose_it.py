@@ -26,7 +26,7 @@ from app.domain.imports.records import (
 from app.domain.imports.sources.diaries import MealColumns, build_workout, parse_meal
 from app.domain.imports.sources.weights import KG_PER_UNIT, resolve_body_weight_unit
 from app.domain.imports.table import Row, Table
-from app.domain.imports.validation import MAX_DAILY_STEPS, MAX_DAILY_WATER_ML
+from app.domain.imports.validation import MAX_DAILY_WATER_ML
 from app.domain.units import ML_PER_FLUID_OUNCE, round_half_up
 
 MEAL_COLUMNS = MealColumns(date="Date", meal="Meal", name="Name")
@@ -85,7 +85,7 @@ def _parse_water(row: Row, ml_per_unit: float) -> Iterator[ImportedRecord]:
 
 def _parse_steps(row: Row) -> Iterator[ImportedRecord]:
     date, _ = row.read_date_time("Date")
-    yield ImportedSteps(date, round_half_up(_require_total(row, MAX_DAILY_STEPS)))
+    yield ImportedSteps(date, round_half_up(_require_total(row, limits.MAX_DAILY_STEPS)))
 
 
 def _parse_sleep(row: Row) -> Iterator[ImportedRecord]:

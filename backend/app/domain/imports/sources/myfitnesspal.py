@@ -31,7 +31,6 @@ from app.domain.imports.sources.weights import (
     resolve_body_weight_unit,
 )
 from app.domain.imports.table import Row, Table
-from app.domain.imports.validation import MAX_DAILY_STEPS
 from app.domain.units import CM_PER_INCH, round_half_up
 
 MEAL_COLUMNS = MealColumns(date="Date", meal="Meal", name="Meal", sugar="Sugar", fiber="Fiber")
@@ -70,7 +69,7 @@ def _parse_exercise(row: Row) -> Iterator[ImportedRecord]:
     date, time = row.read_date_time("Date")
     name = row.read_name("Exercise")
     if row.read_keyword("Exercise").endswith("calorieadjustment"):
-        if steps := row.read_number("Steps", MAX_DAILY_STEPS):
+        if steps := row.read_number("Steps", limits.MAX_DAILY_STEPS):
             yield ImportedSteps(date, round_half_up(steps))
         return
 
@@ -86,7 +85,7 @@ def _parse_exercise(row: Row) -> Iterator[ImportedRecord]:
         raise RowError(SkipReason.OUT_OF_RANGE)
     column, unit = find_weight_column(row.table.header)
     load_kg = (row.read_number(column) or 0) * KG_PER_UNIT[unit] if unit else None
-    sets = [build_set(reps, None, load_kg) for _ in range(set_count)]
+    sets = [build_set(reps, None, load_kg)] * set_count
     yield ImportedWorkout(
         date,
         time,

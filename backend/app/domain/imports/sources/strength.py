@@ -12,6 +12,7 @@ from app.domain.imports.records import ImportedExercise, ImportedSet, ImportedWo
 from app.domain.imports.sources.diaries import round_minutes
 from app.domain.imports.table import Row, Table
 from app.domain.imports.validation import has_values_in_range
+from app.domain.text import normalize_text
 from app.domain.units import round_half_up
 
 MAX_WORKOUT_SECONDS = limits.MAX_WORKOUT_MINUTES * 60
@@ -88,7 +89,8 @@ def read_workouts(table: Table, layout: SetLayout) -> LineResults:
     """Yield each workout at its last row. Its rows need not be consecutive."""
 
     def compute_group(row: Row) -> int:
-        return hash((row.read_text(layout.start_column), row.read_text(layout.name_column)))
+        name = normalize_text(row.read_text(layout.name_column))
+        return hash((row.read_text(layout.start_column), name))
 
     remaining_rows = Counter(map(compute_group, table.read_rows()))
     builders: dict[int, WorkoutBuilder] = {}
