@@ -1,7 +1,6 @@
 """The files of an upload: the entries of a ZIP archive, or the upload itself."""
 
 import io
-import json
 import zlib
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
@@ -30,12 +29,10 @@ class UploadedFile:
 
     @contextmanager
     def open_text(self, errors: str = "strict") -> Iterator[IO[str]]:
-        """Decode UTF-8 or UTF-16, with or without a byte order mark."""
+        """Decode UTF-8, with or without a byte order mark."""
         try:
             with self.open_binary() as stream:
-                encoding = json.detect_encoding(stream.read(4))
-                stream.seek(0)
-                yield io.TextIOWrapper(stream, encoding, errors, newline="")
+                yield io.TextIOWrapper(stream, "utf-8-sig", errors, newline="")
         except UnicodeError as error:
             raise build_encoding_error(self) from error
         except ZIP_ERRORS as error:
@@ -49,7 +46,7 @@ class UploadedFile:
 
 
 def build_encoding_error(file: UploadedFile) -> ImportFileError:
-    message = f"{file.name} is not encoded as UTF-8 or UTF-16."
+    message = f"{file.name} is not encoded as UTF-8."
     return ImportFileError(FileErrorReason.UNREADABLE_ENCODING, message)
 
 

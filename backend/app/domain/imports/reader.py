@@ -86,7 +86,7 @@ def _match_layout(file: UploadedFile, head: str) -> tuple[Layout, Table] | None:
 def _build_unrecognized_error(files: list[UploadedFile]) -> ImportFileError:
     for file in files:
         head = file.read_head()
-        is_text = all(character >= " " or character in "\t\r\n" for character in head)
+        is_text = all(character >= " " or character in "\0\t\r\n" for character in head)
         if is_text and "\N{REPLACEMENT CHARACTER}" in head and not head.startswith("%PDF"):
             return build_encoding_error(file)
     return ImportFileError(FileErrorReason.UNKNOWN_FORMAT, "No file matches a supported export.")

@@ -37,7 +37,6 @@ VARIANTS = {
     "decimal_commas": lambda text: rewrite_csv(text, ";", use_decimal_comma),
     "quoted_decimal_commas": lambda text: rewrite_csv(text, ",", use_decimal_comma),
     "utf8_bom": lambda text: text.encode("utf-8-sig"),
-    "utf16": lambda text: text.encode("utf-16"),
     "empty_rows": lambda text: convert_header(text, "\n{}\n,,,\n".format) + "\n , \n",
     "title": lambda text: f"My export,,\nCreated 2027-01-20,,\n\n{text}",
     "separator_line": lambda text: "sep=;\r\n" + rewrite_csv(text, ";"),
@@ -70,9 +69,10 @@ def test_translated_header_and_meal_name_are_recognized():
     [
         ("Date,Meal,Calories\n2027-01-04,Déjeuner,500\n", "cp1252"),
         ("날짜,식사,칼로리\n2027-01-04,점심,500\n", "cp949"),
+        ("Date,Meal,Calories\n2027-01-04,Lunch,500\n", "utf-16"),
     ],
 )
-def test_legacy_encoding_is_named_as_the_cause(content, encoding):
+def test_other_encoding_is_named_as_the_cause(content, encoding):
     assert read_error(content.encode(encoding)).reason == "unreadable_encoding"
 
 
