@@ -25,3 +25,9 @@ def convert_request_errors(service_name: str) -> Iterator[None]:
     except (httpx.RequestError, ValidationError) as error:
         message = f"{service_name} returned no readable response: {type(error).__name__}."
         raise AppError(ErrorCode.SERVICE_UNAVAILABLE, message) from error
+
+
+def read_retry_after(response: httpx.Response) -> dict[str, int]:
+    """Return the `Retry-After` header as an `AppError` parameter, if it is a number of seconds."""
+    retry_after = response.headers.get("Retry-After", "")
+    return {"retryAfterSeconds": int(retry_after)} if retry_after.isdecimal() else {}

@@ -8,6 +8,7 @@ from pydantic import AliasChoices, AliasPath, BaseModel, Field, TypeAdapter, Val
 
 from app.domain.errors import AppError, ErrorCode
 from app.integrations.language_model import CompletionRequest
+from app.integrations.service_requests import read_retry_after
 
 FINAL_STATUSES = {
     HTTPStatus.BAD_REQUEST,
@@ -53,7 +54,4 @@ def convert_error_response(response: httpx.Response, request: CompletionRequest)
         return AppError(ErrorCode.MODEL_PHOTO_REJECTED, message)
     if response.status_code in FINAL_STATUSES:
         return AppError(ErrorCode.MODEL_REQUEST_REJECTED, message)
-    retry_after = response.headers.get("Retry-After", "")
-    if retry_after.isdecimal():
-        return AppError(ErrorCode.MODEL_UNAVAILABLE, message, retryAfterSeconds=int(retry_after))
-    return AppError(ErrorCode.MODEL_UNAVAILABLE, message)
+    return AppError(ErrorCode.MODEL_UNAVAILABLE, message, **read_retry_after(response))

@@ -5,15 +5,18 @@ import time
 import httpx
 from pydantic import BaseModel
 from pydantic_settings import SettingsConfigDict
+from tenacity import retry, retry_if_exception_type, stop_after_attempt
 
 from app.domain.errors import AppError, ErrorCode
 from app.integrations.apple_keys import AppleKeySettings, AppleTokenSigner
-from app.integrations.push.sender import PushMessage, PushOutcome, post_with_retries
+from app.integrations.push.sender import PushMessage, PushOutcome, PushRejectedError
 from app.integrations.service_requests import convert_request_errors
 
 PROVIDER_TOKEN_LIFETIME_SECONDS = 3600
 PROVIDER_TOKEN_RENEWAL_SECONDS = 2400
 """APNs rejects a token that is renewed within 20 minutes, or is older than 60."""
+SERVER_ERROR_DELAY_SECONDS = 900
+FINAL_REASONS = ("BadDeviceToken", "DeviceTokenNotForTopic", "Forbidden", "PayloadTooLarge")
 
 
 class ApnsSettings(AppleKeySettings):
@@ -46,7 +49,10 @@ class ApnsSender:
         # BadDeviceToken is excluded: a wrong APNS_BASE_URL causes it for every valid token.
         if reason in ("Unregistered", "ExpiredToken"):
             return PushOutcome.TOKEN_UNREGISTERED
-        raise AppError(ErrorCode.SERVICE_UNAVAILABLE, f"APNs rejected the push: {reason}.")
+        description = f"APNs rejected the push: {reason}."
+        if reason in FINAL_REASONS:
+            raise PushRejectedError(description)
+        raise AppError(ErrorCode.SERVICE_UNAVAILABLE, description)
 
     def _renew_provider_token(self) -> None:
         claims = {"iss": self._settings.team_id}
@@ -70,7 +76,22 @@ class ApnsSender:
             "body": dict(message.data),
         }
         with convert_request_errors("APNs"):
-            response = await post_with_retries(self._http_client, url, headers, payload)
+            response = await self._post_json(url, headers, payload)
+            if response.is_server_error:
+                raise AppError(
+                    ErrorCode.SERVICE_UNAVAILABLE,
+                    f"APNs answered HTTP {response.status_code}.",
+                    retryAfterSeconds=SERVER_ERROR_DELAY_SECONDS,
+                )
             if response.is_success and not response.content:
                 return None
             return _ErrorBody.model_validate_json(response.content).reason
+
+    @retry(
+        retry=retry_if_exception_type((httpx.NetworkError, httpx.RemoteProtocolError)),
+        stop=stop_after_attempt(2),
+        reraise=True,
+    )
+    async def _post_json(self, url: str, headers: dict[str, str], body: object) -> httpx.Response:
+        """APNs closes idle connections, so a broken one is replaced once."""
+        return await self._http_client.post(url, headers=headers, json=body)

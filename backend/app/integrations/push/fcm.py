@@ -7,12 +7,18 @@ from pydantic import BaseModel, FilePath
 from pydantic_settings import SettingsConfigDict
 
 from app.config import EnvironmentSettings
+from app.domain.errors import AppError, ErrorCode
 from app.integrations.google_credentials import ServiceAccountCredentials
-from app.integrations.push.sender import PushMessage, PushOutcome, post_with_retries
-from app.integrations.service_requests import CamelCasePayload, convert_request_errors
+from app.integrations.push.sender import PushMessage, PushOutcome, PushRejectedError
+from app.integrations.service_requests import (
+    CamelCasePayload,
+    convert_request_errors,
+    read_retry_after,
+)
 
 MESSAGING_SCOPE = "https://www.googleapis.com/auth/firebase.messaging"
 ANDROID_CHANNEL_ID = "messages"
+FINAL_STATUSES = (httpx.codes.BAD_REQUEST, httpx.codes.FORBIDDEN, httpx.codes.NOT_FOUND)
 
 
 class FcmSettings(EnvironmentSettings):
@@ -51,10 +57,12 @@ class FcmSender:
         headers = await self._credentials.get_authorization_header()
         body = {"message": _encode_message(token, message)}
         with convert_request_errors("FCM"):
-            response = await post_with_retries(self._http_client, self._url, headers, body)
+            response = await self._http_client.post(self._url, headers=headers, json=body)
             if _is_token_unregistered(response):
                 return PushOutcome.TOKEN_UNREGISTERED
-            _SentMessage.model_validate_json(response.raise_for_status().content)
+            if not response.is_success:
+                raise _convert_error_response(response)
+            _SentMessage.model_validate_json(response.content)
         return PushOutcome.ACCEPTED
 
 
@@ -78,3 +86,10 @@ def _is_token_unregistered(response: httpx.Response) -> bool:
         return False
     details = _ErrorBody.model_validate_json(response.content).error.details
     return any(detail.error_code == "UNREGISTERED" for detail in details)
+
+
+def _convert_error_response(response: httpx.Response) -> PushRejectedError | AppError:
+    description = f"FCM answered HTTP {response.status_code}."
+    if response.status_code in FINAL_STATUSES:
+        return PushRejectedError(description)
+    return AppError(ErrorCode.SERVICE_UNAVAILABLE, description, **read_retry_after(response))

@@ -1,16 +1,10 @@
-"""The push interface, and the retry policy that its adapters share."""
+"""The push interface."""
 
 from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import timedelta
 from enum import Enum, auto
 from typing import Protocol
-
-import httpx
-from tenacity import retry, retry_if_exception_type, stop_after_attempt, wait_random_exponential
-
-MAX_REQUEST_ATTEMPTS = 3
-BASE_BACKOFF_SECONDS = 0.5
 
 
 @dataclass(frozen=True)
@@ -29,22 +23,13 @@ class PushOutcome(Enum):
     TOKEN_UNREGISTERED = auto()
 
 
+class PushRejectedError(Exception):
+    """The provider forbids repeating this push. The token may be valid, so it is kept."""
+
+
 class PushSender(Protocol):
     async def send_push(self, token: str, message: PushMessage) -> PushOutcome:
-        """Raises `AppError` with `SERVICE_UNAVAILABLE` for any other result."""
+        """Raises `PushRejectedError`, or `AppError(SERVICE_UNAVAILABLE)` if a retry can succeed.
 
-
-@retry(
-    retry=retry_if_exception_type((httpx.TransportError, httpx.HTTPStatusError)),
-    stop=stop_after_attempt(MAX_REQUEST_ATTEMPTS),
-    wait=wait_random_exponential(BASE_BACKOFF_SECONDS),
-    reraise=True,
-)
-async def post_with_retries(
-    http_client: httpx.AsyncClient, url: str, headers: Mapping[str, str], body: object
-) -> httpx.Response:
-    """Retry transport errors and 5xx. A 429 needs a longer delay, so it is returned."""
-    response = await http_client.post(url, headers=headers, json=body)
-    if response.is_server_error:
-        response.raise_for_status()
-    return response
+        The latter has `retryAfterSeconds` if the provider requires a delay.
+        """

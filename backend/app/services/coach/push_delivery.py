@@ -1,6 +1,6 @@
 """Announces a stored message or report on each of the user's devices, outside quiet hours."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
 import structlog
 
@@ -14,7 +14,7 @@ from app.domain.coach.coach_schedule import (
 )
 from app.domain.errors import AppError
 from app.domain.local_time import get_local_datetime, resolve_wall_time
-from app.integrations.push.sender import PushMessage, PushOutcome
+from app.integrations.push.sender import PushMessage, PushOutcome, PushRejectedError
 from app.locales.coach import MESSAGE_PUSH_BODIES, PUSH_TITLE, REPORT_PUSH_BODIES
 from app.models.coach_jobs import CoachJob
 from app.models.devices import Device
@@ -87,8 +87,12 @@ async def _notify_device(
     """Return False if the device needs another attempt."""
     try:
         outcome = await runtime.push_senders[device.platform].send_push(device.token, message)
+    except PushRejectedError as error:
+        logger.warning("push_failed", user_id=str(key.user_id), reason=str(error))
+        outcome = None
     except AppError as error:
         logger.warning("push_failed", user_id=str(key.user_id), reason=error.message)
+        await _delay_retry(runtime, key, float(error.parameters.get("retryAfterSeconds", 0)))
         return False
     async with open_job(runtime, key) as (context, job):
         if outcome == PushOutcome.TOKEN_UNREGISTERED:
@@ -96,3 +100,8 @@ async def _notify_device(
         else:
             job.notified_session_ids = [*job.notified_session_ids, str(device.session_id)]
     return True
+
+
+async def _delay_retry(runtime: WorkerRuntime, key: JobKey, min_delay_seconds: float) -> None:
+    async with open_job(runtime, key) as (context, job):
+        job.due_at = max(job.due_at, context.now + timedelta(seconds=min_delay_seconds))

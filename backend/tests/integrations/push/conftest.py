@@ -1,14 +1,8 @@
 from datetime import timedelta
 
 import pytest
-from tenacity import wait_none
 
-from app.integrations.push.sender import PushMessage, post_with_retries
-
-
-@pytest.fixture(autouse=True)
-def disable_backoff(monkeypatch):
-    monkeypatch.setattr(post_with_retries.retry, "wait", wait_none())
+from app.integrations.push.sender import PushMessage
 
 
 @pytest.fixture

@@ -1,21 +1,11 @@
-import json
 import time
 
-import httpx
 import jwt
 import pytest
 
 from app.domain.errors import AppError
-from app.integrations.push.apns import ApnsSender, ApnsSettings
-from app.integrations.push.sender import PushOutcome
-from tests.fakes.apns_server import ApnsServer
-from tests.fakes.signing_keys import encode_private_key, generate_ec_key
-
-PRIVATE_KEY = generate_ec_key()
-
-
-def build_rejection(status, reason):
-    return status, json.dumps({"reason": reason})
+from app.integrations.push.sender import PushOutcome, PushRejectedError
+from tests.fakes.apns_server import PRIVATE_KEY, ApnsServer, build_rejection
 
 
 def get_provider_token(server):
@@ -33,15 +23,8 @@ def server():
 
 @pytest.fixture
 async def sender(server, tmp_path):
-    key_path = tmp_path / "key.p8"
-    key_path.write_text(encode_private_key(PRIVATE_KEY))
-    # Without TLS there is no protocol negotiation, so HTTP/1.1 must be disabled.
-    http_client = httpx.AsyncClient(http1=False, http2=True, trust_env=False)
-    async with server.serve_on_loopback() as url, http_client:
-        settings = ApnsSettings(
-            team_id="TEAM", key_id="KEY", private_key_path=key_path, base_url=url
-        )
-        yield ApnsSender(settings, http_client)
+    async with server.connect_sender(tmp_path) as sender:
+        yield sender
 
 
 async def test_status_200_means_accepted(sender, message):
@@ -115,8 +98,15 @@ async def test_expired_provider_token_is_signed_again(sender, server, message):
     assert count_provider_tokens(server) == 2
 
 
-async def test_server_error_is_retried(sender, server, message):
-    server.responses = [build_rejection(503, "Shutdown")] * 2
+async def test_bad_device_token_is_final(sender, server, message):
+    server.responses = [build_rejection(400, "BadDeviceToken")]
+
+    with pytest.raises(PushRejectedError, match="BadDeviceToken"):
+        await sender.send_push("abc123", message)
+
+
+async def test_closed_connection_is_replaced(sender, server, message):
+    server.closes_next_connection = True
 
     assert await sender.send_push("abc123", message) == PushOutcome.ACCEPTED
 
@@ -130,7 +120,6 @@ async def test_410_means_an_unregistered_token(sender, server, message):
 @pytest.mark.parametrize(
     "response",
     [
-        build_rejection(400, "BadDeviceToken"),
         build_rejection(429, "TooManyRequests"),
         build_rejection(500, "InternalServerError"),
         (200, "<html>"),
@@ -139,7 +128,7 @@ async def test_410_means_an_unregistered_token(sender, server, message):
     ],
 )
 async def test_other_response_is_a_failure(sender, server, message, response):
-    server.responses = [response] * 3
+    server.responses = [response]
 
     with pytest.raises(AppError, match="APNs"):
         await sender.send_push("abc123", message)
