@@ -4,11 +4,16 @@ from email.utils import formatdate, make_msgid
 from typing import Literal, Protocol
 
 import aiosmtplib
+from email_validator import validate_email
 from pydantic import SecretStr
 from pydantic_settings import SettingsConfigDict
 
 from app.config import EnvironmentSettings
 from app.domain.errors import AppError, ErrorCode
+
+UNKNOWN_RECIPIENT_CODES = (501, 550, 551, 553)
+POLICY_STATUS_PREFIX = "5.7."
+"""An enhanced status that refuses this sender, such as "relaying denied", whatever the address."""
 
 
 @dataclass(frozen=True)
@@ -21,7 +26,7 @@ class Mail:
 
 class MailSender(Protocol):
     async def send_mail(self, mail: Mail) -> None:
-        """Raise `AppError(SERVICE_UNAVAILABLE)` if the mail was not accepted for delivery."""
+        """Raise `VALIDATION_FAILED` for a refused address, or else `SERVICE_UNAVAILABLE`."""
 
 
 class SmtpSettings(EnvironmentSettings):
@@ -54,6 +59,9 @@ class SmtpMailSender:
                 timeout=settings.timeout_seconds,
             )
         except (aiosmtplib.SMTPException, OSError) as error:
+            if _is_address_refused(error):
+                message = "email: The mail server refused the address."
+                raise AppError(ErrorCode.VALIDATION_FAILED, message, field="email") from error
             raise AppError(
                 ErrorCode.SERVICE_UNAVAILABLE, f"SMTP delivery failed: {type(error).__name__}."
             ) from error
@@ -61,10 +69,24 @@ class SmtpMailSender:
     def _build_message(self, mail: Mail) -> EmailMessage:
         message = EmailMessage()
         message["From"] = self._settings.sender
-        message["To"] = mail.recipient
+        message["To"] = _encode_domain(mail.recipient)
         message["Subject"] = mail.subject
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
         message.set_content(mail.text)
         message.add_alternative(mail.html, subtype="html")
         return message
+
+
+def _encode_domain(address: str) -> str:
+    """Return `address` with its domain in IDNA's ASCII form, which needs no SMTPUTF8."""
+    parts = validate_email(address, check_deliverability=False)
+    return f"{parts.local_part}@{parts.ascii_domain}"
+
+
+def _is_address_refused(error: Exception) -> bool:
+    if not isinstance(error, aiosmtplib.SMTPRecipientsRefused):
+        return False
+    [refusal] = error.recipients
+    is_policy_refusal = refusal.message.startswith(POLICY_STATUS_PREFIX)
+    return refusal.code in UNKNOWN_RECIPIENT_CODES and not is_policy_refusal

@@ -13,10 +13,17 @@ class SmtpInbox:
     def __init__(self):
         self.port = find_free_port()
         self.messages = []
+        self.recipients = []
+        self.recipient_reply = ACCEPTED_REPLY
         self.data_reply = ACCEPTED_REPLY
 
     def read_sign_in_code(self):
         return SIGN_IN_CODE.findall(self.messages[-1]["Subject"])[0]
+
+    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
+        self.recipients.append(address)
+        envelope.rcpt_tos.append(address)
+        return self.recipient_reply
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802  Named by aiosmtpd.
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))

@@ -55,3 +55,20 @@ async def test_failed_deliveries_do_not_use_up_the_address_limit(anonymous_clien
     inbox.data_reply = ACCEPTED_REPLY
 
     assert (await request_code(anonymous_client)).status_code == 204
+
+
+@pytest.mark.parametrize(
+    ("smtp_reply", "expected_code"),
+    [
+        ("550 5.1.1 User unknown", "validation_failed"),
+        ("553 Mailbox name not allowed", "validation_failed"),
+        ("550 5.7.1 Relaying denied", "service_unavailable"),
+        ("450 4.2.1 Try again later", "service_unavailable"),
+    ],
+)
+async def test_only_an_unknown_recipient_is_a_wrong_address(
+    anonymous_client, inbox, smtp_reply, expected_code
+):
+    inbox.recipient_reply = smtp_reply
+
+    assert (await request_code(anonymous_client)).json()["code"] == expected_code

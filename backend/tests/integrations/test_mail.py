@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 
 from app.domain.errors import AppError
@@ -31,3 +33,12 @@ async def test_rejects_a_server_without_tls_by_default():
 async def test_reports_an_unreachable_server():
     with pytest.raises(AppError, match="SMTPConnectError"):
         await create_sender(find_free_port()).send_mail(MAIL)
+
+
+async def test_sends_to_the_ascii_form_of_a_domain():
+    mail = replace(MAIL, recipient="mina@españa.example.com")
+
+    with serve_smtp() as inbox:
+        await create_sender(inbox.port, security="none").send_mail(mail)
+
+    assert inbox.recipients == ["mina@xn--espaa-rta.example.com"]
