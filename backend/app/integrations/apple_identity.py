@@ -2,10 +2,11 @@
 
 import hashlib
 from dataclasses import dataclass
+from enum import Enum, auto
 from typing import Protocol
 
 import httpx
-from pydantic import BaseModel
+from pydantic import BaseModel, Json, ValidationError
 from pydantic_settings import SettingsConfigDict
 
 from app.domain.errors import AppError, ErrorCode
@@ -24,6 +25,25 @@ class VerifiedIdentity:
     refresh_token: str
 
 
+class AppleEventType(Enum):
+    CONSENT_REVOKED = auto()
+    ACCOUNT_DELETED = auto()
+
+
+EVENT_TYPES_BY_NAME = {
+    "consent-revoked": AppleEventType.CONSENT_REVOKED,
+    "account-deleted": AppleEventType.ACCOUNT_DELETED,
+    # Apple has documented both spellings.
+    "account-delete": AppleEventType.ACCOUNT_DELETED,
+}
+
+
+@dataclass(frozen=True)
+class AppleEvent:
+    type: AppleEventType
+    subject: str
+
+
 class AppleIdentityVerifier(Protocol):
     async def verify_credential(
         self, identity_token: str, authorization_code: str, nonce: str
@@ -32,6 +52,9 @@ class AppleIdentityVerifier(Protocol):
 
     async def revoke_token(self, refresh_token: str) -> None:
         """Raise `AppError(SERVICE_UNAVAILABLE)` if Apple did not confirm the revocation."""
+
+    async def verify_notification(self, payload: str) -> AppleEvent | None:
+        """Raise `AppError` unless Apple signed `payload`. Return None for another event type."""
 
 
 class AppleSignInSettings(AppleKeySettings):
@@ -48,6 +71,16 @@ class _TokenResponse(BaseModel):
 
 class _ErrorResponse(BaseModel):
     error: str
+
+
+class _Event(BaseModel):
+    type: str
+    sub: str
+
+
+class _NotificationClaims(BaseModel):
+    events: _Event | Json[_Event]
+    """Apple documents an object, and sends it as a JSON string."""
 
 
 def _convert_rejection(reason: str) -> AppError:
@@ -91,6 +124,16 @@ class AppleIdClient:
         form = {"token": refresh_token, "token_type_hint": "refresh_token"}
         with convert_request_errors(SERVICE_NAME):
             (await self._post_form("/auth/revoke", form)).raise_for_status()
+
+    async def verify_notification(self, payload: str) -> AppleEvent | None:
+        claims = await self._decoder.decode_token(payload, required_claims=["events"])
+        try:
+            event = _NotificationClaims.model_validate(claims).events
+        except ValidationError as error:
+            message = "The events claim of payload lacks type or sub."
+            raise AppError(ErrorCode.APPLE_TOKEN_INVALID, message) from error
+        event_type = EVENT_TYPES_BY_NAME.get(event.type)
+        return AppleEvent(event_type, event.sub) if event_type else None
 
     async def _exchange_code(self, authorization_code: str) -> _TokenResponse:
         form = {"grant_type": "authorization_code", "code": authorization_code}

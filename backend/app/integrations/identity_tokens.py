@@ -1,6 +1,7 @@
 """OpenID Connect identity tokens, which Apple issues for a sign-in and Google for a push."""
 
 import asyncio
+from collections.abc import Sequence
 from typing import Any
 
 import jwt
@@ -27,7 +28,9 @@ class IdentityTokenDecoder:
         self._audience = audience
         self._error_code = error_code
 
-    async def decode_token(self, token: str) -> dict[str, Any]:
+    async def decode_token(
+        self, token: str, required_claims: Sequence[str] = ("exp", "sub")
+    ) -> dict[str, Any]:
         """Return the claims of a valid `token`, or raise `AppError(error_code)`."""
         try:
             # PyJWKClient blocks while it refreshes its cache of the issuer's keys.
@@ -39,7 +42,7 @@ class IdentityTokenDecoder:
                 issuer=self._issuer,
                 audience=self._audience,
                 leeway=CLOCK_SKEW_SECONDS,
-                options={"require": ["exp", "sub"]},
+                options={"require": list(required_claims)},
             )
         except jwt.PyJWKClientConnectionError as error:
             message = f"The signing keys of {self._issuer} are unreachable."

@@ -7,13 +7,20 @@ from app.routers.dependencies import AppRuntime, ClientIp, Context, TokenClaims
 from app.routers.media_types import declare_media_type
 from app.schemas.auth import (
     AppleCredential,
+    AppleNotification,
     EmailSignInLink,
     EmailSignInRequest,
     EmailVerification,
     SignInRead,
     TokenRead,
 )
-from app.services.auth import apple_sign_in, email_sign_in, sessions, sign_in_mail
+from app.services.auth import (
+    apple_notifications,
+    apple_sign_in,
+    email_sign_in,
+    sessions,
+    sign_in_mail,
+)
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -23,6 +30,12 @@ async def verify_apple_credential(
     runtime: AppRuntime, ip: ClientIp, body: AppleCredential
 ) -> SignInRead:
     return await apple_sign_in.verify_apple_credential(runtime, body, ip)
+
+
+@router.post("/apple/notifications")
+async def receive_apple_notification(runtime: AppRuntime, body: AppleNotification) -> None:
+    """Apple resends a notification until the status is 200."""
+    await apple_notifications.apply_apple_notification(runtime, body.payload)
 
 
 @router.post("/email", status_code=204)

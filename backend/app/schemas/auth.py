@@ -61,6 +61,10 @@ class AppleCredential(DeviceDefaults):
     """The random value whose SHA-256 hex digest the app passed to Apple."""
 
 
+class AppleNotification(Schema):
+    payload: OpaqueToken
+
+
 class TokenRead(Schema):
     token: str
 

@@ -1,5 +1,5 @@
 from app.domain.errors import AppError, ErrorCode
-from app.integrations.apple_identity import VerifiedIdentity
+from app.integrations.apple_identity import AppleEvent, VerifiedIdentity
 
 TOKEN_PREFIX = "fake-apple-token:"
 
@@ -23,3 +23,6 @@ class FakeAppleIdentityVerifier:
 
     async def revoke_token(self, refresh_token: str) -> None:
         self.revoked_tokens.append(refresh_token)
+
+    async def verify_notification(self, payload: str) -> AppleEvent | None:
+        raise AppError(ErrorCode.APPLE_TOKEN_INVALID, "The fake accepts no notification payload.")

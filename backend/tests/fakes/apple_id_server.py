@@ -1,11 +1,20 @@
 import hashlib
+from contextlib import asynccontextmanager
 from uuid import uuid4
 
 import jwt
 from fastapi import FastAPI, HTTPException, Request
 from fastapi.responses import JSONResponse
 
-from tests.fakes.signing_keys import build_issuer_key_set, generate_ec_key, sign_identity_token
+from app.integrations.apple_identity import AppleIdClient, AppleSignInSettings
+from app.integrations.http_client import create_http_client
+from dev.loopback import serve_on_loopback
+from tests.fakes.signing_keys import (
+    build_issuer_key_set,
+    encode_private_key,
+    generate_ec_key,
+    sign_identity_token,
+)
 
 ISSUER = "https://appleid.apple.com"
 TEAM_ID = "TESTTEAM01"
@@ -24,6 +33,17 @@ class AppleIdServer:
         self.app.get("/auth/keys")(self._get_keys)
         self.app.post("/auth/token")(self._exchange_code)
         self.app.post("/auth/revoke")(self._revoke_token)
+
+    @asynccontextmanager
+    async def connect_client(self, key_directory):
+        """Serve on loopback, and yield the production adapter."""
+        key_path = key_directory / "key.p8"
+        key_path.write_text(encode_private_key(self.client_key))
+        async with serve_on_loopback(self.app) as url, create_http_client() as http_client:
+            settings = AppleSignInSettings(
+                team_id=TEAM_ID, key_id="test-key", private_key_path=key_path, base_url=url
+            )
+            yield AppleIdClient(settings, http_client)
 
     def issue_credential(self, **claims):
         """Return the request body that the app builds after Apple's sheet."""

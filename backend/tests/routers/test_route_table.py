@@ -19,6 +19,7 @@ PUBLIC_ROUTES = {
     "POST /auth/email",
     "POST /auth/email/verify",
     # The stores authenticate with their own signatures.
+    "POST /auth/apple/notifications",
     "POST /billing/notifications/app-store",
     "POST /billing/notifications/play-store",
 }

@@ -25,7 +25,7 @@ async def verify_apple_credential(
     runtime: Runtime, credential: AppleCredential, client_ip: str
 ) -> SignInRead:
     """Sign in by Apple's subject. Its first sign-in joins the account of its verified address."""
-    verifier = _get_verifier(runtime)
+    verifier = get_apple_verifier(runtime)
     await enforce_rate_limit(runtime, ATTEMPTS_PER_CLIENT, client_ip)
     verified = await verifier.verify_credential(
         credential.identity_token, credential.authorization_code, credential.nonce
@@ -50,12 +50,12 @@ async def revoke_apple_access(runtime: Runtime, user_id: UUID) -> None:
         refresh_tokens = list(await session.scalars(query))
     for refresh_token in refresh_tokens:
         try:
-            await _get_verifier(runtime).revoke_token(refresh_token)
+            await get_apple_verifier(runtime).revoke_token(refresh_token)
         except AppError as error:
             logger.warning("apple_revocation_failed", user_id=str(user_id), reason=error.message)
 
 
-def _get_verifier(runtime: Runtime) -> AppleIdentityVerifier:
+def get_apple_verifier(runtime: Runtime) -> AppleIdentityVerifier:
     verifier = runtime.integrations.apple_identity_verifier
     if verifier is None:
         message = "The APPLE_SIGN_IN_* settings are not configured on this server."

@@ -96,6 +96,10 @@ async def revoke_session(context: UserContext, claims: SessionClaims) -> None:
     )
 
 
+async def revoke_all_sessions(context: UserContext) -> None:
+    await context.session.execute(delete(UserSession).filter_by(user_id=context.user.id))
+
+
 def _encode_token(claims: SessionClaims, secret: SecretStr) -> str:
     payload = {"sub": str(claims.user_id), "sid": str(claims.session_id)}
     return jwt.encode(payload, _load_key(secret), algorithm=TOKEN_ALGORITHM)

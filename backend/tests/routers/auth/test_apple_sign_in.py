@@ -1,11 +1,7 @@
 import pytest
 
-from app.integrations.apple_identity import AppleIdClient, AppleSignInSettings
-from app.integrations.http_client import create_http_client
-from dev.loopback import serve_on_loopback
-from tests.fakes.apple_id_server import TEAM_ID, AppleIdServer
+from tests.fakes.apple_id_server import AppleIdServer
 from tests.fakes.malformed_responses import MALFORMED_RESPONSES, replace_responses
-from tests.fakes.signing_keys import encode_private_key
 
 
 @pytest.fixture
@@ -15,13 +11,8 @@ def apple():
 
 @pytest.fixture
 async def apple_identity_verifier(apple, tmp_path):
-    key_path = tmp_path / "key.p8"
-    key_path.write_text(encode_private_key(apple.client_key))
-    async with serve_on_loopback(apple.app) as url, create_http_client() as http_client:
-        settings = AppleSignInSettings(
-            team_id=TEAM_ID, key_id="test-key", private_key_path=key_path, base_url=url
-        )
-        yield AppleIdClient(settings, http_client)
+    async with apple.connect_client(tmp_path) as client:
+        yield client
 
 
 @pytest.fixture
