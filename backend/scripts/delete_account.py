@@ -7,11 +7,8 @@ import argparse
 import asyncio
 import sys
 
-from pydantic import TypeAdapter
-
-from app.main import app
-from app.schemas.auth import EmailAddress
-from app.services.account.account_deletion import delete_account, find_account_id
+from app.services.account.account_deletion import delete_account
+from scripts.accounts import open_account, parse_email
 
 
 def main() -> None:
@@ -20,22 +17,13 @@ def main() -> None:
     email = parser.parse_args().email
     if input(f"Permanently delete {email} and all its records? [y/N] ").strip().lower() != "y":
         sys.exit("Nothing was deleted.")
-    if not asyncio.run(delete_account_by_email(email)):
-        sys.exit(f"No account has the email address {email}.")
+    asyncio.run(delete_account_by_email(email))
     print(f"Deleted the account of {email}.")
 
 
-def parse_email(text: str) -> str:
-    return TypeAdapter[str](EmailAddress).validate_python(text)
-
-
-async def delete_account_by_email(email: str) -> bool:
-    """Return whether an account had the address `email`."""
-    async with app.router.lifespan_context(app):
-        user_id = await find_account_id(app.state.runtime, email)
-        if user_id:
-            await delete_account(app.state.runtime, user_id)
-    return user_id is not None
+async def delete_account_by_email(email: str) -> None:
+    async with open_account(email) as (runtime, user_id):
+        await delete_account(runtime, user_id)
 
 
 if __name__ == "__main__":

@@ -17,6 +17,7 @@ export const PRO_MAX_ENTITLEMENT: Account['entitlement'] = {
   tier: 'promax',
   trialActive: false,
   scheduledTier: null,
+  periodEndsAt: null,
   expiresAt: null,
   features: ['coaching', 'fasting', 'full_history', 'mission_alarms', 'recommendations', 'reports'],
 };
@@ -49,6 +50,7 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
       trialActive: false,
       expiresAt: null,
       scheduledTier: null,
+      periodEndsAt: null,
       features: [],
     },
     aiUsage: { date: TODAY, limit: 15, remaining: 15 },

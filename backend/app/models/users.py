@@ -53,6 +53,7 @@ class User(Base):
     # The entitlement is part of this row because every request needs it.
     tier: Mapped[Tier] = mapped_column(default=Tier.BASIC)
     tier_expires_at: Mapped[datetime | None]
+    tier_period_ends_at: Mapped[datetime | None]
     scheduled_tier: Mapped[Tier | None]
     trial_active: Mapped[bool] = mapped_column(default=False)
     previous_tier: Mapped[Tier] = mapped_column(default=Tier.BASIC)

@@ -28,6 +28,8 @@ class EntitlementRead(Schema):
     features: list[Feature]
     scheduled_tier: Tier | None = None
     """The tier that the store changes to at `expires_at`."""
+    period_ends_at: Instant | None = None
+    """The store's billing date, if `expires_at` adds a leeway for a late renewal."""
 
 
 class AiUsageRead(Schema):

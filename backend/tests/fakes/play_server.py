@@ -3,6 +3,7 @@ from typing import Annotated
 
 import jwt
 from fastapi import APIRouter, Depends, FastAPI, Form, Header, HTTPException
+from fastapi.responses import JSONResponse
 
 from tests.fakes.clock import START_TIME
 from tests.fakes.signing_keys import build_issuer_key_set, get_rsa_key
@@ -21,6 +22,10 @@ def build_line_item(tier="promax", expiry_day_offset=30, **fields):
     }
 
 
+def build_error_response(status_code, reason):
+    return JSONResponse({"error": {"errors": [{"reason": reason}]}}, status_code)
+
+
 class PlayServer:
     """The Play Developer API, with Google's token endpoint and signing keys."""
 
@@ -28,6 +33,7 @@ class PlayServer:
         self.is_available = True
         self.subscriptions_by_token = {}
         self.acknowledged_tokens = []
+        self.acknowledgement_response = None
         self.issued_token_count = 0
         purchases = APIRouter(prefix=PURCHASES_PATH, dependencies=[Depends(self._check_request)])
         purchases.get("/subscriptionsv2/tokens/{token}")(self._get_subscription)
@@ -73,3 +79,4 @@ class PlayServer:
         self.acknowledged_tokens.append(token)
         subscription = self.subscriptions_by_token[token]
         subscription["acknowledgementState"] = "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED"
+        return self.acknowledgement_response

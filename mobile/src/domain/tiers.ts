@@ -28,6 +28,7 @@ const BASIC_ENTITLEMENT: Account['entitlement'] = {
   tier: 'basic',
   trialActive: false,
   expiresAt: null,
+  periodEndsAt: null,
   scheduledTier: null,
   features: [],
 };

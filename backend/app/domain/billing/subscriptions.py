@@ -1,7 +1,7 @@
 """Store products and the subscription state that the stores report."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -13,6 +13,14 @@ TIER_BY_PRODUCT_ID = {"app.haru.pro.monthly": Tier.PRO, "app.haru.promax.monthly
 class Store(StrEnum):
     APP_STORE = auto()
     PLAY_STORE = auto()
+
+
+class SubscriptionSource(StrEnum):
+    """A `Store`, or an operator's grant."""
+
+    APP_STORE = auto()
+    PLAY_STORE = auto()
+    OPERATOR = auto()
 
 
 @dataclass(frozen=True)
@@ -32,6 +40,8 @@ class SubscriptionState:
     needs_acknowledgement: bool = False
     renewal_product_id: str | None = None
     """The product of the next period, if the store reports one."""
+    renewal_leeway: timedelta = timedelta()
+    """How long access outlasts `expires_at`, because the store may renew that late."""
 
     @property
     def tier(self) -> Tier:
@@ -44,4 +54,6 @@ class SubscriptionState:
         return None if tier == self.tier else tier
 
     def get_access_end(self, now: datetime) -> datetime:
-        return self.expires_at if self.is_active else min(self.expires_at, now)
+        if self.is_active:
+            return self.expires_at + self.renewal_leeway
+        return min(self.expires_at, now)

@@ -1,5 +1,6 @@
 """The parts of Google Play's subscription resource and notification that the server reads."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from pydantic import AliasChoices, AliasPath, AwareDatetime, Field
@@ -7,14 +8,17 @@ from pydantic import AliasChoices, AliasPath, AwareDatetime, Field
 from app.domain.billing.subscriptions import TIER_BY_PRODUCT_ID, Store, SubscriptionState
 from app.integrations.service_requests import CamelCasePayload
 
-ACTIVE_STATES = frozenset(
-    {
-        "SUBSCRIPTION_STATE_ACTIVE",
-        "SUBSCRIPTION_STATE_IN_GRACE_PERIOD",
-        # Renewal is off, and the paid period runs until `expiryTime`.
-        "SUBSCRIPTION_STATE_CANCELED",
-    }
-)
+RENEWING_STATES = frozenset({"SUBSCRIPTION_STATE_ACTIVE", "SUBSCRIPTION_STATE_IN_GRACE_PERIOD"})
+ACTIVE_STATES = RENEWING_STATES | {"SUBSCRIPTION_STATE_CANCELED"}
+"""A canceled subscription does not renew, and its paid period runs until `expiryTime`."""
+SILENT_GRACE_PERIOD = timedelta(hours=24)
+"""Play retries a renewal for this long after `expiryTime` without a notification."""
+
+
+class PlayError(CamelCasePayload):
+    reason: str | None = Field(
+        default=None, validation_alias=AliasPath("error", "errors", 0, "reason")
+    )
 
 
 class PlayNotification(CamelCasePayload):
@@ -72,6 +76,7 @@ class PlaySubscription(CamelCasePayload):
         is_active = self.subscription_state in ACTIVE_STATES
         is_unacknowledged = self.acknowledgement_state == "ACKNOWLEDGEMENT_STATE_PENDING"
         is_renewing = self.subscription_state != "SUBSCRIPTION_STATE_CANCELED"
+        may_renew_late = self.subscription_state in RENEWING_STATES
         deferred_product_ids = (
             line_item.product_id for line_item in self.line_items if line_item.expiry_time is None
         )
@@ -86,4 +91,5 @@ class PlaySubscription(CamelCasePayload):
             replaced_store_id=self.linked_purchase_token or context.expired_purchase_token,
             needs_acknowledgement=is_active and is_unacknowledged,
             renewal_product_id=next(deferred_product_ids, None) if is_renewing else None,
+            renewal_leeway=SILENT_GRACE_PERIOD if may_renew_late else timedelta(),
         )

@@ -4,6 +4,7 @@ import base64
 import re
 
 import httpx
+import structlog
 from pydantic import FilePath
 from pydantic_settings import SettingsConfigDict
 
@@ -12,7 +13,7 @@ from app.domain.billing.subscriptions import SubscriptionState
 from app.domain.errors import AppError, ErrorCode
 from app.integrations.google_credentials import ServiceAccountCredentials
 from app.integrations.identity_tokens import IdentityTokenDecoder
-from app.integrations.purchases.play_payloads import PlayNotification, PlaySubscription
+from app.integrations.purchases.play_payloads import PlayError, PlayNotification, PlaySubscription
 from app.integrations.service_requests import convert_request_errors
 
 SERVICE_NAME = "Google Play"
@@ -21,6 +22,11 @@ PUBLISHER_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
 PURCHASE_TOKEN = re.compile(r"[\w-][\w.-]{0,4095}", re.ASCII)
 """The token becomes a URL path segment, so it must fit in a URL and not change the path."""
 UNKNOWN_TOKEN_STATUSES = (httpx.codes.BAD_REQUEST, httpx.codes.NOT_FOUND, httpx.codes.GONE)
+CONCURRENT_UPDATE_STATUSES = (httpx.codes.BAD_REQUEST, httpx.codes.CONFLICT)
+UNKNOWN_APPLICATION_REASON = "applicationNotFound"
+"""The package name or the service account's access is wrong, whatever the token."""
+
+logger = structlog.get_logger()
 
 
 class PlayStoreSettings(EnvironmentSettings):
@@ -78,7 +84,15 @@ class PlayStoreVerifier:
         headers = await self._credentials.get_authorization_header()
         with convert_request_errors(SERVICE_NAME):
             url = self._purchases_url + path
-            (await self._http_client.post(url, json={}, headers=headers)).raise_for_status()
+            response = await self._http_client.post(url, json={}, headers=headers)
+            if response.is_client_error:
+                _log_rejection(response)
+            # The app's request and Google's notification can acknowledge at the same time.
+            if response.status_code in CONCURRENT_UPDATE_STATUSES:
+                current_state = await self._fetch_state(state.store_id)
+                if current_state and not current_state.needs_acknowledgement:
+                    return
+            response.raise_for_status()
 
     async def _fetch_state(self, purchase_token: str) -> SubscriptionState | None:
         if not PURCHASE_TOKEN.fullmatch(purchase_token):
@@ -87,7 +101,25 @@ class PlayStoreVerifier:
         headers = await self._credentials.get_authorization_header()
         with convert_request_errors(SERVICE_NAME):
             response = await self._http_client.get(url, headers=headers)
-            if response.status_code in UNKNOWN_TOKEN_STATUSES:
+            if response.is_client_error:
+                _log_rejection(response)
+            if _is_token_unknown(response):
                 return None
             subscription = PlaySubscription.model_validate_json(response.raise_for_status().content)
         return subscription.build_state(purchase_token)
+
+
+def _read_error_reason(response: httpx.Response) -> str | None:
+    return PlayError.model_validate_json(response.content).reason
+
+
+def _log_rejection(response: httpx.Response) -> None:
+    reason = _read_error_reason(response)
+    logger.warning("play_request_rejected", status=response.status_code, reason=reason)
+
+
+def _is_token_unknown(response: httpx.Response) -> bool:
+    return (
+        response.status_code in UNKNOWN_TOKEN_STATUSES
+        and _read_error_reason(response) != UNKNOWN_APPLICATION_REASON
+    )

@@ -69,6 +69,7 @@ def read_entitlement(context: UserContext) -> EntitlementRead:
         tier=context.tier,
         trial_active=is_subscribed and context.user.trial_active,
         expires_at=context.user.tier_expires_at if is_subscribed else None,
+        period_ends_at=context.user.tier_period_ends_at if is_subscribed else None,
         scheduled_tier=context.user.scheduled_tier if is_subscribed else None,
         features=sorted(TIER_DEFINITIONS[context.tier].features),
     )

@@ -38,6 +38,7 @@ async def recompute_entitlement(context: UserContext) -> None:
             user.previous_tier_ended_at = min(context.now, user.tier_expires_at or context.now)
         user.tier = subscription.tier
         user.tier_expires_at = subscription.expires_at
+        user.tier_period_ends_at = subscription.period_ends_at
         user.scheduled_tier = subscription.scheduled_tier
         user.trial_active = subscription.is_trial
     elif context.tier != Tier.BASIC:

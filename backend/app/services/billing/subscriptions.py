@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.domain.billing.subscriptions import Store, SubscriptionState
+from app.domain.billing.subscriptions import Store, SubscriptionSource, SubscriptionState
 from app.domain.errors import AppError, ErrorCode
 from app.integrations.purchases.verifier import PurchaseVerifier
 from app.models.subscriptions import Subscription
@@ -83,7 +83,7 @@ async def _list_stored_owner_ids(session: AsyncSession, state: SubscriptionState
     """Return the owner of the stored subscription, then the owner of the one that it replaces."""
     query = (
         select(Subscription.user_id)
-        .where(Subscription.store == state.store)
+        .where(Subscription.store == SubscriptionSource(state.store))
         .where(Subscription.store_id.in_([state.store_id, state.replaced_store_id]))
         .order_by(Subscription.store_id != state.store_id)
     )
@@ -93,7 +93,8 @@ async def _list_stored_owner_ids(session: AsyncSession, state: SubscriptionState
 async def _save_subscription(
     session: AsyncSession, state: SubscriptionState, owner_id: UUID, queried_at: datetime
 ) -> None:
-    stored = await session.get(Subscription, (state.store, state.store_id))
+    source = SubscriptionSource(state.store)
+    stored = await session.get(Subscription, (source, state.store_id))
     if stored and stored.queried_at > queried_at:
         # A concurrent request queried the store later and has already committed.
         return
@@ -102,13 +103,14 @@ async def _save_subscription(
     users = [await lock_user(session, user_id) for user_id in sorted(user_ids)]
     await session.merge(
         Subscription(
-            store=state.store,
+            store=source,
             store_id=state.store_id,
             user_id=owner_id,
             tier=state.tier,
             scheduled_tier=state.scheduled_tier,
             is_trial=state.is_trial,
             expires_at=state.get_access_end(queried_at),
+            period_ends_at=state.expires_at if state.renewal_leeway else None,
             replaced_store_id=state.replaced_store_id,
             queried_at=queried_at,
         )

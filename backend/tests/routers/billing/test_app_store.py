@@ -1,7 +1,6 @@
 import pytest
 
 from app.domain.billing.subscriptions import Store
-from app.integrations.http_client import create_http_client
 from app.integrations.purchases.app_store import AppStoreSettings, AppStoreVerifier
 from dev.loopback import serve_on_loopback
 from tests.billing_requests import deliver_purchase, get_entitlement, get_tier
@@ -15,6 +14,7 @@ from tests.fakes.app_store_server import (
     AppStoreServer,
     get_epoch_ms,
 )
+from tests.fakes.hanging_requests import HangingRequests
 from tests.fakes.malformed_responses import MALFORMED_RESPONSES, replace_responses
 from tests.fakes.signing_keys import encode_private_key
 
@@ -25,10 +25,10 @@ def store():
 
 
 @pytest.fixture
-async def purchase_verifiers(store, tmp_path):
+async def purchase_verifiers(store, store_http_client, tmp_path):
     key_path = tmp_path / "key.p8"
     key_path.write_text(encode_private_key(store.api_key))
-    async with serve_on_loopback(store.app) as url, create_http_client() as http_client:
+    async with serve_on_loopback(store.app) as url:
         settings = AppStoreSettings(
             issuer_id=ISSUER_ID,
             key_id="test-key",
@@ -37,7 +37,7 @@ async def purchase_verifiers(store, tmp_path):
             production_url=f"{url}/Production",
             sandbox_url=f"{url}/Sandbox",
         )
-        yield {Store.APP_STORE: AppStoreVerifier(settings, http_client, store.chain.root_der)}
+        yield {Store.APP_STORE: AppStoreVerifier(settings, store_http_client, store.chain.root_der)}
 
 
 @pytest.fixture
@@ -222,3 +222,22 @@ async def test_malformed_store_response_is_retryable(client, store, store_respon
     response = await deliver_purchase(client, "app_store", store.set_subscription(client.user_id))
 
     assert response.json()["code"] == "service_unavailable"
+
+
+async def test_hanging_store_is_retryable(client, store, store_http_client):
+    hanging_requests = HangingRequests(store.app, "/Production")
+    store_http_client.timeout = 0.1
+
+    response = await deliver_purchase(client, "app_store", store.set_subscription(client.user_id))
+    hanging_requests.may_answer.set()
+
+    assert response.json()["code"] == "service_unavailable"
+
+
+async def test_refund_notification_ends_the_tier(client, store, send_notification):
+    await deliver_purchase(client, "app_store", store.set_subscription(client.user_id))
+    refunded = store.set_subscription(client.user_id, REVOKED, revocationDate=get_epoch_ms(0))
+
+    await send_notification(refunded)
+
+    assert await get_tier(client) == "basic"

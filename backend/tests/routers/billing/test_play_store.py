@@ -1,15 +1,23 @@
+import asyncio
 import base64
 import json
 
 import pytest
+from structlog.testing import capture_logs
 
 from app.domain.billing.subscriptions import Store
-from app.integrations.http_client import create_http_client
 from app.integrations.purchases.play_store import PlayStoreSettings, PlayStoreVerifier
 from dev.loopback import serve_on_loopback
-from tests.billing_requests import deliver_purchase, get_tier
+from tests.billing_requests import deliver_purchase, get_entitlement, get_tier
+from tests.fakes.hanging_requests import HangingRequests
 from tests.fakes.malformed_responses import MALFORMED_RESPONSES, replace_responses
-from tests.fakes.play_server import CLIENT_EMAIL, PlayServer, build_line_item
+from tests.fakes.play_server import (
+    CLIENT_EMAIL,
+    PURCHASES_PATH,
+    PlayServer,
+    build_error_response,
+    build_line_item,
+)
 from tests.fakes.signing_keys import sign_identity_token, write_service_account_key
 
 NOTIFICATION_PATH = "/billing/notifications/play-store"
@@ -32,8 +40,8 @@ def store():
 
 
 @pytest.fixture
-async def purchase_verifiers(store, tmp_path):
-    async with serve_on_loopback(store.app) as url, create_http_client() as http_client:
+async def purchase_verifiers(store, store_http_client, tmp_path):
+    async with serve_on_loopback(store.app) as url:
         key_path = write_service_account_key(tmp_path, CLIENT_EMAIL, f"{url}/token")
         settings = PlayStoreSettings(
             service_account_path=key_path,
@@ -42,7 +50,7 @@ async def purchase_verifiers(store, tmp_path):
             base_url=url,
             push_keys_url=f"{url}/certs",
         )
-        yield {Store.PLAY_STORE: PlayStoreVerifier(settings, http_client)}
+        yield {Store.PLAY_STORE: PlayStoreVerifier(settings, store_http_client)}
 
 
 @pytest.fixture
@@ -220,3 +228,101 @@ async def test_token_too_long_for_a_url_is_invalid(client):
     response = await deliver_purchase(client, "play_store", "a" * 100_000)
 
     assert response.json()["code"] == "purchase_invalid"
+
+
+@pytest.mark.parametrize(
+    ("state", "overdue_hours", "expected_tier"),
+    [
+        ("ACTIVE", 23, "promax"),
+        ("ACTIVE", 24, "basic"),
+        ("IN_GRACE_PERIOD", 23, "promax"),
+        ("CANCELED", 0, "basic"),
+    ],
+)
+async def test_renewing_tier_outlasts_its_expiry_by_24_hours(
+    client, store, clock, state, overdue_hours, expected_tier
+):
+    store.set_subscription("token", client.user_id, state)
+    await deliver_purchase(client, "play_store", "token")
+
+    clock.advance_time(days=30, hours=overdue_hours)
+
+    assert await get_tier(client) == expected_tier
+
+
+async def test_billing_date_excludes_the_renewal_leeway(client, store):
+    store.set_subscription("token", client.user_id)
+
+    await deliver_purchase(client, "play_store", "token")
+
+    assert (await get_entitlement(client))["periodEndsAt"] == "2027-02-09T12:00:00.000Z"
+
+
+async def test_renewal_notification_extends_the_tier(client, store, send_notification, clock):
+    store.set_subscription("token", client.user_id)
+    await deliver_purchase(client, "play_store", "token")
+    renewed_items = [build_line_item(expiry_day_offset=60)]
+    store.set_subscription("token", client.user_id, lineItems=renewed_items)
+
+    await send_notification("token")
+    clock.advance_time(days=59)
+
+    assert await get_tier(client) == "promax"
+
+
+@pytest.mark.parametrize("status_code", [400, 409])
+async def test_concurrently_acknowledged_purchase_is_delivered(client, store, status_code):
+    store.set_subscription("token", client.user_id)
+    store.acknowledgement_response = build_error_response(status_code, "concurrentUpdate")
+
+    assert (await deliver_purchase(client, "play_store", "token")).status_code == 200
+
+
+async def test_refused_acknowledgement_is_retryable(client, store):
+    store.set_subscription("token", client.user_id)
+    refusal = build_error_response(400, "invalidPurchaseState")
+    replace_responses(store.app, f"{PURCHASES_PATH}/subscriptions/", refusal)
+
+    response = await deliver_purchase(client, "play_store", "token")
+
+    assert response.json()["code"] == "service_unavailable"
+
+
+async def test_unknown_application_is_an_outage(client, store):
+    replace_responses(store.app, PURCHASES_PATH, build_error_response(404, "applicationNotFound"))
+
+    response = await deliver_purchase(client, "play_store", "token")
+
+    assert response.json()["code"] == "service_unavailable"
+
+
+async def test_reason_of_a_rejection_is_logged(client, store):
+    replace_responses(store.app, PURCHASES_PATH, build_error_response(401, "permissionDenied"))
+
+    with capture_logs() as logs:
+        await deliver_purchase(client, "play_store", "token")
+
+    assert "permissionDenied" in [log.get("reason") for log in logs]
+
+
+async def test_hanging_store_is_retryable(client, store, store_http_client):
+    hanging_requests = HangingRequests(store.app, PURCHASES_PATH)
+    store_http_client.timeout = 0.1
+
+    response = await deliver_purchase(client, "play_store", "token")
+    hanging_requests.may_answer.set()
+
+    assert response.json()["code"] == "service_unavailable"
+
+
+@pytest.mark.parametrize("path", ["subscriptionsv2/", "subscriptions/"], ids=["get", "acknowledge"])
+async def test_hanging_store_does_not_block_the_users_writes(client, store, path):
+    store.set_subscription("token", client.user_id)
+    hanging_requests = HangingRequests(store.app, f"{PURCHASES_PATH}/{path}")
+    delivery = asyncio.create_task(deliver_purchase(client, "play_store", "token"))
+    await hanging_requests.request_received.wait()
+
+    write_response = await client.put_entry("water")
+    hanging_requests.may_answer.set()
+
+    assert (write_response.status_code, (await delivery).status_code) == (200, 200)

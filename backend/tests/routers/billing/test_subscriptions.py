@@ -6,6 +6,8 @@ from uuid import uuid4
 
 import pytest
 
+from app.domain.billing.tiers import Tier
+from app.services.billing.grants import grant_tier
 from dev.fakes.purchases import FakeProof
 from tests.billing_requests import deliver_purchase, get_tier
 from tests.fakes.clock import START_TIME
@@ -120,3 +122,11 @@ async def test_purchase_needs_a_session(anonymous_client):
 @pytest.mark.parametrize("proof", ["", "nul\x00", "영수증"])
 async def test_proof_must_be_printable_ascii(client, proof):
     assert (await deliver_purchase(client, "app_store", proof)).status_code == 422
+
+
+async def test_purchase_of_a_lower_tier_keeps_an_operators_grant(app, client):
+    await grant_tier(app.state.runtime, client.user_id, Tier.PROMAX, START_TIME.date())
+
+    await deliver_purchase(client, "app_store", build_proof(client.user_id, "pro"))
+
+    assert await get_tier(client) == "promax"

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { STORE_SHEET_TIMEOUT_MS, STORE_TIMEOUT_MS } from '@/services/billing/storeTimeout';
 import { buildErrorResponse } from '@dev/fakes/inMemoryApi';
 import { createBillingApi } from '@test/billingApi';
-import { buildAccount } from '@test/builders';
+import { buildAccount, PRO_MAX_ENTITLEMENT } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
 import { navigateToPaywall } from '@test/openSettings';
 import { advanceTime, pressControl, renderApp } from '@test/renderApp';
@@ -45,6 +45,21 @@ test('confirms a started trial with its end date', async () => {
 
   expect(screen.getByText("You're on Pro Max")).toBeOnTheScreen();
   expect(screen.getByText('Free trial until January 13')).toBeOnTheScreen();
+});
+
+test("shows the store's billing date, although access lasts a day longer", async () => {
+  const api = createBillingApi();
+  api.account = buildAccount({
+    entitlement: {
+      ...PRO_MAX_ENTITLEMENT,
+      periodEndsAt: '2027-02-09T12:00:00.000Z',
+      expiresAt: '2027-02-10T12:00:00.000Z',
+    },
+  });
+
+  await openPaywall(api);
+
+  expect(screen.getByText(/Current period ends February 9/)).toBeOnTheScreen();
 });
 
 test.each([

@@ -8,10 +8,12 @@ import { useFormat } from '@/hooks/useFormat';
 export function usePeriodEndText(): string | undefined {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { expiresAt, trialActive, scheduledTier } = useAccount((account) => account.entitlement);
+  const { expiresAt, periodEndsAt, trialActive, scheduledTier } = useAccount(
+    (account) => account.entitlement,
+  );
   const timezone = useAccount((account) => account.timezone);
   if (expiresAt === null) return undefined;
-  const endDate = getLocalDate(expiresAt, timezone);
+  const endDate = getLocalDate(periodEndsAt ?? expiresAt, timezone);
   const date = formatDate(endDate, { month: 'long', day: 'numeric' });
   if (scheduledTier)
     return t('paywall.changesOn', { tier: t(`paywall.tiers.${scheduledTier}`), date });
