@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
+from sqlalchemy.ext.asyncio import AsyncEngine
 
 from app.config import Settings
 from app.data.foods import load_food_catalog
@@ -15,6 +16,7 @@ from app.db.engine import (
     create_database_engine,
     create_session_factory,
 )
+from app.db.readiness import ReadinessProbe
 from app.db.revision_listener import RevisionListener
 from app.integrations.container import Integrations
 from app.routers.body_limit import BodyLimitMiddleware
@@ -27,8 +29,8 @@ from app.services.runtime import Runtime
 
 
 def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
-    engine = create_database_engine(settings)
-    limit_checkout_duration(engine, settings.database_timeout_seconds)
+    engine = _create_engine(settings)
+    readiness_engine = _create_engine(settings.model_copy(update={"database_pool_size": 1}))
     listener = RevisionListener(settings.database_url)
 
     @asynccontextmanager
@@ -39,6 +41,7 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
         listener_task.cancel()
         await asyncio.wait([listener_task])
         await engine.dispose()
+        await readiness_engine.dispose()
 
     app = build_routed_app()
     app.router.lifespan_context = lifespan
@@ -47,9 +50,16 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
         integrations=integrations,
         session_factory=create_session_factory(engine),
         autocommit_session_factory=create_autocommit_session_factory(engine),
+        readiness_probe=ReadinessProbe(engine, readiness_engine),
         revision_listener=listener,
     )
     return app
+
+
+def _create_engine(settings: Settings) -> AsyncEngine:
+    engine = create_database_engine(settings)
+    limit_checkout_duration(engine, settings.database_timeout_seconds)
+    return engine
 
 
 def build_routed_app() -> FastAPI:

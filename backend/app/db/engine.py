@@ -1,5 +1,7 @@
 """Connections to PostgreSQL."""
 
+from typing import Any
+
 from pydantic_core import from_json, to_json
 from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import (
@@ -13,8 +15,16 @@ from app.config import DatabaseSettings
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
-CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 15
+TCP_OPTIONS: dict[str, Any] = {
+    "connect_timeout": 5,
+    "keepalives_idle": 10,
+    "keepalives_interval": 10,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 30_000,
+}
+"""libpq's options, in seconds, but milliseconds for the last. They detect a dead peer, and keep a
+firewall from dropping an idle connection."""
 
 
 def build_driver_url(database_url: str) -> URL:
@@ -34,7 +44,7 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         hide_parameters=True,
         json_serializer=to_json,
         json_deserializer=from_json,
-        connect_args={"options": "-c timezone=UTC", "connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={"options": "-c timezone=UTC", **TCP_OPTIONS},
     )
 
 

@@ -10,12 +10,10 @@ import psycopg
 import structlog
 from sqlalchemy import make_url
 
-from app.db.engine import CONNECT_TIMEOUT_SECONDS
+from app.db.engine import TCP_OPTIONS
 
 REVISION_CHANNEL = "revisions"
 RECONNECT_DELAY_SECONDS = 1
-KEEPALIVE_SECONDS = 10
-"""A listener never writes, so only TCP keepalives detect a dead connection."""
 
 RevisionQueue = asyncio.Queue[int | None]
 """Holds the newest revision, or None if notifications may have been missed."""
@@ -51,9 +49,7 @@ class RevisionListener:
         async with await psycopg.AsyncConnection.connect(
             self._url.render_as_string(hide_password=False),
             autocommit=True,
-            connect_timeout=CONNECT_TIMEOUT_SECONDS,
-            keepalives_idle=KEEPALIVE_SECONDS,
-            keepalives_interval=KEEPALIVE_SECONDS,
+            **TCP_OPTIONS,
         ) as connection:
             await connection.execute(f"LISTEN {REVISION_CHANNEL}")
             for subscriber_id in self._queues_by_user:

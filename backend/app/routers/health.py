@@ -1,7 +1,6 @@
 from typing import Literal
 
 from fastapi import APIRouter
-from sqlalchemy import select
 
 from app.routers.dependencies import AppRuntime
 from app.schemas.base import Schema
@@ -20,6 +19,5 @@ async def check_liveness() -> HealthStatus:
 
 @router.get("/ready")
 async def check_readiness(runtime: AppRuntime) -> HealthStatus:
-    async with runtime.session_factory() as session:
-        await session.execute(select(1))
+    await runtime.readiness_probe.check_database()
     return HealthStatus()

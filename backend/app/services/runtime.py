@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from app.config import Settings
 from app.db.engine import SessionFactory
+from app.db.readiness import ReadinessProbe
 from app.db.revision_listener import RevisionListener
 from app.integrations.container import Integrations
 
@@ -14,4 +15,5 @@ class Runtime:
     integrations: Integrations
     session_factory: SessionFactory
     autocommit_session_factory: SessionFactory
+    readiness_probe: ReadinessProbe
     revision_listener: RevisionListener
