@@ -2,7 +2,13 @@
 # Restarts each running Haru service that does not respond. Needs CELERY_BROKER_URL.
 set -euo pipefail
 
-celery_path="$(dirname "$0")/../../backend/.venv/bin/celery"
+bin_directory="$(dirname "$0")/../../backend/.venv/bin"
+
+# Without the broker, a healthy worker cannot answer and a healthy beat cannot publish.
+is_broker_down() {
+  ! "$bin_directory/python" -c 'import os, redis
+redis.from_url(os.environ["CELERY_BROKER_URL"], socket_timeout=5).ping()' 2>/dev/null
+}
 
 check_unit() {
   local name="${1%.service}"
@@ -13,11 +19,12 @@ check_unit() {
         "http://${UVICORN_HOST:-127.0.0.1}:$instance/health/live"
       ;;
     haru-worker@*)
-      "$celery_path" inspect --timeout 10 --destination "$instance@$HOSTNAME" ping
+      is_broker_down ||
+        "$bin_directory/celery" inspect --timeout 10 --destination "$instance@$HOSTNAME" ping
       ;;
     haru-beat)
       # Beat saves its schedule every three minutes.
-      [[ -n "$(find /var/lib/haru-beat -type f -mmin -10)" ]]
+      [[ -n "$(find /var/lib/haru-beat -type f -mmin -10)" ]] || is_broker_down
       ;;
   esac
 }

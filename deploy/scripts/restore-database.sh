@@ -5,6 +5,8 @@ set -euo pipefail
 usage="Usage: restore-database.sh DUMP_PATH TARGET_URL"
 dump_path="${1:?$usage}"
 target_url="${2:?$usage}"
+# libpq does not accept SQLAlchemy's driver suffix.
+target_url="${target_url/#postgresql+psycopg:/postgresql:}"
 
 pg_restore --single-transaction --no-owner --no-privileges --dbname="$target_url" "$dump_path"
 

@@ -15,6 +15,7 @@ from app.integrations.language_model import (
     TextListener,
     ignore_text,
 )
+from app.metrics import MODEL_FAILURES
 
 MAX_ANSWER_ATTEMPTS = 2
 RETRY_NOTE = "\n\nYour last answer was invalid. Write one short JSON object in exactly this format."
@@ -37,7 +38,11 @@ async def request_answer(
     """Call the model, and once more if its answer is invalid."""
 
     async def complete_answer(request: CompletionRequest) -> AnswerT:
-        return _parse_answer(await language_model.complete_json(request, on_text), answer_type)
+        try:
+            return _parse_answer(await language_model.complete_json(request, on_text), answer_type)
+        except AppError as error:
+            MODEL_FAILURES.labels(answer_type.__name__, error.code).inc()
+            raise
 
     request = CompletionRequest(messages, answer_type.__name__, build_json_schema(answer_type))
     try:

@@ -1,6 +1,7 @@
 """Assembles the Celery application: thin tasks and their schedule."""
 
 import asyncio
+import time
 from collections.abc import Coroutine
 from datetime import date, timedelta
 from uuid import UUID
@@ -11,6 +12,8 @@ from celery import Celery
 from app.config import DatabaseSettings
 from app.domain.coach.coach_schedule import JobKey, JobKind
 from app.logs import describe_exception
+from app.metrics import JOB_LAG, JOB_QUEUE_DURATION, SCHEDULER_LAST_RUN
+from app.services.coach.job_lag import measure_job_lag
 from app.services.coach.job_runner import JOB_LEASE_DURATION, run_job
 from app.services.coach.runtime import WorkerRuntime
 from app.services.coach.scheduler import RETRY_INTERVAL, claim_due_jobs
@@ -58,14 +61,21 @@ def _register_tasks(celery_app: Celery, runtime: WorkerRuntime) -> None:
             logger.error("task_failed", **describe_exception(error))
 
     @celery_app.task(name="run_coach_job")
-    def run_coach_job(user_id: UUID, day: date, kind: str) -> None:
+    def run_coach_job(
+        user_id: UUID, day: date, kind: str, enqueued_at: float | None = None
+    ) -> None:
+        # A task of the previous release has no `enqueued_at`.
+        if enqueued_at is not None:
+            JOB_QUEUE_DURATION.labels(kind).observe(max(0, time.time() - enqueued_at))
         run_coroutine(run_job(runtime, JobKey(user_id, day, JobKind(kind))))
 
     async def enqueue_batch() -> None:
+        JOB_LAG.set((await measure_job_lag(runtime)).total_seconds())
         for key in await claim_due_jobs(runtime):
             # A task expires when its job is due again, so a backlog holds no duplicates.
-            arguments = (key.user_id, key.date, key.kind)
+            arguments = (key.user_id, key.date, key.kind, time.time())
             run_coach_job.apply_async(arguments, expires=RETRY_INTERVAL.total_seconds())
+        SCHEDULER_LAST_RUN.set_to_current_time()
 
     @celery_app.task(name="enqueue_due_jobs")
     def enqueue_due_jobs() -> None:

@@ -1,6 +1,7 @@
-"""Logs one line per request: its id, route template, status and duration."""
+"""Logs and counts each request, by its route template, status and duration."""
 
 import time
+from http import HTTPMethod
 from uuid import uuid4
 
 import structlog
@@ -9,7 +10,10 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from app.domain.errors import AppError, ErrorCode
 from app.logs import describe_exception
+from app.metrics import HTTP_REQUEST_DURATION, HTTP_REQUESTS
 from app.routers.errors import build_error_response
+
+KNOWN_METHODS = frozenset(HTTPMethod.__members__)
 
 logger = structlog.get_logger()
 
@@ -42,11 +46,23 @@ class RequestLogMiddleware:
             if status_code is None:
                 failure = AppError(ErrorCode.INTERNAL_ERROR, f"Request {request_id} failed.")
                 await build_error_response(failure)(scope, receive, send_with_request_id)
+        route = getattr(scope.get("route"), "path", None)
+        duration_seconds = time.perf_counter() - started_at
+        _record_metrics(scope["method"], route, status_code, duration_seconds)
         logger.info(
             "request",
             request_id=request_id,
             method=scope["method"],
-            route=getattr(scope.get("route"), "path", None),
+            route=route,
             status=status_code,
-            duration_ms=round((time.perf_counter() - started_at) * 1000, 1),
+            duration_ms=round(duration_seconds * 1000, 1),
         )
+
+
+def _record_metrics(
+    method: str, route: str | None, status_code: int | None, duration_seconds: float
+) -> None:
+    """A client's unknown method or path must not become a label, as each creates a series."""
+    labels = (method if method in KNOWN_METHODS else "other", route or "unmatched")
+    HTTP_REQUESTS.labels(*labels, status_code or "disconnected").inc()
+    HTTP_REQUEST_DURATION.labels(*labels).observe(duration_seconds)

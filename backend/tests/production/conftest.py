@@ -1,22 +1,26 @@
-"""The production entry points, on their own database and loopback SMTP and model servers."""
+"""The production entry points, with their own database, Redis, SMTP and model servers."""
 
 import json
 import os
 import subprocess
 import sys
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
 import pytest
 
+from app.domain.coach.coach_schedule import REPORT_DELAY
 from dev.config import DevSettings
 from dev.database import create_database, drop_database, replace_database_name
 from dev.loopback import serve_on_loopback
 from tests.api_client import ApiClient
 from tests.fakes.answers import build_answer, build_water_answer
+from tests.fakes.coach_model import REPORT_ANSWER
 from tests.fakes.completions_server import CompletionsServer, build_completion
 from tests.fakes.smtp_server import serve_smtp
 from tests.production.processes import BACKEND_DIRECTORY, Deployment
+from tests.production.redis_server import RedisServer
+from tests.raw_sql import execute_sql
 
 
 @pytest.fixture(scope="session")
@@ -49,7 +53,15 @@ def model_server():
 
 
 @pytest.fixture
-async def deployment(tmp_path, database_url, inbox, model_server):
+def redis_server(tmp_path):
+    server = RedisServer(tmp_path)
+    server.start_process()
+    yield server
+    server.kill_process()
+
+
+@pytest.fixture
+async def deployment(tmp_path, database_url, inbox, model_server, redis_server):
     async with serve_on_loopback(model_server) as model_url:
         settings = {
             "DATABASE_URL": database_url,
@@ -60,7 +72,7 @@ async def deployment(tmp_path, database_url, inbox, model_server):
             "SMTP_PORT": str(inbox.port),
             "SMTP_SECURITY": "none",
             "SMTP_SENDER": "Haru <hello@example.com>",
-            "CELERY_BROKER_URL": f"sqla+sqlite:///{tmp_path / 'broker.sqlite'}",
+            "CELERY_BROKER_URL": redis_server.url,
             "SCHEDULER_INTERVAL_SECONDS": "1",
         }
         deployment = Deployment(tmp_path, settings)
@@ -80,3 +92,19 @@ async def client(deployment, inbox, clock):
         client.set_session(session["token"], session["account"]["id"])
         await client.put("/account/consent", json={"granted": True})
         yield client
+
+
+@pytest.fixture
+def make_report_due(client, database_url, model_server, clock):
+    async def make_report_due():
+        model_server.response = build_completion(json.dumps(REPORT_ANSWER))
+        # At any time of day, the report of one of these two dates is due.
+        now = clock.now
+        for age in (timedelta(days=1), REPORT_DELAY):
+            clock.now = now - age
+            await client.put_entry("water")
+        await execute_sql(
+            database_url, "UPDATE users SET tier = 'promax' WHERE id = %s", client.user_id
+        )
+
+    return make_report_due

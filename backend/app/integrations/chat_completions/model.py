@@ -4,7 +4,7 @@ from contextlib import asynccontextmanager
 
 import httpx
 from httpx_sse import EventSource, aconnect_sse
-from pydantic import AliasPath, BaseModel, Field, JsonValue, ValidationError
+from pydantic import AliasPath, BaseModel, Field, JsonValue, NonNegativeInt, ValidationError
 from pydantic_core import to_json
 
 from app.domain.errors import AppError, ErrorCode
@@ -15,9 +15,15 @@ from app.integrations.chat_completions.provider_errors import (
 from app.integrations.chat_completions.request_body import build_request_body
 from app.integrations.chat_completions.settings import LanguageModelSettings
 from app.integrations.language_model import CompletionRequest, TextListener, ignore_text
+from app.metrics import MODEL_CALL_DURATION, MODEL_QUEUE_DURATION, MODEL_QUEUED_CALLS, MODEL_TOKENS
 
 END_OF_STREAM = "[DONE]"
 BUSY_RETRY_AFTER_SECONDS = 5
+
+
+class _Usage(BaseModel):
+    prompt_tokens: NonNegativeInt | None = None
+    completion_tokens: NonNegativeInt | None = None
 
 
 class _Chunk(BaseModel):
@@ -27,6 +33,7 @@ class _Chunk(BaseModel):
     finish_reason: str | None = Field(
         default=None, validation_alias=AliasPath("choices", 0, "finish_reason")
     )
+    usage: _Usage | None = None
     error: JsonValue = None
 
 
@@ -53,14 +60,16 @@ class ChatCompletionsModel:
     async def _acquire_slot(self) -> AsyncIterator[None]:
         try:
             async with asyncio.timeout(self._settings.slot_wait_seconds):
-                await self._slots.acquire()
+                with MODEL_QUEUED_CALLS.track_inprogress(), MODEL_QUEUE_DURATION.time():
+                    await self._slots.acquire()
         except TimeoutError as error:
             message = f"All {self._settings.max_concurrency} model slots are in use."
             raise AppError(
                 ErrorCode.MODEL_BUSY, message, retryAfterSeconds=BUSY_RETRY_AFTER_SECONDS
             ) from error
         try:
-            yield
+            with MODEL_CALL_DURATION.time():
+                yield
         finally:
             self._slots.release()
 
@@ -88,7 +97,7 @@ def create_language_model(settings: LanguageModelSettings) -> ChatCompletionsMod
 
 
 async def _read_completion(event_source: EventSource, on_text: TextListener) -> str:
-    text, finish_reason = "", None
+    text, finish_reason, usage = "", None, _Usage()
     # Reading past `END_OF_STREAM` to the end of the body lets httpx reuse the connection.
     async for event in event_source.aiter_sse():
         if event.data in ("", END_OF_STREAM):
@@ -98,9 +107,13 @@ async def _read_completion(event_source: EventSource, on_text: TextListener) -> 
             log_provider_error(event_source.response.status_code, event.data)
             raise AppError(ErrorCode.MODEL_UNAVAILABLE, "The model server streamed an error.")
         finish_reason = chunk.finish_reason or finish_reason
+        # Some servers repeat the running total in every chunk.
+        usage = chunk.usage or usage
         if chunk.content:
             text += chunk.content
             on_text(text)
+    MODEL_TOKENS.labels("prompt").inc(usage.prompt_tokens or 0)
+    MODEL_TOKENS.labels("completion").inc(usage.completion_tokens or 0)
     if finish_reason is None:
         raise AppError(ErrorCode.MODEL_UNAVAILABLE, "The stream ended without a finish_reason.")
     if finish_reason == "length" or not text:

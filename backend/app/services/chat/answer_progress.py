@@ -1,5 +1,6 @@
 """Turns the model's partial JSON into the events that precede the committed result."""
 
+import time
 from collections.abc import Callable
 
 from pydantic import BaseModel, JsonValue
@@ -7,6 +8,7 @@ from pydantic_core import from_json
 
 from app.domain.account.calorie_text import remove_calorie_sentences
 from app.domain.limits import MAX_ENTRIES_PER_MESSAGE, MAX_MESSAGE_LENGTH
+from app.metrics import CHAT_FIRST_OPERATION_DELAY
 from app.schemas.chat_events import ChatCardEvent, ChatStartEvent, ChatTextEvent, ProgressEvent
 from app.services.chat.answer import describe_operation
 
@@ -35,6 +37,8 @@ class AnswerProgress:
         self._emit_event = emit_event
         self._shows_calories = shows_calories
         self._emitted = _PartialAnswer()
+        self._started_at = time.perf_counter()
+        self._has_seen_operation = False
 
     def handle_text(self, answer_json: str) -> None:
         if not answer_json:
@@ -48,6 +52,9 @@ class AnswerProgress:
             return
         if not self._shows_calories:
             answer.reply = remove_calorie_sentences(answer.reply, is_partial=True)
+        if answer.operations and not self._has_seen_operation:
+            self._has_seen_operation = True
+            CHAT_FIRST_OPERATION_DELAY.observe(time.perf_counter() - self._started_at)
         for operation in answer.operations[len(self._emitted.operations) : MAX_ENTRIES_PER_MESSAGE]:
             if card := describe_operation(operation):
                 self._emit_event(ChatCardEvent(card=card))
