@@ -18,7 +18,7 @@
       nav { font-size: 15px; }
       a { display: inline-block; min-width: 44px; padding: 10px 0; color: var(--accent); font-weight: 600; }
       a[aria-current] { color: inherit; text-decoration: none; }
-      h1 { margin: 28px 0 12px; font: 500 32px/1.25 Georgia, serif; }
+      h1 { margin: 28px 0 12px; font: 500 clamp(26px, 8vw, 36px)/1.25 Georgia, serif; }
       h2 { margin: 0; font-size: 18px; }
       p { margin: 8px 0 0; }
       section { margin-top: 12px; padding: 20px; background: var(--surface); border: 1px solid var(--border); border-radius: 24px; }
