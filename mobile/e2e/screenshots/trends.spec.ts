@@ -55,6 +55,10 @@ test('a trend beyond the history window', async ({ phone }) => {
   await openTile(phone, phone.t('entries.types.weights'));
   await selectRange(phone, 'quarter');
   await phone.captureScreen('trend-locked');
+  await phone.getButton(phone.t('common.back')).click();
+  await phone.getButton(phone.t('common.today')).click();
+  await phone.getButton(phone.t('cycle.calendar.previous'), phone.getSheet()).click();
+  await phone.captureScreen('stats-calendar-locked');
 });
 
 test('the trends of a new account', async ({ phone }) => {

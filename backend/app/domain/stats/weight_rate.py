@@ -14,6 +14,7 @@ MIN_WEIGH_IN_COUNT = 4
 MIN_SPAN_DAYS = 14
 MIN_STANDARD_ERROR_COUNT = 3
 """A slope that is fewer standard errors from zero may be noise."""
+MIN_KG_PER_WEEK = 0.05
 MAX_PROJECTION_DAYS = 730
 
 
@@ -52,6 +53,8 @@ def project_goal_date(goal: WeightGoal, rate: WeightRate, today: date) -> date |
     """Return None unless `rate` clearly leads to an unreached goal within `MAX_PROJECTION_DAYS`."""
     approach_kg_per_day = rate.kg_per_day if goal.goal_kg > goal.current_kg else -rate.kg_per_day
     if goal.is_reached or approach_kg_per_day <= MIN_STANDARD_ERROR_COUNT * rate.standard_error:
+        return None
+    if abs(rate.kg_per_week) < MIN_KG_PER_WEEK:
         return None
     day_count = ceil(goal.remaining_kg / approach_kg_per_day)
     return today + timedelta(day_count) if day_count <= MAX_PROJECTION_DAYS else None

@@ -52,10 +52,11 @@ def test_goal_date_follows_the_rate(goal, kg_per_day):
     [
         (70, WeightRate(0.1, 0.01)),
         (70, WeightRate(0, 0)),
-        (70, WeightRate(-0.001, 0)),
+        (68.1, WeightRate(-0.005, 0)),
+        (80, WeightRate(-0.01, 0)),
         (67, WeightRate(0.1, 0.01)),
     ],
-    ids=["moving away", "constant", "beyond two years", "reached"],
+    ids=["moving away", "constant", "too slow", "beyond two years", "reached"],
 )
 def test_goal_has_no_date(current_kg, rate):
     goal = WeightGoal(start_kg=75, goal_kg=68, current_kg=current_kg)

@@ -61,6 +61,7 @@ export function StatsScreen({
     openSheet(
       <CalendarSheet
         selection={isWeek ? range : { start: date, end: date }}
+        onReset={() => setSelectedDate(null)}
         onSelect={(pickedDate) => {
           setPeriod(isWeek ? 'week' : 'day');
           setSelectedDate(pickedDate < today ? pickedDate : null);

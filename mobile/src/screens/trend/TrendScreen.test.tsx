@@ -20,9 +20,8 @@ function buildOutlook(fields: Partial<Schemas['WeightOutlookRead']> = {}) {
   return { weeklyRateKg: -0.2, goal: LOSS_GOAL, goalDate: '2027-02-14', ...fields };
 }
 
-async function openWeightTrend(fields: Partial<Trend> = {}, account: Partial<Account> = {}) {
-  const api = new InMemoryApi(buildAccount(account));
-  const trend: Trend = {
+function buildTrend(fields: Partial<Trend>): Trend {
+  return {
     startDate: '2026-12-12',
     endDate: TODAY,
     unlockedStartDate: null,
@@ -36,7 +35,11 @@ async function openWeightTrend(fields: Partial<Trend> = {}, account: Partial<Acc
     weight: buildOutlook(),
     ...fields,
   };
-  api.setRoute('GET /trends/weight', () => trend);
+}
+
+async function openWeightTrend(fields: Partial<Trend> = {}, account: Partial<Account> = {}) {
+  const api = new InMemoryApi(buildAccount(account));
+  api.setRoute('GET /trends/weight', () => buildTrend(fields));
   await renderApp(api);
   await pressControl('Stats', 'tab');
   await pressControl('Weight No data');
@@ -88,6 +91,19 @@ test('a screen reader steps to a value', async () => {
   fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
 
   expect(chart).toHaveAccessibilityValue({ text: 'Today · 64.8 kg · trend 65.0 kg' });
+});
+
+test('a history row opens its period in Stats', async () => {
+  const api = await openWeightTrend();
+  const point = { startDate: '2027-01-05', endDate: '2027-01-05', value: 7, movingAverage: null };
+  api.setRoute('GET /trends/water', () => buildTrend({ points: [point], weight: null }));
+  await pressControl('Back');
+  await pressControl(/^Water 0/);
+
+  await pressControl(/Tue, Jan 5/);
+
+  expect(screen.getByRole('button', { name: 'Previous day' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Tue, Jan 5' })).toBeOnTheScreen();
 });
 
 test('a range that failed to load can be retried', async () => {

@@ -22,6 +22,7 @@ import {
 import { useToday } from '@/hooks/useClock';
 
 import { MetricTrendCard } from './MetricTrendCard';
+import { TrendHistory } from './TrendHistory';
 import { TREND_METRICS } from './trendMetrics';
 import { useAddRecord } from './useAddRecord';
 import { useTrend } from './useTrend';
@@ -124,6 +125,7 @@ function TrendContent({ metric, range }: { metric: TrendMetric; range: TrendRang
           message={t('stats.lockedMessage')}
         />
       )}
+      {!isEmpty && metric !== 'weight' && <TrendHistory metric={metric} trend={trend} />}
     </>
   );
 }

@@ -10,7 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useStatsFormat } from '../stats/useStatsFormat';
 
 /** Every function takes a value of the API, which is metric or in minutes. */
-export interface ValueFormat {
+interface ValueFormat {
   /** How much of the metric is 1 on the axis, such as 60 to plot minutes as hours. */
   axisUnit: number;
   formatValue(value: number): string;

@@ -30,14 +30,16 @@ interface CalendarSheetProps {
   /** The dates to highlight. The sheet opens on the month of the last one up to today. */
   selection: DateRange;
   onSelect(date: LocalDate): void;
+  /** Returns to the period that contains today. */
+  onReset(): void;
 }
 
 /** The calendar passes a cell only its date, so the rest arrives by context. */
-const CellContext = createContext<(CalendarSheetProps & { days: StatsDay[] }) | null>(null);
+const CellContext = createContext<(Omit<CalendarSheetProps, 'onReset'> & { days: StatsDay[] }) | null>(null);
 
 const NoHeader = () => null;
 
-export function CalendarSheet({ selection, onSelect }: CalendarSheetProps) {
+export function CalendarSheet({ selection, onSelect, onReset }: CalendarSheetProps) {
   const { t } = useTranslation();
   const today = useToday();
   const firstWeekday = useAccount((account) => account.firstWeekday);
@@ -50,12 +52,17 @@ export function CalendarSheet({ selection, onSelect }: CalendarSheetProps) {
     onSelect(date);
   }
 
+  function resetDate(): void {
+    closeSheet();
+    onReset();
+  }
+
   return (
     <Column gap="xs">
       <SheetTitle
         title={t('stats.calendarTitle')}
         accessory={
-          <Button label={t('common.today')} variant="text" onPress={() => selectDate(today)} />
+          <Button label={t('common.today')} variant="text" onPress={resetDate} />
         }
       />
       <Column gap="xs" style={styles.month}>

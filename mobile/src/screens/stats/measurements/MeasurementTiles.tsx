@@ -11,7 +11,6 @@ import { Row } from '@/components/ui/Stack';
 import { countDaysBetween, type LocalDate } from '@/domain/dates';
 import {
   listMeasurementSamples,
-  MEASUREMENT_NAMES,
   type MeasurementName,
   type MeasurementSample,
 } from '@/domain/measurements/measurements';
@@ -27,6 +26,7 @@ import { Sparkline } from './Sparkline';
 import { MAX_DAYS_WITHOUT_YEAR } from '../useStatsFormat';
 
 const TILES_PER_ROW = 2;
+const TILE_ORDER: MeasurementName[] = ['waistCm', 'bodyFatPercent', 'hipsCm'];
 const TREND_METRICS = { waistCm: 'waist', hipsCm: 'hips', bodyFatPercent: 'body_fat' } as const;
 
 interface MeasurementTilesProps {
@@ -44,7 +44,7 @@ export function MeasurementTiles({ startDate, endDate, trendRange }: Measurement
   const measurements = useRecords('measurements');
   const openTrend = useOpenTrend();
   const start = useHasFeature('full_history') ? startDate : getHistoryWindowStart(today);
-  const trends = MEASUREMENT_NAMES.map((name) => ({
+  const trends = TILE_ORDER.map((name) => ({
     name,
     samples: listMeasurementSamples(measurements, name, { start, end: endDate }),
   })).filter(({ samples }) => samples.length > 0);

@@ -6,10 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { LocalDate } from '@/domain/dates';
-import type { Trend, TrendMetric, TrendPoint } from '@/domain/stats/trends';
-import { capitalizeText, joinDetails } from '@/domain/text';
-import { useToday } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
+import type { Trend, TrendMetric } from '@/domain/stats/trends';
 import { getTrackColor, useTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
 
@@ -18,6 +15,7 @@ import { Plot, type Reference } from './Plot';
 import { createScales, findNearestPoint, PLOT_HEIGHT } from './scales';
 import { Legend } from '../../stats/charts/Legend';
 import { TREND_METRICS } from '../trendMetrics';
+import { usePointText } from '../usePointText';
 import { useValueFormat } from '../useValueFormat';
 
 export interface TrendChartProps {
@@ -32,7 +30,7 @@ export function TrendChart({ metric, trend, reference }: TrendChartProps) {
   const { t } = useTranslation();
   const backgroundColor = getTrackColor(useTheme().colors);
   const { axisUnit } = useValueFormat(metric);
-  const describePoint = useDescribePoint(metric, trend.bucketPeriod);
+  const { describePoint } = usePointText(metric, trend.bucketPeriod);
   const [width, setWidth] = useState(0);
   const [selectedDate, setSelectedDate] = useState<LocalDate>();
   const { area, summary, titleKey } = TREND_METRICS[metric];
@@ -103,30 +101,6 @@ export function TrendChart({ metric, trend, reference }: TrendChartProps) {
       </Row>
     </Column>
   );
-}
-
-function useDescribePoint(metric: TrendMetric, period: Trend['bucketPeriod']) {
-  const { t } = useTranslation();
-  const { formatDate, formatRelativeDate } = useFormat();
-  const { formatValue } = useValueFormat(metric);
-  const today = useToday();
-
-  function formatBucket({ startDate }: TrendPoint): string {
-    if (period === 'day') return formatRelativeDate(startDate, today);
-    if (period === 'month') return formatDate(startDate, { year: 'numeric', month: 'long' });
-    return t('trends.weekOf', { date: formatDate(startDate, { dateStyle: 'medium' }) });
-  }
-
-  return (point: TrendPoint): string => {
-    const date = capitalizeText(formatBucket(point));
-    const value = point.value === null ? null : formatValue(point.value);
-    if (period === 'day') {
-      const average = point.movingAverage && formatValue(point.movingAverage);
-      return joinDetails([date, value, !!average && t('trends.trendValue', { value: average })]);
-    }
-    const key = TREND_METRICS[metric].summary === 'total' ? 'trends.total' : 'trends.average';
-    return joinDetails([date, value === null ? t('stats.noData') : t(key, { value })]);
-  };
 }
 
 const styles = StyleSheet.create({
