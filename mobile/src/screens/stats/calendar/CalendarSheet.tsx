@@ -35,7 +35,9 @@ interface CalendarSheetProps {
 }
 
 /** The calendar passes a cell only its date, so the rest arrives by context. */
-const CellContext = createContext<(Omit<CalendarSheetProps, 'onReset'> & { days: StatsDay[] }) | null>(null);
+const CellContext = createContext<
+  (Omit<CalendarSheetProps, 'onReset'> & { days: StatsDay[] }) | null
+>(null);
 
 const NoHeader = () => null;
 
@@ -61,9 +63,7 @@ export function CalendarSheet({ selection, onSelect, onReset }: CalendarSheetPro
     <Column gap="xs">
       <SheetTitle
         title={t('stats.calendarTitle')}
-        accessory={
-          <Button label={t('common.today')} variant="text" onPress={resetDate} />
-        }
+        accessory={<Button label={t('common.today')} variant="text" onPress={resetDate} />}
       />
       <Column gap="xs" style={styles.month}>
         <MonthHeader
