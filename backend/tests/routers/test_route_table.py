@@ -23,7 +23,7 @@ PUBLIC_ROUTES = {
     "POST /billing/notifications/app-store",
     "POST /billing/notifications/play-store",
 }
-PATH_VALUES = {"id": uuid4(), "card_index": 0, "barcode": "4006381333931"}
+PATH_VALUES = {"id": uuid4(), "card_index": 0, "barcode": "4006381333931", "metric": "kcal"}
 ROUTES = list(iter_route_contexts(build_routed_app().routes))
 
 
