@@ -13,6 +13,7 @@ from app.domain.entries import workout_energy
 from app.domain.foods import saved_foods
 from app.domain.goals import goals
 from app.domain.queries.queries import CALORIE_METRICS
+from app.domain.habits import promises
 from app.domain.strength import exercises, sets
 from app.domain.sync import records, retention
 from app.locales import crisis, legal, queries
@@ -29,6 +30,7 @@ def build_messages(document: legal.LegalDocument) -> dict[str, object]:
 SHARED_CONSTANTS = {
     "AI_CONSENT_VERSION": preferences.AI_CONSENT_VERSION,
     "ASSISTED_EXERCISE_IDS": sets.ASSISTED_EXERCISE_IDS,
+    "BACKFILL_DAY_COUNT": promises.BACKFILL_DAY_COUNT,
     "BASIC_DAILY_AI_LIMIT": tiers.TIER_DEFINITIONS[tiers.Tier.BASIC].daily_ai_limit,
     "CALORIE_METRICS": CALORIE_METRICS,
     "CALORIE_TERM_PATTERN": calorie_text.CALORIE_TERM_PATTERN,
@@ -56,10 +58,13 @@ SHARED_CONSTANTS = {
     "MAX_GOALS_PER_SET": goals.MAX_GOALS_PER_SET,
     "MAX_PINNED_FACT_BYTES": memories.MAX_PINNED_FACT_BYTES,
     "MAX_SAVED_FOODS": saved_foods.MAX_SAVED_FOODS,
+    "MAX_TIMES_PER_WEEK": promises.MAX_TIMES_PER_WEEK,
     "MIN_AGE_YEARS": limits.MIN_AGE_YEARS,
     "MIN_YEAR": limits.MIN_YEAR,
     "MIN_HEALTHY_BMI": calorie_target.MIN_HEALTHY_BMI,
     "MIN_TARGET_KCAL": calorie_target.MIN_TARGET_KCAL,
+    "MIN_YEAR": MIN_YEAR,
+    "MISSION_GRACE_PERIOD_MS": promises.MISSION_GRACE_PERIOD // timedelta(milliseconds=1),
     "ML_PER_FLUID_OUNCE": units.ML_PER_FLUID_OUNCE,
     "PRIVACY_EFFECTIVE_DATE": legal.PRIVACY_POLICY.effective_date.isoformat(),
     "PRIVACY_MESSAGES": build_messages(legal.PRIVACY_POLICY),

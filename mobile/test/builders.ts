@@ -203,7 +203,9 @@ export function buildPromise(overrides: Partial<DailyPromise> = {}): DailyPromis
     ...buildSyncColumns(),
     title: 'Stretch',
     time: '22:00',
+    isAnyTime: false,
     repeatDays: EVERY_WEEKDAY,
+    timesPerWeek: null,
     startDate: '2026-01-01',
     alarm: true,
     mission: 'none',
@@ -225,6 +227,7 @@ export function buildPromiseCheck(
     promiseId: promise.id,
     date,
     doneAt: NOW,
+    isRest: false,
     streak: 1,
     ...overrides,
   };

@@ -9,6 +9,13 @@ MISSION_REPLIES = {
     Locale.JA: "ミッション付きの約束です。クリアすると完了になります。",
 }
 
+EXPIRED_REPLIES = {
+    Locale.EN: "That day is closed. I can fill in the last 7 days, and a mission only on its day.",
+    Locale.ES: "Ese día ya se cerró. Puedo marcar los últimos 7 días, y una misión solo en su día.",
+    Locale.KO: "그날은 이미 마감됐어요. 최근 7일만 채울 수 있고, 미션은 당일에만 할 수 있어요.",
+    Locale.JA: "その日は締め切りました。記録できるのは過去7日分で、ミッションは当日だけです。",
+}
+
 NOT_DUE_REPLIES = {
     Locale.EN: "That promise wasn't due that day, so I didn't check it off.",
     Locale.ES: "Esa promesa no tocaba ese día, así que no la marqué.",

@@ -76,6 +76,7 @@ UNIT_NAMES = {
     "meals": build_texts("meal|meals", "comida|comidas", "끼", "食"),
     "workouts": build_texts("workout|workouts", "entreno|entrenos", "회", "回"),
     "days": build_texts("day|days", "día|días", "일", "日"),
+    "weeks": build_texts("week|weeks", "semana|semanas", "주", "週"),
     "times": build_texts("time|times", "vez|veces", "번", "回"),
     "entries": build_texts("entry|entries", "registro|registros", "개", "件"),
 }

@@ -15,7 +15,9 @@ class DailyPromise(SyncedRecord):
 
     title: Mapped[str]
     time: Mapped[str]
+    is_any_time: Mapped[bool] = mapped_column(server_default="false")
     repeat_days: Mapped[list[int]]
+    times_per_week: Mapped[int | None]
     start_date: Mapped[datetime.date]
     alarm: Mapped[bool]
     mission: Mapped[Mission]
@@ -32,4 +34,5 @@ class PromiseCheck(SyncedRecord):
     promise_id: Mapped[UUID]
     date: Mapped[datetime.date]
     done_at: Mapped[datetime.datetime | None]
+    is_rest: Mapped[bool] = mapped_column(server_default="false")
     streak: Mapped[int]

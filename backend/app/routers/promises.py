@@ -3,7 +3,8 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.models.promises import DailyPromise
-from app.routers.dependencies import Context, DeletionVersion
+from app.routers.dependencies import Context, DeletionVersion, ReadOnlyContext
+from app.schemas.base import BoundedDate
 from app.schemas.promises import PromiseCheckRead, PromiseCheckWrite, PromiseRead, PromiseWrite
 from app.services.habits import promise_checks, promises
 from app.services.sync.records import delete_record
@@ -21,6 +22,15 @@ async def delete_promise(
     context: Context, id: UUID, version: DeletionVersion = None
 ) -> PromiseRead:
     return PromiseRead.model_validate(await delete_record(context, DailyPromise, id, version))
+
+
+@router.get("/promises/{id}/checks")
+async def list_month_checks(
+    context: ReadOnlyContext, id: UUID, date: BoundedDate
+) -> list[PromiseCheckRead]:
+    """The done dates and rest days in the month of `date`, within the tier's history window."""
+    checks = await promise_checks.list_month_checks(context, id, date)
+    return [PromiseCheckRead.model_validate(check) for check in checks]
 
 
 @router.put("/promise-checks/{id}")

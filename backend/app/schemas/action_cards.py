@@ -20,11 +20,11 @@ SettingName = Literal[
 
 class PromiseCheckCard(Card):
     kind: Literal["promise_check"] = "promise_check"
-    outcome: Literal["completed", "unchanged", "not_due", "mission_required"]
+    outcome: Literal["completed", "unchanged", "not_due", "mission_required", "expired"]
     promise_id: UUID
     date: LocalDate
     check_id: UUID
-    """The check exists only if the promise has been completed on `date`."""
+    """The check exists only if the promise has been completed or rested on `date`."""
 
     def list_record_keys(self) -> list[tuple[Collection, UUID]]:
         return [(Collection.PROMISES, self.promise_id), (Collection.PROMISE_CHECKS, self.check_id)]
@@ -34,6 +34,7 @@ class PromiseCheckCard(Card):
             "unchanged": replies.UNCHANGED_REPLIES,
             "not_due": action_replies.NOT_DUE_REPLIES,
             "mission_required": action_replies.MISSION_REPLIES,
+            "expired": action_replies.EXPIRED_REPLIES,
         }.get(self.outcome)
 
 

@@ -1,13 +1,12 @@
 """Promises with streaks, one of them longer than the 30 days that a device stores."""
 
 from dataclasses import dataclass
-from datetime import date, time, timedelta
-from uuid import uuid4
+from datetime import time, timedelta
+from uuid import UUID, uuid4
 
 from app.domain.habits.promises import Mission
 from app.domain.local_time import resolve_wall_time
 from app.domain.sync.records import Collection, compute_next_version, derive_daily_id
-from app.models.promises import DailyPromise
 from app.schemas.promises import PromiseCheckWrite, PromiseWrite
 from app.services.context import UserContext
 from app.services.habits.promise_checks import save_promise_check
@@ -22,7 +21,11 @@ class DemoPromise:
     time: str
     streak_day_count: int
     repeat_days: tuple[int, ...] = (1, 2, 3, 4, 5, 6, 7)
+    """For a weekly promise, the weekdays on which it was done."""
     mission: Mission = Mission.NONE
+    is_any_time: bool = False
+    times_per_week: int | None = None
+    rest_days_ago: int | None = None
 
 
 DEMO_PROMISES = [
@@ -45,13 +48,16 @@ DEMO_PROMISES = [
             "ja": "昼食後に散歩",
         },
         time="12:30",
-        streak_day_count=3,
+        streak_day_count=9,
+        rest_days_ago=4,
     ),
     DemoPromise(
         {"en": "Evening swim", "es": "Nadar por la tarde", "ko": "저녁 수영", "ja": "夕方に水泳"},
         time="18:30",
-        streak_day_count=12,
+        streak_day_count=28,
         repeat_days=(2, 4),
+        is_any_time=True,
+        times_per_week=2,
     ),
     DemoPromise(
         {
@@ -74,17 +80,29 @@ async def seed_promises(context: UserContext) -> None:
             repeat_days=list(demo.repeat_days),
             start_date=context.today - timedelta(days=PROMISE_AGE_DAYS),
             mission=demo.mission,
+            is_any_time=demo.is_any_time,
+            times_per_week=demo.times_per_week,
             updated_at=compute_next_version(context.now),
         )
         promise = await save_promise(context, uuid4(), write)
         for days_ago in range(demo.streak_day_count, -1, -1):
-            await _check_if_due(context, promise, context.today - timedelta(days=days_ago))
+            await _check_if_due(context, promise.id, demo, days_ago)
 
 
-async def _check_if_due(context: UserContext, promise: DailyPromise, day: date) -> None:
-    done_at = resolve_wall_time(day, time.fromisoformat(promise.time), context.user.timezone)
-    if day.isoweekday() not in promise.repeat_days or done_at > context.now:
+async def _check_if_due(
+    context: UserContext, promise_id: UUID, demo: DemoPromise, days_ago: int
+) -> None:
+    day = context.today - timedelta(days=days_ago)
+    checked_at = resolve_wall_time(day, time.fromisoformat(demo.time), context.user.timezone)
+    if day.isoweekday() not in demo.repeat_days or checked_at > context.now:
         return
-    check_id = derive_daily_id(promise.id, Collection.PROMISE_CHECKS, day)
-    write = PromiseCheckWrite(promise_id=promise.id, date=day, done_at=done_at, updated_at=done_at)
+    is_rest = days_ago == demo.rest_days_ago
+    write = PromiseCheckWrite(
+        promise_id=promise_id,
+        date=day,
+        done_at=None if is_rest else checked_at,
+        is_rest=is_rest,
+        updated_at=checked_at,
+    )
+    check_id = derive_daily_id(promise_id, Collection.PROMISE_CHECKS, day)
     await save_promise_check(context, check_id, write)

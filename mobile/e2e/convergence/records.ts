@@ -3,6 +3,7 @@ import { v5 as createUuidV5 } from 'uuid';
 
 import type { Collection, RecordOf } from '@/api/types';
 import { shiftDate } from '@/domain/dates';
+import { getCheckState } from '@/domain/promises/checks';
 import { deriveDailyId } from '@/domain/records';
 import {
   buildMeal,
@@ -97,13 +98,13 @@ export const RECORD_DRIVERS: { [C in Collection]: RecordDriver<C> | null } = {
   },
   promises: {
     buildRecord: (key, stepIndex) =>
-      buildPromise({ id: deriveId(key), title: `Promise ${stepIndex}` }),
-    readValue: ({ title }) => title,
+      buildPromise({ id: deriveId(key), title: `Promise ${stepIndex}`, isAnyTime: stepIndex % 2 === 0, alarm: false, timesPerWeek: stepIndex % 3 || null }),
+    readValue: ({ title, isAnyTime, timesPerWeek }) => [title, isAnyTime, timesPerWeek].join(),
   },
   promiseChecks: {
     buildRecord: (key, stepIndex) =>
-      buildPromiseCheck(PARENT_PROMISE, { date: getDate(key), doneAt: stepIndex % 2 ? NOW : null }),
-    readValue: ({ doneAt }) => doneAt,
+      buildPromiseCheck(PARENT_PROMISE, { date: getDate(key), doneAt: stepIndex % 3 === 0 ? NOW : null, isRest: stepIndex % 3 === 1 }),
+    readValue: getCheckState,
   },
   goals: {
     buildRecord: (key, stepIndex) => ({

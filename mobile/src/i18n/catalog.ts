@@ -14,6 +14,7 @@ export { errors } from './messages/errors';
 export { fasting } from './messages/fasting';
 export { foods } from './messages/foods';
 export { goals } from './messages/goals';
+export { habits } from './messages/habits';
 export { health } from './messages/health';
 export { legal } from './messages/legal';
 export { lock } from './messages/lock';

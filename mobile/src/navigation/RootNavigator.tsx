@@ -21,6 +21,7 @@ import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { PickGoalsScreen } from '@/screens/pickGoals/PickGoalsScreen';
 import { ProfileDetailsScreen } from '@/screens/profileDetails/ProfileDetailsScreen';
+import { PromiseScreen } from '@/screens/promise/PromiseScreen';
 import { PromisesScreen } from '@/screens/promises/PromisesScreen';
 import { ReportScreen } from '@/screens/reports/ReportScreen';
 import { ReportsScreen } from '@/screens/reports/ReportsScreen';
@@ -56,6 +57,7 @@ export function RootNavigator() {
           <Stack.Screen name="Goals" component={GoalsScreen} />
           <Stack.Screen name="PickGoals" component={PickGoalsScreen} />
           <Stack.Screen name="Promises" component={PromisesScreen} />
+          <Stack.Screen name="Promise" component={PromiseScreen} />
           <Stack.Screen name="Targets" component={TargetsScreen} />
           <Stack.Screen name="Badges" component={BadgesScreen} />
           <Stack.Screen name="MyCoach" component={MyCoachScreen} />

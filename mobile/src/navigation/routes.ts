@@ -24,6 +24,8 @@ export type RootStackParams = {
   Cycle: undefined;
   Fasting: undefined;
   Promises: undefined;
+  /** Selects `date` in the month grid. */
+  Promise: { promiseId: string; date: LocalDate };
   Mission: { promiseId: string; date: LocalDate };
   Reports: undefined;
   Report: { reportId: string };

@@ -1,3 +1,4 @@
+import { getCheckState } from '@/domain/promises/checks';
 import isDeepEqual from 'fast-deep-equal';
 
 import type { Failure } from '@/api/errors';
@@ -26,10 +27,13 @@ const CHOICE_SELECTORS: { [C in WritableCollection]: ChoiceSelector<C> | null } 
   measurements: omitSyncColumns,
   promises: (promise) => ({
     ...omitSyncColumns(promise),
+    // A record that an earlier release stored on the device lacks these two.
+    isAnyTime: Boolean(promise.isAnyTime),
+    timesPerWeek: promise.timesPerWeek ?? null,
     pastSchedules: null,
     alarmChangedAt: null,
   }),
-  promiseChecks: ({ doneAt }) => doneAt !== null,
+  promiseChecks: getCheckState,
   goals: ({ title, metric, target }) => [title, metric, target],
   goalCheckIns: ({ met }) => met,
   memories: ({ fact, category }) => [fact, category],

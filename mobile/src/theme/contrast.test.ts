@@ -1,4 +1,5 @@
 import { areaTints, type Area } from './palettes';
+import { skies } from './skies';
 import { getTint, getTrackColor, themes } from './theme';
 
 const MINIMUM_CONTRAST = 4.5;
@@ -34,7 +35,7 @@ function listWeakPairs(textColors: string[], fills: string[][]) {
     .filter(({ contrast }) => contrast < MINIMUM_CONTRAST);
 }
 
-describe.each(Object.values(themes))('the $colorScheme theme', ({ colors }) => {
+describe.each(Object.values(themes))('the $colorScheme theme', ({ colors, colorScheme }) => {
   const { background, surface, surfaceMuted, text, textMuted } = colors;
   const hues = [colors.accent, colors.warning, colors.success, ...Object.values(colors.area)];
 
@@ -42,6 +43,11 @@ describe.each(Object.values(themes))('the $colorScheme theme', ({ colors }) => {
     expect(
       listWeakPairs([text, textMuted, ...hues], [[background], [surface], [surfaceMuted]]),
     ).toEqual([]);
+  });
+
+  test('text is readable on the dawn and day skies', () => {
+    const fills = Object.values(skies[colorScheme]).flatMap(({ gradient }) => gradient.slice(0, 2));
+    expect(listWeakPairs([text], fills.map((fill) => [fill]))).toEqual([]);
   });
 
   test('a label is readable on every button colour', () => {

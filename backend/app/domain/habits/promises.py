@@ -8,6 +8,12 @@ from enum import StrEnum, auto
 from app.domain.stats.periods import ONE_DAY
 from app.domain.sync.retention import RETAINED_DAY_COUNT
 
+BACKFILL_DAY_COUNT = 7
+"""How many dates before today can still be checked."""
+MISSION_GRACE_PERIOD = timedelta(hours=2)
+"""How long after midnight a mission still counts, for an alarm that rang late in the evening."""
+MAX_TIMES_PER_WEEK = 6
+
 
 class Mission(StrEnum):
     NONE = auto()
@@ -23,6 +29,8 @@ class Schedule:
     repeat_days: Sequence[int]
     start_date: date
     active: bool
+    times_per_week: int | None = None
+    """If set, this many of a week's due dates keep the week."""
     end_date: date = date.max
     """The last date on which this schedule applies."""
 
@@ -52,7 +60,7 @@ def pause_schedule(schedules: Schedules, change_date: date) -> Schedules:
 
 
 def is_promise_due(schedules: Schedules, day: date) -> bool:
-    schedule = _get_schedule(schedules, day)
+    schedule = get_schedule(schedules, day)
     if not schedule.active or day < schedule.start_date:
         return False
     if not schedule.repeat_days:
@@ -66,7 +74,7 @@ def is_streak_unbroken(schedules: Schedules, last_done_date: date, day: date) ->
     A streak also ends once its last check is older than the checks that a device retains.
     """
     elapsed_day_count = (day - last_done_date).days
-    if not _get_schedule(schedules, day).repeat_days:
+    if not get_schedule(schedules, day).repeat_days:
         return elapsed_day_count == 0
     dates_between = (last_done_date + timedelta(offset) for offset in range(1, elapsed_day_count))
     return elapsed_day_count < RETAINED_DAY_COUNT and not any(
@@ -74,5 +82,13 @@ def is_streak_unbroken(schedules: Schedules, last_done_date: date, day: date) ->
     )
 
 
-def _get_schedule(schedules: Schedules, day: date) -> Schedule:
+def is_backfill_expired(day: date, local_time: datetime) -> bool:
+    return (local_time.date() - day).days > BACKFILL_DAY_COUNT
+
+
+def is_mission_expired(day: date, local_time: datetime) -> bool:
+    return (local_time - MISSION_GRACE_PERIOD).date() > day
+
+
+def get_schedule(schedules: Schedules, day: date) -> Schedule:
     return next(schedule for schedule in schedules if day <= schedule.end_date)

@@ -103,5 +103,6 @@ class Measure(StrEnum):
     MEALS = auto()
     WORKOUTS = auto()
     DAYS = auto()
+    WEEKS = auto()
     TIMES = auto()
     ENTRIES = auto()

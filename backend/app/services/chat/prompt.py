@@ -231,7 +231,7 @@ def _summarize_record(record: RecordRead) -> str:
             texts = (f"{name} {amount:g}" for name, amount in amounts.items())
             return ", ".join([str(record.date), *texts])
         case PromiseRead():
-            return f"{_truncate_name(record.title)}, {record.time}"
+            return f"{_truncate_name(record.title)}, {'any' if record.is_any_time else record.time}"
     raise TypeError(f"{type(record).__name__} is not a record that chat can create.")
 
 

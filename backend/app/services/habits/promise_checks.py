@@ -1,28 +1,32 @@
-"""The daily checks of a promise.
+"""Checks, backfills and rest days of a promise."""
 
-Each check stores the streak that ends with it. A new check therefore reads only the previous one,
-and a device that holds only recent checks still knows a streak of any length.
-"""
-
+from collections.abc import Sequence
+from dataclasses import replace
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import Select
-
+from app.domain.billing.tiers import Feature
 from app.domain.errors import AppError, ErrorCode
-from app.domain.habits.promises import is_streak_unbroken
-from app.domain.stats.periods import ONE_DAY
+from app.domain.habits.promises import (
+    BACKFILL_DAY_COUNT,
+    Mission,
+    is_backfill_expired,
+    is_mission_expired,
+)
+from app.domain.habits.streaks import Check, count_streak
+from app.domain.local_time import get_local_datetime
+from app.domain.regions import get_first_weekday
+from app.domain.stats.periods import ONE_DAY, StatsPeriod, get_period_range
 from app.domain.sync.records import Collection, derive_daily_id
 from app.models.promises import DailyPromise, PromiseCheck
 from app.schemas.promises import PromiseCheckWrite
 from app.services.context import UserContext, lock_user
+from app.services.habits.promise_streaks import build_history, load_checks_around, recount_streaks, select_settled_checks
 from app.services.habits.promises import list_schedules
 from app.services.sync.records import (
     delete_record,
     get_record,
     save_record,
-    select_records,
-    update_derived_columns,
 )
 
 
@@ -33,15 +37,22 @@ async def save_promise_check(
         message = f"id {record_id} is not derived from promiseId and date."
         raise AppError(ErrorCode.VALIDATION_FAILED, message, field="id")
     # A device east of the account's time zone can be one date ahead.
-    if write.date > context.calendar_date + ONE_DAY:
+    if write.date > context.today + ONE_DAY:
         raise AppError(ErrorCode.DATE_IN_FUTURE, f"date {write.date} is in the future.")
 
     await lock_user(context.session, context.user.id)
     promise = await get_record(context, DailyPromise, write.promise_id)
-    streak = await _count_streak(context, promise, write.date) if write.done_at else 0
+    _reject_late_check(context, promise, write)
+    stored_checks = await load_checks_around(context, promise.id, write.date)
+    history = build_history(context, list_schedules(context, promise), stored_checks.values())
+    streak = 0
+    if write.done_at or write.is_rest:
+        checks = {**history.checks, write.date: Check(write.is_rest, streak=0)}
+        streak = count_streak(replace(history, checks=checks), write.date)
     values = write.model_dump() | {"streak": streak}
     check = await save_record(context, PromiseCheck, record_id, values)
-    await _recount_later_streaks(context, promise, check.date)
+    stored_checks[check.date] = check
+    await recount_streaks(context, history.schedules, stored_checks, check.date + ONE_DAY)
     return check
 
 
@@ -50,34 +61,43 @@ async def delete_promise_check(
 ) -> PromiseCheck:
     check = await delete_record(context, PromiseCheck, record_id, updated_at)
     promise = await get_record(context, DailyPromise, check.promise_id)
-    await _recount_later_streaks(context, promise, check.date)
+    stored_checks = await load_checks_around(context, promise.id, check.date)
+    await recount_streaks(context, list_schedules(context, promise), stored_checks, check.date)
     return check
 
 
-def _select_done_checks(context: UserContext, promise: DailyPromise) -> Select[PromiseCheck]:
-    return select_records(context, PromiseCheck).where(
-        PromiseCheck.promise_id == promise.id, PromiseCheck.done_at.is_not(None)
+async def list_month_checks(
+    context: UserContext, promise_id: UUID, day: date
+) -> Sequence[PromiseCheck]:
+    """Return the checks in the month of `day`, except those outside the tier's history window."""
+    promise = await get_record(context, DailyPromise, promise_id)
+    month = get_period_range(StatsPeriod.MONTH, day, get_first_weekday(context.user.region))
+    query = select_settled_checks(context).where(
+        PromiseCheck.promise_id == promise.id, PromiseCheck.date.between(*month)
     )
+    checks = await context.session.scalars(query.order_by(PromiseCheck.date))
+    return [check for check in checks if not context.is_date_locked(check.date)]
 
 
-async def _count_streak(context: UserContext, promise: DailyPromise, day: date) -> int:
-    """Return the streak of a check that is done on `day`."""
-    previous = await context.session.scalar(
-        _select_done_checks(context, promise)
-        .where(PromiseCheck.date < day)
-        .order_by(PromiseCheck.date.desc())
-        .limit(1)
-    )
-    if previous and is_streak_unbroken(list_schedules(context, promise), previous.date, day):
-        return previous.streak + 1
-    return 1
+def has_active_mission(context: UserContext, promise: DailyPromise) -> bool:
+    has_mission = promise.alarm and promise.mission != Mission.NONE
+    return has_mission and context.has_feature(Feature.MISSION_ALARMS)
 
 
-async def _recount_later_streaks(context: UserContext, promise: DailyPromise, day: date) -> None:
-    """Correct the checks after `day`, which exist when an offline device syncs late."""
-    query = _select_done_checks(context, promise).where(PromiseCheck.date > day)
-    for check in await context.session.scalars(query.order_by(PromiseCheck.date)):
-        streak = await _count_streak(context, promise, check.date)
-        if streak == check.streak:
-            return
-        await update_derived_columns(context, check, {"streak": streak})
+def _reject_late_check(
+    context: UserContext, promise: DailyPromise, write: PromiseCheckWrite
+) -> None:
+    """The time of the user's action counts, not its arrival, so an offline check still syncs."""
+    if not write.done_at and not write.is_rest:
+        return
+    checked_at = get_local_datetime(write.done_at or write.updated_at, context.user.timezone)
+    if is_backfill_expired(write.date, checked_at):
+        message = f"date {write.date} is more than {BACKFILL_DAY_COUNT} days before the check."
+        raise AppError(ErrorCode.BACKFILL_EXPIRED, message)
+    if (
+        write.done_at
+        and has_active_mission(context, promise)
+        and is_mission_expired(write.date, checked_at)
+    ):
+        message = f"doneAt is after date {write.date}, and the promise has a mission."
+        raise AppError(ErrorCode.MISSION_EXPIRED, message)

@@ -21,6 +21,7 @@ from app.domain.sync.records import compute_next_version
 from app.models.promises import DailyPromise
 from app.schemas.promises import PastSchedule, PromiseRead, PromiseWrite
 from app.services.context import UserContext, lock_user
+from app.services.habits.promise_streaks import load_checks_around, recount_streaks
 from app.services.sync.records import find_record, get_record, save_record
 
 ALARM_FIELDS = ("time", "repeat_days", "start_date", "alarm", "mission", "active")
@@ -36,15 +37,19 @@ async def save_promise(context: UserContext, record_id: UUID, write: PromiseWrit
 
     written_at = min(write.updated_at, context.now)
     local_time = get_local_datetime(written_at, context.user.timezone)
-    default_start_date = (
-        stored.start_date if stored else compute_default_start_date(local_time, write.time)
-    )
+    default_start_date = stored.start_date if stored else _choose_start_date(write, local_time)
     values = write.model_dump() | {"start_date": write.start_date or default_start_date}
     values |= {
         "past_schedules": _build_past_schedules(context, stored, values, local_time.date()),
         "alarm_changed_at": _get_alarm_change_time(stored, values, written_at),
     }
-    return await save_record(context, DailyPromise, record_id, values)
+    is_target_changed = stored is not None and stored.times_per_week != write.times_per_week
+    promise = await save_record(context, DailyPromise, record_id, values)
+    if is_target_changed:
+        # A check of the change's own date has a streak in the previous unit.
+        checks = await load_checks_around(context, promise.id, local_time.date())
+        await recount_streaks(context, list_schedules(context, promise), checks, local_time.date())
+    return promise
 
 
 async def update_promise(context: UserContext, record_id: UUID, **changes: object) -> DailyPromise:
@@ -60,7 +65,7 @@ def list_schedules(context: UserContext, promise: DailyPromise) -> Schedules:
     """A deleted promise counts as paused from the date of its deletion."""
     schedules = [
         *(Schedule(**dict(PastSchedule.model_validate(past))) for past in promise.past_schedules),
-        Schedule(promise.repeat_days, promise.start_date, promise.active),
+        Schedule(promise.repeat_days, promise.start_date, promise.active, promise.times_per_week),
     ]
     if promise.deleted_at is None:
         return schedules
@@ -69,12 +74,18 @@ def list_schedules(context: UserContext, promise: DailyPromise) -> Schedules:
     return pause_schedule(schedules, get_local_date(deleted_at, context.user.timezone))
 
 
+def _choose_start_date(write: PromiseWrite, local_time: datetime) -> date:
+    if write.is_any_time or write.times_per_week:
+        return local_time.date()
+    return compute_default_start_date(local_time, write.time)
+
+
 def _build_past_schedules(
     context: UserContext, stored: DailyPromise | None, values: dict[str, Any], change_date: date
 ) -> list[dict[str, Any]]:
     if stored is None:
         return []
-    schedule = Schedule(values["repeat_days"], values["start_date"], values["active"])
+    schedule = Schedule(values["repeat_days"], values["start_date"], values["active"], values["times_per_week"])
     *past_schedules, _ = change_schedule(list_schedules(context, stored), schedule, change_date)
     return [PastSchedule.model_validate(past).model_dump(mode="json") for past in past_schedules]
 

@@ -1,11 +1,10 @@
 """Answers about goals and promises."""
 
-from collections.abc import Mapping
-from datetime import date, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 from app.domain.goals.goals import GOAL_DAY_COUNT
-from app.domain.habits.promises import is_promise_due, is_streak_unbroken
+from app.domain.habits.streaks import PromiseHistory, count_kept_dates, count_streak, is_weekly
 from app.domain.queries.filters import is_name_match
 from app.domain.queries.queries import Measure
 from app.domain.queries.ranges import count_days
@@ -13,14 +12,13 @@ from app.domain.sync.retention import RETAINED_DAY_COUNT
 from app.models.promises import DailyPromise, PromiseCheck
 from app.schemas.queries import FigurePart, QueryCard, QueryLink, QueryRow
 from app.services.goals.goal_progress import find_open_week
+from app.services.habits.promise_streaks import build_history, select_settled_checks
 from app.services.habits.promises import list_schedules
 from app.services.queries.query import Query
 from app.services.sync.records import select_records
 
 MAX_PROMISE_ROWS = 10
 MIN_SHOWN_STREAK = 2
-
-Checks = Mapping[date, PromiseCheck]
 
 
 async def answer_goals(query: Query) -> QueryCard:
@@ -50,17 +48,16 @@ async def answer_promises(query: Query) -> QueryCard:
     link = QueryLink(screen="promises")
     start, end = query.visible_dates
     dates = [start + timedelta(offset) for offset in range((end - start).days + 1)]
-    checks_by_promise = await _load_done_checks(query)
+    checks_by_promise = await _load_checks(query)
     rows, done_total, due_total = [], 0, 0
     for promise in await _list_promises(query):
         schedules = list_schedules(query.context, promise)
-        due_dates = {day for day in dates if is_promise_due(schedules, day)}
-        if due_dates:
-            checks = checks_by_promise.get(promise.id, {})
-            done_count = len(due_dates & checks.keys())
-            done_total, due_total = done_total + done_count, due_total + len(due_dates)
-            row = _build_promise_row(query, promise, done_count, len(due_dates))
-            row.detail = _describe_streak(query, promise, checks)
+        history = build_history(query.context, schedules, checks_by_promise.get(promise.id, []))
+        done_count, due_count = count_kept_dates(history, dates)
+        if due_count:
+            done_total, due_total = done_total + done_count, due_total + due_count
+            row = _build_promise_row(query, promise, done_count, due_count)
+            row.detail = _describe_streak(query, history)
             rows.append(row)
     if not rows:
         return query.build_empty_card("no_promises", link=link)
@@ -89,16 +86,15 @@ async def _list_promises(query: Query) -> list[DailyPromise]:
     ]
 
 
-async def _load_done_checks(query: Query) -> dict[UUID, dict[date, PromiseCheck]]:
+async def _load_checks(query: Query) -> dict[UUID, list[PromiseCheck]]:
     """Include the days before the range, on which a running streak can have its last check."""
     start, end = query.visible_dates
-    statement = select_records(query.context, PromiseCheck).where(
-        PromiseCheck.done_at.is_not(None),
-        PromiseCheck.date.between(start - timedelta(RETAINED_DAY_COUNT), end),
+    statement = select_settled_checks(query.context).where(
+        PromiseCheck.date.between(start - timedelta(RETAINED_DAY_COUNT), end)
     )
-    checks_by_promise: dict[UUID, dict[date, PromiseCheck]] = {}
+    checks_by_promise: dict[UUID, list[PromiseCheck]] = {}
     for check in await query.context.session.scalars(statement):
-        checks_by_promise.setdefault(check.promise_id, {})[check.date] = check
+        checks_by_promise.setdefault(check.promise_id, []).append(check)
     return checks_by_promise
 
 
@@ -112,13 +108,11 @@ def _build_promise_row(
     return QueryRow(label=promise.title, value_text=value_text, progress=done_count / due_count)
 
 
-def _describe_streak(query: Query, promise: DailyPromise, checks: Checks) -> str | None:
-    if not checks:
+def _describe_streak(query: Query, history: PromiseHistory) -> str | None:
+    end = query.visible_dates.end
+    streak = count_streak(history, end)
+    if streak < MIN_SHOWN_STREAK:
         return None
-    check = checks[max(checks)]
-    schedules = list_schedules(query.context, promise)
-    is_unbroken = is_streak_unbroken(schedules, check.date, query.visible_dates.end)
-    if not is_unbroken or check.streak < MIN_SHOWN_STREAK:
-        return None
-    count = query.formatter.format_quantity(check.streak, Measure.DAYS)
+    measure = Measure.WEEKS if is_weekly(history.schedules, end) else Measure.DAYS
+    count = query.formatter.format_quantity(streak, measure)
     return query.formatter.format_phrase("streak", count=count)

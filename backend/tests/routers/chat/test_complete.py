@@ -116,3 +116,36 @@ async def test_closed_goal_rejects_a_check_in_on_day_9(complete, clock, closed_g
     message = await complete(closed_goal["title"], day="2027-01-16")
 
     assert [card["outcome"] for card in message["cards"]] == ["rejected"]
+
+
+async def test_rest_day_is_stored_without_completing_the_promise(client, complete):
+    await add_promise(client)
+
+    await complete("vitamins", rest=True)
+
+    [check] = await client.list_records("promiseChecks")
+    assert (check["isRest"], check["doneAt"]) == (True, None)
+
+
+async def test_rest_day_does_not_replace_a_completion(client, complete):
+    await add_promise(client)
+    await complete("vitamins")
+
+    assert (await complete("vitamins", rest=True))["cards"][0]["outcome"] == "unchanged"
+
+
+async def test_day_before_the_backfill_window_is_expired(client, complete):
+    await add_promise(client)
+
+    assert (await complete("vitamins", day="2027-01-02"))["cards"][0]["outcome"] == "expired"
+
+
+async def test_yesterdays_mission_is_expired(create_client, language_model):
+    client = await create_client(tier="promax")
+    await add_promise(client, mission="math")
+    operation = {"action": "complete", "name": "vitamins", "day": "yesterday"}
+    language_model.queue_answers(build_answer(operation))
+
+    reply = (await client.send_chat()).json()["records"]["messages"][-1]
+
+    assert reply["cards"][0]["outcome"] == "expired"

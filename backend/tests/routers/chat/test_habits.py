@@ -189,3 +189,24 @@ async def test_weekday_of_a_promise_is_its_next_occurrence(send_answer):
     [promise] = (await send_answer(build_promise_answer(day="friday")))["promises"]
 
     assert promise["startDate"] == "2027-01-15"
+
+
+async def test_habit_without_a_time_has_no_alarm(send_answer):
+    [promise] = (await send_answer(build_promise_answer(time="any")))["promises"]
+
+    assert (promise["isAnyTime"], promise["alarm"]) == (True, False)
+
+
+@pytest.mark.parametrize(("per_week", "expected"), [(3, 3), (7, None)])
+async def test_weekly_count_is_a_target_unless_it_is_daily(send_answer, per_week, expected):
+    [promise] = (await send_answer(build_promise_answer(per_week=per_week)))["promises"]
+
+    assert (promise["timesPerWeek"], len(promise["repeatDays"])) == (expected, 7)
+
+
+async def test_time_given_to_an_any_time_promise_sets_its_alarm(send_answer):
+    await send_answer(build_promise_answer(time="any", repeat=["daily"]))
+
+    [promise] = (await send_answer({"action": "amend", "entry": 0, "time": "21:00"}))["promises"]
+
+    assert (promise["isAnyTime"], promise["alarm"], promise["time"]) == (False, True, "21:00")

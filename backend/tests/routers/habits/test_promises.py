@@ -62,7 +62,7 @@ async def test_repeat_days_are_sorted_and_deduplicated(client):
     assert response.json()["repeatDays"] == [1, 5]
 
 
-@pytest.mark.parametrize("fields", [{"title": "  "}, {"time": "24:00"}, {"repeatDays": [0]}])
+@pytest.mark.parametrize("fields", [{"title": "  "}, {"time": "24:00"}, {"repeatDays": [0]}, {"timesPerWeek": 0}])
 async def test_invalid_promise_is_rejected(client, fields):
     response = await put_promise(client, **fields)
 
@@ -213,3 +213,130 @@ async def test_only_a_change_of_the_alarm_is_dated(
     response = await put_promise(client, promise_id, **fields)
 
     assert response.json()["alarmChangedAt"].startswith(expected_hour)
+
+
+async def test_any_time_promise_has_no_alarm(client):
+    response = await put_promise(client, isAnyTime=True, alarm=True)
+
+    assert response.json()["alarm"] is False
+
+
+async def test_any_time_promise_starts_today(client):
+    response = await put_promise(client, isAnyTime=True, time="00:01")
+
+    assert response.json()["startDate"] == "2027-01-10"
+
+
+async def test_weekly_promise_is_open_on_every_weekday(client):
+    response = await put_promise(client, timesPerWeek=3, repeatDays=[])
+
+    assert response.json()["repeatDays"] == EVERY_DAY
+
+
+async def test_changed_weekly_target_stays_in_the_history(client, clock):
+    promise = (await put_promise(client, timesPerWeek=2)).json()
+    clock.advance_time(days=1)
+
+    response = await put_promise(client, promise["id"], timesPerWeek=4)
+
+    assert response.json()["pastSchedules"][-1]["timesPerWeek"] == 2
+
+
+@pytest.mark.parametrize(("region", "expected_streak"), [("DE", 1), ("US", 0)])
+async def test_week_starts_on_the_first_weekday_of_the_region(client, region, expected_streak):
+    (await client.patch("/account", json={"region": region})).raise_for_status()
+    promise = (await put_promise(client, timesPerWeek=2, startDate="2026-01-01")).json()
+    await put_check(client, promise["id"], "2027-01-09")
+
+    response = await put_check(client, promise["id"], "2027-01-10")
+
+    assert response.json()["streak"] == expected_streak
+
+
+async def test_backfill_that_completes_a_week_extends_the_later_streak(client):
+    promise = (await put_promise(client, timesPerWeek=2, startDate="2026-01-01")).json()
+    for day in ("2026-12-29", "2027-01-05", "2027-01-06"):
+        await put_check(client, promise["id"], day)
+
+    await put_check(client, promise["id"], "2026-12-30")
+
+    assert (await get_streaks_by_date(client))["2027-01-06"] == 2
+
+
+async def test_backfilled_rest_day_joins_two_streaks(client, promise_id):
+    for day in ("2027-01-08", "2027-01-10"):
+        await put_check(client, promise_id, day)
+
+    await put_check(client, promise_id, "2027-01-09", doneAt=None, isRest=True)
+
+    assert (await get_streaks_by_date(client))["2027-01-10"] == 2
+
+
+async def test_done_check_is_not_a_rest_day(client, promise_id):
+    response = await put_check(client, promise_id, "2027-01-10", isRest=True)
+
+    assert response.json()["isRest"] is False
+
+
+@pytest.mark.parametrize(
+    ("day", "expected_code"), [("2027-01-03", None), ("2027-01-02", "backfill_expired")]
+)
+async def test_backfill_reaches_seven_days_back(client, promise_id, day, expected_code):
+    response = await put_check(client, promise_id, day, doneAt="2027-01-10T12:00:00Z")
+
+    assert response.json().get("code") == expected_code
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_code"),
+    [
+        ({"doneAt": "2027-01-10T12:00:00Z"}, "mission_expired"),
+        ({"doneAt": "2027-01-09T07:02:00Z"}, None),
+        ({"doneAt": "2027-01-10T00:05:00Z"}, None),
+        ({"doneAt": None, "isRest": True}, None),
+    ],
+    ids=["backfill", "solved_offline", "solved_after_midnight", "rest_day"],
+)
+async def test_only_a_backfill_of_yesterdays_mission_is_rejected(
+    create_client, fields, expected_code
+):
+    client = await create_client(tier="promax")
+    promise = (await put_promise(client, mission="math", startDate="2026-01-01")).json()
+
+    response = await put_check(client, promise["id"], "2027-01-09", **fields)
+
+    assert response.json().get("code") == expected_code
+
+
+@pytest.mark.parametrize(
+    ("tier", "expected_dates"),
+    [("promax", ["2026-12-01", "2026-12-31"]), ("basic", ["2026-12-31"])],
+)
+async def test_month_lists_the_checks_within_the_history_window(
+    create_client, tier, expected_dates
+):
+    client = await create_client(tier=tier)
+    promise = (await put_promise(client, startDate="2026-01-01")).json()
+    for day in ("2026-11-30", "2026-12-01", "2026-12-31", "2027-01-01"):
+        await put_check(client, promise["id"], day)
+
+    response = await client.get(f"/promises/{promise['id']}/checks?date=2026-12-15")
+
+    assert [check["date"] for check in response.json()] == expected_dates
+
+
+async def test_month_of_another_users_promise_is_not_found(create_client, promise_id):
+    other_client = await create_client()
+
+    response = await other_client.get(f"/promises/{promise_id}/checks?date=2027-01-10")
+
+    assert response.json()["code"] == "not_found"
+
+
+async def test_weekly_target_recounts_only_the_streak_of_today(client, promise_id):
+    for day in ("2027-01-08", "2027-01-09", "2027-01-10"):
+        await put_check(client, promise_id, day)
+
+    await put_promise(client, promise_id, timesPerWeek=5)
+
+    assert await get_streaks_by_date(client) == {"2027-01-08": 1, "2027-01-09": 2, "2027-01-10": 0}

@@ -6,6 +6,7 @@ import {
   buildOpenGoal,
   buildOpenWeek,
   isGoalOpen,
+  type Goal,
   type OpenGoal,
   type OpenWeek,
 } from '@/domain/goals/goals';
@@ -30,9 +31,20 @@ export function useOpenWeek(): OpenWeek | null {
 export function useOpenGoal(goalId: string): OpenGoal | undefined {
   const sources = useWeekSources();
   const goal = sources.goals.find(({ id }) => id === goalId);
-  return goal && (isGoalOpen(goal) || goal.isProvisional)
-    ? buildOpenGoal(goal, sources)
-    : undefined;
+  return goal && acceptsCheckIns(goal) ? buildOpenGoal(goal, sources) : undefined;
+}
+
+/** Returns every goal, with each day's result if it accepts check-ins. */
+export function useGoalResults(): (Goal | OpenGoal)[] {
+  const sources = useWeekSources();
+  return useMemo(
+    () => sources.goals.map((goal) => (acceptsCheckIns(goal) ? buildOpenGoal(goal, sources) : goal)),
+    [sources],
+  );
+}
+
+function acceptsCheckIns(goal: Goal): boolean {
+  return isGoalOpen(goal) || goal.isProvisional;
 }
 
 function useWeekSources() {

@@ -1,77 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
-import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import type { LocalDate } from '@/domain/dates';
-import { countStreak, getActiveMission, type DailyPromise } from '@/domain/promises/promises';
-import { isPromiseDue } from '@/domain/promises/schedules';
+import { getDayStatus, type DayStatus } from '@/domain/promises/checks';
+import type { TrackedPromise } from '@/domain/promises/habitDays';
+import { getActiveMission, type DailyPromise } from '@/domain/promises/promises';
+import { isWeekly } from '@/domain/promises/schedules';
+import { getStreak, getWeekProgress } from '@/domain/promises/streaks';
+import { isLive } from '@/domain/records';
 import { joinDetails } from '@/domain/text';
 import { useHasFeature } from '@/hooks/useFeature';
-import { useFormat } from '@/hooks/useFormat';
-import { useRecords } from '@/hooks/useRecords';
 import { useRecordSyncState } from '@/hooks/useSyncStatus';
-import { spacing } from '@/theme/tokens';
 
-import { MISSION_ICONS } from './missionIcons';
-import { openPromiseForm } from './openPromiseForm';
-import { PromiseCheckbox } from './PromiseCheckbox';
+import { REST_ICON } from './dayAppearances';
+import { HabitCheckbox } from './HabitCheckbox';
+import { HabitRow } from './HabitRow';
+import { StreakPill } from './StreakPill';
+import { useChangeCheck } from './useChangeCheck';
+import { useMissionState } from './useMissionState';
 import { usePromiseSummary } from './usePromiseSummary';
 
-interface PromiseRowProps {
-  promise: DailyPromise;
-  today: LocalDate;
+interface PromiseRowProps extends TrackedPromise {
+  date: LocalDate;
   showsDays?: boolean;
 }
 
-/** Has a checkbox if the promise is due today. Its text opens the editor. */
-export function PromiseRow({ promise, today, showsDays }: PromiseRowProps) {
+/** Has a checkbox if the promise is due on `date`. Its text opens the promise's month. */
+export function PromiseRow({ promise, history, date, showsDays }: PromiseRowProps) {
   const { t } = useTranslation();
-  const { formatNumber, formatWallTime } = useFormat();
-  const { describeSchedule } = usePromiseSummary();
+  const navigation = useNavigation();
+  const { describeSchedule, describeTime, describeWeek } = usePromiseSummary();
   const mission = getActiveMission(promise, useHasFeature('mission_alarms'));
-  const streak = countStreak(promise, useRecords('promiseChecks'), today);
   const syncState = useRecordSyncState(promise.id);
+  const status = getDayStatus(history, date);
+  const hasWeeklyTarget = isWeekly(promise, date);
+
+  function describeDate(): (string | false)[] {
+    if (showsDays) return [describeSchedule(promise)];
+    if (!hasWeeklyTarget) return [describeTime(promise)];
+    const weekText = describeWeek(getWeekProgress(history, date));
+    return [weekText, !promise.isAnyTime && describeTime(promise)];
+  }
+
   const details = [
-    showsDays ? describeSchedule(promise) : formatWallTime(promise.time),
+    status === 'rest' && t('promises.states.rest'),
+    ...describeDate(),
     mission !== 'none' && t(`missions.names.${mission}`),
     syncState !== 'synced' && t(`sync.states.${syncState}`),
   ];
-
+  const openDetails = () => navigation.navigate('Promise', { promiseId: promise.id, date });
   return (
-    <Row gap="xs" style={styles.row}>
-      {isPromiseDue(promise, today) && (
-        <PromiseCheckbox promise={promise} date={today} hasMission={mission !== 'none'} />
-      )}
-      <Touchable
-        accessibilityHint={t('common.edit')}
-        onPress={() => openPromiseForm(promise)}
-        style={styles.fill}
-      >
-        <Text weight="semibold" numberOfLines={2}>
-          {promise.title}
-        </Text>
-        <Row gap="xs">
-          <Icon
-            name={promise.alarm ? MISSION_ICONS[mission] : 'alarm-off'}
-            size="xs"
-            tone="textMuted"
-          />
-          <Text variant="caption" tone="textMuted" style={styles.fill}>
-            {joinDetails(details)}
-          </Text>
-        </Row>
-      </Touchable>
-      {streak > 0 && promise.repeatDays.length > 0 && (
-        <View accessible role="img" aria-label={t('promises.streak', { count: streak })}>
-          <Badge icon="fire" area="weight" label={formatNumber(streak)} />
-        </View>
-      )}
-    </Row>
+    <HabitRow
+      title={promise.title}
+      subtitle={joinDetails(details)}
+      checkbox={
+        status !== 'off' && <PromiseCheckbox promise={promise} date={date} status={status} />
+      }
+      accessory={
+        promise.repeatDays.length > 0 && (
+          <StreakPill count={getStreak(history, date)} isWeekly={hasWeeklyTarget} />
+        )
+      }
+      onPress={isLive(promise) ? openDetails : undefined}
+    />
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.xxs }, fill: { flex: 1 } });
+function PromiseCheckbox(props: { promise: DailyPromise; date: LocalDate; status: DayStatus }) {
+  const { promise, date, status } = props;
+  const { t } = useTranslation();
+  const changeCheck = useChangeCheck(promise, date, status);
+  const missionState = useMissionState(promise, date);
+  const isDone = status === 'done';
+  const lockIcon = missionState === 'expired' ? 'lock-outline' : undefined;
+  return (
+    <HabitCheckbox
+      label={promise.title}
+      isChecked={isDone}
+      icon={status === 'rest' ? REST_ICON : lockIcon}
+      hint={missionState === 'open' && !isDone ? t('promises.opensMission') : undefined}
+      disabled={!isLive(promise)}
+      onPress={() => changeCheck(isDone ? 'open' : 'done')}
+    />
+  );
+}

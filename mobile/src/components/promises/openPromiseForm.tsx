@@ -1,8 +1,8 @@
 import type { DailyPromise } from '@/domain/promises/promises';
 import { openSheet } from '@/stores/overlays';
 
-import { PromiseForm } from './PromiseForm';
-import type { PromiseFormProps } from './usePromiseForm';
+import { PromiseForm } from './form/PromiseForm';
+import type { PromiseFormProps } from './form/usePromiseForm';
 
 /** Without `promise`, the form creates one. */
 export function openPromiseForm(promise?: DailyPromise): void {

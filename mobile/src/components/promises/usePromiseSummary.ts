@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PromiseFields } from '@/domain/promises/promises';
+import { isTargetReached, type WeekProgress } from '@/domain/promises/streaks';
 import { joinDetails } from '@/domain/text';
 import { EVERY_WEEKDAY, listWeekdaysFrom } from '@/domain/weekdays';
 import { useAccount } from '@/hooks/useAccount';
@@ -16,8 +17,9 @@ export function usePromiseSummary() {
   const firstWeekday = useAccount((account) => account.firstWeekday);
   const today = useToday();
 
-  function describeDays({ repeatDays, startDate }: PromiseFields): string {
+  function describeDays({ repeatDays, startDate, timesPerWeek }: PromiseFields): string {
     const isExactly = (weekdays: number[]) => weekdays.join() === repeatDays.join();
+    if (timesPerWeek) return t('promises.days.perWeek', { count: timesPerWeek });
     if (repeatDays.length === 0) return formatRelativeDate(startDate, today);
     if (isExactly(EVERY_WEEKDAY)) return t('promises.days.everyDay');
     if (isExactly(WORKDAYS)) return t('promises.days.workdays');
@@ -28,8 +30,17 @@ export function usePromiseSummary() {
       .join(t('promises.days.separator'));
   }
 
+  function describeTime({ isAnyTime, time }: PromiseFields): string {
+    return isAnyTime ? t('promises.anyTime') : formatWallTime(time);
+  }
+
   return {
+    describeTime,
     describeSchedule: (promise: PromiseFields) =>
-      joinDetails([formatWallTime(promise.time), describeDays(promise)]),
+      joinDetails([describeTime(promise), describeDays(promise)]),
+    describeWeek: (progress: WeekProgress) =>
+      isTargetReached(progress)
+        ? t('promises.weekReached', { count: progress.doneCount })
+        : t('promises.weekProgress', { ...progress }),
   };
 }

@@ -1,9 +1,9 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
 import { getLocalDate, shiftDate, type LocalDate } from '../dates';
+import { isDateSettled } from '../promises/checks';
 import {
   getActiveMission,
-  isPromiseDone,
   type DailyPromise,
   type PromiseCheck,
 } from '../promises/promises';
@@ -22,6 +22,7 @@ export interface AlarmState {
   timezone: string;
   promises: readonly DailyPromise[];
   checks: readonly PromiseCheck[];
+  firstWeekday: number;
   hasMissionFeature: boolean;
 }
 
@@ -33,7 +34,7 @@ export interface Occurrence {
 
 /** Returns the pending mission alarms that are ringing or due within `dayCount` days, nearest first. */
 export function listMissionOccurrences(state: AlarmState, dayCount: number): Occurrence[] {
-  const { now, timezone, checks } = state;
+  const { now, timezone } = state;
   const ringingSince = addMinutes(now, -MISSION_RING_COUNT);
   const firstDate = getLocalDate(ringingSince, timezone);
   const dates = Array.from({ length: dayCount + 1 }, (_, index) => shiftDate(firstDate, index));
@@ -41,7 +42,7 @@ export function listMissionOccurrences(state: AlarmState, dayCount: number): Occ
     .filter((promise) => getActiveMission(promise, state.hasMissionFeature) !== 'none')
     .flatMap((promise) =>
       dates
-        .filter((date) => isPromiseDue(promise, date) && !isPromiseDone(promise.id, checks, date))
+        .filter((date) => isPromiseDue(promise, date) && !isDateSettled(promise, date, state))
         .map((date) => ({
           promiseId: promise.id,
           date,

@@ -1,6 +1,7 @@
 import { shiftDate } from '../dates';
 import { getFastGoalTime, getFastOverdueTime, type Fast } from '../fasting/fasting';
-import { isPromiseDone, type DailyPromise } from '../promises/promises';
+import { isDateSettled } from '../promises/checks';
+import type { DailyPromise } from '../promises/promises';
 import { resolveWallTime, type WallTime } from '../wallTime';
 import { EVERY_WEEKDAY } from '../weekdays';
 import type { AlarmState } from './alarms';
@@ -29,17 +30,17 @@ export function listNextAlerts(state: AlertState): Alert[] {
 
 function findPromiseAlert(promise: DailyPromise, state: AlertState): Alert | null {
   if (!promise.active || !promise.alarm) return null;
-  const { now, timezone, checks } = state;
+  const { now, timezone } = state;
   const { id, time, startDate, repeatDays } = promise;
   const data = { kind: 'alarm', promiseId: id } as const;
   if (repeatDays.length === 0) {
-    const isDone = isPromiseDone(id, checks, startDate);
-    return isDone ? null : { data, at: resolveWallTime(startDate, time, timezone) };
+    const isSettled = isDateSettled(promise, startDate, state);
+    return isSettled ? null : { data, at: resolveWallTime(startDate, time, timezone) };
   }
 
   const nextDate = findNextDate(time, now, timezone);
   let firstDate = nextDate > startDate ? nextDate : startDate;
-  while (isPromiseDone(id, checks, firstDate)) firstDate = shiftDate(firstDate, 1);
+  while (isDateSettled(promise, firstDate, state)) firstDate = shiftDate(firstDate, 1);
   return toAlert({ data, time, timezone, weekdays: repeatDays, firstDate });
 }
 

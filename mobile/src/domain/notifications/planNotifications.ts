@@ -17,7 +17,8 @@ import {
   type Trigger,
 } from './notification';
 import { buildExactTriggers, buildRepeatingTriggers, type Recurrence } from './recurrence';
-import { hasUpcomingAlarm, isPromiseDone, type PromiseFields } from '../promises/promises';
+import { isDateSettled } from '../promises/checks';
+import { hasUpcomingAlarm, type PromiseFields } from '../promises/promises';
 
 /** iOS silently discards pending notifications beyond this count. */
 export const MAX_PENDING_COUNT = 64;
@@ -96,7 +97,7 @@ export function canScheduleAlarm(
 
 /** Snoozes, test alarms and late deliveries are not derived from the records, so they are retained. */
 function shouldRetainAlert({ data, at }: Alert, input: PlanInput): boolean {
-  const { now, timezone, promises, checks } = input;
+  const { now, timezone, promises } = input;
   const isRequested = data.kind === 'snooze' || data.kind === 'test_alarm';
   const isExpired = addMinutes(at, MAX_DELIVERY_DELAY_MINUTES) <= now;
   if (isExpired || (at > now && !isRequested)) return false;
@@ -105,7 +106,7 @@ function shouldRetainAlert({ data, at }: Alert, input: PlanInput): boolean {
   const promise = promises.find(({ id }) => id === data.promiseId);
   if (!promise?.active || !promise.alarm) return false;
   const date = 'date' in data ? data.date : getAlarmDate(promise, at, timezone);
-  return !isPromiseDone(promise.id, checks, date);
+  return !isDateSettled(promise, date, input);
 }
 
 function buildMissionRepeats(

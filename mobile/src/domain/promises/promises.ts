@@ -4,8 +4,8 @@ import isDeepEqual from 'fast-deep-equal';
 import type { RecordOf, Schemas } from '@/api/types';
 
 import { getLocalDate, type LocalDate } from '../dates';
-import { deriveDailyId, type RecordFields } from '../records';
-import { changeSchedule, isPromiseDue, isStreakUnbroken } from './schedules';
+import type { RecordFields } from '../records';
+import { changeSchedule } from './schedules';
 
 export type DailyPromise = RecordOf<'promises'>;
 export type PromiseFields = RecordFields<'promises'>;
@@ -50,17 +50,11 @@ export function hasUpcomingAlarm(promise: PromiseFields, today: LocalDate): bool
   return promise.active && promise.alarm && !hasPromiseEnded(promise, today);
 }
 
+/** Promises without a time come last. */
 export function sortByTime(promises: readonly DailyPromise[]): DailyPromise[] {
-  return [...promises].sort((first, second) =>
-    first.time + first.id < second.time + second.id ? -1 : 1,
-  );
-}
-
-export function listDuePromises(
-  promises: readonly DailyPromise[],
-  date: LocalDate,
-): DailyPromise[] {
-  return sortByTime(promises.filter((promise) => isPromiseDue(promise, date)));
+  const getKey = ({ isAnyTime, time, title, id }: DailyPromise) =>
+    (isAnyTime ? `24:00${title}` : time) + id;
+  return [...promises].sort((first, second) => (getKey(first) < getKey(second) ? -1 : 1));
 }
 
 export function isPromiseDone(
@@ -68,56 +62,12 @@ export function isPromiseDone(
   checks: readonly PromiseCheck[],
   date: LocalDate,
 ): boolean {
-  return listDoneChecks(promiseId, checks).some((check) => check.date === date);
-}
-
-export function countPromises(
-  promises: readonly DailyPromise[],
-  checks: readonly PromiseCheck[],
-  date: LocalDate,
-): { dueCount: number; doneCount: number } {
-  const duePromises = listDuePromises(promises, date);
-  const donePromises = duePromises.filter(({ id }) => isPromiseDone(id, checks, date));
-  return { dueCount: duePromises.length, doneCount: donePromises.length };
-}
-
-/**
- * Returns the streak as of `date`, which does not break it while it is still pending. Each check
- * stores the streak that ends with it, so only the latest one is needed.
- */
-export function countStreak(
-  promise: PromiseFields,
-  checks: readonly PromiseCheck[],
-  date: LocalDate,
-): number {
-  const [latestCheck] = listDoneChecks(promise.id, checks)
-    .filter((check) => check.date <= date)
-    .sort((first, second) => Date.parse(second.date) - Date.parse(first.date));
-  if (!latestCheck) return 0;
-  return isStreakUnbroken(promise, latestCheck.date, date) ? latestCheck.streak : 0;
-}
-
-/** Previews the streak that the server derives. A null `doneAt` unchecks the promise. */
-export function buildCheckFields(
-  promise: PromiseFields,
-  checks: readonly PromiseCheck[],
-  { date, doneAt }: Pick<PromiseCheck, 'date' | 'doneAt'>,
-): RecordFields<'promiseChecks'> {
-  const earlierChecks = checks.filter((check) => check.date < date);
-  return {
-    id: deriveDailyId(promise.id, 'promiseChecks', date),
-    promiseId: promise.id,
-    date,
-    doneAt,
-    streak: doneAt ? countStreak(promise, earlierChecks, date) + 1 : 0,
-  };
+  return checks.some(
+    (check) => check.promiseId === promiseId && check.date === date && check.doneAt !== null,
+  );
 }
 
 /** A stored mission applies only to an alarm, and only while the tier includes missions. */
 export function getActiveMission(promise: PromiseFields, hasMissionFeature: boolean): Mission {
   return promise.alarm && hasMissionFeature ? promise.mission : 'none';
-}
-
-function listDoneChecks(promiseId: string, checks: readonly PromiseCheck[]): PromiseCheck[] {
-  return checks.filter((check) => check.promiseId === promiseId && check.doneAt !== null);
 }

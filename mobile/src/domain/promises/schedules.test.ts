@@ -17,6 +17,7 @@ const anySchedule = fc.record({
   repeatDays: fc.subarray(EVERY_WEEKDAY),
   startDate: anyDate,
   active: fc.boolean(),
+  timesPerWeek: fc.option(fc.integer({ min: 1, max: 6 })),
 });
 const anyChange = fc.record({ date: anyDate, schedule: anySchedule });
 

@@ -7,10 +7,13 @@ import type { Schemas } from '@/api/types';
 import { countDaysBetween, shiftDate, type LocalDate } from '../dates';
 import { getWeekday } from '../weekdays';
 
-type PastSchedule = Schemas['PastSchedule'];
-
 /** Every field that decides on which dates a promise is due. */
-export type Schedule = Omit<PastSchedule, 'endDate'>;
+export interface Schedule extends Omit<Schemas['PastSchedule'], 'endDate' | 'timesPerWeek'> {
+  /** A schedule that an earlier release stored on the device has none. */
+  timesPerWeek?: number | null;
+}
+
+type PastSchedule = Schemas['PastSchedule'];
 
 export interface ScheduleHistory extends Schedule {
   /** Oldest first. A promise that the first release stored on the device has none. */
@@ -54,10 +57,23 @@ export function isStreakUnbroken(
   return elapsedDayCount < RETAINED_DAY_COUNT;
 }
 
-function getSchedule(history: ScheduleHistory, date: LocalDate): Schedule {
+/** No date before this one was due. */
+export function getFirstDate({ startDate, pastSchedules = [] }: ScheduleHistory): LocalDate {
+  return pastSchedules.reduce(
+    (first, past) => (past.startDate < first ? past.startDate : first),
+    startDate,
+  );
+}
+
+export function isWeekly(history: ScheduleHistory, date: LocalDate): boolean {
+  return Boolean(getSchedule(history, date).timesPerWeek);
+}
+
+export function getSchedule(history: ScheduleHistory, date: LocalDate): Schedule {
   return history.pastSchedules?.find(({ endDate }) => date <= endDate) ?? history;
 }
 
-function pickSchedule({ repeatDays, startDate, active }: Schedule): Schedule {
-  return { repeatDays, startDate, active };
+function pickSchedule(schedule: Schedule): Required<Schedule> {
+  const { repeatDays, startDate, active, timesPerWeek = null } = schedule;
+  return { repeatDays, startDate, active, timesPerWeek };
 }

@@ -5,6 +5,7 @@ export const errors = defineMessages({
     account_deleted: 'This account has been deleted.',
     ai_limit_reached: 'Daily AI limit reached',
     apple_token_invalid: "Apple couldn't confirm that sign-in. Please try again.",
+    backfill_expired: 'Only the last 7 days can be changed.',
     body_too_large: "That's too large to send.",
     chat_in_progress: 'Haru is still reading this message.',
     consent_required: 'Chat needs your permission to use AI.',
@@ -16,6 +17,7 @@ export const errors = defineMessages({
     history_locked: 'Days older than 30 days open with Pro Max.',
     internal_error: 'Something went wrong on our side. Please try again.',
     memory_full: "Haru's list of things to always remember is full. Remove or shorten one first.",
+    mission_expired: 'A mission counts only on its own day.',
     model_answer_invalid: "Haru couldn't work that one out. It didn't use an AI message.",
     model_busy: 'Haru is answering a lot of people right now.',
     model_photo_rejected:
@@ -50,6 +52,7 @@ export const errors = defineMessages({
     account_deleted: 'Esta cuenta se ha eliminado.',
     ai_limit_reached: 'Límite diario de IA alcanzado',
     apple_token_invalid: 'Apple no pudo confirmar el inicio de sesión. Inténtalo de nuevo.',
+    backfill_expired: 'Solo se pueden cambiar los últimos 7 días.',
     body_too_large: 'Es demasiado grande para enviarlo.',
     chat_in_progress: 'Haru sigue leyendo este mensaje.',
     consent_required: 'El chat necesita tu permiso para usar la IA.',
@@ -63,6 +66,7 @@ export const errors = defineMessages({
     internal_error: 'Algo falló por nuestra parte. Inténtalo de nuevo.',
     memory_full:
       'La lista de lo que Haru recuerda siempre está llena. Antes elimina o acorta algo.',
+    mission_expired: 'Una misión solo cuenta en su propio día.',
     model_answer_invalid: 'Haru no pudo procesarlo. No se gastó ningún mensaje de IA.',
     model_busy: 'Haru está respondiendo a mucha gente ahora.',
     model_photo_rejected:
@@ -99,6 +103,7 @@ export const errors = defineMessages({
     account_deleted: '삭제된 계정이에요.',
     ai_limit_reached: '오늘 AI 메시지를 다 썼어요',
     apple_token_invalid: 'Apple 로그인을 확인하지 못했어요. 다시 시도해 주세요.',
+    backfill_expired: '최근 7일만 바꿀 수 있어요.',
     body_too_large: '너무 커서 보낼 수 없어요.',
     chat_in_progress: 'Haru가 아직 이 메시지를 읽고 있어요.',
     consent_required: '채팅하려면 AI 사용 동의가 필요해요.',
@@ -110,6 +115,7 @@ export const errors = defineMessages({
     history_locked: '30일이 지난 기록은 Pro Max에서 볼 수 있어요.',
     internal_error: '일시적인 문제가 생겼어요. 다시 시도해 주세요.',
     memory_full: '항상 기억하는 목록이 가득 찼어요. 먼저 하나를 지우거나 줄여 주세요.',
+    mission_expired: '미션은 당일에만 할 수 있어요.',
     model_answer_invalid: 'Haru가 답을 만들지 못했어요. 사용 횟수는 그대로예요.',
     model_busy: '지금 Haru에게 메시지가 많이 몰렸어요.',
     model_photo_rejected: 'AI가 사진을 확인하지 못했어요. 먹은 것을 글로 적어 주세요.',
@@ -142,6 +148,7 @@ export const errors = defineMessages({
     account_deleted: 'このアカウントは削除されました。',
     ai_limit_reached: '本日のAI利用上限に達しました',
     apple_token_invalid: 'Appleでのサインインを確認できませんでした。もう一度お試しください。',
+    backfill_expired: '変更できるのは過去7日分だけです。',
     body_too_large: 'サイズが大きすぎて送信できません。',
     chat_in_progress: 'Haruがこのメッセージを読んでいます。',
     consent_required: 'チャットにはAI利用への同意が必要です。',
@@ -154,6 +161,7 @@ export const errors = defineMessages({
     internal_error: '問題が発生しました。もう一度お試しください。',
     memory_full:
       'いつも覚えておくことのリストがいっぱいです。先にどれかを削除するか短くしてください。',
+    mission_expired: 'ミッションは当日だけ達成できます。',
     model_answer_invalid: 'うまく返答できませんでした。利用回数は減っていません。',
     model_busy: 'ただいま混み合っています。',
     model_photo_rejected: 'AIが写真を確認できませんでした。食事を文章で教えてください。',

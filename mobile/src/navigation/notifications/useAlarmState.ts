@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import type { AlarmState } from '@/domain/notifications/alarms';
+import { useAccount } from '@/hooks/useAccount';
 import { useHasFeature } from '@/hooks/useFeature';
 import { useRecords } from '@/hooks/useRecords';
 import { useServices } from '@/services/services';
@@ -13,6 +14,7 @@ export function useAlarmState(): () => AlarmState {
   const areAlarmsEnabled = useStore(useStores().preferences, (state) => state.areAlarmsEnabled);
   const promises = useRecords('promises');
   const checks = useRecords('promiseChecks');
+  const firstWeekday = useAccount((account) => account.firstWeekday);
   const hasMissionFeature = useHasFeature('mission_alarms');
   return useCallback(
     () => ({
@@ -20,8 +22,9 @@ export function useAlarmState(): () => AlarmState {
       timezone: device.getSettings().timezone,
       promises: areAlarmsEnabled ? promises : [],
       checks,
+      firstWeekday,
       hasMissionFeature,
     }),
-    [areAlarmsEnabled, checks, clock, device, hasMissionFeature, promises],
+    [areAlarmsEnabled, checks, clock, device, firstWeekday, hasMissionFeature, promises],
   );
 }

@@ -3,7 +3,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePromiseChecks } from '@/components/promises/usePromiseChecks';
+import { useSaveCheck } from '@/components/promises/usePromiseChecks';
 import type { LocalDate } from '@/domain/dates';
 import { getAlarmDate, SNOOZE_MINUTES } from '@/domain/notifications/alarms';
 import type { PromiseNotificationData, ReceivedData } from '@/domain/notifications/notification';
@@ -78,10 +78,10 @@ function useAlarmActions() {
   const { formatTime } = useFormat();
   const { clock } = useServices();
   const { notifications } = useStores();
-  const { completePromise } = usePromiseChecks();
+  const saveCheck = useSaveCheck();
   return {
     async markDone(promise: DailyPromise, date: LocalDate): Promise<void> {
-      if (await completePromise(promise, date)) showToast({ message: t('promises.kept') });
+      if (await saveCheck(promise, date, 'done')) showToast({ message: t('promises.kept') });
     },
 
     async snoozeAlarm({ id }: DailyPromise, date: LocalDate): Promise<void> {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { GOAL_DAY_COUNT } from '@/api/generated/constants';
-import { GoalDaysSheet } from '@/components/goals/CheckInSheets';
+import { GoalDaysSheet } from '@/components/goals/GoalDaysSheet';
 import { GOAL_APPEARANCES } from '@/components/goals/goalAppearances';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { GoalDaysSheet } from '@/components/goals/CheckInSheets';
+import { GoalDaysSheet } from '@/components/goals/GoalDaysSheet';
 import { GOAL_APPEARANCES } from '@/components/goals/goalAppearances';
 import { useGoalText } from '@/components/goals/useGoalText';
 import { useToggleCheckIn } from '@/components/goals/useGoalWrites';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCyclePrediction, useIsCycleTracked } from '@/components/cycle/useCycle';
+import { useCyclePrediction } from '@/components/cycle/useCycle';
 import { useProgressText } from '@/components/cycle/useProgressText';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { MISSING_VALUE } from '@/components/ui/Metric';
@@ -12,13 +12,6 @@ import type { CycleProgress } from '@/domain/cycle/cycle';
 import { useToneColor } from '@/theme/theme';
 
 export function CycleTile() {
-  const { t } = useTranslation();
-  const isTracked = useIsCycleTracked();
-  if (isTracked) return <OutlookTile />;
-  return <TileFrame value={MISSING_VALUE} caption={t('cycle.off.short')} />;
-}
-
-function OutlookTile() {
   const { t } = useTranslation();
   const { outlook, failure } = useCyclePrediction();
   if (!outlook)

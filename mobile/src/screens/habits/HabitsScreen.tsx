@@ -1,23 +1,86 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useActiveFast } from '@/components/fasting/useFasting';
+import { GoalCelebration } from '@/components/goals/GoalCelebration';
+import { useOpenWeek } from '@/components/goals/useOpenWeek';
+import { AlarmNotice } from '@/components/notifications/AlarmNotice';
+import { FirstSyncGate } from '@/components/sync/FirstSyncGate';
+import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen } from '@/components/ui/screen/TabScreen';
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
+import type { LocalDate } from '@/domain/dates';
+import { hasUpcomingAlarm } from '@/domain/promises/promises';
+import { useRecords } from '@/hooks/useRecords';
+import { useTracking } from '@/hooks/useTracking';
 
 import { CycleTile } from './CycleTile';
 import { FastingTile } from './FastingTile';
-import { GoalCard } from './GoalCard';
-import { PromisesCard } from './PromisesCard';
+import { GoalPrompt } from './GoalPrompt';
+import { HabitList } from './HabitList';
+import { SunriseCard } from './SunriseCard';
+import { useHabitDays, type HabitDays } from './useHabitDays';
 
 export function HabitsScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const habits = useHabitDays();
+  const content = <HabitsContent habits={habits} />;
   return (
-    <TabScreen area="goal" title={t('common.tabs.Habits')}>
-      <GoalCard />
-      <PromisesCard />
-      <Row gap="md" align="stretch">
-        <FastingTile />
-        <CycleTile />
-      </Row>
+    <TabScreen
+      area="goal"
+      title={t('common.tabs.Habits')}
+      headerAccessory={
+        <IconButton
+          icon="calendar-month-outline"
+          label={t('habits.allPromises')}
+          onPress={() => navigation.navigate('Promises')}
+        />
+      }
+    >
+      {habits.isFirstVisit ? <FirstSyncGate>{content}</FirstSyncGate> : content}
+      <Tiles />
     </TabScreen>
+  );
+}
+
+function HabitsContent({ habits }: { habits: HabitDays }) {
+  const { today } = habits;
+  const week = useOpenWeek();
+  const hasAlarm = useRecords('promises').some((promise) => hasUpcomingAlarm(promise, today.date));
+  const [pastDate, setPastDate] = useState<LocalDate | null>(null);
+  const day = habits.week.find(({ date }) => date === pastDate) ?? today;
+
+  // A return to the tab shows today, so that a check never lands on an earlier day by mistake.
+  useFocusEffect(useCallback(() => () => setPastDate(null), []));
+
+  return (
+    <>
+      <Column>
+        <SunriseCard
+          habits={habits}
+          day={day}
+          onSelect={(date) => setPastDate(date === today.date ? null : date)}
+        />
+        {week && <GoalCelebration week={week} />}
+      </Column>
+      <HabitList day={day} />
+      {hasAlarm && <AlarmNotice />}
+      <GoalPrompt week={week} />
+    </>
+  );
+}
+
+/** A running fast stays visible after fasting is switched off. */
+function Tiles() {
+  const tracking = useTracking();
+  const showsFasting = useActiveFast() !== undefined || tracking.fasting;
+  if (!showsFasting && !tracking.cycle) return null;
+  return (
+    <Row gap="md" align="stretch">
+      {showsFasting && <FastingTile />}
+      {tracking.cycle && <CycleTile />}
+    </Row>
   );
 }

@@ -4,14 +4,19 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePromiseChecks } from '@/components/promises/usePromiseChecks';
+import { useMissionState } from '@/components/promises/useMissionState';
+import { useGetPromiseHistory, useSaveCheck } from '@/components/promises/usePromiseChecks';
 import { ScreenBackground } from '@/components/ui/screen/ScreenBackground';
 import type { LocalDate } from '@/domain/dates';
-import { countStreak, isPromiseDone, type DailyPromise } from '@/domain/promises/promises';
+import { getDayStatus } from '@/domain/promises/checks';
+import type { DailyPromise } from '@/domain/promises/promises';
+import { isWeekly } from '@/domain/promises/schedules';
+import { getStreak } from '@/domain/promises/streaks';
 import { useRecords } from '@/hooks/useRecords';
 import { spacing } from '@/theme/tokens';
 
 import { MathMission } from './MathMission';
+import { MissionExpired } from './MissionExpired';
 import { MissionHeader } from './MissionHeader';
 import { MissionSuccess } from './MissionSuccess';
 import { PhotoMission } from './PhotoMission';
@@ -54,15 +59,18 @@ export function MissionScreen({
 }
 
 function MissionContent({ promise, date }: { promise: DailyPromise; date: LocalDate }) {
-  const { checks, completePromise } = usePromiseChecks();
+  const saveCheck = useSaveCheck();
+  const history = useGetPromiseHistory()(promise);
+  const missionState = useMissionState(promise, date);
   const Mission = MISSION_COMPONENTS[promise.mission];
-  if (isPromiseDone(promise.id, checks, date)) {
-    return <MissionSuccess title={promise.title} streak={countStreak(promise, checks, date)} />;
+  if (getDayStatus(history, date) === 'done') {
+    return <MissionSuccess title={promise.title} streak={getStreak(history, date)} isWeekly={isWeekly(promise, date)} />;
   }
+  if (missionState === 'expired') return <MissionExpired title={promise.title} />;
   return (
     <>
       <MissionHeader promise={promise} date={date} />
-      <Mission onSuccess={() => void completePromise(promise, date)} />
+      <Mission onSuccess={() => void saveCheck(promise, date, 'done')} />
     </>
   );
 }

@@ -8,7 +8,13 @@ import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 
-export function MissionSuccess({ title, streak }: { title: string; streak: number }) {
+interface MissionSuccessProps {
+  title: string;
+  streak: number;
+  isWeekly: boolean;
+}
+
+export function MissionSuccess({ title, streak, isWeekly }: MissionSuccessProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -26,7 +32,7 @@ export function MissionSuccess({ title, streak }: { title: string; streak: numbe
           </Text>
         </Column>
         {streak > 1 && (
-          <Badge icon="fire" area="weight" label={t('promises.streak', { count: streak })} />
+          <Badge icon="fire" area="weight" label={t(isWeekly ? 'promises.weekStreak' : 'promises.streak', { count: streak })} />
         )}
       </Column>
       <Button label={t('common.done')} tone="goal" onPress={navigation.goBack} />

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CameraCapture } from '@/components/camera/CameraCapture';
-import { MISSION_ICONS } from '@/components/promises/missionIcons';
 import { Button } from '@/components/ui/Button';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { Text } from '@/components/ui/Text';

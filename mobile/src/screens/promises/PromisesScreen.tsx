@@ -4,6 +4,7 @@ import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { AlarmNotice } from '@/components/notifications/AlarmNotice';
 import { openPromiseForm } from '@/components/promises/openPromiseForm';
 import { PromiseRow } from '@/components/promises/PromiseRow';
+import { useGetPromiseHistory } from '@/components/promises/usePromiseChecks';
 import { FirstSyncGate } from '@/components/sync/FirstSyncGate';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -24,7 +25,7 @@ import { useToday } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
 
-import { WeekSummary } from './WeekSummary';
+import { RecentDays } from './RecentDays';
 
 const GROUPS = ['today', 'otherDays', 'paused', 'ended'] as const;
 const ENDED_VISIBLE_DAYS = 7;
@@ -41,6 +42,7 @@ export function PromisesScreen() {
   const { t } = useTranslation();
   const { deleteWithUndo } = useWrites();
   const today = useToday();
+  const getHistory = useGetPromiseHistory();
   const promises = sortByTime(useRecords('promises'));
   const sections = GROUPS.map((group) => ({
     group,
@@ -62,13 +64,14 @@ export function PromisesScreen() {
       }
     >
       <SyncNotice />
-      {sections.length === 0 ? <NoPromises /> : <WeekSummary today={today} />}
+      {sections.length === 0 && <NoPromises />}
       {promises.some((promise) => hasUpcomingAlarm(promise, today)) && <AlarmNotice />}
       {sections.map(({ group, members }) => (
         <Section key={group} title={t(`promises.groups.${group}`)}>
           {members.map((promise) => (
             <SwipeRow key={promise.id} onDelete={() => deleteWithUndo('promises', promise)}>
-              <PromiseRow promise={promise} today={today} showsDays />
+              <PromiseRow promise={promise} history={getHistory(promise)} date={today} showsDays />
+{promise.repeatDays.length > 0 && <RecentDays history={getHistory(promise)} today={today} />}
             </SwipeRow>
           ))}
         </Section>

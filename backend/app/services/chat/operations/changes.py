@@ -190,7 +190,9 @@ def _change_promise(
     turn: ChatTurnContext, record: PromiseRead, changes: RecordChanges
 ) -> dict[str, Any]:
     fields = promise.build_schedule_fields(turn, changes, changes.day, changes.time)
-    if record.repeat_days and changes.repeat == []:
+    if record.is_any_time and fields.get("is_any_time") is False:
+        fields.setdefault("alarm", True)
+    if record.repeat_days and changes.repeat == [] and not changes.per_week:
         time = fields.get("time", record.time)
         fields.setdefault(
             "start_date", compute_default_start_date(turn.user_state.written_at, time)

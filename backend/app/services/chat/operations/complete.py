@@ -4,10 +4,9 @@ from datetime import date
 from typing import Literal
 
 from app.ai.chat_fields import Day, Text
-from app.domain.billing.tiers import Feature
 from app.domain.chat.stated_names import list_matching_indexes
 from app.domain.errors import AppError, ErrorCode
-from app.domain.habits.promises import Mission, is_promise_due
+from app.domain.habits.promises import is_backfill_expired, is_mission_expired, is_promise_due
 from app.domain.sync.records import Collection, compute_next_version, derive_daily_id
 from app.models.goals import GoalCheckIn
 from app.models.promises import DailyPromise, PromiseCheck
@@ -22,13 +21,13 @@ from app.services.chat.turn_context import ChatTurnContext
 from app.services.context import UserContext
 from app.services.goals.goal_progress import find_open_week, list_progress_on_date
 from app.services.goals.goals import save_goal_check_in
-from app.services.habits.promise_checks import save_promise_check
+from app.services.habits.promise_checks import has_active_mission, save_promise_check
 from app.services.habits.promises import list_schedules
 from app.services.sync.records import find_record, select_records
 
-PROMPT = "complete: name, [day]. The user did a promise or goal; name is its title."
+PROMPT = "complete: name, [day, rest]. The user did a promise or goal (name), or rests from it."
 
-OUTCOME_PRIORITY = ("completed", "mission_required", "unchanged", "not_due")
+OUTCOME_PRIORITY = ("completed", "mission_required", "unchanged", "expired", "not_due")
 """Of several promises that match, those with the first of these outcomes are meant."""
 
 
@@ -36,6 +35,7 @@ class CompleteOperation(Operation):
     action: Literal["complete"]
     name: Text
     day: Day | None = None
+    rest: bool | None = None
 
 
 async def apply_operation(turn: ChatTurnContext, operation: CompleteOperation) -> list[AnyCard]:
@@ -46,6 +46,8 @@ async def apply_operation(turn: ChatTurnContext, operation: CompleteOperation) -
             raise AppError(ErrorCode.DATE_IN_FUTURE, f"day {promise_date} is in the future.")
         goal_date = turn.resolve_day(operation.day)
     promises, goals = await _list_matches(turn, operation.name, goal_date)
+    if operation.rest:
+        goals = []
     if not promises and not goals:
         raise build_not_found_error(Collection.PROMISES)
     if len(goals) > 1:
@@ -88,7 +90,7 @@ async def _complete_promise(
 ) -> PromiseCheckCard:
     """Of open promises with one title, such as two daily doses, the earliest is completed."""
     context = turn.context
-    cards = [await _build_promise_card(context, promise, day) for promise in promises]
+    cards = [await _build_promise_card(turn, operation, promise, day) for promise in promises]
     card = min(cards, key=lambda card: OUTCOME_PRIORITY.index(card.outcome))
     if card.outcome != "completed":
         return card
@@ -100,27 +102,31 @@ async def _complete_promise(
     write = PromiseCheckWrite(
         promise_id=card.promise_id,
         date=day,
-        done_at=turn.user_state.written_at,
+        done_at=None if operation.rest else turn.user_state.written_at,
+        is_rest=bool(operation.rest),
         updated_at=compute_next_version(context.now, stored.updated_at if stored else None),
     )
-    await save_promise_check(context, card.check_id, write)
+    with report_rejection(Collection.PROMISE_CHECKS):
+        await save_promise_check(context, card.check_id, write)
     return card
 
 
 async def _build_promise_card(
-    context: UserContext, promise: DailyPromise, day: date
+    turn: ChatTurnContext, operation: CompleteOperation, promise: DailyPromise, day: date
 ) -> PromiseCheckCard:
     """Return the card that completing `promise` would give. It writes nothing."""
+    context, written_at = turn.context, turn.user_state.written_at
     check_id = derive_daily_id(promise.id, Collection.PROMISE_CHECKS, day)
     check = await find_record(context, PromiseCheck, check_id)
     card = PromiseCheckCard(outcome="completed", promise_id=promise.id, date=day, check_id=check_id)
-    has_mission = promise.alarm and promise.mission != Mission.NONE
-    if check and check.done_at and not check.deleted_at:
+    if check and not check.deleted_at and (check.done_at or (check.is_rest and operation.rest)):
         card.outcome = "unchanged"
     elif not is_promise_due(list_schedules(context, promise), day):
         card.outcome = "not_due"
-    elif has_mission and context.has_feature(Feature.MISSION_ALARMS):
-        card.outcome = "mission_required"
+    elif is_backfill_expired(day, written_at):
+        card.outcome = "expired"
+    elif has_active_mission(context, promise) and not operation.rest:
+        card.outcome = "expired" if is_mission_expired(day, written_at) else "mission_required"
     return card
 
 

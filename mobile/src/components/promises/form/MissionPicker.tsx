@@ -5,7 +5,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { Mission } from '@/domain/promises/promises';
 import { useHasFeature } from '@/hooks/useFeature';
 
-import { ProMaxAccessory } from '../upgrade/ProMaxBadge';
+import { ProMaxAccessory } from '../../upgrade/ProMaxBadge';
 
 const MISSIONS: Mission[] = ['none', 'phrase', 'math', 'photo'];
 

@@ -29,7 +29,7 @@ import { closeSheet } from '@/stores/overlays';
 export interface PromiseFormProps {
   promise?: DailyPromise;
   /** The initial values of a new promise. */
-  defaults?: Partial<Pick<PromiseFields, 'title' | 'time' | 'repeatDays' | 'goalId'>>;
+  defaults?: Partial<Pick<PromiseFields, 'title' | 'time' | 'isAnyTime' | 'repeatDays' | 'timesPerWeek' | 'goalId'>>;
   /** The unsaved input of an earlier form for the same promise. */
   draft?: FormValues;
 }
@@ -47,7 +47,9 @@ export function usePromiseForm({ promise, defaults, draft }: PromiseFormProps) {
     id: device.createUuid(),
     title: '',
     time: getWallTime(startOfHour(addHours(toZonedDate(clock.getTime(), timezone), 1)), timezone),
+    isAnyTime: false,
     repeatDays: EVERY_WEEKDAY,
+    timesPerWeek: null,
     startDate: today,
     alarm: true,
     mission: 'none',
@@ -62,6 +64,8 @@ export function usePromiseForm({ promise, defaults, draft }: PromiseFormProps) {
     resolver: zodResolver(usePromiseSchema(initial, promise === undefined)),
     defaultValues: {
       ...initial,
+      // The switch is hidden without a time, and is on once a time is set.
+      alarm: initial.alarm || initial.isAnyTime,
       date: initial.repeatDays.length === 0 ? initial.startDate : today,
     },
   });
@@ -77,7 +81,7 @@ export function usePromiseForm({ promise, defaults, draft }: PromiseFormProps) {
 
   async function savePromise(values: FormValues): Promise<void> {
     const { date, ...editedFields } = values;
-    const edited = { ...initial, ...editedFields, startDate: chooseStartDate(values) };
+    const edited = { ...initial, ...editedFields, alarm: hasAlarm(values), startDate: chooseStartDate(values) };
     if (promise && writes.isUntouched<'promises'>(initial, edited)) return closeSheet();
     if (promise && !(await writes.confirmOverwrite('promises', promise))) return;
     const fields = applyPromiseChange(
@@ -101,6 +105,10 @@ export function usePromiseForm({ promise, defaults, draft }: PromiseFormProps) {
 
 export type PromiseFormControl = ReturnType<typeof usePromiseForm>['form']['control'];
 
+function hasAlarm({ alarm, isAnyTime }: Pick<PromiseFields, 'alarm' | 'isAnyTime'>): boolean {
+  return alarm && !isAnyTime;
+}
+
 function usePromiseSchema(initial: PromiseFields, isNew: boolean) {
   const { t } = useTranslation();
   const { clock } = useServices();
@@ -112,7 +120,9 @@ function usePromiseSchema(initial: PromiseFields, isNew: boolean) {
     .object({
       title: buildTextSchema(bounds.PromiseWrite.title),
       time: z.string(),
+      isAnyTime: z.boolean(),
       repeatDays: z.array(z.number()),
+      timesPerWeek: z.number().nullable(),
       /** The date of a promise that does not repeat. */
       date: z.string(),
       alarm: z.boolean(),
@@ -120,16 +130,17 @@ function usePromiseSchema(initial: PromiseFields, isNew: boolean) {
       active: z.boolean(),
     })
     .refine(
-      ({ repeatDays, date, time }) => {
+      ({ repeatDays, date, time, isAnyTime }) => {
         const isUnchanged = !isNew && date === initial.startDate && time === initial.time;
         if (repeatDays.length > 0 || isUnchanged) return true;
+        if (isAnyTime) return date >= today;
         return resolveWallTime(date, time, timezone) > clock.getTime();
       },
       { path: ['time'], message: t('promises.form.timeHasPassed') },
     )
     .refine(
       (values) =>
-        canScheduleAlarm({ ...initial, ...values, startDate: values.date }, promises, today),
+        canScheduleAlarm({ ...initial, ...values, alarm: hasAlarm(values), startDate: values.date }, promises, today),
       { path: ['alarm'], message: t('promises.form.tooManyAlarms') },
     );
 }

@@ -9,10 +9,10 @@ import { useStores } from '@/stores/stores';
 
 import { MissionPicker } from './MissionPicker';
 import type { PromiseFormControl } from './usePromiseForm';
-import { AlarmNotice } from '../notifications/AlarmNotice';
-import { NotificationPermissionNotice } from '../notifications/NotificationPermissionNotice';
-import { TestAlarmRow } from '../notifications/TestAlarmRow';
-import { useNotificationPermission } from '../notifications/useNotificationPermission';
+import { AlarmNotice } from '../../notifications/AlarmNotice';
+import { NotificationPermissionNotice } from '../../notifications/NotificationPermissionNotice';
+import { TestAlarmRow } from '../../notifications/TestAlarmRow';
+import { useNotificationPermission } from '../../notifications/useNotificationPermission';
 
 interface AlarmFieldsProps {
   control: PromiseFormControl;

@@ -17,27 +17,7 @@ import { sizes, spacing } from '@/theme/tokens';
 import { GOAL_APPEARANCES } from './goalAppearances';
 import { useGoalText } from './useGoalText';
 import { useToggleCheckIn } from './useGoalWrites';
-import { useOpenGoal, useOpenWeek } from './useOpenWeek';
-
-/** Today's check-in of every open goal. */
-export function TodayCheckInSheet() {
-  const { t } = useTranslation();
-  const goals = useOpenWeek()?.goals ?? [];
-  return (
-    <>
-      <SheetTitle title={t('goals.checkInTitle')} badge={GOAL_APPEARANCES.manual} />
-      <Section>
-        {goals.map(
-          (goal) =>
-            goal.today && (
-              <CheckInRow key={goal.id} title={goal.title} goal={goal} day={goal.today} />
-            ),
-        )}
-      </Section>
-      <Button label={t('common.done')} tone="goal" onPress={closeSheet} />
-    </>
-  );
-}
+import { useOpenGoal } from './useOpenWeek';
 
 /** Every day of one goal so far, for backfilling and overriding. */
 export function GoalDaysSheet({ goalId }: { goalId: string }) {

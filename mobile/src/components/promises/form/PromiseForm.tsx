@@ -1,4 +1,4 @@
-import { useController, useFormState } from 'react-hook-form';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -13,7 +13,7 @@ import { useOpenPaywallFromSheet } from '@/hooks/useOpenPaywallFromSheet';
 import { AlarmFields } from './AlarmFields';
 import { ScheduleFields } from './ScheduleFields';
 import { usePromiseForm, type PromiseFormProps } from './usePromiseForm';
-import { RECORD_APPEARANCES } from '../entries/recordAppearances';
+import { RECORD_APPEARANCES } from '../../entries/recordAppearances';
 
 export function PromiseForm(props: PromiseFormProps) {
   const { t } = useTranslation();
@@ -22,6 +22,7 @@ export function PromiseForm(props: PromiseFormProps) {
   const { control, handleSubmit } = form;
   const { isDirty } = useFormState({ control });
   const active = useController({ control, name: 'active' }).field;
+  const isAnyTime = useWatch({ control, name: 'isAnyTime' });
   useDiscardGuard(isDirty);
 
   function showPaywall(): void {
@@ -52,7 +53,7 @@ export function PromiseForm(props: PromiseFormProps) {
         returnKeyType="done"
       />
       <ScheduleFields control={control} />
-      <AlarmFields control={control} onUpgrade={showPaywall} />
+      {!isAnyTime && <AlarmFields control={control} onUpgrade={showPaywall} />}
       {props.promise && (
         <SwitchRow
           icon="pause"

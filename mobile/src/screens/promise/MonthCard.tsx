@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { UpgradeNotice } from '@/components/upgrade/UpgradePrompts';
+import { shiftDate, type LocalDate } from '@/domain/dates';
+import { getDayStatus } from '@/domain/promises/checks';
+import type { TrackedPromise } from '@/domain/promises/habitDays';
+import { getFirstDate } from '@/domain/promises/schedules';
+import { getPeriodRange, listDates } from '@/domain/stats/periods';
+import { capitalizeText } from '@/domain/text';
+import { useFormat } from '@/hooks/useFormat';
+
+import { MonthGrid } from './MonthGrid';
+import { useMonthHistory } from './useMonthHistory';
+
+interface MonthCardProps extends TrackedPromise {
+  today: LocalDate;
+  selectedDate: LocalDate;
+  onSelect(date: LocalDate): void;
+}
+
+export function MonthCard({ today, selectedDate, onSelect, ...tracked }: MonthCardProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatFailure } = useFormat();
+  const [monthDate, setMonthDate] = useState(selectedDate);
+  const month = getPeriodRange('month', monthDate, tracked.history.firstWeekday);
+  const { history, firstKnownDate, isLocked, failure, retry } = useMonthHistory(
+    tracked,
+    month,
+    today,
+  );
+  const keptCount = listDates(month).filter(
+    (date) => getDayStatus(history, date) === 'done',
+  ).length;
+  const isComplete = firstKnownDate === month.start;
+
+  return (
+    <>
+      <Card>
+        <Row>
+          <Column grow aria-live="polite">
+            <Text variant="heading" role="heading">
+              {capitalizeText(formatDate(month.start, { year: 'numeric', month: 'long' }))}
+            </Text>
+            <Text variant="caption" tone="textMuted">
+              {isComplete
+                ? t('promises.month.kept', { count: keptCount })
+                : t('promises.month.partial')}
+            </Text>
+          </Column>
+          <IconButton
+            icon="chevron-left"
+            label={t('cycle.calendar.previous')}
+            variant="plain"
+            isRepeatable
+            isDisabled={isLocked || month.start <= getFirstDate(tracked.promise)}
+            onPress={() => setMonthDate(shiftDate(month.start, -1))}
+          />
+          <IconButton
+            icon="chevron-right"
+            label={t('cycle.calendar.next')}
+            variant="plain"
+            isRepeatable
+            isDisabled={month.end >= today}
+            onPress={() => setMonthDate(shiftDate(month.end, 1))}
+          />
+        </Row>
+        <MonthGrid
+          month={month}
+          history={history}
+          knownDates={{ start: firstKnownDate, end: today }}
+          selectedDate={selectedDate}
+          onSelect={onSelect}
+        />
+      </Card>
+      {isLocked && <UpgradeNotice area="goal" title={t('errors.history_locked')} />}
+      {failure && (
+        <Notice icon="cloud-off-outline" area="goal" title={formatFailure(failure)}>
+          <Button label={t('common.retry')} tone="goal" isCompact onPress={retry} />
+        </Notice>
+      )}
+    </>
+  );
+}
