@@ -75,7 +75,7 @@ class PromiseCheckFields(Schema):
 class PromiseCheckWrite(RecordWrite, PromiseCheckFields):
     @model_validator(mode="after")
     def clear_rest_if_done(self) -> Self:
-        """The first release checks a date by setting `doneAt`, and sends `isRest` back as it was."""
+        """A date that is done is not a rest day."""
         if self.done_at:
             self.is_rest = False
         return self

@@ -78,7 +78,7 @@ async def seed_promises(context: UserContext) -> None:
             title=demo.titles[context.user.locale],
             time=demo.time,
             repeat_days=list(demo.repeat_days),
-            start_date=context.today - timedelta(days=PROMISE_AGE_DAYS),
+            start_date=context.calendar_date - timedelta(days=PROMISE_AGE_DAYS),
             mission=demo.mission,
             is_any_time=demo.is_any_time,
             times_per_week=demo.times_per_week,
@@ -92,7 +92,7 @@ async def seed_promises(context: UserContext) -> None:
 async def _check_if_due(
     context: UserContext, promise_id: UUID, demo: DemoPromise, days_ago: int
 ) -> None:
-    day = context.today - timedelta(days=days_ago)
+    day = context.calendar_date - timedelta(days=days_ago)
     checked_at = resolve_wall_time(day, time.fromisoformat(demo.time), context.user.timezone)
     if day.isoweekday() not in demo.repeat_days or checked_at > context.now:
         return

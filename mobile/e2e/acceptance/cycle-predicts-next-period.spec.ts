@@ -1,3 +1,5 @@
+import { readData } from '@/api/client';
+
 import { expect, test } from '../support/fixtures';
 
 test('periods on January 1 and 29 predict February 26, with ovulation on February 12', async ({
@@ -5,10 +7,10 @@ test('periods on January 1 and 29 predict February 26, with ovulation on Februar
   page,
 }) => {
   await phone.devApi.setClock('2027-01-30T17:00:00Z');
-  await phone.signIn();
+  const api = await phone.signIn();
+  await readData(api.PATCH('/profile', { body: { cycleTracking: true } }));
   await phone.openTab('Habits');
   await phone.getTile('Cycle').click();
-  await phone.getButton('Turn on cycle tracking').click();
 
   for (const day of [/^Friday, January 1$/, /^Friday, January 29/]) {
     await phone.getButton(day).click();

@@ -98,12 +98,22 @@ export const RECORD_DRIVERS: { [C in Collection]: RecordDriver<C> | null } = {
   },
   promises: {
     buildRecord: (key, stepIndex) =>
-      buildPromise({ id: deriveId(key), title: `Promise ${stepIndex}`, isAnyTime: stepIndex % 2 === 0, alarm: false, timesPerWeek: stepIndex % 3 || null }),
+      buildPromise({
+        id: deriveId(key),
+        title: `Promise ${stepIndex}`,
+        isAnyTime: stepIndex % 2 === 0,
+        alarm: false,
+        timesPerWeek: stepIndex % 3 || null,
+      }),
     readValue: ({ title, isAnyTime, timesPerWeek }) => [title, isAnyTime, timesPerWeek].join(),
   },
   promiseChecks: {
     buildRecord: (key, stepIndex) =>
-      buildPromiseCheck(PARENT_PROMISE, { date: getDate(key), doneAt: stepIndex % 3 === 0 ? NOW : null, isRest: stepIndex % 3 === 1 }),
+      buildPromiseCheck(PARENT_PROMISE, {
+        date: getDate(key),
+        doneAt: stepIndex % 3 === 0 ? NOW : null,
+        isRest: stepIndex % 3 === 1,
+      }),
     readValue: getCheckState,
   },
   goals: {

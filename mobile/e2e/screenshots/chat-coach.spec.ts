@@ -5,7 +5,7 @@ test('a recap card @main', async ({ phone }) => {
   await phone.signIn();
   await phone.sendMessage('8 glasses of water and a 40-minute run');
   await phone.openTab('Habits');
-  await phone.getButton(t('chat.actions.pick_next_goals')).click();
+  await phone.getButton(t('habits.pickFirstGoals')).click();
   await phone.getButton(t('goals.accept')).click();
   await phone.getButton(t('goals.restart.action')).waitFor();
   await phone.setTime('2027-01-17T17:40:00.000Z');

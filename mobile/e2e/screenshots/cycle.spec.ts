@@ -1,3 +1,5 @@
+import { readData } from '@/api/client';
+
 import { logPeriods } from '../support/arrangeCycleAndFasting';
 import { test } from '../support/fixtures';
 
@@ -23,10 +25,11 @@ test('the cycle calendar and its forms @main', async ({ phone, page }) => {
 test('the states of a prediction', async ({ phone, page }) => {
   const { t } = phone;
   const api = await phone.signIn();
+  await logPeriods(api, []);
   await phone.openTab('Habits');
-  await phone.captureScreen('fasting-and-cycle-tiles-off');
-
   await phone.getTile(t('entries.types.cycleDays')).click();
+  await readData(api.PATCH('/profile', { body: { cycleTracking: false } }));
+  await phone.getButton(t('cycle.off.action')).waitFor();
   await phone.captureScreen('cycle-off');
 
   await phone.getButton(t('cycle.off.action')).click();

@@ -33,12 +33,7 @@ test('a week of goals, its recap and the next week @main', async ({ phone, page 
   await phone.openTab('Habits');
   await phone.captureScreen('goals-habits');
 
-  await phone.getButton(t('goals.checkIn')).click();
-  await phone.getSheet().getByRole('checkbox').last().click();
-  await phone.captureScreen('goals-check-in');
-  await phone.getButton(t('common.done')).click();
-
-  await phone.getCard(t('goals.title')).getByRole('button').first().click();
+  await phone.getButton(t('goals.title')).click();
   await phone.captureScreen('goals');
 
   await phone.getButton(t('goals.editDays')).first().click();
@@ -59,7 +54,7 @@ test('a week of goals, its recap and the next week @main', async ({ phone, page 
   await phone.openTab('Habits');
   await phone.captureScreen('goals-habits-empty');
 
-  await phone.getCard(t('goals.title')).getByRole('button').first().click();
+  await phone.getButton(t('goals.title')).click();
   await phone.captureScreen('goals-past-weeks');
 
   await phone.setOffline(true);

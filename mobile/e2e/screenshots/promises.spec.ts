@@ -10,12 +10,11 @@ test('promises and a ringing mission @main', async ({ phone, page }) => {
   const { t } = phone;
   await phone.signIn({ tier: 'promax', hasHistory: true });
   await phone.openTab('Habits');
-  await phone.captureScreen('habits');
-
-  await page.getByText(t('promises.today')).click();
+  await phone.getButton(t('habits.allPromises')).click();
   await phone.captureScreen('promises');
 
   await phone.getButton(new RegExp(t('missions.names.math'))).click();
+  await phone.getButton(t('common.edit')).click();
   await phone.captureScreen('promise-form');
   await phone.getButton(t('common.save')).click();
 
@@ -61,8 +60,6 @@ test('promises on Basic, and with notifications denied', async ({ phone, page })
   const { t } = phone;
   await phone.signIn();
   await phone.openTab('Habits');
-  await phone.captureScreen('habits-first-use');
-
   await phone.getButton(t('promises.new')).click();
   await page.getByRole('radio', { name: t('promises.form.once') }).click();
   await phone.getButton(t('common.save')).click();

@@ -1,8 +1,8 @@
-import { getCheckState } from '@/domain/promises/checks';
 import isDeepEqual from 'fast-deep-equal';
 
 import type { Failure } from '@/api/errors';
 import type { RecordOf, RecordSet } from '@/api/types';
+import { getCheckState } from '@/domain/promises/checks';
 import { isLive, type RecordTables } from '@/domain/records';
 
 import type { QueueItem } from './persistedQueue';

@@ -47,7 +47,12 @@ describe.each(Object.values(themes))('the $colorScheme theme', ({ colors, colorS
 
   test('text is readable on the dawn and day skies', () => {
     const fills = Object.values(skies[colorScheme]).flatMap(({ gradient }) => gradient.slice(0, 2));
-    expect(listWeakPairs([text], fills.map((fill) => [fill]))).toEqual([]);
+    expect(
+      listWeakPairs(
+        [text],
+        fills.map((fill) => [fill]),
+      ),
+    ).toEqual([]);
   });
 
   test('a label is readable on every button colour', () => {

@@ -99,7 +99,9 @@ def _count_earlier_weeks(history: PromiseHistory, day: date) -> int:
         return 0
     week_end = week_start - ONE_DAY
     while week_end >= last_week_start:
-        if not (_is_week_kept(history, week_end) or get_week_progress(history, week_end).is_reached):
+        if not (
+            _is_week_kept(history, week_end) or get_week_progress(history, week_end).is_reached
+        ):
             return 0
         week_end -= ONE_WEEK
     return history.checks[last_date].streak

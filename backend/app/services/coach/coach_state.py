@@ -20,6 +20,7 @@ from app.services.chat.memories import list_memories
 from app.services.coach.achievements import list_achievements
 from app.services.context import UserContext
 from app.services.goals.goal_progress import find_open_week
+from app.services.habits.promise_streaks import select_settled_checks
 from app.services.habits.promises import list_schedules
 from app.services.stats.day_totals import list_day_totals
 from app.services.stats.logging_streak import read_logging_streak
@@ -77,21 +78,24 @@ async def list_kept_promise_ids(context: UserContext, day: date) -> list[UUID]:
 
 
 async def _list_overdue_promise_titles(context: UserContext) -> list[str]:
-    kept_ids = await list_kept_promise_ids(context, context.today)
+    checks = select_settled_checks(context).where(PromiseCheck.date == context.calendar_date)
+    settled_ids = {check.promise_id for check in await context.session.scalars(checks)}
     query = select_records(context, DailyPromise).filter_by(active=True)
     promises = await context.session.scalars(query.order_by(DailyPromise.time.desc()))
     return [
         promise.title
         for promise in promises
-        if promise.id not in kept_ids and _is_overdue(context, promise)
+        if promise.id not in settled_ids and _is_overdue(context, promise)
     ]
 
 
 def _is_overdue(context: UserContext, promise: DailyPromise) -> bool:
-    if not is_promise_due(list_schedules(context, promise), context.today):
+    if promise.is_any_time or promise.times_per_week:
+        return False
+    if not is_promise_due(list_schedules(context, promise), context.calendar_date):
         return False
     wall_time = time.fromisoformat(promise.time)
-    due_at = resolve_wall_time(context.today, wall_time, context.user.timezone)
+    due_at = resolve_wall_time(context.calendar_date, wall_time, context.user.timezone)
     return due_at + PROMISE_GRACE_PERIOD <= context.now
 
 

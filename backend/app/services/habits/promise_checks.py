@@ -21,7 +21,12 @@ from app.domain.sync.records import Collection, derive_daily_id
 from app.models.promises import DailyPromise, PromiseCheck
 from app.schemas.promises import PromiseCheckWrite
 from app.services.context import UserContext, lock_user
-from app.services.habits.promise_streaks import build_history, load_checks_around, recount_streaks, select_settled_checks
+from app.services.habits.promise_streaks import (
+    build_history,
+    load_checks_around,
+    recount_streaks,
+    select_settled_checks,
+)
 from app.services.habits.promises import list_schedules
 from app.services.sync.records import (
     delete_record,
@@ -37,7 +42,7 @@ async def save_promise_check(
         message = f"id {record_id} is not derived from promiseId and date."
         raise AppError(ErrorCode.VALIDATION_FAILED, message, field="id")
     # A device east of the account's time zone can be one date ahead.
-    if write.date > context.today + ONE_DAY:
+    if write.date > context.calendar_date + ONE_DAY:
         raise AppError(ErrorCode.DATE_IN_FUTURE, f"date {write.date} is in the future.")
 
     await lock_user(context.session, context.user.id)

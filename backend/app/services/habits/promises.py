@@ -85,7 +85,9 @@ def _build_past_schedules(
 ) -> list[dict[str, Any]]:
     if stored is None:
         return []
-    schedule = Schedule(values["repeat_days"], values["start_date"], values["active"], values["times_per_week"])
+    schedule = Schedule(
+        values["repeat_days"], values["start_date"], values["active"], values["times_per_week"]
+    )
     *past_schedules, _ = change_schedule(list_schedules(context, stored), schedule, change_date)
     return [PastSchedule.model_validate(past).model_dump(mode="json") for past in past_schedules]
 

@@ -14,7 +14,9 @@ FIRST_DATE = date(2027, 1, 1)
 
 dates = st.dates(FIRST_DATE, date(2027, 1, 31))
 weekdays = st.integers(1, 7)
-schedules = st.builds(Schedule, st.lists(weekdays, unique=True), dates, st.booleans(), st.none() | st.integers(1, 6))
+schedules = st.builds(
+    Schedule, st.lists(weekdays, unique=True), dates, st.booleans(), st.none() | st.integers(1, 6)
+)
 
 
 def parse_schedule(fields):

@@ -62,7 +62,9 @@ async def test_repeat_days_are_sorted_and_deduplicated(client):
     assert response.json()["repeatDays"] == [1, 5]
 
 
-@pytest.mark.parametrize("fields", [{"title": "  "}, {"time": "24:00"}, {"repeatDays": [0]}, {"timesPerWeek": 0}])
+@pytest.mark.parametrize(
+    "fields", [{"title": "  "}, {"time": "24:00"}, {"repeatDays": [0]}, {"timesPerWeek": 0}]
+)
 async def test_invalid_promise_is_rejected(client, fields):
     response = await put_promise(client, **fields)
 

@@ -38,7 +38,8 @@ export function useOpenGoal(goalId: string): OpenGoal | undefined {
 export function useGoalResults(): (Goal | OpenGoal)[] {
   const sources = useWeekSources();
   return useMemo(
-    () => sources.goals.map((goal) => (acceptsCheckIns(goal) ? buildOpenGoal(goal, sources) : goal)),
+    () =>
+      sources.goals.map((goal) => (acceptsCheckIns(goal) ? buildOpenGoal(goal, sources) : goal)),
     [sources],
   );
 }

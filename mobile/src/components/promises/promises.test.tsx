@@ -13,6 +13,11 @@ async function openHabits(api = createPromiseApi(), services = createTestService
   return { api, push: services.push };
 }
 
+async function openEditor() {
+  await pressControl(/Stretch/);
+  await pressControl('Edit');
+}
+
 async function startNewPromise() {
   await pressControl('Quick add');
   await pressControl(/Promise$/);
@@ -56,7 +61,7 @@ test("unchecking a promise restores today's alarm", async () => {
 
 test('pausing a promise cancels its alarm', async () => {
   const { push } = await openHabits(createPromiseApi(buildPromise()));
-  await pressControl(/Stretch/);
+  await openEditor();
 
   await setSwitch('Pause', true);
   await pressControl('Save');
@@ -66,7 +71,7 @@ test('pausing a promise cancels its alarm', async () => {
 
 test('a deleted promise can be restored with its alarm', async () => {
   const { push } = await openHabits(createPromiseApi(buildPromise()));
-  await pressControl(/Stretch/);
+  await openEditor();
   await pressControl('Delete');
   expect(push.listPending()).toEqual([]);
 
@@ -77,7 +82,7 @@ test('a deleted promise can be restored with its alarm', async () => {
 
 test('a one-time promise in the past is rejected', async () => {
   await openHabits(createPromiseApi(buildPromise({ time: '07:00' })));
-  await pressControl(/Stretch/);
+  await openEditor();
 
   await pressControl('Once', 'radio');
   await pressControl('Save');
@@ -101,7 +106,7 @@ test('an edit after a downgrade keeps the stored mission', async () => {
   const api = new InMemoryApi(buildAccount());
   api.storeRecord('promises', buildPromise({ mission: 'math' }));
   await openHabits(api);
-  await pressControl(/Stretch/);
+  await openEditor();
 
   await fillField('I promise to', 'Stretch slowly');
   await pressControl('Save');
@@ -149,27 +154,26 @@ test("adding yesterday's weekday offline keeps the streak", async () => {
   api.storeRecord('promiseChecks', buildPromiseCheck(promise, { date: '2027-01-08', streak: 9 }));
   await openHabits(api);
   api.isReachable = false;
-  await pressControl(/Stretch/);
+  await openEditor();
 
   await pressControl('Saturday', 'checkbox');
   await pressControl('Save');
 
-  expect(screen.getByLabelText('9 days in a row')).toBeOnTheScreen();
+  expect(screen.getByText('9 days in a row')).toBeOnTheScreen();
 });
 
 test("a deleted promise stays in the past days' rings", async () => {
   await openHabits(createPromiseApi(buildPromise(), buildPromise({ title: 'Read' })));
-  await pressControl(/Stretch/);
+  await openEditor();
+
   await pressControl('Delete');
 
-  await pressControl(/^Today's promises/);
-
-  expect(screen.getAllByRole('img', { name: /0 of 2/ })).toHaveLength(6);
+  expect(screen.getAllByRole('radio', { name: /0 of 2/ })).toHaveLength(6);
 });
 
 test('the last weekday cannot be cleared', async () => {
   await openHabits(createPromiseApi(buildPromise({ repeatDays: [7] })));
-  await pressControl(/Stretch/);
+  await openEditor();
 
   await pressControl('Sunday', 'checkbox');
 
@@ -178,7 +182,7 @@ test('the last weekday cannot be cleared', async () => {
 
 test('switching to Once and back keeps the weekdays', async () => {
   await openHabits(createPromiseApi(buildPromise({ repeatDays: [7] })));
-  await pressControl(/Stretch/);
+  await openEditor();
 
   await pressControl('Once', 'radio');
   await pressControl('Repeat', 'radio');
@@ -198,9 +202,44 @@ test('closing the Paywall returns to the editor with its unsaved input', async (
 
 test('saving an untouched promise writes nothing', async () => {
   const { api } = await openHabits(createPromiseApi(buildPromise()));
-  await pressControl(/Stretch/);
+  await openEditor();
 
   await pressControl('Save');
 
   expect(api.requests.filter(({ url }) => url.includes('/promises/'))).toEqual([]);
+});
+
+test('an any-time promise is saved without an alarm', async () => {
+  const { api } = await openHabits();
+  await startNewPromise();
+
+  await pressControl('Any time', 'radio');
+  await pressControl('Save');
+
+  expect(api.listRecords('promises')).toMatchObject([{ isAnyTime: true, alarm: false }]);
+});
+
+test('a weekly target is saved with every weekday', async () => {
+  const { api } = await openHabits();
+  await startNewPromise();
+  await pressControl('Sunday', 'checkbox');
+
+  await pressControl('Per week', 'radio');
+  await pressControl('2', 'radio');
+  await pressControl('Save');
+
+  expect(api.listRecords('promises')).toMatchObject([
+    { timesPerWeek: 2, repeatDays: [1, 2, 3, 4, 5, 6, 7] },
+  ]);
+});
+
+test('giving an any-time promise a time schedules its alarm', async () => {
+  const promise = buildPromise({ isAnyTime: true, alarm: false });
+  const { push } = await openHabits(createPromiseApi(promise));
+  await openEditor();
+
+  await pressControl('At a time', 'radio');
+  await pressControl('Save');
+
+  expect(push.listPending()).toHaveLength(1);
 });

@@ -6,7 +6,7 @@ import type { DailyPromise } from '@/domain/promises/promises';
 import type { PromiseHistory } from '@/domain/promises/streaks';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
-import { useToday } from '@/hooks/useClock';
+import { useCalendarDate } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
@@ -15,7 +15,7 @@ import { useServices } from '@/services/services';
 export function useGetPromiseHistory(): (promise: DailyPromise) => PromiseHistory {
   const checks = useRecords('promiseChecks');
   const firstWeekday = useAccount((account) => account.firstWeekday);
-  const today = useToday();
+  const today = useCalendarDate();
   return useCallback(
     (promise) => previewHistory(promise, checks, { firstWeekday, today }),
     [checks, firstWeekday, today],

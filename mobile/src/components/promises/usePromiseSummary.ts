@@ -5,7 +5,7 @@ import { isTargetReached, type WeekProgress } from '@/domain/promises/streaks';
 import { joinDetails } from '@/domain/text';
 import { EVERY_WEEKDAY, listWeekdaysFrom } from '@/domain/weekdays';
 import { useAccount } from '@/hooks/useAccount';
-import { useToday } from '@/hooks/useClock';
+import { useCalendarDate } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 
 const WORKDAYS = [1, 2, 3, 4, 5];
@@ -15,7 +15,7 @@ export function usePromiseSummary() {
   const { t } = useTranslation();
   const { formatRelativeDate, formatWallTime, formatWeekday } = useFormat();
   const firstWeekday = useAccount((account) => account.firstWeekday);
-  const today = useToday();
+  const today = useCalendarDate();
 
   function describeDays({ repeatDays, startDate, timesPerWeek }: PromiseFields): string {
     const isExactly = (weekdays: number[]) => weekdays.join() === repeatDays.join();

@@ -2,11 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 
 import { getLocalDate, shiftDate, type LocalDate } from '../dates';
 import { isDateSettled } from '../promises/checks';
-import {
-  getActiveMission,
-  type DailyPromise,
-  type PromiseCheck,
-} from '../promises/promises';
+import { getActiveMission, type DailyPromise, type PromiseCheck } from '../promises/promises';
 import { isPromiseDue } from '../promises/schedules';
 import { resolveWallTime } from '../wallTime';
 

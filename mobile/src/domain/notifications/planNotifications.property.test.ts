@@ -53,7 +53,7 @@ function generateInputs(maxPromiseCount: number): fc.Arbitrary<PlanInput> {
         promises,
         checks,
         firstWeekday: 1,
-hasMissionFeature: true,
+        hasMissionFeature: true,
         activeFast: undefined,
         fastingStartTime: '20:00',
         pendingAlerts: [],

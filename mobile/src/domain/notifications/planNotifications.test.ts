@@ -13,7 +13,7 @@ function planTriggers(kind: NotificationData['kind'], overrides: Partial<PlanInp
     promises: [],
     checks: [],
     firstWeekday: 1,
-hasMissionFeature: true,
+    hasMissionFeature: true,
     activeFast: undefined,
     fastingStartTime: null,
     pendingAlerts: [],

@@ -37,7 +37,11 @@ export function getStreak(history: PromiseHistory, date: LocalDate): number {
 }
 
 /** Returns `history` with a check on `date` and its streak. Later checks are not recounted. */
-export function addCheck(history: PromiseHistory, date: LocalDate, isRest: boolean): PromiseHistory {
+export function addCheck(
+  history: PromiseHistory,
+  date: LocalDate,
+  isRest: boolean,
+): PromiseHistory {
   const checks = new Map(history.checks).set(date, { isRest, streak: 0 });
   const streak = countStreak({ ...history, checks }, date);
   return { ...history, checks: checks.set(date, { isRest, streak }) };
@@ -83,7 +87,11 @@ function countEarlierWeeks(history: PromiseHistory, date: LocalDate): number {
   if (!lastDate || !isWeekly(history.schedules, lastDate)) return 0;
   const lastWeekStart = getWeekStart(history, lastDate);
   if (countDaysBetween(lastWeekStart, date) >= RETAINED_DAY_COUNT) return 0;
-  for (let end = shiftDate(weekStart, -1); end >= lastWeekStart; end = shiftDate(end, -daysInWeek)) {
+  for (
+    let end = shiftDate(weekStart, -1);
+    end >= lastWeekStart;
+    end = shiftDate(end, -daysInWeek)
+  ) {
     if (!isWeekKept(history, end) && !isTargetReached(getWeekProgress(history, end))) return 0;
   }
   return getStreak(history, lastDate);

@@ -112,7 +112,6 @@ export const cycle = defineMessages({
       message:
         'Log your period to see your phase, your fertile days and when the next one is likely.',
       action: 'Turn on cycle tracking',
-      short: 'Tap to start tracking',
     },
   },
   es: {
@@ -226,7 +225,6 @@ export const cycle = defineMessages({
       message:
         'Registra tu periodo para ver tu fase, tus días fértiles y cuándo llegará el próximo.',
       action: 'Activar el seguimiento',
-      short: 'Toca para activarlo',
     },
   },
   ko: {
@@ -324,7 +322,6 @@ export const cycle = defineMessages({
       title: '생리 주기를 기록해 보세요',
       message: '생리를 기록하면 현재 단계와 가임기, 다음 예정일을 볼 수 있어요.',
       action: '주기 기록 켜기',
-      short: '눌러서 시작하기',
     },
   },
   ja: {
@@ -423,7 +420,6 @@ export const cycle = defineMessages({
       title: '生理周期を記録しましょう',
       message: '生理を記録すると、今の時期や妊娠可能期、次の予定日がわかります。',
       action: '周期の記録をオンにする',
-      short: 'タップして始める',
     },
   },
 });

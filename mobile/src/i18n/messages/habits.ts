@@ -2,7 +2,14 @@ import { defineMessages } from '../defineMessages';
 
 export const habits = defineMessages({
   en: {
-    stages: { first: 'A new day', free: 'A free day', dawn: 'First light', rising: 'On the rise', nearlyUp: 'Nearly up', up: "The sun's up" },
+    stages: {
+      first: 'A new day',
+      free: 'A free day',
+      dawn: 'First light',
+      rising: 'On the rise',
+      nearlyUp: 'Nearly up',
+      up: "The sun's up",
+    },
     firstHint: 'Keep a promise and the sun comes up',
     nothingDue: 'Nothing due',
     keptToday: '{{keptCount}} of {{dueCount}} kept today',
@@ -16,7 +23,14 @@ export const habits = defineMessages({
     ideas: { stretch: 'Stretch for 5 minutes', walk: 'Go for a walk', bed: 'Wind down for bed' },
   },
   es: {
-    stages: { first: 'Un nuevo día', free: 'Día libre', dawn: 'Primera luz', rising: 'Amaneciendo', nearlyUp: 'Ya casi sale', up: 'Salió el sol' },
+    stages: {
+      first: 'Un nuevo día',
+      free: 'Día libre',
+      dawn: 'Primera luz',
+      rising: 'Amaneciendo',
+      nearlyUp: 'Ya casi sale',
+      up: 'Salió el sol',
+    },
     firstHint: 'Cumple una promesa y saldrá el sol',
     nothingDue: 'Nada pendiente',
     keptToday: 'Hoy llevas {{keptCount}} de {{dueCount}}',
@@ -30,7 +44,14 @@ export const habits = defineMessages({
     ideas: { stretch: 'Estirar 5 minutos', walk: 'Salir a caminar', bed: 'Prepararme para dormir' },
   },
   ko: {
-    stages: { first: '새로운 하루', free: '여유로운 하루', dawn: '동트는 중', rising: '해가 떠올라요', nearlyUp: '거의 다 떴어요', up: '해가 떴어요' },
+    stages: {
+      first: '새로운 하루',
+      free: '여유로운 하루',
+      dawn: '동트는 중',
+      rising: '해가 떠올라요',
+      nearlyUp: '거의 다 떴어요',
+      up: '해가 떴어요',
+    },
     firstHint: '약속을 지키면 해가 떠올라요',
     nothingDue: '꼭 할 일은 없어요',
     keptToday: '오늘 {{dueCount}}개 중 {{keptCount}}개 지킴',
@@ -44,7 +65,14 @@ export const habits = defineMessages({
     ideas: { stretch: '5분 스트레칭', walk: '산책하기', bed: '잘 준비하기' },
   },
   ja: {
-    stages: { first: '新しい一日', free: 'のんびりの日', dawn: '夜明け', rising: '日の出', nearlyUp: 'あと少し', up: '日が昇りました' },
+    stages: {
+      first: '新しい一日',
+      free: 'のんびりの日',
+      dawn: '夜明け',
+      rising: '日の出',
+      nearlyUp: 'あと少し',
+      up: '日が昇りました',
+    },
     firstHint: '約束を守ると日が昇ります',
     nothingDue: '予定はありません',
     keptToday: '今日は{{dueCount}}件中{{keptCount}}件達成',

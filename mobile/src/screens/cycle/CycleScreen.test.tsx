@@ -94,7 +94,9 @@ describe('the outlook', () => {
   });
 
   test('tracking can be switched on from the screen', async () => {
-    await openCycle(createApi(null, { profile: buildProfile() }));
+    const { api } = await openCycle(createApi(null));
+    api.updateAccount({ profile: buildProfile() });
+    await advanceTime(1000);
 
     await pressControl('Turn on cycle tracking');
 

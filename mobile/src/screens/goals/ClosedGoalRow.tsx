@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { GOAL_DAY_COUNT } from '@/api/generated/constants';
-import { GoalDaysSheet } from '@/components/goals/GoalDaysSheet';
 import { GOAL_APPEARANCES } from '@/components/goals/goalAppearances';
+import { GoalDaysSheet } from '@/components/goals/GoalDaysSheet';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column, Row } from '@/components/ui/Stack';

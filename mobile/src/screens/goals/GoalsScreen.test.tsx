@@ -79,7 +79,7 @@ test('an offline entry meets its goal at once', async () => {
   await pressControl('Quick add');
   await pressControl('+1 glass');
 
-  expect(screen.getByText('Done for today', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.getByText('1 of 1 kept today', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test("a week older than the device's records shows the server's metrics", async () => {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { GoalDaysSheet } from '@/components/goals/GoalDaysSheet';
 import { GOAL_APPEARANCES } from '@/components/goals/goalAppearances';
+import { GoalDaysSheet } from '@/components/goals/GoalDaysSheet';
 import { useGoalText } from '@/components/goals/useGoalText';
 import { useToggleCheckIn } from '@/components/goals/useGoalWrites';
 import { WeekDots } from '@/components/goals/WeekDots';

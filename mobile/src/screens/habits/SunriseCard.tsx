@@ -62,7 +62,12 @@ export function SunriseCard({ habits, day, onSelect }: SunriseCardProps) {
           <Text variant="label">{describeDay()}</Text>
         </Column>
       </Column>
-      <WeekRings days={habits.week} today={today.date} selectedDate={day.date} onSelect={onSelect} />
+      <WeekRings
+        days={habits.week}
+        today={today.date}
+        selectedDate={day.date}
+        onSelect={onSelect}
+      />
     </Card>
   );
 }

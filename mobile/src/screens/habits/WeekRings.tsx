@@ -31,6 +31,7 @@ export function WeekRings({ days, today, selectedDate, onSelect }: WeekRingsProp
       {days.map((day) => {
         const { date, keptCount, dueCount } = day;
         const isSelected = date === selectedDate;
+        const initial = formatDate(date, { weekday: 'narrow' });
         const ring = (
           <ProgressRing area="goal" size="sm" progress={getKeptRatio(day)}>
             <Column
@@ -44,12 +45,14 @@ export function WeekRings({ days, today, selectedDate, onSelect }: WeekRingsProp
                 align="center"
                 maxFontSizeMultiplier={1.2}
               >
-                {formatDate(date, { weekday: 'narrow' })}
+                {initial}
               </Text>
             </Column>
           </ProgressRing>
         );
-        const counts = dueCount ? t('habits.kept', { keptCount, dueCount }) : t('habits.nothingDue');
+        const counts = dueCount
+          ? t('habits.kept', { keptCount, dueCount })
+          : t('habits.nothingDue');
         return date > today ? (
           <Column key={date} aria-hidden style={styles.slot}>
             {ring}

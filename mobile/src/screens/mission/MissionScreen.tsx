@@ -64,7 +64,13 @@ function MissionContent({ promise, date }: { promise: DailyPromise; date: LocalD
   const missionState = useMissionState(promise, date);
   const Mission = MISSION_COMPONENTS[promise.mission];
   if (getDayStatus(history, date) === 'done') {
-    return <MissionSuccess title={promise.title} streak={getStreak(history, date)} isWeekly={isWeekly(promise, date)} />;
+    return (
+      <MissionSuccess
+        title={promise.title}
+        streak={getStreak(history, date)}
+        isWeekly={isWeekly(promise, date)}
+      />
+    );
   }
   if (missionState === 'expired') return <MissionExpired title={promise.title} />;
   return (

@@ -32,7 +32,11 @@ export function MissionSuccess({ title, streak, isWeekly }: MissionSuccessProps)
           </Text>
         </Column>
         {streak > 1 && (
-          <Badge icon="fire" area="weight" label={t(isWeekly ? 'promises.weekStreak' : 'promises.streak', { count: streak })} />
+          <Badge
+            icon="fire"
+            area="weight"
+            label={t(isWeekly ? 'promises.weekStreak' : 'promises.streak', { count: streak })}
+          />
         )}
       </Column>
       <Button label={t('common.done')} tone="goal" onPress={navigation.goBack} />

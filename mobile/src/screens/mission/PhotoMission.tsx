@@ -11,6 +11,10 @@ import { MathMission } from './MathMission';
 import { PhraseMission } from './PhraseMission';
 
 const ALTERNATIVES = ['math', 'phrase'] as const;
+const ALTERNATIVE_ICONS = {
+  math: 'calculator-variant-outline',
+  phrase: 'keyboard-outline',
+} as const;
 
 export function PhotoMission({ onSuccess }: { onSuccess(): void }) {
   const { t } = useTranslation();
@@ -47,7 +51,7 @@ export function PhotoMission({ onSuccess }: { onSuccess(): void }) {
         <Button
           key={mission}
           label={t(`missions.photo.alternatives.${mission}`)}
-          icon={MISSION_ICONS[mission]}
+          icon={ALTERNATIVE_ICONS[mission]}
           variant="outlined"
           tone="goal"
           onPress={() => setAlternative(mission)}

@@ -11,7 +11,7 @@ async function openProposals(isReachable = true) {
   await renderApp(api);
   await pressControl('Habits', 'tab');
   api.isReachable = isReachable;
-  await pressControl('Pick next 7 days');
+  await pressControl('Pick your first goals');
   return api;
 }
 

@@ -38,6 +38,7 @@ export function MonthCard({ today, selectedDate, onSelect, ...tracked }: MonthCa
   const keptCount = listDates(month).filter(
     (date) => getDayStatus(history, date) === 'done',
   ).length;
+  const title = capitalizeText(formatDate(month.start, { year: 'numeric', month: 'long' }));
   const isComplete = firstKnownDate === month.start;
 
   return (
@@ -46,7 +47,7 @@ export function MonthCard({ today, selectedDate, onSelect, ...tracked }: MonthCa
         <Row>
           <Column grow aria-live="polite">
             <Text variant="heading" role="heading">
-              {capitalizeText(formatDate(month.start, { year: 'numeric', month: 'long' }))}
+              {title}
             </Text>
             <Text variant="caption" tone="textMuted">
               {isComplete
@@ -79,7 +80,7 @@ export function MonthCard({ today, selectedDate, onSelect, ...tracked }: MonthCa
           onSelect={onSelect}
         />
       </Card>
-      {isLocked && <UpgradeNotice area="goal" title={t('errors.history_locked')} />}
+      {isLocked && <UpgradeNotice area="goal" title={t('promises.month.partial')} message={t('errors.history_locked')} />}
       {failure && (
         <Notice icon="cloud-off-outline" area="goal" title={formatFailure(failure)}>
           <Button label={t('common.retry')} tone="goal" isCompact onPress={retry} />

@@ -27,6 +27,7 @@ interface MonthGridProps {
 
 export function MonthGrid({ month, history, knownDates, selectedDate, onSelect }: MonthGridProps) {
   const { formatWeekday } = useFormat();
+  const formatInitial = (weekday: number) => formatWeekday(weekday, 'narrow');
   const weekdays = listWeekdaysFrom(history.firstWeekday);
   const firstWeek = getPeriodRange('week', month.start, history.firstWeekday);
   const getStatus = (date: LocalDate) =>
@@ -36,7 +37,7 @@ export function MonthGrid({ month, history, knownDates, selectedDate, onSelect }
       {weekdays.map((weekday) => (
         <View key={weekday} aria-hidden style={styles.slot}>
           <Text variant="caption" tone="textMuted" align="center">
-            {formatWeekday(weekday, 'narrow')}
+            {formatInitial(weekday)}
           </Text>
         </View>
       ))}

@@ -23,11 +23,18 @@ export function StreakCard({ promise, history, today }: TrackedPromise & { today
   return (
     <Card area="goal">
       <Row gap="md">
-        <IconBadge icon={count > 0 ? 'fire' : 'sprout'} area={count > 0 ? 'weight' : 'goal'} size="md" />
+        <IconBadge
+          icon={count > 0 ? 'fire' : 'sprout'}
+          area={count > 0 ? 'weight' : 'goal'}
+          size="md"
+        />
         <Column grow>
           <Text variant="subtitle">{count > 0 ? streakText : t('promises.noStreak')}</Text>
           <Text variant="label" weight="regular" tone="textMuted">
-            {joinDetails([describeSchedule(promise), !promise.active && t('promises.groups.paused')])}
+            {joinDetails([
+              describeSchedule(promise),
+              !promise.active && t('promises.groups.paused'),
+            ])}
           </Text>
         </Column>
       </Row>

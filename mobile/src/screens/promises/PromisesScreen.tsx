@@ -21,7 +21,7 @@ import {
   type DailyPromise,
 } from '@/domain/promises/promises';
 import { isPromiseDue } from '@/domain/promises/schedules';
-import { useToday } from '@/hooks/useClock';
+import { useCalendarDate } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
 
@@ -41,7 +41,7 @@ function getGroup(promise: DailyPromise, today: LocalDate): (typeof GROUPS)[numb
 export function PromisesScreen() {
   const { t } = useTranslation();
   const { deleteWithUndo } = useWrites();
-  const today = useToday();
+  const today = useCalendarDate();
   const getHistory = useGetPromiseHistory();
   const promises = sortByTime(useRecords('promises'));
   const sections = GROUPS.map((group) => ({
@@ -71,7 +71,9 @@ export function PromisesScreen() {
           {members.map((promise) => (
             <SwipeRow key={promise.id} onDelete={() => deleteWithUndo('promises', promise)}>
               <PromiseRow promise={promise} history={getHistory(promise)} date={today} showsDays />
-{promise.repeatDays.length > 0 && <RecentDays history={getHistory(promise)} today={today} />}
+              {promise.repeatDays.length > 0 && (
+                <RecentDays history={getHistory(promise)} today={today} />
+              )}
             </SwipeRow>
           ))}
         </Section>

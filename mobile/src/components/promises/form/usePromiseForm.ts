@@ -19,7 +19,7 @@ import {
 import { getWallTime, resolveWallTime } from '@/domain/wallTime';
 import { EVERY_WEEKDAY } from '@/domain/weekdays';
 import { useAccount } from '@/hooks/useAccount';
-import { useToday } from '@/hooks/useClock';
+import { useCalendarDate } from '@/hooks/useClock';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useRecord, useRecords } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
@@ -29,7 +29,9 @@ import { closeSheet } from '@/stores/overlays';
 export interface PromiseFormProps {
   promise?: DailyPromise;
   /** The initial values of a new promise. */
-  defaults?: Partial<Pick<PromiseFields, 'title' | 'time' | 'isAnyTime' | 'repeatDays' | 'timesPerWeek' | 'goalId'>>;
+  defaults?: Partial<
+    Pick<PromiseFields, 'title' | 'time' | 'isAnyTime' | 'repeatDays' | 'timesPerWeek' | 'goalId'>
+  >;
   /** The unsaved input of an earlier form for the same promise. */
   draft?: FormValues;
 }
@@ -41,7 +43,7 @@ export function usePromiseForm({ promise, defaults, draft }: PromiseFormProps) {
   const { clock, device } = useServices();
   const writes = useWrites();
   const timezone = useAccount((account) => account.timezone);
-  const today = useToday();
+  const today = useCalendarDate();
   // The id is fixed when the form opens, so a double tap on Save writes one promise.
   const [initial] = useState<PromiseFields>(() => ({
     id: device.createUuid(),
@@ -81,7 +83,12 @@ export function usePromiseForm({ promise, defaults, draft }: PromiseFormProps) {
 
   async function savePromise(values: FormValues): Promise<void> {
     const { date, ...editedFields } = values;
-    const edited = { ...initial, ...editedFields, alarm: hasAlarm(values), startDate: chooseStartDate(values) };
+    const edited = {
+      ...initial,
+      ...editedFields,
+      alarm: hasAlarm(values),
+      startDate: chooseStartDate(values),
+    };
     if (promise && writes.isUntouched<'promises'>(initial, edited)) return closeSheet();
     if (promise && !(await writes.confirmOverwrite('promises', promise))) return;
     const fields = applyPromiseChange(
@@ -114,7 +121,7 @@ function usePromiseSchema(initial: PromiseFields, isNew: boolean) {
   const { clock } = useServices();
   const { buildTextSchema } = useFieldSchemas();
   const timezone = useAccount((account) => account.timezone);
-  const today = useToday();
+  const today = useCalendarDate();
   const promises = useRecords('promises');
   return z
     .object({
@@ -140,7 +147,11 @@ function usePromiseSchema(initial: PromiseFields, isNew: boolean) {
     )
     .refine(
       (values) =>
-        canScheduleAlarm({ ...initial, ...values, alarm: hasAlarm(values), startDate: values.date }, promises, today),
+        canScheduleAlarm(
+          { ...initial, ...values, alarm: hasAlarm(values), startDate: values.date },
+          promises,
+          today,
+        ),
       { path: ['alarm'], message: t('promises.form.tooManyAlarms') },
     );
 }

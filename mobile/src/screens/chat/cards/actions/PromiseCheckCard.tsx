@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { getCheckState, isBackfillExpired } from '@/domain/promises/checks';
 import { isWeekly } from '@/domain/promises/schedules';
 import { joinDetails } from '@/domain/text';
-import { useToday } from '@/hooks/useClock';
+import { useCalendarDate } from '@/hooks/useClock';
 import { useRecord } from '@/hooks/useRecords';
 
 import { ActionCard } from './ActionCard';
@@ -20,7 +20,7 @@ export function PromiseCheckCard({ card }: { card: Schemas['PromiseCheckCard'] }
   const { t } = useTranslation();
   const navigation = useNavigation();
   const saveCheck = useSaveCheck();
-  const isExpired = isBackfillExpired(date, useToday());
+  const isExpired = isBackfillExpired(date, useCalendarDate());
   const promise = useRecord('promises', promiseId);
   const check = useRecord('promiseChecks', card.checkId);
   const missionState = useMissionState(promise, date);
@@ -39,7 +39,8 @@ export function PromiseCheckCard({ card }: { card: Schemas['PromiseCheckCard'] }
     }
     if (check && checkState === 'done') {
       const streakKey = isWeekly(livePromise, date) ? 'promises.weekStreak' : 'chatActions.streak';
-      const state = check.streak > 1 ? t(streakKey, { count: check.streak }) : t('chatActions.done');
+      const state =
+        check.streak > 1 ? t(streakKey, { count: check.streak }) : t('chatActions.done');
       return { icon: 'check-bold', state, button: undo } as const;
     }
     if (card.outcome === 'not_due') {

@@ -54,6 +54,7 @@ test('Undo unchecks a completed promise', async () => {
     ...buildSyncColumns(),
     ...check,
     id: checkId,
+    isRest: false,
     doneAt: NOW,
     streak: 3,
   });

@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native';
+
+import { InMemoryApi } from '@dev/fakes/inMemoryApi';
+import { buildAccount, buildPromise, buildPromiseCheck, buildWater, TODAY } from '@test/builders';
+import { buildGoal } from '@test/goalBuilders';
+import { createPromiseApi } from '@test/promises';
+import { pressControl, renderApp } from '@test/renderApp';
+
+const YESTERDAY = '2027-01-09';
+const EARLIER = '2027-01-10T08:00:00.000Z';
+
+async function openHabits(api: InMemoryApi): Promise<void> {
+  await renderApp(api);
+  await pressControl('Habits', 'tab');
+}
+
+test('promises and goals count together', async () => {
+  const api = createPromiseApi(buildPromise());
+  api.storeRecord('goals', buildGoal());
+  await openHabits(api);
+
+  await pressControl('Stretch', 'checkbox');
+
+  expect(screen.getByText('1 of 2 kept today')).toBeOnTheScreen();
+});
+
+test('a rest day and an open weekly promise do not hold the sun back', async () => {
+  const resting = buildPromise({ title: 'Run' });
+  const weekly = buildPromise({ title: 'Swim', timesPerWeek: 3 });
+  const api = createPromiseApi(buildPromise(), resting, weekly);
+  api.storeRecord('promiseChecks', buildPromiseCheck(resting, { doneAt: null, isRest: true }));
+  await openHabits(api);
+
+  await pressControl('Stretch', 'checkbox');
+
+  expect(screen.getByText("The sun's up")).toBeOnTheScreen();
+});
+
+test('an offline backfill joins the streak', async () => {
+  const promise = buildPromise();
+  const api = createPromiseApi(promise);
+  api.storeRecord('promiseChecks', buildPromiseCheck(promise, { date: '2027-01-08', streak: 40 }));
+  api.storeRecord('promiseChecks', buildPromiseCheck(promise, { updatedAt: EARLIER }));
+  await openHabits(api);
+  api.isReachable = false;
+
+  await pressControl(/January 9/, 'radio');
+  await pressControl('Stretch', 'checkbox');
+  await pressControl(/January 10/, 'radio');
+
+  expect(screen.getByLabelText('42 days in a row')).toBeOnTheScreen();
+});
+
+test("yesterday's mission cannot be backfilled", async () => {
+  const api = createPromiseApi(buildPromise({ mission: 'math' }));
+  await openHabits(api);
+  await pressControl(/January 9/, 'radio');
+
+  await pressControl('Stretch', 'checkbox');
+
+  expect(screen.getByText('A mission counts only on its own day.')).toBeOnTheScreen();
+  expect(api.listRecords('promiseChecks')).toEqual([]);
+});
+
+test("a goal's earlier day is checked in from its ring", async () => {
+  const api = createPromiseApi();
+  api.storeRecord('goals', buildGoal({ startDate: YESTERDAY }));
+  await openHabits(api);
+
+  await pressControl(/January 9/, 'radio');
+  await pressControl('Drink 8 glasses a day', 'checkbox');
+
+  expect(api.listRecords('goalCheckIns')).toMatchObject([{ date: YESTERDAY, met: true }]);
+});
+
+test('a tap on a goal that the entries met writes no miss', async () => {
+  const api = createPromiseApi();
+  api.storeRecord('goals', buildGoal());
+  api.storeRecord('water', buildWater({ glasses: 8 }));
+  await openHabits(api);
+
+  await pressControl('Drink 8 glasses a day', 'checkbox');
+
+  expect(api.listRecords('goalCheckIns')).toEqual([]);
+});
+
+test("a goal's row also keeps its reminder", async () => {
+  const goal = buildGoal();
+  const api = createPromiseApi(buildPromise({ title: 'Drink 8 glasses a day', goalId: goal.id }));
+  api.storeRecord('goals', goal);
+  await openHabits(api);
+
+  await pressControl('Drink 8 glasses a day', 'checkbox');
+
+  expect(api.listRecords('promiseChecks')).toMatchObject([{ date: TODAY, streak: 1 }]);
+});
+
+test('an idea of the first visit becomes a promise in two taps', async () => {
+  const api = createPromiseApi();
+  await openHabits(api);
+
+  await pressControl(/Go for a walk/);
+  await pressControl('Save');
+
+  expect(api.listRecords('promises')).toMatchObject([{ title: 'Go for a walk', timesPerWeek: 3 }]);
+});
+
+test('a topic that is not tracked has no tile', async () => {
+  await openHabits(new InMemoryApi(buildAccount({ fastingTracking: false })));
+
+  expect(screen.queryByText(/^(Fasting|Cycle)$/)).toBeNull();
+});
