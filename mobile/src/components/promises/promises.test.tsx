@@ -238,7 +238,7 @@ test('giving an any-time promise a time schedules its alarm', async () => {
   const { push } = await openHabits(createPromiseApi(promise));
   await openEditor();
 
-  await pressControl('At a time', 'radio');
+  await pressControl('Set a time', 'radio');
   await pressControl('Save');
 
   expect(push.listPending()).toHaveLength(1);

@@ -10,7 +10,7 @@ export const habits = defineMessages({
       nearlyUp: 'Nearly up',
       up: "The sun's up",
     },
-    firstHint: 'Keep a promise and the sun comes up',
+    firstHint: 'Keep a promise to raise the sun',
     nothingDue: 'Nothing due',
     keptToday: '{{keptCount}} of {{dueCount}} kept today',
     kept: '{{keptCount}} of {{dueCount}} kept',

@@ -32,7 +32,7 @@ export const promises = defineMessages({
     states: {
       done: 'Kept',
       rest: 'Rest day',
-      open: 'Not kept',
+      open: 'Not kept', pending: 'Not yet',
     },
     month: {
       kept_one: 'Kept on {{count}} day',
@@ -55,7 +55,7 @@ export const promises = defineMessages({
       timesPerWeek: 'Times a week',
       weeklyHint: '{{days}}, on any days. The streak counts weeks.',
       when: 'When',
-      fixedTime: 'At a time',
+      fixedTime: 'Set a time',
       once: 'Once',
       alarm: 'Alarm',
       mission: 'Mission',
@@ -98,7 +98,7 @@ export const promises = defineMessages({
     states: {
       done: 'Cumplida',
       rest: 'Descanso',
-      open: 'Sin cumplir',
+      open: 'Sin cumplir', pending: 'Aún no',
     },
     month: {
       kept_one: 'Cumplida {{count}} día',
@@ -159,7 +159,7 @@ export const promises = defineMessages({
     states: {
       done: '지킴',
       rest: '쉬는 날',
-      open: '안 함',
+      open: '안 함', pending: '아직',
     },
     month: {
       kept_other: '{{count}}일 지켰어요',
@@ -219,7 +219,7 @@ export const promises = defineMessages({
     states: {
       done: '達成',
       rest: '休息日',
-      open: '未達成',
+      open: '未達成', pending: 'まだ',
     },
     month: {
       kept_other: '{{count}}日達成',

@@ -28,6 +28,12 @@ export function DayEditor({ promise, history, date, today }: DayEditorProps) {
   const isExpired = isBackfillExpired(date, today);
   const title = capitalizeText(formatRelativeDate(date, today));
 
+  const labels = {
+    done: t('promises.states.done'),
+    rest: t('promises.states.rest'),
+    open: t(date === today ? 'promises.states.pending' : 'promises.states.open'),
+  };
+
   function getHint(): string {
     if (isExpired) return t('errors.backfill_expired');
     if (status === 'off') return t('chatActions.notDue');
@@ -45,7 +51,7 @@ export function DayEditor({ promise, history, date, today }: DayEditorProps) {
       {!isExpired && status !== 'off' && (
         <SegmentedControl
           label={title}
-          options={STATES.map((value) => ({ value, label: t(`promises.states.${value}`) }))}
+          options={STATES.map((value) => ({ value, label: labels[value] }))}
           value={status === 'optional' ? 'open' : status}
           onChange={changeCheck}
         />

@@ -16,16 +16,17 @@ import { useToneColor } from '@/theme/theme';
 export function StreakCard({ promise, history, today }: TrackedPromise & { today: LocalDate }) {
   const { t } = useTranslation();
   const { describeSchedule, describeWeek } = usePromiseSummary();
-  const color = useToneColor('goal');
   const count = getStreak(history, today);
+  const area = count > 0 ? 'weight' : 'goal';
+  const color = useToneColor(area);
   const week = isWeekly(promise, today) ? getWeekProgress(history, today) : null;
   const streakText = t(week ? 'promises.weekStreak' : 'promises.streak', { count });
   return (
-    <Card area="goal">
+    <Card area={area}>
       <Row gap="md">
         <IconBadge
           icon={count > 0 ? 'fire' : 'sprout'}
-          area={count > 0 ? 'weight' : 'goal'}
+          area={area}
           size="md"
         />
         <Column grow>

@@ -23,10 +23,10 @@ export function SunriseScene({ progress, treeCount }: { progress: number; treeCo
   return (
     <View style={StyleSheet.absoluteFill} aria-hidden>
       <LinearGradient colors={dawn.gradient} style={StyleSheet.absoluteFill} />
-      <Layer progress={animatedProgress} hiddenAt={0} visibleAt={0.85}>
+      <Layer progress={animatedProgress} hiddenAt={0.1} visibleAt={0.7}>
         <LinearGradient colors={day.gradient} style={StyleSheet.absoluteFill} />
       </Layer>
-      <Layer progress={animatedProgress} hiddenAt={0.6} visibleAt={0}>
+      <Layer progress={animatedProgress} hiddenAt={0.35} visibleAt={0}>
         <Stars />
       </Layer>
       <Sun progress={animatedProgress} />
@@ -39,7 +39,7 @@ export function SunriseScene({ progress, treeCount }: { progress: number; treeCo
       <View style={StyleSheet.absoluteFill}>
         <Hills sky={dawn} treeCount={treeCount} />
       </View>
-      <Layer progress={animatedProgress} hiddenAt={0} visibleAt={0.7}>
+      <Layer progress={animatedProgress} hiddenAt={0} visibleAt={0.4}>
         <Hills sky={day} treeCount={treeCount} />
       </Layer>
     </View>
