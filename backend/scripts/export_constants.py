@@ -12,8 +12,8 @@ from app.domain.chat import memories
 from app.domain.entries import workout_energy
 from app.domain.foods import saved_foods
 from app.domain.goals import goals
-from app.domain.queries.queries import CALORIE_METRICS
 from app.domain.habits import promises
+from app.domain.queries.queries import CALORIE_METRICS
 from app.domain.strength import exercises, sets
 from app.domain.sync import records, retention
 from app.locales import crisis, legal, queries
@@ -63,7 +63,6 @@ SHARED_CONSTANTS = {
     "MIN_YEAR": limits.MIN_YEAR,
     "MIN_HEALTHY_BMI": calorie_target.MIN_HEALTHY_BMI,
     "MIN_TARGET_KCAL": calorie_target.MIN_TARGET_KCAL,
-    "MIN_YEAR": MIN_YEAR,
     "MISSION_GRACE_PERIOD_MS": promises.MISSION_GRACE_PERIOD // timedelta(milliseconds=1),
     "ML_PER_FLUID_OUNCE": units.ML_PER_FLUID_OUNCE,
     "PRIVACY_EFFECTIVE_DATE": legal.PRIVACY_POLICY.effective_date.isoformat(),

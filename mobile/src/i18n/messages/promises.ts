@@ -32,7 +32,8 @@ export const promises = defineMessages({
     states: {
       done: 'Kept',
       rest: 'Rest day',
-      open: 'Not kept', pending: 'Not yet',
+      open: 'Not kept',
+      pending: 'Not yet',
     },
     month: {
       kept_one: 'Kept on {{count}} day',
@@ -98,7 +99,8 @@ export const promises = defineMessages({
     states: {
       done: 'Cumplida',
       rest: 'Descanso',
-      open: 'Sin cumplir', pending: 'Aún no',
+      open: 'Sin cumplir',
+      pending: 'Aún no',
     },
     month: {
       kept_one: 'Cumplida {{count}} día',
@@ -159,7 +161,8 @@ export const promises = defineMessages({
     states: {
       done: '지킴',
       rest: '쉬는 날',
-      open: '안 함', pending: '아직',
+      open: '안 함',
+      pending: '아직',
     },
     month: {
       kept_other: '{{count}}일 지켰어요',
@@ -219,7 +222,8 @@ export const promises = defineMessages({
     states: {
       done: '達成',
       rest: '休息日',
-      open: '未達成', pending: 'まだ',
+      open: '未達成',
+      pending: 'まだ',
     },
     month: {
       kept_other: '{{count}}日達成',

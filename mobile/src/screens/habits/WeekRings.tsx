@@ -26,12 +26,13 @@ export function WeekRings({ days, today, selectedDate, onSelect }: WeekRingsProp
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { colors } = useTheme();
+  const formatInitial = (date: LocalDate) => formatDate(date, { weekday: 'narrow' });
   return (
     <Row role="radiogroup" aria-label={t('habits.days')} style={styles.row}>
       {days.map((day) => {
         const { date, keptCount, dueCount } = day;
         const isSelected = date === selectedDate;
-        const initial = formatDate(date, { weekday: 'narrow' });
+        const initial = formatInitial(date);
         const ring = (
           <ProgressRing area="goal" size="sm" progress={getKeptRatio(day)}>
             <Column

@@ -80,7 +80,13 @@ export function MonthCard({ today, selectedDate, onSelect, ...tracked }: MonthCa
           onSelect={onSelect}
         />
       </Card>
-      {isLocked && <UpgradeNotice area="goal" title={t('promises.month.partial')} message={t('errors.history_locked')} />}
+      {isLocked && (
+        <UpgradeNotice
+          area="goal"
+          title={t('promises.month.partial')}
+          message={t('errors.history_locked')}
+        />
+      )}
       {failure && (
         <Notice icon="cloud-off-outline" area="goal" title={formatFailure(failure)}>
           <Button label={t('common.retry')} tone="goal" isCompact onPress={retry} />

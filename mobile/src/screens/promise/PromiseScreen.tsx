@@ -53,7 +53,7 @@ export function PromiseScreen({
       <SyncNotice />
       <StreakCard {...props} />
       <MonthCard {...props} selectedDate={selectedDate} onSelect={setSelectedDate} />
-{!isSmallWindow && <Card>{editor}</Card>}
+      {!isSmallWindow && <Card>{editor}</Card>}
     </StackScreen>
   );
 }

@@ -24,11 +24,7 @@ export function StreakCard({ promise, history, today }: TrackedPromise & { today
   return (
     <Card area={area}>
       <Row gap="md">
-        <IconBadge
-          icon={count > 0 ? 'fire' : 'sprout'}
-          area={area}
-          size="md"
-        />
+        <IconBadge icon={count > 0 ? 'fire' : 'sprout'} area={area} size="md" />
         <Column grow>
           <Text variant="subtitle">{count > 0 ? streakText : t('promises.noStreak')}</Text>
           <Text variant="label" weight="regular" tone="textMuted">
