@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, Select, func, union
 from sqlalchemy.orm import InstrumentedAttribute
 
 from app.domain.account.targets import Targets
-from app.domain.coach.badges import BADGE_RULES, BadgeMetric
+from app.domain.coach.badges import BADGE_RULES, BadgeMetric, select_counted_dates
 from app.models.entries import MealEntry, WaterEntry, WorkoutEntry
 from app.models.health_days import HealthDaily
 from app.models.mood_days import MoodDay
@@ -19,6 +19,7 @@ from app.services.stats.logged_days import select_logged_record_dates
 from app.services.strength.bests import find_first_best
 from app.services.sync.records import select_records, select_user_rows
 
+EARLY_DATE_COUNT = 100
 LOGGED_DAY_METRICS = {BadgeMetric.LOGGED_DAYS, BadgeMetric.CONSECUTIVE_LOGGED_DAYS}
 
 
@@ -28,7 +29,7 @@ async def load_metric_dates(
     """A list may end at its metric's highest target."""
     dates_by_metric: dict[BadgeMetric, list[date]] = {}
     if metrics & LOGGED_DAY_METRICS:
-        dates_by_metric |= dict.fromkeys(LOGGED_DAY_METRICS, await _list_record_dates(context))
+        dates_by_metric |= dict.fromkeys(LOGGED_DAY_METRICS, await _list_logged_dates(context))
     if BadgeMetric.STRENGTH_BESTS in metrics:
         first_best = await find_first_best(context)
         dates_by_metric[BadgeMetric.STRENGTH_BESTS] = [first_best.date] if first_best else []
@@ -39,10 +40,26 @@ async def load_metric_dates(
     return dates_by_metric
 
 
-async def _list_record_dates(context: UserContext) -> list[date]:
-    """Unlike in `list_logged_dates`, a fast counts as one day, however long it lasts."""
-    query = union(*select_logged_record_dates(context.user.id, date.min, context.today))
-    return sorted(await context.session.scalars(query))
+async def _list_logged_dates(context: UserContext) -> list[date]:
+    """Read the whole history only if the first EARLY_DATE_COUNT dates leave a badge unearned."""
+    early_dates = await _list_record_dates(context, EARLY_DATE_COUNT)
+    are_all_earned = all(
+        len(select_counted_dates(rule, early_dates)) == rule.target
+        for rule in BADGE_RULES.values()
+        if rule.metric in LOGGED_DAY_METRICS
+    )
+    if are_all_earned or len(early_dates) < EARLY_DATE_COUNT:
+        return early_dates
+    return await _list_record_dates(context, limit=None)
+
+
+async def _list_record_dates(context: UserContext, limit: int | None) -> list[date]:
+    """Unlike in Stats, a fast counts as one day, however long it lasts."""
+    queries = (
+        query.distinct().order_by(*query.selected_columns).limit(limit)
+        for query in select_logged_record_dates(context.user.id, date.min, context.today)
+    )
+    return sorted(await context.session.scalars(union(*queries)))[:limit]
 
 
 def _build_date_queries(context: UserContext) -> dict[BadgeMetric, Select[Any]]:

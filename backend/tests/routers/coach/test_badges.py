@@ -6,6 +6,7 @@ from uuid import uuid4
 
 import pytest
 
+from app.services.badges import metric_dates
 from app.services.strength.bests import EARLY_WORKOUT_COUNT
 
 
@@ -41,6 +42,14 @@ async def test_badge_has_the_date_of_the_record_that_completed_it(client, put_pa
         await put_past_entry("water", days_ago)
 
     assert (await get_badge(client, "week_streak"))["earnedOn"] == "2027-01-08"
+
+
+async def test_streak_after_the_early_dates_is_found(client, put_past_entry, monkeypatch):
+    monkeypatch.setattr(metric_dates, "EARLY_DATE_COUNT", 3)
+    for days_ago in (20, 15, 10, *range(7)):
+        await put_past_entry("water", days_ago)
+
+    assert (await get_badge(client, "week_streak"))["earnedOn"] == "2027-01-10"
 
 
 async def test_several_meals_on_one_date_count_once(client, put_past_entry):

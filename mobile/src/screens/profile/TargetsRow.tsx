@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { joinDetails } from '@/domain/text';
+import { joinDetails, preventLineBreaks } from '@/domain/text';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { useTracking } from '@/hooks/useTracking';
@@ -22,10 +22,12 @@ export function TargetsRow() {
         tracking.calories && formatKcal(calorieTarget),
         tracking.calories && t('profileTab.protein', { grams: formatGrams(proteinG) }),
         tracking.water &&
-          t('units.quantity', {
-            value: waterTargetGlasses,
-            unit: t('units.glasses', { count: waterTargetGlasses }),
-          }),
+          preventLineBreaks(
+            t('units.quantity', {
+              value: waterTargetGlasses,
+              unit: t('units.glasses', { count: waterTargetGlasses }),
+            }),
+          ),
       ])}
       onPress={() => navigation.navigate('Targets')}
     />
