@@ -28,8 +28,8 @@ class DayContext(BaseModel):
 
 
 class TodayContext(DayContext):
-    kcal_target: int | None
-    glasses_target: int | None
+    kcal_target: int | None = None
+    glasses_target: int | None = None
 
 
 class WeekContext(BaseModel):

@@ -19,6 +19,7 @@ class CoachContext(BaseModel):
     locale: Locale
     tone: CoachTone = CoachTone.WARM
     occasion: Occasion
+    never_mention: list[str] | None = None
     goals: list[str] = []
     memories: list[str] = []
 

@@ -29,6 +29,8 @@ class ReportContext(BaseModel):
     locale: Locale
     tone: CoachTone = CoachTone.WARM
     figures: ReportMetrics
+    never_mention: list[str] = []
+    sleep_min: int | None = None
     meals: list[str] = []
     workouts: list[str] = []
     achievements: list[str] = []

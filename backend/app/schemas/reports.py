@@ -2,11 +2,14 @@ from app.schemas.base import Instant, LocalDate, RecordRead, RecordWrite, Schema
 
 
 class ReportMetrics(Schema):
-    """The metrics as of writing; null means not logged. A report is shareable, so it has no kg."""
+    """The metrics as of writing; null means not logged, or hidden.
+
+    A report is shareable, so it has no kg.
+    """
 
     meal_count: int | None
     kcal_in: int | None
-    calorie_target: int
+    calorie_target: int | None
     workout_min: int | None
     glasses: int | None
     water_target_glasses: int

@@ -65,7 +65,7 @@ def _iterate_activity_keys(figures: ReportMetrics, *, has_met_goal: bool) -> Ite
 
 
 def _iterate_intake_keys(figures: ReportMetrics) -> Iterator[str]:
-    if figures.kcal_in is not None:
+    if figures.kcal_in is not None and figures.calorie_target:
         deviation = figures.kcal_in / figures.calorie_target - 1
         if abs(deviation) <= CALORIE_TOLERANCE:
             yield "meals_near_target"

@@ -1,9 +1,11 @@
 """What the model receives for a report or a proactive message."""
 
 import pytest
+from pydantic.alias_generators import to_snake
 
 from app.domain.coach.coach_schedule import JobKind
 from tests.coach_steps import register_device
+from tests.fakes.coach_model import REPORT_ANSWER
 
 REPORT_TIME = "2027-01-10T21:00Z"
 NEXT_MORNING = "2027-01-11T09:00Z"
@@ -117,3 +119,26 @@ async def test_display_name_reaches_neither_the_model_nor_a_push(
 
     assert push_sender.messages
     assert "Wilhelmina" not in str([coach_model.contexts, push_sender.messages])
+
+
+async def test_report_has_no_hidden_calories(subscriber, read_report_context):
+    await subscriber.put_entry("meals")
+    await subscriber.patch("/account", json={"calorieTracking": False})
+
+    context = await read_report_context()
+
+    figures = {to_snake(name): value for name, value in context["figures"].items()}
+    assert (figures["kcal_in"], figures["calorie_target"], figures["meal_count"]) == (None, None, 1)
+
+
+async def test_report_loses_the_models_calorie_sentences(
+    subscriber, read_report_context, monkeypatch
+):
+    monkeypatch.setitem(REPORT_ANSWER, "paragraphs", ["A good day. You ate 900 kcal.", "90 kcal!"])
+    await subscriber.put_entry("meals")
+    await subscriber.patch("/account", json={"calorieTracking": False})
+
+    await read_report_context()
+
+    [report] = await subscriber.list_records("reports")
+    assert report["body"] == "A good day."

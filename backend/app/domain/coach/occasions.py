@@ -1,10 +1,12 @@
 """Selects the topic of a proactive message, if any applies."""
 
 from collections.abc import Iterator, Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import date, time
 from enum import StrEnum, auto
 
+from app.domain.goals.goal_proposals import is_metric_tracked
+from app.domain.account.tracking import Tracking
 from app.domain.chat.messages import ChipAction
 from app.domain.coach.coach_schedule import (
     EVENING_START,
@@ -94,6 +96,10 @@ class CoachState:
     low_mood_day_count: int = 0
     message_count: int = 0
     """The coach's messages so far today."""
+    tracking: Tracking = field(default_factory=Tracking)
+
+    def list_tracked_goals(self) -> list[GoalStatus]:
+        return [goal for goal in self.goals if is_metric_tracked(goal.metric, self.tracking)]
 
 
 def choose_occasion(
@@ -123,7 +129,7 @@ def choose_occasion(
 def _iterate_occasions(local_time: time, coach_state: CoachState) -> Iterator[Occasion]:
     if local_time >= RECAP_INVITATION_TIME and coach_state.goal_day in RECAP_GOAL_DAYS:
         yield Occasion(Topic.RECAP_DUE)
-    if coach_state.low_mood_day_count >= LOW_MOOD_DAYS:
+    if coach_state.tracking.mood and coach_state.low_mood_day_count >= LOW_MOOD_DAYS:
         yield Occasion(Topic.LOW_MOOD)
     if local_time < MORNING_END:
         yield from _iterate_morning(coach_state)
@@ -137,7 +143,7 @@ def _iterate_morning(coach_state: CoachState) -> Iterator[Occasion]:
     if coach_state.goal_day == HALFWAY_GOAL_DAY:
         yield Occasion(Topic.GOALS_HALFWAY)
     sleep_min = coach_state.days[-1].sleep_min
-    if sleep_min and sleep_min < SHORT_SLEEP_MINUTES:
+    if coach_state.tracking.sleep and sleep_min and sleep_min < SHORT_SLEEP_MINUTES:
         yield Occasion(Topic.SHORT_SLEEP)
     if _count_days_since_entry(coach_state) == INACTIVITY_DAYS:
         yield Occasion(Topic.INACTIVITY, value=INACTIVITY_DAYS)
@@ -150,14 +156,14 @@ def _iterate_morning(coach_state: CoachState) -> Iterator[Occasion]:
 
 
 def _iterate_evening(coach_state: CoachState) -> Iterator[Occasion]:
-    for goal in coach_state.goals:
+    for goal in coach_state.list_tracked_goals():
         if goal.metric in REMINDER_METRICS and not goal.is_met and goal.value < goal.target:
             yield Occasion(Topic.GOAL_UNMET, goal.title, goal.value, goal.target)
     if _count_days_since_entry(coach_state) == 1:
         yield Occasion(Topic.NOTHING_LOGGED)
     today = coach_state.days[-1]
     glasses = today.glasses or 0
-    tracks_water = any(day.glasses for day in coach_state.days)
+    tracks_water = coach_state.tracking.water and any(day.glasses for day in coach_state.days)
     if today.is_logged and tracks_water and glasses < coach_state.water_target_glasses / 2:
         yield Occasion(Topic.LOW_WATER, value=glasses, target=coach_state.water_target_glasses)
 

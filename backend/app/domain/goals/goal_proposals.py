@@ -104,6 +104,11 @@ def is_kind_tracked(kind: GoalKind, tracking: Tracking) -> bool:
     }[kind]
 
 
+def is_metric_tracked(metric: GoalMetric, tracking: Tracking) -> bool:
+    kind = KINDS_BY_MEASURABLE_METRIC.get(metric)
+    return kind is None or is_kind_tracked(kind, tracking)
+
+
 def find_allowed_kind(
     kind: GoalKind, *, is_restriction_safe: bool, has_fasting_timer: bool
 ) -> GoalKind | None:

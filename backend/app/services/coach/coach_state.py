@@ -35,6 +35,7 @@ async def load_coach_state(context: UserContext) -> CoachState:
     streak = await read_logging_streak(context)
     return CoachState(
         days=days,
+        tracking=context.user.tracking,
         water_target_glasses=(await get_targets(context, context.today)).water_target_glasses,
         streak_through_yesterday=streak.day_count - int(days[-1].is_logged),
         goal_day=(context.today - week.start_date).days + 1 if week else 0,

@@ -58,7 +58,8 @@ async def build_coach_context(context: UserContext) -> CoachContext | None:
         locale=context.user.locale,
         tone=context.user.coach_tone,
         occasion=occasion,
-        goals=[goal.title for goal in coach_state.goals],
+        never_mention=context.user.tracking.list_hidden_topics() or None,
+        goals=[goal.title for goal in coach_state.list_tracked_goals()],
         memories=[memory.fact for memory in await list_prompt_memories(context)],
     )
 
@@ -81,7 +82,8 @@ async def _commit_message(
         if job.state != JobState.WRITE_PENDING or not await _check_message_slot(context, job):
             return
         template_text = REMINDER_TEXTS.get(topic, {}).get(context.user.locale)
-        text = model_text if model_text and _is_coached(context) else template_text
+        shown_text = context.user.tracking.redact_text(model_text or "")
+        text = shown_text if shown_text and _is_coached(context) else template_text
         if text is None:
             job.state = JobState.FINISHED
             return

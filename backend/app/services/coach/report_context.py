@@ -5,6 +5,8 @@ from datetime import date
 
 from sqlalchemy.orm import InstrumentedAttribute
 
+from app.domain.goals.goal_proposals import is_metric_tracked
+from app.domain.account.tracking import Tracking
 from app.ai.report import ProteinContext, ReportContext
 from app.domain.entries.mood import Mood
 from app.domain.stats.day_totals import DayTotals
@@ -29,6 +31,15 @@ from app.services.goals.goal_progress import list_progress_on_date
 from app.services.sync.records import find_record, select_records
 
 MAX_NAMED_ENTRIES = 8
+UNLOGGED_METRICS_BY_TOPIC: dict[str, dict[str, object]] = {
+    "meals": {"meal_count": None},
+    "calories": {"kcal_in": None, "calorie_target": None},
+    "weight": {"has_weight_entry": False},
+    "workouts": {"workout_min": None, "week_workout_count": 0},
+    "water": {"glasses": None},
+    "steps": {"steps": None},
+    "fasting": {"fasting_hours": None},
+}
 
 
 async def build_report_context(context: UserContext, day: date) -> ReportContext | None:
@@ -38,17 +49,20 @@ async def build_report_context(context: UserContext, day: date) -> ReportContext
         return None
     tracking = context.user.tracking
     previous_report = await find_record(context, Report, derive_report_id(context, day - ONE_DAY))
+    goals = list_goal_statuses(await list_progress_on_date(context, day), day)
     return ReportContext(
         locale=context.user.locale,
         tone=context.user.coach_tone,
-        figures=await _compute_metrics(context, days),
-        meals=await _list_entry_names(context, MealEntry.description, day),
-        workouts=await _list_entry_names(context, WorkoutEntry.activity, day),
+        figures=_remove_hidden_metrics(await _compute_metrics(context, days), tracking),
+        never_mention=tracking.list_hidden_topics(),
+        sleep_min=days[-1].sleep_min if tracking.sleep else None,
+        meals=await _list_entry_names(context, MealEntry.description, day) if tracking.meals else [],
+        workouts=await _list_entry_names(context, WorkoutEntry.activity, day) if tracking.workouts else [],
         achievements=await list_achievements(context, days),
         protein=await _describe_protein(context, days[-1]) if tracking.calories else None,
         mood=await _find_mood(context, day) if tracking.mood else None,
         has_measurement=tracking.weight and await _has_measurement(context, day),
-        goals=list_goal_statuses(await list_progress_on_date(context, day), day),
+        goals=[goal for goal in goals if is_metric_tracked(goal.metric, tracking)],
         memories=[memory.fact for memory in await list_prompt_memories(context)],
         previous_suggestion=previous_report.suggestion if previous_report else None,
     )
@@ -71,6 +85,12 @@ async def _compute_metrics(context: UserContext, days: Sequence[DayTotals]) -> R
         week_workout_count=sum(day.workout_count or 0 for day in days),
         week_logged_day_count=sum(day.is_logged for day in days),
     )
+
+
+def _remove_hidden_metrics(metrics: ReportMetrics, tracking: Tracking) -> ReportMetrics:
+    for topic in tracking.list_hidden_topics():
+        metrics = metrics.model_copy(update=UNLOGGED_METRICS_BY_TOPIC.get(topic))
+    return metrics
 
 
 async def _describe_protein(context: UserContext, totals: DayTotals) -> ProteinContext | None:

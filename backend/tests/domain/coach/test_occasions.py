@@ -2,6 +2,7 @@ from datetime import date, time, timedelta
 
 import pytest
 
+from app.domain.account.tracking import Tracking
 from app.domain.coach.occasions import CoachState, GoalStatus, choose_occasion
 from app.domain.stats.day_totals import DayTotals
 
@@ -93,3 +94,18 @@ def test_low_mood_is_repeated_only_after_a_week(days_ago, expected_topic):
     topic = choose_topic(MORNING, coach_state, {"low_mood": TODAY - timedelta(days_ago)})
 
     assert topic == expected_topic
+
+
+@pytest.mark.parametrize(
+    ("hidden_topic", "local_time", "fields"),
+    [
+        ("sleep", MORNING, {"sleep_min": 359}),
+        ("mood", MORNING, {"low_mood_day_count": 3}),
+        ("water", EVENING, {"glasses": (8, 3)}),
+        ("workouts", EVENING, {"goals": [build_goal("workout_minutes")]}),
+    ],
+)
+def test_hidden_topic_is_no_occasion(hidden_topic, local_time, fields):
+    coach_state = build_coach_state(tracking=Tracking(**{hidden_topic: False}), **fields)
+
+    assert choose_topic(local_time, coach_state) is None

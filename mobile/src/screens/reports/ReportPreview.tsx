@@ -12,6 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { toCalendarDate } from '@/domain/dates';
 import { capitalizeText, collapseWhitespace } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
+import { useRedactText } from '@/hooks/useTracking';
 import { radius, sizes, spacing } from '@/theme/tokens';
 
 import { useReportFigures } from './useReportFigures';
@@ -21,6 +22,7 @@ const SHORT_WEEKDAY = { weekday: 'short' } as const;
 /** The date, first lines and metrics of a report. A press opens it. */
 export function ReportPreview({ report }: { report: Report }) {
   const { t } = useTranslation();
+  const redactText = useRedactText();
   const { formatDate } = useFormat();
   const navigation = useNavigation();
   const figures = useReportFigures(report.figures);
@@ -36,7 +38,7 @@ export function ReportPreview({ report }: { report: Report }) {
             <Text variant="subtitle">{toCalendarDate(report.date).getDate()}</Text>
           </Column>
           <Column grow gap="sm">
-            <Text numberOfLines={2}>{collapseWhitespace(report.body)}</Text>
+            <Text numberOfLines={2}>{collapseWhitespace(redactText(report.body))}</Text>
             <Row wrap style={styles.figures}>
               {isUnread && <Badge area="profile" label={t('reports.unread')} />}
               {figures.map(({ area, icon, label, value, unit }) => (

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { StackScreen } from '@/components/ui/screen/StackScreen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useFormat } from '@/hooks/useFormat';
+import { useRedactText } from '@/hooks/useTracking';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
 
@@ -51,11 +52,12 @@ function ShareButton({ title, report }: { title: string; report: Report }) {
   const { device } = useServices();
   const { reportOutcome } = useWrites();
   const greeting = useGreeting();
+  const redactText = useRedactText();
   const paragraphs = [
     title,
     greeting,
-    report.body,
-    `${t('reports.suggestion')}\n${report.suggestion}`,
+    ...report.body.split('\n\n').map(redactText).filter(Boolean),
+    `${t('reports.suggestion')}\n${redactText(report.suggestion)}`,
     t('reports.signature'),
   ];
   return (

@@ -7,27 +7,31 @@ import { Logo } from '@/components/ui/Logo';
 import { Overline } from '@/components/ui/Overline';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useRedactText } from '@/hooks/useTracking';
 import { radius, spacing } from '@/theme/tokens';
 
 import { useGreeting } from './useGreeting';
 
 export function ReportText({ report }: { report: Report }) {
   const { t } = useTranslation();
+  const redactText = useRedactText();
   const greeting = useGreeting();
+  const paragraphs = report.body.split('\n\n').map(redactText).filter(Boolean);
+  const suggestion = redactText(report.suggestion);
   return (
     <Card style={styles.card}>
       <Text variant="subtitle" role="heading">
         {greeting}
       </Text>
-      {report.body.split('\n\n').map((paragraph, index) => (
+      {paragraphs.map((paragraph, index) => (
         <Text key={index} variant="letter" selectable>
           {paragraph}
         </Text>
       ))}
-      <Card area="profile" accessible style={styles.suggestion}>
+      {suggestion !== '' && <Card area="profile" accessible style={styles.suggestion}>
         <Overline area="profile">{t('reports.suggestion')}</Overline>
-        <Text variant="letter">{report.suggestion}</Text>
-      </Card>
+        <Text variant="letter">{suggestion}</Text>
+      </Card>}
       <Row gap="md">
         <Logo size="sm" />
         <Text variant="letter" style={styles.signature}>

@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecord } from '@/hooks/useRecords';
+import { useRedactText } from '@/hooks/useTracking';
 import { spacing } from '@/theme/tokens';
 
 import { CardOriginContext } from './CardOriginContext';
@@ -20,6 +21,7 @@ import { CardFrame } from './frame/CardFrame';
 /** The first lines of a report. It has a compact form only after it has been read. */
 export function ReportCard({ card }: { card: Schemas['ReportCard'] }) {
   const { t } = useTranslation();
+  const redactText = useRedactText();
   const { formatRelativeDate, formatTime } = useFormat();
   const navigation = useNavigation();
   const today = useToday();
@@ -47,7 +49,7 @@ export function ReportCard({ card }: { card: Schemas['ReportCard'] }) {
         <Column gap="sm" style={styles.content}>
           <CardCaption icon={icon} area={area} title={title} detail={detail} />
           <Text variant="letter" numberOfLines={2}>
-            {report.body.replace(/\s+/g, ' ')}
+            {redactText(report.body).replace(/\s+/g, ' ')}
           </Text>
           <Text weight="semibold" tone={area}>
             {t('cards.report.read')}
