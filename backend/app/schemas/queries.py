@@ -7,6 +7,8 @@ from typing import Literal
 
 from pydantic import Field
 
+from app.locales.chat import HIDDEN_NUMBERS_REPLIES
+from app.domain.preferences import Locale
 from app.domain.queries.queries import QueryMetric, QueryTopic
 from app.domain.stats.periods import StatsPeriod
 from app.schemas.base import LocalDate, Schema
@@ -66,6 +68,11 @@ class QueryCard(Card):
     has_locked_days: bool = False
     """Whether the tier's history window excluded some or all of the range."""
     link: QueryLink | None = None
+    is_hidden: bool = Field(default=False, exclude=True)
+    """Whether the card has no answer because the user hides its topic."""
+
+    def get_reply_override(self) -> dict[Locale, str] | None:
+        return HIDDEN_NUMBERS_REPLIES if self.is_hidden else None
 
     def get_history_text(self) -> str:
         figure = [text for part in self.figure for text in (part.value, part.unit)]

@@ -87,6 +87,7 @@ class Query:
             topic=self.topic,
             title=self.formatter.format_phrase("hidden"),
             caption=self.formatter.format_phrase("switched_off"),
+            is_hidden=True,
         )
 
     def _build_title(self) -> str:

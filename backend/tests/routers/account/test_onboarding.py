@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from app.domain.preferences import Preference
+from tests.fakes.answers import build_answer
 
 ANSWERS = {
     "sex": "female",
@@ -205,3 +206,14 @@ async def test_repeat_keeps_later_switches(new_client):
     account = (await new_client.put("/profile", json=WELLBEING_ANSWERS)).json()
 
     assert account["waterTracking"] is True
+
+
+async def test_chat_sets_a_goal_weight_that_was_skipped(create_client, language_model):
+    client = await create_client(is_onboarded=False)
+    await client.put("/profile", json=WELLBEING_ANSWERS)
+    operation = {"action": "set", "target": "goal_weight", "amount": 64, "unit": "kg"}
+    language_model.queue_answers(build_answer(operation))
+
+    await client.send_chat()
+
+    assert (await client.get_json("/account"))["profile"]["goalWeightKg"] == 64

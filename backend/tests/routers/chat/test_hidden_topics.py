@@ -100,6 +100,14 @@ async def test_query_of_a_hidden_topic_has_no_figure(
     assert (card["title"], card["figure"], card["chart"]) == ("Hidden", [], None)
 
 
+async def test_hidden_query_replaces_the_reply(hide_topics, send_answer):
+    await hide_topics("weight")
+
+    records = await send_answer({"action": "query", "metric": "weight"}, reply="Here you go.")
+
+    assert "What I track" in records["messages"][-1]["text"]
+
+
 async def test_meals_are_listed_without_calories(client, hide_topics, send_query):
     await client.put_entry("meals", description="Soup")
     await hide_topics("calorie")

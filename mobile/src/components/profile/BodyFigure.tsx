@@ -63,10 +63,10 @@ function Arms({ chest, waist, hip, arm, sweater }: Build) {
   const raisedWrist = chest + 18;
   return (
     <>
-      <Circle cx={-loweredWrist} cy={82} r={4.2} fill={figureColors.skin} />
-      <Circle cx={raisedWrist + 0.5} cy={28} r={4.6} fill={figureColors.skin} />
+      <Circle cx={loweredWrist} cy={82} r={4.2} fill={figureColors.skin} />
+      <Circle cx={-raisedWrist - 0.5} cy={28} r={4.6} fill={figureColors.skin} />
       <Path
-        d={`M${-shoulder} 45Q${-loweredWrist} 50 ${-loweredWrist} 75M${shoulder} 45Q${raisedWrist} 60 ${raisedWrist} 36`}
+        d={`M${shoulder} 45Q${loweredWrist} 50 ${loweredWrist} 75M${-shoulder} 45Q${-raisedWrist} 60 ${-raisedWrist} 36`}
         stroke={areaTints[sweater]}
         strokeWidth={arm}
         {...ROUND_STROKE}

@@ -9,7 +9,7 @@ import { ChoiceCard } from './ChoiceCard';
 import type { ChoiceProps } from './choiceProps';
 
 const BODY_TYPES = ['slim', 'average', 'athletic', 'full'] as const;
-const REGULAR_FIGURE_HEIGHT = 168;
+const REGULAR_FIGURE_HEIGHT = 184;
 const SMALL_FIGURE_HEIGHT = 96;
 
 export function BodyTypeChoice({ value, onChange }: ChoiceProps<Schemas['BodyType']>) {

@@ -43,8 +43,8 @@ function QuickAddSheet(props: { date?: LocalDate }) {
   const date = props.date ?? today;
   const activeFast = useActiveFast();
   const healthDayHeading = useHealthDayHeading();
-  // Without meals, the grid has room for sleep and steps, which otherwise have a chip.
-  const hasHealthTile = !tracking.meals && (tracking.sleep || tracking.steps);
+  // Without the Calories tile, the grid has room for sleep and steps, which otherwise have a chip.
+  const hasHealthTile = !tracking.calories && (tracking.sleep || tracking.steps);
   const logAgain = useLogAgain(date);
   const [isHistoryShown, setIsHistoryShown] = useState(false);
 

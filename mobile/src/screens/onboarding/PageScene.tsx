@@ -6,7 +6,8 @@ import { BodyFigure } from '@/components/profile/BodyFigure';
 import type { IconName } from '@/components/ui/Icon';
 import { IconBadge } from '@/components/ui/IconBadge';
 import type { Area } from '@/theme/palettes';
-import { getTint } from '@/theme/theme';
+import { getTint, useTheme } from '@/theme/theme';
+import { radius } from '@/theme/tokens';
 
 const MIN_HEIGHT = 120;
 const MAX_HEIGHT = 300;
@@ -19,6 +20,7 @@ interface PageSceneProps {
 
 /** A person before a sunrise. It takes only the page's free height, and yields to the keyboard. */
 export function PageScene({ icon, area }: PageSceneProps) {
+  const { colors } = useTheme();
   const [freeHeight, setFreeHeight] = useState(0);
   const height = Math.min(freeHeight, MAX_HEIGHT);
   return (
@@ -31,7 +33,7 @@ export function PageScene({ icon, area }: PageSceneProps) {
         <View style={[styles.scene, { height, top: (freeHeight - height) / 2 }]}>
           <Sunrise area={area} />
           <BodyFigure bodyType="average" height={height * FIGURE_HEIGHT_SHARE} />
-          <View style={styles.badge}>
+          <View style={[styles.badge, { backgroundColor: colors.surface }]}>
             <IconBadge icon={icon} area={area} size="lg" />
           </View>
         </View>
@@ -52,7 +54,7 @@ function Sunrise({ area }: { area: Area }) {
       <Path d="M42 296a152 152 0 1 1 276 0Z" fill={getTint(area, 'soft')} />
       <Path d="M92 296a108 108 0 1 1 176 0Z" fill={getTint(area, 'soft')} />
       <Path
-        d="M24 297h312M180 22v20M96 44l10 18M264 44l-10 18M330 104l-15 12"
+        d="M24 297h312M180 22v20M96 44l10 18M264 44l-10 18M30 104l15 12"
         stroke={getTint(area, 'border')}
         strokeWidth={5}
         strokeLinecap="round"
@@ -64,5 +66,5 @@ function Sunrise({ area }: { area: Area }) {
 const styles = StyleSheet.create({
   freeSpace: { flexGrow: 1 },
   scene: { position: 'absolute', width: '100%', justifyContent: 'flex-end' },
-  badge: { position: 'absolute', top: '26%', left: '4%' },
+  badge: { position: 'absolute', top: '26%', right: '4%', borderRadius: radius.pill },
 });
