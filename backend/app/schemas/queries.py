@@ -7,10 +7,10 @@ from typing import Literal
 
 from pydantic import Field
 
-from app.locales.chat import HIDDEN_NUMBERS_REPLIES
 from app.domain.preferences import Locale
 from app.domain.queries.queries import QueryMetric, QueryTopic
 from app.domain.stats.periods import StatsPeriod
+from app.locales.chat import HIDDEN_NUMBERS_REPLIES
 from app.schemas.base import LocalDate, Schema
 from app.schemas.cards import Card
 

@@ -55,7 +55,7 @@ test('two weeks of sleep, mood and cycle show no calorie, weight or empty chart'
   }
 
   await phone.openTab('Habits');
-  await phone.getButton('See my recap').click();
+  await phone.getButton(phone.t('goals.recap.open')).click();
   await phone.getButton('Recap with Haru').click();
   await phone.getButton('Pick next 7 days').click();
   await expect(phone.getButton('Accept')).toBeEnabled();

@@ -5,7 +5,6 @@ from dataclasses import dataclass, field
 from datetime import date, time
 from enum import StrEnum, auto
 
-from app.domain.goals.goal_proposals import is_metric_tracked
 from app.domain.account.tracking import Tracking
 from app.domain.chat.messages import ChipAction
 from app.domain.coach.coach_schedule import (
@@ -14,6 +13,7 @@ from app.domain.coach.coach_schedule import (
     MORNING_END,
     RECAP_INVITATION_TIME,
 )
+from app.domain.goals.goal_proposals import is_metric_tracked
 from app.domain.goals.goals import GOAL_DAY_COUNT, GoalMetric
 from app.domain.stats.day_totals import DayTotals
 

@@ -5,10 +5,10 @@ from datetime import date
 
 from sqlalchemy.orm import InstrumentedAttribute
 
-from app.domain.goals.goal_proposals import is_metric_tracked
-from app.domain.account.tracking import Tracking
 from app.ai.report import ProteinContext, ReportContext
+from app.domain.account.tracking import Tracking
 from app.domain.entries.mood import Mood
+from app.domain.goals.goal_proposals import is_metric_tracked
 from app.domain.stats.day_totals import DayTotals
 from app.domain.stats.periods import ONE_DAY
 from app.domain.units import round_half_up
@@ -56,8 +56,12 @@ async def build_report_context(context: UserContext, day: date) -> ReportContext
         figures=_remove_hidden_metrics(await _compute_metrics(context, days), tracking),
         never_mention=tracking.list_hidden_topics(),
         sleep_min=days[-1].sleep_min if tracking.sleep else None,
-        meals=await _list_entry_names(context, MealEntry.description, day) if tracking.meals else [],
-        workouts=await _list_entry_names(context, WorkoutEntry.activity, day) if tracking.workouts else [],
+        meals=await _list_entry_names(context, MealEntry.description, day)
+        if tracking.meals
+        else [],
+        workouts=await _list_entry_names(context, WorkoutEntry.activity, day)
+        if tracking.workouts
+        else [],
         achievements=await list_achievements(context, days),
         protein=await _describe_protein(context, days[-1]) if tracking.calories else None,
         mood=await _find_mood(context, day) if tracking.mood else None,

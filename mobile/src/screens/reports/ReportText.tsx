@@ -28,10 +28,12 @@ export function ReportText({ report }: { report: Report }) {
           {paragraph}
         </Text>
       ))}
-      {suggestion !== '' && <Card area="profile" accessible style={styles.suggestion}>
-        <Overline area="profile">{t('reports.suggestion')}</Overline>
-        <Text variant="letter">{suggestion}</Text>
-      </Card>}
+      {suggestion !== '' && (
+        <Card area="profile" accessible style={styles.suggestion}>
+          <Overline area="profile">{t('reports.suggestion')}</Overline>
+          <Text variant="letter">{suggestion}</Text>
+        </Card>
+      )}
       <Row gap="md">
         <Logo size="sm" />
         <Text variant="letter" style={styles.signature}>

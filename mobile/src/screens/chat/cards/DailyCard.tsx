@@ -1,5 +1,6 @@
 import { DAILY_TYPES, type DailyCollection } from '@/components/daily/dailyTypes';
 import { useSummaryContext } from '@/components/entries/useSummaryContext';
+import { useHealthDayHeading } from '@/components/health/useHealthDayHeading';
 import { MOOD_ICONS } from '@/components/mood/MoodField';
 import { Text } from '@/components/ui/Text';
 import type { RecordCardData } from '@/domain/chat/cards';
@@ -16,9 +17,12 @@ export function DailyCard<C extends DailyCollection>(props: {
   const { card, collection } = props;
   const context = useSummaryContext();
   const record = useRecord(collection, props.id);
+  const healthDayHeading = useHealthDayHeading();
   if (!record) return null;
   const { t, format, today } = context;
   const { openForm, describeValues } = DAILY_TYPES[collection];
+  const heading = collection === 'healthDays' ? healthDayHeading : undefined;
+  const title = heading?.label ?? t(`entries.types.${collection}`);
   const dateText = format.formatRelativeDate(record.date, today);
   const valueText = describeValues(record, context);
   const { mood = null, note = null } = 'mood' in record ? record : {};
@@ -29,10 +33,10 @@ export function DailyCard<C extends DailyCollection>(props: {
       card={card}
       collection={collection}
       record={record}
-      icon={mood ? MOOD_ICONS[mood] : undefined}
-      title={t(`entries.types.${collection}`)}
+      icon={mood ? MOOD_ICONS[mood] : heading?.icon}
+      title={title}
       heading={valueText}
-      subtitle={joinDetails([t(`entries.types.${collection}`), dateText])}
+      subtitle={joinDetails([title, dateText])}
       compactValue={collection === 'moodDays' ? moodText : valueText}
       onEdit={() => openForm(record.date)}
     >
