@@ -12,8 +12,10 @@ from contextlib import suppress
 import psycopg
 from sqlalchemy import event
 from sqlalchemy.engine.interfaces import DBAPIConnection
-from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 from sqlalchemy.pool import ConnectionPoolEntry, PoolProxiedConnection
+
+RESTART_TIMER_KEY = "restart_checkout_timer"
 
 
 def limit_checkout_duration(engine: AsyncEngine, timeout_seconds: float) -> None:
@@ -27,13 +29,25 @@ def limit_checkout_duration(engine: AsyncEngine, timeout_seconds: float) -> None
     def start_timer(
         _: DBAPIConnection, entry: ConnectionPoolEntry, __: PoolProxiedConnection
     ) -> None:
-        loop = asyncio.get_running_loop()
-        timers[entry] = loop.call_later(timeout_seconds, _shut_down_socket, entry.driver_connection)
+        def restart_timer() -> None:
+            cancel_timer(None, entry)
+            timers[entry] = asyncio.get_running_loop().call_later(
+                timeout_seconds, _shut_down_socket, entry.driver_connection
+            )
+
+        entry.info[RESTART_TIMER_KEY] = restart_timer
+        restart_timer()
 
     @event.listens_for(engine.sync_engine, "checkin")
     def cancel_timer(_: DBAPIConnection | None, entry: ConnectionPoolEntry) -> None:
         if timer := timers.pop(entry, None):
             timer.cancel()
+
+
+async def restart_checkout_timeout(session: AsyncSession) -> None:
+    """Give a transaction that is making progress the whole timeout for its next step."""
+    connection = await session.connection()
+    connection.info[RESTART_TIMER_KEY]()
 
 
 def _shut_down_socket(connection: psycopg.AsyncConnection | None) -> None:

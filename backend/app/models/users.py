@@ -23,6 +23,8 @@ class User(Base):
     units: Mapped[Units]
     timezone: Mapped[str]
     revision: Mapped[int] = mapped_column(BigInteger, default=0)
+    snapshot_revision: Mapped[int] = mapped_column(BigInteger, default=0, server_default="0")
+    """The change feed is incomplete before this revision, so an older cursor gets a snapshot."""
 
     ai_consent_version: Mapped[int | None]
     ai_consent_changed_at: Mapped[datetime | None]

@@ -6,10 +6,13 @@ from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from app.domain.limits import MAX_BODY_BYTES, MAX_PHOTO_BYTES
+from app.domain.limits import MAX_BODY_BYTES, MAX_IMPORT_BYTES, MAX_PHOTO_BYTES
 
 BYTE_LIMITS_BY_PATH = {
     "/chat": MAX_PHOTO_BYTES + MAX_BODY_BYTES,
+    "/imports": MAX_IMPORT_BYTES + MAX_BODY_BYTES,
+    "/imports/photos": MAX_PHOTO_BYTES + MAX_BODY_BYTES,
+    "/imports/preview": MAX_IMPORT_BYTES + MAX_BODY_BYTES,
     "/label-readings": MAX_PHOTO_BYTES + MAX_BODY_BYTES,
 }
 

@@ -16,6 +16,8 @@ from app.services.chat.turn import answer_message
 from app.services.runtime import Runtime
 
 EVENT_STREAM_TYPE = "text/event-stream"
+EVENT_STREAM_HEADERS = {"Cache-Control": "no-store, no-transform"}
+"""`no-transform` keeps a proxy from compressing, and so buffering, the events."""
 EVENT_STREAM_CONTENT = {EVENT_STREAM_TYPE: {"schema": {"$ref": "#/components/schemas/ChatEvent"}}}
 
 
@@ -42,8 +44,7 @@ async def stream_answer(
 
     return EventSourceResponse(
         serialize_events(),
-        # `no-transform` keeps a proxy from compressing, and so buffering, the events.
-        headers={"Cache-Control": "no-store, no-transform"},
+        headers=EVENT_STREAM_HEADERS,
         background=BackgroundTask(_wait_for_turn, turn, request_id),
     )
 

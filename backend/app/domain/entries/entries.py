@@ -13,6 +13,7 @@ class EntrySource(StrEnum):
     CHAT = auto()
     PHOTO = auto()
     FORM = auto()
+    IMPORT = auto()
 
 
 class MealType(StrEnum):

@@ -39,6 +39,10 @@ class SkipReason(StrEnum):
     """The row holds something that Haru does not track."""
     DUPLICATE = auto()
     """The upload already contained this record."""
+    FUTURE_DATE = auto()
+    CONFLICT = auto()
+    """The record cannot coexist with a stored one, such as a fast that overlaps it."""
+    QUOTA_EXCEEDED = auto()
 
 
 class RowError(Exception):

@@ -22,6 +22,7 @@ EXCLUDED_TABLES = {
     "ai_reservations",
     "coach_jobs",
     "devices",
+    "imported_records",
     "label_readings",
     "overwritten_records",
     "user_sessions",
@@ -33,6 +34,9 @@ EXCLUDED_COLUMNS = {
     "subscriptions.store_id",
     # Served by GET /photos/{id}.
     "photos.jpeg",
+    # Only the server can interpret them.
+    "imports.restored_keys",
+    "users.snapshot_revision",
 }
 INTERNAL_COLUMN_NAMES = {"deleted_at", "revision", "setting_versions", "user_id"}
 SORT_COLUMN_NAMES = (
@@ -103,7 +107,9 @@ def _build_queries(user_id: UUID) -> dict[str, Executable]:
 
 def _build_query(table: Table, owner_filter: ColumnElement[bool]) -> Executable:
     """Select the live rows that match `owner_filter`, each serialized to JSON by PostgreSQL."""
-    columns = [column.label(to_camel(column.name)) for column in table.c if _is_exported(column)]
+    columns = [
+        column.label(to_camel(column.name)) for column in table.c if is_column_exported(column)
+    ]
     owned_rows = select(*columns).where(owner_filter)
     if "deleted_at" in table.c:
         owned_rows = owned_rows.where(table.c.deleted_at.is_(None))
@@ -112,6 +118,6 @@ def _build_query(table: Table, owner_filter: ColumnElement[bool]) -> Executable:
     return select(func.row_to_json(rows.table_valued()).cast(Text)).order_by(*sort_columns)
 
 
-def _is_exported(column: Column[Any]) -> bool:
+def is_column_exported(column: Column[Any]) -> bool:
     qualified_name = f"{column.table.name}.{column.name}"
     return column.name not in INTERNAL_COLUMN_NAMES and qualified_name not in EXCLUDED_COLUMNS

@@ -81,10 +81,11 @@ async def pull_changes(
 ) -> SyncPage:
     """Return the records written after revision `cursor`, oldest first.
 
-    A device without a cursor gets a snapshot. So does one whose cursor is ahead of the server or
-    more than `MAX_CURSOR_LAG` behind it, which happens after a restore from a backup.
+    A device without a cursor gets a snapshot. So does one whose cursor is from before an import,
+    ahead of the server, or more than `MAX_CURSOR_LAG` behind it, as after a restore from a backup.
     """
-    if not cursor or not 0 <= context.user.revision - cursor <= MAX_CURSOR_LAG:
+    oldest_cursor = max(context.user.snapshot_revision, context.user.revision - MAX_CURSOR_LAG)
+    if not cursor or not oldest_cursor <= cursor <= context.user.revision:
         return await _read_snapshot(context)
     parameters = {"user_id": context.user.id, "cursor": cursor}
     rows = (await context.session.execute(_CHANGES_QUERY, parameters)).all()

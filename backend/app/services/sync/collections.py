@@ -1,9 +1,10 @@
 """The table of synced collections. Every list of record types on the server derives from it."""
 
 from dataclasses import dataclass
-from typing import Any
+from typing import Any, cast
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, true
+from sqlalchemy.orm import InstrumentedAttribute
 
 from app.domain.foods.saved_foods import MAX_SAVED_FOODS
 from app.domain.limits import MAX_PROMISES
@@ -61,6 +62,11 @@ class CollectionDefinition:
     """False only if a daily limit already bounds the collection's growth."""
     max_live_count: int | None = None
     """A quota on the records that are not deleted, for a collection that a snapshot holds whole."""
+
+    @property
+    def date_column_name(self) -> str | None:
+        column = cast("InstrumentedAttribute[Any] | None", self.date_column)
+        return None if column is None else column.key
 
     def get_date_column(self) -> SQLColumnExpression[Any]:
         if self.date_column is None:

@@ -3,11 +3,10 @@
 from collections import defaultdict
 from collections.abc import Mapping
 from datetime import date
-from typing import Any, cast
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, true
-from sqlalchemy.orm import InstrumentedAttribute
 
 from app.domain.errors import AppError, ErrorCode
 from app.domain.limits import MAX_RECORDS_PER_DATE, MAX_UNDATED_RECORDS
@@ -26,17 +25,20 @@ async def enforce_quotas(
     if definition.max_live_count is not None:
         is_live = model.deleted_at.is_(None)
         await _enforce_quota(context, model, is_live, set(values_by_id), definition.max_live_count)
-    date_column = definition.date_column
-    if date_column is None:
+    date_name = definition.date_column_name
+    if date_name is None:
         await _enforce_quota(context, model, true(), set(values_by_id), MAX_UNDATED_RECORDS)
         return
-    date_name = cast(InstrumentedAttribute[Any], date_column).key
     ids_by_date: defaultdict[date | None, set[UUID]] = defaultdict(set)
     for record_id, values in values_by_id.items():
         ids_by_date[values.get(date_name)].add(record_id)
     for day, record_ids in ids_by_date.items():
-        limit = MAX_UNDATED_RECORDS if day is None else MAX_RECORDS_PER_DATE
-        await _enforce_quota(context, model, date_column == day, record_ids, limit)
+        is_on_date = definition.get_date_column() == day
+        await _enforce_quota(context, model, is_on_date, record_ids, get_date_quota(day))
+
+
+def get_date_quota(day: date | None) -> int:
+    return MAX_UNDATED_RECORDS if day is None else MAX_RECORDS_PER_DATE
 
 
 async def _enforce_quota(

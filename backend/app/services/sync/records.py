@@ -154,6 +154,11 @@ async def advance_revision(context: UserContext, step: int = 1) -> int:
     return revision
 
 
+async def require_snapshot(context: UserContext, step: int = 1) -> None:
+    """Make every device replace its copy, after writes that bypass the change feed."""
+    context.user.snapshot_revision = await advance_revision(context, step)
+
+
 async def _write_columns(
     context: UserContext, record: SyncedRecord, changes: Mapping[str, Any]
 ) -> None:

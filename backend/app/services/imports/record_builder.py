@@ -1,0 +1,187 @@
+"""Turns a parsed row into records, through the schemas and the rules that forms use."""
+
+from bisect import bisect_right
+from dataclasses import asdict
+from datetime import date, datetime, time
+from operator import itemgetter
+from typing import Any, NamedTuple
+from uuid import UUID, uuid5
+
+from app.domain.entries.entries import (
+    EntrySource,
+    MealType,
+    NutritionSource,
+    convert_volume_to_glasses,
+)
+from app.domain.entries.workout_energy import DEFAULT_BODY_WEIGHT_KG
+from app.domain.imports.records import (
+    ImportedCycleDay,
+    ImportedDay,
+    ImportedEntry,
+    ImportedMeal,
+    ImportedMeasurement,
+    ImportedRecord,
+    ImportedSleep,
+    ImportedSteps,
+    ImportedSymptoms,
+    ImportedWater,
+    ImportedWeight,
+    ImportedWorkout,
+    ImportSource,
+    ParsedRow,
+)
+from app.domain.limits import MAX_FUTURE_OFFSET, MAX_GLASSES_PER_ENTRY
+from app.domain.local_time import get_local_date, resolve_wall_time
+from app.domain.sync.records import Collection, compute_next_version, derive_daily_id
+from app.schemas.base import RecordWrite
+from app.schemas.cycle import CycleDayWrite
+from app.schemas.entries import MealItem, MealWrite, WaterWrite, WeightWrite, WorkoutWrite
+from app.schemas.health_days import HealthDayWrite
+from app.schemas.measurements import MeasurementWrite
+from app.schemas.mood_days import MoodDayWrite
+from app.services.entries.meal_values import build_meal_values
+from app.services.entries.workout_values import build_workout_values
+from app.services.foods.meal_items import build_item_fields
+from app.services.imports.staging import TargetAccount
+
+DEFAULT_TIME = time(12)
+DEFAULT_WEIGHT_TIME = time(7)
+DEFAULT_MEAL_TIMES: dict[MealType | None, time] = {
+    MealType.BREAKFAST: time(8),
+    MealType.LUNCH: time(12, 30),
+    MealType.SNACK: time(16),
+    MealType.DINNER: time(19),
+    None: time(16),
+}
+
+
+class BuiltRecord(NamedTuple):
+    collection: Collection
+    id: UUID
+    values: dict[str, Any]
+
+
+class RecordBuilder:
+    """Every id derives from the account and the row, so a repeated row has the same id."""
+
+    def __init__(self, account: TargetAccount, source: ImportSource, timezone: str) -> None:
+        self._account = account
+        self._source = source
+        self._timezone = timezone
+        self._version = compute_next_version(account.now)
+        self._latest_instant = account.now + MAX_FUTURE_OFFSET
+        self._latest_date = get_local_date(self._latest_instant, timezone)
+        self._entry_fields: dict[str, Any] = {
+            "timezone": timezone,
+            "source": EntrySource.IMPORT,
+            "updated_at": self._version,
+        }
+
+    def is_in_future(self, record: ImportedRecord) -> bool:
+        if record.date == self._latest_date and isinstance(record, ImportedEntry) and record.time:
+            instant = resolve_wall_time(record.date, record.time, self._timezone)
+            return instant > self._latest_instant
+        return record.date > self._latest_date
+
+    def build_records(self, row: ParsedRow) -> list[BuiltRecord]:
+        """Raise `ValidationError` or `AppError` if a form would be rejected with these values."""
+        match record := row.record:
+            case ImportedMeal():
+                return [self._build_entry(row, Collection.MEALS, self._build_meal(record))]
+            case ImportedWorkout():
+                return [self._build_entry(row, Collection.WORKOUTS, self._build_workout(record))]
+            case ImportedWeight():
+                return [self._build_entry(row, Collection.WEIGHTS, self._build_weight(record))]
+            case ImportedWater():
+                return [
+                    self._build_entry(row, Collection.WATER, values, part_index)
+                    for part_index, values in enumerate(self._build_water_parts(record))
+                ]
+            case ImportedMeasurement():
+                return [self._build_day(record, Collection.MEASUREMENTS, MeasurementWrite)]
+            case ImportedCycleDay():
+                return [self._build_day(record, Collection.CYCLE_DAYS, CycleDayWrite)]
+            case ImportedSymptoms():
+                return [self._build_day(record, Collection.MOOD_DAYS, MoodDayWrite)]
+            case ImportedSteps():
+                return [self._build_health_day(record, "steps")]
+            case ImportedSleep():
+                return [self._build_health_day(record, "sleep")]
+
+    def _build_entry(
+        self, row: ParsedRow, collection: Collection, values: dict[str, Any], part_index: int = 0
+    ) -> BuiltRecord:
+        """The entry keeps the file's date, at whichever hour the user's day starts."""
+        entry_id = uuid5(self._account.user_id, f"import:{self._source}:{row.key}:{part_index}")
+        return BuiltRecord(collection, entry_id, values | {"local_date": row.record.date})
+
+    def _build_meal(self, meal: ImportedMeal) -> dict[str, Any]:
+        item = MealItem(
+            name=meal.name,
+            grams=meal.grams,
+            kcal=meal.kcal,
+            protein_g=meal.protein_g,
+            carbs_g=meal.carbs_g,
+            fat_g=meal.fat_g,
+            sugar_g=meal.sugar_g,
+            fiber_g=meal.fiber_g,
+            sodium_mg=meal.sodium_mg,
+            nutrition_source=NutritionSource.STATED,
+        )
+        write = MealWrite(
+            eaten_at=self._resolve_time(meal.date, meal.time, DEFAULT_MEAL_TIMES[meal.meal_type]),
+            meal_type=meal.meal_type,
+            description=meal.name,
+            **build_item_fields([item]),
+            **self._entry_fields,
+        )
+        return build_meal_values(write)
+
+    def _build_workout(self, workout: ImportedWorkout) -> dict[str, Any]:
+        at = self._resolve_time(workout.date, workout.time, DEFAULT_TIME)
+        write = WorkoutWrite.model_validate(
+            asdict(workout) | self._entry_fields | {"at": at, "activity": workout.name}
+        )
+        return build_workout_values(write, self._get_body_weight_kg(workout.date))
+
+    def _build_weight(self, weight: ImportedWeight) -> dict[str, Any]:
+        at = self._resolve_time(weight.date, weight.time, DEFAULT_WEIGHT_TIME)
+        return WeightWrite(at=at, kg=weight.kg, **self._entry_fields).model_dump()
+
+    def _build_water_parts(self, water: ImportedWater) -> list[dict[str, Any]]:
+        """A day's total can exceed the bound of one entry."""
+        at = self._resolve_time(water.date, None, DEFAULT_TIME)
+        glass_count = convert_volume_to_glasses(water.ml, self._account.glass_ml)
+        return [
+            WaterWrite(
+                at=at, glasses=min(remaining_count, MAX_GLASSES_PER_ENTRY), **self._entry_fields
+            ).model_dump()
+            for remaining_count in range(glass_count, 0, -MAX_GLASSES_PER_ENTRY)
+        ]
+
+    def _build_day(
+        self, day: ImportedDay, collection: Collection, schema: type[RecordWrite]
+    ) -> BuiltRecord:
+        values = schema(**asdict(day), updated_at=self._version).model_dump()
+        record_id = derive_daily_id(self._account.user_id, collection, day.date)
+        return BuiltRecord(collection, record_id, values)
+
+    def _build_health_day(self, day: ImportedSteps | ImportedSleep, metric: str) -> BuiltRecord:
+        """Each metric of a source counts as one more device, so it replaces no other reading."""
+        device_id = uuid5(self._account.user_id, f"import:{self._source}:{metric}")
+        write = HealthDayWrite(**asdict(day), device_id=device_id, updated_at=self._version)
+        record_id = derive_daily_id(device_id, Collection.HEALTH_DAYS, day.date)
+        return BuiltRecord(Collection.HEALTH_DAYS, record_id, write.model_dump())
+
+    def _resolve_time(self, day: date, stated_time: time | None, default_time: time) -> datetime:
+        if stated_time is not None:
+            return resolve_wall_time(day, stated_time, self._timezone)
+        return min(resolve_wall_time(day, default_time, self._timezone), self._version)
+
+    def _get_body_weight_kg(self, day: date) -> float:
+        """Return the last weight up to `day`, or else the first one after it."""
+        weights = self._account.weights
+        if not weights:
+            return DEFAULT_BODY_WEIGHT_KG
+        _, kg = weights[max(0, bisect_right(weights, day, key=itemgetter(0)) - 1)]
+        return kg
