@@ -9,6 +9,7 @@ import { nativeDevice } from '@/services/device';
 import { nativeHaptics } from '@/services/haptics';
 import { deviceStorage } from '@/services/keyValueStorage';
 import { NativeBarcodeCamera } from '@/services/media/BarcodeCamera';
+import { nativeDocuments } from '@/services/media/documents';
 import { nativeFileSharing } from '@/services/media/fileSharing';
 import { nativePhotos } from '@/services/media/photos';
 import type { Services } from '@/services/services';
@@ -16,6 +17,7 @@ import { createHttpTransport } from '@/services/transport';
 
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
 import { browserDevice } from './browser/browserDevice';
+import { BrowserDocuments } from './browser/BrowserDocuments';
 import { browserFileSharing } from './browser/browserFileSharing';
 import { createFakeServices } from './fakes/createFakeServices';
 
@@ -28,6 +30,7 @@ export function createDevServices(apiUrl: string) {
       ? {
           DateTimePicker: BrowserDateTimePicker,
           device: browserDevice,
+          documents: new BrowserDocuments(),
           fileSharing: browserFileSharing,
         }
       : {
@@ -36,6 +39,7 @@ export function createDevServices(apiUrl: string) {
           biometrics: nativeBiometrics,
           DateTimePicker: NativeDateTimePicker,
           device: nativeDevice,
+          documents: nativeDocuments,
           fileSharing: nativeFileSharing,
           haptics: nativeHaptics,
           photos: nativePhotos,

@@ -8,6 +8,7 @@ import { FakeBilling } from './billing';
 import { FakeBiometrics } from './biometrics';
 import { createShiftableClock } from './clock';
 import { FakeCrashReporter } from './crashReporter';
+import { FakeDocuments } from './documents';
 import { FakeFileSharing } from './fileSharing';
 import { silentHaptics } from './haptics';
 import { FakeHealth } from './health';
@@ -28,6 +29,7 @@ export function createFakeServices(storage: KeyValueStorage) {
     biometrics: new FakeBiometrics(),
     clock,
     crashReporter: new FakeCrashReporter(),
+    documents: new FakeDocuments(),
     fileSharing: new FakeFileSharing(),
     haptics: silentHaptics,
     health: new FakeHealth(),

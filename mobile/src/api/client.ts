@@ -8,8 +8,8 @@ const REQUEST_TIMEOUT_MS = 15_000;
 /** Longer than the server's lease on an AI use. */
 const CHAT_TIMEOUT_MS = 150_000;
 const MODEL_PATHS = ['/chat', '/label-readings', '/recap'];
-/** An export of several years is tens of megabytes. */
-const EXPORT_TIMEOUT_MS = 600_000;
+/** An export or an import of several years is tens of megabytes. */
+const TRANSFER_TIMEOUT_MS = 600_000;
 
 export type ApiClient = Client<paths>;
 
@@ -21,7 +21,8 @@ interface ApiClientOptions {
 }
 
 function getTimeoutMs(request: Request): number {
-  if (request.url.endsWith('/account/export')) return EXPORT_TIMEOUT_MS;
+  const changesImport = request.method !== 'GET' && request.url.includes('/imports');
+  if (changesImport || request.url.endsWith('/account/export')) return TRANSFER_TIMEOUT_MS;
   const callsModel = MODEL_PATHS.some((path) => request.url.endsWith(path));
   return callsModel ? CHAT_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
 }

@@ -5,6 +5,7 @@ import { useAuth } from '@/hooks/useAuth';
 import { BadgesScreen } from '@/screens/badges/BadgesScreen';
 import { CycleScreen } from '@/screens/cycle/CycleScreen';
 import { DataExportScreen } from '@/screens/dataExport/DataExportScreen';
+import { DataImportScreen } from '@/screens/dataImport/DataImportScreen';
 import { DeleteAccountScreen } from '@/screens/deleteAccount/DeleteAccountScreen';
 import { EmailAddressScreen } from '@/screens/emailSignIn/EmailAddressScreen';
 import { EmailCodeScreen } from '@/screens/emailSignIn/EmailCodeScreen';
@@ -72,6 +73,7 @@ export function RootNavigator() {
           <Stack.Screen name="ExerciseHistory" component={ExerciseHistoryScreen} />
           <Stack.Screen name="Memories" component={MemoriesScreen} />
           <Stack.Screen name="DataExport" component={DataExportScreen} />
+          <Stack.Screen name="DataImport" component={DataImportScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </Stack.Group>
       ) : (

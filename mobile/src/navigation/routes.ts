@@ -39,6 +39,7 @@ export type RootStackParams = {
   Badges: undefined;
   Memories: undefined;
   DataExport: undefined;
+  DataImport: undefined;
   DeleteAccount: undefined;
   Legal: { document: LegalDocumentName };
   Paywall: undefined;

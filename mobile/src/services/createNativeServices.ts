@@ -16,6 +16,7 @@ import { healthConnect } from './health/healthConnect';
 import { createHealthKit } from './health/healthKit';
 import { deviceStorage } from './keyValueStorage';
 import { NativeBarcodeCamera } from './media/BarcodeCamera';
+import { nativeDocuments } from './media/documents';
 import { nativeFileSharing } from './media/fileSharing';
 import { nativePhotos } from './media/photos';
 import { nativeSpeech } from './media/speech';
@@ -40,6 +41,7 @@ export function createNativeServices(apiUrl: string, sentryDsn?: string): Servic
     crashReporter: createSentryCrashReporter(sentryDsn),
     DateTimePicker: NativeDateTimePicker,
     device: nativeDevice,
+    documents: nativeDocuments,
     fileSharing: nativeFileSharing,
     haptics: nativeHaptics,
     health: Platform.OS === 'ios' ? createHealthKit(NativeModules.AppleHealthKit) : healthConnect,

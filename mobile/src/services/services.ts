@@ -15,6 +15,7 @@ import type { Haptics } from './haptics';
 import type { Health } from './health/health';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { BarcodeCameraProps } from './media/BarcodeCamera';
+import type { Documents } from './media/documents';
 import type { FileSharing } from './media/fileSharing';
 import type { Photos } from './media/photos';
 import type { Speech } from './media/speech';
@@ -34,6 +35,7 @@ export interface Services {
   crashReporter: CrashReporter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   device: Device;
+  documents: Documents;
   fileSharing: FileSharing;
   haptics: Haptics;
   health: Health;

@@ -21,7 +21,7 @@ from app.models.users import User
 from app.services.imports.haru_file import read_export_rows
 from app.services.imports.haru_rows import check_record, parse_columns
 from app.services.imports.staging import ImportUpload, StagedImport, StagingArea, TargetAccount
-from app.services.imports.unsynced_rows import UNSYNCED_ROW_SCHEMAS, parse_unsynced_row
+from app.services.imports.unsynced_rows import ROW_PARSERS
 from app.services.sync.collections import COLLECTIONS
 
 # Messages come last, because their cards contain the ids of the other records.
@@ -59,7 +59,7 @@ class _SplitTables:
         record_table_names = [item.model.__tablename__ for item in COLLECTIONS.values()]
         self._paths = {
             to_camel(name): directory / f"{name}.jsonl"
-            for name in (*record_table_names, *UNSYNCED_ROW_SCHEMAS)
+            for name in (*record_table_names, *ROW_PARSERS)
         }
         with ExitStack() as stack:
             files = {
@@ -145,7 +145,7 @@ def _get_record_date(collection: Collection, columns: dict[str, Any]) -> date | 
 
 
 def _stage_unsynced_rows(tables: _SplitTables, staged: StagedImport) -> None:
-    for table_name in UNSYNCED_ROW_SCHEMAS:
+    for table_name, parse_row in ROW_PARSERS.items():
         file = to_camel(table_name)
         rows = staged.unsynced_rows[table_name] = []
         for line, row in tables.read_rows(file):
@@ -153,6 +153,6 @@ def _stage_unsynced_rows(tables: _SplitTables, staged: StagedImport) -> None:
                 staged.skip_log.add_row(file, line, SkipReason.QUOTA_EXCEEDED)
                 continue
             try:
-                rows.append(parse_unsynced_row(table_name, row))
+                rows.append(parse_row(parse_columns(Base.metadata.tables[table_name], row)))
             except ValueError:
                 staged.skip_log.add_row(file, line, SkipReason.OUT_OF_RANGE)

@@ -87,7 +87,7 @@ def _build_row_schema(table: Table) -> type[BaseModel]:
     return create_model(table.name, __config__=config, **fields)
 
 
-def _get_field_type(column: Column[Any]) -> Any:
+def _get_field_type(column: Column[Any]) -> object:
     if isinstance(column.type, JSONB):
         return Any
     python_type = column.type.python_type

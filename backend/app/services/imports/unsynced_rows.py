@@ -1,139 +1,94 @@
-"""Restores the settings in Haru's export, and its other rows that are not synced records.
+"""Restores the rows of Haru's export that are not synced records.
 
-Only the tables and the settings that are listed here, or that a `PATCH` accepts, are read. An
-export therefore grants no tier, consent, identity or AI allowance.
+Only the tables in `ROW_PARSERS` are read, so an export grants no identity, purchase or AI use.
 """
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Callable, Mapping
 from datetime import date
 from typing import Any
 
 from pydantic import TypeAdapter
-from sqlalchemy import Column, ColumnDefault, Table, delete, func, select
+from sqlalchemy import Column, Table, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from app.db.base import Base
-from app.domain.limits import MIN_AGE_YEARS
+from app.db.base import Base, JsonObject
+from app.models.badges import ClaimedBadge
 from app.models.cycle import CyclePause
 from app.models.food_corrections import FoodCorrection
 from app.models.profiles import Profile
 from app.models.users import DatedTargets, User
-from app.schemas.account import AccountPatch
-from app.schemas.patch import Patch
 from app.schemas.profiles import ProfilePatch
 from app.services.account.profiles import find_profile
 from app.services.context import UserContext
-from app.services.imports.haru_rows import parse_columns
+from app.services.imports.settings import (
+    parse_account_settings,
+    parse_profile,
+    reset_settings,
+    restore_settings,
+)
 
-Row = dict[str, Any]
 
-UNSYNCED_ROW_SCHEMAS: dict[str, type[Patch] | None] = {
-    User.__tablename__: AccountPatch,
-    Profile.__tablename__: ProfilePatch,
-    DatedTargets.__tablename__: ProfilePatch,
-    CyclePause.__tablename__: None,
-    FoodCorrection.__tablename__: None,
+def _parse_targets(columns: JsonObject) -> JsonObject:
+    return columns | ProfilePatch.model_validate(columns).get_changes()
+
+
+ROW_PARSERS: dict[str, Callable[[JsonObject], JsonObject]] = {
+    User.__tablename__: parse_account_settings,
+    Profile.__tablename__: parse_profile,
+    DatedTargets.__tablename__: _parse_targets,
+    CyclePause.__tablename__: dict,
+    ClaimedBadge.__tablename__: dict,
+    FoodCorrection.__tablename__: dict,
 }
-"""The restorable tables, each with the schema that bounds its columns."""
-ACKNOWLEDGEMENT_NAMES = {"fasting_note_accepted"}
-
-
-def parse_unsynced_row(table_name: str, row: Row) -> Row:
-    """Return the restorable columns of `row`, or raise `ValueError`."""
-    columns = parse_columns(Base.metadata.tables[table_name], row)
-    if schema := UNSYNCED_ROW_SCHEMAS[table_name]:
-        settings = schema.model_validate(columns).get_changes()
-        columns = settings if table_name == User.__tablename__ else columns | settings
-    return {name: value for name, value in columns.items() if name not in ACKNOWLEDGEMENT_NAMES}
+"""By table name. A parser returns the restorable columns of a row, or raises `ValueError`."""
+SETTING_TABLE_NAMES = {User.__tablename__, Profile.__tablename__}
 
 
 async def restore_unsynced_rows(
-    context: UserContext, rows_by_table: Mapping[str, Sequence[Row]]
+    context: UserContext, rows_by_table: Mapping[str, list[JsonObject]]
 ) -> dict[str, list[str]]:
     """Return the names of the restored settings and the keys of the added rows, by table name."""
-    user_row = next(iter(rows_by_table[User.__tablename__]), {})
-    profile_row = next(iter(rows_by_table[Profile.__tablename__]), {})
-    restored_keys = {User.__tablename__: _restore_settings(context, context.user, user_row)}
-    if profile := await find_profile(context):
-        settings = {
-            name: profile_row[name] for name in ProfilePatch.model_fields & profile_row.keys()
-        }
-        restored_keys[Profile.__tablename__] = _restore_settings(context, profile, settings)
-    elif profile_row and context.today.year - profile_row["birth_year"] >= MIN_AGE_YEARS:
-        profile = Profile(user_id=context.user.id, **profile_row)
-        context.session.add(profile)
-
-    own_targets_start = await _get_own_targets_start(context)
-    is_paused = profile is not None and profile.cycle_predictions_paused
-    new_rows_by_table = {
-        DatedTargets.__tablename__: [
-            row
-            for row in rows_by_table[DatedTargets.__tablename__]
-            if row["effective_date"] < own_targets_start
-        ],
-        CyclePause.__tablename__: [
-            row for row in rows_by_table[CyclePause.__tablename__] if row["end_date"] or is_paused
-        ],
-        FoodCorrection.__tablename__: list(rows_by_table[FoodCorrection.__tablename__]),
-    }
-    for table_name, rows in new_rows_by_table.items():
-        if rows:
-            restored_keys[table_name] = await _add_rows(context, table_name, rows)
+    restored_keys = await restore_settings(
+        context,
+        account_settings=next(iter(rows_by_table[User.__tablename__]), {}),
+        profile_columns=next(iter(rows_by_table[Profile.__tablename__]), {}),
+    )
+    for table_name in rows_by_table.keys() - SETTING_TABLE_NAMES:
+        if rows := await _drop_conflicting_rows(context, table_name, rows_by_table[table_name]):
+            table = Base.metadata.tables[table_name]
+            added_keys = await context.session.scalars(
+                insert(table).on_conflict_do_nothing().returning(_get_key_column(table)),
+                [row | {"user_id": context.user.id} for row in rows],
+            )
+            restored_keys[table_name] = [str(key) for key in added_keys]
     return restored_keys
 
 
-async def remove_unsynced_rows(
-    context: UserContext, restored_keys: Mapping[str, Sequence[str]]
-) -> None:
-    """Undo `restore_unsynced_rows`, except for the settings that the user has chosen since."""
-    setting_owners = {
-        User.__tablename__: context.user,
-        Profile.__tablename__: await find_profile(context),
-    }
-    for table_name, keys in restored_keys.items():
+async def remove_unsynced_rows(context: UserContext, restored_keys: dict[str, list[str]]) -> None:
+    await reset_settings(context, restored_keys)
+    for table_name in restored_keys.keys() - SETTING_TABLE_NAMES:
         table = Base.metadata.tables[table_name]
-        if table_name in setting_owners:
-            for name in set(keys) - context.user.setting_versions.keys():
-                setattr(setting_owners[table_name], name, _get_default(table.c[name]))
-        else:
-            key_column = _get_key_column(table)
-            typed_keys = map(TypeAdapter(key_column.type.python_type).validate_python, keys)
-            await context.session.execute(
-                delete(table).where(table.c.user_id == context.user.id, key_column.in_(typed_keys))
-            )
+        key_column = _get_key_column(table)
+        parse_key = TypeAdapter(key_column.type.python_type).validate_python
+        is_restored = key_column.in_([parse_key(key) for key in restored_keys[table_name]])
+        await context.session.execute(
+            delete(table).where(table.c.user_id == context.user.id, is_restored)
+        )
 
 
-def _restore_settings(context: UserContext, owner: User | Profile, settings: Row) -> list[str]:
-    """Change the settings that still have their default, and that the user has never chosen."""
-    table = Base.metadata.tables[owner.__tablename__]
-    names = [
-        name
-        for name, value in settings.items()
-        if name not in context.user.setting_versions
-        and getattr(owner, name) == _get_default(table.c[name]) != value
-    ]
-    for name in names:
-        setattr(owner, name, settings[name])
-    return names
-
-
-def _get_default(column: Column[Any]) -> object:
-    return column.default.arg if isinstance(column.default, ColumnDefault) else None
-
-
-async def _get_own_targets_start(context: UserContext) -> date:
-    """An imported target from this date on would replace one that the user chose."""
-    query = select(func.min(DatedTargets.effective_date)).filter_by(user_id=context.user.id)
-    return await context.session.scalar(query) or date.max
-
-
-async def _add_rows(context: UserContext, table_name: str, rows: Sequence[Row]) -> list[str]:
-    table = Base.metadata.tables[table_name]
-    statement = insert(table).on_conflict_do_nothing().returning(_get_key_column(table))
-    keys = await context.session.scalars(
-        statement, [row | {"user_id": context.user.id} for row in rows]
-    )
-    return [str(key) for key in keys]
+async def _drop_conflicting_rows(
+    context: UserContext, table_name: str, rows: list[JsonObject]
+) -> list[JsonObject]:
+    if table_name == DatedTargets.__tablename__:
+        # A later row would replace the targets that the user chose in this account.
+        query = select(func.min(DatedTargets.effective_date)).filter_by(user_id=context.user.id)
+        first_own_date = await context.session.scalar(query) or date.max
+        return [row for row in rows if row["effective_date"] < first_own_date]
+    if table_name == CyclePause.__tablename__:
+        profile = await find_profile(context)
+        is_paused = profile is not None and profile.cycle_predictions_paused
+        return [row for row in rows if row["end_date"] or is_paused]
+    return rows
 
 
 def _get_key_column(table: Table) -> Column[Any]:

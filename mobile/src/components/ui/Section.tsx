@@ -11,13 +11,17 @@ import { Text } from './Text';
 export function Section({ title, children }: { title?: string; children: ReactNode }) {
   return (
     <Column gap="sm">
-      {title !== undefined && (
-        <Text variant="label" tone="textMuted" role="heading" style={styles.title}>
-          {title}
-        </Text>
-      )}
+      {title !== undefined && <SectionTitle title={title} />}
       <Card style={styles.card}>{children}</Card>
     </Column>
+  );
+}
+
+export function SectionTitle({ title }: { title: string }) {
+  return (
+    <Text variant="label" tone="textMuted" role="heading" style={styles.title}>
+      {title}
+    </Text>
   );
 }
 

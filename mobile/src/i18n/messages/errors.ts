@@ -15,6 +15,16 @@ export const errors = defineMessages({
     fast_overlaps: 'That overlaps another fast.',
     goals_already_active: 'You already have goals for these 7 days.',
     history_locked: 'Days older than 30 days open with Pro Max.',
+    import_damaged: 'The file is damaged or incomplete. Export it again.',
+    import_date_order_required: 'The dates in this file can be read in two ways.',
+    import_encrypted: 'The file has a password. Unzip it first, then choose the file inside.',
+    import_too_large:
+      'The file is too large. The limit is 20 MB, 200 MB unzipped and 500,000 rows. Export a shorter period.',
+    import_unknown_format:
+      "This isn't an export from an app that Haru knows. Choose the CSV, JSON or ZIP file that your app made.",
+    import_unreadable_encoding:
+      "The text in this file can't be read. Save it as “CSV UTF-8” and try again.",
+    import_weight_unit_required: 'The weights in this file have no unit.',
     internal_error: 'Something went wrong on our side. Please try again.',
     memory_full: "Haru's list of things to always remember is full. Remove or shorten one first.",
     mission_expired: 'A mission counts only on its own day.',
@@ -63,6 +73,16 @@ export const errors = defineMessages({
     fast_overlaps: 'Coincide con otro ayuno.',
     goals_already_active: 'Ya tienes metas para estos 7 días.',
     history_locked: 'Lo anterior a 30 días se ve con Pro Max.',
+    import_damaged: 'El archivo está dañado o incompleto. Expórtalo de nuevo.',
+    import_date_order_required: 'Las fechas de este archivo se pueden leer de dos formas.',
+    import_encrypted: 'El archivo tiene contraseña. Descomprímelo y elige el archivo que contiene.',
+    import_too_large:
+      'El archivo es demasiado grande. El límite es de 20 MB, 200 MB descomprimido y 500 000 filas. Exporta un periodo más corto.',
+    import_unknown_format:
+      'No es una exportación de una app que Haru conozca. Elige el archivo CSV, JSON o ZIP que creó tu app.',
+    import_unreadable_encoding:
+      'No se puede leer el texto del archivo. Guárdalo como «CSV UTF-8» e inténtalo de nuevo.',
+    import_weight_unit_required: 'Los pesos de este archivo no tienen unidad.',
     internal_error: 'Algo falló por nuestra parte. Inténtalo de nuevo.',
     memory_full:
       'La lista de lo que Haru recuerda siempre está llena. Antes elimina o acorta algo.',
@@ -113,6 +133,16 @@ export const errors = defineMessages({
     fast_overlaps: '다른 단식과 시간이 겹쳐요.',
     goals_already_active: '이번 7일 목표가 이미 있어요.',
     history_locked: '30일이 지난 기록은 Pro Max에서 볼 수 있어요.',
+    import_damaged: '파일이 손상됐거나 일부가 빠져 있어요. 다시 내보내 주세요.',
+    import_date_order_required: '이 파일의 날짜는 두 가지로 읽힐 수 있어요.',
+    import_encrypted: '비밀번호가 걸린 파일이에요. 먼저 압축을 풀고 안에 있는 파일을 선택하세요.',
+    import_too_large:
+      '파일이 너무 커요. 한도는 20MB(압축 해제 시 200MB), 50만 행이에요. 기간을 줄여 내보내 주세요.',
+    import_unknown_format:
+      'Haru가 지원하는 앱의 파일이 아니에요. 앱에서 만든 CSV, JSON 또는 ZIP 파일을 선택하세요.',
+    import_unreadable_encoding:
+      '파일의 글자를 읽을 수 없어요. “CSV UTF-8”로 저장한 뒤 다시 시도하세요.',
+    import_weight_unit_required: '이 파일의 무게에는 단위가 없어요.',
     internal_error: '일시적인 문제가 생겼어요. 다시 시도해 주세요.',
     memory_full: '항상 기억하는 목록이 가득 찼어요. 먼저 하나를 지우거나 줄여 주세요.',
     mission_expired: '미션은 당일에만 할 수 있어요.',
@@ -158,6 +188,16 @@ export const errors = defineMessages({
     fast_overlaps: 'ほかの断食と時間が重なっています。',
     goals_already_active: 'この7日間の目標はすでにあります。',
     history_locked: '30日より前の記録はPro Maxで見られます。',
+    import_damaged: 'ファイルが壊れているか、途中で切れています。もう一度書き出してください。',
+    import_date_order_required: 'このファイルの日付は2通りに読めます。',
+    import_encrypted: 'パスワード付きのファイルです。先に解凍して、中のファイルを選んでください。',
+    import_too_large:
+      'ファイルが大きすぎます。上限は20MB（解凍後200MB）、50万行です。期間を短くして書き出してください。',
+    import_unknown_format:
+      'Haruが対応しているアプリのファイルではありません。アプリが作成したCSV、JSON、ZIPファイルを選んでください。',
+    import_unreadable_encoding:
+      'ファイルの文字を読み取れません。「CSV UTF-8」で保存し直してください。',
+    import_weight_unit_required: 'このファイルの重さには単位がありません。',
     internal_error: '問題が発生しました。もう一度お試しください。',
     memory_full:
       'いつも覚えておくことのリストがいっぱいです。先にどれかを削除するか短くしてください。',

@@ -6,6 +6,7 @@ import { DividedList } from '@/components/ui/DividedList';
 import { useTracking } from '@/hooks/useTracking';
 import { spacing } from '@/theme/tokens';
 
+import { DataImportRow } from './DataImportRow';
 import { MyCoachRow } from './MyCoachRow';
 import { TargetsRow } from './TargetsRow';
 
@@ -17,6 +18,7 @@ export function ProfileRows() {
         {(tracking.calories || tracking.water) && <TargetsRow />}
         <TrackingRow />
         <MyCoachRow />
+        <DataImportRow />
       </DividedList>
     </Card>
   );
