@@ -206,7 +206,7 @@ export const dataImport = defineMessages({
     rejectedPhotosTitle_other: '{{count}} fotos quedaron fuera',
     rejectedPhotosMessage:
       'Si tu exportación tiene varios archivos, importa el primero y luego este otra vez.',
-    openStats: 'Verlo en Estadísticas',
+    openStats: 'Verlo en Progreso',
     past: {
       title: 'Importaciones anteriores',
       loadFailed: 'No se cargaron tus importaciones',
@@ -411,7 +411,7 @@ export const dataImport = defineMessages({
     rejectedPhotosTitle_other: '{{count}}枚の写真は読み込めませんでした',
     rejectedPhotosMessage:
       '書き出しが複数のファイルに分かれている場合は、最初のファイルを読み込んでから、もう一度お試しください。',
-    openStats: '統計で見る',
+    openStats: '「記録」で見る',
     past: {
       title: 'これまでの読み込み',
       loadFailed: 'これまでの読み込みを表示できません',

@@ -1,6 +1,6 @@
 import type { Schemas } from '@/api/types';
 import type { IconName } from '@/components/ui/Icon';
-import type { Area } from '@/theme/theme';
+import type { Area } from '@/theme/palettes';
 
 export type ImportSource = Schemas['ImportSource'];
 
