@@ -41,7 +41,8 @@ def parse_account_settings(columns: JsonObject) -> JsonObject:
 
 def parse_profile(columns: JsonObject) -> JsonObject:
     """The user accepts the safety note of fasting again."""
-    settings = ProfilePatch.model_validate(columns).get_changes()
+    answers = {name: value for name, value in columns.items() if value is not None}
+    settings = ProfilePatch.model_validate(answers).get_changes()
     return columns | settings | {"fasting_note_accepted": False}
 
 
