@@ -51,7 +51,6 @@ export function buildPrediction(overrides: Partial<CyclePrediction> = {}): Cycle
     meanCycleLength: 28,
     dueDate: overrides.nextStart ?? '2027-01-29',
     periodLength: 5,
-    phase: 'follicular',
     pastPhases: [],
     phases: [
       { phase: 'menstrual', start: '2027-01-01', end: '2027-01-05' },

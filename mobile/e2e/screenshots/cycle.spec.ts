@@ -75,3 +75,22 @@ test('cycles outside the usual range', async ({ phone }) => {
   await phone.getButton(/\b8\b/).first().click();
   await phone.captureScreen('cycle-early-flow-form');
 });
+
+test('a hidden fertile window and the period reminder', async ({ phone, page }) => {
+  const { t } = phone;
+  const api = await phone.signIn();
+  await logPeriods(api, ['2026-11-12', '2026-12-10']);
+  await logPeriods(api, ['2027-01-08'], 3);
+  await phone.openTab('Habits');
+  await phone.getTile(t('entries.types.cycleDays')).click();
+  await phone.captureScreen('cycle-during-period');
+
+  await page.getByRole('switch', { name: t('cycle.hideFertile') }).click();
+  await page.evaluate(() => (haruServices.push.permission.promptAnswer = 'denied'));
+  await page.getByRole('switch', { name: t('cycle.reminder.title') }).click();
+  await page.getByText(t('notifications.denied.title')).scrollIntoViewIfNeeded();
+  await phone.captureScreen('cycle-settings');
+
+  await page.getByText(t('cycle.ofCycle')).scrollIntoViewIfNeeded();
+  await phone.captureScreen('cycle-without-fertile-window');
+});

@@ -2,7 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 
 import { readData } from '@/api/client';
 import { toFailure, type Failure } from '@/api/errors';
-import { getCycleOutlook, type CycleOutlook, type CyclePrediction } from '@/domain/cycle/cycle';
+import {
+  getCycleOutlook,
+  omitFertileWindow,
+  type CycleOutlook,
+  type CyclePrediction,
+} from '@/domain/cycle/cycle';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useCalendarDate } from '@/hooks/useClock';
@@ -20,13 +25,20 @@ interface CyclePredictionState {
   retry(): void;
 }
 
-export function useCyclePrediction(): CyclePredictionState {
+const selectWithoutFertileWindow = (prediction: CyclePrediction | null) =>
+  prediction && omitFertileWindow(prediction);
+
+/** Sends no request unless `isEnabled`. */
+export function useCyclePrediction({ isEnabled = true } = {}): CyclePredictionState {
   const { api } = useAccountSession();
   const today = useCalendarDate();
   const isPaused = useAccount((account) => account.profile?.cyclePredictionsPaused ?? false);
+  const isFertileWindowHidden = useAccount((account) => account.fertileWindowHidden);
   const { data, error, refetch } = useQuery({
     queryKey: ['user', 'cyclePrediction'],
-    queryFn: () => readData(api.GET('/cycle/prediction')),
+    queryFn: (): Promise<CyclePrediction | null> => readData(api.GET('/cycle/prediction')),
+    enabled: isEnabled,
+    select: isFertileWindowHidden ? selectWithoutFertileWindow : undefined,
   });
   const request = { failure: error && toFailure(error), retry: () => void refetch() };
 

@@ -3,6 +3,7 @@ import type { Area } from '@/theme/palettes';
 
 import { Overline } from './Overline';
 import { ProgressRing } from './ProgressRing';
+import { SegmentedRing, type RingSegment } from './SegmentedRing';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -13,6 +14,8 @@ interface RingSummaryProps {
   area: Area;
   /** From 0 to 1. */
   progress: number;
+  /** Divides the ring into colours of their own. */
+  segments?: readonly RingSegment[];
   ringTitle: string;
   ringCaption: string;
   overline?: string;
@@ -21,18 +24,29 @@ interface RingSummaryProps {
 }
 
 /** The head of a card: a day counter in a ring, beside a headline. */
-export function RingSummary({ area, overline, ...props }: RingSummaryProps) {
+export function RingSummary({ area, overline, segments, ...props }: RingSummaryProps) {
   const isSmallWindow = useIsSmallWindow();
+  const ringLabel = (
+    <>
+      <Text variant="heading" maxFontSizeMultiplier={MAX_RING_TEXT_SCALE}>
+        {props.ringTitle}
+      </Text>
+      <Text variant="caption" tone="textMuted" maxFontSizeMultiplier={MAX_RING_TEXT_SCALE}>
+        {props.ringCaption}
+      </Text>
+    </>
+  );
   return (
     <Row gap="lg" accessible>
-      <ProgressRing progress={props.progress} area={area} size="md">
-        <Text variant="heading" maxFontSizeMultiplier={MAX_RING_TEXT_SCALE}>
-          {props.ringTitle}
-        </Text>
-        <Text variant="caption" tone="textMuted" maxFontSizeMultiplier={MAX_RING_TEXT_SCALE}>
-          {props.ringCaption}
-        </Text>
-      </ProgressRing>
+      {segments ? (
+        <SegmentedRing segments={segments} progress={props.progress}>
+          {ringLabel}
+        </SegmentedRing>
+      ) : (
+        <ProgressRing progress={props.progress} area={area} size="md">
+          {ringLabel}
+        </ProgressRing>
+      )}
       <Column grow gap="xxs">
         {overline !== undefined && <Overline area={area}>{overline}</Overline>}
         <Text variant={isSmallWindow ? 'heading' : 'subtitle'}>{props.title}</Text>

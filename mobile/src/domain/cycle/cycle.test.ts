@@ -1,6 +1,6 @@
 import { buildPrediction } from '@test/cycleAndFastingBuilders';
 
-import { findPredictedMark, getCycleOutlook } from './cycle';
+import { areMarksJoined, findPredictedMark, getCycleOutlook, omitFertileWindow } from './cycle';
 
 test.each([
   ['2027-01-05', { kind: 'period', cycleDay: 5 }],
@@ -37,4 +37,32 @@ test.each([
   });
 
   expect(getCycleOutlook(prediction, today)).toMatchObject({ kind, unclampedLength: 52 });
+});
+
+test('the phases divide the estimated cycle', () => {
+  expect(getCycleOutlook(buildPrediction(), '2027-01-10')).toMatchObject({
+    phaseSpans: [
+      { phase: 'menstrual', start: 0, end: 5 / 28 },
+      { phase: 'follicular', start: 5 / 28, end: 13 / 28 },
+      { phase: 'ovulatory', start: 13 / 28, end: 16 / 28 },
+      { phase: 'luteal', start: 16 / 28, end: 1 },
+    ],
+  });
+});
+
+test('without the fertile window, one phase follows the period', () => {
+  expect(omitFertileWindow(buildPrediction()).phases).toEqual([
+    { phase: 'menstrual', start: '2027-01-01', end: '2027-01-05' },
+    { phase: 'between', start: '2027-01-06', end: '2027-04-05' },
+  ]);
+});
+
+test.each([
+  ['period', 'predicted', true],
+  ['fertile', 'ovulation', true],
+  ['period', 'fertile', false],
+  ['spotting', 'spotting', false],
+  [null, null, false],
+] as const)('areMarksJoined(%s, %s) is %s', (first, second, expected) => {
+  expect(areMarksJoined(first, second)).toBe(expected);
 });

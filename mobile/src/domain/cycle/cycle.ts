@@ -4,9 +4,34 @@ import { countDaysBetween, shiftDate, type LocalDate } from '../dates';
 
 export type CycleDay = RecordOf<'cycleDays'>;
 export type Cycle = Schemas['CycleRead'];
-export type CyclePrediction = Schemas['CyclePredictionRead'];
 export type Flow = Schemas['Flow'];
 export type DayMark = 'period' | 'spotting' | 'predicted' | 'fertile' | 'ovulation';
+
+/** `between` stands for the three phases after a period while the fertile window is hidden. */
+export type Phase = Schemas['CyclePhase'] | 'between';
+
+interface PhaseRange {
+  phase: Phase;
+  start: LocalDate;
+  end: LocalDate;
+}
+
+type ServerPrediction = Schemas['CyclePredictionRead'];
+type FertileWindow = Pick<ServerPrediction, 'ovulation' | 'fertileStart' | 'fertileEnd'>;
+
+/** The server's prediction, which lacks the fertile window after `omitFertileWindow`. */
+export type CyclePrediction = Omit<
+  ServerPrediction,
+  keyof FertileWindow | 'phase' | 'phases' | 'pastPhases'
+> &
+  Partial<FertileWindow> & { phases: PhaseRange[]; pastPhases: PhaseRange[] };
+
+/** A phase's part of the estimated cycle; `start` and `end` are from 0 to 1. */
+interface PhaseSpan {
+  phase: Phase;
+  start: number;
+  end: number;
+}
 
 export const FLOWS = ['spotting', 'light', 'medium', 'heavy'] as const satisfies readonly Flow[];
 
@@ -22,7 +47,8 @@ export interface CycleProgress {
   cycleDay: number;
   /** The share of the estimated cycle that has passed; above 1 when the period is late. */
   ratio: number;
-  phase: Schemas['CyclePhase'] | undefined;
+  phase: Phase | undefined;
+  phaseSpans: PhaseSpan[];
   nextStart: LocalDate;
   daysUntilPeriod: number;
   /** The mean cycle length, if it is outside the range that `nextStart` is clamped to. */
@@ -46,6 +72,7 @@ export function getCycleOutlook(
     cycleDay,
     ratio: cycleDay / countDaysBetween(prediction.lastStart, prediction.dueDate),
     phase,
+    phaseSpans: listPhaseSpans(prediction),
     nextStart: prediction.nextStart,
     daysUntilPeriod,
     unclampedLength:
@@ -57,6 +84,40 @@ export function getCycleOutlook(
   if (phase === 'menstrual') return { ...progress, kind: 'period' };
   if (daysUntilPeriod === 0) return { ...progress, kind: 'due' };
   return { ...progress, kind: daysUntilPeriod > 0 ? 'upcoming' : 'late' };
+}
+
+function listPhaseSpans({ phases, lastStart, dueDate }: CyclePrediction): PhaseSpan[] {
+  const cycleLength = countDaysBetween(lastStart, dueDate);
+  return phases
+    .filter(({ start }) => start < dueDate)
+    .map(({ phase, start, end }) => ({
+      phase,
+      start: countDaysBetween(lastStart, start) / cycleLength,
+      end: Math.min(1, (countDaysBetween(lastStart, end) + 1) / cycleLength),
+    }));
+}
+
+/** Also merges the phases after each period, because their bounds give the ovulation date. */
+export function omitFertileWindow(prediction: CyclePrediction): CyclePrediction {
+  return {
+    ...prediction,
+    ovulation: undefined,
+    fertileStart: undefined,
+    fertileEnd: undefined,
+    phases: mergePhasesBetweenPeriods(prediction.phases),
+    pastPhases: mergePhasesBetweenPeriods(prediction.pastPhases),
+  };
+}
+
+function mergePhasesBetweenPeriods(ranges: readonly PhaseRange[]): PhaseRange[] {
+  const merged: PhaseRange[] = [];
+  for (const range of ranges) {
+    const previous = merged.at(-1);
+    if (range.phase === 'menstrual') merged.push(range);
+    else if (previous?.phase === 'between') previous.end = range.end;
+    else merged.push({ ...range, phase: 'between' });
+  }
+  return merged;
 }
 
 export function countAveragedCycles(prediction: CyclePrediction): number {
@@ -79,8 +140,24 @@ export function findPredictedMark(
   const isRestOfPeriod = date >= today && findPhase(prediction, date) === 'menstrual';
   const isNextPeriod = prediction.nextStart <= date && date <= prediction.nextEnd;
   if (isRestOfPeriod || isNextPeriod) return 'predicted';
-  if (date === prediction.ovulation) return 'ovulation';
-  return prediction.fertileStart <= date && date <= prediction.fertileEnd ? 'fertile' : null;
+  const { ovulation, fertileStart, fertileEnd } = prediction;
+  if (!fertileStart || !fertileEnd) return null;
+  if (date === ovulation) return 'ovulation';
+  return fertileStart <= date && date <= fertileEnd ? 'fertile' : null;
+}
+
+const BANDS_BY_MARK = {
+  period: 'period',
+  predicted: 'period',
+  fertile: 'fertile',
+  ovulation: 'fertile',
+  spotting: null,
+} satisfies Record<DayMark, string | null>;
+
+/** True if consecutive days with these marks are drawn as one band. */
+export function areMarksJoined(first: DayMark | null, second: DayMark | null): boolean {
+  const band = first && BANDS_BY_MARK[first];
+  return band !== null && second !== null && band === BANDS_BY_MARK[second];
 }
 
 /** Returns the days of the period that starts `cycle`. */

@@ -1,4 +1,5 @@
-import { shiftDate } from '../dates';
+import { PERIOD_REMINDER_TIME } from '../cycle/periodReminder';
+import { shiftDate, type LocalDate } from '../dates';
 import { getFastGoalTime, getFastOverdueTime, type Fast } from '../fasting/fasting';
 import { isDateSettled } from '../promises/checks';
 import type { DailyPromise } from '../promises/promises';
@@ -11,9 +12,10 @@ import { findNextDate, getNextAlertTime, type Recurrence } from './recurrence';
 export interface AlertState extends AlarmState {
   activeFast: Fast | undefined;
   fastingStartTime: WallTime | null;
+  periodReminderDate?: LocalDate;
 }
 
-/** The next notification of one promise or fasting reminder. */
+/** The next notification of one promise or reminder. */
 export interface Alert {
   data: NotificationData;
   at: Date;
@@ -23,7 +25,7 @@ export interface Alert {
 /** Nearest first. */
 export function listNextAlerts(state: AlertState): Alert[] {
   const promiseAlerts = state.promises.flatMap((promise) => findPromiseAlert(promise, state) ?? []);
-  return [...promiseAlerts, ...listFastingAlerts(state)]
+  return [...promiseAlerts, ...listFastingAlerts(state), ...listPeriodAlerts(state)]
     .filter(({ at }) => at > state.now)
     .sort((first, second) => first.at.getTime() - second.at.getTime());
 }
@@ -63,6 +65,12 @@ function listFastingAlerts({ activeFast, fastingStartTime, now, timezone }: Aler
     );
   }
   return alerts;
+}
+
+function listPeriodAlerts({ periodReminderDate, timezone }: AlertState): Alert[] {
+  if (!periodReminderDate) return [];
+  const at = resolveWallTime(periodReminderDate, PERIOD_REMINDER_TIME, timezone);
+  return [{ data: { kind: 'period_reminder' }, at }];
 }
 
 function toAlert(recurrence: Recurrence): Alert {

@@ -13,6 +13,7 @@ const notificationDataSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('fast_start') }),
   z.object({ kind: z.literal('fast_goal') }),
   z.object({ kind: z.literal('fast_overdue') }),
+  z.object({ kind: z.literal('period_reminder') }),
 ]);
 
 const serverPushDataSchema = z.discriminatedUnion('kind', [

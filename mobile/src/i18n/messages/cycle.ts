@@ -16,6 +16,7 @@ export const cycle = defineMessages({
       follicular: 'Follicular phase',
       ovulatory: 'Ovulatory phase',
       luteal: 'Luteal phase',
+      between: 'Between periods',
     },
     marks: { period: 'Period', predicted: 'Predicted', fertile: 'Fertile', ovulation: 'Ovulation' },
     calendar: { previous: 'Previous month', next: 'Next month', hasNote: 'Has a note' },
@@ -60,6 +61,21 @@ export const cycle = defineMessages({
     resume: 'Resume predictions',
     pause: 'Pause predictions',
     pauseHelp: 'For pregnancy, or any other break',
+    shortPhases: {
+      menstrual: 'Period',
+      follicular: 'Follicular',
+      ovulatory: 'Ovulatory',
+      luteal: 'Luteal',
+      between: 'Between periods',
+    },
+    hideFertile: 'Hide fertile window',
+    hideFertileHelp: 'Ovulation too, here and in Chat',
+    reminder: {
+      title: 'Period reminder',
+      help: 'Two days before. The notification never mentions your period.',
+      next: 'Next on {{date}}. The notification never mentions your period.',
+      waiting: 'None planned until there is a new estimate',
+    },
     earlyFlow: {
       title: 'Did a new period start?',
       message:
@@ -129,6 +145,7 @@ export const cycle = defineMessages({
       follicular: 'Fase folicular',
       ovulatory: 'Fase ovulatoria',
       luteal: 'Fase lútea',
+      between: 'Entre periodos',
     },
     marks: { period: 'Periodo', predicted: 'Previsto', fertile: 'Fértil', ovulation: 'Ovulación' },
     calendar: { previous: 'Mes anterior', next: 'Mes siguiente', hasNote: 'Tiene una nota' },
@@ -173,6 +190,21 @@ export const cycle = defineMessages({
     resume: 'Reanudar predicciones',
     pause: 'Pausar predicciones',
     pauseHelp: 'Por embarazo o cualquier otra pausa',
+    shortPhases: {
+      menstrual: 'Periodo',
+      follicular: 'Folicular',
+      ovulatory: 'Ovulatoria',
+      luteal: 'Lútea',
+      between: 'Entre periodos',
+    },
+    hideFertile: 'Ocultar días fértiles',
+    hideFertileHelp: 'También la ovulación, aquí y en el chat',
+    reminder: {
+      title: 'Recordatorio del periodo',
+      help: 'Dos días antes. La notificación no menciona tu periodo.',
+      next: 'Próximo: {{date}}. La notificación no menciona tu periodo.',
+      waiting: 'Ninguno previsto hasta que haya una nueva estimación',
+    },
     earlyFlow: {
       title: '¿Empezó una nueva regla?',
       message:
@@ -235,7 +267,13 @@ export const cycle = defineMessages({
     dayUnit_other: '일',
     days_other: '{{count}}일',
     flows: { spotting: '소량 출혈', light: '적음', medium: '보통', heavy: '많음' },
-    phases: { menstrual: '생리기', follicular: '난포기', ovulatory: '배란기', luteal: '황체기' },
+    phases: {
+      menstrual: '생리기',
+      follicular: '난포기',
+      ovulatory: '배란기',
+      luteal: '황체기',
+      between: '생리 사이 기간',
+    },
     marks: { period: '생리', predicted: '예정일', fertile: '가임기', ovulation: '배란일' },
     calendar: { previous: '이전 달', next: '다음 달', hasNote: '메모 있음' },
     status: {
@@ -275,6 +313,21 @@ export const cycle = defineMessages({
     resume: '예측 다시 시작',
     pause: '예측 일시 중지',
     pauseHelp: '임신 등으로 잠시 쉬어 갈 때',
+    shortPhases: {
+      menstrual: '생리기',
+      follicular: '난포기',
+      ovulatory: '배란기',
+      luteal: '황체기',
+      between: '생리 사이 기간',
+    },
+    hideFertile: '가임기 숨기기',
+    hideFertileHelp: '이 화면과 채팅에서 배란일도 숨겨요',
+    reminder: {
+      title: '생리 예정 알림',
+      help: '이틀 전에 알려 드려요. 알림에 생리 내용은 나오지 않아요.',
+      next: '다음 알림은 {{date}}. 알림에 생리 내용은 나오지 않아요.',
+      waiting: '새 예정일이 나오면 알림을 예약해요',
+    },
     earlyFlow: {
       title: '새 생리가 시작됐나요?',
       message: '{{date}}의 출혈은 지난 생리 시작일과 가까워서 예측에 반영하지 않았어요.',
@@ -332,7 +385,13 @@ export const cycle = defineMessages({
     dayUnit_other: '日',
     days_other: '{{count}}日',
     flows: { spotting: '少量出血', light: '少ない', medium: 'ふつう', heavy: '多い' },
-    phases: { menstrual: '月経期', follicular: '卵胞期', ovulatory: '排卵期', luteal: '黄体期' },
+    phases: {
+      menstrual: '月経期',
+      follicular: '卵胞期',
+      ovulatory: '排卵期',
+      luteal: '黄体期',
+      between: '生理と生理の間',
+    },
     marks: { period: '生理', predicted: '予定日', fertile: '妊娠可能期', ovulation: '排卵日' },
     calendar: { previous: '前の月', next: '次の月', hasNote: 'メモあり' },
     status: {
@@ -373,6 +432,21 @@ export const cycle = defineMessages({
     resume: '予測を再開',
     pause: '予測を一時停止',
     pauseHelp: '妊娠中など、お休みしたいときに',
+    shortPhases: {
+      menstrual: '月経期',
+      follicular: '卵胞期',
+      ovulatory: '排卵期',
+      luteal: '黄体期',
+      between: '生理と生理の間',
+    },
+    hideFertile: '妊娠可能期を隠す',
+    hideFertileHelp: 'この画面とチャットで排卵日も隠します',
+    reminder: {
+      title: '生理予定のリマインダー',
+      help: '2日前にお知らせ。通知に生理のことは表示されません。',
+      next: '次回は{{date}}。通知に生理のことは表示されません。',
+      waiting: '新しい予測が出たら予約します',
+    },
     earlyFlow: {
       title: '新しい生理が始まりましたか？',
       message: '{{date}}の出血は前回の生理開始から間もないため、予測には反映していません。',

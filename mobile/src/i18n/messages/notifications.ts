@@ -5,7 +5,7 @@ export const notifications = defineMessages({
     title: 'Notifications',
     channels: {
       alarms: 'Promise alarms',
-      reminders: 'Fasting reminders',
+      reminders: 'Reminders',
       messages: 'Coach messages and letters',
     },
     snooze: 'Snooze',
@@ -17,6 +17,10 @@ export const notifications = defineMessages({
       photo: 'Take a photo to stop the alarm.',
     },
     content: {
+      period_reminder: {
+        title: 'A reminder from Haru',
+        body: 'Open the app when you have a moment.',
+      },
       test_alarm: {
         title: 'Test alarm',
         body: 'This is how your promises will ring.',
@@ -58,6 +62,7 @@ export const notifications = defineMessages({
     settings: {
       deviceSection: 'On this phone',
       alarmsHint: 'At the time of each promise',
+      fasting: 'Fasting reminders',
       fastingHint: 'At the planned start and the goal',
       coachSection: 'From your coach',
       coach: 'Coach messages',
@@ -70,7 +75,7 @@ export const notifications = defineMessages({
     title: 'Notificaciones',
     channels: {
       alarms: 'Alarmas de promesas',
-      reminders: 'Recordatorios de ayuno',
+      reminders: 'Recordatorios',
       messages: 'Mensajes y cartas del coach',
     },
     snooze: 'Posponer',
@@ -82,6 +87,10 @@ export const notifications = defineMessages({
       photo: 'Haz una foto para detener la alarma.',
     },
     content: {
+      period_reminder: {
+        title: 'Un recordatorio de Haru',
+        body: 'Abre la app cuando tengas un momento.',
+      },
       test_alarm: {
         title: 'Alarma de prueba',
         body: 'Así sonarán tus promesas.',
@@ -124,6 +133,7 @@ export const notifications = defineMessages({
     settings: {
       deviceSection: 'En este teléfono',
       alarmsHint: 'A la hora de cada promesa',
+      fasting: 'Recordatorios de ayuno',
       fastingHint: 'Al inicio previsto y al llegar a la meta',
       coachSection: 'De tu coach',
       coach: 'Mensajes del coach',
@@ -136,7 +146,7 @@ export const notifications = defineMessages({
     title: '알림',
     channels: {
       alarms: '약속 알람',
-      reminders: '단식 알림',
+      reminders: '리마인더',
       messages: '코치 메시지와 편지',
     },
     snooze: '다시 알림',
@@ -148,6 +158,10 @@ export const notifications = defineMessages({
       photo: '사진을 찍으면 알람이 멈춰요.',
     },
     content: {
+      period_reminder: {
+        title: 'Haru 알림',
+        body: '시간 날 때 앱을 열어 보세요.',
+      },
       test_alarm: {
         title: '테스트 알람',
         body: '약속 알람은 이렇게 울려요.',
@@ -189,6 +203,7 @@ export const notifications = defineMessages({
     settings: {
       deviceSection: '이 휴대폰',
       alarmsHint: '약속한 시간마다',
+      fasting: '단식 알림',
       fastingHint: '시작 예정 시간과 목표 달성 때',
       coachSection: '코치 알림',
       coach: '코치 메시지',
@@ -201,7 +216,7 @@ export const notifications = defineMessages({
     title: '通知',
     channels: {
       alarms: '約束のアラーム',
-      reminders: '断食のリマインダー',
+      reminders: 'リマインダー',
       messages: 'コーチのメッセージと手紙',
     },
     snooze: 'スヌーズ',
@@ -213,6 +228,10 @@ export const notifications = defineMessages({
       photo: '写真を撮るとアラームが止まります。',
     },
     content: {
+      period_reminder: {
+        title: 'Haruからのお知らせ',
+        body: '時間のあるときにアプリを開いてみてください。',
+      },
       test_alarm: {
         title: 'テストアラーム',
         body: '約束のアラームはこのように鳴ります。',
@@ -254,6 +273,7 @@ export const notifications = defineMessages({
     settings: {
       deviceSection: 'この端末',
       alarmsHint: 'それぞれの約束の時間に',
+      fasting: '断食のリマインダー',
       fastingHint: '開始予定と目標達成のときに',
       coachSection: 'コーチから',
       coach: 'コーチのメッセージ',

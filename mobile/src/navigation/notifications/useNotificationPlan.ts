@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
+import { usePeriodReminderDate } from '@/components/cycle/usePeriodReminderDate';
 import { useRequestAlarmPermissions } from '@/components/notifications/useNotificationPermission';
 import { findActiveFast } from '@/domain/fasting/fasting';
 import { planNotifications } from '@/domain/notifications/planNotifications';
@@ -20,17 +21,24 @@ export function useNotificationPlan(): void {
   const { notifications } = useStores();
   const readAlarmState = useAlarmState();
   const { activeFast, fastingStartTime } = useFastingReminders();
+  const periodReminderDate = usePeriodReminderDate();
   usePermissionPrompt();
 
   useEffect(() => {
     void notifications.setSource({
       labels: getPushLabels(t),
       planNotifications(pendingAlerts) {
-        const input = { ...readAlarmState(), activeFast, fastingStartTime, pendingAlerts };
+        const input = {
+          ...readAlarmState(),
+          activeFast,
+          fastingStartTime,
+          periodReminderDate,
+          pendingAlerts,
+        };
         return planNotifications(input).map((planned) => describeNotification(t, planned, input));
       },
     });
-  }, [activeFast, fastingStartTime, notifications, readAlarmState, t]);
+  }, [activeFast, fastingStartTime, notifications, periodReminderDate, readAlarmState, t]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {

@@ -65,6 +65,8 @@ function useOpenScreen(): (data: ReceivedData) => void {
       case 'fast_goal':
       case 'fast_overdue':
         return navigation.navigate('Fasting');
+      case 'period_reminder':
+        return navigation.navigate('Cycle');
       case 'coach_message':
         return navigation.navigate('Tabs', { screen: 'Chat' }, { pop: true });
       case 'report':

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
 import { Section } from '@/components/ui/Section';
+import { useAccount } from '@/hooks/useAccount';
 import { closeSheet } from '@/stores/overlays';
 
 const TOPICS = [
@@ -14,11 +15,13 @@ const TOPICS = [
 
 export function AboutEstimatesSheet() {
   const { t } = useTranslation();
+  const isFertileWindowHidden = useAccount((account) => account.fertileWindowHidden);
+  const topics = TOPICS.filter(({ name }) => name !== 'ovulation' || !isFertileWindowHidden);
   return (
     <>
       <SheetTitle title={t('cycle.about.title')} />
       <Section>
-        {TOPICS.map(({ name, ...appearance }) => (
+        {topics.map(({ name, ...appearance }) => (
           <ListRow
             key={name}
             {...appearance}

@@ -5,6 +5,7 @@ import type { CycleDay, CyclePrediction } from '@/domain/cycle/cycle';
 import { buildErrorResponse, InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount, buildProfile } from '@test/builders';
 import { buildCycleDay, buildPrediction } from '@test/cycleAndFastingBuilders';
+import { setSwitch } from '@test/openSettings';
 import { pickDateTime } from '@test/pickDateTime';
 import { advanceTime, fillField, pressControl, renderApp } from '@test/renderApp';
 
@@ -227,4 +228,15 @@ test('confirming early flow marks its day as the start of a period', async () =>
   await pressControl('Yes, a new period');
 
   expect(api.listRecords('cycleDays')).toMatchObject([{ isPeriodStart: true }]);
+});
+
+test('hiding the fertile window removes it and its phases at once, also offline', async () => {
+  const { api } = await openCycle(createApi());
+  api.isReachable = false;
+
+  await setSwitch('Hide fertile window', true);
+
+  const pattern = /Fertile|Ovulat|Follicular|Luteal/;
+  expect(screen.queryAllByText(pattern, { includeHiddenElements: true })).toEqual([]);
+  expect(screen.queryAllByLabelText(pattern)).toEqual([]);
 });

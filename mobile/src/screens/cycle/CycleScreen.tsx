@@ -19,9 +19,9 @@ import { openSheet } from '@/stores/overlays';
 import { AboutEstimatesSheet } from './AboutEstimatesSheet';
 import { CycleCalendar } from './calendar/CycleCalendar';
 import { CycleHistory } from './CycleHistory';
+import { CycleSettings } from './CycleSettings';
 import { LongCycleNotice } from './LongCycleNotice';
 import { OutlookCard } from './OutlookCard';
-import { PauseSection } from './PauseSection';
 import { PhaseSymptoms } from './PhaseSymptoms';
 import { UnconfirmedStartNotice } from './UnconfirmedStartNotice';
 
@@ -96,7 +96,7 @@ function TrackedCycle() {
       </Column>
       {outlook?.kind !== 'stale' && <PhaseSymptoms prediction={prediction} />}
       {prediction && prediction.cycles.length > 0 && <CycleHistory prediction={prediction} />}
-      <PauseSection isPaused={outlook?.kind === 'paused'} />
+      <CycleSettings isPaused={outlook?.kind === 'paused'} />
     </>
   );
 }

@@ -12,6 +12,8 @@ import { useQueuedWrites, useSyncFailure } from '@/hooks/useSyncStatus';
 import { useWrites } from '@/hooks/useWrites';
 import { sizes } from '@/theme/tokens';
 
+import { PHASE_AREAS, PhaseLegend } from './PhaseLegend';
+
 const PROMPT_ICONS = {
   empty: 'calendar-heart',
   stale: 'calendar-refresh-outline',
@@ -79,7 +81,8 @@ function ProgressCard({ progress }: { progress: CycleProgress }) {
   return (
     <Card area="cycle">
       <RingSummary
-        area="cycle"
+        area={progress.phase ? PHASE_AREAS[progress.phase] : 'cycle'}
+        segments={progress.phaseSpans.map((span) => ({ ...span, area: PHASE_AREAS[span.phase] }))}
         progress={progress.ratio}
         ringTitle={t('cycle.dayNumber', { day: progress.cycleDay })}
         ringCaption={t('cycle.ofCycle')}
@@ -87,6 +90,7 @@ function ProgressCard({ progress }: { progress: CycleProgress }) {
         title={title}
         message={syncFailure && hasUnsentDays ? t('cycle.status.pending') : detail}
       />
+      <PhaseLegend phases={progress.phaseSpans.map(({ phase }) => phase)} />
     </Card>
   );
 }

@@ -14,12 +14,14 @@ import { useRecords } from '@/hooks/useRecords';
 import { spacing } from '@/theme/tokens';
 
 const PHASES = ['menstrual', 'follicular', 'ovulatory', 'luteal'] as const;
+const PHASES_WITHOUT_FERTILE_WINDOW = ['menstrual', 'between'] as const;
 
 export function PhaseSymptoms({ prediction }: { prediction: CyclePrediction | null }) {
   const { t } = useTranslation();
   const moodDays = useRecords('moodDays');
   const ranges = prediction ? [...prediction.pastPhases, ...prediction.phases] : [];
-  const countsByPhase = PHASES.map((phase) => {
+  const phases = prediction?.ovulation ? PHASES : PHASES_WITHOUT_FERTILE_WINDOW;
+  const countsByPhase = phases.map((phase) => {
     const phaseRanges = ranges.filter((range) => range.phase === phase);
     return { phase, counts: countSymptoms(selectDaysInRanges(moodDays, phaseRanges)) };
   });

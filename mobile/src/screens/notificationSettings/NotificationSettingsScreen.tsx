@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { Feature } from '@/api/types';
+import { PeriodReminderRow } from '@/components/cycle/PeriodReminderRow';
+import { useIsCycleTracked } from '@/components/cycle/useCycle';
 import { NotificationPermissionNotice } from '@/components/notifications/NotificationPermissionNotice';
 import { TestAlarmRow } from '@/components/notifications/TestAlarmRow';
 import { useNotificationPermission } from '@/components/notifications/useNotificationPermission';
@@ -22,6 +24,7 @@ export function NotificationSettingsScreen() {
   const { areAlarmsEnabled, areFastingRemindersEnabled } = useStore(preferences);
   const { coachNotifications, reportNotifications } = useAccount((account) => account);
   const { updateAccount } = useWrites();
+  const isCycleTracked = useIsCycleTracked();
   const isDenied = useNotificationPermission().status === 'denied';
 
   return (
@@ -40,7 +43,7 @@ export function NotificationSettingsScreen() {
           feature="fasting"
           icon="timer-sand"
           area="fasting"
-          title={t('notifications.channels.reminders')}
+          title={t('notifications.settings.fasting')}
           subtitle={t('notifications.settings.fastingHint')}
           value={areFastingRemindersEnabled}
           onChange={(isEnabled) => preferences.setState({ areFastingRemindersEnabled: isEnabled })}
@@ -66,6 +69,11 @@ export function NotificationSettingsScreen() {
           onChange={(isEnabled) => updateAccount({ reportNotifications: isEnabled })}
         />
       </Section>
+      {isCycleTracked && (
+        <Section title={t('entries.types.cycleDays')}>
+          <PeriodReminderRow />
+        </Section>
+      )}
     </StackScreen>
   );
 }

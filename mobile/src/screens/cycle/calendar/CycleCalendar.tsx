@@ -35,11 +35,12 @@ export function CycleCalendar({ prediction }: { prediction: CyclePrediction | nu
   const cellData = useMemo(
     () => ({
       today,
+      firstWeekday,
       prediction,
       daysByDate: new Map(days.map((day) => [day.date, day])),
       moodDaysByDate: new Map(moodDays.map((day) => [day.date, day])),
     }),
-    [today, prediction, days, moodDays],
+    [today, firstWeekday, prediction, days, moodDays],
   );
   return (
     <Card style={[styles.card, isNarrow && styles.fullWidthCard]}>
@@ -57,7 +58,7 @@ export function CycleCalendar({ prediction }: { prediction: CyclePrediction | nu
           dayComponent={DayCell}
         />
       </DayCellContext>
-      {prediction && <Legend />}
+      {prediction && <Legend hasFertileWindow={prediction.ovulation !== undefined} />}
     </Card>
   );
 }

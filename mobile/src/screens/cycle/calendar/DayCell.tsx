@@ -1,3 +1,5 @@
+import { getISODay } from 'date-fns/getISODay';
+import { isFirstDayOfMonth } from 'date-fns/isFirstDayOfMonth';
 import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,27 +14,48 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import {
+  areMarksJoined,
   findPredictedMark,
   getLoggedMark,
   type CycleDay,
   type CyclePrediction,
   type DayMark,
 } from '@/domain/cycle/cycle';
-import type { LocalDate } from '@/domain/dates';
+import { shiftDate, toCalendarDate, type LocalDate } from '@/domain/dates';
 import type { MoodDay } from '@/domain/mood/mood';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme, useToneColor } from '@/theme/theme';
 import { radius, sizes, spacing } from '@/theme/tokens';
 
+import { DayBand } from './DayBand';
 import { useMarkAppearances } from './useMarkAppearances';
 
-/** The calendar passes a cell only its date, so the rest arrives by context. */
-export const DayCellContext = createContext<{
+interface CellData {
   today: LocalDate;
+  firstWeekday: number;
   prediction: CyclePrediction | null;
   daysByDate: ReadonlyMap<LocalDate, CycleDay>;
   moodDaysByDate: ReadonlyMap<LocalDate, MoodDay>;
-} | null>(null);
+}
+
+/** The calendar passes a cell only its date, so the rest arrives by context. */
+export const DayCellContext = createContext<CellData | null>(null);
+
+function findMark({ today, prediction, daysByDate }: CellData, date: LocalDate): DayMark | null {
+  const day = daysByDate.get(date);
+  return day ? getLoggedMark(day) : prediction && findPredictedMark(prediction, date, today);
+}
+
+/** A band ends with its row and with its month. */
+function joinsPreviousDay(cellData: CellData, date: LocalDate): boolean {
+  const calendarDate = toCalendarDate(date);
+  const isFirstInRow =
+    getISODay(calendarDate) === cellData.firstWeekday || isFirstDayOfMonth(calendarDate);
+  return (
+    !isFirstInRow &&
+    areMarksJoined(findMark(cellData, shiftDate(date, -1)), findMark(cellData, date))
+  );
+}
 
 /** Today and earlier days open their form. A future day is only described. */
 export function DayCell(props: { date?: DateData }) {
@@ -41,11 +64,11 @@ export function DayCell(props: { date?: DateData }) {
   const cellData = use(DayCellContext);
   if (!cellData || !props.date) return null;
 
-  const { today, prediction, daysByDate, moodDaysByDate } = cellData;
+  const { today, daysByDate, moodDaysByDate } = cellData;
   const date = props.date.dateString;
   const day = daysByDate.get(date);
   const moodDay = moodDaysByDate.get(date);
-  const mark = day ? getLoggedMark(day) : prediction && findPredictedMark(prediction, date, today);
+  const mark = findMark(cellData, date);
   const labelParts = [
     formatDate(date, LONG_DATE),
     date === today && t('common.today'),
@@ -55,6 +78,13 @@ export function DayCell(props: { date?: DateData }) {
     moodDay && describeMoodDay(moodDay, t),
   ];
   const label = labelParts.filter(Boolean).join(', ');
+  const band = mark && (
+    <DayBand
+      mark={mark}
+      joinsPrevious={joinsPreviousDay(cellData, date)}
+      joinsNext={joinsPreviousDay(cellData, shiftDate(date, 1))}
+    />
+  );
   const circle = (
     <DayCircle
       dayOfMonth={props.date.day}
@@ -67,12 +97,14 @@ export function DayCell(props: { date?: DateData }) {
   if (date > today) {
     return (
       <View accessible role="img" aria-label={label} style={styles.cell}>
+        {band}
         {circle}
       </View>
     );
   }
   return (
     <Touchable aria-label={label} onPress={() => openCycleDayForm(date)} style={styles.cell}>
+      {band}
       {circle}
       {moodDay && <MoodMark moodDay={moodDay} />}
     </Touchable>
@@ -100,14 +132,14 @@ function DayCircle({ dayOfMonth, mark, isToday, hasNote }: DayCircleProps) {
   const appearance = mark && appearances[mark];
   const tone = appearance?.tone ?? 'text';
   const noteColor = useToneColor(tone);
-  const todayColor = useToneColor('text');
+  const todayColor = useToneColor(mark === 'period' ? 'onAccent' : 'text');
   return (
     <Column
       align="center"
       justify="center"
       style={[
         styles.circle,
-        appearance?.style,
+        appearance?.circle,
         isToday && [styles.today, { borderColor: todayColor }],
       ]}
     >
@@ -134,7 +166,7 @@ const styles = StyleSheet.create({
   },
   circle: {
     width: '100%',
-    maxWidth: sizes.touchTarget - spacing.xs,
+    maxWidth: sizes.touchTarget - spacing.md - spacing.xxs,
     aspectRatio: 1,
     borderRadius: radius.pill,
   },
@@ -142,7 +174,7 @@ const styles = StyleSheet.create({
   today: { borderWidth: sizes.selectedBorder },
   note: {
     position: 'absolute',
-    bottom: spacing.xs,
+    bottom: 0,
     width: spacing.xs,
     height: spacing.xs,
     borderRadius: radius.pill,

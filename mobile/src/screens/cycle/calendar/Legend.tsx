@@ -7,17 +7,23 @@ import { radius, spacing } from '@/theme/tokens';
 
 import { useMarkAppearances } from './useMarkAppearances';
 
-const MARKS = ['period', 'predicted', 'fertile', 'ovulation'] as const;
+const PERIOD_MARKS = ['period', 'predicted'] as const;
+const ALL_MARKS = [...PERIOD_MARKS, 'fertile', 'ovulation'] as const;
 
 /** Hidden from a screen reader, which hears the mark in each day's label. */
-export function Legend() {
+export function Legend({ hasFertileWindow }: { hasFertileWindow: boolean }) {
   const { t } = useTranslation();
   const appearances = useMarkAppearances();
   return (
-    <Row gap="xs" justify="space-between" wrap aria-hidden style={styles.legend}>
-      {MARKS.map((mark) => (
+    <Row gap="xs" wrap aria-hidden style={styles.legend}>
+      {(hasFertileWindow ? ALL_MARKS : PERIOD_MARKS).map((mark) => (
         <Row key={mark} gap="xs">
-          <View style={[styles.swatch, appearances[mark].style]} />
+          <View
+            style={[
+              styles.swatch,
+              appearances[mark].circle ?? [styles.bandSwatch, appearances[mark].band],
+            ]}
+          />
           <Text variant="caption" tone="textMuted">
             {t(`cycle.marks.${mark}`)}
           </Text>
@@ -28,6 +34,7 @@ export function Legend() {
 }
 
 const styles = StyleSheet.create({
-  legend: { paddingHorizontal: spacing.md },
+  legend: { paddingHorizontal: spacing.md, paddingTop: spacing.xs, columnGap: spacing.md },
+  bandSwatch: { width: spacing.lg + spacing.xs },
   swatch: { width: spacing.md, height: spacing.md, borderRadius: radius.pill },
 });

@@ -4,16 +4,33 @@ import type { DayMark } from '@/domain/cycle/cycle';
 import { getTint, useTheme, type Tone } from '@/theme/theme';
 import { sizes } from '@/theme/tokens';
 
-export function useMarkAppearances(): Record<DayMark, { style: ViewStyle; tone: Tone }> {
+interface MarkAppearance {
+  band: ViewStyle;
+  /** Marks one day inside its band. */
+  circle?: ViewStyle;
+  tone: Tone;
+}
+
+/** Recorded days are filled, and estimates are outlined. */
+export function useMarkAppearances(): Record<DayMark, MarkAppearance> {
   const { area } = useTheme().colors;
+  const fertileBand = { borderWidth: sizes.border, borderColor: area.goal };
   return {
-    period: { style: { backgroundColor: area.cycle }, tone: 'onAccent' },
-    spotting: { style: { backgroundColor: getTint('cycle', 'fill') }, tone: 'cycle' },
+    period: { band: { backgroundColor: area.cycle }, tone: 'onAccent' },
+    spotting: { band: {}, circle: { backgroundColor: getTint('cycle', 'fill') }, tone: 'cycle' },
     predicted: {
-      style: { borderWidth: sizes.border, borderStyle: 'dashed', borderColor: area.cycle },
+      band: { borderWidth: sizes.border, borderStyle: 'dashed', borderColor: area.cycle },
       tone: 'cycle',
     },
-    fertile: { style: { backgroundColor: getTint('goal', 'fill') }, tone: 'goal' },
-    ovulation: { style: { backgroundColor: area.goal }, tone: 'onAccent' },
+    fertile: { band: fertileBand, tone: 'goal' },
+    ovulation: {
+      band: fertileBand,
+      circle: {
+        borderWidth: sizes.selectedBorder,
+        borderColor: area.goal,
+        backgroundColor: getTint('goal', 'soft'),
+      },
+      tone: 'goal',
+    },
   };
 }
