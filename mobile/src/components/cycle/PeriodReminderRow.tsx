@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useNotificationPermission } from '@/components/notifications/useNotificationPermission';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAccount } from '@/hooks/useAccount';
 import { useCalendarDate } from '@/hooks/useClock';
@@ -13,11 +14,12 @@ export function PeriodReminderRow() {
   const { updateAccount } = useWrites();
   const { formatDate } = useFormat();
   const isEnabled = useAccount((account) => account.periodReminder);
+  const isPermitted = useNotificationPermission().status === 'granted';
   const today = useCalendarDate();
   const date = usePeriodReminderDate();
 
   function getSubtitle(): string {
-    if (!isEnabled) return t('cycle.reminder.help');
+    if (!isEnabled || !isPermitted) return t('cycle.reminder.help');
     if (!date || date < today) return t('cycle.reminder.waiting');
     return t('cycle.reminder.next', { date: formatDate(date) });
   }

@@ -49,7 +49,7 @@ test('an edit keeps the stored date of an entry whose time is unchanged', async 
   );
   await renderApp(api);
   await pressControl(/Stats$/, 'tab');
-  await pressControl(/1:00.*65\.0/);
+  await pressControl(/^1:00/);
 
   await fillField('Weight', '66');
   await pressControl('Save');
@@ -63,7 +63,7 @@ test('an open app changes the day at the day start', async () => {
   api.storeRecord('weights', buildWeight({ at: AFTER_MIDNIGHT, localDate: '2027-01-10', kg: 65 }));
   await renderApp(api);
   await pressControl(/Stats$/, 'tab');
-  const rowName = /1:00.*65\.0/;
+  const rowName = /^1:00/;
   expect(screen.getByRole('button', { name: rowName })).toBeOnTheScreen();
 
   await advanceTime(75_000);

@@ -4,11 +4,12 @@ import Svg, { Circle } from 'react-native-svg';
 
 import type { Area } from '@/theme/palettes';
 import { getTint, useTheme } from '@/theme/theme';
-import { sizes } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
 
 import { Column } from './Stack';
 
-const DIAMETER = sizes.ring.md;
+/** Larger than a plain ring, to leave room for the marker. */
+const DIAMETER = sizes.ring.md + spacing.sm;
 const CENTER = DIAMETER / 2;
 const STROKE_WIDTH = 8;
 const MARKER_RADIUS = 5.5;

@@ -10,10 +10,10 @@ import { radius, spacing } from '@/theme/tokens';
 
 export const PHASE_AREAS: Record<Phase, Area> = {
   menstrual: 'cycle',
-  follicular: 'weight',
+  follicular: 'water',
   ovulatory: 'goal',
-  luteal: 'fasting',
-  between: 'fasting',
+  luteal: 'profile',
+  between: 'profile',
 };
 
 /** Names the ring's colours. Hidden from a screen reader, which hears the current phase. */
@@ -21,7 +21,7 @@ export function PhaseLegend({ phases }: { phases: readonly Phase[] }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <Row gap="xs" wrap aria-hidden style={styles.legend}>
+    <Row gap="md" wrap aria-hidden style={styles.legend}>
       {phases.map((phase) => (
         <Row key={phase} gap="xs">
           <View style={[styles.swatch, { backgroundColor: colors.area[PHASE_AREAS[phase]] }]} />
@@ -35,6 +35,6 @@ export function PhaseLegend({ phases }: { phases: readonly Phase[] }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: spacing.md },
+  legend: { rowGap: spacing.xs },
   swatch: { width: spacing.sm, height: spacing.sm, borderRadius: radius.pill },
 });

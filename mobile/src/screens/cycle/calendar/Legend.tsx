@@ -15,7 +15,7 @@ export function Legend({ hasFertileWindow }: { hasFertileWindow: boolean }) {
   const { t } = useTranslation();
   const appearances = useMarkAppearances();
   return (
-    <Row gap="xs" wrap aria-hidden style={styles.legend}>
+    <Row gap="md" wrap aria-hidden style={styles.legend}>
       {(hasFertileWindow ? ALL_MARKS : PERIOD_MARKS).map((mark) => (
         <Row key={mark} gap="xs">
           <View
@@ -34,7 +34,7 @@ export function Legend({ hasFertileWindow }: { hasFertileWindow: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { paddingHorizontal: spacing.md, paddingTop: spacing.xs, columnGap: spacing.md },
+  legend: { paddingHorizontal: spacing.md, paddingTop: spacing.xs, rowGap: spacing.xs },
   bandSwatch: { width: spacing.lg + spacing.xs },
   swatch: { width: spacing.md, height: spacing.md, borderRadius: radius.pill },
 });
