@@ -2,6 +2,6 @@ import type { Phone } from './Phone';
 
 export async function openDayStartSheet(phone: Phone): Promise<void> {
   await phone.openTab('Profile');
-  await phone.getButton(phone.t('settings.title')).click();
+  await phone.getButton(new RegExp(phone.t('tracking.title'))).click();
   await phone.getButton(new RegExp(phone.t('dayStart.title'))).click();
 }

@@ -1,3 +1,4 @@
+import { isEqual } from 'date-fns/isEqual';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -39,20 +40,20 @@ export function useEntryEditor<C extends EntryCollection>(
   const { id, timezone, source } = record ?? newFields;
   const zone = useDiaryZone(timezone);
   const initialTime = record
-    ? getEntryTime({ collection, record } as Entry)
-    : moveToDiaryDate(openedAt, date ?? newFields.localDate, zone).getTime();
+    ? new Date(getEntryTime({ collection, record } as Entry))
+    : moveToDiaryDate(openedAt, date ?? newFields.localDate, zone);
 
   return {
     collection,
     timezone,
-    initialTime: new Date(initialTime),
+    initialTime,
 
     /** Saving a draft's form confirms it. */
     buildSharedFields: (at: Date) => ({
       id,
       timezone,
       source,
-      localDate: record && at.getTime() === initialTime ? record.localDate : getDiaryDate(at, zone),
+      localDate: record && isEqual(at, initialTime) ? record.localDate : getDiaryDate(at, zone),
       isDraft: false,
     }),
 

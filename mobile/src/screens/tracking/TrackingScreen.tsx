@@ -8,7 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { SETTINGS_BY_TOPIC, type Topic } from '@/domain/profile/tracking';
 import { useTracking } from '@/hooks/useTracking';
 import { useWrites } from '@/hooks/useWrites';
-import { DayStartRow } from '@/screens/settings/DayStartRow';
+
+import { DayStartRow } from './DayStartRow';
 
 export function TrackingScreen() {
   const { t } = useTranslation();

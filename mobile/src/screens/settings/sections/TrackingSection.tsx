@@ -6,7 +6,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { HealthRow } from '@/screens/health/HealthRow';
 
-import { DayStartRow } from '../DayStartRow';
 
 export function TrackingSection() {
   const { t } = useTranslation();
@@ -21,7 +20,6 @@ export function TrackingSection() {
       />
       <HealthRow />
       <TrackingRow />
-      <DayStartRow />
     </Section>
   );
 }

@@ -6,6 +6,7 @@ import { openSettings } from '@test/openSettings';
 import { pressControl } from '@test/renderApp';
 
 async function chooseDayStart(time: RegExp) {
+  await pressControl(/What I track/);
   await pressControl(/My day starts at/);
   await pressControl(time, 'radio');
   await pressControl('Save');
