@@ -6,7 +6,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { HealthRow } from '@/screens/health/HealthRow';
 
-
 export function TrackingSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
