@@ -5,7 +5,9 @@ import { Text } from './Text';
 export function LabeledValue({ value, label }: { value: string; label: string }) {
   return (
     <Column grow align="center" accessible>
-      <Text weight="semibold">{value}</Text>
+      <Text weight="semibold" align="center">
+        {value}
+      </Text>
       <Text variant="caption" tone="textMuted" align="center">
         {label}
       </Text>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import type { ToastOptions } from '@/stores/overlays';
+import { useOverlays, type ToastOptions } from '@/stores/overlays';
 import { shadows, ThemeContext, themes, useTheme } from '@/theme/theme';
 import { radius, sizes, spacing } from '@/theme/tokens';
 
@@ -31,9 +31,10 @@ export function ToastHost() {
   return <Toast type="notice" config={TOAST_CONFIG} topOffset={topOffset} />;
 }
 
-/** Returns how many rows of controls the focused screen has at its top. */
+/** Returns how many rows of controls the focused screen has uncovered at its top. */
 function useControlRowCount(): number {
   const navigation = useNavigation();
+  const isSheetOpen = useOverlays(({ sheet }) => sheet !== null && !sheet.isClosing);
   const [rowCount, setRowCount] = useState(0);
   useEffect(
     () =>
@@ -44,7 +45,7 @@ function useControlRowCount(): number {
       }),
     [navigation],
   );
-  return rowCount;
+  return isSheetOpen ? 0 : rowCount;
 }
 
 function ToastContent({ message, action, isVisible }: ToastOptions & { isVisible: boolean }) {
