@@ -30,3 +30,17 @@ test("a touch on a trend's chart shows a day's value", async ({ phone, page }) =
 
   await expect(phone.getCard('Water')).toContainText(/Sat, Dec 12 · \d+ glasses/);
 });
+
+test("Undo leaves Stats' date arrows uncovered", async ({ phone, page }) => {
+  await phone.signIn();
+  await phone.openTab('Stats');
+  await phone.openQuickAdd();
+  await phone.getButton('Weight', phone.getSheet()).click();
+  await page.getByRole('textbox', { name: 'Weight' }).fill('67');
+  await phone.getButton('Save').click();
+  await phone.getButton('Undo').waitFor();
+
+  await phone.getButton('Previous day').click();
+
+  await expect(phone.getButton('Undo')).toBeVisible();
+});

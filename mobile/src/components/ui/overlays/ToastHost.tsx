@@ -27,8 +27,7 @@ const ROUTES_WITH_PINNED_CONTROL = ['Stats', 'Trend'];
  */
 export function ToastHost() {
   const topInset = Math.max(useSafeAreaInsets().top, spacing.md);
-  const topOffset = topInset + useControlRowCount() * sizes.control;
-  return <Toast type="notice" config={TOAST_CONFIG} topOffset={topOffset} />;
+  return <Toast type="notice" config={TOAST_CONFIG} topOffset={topInset} />;
 }
 
 /** Returns how many rows of controls the focused screen has uncovered at its top. */
@@ -50,13 +49,15 @@ function useControlRowCount(): number {
 
 function ToastContent({ message, action, isVisible }: ToastOptions & { isVisible: boolean }) {
   const invertedTheme = useTheme().colorScheme === 'light' ? themes.dark : themes.light;
+  // The library reads `topOffset` only when a toast opens, which can precede a sheet's closing.
+  const marginTop = useControlRowCount() * sizes.control;
   return (
     <ThemeContext value={invertedTheme}>
       <Row
         gap="sm"
         role="alert"
         aria-hidden={!isVisible}
-        style={[styles.toast, { backgroundColor: invertedTheme.colors.surface }]}
+        style={[styles.toast, { marginTop, backgroundColor: invertedTheme.colors.surface }]}
       >
         <Text weight="medium" style={styles.message}>
           {message}
