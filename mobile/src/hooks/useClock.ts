@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+import type { Collection } from '@/api/types';
 import { getLocalDate, type LocalDate } from '@/domain/dates';
 import { getDiaryDate, type DiaryZone } from '@/domain/diary/diaryDate';
 import type { Clock } from '@/services/clock';
@@ -9,6 +10,7 @@ import { useAccount } from './useAccount';
 import { useAccountSession } from './useAuth';
 
 const DATE_CHECK_INTERVAL_MS = 15_000;
+const CALENDAR_COLLECTIONS: readonly Collection[] = ['cycleDays', 'healthDays', 'promises', 'promiseChecks'];
 
 /** Calls `listener` on an interval, and on resume because timers stop in the background. */
 function subscribeToTicks(intervalMs: number, listener: () => void): () => void {
@@ -51,6 +53,13 @@ export function useToday(): LocalDate {
 export function useCalendarDate(): LocalDate {
   const timezone = useAccount((account) => account.timezone);
   return useCurrentDate((now) => getLocalDate(now, timezone));
+}
+
+/** Returns the current date of the kind that the records of `collection` have. */
+export function useCollectionToday(collection: Collection): LocalDate {
+  const diaryDate = useToday();
+  const calendarDate = useCalendarDate();
+  return CALENDAR_COLLECTIONS.includes(collection) ? calendarDate : diaryDate;
 }
 
 const subscribeToDateChecks = (listener: () => void) =>

@@ -58,7 +58,7 @@ def build_prompt(
 
 
 def _describe_user(context: UserContext, user_state: UserState) -> ChatContext:
-    today = user_state.today
+    today, calendar_date = user_state.today, user_state.written_at.date()
     yesterday_totals = user_state.days[-2]
     weight_kg = user_state.find_latest_weight_kg()
     return ChatContext(
@@ -77,7 +77,7 @@ def _describe_user(context: UserContext, user_state: UserState) -> ChatContext:
         promises=[
             _summarize_record(promise)
             for promise in user_state.promises
-            if promise.active and (promise.repeat_days or promise.start_date >= today)
+            if promise.active and (promise.repeat_days or promise.start_date >= calendar_date)
         ],
         saved_foods=[
             SavedFoodContext(name=food.name, brand=food.brand) for food in user_state.saved_foods

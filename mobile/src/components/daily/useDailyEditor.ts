@@ -6,7 +6,7 @@ import type { RecordOf } from '@/api/types';
 import type { LocalDate } from '@/domain/dates';
 import { deriveDailyId, isLive, type RecordFields } from '@/domain/records';
 import { useAccount } from '@/hooks/useAccount';
-import { useCalendarDate, useToday } from '@/hooks/useClock';
+import { useCollectionToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecord } from '@/hooks/useRecords';
 import { useRejectedRecord } from '@/hooks/useRejectedRecord';
@@ -48,10 +48,7 @@ export function useDailyEditor<C extends EditableCollection>(
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const writes = useWrites();
-  const diaryDate = useToday();
-  const calendarDate = useCalendarDate();
-  // Steps and sleep keep the calendar, whatever the day start.
-  const today = collection === 'healthDays' ? calendarDate : diaryDate;
+  const today = useCollectionToday(collection);
   const userId = useAccount((account) => account.id);
   const [date, setDate] = useState(initialDate ?? today);
   const [wasSavedEmpty, setWasSavedEmpty] = useState(false);

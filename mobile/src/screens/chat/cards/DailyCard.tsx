@@ -5,6 +5,7 @@ import { MOOD_ICONS } from '@/components/mood/MoodField';
 import { Text } from '@/components/ui/Text';
 import type { RecordCardData } from '@/domain/chat/cards';
 import { joinDetails } from '@/domain/text';
+import { useCollectionToday } from '@/hooks/useClock';
 import { useRecord } from '@/hooks/useRecords';
 
 import { RecordCard } from './RecordCard';
@@ -18,8 +19,9 @@ export function DailyCard<C extends DailyCollection>(props: {
   const context = useSummaryContext();
   const record = useRecord(collection, props.id);
   const healthDayHeading = useHealthDayHeading();
+  const today = useCollectionToday(collection);
   if (!record) return null;
-  const { t, format, today } = context;
+  const { t, format } = context;
   const { openForm, describeValues } = DAILY_TYPES[collection];
   const heading = collection === 'healthDays' ? healthDayHeading : undefined;
   const title = heading?.label ?? t(`entries.types.${collection}`);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import type { RecordCardData } from '@/domain/chat/cards';
 import { joinDetails } from '@/domain/text';
-import { useToday } from '@/hooks/useClock';
+import { useCollectionToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 
 import { CardFrame } from './frame/CardFrame';
@@ -12,7 +12,7 @@ import { CardFrame } from './frame/CardFrame';
 export function NotFoundCard({ card }: { card: RecordCardData }) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormat();
-  const today = useToday();
+  const today = useCollectionToday(card.collection);
   const title = t('cards.notFound');
   const subtitle = joinDetails([
     t(`entries.types.${card.collection}`),

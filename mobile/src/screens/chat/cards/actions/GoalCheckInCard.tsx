@@ -16,7 +16,7 @@ export function GoalCheckInCard({ card }: { card: Schemas['GoalCheckInCard'] }) 
   const { saveRecord, deleteRecord } = useWrites();
   const goal = useGoals().find(({ id }) => id === card.goalId);
   const storedCheckIn = useRecord('goalCheckIns', card.checkInId);
-  const dateDetail = useDateDetail(card.date);
+  const dateDetail = useDateDetail('goalCheckIns', card.date);
   if (!goal?.title) return null;
 
   const checkIn = { id: card.checkInId, goalId: card.goalId, date: card.date, met: true };

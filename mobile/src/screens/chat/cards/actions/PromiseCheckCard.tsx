@@ -24,7 +24,7 @@ export function PromiseCheckCard({ card }: { card: Schemas['PromiseCheckCard'] }
   const promise = useRecord('promises', promiseId);
   const check = useRecord('promiseChecks', card.checkId);
   const missionState = useMissionState(promise, date);
-  const dateDetail = useDateDetail(date);
+  const dateDetail = useDateDetail('promiseChecks', date);
   if (!promise?.title) return null;
 
   function getContent(livePromise: NonNullable<typeof promise>) {

@@ -1,10 +1,11 @@
+import type { Collection } from '@/api/types';
 import type { LocalDate } from '@/domain/dates';
-import { useToday } from '@/hooks/useClock';
+import { useCollectionToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 
 /** Returns `date` as text, or null if it is today. */
-export function useDateDetail(date: LocalDate): string | null {
+export function useDateDetail(collection: Collection, date: LocalDate): string | null {
   const { formatRelativeDate } = useFormat();
-  const today = useToday();
+  const today = useCollectionToday(collection);
   return date === today ? null : formatRelativeDate(date, today);
 }
