@@ -10,7 +10,12 @@ import { useAccount } from './useAccount';
 import { useAccountSession } from './useAuth';
 
 const DATE_CHECK_INTERVAL_MS = 15_000;
-const CALENDAR_COLLECTIONS: readonly Collection[] = ['cycleDays', 'healthDays', 'promises', 'promiseChecks'];
+const CALENDAR_COLLECTIONS: readonly Collection[] = [
+  'cycleDays',
+  'healthDays',
+  'promises',
+  'promiseChecks',
+];
 
 /** Calls `listener` on an interval, and on resume because timers stop in the background. */
 function subscribeToTicks(intervalMs: number, listener: () => void): () => void {
