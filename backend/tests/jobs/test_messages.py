@@ -40,6 +40,16 @@ async def test_unchecked_promise_is_an_occasion(subscriber, run_due_jobs, coach_
     assert coach_model.contexts[0]["occasion"] == {"topic": "promise_overdue", "subject": "Stretch"}
 
 
+@pytest.mark.parametrize("fields", [{"isAnyTime": True}, {"timesPerWeek": 3}])
+async def test_flexible_promise_is_never_overdue(subscriber, run_due_jobs, coach_model, fields):
+    promise = {"title": "Stretch", "time": "15:00", "repeatDays": [7], "startDate": "2027-01-10"}
+    (await subscriber.put_record("/promises", **promise, **fields)).raise_for_status()
+
+    await run_due_jobs(EVENING)
+
+    assert coach_model.contexts[0]["occasion"]["topic"] == "low_water"
+
+
 async def test_fact_is_followed_up_after_two_days(
     subscriber, run_due_jobs, coach_model, open_context
 ):

@@ -45,4 +45,4 @@ export const skies: Record<Theme['colorScheme'], Record<'dawn' | 'day', Sky>> = 
   },
 };
 
-export const sunColors = { top: '#FFC24D', bottom: '#FF8A36', halo: '#FFE9A8' };
+export const sunColors = { top: '#FFC24D', bottom: '#FF8A36', halo: '#FFD27A' };

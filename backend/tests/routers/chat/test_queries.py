@@ -270,3 +270,12 @@ async def test_run_without_a_distance_is_not_reported_as_absent(client, ask):
     card = await ask("distance", filter="running")
 
     assert card["caption"] == "No distance logged for this."
+
+
+async def test_weekly_promise_counts_against_its_target(client, ask):
+    fields = {"title": "Swim", "time": "07:00", "repeatDays": [], "startDate": "2027-01-01"}
+    await client.put_record("/promises", **fields, timesPerWeek=3)
+
+    card = await ask("promises", {"action": "complete", "name": "Swim"}, range="last_7_days")
+
+    assert card["figure"][0]["value"] == "1 / 3"

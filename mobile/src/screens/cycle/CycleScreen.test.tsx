@@ -111,7 +111,8 @@ test.each([
 ])("the calendar starts on the region's first weekday, %i", async (firstWeekday, expected) => {
   await openCycle(createApi(null, { firstWeekday }));
 
-  const initials = screen.getAllByText(/^[MTWFS]$/, { includeHiddenElements: true });
+  // The earlier matches are the week rings of Habits, which stays mounted below.
+  const initials = screen.getAllByText(/^[MTWFS]$/, { includeHiddenElements: true }).slice(-7);
   expect(initials.map((initial) => initial.props.children).join('')).toBe(expected);
 });
 

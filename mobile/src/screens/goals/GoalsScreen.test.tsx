@@ -29,7 +29,7 @@ function createApi(goal: Goal, account: Partial<Account> = {}): InMemoryApi {
 async function openGoals(api: InMemoryApi) {
   const app = await renderApp(api);
   await pressControl('Habits', 'tab');
-  await pressControl(/^7-day goal/);
+  await pressControl('7-day goals');
   return app;
 }
 

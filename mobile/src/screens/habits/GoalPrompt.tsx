@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { OpenWeek } from '@/domain/goals/goals';
+import { joinDetails } from '@/domain/text';
 import { useRecords } from '@/hooks/useRecords';
 
 /** The next step of the 7-day goals. Renders nothing while a week is under way. */
@@ -26,7 +27,9 @@ export function GoalPrompt({ week }: { week: OpenWeek | null }) {
     );
   }
   if (week.dayNumber === 0) {
-    return <Notice {...notice} title={t('goals.title')} message={t('goals.startsTomorrow')} />;
+    return (
+      <Notice {...notice} title={joinDetails([t('goals.title'), t('goals.startsTomorrow')])} />
+    );
   }
   if (!week.isRecapDue) return null;
   return (

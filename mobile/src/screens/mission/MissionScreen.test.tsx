@@ -189,6 +189,7 @@ test('a mission that is moved to a few minutes ago does not ring today', async (
   const { services, push } = await renderWithMission();
   await pressControl(/Habits$/, 'tab');
   await pressControl(/Stretch/);
+  await pressControl('Edit');
   await pickDateTime(services, 'Time', `${TODAY}T11:57Z`);
 
   await pressControl('Save');
@@ -196,4 +197,15 @@ test('a mission that is moved to a few minutes ago does not ring today', async (
 
   expect(screen.queryByRole('button', { name: 'Check answer' })).toBeNull();
   expect(listDeliveredKinds(push)).toEqual([]);
+});
+
+test("yesterday's alarm does not open its mission", async () => {
+  const { push } = await renderWithMission();
+  await moveClockTo('13:02');
+  jest.setSystemTime(Date.parse('2027-01-11T08:00Z'));
+  await advanceTime(60_000);
+
+  await respondToLatest(push, 'open');
+
+  expect(screen.getByText('A mission counts only on its own day.')).toBeOnTheScreen();
 });
