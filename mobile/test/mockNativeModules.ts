@@ -30,6 +30,7 @@ jest.mock('expo-speech-recognition', () => ({
   },
 }));
 jest.mock('../modules/exact-alarms');
+jest.mock('../modules/launch-link');
 jest.mock('../modules/recents-preview');
 jest.mock('../modules/store-billing', () => ({
   storeBillingModule: {

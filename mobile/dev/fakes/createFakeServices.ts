@@ -14,6 +14,7 @@ import { silentHaptics } from './haptics';
 import { FakeHealth } from './health';
 import { createFakePhotos } from './photos';
 import { FakePush } from './push';
+import { FakeQuickActions } from './quickActions';
 import { FakeSpeech } from './speech';
 import { createPlainTokenStorage } from './tokenStorage';
 
@@ -35,6 +36,7 @@ export function createFakeServices(storage: KeyValueStorage) {
     health: new FakeHealth(),
     photos: createFakePhotos(),
     push: new FakePush(clock),
+    quickActions: new FakeQuickActions(),
     speech: new FakeSpeech(),
     storage,
     tokenStorage: createPlainTokenStorage(storage),

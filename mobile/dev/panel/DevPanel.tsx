@@ -14,6 +14,7 @@ import { LoginSection } from './LoginSection';
 import { MediaPermissionSection } from './MediaPermissionSection';
 import { NotificationSection } from './NotificationSection';
 import type { PanelProps } from './PanelSection';
+import { QuickActionSection } from './QuickActionSection';
 import { SignInCodeSection } from './SignInCodeSection';
 import { StoreSection } from './StoreSection';
 
@@ -38,6 +39,7 @@ export function DevPanel(props: PanelProps) {
         <NotificationSection {...props} />
         <MediaPermissionSection {...props} />
         <BarcodeSection {...props} />
+        <QuickActionSection {...props} />
         <BiometricsSection {...props} />
         <HealthSection {...props} />
       </Section>

@@ -36,6 +36,7 @@ export { profile } from './messages/profile';
 export { profileTab } from './messages/profileTab';
 export { promises } from './messages/promises';
 export { purchaseIssues } from './messages/purchaseIssues';
+export { quickActions } from './messages/quickActions';
 export { quickAdd } from './messages/quickAdd';
 export { reports } from './messages/reports';
 export { savedFoods } from './messages/savedFoods';

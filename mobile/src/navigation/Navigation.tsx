@@ -12,6 +12,7 @@ import { useTheme } from '@/theme/theme';
 
 import { AccountEffects } from './AccountEffects';
 import { createLinking } from './linking';
+import { QuickActionHost } from './quickActions/QuickActionHost';
 import { RootNavigator } from './RootNavigator';
 
 export function Navigation() {
@@ -31,6 +32,7 @@ export function Navigation() {
           <RootNavigator />
         </ScreenLayer>
         {isSignedIn && <SheetHost />}
+        <QuickActionHost />
       </AppLock>
       {userId !== undefined && <AccountEffects key={`${userId}:${isSignedIn}`} />}
       <DialogHost />

@@ -3,10 +3,11 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { LocalDate } from '@/domain/dates';
 import type { Period } from '@/domain/stats/periods';
 import type { TrendMetric, TrendRange } from '@/domain/stats/trends';
+import type { ChatParams } from '@/screens/chat/composer/useComposerAction';
 import type { LegalDocumentName } from '@/screens/legal/documents';
 
 export type TabParams = {
-  Chat: undefined;
+  Chat: ChatParams;
   /** Shows the period that contains `date`. */
   Stats: { period: Period; date: LocalDate } | undefined;
   Habits: undefined;

@@ -21,6 +21,7 @@ import { nativeFileSharing } from './media/fileSharing';
 import { nativePhotos } from './media/photos';
 import { nativeSpeech } from './media/speech';
 import { createExpoPush } from './push/expoPush';
+import { nativeQuickActions } from './quickActions/nativeQuickActions';
 import type { Services } from './services';
 import { createHttpTransport } from './transport';
 import { storeBillingModule } from '../../modules/store-billing';
@@ -47,6 +48,7 @@ export function createNativeServices(apiUrl: string, sentryDsn?: string): Servic
     health: Platform.OS === 'ios' ? createHealthKit(NativeModules.AppleHealthKit) : healthConnect,
     photos: nativePhotos,
     push: createExpoPush(),
+    quickActions: nativeQuickActions,
     speech: nativeSpeech,
     storage: deviceStorage,
     tokenStorage: secureTokenStorage,

@@ -20,6 +20,7 @@ import type { FileSharing } from './media/fileSharing';
 import type { Photos } from './media/photos';
 import type { Speech } from './media/speech';
 import type { Push } from './push/push';
+import type { QuickActions } from './quickActions/quickActions';
 import type { Transport } from './transport';
 
 /** Everything outside the JavaScript runtime. An entry point passes these to `App`. */
@@ -41,6 +42,7 @@ export interface Services {
   health: Health;
   photos: Photos;
   push: Push;
+  quickActions: QuickActions;
   speech: Speech;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;

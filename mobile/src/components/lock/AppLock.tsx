@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 
 import { Column } from '@/components/ui/Stack';
 
 import { LockScreen } from './LockScreen';
 import { useAppLock } from './useAppLock';
+
+export const IsAppCoveredContext = createContext(false);
 
 /** `children` stay mounted under the cover, so that locking loses no typed input. */
 export function AppLock({ children }: { children: ReactNode }) {
@@ -11,7 +13,7 @@ export function AppLock({ children }: { children: ReactNode }) {
   return (
     <>
       <Column grow aria-hidden={isCovered} collapsable={false}>
-        {children}
+        <IsAppCoveredContext value={isCovered}>{children}</IsAppCoveredContext>
       </Column>
       {isCovered && <LockScreen isLocked={isLocked} onUnlock={requestUnlock} />}
     </>

@@ -17,6 +17,7 @@ import { ComposerInput } from './ComposerInput';
 import { useDraftStore } from './draft';
 import { ListeningBadge } from './ListeningBadge';
 import { PhotoSheet } from './PhotoSheet';
+import { useComposerAction } from './useComposerAction';
 import { useDictation } from './useDictation';
 
 const { maxLength } = bounds.ChatForm.text;
@@ -31,6 +32,12 @@ export function Composer() {
   const isEmpty = text.trim() === '' && photoKey === undefined;
   const isTooLong = text.trim().length > maxLength;
   const borderColor = dictation.isListening ? colors.accent : colors.border;
+
+  useComposerAction({ photo: openPhotoSheet, dictation: dictation.startListening });
+
+  function openPhotoSheet(): void {
+    openSheet(<PhotoSheet onStored={replacePhoto} />);
+  }
 
   function sendDraft(): void {
     sendMessage({ text: text.trim(), photoKey }, () =>
@@ -71,7 +78,7 @@ export function Composer() {
           label={t('media.addPhoto')}
           variant="plain"
           tone="textMuted"
-          onPress={() => openSheet(<PhotoSheet onStored={replacePhoto} />)}
+          onPress={openPhotoSheet}
         />
         <ComposerInput isReadOnly={dictation.isListening} />
         {dictation.isSupported && !dictation.isListening && (
