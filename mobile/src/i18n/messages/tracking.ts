@@ -70,7 +70,7 @@ export const tracking = defineMessages({
       workouts: 'Corrí 30 minutos',
       sleep: 'Dormí 7 horas',
       mood: 'Hoy me siento bien',
-      cycle: 'Hoy me vino la regla',
+      cycle: 'Hoy empezó mi regla',
     },
   },
   ko: {

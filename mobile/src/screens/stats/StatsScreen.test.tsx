@@ -101,6 +101,18 @@ test("an insight is worded in the user's units", async () => {
   expect(screen.getByText('Your trend moved 1.1 lb closer to your goal.')).toBeOnTheScreen();
 });
 
+test('a cached insight about a hidden topic is not shown', async () => {
+  const api = createApi(
+    { insight: { code: 'weight_toward_goal', parameters: { kg: 0.5 } } },
+    { units: 'imperial', weightTracking: false },
+  );
+  api.storeRecord('water', buildWater());
+
+  await openStats(api, 'Week');
+
+  expect(screen.queryByText('Your trend moved 1.1 lb closer to your goal.')).toBeNull();
+});
+
 test('a chart has a summary for screen readers', async () => {
   const api = createApi();
   api.storeRecord('water', buildWater({ glasses: 1, localDate: '2027-01-05' }));
