@@ -92,17 +92,16 @@ def has_active_mission(context: UserContext, promise: DailyPromise) -> bool:
 def _reject_late_check(
     context: UserContext, promise: DailyPromise, write: PromiseCheckWrite
 ) -> None:
-    """The time of the user's action counts, not its arrival, so an offline check still syncs."""
-    if not write.done_at and not write.is_rest:
+    """`done_at` counts, not the arrival, so an offline check still syncs.
+
+    A rest day has no such instant: `updated_at` is renewed when a replaced version is restored.
+    """
+    if not write.done_at:
         return
-    checked_at = get_local_datetime(write.done_at or write.updated_at, context.user.timezone)
+    checked_at = get_local_datetime(write.done_at, context.user.timezone)
     if is_backfill_expired(write.date, checked_at):
         message = f"date {write.date} is more than {BACKFILL_DAY_COUNT} days before the check."
         raise AppError(ErrorCode.BACKFILL_EXPIRED, message)
-    if (
-        write.done_at
-        and has_active_mission(context, promise)
-        and is_mission_expired(write.date, checked_at)
-    ):
+    if has_active_mission(context, promise) and is_mission_expired(write.date, checked_at):
         message = f"doneAt is after date {write.date}, and the promise has a mission."
         raise AppError(ErrorCode.MISSION_EXPIRED, message)

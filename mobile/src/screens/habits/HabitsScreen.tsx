@@ -65,9 +65,10 @@ function HabitsContent({ habits }: { habits: HabitDays }) {
         />
         {week && <GoalCelebration week={week} />}
       </Column>
+      {week?.isRecapDue && <GoalPrompt week={week} />}
       <HabitList day={day} />
       {hasAlarm && <AlarmNotice />}
-      <GoalPrompt week={week} />
+      {!week?.isRecapDue && <GoalPrompt week={week} />}
     </>
   );
 }
