@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { expect, test } from '../support/fixtures';
 import { buildSampleExport, chooseFile, IMPORT_TIMEOUT, openDataImport } from '../support/imports';
 import type { Phone } from '../support/Phone';
@@ -23,13 +25,10 @@ test('importing a file @main', async ({ phone, page }) => {
   await chooseFile(phone, 'File-Export.zip', buildSampleExport('myfitnesspal'));
   await captureWhenShown(phone, t('dataImport.previewTitle'), 'import-preview');
 
-  const upload = Promise.withResolvers<void>();
-  await page.route('**/imports', (route) => upload.promise.then(() => route.continue()), {
-    times: 1,
-  });
-  await phone.getButton(/3[,.]?754/).click();
+  const pausedUpload = new Promise<Route>((resolve) => page.route('**/imports', resolve, { times: 1 }));
+  await phone.getButton(/3[,.]?755/).click();
   await captureWhenShown(phone, t('dataImport.stages.records'), 'import-progress');
-  upload.resolve();
+  await (await pausedUpload).continue();
   await captureWhenShown(phone, t('dataImport.doneTitle'), 'import-result');
 
   await phone.getButton(t('common.done')).click();

@@ -12,8 +12,10 @@ from app.domain.entries.entries import (
     MealType,
     NutritionSource,
     convert_volume_to_glasses,
+    infer_meal_type,
 )
 from app.domain.entries.workout_energy import DEFAULT_BODY_WEIGHT_KG
+from app.domain.foods.nutrition import Nutrition
 from app.domain.imports.records import (
     ImportedCycleDay,
     ImportedDay,
@@ -33,15 +35,14 @@ from app.domain.imports.records import (
 from app.domain.limits import MAX_FUTURE_OFFSET, MAX_GLASSES_PER_ENTRY
 from app.domain.local_time import get_local_date, resolve_wall_time
 from app.domain.sync.records import Collection, compute_next_version, derive_daily_id
+from app.domain.units import round_half_up
 from app.schemas.base import RecordWrite
 from app.schemas.cycle import CycleDayWrite
-from app.schemas.entries import MealItem, MealWrite, WaterWrite, WeightWrite, WorkoutWrite
+from app.schemas.entries import MealWrite, WaterWrite, WeightWrite, WorkoutWrite
 from app.schemas.health_days import HealthDayWrite
 from app.schemas.measurements import MeasurementWrite
 from app.schemas.mood_days import MoodDayWrite
-from app.services.entries.meal_values import build_meal_values
 from app.services.entries.workout_values import build_workout_values
-from app.services.foods.meal_items import build_item_fields
 from app.services.imports.staging import TargetAccount
 
 DEFAULT_TIME = time(12)
@@ -116,26 +117,18 @@ class RecordBuilder:
         return BuiltRecord(collection, entry_id, values | {"local_date": row.record.date})
 
     def _build_meal(self, meal: ImportedMeal) -> dict[str, Any]:
-        item = MealItem(
-            name=meal.name,
-            grams=meal.grams,
-            kcal=meal.kcal,
-            protein_g=meal.protein_g,
-            carbs_g=meal.carbs_g,
-            fat_g=meal.fat_g,
-            sugar_g=meal.sugar_g,
-            fiber_g=meal.fiber_g,
-            sodium_mg=meal.sodium_mg,
-            nutrition_source=NutritionSource.STATED,
-        )
-        write = MealWrite(
-            eaten_at=self._resolve_time(meal.date, meal.time, DEFAULT_MEAL_TIMES[meal.meal_type]),
-            meal_type=meal.meal_type,
-            description=meal.name,
-            **build_item_fields([item]),
-            **self._entry_fields,
-        )
-        return build_meal_values(write)
+        """The meal has one item with the same values, so no scaling of items is needed."""
+        nutrients = {name: getattr(meal, name) for name in Nutrition._fields}
+        item = {"name": meal.name, "grams": meal.grams, "nutrition_source": NutritionSource.STATED}
+        default_time = DEFAULT_MEAL_TIMES[meal.meal_type]
+        meal_fields = {
+            "eaten_at": self._resolve_time(meal.date, meal.time, default_time),
+            "meal_type": meal.meal_type or infer_meal_type(meal.time or default_time),
+            "description": meal.name,
+            "kcal": round_half_up(meal.kcal),
+            "items": [item | nutrients],
+        }
+        return MealWrite.model_validate(nutrients | meal_fields | self._entry_fields).model_dump()
 
     def _build_workout(self, workout: ImportedWorkout) -> dict[str, Any]:
         at = self._resolve_time(workout.date, workout.time, DEFAULT_TIME)

@@ -1,6 +1,8 @@
 import asyncio
 import json
 from datetime import date
+from io import BytesIO
+from zipfile import ZipFile
 
 import pytest
 from sqlalchemy.exc import OperationalError
@@ -47,6 +49,34 @@ async def test_meal_has_the_values_and_the_local_time_of_its_row(client):
     [meal] = await client.list_records("meals")
     assert (meal["eatenAt"], meal["localDate"]) == ("2027-01-03T23:10:00.000Z", "2027-01-04")
     assert (meal["kcal"], meal["proteinG"], meal["items"][0]["grams"]) == (152, 5.3, 40)
+
+
+async def test_form_that_saves_an_imported_meal_changes_none_of_its_values(client, clock):
+    await import_file(
+        client, build_food_file("2027-01-04,12:00,Uncategorized,Oats,40 g,152.5,27,2.6,5")
+    )
+    [meal] = await client.list_records("meals")
+    clock.advance_time(minutes=1)
+
+    version = {"updatedAt": client.create_version()}
+    response = await client.put(f"/entries/meals/{meal['id']}", json=meal | version)
+
+    assert response.json() | {"updatedAt": meal["updatedAt"], "revision": meal["revision"]} == meal
+
+
+async def test_daily_totals_become_readings_and_water_entries(client):
+    content = BytesIO()
+    with ZipFile(content, "w") as archive:
+        for name, value in {"steps": 9000, "sleep-hours": 7.5, "water-intake": 6000}.items():
+            rows = f"Date,Value,Secondary Value,Last Updated\n12/24/2026,{value},0,"
+            archive.writestr(f"{name}.csv", rows)
+
+    await import_file(client, content.getvalue(), weightUnit="kg")
+
+    records = (await client.get_json("/sync"))["records"]
+    readings = {(day["steps"], day["sleepMin"]) for day in records["healthDays"]}
+    assert readings == {(9000, None), (None, 450)}
+    assert sorted(entry["glasses"] for entry in records["water"]) == [4, 20]
 
 
 async def test_row_of_today_without_a_time_is_not_placed_in_the_future(client):

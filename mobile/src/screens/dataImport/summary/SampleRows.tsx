@@ -33,5 +33,7 @@ function SampleRow<C extends FormCollection>(props: { collection: C; record: Rec
   const context = useSummaryContext();
   const [title = '', ...details] = RECORD_TYPES[props.collection].describe(props.record, context);
   const { icon, area } = RECORD_APPEARANCES[props.collection];
-  return <ListRow icon={icon} area={area} title={title} subtitle={joinDetails(details)} />;
+  // A meal without food names is titled by its meal type.
+  const subtitle = joinDetails(details.filter((detail) => detail !== title));
+  return <ListRow icon={icon} area={area} title={title} subtitle={subtitle} />;
 }
