@@ -25,7 +25,9 @@ test('importing a file @main', async ({ phone, page }) => {
   await chooseFile(phone, 'File-Export.zip', buildSampleExport('myfitnesspal'));
   await captureWhenShown(phone, t('dataImport.previewTitle'), 'import-preview');
 
-  const pausedUpload = new Promise<Route>((resolve) => page.route('**/imports', resolve, { times: 1 }));
+  const pausedUpload = new Promise<Route>((resolve) =>
+    page.route('**/imports', resolve, { times: 1 }),
+  );
   await phone.getButton(/3[,.]?755/).click();
   await captureWhenShown(phone, t('dataImport.stages.records'), 'import-progress');
   await (await pausedUpload).continue();

@@ -52,9 +52,8 @@ async def test_meal_has_the_values_and_the_local_time_of_its_row(client):
 
 
 async def test_form_that_saves_an_imported_meal_changes_none_of_its_values(client, clock):
-    await import_file(
-        client, build_food_file("2027-01-04,12:00,Uncategorized,Oats,40 g,152.5,27,2.6,5")
-    )
+    row = "2027-01-04,12:00,Uncategorized,Oats,40 g,152.5,27,2.6,5"
+    await import_file(client, build_food_file(row))
     [meal] = await client.list_records("meals")
     clock.advance_time(minutes=1)
 

@@ -103,7 +103,7 @@ export const dataImport = defineMessages({
       loadFailed: "Your past imports didn't load",
       confirmTitle: 'Undo this import?',
       confirmMessage:
-        'This removes {{records}} from {{source}}. Anything you edited or logged yourself stays.',
+        'Haru removes the {{records}} that came from {{source}}. Anything you edited or logged yourself stays.',
       confirm: 'Undo import',
       undone: 'Import undone',
       undoneWithKept_one: 'Import undone. {{count}} record you edited stays.',

@@ -94,6 +94,16 @@ test('an import that failed offline succeeds on a retry', async () => {
   expect(await screen.findByText('Your history is here')).toBeOnTheScreen();
 });
 
+test('the result leads to Stats', async () => {
+  await openDataImport();
+  await pressControl('Choose a file');
+  await pressControl('Import 2 records');
+
+  await pressControl('See it in Stats');
+
+  expect(screen.getByRole('tab', { name: /Stats$/ })).toBeSelected();
+});
+
 test('the result of an undo names the edited records that stay', async () => {
   const { api } = await openDataImport();
   api.setRoute('DELETE /imports/{id}', () => ({ removedCount: 1, keptCount: 1 }));

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { LocalDate } from '@/domain/dates';
+import { preventLineBreaks } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 
 interface DateRange {
@@ -13,7 +14,7 @@ export function useDateRangeText({ firstDate, lastDate }: DateRange): string | u
   const { formatDate } = useFormat();
   if (!firstDate || !lastDate) return undefined;
   const [first, last] = [firstDate, lastDate].map((date) =>
-    formatDate(date, { dateStyle: 'medium' }),
+    preventLineBreaks(formatDate(date, { dateStyle: 'medium' })),
   );
   return firstDate === lastDate ? first : t('dataImport.dateRange', { first, last });
 }
