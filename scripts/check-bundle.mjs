@@ -1,10 +1,12 @@
-// Exports the production app for iOS and Android, and fails if a bundle has a dev or test module.
+// Exports the production app for iOS and Android, and fails if a bundle has a dev or test module,
+// or lacks the debug id that matches a crash report to its source map.
 import { execFileSync } from 'node:child_process';
-import { readFileSync, statSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = path.resolve('mobile/.expo/production-export');
 const NON_PRODUCTION_MODULE = /^\/?mobile\/(dev|test|e2e)\//;
+const SENTRY_DEBUG_ID_PREFIX = 'sentry-dbid-';
 
 function readJson(relativePath) {
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8'));
@@ -27,6 +29,10 @@ for (const [platform, { bundle }] of Object.entries(readJson('metadata.json').fi
   if (forbiddenSources.length > 0) {
     throw new Error(`The ${platform} bundle contains ${forbiddenSources.join(', ')}.`);
   }
-  const megabytes = statSync(path.join(OUTPUT_DIRECTORY, bundle)).size / 1e6;
+  const content = readFileSync(path.join(OUTPUT_DIRECTORY, bundle));
+  if (!content.includes(SENTRY_DEBUG_ID_PREFIX)) {
+    throw new Error(`The ${platform} bundle has no Sentry debug id.`);
+  }
+  const megabytes = content.length / 1e6;
   console.log(`${platform}: ${sources.length} modules, ${megabytes.toFixed(1)} MB, none from dev/`);
 }

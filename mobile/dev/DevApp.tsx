@@ -1,5 +1,6 @@
+import { registerDevMenuItems } from 'expo-dev-client';
 import { useEffect, useReducer, useState } from 'react';
-import { DevSettings, Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { App } from '@/App';
 import { Button } from '@/components/ui/Button';
@@ -22,8 +23,10 @@ export function DevApp({ services }: { services: DevServices }) {
   const [isPanelOpen, setIsPanelOpen] = useState(false);
 
   useEffect(() => {
-    if (Platform.OS !== 'web')
-      DevSettings.addMenuItem('Haru dev panel', () => setIsPanelOpen(true));
+    if (Platform.OS !== 'web') {
+      const callback = () => setIsPanelOpen(true);
+      void registerDevMenuItems([{ name: 'Haru dev panel', callback, shouldCollapse: true }]);
+    }
     createDevApi(services.transport.baseUrl)
       .getClock()
       .then(({ now }) => services.clock.setTime(now))

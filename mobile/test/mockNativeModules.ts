@@ -15,6 +15,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   addNotificationReceivedListener: () => ({ remove: jest.fn() }),
   addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+  deleteNotificationChannelAsync: jest.fn(),
   getAllScheduledNotificationsAsync: async () => [],
   getLastNotificationResponse: () => null,
   getPermissionsAsync: async () => ({ status: 'undetermined', canAskAgain: true }),

@@ -1,6 +1,5 @@
 import { TZDate } from '@date-fns/tz';
 import { millisecondsInDay } from 'date-fns/constants';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 
 /** A calendar date as YYYY-MM-DD. Such strings sort chronologically. */
@@ -24,5 +23,5 @@ export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
 }
 
 export function countDaysBetween(earlierDate: LocalDate, laterDate: LocalDate): number {
-  return differenceInCalendarDays(toCalendarDate(laterDate), toCalendarDate(earlierDate));
+  return (Date.parse(laterDate) - Date.parse(earlierDate)) / millisecondsInDay;
 }

@@ -1,10 +1,16 @@
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Alert } from '@/domain/notifications/alerts';
 import { hasTriggerElapsed } from '@/domain/notifications/notification';
+import { readJson } from '@/services/keyValueStorage';
 import type { LocalNotification, PushLabels, PushPermissions } from '@/services/push/push';
 import type { Services } from '@/services/services';
+import { reportUnexpectedError } from '@/sync/errorReporting';
 import { createRetryLoop } from '@/sync/retryLoop';
+import { getDeviceStorage } from '@/sync/storageKeys';
+
+const PERMISSION_REQUESTED_KEY = 'notificationPermissionRequested';
 
 /** Supplies the signed-in account's labels and plan. */
 export interface NotificationSource {
@@ -14,6 +20,8 @@ export interface NotificationSource {
 
 interface SchedulerState extends PushPermissions {
   hasPlannedNotifications: boolean;
+  /** True once this installation has shown the system's prompt, for any account. */
+  hasRequestedPermission: boolean;
 }
 
 /** Synchronizes the system's pending notifications with the plan. A failed run is retried. */
@@ -23,6 +31,8 @@ export interface NotificationScheduler {
   setSource(source: NotificationSource | null): Promise<void>;
   /** Rereads the permissions and the time, and replans. */
   replan(): Promise<void>;
+  /** Shows the system's prompt and replans. Resolves to true if notifications are allowed. */
+  requestPermission(): Promise<boolean>;
   /** Schedules a snooze or a test alarm. */
   addAlert(alert: Alert): Promise<void>;
 }
@@ -33,7 +43,9 @@ export function createNotificationScheduler(services: Services): NotificationSch
     status: 'undetermined',
     hasExactAlarms: true,
     hasPlannedNotifications: false,
+    hasRequestedPermission: false,
   }));
+  const deviceStorage = getDeviceStorage(services.storage);
   // Kept in memory, so that each launch schedules everything again: a force stop cancels Android's
   // alarms although they are still listed as pending.
   const signaturesById = new Map<string, string>();
@@ -48,11 +60,13 @@ export function createNotificationScheduler(services: Services): NotificationSch
   async function applyPlan({ labels, planNotifications }: NotificationSource): Promise<void> {
     await push.configure(labels);
     const permissions = await push.getPermissions();
+    const hasRequestedPermission =
+      (await readJson(deviceStorage, PERMISSION_REQUESTED_KEY, z.literal(true))) !== null;
     const scheduled = await push.listScheduled();
     const pendingAlerts = scheduled.flatMap(({ data, at }) => (data && at ? { data, at } : []));
     const requestCount = requestedAlerts.length;
     const plan = planNotifications([...pendingAlerts, ...requestedAlerts]);
-    store.setState({ ...permissions, hasPlannedNotifications: plan.length > 0 });
+    store.setState({ ...permissions, hasRequestedPermission, hasPlannedNotifications: plan.length > 0 });
 
     const scheduledIds = scheduled.map(({ id }) => id);
     await cancelNotifications(scheduledIds.filter((id) => !plan.some((next) => next.id === id)));
@@ -95,6 +109,14 @@ export function createNotificationScheduler(services: Services): NotificationSch
     setSource(nextSource) {
       source = nextSource;
       return loop.trigger();
+    },
+    async requestPermission() {
+      const status = await push.requestPermission();
+      await deviceStorage
+        .setItem(PERMISSION_REQUESTED_KEY, 'true')
+        .catch((error) => reportUnexpectedError(crashReporter, error));
+      await loop.trigger();
+      return status === 'granted';
     },
     addAlert(alert) {
       requestedAlerts.push(alert);

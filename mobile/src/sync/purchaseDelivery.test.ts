@@ -75,6 +75,24 @@ test('does not resend a purchase that the server has rejected', async () => {
   expect(countDeliveries()).toBe(1);
 });
 
+test('finishes a purchase that another account owns', async () => {
+  api.setRoute('POST /billing/purchases', () =>
+    buildErrorResponse(409, 'purchase_owned_by_other_account'),
+  );
+
+  await startSession();
+
+  expect(await services.billing.listUnfinishedPurchases()).toEqual([]);
+});
+
+test('leaves a purchase that the server could not verify unfinished', async () => {
+  api.setRoute('POST /billing/purchases', () => buildErrorResponse(400, 'purchase_invalid'));
+
+  await startSession();
+
+  expect(await services.billing.listUnfinishedPurchases()).toHaveLength(1);
+});
+
 test("resends the store's entitlement when the server has missed a renewal", async () => {
   await startSession();
 

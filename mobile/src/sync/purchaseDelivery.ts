@@ -1,5 +1,5 @@
 import { readData, type ApiClient } from '@/api/client';
-import { isRejection } from '@/api/errors';
+import { isRejection, toFailure } from '@/api/errors';
 import type { Tier } from '@/api/types';
 import { isHigherTier } from '@/domain/tiers';
 import type { Billing, Purchase } from '@/services/billing/billing';
@@ -10,8 +10,8 @@ import type { Replica } from './replica';
 import { createRetryLoop } from './retryLoop';
 
 /**
- * Sends store purchases to the server. A purchase is finished only after the server has stored it,
- * so the store's list of unfinished purchases is the persistent queue.
+ * Sends store purchases to the server. A purchase is finished only after the server has stored it or
+ * found another owner, so the store's list of unfinished purchases is the persistent queue.
  */
 export interface PurchaseDelivery {
   /** Returns the account's resulting tier. Any failure but a rejection is also retried. */
@@ -33,10 +33,19 @@ export function openPurchaseDelivery(options: PurchaseDeliveryOptions): Purchase
 
   async function sendPurchase(purchase: Purchase): Promise<Tier> {
     const body = { store: billing.store, proof: purchase.proof };
-    const account = await readData(api.POST('/billing/purchases', { body }));
-    replica.mergeServerChanges({ account });
-    await waitForStore(billing.finishPurchase(purchase));
-    return account.entitlement.tier;
+    try {
+      const account = await readData(api.POST('/billing/purchases', { body }));
+      replica.mergeServerChanges({ account });
+      await waitForStore(billing.finishPurchase(purchase));
+      return account.entitlement.tier;
+    } catch (error) {
+      // StoreKit returns an unfinished transaction in place of a new purchase of its product.
+      // Its owner loses nothing: the store still lists it as the current entitlement.
+      if (toFailure(error).code === 'purchase_owned_by_other_account') {
+        await waitForStore(billing.finishPurchase(purchase));
+      }
+      throw error;
+    }
   }
 
   async function sendUnlessRejected(purchase: Purchase): Promise<void> {

@@ -36,8 +36,7 @@ export function useRequestAlarmPermissions(): () => Promise<boolean> {
   }
 
   return async () => {
-    const isGranted = (await push.requestPermission()) === 'granted';
-    await notifications.replan();
+    const isGranted = await notifications.requestPermission();
     if (isGranted && !notifications.store.getState().hasExactAlarms) await offerExactAlarms();
     return isGranted;
   };

@@ -60,12 +60,15 @@ function useFastingReminders() {
   };
 }
 
-/** Requests permission when the first notification is planned, whichever feature caused it. */
+/**
+ * Requests permission when the first notification is planned, whichever feature caused it. It never
+ * repeats a request: Android 13 stays `undetermined` after one denial, and a second is permanent.
+ */
 function usePermissionPrompt(): void {
   const requestPermissions = useEffectEvent(useRequestAlarmPermissions());
   const isPromptDue = useStore(
     useStores().notifications.store,
-    (state) => state.hasPlannedNotifications && state.status === 'undetermined',
+    (state) => state.hasPlannedNotifications && !state.hasRequestedPermission && state.status === 'undetermined',
   );
   useEffect(() => {
     if (isPromptDue) void requestPermissions();

@@ -51,18 +51,18 @@ afterEach(() => jest.resetAllMocks());
 describe.each(['ios', 'android'] as const)('on %s', (platform) => {
   beforeEach(() => void jest.replaceProperty(Platform, 'OS', platform));
 
-  test('a plain alarm is time-sensitive, has actions, and names its channel on the trigger', async () => {
+  test('a plain alarm is time-sensitive, and has its sound, actions and channel', async () => {
     expect(await getRequest()).toStrictEqual({
       identifier: 'alarm-1',
       content: {
         title: 'Stretch',
         body: "It's time.",
         data: ALARM_DATA,
-        sound: true,
+        sound: 'alarm.wav',
         interruptionLevel: 'timeSensitive',
         categoryIdentifier: 'alarm',
       },
-      trigger: { type: 'daily', hour: 7, minute: 5, channelId: 'alarms' },
+      trigger: { type: 'daily', hour: 7, minute: 5, channelId: 'alarms_v2' },
     });
   });
 
@@ -78,7 +78,7 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
       weekday: expectedWeekday,
       hour: 22,
       minute: 30,
-      channelId: 'alarms',
+      channelId: 'alarms_v2',
     });
   });
 
@@ -196,17 +196,18 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
 describe('only on android', () => {
   beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
 
-  test('the alarm channel has the highest importance and uses the alarm volume', async () => {
+  test('the alarm channel has the highest importance, the alarm sound and the alarm volume', async () => {
     const { AndroidAudioUsage, AndroidImportance } = Notifications;
 
     await createExpoPush().configure(LABELS);
 
     expect(library.setNotificationChannelAsync.mock.calls).toEqual([
       [
-        'alarms',
+        'alarms_v2',
         {
           name: 'Alarms',
           importance: AndroidImportance.MAX,
+          sound: 'alarm.wav',
           audioAttributes: { usage: AndroidAudioUsage.ALARM },
           vibrationPattern: [0, 600, 300, 600, 300, 600],
         },
@@ -214,6 +215,12 @@ describe('only on android', () => {
       ['reminders', { name: 'Reminders', importance: AndroidImportance.HIGH }],
       ['messages', { name: 'Messages', importance: AndroidImportance.DEFAULT }],
     ]);
+  });
+
+  test('the alarm channel with the default sound is deleted', async () => {
+    await createExpoPush().configure(LABELS);
+
+    expect(library.deleteNotificationChannelAsync).toHaveBeenCalledWith('alarms');
   });
 
   test.each([

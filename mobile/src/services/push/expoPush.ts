@@ -6,6 +6,7 @@ import { parseNotificationData, parseReceivedData } from '@/domain/notifications
 import type { PermissionStatus } from '../permission';
 import type {
   AlarmAction,
+  Channel,
   LocalNotification,
   Push,
   PushEvent,
@@ -20,6 +21,17 @@ const { AndroidAudioUsage, AndroidImportance, SchedulableTriggerInputTypes } = N
 const ALARM_CATEGORY = 'alarm';
 const ALARM_ACTIONS: AlarmAction[] = ['done', 'snooze'];
 const ALARM_VIBRATION_PATTERN_MS = [0, 600, 300, 600, 300, 600];
+/** The expo-notifications plugin in app.json bundles this file. */
+const ALARM_SOUND_FILE = 'alarm.wav';
+
+/** Android keeps an existing channel's settings, so changing more than a name needs a new id. */
+const CHANNEL_IDS: Record<Channel, string> = {
+  alarms: 'alarms_v2',
+  reminders: 'reminders',
+  messages: 'messages',
+};
+/** The first release's alarm channel, which has the default sound. */
+const OBSOLETE_CHANNEL_ID = 'alarms';
 
 export function createExpoPush(): Push {
   // Without a handler, a notification that arrives while the app is open is dropped.
@@ -88,19 +100,20 @@ async function configure({ channels, actions }: PushLabels): Promise<void> {
   );
 }
 
-/** Android keeps an existing channel's settings, so changing more than a name needs a new id. */
 async function createChannels(names: PushLabels['channels']): Promise<void> {
-  await Notifications.setNotificationChannelAsync('alarms', {
+  await Notifications.deleteNotificationChannelAsync(OBSOLETE_CHANNEL_ID);
+  await Notifications.setNotificationChannelAsync(CHANNEL_IDS.alarms, {
     name: names.alarms,
     importance: AndroidImportance.MAX,
+    sound: ALARM_SOUND_FILE,
     audioAttributes: { usage: AndroidAudioUsage.ALARM },
     vibrationPattern: ALARM_VIBRATION_PATTERN_MS,
   });
-  await Notifications.setNotificationChannelAsync('reminders', {
+  await Notifications.setNotificationChannelAsync(CHANNEL_IDS.reminders, {
     name: names.reminders,
     importance: AndroidImportance.HIGH,
   });
-  await Notifications.setNotificationChannelAsync('messages', {
+  await Notifications.setNotificationChannelAsync(CHANNEL_IDS.messages, {
     name: names.messages,
     importance: AndroidImportance.DEFAULT,
   });
@@ -118,19 +131,21 @@ function toPushToken({ type, data }: Notifications.DevicePushToken): PushToken {
 
 function buildContent(notification: LocalNotification): Notifications.NotificationContentInput {
   const { title, body, data, trigger } = notification;
+  const isAlarm = notification.channel === 'alarms';
   return {
     title,
     body,
     // iOS lists a dated trigger as an interval, so the instant is stored in the data.
     data: trigger.type === 'date' ? { ...data, scheduledAt: trigger.at } : data,
-    sound: true,
-    interruptionLevel: notification.channel === 'alarms' ? 'timeSensitive' : 'active',
+    sound: isAlarm ? ALARM_SOUND_FILE : true,
+    interruptionLevel: isAlarm ? 'timeSensitive' : 'active',
     ...(notification.hasAlarmActions && { categoryIdentifier: ALARM_CATEGORY }),
   };
 }
 
 function buildTrigger(notification: LocalNotification): Notifications.NotificationTriggerInput {
-  const { trigger, channel: channelId } = notification;
+  const { trigger } = notification;
+  const channelId = CHANNEL_IDS[notification.channel];
   if (trigger.type === 'date') {
     return { type: SchedulableTriggerInputTypes.DATE, date: new Date(trigger.at), channelId };
   }

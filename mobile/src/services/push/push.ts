@@ -6,8 +6,8 @@ import type {
 
 import type { PermissionStatus } from '../permission';
 
-/** Android channel ids. The server sends its pushes to `messages`. */
-type Channel = 'alarms' | 'reminders' | 'messages';
+/** Android's channels. The server sends its pushes to `messages`. */
+export type Channel = 'alarms' | 'reminders' | 'messages';
 export type AlarmAction = 'done' | 'snooze';
 
 export interface PushLabels {
