@@ -1,4 +1,5 @@
 // Nothing here compiles the native modules, so their source is parsed with tree-sitter grammars.
+// The Swift grammar rejects `try await` as the subject of `for` or `switch`: bind it with `let`.
 import kotlin from '@ast-grep/lang-kotlin';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';

@@ -1,8 +1,8 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useColorScheme } from 'react-native';
+import { AppState, useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useOptionalAccount } from '@/hooks/useAccount';
@@ -44,17 +44,28 @@ function ThemeProvider({ children }: { children: ReactNode }) {
   );
 }
 
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
 /** Follows the account's settings, and the device's before sign-in. */
 function LanguageProvider({ children }: { children: ReactNode }) {
-  const defaults = useServices().device.getSettings();
+  const { device } = useServices();
+  const defaults = device.getSettings();
+  // The user changes this in the system's settings, while the app is in the background.
+  const uses24HourClock = useSyncExternalStore(
+    subscribeToAppState,
+    () => device.getCalendarSettings().uses24HourClock,
+  );
   const locale = useOptionalAccount((account) => account.locale) ?? defaults.locale;
   const region = useOptionalAccount((account) => account.region) ?? defaults.region;
   const units = useOptionalAccount((account) => account.units) ?? defaults.units;
   const timezone = useOptionalAccount((account) => account.timezone) ?? defaults.timezone;
   const i18n = useMemo(() => createI18n(locale), [locale]);
   const formatter = useMemo(
-    () => createFormatter(i18n.t, { locale, region, units, timezone }),
-    [i18n, locale, region, units, timezone],
+    () => createFormatter(i18n.t, { locale, region, units, timezone, uses24HourClock }),
+    [i18n, locale, region, units, timezone, uses24HourClock],
   );
   return (
     <I18nextProvider i18n={i18n}>

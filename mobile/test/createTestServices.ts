@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { CalendarSettings } from '@/services/device';
 import type { Services } from '@/services/services';
 import { createFakeServices } from '@dev/fakes/createFakeServices';
 import type { InMemoryApi } from '@dev/fakes/inMemoryApi';
@@ -25,6 +26,7 @@ export function createTestServices(api: InMemoryApi) {
         units: 'metric',
         timezone: api.account.timezone,
       }),
+      getCalendarSettings: (): CalendarSettings => ({ uses24HourClock: null, firstWeekday: null }),
       createUuid: () => randomUUID(),
       openSystemSettings: jest.fn(),
       shareText: jest.fn(),

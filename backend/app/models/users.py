@@ -9,6 +9,7 @@ from app.domain.account.tracking import Tracking
 from app.domain.billing.tiers import Tier
 from app.domain.diary_date import DayStartChange
 from app.domain.preferences import AI_CONSENT_VERSION, CoachTone, Locale, Units
+from app.domain.regions import get_first_weekday
 from app.models.synced import UserOwnedRow
 
 
@@ -22,6 +23,8 @@ class User(Base):
     region: Mapped[str | None]
     units: Mapped[Units]
     timezone: Mapped[str]
+    first_weekday: Mapped[int | None]
+    """The ISO weekday that is set on the phone. None follows `region`."""
     revision: Mapped[int] = mapped_column(BigInteger, default=0)
     snapshot_revision: Mapped[int] = mapped_column(BigInteger, default=0, server_default="0")
     """The change feed is incomplete before this revision, so an older cursor gets a snapshot."""
@@ -64,6 +67,10 @@ class User(Base):
     @property
     def has_ai_consent(self) -> bool:
         return self.ai_consent_version == AI_CONSENT_VERSION
+
+    @property
+    def effective_first_weekday(self) -> int:
+        return self.first_weekday or get_first_weekday(self.region)
 
     @property
     def tracking(self) -> Tracking:

@@ -66,7 +66,7 @@ class AccountRead(Schema):
     units: Units
     timezone: str
     first_weekday: int
-    """The ISO weekday on which the region's week starts."""
+    """The ISO weekday on which a week starts: the phone's setting, or else the region's."""
     day_start_hour: int
     day_start_changes: list[DayStartChangeRead]
     """Oldest first. An instant's diary date follows the last change that is not after it."""
@@ -98,6 +98,7 @@ class AccountPatch(Patch):
     region: Region | None = OMITTED
     units: Units = OMITTED
     timezone: Timezone = OMITTED
+    first_weekday: Annotated[int, Field(ge=1, le=7)] = OMITTED
     coach_notifications: bool = OMITTED
     report_notifications: bool = OMITTED
     day_start_hour: DayStartHour = OMITTED

@@ -53,3 +53,11 @@ test('counting days is the inverse of shifting a date', () => {
   });
   fc.assert(property, SEEDED);
 });
+
+test('counting days calls no Intl formatter', () => {
+  const getFormatFunction = jest.spyOn(Intl.DateTimeFormat.prototype as { format: unknown }, 'format', 'get');
+
+  countDaysBetween('2027-03-01', '2027-03-31');
+
+  expect(getFormatFunction).not.toHaveBeenCalled();
+});

@@ -14,7 +14,7 @@ import {
 } from '@/domain/units';
 import type { WallTime } from '@/domain/wallTime';
 import { findWeekdayDate } from '@/domain/weekdays';
-import type { DeviceSettings } from '@/services/device';
+import type { CalendarSettings, DeviceSettings } from '@/services/device';
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
@@ -30,7 +30,17 @@ function cacheByOptions<Options, Value>(create: (options: Options) => Value) {
   return (options: Options): Value => (valuesByKey[JSON.stringify(options)] ??= create(options));
 }
 
-export function createFormatter(t: TFunction, settings: DeviceSettings) {
+type FormatSettings = DeviceSettings & Pick<CalendarSettings, 'uses24HourClock'>;
+
+/** Undefined follows the locale. Japanese writes the hour after noon as 0, not 12. */
+function getHourCycle({ locale, uses24HourClock }: FormatSettings): Intl.DateTimeFormatOptions['hourCycle'] {
+  if (uses24HourClock === null) return undefined;
+  if (uses24HourClock) return 'h23';
+  return locale === 'ja' ? 'h11' : 'h12';
+}
+
+export function createFormatter(t: TFunction, settings: FormatSettings) {
+  const hourCycle = getHourCycle(settings);
   const languageTag = settings.region ? `${settings.locale}-${settings.region}` : settings.locale;
   const weightUnit = WEIGHT_UNITS[settings.units];
   const distanceUnit = DISTANCE_UNITS[settings.units];
@@ -68,8 +78,14 @@ export function createFormatter(t: TFunction, settings: DeviceSettings) {
     return getDateFormat({ ...options, timeZone: 'UTC' }).format(toCalendarDate(date).getTime());
   }
 
+  function formatTime(instant: Date | string, timeZone = settings.timezone): string {
+    const options = { hour: 'numeric', minute: '2-digit', hourCycle, timeZone } as const;
+    return getDateFormat(options).format(new Date(instant));
+  }
+
   return {
     languageTag,
+    hourCycle,
     weightUnit,
     distanceUnit,
     volumeUnit,
@@ -78,6 +94,8 @@ export function createFormatter(t: TFunction, settings: DeviceSettings) {
     formatInputNumber,
     formatWeightValue,
     formatDate,
+    formatTime,
+    formatWallTime: (time: WallTime) => formatTime(`${REFERENCE_DATE}T${time}:00Z`, 'UTC'),
     formatKcal: (kcal: number) => appendUnit(formatNumber(kcal), 'kcal'),
     formatGrams: (grams: number) => appendUnit(formatNumber(grams), 'g'),
     formatWeight: (kg: number) => appendUnit(formatWeightValue(kg), weightUnit.name),
@@ -96,18 +114,6 @@ export function createFormatter(t: TFunction, settings: DeviceSettings) {
       if (hours === 0) return t('units.minutes', { minutes });
       if (minutes === 0) return t('units.hours', { hours });
       return t('units.hoursAndMinutes', { hours, minutes });
-    },
-
-    formatTime(instant: Date | string, timeZone = settings.timezone): string {
-      return getDateFormat({ hour: 'numeric', minute: '2-digit', timeZone }).format(
-        new Date(instant),
-      );
-    },
-
-    formatWallTime(time: WallTime): string {
-      return getDateFormat({ hour: 'numeric', minute: '2-digit', timeZone: 'UTC' }).format(
-        new Date(`${REFERENCE_DATE}T${time}:00Z`),
-      );
     },
 
     /** `weekday` is ISO: Monday is 1. */

@@ -123,7 +123,8 @@ export async function openAccountSession(
       // Both run again on the next foreground, so neither needs a retry loop.
       const reportError = (error: unknown) => reportUnexpectedError(crashReporter, error);
       renewToken().catch(reportError);
-      syncDeviceLocation(device.getSettings(), replica, storage).catch(reportError);
+      const location = { ...device.getSettings(), ...device.getCalendarSettings() };
+      syncDeviceLocation(location, replica, storage).catch(reportError);
     }
     void healthConnection.synchronize();
   }

@@ -4,7 +4,6 @@ from datetime import datetime
 
 from app.domain.billing.tiers import TIER_DEFINITIONS, Tier
 from app.domain.diary_date import MAX_DAY_START_CHANGES
-from app.domain.regions import get_first_weekday
 from app.models.users import User
 from app.schemas.account import (
     AccountPatch,
@@ -37,7 +36,7 @@ async def read_account(context: UserContext) -> AccountRead:
         region=user.region,
         units=user.units,
         timezone=user.timezone,
-        first_weekday=get_first_weekday(user.region),
+        first_weekday=user.effective_first_weekday,
         day_start_hour=user.day_start_hour,
         day_start_changes=[
             DayStartChangeRead.model_validate(item) for item in user.day_start_changes

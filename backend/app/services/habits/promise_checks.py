@@ -15,7 +15,6 @@ from app.domain.habits.promises import (
 )
 from app.domain.habits.streaks import Check, count_streak
 from app.domain.local_time import get_local_datetime
-from app.domain.regions import get_first_weekday
 from app.domain.stats.periods import ONE_DAY, StatsPeriod, get_period_range
 from app.domain.sync.records import Collection, derive_daily_id
 from app.models.promises import DailyPromise, PromiseCheck
@@ -76,7 +75,7 @@ async def list_month_checks(
 ) -> Sequence[PromiseCheck]:
     """Return the checks in the month of `day`, except those outside the tier's history window."""
     promise = await get_record(context, DailyPromise, promise_id)
-    month = get_period_range(StatsPeriod.MONTH, day, get_first_weekday(context.user.region))
+    month = get_period_range(StatsPeriod.MONTH, day, context.user.effective_first_weekday)
     query = select_settled_checks(context).where(
         PromiseCheck.promise_id == promise.id, PromiseCheck.date.between(*month)
     )

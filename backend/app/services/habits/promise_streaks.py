@@ -13,7 +13,6 @@ from sqlalchemy import Select, or_
 
 from app.domain.habits.promises import Schedules
 from app.domain.habits.streaks import Check, PromiseHistory, count_streak
-from app.domain.regions import get_first_weekday
 from app.domain.sync.retention import get_retention_start
 from app.models.promises import PromiseCheck
 from app.services.context import UserContext
@@ -45,7 +44,7 @@ def build_history(
         for check in checks
         if (check.done_at or check.is_rest) and not check.deleted_at
     }
-    return PromiseHistory(schedules, checks_by_date, get_first_weekday(context.user.region))
+    return PromiseHistory(schedules, checks_by_date, context.user.effective_first_weekday)
 
 
 async def recount_streaks(

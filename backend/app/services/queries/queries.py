@@ -8,7 +8,6 @@ from app.domain.queries.filters import is_generic_filter
 from app.domain.queries.queries import Aggregation, QueryMetric, is_query_hidden
 from app.domain.queries.ranges import MIN_DATE, parse_range
 from app.domain.queries.samples import SELECTING_AGGREGATIONS
-from app.domain.regions import get_first_weekday
 from app.domain.stats.periods import DateRange
 from app.domain.text import normalize_text
 from app.schemas.queries import QueryCard
@@ -91,7 +90,7 @@ async def _resolve_range(
     if normalize_text(text).startswith(ALL_TIME):
         first_date = min(await _find_first_record_date(context) or today, today)
         return DateRange(max(first_date, MIN_DATE), today), formatter.format_phrase("all_time")
-    dates = parse_range(text, today, get_first_weekday(context.user.region))
+    dates = parse_range(text, today, context.user.effective_first_weekday)
     if dates.start == dates.end:
         return dates, formatter.format_relative_date(dates.start)
     return dates, formatter.format_range(dates)

@@ -5,7 +5,6 @@ from datetime import date
 
 from app.domain.account.targets import Targets
 from app.domain.billing.tiers import Feature, get_history_window_start
-from app.domain.regions import get_first_weekday
 from app.domain.stats.day_totals import DayTotals
 from app.domain.stats.insights import (
     choose_day_insight,
@@ -30,7 +29,7 @@ from app.services.stats.logging_streak import read_logging_streak
 
 
 async def read_stats(context: UserContext, period: StatsPeriod, day: date) -> StatsRead:
-    first_weekday = get_first_weekday(context.user.region)
+    first_weekday = context.user.effective_first_weekday
     start, end = get_period_range(period, day, first_weekday)
     previous_start = get_period_range(period, start - ONE_DAY, first_weekday).start
     change_start = min(start - ONE_DAY, end - ONE_WEEK)

@@ -7,7 +7,6 @@ from statistics import fmean
 from app.domain.errors import AppError, ErrorCode
 from app.domain.queries.queries import Aggregation, QueryMetric
 from app.domain.queries.ranges import MIN_DATE, count_days
-from app.domain.regions import get_first_weekday
 from app.domain.stats.periods import DateRange
 from app.domain.stats.trends import TrendMetric, choose_bucket_period, group_values, select_values
 from app.domain.stats.weight_rate import fit_weight_rate, project_goal_date
@@ -43,7 +42,7 @@ async def read_trend(
     averages = _compute_moving_averages(stored_values, visible) if is_weight else {}
 
     period = choose_bucket_period(dates, is_line=aggregation == Aggregation.LAST)
-    first_weekday = get_first_weekday(context.user.region)
+    first_weekday = context.user.effective_first_weekday
     value, change = _summarize_values(list(values.values()), aggregation)
     if averages:
         value = averages[max(averages)]

@@ -36,6 +36,19 @@ async def test_first_weekday_follows_the_region(client, region, expected):
     assert response.json()["firstWeekday"] == expected
 
 
+async def test_first_weekday_of_the_phone_overrides_the_region(client):
+    response = await client.patch("/account", json={"region": "US", "firstWeekday": 1})
+
+    assert response.json()["firstWeekday"] == 1
+
+
+@pytest.mark.parametrize("first_weekday", [0, 8, None])
+async def test_invalid_first_weekday_is_rejected(client, first_weekday):
+    response = await client.patch("/account", json={"firstWeekday": first_weekday})
+
+    assert response.json()["parameters"] == {"field": "firstWeekday"}
+
+
 async def test_profile_patch_keeps_the_other_targets(client):
     await client.patch("/profile", json={"calorieTarget": 1800})
 

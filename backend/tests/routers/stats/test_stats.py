@@ -29,6 +29,12 @@ async def test_week_starts_on_the_first_weekday_of_the_region(create_client, reg
     assert (await client.get_json("/stats", period="week"))["startDate"] == start_date
 
 
+async def test_week_starts_on_the_first_weekday_of_the_phone(client):
+    await client.patch("/account", json={"firstWeekday": 6})
+
+    assert (await client.get_json("/stats", period="week"))["startDate"] == "2027-01-09"
+
+
 async def test_date_defaults_to_the_local_today(create_client):
     client = await create_client(timezone="Pacific/Auckland")
 

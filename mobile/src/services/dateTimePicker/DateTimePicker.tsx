@@ -9,9 +9,17 @@ export interface DateTimePickerProps {
   value: Date;
   timezone: string;
   languageTag: string;
+  /** Undefined follows `languageTag`. Android's dialog reads the system's setting itself. */
+  hourCycle?: Intl.DateTimeFormatOptions['hourCycle'];
   colorScheme: 'light' | 'dark';
   onChange(value: Date): void;
   onClose(): void;
+}
+
+/** An NSLocale that is built from an identifier lacks the system's 24-hour setting. */
+function buildLocaleIdentifier({ languageTag, hourCycle }: DateTimePickerProps): string {
+  const identifier = languageTag.replace('-', '_');
+  return hourCycle ? `${identifier}@hours=${hourCycle}` : identifier;
 }
 
 function InlineWheel(props: DateTimePickerProps) {
@@ -22,7 +30,7 @@ function InlineWheel(props: DateTimePickerProps) {
       accessibilityLabel={props.label}
       value={props.value}
       timeZoneName={props.timezone}
-      locale={props.languageTag}
+      locale={buildLocaleIdentifier(props)}
       themeVariant={props.colorScheme}
       onValueChange={(_event, value) => props.onChange(value)}
       style={styles.wheel}

@@ -34,7 +34,7 @@ const ICONS = { date: 'calendar-blank-outline', time: 'clock-outline' } as const
 export function DateTimeField(props: DateTimeFieldProps) {
   const { value, timezone, modes = ['date', 'time'] } = props;
   const { t } = useTranslation();
-  const { formatRelativeDate, formatTime, languageTag } = useFormat();
+  const { formatRelativeDate, formatTime, languageTag, hourCycle } = useFormat();
   const { DateTimePicker } = useServices();
   const { colorScheme } = useTheme();
   const calendarDate = useCalendarDate();
@@ -84,6 +84,7 @@ export function DateTimeField(props: DateTimeFieldProps) {
           value={parts[openMode].value}
           timezone={timezone}
           languageTag={languageTag}
+          hourCycle={hourCycle}
           colorScheme={colorScheme}
           onChange={parts[openMode].onChange}
           onClose={() => setOpenMode(null)}
