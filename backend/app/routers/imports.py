@@ -1,4 +1,5 @@
 from typing import Annotated
+from urllib.parse import unquote
 from uuid import UUID
 
 from fastapi import APIRouter, Form, Request, Response
@@ -57,7 +58,8 @@ async def undo_import(runtime: AppRuntime, claims: Claims, id: UUID) -> ImportUn
 async def _read_upload(form: ImportForm) -> ImportUpload:
     return ImportUpload(
         content=await form.file.read(),
-        file_name=form.file.filename or "",
+        # expo/fetch percent-encodes the filename of a multipart field.
+        file_name=unquote(form.file.filename or ""),
         timezone=form.timezone,
         options=ImportOptions(form.weight_unit, form.date_order),
     )

@@ -10,6 +10,7 @@ export const ACCOUNT_CHOICES: Choices<Schemas['AccountPatch']> = {
   locale: ['en', 'es', 'ko', 'ja'],
   region: ['US', 'KR', null],
   units: ['metric', 'imperial'],
+  firstWeekday: [1, 6, 7],
   timezone: ['UTC', 'Europe/Madrid', 'America/New_York'],
   coachNotifications: [true, false],
   reportNotifications: [true, false],

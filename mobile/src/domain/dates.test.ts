@@ -55,7 +55,11 @@ test('counting days is the inverse of shifting a date', () => {
 });
 
 test('counting days calls no Intl formatter', () => {
-  const getFormatFunction = jest.spyOn(Intl.DateTimeFormat.prototype as { format: unknown }, 'format', 'get');
+  const getFormatFunction = jest.spyOn(
+    Intl.DateTimeFormat.prototype as { format: unknown },
+    'format',
+    'get',
+  );
 
   countDaysBetween('2027-03-01', '2027-03-31');
 

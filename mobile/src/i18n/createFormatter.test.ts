@@ -7,8 +7,13 @@ test.each([
   ['en', 'GB', null, /^0?0:30$/],
   ['en', 'GB', false, /^12:30\sam$/],
   ['ja', 'JP', false, /^午前0:30$/],
-] as const)('%s-%s with uses24HourClock=%s formats 00:30', (locale, region, uses24HourClock, expected) => {
-  const settings = { locale, region, uses24HourClock, units: 'metric', timezone: 'UTC' } as const;
+] as const)(
+  '%s-%s with uses24HourClock=%s formats 00:30',
+  (locale, region, uses24HourClock, expected) => {
+    const settings = { locale, region, uses24HourClock, units: 'metric', timezone: 'UTC' } as const;
 
-  expect(createFormatter(createI18n(locale).t, settings).formatWallTime('00:30')).toMatch(expected);
-});
+    expect(createFormatter(createI18n(locale).t, settings).formatWallTime('00:30')).toMatch(
+      expected,
+    );
+  },
+);

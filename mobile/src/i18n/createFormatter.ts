@@ -33,7 +33,10 @@ function cacheByOptions<Options, Value>(create: (options: Options) => Value) {
 type FormatSettings = DeviceSettings & Pick<CalendarSettings, 'uses24HourClock'>;
 
 /** Undefined follows the locale. Japanese writes the hour after noon as 0, not 12. */
-function getHourCycle({ locale, uses24HourClock }: FormatSettings): Intl.DateTimeFormatOptions['hourCycle'] {
+function getHourCycle({
+  locale,
+  uses24HourClock,
+}: FormatSettings): Intl.DateTimeFormatOptions['hourCycle'] {
   if (uses24HourClock === null) return undefined;
   if (uses24HourClock) return 'h23';
   return locale === 'ja' ? 'h11' : 'h12';

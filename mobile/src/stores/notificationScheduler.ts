@@ -66,7 +66,11 @@ export function createNotificationScheduler(services: Services): NotificationSch
     const pendingAlerts = scheduled.flatMap(({ data, at }) => (data && at ? { data, at } : []));
     const requestCount = requestedAlerts.length;
     const plan = planNotifications([...pendingAlerts, ...requestedAlerts]);
-    store.setState({ ...permissions, hasRequestedPermission, hasPlannedNotifications: plan.length > 0 });
+    store.setState({
+      ...permissions,
+      hasRequestedPermission,
+      hasPlannedNotifications: plan.length > 0,
+    });
 
     const scheduledIds = scheduled.map(({ id }) => id);
     await cancelNotifications(scheduledIds.filter((id) => !plan.some((next) => next.id === id)));

@@ -8,7 +8,8 @@ import type { Replica } from './replica';
 
 const LOCATION_KEY = 'deviceLocation';
 
-type Location = Pick<DeviceSettings, 'timezone' | 'region'> & Pick<CalendarSettings, 'firstWeekday'>;
+type Location = Pick<DeviceSettings, 'timezone' | 'region'> &
+  Pick<CalendarSettings, 'firstWeekday'>;
 
 /** The first release stored no `firstWeekday`. */
 const locationSchema = z.object({ timezone: z.string(), region: z.string().nullable() });

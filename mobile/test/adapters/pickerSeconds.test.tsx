@@ -22,7 +22,7 @@ async function pickTime(label: string, instant: string) {
   await act(async () => getWheel().props.onChange({ nativeEvent }));
 }
 
-test("a fast that started at 19:00:40 is completed by a picked end of 11:00", async () => {
+test('a fast that started at 19:00:40 is completed by a picked end of 11:00', async () => {
   const fast = { ...buildFast({ startHoursAgo: 17 }), startAt: '2027-01-09T19:00:40.500Z' };
   const api = await openWithNativePicker(fast);
 

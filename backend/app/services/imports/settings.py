@@ -36,7 +36,9 @@ _DAY_START_HISTORY: TypeAdapter[list[_DayStartChange]] = TypeAdapter(
 def parse_account_settings(columns: JsonObject) -> JsonObject:
     changes = _DAY_START_HISTORY.validate_python(columns["day_start_history"])
     history = [{"since": change.since.isoformat(), "hour": change.hour} for change in changes]
-    return AccountPatch.model_validate(columns).get_changes() | {"day_start_history": history}
+    # `first_weekday` is a setting of the phone that exported, and this phone reports its own.
+    settings = {name: value for name, value in columns.items() if name != "first_weekday"}
+    return AccountPatch.model_validate(settings).get_changes() | {"day_start_history": history}
 
 
 def parse_profile(columns: JsonObject) -> JsonObject:

@@ -140,6 +140,14 @@ async def test_only_settings_that_the_user_never_chose_are_restored(client, sour
     assert {name: account[name] for name in changes} == changes | {"moodTracking": True}
 
 
+async def test_first_weekday_of_the_exporting_phone_is_not_restored(client, source_client):
+    await source_client.patch("/account", json={"firstWeekday": 3})
+
+    await import_file(client, await read_export(source_client))
+
+    assert (await client.get_json("/account"))["firstWeekday"] != 3
+
+
 async def test_account_without_a_profile_gets_the_exported_one(create_client, released_export):
     client = await create_client(is_onboarded=False)
 

@@ -36,6 +36,14 @@ async def test_preview_describes_the_file(client):
     assert [meal["description"] for meal in preview["samples"]["meals"]] == ["Oats", "Pear"]
 
 
+async def test_percent_encoded_file_name_is_decoded(client):
+    files = {"file": ("My%20%EC%8B%9D%EB%8B%A8.csv", build_food_file(OATS_ROW, "not a date,,,Tea"))}
+
+    response = await client.post("/imports/preview", data={"timezone": "UTC"}, files=files)
+
+    assert response.json()["skippedRows"][0]["file"] == "My 식단.csv"
+
+
 async def test_preview_stores_nothing(client):
     await preview_file(client, FOOD_FILE)
 

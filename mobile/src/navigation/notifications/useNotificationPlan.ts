@@ -68,7 +68,10 @@ function usePermissionPrompt(): void {
   const requestPermissions = useEffectEvent(useRequestAlarmPermissions());
   const isPromptDue = useStore(
     useStores().notifications.store,
-    (state) => state.hasPlannedNotifications && !state.hasRequestedPermission && state.status === 'undetermined',
+    (state) =>
+      state.hasPlannedNotifications &&
+      !state.hasRequestedPermission &&
+      state.status === 'undetermined',
   );
   useEffect(() => {
     if (isPromptDue) void requestPermissions();

@@ -17,10 +17,13 @@ export interface Documents {
   deleteFile(file: DocumentFile): void;
 }
 
+/** `File` leaves these unescaped in its URI, and Android's `URI.create` rejects all but the slash. */
+const UNSAFE_NAME_CHARACTERS = /[/[\]|^]/g;
+
 function locateTemporaryFile(name: string): File {
   const directory = new Directory(Paths.cache, 'documents');
   directory.create({ idempotent: true });
-  return new File(directory, name.replaceAll('/', '_'));
+  return new File(directory, name.replace(UNSAFE_NAME_CHARACTERS, '_'));
 }
 
 export const nativeDocuments: Documents = {
