@@ -42,7 +42,7 @@ function HealthDayForm({ initialDate }: { initialDate?: LocalDate }) {
                 name="hours"
                 label={t('typedHealth.sleepHours')}
                 unit={t('units.h')}
-                keyboardType="decimal-pad"
+                inputMode="decimal"
               />
             </Column>
             <Column grow>
@@ -51,7 +51,7 @@ function HealthDayForm({ initialDate }: { initialDate?: LocalDate }) {
                 name="minutes"
                 label={t('typedHealth.sleepMinutes')}
                 unit={t('units.min')}
-                keyboardType="number-pad"
+                inputMode="numeric"
               />
             </Column>
           </Row>
@@ -66,7 +66,7 @@ function HealthDayForm({ initialDate }: { initialDate?: LocalDate }) {
             control={control}
             name="steps"
             label={t('health.steps')}
-            keyboardType="number-pad"
+            inputMode="numeric"
           />
           <Text variant="caption" tone="textMuted">
             {hints.steps}

@@ -88,7 +88,7 @@ function MeasurementForm({ initialDate }: { initialDate?: LocalDate }) {
           label={fields[name].rule.label}
           unit={fields[name].rule.unit}
           placeholder={getPlaceholder(name)}
-          keyboardType="decimal-pad"
+          inputMode="decimal"
         />
       ))}
       <Text variant="caption" tone="textMuted">

@@ -1,19 +1,21 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 
 import { useMissionState } from '@/components/promises/useMissionState';
 import { useGetPromiseHistory, useSaveCheck } from '@/components/promises/usePromiseChecks';
-import { ScreenBackground } from '@/components/ui/screen/ScreenBackground';
+import { FormScrollView } from '@/components/ui/keyboard/FormScrollView';
+import {
+  KeyboardAwareScreen,
+  useScreenBottomPadding,
+} from '@/components/ui/keyboard/KeyboardAwareScreen';
 import type { LocalDate } from '@/domain/dates';
 import { getDayStatus } from '@/domain/promises/checks';
 import type { DailyPromise } from '@/domain/promises/promises';
 import { isWeekly } from '@/domain/promises/schedules';
 import { getStreak } from '@/domain/promises/streaks';
 import { useRecords } from '@/hooks/useRecords';
-import { spacing } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
 
 import { MathMission } from './MathMission';
 import { MissionExpired } from './MissionExpired';
@@ -34,7 +36,7 @@ export function MissionScreen({
   route,
 }: StaticScreenProps<{ promiseId: string; date: LocalDate }>) {
   const navigation = useNavigation();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  const paddingBottom = useScreenBottomPadding();
   const { promiseId, date } = route.params;
   const promise = useRecords('promises').find(({ id }) => id === promiseId);
   const isDeleted = promise === undefined;
@@ -44,17 +46,16 @@ export function MissionScreen({
   }, [isDeleted, navigation]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <ScreenBackground area="goal">
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={[styles.content, { paddingBottom }]}
-        >
-          {promise && <MissionContent key={promiseId + date} promise={promise} date={date} />}
-        </ScrollView>
-      </ScreenBackground>
-    </KeyboardAvoidingView>
+    <KeyboardAwareScreen area="goal">
+      <FormScrollView
+        // Keeps the button below the phrase field in view.
+        bottomOffset={sizes.control}
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        {promise && <MissionContent key={promiseId + date} promise={promise} date={date} />}
+      </FormScrollView>
+    </KeyboardAwareScreen>
   );
 }
 
@@ -82,6 +83,5 @@ function MissionContent({ promise, date }: { promise: DailyPromise; date: LocalD
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, type TextInputProps } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import type { BaseInputProps } from '@/components/ui/fields/BaseInput';
 import { PlainInput } from '@/components/ui/fields/PlainInput';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +13,7 @@ const BOX_WIDTH = 84;
 const BOX_WIDTH_WITH_UNIT = 132;
 const MAX_BOX_SCALE = 1.4;
 
-interface NumberBoxProps extends TextInputProps {
+interface NumberBoxProps extends BaseInputProps {
   label: string;
   unit?: string;
   error?: string;

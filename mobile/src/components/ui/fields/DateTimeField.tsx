@@ -9,6 +9,7 @@ import { useServices } from '@/services/services';
 import { useTheme } from '@/theme/theme';
 
 import { Icon } from '../Icon';
+import { useSheetPanLock } from '../overlays/sheetPanLock';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -40,6 +41,7 @@ export function DateTimeField(props: DateTimeFieldProps) {
   const calendarDate = useCalendarDate();
   const parts = { date: props.datePart ?? props, time: props };
   const [openMode, setOpenMode] = useState<Mode | null>(null);
+  useSheetPanLock(openMode !== null);
   const labels = { date: t('common.date'), time: t('common.time'), ...props.labels };
   const texts = {
     date: formatRelativeDate(getLocalDate(parts.date.value, timezone), props.today ?? calendarDate),

@@ -5,6 +5,7 @@ import { useTheme } from '@/theme/theme';
 import { sizes, typography } from '@/theme/tokens';
 
 import { FieldFrame } from './FieldFrame';
+import { useSheetPanLock } from '../overlays/sheetPanLock';
 
 interface PickerFieldProps<Value> {
   label: string;
@@ -17,6 +18,7 @@ interface PickerFieldProps<Value> {
 export function PickerField<Value extends string>(props: PickerFieldProps<Value>) {
   const { colors } = useTheme();
   const textStyle = [styles.text, { color: colors.text }];
+  useSheetPanLock(true);
   return (
     <FieldFrame label={props.label} isActive={false}>
       <Picker

@@ -1,27 +1,16 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useTheme } from '@/theme/theme';
 import { sizes, typography } from '@/theme/tokens';
 
-import { useInputColors } from './useInputColors';
-import { IsInSheetContext } from '../overlays/IsInSheetContext';
+import { BaseInput, type BaseInputProps } from './BaseInput';
 
 /** A themed text input without a frame or a visible label. */
-export function PlainInput({ label, style, ...props }: TextInputProps & { label: string }) {
-  const { t } = useTranslation();
+export function PlainInput({ label, style, ...props }: BaseInputProps & { label: string }) {
   const { colors } = useTheme();
-  const inputColors = useInputColors();
-  // The sheet moves above the keyboard only for its own input component.
-  const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
   return (
-    <Input
+    <BaseInput
       aria-label={label}
-      // Adds a button above the number pads of iOS, which have no return key.
-      inputAccessoryViewButtonLabel={t('common.done')}
-      {...inputColors}
       style={[styles.input, { color: colors.text }, style]}
       {...props}
     />

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import type { TextInputProps } from 'react-native';
 
 import { Text } from '../Text';
+import type { BaseInputProps } from './BaseInput';
 import { FieldFrame } from './FieldFrame';
 import { PlainInput } from './PlainInput';
 
-export interface TextFieldProps extends TextInputProps {
+export interface TextFieldProps extends BaseInputProps {
   label: string;
   unit?: string;
   error?: string;

@@ -8,20 +8,26 @@ import { create } from 'zustand';
 import { useTheme } from '@/theme/theme';
 import { sizes, spacing } from '@/theme/tokens';
 
+import { NumberPadBar } from '../keyboard/NumberPadBar';
 import { Column } from '../Stack';
 
 export const IsSheetOverflowingContext = createContext(false);
 
 /** Passes the children of `SheetFooter` to `PinnedSheetFooter`, outside the scroll view. */
-const usePinnedFooter = create<{ content: ReactNode }>(() => ({ content: null }));
+const usePinnedFooter = create<{ content: ReactNode; height: number }>(() => ({
+  content: null,
+  height: 0,
+}));
 
-/**
- * The buttons at the end of a sheet. They stay in view while the sheet's content overflows,
- * except above the keyboard, where they could cover the focused field.
- */
+/** Returns the height of the scroll view's bottom that the pinned footer covers. */
+export function usePinnedFooterHeight(): number {
+  return usePinnedFooter(({ content, height }) => (content ? height : 0));
+}
+
+/** A sheet's buttons. They are pinned while the content overflows or the keyboard is shown. */
 export function SheetFooter({ children }: { children: ReactNode }) {
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const isPinned = use(IsSheetOverflowingContext) && !isKeyboardVisible;
+  const isPinned = use(IsSheetOverflowingContext) || isKeyboardVisible;
 
   useLayoutEffect(() => {
     if (!isPinned) return;
@@ -32,6 +38,7 @@ export function SheetFooter({ children }: { children: ReactNode }) {
   // While pinned, the hidden copy reserves the footer's height at the end of the content.
   return (
     <Column gap="xs" aria-hidden={isPinned} style={[styles.inline, isPinned && styles.hidden]}>
+      <NumberPadBar />
       {children}
     </Column>
   );
@@ -40,12 +47,19 @@ export function SheetFooter({ children }: { children: ReactNode }) {
 /** The bottom sheet's `footerComponent`. */
 export function PinnedSheetFooter(props: BottomSheetFooterProps) {
   const { background: backgroundColor, border: borderColor } = useTheme().colors;
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const insets = useSafeAreaInsets();
+  const paddingBottom = isKeyboardVisible ? spacing.sm : insets.bottom + spacing.md;
   const content = usePinnedFooter((state) => state.content);
   if (!content) return null;
   return (
     <BottomSheetFooter {...props}>
-      <Column gap="xs" style={[styles.pinned, { backgroundColor, borderColor, paddingBottom }]}>
+      <Column
+        gap="xs"
+        onLayout={(event) => usePinnedFooter.setState({ height: event.nativeEvent.layout.height })}
+        style={[styles.pinned, { backgroundColor, borderColor, paddingBottom }]}
+      >
+        <NumberPadBar />
         {content}
       </Column>
     </BottomSheetFooter>

@@ -1,9 +1,5 @@
-import BottomSheet, {
-  BottomSheetScrollView,
-  type BottomSheetBackgroundProps,
-  type BottomSheetScrollViewMethods,
-} from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,9 +11,10 @@ import { useTheme } from '@/theme/theme';
 import { durations, radius, sizes, spacing } from '@/theme/tokens';
 
 import { Backdrop } from './Backdrop';
-import { IsInSheetContext } from './IsInSheetContext';
-import { ScrollSheetToTopContext } from './ScrollSheetToTopContext';
-import { IsSheetOverflowingContext, PinnedSheetFooter } from './SheetFooter';
+import { PinnedSheetFooter } from './SheetFooter';
+import { useSheetPanOffset } from './sheetPanLock';
+import { SheetScrollView } from './SheetScrollView';
+import { InputGroup } from '../keyboard/InputGroup';
 
 const HANDLE_HEIGHT = spacing.xs + spacing.md * 2;
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -26,7 +23,13 @@ const ANIMATION = { duration: durations.sheet, easing: Easing.out(Easing.cubic) 
 export function SheetHost() {
   const sheet = useOverlays((state) => state.sheet);
   useEffect(() => () => useOverlays.setState({ sheet: null }), []);
-  return sheet && <Sheet key={sheet.id} {...sheet} />;
+  return (
+    sheet && (
+      <InputGroup key={sheet.id}>
+        <Sheet {...sheet} />
+      </InputGroup>
+    )
+  );
 }
 
 function Sheet({ id, content, isClosing, isFullHeight }: SheetState) {
@@ -35,13 +38,10 @@ function Sheet({ id, content, isClosing, isFullHeight }: SheetState) {
   const topInset = insets.top + spacing.xxl;
   const [hostHeight, setHostHeight] = useState(useWindowDimensions().height);
   const maxHeight = hostHeight - topInset;
-  const [contentHeight, setContentHeight] = useState(0);
-  const isOverflowing = Math.floor(contentHeight) > maxHeight - HANDLE_HEIGHT;
+  const panOffset = useSheetPanOffset();
   const hasUnsavedInput = useOverlays((state) => state.hasUnsavedInput);
   const confirmDiscard = useConfirmDiscard();
   const sheetRef = useRef<BottomSheet>(null);
-  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
-  const scrollToTop = useCallback(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), []);
   // The index runs from -1 when closed to 0 when open.
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
@@ -76,6 +76,7 @@ function Sheet({ id, content, isClosing, isFullHeight }: SheetState) {
       <BottomSheet
         ref={sheetRef}
         accessible={false}
+        activeOffsetY={panOffset}
         animatedIndex={animatedIndex}
         animationConfigs={ANIMATION}
         enablePanDownToClose={!hasUnsavedInput}
@@ -90,22 +91,9 @@ function Sheet({ id, content, isClosing, isFullHeight }: SheetState) {
         backgroundStyle={{ backgroundColor: colors.background, borderColor: colors.border }}
         onClose={() => removeSheet(id)}
       >
-        <BottomSheetScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={isFullHeight && styles.fullHeight}
-        >
-          <View
-            onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
-            style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-          >
-            <IsInSheetContext value>
-              <IsSheetOverflowingContext value={isOverflowing}>
-                <ScrollSheetToTopContext value={scrollToTop}>{content}</ScrollSheetToTopContext>
-              </IsSheetOverflowingContext>
-            </IsInSheetContext>
-          </View>
-        </BottomSheetScrollView>
+        <SheetScrollView isFullHeight={isFullHeight} maxHeight={maxHeight - HANDLE_HEIGHT}>
+          {content}
+        </SheetScrollView>
       </BottomSheet>
     </View>
   );
@@ -134,6 +122,4 @@ const styles = StyleSheet.create({
     marginVertical: spacing.md,
     borderRadius: radius.pill,
   },
-  fullHeight: { flexGrow: 1 },
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -1,17 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import type { Area } from '@/theme/palettes';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { IconButton } from '../IconButton';
+import { FormScrollView } from '../keyboard/FormScrollView';
+import { KeyboardAwareScreen, useScreenBottomPadding } from '../keyboard/KeyboardAwareScreen';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
-import { ScreenBackground } from './ScreenBackground';
 
 interface StackScreenProps {
   area: Area;
@@ -32,32 +31,23 @@ interface StackScreenProps {
 
 /** A pushed screen: a back button, content that scrolls, and an optional fixed footer. */
 export function StackScreen({ isScrollable = true, footer, children, ...props }: StackScreenProps) {
-  const bottomInset = { paddingBottom: Math.max(useSafeAreaInsets().bottom, spacing.lg) };
+  const paddingBottom = useScreenBottomPadding();
   return (
-    // The keyboard covers the bottom safe area, so the offset subtracts its inset.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={spacing.lg - bottomInset.paddingBottom}
-      style={styles.fill}
-    >
-      <ScreenBackground area={props.area}>
-        <Row gap="sm" style={styles.header}>
-          {props.header ?? <DefaultHeader {...props} />}
-        </Row>
-        {props.pinnedControl && <View style={styles.pinnedControl}>{props.pinnedControl}</View>}
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, footer === undefined && bottomInset]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
-        {footer !== undefined && <View style={[styles.footer, bottomInset]}>{footer}</View>}
-      </ScreenBackground>
-    </KeyboardAvoidingView>
+    <KeyboardAwareScreen area={props.area} footer={footer}>
+      <Row gap="sm" style={styles.header}>
+        {props.header ?? <DefaultHeader {...props} />}
+      </Row>
+      {props.pinnedControl && <View style={styles.pinnedControl}>{props.pinnedControl}</View>}
+      {isScrollable ? (
+        <FormScrollView
+          contentContainerStyle={[styles.content, footer === undefined && { paddingBottom }]}
+        >
+          {children}
+        </FormScrollView>
+      ) : (
+        children
+      )}
+    </KeyboardAwareScreen>
   );
 }
 
@@ -92,15 +82,12 @@ function DefaultHeader(props: Pick<StackScreenProps, 'title' | 'isModal' | 'head
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   header: { minHeight: sizes.control, paddingHorizontal: spacing.lg },
   pinnedControl: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   accessory: { minWidth: sizes.touchTarget },
   content: {
-    flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

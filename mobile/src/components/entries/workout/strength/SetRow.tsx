@@ -1,11 +1,10 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInputProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BestBadge } from '@/components/strength/BestBadge';
 import { useSetTexts } from '@/components/strength/useSetTexts';
 import { Chip } from '@/components/ui/Chip';
-import { useInputColors } from '@/components/ui/fields/useInputColors';
+import { BaseInput, type BaseInputProps } from '@/components/ui/fields/BaseInput';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -121,8 +120,7 @@ export function SetRow({ values, number, unitName, errors, onChange, ...props }:
   );
 }
 
-function SetInput({ hasError, ...props }: TextInputProps & { hasError: boolean }) {
-  const { t } = useTranslation();
+function SetInput({ hasError, ...props }: BaseInputProps & { hasError: boolean }) {
   const { colors } = useTheme();
   const colorStyle = {
     color: colors.text,
@@ -130,11 +128,9 @@ function SetInput({ hasError, ...props }: TextInputProps & { hasError: boolean }
     borderColor: hasError ? colors.area.danger : colors.surfaceMuted,
   };
   return (
-    <BottomSheetTextInput
+    <BaseInput
       selectTextOnFocus
       maxFontSizeMultiplier={1.3}
-      inputAccessoryViewButtonLabel={t('common.done')}
-      {...useInputColors()}
       {...props}
       style={[styles.inputColumn, styles.input, colorStyle]}
     />
