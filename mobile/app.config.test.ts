@@ -3,6 +3,7 @@ import { AndroidConfig } from 'expo/config-plugins';
 import { existsSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
+import { QUICK_ACTION_NAMES } from '@/services/quickActions/quickActions';
 import { runPrebuild } from '@test/prebuild';
 
 import resolveConfig from './app.config';
@@ -170,4 +171,10 @@ test('a build without a Sentry DSN has no upload plugin', () => {
   process.env.EXPO_PUBLIC_SENTRY_DSN = '';
 
   expect(resolveConfig({ config: appJson.expo }).plugins).toEqual(appJson.expo.plugins);
+});
+
+test.each(QUICK_ACTION_NAMES)('the %s quick action has an adaptive Android icon', (name) => {
+  const icon = readOutput(`android/app/src/main/res/mipmap-anydpi-v26/quick_action_${name}.xml`);
+
+  expect(icon).toContain(`@color/quick_action_${name}_background_color`);
 });

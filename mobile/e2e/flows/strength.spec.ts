@@ -16,7 +16,7 @@ test('repeating a five-exercise workout takes 4 actions', async ({ phone, page }
     await openWorkoutForm(phone);
     await phone.getButton(/Push day.*Bench press/).click();
     await expect(phone.getSheet().getByText(/^6,000\skg$/)).toBeVisible();
-    await phone.getButton('Save').click();
+    await phone.getSaveButton().click();
     await expect(page.getByRole('alert')).toContainText('Logged: Push day');
   });
 
@@ -64,7 +64,7 @@ test('a new best is celebrated once', async ({ phone, page }) => {
   await openWorkoutForm(phone);
   await phone.getButton(/Push day.*Bench press/).click();
   await page.getByLabel('Set 3, kg').fill('62.5');
-  await phone.getButton('Save').click();
+  await phone.getSaveButton().click();
   await expect(page.getByText('A new best')).toBeVisible();
   await phone.getButton('Done').click();
 
@@ -74,7 +74,7 @@ test('a new best is celebrated once', async ({ phone, page }) => {
     .first()
     .click();
   await page.getByLabel('Set 1, Reps').fill('7');
-  await phone.getButton('Save').click();
+  await phone.getSaveButton().click();
 
   await expect(phone.getSheet()).toBeHidden();
 });

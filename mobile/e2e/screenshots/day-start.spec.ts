@@ -1,7 +1,7 @@
 import { openDayStartSheet } from '../support/dayStart';
 import { test } from '../support/fixtures';
 
-test('the day start and a form after midnight @main', async ({ phone, page }) => {
+test('the day start and a form after midnight @main', async ({ phone }) => {
   const { t } = phone;
   await phone.signIn();
   await openDayStartSheet(phone);
@@ -14,6 +14,6 @@ test('the day start and a form after midnight @main', async ({ phone, page }) =>
   await phone.setTime('2027-01-11T06:00:00Z');
   await phone.openQuickAdd();
   await phone.getButton(t('entries.types.weights')).click();
-  await page.getByRole('textbox').last().waitFor();
+  await phone.getButton(new RegExp(`^${t('common.today')} `), phone.getSheet()).click();
   await phone.captureScreen('weight-form-after-midnight');
 });

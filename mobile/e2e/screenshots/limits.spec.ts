@@ -12,7 +12,7 @@ test('a workout that is unknown or too long', async ({ phone, page }) => {
 
   await getField(t('entries.fields.activity')).fill('Morning walk');
   await getField(t('entries.fields.distance')).fill('400');
-  await phone.getButton(t('common.save')).click();
+  await phone.getSaveButton().click();
   await phone.captureScreen('workout-too-far');
 });
 

@@ -12,7 +12,7 @@ test('quick add and its forms @main', async ({ phone, page }) => {
   await page.getByRole('textbox', { name: t('entries.fields.distance') }).fill('2,5');
   await phone.captureScreen('form-workout');
 
-  await phone.getButton(t('common.save')).click();
+  await phone.getSaveButton().click();
   await phone.captureScreen('toast-undo');
 
   await phone.openQuickAdd();

@@ -25,7 +25,7 @@ test('a strength workout and its history @main', async ({ phone, page }) => {
   await phone.captureScreen('exercise-history');
 
   await phone.getButton(t('common.back')).click();
-  await phone.getButton(t('common.save')).click();
+  await phone.getSaveButton().click();
   await phone.getButton(t('common.done')).waitFor();
   await phone.captureScreen('strength-new-best');
 
@@ -54,7 +54,7 @@ test('a first strength workout', async ({ phone, page }) => {
   await addExercise(phone, 'squat');
   const setName = t('strength.setNumber', { number: 1 });
   await page.getByLabel(`${setName}, ${t('units.kg')}`).fill('800');
-  await phone.getButton(t('common.save')).click();
+  await phone.getSaveButton().click();
   await phone.getButton(t('strength.options', { name: setName })).click();
   await phone.captureScreen('form-strength-error');
 });

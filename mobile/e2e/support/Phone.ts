@@ -73,6 +73,11 @@ export class Phone {
     return scope.getByRole('button', { name, exact: true });
   }
 
+  /** Matches the label with or without a total. */
+  getSaveButton(): Locator {
+    return this.getButton(new RegExp(`^${this.t('common.save')}( · |$)`));
+  }
+
   getSheet(): Locator {
     return this.page.getByRole('dialog');
   }

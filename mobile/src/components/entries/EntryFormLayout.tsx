@@ -3,14 +3,13 @@ import { useController, useFormState, type Control, type FieldPath } from 'react
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { DiaryTimeField } from '@/components/ui/fields/DiaryTimeField';
 import { IconButton } from '@/components/ui/IconButton';
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
-import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
 import type { EntryCollection } from '@/domain/collections';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 import { RECORD_APPEARANCES } from './recordAppearances';
+import { TimeChipTitle } from './TimeChipTitle';
 
 interface EntryFormLayoutProps<Input extends { at: Date }, Output> {
   editor: { collection: EntryCollection; timezone: string; deleteEntry?: () => void };
@@ -26,14 +25,17 @@ export function EntryFormLayout<Input extends { at: Date }, Output>({
   children,
 }: EntryFormLayoutProps<Input, Output>) {
   const { t } = useTranslation();
-  const appearance = RECORD_APPEARANCES[editor.collection];
+  const { area } = RECORD_APPEARANCES[editor.collection];
   const time = useController({ control, name: 'at' as FieldPath<Input> });
   useDiscardGuard(useFormState({ control }).isDirty);
   return (
     <>
-      <SheetTitle
+      <TimeChipTitle
         title={t(`entries.types.${editor.collection}`)}
-        badge={appearance}
+        value={time.field.value}
+        timezone={editor.timezone}
+        error={time.fieldState.error?.message}
+        onChange={time.field.onChange}
         accessory={
           editor.deleteEntry && (
             <IconButton
@@ -46,14 +48,8 @@ export function EntryFormLayout<Input extends { at: Date }, Output>({
         }
       />
       {children}
-      <DiaryTimeField
-        value={time.field.value}
-        timezone={editor.timezone}
-        error={time.fieldState.error?.message}
-        onChange={time.field.onChange}
-      />
       <SheetFooter>
-        <Button label={t('common.save')} tone={appearance.area} onPress={onSave} />
+        <Button label={t('common.save')} tone={area} onPress={onSave} />
       </SheetFooter>
     </>
   );

@@ -58,6 +58,7 @@ test.each([
   const { services } = await openWeightForm(new InMemoryApi(buildAccount(account)));
   await fillField('Weight', '65');
 
+  await pressControl(/^Today /);
   await pickDateTime(services, 'Date', instant);
   await pressControl('Save');
 
@@ -69,6 +70,7 @@ test('a date in 1999 is not stored, and its error names the date', async () => {
   const { api, services } = await openWeightForm(new InMemoryApi(account));
   await fillField('Weight', '65');
 
+  await pressControl(/^Today /);
   await pickDateTime(services, 'Date', '1999-06-01T12:00Z');
   await pressControl('Save');
 
@@ -79,6 +81,7 @@ test('a date in 1999 is not stored, and its error names the date', async () => {
 test('a date of another year is shown with its year', async () => {
   const { services } = await openWeightForm();
 
+  await pressControl(/^Today /);
   await pickDateTime(services, 'Date', '2025-05-05T12:00Z');
 
   expect(screen.getByText('May 5, 2025')).toBeOnTheScreen();

@@ -51,6 +51,7 @@ export function WeightForm(props: EntryFormProps<'weights'>) {
         startValue={Math.round(convertFromMetric(DEFAULT_BODY_WEIGHT_KG, weightUnit))}
         value={field.value}
         error={fieldState.error?.message}
+        autoFocus={!props.record}
         onChange={field.onChange}
       />
     </EntryFormLayout>

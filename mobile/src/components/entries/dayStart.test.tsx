@@ -18,6 +18,7 @@ async function openWeightFormAt(instant: string) {
   await pressControl('Quick add');
   await pressControl(/Weight$/);
   await fillField('Weight', '65');
+  await pressControl(/^Today /);
   return app;
 }
 

@@ -25,6 +25,7 @@ function HealthDayForm({ initialDate }: { initialDate?: LocalDate }) {
   const { editor, control, isDirty, saveDay } = useHealthDayForm(initialDate);
   const heading = useHealthDayHeading();
   const hints = useFieldHints(editor.date);
+  const hasSleepFields = tracking.sleep || !tracking.steps;
   return (
     <DailyFormLayout
       editor={editor}
@@ -33,7 +34,7 @@ function HealthDayForm({ initialDate }: { initialDate?: LocalDate }) {
       emptyMessage={isDirty ? undefined : t('typedHealth.nothingTyped')}
       onSave={saveDay}
     >
-      {(tracking.sleep || !tracking.steps) && (
+      {hasSleepFields && (
         <Column gap="xs">
           <Row gap="md" align="flex-start">
             <Column grow>
@@ -43,6 +44,7 @@ function HealthDayForm({ initialDate }: { initialDate?: LocalDate }) {
                 label={t('typedHealth.sleepHours')}
                 unit={t('units.h')}
                 inputMode="decimal"
+ autoFocus={!editor.record}
               />
             </Column>
             <Column grow>
@@ -66,6 +68,7 @@ function HealthDayForm({ initialDate }: { initialDate?: LocalDate }) {
             control={control}
             name="steps"
             label={t('health.steps')}
+autoFocus={!editor.record && !hasSleepFields}
             inputMode="numeric"
           />
           <Text variant="caption" tone="textMuted">

@@ -80,7 +80,7 @@ function MeasurementForm({ initialDate }: { initialDate?: LocalDate }) {
       emptyMessage={isDirty ? undefined : t('measurements.nothingTyped')}
       onSave={saveMeasurement}
     >
-      {MEASUREMENT_NAMES.map((name) => (
+      {MEASUREMENT_NAMES.map((name, index) => (
         <FormTextField
           key={name}
           control={control}
@@ -89,6 +89,7 @@ function MeasurementForm({ initialDate }: { initialDate?: LocalDate }) {
           unit={fields[name].rule.unit}
           placeholder={getPlaceholder(name)}
           inputMode="decimal"
+ autoFocus={index === 0 && !record}
         />
       ))}
       <Text variant="caption" tone="textMuted">

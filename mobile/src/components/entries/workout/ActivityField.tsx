@@ -33,6 +33,7 @@ export function ActivityField({ value, error, onChange }: ActivityFieldProps) {
         placeholder={t('entries.searchActivities')}
         value={value}
         error={error}
+        autoFocus={value === ''}
         onChangeText={onChange}
       />
       <ChipScroller>

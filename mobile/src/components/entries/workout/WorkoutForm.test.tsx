@@ -24,7 +24,7 @@ async function repeatPushDay(units: 'metric' | 'imperial' = 'metric') {
 test('an untouched load in pounds keeps the exact stored kilograms', async () => {
   const { getSavedSets } = await repeatPushDay('imperial');
 
-  await pressControl('Save');
+  await pressControl(/^Save/);
 
   expect(getSavedSets()).toMatchObject([{ loadKg: EXACT_LOAD_KG }]);
 });
@@ -33,7 +33,7 @@ test('a typed load in pounds is stored unrounded', async () => {
   const { getSavedSets } = await repeatPushDay('imperial');
 
   await fillField('Set 1, lb', '137,5');
-  await pressControl('Save');
+  await pressControl(/^Save/);
 
   expect(getSavedSets()).toMatchObject([{ loadKg: 137.5 * 0.45359237 }]);
 });
@@ -42,7 +42,7 @@ test('an impossible load names its range', async () => {
   await repeatPushDay();
 
   await fillField('Set 1, kg', '800');
-  await pressControl('Save');
+  await pressControl(/^Save/);
 
   expect(screen.getByText(/^Load must be a number from 0 to 700\skg\.$/)).toBeOnTheScreen();
 });
@@ -53,7 +53,7 @@ test('a set can be a warm-up', async () => {
   await pressControl('Add a set');
   await pressControl('Options for Set 1');
   await pressControl('Warm-up', 'checkbox');
-  await pressControl('Save');
+  await pressControl(/^Save/);
 
   expect(getSavedSets()).toMatchObject([{ isWarmUp: true }, { isWarmUp: false }]);
 });
@@ -68,7 +68,7 @@ test('a cardio workout does not take the time of an unfinished strength workout'
   await pressControl('Cardio and sport', 'radio');
   await fillField('Activity', 'Walk');
   await fillField('Duration', '30');
-  await pressControl('Save');
+  await pressControl(/^Save/);
 
   expect(api.listRecords('workouts')[1]).toMatchObject({ localDate: '2027-01-12' });
 });

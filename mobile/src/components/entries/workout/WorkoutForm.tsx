@@ -7,9 +7,12 @@ import { ScrollSheetToTopContext } from '@/components/ui/overlays/ScrollSheetToT
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column } from '@/components/ui/Stack';
+import { joinDetails } from '@/domain/text';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { useFormat } from '@/hooks/useFormat';
 import { useNavigateFromSheet } from '@/hooks/useNavigateFromSheet';
+import { useTracking } from '@/hooks/useTracking';
 import { openSheet } from '@/stores/overlays';
 
 import { CardioFields } from './CardioFields';
@@ -49,6 +52,8 @@ function NewWorkoutForm(props: WorkoutFormProps) {
 function WorkoutForm(props: WorkoutFormProps) {
   const { record, unfinished } = props;
   const { t } = useTranslation();
+  const { formatKcal } = useFormat();
+  const { calories: showsCalories } = useTracking();
   const navigateFromSheet = useNavigateFromSheet();
   const scrollToTop = use(ScrollSheetToTopContext);
   const editor = useEntryEditor('workouts', props);
@@ -66,6 +71,7 @@ function WorkoutForm(props: WorkoutFormProps) {
   const time = isStrength ? strengthTime : cardioTime;
   const timeError = useFieldSchemas().buildEntryTimeSchema().safeParse(time).error?.issues[0];
   const hasExercises = strength.values.exercises.length > 0;
+  const kcal = (isStrength ? strength.workout : cardio.preview)?.kcalBurned ?? 0;
   const input = { at: strengthTime.toISOString(), values: strength.values };
 
   useStoreWorkout(input, { isEnabled: !record });
@@ -158,7 +164,7 @@ function WorkoutForm(props: WorkoutFormProps) {
       <Column grow />
       <SheetFooter>
         <Button
-          label={t('common.save')}
+          label={joinDetails([t('common.save'), showsCalories && kcal > 0 && formatKcal(kcal)])}
           isDisabled={isStrength && !hasExercises}
           onPress={saveWorkout}
         />

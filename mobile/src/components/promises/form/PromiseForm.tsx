@@ -50,6 +50,7 @@ export function PromiseForm(props: PromiseFormProps) {
         name="title"
         label={t('promises.form.title')}
         placeholder={t('promises.form.titleExample')}
+        autoFocus={form.getValues('title') === ''}
         returnKeyType="done"
       />
       <ScheduleFields control={control} />
