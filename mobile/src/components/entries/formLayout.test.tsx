@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
+import { SheetHost } from '@/components/ui/overlays/SheetHost';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount } from '@test/builders';
 import { advanceTime, fillField, pressControl, renderApp } from '@test/renderApp';
@@ -32,19 +33,24 @@ test.each([
 ])('a new %s form focuses only its first field', async (_, openForm) => {
   await renderForm(openForm);
 
-  const [_composerInput, firstInput, ...otherInputs] = screen.UNSAFE_getAllByType(TextInput);
+  const [firstInput, ...otherInputs] = within(
+    screen.UNSAFE_getByType(SheetHost),
+  ).UNSAFE_getAllByType(TextInput);
   expect(firstInput?.props.autoFocus).toBe(true);
   expect(otherInputs.filter((input) => input.props.autoFocus)).toHaveLength(0);
 });
 
-test.each(['weights', 'water'] as const)('the %s form has date and time in a chip', async (type) => {
-  await renderForm(() => openNewEntryForm(type, DATE));
-  expect(screen.queryByRole('button', { name: /^Time, / })).toBeNull();
+test.each(['weights', 'water'] as const)(
+  'the %s form has date and time in a chip',
+  async (type) => {
+    await renderForm(() => openNewEntryForm(type, DATE));
+    expect(screen.queryByRole('button', { name: /^Time, / })).toBeNull();
 
-  await pressControl(/^Today /);
+    await pressControl(/^Today /);
 
-  expect(screen.getByRole('button', { name: /^Time, / })).toBeOnTheScreen();
-});
+    expect(screen.getByRole('button', { name: /^Time, / })).toBeOnTheScreen();
+  },
+);
 
 test("a workout's Save button shows its kcal", async () => {
   await renderForm(() => openNewEntryForm('workouts', DATE));

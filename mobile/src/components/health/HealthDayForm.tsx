@@ -44,7 +44,7 @@ function HealthDayForm({ initialDate }: { initialDate?: LocalDate }) {
                 label={t('typedHealth.sleepHours')}
                 unit={t('units.h')}
                 inputMode="decimal"
- autoFocus={!editor.record}
+                autoFocus={!editor.record}
               />
             </Column>
             <Column grow>
@@ -68,7 +68,7 @@ function HealthDayForm({ initialDate }: { initialDate?: LocalDate }) {
             control={control}
             name="steps"
             label={t('health.steps')}
-autoFocus={!editor.record && !hasSleepFields}
+            autoFocus={!editor.record && !hasSleepFields}
             inputMode="numeric"
           />
           <Text variant="caption" tone="textMuted">

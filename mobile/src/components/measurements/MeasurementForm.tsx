@@ -89,7 +89,7 @@ function MeasurementForm({ initialDate }: { initialDate?: LocalDate }) {
           unit={fields[name].rule.unit}
           placeholder={getPlaceholder(name)}
           inputMode="decimal"
- autoFocus={index === 0 && !record}
+          autoFocus={index === 0 && !record}
         />
       ))}
       <Text variant="caption" tone="textMuted">
