@@ -26,6 +26,8 @@ class User(Base):
     first_weekday: Mapped[int | None]
     """The ISO weekday that is set on the phone. None follows `region`."""
     revision: Mapped[int] = mapped_column(BigInteger, default=0)
+    has_health_samples: Mapped[bool] = mapped_column(default=False, server_default="false")
+    """While false, saving a weight or a workout needs no query for an imported duplicate."""
     snapshot_revision: Mapped[int] = mapped_column(BigInteger, default=0, server_default="0")
     """The change feed is incomplete before this revision, so an older cursor gets a snapshot."""
 

@@ -39,6 +39,7 @@ export class InMemoryApi implements Transport {
     );
     this.setRoute('POST /auth/refresh', () => ({ token: `token-${this.account.id}` }));
     this.setRoute('PUT /devices', () => null);
+    this.setRoute('POST /health-samples', () => null);
     this.setRoute('GET /badges', () => []);
     this.setRoute('GET /messages', () => ({ records: groupRows([]), nextCursor: null }));
     this.setRoute('GET /sync', ({ url }) =>

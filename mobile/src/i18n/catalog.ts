@@ -17,6 +17,7 @@ export { foods } from './messages/foods';
 export { goals } from './messages/goals';
 export { habits } from './messages/habits';
 export { health } from './messages/health';
+export { healthSamples } from './messages/healthSamples';
 export { importSources } from './messages/importSources';
 export { legal } from './messages/legal';
 export { lock } from './messages/lock';

@@ -3,9 +3,10 @@ import { createStore, type StoreApi } from 'zustand';
 import { readData, type ApiClient } from '@/api/client';
 import { AppError } from '@/api/errors';
 import { findMissingMetric } from '@/domain/health/healthDays';
+import { SAMPLE_TYPES } from '@/domain/health/samples';
 import type { Clock } from '@/services/clock';
 import type { CrashReporter } from '@/services/crashReporter';
-import type { Health } from '@/services/health/health';
+import { READ_TIMEOUT_MS, type Health } from '@/services/health/health';
 import { rejectAfterTimeout } from '@/services/timeout';
 
 import { reportUnexpectedError } from './errorReporting';
@@ -22,18 +23,22 @@ import {
   readHealthDays,
   saveChangedDays,
 } from './healthImport';
+import { openHealthSampleImport, type HealthSampleImport } from './healthSampleImport';
 import { createRecordWriter } from './recordWriter';
 import type { Replica } from './replica';
 import { createRetryLoop } from './retryLoop';
 
-const READ_TIMEOUT_MS = 30_000;
-
 /** Imports one account's steps and sleep from this device's health app. */
 export interface HealthConnection {
   store: StoreApi<HealthConnectionState>;
+  /** Weights and workouts have their own switches, which work without `connect`. */
+  sampleImport: HealthSampleImport;
   /** Requests permission, and imports. */
   connect(): Promise<void>;
-  /** Stops imports immediately, and deletes this device's readings once the server is reachable. */
+  /**
+   * Stops all imports immediately, and deletes this device's readings once the server is
+   * reachable. Imported weights and workouts stay.
+   */
   disconnect(): Promise<void>;
   /** Does `disconnect`, and deletes the readings of other devices too. */
   deleteAllReadings(): Promise<void>;
@@ -56,6 +61,7 @@ export async function openHealthConnection(
   const { api, replica, clock, health, crashReporter } = options;
   const initialState = await readConnectionState(options, replica.store.getState().account.id);
   const store = createStore<HealthConnectionState>(() => initialState);
+  const sampleImport = await openHealthSampleImport(options, initialState.deviceIds[0]);
   let isStopped = false;
 
   const syncLoop = createRetryLoop(crashReporter, async () => {
@@ -100,6 +106,7 @@ export async function openHealthConnection(
   }
 
   async function requestDeletion(isDeletingAllDevices: boolean): Promise<void> {
+    await Promise.all(SAMPLE_TYPES.map(sampleImport.disableType));
     await saveState({
       status: 'disconnected',
       lastImportAt: undefined,
@@ -134,7 +141,17 @@ export async function openHealthConnection(
 
   return {
     store,
-    synchronize: syncLoop.trigger,
+    sampleImport: {
+      ...sampleImport,
+      async enableType(type) {
+        // Stores the device's id, by which the server knows which device imported a sample.
+        await saveState({});
+        await sampleImport.enableType(type);
+      },
+    },
+    async synchronize() {
+      await Promise.all([syncLoop.trigger(), sampleImport.synchronize()]);
+    },
     async connect() {
       await health.requestPermission();
       await saveState({ status: 'connected' });
@@ -145,6 +162,7 @@ export async function openHealthConnection(
     stop() {
       isStopped = true;
       syncLoop.stop();
+      sampleImport.stop();
     },
   };
 }

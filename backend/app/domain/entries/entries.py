@@ -14,6 +14,11 @@ class EntrySource(StrEnum):
     PHOTO = auto()
     FORM = auto()
     IMPORT = auto()
+    APPLE_HEALTH = auto()
+    HEALTH_CONNECT = auto()
+
+
+HEALTH_SOURCES = {EntrySource.APPLE_HEALTH, EntrySource.HEALTH_CONNECT}
 
 
 class MealType(StrEnum):

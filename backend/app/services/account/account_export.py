@@ -22,6 +22,7 @@ EXCLUDED_TABLES = {
     "ai_reservations",
     "coach_jobs",
     "devices",
+    "health_sample_links",
     "imported_records",
     "label_readings",
     "overwritten_records",
@@ -36,6 +37,7 @@ EXCLUDED_COLUMNS = {
     "photos.jpeg",
     # Only the server can interpret them.
     "imports.restored_keys",
+    "users.has_health_samples",
     "users.snapshot_revision",
 }
 INTERNAL_COLUMN_NAMES = {"deleted_at", "revision", "setting_versions", "user_id"}

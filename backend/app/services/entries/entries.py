@@ -11,6 +11,7 @@ from app.models.synced import SyncedRecord
 from app.schemas.entries import EntryWrite, WaterWrite, WeightWrite
 from app.schemas.record_set import RecordSet
 from app.services.context import UserContext
+from app.services.health_samples.ledger import replace_imported_duplicate
 from app.services.sync.collections import COLLECTIONS
 from app.services.sync.record_sets import collect_records
 from app.services.sync.records import save_record, select_records
@@ -29,7 +30,9 @@ async def save_water(context: UserContext, entry_id: UUID, write: WaterWrite) ->
 
 async def save_weight(context: UserContext, entry_id: UUID, write: WeightWrite) -> WeightEntry:
     values = build_entry_values(context, write, write.at)
-    return await save_record(context, WeightEntry, entry_id, values)
+    weight = await save_record(context, WeightEntry, entry_id, values)
+    await replace_imported_duplicate(context, weight)
+    return weight
 
 
 async def find_latest_weight_kg(

@@ -6,13 +6,16 @@ from app.schemas.entries import WorkoutWrite
 from app.services.context import UserContext
 from app.services.entries.entries import build_entry_values, find_latest_weight_kg
 from app.services.entries.workout_values import build_workout_values
+from app.services.health_samples.ledger import replace_imported_duplicate
 from app.services.sync.records import find_record, save_record
 
 
 async def save_workout(context: UserContext, entry_id: UUID, write: WorkoutWrite) -> WorkoutEntry:
     workout_values = build_workout_values(write, await _get_body_weight_kg(context, entry_id))
     values = build_entry_values(context, write, write.at) | workout_values
-    return await save_record(context, WorkoutEntry, entry_id, values)
+    workout = await save_record(context, WorkoutEntry, entry_id, values)
+    await replace_imported_duplicate(context, workout)
+    return workout
 
 
 async def _get_body_weight_kg(context: UserContext, entry_id: UUID) -> float:

@@ -38,6 +38,7 @@ async def test_every_user_owned_table_is_exported_except_credentials_and_leases(
         "ai_reservations",
         "coach_jobs",
         "devices",
+        "health_sample_links",
         "imported_records",
         "label_readings",
         "overwritten_records",

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useHealthSourceName } from '@/components/health/useHealthConnection';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { getEntryTime, type Entry } from '@/domain/entries/entries';
@@ -19,6 +20,7 @@ export function EntryRow({ entry }: { entry: Entry }) {
   const { formatTime } = useFormat();
   const { deleteWithUndo } = useWrites();
   const summary = useEntrySummary(entry);
+  const sourceName = useHealthSourceName(entry.record.source);
   const syncState = useRecordSyncState(entry.record.id);
   return (
     <SwipeRow onDelete={() => deleteWithUndo(entry.collection, entry.record)}>
@@ -29,6 +31,7 @@ export function EntryRow({ entry }: { entry: Entry }) {
         subtitle={joinDetails([
           formatTime(getEntryTime(entry), entry.record.timezone),
           ...summary.details,
+          sourceName,
           entry.record.isDraft && t('entries.draft'),
           syncState !== 'synced' && t(`sync.states.${syncState}`),
         ])}

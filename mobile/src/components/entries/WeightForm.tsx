@@ -14,6 +14,7 @@ import { useMeasureField } from '@/hooks/useMeasureField';
 import { useRecords } from '@/hooks/useRecords';
 
 import { EntryFormLayout } from './EntryFormLayout';
+import { EntrySourceBadge } from './EntrySourceBadge';
 import { useEntryEditor, type EntryFormProps } from './useEntryEditor';
 
 export function WeightForm(props: EntryFormProps<'weights'>) {
@@ -45,6 +46,7 @@ export function WeightForm(props: EntryFormProps<'weights'>) {
 
   return (
     <EntryFormLayout editor={editor} control={control} onSave={saveWeight}>
+      <EntrySourceBadge source={editor.source} />
       <Stepper
         rule={rule}
         step={0.1}

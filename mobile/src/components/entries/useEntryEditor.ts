@@ -46,6 +46,7 @@ export function useEntryEditor<C extends EntryCollection>(
   return {
     collection,
     timezone,
+    source,
     initialTime,
 
     /** Saving a draft's form confirms it. */

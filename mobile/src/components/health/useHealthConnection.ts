@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import type { Schemas } from '@/api/types';
 import { useAccountSession } from '@/hooks/useAuth';
+import { ENTRY_SOURCES } from '@/services/health/health';
 import { useServices } from '@/services/services';
 import type { HealthConnectionState } from '@/sync/healthConnectionState';
+import type { SampleStatuses } from '@/sync/healthSampleImport';
 
 export function useHealthConnectionState(): HealthConnectionState {
   return useStore(useAccountSession().healthConnection.store);
@@ -13,4 +16,15 @@ export function useHealthConnectionState(): HealthConnectionState {
 export function useHealthProviderName(): string {
   const { t } = useTranslation();
   return t(`health.providers.${useServices().health.provider}`);
+}
+
+export function useSampleStatuses(): SampleStatuses {
+  return useStore(useAccountSession().healthConnection.sampleImport.store);
+}
+
+/** Returns the name of the health app that `source` stands for, which may be another phone's. */
+export function useHealthSourceName(source: Schemas['EntrySource']): string | undefined {
+  const { t } = useTranslation();
+  if (source === ENTRY_SOURCES.appleHealth) return t('health.providers.appleHealth');
+  return source === ENTRY_SOURCES.healthConnect ? t('health.providers.healthConnect') : undefined;
 }

@@ -16,7 +16,7 @@ export const health = defineMessages({
     stepsDescription: 'One daily total from your phone and watch',
     sleepDescription: 'Time asleep, on the day you wake up',
     introduction: 'See them next to your meals and workouts, with nothing to type.',
-    privacy: 'Haru saves only daily totals to your account, and never writes to {{provider}}.',
+    privacy: 'Haru saves daily totals, and the entries that you switch on, to your account. It never writes to {{provider}}.',
     lastSync: 'Last sync: {{date}}, {{time}}',
     connect: 'Connect',
     connectFailed: "Couldn't connect. Please try again.",
@@ -28,9 +28,9 @@ export const health = defineMessages({
     deleteImported: 'Delete imported data',
     deleteTitle: 'Delete your steps and sleep?',
     deleteMessage:
-      'Every imported day is deleted from Haru. Your data in {{provider}} stays as it is.',
+      'All imported steps and sleep are deleted from Haru, and this phone stops reading. Weights, workouts and your data in {{provider}} stay.',
     disconnectMessage:
-      'The days that this phone imported are deleted from Haru. Those from other phones, and your data in {{provider}}, stay.',
+      'This phone stops reading, and the steps and sleep that it imported are deleted from Haru. Weights, workouts, days from other phones and your data in {{provider}} stay.',
     missingTitles: { steps: 'No new steps are coming in', sleepMin: 'No new sleep is coming in' },
     missingMessage: 'Your earlier days are kept. {{help}}',
     deletionPending: "The imported days will be deleted as soon as you're online.",
@@ -64,7 +64,7 @@ export const health = defineMessages({
     stepsDescription: 'Un total diario de tu teléfono y tu reloj',
     sleepDescription: 'Lo que duermes, en el día en que despiertas',
     introduction: 'Míralos junto a tus comidas y tu ejercicio, sin escribir nada.',
-    privacy: 'Haru solo guarda totales diarios en tu cuenta y nunca escribe en {{provider}}.',
+    privacy: 'Haru guarda en tu cuenta totales diarios y los registros que actives. Nunca escribe en {{provider}}.',
     lastSync: 'Última sincronización: {{date}}, {{time}}',
     connect: 'Conectar',
     connectFailed: 'No se pudo conectar. Inténtalo de nuevo.',
@@ -76,9 +76,9 @@ export const health = defineMessages({
     deleteImported: 'Eliminar datos importados',
     deleteTitle: '¿Eliminar tus pasos y tu sueño?',
     deleteMessage:
-      'Se eliminan de Haru todos los días importados. Tus datos de {{provider}} no cambian.',
+      'Se eliminan de Haru todos los pasos y el sueño importados, y este teléfono deja de leer. Tus pesos, entrenamientos y datos de {{provider}} se conservan.',
     disconnectMessage:
-      'Se eliminan de Haru los días que importó este teléfono. Los de otros teléfonos y tus datos de {{provider}} no cambian.',
+      'Este teléfono deja de leer, y los pasos y el sueño que importó se eliminan de Haru. Se conservan tus pesos, tus entrenamientos, los días de otros teléfonos y tus datos de {{provider}}.',
     missingTitles: { steps: 'No llegan pasos nuevos', sleepMin: 'No llegan datos nuevos de sueño' },
     missingMessage: 'Tus días anteriores se conservan. {{help}}',
     deletionPending: 'Los días importados se eliminarán en cuanto tengas conexión.',
@@ -111,7 +111,7 @@ export const health = defineMessages({
     stepsDescription: '휴대폰과 워치를 합친 하루 합계',
     sleepDescription: '일어난 날을 기준으로 한 수면 시간',
     introduction: '따로 입력하지 않아도 식사, 운동과 함께 볼 수 있어요.',
-    privacy: 'Haru는 하루 합계만 계정에 저장하고, {{provider}}에는 아무것도 기록하지 않아요.',
+    privacy: 'Haru는 하루 합계와 켜 둔 기록만 계정에 저장하고, {{provider}}에는 아무것도 기록하지 않아요.',
     lastSync: '마지막 동기화: {{date}} {{time}}',
     connect: '연결하기',
     connectFailed: '연결하지 못했어요. 다시 시도해 주세요.',
@@ -122,9 +122,9 @@ export const health = defineMessages({
     disconnectAndDelete: '연결 해제 후 삭제',
     deleteImported: '가져온 데이터 삭제',
     deleteTitle: '걸음 수와 수면 기록을 삭제할까요?',
-    deleteMessage: '가져온 기록이 Haru에서 모두 삭제돼요. {{provider}}의 데이터는 그대로 남아요.',
+    deleteMessage: '가져온 걸음 수와 수면이 Haru에서 모두 삭제되고, 이 휴대폰은 읽기를 멈춰요. 체중, 운동, {{provider}}의 데이터는 그대로 남아요.',
     disconnectMessage:
-      '이 휴대폰에서 가져온 기록이 Haru에서 삭제돼요. 다른 휴대폰의 기록과 {{provider}}의 데이터는 그대로 남아요.',
+      '이 휴대폰은 읽기를 멈추고, 가져온 걸음 수와 수면은 Haru에서 삭제돼요. 체중, 운동, 다른 휴대폰의 기록과 {{provider}}의 데이터는 그대로 남아요.',
     missingTitles: {
       steps: '새 걸음 기록이 들어오지 않아요',
       sleepMin: '새 수면 기록이 들어오지 않아요',
@@ -160,7 +160,7 @@ export const health = defineMessages({
     stepsDescription: 'スマホとウォッチを合わせた1日の合計',
     sleepDescription: '起きた日の睡眠時間として記録',
     introduction: '入力しなくても、食事や運動と一緒に確認できます。',
-    privacy: 'Haruは1日の合計だけをアカウントに保存し、{{provider}}には何も書き込みません。',
+    privacy: 'Haruは1日の合計とオンにした記録だけをアカウントに保存し、{{provider}}には何も書き込みません。',
     lastSync: '最終同期：{{date}} {{time}}',
     connect: '連携する',
     connectFailed: '連携できませんでした。もう一度お試しください。',
@@ -172,9 +172,9 @@ export const health = defineMessages({
     deleteImported: '取り込んだデータを削除',
     deleteTitle: '歩数と睡眠の記録を削除しますか？',
     deleteMessage:
-      '取り込んだ記録をHaruからすべて削除します。{{provider}}のデータはそのまま残ります。',
+      '取り込んだ歩数と睡眠をHaruからすべて削除し、この端末での読み取りを止めます。体重、運動、{{provider}}のデータはそのまま残ります。',
     disconnectMessage:
-      'このスマートフォンから取り込んだ記録をHaruから削除します。ほかの端末の記録と{{provider}}のデータは残ります。',
+      'この端末での読み取りを止め、取り込んだ歩数と睡眠をHaruから削除します。体重、運動、ほかの端末の記録と{{provider}}のデータは残ります。',
     missingTitles: { steps: '新しい歩数が届いていません', sleepMin: '新しい睡眠が届いていません' },
     missingMessage: 'これまでの記録は残っています。{{help}}',
     deletionPending: 'オンラインになり次第、取り込んだ記録を削除します。',

@@ -17,6 +17,7 @@ import { askConfirmation, showToast } from '@/stores/overlays';
 import { ConnectionCard } from './ConnectionCard';
 import { HealthNotice } from './HealthNotice';
 import { ImportedMetrics } from './ImportedMetrics';
+import { SampleSwitches } from './SampleSwitches';
 import { useHealthAvailability } from './useHealthAvailability';
 
 export function HealthScreen() {
@@ -37,6 +38,7 @@ export function HealthScreen() {
       <HealthNotice availability={availability} />
       <ConnectionCard />
       <ImportedMetrics />
+      {availability === 'available' && <SampleSwitches />}
       <Text variant="caption" tone="textMuted" align="center">
         {t('health.privacy', { provider })}
       </Text>

@@ -114,3 +114,61 @@ test('an outdated provider opens its store page', async () => {
     'market://details?id=com.google.android.apps.healthdata',
   );
 });
+
+describe('weights and workouts', () => {
+  function buildWeight(id: string) {
+    return { metadata: { id }, time: '2027-01-10T07:00:00.123456Z', weight: { inKilograms: 70.2 } };
+  }
+
+  async function readSessions(exerciseType: number) {
+    const session = { metadata: { id: 'session' }, ...buildTimes('07:00', '07:32'), exerciseType };
+    sdk.readRecords.mockResolvedValue({ records: [session] });
+    return healthConnect.readWorkouts(DAY);
+  }
+
+  test.each([
+    ['weights', 'Weight'],
+    ['workouts', 'ExerciseSession'],
+  ] as const)('the request for %s covers only reading %s', async (type, recordType) => {
+    await healthConnect.requestSamplePermission(type);
+
+    expect(sdk.requestPermission).toHaveBeenCalledWith([{ accessType: 'read', recordType }]);
+  });
+
+  test.each([
+    ['weights', true],
+    ['workouts', false],
+  ] as const)('with only Weight granted, the permission of %s is %s', async (type, expected) => {
+    sdk.getGrantedPermissions.mockResolvedValue([{ accessType: 'read', recordType: 'Weight' }]);
+
+    expect(await healthConnect.hasSamplePermission(type)).toBe(expected);
+  });
+
+  test('weights of every page are returned in kilograms', async () => {
+    sdk.readRecords
+      .mockResolvedValueOnce({ records: [buildWeight('first')], pageToken: 'next' })
+      .mockResolvedValueOnce({ records: [buildWeight('second')] });
+
+    expect(await healthConnect.readWeights(DAY)).toEqual(
+      ['first', 'second'].map((id) => ({ id, at: '2027-01-10T07:00:00.123Z', kg: 70.2 })),
+    );
+  });
+
+  test('a failing page rejects the read, as a partial list would imply deletions', async () => {
+    sdk.readRecords
+      .mockResolvedValueOnce({ records: [buildWeight('first')], pageToken: 'next' })
+      .mockRejectedValueOnce(new Error('Rate limited'));
+
+    await expect(healthConnect.readWeights(DAY)).rejects.toThrow('Rate limited');
+  });
+
+  test('a treadmill session becomes a run', async () => {
+    expect(await readSessions(sdk.ExerciseType.RUNNING_TREADMILL)).toEqual([
+      { id: 'session', at: '2027-01-10T07:00:00.000Z', endAt: '2027-01-10T07:32:00.000Z', durationMin: 32, activityId: 'running' },
+    ]);
+  });
+
+  test('guided breathing is not a workout', async () => {
+    expect(await readSessions(sdk.ExerciseType.GUIDED_BREATHING)).toEqual([]);
+  });
+});

@@ -1,6 +1,8 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { Linking } from 'react-native';
 import {
   aggregateRecord,
+  ExerciseType,
   getGrantedPermissions,
   getSdkStatus,
   initialize,
@@ -10,14 +12,16 @@ import {
   SdkAvailabilityStatus,
   SleepStageType,
   type RecordResult,
+  type RecordType,
 } from 'react-native-health-connect';
 
 import type { TimeInterval } from '@/domain/health/sleep';
 
 import type { Health, HealthAvailability } from './health';
+import { HEALTH_CONNECT_ACTIVITY_IDS } from './healthConnectActivities';
 import { trackSystemDialog } from '../systemDialog';
 
-const RECORD_TYPES = ['Steps', 'SleepSession'] as const;
+const SAMPLE_RECORD_TYPES = { weights: 'Weight', workouts: 'ExerciseSession' } as const;
 const ASLEEP_STAGES: readonly number[] = [
   SleepStageType.SLEEPING,
   SleepStageType.LIGHT,
@@ -30,12 +34,7 @@ export const healthConnect: Health = {
   provider: 'healthConnect',
   getAvailability,
 
-  async requestPermission() {
-    await initialize();
-    await trackSystemDialog(
-      requestPermission(RECORD_TYPES.map((recordType) => ({ accessType: 'read', recordType }))),
-    );
-  },
+  requestPermission: () => requestReadAccess(['Steps', 'SleepSession']),
 
   hasPermission: async () => (await canRead('Steps')) || canRead('SleepSession'),
 
@@ -49,15 +48,31 @@ export const healthConnect: Health = {
 
   async readAsleepIntervals(interval) {
     if (!(await canRead('SleepSession'))) return [];
-    const timeRangeFilter = buildTimeRangeFilter(interval);
-    const intervals: TimeInterval[] = [];
-    let pageToken: string | undefined;
-    do {
-      const page = await readRecords('SleepSession', { timeRangeFilter, pageToken });
-      intervals.push(...page.records.flatMap(listAsleepIntervals));
-      pageToken = page.pageToken;
-    } while (pageToken);
-    return intervals;
+    return (await readAllRecords('SleepSession', interval)).flatMap(listAsleepIntervals);
+  },
+
+  requestSamplePermission: (type) => requestReadAccess([SAMPLE_RECORD_TYPES[type]]),
+  hasSamplePermission: (type) => canRead(SAMPLE_RECORD_TYPES[type]),
+
+  async readWeights(interval) {
+    return (await readAllRecords('Weight', interval)).map(({ metadata, time, weight }) => ({
+      id: metadata?.id ?? time,
+      at: new Date(time).toISOString(),
+      kg: weight.inKilograms,
+    }));
+  },
+
+  // A session holds no distance or energy: those are records with permissions of their own.
+  async readWorkouts(interval) {
+    return (await readAllRecords('ExerciseSession', interval))
+      .filter(({ exerciseType }) => exerciseType !== ExerciseType.GUIDED_BREATHING)
+      .map(({ metadata, startTime, endTime, exerciseType }) => ({
+        id: metadata?.id ?? startTime,
+        at: new Date(startTime).toISOString(),
+        endAt: new Date(endTime).toISOString(),
+        durationMin: differenceInMinutes(endTime, startTime, { roundingMethod: 'round' }),
+        activityId: HEALTH_CONNECT_ACTIVITY_IDS[exerciseType],
+      }));
   },
 
   async openProviderApp() {
@@ -77,8 +92,30 @@ async function getAvailability(): Promise<HealthAvailability> {
   }
 }
 
+async function requestReadAccess(recordTypes: RecordType[]): Promise<void> {
+  await initialize();
+  await trackSystemDialog(
+    requestPermission(recordTypes.map((recordType) => ({ accessType: 'read', recordType }))),
+  );
+}
+
+async function readAllRecords<Type extends RecordType>(
+  recordType: Type,
+  interval: TimeInterval,
+): Promise<RecordResult<Type>[]> {
+  const timeRangeFilter = buildTimeRangeFilter(interval);
+  const records: RecordResult<Type>[] = [];
+  let pageToken: string | undefined;
+  do {
+    const page = await readRecords(recordType, { timeRangeFilter, pageToken });
+    records.push(...page.records);
+    pageToken = page.pageToken;
+  } while (pageToken);
+  return records;
+}
+
 /** The user can allow one type without the other, and reading a denied type throws. */
-async function canRead(recordType: (typeof RECORD_TYPES)[number]): Promise<boolean> {
+async function canRead(recordType: RecordType): Promise<boolean> {
   await initialize();
   const permissions = await getGrantedPermissions();
   return permissions.some((item) => item.accessType === 'read' && item.recordType === recordType);

@@ -17,6 +17,7 @@ import { openSheet } from '@/stores/overlays';
 
 import { CardioFields } from './CardioFields';
 import { useCardioForm } from './useCardioForm';
+import { EntrySourceBadge } from '../EntrySourceBadge';
 import { TimeChipTitle } from '../TimeChipTitle';
 import { useEntryEditor, type EntryFormProps } from '../useEntryEditor';
 import { ExercisePicker } from './strength/ExercisePicker';
@@ -135,6 +136,7 @@ function WorkoutForm(props: WorkoutFormProps) {
           )
         }
       />
+      <EntrySourceBadge source={editor.source} />
       {!record && (
         <SegmentedControl<WorkoutKind>
           label={t('strength.kind')}
