@@ -126,8 +126,10 @@ describe('the generated Android project', () => {
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
       'android.permission.VIBRATE',
+      'android.permission.health.READ_EXERCISE',
       'android.permission.health.READ_SLEEP',
       'android.permission.health.READ_STEPS',
+      'android.permission.health.READ_WEIGHT',
     ]);
   });
 

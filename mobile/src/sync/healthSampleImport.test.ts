@@ -54,7 +54,9 @@ test('a switch sends 30 days of its own type', async () => {
       deviceId: expect.any(String),
       source: 'apple_health',
       startAt: '2026-12-12T00:00:00.000Z',
-      weights: expect.arrayContaining([expect.objectContaining({ at: '2027-01-10T07:00:00.000Z' })]),
+      weights: expect.arrayContaining([
+        expect.objectContaining({ at: '2027-01-10T07:00:00.000Z' }),
+      ]),
     },
   ]);
 });

@@ -25,6 +25,9 @@ function createIosAdapter(grantedTypes: RecordType[]): Health {
     getDailyStepCountSamples: createMethod(({ startDate }) =>
       grantedTypes.includes('Steps') && startDate === DAY_START ? [{ startDate, value: 8000 }] : [],
     ),
+    getWeightSamples: jest.fn(),
+    getSamples: jest.fn(),
+    getAnchoredWorkouts: jest.fn(),
     getSleepSamples: createMethod(() =>
       grantedTypes.includes('SleepSession')
         ? [{ value: 'CORE', startDate: DAY_START, endDate: WAKE_TIME }]

@@ -22,7 +22,11 @@ async def import_weight(client):
 async def test_weight_becomes_an_entry_with_its_source(client):
     entry = await import_weight(client)
 
-    assert (entry["kg"], entry["localDate"], entry["source"]) == (70.2, "2027-01-10", "apple_health")
+    assert (entry["kg"], entry["localDate"], entry["source"]) == (
+        70.2,
+        "2027-01-10",
+        "apple_health",
+    )
 
 
 async def test_workout_keeps_the_measured_values(client):

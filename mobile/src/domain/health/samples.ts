@@ -22,11 +22,11 @@ export function limitSamples<Sample extends { at: string }>(
   samples: Sample[],
   startAt: string,
 ): { samples: Sample[]; startAt: string } {
-  if (samples.length <= MAX_HEALTH_SAMPLES) return { samples, startAt };
   const sortedSamples = [...samples].sort((first, second) => second.at.localeCompare(first.at));
-  const newestDroppedAt = Date.parse(sortedSamples[MAX_HEALTH_SAMPLES].at);
+  const newestDropped = sortedSamples[MAX_HEALTH_SAMPLES];
+  if (!newestDropped) return { samples, startAt };
   return {
     samples: sortedSamples.slice(0, MAX_HEALTH_SAMPLES),
-    startAt: new Date(newestDroppedAt + 1).toISOString(),
+    startAt: new Date(Date.parse(newestDropped.at) + 1).toISOString(),
   };
 }

@@ -16,7 +16,8 @@ export const health = defineMessages({
     stepsDescription: 'One daily total from your phone and watch',
     sleepDescription: 'Time asleep, on the day you wake up',
     introduction: 'See them next to your meals and workouts, with nothing to type.',
-    privacy: 'Haru saves daily totals, and the entries that you switch on, to your account. It never writes to {{provider}}.',
+    privacy:
+      'Haru saves daily totals, and the entries that you switch on, to your account. It never writes to {{provider}}.',
     lastSync: 'Last sync: {{date}}, {{time}}',
     connect: 'Connect',
     connectFailed: "Couldn't connect. Please try again.",
@@ -64,7 +65,8 @@ export const health = defineMessages({
     stepsDescription: 'Un total diario de tu teléfono y tu reloj',
     sleepDescription: 'Lo que duermes, en el día en que despiertas',
     introduction: 'Míralos junto a tus comidas y tu ejercicio, sin escribir nada.',
-    privacy: 'Haru guarda en tu cuenta totales diarios y los registros que actives. Nunca escribe en {{provider}}.',
+    privacy:
+      'Haru guarda en tu cuenta totales diarios y los registros que actives. Nunca escribe en {{provider}}.',
     lastSync: 'Última sincronización: {{date}}, {{time}}',
     connect: 'Conectar',
     connectFailed: 'No se pudo conectar. Inténtalo de nuevo.',
@@ -111,7 +113,8 @@ export const health = defineMessages({
     stepsDescription: '휴대폰과 워치를 합친 하루 합계',
     sleepDescription: '일어난 날을 기준으로 한 수면 시간',
     introduction: '따로 입력하지 않아도 식사, 운동과 함께 볼 수 있어요.',
-    privacy: 'Haru는 하루 합계와 켜 둔 기록만 계정에 저장하고, {{provider}}에는 아무것도 기록하지 않아요.',
+    privacy:
+      'Haru는 하루 합계와 켜 둔 기록만 계정에 저장하고, {{provider}}에는 아무것도 기록하지 않아요.',
     lastSync: '마지막 동기화: {{date}} {{time}}',
     connect: '연결하기',
     connectFailed: '연결하지 못했어요. 다시 시도해 주세요.',
@@ -122,7 +125,8 @@ export const health = defineMessages({
     disconnectAndDelete: '연결 해제 후 삭제',
     deleteImported: '가져온 데이터 삭제',
     deleteTitle: '걸음 수와 수면 기록을 삭제할까요?',
-    deleteMessage: '가져온 걸음 수와 수면이 Haru에서 모두 삭제되고, 이 휴대폰은 읽기를 멈춰요. 체중, 운동, {{provider}}의 데이터는 그대로 남아요.',
+    deleteMessage:
+      '가져온 걸음 수와 수면이 Haru에서 모두 삭제되고, 이 휴대폰은 읽기를 멈춰요. 체중, 운동, {{provider}}의 데이터는 그대로 남아요.',
     disconnectMessage:
       '이 휴대폰은 읽기를 멈추고, 가져온 걸음 수와 수면은 Haru에서 삭제돼요. 체중, 운동, 다른 휴대폰의 기록과 {{provider}}의 데이터는 그대로 남아요.',
     missingTitles: {
@@ -160,7 +164,8 @@ export const health = defineMessages({
     stepsDescription: 'スマホとウォッチを合わせた1日の合計',
     sleepDescription: '起きた日の睡眠時間として記録',
     introduction: '入力しなくても、食事や運動と一緒に確認できます。',
-    privacy: 'Haruは1日の合計とオンにした記録だけをアカウントに保存し、{{provider}}には何も書き込みません。',
+    privacy:
+      'Haruは1日の合計とオンにした記録だけをアカウントに保存し、{{provider}}には何も書き込みません。',
     lastSync: '最終同期：{{date}} {{time}}',
     connect: '連携する',
     connectFailed: '連携できませんでした。もう一度お試しください。',

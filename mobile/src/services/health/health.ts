@@ -3,7 +3,10 @@ import type { TimeInterval } from '@/domain/health/sleep';
 
 export const READ_TIMEOUT_MS = 30_000;
 /** The `source` of the entries from each provider. */
-export const ENTRY_SOURCES = { appleHealth: 'apple_health', healthConnect: 'health_connect' } as const;
+export const ENTRY_SOURCES = {
+  appleHealth: 'apple_health',
+  healthConnect: 'health_connect',
+} as const;
 
 export type HealthAvailability = 'available' | 'updateRequired' | 'unavailable';
 

@@ -164,7 +164,13 @@ describe('weights and workouts', () => {
 
   test('a treadmill session becomes a run', async () => {
     expect(await readSessions(sdk.ExerciseType.RUNNING_TREADMILL)).toEqual([
-      { id: 'session', at: '2027-01-10T07:00:00.000Z', endAt: '2027-01-10T07:32:00.000Z', durationMin: 32, activityId: 'running' },
+      {
+        id: 'session',
+        at: '2027-01-10T07:00:00.000Z',
+        endAt: '2027-01-10T07:32:00.000Z',
+        durationMin: 32,
+        activityId: 'running',
+      },
     ]);
   });
 

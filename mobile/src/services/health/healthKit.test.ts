@@ -4,7 +4,8 @@ const DAY = { start: new Date('2027-01-10T05:00:00Z'), end: new Date('2027-01-11
 
 /** Every native method passes `error` and `result` to its callback. */
 function createAdapter(result: unknown, error: unknown = null) {
-  const createMethod = (value = result) => jest.fn().mockImplementation((...args) => args.at(-1)(error, value));
+  const createMethod = (value = result) =>
+    jest.fn().mockImplementation((...args) => args.at(-1)(error, value));
   const nativeModule = {
     isAvailable: createMethod(),
     initHealthKit: createMethod(),
@@ -90,7 +91,13 @@ test('a native error rejects', async () => {
 
 describe('weights and workouts', () => {
   const NATIVE_RUN = {
-    id: 'RUN', activityName: 'Running', start: '2027-01-10T07:00:00.000-0500', end: '2027-01-10T07:32:00.000-0500', distance: 3, calories: 340.6, metadata: null,
+    id: 'RUN',
+    activityName: 'Running',
+    start: '2027-01-10T07:00:00.000-0500',
+    end: '2027-01-10T07:32:00.000-0500',
+    distance: 3,
+    calories: 340.6,
+    metadata: null,
   };
 
   async function readWorkout(changes: object) {
@@ -105,7 +112,9 @@ describe('weights and workouts', () => {
 
     await health.requestSamplePermission(type);
 
-    expect(nativeModule.initHealthKit.mock.calls[0][0]).toEqual({ permissions: { read: [permission], write: [] } });
+    expect(nativeModule.initHealthKit.mock.calls[0][0]).toEqual({
+      permissions: { read: [permission], write: [] },
+    });
   });
 
   test('weights are requested in kilograms', async () => {
@@ -119,12 +128,20 @@ describe('weights and workouts', () => {
   test("a weight has HealthKit's id and a UTC time", async () => {
     const { health } = createAdapter([{ id: 'WEIGHT', startDate: NATIVE_RUN.start, value: 70.2 }]);
 
-    expect(await health.readWeights(DAY)).toEqual([{ id: 'WEIGHT', at: '2027-01-10T12:00:00.000Z', kg: 70.2 }]);
+    expect(await health.readWeights(DAY)).toEqual([
+      { id: 'WEIGHT', at: '2027-01-10T12:00:00.000Z', kg: 70.2 },
+    ]);
   });
 
   test('a workout that only getSamples returns is converted from miles', async () => {
     expect(await readWorkout({})).toEqual({
-      id: 'RUN', at: '2027-01-10T12:00:00.000Z', endAt: '2027-01-10T12:32:00.000Z', durationMin: 32, activityId: 'running', distanceKm: expect.closeTo(4.828, 3), kcal: 341,
+      id: 'RUN',
+      at: '2027-01-10T12:00:00.000Z',
+      endAt: '2027-01-10T12:32:00.000Z',
+      durationMin: 32,
+      activityId: 'running',
+      distanceKm: expect.closeTo(4.828, 3),
+      kcal: 341,
     });
   });
 
@@ -133,16 +150,24 @@ describe('weights and workouts', () => {
   });
 
   test('a distance and an energy of 0 are missing values', async () => {
-    expect(await readWorkout({ distance: 0, calories: 0 })).toMatchObject({ distanceKm: null, kcal: null });
+    expect(await readWorkout({ distance: 0, calories: 0 })).toMatchObject({
+      distanceKm: null,
+      kcal: null,
+    });
   });
 
   test('an activity outside the table has no id', async () => {
-    expect((await readWorkout({ activityName: 'Other' })).activityId).toBeUndefined();
+    expect((await readWorkout({ activityName: 'Other' }))?.activityId).toBeUndefined();
   });
 
-  test.each(['readWeights', 'readWorkouts'] as const)('%s rejects on a native error', async (method) => {
-    const { health } = createAdapter(undefined, { message: 'Protected health data is inaccessible' });
+  test.each(['readWeights', 'readWorkouts'] as const)(
+    '%s rejects on a native error',
+    async (method) => {
+      const { health } = createAdapter(undefined, {
+        message: 'Protected health data is inaccessible',
+      });
 
-    await expect(health[method](DAY)).rejects.toThrow('A HealthKit call failed.');
-  });
+      await expect(health[method](DAY)).rejects.toThrow('A HealthKit call failed.');
+    },
+  );
 });

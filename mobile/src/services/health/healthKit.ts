@@ -1,7 +1,15 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { parseISO } from 'date-fns/parseISO';
 import { Linking } from 'react-native';
-import type { AnchoredQueryResults, AppleHealthKit, HealthObserver, HealthPermission, HealthUnit, HealthValue, HKWorkoutQueriedSampleType } from 'react-native-health';
+import type {
+  AnchoredQueryResults,
+  AppleHealthKit,
+  HealthObserver,
+  HealthPermission,
+  HealthUnit,
+  HealthValue,
+  HKWorkoutQueriedSampleType,
+} from 'react-native-health';
 
 import { KM_PER_MILE } from '@/api/generated/constants';
 import type { WorkoutSample } from '@/domain/health/samples';
@@ -13,7 +21,13 @@ import { HEALTH_KIT_ACTIVITY_IDS } from './healthKitActivities';
 
 export type HealthKitModule = Pick<
   AppleHealthKit,
-  'isAvailable' | 'initHealthKit' | 'getDailyStepCountSamples' | 'getSleepSamples' | 'getWeightSamples' | 'getSamples' | 'getAnchoredWorkouts'
+  | 'isAvailable'
+  | 'initHealthKit'
+  | 'getDailyStepCountSamples'
+  | 'getSleepSamples'
+  | 'getWeightSamples'
+  | 'getSamples'
+  | 'getAnchoredWorkouts'
 >;
 
 /** What `getSamples` returns for a workout. `distance` is in miles, and 0 stands for no value. */
