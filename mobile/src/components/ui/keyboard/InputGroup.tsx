@@ -6,8 +6,8 @@ interface InputGroupState {
   /** In mounting order. */
   inputs: TextInput[];
   focusedInput: TextInput | null;
-  /** Kept after a blur, so that the layout does not change between two numeric inputs. */
-  hasNumberPad: boolean;
+  /** The last focused input, if it is numeric. Kept after a blur, so that Next stays enabled. */
+  numericInput: TextInput | null;
 }
 
 const InputGroupContext = createContext<StoreApi<InputGroupState> | null>(null);
@@ -15,7 +15,7 @@ const InputGroupContext = createContext<StoreApi<InputGroupState> | null>(null);
 /** Tracks the text inputs of one sheet or screen. */
 export function InputGroup({ children }: { children: ReactNode }) {
   const [store] = useState(() =>
-    createStore<InputGroupState>(() => ({ inputs: [], focusedInput: null, hasNumberPad: false })),
+    createStore<InputGroupState>(() => ({ inputs: [], focusedInput: null, numericInput: null })),
   );
   return <InputGroupContext value={store}>{children}</InputGroupContext>;
 }

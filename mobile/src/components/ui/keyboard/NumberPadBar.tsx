@@ -15,9 +15,9 @@ function isBefore(input: TextInput, other: TextInput): boolean {
   return (position & DOCUMENT_POSITION_FOLLOWING) !== 0;
 }
 
-function findNextInput(inputs: TextInput[], focusedInput: TextInput): TextInput | undefined {
+function findNextInput(inputs: TextInput[], currentInput: TextInput): TextInput | undefined {
   return inputs
-    .filter((input) => isBefore(focusedInput, input))
+    .filter((input) => isBefore(currentInput, input))
     .sort((first, second) => (isBefore(first, second) ? -1 : 1))[0];
 }
 
@@ -28,10 +28,10 @@ function findNextInput(inputs: TextInput[], focusedInput: TextInput): TextInput 
 export function NumberPadBar() {
   const { t } = useTranslation();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const { inputs, focusedInput, hasNumberPad } = useStore(useInputGroup());
-  if (!isKeyboardVisible || !hasNumberPad) return null;
+  const { inputs, numericInput } = useStore(useInputGroup());
+  if (!isKeyboardVisible || !numericInput) return null;
 
-  const nextInput = focusedInput && findNextInput(inputs, focusedInput);
+  const nextInput = findNextInput(inputs, numericInput);
   return (
     <Row justify="flex-end">
       {inputs.length > 1 && (

@@ -154,6 +154,15 @@ describe('above a number pad', () => {
     expect(focus.mock.contexts.at(-1)).toMatchObject({ props: { 'aria-label': 'Hips' } });
   });
 
+  test('Next stays enabled after a blur', async () => {
+    await openMeasurements();
+    focusField('Waist');
+
+    fireEvent(screen.getByLabelText('Waist'), 'blur');
+
+    expect(screen.getByRole('button', { name: 'Next' })).toBeEnabled();
+  });
+
   test('Next is disabled in the last field', async () => {
     await openMeasurements();
 

@@ -13,9 +13,10 @@ export function useGroupedInput({ inputMode, onFocus, onBlur }: TextInputProps) 
     if (!input) return;
     group.setState(({ inputs }) => ({ inputs: [...inputs, input] }));
     return () =>
-      group.setState(({ inputs, focusedInput }) => ({
+      group.setState(({ inputs, focusedInput, numericInput }) => ({
         inputs: inputs.filter((other) => other !== input),
         focusedInput: focusedInput === input ? null : focusedInput,
+        numericInput: numericInput === input ? null : numericInput,
       }));
   }, [group]);
 
@@ -24,8 +25,9 @@ export function useGroupedInput({ inputMode, onFocus, onBlur }: TextInputProps) 
   }
 
   function reportFocus(): void {
-    const hasNumberPad = inputMode === 'numeric' || inputMode === 'decimal';
-    group.setState({ focusedInput: inputRef.current, hasNumberPad });
+    const input = inputRef.current;
+    const isNumeric = inputMode === 'numeric' || inputMode === 'decimal';
+    group.setState({ focusedInput: input, numericInput: isNumeric ? input : null });
   }
 
   const handlers: Pick<TextInputProps, 'onFocus' | 'onBlur' | 'onLayout'> = {
