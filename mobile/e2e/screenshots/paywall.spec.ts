@@ -18,6 +18,10 @@ test('paywall @main', async ({ phone, page }) => {
   await page.getByText('$9.99', { exact: true }).waitFor();
   await phone.captureScreen('paywall');
 
+  await page.getByRole('radio').nth(1).click();
+  await phone.captureScreen('paywall-pro');
+  await page.getByRole('radio').first().click();
+
   await startTrial(phone, 'refuse');
   await phone.captureScreen('paywall-refused');
 

@@ -20,9 +20,26 @@ test("compares the server's tiers at the store's prices", async () => {
   await openPaywall();
 
   const [proMax, pro, basic] = screen.getAllByRole('radio');
-  expect(proMax).toHaveTextContent(/Pro Max.*3 days free.*\$9\.99.*200 AI messages/);
-  expect(pro).toHaveTextContent(/Pro.*60 AI messages.*\$4\.99/);
-  expect(basic).toHaveTextContent(/Basic.*Your plan.*15 AI messages/);
+  expect(proMax).toHaveTextContent(/Pro Max.*\$9\.99.*200 AI messages.*3 days free/);
+  expect(pro).toHaveTextContent(/Pro.*\$4\.99.*60 AI messages/);
+  expect(basic).toHaveTextContent(/Basic.*15 AI messages.*Your plan/);
+});
+
+test.each(['A letter every evening', 'Fasting timer', 'Mission alarms'])(
+  'previews "%s"',
+  async (title) => {
+    await openPaywall();
+
+    expect(screen.getByText(title)).toBeOnTheScreen();
+  },
+);
+
+test('says that Pro lacks the previewed features', async () => {
+  await openPaywall();
+
+  await pressControl(/60 AI messages/, 'radio');
+
+  expect(screen.getByText('Only in Pro Max')).toBeOnTheScreen();
 });
 
 test('offers no trial to a store account that has had one', async () => {

@@ -9,7 +9,7 @@ import { useAccount } from '@/hooks/useAccount';
 
 import { PaywallActions } from './PaywallActions';
 import { RestoreButton } from './RestoreButton';
-import { TierList } from './TierList';
+import { TierComparison } from './TierComparison';
 import { usePeriodEndText } from './usePeriodEndText';
 
 export function PaywallScreen() {
@@ -35,7 +35,7 @@ export function PaywallScreen() {
       }
     >
       <ScreenIntroduction title={title} message={periodEndText} />
-      <TierList selectedTier={selectedTier} onSelect={setSelectedTier} />
+      <TierComparison selectedTier={selectedTier} onSelect={setSelectedTier} />
     </StackScreen>
   );
 }

@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Schemas } from '@/api/types';
-import { Badge } from '@/components/ui/Badge';
+import type { Schemas, Tier } from '@/api/types';
 import { Card } from '@/components/ui/Card';
-import { CheckCircle } from '@/components/ui/CheckCircle';
+import { MISSING_VALUE } from '@/components/ui/Metric';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAccount } from '@/hooks/useAccount';
-import { useToneColor } from '@/theme/theme';
-import { sizes, spacing } from '@/theme/tokens';
+import { getTint, useToneColor } from '@/theme/theme';
+import { radius, sizes, spacing, typography } from '@/theme/tokens';
 
-import { TierBenefits } from './TierBenefits';
 import { useOffer } from './useOffer';
 
 interface TierCardProps {
@@ -22,66 +20,79 @@ interface TierCardProps {
   onSelect(): void;
 }
 
-/** The selected card expands to list what its tier includes. */
+/** One column of the comparison. The price is its largest text, as the stores require. */
 export function TierCard({ definition, isSelected, onSelect }: TierCardProps) {
   const { t } = useTranslation();
   const { tier, dailyAiLimit } = definition;
-  const { data: offer, isPending: isOfferLoading } = useOffer(tier);
-  const isCurrent = useAccount((account) => account.entitlement.tier === tier);
-  const trialDayCount = isCurrent ? null : (offer?.trialDayCount ?? null);
-  const selectedStyle = [styles.selected, { borderColor: useToneColor('profile') }];
+  const selectedColor = useToneColor('profile');
 
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={onSelect}>
+    <Touchable role="radio" aria-checked={isSelected} onPress={onSelect} style={styles.fill}>
       <Card
         area={isSelected ? 'profile' : undefined}
-        style={isSelected ? selectedStyle : styles.card}
+        style={[styles.card, isSelected && { borderColor: selectedColor }]}
       >
-        <Row gap="md">
-          <CheckCircle isChecked={isSelected} area="profile" />
-          <Column grow gap="xxs">
-            <Row wrap style={styles.name}>
-              <Text variant="heading">{t(`paywall.tiers.${tier}`)}</Text>
-              {isCurrent && (
-                <Badge area={isSelected ? 'profile' : 'goal'} label={t('paywall.yourPlan')} />
-              )}
-              {trialDayCount !== null && (
-                <Badge area="profile" label={t('paywall.trialBadge', { count: trialDayCount })} />
-              )}
-            </Row>
-            {!isSelected && (
-              <Text variant="caption" tone="textMuted">
-                {t('paywall.aiLimit', { limit: dailyAiLimit })}
-              </Text>
-            )}
-          </Column>
-          {tier === 'basic' && <Text weight="semibold">{t('paywall.free')}</Text>}
-          {tier !== 'basic' && isOfferLoading && (
-            <Skeleton width={sizes.badge.lg} height={sizes.icon.lg} />
-          )}
-          {offer && (
-            <Column align="flex-end">
-              <Text variant={isSelected ? 'subtitle' : 'heading'} weight="semibold">
-                {offer.monthlyPrice}
-              </Text>
-              <Text variant="caption" tone="textMuted">
-                {t('paywall.perMonth')}
-              </Text>
-            </Column>
-          )}
-        </Row>
-        {isSelected && <TierBenefits definition={definition} />}
+        <Column
+          style={[
+            styles.name,
+            { backgroundColor: isSelected ? selectedColor : getTint('profile', 'soft') },
+          ]}
+        >
+          <Text weight="semibold" tone={isSelected ? 'onAccent' : 'text'} align="center">
+            {t(`paywall.tiers.${tier}`)}
+          </Text>
+        </Column>
+        <Column gap="xs" align="center" style={styles.body}>
+          <TierPrice tier={tier} />
+          <Text variant="caption" tone="textMuted" align="center">
+            {t('paywall.aiLimit', { limit: dailyAiLimit })}
+          </Text>
+          <TierStatus tier={tier} />
+        </Column>
       </Card>
     </Touchable>
   );
 }
 
+function TierPrice({ tier }: { tier: Tier }) {
+  const { t } = useTranslation();
+  const { data: offer, isPending } = useOffer(tier);
+  const isFree = tier === 'basic';
+  return (
+    <Column align="center">
+      {isPending && !isFree ? (
+        <Skeleton width={sizes.control} height={typography.heading.lineHeight} />
+      ) : (
+        <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+          {isFree ? t('paywall.free') : (offer?.monthlyPrice ?? MISSING_VALUE)}
+        </Text>
+      )}
+      <Text variant="caption">{t(isFree ? 'paywall.always' : 'paywall.perMonth')}</Text>
+    </Column>
+  );
+}
+
+function TierStatus({ tier }: { tier: Tier }) {
+  const { t } = useTranslation();
+  const trialDayCount = useOffer(tier).data?.trialDayCount;
+  const isCurrent = useAccount((account) => account.entitlement.tier === tier);
+  if (!isCurrent && !trialDayCount) return null;
+  return (
+    <Text variant="caption" weight="semibold" tone={isCurrent ? 'goal' : 'profile'} align="center">
+      {isCurrent ? t('paywall.yourPlan') : t('paywall.trialBadge', { count: trialDayCount ?? 0 })}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md },
-  selected: {
+  fill: { flex: 1 },
+  card: {
+    flexGrow: 1,
+    gap: 0,
+    padding: 0,
+    borderRadius: radius.bubble,
     borderWidth: sizes.selectedBorder,
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.lg + sizes.border - sizes.selectedBorder,
   },
-  name: { columnGap: spacing.sm, rowGap: spacing.xxs },
+  name: { paddingVertical: spacing.xs },
+  body: { paddingVertical: spacing.sm, paddingHorizontal: spacing.xxs },
 });
