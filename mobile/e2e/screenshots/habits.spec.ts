@@ -21,7 +21,7 @@ test('a day of habits and the month of a promise @main', async ({ phone, page })
   await phone.getButton(t('habits.allPromises')).click();
   await phone.getButton(new RegExp(t('promises.anyTime'))).click();
   await phone.getButton(t('cycle.calendar.previous')).click();
-  await page.getByText(t('promises.month.partial')).waitFor({ state: 'hidden' });
+  await phone.getText(t('promises.month.partial')).waitFor({ state: 'hidden' });
   await phone.captureScreen('promise-month-weekly');
 
   await phone.getButton(t('common.edit')).click();

@@ -7,9 +7,7 @@ test('badges and My coach @main', async ({ phone, page }) => {
 
   await phone.getTile(t('badges.title')).click();
   await phone.captureScreen('badges');
-  await page
-    .getByText(t('badges.rules.hundred_promises', { target: 100 }))
-    .scrollIntoViewIfNeeded();
+  await phone.getText(t('badges.rules.hundred_promises', { target: 100 })).scrollIntoViewIfNeeded();
   await phone.captureScreen('badges-scrolled');
   await phone.getButton(t('common.back')).click();
 
@@ -36,6 +34,6 @@ test('Profile without a name, with the longest one, and with a new badge', async
   await phone.openTab('Chat');
   await phone.sendMessage('I drank 2 glasses of water');
   await phone.openTab('Profile');
-  await expect(page.getByText(t('badges.newCount', { count: 1 }))).toBeVisible();
+  await expect(phone.getText(t('badges.newCount', { count: 1 }))).toBeVisible();
   await phone.captureScreen('profile-new-badge');
 });

@@ -61,7 +61,7 @@ test('promises on Basic, and with notifications denied', async ({ phone, page })
   await phone.signIn();
   await phone.openTab('Habits');
   await phone.getButton(t('promises.new')).click();
-  await page.getByRole('radio', { name: t('promises.form.once') }).click();
+  await phone.getControl('radio', t('promises.form.once')).click();
   await phone.getButton(t('common.save')).click();
   await phone.captureScreen('promise-form-basic');
 

@@ -45,7 +45,7 @@ test("an earlier account's unsent write @main", async ({ phone, page }) => {
   await readData(api.POST('/auth/sign-out'));
   await phone.launchApp();
 
-  await expect(page.getByText(t('sync.waiting.title', { count: 1 }))).toBeVisible();
+  await expect(phone.getText(t('sync.waiting.title', { count: 1 }))).toBeVisible();
   await phone.captureScreen('welcome-waiting-writes');
 });
 

@@ -4,7 +4,7 @@ import { test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 
 async function selectOption(phone: Phone, name: string): Promise<void> {
-  await phone.page.getByRole('radio', { name, exact: true }).click();
+  await phone.getControl('radio', name).click();
 }
 
 async function selectRange(phone: Phone, range: TrendRange): Promise<void> {

@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { createApiClient, type ApiClient } from '@/api/client';
 import type { Locale } from '@/api/types';
+import { joinQuantities } from '@/domain/lineBreaks';
 import { createI18n } from '@/i18n/createI18n';
 import type { TabParams } from '@/navigation/routes';
 import { createDevApi, type DevLogin } from '@dev/devApi';
@@ -70,7 +71,23 @@ export class Phone {
   }
 
   getButton(name: string | RegExp, scope: Locator | Page = this.page): Locator {
-    return scope.getByRole('button', { name, exact: true });
+    return this.getControl('button', name, scope);
+  }
+
+  getControl(
+    role: 'button' | 'radio',
+    name: string | RegExp,
+    scope: Locator | Page = this.page,
+  ): Locator {
+    const control = scope.getByRole(role, { name, exact: true });
+    if (typeof name !== 'string') return control;
+    // A name that derives from the control's text has that text's word joiners.
+    return control.or(scope.getByRole(role, { name: joinQuantities(name), exact: true }));
+  }
+
+  /** Finds `text` as the app renders it, with word joiners inside Japanese quantities. */
+  getText(text: string): Locator {
+    return this.page.getByText(joinQuantities(text), { exact: true });
   }
 
   /** Matches the label with or without a total. */
@@ -113,7 +130,7 @@ export class Phone {
 
   /** The composer's caption, if it shows `count`. */
   getRemainingMessages(count: number): Locator {
-    return this.page.getByText(this.t('chat.remainingUses', { count }), { exact: true });
+    return this.getText(this.t('chat.remainingUses', { count }));
   }
 
   async submitMessage(text: string): Promise<void> {
@@ -137,7 +154,7 @@ export class Phone {
       data: { text, answer: { operations, reply: '', suggestions: [] } },
       failOnStatusCode: true,
     });
-    await expect(this.page.getByText(text, { exact: true })).toBeAttached();
+    await expect(this.getText(text)).toBeAttached();
   }
 
   /** Writes artifacts/screenshots/<variant>/<name>.png. */

@@ -13,11 +13,21 @@ export interface MetricProps {
 
 /** A large value with its unit. */
 export function Metric({ value, unit, remainder }: MetricProps) {
+  if (remainder) {
+    // A duration such as "6時間26分" must not wrap, so it shrinks to fit.
+    return (
+      <Text variant="metric" numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+        <Text tone="textMuted">{` ${unit ?? ''} `}</Text>
+        {remainder.value}
+        <Text tone="textMuted">{` ${remainder.unit}`}</Text>
+      </Text>
+    );
+  }
   return (
     <Row gap="xs" align="baseline" wrap accessible>
       <Text variant="metric">{value}</Text>
       {unit !== undefined && <Text tone="textMuted">{unit}</Text>}
-      {remainder && <Metric {...remainder} />}
     </Row>
   );
 }

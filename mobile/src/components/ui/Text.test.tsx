@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { Text } from './Text';
@@ -7,4 +7,10 @@ test('an alert is announced to the screen reader', () => {
   render(<Text role="alert">Enter a weight.</Text>);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a weight.');
+});
+
+test('a Japanese figure is joined to its unit', () => {
+  render(<Text>あと9日</Text>);
+
+  expect(screen.getByText('あと9\u2060日')).toBeOnTheScreen();
 });

@@ -1,11 +1,13 @@
-import { useEffect } from 'react';
+import { Children, useEffect, type ReactNode } from 'react';
 import {
   AccessibilityInfo,
+  Platform,
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
 
+import { joinKoreanWords, joinQuantities } from '@/domain/lineBreaks';
 import { useToneColor, type Tone } from '@/theme/theme';
 import { fontFamilies, typography } from '@/theme/tokens';
 
@@ -26,6 +28,7 @@ export function Text({
   tone = 'text',
   align,
   style,
+  children,
   ...props
 }: TextProps) {
   const color = useToneColor(tone);
@@ -42,8 +45,19 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {Array.isArray(children)
+        ? Children.map(children, restrictLineBreaks)
+        : restrictLineBreaks(children)}
+    </Component>
   );
+}
+
+/** Android has no counterpart of `lineBreakStrategyIOS`, and wraps Korean at any syllable. */
+function restrictLineBreaks(child: ReactNode): ReactNode {
+  if (typeof child !== 'string') return child;
+  const text = joinQuantities(child);
+  return Platform.OS === 'android' ? joinKoreanWords(text) : text;
 }
 
 /** Neither VoiceOver nor TalkBack reads a text aloud because of its `alert` role. */
