@@ -7,6 +7,7 @@ import type { FileSharing } from '@/services/media/fileSharing';
 
 import { buildCsv } from './csv';
 import { listExerciseSetRows } from './exerciseSetRows';
+import { listSavedFoodItemRows, listSavedFoodRows } from './savedFoodRows';
 
 /** JSZip holds a whole archive in memory, so further photos go into further archives. */
 export const PHOTOS_PER_ARCHIVE = 300;
@@ -49,8 +50,14 @@ function addRecords(zip: JSZip, data: Schemas['AccountExport']): void {
   // JSZip encodes a string in chunks, which corrupts an emoji that spans two of them.
   const encoder = new TextEncoder();
   zip.file('haru.json', encoder.encode(JSON.stringify(data)));
-  const exerciseSets = listExerciseSetRows(data.tables.workoutEntries ?? []);
-  for (const [tableName, rows] of Object.entries({ ...data.tables, exerciseSets })) {
+  const { workoutEntries = [], savedFoods = [] } = data.tables;
+  const csvTables = {
+    ...data.tables,
+    exerciseSets: listExerciseSetRows(workoutEntries),
+    savedFoods: listSavedFoodRows(savedFoods),
+    savedFoodItems: listSavedFoodItemRows(savedFoods),
+  };
+  for (const [tableName, rows] of Object.entries(csvTables)) {
     if (rows.length > 0) zip.file(`csv/${tableName}.csv`, encoder.encode(buildCsv(rows)));
   }
 }
