@@ -4,6 +4,7 @@ import type { Failure } from '@/api/errors';
 import type { RecordOf } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import type { SavedFood } from '@/domain/entries/savedFoods';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useFormat } from '@/hooks/useFormat';
 import { useWrites } from '@/hooks/useWrites';
@@ -13,6 +14,7 @@ import type { Write } from '@/sync/writes';
 import { ConflictNotice } from './ConflictNotice';
 import { SettingConflictNotice } from './SettingConflictNotice';
 import { useDescribeRecord } from './useDescribeRecord';
+import { openSavedFoodForm } from '../entries/meal/openMealForm';
 import type { FormCollection } from '../entries/recordAppearances';
 import { hasForm, RECORD_TYPES } from '../entries/recordTypes';
 
@@ -64,7 +66,9 @@ export function RejectedWrite({ item, rejection }: RejectedWriteProps) {
 }
 
 function findFormOpener(write: Write): (() => void) | null {
-  if (write.kind !== 'record' || !hasForm(write.collection)) return null;
+  if (write.kind !== 'record') return null;
+  if (write.collection === 'savedFoods') return () => openSavedFoodForm(write.record as SavedFood);
+  if (!hasForm(write.collection)) return null;
   const { collection } = write;
   return () => openRecordForm(collection, write.record as RecordOf<FormCollection>);
 }

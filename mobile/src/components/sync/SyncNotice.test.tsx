@@ -1,10 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
+import { openSavedFoodForm } from '@/components/entries/meal/openMealForm';
 import { RECORD_PATHS, type WritableCollection } from '@/sync/writes';
 import { buildErrorResponse, InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount } from '@test/builders';
+import { SAVE_BUTTON } from '@test/mealForm';
 import { fillField, pressControl, renderApp } from '@test/renderApp';
+import { buildLabelledFood } from '@test/savedFoodBuilders';
 
 async function renderWithFailingWrites(
   collection: WritableCollection,
@@ -45,6 +48,18 @@ test('Edit on a rejected promise opens its form', async () => {
   await pressControl('Edit');
 
   expect(screen.getByDisplayValue('Water the plants')).toBeOnTheScreen();
+});
+
+test('Edit on a rejected saved food opens its form', async () => {
+  await renderWithFailingWrites('savedFoods', 422, 'validation_failed');
+  await act(async () => openSavedFoodForm(buildLabelledFood()));
+  await fillField('Name', 'Almond bar');
+  await pressControl(SAVE_BUTTON);
+  await pressControl('1 change needs a look');
+
+  await pressControl('Edit');
+
+  expect(screen.getByDisplayValue('Almond bar')).toBeOnTheScreen();
 });
 
 test('Try again sends a rejected entry', async () => {
