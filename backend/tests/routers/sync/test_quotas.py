@@ -1,9 +1,13 @@
+from dataclasses import replace
 from datetime import timedelta
 from uuid import uuid4
 
 import pytest
 
+from app.domain.foods.saved_foods import MAX_SAVED_FOODS
 from app.domain.limits import MAX_PROMISES, MAX_RECORDS_PER_DATE
+from app.domain.sync.records import Collection
+from app.services.sync.collections import COLLECTIONS
 
 
 async def put_promise(client, promise_id=None):
@@ -49,3 +53,32 @@ async def test_full_date_does_not_limit_another_date(client, water_ids, clock):
     yesterday = (clock.now - timedelta(days=1)).isoformat()
 
     assert (await client.put_entry("water", at=yesterday)).status_code == 200
+
+
+async def put_saved_food(client):
+    label = {"basis": "per_serving", "kcal": 200}
+    return await client.put_record("/saved-foods", kind="food", name="Bar", label=label)
+
+
+@pytest.fixture
+async def saved_food_id(client, monkeypatch):
+    """The id of a saved food that fills a quota of one, as the real quota takes long to fill."""
+    definition = replace(COLLECTIONS[Collection.SAVED_FOODS], max_live_count=1)
+    monkeypatch.setitem(COLLECTIONS, Collection.SAVED_FOODS, definition)
+    return (await put_saved_food(client)).json()["id"]
+
+
+def test_saved_foods_have_a_quota():
+    assert COLLECTIONS[Collection.SAVED_FOODS].max_live_count == MAX_SAVED_FOODS
+
+
+async def test_saved_food_past_the_quota_is_rejected_with_the_limit(client, saved_food_id):
+    error = (await put_saved_food(client)).json()
+
+    assert (error["code"], error["parameters"]) == ("quota_exceeded", {"limit": 1})
+
+
+async def test_deleting_a_saved_food_frees_its_quota(client, saved_food_id):
+    await client.delete(f"/saved-foods/{saved_food_id}")
+
+    assert (await put_saved_food(client)).status_code == 200
