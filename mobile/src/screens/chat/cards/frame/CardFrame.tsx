@@ -40,7 +40,7 @@ export function CardFrame({ area, title, summary, variant = 'tinted', ...props }
   const hasFooter = Boolean(props.status || actions);
   const borderTopColor = variant === 'tinted' ? getTint(area, 'border') : colors.border;
   const variantStyles = {
-    tinted: null,
+    tinted: { boxShadow: `0 3px 10px ${getTint(area, 'soft')}` },
     plain: null,
     draft: [styles.unsaved, styles.draft, { borderColor: colors.warning }],
     removed: styles.unsaved,
@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
   unsaved: { backgroundColor: 'transparent' },
   draft: { borderStyle: 'dashed' },
   footer: { minHeight: sizes.touchTarget, alignContent: 'center', borderTopWidth: sizes.border },
-  status: { flexShrink: 1, paddingVertical: spacing.sm },
+  // The caption wraps beside the actions, which take a line of their own only if it gets too narrow.
+  status: { flexGrow: 1, flexBasis: '40%', paddingVertical: spacing.xs },
   actions: { flexShrink: 1, marginLeft: 'auto', marginRight: -spacing.sm },
 });
