@@ -46,6 +46,7 @@ export async function renderWithMeals(
 ): Promise<InMemoryApi> {
   const api = new InMemoryApi(buildAccount());
   api.setRoute('GET /foods', ({ url }) => (url.includes('rice') ? [RICE] : []));
+  api.setRoute('GET /foods/portions', ({ url }) => (url.includes(RICE.id) ? RICE.portions : []));
   for (const meal of meals) api.storeRecord('meals', meal);
   for (const food of savedFoods) api.storeRecord('savedFoods', food);
   await renderApp(api);

@@ -34,7 +34,7 @@ class MealEntry(Entry):
     protein_g: Mapped[float]
     carbs_g: Mapped[float]
     fat_g: Mapped[float]
-    sugar_g: Mapped[float]
+    sugar_g: Mapped[float | None]
     fiber_g: Mapped[float | None]
     sodium_mg: Mapped[float | None]
     items: Mapped[list[JsonObject]]

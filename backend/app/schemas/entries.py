@@ -42,7 +42,8 @@ class NutrientFields(Schema):
     protein_g: float = 0
     carbs_g: float = 0
     fat_g: float = 0
-    sugar_g: float = 0
+    sugar_g: float | None = None
+    """Null if unknown, as `fiberG` is."""
     fiber_g: float | None = None
     """Null if unknown. A meal's value is the sum over the items that have one."""
     sodium_mg: float | None = None
@@ -53,7 +54,7 @@ class BoundedNutrients(NutrientFields):
     protein_g: NutrientGrams = 0
     carbs_g: NutrientGrams = 0
     fat_g: NutrientGrams = 0
-    sugar_g: NutrientGrams = 0
+    sugar_g: NutrientGrams | None = None
     fiber_g: NutrientGrams | None = None
     sodium_mg: float | None = Field(default=None, ge=0, le=limits.MAX_SODIUM_MG)
 

@@ -17,7 +17,7 @@ class FoodRead(Schema):
     protein_per_100g: float = Field(alias="proteinPer100g")
     carbs_per_100g: float = Field(alias="carbsPer100g")
     fat_per_100g: float = Field(alias="fatPer100g")
-    sugar_per_100g: float = Field(alias="sugarPer100g")
+    sugar_per_100g: float | None = Field(alias="sugarPer100g")
     fiber_per_100g: float | None = Field(alias="fiberPer100g")
     sodium_per_100g: float | None = Field(alias="sodiumPer100g")
     """In mg. The other nutrients are in grams, and null means unknown."""

@@ -60,7 +60,7 @@ class Ingredient(MealItem):
     protein_g: IngredientGrams = 0
     carbs_g: IngredientGrams = 0
     fat_g: IngredientGrams = 0
-    sugar_g: IngredientGrams = 0
+    sugar_g: IngredientGrams | None = None
 
 
 class SavedFoodFields(Schema):

@@ -38,6 +38,8 @@ class NutritionSource(StrEnum):
     ESTIMATE = auto()
     ADJUSTED = auto()
     """Scaled to a stated total of the meal. Never reused as a correction."""
+    UNKNOWN = auto()
+    """Logged by name alone. Its kcal and macros are 0 only so that they add nothing to a total."""
 
 
 def infer_meal_type(wall_time: time) -> MealType:

@@ -30,7 +30,7 @@ def find_impossible_field(nutrition: Nutrition, grams: float | None) -> str | No
             return "fiber_g"
         if (nutrition.sodium_mg or 0) > max_grams * SODIUM_MG_PER_GRAM_OF_SALT:
             return "sodium_mg"
-    if nutrition.sugar_g > nutrition.carbs_g + ROUNDING_GRAMS:
+    if (nutrition.sugar_g or 0) > nutrition.carbs_g + ROUNDING_GRAMS:
         return "sugar_g"
     # Carbohydrates are left out, because sweeteners and fiber can have no energy.
     min_kcal = (

@@ -16,7 +16,7 @@ class Nutrition(NamedTuple):
     protein_g: float = 0
     carbs_g: float = 0
     fat_g: float = 0
-    sugar_g: float = 0
+    sugar_g: float | None = None
     fiber_g: float | None = None
     sodium_mg: float | None = None
 

@@ -19,6 +19,11 @@ async def search_foods(session: AsyncSession, query: str, locale: Locale) -> lis
     return _remove_duplicates(foods) + [_convert_product(product, locale) for product in products]
 
 
+def list_portions(food_id: str, locale: Locale) -> list[PortionRead]:
+    food = load_food_catalog().find_food(food_id)
+    return [_localize_portion(portion, locale) for portion in food.portions] if food else []
+
+
 def _remove_duplicates(foods: list[FoodRead]) -> list[FoodRead]:
     """Keep the first food of each name. The catalog's tables overlap, with different figures."""
     foods_by_name: dict[str, FoodRead] = {}
@@ -54,7 +59,7 @@ def _convert_product(product: ProductRead, locale: Locale) -> FoodRead:
         protein_per_100g=label.protein_g,
         carbs_per_100g=label.carbs_g,
         fat_per_100g=label.fat_g,
-        sugar_per_100g=label.sugar_g or 0,
+        sugar_per_100g=label.sugar_g,
         fiber_per_100g=label.fiber_g,
         sodium_per_100g=label.sodium_mg,
         portions=[_localize_portion(portion, locale)],

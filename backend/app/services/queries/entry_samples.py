@@ -63,14 +63,15 @@ async def list_workouts(query: Query, dates: DateRange) -> list[WorkoutEntry]:
 
 
 async def list_nutrient_samples(field_name: str, query: Query, dates: DateRange) -> list[Sample]:
-    """For a food filter, a meal counts only with its matching items."""
+    """For a food filter, a meal counts only with its matching items. Nulls are omitted."""
     food = None if query.meal_type else query.filter_text
     samples = []
     for meal in await list_meals(query, dates):
         items = _list_matching_items(meal, food) if food else []
-        item_sum = sum(getattr(item, field_name) for item in items)
-        value = item_sum if items else getattr(meal, field_name)
-        samples.append(Sample(meal.local_date, value, meal.description))
+        values = [getattr(item, field_name) for item in items] or [getattr(meal, field_name)]
+        known_values = [value for value in values if value is not None]
+        if known_values:
+            samples.append(Sample(meal.local_date, sum(known_values), meal.description))
     return samples
 
 

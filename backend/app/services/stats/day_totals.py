@@ -142,4 +142,4 @@ async def read_day_totals_field(
     """Return one `DayTotals` field for the dates that have it, oldest first. Reads one table."""
     parameters = {"user_id": context.user.id, "start_date": start_date, "end_date": end_date}
     rows = await context.session.execute(_QUERIES_BY_FIELD[field], parameters)
-    return dict(rows.all())
+    return {day: value for day, value in rows if value is not None}

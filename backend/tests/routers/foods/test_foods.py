@@ -55,3 +55,13 @@ async def test_oversized_query_is_rejected(client):
 
 async def test_search_requires_a_session(anonymous_client):
     assert (await anonymous_client.get("/foods?query=egg")).status_code == 401
+
+
+async def test_portions_are_listed_by_food_id(client):
+    portions = await client.get_json("/foods/portions", foodId="egg")
+
+    assert portions == [{"label": "1 piece", "grams": 50}]
+
+
+async def test_unknown_food_id_has_no_portions(client):
+    assert await client.get_json("/foods/portions", foodId="no_such_food") == []

@@ -3,7 +3,7 @@ import type { Meal } from '@/api/types';
 import type { LocalDate } from '../dates';
 import { sumBy } from '../numbers';
 import type { Entry } from './entries';
-import { listMealItems, type MealItem } from './mealItems';
+import { listMealItems } from './mealItems';
 
 export const DIARY_MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 
@@ -37,16 +37,7 @@ export function sumMinorNutrient(
   const items = meals
     .filter((meal) => meal.localDate === date && !meal.isDraft)
     .flatMap(listMealItems);
-  const values = items
-    .map((item) => findKnownValue(item, nutrient))
-    .filter((value) => value !== null);
+  const values = items.map((item) => item[nutrient]).filter((value) => typeof value === 'number');
   if (values.length === 0) return { value: null, isPartial: false };
   return { value: sumBy(values, (value) => value), isPartial: values.length < items.length };
-}
-
-/** `sugarG` is not nullable: typed figures or a label without sugar and fiber store unknown as 0. */
-function findKnownValue(item: MealItem, nutrient: MinorNutrient): number | null {
-  const isUserSupplied = item.nutritionSource === 'stated' || item.nutritionSource === 'saved';
-  const isSugarUnknown = isUserSupplied && item.sugarG === 0 && typeof item.fiberG !== 'number';
-  return nutrient === 'sugarG' && isSugarUnknown ? null : (item[nutrient] ?? null);
 }

@@ -20,7 +20,7 @@ export function findLabelProblem(nutrients: Nutrients, grams: number | null): La
   const { kcal, proteinG, carbsG, fatG, sugarG } = nutrients;
   const field = grams === null ? null : findFieldAboveWeight(nutrients, grams);
   if (field) return { field, reason: 'exceedsWeight' };
-  if (sugarG > carbsG + ROUNDING_GRAMS) return { field: 'sugarG', reason: 'exceedsCarbs' };
+  if ((sugarG ?? 0) > carbsG + ROUNDING_GRAMS) return { field: 'sugarG', reason: 'exceedsCarbs' };
   // Carbohydrates are left out, because sweeteners and fiber can have no energy.
   const minKcal = proteinG * KCAL_PER_GRAM_OF_PROTEIN + fatG * KCAL_PER_GRAM_OF_FAT;
   const isKcalTooLow = minKcal > kcal * ROUNDING_FACTOR + ROUNDING_KCAL;

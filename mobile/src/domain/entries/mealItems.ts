@@ -55,6 +55,15 @@ export function buildManualItem(
   };
 }
 
+/** Returns an item whose nutrition the user did not enter. */
+export function buildNameOnlyItem(name: string): MealItem {
+  return { ...buildManualItem(name), nutritionSource: 'unknown' };
+}
+
+export function hasKnownKcal(item: MealItem): boolean {
+  return item.nutritionSource !== 'unknown';
+}
+
 /** Items with equal keys are the same food: one saved food, or else one name. */
 export function getItemKey({ nutritionSource, foodId, name }: MealItem): string {
   return nutritionSource === 'saved' && foodId ? foodId : foldText(name);

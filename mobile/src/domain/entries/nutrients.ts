@@ -12,7 +12,7 @@ export const NUTRIENTS = [
   'sodiumMg',
 ] as const;
 export type Nutrient = (typeof NUTRIENTS)[number];
-/** Fiber and sodium are null when unknown. */
+/** Sugar, fiber and sodium are null when unknown. */
 export type Nutrients = Pick<Meal, Nutrient>;
 
 export function buildNutrients(getValue: (nutrient: Nutrient) => number | null): Nutrients {
@@ -21,7 +21,7 @@ export function buildNutrients(getValue: (nutrient: Nutrient) => number | null):
     proteinG: getValue('proteinG') ?? 0,
     carbsG: getValue('carbsG') ?? 0,
     fatG: getValue('fatG') ?? 0,
-    sugarG: getValue('sugarG') ?? 0,
+    sugarG: getValue('sugarG') ?? null,
     fiberG: getValue('fiberG') ?? null,
     sodiumMg: getValue('sodiumMg') ?? null,
   };

@@ -33,8 +33,9 @@ function sumGrams(
   meals: readonly RecordOf<'meals'>[],
   nutrient: 'proteinG' | 'sugarG',
 ): number | null {
-  if (meals.length === 0) return null;
-  return Math.round(sumBy(meals, (meal) => meal[nutrient]) * 1000) / 1000;
+  const grams = meals.map((meal) => meal[nutrient]).filter((value) => typeof value === 'number');
+  if (grams.length === 0) return null;
+  return Math.round(sumBy(grams, (value) => value) * 1000) / 1000;
 }
 
 /**

@@ -9,6 +9,7 @@ export const foods = defineMessages({
       catalog: 'USDA data',
       estimate: 'AI estimate',
       adjusted: 'Adjusted to your total',
+      unknown: 'No nutrition entered',
     },
 
     searchPlaceholder: 'Search a food',
@@ -68,6 +69,7 @@ export const foods = defineMessages({
       catalog: 'Datos del USDA',
       estimate: 'Estimación de IA',
       adjusted: 'Ajustado a tu total',
+      unknown: 'Sin datos de nutrición',
     },
 
     searchPlaceholder: 'Busca un alimento',
@@ -127,6 +129,7 @@ export const foods = defineMessages({
       catalog: 'USDA 자료',
       estimate: 'AI 추정',
       adjusted: '입력한 합계에 맞춤',
+      unknown: '영양 정보 없음',
     },
 
     searchPlaceholder: '음식 검색',
@@ -184,6 +187,7 @@ export const foods = defineMessages({
       catalog: 'USDAデータ',
       estimate: 'AIの推定',
       adjusted: '入力した合計に調整',
+      unknown: '栄養情報なし',
     },
 
     searchPlaceholder: '食品を検索',

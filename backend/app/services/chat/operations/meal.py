@@ -54,7 +54,7 @@ class FoodItem(AnswerPart):
     protein: float = 0
     carbs: float = 0
     fat: float = 0
-    sugar: float = 0
+    sugar: float | None = None
     size: PortionSize | None = None
     english: Text | None = None
     stated: StatedValues | None = None

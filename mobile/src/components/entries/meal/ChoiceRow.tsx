@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { hasKnownKcal } from '@/domain/entries/mealItems';
 import { sumNutrients } from '@/domain/entries/nutrients';
 import { joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
@@ -27,7 +28,7 @@ export function ChoiceRow({ choice, isSelected = false, onOpen, onToggle }: Choi
     <FoodRow
       name={choice.name}
       details={joinDetails([choice.amountText, protein])}
-      kcal={kcal}
+      kcal={choice.items.some(hasKnownKcal) ? kcal : undefined}
       isSaved={choice.savedFood !== undefined}
       onPress={() => onOpen(choice)}
       action={

@@ -7,12 +7,14 @@ import { TextField } from '@/components/ui/fields/TextField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { getUnitName } from '@/domain/entries/itemQuantities';
+import { hasKnownKcal } from '@/domain/entries/mealItems';
 import { joinDetails } from '@/domain/text';
 import { useTracking } from '@/hooks/useTracking';
 import { spacing } from '@/theme/tokens';
 
 import { FoodRow } from './FoodRow';
 import { FieldError, NumberBox, NumberField } from './NumberField';
+import { useDraftUnits } from './useDraftUnits';
 import { useItemDrafts, type ItemDraft } from './useItemDrafts';
 import { useItemText } from './useItemText';
 
@@ -37,6 +39,7 @@ export function ItemEditor({ draft, onChange, ...props }: ItemEditorProps) {
   const { item } = draft;
   const errors = props.isSubmitted ? findErrors(draft) : {};
   const isExpanded = props.isExpanded || Boolean(errors.name ?? errors.amount ?? errors.kcal);
+  const units = useDraftUnits(draft, isExpanded);
   const needsKcal = draft.kcalText === '';
   const isJustPicked = props.shouldFocus && !needsKcal && item.grams !== null;
 
@@ -48,7 +51,7 @@ export function ItemEditor({ draft, onChange, ...props }: ItemEditorProps) {
           !isExpanded && describeCountedPortion(item),
           describeWeightAndSource(item),
         ])}
-        kcal={needsKcal ? undefined : item.kcal}
+        kcal={needsKcal || !hasKnownKcal(item) ? undefined : item.kcal}
         isExpanded={isExpanded}
         onPress={props.onToggle}
       />
@@ -63,7 +66,7 @@ export function ItemEditor({ draft, onChange, ...props }: ItemEditorProps) {
               onChangeText={(text) => onChange(changeAmount(draft, text))}
             />
             <Row grow wrap style={styles.units}>
-              {draft.units.map((unit) => (
+              {units.map((unit) => (
                 <Chip
                   key={unit.label}
                   role="radio"

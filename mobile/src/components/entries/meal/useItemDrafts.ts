@@ -20,7 +20,7 @@ const AMOUNT_FRACTION_DIGITS = 2;
 export interface ItemDraft {
   key: string;
   /** The picker's row that added the item. A saved meal adds several. */
-  choice: Pick<FoodChoice, 'key' | 'savedFood'>;
+  choice: Pick<FoodChoice, 'key' | 'savedFood' | 'isFromCatalog'>;
   /** The values for `amount`. */
   item: MealItem;
   /** `item` before its kcal were typed. Each keystroke scales this one, so a 0 loses no macros. */

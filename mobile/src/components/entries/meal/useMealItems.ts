@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { bounds } from '@/api/generated/bounds';
 import type { Meal } from '@/api/types';
-import { buildManualItem, type MealItem } from '@/domain/entries/mealItems';
+import { buildManualItem, buildNameOnlyItem, type MealItem } from '@/domain/entries/mealItems';
 import { applyStatedTotals } from '@/domain/entries/mealTotals';
 import { sumNutrients, type Nutrients } from '@/domain/entries/nutrients';
 import { parseNumber } from '@/domain/numbers';
@@ -152,7 +152,9 @@ export function useMealItems(form: MealFormApi, entrySource: Meal['source']) {
       ),
 
     addManualItem(name: string): void {
-      const draft = { ...createDraft(buildManualItem(name)), kcalText: showsCalories ? '' : '0' };
+      const draft = showsCalories
+        ? { ...createDraft(buildManualItem(name)), kcalText: '' }
+        : createDraft(buildNameOnlyItem(name));
       if (addDrafts([draft])) expandDraft(draft);
     },
 

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useItemText } from '@/components/entries/meal/useItemText';
+import { MISSING_VALUE } from '@/components/ui/Metric';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { ItemChange } from '@/domain/chat/itemChanges';
-import type { MealItem } from '@/domain/entries/mealItems';
+import { hasKnownKcal, type MealItem } from '@/domain/entries/mealItems';
 import { joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import { useTracking } from '@/hooks/useTracking';
@@ -56,7 +57,7 @@ function ItemRow({ item, previous }: { item: MealItem; previous: MealItem | unde
       )}
       {showsCalories && (
         <Text variant="label" weight="regular">
-          {kcalText}
+          {hasKnownKcal(item) ? kcalText : MISSING_VALUE}
         </Text>
       )}
     </Row>

@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native';
 import type { Meal } from '@/api/types';
 import { useItemText } from '@/components/entries/meal/useItemText';
 import { openEntryForm } from '@/components/entries/openEntryForm';
+import { MISSING_VALUE } from '@/components/ui/Metric';
 import { Row } from '@/components/ui/Stack';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { listMealItems, type MealItem } from '@/domain/entries/mealItems';
+import { hasKnownKcal, listMealItems, type MealItem } from '@/domain/entries/mealItems';
 import { joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordSyncState } from '@/hooks/useSyncStatus';
@@ -45,9 +46,11 @@ export function MealRow({ meal }: { meal: Meal }) {
 }
 
 function ItemLine({ item, isDraft }: { item: MealItem; isDraft: boolean }) {
+  const { t } = useTranslation();
   const { formatKcal, formatNumber } = useFormat();
   const { describeShortAmount } = useItemText();
   const { calories: showsCalories } = useTracking();
+  const isKnown = hasKnownKcal(item);
   const tone = isDraft ? 'textMuted' : 'text';
   return (
     <Row gap="md" align="flex-start">
@@ -60,8 +63,8 @@ function ItemLine({ item, isDraft }: { item: MealItem; isDraft: boolean }) {
         </Text>
       </Row>
       {showsCalories && (
-        <Text tone={tone} aria-label={formatKcal(item.kcal)}>
-          {formatNumber(item.kcal)}
+        <Text tone={tone} aria-label={isKnown ? formatKcal(item.kcal) : t('foods.sources.unknown')}>
+          {isKnown ? formatNumber(item.kcal) : MISSING_VALUE}
         </Text>
       )}
     </Row>
