@@ -3,6 +3,7 @@ import datetime
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.domain.habits.cycle import Flow
+from app.models.search_text import build_search_text_column
 from app.models.synced import SyncedRecord, UserOwnedRow, build_sync_indexes
 
 
@@ -13,6 +14,7 @@ class CycleEntry(SyncedRecord):
     date: Mapped[datetime.date]
     flow: Mapped[Flow]
     note: Mapped[str | None]
+    search_text: Mapped[str | None] = build_search_text_column("note")
     is_cycle_excluded: Mapped[bool]
     is_period_start: Mapped[bool | None]
 

@@ -5,6 +5,7 @@ from sqlalchemy.orm import Mapped
 
 from app.db.base import JsonObject
 from app.domain.entries.entries import EntrySource, MealType
+from app.models.search_text import build_names_sql, build_search_text_column
 from app.models.synced import SyncedRecord, build_sync_indexes
 
 
@@ -39,6 +40,7 @@ class MealEntry(Entry):
     sodium_mg: Mapped[float | None]
     items: Mapped[list[JsonObject]]
     photo_id: Mapped[UUID | None]
+    search_text: Mapped[str | None] = build_search_text_column(f"description || ' ' || {build_names_sql('items')}")
 
 
 class WorkoutEntry(Entry):
@@ -58,6 +60,7 @@ class WorkoutEntry(Entry):
     body_weight_kg: Mapped[float]
     kcal_burned: Mapped[int]
     is_kcal_computed: Mapped[bool]
+    search_text: Mapped[str | None] = build_search_text_column(f"activity || ' ' || {build_names_sql('exercises')}")
 
 
 class WaterEntry(Entry):

@@ -3,6 +3,7 @@ import datetime
 from sqlalchemy.orm import Mapped
 
 from app.domain.entries.mood import Mood
+from app.models.search_text import build_search_text_column
 from app.models.synced import SyncedRecord, build_sync_indexes
 
 
@@ -14,3 +15,4 @@ class MoodDay(SyncedRecord):
     mood: Mapped[Mood | None]
     symptoms: Mapped[list[str]]
     note: Mapped[str | None]
+    search_text: Mapped[str | None] = build_search_text_column("note")

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -26,3 +26,4 @@ class Profile(UserOwnedRow):
     fasting_plan: Mapped[FastPlan] = mapped_column(default=FastPlan.HOURS_16)
     fasting_start_time: Mapped[str | None]
     fasting_note_accepted: Mapped[bool] = mapped_column(default=False)
+    target_offer_answered_on: Mapped[date | None]

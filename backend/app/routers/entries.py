@@ -1,10 +1,12 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
+from app.domain.limits import MAX_SEARCH_QUERY_LENGTH
 from app.models.entries import MealEntry, WaterEntry, WeightEntry, WorkoutEntry
 from app.routers.dependencies import Context, DeletionVersion, ReadOnlyContext
-from app.schemas.base import BoundedDate
+from app.schemas.base import STORABLE_TEXT, BoundedDate
 from app.schemas.entries import (
     MealRead,
     MealWrite,
@@ -16,6 +18,8 @@ from app.schemas.entries import (
     WorkoutWrite,
 )
 from app.schemas.record_set import RecordSet
+from app.schemas.search import SearchPage
+from app.services.search import search
 from app.services.entries import entries, meals, workouts
 from app.services.sync.records import delete_record
 
@@ -25,6 +29,16 @@ router = APIRouter(prefix="/entries", tags=["entries"])
 @router.get("")
 async def list_day_entries(context: ReadOnlyContext, date: BoundedDate) -> RecordSet:
     return await entries.list_day_entries(context, date)
+
+
+@router.get("/search")
+async def search_entries(
+    context: ReadOnlyContext,
+    query: Annotated[str, Query(max_length=MAX_SEARCH_QUERY_LENGTH), STORABLE_TEXT],
+    cursor: BoundedDate | None = None,
+) -> SearchPage:
+    """Return the entries and notes that have every word of `query`, newest first."""
+    return await search.search_entries(context, query, cursor)
 
 
 @router.put("/meals/{id}")

@@ -2,8 +2,8 @@ from fastapi import APIRouter
 
 from app.routers.dependencies import Context, ReadOnlyContext
 from app.schemas.account import AccountRead
-from app.schemas.profiles import CalorieProposalRead, ProfilePatch, ProfilePreview, ProfileWrite
-from app.services.account import account, onboarding, profiles
+from app.schemas.profiles import CalorieProposalRead, ProfilePatch, ProfilePreview, ProfileWrite, TargetOfferRead
+from app.services.account import account, onboarding, profiles, target_offers
 
 router = APIRouter(prefix="/profile", tags=["account"])
 
@@ -22,6 +22,12 @@ async def preview_profile(context: Context, body: ProfileWrite) -> ProfilePrevie
 @router.get("/calorie-target")
 async def read_calorie_proposal(context: ReadOnlyContext) -> CalorieProposalRead | None:
     return await profiles.read_calorie_proposal(context)
+
+
+@router.get("/target-offer")
+async def read_target_offer(context: ReadOnlyContext) -> TargetOfferRead | None:
+    """Pro Max only. Answer with `targetOfferAnsweredOn`, and `calorieTarget` to accept."""
+    return await target_offers.read_target_offer(context)
 
 
 @router.patch("")

@@ -6,7 +6,7 @@ from app.domain.account.calorie_target import MAX_TARGET_KCAL, CalorieBasis
 from app.domain.account.tracking import TRACKING_BY_PRESET, TrackingPreset
 from app.domain.habits.fasting import FastPlan
 from app.domain.preferences import ActivityLevel, BodyType, Preference, Sex
-from app.schemas.base import Schema, WallTime, WeightKg
+from app.schemas.base import BoundedDate, LocalDate, Schema, WallTime, WeightKg
 from app.schemas.goals import GoalProposals
 from app.schemas.patch import OMITTED, Patch
 
@@ -47,6 +47,17 @@ class CalorieProposalRead(Schema):
     basis: CalorieBasis
 
 
+class TargetOfferRead(Schema):
+    expenditure_kcal: int
+    span_days: int
+    """The number of days that the estimate covers."""
+    current_target: int
+    offered_target: int
+    basis: CalorieBasis
+    is_step_limited: bool
+    """Whether `offered_target` is only one step toward the target that `basis` gives."""
+
+
 class ProfilePreview(Schema):
     calories: CalorieProposalRead | None
     """Null if the answers do not determine a target."""
@@ -67,6 +78,7 @@ class ProfileRead(Schema):
     fasting_plan: FastPlan
     fasting_start_time: str | None
     fasting_note_accepted: bool
+    target_offer_answered_on: LocalDate | None = None
 
 
 class ProfilePatch(Patch):
@@ -82,6 +94,7 @@ class ProfilePatch(Patch):
     fasting_plan: FastPlan = OMITTED
     fasting_start_time: WallTime | None = OMITTED
     fasting_note_accepted: bool = OMITTED
+    target_offer_answered_on: BoundedDate = OMITTED
     calorie_target: CalorieTarget = OMITTED
     water_target_glasses: WaterTargetGlasses = OMITTED
     glass_ml: GlassMl = OMITTED

@@ -30,3 +30,9 @@ async def test_history_uses_the_login_locale(create_client):
     meals = (await client.get_json("/entries", date="2027-01-10"))["meals"]
 
     assert {meal["description"] for meal in meals} == {"바나나 오트밀", "비빔밥"}
+
+
+async def test_history_gives_a_target_offer(create_client):
+    offer = await (await create_client(**LOGIN)).get_json("/profile/target-offer")
+
+    assert offer["offeredTarget"] != offer["currentTarget"]

@@ -41,6 +41,7 @@ export const PROFILE_CHOICES: Choices<Schemas['ProfilePatch']> = {
   fastingPlan: ['16:8', '18:6'],
   fastingStartTime: ['19:00', '20:00', null],
   fastingNoteAccepted: [true, false],
+  targetOfferAnsweredOn: ['2027-01-03', '2027-01-10'],
   calorieTarget: [1800, 2000, 2200],
   waterTargetGlasses: [6, 8, 10],
   proteinTargetG: [120, 150, null],

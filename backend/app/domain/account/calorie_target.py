@@ -69,8 +69,12 @@ def compute_maintenance_kcal(body: BodyMeasurements) -> float:
 
 
 def propose_calorie_target(body: BodyMeasurements) -> CalorieProposal:
+    return derive_calorie_target(body, compute_maintenance_kcal(body))
+
+
+def derive_calorie_target(body: BodyMeasurements, maintenance_kcal: float) -> CalorieProposal:
     basis = _choose_basis(body)
-    target_kcal = compute_maintenance_kcal(body)
+    target_kcal = maintenance_kcal
     if basis == CalorieBasis.DEFICIT:
         target_kcal -= min(MAX_DEFICIT_KCAL, target_kcal * MAX_DEFICIT_SHARE)
     elif basis == CalorieBasis.SURPLUS:

@@ -40,7 +40,7 @@ EXCLUDED_COLUMNS = {
     "users.has_health_samples",
     "users.snapshot_revision",
 }
-INTERNAL_COLUMN_NAMES = {"deleted_at", "revision", "setting_versions", "user_id"}
+INTERNAL_COLUMN_NAMES = {"deleted_at", "revision", "search_text", "setting_versions", "user_id"}
 SORT_COLUMN_NAMES = (
     "eaten_at",
     "at",

@@ -116,6 +116,8 @@ async def _delete_food_corrections(session: AsyncSession, cutoff: datetime) -> N
 
 
 def _is_content(column: Column[Any]) -> bool:
+    if column.computed:
+        return False
     python_type = column.type.python_type
     is_required_id = python_type is UUID and not column.nullable
     return not (column.name in KEPT_COLUMN_NAMES or is_required_id or issubclass(python_type, date))

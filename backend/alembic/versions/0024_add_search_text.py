@@ -1,0 +1,41 @@
+"""Add the folded text that entry search scans."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0024"
+down_revision = "0023"
+
+CREATE_FUNCTION = r"""
+CREATE FUNCTION fold_search_text(source text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN normalize(
+    regexp_replace(
+        lower(normalize(source, NFKD)), '[][",''\\\u2018\u2019\u201c\u201d\u0300-\u036f-]', '', 'g'
+    ),
+    NFC
+)
+"""
+TEXT_SQL_BY_TABLE = {
+    "meal_entries": (
+        "description || ' ' || coalesce(jsonb_path_query_array(items, '$[*].name')::text, '')"
+    ),
+    "workout_entries": (
+        "activity || ' ' || coalesce(jsonb_path_query_array(exercises, '$[*].name')::text, '')"
+    ),
+    "mood_days": "note",
+    "cycle_entries": "note",
+}
+
+
+def upgrade() -> None:
+    op.execute(CREATE_FUNCTION)
+    for table_name, text_sql in TEXT_SQL_BY_TABLE.items():
+        computed = sa.Computed(f"fold_search_text({text_sql})", persisted=True)
+        op.add_column(table_name, sa.Column("search_text", sa.Text(), computed))
+
+
+def downgrade() -> None:
+    for table_name in TEXT_SQL_BY_TABLE:
+        op.drop_column(table_name, "search_text")
+    op.execute("DROP FUNCTION fold_search_text")

@@ -1,0 +1,82 @@
+"""The SQL condition under which a record matches a search query."""
+
+import re
+from collections.abc import Iterable, Mapping
+from functools import cache
+
+from sqlalchemy import ColumnElement, and_, func, literal_column
+from sqlalchemy.dialects.postgresql import JSONB, array
+
+from app.data.activities import Activity, load_activities
+from app.data.exercises import Exercise, load_exercises
+from app.domain.entries.search_terms import fold_search_text
+from app.domain.preferences import Locale
+from app.domain.sync.records import Collection
+from app.locales.texts import build_texts
+from app.models.cycle import CycleEntry
+from app.models.entries import MealEntry, WaterEntry, WeightEntry, WorkoutEntry
+from app.models.mood_days import MoodDay
+from app.models.profiles import Profile
+from app.models.users import User
+
+WATER_NAMES = build_texts(en="Water", es="Agua", ko="물", ja="水")
+WEIGHT_NAMES = build_texts(en="Weight", es="Peso", ko="체중", ja="体重")
+
+_EXERCISE_IDS = func.jsonb_path_query_array(
+    WorkoutEntry.exercises, literal_column("'$[*].exercise_id'"), type_=JSONB
+)
+_fold_name = cache(fold_search_text)
+
+
+def build_match_filters(user: User, profile: Profile | None, patterns: list[str]) -> dict[Collection, ColumnElement[bool]]:
+    """Return a filter for each collection that `user` tracks. Every pattern must match."""
+    filters = {}
+    if user.tracking.meals:
+        filters[Collection.MEALS] = ~MealEntry.is_draft & _match_text(MealEntry, patterns)
+    if user.tracking.workouts:
+        word_filters = (_match_workout(pattern, user.locale) for pattern in patterns)
+        filters[Collection.WORKOUTS] = and_(~WorkoutEntry.is_draft, *word_filters)
+    if user.tracking.mood:
+        filters[Collection.MOOD_DAYS] = _match_text(MoodDay, patterns)
+    if profile and profile.cycle_tracking:
+        filters[Collection.CYCLE_DAYS] = _match_text(CycleEntry, patterns)
+    if user.tracking.water and _is_type_name(patterns, WATER_NAMES):
+        filters[Collection.WATER] = ~WaterEntry.is_draft
+    if user.tracking.weight and _is_type_name(patterns, WEIGHT_NAMES):
+        filters[Collection.WEIGHTS] = ~WeightEntry.is_draft
+    return filters
+
+
+def _match_text(
+    model: type[MealEntry | MoodDay | CycleEntry], patterns: list[str]
+) -> ColumnElement[bool]:
+    return and_(*(model.search_text.regexp_match(pattern) for pattern in patterns))
+
+
+def _match_workout(pattern: str, locale: Locale) -> ColumnElement[bool]:
+    condition = WorkoutEntry.search_text.regexp_match(pattern)
+    if activity_ids := _list_matching_ids(load_activities(), pattern, locale):
+        condition |= WorkoutEntry.activity_id.in_(activity_ids)
+    if exercise_ids := _list_matching_ids(load_exercises(), pattern, locale):
+        condition |= _EXERCISE_IDS.has_any(array(exercise_ids))
+    return condition
+
+
+def _list_matching_ids(
+    rows: Iterable[Activity | Exercise], pattern: str, locale: Locale
+) -> list[str]:
+    """Match any part of the name in `locale`, but only whole words of other names and aliases."""
+    expression = re.compile(pattern)
+    word_expression = re.compile(rf"\b{pattern}\b")
+    return [
+        row.id
+        for row in rows
+        if expression.search(_fold_name(row.names[locale]))
+        or any(
+            word_expression.search(_fold_name(name)) for name in (*row.names.values(), *row.aliases)
+        )
+    ]
+
+
+def _is_type_name(patterns: list[str], names: Mapping[Locale, str]) -> bool:
+    return any(re.fullmatch(" ".join(patterns), _fold_name(name)) for name in names.values())

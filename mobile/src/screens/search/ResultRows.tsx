@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { openCycleDayForm } from '@/components/cycle/openCycleDayForm';
+import { openEntryForm } from '@/components/entries/openEntryForm';
+import { getEntryIcon, RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import { useEntrySummary } from '@/components/entries/useEntrySummary';
+import { formatSummaryValue } from '@/components/entries/useSummaryContext';
+import { openMoodForm } from '@/components/mood/MoodForm';
+import type { LogAgain } from '@/components/quickAdd/useLogAgain';
+import { AddButton } from '@/components/ui/AddButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Column, Row } from '@/components/ui/Stack';
+import { getEntryTime, type Entry } from '@/domain/entries/entries';
+import type { SearchResult } from '@/domain/entries/search';
+import { joinDetails, preventLineBreaks } from '@/domain/text';
+import { useFormat } from '@/hooks/useFormat';
+
+import { useQueryMatcher } from './useQueryMatcher';
+
+const NOTE_FORMS = { moodDays: openMoodForm, cycleDays: openCycleDayForm };
+
+interface EntryResultRowProps {
+  entry: Entry;
+  query: string;
+  logAgain: LogAgain;
+}
+
+export function EntryResultRow({ entry, query, logAgain }: EntryResultRowProps) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormat();
+  const summary = useEntrySummary(entry);
+  const name = summary.title;
+  const matchedParts = useQueryMatcher(query).listMatchedParts(entry, name);
+  const isRepeatable = entry.collection === 'meals' || entry.collection === 'workouts';
+  const isLogged = isRepeatable && logAgain.isLogged(entry);
+  const occasion =
+    entry.collection === 'meals'
+      ? t(`entries.mealTypes.${entry.record.mealType}`)
+      : formatTime(getEntryTime(entry), entry.record.timezone);
+  const amount =
+    entry.collection === 'workouts' && summary.details.length > 0
+      ? joinDetails(summary.details)
+      : summary.value && preventLineBreaks(formatSummaryValue(summary, t));
+  return (
+    <Row gap="xs">
+      <Column grow>
+        <ListRow
+          area={RECORD_APPEARANCES[entry.collection].area}
+          icon={getEntryIcon(entry)}
+          title={name}
+          subtitle={joinDetails([matchedParts.join(', ') || occasion, amount])}
+          accessory={isRepeatable ? false : undefined}
+          onPress={() => {
+            Keyboard.dismiss();
+            openEntryForm(entry);
+          }}
+        />
+      </Column>
+      {isRepeatable && (
+        <AddButton
+          label={t(isLogged ? 'quickAdd.loggedLabel' : 'quickAdd.logAgainLabel', { name })}
+          isAdded={isLogged}
+          onPress={() => logAgain.logEntries([entry])}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function NoteResultRow({ collection, record }: SearchResult<'moodDays' | 'cycleDays'>) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      {...RECORD_APPEARANCES[collection]}
+      title={record.note ?? ''}
+      subtitle={t(`search.notes.${collection}`)}
+      onPress={() => {
+        Keyboard.dismiss();
+        NOTE_FORMS[collection](record.date);
+      }}
+    />
+  );
+}
