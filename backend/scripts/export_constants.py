@@ -6,6 +6,7 @@ from datetime import timedelta
 
 from app.data import crisis_signals
 from app.domain import diary_date, limits, preferences, units
+from app.domain.account.target_offer import OFFER_INTERVAL_DAYS
 from app.domain.account import calorie_target, calorie_text, tracking
 from app.domain.billing import tiers
 from app.domain.chat import memories
@@ -63,6 +64,7 @@ SHARED_CONSTANTS = {
     "MAX_SAVED_FOODS": saved_foods.MAX_SAVED_FOODS,
     "MAX_TIMES_PER_WEEK": promises.MAX_TIMES_PER_WEEK,
     "MAX_SEARCH_QUERY_LENGTH": limits.MAX_SEARCH_QUERY_LENGTH,
+    "TARGET_OFFER_INTERVAL_DAYS": OFFER_INTERVAL_DAYS,
     "MIN_AGE_YEARS": limits.MIN_AGE_YEARS,
     "MIN_YEAR": limits.MIN_YEAR,
     "MIN_HEALTHY_BMI": calorie_target.MIN_HEALTHY_BMI,

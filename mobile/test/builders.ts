@@ -85,6 +85,7 @@ export function buildProfile(
     cyclePredictionsPaused: false,
     fastingPlan: '16:8',
     fastingStartTime: null,
+    targetOfferAnsweredOn: null,
     fastingNoteAccepted: false,
     ...overrides,
   };

@@ -40,7 +40,9 @@ class MealEntry(Entry):
     sodium_mg: Mapped[float | None]
     items: Mapped[list[JsonObject]]
     photo_id: Mapped[UUID | None]
-    search_text: Mapped[str | None] = build_search_text_column(f"description || ' ' || {build_names_sql('items')}")
+    search_text: Mapped[str | None] = build_search_text_column(
+        f"description || ' ' || {build_names_sql('items')}"
+    )
 
 
 class WorkoutEntry(Entry):
@@ -60,7 +62,9 @@ class WorkoutEntry(Entry):
     body_weight_kg: Mapped[float]
     kcal_burned: Mapped[int]
     is_kcal_computed: Mapped[bool]
-    search_text: Mapped[str | None] = build_search_text_column(f"activity || ' ' || {build_names_sql('exercises')}")
+    search_text: Mapped[str | None] = build_search_text_column(
+        f"activity || ' ' || {build_names_sql('exercises')}"
+    )
 
 
 class WaterEntry(Entry):

@@ -19,8 +19,8 @@ from app.schemas.entries import (
 )
 from app.schemas.record_set import RecordSet
 from app.schemas.search import SearchPage
-from app.services.search import search
 from app.services.entries import entries, meals, workouts
+from app.services.search import search
 from app.services.sync.records import delete_record
 
 router = APIRouter(prefix="/entries", tags=["entries"])

@@ -2,7 +2,13 @@ from fastapi import APIRouter
 
 from app.routers.dependencies import Context, ReadOnlyContext
 from app.schemas.account import AccountRead
-from app.schemas.profiles import CalorieProposalRead, ProfilePatch, ProfilePreview, ProfileWrite, TargetOfferRead
+from app.schemas.profiles import (
+    CalorieProposalRead,
+    ProfilePatch,
+    ProfilePreview,
+    ProfileWrite,
+    TargetOfferRead,
+)
 from app.services.account import account, onboarding, profiles, target_offers
 
 router = APIRouter(prefix="/profile", tags=["account"])

@@ -26,6 +26,7 @@ import { PromiseScreen } from '@/screens/promise/PromiseScreen';
 import { PromisesScreen } from '@/screens/promises/PromisesScreen';
 import { ReportScreen } from '@/screens/reports/ReportScreen';
 import { ReportsScreen } from '@/screens/reports/ReportsScreen';
+import { SearchScreen } from '@/screens/search/SearchScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { TargetsScreen } from '@/screens/targets/TargetsScreen';
 import { TrackingScreen } from '@/screens/tracking/TrackingScreen';
@@ -69,6 +70,7 @@ export function RootNavigator() {
           <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
           <Stack.Screen name="Tracking" component={TrackingScreen} />
           <Stack.Screen name="ProfileDetails" component={ProfileDetailsScreen} />
+          <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Screen name="Trend" component={TrendScreen} />
           <Stack.Screen name="ExerciseHistory" component={ExerciseHistoryScreen} />
           <Stack.Screen name="Memories" component={MemoriesScreen} />

@@ -20,6 +20,7 @@ export type RootStackParams = {
   EmailCode: { email: string; code?: string; token?: string };
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Search: undefined;
   Trend: { metric: TrendMetric; range?: TrendRange };
   ExerciseHistory: { exerciseId: string; name: string };
   Cycle: undefined;

@@ -16,7 +16,9 @@ PATTERNS_BY_KANA = {
 
 def fold_search_text(text: str) -> str:
     """Fold width, case and `IGNORED_CHARACTERS`, as the `search_text` columns do."""
-    return re.sub(IGNORED_CHARACTERS, "", remove_accents(unicodedata.normalize("NFKC", text).lower()))
+    return re.sub(
+        IGNORED_CHARACTERS, "", remove_accents(unicodedata.normalize("NFKC", text).lower())
+    )
 
 
 def build_word_patterns(query: str) -> list[str]:

@@ -82,7 +82,11 @@ def _build_insertion(collection: Collection, column_names: tuple[str, ...]) -> E
     written = (
         records.on_conflict_do_update(
             index_elements=table.primary_key,
-            set_={column.name: column for column in records.excluded if not table.c[column.name].computed},
+            set_={
+                column.name: column
+                for column in records.excluded
+                if not table.c[column.name].computed
+            },
             where=table.c.deleted_at.is_not(None),
         )
         .returning(table.c.id, table.c.updated_at)

@@ -1,7 +1,7 @@
 """The SQL condition under which a record matches a search query."""
 
 import re
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable
 from functools import cache
 
 from sqlalchemy import ColumnElement, and_, func, literal_column
@@ -12,15 +12,14 @@ from app.data.exercises import Exercise, load_exercises
 from app.domain.entries.search_terms import fold_search_text
 from app.domain.preferences import Locale
 from app.domain.sync.records import Collection
-from app.locales.texts import build_texts
 from app.models.cycle import CycleEntry
 from app.models.entries import MealEntry, WaterEntry, WeightEntry, WorkoutEntry
 from app.models.mood_days import MoodDay
 from app.models.profiles import Profile
 from app.models.users import User
 
-WATER_NAMES = build_texts(en="Water", es="Agua", ko="물", ja="水")
-WEIGHT_NAMES = build_texts(en="Weight", es="Peso", ko="체중", ja="体重")
+WATER_NAMES = ("Water", "Agua", "물", "水", "水分")
+WEIGHT_NAMES = ("Weight", "Peso", "체중", "体重")
 
 _EXERCISE_IDS = func.jsonb_path_query_array(
     WorkoutEntry.exercises, literal_column("'$[*].exercise_id'"), type_=JSONB
@@ -28,7 +27,9 @@ _EXERCISE_IDS = func.jsonb_path_query_array(
 _fold_name = cache(fold_search_text)
 
 
-def build_match_filters(user: User, profile: Profile | None, patterns: list[str]) -> dict[Collection, ColumnElement[bool]]:
+def build_match_filters(
+    user: User, profile: Profile | None, patterns: list[str]
+) -> dict[Collection, ColumnElement[bool]]:
     """Return a filter for each collection that `user` tracks. Every pattern must match."""
     filters = {}
     if user.tracking.meals:
@@ -78,5 +79,5 @@ def _list_matching_ids(
     ]
 
 
-def _is_type_name(patterns: list[str], names: Mapping[Locale, str]) -> bool:
-    return any(re.fullmatch(" ".join(patterns), _fold_name(name)) for name in names.values())
+def _is_type_name(patterns: list[str], names: Iterable[str]) -> bool:
+    return any(re.fullmatch(" ".join(patterns), _fold_name(name)) for name in names)

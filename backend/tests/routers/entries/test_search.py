@@ -14,7 +14,9 @@ async def find_records(client, query, collection="meals"):
     return (await client.get_json(PATH, query=query))["records"][collection]
 
 
-@pytest.mark.parametrize("case", load_contract_cases("entry-search"), ids=lambda case: case["query"])
+@pytest.mark.parametrize(
+    "case", load_contract_cases("entry-search"), ids=lambda case: case["query"]
+)
 async def test_matching_follows_the_contract(client, case):
     await client.put_entry("meals", description=case["text"])
 
@@ -108,7 +110,9 @@ async def test_basic_is_told_of_older_matches(client, clock, age_days, count, is
 
 async def test_pages_hold_every_match_once_and_newest_first(create_client, clock):
     client = await create_client(tier="promax")
-    dates = [str(clock.now.date() - timedelta(1 + index // 4 * 5)) for index in range(MIN_PAGE_SIZE + 9)]
+    dates = [
+        str(clock.now.date() - timedelta(1 + index // 4 * 5)) for index in range(MIN_PAGE_SIZE + 9)
+    ]
     for day in dates:
         await put_entry_on(client, day, "meals")
 

@@ -13,7 +13,7 @@ import { useCopyEntries } from '../copy/useCopyEntries';
 
 export type LogAgain = ReturnType<typeof useLogAgain>;
 
-/** The state of "Log again" while one sheet is open, in which each entry is copied at most once. */
+/** The state of "Log again" while one sheet or screen is open, in which each entry is copied at most once. */
 export function useLogAgain(date: LocalDate) {
   const { clock } = useAccountSession();
   const zone = useDiaryZone();
@@ -32,6 +32,10 @@ export function useLogAgain(date: LocalDate) {
     return copy !== undefined && lists[copy.collection].some(({ id }) => id === copy.record.id);
   }
 
+  function isCopy(recordId: string): boolean {
+    return Object.values(copiesBySourceId).some((copy) => copy?.record.id === recordId);
+  }
+
   async function logEntries(entries: RepeatableEntry[]): Promise<void> {
     const sources = entries.filter((entry) => !isLogged(entry));
     const copies = await copyEntries(sources, { date });
@@ -41,5 +45,5 @@ export function useLogAgain(date: LocalDate) {
     setCopiesBySourceId((previousCopies) => ({ ...previousCopies, ...newCopies }));
   }
 
-  return { sourceLists, suggestions, isLogged, logEntries };
+  return { sourceLists, suggestions, isLogged, isCopy, logEntries };
 }

@@ -29,7 +29,8 @@ export function TargetOfferCard() {
   const target = formatNumber(offeredTarget);
 
   async function acceptOffer(): Promise<void> {
-    if (!(await updateProfile({ calorieTarget: offeredTarget, targetOfferAnsweredOn: today }))) return;
+    if (!(await updateProfile({ calorieTarget: offeredTarget, targetOfferAnsweredOn: today })))
+      return;
     offerUndo(t('targetOffer.accepted', { target: formatKcal(offeredTarget) }), () =>
       updateProfile({ calorieTarget: currentTarget }),
     );
@@ -59,7 +60,12 @@ export function TargetOfferCard() {
           tone="meal"
           onPress={() => updateProfile({ targetOfferAnsweredOn: today })}
         />
-        <Button label={t('targetOffer.use', { target })} tone="meal" isCompact onPress={acceptOffer} />
+        <Button
+          label={t('targetOffer.use', { target })}
+          tone="meal"
+          isCompact
+          onPress={acceptOffer}
+        />
       </Row>
     </Card>
   );

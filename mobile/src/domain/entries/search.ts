@@ -55,7 +55,8 @@ export function getResultDate({ record }: SearchResult): LocalDate {
 
 /** Newest first. A day's notes follow its entries. */
 export function groupResultsByDay(results: readonly SearchResult[]): SearchDay[] {
-  const getTime = (result: SearchResult) => (isEntry(result) ? Date.parse(getEntryTime(result)) : 0);
+  const getTime = (result: SearchResult) =>
+    isEntry(result) ? Date.parse(getEntryTime(result)) : 0;
   const resultsByDate = new Map<LocalDate, SearchResult[]>();
   for (const result of [...results].sort((first, second) => getTime(second) - getTime(first))) {
     const date = getResultDate(result);

@@ -18,9 +18,9 @@ export function useSearchPages(query: string) {
   const { data, error, isFetching, hasNextPage, fetchNextPage } = useInfiniteQuery({
     // An upgrade or a reconnection changes the key, and so repeats the search.
     queryKey: ['transient', 'search', query, hasFullHistory, isSyncFailing],
-    async queryFn({ pageParam: cursor, signal }) {
+    async queryFn({ pageParam: cursor }) {
       const { records, ...page } = await readData(
-        api.GET('/entries/search', { params: { query: { query, cursor } }, signal }),
+        api.GET('/entries/search', { params: { query: { query, cursor } } }),
       );
       replica.mergeServerChanges({ records });
       const ids = SEARCHED_COLLECTIONS.flatMap((name) => records[name].map(({ id }) => id));

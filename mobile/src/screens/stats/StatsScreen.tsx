@@ -1,11 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ErrorState } from '@/components/ui/ErrorState';
+import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen } from '@/components/ui/screen/TabScreen';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { Row } from '@/components/ui/Stack';
 import { UpgradeState } from '@/components/upgrade/UpgradePrompts';
 import { shiftDate, type LocalDate } from '@/domain/dates';
 import { getPeriodRange, type Period } from '@/domain/stats/periods';
@@ -29,6 +33,7 @@ export function StatsScreen({
   route: { params?: { period: Period; date: LocalDate } };
 }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const today = useToday();
   const firstWeekday = useAccount((account) => account.firstWeekday);
   // The tab bar names the screen, so a small window gives the title's row to the date.
@@ -70,23 +75,30 @@ export function StatsScreen({
     );
   }
 
-  const stepper = (
-    <PeriodStepper
-      period={period}
-      range={range}
-      hasPrevious={stats.status !== 'locked'}
-      onPrevious={showPreviousPeriod}
-      onNext={showNextPeriod}
-      isFullWidth={isSmallWindow}
-      onOpenCalendar={openCalendar}
-    />
+  const controls = (
+    <Row gap="sm" style={isSmallWindow && styles.fill}>
+      <IconButton
+        icon="magnify"
+        label={t('search.title')}
+        onPress={() => navigation.navigate('Search')}
+      />
+      <PeriodStepper
+        period={period}
+        range={range}
+        hasPrevious={stats.status !== 'locked'}
+        onPrevious={showPreviousPeriod}
+        onNext={showNextPeriod}
+        isFullWidth={isSmallWindow}
+        onOpenCalendar={openCalendar}
+      />
+    </Row>
   );
   return (
     <TabScreen
       area="meal"
       title={t('common.tabs.Stats')}
-      headline={isSmallWindow ? stepper : undefined}
-      headerAccessory={!isSmallWindow && stepper}
+      headline={isSmallWindow ? controls : undefined}
+      headerAccessory={!isSmallWindow && controls}
       contentKey={period}
       pinnedControl={
         <SegmentedControl<Period>
@@ -130,3 +142,5 @@ const StatsContent = memo(function StatsContent({ stats }: { stats: Stats }) {
   if (stats.period === 'day' && firstDay) return <DayView day={firstDay} stats={stats} />;
   return <PeriodView stats={stats} />;
 });
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

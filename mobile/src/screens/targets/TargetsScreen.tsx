@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { TargetOfferCard } from '@/components/targets/TargetOfferCard';
 import { TargetsSection } from '@/components/targets/TargetsSection';
 import { StackScreen } from '@/components/ui/screen/StackScreen';
 
@@ -8,6 +9,7 @@ export function TargetsScreen() {
   return (
     <StackScreen area="profile" title={t('profileTab.targets')}>
       <TargetsSection />
+      <TargetOfferCard />
     </StackScreen>
   );
 }

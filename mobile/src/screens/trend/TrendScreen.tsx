@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { toFailure } from '@/api/errors';
 import { SyncNotice } from '@/components/sync/SyncNotice';
+import { TargetOfferCard } from '@/components/targets/TargetOfferCard';
 import { Chip } from '@/components/ui/Chip';
 import { ChipScroller } from '@/components/ui/ChipScroller';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -75,6 +76,7 @@ export function TrendScreen({ route: { params } }: TrendScreenProps) {
         </ChipScroller>
       )}
       <TrendContent key={`${metric} ${range}`} metric={metric} range={range} />
+      {metric === 'weight' && <TargetOfferCard />}
       {metric === 'weight' && (
         <MeasurementTiles
           startDate={getTrendStart(range, today)}

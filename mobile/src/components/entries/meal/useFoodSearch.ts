@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import { readData } from '@/api/client';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 const DEBOUNCE_MS = 120;
 const CACHE_LIFETIME_MS = 10 * 60 * 1000;
@@ -12,12 +12,7 @@ const CACHE_LIFETIME_MS = 10 * 60 * 1000;
 export function useFoodSearch(text: string) {
   const { api } = useAccountSession();
   const locale = useAccount((account) => account.locale);
-  const [debouncedText, setDebouncedText] = useState(text);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  const debouncedText = useDebouncedValue(text, DEBOUNCE_MS);
 
   return useQuery({
     queryKey: ['transient', 'foods', locale, text],
