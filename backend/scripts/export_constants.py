@@ -6,8 +6,8 @@ from datetime import timedelta
 
 from app.data import crisis_signals
 from app.domain import diary_date, limits, preferences, units
-from app.domain.account.target_offer import OFFER_INTERVAL_DAYS
 from app.domain.account import calorie_target, calorie_text, tracking
+from app.domain.account.target_offer import OFFER_INTERVAL_DAYS
 from app.domain.billing import tiers
 from app.domain.chat import memories
 from app.domain.entries import workout_energy

@@ -6,15 +6,22 @@ from alembic import op
 revision = "0025"
 down_revision = "0024"
 
-CREATE_FUNCTION = r"""
+KATAKANA = "".join(map(chr, range(0x30A1, 0x30F7)))
+HIRAGANA = "".join(map(chr, range(0x3041, 0x3097)))
+IGNORED_CHARACTERS = r"""[][",''\\\u2018\u2019\u201c\u201d\u0300-\u036f-]"""
+# ASCII text skips the Unicode steps, which take most of the time.
+CREATE_FUNCTION = f"""
 CREATE FUNCTION fold_search_text(source text) RETURNS text
-LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN normalize(
-    regexp_replace(
-        lower(normalize(source, NFKD)), '[][",''\\\u2018\u2019\u201c\u201d\u0300-\u036f-]', '', 'g'
-    ),
-    NFC
-)
+LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
+BEGIN
+    IF octet_length(source) = length(source) THEN
+        RETURN regexp_replace(lower(source), '{IGNORED_CHARACTERS}', '', 'g');
+    END IF;
+    source := regexp_replace(lower(normalize(source, NFKD)), '{IGNORED_CHARACTERS}', '', 'g');
+    source := translate(normalize(source, NFC), '{KATAKANA}', '{HIRAGANA}');
+    RETURN regexp_replace(source, '(?<=[^ -~]) ', '', 'g');
+END
+$$
 """
 TEXT_SQL_BY_TABLE = {
     "meal_entries": (

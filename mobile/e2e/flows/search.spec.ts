@@ -15,7 +15,10 @@ test('an entry beyond the first page opens and can be logged again', async ({ ph
   }).toPass();
   await nextPage;
 
-  await phone.getButton(/^Log Chicken.* again/).last().click();
+  await phone
+    .getButton(/^Log Chicken.* again/)
+    .last()
+    .click();
   await expect(page.getByRole('img', { name: /Chicken/ })).toBeAttached();
   await rows.last().click();
   await expect(phone.getSheet()).toContainText('Chicken');

@@ -5,7 +5,10 @@ test('the offer of a calorie target', async ({ phone, page }) => {
   const title = page.getByText(t('targetOffer.title', { weeks: 4 })).filter({ visible: true });
   await phone.signIn({ tier: 'promax', hasHistory: true });
   await phone.openTab('Stats');
-  await phone.getButton(new RegExp(`^${t('entries.types.weights')} `)).first().click();
+  await phone
+    .getButton(new RegExp(`^${t('entries.types.weights')} `))
+    .first()
+    .click();
   await title.scrollIntoViewIfNeeded();
   await phone.captureScreen('target-offer-trend');
   await phone.getButton(t('common.back')).click();

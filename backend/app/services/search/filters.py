@@ -1,6 +1,5 @@
 """The SQL condition under which a record matches a search query."""
 
-import re
 from collections.abc import Iterable
 from functools import cache
 
@@ -28,56 +27,52 @@ _fold_name = cache(fold_search_text)
 
 
 def build_match_filters(
-    user: User, profile: Profile | None, patterns: list[str]
+    user: User, profile: Profile | None, words: list[str]
 ) -> dict[Collection, ColumnElement[bool]]:
-    """Return a filter for each collection that `user` tracks. Every pattern must match."""
-    filters = {}
+    """Return a filter for each collection that `user` tracks. Every word must match."""
+    filters: dict[Collection, ColumnElement[bool]] = {}
     if user.tracking.meals:
-        filters[Collection.MEALS] = ~MealEntry.is_draft & _match_text(MealEntry, patterns)
+        filters[Collection.MEALS] = ~MealEntry.is_draft & _match_text(MealEntry, words)
     if user.tracking.workouts:
-        word_filters = (_match_workout(pattern, user.locale) for pattern in patterns)
+        word_filters = (_match_workout(word, user.locale) for word in words)
         filters[Collection.WORKOUTS] = and_(~WorkoutEntry.is_draft, *word_filters)
     if user.tracking.mood:
-        filters[Collection.MOOD_DAYS] = _match_text(MoodDay, patterns)
+        filters[Collection.MOOD_DAYS] = _match_text(MoodDay, words)
     if profile and profile.cycle_tracking:
-        filters[Collection.CYCLE_DAYS] = _match_text(CycleEntry, patterns)
-    if user.tracking.water and _is_type_name(patterns, WATER_NAMES):
+        filters[Collection.CYCLE_DAYS] = _match_text(CycleEntry, words)
+    if user.tracking.water and _is_type_name(words, WATER_NAMES):
         filters[Collection.WATER] = ~WaterEntry.is_draft
-    if user.tracking.weight and _is_type_name(patterns, WEIGHT_NAMES):
+    if user.tracking.weight and _is_type_name(words, WEIGHT_NAMES):
         filters[Collection.WEIGHTS] = ~WeightEntry.is_draft
     return filters
 
 
 def _match_text(
-    model: type[MealEntry | MoodDay | CycleEntry], patterns: list[str]
+    model: type[MealEntry | MoodDay | CycleEntry], words: list[str]
 ) -> ColumnElement[bool]:
-    return and_(*(model.search_text.regexp_match(pattern) for pattern in patterns))
+    return and_(*(model.search_text.contains(word, autoescape=True) for word in words))
 
 
-def _match_workout(pattern: str, locale: Locale) -> ColumnElement[bool]:
-    condition = WorkoutEntry.search_text.regexp_match(pattern)
-    if activity_ids := _list_matching_ids(load_activities(), pattern, locale):
+def _match_workout(word: str, locale: Locale) -> ColumnElement[bool]:
+    condition = WorkoutEntry.search_text.contains(word, autoescape=True)
+    if activity_ids := _list_matching_ids(load_activities(), word, locale):
         condition |= WorkoutEntry.activity_id.in_(activity_ids)
-    if exercise_ids := _list_matching_ids(load_exercises(), pattern, locale):
+    if exercise_ids := _list_matching_ids(load_exercises(), word, locale):
         condition |= _EXERCISE_IDS.has_any(array(exercise_ids))
     return condition
 
 
 def _list_matching_ids(
-    rows: Iterable[Activity | Exercise], pattern: str, locale: Locale
+    rows: Iterable[Activity | Exercise], word: str, locale: Locale
 ) -> list[str]:
     """Match any part of the name in `locale`, but only whole words of other names and aliases."""
-    expression = re.compile(pattern)
-    word_expression = re.compile(rf"\b{pattern}\b")
     return [
         row.id
         for row in rows
-        if expression.search(_fold_name(row.names[locale]))
-        or any(
-            word_expression.search(_fold_name(name)) for name in (*row.names.values(), *row.aliases)
-        )
+        if word in _fold_name(row.names[locale])
+        or any(word in _fold_name(name).split() for name in (*row.names.values(), *row.aliases))
     ]
 
 
-def _is_type_name(patterns: list[str], names: Iterable[str]) -> bool:
-    return any(re.fullmatch(" ".join(patterns), _fold_name(name)) for name in names)
+def _is_type_name(words: list[str], names: Iterable[str]) -> bool:
+    return any(words == [_fold_name(name)] for name in names)

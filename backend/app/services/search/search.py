@@ -6,7 +6,7 @@ from typing import NamedTuple
 from sqlalchemy import ColumnElement, select
 
 from app.domain.billing.tiers import Feature, get_history_window_start
-from app.domain.entries.search_terms import build_word_patterns
+from app.domain.entries.search_terms import list_query_words
 from app.domain.sync.records import Collection
 from app.models.entries import MealEntry
 from app.models.synced import SyncedRecord
@@ -52,10 +52,10 @@ async def search_entries(context: UserContext, query: str, cursor: date | None) 
 
 
 async def _load_filters(context: UserContext, query: str) -> dict[Collection, ColumnElement[bool]]:
-    patterns = build_word_patterns(query)
-    if not patterns:
+    words = list_query_words(query)
+    if not words:
         return {}
-    return build_match_filters(context.user, await find_profile(context), patterns)
+    return build_match_filters(context.user, await find_profile(context), words)
 
 
 def _is_windowed(context: UserContext, collection: Collection) -> bool:
