@@ -5,7 +5,7 @@ export const search = defineMessages({
     title: 'Search',
     placeholder: 'Search your entries',
     startTitle: 'Find what you logged',
-    startMessage: 'Type a name, or a word from one of your notes.',
+    startMessage: 'Type a name or a word from a note.',
     emptyTitle: 'Nothing for “{{query}}”',
     emptyMessage: 'Check the spelling, or try fewer words.',
     lockedTitle: 'Older entries match your search',

@@ -5,7 +5,7 @@ export const targetOffer = defineMessages({
     title: 'From your last {{weeks}} weeks',
     messages: {
       pace: 'You use about <b>{{expenditure}}</b> a day. A target of <b>{{target}}</b> would keep a gentle pace.',
-      step: 'You use about <b>{{expenditure}}</b> a day. A target of <b>{{target}}</b> is a small step toward what suits your goal.',
+      step: 'You use about <b>{{expenditure}}</b> a day. A target of <b>{{target}}</b> is one step toward your goal.',
       maintenance:
         'You use about <b>{{expenditure}}</b> a day. A target of <b>{{target}}</b> would keep your weight steady.',
       minimum:

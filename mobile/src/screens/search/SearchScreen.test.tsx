@@ -47,7 +47,7 @@ test('a match from the server is listed under its date', async () => {
   await typeQuery('curry');
 
   expect(screen.getByRole('heading', { name: 'Mar 5, 2024' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Green curry.*640/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Green curry/ })).toHaveTextContent(/640/);
 });
 
 test('Log again copies a match to today and keeps the rows in place', async () => {
