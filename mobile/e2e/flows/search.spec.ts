@@ -21,7 +21,10 @@ test('a result opens its form', async ({ phone, page }) => {
   await phone.getButton('Search').click();
   await page.getByLabel('Search your entries').fill('bibim');
 
-  await phone.getButton(/Bibimbap.*Lunch/).first().click();
+  await phone
+    .getButton(/Bibimbap.*Lunch/)
+    .first()
+    .click();
 
   await expect(phone.getSheet()).toContainText('Bibimbap');
 });

@@ -62,9 +62,7 @@ def _match_workout(word: str, locale: Locale) -> ColumnElement[bool]:
     return condition
 
 
-def _list_matching_ids(
-    rows: Iterable[Activity | Exercise], word: str, locale: Locale
-) -> list[str]:
+def _list_matching_ids(rows: Iterable[Activity | Exercise], word: str, locale: Locale) -> list[str]:
     """Match any part of the name in `locale`, but only whole words of other names and aliases."""
     return [
         row.id
