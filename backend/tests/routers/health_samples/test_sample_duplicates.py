@@ -157,3 +157,14 @@ async def test_entries_restored_from_an_export_are_not_imported_again(client, cr
     await post_samples(new_client, **SAMPLES)
 
     assert await list_values(new_client, "workouts", "source") == ["apple_health"]
+
+
+async def test_entry_from_a_history_file_replaces_the_imported_one(client, create_client):
+    source_client = await create_client()
+    await source_client.put_entry("workouts")
+    await post_samples(client, **SAMPLES)
+    await import_file(client, await source_client.get_json("/account/export"))
+
+    await post_samples(client, **SAMPLES)
+
+    assert await list_values(client, "workouts", "source") == ["form"]

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from app.domain.limits import MAX_HEALTH_SAMPLES
@@ -174,3 +176,21 @@ async def test_export_names_the_source(client):
     [row] = (await client.get_json("/account/export"))["tables"]["weightEntries"]
 
     assert row["source"] == "apple_health"
+
+
+async def test_two_accounts_import_the_same_sample_separately(client, create_client):
+    other_client = await create_client()
+    await import_weight(client)
+
+    await post_samples(other_client, weights=[build_weight()])
+
+    assert await list_values(other_client, "weights", "kg") == [70.2]
+
+
+async def test_simultaneous_reads_by_two_devices_add_one_entry(client):
+    await asyncio.gather(
+        post_samples(client, PHONE_A, workouts=[build_run()]),
+        post_samples(client, PHONE_B, workouts=[build_run("copy")]),
+    )
+
+    assert await list_values(client, "workouts", "durationMin") == [30]

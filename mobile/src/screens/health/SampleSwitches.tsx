@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { useHealthProviderName, useSampleStatuses } from '@/components/health/useHealthConnection';
@@ -28,7 +29,7 @@ export function SampleSwitches() {
           <SampleSwitch key={type} type={type} />
         ))}
       </Section>
-      <Text variant="caption" tone="textMuted" style={{ marginHorizontal: spacing.xs }}>
+      <Text variant="caption" tone="textMuted" align="center">
         {t('healthSamples.explanation')}
       </Text>
     </Column>
@@ -44,6 +45,7 @@ function SampleSwitch({ type }: { type: SampleType }) {
   const status = useSampleStatuses()[type];
   const appearance = RECORD_APPEARANCES[type];
   const isFailed = status === 'failed';
+  const hasNotice = isFailed || status === 'denied' || status === 'noData';
 
   function enableType(): Promise<void> {
     return sampleImport
@@ -52,7 +54,7 @@ function SampleSwitch({ type }: { type: SampleType }) {
   }
 
   return (
-    <>
+    <Column gap="xs" style={hasNotice && styles.withNotice}>
       <SwitchRow
         icon={appearance.icon}
         area={appearance.area}
@@ -66,7 +68,7 @@ function SampleSwitch({ type }: { type: SampleType }) {
         value={status !== 'off'}
         onChange={(isOn) => (isOn ? enableType() : reportOutcome(sampleImport.disableType(type)))}
       />
-      {(isFailed || status === 'denied' || status === 'noData') && (
+      {hasNotice && (
         <Notice
           icon="alert-circle-outline"
           area={appearance.area}
@@ -81,6 +83,10 @@ function SampleSwitch({ type }: { type: SampleType }) {
           />
         </Notice>
       )}
-    </>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  withNotice: { marginBottom: spacing.sm },
+});
