@@ -22,7 +22,7 @@ test('health connection @main', async ({ phone, page }) => {
   await phone.captureScreen('health-disconnect-dialog');
 });
 
-test('weights and workouts from the health app', async ({ phone, page }) => {
+test('weights and workouts from the health app @main', async ({ phone, page }) => {
   const { t } = phone;
   const weightSwitch = page.getByRole('switch', { name: t('healthSamples.names.weights') });
   const workoutSwitch = page.getByRole('switch', { name: t('healthSamples.names.workouts') });
@@ -53,7 +53,7 @@ test('weights and workouts from the health app', async ({ phone, page }) => {
   for (const index of [0, 1]) {
     await page.getByText(source).nth(index).click();
     await phone.captureScreen(`health-samples-form-${index + 1}`);
-    await phone.getButton(t('common.save')).click();
+    await phone.getButton(new RegExp(`^${t('common.save')}`)).click();
   }
 
   await phone.getTile(t('health.providers.appleHealth')).first().click();
