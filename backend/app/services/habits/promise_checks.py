@@ -29,6 +29,7 @@ from app.services.habits.promise_streaks import (
 from app.services.habits.promises import list_schedules
 from app.services.sync.records import (
     delete_record,
+    find_record,
     get_record,
     save_record,
 )
@@ -46,7 +47,10 @@ async def save_promise_check(
 
     await lock_user(context.session, context.user.id)
     promise = await get_record(context, DailyPromise, write.promise_id)
-    _reject_late_check(context, promise, write)
+    if write.done_at:
+        _reject_late_check(context, promise, write.date, write.done_at)
+    elif write.is_rest:
+        await _reject_late_rest_day(context, record_id, write)
     stored_checks = await load_checks_around(context, promise.id, write.date)
     history = build_history(context, list_schedules(context, promise), stored_checks.values())
     streak = 0
@@ -89,18 +93,25 @@ def has_active_mission(context: UserContext, promise: DailyPromise) -> bool:
 
 
 def _reject_late_check(
-    context: UserContext, promise: DailyPromise, write: PromiseCheckWrite
+    context: UserContext, promise: DailyPromise, day: date, done_at: datetime
 ) -> None:
-    """`done_at` counts, not the arrival, so an offline check still syncs.
-
-    A rest day has no such instant: `updated_at` is renewed when a replaced version is restored.
-    """
-    if not write.done_at:
-        return
-    checked_at = get_local_datetime(write.done_at, context.user.timezone)
-    if is_backfill_expired(write.date, checked_at):
-        message = f"date {write.date} is more than {BACKFILL_DAY_COUNT} days before the check."
+    """`done_at` counts, not the arrival, so an offline check still syncs."""
+    checked_at = get_local_datetime(done_at, context.user.timezone)
+    if is_backfill_expired(day, checked_at):
+        message = f"date {day} is more than {BACKFILL_DAY_COUNT} days before the check."
         raise AppError(ErrorCode.BACKFILL_EXPIRED, message)
-    if has_active_mission(context, promise) and is_mission_expired(write.date, checked_at):
-        message = f"doneAt is after date {write.date}, and the promise has a mission."
+    if has_active_mission(context, promise) and is_mission_expired(day, checked_at):
+        message = f"doneAt is after date {day}, and the promise has a mission."
         raise AppError(ErrorCode.MISSION_EXPIRED, message)
+
+
+async def _reject_late_rest_day(
+    context: UserContext, record_id: UUID, write: PromiseCheckWrite
+) -> None:
+    """A date with a stored check is exempt, because a restored version has a new `updated_at`."""
+    is_expired = is_backfill_expired(
+        write.date, get_local_datetime(write.updated_at, context.user.timezone)
+    )
+    if is_expired and await find_record(context, PromiseCheck, record_id) is None:
+        message = f"date {write.date} is more than {BACKFILL_DAY_COUNT} days before updatedAt."
+        raise AppError(ErrorCode.BACKFILL_EXPIRED, message)

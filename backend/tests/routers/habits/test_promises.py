@@ -274,6 +274,31 @@ async def test_backfilled_rest_day_joins_two_streaks(client, promise_id):
     assert (await get_streaks_by_date(client))["2027-01-10"] == 2
 
 
+async def test_rest_days_alone_make_no_streak(client, promise_id):
+    for day in ("2027-01-08", "2027-01-09", "2027-01-10"):
+        await put_check(client, promise_id, day, doneAt=None, isRest=True)
+
+    assert set((await get_streaks_by_date(client)).values()) == {0}
+
+
+@pytest.mark.parametrize(
+    ("day", "expected_code"), [("2027-01-03", None), ("2027-01-02", "backfill_expired")]
+)
+async def test_rest_day_reaches_seven_days_back(client, promise_id, day, expected_code):
+    response = await put_check(client, promise_id, day, doneAt=None, isRest=True)
+
+    assert response.json().get("code") == expected_code
+
+
+async def test_replaced_rest_day_is_restored_after_seven_days(client, promise_id, clock):
+    await put_check(client, promise_id, "2027-01-10")
+    clock.advance_time(days=8)
+
+    response = await put_check(client, promise_id, "2027-01-10", doneAt=None, isRest=True)
+
+    assert response.json()["isRest"] is True
+
+
 async def test_done_check_is_not_a_rest_day(client, promise_id):
     response = await put_check(client, promise_id, "2027-01-10", isRest=True)
 
