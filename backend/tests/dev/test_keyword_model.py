@@ -108,6 +108,26 @@ def test_suggested_question_is_a_query_in_its_language(language, chip, metric):
     assert (answer.language, answer.operations[0].metric) == (language, metric)
 
 
+@pytest.mark.parametrize("text", ["Slept 7 hours", "Dormí 7 horas", "7시간 잤어", "7時間寝た"])
+def test_suggested_sleep_message_logs_its_hours(text):
+    assert send_text(text).operations[0].hours == 7
+
+
+@pytest.mark.parametrize(
+    "text", ["Feeling good today", "Hoy me siento bien", "오늘 기분 좋아", "今日は気分がいい"]
+)
+def test_suggested_mood_message_logs_its_mood(text):
+    assert send_text(text).operations[0].feeling == "good"
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["My period started today", "Hoy empezó mi regla", "오늘 생리 시작했어", "今日生理が始まった"],
+)
+def test_suggested_cycle_message_logs_a_period_day(text):
+    assert send_text(text).operations[0].action == "period"
+
+
 @pytest.mark.parametrize("language", Locale)
 def test_ideas_cite_the_remaining_energy(language):
     [text] = load_table("phrases")["ask_ideas"][language]

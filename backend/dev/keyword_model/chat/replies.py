@@ -11,7 +11,7 @@ from dev.keyword_model.parsing.message import ParsedMessage
 
 SUGGESTION_COUNT = 2
 PHRASES_BY_MOOD = {Mood.PLANNED: "plan", Mood.OTHER_PERSON: "negation", Mood.NEGATED: "negation"}
-SMALL_TALK_CUES = ("low_mood", "sleep", "fast", "greeting", "thanks")
+SMALL_TALK_CUES = ("low_mood", "fast", "greeting", "thanks")
 
 
 def comment_on_entries(entries: list[Operation], phrases: Phrasebook) -> str:
