@@ -22,16 +22,18 @@ class DayStartChange:
     hour: int
 
 
-def get_day_start_hour(instant: datetime, changes: Sequence[DayStartChange]) -> int:
-    """`changes` are oldest first. Before the first one, the hour is 0."""
-    return next((change.hour for change in reversed(changes) if change.since <= instant), 0)
-
-
 def get_diary_date(instant: datetime, timezone: str, changes: Sequence[DayStartChange]) -> date:
-    """Use the hour that was effective at `instant`, so that no later change alters the result."""
+    """Use the hour that was effective at `instant`, so that no later change alters the result.
+
+    `changes` are oldest first. A change never reopens a date that had ended when it was made.
+    """
     local_time = get_local_datetime(instant, timezone)
-    is_before_day_start = local_time.hour < get_day_start_hour(instant, changes)
-    return local_time.date() - ONE_DAY if is_before_day_start else local_time.date()
+    past_changes = [change for change in changes if change.since <= instant]
+    if not past_changes or local_time.hour >= past_changes[-1].hour:
+        return local_time.date()
+    *earlier_changes, change = past_changes
+    had_date_started = get_diary_date(change.since, timezone, earlier_changes) == local_time.date()
+    return local_time.date() if had_date_started else local_time.date() - ONE_DAY
 
 
 def resolve_diary_time(

@@ -122,3 +122,14 @@ async def test_export_has_the_day_start_and_the_cycle_settings(client):
     assert user["dayStartHistory"][0]["hour"] == 4
     assert user["periodReminder"]
     assert user["fertileWindowHidden"]
+
+
+async def test_change_after_midnight_keeps_the_entries_of_that_night_together(client, clock):
+    clock.set_time("2027-01-11T00:30:00Z")
+    earlier_meal = await client.put_entry("meals")
+    clock.set_time("2027-01-11T01:00:00Z")
+    await set_day_start(client, 4)
+
+    later_meal = await client.put_entry("meals")
+
+    assert later_meal.json()["localDate"] == earlier_meal.json()["localDate"]

@@ -10,15 +10,21 @@ export type DiaryZone = Pick<Account, 'timezone' | 'dayStartChanges'>;
 
 /**
  * Returns the date that `instant` counts toward. It uses the day start that was effective at
- * `instant`, so no later change alters the result. See contract/diary-dates.json.
+ * `instant`, so no later change alters the result. A change never reopens a date that had ended
+ * when it was made. See contract/diary-dates.json.
  */
 export function getDiaryDate(instant: Date | string, zone: DiaryZone): LocalDate {
-  const zonedTime = toZonedDate(instant, zone.timezone);
-  const change = zone.dayStartChanges
-    .filter(({ since }) => Date.parse(since) <= zonedTime.getTime())
-    .at(-1);
-  const calendarDate = getLocalDate(instant, zone.timezone);
-  return change && zonedTime.getHours() < change.hour ? shiftDate(calendarDate, -1) : calendarDate;
+  const { timezone, dayStartChanges } = zone;
+  const zonedTime = toZonedDate(instant, timezone);
+  const calendarDate = getLocalDate(instant, timezone);
+  const pastChanges = dayStartChanges.filter(
+    ({ since }) => Date.parse(since) <= zonedTime.getTime(),
+  );
+  const change = pastChanges.at(-1);
+  if (!change || zonedTime.getHours() >= change.hour) return calendarDate;
+  const earlierZone = { timezone, dayStartChanges: pastChanges.slice(0, -1) };
+  const hadDateStarted = getDiaryDate(change.since, earlierZone) === calendarDate;
+  return hadDateStarted ? calendarDate : shiftDate(calendarDate, -1);
 }
 
 /**

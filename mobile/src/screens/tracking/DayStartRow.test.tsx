@@ -29,3 +29,14 @@ test('a choice made offline shows at once', async () => {
 
   expect(screen.getByText(/^4:00/)).toBeOnTheScreen();
 });
+
+test('after midnight, a later hour is said to apply from the next night', async () => {
+  jest.setSystemTime(new Date('2027-01-11T01:00:00Z'));
+  await openSettings(new InMemoryApi(buildAccount({ timezone: 'UTC' })));
+  await pressControl(/What I track/);
+  await pressControl(/My day starts at/);
+
+  await pressControl(/^4:00/, 'radio');
+
+  expect(screen.getByText(/From the next night on/)).toBeOnTheScreen();
+});
