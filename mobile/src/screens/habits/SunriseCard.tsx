@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { WeekdayCard } from '@/components/ui/WeekdayCard';
 import type { LocalDate } from '@/domain/dates';
 import { getKeptRatio, type HabitDay } from '@/domain/promises/habitDays';
 import { capitalizeText } from '@/domain/text';
@@ -54,7 +54,7 @@ export function SunriseCard({ habits, day, onSelect }: SunriseCardProps) {
   }
 
   return (
-    <Card style={styles.card}>
+    <WeekdayCard style={styles.card}>
       <Column style={styles.scene}>
         <SunriseScene progress={progress} treeCount={habits.keptDayCount} />
         <Column accessible aria-live="polite" gap="xxs" style={styles.text}>
@@ -68,7 +68,7 @@ export function SunriseCard({ habits, day, onSelect }: SunriseCardProps) {
         selectedDate={day.date}
         onSelect={onSelect}
       />
-    </Card>
+    </WeekdayCard>
   );
 }
 

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { WeekdayCard } from '@/components/ui/WeekdayCard';
 import { UpgradeNotice } from '@/components/upgrade/UpgradePrompts';
 import { shiftDate, type LocalDate } from '@/domain/dates';
 import { getDayStatus } from '@/domain/promises/checks';
@@ -43,7 +43,7 @@ export function MonthCard({ today, selectedDate, onSelect, ...tracked }: MonthCa
 
   return (
     <>
-      <Card>
+      <WeekdayCard>
         <Row>
           <Column grow aria-live="polite">
             <Text variant="heading" role="heading">
@@ -79,7 +79,7 @@ export function MonthCard({ today, selectedDate, onSelect, ...tracked }: MonthCa
           selectedDate={selectedDate}
           onSelect={onSelect}
         />
-      </Card>
+      </WeekdayCard>
       {isLocked && (
         <UpgradeNotice
           area="goal"

@@ -102,7 +102,7 @@ function DayCell({ date, status, isSelected, onPress }: DayCellProps) {
 }
 
 const styles = StyleSheet.create({
-  grid: { marginHorizontal: -spacing.sm },
+  grid: { marginHorizontal: -spacing.md },
   slot: { width: '14.28%', minWidth: 0 },
   outline: {
     padding: sizes.border,

@@ -1,9 +1,9 @@
 import { daysInWeek } from 'date-fns/constants';
 import { useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Calendar, type CalendarProps } from 'react-native-calendars';
 
-import { Card } from '@/components/ui/Card';
+import { WeekdayCard } from '@/components/ui/WeekdayCard';
 import type { CyclePrediction } from '@/domain/cycle/cycle';
 import { useAccount } from '@/hooks/useAccount';
 import { useCalendarDate } from '@/hooks/useClock';
@@ -19,9 +19,6 @@ const CALENDAR_THEME: CalendarProps['theme'] = {
   weekVerticalMargin: 0,
 };
 
-/** In a narrower window, seven 44-point cells fit only without the screen's side padding. */
-const MIN_INSET_WINDOW_WIDTH = 350;
-
 const NoHeader = () => null;
 
 export function CycleCalendar({ prediction }: { prediction: CyclePrediction | null }) {
@@ -30,7 +27,6 @@ export function CycleCalendar({ prediction }: { prediction: CyclePrediction | nu
   const moodDays = useRecords('moodDays');
   const firstWeekday = useAccount((account) => account.firstWeekday);
   const [pickedMonth, setPickedMonth] = useState<string | null>(null);
-  const isNarrow = useWindowDimensions().width < MIN_INSET_WINDOW_WIDTH;
   const month = pickedMonth ?? today;
   const cellData = useMemo(
     () => ({
@@ -43,7 +39,7 @@ export function CycleCalendar({ prediction }: { prediction: CyclePrediction | nu
     [today, firstWeekday, prediction, days, moodDays],
   );
   return (
-    <Card style={[styles.card, isNarrow && styles.fullWidthCard]}>
+    <WeekdayCard style={styles.card}>
       <MonthHeader month={month} firstWeekday={firstWeekday} onChange={setPickedMonth} />
       <DayCellContext value={cellData}>
         {/* Each month mounts anew, because the library announces its own month changes in English. */}
@@ -59,17 +55,11 @@ export function CycleCalendar({ prediction }: { prediction: CyclePrediction | nu
         />
       </DayCellContext>
       {prediction && <Legend hasFertileWindow={prediction.ovulation !== undefined} />}
-    </Card>
+    </WeekdayCard>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
-  fullWidthCard: {
-    marginHorizontal: -spacing.lg,
-    borderRadius: 0,
-    borderLeftWidth: 0,
-    borderRightWidth: 0,
-  },
   calendar: { paddingLeft: 0, paddingRight: 0 },
 });
