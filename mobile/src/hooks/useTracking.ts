@@ -1,6 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
 
-import { removeCalorieSentences } from '@/domain/profile/calorieText';
+import { redactText } from '@/domain/profile/redactText';
 import { getTracking, type Tracking } from '@/domain/profile/tracking';
 
 import { useAccount } from './useAccount';
@@ -10,8 +10,8 @@ export function useTracking(): Tracking {
   return useAccount(useShallow(getTracking));
 }
 
-/** Returns a function that removes calorie figures from text written before they were hidden. */
+/** Returns a function that removes figures from text written before they were hidden. */
 export function useRedactText(): (text: string) => string {
-  const { calories } = useTracking();
-  return (text) => (calories ? text : removeCalorieSentences(text));
+  const tracking = useTracking();
+  return (text) => redactText(text, tracking);
 }

@@ -14,6 +14,7 @@ import { listDates } from '@/domain/stats/periods';
 import { computeDayMetrics } from '@/domain/stats/statsDays';
 import { useToday } from '@/hooks/useClock';
 import { useRecords, useStatsRecords } from '@/hooks/useRecords';
+import { useTracking } from '@/hooks/useTracking';
 import { closeAllSheets } from '@/stores/overlays';
 import { radius, sizes, spacing } from '@/theme/tokens';
 
@@ -22,22 +23,29 @@ import { useMoodCellStyle } from './useMoodCellStyle';
 const DAY_COUNT = 4 * daysInWeek;
 const CELL_HEIGHT = 22;
 
-/** The four weeks that end today. `hasStatsLink` is false while leaving would lose input. */
-export function RecentMoods({ hasStatsLink }: { hasStatsLink: boolean }) {
+interface RecentMoodsProps {
+  /** False while leaving would lose input. */
+  hasStatsLink: boolean;
+  isHiddenIfEmpty?: boolean;
+}
+
+/** The four weeks that end today. */
+export function RecentMoods({ hasStatsLink, isHiddenIfEmpty }: RecentMoodsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getCellStyle = useMoodCellStyle();
   const today = useToday();
   const moodDays = useRecords('moodDays');
   const records = useStatsRecords();
+  const tracking = useTracking();
   const { moods, insight } = useMemo(() => {
     const dates = listDates({ start: shiftDate(today, 1 - DAY_COUNT), end: today });
     const days = dates.map((date) => ({ date, ...computeDayMetrics(records, date) }));
     return {
       moods: dates.map((date) => moodDays.find((day) => day.date === date)?.mood),
-      insight: findMoodInsight(days, moodDays),
+      insight: findMoodInsight(days, moodDays, tracking),
     };
-  }, [today, moodDays, records]);
+  }, [today, moodDays, records, tracking]);
   const moodCount = moods.filter(Boolean).length;
   const summary = t('mood.recentSummary', { logged: moodCount, total: DAY_COUNT });
 
@@ -46,6 +54,7 @@ export function RecentMoods({ hasStatsLink }: { hasStatsLink: boolean }) {
     navigation.navigate('Tabs', { screen: 'Stats', params: { period: 'month', date: today } });
   }
 
+  if (isHiddenIfEmpty && moodCount === 0) return null;
   return (
     <Card style={styles.card}>
       <Row justify="space-between" wrap style={styles.header}>

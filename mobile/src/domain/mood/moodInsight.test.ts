@@ -14,7 +14,7 @@ interface DayGroup {
   sleepMin?: number;
 }
 
-function findInsight(...groups: DayGroup[]) {
+function buildDays(groups: DayGroup[]) {
   const days = groups
     .flatMap((group) => Array.from({ length: group.dayCount }, () => group))
     .map((day, index) => ({
@@ -24,7 +24,12 @@ function findInsight(...groups: DayGroup[]) {
       date: shiftDate(TODAY, -index),
     }));
   const moodDays = days.map(({ date, mood }) => buildMoodDay(USER_ID, { date, mood }));
-  return findMoodInsight(days, moodDays);
+  return { days, moodDays };
+}
+
+function findInsight(...groups: DayGroup[]) {
+  const { days, moodDays } = buildDays(groups);
+  return findMoodInsight(days, moodDays, { workouts: true, sleep: true });
 }
 
 test('five days on each side give an insight', () => {
@@ -64,4 +69,13 @@ test('a day without a sleep value is not a short night', () => {
   );
 
   expect(insight).toBeUndefined();
+});
+
+test('a hidden topic gives no insight', () => {
+  const { days, moodDays } = buildDays([
+    { dayCount: 5, mood: 'good', workoutMin: 30 },
+    { dayCount: 5, mood: 'okay' },
+  ]);
+
+  expect(findMoodInsight(days, moodDays, { workouts: false, sleep: true })).toBeUndefined();
 });

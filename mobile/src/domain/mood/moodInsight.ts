@@ -1,5 +1,6 @@
 import { MOODS, type MoodDay } from './mood';
 import { sumBy } from '../numbers';
+import type { Tracking } from '../profile/tracking';
 import type { StatsDay } from '../stats/statsDays';
 
 const MIN_DAYS_PER_SIDE = 5;
@@ -16,12 +17,12 @@ export interface MoodInsight {
   dayCount: number;
 }
 
-const OPPOSITE_SIDES: [Side, Side][] = [
-  ['workout', 'noWorkout'],
-  ['noWorkout', 'workout'],
-  ['longSleep', 'shortSleep'],
-  ['shortSleep', 'longSleep'],
-];
+const COMPARISONS = [
+  { topic: 'workouts', side: 'workout', oppositeSide: 'noWorkout' },
+  { topic: 'workouts', side: 'noWorkout', oppositeSide: 'workout' },
+  { topic: 'sleep', side: 'longSleep', oppositeSide: 'shortSleep' },
+  { topic: 'sleep', side: 'shortSleep', oppositeSide: 'longSleep' },
+] as const;
 
 const SIDE_FILTERS: Record<Side, (day: DayFactors) => boolean> = {
   workout: ({ workoutMin }) => workoutMin !== null,
@@ -34,6 +35,7 @@ const SIDE_FILTERS: Record<Side, (day: DayFactors) => boolean> = {
 export function findMoodInsight(
   days: readonly DayFactors[],
   moodDays: readonly MoodDay[],
+  tracking: Pick<Tracking, 'workouts' | 'sleep'>,
 ): MoodInsight | undefined {
   const moodsByDate = new Map(moodDays.map(({ date, mood }) => [date, mood]));
 
@@ -44,7 +46,8 @@ export function findMoodInsight(
     });
   }
 
-  const comparisons = OPPOSITE_SIDES.flatMap(([side, oppositeSide]) => {
+  const comparisons = COMPARISONS.flatMap(({ topic, side, oppositeSide }) => {
+    if (!tracking[topic]) return [];
     const scores = listScores(side);
     const oppositeScores = listScores(oppositeSide);
     if (Math.min(scores.length, oppositeScores.length) < MIN_DAYS_PER_SIDE) return [];

@@ -10,9 +10,13 @@ export function mentionsCalories(text: string): boolean {
 }
 
 export function removeCalorieSentences(text: string): string {
+  return removeSentences(text, CALORIE_TERM);
+}
+
+export function removeSentences(text: string, pattern: RegExp): string {
   return text
     .split(SENTENCE_BOUNDARY)
-    .filter((sentence) => !mentionsCalories(sentence))
+    .filter((sentence) => !pattern.test(sentence))
     .join('')
     .trim();
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
-import { buildAccount, PRO_MAX_ENTITLEMENT } from '@test/builders';
+import { buildAccount, buildReport, PRO_MAX_ENTITLEMENT } from '@test/builders';
 import { pressControl, renderApp } from '@test/renderApp';
 
 test.each([/^Coaching/, /^Recommendations/])(
@@ -22,4 +22,19 @@ test('on Pro Max, coaching has no lock', async () => {
   await pressControl('Profile', 'tab');
 
   expect(screen.queryByRole('button', { name: /^Coaching/ })).not.toBeOnTheScreen();
+});
+
+test.each([
+  ['Profile', []],
+  ['Letters', [/^Letters/]],
+])('without calorie numbers, the latest letter has none in %s', async (_, controlNames) => {
+  const account = buildAccount({ entitlement: PRO_MAX_ENTITLEMENT, calorieTracking: false });
+  const api = new InMemoryApi(account);
+  api.storeRecord('reports', buildReport({ body: 'A calm day. Meals came to 1,695 kcal.' }));
+  await renderApp(api);
+
+  await pressControl('Profile', 'tab');
+  for (const name of controlNames) await pressControl(name);
+
+  expect(screen.getByText('A calm day.')).toBeOnTheScreen();
 });

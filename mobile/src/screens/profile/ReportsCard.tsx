@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { REPORT_APPEARANCE } from '@/components/reports/reportAppearance';
+import { useReportExcerpt } from '@/components/reports/useReportExcerpt';
 import { useReports } from '@/components/reports/useReports';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -11,13 +12,13 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { ProMaxAccessory } from '@/components/upgrade/ProMaxBadge';
-import { collapseWhitespace } from '@/domain/text';
 import { useHasFeature } from '@/hooks/useFeature';
 import { spacing } from '@/theme/tokens';
 
 /** The first lines of the latest report. A press opens the list. */
 export function ReportsCard() {
   const { t } = useTranslation();
+  const getExcerpt = useReportExcerpt();
   const navigation = useNavigation();
   const [latestReport] = useReports();
   const isLocked = !useHasFeature('reports') && !latestReport;
@@ -35,7 +36,7 @@ export function ReportsCard() {
           {!isLocked && !isUnread && <Icon name="chevron-right" tone="textMuted" />}
         </Row>
         <Text variant="letter" numberOfLines={3}>
-          {latestReport ? collapseWhitespace(latestReport.body) : t('reports.summary')}
+          {latestReport ? getExcerpt(latestReport) : t('reports.summary')}
         </Text>
       </Card>
     </Touchable>

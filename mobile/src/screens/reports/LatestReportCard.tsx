@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Report } from '@/api/types';
+import { useReportExcerpt } from '@/components/reports/useReportExcerpt';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Logo } from '@/components/ui/Logo';
@@ -10,7 +11,6 @@ import { Overline } from '@/components/ui/Overline';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { collapseWhitespace } from '@/domain/text';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme/tokens';
@@ -19,6 +19,7 @@ import { useGreeting } from './useGreeting';
 
 export function LatestReportCard({ report }: { report: Report }) {
   const { t } = useTranslation();
+  const getExcerpt = useReportExcerpt();
   const { formatRelativeDate } = useFormat();
   const navigation = useNavigation();
   const today = useToday();
@@ -35,7 +36,7 @@ export function LatestReportCard({ report }: { report: Report }) {
         </Row>
         <Text variant="subtitle">{greeting}</Text>
         <Text variant="letter" numberOfLines={3}>
-          {collapseWhitespace(report.body)}
+          {getExcerpt(report)}
         </Text>
       </Card>
     </Touchable>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Report } from '@/api/types';
+import { useReportExcerpt } from '@/components/reports/useReportExcerpt';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -10,9 +11,8 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { toCalendarDate } from '@/domain/dates';
-import { capitalizeText, collapseWhitespace } from '@/domain/text';
+import { capitalizeText } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
-import { useRedactText } from '@/hooks/useTracking';
 import { radius, sizes, spacing } from '@/theme/tokens';
 
 import { useReportFigures } from './useReportFigures';
@@ -22,7 +22,7 @@ const SHORT_WEEKDAY = { weekday: 'short' } as const;
 /** The date, first lines and metrics of a report. A press opens it. */
 export function ReportPreview({ report }: { report: Report }) {
   const { t } = useTranslation();
-  const redactText = useRedactText();
+  const getExcerpt = useReportExcerpt();
   const { formatDate } = useFormat();
   const navigation = useNavigation();
   const figures = useReportFigures(report.figures);
@@ -38,7 +38,7 @@ export function ReportPreview({ report }: { report: Report }) {
             <Text variant="subtitle">{toCalendarDate(report.date).getDate()}</Text>
           </Column>
           <Column grow gap="sm">
-            <Text numberOfLines={2}>{collapseWhitespace(redactText(report.body))}</Text>
+            <Text numberOfLines={2}>{getExcerpt(report)}</Text>
             <Row wrap style={styles.figures}>
               {isUnread && <Badge area="profile" label={t('reports.unread')} />}
               {figures.map(({ area, icon, label, value, unit }) => (

@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { REPORT_APPEARANCE } from '@/components/reports/reportAppearance';
+import { useReportExcerpt } from '@/components/reports/useReportExcerpt';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecord } from '@/hooks/useRecords';
-import { useRedactText } from '@/hooks/useTracking';
 import { spacing } from '@/theme/tokens';
 
 import { CardOriginContext } from './CardOriginContext';
@@ -21,7 +21,7 @@ import { CardFrame } from './frame/CardFrame';
 /** The first lines of a report. It has a compact form only after it has been read. */
 export function ReportCard({ card }: { card: Schemas['ReportCard'] }) {
   const { t } = useTranslation();
-  const redactText = useRedactText();
+  const getExcerpt = useReportExcerpt();
   const { formatRelativeDate, formatTime } = useFormat();
   const navigation = useNavigation();
   const today = useToday();
@@ -49,7 +49,7 @@ export function ReportCard({ card }: { card: Schemas['ReportCard'] }) {
         <Column gap="sm" style={styles.content}>
           <CardCaption icon={icon} area={area} title={title} detail={detail} />
           <Text variant="letter" numberOfLines={2}>
-            {redactText(report.body).replace(/\s+/g, ' ')}
+            {getExcerpt(report)}
           </Text>
           <Text weight="semibold" tone={area}>
             {t('cards.report.read')}

@@ -47,13 +47,8 @@ export function MoodCard({ stats }: { stats: Stats }) {
 
   const usualMood = findMostFrequentMood(moodDays);
   const symptomCounts = countSymptoms(moodDays);
-  const trackedDays = days.map((day) => ({
-    ...day,
-    workoutMin: tracking.workouts ? day.workoutMin : null,
-    sleepMin: tracking.sleep ? day.sleepMin : null,
-  }));
   // After a failure, older days lack their workouts and sleep.
-  const insight = stats.failure ? undefined : findMoodInsight(trackedDays, moodDays);
+  const insight = stats.failure ? undefined : findMoodInsight(days, moodDays, tracking);
   return (
     <Card role="group" aria-label={title}>
       <Column gap="xs">
