@@ -23,6 +23,17 @@ export const PRO_MAX_ENTITLEMENT: Account['entitlement'] = {
 };
 
 /** An onboarded, consenting Basic account. */
+/** Leaves sleep, mood and the cycle on. */
+export const WELLBEING_SETTINGS: Partial<Account> = {
+  mealTracking: false,
+  calorieTracking: false,
+  weightTracking: false,
+  workoutTracking: false,
+  waterTracking: false,
+  stepTracking: false,
+  fastingTracking: false,
+};
+
 export function buildAccount(overrides: Partial<Account> = {}): Account {
   return {
     id: randomUUID(),
@@ -82,6 +93,7 @@ export function buildProfile(
     activityLevel: 'light',
     preferences: [],
     cycleTracking: false,
+    cycleHidden: false,
     cyclePredictionsPaused: false,
     fastingPlan: '16:8',
     fastingStartTime: null,

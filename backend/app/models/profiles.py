@@ -22,6 +22,8 @@ class Profile(UserOwnedRow):
     activity_level: Mapped[ActivityLevel | None]
     preferences: Mapped[list[str]]
     cycle_tracking: Mapped[bool] = mapped_column(default=False)
+    cycle_hidden: Mapped[bool] = mapped_column(default=False, server_default="false")
+    """While this and `cycle_tracking` are false, the app offers the cycle's form."""
     cycle_predictions_paused: Mapped[bool] = mapped_column(default=False)
     fasting_plan: Mapped[FastPlan] = mapped_column(default=FastPlan.HOURS_16)
     fasting_start_time: Mapped[str | None]

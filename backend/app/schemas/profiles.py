@@ -74,6 +74,7 @@ class ProfileRead(Schema):
     activity_level: ActivityLevel | None
     preferences: list[Preference]
     cycle_tracking: bool
+    cycle_hidden: bool
     cycle_predictions_paused: bool
     fasting_plan: FastPlan
     fasting_start_time: str | None
@@ -90,6 +91,7 @@ class ProfilePatch(Patch):
     activity_level: ActivityLevel = OMITTED
     preferences: Preferences = OMITTED
     cycle_tracking: bool = OMITTED
+    cycle_hidden: bool = OMITTED
     cycle_predictions_paused: bool = OMITTED
     fasting_plan: FastPlan = OMITTED
     fasting_start_time: WallTime | None = OMITTED

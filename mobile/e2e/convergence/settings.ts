@@ -37,6 +37,7 @@ export const PROFILE_CHOICES: Choices<Schemas['ProfilePatch']> = {
   activityLevel: ['light', 'moderate'],
   preferences: [[], ['track_cycle']],
   cycleTracking: [true, false],
+  cycleHidden: [true, false],
   cyclePredictionsPaused: [true, false],
   fastingPlan: ['16:8', '18:6'],
   fastingStartTime: ['19:00', '20:00', null],

@@ -48,7 +48,7 @@ test('two weeks of sleep, mood and cycle show no calorie, weight or empty chart'
     const sleepHours = 6 + (day % 3);
     await phone.sendMessage(`Slept ${sleepHours} hours`);
     await phone.sendMessage('Feeling good today');
-    const summary = new RegExp(`^${sleepHours}\\sh Sleep Good Mood Day ${day} Cycle$`);
+    const summary = new RegExp(`^${sleepHours}\\sh sleep Good mood Day ${day} cycle$`);
     await expect(phone.getButton(summary)).toBeVisible();
     await expectNoHiddenTerm(phone);
     if (INSPECTED_DAYS.includes(day)) await inspectScreens(phone);

@@ -28,7 +28,7 @@ test('the states of a prediction', async ({ phone, page }) => {
   await logPeriods(api, []);
   await phone.openTab('Habits');
   await phone.getTile(t('entries.types.cycleDays')).click();
-  await readData(api.PATCH('/profile', { body: { cycleTracking: false } }));
+  await readData(api.PATCH('/profile', { body: { cycleTracking: false, cycleHidden: true } }));
   await phone.getButton(t('cycle.off.action')).waitFor();
   await phone.captureScreen('cycle-off');
 

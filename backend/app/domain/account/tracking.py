@@ -8,7 +8,7 @@ from app.domain.account.calorie_text import remove_calorie_sentences
 
 @dataclass(frozen=True)
 class Tracking:
-    """Whether each topic is shown. The cycle's switch is the profile's `cycle_tracking`."""
+    """Whether each topic is shown. The cycle's switch is in the profile."""
 
     meals: bool = True
     calories: bool = True

@@ -2,7 +2,7 @@
 
 from uuid import uuid4
 
-from app.domain.account.tracking import TRACKING_BY_PRESET, Tracking
+from app.domain.account.tracking import TRACKING_BY_PRESET, Tracking, TrackingPreset
 from app.domain.chat.messages import MessageRole
 from app.domain.preferences import Preference
 from app.domain.sync.records import compute_next_version
@@ -52,12 +52,14 @@ async def save_profile(context: UserContext, write: ProfileWrite) -> None:
         await _save_greeting(context, write, calorie_target)
     if write.weight_kg and (stored is None or stored.start_weight_kg != write.weight_kg):
         await _save_start_weight(context, write.weight_kg)
+    tracks_cycle = Preference.TRACK_CYCLE in write.preferences
     await context.session.merge(
         Profile(
             user_id=context.user.id,
             start_weight_kg=write.weight_kg,
             goal_weight_set_at=context.now,
-            cycle_tracking=Preference.TRACK_CYCLE in write.preferences,
+            cycle_tracking=tracks_cycle,
+            cycle_hidden=not tracks_cycle and write.tracking_preset != TrackingPreset.EVERYTHING,
             **write.model_dump(exclude={"weight_kg", "tracking_preset"}),
         )
     )

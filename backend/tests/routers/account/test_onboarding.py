@@ -169,6 +169,18 @@ async def test_preset_sets_the_switches(new_client):
     assert shown_names == {"moodTracking", "sleepTracking"}
 
 
+@pytest.mark.parametrize(
+    ("preset", "preferences", "is_hidden"),
+    [("everything", [], False), ("wellbeing", [], True), ("wellbeing", ["track_cycle"], False)],
+)
+async def test_only_a_narrower_preset_hides_the_cycle(new_client, preset, preferences, is_hidden):
+    answers = ANSWERS | {"trackingPreset": preset, "preferences": preferences}
+
+    account = (await new_client.put("/profile", json=answers)).json()
+
+    assert account["profile"]["cycleHidden"] is is_hidden
+
+
 async def test_skipped_weight_creates_no_entry(new_client):
     (await new_client.put("/profile", json=WELLBEING_ANSWERS)).raise_for_status()
 

@@ -11,9 +11,15 @@ import {
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useCalendarDate } from '@/hooks/useClock';
+import { useRecords } from '@/hooks/useRecords';
+import { useTracking } from '@/hooks/useTracking';
 
+/** True if the user has opted in, or has a cycle day and has not hidden the topic. */
 export function useIsCycleTracked(): boolean {
-  return useAccount((account) => account.profile?.cycleTracking ?? false);
+  const hasOptedIn = useAccount((account) => account.profile?.cycleTracking ?? false);
+  const isShown = useTracking().cycle;
+  const hasCycleDay = useRecords('cycleDays').length > 0;
+  return hasOptedIn || (isShown && hasCycleDay);
 }
 
 interface CyclePredictionState {

@@ -13,7 +13,6 @@ const TOPICS_BY_SETTING: Record<Schemas['SettingCard']['setting'], Topic> = {
   goalWeightKg: 'weight',
 };
 
-/** The cycle is off by default, so a question about it is answered regardless. */
 const TOPICS_BY_QUERY_TOPIC: Partial<Record<Schemas['QueryTopic'], Topic>> = {
   meals: 'meals',
   workouts: 'workouts',
@@ -24,6 +23,7 @@ const TOPICS_BY_QUERY_TOPIC: Partial<Record<Schemas['QueryTopic'], Topic>> = {
   steps: 'steps',
   sleep: 'sleep',
   mood: 'mood',
+  cycle: 'cycle',
 };
 
 export function isSettingCardHidden(card: Schemas['SettingCard'], tracking: Tracking): boolean {

@@ -3,7 +3,7 @@ import type { Account, Collection } from '@/api/types';
 import { ENTRY_COLLECTIONS, mapCollections } from '../collections';
 import type { EntryLists } from '../entries/entries';
 
-/** The account's switches. The cycle's switch is the profile's `cycleTracking`. */
+/** The account's switches. The cycle's switch is in the profile. */
 export const SETTINGS_BY_TOPIC = {
   meals: 'mealTracking',
   calories: 'calorieTracking',
@@ -33,6 +33,7 @@ export interface Tracking {
   sleep: boolean;
   steps: boolean;
   fasting: boolean;
+  /** Is true by default, before the user has opted in; see `useIsCycleTracked`. */
   cycle: boolean;
 }
 
@@ -47,7 +48,7 @@ export function getTracking(account: Account): Tracking {
     sleep: account.sleepTracking,
     steps: account.stepTracking,
     fasting: account.fastingTracking,
-    cycle: account.profile?.cycleTracking ?? false,
+    cycle: account.profile?.cycleTracking || !account.profile?.cycleHidden,
   };
 }
 

@@ -4,7 +4,14 @@ export const tracking = defineMessages({
   en: {
     title: 'What I track',
     explanation: 'Haru shows and talks about only what is on. Hiding something deletes nothing.',
-    summary: '{{shownCount}} of {{totalCount}} on',
+    summary: {
+      all: 'Everything',
+      allExcept: 'Everything but {{topics}}',
+      none: 'Nothing',
+      separator: ', ',
+    },
+    mealUnit_one: 'meal',
+    mealUnit_other: 'meals',
     groups: { food: 'Food and drink', body: 'Body and movement', wellbeing: 'How I feel' },
     topics: {
       meals: 'Meals',
@@ -40,7 +47,9 @@ export const tracking = defineMessages({
   es: {
     title: 'Lo que registro',
     explanation: 'Haru solo muestra y comenta lo que está activado. Ocultar algo no borra nada.',
-    summary: '{{shownCount}} de {{totalCount}} activados',
+    summary: { all: 'Todo', allExcept: 'Todo menos {{topics}}', none: 'Nada', separator: ', ' },
+    mealUnit_one: 'comida',
+    mealUnit_other: 'comidas',
     groups: { food: 'Comida y bebida', body: 'Cuerpo y movimiento', wellbeing: 'Cómo me siento' },
     topics: {
       meals: 'Comidas',
@@ -76,7 +85,8 @@ export const tracking = defineMessages({
   ko: {
     title: '기록할 항목',
     explanation: 'Haru는 켜 둔 항목만 보여 주고 이야기해요. 숨겨도 기록은 지워지지 않아요.',
-    summary: '{{totalCount}}개 중 {{shownCount}}개 켜짐',
+    summary: { all: '모두', allExcept: '{{topics}} 빼고 모두', none: '없음', separator: ', ' },
+    mealUnit_other: '끼',
     groups: { food: '식사와 물', body: '몸과 움직임', wellbeing: '컨디션' },
     topics: {
       meals: '식사',
@@ -112,7 +122,8 @@ export const tracking = defineMessages({
   ja: {
     title: '記録する項目',
     explanation: 'Haruはオンの項目だけを表示し、話題にします。非表示にしても記録は消えません。',
-    summary: '{{totalCount}}項目中{{shownCount}}項目がオン',
+    summary: { all: 'すべて', allExcept: '{{topics}}以外すべて', none: 'なし', separator: '、' },
+    mealUnit_other: '食',
     groups: { food: '食事と水分', body: 'からだと運動', wellbeing: '体調' },
     topics: {
       meals: '食事',

@@ -33,7 +33,7 @@ test('the reminder is planned for 09:00 two days before the estimate', async () 
 
 test.each<[string, Partial<Account>]>([
   ['it is off', { periodReminder: false }],
-  ['cycle tracking is off', { profile: buildProfile({ cycleTracking: false }) }],
+  ['cycle tracking is off', { profile: buildProfile({ cycleHidden: true }) }],
   [
     'predictions are paused',
     { profile: buildProfile({ cycleTracking: true, cyclePredictionsPaused: true }) },

@@ -84,3 +84,9 @@ test('the + sheet omits a hidden type', async () => {
   expect(screen.getByRole('button', { name: 'Workout' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Weight' })).toBeNull();
 });
+
+test('without calorie numbers, the header counts meals', async () => {
+  await renderChat({ calorieTracking: false });
+
+  expect(screen.getByText('meal')).toBeOnTheScreen();
+});

@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
-import { buildAccount, buildPromise, buildPromiseCheck, buildWater, TODAY } from '@test/builders';
+import {
+  buildAccount,
+  buildProfile,
+  buildPromise,
+  buildPromiseCheck,
+  buildWater,
+  TODAY,
+} from '@test/builders';
+import { buildCycleDay } from '@test/cycleAndFastingBuilders';
 import { buildGoal } from '@test/goalBuilders';
 import { createPromiseApi } from '@test/promises';
 import { pressControl, renderApp } from '@test/renderApp';
@@ -110,3 +118,18 @@ test('a topic that is not tracked has no tile', async () => {
 
   expect(screen.queryByText(/^(Fasting|Cycle)$/)).toBeNull();
 });
+
+test.each([
+  [false, 1],
+  [true, 0],
+])(
+  'with a cycle day and cycleHidden %s, there are %i Cycle tiles',
+  async (cycleHidden, tileCount) => {
+    const api = new InMemoryApi(buildAccount({ profile: buildProfile({ cycleHidden }) }));
+    api.storeRecord('cycleDays', buildCycleDay(api.account.id, { date: TODAY }));
+
+    await openHabits(api);
+
+    expect(screen.queryAllByText('Cycle')).toHaveLength(tileCount);
+  },
+);

@@ -2,6 +2,8 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CycleTile } from '@/components/cycle/CycleTile';
+import { useIsCycleTracked } from '@/components/cycle/useCycle';
 import { useActiveFast } from '@/components/fasting/useFasting';
 import { GoalCelebration } from '@/components/goals/GoalCelebration';
 import { useOpenWeek } from '@/components/goals/useOpenWeek';
@@ -15,7 +17,6 @@ import { hasUpcomingAlarm } from '@/domain/promises/promises';
 import { useRecords } from '@/hooks/useRecords';
 import { useTracking } from '@/hooks/useTracking';
 
-import { CycleTile } from './CycleTile';
 import { FastingTile } from './FastingTile';
 import { GoalPrompt } from './GoalPrompt';
 import { HabitList } from './HabitList';
@@ -77,11 +78,12 @@ function HabitsContent({ habits }: { habits: HabitDays }) {
 function Tiles() {
   const tracking = useTracking();
   const showsFasting = useActiveFast() !== undefined || tracking.fasting;
-  if (!showsFasting && !tracking.cycle) return null;
+  const showsCycle = useIsCycleTracked();
+  if (!showsFasting && !showsCycle) return null;
   return (
     <Row gap="md" align="stretch">
       {showsFasting && <FastingTile />}
-      {tracking.cycle && <CycleTile />}
+      {showsCycle && <CycleTile />}
     </Row>
   );
 }

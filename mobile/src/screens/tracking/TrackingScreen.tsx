@@ -47,7 +47,7 @@ function TopicSwitch({ topic, hint }: { topic: Topic; hint?: string }) {
 
   function saveSwitch(isOn: boolean) {
     return topic === 'cycle'
-      ? updateProfile({ cycleTracking: isOn })
+      ? updateProfile({ cycleTracking: isOn, cycleHidden: !isOn })
       : updateAccount({ [SETTINGS_BY_TOPIC[topic]]: isOn });
   }
 

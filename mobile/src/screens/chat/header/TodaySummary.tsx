@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsCycleTracked } from '@/components/cycle/useCycle';
 import { Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Topic } from '@/domain/profile/tracking';
@@ -39,7 +40,7 @@ const METRICS: { topic: Topic; Metric: ComponentType }[] = [
 export function TodaySummary() {
   const navigation = useNavigation();
   const isSmallWindow = useIsSmallWindow();
-  const tracking = useTracking();
+  const tracking = { ...useTracking(), cycle: useIsCycleTracked() };
   const metrics = METRICS.filter(({ topic }) => tracking[topic]).slice(0, MAX_METRIC_COUNT);
   if (metrics.length === 0) return null;
   return (

@@ -57,9 +57,16 @@ export function WaterMetric() {
 }
 
 export function MealCountMetric() {
+  const { t } = useTranslation();
   const today = useToday();
   const meals = useRecords('meals').filter((meal) => meal.localDate === today && !meal.isDraft);
-  return <TopicMetric topic="meals" value={meals.length > 0 ? `${meals.length}` : undefined} />;
+  return (
+    <HeaderMetric
+      {...TOPIC_APPEARANCES.meals}
+      value={`${meals.length}`}
+      label={t('tracking.mealUnit', { count: meals.length })}
+    />
+  );
 }
 
 export function WorkoutMetric() {
@@ -114,7 +121,7 @@ function TopicMetric({ topic, value }: { topic: Topic; value: string | undefined
     <HeaderMetric
       {...TOPIC_APPEARANCES[topic]}
       value={value}
-      label={t(`tracking.topics.${topic}`)}
+      label={t(`tracking.topics.${topic}`).toLowerCase()}
     />
   );
 }

@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { CycleTile } from '@/components/cycle/CycleTile';
+import { useIsCycleTracked } from '@/components/cycle/useCycle';
+import { RecentMoods } from '@/components/mood/RecentMoods';
 import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { StatsDay } from '@/domain/stats/statsDays';
+import { useToday } from '@/hooks/useClock';
 import { useTracking } from '@/hooks/useTracking';
 
 import { CalorieCard } from './CalorieCard';
@@ -21,6 +25,9 @@ import type { Stats } from '../useStats';
 
 export function DayView({ day, stats }: { day: StatsDay; stats: Stats }) {
   const tracking = useTracking();
+  // Without the meal cards, today has room for the cycle and the recent moods.
+  const isOverview = day.date === useToday() && !tracking.meals;
+  const showsCycle = useIsCycleTracked() && isOverview;
   return (
     <>
       {tracking.calories && <CalorieCard day={day} targets={stats.targets} />}
@@ -32,12 +39,18 @@ export function DayView({ day, stats }: { day: StatsDay; stats: Stats }) {
           {tracking.fasting && <FastingTile day={day} />}
         </Row>
       )}
+      {showsCycle && (
+        <Row>
+          <CycleTile />
+        </Row>
+      )}
       {(tracking.mood || tracking.weight) && (
         <Section>
           {tracking.mood && <DailyRow collection="moodDays" date={day.date} />}
           {tracking.weight && <DailyRow collection="measurements" date={day.date} />}
         </Section>
       )}
+      {isOverview && tracking.mood && <RecentMoods hasStatsLink isHiddenIfEmpty />}
       {tracking.weight && day.weightKg !== null && <WeightTrendRow stats={stats} />}
       {stats.response && <DayInsight response={stats.response} />}
       {stats.failure && <PartialStatsNotice onRetry={stats.refetch} />}

@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCyclePrediction } from '@/components/cycle/useCycle';
-import { useProgressText } from '@/components/cycle/useProgressText';
-import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { MISSING_VALUE } from '@/components/ui/Metric';
 import { MetricTile } from '@/components/ui/MetricTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import type { CycleProgress } from '@/domain/cycle/cycle';
 import { useToneColor } from '@/theme/theme';
+
+import { useCyclePrediction } from './useCycle';
+import { useProgressText } from './useProgressText';
+import { RECORD_APPEARANCES } from '../entries/recordAppearances';
 
 export function CycleTile() {
   const { t } = useTranslation();
