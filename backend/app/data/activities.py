@@ -6,7 +6,7 @@ Names, aliases and usual paces are model-written.
 
 import csv
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, lru_cache
 from pathlib import Path
 
 from app.domain.entries.activity_names import find_contained_name
@@ -38,6 +38,8 @@ def find_activity(name: str) -> Activity | None:
     return _index_activities_by_name().get(normalize_text(name))
 
 
+# It scans every known name, and an import repeats a few names thousands of times.
+@lru_cache(maxsize=256)
 def find_activity_in_name(name: str) -> Activity | None:
     """Return the activity that a longer `name`, such as "Morning run", contains."""
     known_name = find_contained_name(name, _index_activities_by_name())

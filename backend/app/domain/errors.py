@@ -21,6 +21,7 @@ class ErrorCode(StrEnum):
     HISTORY_LOCKED = auto()
     IMPORT_DAMAGED = auto()
     IMPORT_DATE_ORDER_REQUIRED = auto()
+    IMPORT_DISTANCE_UNIT_REQUIRED = auto()
     IMPORT_ENCRYPTED = auto()
     IMPORT_TOO_LARGE = auto()
     IMPORT_UNKNOWN_FORMAT = auto()

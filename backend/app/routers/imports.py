@@ -61,5 +61,5 @@ async def _read_upload(form: ImportForm) -> ImportUpload:
         # expo/fetch percent-encodes the filename of a multipart field.
         file_name=unquote(form.file.filename or ""),
         timezone=form.timezone,
-        options=ImportOptions(form.weight_unit, form.date_order),
+        options=ImportOptions(form.weight_unit, form.date_order, form.distance_unit),
     )

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import UploadFile
 
-from app.domain.imports.options import DateOrder, ImportWeightUnit
+from app.domain.imports.options import DateOrder, ImportDistanceUnit, ImportWeightUnit
 from app.schemas.base import Schema, Timezone
 
 
@@ -12,6 +12,8 @@ class ImportForm(Schema):
     """The zone of the file's local times."""
     weight_unit: ImportWeightUnit | None = None
     """Answers `import_weight_unit_required`."""
+    distance_unit: ImportDistanceUnit | None = None
+    """Answers `import_distance_unit_required`."""
     date_order: DateOrder | None = None
     """Answers `import_date_order_required`."""
 

@@ -5,6 +5,7 @@ from app.services.coach.job_runner import run_job
 from app.services.coach.scheduler import claim_due_jobs
 from tests.coach_steps import withdraw_consent
 from tests.goal_steps import close_goal_set, create_goal
+from tests.import_requests import build_food_file, import_file
 
 REPORT_TIME = "2027-01-10T21:00Z"
 
@@ -164,6 +165,15 @@ async def test_report_waits_for_15_minutes_without_an_entry(subscriber, run_due_
 async def test_backfilled_day_gets_no_report(create_client, run_due_jobs):
     client = await create_client(tier="promax")
     await client.put_entry("water", at="2027-01-09T18:00Z")
+
+    await run_due_jobs("2027-01-10T13:00Z")
+
+    assert await list_report_dates(client) == []
+
+
+async def test_imported_day_gets_no_report(create_client, run_due_jobs):
+    client = await create_client(tier="promax")
+    await import_file(client, build_food_file("2027-01-09,,Lunch,Rice,150 g,195,42,0,4"))
 
     await run_due_jobs("2027-01-10T13:00Z")
 

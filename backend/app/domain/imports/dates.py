@@ -2,7 +2,7 @@
 
 import datetime as dt
 import re
-from functools import cache
+from functools import cache, lru_cache
 
 from babel.dates import get_month_names
 
@@ -35,6 +35,8 @@ SECONDS_BY_UNIT = {
 }
 
 
+# Consecutive rows usually have the same date and time.
+@lru_cache(maxsize=16)
 def parse_date_time(text: str, order: DateOrder | None) -> tuple[dt.date, dt.time | None]:
     """`order` applies to a date such as 1/5/2027."""
     if len(text) > MAX_DATE_LENGTH:
@@ -52,6 +54,7 @@ def parse_date_time(text: str, order: DateOrder | None) -> tuple[dt.date, dt.tim
     return date, parse_time(text) if clock else None
 
 
+@lru_cache(maxsize=16)
 def parse_time(text: str) -> dt.time:
     text = normalize_text(text)
     clock = CLOCK_TIME.search(text)

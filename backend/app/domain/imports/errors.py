@@ -10,11 +10,12 @@ class FileErrorReason(StrEnum):
     DAMAGED = auto()
     UNREADABLE_ENCODING = auto()
     WEIGHT_UNIT_REQUIRED = auto()
+    DISTANCE_UNIT_REQUIRED = auto()
     DATE_ORDER_REQUIRED = auto()
 
 
 class ImportFileError(Exception):
-    """`example` is the ambiguous cell of a `WEIGHT_UNIT_REQUIRED` or `DATE_ORDER_REQUIRED`."""
+    """`example` is the ambiguous cell of a reason that requires an option."""
 
     def __init__(self, reason: FileErrorReason, message: str, example: str = "") -> None:
         # Passing all of them lets pickle rebuild the error when it crosses a process boundary.

@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass, field
+from functools import lru_cache
 
 from app.domain.text import normalize_text, remove_accents
 
@@ -26,6 +27,7 @@ TRANSLATIONS = {
 """Model-written, in Spanish, German, French, Portuguese, Italian, Dutch, Korean and Japanese."""
 
 
+@lru_cache(maxsize=64)
 def build_label_key(label: str) -> str:
     return NON_ALPHANUMERIC.sub("", remove_accents(normalize_text(label)))
 

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from app.domain.imports.errors import RowError, SkipReason
 from app.domain.imports.headers import Header
-from app.domain.imports.options import DateOrder, ImportWeightUnit
+from app.domain.imports.options import DateOrder, ImportOptions
 from app.domain.imports.records import ImportedRecord, ImportSource
 from app.domain.imports.table import Row, Table
 
@@ -15,8 +15,7 @@ LineResults = Iterator[tuple[int, ImportedRecord | SkipReason]]
 
 @dataclass(frozen=True)
 class ReadContext:
-    weight_unit: ImportWeightUnit | None
-    """The user's answer."""
+    options: ImportOptions
     headers: list[Header]
     """Of every recognised file in the upload."""
 
@@ -27,7 +26,7 @@ class Layout:
     columns: tuple[str, ...]
     """The required columns. The first has the date."""
     read_table: Callable[[Table, ReadContext], LineResults]
-    """Raises `WEIGHT_UNIT_REQUIRED` when it is called, before the first row is consumed."""
+    """Raises `ImportFileError` for a missing unit when called, before the first row is consumed."""
     accepts_header: Callable[[Header], bool] = lambda _: True
     translate_header: Callable[[Header], Header] = lambda header: header
     default_date_order: DateOrder | None = None

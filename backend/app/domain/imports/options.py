@@ -9,6 +9,11 @@ class ImportWeightUnit(StrEnum):
     LB = auto()
 
 
+class ImportDistanceUnit(StrEnum):
+    KM = auto()
+    MI = auto()
+
+
 class DateOrder(StrEnum):
     DMY = auto()
     MDY = auto()
@@ -20,3 +25,4 @@ class ImportOptions:
 
     weight_unit: ImportWeightUnit | None = None
     date_order: DateOrder | None = None
+    distance_unit: ImportDistanceUnit | None = None

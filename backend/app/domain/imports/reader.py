@@ -66,7 +66,7 @@ def open_import(content: bytes, file_name: str, options: ImportOptions) -> Parse
 
     check_total_size([table for _, table in tables])
     assign_date_orders(tables, options.date_order)
-    context = ReadContext(options.weight_unit, [table.header for _, table in tables])
+    context = ReadContext(options, [table.header for _, table in tables])
     file_results = [
         FileResults(layout.source, table.file.name, layout.read_table(table, context))
         for layout, table in tables

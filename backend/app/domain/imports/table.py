@@ -7,7 +7,7 @@ import re
 from collections.abc import Iterator
 from contextlib import suppress
 from dataclasses import dataclass
-from functools import cached_property, lru_cache
+from functools import cached_property
 from itertools import islice, pairwise
 
 from app.domain import limits
@@ -57,10 +57,6 @@ class Table:
         return detect_number_format(cell for row in rows for cell in row.cells[:MAX_COLUMNS])
 
 
-# Consecutive rows usually have the same date.
-_parse_cached_date_time = lru_cache(maxsize=16)(parse_date_time)
-
-
 @dataclass(slots=True)
 class Row:
     """A `column` that is None or absent reads as an empty cell."""
@@ -104,7 +100,7 @@ class Row:
 
     def read_date_time(self, column: str) -> tuple[dt.date, dt.time | None]:
         """A `Time` column takes precedence over a time in `column`."""
-        date, time = _parse_cached_date_time(self.read_text(column), self.table.date_order)
+        date, time = parse_date_time(self.read_text(column), self.table.date_order)
         time_text = self.read_text("Time")
         return date, parse_time(time_text) if time_text else time
 

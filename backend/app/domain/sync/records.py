@@ -9,6 +9,8 @@ from app.domain.errors import AppError, ErrorCode
 VERSION_STEP = timedelta(milliseconds=1)
 NO_VERSION = datetime(1970, 1, 1, tzinfo=UTC)
 """The base version of a write by a device that does not hold the record."""
+IMPORTED_VERSION = datetime(2000, 1, 1, tzinfo=UTC)
+"""The version of a record from another app's file. Any write wins over it, even a queued one."""
 MAX_VERSION_LEAD = timedelta(days=1)
 """Covers a device whose clock was changed while it could not measure the offset."""
 TYPED_DEVICE_ID = UUID(int=0)

@@ -8,6 +8,7 @@ from app.ai.report import ReportAnswer, build_report_prompt
 from app.ai.structured_output import request_answer
 from app.domain.billing.tiers import Feature
 from app.domain.coach.coach_schedule import REPORT_DELAY, JobKey, JobState
+from app.domain.sync.records import IMPORTED_VERSION
 from app.models.reports import Report
 from app.services.coach.report_context import build_report_context
 from app.services.coach.reports import create_report, derive_report_id, save_report_message
@@ -23,7 +24,10 @@ async def write_report(runtime: WorkerRuntime, key: JobKey) -> None:
         if write_times and context.now < max(write_times) + REPORT_DELAY:
             postpone_job(job, max(write_times) + REPORT_DELAY)
             return
-        is_backfilled = bool(write_times) and (context.get_diary_date(min(write_times)) > key.date)
+        is_backfilled = bool(write_times) and all(
+            time == IMPORTED_VERSION or context.get_diary_date(time) > key.date
+            for time in write_times
+        )
         may_write = not is_backfilled and await _may_write(context, key.date)
         report_context = await build_report_context(context, key.date) if may_write else None
         if report_context is None:

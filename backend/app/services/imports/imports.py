@@ -42,6 +42,7 @@ UPLOAD_RATE_LIMIT = RateLimit("import_upload", max_requests=120, window=timedelt
 ERROR_CODES = {
     FileErrorReason.DAMAGED: ErrorCode.IMPORT_DAMAGED,
     FileErrorReason.DATE_ORDER_REQUIRED: ErrorCode.IMPORT_DATE_ORDER_REQUIRED,
+    FileErrorReason.DISTANCE_UNIT_REQUIRED: ErrorCode.IMPORT_DISTANCE_UNIT_REQUIRED,
     FileErrorReason.ENCRYPTED: ErrorCode.IMPORT_ENCRYPTED,
     FileErrorReason.TOO_LARGE: ErrorCode.IMPORT_TOO_LARGE,
     FileErrorReason.UNKNOWN_FORMAT: ErrorCode.IMPORT_UNKNOWN_FORMAT,

@@ -34,7 +34,7 @@ from app.domain.imports.records import (
 )
 from app.domain.limits import MAX_FUTURE_OFFSET, MAX_GLASSES_PER_ENTRY
 from app.domain.local_time import get_local_date, resolve_wall_time
-from app.domain.sync.records import Collection, compute_next_version, derive_daily_id
+from app.domain.sync.records import IMPORTED_VERSION, Collection, derive_daily_id
 from app.domain.units import round_half_up
 from app.schemas.base import RecordWrite
 from app.schemas.cycle import CycleDayWrite
@@ -69,13 +69,12 @@ class RecordBuilder:
         self._account = account
         self._source = source
         self._timezone = timezone
-        self._version = compute_next_version(account.now)
         self._latest_instant = account.now + MAX_FUTURE_OFFSET
         self._latest_date = get_local_date(self._latest_instant, timezone)
         self._entry_fields: dict[str, Any] = {
             "timezone": timezone,
             "source": EntrySource.IMPORT,
-            "updated_at": self._version,
+            "updated_at": IMPORTED_VERSION,
         }
 
     def is_in_future(self, record: ImportedRecord) -> bool:
@@ -131,10 +130,15 @@ class RecordBuilder:
         return MealWrite.model_validate(nutrients | meal_fields | self._entry_fields).model_dump()
 
     def _build_workout(self, workout: ImportedWorkout) -> dict[str, Any]:
-        at = self._resolve_time(workout.date, workout.time, DEFAULT_TIME)
-        write = WorkoutWrite.model_validate(
-            asdict(workout) | self._entry_fields | {"at": at, "activity": workout.name}
-        )
+        workout_fields = {
+            "at": self._resolve_time(workout.date, workout.time, DEFAULT_TIME),
+            "activity": workout.name,
+            "duration_min": workout.duration_min,
+            "distance_km": workout.distance_km,
+            "kcal_burned": workout.kcal_burned,
+            "exercises": workout.exercises,
+        }
+        write = WorkoutWrite.model_validate(workout_fields | self._entry_fields)
         return build_workout_values(write, self._get_body_weight_kg(workout.date))
 
     def _build_weight(self, weight: ImportedWeight) -> dict[str, Any]:
@@ -155,21 +159,21 @@ class RecordBuilder:
     def _build_day(
         self, day: ImportedDay, collection: Collection, schema: type[RecordWrite]
     ) -> BuiltRecord:
-        values = schema(**asdict(day), updated_at=self._version).model_dump()
+        values = schema(**asdict(day), updated_at=IMPORTED_VERSION).model_dump()
         record_id = derive_daily_id(self._account.user_id, collection, day.date)
         return BuiltRecord(collection, record_id, values)
 
     def _build_health_day(self, day: ImportedSteps | ImportedSleep, metric: str) -> BuiltRecord:
         """Each metric of a source counts as one more device, so it replaces no other reading."""
         device_id = uuid5(self._account.user_id, f"import:{self._source}:{metric}")
-        write = HealthDayWrite(**asdict(day), device_id=device_id, updated_at=self._version)
+        write = HealthDayWrite(**asdict(day), device_id=device_id, updated_at=IMPORTED_VERSION)
         record_id = derive_daily_id(device_id, Collection.HEALTH_DAYS, day.date)
         return BuiltRecord(Collection.HEALTH_DAYS, record_id, write.model_dump())
 
     def _resolve_time(self, day: date, stated_time: time | None, default_time: time) -> datetime:
         if stated_time is not None:
             return resolve_wall_time(day, stated_time, self._timezone)
-        return min(resolve_wall_time(day, default_time, self._timezone), self._version)
+        return min(resolve_wall_time(day, default_time, self._timezone), self._account.now)
 
     def _get_body_weight_kg(self, day: date) -> float:
         """Return the last weight up to `day`, or else the first one after it."""

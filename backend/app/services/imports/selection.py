@@ -30,7 +30,6 @@ class _CollectionState:
 
     conflict_rule: ConflictRule | None
     occupied_ids: set[int] = field(default_factory=set)
-    """As integers, which take half the memory of `UUID` objects."""
     counts_by_date: Counter[date | None] = field(default_factory=Counter)
     live_count: int = 0
 
@@ -52,7 +51,7 @@ class RecordSelector:
         state = self._states[collection]
         new_records = []
         for record in batch.records:
-            if record.id.int in state.occupied_ids:
+            if record.id in state.occupied_ids:
                 self._existing_count += 1
             elif _exceeds_quota(collection, state, record):
                 self._staged.skip_log.add_row(record.file, record.line, SkipReason.QUOTA_EXCEEDED)
@@ -79,7 +78,7 @@ class RecordSelector:
     def _count_record(
         self, collection: Collection, state: _CollectionState, record: StagedRecord
     ) -> None:
-        state.occupied_ids.add(record.id.int)
+        state.occupied_ids.add(record.id)
         state.counts_by_date[record.date] += 1
         state.live_count += 1
         self._counts[collection] += 1

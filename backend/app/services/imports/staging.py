@@ -23,7 +23,6 @@ from app.domain.sync.records import Collection
 MAX_BATCH_RECORDS = 1000
 MAX_LISTED_ROWS_PER_REASON = 1000
 OLDEST_REVISION = 1
-"""Chat refers to the records with the highest revisions, which must remain the user's own."""
 
 
 @dataclass(frozen=True)
@@ -48,7 +47,8 @@ class TargetAccount:
 class StagedRecord(NamedTuple):
     file: str
     line: int
-    id: UUID
+    id: int
+    """`UUID.int`, which takes less memory and is faster to pickle."""
     date: date | None
     columns_json: bytes
 
@@ -102,7 +102,7 @@ class StagingArea:
         if collection not in self._open_batches:
             self._open_batches[collection] = RecordBatch(collection, tuple(columns))
         batch = self._open_batches[collection]
-        record = StagedRecord(file, line, columns["id"], day, to_json(columns))
+        record = StagedRecord(file, line, columns["id"].int, day, to_json(columns))
         batch.records.append(record)
         batch.size_bytes += len(record.columns_json)
         if len(batch.records) == MAX_BATCH_RECORDS or batch.size_bytes >= MAX_BODY_BYTES:

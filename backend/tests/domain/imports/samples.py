@@ -6,7 +6,12 @@ from zipfile import ZIP_DEFLATED, ZipFile
 import pytest
 
 from app.domain.imports.errors import ImportFileError
-from app.domain.imports.options import DateOrder, ImportOptions, ImportWeightUnit
+from app.domain.imports.options import (
+    DateOrder,
+    ImportDistanceUnit,
+    ImportOptions,
+    ImportWeightUnit,
+)
 from app.domain.imports.reader import open_import
 from app.domain.imports.records import ParsedRow, SkippedRow
 
@@ -142,9 +147,13 @@ ALL_SAMPLES = [
 ]
 
 
-def open_sample(content, *, file_name="export.csv", weight_unit=None, date_order=None):
+def open_sample(
+    content, *, file_name="export.csv", weight_unit=None, date_order=None, distance_unit=None
+):
     options = ImportOptions(
-        weight_unit and ImportWeightUnit(weight_unit), date_order and DateOrder(date_order)
+        weight_unit and ImportWeightUnit(weight_unit),
+        date_order and DateOrder(date_order),
+        distance_unit and ImportDistanceUnit(distance_unit),
     )
     return open_import(
         content.encode() if isinstance(content, str) else content, file_name, options

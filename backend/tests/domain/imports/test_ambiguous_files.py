@@ -2,9 +2,11 @@ from datetime import date
 
 import pytest
 
-from app.domain.units import KG_PER_POUND
+from app.domain.units import KG_PER_POUND, KM_PER_MILE
 from tests.domain.imports import samples
 from tests.domain.imports.samples import build_zip, read_error, read_records
+
+STRONG_RUN = samples.STRONG_COMMA.replace('"Plank",1,0,0,0,60', '"Running",1,0,0,3.1,1800')
 
 
 def build_weights(*dates):
@@ -37,6 +39,39 @@ def test_myfitnesspal_exercise_header_gives_the_unit_unless_it_is_answered(answe
     )
 
     assert read_records(archive, weight_unit=answer)[0].kg == expected_kg
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        "Date,Weight\n2027-01-04,{}\n",
+        "Date,Weight (lb)\n2027-01-04,{}\n",
+        "Date,Weight,Last Updated\n2027-01-04,{},\n",
+    ],
+)
+@pytest.mark.parametrize(
+    ("cell", "expected_kg"), [("70 kg", 70), ('"70,5KG"', 70.5), ("154 lbs", 154 * KG_PER_POUND)]
+)
+def test_unit_in_a_cell_applies_to_its_weight(content, cell, expected_kg):
+    assert read_records(content.format(cell))[0].kg == expected_kg
+
+
+def test_load_with_a_unit_in_its_cell_requires_none():
+    [workout] = read_records(samples.STRONG_COMMA.replace("62.5", "62.5 kg"))
+
+    assert workout.exercises[0].sets[0].load_kg == 62.5
+
+
+def test_distance_without_a_unit_requires_one():
+    error = read_error(STRONG_RUN, weight_unit="kg")
+
+    assert (error.reason, error.example) == ("distance_unit_required", "3.1")
+
+
+def test_distance_unit_is_independent_of_the_weight_unit():
+    [_, run] = read_records(STRONG_RUN, weight_unit="kg", distance_unit="mi")
+
+    assert run.distance_km == 3.1 * KM_PER_MILE
 
 
 def test_ambiguous_date_requires_the_order():

@@ -28,6 +28,11 @@ export const dataImport = defineMessages({
         message:
           'The file has weights such as {{example}}, without a unit. Pick the one you used in that app.',
       },
+      distanceUnit: {
+        title: 'Kilometers or miles?',
+        message:
+          'The file has distances such as {{example}}, without a unit. Pick the one you used in that app.',
+      },
       dateOrder: {
         title: 'Day first or month first?',
         message: 'The file has dates such as {{example}}, which can be read both ways.',
@@ -36,6 +41,8 @@ export const dataImport = defineMessages({
     answers: {
       kg: 'Kilograms (kg)',
       lb: 'Pounds (lb)',
+      km: 'Kilometers (km)',
+      mi: 'Miles (mi)',
       dmy: 'Day first (31/12)',
       mdy: 'Month first (12/31)',
     },
@@ -137,6 +144,11 @@ export const dataImport = defineMessages({
         message:
           'El archivo tiene pesos como {{example}}, sin unidad. Elige la que usabas en esa app.',
       },
+      distanceUnit: {
+        title: '¿Kilómetros o millas?',
+        message:
+          'El archivo tiene distancias como {{example}}, sin unidad. Elige la que usabas en esa app.',
+      },
       dateOrder: {
         title: '¿Primero el día o el mes?',
         message: 'El archivo tiene fechas como {{example}}, que se pueden leer de las dos formas.',
@@ -145,6 +157,8 @@ export const dataImport = defineMessages({
     answers: {
       kg: 'Kilos (kg)',
       lb: 'Libras (lb)',
+      km: 'Kilómetros (km)',
+      mi: 'Millas (mi)',
       dmy: 'Primero el día (31/12)',
       mdy: 'Primero el mes (12/31)',
     },
@@ -246,6 +260,11 @@ export const dataImport = defineMessages({
         message:
           '파일에 {{example}}처럼 단위 없는 무게가 있어요. 그 앱에서 쓰던 단위를 골라 주세요.',
       },
+      distanceUnit: {
+        title: '킬로미터인가요, 마일인가요?',
+        message:
+          '파일에 {{example}}처럼 단위 없는 거리가 있어요. 그 앱에서 쓰던 단위를 골라 주세요.',
+      },
       dateOrder: {
         title: '일과 월 중 무엇이 먼저인가요?',
         message: '파일에 {{example}}처럼 두 가지로 읽히는 날짜가 있어요.',
@@ -254,6 +273,8 @@ export const dataImport = defineMessages({
     answers: {
       kg: '킬로그램 (kg)',
       lb: '파운드 (lb)',
+      km: '킬로미터 (km)',
+      mi: '마일 (mi)',
       dmy: '일이 먼저 (31/12)',
       mdy: '월이 먼저 (12/31)',
     },
@@ -348,6 +369,11 @@ export const dataImport = defineMessages({
         message:
           'ファイルに「{{example}}」のような単位のない重さがあります。そのアプリで使っていた単位を選んでください。',
       },
+      distanceUnit: {
+        title: 'キロメートルとマイルのどちらですか？',
+        message:
+          'ファイルに「{{example}}」のような単位のない距離があります。そのアプリで使っていた単位を選んでください。',
+      },
       dateOrder: {
         title: '日と月のどちらが先ですか？',
         message: 'ファイルに「{{example}}」のような、どちらにも読める日付があります。',
@@ -356,6 +382,8 @@ export const dataImport = defineMessages({
     answers: {
       kg: 'キログラム（kg）',
       lb: 'ポンド（lb）',
+      km: 'キロメートル（km）',
+      mi: 'マイル（mi）',
       dmy: '日が先（31/12）',
       mdy: '月が先（12/31）',
     },

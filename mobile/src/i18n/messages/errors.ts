@@ -24,6 +24,7 @@ export const errors = defineMessages({
       "This isn't an export from an app that Haru knows. Choose the CSV, JSON or ZIP file that your app made.",
     import_unreadable_encoding:
       "The text in this file can't be read. Save it as “CSV UTF-8” and try again.",
+    import_distance_unit_required: 'The distances in this file have no unit.',
     import_weight_unit_required: 'The weights in this file have no unit.',
     internal_error: 'Something went wrong on our side. Please try again.',
     memory_full: "Haru's list of things to always remember is full. Remove or shorten one first.",
@@ -82,6 +83,7 @@ export const errors = defineMessages({
       'No es una exportación de una app que Haru conozca. Elige el archivo CSV, JSON o ZIP que creó tu app.',
     import_unreadable_encoding:
       'No se puede leer el texto del archivo. Guárdalo como «CSV UTF-8» e inténtalo de nuevo.',
+    import_distance_unit_required: 'Las distancias de este archivo no tienen unidad.',
     import_weight_unit_required: 'Los pesos de este archivo no tienen unidad.',
     internal_error: 'Algo falló por nuestra parte. Inténtalo de nuevo.',
     memory_full:
@@ -142,6 +144,7 @@ export const errors = defineMessages({
       'Haru가 지원하는 앱의 파일이 아니에요. 앱에서 만든 CSV, JSON 또는 ZIP 파일을 선택하세요.',
     import_unreadable_encoding:
       '파일의 글자를 읽을 수 없어요. “CSV UTF-8”로 저장한 뒤 다시 시도하세요.',
+    import_distance_unit_required: '이 파일의 거리에는 단위가 없어요.',
     import_weight_unit_required: '이 파일의 무게에는 단위가 없어요.',
     internal_error: '일시적인 문제가 생겼어요. 다시 시도해 주세요.',
     memory_full: '항상 기억하는 목록이 가득 찼어요. 먼저 하나를 지우거나 줄여 주세요.',
@@ -197,6 +200,7 @@ export const errors = defineMessages({
       'Haruが対応しているアプリのファイルではありません。アプリが作成したCSV、JSON、ZIPファイルを選んでください。',
     import_unreadable_encoding:
       'ファイルの文字を読み取れません。「CSV UTF-8」で保存し直してください。',
+    import_distance_unit_required: 'このファイルの距離には単位がありません。',
     import_weight_unit_required: 'このファイルの重さには単位がありません。',
     internal_error: '問題が発生しました。もう一度お試しください。',
     memory_full:

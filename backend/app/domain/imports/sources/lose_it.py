@@ -24,7 +24,7 @@ from app.domain.imports.records import (
     ImportSource,
 )
 from app.domain.imports.sources.diaries import MealColumns, build_workout, parse_meal
-from app.domain.imports.sources.weights import KG_PER_UNIT, resolve_body_weight_unit
+from app.domain.imports.sources.weights import require_weight_kg, resolve_body_weight_unit
 from app.domain.imports.table import Row, Table
 from app.domain.imports.validation import MAX_DAILY_WATER_ML
 from app.domain.units import ML_PER_FLUID_OUNCE, round_half_up
@@ -60,14 +60,14 @@ def _parse_exercise(row: Row) -> Iterator[ImportedRecord]:
 
 
 def _read_weights(table: Table, context: ReadContext) -> LineResults:
-    unit = resolve_body_weight_unit(table, context.weight_unit)
+    unit = resolve_body_weight_unit(table, context.options.weight_unit)
     return parse_rows(table, partial(_parse_weight, unit=unit))
 
 
 def _parse_weight(row: Row, unit: ImportWeightUnit) -> Iterator[ImportedRecord]:
     _check_not_deleted(row)
     date, time = row.read_date_time("Date")
-    yield ImportedWeight(date, time, row.require_number("Weight") * KG_PER_UNIT[unit])
+    yield ImportedWeight(date, time, require_weight_kg(row, "Weight", unit))
 
 
 def _read_water(table: Table, _: ReadContext) -> LineResults:

@@ -25,9 +25,9 @@ from app.domain.imports.records import (
 from app.domain.imports.sources.diaries import MealColumns, build_workout, parse_meal, round_minutes
 from app.domain.imports.sources.strength import build_set
 from app.domain.imports.sources.weights import (
-    KG_PER_UNIT,
     find_weight_column,
     has_exercise_columns,
+    read_weight_kg,
     resolve_body_weight_unit,
 )
 from app.domain.imports.table import Row, Table
@@ -40,21 +40,21 @@ EXERCISE_COLUMNS = ("Date", "Exercise", "Exercise Calories", "Exercise Minutes")
 def _read_measurements(table: Table, context: ReadContext) -> LineResults:
     exercise_headers = (item for item in context.headers if item.has_columns(*EXERCISE_COLUMNS))
     hint = next((find_weight_column(header)[1] for header in exercise_headers), None)
-    unit = resolve_body_weight_unit(table, context.weight_unit, hint)
+    unit = resolve_body_weight_unit(table, context.options.weight_unit, hint)
     return parse_rows(table, partial(_parse_measurements, unit=unit))
 
 
 def _parse_measurements(row: Row, unit: ImportWeightUnit) -> Iterator[ImportedRecord]:
     date, time = row.read_date_time("Date")
-    weight = row.read_number("Weight")
+    kg = read_weight_kg(row, "Weight", unit)
     waist = _read_girth_cm(row, "Waist", unit)
     hips = _read_girth_cm(row, "Hips", unit)
     body_fat = row.read_number("Body Fat %") or None
-    if weight:
-        yield ImportedWeight(date, time, weight * KG_PER_UNIT[unit])
+    if kg:
+        yield ImportedWeight(date, time, kg)
     if waist or hips or body_fat:
         yield ImportedMeasurement(date, waist, hips, body_fat)
-    elif not weight:
+    elif not kg:
         raise RowError(SkipReason.MISSING_VALUE)
 
 
@@ -84,7 +84,7 @@ def _parse_exercise(row: Row) -> Iterator[ImportedRecord]:
     if not 1 <= set_count <= limits.MAX_WORKOUT_SETS:
         raise RowError(SkipReason.OUT_OF_RANGE)
     column, unit = find_weight_column(row.table.header)
-    load_kg = (row.read_number(column) or 0) * KG_PER_UNIT[unit] if unit else None
+    load_kg = read_weight_kg(row, column, unit) if unit else None
     sets = [build_set(reps, None, load_kg)] * set_count
     yield ImportedWorkout(
         date,

@@ -1,14 +1,13 @@
 """Strong: strong.csv in its comma, semicolon and 2017 layouts."""
 
 from dataclasses import dataclass
-from itertools import chain
 
 from app.domain import limits
 from app.domain.imports.dates import parse_duration_seconds
-from app.domain.imports.errors import RowError, SkipReason
+from app.domain.imports.errors import FileErrorReason, ImportFileError
 from app.domain.imports.headers import Header
 from app.domain.imports.layouts import Layout, LineResults, ReadContext
-from app.domain.imports.options import ImportWeightUnit
+from app.domain.imports.options import ImportDistanceUnit, ImportWeightUnit
 from app.domain.imports.records import ImportSource
 from app.domain.imports.sources.strength import (
     MAX_WORKOUT_SECONDS,
@@ -17,10 +16,10 @@ from app.domain.imports.sources.strength import (
     read_workouts,
 )
 from app.domain.imports.sources.weights import (
-    KG_PER_UNIT,
     UNITS_BY_LABEL,
     build_weight_unit_error,
     find_weight_column,
+    read_weight_kg,
 )
 from app.domain.imports.table import Row, Table
 from app.domain.units import KM_PER_MILE
@@ -40,53 +39,65 @@ MAX_DISTANCE_METERS = limits.MAX_WORKOUT_DISTANCE_KM * 1000
 
 @dataclass(frozen=True)
 class SetParser:
+    """A row's `Weight Unit` or `Distance Unit` takes precedence over these units."""
+
     weight_column: str
     weight_unit: ImportWeightUnit | None
-    """Applies to a row without a `Weight Unit`."""
-    distance_column: str | None
-    """None if the column's name has no unit."""
+    distance_column: str
+    km_per_unit: float
 
     def parse_set(self, row: Row) -> SetRow | None:
         set_order = row.read_keyword("Set Order")
         # A set has a number or a letter. "Rest Timer" and "Note" rows have a word.
         if len(set_order) > 1 and set_order.isalpha():
             return None
-        unit = UNITS_BY_LABEL.get(row.read_keyword("Weight Unit"), self.weight_unit)
-        load = row.read_number(self.weight_column)
-        if load and unit is None:
-            raise RowError(SkipReason.MISSING_VALUE)
+        weight_unit = UNITS_BY_LABEL.get(row.read_keyword("Weight Unit"), self.weight_unit)
         return SetRow(
             exercise_name=row.read_name("Exercise Name"),
             reps=row.read_number("Reps"),
             seconds=row.read_number("Seconds", MAX_WORKOUT_SECONDS),
-            load_kg=load * KG_PER_UNIT[unit] if load and unit else None,
-            distance_km=self._read_distance_km(row, unit),
+            load_kg=read_weight_kg(row, self.weight_column, weight_unit),
+            distance_km=self._read_distance_km(row),
             is_warm_up=set_order == "w",
         )
 
-    def _read_distance_km(self, row: Row, weight_unit: ImportWeightUnit | None) -> float | None:
-        if self.distance_column:
-            km_per_unit = KM_BY_COLUMN[self.distance_column]
-        else:
-            default_km = KM_PER_MILE if weight_unit is ImportWeightUnit.LB else 1.0
-            km_per_unit = KM_BY_UNIT.get(row.read_keyword("Distance Unit"), default_km)
+    def _read_distance_km(self, row: Row) -> float | None:
+        km_per_unit = KM_BY_UNIT.get(row.read_keyword("Distance Unit"), self.km_per_unit)
         max_grouped = MAX_DISTANCE_METERS if km_per_unit < 1 else 0
-        distance = row.read_number(self.distance_column or "Distance", max_grouped)
+        distance = row.read_number(self.distance_column, max_grouped)
         return distance * km_per_unit if distance else None
 
 
 def _read_table(table: Table, context: ReadContext) -> LineResults:
-    weight_column, stated_unit = find_weight_column(table.header)
-    unit = stated_unit or context.weight_unit
-    if unit is None and not table.header.has_columns("Weight Unit"):
-        # The answer also decides between kilometres and miles.
-        values = chain(table.read_numbers("Weight"), table.read_numbers("Distance"))
-        if example := next(values, None):
-            raise build_weight_unit_error(table, example)
-    parser = SetParser(weight_column, unit, table.header.find_column(*KM_BY_COLUMN))
+    parser = SetParser(
+        *_resolve_weight_column(table, context.options.weight_unit),
+        *_resolve_distance_column(table, context.options.distance_unit),
+    )
     return read_workouts(
         table, SetLayout("Date", "Workout Name", _read_duration_seconds, parser.parse_set)
     )
+
+
+def _resolve_weight_column(
+    table: Table, answer: ImportWeightUnit | None
+) -> tuple[str, ImportWeightUnit | None]:
+    column, stated_unit = find_weight_column(table.header)
+    unit = stated_unit or answer
+    is_unit_known = unit or table.header.has_columns("Weight Unit")
+    if not is_unit_known and (example := next(table.read_numbers(column), None)):
+        raise build_weight_unit_error(table, example)
+    return column, unit
+
+
+def _resolve_distance_column(table: Table, answer: ImportDistanceUnit | None) -> tuple[str, float]:
+    """Return the column and its kilometres per unit. Strong sets it apart from the weight unit."""
+    if column := table.header.find_column(*KM_BY_COLUMN):
+        return column, KM_BY_COLUMN[column]
+    is_unit_known = answer or table.header.has_columns("Distance Unit")
+    if not is_unit_known and (example := next(table.read_numbers("Distance"), None)):
+        message = f"{table.file.name} needs distanceUnit to read the distance {example:g}."
+        raise ImportFileError(FileErrorReason.DISTANCE_UNIT_REQUIRED, message, f"{example:g}")
+    return "Distance", KM_BY_UNIT[answer or ImportDistanceUnit.KM]
 
 
 def _read_duration_seconds(row: Row) -> float | None:

@@ -13,7 +13,11 @@ from app.domain.imports.records import (
     ImportedWeight,
     ImportSource,
 )
-from app.domain.imports.sources.weights import KG_PER_UNIT, has_exercise_columns
+from app.domain.imports.sources.weights import (
+    has_exercise_columns,
+    read_weight_kg,
+    require_weight_kg,
+)
 from app.domain.imports.table import Row
 from app.domain.text import normalize_text
 
@@ -31,11 +35,10 @@ def _translate_header(header: Header, unit: ImportWeightUnit) -> Header:
 
 def _parse_weighing(row: Row, unit: ImportWeightUnit) -> Iterator[ImportedRecord]:
     date, time = row.read_date_time("Date")
-    weight = row.require_number(f"Weight ({unit})")
-    yield ImportedWeight(date, time, weight * KG_PER_UNIT[unit])
-    fat_mass = row.read_number(f"Fat mass ({unit})")
-    if weight and fat_mass:
-        yield ImportedMeasurement(date, body_fat_percent=fat_mass / weight * 100)
+    kg = require_weight_kg(row, f"Weight ({unit})", unit)
+    yield ImportedWeight(date, time, kg)
+    if fat_kg := read_weight_kg(row, f"Fat mass ({unit})", unit):
+        yield ImportedMeasurement(date, body_fat_percent=fat_kg / kg * 100)
 
 
 LAYOUTS = tuple(

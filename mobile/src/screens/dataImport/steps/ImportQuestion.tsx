@@ -19,6 +19,13 @@ const QUESTIONS = {
       { value: 'lb', icon: 'weight-pound' },
     ],
   },
+  import_distance_unit_required: {
+    field: 'distanceUnit',
+    choices: [
+      { value: 'km', icon: 'map-marker-distance' },
+      { value: 'mi', icon: 'road-variant' },
+    ],
+  },
   import_date_order_required: {
     field: 'dateOrder',
     choices: [
