@@ -11,7 +11,7 @@ export interface TrackedPromise {
   history: PromiseHistory;
 }
 
-export interface PromiseHabit extends TrackedPromise {
+interface PromiseHabit extends TrackedPromise {
   status: DayStatus;
 }
 

@@ -14,7 +14,7 @@ import {
 import { getPeriodRange, listDates } from '../stats/periods';
 
 /** A date that was done, or that is a rest day. */
-export interface Check {
+interface Check {
   isRest: boolean;
   /** The streak as of this date. */
   streak: number;
