@@ -94,8 +94,8 @@ def group_periods(days: Sequence[PeriodDay]) -> list[Period]:
 
 def find_unconfirmed_start(days: Sequence[PeriodDay]) -> date | None:
     """Return the first date of the latest flow that is in no period and has no answer."""
-    period_days = {day for period in group_periods(days) for day in period.days}
-    other_runs = _group_consecutive_days([day for day in days if day not in period_days])
+    period_dates = {day.date for period in group_periods(days) for day in period.days}
+    other_runs = _group_consecutive_days([day for day in days if day.date not in period_dates])
     starts = [
         run.start for run in other_runs if all(day.is_period_start is None for day in run.days)
     ]

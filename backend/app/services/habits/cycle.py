@@ -114,12 +114,15 @@ async def _list_recent_pauses(context: UserContext) -> list[Pause]:
 async def _list_recent_days(context: UserContext) -> list[PeriodDay]:
     query = (
         select_records(context, CycleEntry)
+        .with_only_columns(
+            CycleEntry.date, CycleEntry.is_cycle_excluded, CycleEntry.is_period_start
+        )
         .where(CycleEntry.flow != Flow.SPOTTING)
         .order_by(CycleEntry.date.desc())
         .limit(MAX_PREDICTION_DAYS)
     )
-    days = await context.session.scalars(query)
-    return [PeriodDay(day.date, day.is_cycle_excluded, day.is_period_start) for day in days]
+    rows = await context.session.execute(query)
+    return [PeriodDay(*row) for row in rows.all()]
 
 
 def _group_recent_periods(days: Sequence[PeriodDay]) -> list[Period]:
