@@ -3,13 +3,21 @@
 from dataclasses import asdict, dataclass
 from datetime import date
 
-from sqlalchemy import Select, delete
+from sqlalchemy import bindparam, delete
 
 from app.domain.account.targets import Targets
 from app.models.users import DatedTargets
 from app.services.context import UserContext
 from app.services.goals.goal_targets import align_water_goal
-from app.services.sync.records import advance_revision, select_user_rows
+from app.services.prebuilt_queries import execute_for_user, prebuild_user_query
+from app.services.sync.records import advance_revision
+
+_HISTORY_QUERY = (
+    prebuild_user_query(DatedTargets)
+    .where(DatedTargets.effective_date <= bindparam("end_date"))
+    .order_by(DatedTargets.effective_date.desc())
+)
+_LATEST_QUERY = _HISTORY_QUERY.limit(1)
 
 
 @dataclass(frozen=True)
@@ -26,12 +34,12 @@ class TargetHistory:
 
 async def load_target_history(context: UserContext, end_date: date) -> TargetHistory:
     """Return the targets that became effective on or before `end_date`."""
-    rows = await context.session.scalars(_select_targets(context, end_date))
+    rows = (await execute_for_user(context, _HISTORY_QUERY, end_date=end_date)).scalars()
     return TargetHistory({row.effective_date: _convert_row(row) for row in rows})
 
 
 async def get_targets(context: UserContext, day: date) -> Targets:
-    row = await context.session.scalar(_select_targets(context, day).limit(1))
+    row = (await execute_for_user(context, _LATEST_QUERY, end_date=day)).scalar()
     return _convert_row(row) if row else Targets()
 
 
@@ -50,14 +58,6 @@ async def update_targets(context: UserContext, **changes: int | None) -> None:
     )
     if "water_target_glasses" in changes:
         await align_water_goal(context, targets.water_target_glasses)
-
-
-def _select_targets(context: UserContext, end_date: date) -> Select[DatedTargets]:
-    return (
-        select_user_rows(context, DatedTargets)
-        .where(DatedTargets.effective_date <= end_date)
-        .order_by(DatedTargets.effective_date.desc())
-    )
 
 
 def _convert_row(row: DatedTargets) -> Targets:

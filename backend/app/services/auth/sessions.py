@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.domain.errors import AppError, ErrorCode
@@ -21,6 +21,18 @@ from app.services.context import UserContext
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
 DECODED_TOKEN_CACHE_SIZE = 4096
+
+# Every request runs one of these, so they are built once.
+_USER_QUERY = (
+    select(User)
+    .join(UserSession)
+    .where(
+        UserSession.user_id == bindparam("user_id"),
+        UserSession.id == bindparam("session_id"),
+        UserSession.expires_at > bindparam("now"),
+    )
+)
+_LOCKED_USER_QUERY = _USER_QUERY.with_for_update(of=User, key_share=True)
 
 
 @dataclass(frozen=True)
@@ -51,18 +63,9 @@ async def get_session_user(
 
     `with_lock` takes the lock of `lock_user`, so the account outlives the transaction.
     """
-    query = (
-        select(User)
-        .join(UserSession)
-        .where(
-            UserSession.user_id == claims.user_id,
-            UserSession.id == claims.session_id,
-            UserSession.expires_at > now,
-        )
-    )
-    if with_lock:
-        query = query.with_for_update(of=User, key_share=True)
-    if user := await session.scalar(query):
+    query = _LOCKED_USER_QUERY if with_lock else _USER_QUERY
+    parameters = {"user_id": claims.user_id, "session_id": claims.session_id, "now": now}
+    if user := await session.scalar(query, parameters):
         return user
     # The token's signature shows that the account existed.
     if await session.get(User, claims.user_id) is None:

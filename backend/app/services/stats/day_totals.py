@@ -11,7 +11,6 @@ from sqlalchemy import (
     Select,
     SQLColumnExpression,
     Subquery,
-    Uuid,
     bindparam,
     cast,
     func,
@@ -26,13 +25,13 @@ from app.models.fasts import FastSession
 from app.models.health_days import IS_TYPED_READING, HealthDaily
 from app.models.synced import SyncedRecord
 from app.services.context import UserContext
+from app.services.prebuilt_queries import USER_ID, execute_for_user
 from app.services.stats.logged_days import list_fasting_dates, select_logged_record_dates
 
 SECONDS_PER_HOUR = 3600
 
 # Each date is a scalar subquery so that PostgreSQL reuses a generic plan. Otherwise it replans a
 # short range on every call, which takes longer than executing it.
-_USER_ID = bindparam("user_id", type_=Uuid())
 _START_DATE = select(bindparam("start_date", type_=Date)).scalar_subquery()
 _END_DATE = select(bindparam("end_date", type_=Date)).scalar_subquery()
 
@@ -50,7 +49,7 @@ def _aggregate_by_date(
 ) -> Subquery:
     return (
         select(date_column.label("date"), *(value.label(name) for name, value in metrics.items()))
-        .where(build_counted_filter(date_column.parent.class_, _USER_ID))
+        .where(build_counted_filter(date_column.parent.class_, USER_ID))
         .where(date_column.between(_START_DATE, _END_DATE))
         .group_by(date_column)
         .subquery()
@@ -103,7 +102,7 @@ def _build_day_totals_query() -> Select[Any]:
     each_date = _START_DATE + func.generate_series(0, _END_DATE - _START_DATE)
     dates = select(each_date.label("date")).subquery()
     metrics = {column.name: column for aggregate in _AGGREGATES for column in aggregate.c}
-    logged_dates = union(*select_logged_record_dates(_USER_ID, _START_DATE, _END_DATE))
+    logged_dates = union(*select_logged_record_dates(USER_ID, _START_DATE, _END_DATE))
     columns = metrics | {"date": dates.c.date, "is_logged": dates.c.date.in_(logged_dates)}
     query = select(*(columns[name] for name in DayTotals._fields))
     for aggregate in _AGGREGATES:
@@ -129,17 +128,20 @@ async def list_day_totals(
 
     The tier's history window is not applied.
     """
-    parameters = {"user_id": context.user.id, "start_date": start_date, "end_date": end_date}
-    rows = await context.session.execute(_DAY_TOTALS_QUERY, parameters)
+    rows = await execute_for_user(
+        context, _DAY_TOTALS_QUERY, start_date=start_date, end_date=end_date
+    )
     fasting_dates = await list_fasting_dates(context, start_date, end_date)
-    days = map(DayTotals._make, rows)
-    return [day._replace(is_logged=True) if day.date in fasting_dates else day for day in days]
+    return [
+        day if day.is_logged or day.date not in fasting_dates else day._replace(is_logged=True)
+        for day in map(DayTotals._make, rows.all())
+    ]
 
 
 async def read_day_totals_field(
     field: str, context: UserContext, start_date: date, end_date: date
 ) -> dict[date, float]:
     """Return one `DayTotals` field for the dates that have it, oldest first. Reads one table."""
-    parameters = {"user_id": context.user.id, "start_date": start_date, "end_date": end_date}
-    rows = await context.session.execute(_QUERIES_BY_FIELD[field], parameters)
+    query = _QUERIES_BY_FIELD[field]
+    rows = await execute_for_user(context, query, start_date=start_date, end_date=end_date)
     return {day: value for day, value in rows if value is not None}

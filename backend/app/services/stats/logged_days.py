@@ -8,15 +8,24 @@ from datetime import UTC, date, datetime, time, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, or_, select, union, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    bindparam,
+    or_,
+    select,
+    union,
+    union_all,
+)
 
 from app.domain.diary_date import MAX_DAY_START_HOUR
 from app.domain.stats.day_totals import DayTotals
 from app.domain.stats.periods import ONE_DAY
 from app.models.fasts import FastSession
 from app.services.context import UserContext
+from app.services.prebuilt_queries import execute_for_user, prebuild_user_query
 from app.services.sync.collections import COLLECTIONS
-from app.services.sync.records import select_records
 
 MAX_OFFSET_BEHIND_UTC = timedelta(hours=12)
 
@@ -41,22 +50,40 @@ def select_logged_record_dates(
 
 def build_fast_overlap_filter(start_date: date, end_date: date) -> ColumnElement[bool]:
     """Match the fasts that overlap the date range for at least one time zone and day start."""
-    latest_end = (
-        datetime.combine(end_date + ONE_DAY, time(MAX_DAY_START_HOUR), UTC) + MAX_OFFSET_BEHIND_UTC
-    )
+    return _build_overlap_filter(start_date, _compute_latest_end(end_date))
+
+
+def _build_overlap_filter(
+    start_date: date | SQLColumnExpression[date],
+    latest_end: datetime | SQLColumnExpression[datetime],
+) -> ColumnElement[bool]:
     is_open_at_start = or_(FastSession.local_date >= start_date, FastSession.local_date.is_(None))
     return is_open_at_start & (FastSession.start_at <= latest_end)
 
 
+def _compute_latest_end(day: date) -> datetime:
+    """Return the last instant at which the diary date `day` can end."""
+    return datetime.combine(day + ONE_DAY, time(MAX_DAY_START_HOUR), UTC) + MAX_OFFSET_BEHIND_UTC
+
+
+_OVERLAPPING_FASTS_QUERY = (
+    prebuild_user_query(FastSession)
+    .with_only_columns(FastSession.start_at, FastSession.timezone, FastSession.local_date)
+    .where(
+        FastSession.deleted_at.is_(None),
+        _build_overlap_filter(bindparam("start_date"), bindparam("latest_end")),
+    )
+)
+
+
 async def list_fasting_dates(context: UserContext, start_date: date, end_date: date) -> set[date]:
     """Return the dates in the range that lie inside a fast. An active fast lasts until today."""
-    query = (
-        select_records(context, FastSession)
-        .with_only_columns(FastSession.start_at, FastSession.timezone, FastSession.local_date)
-        .where(build_fast_overlap_filter(start_date, end_date))
+    latest_end = _compute_latest_end(end_date)
+    rows = await execute_for_user(
+        context, _OVERLAPPING_FASTS_QUERY, start_date=start_date, latest_end=latest_end
     )
     dates: set[date] = set()
-    for start_at, timezone, fast_end_date in await context.session.execute(query):
+    for start_at, timezone, fast_end_date in rows.all():
         first_date = max(start_date, context.get_diary_date(start_at, timezone))
         last_date = min(end_date, fast_end_date or context.today)
         day_count = (last_date - first_date).days + 1

@@ -11,6 +11,7 @@ from app.schemas.sync import SyncPage
 from app.services.account.account import read_account
 from app.services.context import UserContext
 from app.services.habits.cycle import list_cycle_years
+from app.services.prebuilt_queries import execute_for_user
 from app.services.sync.collections import (
     COLLECTIONS,
     MODELS_BY_COLLECTION,
@@ -87,8 +88,7 @@ async def pull_changes(
     oldest_cursor = max(context.user.snapshot_revision, context.user.revision - MAX_CURSOR_LAG)
     if not cursor or not oldest_cursor <= cursor <= context.user.revision:
         return await _read_snapshot(context)
-    parameters = {"user_id": context.user.id, "cursor": cursor}
-    rows = (await context.session.execute(_CHANGES_QUERY, parameters)).all()
+    rows = (await execute_for_user(context, _CHANGES_QUERY, cursor=cursor)).all()
     next_cursor = rows[-1].revision if len(rows) == SYNC_PAGE_SIZE else context.user.revision
     return SyncPage(
         records=build_record_set(rows),
@@ -103,11 +103,9 @@ async def pull_changes(
 
 
 async def _read_snapshot(context: UserContext) -> SyncPage:
-    parameters = {
-        "user_id": context.user.id,
-        "window_start": get_retention_start(context.today),
-    }
-    records = build_record_set(await context.session.execute(_SNAPSHOT_QUERY, parameters))
+    window_start = get_retention_start(context.today)
+    rows = await execute_for_user(context, _SNAPSHOT_QUERY, window_start=window_start)
+    records = build_record_set(rows)
     return SyncPage(
         records=records,
         account=await read_account(context),

@@ -16,6 +16,7 @@ from app.domain.sync.records import NO_VERSION
 from app.models.overwritten_records import OverwrittenRecord
 from app.schemas.record_set import RecordSet
 from app.services.context import UserContext
+from app.services.prebuilt_queries import execute_for_user
 from app.services.sync.collections import MODELS_BY_COLLECTION
 from app.services.sync.record_sets import build_record_set, select_tagged_rows
 
@@ -82,8 +83,7 @@ async def list_overwritten_records(
 
 
 async def _find_row(context: UserContext, record_id: UUID) -> Row[Any] | None:
-    parameters = {"user_id": context.user.id, "record_id": record_id}
-    return (await context.session.execute(_RECORD_QUERY, parameters)).first()
+    return (await execute_for_user(context, _RECORD_QUERY, record_id=record_id)).first()
 
 
 def _is_unseen(stored: Row[Any], base_version: datetime) -> bool:

@@ -4,18 +4,19 @@ from collections import defaultdict
 from collections.abc import Iterable
 from typing import Any
 
-from sqlalchemy import Select, bindparam, func, literal, select
+from sqlalchemy import Select, func, literal, select
 
 from app.db.base import Base
 from app.models.synced import SyncedRecord
 from app.schemas.record_set import RecordSet
+from app.services.prebuilt_queries import USER_ID
 from app.services.sync.collections import COLLECTIONS_BY_MODEL
 
 TaggedSelect = Select[str, int, Any]
 
 
 def select_tagged_rows(model: type[SyncedRecord]) -> TaggedSelect:
-    """Select `(collection, revision, record)` for the `user_id` parameter, deleted rows included.
+    """Select `(collection, revision, record)` for `execute_for_user`, deleted rows included.
 
     All models give the same columns, so the selects can be joined by `union_all`.
     """
@@ -24,7 +25,7 @@ def select_tagged_rows(model: type[SyncedRecord]) -> TaggedSelect:
         literal(COLLECTIONS_BY_MODEL[model].value).label("collection"),
         table.c.revision,
         func.to_json(table.table_valued()).label("record"),
-    ).where(table.c.user_id == bindparam("user_id"))
+    ).where(table.c.user_id == USER_ID)
 
 
 def select_live_rows(model: type[SyncedRecord]) -> TaggedSelect:

@@ -10,7 +10,7 @@ from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Executable, Select, and_, case, func, select, update
+from sqlalchemy import Executable, Select, and_, bindparam, case, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm.attributes import set_committed_value
 
@@ -20,10 +20,23 @@ from app.domain.sync.records import MAX_VERSION_LEAD, compute_next_version, reje
 from app.models.synced import SyncedRecord, UserOwnedRow
 from app.models.users import User
 from app.services.context import UserContext, lock_user
+from app.services.prebuilt_queries import USER_ID, execute_for_user
 from app.services.sync.quotas import enforce_quotas
 
 RecordT = TypeVar("RecordT", bound=SyncedRecord)
 RowT = TypeVar("RowT", bound=UserOwnedRow)
+
+# Every write runs it. It names the table, because the ORM copies an UPDATE at each execution.
+_USERS = User.metadata.tables[User.__tablename__]
+_REVISION_UPDATE = (
+    update(_USERS)
+    .where(_USERS.c.id == USER_ID)
+    .values(revision=_USERS.c.revision + bindparam("step"))
+    .returning(
+        _USERS.c.revision,
+        func.pg_notify(REVISION_CHANNEL, func.concat(_USERS.c.id, ":", _USERS.c.revision)),
+    )
+)
 
 
 def select_user_rows(context: UserContext, model: type[RowT]) -> Select[RowT]:
@@ -91,11 +104,7 @@ async def save_records(
         }
         for revision, (record_id, values) in enumerate(values_by_id.items(), start=first_revision)
     ]
-    result = await context.session.scalars(
-        _build_upsert(model, column_names=tuple(rows[0])),
-        rows,
-        execution_options={"populate_existing": True, "render_nulls": True},
-    )
+    result = await context.session.scalars(_build_upsert(model, tuple(rows[0])), rows)
     written_records = {record.id: record for record in result}
     return [
         written_records.get(record_id) or await get_record(context, model, record_id)
@@ -139,14 +148,7 @@ async def delete_record(
 
 async def advance_revision(context: UserContext, step: int = 1) -> int:
     """Add `step` to the user's revision and return it. Their devices are notified on commit."""
-    notification = func.pg_notify(REVISION_CHANNEL, func.concat(User.id, ":", User.revision))
-    result = await context.session.execute(
-        update(User)
-        .where(User.id == context.user.id)
-        .values(revision=User.revision + step)
-        .returning(User.revision, notification)
-        .execution_options(synchronize_session=False)
-    )
+    result = await execute_for_user(context, _REVISION_UPDATE, step=step)
     revision: int | None = result.scalar()
     if revision is None:
         raise AppError(ErrorCode.ACCOUNT_DELETED, "The account has been deleted.")
@@ -178,7 +180,10 @@ async def _check_version(
 
 @cache
 def _build_upsert(model: type[SyncedRecord], column_names: tuple[str, ...]) -> Executable:
-    """Insert a row, or replace one with an older `updated_at`. Cached: `excluded` is slow."""
+    """Insert a row, or replace one with an older `updated_at`. Return the written record.
+
+    `from_statement` bypasses the ORM's bulk insert, which copies the statement at each execution.
+    """
     insertion = insert(model)
     updates: dict[str, Any] = {name: insertion.excluded[name] for name in column_names}
     if model.local_date_sources:
@@ -189,8 +194,9 @@ def _build_upsert(model: type[SyncedRecord], column_names: tuple[str, ...]) -> E
         updates["local_date"] = case(
             (is_time_unchanged, stored.local_date), else_=written.local_date
         )
-    return insertion.on_conflict_do_update(
+    upsert = insertion.on_conflict_do_update(
         index_elements=[model.user_id, model.id],
         set_=updates,
         where=model.updated_at < insertion.excluded.updated_at,
     ).returning(model)
+    return select(model).from_statement(upsert).execution_options(populate_existing=True)
