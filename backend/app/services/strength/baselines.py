@@ -5,77 +5,66 @@ response valid while the window moves.
 """
 
 from collections import defaultdict
-from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
-from uuid import UUID
 
-from sqlalchemy import FromClause, SQLColumnExpression, column, func, true
-from sqlalchemy.dialects.postgresql import JSONB, aggregate_order_by
+from sqlalchemy import Boolean, Double, Integer, Row, Text, column, func, true
+from sqlalchemy.dialects.postgresql import JSONB
 
 from app.domain.billing.tiers import get_history_window_start
-from app.domain.strength.sets import compute_set_rank
+from app.domain.strength.sets import find_best_set
 from app.models.entries import WorkoutEntry
-from app.schemas.exercises import ExerciseSetRead, PerformanceRead
+from app.schemas.exercises import PerformanceRead
 from app.services.context import UserContext
 from app.services.strength.performances import list_performances, select_strength_workouts
 
+DistinctSet = Row[*tuple[Any, ...]]
+"""The fields of `SetValues`, and `last_at`: the time of the last workout that had such a set."""
 
-@dataclass(frozen=True)
-class LatestOccurrence:
-    """The last workout in which an exercise had `exercise_set`."""
-
-    exercise_set: ExerciseSetRead
-    workout_id: UUID
-    at: datetime
+_EXERCISES = (
+    func.jsonb_to_recordset(WorkoutEntry.exercises)
+    .table_valued(column("exercise_id", Text), column("sets", JSONB))
+    .render_derived(with_types=True)
+    .lateral()
+)
+_SETS = (
+    func.jsonb_to_recordset(_EXERCISES.c.sets)
+    .table_valued(
+        column("reps", Integer),
+        column("seconds", Integer),
+        column("load_kg", Double),
+        column("is_warm_up", Boolean),
+    )
+    .render_derived(with_types=True)
+    .lateral()
+)
 
 
 async def list_baselines(context: UserContext) -> list[PerformanceRead]:
     """Return each exercise's best and last performance, before the history window and in it."""
-    keys: set[tuple[UUID, str]] = set()
-    for (exercise_id, _), occurrences in (await _group_distinct_sets(context)).items():
-        last = max(occurrences, key=lambda item: item.at)
-        working_sets = [item for item in occurrences if not item.exercise_set.is_warm_up]
-        best = max(
-            working_sets,
-            key=lambda item: compute_set_rank(item.exercise_set, exercise_id),
-            default=last,
-        )
-        keys |= {(best.workout_id, exercise_id), (last.workout_id, exercise_id)}
-    is_selected = WorkoutEntry.id.in_({workout_id for workout_id, _ in keys})
-    performances = await list_performances(context, is_selected)
-    return [item for item in performances if (item.workout_id, item.exercise_id) in keys]
+    keys: set[tuple[datetime, str]] = set()
+    for (exercise_id, _), sets in (await _group_distinct_sets(context)).items():
+        last = sets[0]
+        best = find_best_set(sets, exercise_id) or last
+        keys |= {(best.last_at, exercise_id), (last.last_at, exercise_id)}
+    performances = await list_performances(context, WorkoutEntry.at.in_({at for at, _ in keys}))
+    return [item for item in performances if (item.at, item.exercise_id) in keys]
 
 
-async def _group_distinct_sets(
-    context: UserContext,
-) -> dict[tuple[str, bool], list[LatestOccurrence]]:
-    """Group by exercise id and by `is_before_window`. Years of sets have few distinct values."""
-    exercises = _expand_array(WorkoutEntry.exercises)
-    sets = _expand_array(exercises.c.value["sets"])
-    group_columns = (
-        exercises.c.value["exercise_id"].astext.label("exercise_id"),
-        (WorkoutEntry.local_date < get_history_window_start(context.today)).label(
-            "is_before_window"
-        ),
-        sets.c.value,
-    )
-    latest_workout_id = func.array_agg(aggregate_order_by(WorkoutEntry.id, WorkoutEntry.at.desc()))[
-        1
-    ]
+async def _group_distinct_sets(context: UserContext) -> dict[tuple[str, bool], list[DistinctSet]]:
+    """Group by exercise id and by `is_before_window`, latest first. Sets repeat over the years."""
+    is_before_window = WorkoutEntry.local_date < get_history_window_start(context.today)
+    group_columns = (_EXERCISES.c.exercise_id, is_before_window.label("is_before_window"), *_SETS.c)
+    last_at = func.max(WorkoutEntry.at).label("last_at")
     rows = await context.session.execute(
         select_strength_workouts(context)
-        .join(exercises, true())
-        .join(sets, true())
-        .with_only_columns(*group_columns, latest_workout_id, func.max(WorkoutEntry.at))
+        .join(_EXERCISES, true())
+        .join(_SETS, true())
+        .with_only_columns(*group_columns, last_at)
         .group_by(*group_columns)
+        .order_by(last_at.desc())
     )
-    groups: dict[tuple[str, bool], list[LatestOccurrence]] = defaultdict(list)
-    for exercise_id, is_before_window, set_fields, workout_id, at in rows:
-        occurrence = LatestOccurrence(ExerciseSetRead(**set_fields), workout_id, at)
-        groups[exercise_id, is_before_window].append(occurrence)
+    groups: dict[tuple[str, bool], list[DistinctSet]] = defaultdict(list)
+    for row in rows.all():
+        groups[row.exercise_id, row.is_before_window].append(row)
     return groups
-
-
-def _expand_array(array: SQLColumnExpression[Any]) -> FromClause:
-    return func.jsonb_array_elements(array).table_valued(column("value", JSONB)).lateral()

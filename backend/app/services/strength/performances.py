@@ -8,6 +8,7 @@ from app.domain.strength.sets import find_best_set
 from app.models.entries import WorkoutEntry
 from app.schemas.exercises import ExerciseHistoryRead, PerformanceRead
 from app.services.context import UserContext
+from app.services.stats.stats import get_unlocked_start
 from app.services.sync.records import select_records
 
 
@@ -41,10 +42,12 @@ async def list_performances(
 
 
 async def get_exercise_history(context: UserContext, exercise_id: str) -> ExerciseHistoryRead:
-    performances = await list_performances(context, exercise_id=exercise_id)
-    unlocked = [item for item in performances if not context.is_date_locked(item.local_date)]
+    is_unlocked = WorkoutEntry.local_date >= get_unlocked_start(context)
+    locked_ids = select_strength_workouts(context, exercise_id).with_only_columns(WorkoutEntry.id)
+    locked_id = await context.session.scalar(locked_ids.where(~is_unlocked).limit(1))
     return ExerciseHistoryRead(
-        performances=unlocked, has_locked_days=len(unlocked) < len(performances)
+        performances=await list_performances(context, is_unlocked, exercise_id=exercise_id),
+        has_locked_days=locked_id is not None,
     )
 
 
