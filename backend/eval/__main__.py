@@ -12,7 +12,7 @@ from app.integrations.chat_completions.settings import LanguageModelSettings
 from dev.api import create_dev_app
 from dev.config import DevSettings
 from dev.database import drop_database, prepare_database, replace_database_name
-from eval.cases import LOGGING_CASES_PATH, OPERATION_CASES_PATH, EvalCase, load_cases
+from eval.cases import LOGGING_CASES_PATH, OPERATION_CASES_PATH, SETTINGS_CASES_PATH, EvalCase, load_cases
 from eval.evaluate import ModelUnavailableError, evaluate_model
 from eval.replay import replay_answers
 
@@ -40,7 +40,7 @@ def build_parser() -> ArgumentParser:
         "--cases",
         type=Path,
         nargs="+",
-        default=[LOGGING_CASES_PATH, OPERATION_CASES_PATH],
+        default=[LOGGING_CASES_PATH, OPERATION_CASES_PATH, SETTINGS_CASES_PATH],
         metavar="FILE",
     )
     parser.add_argument(

@@ -13,17 +13,16 @@ from app.domain.billing.tiers import Tier
 from app.domain.errors import AppError, ErrorCode
 from app.domain.sync.records import Collection
 from app.schemas.chat import ChatRequest
+from app.services.account.account import update_account
 from app.services.chat.ai_turn import open_locked_context
 from app.services.chat.turn import answer_message
 from app.services.runtime import Runtime
 from app.services.sync.change_feed import pull_changes
 from dev.logins import DevLogin, start_dev_session
 from eval.cases import EvalCase, JsonFields, RowsByCollection
-from eval.history import seed_history
+from eval.history import seed_history, seed_records
 from eval.scoring import list_mismatched_collections, match_cards, subtract_rows
 
-CASE_TIME = datetime(2027, 1, 10, 20, tzinfo=UTC)
-"""A Sunday evening. The dates in the cases are relative to it."""
 SIGN_UP_TIME = datetime(2026, 10, 1, tzinfo=UTC)
 REGION = "GB"
 """Its week starts on Monday."""
@@ -58,7 +57,7 @@ async def run_case(
 ) -> CaseResult:
     """`on_turn` receives the id of each turn, such as `en-02.1`, before its message is sent."""
     user_id = await _create_user(runtime, case)
-    runtime = _fix_clock(runtime, CASE_TIME)
+    runtime = _fix_clock(runtime, case.sent_at)
     initial_rows = await _read_stored_rows(runtime, user_id)
     photo = _draw_photo(case.photo_text) if case.photo_text else None
     result = CaseResult(case)
@@ -66,7 +65,7 @@ async def run_case(
         if on_turn:
             on_turn(f"{case.id}.{turn_number}")
         request = ChatRequest(
-            client_id=uuid4(), text=text, sent_at=CASE_TIME, timezone="UTC", photo=photo
+            client_id=uuid4(), text=text, sent_at=case.sent_at, timezone="UTC", photo=photo
         )
         started_at = perf_counter()
         try:
@@ -92,9 +91,12 @@ async def _create_user(runtime: Runtime, case: EvalCase) -> UUID:
     email = f"{uuid4().hex}@example.com"
     login = DevLogin(email=email, tier=Tier.PROMAX, locale=case.locale, region=REGION)
     user_id = (await start_dev_session(runtime, login)).account.id
-    if case.has_history:
-        async with open_locked_context(runtime, user_id) as context:
+    async with open_locked_context(runtime, user_id) as context:
+        if case.settings:
+            await update_account(context, case.settings)
+        if case.has_history:
             await seed_history(context)
+        await seed_records(context, case.records)
     return user_id
 
 
