@@ -12,7 +12,13 @@ from app.integrations.chat_completions.settings import LanguageModelSettings
 from dev.api import create_dev_app
 from dev.config import DevSettings
 from dev.database import drop_database, prepare_database, replace_database_name
-from eval.cases import LOGGING_CASES_PATH, OPERATION_CASES_PATH, SETTINGS_CASES_PATH, EvalCase, load_cases
+from eval.cases import (
+    LOGGING_CASES_PATH,
+    OPERATION_CASES_PATH,
+    SETTINGS_CASES_PATH,
+    EvalCase,
+    load_cases,
+)
 from eval.evaluate import ModelUnavailableError, evaluate_model
 from eval.replay import replay_answers
 
