@@ -141,6 +141,7 @@ async def _load_target_account(context: UserContext) -> TargetAccount:
     return TargetAccount(
         user_id=context.user.id,
         now=context.now,
+        locale=context.user.locale,
         glass_ml=(await get_targets(context, context.today)).glass_ml,
         weights=[(day, kg) for day, kg in daily_weights],
     )

@@ -32,10 +32,12 @@ from app.domain.imports.records import (
     ImportSource,
     ParsedRow,
 )
+from app.domain.imports.sources.diaries import find_meal_type_by_label
 from app.domain.limits import MAX_FUTURE_OFFSET, MAX_GLASSES_PER_ENTRY
 from app.domain.local_time import get_local_date, resolve_wall_time
 from app.domain.sync.records import IMPORTED_VERSION, Collection, derive_daily_id
 from app.domain.units import round_half_up
+from app.locales.queries import PHRASES
 from app.schemas.base import RecordWrite
 from app.schemas.cycle import CycleDayWrite
 from app.schemas.entries import MealWrite, WaterWrite, WeightWrite, WorkoutWrite
@@ -117,17 +119,24 @@ class RecordBuilder:
 
     def _build_meal(self, meal: ImportedMeal) -> dict[str, Any]:
         """The meal has one item with the same values, so no scaling of items is needed."""
-        nutrients = {name: getattr(meal, name) for name in Nutrition._fields}
-        item = {"name": meal.name, "grams": meal.grams, "nutrition_source": NutritionSource.STATED}
+        name = self._get_meal_name(meal)
+        nutrients = {field: getattr(meal, field) for field in Nutrition._fields}
+        item = {"name": name, "grams": meal.grams, "nutrition_source": NutritionSource.STATED}
         default_time = DEFAULT_MEAL_TIMES[meal.meal_type]
         meal_fields = {
             "eaten_at": self._resolve_time(meal.date, meal.time, default_time),
             "meal_type": meal.meal_type or infer_meal_type(meal.time or default_time),
-            "description": meal.name,
+            "description": name,
             "kcal": round_half_up(meal.kcal),
             "items": [item | nutrients],
         }
         return MealWrite.model_validate(nutrients | meal_fields | self._entry_fields).model_dump()
+
+    def _get_meal_name(self, meal: ImportedMeal) -> str:
+        """MyFitnessPal names a meal only by its type, which is translated for the account."""
+        if meal.meal_type and find_meal_type_by_label(meal.name) == meal.meal_type:
+            return PHRASES[meal.meal_type][self._account.locale]
+        return meal.name
 
     def _build_workout(self, workout: ImportedWorkout) -> dict[str, Any]:
         workout_fields = {

@@ -18,6 +18,7 @@ from app.domain.imports.errors import SkipReason
 from app.domain.imports.options import ImportOptions
 from app.domain.imports.records import ImportSource, SkippedRow
 from app.domain.limits import MAX_BODY_BYTES
+from app.domain.preferences import Locale
 from app.domain.sync.records import Collection
 
 MAX_BATCH_RECORDS = 1000
@@ -39,6 +40,7 @@ class TargetAccount:
 
     user_id: UUID
     now: datetime
+    locale: Locale
     glass_ml: int
     weights: list[tuple[date, float]]
     """The mean kg of each date, oldest first."""

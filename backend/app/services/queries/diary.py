@@ -11,6 +11,7 @@ from app.domain.local_time import get_local_datetime
 from app.domain.queries.queries import Measure, QueryTopic, is_query_hidden
 from app.domain.queries.ranges import count_days
 from app.locales.queries import METRIC_NAMES
+from app.locales.queries import PHRASES
 from app.models.entries import MealEntry, WaterEntry, WeightEntry
 from app.models.fasts import FastSession
 from app.schemas.queries import QueryCard, QueryRow
@@ -79,7 +80,9 @@ async def answer_top_foods(query: Query) -> QueryCard:
 
 
 def _list_food_names(meal: MealEntry) -> list[str]:
-    return [item["name"] for item in meal.items] or [meal.description]
+    """A meal that is named only by its type, as MyFitnessPal's are, names no food."""
+    names = [item["name"] for item in meal.items] or [meal.description]
+    return [name for name in names if name not in PHRASES[meal.meal_type].values()]
 
 
 def _build_entries_card(query: Query, entries: list[ListedEntry]) -> QueryCard:

@@ -155,6 +155,13 @@ async def test_top_foods_merge_spellings(client, ask):
     assert [row["valueText"] for row in rows] == ["2 times", "1 time"]
 
 
+async def test_top_foods_omit_a_meal_that_is_named_by_its_type(client, ask):
+    for name in ("Lunch", "Lunch", "Rice"):
+        await log_entry(client, "meals", "2027-01-09", description=name, mealType="lunch")
+
+    assert [row["label"] for row in (await ask("top_foods"))["rows"]] == ["Rice"]
+
+
 async def test_entries_list_every_type_of_the_day(client, ask):
     for collection in ("meals", "workouts", "weights", "water", "water"):
         await log_entry(client, collection, "2027-01-05")

@@ -1,4 +1,4 @@
-"""How imported records relate to the user's own writes."""
+"""Imported records in sync, chat and search."""
 
 from uuid import UUID
 
@@ -25,3 +25,12 @@ async def test_chat_does_not_list_an_imported_meal_as_a_recent_record(client, la
 
     [request] = language_model.requests
     assert "Oats" not in str(request)
+
+
+async def test_meal_without_a_food_name_is_found_in_the_accounts_language(create_client):
+    client = await create_client(locale="ko")
+    await import_file(client, "Date,Meal,Calories\n2027-01-04,Lunch,610")
+
+    page = await client.get_json("/entries/search", query="점심")
+
+    assert [meal["description"] for meal in page["records"]["meals"]] == ["점심"]

@@ -38,13 +38,17 @@ class MealColumns:
     fiber: str = "Fiber (g)"
 
 
+def find_meal_type_by_label(label: str) -> MealType | None:
+    return MEAL_TYPES_BY_KEY.get(build_label_key(label))
+
+
 def parse_meal(row: Row, columns: MealColumns, grams: float | None = None) -> ImportedMeal:
     date, time = row.read_date_time(columns.date)
     is_grams_valid = grams is not None and limits.MIN_ITEM_GRAMS <= grams <= limits.MAX_ITEM_GRAMS
     return ImportedMeal(
         date=date,
         time=time,
-        meal_type=MEAL_TYPES_BY_KEY.get(row.read_keyword(columns.meal)),
+        meal_type=find_meal_type_by_label(row.read_text(columns.meal)),
         name=row.read_name(columns.name),
         kcal=row.require_number(columns.kcal, limits.MAX_MEAL_KCAL),
         protein_g=row.read_number("Protein (g)") or 0,
