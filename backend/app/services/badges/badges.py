@@ -1,7 +1,7 @@
 """Badges are derived from records on read, so no record write does any work for them."""
 
 from collections.abc import Collection, Sequence
-from datetime import date
+from datetime import date, datetime
 
 from app.domain.coach.badges import BADGE_RULES, BadgeName, select_counted_dates
 from app.models.badges import ClaimedBadge
@@ -40,6 +40,20 @@ async def claim_badges(context: UserContext, names: Collection[BadgeName]) -> li
         context.session.add_all(rows)
         await advance_revision(context)
     return [row.name for row in rows]
+
+
+async def recheck_claims(context: UserContext, since: datetime) -> None:
+    """Derive the badges claimed from `since` on again, and delete those that are not earned."""
+    query = select_user_rows(context, ClaimedBadge).where(ClaimedBadge.created_at >= since)
+    rows = (await context.session.scalars(query)).all()
+    metrics = {BADGE_RULES[row.name].metric for row in rows}
+    dates_by_metric = await load_metric_dates(context, metrics)
+    for row in rows:
+        badge = _derive_badge(row.name, dates_by_metric[BADGE_RULES[row.name].metric])
+        if badge.earned_on:
+            row.earned_on = badge.earned_on
+        else:
+            await context.session.delete(row)
 
 
 def _describe_claimed_badge(row: ClaimedBadge) -> BadgeRead:

@@ -9,6 +9,7 @@ from app.domain.imports.records import ImportSource
 from app.domain.sync.records import Collection
 from app.models.imports import Import
 from app.schemas.imports import ImportUndoResult
+from app.services.badges.badges import recheck_claims
 from app.services.context import UserContext, lock_user
 from app.services.imports.batch_writes import lock_imports, remove_unedited_records
 from app.services.imports.photos import delete_unreferenced_photos
@@ -52,6 +53,7 @@ async def undo_import(runtime: Runtime, user_id: UUID, import_id: UUID) -> Impor
         if stored.source == ImportSource.HARU:
             await remove_unsynced_rows(context, stored.restored_keys or {})
             await delete_unreferenced_photos(context)
+        await recheck_claims(context, since=stored.created_at)
         stored.undone_at = context.now
         stored.restored_keys = None
         await require_snapshot(context)

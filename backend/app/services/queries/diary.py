@@ -10,8 +10,7 @@ from app.domain.foods.food_names import build_name_key
 from app.domain.local_time import get_local_datetime
 from app.domain.queries.queries import Measure, QueryTopic, is_query_hidden
 from app.domain.queries.ranges import count_days
-from app.locales.queries import METRIC_NAMES
-from app.locales.queries import PHRASES
+from app.locales.queries import METRIC_NAMES, PHRASES
 from app.models.entries import MealEntry, WaterEntry, WeightEntry
 from app.models.fasts import FastSession
 from app.schemas.queries import QueryCard, QueryRow

@@ -7,6 +7,14 @@ async def list_meal_names(client):
     return sorted(meal["description"] for meal in await client.list_records("meals"))
 
 
+async def claim_first_day_badge(client):
+    (await client.post("/badges/claims", json={"names": ["first_day"]})).raise_for_status()
+
+
+async def list_claimed_badge_dates(client):
+    return [badge["earnedOn"] for badge in await client.get_json("/badges") if badge["isClaimed"]]
+
+
 async def test_undo_removes_only_the_records_of_that_import(client):
     await client.put_entry("meals", description="Toast")
     await import_file(client, build_food_file(OATS_ROW))
@@ -24,6 +32,25 @@ async def test_undo_keeps_a_record_that_the_user_edited(client, clock):
 
     assert await undo_import(client, result) == {"removedCount": 1, "keptCount": 1}
     assert await list_meal_names(client) == ["Porridge"]
+
+
+async def test_undo_removes_a_badge_that_only_the_import_earned(client):
+    result = await import_file(client, FOOD_FILE)
+    await claim_first_day_badge(client)
+
+    await undo_import(client, result)
+
+    assert await list_claimed_badge_dates(client) == []
+
+
+async def test_undo_keeps_a_badge_that_the_users_own_records_earn(client):
+    result = await import_file(client, FOOD_FILE)
+    await claim_first_day_badge(client)
+    await client.put_entry("meals")
+
+    await undo_import(client, result)
+
+    assert await list_claimed_badge_dates(client) == ["2027-01-10"]
 
 
 async def test_undone_import_leaves_the_list(client):
