@@ -102,6 +102,32 @@ def test_spelling_variant_is_a_strong_match(locale, query, expected_id):
     assert (result.foods[0].id, result.is_approximate) == (expected_id, False)
 
 
+def test_name_with_an_extra_inner_word_ranks_above_its_head_noun():
+    assert search_foods("pumpkin ginger soup")[0].id == "pumpkin_soup"
+
+
+def test_query_of_known_words_is_not_a_misspelling():
+    assert search_foods("fig salad")[0].id == "green_salad"
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_id"),
+    [
+        ("canned beans", "canned_beans"),
+        ("kidney beans canned", "canned_kidney_beans"),
+        ("greek yogurt 0%", "nonfat_greek_yogurt"),
+    ],
+)
+def test_product_form_decides_the_match(query, expected_id):
+    assert search_foods(query)[0].id == expected_id
+
+
+def test_korean_measure_does_not_decide_the_match():
+    result = load_food_catalog().search_foods("두유 한 잔", Locale.KO, limit=1)
+
+    assert (result.foods[0].id, result.is_approximate) == ("soy_milk", False)
+
+
 def test_dry_does_not_match_the_fresh_food():
     assert "mango" not in [food.id for food in search_foods("dry mango")]
 

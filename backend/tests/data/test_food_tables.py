@@ -1,3 +1,4 @@
+import re
 from collections import Counter
 
 import pytest
@@ -54,6 +55,14 @@ def test_macros_never_outweigh_the_food(named_foods):
     for food in named_foods:
         nutrition = food.per_100g
         assert nutrition.protein_g + nutrition.carbs_g + nutrition.fat_g <= 100, food.id
+
+
+def test_names_and_portions_have_no_usda_jargon():
+    foods = load_food_catalog().usda_foods
+    texts = [food.get_name(Locale.EN) for food in foods]
+    texts += [portion.unit for food in foods for portion in food.portions]
+
+    assert [text for text in texts if re.search(r"\b(NFS|NS as to)\b", text)] == []
 
 
 def test_portion_units_and_labels_correspond(named_foods):

@@ -17,9 +17,10 @@ NEUTRAL_TOKENS = frozenset(
 )
 ACCOMPANIMENT = re.compile(r" (with|in|on) .*", re.IGNORECASE)
 QUANTITY_TOKEN = re.compile(r"\d[^%]*")
-LEADING_MEASURE = re.compile(
+MEASURE = re.compile(
     r"\b(glass|cup|bowl|plate|slice|piece|can|bottle|vaso|copa|taza|plato|rebanada|trozo|lata)"
-    r"e?s? (of|de) ",
+    r"e?s? (of|de) "
+    r"| [한두세네반] ?(잔|컵|개|그릇|공기|조각|병|캔|접시|봉지)$",
     re.IGNORECASE,
 )
 MAX_QUERY_TOKEN_COUNT = 16
@@ -36,8 +37,8 @@ class FoodCatalog:
         self.named_foods = list(named_foods)
         self.usda_foods = list(usda_foods)
         self._foods_by_id = {food.id: food for food in (*self.usda_foods, *self.named_foods)}
-        self._name_index = NameIndex(self.named_foods)
         self._description_index = DescriptionIndex(self.usda_foods)
+        self._name_index = NameIndex(self.named_foods)
 
     def find_food(self, food_id: str) -> Food | None:
         return self._foods_by_id.get(food_id)
@@ -64,12 +65,13 @@ class FoodCatalog:
                 break
         if foods:
             return SearchResult(list(foods)[:limit])
-        similar_foods = [
-            *self._name_index.match_misspelled("".join(tokens), locale),
-            *self._name_index.match_contained(
-                _tokenize_query(ACCOMPANIMENT.sub("", query)), locale
-            ),
-        ]
+        misspelled = self._name_index.match_misspelled("".join(tokens), locale)
+        contained = self._name_index.match_contained(
+            _tokenize_query(ACCOMPANIMENT.sub("", query)), locale
+        )
+        # A query of known words, such as "kale salad", is not a misspelling of "Cobb salad".
+        is_known = all(self._name_index.has_word(word, locale) for word in join_syllables(tokens))
+        similar_foods = contained + misspelled if is_known else misspelled + contained
         return SearchResult(list(dict.fromkeys(similar_foods))[:limit], is_approximate=True)
 
     def _iterate_matches(
@@ -94,6 +96,6 @@ class FoodCatalog:
 
 def _tokenize_query(query: str) -> list[str]:
     """Return the tokens of `query` without quantities, such as "200g" or "cup of". "2%" stays."""
-    tokens = tokenize_name(LEADING_MEASURE.sub("", query))
+    tokens = tokenize_name(MEASURE.sub("", query))
     name_tokens = [token for token in tokens if not QUANTITY_TOKEN.fullmatch(token)]
     return name_tokens[:MAX_QUERY_TOKEN_COUNT]

@@ -10,10 +10,10 @@ from app.domain.foods.food_names import tokenize_name
 from app.domain.foods.foods import Food
 from app.domain.preferences import Locale
 
-# Text that does not distinguish a food from the plain one. NFS is "not further specified".
+# Text that does not distinguish a food from the plain one.
 _DEFAULT_DETAIL = re.compile(
-    r"\(.*?\)|\b(NFS|NS as to [^,]*|raw|cooked|boiled|drained|plain|regular|(dry|moist) heat"
-    r"|without salt|no added fat|mixed species|mature seeds|ready-to-\w+)\b"
+    r"\(.*?\)|\b(raw|cooked|boiled|drained|plain|regular|(dry|moist) heat"
+    r"|without salt|no added fat|from (dried|fresh)|mixed species|mature seeds|ready-to-\w+)\b"
 )
 # USDA's class name before the food's own, as in "Fish, haddock". "Soup" is excluded, because
 # "Soup, tomato, canned" is not canned tomato.
@@ -26,7 +26,7 @@ _INGREDIENT_FORM = re.compile(
     r"|unprepared|dough|imitation|as ingredient|for use)\b|^fat,|mature seeds, raw",
     re.IGNORECASE,
 )
-_BRAND_NAME = re.compile(r"\b(?!NFS|BBQ)[A-Z]{3}")
+_BRAND_NAME = re.compile(r"\b(?!BBQ)[A-Z]{3}")
 
 
 class Description(NamedTuple):
@@ -89,4 +89,4 @@ def _parse_description(food: Food) -> Description:
 
 
 def _build_key(tokens: list[str]) -> str:
-    return " ".join(sorted(set(tokens) - {"raw", "nfs"}))
+    return " ".join(sorted(set(tokens) - {"raw"}))

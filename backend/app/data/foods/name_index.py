@@ -1,7 +1,7 @@
 """Matches queries against the names and aliases of everyday foods and dishes."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 from itertools import combinations
 from typing import NamedTuple
 
@@ -30,29 +30,36 @@ class NameIndex:
 
     def __init__(self, foods: Iterable[Food]) -> None:
         self._names: list[IndexedName] = []
-        self._names_by_key: dict[str, list[IndexedName]] = defaultdict(list)
-        self._names_by_variant_key: dict[str, list[IndexedName]] = defaultdict(list)
-        documents = []
-        for food in foods:
-            for locale, texts in food.names.items():
-                for text in texts:
-                    tokens = tokenize_name(text)
-                    name = IndexedName(food, locale, text != texts[0], "".join(tokens))
-                    self._names.append(name)
-                    self._names_by_key[name.key].append(name)
-                    self._names_by_variant_key[build_variant_key(name.key)].append(name)
-                    documents.append(_list_terms(tokens))
-        self._prefix_index = PrefixIndex(documents)
+        self._prefix_index = PrefixIndex(self._add_names(foods))
+        self._key_index = PrefixIndex([name.key] for name in self._names)
+        self._variant_key_index = PrefixIndex([build_variant_key(name.key)] for name in self._names)
         self._phonetic_keys_by_length: dict[int, dict[int, str]] = defaultdict(dict)
         for index, name in enumerate(self._names):
             phonetic_key = build_phonetic_key(name.key)
             self._phonetic_keys_by_length[len(phonetic_key)][index] = phonetic_key
 
+    def _add_names(self, foods: Iterable[Food]) -> Iterator[list[str]]:
+        """Append each name of `foods` to `_names`, and yield its terms."""
+        for food in foods:
+            for locale, texts in food.names.items():
+                for text in texts:
+                    terms = _list_terms(tokenize_name(text))
+                    self._names.append(IndexedName(food, locale, text != texts[0], key=terms[0]))
+                    yield terms
+
     def match_exactly(self, key: str, locale: Locale) -> list[Food]:
-        return _list_foods(self._names_by_key.get(key, []), locale)
+        return self._list_foods(self._key_index.match_term(key), locale)
 
     def match_variants(self, key: str, locale: Locale) -> list[Food]:
-        return _list_foods(self._names_by_variant_key.get(build_variant_key(key), []), locale)
+        return self._list_foods(self._variant_key_index.match_term(build_variant_key(key)), locale)
+
+    def _list_foods(self, indexes: Iterable[int], locale: Locale) -> list[Food]:
+        names = (self._names[index] for index in indexes)
+        return [name.food for name in sorted(names, key=lambda name: name.locale != locale)]
+
+    def has_word(self, word: str, locale: Locale) -> bool:
+        indexes = self._prefix_index.match_term(word)
+        return any(self._names[index].locale == locale for index in indexes)
 
     def match_words(self, words: list[str], locale: Locale) -> list[Food]:
         """Return the foods with a name that contains each of `words`."""
@@ -91,22 +98,27 @@ class NameIndex:
         """Return the foods named by a run of `tokens`, starting with the phrase's head noun.
 
         Spanish puts the head noun first, and the other languages last. A lone syllable is often
-        part of another word, so it ranks last.
+        part of another word, so it ranks last. The run may omit one inner English or Spanish word,
+        as "wonton noodle soup" names wonton soup.
         """
-        matches = []
+        matches = [
+            (False, 0, 1 - len(tokens), "".join(tokens[:index] + tokens[index + 1 :]))
+            for index in range(1, len(tokens) - 1)
+            if tokens[index].isascii()
+        ]
         for start, end in combinations(range(len(tokens) + 1), 2):
             key = "".join(tokens[start:end])
-            if key in self._names_by_key:
+            if self.match_variants(key, locale):
                 is_syllable = end - start == 1 and not key.isascii()
                 head_distance = start if locale == Locale.ES else len(tokens) - end
                 matches.append((is_syllable, head_distance, start - end, key))
-        return [food for *_, key in sorted(matches) for food in self.match_exactly(key, locale)]
-
-
-def _list_foods(names: list[IndexedName], locale: Locale) -> list[Food]:
-    return [name.food for name in sorted(names, key=lambda name: name.locale != locale)]
+        return [
+            food
+            for *_, key in sorted(matches)
+            for food in (*self.match_exactly(key, locale), *self.match_variants(key, locale))
+        ]
 
 
 def _list_terms(tokens: list[str]) -> list[str]:
-    """Return the tokens and the suffixes of a name, so that a query can match inside a compound."""
-    return [*tokens, *("".join(tokens[start:]) for start in range(len(tokens)))]
+    """Return a name's key, suffixes and tokens, so that a query can match inside a compound."""
+    return [*(("".join(tokens[start:])) for start in range(len(tokens))), *tokens]

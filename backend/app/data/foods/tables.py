@@ -1,6 +1,7 @@
 """Reads the catalog's CSV files. docs/nutrition.md describes their columns."""
 
 import csv
+import re
 from collections.abc import Iterator, Mapping
 from functools import cache
 from pathlib import Path
@@ -16,14 +17,17 @@ SURVEY_PATH = Path(__file__).with_name("survey.csv")
 EVERYDAY_PATH = Path(__file__).with_name("everyday.csv")
 DISHES_PATH = Path(__file__).with_name("dishes.csv")
 
+# USDA's "not further specified" and "not specified as to", in a description or a portion.
+_UNSPECIFIED_DETAIL = re.compile(r",? (NFS\b|NS as to [^,=]*)")
+
 
 def read_usda_foods() -> dict[str, Food]:
     return {
         row["id"]: Food(
             id=row["id"],
-            names={Locale.EN: [row["description"]]},
+            names={Locale.EN: [_remove_jargon(row["description"])]},
             per_100g=_parse_nutrition(row),
-            portions=_parse_portions(row["portions"]),
+            portions=_parse_portions(_remove_jargon(row["portions"])),
             preparation=find_preparation(row["description"]),
         )
         for path in (SURVEY_PATH, USDA_PATH)
@@ -69,8 +73,19 @@ def read_rows(path: Path) -> Iterator[dict[str, str]]:
         yield from csv.DictReader(line for line in file if not line.startswith("#"))
 
 
+def _remove_jargon(text: str) -> str:
+    return _UNSPECIFIED_DETAIL.sub("", text)
+
+
 def _parse_nutrition(row: Mapping[str, str]) -> Nutrition:
-    return Nutrition(**{field: float(row[field]) for field in Nutrition._fields if row.get(field)})
+    fields = (field for field in Nutrition._fields if row.get(field))
+    return Nutrition(**{field: _parse_number(row[field]) for field in fields})
+
+
+@cache
+def _parse_number(text: str) -> float:
+    """Cached, so that equal values share one object."""
+    return float(text)
 
 
 def _parse_names(row: Mapping[str, str]) -> dict[Locale, list[str]]:
