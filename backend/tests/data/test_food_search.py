@@ -185,6 +185,6 @@ def test_any_text_gives_distinct_foods_within_the_limit(query):
     assert len(set(foods)) == len(foods) <= 5
 
 
-@pytest.mark.parametrize("name", ["banana bread pudding", "banan", "rice paper roll"])
+@pytest.mark.parametrize("name", ["banana bread pudding", "banan", "rice paper chips"])
 def test_lookup_by_name_accepts_no_partial_match(name):
     assert not load_food_catalog().list_strong_matches(name, Locale.EN)

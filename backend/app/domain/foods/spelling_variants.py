@@ -11,7 +11,7 @@ _VARIANT_GROUPS = (
     "patata papa;gamba camarón langostino;zumo jugo;ternera res;cerdo puerco chancho;"
     "maíz elote choclo;frijol alubia poroto;empanado empanizado apanado;picado molido;"
     "picada molida;cacahuete cacahuate maní;aguacate palta;fresa frutilla;melocotón durazno;"
-    "tarta pastel;judíasverdes ejotes vainitas chauchas;remolacha betabel betarraga;calabacín calabacita;guisante chícharo arveja;champiñón seta hongo;"
+    "tarta pastel;calabaza zapallo auyama;boniato camote batata;col repollo;judíasverdes ejotes vainitas chauchas;remolacha betabel betarraga;calabacín calabacita;guisante chícharo arveja;champiñón seta hongo;"
     "달걀 계란;소고기 쇠고기;가스 까스 카츠;채소 야채;주꾸미 쭈꾸미;소시지 소세지;주스 쥬스;"
     "라테 라떼;케이크 케익;초콜릿 초코;어묵 오뎅;찌개 찌게;짜장 자장;돼지 돼지고기;뇨키 뇨끼;리소토 리조또 리소또;카레 커리;바비큐 바베큐;도넛 도너츠;"
     "さば 鯖;さけ 鮭 しゃけ;あじ 鯵;ぶり 鰤;いわし 鰯;まぐろ 鮪;かつお 鰹;たい 鯛;たら 鱈;"
@@ -22,7 +22,7 @@ _VARIANT_GROUPS = (
     "炒め 炒め物;あえ 和え;ひたし 浸し びたし;から揚 唐揚げ から揚げ;汁 しる;すし 寿司 ずし;"
     "照焼 照り焼き てりやき;煮 煮物 煮付け 煮つけ;天 天ぷら;まんじゅう 饅頭;だんご 団子;"
     "せんべい 煎餅;きゅうり 胡瓜;ごぼう 牛蒡;いか 烏賊;たこ 蛸;さんま 秋刀魚;チャーハン 炒飯;"
-    "餃子 ぎょうざ;スパゲティ スパゲッティ;サンド サンドイッチ"
+    "餃子 ぎょうざ;スパゲティ スパゲッティ;サンド サンドイッチ;チョコ チョコレート"
 )
 _CANONICAL_KEYS = {
     build_name_key(variant): build_name_key(canonical)
