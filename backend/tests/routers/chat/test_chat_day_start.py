@@ -73,6 +73,15 @@ async def test_promise_is_completed_on_the_calendar_date(client, send_answer):
     assert check["date"] == "2027-01-11"
 
 
+async def test_evening_promise_is_completed_on_the_diary_date(client, send_answer):
+    fields = {"title": "Stretch", "time": "22:00", "repeatDays": [1, 7], "startDate": "2027-01-01"}
+    await client.put_record("/promises", **fields)
+
+    [check] = (await send_answer({"action": "complete", "name": "Stretch"}))["promiseChecks"]
+
+    assert check["date"] == "2027-01-10"
+
+
 async def test_goal_is_checked_in_on_the_diary_date(client, send_answer):
     goal = await create_goal(client)
 

@@ -54,11 +54,18 @@ async def apply_operation(turn: ChatTurnContext, operation: CompleteOperation) -
         raise AppError(ErrorCode.NOT_FOUND, f"name matches {len(goals)} goals.")
     cards: list[AnyCard] = []
     if promises:
+        # Before the day start, an evening promise means the evening that has not ended yet.
+        if promise_date == turn.calendar_date and all(map(_is_after_noon, promises)):
+            promise_date = turn.today
         cards.append(await _complete_promise(turn, operation, promises, promise_date))
     for goal in goals:
         with report_rejection(Collection.GOAL_CHECK_INS):
             cards.append(await _check_in_goal(turn.context, goal, goal_date))
     return cards
+
+
+def _is_after_noon(promise: DailyPromise) -> bool:
+    return not promise.is_any_time and promise.time >= "12:00"
 
 
 async def _list_matches(
