@@ -20,14 +20,15 @@ const PREVIEW: Schemas['ImportPreview'] = {
 const IMPORT_ID = '11111111-1111-4111-8111-111111111111';
 const PAST_IMPORT = { ...PREVIEW, id: IMPORT_ID, createdAt: NOW, recordCount: 2 };
 
+function buildResultStream(result: Schemas['ImportResult']): Response {
+  return new Response(`data: ${JSON.stringify({ type: 'result', result })}\n\n`);
+}
+
 async function openDataImport(previewChanges: Partial<Schemas['ImportPreview']> = {}) {
   const { api, services } = await renderApp();
   api.setRoute('GET /imports', () => [PAST_IMPORT]);
   api.setRoute('POST /imports/preview', () => ({ ...PREVIEW, ...previewChanges }));
-  api.setRoute('POST /imports', () => {
-    const event = { type: 'result', result: { ...PREVIEW, id: IMPORT_ID } };
-    return new Response(`data: ${JSON.stringify(event)}\n\n`);
-  });
+  api.setRoute('POST /imports', () => buildResultStream({ ...PREVIEW, id: IMPORT_ID }));
   services.documents.pickedFile = new File(['Day'], 'servings.csv');
   await pressControl(/Profile$/, 'tab');
   await pressControl(/Bring your history/);
@@ -88,6 +89,19 @@ test('an import that failed offline succeeds on a retry', async () => {
   api.isReachable = false;
   await pressControl('Import 2 records');
   api.isReachable = true;
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText('Your history is here')).toBeOnTheScreen();
+});
+
+test('a retry reports success if the interrupted attempt has committed', async () => {
+  const { api } = await openDataImport();
+  await pressControl('Choose a file');
+  api.setRoute('POST /imports', () => new Response(''));
+  await pressControl('Import 2 records');
+  const emptyResult = { ...PREVIEW, id: null, counts: {}, existingCount: 2 };
+  api.setRoute('POST /imports', () => buildResultStream(emptyResult));
 
   await pressControl('Try again');
 

@@ -101,10 +101,12 @@ export function useDataImport() {
     const totalCount = Math.max(1, countNewRecords(preview) + preview.existingCount);
     // The server must have this device's pending records, so that it does not add them again.
     await replica.synchronize();
-    return requestImport(api, recordsFile, fields, ({ readCount, savedCount }) => {
+    const result = await requestImport(api, recordsFile, fields, ({ readCount, savedCount }) => {
       const doneCount = READING_SHARE * readCount + (1 - READING_SHARE) * savedCount;
       showProgress({ stage: 'records', fraction: Math.min(1, doneCount / totalCount) });
     });
+    // An attempt that lost its connection still commits, and leaves nothing for the retry to add.
+    return result.id ? result : preview;
   }
 
   /** Returns the number of photos that the server accepted. */
