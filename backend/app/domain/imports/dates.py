@@ -112,7 +112,7 @@ def _split_date(text: str, order: DateOrder | None) -> tuple[int, int, int]:
     if len(numbers) == 2:
         return _split_day_and_year(text, _find_named_month(text))
     first, second, third = map(int, numbers)
-    if len(numbers[0]) == 4:
+    if len(numbers[0]) == 4 or order is DateOrder.YMD:
         return first, second, third
     return (third, first, second) if order is DateOrder.MDY else (third, second, first)
 

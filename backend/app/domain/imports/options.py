@@ -17,6 +17,8 @@ class ImportDistanceUnit(StrEnum):
 class DateOrder(StrEnum):
     DMY = auto()
     MDY = auto()
+    YMD = auto()
+    """For a two-digit year, as in 27.01.05."""
 
 
 @dataclass(frozen=True)

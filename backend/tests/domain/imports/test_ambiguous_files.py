@@ -91,6 +91,21 @@ def test_answer_decides_the_date_order(order, expected):
     assert read_records(build_weights("1/5/2027"), date_order=order)[0].date == expected
 
 
+@pytest.mark.parametrize("dates", [("26.01.04", "26.01.25"), ("26/1/4", "26/1/5")])
+def test_dates_that_can_start_with_a_short_year_require_the_order(dates):
+    assert read_error(build_weights(*dates)).reason == "date_order_required"
+
+
+def test_answer_reads_a_short_year_first():
+    records = read_records(build_weights("26.01.04", "26.01.25"), date_order="ymd")
+
+    assert [record.date for record in records] == [date(2026, 1, 4), date(2026, 1, 25)]
+
+
+def test_constant_short_year_at_the_end_requires_no_order():
+    assert read_records(build_weights("04.01.26", "25.01.26"))[0].date == date(2026, 1, 4)
+
+
 def test_last_row_can_decide_the_date_order():
     content = build_weights(*["1/5/2027"] * 5000, "13/5/2027")
 

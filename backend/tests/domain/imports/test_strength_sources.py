@@ -56,9 +56,10 @@ def test_strong_2017_layout_has_the_unit_as_its_column_name():
     assert workout.exercises[0].sets == [ImportedSet(reps=8, load_kg=60)]
 
 
-def test_strong_translated_header_is_matched_by_position():
+@pytest.mark.parametrize("reps", ["8", "8.0"])
+def test_strong_translated_header_is_matched_by_position(reps):
     header = "Date,Entraînement,Durée,Exercice,Série,Poids,Réps,Distance,Secondes,Notes,RPE"
-    translated = header + "\n" + samples.STRONG_COMMA.partition("\n")[2]
+    translated = header + "\n" + samples.STRONG_COMMA.partition("\n")[2].replace(",8,", f",{reps},")
 
     assert read_records(translated, weight_unit="kg") == read_records(
         samples.STRONG_COMMA, weight_unit="kg"

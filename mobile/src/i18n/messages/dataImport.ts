@@ -34,8 +34,8 @@ export const dataImport = defineMessages({
           'The file has distances such as {{example}}, without a unit. Pick the one you used in that app.',
       },
       dateOrder: {
-        title: 'Day first or month first?',
-        message: 'The file has dates such as {{example}}, which can be read both ways.',
+        title: 'What comes first in a date?',
+        message: 'The file has dates such as {{example}}, which can be read in more than one way.',
       },
     },
     answers: {
@@ -45,6 +45,7 @@ export const dataImport = defineMessages({
       mi: 'Miles (mi)',
       dmy: 'Day first (31/12)',
       mdy: 'Month first (12/31)',
+      ymd: 'Year first (26/12/31)',
     },
     previewTitle: 'Preview',
     fromSource: 'From {{source}}',
@@ -150,8 +151,8 @@ export const dataImport = defineMessages({
           'El archivo tiene distancias como {{example}}, sin unidad. Elige la que usabas en esa app.',
       },
       dateOrder: {
-        title: '¿Primero el día o el mes?',
-        message: 'El archivo tiene fechas como {{example}}, que se pueden leer de las dos formas.',
+        title: '¿Qué va primero en la fecha?',
+        message: 'El archivo tiene fechas como {{example}}, que se pueden leer de varias formas.',
       },
     },
     answers: {
@@ -161,6 +162,7 @@ export const dataImport = defineMessages({
       mi: 'Millas (mi)',
       dmy: 'Primero el día (31/12)',
       mdy: 'Primero el mes (12/31)',
+      ymd: 'Primero el año (26/12/31)',
     },
     previewTitle: 'Vista previa',
     fromSource: 'De {{source}}',
@@ -266,8 +268,8 @@ export const dataImport = defineMessages({
           '파일에 {{example}}처럼 단위 없는 거리가 있어요. 그 앱에서 쓰던 단위를 골라 주세요.',
       },
       dateOrder: {
-        title: '일과 월 중 무엇이 먼저인가요?',
-        message: '파일에 {{example}}처럼 두 가지로 읽히는 날짜가 있어요.',
+        title: '날짜에서 무엇이 먼저인가요?',
+        message: '파일에 {{example}}처럼 여러 가지로 읽히는 날짜가 있어요.',
       },
     },
     answers: {
@@ -277,6 +279,7 @@ export const dataImport = defineMessages({
       mi: '마일 (mi)',
       dmy: '일이 먼저 (31/12)',
       mdy: '월이 먼저 (12/31)',
+      ymd: '연도가 먼저 (26.12.31)',
     },
     previewTitle: '미리 보기',
     fromSource: '{{source}} 기록',
@@ -375,8 +378,8 @@ export const dataImport = defineMessages({
           'ファイルに「{{example}}」のような単位のない距離があります。そのアプリで使っていた単位を選んでください。',
       },
       dateOrder: {
-        title: '日と月のどちらが先ですか？',
-        message: 'ファイルに「{{example}}」のような、どちらにも読める日付があります。',
+        title: '日付はどの順番ですか？',
+        message: 'ファイルに「{{example}}」のような、複数の読み方ができる日付があります。',
       },
     },
     answers: {
@@ -386,6 +389,7 @@ export const dataImport = defineMessages({
       mi: 'マイル（mi）',
       dmy: '日が先（31/12）',
       mdy: '月が先（12/31）',
+      ymd: '年が先（26/12/31）',
     },
     previewTitle: 'プレビュー',
     fromSource: '{{source}}の記録',

@@ -1,5 +1,6 @@
 """Strong: strong.csv in its comma, semicolon and 2017 layouts."""
 
+import re
 from dataclasses import dataclass
 
 from app.domain import limits
@@ -34,6 +35,7 @@ KM_BY_UNIT = {
     **dict.fromkeys(("mi", "miles"), KM_PER_MILE),
 }
 KM_BY_COLUMN = {**{f"Distance ({unit})": km for unit, km in KM_BY_UNIT.items()}, **KM_BY_UNIT}
+WHOLE_NUMBER = re.compile(r"\d+([.,]0+)?")
 MAX_DISTANCE_METERS = limits.MAX_WORKOUT_DISTANCE_KM * 1000
 
 
@@ -123,7 +125,7 @@ def _is_comma_layout_row(cells: list[str]) -> bool:
         and parse_duration_seconds(duration) is not None
         and values.get("Exercise Name", "")[:1].isalpha()
         and values.get("Set Order") in ("1", "W")
-        and values.get("Reps", "").isdigit()
+        and WHOLE_NUMBER.fullmatch(values.get("Reps", "")) is not None
     )
 
 

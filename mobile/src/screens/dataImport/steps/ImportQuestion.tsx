@@ -31,6 +31,7 @@ const QUESTIONS = {
     choices: [
       { value: 'dmy', icon: 'calendar-today' },
       { value: 'mdy', icon: 'calendar-month-outline' },
+      { value: 'ymd', icon: 'calendar-range' },
     ],
   },
 } as const;
