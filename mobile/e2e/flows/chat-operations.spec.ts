@@ -2,7 +2,7 @@ import { expect, test } from '../support/fixtures';
 
 const VITAMINS_REMINDER = 'remind me to take my vitamins at 9 pm every day';
 
-/** The phrasings that docs/ai.md lists for the keyword model. */
+/** Phrasings from backend/dev/keyword_model/data/commands.toml. */
 const EXAMPLES = [
   { earlier: ['my period started 2 days ago'], text: 'my period ended today', card: /Cycle/ },
   { earlier: ['toast and cheese'], text: 'no cheese on that', card: /Cheddar.*Revert/ },
