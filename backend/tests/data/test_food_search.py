@@ -81,7 +81,9 @@ def test_qualifier_decides_the_match(locale, query, expected_id):
         (Locale.EN, "steamed spinach", "cooked_spinach"),
         (Locale.ES, "lentejas crudas", "dry_lentils"),
         (Locale.KO, "생새우", "raw_shrimp"),
+        (Locale.KO, "말린 표고버섯", "dry_shiitake"),
         (Locale.JA, "ゆでキャベツ", "cooked_cabbage"),
+        (Locale.JA, "干ししいたけ", "dry_shiitake"),
     ],
 )
 def test_state_decides_the_match(locale, query, expected_id):
@@ -137,6 +139,43 @@ def test_prepared_food_ranks_above_its_powder_mix_oil_or_baby_food(query):
     name = search_foods(query)[0].get_name(Locale.EN)
 
     assert not re.search(r"powder|mix\b|oil\b|baby", name, re.IGNORECASE)
+
+
+def test_scattered_words_do_not_match_a_branded_food():
+    names = [food.get_name(Locale.EN) for food in search_foods("chicken and stars")]
+
+    assert [name for name in names if "DENNY'S" in name] == []
+
+
+@pytest.mark.parametrize("query", ["dennys nuggets", "denn nuggets"])
+def test_query_that_names_the_brand_matches_its_food(query):
+    assert search_foods(query)[0].get_name(Locale.EN).startswith("DENNY'S")
+
+
+def test_adjacent_words_match_a_branded_food():
+    assert search_foods("double crunch shrimp")[0].get_name(Locale.EN).startswith("APPLEBEE'S")
+
+
+def test_unknown_cake_is_approximate_and_names_no_other_flavor():
+    result = load_food_catalog().search_foods("pistachio cake", Locale.EN, limit=1)
+
+    assert (result.foods[0].id, result.is_approximate) == ("cake", True)
+
+
+def test_usda_cake_ranks_above_a_rice_cake_of_the_same_flavor():
+    assert search_foods("pumpkin cake")[0].get_name(Locale.EN) == "Cake or cupcake, pumpkin"
+
+
+@pytest.mark.parametrize(
+    ("locale", "query", "expected_id"),
+    [
+        (Locale.ES, "boquerones", "raw_anchovies"),
+        (Locale.KO, "주꾸미", "baby_octopus"),
+        (Locale.JA, "高野豆腐", "koya_tofu"),
+    ],
+)
+def test_ingredient_ranks_above_its_seasoned_dish(locale, query, expected_id):
+    assert search_foods(query, locale)[0].id == expected_id
 
 
 def test_cooked_legume_ranks_above_the_dry_one():

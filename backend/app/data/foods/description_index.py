@@ -13,7 +13,8 @@ from app.domain.preferences import Locale
 # Text that does not distinguish a food from the plain one.
 _DEFAULT_DETAIL = re.compile(
     r"\(.*?\)|\b(raw|cooked|boiled|drained|plain|regular|(dry|moist) heat"
-    r"|without salt|no added fat|from (dried|fresh)|mixed species|mature seeds|ready-to-\w+)\b"
+    r"|without salt|no added fat|or cupcake"
+    r"|from (dried|fresh)|mixed species|mature seeds|ready-to-\w+)\b"
 )
 # USDA's class name before the food's own, as in "Fish, haddock". "Soup" is excluded, because
 # "Soup, tomato, canned" is not canned tomato.
@@ -26,7 +27,8 @@ _INGREDIENT_FORM = re.compile(
     r"|unprepared|dough|imitation|as ingredient|for use)\b|^fat,|mature seeds, raw",
     re.IGNORECASE,
 )
-_BRAND_NAME = re.compile(r"\b(?!BBQ)[A-Z]{3}")
+# USDA writes brand names in capitals.
+_BRAND_WORD = re.compile(r"\b(?!BBQ|USDA)(?:Mc)?[A-Z]{3}[\w']*")
 
 
 class Description(NamedTuple):
@@ -35,7 +37,20 @@ class Description(NamedTuple):
     essential_tokens: list[str]
     """The tokens without default details. A class name is the first of them."""
     class_token_count: int
+    brand_tokens: list[str]
     rank: tuple[int, ...]
+
+
+class BrandedText(NamedTuple):
+    """The space-separated tokens of a branded food's brand and of its whole description."""
+
+    brand: str
+    description: str
+
+    def is_named_by(self, words: list[str]) -> bool:
+        """Require adjacent `words` or a brand word, as a description has many unrelated words."""
+        is_phrase = " ".join(words) in self.description
+        return is_phrase or any(f" {word}" in f" {self.brand}" for word in words)
 
 
 class DescriptionIndex:
@@ -45,9 +60,14 @@ class DescriptionIndex:
         descriptions = sorted(map(_parse_description, foods), key=lambda item: item.rank)
         self._foods = [description.food for description in descriptions]
         self._prefix_index = PrefixIndex(description.tokens for description in descriptions)
+        self._branded_texts = {
+            index: BrandedText(" ".join(item.brand_tokens), " ".join(item.tokens))
+            for index, item in enumerate(descriptions)
+            if item.brand_tokens
+        }
         self._foods_by_key: dict[str, Food] = {}
         self._foods_by_essential_key: dict[str, Food] = {}
-        for food, tokens, essential_tokens, class_token_count, _ in descriptions:
+        for food, tokens, essential_tokens, class_token_count, *_ in descriptions:
             self._foods_by_key.setdefault(_build_key(tokens), food)
             for start in {0, class_token_count}:
                 self._foods_by_essential_key.setdefault(_build_key(essential_tokens[start:]), food)
@@ -63,12 +83,18 @@ class DescriptionIndex:
         return [food] if food else []
 
     def match_words(self, words: list[str], limit: int) -> list[Food]:
-        indexes = self._prefix_index.match_terms(words)
-        return [self._foods[index] for index in nsmallest(limit, indexes)]
+        return self._list_foods(self._prefix_index.match_terms(words), words, limit)
 
     def match_prefixes(self, words: list[str], limit: int) -> list[Food]:
-        indexes = self._prefix_index.match_prefixes(words)
-        return [self._foods[index] for index in nsmallest(limit, indexes)]
+        return self._list_foods(self._prefix_index.match_prefixes(words), words, limit)
+
+    def _list_foods(self, indexes: set[int], words: list[str], limit: int) -> list[Food]:
+        excluded_indexes = {
+            index
+            for index in indexes & self._branded_texts.keys()
+            if not self._branded_texts[index].is_named_by(words)
+        }
+        return [self._foods[index] for index in nsmallest(limit, indexes - excluded_indexes)]
 
 
 def _parse_description(food: Food) -> Description:
@@ -78,14 +104,15 @@ def _parse_description(food: Food) -> Description:
     essential_tokens = tokenize_name(essential_text) if detail_count else tokens
     class_name = _CLASS_NAME.match(text)
     class_token_count = len(class_name[1].split()) if class_name else 0
+    brand_tokens = tokenize_name(" ".join(_BRAND_WORD.findall(text)))
     rank = (
         bool(_INGREDIENT_FORM.search(text)),
-        bool(_BRAND_NAME.search(text)),
+        bool(brand_tokens),
         "soup" in tokens,
         len(essential_tokens) - class_token_count,
         len(text),
     )
-    return Description(food, tokens, essential_tokens, class_token_count, rank)
+    return Description(food, tokens, essential_tokens, class_token_count, brand_tokens, rank)
 
 
 def _build_key(tokens: list[str]) -> str:

@@ -20,7 +20,9 @@ _STATES_BY_PATTERN = {
         FoodState.RAW,
         FoodState.DRY,
     ),
-    re.compile(r"\b(dry|dried|sec[oa]s?)\b|마른 것|마른|건조|^건|乾燥|乾麺"): (FoodState.DRY,),
+    re.compile(r"\b(dry|dried|sec[oa]s?)\b|마른 것|마른|말린|건조|^건|乾燥|乾麺|^干し"): (
+        FoodState.DRY,
+    ),
     re.compile(
         r"\b(cooked|boiled|steamed|grilled|baked|roasted|poached|tras cocinar"
         r"|(cocid|cocinad|hervid|asad)[oa]s?|a la (plancha|parrilla)|al (horno|vapor))\b"
