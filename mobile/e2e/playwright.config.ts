@@ -39,6 +39,7 @@ export default defineConfig({
       ...mainScreenshots,
       use: { viewport: { width: 320, height: 568 } },
     },
+    { name: 'screenshots-large-text', ...mainScreenshots, metadata: { fontScale: 1.5 } },
     { name: 'screenshots-es', ...mainScreenshots, use: { locale: 'es-ES' } },
     { name: 'screenshots-ko', ...mainScreenshots, use: { locale: 'ko-KR' } },
     { name: 'screenshots-ja', ...mainScreenshots, use: { locale: 'ja-JP' } },

@@ -1,5 +1,7 @@
 import { TextInput } from 'react-native';
 
+import { emulateTextScaling } from './textScaling';
+
 /** Makes the browser's CJK text, text inputs, scrollbars and switches behave as a phone's do. */
 const PHONE_LIKE_CSS = `
   [style*='600SemiBold'] { font-weight: 600; font-synthesis-weight: none; }
@@ -29,6 +31,7 @@ export function prepareBrowser(): void {
   document.head.append(style);
   document.documentElement.lang = navigator.language;
   document.addEventListener('scroll', resetClippedViewScroll, { capture: true });
+  emulateTextScaling(globalThis.haruFontScale ?? 1);
 
   // The bottom sheet's input calls this on blur, and react-native-web does not have it.
   Object.assign(TextInput.State, {

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 
-test('the offer of a calorie target', async ({ phone, page }) => {
+test('the offer of a calorie target @main', async ({ phone, page }) => {
   const { t } = phone;
   const title = page.getByText(t('targetOffer.title', { weeks: 4 })).filter({ visible: true });
   await phone.signIn({ tier: 'promax', hasHistory: true });

@@ -72,7 +72,7 @@ test('the trends of a new account', async ({ phone }) => {
   await phone.captureScreen('trend-weight-new');
 });
 
-test('a year of stats and the calendar', async ({ phone }) => {
+test('a year of stats and the calendar @main', async ({ phone }) => {
   const { t } = phone;
   await phone.signIn({ tier: 'promax', hasHistory: true });
   await phone.openTab('Stats');
@@ -84,6 +84,8 @@ test('a year of stats and the calendar', async ({ phone }) => {
   await phone.getButton(t('stats.previous.year')).click();
   await phone.getCard(t('entries.fields.kcal')).getByRole('button').nth(10).click();
   await phone.captureScreen('stats-year');
+  await phone.getCard(t('entries.types.weights')).evaluate((card) => card.scrollIntoView());
+  await phone.captureScreen('stats-year-weight');
   await phone.getCard(t('entries.types.moodDays')).evaluate((card) => card.scrollIntoView());
   await phone.captureScreen('stats-year-mood');
 });

@@ -28,6 +28,8 @@ async function preparePhone(page: Page, apiUrl: string, problems: string[]): Pro
   // Without Metro's sockets, an edit to the source does not reload the page in mid-test.
   await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
   await page.addInitScript((url) => (globalThis.haruApiUrl = url), apiUrl);
+  const fontScale = test.info().project.metadata.fontScale as number | undefined;
+  await page.addInitScript((scale) => (globalThis.haruFontScale = scale), fontScale);
   return new Phone(page, apiUrl);
 }
 
