@@ -46,6 +46,14 @@ test('the diary and copying @main', async ({ phone }) => {
   await phone.captureScreen('quick-add-see-all');
 });
 
+test('the Undo toast in Stats @main', async ({ phone }) => {
+  await openDiary(phone);
+  await phone.openQuickAdd();
+  await phone.getTile(phone.t('entries.types.water')).click();
+  await phone.getSaveButton().click();
+  await phone.captureScreen('diary-toast');
+});
+
 test('macro targets @main', async ({ phone, page }) => {
   const { t } = phone;
   await phone.signIn();

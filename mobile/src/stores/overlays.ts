@@ -44,7 +44,6 @@ export const useOverlays = create<OverlayState>(() => ({
   dialog: null,
 }));
 
-const TOAST_DURATION_MS = 5000;
 let lastSheetId = 0;
 
 /** Shows `content` in the bottom sheet, replacing any open one. */
@@ -101,7 +100,7 @@ export function answerDialog(isConfirmed: boolean): void {
 
 export function showToast(options: ToastOptions): void {
   AccessibilityInfo.announceForAccessibility(options.message);
-  Toast.show({ type: 'notice', props: options, visibilityTime: TOAST_DURATION_MS });
+  Toast.show({ props: options });
 }
 
 /** Dismisses the keyboard, the toast and the dialog. An open sheet keeps its input. */

@@ -1,9 +1,10 @@
 import { findFocusedRoute, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastPosition } from 'react-native-toast-message';
 
+import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { useOverlays, type ToastOptions } from '@/stores/overlays';
 import { shadows, ThemeContext, themes, useTheme } from '@/theme/theme';
 import { radius, sizes, spacing } from '@/theme/tokens';
@@ -12,45 +13,70 @@ import { Button } from '../Button';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 
+const TOAST_DURATION_MS = 5000;
 const TOAST_CONFIG: ToastConfig = {
-  notice: ({ props, isVisible }) => (
-    <ToastContent {...(props as ToastOptions)} isVisible={isVisible} />
+  notice: ({ props, isVisible, position }) => (
+    <ToastContent options={props as ToastOptions} isVisible={isVisible} position={position} />
   ),
 };
 
-/** These keep a period selector below their header. */
-const ROUTES_WITH_PINNED_CONTROL = ['Stats', 'Trend'];
-
-/**
- * At the top, where it covers neither the composer, the tab bar nor a sheet's Save button. It is
- * below a Back button, date arrows and a period selector.
- */
-export function ToastHost() {
-  const topInset = Math.max(useSafeAreaInsets().top, spacing.md);
-  return <Toast type="notice" config={TOAST_CONFIG} topOffset={topInset} />;
+interface Placement {
+  position: ToastPosition;
+  marginTop: number;
 }
 
-/** Returns how many rows of controls the focused screen has uncovered at its top. */
-function useControlRowCount(): number {
+const TOP: Placement = { position: 'top', marginTop: 0 };
+const BELOW_HEADER: Placement = { position: 'top', marginTop: sizes.control };
+const BOTTOM: Placement = { position: 'bottom', marginTop: 0 };
+
+/** These have a period selector and their main figures at the top. */
+const ROUTES_WITH_BOTTOM_TOAST = ['Stats', 'Trend'];
+
+export function ToastHost() {
+  const topInset = Math.max(useSafeAreaInsets().top, spacing.md);
+  const bottomOffset = useTabBarLayout().clearance + spacing.sm;
+  return (
+    <Toast
+      type="notice"
+      config={TOAST_CONFIG}
+      visibilityTime={TOAST_DURATION_MS}
+      topOffset={topInset}
+      bottomOffset={bottomOffset}
+    />
+  );
+}
+
+/** Keeps the toast clear of the composer, the tab bar, a sheet's Save button and a Back button. */
+function usePlacement(): Placement {
   const navigation = useNavigation();
   const isSheetOpen = useOverlays(({ sheet }) => sheet !== null && !sheet.isClosing);
-  const [rowCount, setRowCount] = useState(0);
+  const [placement, setPlacement] = useState(TOP);
   useEffect(
     () =>
       navigation.addListener('state', ({ data: { state } }) => {
         const routeName = state && findFocusedRoute(state)?.name;
-        if (routeName && ROUTES_WITH_PINNED_CONTROL.includes(routeName)) setRowCount(2);
-        else setRowCount(state?.index > 0 ? 1 : 0);
+        if (routeName && ROUTES_WITH_BOTTOM_TOAST.includes(routeName)) setPlacement(BOTTOM);
+        else setPlacement(state?.index > 0 ? BELOW_HEADER : TOP);
       }),
     [navigation],
   );
-  return isSheetOpen ? 0 : rowCount;
+  return isSheetOpen ? TOP : placement;
 }
 
-function ToastContent({ message, action, isVisible }: ToastOptions & { isVisible: boolean }) {
+interface ToastContentProps {
+  options: ToastOptions;
+  isVisible: boolean;
+  position: ToastPosition;
+}
+
+function ToastContent({ options, isVisible, position: shownPosition }: ToastContentProps) {
+  const { message, action } = options;
   const invertedTheme = useTheme().colorScheme === 'light' ? themes.dark : themes.light;
-  // The library reads `topOffset` only when a toast opens, which can precede a sheet's closing.
-  const marginTop = useControlRowCount() * sizes.control;
+  const { position, marginTop } = usePlacement();
+  // The library reads `position` only in `show`, which can precede a sheet's closing.
+  useLayoutEffect(() => {
+    if (isVisible && position !== shownPosition) Toast.show({ props: options, position });
+  }, [isVisible, options, position, shownPosition]);
   return (
     <ThemeContext value={invertedTheme}>
       <Row
