@@ -8,7 +8,6 @@ import { z } from 'zod';
 import { bounds } from '@/api/generated/bounds';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/fields/FormTextField';
-import { LocalDateField } from '@/components/ui/fields/LocalDateField';
 import { ListRow } from '@/components/ui/ListRow';
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
@@ -27,6 +26,7 @@ import { closeSheet } from '@/stores/overlays';
 import { spacing } from '@/theme/tokens';
 
 import { FlowField } from './FlowField';
+import { DateChipTitle } from '../daily/DateChipTitle';
 import { DeleteRecordButton } from '../entries/DeleteRecordButton';
 import { RECORD_APPEARANCES } from '../entries/recordAppearances';
 import { describeMoodDay } from '../mood/describeMoodDay';
@@ -93,11 +93,21 @@ export function CycleDayForm(props: { date: LocalDate }) {
 
   return (
     <>
-      <SheetTitle
-        title={editedDay ? formatRelativeDate(editedDay.date, today) : t('cycle.logPeriod')}
-        badge={RECORD_APPEARANCES.cycleDays}
-        accessory={editedDay && <DeleteRecordButton collection="cycleDays" record={editedDay} />}
-      />
+      {editedDay ? (
+        <SheetTitle
+          title={formatRelativeDate(editedDay.date, today)}
+          badge={RECORD_APPEARANCES.cycleDays}
+          accessory={<DeleteRecordButton collection="cycleDays" record={editedDay} />}
+        />
+      ) : (
+        <DateChipTitle
+          title={t('cycle.logPeriod')}
+          date={dateInput.field.value}
+          today={today}
+          error={dateInput.fieldState.error?.message}
+          onChange={dateInput.field.onChange}
+        />
+      )}
       <FlowField value={flowInput.field.value} onChange={flowInput.field.onChange} />
       {startInput.field.value !== null && (
         <SwitchRow
@@ -124,14 +134,6 @@ export function CycleDayForm(props: { date: LocalDate }) {
           subtitle={describeMoodDay(moodDay, t)}
           // Another sheet would replace this one, and its input.
           onPress={formState.isDirty ? undefined : () => openMoodForm(moodDay.date)}
-        />
-      )}
-      {!editedDay && (
-        <LocalDateField
-          label={t('common.date')}
-          value={dateInput.field.value}
-          error={dateInput.fieldState.error?.message}
-          onChange={dateInput.field.onChange}
         />
       )}
       <SheetFooter>

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import { Text } from '@/components/ui/Text';
-import { getLocalDate } from '@/domain/dates';
 import type { EditableCollection } from '@/sync/writes';
 import type { Area } from '@/theme/palettes';
 
+import { DateChipTitle } from './DateChipTitle';
 import type { DailyEditor } from './useDailyEditor';
 import { DeleteRecordButton } from '../entries/DeleteRecordButton';
-import { TimeChipTitle } from '../entries/TimeChipTitle';
 
 interface DailyFormLayoutProps<C extends EditableCollection> {
   editor: DailyEditor<C>;
@@ -22,20 +21,17 @@ interface DailyFormLayoutProps<C extends EditableCollection> {
   children: ReactNode;
 }
 
-/** The date picker runs in UTC, so that no time zone can shift the date. */
 export function DailyFormLayout<C extends EditableCollection>(props: DailyFormLayoutProps<C>) {
   const { t } = useTranslation();
   const { collection, record, today, date, dateError, setDate, wasSavedEmpty } = props.editor;
   return (
     <>
-      <TimeChipTitle
-        isDateOnly
+      <DateChipTitle
         today={today}
         title={props.title}
-        value={new Date(date)}
-        timezone="UTC"
+        date={date}
         error={dateError}
-        onChange={(instant) => setDate(getLocalDate(instant, 'UTC'))}
+        onChange={setDate}
         accessory={record && <DeleteRecordButton collection={collection} record={record} />}
       />
       {props.children}

@@ -178,6 +178,7 @@ describe('logging', () => {
 
     await pressControl('Quick add');
     await pressControl(/Cycle$/);
+    await pressControl('Today');
     await pickDateTime(services, 'Date', '2027-01-11');
     await pressControl('Save');
 
@@ -191,6 +192,7 @@ describe('logging', () => {
 
     await pressControl('Log period');
     await pressControl('Light', 'radio');
+    await pressControl('Today');
     await pickDateTime(services, 'Date', '2027-01-08');
     await pressControl('Save');
 
