@@ -5,10 +5,13 @@ from uuid import UUID, uuid4
 
 from app.domain.goals.goal_proposals import GOAL_DEFINITIONS, GoalKind
 from app.domain.goals.goals import GOAL_DAY_COUNT, MANUAL_TARGET, GoalMetric
+from app.domain.preferences import Preference
 from app.domain.sync.records import Collection, compute_next_version, derive_daily_id
 from app.locales.goals import build_goal_title
 from app.models.goals import Goal
 from app.schemas.goals import GoalCheckInWrite, GoalWrite
+from app.schemas.profiles import ProfilePatch
+from app.services.account.profiles import update_profile
 from app.services.context import UserContext
 from app.services.goals.goal_closing import close_goal_set
 from app.services.goals.goals import save_goal, save_goal_check_in
@@ -20,10 +23,12 @@ LEVELS_BY_START_DAYS_AGO = {
     11: {GoalKind.WATER: 8, GoalKind.WORKOUT: 20, GoalKind.BEDTIME: 1410},
     4: {GoalKind.WATER: 8, GoalKind.BEDTIME: 1380},
 }
+PREFERENCES = [Preference.DRINK_MORE_WATER, Preference.MOVE_MORE, Preference.SLEEP_EARLIER]
 CHECKED_DAY_NUMBERS = (1, 2, 4, 6)
 
 
 async def seed_goals(context: UserContext) -> None:
+    await update_profile(context, ProfilePatch(preferences=PREFERENCES))
     for days_ago, levels_by_kind in LEVELS_BY_START_DAYS_AGO.items():
         set_id = uuid4()
         start_date = context.today - timedelta(days=days_ago)
