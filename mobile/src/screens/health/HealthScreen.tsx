@@ -24,21 +24,20 @@ export function HealthScreen() {
   const { t } = useTranslation();
   const provider = useHealthProviderName();
   const availability = useHealthAvailability();
+  const isAvailable = availability === 'available';
+  const isDisconnected = useHealthConnectionState().status === 'disconnected';
   return (
     <StackScreen
       area={HEALTH_APPEARANCES.connection.area}
       title={provider}
-      footer={
-        <>
-          {availability === 'available' && <ImportButton />}
-          <DisconnectButton />
-        </>
-      }
+      footer={isAvailable && isDisconnected ? <ImportButton /> : undefined}
     >
       <HealthNotice availability={availability} />
       <ConnectionCard />
       <ImportedMetrics />
-      {availability === 'available' && <SampleSwitches />}
+      {isAvailable && <SampleSwitches />}
+      {isAvailable && !isDisconnected && <ImportButton />}
+      <DisconnectButton />
       <Text variant="caption" tone="textMuted" align="center">
         {t('health.privacy', { provider })}
       </Text>

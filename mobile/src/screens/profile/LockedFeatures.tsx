@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { ProMaxAccessory } from '@/components/upgrade/ProMaxBadge';
 import { useAccount } from '@/hooks/useAccount';
 import { useOpenPaywall } from '@/hooks/useFeature';
 
@@ -19,14 +18,13 @@ export function LockedFeatures() {
   const lockedFeatures = FEATURES.filter(({ name }) => !unlockedNames.includes(name));
   if (lockedFeatures.length === 0) return null;
   return (
-    <Section>
+    <Section title={t('paywall.tiers.promax')}>
       {lockedFeatures.map(({ name, ...appearance }) => (
         <ListRow
           key={name}
           {...appearance}
           title={t(`profileTab.${name}.title`)}
           subtitle={t(`profileTab.${name}.summary`)}
-          accessory={<ProMaxAccessory />}
           onPress={openPaywall}
         />
       ))}
