@@ -31,13 +31,13 @@ export function QuickAddTile({ collection, isLocked, onPress, ...props }: QuickA
   const { t } = useTranslation();
   const { area, icon } = { ...RECORD_APPEARANCES[collection], ...props };
   const label = props.label ?? t(`entries.types.${collection}`);
-  const width = useWindowDimensions().fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? '50%' : '25%';
+  const isWide = useWindowDimensions().fontScale > MAX_FOUR_COLUMN_FONT_SCALE;
   return (
     <Touchable
       aria-label={label}
       accessibilityHint={isLocked ? t('common.requiresProMax') : undefined}
       onPress={() => onPress()}
-      style={[styles.tile, { width }]}
+      style={isWide ? styles.wideTile : styles.tile}
     >
       <Column
         align="center"
@@ -46,8 +46,8 @@ export function QuickAddTile({ collection, isLocked, onPress, ...props }: QuickA
       >
         <Icon name={icon} tone={area} size="lg" />
       </Column>
-      <Row gap="xxs" justify="center" wrap>
-        <Text variant="label" align="center">
+      <Row gap="xxs" justify={isWide ? 'flex-start' : 'center'} wrap grow={isWide}>
+        <Text variant="label" align={isWide ? 'left' : 'center'}>
           {label}
         </Text>
         {isLocked && <Icon name="lock" size="xs" />}
@@ -57,6 +57,7 @@ export function QuickAddTile({ collection, isLocked, onPress, ...props }: QuickA
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'flex-start', gap: spacing.xs },
+  tile: { width: '25%', alignItems: 'center', justifyContent: 'flex-start', gap: spacing.xs },
+  wideTile: { width: '50%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   circle: { width: sizes.control, height: sizes.control, borderRadius: radius.pill },
 });

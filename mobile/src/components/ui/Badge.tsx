@@ -8,11 +8,26 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-export function Badge({ label, area, icon }: { label: string; area: Area; icon?: IconName }) {
+interface BadgeProps {
+  label: string;
+  area: Area;
+  icon?: IconName;
+}
+
+/** A badge shares a row with a title, which needs the width more. */
+const MAX_LABEL_SCALE = 1.3;
+
+export function Badge({ label, area, icon }: BadgeProps) {
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: getTint(area, 'soft') }]}>
       {icon && <Icon name={icon} size="xs" tone={area} />}
-      <Text variant="caption" weight="semibold" tone={area} style={styles.label}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        tone={area}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Row>

@@ -11,8 +11,20 @@ interface IconProps {
   tone?: Tone;
 }
 
+/** An icon grows with the system's text size, but must still fit the circle around it. */
+const MAX_ICON_SCALE = 1.25;
+
 /** Decorative: the control or text beside it carries the meaning for a screen reader. */
 export function Icon({ name, size = 'md', tone = 'text' }: IconProps) {
   const color = useToneColor(tone);
-  return <MaterialCommunityIcons name={name} size={sizes.icon[size]} color={color} aria-hidden />;
+  return (
+    <MaterialCommunityIcons
+      name={name}
+      size={sizes.icon[size]}
+      color={color}
+      allowFontScaling
+      maxFontSizeMultiplier={MAX_ICON_SCALE}
+      aria-hidden
+    />
+  );
 }

@@ -1,3 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+
+import { spacing } from '@/theme/tokens';
+
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -13,6 +17,7 @@ export interface MetricProps {
 
 /** A large value with its unit. */
 export function Metric({ value, unit, remainder }: MetricProps) {
+  const columnGap = spacing.xs * useWindowDimensions().fontScale;
   if (remainder) {
     // A duration such as "6時間26分" must not wrap, so it shrinks to fit.
     return (
@@ -25,7 +30,7 @@ export function Metric({ value, unit, remainder }: MetricProps) {
     );
   }
   return (
-    <Row gap="xs" align="baseline" wrap accessible>
+    <Row align="baseline" wrap accessible style={{ columnGap }}>
       <Text variant="metric">{value}</Text>
       {unit !== undefined && <Text tone="textMuted">{unit}</Text>}
     </Row>

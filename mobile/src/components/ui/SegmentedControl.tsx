@@ -56,5 +56,9 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
 const styles = StyleSheet.create({
   track: { paddingHorizontal: spacing.xs, borderRadius: radius.pill },
   option: { flex: 1 },
-  segment: { minHeight: sizes.compactControl, borderRadius: radius.pill },
+  segment: {
+    minHeight: sizes.compactControl,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.pill,
+  },
 });

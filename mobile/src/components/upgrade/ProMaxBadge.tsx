@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
+import { useTextRelativeWidth } from '@/hooks/useTextRelativeWidth';
 
 const MIN_BADGE_WINDOW_WIDTH = 360;
 
@@ -15,8 +16,8 @@ export function ProMaxBadge() {
 /** The badge at the end of a row. Where it would squeeze the row's title, only its lock shows. */
 export function ProMaxAccessory() {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  if (width / fontScale >= MIN_BADGE_WINDOW_WIDTH) return <ProMaxBadge />;
+  const hasRoomForBadge = useTextRelativeWidth() >= MIN_BADGE_WINDOW_WIDTH;
+  if (hasRoomForBadge) return <ProMaxBadge />;
   return (
     <View role="img" aria-label={t('common.requiresProMax')}>
       <Icon name="lock" size="sm" tone="profile" />

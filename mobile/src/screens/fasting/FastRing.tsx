@@ -23,7 +23,13 @@ export function FastRing({ progress, label, value, detail, detailIcon }: FastRin
           <Text variant="caption" tone="textMuted">
             {label}
           </Text>
-          <Text variant="display" numberOfLines={1} adjustsFontSizeToFit style={styles.digits}>
+          <Text
+            variant="display"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            allowFontScaling={false}
+            style={styles.digits}
+          >
             {value}
           </Text>
           <Badge area="fasting" icon={detailIcon} label={detail} />

@@ -14,11 +14,12 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { listEarnedBadges, selectFeaturedBadges, type Badge } from '@/domain/badges/badges';
-import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
+import { useTextRelativeWidth } from '@/hooks/useTextRelativeWidth';
 
 import { useClaimBadges } from './useClaimBadges';
 
 const SKELETON_HEIGHT = 168;
+const MIN_FOUR_COLUMN_WINDOW_WIDTH = 360;
 
 export function BadgesCard() {
   const { t } = useTranslation();
@@ -44,7 +45,8 @@ export function BadgesCard() {
 function FeaturedBadges({ badges, onPress }: { badges: Badge[]; onPress(): void }) {
   const { t } = useTranslation();
   const newNames = useClaimBadges(badges);
-  const featuredBadges = selectFeaturedBadges(badges, newNames, useIsSmallWindow() ? 3 : 4);
+  const columnCount = useTextRelativeWidth() < MIN_FOUR_COLUMN_WINDOW_WIDTH ? 3 : 4;
+  const featuredBadges = selectFeaturedBadges(badges, newNames, columnCount);
   const isCelebrating = newNames.length > 0;
   return (
     <Touchable onPress={onPress}>
@@ -75,11 +77,11 @@ function FeaturedBadge({ badge }: { badge: Badge }) {
     <Column grow gap="xs" align="center">
       <BadgeMedal badge={badge} />
       <Column>
-        <Text variant="caption" weight="medium" align="center">
+        <Text variant="caption" weight="medium" align="center" maxFontSizeMultiplier={1.3}>
           {t(`badges.names.${badge.name}`)}
         </Text>
         {badge.earnedOn === null && (
-          <Text variant="caption" tone="textMuted" align="center">
+          <Text variant="caption" tone="textMuted" align="center" maxFontSizeMultiplier={1.3}>
             {t('badges.progress', { value: badge.progress, total: badge.target })}
           </Text>
         )}

@@ -1,9 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Area } from '@/theme/palettes';
+import { useTheme, withOpacity } from '@/theme/theme';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { IconButton } from '../IconButton';
@@ -47,8 +49,15 @@ export function StackScreen({ isScrollable = true, footer, children, ...props }:
       ) : (
         children
       )}
+      {footer !== undefined && <FooterFade />}
     </KeyboardAwareScreen>
   );
+}
+
+/** Overlaps the content's bottom edge, to show that the content continues below the footer. */
+function FooterFade() {
+  const { background } = useTheme().colors;
+  return <LinearGradient colors={[withOpacity(background, 0), background]} style={styles.fade} />;
 }
 
 function DefaultHeader(props: Pick<StackScreenProps, 'title' | 'isModal' | 'headerAccessory'>) {
@@ -71,7 +80,13 @@ function DefaultHeader(props: Pick<StackScreenProps, 'title' | 'isModal' | 'head
       />
       <Column grow>
         {props.title !== undefined && (
-          <Text variant="heading" align="center" role="heading" numberOfLines={2}>
+          <Text
+            variant="heading"
+            align="center"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+          >
             {props.title}
           </Text>
         )}
@@ -84,6 +99,7 @@ function DefaultHeader(props: Pick<StackScreenProps, 'title' | 'isModal' | 'head
 const styles = StyleSheet.create({
   header: { minHeight: sizes.control, paddingHorizontal: spacing.lg },
   pinnedControl: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  fade: { height: spacing.md, marginTop: -spacing.md, pointerEvents: 'none' },
   accessory: { minWidth: sizes.touchTarget },
   content: {
     gap: spacing.md,

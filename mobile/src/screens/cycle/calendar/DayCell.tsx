@@ -147,7 +147,7 @@ function DayCircle({ dayOfMonth, mark, isToday, hasNote }: DayCircleProps) {
         weight={isToday ? 'semibold' : 'medium'}
         tone={tone}
         numberOfLines={1}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
       >
         {dayOfMonth}
       </Text>

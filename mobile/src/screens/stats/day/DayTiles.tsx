@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { HEALTH_APPEARANCES } from '@/components/health/healthAppearances';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { MISSING_VALUE } from '@/components/ui/Metric';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -13,12 +12,13 @@ import type { StatsDay } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 import { useOpenTrend } from '@/hooks/useOpenTrend';
+import { useTextRelativeWidth } from '@/hooks/useTextRelativeWidth';
 import { useTracking } from '@/hooks/useTracking';
 import type { Area } from '@/theme/palettes';
 import { radius, spacing } from '@/theme/tokens';
 
-/** At the default text size. Larger text wraps the row. */
-const MIN_TILE_WIDTH = 64;
+const TOPICS = ['water', 'workouts', 'steps', 'weight'] as const;
+const MIN_FOUR_COLUMN_WINDOW_WIDTH = 320;
 
 export function DayTiles({ day, targetGlasses }: { day: StatsDay; targetGlasses: number }) {
   const { t } = useTranslation();
@@ -26,7 +26,10 @@ export function DayTiles({ day, targetGlasses }: { day: StatsDay; targetGlasses:
   const tracking = useTracking();
   const openTrend = useOpenTrend();
   const { glasses, workoutMin, steps, weightKg } = day;
-  if (!(tracking.water || tracking.workouts || tracking.steps || tracking.weight)) return null;
+  const isNarrow = useTextRelativeWidth() < MIN_FOUR_COLUMN_WINDOW_WIDTH;
+  const tileCount = TOPICS.filter((topic) => tracking[topic]).length;
+  const hasTwoColumns = isNarrow && tileCount === TOPICS.length;
+  if (tileCount === 0) return null;
   return (
     <Row gap="sm" align="stretch" wrap>
       {tracking.water && (
@@ -34,6 +37,7 @@ export function DayTiles({ day, targetGlasses }: { day: StatsDay; targetGlasses:
           {...RECORD_APPEARANCES.water}
           label={t('entries.types.water')}
           value={`${formatNumber(glasses ?? 0)} / ${formatNumber(targetGlasses)}`}
+          isHalfWidth={hasTwoColumns}
           onPress={() => openTrend('water')}
         />
       )}
@@ -42,6 +46,7 @@ export function DayTiles({ day, targetGlasses }: { day: StatsDay; targetGlasses:
           {...RECORD_APPEARANCES.workouts}
           label={t('stats.workouts')}
           value={workoutMin ? t('units.minutes', { minutes: formatNumber(workoutMin) }) : null}
+          isHalfWidth={hasTwoColumns}
           onPress={() => openTrend('workout_minutes')}
         />
       )}
@@ -50,6 +55,7 @@ export function DayTiles({ day, targetGlasses }: { day: StatsDay; targetGlasses:
           {...HEALTH_APPEARANCES.steps}
           label={t('health.steps')}
           value={steps === null ? null : formatNumber(steps)}
+          isHalfWidth={hasTwoColumns}
           onPress={() => openTrend('steps')}
         />
       )}
@@ -58,6 +64,7 @@ export function DayTiles({ day, targetGlasses }: { day: StatsDay; targetGlasses:
           {...RECORD_APPEARANCES.weights}
           label={t('entries.types.weights')}
           value={weightKg === null ? null : formatWeight(weightKg)}
+          isHalfWidth={hasTwoColumns}
           onPress={() => openTrend('weight')}
         />
       )}
@@ -70,40 +77,43 @@ interface DayTileProps {
   icon: IconName;
   label: string;
   value: string | null;
+  isHalfWidth: boolean;
   onPress(): void;
 }
 
-function DayTile({ area, icon, label, value, onPress }: DayTileProps) {
+function DayTile({ area, icon, label, value, isHalfWidth, onPress }: DayTileProps) {
   const { t } = useTranslation();
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   const variant = useIsSmallWindow() ? 'label' : 'body';
   return (
     <Touchable
       aria-label={`${label} ${value ?? t('stats.noData')}`}
       accessibilityHint={t('trends.openHint')}
       onPress={onPress}
-      style={[styles.tile, { flexBasis }]}
+      style={[styles.tile, isHalfWidth && styles.halfWidth]}
     >
       <Card area={area} style={styles.card}>
         <Icon name={icon} tone={area} />
-        <Text
-          variant={variant}
-          weight="semibold"
-          tone={value ? 'text' : 'textMuted'}
-          align="center"
-        >
-          {value ?? MISSING_VALUE}
-        </Text>
+        {value === null ? (
+          <Text variant="caption" tone="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+            {label}
+          </Text>
+        ) : (
+          <Text variant={variant} weight="semibold" align="center">
+            {value}
+          </Text>
+        )}
       </Card>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1 },
+  tile: { flexGrow: 1, flexBasis: '20%' },
+  halfWidth: { flexBasis: '40%' },
   card: {
     flexGrow: 1,
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.xxs,
     paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.sm,

@@ -96,7 +96,7 @@ function DayCell({ day: { date, isLocked }, moodDay }: { day: StatsDay; moodDay?
 }
 
 const styles = StyleSheet.create({
-  grid: { marginHorizontal: -spacing.sm },
+  grid: { marginHorizontal: -spacing.md },
   slot: { width: '14.28%', minWidth: 0, padding: spacing.xxs },
   cell: { flexGrow: 1, minHeight: sizes.touchTarget, borderRadius: radius.control },
 });

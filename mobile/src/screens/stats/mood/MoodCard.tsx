@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { openMoodForm } from '@/components/mood/MoodForm';
 import { SymptomCounts } from '@/components/mood/SymptomCounts';
-import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Metric } from '@/components/ui/Metric';
 import { Section } from '@/components/ui/Section';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { WeekdayCard } from '@/components/ui/WeekdayCard';
 import { countSymptoms, findMostFrequentMood } from '@/domain/mood/mood';
 import { findMoodInsight } from '@/domain/mood/moodInsight';
 import { listViewableDays } from '@/domain/stats/statsDays';
@@ -50,7 +50,7 @@ export function MoodCard({ stats }: { stats: Stats }) {
   // After a failure, older days lack their workouts and sleep.
   const insight = stats.failure ? undefined : findMoodInsight(days, moodDays, tracking);
   return (
-    <Card role="group" aria-label={title}>
+    <WeekdayCard role="group" aria-label={title}>
       <Column gap="xs">
         <Row gap="sm">
           <Icon name={icon} size="sm" tone={area} />
@@ -71,6 +71,6 @@ export function MoodCard({ stats }: { stats: Stats }) {
           {t(`mood.insights.${insight.side}`, { days: insight.dayCount })}
         </Text>
       )}
-    </Card>
+    </WeekdayCard>
   );
 }
