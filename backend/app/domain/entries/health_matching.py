@@ -36,9 +36,9 @@ class SampleState(StrEnum):
     IMPORTED = auto()
     """The sample created its entry."""
     DUPLICATE = auto()
-    """The entry existed before the sample was read."""
+    """The entry of another sample counts the same event."""
     REPLACED = auto()
-    """An entry that the user logged later replaced the sample's."""
+    """An entry that the user logged, before or after the read, counts in the sample's place."""
     REMOVED = auto()
     """The health app no longer has the sample, and its entry was deleted."""
 

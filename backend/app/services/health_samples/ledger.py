@@ -1,7 +1,7 @@
 """The links and entries of one collection in a time range, loaded once and compared in memory."""
 
 from collections.abc import Mapping
-from dataclasses import dataclass, fields
+from dataclasses import dataclass, fields, replace
 from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
@@ -61,6 +61,16 @@ def is_counted(entry: SampleEntry) -> bool:
     return entry.deleted_at is None and not entry.is_draft
 
 
+def is_logged_as(
+    context: UserContext, ledger: Ledger, sample: EntrySummary, entry: SampleEntry
+) -> bool:
+    """Dates are compared in `entry.timezone`, as the user may have travelled since logging it."""
+    if abs(entry.at - sample.at) > MATCH_MARGIN:
+        return False
+    local_date = context.get_diary_date(sample.at, entry.timezone)
+    return is_same_event(replace(sample, local_date=local_date), ledger.summarize_entry(entry))
+
+
 async def load_ledger(
     context: UserContext, model: type[SampleEntry], start_at: datetime, end_at: datetime
 ) -> Ledger:
@@ -93,11 +103,10 @@ async def replace_imported_entry(context: UserContext, ledger: Ledger, logged: S
         return
     if ledger.list_entry_links(logged.id):
         return
-    summary = ledger.summarize_entry(logged)
     matches = [
         entry
         for entry in map(ledger.find_unedited_entry, ledger.links.values())
-        if entry and is_same_event(ledger.summarize_entry(entry), summary)
+        if entry and is_logged_as(context, ledger, ledger.summarize_entry(entry), logged)
     ]
     if not matches:
         return

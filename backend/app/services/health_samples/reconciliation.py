@@ -4,7 +4,8 @@ from collections.abc import Iterable, Sequence
 from contextlib import suppress
 from uuid import UUID
 
-from app.domain.entries.health_matching import SampleState, is_same_event, is_same_interval
+from app.domain.entries.entries import HEALTH_SOURCES
+from app.domain.entries.health_matching import SampleState, is_same_interval
 from app.domain.entries.workout_energy import DEFAULT_BODY_WEIGHT_KG
 from app.domain.errors import AppError
 from app.domain.sync.records import compute_next_version
@@ -17,6 +18,7 @@ from app.services.health_samples.ledger import (
     Ledger,
     SampleEntry,
     is_counted,
+    is_logged_as,
     load_ledger,
     replace_imported_entry,
 )
@@ -85,7 +87,7 @@ async def _apply_sample(
     )
     if link is None:
         await _add_sample(context, ledger, sample, device_id)
-    elif _is_link_obsolete(ledger, link, sample, device_id):
+    elif _is_link_obsolete(context, ledger, link, sample, device_id):
         await _delete_links(context, ledger, ledger.list_entry_links(link.entry_id) or [link])
         await _add_sample(context, ledger, sample, device_id)
     elif link.device_id == device_id and _is_changed_at_source(ledger, link, sample):
@@ -94,7 +96,7 @@ async def _apply_sample(
 
 
 def _is_link_obsolete(
-    ledger: Ledger, link: HealthSampleLink, sample: Sample, device_id: UUID
+    context: UserContext, ledger: Ledger, link: HealthSampleLink, sample: Sample, device_id: UUID
 ) -> bool:
     """True if a removed sample is back, or the entry that replaced it was undone or corrected."""
     if link.state == SampleState.REMOVED:
@@ -105,8 +107,7 @@ def _is_link_obsolete(
     logged = ledger.entries.get(link.entry_id)
     if logged is None or not is_counted(logged):
         return True
-    summary = ledger.summarize_values(sample.entry_values)
-    return not is_same_event(summary, ledger.summarize_entry(logged))
+    return not is_logged_as(context, ledger, ledger.summarize_values(sample.entry_values), logged)
 
 
 def _is_changed_at_source(ledger: Ledger, link: HealthSampleLink, sample: Sample) -> bool:
@@ -121,24 +122,30 @@ def _is_changed_at_source(ledger: Ledger, link: HealthSampleLink, sample: Sample
 async def _add_sample(
     context: UserContext, ledger: Ledger, sample: Sample, device_id: UUID
 ) -> None:
-    duplicate_id = _find_duplicate_id(ledger, sample)
-    entry = None if duplicate_id else await _save_entry(context, ledger, sample)
-    ledger.links[sample.id] = HealthSampleLink(
+    link = HealthSampleLink(
         user_id=context.user.id,
         id=sample.id,
         collection=COLLECTIONS_BY_MODEL[ledger.model],
         device_id=device_id,
         start_at=sample.start_at,
         end_at=sample.end_at,
-        state=SampleState.IMPORTED if entry else SampleState.DUPLICATE,
-        entry_id=duplicate_id or sample.id,
-        entry_version=entry.updated_at if entry else None,
     )
-    context.session.add(ledger.links[sample.id])
+    if copy_entry_id := _find_copy_entry_id(ledger, sample):
+        link.state, link.entry_id = SampleState.DUPLICATE, copy_entry_id
+    elif match := _find_matching_entry(context, ledger, sample):
+        is_imported = match.source in HEALTH_SOURCES
+        link.state = SampleState.DUPLICATE if is_imported else SampleState.REPLACED
+        link.entry_id = match.id
+    else:
+        entry = await _save_entry(context, ledger, sample)
+        link.state, link.entry_id = SampleState.IMPORTED, entry.id
+        link.entry_version = entry.updated_at
+    ledger.links[sample.id] = link
+    context.session.add(link)
 
 
-def _find_duplicate_id(ledger: Ledger, sample: Sample) -> UUID | None:
-    """Return the id of the entry that stands for the sample's event, even if it is deleted."""
+def _find_copy_entry_id(ledger: Ledger, sample: Sample) -> UUID | None:
+    """Return the id of the entry that counts a copy of `sample`, even if it is deleted."""
     restored_entry = ledger.entries.get(sample.id)
     if restored_entry and restored_entry.deleted_at is None:
         # Haru's export restores entries without their links.
@@ -146,13 +153,19 @@ def _find_duplicate_id(ledger: Ledger, sample: Sample) -> UUID | None:
     for link in ledger.links.values():
         if link.state != SampleState.REMOVED and is_same_interval(link, sample):
             return link.entry_id
+    return None
+
+
+def _find_matching_entry(
+    context: UserContext, ledger: Ledger, sample: Sample
+) -> SampleEntry | None:
     summary = ledger.summarize_values(sample.entry_values)
     matches = [
         entry
         for entry in ledger.list_matchable_entries()
-        if is_same_event(summary, ledger.summarize_entry(entry))
+        if is_logged_as(context, ledger, summary, entry)
     ]
-    return min(matches, key=lambda entry: abs(entry.at - summary.at)).id if matches else None
+    return min(matches, key=lambda entry: abs(entry.at - summary.at), default=None)
 
 
 async def _save_entry(context: UserContext, ledger: Ledger, sample: Sample) -> SampleEntry:

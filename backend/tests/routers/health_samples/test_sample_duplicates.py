@@ -17,6 +17,12 @@ TYPED_ENTRY_CASES = [
 SAMPLES = {"weights": [build_weight()], "workouts": [build_run(distanceKm=5.2)]}
 COPIED_RUN = build_run("copy", "2027-01-10T07:02:00Z", minutes=27, activityId=None)
 EARLIER_RUN = build_run("earlier", "2027-01-10T05:00:00Z")
+MATCHING_FIELDS = {"weights": {"kg": 70}, "workouts": {}}
+
+
+async def travel_to_previous_date(client):
+    """In this time zone, the samples' 07:00 UTC is on January 9."""
+    (await client.patch("/account", json={"timezone": "America/Los_Angeles"})).raise_for_status()
 
 
 @pytest.mark.parametrize(("collection", "fields", "expected_count"), TYPED_ENTRY_CASES)
@@ -68,14 +74,45 @@ async def test_replaced_sample_returns_if_the_typed_entry_moves_to_another_date(
     assert await list_values(client, "workouts", "source") == ["apple_health", "form"]
 
 
-async def test_deleting_an_entry_that_was_typed_first_imports_nothing(client):
+async def test_sample_is_imported_once_the_entry_that_was_typed_first_is_deleted(client):
     typed = (await client.put_entry("workouts")).json()
     await post_samples(client, **SAMPLES)
     await client.delete(f"/entries/workouts/{typed['id']}")
 
     await post_samples(client, **SAMPLES)
 
-    assert await list_values(client, "workouts", "source") == []
+    assert await list_values(client, "workouts", "source") == ["apple_health"]
+
+
+async def test_sample_is_imported_once_the_entry_that_was_typed_first_moves(client):
+    typed = (await client.put_entry("workouts")).json()
+    await post_samples(client, **SAMPLES)
+    await client.put_entry("workouts", typed["id"], at="2027-01-09T12:00:00Z")
+
+    await post_samples(client, **SAMPLES)
+
+    assert await list_values(client, "workouts", "source") == ["apple_health", "form"]
+
+
+@pytest.mark.parametrize("collection", ["weights", "workouts"])
+async def test_replaced_sample_stays_replaced_in_another_time_zone(client, collection):
+    await post_samples(client, **SAMPLES)
+    await client.put_entry(collection, **MATCHING_FIELDS[collection])
+    await travel_to_previous_date(client)
+
+    await post_samples(client, **SAMPLES)
+
+    assert await list_values(client, collection, "source") == ["form"]
+
+
+@pytest.mark.parametrize("collection", ["weights", "workouts"])
+async def test_first_read_in_another_time_zone_matches_the_typed_entry(client, collection):
+    await client.put_entry(collection, **MATCHING_FIELDS[collection])
+    await travel_to_previous_date(client)
+
+    await post_samples(client, **SAMPLES)
+
+    assert await list_values(client, collection, "source") == ["form"]
 
 
 async def test_draft_replaces_nothing(client):
