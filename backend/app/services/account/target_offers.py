@@ -8,7 +8,7 @@ from sqlalchemy import func, literal, select
 from app.domain.account.expenditure import WINDOW_DAYS, IntakeDay, estimate_expenditure
 from app.domain.account.target_offer import OFFER_INTERVAL_DAYS, build_target_offer
 from app.domain.billing.tiers import Feature
-from app.domain.entries.entries import MealType
+from app.domain.entries.entries import MealType, NutritionSource
 from app.models.entries import MealEntry
 from app.models.profiles import Profile
 from app.schemas.profiles import TargetOfferRead
@@ -53,6 +53,8 @@ def _is_offer_due(profile: Profile, history: TargetHistory, today: date) -> bool
 
 
 async def _list_intake_days(context: UserContext, start_date: date) -> list[IntakeDay]:
+    """Omit a day with an item that was logged by name alone, as its total is too low."""
+    has_unknown_kcal = MealEntry.items.contains([{"nutrition_source": NutritionSource.UNKNOWN}])
     is_main_meal = MealEntry.meal_type != MealType.SNACK
     rows = await context.session.execute(
         select(
@@ -63,5 +65,6 @@ async def _list_intake_days(context: UserContext, start_date: date) -> list[Inta
         .where(build_counted_filter(MealEntry, literal(context.user.id)))
         .where(MealEntry.local_date >= start_date)
         .group_by(MealEntry.local_date)
+        .having(~func.bool_or(has_unknown_kcal))
     )
     return [IntakeDay(*row) for row in rows]

@@ -57,6 +57,19 @@ async def test_a_draft_does_not_count_as_intake(pro_max_client, clock):
     assert (await pro_max_client.get_json(PATH))["expenditureKcal"] == 2000
 
 
+async def test_a_day_with_a_food_of_unknown_kcal_is_ignored(pro_max_client, clock):
+    items = [
+        {"name": "Rice", "kcal": 1200, "nutritionSource": "stated"},
+        {"name": "Stew", "kcal": 0, "nutritionSource": "unknown"},
+    ]
+    meal = await pro_max_client.put_entry("meals", kcal=1200, mealType="lunch", items=items)
+    meal.raise_for_status()
+    clock.advance_time(days=1)
+    await log_days(pro_max_client, clock, 1)
+
+    assert (await pro_max_client.get_json(PATH))["expenditureKcal"] == 2000
+
+
 @pytest.mark.parametrize("setting", ["mealTracking", "calorieTracking", "weightTracking"])
 async def test_a_hidden_topic_gives_no_offer(pro_max_client, setting):
     await pro_max_client.patch("/account", json={setting: False})
