@@ -37,3 +37,20 @@ async def test_page_links_to_the_other_document_in_its_language(anonymous_client
     response = await anonymous_client.get("/privacy", params={"locale": "ko"})
 
     assert 'href="/terms?locale=ko"' in response.text
+
+
+@pytest.mark.parametrize("path", ["/privacy", "/terms", "/account/deletion"])
+async def test_page_defaults_to_the_browsers_first_supported_language(anonymous_client, path):
+    headers = {"Accept-Language": "fr-FR,fr;q=0.9, ko-KR;q=0.8,en;q=0.7"}
+
+    response = await anonymous_client.get(path, headers=headers)
+
+    assert '<html lang="ko">' in response.text
+
+
+async def test_locale_parameter_overrides_the_browsers_language(anonymous_client):
+    headers = {"Accept-Language": "ko-KR"}
+
+    response = await anonymous_client.get("/privacy", params={"locale": "en"}, headers=headers)
+
+    assert '<html lang="en">' in response.text
