@@ -8,6 +8,7 @@ import asyncio
 from datetime import date
 
 from app.domain.billing.tiers import Tier
+from app.domain.limits import MAX_YEAR, MIN_YEAR
 from app.services.billing.grants import grant_tier
 from scripts.accounts import open_account, parse_email
 
@@ -18,6 +19,8 @@ def main() -> None:
     parser.add_argument("tier", type=str.lower, choices=[Tier.PRO.value, Tier.PROMAX.value])
     parser.add_argument("last_date", type=date.fromisoformat, help="YYYY-MM-DD")
     arguments = parser.parse_args()
+    if not MIN_YEAR <= arguments.last_date.year <= MAX_YEAR:
+        parser.error(f"last_date must be in a year from {MIN_YEAR} to {MAX_YEAR}")
     asyncio.run(grant_tier_by_email(arguments.email, Tier(arguments.tier), arguments.last_date))
     print(f"Granted {arguments.tier} to {arguments.email} through {arguments.last_date}.")
 

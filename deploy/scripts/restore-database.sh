@@ -15,5 +15,7 @@ pg_restore --single-transaction --no-owner --no-privileges --dbname="$target_url
 # restore, which gives each device a snapshot.
 psql --quiet --no-psqlrc --set=ON_ERROR_STOP=1 --dbname="$target_url" <<'SQL'
 UPDATE users SET revision = extract(epoch FROM now()) * 1000000;
+-- ANALYZE warns about each shared catalog, which only a superuser can analyze.
+SET client_min_messages = error;
 ANALYZE;
 SQL
