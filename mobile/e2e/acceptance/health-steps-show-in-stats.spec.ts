@@ -9,7 +9,7 @@ test("a granted health connection shows today's steps in Stats", async ({ phone,
   await phone.openTab('Profile');
   await phone.getButton('Settings').click();
   await phone.getTile('Apple Health').click();
-  await phone.getButton('Connect').click();
+  await phone.getButton('Connect steps and sleep').click();
   await phone.getButton('Back').click();
   await phone.getButton('Back').click();
   await phone.openTab('Stats');

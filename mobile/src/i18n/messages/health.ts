@@ -19,7 +19,7 @@ export const health = defineMessages({
     privacy:
       'Haru saves daily totals, and the entries that you switch on, to your account. It never writes to {{provider}}.',
     lastSync: 'Last sync: {{date}}, {{time}}',
-    connect: 'Connect',
+    connect: 'Connect steps and sleep',
     connectFailed: "Couldn't connect. Please try again.",
     syncNow: 'Sync now',
     open: 'Open {{provider}}',
@@ -68,7 +68,7 @@ export const health = defineMessages({
     privacy:
       'Haru guarda en tu cuenta totales diarios y los registros que actives. Nunca escribe en {{provider}}.',
     lastSync: 'Última sincronización: {{date}}, {{time}}',
-    connect: 'Conectar',
+    connect: 'Conectar pasos y sueño',
     connectFailed: 'No se pudo conectar. Inténtalo de nuevo.',
     syncNow: 'Sincronizar ahora',
     open: 'Abrir {{provider}}',
@@ -116,7 +116,7 @@ export const health = defineMessages({
     privacy:
       'Haru는 하루 합계와 켜 둔 기록만 계정에 저장하고, {{provider}}에는 아무것도 기록하지 않아요.',
     lastSync: '마지막 동기화: {{date}} {{time}}',
-    connect: '연결하기',
+    connect: '걸음 수와 수면 연결하기',
     connectFailed: '연결하지 못했어요. 다시 시도해 주세요.',
     syncNow: '지금 동기화',
     open: '{{provider}} 열기',
@@ -167,7 +167,7 @@ export const health = defineMessages({
     privacy:
       'Haruは1日の合計とオンにした記録だけをアカウントに保存し、{{provider}}には何も書き込みません。',
     lastSync: '最終同期：{{date}} {{time}}',
-    connect: '連携する',
+    connect: '歩数と睡眠を連携する',
     connectFailed: '連携できませんでした。もう一度お試しください。',
     syncNow: '今すぐ同期',
     open: '{{provider}}を開く',

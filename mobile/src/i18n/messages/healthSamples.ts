@@ -25,10 +25,12 @@ export const healthSamples = defineMessages({
       appleHealth: {
         weights: 'In Health, tap your picture, then Apps, then Haru, and turn on Weight.',
         workouts: 'In Health, tap your picture, then Apps, then Haru, and turn on Workouts.',
+        both: 'In Health, tap your picture, then Apps, then Haru, and turn on Weight and Workouts.',
       },
       healthConnect: {
         weights: 'In Health Connect, tap App permissions, then Haru, and allow Weight.',
         workouts: 'In Health Connect, tap App permissions, then Haru, and allow Exercise.',
+        both: 'In Health Connect, tap App permissions, then Haru, and allow Weight and Exercise.',
       },
     },
     explanation:
@@ -59,11 +61,13 @@ export const healthSamples = defineMessages({
       appleHealth: {
         weights: 'En Salud, toca tu foto, luego Apps y Haru, y activa Peso.',
         workouts: 'En Salud, toca tu foto, luego Apps y Haru, y activa Entrenos.',
+        both: 'En Salud, toca tu foto, luego Apps y Haru, y activa Peso y Entrenos.',
       },
       healthConnect: {
         weights: 'En Health Connect, toca Permisos de aplicaciones, luego Haru, y permite Peso.',
         workouts:
           'En Health Connect, toca Permisos de aplicaciones, luego Haru, y permite Ejercicio.',
+        both: 'En Health Connect, toca Permisos de aplicaciones, luego Haru, y permite Peso y Ejercicio.',
       },
     },
     explanation:
@@ -91,10 +95,12 @@ export const healthSamples = defineMessages({
       appleHealth: {
         weights: '건강 앱에서 프로필 사진, 앱, Haru를 차례로 누르고 체중을 켜 주세요.',
         workouts: '건강 앱에서 프로필 사진, 앱, Haru를 차례로 누르고 운동을 켜 주세요.',
+        both: '건강 앱에서 프로필 사진, 앱, Haru를 차례로 누르고 체중과 운동을 켜 주세요.',
       },
       healthConnect: {
         weights: '헬스 커넥트에서 앱 권한, Haru를 차례로 누르고 체중을 허용해 주세요.',
         workouts: '헬스 커넥트에서 앱 권한, Haru를 차례로 누르고 운동을 허용해 주세요.',
+        both: '헬스 커넥트에서 앱 권한, Haru를 차례로 누르고 체중과 운동을 허용해 주세요.',
       },
     },
     explanation: '직접 기록한 것과 겹치면 직접 기록한 것만 남아요. 꺼도 추가된 기록은 유지돼요.',
@@ -123,12 +129,14 @@ export const healthSamples = defineMessages({
           'ヘルスケアで自分の写真、「アプリ」、「Haru」の順にタップし、体重をオンにしてください。',
         workouts:
           'ヘルスケアで自分の写真、「アプリ」、「Haru」の順にタップし、ワークアウトをオンにしてください。',
+        both: 'ヘルスケアで自分の写真、「アプリ」、「Haru」の順にタップし、体重とワークアウトをオンにしてください。',
       },
       healthConnect: {
         weights:
           'ヘルスコネクトで「アプリの権限」、「Haru」の順にタップし、体重を許可してください。',
         workouts:
           'ヘルスコネクトで「アプリの権限」、「Haru」の順にタップし、エクササイズを許可してください。',
+        both: 'ヘルスコネクトで「アプリの権限」、「Haru」の順にタップし、体重とエクササイズを許可してください。',
       },
     },
     explanation:

@@ -13,12 +13,13 @@ async function openHealthScreen(behavior: FakeHealth['behavior']) {
   return app;
 }
 
-const queryImportButton = () => screen.queryByRole('button', { name: /^(Connect|Sync now)$/ });
+const queryImportButton = () =>
+  screen.queryByRole('button', { name: /^(Connect steps and sleep|Sync now)$/ });
 
 test('connecting shows the time of the last sync', async () => {
   await openHealthScreen('grant');
 
-  await pressControl('Connect');
+  await pressControl('Connect steps and sleep');
 
   expect(screen.getByText(/^Last sync: Today, 12:00/)).toBeOnTheScreen();
 });
@@ -26,7 +27,7 @@ test('connecting shows the time of the last sync', async () => {
 test('a denial replaces the button with instructions', async () => {
   await openHealthScreen('deny');
 
-  await pressControl('Connect');
+  await pressControl('Connect steps and sleep');
 
   expect(queryImportButton()).toBeNull();
   expect(screen.getByText(/turn on Steps and Sleep/)).toBeOnTheScreen();
@@ -35,14 +36,14 @@ test('a denial replaces the button with instructions', async () => {
 test('a denial leaves nothing to disconnect', async () => {
   await openHealthScreen('deny');
 
-  await pressControl('Connect');
+  await pressControl('Connect steps and sleep');
 
   expect(screen.queryByRole('button', { name: 'Disconnect' })).toBeNull();
 });
 
 test('a withdrawn sleep permission shows a hint', async () => {
   const { services } = await openHealthScreen('grant');
-  await pressControl('Connect');
+  await pressControl('Connect steps and sleep');
   services.health.behavior = 'grantStepsOnly';
 
   await pressControl('Sync now');
@@ -52,7 +53,7 @@ test('a withdrawn sleep permission shows a hint', async () => {
 
 test('a permission granted in the health app takes effect on resume', async () => {
   await openHealthScreen('deny');
-  await pressControl('Connect');
+  await pressControl('Connect steps and sleep');
 
   await pressControl('Open Apple Health');
   await resumeFromBackground();
@@ -63,7 +64,7 @@ test('a permission granted in the health app takes effect on resume', async () =
 test('an empty read shows the permission instructions', async () => {
   await openHealthScreen('noData');
 
-  await pressControl('Connect');
+  await pressControl('Connect steps and sleep');
 
   expect(screen.getByText(/turn on Steps and Sleep/)).toBeOnTheScreen();
 });
@@ -79,7 +80,7 @@ test('a confirmed disconnection deletes the imported days', async () => {
   const { api } = await openHealthScreen('grant');
   const handleDeletion = jest.fn();
   api.setRoute('DELETE /health-days', handleDeletion);
-  await pressControl('Connect');
+  await pressControl('Connect steps and sleep');
 
   await pressControl('Disconnect');
   await pressControl('Disconnect and delete');

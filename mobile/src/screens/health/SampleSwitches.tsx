@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { useHealthProviderName, useSampleStatuses } from '@/components/health/useHealthConnection';
@@ -15,7 +14,9 @@ import { useTracking } from '@/hooks/useTracking';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
 import { showToast } from '@/stores/overlays';
-import { spacing } from '@/theme/tokens';
+
+/** The most urgent first. */
+const NOTICE_STATUSES = ['failed', 'denied', 'noData'] as const;
 
 /** A switch for each sample type that the user tracks. */
 export function SampleSwitches() {
@@ -29,6 +30,7 @@ export function SampleSwitches() {
           <SampleSwitch key={type} type={type} />
         ))}
       </Section>
+      <SampleNotice types={types} />
       <Text variant="caption" tone="textMuted" align="center">
         {t('healthSamples.explanation')}
       </Text>
@@ -36,57 +38,68 @@ export function SampleSwitches() {
   );
 }
 
+function useEnableType(): (type: SampleType) => Promise<void> {
+  const { t } = useTranslation();
+  const { sampleImport } = useAccountSession().healthConnection;
+  return (type) =>
+    sampleImport.enableType(type).catch(() => showToast({ message: t('health.connectFailed') }));
+}
+
 function SampleSwitch({ type }: { type: SampleType }) {
+  const { t } = useTranslation();
+  const { reportOutcome } = useWrites();
+  const { sampleImport } = useAccountSession().healthConnection;
+  const enableType = useEnableType();
+  const status = useSampleStatuses()[type];
+  const appearance = RECORD_APPEARANCES[type];
+  return (
+    <SwitchRow
+      icon={appearance.icon}
+      area={appearance.area}
+      title={t(`healthSamples.names.${type}`)}
+      subtitle={t(
+        status === 'off'
+          ? `healthSamples.descriptions.${type}`
+          : `healthSamples.statuses.${status}`,
+      )}
+      subtitleTone={status === 'failed' ? 'danger' : 'textMuted'}
+      value={status !== 'off'}
+      onChange={(isOn) => (isOn ? enableType(type) : reportOutcome(sampleImport.disableType(type)))}
+    />
+  );
+}
+
+/** One notice for all of `types` that share the most urgent status. */
+function SampleNotice({ types }: { types: SampleType[] }) {
   const { t } = useTranslation();
   const { health } = useServices();
   const { reportOutcome } = useWrites();
   const provider = useHealthProviderName();
-  const { sampleImport } = useAccountSession().healthConnection;
-  const status = useSampleStatuses()[type];
-  const appearance = RECORD_APPEARANCES[type];
-  const isFailed = status === 'failed';
-  const hasNotice = isFailed || status === 'denied' || status === 'noData';
+  const enableType = useEnableType();
+  const statuses = useSampleStatuses();
+  const status = NOTICE_STATUSES.find((name) => types.some((type) => statuses[type] === name));
+  const affectedTypes = types.filter((type) => statuses[type] === status);
+  const helpKey = affectedTypes.length > 1 ? 'both' : affectedTypes[0];
+  if (!status || !helpKey) return null;
 
-  function enableType(): Promise<void> {
-    return sampleImport
-      .enableType(type)
-      .catch(() => showToast({ message: t('health.connectFailed') }));
+  async function retryAffectedTypes(): Promise<void> {
+    for (const type of affectedTypes) await enableType(type);
   }
 
+  const isFailed = status === 'failed';
   return (
-    <Column gap="xs" style={hasNotice && styles.withNotice}>
-      <SwitchRow
-        icon={appearance.icon}
-        area={appearance.area}
-        title={t(`healthSamples.names.${type}`)}
-        subtitle={t(
-          status === 'off'
-            ? `healthSamples.descriptions.${type}`
-            : `healthSamples.statuses.${status}`,
-        )}
-        subtitleTone={isFailed ? 'danger' : 'textMuted'}
-        value={status !== 'off'}
-        onChange={(isOn) => (isOn ? enableType() : reportOutcome(sampleImport.disableType(type)))}
+    <Notice
+      icon="alert-circle-outline"
+      area="weight"
+      title={t(`healthSamples.noticeTitles.${status}`)}
+      message={t(`healthSamples.permissionHelp.${health.provider}.${helpKey}`)}
+    >
+      <Button
+        label={isFailed ? t('common.retry') : t('health.open', { provider })}
+        tone="weight"
+        isCompact
+        onPress={isFailed ? retryAffectedTypes : () => reportOutcome(health.openProviderApp())}
       />
-      {hasNotice && (
-        <Notice
-          icon="alert-circle-outline"
-          area={appearance.area}
-          title={t(`healthSamples.noticeTitles.${status}`)}
-          message={t(`healthSamples.permissionHelp.${health.provider}.${type}`)}
-        >
-          <Button
-            label={isFailed ? t('common.retry') : t('health.open', { provider })}
-            tone={appearance.area}
-            isCompact
-            onPress={isFailed ? enableType : () => reportOutcome(health.openProviderApp())}
-          />
-        </Notice>
-      )}
-    </Column>
+    </Notice>
   );
 }
-
-const styles = StyleSheet.create({
-  withNotice: { marginBottom: spacing.sm },
-});
