@@ -2,6 +2,8 @@
 
 from io import BytesIO
 from math import ceil
+from pathlib import Path
+from typing import BinaryIO
 
 from PIL import Image, ImageOps
 from PIL.JpegImagePlugin import JpegImageFile
@@ -14,11 +16,11 @@ MAX_EDGE_PIXELS = 1280
 JPEG_QUALITY = 82
 
 
-def encode_photo(content: bytes) -> bytes:
+def encode_photo(source: Path | BinaryIO) -> bytes:
     """Return the image upright, scaled down and without its metadata."""
     output = BytesIO()
     try:
-        with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
+        with Image.open(source, formats=ACCEPTED_FORMATS) as image:
             # Only the header has been read so far.
             is_jpeg = isinstance(image, JpegImageFile)
             max_pixels = MAX_JPEG_PIXELS if is_jpeg else MAX_PNG_OR_WEBP_PIXELS

@@ -22,12 +22,12 @@ async def send_chat_message(
     body: Annotated[ChatForm, Form(media_type="multipart/form-data")],
 ) -> ChatResult | Response:
     """With `Accept: text/event-stream`, the answer is streamed while the model writes it."""
-    upload = await body.photo.read() if body.photo else None
-    request = ChatRequest(**body.model_dump(exclude={"photo"}), photo=upload)
+    upload = body.photo.file if body.photo else None
+    request = ChatRequest(**body.model_dump(exclude={"photo"}))
     if EVENT_STREAM_TYPE in http_request.headers.get("Accept", ""):
         request_id = http_request.scope["request_id"]
-        return await stream_answer(runtime, claims.user_id, request, request_id)
-    return await answer_message(runtime, claims.user_id, request)
+        return await stream_answer(runtime, claims.user_id, request, upload, request_id)
+    return await answer_message(runtime, claims.user_id, request, upload)
 
 
 @router.get("/messages")

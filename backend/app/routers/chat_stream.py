@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterator
+from typing import BinaryIO
 from uuid import UUID
 
 from sse_starlette import EventSourceResponse
@@ -22,14 +23,14 @@ EVENT_STREAM_CONTENT = {EVENT_STREAM_TYPE: {"schema": {"$ref": "#/components/sch
 
 
 async def stream_answer(
-    runtime: Runtime, user_id: UUID, request: ChatRequest, request_id: str
+    runtime: Runtime, user_id: UUID, request: ChatRequest, upload: BinaryIO | None, request_id: str
 ) -> EventSourceResponse:
     """Respond once the model call starts, so that an earlier failure has its HTTP status.
 
     The turn is a task of its own: after a disconnect it still commits, and a resend reads that.
     """
     events: asyncio.Queue[ProgressEvent | None] = asyncio.Queue()
-    turn = asyncio.create_task(answer_message(runtime, user_id, request, events.put_nowait))
+    turn = asyncio.create_task(answer_message(runtime, user_id, request, upload, events.put_nowait))
     turn.add_done_callback(lambda _: events.put_nowait(None))
     first_event = await events.get()
     if first_event is None and (error := turn.exception()):

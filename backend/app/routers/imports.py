@@ -47,7 +47,7 @@ async def restore_photo(
     claims: Claims,
     body: Annotated[ImportPhotoForm, Form(media_type="multipart/form-data")],
 ) -> None:
-    await photos.restore_photo(runtime, claims.user_id, body.id, await body.photo.read())
+    await photos.restore_photo(runtime, claims.user_id, body.id, body.photo.file)
 
 
 @router.delete("/{id}")

@@ -23,5 +23,4 @@ async def read_label(
     body: Annotated[LabelReadingForm, Form(media_type="multipart/form-data")],
 ) -> LabelReadingResult:
     """Read a nutrition label from a photo, for one AI use. A failure is not counted."""
-    upload = await body.photo.read()
-    return await label_readings.read_label(runtime, claims.user_id, body.client_id, upload)
+    return await label_readings.read_label(runtime, claims.user_id, body.client_id, body.photo.file)

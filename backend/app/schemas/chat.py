@@ -30,7 +30,7 @@ class ChatForm(ChatFields):
 
 
 class ChatRequest(ChatFields):
-    """A `ChatForm` with its photo's bytes: the upload at first, then the re-encoded JPEG."""
+    """A `ChatForm` whose `photo` is set once the upload has been re-encoded as JPEG."""
 
     photo: bytes | None = None
 

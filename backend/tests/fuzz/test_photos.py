@@ -1,3 +1,5 @@
+from io import BytesIO
+
 import pytest
 
 from app.domain.errors import AppError, ErrorCode
@@ -10,7 +12,7 @@ PHOTO_SCHEMA = {"type": "string", "format": "binary"}
 
 def find_rejection_code(photo):
     try:
-        encode_photo(photo)
+        encode_photo(BytesIO(photo))
     except AppError as error:
         return error.code
     return None

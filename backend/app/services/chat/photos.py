@@ -1,6 +1,10 @@
+from pathlib import Path
+from shutil import copyfileobj
+from tempfile import TemporaryDirectory
+from typing import BinaryIO
 from uuid import UUID
 
-from anyio import CapacityLimiter, to_process
+from anyio import CapacityLimiter, to_process, to_thread
 
 from app.domain.errors import AppError, ErrorCode
 from app.domain.limits import MAX_PHOTO_BYTES
@@ -11,12 +15,20 @@ from app.services.context import UserContext
 _ENCODER_LIMITER = CapacityLimiter(1)
 
 
-async def encode_upload(upload: bytes) -> bytes:
-    """Decode in a child process, one photo at a time: a large PNG takes hundreds of megabytes."""
-    if len(upload) > MAX_PHOTO_BYTES:
+async def encode_upload(upload: BinaryIO) -> bytes:
+    """Decode in a child process, one photo at a time. A file keeps the upload out of memory."""
+    with TemporaryDirectory(prefix="haru-photo-") as directory:
+        path = Path(directory, "upload")
+        await to_thread.run_sync(_write_upload, upload, path)
+        async with _ENCODER_LIMITER:
+            return await to_process.run_sync(encode_photo, path)
+
+
+def _write_upload(upload: BinaryIO, path: Path) -> None:
+    with path.open("wb") as file:
+        copyfileobj(upload, file)
+    if path.stat().st_size > MAX_PHOTO_BYTES:
         raise AppError(ErrorCode.PHOTO_TOO_LARGE, f"photo exceeds {MAX_PHOTO_BYTES} bytes.")
-    async with _ENCODER_LIMITER:
-        return await to_process.run_sync(encode_photo, upload)
 
 
 def save_photo(context: UserContext, photo_id: UUID, jpeg: bytes) -> None:

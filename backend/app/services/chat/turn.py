@@ -1,6 +1,7 @@
 """One chat request: screen, reserve an AI use, call the model once, commit."""
 
 from collections.abc import Callable
+from typing import BinaryIO
 from uuid import UUID
 
 from app.data.crisis_signals import detect_crisis_locale
@@ -26,6 +27,7 @@ async def answer_message(
     runtime: Runtime,
     user_id: UUID,
     request: ChatRequest,
+    upload: BinaryIO | None = None,
     on_progress: Callable[[ProgressEvent], None] | None = None,
 ) -> ChatResult:
     """A crisis signal and a repeated `client_id` are answered without the model, and are free."""
@@ -36,10 +38,10 @@ async def answer_message(
             return ChatResult(records=records, ai_usage=await read_ai_usage(context))
         reservation = await reserve_ai_use(context, request.client_id)
         user_state = await load_user_state(context, request)
-    if request.photo is not None:
+    if upload is not None:
         # Decoding is expensive, so it follows the checks of consent and allowance.
         async with release_on_failure(runtime, reservation):
-            request = request.model_copy(update={"photo": await encode_upload(request.photo)})
+            request = request.model_copy(update={"photo": await encode_upload(upload)})
     prompt = build_prompt(context, user_state, PromptMessage("user", request.text, request.photo))
 
     async def save_answer(context: UserContext, answer: ChatAnswer) -> RecordSet:

@@ -1,6 +1,7 @@
 """The photos of Haru's export, which the app uploads one by one after `haru.json`."""
 
 from datetime import timedelta
+from typing import BinaryIO
 from uuid import UUID
 
 from sqlalchemy import delete, select, union_all
@@ -18,7 +19,7 @@ from app.services.sync.records import select_records
 PHOTO_RATE_LIMIT = RateLimit("import_photo", max_requests=5000, window=timedelta(days=1))
 
 
-async def restore_photo(runtime: Runtime, user_id: UUID, photo_id: UUID, upload: bytes) -> None:
+async def restore_photo(runtime: Runtime, user_id: UUID, photo_id: UUID, upload: BinaryIO) -> None:
     """Store the photo that a message or a meal refers to. A stored photo is never replaced."""
     await enforce_rate_limit(runtime, PHOTO_RATE_LIMIT, str(user_id))
     jpeg = await encode_upload(upload)

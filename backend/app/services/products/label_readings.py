@@ -1,6 +1,7 @@
 """Reads a nutrition label from a photo for one AI use. The photo is not stored."""
 
 from datetime import timedelta
+from typing import BinaryIO
 from uuid import UUID
 
 from app.ai.label import LabelAnswer, build_label_prompt
@@ -19,7 +20,7 @@ READING_RETENTION = timedelta(days=1)
 
 
 async def read_label(
-    runtime: Runtime, user_id: UUID, client_id: UUID, upload: bytes
+    runtime: Runtime, user_id: UUID, client_id: UUID, upload: BinaryIO
 ) -> LabelReadingResult:
     async with open_locked_context(runtime, user_id) as context:
         if stored := await context.session.get(LabelReading, (user_id, client_id)):
