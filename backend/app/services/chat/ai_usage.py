@@ -3,7 +3,7 @@
 from datetime import datetime, time, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, update
+from sqlalchemy import bindparam, delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.ai.structured_output import MAX_ANSWER_ATTEMPTS
@@ -14,6 +14,7 @@ from app.integrations.language_model import MAX_MODEL_TIMEOUT_SECONDS, MAX_SLOT_
 from app.models.ai_usage import AiReservation, AiUsage
 from app.schemas.account import AiUsageRead
 from app.services.context import UserContext
+from app.services.prebuilt_queries import execute_for_user, prebuild_user_query
 from app.services.sync.records import select_user_rows
 
 MAX_DATE_DIFFERENCE_BETWEEN_ZONES = timedelta(days=2)
@@ -23,6 +24,16 @@ LEASE_DURATION = timedelta(
 UNCOUNTED_ATTEMPT_WINDOW = timedelta(days=1)
 MAX_UNCOUNTED_ATTEMPTS_BY_WINDOW = {timedelta(minutes=10): 30, UNCOUNTED_ATTEMPT_WINDOW: 100}
 
+_CURRENT_USAGE_QUERY = (
+    prebuild_user_query(AiUsage)
+    .where(
+        AiUsage.date >= bindparam("earliest_date"),
+        (AiUsage.date >= bindparam("today")) | (AiUsage.resets_at > bindparam("now")),
+    )
+    .order_by(AiUsage.date.desc())
+    .limit(1)
+)
+
 
 async def read_ai_usage(context: UserContext) -> AiUsageRead:
     usage = await find_current_usage(context)
@@ -31,15 +42,12 @@ async def read_ai_usage(context: UserContext) -> AiUsageRead:
 
 async def find_current_usage(context: UserContext) -> AiUsage | None:
     """A day's count lasts until that day has ended both in its own zone and in the user's."""
-    return await context.session.scalar(
-        select_user_rows(context, AiUsage)
-        .where(
-            AiUsage.date >= context.calendar_date - MAX_DATE_DIFFERENCE_BETWEEN_ZONES,
-            (AiUsage.date >= context.calendar_date) | (AiUsage.resets_at > context.now),
-        )
-        .order_by(AiUsage.date.desc())
-        .limit(1)
+    today = context.calendar_date
+    earliest_date = today - MAX_DATE_DIFFERENCE_BETWEEN_ZONES
+    result = await execute_for_user(
+        context, _CURRENT_USAGE_QUERY, earliest_date=earliest_date, today=today, now=context.now
     )
+    return result.scalar()
 
 
 async def reserve_ai_use(context: UserContext, client_id: UUID) -> AiReservation:
