@@ -1,9 +1,9 @@
 """Builds batches for `POST /health-samples`. The test clock starts at noon on January 10."""
 
 from datetime import datetime, timedelta
-from uuid import uuid4
 
-PHONE_A, PHONE_B = str(uuid4()), str(uuid4())
+PHONE_A = "00000000-0000-4000-8000-00000000000a"
+PHONE_B = "00000000-0000-4000-8000-00000000000b"
 
 
 def build_weight(sample_id="weight", at="2027-01-10T07:00:00Z", kg=70.2):
