@@ -108,6 +108,7 @@ class MealFields(NutrientFields):
     description: str
     kcal: int
     photo_id: UUID | None = None
+    """Resolved only among the user's own photos. One that was deleted does not reject the write."""
 
 
 class MealWrite(EntryWrite, BoundedNutrients, MealFields):

@@ -64,6 +64,18 @@ class WorkoutExercise(Schema):
     sets: list[ExerciseSet] = Field(min_length=1, max_length=limits.MAX_WORKOUT_SETS)
 
 
+class ExerciseRename(Schema):
+    exercise_id: ExerciseId
+    """One of the user's own exercises."""
+    name: Name
+
+
+class RenamedExerciseRead(Schema):
+    exercise_id: str
+    """Derived from the new name, so it can be that of an existing exercise."""
+    name: str
+
+
 class PerformanceRead(WorkoutExerciseRead):
     """One exercise of one workout."""
 

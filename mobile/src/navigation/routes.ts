@@ -22,7 +22,8 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Search: undefined;
   Trend: { metric: TrendMetric; range?: TrendRange };
-  ExerciseHistory: { exerciseId: string; name: string };
+  /** `canRename` is absent when the workout form opens it, because its input keeps the old name. */
+  ExerciseHistory: { exerciseId: string; name: string; canRename?: boolean };
   Cycle: undefined;
   Fasting: undefined;
   Promises: undefined;

@@ -61,6 +61,16 @@ async def test_photo_is_served_only_to_its_owner(client, create_client):
     assert (await (await create_client()).get(f"/photos/{client_id}")).status_code == 404
 
 
+async def test_a_meal_with_another_users_photo_id_gives_no_access(client, create_client):
+    photo_id = uuid4()
+    await send_photo(client, encode_image(), photo_id)
+    other_client = await create_client()
+
+    (await other_client.put_entry("meals", photoId=str(photo_id))).raise_for_status()
+
+    assert (await other_client.get(f"/photos/{photo_id}")).status_code == 404
+
+
 @pytest.mark.parametrize(
     ("build_content", "expected_code"),
     [

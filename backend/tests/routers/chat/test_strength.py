@@ -47,6 +47,14 @@ async def test_a_repeated_exercise_adds_sets(send_answer):
     assert list_sets(await send_answer(answer)) == [("bench_press", 80, 8), ("bench_press", 80, 6)]
 
 
+async def test_a_bodyweight_set_does_not_inherit_the_previous_load(send_answer):
+    answer = build_strength_answer(
+        build_exercise_answer("Squat", sets=1), {"name": "Squat", "reps": 20, "bodyweight": True}
+    )
+
+    assert list_sets(await send_answer(answer)) == [("squat", 80, 8), ("squat", None, 20)]
+
+
 @pytest.mark.parametrize(
     ("changes", "expected_field"),
     [({"kg": 8000}, "loadKg"), ({"sets": 10**9}, "sets"), ({"reps": None}, "reps")],
@@ -64,6 +72,9 @@ async def test_an_impossible_value_names_its_field(send_answer, changes, expecte
         ({"set": 3, "kg": 85}, [(80, 8), (80, 8), (85, 8)]),
         ({"kg": 82.5}, [(82.5, 8), (82.5, 8)]),
         ({"sets": 1}, [(80, 8)]),
+        ({"bodyweight": True}, [(None, 8), (None, 8)]),
+        ({"set": 2, "bodyweight": True}, [(80, 8), (None, 8)]),
+        ({"kg": 0, "reps": 6}, [(80, 6), (80, 6)]),
     ],
 )
 async def test_an_amend_changes_only_the_named_sets(

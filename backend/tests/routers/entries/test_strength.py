@@ -89,3 +89,61 @@ async def test_another_user_sees_no_history(create_client, put_workout):
     other_client = await create_client()
 
     assert await other_client.get_json("/exercises/baselines") == []
+
+
+async def rename_exercise(client, name, exercise_id="custom:vikng press"):
+    return await client.post("/exercises/rename", json={"exerciseId": exercise_id, "name": name})
+
+
+async def list_synced_exercises(client):
+    workouts = (await client.get_json("/sync"))["records"]["workouts"]
+    return [exercise for workout in workouts for exercise in workout["exercises"]]
+
+
+async def test_a_rename_reaches_workouts_before_the_history_window(client, put_workout):
+    await put_workout(build_exercise("Vikng press"), days_ago=90)
+
+    await rename_exercise(client, "Viking press")
+
+    [baseline] = await client.get_json("/exercises/baselines")
+    assert (baseline["exerciseId"], baseline["name"]) == ("custom:viking press", "Viking press")
+
+
+async def test_a_rename_is_in_the_change_feed(client, put_workout):
+    await put_workout(build_exercise("Vikng press"))
+    cursor = (await client.get_json("/sync"))["cursor"]
+
+    await rename_exercise(client, "Viking press")
+
+    [workout] = (await client.get_json(f"/sync?cursor={cursor}"))["records"]["workouts"]
+    assert workout["exercises"][0]["name"] == "Viking press"
+
+
+async def test_a_rename_to_a_name_of_the_table_adopts_that_exercise(client, put_workout):
+    await put_workout(build_exercise("Vikng press"))
+
+    await rename_exercise(client, "OHP")
+
+    [exercise] = await list_synced_exercises(client)
+    assert (exercise["exerciseId"], exercise["muscleGroup"]) == ("overhead_press", "shoulders")
+
+
+async def test_a_rename_merges_the_sets_of_one_workout(client, put_workout):
+    await put_workout(build_exercise("Viking press", 40), build_exercise("Vikng press", 50))
+
+    await rename_exercise(client, "Viking press")
+
+    [exercise] = await list_synced_exercises(client)
+    assert [item["loadKg"] for item in exercise["sets"]] == [40, 40, 40, 50, 50, 50]
+
+
+async def test_a_rename_leaves_other_accounts_unchanged(client, create_client, put_workout):
+    await put_workout(build_exercise("Vikng press"))
+
+    await rename_exercise(await create_client(), "Viking press")
+
+    assert [item["name"] for item in await list_synced_exercises(client)] == ["Vikng press"]
+
+
+async def test_an_exercise_of_the_table_cannot_be_renamed(client):
+    assert (await rename_exercise(client, "Chest", exercise_id="bench_press")).status_code == 422

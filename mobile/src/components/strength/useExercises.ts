@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { readData } from '@/api/client';
-import type { Exercise, ExerciseIdentity } from '@/domain/strength/exercises';
+import type { Exercise, NamedExercise } from '@/domain/strength/exercises';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
 
@@ -20,7 +20,7 @@ export function useExercises(): Exercise[] {
 }
 
 /** The returned function names an exercise of the table in the account's language. */
-export function useExerciseName(): (exercise: ExerciseIdentity) => string {
+export function useExerciseName(): (exercise: NamedExercise) => string {
   const catalog = useExercises();
   const locale = useAccount((account) => account.locale);
   return ({ exerciseId, name }) =>

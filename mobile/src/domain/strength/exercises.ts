@@ -6,6 +6,7 @@ export type MuscleGroup = Schemas['MuscleGroup'];
 export type SetMeasure = Schemas['SetMeasure'];
 export type WorkoutExercise = Schemas['WorkoutExerciseRead'];
 export type ExerciseIdentity = Omit<WorkoutExercise, 'sets'>;
+export type NamedExercise = Pick<WorkoutExercise, 'exerciseId' | 'name'>;
 
 export const MUSCLE_GROUPS = [
   'chest',
@@ -26,6 +27,10 @@ export const MUSCLE_GROUPS = [
 export function buildCustomExerciseId(name: string): string {
   const words = name.normalize('NFKC').toLowerCase().trim().split(/\s+/);
   return CUSTOM_EXERCISE_ID_PREFIX + words.join(' ');
+}
+
+export function isCustomExercise(exerciseId: string): boolean {
+  return exerciseId.startsWith(CUSTOM_EXERCISE_ID_PREFIX);
 }
 
 /** Returns the activity that all of `exercises` share, or else general strength training. */

@@ -54,6 +54,10 @@ export const strength = defineMessages({
     newBestMessage: "Saved. You're stronger than before.",
     yourExercises: 'Your exercises',
     showAll: 'Show all {{exerciseCount}}',
+    rename: {
+      title: 'Rename exercise',
+      hint: 'It changes in all your workouts. If another exercise has that name, the two become one for good.',
+    },
     history: {
       bestSet: 'Best set',
       window: 'last {{days}} days',
@@ -141,6 +145,10 @@ export const strength = defineMessages({
     newBestMessage: 'Tu entreno está guardado y tienes más fuerza que antes.',
     yourExercises: 'Tus ejercicios',
     showAll: 'Ver los {{exerciseCount}}',
+    rename: {
+      title: 'Cambiar el nombre',
+      hint: 'Cambia en todos tus entrenos. Si otro ejercicio ya se llama así, los dos se unen para siempre.',
+    },
     history: {
       bestSet: 'Mejor serie',
       window: 'últimos {{days}} días',
@@ -225,6 +233,10 @@ export const strength = defineMessages({
     newBestMessage: '운동을 저장했어요. 전보다 더 강해졌네요.',
     yourExercises: '내 운동',
     showAll: '{{exerciseCount}}개 모두 보기',
+    rename: {
+      title: '운동 이름 바꾸기',
+      hint: '모든 운동 기록에서 바뀌어요. 같은 이름의 운동이 있으면 하나로 합쳐지고, 되돌릴 수 없어요.',
+    },
     history: {
       bestSet: '최고 세트',
       window: '최근 {{days}}일',
@@ -309,6 +321,10 @@ export const strength = defineMessages({
     newBestMessage: '保存しました。前より強くなっています。',
     yourExercises: 'あなたの種目',
     showAll: '{{exerciseCount}}種目をすべて表示',
+    rename: {
+      title: '種目名を変更',
+      hint: 'すべての記録で変わります。同じ名前の種目があると1つにまとまり、元に戻せません。',
+    },
     history: {
       bestSet: 'ベストセット',
       window: '直近{{days}}日間',

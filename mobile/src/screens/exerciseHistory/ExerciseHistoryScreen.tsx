@@ -1,22 +1,27 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { toFailure } from '@/api/errors';
+import { useExerciseName } from '@/components/strength/useExercises';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { IconButton } from '@/components/ui/IconButton';
 import { StackScreen } from '@/components/ui/screen/StackScreen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { UpgradeNotice } from '@/components/upgrade/UpgradePrompts';
+import { isCustomExercise, type NamedExercise } from '@/domain/strength/exercises';
 import { listNewBestSets } from '@/domain/strength/performances';
+import { openSheet } from '@/stores/overlays';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { ExerciseSummary } from './ExerciseSummary';
 import { PerformanceCard } from './PerformanceCard';
+import { RenameExerciseSheet } from './RenameExerciseSheet';
 import { useExerciseHistory } from './useExerciseHistory';
 import { PartialStatsNotice } from '../stats/PartialStatsNotice';
 
@@ -24,6 +29,8 @@ export function ExerciseHistoryScreen({
   route,
 }: StaticScreenProps<ReactNavigation.RootParamList['ExerciseHistory']>) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const getExerciseName = useExerciseName();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   const history = useExerciseHistory(route.params.exerciseId);
   const { performances, hasLockedDays, error } = history;
@@ -31,6 +38,12 @@ export function ExerciseHistoryScreen({
   const newBestSets = useMemo(() => new Set(listNewBestSets(performances)), [performances]);
   // A set that beats only part of the history may not be a best.
   const isComplete = !history.isPending && !error && !hasLockedDays;
+
+  function showRenamedExercise({ exerciseId, name }: NamedExercise): void {
+    navigation.dispatch(
+      CommonActions.setParams({ exerciseId, name, canRename: isCustomExercise(exerciseId) }),
+    );
+  }
 
   function renderEmptyState() {
     if (history.isPending) return <Skeleton height={sizes.glow} />;
@@ -47,7 +60,8 @@ export function ExerciseHistoryScreen({
   }
 
   return (
-    <StackScreen area="workout" title={route.params.name} isScrollable={false}>
+    <StackScreen area="workout" title={getExerciseName(route.params)} isScrollable={false}
+ headerAccessory={route.params.canRename && (<IconButton icon="pencil-outline" label={t('strength.rename.title')} onPress={() => openSheet(<RenameExerciseSheet exercise={route.params} onRenamed={showRenamedExercise} />)} />)}>
       <FlatList
         data={latestFirst}
         keyExtractor={({ workoutId }) => workoutId}

@@ -25,8 +25,9 @@ PROMPT = """\
 workout: name, [english, met, hours, minutes, seconds, km | miles | meters, sets, reps, stated,
 exercises, day, time, confidence]. english: the activity, such as running. met: only for a rare one.
   Strength training is one workout with exercises: a list of {name, [english, sets, reps, kg | lb,
-seconds, warmup, set]}; repeat an exercise for sets that differ. To amend one, give its name and new
-values; set: a set's number, to change or add only that set. remove: exercise names."""
+seconds, warmup, bodyweight, set]}; repeat an exercise for sets that differ. To amend one, give its
+name and new values; set: a set's number, to change or add only that set. remove: exercise names.
+bodyweight: true for no load."""
 
 ASSUMED_DURATION_MIN = 30
 AMOUNT_FIELDS = {"duration_min", "distance_km", "reps", "exercises", "kcal_burned"}

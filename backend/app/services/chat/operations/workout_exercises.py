@@ -15,6 +15,8 @@ from app.schemas.exercises import ExerciseSetRead, WorkoutExerciseRead
 class SetAmounts(Load, Repetitions):
     seconds: int | None = None
     warmup: bool | None = None
+    bodyweight: bool | None = None
+    """Removes the load. `kg: 0` cannot, because models write 0 for an unstated amount."""
 
 
 class ExerciseName(AnswerPart):
@@ -111,6 +113,8 @@ def _change_set(exercise_set: ExerciseSetRead, stated: SetAmounts) -> ExerciseSe
         changes |= {"reps": None, "seconds": stated.seconds}
     if load_kg := stated.convert_to_load_kg():
         changes["load_kg"] = load_kg
+    elif stated.bodyweight:
+        changes["load_kg"] = None
     if stated.warmup:
         changes["is_warm_up"] = True
     return exercise_set.model_copy(update=changes)

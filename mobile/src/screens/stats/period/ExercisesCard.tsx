@@ -8,6 +8,7 @@ import { useSetTexts } from '@/components/strength/useSetTexts';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { isCustomExercise } from '@/domain/strength/exercises';
 import { listLastPerformances } from '@/domain/strength/performances';
 import { joinDetails } from '@/domain/text';
 import { getHistoryWindowStart } from '@/domain/tiers';
@@ -44,7 +45,7 @@ export function ExercisesCard() {
             area="workout"
             title={name}
             subtitle={joinDetails([formatRelativeDate(localDate, today), describeSets(sets)])}
-            onPress={() => navigation.navigate('ExerciseHistory', { exerciseId, name })}
+            onPress={() => navigation.navigate('ExerciseHistory', { exerciseId, name, canRename: isCustomExercise(exerciseId) })}
           />
         );
       })}
