@@ -68,3 +68,7 @@ export function listRoutines(workouts: readonly Workout[]): Workout[] {
   );
   return [...latestByExercises.values()].sort((first, second) => second.at.localeCompare(first.at));
 }
+
+export function isMostlyStrength(workouts: readonly Workout[]): boolean {
+  return workouts.filter((workout) => workout.exercises).length > workouts.length / 2;
+}

@@ -8,6 +8,8 @@ import { useEntrySummary } from '@/components/entries/useEntrySummary';
 import { formatSummaryValue } from '@/components/entries/useSummaryContext';
 import { openMoodForm } from '@/components/mood/MoodForm';
 import type { LogAgain } from '@/components/quickAdd/useLogAgain';
+import { useExerciseName } from '@/components/strength/useExercises';
+import { useSetTexts } from '@/components/strength/useSetTexts';
 import { AddButton } from '@/components/ui/AddButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Column, Row } from '@/components/ui/Stack';
@@ -29,6 +31,8 @@ interface EntryResultRowProps {
 export function EntryResultRow({ entry, query, logAgain }: EntryResultRowProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
+  const { describeSets } = useSetTexts();
+  const getExerciseName = useExerciseName();
   const summary = useEntrySummary(entry);
   const name = summary.title;
   const matchedParts = useQueryMatcher(query).listMatchedParts(entry, name);
@@ -38,10 +42,20 @@ export function EntryResultRow({ entry, query, logAgain }: EntryResultRowProps) 
     entry.collection === 'meals'
       ? t(`entries.mealTypes.${entry.record.mealType}`)
       : formatTime(getEntryTime(entry), entry.record.timezone);
-  const amount =
-    entry.collection === 'workouts' && summary.details.length > 0
-      ? joinDetails(summary.details)
-      : summary.value && preventLineBreaks(formatSummaryValue(summary, t));
+
+  /** For a match of one exercise, its sets say more than the workout's totals. */
+  function describeAmount(): string {
+    if (entry.collection !== 'workouts' || summary.details.length === 0) {
+      return summary.value && preventLineBreaks(formatSummaryValue(summary, t));
+    }
+    const [exercise, ...otherExercises] = (entry.record.exercises ?? []).filter((item) =>
+      matchedParts.includes(getExerciseName(item)),
+    );
+    return exercise && otherExercises.length === 0
+      ? describeSets(exercise.sets)
+      : joinDetails(summary.details);
+  }
+
   return (
     <Row gap="xs">
       <Column grow>
@@ -49,7 +63,7 @@ export function EntryResultRow({ entry, query, logAgain }: EntryResultRowProps) 
           area={RECORD_APPEARANCES[entry.collection].area}
           icon={getEntryIcon(entry)}
           title={name}
-          subtitle={joinDetails([matchedParts.join(', ') || occasion, amount])}
+          subtitle={joinDetails([matchedParts.join(', ') || occasion, describeAmount()])}
           accessory={isRepeatable ? false : undefined}
           onPress={() => {
             Keyboard.dismiss();

@@ -81,3 +81,17 @@ test('an offline history limits its best set to the last 30 days', async () => {
 
   expect(await screen.findByText('Best set · last 30 days')).toBeOnTheScreen();
 });
+
+test.each([
+  ['Strength', [buildExercise()]],
+  ['Cardio and sport', null],
+])('a new workout opens on the usual kind: %s', async (expectedKind, exercises) => {
+  const api = new InMemoryApi(buildAccount());
+  api.storeRecord('workouts', buildWorkout({ exercises }));
+  await renderApp(api);
+
+  await pressControl('Quick add');
+  await pressControl(/Workout$/);
+
+  expect(screen.getByRole('radio', { name: expectedKind })).toBeChecked();
+});

@@ -7,11 +7,13 @@ import { ScrollSheetToTopContext } from '@/components/ui/overlays/ScrollSheetToT
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column } from '@/components/ui/Stack';
+import { isMostlyStrength } from '@/domain/strength/performances';
 import { joinDetails } from '@/domain/text';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';
 import { useNavigateFromSheet } from '@/hooks/useNavigateFromSheet';
+import { useRecords } from '@/hooks/useRecords';
 import { useTracking } from '@/hooks/useTracking';
 import { openSheet } from '@/stores/overlays';
 
@@ -62,8 +64,9 @@ function WorkoutForm(props: WorkoutFormProps) {
   const [strengthTime, setStrengthTime] = useState(
     unfinished ? new Date(unfinished.at) : editor.initialTime,
   );
-  const [kind, setKind] = useState<WorkoutKind>(
-    unfinished || record?.exercises ? 'strength' : 'cardio',
+  const workouts = useRecords('workouts');
+  const [kind, setKind] = useState<WorkoutKind>(() =>
+    unfinished || isMostlyStrength(record ? [record] : workouts) ? 'strength' : 'cardio',
   );
   const [isPicking, setIsPicking] = useState(false);
   const cardio = useCardioForm({ editor, record, time: cardioTime });
