@@ -4,7 +4,14 @@ from fastapi import APIRouter, Query
 
 from app.data.exercises import load_exercises
 from app.routers.dependencies import Claims, Context, ReadOnlyContext
-from app.schemas.exercises import ExerciseHistoryRead, ExerciseId, ExerciseRead, ExerciseRename, PerformanceRead, RenamedExerciseRead
+from app.schemas.exercises import (
+    ExerciseHistoryRead,
+    ExerciseId,
+    ExerciseRead,
+    ExerciseRename,
+    PerformanceRead,
+    RenamedExerciseRead,
+)
 from app.services.strength import baselines, performances, renaming
 
 router = APIRouter(prefix="/exercises", tags=["exercises"])

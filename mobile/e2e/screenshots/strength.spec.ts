@@ -58,3 +58,22 @@ test('a first strength workout', async ({ phone, page }) => {
   await phone.getButton(t('strength.options', { name: setName })).click();
   await phone.captureScreen('form-strength-error');
 });
+
+test('renaming an own exercise', async ({ phone, page }) => {
+  const { t } = phone;
+  const api = await phone.signIn();
+  const misspelledLift = { ...buildLift('custom:vikng press', 40), name: 'Vikng press' };
+  await storeWorkout(api, 0, [misspelledLift]);
+  await storeWorkout(api, 7, [{ ...buildLift('custom:viking press', 35), name: 'Viking press' }]);
+  await phone.openTab('Stats');
+  await page.getByRole('radio').nth(1).click();
+  await phone.getButton(/^Vikng press/).click();
+  await phone.getButton(t('strength.rename.title')).click();
+  await page.getByRole('textbox', { name: t('strength.name') }).fill('Viking press');
+  await phone.captureScreen('exercise-rename');
+
+  await phone.getButton(t('common.save')).click();
+  await phone.getText(t('strength.history.workoutCount', { count: 2 })).waitFor();
+  await phone.getSheet().waitFor({ state: 'hidden' });
+  await phone.captureScreen('exercise-renamed');
+});

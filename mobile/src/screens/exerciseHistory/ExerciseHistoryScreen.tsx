@@ -60,8 +60,24 @@ export function ExerciseHistoryScreen({
   }
 
   return (
-    <StackScreen area="workout" title={getExerciseName(route.params)} isScrollable={false}
- headerAccessory={route.params.canRename && (<IconButton icon="pencil-outline" label={t('strength.rename.title')} onPress={() => openSheet(<RenameExerciseSheet exercise={route.params} onRenamed={showRenamedExercise} />)} />)}>
+    <StackScreen
+      area="workout"
+      title={getExerciseName(route.params)}
+      isScrollable={false}
+      headerAccessory={
+        route.params.canRename && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('strength.rename.title')}
+            onPress={() =>
+              openSheet(
+                <RenameExerciseSheet exercise={route.params} onRenamed={showRenamedExercise} />,
+              )
+            }
+          />
+        )
+      }
+    >
       <FlatList
         data={latestFirst}
         keyExtractor={({ workoutId }) => workoutId}

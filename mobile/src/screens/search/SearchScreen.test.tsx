@@ -3,7 +3,14 @@ import { screen } from '@testing-library/react-native';
 import type { Account, Meal, Schemas } from '@/api/types';
 import { COLLECTIONS, mapCollections } from '@/domain/collections';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
-import { buildAccount, buildExercise, buildMeal, buildSet, buildWorkout, PRO_MAX_ENTITLEMENT } from '@test/builders';
+import {
+  buildAccount,
+  buildExercise,
+  buildMeal,
+  buildSet,
+  buildWorkout,
+  PRO_MAX_ENTITLEMENT,
+} from '@test/builders';
 import { advanceTime, fillField, pressControl, renderApp } from '@test/renderApp';
 
 const OLD_CURRY = buildMeal({
@@ -107,7 +114,11 @@ test('a retry after a failure finds the older entries', async () => {
 
 test('a workout that matches by one exercise shows its sets', async () => {
   const api = createApi([]);
-  const squat = buildExercise({ exerciseId: 'squat', name: 'Squat', sets: [buildSet({ loadKg: 140 })] });
+  const squat = buildExercise({
+    exerciseId: 'squat',
+    name: 'Squat',
+    sets: [buildSet({ loadKg: 140 })],
+  });
   api.storeRecord('workouts', buildWorkout({ exercises: [buildExercise(), squat] }));
   await openSearch(api);
 

@@ -45,7 +45,13 @@ export function ExercisesCard() {
             area="workout"
             title={name}
             subtitle={joinDetails([formatRelativeDate(localDate, today), describeSets(sets)])}
-            onPress={() => navigation.navigate('ExerciseHistory', { exerciseId, name, canRename: isCustomExercise(exerciseId) })}
+            onPress={() =>
+              navigation.navigate('ExerciseHistory', {
+                exerciseId,
+                name,
+                canRename: isCustomExercise(exerciseId),
+              })
+            }
           />
         );
       })}
