@@ -10,6 +10,8 @@ from app.domain.stats.weight_rate import fit_weight_rate
 KCAL_PER_KG = 7700
 WINDOW_DAYS = 28
 MIN_COMPLETE_DAY_COUNT = 14
+MIN_COMPLETE_DAY_SHARE = 0.75
+"""Below it, the light days may be a way of eating, such as 5:2, and not partial logs."""
 MIN_WEIGH_IN_COUNT = 7
 MAX_STANDARD_ERROR_KCAL = 350
 MIN_COMPLETE_DAY_KCAL = 800
@@ -44,9 +46,11 @@ def estimate_expenditure(
         return None
     # Only the intake between the first and the last weigh-in explains the rate.
     first_date, last_date = min(recent_kg), max(recent_kg)
-    days = _select_complete_days([day for day in intake_days if first_date <= day.date < last_date])
+    logged_days = [day for day in intake_days if first_date <= day.date < last_date]
+    days = _select_complete_days(logged_days)
+    min_day_count = max(MIN_COMPLETE_DAY_COUNT, len(logged_days) * MIN_COMPLETE_DAY_SHARE)
     standard_error_kcal = rate.standard_error * KCAL_PER_KG
-    if len(days) < MIN_COMPLETE_DAY_COUNT or standard_error_kcal > MAX_STANDARD_ERROR_KCAL:
+    if len(days) < min_day_count or standard_error_kcal > MAX_STANDARD_ERROR_KCAL:
         return None
     kcal = fmean(day.kcal for day in days) - rate.kg_per_day * KCAL_PER_KG
     return Expenditure(kcal, standard_error_kcal, span_days=(last_date - first_date).days)

@@ -40,6 +40,15 @@ def test_two_large_meals_are_a_complete_day():
     assert estimate_expenditure(days, build_weights(), TODAY).kcal == pytest.approx(1810)
 
 
+def test_two_light_days_every_week_give_no_estimate():
+    days = [
+        IntakeDay(day.date, 500, 1) if day.date.weekday() in (0, 3) else day
+        for day in build_intake()
+    ]
+
+    assert estimate_expenditure(days, build_weights(), TODAY) is None
+
+
 def test_today_is_ignored():
     days = [*build_intake(), IntakeDay(TODAY, 1200, 3)]
 
