@@ -27,7 +27,6 @@ export function TargetsSection() {
     <Section title={t('targets.title')}>
       {tracking.calories && (
         <>
-          {' '}
           <ListRow
             icon="fire"
             area="meal"
@@ -59,7 +58,6 @@ export function TargetsSection() {
       )}
       {tracking.water && (
         <>
-          {' '}
           <ListRow
             icon="water-outline"
             area="water"
