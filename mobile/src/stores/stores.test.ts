@@ -101,6 +101,8 @@ describe('start-up', () => {
   const INVALID_VALUES = ['{}', '7', '[null]', '{"account":{},"cursor":9,"payload":{}}'];
 
   describe.each(INVALID_VALUES)('the invalid value %s', (json) => {
+    afterEach(() => jest.restoreAllMocks());
+
     async function restartWithInvalidKey(key: string) {
       const { api, services, session } = await signIn();
       await session.close();
@@ -128,6 +130,10 @@ describe('start-up', () => {
     });
 
     test('in the query cache is ignored', async () => {
+      // Outside production builds, the library logs why it discards a cache.
+      jest.spyOn(console, 'error').mockImplementation();
+      jest.spyOn(console, 'warn').mockImplementation();
+
       const { queryClient } = await restartWithInvalidKey('queries');
 
       expect(queryClient.getQueryCache().getAll()).toEqual([]);

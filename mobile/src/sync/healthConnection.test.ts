@@ -1,37 +1,17 @@
-import { randomUUID } from 'node:crypto';
-
-import { createApiClient } from '@/api/client';
-import { systemClock } from '@/services/clock';
-import { FakeCrashReporter } from '@dev/fakes/crashReporter';
-import { FakeHealth } from '@dev/fakes/health';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount, TODAY } from '@test/builders';
-import { MemoryStorage } from '@test/memoryStorage';
-
-import { openHealthConnection } from './healthConnection';
-import { openReplica } from './replica';
+import { openHealthDevice } from '@test/openHealthDevice';
 
 async function openConnectedDevice(timezone = 'UTC') {
   const server = new InMemoryApi(buildAccount({ timezone }));
   const handleDeletion = jest.fn();
   server.setRoute('DELETE /health-days', handleDeletion);
-  const health = new FakeHealth();
-  const options = {
-    api: createApiClient(server),
-    storage: new MemoryStorage(),
-    deviceStorage: new MemoryStorage(),
-    clock: systemClock,
-    device: { createUuid: randomUUID },
-    crashReporter: new FakeCrashReporter(),
-  };
-  const replica = await openReplica(options);
-  const openConnection = () => openHealthConnection({ ...options, replica, health });
-  const connection = await openConnection();
+  const { health, storage, replica, connection, openConnection } = await openHealthDevice(server);
   await connection.connect();
   await replica.synchronize();
   return {
     server,
-    storage: options.storage,
+    storage,
     health,
     connection,
     handleDeletion,

@@ -1,35 +1,15 @@
-import { randomUUID } from 'node:crypto';
-
-import { createApiClient } from '@/api/client';
 import type { Account, Schemas } from '@/api/types';
-import { systemClock } from '@/services/clock';
 import { READ_TIMEOUT_MS } from '@/services/health/health';
-import { FakeCrashReporter } from '@dev/fakes/crashReporter';
-import { FakeHealth } from '@dev/fakes/health';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount } from '@test/builders';
-import { MemoryStorage } from '@test/memoryStorage';
-
-import { openHealthConnection } from './healthConnection';
-import { openReplica } from './replica';
+import { openHealthDevice } from '@test/openHealthDevice';
 
 async function openDevice(accountFields: Partial<Account> = {}) {
   const server = new InMemoryApi(buildAccount({ timezone: 'UTC', ...accountFields }));
   const batches: Schemas['HealthSampleBatch'][] = [];
   server.setRoute('POST /health-samples', async (request) => batches.push(await request.json()));
   server.setRoute('DELETE /health-days', () => null);
-  const health = new FakeHealth();
-  const options = {
-    api: createApiClient(server),
-    storage: new MemoryStorage(),
-    deviceStorage: new MemoryStorage(),
-    clock: systemClock,
-    device: { createUuid: randomUUID },
-    crashReporter: new FakeCrashReporter(),
-  };
-  const replica = await openReplica(options);
-  const openConnection = () => openHealthConnection({ ...options, replica, health });
-  const connection = await openConnection();
+  const { health, connection, openConnection } = await openHealthDevice(server);
   const { sampleImport } = connection;
   const getStatuses = sampleImport.store.getState;
   return { server, health, batches, connection, sampleImport, openConnection, getStatuses };
