@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { isLive } from '@/domain/records';
-import { useAccountSession } from '@/hooks/useAuth';
 import { useRecord } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
 import type { QueueItem } from '@/sync/persistedQueue';
 import { isDeletion, type RecordWrite, type Write } from '@/sync/writes';
 
+import { ConflictChoice } from './ConflictChoice';
 import { useDescribeRecord } from './useDescribeRecord';
 
 interface ConflictNoticeProps {
@@ -19,7 +17,6 @@ interface ConflictNoticeProps {
 /** Shows this device's version of a record beside the one that replaced it, and offers both. */
 export function ConflictNotice({ item, write }: ConflictNoticeProps) {
   const { t } = useTranslation();
-  const { replica } = useAccountSession();
   const { repeatWrite } = useWrites();
   const describeRecord = useDescribeRecord();
   const current = useRecord(write.collection, write.record.id);
@@ -33,19 +30,12 @@ export function ConflictNotice({ item, write }: ConflictNoticeProps) {
   }
 
   return (
-    <Notice icon="cellphone-link" area="goal" title={title} message={describeConflict()}>
-      <Button
-        label={t('sync.conflict.keepOther')}
-        variant="text"
-        tone="goal"
-        onPress={() => replica.writeQueue.removeItem(item)}
-      />
-      <Button
-        label={t(isDeletion(write) ? 'sync.conflict.deleteAgain' : 'sync.conflict.useOwn')}
-        tone="goal"
-        isCompact
-        onPress={() => repeatWrite(write)}
-      />
-    </Notice>
+    <ConflictChoice
+      item={item}
+      title={title}
+      message={describeConflict()}
+      repeatLabel={t(isDeletion(write) ? 'sync.conflict.deleteAgain' : 'sync.conflict.useOwn')}
+      onRepeat={() => repeatWrite(write)}
+    />
   );
 }

@@ -1,14 +1,14 @@
 import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { joinDetails } from '@/domain/text';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useWrites } from '@/hooks/useWrites';
 import type { QueueItem } from '@/sync/persistedQueue';
 import { listLostSettings, type SettingsWrite } from '@/sync/settingConflicts';
 import type { Write } from '@/sync/writes';
+
+import { ConflictChoice } from './ConflictChoice';
 
 const SETTING_LABELS: Partial<Record<string, ParseKeys>> = {
   activityLevel: 'profile.fields.activityLevel',
@@ -63,24 +63,12 @@ export function SettingConflictNotice({ item, write }: SettingConflictNoticeProp
   });
 
   return (
-    <Notice
-      icon="cellphone-link"
-      area="goal"
+    <ConflictChoice
+      item={item}
       title={joinDetails([t('sync.settings'), ...labels])}
       message={t('errors.write_conflict')}
-    >
-      <Button
-        label={t('sync.conflict.keepOther')}
-        variant="text"
-        tone="goal"
-        onPress={() => replica.writeQueue.removeItem(item)}
-      />
-      <Button
-        label={t('sync.conflict.useOwn')}
-        tone="goal"
-        isCompact
-        onPress={() => repeatWrite(write)}
-      />
-    </Notice>
+      repeatLabel={t('sync.conflict.useOwn')}
+      onRepeat={() => repeatWrite(write)}
+    />
   );
 }
