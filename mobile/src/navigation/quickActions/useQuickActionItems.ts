@@ -7,9 +7,9 @@ import { useOptionalAccount } from '@/hooks/useAccount';
 import { QUICK_ACTION_NAMES } from '@/services/quickActions/quickActions';
 import { useServices } from '@/services/services';
 
-import { REQUIRED_AREAS } from './requiredAreas';
+import { REQUIRED_TOPICS } from './requiredTopics';
 
-/** Keeps the home-screen menu in the account's language and areas, and empty without an account. */
+/** Keeps the home-screen menu in the account's language and topics, and empty without an account. */
 export function useQuickActionItems(): void {
   const { t } = useTranslation();
   const { crashReporter, quickActions, speech } = useServices();
@@ -18,7 +18,7 @@ export function useQuickActionItems(): void {
   useEffect(() => {
     const names = QUICK_ACTION_NAMES.filter((name) => {
       if (!tracking) return false;
-      return name === 'dictation' ? speech.isAvailable() : tracking[REQUIRED_AREAS[name]];
+      return name === 'dictation' ? speech.isAvailable() : tracking[REQUIRED_TOPICS[name]];
     });
     quickActions
       .setItems(names.map((name) => ({ name, title: t(`quickActions.titles.${name}`) })))

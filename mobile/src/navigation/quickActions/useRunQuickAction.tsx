@@ -10,7 +10,7 @@ import type { QuickActionName } from '@/services/quickActions/quickActions';
 import { useServices } from '@/services/services';
 import { closeAllSheets, showToast, useOverlays } from '@/stores/overlays';
 
-import { REQUIRED_AREAS } from './requiredAreas';
+import { REQUIRED_TOPICS } from './requiredTopics';
 
 /** Any app can open an action's link. Only `water` writes, and its toast offers Undo. */
 export function useRunQuickAction(): (name: QuickActionName) => Promise<void> {
@@ -33,10 +33,10 @@ export function useRunQuickAction(): (name: QuickActionName) => Promise<void> {
   }
 
   return async (name) => {
-    const area = REQUIRED_AREAS[name];
-    if (area && !tracking[area]) {
+    const topic = REQUIRED_TOPICS[name];
+    if (topic && !tracking[topic]) {
       showToast({
-        message: t(`quickActions.untracked.${area}`),
+        message: t(`quickActions.untracked.${topic}`),
         action: { label: t('tracking.title'), onPress: openTrackingScreen },
       });
     } else if (name === 'dictation' && !speech.isAvailable()) {

@@ -1,7 +1,7 @@
 import type { QuickActionName } from '@/services/quickActions/quickActions';
 
-/** The area that must be tracked for each action. A dictated message can be about any area. */
-export const REQUIRED_AREAS = {
+/** The topic that must be tracked for each action. A dictated message can be about any topic. */
+export const REQUIRED_TOPICS = {
   water: 'water',
   photo: 'meals',
   barcode: 'meals',
