@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { createApiClient, type ApiClient } from '@/api/client';
 import type { Locale } from '@/api/types';
-import { joinQuantities } from '@/domain/lineBreaks';
+import { joinQuantities } from '@/domain/typography/lineBreaks';
 import { createI18n } from '@/i18n/createI18n';
 import type { TabParams } from '@/navigation/routes';
 import { createDevApi, type DevLogin } from '@dev/devApi';

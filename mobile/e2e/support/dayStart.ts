@@ -1,4 +1,4 @@
-import { joinQuantities } from '@/domain/lineBreaks';
+import { joinQuantities } from '@/domain/typography/lineBreaks';
 
 import type { Phone } from './Phone';
 

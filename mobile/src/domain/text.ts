@@ -24,11 +24,6 @@ export function joinDetails(details: readonly (string | null | undefined | false
   return details.filter(Boolean).join(' · ');
 }
 
-/** Replaces each space in `text` with a no-break space. */
-export function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00A0');
-}
-
 /** Puts `text` on one line, with single spaces between its words. */
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();

@@ -4,6 +4,7 @@ import type { Failure } from '@/api/errors';
 import { countDaysBetween, shiftDate, toCalendarDate, type LocalDate } from '@/domain/dates';
 import type { NumberRule } from '@/domain/numbers';
 import { convertToFeetAndInches } from '@/domain/profile/height';
+import { capitalizeText } from '@/domain/text';
 import {
   convertFromMetric,
   DISTANCE_UNITS,
@@ -98,9 +99,14 @@ export function createFormatter(t: TFunction, settings: FormatSettings) {
     formatWeightValue,
     formatDate,
     formatTime,
+    /** The month and year of `date`, capitalised to start a line. */
+    formatMonth: (date: LocalDate) =>
+      capitalizeText(formatDate(date, { year: 'numeric', month: 'long' })),
     formatWallTime: (time: WallTime) => formatTime(`${REFERENCE_DATE}T${time}:00Z`, 'UTC'),
     formatKcal: (kcal: number) => appendUnit(formatNumber(kcal), 'kcal'),
     formatGrams: (grams: number) => appendUnit(formatNumber(grams), 'g'),
+    formatGlasses: (count: number) =>
+      t('units.quantity', { value: formatInputNumber(count), unit: t('units.glasses', { count }) }),
     formatWeight: (kg: number) => appendUnit(formatWeightValue(kg), weightUnit.name),
     formatHeight: (cm: number) =>
       settings.units === 'metric'

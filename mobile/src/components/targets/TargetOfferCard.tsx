@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { preventLineBreaks } from '@/domain/text';
+import { preventLineBreaks } from '@/domain/typography/lineBreaks';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useWrites } from '@/hooks/useWrites';

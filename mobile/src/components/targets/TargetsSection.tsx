@@ -13,7 +13,7 @@ import { CalorieTargetSheet, GlassSizeSheet, WaterTargetSheet } from './targetSh
 export function TargetsSection() {
   const { t } = useTranslation();
   const tracking = useTracking();
-  const { formatGrams, formatKcal, formatVolume } = useFormat();
+  const { formatGlasses, formatGrams, formatKcal, formatVolume } = useFormat();
   const targets = useAccount((account) => account.targets);
   const { calorieTarget, waterTargetGlasses, glassMl } = targets;
 
@@ -62,10 +62,7 @@ export function TargetsSection() {
             icon="water-outline"
             area="water"
             title={t('targets.waterTargetGlasses')}
-            subtitle={t('units.quantity', {
-              value: waterTargetGlasses,
-              unit: t('units.glasses', { count: waterTargetGlasses }),
-            })}
+            subtitle={formatGlasses(waterTargetGlasses)}
             onPress={() => openSheet(<WaterTargetSheet />)}
           />
           <ListRow

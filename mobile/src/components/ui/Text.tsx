@@ -7,7 +7,7 @@ import {
   type TextStyle,
 } from 'react-native';
 
-import { joinKoreanWords, joinQuantities } from '@/domain/lineBreaks';
+import { joinKoreanWords, joinQuantities } from '@/domain/typography/lineBreaks';
 import { useToneColor, type Tone } from '@/theme/theme';
 import { fontFamilies, typography } from '@/theme/tokens';
 

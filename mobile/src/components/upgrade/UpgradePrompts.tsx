@@ -27,6 +27,18 @@ export function UpgradeNotice(props: UpgradePromptProps) {
   );
 }
 
+/** Accompanies records of which the tier's history window excludes some. */
+export function LockedHistoryNotice({ area, title }: { area: Area; title?: string }) {
+  const { t } = useTranslation();
+  return (
+    <UpgradeNotice
+      area={area}
+      title={title ?? t('stats.lockedTitle')}
+      message={t('stats.lockedMessage')}
+    />
+  );
+}
+
 function useUpgradeAction() {
   const { t } = useTranslation();
   return { label: t('common.seePlans'), onPress: useOpenPaywall() };

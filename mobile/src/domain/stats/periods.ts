@@ -5,6 +5,9 @@ import type { Schemas } from '@/api/types';
 import { shiftDate, toCalendarDate, type LocalDate } from '../dates';
 import { findWeekdayDate } from '../weekdays';
 
+/** The start of a range needs no year within this many days of its end. */
+export const MAX_DAYS_WITHOUT_YEAR = 330;
+
 export type Period = Schemas['StatsPeriod'];
 
 /** Both ends are inclusive. */

@@ -1,12 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { Legend } from '@/components/charts/Legend';
 import type { Phase } from '@/domain/cycle/cycle';
 import type { Area } from '@/theme/palettes';
-import { useTheme } from '@/theme/theme';
-import { radius, spacing } from '@/theme/tokens';
 
 export const PHASE_AREAS: Record<Phase, Area> = {
   menstrual: 'cycle',
@@ -19,22 +15,9 @@ export const PHASE_AREAS: Record<Phase, Area> = {
 /** Names the ring's colours. Hidden from a screen reader, which hears the current phase. */
 export function PhaseLegend({ phases }: { phases: readonly Phase[] }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  return (
-    <Row gap="md" wrap aria-hidden style={styles.legend}>
-      {phases.map((phase) => (
-        <Row key={phase} gap="xs">
-          <View style={[styles.swatch, { backgroundColor: colors.area[PHASE_AREAS[phase]] }]} />
-          <Text variant="caption" tone="textMuted">
-            {t(`cycle.shortPhases.${phase}`)}
-          </Text>
-        </Row>
-      ))}
-    </Row>
-  );
+  const items = phases.map((phase) => ({
+    label: t(`cycle.shortPhases.${phase}`),
+    area: PHASE_AREAS[phase],
+  }));
+  return <Legend items={items} wrap />;
 }
-
-const styles = StyleSheet.create({
-  legend: { rowGap: spacing.xs },
-  swatch: { width: spacing.sm, height: spacing.sm, borderRadius: radius.pill },
-});

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { LocalDate } from '@/domain/dates';
-import { preventLineBreaks } from '@/domain/text';
+import { preventLineBreaks } from '@/domain/typography/lineBreaks';
 import { useFormat } from '@/hooks/useFormat';
 
 interface DateRange {

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
+import { computeAxis } from '@/components/charts/axis';
+import { AXIS_LABEL_WIDTH, PLOT_HEIGHT, usePlotProps } from '@/components/charts/usePlotProps';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column, Row } from '@/components/ui/Stack';
@@ -16,8 +18,6 @@ import { TINT_OPACITIES, useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
 import { useHistoryDate } from './useHistoryDate';
-import { computeAxis } from '../stats/charts/axis';
-import { AXIS_LABEL_WIDTH, PLOT_HEIGHT, usePlotProps } from '../stats/charts/usePlotProps';
 
 const MAX_POINT_COUNT = 30;
 const LINE_THICKNESS = 2.5;

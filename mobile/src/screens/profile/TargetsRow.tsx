@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { joinDetails, preventLineBreaks } from '@/domain/text';
+import { joinDetails } from '@/domain/text';
+import { preventLineBreaks } from '@/domain/typography/lineBreaks';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { useTracking } from '@/hooks/useTracking';
@@ -11,7 +12,7 @@ export function TargetsRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const tracking = useTracking();
-  const { formatGrams, formatKcal } = useFormat();
+  const { formatGlasses, formatGrams, formatKcal } = useFormat();
   const { calorieTarget, proteinG, waterTargetGlasses } = useAccount((account) => account.targets);
   return (
     <ListRow
@@ -21,13 +22,7 @@ export function TargetsRow() {
       subtitle={joinDetails([
         tracking.calories && formatKcal(calorieTarget),
         tracking.calories && t('profileTab.protein', { grams: formatGrams(proteinG) }),
-        tracking.water &&
-          preventLineBreaks(
-            t('units.quantity', {
-              value: waterTargetGlasses,
-              unit: t('units.glasses', { count: waterTargetGlasses }),
-            }),
-          ),
+        tracking.water && preventLineBreaks(formatGlasses(waterTargetGlasses)),
       ])}
       onPress={() => navigation.navigate('Targets')}
     />

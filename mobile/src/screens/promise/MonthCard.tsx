@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MonthArrows } from '@/components/calendar/MonthArrows';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +13,6 @@ import { getDayStatus } from '@/domain/promises/checks';
 import type { TrackedPromise } from '@/domain/promises/habitDays';
 import { getFirstDate } from '@/domain/promises/schedules';
 import { getPeriodRange, listDates } from '@/domain/stats/periods';
-import { capitalizeText } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 
 import { MonthGrid } from './MonthGrid';
@@ -27,7 +26,7 @@ interface MonthCardProps extends TrackedPromise {
 
 export function MonthCard({ today, selectedDate, onSelect, ...tracked }: MonthCardProps) {
   const { t } = useTranslation();
-  const { formatDate, formatFailure } = useFormat();
+  const { formatFailure, formatMonth } = useFormat();
   const [monthDate, setMonthDate] = useState(selectedDate);
   const month = getPeriodRange('month', monthDate, tracked.history.firstWeekday);
   const { history, firstKnownDate, isLocked, failure, retry } = useMonthHistory(
@@ -38,7 +37,6 @@ export function MonthCard({ today, selectedDate, onSelect, ...tracked }: MonthCa
   const keptCount = listDates(month).filter(
     (date) => getDayStatus(history, date) === 'done',
   ).length;
-  const title = capitalizeText(formatDate(month.start, { year: 'numeric', month: 'long' }));
   const isComplete = firstKnownDate === month.start;
 
   return (
@@ -47,7 +45,7 @@ export function MonthCard({ today, selectedDate, onSelect, ...tracked }: MonthCa
         <Row>
           <Column grow aria-live="polite">
             <Text variant="heading" role="heading">
-              {title}
+              {formatMonth(month.start)}
             </Text>
             <Text variant="caption" tone="textMuted">
               {isComplete
@@ -55,21 +53,11 @@ export function MonthCard({ today, selectedDate, onSelect, ...tracked }: MonthCa
                 : t('promises.month.partial')}
             </Text>
           </Column>
-          <IconButton
-            icon="chevron-left"
-            label={t('cycle.calendar.previous')}
-            variant="plain"
-            isRepeatable
-            isDisabled={isLocked || month.start <= getFirstDate(tracked.promise)}
-            onPress={() => setMonthDate(shiftDate(month.start, -1))}
-          />
-          <IconButton
-            icon="chevron-right"
-            label={t('cycle.calendar.next')}
-            variant="plain"
-            isRepeatable
-            isDisabled={month.end >= today}
-            onPress={() => setMonthDate(shiftDate(month.end, 1))}
+          <MonthArrows
+            isPreviousDisabled={isLocked || month.start <= getFirstDate(tracked.promise)}
+            isNextDisabled={month.end >= today}
+            onPrevious={() => setMonthDate(shiftDate(month.start, -1))}
+            onNext={() => setMonthDate(shiftDate(month.end, 1))}
           />
         </Row>
         <MonthGrid

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DATE_SLOT_STYLE, DateGrid } from '@/components/calendar/DateGrid';
 import { LONG_DATE } from '@/components/cycle/useProgressText';
 import { getDayFill, REST_ICON } from '@/components/promises/dayAppearances';
 import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { countDaysBetween, toCalendarDate, type LocalDate } from '@/domain/dates';
+import { toCalendarDate, type LocalDate } from '@/domain/dates';
 import { getDayStatus, type DayStatus } from '@/domain/promises/checks';
 import type { PromiseHistory } from '@/domain/promises/streaks';
-import { getPeriodRange, listDates, type DateRange } from '@/domain/stats/periods';
-import { listWeekdaysFrom } from '@/domain/weekdays';
+import { listDates, type DateRange } from '@/domain/stats/periods';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/theme/theme';
 import { radius, sizes, spacing } from '@/theme/tokens';
@@ -26,24 +26,10 @@ interface MonthGridProps {
 }
 
 export function MonthGrid({ month, history, knownDates, selectedDate, onSelect }: MonthGridProps) {
-  const { formatWeekday } = useFormat();
-  const formatInitial = (weekday: number) => formatWeekday(weekday, 'narrow');
-  const weekdays = listWeekdaysFrom(history.firstWeekday);
-  const firstWeek = getPeriodRange('week', month.start, history.firstWeekday);
   const getStatus = (date: LocalDate) =>
     date >= knownDates.start && date <= knownDates.end ? getDayStatus(history, date) : 'off';
   return (
-    <Row wrap align="stretch" style={styles.grid}>
-      {weekdays.map((weekday) => (
-        <View key={weekday} aria-hidden style={styles.slot}>
-          <Text variant="caption" tone="textMuted" align="center">
-            {formatInitial(weekday)}
-          </Text>
-        </View>
-      ))}
-      {weekdays.slice(0, countDaysBetween(firstWeek.start, month.start)).map((weekday) => (
-        <View key={weekday} style={styles.slot} />
-      ))}
+    <DateGrid firstDate={month.start} firstWeekday={history.firstWeekday} style={styles.grid}>
       {listDates(month).map((date) => (
         <DayCell
           key={date}
@@ -53,7 +39,7 @@ export function MonthGrid({ month, history, knownDates, selectedDate, onSelect }
           onPress={() => onSelect(date)}
         />
       ))}
-    </Row>
+    </DateGrid>
   );
 }
 
@@ -83,7 +69,7 @@ function DayCell({ date, status, isSelected, onPress }: DayCellProps) {
   );
   if (status === 'off') {
     return (
-      <View aria-hidden style={styles.slot}>
+      <View aria-hidden style={DATE_SLOT_STYLE}>
         {cell}
       </View>
     );
@@ -94,7 +80,7 @@ function DayCell({ date, status, isSelected, onPress }: DayCellProps) {
       aria-label={`${formatDate(date, LONG_DATE)}, ${state}`}
       aria-selected={isSelected}
       onPress={onPress}
-      style={styles.slot}
+      style={DATE_SLOT_STYLE}
     >
       {cell}
     </Touchable>
@@ -103,7 +89,6 @@ function DayCell({ date, status, isSelected, onPress }: DayCellProps) {
 
 const styles = StyleSheet.create({
   grid: { marginHorizontal: -spacing.md },
-  slot: { width: '14.28%', minWidth: 0 },
   outline: {
     padding: sizes.border,
     borderWidth: sizes.selectedBorder,

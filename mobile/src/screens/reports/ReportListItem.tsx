@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import type { Report } from '@/api/types';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { capitalizeText } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme/tokens';
 
@@ -19,16 +18,15 @@ interface ReportListItemProps {
 
 /** The newest report is a large card. The others are rows under their month. */
 export function ReportListItem({ reports, report, index }: ReportListItemProps) {
-  const { formatDate } = useFormat();
+  const { formatMonth } = useFormat();
   const previousReport = reports[index - 1];
   if (!previousReport) return <LatestReportCard report={report} />;
-  const formatMonth = ({ date }: Report) => formatDate(date, { year: 'numeric', month: 'long' });
-  const hasHeading = index === 1 || formatMonth(previousReport) !== formatMonth(report);
+  const hasHeading = index === 1 || formatMonth(previousReport.date) !== formatMonth(report.date);
   return (
     <Column gap="sm">
       {hasHeading && (
         <Text variant="label" tone="textMuted" role="heading" style={styles.heading}>
-          {capitalizeText(formatMonth(report))}
+          {formatMonth(report.date)}
         </Text>
       )}
       <ReportPreview report={report} />

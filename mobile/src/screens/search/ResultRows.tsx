@@ -15,7 +15,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Column, Row } from '@/components/ui/Stack';
 import { getEntryTime, type Entry } from '@/domain/entries/entries';
 import type { SearchResult } from '@/domain/entries/search';
-import { joinDetails, preventLineBreaks } from '@/domain/text';
+import { joinDetails } from '@/domain/text';
+import { preventLineBreaks } from '@/domain/typography/lineBreaks';
 import { useFormat } from '@/hooks/useFormat';
 
 import { useQueryMatcher } from './useQueryMatcher';

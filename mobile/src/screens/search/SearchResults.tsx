@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
-import { UpgradeNotice } from '@/components/upgrade/UpgradePrompts';
+import { LockedHistoryNotice } from '@/components/upgrade/UpgradePrompts';
 import { isEntry } from '@/domain/entries/entries';
 import { groupResultsByDay, type SearchDay } from '@/domain/entries/search';
 import { capitalizeText } from '@/domain/text';
@@ -79,13 +79,7 @@ function ListFooter(props: { query: string; pages: SearchPages; isEmpty: boolean
     return pages.failure ? <FailureNotice pages={pages} /> : <Skeleton height={SKELETON_HEIGHT} />;
   }
   if (pages.hasLockedMatches) {
-    return (
-      <UpgradeNotice
-        area="meal"
-        title={t('search.lockedTitle')}
-        message={t('stats.lockedMessage')}
-      />
-    );
+    return <LockedHistoryNotice area="meal" title={t('search.lockedTitle')} />;
   }
   if (!isEmpty) return null;
   return (

@@ -6,13 +6,14 @@ import { Metric } from '@/components/ui/Metric';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { countDaysBetween } from '@/domain/dates';
+import { formatChange } from '@/domain/stats/changes';
+import { MAX_DAYS_WITHOUT_YEAR } from '@/domain/stats/periods';
 import { useFormat } from '@/hooks/useFormat';
 
 import { TrendChart, type TrendChartProps } from './chart/TrendChart';
 import { TREND_METRICS } from './trendMetrics';
 import { useValueFormat } from './useValueFormat';
 import { CardFooter } from '../stats/period/CardFooter';
-import { MAX_DAYS_WITHOUT_YEAR, useStatsFormat } from '../stats/useStatsFormat';
 
 interface TrendCardProps extends TrendChartProps {
   badge?: ReactNode;
@@ -25,7 +26,6 @@ export function TrendCard({ badge, footer, ...chartProps }: TrendCardProps) {
   const { metric, trend } = chartProps;
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { formatChange } = useStatsFormat();
   const { buildHeadline, formatValue } = useValueFormat(metric);
   const firstDate = trend.points[0]?.startDate ?? trend.startDate;
   const isDistant = countDaysBetween(firstDate, trend.endDate) > MAX_DAYS_WITHOUT_YEAR;

@@ -13,7 +13,7 @@ import { StackScreen } from '@/components/ui/screen/StackScreen';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { UpgradeNotice } from '@/components/upgrade/UpgradePrompts';
+import { LockedHistoryNotice } from '@/components/upgrade/UpgradePrompts';
 import {
   getTrendStart,
   TREND_RANGES,
@@ -120,13 +120,7 @@ function TrendContent({ metric, range }: { metric: TrendMetric; range: TrendRang
       )}
       {!isEmpty && metric === 'weight' && <WeightTrendCard trend={trend} />}
       {!isEmpty && metric !== 'weight' && <MetricTrendCard metric={metric} trend={trend} />}
-      {isPartlyLocked && (
-        <UpgradeNotice
-          area={area}
-          title={t('stats.lockedTitle')}
-          message={t('stats.lockedMessage')}
-        />
-      )}
+      {isPartlyLocked && <LockedHistoryNotice area={area} />}
       {!isEmpty && metric !== 'weight' && <TrendHistory metric={metric} trend={trend} />}
     </>
   );

@@ -7,7 +7,6 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { countDaysBetween, toCalendarDate, type LocalDate } from '@/domain/dates';
 import type { Trend } from '@/domain/stats/trends';
-import { capitalizeText } from '@/domain/text';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -61,12 +60,12 @@ export function WeightTrendCard({ trend }: { trend: Trend }) {
 function GoalOutlook(props: Schemas['WeightOutlookRead'] & { goal: Schemas['WeightGoalRead'] }) {
   const { goal, goalDate, weeklyRateKg } = props;
   const { t } = useTranslation();
-  const { formatDate, formatWeight } = useFormat();
+  const { formatDate, formatMonth, formatWeight } = useFormat();
   const today = useToday();
 
   function formatEstimate(date: LocalDate): string {
     if (countDaysBetween(today, date) > MAX_DAYS_WITH_MONTH_PART) {
-      return capitalizeText(formatDate(date, { year: 'numeric', month: 'long' }));
+      return formatMonth(date);
     }
     const partIndex = Math.floor((toCalendarDate(date).getDate() - 1) / DAYS_PER_MONTH_PART);
     const month = formatDate(date, { month: 'long' });

@@ -10,7 +10,7 @@ import { useValueFormat } from './useValueFormat';
 
 export function usePointText(metric: TrendMetric, period: Trend['bucketPeriod']) {
   const { t } = useTranslation();
-  const { formatDate, formatRelativeDate } = useFormat();
+  const { formatDate, formatMonth, formatRelativeDate } = useFormat();
   const { formatValue } = useValueFormat(metric);
   const today = useToday();
   const isTotal = TREND_METRICS[metric].summary === 'total';
@@ -20,7 +20,7 @@ export function usePointText(metric: TrendMetric, period: Trend['bucketPeriod'])
     if (period === 'week') {
       return t('trends.weekOf', { date: formatDate(startDate, { dateStyle: 'medium' }) });
     }
-    return capitalizeText(formatDate(startDate, { year: 'numeric', month: 'long' }));
+    return formatMonth(startDate);
   }
 
   function describePoint(point: TrendPoint): string {

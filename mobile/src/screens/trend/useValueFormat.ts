@@ -7,8 +7,6 @@ import type { TrendMetric } from '@/domain/stats/trends';
 import { convertFromMetric, type DisplayUnit } from '@/domain/units';
 import { useFormat } from '@/hooks/useFormat';
 
-import { useStatsFormat } from '../stats/useStatsFormat';
-
 /** Every function takes a value of the API, which is metric or in minutes. */
 interface ValueFormat {
   /** How much of the metric is 1 on the axis, such as 60 to plot minutes as hours. */
@@ -20,7 +18,6 @@ interface ValueFormat {
 export function useValueFormat(metric: TrendMetric): ValueFormat {
   const { t } = useTranslation();
   const format = useFormat();
-  const { formatGlasses } = useStatsFormat();
   const { formatNumber } = format;
 
   function defineAmount(formatValue: (value: number) => string, unit: string): ValueFormat {
@@ -67,7 +64,7 @@ export function useValueFormat(metric: TrendMetric): ValueFormat {
     case 'water':
       return {
         axisUnit: 1,
-        formatValue: formatGlasses,
+        formatValue: format.formatGlasses,
         buildHeadline: (count) => ({
           value: formatNumber(count, 1),
           unit: t('statsCharts.glassesPerDay', { count }),

@@ -8,7 +8,8 @@ import { openEntryForm } from '@/components/entries/openEntryForm';
 import type { RecordCardData } from '@/domain/chat/cards';
 import { revertChange } from '@/domain/chat/cardState';
 import { pairItems } from '@/domain/chat/itemChanges';
-import { joinDetails, preventLineBreaks } from '@/domain/text';
+import { joinDetails } from '@/domain/text';
+import { preventLineBreaks } from '@/domain/typography/lineBreaks';
 import { useFormat } from '@/hooks/useFormat';
 import { useTracking } from '@/hooks/useTracking';
 

@@ -5,7 +5,7 @@ import { formatSummaryValue } from '@/components/entries/useSummaryContext';
 import type { RecordCardData } from '@/domain/chat/cards';
 import { revertChange } from '@/domain/chat/cardState';
 import { getEntryTime, type Entry } from '@/domain/entries/entries';
-import { preventLineBreaks } from '@/domain/text';
+import { preventLineBreaks } from '@/domain/typography/lineBreaks';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 

@@ -1,8 +1,7 @@
-import { daysInWeek } from 'date-fns/constants';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Calendar, type CalendarProps } from 'react-native-calendars';
 
+import { MonthCalendar } from '@/components/calendar/MonthCalendar';
 import { WeekdayCard } from '@/components/ui/WeekdayCard';
 import type { CyclePrediction } from '@/domain/cycle/cycle';
 import { useAccount } from '@/hooks/useAccount';
@@ -12,14 +11,6 @@ import { spacing } from '@/theme/tokens';
 
 import { DayCell, DayCellContext } from './DayCell';
 import { Legend } from './Legend';
-import { MonthHeader } from './MonthHeader';
-
-const CALENDAR_THEME: CalendarProps['theme'] = {
-  calendarBackground: 'transparent',
-  weekVerticalMargin: 0,
-};
-
-const NoHeader = () => null;
 
 export function CycleCalendar({ prediction }: { prediction: CyclePrediction | null }) {
   const today = useCalendarDate();
@@ -40,18 +31,12 @@ export function CycleCalendar({ prediction }: { prediction: CyclePrediction | nu
   );
   return (
     <WeekdayCard style={styles.card}>
-      <MonthHeader month={month} firstWeekday={firstWeekday} onChange={setPickedMonth} />
       <DayCellContext value={cellData}>
-        {/* Each month mounts anew, because the library announces its own month changes in English. */}
-        <Calendar
-          key={month}
-          current={month}
-          firstDay={firstWeekday % daysInWeek}
-          hideExtraDays
-          style={styles.calendar}
-          theme={CALENDAR_THEME}
-          customHeader={NoHeader}
+        <MonthCalendar
+          month={month}
+          firstWeekday={firstWeekday}
           dayComponent={DayCell}
+          onMonthChange={setPickedMonth}
         />
       </DayCellContext>
       {prediction && <Legend hasFertileWindow={prediction.ovulation !== undefined} />}
@@ -61,5 +46,4 @@ export function CycleCalendar({ prediction }: { prediction: CyclePrediction | nu
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
-  calendar: { paddingLeft: 0, paddingRight: 0 },
 });

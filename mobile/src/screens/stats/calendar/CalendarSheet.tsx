@@ -1,9 +1,10 @@
-import { daysInWeek } from 'date-fns/constants';
 import { createContext, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Calendar, type CalendarProps, type DateData } from 'react-native-calendars';
+import type { DateData } from 'react-native-calendars';
 
+import { MonthCalendar } from '@/components/calendar/MonthCalendar';
+import { Legend } from '@/components/charts/Legend';
 import { Button } from '@/components/ui/Button';
 import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
 import { Column } from '@/components/ui/Stack';
@@ -12,19 +13,15 @@ import { getPeriodRange, type DateRange } from '@/domain/stats/periods';
 import type { StatsDay } from '@/domain/stats/statsDays';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
-import { MonthHeader } from '@/screens/cycle/calendar/MonthHeader';
 import { closeSheet } from '@/stores/overlays';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { CalendarDay } from './CalendarDay';
-import { Legend } from '../charts/Legend';
 import { useStats } from '../useStats';
 
-const CALENDAR_THEME: CalendarProps['theme'] = {
-  calendarBackground: 'transparent',
-  weekVerticalMargin: 0,
-};
 const MAX_WEEK_COUNT = 6;
+/** A constant height keeps the arrows from moving between months. */
+const DAYS_HEIGHT = MAX_WEEK_COUNT * sizes.touchTarget;
 
 interface CalendarSheetProps {
   /** The dates to highlight. The sheet opens on the month of the last one up to today. */
@@ -34,12 +31,9 @@ interface CalendarSheetProps {
   onReset(): void;
 }
 
-/** The calendar passes a cell only its date, so the rest arrives by context. */
 const CellContext = createContext<
   (Omit<CalendarSheetProps, 'onReset'> & { days: StatsDay[] }) | null
 >(null);
-
-const NoHeader = () => null;
 
 export function CalendarSheet({ selection, onSelect, onReset }: CalendarSheetProps) {
   const { t } = useTranslation();
@@ -66,22 +60,13 @@ export function CalendarSheet({ selection, onSelect, onReset }: CalendarSheetPro
         accessory={<Button label={t('common.today')} variant="text" onPress={resetDate} />}
       />
       <Column gap="xs" style={styles.month}>
-        <MonthHeader
-          month={month}
-          firstWeekday={firstWeekday}
-          onChange={(date) => setMonth(limitToToday(date))}
-        />
         <CellContext value={{ days, selection, onSelect: selectDate }}>
-          {/* Each month mounts anew, because the library announces month changes in English. */}
-          <Calendar
-            key={month}
-            current={month}
-            firstDay={firstWeekday % daysInWeek}
-            hideExtraDays
-            style={styles.calendar}
-            theme={CALENDAR_THEME}
-            customHeader={NoHeader}
+          <MonthCalendar
+            month={month}
+            firstWeekday={firstWeekday}
             dayComponent={Cell}
+            minDaysHeight={DAYS_HEIGHT}
+            onMonthChange={(date) => setMonth(limitToToday(date))}
           />
         </CellContext>
       </Column>
@@ -108,7 +93,5 @@ function Cell({ date }: { date?: DateData }) {
 const styles = StyleSheet.create({
   // Seven 44-point cells fit a 320-point window only without most of the sheet's padding.
   month: { marginHorizontal: -spacing.md },
-  // A constant height keeps the arrows in place from month to month.
-  calendar: { minHeight: MAX_WEEK_COUNT * sizes.touchTarget, paddingLeft: 0, paddingRight: 0 },
   legend: { alignItems: 'center' },
 });

@@ -1,13 +1,13 @@
 import { BarChart } from 'react-native-gifted-charts';
 
+import { computeAxis } from '@/components/charts/axis';
+import { usePlotProps } from '@/components/charts/usePlotProps';
 import { sumBy } from '@/domain/numbers';
 import type { Area } from '@/theme/palettes';
 import { useTheme, withOpacity } from '@/theme/theme';
 import { radius } from '@/theme/tokens';
 
-import { computeAxis } from './axis';
 import { memoizeByValue } from './memoizeByValue';
-import { usePlotProps } from './usePlotProps';
 
 const MAX_BAR_WIDTH = 18;
 const PAST_BAR_OPACITY = 0.62;

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { AXIS_LABEL_WIDTH, PLOT_HEIGHT } from '@/components/charts/usePlotProps';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -13,8 +14,6 @@ import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { getTrackColor, useTheme } from '@/theme/theme';
 import { radius, sizes, spacing } from '@/theme/tokens';
-
-import { AXIS_LABEL_WIDTH, PLOT_HEIGHT } from './usePlotProps';
 
 /** The space that gifted-charts leaves above and below a plot. */
 const PLOT_PADDING = 14;

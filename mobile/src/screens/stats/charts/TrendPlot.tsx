@@ -2,14 +2,14 @@ import { daysInWeek } from 'date-fns/constants';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
+import { computeAxis } from '@/components/charts/axis';
+import { usePlotProps } from '@/components/charts/usePlotProps';
 import { areaTints } from '@/theme/palettes';
 import { TINT_OPACITIES, useTheme } from '@/theme/theme';
 import { radius } from '@/theme/tokens';
 
-import { computeAxis } from './axis';
 import { memoizeByValue } from './memoizeByValue';
 import { listSegments } from './segments';
-import { usePlotProps } from './usePlotProps';
 
 const LINE_THICKNESS = 2.5;
 const POINT_BORDER_WIDTH = 1.5;

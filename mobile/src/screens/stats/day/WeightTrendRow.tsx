@@ -2,16 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { formatChange } from '@/domain/stats/changes';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenTrend } from '@/hooks/useOpenTrend';
 
 import type { Stats } from '../useStats';
-import { useStatsFormat } from '../useStatsFormat';
 
 export function WeightTrendRow({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
   const { formatWeight } = useFormat();
-  const { formatChange } = useStatsFormat();
   const openTrend = useOpenTrend();
   const weeklyChangeKg = stats.response?.weightChangeKg ?? null;
 

@@ -5,8 +5,6 @@ import { joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import { useTracking } from '@/hooks/useTracking';
 
-import { useStatsFormat } from '../useStatsFormat';
-
 /** Returns a day's main metrics as one line, which is empty if it has none. */
 export function useDaySummary({
   kcalIn,
@@ -14,8 +12,7 @@ export function useDaySummary({
   steps,
 }: Pick<DayMetrics, 'kcalIn' | 'glasses' | 'steps'>): string {
   const { t } = useTranslation();
-  const { formatKcal, formatNumber } = useFormat();
-  const { formatGlasses } = useStatsFormat();
+  const { formatGlasses, formatKcal, formatNumber } = useFormat();
   const tracking = useTracking();
   return joinDetails([
     tracking.calories && kcalIn ? formatKcal(kcalIn) : null,

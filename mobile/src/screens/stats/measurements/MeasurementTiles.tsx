@@ -14,6 +14,7 @@ import {
   type MeasurementName,
   type MeasurementSample,
 } from '@/domain/measurements/measurements';
+import { MAX_DAYS_WITHOUT_YEAR } from '@/domain/stats/periods';
 import type { TrendRange } from '@/domain/stats/trends';
 import { getHistoryWindowStart } from '@/domain/tiers';
 import { useToday } from '@/hooks/useClock';
@@ -23,7 +24,6 @@ import { useOpenTrend } from '@/hooks/useOpenTrend';
 import { useRecords } from '@/hooks/useRecords';
 
 import { Sparkline } from './Sparkline';
-import { MAX_DAYS_WITHOUT_YEAR } from '../useStatsFormat';
 
 const TILES_PER_ROW = 2;
 const TILE_ORDER: MeasurementName[] = ['waistCm', 'bodyFatPercent', 'hipsCm'];

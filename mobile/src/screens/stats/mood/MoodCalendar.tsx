@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DATE_SLOT_STYLE, DateGrid } from '@/components/calendar/DateGrid';
 import { LONG_DATE } from '@/components/cycle/useProgressText';
 import { describeMoodDay } from '@/components/mood/describeMoodDay';
 import { MOOD_ICONS } from '@/components/mood/MoodField';
 import { openMoodForm } from '@/components/mood/MoodForm';
 import { useMoodCellStyle } from '@/components/mood/useMoodCellStyle';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { toCalendarDate } from '@/domain/dates';
 import type { MoodDay } from '@/domain/mood/mood';
 import type { StatsDay } from '@/domain/stats/statsDays';
-import { getWeekday, listWeekdaysFrom } from '@/domain/weekdays';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
@@ -21,24 +21,14 @@ import { radius, sizes, spacing } from '@/theme/tokens';
 
 /** `days` are consecutive. `moodDays` has no record of a locked day. */
 export function MoodCalendar({ days, moodDays }: { days: StatsDay[]; moodDays: MoodDay[] }) {
-  const { formatWeekday } = useFormat();
-  const formatInitial = (weekday: number) => formatWeekday(weekday, 'narrow');
-  const weekdays = listWeekdaysFrom(useAccount((account) => account.firstWeekday));
-  const leadingWeekdays = days[0]
-    ? weekdays.slice(0, weekdays.indexOf(getWeekday(days[0].date)))
-    : [];
+  const firstWeekday = useAccount((account) => account.firstWeekday);
   return (
-    <Row wrap align="stretch" style={styles.grid}>
-      {weekdays.map((weekday) => (
-        <View key={weekday} aria-hidden style={styles.slot}>
-          <Text variant="caption" tone="textMuted" align="center">
-            {formatInitial(weekday)}
-          </Text>
-        </View>
-      ))}
-      {leadingWeekdays.map((weekday) => (
-        <View key={weekday} style={styles.slot} />
-      ))}
+    <DateGrid
+      firstDate={days[0]?.date}
+      firstWeekday={firstWeekday}
+      style={styles.grid}
+      slotStyle={styles.slot}
+    >
       {days.map((day) => (
         <DayCell
           key={day.date}
@@ -46,7 +36,7 @@ export function MoodCalendar({ days, moodDays }: { days: StatsDay[]; moodDays: M
           moodDay={moodDays.find(({ date }) => date === day.date)}
         />
       ))}
-    </Row>
+    </DateGrid>
   );
 }
 
@@ -97,6 +87,6 @@ function DayCell({ day: { date, isLocked }, moodDay }: { day: StatsDay; moodDay?
 
 const styles = StyleSheet.create({
   grid: { marginHorizontal: -spacing.md },
-  slot: { width: '14.28%', minWidth: 0, padding: spacing.xxs },
+  slot: { ...DATE_SLOT_STYLE, padding: spacing.xxs },
   cell: { flexGrow: 1, minHeight: sizes.touchTarget, borderRadius: radius.control },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/ui/Icon';
 import type { MetricProps } from '@/components/ui/Metric';
+import { formatChange } from '@/domain/stats/changes';
 import { averageMetric, type MetricName } from '@/domain/stats/statsDays';
 import type { TrendMetric } from '@/domain/stats/trends';
 import { useToday } from '@/hooks/useClock';
@@ -11,7 +12,6 @@ import type { Area } from '@/theme/palettes';
 import { ChartCard } from './ChartCard';
 import { BarPlot, type BarSeries } from '../charts/BarPlot';
 import type { Stats } from '../useStats';
-import { useStatsFormat } from '../useStatsFormat';
 
 interface BarCardProps {
   stats: Stats;
@@ -35,7 +35,6 @@ export function BarCard(props: BarCardProps) {
   const { stats, targetValue, axisUnit = 1, secondarySeries, buildMetric, ...cardProps } = props;
   const { metricName, area, formatValue } = cardProps;
   const { t } = useTranslation();
-  const { formatChange } = useStatsFormat();
   const today = useToday();
   const average = averageMetric(stats.days, metricName);
   const values = stats.columns.map(({ [metricName]: value }) => value && value / axisUnit);

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { Legend } from '@/components/charts/Legend';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Row } from '@/components/ui/Stack';
 import { averageMetric, hasMetric } from '@/domain/stats/statsDays';
@@ -8,7 +9,6 @@ import { useTracking } from '@/hooks/useTracking';
 
 import { BarCard } from './BarCard';
 import { CardFooter } from './CardFooter';
-import { Legend } from '../charts/Legend';
 import { MACROS } from '../MacroBar';
 import type { Stats } from '../useStats';
 

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Legend } from '@/components/charts/Legend';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Metric, type MetricProps } from '@/components/ui/Metric';
@@ -19,7 +20,6 @@ import { spacing } from '@/theme/tokens';
 
 import { openDaySheet } from './DaySheet';
 import { ChartFrame } from '../charts/ChartFrame';
-import { Legend } from '../charts/Legend';
 import type { Stats } from '../useStats';
 
 interface ChartCardProps {

@@ -12,12 +12,10 @@ import { useTracking } from '@/hooks/useTracking';
 
 import { BarCard } from './BarCard';
 import type { Stats } from '../useStats';
-import { useStatsFormat } from '../useStatsFormat';
 
 export function WaterCard({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
-  const { formatGlasses } = useStatsFormat();
+  const { formatGlasses, formatNumber } = useFormat();
   const days = listViewableDays(stats.days, useToday()).filter(
     (day) => day.date >= stats.firstCountedDate,
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { openQuickAdd } from '@/components/quickAdd/QuickAddSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
-import { UpgradeNotice } from '@/components/upgrade/UpgradePrompts';
+import { LockedHistoryNotice } from '@/components/upgrade/UpgradePrompts';
 import { hasMetric, listViewableDays } from '@/domain/stats/statsDays';
 import { getTrendStart } from '@/domain/stats/trends';
 import { useToday } from '@/hooks/useClock';
@@ -34,16 +34,9 @@ const CHARTS = [
 
 /** A week, a month or a year. A chart without a value is left out. */
 export function PeriodView({ stats }: { stats: Stats }) {
-  const { t } = useTranslation();
   return (
     <>
-      {stats.days.some((day) => day.isLocked) && (
-        <UpgradeNotice
-          area="meal"
-          title={t('stats.lockedTitle')}
-          message={t('stats.lockedMessage')}
-        />
-      )}
+      {stats.days.some((day) => day.isLocked) && <LockedHistoryNotice area="meal" />}
       {stats.failure && <PartialStatsNotice onRetry={stats.refetch} />}
       <PeriodCards stats={stats} />
       <HealthPrompt />

@@ -4,6 +4,7 @@ import type { Schemas } from '@/api/types';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { Badge } from '@/components/ui/Badge';
 import type { MetricProps } from '@/components/ui/Metric';
+import { formatChange } from '@/domain/stats/changes';
 import { convertFromMetric } from '@/domain/units';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
@@ -13,13 +14,11 @@ import { ChartCard } from './ChartCard';
 import { WeightGoalTrack } from './WeightGoalTrack';
 import { TrendPlot } from '../charts/TrendPlot';
 import type { Stats } from '../useStats';
-import { useStatsFormat } from '../useStatsFormat';
 
 export function WeightCard({ stats }: { stats: Stats }) {
   const { days, columns, period, response, isTrendOutdated } = stats;
   const { t } = useTranslation();
   const { formatWeight, formatWeightValue, weightUnit } = useFormat();
-  const { formatChange } = useStatsFormat();
   const goalKg = useAccount((account) => account.profile?.goalWeightKg ?? undefined);
   const goal = response?.weightGoal;
   const convertWeight = (kg: number) => convertFromMetric(kg, weightUnit);

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { Axis } from '@/components/charts/axis';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { spacing, typography } from '@/theme/tokens';
 
 import { listDateTicks, PLOT_HEIGHT, type Scales } from './scales';
-import type { Axis } from '../../stats/charts/axis';
 
 const MAX_LABEL_SCALE = 1.3;
 const LABEL_HEIGHT = Math.ceil(typography.tab.lineHeight * MAX_LABEL_SCALE);

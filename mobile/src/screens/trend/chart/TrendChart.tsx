@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
+import { Legend } from '@/components/charts/Legend';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +14,6 @@ import { radius, spacing } from '@/theme/tokens';
 import { DateLabels, ValueLabels } from './AxisLabels';
 import { Plot, type Reference } from './Plot';
 import { createScales, findNearestPoint, PLOT_HEIGHT } from './scales';
-import { Legend } from '../../stats/charts/Legend';
 import { TREND_METRICS } from '../trendMetrics';
 import { usePointText } from '../usePointText';
 import { useValueFormat } from '../useValueFormat';

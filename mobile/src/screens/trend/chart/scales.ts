@@ -1,10 +1,9 @@
 import { daysInWeek, millisecondsInDay } from 'date-fns/constants';
 
+import { computeAxis, type Axis } from '@/components/charts/axis';
 import { countDaysBetween, shiftDate, type LocalDate } from '@/domain/dates';
 import { getPeriodRange, type DateRange } from '@/domain/stats/periods';
 import type { Trend, TrendPoint } from '@/domain/stats/trends';
-
-import { computeAxis, type Axis } from '../../stats/charts/axis';
 
 export const PLOT_HEIGHT = 180;
 

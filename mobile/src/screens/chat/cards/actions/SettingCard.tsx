@@ -95,10 +95,8 @@ function findEffectiveValue(
 
 function useSettingDisplay(setting: Card['setting']) {
   const { t } = useTranslation();
-  const { formatGrams, formatKcal, formatNumber, formatVolume, formatWeight } = useFormat();
+  const { formatGlasses, formatGrams, formatKcal, formatVolume, formatWeight } = useFormat();
   const { meals, water, weights } = RECORD_APPEARANCES;
-  const formatGlasses = (count: number) =>
-    t('units.quantity', { value: formatNumber(count), unit: t('units.glasses', { count }) });
   return {
     calorieTarget: {
       appearance: meals,

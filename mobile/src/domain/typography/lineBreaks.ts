@@ -10,6 +10,11 @@ const SPACE_BEFORE_UNIT = /(\d) (?=(?:kcal|[km]?g|[kc]m|ml|lb|oz)\b)/g;
 /** Only beside Hangul, so that an emoji sequence stays intact. */
 const HANGUL_BOUNDARY = /[가-힣](?=\S)|[!-~](?=[가-힣])/g;
 
+/** Replaces each space in `text` with a no-break space. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
+}
+
 /** Keeps each figure in a Japanese or Korean `text` on one line with its unit. */
 export function joinQuantities(text: string): string {
   if (!KOREAN_OR_JAPANESE.test(text)) return text;

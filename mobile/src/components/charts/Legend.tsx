@@ -7,11 +7,17 @@ import type { Area } from '@/theme/palettes';
 import { useTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
 
-/** An item with an `area` stands for marks in that hue, and one without for the dashed line. */
-export function Legend({ items }: { items: { label: string; area?: Area }[] }) {
+interface LegendProps {
+  /** An item with an `area` stands for marks in that hue, and one without for the dashed line. */
+  items: { label: string; area?: Area }[];
+  wrap?: boolean;
+}
+
+/** Hidden from screen readers, so each mark needs a label of its own. */
+export function Legend({ items, wrap }: LegendProps) {
   const { colors } = useTheme();
   return (
-    <Row gap="md" aria-hidden>
+    <Row gap="md" wrap={wrap} aria-hidden style={styles.legend}>
       {items.map(({ label, area }) => (
         <Row key={label} gap="xs">
           {area ? (
@@ -29,5 +35,6 @@ export function Legend({ items }: { items: { label: string; area?: Area }[] }) {
 }
 
 const styles = StyleSheet.create({
+  legend: { rowGap: spacing.xs },
   dot: { width: spacing.sm, height: spacing.sm, borderRadius: radius.pill },
 });
