@@ -4,6 +4,8 @@ import re
 import unicodedata
 
 _LATIN_ACCENTS = re.compile(r"[\u0300-\u036f]")
+KATAKANA_TO_HIRAGANA = {code: code - 0x60 for code in range(ord("ァ"), ord("ヶ") + 1)}
+"""A table for `str.translate`."""
 
 
 def normalize_text(text: str) -> str:

@@ -6,12 +6,11 @@ The app has the same rule; see contract/entry-search.json.
 import re
 import unicodedata
 
-from app.domain.text import remove_accents
+from app.domain.text import KATAKANA_TO_HIRAGANA, remove_accents
 
 IGNORED_PUNCTUATION = re.compile(r"""[][",'\\\u2018\u2019\u201c\u201d-]""")
 SPACE_AFTER_NON_ASCII = re.compile(r"(?<=[^ -~]) ")
 """Spacing varies in Korean and Japanese: "닭가슴살" must match "닭 가슴살"."""
-KATAKANA_TO_HIRAGANA = dict(zip(range(0x30A1, 0x30F7), range(0x3041, 0x3097), strict=True))
 
 
 def list_query_words(query: str) -> list[str]:

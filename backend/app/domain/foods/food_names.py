@@ -5,7 +5,7 @@ import unicodedata
 from functools import lru_cache
 from itertools import groupby
 
-from app.domain.text import normalize_text
+from app.domain.text import KATAKANA_TO_HIRAGANA, normalize_text
 
 STOP_WORDS = frozenset(
     {"a", "an", "and", "fresh", "of", "the", "with"}
@@ -43,7 +43,6 @@ _SYNONYMS = {
     "yoghurt": "yogurt",
 }
 _FINAL_Y = re.compile("(?<=.[^aeiou])y$")
-_KATAKANA_TO_HIRAGANA = {code: code - 0x60 for code in range(ord("ァ"), ord("ヶ") + 1)}
 _KANA_VARIANTS = str.maketrans("ぁぃぅぇぉっゃゅょぢづ", "あいうえおつやゆよじず")
 _PHONETIC_REPLACEMENTS = [
     (re.compile(r"([a-z])\1"), r"\1"),  # Double letter
@@ -63,7 +62,7 @@ def tokenize_name(name: str) -> list[str]:
     """
     text = _IGNORED_CHARACTER.sub("", unicodedata.normalize("NFD", normalize_text(name)))
     text = _fold_qualifiers(unicodedata.normalize("NFC", text))
-    words = _TOKEN.findall(text.translate(_KATAKANA_TO_HIRAGANA).translate(_KANA_VARIANTS))
+    words = _TOKEN.findall(text.translate(KATAKANA_TO_HIRAGANA).translate(_KANA_VARIANTS))
     content_words = [word for word in words if word not in STOP_WORDS] or words
     return [_build_token(word) for word in content_words]
 

@@ -7,7 +7,14 @@ from math import ceil
 from typing import NamedTuple
 
 from app.domain.habits.promises import Schedules, get_schedule, is_promise_due, is_streak_unbroken
-from app.domain.stats.periods import ONE_DAY, ONE_WEEK, StatsPeriod, get_period_range
+from app.domain.stats.periods import (
+    ONE_DAY,
+    ONE_WEEK,
+    DateRange,
+    StatsPeriod,
+    get_period_range,
+    list_dates,
+)
 from app.domain.sync.retention import RETAINED_DAY_COUNT, get_retention_start
 
 
@@ -127,5 +134,4 @@ def _get_week_start(history: PromiseHistory, day: date) -> date:
 
 
 def _list_week_dates_until(history: PromiseHistory, day: date) -> list[date]:
-    start = _get_week_start(history, day)
-    return [start + timedelta(offset) for offset in range((day - start).days + 1)]
+    return list_dates(DateRange(_get_week_start(history, day), day))

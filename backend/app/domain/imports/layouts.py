@@ -2,12 +2,15 @@
 
 from collections.abc import Callable, Iterable, Iterator
 from dataclasses import dataclass
+from typing import TypeVar
 
 from app.domain.imports.errors import RowError, SkipReason
 from app.domain.imports.headers import Header
 from app.domain.imports.options import DateOrder, ImportOptions
 from app.domain.imports.records import ImportedRecord, ImportSource
 from app.domain.imports.table import Row, Table
+
+ValueT = TypeVar("ValueT")
 
 LineResults = Iterator[tuple[int, ImportedRecord | SkipReason]]
 """Line numbers, each with a record or the reason that the line is skipped."""
@@ -32,19 +35,28 @@ class Layout:
     default_date_order: DateOrder | None = None
 
 
+def parse_line(
+    line: int, value: ValueT, parse_value: Callable[[ValueT], Iterable[ImportedRecord]]
+) -> LineResults:
+    """A line for which `parse_value` returns no record is skipped as unsupported."""
+    try:
+        records = list(parse_value(value))
+    except RowError as error:
+        yield line, error.reason
+        return
+    if not records:
+        yield line, SkipReason.UNSUPPORTED
+    for record in records:
+        yield line, record
+
+
 def parse_rows(table: Table, parse_row: Callable[[Row], Iterable[ImportedRecord]]) -> LineResults:
-    """A row for which `parse_row` returns no record is skipped as unsupported."""
+    def parse_checked_row(row: Row) -> Iterable[ImportedRecord]:
+        row.check_cell_count()
+        return parse_row(row)
+
     for row in table.read_rows():
-        try:
-            row.check_cell_count()
-            records = list(parse_row(row))
-        except RowError as error:
-            yield row.line, error.reason
-            continue
-        if not records:
-            yield row.line, SkipReason.UNSUPPORTED
-        for record in records:
-            yield row.line, record
+        yield from parse_line(row.line, row, parse_checked_row)
 
 
 def build_row_reader(

@@ -23,6 +23,11 @@ class DateRange(NamedTuple):
     end: date
 
 
+def list_dates(dates: DateRange) -> list[date]:
+    """Empty if `dates.end` is before `dates.start`."""
+    return [dates.start + timedelta(offset) for offset in range((dates.end - dates.start).days + 1)]
+
+
 def get_period_range(period: StatsPeriod, day: date, first_weekday: int) -> DateRange:
     """Return the period that contains `day`. `first_weekday` is an ISO weekday."""
     match period:

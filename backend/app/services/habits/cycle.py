@@ -1,7 +1,7 @@
 """Logged cycle days, pauses and the prediction that follows from them."""
 
 from collections.abc import Sequence
-from datetime import date, timedelta
+from datetime import date
 
 from sqlalchemy import update
 
@@ -18,6 +18,7 @@ from app.domain.habits.cycle import (
 from app.domain.habits.cycle_prediction import CyclePrediction, predict_cycle
 from app.domain.limits import MAX_FUTURE_OFFSET
 from app.domain.local_time import get_local_date
+from app.domain.stats.periods import DateRange, list_dates
 from app.domain.sync.records import Collection, compute_next_version, derive_daily_id
 from app.models.cycle import CycleEntry, CyclePause
 from app.schemas.cycle import CycleDayWrite
@@ -55,8 +56,7 @@ async def end_period(
         raise AppError(ErrorCode.PERIOD_START_REQUIRED, message)
 
     new_days = []
-    for offset in range((end_date - start_date).days + 1):
-        day = start_date + timedelta(days=offset)
+    for day in list_dates(DateRange(start_date, end_date)):
         record_id = derive_daily_id(context.user.id, Collection.CYCLE_DAYS, day)
         stored = await find_record(context, CycleEntry, record_id)
         if stored is None or stored.deleted_at is not None:

@@ -8,6 +8,7 @@ from app.domain.habits.streaks import PromiseHistory, count_kept_dates, count_st
 from app.domain.queries.filters import is_name_match
 from app.domain.queries.queries import Measure
 from app.domain.queries.ranges import count_days
+from app.domain.stats.periods import list_dates
 from app.domain.sync.retention import RETAINED_DAY_COUNT
 from app.models.promises import DailyPromise, PromiseCheck
 from app.schemas.queries import FigurePart, QueryCard, QueryLink, QueryRow
@@ -46,8 +47,7 @@ async def answer_goals(query: Query) -> QueryCard:
 
 async def answer_promises(query: Query) -> QueryCard:
     link = QueryLink(screen="promises")
-    start, end = query.visible_dates
-    dates = [start + timedelta(offset) for offset in range((end - start).days + 1)]
+    dates = list_dates(query.visible_dates)
     checks_by_promise = await _load_checks(query)
     rows, done_total, due_total = [], 0, 0
     for promise in await _list_promises(query):

@@ -21,7 +21,7 @@ from sqlalchemy import (
 
 from app.domain.diary_date import MAX_DAY_START_HOUR
 from app.domain.stats.day_totals import DayTotals
-from app.domain.stats.periods import ONE_DAY
+from app.domain.stats.periods import ONE_DAY, DateRange, list_dates
 from app.models.fasts import FastSession
 from app.services.context import UserContext
 from app.services.prebuilt_queries import execute_for_user, prebuild_user_query
@@ -86,8 +86,7 @@ async def list_fasting_dates(context: UserContext, start_date: date, end_date: d
     for start_at, timezone, fast_end_date in rows.all():
         first_date = max(start_date, context.get_diary_date(start_at, timezone))
         last_date = min(end_date, fast_end_date or context.today)
-        day_count = (last_date - first_date).days + 1
-        dates.update(first_date + timedelta(offset) for offset in range(day_count))
+        dates.update(list_dates(DateRange(first_date, last_date)))
     return dates
 
 

@@ -1,13 +1,13 @@
 """One metric over any date range. Chat's table of metrics defines how each is read."""
 
 from collections.abc import Mapping
-from datetime import date, timedelta
+from datetime import date
 from statistics import fmean
 
 from app.domain.errors import AppError, ErrorCode
 from app.domain.queries.queries import Aggregation, QueryMetric
-from app.domain.queries.ranges import MIN_DATE, count_days
-from app.domain.stats.periods import DateRange
+from app.domain.queries.ranges import MIN_DATE
+from app.domain.stats.periods import DateRange, list_dates
 from app.domain.stats.trends import TrendMetric, choose_bucket_period, group_values, select_values
 from app.domain.stats.weight_rate import fit_weight_rate, project_goal_date
 from app.domain.stats.weight_trend import TREND_LOOKBACK, compute_trend, compute_trend_change_kg
@@ -71,10 +71,7 @@ def _compute_moving_averages(
     weights_kg: Mapping[date, float], dates: DateRange
 ) -> dict[date, float]:
     first_date = min(weights_kg, default=dates.end)
-    days = [
-        first_date + timedelta(index)
-        for index in range(count_days(DateRange(first_date, dates.end)))
-    ]
+    days = list_dates(DateRange(first_date, dates.end))
     trend_kg = compute_trend([weights_kg.get(day) for day in days])
     return {
         day: kg

@@ -4,7 +4,7 @@ Each write increments the owner's revision counter, which locks the user's row u
 Revisions therefore become visible in order, and a puller's cursor never skips one.
 """
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from datetime import datetime
 from functools import cache
 from typing import Any, TypeVar
@@ -50,14 +50,6 @@ def select_records(
     """Start a query over the user's own synced records."""
     query = select_user_rows(context, model)
     return query if include_deleted else query.where(model.deleted_at.is_(None))
-
-
-async def list_last_changed_records(
-    context: UserContext, model: type[RecordT], limit: int
-) -> Sequence[RecordT]:
-    """Return up to `limit` records, highest revision first."""
-    query = select_records(context, model).order_by(model.revision.desc()).limit(limit)
-    return (await context.session.scalars(query)).all()
 
 
 async def find_record(

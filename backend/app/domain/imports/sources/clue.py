@@ -9,7 +9,7 @@ from app.domain.habits.cycle import Flow
 from app.domain.imports.archive import UploadedFile
 from app.domain.imports.dates import parse_date_time
 from app.domain.imports.errors import FileErrorReason, ImportFileError, RowError, SkipReason
-from app.domain.imports.layouts import LineResults
+from app.domain.imports.layouts import LineResults, parse_line
 from app.domain.imports.records import ImportedCycleDay, ImportedRecord, ImportedSymptoms
 
 MAX_JSON_BYTES = 8 * 1024 * 1024
@@ -39,15 +39,7 @@ def is_export(head: str) -> bool:
 
 def read_file(file: UploadedFile) -> LineResults:
     for position, item in enumerate(_load_items(file), start=1):
-        try:
-            records = list(_parse_item(item))
-        except RowError as error:
-            yield position, error.reason
-            continue
-        if not records:
-            yield position, SkipReason.UNSUPPORTED
-        for record in records:
-            yield position, record
+        yield from parse_line(position, item, _parse_item)
 
 
 def _load_items(file: UploadedFile) -> list[object]:
