@@ -39,15 +39,15 @@ async def import_samples(context: UserContext, batch: HealthSampleBatch) -> None
     user = await lock_user(context.session, context.user.id)
     if batch.weights and user.tracking.weight:
         read_ids = {derive_sample_id(weight.id) for weight in batch.weights}
-        await _reconcile(context, batch, WeightEntry, read_ids, convert_weights(context, batch))
+        await _reconcile_samples(context, batch, WeightEntry, read_ids, convert_weights(context, batch))
     if batch.workouts and user.tracking.workouts:
         read_ids = {derive_sample_id(workout.id) for workout in batch.workouts}
         body_weight_kg = await find_latest_weight_kg(context) or DEFAULT_BODY_WEIGHT_KG
         samples = convert_workouts(context, batch, body_weight_kg)
-        await _reconcile(context, batch, WorkoutEntry, read_ids, samples)
+        await _reconcile_samples(context, batch, WorkoutEntry, read_ids, samples)
 
 
-async def _reconcile(
+async def _reconcile_samples(
     context: UserContext,
     batch: HealthSampleBatch,
     model: type[SampleEntry],
@@ -59,7 +59,7 @@ async def _reconcile(
     for link in list(ledger.links.values()):
         is_in_read_range = link.device_id == batch.device_id and link.start_at >= batch.start_at
         if is_in_read_range and link.id not in read_ids:
-            await _follow_deletion(context, ledger, link)
+            await _apply_source_deletion(context, ledger, link)
     # A file import writes in bulk, without `replace_imported_duplicate`.
     for entry in ledger.list_matchable_entries():
         await replace_imported_entry(context, ledger, entry)
@@ -70,7 +70,7 @@ async def _reconcile(
                 await _apply_sample(context, ledger, sample, batch.device_id)
 
 
-async def _follow_deletion(context: UserContext, ledger: Ledger, link: HealthSampleLink) -> None:
+async def _apply_source_deletion(context: UserContext, ledger: Ledger, link: HealthSampleLink) -> None:
     """Unlink the sample's copies too, so that one that the health app still has is imported."""
     if ledger.find_unedited_entry(link):
         await delete_record(context, ledger.model, link.id)
