@@ -20,7 +20,7 @@ test('a day of habits and the month of a promise @main', async ({ phone, page })
   await phone.getButton(t('common.back')).click();
   await phone.getButton(t('habits.allPromises')).click();
   await phone.getButton(new RegExp(t('promises.anyTime'))).click();
-  await phone.getButton(t('cycle.calendar.previous')).click();
+  await phone.getButton(t('common.previousMonth')).click();
   await phone.getText(t('promises.month.partial')).waitFor({ state: 'hidden' });
   await phone.captureScreen('promise-month-weekly');
 
@@ -44,6 +44,6 @@ test('the first visit, and a sunrise', async ({ phone, page }) => {
   }
 
   await phone.getButton(/^Read/).click();
-  await phone.getButton(t('cycle.calendar.previous')).click();
+  await phone.getButton(t('common.previousMonth')).click();
   await phone.captureScreen('promise-month-locked');
 });

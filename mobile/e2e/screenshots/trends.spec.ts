@@ -57,7 +57,7 @@ test('a trend beyond the history window', async ({ phone }) => {
   await phone.captureScreen('trend-locked');
   await phone.getButton(phone.t('common.back')).click();
   await phone.getButton(phone.t('common.today')).click();
-  await phone.getButton(phone.t('cycle.calendar.previous'), phone.getSheet()).click();
+  await phone.getButton(phone.t('common.previousMonth'), phone.getSheet()).click();
   await phone.captureScreen('stats-calendar-locked');
 });
 
@@ -77,7 +77,7 @@ test('a year of stats and the calendar @main', async ({ phone }) => {
   await phone.signIn({ tier: 'promax', hasHistory: true });
   await phone.openTab('Stats');
   await phone.getButton(t('common.today')).click();
-  await phone.getButton(t('cycle.calendar.previous'), phone.getSheet()).click();
+  await phone.getButton(t('common.previousMonth'), phone.getSheet()).click();
   await phone.captureScreen('stats-calendar');
   await phone.getButton(t('common.today'), phone.getSheet()).click();
   await selectOption(phone, t('stats.periods.year'));

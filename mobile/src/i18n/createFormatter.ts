@@ -22,6 +22,11 @@ export type Formatter = ReturnType<typeof createFormatter>;
 /** An arbitrary date, for formatting a time or a weekday that belongs to none. */
 const REFERENCE_DATE = '2024-01-01';
 const SHORT_DATE: Intl.DateTimeFormatOptions = { weekday: 'short', month: 'short', day: 'numeric' };
+export const LONG_DATE: Intl.DateTimeFormatOptions = {
+  weekday: 'long',
+  month: 'long',
+  day: 'numeric',
+};
 /** Within half a year of today, a month and a day name one date. */
 const MAX_DAYS_WITHOUT_YEAR = 182;
 

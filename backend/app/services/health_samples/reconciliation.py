@@ -39,7 +39,9 @@ async def import_samples(context: UserContext, batch: HealthSampleBatch) -> None
     user = await lock_user(context.session, context.user.id)
     if batch.weights and user.tracking.weight:
         read_ids = {derive_sample_id(weight.id) for weight in batch.weights}
-        await _reconcile_samples(context, batch, WeightEntry, read_ids, convert_weights(context, batch))
+        await _reconcile_samples(
+            context, batch, WeightEntry, read_ids, convert_weights(context, batch)
+        )
     if batch.workouts and user.tracking.workouts:
         read_ids = {derive_sample_id(workout.id) for workout in batch.workouts}
         body_weight_kg = await find_latest_weight_kg(context) or DEFAULT_BODY_WEIGHT_KG
@@ -70,7 +72,9 @@ async def _reconcile_samples(
                 await _apply_sample(context, ledger, sample, batch.device_id)
 
 
-async def _apply_source_deletion(context: UserContext, ledger: Ledger, link: HealthSampleLink) -> None:
+async def _apply_source_deletion(
+    context: UserContext, ledger: Ledger, link: HealthSampleLink
+) -> None:
     """Unlink the sample's copies too, so that one that the health app still has is imported."""
     if ledger.find_unedited_entry(link):
         await delete_record(context, ledger.model, link.id)

@@ -15,7 +15,7 @@ export function MonthArrows(props: MonthArrowsProps) {
     <>
       <IconButton
         icon="chevron-left"
-        label={t('cycle.calendar.previous')}
+        label={t('common.previousMonth')}
         variant="plain"
         isRepeatable
         isDisabled={props.isPreviousDisabled}
@@ -23,7 +23,7 @@ export function MonthArrows(props: MonthArrowsProps) {
       />
       <IconButton
         icon="chevron-right"
-        label={t('cycle.calendar.next')}
+        label={t('common.nextMonth')}
         variant="plain"
         isRepeatable
         isDisabled={props.isNextDisabled}

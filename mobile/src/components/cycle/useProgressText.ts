@@ -3,12 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { CycleProgress } from '@/domain/cycle/cycle';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
-
-export const LONG_DATE: Intl.DateTimeFormatOptions = {
-  weekday: 'long',
-  month: 'long',
-  day: 'numeric',
-};
+import { LONG_DATE } from '@/i18n/createFormatter';
 
 export function useProgressText(progress: CycleProgress): { title: string; detail: string } {
   const { t } = useTranslation();

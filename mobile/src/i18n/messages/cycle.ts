@@ -19,7 +19,7 @@ export const cycle = defineMessages({
       between: 'Between periods',
     },
     marks: { period: 'Period', predicted: 'Predicted', fertile: 'Fertile', ovulation: 'Ovulation' },
-    calendar: { previous: 'Previous month', next: 'Next month', hasNote: 'Has a note' },
+    calendar: { hasNote: 'Has a note' },
     status: {
       upcoming_one: 'Period in about {{count}}\u00A0day',
       upcoming_other: 'Period in about {{count}}\u00A0days',
@@ -148,7 +148,7 @@ export const cycle = defineMessages({
       between: 'Entre periodos',
     },
     marks: { period: 'Periodo', predicted: 'Previsto', fertile: 'Fértil', ovulation: 'Ovulación' },
-    calendar: { previous: 'Mes anterior', next: 'Mes siguiente', hasNote: 'Tiene una nota' },
+    calendar: { hasNote: 'Tiene una nota' },
     status: {
       upcoming_one: 'Periodo en {{count}}\u00A0día, más o menos',
       upcoming_other: 'Periodo en unos {{count}}\u00A0días',
@@ -275,7 +275,7 @@ export const cycle = defineMessages({
       between: '생리 사이 기간',
     },
     marks: { period: '생리', predicted: '예정일', fertile: '가임기', ovulation: '배란일' },
-    calendar: { previous: '이전 달', next: '다음 달', hasNote: '메모 있음' },
+    calendar: { hasNote: '메모 있음' },
     status: {
       upcoming_other: '약 {{count}}일 후 생리 예정',
       due: '오늘 생리가 시작될 수 있어요',
@@ -393,7 +393,7 @@ export const cycle = defineMessages({
       between: '生理と生理の間',
     },
     marks: { period: '生理', predicted: '予定日', fertile: '妊娠可能期', ovulation: '排卵日' },
-    calendar: { previous: '前の月', next: '次の月', hasNote: 'メモあり' },
+    calendar: { hasNote: 'メモあり' },
     status: {
       upcoming_other: '生理まであと約{{count}}日',
       due: '今日が生理予定日です',

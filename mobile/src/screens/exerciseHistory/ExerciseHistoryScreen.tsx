@@ -13,7 +13,7 @@ import { StackScreen } from '@/components/ui/screen/StackScreen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { UpgradeNotice } from '@/components/upgrade/UpgradePrompts';
+import { LockedHistoryNotice } from '@/components/upgrade/UpgradePrompts';
 import { isCustomExercise, type NamedExercise } from '@/domain/strength/exercises';
 import { listNewBestSets } from '@/domain/strength/performances';
 import { openSheet } from '@/stores/overlays';
@@ -104,15 +104,7 @@ export function ExerciseHistoryScreen({
           />
         )}
         ListEmptyComponent={renderEmptyState()}
-        ListFooterComponent={
-          hasLockedDays ? (
-            <UpgradeNotice
-              area="workout"
-              title={t('stats.lockedTitle')}
-              message={t('stats.lockedMessage')}
-            />
-          ) : null
-        }
+        ListFooterComponent={hasLockedDays ? <LockedHistoryNotice area="workout" /> : null}
       />
     </StackScreen>
   );

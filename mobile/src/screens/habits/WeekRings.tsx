@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { LONG_DATE } from '@/components/cycle/useProgressText';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -9,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { LocalDate } from '@/domain/dates';
 import { getKeptRatio, type HabitDay } from '@/domain/promises/habitDays';
 import { useFormat } from '@/hooks/useFormat';
+import { LONG_DATE } from '@/i18n/createFormatter';
 import { useTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
 

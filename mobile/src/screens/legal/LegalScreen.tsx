@@ -10,7 +10,11 @@ import { useFormat } from '@/hooks/useFormat';
 import { LEGAL_DOCUMENTS, type LegalDocumentName } from './documents';
 import { LegalSectionCard } from './LegalSectionCard';
 
-const LONG_DATE: Intl.DateTimeFormatOptions = { year: 'numeric', month: 'long', day: 'numeric' };
+const DATE_WITH_YEAR: Intl.DateTimeFormatOptions = {
+  year: 'numeric',
+  month: 'long',
+  day: 'numeric',
+};
 
 export function LegalScreen({ route }: StaticScreenProps<{ document: LegalDocumentName }>) {
   const { t } = useTranslation();
@@ -36,7 +40,7 @@ export function LegalScreen({ route }: StaticScreenProps<{ document: LegalDocume
       ))}
       {effectiveDate !== undefined && (
         <Text variant="caption" tone="textMuted" align="center">
-          {t('legal.effectiveDate', { date: formatDate(effectiveDate, LONG_DATE) })}
+          {t('legal.effectiveDate', { date: formatDate(effectiveDate, DATE_WITH_YEAR) })}
         </Text>
       )}
     </StackScreen>

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DATE_SLOT_STYLE, DateGrid } from '@/components/calendar/DateGrid';
-import { LONG_DATE } from '@/components/cycle/useProgressText';
 import { getDayFill, REST_ICON } from '@/components/promises/dayAppearances';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Stack';
@@ -13,6 +12,7 @@ import { getDayStatus, type DayStatus } from '@/domain/promises/checks';
 import type { PromiseHistory } from '@/domain/promises/streaks';
 import { listDates, type DateRange } from '@/domain/stats/periods';
 import { useFormat } from '@/hooks/useFormat';
+import { LONG_DATE } from '@/i18n/createFormatter';
 import { useTheme } from '@/theme/theme';
 import { radius, sizes, spacing } from '@/theme/tokens';
 

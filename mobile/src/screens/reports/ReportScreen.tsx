@@ -9,6 +9,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useFormat } from '@/hooks/useFormat';
 import { useRedactText } from '@/hooks/useTracking';
 import { useWrites } from '@/hooks/useWrites';
+import { LONG_DATE } from '@/i18n/createFormatter';
 import { useServices } from '@/services/services';
 
 import { ReportMetricTiles } from './ReportMetricTiles';
@@ -16,7 +17,6 @@ import { ReportText } from './ReportText';
 import { useGreeting } from './useGreeting';
 import { useOpenedReport } from './useOpenedReport';
 
-const LONG_DATE: Intl.DateTimeFormatOptions = { weekday: 'long', month: 'long', day: 'numeric' };
 const SKELETON_HEIGHT = 460;
 
 export function ReportScreen({ route }: StaticScreenProps<{ reportId: string }>) {

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 
 import { openCycleDayForm } from '@/components/cycle/openCycleDayForm';
-import { LONG_DATE } from '@/components/cycle/useProgressText';
 import { describeMoodDay } from '@/components/mood/describeMoodDay';
 import { MOOD_ICONS } from '@/components/mood/MoodField';
 import { Icon } from '@/components/ui/Icon';
@@ -24,6 +23,7 @@ import {
 import { shiftDate, toCalendarDate, type LocalDate } from '@/domain/dates';
 import type { MoodDay } from '@/domain/mood/mood';
 import { useFormat } from '@/hooks/useFormat';
+import { LONG_DATE } from '@/i18n/createFormatter';
 import { useTheme, useToneColor } from '@/theme/theme';
 import { radius, sizes, spacing } from '@/theme/tokens';
 

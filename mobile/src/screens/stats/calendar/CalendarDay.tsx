@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LONG_DATE } from '@/components/cycle/useProgressText';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -11,6 +10,7 @@ import type { StatsDay } from '@/domain/stats/statsDays';
 import { joinDetails } from '@/domain/text';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
+import { LONG_DATE } from '@/i18n/createFormatter';
 import { getTint, useToneColor } from '@/theme/theme';
 import { radius, sizes, spacing } from '@/theme/tokens';
 

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DATE_SLOT_STYLE, DateGrid } from '@/components/calendar/DateGrid';
-import { LONG_DATE } from '@/components/cycle/useProgressText';
 import { describeMoodDay } from '@/components/mood/describeMoodDay';
 import { MOOD_ICONS } from '@/components/mood/MoodField';
 import { openMoodForm } from '@/components/mood/MoodForm';
@@ -17,6 +16,7 @@ import type { StatsDay } from '@/domain/stats/statsDays';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
+import { LONG_DATE } from '@/i18n/createFormatter';
 import { radius, sizes, spacing } from '@/theme/tokens';
 
 /** `days` are consecutive. `moodDays` has no record of a locked day. */
