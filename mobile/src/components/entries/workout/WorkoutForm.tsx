@@ -163,6 +163,7 @@ function WorkoutForm(props: WorkoutFormProps) {
           onPick={(routine) => {
             strength.repeatWorkout(routine);
             setKind('strength');
+            scrollToTop?.();
           }}
         />
       )}
