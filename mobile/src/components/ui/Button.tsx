@@ -39,6 +39,7 @@ export function Button(props: ButtonProps) {
       disabled={props.isDisabled || isLoading}
       isRepeatable={props.isRepeatable}
       onPress={props.onPress}
+      style={styles.target}
     >
       <Row
         gap="sm"
@@ -64,6 +65,8 @@ export function Button(props: ButtonProps) {
 }
 
 const styles = StyleSheet.create({
+  // In a row, a long label wraps instead of overflowing.
+  target: { maxWidth: '100%' },
   base: {
     minHeight: sizes.control,
     paddingHorizontal: spacing.xl,

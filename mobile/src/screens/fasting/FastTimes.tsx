@@ -40,15 +40,15 @@ export function FastTimes({ fast }: { fast: Fast }) {
 function LabeledTime({ label, time, icon }: { label: string; time: string; icon?: IconName }) {
   return (
     <Column align="center">
-      <Text variant="caption" tone="textMuted">
-        {label}
-      </Text>
-      <Row gap="xs" justify="center" wrap>
-        <Text weight="semibold" align="center">
-          {time}
+      <Row gap="xs">
+        <Text variant="caption" tone="textMuted">
+          {label}
         </Text>
         {icon && <Icon name={icon} size="xs" tone="fasting" />}
       </Row>
+      <Text weight="semibold" align="center" maxFontSizeMultiplier={1.3}>
+        {time}
+      </Text>
     </Column>
   );
 }

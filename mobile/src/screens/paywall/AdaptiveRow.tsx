@@ -1,8 +1,11 @@
-import { useWindowDimensions, type ViewProps } from 'react-native';
+import { useWindowDimensions, type ViewProps, type ViewStyle } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Stack';
 
 const MAX_ROW_FONT_SCALE = 1.3;
+
+/** Gives children equal widths in the row. Unlike `flex: 1`, it keeps their heights in the column. */
+export const ADAPTIVE_ROW_ITEM: ViewStyle = { width: '100%', flexShrink: 1 };
 
 /** Lays its children out side by side, or one below the other with the system's large text. */
 export function AdaptiveRow(props: ViewProps) {

@@ -12,6 +12,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { getTint, useToneColor } from '@/theme/theme';
 import { radius, sizes, spacing, typography } from '@/theme/tokens';
 
+import { ADAPTIVE_ROW_ITEM } from './AdaptiveRow';
 import { useOffer } from './useOffer';
 
 interface TierCardProps {
@@ -27,7 +28,7 @@ export function TierCard({ definition, isSelected, onSelect }: TierCardProps) {
   const selectedColor = useToneColor('profile');
 
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={onSelect} style={styles.fill}>
+    <Touchable role="radio" aria-checked={isSelected} onPress={onSelect} style={ADAPTIVE_ROW_ITEM}>
       <Card
         area={isSelected ? 'profile' : undefined}
         style={[styles.card, isSelected && { borderColor: selectedColor }]}
@@ -85,7 +86,6 @@ function TierStatus({ tier }: { tier: Tier }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   card: {
     flexGrow: 1,
     gap: 0,

@@ -13,6 +13,8 @@ import { useFormat } from '@/hooks/useFormat';
 import type { Area } from '@/theme/palettes';
 import { spacing } from '@/theme/tokens';
 
+import { ADAPTIVE_ROW_ITEM } from '../AdaptiveRow';
+
 const EXAMPLE_FAST = { elapsedText: '12:24', plan: '16:8', progress: 0.775 };
 const EXAMPLE_MISSION = { time: '06:30', equation: '27 + 15 = ?' };
 
@@ -88,6 +90,11 @@ function PreviewTile({
 
 const styles = StyleSheet.create({
   letter: { gap: spacing.xs, paddingVertical: spacing.md },
-  tile: { flex: 1, gap: spacing.sm, paddingVertical: spacing.md, paddingHorizontal: spacing.sm },
+  tile: {
+    ...ADAPTIVE_ROW_ITEM,
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.sm,
+  },
   illustration: { flexGrow: 1 },
 });

@@ -39,7 +39,7 @@ export function CalorieCard({ day, targets }: CalorieCardProps) {
         accessibilityHint={t('trends.openHint')}
         onPress={() => openTrend('kcal')}
       >
-        <Row gap="lg">
+        <Row gap={isSmallWindow ? 'md' : 'lg'}>
           <ProgressRing progress={kcalIn / targets.calorieTarget} area={area} size="lg">
             <Text variant="metric" tone={isOver ? area : 'text'}>
               {isOver && '+'}
