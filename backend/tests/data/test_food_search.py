@@ -50,6 +50,18 @@ def test_canned_ingredient_ranks_above_its_soup(query):
     assert "soup" not in search_foods(query)[0].get_name(Locale.EN).lower()
 
 
+@pytest.mark.parametrize(
+    ("locale", "query"),
+    [
+        (Locale.ES, "chocolate 90% cacao"),
+        (Locale.KO, "카카오 99% 초콜릿"),
+        (Locale.JA, "チョコレート カカオ86%"),
+    ],
+)
+def test_high_cocoa_percentage_matches_extra_dark_chocolate(locale, query):
+    assert search_foods(query, locale)[0].id == "extra_dark_chocolate"
+
+
 def test_lean_ratio_is_a_percentage():
     assert "93% lean" in search_foods("93/7 ground beef")[0].get_name(Locale.EN)
 
@@ -67,6 +79,10 @@ def test_quantity_does_not_decide_the_match(query):
         (Locale.ES, "cerveza sin alcohol", "alcohol_free_beer"),
         (Locale.KO, "논알콜 맥주", "alcohol_free_beer"),
         (Locale.JA, "ノンアルビール", "alcohol_free_beer"),
+        (Locale.KO, "콜라 제로", "diet_cola"),
+        (Locale.JA, "脂肪ゼロヨーグルト", "nonfat_yogurt"),
+        (Locale.JA, "鶏もも肉 皮無し", "skinless_chicken_thigh"),
+        (Locale.JA, "しょうゆ 減塩", "reduced_salt_soy_sauce"),
     ],
 )
 def test_qualifier_decides_the_match(locale, query, expected_id):
@@ -82,6 +98,8 @@ def test_qualifier_decides_the_match(locale, query, expected_id):
         (Locale.ES, "lentejas crudas", "dry_lentils"),
         (Locale.KO, "생새우", "raw_shrimp"),
         (Locale.KO, "말린 표고버섯", "dry_shiitake"),
+        (Locale.KO, "냉동 새우", "raw_shrimp"),
+        (Locale.KO, "소면 건면", "dry_somen"),
         (Locale.JA, "ゆでキャベツ", "cooked_cabbage"),
         (Locale.JA, "干ししいたけ", "dry_shiitake"),
     ],
@@ -95,7 +113,10 @@ def test_state_decides_the_match(locale, query, expected_id):
     [
         (Locale.ES, "pescado con papas fritas", "fish_and_chips"),
         (Locale.KO, "부추계란볶음", "egg_with_chives"),
+        (Locale.KO, "말린 살구", "dried_apricots"),
+        (Locale.KO, "참치 통조림", "canned_tuna"),
         (Locale.JA, "鯖の竜田揚", "mackerel_tatsuta"),
+        (Locale.JA, "みかんの缶詰", "canned_mandarins"),
     ],
 )
 def test_spelling_variant_is_a_strong_match(locale, query, expected_id):

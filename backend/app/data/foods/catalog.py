@@ -85,7 +85,7 @@ class FoodCatalog:
         name, states = split_states(query)
         if states:
             foods = self._name_index.match_variants("".join(_tokenize_query(name)), locale)
-            yield [food for food in foods if food.weighed_state in states]
+            yield [food for state in states for food in foods if food.weighed_state is state]
         yield self._description_index.match_essentially(tokens)
         yield self._name_index.match_words(words, locale)
         yield self._description_index.match_words(words, limit)

@@ -20,13 +20,19 @@ _TOKEN = re.compile(r"\d+(?:\.\d+)?%|[a-z0-9]+|[^\W_]")
 # Each spelling of a qualifier becomes one token, so that "sugar-free" does not match "sugar".
 _QUALIFIER_PATTERNS = {
     "sugarfree": r"sugar[ -]?(?:free|less)|(?:no|zero) (?:added )?sugar(?: added)?|unsweetened"
-    "|sin azucar(?:es)?|무설탕|무가당|無糖|砂糖不使用|シュガレス",
+    "|sin azucar(?:es)?|무설탕|무가당|제로(?: ?슈[거가]| ?칼로리)?"
+    "|無糖|砂糖不使用|砂糖なし|糖類ゼロ|カロリゼロ|ゼロカロリ|シュガレス|ノンシュガ",
     "alcoholfree": "alcohol[ -]free|non[ -]?alcoholic|sin alcohol"
     "|[무논]알(?:코올|콜)|ノンアル(?:コル)?",
     "glutenfree": "gluten[ -]free|sin gluten|글루텐 ?프리|グルテンフリ",
     "lactosefree": "lactose[ -]free|sin lactosa|deslactosad[oa]|락토 ?프리",
-    "nonfat": "fat[ -]free|non-fat|무지방|無脂肪",
+    "nonfat": "fat[ -]free|non-fat|무지방|無脂肪|脂肪 ?(?:ゼロ|0(?![\\d.])%?)",
     "lowfat": "low[ -]fat|저지방|低脂肪",
+    "unsalted": r"sin sal\b|무염|無塩|食塩不使用|食塩無添加",
+    "reducedsalt": r"baj[oa] en (?:sal\b|sodio)|저염|減塩",
+    "skinless": "sin piel|껍질 ?(?:없는|제거|벗긴)|皮(?:なし|無し)",
+    "trimmed": "脂身(?:なし|無し)",
+    "decaf": "descafeinad[oa]|디카페인|カフェインレス|デカフェ",
 }
 _QUALIFIER = re.compile(
     "|".join(f"(?P<{token}>{pattern})" for token, pattern in _QUALIFIER_PATTERNS.items())
