@@ -77,6 +77,7 @@ def test_quantity_does_not_decide_the_match(query):
         (Locale.EN, "non-alcoholic beer", "alcohol_free_beer"),
         (Locale.EN, "cola no sugar", "diet_cola"),
         (Locale.ES, "cerveza sin alcohol", "alcohol_free_beer"),
+        (Locale.ES, "cerveza 0,0", "alcohol_free_beer"),
         (Locale.KO, "논알콜 맥주", "alcohol_free_beer"),
         (Locale.JA, "ノンアルビール", "alcohol_free_beer"),
         (Locale.KO, "콜라 제로", "diet_cola"),

@@ -22,7 +22,7 @@ _QUALIFIER_PATTERNS = {
     "sugarfree": r"sugar[ -]?(?:free|less)|(?:no|zero) (?:added )?sugar(?: added)?|unsweetened"
     "|sin azucar(?:es)?|무설탕|무가당|제로(?: ?슈[거가]| ?칼로리)?"
     "|無糖|砂糖不使用|砂糖なし|糖類ゼロ|カロリゼロ|ゼロカロリ|シュガレス|ノンシュガ",
-    "alcoholfree": "alcohol[ -]free|non[ -]?alcoholic|sin alcohol"
+    "alcoholfree": "alcohol[ -]free|non[ -]?alcoholic|sin alcohol|(?<=cerveza )0[.,]0"
     "|[무논]알(?:코올|콜)|ノンアル(?:コル)?",
     "glutenfree": "gluten[ -]free|sin gluten|글루텐 ?프리|グルテンフリ",
     "lactosefree": "lactose[ -]free|sin lactosa|deslactosad[oa]|락토 ?프리",

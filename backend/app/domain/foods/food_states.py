@@ -15,14 +15,15 @@ class FoodState(StrEnum):
 # An uncooked grain is dry, so "raw rice" names that state too. A dry fruit is not a raw one.
 _STATES_BY_PATTERN = {
     re.compile(
-        r"\b(raw|uncooked|crud[oa]s?|sin cocinar|sin cocer)\b|생것|^생|\b생$|회$|の?刺身$|^生の?|\b生\b"
+        r"\b(raw|uncooked|crud[oa]s?|sin cocinar|sin cocer)\b"
+        r"|생것|^생|\b생$|회$|の?刺身$|^生の?|\b生\b"
     ): (
         FoodState.RAW,
         FoodState.DRY,
     ),
-    re.compile(
-        r"\b(dry|dried|sec[oa]s?)\b|마른 것|마른|말린|건조|건면|^건|乾燥|乾麺|乾$|^干し"
-    ): (FoodState.DRY,),
+    re.compile(r"\b(dry|dried|sec[oa]s?)\b|마른 것|마른|말린|건조|건면|^건|乾燥|乾麺|乾$|^干し"): (
+        FoodState.DRY,
+    ),
     re.compile(
         r"\b(cooked|boiled|steamed|grilled|baked|roasted|poached|tras cocinar"
         r"|(cocid|cocinad|hervid|asad)[oa]s?|a la (plancha|parrilla)|al (horno|vapor))\b"
