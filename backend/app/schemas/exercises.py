@@ -65,7 +65,9 @@ class WorkoutExercise(Schema):
 
 
 class ExerciseRename(Schema):
-    exercise_id: ExerciseId
+    exercise_id: Annotated[
+        str, Field(max_length=MAX_ID_LENGTH, pattern=f"^{CUSTOM_ID_PREFIX}"), STORABLE_TEXT
+    ]
     """One of the user's own exercises."""
     name: Name
 

@@ -23,7 +23,7 @@ VALID_STRINGS_BY_FIELD = {
     "time": ["00:00", "07:30", "23:59"],
     "day": ["today", "tomorrow", "friday", "last sunday", "2027-01-02", "9999-12-31"],
 }
-PATTERN_CANDIDATES = ["00:00", "23:59", "US", "ZZ", "419", "123456", "a.b.c", "abc"]
+PATTERN_CANDIDATES = ["00:00", "23:59", "US", "ZZ", "419", "123456", "a.b.c", "abc", "custom:row"]
 VALID_TEXTS = [
     "rice",
     "running",

@@ -59,6 +59,7 @@ test('a day start chosen offline applies to the entry queued after it', async ({
   await phone.openTab('Stats');
   await phone.openQuickAdd();
   await phone.getButton('Weight').click();
+  await phone.getButton(/^Today /, phone.getSheet()).click();
   await expect(page.getByText('After midnight, so it counts toward Sunday.')).toBeVisible();
   await page.getByRole('textbox', { name: 'Weight' }).fill('65');
   await phone.getButton('Save').click();

@@ -1,8 +1,6 @@
 """Renames one of the user's own exercises, which exist only inside workouts."""
 
 from app.data.exercises import find_exercise
-from app.domain.errors import AppError, ErrorCode
-from app.domain.strength.exercises import CUSTOM_ID_PREFIX
 from app.models.entries import WorkoutEntry
 from app.schemas.exercises import ExerciseRename, RenamedExerciseRead, WorkoutExerciseRead
 from app.services.context import UserContext
@@ -12,9 +10,6 @@ from app.services.sync.records import select_records, update_derived_columns
 
 async def rename_exercise(context: UserContext, rename: ExerciseRename) -> RenamedExerciseRead:
     """The workouts keep their versions, so an edit that another device has queued still applies."""
-    if not rename.exercise_id.startswith(CUSTOM_ID_PREFIX):
-        message = f"exerciseId must start with {CUSTOM_ID_PREFIX!r}."
-        raise AppError(ErrorCode.VALIDATION_FAILED, message, field="exerciseId")
     renamed = RenamedExerciseRead(exercise_id=resolve_exercise_id(rename.name), name=rename.name)
     new_fields = renamed.model_dump()
     if table_exercise := find_exercise(rename.name):
