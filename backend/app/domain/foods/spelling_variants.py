@@ -16,7 +16,7 @@ _VARIANT_GROUPS = (
     "calabacín calabacita;guisante chícharo arveja;champiñón seta hongo;"
     "lata conserva enlatado enlatada bote;desnatado descremado;desnatada descremada;"
     "통조림 캔;건 말린 마른 건조;요거트 요구르트;모차렐라 모짜렐라;수프 스프;시드 씨드;너트 넛;"
-    "缶 缶詰 水煮缶;乾燥 干し ドライ;ゆで 茹で;粥 がゆ;"
+    "缶 缶詰 水煮缶;乾燥 干し ドライ;ゆで 茹で;粥 がゆ;皮付き 皮つき 皮あり;脂身つき 脂身付き;"
     "달걀 계란;소고기 쇠고기 한우;가스 까스 카츠;채소 야채;주꾸미 쭈꾸미;소시지 소세지;주스 쥬스;"
     "라테 라떼;케이크 케익;초콜릿 초코 초콜렛;어묵 오뎅;찌개 찌게;짜장 자장;돼지 돼지고기;"
     "뇨키 뇨끼;리소토 리조또 리소또;카레 커리;바비큐 바베큐;도넛 도너츠;"
