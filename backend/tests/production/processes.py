@@ -47,7 +47,13 @@ class Deployment:
 
     def start_worker(self):
         options = ["--beat", "--concurrency=2", "--loglevel=info"]
-        self._start_module("celery", "--app=app.worker", "worker", *options, unit="worker")
+        arguments = ["celery", "--app=app.worker", "worker", *options]
+        self._worker = self._start_module(*arguments, unit="worker")
+
+    def restart_exited_worker(self):
+        """Do what `Restart=always` does in the worker's systemd unit."""
+        if self._worker.poll() is not None:
+            self.start_worker()
 
     def start_metrics_exporter(self):
         """Return its URL."""

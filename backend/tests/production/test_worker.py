@@ -7,6 +7,8 @@ from tests.polling import poll_until_truthy
 @poll_until_truthy
 async def wait_for_broker_connections(deployment, connection_count):
     """Celery logs this line once a connection's startup is complete."""
+    # Celery exits instead of reconnecting if Redis fails while it acknowledges a task.
+    deployment.restart_exited_worker()
     return deployment.read_output().count("mingle: all alone") >= connection_count
 
 

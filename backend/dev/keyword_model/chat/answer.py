@@ -57,7 +57,7 @@ def build_chat_answer(request: CompletionRequest) -> ChatAnswer:
 
 
 def _get_weekday(context: ChatContext) -> int:
-    _, iso_date, _ = context.local_time.split()
+    _, iso_date, *_ = context.local_time.split()
     return date.fromisoformat(iso_date).isoweekday()
 
 
