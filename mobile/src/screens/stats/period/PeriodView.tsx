@@ -61,15 +61,18 @@ function PeriodCards({ stats }: { stats: Stats }) {
 
   if (loggedDayCount === 0 && missingMetrics.length === charts.length) {
     return (
-      <Section>
-        <EmptyState
-          icon="chart-bar"
-          area="meal"
-          title={t('statsCharts.emptyTitle')}
-          message={t('statsCharts.emptyMessage')}
-          action={{ label: t('common.add'), onPress: () => openQuickAdd(lastDate) }}
-        />
-      </Section>
+      <>
+        <Section>
+          <EmptyState
+            icon="chart-bar"
+            area="meal"
+            title={t('statsCharts.emptyTitle')}
+            message={t('statsCharts.emptyMessage')}
+            action={{ label: t('common.add'), onPress: () => openQuickAdd(lastDate) }}
+          />
+        </Section>
+        {tracking.workouts && <ExercisesCard />}
+      </>
     );
   }
   return (
