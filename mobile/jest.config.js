@@ -1,4 +1,5 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+const { availableParallelism } = require('node:os');
 
 /** Packages outside jest-expo's list that need Babel, for ES modules or worklets. */
 const TRANSFORMED_PACKAGES = ['@gorhom', 'uuid', 'gifted-charts-core'];
@@ -7,7 +8,7 @@ module.exports = {
   preset: 'jest-expo',
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 120_000,
-  maxWorkers: 2,
+  maxWorkers: Math.min(availableParallelism(), 4),
   fakeTimers: { enableGlobally: true },
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: {
