@@ -77,7 +77,8 @@ async def test_job_of_a_killed_worker_completes_once(subscriber, start_worker, c
     await model_server.wait_for_request()
     await kill_worker(worker)
     model_server.delay_seconds = 0
-    clock.advance_time(minutes=5)
+    # Past the 5-minute retry interval: the worker's copy of the clock is not exact.
+    clock.advance_time(minutes=6)
 
     await start_worker()
 
