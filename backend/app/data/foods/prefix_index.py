@@ -30,17 +30,17 @@ class PrefixIndex:
 
     def match_terms(self, terms: Iterable[str]) -> set[int]:
         """Return the documents that contain all of `terms`, which must not be empty."""
-        return _intersect(map(self.match_term, terms))
+        return _intersect_matches(map(self.match_term, terms))
 
     def match_prefixes(self, prefixes: Iterable[str]) -> set[int]:
         """Return the documents that have a term for each of `prefixes`, which must not be empty."""
-        return _intersect(map(self._match_prefix, prefixes))
+        return _intersect_matches(map(self._match_prefix, prefixes))
 
     def _match_prefix(self, prefix: str) -> Sequence[int]:
         start = bisect_left(self._terms, prefix)
         return self._document_indexes[start : bisect_left(self._terms, prefix + MAX_CHARACTER)]
 
 
-def _intersect(matches: Iterable[Sequence[int]]) -> set[int]:
+def _intersect_matches(matches: Iterable[Sequence[int]]) -> set[int]:
     shortest, *others = sorted(matches, key=len)
     return set(shortest).intersection(*others) if shortest else set()
