@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { createApiClient } from '@/api/client';
 import { systemClock } from '@/services/clock';
-import { openHealthConnection } from '@/sync/healthConnection';
-import { openReplica } from '@/sync/replica';
+import { openHealthConnection } from '@/sync/health/healthConnection';
+import { openReplica } from '@/sync/replica/replica';
 import { FakeCrashReporter } from '@dev/fakes/crashReporter';
 import { FakeHealth } from '@dev/fakes/health';
 import type { InMemoryApi } from '@dev/fakes/inMemoryApi';

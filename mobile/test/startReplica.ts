@@ -1,7 +1,7 @@
 import { createApiClient } from '@/api/client';
 import { systemClock } from '@/services/clock';
-import { createRecordWriter } from '@/sync/recordWriter';
-import { openReplica } from '@/sync/replica';
+import { openReplica } from '@/sync/replica/replica';
+import { createRecordWriter } from '@/sync/writes/recordWriter';
 import { FakeCrashReporter } from '@dev/fakes/crashReporter';
 import type { InMemoryApi } from '@dev/fakes/inMemoryApi';
 

@@ -1,7 +1,7 @@
 import type { Account, Collection, RecordOf, RecordSet, Schemas } from '@/api/types';
 import { COLLECTIONS } from '@/domain/collections';
 import type { SocketHandlers, Transport } from '@/services/transport';
-import { RECORD_PATHS, type WritableCollection } from '@/sync/writes';
+import { RECORD_PATHS, type WritableCollection } from '@/sync/writes/writes';
 
 type StoredRecord = RecordOf<Collection>;
 /** Returns a `Response`, or a value to send as JSON. */

@@ -1,4 +1,4 @@
-import type { EditableCollection } from '@/sync/writes';
+import type { EditableCollection } from '@/sync/writes/writes';
 
 import { RECORD_DRIVERS } from './records';
 import { createRecordWorkload } from './recordWorkload';

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { readData } from '@/api/client';
 import type { RecordOf } from '@/api/types';
 import { isLive } from '@/domain/records';
-import { isWriteOfRecord, type EditableCollection } from '@/sync/writes';
+import { isWriteOfRecord, type EditableCollection } from '@/sync/writes/writes';
 
 import type { Device } from './Device';
 import { PARENT_GOAL, PARENT_PROMISE, RECORD_COUNT, type RecordDriver } from './records';

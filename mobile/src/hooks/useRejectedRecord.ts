@@ -1,6 +1,6 @@
 import type { RecordOf } from '@/api/types';
-import { findRejectedWrite } from '@/sync/conflicts';
-import type { SaveableCollection } from '@/sync/writes';
+import { findRejectedWrite } from '@/sync/replica/conflicts';
+import type { SaveableCollection } from '@/sync/writes/writes';
 
 import { useQueuedWrites } from './useSyncStatus';
 

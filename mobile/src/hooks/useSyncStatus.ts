@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import type { Failure } from '@/api/errors';
 import type { QueueItem } from '@/sync/persistedQueue';
-import { isWriteOfRecord, type Write } from '@/sync/writes';
+import { isWriteOfRecord, type Write } from '@/sync/writes/writes';
 
 import { useAccountSession } from './useAuth';
 

@@ -6,13 +6,13 @@ import type { Schemas } from '@/api/types';
 import { hasChangedFields, isLive, type RecordFields } from '@/domain/records';
 import { useServices } from '@/services/services';
 import { askConfirmation, showToast } from '@/stores/overlays';
-import { findRejectedWrite } from '@/sync/conflicts';
+import { findRejectedWrite } from '@/sync/replica/conflicts';
 import {
   type DeletableCollection,
   type EditableCollection,
   type SaveableCollection,
   type Write,
-} from '@/sync/writes';
+} from '@/sync/writes/writes';
 
 import { useAccountSession } from './useAuth';
 import { useFormat } from './useFormat';

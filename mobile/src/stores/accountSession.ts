@@ -6,17 +6,17 @@ import type { Account } from '@/api/types';
 import type { Clock } from '@/services/clock';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { Services } from '@/services/services';
-import { openChatOutbox, type ChatOutbox } from '@/sync/chatOutbox';
-import { forgetDeviceLocation, syncDeviceLocation } from '@/sync/deviceLocation';
+import { openPurchaseDelivery, type PurchaseDelivery } from '@/sync/billing/purchaseDelivery';
+import { openChatOutbox, type ChatOutbox } from '@/sync/chat/chatOutbox';
 import { reportUnexpectedError } from '@/sync/errorReporting';
-import { openHealthConnection, type HealthConnection } from '@/sync/healthConnection';
-import { subscribeToRevisions } from '@/sync/liveUpdates';
-import { openPurchaseDelivery, type PurchaseDelivery } from '@/sync/purchaseDelivery';
+import { openHealthConnection, type HealthConnection } from '@/sync/health/healthConnection';
 import { openQueryCache } from '@/sync/queryCache';
-import { createRecordWriter, type RecordWriter } from '@/sync/recordWriter';
-import { openReplica, type Replica } from '@/sync/replica';
-import { openServerClock } from '@/sync/serverClock';
+import { subscribeToRevisions } from '@/sync/replica/liveUpdates';
+import { openReplica, type Replica } from '@/sync/replica/replica';
 import { getAccountStorage, getDeviceStorage } from '@/sync/storageKeys';
+import { forgetDeviceLocation, syncDeviceLocation } from '@/sync/writes/deviceLocation';
+import { createRecordWriter, type RecordWriter } from '@/sync/writes/recordWriter';
+import { openServerClock } from '@/sync/writes/serverClock';
 
 /** Everything that belongs to one account on this device. */
 export interface AccountSession {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import { Text } from '@/components/ui/Text';
-import type { EditableCollection } from '@/sync/writes';
+import type { EditableCollection } from '@/sync/writes/writes';
 import type { Area } from '@/theme/palettes';
 
 import { DateChipTitle } from './DateChipTitle';

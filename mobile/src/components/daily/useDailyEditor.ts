@@ -12,7 +12,7 @@ import { useRecord } from '@/hooks/useRecords';
 import { useRejectedRecord } from '@/hooks/useRejectedRecord';
 import { useWrites } from '@/hooks/useWrites';
 import { closeSheet } from '@/stores/overlays';
-import type { EditableCollection } from '@/sync/writes';
+import type { EditableCollection } from '@/sync/writes/writes';
 
 /** The `updatedAt` of a date without a record: any stored version is newer. */
 const MISSING_RECORD_VERSION = new Date(0).toISOString();

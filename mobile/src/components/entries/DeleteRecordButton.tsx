@@ -4,7 +4,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import type { RecordFields } from '@/domain/records';
 import { useWrites } from '@/hooks/useWrites';
 import { closeSheet } from '@/stores/overlays';
-import type { EditableCollection } from '@/sync/writes';
+import type { EditableCollection } from '@/sync/writes/writes';
 
 /** Deletes the record that a sheet edits, closes the sheet and offers Undo. */
 export function DeleteRecordButton<C extends EditableCollection>(props: {

@@ -5,7 +5,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';
 import { useRecords, useStatsRecords } from '@/hooks/useRecords';
-import { getRetentionStart } from '@/sync/retention';
+import { getRetentionStart } from '@/sync/replica/retention';
 
 import { useGoalTitle } from './useGoalTitle';
 

@@ -13,7 +13,7 @@ import {
 import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';
 import { useRecords, useStatsRecords } from '@/hooks/useRecords';
-import { getRetentionStart } from '@/sync/retention';
+import { getRetentionStart } from '@/sync/replica/retention';
 
 import { useGoals } from './useGoals';
 

@@ -5,8 +5,8 @@ import type { Schemas } from '@/api/types';
 import { useAccountSession } from '@/hooks/useAuth';
 import { ENTRY_SOURCES } from '@/services/health/health';
 import { useServices } from '@/services/services';
-import type { HealthConnectionState } from '@/sync/healthConnectionState';
-import type { SampleStatuses } from '@/sync/healthSampleImport';
+import type { HealthConnectionState } from '@/sync/health/healthConnectionState';
+import type { SampleStatuses } from '@/sync/health/healthSampleImport';
 
 export function useHealthConnectionState(): HealthConnectionState {
   return useStore(useAccountSession().healthConnection.store);

@@ -11,7 +11,7 @@ import { useCalendarDate } from '@/hooks/useClock';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';
-import { getRetentionStart } from '@/sync/retention';
+import { getRetentionStart } from '@/sync/replica/retention';
 
 import { useDailyEditor } from '../daily/useDailyEditor';
 

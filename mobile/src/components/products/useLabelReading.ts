@@ -6,7 +6,7 @@ import { AppError, toFailure } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useServices } from '@/services/services';
-import { sendPendingConsent } from '@/sync/chatOutbox';
+import { sendPendingConsent } from '@/sync/chat/chatOutbox';
 
 export type LabelReading = Schemas['LabelReadingRead'];
 

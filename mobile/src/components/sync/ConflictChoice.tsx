@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useAccountSession } from '@/hooks/useAuth';
 import type { QueueItem } from '@/sync/persistedQueue';
-import type { Write } from '@/sync/writes';
+import type { Write } from '@/sync/writes/writes';
 
 interface ConflictChoiceProps {
   item: QueueItem<Write>;

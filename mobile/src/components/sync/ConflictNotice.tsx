@@ -4,7 +4,7 @@ import { isLive } from '@/domain/records';
 import { useRecord } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
 import type { QueueItem } from '@/sync/persistedQueue';
-import { isDeletion, type RecordWrite, type Write } from '@/sync/writes';
+import { isDeletion, type RecordWrite, type Write } from '@/sync/writes/writes';
 
 import { ConflictChoice } from './ConflictChoice';
 import { useDescribeRecord } from './useDescribeRecord';

@@ -9,7 +9,7 @@ import { useAccountSession } from '@/hooks/useAuth';
 import { useFormat } from '@/hooks/useFormat';
 import { useWrites } from '@/hooks/useWrites';
 import type { QueueItem } from '@/sync/persistedQueue';
-import type { Write } from '@/sync/writes';
+import type { Write } from '@/sync/writes/writes';
 
 import { ConflictNotice } from './ConflictNotice';
 import { SettingConflictNotice } from './SettingConflictNotice';

@@ -5,8 +5,8 @@ import { joinDetails } from '@/domain/text';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useWrites } from '@/hooks/useWrites';
 import type { QueueItem } from '@/sync/persistedQueue';
-import { listLostSettings, type SettingsWrite } from '@/sync/settingConflicts';
-import type { Write } from '@/sync/writes';
+import { listLostSettings, type SettingsWrite } from '@/sync/replica/settingConflicts';
+import type { Write } from '@/sync/writes/writes';
 
 import { ConflictChoice } from './ConflictChoice';
 

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
 import { openSavedFoodForm } from '@/components/entries/meal/openMealForm';
-import { RECORD_PATHS, type WritableCollection } from '@/sync/writes';
+import { RECORD_PATHS, type WritableCollection } from '@/sync/writes/writes';
 import { buildErrorResponse, InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount } from '@test/builders';
 import { SAVE_BUTTON } from '@test/mealForm';

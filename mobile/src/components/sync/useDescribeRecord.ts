@@ -1,7 +1,7 @@
 import type { RecordOf } from '@/api/types';
 import { joinDetails } from '@/domain/text';
 import { useRecordTables } from '@/hooks/useRecords';
-import type { WritableCollection } from '@/sync/writes';
+import type { WritableCollection } from '@/sync/writes/writes';
 
 import type { FormCollection } from '../entries/recordAppearances';
 import { hasForm, RECORD_TYPES } from '../entries/recordTypes';

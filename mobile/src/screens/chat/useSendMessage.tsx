@@ -6,7 +6,7 @@ import { useAccountSession } from '@/hooks/useAuth';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
 import { openSheet } from '@/stores/overlays';
-import type { OutgoingMessage } from '@/sync/chatOutbox';
+import type { OutgoingMessage } from '@/sync/chat/chatOutbox';
 
 type MessageContent = Omit<OutgoingMessage, 'clientId' | 'sentAt' | 'timezone'>;
 

@@ -8,7 +8,7 @@ import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';
 import { useRecordPages } from '@/hooks/useRecordPages';
 import { useRecords } from '@/hooks/useRecords';
-import { getRetentionStart } from '@/sync/retention';
+import { getRetentionStart } from '@/sync/replica/retention';
 
 const PREVIEW_COUNT = 5;
 

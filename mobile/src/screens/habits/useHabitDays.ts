@@ -11,7 +11,7 @@ import { listDates } from '@/domain/stats/periods';
 import { useAccount } from '@/hooks/useAccount';
 import { useCalendarDate, useToday } from '@/hooks/useClock';
 import { useRecordTables } from '@/hooks/useRecords';
-import { getRetentionStart } from '@/sync/retention';
+import { getRetentionStart } from '@/sync/replica/retention';
 
 export interface HabitDays {
   today: HabitDay;

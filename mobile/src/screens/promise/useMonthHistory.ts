@@ -9,7 +9,7 @@ import { getFirstDate } from '@/domain/promises/schedules';
 import type { DateRange } from '@/domain/stats/periods';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useHasFeature } from '@/hooks/useFeature';
-import { getRetentionStart } from '@/sync/retention';
+import { getRetentionStart } from '@/sync/replica/retention';
 
 /** Adds the month's checks that are older than the device's, which only the full history has. */
 export function useMonthHistory(

@@ -6,7 +6,7 @@ import type { LocalDate } from '@/domain/dates';
 import { getDayStatus } from '@/domain/promises/checks';
 import type { PromiseHistory } from '@/domain/promises/streaks';
 import { listDates } from '@/domain/stats/periods';
-import { getRetentionStart } from '@/sync/retention';
+import { getRetentionStart } from '@/sync/replica/retention';
 import { getTrackColor, useTheme } from '@/theme/theme';
 import { sizes, spacing } from '@/theme/tokens';
 

@@ -1,6 +1,6 @@
 import type { Schemas } from '@/api/types';
 import { useQueuedWrites, useSyncFailure } from '@/hooks/useSyncStatus';
-import type { Write } from '@/sync/writes';
+import type { Write } from '@/sync/writes/writes';
 
 /** True only while sync is failing, so that a normal save does not flicker. */
 export function useIsTrendOutdated(): boolean {

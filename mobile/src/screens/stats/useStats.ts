@@ -22,7 +22,7 @@ import { useHasFeature } from '@/hooks/useFeature';
 import { useLoggedDays } from '@/hooks/useLoggedDays';
 import { useStatsRecords } from '@/hooks/useRecords';
 import { useHasSynced } from '@/hooks/useSyncStatus';
-import { getRetentionStart } from '@/sync/retention';
+import { getRetentionStart } from '@/sync/replica/retention';
 
 import { removeWeightMetrics, useIsTrendOutdated } from './outdatedTrend';
 

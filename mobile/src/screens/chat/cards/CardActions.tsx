@@ -8,7 +8,7 @@ import type { RecordsById } from '@/domain/records';
 import { useRecordTables } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
 import { useServices } from '@/services/services';
-import type { EditableCollection } from '@/sync/writes';
+import type { EditableCollection } from '@/sync/writes/writes';
 import type { Tone } from '@/theme/theme';
 
 export interface CardActionsProps<C extends EditableCollection> {

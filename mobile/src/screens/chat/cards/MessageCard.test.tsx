@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { RecordOf, Schemas } from '@/api/types';
 import { buildManualItem } from '@/domain/entries/mealItems';
-import type { WritableCollection } from '@/sync/writes';
+import type { WritableCollection } from '@/sync/writes/writes';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import {
   buildAccount,

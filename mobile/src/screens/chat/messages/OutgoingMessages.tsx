@@ -5,7 +5,7 @@ import { CrisisReply } from '@/components/crisis/CrisisReply';
 import { Bubble } from '@/components/ui/Bubble';
 import { Column } from '@/components/ui/Stack';
 import { detectCrisisLocale } from '@/domain/chat/crisis';
-import type { OutboxItem } from '@/sync/chatOutbox';
+import type { OutboxItem } from '@/sync/chat/chatOutbox';
 import { spacing } from '@/theme/tokens';
 
 import { QueuedPhoto } from './MessagePhoto';

@@ -5,7 +5,7 @@ import type { Message } from '@/api/types';
 import { selectNewest } from '@/domain/records';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useRecords } from '@/hooks/useRecords';
-import type { OutgoingMessage } from '@/sync/chatOutbox';
+import type { OutgoingMessage } from '@/sync/chat/chatOutbox';
 import type { QueueItem } from '@/sync/persistedQueue';
 
 /** Returns the stored messages, newest first. */

@@ -11,7 +11,7 @@ import { DIARY_MEAL_TYPES } from '@/domain/entries/diary';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';
 import { useTracking } from '@/hooks/useTracking';
-import { getRetentionStart } from '@/sync/retention';
+import { getRetentionStart } from '@/sync/replica/retention';
 
 import { MealGroupCard } from './MealGroupCard';
 import { OtherEntriesCard } from './OtherEntriesCard';

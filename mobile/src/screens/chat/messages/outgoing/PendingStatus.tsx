@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useFormat } from '@/hooks/useFormat';
 import { showToast } from '@/stores/overlays';
-import { EMPTY_PREVIEW } from '@/sync/answerPreview';
-import type { OutboxItem } from '@/sync/chatOutbox';
+import { EMPTY_PREVIEW } from '@/sync/chat/answerPreview';
+import type { OutboxItem } from '@/sync/chat/chatOutbox';
 
 import { StatusLine } from './StatusLine';
 import { StreamingAnswer } from './StreamingAnswer';

@@ -8,7 +8,7 @@ import { useAccountSession } from '@/hooks/useAuth';
 import { useFormat } from '@/hooks/useFormat';
 import { useRemainingAiUses } from '@/hooks/useRemainingAiUses';
 import { openSheet } from '@/stores/overlays';
-import type { OutboxItem } from '@/sync/chatOutbox';
+import type { OutboxItem } from '@/sync/chat/chatOutbox';
 
 import { StatusLine } from './StatusLine';
 import { useMoveToComposer } from './useMoveToComposer';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Bubble } from '@/components/ui/Bubble';
 import { Column } from '@/components/ui/Stack';
-import type { AnswerPreview } from '@/sync/answerPreview';
+import type { AnswerPreview } from '@/sync/chat/answerPreview';
 import { spacing } from '@/theme/tokens';
 
 import { ActivityBubble } from './ActivityBubble';

@@ -1,5 +1,5 @@
 import { useAccountSession } from '@/hooks/useAuth';
-import type { OutboxItem } from '@/sync/chatOutbox';
+import type { OutboxItem } from '@/sync/chat/chatOutbox';
 
 import { useDraftStore } from '../../composer/draft';
 

@@ -4,7 +4,7 @@ import { readData, type ApiClient } from '@/api/client';
 import type { paths } from '@/api/generated/schema';
 import type { Account, Collection, RecordOf, RecordSet, Schemas } from '@/api/types';
 
-import { recordSchema } from './serverCopy';
+import { recordSchema } from '../replica/serverCopy';
 
 export const RECORD_PATHS = {
   meals: '/entries/meals/{id}',

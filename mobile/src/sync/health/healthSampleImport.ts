@@ -21,10 +21,10 @@ import { ENTRY_SOURCES, READ_TIMEOUT_MS, type Health } from '@/services/health/h
 import { readJson, type KeyValueStorage } from '@/services/keyValueStorage';
 import { rejectAfterTimeout } from '@/services/timeout';
 
-import { reportUnexpectedError } from './errorReporting';
-import type { Replica } from './replica';
-import { getRetentionStart } from './retention';
-import { createRetryLoop } from './retryLoop';
+import { reportUnexpectedError } from '../errorReporting';
+import type { Replica } from '../replica/replica';
+import { getRetentionStart } from '../replica/retention';
+import { createRetryLoop } from '../retryLoop';
 
 const STORAGE_KEY = 'healthSampleImport';
 const STATUSES = ['off', 'reading', 'synced', 'pending', 'noData', 'denied', 'failed'] as const;

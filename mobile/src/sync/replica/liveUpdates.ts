@@ -1,6 +1,6 @@
 import type { Transport } from '@/services/transport';
 
-import { computeBackoffMs } from './retryLoop';
+import { computeBackoffMs } from '../retryLoop';
 
 /**
  * Keeps the `/events` socket open, and returns a function that closes it. `onRevision` gets null

@@ -9,7 +9,7 @@ import type { CrashReporter } from '@/services/crashReporter';
 import { READ_TIMEOUT_MS, type Health } from '@/services/health/health';
 import { rejectAfterTimeout } from '@/services/timeout';
 
-import { reportUnexpectedError } from './errorReporting';
+import { reportUnexpectedError } from '../errorReporting';
 import {
   readConnectionState,
   writeConnectionState,
@@ -24,9 +24,9 @@ import {
   saveChangedDays,
 } from './healthImport';
 import { openHealthSampleImport, type HealthSampleImport } from './healthSampleImport';
-import { createRecordWriter } from './recordWriter';
-import type { Replica } from './replica';
-import { createRetryLoop } from './retryLoop';
+import type { Replica } from '../replica/replica';
+import { createRetryLoop } from '../retryLoop';
+import { createRecordWriter } from '../writes/recordWriter';
 
 /** Imports one account's steps and sleep from this device's health app. */
 export interface HealthConnection {

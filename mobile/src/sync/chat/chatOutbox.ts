@@ -10,10 +10,10 @@ import type { Photos } from '@/services/media/photos';
 import { applyProgressEvent, EMPTY_PREVIEW, type AnswerPreview } from './answerPreview';
 import { postMessage, type OutgoingMessage } from './chatRequest';
 import { getRetryAfterMs, holdsQueue, planRetry, type PendingRetry } from './chatRetries';
-import { reportUnexpectedError } from './errorReporting';
-import { openPersistedQueue, type PersistedQueue, type QueueItem } from './persistedQueue';
-import type { Replica } from './replica';
-import { createRetryLoop } from './retryLoop';
+import { reportUnexpectedError } from '../errorReporting';
+import { openPersistedQueue, type PersistedQueue, type QueueItem } from '../persistedQueue';
+import type { Replica } from '../replica/replica';
+import { createRetryLoop } from '../retryLoop';
 import { createWithdrawnMessage } from './withdrawnMessage';
 
 export type { OutgoingMessage };

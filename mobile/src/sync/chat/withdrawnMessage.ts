@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { readJson, type KeyValueStorage } from '@/services/keyValueStorage';
 
 import type { OutgoingMessage } from './chatRequest';
-import type { Replica } from './replica';
+import type { Replica } from '../replica/replica';
 
 const STORAGE_KEY = 'withdrawnMessage';
 /** Once the original is in the conversation, the same text is a new message after this long. */

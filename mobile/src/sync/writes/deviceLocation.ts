@@ -4,7 +4,7 @@ import type { Schemas } from '@/api/types';
 import type { CalendarSettings, DeviceSettings } from '@/services/device';
 import { readJson, type KeyValueStorage } from '@/services/keyValueStorage';
 
-import type { Replica } from './replica';
+import type { Replica } from '../replica/replica';
 
 const LOCATION_KEY = 'deviceLocation';
 

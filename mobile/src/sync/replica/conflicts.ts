@@ -5,9 +5,9 @@ import type { RecordOf, RecordSet } from '@/api/types';
 import { getCheckState } from '@/domain/promises/checks';
 import { isLive, type RecordTables } from '@/domain/records';
 
-import type { QueueItem } from './persistedQueue';
+import type { QueueItem } from '../persistedQueue';
 import { listLostSettings } from './settingConflicts';
-import type { RecordWrite, ServerChanges, WritableCollection, Write } from './writes';
+import type { RecordWrite, ServerChanges, WritableCollection, Write } from '../writes/writes';
 
 /** The rejection of a write that lost to another device's newer version. */
 export const WRITE_CONFLICT: Failure = { code: 'write_conflict', parameters: {} };

@@ -2,11 +2,11 @@ import type { ApiClient } from '@/api/client';
 import { isRetryable, toFailure, type Failure } from '@/api/errors';
 import type { CrashReporter } from '@/services/crashReporter';
 
-import { hasLostConflict, WRITE_CONFLICT } from './conflicts';
-import { reportUnexpectedError } from './errorReporting';
-import type { PersistedQueue, QueueItem } from './persistedQueue';
+import { reportUnexpectedError } from '../errorReporting';
+import type { PersistedQueue, QueueItem } from '../persistedQueue';
 import { isOrderSignificant } from './writeOrder';
 import { isDeletion, isSupersededBy, sendWrite, type ServerChanges, type Write } from './writes';
+import { hasLostConflict, WRITE_CONFLICT } from '../replica/conflicts';
 
 /** After this many server faults, a write no longer blocks the writes that are independent of it. */
 const MAX_BLOCKING_FAULT_COUNT = 3;

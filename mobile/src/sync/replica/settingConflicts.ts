@@ -2,7 +2,7 @@ import isDeepEqual from 'fast-deep-equal';
 
 import type { Account } from '@/api/types';
 
-import type { RecordWrite, Write } from './writes';
+import type { RecordWrite, Write } from '../writes/writes';
 
 export type SettingsWrite = Exclude<Write, RecordWrite>;
 

@@ -12,8 +12,8 @@ import { scopeStorage, type KeyValueStorage } from '@/services/keyValueStorage';
 import { listRestoringWrites, WRITE_CONFLICT } from './conflicts';
 import { buildLocalView, type LocalView } from './localView';
 import { mergeAccount } from './mergeAccount';
-import { openPersistedQueue, type PersistedQueue } from './persistedQueue';
-import { createRetryLoop } from './retryLoop';
+import { openPersistedQueue, type PersistedQueue } from '../persistedQueue';
+import { createRetryLoop } from '../retryLoop';
 import { applySyncPage, EMPTY_TABLES, mergeRecords, type ServerCopy } from './serverCopy';
 import { loadServerCopy, saveServerCopy } from './serverCopyStorage';
 import { fetchSyncPage } from './syncPage';
@@ -23,8 +23,8 @@ import {
   writeSchema,
   type ServerChanges,
   type Write,
-} from './writes';
-import { createWriteSender, isServerFault } from './writeSender';
+} from '../writes/writes';
+import { createWriteSender, isServerFault } from '../writes/writeSender';
 
 const EXPIRY_CHECK_INTERVAL_MS = 5000;
 

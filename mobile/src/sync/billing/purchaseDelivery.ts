@@ -6,8 +6,8 @@ import type { Billing, Purchase } from '@/services/billing/billing';
 import { waitForStore } from '@/services/billing/storeTimeout';
 import type { CrashReporter } from '@/services/crashReporter';
 
-import type { Replica } from './replica';
-import { createRetryLoop } from './retryLoop';
+import type { Replica } from '../replica/replica';
+import { createRetryLoop } from '../retryLoop';
 
 /**
  * Sends store purchases to the server. A purchase is finished only after the server has stored it or

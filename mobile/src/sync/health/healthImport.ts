@@ -6,9 +6,9 @@ import { listDates, type DateRange } from '@/domain/stats/periods';
 import { resolveWallTime } from '@/domain/wallTime';
 import type { Health } from '@/services/health/health';
 
-import type { RecordWriter } from './recordWriter';
-import type { Replica } from './replica';
-import { getRetentionStart } from './retention';
+import type { Replica } from '../replica/replica';
+import { getRetentionStart } from '../replica/retention';
+import type { RecordWriter } from '../writes/recordWriter';
 
 /** A watch can deliver its data days late, so each import rereads this many days. */
 const REIMPORTED_DAY_COUNT = 7;

@@ -1,8 +1,6 @@
 import { computeNextVersion, NO_VERSION, type RecordFields } from '@/domain/records';
 import type { Clock } from '@/services/clock';
 
-import { hasConflictNotices } from './conflicts';
-import type { Replica } from './replica';
 import type {
   DeletableCollection,
   RecordWrite,
@@ -10,6 +8,8 @@ import type {
   WritableCollection,
   Write,
 } from './writes';
+import { hasConflictNotices } from '../replica/conflicts';
+import type { Replica } from '../replica/replica';
 
 /** Each method resolves once the write is on the device, and rejects if it could not be stored. */
 export interface RecordWriter {

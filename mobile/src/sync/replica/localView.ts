@@ -4,7 +4,7 @@ import { computeMacroTargets } from '@/domain/profile/targets';
 import type { RecordsById, RecordTables } from '@/domain/records';
 
 import type { ServerCopy } from './serverCopy';
-import type { Write } from './writes';
+import type { Write } from '../writes/writes';
 
 /** The state that screens read: the server copy with the pending writes applied. */
 export interface LocalView {
