@@ -1,3 +1,6 @@
+import type { Locale } from '@/api/types';
+import type { LocalDate } from '@/domain/dates';
+
 import { createFormatter } from './createFormatter';
 import { createI18n } from './createI18n';
 
@@ -17,3 +20,30 @@ test.each([
     );
   },
 );
+
+describe('a date range', () => {
+  function formatRange(locale: Locale, region: string, start: LocalDate, end: LocalDate) {
+    const settings = {
+      locale,
+      region,
+      uses24HourClock: null,
+      units: 'metric',
+      timezone: 'UTC',
+    } as const;
+    return createFormatter(createI18n(locale).t, settings).formatDateRange(start, end);
+  }
+
+  test.each([
+    ['en', 'US', 'Jan 1 – 7'],
+    ['en', 'GB', '1 – 7 Jan'],
+    ['es', 'ES', '1–7 ene'],
+    ['ko', 'KR', '1월 1일~7일'],
+    ['ja', 'JP', '1月1日〜7日'],
+  ] as const)('in %s-%s names a shared month once', (locale, region, expected) => {
+    expect(formatRange(locale, region, '2027-01-01', '2027-01-07')).toBe(expected);
+  });
+
+  test('across months names both', () => {
+    expect(formatRange('en', 'US', '2026-12-28', '2027-01-03')).toBe('Dec 28 – Jan 3');
+  });
+});

@@ -1,3 +1,4 @@
+import { isSameMonth } from 'date-fns/isSameMonth';
 import type { TFunction } from 'i18next';
 
 import type { Failure } from '@/api/errors';
@@ -22,6 +23,7 @@ export type Formatter = ReturnType<typeof createFormatter>;
 /** An arbitrary date, for formatting a time or a weekday that belongs to none. */
 const REFERENCE_DATE = '2024-01-01';
 const SHORT_DATE: Intl.DateTimeFormatOptions = { weekday: 'short', month: 'short', day: 'numeric' };
+const MONTH_AND_DAY: Intl.DateTimeFormatOptions = { month: 'short', day: 'numeric' };
 export const LONG_DATE: Intl.DateTimeFormatOptions = {
   weekday: 'long',
   month: 'long',
@@ -140,6 +142,19 @@ export function createFormatter(t: TFunction, settings: FormatSettings) {
       if (date === shiftDate(today, 1)) return t('common.tomorrow');
       const isDistant = Math.abs(countDaysBetween(date, today)) > MAX_DAYS_WITHOUT_YEAR;
       return formatDate(date, isDistant ? { dateStyle: 'medium' } : SHORT_DATE);
+    },
+
+    /** Names a shared month once: "Jan 4 – 10", "4 – 10 Jan". Hermes has no `formatRange`. */
+    formatDateRange(startDate: LocalDate, endDate: LocalDate): string {
+      const start = formatDate(startDate, MONTH_AND_DAY);
+      const end = formatDate(endDate, MONTH_AND_DAY);
+      if (!isSameMonth(toCalendarDate(startDate), toCalendarDate(endDate))) {
+        return t('units.range', { start, end });
+      }
+      const startDay = formatDate(startDate, { day: 'numeric' });
+      const endDay = formatDate(endDate, { day: 'numeric' });
+      const isDayFirst = start.startsWith(startDay);
+      return t('units.range', isDayFirst ? { start: startDay, end } : { start, end: endDay });
     },
 
     formatFailure(failure: Failure): string {

@@ -106,7 +106,8 @@ class QueryFormatter:
             return (
                 month[dates.start.month] if is_near else self.format_skeleton(dates.start, "yMMMM")
             )
-        return f"{self.format_date(dates.start)} – {self.format_date(dates.end)}"
+        skeleton = "MMMd" if is_near else "yMMMd"
+        return babel_dates.format_interval(dates.start, dates.end, skeleton, locale=self._locale)
 
     def _build_part(self, value: float, measure: Measure) -> FigurePart:
         unit_name, unit_size = DISPLAY_UNITS.get((measure, self._units), (measure, 1))

@@ -7,6 +7,8 @@ from app.domain.queries.queries import Aggregation, QueryMetric
 from app.services.queries.queries import answer_query
 from tests.fakes.answers import build_water_answer
 
+RANGE_DASH = "\N{THIN SPACE}–\N{THIN SPACE}"
+
 
 @pytest.fixture
 async def client(create_client):
@@ -74,7 +76,9 @@ async def test_unfinished_month_is_compared_with_as_many_days(client, ask):
     await log_run(client, "2026-12-11", 50)
     await log_run(client, "2027-01-02", 3)
 
-    assert (await ask("distance", range="this_month"))["note"] == "1 km less than Dec 1 – Dec 10"
+    note = (await ask("distance", range="this_month"))["note"]
+
+    assert note == f"1 km less than Dec 1{RANGE_DASH}10"
 
 
 async def test_longest_run_is_one_workout_and_links_to_its_day(client, ask):
@@ -241,7 +245,11 @@ async def test_days_outside_the_history_window_are_locked(
 
 @pytest.mark.parametrize(
     ("range_text", "expected_label"),
-    [("all", "Dec 12 – Jan 10"), ("2026-12", "Dec 12 – Dec 31"), ("2026-11", "November")],
+    [
+        ("all", f"Dec 12{RANGE_DASH}Jan 10"),
+        ("2026-12", f"Dec 12{RANGE_DASH}31"),
+        ("2026-11", "November"),
+    ],
 )
 async def test_title_names_the_covered_dates_of_a_partly_locked_range(
     client, create_client, ask, range_text, expected_label

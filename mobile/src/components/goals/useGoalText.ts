@@ -4,11 +4,9 @@ import type { LocalDate } from '@/domain/dates';
 import { getLastGoalDate, type Goal } from '@/domain/goals/goals';
 import { useFormat } from '@/hooks/useFormat';
 
-const MONTH_AND_DAY: Intl.DateTimeFormatOptions = { month: 'short', day: 'numeric' };
-
 export function useGoalText() {
   const { t } = useTranslation();
-  const { formatDate, formatDuration, formatGrams, formatNumber } = useFormat();
+  const { formatDateRange, formatDuration, formatGrams, formatNumber } = useFormat();
 
   function formatAmount(metric: Goal['metric'], amount: number): string {
     if (metric === 'protein_grams' || metric === 'sugar_grams') return formatGrams(amount);
@@ -29,10 +27,6 @@ export function useGoalText() {
       });
     },
 
-    describeDates: (startDate: LocalDate) =>
-      t('goals.dateRange', {
-        start: formatDate(startDate, MONTH_AND_DAY),
-        end: formatDate(getLastGoalDate(startDate), MONTH_AND_DAY),
-      }),
+    describeDates: (startDate: LocalDate) => formatDateRange(startDate, getLastGoalDate(startDate)),
   };
 }

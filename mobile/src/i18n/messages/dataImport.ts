@@ -50,7 +50,6 @@ export const dataImport = defineMessages({
     previewTitle: 'Preview',
     fromSource: 'From {{source}}',
     nothingNew: 'Nothing new to add',
-    dateRange: '{{first}} – {{last}}',
     counts: {
       meals: 'Meals',
       workouts: 'Workouts',
@@ -167,7 +166,6 @@ export const dataImport = defineMessages({
     previewTitle: 'Vista previa',
     fromSource: 'De {{source}}',
     nothingNew: 'No hay nada nuevo',
-    dateRange: '{{first}} – {{last}}',
     counts: {
       meals: 'Comidas',
       workouts: 'Entrenos',
@@ -284,7 +282,6 @@ export const dataImport = defineMessages({
     previewTitle: '미리 보기',
     fromSource: '{{source}} 기록',
     nothingNew: '새로 추가할 기록이 없어요',
-    dateRange: '{{first}} ~ {{last}}',
     counts: {
       meals: '식사',
       workouts: '운동',
@@ -394,7 +391,6 @@ export const dataImport = defineMessages({
     previewTitle: 'プレビュー',
     fromSource: '{{source}}の記録',
     nothingNew: '新しい記録はありません',
-    dateRange: '{{first}}〜{{last}}',
     counts: {
       meals: '食事',
       workouts: '運動',

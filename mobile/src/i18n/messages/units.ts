@@ -3,6 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const units = defineMessages({
   en: {
     quantity: '{{value}} {{unit}}',
+    range: '{{start}} – {{end}}',
     kcal: 'kcal',
     g: 'g',
     kg: 'kg',
@@ -26,6 +27,7 @@ export const units = defineMessages({
   },
   es: {
     quantity: '{{value}} {{unit}}',
+    range: '{{start}}–{{end}}',
     kcal: 'kcal',
     g: 'g',
     kg: 'kg',
@@ -49,6 +51,7 @@ export const units = defineMessages({
   },
   ko: {
     quantity: '{{value}}{{unit}}',
+    range: '{{start}}~{{end}}',
     kcal: 'kcal',
     g: 'g',
     kg: 'kg',
@@ -71,6 +74,7 @@ export const units = defineMessages({
   },
   ja: {
     quantity: '{{value}}{{unit}}',
+    range: '{{start}}〜{{end}}',
     kcal: 'kcal',
     g: 'g',
     kg: 'kg',

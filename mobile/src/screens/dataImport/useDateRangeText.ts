@@ -13,8 +13,8 @@ export function useDateRangeText({ firstDate, lastDate }: DateRange): string | u
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   if (!firstDate || !lastDate) return undefined;
-  const [first, last] = [firstDate, lastDate].map((date) =>
+  const [start, end] = [firstDate, lastDate].map((date) =>
     preventLineBreaks(formatDate(date, { dateStyle: 'medium' })),
   );
-  return firstDate === lastDate ? first : t('dataImport.dateRange', { first, last });
+  return firstDate === lastDate ? start : t('units.range', { start, end });
 }

@@ -66,8 +66,7 @@ export function PeriodStepper({ period, range, ...props }: PeriodStepperProps) {
 }
 
 function usePeriodLabel(period: Period, { start, end }: DateRange): string {
-  const { t } = useTranslation();
-  const { formatDate, formatRelativeDate } = useFormat();
+  const { formatDate, formatDateRange, formatRelativeDate } = useFormat();
   const today = useToday();
   const isPastYear = new Date(end).getUTCFullYear() < new Date(today).getUTCFullYear();
   const year = isPastYear ? 'numeric' : undefined;
@@ -79,16 +78,7 @@ function usePeriodLabel(period: Period, { start, end }: DateRange): string {
       ? formatDate(start, { year, month: 'short', day: 'numeric' })
       : formatRelativeDate(start, today);
   }
-  const parts = {
-    startMonth: formatDate(start, { month: 'short' }),
-    startDay: formatDate(start, { day: 'numeric' }),
-    endMonth: formatDate(end, { month: 'short' }),
-    endDay: formatDate(end, { day: 'numeric' }),
-  };
-  return t(
-    parts.startMonth === parts.endMonth ? 'stats.weekInMonth' : 'stats.weekAcrossMonths',
-    parts,
-  );
+  return formatDateRange(start, end);
 }
 
 const styles = StyleSheet.create({
