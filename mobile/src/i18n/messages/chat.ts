@@ -4,6 +4,7 @@ export const chat = defineMessages({
   en: {
     fromCoach: 'From your coach',
     placeholder: 'Tell Haru about your day',
+    shortPlaceholder: 'Tell Haru',
     send: 'Send',
     remainingUses_one: '{{count}} message left today',
     remainingUses_other: '{{count}} messages left today',
@@ -47,6 +48,7 @@ export const chat = defineMessages({
   es: {
     fromCoach: 'De tu coach',
     placeholder: 'Cuéntale tu día a Haru',
+    shortPlaceholder: 'Cuéntame',
     send: 'Enviar',
     remainingUses_one: 'Queda {{count}} mensaje hoy',
     remainingUses_other: 'Quedan {{count}} mensajes hoy',
@@ -90,6 +92,7 @@ export const chat = defineMessages({
   ko: {
     fromCoach: '코치의 메시지',
     placeholder: '오늘 하루를 들려주세요',
+    shortPlaceholder: '들려주세요',
     send: '보내기',
     remainingUses_other: '오늘 메시지 {{count}}개 남음',
     kcalLeft: 'kcal 남음',
@@ -132,6 +135,7 @@ export const chat = defineMessages({
   ja: {
     fromCoach: 'コーチから',
     placeholder: '今日のことを話してみて',
+    shortPlaceholder: '話してみて',
     send: '送信',
     remainingUses_other: '今日はあと{{count}}通送れます',
     kcalLeft: '残りkcal',

@@ -6,12 +6,19 @@ import { useInputColors } from '@/components/ui/fields/useInputColors';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useRemainingAiUses } from '@/hooks/useRemainingAiUses';
+import { useTextRelativeWidth } from '@/hooks/useTextRelativeWidth';
 import { useTheme } from '@/theme/theme';
 import { sizes, spacing, typography } from '@/theme/tokens';
 
 import { useDraftStore } from './draft';
 
 const MAX_VISIBLE_LINES = 5;
+/** A multiline input wraps its placeholder, so a narrower window gets a short one. */
+const MIN_LONG_PLACEHOLDER_WINDOW_WIDTH = 320;
+const PLACEHOLDER_KEYS = {
+  message: { long: 'chat.placeholder', short: 'chat.shortPlaceholder' },
+  photo: { long: 'media.captionPlaceholder', short: 'media.shortCaptionPlaceholder' },
+} as const;
 const CAPTION_HEIGHT = typography.tab.lineHeight;
 const TEXT_PADDING = (sizes.touchTarget - typography.body.lineHeight) / 2;
 
@@ -23,11 +30,13 @@ export function ComposerInput({ isReadOnly }: { isReadOnly: boolean }) {
   const remainingUses = useRemainingAiUses();
   const draftStore = useDraftStore();
   const { text, photoKey } = useStore(draftStore);
+  const isNarrow = useTextRelativeWidth() < MIN_LONG_PLACEHOLDER_WINDOW_WIDTH;
+  const placeholderKeys = photoKey ? PLACEHOLDER_KEYS.photo : PLACEHOLDER_KEYS.message;
   return (
     <Column grow>
       <TextInput
         aria-label={t('chat.placeholder')}
-        placeholder={t(photoKey ? 'media.captionPlaceholder' : 'chat.placeholder')}
+        placeholder={t(isNarrow ? placeholderKeys.short : placeholderKeys.long)}
         {...inputColors}
         multiline
         readOnly={isReadOnly}
@@ -36,7 +45,14 @@ export function ComposerInput({ isReadOnly }: { isReadOnly: boolean }) {
         style={[styles.input, text === '' && styles.emptyInput, { color: colors.text }]}
       />
       {text === '' && (
-        <Text variant="tab" weight="regular" tone="textMuted" style={styles.caption}>
+        <Text
+          variant="tab"
+          weight="regular"
+          tone="textMuted"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.caption}
+        >
           {t('chat.remainingUses', { count: remainingUses })}
         </Text>
       )}
