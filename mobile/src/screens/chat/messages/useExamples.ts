@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { findLatestWeight } from '@/domain/entries/entries';
 import type { Topic } from '@/domain/profile/tracking';
 import { convertFromMetric } from '@/domain/units';
+import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
 import { useTracking } from '@/hooks/useTracking';
@@ -20,7 +21,10 @@ export function useExamples(): Example[] {
   const { t } = useTranslation();
   const { formatNumber, weightUnit } = useFormat();
   const tracking = useTracking();
-  const weightKg = findLatestWeight(useRecords('weights'))?.kg ?? EXAMPLE_WEIGHT_KG;
+  // After onboarding, the profile arrives before the weight entry is pulled.
+  const startWeightKg = useAccount((account) => account.profile?.startWeightKg);
+  const weightKg =
+    findLatestWeight(useRecords('weights'))?.kg ?? startWeightKg ?? EXAMPLE_WEIGHT_KG;
   const weight = t('units.quantity', {
     value: formatNumber(convertFromMetric(weightKg, weightUnit)),
     unit: t(`units.${weightUnit.name}`),
@@ -36,10 +40,11 @@ export function useExamples(): Example[] {
   const examples: Example[] = [
     ...waterAndWorkoutExamples,
     { topic: 'meals', text: t('chat.examples.meal') },
-    { topic: 'weight', text: t('chat.examples.weight', { weight }) },
     buildExample('sleep'),
     buildExample('mood'),
     buildExample('cycle'),
+    // Last, because onboarding has just logged the weight.
+    { topic: 'weight', text: t('chat.examples.weight', { weight }) },
   ];
   return examples.filter(({ topic }) => tracking[topic]).slice(0, MAX_EXAMPLE_COUNT);
 }
