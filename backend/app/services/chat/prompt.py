@@ -6,10 +6,8 @@ from statistics import fmean
 from app.ai.chat_context import (
     ChatContext,
     DayContext,
-    EntryContext,
     FastContext,
     GoalContext,
-    ItemContext,
     MessageContext,
     ProfileContext,
     SavedFoodContext,
@@ -20,32 +18,20 @@ from app.ai.chat_prompt import build_chat_prompt, list_instruction_variants
 from app.domain.account.tracking import Tracking
 from app.domain.billing.tiers import Feature
 from app.domain.chat.messages import MessageRole
+from app.domain.queries.queries import is_query_hidden
 from app.domain.stats.day_totals import DayTotals
 from app.integrations.language_model import PromptMessage
 from app.locales.queries import FERTILE_ROW_LABELS
-from app.schemas.base import RecordRead
-from app.schemas.cycle import CycleDayRead
-from app.schemas.entries import EntryRead, MealRead, WaterRead, WeightRead, WorkoutRead
-from app.schemas.fasts import FastRead
 from app.schemas.goals import GoalWeek
-from app.schemas.health_days import HealthDayRead
-from app.schemas.measurements import MeasurementRead
 from app.schemas.messages import AnyCard, MessageRead
-from app.schemas.mood_days import MoodDayRead
 from app.schemas.profiles import ProfileRead
-from app.schemas.promises import PromiseRead
 from app.services.chat.hidden_topics import remove_hidden_topics
 from app.services.chat.operations.registry import OPERATIONS
-from app.services.chat.record_types import RECORD_TYPES, TaggedRecord
+from app.services.chat.record_summaries import describe_record, summarize_promise, truncate_name
 from app.services.chat.user_state import UserState
 from app.services.context import UserContext
 
-MAX_LISTED_EXERCISE_COUNT = 6
-MAX_CONTEXT_NAME_LENGTH = 40
-MAX_CONTEXT_ITEM_COUNT = 8
 MAX_CONTEXT_MESSAGE_LENGTH = 300
-DAILY_AMOUNT_FIELDS = {"waist_cm", "hips_cm", "body_fat_percent", "steps", "sleep_min"}
-DAY_NAMES = {0: "today", 1: "yesterday"}
 
 INSTRUCTION_VARIANTS = list_instruction_variants(item.prompt for item in OPERATIONS.values())
 
@@ -75,7 +61,7 @@ def _describe_user(context: UserContext, user_state: UserState) -> ChatContext:
         active_fast=_describe_active_fast(user_state),
         goals=_describe_goals(user_state.goal_week) if user_state.goal_week else [],
         promises=[
-            _summarize_record(promise)
+            summarize_promise(promise)
             for promise in user_state.promises
             if promise.active and (promise.repeat_days or promise.start_date >= calendar_date)
         ],
@@ -83,7 +69,7 @@ def _describe_user(context: UserContext, user_state: UserState) -> ChatContext:
             SavedFoodContext(name=food.name, brand=food.brand) for food in user_state.saved_foods
         ],
         recent_entries=[
-            _describe_record(index, recent, today, context.user.tracking)
+            describe_record(context.user, index, recent, today)
             for index, recent in enumerate(user_state.recent_records)
         ],
         memories={index: memory.fact for index, memory in enumerate(user_state.memories)},
@@ -101,6 +87,11 @@ def _describe_local_time(user_state: UserState) -> str:
     return f"{local_time}; today and tonight are still {user_state.today:%A}"
 
 
+def _is_card_hidden(card: AnyCard, tracking: Tracking) -> bool:
+    """A query card is a snapshot, so an older one can have figures that are hidden now."""
+    return card.kind == "query" and is_query_hidden(card.metric, card.topic, tracking)
+
+
 def _omit_fertile_window(card: AnyCard) -> AnyCard:
     if card.kind != "query":
         return card
@@ -109,7 +100,7 @@ def _omit_fertile_window(card: AnyCard) -> AnyCard:
 
 
 def _describe_message(context: UserContext, message: MessageRead) -> MessageContext:
-    cards = message.cards
+    cards = [card for card in message.cards if not _is_card_hidden(card, context.user.tracking)]
     if context.user.fertile_window_hidden:
         cards = [_omit_fertile_window(card) for card in cards]
     card_texts = filter(None, (card.get_history_text() for card in cards))
@@ -165,7 +156,7 @@ def _describe_week(days: list[DayTotals]) -> WeekContext:
 def _describe_goals(week: GoalWeek) -> list[GoalContext]:
     return [
         GoalContext(
-            title=_truncate_name(goal.title),
+            title=truncate_name(goal.title),
             days_elapsed=week.day_number,
             days_met=goal.met_day_count,
         )
@@ -178,62 +169,3 @@ def _describe_active_fast(user_state: UserState) -> FastContext | None:
         return None
     elapsed_hours = (user_state.written_at - user_state.active_fast.start_at) / timedelta(hours=1)
     return FastContext(plan=user_state.active_fast.plan, elapsed_hours=round(elapsed_hours, 1))
-
-
-def _describe_record(
-    index: int, recent: TaggedRecord, today: date, tracking: Tracking
-) -> EntryContext:
-    record = recent.record
-    kind = RECORD_TYPES[recent.collection].kind
-    entry = EntryContext(index=index, kind=kind, summary=_summarize_record(record))
-    if isinstance(record, EntryRead):
-        entry.day = DAY_NAMES.get((today - record.local_date).days, record.local_date.isoformat())
-    if isinstance(record, EntryRead) and record.is_draft:
-        entry.is_draft = True
-    if isinstance(record, MealRead) and tracking.calories:
-        entry.summary += f", {record.kcal} kcal"
-    if isinstance(record, MealRead):
-        entry.items = [
-            ItemContext(
-                name=_truncate_name(item.name), grams=round(item.grams) if item.grams else None
-            )
-            for item in record.items[:MAX_CONTEXT_ITEM_COUNT]
-        ] or [ItemContext(name=_truncate_name(record.description))]
-    return entry
-
-
-def _summarize_record(record: RecordRead) -> str:
-    match record:
-        case MealRead():
-            return record.meal_type
-        case WorkoutRead() if record.exercises:
-            exercises = ", ".join(
-                f"{_truncate_name(item.name)} {sum(not each.is_warm_up for each in item.sets)} sets"
-                for item in record.exercises[:MAX_LISTED_EXERCISE_COUNT]
-            )
-            return f"{_truncate_name(record.activity)}: {exercises}"
-        case WorkoutRead():
-            return f"{_truncate_name(record.activity)}, {record.duration_min or 0} min"
-        case WaterRead():
-            return f"{record.glasses} glasses"
-        case WeightRead():
-            return f"{record.kg:.1f} kg"
-        case FastRead():
-            return f"{record.plan}, {record.state}"
-        case CycleDayRead():
-            return f"{record.date}, {record.flow}"
-        case MoodDayRead():
-            # Without the note, which the form stores even if it has a crisis signal.
-            feelings = filter(None, [record.mood, *record.symptoms])
-            return ", ".join([str(record.date), *feelings])
-        case MeasurementRead() | HealthDayRead():
-            amounts = record.model_dump(include=DAILY_AMOUNT_FIELDS, exclude_none=True)
-            texts = (f"{name} {amount:g}" for name, amount in amounts.items())
-            return ", ".join([str(record.date), *texts])
-        case PromiseRead():
-            return f"{_truncate_name(record.title)}, {'any' if record.is_any_time else record.time}"
-    raise TypeError(f"{type(record).__name__} is not a record that chat can create.")
-
-
-def _truncate_name(name: str) -> str:
-    return name[:MAX_CONTEXT_NAME_LENGTH]

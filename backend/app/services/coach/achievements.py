@@ -7,7 +7,7 @@ from app.domain.coach.badges import BADGE_RULES, BadgeMetric, BadgeName
 from app.domain.preferences import Units
 from app.domain.stats.day_totals import DayTotals
 from app.domain.strength.sets import ASSISTED_EXERCISE_IDS
-from app.domain.units import KG_PER_POUND
+from app.domain.units import convert_load
 from app.services.account.targets import load_target_history
 from app.services.badges.badges import list_badges
 from app.services.context import UserContext
@@ -39,9 +39,8 @@ def _describe_best(best: NewBest, units: Units) -> str:
     values = best.exercise_set
     amount = f"{values.reps} reps" if values.reps else f"{values.seconds} seconds"
     if values.load_kg:
-        is_metric = units == Units.METRIC
-        load = values.load_kg if is_metric else values.load_kg / KG_PER_POUND
-        amount += f" with {round(load, 2):g} {'kg' if is_metric else 'lb'}"
+        load, unit = convert_load(values.load_kg, units)
+        amount += f" with {load:g} {unit}"
         if best.exercise_id in ASSISTED_EXERCISE_IDS:
             amount += " of assistance"
     return f"set a personal best in {best.exercise_name}: {amount}"

@@ -5,8 +5,10 @@ from sqlalchemy import Engine, event
 
 from tests.fakes.answers import (
     build_answer,
+    build_exercise_answer,
     build_fact,
     build_promise_answer,
+    build_strength_answer,
     build_water_answer,
     build_workout_answer,
 )
@@ -81,6 +83,64 @@ async def test_context_lists_promises(send_answer, read_next_context):
     await send_answer(build_promise_answer())
 
     assert (await read_next_context())["promises"] == ["Stretch, 22:00"]
+
+
+@pytest.mark.parametrize(
+    ("schedule", "expected"),
+    [
+        ({"per_week": 3}, "Stretch, 22:00, 3 per week"),
+        ({"repeat": ["monday", "thursday"]}, "Stretch, 22:00, mon thu"),
+        ({"repeat": ["daily"]}, "Stretch, 22:00, daily"),
+    ],
+)
+async def test_promise_has_its_schedule(send_answer, read_next_context, schedule, expected):
+    await send_answer(build_promise_answer(**schedule))
+
+    assert (await read_next_context())["promises"] == [expected]
+
+
+@pytest.fixture
+def read_workout_summary(send_answer, read_next_context):
+    async def read_workout_summary(*exercises):
+        await send_answer(build_strength_answer(*exercises))
+        return (await read_next_context())["recent_entries"][0]["summary"]
+
+    return read_workout_summary
+
+
+async def test_recent_workout_has_its_working_sets(read_workout_summary):
+    summary = await read_workout_summary(
+        build_exercise_answer(sets=1, kg=40, warmup=True),
+        build_exercise_answer(sets=2),
+        build_exercise_answer(sets=1, reps=6, kg=82.5),
+        {"name": "Plank", "sets": 2, "seconds": 45},
+    )
+
+    assert summary == "Push day: Bench press 2x8@80kg 1x6@82.5kg, Plank 2x45s"
+
+
+async def test_loads_are_in_the_users_units(client, read_workout_summary):
+    (await client.patch("/account", json={"units": "imperial"})).raise_for_status()
+
+    summary = await read_workout_summary(build_exercise_answer(kg=None, lb=135))
+
+    assert summary == "Push day: Bench press 3x8@135lb"
+
+
+async def test_many_different_sets_are_a_count_and_the_last_set(read_workout_summary):
+    exercises = [build_exercise_answer(sets=1, kg=kg) for kg in (60, 65, 70, 75, 80)]
+
+    assert await read_workout_summary(*exercises) == "Push day: Bench press 5 sets (last 8@80kg)"
+
+
+async def test_largest_workout_fits_the_recent_entries(read_workout_summary):
+    exercises = [
+        {"name": f"{index}{'역' * 40}", "sets": 2, "seconds": 600, "kg": kg}
+        for index in range(7)
+        for kg in (100.25, 101.25, 102.25, 103.25)
+    ]
+
+    assert (await read_workout_summary(*exercises)).count("2x600s@103.25kg") == 6
 
 
 async def test_recent_entries_are_newest_first(client, read_next_context):
