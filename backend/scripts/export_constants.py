@@ -6,7 +6,7 @@ from datetime import timedelta
 
 from app.data import crisis_signals
 from app.domain import diary_date, limits, preferences, units
-from app.domain.account import calorie_target, calorie_text, tracking
+from app.domain.account import calorie_target, redaction, tracking
 from app.domain.account.target_offer import OFFER_INTERVAL_DAYS
 from app.domain.billing import tiers
 from app.domain.chat import memories
@@ -33,8 +33,9 @@ SHARED_CONSTANTS = {
     "ASSISTED_EXERCISE_IDS": sets.ASSISTED_EXERCISE_IDS,
     "BACKFILL_DAY_COUNT": promises.BACKFILL_DAY_COUNT,
     "BASIC_DAILY_AI_LIMIT": tiers.TIER_DEFINITIONS[tiers.Tier.BASIC].daily_ai_limit,
+    "BODY_WEIGHT_FIGURE_PATTERN": redaction.BODY_WEIGHT_FIGURE_PATTERN,
     "CALORIE_METRICS": CALORIE_METRICS,
-    "CALORIE_TERM_PATTERN": calorie_text.CALORIE_TERM_PATTERN,
+    "CALORIE_TERM_PATTERN": redaction.CALORIE_TERM_PATTERN,
     "CM_PER_INCH": units.CM_PER_INCH,
     "CRISIS_PATTERNS_BY_LOCALE": crisis_signals.PATTERNS_BY_LOCALE,
     "CRISIS_REPLIES": crisis.CRISIS_REPLIES,
@@ -53,6 +54,7 @@ SHARED_CONSTANTS = {
     "GRAMS_PER_OUNCE": units.GRAMS_PER_OUNCE,
     "KG_PER_POUND": units.KG_PER_POUND,
     "KM_PER_MILE": units.KM_PER_MILE,
+    "MASS_FIGURE_PATTERN": redaction.MASS_FIGURE_PATTERN,
     "MAX_DAY_START_HOUR": diary_date.MAX_DAY_START_HOUR,
     "MAX_ESTIMATED_REPS": sets.MAX_ESTIMATED_REPS,
     "MAX_FUTURE_OFFSET_MS": limits.MAX_FUTURE_OFFSET // timedelta(milliseconds=1),
@@ -81,7 +83,7 @@ SHARED_CONSTANTS = {
     "RETAINED_MESSAGE_COUNT": retention.RETAINED_MESSAGE_COUNT,
     "RETAINED_REPORT_COUNT": retention.RETAINED_REPORT_COUNT,
     "SAVED_FOOD_ID_PREFIX": saved_foods.SAVED_FOOD_ID_PREFIX,
-    "SENTENCE_BOUNDARY_PATTERN": calorie_text.SENTENCE_BOUNDARY_PATTERN,
+    "SENTENCE_BOUNDARY_PATTERN": redaction.SENTENCE_BOUNDARY_PATTERN,
     "STRENGTH_ACTIVITY_ID": exercises.STRENGTH_ACTIVITY_ID,
     "TERMS_EFFECTIVE_DATE": legal.TERMS_OF_USE.effective_date.isoformat(),
     "TERMS_MESSAGES": build_messages(legal.TERMS_OF_USE),

@@ -3,7 +3,12 @@
 from dataclasses import asdict, dataclass
 from enum import StrEnum, auto
 
-from app.domain.account.calorie_text import remove_calorie_sentences
+from app.domain.account.redaction import (
+    BODY_WEIGHT_FIGURE_PATTERN,
+    CALORIE_TERM_PATTERN,
+    MASS_FIGURE_PATTERN,
+    remove_sentences,
+)
 
 
 @dataclass(frozen=True)
@@ -25,9 +30,12 @@ class Tracking:
     def list_hidden_topics(self) -> list[str]:
         return [topic for topic, is_shown in asdict(self).items() if not is_shown]
 
-    def redact_text(self, text: str) -> str:
+    def redact_text(self, text: str, *, is_partial: bool = False) -> str:
         """Return the model's `text` as this user may see it. The result can be empty."""
-        return text if self.calories else remove_calorie_sentences(text)
+        patterns = [] if self.calories else [CALORIE_TERM_PATTERN]
+        if not self.weight:
+            patterns.append(BODY_WEIGHT_FIGURE_PATTERN if self.workouts else MASS_FIGURE_PATTERN)
+        return remove_sentences(text, patterns, is_partial=is_partial) if patterns else text
 
 
 class TrackingPreset(StrEnum):

@@ -6,7 +6,7 @@ from collections.abc import Callable
 from pydantic import BaseModel, JsonValue
 from pydantic_core import from_json
 
-from app.domain.account.calorie_text import remove_calorie_sentences
+from app.domain.account.tracking import Tracking
 from app.domain.limits import MAX_ENTRIES_PER_MESSAGE, MAX_MESSAGE_LENGTH
 from app.metrics import CHAT_FIRST_OPERATION_DELAY
 from app.schemas.chat_events import ChatCardEvent, ChatStartEvent, ChatTextEvent, ProgressEvent
@@ -31,11 +31,9 @@ def _parse_partial_answer(answer_json: str) -> _PartialAnswer:
 class AnswerProgress:
     """Emits each operation and each part of the reply once per model call."""
 
-    def __init__(
-        self, emit_event: Callable[[ProgressEvent], None], *, shows_calories: bool = True
-    ) -> None:
+    def __init__(self, emit_event: Callable[[ProgressEvent], None], tracking: Tracking) -> None:
         self._emit_event = emit_event
-        self._shows_calories = shows_calories
+        self._tracking = tracking
         self._emitted = _PartialAnswer()
         self._started_at = time.perf_counter()
         self._has_seen_operation = False
@@ -50,8 +48,7 @@ class AnswerProgress:
         except ValueError:
             # The complete answer is validated, and retried if necessary, when the call ends.
             return
-        if not self._shows_calories:
-            answer.reply = remove_calorie_sentences(answer.reply, is_partial=True)
+        answer.reply = self._tracking.redact_text(answer.reply, is_partial=True)
         if answer.operations and not self._has_seen_operation:
             self._has_seen_operation = True
             CHAT_FIRST_OPERATION_DELAY.observe(time.perf_counter() - self._started_at)

@@ -47,7 +47,6 @@ async def answer_message(
     async def save_answer(context: UserContext, answer: ChatAnswer) -> RecordSet:
         return await save_answered_exchange(ChatTurnContext(context, request, user_state), answer)
 
-    shows_calories = context.user.tracking.calories
-    progress = on_progress and AnswerProgress(on_progress, shows_calories=shows_calories)
+    progress = on_progress and AnswerProgress(on_progress, context.user.tracking)
     on_text = progress.handle_text if progress else ignore_text
     return await complete_ai_use(runtime, reservation, prompt, ChatAnswer, save_answer, on_text)

@@ -42,6 +42,40 @@ async def test_context_has_no_hidden_weight(client, hide_topics, read_next_conte
     assert "weight_kg" not in json.dumps(await read_next_context())
 
 
+@pytest.mark.parametrize(
+    "operation", [{"action": "weight", "kg": 71.4}, {"action": "measure", "waist_cm": 71.4}]
+)
+async def test_recent_entry_has_no_hidden_figure(
+    hide_topics, send_answer, read_next_context, operation
+):
+    await hide_topics("weight")
+    await send_answer(operation)
+
+    [entry] = (await read_next_context())["recent_entries"]
+
+    assert (entry["kind"], entry["summary"]) == (operation["action"], "hidden")
+
+
+@pytest.mark.parametrize(("topic", "metric"), [("weight", "weight"), ("calorie", "protein")])
+async def test_conversation_omits_an_earlier_query_of_a_hidden_topic(
+    client, hide_topics, send_query, read_next_context, topic, metric
+):
+    await client.put_entry("weights")
+    await client.put_entry("meals")
+    await send_query(metric)
+    await hide_topics(topic)
+
+    assert (await read_next_context())["conversation"][-1]["text"] == "Nice."
+
+
+async def test_reply_loses_its_body_weight_sentence(hide_topics, send_answer):
+    await hide_topics("weight")
+
+    records = await send_answer(reply="You weigh 71 kg now. Enjoy your walk!")
+
+    assert records["messages"][-1]["text"] == "Enjoy your walk!"
+
+
 async def test_reply_loses_its_calorie_sentence(hide_topics, send_answer):
     await hide_topics("calorie")
 

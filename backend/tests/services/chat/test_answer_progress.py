@@ -2,6 +2,7 @@ import json
 
 import pytest
 
+from app.domain.account.tracking import Tracking
 from app.services.chat.answer_progress import AnswerProgress
 from tests.fakes.answers import build_answer, build_water_answer
 
@@ -12,7 +13,7 @@ ANSWER = build_answer(build_water_answer(1), build_water_answer(2), reply=REPLY)
 def list_events(answer_json, event_type):
     """Return the events of `event_type` when each character is a chunk."""
     events = []
-    progress = AnswerProgress(events.append)
+    progress = AnswerProgress(events.append, Tracking())
     for length in range(len(answer_json) + 1):
         progress.handle_text(answer_json[:length])
     return [event for event in events if event.type == event_type]

@@ -1,7 +1,7 @@
 import { CALORIE_METRICS } from '@/api/generated/constants';
 import type { Schemas } from '@/api/types';
 
-import { mentionsCalories } from '../profile/calorieText';
+import { mentionsCalories } from '../profile/redactText';
 import type { Topic, Tracking } from '../profile/tracking';
 
 const TOPICS_BY_SETTING: Record<Schemas['SettingCard']['setting'], Topic> = {
