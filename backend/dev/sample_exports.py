@@ -39,7 +39,6 @@ TREND_PEAK_DATE = date(2024, 10, 1)
 def build_myfitnesspal_export(last_date: date, day_count: int) -> bytes:
     """A ZIP with four meals and a weight in kg for each day, and a walk for each Saturday."""
     dates = _list_dates(last_date, day_count)
-    meals = (row for day in dates for row in _generate_meals(day))
     weights = ((day, _compute_weight_kg(day)) for day in dates)
     walks = (
         (day, "Walking, brisk", "Cardio", 210.0, 45, "", "", "", "", "")
@@ -49,10 +48,16 @@ def build_myfitnesspal_export(last_date: date, day_count: int) -> bytes:
     suffix = f"{dates[0]}-to-{last_date}.csv"
     buffer = io.BytesIO()
     with ZipFile(buffer, "w", ZIP_DEFLATED) as archive:
-        archive.writestr(f"Nutrition-Summary-{suffix}", _format_csv(NUTRITION_HEADER, meals))
+        archive.writestr(f"Nutrition-Summary-{suffix}", build_nutrition_csv(last_date, day_count))
         archive.writestr(f"Measurement-Summary-{suffix}", _format_csv(("Date", "Weight"), weights))
         archive.writestr(f"Exercise-Summary-{suffix}", _format_csv(EXERCISE_HEADER, walks))
     return buffer.getvalue()
+
+
+def build_nutrition_csv(last_date: date, day_count: int) -> str:
+    """MyFitnessPal's nutrition summary."""
+    meals = (row for day in _list_dates(last_date, day_count) for row in _generate_meals(day))
+    return _format_csv(NUTRITION_HEADER, meals)
 
 
 def build_strong_export(last_date: date, day_count: int) -> bytes:

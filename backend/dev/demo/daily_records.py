@@ -1,8 +1,9 @@
-"""Moods that are better on workout days, and weekly measurements."""
+"""Moods that are better on workout days, and weekly measurements. The note is model-written."""
 
 from datetime import date, time
 
 from app.domain.entries.mood import Mood, Symptom
+from app.domain.preferences import Locale
 from app.domain.sync.records import Collection, compute_next_version, derive_daily_id
 from app.services.context import UserContext
 from app.services.stats.day_totals import list_day_totals
@@ -15,12 +16,18 @@ MEASUREMENT_INTERVAL_DAYS = 7
 WORKOUT_DAY_MOODS = (Mood.GOOD, Mood.GOOD, Mood.GREAT)
 OTHER_DAY_MOODS = (Mood.LOW, Mood.OKAY, Mood.OKAY, Mood.GOOD)
 SYMPTOMS = (Symptom.TIRED, Symptom.HEADACHE, Symptom.BLOATED, Symptom.CRAVINGS, Symptom.SORE)
+LOW_MOOD_NOTES = {
+    Locale.EN: "Long day at work",
+    Locale.ES: "Día largo en el trabajo",
+    Locale.KO: "회사에서 긴 하루였다",
+    Locale.JA: "仕事が長い一日だった",
+}
 
 
 async def seed_daily_records(context: UserContext) -> None:
     dates = list_past_dates(context)
     moods = {
-        day.date: _build_mood(day.date, has_workout=bool(day.workout_count))
+        day.date: _build_mood(day.date, context.user.locale, has_workout=bool(day.workout_count))
         for day in await list_day_totals(context, dates[0], dates[-1])
     }
     measurements = {
@@ -32,10 +39,12 @@ async def seed_daily_records(context: UserContext) -> None:
     await _save_logged_days(context, Collection.MEASUREMENTS, measurements)
 
 
-def _build_mood(day: date, *, has_workout: bool) -> dict[str, object]:
+def _build_mood(day: date, locale: Locale, *, has_workout: bool) -> dict[str, object]:
     random = create_random("mood", day)
+    mood = random.choice(WORKOUT_DAY_MOODS if has_workout else OTHER_DAY_MOODS)
     return {
-        "mood": random.choice(WORKOUT_DAY_MOODS if has_workout else OTHER_DAY_MOODS),
+        "mood": mood,
+        "note": LOW_MOOD_NOTES[locale] if mood == Mood.LOW else None,
         "symptoms": random.sample(SYMPTOMS, random.choice((0, 0, 1, 2))),
     }
 

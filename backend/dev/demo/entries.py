@@ -44,7 +44,7 @@ ACTIVITY_NAMES = {
 async def seed_entries(context: UserContext) -> None:
     first_date, *later_dates = list_past_dates(context)
     first_morning = backdate_context(context, first_date, time(7))
-    await update_targets(first_morning, calorie_target=1900)
+    await update_targets(first_morning, calorie_target=1900, protein_target_g=100)
     await save_weight(first_morning, uuid4(), build_weight(first_morning, START_WEIGHT_KG))
     for day in later_dates:
         if is_logged_date(context, day):
@@ -53,6 +53,11 @@ async def seed_entries(context: UserContext) -> None:
             await _seed_water(context, day)
             await _seed_workout(context, day)
     await seed_strength_workouts(context)
+
+
+def compute_trend_kg(context: UserContext, day: date) -> float:
+    remaining_share = (context.today - day).days / HISTORY_DAYS
+    return CURRENT_WEIGHT_KG + (START_WEIGHT_KG - CURRENT_WEIGHT_KG) * remaining_share
 
 
 def build_weight(
@@ -84,9 +89,7 @@ def build_workout(
 async def _seed_weight(context: UserContext, day: date) -> None:
     random = create_random("weight", day)
     if random.random() < 0.8:
-        remaining_share = (context.today - day).days / HISTORY_DAYS
-        trend_kg = CURRENT_WEIGHT_KG + (START_WEIGHT_KG - CURRENT_WEIGHT_KG) * remaining_share
-        kg = round(trend_kg + random.uniform(-0.35, 0.35), 1)
+        kg = round(compute_trend_kg(context, day) + random.uniform(-0.35, 0.35), 1)
         morning = backdate_context(context, day, time(7, random.randrange(30)))
         await save_weight(morning, uuid4(), build_weight(morning, kg))
 

@@ -13,6 +13,8 @@ from app.services.foods.saved_foods import save_food
 
 CHILI_GRAMS = {"ground beef": 600, "kidney beans": 500, "tomato": 800, "olive oil": 27}
 BREAKFAST_GRAMS = {"greek yogurt": 170, "granola": 40, "blueberries": 70}
+PRODUCT_FIELDS = {"brand": "Trailhop", "barcode": "2000000000015"}
+"""The first row of `products.tsv`, as if it had been scanned."""
 NAMES = {
     Locale.EN: ("My chili", "Usual breakfast", "Peanut protein bar", "1 bar"),
     Locale.ES: ("Mi chili", "Desayuno de siempre", "Barrita de cacahuete", "1 barrita"),
@@ -38,7 +40,7 @@ async def seed_saved_foods(context: UserContext) -> None:
     for fields in (
         {"kind": SavedFoodKind.RECIPE, "name": recipe_name, "items": chili, "serving_count": 6},
         {"kind": SavedFoodKind.MEAL, "name": meal_name, "items": breakfast},
-        {"kind": SavedFoodKind.FOOD, "name": food_name, "label": label},
+        {"kind": SavedFoodKind.FOOD, "name": food_name, "label": label, **PRODUCT_FIELDS},
     ):
         write = SavedFoodWrite.model_validate({"updated_at": context.now, **fields})
         await save_food(context, uuid4(), write)

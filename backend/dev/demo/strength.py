@@ -15,6 +15,7 @@ INTERVAL_DAYS = 4
 PROGRESSION_DAYS = 14
 LOAD_STEP_KG = 2.5
 SET_COUNT = 3
+WARM_UP_REPS = 10
 ROUTINES: list[tuple[dict[Locale, str], dict[str, float]]] = [
     (
         {Locale.EN: "Push day", Locale.ES: "Empuje", Locale.KO: "상체", Locale.JA: "上半身の日"},
@@ -26,6 +27,12 @@ ROUTINES: list[tuple[dict[Locale, str], dict[str, float]]] = [
     ),
 ]
 """A workout's name, and the first load in kg of each of its exercises."""
+OWN_EXERCISE_NAMES = {
+    Locale.EN: "Balance board hold",
+    Locale.ES: "Tabla de equilibrio",
+    Locale.KO: "밸런스 보드 버티기",
+    Locale.JA: "バランスボード",
+}
 
 
 async def seed_strength_workouts(context: UserContext) -> None:
@@ -35,13 +42,14 @@ async def seed_strength_workouts(context: UserContext) -> None:
         names, first_loads_kg = ROUTINES[index % len(ROUTINES)]
         added_kg = (day - first_date).days // PROGRESSION_DAYS * LOAD_STEP_KG
         morning = backdate_context(context, day, time(7, 35))
+        lifts = [
+            _build_exercise(context.user.locale, exercise_id, load_kg + added_kg, 8 + index % 3)
+            for exercise_id, load_kg in first_loads_kg.items()
+        ]
         workout = WorkoutWrite(
             at=morning.now,
             activity=names[context.user.locale],
-            exercises=[
-                _build_exercise(context.user.locale, exercise_id, load_kg + added_kg, 8 + index % 3)
-                for exercise_id, load_kg in first_loads_kg.items()
-            ],
+            exercises=[*lifts, _build_own_exercise(context.user.locale, seconds=30 + index)],
             **build_write_fields(morning),
         )
         await save_workout(morning, uuid4(), workout)
@@ -49,5 +57,10 @@ async def seed_strength_workouts(context: UserContext) -> None:
 
 def _build_exercise(locale: Locale, exercise_id: str, load_kg: float, reps: int) -> WorkoutExercise:
     [exercise] = [item for item in load_exercises() if item.id == exercise_id]
-    sets = [ExerciseSet(reps=reps, load_kg=load_kg)] * SET_COUNT
+    warm_up = ExerciseSet(reps=WARM_UP_REPS, load_kg=load_kg // 2, is_warm_up=True)
+    sets = [warm_up, *[ExerciseSet(reps=reps, load_kg=load_kg)] * SET_COUNT]
     return WorkoutExercise(exercise_id=exercise_id, name=exercise.names[locale], sets=sets)
+
+
+def _build_own_exercise(locale: Locale, seconds: int) -> WorkoutExercise:
+    return WorkoutExercise(name=OWN_EXERCISE_NAMES[locale], sets=[ExerciseSet(seconds=seconds)])

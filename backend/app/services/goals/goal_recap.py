@@ -35,7 +35,7 @@ async def recap_goal_set(runtime: Runtime, user_id: UUID, set_id: UUID) -> ChatR
         prompt = _build_prompt(week, context.user.locale, context.user.coach_tone)
 
     async def save_answer(context: UserContext, answer: RecapAnswer) -> RecordSet:
-        return await _save_recap(context, week, answer)
+        return await save_recap(context, week, answer)
 
     return await complete_ai_use(runtime, reservation, prompt, RecapAnswer, save_answer)
 
@@ -59,7 +59,7 @@ def _build_prompt(week: GoalWeek, locale: Locale, tone: CoachTone) -> list[Promp
     return build_recap_prompt(recap_context, RECAP_REQUESTS[locale])
 
 
-async def _save_recap(context: UserContext, week: GoalWeek, answer: RecapAnswer) -> RecordSet:
+async def save_recap(context: UserContext, week: GoalWeek, answer: RecapAnswer) -> RecordSet:
     locale = context.user.locale
     request = MessageContent(
         role=MessageRole.USER, text=RECAP_REQUESTS[locale], created_at=context.now

@@ -65,7 +65,7 @@ class ImportProgress:
 
 
 async def preview_import(runtime: Runtime, user_id: UUID, upload: ImportUpload) -> ImportPreview:
-    with _open_staging_area() as staging:
+    with open_staging_area() as staging:
         staged = await _stage_upload(runtime, user_id, upload, staging)
         async with _WRITER_LIMITER, runtime.session_factory.begin() as session:
             selector = RecordSelector(await _load_context(runtime, session, user_id), staged)
@@ -78,29 +78,35 @@ async def preview_import(runtime: Runtime, user_id: UUID, upload: ImportUpload) 
 async def import_upload(
     runtime: Runtime, user_id: UUID, upload: ImportUpload, progress: ImportProgress
 ) -> ImportResult:
-    import_id = uuid4()
-    with _open_staging_area() as staging:
+    with open_staging_area() as staging:
         progress.staging = staging
         staged = await _stage_upload(runtime, user_id, upload, staging)
         async with _WRITER_LIMITER, runtime.session_factory.begin() as session:
             context = await _load_context(runtime, session, user_id)
-            await lock_imports(session, user_id)
-            selector = RecordSelector(context, staged)
-            for batch in staging.read_batches():
-                new_batch = await selector.select_new_records(batch)
-                if new_batch.records:
-                    await insert_batch(context, import_id, new_batch)
-                await _finish_batch(session)
-                progress.saved_count += len(batch.records)
-            preview = selector.build_preview()
-            if not preview.counts:
-                return ImportResult(id=None, **dict(preview))
-            await _complete_import(context, import_id, staged, preview)
-            return ImportResult(id=import_id, **dict(preview))
+            return await save_staged_import(context, staged, staging, progress)
+
+
+async def save_staged_import(
+    context: UserContext, staged: StagedImport, staging: StagingArea, progress: ImportProgress
+) -> ImportResult:
+    import_id = uuid4()
+    await lock_imports(context.session, context.user.id)
+    selector = RecordSelector(context, staged)
+    for batch in staging.read_batches():
+        new_batch = await selector.select_new_records(batch)
+        if new_batch.records:
+            await insert_batch(context, import_id, new_batch)
+        await _finish_batch(context.session)
+        progress.saved_count += len(batch.records)
+    preview = selector.build_preview()
+    if not preview.counts:
+        return ImportResult(id=None, **dict(preview))
+    await _complete_import(context, import_id, staged, preview)
+    return ImportResult(id=import_id, **dict(preview))
 
 
 @contextmanager
-def _open_staging_area() -> Iterator[StagingArea]:
+def open_staging_area() -> Iterator[StagingArea]:
     with TemporaryDirectory(prefix="haru-import-") as directory:
         yield StagingArea(Path(directory))
 
@@ -112,7 +118,7 @@ async def _stage_upload(
         raise AppError(ErrorCode.IMPORT_TOO_LARGE, f"file exceeds {MAX_IMPORT_BYTES} bytes.")
     await enforce_rate_limit(runtime, UPLOAD_RATE_LIMIT, str(user_id))
     async with runtime.autocommit_session_factory() as session:
-        account = await _load_target_account(await _load_context(runtime, session, user_id))
+        account = await load_target_account(await _load_context(runtime, session, user_id))
     async with _READER_LIMITER:
         is_own_export = await to_thread.run_sync(is_haru_export, upload.content)
         stage_export = stage_haru_export if is_own_export else stage_foreign_export
@@ -130,7 +136,7 @@ async def _load_context(runtime: Runtime, session: AsyncSession, user_id: UUID) 
     return UserContext(session, user, runtime.integrations.clock.get_time())
 
 
-async def _load_target_account(context: UserContext) -> TargetAccount:
+async def load_target_account(context: UserContext) -> TargetAccount:
     daily_weights = await context.session.execute(
         select_records(context, WeightEntry)
         .with_only_columns(WeightEntry.local_date, func.avg(WeightEntry.kg))
