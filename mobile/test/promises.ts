@@ -6,7 +6,8 @@ import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import type { FakePush } from '@dev/fakes/push';
 
 import { buildAccount, PRO_MAX_ENTITLEMENT, TODAY } from './builders';
-import { advanceTime } from './renderApp';
+import { createTestServices } from './createTestServices';
+import { advanceTime, fillField, pressControl, renderApp } from './renderApp';
 
 /** A Pro Max account with `promises`. */
 export function createPromiseApi(...promises: DailyPromise[]): InMemoryApi {
@@ -30,4 +31,22 @@ export async function respondToLatest(push: FakePush, action: PushEvent['action'
 
 export function listDeliveredKinds(push: FakePush): string[] {
   return push.delivered.getState().map(({ notification }) => notification.data.kind);
+}
+
+export async function openHabits(api = createPromiseApi(), services = createTestServices(api)) {
+  await renderApp(api, services);
+  await pressControl(/Habits$/, 'tab');
+  return { api, push: services.push };
+}
+
+/** Opens the form of the promise that `buildPromise` returns. */
+export async function openPromiseEditor() {
+  await pressControl(/Stretch/);
+  await pressControl('Edit');
+}
+
+export async function startNewPromise() {
+  await pressControl('Quick add');
+  await pressControl(/Promise$/);
+  await fillField('I promise to', 'Read');
 }

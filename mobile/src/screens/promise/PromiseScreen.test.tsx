@@ -2,15 +2,26 @@ import { screen } from '@testing-library/react-native';
 
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount, buildPromise, buildPromiseCheck, TODAY } from '@test/builders';
-import { createPromiseApi } from '@test/promises';
-import { pressControl, renderApp } from '@test/renderApp';
+import { createPromiseApi, openHabits } from '@test/promises';
+import { pressControl } from '@test/renderApp';
 
 async function openPromise(api: InMemoryApi) {
-  const app = await renderApp(api);
-  await pressControl('Habits', 'tab');
+  const app = await openHabits(api);
   await pressControl(/Stretch/);
   return app;
 }
+
+test('a streak longer than the local history advances offline', async () => {
+  const promise = buildPromise();
+  const api = createPromiseApi(promise);
+  api.storeRecord('promiseChecks', buildPromiseCheck(promise, { date: '2027-01-09', streak: 99 }));
+  await openHabits(api);
+  api.isReachable = false;
+
+  await pressControl('Stretch', 'checkbox');
+
+  expect(screen.getByLabelText('100 days in a row')).toBeOnTheScreen();
+});
 
 test('a rest day repairs a missed day offline', async () => {
   const promise = buildPromise();
@@ -26,11 +37,11 @@ test('a rest day repairs a missed day offline', async () => {
 });
 
 test("a rest day silences today's alarm", async () => {
-  const { services } = await openPromise(createPromiseApi(buildPromise({ repeatDays: [7] })));
+  const { push } = await openPromise(createPromiseApi(buildPromise({ repeatDays: [7] })));
 
   await pressControl('Rest day', 'radio');
 
-  const triggers = services.push.listPending().map(({ trigger }) => trigger);
+  const triggers = push.listPending().map(({ trigger }) => trigger);
   expect(
     triggers.filter((trigger) => trigger.type !== 'date' || trigger.at.startsWith(TODAY)),
   ).toEqual([]);
