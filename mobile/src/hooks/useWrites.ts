@@ -6,6 +6,7 @@ import type { Schemas } from '@/api/types';
 import { hasChangedFields, isLive, type RecordFields } from '@/domain/records';
 import { useServices } from '@/services/services';
 import { askConfirmation, showToast } from '@/stores/overlays';
+import { reportUnexpectedError } from '@/sync/errorReporting';
 import { findRejectedWrite } from '@/sync/replica/conflicts';
 import {
   type DeletableCollection,
@@ -27,7 +28,7 @@ type OpenedRecord<C extends SaveableCollection> = RecordFields<C> & { updatedAt?
 export function useWrites() {
   const { t } = useTranslation();
   const { formatFailure } = useFormat();
-  const { haptics } = useServices();
+  const { crashReporter, haptics } = useServices();
   const { writer, replica } = useAccountSession();
 
   async function reportOutcome(write: Promise<void>): Promise<boolean> {
@@ -35,6 +36,7 @@ export function useWrites() {
       await write;
       return true;
     } catch (error) {
+      reportUnexpectedError(crashReporter, error);
       haptics.playWarning();
       showToast({ message: formatFailure(toFailure(error)) });
       return false;

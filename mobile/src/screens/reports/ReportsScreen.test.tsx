@@ -69,6 +69,17 @@ test('Share passes the whole text to the share sheet', async () => {
   );
 });
 
+test('an unexpected error of the share sheet is reported', async () => {
+  const error = new Error('The activity is not available.');
+  const { services } = await openReports([buildReport()]);
+  jest.mocked(services.device.shareText).mockRejectedValueOnce(error);
+  await pressControl(/You ran/);
+
+  await pressControl('Share this letter');
+
+  expect(services.crashReporter.reportedErrors).toEqual([error]);
+});
+
 test('the empty list says when the first report arrives', async () => {
   await openReports([]);
 
