@@ -68,6 +68,11 @@ export function closeAllSheets(): void {
   updateSheet({ isClosing: true, parentContent: undefined });
 }
 
+/** For a navigation that the user did not start in the sheet, whose unsaved input must stay. */
+export function closeSheetsWithoutInput(): void {
+  if (!useOverlays.getState().hasUnsavedInput) closeAllSheets();
+}
+
 /** Makes `returnContent` the parent of the sheets that replace the open one. */
 export function setSheetReturnContent(returnContent: ReactElement): void {
   updateSheet({ returnContent });

@@ -5,6 +5,7 @@ import type { PermissionStatus } from '@/services/permission';
 import { buildErrorResponse, InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount, buildMessage, buildReport } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
+import { startNewPromise } from '@test/promises';
 import { advanceTime, pressControl, renderApp } from '@test/renderApp';
 
 function buildTap(data: ReceivedData) {
@@ -76,6 +77,7 @@ test('a new report marks the Profile tab', async () => {
   api.storeRecord('reports', buildReport());
   await advanceTime(1000);
 
+  // An open sheet would hide the tabs from this query.
   expect(screen.getByRole('tab', { name: 'Profile, new letter' })).toBeVisible();
 });
 
@@ -86,6 +88,27 @@ test('a tapped message push opens Chat', async () => {
   await act(async () => services.push.emitEvent(buildTap({ kind: 'coach_message' })));
 
   expect(screen.getByRole('tab', { name: 'Chat' })).toBeSelected();
+});
+
+test('a tapped push closes the sheet that would cover its screen', async () => {
+  const { services } = await renderApp();
+  await pressControl('Quick add');
+
+  await act(async () => services.push.emitEvent(buildTap({ kind: 'coach_message' })));
+  await advanceTime(1000);
+
+  // An open sheet would hide the tabs from this query.
+  expect(screen.getByRole('tab', { name: 'Chat' })).toBeSelected();
+});
+
+test('a tapped push leaves a form with unsaved input open', async () => {
+  const { services } = await renderApp();
+  await startNewPromise();
+
+  await act(async () => services.push.emitEvent(buildTap({ kind: 'coach_message' })));
+  await advanceTime(1000);
+
+  expect(screen.getByLabelText('I promise to')).toHaveDisplayValue('Read');
 });
 
 test('a push that launches the app opens its report before the report has synced', async () => {

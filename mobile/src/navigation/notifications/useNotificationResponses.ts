@@ -13,7 +13,7 @@ import { useAuth } from '@/hooks/useAuth';
 import { useFormat } from '@/hooks/useFormat';
 import type { PushEvent } from '@/services/push/push';
 import { useServices } from '@/services/services';
-import { showToast } from '@/stores/overlays';
+import { closeSheetsWithoutInput, showToast } from '@/stores/overlays';
 import { useStores } from '@/stores/stores';
 
 import { useAlarmState } from './useAlarmState';
@@ -55,7 +55,8 @@ function useOpenScreen(): (data: ReceivedData) => void {
   const isSignedIn = useAuth((state) => state.status === 'signedIn');
   const isOnboarded = useAccount((account) => account.profile !== null);
   return (data) => {
-    if (!isSignedIn || !isOnboarded) return;
+    if (!isSignedIn || !isOnboarded || data.kind === 'test_alarm') return;
+    closeSheetsWithoutInput();
     switch (data.kind) {
       case 'alarm':
       case 'mission_repeat':
