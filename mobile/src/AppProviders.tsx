@@ -2,7 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { AppState, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useOptionalAccount } from '@/hooks/useAccount';
@@ -10,6 +10,7 @@ import { AccountSessionContext, useAuth } from '@/hooks/useAuth';
 import { FormatterContext } from '@/hooks/useFormat';
 import { createFormatter } from '@/i18n/createFormatter';
 import { createI18n } from '@/i18n/createI18n';
+import { subscribeToAppState } from '@/services/appState';
 import { useServices } from '@/services/services';
 import { useStores } from '@/stores/stores';
 import { ThemeContext, themes } from '@/theme/theme';
@@ -42,11 +43,6 @@ function ThemeProvider({ children }: { children: ReactNode }) {
       {children}
     </ThemeContext>
   );
-}
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
 }
 
 /** Follows the account's settings, and the device's before sign-in. */

@@ -1,9 +1,9 @@
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
 import type { Collection } from '@/api/types';
 import { getLocalDate, type LocalDate } from '@/domain/dates';
 import { getDiaryDate, type DiaryZone } from '@/domain/diary/diaryDate';
+import { subscribeToAppState } from '@/services/appState';
 import type { Clock } from '@/services/clock';
 
 import { useAccount } from './useAccount';
@@ -20,10 +20,10 @@ const CALENDAR_COLLECTIONS: readonly Collection[] = [
 /** Calls `listener` on an interval, and on resume because timers stop in the background. */
 function subscribeToTicks(intervalMs: number, listener: () => void): () => void {
   const timer = setInterval(listener, intervalMs);
-  const subscription = AppState.addEventListener('change', listener);
+  const unsubscribe = subscribeToAppState(listener);
   return () => {
     clearInterval(timer);
-    subscription.remove();
+    unsubscribe();
   };
 }
 

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
+import { subscribeToAppState } from '@/services/appState';
 import type { Permission, PermissionStatus } from '@/services/permission';
 
 interface PermissionState {
@@ -16,8 +16,7 @@ export function usePermission(permission: Permission): PermissionState {
   useEffect(() => {
     const refreshStatus = () => void permission.getStatus().then(setStatus);
     refreshStatus();
-    const subscription = AppState.addEventListener('change', refreshStatus);
-    return () => subscription.remove();
+    return subscribeToAppState(refreshStatus);
   }, [permission]);
 
   const requestAccess = useCallback(async () => {

@@ -1,8 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { AppState } from 'react-native';
 
 import { createApiClient, readData, type ApiClient } from '@/api/client';
 import type { Account } from '@/api/types';
+import { subscribeToForeground } from '@/services/appState';
 import type { Clock } from '@/services/clock';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { Services } from '@/services/services';
@@ -61,7 +61,7 @@ export async function openAccountSession(
     getToken: () => token,
     onUnauthenticated(isAccountDeleted) {
       if (token === null) return;
-      disconnect();
+      disconnectFromServer();
       options.onUnauthenticated(isAccountDeleted);
     },
   });
@@ -99,8 +99,8 @@ export async function openAccountSession(
       void queryClient.invalidateQueries({ queryKey: ['user'] });
   });
 
-  /** A socket can disconnect without an event while the app is suspended, so this always opens a new one. */
-  function reconnect(): void {
+  /** Always opens a new socket: one can close without an event while the app is suspended. */
+  function reconnectToServer(): void {
     closeSocket?.();
     if (token === null) return;
     closeSocket = subscribeToRevisions(transport, token, (revision) => {
@@ -111,14 +111,14 @@ export async function openAccountSession(
     void purchaseDelivery.deliverOutstandingPurchases();
   }
 
-  function disconnect(): void {
+  function disconnectFromServer(): void {
     token = null;
     closeSocket?.();
     purchaseDelivery.stop();
   }
 
   function handleForeground(): void {
-    reconnect();
+    reconnectToServer();
     if (token !== null) {
       // Both run again on the next foreground, so neither needs a retry loop.
       const reportError = (error: unknown) => reportUnexpectedError(crashReporter, error);
@@ -138,12 +138,10 @@ export async function openAccountSession(
 
   let wasOnline = true;
   const unsubscribeConnectivity = services.connectivity.subscribe((isOnline) => {
-    if (isOnline !== wasOnline) reconnect();
+    if (isOnline !== wasOnline) reconnectToServer();
     wasOnline = isOnline;
   });
-  const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') handleForeground();
-  });
+  const unsubscribeForeground = subscribeToForeground(handleForeground);
   handleForeground();
 
   return {
@@ -159,9 +157,9 @@ export async function openAccountSession(
     queryClient: queryCache.queryClient,
     getToken: () => token,
     async close() {
-      disconnect();
+      disconnectFromServer();
       unsubscribeConnectivity();
-      appStateSubscription.remove();
+      unsubscribeForeground();
       outbox.stop();
       healthConnection.stop();
       queryCache.close();

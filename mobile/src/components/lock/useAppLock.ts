@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState, Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
+import { subscribeToAppState } from '@/services/appState';
 import { useServices } from '@/services/services';
 import { dismissTransientOverlays } from '@/stores/overlays';
 import { useStores } from '@/stores/stores';
@@ -26,12 +27,11 @@ export function useAppLock(): AppLockView {
   useEffect(() => appearance.setRecentsPreviewHidden(isEnabled), [appearance, isEnabled]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
+    return subscribeToAppState((appState) => {
       setIsActive(appState === 'active');
       if (appState === 'background') handleBackground();
       if (appState === 'active') handleForeground();
     });
-    return () => subscription.remove();
   }, [handleBackground, handleForeground]);
 
   useEffect(() => {

@@ -1,11 +1,12 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import isDeepEqual from 'fast-deep-equal';
 import { use, useEffect, useEffectEvent } from 'react';
-import { AppState, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { useCanAlarmsRing } from '@/components/notifications/useNotificationPermission';
 import { findRingingMission, isMissionRinging } from '@/domain/notifications/alarms';
-import { closeAllSheets, useOverlays } from '@/stores/overlays';
+import { subscribeToAppState } from '@/services/appState';
+import { closeSheetsWithoutInput } from '@/stores/overlays';
 
 import type { RootStackParams } from '../routes';
 import { useAlarmState } from './useAlarmState';
@@ -26,7 +27,7 @@ export function useMissionLauncher() {
   /** Replaces any other mission. An open one keeps its progress, and a form its unsaved input. */
   function openMission({ promiseId, date }: MissionParams): void {
     if (!navigation || isDeepEqual(findOpenMission(), { promiseId, date })) return;
-    if (!useOverlays.getState().hasUnsavedInput) closeAllSheets();
+    closeSheetsWithoutInput();
     Keyboard.dismiss();
     navigation.navigate('Mission', { promiseId, date });
   }
@@ -45,10 +46,10 @@ export function useMissionLauncher() {
   useEffect(() => {
     handleChange();
     const unsubscribeNavigation = navigation?.addListener('state', () => handleChange());
-    const appStateSubscription = AppState.addEventListener('change', () => handleChange());
+    const unsubscribeAppState = subscribeToAppState(() => handleChange());
     return () => {
       unsubscribeNavigation?.();
-      appStateSubscription.remove();
+      unsubscribeAppState();
     };
   }, [canRing, navigation, readAlarmState]);
 

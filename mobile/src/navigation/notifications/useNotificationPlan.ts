@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { usePeriodReminderDate } from '@/components/cycle/usePeriodReminderDate';
@@ -10,6 +9,7 @@ import { planNotifications } from '@/domain/notifications/planNotifications';
 import { useAccount } from '@/hooks/useAccount';
 import { useHasFeature } from '@/hooks/useFeature';
 import { useRecords } from '@/hooks/useRecords';
+import { subscribeToForeground } from '@/services/appState';
 import { useStores } from '@/stores/stores';
 
 import { describeNotification, getPushLabels } from './describeNotification';
@@ -40,12 +40,7 @@ export function useNotificationPlan(): void {
     });
   }, [activeFast, fastingStartTime, notifications, periodReminderDate, readAlarmState, t]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void notifications.replan();
-    });
-    return () => subscription.remove();
-  }, [notifications]);
+  useEffect(() => subscribeToForeground(notifications.replan), [notifications]);
 }
 
 /** After a downgrade an active fast keeps its reminders, but the start reminder is disabled. */

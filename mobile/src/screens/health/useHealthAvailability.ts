@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
+import { subscribeToForeground } from '@/services/appState';
 import type { HealthAvailability } from '@/services/health/health';
 import { useServices } from '@/services/services';
 
@@ -13,11 +13,6 @@ export function useHealthAvailability(): HealthAvailability | undefined {
     queryFn: () => health.getAvailability(),
     staleTime: 0,
   });
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void refetch();
-    });
-    return () => subscription.remove();
-  }, [refetch]);
+  useEffect(() => subscribeToForeground(() => void refetch()), [refetch]);
   return isError ? 'unavailable' : data;
 }
