@@ -22,7 +22,6 @@ export const PRO_MAX_ENTITLEMENT: Account['entitlement'] = {
   features: ['coaching', 'fasting', 'full_history', 'mission_alarms', 'recommendations', 'reports'],
 };
 
-/** An onboarded, consenting Basic account. */
 /** Leaves sleep, mood and the cycle on. */
 export const WELLBEING_SETTINGS: Partial<Account> = {
   mealTracking: false,
@@ -34,6 +33,7 @@ export const WELLBEING_SETTINGS: Partial<Account> = {
   fastingTracking: false,
 };
 
+/** An onboarded, consenting Basic account. */
 export function buildAccount(overrides: Partial<Account> = {}): Account {
   return {
     id: randomUUID(),

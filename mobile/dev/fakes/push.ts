@@ -39,7 +39,7 @@ export class FakePush implements Push {
 
   constructor(private readonly clock: Clock) {}
 
-  async configure(labels: PushLabels): Promise<void> {
+  async registerChannelsAndActions(labels: PushLabels): Promise<void> {
     this.labels = labels;
   }
 

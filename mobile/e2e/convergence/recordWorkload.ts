@@ -113,7 +113,7 @@ export function createRecordWorkload<C extends EditableCollection>(
       for (const device of devices) {
         const { items } = device.replica.writeQueue.store.getState();
         const failed = items.filter(({ rejection }) => rejection?.code !== 'write_conflict');
-        expect(failed, 'unsent or refused writes').toEqual([]);
+        expect(failed, 'unsent or rejected writes').toEqual([]);
         expect(
           readValues((id) => findRecord(device, id)),
           'a device',

@@ -17,7 +17,7 @@ const MAX_ELAPSED_MS = 24 * millisecondsInDay;
 
 const stepArbitrary = fc.record({
   deviceIndex: fc.constantFrom(0, 1),
-  // Most steps are offline, so that writes pile up on both devices.
+  // Most steps are offline, so that writes accumulate on both devices.
   network: fc.oneof(fc.constant('offline' as const), fc.constantFrom(...NETWORK_STATES)),
   action: fc.constantFrom('save', 'save', 'save', 'delete', 'restore', 'restart', 'wait'),
   targetIndex: fc.nat({ max: 1000 }),

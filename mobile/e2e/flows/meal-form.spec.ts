@@ -59,7 +59,10 @@ test('calories only take 4 actions', async ({ phone, page }) => {
   expect(actionCount).toBe(4);
 });
 
-test('a serving of a recipe has the same figures by form and by chat', async ({ phone, page }) => {
+test('a serving of a recipe has the same nutrients by form and by chat', async ({
+  phone,
+  page,
+}) => {
   const api = await phone.signIn({ hasHistory: true });
   async function listChiliMeals() {
     const { meals } = (await readData(api.GET('/sync'))).records;

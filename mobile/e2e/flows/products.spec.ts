@@ -10,21 +10,21 @@ async function saveMeal(phone: Phone): Promise<void> {
   await expect(phone.getSheet()).toBeHidden();
 }
 
-async function listMealFigures(api: ApiClient) {
+async function listMealNutrients(api: ApiClient) {
   const { meals } = (await readData(api.GET('/sync'))).records;
   return meals.map((meal) => [meal.kcal, meal.proteinG, meal.carbsG, meal.fatG, meal.sodiumMg]);
 }
 
-test('a scanned product has equal figures by form and by chat', async ({ phone }) => {
+test('a scanned product has equal nutrients by form and by chat', async ({ phone }) => {
   const api = await phone.signIn();
   await openScanner(phone);
   await scanBarcode(phone, GRANOLA_BARCODE);
   await saveMeal(phone);
-  await expect.poll(() => listMealFigures(api)).toHaveLength(1);
+  await expect.poll(() => listMealNutrients(api)).toHaveLength(1);
 
   await phone.sendMessage('I had one serving of honey almond granola');
 
-  const [firstMeal, secondMeal] = await listMealFigures(api);
+  const [firstMeal, secondMeal] = await listMealNutrients(api);
   expect(firstMeal?.[0]).toBeCloseTo(203.4, 0);
   expect(secondMeal).toEqual(firstMeal);
 });

@@ -61,7 +61,7 @@ test('a crisis message offline', async ({ phone }) => {
   await phone.captureScreen('chat-crisis-offline');
 });
 
-test('a message that was refused at the limit, with uses again', async ({ phone, page }) => {
+test('a message that was rejected at the limit, with uses again', async ({ phone, page }) => {
   await phone.signIn();
   await failMessages(page, 429, 'ai_limit_reached');
   await phone.submitMessage(phone.t('chat.examples.meal'));

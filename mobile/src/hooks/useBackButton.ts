@@ -3,8 +3,8 @@ import { use, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /**
- * Takes over Android's back button while the caller is mounted, unless another screen covers the
- * caller's. The newest caller wins.
+ * Handles Android's back button while the caller is mounted, unless another screen covers the
+ * caller's. The most recently mounted caller has priority.
  */
 export function useBackButton(onPress: () => void): void {
   const screenNavigation = use(NavigationContext);

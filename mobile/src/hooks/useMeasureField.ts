@@ -17,7 +17,7 @@ interface MeasureFieldOptions {
 interface MeasureField {
   rule: NumberFieldRule;
   initialText: string;
-  /** An unchanged field gives back `metricValue` itself, so that saving never rounds it. */
+  /** An unchanged field returns `metricValue` itself, so that saving never rounds it. */
   toMetric(value: number): number;
 }
 

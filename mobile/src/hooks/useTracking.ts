@@ -10,7 +10,7 @@ export function useTracking(): Tracking {
   return useAccount(useShallow(getTracking));
 }
 
-/** Returns a function that removes figures from text written before they were hidden. */
+/** Returns a function that removes metrics from text written before they were hidden. */
 export function useRedactText(): (text: string) => string {
   const tracking = useTracking();
   return (text) => redactText(text, tracking);

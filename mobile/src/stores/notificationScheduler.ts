@@ -58,7 +58,7 @@ export function createNotificationScheduler(services: Services): NotificationSch
   });
 
   async function applyPlan({ labels, planNotifications }: NotificationSource): Promise<void> {
-    await push.configure(labels);
+    await push.registerChannelsAndActions(labels);
     const permissions = await push.getPermissions();
     const hasRequestedPermission =
       (await readJson(deviceStorage, PERMISSION_REQUESTED_KEY, z.literal(true))) !== null;

@@ -8,7 +8,7 @@ import { useTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
 
 interface LegendProps {
-  /** An item with an `area` stands for marks in that hue, and one without for the dashed line. */
+  /** An item with an `area` labels the marks in that hue, and one without labels the dashed line. */
   items: { label: string; area?: Area }[];
   wrap?: boolean;
 }

@@ -36,7 +36,7 @@ export interface DailyEditor<C extends EditableCollection> {
   record: RecordOf<C> | undefined;
   /** True after an attempt to save an empty form for a date without a record. */
   wasSavedEmpty: boolean;
-  /** Closes the sheet on success. Null stands for an empty form, which deletes `record`. */
+  /** Closes the sheet on success. Null represents an empty form, which deletes `record`. */
   saveFields(fields: RecordFields<C> | null): Promise<boolean>;
 }
 

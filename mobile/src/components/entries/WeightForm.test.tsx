@@ -54,7 +54,7 @@ test('a full device keeps the form open with its input', async () => {
 test.each([
   ['Basic', {}, '2026-12-11T12:00Z', /Your plan goes back to .*Dec 12/],
   ['Pro Max', { entitlement: PRO_MAX_ENTITLEMENT }, '1999-06-01T12:00Z', /in 2000 or later/],
-])('on %s, a date that is too early is refused', async (_, account, instant, expected) => {
+])('on %s, a date that is too early is rejected', async (_, account, instant, expected) => {
   const { services } = await openWeightForm(new InMemoryApi(buildAccount(account)));
   await fillField('Weight', '65');
 

@@ -13,7 +13,7 @@ import { useFastFormat } from '../fasting/useFastFormat';
 export interface EntrySummary {
   title: string;
   details: string[];
-  /** Empty, as is `unit`, if the user hides the entry's figure. */
+  /** Empty, as is `unit`, if the user hides the entry's metric. */
   value: string;
   unit: string;
 }

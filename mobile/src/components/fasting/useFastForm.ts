@@ -73,14 +73,14 @@ export function useFastForm(props: FastFormProps) {
 
   function hasOverlap(values: FastFormValues): boolean {
     const fields = toFields(values);
-    // Two active fasts exist only until sync settles them, and must not block ending the earlier.
+    // Two active fasts exist only until the next sync, and must not block ending the earlier one.
     const otherFasts = fasts.filter(
       (fast) => fast.id !== id && (props.action !== 'end' || fast.endAt !== null),
     );
     return otherFasts.some((fast) => doFastsOverlap(fast, fields));
   }
 
-  /** After a downgrade, the server refuses a start that moves past the subscription's end. */
+  /** After a downgrade, the server rejects a start that moves past the subscription's end. */
   function isStartAllowed({ startAt }: FastFormValues): boolean {
     return hasFasting || !('fast' in props) || startAt <= new Date(props.fast.startAt);
   }

@@ -22,7 +22,7 @@ export function useSampleStatuses(): SampleStatuses {
   return useStore(useAccountSession().healthConnection.sampleImport.store);
 }
 
-/** Returns the name of the health app that `source` stands for, which may be another phone's. */
+/** Returns the name of the health app that `source` identifies, which may be another phone's. */
 export function useHealthSourceName(source: Schemas['EntrySource']): string | undefined {
   const { t } = useTranslation();
   if (source === ENTRY_SOURCES.appleHealth) return t('health.providers.appleHealth');

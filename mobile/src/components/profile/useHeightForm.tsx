@@ -78,7 +78,7 @@ function useFeetAndInchesForm(
       </Row>
     ),
     isDirty,
-    // An untouched form gives back `heightCm` itself, so that saving never rounds it.
+    // An untouched form returns `heightCm` itself, so that saving never rounds it.
     submit: () => submitForm(handleSubmit, (cm) => onSubmit(heightCm && !isDirty ? heightCm : cm)),
   };
 }

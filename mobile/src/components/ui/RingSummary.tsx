@@ -23,7 +23,7 @@ interface RingSummaryProps {
   message: string;
 }
 
-/** The head of a card: a day counter in a ring, beside a headline. */
+/** The header of a card: a day counter in a ring, beside a headline. */
 export function RingSummary({ area, overline, segments, ...props }: RingSummaryProps) {
   const isSmallWindow = useIsSmallWindow();
   const ringLabel = (

@@ -9,7 +9,7 @@ test('an alert is announced to the screen reader', () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a weight.');
 });
 
-test('a Japanese figure is joined to its unit', () => {
+test('a Japanese number is joined to its unit', () => {
   render(<Text>あと9日</Text>);
 
   expect(screen.getByText('あと9\u2060日')).toBeOnTheScreen();

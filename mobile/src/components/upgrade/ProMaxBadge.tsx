@@ -13,7 +13,7 @@ export function ProMaxBadge() {
   return <Badge icon="lock" area="profile" label={t('paywall.tiers.promax')} />;
 }
 
-/** The badge at the end of a row. Where it would squeeze the row's title, only its lock shows. */
+/** The badge at the end of a row. Where it would truncate the row's title, only its lock shows. */
 export function ProMaxAccessory() {
   const { t } = useTranslation();
   const hasRoomForBadge = useTextRelativeWidth() >= MIN_BADGE_WINDOW_WIDTH;

@@ -4,7 +4,7 @@ import type { Meal } from '@/api/types';
 import { buildMeal } from '@test/builders';
 
 import { buildManualItem, scaleItem, type MealItem } from './mealItems';
-import { applyStatedTotals, listMealItems } from './mealTotals';
+import { applyStatedTotals, listFittedItems } from './mealTotals';
 import { sumNutrients } from './nutrients';
 import totalCases from '../../../../contract/meal-totals.json';
 
@@ -25,13 +25,13 @@ test.each(totalCases)('$name', ({ items, totals, entrySource, expected }) => {
 test('a meal without items is one item with its totals', () => {
   const meal = buildMeal({ description: "Mum's stew", kcal: 600, items: [] });
 
-  expect(listMealItems(meal)).toMatchObject([{ name: "Mum's stew", kcal: 600 }]);
+  expect(listFittedItems(meal)).toMatchObject([{ name: "Mum's stew", kcal: 600 }]);
 });
 
 test("a released meal's items scale to its stored totals", () => {
   const items = [buildItem({ kcal: 350, proteinG: 10 }), buildItem({ kcal: 190 })];
 
-  const totals = sumNutrients(listMealItems(buildMeal({ kcal: 700, proteinG: 10, items })));
+  const totals = sumNutrients(listFittedItems(buildMeal({ kcal: 700, proteinG: 10, items })));
 
   expect(totals).toMatchObject({ kcal: expect.closeTo(700), proteinG: 10 });
 });

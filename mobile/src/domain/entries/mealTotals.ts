@@ -46,7 +46,7 @@ export function applyStatedTotals(
 }
 
 /** Returns items that add up to the totals of `meal`. A meal without items is one item. */
-export function listMealItems(meal: Meal): MealItem[] {
+export function listFittedItems(meal: Meal): MealItem[] {
   if (meal.items.length > 0) return applyStatedTotals(meal.items, meal, meal.source);
   const nutritionSource = chooseFittedSource(1, meal.source);
   return [{ ...buildManualItem(meal.description, meal), nutritionSource }];

@@ -23,7 +23,7 @@ export const DEFAULT_TRACKING_SETTINGS = Object.fromEntries(
 /** Whether each topic is shown. A hidden topic keeps its records. */
 export interface Tracking {
   meals: boolean;
-  /** Every kcal and macronutrient figure, a workout's too. It is false while `meals` is. */
+  /** Every kcal and macronutrient value, a workout's too. It is false while `meals` is. */
   calories: boolean;
   /** Includes body measurements and the goal weight. */
   weight: boolean;

@@ -68,7 +68,7 @@ test("a queued weekly target does not read today's streak of days as weeks", () 
 test.each([
   ['the rest of its week', TODAY, true],
   ['the next week', '2027-01-11', false],
-])('whether a reached weekly target settles %s', (_name, date, expected) => {
+])('whether a reached weekly target applies to %s', (_name, date, expected) => {
   const promise = buildPromise({ timesPerWeek: 1 });
   const checks = [buildPromiseCheck(promise, { date: '2027-01-05' })];
 

@@ -15,7 +15,7 @@ export function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', NO_BREAK_SPACE);
 }
 
-/** Keeps each figure in a Japanese or Korean `text` on one line with its unit. */
+/** Keeps each number in a Japanese or Korean `text` on one line with its unit. */
 export function joinQuantities(text: string): string {
   if (!KOREAN_OR_JAPANESE.test(text)) return text;
   return text

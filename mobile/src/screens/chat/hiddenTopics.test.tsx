@@ -60,7 +60,7 @@ test('a new card of a hidden type says that it is hidden elsewhere', async () =>
   expect(screen.getByText(/Hidden elsewhere/)).toBeOnTheScreen();
 });
 
-test('an older card of a hidden type has no figure', async () => {
+test('an older card of a hidden type shows no value', async () => {
   const createdAt = '2027-01-09T12:00:00.000Z';
 
   await renderChat({ weightTracking: false }, { cards: [weightCard], createdAt });

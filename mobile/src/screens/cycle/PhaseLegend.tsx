@@ -12,7 +12,7 @@ export const PHASE_AREAS: Record<Phase, Area> = {
   between: 'profile',
 };
 
-/** Names the ring's colours. Hidden from a screen reader, which hears the current phase. */
+/** Names the ring's colours. Hidden from a screen reader, which announces the current phase. */
 export function PhaseLegend({ phases }: { phases: readonly Phase[] }) {
   const { t } = useTranslation();
   const items = phases.map((phase) => ({

@@ -18,7 +18,7 @@ interface PageSceneProps {
   area: Area;
 }
 
-/** A person before a sunrise. It takes only the page's free height, and yields to the keyboard. */
+/** A person before a sunrise. It uses only the free height, and is hidden below `MIN_HEIGHT`. */
 export function PageScene({ icon, area }: PageSceneProps) {
   const { colors } = useTheme();
   const [freeHeight, setFreeHeight] = useState(0);

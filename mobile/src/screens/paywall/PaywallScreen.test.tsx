@@ -118,7 +118,7 @@ test('does not offer a second purchase while the first awaits delivery', async (
 test.each([
   ['purchase_invalid', "The purchase wasn't confirmed"],
   ['purchase_owned_by_other_account', 'Bought for another account'],
-] as const)("explains the server's refusal %s", async (code, expectedText) => {
+] as const)("explains the server's rejection %s", async (code, expectedText) => {
   const { api } = await openPaywall();
   api.setRoute('POST /billing/purchases', () => buildErrorResponse(400, code));
 

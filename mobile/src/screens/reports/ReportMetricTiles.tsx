@@ -7,13 +7,13 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/tokens';
 
-import { useReportFigures } from './useReportFigures';
+import { useReportMetrics } from './useReportMetrics';
 
 /** Tiles wrap when their text does not fit in one row. */
 export function ReportMetricTiles({ figures }: { figures: Report['figures'] }) {
   return (
     <Row gap="sm" align="stretch" wrap>
-      {useReportFigures(figures).map(({ area, icon, label, value, caption }) => (
+      {useReportMetrics(figures).map(({ area, icon, label, value, caption }) => (
         <Card key={label} area={area} accessible style={styles.tile}>
           <Row gap="xs">
             <Icon name={icon} size="sm" tone={area} />

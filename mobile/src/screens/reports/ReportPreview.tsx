@@ -15,7 +15,7 @@ import { capitalizeText } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import { radius, sizes, spacing } from '@/theme/tokens';
 
-import { useReportFigures } from './useReportFigures';
+import { useReportMetrics } from './useReportMetrics';
 
 const SHORT_WEEKDAY = { weekday: 'short' } as const;
 
@@ -25,7 +25,7 @@ export function ReportPreview({ report }: { report: Report }) {
   const getExcerpt = useReportExcerpt();
   const { formatDate } = useFormat();
   const navigation = useNavigation();
-  const figures = useReportFigures(report.figures);
+  const metrics = useReportMetrics(report.figures);
   const isUnread = report.readAt === null;
   return (
     <Touchable onPress={() => navigation.navigate('Report', { reportId: report.id })}>
@@ -39,9 +39,9 @@ export function ReportPreview({ report }: { report: Report }) {
           </Column>
           <Column grow gap="sm">
             <Text numberOfLines={2}>{getExcerpt(report)}</Text>
-            <Row wrap style={styles.figures}>
+            <Row wrap style={styles.metrics}>
               {isUnread && <Badge area="profile" label={t('reports.unread')} />}
-              {figures.map(({ area, icon, label, value, unit }) => (
+              {metrics.map(({ area, icon, label, value, unit }) => (
                 <Row key={label} gap="xxs">
                   <Icon name={icon} size="xs" tone={area} />
                   <Text variant="caption" tone="textMuted">
@@ -60,5 +60,5 @@ export function ReportPreview({ report }: { report: Report }) {
 const styles = StyleSheet.create({
   card: { padding: spacing.md, borderRadius: radius.bubble },
   date: { minWidth: sizes.badge.sm },
-  figures: { columnGap: spacing.sm, rowGap: spacing.xs },
+  metrics: { columnGap: spacing.sm, rowGap: spacing.xs },
 });

@@ -21,7 +21,7 @@ interface TrendCardProps extends TrendChartProps {
   footer: ReactNode;
 }
 
-/** A range's headline, its chart and the figures below it. */
+/** A range's headline, its chart and the metrics below it. */
 export function TrendCard({ badge, footer, ...chartProps }: TrendCardProps) {
   const { metric, trend } = chartProps;
   const { t } = useTranslation();

@@ -30,7 +30,7 @@ export type HealthKitModule = Pick<
   | 'getAnchoredWorkouts'
 >;
 
-/** What `getSamples` returns for a workout. `distance` is in miles, and 0 stands for no value. */
+/** What `getSamples` returns for a workout. `distance` is in miles, and 0 means no value. */
 type NativeWorkout = Omit<HKWorkoutQueriedSampleType, 'duration' | 'workoutEvents'>;
 
 const SAMPLE_PERMISSIONS = { weights: 'Weight', workouts: 'Workout' };

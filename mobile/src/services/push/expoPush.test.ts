@@ -117,7 +117,7 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
   });
 
   test('both alarm actions open the app', async () => {
-    await createExpoPush().configure(LABELS);
+    await createExpoPush().registerChannelsAndActions(LABELS);
 
     expect(library.setNotificationCategoryAsync).toHaveBeenCalledWith('alarm', [
       { identifier: 'done', buttonTitle: 'Done', options: { opensAppToForeground: true } },
@@ -199,7 +199,7 @@ describe('only on android', () => {
   test('the alarm channel has the highest importance, the alarm sound and the alarm volume', async () => {
     const { AndroidAudioUsage, AndroidImportance } = Notifications;
 
-    await createExpoPush().configure(LABELS);
+    await createExpoPush().registerChannelsAndActions(LABELS);
 
     expect(library.setNotificationChannelAsync.mock.calls).toEqual([
       [
@@ -218,7 +218,7 @@ describe('only on android', () => {
   });
 
   test('the alarm channel with the default sound is deleted', async () => {
-    await createExpoPush().configure(LABELS);
+    await createExpoPush().registerChannelsAndActions(LABELS);
 
     expect(library.deleteNotificationChannelAsync).toHaveBeenCalledWith('alarms');
   });
@@ -253,7 +253,7 @@ describe('only on ios', () => {
   beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'ios'));
 
   test('no channel is created', async () => {
-    await createExpoPush().configure(LABELS);
+    await createExpoPush().registerChannelsAndActions(LABELS);
 
     expect(library.setNotificationChannelAsync).not.toHaveBeenCalled();
   });

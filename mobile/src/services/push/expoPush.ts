@@ -45,7 +45,7 @@ export function createExpoPush(): Push {
   });
 
   return {
-    configure,
+    registerChannelsAndActions,
     onReceive,
     openExactAlarmSettings,
     cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
@@ -87,7 +87,7 @@ export function createExpoPush(): Push {
   };
 }
 
-async function configure({ channels, actions }: PushLabels): Promise<void> {
+async function registerChannelsAndActions({ channels, actions }: PushLabels): Promise<void> {
   if (Platform.OS === 'android') await createChannels(channels);
   await Notifications.setNotificationCategoryAsync(
     ALARM_CATEGORY,

@@ -50,7 +50,7 @@ export interface PushEvent {
 /** Local and remote notifications. */
 export interface Push {
   /** Creates or renames the channels and actions. Call it before requesting permission or scheduling. */
-  configure(labels: PushLabels): Promise<void>;
+  registerChannelsAndActions(labels: PushLabels): Promise<void>;
   getPermissions(): Promise<PushPermissions>;
   /** Shows the system's prompt, if it still allows one. */
   requestPermission(): Promise<PermissionStatus>;

@@ -67,7 +67,7 @@ describe('a message that keeps failing', () => {
   });
 });
 
-test('a refusal by the model server is not retried', async () => {
+test('a rejection by the model server is not retried', async () => {
   const { attempts, sendMessage } = await openOutbox(() =>
     buildErrorResponse(502, 'model_request_rejected'),
   );

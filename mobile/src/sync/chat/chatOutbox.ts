@@ -9,7 +9,7 @@ import type { Photos } from '@/services/media/photos';
 
 import { applyProgressEvent, EMPTY_PREVIEW, type AnswerPreview } from './answerPreview';
 import { postMessage, type OutgoingMessage } from './chatRequest';
-import { getRetryAfterMs, holdsQueue, planRetry, type PendingRetry } from './chatRetries';
+import { getRetryAfterMs, isBlockingQueue, planRetry, type PendingRetry } from './chatRetries';
 import { reportUnexpectedError } from '../errorReporting';
 import { openPersistedQueue, type PersistedQueue, type QueueItem } from '../persistedQueue';
 import type { Replica } from '../replica/replica';
@@ -35,7 +35,7 @@ export interface ChatOutbox {
   activity: StoreApi<OutboxActivity>;
   enqueueMessage(message: OutgoingMessage): Promise<void>;
   retryMessage(item: OutboxItem): Promise<void>;
-  /** Sends, in their order, the messages that the server refused for lack of consent. */
+  /** Sends, in their order, the messages that the server rejected for lack of consent. */
   retryMessagesAwaitingConsent(): Promise<void>;
   /** Removes `item` but not its photo. If its content is enqueued next, it keeps its `clientId`. */
   withdrawMessage(item: OutboxItem): Promise<void>;
@@ -67,7 +67,9 @@ export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOu
 
   const sendLoop = createRetryLoop(crashReporter, async () => {
     const errorsBySkippedItem = new Map<OutboxItem, unknown>();
-    for (let item; (item = queue.findNextPendingItem([...errorsBySkippedItem.keys()]));) {
+    while (true) {
+      const item = queue.findNextPendingItem([...errorsBySkippedItem.keys()]);
+      if (!item) break;
       try {
         await sendItem(item);
       } catch (error) {
@@ -76,7 +78,7 @@ export async function openChatOutbox(options: ChatOutboxOptions): Promise<ChatOu
         const retryAfterMs = getRetryAfterMs(retry);
         // Waiting inside the run keeps a trigger from sending before the time that the server named.
         if (retryAfterMs) await new Promise((resolve) => setTimeout(resolve, retryAfterMs));
-        else if (holdsQueue(retry)) throw error;
+        else if (isBlockingQueue(retry)) throw error;
         else errorsBySkippedItem.set(item, error);
       }
     }

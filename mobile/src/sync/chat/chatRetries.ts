@@ -29,7 +29,7 @@ export function planRetry(
   return mayRetry ? { failure, failedAttemptCount } : undefined;
 }
 
-export function holdsQueue(retry: PendingRetry): boolean {
+export function isBlockingQueue(retry: PendingRetry): boolean {
   return retry.failedAttemptCount < ORDERED_ATTEMPT_COUNT;
 }
 

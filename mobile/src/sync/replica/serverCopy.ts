@@ -41,7 +41,7 @@ function mergeTable<C extends Collection>(
 }
 
 export function applySyncPage(copy: ServerCopy, page: Schemas['SyncPage']): ServerCopy {
-  // Before the first pull, the copy holds only fresh responses, which may be newer than the page.
+  // Before the first pull, the copy holds only other requests' results, which may be newer.
   const isCopyObsolete = page.isSnapshot && copy.cursor !== null;
   return {
     account: isCopyObsolete ? page.account : mergeAccount(copy.account, page.account),

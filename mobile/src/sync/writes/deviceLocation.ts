@@ -35,8 +35,9 @@ export async function syncDeviceLocation(
   };
   const hasChanged = Object.keys(changes).length > 0;
   if (hasChanged) await replica.enqueueWrite({ kind: 'account', changes });
-  if (hasChanged || stored?.firstWeekday !== firstWeekday)
+  if (hasChanged || stored?.firstWeekday !== firstWeekday) {
     await storage.setItem(LOCATION_KEY, JSON.stringify({ timezone, region, firstWeekday }));
+  }
 }
 
 /** Makes the next `syncDeviceLocation` compare with the account, as a sign-in requires. */

@@ -36,7 +36,9 @@ export function createWriteSender(options: WriteSenderOptions): WriteSender {
   async function sendQueuedWrites(): Promise<void> {
     const skippedItems: QueueItem<Write>[] = [];
     let lastFault: unknown;
-    for (let item; (item = queue.findNextPendingItem(skippedItems));) {
+    while (true) {
+      const item = queue.findNextPendingItem(skippedItems);
+      if (!item) break;
       const { payload } = item;
       if (skippedItems.some((skipped) => isOrderSignificant(skipped.payload, payload))) {
         skippedItems.push(item);

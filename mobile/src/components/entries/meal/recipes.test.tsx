@@ -77,7 +77,7 @@ test('a yield of 0 names its range', async () => {
   expect(screen.getByText('Amount must be a number from 1 to 100.')).toBeOnTheScreen();
 });
 
-test('a name that another saved food has is refused', async () => {
+test('a name that another saved food has is rejected', async () => {
   await openNewMeal([], [CHILI]);
   await act(async () => openMealForm({ items: CHILI.items }));
   await fillField('Makes', '4');

@@ -125,7 +125,7 @@ export function useLabelForm({ food, initialValues, onSaved }: LabelFormProps) {
     defaultValues: { name: name ?? '', brand: brand ?? '', label: formatLabel(label) },
   });
 
-  /** The photo's figures replace the typed ones. A typed name or brand stays. */
+  /** The photo's values replace the typed ones. A typed name or brand stays. */
   function fillFromPhoto(reading: LabelValues): void {
     const typed = form.getValues();
     const values = {

@@ -14,7 +14,7 @@ import {
   scaleItem,
   type MealItem,
 } from '@/domain/entries/mealItems';
-import { listMealItems } from '@/domain/entries/mealTotals';
+import { listFittedItems } from '@/domain/entries/mealTotals';
 import { buildNutrients, roundNutrients, sumNutrients } from '@/domain/entries/nutrients';
 import { listSavedFoodItems } from '@/domain/entries/savedFoods';
 import { useRecord } from '@/hooks/useRecords';
@@ -40,7 +40,7 @@ export function useMealForm(props: MealFormProps) {
   const { t } = useTranslation();
   const { saveRecord } = useWrites();
   const editor = useEntryEditor('meals', { ...props, record });
-  const [storedItems] = useState(() => (record ? listMealItems(record) : []));
+  const [storedItems] = useState(() => (record ? listFittedItems(record) : []));
   const { form, buildSavedFood } = useMealFields({
     items: props.items ?? storedItems,
     totals: record,

@@ -11,7 +11,7 @@ import { spacing } from '@/theme/tokens';
 
 import { useInputGroup } from './InputGroup';
 
-/** Room for a field's label above its input, and for its error below. */
+/** The height of a field's label above its input, and for its error below. */
 const INPUT_MARGIN = spacing.xxxl;
 
 interface FocusedInputScrollOptions {
@@ -41,7 +41,7 @@ export function useFocusedInputScroll(
     group.getState().focusedInput?.measureLayout(contentRef.current, (_x, y, _width, height) => {
       const maxOffset = y - INPUT_MARGIN;
       const minOffset = y + height + INPUT_MARGIN + bottomOffset - viewportHeight;
-      // `minOffset` wins for an input that is taller than the viewport, as the caret is at its end.
+      // `minOffset` has priority for an input taller than the viewport, whose caret is at its end.
       const nextOffset = Math.max(Math.min(offset, maxOffset), minOffset, 0);
       if (nextOffset !== offset) scrollRef.current?.scrollTo({ y: nextOffset });
     });

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 
 import { ActionCard } from './actions/ActionCard';
 
-/** Stands for a card whose figures the user hides. */
+/** Replaces a card whose metrics the user hides. */
 export function HiddenCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();

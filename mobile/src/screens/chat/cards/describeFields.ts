@@ -25,7 +25,7 @@ function describeTime(
 }
 
 /**
- * The fields whose change a card lists, in a fixed order. An entry's main figure is not among
+ * The fields whose change a card lists, in a fixed order. An entry's main value is not among
  * them, because the footer shows its previous value.
  */
 export const FIELD_DESCRIBERS: {

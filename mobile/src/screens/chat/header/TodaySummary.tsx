@@ -36,7 +36,7 @@ const METRICS: { topic: Topic; Metric: ComponentType }[] = [
   { topic: 'steps', Metric: StepMetric },
 ];
 
-/** Today's figures of the first tracked topics. A press opens Stats. */
+/** Today's metrics of the first tracked topics. A press opens Stats. */
 export function TodaySummary() {
   const navigation = useNavigation();
   const isSmallWindow = useIsSmallWindow();

@@ -107,7 +107,7 @@ test('Cancel after an attempt says that the message may have arrived', async () 
   expect(screen.getByText(/already reached Haru/)).toBeOnTheScreen();
 });
 
-describe('a message that was refused at the limit', () => {
+describe('a message that was rejected at the limit', () => {
   async function sendAtLimit() {
     const aiUsage = { ...buildAccount().aiUsage, remaining: 0 };
     const api = new InMemoryApi(buildAccount({ aiUsage }));

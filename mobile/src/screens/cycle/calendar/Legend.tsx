@@ -10,7 +10,7 @@ import { useMarkAppearances } from './useMarkAppearances';
 const PERIOD_MARKS = ['period', 'predicted'] as const;
 const ALL_MARKS = [...PERIOD_MARKS, 'fertile', 'ovulation'] as const;
 
-/** Hidden from a screen reader, which hears the mark in each day's label. */
+/** Hidden from a screen reader, which announces the mark in each day's label. */
 export function Legend({ hasFertileWindow }: { hasFertileWindow: boolean }) {
   const { t } = useTranslation();
   const appearances = useMarkAppearances();

@@ -17,7 +17,7 @@ import { useTracking } from '@/hooks/useTracking';
 import type { StrengthForm } from './useStrengthForm';
 import { EnergyValues } from '../EnergyValues';
 
-/** The workout's figures, and the optional fields that name it or override them. */
+/** The workout's totals, and the optional fields that name it or override them. */
 export function StrengthTotals({ form, onDiscard }: { form: StrengthForm; onDiscard?(): void }) {
   const { t } = useTranslation();
   const { calories: showsCalories } = useTracking();

@@ -13,7 +13,7 @@ interface CardCaptionProps {
   detail?: string;
 }
 
-/** The small heading of a card whose main content is a figure, a list or a text. */
+/** The small heading of a card whose main content is a number, a list or a text. */
 export function CardCaption({ icon, area, title, detail }: CardCaptionProps) {
   return (
     <Row gap="sm" style={styles.row}>

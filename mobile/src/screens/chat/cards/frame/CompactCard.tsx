@@ -11,7 +11,7 @@ import { radius, spacing } from '@/theme/tokens';
 
 export interface CardSummary {
   icon: IconName;
-  /** The card's main figure or state, such as "372 kcal". */
+  /** The card's main value or state, such as "372 kcal". */
   value?: string;
   valueIcon?: IconName;
 }

@@ -14,7 +14,7 @@ function hasAppearance(collection: Collection): collection is FormCollection {
   return collection in RECORD_APPEARANCES;
 }
 
-/** A record that the model has named. Its figures appear once the server has computed them. */
+/** A record that the model has named. Its values appear once the server has computed them. */
 export const ProvisionalCard = memo(function ProvisionalCard({
   card: { collection, title },
 }: {

@@ -7,10 +7,10 @@ import { useFormat } from '@/hooks/useFormat';
 import { useTracking } from '@/hooks/useTracking';
 
 const APPEARANCES = { ...RECORD_APPEARANCES, ...HEALTH_APPEARANCES };
-const MAX_FIGURE_COUNT = 3;
+const MAX_METRIC_COUNT = 3;
 
 /** Returns the first metrics that the report has and the user tracks, formatted for display. */
-export function useReportFigures(figures: Report['figures']) {
+export function useReportMetrics(figures: Report['figures']) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const tracking = useTracking();
@@ -34,5 +34,5 @@ export function useReportFigures(figures: Report['figures']) {
           name === 'water' ? t('reports.figures.glassesUnit', { target, count: target }) : unit,
       };
     })
-    .slice(0, MAX_FIGURE_COUNT);
+    .slice(0, MAX_METRIC_COUNT);
 }
