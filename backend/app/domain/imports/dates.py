@@ -8,6 +8,7 @@ from babel.dates import get_month_names
 
 from app.domain.imports.errors import RowError, SkipReason
 from app.domain.imports.options import DateOrder
+from app.domain.imports.units import SECONDS_BY_UNIT
 from app.domain.text import normalize_text, remove_accents
 
 MONTH_LANGUAGES = (
@@ -28,11 +29,6 @@ AFTERNOON = re.compile(r"(?<![a-z])p\.? ?m\b|오후|午後")
 NUMBER = re.compile(r"\d+")
 WORD = re.compile(r"[^\W\d_]+")
 DURATION_PART = re.compile(r"(\d{1,6}) ?(h|std|시간|時間|m|분|分|s|초|秒)")
-SECONDS_BY_UNIT = {
-    **dict.fromkeys(("h", "std", "시간", "時間"), 3600),
-    **dict.fromkeys(("m", "분", "分"), 60),
-    **dict.fromkeys(("s", "초", "秒"), 1),
-}
 
 
 # Consecutive rows usually have the same date and time.

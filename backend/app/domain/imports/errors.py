@@ -31,6 +31,8 @@ class ImportFileError(Exception):
 class SkipReason(StrEnum):
     INVALID_DATE = auto()
     INVALID_NUMBER = auto()
+    UNIT_MISMATCH = auto()
+    """A cell states a unit that its column cannot have."""
     MISSING_VALUE = auto()
     OUT_OF_RANGE = auto()
     MALFORMED_ROW = auto()
@@ -47,7 +49,7 @@ class SkipReason(StrEnum):
 
 
 class RowError(Exception):
-    """Skips one row. It never leaves this package."""
+    """Skips one row."""
 
     def __init__(self, reason: SkipReason) -> None:
         super().__init__(reason)

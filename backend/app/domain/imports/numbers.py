@@ -65,4 +65,4 @@ def detect_number_format(cells: Iterable[str]) -> NumberFormat:
 
 
 def _normalize_number(text: str) -> str:
-    return unicodedata.normalize("NFKC", text).lower().replace("−", "-").removesuffix("%").strip()
+    return unicodedata.normalize("NFKC", text).lower().replace("−", "-").strip()

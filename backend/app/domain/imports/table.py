@@ -4,11 +4,12 @@ import csv
 import datetime as dt
 import io
 import re
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping
 from contextlib import suppress
 from dataclasses import dataclass
 from functools import cached_property
 from itertools import islice, pairwise
+from typing import TypeVar
 
 from app.domain import limits
 from app.domain.imports.archive import UploadedFile
@@ -17,7 +18,10 @@ from app.domain.imports.errors import FileErrorReason, ImportFileError, RowError
 from app.domain.imports.headers import Header, build_label_key
 from app.domain.imports.numbers import NumberFormat, detect_number_format, parse_number
 from app.domain.imports.options import DateOrder
+from app.domain.imports.units import split_unit
 from app.domain.text import normalize_text
+
+ValueT = TypeVar("ValueT")
 
 DELIMITERS = ",;\t|"
 MAX_ROWS_ABOVE_HEADER = 20
@@ -45,7 +49,7 @@ class Table:
                 yield Row(self, line, cells)
 
     def read_numbers(self, column: str, max_grouped: float = 0) -> Iterator[float]:
-        """Yield the valid non-zero values of `column`."""
+        """Yield the valid non-zero values of `column` that state no unit."""
         for row in self.read_rows():
             with suppress(RowError):
                 if number := row.read_number(column, max_grouped):
@@ -59,7 +63,7 @@ class Table:
 
 @dataclass(slots=True)
 class Row:
-    """A `column` that is None or absent reads as an empty cell."""
+    """A `column` that the header lacks reads as an empty cell."""
 
     table: Table
     line: int
@@ -70,8 +74,8 @@ class Row:
         if "".join(self.cells[len(self.table.header.names) :]).strip():
             raise RowError(SkipReason.MALFORMED_ROW)
 
-    def read_text(self, column: str | None) -> str:
-        index = self.table.header.get_index(column) if column else None
+    def read_text(self, column: str) -> str:
+        index = self.table.header.get_index(column)
         return self.cells[index].strip() if index is not None and index < len(self.cells) else ""
 
     def read_name(self, column: str) -> str:
@@ -87,22 +91,39 @@ class Row:
         text = normalize_text(self.read_text(column))
         return text in TRUE_WORDS or TRUE_NUMBER.fullmatch(text) is not None
 
-    def read_number(self, column: str | None, max_grouped: float = 0) -> float | None:
+    def read_number(self, column: str, max_grouped: float = 0) -> float | None:
         """`max_grouped` is the largest plausible value of a column that reaches the thousands."""
         text = self.read_text(column)
         return parse_number(text, self.table.number_format, max_grouped) if text else None
 
-    def require_number(self, column: str | None, max_grouped: float = 0) -> float:
-        number = self.read_number(column, max_grouped)
-        if number is None:
-            raise RowError(SkipReason.MISSING_VALUE)
-        return number
+    def read_quantity(
+        self,
+        column: str,
+        factors_by_unit: Mapping[str, float],
+        column_unit: str | None,
+        max_grouped: float = 0,
+    ) -> float | None:
+        """Convert the cell by the factor of its own unit, as in "70 kg", or of `column_unit`."""
+        text, cell_unit = split_unit(self.read_text(column))
+        amount = parse_number(text, self.table.number_format, max_grouped) if text else None
+        if not amount:
+            return amount
+        unit = require_value(cell_unit or column_unit)
+        if unit not in factors_by_unit:
+            raise RowError(SkipReason.UNIT_MISMATCH)
+        return amount * factors_by_unit[unit]
 
     def read_date_time(self, column: str) -> tuple[dt.date, dt.time | None]:
         """A `Time` column takes precedence over a time in `column`."""
         date, time = parse_date_time(self.read_text(column), self.table.date_order)
         time_text = self.read_text("Time")
         return date, parse_time(time_text) if time_text else time
+
+
+def require_value(value: ValueT | None) -> ValueT:
+    if value is None:
+        raise RowError(SkipReason.MISSING_VALUE)
+    return value
 
 
 def check_total_size(tables: list[Table]) -> None:

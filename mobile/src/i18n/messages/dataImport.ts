@@ -81,6 +81,7 @@ export const dataImport = defineMessages({
       reasons: {
         invalid_date: "The date can't be read",
         invalid_number: "A number can't be read",
+        unit_mismatch: "A unit doesn't match its column",
         missing_value: 'A value is missing',
         out_of_range: 'A value is out of range',
         malformed_row: 'The row is broken',
@@ -197,6 +198,7 @@ export const dataImport = defineMessages({
       reasons: {
         invalid_date: 'No se puede leer la fecha',
         invalid_number: 'No se puede leer un número',
+        unit_mismatch: 'Una unidad no coincide con su columna',
         missing_value: 'Falta un valor',
         out_of_range: 'Un valor está fuera de rango',
         malformed_row: 'La fila está dañada',
@@ -310,6 +312,7 @@ export const dataImport = defineMessages({
       reasons: {
         invalid_date: '날짜를 읽을 수 없음',
         invalid_number: '숫자를 읽을 수 없음',
+        unit_mismatch: '단위가 열과 맞지 않음',
         missing_value: '값이 비어 있음',
         out_of_range: '값이 범위를 벗어남',
         malformed_row: '행이 손상됨',
@@ -419,6 +422,7 @@ export const dataImport = defineMessages({
       reasons: {
         invalid_date: '日付を読み取れません',
         invalid_number: '数値を読み取れません',
+        unit_mismatch: '単位が列と一致しません',
         missing_value: '値がありません',
         out_of_range: '値が範囲外です',
         malformed_row: '行が壊れています',

@@ -7,7 +7,6 @@ from app.domain import limits
 from app.domain.imports.errors import RowError, SkipReason
 from app.domain.imports.headers import build_label_key
 from app.domain.imports.layouts import Layout, build_row_reader
-from app.domain.imports.numbers import parse_number
 from app.domain.imports.records import (
     ImportedMeasurement,
     ImportedRecord,
@@ -15,18 +14,27 @@ from app.domain.imports.records import (
     ImportedWeight,
     ImportSource,
 )
-from app.domain.imports.sources.diaries import MealColumns, build_workout, parse_meal
-from app.domain.imports.sources.weights import KG_PER_UNIT, UNITS_BY_LABEL
-from app.domain.imports.table import Row
+from app.domain.imports.sources.diaries import (
+    MealColumns,
+    build_workout,
+    parse_meal,
+    read_workout_kcal,
+    read_workout_minutes,
+)
+from app.domain.imports.table import Row, require_value
+from app.domain.imports.units import (
+    CM_BY_UNIT,
+    GRAMS_BY_UNIT,
+    KG_BY_UNIT,
+    MINUTES_BY_UNIT,
+    PERCENT_BY_UNIT,
+)
 from app.domain.text import normalize_text
-from app.domain.units import CM_PER_INCH, round_half_up
+from app.domain.units import round_half_up
 
 MEAL_COLUMNS = MealColumns(
     date="Day", meal="Group", name="Food Name", kcal="Energy (kcal)", carbs="Carbs (g)"
 )
-KG_BY_UNIT = {label: KG_PER_UNIT[unit] for label, unit in UNITS_BY_LABEL.items()}
-CM_BY_UNIT = {"cm": 1, "in": CM_PER_INCH, "inches": CM_PER_INCH}
-MINUTES_BY_UNIT = {"hours": 60, "h": 60, "minutes": 1, "min": 1}
 
 
 def _parse_serving(row: Row) -> Iterator[ImportedRecord]:
@@ -34,10 +42,9 @@ def _parse_serving(row: Row) -> Iterator[ImportedRecord]:
 
 
 def _read_grams(row: Row) -> float | None:
-    amount, _, unit = normalize_text(row.read_text("Amount")).rpartition(" ")
-    if unit == "g":
-        with suppress(RowError):
-            return parse_number(amount, row.table.number_format, limits.MAX_ITEM_GRAMS)
+    """`Amount` can also be a serving, such as "1 medium", which is no reason to skip the row."""
+    with suppress(RowError):
+        return row.read_quantity("Amount", GRAMS_BY_UNIT, None, limits.MAX_ITEM_GRAMS)
     return None
 
 
@@ -52,16 +59,17 @@ def _parse_biometric(row: Row) -> Iterator[ImportedRecord]:
         case "hips" | "hipsize":
             yield ImportedMeasurement(date, hips_cm=_convert_amount(row, CM_BY_UNIT))
         case "bodyfat":
-            yield ImportedMeasurement(date, body_fat_percent=row.require_number("Amount"))
+            percent = require_value(row.read_quantity("Amount", PERCENT_BY_UNIT, "%"))
+            yield ImportedMeasurement(date, body_fat_percent=percent)
         case "sleep":
             yield ImportedSleep(date, round_half_up(_convert_amount(row, MINUTES_BY_UNIT)))
 
 
 def _convert_amount(row: Row, factors_by_unit: Mapping[str, float]) -> float:
-    factor = factors_by_unit.get(row.read_keyword("Unit"))
-    if factor is None:
+    unit = row.read_keyword("Unit")
+    if unit not in factors_by_unit:
         raise RowError(SkipReason.UNSUPPORTED)
-    return row.require_number("Amount") * factor
+    return require_value(row.read_quantity("Amount", factors_by_unit, unit))
 
 
 def _parse_exercise(row: Row) -> Iterator[ImportedRecord]:
@@ -69,8 +77,8 @@ def _parse_exercise(row: Row) -> Iterator[ImportedRecord]:
         yield build_workout(
             row.read_date_time("Day"),
             row.read_name("Exercise"),
-            row.read_number("Minutes", limits.MAX_WORKOUT_MINUTES),
-            row.read_number("Calories Burned", limits.MAX_WORKOUT_KCAL),
+            read_workout_minutes(row, "Minutes"),
+            read_workout_kcal(row, "Calories Burned"),
         )
 
 

@@ -8,7 +8,8 @@ from app.domain.entries.entries import MealType
 from app.domain.imports.errors import RowError, SkipReason
 from app.domain.imports.headers import build_label_key
 from app.domain.imports.records import ImportedMeal, ImportedWorkout
-from app.domain.imports.table import Row
+from app.domain.imports.table import Row, require_value
+from app.domain.imports.units import GRAMS_BY_UNIT, KCAL_BY_UNIT, MG_BY_UNIT, MINUTES_BY_UNIT
 from app.domain.units import round_half_up
 
 MEAL_LABELS = {
@@ -44,21 +45,30 @@ def find_meal_type_by_label(label: str) -> MealType | None:
 
 def parse_meal(row: Row, columns: MealColumns, grams: float | None = None) -> ImportedMeal:
     date, time = row.read_date_time(columns.date)
+    kcal = row.read_quantity(columns.kcal, KCAL_BY_UNIT, "kcal", limits.MAX_MEAL_KCAL)
     is_grams_valid = grams is not None and limits.MIN_ITEM_GRAMS <= grams <= limits.MAX_ITEM_GRAMS
     return ImportedMeal(
         date=date,
         time=time,
         meal_type=find_meal_type_by_label(row.read_text(columns.meal)),
         name=row.read_name(columns.name),
-        kcal=row.require_number(columns.kcal, limits.MAX_MEAL_KCAL),
-        protein_g=row.read_number("Protein (g)") or 0,
-        carbs_g=row.read_number(columns.carbs) or 0,
-        fat_g=row.read_number("Fat (g)") or 0,
-        sugar_g=row.read_number(columns.sugar),
-        fiber_g=row.read_number(columns.fiber),
-        sodium_mg=row.read_number("Sodium (mg)", limits.MAX_SODIUM_MG),
+        kcal=require_value(kcal),
+        protein_g=row.read_quantity("Protein (g)", GRAMS_BY_UNIT, "g") or 0,
+        carbs_g=row.read_quantity(columns.carbs, GRAMS_BY_UNIT, "g") or 0,
+        fat_g=row.read_quantity("Fat (g)", GRAMS_BY_UNIT, "g") or 0,
+        sugar_g=row.read_quantity(columns.sugar, GRAMS_BY_UNIT, "g"),
+        fiber_g=row.read_quantity(columns.fiber, GRAMS_BY_UNIT, "g"),
+        sodium_mg=row.read_quantity("Sodium (mg)", MG_BY_UNIT, "mg", limits.MAX_SODIUM_MG),
         grams=grams if is_grams_valid else None,
     )
+
+
+def read_workout_minutes(row: Row, column: str) -> float | None:
+    return row.read_quantity(column, MINUTES_BY_UNIT, "min", limits.MAX_WORKOUT_MINUTES)
+
+
+def read_workout_kcal(row: Row, column: str) -> float | None:
+    return row.read_quantity(column, KCAL_BY_UNIT, "kcal", limits.MAX_WORKOUT_KCAL)
 
 
 def build_workout(

@@ -1,7 +1,7 @@
 """Hevy: workout_data.csv and measurement_data.csv."""
 
 import datetime as dt
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping
 
 from app.domain.imports.layouts import Layout, LineResults, ReadContext, build_row_reader
 from app.domain.imports.records import (
@@ -17,12 +17,22 @@ from app.domain.imports.sources.strength import (
     read_workouts,
 )
 from app.domain.imports.table import Row, Table
-from app.domain.units import CM_PER_INCH, KG_PER_POUND, KM_PER_MILE
+from app.domain.imports.units import (
+    CM_BY_UNIT,
+    KG_BY_UNIT,
+    KM_BY_UNIT,
+    PERCENT_BY_UNIT,
+    REPS_BY_UNIT,
+    SECONDS_BY_UNIT,
+)
 
 
-def _read_metric(row: Row, metric_column: str, imperial_column: str, factor: float) -> float | None:
-    imperial_value = row.read_number(imperial_column)
-    return imperial_value * factor if imperial_value else row.read_number(metric_column) or None
+def _read_unit_column(
+    row: Row, prefix: str, factors_by_unit: Mapping[str, float], *units: str
+) -> float | None:
+    """Read the first non-zero column of those named `prefix` and a unit, such as `weight_kg`."""
+    values = (row.read_quantity(f"{prefix}_{unit}", factors_by_unit, unit) for unit in units)
+    return next(filter(None, values), None)
 
 
 def _read_workouts(table: Table, _: ReadContext) -> LineResults:
@@ -43,21 +53,21 @@ def _read_duration_seconds(row: Row) -> float | None:
 def _parse_set(row: Row) -> SetRow:
     return SetRow(
         exercise_name=row.read_name("exercise_title"),
-        reps=row.read_number("reps"),
-        seconds=row.read_number("duration_seconds", MAX_WORKOUT_SECONDS),
-        load_kg=_read_metric(row, "weight_kg", "weight_lbs", KG_PER_POUND),
-        distance_km=_read_metric(row, "distance_km", "distance_miles", KM_PER_MILE),
+        reps=row.read_quantity("reps", REPS_BY_UNIT, "reps"),
+        seconds=row.read_quantity("duration_seconds", SECONDS_BY_UNIT, "s", MAX_WORKOUT_SECONDS),
+        load_kg=_read_unit_column(row, "weight", KG_BY_UNIT, "lbs", "kg"),
+        distance_km=_read_unit_column(row, "distance", KM_BY_UNIT, "miles", "km"),
         is_warm_up=row.read_keyword("set_type") == "warmup",
     )
 
 
 def _parse_measurements(row: Row) -> Iterator[ImportedRecord]:
     date, time = row.read_date_time("date")
-    if kg := _read_metric(row, "weight_kg", "weight_lbs", KG_PER_POUND):
+    if kg := _read_unit_column(row, "weight", KG_BY_UNIT, "lbs", "kg"):
         yield ImportedWeight(date, time, kg)
-    waist = _read_metric(row, "waist_cm", "waist_in", CM_PER_INCH)
-    hips = _read_metric(row, "hips_cm", "hips_in", CM_PER_INCH)
-    body_fat = row.read_number("fat_percent") or None
+    waist = _read_unit_column(row, "waist", CM_BY_UNIT, "in", "cm")
+    hips = _read_unit_column(row, "hips", CM_BY_UNIT, "in", "cm")
+    body_fat = row.read_quantity("fat_percent", PERCENT_BY_UNIT, "%") or None
     if waist or hips or body_fat:
         yield ImportedMeasurement(date, waist, hips, body_fat)
 

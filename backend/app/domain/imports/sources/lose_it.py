@@ -1,6 +1,6 @@
 """Lose It: food and exercise logs, weights and daily totals."""
 
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterator, Mapping
 from functools import partial
 from statistics import median
 
@@ -23,15 +23,20 @@ from app.domain.imports.records import (
     ImportedWeight,
     ImportSource,
 )
-from app.domain.imports.sources.diaries import MealColumns, build_workout, parse_meal
-from app.domain.imports.sources.weights import require_weight_kg, resolve_body_weight_unit
-from app.domain.imports.table import Row, Table
+from app.domain.imports.sources.diaries import (
+    MealColumns,
+    build_workout,
+    parse_meal,
+    read_workout_kcal,
+)
+from app.domain.imports.sources.weights import read_weight_kg, resolve_body_weight_unit
+from app.domain.imports.table import Row, Table, require_value
+from app.domain.imports.units import GRAMS_BY_UNIT, MINUTES_BY_UNIT, ML_BY_UNIT, STEPS_BY_UNIT
 from app.domain.imports.validation import MAX_DAILY_WATER_ML
-from app.domain.units import ML_PER_FLUID_OUNCE, round_half_up
+from app.domain.units import round_half_up
 
 MEAL_COLUMNS = MealColumns(date="Date", meal="Meal", name="Name")
 TOTAL_COLUMNS = ("Date", "Value", "Last Updated")
-MINUTES_BY_UNIT = {"minute": 1, "minutes": 1, "hour": 60, "hours": 60}
 MAX_DAILY_FLUID_OUNCES = 240
 """About 7 litres. A file whose median is above it is in millilitres."""
 
@@ -43,19 +48,21 @@ def _check_not_deleted(row: Row) -> None:
 
 def _parse_food(row: Row) -> Iterator[ImportedRecord]:
     _check_not_deleted(row)
-    is_weighed = row.read_keyword("Units") in ("gram", "grams")
-    grams = row.read_number("Quantity", limits.MAX_ITEM_GRAMS) if is_weighed else None
+    unit = row.read_keyword("Units")
+    grams = None
+    if unit in GRAMS_BY_UNIT:
+        grams = row.read_quantity("Quantity", GRAMS_BY_UNIT, unit, limits.MAX_ITEM_GRAMS)
     yield parse_meal(row, MEAL_COLUMNS, grams)
 
 
 def _parse_exercise(row: Row) -> Iterator[ImportedRecord]:
     _check_not_deleted(row)
-    minutes_per_unit = MINUTES_BY_UNIT.get(row.read_keyword("Units"), 0)
+    unit = row.read_keyword("Units")
     yield build_workout(
         row.read_date_time("Date"),
         row.read_name("Name"),
-        (row.read_number("Quantity") or 0) * minutes_per_unit,
-        row.read_number("Calories", limits.MAX_WORKOUT_KCAL),
+        row.read_quantity("Quantity", MINUTES_BY_UNIT, unit) if unit in MINUTES_BY_UNIT else None,
+        read_workout_kcal(row, "Calories"),
     )
 
 
@@ -67,37 +74,36 @@ def _read_weights(table: Table, context: ReadContext) -> LineResults:
 def _parse_weight(row: Row, unit: ImportWeightUnit) -> Iterator[ImportedRecord]:
     _check_not_deleted(row)
     date, time = row.read_date_time("Date")
-    yield ImportedWeight(date, time, require_weight_kg(row, "Weight", unit))
+    yield ImportedWeight(date, time, require_value(read_weight_kg(row, "Weight", unit)))
 
 
 def _read_water(table: Table, _: ReadContext) -> LineResults:
     totals = list(table.read_numbers("Value", MAX_DAILY_WATER_ML))
     is_metric = bool(totals) and median(totals) > MAX_DAILY_FLUID_OUNCES
-    return parse_rows(
-        table, partial(_parse_water, ml_per_unit=1 if is_metric else ML_PER_FLUID_OUNCE)
-    )
+    return parse_rows(table, partial(_parse_water, unit="ml" if is_metric else "floz"))
 
 
-def _parse_water(row: Row, ml_per_unit: float) -> Iterator[ImportedRecord]:
+def _parse_water(row: Row, unit: str) -> Iterator[ImportedRecord]:
     date, _ = row.read_date_time("Date")
-    yield ImportedWater(date, _require_total(row, MAX_DAILY_WATER_ML) * ml_per_unit)
+    yield ImportedWater(date, _require_total(row, ML_BY_UNIT, unit, MAX_DAILY_WATER_ML))
 
 
 def _parse_steps(row: Row) -> Iterator[ImportedRecord]:
     date, _ = row.read_date_time("Date")
-    yield ImportedSteps(date, round_half_up(_require_total(row, limits.MAX_DAILY_STEPS)))
+    steps = _require_total(row, STEPS_BY_UNIT, "steps", limits.MAX_DAILY_STEPS)
+    yield ImportedSteps(date, round_half_up(steps))
 
 
 def _parse_sleep(row: Row) -> Iterator[ImportedRecord]:
     date, _ = row.read_date_time("Date")
-    yield ImportedSleep(date, round_half_up(_require_total(row) * 60))
+    yield ImportedSleep(date, round_half_up(_require_total(row, MINUTES_BY_UNIT, "hours")))
 
 
-def _require_total(row: Row, max_grouped: float = 0) -> float:
-    total = row.read_number("Value", max_grouped)
-    if not total:
-        raise RowError(SkipReason.MISSING_VALUE)
-    return total
+def _require_total(
+    row: Row, factors_by_unit: Mapping[str, float], unit: str, max_grouped: float = 0
+) -> float:
+    """A total of zero is a day without data."""
+    return require_value(row.read_quantity("Value", factors_by_unit, unit, max_grouped) or None)
 
 
 def _build_name_check(word: str) -> Callable[[Header], bool]:

@@ -22,7 +22,14 @@ from app.domain.imports.records import (
     ImportedWorkout,
     ImportSource,
 )
-from app.domain.imports.sources.diaries import MealColumns, build_workout, parse_meal, round_minutes
+from app.domain.imports.sources.diaries import (
+    MealColumns,
+    build_workout,
+    parse_meal,
+    read_workout_kcal,
+    read_workout_minutes,
+    round_minutes,
+)
 from app.domain.imports.sources.strength import build_set
 from app.domain.imports.sources.weights import (
     find_weight_column,
@@ -31,7 +38,8 @@ from app.domain.imports.sources.weights import (
     resolve_body_weight_unit,
 )
 from app.domain.imports.table import Row, Table
-from app.domain.units import CM_PER_INCH, round_half_up
+from app.domain.imports.units import CM_BY_UNIT, PERCENT_BY_UNIT, REPS_BY_UNIT, STEPS_BY_UNIT
+from app.domain.units import round_half_up
 
 MEAL_COLUMNS = MealColumns(date="Date", meal="Meal", name="Meal", sugar="Sugar", fiber="Fiber")
 EXERCISE_COLUMNS = ("Date", "Exercise", "Exercise Calories", "Exercise Minutes")
@@ -47,9 +55,10 @@ def _read_measurements(table: Table, context: ReadContext) -> LineResults:
 def _parse_measurements(row: Row, unit: ImportWeightUnit) -> Iterator[ImportedRecord]:
     date, time = row.read_date_time("Date")
     kg = read_weight_kg(row, "Weight", unit)
-    waist = _read_girth_cm(row, "Waist", unit)
-    hips = _read_girth_cm(row, "Hips", unit)
-    body_fat = row.read_number("Body Fat %") or None
+    girth_unit = "in" if unit is ImportWeightUnit.LB else "cm"
+    waist = row.read_quantity("Waist", CM_BY_UNIT, girth_unit) or None
+    hips = row.read_quantity("Hips", CM_BY_UNIT, girth_unit) or None
+    body_fat = row.read_quantity("Body Fat %", PERCENT_BY_UNIT, "%") or None
     if kg:
         yield ImportedWeight(date, time, kg)
     if waist or hips or body_fat:
@@ -58,24 +67,17 @@ def _parse_measurements(row: Row, unit: ImportWeightUnit) -> Iterator[ImportedRe
         raise RowError(SkipReason.MISSING_VALUE)
 
 
-def _read_girth_cm(row: Row, column: str, unit: ImportWeightUnit) -> float | None:
-    girth = row.read_number(column)
-    if not girth:
-        return None
-    return girth * CM_PER_INCH if unit is ImportWeightUnit.LB else girth
-
-
 def _parse_exercise(row: Row) -> Iterator[ImportedRecord]:
     date, time = row.read_date_time("Date")
     name = row.read_name("Exercise")
     if row.read_keyword("Exercise").endswith("calorieadjustment"):
-        if steps := row.read_number("Steps", limits.MAX_DAILY_STEPS):
+        if steps := row.read_quantity("Steps", STEPS_BY_UNIT, "steps", limits.MAX_DAILY_STEPS):
             yield ImportedSteps(date, round_half_up(steps))
         return
 
-    minutes = row.read_number("Exercise Minutes", limits.MAX_WORKOUT_MINUTES)
-    kcal = row.read_number("Exercise Calories", limits.MAX_WORKOUT_KCAL)
-    reps = row.read_number("Reps Per Set")
+    minutes = read_workout_minutes(row, "Exercise Minutes")
+    kcal = read_workout_kcal(row, "Exercise Calories")
+    reps = row.read_quantity("Reps Per Set", REPS_BY_UNIT, "reps")
     if not reps:
         yield build_workout((date, time), name, minutes, kcal)
         return

@@ -38,7 +38,7 @@ class SetLayout:
 
 
 @dataclass
-class Cardio:
+class CardioTotals:
     line: int
     seconds: float = 0
     distance_km: float = 0
@@ -51,18 +51,18 @@ class WorkoutBuilder:
     name: str
     duration_seconds: float
     sets_by_name: dict[str, list[ImportedSet]] = field(default_factory=dict)
-    cardio_by_name: dict[str, Cardio] = field(default_factory=dict)
+    cardio_by_name: dict[str, CardioTotals] = field(default_factory=dict)
 
     def add_set(self, line: int, values: SetRow) -> None:
         if _is_cardio(values):
-            cardio = self.cardio_by_name.setdefault(values.exercise_name, Cardio(line))
+            cardio = self.cardio_by_name.setdefault(values.exercise_name, CardioTotals(line))
             cardio.seconds += values.seconds or 0
             cardio.distance_km += values.distance_km or 0
             return
         new_set = build_set(values.reps, values.seconds, values.load_kg, values.is_warm_up)
         sets = self.sets_by_name.get(values.exercise_name, [])
-        is_exercise_limit = not sets and len(self.sets_by_name) == limits.MAX_WORKOUT_EXERCISES
-        if is_exercise_limit or len(sets) == limits.MAX_WORKOUT_SETS:
+        is_at_exercise_limit = not sets and len(self.sets_by_name) == limits.MAX_WORKOUT_EXERCISES
+        if is_at_exercise_limit or len(sets) == limits.MAX_WORKOUT_SETS:
             raise RowError(SkipReason.OUT_OF_RANGE)
         self.sets_by_name[values.exercise_name] = [*sets, new_set]
 
@@ -73,7 +73,7 @@ class WorkoutBuilder:
             seconds = self.duration_seconds - cardio_seconds
             workout = ImportedWorkout(*self.start, self.name or next(iter(self.sets_by_name)))
             workout.exercises = [ImportedExercise(*item) for item in self.sets_by_name.items()]
-            # A timer that was left running must not cost the sets.
+            # A duration out of range is dropped, so that the sets are still imported.
             if 0 < seconds <= MAX_WORKOUT_SECONDS:
                 workout.duration_min = round_minutes(seconds / 60)
             yield self.line, workout

@@ -17,24 +17,26 @@ from app.domain.imports.sources.strength import (
     read_workouts,
 )
 from app.domain.imports.sources.weights import (
-    UNITS_BY_LABEL,
     build_weight_unit_error,
     find_weight_column,
     read_weight_kg,
 )
 from app.domain.imports.table import Row, Table
-from app.domain.units import KM_PER_MILE
+from app.domain.imports.units import (
+    KM_BY_UNIT,
+    REPS_BY_UNIT,
+    SECONDS_BY_UNIT,
+    WEIGHT_UNITS_BY_LABEL,
+)
 
 COMMA_LAYOUT_COLUMNS = (
     *("Date", "Workout Name", "Duration", "Exercise Name", "Set Order"),
     *("Weight", "Reps", "Distance", "Seconds"),
 )
-KM_BY_UNIT = {
-    **dict.fromkeys(("km", "kilometers"), 1.0),
-    **dict.fromkeys(("m", "meters"), 0.001),
-    **dict.fromkeys(("mi", "miles"), KM_PER_MILE),
+DISTANCE_UNITS_BY_COLUMN = {
+    **{f"Distance ({unit})": unit for unit in KM_BY_UNIT},
+    **{unit: unit for unit in KM_BY_UNIT},
 }
-KM_BY_COLUMN = {**{f"Distance ({unit})": km for unit, km in KM_BY_UNIT.items()}, **KM_BY_UNIT}
 WHOLE_NUMBER = re.compile(r"\d+([.,]0+)?")
 MAX_DISTANCE_METERS = limits.MAX_WORKOUT_DISTANCE_KM * 1000
 
@@ -46,28 +48,28 @@ class SetParser:
     weight_column: str
     weight_unit: ImportWeightUnit | None
     distance_column: str
-    km_per_unit: float
+    distance_unit: str
 
     def parse_set(self, row: Row) -> SetRow | None:
         set_order = row.read_keyword("Set Order")
         # A set has a number or a letter. "Rest Timer" and "Note" rows have a word.
         if len(set_order) > 1 and set_order.isalpha():
             return None
-        weight_unit = UNITS_BY_LABEL.get(row.read_keyword("Weight Unit"), self.weight_unit)
+        weight_unit = WEIGHT_UNITS_BY_LABEL.get(row.read_keyword("Weight Unit"), self.weight_unit)
         return SetRow(
             exercise_name=row.read_name("Exercise Name"),
-            reps=row.read_number("Reps"),
-            seconds=row.read_number("Seconds", MAX_WORKOUT_SECONDS),
+            reps=row.read_quantity("Reps", REPS_BY_UNIT, "reps"),
+            seconds=row.read_quantity("Seconds", SECONDS_BY_UNIT, "s", MAX_WORKOUT_SECONDS),
             load_kg=read_weight_kg(row, self.weight_column, weight_unit),
             distance_km=self._read_distance_km(row),
             is_warm_up=set_order == "w",
         )
 
     def _read_distance_km(self, row: Row) -> float | None:
-        km_per_unit = KM_BY_UNIT.get(row.read_keyword("Distance Unit"), self.km_per_unit)
-        max_grouped = MAX_DISTANCE_METERS if km_per_unit < 1 else 0
-        distance = row.read_number(self.distance_column, max_grouped)
-        return distance * km_per_unit if distance else None
+        row_unit = row.read_keyword("Distance Unit")
+        unit = row_unit if row_unit in KM_BY_UNIT else self.distance_unit
+        max_grouped = MAX_DISTANCE_METERS if KM_BY_UNIT[unit] < 1 else 0
+        return row.read_quantity(self.distance_column, KM_BY_UNIT, unit, max_grouped) or None
 
 
 def _read_table(table: Table, context: ReadContext) -> LineResults:
@@ -91,15 +93,15 @@ def _resolve_weight_column(
     return column, unit
 
 
-def _resolve_distance_column(table: Table, answer: ImportDistanceUnit | None) -> tuple[str, float]:
-    """Return the column and its kilometres per unit. Strong sets it apart from the weight unit."""
-    if column := table.header.find_column(*KM_BY_COLUMN):
-        return column, KM_BY_COLUMN[column]
+def _resolve_distance_column(table: Table, answer: ImportDistanceUnit | None) -> tuple[str, str]:
+    """Return the column and its unit, which in Strong is independent of the weight unit."""
+    if column := table.header.find_column(*DISTANCE_UNITS_BY_COLUMN):
+        return column, DISTANCE_UNITS_BY_COLUMN[column]
     is_unit_known = answer or table.header.has_columns("Distance Unit")
     if not is_unit_known and (example := next(table.read_numbers("Distance"), None)):
         message = f"{table.file.name} needs distanceUnit to read the distance {example:g}."
         raise ImportFileError(FileErrorReason.DISTANCE_UNIT_REQUIRED, message, f"{example:g}")
-    return "Distance", KM_BY_UNIT[answer or ImportDistanceUnit.KM]
+    return "Distance", answer or ImportDistanceUnit.KM
 
 
 def _read_duration_seconds(row: Row) -> float | None:

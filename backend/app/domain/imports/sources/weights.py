@@ -1,27 +1,19 @@
 """Weight columns and their units."""
 
-import re
 from statistics import median
 
 from app.domain import limits
-from app.domain.imports.errors import FileErrorReason, ImportFileError, RowError, SkipReason
+from app.domain.imports.errors import FileErrorReason, ImportFileError
 from app.domain.imports.headers import Header
-from app.domain.imports.numbers import parse_number
 from app.domain.imports.options import ImportWeightUnit
 from app.domain.imports.table import Row, Table
-from app.domain.text import normalize_text
+from app.domain.imports.units import KG_BY_UNIT, WEIGHT_UNITS_BY_LABEL
 from app.domain.units import KG_PER_POUND
 
-KG_PER_UNIT = {ImportWeightUnit.KG: 1.0, ImportWeightUnit.LB: KG_PER_POUND}
-UNITS_BY_LABEL = {
-    **dict.fromkeys(("kg", "kgs", "kilograms"), ImportWeightUnit.KG),
-    **dict.fromkeys(("lb", "lbs", "pounds"), ImportWeightUnit.LB),
-}
 UNITS_BY_COLUMN = {
-    **{f"Weight ({label})": unit for label, unit in UNITS_BY_LABEL.items()},
-    **UNITS_BY_LABEL,
+    **{f"Weight ({label})": unit for label, unit in WEIGHT_UNITS_BY_LABEL.items()},
+    **WEIGHT_UNITS_BY_LABEL,
 }
-AMOUNT_AND_UNIT = re.compile(rf"(.*\d) ?({'|'.join(UNITS_BY_LABEL)})")
 EXERCISE_COLUMNS = ("Exercise", "Exercise Name", "exercise_title", "Set Order", "Reps")
 
 
@@ -32,23 +24,8 @@ def find_weight_column(header: Header) -> tuple[str, ImportWeightUnit | None]:
 
 
 def read_weight_kg(row: Row, column: str, unit: ImportWeightUnit | None) -> float | None:
-    """Return None for an empty cell or zero. A unit in the cell, as in "70 kg", replaces `unit`."""
-    text = normalize_text(row.read_text(column))
-    if match := AMOUNT_AND_UNIT.fullmatch(text):
-        text, unit = match[1], UNITS_BY_LABEL[match[2]]
-    weight = parse_number(text, row.table.number_format)
-    if not weight:
-        return None
-    if unit is None:
-        raise RowError(SkipReason.MISSING_VALUE)
-    return weight * KG_PER_UNIT[unit]
-
-
-def require_weight_kg(row: Row, column: str, unit: ImportWeightUnit) -> float:
-    kg = read_weight_kg(row, column, unit)
-    if kg is None:
-        raise RowError(SkipReason.MISSING_VALUE)
-    return kg
+    """Return None for an empty cell or zero."""
+    return row.read_quantity(column, KG_BY_UNIT, unit) or None
 
 
 def has_exercise_columns(header: Header) -> bool:

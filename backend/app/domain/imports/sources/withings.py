@@ -16,9 +16,8 @@ from app.domain.imports.records import (
 from app.domain.imports.sources.weights import (
     has_exercise_columns,
     read_weight_kg,
-    require_weight_kg,
 )
-from app.domain.imports.table import Row
+from app.domain.imports.table import Row, require_value
 from app.domain.text import normalize_text
 
 UNIT_SUFFIX = re.compile(r"\( ?(kg|lb)s? ?\)$")
@@ -35,7 +34,7 @@ def _translate_header(header: Header, unit: ImportWeightUnit) -> Header:
 
 def _parse_weighing(row: Row, unit: ImportWeightUnit) -> Iterator[ImportedRecord]:
     date, time = row.read_date_time("Date")
-    kg = require_weight_kg(row, f"Weight ({unit})", unit)
+    kg = require_value(read_weight_kg(row, f"Weight ({unit})", unit))
     yield ImportedWeight(date, time, kg)
     if fat_kg := read_weight_kg(row, f"Fat mass ({unit})", unit):
         yield ImportedMeasurement(date, body_fat_percent=fat_kg / kg * 100)
