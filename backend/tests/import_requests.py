@@ -5,6 +5,10 @@ import json
 FOOD_HEADER = "Day,Time,Group,Food Name,Amount,Energy (kcal),Carbs (g),Fat (g),Protein (g)"
 OATS_ROW = "2027-01-04,8:10 AM,Breakfast,Oats,40.00 g,152.00,27.00,2.60,5.30"
 PEAR_ROW = "2027-01-05,,Snacks,Pear,1.00 medium,101.00,27.00,0.20,0.60"
+FOOD_FILE = f"{FOOD_HEADER}\n{OATS_ROW}\n{PEAR_ROW}"
+STRONG_FILE = """Date,Workout Name,Duration,Exercise Name,Set Order,Weight,Reps,Distance,Seconds
+2027-01-04 18:00:00,Legs,1h,Squat (Barbell),1,60.0,8,0,0
+2027-01-04 18:00:00,Legs,1h,Tyre Drag,1,40.0,8,0,0"""
 
 
 def build_food_file(*rows):

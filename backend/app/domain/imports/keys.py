@@ -3,32 +3,17 @@
 from hashlib import blake2b
 
 from app.domain.imports.records import (
-    ImportedCycleDay,
     ImportedMeal,
-    ImportedMeasurement,
     ImportedRecord,
-    ImportedSleep,
-    ImportedSteps,
-    ImportedSymptoms,
-    ImportedWater,
     ImportedWeight,
     ImportedWorkout,
     ImportSource,
 )
 from app.domain.text import normalize_text
 
-DAY_KINDS = {
-    ImportedCycleDay: "cycle",
-    ImportedMeasurement: "measurement",
-    ImportedSleep: "sleep",
-    ImportedSteps: "steps",
-    ImportedSymptoms: "symptoms",
-    ImportedWater: "water",
-}
-
 
 class KeyGenerator:
-    """Keys the records of one upload. Stored imports depend on the keys, so they must not change.
+    """Generates the keys of one upload. Stored ids derive from them, so they must not change.
 
     A key has no amount in it: the last day of an export is often incomplete, and a corrected
     amount or another answer about the unit must not create a second record.
@@ -59,12 +44,13 @@ def _compute_digest(value: bytes) -> bytes:
 def _format_identity(record: ImportedRecord) -> str:
     if isinstance(record, ImportedMeal):
         # The time of a meal is an optional column, which only some exports of an account have.
-        return f"meal|{record.meal_type}|{normalize_text(record.name)}"
+        return f"{record.kind}|{record.meal_type}|{normalize_text(record.name)}"
     if not isinstance(record, ImportedWorkout | ImportedWeight):
-        return DAY_KINDS[type(record)]
+        return record.kind
     # A spreadsheet drops seconds, and adds midnight to a date.
     minute = record.time.hour * 60 + record.time.minute if record.time else 0
     if isinstance(record, ImportedWeight):
-        return f"weight|{minute}"
+        return f"{record.kind}|{minute}"
     is_identified_by_start = record.time is not None and record.exercises is not None
-    return f"workout|{minute}|{'' if is_identified_by_start else normalize_text(record.name)}"
+    name = "" if is_identified_by_start else normalize_text(record.name)
+    return f"{record.kind}|{minute}|{name}"

@@ -1,8 +1,12 @@
-"""What an import file contains, in metric units and the user's local time."""
+"""What an import file contains, in metric units and the user's local time.
+
+A record's `kind` is part of its stored key, so it must not change.
+"""
 
 import datetime as dt
 from dataclasses import dataclass
 from enum import StrEnum, auto
+from typing import ClassVar
 
 from app.domain.entries.entries import MealType
 from app.domain.entries.mood import Symptom
@@ -24,6 +28,7 @@ class ImportSource(StrEnum):
 
 @dataclass(slots=True)
 class ImportedMeal:
+    kind: ClassVar[str] = "meal"
     date: dt.date
     time: dt.time | None
     meal_type: MealType | None
@@ -58,6 +63,7 @@ class ImportedExercise:
 class ImportedWorkout:
     """Has at least one of the fields after `name`."""
 
+    kind: ClassVar[str] = "workout"
     date: dt.date
     time: dt.time | None
     name: str
@@ -69,6 +75,7 @@ class ImportedWorkout:
 
 @dataclass(slots=True)
 class ImportedWeight:
+    kind: ClassVar[str] = "weight"
     date: dt.date
     time: dt.time | None
     kg: float
@@ -76,6 +83,7 @@ class ImportedWeight:
 
 @dataclass(slots=True)
 class ImportedMeasurement:
+    kind: ClassVar[str] = "measurement"
     date: dt.date
     waist_cm: float | None = None
     hips_cm: float | None = None
@@ -84,24 +92,28 @@ class ImportedMeasurement:
 
 @dataclass(slots=True)
 class ImportedWater:
+    kind: ClassVar[str] = "water"
     date: dt.date
     ml: float
 
 
 @dataclass(slots=True)
 class ImportedSteps:
+    kind: ClassVar[str] = "steps"
     date: dt.date
     steps: int
 
 
 @dataclass(slots=True)
 class ImportedSleep:
+    kind: ClassVar[str] = "sleep"
     date: dt.date
     sleep_min: int
 
 
 @dataclass(slots=True)
 class ImportedCycleDay:
+    kind: ClassVar[str] = "cycle"
     date: dt.date
     flow: Flow
     note: str | None = None
@@ -109,6 +121,7 @@ class ImportedCycleDay:
 
 @dataclass(slots=True)
 class ImportedSymptoms:
+    kind: ClassVar[str] = "symptoms"
     date: dt.date
     symptoms: list[Symptom]
     note: str | None = None

@@ -30,8 +30,8 @@ OPEN_END = datetime.max.replace(tzinfo=UTC)
 
 
 class ConflictRule(Protocol):
-    def admit_record(self, columns_json: bytes) -> bool:
-        """Return whether the record fits. If it does, later records are compared with it too."""
+    def accept_record(self, columns_json: bytes) -> bool:
+        """Return whether the record has no conflict. If so, later records are compared with it too."""
 
 
 async def load_conflict_rule(context: UserContext, collection: Collection) -> ConflictRule | None:
@@ -51,7 +51,7 @@ class _DisjointFasts:
     def __init__(self, fasts: Sequence[FastSession]) -> None:
         self._intervals = sorted(map(_get_interval, fasts))
 
-    def admit_record(self, columns_json: bytes) -> bool:
+    def accept_record(self, columns_json: bytes) -> bool:
         start_at, end_at = _get_interval(FastFields.model_validate_json(columns_json))
         # The intervals are disjoint, so only the last one that starts before `end_at` can overlap.
         index = bisect_left(self._intervals, (end_at,))
@@ -74,7 +74,7 @@ class _SingleOpenGoalSet:
     def __init__(self, open_goals: Sequence[Goal]) -> None:
         self._open_set_ids = [goal.set_id for goal in open_goals]
 
-    def admit_record(self, columns_json: bytes) -> bool:
+    def accept_record(self, columns_json: bytes) -> bool:
         goal = _GoalMembership.model_validate_json(columns_json)
         if goal.state != GoalState.ACTIVE:
             return True
@@ -92,7 +92,7 @@ class _BoundedMemories:
         self._fact_keys = [build_fact_key(memory.fact) for memory in memories]
         self._pinned_facts = [memory.fact for memory in memories if memory.category.is_pinned]
 
-    def admit_record(self, columns_json: bytes) -> bool:
+    def accept_record(self, columns_json: bytes) -> bool:
         memory = MemoryFields.model_validate_json(columns_json)
         fact_key = build_fact_key(memory.fact)
         if fact_key in self._fact_keys or len(self._fact_keys) >= MAX_MEMORY_COUNT:

@@ -46,7 +46,14 @@ def _stage_row(
         records = builder.build_records(row)
     except (AppError, ValidationError):
         return SkipReason.OUT_OF_RANGE
-    for collection, record_id, values in records:
+    for collection, record_id, values, legacy_id in records:
         columns = values | {"id": record_id, "revision": OLDEST_REVISION}
-        staging.add_record(collection, columns, file=row.file, line=row.line, day=row.record.date)
+        staging.add_record(
+            collection,
+            columns,
+            file=row.file,
+            line=row.line,
+            day=row.record.date,
+            legacy_id=legacy_id,
+        )
     return None

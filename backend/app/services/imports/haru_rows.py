@@ -1,4 +1,4 @@
-"""Validates the rows of Haru's export. The schemas derive from the tables, so new ones fit."""
+"""Validates the rows of Haru's export. The row schemas derive from the tables."""
 
 import re
 from datetime import date, datetime

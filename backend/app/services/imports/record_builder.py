@@ -47,6 +47,8 @@ from app.schemas.mood_days import MoodDayWrite
 from app.services.entries.workout_values import build_workout_values
 from app.services.imports.staging import TargetAccount
 
+ID_NAMESPACE = UUID("6f0c1b52-8d3e-4a77-9c41-5e2a7b90d6f3")
+"""The same for every account, so a row is recognised after Haru's export has moved its record."""
 DEFAULT_TIME = time(12)
 DEFAULT_WEIGHT_TIME = time(7)
 DEFAULT_MEAL_TIMES: dict[MealType | None, time] = {
@@ -62,10 +64,12 @@ class BuiltRecord(NamedTuple):
     collection: Collection
     id: UUID
     values: dict[str, Any]
+    legacy_id: UUID | None = None
+    """The id under which the account may already have the row: it derives from the user's id."""
 
 
 class RecordBuilder:
-    """Every id derives from the account and the row, so a repeated row has the same id."""
+    """Every id derives from the row, so a repeated row has the same id."""
 
     def __init__(self, account: TargetAccount, source: ImportSource, timezone: str) -> None:
         self._account = account
@@ -105,17 +109,20 @@ class RecordBuilder:
                 return [self._build_day(record, Collection.CYCLE_DAYS, CycleDayWrite)]
             case ImportedSymptoms():
                 return [self._build_day(record, Collection.MOOD_DAYS, MoodDayWrite)]
-            case ImportedSteps():
-                return [self._build_health_day(record, "steps")]
-            case ImportedSleep():
-                return [self._build_health_day(record, "sleep")]
+            case ImportedSteps() | ImportedSleep():
+                return [self._build_health_day(record)]
 
     def _build_entry(
         self, row: ParsedRow, collection: Collection, values: dict[str, Any], part_index: int = 0
     ) -> BuiltRecord:
         """The entry keeps the file's date, at whichever hour the user's day starts."""
-        entry_id = uuid5(self._account.user_id, f"import:{self._source}:{row.key}:{part_index}")
-        return BuiltRecord(collection, entry_id, values | {"local_date": row.record.date})
+        name = f"import:{self._source}:{row.key}:{part_index}"
+        return BuiltRecord(
+            collection,
+            uuid5(ID_NAMESPACE, name),
+            values | {"local_date": row.record.date},
+            legacy_id=uuid5(self._account.user_id, name),
+        )
 
     def _build_meal(self, meal: ImportedMeal) -> dict[str, Any]:
         """The meal has one item with the same values, so no scaling of items is needed."""
@@ -172,12 +179,17 @@ class RecordBuilder:
         record_id = derive_daily_id(self._account.user_id, collection, day.date)
         return BuiltRecord(collection, record_id, values)
 
-    def _build_health_day(self, day: ImportedSteps | ImportedSleep, metric: str) -> BuiltRecord:
+    def _build_health_day(self, day: ImportedSteps | ImportedSleep) -> BuiltRecord:
         """Each metric of a source counts as one more device, so it replaces no other reading."""
-        device_id = uuid5(self._account.user_id, f"import:{self._source}:{metric}")
+        name = f"import:{self._source}:{day.kind}"
+        device_id, legacy_device_id = uuid5(ID_NAMESPACE, name), uuid5(self._account.user_id, name)
         write = HealthDayWrite(**asdict(day), device_id=device_id, updated_at=IMPORTED_VERSION)
-        record_id = derive_daily_id(device_id, Collection.HEALTH_DAYS, day.date)
-        return BuiltRecord(Collection.HEALTH_DAYS, record_id, write.model_dump())
+        return BuiltRecord(
+            Collection.HEALTH_DAYS,
+            derive_daily_id(device_id, Collection.HEALTH_DAYS, day.date),
+            write.model_dump(),
+            legacy_id=derive_daily_id(legacy_device_id, Collection.HEALTH_DAYS, day.date),
+        )
 
     def _resolve_time(self, day: date, stated_time: time | None, default_time: time) -> datetime:
         if stated_time is not None:

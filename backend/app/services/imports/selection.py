@@ -1,4 +1,4 @@
-"""Decides which staged records an account gains. A preview and an import share it."""
+"""Selects the staged records that are new to an account, for a preview and for an import."""
 
 from collections import Counter, defaultdict
 from dataclasses import dataclass, field, replace
@@ -51,11 +51,11 @@ class RecordSelector:
         state = self._states[collection]
         new_records = []
         for record in batch.records:
-            if record.id in state.occupied_ids:
+            if record.id in state.occupied_ids or record.legacy_id in state.occupied_ids:
                 self._existing_count += 1
             elif _exceeds_quota(collection, state, record):
                 self._staged.skip_log.add_row(record.file, record.line, SkipReason.QUOTA_EXCEEDED)
-            elif state.conflict_rule and not state.conflict_rule.admit_record(record.columns_json):
+            elif state.conflict_rule and not state.conflict_rule.accept_record(record.columns_json):
                 self._staged.skip_log.add_row(record.file, record.line, SkipReason.CONFLICT)
             else:
                 self._count_record(collection, state, record)

@@ -51,6 +51,7 @@ class StagedRecord(NamedTuple):
     line: int
     id: int
     """`UUID.int`, which takes less memory and is faster to pickle."""
+    legacy_id: int | None
     date: date | None
     columns_json: bytes
 
@@ -99,12 +100,14 @@ class StagingArea:
         file: str,
         line: int,
         day: date | None,
+        legacy_id: UUID | None = None,
     ) -> None:
         """`columns` has the same keys, `id` among them, for every record of `collection`."""
         if collection not in self._open_batches:
             self._open_batches[collection] = RecordBatch(collection, tuple(columns))
         batch = self._open_batches[collection]
-        record = StagedRecord(file, line, columns["id"].int, day, to_json(columns))
+        legacy_int = legacy_id.int if legacy_id else None
+        record = StagedRecord(file, line, columns["id"].int, legacy_int, day, to_json(columns))
         batch.records.append(record)
         batch.size_bytes += len(record.columns_json)
         if len(batch.records) == MAX_BATCH_RECORDS or batch.size_bytes >= MAX_BODY_BYTES:
