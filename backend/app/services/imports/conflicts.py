@@ -31,7 +31,7 @@ OPEN_END = datetime.max.replace(tzinfo=UTC)
 
 class ConflictRule(Protocol):
     def accept_record(self, columns_json: bytes) -> bool:
-        """Return whether the record has no conflict. If so, later records are compared with it too."""
+        """Return False on a conflict. Later records are compared with each accepted one."""
 
 
 async def load_conflict_rule(context: UserContext, collection: Collection) -> ConflictRule | None:

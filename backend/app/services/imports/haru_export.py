@@ -12,6 +12,7 @@ from pydantic_core import from_json, to_json
 
 from app.db.base import Base
 from app.domain.habits.fasting import compute_fast_state
+from app.domain.imports.archive import UploadedFile
 from app.domain.imports.errors import FileErrorReason, ImportFileError, RowError, SkipReason
 from app.domain.imports.records import ImportSource
 from app.domain.limits import MAX_UNDATED_RECORDS
@@ -20,7 +21,7 @@ from app.domain.sync.records import MAX_VERSION_LEAD, Collection, derive_daily_i
 from app.models.users import User
 from app.services.imports.haru_file import read_export_rows
 from app.services.imports.haru_rows import check_record, parse_columns
-from app.services.imports.staging import ImportUpload, StagedImport, StagingArea, TargetAccount
+from app.services.imports.staging import StagedImport, StagingArea, TargetAccount
 from app.services.imports.unsynced_rows import ROW_PARSERS
 from app.services.sync.collections import COLLECTIONS
 
@@ -29,9 +30,9 @@ COLLECTIONS_IN_ORDER = sorted(COLLECTIONS, key=lambda name: name == Collection.M
 
 
 def stage_haru_export(
-    upload: ImportUpload, account: TargetAccount, staging: StagingArea
+    document: UploadedFile, account: TargetAccount, staging: StagingArea
 ) -> StagedImport:
-    tables = _SplitTables(upload.content, staging.directory)
+    tables = _TableFiles(document, staging.directory)
     staged = StagedImport(ImportSource.HARU)
     converter = _RecordConverter(_get_source_user_id(tables), account)
     for collection in COLLECTIONS_IN_ORDER:
@@ -52,10 +53,10 @@ def stage_haru_export(
     return staged
 
 
-class _SplitTables:
+class _TableFiles:
     """Copies each restorable table to a file of JSON lines, to read the tables in any order."""
 
-    def __init__(self, content: bytes, directory: Path) -> None:
+    def __init__(self, document: UploadedFile, directory: Path) -> None:
         record_table_names = [item.model.__tablename__ for item in COLLECTIONS.values()]
         self._paths = {
             to_camel(name): directory / f"{name}.jsonl"
@@ -65,7 +66,7 @@ class _SplitTables:
             files = {
                 name: stack.enter_context(path.open("wb")) for name, path in self._paths.items()
             }
-            for table_name, row in read_export_rows(content):
+            for table_name, row in read_export_rows(document):
                 if table_name in files:
                     files[table_name].write(to_json(row) + b"\n")
 
@@ -129,7 +130,7 @@ class _RecordConverter:
         return self._replaced_ids.get(value, value) if isinstance(value, str) else value
 
 
-def _get_source_user_id(tables: _SplitTables) -> UUID:
+def _get_source_user_id(tables: _TableFiles) -> UUID:
     try:
         [(_, user)] = tables.read_rows(User.__tablename__)
         return UUID(str(user.get("id")))
@@ -144,7 +145,7 @@ def _get_record_date(collection: Collection, columns: dict[str, Any]) -> date | 
     return day
 
 
-def _stage_unsynced_rows(tables: _SplitTables, staged: StagedImport) -> None:
+def _stage_unsynced_rows(tables: _TableFiles, staged: StagedImport) -> None:
     for table_name, parse_row in ROW_PARSERS.items():
         file = to_camel(table_name)
         rows = staged.unsynced_rows[table_name] = []

@@ -13,7 +13,7 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from uuid import UUID, uuid4
 
-from anyio import CapacityLimiter, to_process, to_thread
+from anyio import CapacityLimiter, to_process
 from sqlalchemy import func
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -28,9 +28,7 @@ from app.schemas.imports import ImportPreview, ImportResult
 from app.services.account.targets import get_targets
 from app.services.context import UserContext, lock_user
 from app.services.imports.batch_writes import insert_batch, lock_imports
-from app.services.imports.foreign_export import stage_foreign_export
-from app.services.imports.haru_export import stage_haru_export
-from app.services.imports.haru_file import is_haru_export
+from app.services.imports.child_process import stage_export
 from app.services.imports.selection import RecordSelector
 from app.services.imports.staging import ImportUpload, StagedImport, StagingArea, TargetAccount
 from app.services.imports.unsynced_rows import restore_unsynced_rows
@@ -119,14 +117,13 @@ async def _stage_upload(
     await enforce_rate_limit(runtime, UPLOAD_RATE_LIMIT, str(user_id))
     async with runtime.autocommit_session_factory() as session:
         account = await load_target_account(await _load_context(runtime, session, user_id))
-    async with _READER_LIMITER:
-        is_own_export = await to_thread.run_sync(is_haru_export, upload.content)
-        stage_export = stage_haru_export if is_own_export else stage_foreign_export
-        try:
-            return await to_process.run_sync(stage_export, upload, account, staging)
-        except ImportFileError as error:
-            parameters = {"example": error.example} if error.example else {}
-            raise AppError(ERROR_CODES[error.reason], error.message, **parameters) from error
+    try:
+        return await to_process.run_sync(
+            stage_export, upload, account, staging, limiter=_READER_LIMITER
+        )
+    except ImportFileError as error:
+        parameters = {"example": error.example} if error.example else {}
+        raise AppError(ERROR_CODES[error.reason], error.message, **parameters) from error
 
 
 async def _load_context(runtime: Runtime, session: AsyncSession, user_id: UUID) -> UserContext:
