@@ -1,5 +1,6 @@
 """An import adds only the records that the account does not have."""
 
+import asyncio
 from datetime import date
 from uuid import UUID, uuid5
 
@@ -10,6 +11,8 @@ from tests.domain.imports.samples import MYFITNESSPAL_EXERCISES, read_keys
 from tests.import_requests import (
     FOOD_FILE,
     OATS_ROW,
+    PEAR_ROW,
+    build_cycle_file,
     build_food_file,
     import_file,
 )
@@ -18,6 +21,62 @@ FOREIGN_FILES = {
     "archive": build_myfitnesspal_export(date(2027, 1, 9), 7),
     "steps": MYFITNESSPAL_EXERCISES.replace("2027-01-15", "2027-01-05"),
 }
+
+
+async def test_identical_rows_of_one_file_are_both_kept(client):
+    await import_file(client, build_food_file(PEAR_ROW, PEAR_ROW))
+
+    assert len(await client.list_records("meals")) == 2
+
+
+async def test_second_import_adds_nothing(client):
+    await import_file(client, FOOD_FILE)
+
+    result = await import_file(client, FOOD_FILE, timezone="Europe/Madrid")
+
+    assert (result["id"], result["counts"], result["existingCount"]) == (None, {}, 2)
+    assert len(await client.get_json("/imports")) == 1
+
+
+async def test_overlapping_export_adds_only_its_new_rows(client):
+    await import_file(client, build_food_file(OATS_ROW))
+
+    result = await import_file(client, FOOD_FILE)
+
+    assert (result["counts"], result["existingCount"]) == ({"meals": 1}, 1)
+
+
+async def test_concurrent_imports_add_the_records_once(client):
+    await asyncio.gather(import_file(client, FOOD_FILE), import_file(client, FOOD_FILE))
+
+    assert len(await client.list_records("meals")) == 2
+    assert len(await client.get_json("/imports")) == 1
+
+
+async def test_second_import_does_not_restore_a_record_that_the_user_deleted(client):
+    await import_file(client, FOOD_FILE)
+    [meal, _] = await client.list_records("meals")
+    await client.delete(f"/entries/meals/{meal['id']}")
+
+    assert (await import_file(client, FOOD_FILE))["counts"] == {}
+
+
+async def test_users_own_day_is_not_overwritten(client):
+    await client.put_record("/entries/cycle-days", date="2027-01-04", flow="light")
+    own_days = await client.list_records("cycleDays")
+
+    await import_file(client, build_cycle_file({"2027-01-04": 3}))
+
+    assert await client.list_records("cycleDays") == own_days
+
+
+async def test_day_that_the_user_once_deleted_is_imported(client):
+    response = await client.put_record("/entries/cycle-days", date="2027-01-04", flow="light")
+    await client.delete(f"/entries/cycle-days/{response.json()['id']}")
+
+    await import_file(client, build_cycle_file({"2027-01-04": 3}))
+
+    assert [day["flow"] for day in await client.list_records("cycleDays")] == ["heavy"]
 
 
 @pytest.mark.parametrize("content", FOREIGN_FILES.values(), ids=FOREIGN_FILES)
