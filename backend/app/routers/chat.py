@@ -3,8 +3,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Form, Request, Response
 
-from app.routers.chat_stream import EVENT_STREAM_CONTENT, EVENT_STREAM_TYPE, stream_answer
+from app.routers.chat_stream import stream_answer
 from app.routers.dependencies import AppRuntime, Claims, Context, DeletionVersion, ReadOnlyContext
+from app.routers.event_stream import declare_event_stream, is_event_stream_accepted
 from app.schemas.chat import ChatForm, ChatRequest, ChatResult
 from app.schemas.messages import MessageRead
 from app.schemas.pages import RecordPage
@@ -14,7 +15,7 @@ from app.services.chat.turn import answer_message
 router = APIRouter(tags=["chat"])
 
 
-@router.post("/chat", response_model=ChatResult, responses={200: {"content": EVENT_STREAM_CONTENT}})
+@router.post("/chat", response_model=ChatResult, responses=declare_event_stream("ChatEvent"))
 async def send_chat_message(
     runtime: AppRuntime,
     claims: Claims,
@@ -24,7 +25,7 @@ async def send_chat_message(
     """With `Accept: text/event-stream`, the answer is streamed while the model writes it."""
     upload = body.photo.file if body.photo else None
     request = ChatRequest(**body.model_dump(exclude={"photo"}))
-    if EVENT_STREAM_TYPE in http_request.headers.get("Accept", ""):
+    if is_event_stream_accepted(http_request):
         request_id = http_request.scope["request_id"]
         return await stream_answer(runtime, claims.user_id, request, upload, request_id)
     return await answer_message(runtime, claims.user_id, request, upload)

@@ -8,18 +8,14 @@ from uuid import UUID
 from sse_starlette import EventSourceResponse
 from starlette.background import BackgroundTask
 
-from app.domain.errors import AppError, ErrorCode
+from app.domain.errors import AppError
 from app.routers.errors import log_dependency_failure
+from app.routers.event_stream import convert_task_error, stream_events
+from app.schemas.base import Schema
 from app.schemas.chat import ChatRequest, ChatResult
 from app.schemas.chat_events import ChatErrorEvent, ChatResultEvent, ProgressEvent
-from app.schemas.errors import ErrorRead
 from app.services.chat.turn import answer_message
 from app.services.runtime import Runtime
-
-EVENT_STREAM_TYPE = "text/event-stream"
-EVENT_STREAM_HEADERS = {"Cache-Control": "no-store, no-transform"}
-"""`no-transform` keeps a proxy from compressing, and so buffering, the events."""
-EVENT_STREAM_CONTENT = {EVENT_STREAM_TYPE: {"schema": {"$ref": "#/components/schemas/ChatEvent"}}}
 
 
 async def stream_answer(
@@ -36,27 +32,20 @@ async def stream_answer(
     if first_event is None and (error := turn.exception()):
         raise error
 
-    async def serialize_events() -> AsyncIterator[str]:
+    async def generate_events() -> AsyncIterator[Schema]:
         event = first_event
         while event is not None:
-            yield event.model_dump_json(by_alias=True)
+            yield event
             event = await events.get()
-        yield _build_last_event(turn).model_dump_json(by_alias=True)
+        yield _build_last_event(turn)
 
-    return EventSourceResponse(
-        serialize_events(),
-        headers=EVENT_STREAM_HEADERS,
-        background=BackgroundTask(_wait_for_turn, turn, request_id),
-    )
+    return stream_events(generate_events(), BackgroundTask(_wait_for_turn, turn, request_id))
 
 
 def _build_last_event(turn: asyncio.Task[ChatResult]) -> ChatResultEvent | ChatErrorEvent:
-    error = turn.exception()
-    if error is None:
-        return ChatResultEvent(result=turn.result())
-    if not isinstance(error, AppError):
-        error = AppError(ErrorCode.INTERNAL_ERROR, "The answer could not be stored.")
-    return ChatErrorEvent(error=ErrorRead.model_validate(error))
+    if error := turn.exception():
+        return ChatErrorEvent(error=convert_task_error(error, "The answer could not be stored."))
+    return ChatResultEvent(result=turn.result())
 
 
 async def _wait_for_turn(turn: asyncio.Task[ChatResult], request_id: str) -> None:

@@ -8,9 +8,9 @@ from uuid import UUID
 from sse_starlette import EventSourceResponse
 from starlette.background import BackgroundTask
 
-from app.domain.errors import AppError, ErrorCode
-from app.routers.chat_stream import EVENT_STREAM_HEADERS, EVENT_STREAM_TYPE
-from app.schemas.errors import ErrorRead
+from app.domain.errors import AppError
+from app.routers.event_stream import convert_task_error, stream_events
+from app.schemas.base import Schema
 from app.schemas.imports import (
     ImportErrorEvent,
     ImportProgressEvent,
@@ -21,9 +21,6 @@ from app.services.imports.imports import ImportProgress, import_upload
 from app.services.imports.staging import ImportUpload
 from app.services.runtime import Runtime
 
-IMPORT_STREAM_CONTENT = {
-    EVENT_STREAM_TYPE: {"schema": {"$ref": "#/components/schemas/ImportEvent"}}
-}
 PROGRESS_INTERVAL_SECONDS = 0.3
 
 
@@ -32,29 +29,21 @@ def stream_import(runtime: Runtime, user_id: UUID, upload: ImportUpload) -> Even
     progress = ImportProgress()
     task = asyncio.create_task(import_upload(runtime, user_id, upload, progress))
 
-    async def serialize_events() -> AsyncIterator[str]:
+    async def generate_events() -> AsyncIterator[Schema]:
         while not task.done():
-            event = ImportProgressEvent(
+            yield ImportProgressEvent(
                 read_count=progress.count_read_records(), saved_count=progress.saved_count
             )
-            yield event.model_dump_json(by_alias=True)
             await asyncio.wait([task], timeout=PROGRESS_INTERVAL_SECONDS)
-        yield _build_last_event(task).model_dump_json(by_alias=True)
+        yield _build_last_event(task)
 
-    return EventSourceResponse(
-        serialize_events(),
-        headers=EVENT_STREAM_HEADERS,
-        background=BackgroundTask(_wait_for_import, task),
-    )
+    return stream_events(generate_events(), BackgroundTask(_wait_for_import, task))
 
 
 def _build_last_event(task: asyncio.Task[ImportResult]) -> ImportResultEvent | ImportErrorEvent:
-    error = task.exception()
-    if error is None:
-        return ImportResultEvent(result=task.result())
-    if not isinstance(error, AppError):
-        error = AppError(ErrorCode.INTERNAL_ERROR, "The import could not be stored.")
-    return ImportErrorEvent(error=ErrorRead.model_validate(error))
+    if error := task.exception():
+        return ImportErrorEvent(error=convert_task_error(error, "The import could not be stored."))
+    return ImportResultEvent(result=task.result())
 
 
 async def _wait_for_import(task: asyncio.Task[ImportResult]) -> None:

@@ -5,9 +5,9 @@ from uuid import UUID
 from fastapi import APIRouter, Form, Request, Response
 
 from app.domain.imports.options import ImportOptions
-from app.routers.chat_stream import EVENT_STREAM_TYPE
 from app.routers.dependencies import AppRuntime, Claims, ReadOnlyContext
-from app.routers.import_stream import IMPORT_STREAM_CONTENT, stream_import
+from app.routers.event_stream import declare_event_stream, is_event_stream_accepted
+from app.routers.import_stream import stream_import
 from app.schemas.import_forms import ImportForm, ImportPhotoForm
 from app.schemas.imports import ImportPreview, ImportRead, ImportResult, ImportUndoResult
 from app.services.imports import history, imports, photos
@@ -30,13 +30,13 @@ async def preview_import(runtime: AppRuntime, claims: Claims, body: _ImportBody)
     return await imports.preview_import(runtime, claims.user_id, await _read_upload(body))
 
 
-@router.post("", response_model=ImportResult, responses={200: {"content": IMPORT_STREAM_CONTENT}})
+@router.post("", response_model=ImportResult, responses=declare_event_stream("ImportEvent"))
 async def create_import(
     runtime: AppRuntime, claims: Claims, request: Request, body: _ImportBody
 ) -> ImportResult | Response:
     """With `Accept: text/event-stream`, progress events precede the result."""
     upload = await _read_upload(body)
-    if EVENT_STREAM_TYPE in request.headers.get("Accept", ""):
+    if is_event_stream_accepted(request):
         return stream_import(runtime, claims.user_id, upload)
     return await imports.import_upload(runtime, claims.user_id, upload, imports.ImportProgress())
 

@@ -14,23 +14,22 @@ from app.domain.foods.saved_foods import (
     SavedFoodKind,
 )
 from app.schemas.base import Name, RecordRead, RecordWrite, Schema
-from app.schemas.entries import MealItem, MealItemRead, NutrientGrams
+from app.schemas.entries import (
+    BoundedNutrients,
+    MealItem,
+    MealItemRead,
+    NutrientFields,
+)
 
 IngredientGrams = Annotated[float, Field(ge=0, le=limits.MAX_ITEM_GRAMS)]
 
 
-class FoodLabelRead(Schema):
+class FoodLabelRead(NutrientFields):
     basis: LabelBasis
     serving_grams: float | None = None
     serving_name: str | None = None
     """Such as "1 bar"."""
     kcal: float
-    protein_g: float = 0
-    carbs_g: float = 0
-    fat_g: float = 0
-    sugar_g: float | None = None
-    fiber_g: float | None = None
-    sodium_mg: float | None = None
 
     def get_basis_grams(self) -> float | None:
         return 100 if self.basis == LabelBasis.PER_100G else self.serving_grams
@@ -39,18 +38,12 @@ class FoodLabelRead(Schema):
         return Nutrition(**self.model_dump(include=set(Nutrition._fields), exclude_none=True))
 
 
-class FoodLabel(FoodLabelRead):
+class FoodLabel(BoundedNutrients, FoodLabelRead):
     serving_grams: float | None = Field(
         default=None, ge=limits.MIN_ITEM_GRAMS, le=limits.MAX_ITEM_GRAMS
     )
     serving_name: Name | None = None
     kcal: float = Field(ge=0, le=limits.MAX_MEAL_KCAL)
-    protein_g: NutrientGrams = 0
-    carbs_g: NutrientGrams = 0
-    fat_g: NutrientGrams = 0
-    sugar_g: NutrientGrams | None = None
-    fiber_g: NutrientGrams | None = None
-    sodium_mg: float | None = Field(default=None, ge=0, le=limits.MAX_SODIUM_MG)
 
 
 class Ingredient(MealItem):

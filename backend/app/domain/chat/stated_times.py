@@ -4,18 +4,11 @@ from collections.abc import Sequence
 from datetime import UTC, date, datetime, time
 
 from app.domain.diary_date import DayStartChange, get_diary_date, resolve_diary_time
-from app.domain.entries.entries import MealType, infer_meal_type
+from app.domain.entries.entries import USUAL_MEAL_TIMES, MealType, infer_meal_type
 from app.domain.errors import AppError, ErrorCode
 from app.domain.limits import MAX_FUTURE_OFFSET
 from app.domain.local_time import get_local_date, resolve_wall_time
 from app.domain.stats.periods import ONE_DAY
-
-USUAL_MEAL_TIMES = {
-    MealType.BREAKFAST: time(8),
-    MealType.LUNCH: time(12, 30),
-    MealType.SNACK: time(16),
-    MealType.DINNER: time(19),
-}
 
 
 def parse_wall_time(text: str, written_local: datetime) -> time:

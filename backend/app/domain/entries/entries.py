@@ -42,6 +42,14 @@ class NutritionSource(StrEnum):
     """Logged by name alone. Its kcal and macros are 0 only so that they add nothing to a total."""
 
 
+USUAL_MEAL_TIMES = {
+    MealType.BREAKFAST: time(8),
+    MealType.LUNCH: time(12, 30),
+    MealType.SNACK: time(16),
+    MealType.DINNER: time(19),
+}
+
+
 def infer_meal_type(wall_time: time) -> MealType:
     if 4 <= wall_time.hour < 11:
         return MealType.BREAKFAST

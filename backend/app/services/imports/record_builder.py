@@ -8,6 +8,7 @@ from typing import Any, NamedTuple
 from uuid import UUID, uuid5
 
 from app.domain.entries.entries import (
+    USUAL_MEAL_TIMES,
     EntrySource,
     MealType,
     NutritionSource,
@@ -51,13 +52,6 @@ ID_NAMESPACE = UUID("6f0c1b52-8d3e-4a77-9c41-5e2a7b90d6f3")
 """The same for every account, so a row is recognised after Haru's export has moved its record."""
 DEFAULT_TIME = time(12)
 DEFAULT_WEIGHT_TIME = time(7)
-DEFAULT_MEAL_TIMES: dict[MealType | None, time] = {
-    MealType.BREAKFAST: time(8),
-    MealType.LUNCH: time(12, 30),
-    MealType.SNACK: time(16),
-    MealType.DINNER: time(19),
-    None: time(16),
-}
 
 
 class BuiltRecord(NamedTuple):
@@ -129,7 +123,7 @@ class RecordBuilder:
         name = self._get_meal_name(meal)
         nutrients = {field: getattr(meal, field) for field in Nutrition._fields}
         item = {"name": name, "grams": meal.grams, "nutrition_source": NutritionSource.STATED}
-        default_time = DEFAULT_MEAL_TIMES[meal.meal_type]
+        default_time = USUAL_MEAL_TIMES[meal.meal_type or MealType.SNACK]
         meal_fields = {
             "eaten_at": self._resolve_time(meal.date, meal.time, default_time),
             "meal_type": meal.meal_type or infer_meal_type(meal.time or default_time),

@@ -1,5 +1,6 @@
 """Erases the content that chat cards copied from records that can no longer be restored."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -26,14 +27,9 @@ async def erase_removed_facts(
     async with session_factory() as session:
         message_keys = (await session.execute(query)).all()
     for user_id, message_id in message_keys:
-        async with session_factory.begin() as session:
-            context = UserContext(session, await lock_user(session, user_id), now)
-            message = await session.get_one(Message, (user_id, message_id))
-            cards = [
-                card | {"removed": None} if card.get("kind") == "memory" else card
-                for card in message.cards
-            ]
-            await update_derived_columns(context, message, {"cards": cards})
+        await _erase_card_fields(
+            session_factory, (user_id, message_id), now, {"kind": "memory"}, ["removed"]
+        )
 
 
 async def erase_record_values(
@@ -43,16 +39,29 @@ async def erase_record_values(
     async with session_factory() as session:
         card_keys = (await session.execute(_select_expired_card_keys(cutoff))).all()
     for user_id, message_id, record_id in card_keys:
-        async with session_factory.begin() as session:
-            context = UserContext(session, await lock_user(session, user_id), now)
-            message = await session.get_one(Message, (user_id, message_id))
-            cards = [
-                card | dict.fromkeys(RECORD_VALUE_FIELDS)
-                if card.get("record_id") == str(record_id)
-                else card
-                for card in message.cards
-            ]
-            await update_derived_columns(context, message, {"cards": cards})
+        card_filter = {"record_id": str(record_id)}
+        await _erase_card_fields(
+            session_factory, (user_id, message_id), now, card_filter, RECORD_VALUE_FIELDS
+        )
+
+
+async def _erase_card_fields(
+    session_factory: SessionFactory,
+    message_key: tuple[UUID, UUID],
+    now: datetime,
+    card_filter: dict[str, str],
+    field_names: Sequence[str],
+) -> None:
+    """Set `field_names` to null in the message's cards that have the values of `card_filter`."""
+    user_id, _ = message_key
+    async with session_factory.begin() as session:
+        context = UserContext(session, await lock_user(session, user_id), now)
+        message = await session.get_one(Message, message_key)
+        cards = [
+            card | dict.fromkeys(field_names) if card_filter.items() <= card.items() else card
+            for card in message.cards
+        ]
+        await update_derived_columns(context, message, {"cards": cards})
 
 
 def _select_expired_card_keys(cutoff: datetime) -> Select[UUID, UUID, UUID]:
