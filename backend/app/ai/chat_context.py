@@ -17,7 +17,7 @@ class ProfileContext(BaseModel):
 
 
 class DayContext(BaseModel):
-    """The figures of a hidden topic are None, here and in the other summaries."""
+    """The values of a hidden topic are None, here and in the other summaries."""
 
     kcal_in: int | None = 0
     protein_g: int | None = 0

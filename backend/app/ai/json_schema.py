@@ -17,7 +17,7 @@ COPIED_KEYWORDS = {
     "required",
     "type",
 }
-"""Other keywords only add grammar size, or are refused, as Gemini refuses `maxItems`."""
+"""Other keywords only add grammar size, or are rejected, as Gemini rejects `maxItems`."""
 
 
 @cache

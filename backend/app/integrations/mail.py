@@ -13,7 +13,7 @@ from app.domain.errors import AppError, ErrorCode
 
 UNKNOWN_RECIPIENT_CODES = (501, 550, 551, 553)
 POLICY_STATUS_PREFIX = "5.7."
-"""An enhanced status that refuses this sender, such as "relaying denied", whatever the address."""
+"""An enhanced status that rejects this sender, such as "relaying denied", whatever the address."""
 
 
 @dataclass(frozen=True)
@@ -26,7 +26,7 @@ class Mail:
 
 class MailSender(Protocol):
     async def send_mail(self, mail: Mail) -> None:
-        """Raise `VALIDATION_FAILED` for a refused address, or else `SERVICE_UNAVAILABLE`."""
+        """Raise `VALIDATION_FAILED` for a rejected address, or else `SERVICE_UNAVAILABLE`."""
 
 
 class SmtpSettings(EnvironmentSettings):
@@ -59,8 +59,8 @@ class SmtpMailSender:
                 timeout=settings.timeout_seconds,
             )
         except (aiosmtplib.SMTPException, OSError) as error:
-            if _is_address_refused(error):
-                message = "email: The mail server refused the address."
+            if _is_address_rejected(error):
+                message = "email: The mail server rejected the address."
                 raise AppError(ErrorCode.VALIDATION_FAILED, message, field="email") from error
             raise AppError(
                 ErrorCode.SERVICE_UNAVAILABLE, f"SMTP delivery failed: {type(error).__name__}."
@@ -84,9 +84,9 @@ def _encode_domain(address: str) -> str:
     return f"{parts.local_part}@{parts.ascii_domain}"
 
 
-def _is_address_refused(error: Exception) -> bool:
+def _is_address_rejected(error: Exception) -> bool:
     if not isinstance(error, aiosmtplib.SMTPRecipientsRefused):
         return False
-    [refusal] = error.recipients
-    is_policy_refusal = refusal.message.startswith(POLICY_STATUS_PREFIX)
-    return refusal.code in UNKNOWN_RECIPIENT_CODES and not is_policy_refusal
+    [rejection] = error.recipients
+    is_policy_rejection = rejection.message.startswith(POLICY_STATUS_PREFIX)
+    return rejection.code in UNKNOWN_RECIPIENT_CODES and not is_policy_rejection

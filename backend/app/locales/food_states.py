@@ -1,4 +1,4 @@
-"""Model-written name templates for foods whose figures depend on their state."""
+"""Model-written name templates for foods whose values depend on their state."""
 
 from app.domain.foods.food_states import FoodState
 from app.domain.foods.foods import Food

@@ -1,6 +1,6 @@
 """The card that answers a question about stored data.
 
-Like a message's text, it is a snapshot, worded in the language and units of its time.
+Like a message's text, it is never updated, and keeps the language and units it was written in.
 """
 
 from typing import Literal

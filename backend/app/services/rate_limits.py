@@ -51,7 +51,7 @@ async def count_request(runtime: Runtime, limit: RateLimit, subject: str) -> boo
 
 
 async def refund_request(runtime: Runtime, limit: RateLimit, subject: str) -> None:
-    """Undo the count of one request that failed through no fault of `subject`."""
+    """Undo the count of one request whose failure `subject` did not cause."""
     async with runtime.session_factory.begin() as session:
         await session.execute(
             update(RateLimitWindow)

@@ -1,4 +1,4 @@
-"""Model servers that refuse what the documentation or the source of each provider refuses."""
+"""Model servers that reject what the documentation or the source of each provider rejects."""
 
 from dataclasses import dataclass
 
@@ -17,23 +17,23 @@ def list_schema_keywords(schema):
 @dataclass
 class ProviderServer:
     answer_json: str = "{}"
-    refused_keys: tuple = ()
-    refused_values: tuple = ()
+    rejected_keys: tuple = ()
+    rejected_values: tuple = ()
     """Pairs of a body key and its value."""
-    refused_schema_keywords: tuple = ()
+    rejected_schema_keywords: tuple = ()
 
-    def find_refused_parameter(self, body):
+    def find_rejected_parameter(self, body):
         json_schema = body["response_format"]["json_schema"]
         keywords = list_schema_keywords(json_schema["schema"])
-        if json_schema.get("strict") or set(keywords) & set(self.refused_schema_keywords):
+        if json_schema.get("strict") or set(keywords) & set(self.rejected_schema_keywords):
             return "response_format"
         for key, value in body.items():
-            if key in self.refused_keys or (key, value) in self.refused_values:
+            if key in self.rejected_keys or (key, value) in self.rejected_values:
                 return key
         return None
 
     async def __call__(self, scope, receive, send):
-        parameter = self.find_refused_parameter(await Request(scope, receive).json())
+        parameter = self.find_rejected_parameter(await Request(scope, receive).json())
         error = {"type": "invalid_request_error", "param": parameter}
         response = JSONResponse({"error": error}, 400) if parameter else None
         await (response or build_completion(self.answer_json))(scope, receive, send)

@@ -49,7 +49,7 @@ def test_home_is_outside_the_directories_of_protect_home():
     assert not read_shared_environment()["HOME"].startswith(("/home", "/root", "/run/user"))
 
 
-async def test_database_without_tls_is_refused(monkeypatch):
+async def test_database_without_tls_is_rejected(monkeypatch):
     for name, value in read_shared_environment().items():
         monkeypatch.setenv(name, value)
     async with await asyncio.start_server(decline_tls, "127.0.0.1", 0) as server:

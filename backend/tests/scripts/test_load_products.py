@@ -68,7 +68,7 @@ def test_progress_is_printed(run_command, capsys):
     assert capsys.readouterr().err == "100%  1 loaded, 0 skipped\n"
 
 
-def test_other_file_format_is_refused(run_command):
+def test_other_file_format_is_rejected(run_command):
     with pytest.raises(SystemExit, match="header lacks code"):
         run_command(b"code,product_name\n")
 

@@ -11,7 +11,7 @@ KCAL_PER_KG = 7700
 WINDOW_DAYS = 28
 MIN_COMPLETE_DAY_COUNT = 14
 MIN_COMPLETE_DAY_SHARE = 0.75
-"""Below it, the light days may be a way of eating, such as 5:2, and not partial logs."""
+"""Below it, the low-intake days may be a diet, such as 5:2, and not partial logs."""
 MIN_WEIGH_IN_COUNT = 7
 MAX_STANDARD_ERROR_KCAL = 350
 MIN_COMPLETE_DAY_KCAL = 800

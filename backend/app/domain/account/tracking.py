@@ -17,7 +17,7 @@ class Tracking:
 
     meals: bool = True
     calories: bool = True
-    """Every kcal and macronutrient figure, a workout's too. It is false while `meals` is."""
+    """Every kcal and macronutrient value, a workout's too. It is false while `meals` is."""
     weight: bool = True
     """Includes body measurements and the goal weight."""
     workouts: bool = True

@@ -36,7 +36,7 @@ def scale_correction(
 def _find_factor(correction: Correction, amount: Amount) -> float | None:
     quantity = amount.quantity
     if quantity and quantity.is_measured and not correction.quantity.is_measured:
-        # The corrected item's grams are a guess, so they give no value per gram.
+        # The corrected item's grams are an estimate, so they give no value per gram.
         return None
     is_same_unit = quantity is not None and quantity.is_count_of(correction.quantity)
     if correction.grams and amount.grams and not is_same_unit:

@@ -24,7 +24,7 @@ class Food:
     portions: tuple[Portion, ...]
     preparation: Preparation | None
     state: FoodState | None = None
-    """Set if the name alone does not say whether the figures are for the cooked food."""
+    """Set if the name alone does not say whether the values are for the cooked food."""
 
     @property
     def default_portion(self) -> Portion:
@@ -32,7 +32,7 @@ class Food:
 
     @property
     def weighed_state(self) -> FoodState | None:
-        """The `state`, or else cooked unless the figures are known to be for the uncooked food."""
+        """The `state`, or else cooked unless the values are known to be for the uncooked food."""
         is_uncooked = self.preparation is Preparation.UNCOOKED
         return self.state or (None if is_uncooked else FoodState.COOKED)
 

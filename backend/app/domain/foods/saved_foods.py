@@ -53,7 +53,7 @@ def choose_saved_amount(
             return None
         kcal_per_100g = batch.nutrition.kcal / batch.grams * 100
         return convert_quantity(quantity, None, estimated_grams, kcal_per_100g)
-    if quantity and batch.serving_count and _counts_servings(batch, quantity, estimated_grams):
+    if quantity and batch.serving_count and _is_serving_count(batch, quantity, estimated_grams):
         is_serving = quantity.unit == FoodUnit.SERVING
         piece_count = 1 if is_serving else batch.pieces_per_serving
         return Quantity(quantity.amount / piece_count, FoodUnit.SERVING)
@@ -63,7 +63,7 @@ def choose_saved_amount(
     return Amount(grams, Quantity(grams, FoodUnit.G))
 
 
-def _counts_servings(batch: Batch, quantity: Quantity, estimated_grams: float) -> bool:
+def _is_serving_count(batch: Batch, quantity: Quantity, estimated_grams: float) -> bool:
     """A bowl of a recipe is one serving, but 10 almonds are not 10 servings of a label."""
     if quantity.unit == FoodUnit.SERVING or not (batch.serving_grams and estimated_grams):
         return True

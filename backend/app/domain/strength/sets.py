@@ -1,4 +1,4 @@
-"""The figures of sets. The app has the same rules, and both are tested on strength-sets.json."""
+"""The metrics of sets. The app has the same rules, and both are tested on strength-sets.json."""
 
 import sys
 from collections.abc import Iterable

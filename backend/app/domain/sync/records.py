@@ -50,7 +50,7 @@ def compute_next_version(now: datetime, previous_version: datetime | None = None
 def reject_future_version(
     version: datetime, now: datetime, stored_version: datetime | None = None
 ) -> None:
-    """A version far ahead would beat every later write. One that is stored can still be passed."""
+    """A version far ahead would override every later write. A stored one can still be exceeded."""
     if version > max(now, stored_version or now) + MAX_VERSION_LEAD:
         message = f"updatedAt is more than {MAX_VERSION_LEAD} after the current time."
         raise AppError(ErrorCode.DATE_IN_FUTURE, message, field="updatedAt")

@@ -31,7 +31,7 @@ async def apply_operations(
     operations = _collapse_loops(operations)
     if len(operations) > MAX_ENTRIES_PER_MESSAGE:
         applied.error_codes.append(ErrorCode.VALIDATION_FAILED)
-    for operation in sorted(operations[:MAX_ENTRIES_PER_MESSAGE], key=_runs_last):
+    for operation in sorted(operations[:MAX_ENTRIES_PER_MESSAGE], key=_is_run_last):
         try:
             applied.cards += await _apply_in_savepoint(turn, operation)
         except CardError as error:
@@ -47,7 +47,7 @@ def _collapse_loops(operations: Sequence[Operation]) -> list[Operation]:
     return [item for run in runs for item in (run if len(run) < MIN_LOOP_LENGTH else run[:1])]
 
 
-def _runs_last(operation: Operation) -> bool:
+def _is_run_last(operation: Operation) -> bool:
     return operation.action in OPERATIONS and OPERATIONS[operation.action].runs_last
 
 

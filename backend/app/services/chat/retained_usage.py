@@ -1,4 +1,4 @@
-"""Carries a day's AI count from a deleted account to a new one with the same address."""
+"""Transfers a day's AI count from a deleted account to a new one with the same address."""
 
 import hmac
 from datetime import timedelta

@@ -39,7 +39,7 @@ WRITERS_BY_KIND = {
 
 
 async def run_job(runtime: WorkerRuntime, key: JobKey) -> None:
-    """An interrupted job stays unfinished, so the scheduler hands it out again."""
+    """An interrupted job stays unfinished, so the scheduler enqueues it again."""
     try:
         state = await _acquire_lease(runtime, key)
         if state is None:

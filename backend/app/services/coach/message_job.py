@@ -47,7 +47,7 @@ async def write_message(runtime: WorkerRuntime, key: JobKey) -> None:
 
 
 async def build_coach_context(context: UserContext) -> CoachContext | None:
-    """Return None if there is nothing to say."""
+    """Return None if no occasion applies."""
     coach_state = await load_coach_state(context)
     last_dates = await _read_last_dates_by_topic(context)
     local_time = get_local_datetime(context.now, context.user.timezone).time()

@@ -28,8 +28,8 @@ async def write_report(runtime: WorkerRuntime, key: JobKey) -> None:
             time == IMPORTED_VERSION or context.get_diary_date(time) > key.date
             for time in write_times
         )
-        may_write = not is_backfilled and await _may_write(context, key.date)
-        report_context = await build_report_context(context, key.date) if may_write else None
+        is_writable = not is_backfilled and await _can_write_report(context, key.date)
+        report_context = await build_report_context(context, key.date) if is_writable else None
         if report_context is None:
             job.state = JobState.FINISHED
             return
@@ -40,7 +40,7 @@ async def write_report(runtime: WorkerRuntime, key: JobKey) -> None:
     async with open_job(runtime, key) as (context, job):
         if job.state != JobState.WRITE_PENDING:
             return
-        if await _may_write(context, key.date):
+        if await _can_write_report(context, key.date):
             report = await create_report(context, key.date, report_context.figures, answer)
             await save_report_message(context, report)
             job.state = JobState.PUSH_PENDING
@@ -48,7 +48,7 @@ async def write_report(runtime: WorkerRuntime, key: JobKey) -> None:
             job.state = JobState.FINISHED
 
 
-async def _may_write(context: UserContext, day: date) -> bool:
+async def _can_write_report(context: UserContext, day: date) -> bool:
     has_access = context.user.has_ai_consent and context.has_feature(Feature.REPORTS)
     return has_access and not await find_record(context, Report, derive_report_id(context, day))
 

@@ -25,14 +25,14 @@ def derive_report_id(context: UserContext, day: date) -> UUID:
 
 
 async def create_report(
-    context: UserContext, day: date, figures: ReportMetrics, answer: ReportAnswer
+    context: UserContext, day: date, metrics: ReportMetrics, answer: ReportAnswer
 ) -> Report:
     redact_text = context.user.tracking.redact_text
     values = {
         "date": day,
         "body": "\n\n".join(filter(None, map(redact_text, answer.paragraphs))),
         "suggestion": redact_text(answer.suggestion),
-        "figures": figures.model_dump(),
+        "figures": metrics.model_dump(),
         "updated_at": compute_next_version(context.now),
     }
     return await save_record(context, Report, derive_report_id(context, day), values)

@@ -25,7 +25,7 @@ def list_portions(food_id: str, locale: Locale) -> list[PortionRead]:
 
 
 def _remove_duplicates(foods: list[FoodRead]) -> list[FoodRead]:
-    """Keep the first food of each name. The catalog's tables overlap, with different figures."""
+    """Keep the first food of each name. The catalog's tables overlap, with different values."""
     foods_by_name: dict[str, FoodRead] = {}
     for food in foods:
         foods_by_name.setdefault(food.name, food)

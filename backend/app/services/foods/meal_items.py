@@ -83,11 +83,11 @@ def resize_item(
     if quantity and quantity.is_count_of(get_quantity(item)):
         resized_item = _scale_item(item, quantity.amount / get_quantity(item).amount)
     else:
-        resized_item = _reweigh_item(item, quantity, grams or 0, locale)
+        resized_item = _change_item_grams(item, quantity, grams or 0, locale)
     return replace_item(items, index, [resized_item])
 
 
-def state_item_nutrition(
+def apply_stated_nutrition(
     items: Sequence[MealItem], index: int, stated: StatedNutrition
 ) -> list[MealItem]:
     """Give one item the user's own values, which later messages reuse as a correction."""
@@ -135,7 +135,7 @@ def _scale_item(item: MealItem, factor: float) -> MealItem:
     )
 
 
-def _reweigh_item(
+def _change_item_grams(
     item: MealItem, quantity: Quantity | None, estimated_grams: float, locale: Locale
 ) -> MealItem:
     if item.grams is None:

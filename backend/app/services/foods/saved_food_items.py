@@ -1,4 +1,4 @@
-"""Turns an amount of a saved food into meal items, with the figures that the Meal form gives."""
+"""Turns an amount of a saved food into meal items, with the values that the Meal form gives."""
 
 import re
 from dataclasses import asdict

@@ -17,7 +17,7 @@ BATCH_SIZE = 5000
 
 _COLUMN_NAMES = Product.__table__.c.keys()
 _NEW_VALUES = ", ".join(f"excluded.{name}" for name in _COLUMN_NAMES)
-# One JSON parameter carries a whole batch. An unchanged row is not rewritten.
+# One JSON parameter holds a whole batch. An unchanged row is not rewritten.
 _UPSERT_STATEMENT = text(f"""
     INSERT INTO products
     SELECT * FROM json_populate_recordset(NULL::products, CAST(:rows AS json))

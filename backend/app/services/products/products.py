@@ -22,7 +22,7 @@ _COLUMNS = [column for column in Product.__table__.c if column.name != "search_t
 
 
 def _select_best_matches(popularity_filter: TextClause) -> Select[Any]:
-    # Without the subquery and MATERIALIZED, the planner bets that a table scan soon fills the
+    # Without the subquery and MATERIALIZED, the planner estimates that a table scan soon fills the
     # limit, and reads the whole table for two common words that never occur together.
     terms = select(bindparam("terms", type_=Product.search_terms.type)).scalar_subquery()
     matches = (

@@ -27,21 +27,21 @@ from app.services.queries.strength import answer_best_set, answer_volume
 from app.services.stats.day_totals import read_day_totals_field
 from app.services.stats.logged_days import list_logged_dates
 
-TOTAL_FIRST = (
+TOTAL_FIRST_AGGREGATIONS = (
     Aggregation.TOTAL,
     Aggregation.MEAN,
     Aggregation.MAX,
     Aggregation.MIN,
     Aggregation.LAST,
 )
-MEAN_FIRST = (
+MEAN_FIRST_AGGREGATIONS = (
     Aggregation.MEAN,
     Aggregation.TOTAL,
     Aggregation.MAX,
     Aggregation.MIN,
     Aggregation.LAST,
 )
-COUNTING = (Aggregation.TOTAL, Aggregation.LAST)
+COUNT_AGGREGATIONS = (Aggregation.TOTAL, Aggregation.LAST)
 
 
 @dataclass(frozen=True)
@@ -75,7 +75,7 @@ def _define_nutrient(
 ) -> MetricDefinition:
     series = Series(
         measure,
-        MEAN_FIRST,
+        MEAN_FIRST_AGGREGATIONS,
         read_day_values=_create_reader(day_field),
         list_entry_samples=partial(list_nutrient_samples, meal_field),
         entry_measure=Measure.MEALS,
@@ -91,7 +91,7 @@ def _define_workout_metric(
 ) -> MetricDefinition:
     series = Series(
         measure,
-        COUNTING if measure == Measure.WORKOUTS else TOTAL_FIRST,
+        COUNT_AGGREGATIONS if measure == Measure.WORKOUTS else TOTAL_FIRST_AGGREGATIONS,
         read_day_values=read_day_values,
         list_entry_samples=partial(list_workout_samples, get_workout_value),
         entry_measure=Measure.WORKOUTS,
@@ -120,7 +120,7 @@ async def _answer_meals(query: Query) -> QueryCard:
     if query.dates.start == query.dates.end:
         return await diary.answer_meal_list(query)
     return await answer_series(
-        Series(Measure.MEALS, COUNTING, list_entry_samples=list_meal_samples), query
+        Series(Measure.MEALS, COUNT_AGGREGATIONS, list_entry_samples=list_meal_samples), query
     )
 
 
@@ -155,7 +155,7 @@ METRICS: dict[QueryMetric, MetricDefinition] = {
         QueryTopic.WATER,
         Series(
             Measure.GLASSES,
-            MEAN_FIRST,
+            MEAN_FIRST_AGGREGATIONS,
             _create_reader("glasses"),
             get_target=attrgetter("water_target_glasses"),
         ),
@@ -165,14 +165,15 @@ METRICS: dict[QueryMetric, MetricDefinition] = {
     ),
     QueryMetric.FASTING_HOURS: _define_series(
         QueryTopic.FASTING,
-        Series(Measure.DURATION, MEAN_FIRST, _read_fasting_minutes),
+        Series(Measure.DURATION, MEAN_FIRST_AGGREGATIONS, _read_fasting_minutes),
         "last_7_days",
     ),
     QueryMetric.STEPS: _define_series(
-        QueryTopic.STEPS, Series(Measure.STEPS, MEAN_FIRST, _create_reader("steps"))
+        QueryTopic.STEPS, Series(Measure.STEPS, MEAN_FIRST_AGGREGATIONS, _create_reader("steps"))
     ),
     QueryMetric.SLEEP: _define_series(
-        QueryTopic.SLEEP, Series(Measure.DURATION, MEAN_FIRST, _create_reader("sleep_min"))
+        QueryTopic.SLEEP,
+        Series(Measure.DURATION, MEAN_FIRST_AGGREGATIONS, _create_reader("sleep_min")),
     ),
     QueryMetric.MOOD: MetricDefinition(QueryTopic.MOOD, mood.answer_mood, "last_7_days"),
     QueryMetric.WAIST: _define_measurement("waist_cm", Measure.LENGTH),
@@ -180,7 +181,7 @@ METRICS: dict[QueryMetric, MetricDefinition] = {
     QueryMetric.BODY_FAT: _define_measurement("body_fat_percent", Measure.PERCENT),
     QueryMetric.LOGGED_DAYS: _define_series(
         QueryTopic.DIARY,
-        Series(Measure.DAYS, COUNTING, _read_logged_days),
+        Series(Measure.DAYS, COUNT_AGGREGATIONS, _read_logged_days),
         "this_month",
     ),
     QueryMetric.ENTRIES: MetricDefinition(

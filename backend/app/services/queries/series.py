@@ -33,7 +33,7 @@ class Series:
     aggregations: tuple[Aggregation, ...]
     """The meaningful ones. The first is the default."""
     read_day_values: DayValueReader | None = None
-    """Reads the figure that Stats and trends show for a day."""
+    """Reads the value that Stats and trends show for a day."""
     list_entry_samples: Callable[[Query, DateRange], Awaitable[list[Sample]]] | None = None
     """Used for a filter, and without `read_day_values`."""
     entry_measure: Measure = Measure.ENTRIES

@@ -42,7 +42,7 @@ async def keep_overwritten_version(
     yield
     if stored is None or not _is_unseen(stored, base_version):
         return
-    # The device has built on its own overwritten version, so it needs no notice of that one.
+    # The write is based on the device's own overwritten version, which needs no notice.
     await context.session.execute(
         delete(OverwrittenRecord).filter_by(
             user_id=context.user.id, record_id=record_id, version=base_version

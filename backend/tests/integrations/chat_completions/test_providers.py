@@ -16,27 +16,27 @@ GRAMMAR_KEYWORDS = ("$ref", "prefixItems", "multipleOf", "uniqueItems", "contain
 GEMINI_KEYWORDS = ("$ref", "maxItems", "const", "oneOf", "default")
 
 SERVERS_WITHOUT_OPTIONS = [
-    pytest.param(ProviderServer(refused_schema_keywords=GRAMMAR_KEYWORDS), id="self-hosted"),
-    pytest.param(ProviderServer(refused_schema_keywords=GEMINI_KEYWORDS), id="Gemini Flash"),
+    pytest.param(ProviderServer(rejected_schema_keywords=GRAMMAR_KEYWORDS), id="self-hosted"),
+    pytest.param(ProviderServer(rejected_schema_keywords=GEMINI_KEYWORDS), id="Gemini Flash"),
 ]
 SERVERS_WITH_OPTIONS = [
     pytest.param(
-        ProviderServer(refused_keys=("max_tokens",), refused_schema_keywords=("oneOf",)),
+        ProviderServer(rejected_keys=("max_tokens",), rejected_schema_keywords=("oneOf",)),
         {"max_tokens": None, "max_completion_tokens": 4096, "temperature": None},
         id="OpenAI reasoning models",
     ),
     pytest.param(
-        ProviderServer(refused_keys=("reasoning_effort",), refused_schema_keywords=("oneOf",)),
+        ProviderServer(rejected_keys=("reasoning_effort",), rejected_schema_keywords=("oneOf",)),
         {"reasoning_effort": None},
         id="OpenAI 4o and 4.1",
     ),
     pytest.param(
-        ProviderServer(refused_values=(NO_REASONING,), refused_schema_keywords=GEMINI_KEYWORDS),
+        ProviderServer(rejected_values=(NO_REASONING,), rejected_schema_keywords=GEMINI_KEYWORDS),
         {"reasoning_effort": "low"},
         id="Gemini Pro",
     ),
     pytest.param(
-        ProviderServer(refused_values=(NO_REASONING,), refused_schema_keywords=GRAMMAR_KEYWORDS),
+        ProviderServer(rejected_values=(NO_REASONING,), rejected_schema_keywords=GRAMMAR_KEYWORDS),
         {"reasoning_effort": None, "chat_template_kwargs": {"enable_thinking": False}},
         id="older llama.cpp and vLLM",
     ),
@@ -53,7 +53,7 @@ async def test_request_with_the_documented_options_is_accepted(create_model, opt
     assert await create_model(request_options=options).complete_json(CHAT_REQUEST) == "{}"
 
 
-@pytest.mark.parametrize("server", [ProviderServer(refused_keys=("max_tokens",))])
+@pytest.mark.parametrize("server", [ProviderServer(rejected_keys=("max_tokens",))])
 async def test_request_without_the_required_options_is_final(create_model):
     with pytest.raises(AppError) as raised:
         await create_model().complete_json(CHAT_REQUEST)

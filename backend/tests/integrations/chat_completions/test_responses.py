@@ -76,8 +76,8 @@ async def test_truncated_or_empty_answer_is_invalid(server, create_model, respon
 
 
 @pytest.mark.parametrize("status_code", [400, 413, 422])
-async def test_refused_request_is_final(server, create_model, status_code):
-    server.response = JSONResponse({"error": "refused"}, status_code)
+async def test_rejected_request_is_final(server, create_model, status_code):
+    server.response = JSONResponse({"error": "rejected"}, status_code)
 
     assert (await get_error(create_model())).code == "model_request_rejected"
 

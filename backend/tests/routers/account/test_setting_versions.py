@@ -43,7 +43,7 @@ async def test_account_has_the_newest_version(client):
     assert (await client.get_json("/account"))["settingsUpdatedAt"] == LATER
 
 
-async def test_version_in_2100_is_refused(client):
+async def test_version_in_2100_is_rejected(client):
     patch = {"locale": "es", "updatedAt": "2100-01-01T00:00:00Z"}
 
     assert (await client.patch("/account", json=patch)).json()["code"] == "date_in_future"

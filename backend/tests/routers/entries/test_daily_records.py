@@ -33,7 +33,7 @@ async def test_a_repeated_symptom_is_stored_once(client):
     assert response.json()["symptoms"] == ["tired"]
 
 
-async def test_a_future_mood_is_refused(client):
+async def test_a_future_mood_is_rejected(client):
     response = await put_mood(client, date="2027-01-11", mood="good")
 
     assert response.json()["code"] == "date_in_future"

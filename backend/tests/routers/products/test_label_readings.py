@@ -102,7 +102,7 @@ async def test_reading_needs_consent(client, language_model):
     assert (code, language_model.requests) == ("consent_required", [])
 
 
-async def test_reading_is_refused_at_the_daily_limit(client):
+async def test_reading_is_rejected_at_the_daily_limit(client):
     for _ in range(BASIC_LIMIT):
         await client.send_chat()
 

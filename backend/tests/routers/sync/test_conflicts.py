@@ -97,13 +97,13 @@ async def test_creation_over_a_tombstone_is_no_conflict(first, second):
     assert await list_overwritten_glasses(first) == []
 
 
-async def test_version_in_2100_is_refused(first):
+async def test_version_in_2100_is_rejected(first):
     response = await edit_water(first, 2, "2100-01-01T00:00:00Z")
 
     assert response.json()["code"] == "date_in_future"
 
 
-async def test_deletion_in_2100_is_refused(first):
+async def test_deletion_in_2100_is_rejected(first):
     response = await first.delete(ENTRY_PATH, params={"updatedAt": "2100-01-01T00:00:00Z"})
 
     assert response.json()["code"] == "date_in_future"

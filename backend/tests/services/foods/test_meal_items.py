@@ -29,7 +29,7 @@ EDITS = st.one_of(
     st.builds(partial, st.just(meal_items.add_items), new_items=st.lists(ITEMS, max_size=2)),
     st.builds(partial, st.just(meal_items.remove_item), index=INDEXES),
     st.builds(partial, st.just(meal_items.scale_items), factor=st.floats(0.1, 3)),
-    st.builds(partial, st.just(meal_items.state_item_nutrition), index=INDEXES, stated=STATED),
+    st.builds(partial, st.just(meal_items.apply_stated_nutrition), index=INDEXES, stated=STATED),
     st.builds(
         partial,
         st.just(partial(meal_items.apply_stated_totals, entry_source="chat")),

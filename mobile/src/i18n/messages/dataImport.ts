@@ -17,7 +17,7 @@ export const dataImport = defineMessages({
     stages: {
       checking: 'Checking your file…',
       records: 'Bringing in your history…',
-      photos: 'Adding photo {{number}} of {{photoCount}}…',
+      photos: 'Adding photo {{photoNumber}} of {{photoCount}}…',
     },
     percent: '{{percent}}%',
     rejectedTitle: "Haru couldn't read this file",
@@ -134,7 +134,7 @@ export const dataImport = defineMessages({
     stages: {
       checking: 'Revisando tu archivo…',
       records: 'Importando tu historial…',
-      photos: 'Añadiendo la foto {{number}} de {{photoCount}}…',
+      photos: 'Añadiendo la foto {{photoNumber}} de {{photoCount}}…',
     },
     percent: '{{percent}} %',
     rejectedTitle: 'Haru no pudo leer este archivo',
@@ -251,7 +251,7 @@ export const dataImport = defineMessages({
     stages: {
       checking: '파일을 확인하는 중…',
       records: '기록을 가져오는 중…',
-      photos: '사진 추가 중 ({{number}}/{{photoCount}})…',
+      photos: '사진 추가 중 ({{photoNumber}}/{{photoCount}})…',
     },
     percent: '{{percent}}%',
     rejectedTitle: '파일을 읽지 못했어요',
@@ -361,7 +361,7 @@ export const dataImport = defineMessages({
     stages: {
       checking: 'ファイルを確認しています…',
       records: '記録を読み込んでいます…',
-      photos: '写真を追加しています（{{number}}/{{photoCount}}）…',
+      photos: '写真を追加しています（{{photoNumber}}/{{photoCount}}）…',
     },
     percent: '{{percent}}%',
     rejectedTitle: 'ファイルを読み込めませんでした',

@@ -1,4 +1,4 @@
-import { ImportQuestion, isQuestion } from './steps/ImportQuestion';
+import { ImportQuestion, isQuestionFailure } from './steps/ImportQuestion';
 import { PreviewStep } from './steps/PreviewStep';
 import { ProgressStep } from './steps/ProgressStep';
 import { RejectionStep } from './steps/RejectionStep';
@@ -15,7 +15,7 @@ export function DataImportScreen() {
       return <ProgressStep fileName={step.fileName} />;
     case 'rejected': {
       const { failure, request } = step;
-      return request && isQuestion(failure) ? (
+      return request && isQuestionFailure(failure) ? (
         <ImportQuestion
           failure={failure}
           onAnswer={(answer) =>

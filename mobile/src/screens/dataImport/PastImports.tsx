@@ -63,7 +63,7 @@ function PastImportRow({ pastImport, onUndone }: PastImportRowProps) {
   const dateRange = useDateRangeText(pastImport);
   const { id, source, recordCount } = pastImport;
   const { name, icon, area } = SOURCES[source];
-  const records = t('dataImport.recordCount', {
+  const recordCountText = t('dataImport.recordCount', {
     count: recordCount,
     number: formatNumber(recordCount),
   });
@@ -74,9 +74,12 @@ function PastImportRow({ pastImport, onUndone }: PastImportRowProps) {
       await replica.synchronize();
       return readData(api.DELETE('/imports/{id}', { params: { path: { id } } }));
     },
-    async onSuccess({ keptCount: count }) {
-      const message = count > 0 ? t('dataImport.past.undoneWithKept', { count }) : undefined;
-      showToast({ message: message ?? t('dataImport.past.undone') });
+    async onSuccess({ keptCount }) {
+      const message =
+        keptCount > 0
+          ? t('dataImport.past.undoneWithKept', { count: keptCount })
+          : t('dataImport.past.undone');
+      showToast({ message });
       await Promise.all([replica.synchronize(), onUndone()]);
     },
     onError: (error) => showToast({ message: formatFailure(toFailure(error)) }),
@@ -85,7 +88,7 @@ function PastImportRow({ pastImport, onUndone }: PastImportRowProps) {
   async function confirmUndo(): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: t('dataImport.past.confirmTitle'),
-      message: t('dataImport.past.confirmMessage', { records, source: name }),
+      message: t('dataImport.past.confirmMessage', { records: recordCountText, source: name }),
       confirmLabel: t('dataImport.past.confirm'),
       isDestructive: true,
     });
@@ -97,7 +100,7 @@ function PastImportRow({ pastImport, onUndone }: PastImportRowProps) {
       icon={icon}
       area={area}
       title={name}
-      subtitle={[records, dateRange].filter(Boolean).join('\n')}
+      subtitle={[recordCountText, dateRange].filter(Boolean).join('\n')}
       accessory={
         <Button
           label={t('common.undo')}

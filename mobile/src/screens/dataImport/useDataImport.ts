@@ -16,8 +16,8 @@ import {
 } from './importRequests';
 import { unpackFile, type UnpackedFile } from './unpackFile';
 
-/** The share of the server's time that reading a file takes. Saving takes the rest. */
-const READING_SHARE = 0.7;
+/** The fraction of the server's time that reading a file takes. Saving takes the rest. */
+const READING_TIME_FRACTION = 0.7;
 
 export interface ImportRequest extends UnpackedFile {
   fields: ImportFields;
@@ -25,7 +25,7 @@ export interface ImportRequest extends UnpackedFile {
 
 export type ImportProgress =
   | { stage: 'records'; fraction: number }
-  | { stage: 'photos'; fraction: number; number: number; photoCount: number };
+  | { stage: 'photos'; fraction: number; photoNumber: number; photoCount: number };
 
 export interface ImportOutcome {
   /** Null, as a preview is, for a file that has only photos. */
@@ -102,7 +102,8 @@ export function useDataImport() {
     // The server must have this device's pending records, so that it does not add them again.
     await replica.synchronize();
     const result = await requestImport(api, recordsFile, fields, ({ readCount, savedCount }) => {
-      const doneCount = READING_SHARE * readCount + (1 - READING_SHARE) * savedCount;
+      const doneCount =
+        READING_TIME_FRACTION * readCount + (1 - READING_TIME_FRACTION) * savedCount;
       showProgress({ stage: 'records', fraction: Math.min(1, doneCount / totalCount) });
     });
     // An attempt that lost its connection still commits, and leaves nothing for the retry to add.
@@ -120,7 +121,7 @@ export function useDataImport() {
       showProgress({
         stage: 'photos',
         fraction: index / photoCount,
-        number: index + 1,
+        photoNumber: index + 1,
         photoCount,
       });
       if (await uploadPhoto(api, documents, photo)) acceptedCount += 1;

@@ -22,7 +22,7 @@ from app.services.chat.operations import health, mood, promise, water, workout, 
 from app.services.chat.operations.meal_changes import ItemChanges, build_item_changes
 from app.services.chat.turn_context import ChatTurnContext
 
-CONFIRMED = {"is_draft": False}
+CONFIRMED_FIELDS = {"is_draft": False}
 """An amount that the user states confirms a draft."""
 
 
@@ -77,7 +77,7 @@ async def build_changed_fields(
             return _change_workout(record, changes) | _move_entry(turn, record, changes)
         case WaterRead():
             fields = water.build_amount_fields(turn, changes)
-            return (fields and fields | CONFIRMED) | _move_entry(turn, record, changes)
+            return (fields and fields | CONFIRMED_FIELDS) | _move_entry(turn, record, changes)
         case WeightRead():
             return _change_weight(turn, record, changes) | _move_entry(turn, record, changes)
         case FastRead():
@@ -115,7 +115,7 @@ async def _change_meal(
 ) -> dict[str, Any]:
     fields = await build_item_changes(turn, meal, changes, changes.stated)
     if fields:
-        fields |= CONFIRMED
+        fields |= CONFIRMED_FIELDS
     if changes.type:
         fields["meal_type"] = changes.type
     if changes.name:
@@ -128,7 +128,7 @@ def _change_workout(record: WorkoutRead, changes: RecordChanges) -> dict[str, An
     if not workout.AMOUNT_FIELDS.isdisjoint(fields):
         if workout.has_assumed_duration(record):
             fields = {"duration_min": None} | fields
-        fields |= CONFIRMED
+        fields |= CONFIRMED_FIELDS
     if name := changes.name or changes.english:
         fields |= workout.build_activity_fields(name, changes)
     return fields
@@ -162,7 +162,7 @@ def _change_weight(
     if kg is None:
         return {}
     if kg == weight.kg:
-        return CONFIRMED
+        return CONFIRMED_FIELDS
     latest_kg = turn.user_state.find_latest_weight_kg(excluded_id=weight.id)
     return {"kg": kg, "is_draft": is_weight_outlier(kg, latest_kg)}
 

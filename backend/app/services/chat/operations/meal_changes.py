@@ -64,7 +64,9 @@ def _change_item(items: list[MealItem], change: ItemChange, locale: Locale) -> l
         grams = check_amount(change.grams or 0, "grams", allow_zero=True)
         items = meal_items.resize_item(items, index, locale, quantity=quantity, grams=grams)
     if change.stated:
-        items = meal_items.state_item_nutrition(items, index, change.stated.convert_to_nutrition())
+        items = meal_items.apply_stated_nutrition(
+            items, index, change.stated.convert_to_nutrition()
+        )
     return items
 
 

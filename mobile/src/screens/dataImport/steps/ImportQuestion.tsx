@@ -38,7 +38,7 @@ const QUESTIONS = {
 
 type QuestionFailure = Failure & { code: keyof typeof QUESTIONS };
 
-export function isQuestion(failure: Failure): failure is QuestionFailure {
+export function isQuestionFailure(failure: Failure): failure is QuestionFailure {
   return failure.code in QUESTIONS;
 }
 

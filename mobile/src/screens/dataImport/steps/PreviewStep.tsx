@@ -29,13 +29,13 @@ export function PreviewStep({ request, preview, failure, ...props }: PreviewStep
   const { t } = useTranslation();
   const { formatFailure, formatNumber } = useFormat();
   const dateRange = useDateRangeText(preview ?? { firstDate: null, lastDate: null });
-  const count = preview ? countNewRecords(preview) : 0;
+  const recordCount = preview ? countNewRecords(preview) : 0;
   const photoCount = request.photos.length;
-  const hasNewContent = count + photoCount > 0;
+  const hasNewContent = recordCount + photoCount > 0;
   const source = SOURCES[preview?.source ?? 'haru'].name;
   const importLabel =
-    count > 0
-      ? t('dataImport.importRecords', { count, number: formatNumber(count) })
+    recordCount > 0
+      ? t('dataImport.importRecords', { count: recordCount, number: formatNumber(recordCount) })
       : t('dataImport.importPhotos');
 
   const footer = (

@@ -18,7 +18,7 @@ export function ResultStep({ outcome, onDone }: { outcome: ImportOutcome; onDone
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { result, photoCount, rejectedPhotoCount } = outcome;
-  const hasAdded = (result ? countNewRecords(result) : 0) + photoCount > 0;
+  const hasNewContent = (result ? countNewRecords(result) : 0) + photoCount > 0;
   const footer = (
     <>
       <Button
@@ -35,8 +35,8 @@ export function ResultStep({ outcome, onDone }: { outcome: ImportOutcome; onDone
         <Illustration icon="check" area="goal" />
       </Column>
       <ScreenIntroduction
-        title={t(hasAdded ? 'dataImport.doneTitle' : 'dataImport.nothingNew')}
-        message={hasAdded ? t('dataImport.doneMessage') : undefined}
+        title={t(hasNewContent ? 'dataImport.doneTitle' : 'dataImport.nothingNew')}
+        message={hasNewContent ? t('dataImport.doneMessage') : undefined}
       />
       <CountTiles counts={result?.counts ?? {}} photoCount={photoCount} />
       {rejectedPhotoCount > 0 && (
