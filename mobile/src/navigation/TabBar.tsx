@@ -36,6 +36,13 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { bottomOffset } = useTabBarLayout();
   const profileNewsLabel = useProfileNewsLabel();
 
+  /** The screen of the selected tab scrolls to its top on `tabPress`. */
+  function selectTab(name: keyof TabParams): void {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   function renderTab(name: keyof TabParams) {
     const { icon, area } = TAB_APPEARANCES[name];
     const isSelected = state.routes[state.index]?.name === name;
@@ -48,7 +55,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
         role="tab"
         aria-label={newsLabel ?? label}
         aria-selected={isSelected}
-        onPress={() => navigation.navigate(name)}
+        onPress={() => selectTab(name)}
         style={[styles.tab, isSelected && { backgroundColor: getTint(area, 'soft') }]}
       >
         <View>

@@ -1,5 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
@@ -31,6 +32,8 @@ export function TabScreen(props: TabScreenProps) {
   const { background } = useTheme().colors;
   const { clearance } = useTabBarLayout();
   const paddingBottom = clearance + spacing.lg;
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   return (
     <ScreenBackground area={area}>
       <Row justify="space-between" wrap style={styles.header}>
@@ -43,7 +46,11 @@ export function TabScreen(props: TabScreenProps) {
       </Row>
       {pinnedControl && <Column style={styles.pinnedControl}>{pinnedControl}</Column>}
       <SyncNotice />
-      <ScrollView key={contentKey} contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <ScrollView
+        ref={scrollRef}
+        key={contentKey}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
         {children}
       </ScrollView>
       <LinearGradient
