@@ -1,6 +1,6 @@
 import { readData, type ApiClient } from '@/api/client';
-import { AppError, isRejection } from '@/api/errors';
-import { readServerEvents } from '@/api/serverEvents';
+import { isRejection } from '@/api/errors';
+import { readStreamResult } from '@/api/serverEvents';
 import type { Schemas } from '@/api/types';
 import type { DocumentFile, Documents } from '@/services/media/documents';
 
@@ -42,14 +42,7 @@ export async function requestImport(
       parseAs: 'stream',
     }),
   );
-  for await (const event of readServerEvents<Schemas['ImportEvent']>(body)) {
-    if (event.type === 'result') return event.result;
-    if (event.type === 'error') {
-      throw new AppError(event.error.code, event.error.message, event.error.parameters);
-    }
-    onProgress(event);
-  }
-  throw new AppError('network_unavailable', 'The event stream ended before its result.');
+  return readStreamResult(body, onProgress);
 }
 
 /** Returns false if the server rejects the photo, as it does when no record refers to it. */

@@ -1,6 +1,6 @@
 import { readData, type ApiClient } from '@/api/client';
 import { AppError } from '@/api/errors';
-import { readServerEvents } from '@/api/serverEvents';
+import { readStreamResult } from '@/api/serverEvents';
 import type { Schemas } from '@/api/types';
 import type { Photos } from '@/services/media/photos';
 
@@ -32,12 +32,5 @@ export async function postMessage(
       parseAs: 'stream',
     }),
   );
-  for await (const event of readServerEvents<Schemas['ChatEvent']>(body)) {
-    if (event.type === 'result') return event.result;
-    if (event.type === 'error') {
-      throw new AppError(event.error.code, event.error.message, event.error.parameters);
-    }
-    onProgress(event);
-  }
-  throw new AppError('network_unavailable', 'The event stream ended before its result.');
+  return readStreamResult(body, onProgress);
 }
