@@ -1,11 +1,9 @@
-import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { readData, type ApiClient } from '@/api/client';
 import { toFailure } from '@/api/errors';
 import { listTrackedBadges, listUnclaimedNames } from '@/domain/badges/badges';
 import { useAccountSession } from '@/hooks/useAuth';
-import { useToday } from '@/hooks/useClock';
 import { useTracking } from '@/hooks/useTracking';
 
 export function buildBadgesQuery(api: ApiClient) {
@@ -13,16 +11,6 @@ export function buildBadgesQuery(api: ApiClient) {
     queryKey: ['user', 'badges'] as const,
     queryFn: () => readData(api.GET('/badges')),
   });
-}
-
-/** Fills the cache at launch and on each new day, for the tab's dot and for offline use. */
-export function usePrefetchBadges(): void {
-  const { api } = useAccountSession();
-  const queryClient = useQueryClient();
-  const today = useToday();
-  useEffect(() => {
-    void queryClient.prefetchQuery(buildBadgesQuery(api));
-  }, [api, queryClient, today]);
 }
 
 /**

@@ -1,5 +1,5 @@
-import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { readData, type ApiClient } from '@/api/client';
 import type { Workout } from '@/api/types';
@@ -15,21 +15,11 @@ import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';
 import { useRecordTables } from '@/hooks/useRecords';
 
-function buildBaselinesQuery(api: ApiClient) {
+export function buildBaselinesQuery(api: ApiClient) {
   return queryOptions({
     queryKey: ['user', 'exerciseBaselines'] as const,
     queryFn: () => readData(api.GET('/exercises/baselines')),
   });
-}
-
-/** Unlike a subscriber, this does not refetch after every write. */
-export function usePrefetchBaselines(): void {
-  const { api } = useAccountSession();
-  const queryClient = useQueryClient();
-  const today = useToday();
-  useEffect(() => {
-    void queryClient.prefetchQuery(buildBaselinesQuery(api));
-  }, [api, queryClient, today]);
 }
 
 export function useMergedPerformances(serverPerformances: Performance[] | undefined) {
