@@ -1,34 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { Column } from '@/components/ui/Stack';
 
-import { ChoiceCard } from './ChoiceCard';
 import type { ChoiceProps } from './choiceProps';
+import { RadioCardGroup } from './RadioCardGroup';
 
 const OPTIONS = [
-  { sex: 'female', icon: 'gender-female' },
-  { sex: 'male', icon: 'gender-male' },
-  { sex: 'unstated', icon: 'account-outline' },
+  { value: 'female', icon: 'gender-female' },
+  { value: 'male', icon: 'gender-male' },
+  { value: 'unstated', icon: 'account-outline' },
 ] as const;
 
 export function SexChoice({ value, onChange }: ChoiceProps<Schemas['Sex']>) {
   const { t } = useTranslation();
   return (
-    <Column gap="md" role="radiogroup" aria-label={t('profile.fields.sex')}>
-      {OPTIONS.map(({ sex, icon }) => (
-        <ChoiceCard
-          key={sex}
-          role="radio"
-          layout="row"
-          area="coach"
-          picture={<IconBadge icon={icon} area="coach" size="md" />}
-          label={t(`profile.sex.${sex}`)}
-          isSelected={sex === value}
-          onPress={() => onChange(sex)}
-        />
-      ))}
-    </Column>
+    <RadioCardGroup
+      label={t('profile.fields.sex')}
+      options={OPTIONS.map((option) => ({ ...option, label: t(`profile.sex.${option.value}`) }))}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

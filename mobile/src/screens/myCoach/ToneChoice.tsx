@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceCard } from '@/components/profile/ChoiceCard';
-import { IconBadge } from '@/components/ui/IconBadge';
+import { RadioCardGroup } from '@/components/profile/RadioCardGroup';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useWrites } from '@/hooks/useWrites';
 
 const OPTIONS = [
-  { tone: 'warm', icon: 'heart-outline' },
-  { tone: 'energetic', icon: 'lightning-bolt-outline' },
-  { tone: 'plain', icon: 'text-short' },
+  { value: 'warm', icon: 'heart-outline' },
+  { value: 'energetic', icon: 'lightning-bolt-outline' },
+  { value: 'plain', icon: 'text-short' },
 ] as const;
 
 export function ToneChoice() {
@@ -25,21 +24,16 @@ export function ToneChoice() {
         </Text>
         <Text tone="textMuted">{t('myCoach.toneExplanation')}</Text>
       </Column>
-      <Column gap="md" role="radiogroup" aria-label={t('myCoach.tone')}>
-        {OPTIONS.map(({ tone, icon }) => (
-          <ChoiceCard
-            key={tone}
-            role="radio"
-            layout="row"
-            area="coach"
-            picture={<IconBadge icon={icon} area="coach" size="md" />}
-            label={t(`myCoach.tones.${tone}`)}
-            hint={t(`myCoach.samples.${tone}`)}
-            isSelected={tone === selectedTone}
-            onPress={() => updateAccount({ coachTone: tone })}
-          />
-        ))}
-      </Column>
+      <RadioCardGroup
+        label={t('myCoach.tone')}
+        options={OPTIONS.map((option) => ({
+          ...option,
+          label: t(`myCoach.tones.${option.value}`),
+          hint: t(`myCoach.samples.${option.value}`),
+        }))}
+        value={selectedTone}
+        onChange={(coachTone) => updateAccount({ coachTone })}
+      />
     </Column>
   );
 }
