@@ -1,6 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
-import { IconButton } from '@/components/ui/IconButton';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import type { RecordFields } from '@/domain/records';
 import { useWrites } from '@/hooks/useWrites';
 import { closeSheet } from '@/stores/overlays';
@@ -11,19 +9,11 @@ export function DeleteRecordButton<C extends EditableCollection>(props: {
   collection: C;
   record: RecordFields<C>;
 }) {
-  const { t } = useTranslation();
   const { deleteWithUndo } = useWrites();
 
   async function deleteRecord(): Promise<void> {
     if (await deleteWithUndo(props.collection, props.record)) closeSheet();
   }
 
-  return (
-    <IconButton
-      icon="trash-can-outline"
-      label={t('common.delete')}
-      tone="danger"
-      onPress={deleteRecord}
-    />
-  );
+  return <DeleteButton onPress={deleteRecord} />;
 }

@@ -3,7 +3,7 @@ import { useController, useFormState, type Control, type FieldPath } from 'react
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import type { EntryCollection } from '@/domain/collections';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -36,16 +36,7 @@ export function EntryFormLayout<Input extends { at: Date }, Output>({
         timezone={editor.timezone}
         error={time.fieldState.error?.message}
         onChange={time.field.onChange}
-        accessory={
-          editor.deleteEntry && (
-            <IconButton
-              icon="trash-can-outline"
-              label={t('common.delete')}
-              tone="danger"
-              onPress={editor.deleteEntry}
-            />
-          )
-        }
+        accessory={editor.deleteEntry && <DeleteButton onPress={editor.deleteEntry} />}
       />
       {children}
       <SheetFooter>

@@ -5,9 +5,9 @@ import { z } from 'zod';
 
 import { bounds } from '@/api/generated/bounds';
 import { Button } from '@/components/ui/Button';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { FormTextField } from '@/components/ui/fields/FormTextField';
 import { Stepper } from '@/components/ui/fields/Stepper';
-import { IconButton } from '@/components/ui/IconButton';
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
 import type { GoalProposal } from '@/domain/goals/goals';
@@ -50,16 +50,7 @@ export function GoalProposalForm({ proposal, onSave, onRemove }: GoalProposalFor
       <SheetTitle
         title={proposal.targetRange ? derivedTitle : t('entries.types.goals')}
         badge={appearance}
-        accessory={
-          onRemove && (
-            <IconButton
-              icon="trash-can-outline"
-              label={t('common.delete')}
-              tone="danger"
-              onPress={removeProposal}
-            />
-          )
-        }
+        accessory={onRemove && <DeleteButton onPress={removeProposal} />}
       />
       {proposal.targetRange ? (
         <Stepper {...stepperProps} />

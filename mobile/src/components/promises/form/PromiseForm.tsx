@@ -2,8 +2,8 @@ import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { FormTextField } from '@/components/ui/fields/FormTextField';
-import { IconButton } from '@/components/ui/IconButton';
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -34,16 +34,7 @@ export function PromiseForm(props: PromiseFormProps) {
       <SheetTitle
         title={t(props.promise ? 'entries.types.promises' : 'promises.new')}
         badge={RECORD_APPEARANCES.promises}
-        accessory={
-          props.promise && (
-            <IconButton
-              icon="trash-can-outline"
-              label={t('common.delete')}
-              tone="danger"
-              onPress={deletePromise}
-            />
-          )
-        }
+        accessory={props.promise && <DeleteButton onPress={deletePromise} />}
       />
       <FormTextField
         control={control}
