@@ -59,7 +59,7 @@ describe('an active fast', () => {
     expect(screen.getByText(/^Today 12:00\sPM/)).toBeOnTheScreen();
   });
 
-  test('at 24 hours a prompt replaces the praise', async () => {
+  test('at 24 hours a prompt replaces "Goal reached"', async () => {
     await openFasting(createFastingApi([buildFast({ startHoursAgo: 24 })]));
 
     expect(screen.getByRole('button', { name: 'Set the end time' })).toBeOnTheScreen();

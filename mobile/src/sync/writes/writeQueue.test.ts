@@ -97,7 +97,7 @@ test('a pull keeps a rejected write in the queue', async () => {
   expect(app.getQueue()).toMatchObject([{ payload: { record: { kcal: 200 } } }]);
 });
 
-test('a rejected write counts nowhere', async () => {
+test('a rejected write is not among the records', async () => {
   const app = await startApp();
   rejectMeals();
 
