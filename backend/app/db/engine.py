@@ -49,8 +49,9 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
-    transactional_engine = engine.execution_options(isolation_level="READ COMMITTED")
-    return async_sessionmaker(transactional_engine, expire_on_commit=False)
+    # `engine.execution_options` would make every statement dispatch connection events.
+    options = {"isolation_level": "READ COMMITTED"}
+    return async_sessionmaker(engine, expire_on_commit=False, execution_options=options)
 
 
 def create_autocommit_session_factory(engine: AsyncEngine) -> SessionFactory:

@@ -33,10 +33,12 @@ async def get_runtime(connection: HTTPConnection) -> Runtime:
 AppRuntime = Annotated[Runtime, Depends(get_runtime)]
 
 
-async def read_token_claims(runtime: AppRuntime, bearer: _Bearer) -> SessionClaims:
+# Dependencies call `get_runtime`, because FastAPI solves every occurrence of a sub-dependency.
+async def read_token_claims(request: Request, bearer: _Bearer) -> SessionClaims:
     """Check the token's signature only. `Context` and `Claims` also check its session."""
     if bearer is None:
         raise AppError(ErrorCode.UNAUTHENTICATED, "The Authorization header has no bearer token.")
+    runtime = await get_runtime(request)
     return decode_token(bearer.credentials, runtime.settings.session_secret)
 
 
@@ -53,8 +55,9 @@ _BaseVersion = Annotated[
 
 
 async def open_user_context(
-    request: Request, runtime: AppRuntime, claims: TokenClaims, base_version: _BaseVersion = None
+    request: Request, claims: TokenClaims, base_version: _BaseVersion = None
 ) -> AsyncIterator[UserContext]:
+    runtime = await get_runtime(request)
     async with runtime.session_factory.begin() as session, AsyncExitStack() as stack:
         is_write = request.method != "GET"
         context = await _authenticate_user(runtime, session, claims, with_lock=is_write)
@@ -73,8 +76,9 @@ def _find_record_id(request: Request) -> UUID | None:
 
 
 async def open_read_only_context(
-    runtime: AppRuntime, claims: TokenClaims
+    request: Request, claims: TokenClaims
 ) -> AsyncIterator[UserContext]:
+    runtime = await get_runtime(request)
     async with runtime.autocommit_session_factory() as session:
         yield await _authenticate_user(runtime, session, claims)
 

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.domain.billing.tiers import TIER_DEFINITIONS, Feature, Tier, get_history_window_start
@@ -11,6 +12,13 @@ from app.domain.diary_date import get_diary_date
 from app.domain.errors import AppError, ErrorCode
 from app.domain.local_time import get_local_date
 from app.models.users import User
+
+_LOCKED_USER_QUERY = (
+    select(User)
+    .where(User.id == bindparam("user_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True)
@@ -60,9 +68,7 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> User:
 
     Call it before a write that depends on a read. A plain record write takes the same lock itself.
     """
-    user = await session.get(
-        User, user_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    user = await session.scalar(_LOCKED_USER_QUERY, {"user_id": user_id})
     if user is None:
         raise AppError(ErrorCode.ACCOUNT_DELETED, "The account has been deleted.")
     return user
