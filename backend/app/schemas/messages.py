@@ -1,3 +1,4 @@
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field, computed_field
@@ -27,7 +28,8 @@ class MessageContent(Schema):
     text: str
     created_at: Instant
     photo_id: UUID | None = None
-    cards: list[AnyCard] = Field(default=[])
+    # `kind` identifies a card, so the first match is the only one.
+    cards: list[Annotated[AnyCard, Field(union_mode="left_to_right")]] = Field(default=[])
     suggestions: list[str] = Field(default=[])
     """Chips that send their text as a message."""
     actions: list[ChipAction] = Field(default=[])

@@ -11,12 +11,15 @@ from app.services.account.targets import update_targets
 from app.services.context import UserContext
 from app.services.entries.entries import find_latest_weight_kg
 from app.services.habits.cycle import record_pause_change
+from app.services.prebuilt_queries import execute_for_user, prebuild_user_query
 
 TARGET_FIELD_NAMES = {field.name for field in fields(Targets)}
 
+_PROFILE_QUERY = prebuild_user_query(Profile)
+
 
 async def find_profile(context: UserContext) -> Profile | None:
-    return await context.session.get(Profile, context.user.id)
+    return (await execute_for_user(context, _PROFILE_QUERY)).scalar()
 
 
 async def get_profile(context: UserContext) -> Profile:

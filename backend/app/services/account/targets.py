@@ -2,14 +2,15 @@
 
 from dataclasses import asdict, dataclass
 from datetime import date
+from typing import Any
 
-from sqlalchemy import bindparam, delete
+from sqlalchemy import Row, bindparam, delete
 
 from app.domain.account.targets import Targets
 from app.models.users import DatedTargets
 from app.services.context import UserContext
 from app.services.goals.goal_targets import align_water_goal
-from app.services.prebuilt_queries import execute_for_user, prebuild_user_query
+from app.services.prebuilt_queries import fetch_user_rows, prebuild_user_query
 from app.services.sync.records import advance_revision
 
 _HISTORY_QUERY = (
@@ -34,13 +35,13 @@ class TargetHistory:
 
 async def load_target_history(context: UserContext, end_date: date) -> TargetHistory:
     """Return the targets that became effective on or before `end_date`."""
-    rows = (await execute_for_user(context, _HISTORY_QUERY, end_date=end_date)).scalars()
+    rows = await fetch_user_rows(context, _HISTORY_QUERY, end_date=end_date)
     return TargetHistory({row.effective_date: _convert_row(row) for row in rows})
 
 
 async def get_targets(context: UserContext, day: date) -> Targets:
-    row = (await execute_for_user(context, _LATEST_QUERY, end_date=day)).scalar()
-    return _convert_row(row) if row else Targets()
+    rows = await fetch_user_rows(context, _LATEST_QUERY, end_date=day)
+    return _convert_row(rows[0]) if rows else Targets()
 
 
 async def update_targets(context: UserContext, **changes: int | None) -> None:
@@ -60,7 +61,7 @@ async def update_targets(context: UserContext, **changes: int | None) -> None:
         await align_water_goal(context, targets.water_target_glasses)
 
 
-def _convert_row(row: DatedTargets) -> Targets:
+def _convert_row(row: Row[*tuple[Any, ...]]) -> Targets:
     return Targets(
         row.calorie_target,
         row.water_target_glasses,

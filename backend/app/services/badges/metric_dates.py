@@ -4,7 +4,7 @@ from collections.abc import Set
 from datetime import date
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, func, union
+from sqlalchemy import ColumnElement, Executable, Integer, Select, bindparam, func, union
 from sqlalchemy.orm import InstrumentedAttribute
 
 from app.domain.account.targets import Targets
@@ -15,12 +15,63 @@ from app.models.mood_days import MoodDay
 from app.models.promises import PromiseCheck
 from app.models.users import DatedTargets
 from app.services.context import UserContext
-from app.services.stats.logged_days import select_logged_record_dates
+from app.services.prebuilt_queries import (
+    USER_ID,
+    fetch_user_rows,
+    prebuild_record_query,
+    prebuild_user_query,
+)
+from app.services.stats.logged_days import END_DATE, select_logged_record_dates
 from app.services.strength.bests import find_first_best
-from app.services.sync.records import select_records, select_user_rows
 
 EARLY_DATE_COUNT = 100
 LOGGED_DAY_METRICS = {BadgeMetric.LOGGED_DAYS, BadgeMetric.CONSECUTIVE_LOGGED_DAYS}
+
+_LIMIT = bindparam("limit", type_=Integer)
+
+
+def _select_dates(
+    date_column: InstrumentedAttribute[date], condition: ColumnElement[bool]
+) -> Select[Any]:
+    query = prebuild_record_query(date_column.parent.class_).where(condition)
+    return query.with_only_columns(date_column).order_by(date_column).limit(_LIMIT)
+
+
+def _select_water_target() -> ColumnElement[int]:
+    """Select the target that was effective on the enclosing query's `WaterEntry.local_date`."""
+    stored_target = (
+        prebuild_user_query(DatedTargets)
+        .with_only_columns(DatedTargets.water_target_glasses)
+        .where(DatedTargets.effective_date <= WaterEntry.local_date)
+        .order_by(DatedTargets.effective_date.desc())
+        .limit(1)
+    )
+    return func.coalesce(stored_target.scalar_subquery(), Targets().water_target_glasses)
+
+
+# Unlike in Stats, a fast counts as one day, however long it lasts.
+_LOGGED_DATES_QUERY = union(
+    *(
+        query.distinct().order_by(*query.selected_columns).limit(_LIMIT)
+        for query in select_logged_record_dates(USER_ID, date.min, END_DATE)
+    )
+)
+_DATE_QUERIES = {
+    BadgeMetric.DAYS_WITH_A_MEAL_LOGGED: _select_dates(
+        MealEntry.local_date, ~MealEntry.is_draft
+    ).distinct(),
+    BadgeMetric.DAYS_AT_WATER_TARGET: _select_dates(WaterEntry.local_date, ~WaterEntry.is_draft)
+    .group_by(WaterEntry.local_date)
+    .having(func.sum(WaterEntry.glasses) >= _select_water_target()),
+    BadgeMetric.WORKOUT_DAYS: _select_dates(
+        WorkoutEntry.local_date, ~WorkoutEntry.is_draft
+    ).distinct(),
+    BadgeMetric.DAYS_WITH_MOOD_LOGGED: _select_dates(MoodDay.date, MoodDay.mood.is_not(None)),
+    BadgeMetric.NIGHTS_WITH_SLEEP_LOGGED: _select_dates(
+        HealthDaily.date, HealthDaily.sleep_min > 0
+    ).distinct(),
+    BadgeMetric.KEPT_PROMISES: _select_dates(PromiseCheck.date, PromiseCheck.done_at.is_not(None)),
+}
 
 
 async def load_metric_dates(
@@ -33,16 +84,16 @@ async def load_metric_dates(
     if BadgeMetric.STRENGTH_BESTS in metrics:
         first_best = await find_first_best(context)
         dates_by_metric[BadgeMetric.STRENGTH_BESTS] = [first_best.date] if first_best else []
-    for metric, query in _build_date_queries(context).items():
+    for metric, query in _DATE_QUERIES.items():
         if metric in metrics:
             limit = max(rule.target for rule in BADGE_RULES.values() if rule.metric == metric)
-            dates_by_metric[metric] = list(await context.session.scalars(query.limit(limit)))
+            dates_by_metric[metric] = await _list_dates(context, query, limit)
     return dates_by_metric
 
 
 async def _list_logged_dates(context: UserContext) -> list[date]:
     """Read the whole history only if the first EARLY_DATE_COUNT dates leave a badge unearned."""
-    early_dates = await _list_record_dates(context, EARLY_DATE_COUNT)
+    early_dates = await _list_dates(context, _LOGGED_DATES_QUERY, EARLY_DATE_COUNT)
     are_all_earned = all(
         len(select_counted_dates(rule, early_dates)) == rule.target
         for rule in BADGE_RULES.values()
@@ -50,52 +101,9 @@ async def _list_logged_dates(context: UserContext) -> list[date]:
     )
     if are_all_earned or len(early_dates) < EARLY_DATE_COUNT:
         return early_dates
-    return await _list_record_dates(context, limit=None)
+    return await _list_dates(context, _LOGGED_DATES_QUERY, limit=None)
 
 
-async def _list_record_dates(context: UserContext, limit: int | None) -> list[date]:
-    """Unlike in Stats, a fast counts as one day, however long it lasts."""
-    queries = (
-        query.distinct().order_by(*query.selected_columns).limit(limit)
-        for query in select_logged_record_dates(context.user.id, date.min, context.today)
-    )
-    return sorted(await context.session.scalars(union(*queries)))[:limit]
-
-
-def _build_date_queries(context: UserContext) -> dict[BadgeMetric, Select[Any]]:
-    def select_dates(
-        date_column: InstrumentedAttribute[date], condition: ColumnElement[bool]
-    ) -> Select[Any]:
-        query = select_records(context, date_column.parent.class_).where(condition)
-        return query.with_only_columns(date_column).order_by(date_column)
-
-    return {
-        BadgeMetric.DAYS_WITH_A_MEAL_LOGGED: select_dates(
-            MealEntry.local_date, ~MealEntry.is_draft
-        ).distinct(),
-        BadgeMetric.DAYS_AT_WATER_TARGET: select_dates(WaterEntry.local_date, ~WaterEntry.is_draft)
-        .group_by(WaterEntry.local_date)
-        .having(func.sum(WaterEntry.glasses) >= _select_water_target(context)),
-        BadgeMetric.WORKOUT_DAYS: select_dates(
-            WorkoutEntry.local_date, ~WorkoutEntry.is_draft
-        ).distinct(),
-        BadgeMetric.DAYS_WITH_MOOD_LOGGED: select_dates(MoodDay.date, MoodDay.mood.is_not(None)),
-        BadgeMetric.NIGHTS_WITH_SLEEP_LOGGED: select_dates(
-            HealthDaily.date, HealthDaily.sleep_min > 0
-        ).distinct(),
-        BadgeMetric.KEPT_PROMISES: select_dates(
-            PromiseCheck.date, PromiseCheck.done_at.is_not(None)
-        ),
-    }
-
-
-def _select_water_target(context: UserContext) -> ColumnElement[int]:
-    """Select the target that was effective on the enclosing query's `WaterEntry.local_date`."""
-    stored_target = (
-        select_user_rows(context, DatedTargets)
-        .with_only_columns(DatedTargets.water_target_glasses)
-        .where(DatedTargets.effective_date <= WaterEntry.local_date)
-        .order_by(DatedTargets.effective_date.desc())
-        .limit(1)
-    )
-    return func.coalesce(stored_target.scalar_subquery(), Targets().water_target_glasses)
+async def _list_dates(context: UserContext, query: Executable, limit: int | None) -> list[date]:
+    rows = await fetch_user_rows(context, query, limit=limit, end_date=context.today)
+    return sorted(day for (day,) in rows)[:limit]

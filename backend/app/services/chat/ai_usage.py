@@ -15,7 +15,6 @@ from app.models.ai_usage import AiReservation, AiUsage
 from app.schemas.account import AiUsageRead
 from app.services.context import UserContext
 from app.services.prebuilt_queries import execute_for_user, prebuild_user_query
-from app.services.sync.records import select_user_rows
 
 MAX_DATE_DIFFERENCE_BETWEEN_ZONES = timedelta(days=2)
 LEASE_DURATION = timedelta(
@@ -32,6 +31,9 @@ _CURRENT_USAGE_QUERY = (
     )
     .order_by(AiUsage.date.desc())
     .limit(1)
+)
+_RESERVATIONS_QUERY = prebuild_user_query(AiReservation).where(
+    AiReservation.expires_at > bindparam("expires_after")
 )
 
 
@@ -105,10 +107,10 @@ async def release_ai_use(session: AsyncSession, reservation: AiReservation, now:
 
 async def _check_allowance(context: UserContext, client_id: UUID) -> None:
     usage = await read_ai_usage(context)
-    query = select_user_rows(context, AiReservation).where(
-        AiReservation.expires_at > context.now - UNCOUNTED_ATTEMPT_WINDOW
+    result = await execute_for_user(
+        context, _RESERVATIONS_QUERY, expires_after=context.now - UNCOUNTED_ATTEMPT_WINDOW
     )
-    reservations = (await context.session.scalars(query)).all()
+    reservations = result.scalars().all()
     live_leases = [lease for lease in reservations if lease.expires_at > context.now]
     attempt_ages = [context.now - row.expires_at for row in reservations if row not in live_leases]
 

@@ -3,6 +3,8 @@
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import bindparam
+
 from app.domain.chat.messages import MessageRole, derive_reply_id
 from app.domain.sync.records import VERSION_STEP
 from app.models.messages import Message
@@ -20,17 +22,21 @@ from app.services.chat.photos import save_photo
 from app.services.chat.reply import choose_chips, choose_reply_text
 from app.services.chat.turn_context import ChatTurnContext
 from app.services.context import UserContext
+from app.services.prebuilt_queries import execute_for_user, prebuild_user_query
 from app.services.sync.record_sets import collect_records
-from app.services.sync.records import select_records
+
+_EXCHANGE_QUERY = (
+    prebuild_user_query(Message)
+    .where(Message.id.in_([bindparam("message_id"), bindparam("reply_id")]))
+    .order_by(Message.created_at)
+)
 
 
 async def find_exchange(context: UserContext, client_id: UUID) -> RecordSet | None:
-    query = (
-        select_records(context, Message, include_deleted=True)
-        .where(Message.id.in_([client_id, derive_reply_id(client_id)]))
-        .order_by(Message.created_at)
+    result = await execute_for_user(
+        context, _EXCHANGE_QUERY, message_id=client_id, reply_id=derive_reply_id(client_id)
     )
-    messages = (await context.session.scalars(query)).all()
+    messages = result.scalars().all()
     return await collect_messages_with_records(context, messages) if messages else None
 
 

@@ -21,9 +21,21 @@ from app.domain.sync.records import compute_next_version
 from app.models.memories import Memory
 from app.schemas.memories import MemoryFields, MemoryWrite, RemovedMemory
 from app.services.context import UserContext, lock_user
-from app.services.sync.records import find_record, save_record, select_records, update_record
+from app.services.prebuilt_queries import (
+    execute_for_user,
+    prebuild_record_query,
+    prebuild_user_query,
+)
+from app.services.sync.records import find_record, save_record, update_record
 
 MAX_UNPINNED_PROMPT_BYTES = 1000
+
+_MEMORIES_QUERY = prebuild_record_query(Memory).order_by(Memory.revision.desc())
+_LAST_DELETION_QUERY = (
+    prebuild_user_query(Memory)
+    .with_only_columns(func.max(Memory.revision))
+    .where(Memory.deleted_at.is_not(None), ~Memory.is_superseded)
+)
 
 
 @dataclass(frozen=True)
@@ -35,8 +47,7 @@ class SavedFact:
 
 async def list_memories(context: UserContext) -> list[Memory]:
     """Return the user's facts, the last stated one first."""
-    query = select_records(context, Memory).order_by(Memory.revision.desc())
-    return list(await context.session.scalars(query))
+    return list((await execute_for_user(context, _MEMORIES_QUERY)).scalars())
 
 
 async def list_prompt_memories(context: UserContext, message_text: str = "") -> list[Memory]:
@@ -59,10 +70,7 @@ async def list_prompt_memories(context: UserContext, message_text: str = "") -> 
 
 async def get_last_deletion_revision(context: UserContext) -> int:
     """Return the revision at which the user last deleted a memory, or 0 if they never did."""
-    query = select_records(context, Memory, include_deleted=True).where(
-        Memory.deleted_at.is_not(None), ~Memory.is_superseded
-    )
-    return await context.session.scalar(query.with_only_columns(func.max(Memory.revision))) or 0
+    return (await execute_for_user(context, _LAST_DELETION_QUERY)).scalar() or 0
 
 
 async def save_memory(

@@ -14,7 +14,7 @@ from app.schemas.messages import AnyCard, MessageContent
 from app.schemas.pages import RecordPage
 from app.schemas.record_set import RecordSet
 from app.services.context import UserContext
-from app.services.prebuilt_queries import execute_for_user
+from app.services.prebuilt_queries import fetch_user_rows
 from app.services.sync.collections import MODELS_BY_COLLECTION
 from app.services.sync.paging import read_row_page
 from app.services.sync.record_sets import build_record_set, collect_records, select_tagged_rows
@@ -68,7 +68,7 @@ async def load_card_records(context: UserContext, cards: Sequence[AnyCard]) -> R
         return RecordSet()
     query = _build_card_records_query(frozenset(ids_by_collection))
     parameters = {f"{collection}_ids": ids for collection, ids in ids_by_collection.items()}
-    return build_record_set(await execute_for_user(context, query, **parameters))
+    return build_record_set(await fetch_user_rows(context, query, **parameters))
 
 
 @lru_cache

@@ -32,7 +32,7 @@ from app.services.chat.record_types import RECORD_TYPES, TaggedRecord
 from app.services.context import UserContext
 from app.services.foods.saved_food_names import SavedFoodName, list_mentioned_foods
 from app.services.goals.goal_progress import find_open_week
-from app.services.prebuilt_queries import execute_for_user
+from app.services.prebuilt_queries import fetch_user_rows
 from app.services.stats.day_totals import list_day_totals
 from app.services.sync.collections import MODELS_BY_COLLECTION
 from app.services.sync.record_sets import TaggedSelect, build_record_set, select_live_rows
@@ -132,7 +132,7 @@ async def load_user_state(context: UserContext, request: ChatRequest) -> UserSta
 
 async def _load_records(context: UserContext, changed_after: datetime) -> RecordSet:
     """Return each collection with the highest revision first."""
-    rows = await execute_for_user(context, _RECORDS_QUERY, changed_after=changed_after)
+    rows = await fetch_user_rows(context, _RECORDS_QUERY, changed_after=changed_after)
     unique_rows = {(row.collection, row.record["id"]): row for row in rows}.values()
     return build_record_set(sorted(unique_rows, key=lambda row: row.revision, reverse=True))
 

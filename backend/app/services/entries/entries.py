@@ -4,8 +4,6 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam
-
 from app.domain.errors import AppError, ErrorCode
 from app.domain.local_time import reject_future_instant
 from app.models.entries import WaterEntry, WeightEntry
@@ -14,19 +12,18 @@ from app.schemas.entries import EntryWrite, WaterWrite, WeightWrite
 from app.schemas.record_set import RecordSet
 from app.services.context import UserContext
 from app.services.health_samples.ledger import replace_imported_duplicate
-from app.services.prebuilt_queries import execute_for_user, prebuild_user_query
+from app.services.prebuilt_queries import execute_for_user, prebuild_record_query
 from app.services.sync.collections import COLLECTIONS
 from app.services.sync.record_sets import collect_records
 from app.services.sync.records import save_record, select_records
 
-_LATEST_WEIGHT_QUERY = (
-    prebuild_user_query(WeightEntry)
+LATEST_WEIGHT_QUERY = (
+    prebuild_record_query(WeightEntry)
     .with_only_columns(WeightEntry.kg)
-    .where(WeightEntry.deleted_at.is_(None), ~WeightEntry.is_draft)
+    .where(~WeightEntry.is_draft)
     .order_by(WeightEntry.at.desc())
     .limit(1)
 )
-_LATEST_WEIGHT_UNTIL_QUERY = _LATEST_WEIGHT_QUERY.where(WeightEntry.at <= bindparam("until"))
 
 
 def build_entry_values(context: UserContext, write: EntryWrite, at: datetime) -> dict[str, Any]:
@@ -47,11 +44,8 @@ async def save_weight(context: UserContext, entry_id: UUID, write: WeightWrite) 
     return weight
 
 
-async def find_latest_weight_kg(
-    context: UserContext, until: datetime | None = None
-) -> float | None:
-    query = _LATEST_WEIGHT_UNTIL_QUERY if until else _LATEST_WEIGHT_QUERY
-    return (await execute_for_user(context, query, until=until)).scalar()
+async def find_latest_weight_kg(context: UserContext) -> float | None:
+    return (await execute_for_user(context, LATEST_WEIGHT_QUERY)).scalar()
 
 
 async def list_day_entries(context: UserContext, day: date) -> RecordSet:

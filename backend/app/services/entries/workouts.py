@@ -1,13 +1,25 @@
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
+
 from app.domain.entries.workout_energy import DEFAULT_BODY_WEIGHT_KG
 from app.models.entries import WorkoutEntry
 from app.schemas.entries import WorkoutWrite
 from app.services.context import UserContext
-from app.services.entries.entries import build_entry_values, find_latest_weight_kg
+from app.services.entries.entries import LATEST_WEIGHT_QUERY, build_entry_values
 from app.services.entries.workout_values import build_workout_values
 from app.services.health_samples.ledger import replace_imported_duplicate
-from app.services.sync.records import find_record, save_record
+from app.services.prebuilt_queries import fetch_user_rows, prebuild_user_query
+from app.services.sync.records import save_record
+
+_STORED_WEIGHT_QUERY = (
+    prebuild_user_query(WorkoutEntry)
+    .with_only_columns(WorkoutEntry.body_weight_kg)
+    .where(WorkoutEntry.id == bindparam("entry_id"))
+)
+_WEIGHTS_QUERY = select(
+    _STORED_WEIGHT_QUERY.scalar_subquery(), LATEST_WEIGHT_QUERY.scalar_subquery()
+)
 
 
 async def save_workout(context: UserContext, entry_id: UUID, write: WorkoutWrite) -> WorkoutEntry:
@@ -20,6 +32,5 @@ async def save_workout(context: UserContext, entry_id: UUID, write: WorkoutWrite
 
 async def _get_body_weight_kg(context: UserContext, entry_id: UUID) -> float:
     """An edit keeps the weight of the first save, so a later weigh-in changes nothing."""
-    if stored_workout := await find_record(context, WorkoutEntry, entry_id):
-        return stored_workout.body_weight_kg
-    return await find_latest_weight_kg(context) or DEFAULT_BODY_WEIGHT_KG
+    [(stored_kg, latest_kg)] = await fetch_user_rows(context, _WEIGHTS_QUERY, entry_id=entry_id)
+    return float(stored_kg or latest_kg or DEFAULT_BODY_WEIGHT_KG)

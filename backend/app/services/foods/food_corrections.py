@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 
-from sqlalchemy import and_
+from sqlalchemy import and_, bindparam
 from sqlalchemy.dialects.postgresql import insert
 
 from app.db.base import JsonObject
@@ -13,7 +13,17 @@ from app.models.entries import MealEntry
 from app.models.food_corrections import FoodCorrection
 from app.schemas.entries import MealItemRead
 from app.services.context import UserContext
-from app.services.sync.records import select_records
+from app.services.prebuilt_queries import fetch_user_rows, prebuild_record_query
+
+_IS_SOURCE_MEAL = and_(
+    FoodCorrection.user_id == MealEntry.user_id, FoodCorrection.meal_id == MealEntry.id
+)
+_CORRECTIONS_QUERY = (
+    prebuild_record_query(MealEntry)
+    .join(FoodCorrection, _IS_SOURCE_MEAL)
+    .where(FoodCorrection.name_key.in_(bindparam("name_keys")))
+    .with_only_columns(FoodCorrection.name_key, MealEntry.items)
+)
 
 
 async def record_corrections(context: UserContext, meal: MealEntry) -> None:
@@ -34,15 +44,7 @@ async def record_corrections(context: UserContext, meal: MealEntry) -> None:
 async def find_corrections(context: UserContext, names: Iterable[str]) -> dict[str, MealItemRead]:
     """Return the corrected item of each of `names` that has one."""
     keys_by_name = {name: build_item_key(name) for name in names}
-    is_source_meal = and_(
-        FoodCorrection.user_id == MealEntry.user_id, FoodCorrection.meal_id == MealEntry.id
-    )
-    rows = await context.session.execute(
-        select_records(context, MealEntry)
-        .join(FoodCorrection, is_source_meal)
-        .where(FoodCorrection.name_key.in_(keys_by_name.values()))
-        .with_only_columns(FoodCorrection.name_key, MealEntry.items)
-    )
+    rows = await fetch_user_rows(context, _CORRECTIONS_QUERY, name_keys=list(keys_by_name.values()))
     items_by_key = {key: _index_stated_items(items).get(key) for key, items in rows}
     return {
         name: MealItemRead.model_validate(item)

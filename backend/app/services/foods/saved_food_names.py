@@ -10,7 +10,7 @@ from app.models.saved_foods import SavedFood
 from app.schemas.saved_foods import SavedFoodRead
 from app.services.context import UserContext
 from app.services.foods.food_corrections import build_item_key
-from app.services.prebuilt_queries import execute_for_user, prebuild_user_query
+from app.services.prebuilt_queries import fetch_user_rows, prebuild_record_query
 from app.services.sync.records import select_records
 
 MAX_MENTIONED_FOODS = 5
@@ -18,9 +18,8 @@ MIN_MENTIONED_SHARE = 0.5
 POSSESSIVE = re.compile(r"^((my|our|mis?|내|나의|제)\s+|私の|僕の|うちの)", re.IGNORECASE)
 
 _NAMES_QUERY = (
-    prebuild_user_query(SavedFood)
+    prebuild_record_query(SavedFood)
     .with_only_columns(SavedFood.id, SavedFood.name, SavedFood.brand)
-    .where(SavedFood.deleted_at.is_(None))
     .order_by(SavedFood.revision.desc())
 )
 
@@ -77,4 +76,4 @@ async def find_saved_foods(context: UserContext, names: Iterable[str]) -> dict[s
 
 async def _list_names(context: UserContext) -> list[SavedFoodName]:
     """The last changed food comes first."""
-    return [SavedFoodName(*row) for row in await execute_for_user(context, _NAMES_QUERY)]
+    return [SavedFoodName(*row) for row in await fetch_user_rows(context, _NAMES_QUERY)]

@@ -4,6 +4,8 @@ from collections.abc import Mapping, Sequence
 from datetime import date, timedelta
 from uuid import UUID
 
+from sqlalchemy import bindparam
+
 from app.domain.errors import AppError, ErrorCode
 from app.domain.goals.goals import (
     GOAL_DAY_COUNT,
@@ -19,16 +21,25 @@ from app.models.goals import Goal, GoalCheckIn
 from app.schemas.goals import GoalDay, GoalProgress, GoalWeek
 from app.services.context import UserContext
 from app.services.goals.goal_targets import get_goal_target
+from app.services.prebuilt_queries import execute_for_user, fetch_user_rows, prebuild_record_query
 from app.services.stats.day_totals import list_day_totals
 from app.services.sync.records import select_records
 
 CheckIns = Mapping[tuple[UUID, date], bool]
 """The `met` value of each check-in, by goal id and date."""
 
+_OPEN_GOALS_QUERY = (
+    prebuild_record_query(Goal).where(Goal.state == GoalState.ACTIVE).order_by(Goal.revision)
+)
+_CHECK_INS_QUERY = (
+    prebuild_record_query(GoalCheckIn)
+    .with_only_columns(GoalCheckIn.goal_id, GoalCheckIn.date, GoalCheckIn.met)
+    .where(GoalCheckIn.date >= bindparam("start_date"))
+)
+
 
 async def list_open_goals(context: UserContext) -> Sequence[Goal]:
-    query = select_records(context, Goal).where(Goal.state == GoalState.ACTIVE)
-    return (await context.session.scalars(query.order_by(Goal.revision))).all()
+    return (await execute_for_user(context, _OPEN_GOALS_QUERY)).scalars().all()
 
 
 async def list_set_goals(context: UserContext, set_id: UUID) -> Sequence[Goal]:
@@ -108,9 +119,8 @@ async def _compute_progress(
 
 
 async def _load_check_ins(context: UserContext, start_date: date) -> CheckIns:
-    query = select_records(context, GoalCheckIn).where(GoalCheckIn.date >= start_date)
-    check_ins = await context.session.scalars(query)
-    return {(check_in.goal_id, check_in.date): check_in.met for check_in in check_ins}
+    rows = await fetch_user_rows(context, _CHECK_INS_QUERY, start_date=start_date)
+    return {(goal_id, day): met for goal_id, day, met in rows}
 
 
 def _build_progress(

@@ -6,16 +6,14 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
-    Date,
     Double,
     Select,
     SQLColumnExpression,
     Subquery,
-    bindparam,
     cast,
     func,
+    or_,
     select,
-    union,
 )
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -25,15 +23,12 @@ from app.models.fasts import FastSession
 from app.models.health_days import IS_TYPED_READING, HealthDaily
 from app.models.synced import SyncedRecord
 from app.services.context import UserContext
-from app.services.prebuilt_queries import USER_ID, execute_for_user
-from app.services.stats.logged_days import list_fasting_dates, select_logged_record_dates
+from app.services.prebuilt_queries import USER_ID, fetch_user_rows
+from app.services.stats.logged_days import END_DATE, START_DATE, list_logged_dates
 
 SECONDS_PER_HOUR = 3600
-
-# Each date is a scalar subquery so that PostgreSQL reuses a generic plan. Otherwise it replans a
-# short range on every call, which takes longer than executing it.
-_START_DATE = select(bindparam("start_date", type_=Date)).scalar_subquery()
-_END_DATE = select(bindparam("end_date", type_=Date)).scalar_subquery()
+ENTRY_METRICS = ("meal_count", "workout_count", "glasses", "weight_kg")
+"""A date that has one of these has an entry, and so is a logged day."""
 
 
 def build_counted_filter(
@@ -50,7 +45,7 @@ def _aggregate_by_date(
     return (
         select(date_column.label("date"), *(value.label(name) for name, value in metrics.items()))
         .where(build_counted_filter(date_column.parent.class_, USER_ID))
-        .where(date_column.between(_START_DATE, _END_DATE))
+        .where(date_column.between(START_DATE, END_DATE))
         .group_by(date_column)
         .subquery()
     )
@@ -99,11 +94,11 @@ _AGGREGATES = (
 
 
 def _build_day_totals_query() -> Select[Any]:
-    each_date = _START_DATE + func.generate_series(0, _END_DATE - _START_DATE)
+    each_date = START_DATE + func.generate_series(0, END_DATE - START_DATE)
     dates = select(each_date.label("date")).subquery()
     metrics = {column.name: column for aggregate in _AGGREGATES for column in aggregate.c}
-    logged_dates = union(*select_logged_record_dates(USER_ID, _START_DATE, _END_DATE))
-    columns = metrics | {"date": dates.c.date, "is_logged": dates.c.date.in_(logged_dates)}
+    has_entry = or_(*(metrics[name].is_not(None) for name in ENTRY_METRICS))
+    columns = metrics | {"date": dates.c.date, "is_logged": has_entry}
     query = select(*(columns[name] for name in DayTotals._fields))
     for aggregate in _AGGREGATES:
         query = query.outerjoin_from(dates, aggregate, aggregate.c.date == dates.c.date)
@@ -128,14 +123,15 @@ async def list_day_totals(
 
     The tier's history window is not applied.
     """
-    rows = await execute_for_user(
+    rows = await fetch_user_rows(
         context, _DAY_TOTALS_QUERY, start_date=start_date, end_date=end_date
     )
-    fasting_dates = await list_fasting_dates(context, start_date, end_date)
-    return [
-        day if day.is_logged or day.date not in fasting_dates else day._replace(is_logged=True)
-        for day in map(DayTotals._make, rows.all())
-    ]
+    days = list(map(DayTotals._make, rows))
+    gaps = [day.date for day in days if not day.is_logged]
+    if not gaps:
+        return days
+    logged_dates = await list_logged_dates(context, gaps[0], gaps[-1])
+    return [day._replace(is_logged=True) if day.date in logged_dates else day for day in days]
 
 
 async def read_day_totals_field(
@@ -143,5 +139,5 @@ async def read_day_totals_field(
 ) -> dict[date, float]:
     """Return one `DayTotals` field for the dates that have it, oldest first. Reads one table."""
     query = _QUERIES_BY_FIELD[field]
-    rows = await execute_for_user(context, query, start_date=start_date, end_date=end_date)
+    rows = await fetch_user_rows(context, query, start_date=start_date, end_date=end_date)
     return {day: value for day, value in rows if value is not None}

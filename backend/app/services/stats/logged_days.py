@@ -10,6 +10,7 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
+    Date,
     Select,
     SQLColumnExpression,
     bindparam,
@@ -24,10 +25,15 @@ from app.domain.stats.day_totals import DayTotals
 from app.domain.stats.periods import ONE_DAY, DateRange, list_dates
 from app.models.fasts import FastSession
 from app.services.context import UserContext
-from app.services.prebuilt_queries import execute_for_user, prebuild_user_query
+from app.services.prebuilt_queries import USER_ID, fetch_user_rows, prebuild_record_query
 from app.services.sync.collections import COLLECTIONS
 
 MAX_OFFSET_BEHIND_UTC = timedelta(hours=12)
+
+# Each date is a scalar subquery so that PostgreSQL reuses a generic plan. Otherwise it replans a
+# short range on every call, which takes longer than executing it.
+START_DATE = select(bindparam("start_date", type_=Date)).scalar_subquery()
+END_DATE = select(bindparam("end_date", type_=Date)).scalar_subquery()
 
 
 def select_logged_record_dates(
@@ -66,24 +72,22 @@ def _compute_latest_end(day: date) -> datetime:
     return datetime.combine(day + ONE_DAY, time(MAX_DAY_START_HOUR), UTC) + MAX_OFFSET_BEHIND_UTC
 
 
+_RECORD_DATES_QUERY = union(*select_logged_record_dates(USER_ID, START_DATE, END_DATE))
 _OVERLAPPING_FASTS_QUERY = (
-    prebuild_user_query(FastSession)
+    prebuild_record_query(FastSession)
     .with_only_columns(FastSession.start_at, FastSession.timezone, FastSession.local_date)
-    .where(
-        FastSession.deleted_at.is_(None),
-        _build_overlap_filter(bindparam("start_date"), bindparam("latest_end")),
-    )
+    .where(_build_overlap_filter(bindparam("start_date"), bindparam("latest_end")))
 )
 
 
-async def list_fasting_dates(context: UserContext, start_date: date, end_date: date) -> set[date]:
+async def _list_fasting_dates(context: UserContext, start_date: date, end_date: date) -> set[date]:
     """Return the dates in the range that lie inside a fast. An active fast lasts until today."""
     latest_end = _compute_latest_end(end_date)
-    rows = await execute_for_user(
+    rows = await fetch_user_rows(
         context, _OVERLAPPING_FASTS_QUERY, start_date=start_date, latest_end=latest_end
     )
     dates: set[date] = set()
-    for start_at, timezone, fast_end_date in rows.all():
+    for start_at, timezone, fast_end_date in rows:
         first_date = max(start_date, context.get_diary_date(start_at, timezone))
         last_date = min(end_date, fast_end_date or context.today)
         dates.update(list_dates(DateRange(first_date, last_date)))
@@ -91,9 +95,14 @@ async def list_fasting_dates(context: UserContext, start_date: date, end_date: d
 
 
 async def list_logged_dates(context: UserContext, start_date: date, end_date: date) -> set[date]:
-    query = union(*select_logged_record_dates(context.user.id, start_date, end_date))
-    record_dates = set(await context.session.scalars(query))
-    return record_dates | await list_fasting_dates(context, start_date, end_date)
+    rows = await fetch_user_rows(
+        context, _RECORD_DATES_QUERY, start_date=start_date, end_date=end_date
+    )
+    record_dates = {day for (day,) in rows}
+    gaps = [day for day in list_dates(DateRange(start_date, end_date)) if day not in record_dates]
+    if not gaps:
+        return record_dates
+    return record_dates | await _list_fasting_dates(context, gaps[0], gaps[-1])
 
 
 async def find_first_counted_date(

@@ -14,18 +14,16 @@ from app.domain.stats.insights import (
 from app.domain.stats.periods import ONE_DAY, ONE_WEEK, StatsPeriod, get_period_range
 from app.domain.stats.weight_trend import (
     TREND_LOOKBACK,
-    WeightGoal,
     compute_trend,
     compute_trend_change_kg,
 )
 from app.schemas.stats import DayMetrics, StatsDay, StatsRead
-from app.services.account.profiles import find_profile
 from app.services.account.targets import load_target_history
 from app.services.context import UserContext
-from app.services.entries.entries import find_latest_weight_kg
 from app.services.stats.day_totals import list_day_totals
 from app.services.stats.logged_days import find_first_counted_date
 from app.services.stats.logging_streak import read_logging_streak
+from app.services.stats.weight_goal import find_weight_goal
 
 
 async def read_stats(context: UserContext, period: StatsPeriod, day: date) -> StatsRead:
@@ -94,24 +92,6 @@ def compute_unlocked_trend(
         for item, kg in zip(totals, trend_kg, strict=True)
         if kg is not None and first_date <= item.date <= today
     }
-
-
-async def find_weight_goal(
-    context: UserContext, trend: dict[date, float], end_date: date
-) -> WeightGoal | None:
-    """A period that ended before the goal was set has no progress toward it."""
-    profile = await find_profile(context)
-    if profile is None or profile.goal_weight_kg is None or not trend:
-        return None
-    set_at = profile.goal_weight_set_at
-    if set_at and end_date < context.get_diary_date(set_at):
-        return None
-    start_kg = await find_latest_weight_kg(context, until=set_at) if set_at else None
-    return WeightGoal(
-        start_kg or profile.start_weight_kg or trend[min(trend)],
-        profile.goal_weight_kg,
-        current_kg=trend[max(trend)],
-    )
 
 
 def _build_day(totals: DayTotals, targets: Targets, weight_trend_kg: float | None) -> StatsDay:

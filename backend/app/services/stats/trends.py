@@ -15,7 +15,8 @@ from app.schemas.trends import TrendPoint, TrendRead, WeightOutlookRead
 from app.services.account.targets import get_targets
 from app.services.context import UserContext
 from app.services.queries.metrics import METRICS
-from app.services.stats.stats import find_weight_goal, get_unlocked_start
+from app.services.stats.stats import get_unlocked_start
+from app.services.stats.weight_goal import find_weight_goal
 
 
 async def read_trend(

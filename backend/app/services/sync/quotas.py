@@ -13,7 +13,7 @@ from app.domain.errors import AppError, ErrorCode
 from app.domain.limits import MAX_RECORDS_PER_DATE, MAX_UNDATED_RECORDS
 from app.models.synced import SyncedRecord
 from app.services.context import UserContext
-from app.services.prebuilt_queries import execute_for_user, prebuild_user_query
+from app.services.prebuilt_queries import fetch_user_rows, prebuild_user_query
 from app.services.sync.collections import COLLECTIONS, COLLECTIONS_BY_MODEL
 
 
@@ -58,7 +58,7 @@ def _select_ids_on_date(model: type[SyncedRecord], *, is_date_null: bool) -> Sel
 
 
 async def _read_ids(context: UserContext, query: Select[UUID], **parameters: object) -> set[UUID]:
-    return set((await execute_for_user(context, query, **parameters)).scalars().all())
+    return {record_id for (record_id,) in await fetch_user_rows(context, query, **parameters)}
 
 
 def _check_quota(
