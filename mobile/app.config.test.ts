@@ -143,6 +143,14 @@ describe('the generated Android project', () => {
     expect(AndroidConfig.Scheme.getSchemesFromManifest(await readManifest())).toContain('haru');
   });
 
+  test("flags a restored activity's intent before the lifecycle listeners read it", () => {
+    const packageDirectory = appJson.expo.android.package.replaceAll('.', '/');
+
+    const source = readOutput(`android/app/src/main/java/${packageDirectory}/MainActivity.kt`);
+
+    expect(source).toMatch(/savedInstanceState != null.*LAUNCHED_FROM_HISTORY.*super\.onCreate/s);
+  });
+
   test.each([
     'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
     'android.intent.action.VIEW_PERMISSION_USAGE',
