@@ -1,23 +1,37 @@
 import { screen } from '@testing-library/react-native';
 
+import type { NamedExercise } from '@/domain/strength/exercises';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount, buildExercise, buildWorkout } from '@test/builders';
 import { fillField, pressControl, renderApp } from '@test/renderApp';
 
 const MISSPELLED_EXERCISE = { exerciseId: 'custom:vikng press', name: 'Vikng press' };
+const RENAMED_EXERCISE = { exerciseId: 'custom:viking press', name: 'Viking press' };
 
-async function openHistory(exercise: typeof MISSPELLED_EXERCISE) {
+async function renderWithPushDay(...exercises: NamedExercise[]) {
   const api = new InMemoryApi(buildAccount());
-  api.storeRecord('workouts', buildWorkout({ exercises: [buildExercise(exercise)] }));
-  api.setRoute('POST /exercises/rename', () => ({
-    exerciseId: 'custom:viking press',
-    name: 'Viking press',
-  }));
+  const workout = { activity: 'Push day', exercises: exercises.map((item) => buildExercise(item)) };
+  api.storeRecord('workouts', buildWorkout(workout));
+  api.setRoute('POST /exercises/rename', () => RENAMED_EXERCISE);
   await renderApp(api);
+  return api;
+}
+
+async function openWorkoutForm() {
+  await pressControl('Quick add');
+  await pressControl(/Workout$/);
+}
+
+async function leavePushDayUnfinished() {
+  await openWorkoutForm();
+  await pressControl(/Push day/);
+  await pressControl('Close');
+}
+
+async function openHistory(exercise: NamedExercise) {
   await pressControl('Stats', 'tab');
   await pressControl('Week', 'radio');
   await pressControl(new RegExp(exercise.name));
-  return api;
 }
 
 async function submitName(name: string) {
@@ -27,6 +41,7 @@ async function submitName(name: string) {
 }
 
 test('the history shows the renamed exercise', async () => {
+  await renderWithPushDay(MISSPELLED_EXERCISE);
   await openHistory(MISSPELLED_EXERCISE);
 
   await submitName('Viking press');
@@ -34,8 +49,36 @@ test('the history shows the renamed exercise', async () => {
   expect(screen.getByRole('heading', { name: 'Viking press' })).toBeOnTheScreen();
 });
 
+test('an unfinished workout is saved with the new name', async () => {
+  const api = await renderWithPushDay(MISSPELLED_EXERCISE);
+  await leavePushDayUnfinished();
+  await openHistory(MISSPELLED_EXERCISE);
+
+  await submitName('Viking press');
+  await pressControl('Back');
+  await openWorkoutForm();
+  await pressControl(/^Save/);
+
+  expect(api.listRecords('workouts')[1]?.exercises).toMatchObject([RENAMED_EXERCISE]);
+});
+
+test("a rename to another of an unfinished workout's exercises merges their sets", async () => {
+  const api = await renderWithPushDay(RENAMED_EXERCISE, MISSPELLED_EXERCISE);
+  await leavePushDayUnfinished();
+  await openHistory(MISSPELLED_EXERCISE);
+
+  await submitName('Viking press');
+  await pressControl('Back');
+  await openWorkoutForm();
+  await pressControl(/^Save/);
+
+  const { sets } = buildExercise();
+  expect(api.listRecords('workouts')[1]?.exercises).toMatchObject([{ sets: [...sets, ...sets] }]);
+});
+
 test('a rename that fails offline keeps the typed name', async () => {
-  const api = await openHistory(MISSPELLED_EXERCISE);
+  const api = await renderWithPushDay(MISSPELLED_EXERCISE);
+  await openHistory(MISSPELLED_EXERCISE);
   api.isReachable = false;
 
   await submitName('Viking press');
@@ -45,7 +88,10 @@ test('a rename that fails offline keeps the typed name', async () => {
 });
 
 test('an exercise of the table has no rename button', async () => {
-  await openHistory({ exerciseId: 'bench_press', name: 'Bench press' });
+  const exercise = { exerciseId: 'bench_press', name: 'Bench press' };
+  await renderWithPushDay(exercise);
+
+  await openHistory(exercise);
 
   expect(screen.queryByRole('button', { name: 'Rename exercise' })).toBeNull();
 });

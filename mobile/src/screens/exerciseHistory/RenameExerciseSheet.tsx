@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { readData } from '@/api/client';
 import { toFailure } from '@/api/errors';
 import { bounds } from '@/api/generated/bounds';
+import { useRenameStoredExercise } from '@/components/entries/workout/strength/unfinishedWorkout';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/fields/TextField';
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
@@ -25,6 +26,7 @@ export function RenameExerciseSheet({ exercise, onRenamed }: RenameExerciseSheet
   const { t } = useTranslation();
   const { formatFailure } = useFormat();
   const { api, replica } = useAccountSession();
+  const renameStoredExercise = useRenameStoredExercise();
   const [text, setText] = useState(exercise.name);
   const name = text.trim();
   const isChanged = name !== exercise.name;
@@ -34,6 +36,7 @@ export function RenameExerciseSheet({ exercise, onRenamed }: RenameExerciseSheet
       await replica.synchronize();
       const body = { exerciseId: exercise.exerciseId, name };
       const renamedExercise = await readData(api.POST('/exercises/rename', { body }));
+      await renameStoredExercise(exercise.exerciseId, renamedExercise);
       await replica.synchronize();
       return renamedExercise;
     },

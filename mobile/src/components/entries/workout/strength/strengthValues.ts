@@ -2,7 +2,7 @@
 
 import type { Workout } from '@/api/types';
 import { formatLoadValue } from '@/components/strength/describeSets';
-import type { ExerciseIdentity, SetMeasure } from '@/domain/strength/exercises';
+import type { ExerciseIdentity, NamedExercise, SetMeasure } from '@/domain/strength/exercises';
 import type { ExerciseSet } from '@/domain/strength/sets';
 import type { DisplayUnit } from '@/domain/units';
 import type { Formatter } from '@/i18n/createFormatter';
@@ -74,6 +74,26 @@ function buildSetValues(set: ExerciseSet, format: Formatter): SetValues {
     isTimed: set.seconds !== null,
     isWarmUp: set.isWarmUp,
   };
+}
+
+/** If `exercises` already has the id of `renamed`, the first of the two gets the sets of both. */
+export function renameExercise(
+  exercises: readonly ExerciseValues[],
+  exerciseId: string,
+  renamed: NamedExercise & Partial<ExerciseIdentity>,
+): ExerciseValues[] {
+  const exercisesById = new Map<string, ExerciseValues>();
+  for (const original of exercises) {
+    const exercise = original.exerciseId === exerciseId ? { ...original, ...renamed } : original;
+    const first = exercisesById.get(exercise.exerciseId);
+    exercisesById.set(exercise.exerciseId, first ? mergeSets(first, exercise) : exercise);
+  }
+  return [...exercisesById.values()];
+}
+
+function mergeSets(first: ExerciseValues, second: ExerciseValues): ExerciseValues {
+  const hasLoad = first.hasLoad || second.hasLoad;
+  return { ...first, hasLoad, sets: [...first.sets, ...second.sets] };
 }
 
 /** Appends a working set with the values of the last set. */

@@ -3,12 +3,14 @@
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
 
+import { useExercises } from '@/components/strength/useExercises';
+import type { NamedExercise } from '@/domain/strength/exercises';
 import { useAccountSession } from '@/hooks/useAuth';
 import { readJson, type KeyValueStorage } from '@/services/keyValueStorage';
 import { useServices } from '@/services/services';
 import { reportUnexpectedError } from '@/sync/errorReporting';
 
-import type { StrengthValues } from './strengthValues';
+import { renameExercise, type StrengthValues } from './strengthValues';
 
 export interface UnfinishedWorkout {
   at: string;
@@ -26,7 +28,7 @@ export function useStoredWorkout(): UnfinishedWorkout | null | undefined {
   const { storage } = useAccountSession();
   const [workout, setWorkout] = useState<UnfinishedWorkout | null>();
   useEffect(() => {
-    void readJson<UnfinishedWorkout>(storage, STORAGE_KEY, STORED_SCHEMA).then(setWorkout);
+    void readStoredWorkout(storage).then(setWorkout);
   }, [storage]);
   return workout;
 }
@@ -41,10 +43,32 @@ export function useStoreWorkout(
     if (!isEnabled) return;
     const write =
       values.exercises.length > 0
-        ? storage.setItem(STORAGE_KEY, JSON.stringify({ at, values }))
+        ? writeStoredWorkout(storage, { at, values })
         : removeStoredWorkout(storage);
     write.catch((error: unknown) => reportUnexpectedError(crashReporter, error));
   }, [at, values, isEnabled, storage, crashReporter]);
+}
+
+/** The returned function applies the server's rename of `exerciseId` to the stored workout. */
+export function useRenameStoredExercise() {
+  const { storage } = useAccountSession();
+  const catalog = useExercises();
+  return async (exerciseId: string, renamed: NamedExercise): Promise<void> => {
+    const workout = await readStoredWorkout(storage);
+    if (!workout) return;
+    const muscleGroup = catalog.find(({ id }) => id === renamed.exerciseId)?.muscleGroup;
+    const identity = muscleGroup ? { ...renamed, muscleGroup } : renamed;
+    const exercises = renameExercise(workout.values.exercises, exerciseId, identity);
+    await writeStoredWorkout(storage, { ...workout, values: { ...workout.values, exercises } });
+  };
+}
+
+function readStoredWorkout(storage: KeyValueStorage): Promise<UnfinishedWorkout | null> {
+  return readJson<UnfinishedWorkout>(storage, STORAGE_KEY, STORED_SCHEMA);
+}
+
+function writeStoredWorkout(storage: KeyValueStorage, workout: UnfinishedWorkout): Promise<void> {
+  return storage.setItem(STORAGE_KEY, JSON.stringify(workout));
 }
 
 export function removeStoredWorkout(storage: KeyValueStorage): Promise<void> {
