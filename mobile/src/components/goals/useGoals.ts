@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { computeClosedResults, previewWaterTarget, type Goal } from '@/domain/goals/goals';
+import { compareGoals, computeClosedResults, previewWaterTarget, type Goal } from '@/domain/goals/goals';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';
@@ -9,7 +9,7 @@ import { getRetentionStart } from '@/sync/replica/retention';
 
 import { useGoalTitle } from './useGoalTitle';
 
-/** Returns the goals as screens show them: with current titles, targets and closed results. */
+/** Returns the goals in display order, with current titles, targets and closed results. */
 export function useGoals(): Goal[] {
   const goals = useRecords('goals');
   const checkIns = useRecords('goalCheckIns');
@@ -19,7 +19,8 @@ export function useGoals(): Goal[] {
   const queuedWaterTarget = useQueuedWaterTarget();
   return useMemo(() => {
     const sources = { checkIns, records, today, retentionStart: getRetentionStart(today) };
-    return goals
+    return [...goals]
+      .sort(compareGoals)
       .map((goal) => previewWaterTarget(goal, queuedWaterTarget, today))
       .map((goal) => ({ ...computeClosedResults(goal, sources), title: getTitle(goal) }));
   }, [goals, checkIns, records, today, getTitle, queuedWaterTarget]);

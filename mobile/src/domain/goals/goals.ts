@@ -56,6 +56,24 @@ interface DaySources {
   today: LocalDate;
 }
 
+const METRIC_RANKS: Record<Goal['metric'], number> = {
+  water_glasses: 0,
+  workout_minutes: 1,
+  step_count: 2,
+  meal_count: 3,
+  protein_grams: 4,
+  sugar_grams: 5,
+  sleep_minutes: 6,
+  fasting_hours: 7,
+  manual: 8,
+};
+
+/** The display order. It uses only `metric` and `id`, so an edit or a sync moves no goal. */
+export function compareGoals(first: Goal, second: Goal): number {
+  const rankDifference = METRIC_RANKS[first.metric] - METRIC_RANKS[second.metric];
+  return rankDifference || (first.id < second.id ? -1 : 1);
+}
+
 export function isGoalOpen(goal: Goal): boolean {
   return goal.state !== 'closed';
 }
@@ -66,11 +84,13 @@ export function getLastGoalDate(startDate: LocalDate): LocalDate {
 
 /** Computes the results from the device's records, so a queued entry or check-in shows at once. */
 export function buildOpenWeek(sources: DaySources & { goals: readonly Goal[] }): OpenWeek | null {
-  const goals = sources.goals
-    .filter(isGoalOpen)
-    .sort((first, second) => Date.parse(first.updatedAt) - Date.parse(second.updatedAt));
-  if (!goals[0]) return null;
-  const { setId, startDate } = goals[0];
+  const goals = sources.goals.filter(isGoalOpen);
+  // If two devices picked sets offline, both are open until the server rejects the queued one.
+  const [oldestGoal] = [...goals].sort(
+    (first, second) => Date.parse(first.updatedAt) - Date.parse(second.updatedAt),
+  );
+  if (!oldestGoal) return null;
+  const { setId, startDate } = oldestGoal;
   const dayNumber = getDayNumber(startDate, sources.today);
   return {
     setId,
@@ -142,9 +162,7 @@ function getTarget({ target, pastTargets }: TargetHistory, date: LocalDate): num
 /** Groups the closed goals by set, newest first. */
 export function listPastWeeks(goals: readonly Goal[]): PastWeek[] {
   const weeksBySetId: Record<string, PastWeek> = {};
-  const closedGoals = goals
-    .filter((goal) => !isGoalOpen(goal))
-    .sort((first, second) => first.revision - second.revision);
+  const closedGoals = goals.filter((goal) => !isGoalOpen(goal));
   for (const goal of closedGoals) {
     const { setId, startDate } = goal;
     (weeksBySetId[setId] ??= { setId, startDate, goals: [] }).goals.push(goal);

@@ -45,9 +45,7 @@ export function buildHabitDay(sources: HabitSources, date: LocalDate, goalDate =
   const duePromises = sources.promises
     .map((tracked) => ({ ...tracked, status: getDayStatus(tracked.history, date) }))
     .filter(({ status }) => status !== 'off');
-  // An edit of a goal changes no row's position.
-  const goals = [...sources.goals]
-    .sort((first, second) => (first.id < second.id ? -1 : 1))
+  const goals = sources.goals
     .map((goal) => buildGoalHabit(goal, goalDate, duePromises))
     .filter(({ dayNumber }) => dayNumber >= 1 && dayNumber <= GOAL_DAY_COUNT);
   const promises = duePromises.filter((habit) => !goals.some(({ reminder }) => reminder === habit));

@@ -25,8 +25,7 @@ export function RecapCard({ card }: { card: Schemas['RecapCard'] }) {
   const { describeDates } = useGoalText();
   const navigation = useNavigation();
   const hasOpenGoals = useHasOpenGoals();
-  const storedGoals = useGoals();
-  const goals = card.goalIds.flatMap((id) => storedGoals.find((goal) => goal.id === id) ?? []);
+  const goals = useGoals().filter(({ id }) => card.goalIds.includes(id));
   if (!goals[0]) return null;
 
   const dateRange = describeDates(goals[0].startDate);
