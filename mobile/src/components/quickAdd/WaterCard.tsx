@@ -41,7 +41,6 @@ export function WaterCard({ date }: { date: LocalDate }) {
           <Button
             label={t('quickAdd.addGlass')}
             tone="water"
-            isCompact
             onPress={() => {
               closeSheet();
               void addGlass();
@@ -53,4 +52,4 @@ export function WaterCard({ date }: { date: LocalDate }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({ card: { paddingVertical: spacing.sm } });
