@@ -1,4 +1,9 @@
-import { findContainedName, localizeActivityName, type Activity } from './activities';
+import {
+  findContainedName,
+  localizeActivityName,
+  suggestActivities,
+  type Activity,
+} from './activities';
 import contract from '../../../../contract/activity-names.json';
 
 const running: Activity = {
@@ -10,6 +15,21 @@ const running: Activity = {
   names: { en: 'Running', es: 'Correr', ko: '달리기', ja: 'ランニング' },
   aliases: ['run'],
 };
+
+const walking: Activity = {
+  ...running,
+  id: 'walking',
+  names: { en: 'Walking' },
+  aliases: ['walk'],
+};
+
+test.each([
+  ['wal', [walking]],
+  ['Morning walk', [walking, running]],
+  ['Quidditch', [running, walking]],
+])('the suggestions for %s start with the closest activity', (text, expected) => {
+  expect(suggestActivities([running, walking], text)).toEqual(expected);
+});
 
 test.each(contract.cases)('$name contains $expected', ({ name, expected }) => {
   expect(findContainedName(name, contract.knownNames)).toBe(expected);

@@ -1,6 +1,6 @@
 import type { Schemas } from '@/api/types';
 
-import { hasName, listNames } from '../nameSearch';
+import { hasName, listNames, searchByName } from '../nameSearch';
 
 export type Activity = Schemas['ActivityRead'];
 
@@ -13,6 +13,14 @@ export function findActivity(activities: readonly Activity[], name: string): Act
   const findByName = (text: string) => activities.find((activity) => hasName(activity, text));
   const containedName = findContainedName(name, activities.flatMap(listNames));
   return findByName(name) ?? (containedName ? findByName(containedName) : undefined);
+}
+
+/** Returns the matches of `text`. Without any, returns all, with the one that `text` contains first. */
+export function suggestActivities(activities: readonly Activity[], text: string): Activity[] {
+  const matches = searchByName(activities, text);
+  if (matches.length > 0) return matches;
+  const contained = findActivity(activities, text);
+  return contained ? [...new Set([contained, ...activities])] : [...activities];
 }
 
 /** Returns the longest of `knownNames` that `name` has as whole words. */

@@ -4,14 +4,14 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipScroller } from '@/components/ui/ChipScroller';
 import { TextField } from '@/components/ui/fields/TextField';
 import { Column } from '@/components/ui/Stack';
-import { searchByName } from '@/domain/nameSearch';
+import { suggestActivities } from '@/domain/entries/activities';
 import { useAccount } from '@/hooks/useAccount';
 
 import { useActivities } from './useActivities';
 import { RECORD_APPEARANCES } from '../recordAppearances';
 import { findActivityIcon } from './activityIcons';
 
-const MAX_MATCHES = 10;
+const MAX_SUGGESTION_COUNT = 10;
 
 interface ActivityFieldProps {
   value: string;
@@ -19,12 +19,12 @@ interface ActivityFieldProps {
   onChange(name: string): void;
 }
 
-/** Takes any name, and offers the matching rows of the activity table. */
+/** Takes any name, and suggests rows of the activity table. */
 export function ActivityField({ value, error, onChange }: ActivityFieldProps) {
   const { t } = useTranslation();
   const locale = useAccount((account) => account.locale);
-  const matches = searchByName(useActivities(), value)
-    .slice(0, MAX_MATCHES)
+  const suggestions = suggestActivities(useActivities(), value)
+    .slice(0, MAX_SUGGESTION_COUNT)
     .map(({ id, names }) => ({ id, name: names[locale] ?? id }));
   return (
     <Column gap="xs">
@@ -37,7 +37,7 @@ export function ActivityField({ value, error, onChange }: ActivityFieldProps) {
         onChangeText={onChange}
       />
       <ChipScroller>
-        {matches.map(({ id, name }) => (
+        {suggestions.map(({ id, name }) => (
           <Chip
             key={id}
             role="radio"
