@@ -58,6 +58,16 @@ test('a set can be a warm-up', async () => {
   expect(getSavedSets()).toMatchObject([{ isWarmUp: true }, { isWarmUp: false }]);
 });
 
+test('Save shows no calories before the first set', async () => {
+  await renderApp(new InMemoryApi(buildAccount()));
+  await pressControl('Quick add');
+  await pressControl(/Workout$/);
+
+  await pressControl('Strength', 'radio');
+
+  expect(screen.getByRole('button', { name: /^Save/ })).toHaveAccessibleName('Save');
+});
+
 test('a cardio workout does not take the time of an unfinished strength workout', async () => {
   const { api, services } = await repeatPushDay();
   await pressControl('Close');

@@ -75,7 +75,7 @@ function WorkoutForm(props: WorkoutFormProps) {
   const time = isStrength ? strengthTime : cardioTime;
   const timeError = useFieldSchemas().buildEntryTimeSchema().safeParse(time).error?.issues[0];
   const hasExercises = strength.values.exercises.length > 0;
-  const kcal = (isStrength ? strength.workout : cardio.preview)?.kcalBurned ?? 0;
+  const kcal = (isStrength ? strength : cardio).preview?.kcalBurned ?? 0;
   const input = { at: strengthTime.toISOString(), values: strength.values };
 
   useStoreWorkout(input, { isEnabled: !record });

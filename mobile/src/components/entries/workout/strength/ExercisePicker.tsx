@@ -5,8 +5,9 @@ import { bounds } from '@/api/generated/bounds';
 import { SetsRow } from '@/components/strength/SetsRow';
 import { Chip } from '@/components/ui/Chip';
 import { ChipScroller } from '@/components/ui/ChipScroller';
+import { DividedList } from '@/components/ui/DividedList';
 import { TextField } from '@/components/ui/fields/TextField';
-import { Icon } from '@/components/ui/Icon';
+import { IconBadge } from '@/components/ui/IconBadge';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
@@ -80,24 +81,26 @@ export function ExercisePicker({ excludedIds, onPick, onBack }: ExercisePickerPr
       </ChipScroller>
       {(matches.length > 0 || isNewName) && (
         <Section>
-          {matches.map((option) => (
-            <Touchable key={option.exerciseId} onPress={() => onPick(option, option.measure)}>
-              <SetsRow
-                title={option.name}
-                detail={describeGroup(option.muscleGroup)}
-                accessory={<Icon name="plus" tone="workout" />}
+          <DividedList>
+            {matches.map((option) => (
+              <Touchable key={option.exerciseId} onPress={() => onPick(option, option.measure)}>
+                <SetsRow
+                  title={option.name}
+                  detail={describeGroup(option.muscleGroup)}
+                  accessory={<IconBadge icon="plus" area="workout" />}
+                />
+              </Touchable>
+            ))}
+            {isNewName && (
+              <ListRow
+                icon="pencil-plus-outline"
+                area="workout"
+                title={t('strength.addOwn', { name })}
+                subtitle={muscleGroup ? describeGroup(muscleGroup) : t('strength.addOwnHint')}
+                onPress={() => onPick(ownExercise, 'load')}
               />
-            </Touchable>
-          ))}
-          {isNewName && (
-            <ListRow
-              icon="pencil-plus-outline"
-              area="workout"
-              title={t('strength.addOwn', { name })}
-              subtitle={muscleGroup ? describeGroup(muscleGroup) : t('strength.addOwnHint')}
-              onPress={() => onPick(ownExercise, 'load')}
-            />
-          )}
+            )}
+          </DividedList>
         </Section>
       )}
     </>

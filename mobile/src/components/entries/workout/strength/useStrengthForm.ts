@@ -109,6 +109,8 @@ export function useStrengthForm({ editor, record, time }: WorkoutInput, restored
     values,
     exerciseStates,
     workout,
+    /** Undefined until `workout` has a valid set. */
+    preview: listAllSets(workout.exercises).length > 0 ? workout : undefined,
     expandedId,
     setExpandedId,
     changeValues,
