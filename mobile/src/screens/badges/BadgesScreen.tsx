@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useBadges } from '@/components/badges/useBadges';
 import { DividedList } from '@/components/ui/DividedList';
@@ -10,6 +11,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { listEarnedBadges, listUnearnedBadges, type Badge } from '@/domain/badges/badges';
+import { spacing } from '@/theme/tokens';
 
 import { EarnedBadgeTile } from './EarnedBadgeTile';
 import { UnearnedBadgeRow } from './UnearnedBadgeRow';
@@ -43,9 +45,11 @@ function BadgeGroups({ badges }: { badges: Badge[] }) {
         <Text tone="textMuted">{t('badges.introduction')}</Text>
       </Column>
       {earnedBadges.length > 0 && (
-        <Row gap="md" align="stretch" wrap>
+        <Row align="stretch" wrap style={styles.grid}>
           {earnedBadges.map((badge) => (
-            <EarnedBadgeTile key={badge.name} badge={badge} />
+            <Column key={badge.name} style={styles.cell}>
+              <EarnedBadgeTile badge={badge} />
+            </Column>
           ))}
         </Row>
       )}
@@ -61,3 +65,8 @@ function BadgeGroups({ badges }: { badges: Badge[] }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { margin: -spacing.md / 2 },
+  cell: { width: '50%', padding: spacing.md / 2 },
+});

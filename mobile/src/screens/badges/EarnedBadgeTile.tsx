@@ -36,7 +36,6 @@ export function EarnedBadgeTile({ badge }: { badge: EarnedBadge }) {
 
 const styles = StyleSheet.create({
   tile: {
-    flexBasis: '40%',
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.sm,

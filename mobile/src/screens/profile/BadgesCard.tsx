@@ -60,7 +60,7 @@ function FeaturedBadges({ badges, onPress }: { badges: Badge[]; onPress(): void 
           </Text>
           <Icon name="chevron-right" tone="textMuted" />
         </Row>
-        <Row gap="xs" align="flex-start">
+        <Row gap="xs" align="stretch">
           {featuredBadges.map((badge) => (
             <FeaturedBadge key={badge.name} badge={badge} />
           ))}
@@ -76,7 +76,7 @@ function FeaturedBadge({ badge }: { badge: Badge }) {
   return (
     <Column grow gap="xs" align="center">
       <BadgeMedal badge={badge} />
-      <Column>
+      <Column style={styles.labels}>
         <Text variant="caption" weight="medium" align="center" maxFontSizeMultiplier={1.3}>
           {t(`badges.names.${badge.name}`)}
         </Text>
@@ -90,4 +90,7 @@ function FeaturedBadge({ badge }: { badge: Badge }) {
   );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 } });
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+  labels: { flexGrow: 1, justifyContent: 'space-between' },
+});
