@@ -3,6 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const cycle = defineMessages({
   en: {
     logPeriod: 'Log period',
+    editToday: "Edit today's log",
     addPastPeriod: 'Add a past period',
     ofCycle: 'of cycle',
     dayNumber: 'Day {{day}}',
@@ -104,7 +105,7 @@ export const cycle = defineMessages({
     form: {
       flow: 'Flow',
       note: 'Note',
-      notePlaceholder: 'Cramps, mood, anything else',
+      notePlaceholder: 'Anything to remember',
       firstDay: 'First day',
       lastDay: 'Last day',
       futureDate: "That day hasn't come yet.",
@@ -132,6 +133,7 @@ export const cycle = defineMessages({
   },
   es: {
     logPeriod: 'Registrar periodo',
+    editToday: 'Editar el registro de hoy',
     addPastPeriod: 'Añadir un periodo pasado',
     ofCycle: 'del ciclo',
     dayNumber: 'Día {{day}}',
@@ -233,7 +235,7 @@ export const cycle = defineMessages({
     form: {
       flow: 'Flujo',
       note: 'Nota',
-      notePlaceholder: 'Cólicos, ánimo, lo que quieras',
+      notePlaceholder: 'Algo que quieras recordar',
       firstDay: 'Primer día',
       lastDay: 'Último día',
       futureDate: 'Ese día aún no ha llegado.',
@@ -261,6 +263,7 @@ export const cycle = defineMessages({
   },
   ko: {
     logPeriod: '생리 기록',
+    editToday: '오늘 기록 수정',
     addPastPeriod: '지난 생리 추가',
     ofCycle: '이번 주기',
     dayNumber: '{{day}}일째',
@@ -354,7 +357,7 @@ export const cycle = defineMessages({
     form: {
       flow: '생리량',
       note: '메모',
-      notePlaceholder: '생리통, 기분 등',
+      notePlaceholder: '기억해 둘 내용',
       firstDay: '첫날',
       lastDay: '마지막 날',
       futureDate: '아직 오지 않은 날짜예요.',
@@ -379,6 +382,7 @@ export const cycle = defineMessages({
   },
   ja: {
     logPeriod: '生理を記録',
+    editToday: '今日の記録を編集',
     addPastPeriod: '過去の生理を追加',
     ofCycle: '今の周期',
     dayNumber: '{{day}}日目',
@@ -473,7 +477,7 @@ export const cycle = defineMessages({
     form: {
       flow: '経血量',
       note: 'メモ',
-      notePlaceholder: '生理痛、気分など',
+      notePlaceholder: '覚えておきたいこと',
       firstDay: '初日',
       lastDay: '最終日',
       futureDate: '未来の日付は記録できません。',

@@ -185,6 +185,14 @@ describe('logging', () => {
     expect(screen.getByText("That day hasn't come yet.")).toBeOnTheScreen();
   });
 
+  test('the main button edits today once it is logged', async () => {
+    await openCycle(storeDay(createApi(), '2027-01-10', { note: 'Tired' }));
+
+    await pressControl("Edit today's log");
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Tired');
+  });
+
   test("picking a logged date keeps that day's note", async () => {
     const { api, services } = await openCycle(
       storeDay(createApi(), '2027-01-08', { note: 'Tired' }),

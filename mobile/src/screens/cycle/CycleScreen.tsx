@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { countAveragedCycles, type CyclePrediction } from '@/domain/cycle/cycle';
 import { shiftDate } from '@/domain/dates';
 import { useCalendarDate } from '@/hooks/useClock';
+import { useRecords } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
 import { openSheet } from '@/stores/overlays';
 
@@ -70,6 +71,7 @@ function TrackedCycle() {
   const { t } = useTranslation();
   const today = useCalendarDate();
   const { prediction, outlook, failure, retry } = useCyclePrediction();
+  const isTodayLogged = useRecords('cycleDays').some(({ date }) => date === today);
   const recentRange = {
     firstDate: shiftDate(today, -SUGGESTED_RANGE_DAYS),
     lastDate: shiftDate(today, -1),
@@ -85,7 +87,11 @@ function TrackedCycle() {
       )}
       <CycleCalendar prediction={prediction} />
       <Column gap="xs">
-        <Button label={t('cycle.logPeriod')} tone="cycle" onPress={() => openCycleDayForm(today)} />
+        <Button
+          label={t(isTodayLogged ? 'cycle.editToday' : 'cycle.logPeriod')}
+          tone="cycle"
+          onPress={() => openCycleDayForm(today)}
+        />
         <Button
           label={t('cycle.addPastPeriod')}
           variant="text"
