@@ -7,7 +7,7 @@ import { RECORD_APPEARANCES } from '../entries/recordAppearances';
 export const GOAL_APPEARANCES: Record<Schemas['GoalMetric'], { area: Area; icon: IconName }> = {
   water_glasses: RECORD_APPEARANCES.water,
   workout_minutes: RECORD_APPEARANCES.workouts,
-  step_count: { area: 'weight', icon: 'shoe-print' },
+  step_count: RECORD_APPEARANCES.healthDays,
   meal_count: RECORD_APPEARANCES.meals,
   protein_grams: { area: 'workout', icon: 'food-drumstick-outline' },
   sugar_grams: { area: 'meal', icon: 'candy-off-outline' },

@@ -16,6 +16,7 @@ export const goals = defineMessages({
     emptyTitle: 'One small week at a time',
     emptyMessage: 'Pick up to three goals and check in daily.',
     pickTitle: 'Your next 7 days',
+    firstPickTitle: 'Your first 7 days',
     pickMessage: 'Small enough to keep, starting today. Tap a goal to make it yours.',
     proposalsFailed: {
       title: "Suggestions didn't load",
@@ -102,6 +103,7 @@ export const goals = defineMessages({
     emptyTitle: 'Semana a semana',
     emptyMessage: 'Elige hasta tres metas y márcalas cada día.',
     pickTitle: 'Tus próximos 7 días',
+    firstPickTitle: 'Tus primeros 7 días',
     pickMessage: 'Metas pequeñas que empiezan hoy. Toca una para hacerla tuya.',
     proposalsFailed: {
       title: 'No se cargaron las sugerencias',
@@ -189,6 +191,7 @@ export const goals = defineMessages({
     emptyTitle: '한 주씩, 작게 시작해요',
     emptyMessage: '목표를 세 개까지 고르고 매일 체크해요.',
     pickTitle: '나의 다음 7일',
+    firstPickTitle: '나의 첫 7일',
     pickMessage: '오늘부터 지킬 수 있는 작은 목표예요. 눌러서 나에게 맞게 바꿔 보세요.',
     proposalsFailed: {
       title: '추천 목표를 불러오지 못했어요',
@@ -272,6 +275,7 @@ export const goals = defineMessages({
     emptyTitle: '1週間ずつ、少しずつ',
     emptyMessage: '目標を3つまで選んで、毎日チェック。',
     pickTitle: '次の7日間',
+    firstPickTitle: '最初の7日間',
     pickMessage: '今日から続けられる小さな目標です。タップして自分に合わせましょう。',
     proposalsFailed: {
       title: 'おすすめの目標を読み込めませんでした',

@@ -5,6 +5,7 @@ import { GOAL_APPEARANCES } from '@/components/goals/goalAppearances';
 import { GoalCelebration } from '@/components/goals/GoalCelebration';
 import { useSaveGoalSet } from '@/components/goals/useGoalWrites';
 import { useOpenWeek } from '@/components/goals/useOpenWeek';
+import { usePickGoalsAction } from '@/components/goals/usePickGoalsAction';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -19,7 +20,7 @@ import { WeekCard } from './WeekCard';
 
 export function GoalsScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const pickGoalsAction = usePickGoalsAction();
   const week = useOpenWeek();
   return (
     <>
@@ -32,10 +33,7 @@ export function GoalsScreen() {
             {...GOAL_APPEARANCES.manual}
             title={t('goals.emptyTitle')}
             message={t('goals.emptyMessage')}
-            action={{
-              label: t('chat.actions.pick_next_goals'),
-              onPress: () => navigation.navigate('PickGoals'),
-            }}
+            action={pickGoalsAction}
           />
         )}
         <PastWeeks />

@@ -24,6 +24,15 @@ export function WeekCard({ week }: { week: OpenWeek }) {
   const countdown = hasStarted
     ? t('goals.daysLeft', { count: GOAL_DAY_COUNT - dayNumber })
     : t('goals.startsTomorrow');
+  const ringLabel = hasStarted
+    ? {
+        ringTitle: t('goals.dayCounter', { day: dayNumber }),
+        ringCaption: t('goals.dayCounterTotal'),
+      }
+    : {
+        ringTitle: formatDate(startDate, { day: 'numeric' }),
+        ringCaption: formatDate(startDate, { weekday: 'short' }),
+      };
   const message = isRecapDue
     ? t('goals.recap.summary', {
         met: sumBy(goals, (goal) => goal.metDays.length),
@@ -35,8 +44,7 @@ export function WeekCard({ week }: { week: OpenWeek }) {
       <RingSummary
         area="goal"
         progress={dayNumber / GOAL_DAY_COUNT}
-        ringTitle={t('goals.dayCounter', { day: hasStarted ? dayNumber : 1 })}
-        ringCaption={t('goals.dayCounterTotal')}
+        {...ringLabel}
         overline={describeDates(startDate)}
         title={isRecapDue ? t('goals.recap.title') : countdown}
         message={message}

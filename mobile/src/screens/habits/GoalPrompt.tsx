@@ -1,28 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { usePickGoalsAction } from '@/components/goals/usePickGoalsAction';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { OpenWeek } from '@/domain/goals/goals';
 import { joinDetails } from '@/domain/text';
-import { useRecords } from '@/hooks/useRecords';
 
 /** The next step of the 7-day goals. Renders nothing while a week is under way. */
 export function GoalPrompt({ week }: { week: OpenWeek | null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasPastGoals = useRecords('goals').length > 0;
+  const pickGoalsAction = usePickGoalsAction();
   const notice = { icon: 'flag-checkered', area: 'goal' } as const;
 
   if (!week) {
     return (
       <Notice {...notice} title={t('goals.emptyTitle')} message={t('goals.emptyMessage')}>
-        <Button
-          label={t(hasPastGoals ? 'chat.actions.pick_next_goals' : 'habits.pickFirstGoals')}
-          tone="goal"
-          isCompact
-          onPress={() => navigation.navigate('PickGoals')}
-        />
+        <Button {...pickGoalsAction} variant="outlined" tone="goal" isCompact />
       </Notice>
     );
   }

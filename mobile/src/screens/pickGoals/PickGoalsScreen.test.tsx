@@ -15,6 +15,12 @@ async function openProposals(isReachable = true) {
   return api;
 }
 
+test('the first set is not called the next one', async () => {
+  await openProposals();
+
+  expect(screen.getByText('Your first 7 days')).toBeOnTheScreen();
+});
+
 test('a double tap on Accept stores one set', async () => {
   const api = await openProposals();
   const acceptButton = screen.getByRole('button', { name: 'Accept' });

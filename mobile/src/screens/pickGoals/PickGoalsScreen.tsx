@@ -27,7 +27,9 @@ export function PickGoalsScreen() {
   const [editedProposals, setEditedProposals] = useState<GoalProposal[]>();
   const saveGoalSet = useSaveGoalSet(setId);
   const today = useToday();
-  const startsToday = getNextStartDate(useRecords('goals'), today) === today;
+  const goals = useRecords('goals');
+  const [isFirstSet] = useState(goals.length === 0);
+  const startsToday = getNextStartDate(goals, today) === today;
   const query = useQuery({
     queryKey: ['transient', 'goalProposals', setId],
     queryFn: () => readData(api.GET('/goals/proposals')),
@@ -52,7 +54,7 @@ export function PickGoalsScreen() {
       }
     >
       <ScreenIntroduction
-        title={t('goals.pickTitle')}
+        title={t(isFirstSet ? 'goals.firstPickTitle' : 'goals.pickTitle')}
         message={t(startsToday ? 'goals.pickMessage' : 'goals.pickMessageTomorrow')}
       />
       {query.isLoadingError && (
