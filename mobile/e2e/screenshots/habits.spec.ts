@@ -3,8 +3,11 @@ import { createPromise } from '../support/promises';
 
 test('a day of habits and the month of a promise @main', async ({ phone, page }) => {
   const { t } = phone;
-  await phone.signIn({ tier: 'promax', hasHistory: true });
+  const api = await phone.signIn({ tier: 'promax', hasHistory: true });
+  // The clock is on a Sunday, so a week from Monday has a result in every ring.
+  await api.PATCH('/account', { body: { firstWeekday: 1 } });
   await phone.openTab('Habits');
+  await phone.getButton(t('habits.lastWeek')).waitFor({ state: 'hidden' });
   await phone.captureScreen('habits');
 
   await page
@@ -26,6 +29,17 @@ test('a day of habits and the month of a promise @main', async ({ phone, page })
 
   await phone.getButton(t('common.edit')).click();
   await phone.captureScreen('promise-form-weekly');
+});
+
+test("the week's first day, and last week @main", async ({ phone }) => {
+  const api = await phone.signIn({ tier: 'promax', hasHistory: true });
+  await api.PATCH('/account', { body: { firstWeekday: 7 } });
+  await phone.openTab('Habits');
+  await phone.getButton(phone.t('habits.lastWeek')).waitFor();
+  await phone.captureScreen('habits-week-start');
+
+  await phone.getButton(phone.t('habits.lastWeek')).click();
+  await phone.captureScreen('habits-last-week');
 });
 
 test('the first visit, and a sunrise', async ({ phone, page }) => {

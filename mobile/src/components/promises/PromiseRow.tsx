@@ -39,7 +39,8 @@ export function PromiseRow({ promise, history, date, showsDays }: PromiseRowProp
     if (showsDays) return [describeSchedule(promise)];
     if (!hasWeeklyTarget) return [describeTime(promise)];
     const weekText = describeWeek(getWeekProgress(history, date));
-    return [weekText, !promise.isAnyTime && describeTime(promise)];
+    const timeText = !promise.isAnyTime && describeTime(promise);
+    return [weekText, timeText, status === 'optional' && t('promises.optional')];
   }
 
   const details = [

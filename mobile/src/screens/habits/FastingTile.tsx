@@ -1,19 +1,43 @@
 import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
+import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { FastingTileFrame, LockedFastingTile } from '@/components/fasting/FastingTiles';
 import { useActiveFast, useFastingPlan, useFastProgress } from '@/components/fasting/useFasting';
+import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Section } from '@/components/ui/Section';
+import { Column } from '@/components/ui/Stack';
 import { useDurationMetric } from '@/components/ui/useDurationMetric';
+import { ProMaxBadge } from '@/components/upgrade/ProMaxBadge';
 import { FASTING_HOURS, type Fast } from '@/domain/fasting/fasting';
-import { useHasFeature } from '@/hooks/useFeature';
+import { useHasFeature, useOpenPaywall } from '@/hooks/useFeature';
 import { useToneColor } from '@/theme/theme';
 
-export function FastingTile() {
+export function FastingTile({ isFullWidth }: { isFullWidth: boolean }) {
   const hasFasting = useHasFeature('fasting');
   const activeFast = useActiveFast();
   if (activeFast) return <ActiveFastTile fast={activeFast} />;
-  return hasFasting ? <NextFastTile /> : <LockedFastingTile />;
+  if (hasFasting) return <NextFastTile />;
+  return isFullWidth ? <LockedFastingRow /> : <LockedFastingTile />;
+}
+
+function LockedFastingRow() {
+  const { t } = useTranslation();
+  const openPaywall = useOpenPaywall();
+  return (
+    <Column grow>
+      <Section>
+        <ListRow
+          {...RECORD_APPEARANCES.fasts}
+          title={t('entries.types.fasts')}
+          subtitle={t('fasting.summary.lockedCaption')}
+          accessory={<ProMaxBadge />}
+          onPress={openPaywall}
+        />
+      </Section>
+    </Column>
+  );
 }
 
 function NextFastTile() {

@@ -20,6 +20,7 @@ export function HabitList({ day }: { day: HabitDay }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasPromises = useRecords('promises').length > 0;
+  const hasGoals = useRecords('goals').length > 0;
   return (
     <Card role="group" aria-label={t('habits.list')} style={styles.card}>
       <DividedList>
@@ -38,12 +39,14 @@ export function HabitList({ day }: { day: HabitDay }) {
             tone="goal"
             onPress={openPromiseForm}
           />
-          <Button
-            label={t('goals.title')}
-            variant="text"
-            tone="goal"
-            onPress={() => navigation.navigate('Goals')}
-          />
+          {hasGoals && (
+            <Button
+              label={t('goals.title')}
+              variant="text"
+              tone="goal"
+              onPress={() => navigation.navigate('Goals')}
+            />
+          )}
         </Row>
       </DividedList>
     </Card>

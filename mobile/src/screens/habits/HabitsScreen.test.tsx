@@ -14,7 +14,6 @@ import { buildGoal } from '@test/goalBuilders';
 import { createPromiseApi } from '@test/promises';
 import { pressControl, renderApp } from '@test/renderApp';
 
-const YESTERDAY = '2027-01-09';
 const EARLIER = '2027-01-10T08:00:00.000Z';
 
 async function openHabits(api: InMemoryApi): Promise<void> {
@@ -44,6 +43,51 @@ test('a rest day and an open weekly promise do not hold the sun back', async () 
   expect(screen.getByText("The sun's up")).toBeOnTheScreen();
 });
 
+test.each([
+  [7, /Sunday, January 10/],
+  [1, /Monday, January 4/],
+  [6, /Saturday, January 9/],
+])('with firstWeekday %i, the first ring is %s', async (firstWeekday, expectedName) => {
+  await openHabits(new InMemoryApi(buildAccount({ firstWeekday })));
+
+  expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName(expectedName);
+});
+
+test('the ring of a future day is disabled', async () => {
+  await openHabits(createPromiseApi(buildPromise()));
+
+  expect(screen.getByRole('radio', { name: /January 11/ })).toBeDisabled();
+});
+
+test("last week is not offered after the week's first day", async () => {
+  const api = new InMemoryApi(buildAccount({ firstWeekday: 6 }));
+  api.storeRecord('promises', buildPromise());
+
+  await openHabits(api);
+
+  expect(screen.queryByRole('button', { name: 'Last week' })).toBeNull();
+});
+
+test('last week is not offered if it had no habits', async () => {
+  await openHabits(createPromiseApi(buildPromise({ startDate: TODAY })));
+
+  expect(screen.queryByRole('button', { name: 'Last week' })).toBeNull();
+});
+
+test('Habits and Goals list the goals in the same order', async () => {
+  const api = createPromiseApi();
+  api.storeRecord('goals', buildGoal({ metric: 'manual', title: 'Read a page a day', target: 1 }));
+  api.storeRecord('goals', buildGoal());
+  const expectedTitles = ['Drink 8 glasses a day', 'Read a page a day'];
+  const listTitles = () => screen.getAllByText(/ a day$/).map(({ children }) => children.join(''));
+
+  await openHabits(api);
+  expect(listTitles()).toEqual(expectedTitles);
+
+  await pressControl('7-day goals');
+  expect(listTitles()).toEqual(expectedTitles);
+});
+
 test('an offline backfill joins the streak', async () => {
   const promise = buildPromise();
   const api = createPromiseApi(promise);
@@ -52,9 +96,9 @@ test('an offline backfill joins the streak', async () => {
   await openHabits(api);
   api.isReachable = false;
 
-  await pressControl(/January 9/, 'radio');
+  await pressControl('Last week');
   await pressControl('Stretch', 'checkbox');
-  await pressControl(/January 10/, 'radio');
+  await pressControl('This week');
 
   expect(screen.getByLabelText('42 days in a row')).toBeOnTheScreen();
 });
@@ -62,7 +106,7 @@ test('an offline backfill joins the streak', async () => {
 test("yesterday's mission cannot be backfilled", async () => {
   const api = createPromiseApi(buildPromise({ mission: 'math' }));
   await openHabits(api);
-  await pressControl(/January 9/, 'radio');
+  await pressControl('Last week');
 
   await pressControl('Stretch', 'checkbox');
 
@@ -72,13 +116,14 @@ test("yesterday's mission cannot be backfilled", async () => {
 
 test("a goal's earlier day is checked in from its ring", async () => {
   const api = createPromiseApi();
-  api.storeRecord('goals', buildGoal({ startDate: YESTERDAY }));
+  api.storeRecord('goals', buildGoal({ startDate: '2027-01-08' }));
   await openHabits(api);
 
-  await pressControl(/January 9/, 'radio');
+  await pressControl('Last week');
+  await pressControl(/January 8/, 'radio');
   await pressControl('Drink 8 glasses a day', 'checkbox');
 
-  expect(api.listRecords('goalCheckIns')).toMatchObject([{ date: YESTERDAY, met: true }]);
+  expect(api.listRecords('goalCheckIns')).toMatchObject([{ date: '2027-01-08', met: true }]);
 });
 
 test('a tap on a goal that the entries met writes no miss', async () => {

@@ -51,7 +51,8 @@ function HabitsContent({ habits }: { habits: HabitDays }) {
   const week = useOpenWeek();
   const hasAlarm = useRecords('promises').some((promise) => hasUpcomingAlarm(promise, today.date));
   const [pastDate, setPastDate] = useState<LocalDate | null>(null);
-  const day = habits.week.find(({ date }) => date === pastDate) ?? today;
+  const day =
+    [...habits.lastWeek, ...habits.thisWeek].find(({ date }) => date === pastDate) ?? today;
 
   // A return to the tab shows today, so that a check never lands on an earlier day by mistake.
   useFocusEffect(useCallback(() => () => setPastDate(null), []));
@@ -82,7 +83,7 @@ function Tiles() {
   if (!showsFasting && !showsCycle) return null;
   return (
     <Row gap="md" align="stretch">
-      {showsFasting && <FastingTile />}
+      {showsFasting && <FastingTile isFullWidth={!showsCycle} />}
       {showsCycle && <CycleTile />}
     </Row>
   );

@@ -16,6 +16,7 @@ import { SCENE_HEIGHT } from './sunrise/scene';
 import { SunriseScene } from './sunrise/SunriseScene';
 import type { HabitDays } from './useHabitDays';
 import { WeekRings } from './WeekRings';
+import { WeekSwitch } from './WeekSwitch';
 
 /** The height of the sun on a day with nothing due. */
 const FREE_DAY_PROGRESS = 0.7;
@@ -41,6 +42,7 @@ export function SunriseCard({ habits, day, onSelect }: SunriseCardProps) {
   const { today, isFirstVisit } = habits;
   const stage = getStage(day, isFirstVisit);
   const isToday = day.date === today.date;
+  const isLastWeekShown = habits.lastWeek.some(({ date }) => date === day.date);
   const progress = useFocusedValue(stage === 'free' ? FREE_DAY_PROGRESS : getKeptRatio(day));
   const title = isToday
     ? t(`habits.stages.${stage}`)
@@ -61,9 +63,12 @@ export function SunriseCard({ habits, day, onSelect }: SunriseCardProps) {
           <Text variant="subtitle">{title}</Text>
           <Text variant="label">{describeDay()}</Text>
         </Column>
+        <Column style={styles.weekSwitch}>
+          <WeekSwitch habits={habits} isLastWeekShown={isLastWeekShown} onSelect={onSelect} />
+        </Column>
       </Column>
       <WeekRings
-        days={habits.week}
+        days={isLastWeekShown ? habits.lastWeek : habits.thisWeek}
         today={today.date}
         selectedDate={day.date}
         onSelect={onSelect}
@@ -84,4 +89,5 @@ const styles = StyleSheet.create({
   scene: { minHeight: SCENE_HEIGHT, overflow: 'hidden' },
   // The margins keep the text clear of the sun and the hills.
   text: { marginTop: spacing.md, marginLeft: spacing.lg, marginRight: 116, marginBottom: 64 },
+  weekSwitch: { position: 'absolute', left: spacing.md, bottom: spacing.xs },
 });

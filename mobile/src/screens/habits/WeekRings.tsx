@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ProgressRing } from '@/components/ui/ProgressRing';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { LocalDate } from '@/domain/dates';
@@ -11,8 +11,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { LONG_DATE } from '@/i18n/createFormatter';
 import { useTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
-
-const SELECTED_DIAMETER = 24;
 
 interface WeekRingsProps {
   days: HabitDay[];
@@ -26,48 +24,39 @@ export function WeekRings({ days, today, selectedDate, onSelect }: WeekRingsProp
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { colors } = useTheme();
-  const formatInitial = (date: LocalDate) => formatDate(date, { weekday: 'narrow' });
+
+  function describeDay({ date, keptCount, dueCount }: HabitDay): string {
+    const dateText = formatDate(date, LONG_DATE);
+    if (date > today) return dateText;
+    const counts = dueCount ? t('habits.kept', { keptCount, dueCount }) : t('habits.nothingDue');
+    return `${dateText}, ${counts}`;
+  }
+
   return (
     <Row role="radiogroup" aria-label={t('habits.days')} style={styles.row}>
       {days.map((day) => {
-        const { date, keptCount, dueCount } = day;
-        const isSelected = date === selectedDate;
-        const initial = formatInitial(date);
-        const ring = (
-          <ProgressRing area="goal" size="sm" progress={getKeptRatio(day)}>
-            <Column
-              justify="center"
-              style={[styles.initial, isSelected && { backgroundColor: colors.area.goal }]}
-            >
-              <Text
-                variant="caption"
-                weight="semibold"
-                tone={isSelected ? 'onAccent' : 'textMuted'}
-                align="center"
-                maxFontSizeMultiplier={1.2}
-              >
-                {initial}
-              </Text>
-            </Column>
-          </ProgressRing>
-        );
-        const counts = dueCount
-          ? t('habits.kept', { keptCount, dueCount })
-          : t('habits.nothingDue');
-        return date > today ? (
-          <Column key={date} aria-hidden style={styles.slot}>
-            {ring}
-          </Column>
-        ) : (
+        const isSelected = day.date === selectedDate;
+        return (
           <Touchable
-            key={date}
+            key={day.date}
             role="radio"
-            aria-label={`${formatDate(date, LONG_DATE)}, ${counts}`}
+            aria-label={describeDay(day)}
             aria-checked={isSelected}
-            onPress={() => onSelect(date)}
+            disabled={day.date > today}
+            onPress={() => onSelect(day.date)}
             style={styles.slot}
           >
-            {ring}
+            <ProgressRing area="goal" size="sm" progress={getKeptRatio(day)}>
+              <Text
+                variant="label"
+                weight={isSelected ? 'semibold' : 'regular'}
+                tone={isSelected ? 'text' : 'textMuted'}
+                maxFontSizeMultiplier={1.2}
+              >
+                {formatDate(day.date, { weekday: 'narrow' })}
+              </Text>
+            </ProgressRing>
+            {isSelected && <View style={[styles.marker, { backgroundColor: colors.area.goal }]} />}
           </Touchable>
         );
       })}
@@ -78,5 +67,5 @@ export function WeekRings({ days, today, selectedDate, onSelect }: WeekRingsProp
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm, paddingHorizontal: spacing.xs },
   slot: { flex: 1, minWidth: 0, alignItems: 'center' },
-  initial: { width: SELECTED_DIAMETER, height: SELECTED_DIAMETER, borderRadius: radius.pill },
+  marker: { position: 'absolute', bottom: -3, width: 14, height: 3, borderRadius: radius.pill },
 });

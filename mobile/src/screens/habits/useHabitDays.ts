@@ -1,13 +1,12 @@
-import { daysInWeek } from 'date-fns/constants';
 import { useMemo } from 'react';
 
 import { useGoalResults } from '@/components/goals/useOpenWeek';
 import { useGetPromiseHistory } from '@/components/promises/usePromiseChecks';
-import { shiftDate } from '@/domain/dates';
-import { buildHabitDay, hasHabits, type HabitDay } from '@/domain/promises/habitDays';
+import { shiftDate, type LocalDate } from '@/domain/dates';
+import { buildHabitDay, type HabitDay } from '@/domain/promises/habitDays';
 import { pauseIfDeleted, sortByTime } from '@/domain/promises/promises';
 import { isLive } from '@/domain/records';
-import { listDates } from '@/domain/stats/periods';
+import { getPeriodRange, listDates } from '@/domain/stats/periods';
 import { useAccount } from '@/hooks/useAccount';
 import { useCalendarDate, useToday } from '@/hooks/useClock';
 import { useRecordTables } from '@/hooks/useRecords';
@@ -15,8 +14,10 @@ import { getRetentionStart } from '@/sync/replica/retention';
 
 export interface HabitDays {
   today: HabitDay;
-  /** The last seven days, or the seven from the first of them that has a habit. */
-  week: HabitDay[];
+  /** The calendar week of `today`. */
+  thisWeek: HabitDay[];
+  /** Empty except on the week's first day, when yesterday is not in `thisWeek`. */
+  lastWeek: HabitDay[];
   /** The number of retained days on which something was kept. */
   keptDayCount: number;
   /** True while the account has no promise and no goal. */
@@ -28,6 +29,7 @@ export function useHabitDays(): HabitDays {
   const calendarDate = useCalendarDate();
   const diaryDate = useToday();
   const timezone = useAccount((account) => account.timezone);
+  const firstWeekday = useAccount((account) => account.firstWeekday);
   const promiseTable = useRecordTables(['promises']).promises;
   const getHistory = useGetPromiseHistory();
   const goals = useGoalResults();
@@ -36,17 +38,21 @@ export function useHabitDays(): HabitDays {
     const promises = sortByTime(Object.values(promiseTable))
       .map((promise) => pauseIfDeleted(promise, timezone))
       .map((promise) => ({ promise, history: getHistory(promise) }));
-    const buildDay = (date: string) =>
+    const buildDay = (date: LocalDate) =>
       buildHabitDay({ promises, goals }, date, date === calendarDate ? diaryDate : date);
     const days = listDates({ start: getRetentionStart(calendarDate), end: calendarDate }).map(
       buildDay,
     );
-    const start = days.slice(-daysInWeek).find(hasHabits)?.date ?? calendarDate;
+    const buildWeek = (date: LocalDate) =>
+      listDates(getPeriodRange('week', date, firstWeekday)).map(buildDay);
+    const thisWeek = buildWeek(calendarDate);
+    const isWeekStart = thisWeek[0]?.date === calendarDate;
     return {
       today: buildDay(calendarDate),
-      week: listDates({ start, end: shiftDate(start, daysInWeek - 1) }).map(buildDay),
+      thisWeek,
+      lastWeek: isWeekStart ? buildWeek(shiftDate(calendarDate, -1)) : [],
       keptDayCount: days.filter(({ keptCount }) => keptCount > 0).length,
       isFirstVisit: goals.length === 0 && !Object.values(promiseTable).some(isLive),
     };
-  }, [calendarDate, diaryDate, getHistory, goals, promiseTable, timezone]);
+  }, [calendarDate, diaryDate, firstWeekday, getHistory, goals, promiseTable, timezone]);
 }

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { WeekdayCard } from '@/components/ui/WeekdayCard';
-import { UpgradeNotice } from '@/components/upgrade/UpgradePrompts';
+import { LockedHistoryNotice } from '@/components/upgrade/UpgradePrompts';
 import { shiftDate, type LocalDate } from '@/domain/dates';
 import { getDayStatus } from '@/domain/promises/checks';
 import type { TrackedPromise } from '@/domain/promises/habitDays';
@@ -47,11 +47,13 @@ export function MonthCard({ today, selectedDate, onSelect, ...tracked }: MonthCa
             <Text variant="heading" role="heading">
               {formatMonth(month.start)}
             </Text>
-            <Text variant="caption" tone="textMuted">
-              {isComplete
-                ? t('promises.month.kept', { count: keptCount })
-                : t('promises.month.partial')}
-            </Text>
+            {!isLocked && (
+              <Text variant="caption" tone="textMuted">
+                {isComplete
+                  ? t('promises.month.kept', { count: keptCount })
+                  : t('promises.month.partial')}
+              </Text>
+            )}
           </Column>
           <MonthArrows
             isPreviousDisabled={isLocked || month.start <= getFirstDate(tracked.promise)}
@@ -68,13 +70,7 @@ export function MonthCard({ today, selectedDate, onSelect, ...tracked }: MonthCa
           onSelect={onSelect}
         />
       </WeekdayCard>
-      {isLocked && (
-        <UpgradeNotice
-          area="goal"
-          title={t('promises.month.partial')}
-          message={t('errors.history_locked')}
-        />
-      )}
+      {isLocked && <LockedHistoryNotice area="goal" />}
       {failure && (
         <Notice icon="cloud-off-outline" area="goal" title={formatFailure(failure)}>
           <Button label={t('common.retry')} tone="goal" isCompact onPress={retry} />

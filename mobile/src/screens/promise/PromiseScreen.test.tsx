@@ -86,5 +86,5 @@ test('an older month is locked without the full history', async () => {
 
   await pressControl('Previous month');
 
-  expect(screen.getByText('Days older than 30 days open with Pro Max.')).toBeOnTheScreen();
+  expect(screen.getByText('See older days with Pro Max')).toBeOnTheScreen();
 });

@@ -54,7 +54,7 @@ test('switching to Once and back keeps the weekdays', async () => {
   await openPromiseEditor();
 
   await pressControl('Once', 'radio');
-  await pressControl('Repeat', 'radio');
+  await pressControl('Set days', 'radio');
 
   expect(screen.getByRole('checkbox', { name: 'Monday' })).not.toBeChecked();
 });
@@ -121,6 +121,7 @@ test("a deleted promise stays in the past days' rings", async () => {
   await openPromiseEditor();
 
   await pressControl('Delete');
+  await pressControl('Last week');
 
-  expect(screen.getAllByRole('radio', { name: /0 of 2/ })).toHaveLength(6);
+  expect(screen.getAllByRole('radio', { name: /0 of 2/ })).toHaveLength(7);
 });

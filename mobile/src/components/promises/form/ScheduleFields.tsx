@@ -17,7 +17,7 @@ import { WeekdayPicker } from './WeekdayPicker';
 
 /** A promise's date and time belong to no time zone, so the picker edits them in one without DST. */
 const PICKER_TIMEZONE = 'UTC';
-const MODES = ['repeat', 'weekly', 'once'] as const;
+const MODES = ['fixedDays', 'weekly', 'once'] as const;
 const DEFAULT_TIMES_PER_WEEK = 3;
 const WEEKLY_TARGETS = Array.from({ length: MAX_TIMES_PER_WEEK }, (_, index) => index + 1);
 
@@ -26,14 +26,14 @@ export function ScheduleFields({ control }: { control: PromiseFormControl }) {
   const repeatDays = useController({ control, name: 'repeatDays', rules: { deps: 'time' } }).field;
   const timesPerWeek = useController({ control, name: 'timesPerWeek' }).field;
   const [hiddenRepeatDays, setHiddenRepeatDays] = useState(EVERY_WEEKDAY);
-  const fixedMode = repeatDays.value.length > 0 ? 'repeat' : 'once';
+  const fixedMode = repeatDays.value.length > 0 ? 'fixedDays' : 'once';
   const mode = timesPerWeek.value ? 'weekly' : fixedMode;
 
   function changeMode(nextMode: (typeof MODES)[number]): void {
     if (nextMode === mode) return;
-    if (mode === 'repeat') setHiddenRepeatDays(repeatDays.value);
+    if (mode === 'fixedDays') setHiddenRepeatDays(repeatDays.value);
     timesPerWeek.onChange(nextMode === 'weekly' ? DEFAULT_TIMES_PER_WEEK : null);
-    repeatDays.onChange({ repeat: hiddenRepeatDays, weekly: EVERY_WEEKDAY, once: [] }[nextMode]);
+    repeatDays.onChange({ fixedDays: hiddenRepeatDays, weekly: EVERY_WEEKDAY, once: [] }[nextMode]);
   }
 
   return (
@@ -44,7 +44,7 @@ export function ScheduleFields({ control }: { control: PromiseFormControl }) {
         value={mode}
         onChange={changeMode}
       />
-      {mode === 'repeat' && (
+      {mode === 'fixedDays' && (
         <WeekdayPicker value={repeatDays.value} onChange={repeatDays.onChange} />
       )}
       {timesPerWeek.value ? (
