@@ -1,6 +1,11 @@
 import { useMemo } from 'react';
 
-import { compareGoals, computeClosedResults, previewWaterTarget, type Goal } from '@/domain/goals/goals';
+import {
+  compareGoals,
+  computeClosedResults,
+  previewWaterTarget,
+  type Goal,
+} from '@/domain/goals/goals';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';
