@@ -24,6 +24,7 @@ export function WeekRings({ days, today, selectedDate, onSelect }: WeekRingsProp
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { colors } = useTheme();
+  const formatInitial = (date: LocalDate) => formatDate(date, { weekday: 'narrow' });
 
   function describeDay({ date, keptCount, dueCount }: HabitDay): string {
     const dateText = formatDate(date, LONG_DATE);
@@ -53,7 +54,7 @@ export function WeekRings({ days, today, selectedDate, onSelect }: WeekRingsProp
                 tone={isSelected ? 'text' : 'textMuted'}
                 maxFontSizeMultiplier={1.2}
               >
-                {formatDate(day.date, { weekday: 'narrow' })}
+                {formatInitial(day.date)}
               </Text>
             </ProgressRing>
             {isSelected && <View style={[styles.marker, { backgroundColor: colors.area.goal }]} />}
