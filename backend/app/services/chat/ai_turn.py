@@ -5,7 +5,6 @@ No database connection is held while the model runs.
 
 from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
 from contextlib import asynccontextmanager
-from uuid import UUID
 
 from app.ai.structured_output import AnswerT, request_answer
 from app.domain.errors import AppError, ErrorCode
@@ -14,16 +13,8 @@ from app.models.ai_usage import AiReservation
 from app.schemas.chat import ChatResult
 from app.schemas.record_set import RecordSet
 from app.services.chat.ai_usage import cancel_ai_use, count_ai_use, release_ai_use
-from app.services.context import UserContext, lock_user
-from app.services.runtime import Runtime
-
-
-@asynccontextmanager
-async def open_locked_context(runtime: Runtime, user_id: UUID) -> AsyncIterator[UserContext]:
-    """Open a transaction that holds the user's row lock and commits on exit."""
-    async with runtime.session_factory.begin() as session:
-        user = await lock_user(session, user_id)
-        yield UserContext(session, user, runtime.integrations.clock.get_time())
+from app.services.context import UserContext
+from app.services.runtime import Runtime, open_locked_context
 
 
 @asynccontextmanager

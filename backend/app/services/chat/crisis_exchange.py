@@ -11,13 +11,12 @@ from app.locales.crisis import build_crisis_reply
 from app.schemas.chat import ChatRequest, ChatResult
 from app.schemas.messages import MessageContent, MessageRead
 from app.schemas.record_set import RecordSet
-from app.services.chat.ai_turn import open_locked_context
 from app.services.chat.ai_usage import read_ai_usage
 from app.services.chat.exchange import find_exchange
 from app.services.chat.messages import save_message_and_reply
 from app.services.context import UserContext
 from app.services.rate_limits import RateLimit, enforce_rate_limit
-from app.services.runtime import Runtime
+from app.services.runtime import Runtime, open_locked_context
 from app.services.sync.record_sets import collect_records
 
 STORAGE_LIMIT = RateLimit("crisis_exchange_storage", max_requests=30, window=timedelta(days=1))

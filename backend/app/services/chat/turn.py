@@ -9,7 +9,7 @@ from app.integrations.language_model import PromptMessage, ignore_text
 from app.schemas.chat import ChatRequest, ChatResult
 from app.schemas.chat_events import ProgressEvent
 from app.schemas.record_set import RecordSet
-from app.services.chat.ai_turn import complete_ai_use, open_locked_context, release_on_failure
+from app.services.chat.ai_turn import complete_ai_use, release_on_failure
 from app.services.chat.ai_usage import read_ai_usage, reserve_ai_use
 from app.services.chat.answer import ChatAnswer
 from app.services.chat.answer_progress import AnswerProgress
@@ -20,7 +20,7 @@ from app.services.chat.prompt import build_prompt
 from app.services.chat.turn_context import ChatTurnContext
 from app.services.chat.user_state import load_user_state
 from app.services.context import UserContext
-from app.services.runtime import Runtime
+from app.services.runtime import Runtime, open_locked_context
 
 
 async def answer_message(

@@ -12,7 +12,7 @@ from app.schemas.chat import ChatResult
 from app.schemas.goals import GoalWeek
 from app.schemas.messages import MessageContent
 from app.schemas.record_set import RecordSet
-from app.services.chat.ai_turn import complete_ai_use, open_locked_context
+from app.services.chat.ai_turn import complete_ai_use
 from app.services.chat.ai_usage import read_ai_usage, reserve_ai_use
 from app.services.chat.exchange import find_exchange
 from app.services.chat.messages import save_message_and_reply
@@ -20,7 +20,7 @@ from app.services.context import UserContext
 from app.services.goals.goal_closing import close_goal_set
 from app.services.goals.goal_progress import get_due_week
 from app.services.goals.recap_card import build_recap_card
-from app.services.runtime import Runtime
+from app.services.runtime import Runtime, open_locked_context
 from app.services.sync.record_sets import collect_records
 
 

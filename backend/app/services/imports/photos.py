@@ -11,9 +11,9 @@ from app.models.entries import MealEntry
 from app.models.messages import Message
 from app.models.photos import Photo
 from app.services.chat.photos import encode_upload, save_photo
-from app.services.context import UserContext, lock_user
+from app.services.context import UserContext
 from app.services.rate_limits import RateLimit, enforce_rate_limit
-from app.services.runtime import Runtime
+from app.services.runtime import Runtime, open_locked_context
 from app.services.sync.records import select_records
 
 PHOTO_RATE_LIMIT = RateLimit("import_photo", max_requests=5000, window=timedelta(days=1))
@@ -23,10 +23,8 @@ async def restore_photo(runtime: Runtime, user_id: UUID, photo_id: UUID, upload:
     """Store the photo that a message or a meal refers to. A stored photo is never replaced."""
     await enforce_rate_limit(runtime, PHOTO_RATE_LIMIT, str(user_id))
     jpeg = await encode_upload(upload)
-    async with runtime.session_factory.begin() as session:
-        user = await lock_user(session, user_id)
-        context = UserContext(session, user, runtime.integrations.clock.get_time())
-        if await session.scalar(select(Photo.id).filter_by(user_id=user_id, id=photo_id)):
+    async with open_locked_context(runtime, user_id) as context:
+        if await context.session.scalar(select(Photo.id).filter_by(user_id=user_id, id=photo_id)):
             return
         if not await _is_referenced(context, photo_id):
             raise AppError(ErrorCode.NOT_FOUND, f"No message or meal has photoId {photo_id}.")

@@ -11,10 +11,10 @@ from app.domain.foods.labels import SODIUM_MG_PER_GRAM_OF_SALT, LabelBasis
 from app.domain.units import KJ_PER_KCAL
 from app.models.label_readings import LabelReading
 from app.schemas.label_readings import LabelReadingRead, LabelReadingResult, LabelValues
-from app.services.chat.ai_turn import open_locked_context, release_on_failure
+from app.services.chat.ai_turn import release_on_failure
 from app.services.chat.ai_usage import count_ai_use, read_ai_usage, reserve_ai_use
 from app.services.chat.photos import encode_upload
-from app.services.runtime import Runtime
+from app.services.runtime import Runtime, open_locked_context
 
 READING_RETENTION = timedelta(days=1)
 
