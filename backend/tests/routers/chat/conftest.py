@@ -34,3 +34,12 @@ def send_amend(send_answer):
         return await send_answer(build_reference_answer("amend", **fields))
 
     return send_amend
+
+
+@pytest.fixture
+def ask(send_answer):
+    async def ask(metric, *operations, **fields):
+        records = await send_answer({"action": "query", "metric": metric, **fields}, *operations)
+        return records["messages"][-1]["cards"][-1]
+
+    return ask
