@@ -14,9 +14,8 @@ from app.domain.errors import AppError, ErrorCode
 from app.domain.sync.records import Collection
 from app.schemas.chat import ChatRequest
 from app.services.account.account import update_account
-from app.services.chat.ai_turn import open_locked_context
 from app.services.chat.turn import answer_message
-from app.services.runtime import Runtime
+from app.services.runtime import Runtime, open_locked_context
 from app.services.sync.change_feed import pull_changes
 from dev.logins import DevLogin, start_dev_session
 from eval.cases import EvalCase, JsonFields, RowsByCollection
