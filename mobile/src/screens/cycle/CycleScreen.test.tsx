@@ -128,7 +128,7 @@ describe('a long cycle', () => {
     expect(api.listRecords('cycleDays')).toMatchObject([{ isCycleExcluded: true }]);
   });
 
-  test('an exclusion can be taken back', async () => {
+  test('an exclusion can be reverted', async () => {
     const { api } = await openCycle(
       storeDay(createApi(prediction), '2026-11-06', { isCycleExcluded: true }),
     );

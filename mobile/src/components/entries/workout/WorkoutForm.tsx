@@ -2,7 +2,7 @@ import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { ScrollSheetToTopContext } from '@/components/ui/overlays/ScrollSheetToTopContext';
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -128,16 +128,7 @@ function WorkoutForm(props: WorkoutFormProps) {
         timezone={editor.timezone}
         error={timeError?.message}
         onChange={changeTime}
-        accessory={
-          editor.deleteEntry && (
-            <IconButton
-              icon="trash-can-outline"
-              label={t('common.delete')}
-              tone="danger"
-              onPress={editor.deleteEntry}
-            />
-          )
-        }
+        accessory={editor.deleteEntry && <DeleteButton onPress={editor.deleteEntry} />}
       />
       <EntrySourceBadge source={editor.source} />
       {!record && (
