@@ -17,7 +17,7 @@ from app.domain.habits import promises
 from app.domain.queries.queries import CALORIE_METRICS
 from app.domain.strength import exercises, sets
 from app.domain.sync import records, retention
-from app.locales import crisis, legal, queries
+from app.locales import crisis, legal, portions, queries
 
 
 def build_messages(document: legal.LegalDocument) -> dict[str, object]:
@@ -81,6 +81,7 @@ SHARED_CONSTANTS = {
     "RETAINED_GOAL_CHECK_IN_COUNT": retention.RETAINED_GOAL_CHECK_IN_COUNT,
     "RETAINED_GOAL_COUNT": retention.RETAINED_GOAL_COUNT,
     "RETAINED_MESSAGE_COUNT": retention.RETAINED_MESSAGE_COUNT,
+    "PIECE_LABELS": list(portions.PORTION_LABELS["piece"].values()),
     "RETAINED_REPORT_COUNT": retention.RETAINED_REPORT_COUNT,
     "SAVED_FOOD_ID_PREFIX": saved_foods.SAVED_FOOD_ID_PREFIX,
     "SENTENCE_BOUNDARY_PATTERN": redaction.SENTENCE_BOUNDARY_PATTERN,

@@ -6,9 +6,9 @@ The app reads the number or the address that it opens from the reply's second pa
 from app.domain.preferences import Locale
 
 HELPLINES_BY_REGION = {
-    "US": "988 Lifeline: 988",
+    "US": "Crisis Lifeline: 988",
     "GB": "Samaritans: 116 123",
-    "ES": "Línea 024: 024",
+    "ES": "Llama a la vida: 024",
     "MX": "Línea de la Vida: 800 911 2000",
     "KR": "자살예방상담전화: 109",
     "JP": "よりそいホットライン: 0120-279-338",

@@ -37,6 +37,7 @@ export function useItemText() {
 
   return {
     describeCountedPortion,
+    describeWeight,
 
     /** Returns the count, else the weight, or an empty text for an item with neither. */
     describeShortAmount: (item: MealItem) =>

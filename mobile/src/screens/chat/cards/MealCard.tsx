@@ -44,6 +44,8 @@ export function MealCard({ card, meal }: { card: RecordCardData; meal: Meal }) {
   };
 
   if (meal.items.length > 1 || !isDeepEqual(previousItems, meal.items)) {
+    const [source, ...otherSources] = new Set(meal.items.map((item) => item.nutritionSource));
+    const hasOneSource = source !== undefined && otherSources.length === 0;
     // The rows name the foods, so the heading names the meal.
     return (
       <RecordCard
@@ -51,8 +53,9 @@ export function MealCard({ card, meal }: { card: RecordCardData; meal: Meal }) {
         heading={t(`entries.mealTypes.${meal.mealType}`)}
         subtitle={joinDetails([texts.timeText, macrosText && preventLineBreaks(macrosText)])}
         savedText={texts.copyText}
+        note={hasOneSource ? t(`foods.sources.${source}`) : undefined}
       >
-        <MealItems changes={pairItems(previousItems, meal.items)} />
+        <MealItems changes={pairItems(previousItems, meal.items)} showsSources={!hasOneSource} />
       </RecordCard>
     );
   }

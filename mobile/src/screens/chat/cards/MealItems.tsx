@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { PIECE_LABELS } from '@/api/generated/constants';
 import { useItemText } from '@/components/entries/meal/useItemText';
 import { MISSING_VALUE } from '@/components/ui/Metric';
 import { Column, Row } from '@/components/ui/Stack';
@@ -14,13 +15,19 @@ import { spacing } from '@/theme/tokens';
 
 import { PreviousText } from './PreviousText';
 
-/** Each item's name, portion, nutrition source and kcal, with what a message changed. */
-export function MealItems({ changes }: { changes: ItemChange[] }) {
+interface MealItemsProps {
+  changes: ItemChange[];
+  /** Whether each row names its nutrition source. */
+  showsSources: boolean;
+}
+
+/** Each item's name, portion and kcal, with what a message changed. */
+export function MealItems({ changes, showsSources }: MealItemsProps) {
   return (
     <Column gap="xs" style={styles.list}>
       {changes.map(({ before, after }, index) =>
         after ? (
-          <ItemRow key={index} item={after} previous={before} />
+          <ItemRow key={index} item={after} previous={before} showsSource={showsSources} />
         ) : (
           before && <RemovedItemRow key={index} item={before} />
         ),
@@ -29,12 +36,21 @@ export function MealItems({ changes }: { changes: ItemChange[] }) {
   );
 }
 
-function ItemRow({ item, previous }: { item: MealItem; previous: MealItem | undefined }) {
+interface ItemRowProps {
+  item: MealItem;
+  previous: MealItem | undefined;
+  showsSource: boolean;
+}
+
+function ItemRow({ item, previous, showsSource }: ItemRowProps) {
   const { formatGrams, formatNumber } = useFormat();
   const { calories: showsCalories } = useTracking();
-  const { describeCount, describeCountedPortion, describeWeightAndSource } = useItemText();
+  const { describeCount, describeCountedPortion, describeWeight, describeWeightAndSource } =
+    useItemText();
   // A count that derives from the weight needs its unit: a splash of milk is not "×2".
-  const countText = item.quantity ? describeCount(item) : describeCountedPortion(item);
+  const isPiece = PIECE_LABELS.some((label) => label === item.portion?.label);
+  const countText = item.quantity || isPiece ? describeCount(item) : describeCountedPortion(item);
+  const weightText = showsSource ? describeWeightAndSource(item) : describeWeight(item) || '';
   const previousGrams = previous?.grams !== item.grams && previous?.grams;
   const kcalText = formatNumber(item.kcal);
   const previousKcalText = previous ? formatNumber(previous.kcal) : kcalText;
@@ -45,10 +61,10 @@ function ItemRow({ item, previous }: { item: MealItem; previous: MealItem | unde
         {previousGrams ? (
           <>
             <PreviousText>{formatGrams(previousGrams)}</PreviousText>
-            {` ${describeWeightAndSource(item)}`}
+            {` ${weightText}`}
           </>
         ) : (
-          joinDetails([countText, describeWeightAndSource(item)])
+          joinDetails([countText, weightText])
         )}
         {!previous && <ChangeLabel change="added" />}
       </Text>
