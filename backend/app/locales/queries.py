@@ -142,6 +142,12 @@ PHRASES = {
         "{period}보다 {amount} 적어요",
         "{period}より{amount}少ない",
     ),
+    "fewer_than": build_texts(
+        "{amount} fewer than {period}",
+        "{amount} menos que en {period}",
+        "{period}보다 {amount} 적어요",
+        "{period}より{amount}少ない",
+    ),
     "same_as": build_texts(
         "Same as {period}", "Igual que en {period}", "{period} 대비 변화 없음", "{period}と同じ"
     ),

@@ -59,7 +59,7 @@ def build_trend_chart(query: Query, samples: Sequence[Sample], measure: Measure)
     indexes = sorted({round(number * step) for number in range(MAX_TREND_POINT_COUNT)})
     points = [
         ChartPoint(
-            label=query.formatter.format_skeleton(sample.date, "Md"),
+            label=query.formatter.format_skeleton(sample.date, "MMMd"),
             value=sample.value,
             value_text=query.formatter.format_number(sample.value, measure),
         )

@@ -22,6 +22,7 @@ from app.services.queries.query import Query
 
 COUNT_MEASURES = (Measure.MEALS, Measure.WORKOUTS, Measure.DAYS)
 """Each entry or day is a sample of 1."""
+COUNTABLE_MEASURES = (*COUNT_MEASURES, Measure.GLASSES, Measure.STEPS)
 
 DayValueReader = Callable[[UserContext, date, date], Awaitable[dict[date, float]]]
 """Returns the values of an inclusive date range, oldest first. A missing day has no key."""
@@ -156,7 +157,8 @@ async def _compare_with_previous_range(series: Series, query: Query, value: floa
         return None
     formatter = query.formatter
     amount = formatter.format_quantity(abs(value - previous_value), series.measure)
-    phrase_key = "more_than" if value > previous_value else "less_than"
+    decrease_key = "fewer_than" if series.measure in COUNTABLE_MEASURES else "less_than"
+    phrase_key = "more_than" if value > previous_value else decrease_key
     if amount == formatter.format_quantity(0, series.measure):
         phrase_key = "same_as"
     return formatter.format_phrase(phrase_key, amount=amount, period=formatter.format_range(dates))

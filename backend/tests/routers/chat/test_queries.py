@@ -42,6 +42,13 @@ async def test_unfinished_month_is_compared_with_as_many_days(client, ask):
     assert note == f"1 km less than Dec 1{RANGE_DASH}10"
 
 
+async def test_lower_count_is_worded_as_fewer(client, ask):
+    await log_entry(client, "water", "2026-11-30", glasses=8)
+    await log_entry(client, "water", "2026-12-01", glasses=5)
+
+    assert (await ask("water", range="last_month"))["note"] == "3 glasses fewer than November"
+
+
 async def test_longest_run_is_one_workout_and_links_to_its_day(client, ask):
     await log_run(client, "2025-03-01", 8)
     await log_run(client, "2027-01-02", 5)

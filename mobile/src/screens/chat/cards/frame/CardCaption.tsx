@@ -11,12 +11,14 @@ interface CardCaptionProps {
   area: Area;
   title: string;
   detail?: string;
+  /** Leaves room for a button in the card's corner. */
+  hasCornerButton?: boolean;
 }
 
 /** The small heading of a card whose main content is a number, a list or a text. */
-export function CardCaption({ icon, area, title, detail }: CardCaptionProps) {
+export function CardCaption({ icon, area, title, detail, hasCornerButton }: CardCaptionProps) {
   return (
-    <Row gap="sm" style={styles.row}>
+    <Row gap="sm" style={[styles.row, hasCornerButton && styles.besideButton]}>
       <Icon name={icon} size="sm" tone={area} />
       <Text variant="label" style={styles.title}>
         {title}
@@ -32,5 +34,6 @@ export function CardCaption({ icon, area, title, detail }: CardCaptionProps) {
 
 const styles = StyleSheet.create({
   row: { paddingTop: spacing.sm + spacing.xxs, paddingBottom: spacing.xxs },
+  besideButton: { paddingRight: spacing.xxl },
   title: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { use, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
@@ -10,9 +10,6 @@ import { radius, sizes, spacing } from '@/theme/tokens';
 
 import { CardModeContext } from './CardModeContext';
 import { CompactCard, type CardSummary } from './CompactCard';
-
-/** At a font scale of 1. */
-const MIN_STATUS_WIDTH = 100;
 
 export interface CardFrameProps {
   area: Area;
@@ -31,7 +28,6 @@ export interface CardFrameProps {
 /** The frame of every card in the conversation. `CardModeContext` selects its form. */
 export function CardFrame({ area, title, summary, variant = 'tinted', ...props }: CardFrameProps) {
   const { colors } = useTheme();
-  const flexBasis = MIN_STATUS_WIDTH * useWindowDimensions().fontScale;
   const mode = use(CardModeContext);
   const [isExpanded, setIsExpanded] = useState(false);
   if (mode === 'compact' && summary && !isExpanded) {
@@ -60,7 +56,7 @@ export function CardFrame({ area, title, summary, variant = 'tinted', ...props }
       {hasFooter && (
         <Row wrap style={[styles.footer, { borderTopColor }]}>
           {typeof props.status === 'string' ? (
-            <Text variant="caption" tone="textMuted" style={[styles.status, { flexBasis }]}>
+            <Text variant="caption" tone="textMuted" style={styles.status}>
               {props.status}
             </Text>
           ) : (
@@ -87,7 +83,7 @@ const styles = StyleSheet.create({
   unsaved: { backgroundColor: 'transparent' },
   draft: { borderStyle: 'dashed' },
   footer: { minHeight: sizes.touchTarget, alignContent: 'center', borderTopWidth: sizes.border },
-  // The caption wraps beside the actions, which take a line of their own only if it gets too narrow.
-  status: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  // A caption that does not fit beside the actions gets the full width, above them.
+  status: { flexShrink: 1, paddingVertical: spacing.sm },
   actions: { flexShrink: 1, marginLeft: 'auto', marginRight: -spacing.sm },
 });

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FERTILE_ROW_LABELS } from '@/api/generated/constants';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useHasFeature, useOpenPaywall } from '@/hooks/useFeature';
-import type { Area } from '@/theme/palettes';
 import { useToneColor } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
@@ -37,6 +37,16 @@ export function QueryCard({ card }: { card: Card }) {
   const rows = useVisibleRows(card);
   const hasResult = card.figure.length > 0 || card.rows.length > 0 || card.progress !== null;
   const isLocked = card.hasLockedDays && card.link === null;
+  const openLink = useOpenLink();
+  const openPaywall = useOpenPaywall();
+  const offersUpgrade = !useHasFeature('full_history') && card.hasLockedDays;
+  const hasFooter = card.note !== null || offersUpgrade;
+  const { link } = card;
+  const linkProps = link && {
+    label: t(`chatActions.open.${link.screen}`),
+    tone: area,
+    onPress: () => openLink(link),
+  };
   const figureText = card.figure
     .map(({ value, unit }) => (unit ? t('units.quantity', { value, unit }) : value))
     .join(' ');
@@ -48,9 +58,28 @@ export function QueryCard({ card }: { card: Card }) {
       summary={{ icon, value: figureText, valueIcon: isLocked ? 'lock-outline' : undefined }}
       variant={hasResult ? 'tinted' : 'plain'}
       status={card.note}
-      actions={<QueryActions card={card} area={area} />}
+      actions={
+        hasFooter && (
+          <>
+            {offersUpgrade && (
+              <Button
+                variant="text"
+                tone="profile"
+                label={t('common.seePlans')}
+                onPress={openPaywall}
+              />
+            )}
+            {linkProps && <Button variant="text" {...linkProps} />}
+          </>
+        )
+      }
     >
-      <CardCaption icon={isLocked ? 'lock-outline' : icon} area={area} title={card.title} />
+      <CardCaption
+        icon={isLocked ? 'lock-outline' : icon}
+        area={area}
+        title={card.title}
+        hasCornerButton={!hasFooter}
+      />
       <Column gap="sm" style={styles.content}>
         {(card.figure.length > 0 || card.caption !== null) && <QueryFigure card={card} />}
         {card.progress !== null && (
@@ -59,6 +88,11 @@ export function QueryCard({ card }: { card: Card }) {
         {card.chart && <QueryChart chart={card.chart} area={area} />}
         {rows.length > 0 && <QueryRows rows={rows} area={area} />}
       </Column>
+      {!hasFooter && linkProps && (
+        <View style={styles.cornerButton}>
+          <IconButton icon="chevron-right" variant="plain" {...linkProps} />
+        </View>
+      )}
     </CardFrame>
   );
 }
@@ -92,37 +126,18 @@ function QueryFigure({ card }: { card: Card }) {
   );
 }
 
-function QueryActions({ card: { link, hasLockedDays }, area }: { card: Card; area: Area }) {
-  const { t } = useTranslation();
+function useOpenLink() {
   const navigation = useNavigation();
-  const openPaywall = useOpenPaywall();
-  const hasFullHistory = useHasFeature('full_history');
-
-  function openLink({ screen, period, date }: Schemas['QueryLink']): void {
+  return ({ screen, period, date }: Schemas['QueryLink']): void => {
     if (screen !== 'stats') return navigation.navigate(ROUTES_BY_SCREEN[screen]);
     const params = period && date ? { period, date } : undefined;
     navigation.navigate('Tabs', { screen: 'Stats', params });
-  }
-
-  return (
-    <>
-      {hasLockedDays && !hasFullHistory && (
-        <Button variant="text" tone="profile" label={t('common.seePlans')} onPress={openPaywall} />
-      )}
-      {link && (
-        <Button
-          variant="text"
-          tone={area}
-          label={t(`chatActions.open.${link.screen}`)}
-          onPress={() => openLink(link)}
-        />
-      )}
-    </>
-  );
+  };
 }
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.sm },
+  cornerButton: { position: 'absolute', top: 0, right: 0 },
   figure: { columnGap: spacing.xs + spacing.xxs },
   caption: { flexShrink: 1 },
 });
