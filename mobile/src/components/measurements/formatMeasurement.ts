@@ -4,6 +4,7 @@ import {
   type MeasurementName,
 } from '@/domain/measurements/measurements';
 import { joinDetails } from '@/domain/text';
+import { preventLineBreaks } from '@/domain/typography/lineBreaks';
 import { convertFromMetric, type DisplayUnit } from '@/domain/units';
 
 import type { SummaryContext } from '../entries/useSummaryContext';
@@ -42,7 +43,9 @@ export function describeMeasurement(measurement: Measurement, context: TextConte
     MEASUREMENT_NAMES.map((name) => {
       const value = measurement[name];
       const label = context.t(`measurements.${name}`);
-      return value !== null && `${label} ${formatMeasurement(name, value, context)}`;
+      return (
+        value !== null && preventLineBreaks(`${label} ${formatMeasurement(name, value, context)}`)
+      );
     }),
   );
 }

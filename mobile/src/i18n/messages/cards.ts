@@ -30,6 +30,7 @@ export const cards = defineMessages({
     on: 'On',
     off: 'Off',
     paused: 'Paused',
+    active: 'Active',
     items: {
       added: 'added',
       removed: 'removed',
@@ -44,6 +45,7 @@ export const cards = defineMessages({
       note: 'Note',
       name: 'Name',
       schedule: 'When',
+      status: 'Status',
       alarm: 'Alarm',
       mission: 'Mission',
     },
@@ -88,6 +90,7 @@ export const cards = defineMessages({
     on: 'Sí',
     off: 'No',
     paused: 'En pausa',
+    active: 'Activa',
     items: {
       added: 'añadido',
       removed: 'quitado',
@@ -102,6 +105,7 @@ export const cards = defineMessages({
       note: 'Nota',
       name: 'Nombre',
       schedule: 'Cuándo',
+      status: 'Estado',
       alarm: 'Alarma',
       mission: 'Misión',
     },
@@ -145,6 +149,7 @@ export const cards = defineMessages({
     on: '켜짐',
     off: '꺼짐',
     paused: '일시 중지',
+    active: '진행 중',
     items: {
       added: '추가됨',
       removed: '삭제됨',
@@ -159,6 +164,7 @@ export const cards = defineMessages({
       note: '메모',
       name: '이름',
       schedule: '일정',
+      status: '상태',
       alarm: '알람',
       mission: '미션',
     },
@@ -202,6 +208,7 @@ export const cards = defineMessages({
     on: 'オン',
     off: 'オフ',
     paused: '一時停止中',
+    active: '継続中',
     items: {
       added: '追加',
       removed: '削除',
@@ -216,6 +223,7 @@ export const cards = defineMessages({
       note: 'メモ',
       name: '名前',
       schedule: '予定',
+      status: '状態',
       alarm: 'アラーム',
       mission: 'ミッション',
     },

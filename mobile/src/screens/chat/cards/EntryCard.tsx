@@ -19,6 +19,11 @@ export function EntryCard({ card, entry }: { card: RecordCardData; entry: Entry 
   const volumeText = card.statedVolumeMl
     ? t('cards.roundedFrom', { volume: formatVolume(card.statedVolumeMl) })
     : undefined;
+  // The time does not fit on a line with several details.
+  const subtitle =
+    texts.details.length > 1
+      ? `${joinDetails(texts.details)}\n${texts.timeText}`
+      : joinDetails([...texts.details, texts.timeText]);
   return (
     <RecordCard
       card={card}
@@ -26,7 +31,7 @@ export function EntryCard({ card, entry }: { card: RecordCardData; entry: Entry 
       record={entry.record}
       icon={texts.copyText ? 'content-copy' : getEntryIcon(entry)}
       title={texts.title}
-      subtitle={joinDetails([...texts.details, texts.timeText])}
+      subtitle={subtitle}
       accessory={<EntryValue value={texts.value} unit={texts.unit} />}
       compactValue={texts.quantity}
       previousValue={texts.previousQuantity}

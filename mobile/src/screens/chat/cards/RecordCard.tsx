@@ -11,6 +11,7 @@ import { isCollectionTracked } from '@/domain/profile/tracking';
 import { isRestorable } from '@/domain/records';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useTracking } from '@/hooks/useTracking';
+import type { Area } from '@/theme/palettes';
 
 import { CardActions, type CardActionsProps } from './CardActions';
 import { CardOriginContext } from './CardOriginContext';
@@ -24,9 +25,13 @@ interface RecordCardProps<C extends FormCollection> extends CardActionsProps<C>,
   /** Replaces `title` in the full form. */
   heading?: string;
   subtitle: string;
+  /** Replaces `title` in the compact form. */
+  compactHeading?: string;
   compactValue: string;
   /** Replaces the icon of `collection`. */
   icon?: IconName;
+  /** Replaces the area of `collection`. */
+  area?: Area;
   accessory?: ReactNode;
   /** Details between the title row and the footer. */
   children?: ReactNode;
@@ -47,7 +52,7 @@ export function RecordCard<C extends FormCollection>(props: RecordCardProps<C>) 
   const { clock } = useAccountSession();
   const isUpdatedBelow = useIsUpdatedBelow(record.id);
   const isTracked = isCollectionTracked(useTracking(), collection);
-  const { area } = RECORD_APPEARANCES[collection];
+  const area = props.area ?? RECORD_APPEARANCES[collection].area;
   const icon = props.icon ?? RECORD_APPEARANCES[collection].icon;
   const state = getCardState(card, record);
   const note = isTracked ? props.note : t('tracking.hiddenElsewhere');
@@ -67,7 +72,8 @@ export function RecordCard<C extends FormCollection>(props: RecordCardProps<C>) 
     if (state === 'removed') return { icon, value: t('entries.removed') };
     if (isUpdatedBelow) return { icon, value: t('cards.updatedBelow'), valueIcon: 'arrow-down' };
     if (state === 'draft' || state === 'deleteRequested') return undefined;
-    return { icon, value: isTracked ? props.compactValue : t('tracking.hidden') };
+    if (!isTracked) return { icon, value: t('tracking.hidden') };
+    return { icon, heading: props.compactHeading, value: props.compactValue };
   }
 
   return (

@@ -84,6 +84,6 @@ export const FIELD_DESCRIBERS: {
     [t('cards.fields.schedule'), describeSchedule(promise)],
     [t('cards.fields.alarm'), t(promise.alarm ? 'cards.on' : 'cards.off')],
     [t('cards.fields.mission'), t(`missions.names.${promise.mission}`)],
-    [t('entries.types.promises'), t(promise.active ? 'cards.on' : 'cards.paused')],
+    [t('cards.fields.status'), t(promise.active ? 'cards.active' : 'cards.paused')],
   ],
 };

@@ -23,10 +23,11 @@ export function useEntryCardTexts(card: RecordCardData, entry: Entry) {
     previousQuantity:
       previous.value === summary.value ? undefined : formatSummaryValue(previous, t),
     /** The time of an entry of today, or the date of any other. */
-    timeText:
+    timeText: preventLineBreaks(
       localDate === today
-        ? preventLineBreaks(formatTime(getEntryTime(entry), timezone))
+        ? formatTime(getEntryTime(entry), timezone)
         : formatRelativeDate(localDate, today),
+    ),
     copyText: card.copiedFromDate
       ? t('cards.copiedFrom', { date: formatDate(card.copiedFromDate) })
       : undefined,

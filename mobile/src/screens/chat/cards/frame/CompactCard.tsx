@@ -11,6 +11,8 @@ import { radius, spacing } from '@/theme/tokens';
 
 export interface CardSummary {
   icon: IconName;
+  /** Replaces the card's title, which remains the accessible name. */
+  heading?: string;
   /** The card's main value or state, such as "372 kcal". */
   value?: string;
   valueIcon?: IconName;
@@ -22,7 +24,8 @@ interface CompactCardProps extends CardSummary {
   onPress(): void;
 }
 
-export function CompactCard({ icon, area, title, value, valueIcon, onPress }: CompactCardProps) {
+export function CompactCard(props: CompactCardProps) {
+  const { icon, area, title, heading, value, valueIcon, onPress } = props;
   return (
     <View role="group" aria-label={title} style={styles.target}>
       <Touchable aria-expanded={false} onPress={onPress}>
@@ -30,7 +33,7 @@ export function CompactCard({ icon, area, title, value, valueIcon, onPress }: Co
           <Row gap="md">
             <IconBadge icon={icon} area={area} size="xs" />
             <Text weight="medium" numberOfLines={1} style={styles.title}>
-              {title}
+              {heading ?? title}
             </Text>
             <Row gap="xs" style={styles.value}>
               <Text variant="caption" tone="textMuted" align="right" style={styles.valueText}>
