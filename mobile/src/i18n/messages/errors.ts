@@ -29,7 +29,7 @@ export const errors = defineMessages({
     internal_error: 'Something went wrong on our side. Please try again.',
     memory_full: "Haru's list of things to always remember is full. Remove or shorten one first.",
     mission_expired: 'A mission counts only on its own day.',
-    model_answer_invalid: "Haru couldn't work that one out. It didn't use an AI message.",
+    model_answer_invalid: "Haru couldn't work that one out. It wasn't counted.",
     model_busy: 'Haru is answering a lot of people right now.',
     model_photo_rejected:
       "Haru's AI couldn't look at that photo. Try describing the meal in words.",

@@ -117,6 +117,13 @@ describe('a message that was rejected at the limit', () => {
     return api;
   }
 
+  test('offers no retry before the allowance resets', async () => {
+    await sendAtLimit();
+
+    expect(screen.getByText('Not sent. You can send it after midnight.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Try again|Send now/ })).toBeNull();
+  });
+
   test('is ready to send once the allowance resets', async () => {
     const api = await sendAtLimit();
 

@@ -9,6 +9,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useRemainingAiUses } from '@/hooks/useRemainingAiUses';
 import { openSheet } from '@/stores/overlays';
 import type { OutboxItem } from '@/sync/chat/chatOutbox';
+import type { Tone } from '@/theme/theme';
 
 import { StatusLine } from './StatusLine';
 import { useMoveToComposer } from './useMoveToComposer';
@@ -19,7 +20,7 @@ export function RejectedStatus({ item, failure }: { item: OutboxItem; failure: F
   const { outbox } = useAccountSession();
   const hasAiConsent = useAccount((account) => account.hasAiConsent);
   const moveToComposer = useMoveToComposer(item);
-  const isReady = useRemainingAiUses() > 0 && failure.code === 'ai_limit_reached';
+  const hasAiUses = useRemainingAiUses() > 0;
   const isAwaitingConsent = failure.code === 'consent_required';
 
   function retryMessage(): void {
@@ -28,23 +29,34 @@ export function RejectedStatus({ item, failure }: { item: OutboxItem; failure: F
     else openSheet(<ConsentSheet onAgree={() => outbox.retryMessage(item)} />);
   }
 
-  function describeStatus() {
-    if (isReady) return { message: t('outbox.readyToSend'), retryLabel: t('outbox.sendNow') };
-    return isAwaitingConsent
-      ? { message: t('outbox.awaitingConsent'), retryLabel: t('outbox.review') }
-      : { message: formatFailure(failure), retryLabel: t('common.retry') };
+  function describeStatus(): { message: string; tone: Tone; retryLabel?: string } {
+    if (isAwaitingConsent) {
+      return {
+        message: t('outbox.awaitingConsent'),
+        tone: 'textMuted',
+        retryLabel: t('outbox.review'),
+      };
+    }
+    if (failure.code !== 'ai_limit_reached') {
+      return { message: formatFailure(failure), tone: 'danger', retryLabel: t('common.retry') };
+    }
+    return hasAiUses
+      ? { message: t('outbox.readyToSend'), tone: 'textMuted', retryLabel: t('outbox.sendNow') }
+      : { message: t('outbox.awaitingReset'), tone: 'textMuted' };
   }
 
-  const { message, retryLabel } = describeStatus();
+  const { message, tone, retryLabel } = describeStatus();
   return (
-    <StatusLine tone={isReady || isAwaitingConsent ? 'textMuted' : 'danger'} message={message}>
+    <StatusLine tone={tone} message={message}>
       <Button
         label={t('common.discard')}
         variant="text"
         onPress={() => outbox.removeMessage(item)}
       />
       <Button label={t('common.edit')} variant="text" onPress={moveToComposer} />
-      <Button label={retryLabel} variant="text" onPress={retryMessage} />
+      {retryLabel !== undefined && (
+        <Button label={retryLabel} variant="text" onPress={retryMessage} />
+      )}
     </StatusLine>
   );
 }
