@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 
 const TERMS = [
   { name: 'sentData', icon: 'creation', area: 'coach' },
+  { name: 'sentLogs', icon: 'notebook-outline', area: 'meal' },
   { name: 'control', icon: 'shield-check-outline', area: 'goal' },
   { name: 'limits', icon: 'stethoscope', area: 'water' },
 ] as const;
@@ -19,7 +20,10 @@ export function ConsentTerms() {
         <Row key={name} gap="md" align="flex-start">
           <IconBadge icon={icon} area={area} />
           <Column grow>
-            <Text>{t(`consent.${name}`)}</Text>
+            <Text weight="semibold">{t(`consent.${name}.title`)}</Text>
+            <Text variant="label" weight="regular" tone="textMuted">
+              {t(`consent.${name}.message`)}
+            </Text>
           </Column>
         </Row>
       ))}

@@ -15,7 +15,7 @@ export const onboarding = defineMessages({
     },
     sex: {
       title: "Let's get to know you",
-      message: "First, what's your sex? It helps estimate the energy your body uses.",
+      message: "What's your sex? It helps estimate the energy your body uses.",
     },
     birthYear: {
       title: 'What year were you born?',
@@ -72,7 +72,7 @@ export const onboarding = defineMessages({
     },
     sex: {
       title: 'Vamos a conocerte',
-      message: 'Primero, ¿cuál es tu sexo? Ayuda a estimar la energía que gasta tu cuerpo.',
+      message: '¿Cuál es tu sexo? Ayuda a estimar la energía que gasta tu cuerpo.',
     },
     birthYear: {
       title: '¿En qué año naciste?',
@@ -129,7 +129,7 @@ export const onboarding = defineMessages({
     },
     sex: {
       title: '만나서 반가워요',
-      message: '먼저 성별을 알려 주세요. 몸이 쓰는 에너지를 계산하는 데 도움이 돼요.',
+      message: '성별을 알려 주세요. 몸이 쓰는 에너지를 계산하는 데 도움이 돼요.',
     },
     birthYear: {
       title: '몇 년생이신가요?',
@@ -186,7 +186,7 @@ export const onboarding = defineMessages({
     },
     sex: {
       title: 'あなたについて',
-      message: 'まず性別を教えてください。体が使うエネルギーの計算に役立ちます。',
+      message: '性別を教えてください。体が使うエネルギーの計算に役立ちます。',
     },
     birthYear: {
       title: '何年生まれですか？',
