@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { Linking } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { parseHelpline } from '@/domain/chat/helpline';
@@ -16,15 +16,11 @@ export function HelplineButton({ crisisReply }: { crisisReply: string }) {
   }
 
   return (
-    <View style={styles.button}>
-      <Button
-        icon={kind === 'phone' ? 'phone' : 'open-in-new'}
-        label={t(`chat.helpline.${kind}`, { address })}
-        tone="goal"
-        onPress={openHelpline}
-      />
-    </View>
+    <Button
+      icon={kind === 'phone' ? 'phone' : 'open-in-new'}
+      label={t(`chat.helpline.${kind}`, { address })}
+      tone="goal"
+      onPress={openHelpline}
+    />
   );
 }
-
-const styles = StyleSheet.create({ button: { width: '92%' } });

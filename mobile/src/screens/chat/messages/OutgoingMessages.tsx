@@ -47,7 +47,7 @@ const OutgoingMessageItem = memo(function OutgoingMessageItem({ item }: { item: 
         {item.rejection && <RejectedStatus item={item} failure={item.rejection} />}
         {!item.rejection && !isCrisis && <PendingStatus item={item} />}
       </Column>
-      <CrisisReply userText={text} />
+      <CrisisReply userText={text} variant="bubble" />
     </Column>
   );
 });
