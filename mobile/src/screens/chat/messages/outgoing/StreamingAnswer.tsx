@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Bubble } from '@/components/ui/Bubble';
 import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import type { AnswerPreview } from '@/sync/chat/answerPreview';
-import { spacing } from '@/theme/tokens';
+import { useTheme } from '@/theme/theme';
+import { radius, spacing } from '@/theme/tokens';
 
 import { ActivityBubble } from './ActivityBubble';
 import { ProvisionalCard } from './ProvisionalCard';
@@ -17,6 +19,7 @@ interface StreamingAnswerProps {
 
 export function StreamingAnswer({ preview, hasPhoto }: StreamingAnswerProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
 
   function describeActivity(): string {
     if (!preview) return t('outbox.activity.sending');
@@ -30,7 +33,12 @@ export function StreamingAnswer({ preview, hasPhoto }: StreamingAnswerProps) {
         <ProvisionalCard key={index} card={card} />
       ))}
       {preview?.text ? (
-        <Bubble isFromUser={false} text={preview.text} />
+        <Bubble isFromUser={false}>
+          <Text>
+            {`${preview.text} `}
+            <View style={[styles.cursor, { backgroundColor: colors.accent }]} />
+          </Text>
+        </Bubble>
       ) : (
         <ActivityBubble label={describeActivity()} />
       )}
@@ -38,4 +46,7 @@ export function StreamingAnswer({ preview, hasPhoto }: StreamingAnswerProps) {
   );
 }
 
-const styles = StyleSheet.create({ answer: { paddingTop: spacing.sm } });
+const styles = StyleSheet.create({
+  answer: { paddingTop: spacing.sm },
+  cursor: { width: spacing.sm, height: spacing.sm, borderRadius: radius.pill },
+});
