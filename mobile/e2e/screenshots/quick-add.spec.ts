@@ -32,14 +32,11 @@ test('quick add and its forms @main', async ({ phone, page }) => {
 
 test('imperial units', async ({ phone }) => {
   await phone.signIn({ units: 'imperial' });
-  await phone.getButton(/^Weighed in/).click();
-  await phone.captureScreen('chat-first-use-imperial');
-
-  await phone.getButton('Send').click();
-  await phone.getCard('Weight').waitFor();
+  await phone.sendMessage('Weighed in at 150 lb today');
   await phone.sendMessage('Cycled 10 miles');
   await phone.captureScreen('chat-imperial');
 
+  await phone.getCard('Weight').getByRole('button').click();
   await phone.getButton('Edit', phone.getCard('Weight')).click();
   await phone.captureScreen('form-weight-imperial');
 });

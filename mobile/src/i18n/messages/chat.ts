@@ -29,7 +29,7 @@ export const chat = defineMessages({
       failed: "This device can't reach {{address}}. Please try from another one.",
     },
     examples: {
-      waterAndRun: 'Two glasses of water and a 30-minute run',
+      waterAndRun: 'Had two glasses of water and ran 30 minutes',
       meal: 'Oatmeal and a banana for breakfast',
       weight: 'Weighed in at {{weight}} today',
     },

@@ -15,10 +15,6 @@ import { useDraftStore } from './draft';
 const MAX_VISIBLE_LINES = 5;
 /** A multiline input wraps its placeholder, so a narrower window gets a short one. */
 const MIN_LONG_PLACEHOLDER_WINDOW_WIDTH = 320;
-const PLACEHOLDER_KEYS = {
-  message: { long: 'chat.placeholder', short: 'chat.shortPlaceholder' },
-  photo: { long: 'media.captionPlaceholder', short: 'media.shortCaptionPlaceholder' },
-} as const;
 const CAPTION_HEIGHT = typography.tab.lineHeight;
 const TEXT_PADDING = (sizes.touchTarget - typography.body.lineHeight) / 2;
 
@@ -31,12 +27,12 @@ export function ComposerInput({ isReadOnly }: { isReadOnly: boolean }) {
   const draftStore = useDraftStore();
   const { text, photoKey } = useStore(draftStore);
   const isNarrow = useTextRelativeWidth() < MIN_LONG_PLACEHOLDER_WINDOW_WIDTH;
-  const placeholderKeys = photoKey ? PLACEHOLDER_KEYS.photo : PLACEHOLDER_KEYS.message;
+  const messagePlaceholder = t(isNarrow ? 'chat.shortPlaceholder' : 'chat.placeholder');
   return (
     <Column grow>
       <TextInput
         aria-label={t('chat.placeholder')}
-        placeholder={t(isNarrow ? placeholderKeys.short : placeholderKeys.long)}
+        placeholder={photoKey ? t('media.captionPlaceholder') : messagePlaceholder}
         {...inputColors}
         multiline
         readOnly={isReadOnly}

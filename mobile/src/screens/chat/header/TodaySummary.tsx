@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Topic } from '@/domain/profile/tracking';
 import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
+import { useTextRelativeWidth } from '@/hooks/useTextRelativeWidth';
 import { useTracking } from '@/hooks/useTracking';
 
 import {
@@ -21,7 +22,7 @@ import {
   WorkoutMetric,
 } from './todayMetrics';
 
-const MAX_METRIC_COUNT = 3;
+const MIN_THREE_METRIC_WINDOW_WIDTH = 320;
 
 /** In order of priority. */
 const METRICS: { topic: Topic; Metric: ComponentType }[] = [
@@ -41,14 +42,19 @@ export function TodaySummary() {
   const navigation = useNavigation();
   const isSmallWindow = useIsSmallWindow();
   const tracking = { ...useTracking(), cycle: useIsCycleTracked() };
-  const metrics = METRICS.filter(({ topic }) => tracking[topic]).slice(0, MAX_METRIC_COUNT);
+  const isNarrow = useTextRelativeWidth() < MIN_THREE_METRIC_WINDOW_WIDTH;
+  const trackedMetrics = METRICS.filter(({ topic }) => tracking[topic]);
+  // With room for two metrics, each is of another topic.
+  const metrics = isNarrow
+    ? trackedMetrics.filter(({ Metric }) => Metric !== ProteinMetric).slice(0, 2)
+    : trackedMetrics.slice(0, 3);
   if (metrics.length === 0) return null;
   return (
     <Touchable
       onPress={() => navigation.navigate('Tabs', { screen: 'Stats' })}
       style={styles.shrink}
     >
-      <Row gap={isSmallWindow ? 'xs' : 'md'}>
+      <Row gap={isSmallWindow && !isNarrow ? 'xs' : 'md'}>
         {metrics.map(({ Metric }, index) => (
           <Metric key={index} />
         ))}

@@ -7,7 +7,7 @@ import { renderApp } from '@test/renderApp';
 test('no example asks for the weight while other topics are tracked', async () => {
   await renderApp();
 
-  expect(screen.getByText(/^Two glasses of water/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Had two glasses of water/)).toBeOnTheScreen();
   expect(screen.queryByText(/^Weighed in/)).toBeNull();
 });
 

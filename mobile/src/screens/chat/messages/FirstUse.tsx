@@ -5,10 +5,13 @@ import { TOPIC_APPEARANCES } from '@/components/tracking/topicAppearances';
 import { Bubble } from '@/components/ui/Bubble';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { IconBadge } from '@/components/ui/IconBadge';
 import { ScreenIntroduction } from '@/components/ui/screen/ScreenIntroduction';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useRedactText } from '@/hooks/useTracking';
-import { radius, spacing } from '@/theme/tokens';
+import { radius, sizes, spacing } from '@/theme/tokens';
 
 import { useExamples } from './useExamples';
 import { useDraftStore } from '../composer/draft';
@@ -32,13 +35,15 @@ export function FirstUse({ greeting }: { greeting?: string }) {
       )}
       {examples.map(({ icon, area, text }) => (
         <Card key={text} area={area} style={styles.example}>
-          <ListRow
-            icon={icon}
-            area={area}
-            title={text}
-            accessory={<Icon name="arrow-bottom-left" size="sm" tone={area} />}
-            onPress={() => draftStore.setState({ text })}
-          />
+          <Touchable onPress={() => draftStore.setState({ text })}>
+            <Row gap="md" style={styles.row}>
+              <IconBadge icon={icon} area={area} />
+              <Text weight="semibold" style={styles.text}>
+                {text}
+              </Text>
+              <Icon name="arrow-bottom-left" size="sm" tone={area} />
+            </Row>
+          </Touchable>
         </Card>
       ))}
     </ScrollView>
@@ -53,4 +58,6 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   example: { paddingVertical: spacing.xs, borderRadius: radius.bubble },
+  row: { minHeight: sizes.control, paddingVertical: spacing.xs },
+  text: { flex: 1 },
 });
