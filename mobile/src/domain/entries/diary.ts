@@ -3,7 +3,7 @@ import type { Meal } from '@/api/types';
 import type { LocalDate } from '../dates';
 import { sumBy } from '../numbers';
 import type { Entry } from './entries';
-import { listMealItems } from './mealItems';
+import { hasKnownKcal, listMealItems } from './mealItems';
 
 export const DIARY_MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 
@@ -25,8 +25,18 @@ export function listMealGroup(
 ): Entry<'meals'>[] {
   return meals
     .filter((meal) => meal.localDate === date && meal.mealType === mealType)
-    .sort((first, second) => Date.parse(first.eatenAt) - Date.parse(second.eatenAt))
+    .sort(compareEatenAt)
     .map((record) => ({ collection: 'meals', record }));
+}
+
+/** Returns the meals that count toward the totals of `date`, oldest first. */
+export function listCountedMeals(meals: readonly Meal[], date: LocalDate): Meal[] {
+  return meals.filter((meal) => meal.localDate === date && !meal.isDraft).sort(compareEatenAt);
+}
+
+/** Counts the foods that were logged only by name. With any, a total is a lower bound. */
+export function countUnknownKcalItems(meals: readonly Meal[]): number {
+  return meals.flatMap(listMealItems).filter((item) => !hasKnownKcal(item)).length;
 }
 
 export function sumMinorNutrient(
@@ -34,10 +44,12 @@ export function sumMinorNutrient(
   date: LocalDate,
   nutrient: MinorNutrient,
 ): NutrientSum {
-  const items = meals
-    .filter((meal) => meal.localDate === date && !meal.isDraft)
-    .flatMap(listMealItems);
+  const items = listCountedMeals(meals, date).flatMap(listMealItems);
   const values = items.map((item) => item[nutrient]).filter((value) => typeof value === 'number');
   if (values.length === 0) return { value: null, isPartial: false };
   return { value: sumBy(values, (value) => value), isPartial: values.length < items.length };
+}
+
+function compareEatenAt(first: Meal, second: Meal): number {
+  return Date.parse(first.eatenAt) - Date.parse(second.eatenAt);
 }

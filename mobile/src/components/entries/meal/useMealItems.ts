@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { bounds } from '@/api/generated/bounds';
 import type { Meal } from '@/api/types';
-import { buildManualItem, buildNameOnlyItem, type MealItem } from '@/domain/entries/mealItems';
+import {
+  buildManualItem,
+  buildNameOnlyItem,
+  hasKnownKcal,
+  type MealItem,
+} from '@/domain/entries/mealItems';
 import { applyStatedTotals } from '@/domain/entries/mealTotals';
 import { sumNutrients, type Nutrients } from '@/domain/entries/nutrients';
 import { parseNumber } from '@/domain/numbers';
@@ -39,7 +44,8 @@ export function useMealItems(form: MealFormApi, entrySource: Meal['source']) {
   const { buildSelectedChoice } = useFoodChoices();
   const isMetric = useAccount((account) => account.units === 'metric');
   const drafts = useWatch({ control, name: 'drafts' });
-  const [expandedKey, setExpandedKey] = useState(findOnlyDraft(drafts)?.key);
+  const unknownKcalDraft = drafts.find(({ item }) => showsCalories && !hasKnownKcal(item));
+  const [expandedKey, setExpandedKey] = useState((findOnlyDraft(drafts) ?? unknownKcalDraft)?.key);
   const [focusedKey, setFocusedKey] = useState<string>();
   const totalsEdit = useRef<TotalsEdit>(null);
   const { isSubmitted } = useFormState({ control });

@@ -7,13 +7,16 @@ import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { countUnknownKcalItems, listCountedMeals } from '@/domain/entries/diary';
 import type { StatsDay } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
 import { useOpenTrend } from '@/hooks/useOpenTrend';
+import { useRecords } from '@/hooks/useRecords';
 import { spacing } from '@/theme/tokens';
 
 import { NutrientRow } from './NutrientRow';
+import { UnknownKcalLink } from './UnknownKcalLink';
 import { MacroBar, MACROS } from '../MacroBar';
 
 interface CalorieCardProps {
@@ -27,6 +30,8 @@ export function CalorieCard({ day, targets }: CalorieCardProps) {
   const isSmallWindow = useIsSmallWindow();
   const openTrend = useOpenTrend();
   const kcalIn = Math.round(day.kcalIn ?? 0);
+  const meals = listCountedMeals(useRecords('meals'), day.date);
+  const isPartial = countUnknownKcalItems(meals) > 0;
   const remainingKcal = targets.calorieTarget - kcalIn;
   const isOver = remainingKcal < 0;
   // Amber, since red would read as an error.
@@ -57,7 +62,7 @@ export function CalorieCard({ day, targets }: CalorieCardProps) {
           </ProgressRing>
           <Column grow gap="sm">
             <Text variant={isSmallWindow ? 'label' : 'body'} weight="semibold">
-              {t('diary.eaten', { kcal: formatKcal(kcalIn) })}
+              {t(isPartial ? 'diary.eatenAtLeast' : 'diary.eaten', { kcal: formatKcal(kcalIn) })}
             </Text>
             {MACROS.map((macro) => (
               <MacroBar
@@ -71,6 +76,7 @@ export function CalorieCard({ day, targets }: CalorieCardProps) {
         </Row>
       </Touchable>
       {day.kcalIn !== null && <NutrientRow date={day.date} />}
+      <UnknownKcalLink meals={meals} />
     </Card>
   );
 }

@@ -1,15 +1,22 @@
 import { screen, within } from '@testing-library/react-native';
 
 import type { Meal } from '@/api/types';
+import { buildManualItem, buildNameOnlyItem } from '@/domain/entries/mealItems';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount, buildMeal, buildWorkout, TODAY } from '@test/builders';
 import { pickDateTime } from '@test/pickDateTime';
-import { pressControl, renderApp } from '@test/renderApp';
+import { fillField, pressControl, renderApp } from '@test/renderApp';
 
 const YESTERDAY_DINNER: Partial<Meal> = {
   localDate: '2027-01-09',
   eatenAt: '2027-01-09T19:00:00.000Z',
   mealType: 'dinner',
+};
+
+const PARTLY_KNOWN_MEAL: Partial<Meal> = {
+  kcal: 200,
+  proteinG: 4,
+  items: [buildManualItem('Rice', { kcal: 200, proteinG: 4 }), buildNameOnlyItem('Stew')],
 };
 
 let api: InMemoryApi;
@@ -32,6 +39,28 @@ test("a meal's subtotal sums its entries without drafts", async () => {
   await openDiary({ kcal: 500, proteinG: 20 }, { kcal: 100, proteinG: 5 }, { isDraft: true });
 
   expect(screen.getByText(/^600\skcal · 25\sg protein$/)).toBeOnTheScreen();
+});
+
+test('a subtotal that lacks a name-only food is a lower bound', async () => {
+  await openDiary(PARTLY_KNOWN_MEAL);
+
+  expect(screen.getByLabelText(/^at least 200\skcal/)).toBeOnTheScreen();
+});
+
+test("a day's total that lacks a name-only food is a lower bound", async () => {
+  await openDiary(PARTLY_KNOWN_MEAL);
+
+  expect(screen.getByText(/^At least 200\skcal$/)).toBeOnTheScreen();
+});
+
+test("entering a name-only food's calories completes the day's total", async () => {
+  await openDiary(PARTLY_KNOWN_MEAL);
+
+  await pressControl(/^1 food isn't counted yet/);
+  await fillField('Energy in this food', '300');
+  await pressControl(/^Save/);
+
+  expect(screen.getByText(/^500\skcal eaten$/)).toBeOnTheScreen();
 });
 
 test('a day over its target shows the excess', async () => {

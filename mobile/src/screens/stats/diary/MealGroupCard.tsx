@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { shiftDate, type LocalDate } from '@/domain/dates';
 import { isCopyable } from '@/domain/entries/copies';
-import { listMealGroup } from '@/domain/entries/diary';
+import { countUnknownKcalItems, listMealGroup } from '@/domain/entries/diary';
 import { sumNutrients } from '@/domain/entries/nutrients';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
@@ -27,22 +27,16 @@ interface MealGroupProps {
 export function MealGroupCard({ date, mealType }: MealGroupProps) {
   const { t } = useTranslation();
   const { calories: showsCalories } = useTracking();
-  const { formatGrams, formatKcal } = useFormat();
   const entries = listMealGroup(useRecords('meals'), date, mealType);
   const savedEntries = entries.filter(isCopyable);
   const hasSavedEntries = savedEntries.length > 0;
-  const { kcal, proteinG } = sumNutrients(savedEntries.map(({ record }) => record));
   const title = t(`entries.mealTypes.${mealType}`);
   return (
     <DiaryCard
       title={title}
       detail={
         hasSavedEntries ? (
-          showsCalories && (
-            <Text variant="caption" tone="textMuted">
-              {t('diary.subtotal', { kcal: formatKcal(kcal), protein: formatGrams(proteinG) })}
-            </Text>
-          )
+          showsCalories && <Subtotal meals={savedEntries.map(({ record }) => record)} />
         ) : (
           <CopyPreviousDayButton date={date} mealType={mealType} />
         )
@@ -56,6 +50,24 @@ export function MealGroupCard({ date, mealType }: MealGroupProps) {
         <MealRow key={record.id} meal={record} />
       ))}
     />
+  );
+}
+
+function Subtotal({ meals }: { meals: Meal[] }) {
+  const { t } = useTranslation();
+  const { formatGrams, formatKcal } = useFormat();
+  const { kcal, proteinG } = sumNutrients(meals);
+  const subtotal = t('diary.subtotal', { kcal: formatKcal(kcal), protein: formatGrams(proteinG) });
+  const isPartial = countUnknownKcalItems(meals) > 0;
+  if (isPartial && kcal === 0) return null;
+  return (
+    <Text
+      variant="caption"
+      tone="textMuted"
+      aria-label={isPartial ? t('diary.atLeast', { value: subtotal }) : undefined}
+    >
+      {isPartial ? `≥\u00A0${subtotal}` : subtotal}
+    </Text>
   );
 }
 

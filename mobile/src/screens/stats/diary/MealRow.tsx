@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import type { Meal } from '@/api/types';
 import { useItemText } from '@/components/entries/meal/useItemText';
 import { openEntryForm } from '@/components/entries/openEntryForm';
-import { MISSING_VALUE } from '@/components/ui/Metric';
 import { Row } from '@/components/ui/Stack';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
@@ -53,7 +52,7 @@ function ItemLine({ item, isDraft }: { item: MealItem; isDraft: boolean }) {
   const isKnown = hasKnownKcal(item);
   const tone = isDraft ? 'textMuted' : 'text';
   return (
-    <Row gap="md" align="flex-start">
+    <Row gap="md" align="baseline">
       <Row grow wrap align="baseline" style={styles.name}>
         <Text tone={tone} numberOfLines={2}>
           {item.name}
@@ -62,9 +61,14 @@ function ItemLine({ item, isDraft }: { item: MealItem; isDraft: boolean }) {
           {describeShortAmount(item)}
         </Text>
       </Row>
-      {showsCalories && (
-        <Text tone={tone} aria-label={isKnown ? formatKcal(item.kcal) : t('foods.sources.unknown')}>
-          {isKnown ? formatNumber(item.kcal) : MISSING_VALUE}
+      {showsCalories && isKnown && (
+        <Text tone={tone} aria-label={formatKcal(item.kcal)}>
+          {formatNumber(item.kcal)}
+        </Text>
+      )}
+      {showsCalories && !isKnown && (
+        <Text variant="label" tone="meal">
+          {t('diary.addKcal')}
         </Text>
       )}
     </Row>
