@@ -82,7 +82,10 @@ test('a year of stats and the calendar @main', async ({ phone }) => {
   await phone.getButton(t('common.today'), phone.getSheet()).click();
   await selectOption(phone, t('stats.periods.year'));
   await phone.getButton(t('stats.previous.year')).click();
-  await phone.getCard(t('entries.fields.kcal')).getByRole('button').nth(10).click();
+  await phone
+    .getCard(t('entries.fields.kcal'))
+    .getByRole('slider')
+    .click({ position: { x: 250, y: 50 } });
   await phone.captureScreen('stats-year');
   await phone.getCard(t('entries.types.weights')).evaluate((card) => card.scrollIntoView());
   await phone.captureScreen('stats-year-weight');

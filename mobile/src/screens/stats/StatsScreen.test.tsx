@@ -1,4 +1,4 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { Account, Schemas } from '@/api/types';
 import { buildEmptyDay } from '@/domain/stats/statsDays';
@@ -40,9 +40,16 @@ async function openStats(api: InMemoryApi, period: 'Day' | 'Week' | 'Month' | 'Y
   await pressControl(period, 'radio');
 }
 
-async function pressChartDay(label: string) {
-  await userEvent.press(screen.getByLabelText(label));
+async function triggerChartAction(actionName: string) {
+  fireEvent(getCard('Calories').getByRole('slider'), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
   await advanceTime(400);
+}
+
+/** Steps back from the last column, which is step 1. */
+async function selectChartColumn(stepCount: number) {
+  for (let step = 0; step < stepCount; step++) await triggerChartAction('decrement');
 }
 
 const getCard = (title: string) => within(screen.getByLabelText(title));
@@ -120,17 +127,30 @@ test('a chart has a summary for screen readers', async () => {
 
   await openStats(api, 'Week');
 
-  expect(getCard('Water').getByRole('img')).toHaveAccessibleName(
+  expect(getCard('Water').getByRole('slider')).toHaveAccessibleName(
     'Water chart. 2 days with data. Lowest 1 glass, highest 7 glasses.',
   );
 });
 
-test('a tap on a day in a chart lists its entries', async () => {
+test('a screen reader steps to a day in a chart', async () => {
+  const api = createApi();
+  api.storeRecord('meals', buildMeal({ localDate: '2027-01-09' }));
+  await openStats(api, 'Week');
+
+  await selectChartColumn(2);
+
+  expect(getCard('Calories').getByRole('slider')).toHaveAccessibilityValue({
+    text: 'Sat, Jan 9: 562 kcal',
+  });
+});
+
+test('activating a day in a chart lists its entries', async () => {
   const api = createApi();
   api.storeRecord('meals', buildMeal({ localDate: '2027-01-05' }));
   await openStats(api, 'Week');
 
-  await pressChartDay('Tue, Jan 5: 562 kcal');
+  await selectChartColumn(6);
+  await triggerChartAction('activate');
 
   expect(screen.getByText('Bibimbap')).toBeOnTheScreen();
 });
@@ -139,7 +159,8 @@ test("a day's sheet returns after an entry is added to it", async () => {
   const api = createApi();
   api.storeRecord('meals', buildMeal({ localDate: '2027-01-05' }));
   await openStats(api, 'Week');
-  await pressChartDay('Tue, Jan 5: 562 kcal');
+  await selectChartColumn(6);
+  await triggerChartAction('activate');
 
   await pressControl('Add');
   await pressControl(/Weight$/);
@@ -172,7 +193,8 @@ test('the entries of an older day load on demand', async () => {
   await openStats(api, 'Month');
   await pressControl('Previous month');
 
-  await pressChartDay('Tue, Dec 1: 562 kcal');
+  await selectChartColumn(31);
+  await triggerChartAction('activate');
 
   expect(screen.getByText('Bibimbap')).toBeOnTheScreen();
 });
@@ -223,7 +245,7 @@ test('a month in Year shows the mean of its logged days', async () => {
   api.storeRecord('meals', buildMeal({ kcal: 2000 }));
   await openStats(api, 'Year');
 
-  await pressChartDay('January · average 1,500 kcal');
+  await selectChartColumn(1);
 
   expect(screen.getByText('January · average 1,500 kcal')).toBeOnTheScreen();
 });

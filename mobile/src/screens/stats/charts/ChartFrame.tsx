@@ -1,8 +1,9 @@
 import { daysInWeek } from 'date-fns/constants';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { ChartSlider } from '@/components/charts/ChartSlider';
 import { AXIS_LABEL_WIDTH, PLOT_HEIGHT } from '@/components/charts/usePlotProps';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
@@ -24,17 +25,18 @@ interface ChartFrameProps {
   period: Period;
   /** One for each day, or for each month of a year. */
   columns: StatsDay[];
-  selectedDate?: LocalDate;
+  selectedColumn?: StatsDay;
   /** What a screen reader says in place of the plot. */
   summary: string;
   describeColumn(column: StatsDay): string;
   onSelectColumn(column: StatsDay): void;
+  onOpenColumn?(column: StatsDay): void;
   renderPlot(width: number): ReactNode;
 }
 
-/** Gives a plot its width, its date labels, a lock over locked columns and a button on the others. */
+/** Gives a plot its width, its date labels, and a shade over locked and selected columns. */
 export function ChartFrame(props: ChartFrameProps) {
-  const { period, columns, selectedDate, summary, renderPlot } = props;
+  const { period, columns, selectedColumn, summary, renderPlot } = props;
   const { t } = useTranslation();
   const shade = { backgroundColor: getTrackColor(useTheme().colors) };
   const today = useToday();
@@ -42,39 +44,44 @@ export function ChartFrame(props: ChartFrameProps) {
   const plotWidth = Math.max(0, frameWidth - AXIS_LABEL_WIDTH);
   const columnWidth = plotWidth / columns.length;
   const lockedCount = columns.filter((column) => column.isLocked).length;
+  const getLeft = (column: StatsDay) => AXIS_LABEL_WIDTH + columns.indexOf(column) * columnWidth;
 
   return (
-    <View style={styles.frame} onLayout={(event) => setFrameWidth(event.nativeEvent.layout.width)}>
-      <View role="img" accessible aria-label={summary} style={styles.plot}>
+    <ChartSlider
+      aria-label={summary}
+      accessibilityHint={props.onOpenColumn && t('statsCharts.dayHint')}
+      items={listViewableDays(columns, today)}
+      selectedItem={selectedColumn}
+      getCenterX={(column) => getLeft(column) + columnWidth / 2}
+      describeItem={props.describeColumn}
+      onSelect={props.onSelectColumn}
+      onActivate={props.onOpenColumn}
+      onLayout={(event) => setFrameWidth(event.nativeEvent.layout.width)}
+      style={styles.frame}
+    >
+      <View aria-hidden style={styles.plot}>
         {plotWidth > 0 && renderPlot(plotWidth)}
       </View>
       <DateLabels period={period} columns={columns} />
-      <Row align="stretch" style={styles.overlay}>
-        {lockedCount > 0 && (
-          <Column
-            align="center"
-            justify="center"
-            style={[styles.column, shade, { width: lockedCount * columnWidth }]}
-          >
-            <Icon name="lock" size="xs" tone="textMuted" />
-          </Column>
-        )}
-        {listViewableDays(columns, today).map((column) => (
-          <Pressable
-            key={column.date}
-            role="button"
-            aria-label={props.describeColumn(column)}
-            accessibilityHint={period === 'year' ? undefined : t('statsCharts.dayHint')}
-            onPress={() => props.onSelectColumn(column)}
-            style={({ pressed }) => [
-              styles.column,
-              { width: columnWidth },
-              (pressed || column.date === selectedDate) && shade,
-            ]}
-          />
-        ))}
-      </Row>
-    </View>
+      {lockedCount > 0 && (
+        <Column
+          align="center"
+          justify="center"
+          style={[
+            styles.shade,
+            shade,
+            { left: AXIS_LABEL_WIDTH, width: lockedCount * columnWidth },
+          ]}
+        >
+          <Icon name="lock" size="xs" tone="textMuted" />
+        </Column>
+      )}
+      {selectedColumn && (
+        <View
+          style={[styles.shade, shade, { left: getLeft(selectedColumn), width: columnWidth }]}
+        />
+      )}
+    </ChartSlider>
   );
 }
 
@@ -114,14 +121,7 @@ function DateLabels({ period, columns }: Pick<ChartFrameProps, 'period' | 'colum
 const styles = StyleSheet.create({
   frame: { marginTop: spacing.sm },
   plot: { height: PLOT_HEIGHT + PLOT_PADDING, pointerEvents: 'none' },
-  overlay: {
-    position: 'absolute',
-    top: 0,
-    left: AXIS_LABEL_WIDTH,
-    right: 0,
-    bottom: -spacing.xs,
-  },
-  column: { borderRadius: radius.tail },
+  shade: { position: 'absolute', top: 0, bottom: -spacing.xs, borderRadius: radius.tail },
   labels: { marginLeft: AXIS_LABEL_WIDTH },
   label: { minWidth: sizes.touchTarget },
 });

@@ -4,11 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { Legend } from '@/components/charts/Legend';
 import { Card } from '@/components/ui/Card';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
 import { Metric, type MetricProps } from '@/components/ui/Metric';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import type { LocalDate } from '@/domain/dates';
 import type { MetricName, StatsDay } from '@/domain/stats/statsDays';
 import type { TrendMetric } from '@/domain/stats/trends';
@@ -16,8 +15,9 @@ import { capitalizeText, joinDetails } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenTrend } from '@/hooks/useOpenTrend';
 import type { Area } from '@/theme/palettes';
-import { spacing } from '@/theme/tokens';
+import { typography } from '@/theme/tokens';
 
+import { CardTitleLink } from './CardTitleLink';
 import { openDaySheet } from './DaySheet';
 import { ChartFrame } from '../charts/ChartFrame';
 import type { Stats } from '../useStats';
@@ -39,7 +39,7 @@ interface ChartCardProps {
   children?: ReactNode;
 }
 
-/** A tap on a column shows its value. On a day, it also opens that day's entries. */
+/** A tap or a drag shows a column's value. A tap on a day also opens that day's entries. */
 export function ChartCard({ stats, title, metricName, formatValue, ...props }: ChartCardProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
@@ -69,32 +69,22 @@ export function ChartCard({ stats, title, metricName, formatValue, ...props }: C
     ]);
   }
 
-  function selectColumn({ date }: StatsDay): void {
-    setSelectedDate(date);
-    if (!isYear) openDaySheet(stats.days, date);
-  }
-
   const caption = selectedColumn ? describeColumn(selectedColumn) : props.comparison;
   return (
     <Card role="group" aria-label={title}>
       <Column gap="xs">
         <Row gap="sm" justify="space-between" wrap>
-          <Touchable
-            role="link"
-            accessibilityHint={t('trends.openHint')}
+          <CardTitleLink
+            area={props.area}
+            icon={props.icon}
+            title={title}
+            hint={t('trends.openHint')}
             onPress={() => openTrend(props.trendMetric, isYear ? 'year' : 'month')}
-            style={styles.title}
-          >
-            <Row gap="xs">
-              <Icon name={props.icon} size="sm" tone={props.area} />
-              <Text variant="label">{title}</Text>
-              <Icon name="chevron-right" size="sm" tone="textMuted" />
-            </Row>
-          </Touchable>
+          />
           {props.accessory}
         </Row>
         <Metric {...props.metric} />
-        <Row gap="xs" justify={caption ? 'space-between' : 'flex-end'} wrap>
+        <Row gap="xs" justify={caption ? 'space-between' : 'flex-end'} wrap style={styles.caption}>
           {caption !== undefined && (
             <Text variant="caption" tone={selectedColumn ? props.area : 'textMuted'}>
               {caption}
@@ -105,10 +95,11 @@ export function ChartCard({ stats, title, metricName, formatValue, ...props }: C
         <ChartFrame
           period={stats.period}
           columns={stats.columns}
-          selectedDate={selectedDate}
+          selectedColumn={selectedColumn}
           summary={buildSummary()}
           describeColumn={describeColumn}
-          onSelectColumn={selectColumn}
+          onSelectColumn={({ date }) => setSelectedDate(date)}
+          onOpenColumn={isYear ? undefined : ({ date }) => openDaySheet(stats.days, date)}
           renderPlot={props.renderPlot}
         />
       </Column>
@@ -117,5 +108,5 @@ export function ChartCard({ stats, title, metricName, formatValue, ...props }: C
   );
 }
 
-// The touch target is taller than the title, and extends into the card's padding.
-const styles = StyleSheet.create({ title: { marginVertical: -spacing.md } });
+// Keeps the chart in place when a selection adds the caption.
+const styles = StyleSheet.create({ caption: { minHeight: typography.caption.lineHeight } });
