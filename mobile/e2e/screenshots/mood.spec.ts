@@ -56,6 +56,15 @@ test('mood, measurements and typed sleep @main', async ({ phone, page }) => {
   await phone.openQuickAdd();
   await phone.getButton(t('entries.types.moodDays')).click();
   await phone.getButton(t('mood.seeMore')).click();
+  await phone.captureScreen('trend-mood');
+
+  await page.getByRole('slider').click();
+  await page.getByText(t('trends.history'), { exact: true }).scrollIntoViewIfNeeded();
+  await phone.captureScreen('trend-mood-symptoms');
+
+  await phone.getButton(t('common.back')).click();
+  await phone.openTab('Stats');
+  await phone.getControl('radio', t('stats.periods.month')).click();
   await page.getByText(t('measurements.bodyFatPercent'), { exact: true }).scrollIntoViewIfNeeded();
   await phone.captureScreen('stats-measurements');
 
@@ -102,4 +111,18 @@ test('the chat cards of daily records', async ({ phone, page }) => {
 
   await phone.getButton(t('common.save')).click();
   await phone.captureScreen('mood-crisis');
+});
+
+test('the mood trend of a new account', async ({ phone }) => {
+  const { t } = phone;
+  await phone.signIn();
+  await phone.openQuickAdd();
+  await phone.getButton(t('entries.types.moodDays')).click();
+  await phone.getButton(t('mood.seeMore')).click();
+  await phone.captureScreen('trend-mood-empty');
+
+  await phone.arrangeExchange('My month', ...MOODS);
+  await phone.setOffline(true);
+  await phone.getControl('radio', t('trends.ranges.quarter')).click();
+  await phone.captureScreen('trend-mood-locked');
 });

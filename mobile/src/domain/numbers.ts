@@ -51,3 +51,8 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
 export function clampNumber(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
+
+/** Returns null if `values` is empty. */
+export function computeMean(values: readonly number[]): number | null {
+  return values.length > 0 ? sumBy(values, (value) => value) / values.length : null;
+}

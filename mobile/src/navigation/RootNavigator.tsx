@@ -71,7 +71,11 @@ export function RootNavigator() {
           <Stack.Screen name="Tracking" component={TrackingScreen} />
           <Stack.Screen name="ProfileDetails" component={ProfileDetailsScreen} />
           <Stack.Screen name="Search" component={SearchScreen} />
-          <Stack.Screen name="Trend" component={TrendScreen} />
+          <Stack.Screen
+            name="Trend"
+            component={TrendScreen}
+            getId={({ params }) => params.metric}
+          />
           <Stack.Screen name="ExerciseHistory" component={ExerciseHistoryScreen} />
           <Stack.Screen name="Memories" component={MemoriesScreen} />
           <Stack.Screen name="DataExport" component={DataExportScreen} />

@@ -74,7 +74,7 @@ function MoodForm({ initialDate }: { initialDate?: LocalDate }) {
         style={styles.note}
       />
       <CrisisReply userText={trimmedNote} />
-      <RecentMoods hasStatsLink={!hasChanges} />
+      <RecentMoods hasTrendLink={!hasChanges} />
     </DailyFormLayout>
   );
 }

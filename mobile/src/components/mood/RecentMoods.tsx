@@ -1,6 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import { daysInWeek } from 'date-fns/constants';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,50 +5,33 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { shiftDate } from '@/domain/dates';
-import { findMoodInsight } from '@/domain/mood/moodInsight';
-import { listDates } from '@/domain/stats/periods';
-import { computeDayMetrics } from '@/domain/stats/statsDays';
-import { useToday } from '@/hooks/useClock';
-import { useRecords, useStatsRecords } from '@/hooks/useRecords';
-import { useTracking } from '@/hooks/useTracking';
+import { useOpenTrend } from '@/hooks/useOpenTrend';
 import { closeAllSheets } from '@/stores/overlays';
 import { radius, sizes, spacing } from '@/theme/tokens';
 
 import { useMoodCellStyle } from './useMoodCellStyle';
+import { useRecentMoods } from './useRecentMoods';
 
-const DAY_COUNT = 4 * daysInWeek;
 const CELL_HEIGHT = 22;
 
 interface RecentMoodsProps {
   /** False while leaving would lose input. */
-  hasStatsLink: boolean;
+  hasTrendLink: boolean;
   isHiddenIfEmpty?: boolean;
 }
 
 /** The four weeks that end today. */
-export function RecentMoods({ hasStatsLink, isHiddenIfEmpty }: RecentMoodsProps) {
+export function RecentMoods({ hasTrendLink, isHiddenIfEmpty }: RecentMoodsProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openTrend = useOpenTrend();
   const getCellStyle = useMoodCellStyle();
-  const today = useToday();
-  const moodDays = useRecords('moodDays');
-  const records = useStatsRecords();
-  const tracking = useTracking();
-  const { moods, insight } = useMemo(() => {
-    const dates = listDates({ start: shiftDate(today, 1 - DAY_COUNT), end: today });
-    const days = dates.map((date) => ({ date, ...computeDayMetrics(records, date) }));
-    return {
-      moods: dates.map((date) => moodDays.find((day) => day.date === date)?.mood),
-      insight: findMoodInsight(days, moodDays, tracking),
-    };
-  }, [today, moodDays, records, tracking]);
+  const { moods, insight } = useRecentMoods();
   const moodCount = moods.filter(Boolean).length;
-  const summary = t('mood.recentSummary', { logged: moodCount, total: DAY_COUNT });
+  const summary = t('mood.recentSummary', { logged: moodCount, total: moods.length });
 
-  function openStats(): void {
+  function openMoodTrend(): void {
     closeAllSheets();
-    navigation.navigate('Tabs', { screen: 'Stats', params: { period: 'month', date: today } });
+    openTrend('mood');
   }
 
   if (isHiddenIfEmpty && moodCount === 0) return null;
@@ -61,8 +41,8 @@ export function RecentMoods({ hasStatsLink, isHiddenIfEmpty }: RecentMoodsProps)
         <Text variant="label" role="heading">
           {t('mood.recentWeeks')}
         </Text>
-        {hasStatsLink && (
-          <Button label={t('mood.seeMore')} variant="text" tone="sleep" onPress={openStats} />
+        {hasTrendLink && (
+          <Button label={t('mood.seeMore')} variant="text" tone="sleep" onPress={openMoodTrend} />
         )}
       </Row>
       <Row wrap accessible role="img" aria-label={summary} style={styles.grid}>

@@ -1,5 +1,5 @@
 import { MOODS, type MoodDay } from './mood';
-import { sumBy } from '../numbers';
+import { computeMean } from '../numbers';
 import type { Tracking } from '../profile/tracking';
 import type { StatsDay } from '../stats/statsDays';
 
@@ -51,14 +51,10 @@ export function findMoodInsight(
     const scores = listScores(side);
     const oppositeScores = listScores(oppositeSide);
     if (Math.min(scores.length, oppositeScores.length) < MIN_DAYS_PER_SIDE) return [];
-    const difference = computeMean(scores) - computeMean(oppositeScores);
+    const difference = (computeMean(scores) ?? 0) - (computeMean(oppositeScores) ?? 0);
     return [{ insight: { side, dayCount: scores.length }, difference }];
   });
   return comparisons
     .filter(({ difference }) => difference >= MIN_MEAN_DIFFERENCE)
     .sort((first, second) => second.difference - first.difference)[0]?.insight;
-}
-
-function computeMean(values: readonly number[]): number {
-  return sumBy(values, (value) => value) / values.length;
 }

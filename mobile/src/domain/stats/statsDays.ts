@@ -6,7 +6,7 @@ import type { LocalDate } from '../dates';
 import { sumDayTotals, type Entry, type EntryLists } from '../entries/entries';
 import { countFastMinutes, type EndedFast } from '../fasting/fasting';
 import type { HealthDay } from '../health/healthDays';
-import { sumBy } from '../numbers';
+import { computeMean, sumBy } from '../numbers';
 
 export type StatsDay = Schemas['StatsDay'];
 export type DayMetrics = Schemas['DayMetrics'];
@@ -112,10 +112,6 @@ export function averageByMonth(days: readonly StatsDay[]): StatsDay[] {
     steps: averageMetric(monthDays, 'steps'),
     sleepMin: averageMetric(monthDays, 'sleepMin'),
   }));
-}
-
-function computeMean(values: readonly number[]): number | null {
-  return values.length > 0 ? sumBy(values, (value) => value) / values.length : null;
 }
 
 /** Returns the days that are neither locked nor in the future. */

@@ -5,7 +5,9 @@ import type { Schemas } from '@/api/types';
 import { getLocalDate, shiftDate, toCalendarDate, type LocalDate } from '../dates';
 import { getHistoryWindowStart } from '../tiers';
 
-export type TrendMetric = Schemas['TrendMetric'];
+export type ServerTrendMetric = Schemas['TrendMetric'];
+/** The device computes the mood's trend. */
+export type TrendMetric = ServerTrendMetric | 'mood';
 export type Trend = Schemas['TrendRead'];
 export type TrendPoint = Schemas['TrendPoint'];
 

@@ -6,32 +6,30 @@ import { SyncNotice } from '@/components/sync/SyncNotice';
 import { TargetOfferCard } from '@/components/targets/TargetOfferCard';
 import { Chip } from '@/components/ui/Chip';
 import { ChipScroller } from '@/components/ui/ChipScroller';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
 import { StackScreen } from '@/components/ui/screen/StackScreen';
-import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { LockedHistoryNotice } from '@/components/upgrade/UpgradePrompts';
 import {
   getTrendStart,
   TREND_RANGES,
+  type ServerTrendMetric,
   type TrendMetric,
   type TrendRange,
 } from '@/domain/stats/trends';
 import { useToday } from '@/hooks/useClock';
 
 import { MetricTrendCard } from './MetricTrendCard';
+import { MoodTrendContent } from './mood/MoodTrendContent';
 import { TrendHistory } from './TrendHistory';
 import { TREND_METRICS } from './trendMetrics';
+import { EmptyTrend, PendingTrend } from './TrendPlaceholders';
 import { useAddRecord } from './useAddRecord';
 import { useTrend } from './useTrend';
 import { WeightTrendCard } from './WeightTrendCard';
 import { MeasurementTiles } from '../stats/measurements/MeasurementTiles';
 
 const NUTRIENTS: TrendMetric[] = ['kcal', 'protein', 'carbs', 'fat'];
-const SKELETON_HEIGHT = 380;
 
 interface TrendScreenProps {
   route: { params: { metric: TrendMetric; range?: TrendRange } };
@@ -75,7 +73,11 @@ export function TrendScreen({ route: { params } }: TrendScreenProps) {
           ))}
         </ChipScroller>
       )}
-      <TrendContent key={`${metric} ${range}`} metric={metric} range={range} />
+      {metric === 'mood' ? (
+        <MoodTrendContent key={range} range={range} />
+      ) : (
+        <TrendContent key={`${metric} ${range}`} metric={metric} range={range} />
+      )}
       {metric === 'weight' && <TargetOfferCard />}
       {metric === 'weight' && (
         <MeasurementTiles
@@ -88,39 +90,19 @@ export function TrendScreen({ route: { params } }: TrendScreenProps) {
   );
 }
 
-function TrendContent({ metric, range }: { metric: TrendMetric; range: TrendRange }) {
-  const { t } = useTranslation();
-  const addRecord = useAddRecord();
+function TrendContent({ metric, range }: { metric: ServerTrendMetric; range: TrendRange }) {
   const { data: trend, error, refetch } = useTrend(metric, range);
-  const { area, icon } = TREND_METRICS[metric];
+  if (!trend) return <PendingTrend failure={error && toFailure(error)} onRetry={refetch} />;
 
-  if (!trend && error) {
-    return (
-      <Section>
-        <ErrorState failure={toFailure(error)} onRetry={refetch} />
-      </Section>
-    );
-  }
-  if (!trend) return <Skeleton height={SKELETON_HEIGHT} />;
-
-  const isPartlyLocked = trend.unlockedStartDate !== null;
   const isEmpty = trend.points.length === 0;
   return (
     <>
-      {isEmpty && (
-        <Section>
-          <EmptyState
-            area={area}
-            icon={icon}
-            title={t(isPartlyLocked ? 'trends.emptyWindowTitle' : 'trends.emptyTitle')}
-            message={t('trends.emptyMessage')}
-            action={{ label: t('trends.addFirst'), onPress: () => addRecord(metric) }}
-          />
-        </Section>
-      )}
+      {isEmpty && <EmptyTrend metric={metric} trend={trend} />}
       {!isEmpty && metric === 'weight' && <WeightTrendCard trend={trend} />}
       {!isEmpty && metric !== 'weight' && <MetricTrendCard metric={metric} trend={trend} />}
-      {isPartlyLocked && <LockedHistoryNotice area={area} />}
+      {trend.unlockedStartDate !== null && (
+        <LockedHistoryNotice area={TREND_METRICS[metric].area} />
+      )}
       {!isEmpty && metric !== 'weight' && <TrendHistory metric={metric} trend={trend} />}
     </>
   );

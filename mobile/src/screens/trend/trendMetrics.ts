@@ -5,6 +5,7 @@ import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { HEALTH_APPEARANCES } from '@/components/health/healthAppearances';
 import { openHealthDayForm } from '@/components/health/HealthDayForm';
 import { openMeasurementForm } from '@/components/measurements/MeasurementForm';
+import { openMoodForm } from '@/components/mood/MoodForm';
 import type { IconName } from '@/components/ui/Icon';
 import type { LocalDate } from '@/domain/dates';
 import type { TrendMetric } from '@/domain/stats/trends';
@@ -14,7 +15,7 @@ interface TrendDefinition {
   area: Area;
   icon: IconName;
   titleKey: ParseKeys;
-  /** What the response's `value` is. `last` is drawn as a line, and the others as bars. */
+  /** What the response's `value` is. `last` and the mood are drawn as a line, others as bars. */
   summary: 'mean' | 'total' | 'last';
   /** `date` defaults to today. Null if the metric is recorded on a screen of its own. */
   openForm: ((date?: LocalDate) => void) | null;
@@ -65,6 +66,12 @@ export const TREND_METRICS = {
   },
   steps: { ...HEALTH_READING, ...HEALTH_APPEARANCES.steps, titleKey: 'health.steps' },
   sleep: { ...HEALTH_READING, ...HEALTH_APPEARANCES.sleep, titleKey: 'health.sleep' },
+  mood: {
+    ...RECORD_APPEARANCES.moodDays,
+    titleKey: 'entries.types.moodDays',
+    summary: 'mean',
+    openForm: openMoodForm,
+  },
   waist: { ...MEASUREMENT, titleKey: 'measurements.waistCm' },
   hips: { ...MEASUREMENT, titleKey: 'measurements.hipsCm' },
   body_fat: { ...MEASUREMENT, titleKey: 'measurements.bodyFatPercent' },

@@ -2,12 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import { readData } from '@/api/client';
-import { getTrendStart, type TrendMetric, type TrendRange } from '@/domain/stats/trends';
+import { getTrendStart, type ServerTrendMetric, type TrendRange } from '@/domain/stats/trends';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useToday } from '@/hooks/useClock';
 import { useHasFeature } from '@/hooks/useFeature';
 
-export function useTrend(metric: TrendMetric, range: TrendRange) {
+export function useTrend(metric: ServerTrendMetric, range: TrendRange) {
   const { api } = useAccountSession();
   const from = getTrendStart(range, useToday());
   return useQuery({

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { getMeasurementUnit } from '@/components/measurements/formatMeasurement';
 import type { MetricProps } from '@/components/ui/Metric';
+import { getNearestMood } from '@/domain/mood/moodTrend';
 import type { TrendMetric } from '@/domain/stats/trends';
 import { convertFromMetric, type DisplayUnit } from '@/domain/units';
 import { useFormat } from '@/hooks/useFormat';
 
-/** Every function takes a value of the API, which is metric or in minutes. */
+/** Every function takes a value of a `Trend`: metric, in minutes, or a mood's score. */
 interface ValueFormat {
   /** How much of the metric is 1 on the axis, such as 60 to plot minutes as hours. */
   axisUnit: number;
@@ -76,6 +77,14 @@ export function useValueFormat(metric: TrendMetric): ValueFormat {
       return defineHours(t('statsCharts.hoursPerFastingDay'));
     case 'sleep':
       return defineHours(t('statsCharts.hoursPerNight'));
+    case 'mood': {
+      const formatValue = (score: number) => t(`mood.moods.${getNearestMood(score)}`);
+      return {
+        axisUnit: 1,
+        formatValue,
+        buildHeadline: (score) => ({ value: formatValue(score), unit: t('mood.onAverage') }),
+      };
+    }
     case 'weight':
       return defineMeasure(format.weightUnit);
     case 'waist':

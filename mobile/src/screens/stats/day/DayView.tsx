@@ -50,7 +50,7 @@ export function DayView({ day, stats }: { day: StatsDay; stats: Stats }) {
           {tracking.weight && <DailyRow collection="measurements" date={day.date} />}
         </Section>
       )}
-      {isOverview && tracking.mood && <RecentMoods hasStatsLink isHiddenIfEmpty />}
+      {isOverview && tracking.mood && <RecentMoods hasTrendLink isHiddenIfEmpty />}
       {tracking.weight && day.weightKg !== null && <WeightTrendRow stats={stats} />}
       {stats.response && <DayInsight response={stats.response} />}
       {stats.failure && <PartialStatsNotice onRetry={stats.refetch} />}

@@ -3,28 +3,33 @@ import { useTranslation } from 'react-i18next';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { openMoodForm } from '@/components/mood/MoodForm';
 import { SymptomCounts } from '@/components/mood/SymptomCounts';
+import { useMoodCellStyle } from '@/components/mood/useMoodCellStyle';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Metric } from '@/components/ui/Metric';
 import { Section } from '@/components/ui/Section';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { WeekdayCard } from '@/components/ui/WeekdayCard';
 import { countSymptoms, findMostFrequentMood } from '@/domain/mood/mood';
 import { findMoodInsight } from '@/domain/mood/moodInsight';
 import { listViewableDays } from '@/domain/stats/statsDays';
 import { useToday } from '@/hooks/useClock';
+import { useOpenTrend } from '@/hooks/useOpenTrend';
 import { useRecords } from '@/hooks/useRecords';
 import { useTracking } from '@/hooks/useTracking';
 
 import { MoodCalendar } from './MoodCalendar';
-import { MoodYear } from './MoodYear';
+import { CardTitleLink } from '../period/CardTitleLink';
+import { YearGrid } from '../period/YearGrid';
 import type { Stats } from '../useStats';
 
 export function MoodCard({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
   const days = listViewableDays(stats.days, useToday());
   const tracking = useTracking();
+  const openTrend = useOpenTrend();
+  const getCellStyle = useMoodCellStyle();
   const dates = new Set(days.map((day) => day.date));
   const moodDays = useRecords('moodDays').filter(({ date }) => dates.has(date));
   const { area, icon } = RECORD_APPEARANCES.moodDays;
@@ -45,6 +50,8 @@ export function MoodCard({ stats }: { stats: Stats }) {
     );
   }
 
+  const isYear = stats.period === 'year';
+  const moodsByDate = new Map(moodDays.map(({ date, mood }) => [date, mood]));
   const usualMood = findMostFrequentMood(moodDays);
   const symptomCounts = countSymptoms(moodDays);
   // After a failure, older days lack their workouts and sleep.
@@ -52,16 +59,20 @@ export function MoodCard({ stats }: { stats: Stats }) {
   return (
     <WeekdayCard role="group" aria-label={title}>
       <Column gap="xs">
-        <Row gap="sm">
-          <Icon name={icon} size="sm" tone={area} />
-          <Text variant="label" role="heading">
-            {title}
-          </Text>
-        </Row>
+        <CardTitleLink
+          area={area}
+          icon={icon}
+          title={title}
+          hint={t('trends.openHint')}
+          onPress={() => openTrend('mood', isYear ? 'year' : 'month')}
+        />
         {usualMood && <Metric value={t(`mood.moods.${usualMood}`)} unit={t('mood.mostFrequent')} />}
       </Column>
-      {stats.period === 'year' ? (
-        <MoodYear days={days} moodDays={moodDays} />
+      {isYear ? (
+        <YearGrid
+          days={days}
+          getCellStyle={(date) => moodsByDate.get(date) && getCellStyle(moodsByDate.get(date))}
+        />
       ) : (
         <MoodCalendar days={stats.days} moodDays={moodDays} />
       )}

@@ -1,12 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Axis } from '@/components/charts/axis';
+import { MOOD_ICONS } from '@/components/mood/MoodField';
+import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { MOODS } from '@/domain/mood/mood';
 import { useFormat } from '@/hooks/useFormat';
-import { spacing, typography } from '@/theme/tokens';
+import { sizes, spacing, typography } from '@/theme/tokens';
 
 import { listDateTicks, PLOT_HEIGHT, type Scales } from './scales';
+
+export const MOOD_AXIS: Axis = { minimum: 0, step: 1, sectionCount: MOODS.length - 1 };
 
 const MAX_LABEL_SCALE = 1.3;
 const LABEL_HEIGHT = Math.ceil(typography.tab.lineHeight * MAX_LABEL_SCALE);
@@ -30,6 +35,19 @@ export function ValueLabels({ axis }: { axis: Axis }) {
       {values.map((value) => (
         <Column key={value} justify="center" style={styles.row}>
           <AxisLabel text={formatNumber(value)} />
+        </Column>
+      ))}
+    </Column>
+  );
+}
+
+/** The faces of `MOOD_AXIS`, with the best mood at the top. */
+export function MoodLabels() {
+  return (
+    <Column aria-hidden justify="space-between" style={styles.moods}>
+      {[...MOODS].reverse().map((mood) => (
+        <Column key={mood} justify="center" style={styles.mood}>
+          <Icon name={MOOD_ICONS[mood]} tone="textMuted" />
         </Column>
       ))}
     </Column>
@@ -63,6 +81,8 @@ function AxisLabel({ text }: { text: string }) {
 
 const styles = StyleSheet.create({
   values: { height: PLOT_HEIGHT + LABEL_HEIGHT, marginTop: -LABEL_HEIGHT / 2 },
+  moods: { height: PLOT_HEIGHT + sizes.icon.md, marginTop: -sizes.icon.md / 2 },
+  mood: { height: sizes.icon.md },
   row: { height: LABEL_HEIGHT },
   dates: { marginTop: spacing.sm },
   date: {

@@ -70,7 +70,7 @@ export const WeightMarks = memo(function WeightMarks({ area, points, scales }: M
   );
 });
 
-/** Measurements are days or weeks apart, so one line joins them all. */
+/** Measurements and moods can be days or weeks apart, so one line joins them all. */
 export const MeasurementMarks = memo(function MeasurementMarks(props: MarksProps) {
   const { area, points, scales } = props;
   const color = useToneColor(area);

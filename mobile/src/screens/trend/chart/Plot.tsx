@@ -36,7 +36,7 @@ export function Plot({ metric, trend, scales, reference, selectedPoint }: PlotPr
   const { area, summary } = TREND_METRICS[metric];
   const color = useToneColor(area);
   const LineMarks = metric === 'weight' ? WeightMarks : MeasurementMarks;
-  const Marks = summary === 'last' ? LineMarks : BarMarks;
+  const Marks = summary === 'last' || metric === 'mood' ? LineMarks : BarMarks;
   const { sectionCount } = scales.axis;
   const lastPoint = trend.points.at(-1);
   const width = scales.width + 2 * MARGIN;

@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { ChartSlider } from '@/components/charts/ChartSlider';
 import { Legend } from '@/components/charts/Legend';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
@@ -11,9 +12,9 @@ import type { Trend, TrendMetric } from '@/domain/stats/trends';
 import { getTrackColor, useTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
 
-import { DateLabels, ValueLabels } from './AxisLabels';
+import { DateLabels, MOOD_AXIS, MoodLabels, ValueLabels } from './AxisLabels';
 import { Plot, type Reference } from './Plot';
-import { createScales, findNearestPoint, PLOT_HEIGHT } from './scales';
+import { createScales, PLOT_HEIGHT } from './scales';
 import { TREND_METRICS } from '../trendMetrics';
 import { usePointText } from '../usePointText';
 import { useValueFormat } from '../useValueFormat';
@@ -25,7 +26,7 @@ export interface TrendChartProps {
   reference?: Reference;
 }
 
-/** A touch or a drag selects the nearest point, whose value is shown above the plot. */
+/** A tap or a drag selects the nearest point, whose value is shown above the plot. */
 export function TrendChart({ metric, trend, reference }: TrendChartProps) {
   const { t } = useTranslation();
   const backgroundColor = getTrackColor(useTheme().colors);
@@ -34,24 +35,13 @@ export function TrendChart({ metric, trend, reference }: TrendChartProps) {
   const [width, setWidth] = useState(0);
   const [selectedDate, setSelectedDate] = useState<LocalDate>();
   const { area, summary, titleKey } = TREND_METRICS[metric];
+  const axis = metric === 'mood' ? MOOD_AXIS : undefined;
   const scales = useMemo(
-    () => createScales({ trend, width, axisUnit, isLine: summary === 'last', reference }),
-    [trend, width, axisUnit, summary, reference],
+    () => createScales({ trend, width, axisUnit, isLine: summary === 'last', axis, reference }),
+    [trend, width, axisUnit, summary, axis, reference],
   );
   const selectedPoint = trend.points.find((point) => point.startDate === selectedDate);
   const lockedWidth = trend.unlockedStartDate ? scales.getX(trend.unlockedStartDate) : 0;
-
-  function selectTouchedPoint({ nativeEvent }: GestureResponderEvent): void {
-    setSelectedDate(findNearestPoint(trend.points, scales, nativeEvent.locationX)?.startDate);
-  }
-
-  /** The first step selects the newest point. */
-  function selectAdjacentPoint(offset: number): void {
-    const point = selectedPoint
-      ? trend.points[trend.points.indexOf(selectedPoint) + offset]
-      : trend.points.at(-1);
-    if (point) setSelectedDate(point.startDate);
-  }
 
   return (
     <Column gap="lg">
@@ -72,20 +62,15 @@ export function TrendChart({ metric, trend, reference }: TrendChartProps) {
         )}
       </Row>
       <Row gap="sm" align="flex-start">
-        <ValueLabels axis={scales.axis} />
-        <View
-          accessible
-          role="slider"
+        {metric === 'mood' ? <MoodLabels /> : <ValueLabels axis={scales.axis} />}
+        <ChartSlider
           aria-label={t('trends.chart', { title: t(titleKey) })}
-          aria-valuetext={selectedPoint && describePoint(selectedPoint)}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            selectAdjacentPoint(nativeEvent.actionName === 'increment' ? 1 : -1)
-          }
+          items={trend.points}
+          selectedItem={selectedPoint}
+          getCenterX={scales.getCenterX}
+          describeItem={describePoint}
+          onSelect={(point) => setSelectedDate(point.startDate)}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-          onStartShouldSetResponder={() => true}
-          onResponderGrant={selectTouchedPoint}
-          onResponderMove={selectTouchedPoint}
           style={styles.touchArea}
         >
           <View style={styles.plot}>
@@ -97,15 +82,14 @@ export function TrendChart({ metric, trend, reference }: TrendChartProps) {
             {width > 0 && <Plot {...{ metric, trend, scales, reference, selectedPoint }} />}
           </View>
           {width > 0 && <DateLabels scales={scales} />}
-        </View>
+        </ChartSlider>
       </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  // Its children take no touch, so that `locationX` is relative to it.
-  touchArea: { flex: 1, pointerEvents: 'box-only', marginRight: spacing.xs },
+  touchArea: { flex: 1, marginRight: spacing.xs },
   plot: { height: PLOT_HEIGHT },
   lock: {
     position: 'absolute',

@@ -35,13 +35,15 @@ interface ScaleOptions {
   width: number;
   axisUnit: number;
   isLine: boolean;
+  /** Replaces the axis that fits the values. */
+  axis?: Axis;
   reference?: { value: number; date?: LocalDate | null };
 }
 
 export function createScales(options: ScaleOptions): Scales {
   const { width, axisUnit } = options;
   const dates = getPlottedDates(options);
-  const axis = getValueAxis(options);
+  const axis = options.axis ?? getValueAxis(options);
   const dayWidth = width / (countDaysBetween(dates.start, dates.end) + 1);
   const startMs = Date.parse(dates.start);
   // Runs for every point, so it avoids the zoned dates of `countDaysBetween`.
@@ -82,15 +84,6 @@ function getValueAxis({ trend, axisUnit, isLine, reference }: ScaleOptions): Axi
     return computeAxis(lowest, highest);
   }
   return computeAxis(Math.min(lowest, referenceValue), Math.max(highest, referenceValue));
-}
-
-export function findNearestPoint(
-  points: readonly TrendPoint[],
-  scales: Scales,
-  x: number,
-): TrendPoint | undefined {
-  const distances = points.map((point) => Math.abs(scales.getCenterX(point) - x));
-  return points[distances.indexOf(Math.min(...distances))];
 }
 
 interface DateTicks {

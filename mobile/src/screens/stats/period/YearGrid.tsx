@@ -1,9 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useMoodCellStyle } from '@/components/mood/useMoodCellStyle';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import type { MoodDay } from '@/domain/mood/mood';
+import type { LocalDate } from '@/domain/dates';
 import { groupByMonth, type StatsDay } from '@/domain/stats/statsDays';
 import { useFormat } from '@/hooks/useFormat';
 import { getTrackColor, useTheme } from '@/theme/theme';
@@ -13,12 +12,16 @@ const MAX_DAYS_IN_MONTH = 31;
 const SHORT_MONTH: Intl.DateTimeFormatOptions = { month: 'short' };
 const MAX_LABEL_SCALE = 1.3;
 
-/** A row for each month and a cell for each day: the better the mood, the stronger its fill. */
-export function MoodYear({ days, moodDays }: { days: StatsDay[]; moodDays: MoodDay[] }) {
+interface YearGridProps {
+  days: StatsDay[];
+  /** Returns no style for a date without a record. */
+  getCellStyle(date: LocalDate): ViewStyle | null | undefined;
+}
+
+/** A row for each month and a cell for each day. */
+export function YearGrid({ days, getCellStyle }: YearGridProps) {
   const { formatDate } = useFormat();
-  const getCellStyle = useMoodCellStyle();
   const emptyStyle = { backgroundColor: getTrackColor(useTheme().colors) };
-  const moodsByDate = new Map(moodDays.map(({ date, mood }) => [date, mood]));
   return (
     <Column gap="xxs" aria-hidden>
       {[...groupByMonth(days)].map(([monthStart, monthDays]) => (
@@ -32,14 +35,11 @@ export function MoodYear({ days, moodDays }: { days: StatsDay[]; moodDays: MoodD
             {formatDate(monthStart, SHORT_MONTH)}
           </Text>
           <Row align="stretch" style={styles.fill}>
-            {monthDays.map(({ date }) => {
-              const mood = moodsByDate.get(date);
-              return (
-                <View key={date} style={styles.slot}>
-                  <View style={[styles.cell, mood ? getCellStyle(mood) : emptyStyle]} />
-                </View>
-              );
-            })}
+            {monthDays.map(({ date }) => (
+              <View key={date} style={styles.slot}>
+                <View style={[styles.cell, getCellStyle(date) ?? emptyStyle]} />
+              </View>
+            ))}
           </Row>
         </Row>
       ))}
