@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { readData } from '@/api/client';
+import { buildManualItem, buildNameOnlyItem } from '@/domain/entries/mealItems';
 import type { Period } from '@/domain/stats/periods';
 
-import { test } from '../support/fixtures';
+import { logPeriods } from '../support/arrangeCycleAndFasting';
+import { arrangeMeal } from '../support/arrangeMeals';
+import { START_TIME, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 
 async function selectPeriod(phone: Phone, period: Period): Promise<void> {
@@ -33,7 +36,7 @@ test('stats with history @main', async ({ phone }) => {
   await scrollToCard(phone, t('entries.types.weights'));
   await phone.captureScreen('stats-week-weight');
 
-  await phone.getCard(t('entries.types.weights')).getByRole('button').nth(2).click();
+  await phone.getCard(t('entries.types.weights')).getByRole('slider').click();
   await phone.captureScreen('stats-day-sheet');
   await phone.getButton(t('common.close')).click({ position: { x: 10, y: 10 } });
 
@@ -104,7 +107,7 @@ test('a weight that waits to sync', async ({ phone, page }) => {
   await phone.openTab('Stats');
   await selectPeriod(phone, 'week');
   await showPreviousPeriod(phone, 'week');
-  await phone.getCard(t('entries.types.weights')).getByRole('button').nth(2).click();
+  await phone.getCard(t('entries.types.weights')).getByRole('slider').click();
   await phone.setOffline(true);
   await phone.getButton(t('common.add'), phone.getSheet()).click();
   await phone.getButton(t('entries.types.weights'), phone.getSheet()).click();
@@ -116,4 +119,50 @@ test('a weight that waits to sync', async ({ phone, page }) => {
   await phone.getButton(t('common.close')).click({ position: { x: 10, y: 10 } });
   await scrollToCard(phone, t('entries.types.weights'));
   await phone.captureScreen('stats-weight-unsynced');
+});
+
+test('stats of only the cycle and mood @main', async ({ phone }) => {
+  const api = await phone.signIn({ tier: 'promax' });
+  await logPeriods(api, ['2026-11-06', '2026-12-04', '2026-12-31']);
+  await api.PATCH('/account', {
+    body: {
+      mealTracking: false,
+      weightTracking: false,
+      workoutTracking: false,
+      waterTracking: false,
+      stepTracking: false,
+      sleepTracking: false,
+      fastingTracking: false,
+    },
+  });
+  await phone.arrangeExchange('Feeling good', { action: 'mood', feeling: 'good' });
+  await phone.openTab('Stats');
+  await selectPeriod(phone, 'week');
+  await phone.captureScreen('stats-week-cycle');
+  await selectPeriod(phone, 'month');
+  await phone.captureScreen('stats-month-cycle');
+  await selectPeriod(phone, 'week');
+  await showPreviousPeriod(phone, 'week');
+  await showPreviousPeriod(phone, 'week');
+  await phone.captureScreen('stats-past-week-cycle');
+  await selectPeriod(phone, 'year');
+  await showPreviousPeriod(phone, 'year');
+  await phone.captureScreen('stats-year-cycle');
+});
+
+test('a day with a name-only food @main', async ({ phone }) => {
+  const api = await phone.signIn();
+  await arrangeMeal(api, {
+    description: 'Rice, Stew',
+    kcal: 205,
+    proteinG: 4,
+    eatenAt: START_TIME,
+    mealType: 'breakfast',
+    items: [buildManualItem('Rice', { kcal: 205, proteinG: 4 }), buildNameOnlyItem('Stew')],
+  });
+  await phone.openTab('Stats');
+  await phone.getEntryRows().first().waitFor();
+  await phone.captureScreen('stats-day-unknown-kcal');
+  await phone.getEntryRows().first().click();
+  await phone.captureScreen('meal-form-unknown-kcal');
 });

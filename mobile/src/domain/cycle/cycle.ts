@@ -1,6 +1,7 @@
 import type { RecordOf, Schemas } from '@/api/types';
 
 import { countDaysBetween, shiftDate, type LocalDate } from '../dates';
+import type { DateRange } from '../stats/periods';
 
 export type CycleDay = RecordOf<'cycleDays'>;
 export type Cycle = Schemas['CycleRead'];
@@ -126,6 +127,14 @@ export function countAveragedCycles(prediction: CyclePrediction): number {
 
 function findPhase(prediction: CyclePrediction, date: LocalDate) {
   return prediction.phases.find(({ start, end }) => start <= date && date <= end)?.phase;
+}
+
+/** Returns the estimated phases that overlap `range`, oldest first. */
+export function listPhasesInRange(prediction: CyclePrediction, range: DateRange): Phase[] {
+  return [...prediction.pastPhases, ...prediction.phases]
+    .filter(({ start, end }) => start <= range.end && range.start <= end)
+    .sort((first, second) => first.start.localeCompare(second.start))
+    .map(({ phase }) => phase);
 }
 
 export function getLoggedMark(day: CycleDay): DayMark {

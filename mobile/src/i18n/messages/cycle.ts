@@ -11,6 +11,8 @@ export const cycle = defineMessages({
     dayUnit_other: 'days',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
+    periodDayUnit_one: 'period day',
+    periodDayUnit_other: 'period days',
     flows: { spotting: 'Spotting', light: 'Light', medium: 'Medium', heavy: 'Heavy' },
     phases: {
       menstrual: 'Menstrual phase',
@@ -101,6 +103,7 @@ export const cycle = defineMessages({
     basis_one: 'These dates are estimates from your last cycle.',
     basis_other: 'These dates are estimates from your last {{count}} cycles.',
     defaultBasis: 'These dates are estimates from a typical 28-day cycle.',
+    estimateDisclaimer: "Fertile days are estimates. Don't use them for contraception.",
     notContraception: "Don't use them for contraception.",
     form: {
       flow: 'Flow',
@@ -141,6 +144,8 @@ export const cycle = defineMessages({
     dayUnit_other: 'días',
     days_one: '{{count}} día',
     days_other: '{{count}} días',
+    periodDayUnit_one: 'día de periodo',
+    periodDayUnit_other: 'días de periodo',
     flows: { spotting: 'Manchado', light: 'Ligero', medium: 'Medio', heavy: 'Intenso' },
     phases: {
       menstrual: 'Fase menstrual',
@@ -231,6 +236,7 @@ export const cycle = defineMessages({
     basis_one: 'Estas fechas se estiman a partir de tu último ciclo.',
     basis_other: 'Estas fechas se estiman a partir de tus últimos {{count}} ciclos.',
     defaultBasis: 'Estas fechas se estiman a partir de un ciclo típico de 28 días.',
+    estimateDisclaimer: 'Los días fértiles son estimados. No los uses como anticonceptivo.',
     notContraception: 'No las uses como método anticonceptivo.',
     form: {
       flow: 'Flujo',
@@ -269,6 +275,7 @@ export const cycle = defineMessages({
     dayNumber: '{{day}}일째',
     dayUnit_other: '일',
     days_other: '{{count}}일',
+    periodDayUnit_other: '일 · 생리한 날',
     flows: { spotting: '소량 출혈', light: '적음', medium: '보통', heavy: '많음' },
     phases: {
       menstrual: '생리기',
@@ -353,6 +360,7 @@ export const cycle = defineMessages({
     },
     basis_other: '최근 {{count}}번의 주기로 예측한 날짜예요.',
     defaultBasis: '일반적인 28일 주기로 예측한 날짜예요.',
+    estimateDisclaimer: '가임기는 추정치예요. 피임 목적으로 사용하지 마세요.',
     notContraception: '피임 목적으로 사용하지 마세요.',
     form: {
       flow: '생리량',
@@ -388,6 +396,7 @@ export const cycle = defineMessages({
     dayNumber: '{{day}}日目',
     dayUnit_other: '日',
     days_other: '{{count}}日',
+    periodDayUnit_other: '日（生理の日数）',
     flows: { spotting: '少量出血', light: '少ない', medium: 'ふつう', heavy: '多い' },
     phases: {
       menstrual: '月経期',
@@ -473,6 +482,7 @@ export const cycle = defineMessages({
     },
     basis_other: '直近{{count}}回の周期から予測した日付です。',
     defaultBasis: '一般的な28日周期から予測した日付です。',
+    estimateDisclaimer: '妊娠しやすい時期は推定です。避妊には使わないでください。',
     notContraception: '避妊には使わないでください。',
     form: {
       flow: '経血量',

@@ -28,6 +28,7 @@ import { removeWeightMetrics, useIsTrendOutdated } from './outdatedTrend';
 
 export interface Stats {
   period: Period;
+  range: DateRange;
   status: 'locked' | 'loading' | 'failed' | 'ready';
   days: StatsDay[];
   /** What a chart plots: `days`, or for a year the daily means of each month. */
@@ -91,6 +92,7 @@ export function useStats(period: Period, range: DateRange): Stats {
   return useMemo(
     () => ({
       period,
+      range: { start: range.start, end: range.end },
       status,
       days,
       columns,
@@ -103,6 +105,8 @@ export function useStats(period: Period, range: DateRange): Stats {
     }),
     [
       period,
+      range.start,
+      range.end,
       status,
       days,
       columns,

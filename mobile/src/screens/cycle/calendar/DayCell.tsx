@@ -1,9 +1,6 @@
 import { getISODay } from 'date-fns/getISODay';
-import { isFirstDayOfMonth } from 'date-fns/isFirstDayOfMonth';
-import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { DateData } from 'react-native-calendars';
 
 import { openCycleDayForm } from '@/components/cycle/openCycleDayForm';
 import { describeMoodDay } from '@/components/mood/describeMoodDay';
@@ -16,8 +13,6 @@ import {
   areMarksJoined,
   findPredictedMark,
   getLoggedMark,
-  type CycleDay,
-  type CyclePrediction,
   type DayMark,
 } from '@/domain/cycle/cycle';
 import { shiftDate, toCalendarDate, type LocalDate } from '@/domain/dates';
@@ -28,44 +23,31 @@ import { useTheme, useToneColor } from '@/theme/theme';
 import { radius, sizes, spacing } from '@/theme/tokens';
 
 import { DayBand } from './DayBand';
+import type { CellData } from './useCellData';
 import { useMarkAppearances } from './useMarkAppearances';
-
-interface CellData {
-  today: LocalDate;
-  firstWeekday: number;
-  prediction: CyclePrediction | null;
-  daysByDate: ReadonlyMap<LocalDate, CycleDay>;
-  moodDaysByDate: ReadonlyMap<LocalDate, MoodDay>;
-}
-
-/** The calendar passes a cell only its date, so the rest arrives by context. */
-export const DayCellContext = createContext<CellData | null>(null);
 
 function findMark({ today, prediction, daysByDate }: CellData, date: LocalDate): DayMark | null {
   const day = daysByDate.get(date);
   return day ? getLoggedMark(day) : prediction && findPredictedMark(prediction, date, today);
 }
 
-/** A band ends with its row and with its month. */
+/** A band ends with its row and with the range. */
 function joinsPreviousDay(cellData: CellData, date: LocalDate): boolean {
-  const calendarDate = toCalendarDate(date);
-  const isFirstInRow =
-    getISODay(calendarDate) === cellData.firstWeekday || isFirstDayOfMonth(calendarDate);
+  const { range, firstWeekday } = cellData;
+  const isFirstInRow = getISODay(toCalendarDate(date)) === firstWeekday;
   return (
     !isFirstInRow &&
+    range.start < date &&
+    date <= range.end &&
     areMarksJoined(findMark(cellData, shiftDate(date, -1)), findMark(cellData, date))
   );
 }
 
 /** Today and earlier days open their form. A future day is only described. */
-export function DayCell(props: { date?: DateData }) {
+export function DayCell({ date, cellData }: { date: LocalDate; cellData: CellData }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const cellData = use(DayCellContext);
-  if (!cellData || !props.date) return null;
-
   const { today, daysByDate, moodDaysByDate } = cellData;
-  const date = props.date.dateString;
   const day = daysByDate.get(date);
   const moodDay = moodDaysByDate.get(date);
   const mark = findMark(cellData, date);
@@ -87,7 +69,7 @@ export function DayCell(props: { date?: DateData }) {
   );
   const circle = (
     <DayCircle
-      dayOfMonth={props.date.day}
+      dayOfMonth={toCalendarDate(date).getDate()}
       mark={mark}
       isToday={date === today}
       hasNote={Boolean(day?.note)}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useIsCycleTracked } from '@/components/cycle/useCycle';
 import { openQuickAdd } from '@/components/quickAdd/QuickAddSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
@@ -11,6 +12,7 @@ import { useHasFeature } from '@/hooks/useFeature';
 import { useTracking } from '@/hooks/useTracking';
 
 import { CaloriesCard } from './CaloriesCard';
+import { CycleCard } from './CycleCard';
 import { ExercisesCard } from './ExercisesCard';
 import { FastingCard, SleepCard, StepsCard, WaterCard, WorkoutsCard } from './MetricCards';
 import { MissingMetrics } from './MissingMetrics';
@@ -47,6 +49,7 @@ export function PeriodView({ stats }: { stats: Stats }) {
 function PeriodCards({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
   const tracking = useTracking();
+  const isCycleTracked = useIsCycleTracked();
   const hasFasting = useHasFeature('fasting');
   const days = listViewableDays(stats.days, useToday());
   const loggedDayCount = days.filter((day) => day.isLogged).length;
@@ -59,7 +62,7 @@ function PeriodCards({ stats }: { stats: Stats }) {
     .filter(({ metricName }) => !hasMetric(days, metricName))
     .map(({ trendMetric }) => trendMetric);
 
-  if (loggedDayCount === 0 && missingMetrics.length === charts.length) {
+  if (loggedDayCount === 0 && missingMetrics.length === charts.length && !isCycleTracked) {
     return (
       <>
         <Section>
@@ -96,6 +99,7 @@ function PeriodCards({ stats }: { stats: Stats }) {
       {tracking.water && <WaterCard stats={stats} />}
       {tracking.workouts && <WorkoutsCard stats={stats} />}
       {tracking.workouts && <ExercisesCard />}
+      {isCycleTracked && <CycleCard stats={stats} />}
       {tracking.mood && <MoodCard stats={stats} />}
       {tracking.fasting && <FastingCard stats={stats} />}
       {tracking.steps && <StepsCard stats={stats} />}

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useCyclePrediction } from '@/components/cycle/useCycle';
+import { useProgressText } from '@/components/cycle/useProgressText';
+import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
+import { Metric } from '@/components/ui/Metric';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { WeekdayCard } from '@/components/ui/WeekdayCard';
+import { getLoggedMark, listPhasesInRange, type CycleProgress } from '@/domain/cycle/cycle';
+import { joinDetails } from '@/domain/text';
+import { useCalendarDate } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useRecords } from '@/hooks/useRecords';
+import { CycleDateGrid } from '@/screens/cycle/calendar/CycleDateGrid';
+import { useToneColor } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
+
+import { CardTitleLink } from './CardTitleLink';
+import { YearGrid } from './YearGrid';
+import type { Stats } from '../useStats';
+
+/** The history window does not apply, as on the Cycle screen. */
+export function CycleCard({ stats: { period, range, days } }: { stats: Stats }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const navigation = useNavigation();
+  const today = useCalendarDate();
+  const periodStyle = { backgroundColor: useToneColor('cycle') };
+  const { prediction, outlook } = useCyclePrediction();
+  const periodDates = useRecords('cycleDays')
+    .filter((day) => getLoggedMark(day) === 'period')
+    .map(({ date }) => date)
+    .filter((date) => range.start <= date && date <= range.end);
+  const isCurrent = period !== 'year' && today <= range.end;
+  const phases = prediction && period === 'week' ? listPhasesInRange(prediction, range) : [];
+  const title = t('entries.types.cycleDays');
+
+  return (
+    <WeekdayCard role="group" aria-label={title}>
+      <Column gap="xs">
+        <CardTitleLink
+          {...RECORD_APPEARANCES.cycleDays}
+          title={title}
+          onPress={() => navigation.navigate('Cycle')}
+        />
+        {isCurrent && outlook && 'cycleDay' in outlook ? (
+          <ProgressHeadline progress={outlook} />
+        ) : (
+          <>
+            <Metric
+              value={formatNumber(periodDates.length)}
+              unit={t('cycle.periodDayUnit', { count: periodDates.length })}
+            />
+            {phases.length > 0 && (
+              <Text variant="caption" tone="textMuted">
+                {joinDetails(phases.map((phase) => t(`cycle.phases.${phase}`)))}
+              </Text>
+            )}
+          </>
+        )}
+      </Column>
+      {period === 'year' ? (
+        <YearGrid
+          days={days.filter(({ date }) => date <= today)}
+          getCellStyle={(date) => (periodDates.includes(date) ? periodStyle : undefined)}
+        />
+      ) : (
+        <Column style={styles.grid}>
+          <CycleDateGrid range={range} prediction={prediction} />
+        </Column>
+      )}
+    </WeekdayCard>
+  );
+}
+
+function ProgressHeadline({ progress }: { progress: CycleProgress }) {
+  const { t } = useTranslation();
+  const { title } = useProgressText(progress);
+  const { cycleDay, phase } = progress;
+  return (
+    <>
+      <Metric
+        value={t('cycle.dayNumber', { day: cycleDay })}
+        unit={phase && t(`cycle.phases.${phase}`)}
+      />
+      <Text variant="caption" tone="textMuted">
+        {title}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ grid: { marginHorizontal: -spacing.md } });
