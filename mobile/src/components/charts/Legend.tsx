@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
 
-import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { Area } from '@/theme/palettes';
 import { useTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
+
+const DASH_SIZE = { width: 20, height: 3 };
 
 interface LegendProps {
   /** An item with an `area` labels the marks in that hue, and one without labels the dashed line. */
@@ -23,7 +25,15 @@ export function Legend({ items, wrap }: LegendProps) {
           {area ? (
             <View style={[styles.dot, { backgroundColor: colors.area[area] }]} />
           ) : (
-            <Icon name="dots-horizontal" size="sm" tone="textMuted" />
+            <Svg {...DASH_SIZE}>
+              <Line
+                x2={DASH_SIZE.width}
+                y1="50%"
+                y2="50%"
+                stroke={colors.textMuted}
+                strokeDasharray={spacing.xs}
+              />
+            </Svg>
           )}
           <Text variant="caption" tone="textMuted">
             {label}

@@ -7,6 +7,9 @@ export interface Axis {
 /** Round steps, in tenths of a power of ten. */
 const STEP_TENTHS = [10, 12, 15, 20, 25, 30, 40, 50, 60, 80];
 
+/** In axis units. */
+const GOAL_MARGIN = 0.25;
+
 /** Returns the shortest axis of two or three round, whole steps that covers the range. */
 export function computeAxis(lowestValue: number, highestValue: number): Axis {
   const minimum = Math.floor(lowestValue);
@@ -20,4 +23,9 @@ function roundStepUp(exactStep: number): number {
   const magnitude = 10 ** Math.floor(Math.log10(exactStep));
   const steps = STEP_TENTHS.map((tenths) => (tenths * magnitude) / 10);
   return steps.find((step) => step >= exactStep) ?? 10 * magnitude;
+}
+
+/** Returns values just below and above `goal`, which keep its line off the ends of an axis. */
+export function listGoalBounds(goal: number): number[] {
+  return [goal - GOAL_MARGIN, goal + GOAL_MARGIN];
 }

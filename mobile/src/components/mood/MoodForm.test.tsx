@@ -81,3 +81,13 @@ test('an empty calendar invites a first mood', async () => {
 
   expect(screen.getByText('Log how you feel to fill in this calendar.')).toBeOnTheScreen();
 });
+
+test('See more asks before it discards a picked mood', async () => {
+  await openForm();
+  await pressControl('Good', 'radio');
+
+  await pressControl('See more');
+  await pressControl('Keep editing');
+
+  expect(screen.getByRole('radio', { name: 'Good' })).toBeChecked();
+});

@@ -74,7 +74,7 @@ function MoodForm({ initialDate }: { initialDate?: LocalDate }) {
         style={styles.note}
       />
       <CrisisReply userText={trimmedNote} />
-      <RecentMoods hasTrendLink={!hasChanges} />
+      <RecentMoods hasUnsavedInput={hasChanges} />
     </DailyFormLayout>
   );
 }

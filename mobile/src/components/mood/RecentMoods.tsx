@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useConfirmDiscard } from '@/hooks/useDiscardGuard';
 import { useOpenTrend } from '@/hooks/useOpenTrend';
 import { closeAllSheets } from '@/stores/overlays';
 import { radius, sizes, spacing } from '@/theme/tokens';
@@ -15,21 +16,23 @@ import { useRecentMoods } from './useRecentMoods';
 const CELL_HEIGHT = 22;
 
 interface RecentMoodsProps {
-  /** False while leaving would lose input. */
-  hasTrendLink: boolean;
+  /** True while leaving would lose input. */
+  hasUnsavedInput?: boolean;
   isHiddenIfEmpty?: boolean;
 }
 
 /** The four weeks that end today. */
-export function RecentMoods({ hasTrendLink, isHiddenIfEmpty }: RecentMoodsProps) {
+export function RecentMoods({ hasUnsavedInput, isHiddenIfEmpty }: RecentMoodsProps) {
   const { t } = useTranslation();
   const openTrend = useOpenTrend();
+  const confirmDiscard = useConfirmDiscard();
   const getCellStyle = useMoodCellStyle();
   const { moods, insight } = useRecentMoods();
   const moodCount = moods.filter(Boolean).length;
   const summary = t('mood.recentSummary', { logged: moodCount, total: moods.length });
 
-  function openMoodTrend(): void {
+  async function openMoodTrend(): Promise<void> {
+    if (hasUnsavedInput && !(await confirmDiscard())) return;
     closeAllSheets();
     openTrend('mood');
   }
@@ -41,9 +44,7 @@ export function RecentMoods({ hasTrendLink, isHiddenIfEmpty }: RecentMoodsProps)
         <Text variant="label" role="heading">
           {t('mood.recentWeeks')}
         </Text>
-        {hasTrendLink && (
-          <Button label={t('mood.seeMore')} variant="text" tone="sleep" onPress={openMoodTrend} />
-        )}
+        <Button label={t('mood.seeMore')} variant="text" tone="sleep" onPress={openMoodTrend} />
       </Row>
       <Row wrap accessible role="img" aria-label={summary} style={styles.grid}>
         {moods.map((mood, index) => (

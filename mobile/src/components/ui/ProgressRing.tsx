@@ -4,24 +4,27 @@ import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import type { Area } from '@/theme/palettes';
-import { getTint, useToneColor } from '@/theme/theme';
+import { getTint, useToneColor, withOpacity } from '@/theme/theme';
 import { sizes } from '@/theme/tokens';
 
 import { Column } from './Stack';
 import { useAnimatedProgress } from './useAnimatedProgress';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+const FIRST_LAP_OPACITY = 0.45;
 const STROKE_WIDTHS = { xs: 3, sm: 4, medal: 3, md: 9, lg: 12, xl: 19 };
 
 interface ProgressRingProps {
   /** From 0 to 1. */
   progress: number;
+  /** Draws `progress` over a completed ring. */
+  isSecondLap?: boolean;
   area: Area;
   size: keyof typeof sizes.ring;
   children?: ReactNode;
 }
 
-export function ProgressRing({ progress, area, size, children }: ProgressRingProps) {
+export function ProgressRing({ progress, isSecondLap, area, size, children }: ProgressRingProps) {
   const color = useToneColor(area);
   const diameter = sizes.ring[size];
   const strokeWidth = STROKE_WIDTHS[size];
@@ -37,7 +40,10 @@ export function ProgressRing({ progress, area, size, children }: ProgressRingPro
     <Column align="center" justify="center" style={{ width: diameter, height: diameter }}>
       <View style={[StyleSheet.absoluteFill, styles.startAtTop]} aria-hidden>
         <Svg width={diameter} height={diameter}>
-          <Circle {...circle} stroke={getTint(area, 'fill')} />
+          <Circle
+            {...circle}
+            stroke={isSecondLap ? withOpacity(color, FIRST_LAP_OPACITY) : getTint(area, 'fill')}
+          />
           {progress > 0 && (
             <AnimatedCircle
               {...circle}

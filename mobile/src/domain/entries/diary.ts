@@ -10,7 +10,7 @@ export const DIARY_MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack'] as con
 export const MINOR_NUTRIENTS = ['fiberG', 'sugarG', 'sodiumMg'] as const;
 export type MinorNutrient = (typeof MINOR_NUTRIENTS)[number];
 
-export interface NutrientSum {
+interface NutrientSum {
   /** Null if no item has a value. */
   value: number | null;
   /** True if `value` omits items without a value, which makes it a lower bound. */

@@ -46,7 +46,7 @@ export function InsightCard({ title, insight, fallbackMessage }: InsightCardProp
   return (
     <Notice
       icon="creation"
-      area="coach"
+      area="meal"
       title={title}
       message={isShown ? formatInsight(insight) : fallbackMessage}
     />

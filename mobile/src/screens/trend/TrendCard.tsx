@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Metric } from '@/components/ui/Metric';
 import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { countDaysBetween } from '@/domain/dates';
 import { formatChange } from '@/domain/stats/changes';
 import { MAX_DAYS_WITHOUT_YEAR } from '@/domain/stats/periods';
@@ -47,11 +46,8 @@ export function TrendCard({ badge, footer, ...chartProps }: TrendCardProps) {
           {trend.value !== null && <Metric {...buildHeadline(trend.value)} />}
           {badge}
         </Row>
-        <Text variant="caption" tone="textMuted">
-          {describeChange()}
-        </Text>
+        <TrendChart {...chartProps} caption={describeChange()} />
       </Column>
-      <TrendChart {...chartProps} />
       {footer && (
         <CardFooter>
           <Row gap="sm" align="flex-start" justify="center">

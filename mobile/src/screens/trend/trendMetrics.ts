@@ -15,7 +15,7 @@ interface TrendDefinition {
   area: Area;
   icon: IconName;
   titleKey: ParseKeys;
-  /** What the response's `value` is. `last` and the mood are drawn as a line, others as bars. */
+  /** What the response's `value` is. */
   summary: 'mean' | 'total' | 'last';
   /** `date` defaults to today. Null if the metric is recorded on a screen of its own. */
   openForm: ((date?: LocalDate) => void) | null;
@@ -76,3 +76,8 @@ export const TREND_METRICS = {
   hips: { ...MEASUREMENT, titleKey: 'measurements.hipsCm' },
   body_fat: { ...MEASUREMENT, titleKey: 'measurements.bodyFatPercent' },
 } as const satisfies Record<TrendMetric, TrendDefinition>;
+
+/** Any other metric is drawn as bars. */
+export function isLineMetric(metric: TrendMetric): boolean {
+  return TREND_METRICS[metric].summary === 'last' || metric === 'mood';
+}

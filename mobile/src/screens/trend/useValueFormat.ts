@@ -33,7 +33,7 @@ export function useValueFormat(metric: TrendMetric): ValueFormat {
     return {
       axisUnit: minutesInHour,
       formatValue: format.formatDuration,
-      buildHeadline: (minutes) => ({ value: formatNumber(minutes / minutesInHour, 1), unit }),
+      buildHeadline: (minutes) => ({ value: format.formatDuration(minutes), unit }),
     };
   }
 
@@ -72,11 +72,11 @@ export function useValueFormat(metric: TrendMetric): ValueFormat {
         }),
       };
     case 'workout_minutes':
-      return defineHours(t('trends.hoursInTotal'));
+      return defineHours(t('trends.inTotal'));
     case 'fasting_hours':
-      return defineHours(t('statsCharts.hoursPerFastingDay'));
+      return defineHours(t('statsCharts.perFastingDay'));
     case 'sleep':
-      return defineHours(t('statsCharts.hoursPerNight'));
+      return defineHours(t('statsCharts.perNight'));
     case 'mood': {
       const formatValue = (score: number) => t(`mood.moods.${getNearestMood(score)}`);
       return {

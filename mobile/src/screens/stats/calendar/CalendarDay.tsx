@@ -75,5 +75,12 @@ const styles = StyleSheet.create({
     borderWidth: sizes.selectedBorder,
     borderColor: 'transparent',
   },
-  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.pill },
+  // With its margins it is as tall as the lock, so that the digits of a row align.
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    marginTop: spacing.xxs,
+    marginBottom: sizes.icon.xs - DOT_SIZE - spacing.xxs,
+    borderRadius: radius.pill,
+  },
 });

@@ -2,7 +2,7 @@ import { daysInWeek } from 'date-fns/constants';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
-import { computeAxis } from '@/components/charts/axis';
+import { computeAxis, listGoalBounds } from '@/components/charts/axis';
 import { usePlotProps } from '@/components/charts/usePlotProps';
 import { areaTints } from '@/theme/palettes';
 import { TINT_OPACITIES, useTheme } from '@/theme/theme';
@@ -27,7 +27,8 @@ interface TrendPlotProps {
 export const TrendPlot = memoizeByValue(function TrendPlot(props: TrendPlotProps) {
   const { width, weights, trend, goal } = props;
   const { colors } = useTheme();
-  const allValues = [...weights, ...trend, goal ?? null].filter((value) => value !== null);
+  const goalBounds = goal === undefined ? [] : listGoalBounds(goal);
+  const allValues = [...weights, ...trend, ...goalBounds].filter((value) => value !== null);
   const axis = computeAxis(Math.min(...allValues), Math.max(...allValues));
   const plotProps = usePlotProps(width, axis, goal);
   const dayWidth = width / weights.length;

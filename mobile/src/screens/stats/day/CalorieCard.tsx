@@ -45,7 +45,12 @@ export function CalorieCard({ day, targets }: CalorieCardProps) {
         onPress={() => openTrend('kcal')}
       >
         <Row gap={isSmallWindow ? 'md' : 'lg'}>
-          <ProgressRing progress={kcalIn / targets.calorieTarget} area={area} size="lg">
+          <ProgressRing
+            progress={(isOver ? -remainingKcal : kcalIn) / targets.calorieTarget}
+            isSecondLap={isOver}
+            area={area}
+            size="lg"
+          >
             <Text variant="metric" tone={isOver ? area : 'text'}>
               {isOver && '+'}
               {formatNumber(Math.abs(remainingKcal))}
@@ -75,7 +80,7 @@ export function CalorieCard({ day, targets }: CalorieCardProps) {
           </Column>
         </Row>
       </Touchable>
-      {day.kcalIn !== null && <NutrientRow date={day.date} />}
+      <NutrientRow date={day.date} />
       <UnknownKcalLink meals={meals} />
     </Card>
   );

@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { StatsDay } from '@/domain/stats/statsDays';
 import { useToday } from '@/hooks/useClock';
+import { useHasFeature } from '@/hooks/useFeature';
 import { useTracking } from '@/hooks/useTracking';
 
 import { CalorieCard } from './CalorieCard';
@@ -28,15 +29,16 @@ export function DayView({ day, stats }: { day: StatsDay; stats: Stats }) {
   // Without the meal cards, today has room for the cycle and the recent moods.
   const isOverview = day.date === useToday() && !tracking.meals;
   const showsCycle = useIsCycleTracked() && isOverview;
+  const showsFasting = useHasFeature('fasting') && tracking.fasting;
   return (
     <>
       {tracking.calories && <CalorieCard day={day} targets={stats.targets} />}
       <DayTiles day={day} targetGlasses={stats.targets.waterTargetGlasses} />
       <Diary date={day.date} />
-      {(tracking.sleep || tracking.fasting) && (
+      {(tracking.sleep || showsFasting) && (
         <Row gap="md" align="stretch">
           {tracking.sleep && <SleepTile day={day} />}
-          {tracking.fasting && <FastingTile day={day} />}
+          {showsFasting && <FastingTile day={day} />}
         </Row>
       )}
       {showsCycle && (
@@ -50,7 +52,7 @@ export function DayView({ day, stats }: { day: StatsDay; stats: Stats }) {
           {tracking.weight && <DailyRow collection="measurements" date={day.date} />}
         </Section>
       )}
-      {isOverview && tracking.mood && <RecentMoods hasTrendLink isHiddenIfEmpty />}
+      {isOverview && tracking.mood && <RecentMoods isHiddenIfEmpty />}
       {tracking.weight && day.weightKg !== null && <WeightTrendRow stats={stats} />}
       {stats.response && <DayInsight response={stats.response} />}
       {stats.failure && <PartialStatsNotice onRetry={stats.refetch} />}

@@ -3,19 +3,15 @@ import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 import { useTranslation } from 'react-i18next';
 
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
-import { LockedFastingTile } from '@/components/fasting/FastingTiles';
 import { MetricTile } from '@/components/ui/MetricTile';
 import { useDurationMetric } from '@/components/ui/useDurationMetric';
 import type { StatsDay } from '@/domain/stats/statsDays';
-import { useHasFeature } from '@/hooks/useFeature';
 import { useOpenTrend } from '@/hooks/useOpenTrend';
 
 export function FastingTile({ day }: { day: StatsDay }) {
   const { t } = useTranslation();
   const metric = useDurationMetric(day.fastingHours && convertToWholeMinutes(day.fastingHours));
-  const hasFasting = useHasFeature('fasting');
   const openTrend = useOpenTrend();
-  if (!hasFasting) return <LockedFastingTile />;
   return (
     <MetricTile
       {...RECORD_APPEARANCES.fasts}

@@ -135,3 +135,23 @@ test('a workout is copied from the other entries', async () => {
 
   expect(api.listRecords('workouts')[1]).toMatchObject({ localDate: TODAY, durationMin: 45 });
 });
+
+test('a nutrient for which no food has a value is omitted', async () => {
+  await openDiary({ fiberG: 6, sodiumMg: null });
+
+  expect(screen.queryByText('Sodium')).toBeNull();
+});
+
+test('today omits the empty group of other entries', async () => {
+  await openDiary();
+
+  expect(screen.queryByText('Other entries')).toBeNull();
+});
+
+test('an earlier day keeps the empty group of other entries', async () => {
+  await openDiary();
+
+  await pressControl('Previous day');
+
+  expect(screen.getByText('Other entries')).toBeOnTheScreen();
+});

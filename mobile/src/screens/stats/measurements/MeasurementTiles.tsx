@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { EntryValue } from '@/components/entries/EntryValue';
 import { RECORD_APPEARANCES } from '@/components/entries/recordAppearances';
 import { buildMeasurementMetric } from '@/components/measurements/formatMeasurement';
 import { openMeasurementForm } from '@/components/measurements/MeasurementForm';
@@ -7,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { MetricTile } from '@/components/ui/MetricTile';
 import { Section } from '@/components/ui/Section';
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { countDaysBetween, type LocalDate } from '@/domain/dates';
 import {
   listMeasurementSamples,
@@ -71,6 +72,7 @@ export function MeasurementTiles({ startDate, endDate, trendRange }: Measurement
           <TrendTile
             key={trend.name}
             {...trend}
+            isAlone={row.length === 1}
             onPress={() => openTrend(TREND_METRICS[trend.name], trendRange)}
           />
         ))}
@@ -81,6 +83,8 @@ export function MeasurementTiles({ startDate, endDate, trendRange }: Measurement
 function TrendTile(props: {
   name: MeasurementName;
   samples: MeasurementSample[];
+  /** A tile would stretch over the whole row, so a list row replaces it. */
+  isAlone: boolean;
   onPress(): void;
 }) {
   const { name, samples } = props;
@@ -104,17 +108,36 @@ function TrendTile(props: {
     return t(change < 0 ? 'measurements.fell' : 'measurements.rose', { amount, date });
   }
 
+  const metric = buildMetric(last.value);
+  const icon = name === 'bodyFatPercent' ? 'percent-outline' : 'tape-measure';
+  const label = t(`measurements.${name}`);
+  const caption =
+    first === last
+      ? t('measurements.measuredOn', { date })
+      : describeChange(last.value - first.value);
+  if (props.isAlone) {
+    return (
+      <Column grow>
+        <Section>
+          <ListRow
+            area="weight"
+            icon={icon}
+            title={label}
+            subtitle={caption}
+            accessory={<EntryValue {...metric} />}
+            onPress={props.onPress}
+          />
+        </Section>
+      </Column>
+    );
+  }
   return (
     <MetricTile
-      {...buildMetric(last.value)}
+      {...metric}
       area="weight"
-      icon={name === 'bodyFatPercent' ? 'percent-outline' : 'tape-measure'}
-      label={t(`measurements.${name}`)}
-      caption={
-        first === last
-          ? t('measurements.measuredOn', { date })
-          : describeChange(last.value - first.value)
-      }
+      icon={icon}
+      label={label}
+      caption={caption}
       onPress={props.onPress}
     >
       <Sparkline samples={samples} />

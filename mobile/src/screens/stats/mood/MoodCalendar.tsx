@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DATE_SLOT_STYLE, DateGrid } from '@/components/calendar/DateGrid';
 import { describeMoodDay } from '@/components/mood/describeMoodDay';
@@ -19,14 +19,18 @@ import { useFormat } from '@/hooks/useFormat';
 import { LONG_DATE } from '@/i18n/createFormatter';
 import { radius, sizes, spacing } from '@/theme/tokens';
 
+/** In a narrower window, seven 44-point cells need part of the card's padding. */
+const MIN_ALIGNED_WINDOW_WIDTH = 375;
+
 /** `days` are consecutive. `moodDays` has no record of a locked day. */
 export function MoodCalendar({ days, moodDays }: { days: StatsDay[]; moodDays: MoodDay[] }) {
   const firstWeekday = useAccount((account) => account.firstWeekday);
+  const isNarrow = useWindowDimensions().width < MIN_ALIGNED_WINDOW_WIDTH;
   return (
     <DateGrid
       firstDate={days[0]?.date}
       firstWeekday={firstWeekday}
-      style={styles.grid}
+      style={{ marginHorizontal: -(isNarrow ? spacing.md : spacing.xxs) }}
       slotStyle={styles.slot}
     >
       {days.map((day) => (
@@ -86,7 +90,6 @@ function DayCell({ day: { date, isLocked }, moodDay }: { day: StatsDay; moodDay?
 }
 
 const styles = StyleSheet.create({
-  grid: { marginHorizontal: -spacing.md },
   slot: { ...DATE_SLOT_STYLE, padding: spacing.xxs },
   cell: { flexGrow: 1, minHeight: sizes.touchTarget, borderRadius: radius.control },
 });

@@ -84,7 +84,7 @@ export function ChartCard({ stats, title, metricName, formatValue, ...props }: C
           {props.accessory}
         </Row>
         <Metric {...props.metric} />
-        <Row gap="xs" justify={caption ? 'space-between' : 'flex-end'} wrap style={styles.caption}>
+        <Row gap="xs" justify="space-between" wrap style={styles.caption}>
           {caption !== undefined && (
             <Text variant="caption" tone={selectedColumn ? props.area : 'textMuted'}>
               {caption}

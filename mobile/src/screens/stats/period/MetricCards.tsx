@@ -65,7 +65,7 @@ export function WorkoutsCard({ stats }: { stats: Stats }) {
 
 export function FastingCard({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
-  const { formatDuration, formatNumber } = useFormat();
+  const { formatDuration } = useFormat();
   return (
     <BarCard
       {...RECORD_APPEARANCES.fasts}
@@ -74,8 +74,8 @@ export function FastingCard({ stats }: { stats: Stats }) {
       title={t('entries.types.fasts')}
       trendMetric="fasting_hours"
       buildMetric={(hours) => ({
-        value: formatNumber(hours, 1),
-        unit: t('statsCharts.hoursPerFastingDay'),
+        value: formatDuration(hours * minutesInHour),
+        unit: t('statsCharts.perFastingDay'),
       })}
       formatValue={(hours) => formatDuration(hours * minutesInHour)}
     />
@@ -100,7 +100,7 @@ export function StepsCard({ stats }: { stats: Stats }) {
 
 export function SleepCard({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
-  const { formatDuration, formatNumber } = useFormat();
+  const { formatDuration } = useFormat();
   return (
     <BarCard
       {...HEALTH_APPEARANCES.sleep}
@@ -110,8 +110,8 @@ export function SleepCard({ stats }: { stats: Stats }) {
       trendMetric="sleep"
       axisUnit={minutesInHour}
       buildMetric={(minutes) => ({
-        value: formatNumber(minutes / minutesInHour, 1),
-        unit: t('statsCharts.hoursPerNight'),
+        value: formatDuration(minutes),
+        unit: t('statsCharts.perNight'),
       })}
       formatValue={formatDuration}
     />

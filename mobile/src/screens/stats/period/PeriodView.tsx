@@ -55,7 +55,7 @@ function PeriodCards({ stats }: { stats: Stats }) {
   const loggedDayCount = days.filter((day) => day.isLogged).length;
   const countedDayCount = days.filter((day) => day.date >= stats.firstCountedDate).length;
   const lastDate = days.at(-1)?.date;
-  // People measure less often than they weigh, so these tiles span more than a week or a month.
+  // People measure less often than they weigh, so these tiles span more than a month, and Week has none.
   const measurementRange = stats.period === 'year' ? 'year' : 'halfYear';
   const charts = CHARTS.filter(({ topic }) => tracking[topic]);
   const missingMetrics = charts
@@ -78,18 +78,20 @@ function PeriodCards({ stats }: { stats: Stats }) {
       </>
     );
   }
+  const hasCalories = tracking.calories && hasMetric(days, 'kcalIn');
+  const insightCard = !stats.failure && countedDayCount > 0 && (
+    <InsightCard
+      title={t('statsCharts.loggedDays', { logged: loggedDayCount, count: countedDayCount })}
+      insight={stats.response?.insight}
+      fallbackMessage={t(stats.period === 'year' ? 'trends.touchHint' : 'statsCharts.tapHint')}
+    />
+  );
   return (
     <>
-      {!stats.failure && countedDayCount > 0 && (
-        <InsightCard
-          title={t('statsCharts.loggedDays', { logged: loggedDayCount, count: countedDayCount })}
-          insight={stats.response?.insight}
-          fallbackMessage={t(stats.period === 'year' ? 'trends.touchHint' : 'statsCharts.tapHint')}
-        />
-      )}
-      {tracking.calories && <CaloriesCard stats={stats} />}
+      {hasCalories && <CaloriesCard stats={stats} />}
+      {hasCalories && insightCard}
       {tracking.weight && <WeightCard stats={stats} />}
-      {tracking.weight && lastDate && (
+      {tracking.weight && stats.period !== 'week' && lastDate && (
         <MeasurementTiles
           startDate={getTrendStart(measurementRange, lastDate)}
           endDate={lastDate}
@@ -104,6 +106,7 @@ function PeriodCards({ stats }: { stats: Stats }) {
       {tracking.fasting && <FastingCard stats={stats} />}
       {tracking.steps && <StepsCard stats={stats} />}
       {tracking.sleep && <SleepCard stats={stats} />}
+      {!hasCalories && insightCard}
       <MissingMetrics
         metrics={missingMetrics.filter((metric) => hasFasting || metric !== 'fasting_hours')}
         date={lastDate}

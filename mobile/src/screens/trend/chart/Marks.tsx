@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { Circle, Path, Polygon, Polyline, Rect } from 'react-native-svg';
 
-import { shiftDate } from '@/domain/dates';
 import { splitAtGaps, type TrendPoint } from '@/domain/stats/trends';
 import { areaTints, type Area } from '@/theme/palettes';
 import { TINT_OPACITIES, useToneColor } from '@/theme/theme';
@@ -29,8 +28,7 @@ interface MarksProps {
 export const BarMarks = memo(function BarMarks({ area, points, scales }: MarksProps) {
   const color = useToneColor(area);
   return points.map((point) => {
-    const bucketWidth = scales.getX(shiftDate(point.endDate, 1)) - scales.getX(point.startDate);
-    const width = Math.min(bucketWidth * BAR_SHARE, MAX_BAR_WIDTH);
+    const width = Math.min(scales.getBucketWidth(point) * BAR_SHARE, MAX_BAR_WIDTH);
     const height = Math.max(PLOT_HEIGHT - scales.getY(point.value ?? 0), MIN_BAR_HEIGHT);
     return (
       <Rect

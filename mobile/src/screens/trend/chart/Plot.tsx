@@ -8,7 +8,7 @@ import { opacity, sizes } from '@/theme/tokens';
 
 import { BarMarks, MeasurementMarks, WeightMarks } from './Marks';
 import { PLOT_HEIGHT, type Scales } from './scales';
-import { TREND_METRICS } from '../trendMetrics';
+import { isLineMetric, TREND_METRICS } from '../trendMetrics';
 
 /** Room for the marks that lie on an edge of the plot. */
 const MARGIN = 8;
@@ -33,10 +33,10 @@ interface PlotProps {
 
 export function Plot({ metric, trend, scales, reference, selectedPoint }: PlotProps) {
   const { colors } = useTheme();
-  const { area, summary } = TREND_METRICS[metric];
+  const { area } = TREND_METRICS[metric];
   const color = useToneColor(area);
   const LineMarks = metric === 'weight' ? WeightMarks : MeasurementMarks;
-  const Marks = summary === 'last' || metric === 'mood' ? LineMarks : BarMarks;
+  const Marks = isLineMetric(metric) ? LineMarks : BarMarks;
   const { sectionCount } = scales.axis;
   const lastPoint = trend.points.at(-1);
   const width = scales.width + 2 * MARGIN;

@@ -9,13 +9,14 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { LocalDate } from '@/domain/dates';
 import type { Trend, TrendMetric } from '@/domain/stats/trends';
+import { useAccount } from '@/hooks/useAccount';
 import { getTrackColor, useTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
 
 import { DateLabels, MOOD_AXIS, MoodLabels, ValueLabels } from './AxisLabels';
 import { Plot, type Reference } from './Plot';
 import { createScales, PLOT_HEIGHT } from './scales';
-import { TREND_METRICS } from '../trendMetrics';
+import { isLineMetric, TREND_METRICS } from '../trendMetrics';
 import { usePointText } from '../usePointText';
 import { useValueFormat } from '../useValueFormat';
 
@@ -26,20 +27,24 @@ export interface TrendChartProps {
   reference?: Reference;
 }
 
-/** A tap or a drag selects the nearest point, whose value is shown above the plot. */
-export function TrendChart({ metric, trend, reference }: TrendChartProps) {
+/** A tap or a drag selects the nearest point, whose value replaces `caption`. */
+export function TrendChart(props: TrendChartProps & { caption: string }) {
+  const { metric, trend, reference, caption } = props;
   const { t } = useTranslation();
   const backgroundColor = getTrackColor(useTheme().colors);
   const { axisUnit } = useValueFormat(metric);
   const { describePoint } = usePointText(metric, trend.bucketPeriod);
   const [width, setWidth] = useState(0);
   const [selectedDate, setSelectedDate] = useState<LocalDate>();
-  const { area, summary, titleKey } = TREND_METRICS[metric];
+  const { area, titleKey } = TREND_METRICS[metric];
+  const firstWeekday = useAccount((account) => account.firstWeekday);
+  const isLine = isLineMetric(metric);
   const axis = metric === 'mood' ? MOOD_AXIS : undefined;
   const scales = useMemo(
-    () => createScales({ trend, width, axisUnit, isLine: summary === 'last', axis, reference }),
-    [trend, width, axisUnit, summary, axis, reference],
+    () => createScales({ trend, width, axisUnit, isLine, firstWeekday, axis, reference }),
+    [trend, width, axisUnit, isLine, firstWeekday, axis, reference],
   );
+  const visibleReference = reference && scales.hasValue(reference.value) ? reference : undefined;
   const selectedPoint = trend.points.find((point) => point.startDate === selectedDate);
   const lockedWidth = trend.unlockedStartDate ? scales.getX(trend.unlockedStartDate) : 0;
 
@@ -51,14 +56,12 @@ export function TrendChart({ metric, trend, reference }: TrendChartProps) {
             {describePoint(selectedPoint)}
           </Text>
         ) : (
-          <>
-            <Text variant="caption" tone="textMuted">
-              {t('trends.touchHint')}
-            </Text>
-            {reference && scales.hasValue(reference.value) && (
-              <Legend items={[{ label: reference.label }]} />
-            )}
-          </>
+          <Text variant="caption" tone="textMuted">
+            {caption}
+          </Text>
+        )}
+        {visibleReference && !isLine && !selectedPoint && (
+          <Legend items={[{ label: visibleReference.label }]} />
         )}
       </Row>
       <Row gap="sm" align="flex-start">
@@ -80,6 +83,19 @@ export function TrendChart({ metric, trend, reference }: TrendChartProps) {
               </View>
             )}
             {width > 0 && <Plot {...{ metric, trend, scales, reference, selectedPoint }} />}
+            {visibleReference && isLine && (
+              <Text
+                variant="tab"
+                tone="textMuted"
+                maxFontSizeMultiplier={1.3}
+                style={[
+                  styles.referenceLabel,
+                  { bottom: PLOT_HEIGHT - scales.getY(visibleReference.value) },
+                ]}
+              >
+                {visibleReference.label}
+              </Text>
+            )}
           </View>
           {width > 0 && <DateLabels scales={scales} />}
         </ChartSlider>
@@ -91,6 +107,7 @@ export function TrendChart({ metric, trend, reference }: TrendChartProps) {
 const styles = StyleSheet.create({
   touchArea: { flex: 1, marginRight: spacing.xs },
   plot: { height: PLOT_HEIGHT },
+  referenceLabel: { position: 'absolute', left: spacing.xs, paddingBottom: spacing.xxs },
   lock: {
     position: 'absolute',
     height: PLOT_HEIGHT,

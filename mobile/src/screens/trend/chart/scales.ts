@@ -1,6 +1,6 @@
 import { daysInWeek, millisecondsInDay } from 'date-fns/constants';
 
-import { computeAxis, type Axis } from '@/components/charts/axis';
+import { computeAxis, listGoalBounds, type Axis } from '@/components/charts/axis';
 import { countDaysBetween, shiftDate, type LocalDate } from '@/domain/dates';
 import { getPeriodRange, type DateRange } from '@/domain/stats/periods';
 import type { Trend, TrendPoint } from '@/domain/stats/trends';
@@ -24,6 +24,7 @@ export interface Scales {
   /** Returns the x of the start of `date`. */
   getX(date: LocalDate): number;
   getCenterX(point: TrendPoint): number;
+  getBucketWidth(point: TrendPoint): number;
   /** `value` is a value of the API, not of the axis. */
   getY(value: number): number;
   /** Whether `value` is within the axis. */
@@ -35,6 +36,7 @@ interface ScaleOptions {
   width: number;
   axisUnit: number;
   isLine: boolean;
+  firstWeekday: number;
   /** Replaces the axis that fits the values. */
   axis?: Axis;
   reference?: { value: number; date?: LocalDate | null };
@@ -42,7 +44,7 @@ interface ScaleOptions {
 
 export function createScales(options: ScaleOptions): Scales {
   const { width, axisUnit } = options;
-  const dates = getPlottedDates(options);
+  const dates = extendToWholeBars(getPlottedDates(options), options);
   const axis = options.axis ?? getValueAxis(options);
   const dayWidth = width / (countDaysBetween(dates.start, dates.end) + 1);
   const startMs = Date.parse(dates.start);
@@ -50,14 +52,35 @@ export function createScales(options: ScaleOptions): Scales {
   const getX = (date: LocalDate) => ((Date.parse(date) - startMs) / millisecondsInDay) * dayWidth;
   const getY = (value: number) =>
     PLOT_HEIGHT * (1 - (value / axisUnit - axis.minimum) / (axis.step * axis.sectionCount));
+  const getEdges = ({ startDate, endDate }: TrendPoint) => {
+    const { start, end } = extendToWholeBars({ start: startDate, end: endDate }, options);
+    return { left: getX(start), right: getX(end) + dayWidth };
+  };
   return {
     width,
     dates,
     axis,
     getX,
-    getCenterX: (point) => (getX(point.startDate) + getX(point.endDate) + dayWidth) / 2,
+    getCenterX(point) {
+      const { left, right } = getEdges(point);
+      return (left + right) / 2;
+    },
+    getBucketWidth(point) {
+      const { left, right } = getEdges(point);
+      return right - left;
+    },
     getY,
     hasValue: (value) => getY(value) >= 0 && getY(value) <= PLOT_HEIGHT,
+  };
+}
+
+/** The first and last buckets are clipped to the range, but their bars are as wide as the others. */
+function extendToWholeBars(range: DateRange, options: ScaleOptions): DateRange {
+  const { trend, isLine, firstWeekday } = options;
+  if (isLine) return range;
+  return {
+    start: getPeriodRange(trend.bucketPeriod, range.start, firstWeekday).start,
+    end: getPeriodRange(trend.bucketPeriod, range.end, firstWeekday).end,
   };
 }
 
@@ -83,7 +106,8 @@ function getValueAxis({ trend, axisUnit, isLine, reference }: ScaleOptions): Axi
   if (isLine && distance > Math.max(highest - lowest, MAX_REFERENCE_DISTANCE)) {
     return computeAxis(lowest, highest);
   }
-  return computeAxis(Math.min(lowest, referenceValue), Math.max(highest, referenceValue));
+  const bounds = isLine && reference ? listGoalBounds(referenceValue) : [referenceValue];
+  return computeAxis(Math.min(lowest, ...bounds), Math.max(highest, ...bounds));
 }
 
 interface DateTicks {

@@ -67,7 +67,7 @@ function RecentInsight() {
   return (
     <Notice
       icon="creation"
-      area="coach"
+      area={TREND_METRICS.mood.area}
       title={t('mood.recentWeeks')}
       message={t(`mood.insights.${insight.side}`, { days: insight.dayCount })}
     />

@@ -3,31 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AddButton } from '@/components/ui/AddButton';
-import { Card } from '@/components/ui/Card';
 import { DividedList } from '@/components/ui/DividedList';
 import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { joinDetails } from '@/domain/text';
 import { spacing } from '@/theme/tokens';
 
-interface DiaryCardProps {
+interface DiaryGroupProps {
   title: string;
   /** Follows the title, such as a subtotal. */
   detail?: ReactNode;
   addLabel: string;
   onAdd(): void;
-  /** Omitted if the card has nothing to copy. */
+  /** Omitted if the group has nothing to copy. */
   onCopy?(): void;
   rows: ReactElement[];
-  emptyMessage?: string;
 }
 
-export function DiaryCard({ title, rows, onCopy, ...props }: DiaryCardProps) {
+export function DiaryGroup({ title, rows, onCopy, ...props }: DiaryGroupProps) {
   const { t } = useTranslation();
   return (
-    <Card role="group" aria-label={title} style={styles.card}>
+    <Column role="group" aria-label={title}>
       <Row style={styles.header}>
         <Row grow wrap justify="space-between" style={styles.titleRow}>
           <Text weight="semibold" role="heading">
@@ -55,19 +53,12 @@ export function DiaryCard({ title, rows, onCopy, ...props }: DiaryCardProps) {
           {rows}
         </DividedList>
       )}
-      {rows.length === 0 && props.emptyMessage !== undefined && (
-        <Text variant="caption" tone="textMuted" style={styles.emptyMessage}>
-          {props.emptyMessage}
-        </Text>
-      )}
-    </Card>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: spacing.xxs },
   header: { paddingVertical: spacing.xs },
   titleRow: { columnGap: spacing.sm },
   copyButton: { alignItems: 'center' },
-  emptyMessage: { paddingBottom: spacing.md },
 });

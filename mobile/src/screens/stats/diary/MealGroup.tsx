@@ -16,7 +16,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
 import { useTracking } from '@/hooks/useTracking';
 
-import { DiaryCard } from './DiaryCard';
+import { DiaryGroup } from './DiaryGroup';
 import { MealRow } from './MealRow';
 
 interface MealGroupProps {
@@ -24,7 +24,7 @@ interface MealGroupProps {
   mealType: Meal['mealType'];
 }
 
-export function MealGroupCard({ date, mealType }: MealGroupProps) {
+export function MealGroup({ date, mealType }: MealGroupProps) {
   const { t } = useTranslation();
   const { calories: showsCalories } = useTracking();
   const entries = listMealGroup(useRecords('meals'), date, mealType);
@@ -32,7 +32,7 @@ export function MealGroupCard({ date, mealType }: MealGroupProps) {
   const hasSavedEntries = savedEntries.length > 0;
   const title = t(`entries.mealTypes.${mealType}`);
   return (
-    <DiaryCard
+    <DiaryGroup
       title={title}
       detail={
         hasSavedEntries ? (

@@ -11,24 +11,27 @@ import { selectTrackedEntries } from '@/domain/profile/tracking';
 import { useEntryLists, useRecords } from '@/hooks/useRecords';
 import { useTracking } from '@/hooks/useTracking';
 
-import { DiaryCard } from './DiaryCard';
+import { DiaryGroup } from './DiaryGroup';
 import { FastEntryRow } from './FastEntryRow';
 
-/** The day's entries that are not meals, and the fasts that ended on it. */
-export function OtherEntriesCard({ date }: { date: LocalDate }) {
-  const { t } = useTranslation();
+/** Returns the day's entries that are not meals, and the fasts that ended on it. */
+export function useOtherEntries(date: LocalDate) {
   const tracking = useTracking();
   const lists = selectTrackedEntries(useEntryLists(), tracking);
   const entries = listDayEntries({ ...lists, meals: [] }, date);
   const fasts = listEndedFasts(useRecords('fasts')).filter(
     (fast) => tracking.fasting && fast.localDate === date,
   );
+  return { entries, fasts };
+}
+
+export function OtherEntriesGroup({ date }: { date: LocalDate }) {
+  const { t } = useTranslation();
+  const { entries, fasts } = useOtherEntries(date);
   const copyableEntries = entries.filter(isCopyable);
-  if (!tracking.workouts && !tracking.water && !tracking.weight && !tracking.fasting) return null;
   return (
-    <DiaryCard
+    <DiaryGroup
       title={t('diary.otherEntries')}
-      emptyMessage={t('diary.noOtherEntries')}
       addLabel={t('common.add')}
       onAdd={() => openQuickAdd(date)}
       onCopy={
