@@ -20,8 +20,8 @@ async function inspectScreens(phone: Phone): Promise<void> {
   for (const period of ['week', 'month', 'day'] as const) {
     await page.getByRole('radio', { name: t(`stats.periods.${period}`), exact: true }).click();
     await expectNoHiddenTerm(phone);
-    await expect(page.getByRole('img', { name: /chart\. 0 days/ })).toHaveCount(0);
-    await expect(page.getByRole('img', { name: /^(?!Sleep|Mood).* chart\./ })).toHaveCount(0);
+    await expect(page.getByRole('slider', { name: /chart\. 0 days/ })).toHaveCount(0);
+    await expect(page.getByRole('slider', { name: /^(?!Sleep|Mood).* chart\./ })).toHaveCount(0);
   }
   for (const tab of ['Habits', 'Profile', 'Chat'] as const) {
     await phone.openTab(tab);

@@ -14,7 +14,7 @@ interface DateGridProps {
   /** The date of the first child. */
   firstDate: LocalDate | undefined;
   firstWeekday: number;
-  style?: StyleProp<ViewStyle>;
+  style: StyleProp<ViewStyle>;
   /** The style of each child, if it extends `DATE_SLOT_STYLE`. */
   slotStyle?: StyleProp<ViewStyle>;
   /** One cell for each consecutive date. */

@@ -1,4 +1,4 @@
-import { TODAY } from '@test/builders';
+import { buildAccount, TODAY } from '@test/builders';
 import { buildMoodDay } from '@test/dailyBuilders';
 
 import type { Mood } from './mood';
@@ -6,7 +6,7 @@ import { buildMoodTrend } from './moodTrend';
 
 function buildTrend(moodsByDate: Record<string, Mood | null>, options = {}) {
   const days = Object.entries(moodsByDate).map(([date, mood]) =>
-    buildMoodDay('user', { date, mood }),
+    buildMoodDay(buildAccount().id, { date, mood }),
   );
   const defaults = { startDate: '2026-12-12', endDate: TODAY, windowStartDate: null };
   return buildMoodTrend(days, { ...defaults, firstWeekday: 1, ...options });

@@ -8,14 +8,12 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { StatsDay } from '@/domain/stats/statsDays';
 import { useToday } from '@/hooks/useClock';
-import { useHasFeature } from '@/hooks/useFeature';
 import { useTracking } from '@/hooks/useTracking';
 
 import { CalorieCard } from './CalorieCard';
 import { DailyRow } from './DailyRow';
 import { DayTiles } from './DayTiles';
-import { FastingTile } from './FastingTile';
-import { SleepTile } from './SleepTile';
+import { SleepRow } from './SleepRow';
 import { useDaySummary } from './useDaySummary';
 import { WeightTrendRow } from './WeightTrendRow';
 import { Diary } from '../diary/Diary';
@@ -29,25 +27,19 @@ export function DayView({ day, stats }: { day: StatsDay; stats: Stats }) {
   // Without the meal cards, today has room for the cycle and the recent moods.
   const isOverview = day.date === useToday() && !tracking.meals;
   const showsCycle = useIsCycleTracked() && isOverview;
-  const showsFasting = useHasFeature('fasting') && tracking.fasting;
   return (
     <>
       {tracking.calories && <CalorieCard day={day} targets={stats.targets} />}
       <DayTiles day={day} targetGlasses={stats.targets.waterTargetGlasses} />
       <Diary date={day.date} />
-      {(tracking.sleep || showsFasting) && (
-        <Row gap="md" align="stretch">
-          {tracking.sleep && <SleepTile day={day} />}
-          {showsFasting && <FastingTile day={day} />}
-        </Row>
-      )}
       {showsCycle && (
         <Row>
           <CycleTile />
         </Row>
       )}
-      {(tracking.mood || tracking.weight) && (
+      {(tracking.sleep || tracking.mood || tracking.weight) && (
         <Section>
+          {tracking.sleep && <SleepRow day={day} />}
           {tracking.mood && <DailyRow collection="moodDays" date={day.date} />}
           {tracking.weight && <DailyRow collection="measurements" date={day.date} />}
         </Section>

@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import type { Meal } from '@/api/types';
 import { buildManualItem, buildNameOnlyItem } from '@/domain/entries/mealItems';
+import { sumNutrients } from '@/domain/entries/nutrients';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount, buildMeal, buildWorkout, TODAY } from '@test/builders';
 import { pickDateTime } from '@test/pickDateTime';
@@ -13,11 +14,8 @@ const YESTERDAY_DINNER: Partial<Meal> = {
   mealType: 'dinner',
 };
 
-const PARTLY_KNOWN_MEAL: Partial<Meal> = {
-  kcal: 200,
-  proteinG: 4,
-  items: [buildManualItem('Rice', { kcal: 200, proteinG: 4 }), buildNameOnlyItem('Stew')],
-};
+const PARTLY_KNOWN_ITEMS = [buildManualItem('Rice', { kcal: 200 }), buildNameOnlyItem('Stew')];
+const PARTLY_KNOWN_MEAL = { ...sumNutrients(PARTLY_KNOWN_ITEMS), items: PARTLY_KNOWN_ITEMS };
 
 let api: InMemoryApi;
 

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DATE_SLOT_STYLE, DateGrid } from '@/components/calendar/DateGrid';
+import { useCardGridStyle } from '@/components/calendar/useCardGridStyle';
 import { describeMoodDay } from '@/components/mood/describeMoodDay';
 import { MOOD_ICONS } from '@/components/mood/MoodField';
 import { openMoodForm } from '@/components/mood/MoodForm';
@@ -19,18 +20,15 @@ import { useFormat } from '@/hooks/useFormat';
 import { LONG_DATE } from '@/i18n/createFormatter';
 import { radius, sizes, spacing } from '@/theme/tokens';
 
-/** In a narrower window, seven 44-point cells need part of the card's padding. */
-const MIN_ALIGNED_WINDOW_WIDTH = 375;
-
 /** `days` are consecutive. `moodDays` has no record of a locked day. */
 export function MoodCalendar({ days, moodDays }: { days: StatsDay[]; moodDays: MoodDay[] }) {
   const firstWeekday = useAccount((account) => account.firstWeekday);
-  const isNarrow = useWindowDimensions().width < MIN_ALIGNED_WINDOW_WIDTH;
+  const gridStyle = useCardGridStyle();
   return (
     <DateGrid
       firstDate={days[0]?.date}
       firstWeekday={firstWeekday}
-      style={{ marginHorizontal: -(isNarrow ? spacing.md : spacing.xxs) }}
+      style={gridStyle}
       slotStyle={styles.slot}
     >
       {days.map((day) => (

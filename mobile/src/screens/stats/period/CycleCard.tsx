@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useCyclePrediction } from '@/components/cycle/useCycle';
 import { useProgressText } from '@/components/cycle/useProgressText';
@@ -16,7 +15,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
 import { CycleDateGrid } from '@/screens/cycle/calendar/CycleDateGrid';
 import { useToneColor } from '@/theme/theme';
-import { spacing } from '@/theme/tokens';
 
 import { CardTitleLink } from './CardTitleLink';
 import { YearGrid } from './YearGrid';
@@ -68,9 +66,7 @@ export function CycleCard({ stats: { period, range, days } }: { stats: Stats }) 
           getCellStyle={(date) => (periodDates.includes(date) ? periodStyle : undefined)}
         />
       ) : (
-        <Column style={styles.grid}>
-          <CycleDateGrid range={range} prediction={prediction} />
-        </Column>
+        <CycleDateGrid range={range} prediction={prediction} />
       )}
     </WeekdayCard>
   );
@@ -92,5 +88,3 @@ function ProgressHeadline({ progress }: { progress: CycleProgress }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ grid: { marginHorizontal: -spacing.md } });

@@ -49,7 +49,7 @@ export function TrendChart(props: TrendChartProps & { caption: string }) {
   const lockedWidth = trend.unlockedStartDate ? scales.getX(trend.unlockedStartDate) : 0;
 
   return (
-    <Column gap="lg">
+    <Column gap="xl">
       <Row gap="xs" justify="space-between" wrap>
         {selectedPoint ? (
           <Text variant="caption" weight="semibold" tone={area}>
