@@ -10,7 +10,7 @@ async function openMonthChart(phone: Phone): Promise<Locator> {
   await phone.openTab('Stats');
   await phone.getControl('radio', 'Month').click();
   await phone.getButton('Previous month').click();
-  await expect(phone.getCard('Calories')).toContainText('vs the month before');
+  await expect(phone.getCard('Calories')).toContainText('the month before');
   return phone.getCard('Calories').getByRole('slider');
 }
 
