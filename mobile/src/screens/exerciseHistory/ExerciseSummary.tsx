@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HISTORY_WINDOW_DAYS } from '@/api/generated/constants';
 import { useSetTexts } from '@/components/strength/useSetTexts';
+import { ADAPTIVE_ROW_ITEM, AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { MetricTile } from '@/components/ui/MetricTile';
 import { Row } from '@/components/ui/Stack';
 import type { Performance } from '@/domain/strength/performances';
@@ -45,24 +46,28 @@ export function ExerciseSummary({ exerciseId, performances, isComplete }: Exerci
         />
       </Row>
       {oneRepMaxKg !== null && (
-        <Row gap="md" align="stretch">
-          <MetricTile
-            area="workout"
-            icon="weight-lifter"
-            label={t('strength.history.metrics.oneRepMax')}
-            value={formatWeightValue(oneRepMaxKg)}
-            unit={unit}
-            caption={t('strength.history.oneRepMaxCaption')}
-          />
-          <MetricTile
-            area="workout"
-            icon="dumbbell"
-            label={t('strength.history.metrics.volume')}
-            value={formatNumber(convertFromMetric(sumVolumeKg(sets, exerciseId), weightUnit))}
-            unit={unit}
-            caption={t('strength.history.volumeCaption')}
-          />
-        </Row>
+        <AdaptiveRow gap="md">
+          <Row align="stretch" style={ADAPTIVE_ROW_ITEM}>
+            <MetricTile
+              area="workout"
+              icon="weight-lifter"
+              label={t('strength.history.metrics.oneRepMax')}
+              value={formatWeightValue(oneRepMaxKg)}
+              unit={unit}
+              caption={t('strength.history.oneRepMaxCaption')}
+            />
+          </Row>
+          <Row align="stretch" style={ADAPTIVE_ROW_ITEM}>
+            <MetricTile
+              area="workout"
+              icon="dumbbell"
+              label={t('strength.history.metrics.volume')}
+              value={formatNumber(convertFromMetric(sumVolumeKg(sets, exerciseId), weightUnit))}
+              unit={unit}
+              caption={t('strength.history.volumeCaption')}
+            />
+          </Row>
+        </AdaptiveRow>
       )}
       <ProgressCard
         performances={performances}

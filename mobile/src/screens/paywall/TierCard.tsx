@@ -2,17 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Schemas, Tier } from '@/api/types';
+import { ADAPTIVE_ROW_ITEM, useIsStacked } from '@/components/ui/AdaptiveRow';
 import { Card } from '@/components/ui/Card';
 import { MISSING_VALUE } from '@/components/ui/Metric';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { collapseWhitespace } from '@/domain/text';
 import { useAccount } from '@/hooks/useAccount';
 import { getTint, useToneColor } from '@/theme/theme';
 import { radius, sizes, spacing, typography } from '@/theme/tokens';
 
-import { ADAPTIVE_ROW_ITEM } from './AdaptiveRow';
 import { useOffer } from './useOffer';
 
 interface TierCardProps {
@@ -21,11 +22,13 @@ interface TierCardProps {
   onSelect(): void;
 }
 
-/** One column of the comparison. The price is its largest text, as the stores require. */
+/** One column of the comparison, or one row with large text. The price is its largest text, as the stores require. */
 export function TierCard({ definition, isSelected, onSelect }: TierCardProps) {
   const { t } = useTranslation();
   const { tier, dailyAiLimit } = definition;
   const selectedColor = useToneColor('profile');
+  const isStacked = useIsStacked();
+  const aiLimitText = t('paywall.aiLimit', { limit: dailyAiLimit });
 
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onSelect} style={ADAPTIVE_ROW_ITEM}>
@@ -36,20 +39,37 @@ export function TierCard({ definition, isSelected, onSelect }: TierCardProps) {
         <Column
           style={[
             styles.name,
+            isStacked && styles.stackedPadding,
             { backgroundColor: isSelected ? selectedColor : getTint('profile', 'soft') },
           ]}
         >
-          <Text weight="semibold" tone={isSelected ? 'onAccent' : 'text'} align="center">
+          <Text
+            weight="semibold"
+            tone={isSelected ? 'onAccent' : 'text'}
+            align={isStacked ? undefined : 'center'}
+          >
             {t(`paywall.tiers.${tier}`)}
           </Text>
         </Column>
-        <Column gap="xs" align="center" style={styles.body}>
-          <TierPrice tier={tier} />
-          <Text variant="caption" tone="textMuted" align="center">
-            {t('paywall.aiLimit', { limit: dailyAiLimit })}
-          </Text>
-          <TierStatus tier={tier} />
-        </Column>
+        {isStacked ? (
+          <Row gap="sm" style={[styles.body, styles.stackedPadding]}>
+            <Column grow align="flex-start">
+              <Text variant="caption" tone="textMuted">
+                {collapseWhitespace(aiLimitText)}
+              </Text>
+              <TierStatus tier={tier} />
+            </Column>
+            <TierPrice tier={tier} />
+          </Row>
+        ) : (
+          <Column gap="xs" align="center" style={styles.body}>
+            <TierPrice tier={tier} />
+            <Text variant="caption" tone="textMuted" align="center">
+              {aiLimitText}
+            </Text>
+            <TierStatus tier={tier} />
+          </Column>
+        )}
       </Card>
     </Touchable>
   );
@@ -95,4 +115,5 @@ const styles = StyleSheet.create({
   },
   name: { paddingVertical: spacing.xs },
   body: { paddingVertical: spacing.sm, paddingHorizontal: spacing.xxs },
+  stackedPadding: { paddingHorizontal: spacing.lg },
 });

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { readData } from '@/api/client';
 import { toFailure } from '@/api/errors';
 import type { Tier } from '@/api/types';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useAccountSession } from '@/hooks/useAuth';
 
-import { AdaptiveRow } from './AdaptiveRow';
 import { TierBenefits } from './benefits/TierBenefits';
 import { TierCard } from './TierCard';
 

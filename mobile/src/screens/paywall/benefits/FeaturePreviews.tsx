@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { REPORT_APPEARANCE } from '@/components/reports/reportAppearance';
+import { ADAPTIVE_ROW_ITEM } from '@/components/ui/AdaptiveRow';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -12,8 +13,6 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import type { Area } from '@/theme/palettes';
 import { spacing } from '@/theme/tokens';
-
-import { ADAPTIVE_ROW_ITEM } from '../AdaptiveRow';
 
 const EXAMPLE_FAST = { elapsedText: '12:24', plan: '16:8', progress: 0.775 };
 const EXAMPLE_MISSION = { time: '06:30', equation: '27 + 15 = ?' };

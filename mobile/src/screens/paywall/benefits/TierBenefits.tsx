@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Feature } from '@/api/types';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -9,7 +10,6 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/tokens';
 
-import { AdaptiveRow } from '../AdaptiveRow';
 import { FastingPreview, LetterPreview, MissionPreview } from './FeaturePreviews';
 
 /** The features that have no preview. */
