@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { ChipScroller } from '@/components/ui/ChipScroller';
 import { Row } from '@/components/ui/Stack';
 import type { LocalDate } from '@/domain/dates';
 import { useTracking } from '@/hooks/useTracking';
-import { spacing } from '@/theme/tokens';
 
 import { RECORD_APPEARANCES } from '../entries/recordAppearances';
 import { openHealthDayForm } from '../health/HealthDayForm';
@@ -25,17 +25,19 @@ export function MoreRecordChips({
   const healthDayHeading = useHealthDayHeading();
   if (!hasHealthChip && !tracking.weight) return null;
   return (
-    <Row justify="center" wrap style={styles.chips}>
-      {hasHealthChip && <Chip {...healthDayHeading} onPress={() => openHealthDayForm(date)} />}
-      {tracking.weight && (
-        <Chip
-          {...RECORD_APPEARANCES.measurements}
-          label={t('entries.types.measurements')}
-          onPress={() => openMeasurementForm(date)}
-        />
-      )}
-    </Row>
+    <ChipScroller>
+      <Row gap="sm" justify="center" style={styles.chips}>
+        {hasHealthChip && <Chip {...healthDayHeading} onPress={() => openHealthDayForm(date)} />}
+        {tracking.weight && (
+          <Chip
+            {...RECORD_APPEARANCES.measurements}
+            label={t('entries.types.measurements')}
+            onPress={() => openMeasurementForm(date)}
+          />
+        )}
+      </Row>
+    </ChipScroller>
   );
 }
 
-const styles = StyleSheet.create({ chips: { columnGap: spacing.sm } });
+const styles = StyleSheet.create({ chips: { flexGrow: 1 } });

@@ -21,5 +21,5 @@ export function ChipScroller({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, minHeight: sizes.touchTarget, marginHorizontal: -spacing.lg },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
 });
