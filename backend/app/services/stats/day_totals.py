@@ -123,10 +123,21 @@ async def list_day_totals(
 
     The tier's history window is not applied.
     """
+    return await mark_logged_days(context, await list_day_metrics(context, start_date, end_date))
+
+
+async def list_day_metrics(
+    context: UserContext, start_date: date, end_date: date
+) -> list[DayTotals]:
+    """Like `list_day_totals`, but only an entry sets `is_logged`."""
     rows = await fetch_user_rows(
         context, _DAY_TOTALS_QUERY, start_date=start_date, end_date=end_date
     )
-    days = list(map(DayTotals._make, rows))
+    return list(map(DayTotals._make, rows))
+
+
+async def mark_logged_days(context: UserContext, days: list[DayTotals]) -> list[DayTotals]:
+    """Set `is_logged` on those of `days`, oldest first, that another record or a fast covers."""
     gaps = [day.date for day in days if not day.is_logged]
     if not gaps:
         return days

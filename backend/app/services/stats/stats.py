@@ -20,7 +20,7 @@ from app.domain.stats.weight_trend import (
 from app.schemas.stats import DayMetrics, StatsDay, StatsRead
 from app.services.account.targets import load_target_history
 from app.services.context import UserContext
-from app.services.stats.day_totals import list_day_totals
+from app.services.stats.day_totals import list_day_metrics, mark_logged_days
 from app.services.stats.logged_days import find_first_counted_date
 from app.services.stats.logging_streak import read_logging_streak
 from app.services.stats.weight_goal import find_weight_goal
@@ -33,7 +33,8 @@ async def read_stats(context: UserContext, period: StatsPeriod, day: date) -> St
     change_start = min(start - ONE_DAY, end - ONE_WEEK)
     unlocked_start = get_unlocked_start(context)
 
-    totals = await list_day_totals(context, min(previous_start, change_start) - TREND_LOOKBACK, end)
+    first_date = min(previous_start, change_start) - TREND_LOOKBACK
+    totals = await list_day_metrics(context, first_date, end)
     history = await load_target_history(context, end)
 
     trend = compute_unlocked_trend(totals, unlocked_start, context.today)
@@ -43,7 +44,9 @@ async def read_stats(context: UserContext, period: StatsPeriod, day: date) -> St
     locked_dates = [item.date for item in totals if start <= item.date < unlocked_start]
     unlocked_totals = [item for item in totals if item.date >= unlocked_start]
     previous_totals = [item for item in unlocked_totals if previous_start <= item.date < start]
-    period_totals = [item for item in unlocked_totals if item.date >= start]
+    period_totals = await mark_logged_days(
+        context, [item for item in unlocked_totals if item.date >= start]
+    )
     targets = {item.date: history.get_targets(item.date) for item in period_totals}
 
     tracking = context.user.tracking
