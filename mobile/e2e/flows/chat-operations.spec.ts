@@ -25,7 +25,7 @@ const EXAMPLES = [
   {
     earlier: ['3 glasses of water'],
     text: 'How much water today?',
-    card: /3 ?glasses.*Open in Stats/,
+    card: /Water · Today.*3 ?glasses/,
   },
 ];
 
