@@ -34,6 +34,7 @@ export class FakePush implements Push {
   timezone = Intl.DateTimeFormat().resolvedOptions().timeZone;
   private readonly pendingById = new Map<string, Delivery>();
   private readonly listeners = new Set<(event: PushEvent) => void>();
+  private readonly muteFilters = new Set<(data: NotificationData) => boolean>();
   private launchEvent: PushEvent | null = null;
   private timer: ReturnType<typeof setInterval> | undefined;
 
@@ -91,6 +92,11 @@ export class FakePush implements Push {
     this.removeDeliveries(({ notification }) => isMatch(notification.data));
   }
 
+  muteNotifications(isMatch: (data: NotificationData) => boolean): () => void {
+    this.muteFilters.add(isMatch);
+    return () => void this.muteFilters.delete(isMatch);
+  }
+
   listPending(): LocalNotification[] {
     return [...this.pendingById.values()].map(({ notification }) => notification);
   }
@@ -121,7 +127,8 @@ export class FakePush implements Push {
       if (notification.trigger.type === 'date') void this.cancelNotification(notification.id);
       else void this.scheduleNotification(notification);
       if (this.permission.status !== 'granted') continue;
-      this.delivered.setState((deliveries) => [...deliveries, delivery], true);
+      const isMuted = [...this.muteFilters].some((isMatch) => isMatch(notification.data));
+      if (!isMuted) this.delivered.setState((deliveries) => [...deliveries, delivery], true);
       this.emitEvent({ action: 'arrive', data: notification.data, deliveredAt: at });
     }
   }

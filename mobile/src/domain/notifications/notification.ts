@@ -49,6 +49,10 @@ export function parseReceivedData(data: unknown): ReceivedData | null {
   return serverPushDataSchema.safeParse(data).data ?? parseNotificationData(data);
 }
 
+export function isFastingReminder({ kind }: NotificationData): boolean {
+  return kind === 'fast_start' || kind === 'fast_goal' || kind === 'fast_overdue';
+}
+
 export function buildNotification(data: NotificationData, trigger: Trigger): PlannedNotification {
   const subject = 'promiseId' in data ? `${data.kind}.${data.promiseId}` : data.kind;
   return { id: `${subject}.${formatTriggerKey(trigger)}`, data, trigger };

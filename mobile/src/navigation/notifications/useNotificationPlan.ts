@@ -10,7 +10,9 @@ import { useAccount } from '@/hooks/useAccount';
 import { useHasFeature } from '@/hooks/useFeature';
 import { useRecords } from '@/hooks/useRecords';
 import { subscribeToForeground } from '@/services/appState';
+import { useServices } from '@/services/services';
 import { useStores } from '@/stores/stores';
+import { reportUnexpectedError } from '@/sync/errorReporting';
 
 import { describeNotification, getPushLabels } from './describeNotification';
 import { useAlarmState } from './useAlarmState';
@@ -23,6 +25,7 @@ export function useNotificationPlan(): void {
   const { activeFast, fastingStartTime } = useFastingReminders();
   const periodReminderDate = usePeriodReminderDate();
   usePermissionPrompt();
+  useStaleReminderDismissal(activeFast !== undefined);
 
   useEffect(() => {
     void notifications.setSource({
@@ -53,6 +56,17 @@ function useFastingReminders() {
     activeFast: isEnabled ? activeFast : undefined,
     fastingStartTime: isEnabled && hasFasting ? startTime : null,
   };
+}
+
+/** Dismisses the delivered reminders about a fast once no fast is active. */
+function useStaleReminderDismissal(hasActiveFast: boolean): void {
+  const { push, crashReporter } = useServices();
+  useEffect(() => {
+    if (hasActiveFast) return;
+    push
+      .dismissNotifications(({ kind }) => kind === 'fast_goal' || kind === 'fast_overdue')
+      .catch((error) => reportUnexpectedError(crashReporter, error));
+  }, [crashReporter, hasActiveFast, push]);
 }
 
 /**

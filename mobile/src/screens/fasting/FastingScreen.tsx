@@ -14,6 +14,7 @@ import { ActiveFast } from './ActiveFast';
 import { FastHistory } from './FastHistory';
 import { NextFast } from './NextFast';
 import { openScheduleForm } from './ScheduleForm';
+import { useMutedReminders } from './useMutedReminders';
 import { useSchedule } from './useSchedule';
 
 export function FastingScreen() {
@@ -22,6 +23,7 @@ export function FastingScreen() {
   const activeFast = useActiveFast();
   const expectsReminders = useSchedule().startTime !== null || activeFast !== undefined;
   const areNotificationsDenied = useNotificationPermission().status === 'denied';
+  useMutedReminders();
   return (
     <StackScreen
       area="fasting"

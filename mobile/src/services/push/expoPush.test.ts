@@ -134,6 +134,15 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     expect(behavior).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
   });
 
+  test('a muted notification is neither shown nor played', async () => {
+    createExpoPush().muteNotifications(({ kind }) => kind === 'alarm');
+    const handler = library.setNotificationHandler.mock.lastCall?.[0];
+
+    const behavior = await handler?.handleNotification(buildResponse('done').notification);
+
+    expect(behavior).toMatchObject({ shouldShowBanner: false, shouldPlaySound: false });
+  });
+
   test('the tap that launched the app is reported and then cleared', () => {
     const listener = jest.fn();
     library.getLastNotificationResponse.mockReturnValue(

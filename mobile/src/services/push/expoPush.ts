@@ -1,7 +1,11 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { parseNotificationData, parseReceivedData } from '@/domain/notifications/notification';
+import {
+  parseNotificationData,
+  parseReceivedData,
+  type NotificationData,
+} from '@/domain/notifications/notification';
 
 import type { PermissionStatus } from '../permission';
 import type {
@@ -34,14 +38,20 @@ const CHANNEL_IDS: Record<Channel, string> = {
 const OBSOLETE_CHANNEL_ID = 'alarms';
 
 export function createExpoPush(): Push {
+  const muteFilters = new Set<(data: NotificationData) => boolean>();
+
   // Without a handler, a notification that arrives while the app is open is dropped.
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    async handleNotification({ request }) {
+      const data = parseNotificationData(request.content.data);
+      const isMuted = data !== null && [...muteFilters].some((isMatch) => isMatch(data));
+      return {
+        shouldShowBanner: !isMuted,
+        shouldShowList: !isMuted,
+        shouldPlaySound: !isMuted,
+        shouldSetBadge: false,
+      };
+    },
   });
 
   return {
@@ -83,6 +93,10 @@ export function createExpoPush(): Push {
         const data = parseNotificationData(request.content.data);
         if (data && isMatch(data)) await Notifications.dismissNotificationAsync(request.identifier);
       }
+    },
+    muteNotifications(isMatch) {
+      muteFilters.add(isMatch);
+      return () => void muteFilters.delete(isMatch);
     },
   };
 }

@@ -67,4 +67,6 @@ export interface Push {
   cancelNotification(id: string): Promise<void>;
   /** Removes delivered notifications from the system's list. */
   dismissNotifications(isMatch: (data: NotificationData) => boolean): Promise<void>;
+  /** Drops matching notifications that arrive in the foreground. Returns an unmute function. */
+  muteNotifications(isMatch: (data: NotificationData) => boolean): () => void;
 }
