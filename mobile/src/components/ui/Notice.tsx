@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Area } from '@/theme/palettes';
-import { radius, spacing } from '@/theme/tokens';
+import { radius, sizes, spacing } from '@/theme/tokens';
 
+import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
@@ -14,11 +15,13 @@ interface NoticeProps {
   area: Area;
   title: string;
   message?: string;
+  /** A secondary action, shown as a text button that is aligned with the message. */
+  link?: { label: string; onPress(): void };
   /** Compact buttons. */
   children?: ReactNode;
 }
 
-export function Notice({ icon, area, title, message, children }: NoticeProps) {
+export function Notice({ icon, area, title, message, link, children }: NoticeProps) {
   return (
     <Card area={area} role="status" style={styles.card}>
       <Row gap="md" align="flex-start">
@@ -32,6 +35,11 @@ export function Notice({ icon, area, title, message, children }: NoticeProps) {
           )}
         </Column>
       </Row>
+      {link && (
+        <Row style={styles.link}>
+          <Button {...link} variant="text" tone={area} />
+        </Row>
+      )}
       {children !== undefined && (
         <Row justify="flex-end" wrap style={styles.buttons}>
           {children}
@@ -43,5 +51,11 @@ export function Notice({ icon, area, title, message, children }: NoticeProps) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingVertical: spacing.md, borderRadius: radius.bubble },
+  // The margins offset the button's padding and the blank part of its touch target.
+  link: {
+    marginLeft: sizes.icon.md + spacing.md - spacing.sm,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
   buttons: { columnGap: spacing.sm, marginBottom: -spacing.xs },
 });

@@ -5,6 +5,7 @@ export const deletion = defineMessages({
     title: 'Delete account',
     introduction:
       "This erases everything in your account at once, and signs you out on every device. It can't be undone.",
+    contentsTitle: 'What gets deleted',
     contents: {
       entries: 'Entries and health data',
       chat: 'Messages, photos and letters',
@@ -23,6 +24,7 @@ export const deletion = defineMessages({
     title: 'Eliminar cuenta',
     introduction:
       'Se borra al instante todo lo que hay en tu cuenta y se cierra la sesión en todos tus dispositivos. No se puede deshacer.',
+    contentsTitle: 'Qué se elimina',
     contents: {
       entries: 'Registros y datos de salud',
       chat: 'Mensajes, fotos y cartas',
@@ -41,6 +43,7 @@ export const deletion = defineMessages({
     title: '계정 삭제',
     introduction:
       '계정의 모든 데이터가 즉시 지워지고 모든 기기에서 로그아웃돼요. 되돌릴 수 없어요.',
+    contentsTitle: '삭제되는 항목',
     contents: {
       entries: '기록과 건강 데이터',
       chat: '메시지, 사진, 편지',
@@ -59,6 +62,7 @@ export const deletion = defineMessages({
     title: 'アカウントを削除',
     introduction:
       'アカウントのデータはすべて直ちに消去され、すべての端末からログアウトします。元には戻せません。',
+    contentsTitle: '削除されるもの',
     contents: {
       entries: '記録と健康データ',
       chat: 'メッセージ、写真、手紙',

@@ -36,9 +36,8 @@ export function PastImports() {
         area="danger"
         title={t('dataImport.past.loadFailed')}
         message={formatFailure(toFailure(error))}
-      >
-        <Button label={t('common.retry')} variant="text" onPress={refetch} />
-      </Notice>
+        link={{ label: t('common.retry'), onPress: refetch }}
+      />
     );
   }
   if (!data?.length) return null;

@@ -25,25 +25,19 @@ export function DeleteAccountScreen() {
   return (
     <StackScreen area="danger" footer={<DeletionControls />}>
       <ScreenIntroduction title={t('deletion.title')} message={t('deletion.introduction')} />
+      <Section title={t('deletion.contentsTitle')}>
+        {CONTENTS.map(({ name, icon }) => (
+          <ListRow key={name} icon={icon} area="danger" title={t(`deletion.contents.${name}`)} />
+        ))}
+      </Section>
       {/* Shown on Basic too, because the store may still be retrying a failed renewal. */}
       <Notice
         icon="credit-card-outline"
         area="weight"
         title={t('deletion.subscriptionTitle')}
         message={t('deletion.subscriptionMessage')}
-      >
-        <Button
-          label={t('paywall.manage')}
-          variant="text"
-          tone="weight"
-          onPress={() => billing.openSubscriptionManagement()}
-        />
-      </Notice>
-      <Section>
-        {CONTENTS.map(({ name, icon }) => (
-          <ListRow key={name} icon={icon} area="danger" title={t(`deletion.contents.${name}`)} />
-        ))}
-      </Section>
+        link={{ label: t('paywall.manage'), onPress: () => billing.openSubscriptionManagement() }}
+      />
     </StackScreen>
   );
 }

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RowList } from '@/components/entries/meal/RowList';
 import type { LogAgain } from '@/components/quickAdd/useLogAgain';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/Section';
@@ -101,9 +100,8 @@ function FailureNotice({ pages }: { pages: SearchPages }) {
       icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
       title={t(isOffline ? 'search.offlineTitle' : 'search.failedTitle')}
       message={t(pages.isDeviceOnly ? 'search.deviceOnly' : 'search.incomplete')}
-    >
-      <Button label={t('common.retry')} variant="text" tone="coach" onPress={pages.loadNextPage} />
-    </Notice>
+      link={{ label: t('common.retry'), onPress: pages.loadNextPage }}
+    />
   );
 }
 

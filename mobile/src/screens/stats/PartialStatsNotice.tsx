@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 
 /** Says that only the device's own records are shown, because the server's metrics did not load. */
@@ -12,8 +11,7 @@ export function PartialStatsNotice({ onRetry }: { onRetry(): void }) {
       area="coach"
       title={t('stats.partialTitle')}
       message={t('stats.partialMessage')}
-    >
-      <Button label={t('stats.reload')} variant="text" tone="coach" onPress={onRetry} />
-    </Notice>
+      link={{ label: t('stats.reload'), onPress: onRetry }}
+    />
   );
 }

@@ -99,9 +99,8 @@ export function FoodResults({ query, ownChoices, ...actions }: FoodResultsProps)
           area="weight"
           title={t('foods.searchFailed')}
           message={t(showsCalories ? 'foods.searchFailedHint' : 'tracking.searchFailedHint')}
-        >
-          <Button variant="text" tone="weight" label={t('common.retry')} onPress={search.refetch} />
-        </Notice>
+          link={{ label: t('common.retry'), onPress: search.refetch }}
+        />
       )}
       <RowList>
         <FoodRow

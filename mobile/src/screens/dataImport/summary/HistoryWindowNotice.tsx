@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { HISTORY_WINDOW_DAYS } from '@/api/generated/constants';
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { LocalDate } from '@/domain/dates';
 import { getHistoryWindowStart } from '@/domain/tiers';
@@ -21,8 +20,7 @@ export function HistoryWindowNotice({ firstDate }: { firstDate: LocalDate | null
       area="profile"
       title={t('dataImport.olderKeptTitle')}
       message={t('dataImport.olderKeptMessage', { dayCount: HISTORY_WINDOW_DAYS })}
-    >
-      <Button label={t('common.seePlans')} variant="text" tone="profile" onPress={openPaywall} />
-    </Notice>
+      link={{ label: t('common.seePlans'), onPress: openPaywall }}
+    />
   );
 }
