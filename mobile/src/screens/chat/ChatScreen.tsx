@@ -1,9 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { ScreenBackground } from '@/components/ui/screen/ScreenBackground';
+import { ScreenFooter } from '@/components/ui/screen/ScreenFooter';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { useTheme, withOpacity } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
@@ -31,11 +32,14 @@ export function ChatScreen() {
         <DraftProvider>
           <MessageList />
           <LinearGradient colors={[withOpacity(background, 0), background]} style={styles.fade} />
-          <View style={[styles.footer, { paddingBottom: clearance + spacing.sm }]}>
+          <ScreenFooter
+            keyboardOverlap={clearance}
+            style={[styles.footer, { paddingBottom: clearance + spacing.sm }]}
+          >
             <LimitNotice />
             <NextStepChips />
             <Composer />
-          </View>
+          </ScreenFooter>
         </DraftProvider>
       </ScreenBackground>
     </KeyboardAvoidingView>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LegalLinks } from '@/components/privacy/LegalLinks';
 import { Logo } from '@/components/ui/Logo';
 import { ScreenBackground } from '@/components/ui/screen/ScreenBackground';
+import { ScreenFooter } from '@/components/ui/screen/ScreenFooter';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useIsSmallWindow } from '@/hooks/useIsSmallWindow';
@@ -34,7 +35,7 @@ export function WelcomeScreen() {
         {hasNotices && <AccountNotices />}
         {!hasNotices && !isSmallWindow && <ChatExample />}
       </ScrollView>
-      <Column gap="md" style={[styles.footer, { paddingBottom }]}>
+      <ScreenFooter style={[styles.footer, { paddingBottom }]}>
         <SignInButtons />
         <Column gap="xs">
           <Text variant="caption" tone="textMuted" align="center">
@@ -42,12 +43,12 @@ export function WelcomeScreen() {
           </Text>
           <LegalLinks />
         </Column>
-      </Column>
+      </ScreenFooter>
     </ScreenBackground>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xxl, padding: spacing.lg },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

@@ -9,6 +9,7 @@ import { spacing } from '@/theme/tokens';
 import { InputGroup } from './InputGroup';
 import { NumberPadBar } from './NumberPadBar';
 import { ScreenBackground } from '../screen/ScreenBackground';
+import { ScreenFooter } from '../screen/ScreenFooter';
 
 interface KeyboardAwareScreenProps {
   area: Area;
@@ -25,20 +26,24 @@ export function useScreenBottomPadding(): number {
 export function KeyboardAwareScreen({ area, footer, children }: KeyboardAwareScreenProps) {
   const bottomPadding = useScreenBottomPadding();
   const paddingBottom = footer === undefined ? 0 : bottomPadding;
+  // The keyboard covers the bottom safe area, so the offset subtracts the footer's inset.
+  const keyboardOverlap = Math.max(paddingBottom - spacing.lg, 0);
   return (
-    // The keyboard covers the bottom safe area, so the offset subtracts the footer's inset.
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={Math.min(spacing.lg - paddingBottom, 0)}
+      keyboardVerticalOffset={-keyboardOverlap}
       style={styles.fill}
     >
       <InputGroup>
         <ScreenBackground area={area}>
           {children}
-          <View style={[styles.bottomArea, { paddingBottom }]}>
+          <ScreenFooter
+            keyboardOverlap={keyboardOverlap}
+            style={[styles.bottomArea, { paddingBottom }]}
+          >
             <NumberPadBar />
             {footer !== undefined && <View style={styles.footer}>{footer}</View>}
-          </View>
+          </ScreenFooter>
         </ScreenBackground>
       </InputGroup>
     </KeyboardAvoidingView>

@@ -1,5 +1,5 @@
 import { BottomSheetFooter, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
-import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
+import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { sizes, spacing } from '@/theme/tokens';
 
 import { NumberPadBar } from '../keyboard/NumberPadBar';
 import { Column } from '../Stack';
+import { useToastAnchor } from './toastAnchors';
 
 export const IsSheetOverflowingContext = createContext(false);
 
@@ -24,10 +25,17 @@ export function usePinnedFooterHeight(): number {
   return usePinnedFooter(({ content, height }) => (content ? height : 0));
 }
 
-/** A sheet's buttons. They are pinned while the content overflows or the keyboard is shown. */
+/** A sheet's buttons, at its bottom. They are pinned while the content overflows or the keyboard is shown. */
 export function SheetFooter({ children }: { children: ReactNode }) {
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isPinned = use(IsSheetOverflowingContext) || isKeyboardVisible;
+  const bottomInset = useSafeAreaInsets().bottom;
+  const [height, setHeight] = useState(0);
+  useToastAnchor({
+    layer: 'sheet',
+    height: height + spacing.lg + bottomInset,
+    keyboardOverlap: bottomInset,
+  });
 
   useLayoutEffect(() => {
     if (!isPinned) return;
@@ -37,7 +45,12 @@ export function SheetFooter({ children }: { children: ReactNode }) {
 
   // While pinned, the hidden copy reserves the footer's height at the end of the content.
   return (
-    <Column gap="xs" aria-hidden={isPinned} style={[styles.inline, isPinned && styles.hidden]}>
+    <Column
+      gap="xs"
+      aria-hidden={isPinned}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.inline, isPinned && styles.hidden]}
+    >
       <NumberPadBar />
       {children}
     </Column>
@@ -67,7 +80,7 @@ export function PinnedSheetFooter(props: BottomSheetFooterProps) {
 }
 
 const styles = StyleSheet.create({
-  inline: { paddingTop: spacing.xs },
+  inline: { marginTop: 'auto', paddingTop: spacing.xs },
   hidden: { opacity: 0, pointerEvents: 'none' },
   pinned: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, borderTopWidth: sizes.border },
 });

@@ -13,10 +13,9 @@ import { durations, radius, sizes, spacing } from '@/theme/tokens';
 import { Backdrop } from './Backdrop';
 import { PinnedSheetFooter } from './SheetFooter';
 import { useSheetPanOffset } from './sheetPanLock';
-import { SheetScrollView } from './SheetScrollView';
+import { HANDLE_HEIGHT, SheetScrollView } from './SheetScrollView';
 import { InputGroup } from '../keyboard/InputGroup';
 
-const HANDLE_HEIGHT = spacing.xs + spacing.md * 2;
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const ANIMATION = { duration: durations.sheet, easing: Easing.out(Easing.cubic) };
 

@@ -1,14 +1,18 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
 
 import { IsInSheetContext } from './IsInSheetContext';
 import { ScrollSheetToTopContext } from './ScrollSheetToTopContext';
 import { IsSheetOverflowingContext, usePinnedFooterHeight } from './SheetFooter';
+import { useToastAnchor } from './toastAnchors';
 import { useFocusedInputScroll } from '../keyboard/useFocusedInputScroll';
+
+export const HANDLE_HEIGHT = spacing.xs + spacing.md * 2;
 
 interface SheetScrollViewProps {
   isFullHeight?: boolean;
@@ -26,6 +30,12 @@ export function SheetScrollView({ isFullHeight, maxHeight, children }: SheetScro
   const bottomOffset = usePinnedFooterHeight();
   const scrollProps = useFocusedInputScroll({ scrollRef, contentRef, bottomOffset });
   const scrollToTop = useCallback(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), []);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const hasRoomForToast = !isKeyboardVisible && contentHeight + sizes.control <= maxHeight;
+  useToastAnchor(
+    { layer: 'sheet', height: contentHeight + HANDLE_HEIGHT, keyboardOverlap: 0 },
+    hasRoomForToast,
+  );
   return (
     <BottomSheetScrollView
       ref={scrollRef}

@@ -1,4 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -9,6 +9,7 @@ import { useTheme, withOpacity } from '@/theme/theme';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { SyncNotice } from '../../sync/SyncNotice';
+import { useToastAnchor } from '../overlays/toastAnchors';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { ScreenBackground } from './ScreenBackground';
@@ -34,6 +35,10 @@ export function TabScreen(props: TabScreenProps) {
   const paddingBottom = clearance + spacing.lg;
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
+  useToastAnchor(
+    { layer: 'screen', height: clearance, keyboardOverlap: clearance },
+    useIsFocused(),
+  );
   return (
     <ScreenBackground area={area}>
       <Row justify="space-between" wrap style={styles.header}>
