@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/services/services';
@@ -61,13 +62,15 @@ export function PhotoSource({ area, help, deniedMessage, onPhoto }: PhotoSourceP
           message={deniedMessage}
         />
       )}
-      <Button
-        label={t('media.choosePhoto')}
-        icon="image-outline"
-        variant="outlined"
-        tone="text"
-        onPress={() => passPhoto(photos.pickFromLibrary)}
-      />
+      <SheetFooter>
+        <Button
+          label={t('media.choosePhoto')}
+          icon="image-outline"
+          variant="outlined"
+          tone="text"
+          onPress={() => passPhoto(photos.pickFromLibrary)}
+        />
+      </SheetFooter>
     </>
   );
 }

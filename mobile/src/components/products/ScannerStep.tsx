@@ -51,20 +51,8 @@ export function ScannerStep() {
           area="weight"
           title={t('products.lookupFailed')}
           message={formatFailure(failedLookup.failure)}
-        >
-          <Button
-            variant="text"
-            tone="weight"
-            label={t('products.scanAgain')}
-            onPress={clearFailure}
-          />
-          <Button
-            isCompact
-            tone="weight"
-            label={t('products.typeLabel')}
-            onPress={() => showLabelForm({ barcode: failedLookup.barcode })}
-          />
-        </Notice>
+          link={{ label: t('products.scanAgain'), onPress: clearFailure }}
+        />
       ) : (
         <Viewfinder onScan={handleScan} />
       )}
@@ -87,6 +75,14 @@ export function ScannerStep() {
           isDisabled={digits.trim() === ''}
           onPress={submitDigits}
         />
+        {failedLookup && (
+          <Button
+            variant="text"
+            tone="meal"
+            label={t('products.typeLabel')}
+            onPress={() => showLabelForm({ barcode: failedLookup.barcode })}
+          />
+        )}
       </SheetFooter>
     </>
   );

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { FormTextField } from '@/components/ui/fields/FormTextField';
 import { Icon } from '@/components/ui/Icon';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -28,36 +27,28 @@ export function BatchFields({ control, isLogged }: BatchFieldsProps) {
   const { field: keepField } = useController({ control, name: 'isKept' });
   const [makes, eaten] = useWatch({ control, name: ['makes', 'eaten'] });
   const yieldUnit = unitField.value;
+  const isWeighed = yieldUnit === 'g';
   const hasYield = isRecipe({ yieldUnit, makes, eaten });
   const keepLabel = t(hasYield ? 'savedFoods.keepRecipe' : 'savedFoods.keepMeal');
   const describeUnit = (text: string) =>
-    yieldUnit === 'g' ? t('units.g') : t('savedFoods.servings', { count: text === '1' ? 1 : 2 });
+    isWeighed ? t('units.g') : t('savedFoods.servings', { count: text === '1' ? 1 : 2 });
 
   return (
     <RowList>
-      <Column>
-        <FormNumberField
-          key={yieldUnit}
-          control={control}
-          name={`makes.${yieldUnit}`}
-          label={t('savedFoods.makes')}
-          unit={describeUnit(makes[yieldUnit])}
-        />
-        <Column style={styles.units}>
-          <SegmentedControl
-            label={t('savedFoods.yieldUnit')}
-            options={[
-              { value: 'serving', label: t('savedFoods.byServings') },
-              { value: 'g', label: t('savedFoods.byWeight') },
-            ]}
-            value={yieldUnit}
-            onChange={unitField.onChange}
-          />
-        </Column>
-      </Column>
+      <FormNumberField
+        key={`makes.${yieldUnit}`}
+        control={control}
+        name={`makes.${yieldUnit}`}
+        label={t('savedFoods.makes')}
+        unit={describeUnit(makes[yieldUnit])}
+        link={{
+          label: t(isWeighed ? 'savedFoods.byServings' : 'savedFoods.byWeight'),
+          onPress: () => unitField.onChange(isWeighed ? 'serving' : 'g'),
+        }}
+      />
       {isLogged && (
         <FormNumberField
-          key={yieldUnit}
+          key={`eaten.${yieldUnit}`}
           control={control}
           name={`eaten.${yieldUnit}`}
           label={t('savedFoods.eaten')}
@@ -99,6 +90,5 @@ export function BatchFields({ control, isLogged }: BatchFieldsProps) {
 }
 
 const styles = StyleSheet.create({
-  units: { paddingBottom: spacing.sm },
   padded: { paddingVertical: spacing.md },
 });

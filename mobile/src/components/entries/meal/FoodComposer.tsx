@@ -1,15 +1,15 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import type { Meal } from '@/api/types';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { SheetFooter } from '@/components/ui/overlays/SheetFooter';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import type { SavedFoodFields } from '@/domain/entries/savedFoods';
 import { useTracking } from '@/hooks/useTracking';
-import { spacing } from '@/theme/tokens';
 
 import { FoodActionsContext, useFoodActions, type FoodActions } from './foodActions';
 import { FoodPicker } from './FoodPicker';
@@ -127,21 +127,23 @@ export function FoodComposer({ form, isLogged, ...props }: FoodComposerProps) {
       );
     }
     return (
-      <>
+      <Row gap="sm">
         {view === 'picker' && (
-          <Button
-            variant="text"
+          <IconButton
+            icon="tune-variant"
             tone="meal"
             label={t('foods.review')}
             onPress={() => showView('items')}
           />
         )}
-        <Button
-          tone="meal"
-          label={saveLabel}
-          onPress={form.handleSubmit(props.onSubmit, showErrors)}
-        />
-      </>
+        <Column grow>
+          <Button
+            tone="meal"
+            label={saveLabel}
+            onPress={form.handleSubmit(props.onSubmit, showErrors)}
+          />
+        </Column>
+      </Row>
     );
   }
 
@@ -150,7 +152,7 @@ export function FoodComposer({ form, isLogged, ...props }: FoodComposerProps) {
       {props.cover ?? step ?? (
         <>
           {props.title}
-          <Column style={styles.view}>{renderView()}</Column>
+          <Column gap="md">{renderView()}</Column>
           <SheetFooter>{renderButtons()}</SheetFooter>
         </>
       )}
@@ -162,5 +164,3 @@ function NewLabelStep({ initialValues }: { initialValues?: LabelValues }) {
   const { addSavedFood, closeStep } = useFoodActions();
   return <LabelForm initialValues={initialValues} onSaved={addSavedFood} onClose={closeStep} />;
 }
-
-const styles = StyleSheet.create({ view: { flexGrow: 1, gap: spacing.md } });

@@ -6,13 +6,13 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DividedList } from '@/components/ui/DividedList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { SavedFoodFields } from '@/domain/entries/savedFoods';
 import { spacing } from '@/theme/tokens';
 
 import { ChoiceRow } from './ChoiceRow';
 import { FoodRow, RowAction } from './FoodRow';
+import { ListActions } from './ListActions';
 import { RowList } from './RowList';
 import type { FoodChoice } from './useFoodChoices';
 import type { FoodTab } from './useOwnChoices';
@@ -68,6 +68,12 @@ export function FoodList({ tab, choices, selectedChoices, onEdit, ...actions }: 
     );
   }
 
+  const hasMore = visibleCount < choices.length;
+  const isEditable = onEdit !== undefined && tab !== 'recent';
+  const newRecipeAction =
+    onEdit && tab === 'recipes'
+      ? { label: t('savedFoods.newRecipe'), onPress: () => onEdit() }
+      : undefined;
   const link = { variant: 'text', tone: 'meal' } as const;
   return (
     <>
@@ -79,41 +85,40 @@ export function FoodList({ tab, choices, selectedChoices, onEdit, ...actions }: 
           <DividedList>{unlistedChoices.map(renderChoice)}</DividedList>
         </Card>
       )}
-      {choices.length > 0 && <RowList>{visibleChoices.map(renderChoice)}</RowList>}
+      {choices.length > 0 && (
+        <RowList>
+          {visibleChoices.map(renderChoice)}
+          {(hasMore || isEditable) && (
+            <ListActions>
+              {hasMore && (
+                <Button
+                  {...link}
+                  icon="chevron-down"
+                  label={t('foods.showMore')}
+                  onPress={() => setVisibleCount(visibleCount * 3)}
+                />
+              )}
+              {newRecipeAction && <Button {...link} icon="plus" {...newRecipeAction} />}
+              {isEditable && (
+                <Button
+                  {...link}
+                  icon={isEditing ? 'check' : 'playlist-edit'}
+                  label={t(isEditing ? 'common.done' : 'savedFoods.editList')}
+                  onPress={() => setIsEditing(!isEditing)}
+                />
+              )}
+            </ListActions>
+          )}
+        </RowList>
+      )}
       {choices.length === 0 && (tab !== 'recent' || unlistedChoices.length === 0) && (
         <EmptyState
           area="meal"
           icon={EMPTY_ICONS[tab]}
           title={t(`foods.empty.${tab}.title`)}
           message={t(`foods.empty.${tab}.message`)}
+          action={newRecipeAction}
         />
-      )}
-      {(visibleCount < choices.length || (onEdit && tab !== 'recent')) && (
-        <Row justify="center" wrap>
-          {visibleCount < choices.length && (
-            <Button
-              {...link}
-              label={t('foods.showMore')}
-              onPress={() => setVisibleCount(visibleCount * 3)}
-            />
-          )}
-          {onEdit && tab === 'recipes' && (
-            <Button
-              {...link}
-              icon="plus"
-              label={t('savedFoods.newRecipe')}
-              onPress={() => onEdit()}
-            />
-          )}
-          {onEdit && tab !== 'recent' && choices.length > 0 && (
-            <Button
-              {...link}
-              icon={isEditing ? 'check' : 'playlist-edit'}
-              label={t(isEditing ? 'common.done' : 'savedFoods.editList')}
-              onPress={() => setIsEditing(!isEditing)}
-            />
-          )}
-        </Row>
       )}
     </>
   );

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Stack';
-import { spacing } from '@/theme/tokens';
 
 import { ItemEditor } from './ItemEditor';
+import { ListActions } from './ListActions';
 import { RowList } from './RowList';
 import type { MealItemsApi } from './useMealItems';
 
@@ -27,7 +25,7 @@ export function ItemList({ items, onAddFood }: { items: MealItemsApi; onAddFood(
           onRemove={() => items.removeDraft(draft.key)}
         />
       ))}
-      <Row style={styles.addRow}>
+      <ListActions>
         <Button
           variant="text"
           tone="meal"
@@ -35,11 +33,7 @@ export function ItemList({ items, onAddFood }: { items: MealItemsApi; onAddFood(
           label={t('foods.addFood')}
           onPress={onAddFood}
         />
-      </Row>
+      </ListActions>
     </RowList>
   );
 }
-
-const styles = StyleSheet.create({
-  addRow: { marginLeft: -spacing.sm, paddingVertical: spacing.xs },
-});

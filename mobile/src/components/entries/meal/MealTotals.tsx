@@ -83,9 +83,9 @@ export function MealTotals({ nutrients, isEditable, ...fields }: MealTotalsProps
             accessibilityHint={t('foods.editMacros')}
             onPress={() => setIsOpen(!isExpanded)}
           >
-            <Row>
+            <Row gap="md">
               <NutrientRow nutrients={nutrients} />
-              <Icon name={isExpanded ? 'chevron-up' : 'pencil-outline'} size="sm" tone="meal" />
+              <Icon name={isExpanded ? 'chevron-up' : 'pencil-outline'} tone="meal" />
             </Row>
           </Touchable>
         ) : (
@@ -133,6 +133,6 @@ function NutrientRow({ nutrients }: { nutrients: Nutrients }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md },
+  card: { paddingVertical: spacing.md },
   nutrients: { columnGap: spacing.sm },
 });

@@ -6,6 +6,7 @@ import type { BaseInputProps } from '@/components/ui/fields/BaseInput';
 import { PlainInput } from '@/components/ui/fields/PlainInput';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/theme/theme';
 import { fontFamilies, radius, sizes, spacing, typography } from '@/theme/tokens';
 
@@ -54,15 +55,32 @@ export function FieldError({ error }: { error?: string }) {
   );
 }
 
+interface NumberFieldProps extends NumberBoxProps {
+  /** A link below the label. The label is part of its touch target. */
+  link?: { label: string; onPress(): void };
+}
+
 /** A card's row, with its label on the left and a `NumberBox` on the right. */
-export function NumberField(props: NumberBoxProps) {
+export function NumberField({ link, ...props }: NumberFieldProps) {
+  const label = (
+    <Text weight="semibold" aria-hidden>
+      {props.label}
+    </Text>
+  );
   return (
     <Column gap="xxs" style={styles.field}>
       <Row gap="sm">
         <Column grow align="flex-start">
-          <Text weight="semibold" aria-hidden>
-            {props.label}
-          </Text>
+          {link ? (
+            <Touchable aria-label={link.label} onPress={link.onPress}>
+              {label}
+              <Text variant="caption" weight="semibold" tone="meal">
+                {link.label}
+              </Text>
+            </Touchable>
+          ) : (
+            label
+          )}
         </Column>
         <NumberBox {...props} />
       </Row>
@@ -71,7 +89,7 @@ export function NumberField(props: NumberBoxProps) {
   );
 }
 
-interface FormNumberFieldProps<Input extends FieldValues, Output> extends NumberBoxProps {
+interface FormNumberFieldProps<Input extends FieldValues, Output> extends NumberFieldProps {
   control: Control<Input, unknown, Output>;
   name: FieldPath<Input>;
 }

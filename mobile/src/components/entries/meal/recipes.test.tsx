@@ -48,7 +48,7 @@ test('a kept recipe of six servings logs one serving as one item', async () => {
 test('a cooked weight sets the share of the eaten grams', async () => {
   const api = await openChiliIngredients();
 
-  await pressControl('Cooked weight', 'radio');
+  await pressControl('Use cooked weight');
   await fillField('Makes', '1500');
   await fillField('I ate', '200');
   await pressControl(SAVE_BUTTON);
