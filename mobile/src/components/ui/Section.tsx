@@ -7,12 +7,23 @@ import { Card } from './Card';
 import { Column } from './Stack';
 import { Text } from './Text';
 
-/** A card of rows, under an optional heading. */
-export function Section({ title, children }: { title?: string; children: ReactNode }) {
+interface SectionProps {
+  title?: string;
+  footnote?: string;
+  children: ReactNode;
+}
+
+/** A card of rows, between an optional heading and an optional footnote. */
+export function Section({ title, footnote, children }: SectionProps) {
   return (
     <Column gap="sm">
       {title !== undefined && <SectionTitle title={title} />}
       <Card style={styles.card}>{children}</Card>
+      {footnote !== undefined && (
+        <Text variant="caption" tone="textMuted" style={styles.footnote}>
+          {footnote}
+        </Text>
+      )}
     </Column>
   );
 }
@@ -27,5 +38,6 @@ export function SectionTitle({ title }: { title: string }) {
 
 const styles = StyleSheet.create({
   title: { marginTop: spacing.sm, marginLeft: spacing.xs },
+  footnote: { marginHorizontal: spacing.xs },
   card: { gap: spacing.xs, paddingVertical: spacing.sm },
 });

@@ -2,11 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { HEALTH_APPEARANCES } from '@/components/health/healthAppearances';
 import { useHealthConnectionState } from '@/components/health/useHealthConnection';
-import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { Illustration } from '@/components/ui/Illustration';
-import { Column } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { ListRow } from '@/components/ui/ListRow';
 import { getLocalDate } from '@/domain/dates';
 import { useAccount } from '@/hooks/useAccount';
 import { useCalendarDate } from '@/hooks/useClock';
@@ -20,23 +17,18 @@ export function ConnectionCard() {
   const today = useCalendarDate();
   return (
     <Card area={HEALTH_APPEARANCES.connection.area}>
-      <Column align="center" gap="sm">
-        <Illustration {...HEALTH_APPEARANCES.connection} />
-        <Text variant="subtitle" align="center">
-          {t('entries.types.healthDays')}
-        </Text>
-        {status === 'connected' && (
-          <Badge icon="check" area="goal" label={t('health.statuses.connected')} />
-        )}
-        <Text tone="textMuted" align="center">
-          {lastImportAt
+      <ListRow
+        {...HEALTH_APPEARANCES.connection}
+        title={t(`health.statuses.${status}`)}
+        subtitle={
+          lastImportAt
             ? t('health.lastSync', {
                 date: formatRelativeDate(getLocalDate(lastImportAt, timezone), today),
                 time: formatTime(lastImportAt),
               })
-            : t('health.introduction')}
-        </Text>
-      </Column>
+            : t('health.introduction')
+        }
+      />
     </Card>
   );
 }

@@ -8,14 +8,12 @@ import {
 } from '@/components/health/useHealthConnection';
 import { Button } from '@/components/ui/Button';
 import { StackScreen } from '@/components/ui/screen/StackScreen';
-import { Text } from '@/components/ui/Text';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useImportedHealthDays } from '@/hooks/useRecords';
 import { useWrites } from '@/hooks/useWrites';
 import { askConfirmation, showToast } from '@/stores/overlays';
 
-import { ConnectionCard } from './ConnectionCard';
-import { HealthNotice } from './HealthNotice';
+import { HealthStatus } from './HealthStatus';
 import { ImportedMetrics } from './ImportedMetrics';
 import { SampleSwitches } from './SampleSwitches';
 import { useHealthAvailability } from './useHealthAvailability';
@@ -32,15 +30,11 @@ export function HealthScreen() {
       title={provider}
       footer={isAvailable && isDisconnected ? <ImportButton /> : undefined}
     >
-      <HealthNotice availability={availability} />
-      <ConnectionCard />
+      <HealthStatus availability={availability} />
       <ImportedMetrics />
       {isAvailable && <SampleSwitches />}
       {isAvailable && !isDisconnected && <ImportButton />}
       <DisconnectButton />
-      <Text variant="caption" tone="textMuted" align="center">
-        {t('health.privacy', { provider })}
-      </Text>
     </StackScreen>
   );
 }

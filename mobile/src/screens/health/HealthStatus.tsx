@@ -11,8 +11,10 @@ import { useWrites } from '@/hooks/useWrites';
 import type { HealthAvailability } from '@/services/health/health';
 import { useServices } from '@/services/services';
 
-/** Says what keeps data from being imported or deleted, and how to fix it. */
-export function HealthNotice({ availability }: { availability?: HealthAvailability }) {
+import { ConnectionCard } from './ConnectionCard';
+
+/** The connection's state, or else what keeps data from being imported or deleted. */
+export function HealthStatus({ availability }: { availability?: HealthAvailability }) {
   const { t } = useTranslation();
   const { health } = useServices();
   const { reportOutcome } = useWrites();
@@ -76,5 +78,5 @@ export function HealthNotice({ availability }: { availability?: HealthAvailabili
       />
     );
   }
-  return null;
+  return <ConnectionCard />;
 }

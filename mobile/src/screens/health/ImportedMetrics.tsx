@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { HEALTH_APPEARANCES } from '@/components/health/healthAppearances';
+import { useHealthProviderName } from '@/components/health/useHealthConnection';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -12,10 +13,11 @@ import { useImportedHealthDays } from '@/hooks/useRecords';
 export function ImportedMetrics() {
   const { t } = useTranslation();
   const { formatNumber, formatDuration } = useFormat();
+  const provider = useHealthProviderName();
   const today = useCalendarDate();
   const day = useImportedHealthDays().find(({ date }) => date === today);
   return (
-    <Section title={t('health.reads')}>
+    <Section title={t('health.reads')} footnote={t('health.privacy', { provider })}>
       <ListRow
         {...HEALTH_APPEARANCES.steps}
         title={t('health.steps')}

@@ -7,7 +7,6 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Column } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { Text } from '@/components/ui/Text';
 import { listTrackedSampleTypes, type SampleType } from '@/domain/health/samples';
 import { useAccountSession } from '@/hooks/useAuth';
 import { useTracking } from '@/hooks/useTracking';
@@ -25,15 +24,12 @@ export function SampleSwitches() {
   if (types.length === 0) return null;
   return (
     <Column gap="sm">
-      <Section title={t('healthSamples.title')}>
+      <Section title={t('healthSamples.title')} footnote={t('healthSamples.explanation')}>
         {types.map((type) => (
           <SampleSwitch key={type} type={type} />
         ))}
       </Section>
       <SampleNotice types={types} />
-      <Text variant="caption" tone="textMuted" align="center">
-        {t('healthSamples.explanation')}
-      </Text>
     </Column>
   );
 }
