@@ -35,7 +35,6 @@ export const fasting = defineMessages({
     },
     history: {
       title: 'History',
-      empty: 'Fasts you finish will show up here.',
       showOlder: 'Show older fasts',
       noOlder: "That's all of your fasts.",
     },
@@ -120,7 +119,6 @@ export const fasting = defineMessages({
     },
     history: {
       title: 'Historial',
-      empty: 'Aquí verás los ayunos que termines.',
       showOlder: 'Ver ayunos anteriores',
       noOlder: 'Estos son todos tus ayunos.',
     },
@@ -202,7 +200,6 @@ export const fasting = defineMessages({
     },
     history: {
       title: '기록',
-      empty: '끝낸 단식이 여기에 표시돼요.',
       showOlder: '이전 단식 보기',
       noOlder: '모든 단식 기록을 불러왔어요.',
     },
@@ -286,7 +283,6 @@ export const fasting = defineMessages({
     },
     history: {
       title: '履歴',
-      empty: '終了した断食がここに表示されます。',
       showOlder: '以前の断食を見る',
       noOlder: '断食の記録はこれですべてです。',
     },

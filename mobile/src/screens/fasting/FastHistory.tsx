@@ -21,9 +21,21 @@ export function FastHistory() {
   const { t } = useTranslation();
   const { formatFailure } = useFormat();
   const yesterday = shiftDate(useToday(), -1);
+  const addPastFast = () => openPastFastForm(yesterday);
   const hasSynced = useHasSynced();
   const { fasts, mayHaveOlder, isLoading, failure, showOlder } = useFastHistory();
   if (!hasSynced && fasts.length === 0) return <Skeleton height={sizes.ring.lg} />;
+  if (fasts.length === 0 && !mayHaveOlder && !failure) {
+    return (
+      <Button
+        icon="plus"
+        label={t('fasting.actions.add')}
+        variant="text"
+        tone="fasting"
+        onPress={addPastFast}
+      />
+    );
+  }
   return (
     <Section>
       <Row justify="space-between">
@@ -35,7 +47,7 @@ export function FastHistory() {
           label={t('fasting.actions.add')}
           variant="plain"
           tone="fasting"
-          onPress={() => openPastFastForm(yesterday)}
+          onPress={addPastFast}
         />
       </Row>
       {fasts.map((fast) => (
@@ -56,7 +68,7 @@ export function FastHistory() {
         />
       ) : (
         <Text variant="caption" tone="textMuted" style={styles.footer}>
-          {t(fasts.length === 0 ? 'fasting.history.empty' : 'fasting.history.noOlder')}
+          {t('fasting.history.noOlder')}
         </Text>
       )}
     </Section>

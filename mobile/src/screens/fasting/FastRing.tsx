@@ -7,6 +7,9 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/tokens';
 
+/** HH:MM:SS at this size keeps clear of the ring. */
+const DIGIT_FONT_SIZE = 40;
+
 interface FastRingProps {
   progress: number;
   label: string;
@@ -42,5 +45,5 @@ export function FastRing({ progress, label, value, detail, detailIcon }: FastRin
 const styles = StyleSheet.create({
   ring: { paddingVertical: spacing.sm },
   content: { paddingHorizontal: spacing.xxl },
-  digits: { fontVariant: ['tabular-nums'] },
+  digits: { fontSize: DIGIT_FONT_SIZE, fontVariant: ['tabular-nums'] },
 });
