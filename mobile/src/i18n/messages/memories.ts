@@ -7,7 +7,6 @@ export const memories = defineMessages({
     emptyTitle: 'Nothing yet',
     emptyMessage:
       "Mention an allergy, a favorite food or a sore knee in chat, and you'll find it here.",
-    openChat: 'Go to Chat',
     deleteFact: 'Delete: {{fact}}',
     confirmTitle: 'Forget this?',
     forget: 'Forget',
@@ -45,7 +44,6 @@ export const memories = defineMessages({
     emptyTitle: 'Nada todavía',
     emptyMessage:
       'Menciona en el chat una alergia, tu comida favorita o un dolor de rodilla y lo verás aquí.',
-    openChat: 'Ir al chat',
     deleteFact: 'Eliminar: {{fact}}',
     confirmTitle: '¿Olvidar esto?',
     forget: 'Olvidar',
@@ -82,7 +80,6 @@ export const memories = defineMessages({
     summary: '채팅에서 말해 준 내용',
     emptyTitle: '아직 없어요',
     emptyMessage: '알레르기, 좋아하는 음식, 아픈 곳을 채팅에서 말하면 여기에 보여요.',
-    openChat: '채팅으로 가기',
     deleteFact: '삭제: {{fact}}',
     confirmTitle: '이 내용을 잊을까요?',
     forget: '잊기',
@@ -119,7 +116,6 @@ export const memories = defineMessages({
     summary: 'チャットで話したこと',
     emptyTitle: 'まだありません',
     emptyMessage: 'アレルギーや好きな食べ物、体の不調をチャットで話すと、ここに表示されます。',
-    openChat: 'チャットへ',
     deleteFact: '削除：{{fact}}',
     confirmTitle: 'この内容を忘れますか？',
     forget: '忘れる',

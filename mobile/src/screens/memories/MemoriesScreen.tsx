@@ -21,14 +21,7 @@ export function MemoriesScreen() {
     <StackScreen
       area="coach"
       title={t('memories.title')}
-      footer={
-        <Button
-          icon="plus"
-          label={t('memories.add')}
-          variant={memories.length === 0 ? 'outlined' : 'filled'}
-          onPress={() => openMemoryForm()}
-        />
-      }
+      footer={<Button icon="plus" label={t('memories.add')} onPress={() => openMemoryForm()} />}
     >
       <SyncNotice />
       {memories.length === 0 ? (

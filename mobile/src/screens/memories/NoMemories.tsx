@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { FirstSyncGate } from '@/components/sync/FirstSyncGate';
@@ -7,9 +6,6 @@ import { Column } from '@/components/ui/Stack';
 
 export function NoMemories() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const openChat = () => navigation.navigate('Tabs', { screen: 'Chat' }, { pop: true });
-
   return (
     <FirstSyncGate>
       <Column grow justify="center">
@@ -18,7 +14,6 @@ export function NoMemories() {
           area="coach"
           title={t('memories.emptyTitle')}
           message={t('memories.emptyMessage')}
-          action={{ label: t('memories.openChat'), onPress: openChat }}
         />
       </Column>
     </FirstSyncGate>

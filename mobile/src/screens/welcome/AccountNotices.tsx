@@ -21,7 +21,9 @@ export function AccountNotices() {
   const waitingItemCount = useAuth((state) => state.waitingItemCount);
   return (
     <Column gap="md">
-      {isSessionExpired && <ExpiredSessionNotice />}
+      {isSessionExpired && waitingItemCount === 0 && (
+        <Notice icon="shield-check-outline" area="goal" title={t('errors.unauthenticated')} />
+      )}
       {isAccountDeleted && (
         <Notice
           icon="account-off-outline"
@@ -31,17 +33,16 @@ export function AccountNotices() {
         />
       )}
       {waitingItemCount > 0 && <WaitingItemsNotice count={waitingItemCount} />}
+      {isSessionExpired && <RemoveAccountButton />}
     </Column>
   );
 }
 
-function ExpiredSessionNotice() {
+function RemoveAccountButton() {
   const { t } = useTranslation();
   const signOut = useSignOut();
   return (
-    <Notice icon="shield-check-outline" area="goal" title={t('errors.unauthenticated')}>
-      <Button label={t('sync.removeAccount')} variant="text" tone="goal" onPress={signOut} />
-    </Notice>
+    <Button label={t('sync.removeAccount')} variant="text" tone="textMuted" onPress={signOut} />
   );
 }
 
@@ -65,8 +66,7 @@ function WaitingItemsNotice({ count }: { count: number }) {
       area="goal"
       title={t('sync.waiting.title', { count })}
       message={t('sync.waiting.help')}
-    >
-      <Button label={t('common.discard')} variant="text" tone="goal" onPress={requestDiscard} />
-    </Notice>
+      link={{ label: t('common.discard'), onPress: requestDiscard }}
+    />
   );
 }
