@@ -11,7 +11,9 @@ import { RejectedWrite } from './RejectedWrite';
 export function RejectedWritesSheet() {
   const { t } = useTranslation();
   const writes = useQueuedWrites();
-  const hasRejections = writes.some((item) => item.rejection);
+  const rejections = writes.flatMap((item) => item.rejection ?? []);
+  const hasRejections = rejections.length > 0;
+  const hasOnlyConflicts = rejections.every(({ code }) => code === 'write_conflict');
 
   useEffect(() => {
     if (!hasRejections) closeSheet();
@@ -20,7 +22,9 @@ export function RejectedWritesSheet() {
   return (
     <>
       <SheetTitle title={t('sync.states.rejected')} />
-      <Text tone="textMuted">{t('sync.rejectedHelp')}</Text>
+      <Text tone="textMuted">
+        {t(hasOnlyConflicts ? 'sync.conflictHelp' : 'sync.rejectedHelp')}
+      </Text>
       {writes.map(
         (item) =>
           item.rejection && (

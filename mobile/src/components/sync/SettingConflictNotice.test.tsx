@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount } from '@test/builders';
-import { openSettings } from '@test/openSettings';
+import { openTargets } from '@test/openSettings';
 import { fillField, pressControl } from '@test/renderApp';
 
 const LATER = '2027-01-10T12:30:00.000Z';
@@ -19,7 +19,7 @@ async function saveOutdatedTarget(laterTarget: number) {
     api.account = { ...account, targets, settingsUpdatedAt };
     return api.account;
   });
-  await openSettings(api);
+  await openTargets(api);
   await pressControl(/Calorie target/);
   await fillField('Calorie target', '1800');
   await pressControl('Save');
@@ -34,6 +34,14 @@ test('the notice names the setting that lost to a later choice', async () => {
   await pressControl('1 change needs a look');
 
   expect(screen.getByText('Settings · Calorie target')).toBeOnTheScreen();
+});
+
+test('the notice shows both values', async () => {
+  await saveOutdatedTarget(2200);
+
+  await pressControl('1 change needs a look');
+
+  expect(screen.getByText(/You chose: 1,800.kcal.*later chose: 2,200.kcal/s)).toBeOnTheScreen();
 });
 
 test("Use mine stores this device's value", async () => {

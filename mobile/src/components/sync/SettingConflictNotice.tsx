@@ -9,6 +9,7 @@ import { listLostSettings, type SettingsWrite } from '@/sync/replica/settingConf
 import type { Write } from '@/sync/writes/writes';
 
 import { ConflictChoice } from './ConflictChoice';
+import { useFormatSetting } from './useFormatSetting';
 
 const SETTING_LABELS: Partial<Record<string, ParseKeys>> = {
   activityLevel: 'profile.fields.activityLevel',
@@ -52,21 +53,27 @@ interface SettingConflictNoticeProps {
   write: SettingsWrite;
 }
 
-/** Names the settings that another device changed later, and offers this device's values. */
+/** Shows both values of the settings that another device changed later, and offers each. */
 export function SettingConflictNotice({ item, write }: SettingConflictNoticeProps) {
   const { t } = useTranslation();
   const { replica } = useAccountSession();
   const { repeatWrite } = useWrites();
-  const labels = listLostSettings(write, replica.getServerAccount()).map((name) => {
+  const formatSetting = useFormatSetting();
+  const settings = listLostSettings(write, replica.getServerAccount());
+  const labels = settings.map(({ name }) => {
     const label = SETTING_LABELS[name];
     return label && t(label);
+  });
+  const message = t('sync.conflict.values', {
+    own: joinDetails(settings.map(({ name, ownValue }) => formatSetting(name, ownValue))),
+    other: joinDetails(settings.map(({ name, storedValue }) => formatSetting(name, storedValue))),
   });
 
   return (
     <ConflictChoice
       item={item}
       title={joinDetails([t('sync.settings'), ...labels])}
-      message={t('errors.write_conflict')}
+      message={settings.length > 0 ? message : t('errors.write_conflict')}
       repeatLabel={t('sync.conflict.useOwn')}
       onRepeat={() => repeatWrite(write)}
     />

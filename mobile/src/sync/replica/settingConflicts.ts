@@ -9,8 +9,14 @@ export type SettingsWrite = Exclude<Write, RecordWrite>;
 /** The device sets these by itself, so the user has no choice to lose. */
 const AUTOMATIC_SETTINGS = ['timezone', 'region'];
 
-/** Returns the names of the settings of `write` that a later choice in `account` has replaced. */
-export function listLostSettings(write: SettingsWrite, account: Account): string[] {
+interface LostSetting {
+  name: string;
+  ownValue: unknown;
+  storedValue: unknown;
+}
+
+/** Returns the settings of `write` that a later choice in `account` has replaced. */
+export function listLostSettings(write: SettingsWrite, account: Account): LostSetting[] {
   const { settingsUpdatedAt } = account;
   if (!write.updatedAt || !settingsUpdatedAt) return [];
   if (Date.parse(settingsUpdatedAt) <= Date.parse(write.updatedAt)) return [];
@@ -20,5 +26,5 @@ export function listLostSettings(write: SettingsWrite, account: Account): string
     .filter(
       ([name, value]) => !AUTOMATIC_SETTINGS.includes(name) && !isDeepEqual(value, stored[name]),
     )
-    .map(([name]) => name);
+    .map(([name, ownValue]) => ({ name, ownValue, storedValue: stored[name] }));
 }
