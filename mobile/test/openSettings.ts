@@ -4,9 +4,20 @@ import type { InMemoryApi } from '@dev/fakes/inMemoryApi';
 
 import { advanceTime, pressControl, renderApp } from './renderApp';
 
-export async function openSettings(api?: InMemoryApi) {
+export async function openProfile(api?: InMemoryApi) {
   const app = await renderApp(api);
   await pressControl(/Profile$/, 'tab');
+  return app;
+}
+
+export async function openTargets(api?: InMemoryApi) {
+  const app = await openProfile(api);
+  await pressControl(/^Targets/);
+  return app;
+}
+
+export async function openSettings(api?: InMemoryApi) {
+  const app = await openProfile(api);
   await pressControl('Settings');
   return app;
 }
@@ -14,7 +25,7 @@ export async function openSettings(api?: InMemoryApi) {
 export async function navigateToPaywall() {
   await pressControl(/Profile$/, 'tab');
   await pressControl('Settings');
-  await pressControl(/See plans/);
+  await pressControl(/^Subscription/);
 }
 
 export async function setSwitch(label: string, isOn: boolean) {

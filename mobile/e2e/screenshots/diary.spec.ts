@@ -58,7 +58,7 @@ test('macro targets @main', async ({ phone, page }) => {
   const { t } = phone;
   await phone.signIn();
   await phone.openTab('Profile');
-  await phone.getButton(t('settings.title')).click();
+  await phone.getTile(t('profileTab.targets')).click();
   await phone.getTile(t('targets.proteinTargetG')).click();
   await page.getByRole('textbox', { name: t('targets.proteinTargetG') }).fill('140');
   await phone.getButton(t('common.save')).click();

@@ -53,12 +53,17 @@ test('the sheets of Settings', async ({ phone }) => {
   await phone.signIn({ email: 'a.very.long.address.for.one.line@privaterelay.example.com' });
   await phone.openTab('Profile');
   await phone.captureScreen('profile-first-use');
+  await pressRow(phone, t('profileTab.targets'));
+  await pressRow(phone, t('targets.calorieTarget'));
+  await phone.captureScreen('targets-calories');
+  await dismissSheet(phone);
+  await phone.getButton(t('common.back')).click();
   await openSettings(phone);
 
   for (const [title, name] of [
-    [t('targets.calorieTarget'), 'settings-calorie-target'],
     [t('profile.fields.units'), 'settings-units'],
     [t('settings.language'), 'settings-language'],
+    [t('settings.theme.title'), 'settings-theme'],
   ] as const) {
     await pressRow(phone, title);
     await phone.captureScreen(name);
@@ -79,9 +84,8 @@ test('the states of export, sign-out and the lock', async ({ phone, page }) => {
   await openSettings(phone);
   await page.getByRole('switch', { name: t('lock.setting') }).click();
   await phone.setOffline(true);
-  await pressRow(phone, t('tracking.title'));
-  await page.getByRole('switch', { name: t('tracking.topics.cycle') }).click();
-  await phone.getButton(t('common.back')).click();
+  await pressRow(phone, t('profile.fields.units'));
+  await page.getByRole('radio', { name: t('profile.units.imperial') }).click();
   await phone.getButton(t('settings.signOut.action')).click();
   await phone.captureScreen('settings-sign-out-unsynced');
   await phone.getButton(t('common.cancel')).click();

@@ -55,7 +55,7 @@ test('a setting that another device changed later @main', async ({ phone }) => {
   const body = { calorieTarget: 2200, updatedAt: '2027-01-10T17:44:00.000Z' };
   await phone.setOffline(true);
   await phone.openTab('Profile');
-  await phone.getButton(t('settings.title')).click();
+  await phone.getTile(t('profileTab.targets')).click();
   await phone.getButton(new RegExp(`^${t('targets.calorieTarget')}`)).click();
   await phone.getSheet().getByRole('textbox').fill('1800');
   await phone.getButton(t('common.save')).click();

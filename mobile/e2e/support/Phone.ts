@@ -125,7 +125,7 @@ export class Phone {
   async openPaywall(): Promise<void> {
     await this.openTab('Profile');
     await this.getButton(this.t('settings.title')).click();
-    await this.getButton(new RegExp(this.t('common.seePlans'))).click();
+    await this.getButton(new RegExp(this.t('paywall.subscription'))).click();
   }
 
   /** The composer's caption, if it shows `count`. */

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { Tier } from '@/api/types';
 import type { LocalDate } from '@/domain/dates';
 import type { Period } from '@/domain/stats/periods';
 import type { TrendMetric, TrendRange } from '@/domain/stats/trends';
@@ -45,7 +46,8 @@ export type RootStackParams = {
   DataImport: undefined;
   DeleteAccount: undefined;
   Legal: { document: LegalDocumentName };
-  Paywall: undefined;
+  /** Selects `tier` in place of Pro Max. */
+  Paywall: { tier: Tier } | undefined;
   Goals: undefined;
   PickGoals: undefined;
 };

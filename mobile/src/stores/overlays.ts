@@ -9,6 +9,8 @@ export interface DialogOptions {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Makes cancelling the prominent choice, as for a safety warning. */
+  isCancelPreferred?: boolean;
 }
 
 export interface ToastOptions {

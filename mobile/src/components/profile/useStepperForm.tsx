@@ -19,11 +19,12 @@ export interface ProfileForm {
   submit(): Promise<boolean>;
 }
 
-interface StepperFormOptions {
+export interface StepperFormOptions {
   rule: NumberFieldRule;
   step: number;
   startValue: number;
   initialText: string;
+  isLabelHidden?: boolean;
   /** A check of the text whose error has priority over that of `rule`. */
   precheck?: z.ZodString;
   onSubmit(value: number): unknown;
@@ -61,6 +62,7 @@ export function useStepperForm(options: StepperFormOptions): ProfileForm {
     fields: (
       <Stepper
         rule={rule}
+        isLabelHidden={options.isLabelHidden}
         step={options.step}
         startValue={options.startValue}
         value={field.value}

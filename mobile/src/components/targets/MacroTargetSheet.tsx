@@ -11,7 +11,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { TargetSheet } from './TargetSheet';
 import { useConfirmCaution } from './useConfirmCaution';
 import { useSaveProfile } from '../profile/ProfileFormSheet';
-import { useStepperForm } from '../profile/useStepperForm';
+import type { StepperFormOptions } from '../profile/useStepperForm';
 
 export function MacroTargetSheet({ macro }: { macro: 'protein' | 'fat' }) {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function MacroTargetSheet({ macro }: { macro: 'protein' | 'fat' }) {
     if (await confirmCaution(caution)) await saveProfile({ [setting]: grams });
   }
 
-  const form = useStepperForm({
+  const field: StepperFormOptions = {
     rule: {
       ...bounds.ProfilePatch[setting],
       isInteger: true,
@@ -40,9 +40,9 @@ export function MacroTargetSheet({ macro }: { macro: 'protein' | 'fat' }) {
     startValue: currentGrams,
     initialText: formatInputNumber(currentGrams),
     onSubmit: saveTarget,
-  });
+  };
   return (
-    <TargetSheet form={form}>
+    <TargetSheet field={field}>
       {typeof targets[setting] === 'number' && (
         <Row>
           <Chip

@@ -15,7 +15,7 @@ import { useMeasureField } from '@/hooks/useMeasureField';
 import { TargetSheet } from './TargetSheet';
 import { useConfirmCaution } from './useConfirmCaution';
 import { useSaveProfile } from '../profile/ProfileFormSheet';
-import { useStepperForm } from '../profile/useStepperForm';
+import type { StepperFormOptions } from '../profile/useStepperForm';
 
 export function CalorieTargetSheet() {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function CalorieTargetSheet() {
     queryKey: ['user', 'suggestedCalorieTarget'],
     queryFn: () => readData(api.GET('/profile/calorie-target')),
   });
-  const form = useStepperForm({
+  const field: StepperFormOptions = {
     rule: {
       ...bounds.ProfilePatch.calorieTarget,
       isInteger: true,
@@ -45,9 +45,9 @@ export function CalorieTargetSheet() {
         findMacroCaution({ ...targets, calorieTarget });
       if (await confirmCaution(caution)) await saveProfile({ calorieTarget });
     },
-  });
+  };
   return (
-    <TargetSheet form={form}>
+    <TargetSheet field={field}>
       {suggestion && (
         <Row>
           <Chip
@@ -68,7 +68,7 @@ export function WaterTargetSheet() {
   const saveProfile = useSaveProfile();
   const glassCount = useAccount((account) => account.targets.waterTargetGlasses);
   const range = bounds.ProfilePatch.waterTargetGlasses;
-  const form = useStepperForm({
+  const field: StepperFormOptions = {
     rule: {
       ...range,
       isInteger: true,
@@ -79,8 +79,8 @@ export function WaterTargetSheet() {
     startValue: glassCount,
     initialText: formatInputNumber(glassCount),
     onSubmit: (waterTargetGlasses) => saveProfile({ waterTargetGlasses }),
-  });
-  return <TargetSheet form={form} />;
+  };
+  return <TargetSheet field={field} />;
 }
 
 export function GlassSizeSheet() {
@@ -95,12 +95,12 @@ export function GlassSizeSheet() {
     metricValue: glassMl,
     fractionDigits: 1,
   });
-  const form = useStepperForm({
+  const field: StepperFormOptions = {
     rule,
     step: volumeUnit.name === 'ml' ? 10 : 0.5,
     startValue: convertFromMetric(glassMl, volumeUnit),
     initialText,
     onSubmit: (volume) => saveProfile({ glassMl: Math.round(toMetric(volume)) }),
-  });
-  return <TargetSheet form={form} />;
+  };
+  return <TargetSheet field={field} />;
 }

@@ -12,5 +12,7 @@ export function useConfirmCaution(): (caution: Caution | null) => Promise<boolea
       title: t(`targets.cautions.${caution}.title`),
       message: t(`targets.cautions.${caution}.message`),
       confirmLabel: t('targets.saveAnyway'),
+      cancelLabel: t('targets.changeValue'),
+      isCancelPreferred: true,
     });
 }

@@ -14,6 +14,7 @@ export const targets = defineMessages({
     waterTargetGlasses: 'Water target',
     glassMl: 'Glass size',
     appliesFromToday: 'Applies from today. Past days stay as they were.',
+    changeValue: 'Change it',
     saveAnyway: 'Save anyway',
     cautions: {
       low_calorie_target: {
@@ -46,6 +47,7 @@ export const targets = defineMessages({
     waterTargetGlasses: 'Objetivo de agua',
     glassMl: 'Tamaño del vaso',
     appliesFromToday: 'Se aplica desde hoy. Los días anteriores no cambian.',
+    changeValue: 'Cambiar el valor',
     saveAnyway: 'Guardar igualmente',
     cautions: {
       low_calorie_target: {
@@ -78,6 +80,7 @@ export const targets = defineMessages({
     waterTargetGlasses: '물 목표',
     glassMl: '한 잔 용량',
     appliesFromToday: '오늘부터 적용돼요. 지난 날의 결과는 바뀌지 않아요.',
+    changeValue: '다시 입력',
     saveAnyway: '그래도 저장',
     cautions: {
       low_calorie_target: {
@@ -109,6 +112,7 @@ export const targets = defineMessages({
     waterTargetGlasses: '水分の目標',
     glassMl: '1杯の量',
     appliesFromToday: '今日から適用されます。過去の結果は変わりません。',
+    changeValue: '入力し直す',
     saveAnyway: 'このまま保存',
     cautions: {
       low_calorie_target: {

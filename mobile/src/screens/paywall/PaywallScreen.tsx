@@ -1,3 +1,4 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,15 +7,16 @@ import { LegalLinks } from '@/components/privacy/LegalLinks';
 import { ScreenIntroduction } from '@/components/ui/screen/ScreenIntroduction';
 import { StackScreen } from '@/components/ui/screen/StackScreen';
 import { useAccount } from '@/hooks/useAccount';
+import type { RootStackParams } from '@/navigation/routes';
 
 import { PaywallActions } from './PaywallActions';
 import { RestoreButton } from './RestoreButton';
 import { TierComparison } from './TierComparison';
 import { usePeriodEndText } from './usePeriodEndText';
 
-export function PaywallScreen() {
+export function PaywallScreen({ route }: NativeStackScreenProps<RootStackParams, 'Paywall'>) {
   const { t } = useTranslation();
-  const [selectedTier, setSelectedTier] = useState<Tier>('promax');
+  const [selectedTier, setSelectedTier] = useState<Tier>(route.params?.tier ?? 'promax');
   const currentTier = useAccount((account) => account.entitlement.tier);
   const periodEndText = usePeriodEndText();
   const title =

@@ -18,13 +18,14 @@ test('opens the Paywall on Basic', async () => {
   expect(screen.getByRole('button', { name: 'Start 3-day free trial' })).toBeOnTheScreen();
 });
 
-test("opens the store's management page for a subscriber", async () => {
+test("leads to the store's management page for a subscriber", async () => {
   const account = buildAccount({ entitlement: PRO_MAX_ENTITLEMENT });
   const { services } = await renderApp(createBillingApi(account));
   const openManagement = jest.spyOn(services.billing, 'openSubscriptionManagement');
   openManagement.mockReturnValue();
-
   await pressSubscriptionRow();
+
+  await pressControl('Manage subscription');
 
   expect(openManagement).toHaveBeenCalledTimes(1);
 });

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { TargetsRow } from '@/components/targets/TargetsRow';
 import { TrackingRow } from '@/components/tracking/TrackingRow';
 import { Card } from '@/components/ui/Card';
 import { DividedList } from '@/components/ui/DividedList';
@@ -8,7 +9,6 @@ import { spacing } from '@/theme/tokens';
 
 import { DataImportRow } from './DataImportRow';
 import { MyCoachRow } from './MyCoachRow';
-import { TargetsRow } from './TargetsRow';
 
 export function ProfileRows() {
   const tracking = useTracking();

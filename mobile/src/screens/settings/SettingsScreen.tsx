@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { TargetsSection } from '@/components/targets/TargetsSection';
 import { StackScreen } from '@/components/ui/screen/StackScreen';
 
 import { AboutSection } from './sections/AboutSection';
@@ -15,7 +14,6 @@ export function SettingsScreen() {
   return (
     <StackScreen area="profile" title={t('settings.title')}>
       <AccountSection />
-      <TargetsSection />
       <PreferencesSection />
       <TrackingSection />
       <PrivacySection />

@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
+import { MacroTargetSheet } from '@/components/targets/MacroTargetSheet';
+import {
+  CalorieTargetSheet,
+  GlassSizeSheet,
+  WaterTargetSheet,
+} from '@/components/targets/targetSheets';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { useTracking } from '@/hooks/useTracking';
 import { openSheet } from '@/stores/overlays';
-
-import { MacroTargetSheet } from './MacroTargetSheet';
-import { CalorieTargetSheet, GlassSizeSheet, WaterTargetSheet } from './targetSheets';
 
 export function TargetsSection() {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount } from '@test/builders';
-import { openSettings } from '@test/openSettings';
+import { openProfile } from '@test/openSettings';
 import { pressControl } from '@test/renderApp';
 
 async function chooseDayStart(time: RegExp) {
@@ -13,7 +13,7 @@ async function chooseDayStart(time: RegExp) {
 }
 
 test('the chosen hour is saved', async () => {
-  const { api } = await openSettings();
+  const { api } = await openProfile();
 
   await chooseDayStart(/^4:00/);
 
@@ -22,7 +22,7 @@ test('the chosen hour is saved', async () => {
 
 test('a choice made offline shows at once', async () => {
   const api = new InMemoryApi(buildAccount());
-  await openSettings(api);
+  await openProfile(api);
   api.isReachable = false;
 
   await chooseDayStart(/^4:00/);
@@ -32,7 +32,7 @@ test('a choice made offline shows at once', async () => {
 
 test('after midnight, a later hour is said to apply from the next night', async () => {
   jest.setSystemTime(new Date('2027-01-11T01:00:00Z'));
-  await openSettings(new InMemoryApi(buildAccount({ timezone: 'UTC' })));
+  await openProfile(new InMemoryApi(buildAccount({ timezone: 'UTC' })));
   await pressControl(/What I track/);
   await pressControl(/My day starts at/);
 

@@ -8,7 +8,8 @@ import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 
 interface FieldFrameProps {
-  label: string;
+  /** Undefined if a title names the field. */
+  label?: string;
   isActive: boolean;
   error?: string;
   children: ReactNode;
@@ -21,9 +22,11 @@ export function FieldFrame({ label, isActive, error, children }: FieldFrameProps
   const borderColor = error ? colors.area.danger : idleBorderColor;
   return (
     <Column gap="xs">
-      <Text variant="label" tone="textMuted" aria-hidden>
-        {label}
-      </Text>
+      {label !== undefined && (
+        <Text variant="label" tone="textMuted" aria-hidden>
+          {label}
+        </Text>
+      )}
       <Row gap="xs" style={[styles.box, { backgroundColor: colors.surface, borderColor }]}>
         {children}
       </Row>

@@ -25,6 +25,7 @@ interface StepperProps {
   value: string;
   error?: string;
   autoFocus?: boolean;
+  isLabelHidden?: boolean;
   onChange(text: string): void;
 }
 
@@ -36,6 +37,7 @@ export function Stepper({
   value,
   error,
   autoFocus,
+  isLabelHidden,
   onChange,
 }: StepperProps) {
   const { t } = useTranslation();
@@ -53,6 +55,7 @@ export function Stepper({
   return (
     <TextField
       label={label}
+      isLabelHidden={isLabelHidden}
       unit={unit}
       value={value}
       error={error}

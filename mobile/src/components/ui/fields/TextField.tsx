@@ -7,15 +7,17 @@ import { PlainInput } from './PlainInput';
 
 export interface TextFieldProps extends BaseInputProps {
   label: string;
+  /** Only a screen reader gets the label, because a title names the field. */
+  isLabelHidden?: boolean;
   unit?: string;
   error?: string;
   accessory?: ReactNode;
 }
 
-export function TextField({ unit, error, accessory, ...props }: TextFieldProps) {
+export function TextField({ isLabelHidden, unit, error, accessory, ...props }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <FieldFrame label={props.label} isActive={isFocused} error={error}>
+    <FieldFrame label={isLabelHidden ? undefined : props.label} isActive={isFocused} error={error}>
       <PlainInput
         {...props}
         onFocus={(event) => {

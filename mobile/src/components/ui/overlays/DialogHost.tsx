@@ -17,9 +17,12 @@ export function DialogHost() {
   return dialog && <Dialog {...dialog} />;
 }
 
-function Dialog({ title, message, confirmLabel, cancelLabel, isDestructive }: DialogOptions) {
+function Dialog({ title, message, isDestructive, isCancelPreferred, ...labels }: DialogOptions) {
   const { t } = useTranslation();
   const cancelDialog = () => answerDialog(false);
+  const confirm = { label: labels.confirmLabel, onPress: () => answerDialog(true) };
+  const cancel = { label: labels.cancelLabel ?? t('common.cancel'), onPress: cancelDialog };
+  const [primary, secondary] = isCancelPreferred ? [cancel, confirm] : [confirm, cancel];
   useBackButton(cancelDialog);
   return (
     <Animated.View
@@ -41,17 +44,8 @@ function Dialog({ title, message, confirmLabel, cancelLabel, isDestructive }: Di
           </Text>
         </ScrollView>
         <Column gap="xs">
-          <Button
-            label={confirmLabel}
-            tone={isDestructive ? 'danger' : 'accent'}
-            onPress={() => answerDialog(true)}
-          />
-          <Button
-            label={cancelLabel ?? t('common.cancel')}
-            variant="text"
-            tone="text"
-            onPress={cancelDialog}
-          />
+          <Button {...primary} tone={isDestructive ? 'danger' : 'accent'} />
+          <Button {...secondary} variant="text" tone="text" />
         </Column>
       </Card>
     </Animated.View>

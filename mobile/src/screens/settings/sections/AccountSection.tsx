@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { TargetsRow } from '@/components/targets/TargetsRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { useAccount } from '@/hooks/useAccount';
-import { useOpenPaywall } from '@/hooks/useFeature';
+import { useTracking } from '@/hooks/useTracking';
 import { SubscriptionRow } from '@/screens/paywall/SubscriptionRow';
 
 export function AccountSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openPaywall = useOpenPaywall();
-  const isSubscribed = useAccount((account) => account.entitlement.tier !== 'basic');
+  const tracking = useTracking();
   return (
     <Section title={t('settings.sections.account')}>
       <ListRow
@@ -21,15 +20,8 @@ export function AccountSection() {
         subtitle={t('settings.details.summary')}
         onPress={() => navigation.navigate('ProfileDetails')}
       />
+      {(tracking.calories || tracking.water) && <TargetsRow />}
       <SubscriptionRow />
-      {isSubscribed && (
-        <ListRow
-          icon="swap-horizontal"
-          area="profile"
-          title={t('common.seePlans')}
-          onPress={openPaywall}
-        />
-      )}
     </Section>
   );
 }

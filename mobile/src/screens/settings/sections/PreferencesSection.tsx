@@ -1,20 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Column } from '@/components/ui/Stack';
 import { useAccount } from '@/hooks/useAccount';
+import { LANGUAGE_NAMES } from '@/i18n/languageNames';
 import { openSheet } from '@/stores/overlays';
 import { useStores } from '@/stores/stores';
-import { spacing } from '@/theme/tokens';
 
-import { LANGUAGE_NAMES, LanguageSheet } from '../LanguageSheet';
-import { UnitsSheet } from '../UnitsSheet';
-
-const COLOR_SCHEMES = ['system', 'light', 'dark'] as const;
+import { LanguageSheet, ThemeSheet, UnitsSheet } from '../preferenceSheets';
 
 export function PreferencesSection() {
   const { t } = useTranslation();
@@ -37,17 +31,13 @@ export function PreferencesSection() {
         subtitle={LANGUAGE_NAMES[locale]}
         onPress={() => openSheet(<LanguageSheet />)}
       />
-      <Column gap="xs" style={styles.theme}>
-        <ListRow icon="theme-light-dark" area="sleep" title={t('settings.theme.title')} />
-        <SegmentedControl
-          label={t('settings.theme.title')}
-          options={COLOR_SCHEMES.map((value) => ({ value, label: t(`settings.theme.${value}`) }))}
-          value={colorScheme}
-          onChange={(value) => preferences.setState({ colorScheme: value })}
-        />
-      </Column>
+      <ListRow
+        icon="theme-light-dark"
+        area="sleep"
+        title={t('settings.theme.title')}
+        subtitle={t(`settings.theme.${colorScheme}`)}
+        onPress={() => openSheet(<ThemeSheet />)}
+      />
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ theme: { paddingBottom: spacing.sm } });

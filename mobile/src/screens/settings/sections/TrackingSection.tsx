@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { TrackingRow } from '@/components/tracking/TrackingRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { HealthRow } from '@/screens/health/HealthRow';
@@ -18,7 +17,6 @@ export function TrackingSection() {
         onPress={() => navigation.navigate('NotificationSettings')}
       />
       <HealthRow />
-      <TrackingRow />
     </Section>
   );
 }
