@@ -155,6 +155,7 @@ test('warns before adding to a subscription of another store account', async () 
   const account = buildAccount();
   account.entitlement.tier = 'pro';
   await openPaywall(createBillingApi(account));
+  await pressControl(/200 AI messages/, 'radio');
 
   await pressControl(START_TRIAL);
 
