@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   link: {
     marginLeft: sizes.icon.md + spacing.md - spacing.sm,
     marginTop: -spacing.sm,
-    marginBottom: -spacing.md,
+    marginBottom: -spacing.sm,
   },
   buttons: { columnGap: spacing.sm, marginBottom: -spacing.xs },
 });

@@ -25,11 +25,6 @@ export function DeleteAccountScreen() {
   return (
     <StackScreen area="danger" footer={<DeletionControls />}>
       <ScreenIntroduction title={t('deletion.title')} message={t('deletion.introduction')} />
-      <Section title={t('deletion.contentsTitle')}>
-        {CONTENTS.map(({ name, icon }) => (
-          <ListRow key={name} icon={icon} area="danger" title={t(`deletion.contents.${name}`)} />
-        ))}
-      </Section>
       {/* Shown on Basic too, because the store may still be retrying a failed renewal. */}
       <Notice
         icon="credit-card-outline"
@@ -38,6 +33,11 @@ export function DeleteAccountScreen() {
         message={t('deletion.subscriptionMessage')}
         link={{ label: t('paywall.manage'), onPress: () => billing.openSubscriptionManagement() }}
       />
+      <Section title={t('deletion.contentsTitle')}>
+        {CONTENTS.map(({ name, icon }) => (
+          <ListRow key={name} icon={icon} area="danger" title={t(`deletion.contents.${name}`)} />
+        ))}
+      </Section>
     </StackScreen>
   );
 }

@@ -26,7 +26,7 @@ export function OptionSheet<Value extends string>({ title, ...props }: OptionShe
     <>
       <SheetTitle title={title} />
       <Section>
-        <Column gap="xs" role="radiogroup" aria-label={title}>
+        <Column gap="sm" role="radiogroup" aria-label={title}>
           {props.options.map(({ value, label, description, language }) => {
             const isSelected = value === props.value;
             return (
