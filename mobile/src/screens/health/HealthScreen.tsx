@@ -19,7 +19,6 @@ import { SampleSwitches } from './SampleSwitches';
 import { useHealthAvailability } from './useHealthAvailability';
 
 export function HealthScreen() {
-  const { t } = useTranslation();
   const provider = useHealthProviderName();
   const availability = useHealthAvailability();
   const isAvailable = availability === 'available';

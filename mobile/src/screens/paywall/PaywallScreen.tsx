@@ -1,4 +1,4 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,15 +7,15 @@ import { LegalLinks } from '@/components/privacy/LegalLinks';
 import { ScreenIntroduction } from '@/components/ui/screen/ScreenIntroduction';
 import { StackScreen } from '@/components/ui/screen/StackScreen';
 import { useAccount } from '@/hooks/useAccount';
-import type { RootStackParams } from '@/navigation/routes';
 
 import { PaywallActions } from './PaywallActions';
 import { RestoreButton } from './RestoreButton';
 import { TierComparison } from './TierComparison';
 import { usePeriodEndText } from './usePeriodEndText';
 
-export function PaywallScreen({ route }: NativeStackScreenProps<RootStackParams, 'Paywall'>) {
+export function PaywallScreen() {
   const { t } = useTranslation();
+  const route = useRoute<RouteProp<{ Paywall: { tier: Tier } | undefined }>>();
   const [selectedTier, setSelectedTier] = useState<Tier>(route.params?.tier ?? 'promax');
   const currentTier = useAccount((account) => account.entitlement.tier);
   const periodEndText = usePeriodEndText();
