@@ -70,7 +70,7 @@ test('a tap beside the bars opens the nearest day', async ({ phone }) => {
 test('a horizontal drag selects a day without opening it', async ({ phone }) => {
   const chart = await openMonthChart(phone);
 
-  await dragFinger(chart, { x: 165, y: 0 });
+  await dragFinger(chart, { x: 157, y: 0 });
 
   await expect(phone.getCard('Calories')).toContainText('Thu, Dec 31: ');
   await expect(phone.getSheet()).toBeHidden();

@@ -45,8 +45,7 @@ export function ChartSlider<Item>(props: ChartSliderProps<Item>) {
     .activeOffsetX([-TOUCH_SLOP, TOUCH_SLOP])
     .failOffsetY([-TOUCH_SLOP, TOUCH_SLOP])
     .onStart(({ x }) => selectNearestItem(x))
-    .onUpdate(({ x }) => selectNearestItem(x))
-    .onEnd(({ x }, isCompleted) => isCompleted && selectNearestItem(x));
+    .onUpdate(({ x }) => selectNearestItem(x));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(TOUCH_SLOP)
