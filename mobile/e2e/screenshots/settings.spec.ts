@@ -85,7 +85,8 @@ test('the states of export, sign-out and the lock', async ({ phone, page }) => {
   await page.getByRole('switch', { name: t('lock.setting') }).click();
   await phone.setOffline(true);
   await pressRow(phone, t('profile.fields.units'));
-  await page.getByRole('radio', { name: t('profile.units.imperial') }).click();
+  await page.getByLabel(t('settings.unitSystem')).selectOption('imperial');
+  await phone.getButton(t('common.done')).click();
   await phone.getButton(t('settings.signOut.action')).click();
   await phone.captureScreen('settings-sign-out-unsynced');
   await phone.getButton(t('common.cancel')).click();

@@ -8,7 +8,6 @@ import { Touchable } from '@/components/ui/Touchable';
 interface Option<Value> {
   value: Value;
   label: string;
-  description?: string;
   /** The language of `label`, if it is not the app's. */
   language?: string;
 }
@@ -27,7 +26,7 @@ export function OptionSheet<Value extends string>({ title, ...props }: OptionShe
       <SheetTitle title={title} />
       <Section>
         <Column gap="sm" role="radiogroup" aria-label={title}>
-          {props.options.map(({ value, label, description, language }) => {
+          {props.options.map(({ value, label, language }) => {
             const isSelected = value === props.value;
             return (
               <Touchable
@@ -35,7 +34,6 @@ export function OptionSheet<Value extends string>({ title, ...props }: OptionShe
                 role="radio"
                 aria-label={label}
                 aria-checked={isSelected}
-                accessibilityHint={description}
                 accessibilityLanguage={language}
                 onPress={() => props.onSelect(value)}
               >
@@ -44,11 +42,6 @@ export function OptionSheet<Value extends string>({ title, ...props }: OptionShe
                     <Text variant="heading" weight={isSelected ? 'semibold' : 'regular'}>
                       {label}
                     </Text>
-                    {description !== undefined && (
-                      <Text variant="caption" tone="textMuted">
-                        {description}
-                      </Text>
-                    )}
                   </Column>
                   <CheckCircle isChecked={isSelected} area="profile" />
                 </Row>

@@ -1,4 +1,4 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import { buildAccount } from '@test/builders';
@@ -20,7 +20,8 @@ describe('preferences', () => {
     await openSettings();
 
     await pressControl(/Units/);
-    await pressControl('Imperial', 'radio');
+    fireEvent(screen.getByLabelText('Measurement system'), 'valueChange', 'imperial');
+    await pressControl('Done');
     await pressControl(/^Targets/);
 
     expect(screen.getByText('8.5 fl oz')).toBeOnTheScreen();

@@ -10,27 +10,7 @@ import { useStores } from '@/stores/stores';
 
 import { OptionSheet } from './OptionSheet';
 
-const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 const COLOR_SCHEMES = ['system', 'light', 'dark'] as const;
-
-export function UnitsSheet() {
-  const { t } = useTranslation();
-  const { updateAccount } = useWrites();
-  return (
-    <OptionSheet
-      title={t('profile.fields.units')}
-      options={UNIT_SYSTEMS.map((value) => ({
-        value,
-        label: t(`profile.units.${value}`),
-        description: t(`settings.unitExamples.${value}`),
-      }))}
-      value={useAccount((account) => account.units)}
-      onSelect={async (units) => {
-        if (await updateAccount({ units })) closeSheet();
-      }}
-    />
-  );
-}
 
 export function LanguageSheet() {
   const { t } = useTranslation();

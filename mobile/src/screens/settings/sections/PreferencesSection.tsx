@@ -8,7 +8,8 @@ import { LANGUAGE_NAMES } from '@/i18n/languageNames';
 import { openSheet } from '@/stores/overlays';
 import { useStores } from '@/stores/stores';
 
-import { LanguageSheet, ThemeSheet, UnitsSheet } from '../preferenceSheets';
+import { LanguageSheet, ThemeSheet } from '../preferenceSheets';
+import { UnitsSheet } from '../UnitsSheet';
 
 export function PreferencesSection() {
   const { t } = useTranslation();
