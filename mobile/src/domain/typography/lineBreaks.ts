@@ -5,7 +5,7 @@ const NO_BREAK_SPACE = '\u00A0';
 const KOREAN_OR_JAPANESE = /[ぁ-ヿ一-鿿가-힣]/;
 /** A unit is a run of katakana, one of the longer counters or one kanji: "1月19日", "3セット". */
 const JAPANESE_QUANTITY =
-  /(?:午前|午後)?(?:[\d０-９][\d０-９,.:]*(?:[ァ-ヺー]+|[時日週分年]間|[かヶ]月|[日回]目|人前|[一-鿿つ]))+/g;
+  /(?:午前|午後|約)?(?:[\d０-９][\d０-９,.:]*(?:[ァ-ヺー]+|[時日週分年]間|[かヶ]月|[日回]目|人前|[一-鿿つ]))+/g;
 const SPACE_BEFORE_UNIT = /(\d) (?=(?:kcal|[km]?g|[kc]m|ml|lb|oz)\b)/g;
 /** Only beside Hangul, so that an emoji sequence stays intact. */
 const HANGUL_BOUNDARY = /[가-힣](?=\S)|[!-~](?=[가-힣])/g;

@@ -399,7 +399,7 @@ export const dataImport = defineMessages({
       workouts: '運動',
       water: '水分',
       weights: '体重',
-      fasts: 'ファスティング',
+      fasts: '断食',
       cycleDays: '生理の記録',
       moodDays: '気分と症状',
       measurements: 'サイズ',

@@ -176,7 +176,7 @@ export const onboarding = defineMessages({
     pageCounter: '{{page}} / {{pageCount}}',
     tracking: {
       title: '何を記録しますか？',
-      message: 'プロフィールでいつでも変更できます。',
+      message: 'マイページでいつでも変更できます。',
       presets: { everything: 'すべて', habits: '数値より習慣', wellbeing: '体調だけ' },
       hints: {
         everything: '食事、カロリー、体重、運動など',

@@ -129,7 +129,7 @@ export const tracking = defineMessages({
       meals: '食事',
       calories: 'カロリーの数値',
       water: '水分',
-      fasting: 'ファスティング',
+      fasting: '断食',
       weight: '体重',
       workouts: '運動',
       steps: '歩数',
