@@ -16,7 +16,7 @@ test('onboarding @main', async ({ phone, page }) => {
 
   await phone.getButton(t('goals.editor.add')).click();
   await phone.captureScreen('goals-catalog');
-  await phone.getSheet().getByText(t('goals.sources.sugar_grams')).click();
+  await phone.getText(t('goals.sources.sugar_grams')).click();
 
   await phone.getButton(t('goals.accept')).click();
   await page.getByRole('radio').first().waitFor();

@@ -1,3 +1,5 @@
+import { joinQuantities } from '@/domain/typography/lineBreaks';
+
 import { expect, test } from '../support/fixtures';
 import {
   createPromise,
@@ -13,7 +15,7 @@ test('promises and a ringing mission @main', async ({ phone, page }) => {
   await phone.getButton(t('habits.allPromises')).click();
   await phone.captureScreen('promises');
 
-  await phone.getButton(new RegExp(t('missions.names.math'))).click();
+  await phone.getButton(new RegExp(joinQuantities(t('missions.names.math')))).click();
   await phone.getButton(t('common.edit')).click();
   await phone.captureScreen('promise-form');
   await phone.getButton(t('common.save')).click();

@@ -12,7 +12,7 @@ async function pressRow(phone: Phone, title: string): Promise<void> {
   const { page } = phone;
   await page
     .getByRole('button')
-    .filter({ has: page.getByText(title, { exact: true }) })
+    .filter({ has: phone.getText(title) })
     .click();
 }
 

@@ -69,7 +69,7 @@ test('a setting that another device changed later @main', async ({ phone }) => {
   await phone.captureScreen('sync-setting-conflict');
 });
 
-test('a fast that an earlier one displaced @main', async ({ phone, page }) => {
+test('a fast that an earlier one displaced @main', async ({ phone }) => {
   const api = await phone.signIn({ tier: 'promax' });
   await logFast(api, 3);
   await phone.openTab('Habits');
@@ -77,6 +77,6 @@ test('a fast that an earlier one displaced @main', async ({ phone, page }) => {
 
   await logFast(api, 4);
 
-  await expect(page.getByText(phone.t('fasting.displaced.title'))).toBeVisible();
+  await expect(phone.getText(phone.t('fasting.displaced.title'))).toBeVisible();
   await phone.captureScreen('sync-displaced-fast');
 });

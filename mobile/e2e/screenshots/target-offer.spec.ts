@@ -1,8 +1,8 @@
 import { expect, test } from '../support/fixtures';
 
-test('the offer of a calorie target @main', async ({ phone, page }) => {
+test('the offer of a calorie target @main', async ({ phone }) => {
   const { t } = phone;
-  const title = page.getByText(t('targetOffer.title', { weeks: 4 })).filter({ visible: true });
+  const title = phone.getText(t('targetOffer.title', { weeks: 4 })).filter({ visible: true });
   await phone.signIn({ tier: 'promax', hasHistory: true });
   await phone.openTab('Stats');
   await phone

@@ -111,7 +111,7 @@ export class Phone {
 
   /** A tappable tile, by the label that its name starts with. */
   getTile(label: string): Locator {
-    return this.getButton(new RegExp(`^${label} `));
+    return this.getButton(new RegExp(`^(${label}|${joinQuantities(label)}) `));
   }
 
   async openTab(name: keyof TabParams): Promise<void> {
