@@ -7,16 +7,24 @@ CALORIE_TERM_PATTERN = (
     r"kcal|calor[ií]|calóric|kilojoule|kilojulio|\d\s*(?:cals?|kj)(?![a-z])"
     r"|칼로리|열량|カロリー|㎉|ｋｃａｌ"
 )
-MASS_FIGURE_PATTERN = (
-    r"\d\s*(?:(?:kg|kilos?|kilogram(?:o?s)?|lbs?|pounds?|libras?|stone)(?![a-z])"
-    r"|킬로(?!미터)|파운드|キロ(?!メ)|ポンド)"
+# These avoid `\d` and `\b`, which match Unicode in Python but only ASCII in JavaScript.
+MASS_PATTERN = (
+    r"[0-9０-９]\s*(?:(?:kg|kilos?|kilogram(?:o?s)?|lbs?|pounds?|libras?|stone)(?![a-z])"
+    r"|ｋｇ|㎏|킬로(?!미터|칼로리)|파운드|キロ(?!メ|カロリー)|ポンド)"
 )
 BODY_WEIGHT_TERM_PATTERN = (
-    r"\b(?:weigh(?:s|ed|ing|t)?|scales?|los[et]|losing|loss|gain(?:ed)?|down|lighter"
-    r"|pes(?:o|as|abas|aste)|báscula|baja(?:r|do|ste)|perd(?:er|ido|iste)|adelgaz[a-z]*)\b"
-    r"|체중|몸무게|감량|빠[졌지]|줄었|体重|痩せ|減[量りっ]"
+    r"(?<![a-z])(?:weigh(?:s|ed|ing|t)?|scales?|los[et]|losing|loss|gain(?:ed)?|lighter"
+    r"|(?<!pull.|push.|cool.)down|pes(?:o(?! muerto)|as|abas|aste)|báscula|baja(?:r|do|ste)"
+    r"|perd(?:er|ido|iste)|(?:adelgaz|engord)[a-z]*)(?![a-z])"
+    r"|체중|몸무게|감량|빠[졌지]|줄었|쪘|体重|痩せ|太[りっ]|減[量りっ]"
 )
-BODY_WEIGHT_FIGURE_PATTERN = rf"^(?=.*{MASS_FIGURE_PATTERN}).*(?:{BODY_WEIGHT_TERM_PATTERN})"
+WARNING_TERM_PATTERN = (
+    r"unsafe|(?:not|n['’]t) (?:be )?safe|dangerous|peligros|no (?:es|sería) seguro"
+    r"|위험|안전하지 않|危険|安全では(?:ない|ありません)"
+)
+MASS_FIGURE_PATTERN = rf"^(?!.*(?:{WARNING_TERM_PATTERN}))(?=.*{MASS_PATTERN})"
+"""A safety warning stays. Its mass is one that the user wrote, since the model gets no other."""
+BODY_WEIGHT_FIGURE_PATTERN = rf"{MASS_FIGURE_PATTERN}.*(?:{BODY_WEIGHT_TERM_PATTERN})"
 """A mass without such a term can be the load of a set."""
 SENTENCE_BOUNDARY_PATTERN = r"(?<=[.!?]\s)(?=[^\sa-z0-9])|(?<=[。！？\n])"
 """A period before a digit or a lower-case letter is an abbreviation's, as in "approx. 500"."""
