@@ -9,6 +9,7 @@ from sqlalchemy import bindparam
 from app.domain.errors import AppError, ErrorCode
 from app.domain.goals.goals import (
     GOAL_DAY_COUNT,
+    GoalMetric,
     GoalState,
     get_day_number,
     get_metric_value,
@@ -115,7 +116,12 @@ async def _compute_progress(
     if len(totals) < day_number:
         totals = await list_day_totals(context, start_date, end_date)
     check_ins = await _load_check_ins(context, start_date)
-    return [_build_progress(context, goal, totals, check_ins) for goal in goals]
+    return [_build_progress(context, goal, totals, check_ins) for goal in _sort_goals(goals)]
+
+
+def _sort_goals(goals: Sequence[Goal]) -> list[Goal]:
+    """Return `goals` in the display order of the app's `compareGoals`."""
+    return sorted(goals, key=lambda goal: (list(GoalMetric).index(goal.metric), goal.id))
 
 
 async def _load_check_ins(context: UserContext, start_date: date) -> CheckIns:

@@ -125,3 +125,13 @@ async def test_check_in_with_a_random_id_is_rejected(client):
     )
 
     assert response.json()["parameters"] == {"field": "id"}
+
+
+async def test_goals_are_ordered_by_metric(client):
+    await create_goal(client, metric="manual", title="Stretch", target=1)
+    await create_goal(client, metric="step_count", target=8000)
+    await create_goal(client)
+
+    goals = (await client.get_json("/goals/progress"))["goals"]
+
+    assert [goal["metric"] for goal in goals] == ["water_glasses", "step_count", "manual"]
