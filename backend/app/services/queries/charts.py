@@ -53,8 +53,12 @@ def build_chart(
     return QueryChart(style="line" if measure == Measure.WEIGHT else "bars", points=points)
 
 
-def build_trend_chart(query: Query, samples: Sequence[Sample], measure: Measure) -> QueryChart:
+def build_trend_chart(
+    query: Query, samples: Sequence[Sample], measure: Measure
+) -> QueryChart | None:
     """Plot the first sample, the last one and evenly spaced ones between them."""
+    if len(samples) < MIN_POINT_COUNT:
+        return None
     step = (len(samples) - 1) / (MAX_TREND_POINT_COUNT - 1)
     indexes = sorted({round(number * step) for number in range(MAX_TREND_POINT_COUNT)})
     points = [

@@ -1,5 +1,6 @@
 """Answers about the body weight."""
 
+from datetime import date
 from functools import partial
 
 from app.domain.queries.queries import Aggregation, Measure
@@ -59,8 +60,8 @@ async def _answer_change(query: Query) -> QueryCard:
     if change_kg is None:
         return query.build_empty_card("too_few_weights")
 
-    samples = [Sample(day, kg) for day, kg in trend.items() if day >= first_date]
-    current = formatter.format_quantity(samples[-1].value, Measure.WEIGHT)
+    samples = _list_trend_samples(trend, first_date)
+    current = formatter.format_quantity(trend[max(trend)], Measure.WEIGHT)
     return query.build_card(
         value=change_kg,
         figure=formatter.build_change_figure(change_kg, Measure.WEIGHT),
@@ -68,3 +69,12 @@ async def _answer_change(query: Query) -> QueryCard:
         chart=build_trend_chart(query, samples, Measure.WEIGHT),
         note=formatter.format_phrase("trend_now", weight=current),
     )
+
+
+def _list_trend_samples(trend: dict[date, float], baseline_date: date) -> list[Sample]:
+    """Start the day after `baseline_date`, with the value that the change is measured from."""
+    start_date = baseline_date + ONE_DAY
+    values_by_date = {day: kg for day, kg in trend.items() if day >= start_date}
+    if baseline_date in trend:
+        values_by_date[start_date] = trend[baseline_date]
+    return [Sample(day, kg) for day, kg in sorted(values_by_date.items())]

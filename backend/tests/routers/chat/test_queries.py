@@ -79,6 +79,23 @@ async def test_weight_change_equals_that_of_stats(client, ask):
     assert card["value"] == stats["weightChangeKg"] < 0
 
 
+@pytest.fixture
+async def weight_change_card(client, ask):
+    for day, kg in [("2026-12-30", 70), ("2027-01-01", 69), ("2027-01-09", 68.8)]:
+        await log_entry(client, "weights", day, kg=kg)
+    return await ask("weight", range="this_month", aggregation="change")
+
+
+async def test_weight_change_chart_starts_with_the_range(weight_change_card):
+    assert weight_change_card["chart"]["points"][0]["label"] == "Jan 1"
+
+
+async def test_weight_change_chart_spans_the_change(weight_change_card):
+    [first, *_, last] = weight_change_card["chart"]["points"]
+
+    assert last["value"] - first["value"] == pytest.approx(weight_change_card["value"])
+
+
 async def test_draft_is_not_counted(client, ask):
     await log_entry(client, "workouts", "2027-01-09", distanceKm=5, isDraft=True)
 
