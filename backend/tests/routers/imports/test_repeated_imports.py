@@ -110,3 +110,9 @@ async def test_entry_with_an_id_derived_from_the_account_counts_as_existing(clie
     result = await import_file(client, content)
 
     assert (result["counts"], result["existingCount"]) == ({}, 1)
+
+
+async def test_rows_of_another_account_do_not_count_as_existing(client, create_client):
+    await import_file(await create_client(), FOOD_FILE)
+
+    assert (await import_file(client, FOOD_FILE))["counts"] == {"meals": 2}

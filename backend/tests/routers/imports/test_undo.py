@@ -94,3 +94,12 @@ async def test_another_user_cannot_undo_an_import(client, create_client):
     response = await (await create_client()).delete(f"/imports/{result['id']}")
 
     assert response.status_code == 404
+
+
+async def test_undo_keeps_the_same_rows_of_another_account(client, create_client):
+    other_client = await create_client()
+    await import_file(other_client, FOOD_FILE)
+
+    await undo_import(client, await import_file(client, FOOD_FILE))
+
+    assert len(await other_client.list_records("meals")) == 2
