@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { useHasUnclaimedBadge } from '@/components/badges/useBadges';
 import { openQuickAdd } from '@/components/quickAdd/QuickAddSheet';
@@ -26,6 +26,9 @@ const TAB_APPEARANCES: Record<keyof TabParams, { icon: IconName; area: Area }> =
 /** iOS has no trait for `tab` or `tablist`: VoiceOver reads the children of a `tabbar` as tabs. */
 const BAR_ROLE: ViewProps =
   Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+/** In a narrower window, the longest label fits only at its regular size. */
+const MIN_SCALED_LABEL_WINDOW_WIDTH = 375;
+const MAX_LABEL_SCALE = 1.2;
 const LEADING_TABS = ['Chat', 'Stats'] as const;
 const TRAILING_TABS = ['Habits', 'Profile'] as const;
 
@@ -35,8 +38,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { haptics } = useServices();
   const { bottomOffset } = useTabBarLayout();
   const profileNewsLabel = useProfileNewsLabel();
+  const isNarrow = useWindowDimensions().width < MIN_SCALED_LABEL_WINDOW_WIDTH;
+  const maxLabelScale = isNarrow ? 1 : MAX_LABEL_SCALE;
 
-  /** The screen of the selected tab scrolls to its top on `tabPress`. */
+  /** The screen of the selected tab scrolls to its top on `tabPress`, and Chat to its newest message. */
   function selectTab(name: keyof TabParams): void {
     const target = state.routes.find((route) => route.name === name)?.key;
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
@@ -55,6 +60,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
         role="tab"
         aria-label={newsLabel ?? label}
         aria-selected={isSelected}
+        accessibilityShowsLargeContentViewer
+        accessibilityLargeContentTitle={label}
         onPress={() => selectTab(name)}
         style={[styles.tab, isSelected && { backgroundColor: getTint(area, 'soft') }]}
       >
@@ -62,7 +69,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
           <Icon name={icon} tone={tone} />
           {newsLabel !== null && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
         </View>
-        <Text variant="tab" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        <Text variant="tab" tone={tone} numberOfLines={1} maxFontSizeMultiplier={maxLabelScale}>
           {label}
         </Text>
       </Touchable>
