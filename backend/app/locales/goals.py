@@ -3,11 +3,11 @@
 from datetime import time
 
 from babel.dates import format_time
-from babel.numbers import format_decimal
 
 from app.domain.goals.goal_proposals import GOAL_DEFINITIONS, KINDS_BY_MEASURABLE_METRIC, GoalKind
 from app.domain.goals.goals import TARGET_RANGES, GoalMetric
 from app.domain.preferences import Locale
+from app.locales.numbers import format_number
 
 TITLE_TEMPLATES = {
     Locale.EN: {
@@ -83,7 +83,7 @@ def build_goal_title(kind: GoalKind, level: float, locale: Locale) -> str:
     if kind == GoalKind.WATER and level == 1 and locale in SINGULAR_WATER_TITLES:
         return SINGULAR_WATER_TITLES[locale]
     if target_range := TARGET_RANGES.get(GOAL_DEFINITIONS[kind].metric):
-        target = format_decimal(level / target_range.display_unit_size, locale=locale)
+        target = format_number(level / target_range.display_unit_size, locale)
     else:
         hour, minute = divmod(int(level), 60)
         target = format_time(time(hour, minute), EVENING_TIME_PATTERNS[locale], locale=locale)

@@ -4,10 +4,10 @@ from collections.abc import Collection
 from dataclasses import dataclass
 
 from babel.lists import format_list
-from babel.numbers import format_decimal
 
 from app.domain.account.tracking import Tracking
 from app.domain.preferences import Locale, Preference
+from app.locales.numbers import format_number
 
 
 @dataclass(frozen=True)
@@ -97,7 +97,7 @@ def build_greeting(
         lines.append(text.focus.format(preferences=format_list(phrases, locale=locale)))
     invitation = text.invitation if tracking.meals else text.wellbeing_invitation
     if tracking.calories and calorie_target:
-        kcal = format_decimal(calorie_target, locale=locale)
+        kcal = format_number(calorie_target, locale)
         invitation = text.target.format(kcal=kcal) + invitation
     lines.append(invitation)
     return "\n".join(lines)

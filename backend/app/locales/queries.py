@@ -35,7 +35,7 @@ METRIC_NAMES = {
     "goals": build_texts("Goals", "Metas", "목표", "目標"),
     "promises": build_texts("Promises", "Promesas", "약속", "約束"),
     "active_fast": build_texts("Your fast", "Tu ayuno", "진행 중인 단식", "進行中の断食"),
-    "cycle": build_texts("Next period", "Próxima regla", "다음 생리", "次の生理"),
+    "cycle": build_texts("Next period", "Próximo periodo", "다음 생리", "次の生理"),
 }
 
 FEELING_NAMES = {
@@ -237,9 +237,9 @@ PHRASES = {
         "a first estimate", "una primera estimación", "첫 예상일", "最初の予測"
     ),
     "cycle_day": build_texts("Cycle day", "Día del ciclo", "주기 일차", "周期の日数"),
-    "last_period": build_texts("Last period", "Última regla", "지난 생리", "前回の生理"),
+    "last_period": build_texts("Last period", "Último periodo", "지난 생리", "前回の生理"),
     "fertile_days": build_texts("Fertile days", "Días fértiles", "가임기", "妊娠しやすい時期"),
-    "cycle_length": build_texts("Average cycle", "Ciclo medio", "평균 주기", "平均周期"),
+    "cycle_length": build_texts("Average cycle", "Ciclo promedio", "평균 주기", "平均周期"),
     "cycle_note": build_texts(
         "Estimates, not contraception",
         "Estimaciones, no un anticonceptivo",
@@ -248,7 +248,7 @@ PHRASES = {
     ),
     "no_period": build_texts(
         "Log your latest period to get an estimate.",
-        "Registra tu última regla para tener una estimación.",
+        "Registra tu último periodo para tener una estimación.",
         "최근 생리를 기록하면 예상일을 알려 드려요.",
         "最近の生理を記録すると予測できます。",
     ),

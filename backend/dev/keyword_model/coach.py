@@ -3,12 +3,11 @@
 from collections.abc import Iterable, Iterator, Mapping
 from dataclasses import asdict
 
-from babel.numbers import format_decimal
-
 from app.ai.coach_message import CoachAnswer, CoachContext
 from app.ai.report import ReportAnswer, ReportContext
 from app.domain.preferences import Locale
 from app.integrations.language_model import CompletionRequest
+from app.locales.numbers import format_number
 from app.schemas.reports import ReportMetrics
 from dev.keyword_model.data import load_table
 
@@ -44,7 +43,7 @@ def build_report_answer(request: CompletionRequest) -> ReportAnswer:
 
 def _render_template(template: str, values: Mapping[str, object], locale: Locale) -> str:
     formatted_values = {
-        name: format_decimal(value, locale=locale) if isinstance(value, int | float) else value
+        name: format_number(value, locale) if isinstance(value, int | float) else value
         for name, value in values.items()
         if not isinstance(value, bool)
     }

@@ -6,13 +6,13 @@ from decimal import Decimal
 import babel
 from babel import dates as babel_dates
 from babel.localedata import exists
-from babel.numbers import format_decimal
 
 from app.domain.preferences import Units
 from app.domain.queries.queries import Measure
 from app.domain.queries.ranges import get_month_range, get_year_range
 from app.domain.stats.periods import ONE_DAY, DateRange
 from app.domain.units import CM_PER_INCH, KG_PER_POUND, KM_PER_MILE, round_half_up
+from app.locales.numbers import format_number
 from app.locales.queries import PHRASES, UNIT_NAMES
 from app.models.users import User
 from app.schemas.queries import FigurePart
@@ -120,6 +120,6 @@ class QueryFormatter:
     def _attach_unit(self, number: Decimal, unit_name: str) -> FigurePart:
         forms = UNIT_NAMES[unit_name][self.language].split("|")
         return FigurePart(
-            value=format_decimal(number, locale=self._locale),
+            value=format_number(number, self._locale),
             unit=forms[0] if number == 1 else forms[-1],
         )

@@ -1,8 +1,7 @@
 from dataclasses import dataclass
 
-from babel.numbers import format_decimal
-
 from app.domain.preferences import Locale
+from app.locales.numbers import format_number
 from dev.keyword_model.data import load_table
 
 
@@ -23,4 +22,4 @@ class Phrasebook:
     def _format_value(self, value: str | float) -> str:
         if isinstance(value, str):
             return value
-        return format_decimal(round(value, 1), locale=self.language.value)
+        return format_number(round(value, 1), self.language.value)
