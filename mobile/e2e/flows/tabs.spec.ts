@@ -25,3 +25,16 @@ test('a return from another tab keeps the scroll offset', async ({ phone, page }
 
   await expect(lastHeading).toBeInViewport();
 });
+
+test('a press on the selected Chat tab scrolls to the newest message', async ({ phone }) => {
+  await phone.openTab('Chat');
+  const longText = 'A long day. '.repeat(60);
+  await phone.arrangeExchange(longText);
+  await phone.arrangeExchange('The newest message');
+  await phone.page.getByText(longText).evaluate((element) => element.scrollIntoView(false));
+  await expect(phone.getButton('Jump to latest')).toBeVisible();
+
+  await phone.openTab('Chat');
+
+  await expect(phone.getText('The newest message')).toBeInViewport();
+});

@@ -16,6 +16,14 @@ export function useHasSynced(): boolean {
   return useStore(useAccountSession().replica.store, (state) => state.cursor !== null);
 }
 
+/** True before the first pull, and while the account has a revision that is not yet pulled. */
+export function useIsPullPending(): boolean {
+  return useStore(
+    useAccountSession().replica.store,
+    ({ account, cursor }) => cursor === null || cursor < account.revision,
+  );
+}
+
 export function useQueuedWrites(): QueueItem<Write>[] {
   return useStore(useAccountSession().replica.writeQueue.store, (state) => state.items);
 }

@@ -184,6 +184,17 @@ test('closing the Paywall shows the greeting with the example messages', async (
   expect(screen.getByText('Oatmeal and a banana for breakfast')).toBeOnTheScreen();
 });
 
+test('Chat shows no introduction while the greeting is being pulled', async () => {
+  const { api } = await resumeAtPage('goals');
+  api.setRoute('GET /sync', () => new Promise(() => {}));
+  await pressControl('Accept');
+
+  await pressControl('Close');
+
+  expect(screen.getByRole('tab', { name: 'Chat' })).toBeSelected();
+  expect(screen.queryByText("How's your day going?")).toBeNull();
+});
+
 test('accepting again after a network failure stores only the final goals', async () => {
   const { api } = await resumeAtPage('goals');
   await screen.findByText('1,540');

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -10,7 +11,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { isReportMessage } from '@/domain/chat/cards';
 import { useAccountSession } from '@/hooks/useAuth';
-import { useHasSynced, useSyncFailure } from '@/hooks/useSyncStatus';
+import { useIsPullPending, useSyncFailure } from '@/hooks/useSyncStatus';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { FirstUse } from './FirstUse';
@@ -25,7 +26,7 @@ const JUMP_BUTTON_OFFSET = 240;
 export function MessageList() {
   const messages = useMessages();
   const outgoingItems = useOutgoingMessages();
-  const hasSynced = useHasSynced();
+  const isPullPending = useIsPullPending();
   const syncFailure = useSyncFailure();
   const { userId } = useAccountSession();
   // The greeting that onboarding writes has the user's id as its id.
@@ -35,7 +36,8 @@ export function MessageList() {
     const pendingCount = outgoingItems.filter((item) => !item.rejection).length;
     return <Conversation messages={messages} pendingCount={pendingCount} />;
   }
-  if (hasSynced || syncFailure) return <FirstUse greeting={greeting?.text} />;
+  // After onboarding, the account arrives before the greeting is pulled.
+  if (greeting || !isPullPending || syncFailure) return <FirstUse greeting={greeting?.text} />;
   return (
     <Column grow gap="md" justify="flex-end" style={styles.content}>
       <Column align="flex-end">
@@ -60,6 +62,7 @@ function Conversation({ messages, pendingCount }: { messages: Message[]; pending
   // An answer is already on the screen when it is stored, so it has no entrance.
   const endsWithAnswer = messages[1]?.role === 'user';
   useReplyAnnouncement(messages[0]);
+  useScrollToTop(listRef);
 
   useEffect(() => {
     if (pendingCount > 0) listRef.current?.scrollToOffset({ offset: 0 });
