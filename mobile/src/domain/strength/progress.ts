@@ -11,6 +11,7 @@ import {
 export type ProgressMetric = 'oneRepMax' | 'volume' | 'reps' | 'seconds';
 
 export interface ProgressPoint {
+  workoutId: string;
   date: LocalDate;
   value: number;
 }
@@ -44,7 +45,8 @@ export function listProgressPoints(
   maxPointCount: number,
 ): ProgressPoint[] {
   const points = performances
-    .map(({ localDate, sets, exerciseId }) => ({
+    .map(({ workoutId, localDate, sets, exerciseId }) => ({
+      workoutId,
       date: localDate,
       value: VALUE_READERS[metric](sets, exerciseId) ?? 0,
     }))
