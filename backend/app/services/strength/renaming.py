@@ -26,7 +26,12 @@ async def rename_exercise(context: UserContext, rename: ExerciseRename) -> Renam
             for fields in workout.exercises or []
         ]
         merged_exercises = [item.model_dump(mode="json") for item in _merge_duplicates(exercises)]
-        await update_derived_columns(context, workout, {"exercises": merged_exercises})
+        # A workout with one exercise is named after it by default.
+        is_named_after_exercise = resolve_exercise_id(workout.activity) == rename.exercise_id
+        activity = rename.name if is_named_after_exercise else workout.activity
+        await update_derived_columns(
+            context, workout, {"activity": activity, "exercises": merged_exercises}
+        )
     return renamed
 
 

@@ -9,10 +9,10 @@ def build_exercise(name="Bench press", load_kg=80, **fields):
 
 @pytest.fixture
 def put_workout(client, clock):
-    async def put_workout(*exercises, days_ago=0, **fields):
+    async def put_workout(*exercises, days_ago=0, activity="Push day", **fields):
         at = (clock.now - timedelta(days=days_ago)).isoformat()
         return await client.put_entry(
-            "workouts", activity="Push day", durationMin=None, exercises=exercises, at=at, **fields
+            "workouts", activity=activity, durationMin=None, exercises=exercises, at=at, **fields
         )
 
     return put_workout
@@ -117,6 +117,24 @@ async def test_a_rename_is_in_the_change_feed(client, put_workout):
 
     [workout] = (await client.get_json(f"/sync?cursor={cursor}"))["records"]["workouts"]
     assert workout["exercises"][0]["name"] == "Viking press"
+
+
+async def test_a_rename_changes_a_title_that_is_the_old_name(client, put_workout):
+    await put_workout(build_exercise("Vikng press"), activity="Vikng press")
+
+    await rename_exercise(client, "Viking press")
+
+    [workout] = (await client.get_json("/sync"))["records"]["workouts"]
+    assert workout["activity"] == "Viking press"
+
+
+async def test_a_rename_keeps_any_other_title(client, put_workout):
+    await put_workout(build_exercise("Vikng press"), activity="Shoulders")
+
+    await rename_exercise(client, "Viking press")
+
+    [workout] = (await client.get_json("/sync"))["records"]["workouts"]
+    assert workout["activity"] == "Shoulders"
 
 
 async def test_a_rename_to_a_name_of_the_table_adopts_that_exercise(client, put_workout):
