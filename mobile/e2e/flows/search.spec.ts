@@ -6,12 +6,12 @@ test('scrolling the results loads the next page', async ({ phone, page }) => {
   await phone.getButton('Search').click();
   await expect(page.getByLabel('Search your entries')).toBeFocused();
   await page.keyboard.type('CHICKEN');
-  const headings = page.getByRole('heading', { name: /, (Jan|Dec|Nov) \d/ });
+  const results = phone.getButton(/, (Jan|Dec|Nov) \d/);
 
   // The device's copy ends in December.
   await expect(async () => {
-    await headings.last().scrollIntoViewIfNeeded();
-    expect(await headings.last().textContent()).toContain('Nov');
+    await results.last().scrollIntoViewIfNeeded();
+    expect(await results.last().textContent()).toContain('Nov');
   }).toPass({ intervals: [100] });
 });
 

@@ -21,8 +21,9 @@ export type SearchResult<Selected extends SearchedCollection = SearchedCollectio
   [C in Selected]: { collection: C; record: RecordOf<C> };
 }[Selected];
 
-export interface SearchDay {
-  date: LocalDate;
+export interface SearchMonth {
+  /** The first day of the month. */
+  startDate: LocalDate;
   results: SearchResult[];
 }
 
@@ -54,15 +55,20 @@ export function getResultDate({ record }: SearchResult): LocalDate {
 }
 
 /** Newest first. A day's notes follow its entries. */
-export function groupResultsByDay(results: readonly SearchResult[]): SearchDay[] {
+export function groupResultsByMonth(results: readonly SearchResult[]): SearchMonth[] {
+  const months: SearchMonth[] = [];
+  for (const result of [...results].sort(compareNewestFirst)) {
+    const startDate = `${getResultDate(result).slice(0, 'YYYY-MM'.length)}-01`;
+    const lastMonth = months.at(-1);
+    if (lastMonth?.startDate === startDate) lastMonth.results.push(result);
+    else months.push({ startDate, results: [result] });
+  }
+  return months;
+}
+
+function compareNewestFirst(first: SearchResult, second: SearchResult): number {
   const getTime = (result: SearchResult) =>
     isEntry(result) ? Date.parse(getEntryTime(result)) : 0;
-  const resultsByDate = new Map<LocalDate, SearchResult[]>();
-  for (const result of [...results].sort((first, second) => getTime(second) - getTime(first))) {
-    const date = getResultDate(result);
-    resultsByDate.set(date, [...(resultsByDate.get(date) ?? []), result]);
-  }
-  return Array.from(resultsByDate, ([date, dayResults]) => ({ date, results: dayResults })).sort(
-    (first, second) => second.date.localeCompare(first.date),
-  );
+  const dateOrder = getResultDate(second).localeCompare(getResultDate(first));
+  return dateOrder || getTime(second) - getTime(first);
 }

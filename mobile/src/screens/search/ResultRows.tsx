@@ -15,8 +15,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Column, Row } from '@/components/ui/Stack';
 import { getEntryTime, type Entry } from '@/domain/entries/entries';
 import type { SearchResult } from '@/domain/entries/search';
-import { joinDetails } from '@/domain/text';
+import { capitalizeText, joinDetails } from '@/domain/text';
 import { preventLineBreaks } from '@/domain/typography/lineBreaks';
+import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 
 import { useQueryMatcher } from './useQueryMatcher';
@@ -31,7 +32,8 @@ interface EntryResultRowProps {
 
 export function EntryResultRow({ entry, query, logAgain }: EntryResultRowProps) {
   const { t } = useTranslation();
-  const { formatTime } = useFormat();
+  const { formatRelativeDate, formatTime } = useFormat();
+  const date = formatRelativeDate(entry.record.localDate, useToday());
   const { describeSets } = useSetTexts();
   const getExerciseName = useExerciseName();
   const summary = useEntrySummary(entry);
@@ -39,10 +41,14 @@ export function EntryResultRow({ entry, query, logAgain }: EntryResultRowProps) 
   const matchedParts = useQueryMatcher(query).listMatchedParts(entry, name);
   const isRepeatable = entry.collection === 'meals' || entry.collection === 'workouts';
   const isLogged = isRepeatable && logAgain.isLogged(entry);
-  const occasion =
-    entry.collection === 'meals'
+
+  /** A workout has no time here, because its details already fill the line. */
+  function describeOccasion(): string | null {
+    if (entry.collection === 'workouts') return null;
+    return entry.collection === 'meals'
       ? t(`entries.mealTypes.${entry.record.mealType}`)
       : formatTime(getEntryTime(entry), entry.record.timezone);
+  }
 
   /** For a match of one exercise, its sets say more than the workout's totals. */
   function describeAmount(): string {
@@ -64,7 +70,11 @@ export function EntryResultRow({ entry, query, logAgain }: EntryResultRowProps) 
           area={RECORD_APPEARANCES[entry.collection].area}
           icon={getEntryIcon(entry)}
           title={name}
-          subtitle={joinDetails([matchedParts.join(', ') || occasion, describeAmount()])}
+          subtitle={joinDetails([
+            capitalizeText(date),
+            matchedParts.join(', ') || describeOccasion(),
+            describeAmount(),
+          ])}
           accessory={isRepeatable ? false : undefined}
           onPress={() => {
             Keyboard.dismiss();
@@ -85,11 +95,12 @@ export function EntryResultRow({ entry, query, logAgain }: EntryResultRowProps) 
 
 export function NoteResultRow({ collection, record }: SearchResult<'moodDays' | 'cycleDays'>) {
   const { t } = useTranslation();
+  const date = useFormat().formatRelativeDate(record.date, useToday());
   return (
     <ListRow
       {...RECORD_APPEARANCES[collection]}
       title={record.note ?? ''}
-      subtitle={t(`search.notes.${collection}`)}
+      subtitle={joinDetails([capitalizeText(date), t(`search.notes.${collection}`)])}
       onPress={() => {
         Keyboard.dismiss();
         NOTE_FORMS[collection](record.date);

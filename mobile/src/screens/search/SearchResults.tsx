@@ -1,22 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RowList } from '@/components/entries/meal/RowList';
 import type { LogAgain } from '@/components/quickAdd/useLogAgain';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { Column } from '@/components/ui/Stack';
 import { LockedHistoryNotice } from '@/components/upgrade/UpgradePrompts';
 import { isEntry } from '@/domain/entries/entries';
-import { groupResultsByDay, type SearchDay } from '@/domain/entries/search';
-import { capitalizeText } from '@/domain/text';
-import { useToday } from '@/hooks/useClock';
+import { groupResultsByMonth } from '@/domain/entries/search';
 import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme/tokens';
 
+import { CardSegment } from './CardSegment';
 import { EntryResultRow, NoteResultRow } from './ResultRows';
 import { useSearchPages, type SearchPages } from './useSearchPages';
 import { useSearchResults } from './useSearchResults';
@@ -30,44 +27,37 @@ interface SearchResultsProps {
 
 export function SearchResults(props: SearchResultsProps) {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const { formatMonth } = useFormat();
   const pages = useSearchPages(props.query);
   // A copy would join the top of the list, and move the rows under the finger.
-  const days = groupResultsByDay(
+  const sections = groupResultsByMonth(
     useSearchResults(props.query, pages).filter(({ record }) => !props.logAgain.isCopy(record.id)),
-  );
+  ).map(({ startDate, results }) => ({ key: startDate, data: results }));
   return (
-    <FlatList
-      data={days}
-      keyExtractor={({ date }) => date}
-      renderItem={({ item }) => <DayResults {...props} day={item} />}
+    <SectionList
+      sections={sections}
+      keyExtractor={({ record }) => record.id}
+      stickySectionHeadersEnabled={false}
+      renderSectionHeader={({ section }) => (
+        <View style={styles.heading}>
+          <SectionTitle title={formatMonth(section.key)} />
+        </View>
+      )}
+      renderItem={({ item, index, section }) => (
+        <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
+          {isEntry(item) ? <EntryResultRow {...props} entry={item} /> : <NoteResultRow {...item} />}
+        </CardSegment>
+      )}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom }]}
       onEndReached={pages.failure ? undefined : pages.loadNextPage}
       ListHeaderComponent={pages.isDeviceOnly ? <FailureNotice pages={pages} /> : null}
+      ListHeaderComponentStyle={styles.heading}
       ListFooterComponent={
-        <ListFooter query={props.query} pages={pages} isEmpty={days.length === 0} />
+        <ListFooter query={props.query} pages={pages} isEmpty={sections.length === 0} />
       }
     />
-  );
-}
-
-function DayResults({ day, ...props }: SearchResultsProps & { day: SearchDay }) {
-  const { formatRelativeDate } = useFormat();
-  const today = useToday();
-  return (
-    <Column gap="sm">
-      <SectionTitle title={capitalizeText(formatRelativeDate(day.date, today))} />
-      <RowList>
-        {day.results.map((result) =>
-          isEntry(result) ? (
-            <EntryResultRow {...props} key={result.record.id} entry={result} />
-          ) : (
-            <NoteResultRow {...result} key={result.record.id} />
-          ),
-        )}
-      </RowList>
-    </Column>
   );
 }
 
@@ -106,5 +96,6 @@ function FailureNotice({ pages }: { pages: SearchPages }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  heading: { marginBottom: spacing.sm },
 });
