@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { Account, Schemas } from '@/api/types';
+import { buildNameOnlyItem } from '@/domain/entries/mealItems';
 import { buildEmptyDay } from '@/domain/stats/statsDays';
 import { InMemoryApi } from '@dev/fakes/inMemoryApi';
 import {
@@ -153,6 +154,19 @@ test('activating a day in a chart lists its entries', async () => {
   await triggerChartAction('activate');
 
   expect(screen.getByText('Bibimbap')).toBeOnTheScreen();
+});
+
+test("a day's sheet marks a total that omits a name-only food", async () => {
+  const api = createApi();
+  const localDate = '2027-01-05';
+  api.storeRecord('meals', buildMeal({ localDate }));
+  api.storeRecord('meals', buildMeal({ localDate, kcal: 0, items: [buildNameOnlyItem('Stew')] }));
+  await openStats(api, 'Week');
+
+  await selectChartColumn(6);
+  await triggerChartAction('activate');
+
+  expect(screen.getByText(/^At least 562\skcal/)).toBeOnTheScreen();
 });
 
 test("a day's sheet returns after an entry is added to it", async () => {

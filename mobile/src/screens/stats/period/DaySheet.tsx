@@ -6,10 +6,11 @@ import { SheetTitle } from '@/components/ui/overlays/SheetTitle';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { shiftDate, type LocalDate } from '@/domain/dates';
+import { countUnknownKcalItems, listCountedMeals } from '@/domain/entries/diary';
 import { listViewableDays, type StatsDay } from '@/domain/stats/statsDays';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-import { useDayTotals } from '@/hooks/useRecords';
+import { useDayTotals, useRecords } from '@/hooks/useRecords';
 import { openSheet, setSheetReturnContent } from '@/stores/overlays';
 
 import { useDaySummary } from '../day/useDaySummary';
@@ -28,7 +29,8 @@ function DaySheet({ days, initialDate }: { days: StatsDay[]; initialDate: LocalD
   const viewableDays = listViewableDays(days, today);
   const { kcalIn, glasses } = useDayTotals(date);
   const steps = days.find((day) => day.date === date)?.steps ?? null;
-  const summary = useDaySummary({ kcalIn, glasses, steps });
+  const isKcalPartial = countUnknownKcalItems(listCountedMeals(useRecords('meals'), date)) > 0;
+  const summary = useDaySummary({ kcalIn, isKcalPartial, glasses, steps });
   useEffect(() => setSheetReturnContent(<DaySheet days={days} initialDate={date} />), [days, date]);
   return (
     <Column gap="sm">
