@@ -1,6 +1,7 @@
 import type { Workout } from '@/api/types';
 import { describeSets } from '@/components/strength/describeSets';
 import { formatPace } from '@/domain/entries/pace';
+import { preventLineBreaks } from '@/domain/typography/lineBreaks';
 
 import type { EntrySummary, SummaryContext } from '../useSummaryContext';
 
@@ -25,7 +26,7 @@ export function summarizeWorkout(
     );
   }
   if (durationMin) {
-    const duration = format.formatDuration(durationMin);
+    const duration = preventLineBreaks(format.formatDuration(durationMin));
     details.push(
       workout.isDurationEstimated ? t('entries.estimatedDuration', { duration }) : duration,
     );
