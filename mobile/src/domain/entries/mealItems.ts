@@ -64,6 +64,11 @@ export function hasKnownKcal(item: MealItem): boolean {
   return item.nutritionSource !== 'unknown';
 }
 
+/** For a food whose kcal the user entered as 0, which changes none of a name-only food's values. */
+export function markKcalKnown(item: MealItem): MealItem {
+  return hasKnownKcal(item) ? item : { ...item, nutritionSource: 'stated' };
+}
+
 /** Items with equal keys are the same food: one saved food, or else one name. */
 export function getItemKey({ nutritionSource, foodId, name }: MealItem): string {
   return nutritionSource === 'saved' && foodId ? foodId : foldText(name);

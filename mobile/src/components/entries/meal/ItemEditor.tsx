@@ -39,8 +39,9 @@ export function ItemEditor({ draft, onChange, ...props }: ItemEditorProps) {
   const errors = props.isSubmitted ? findErrors(draft) : {};
   const isExpanded = props.isExpanded || Boolean(errors.name ?? errors.amount ?? errors.kcal);
   const units = useDraftUnits(draft, isExpanded);
-  const needsKcal = draft.kcalText === '';
-  const isJustPicked = props.shouldFocus && !needsKcal && item.grams !== null;
+  const needsKcal = showsCalories && draft.kcalText === '';
+  const isJustPicked =
+    props.shouldFocus && !needsKcal && item.grams !== null && hasKnownKcal(draft.baseItem);
 
   return (
     <Column>

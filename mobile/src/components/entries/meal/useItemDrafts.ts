@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { bounds } from '@/api/generated/bounds';
-import { getItemKey, scaleItem, type MealItem } from '@/domain/entries/mealItems';
+import {
+  getItemKey,
+  hasKnownKcal,
+  markKcalKnown,
+  scaleItem,
+  type MealItem,
+} from '@/domain/entries/mealItems';
 import { applyStatedTotals } from '@/domain/entries/mealTotals';
 import { parseNumber } from '@/domain/numbers';
 import { useFieldSchemas, type NumberFieldRule } from '@/hooks/useFieldSchemas';
@@ -33,6 +39,11 @@ export interface ItemDraft {
   kcalText: string;
 }
 
+/** A food that was logged only by name can be saved with its kcal field still empty. */
+export function isKcalOmitted({ item, kcalText }: ItemDraft): boolean {
+  return !hasKnownKcal(item) && kcalText === '';
+}
+
 /** Returns the operations on an `ItemDraft`. None of them changes its argument. */
 export function useItemDrafts() {
   const { t } = useTranslation();
@@ -53,7 +64,7 @@ export function useItemDrafts() {
       unit,
       amount,
       amountText: formatInputNumber(amount, AMOUNT_FRACTION_DIGITS),
-      kcalText: formatInputNumber(item.kcal, 0),
+      kcalText: hasKnownKcal(item) ? formatInputNumber(item.kcal, 0) : '',
     };
   }
 
@@ -107,9 +118,9 @@ export function useItemDrafts() {
 
   function changeKcal(draft: ItemDraft, kcalText: string): ItemDraft {
     const parsed = parseNumber(kcalText, kcalRule);
-    if (parsed.status !== 'valid') return { ...draft, kcalText };
+    if (parsed.status !== 'valid') return { ...draft, item: draft.baseItem, kcalText };
     const [item = draft.item] = applyStatedTotals([draft.baseItem], { kcal: parsed.value }, 'form');
-    return { ...draft, item, kcalText };
+    return { ...draft, item: markKcalKnown(item), kcalText };
   }
 
   function changeName(draft: ItemDraft, name: string): ItemDraft {
@@ -122,7 +133,7 @@ export function useItemDrafts() {
     return {
       name: draft.item.name.trim() ? undefined : t('validation.required'),
       amount: findError(draft.amountText, getAmountRule(draft.unit)),
-      kcal: findError(draft.kcalText, kcalRule),
+      kcal: isKcalOmitted(draft) ? undefined : findError(draft.kcalText, kcalRule),
     };
   }
 

@@ -22,7 +22,7 @@ import { useFieldSchemas, type NumberFieldRule } from '@/hooks/useFieldSchemas';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/services/services';
 
-import { useItemDrafts, type ItemDraft } from './useItemDrafts';
+import { isKcalOmitted, useItemDrafts, type ItemDraft } from './useItemDrafts';
 import { useSavedFoodName } from './useSavedFoodName';
 
 export const MACROS = ['protein', 'carbs', 'fat'] as const;
@@ -98,11 +98,13 @@ function useMealSchema(savedFoodId: string, { isLogged, isNewEntry }: MealFieldO
         .max(maxLength, t('validation.tooLong', { maxLength }))
         .refine((query) => !query || !hasItems, t('foods.unfinishedSearch')),
       drafts: z.array(z.custom<ItemDraft>().refine(isDraftValid)),
-      kcal: buildNumberSchema({
-        ...totalBounds.kcal,
-        isInteger: true,
-        label: t('entries.fields.kcal'),
-      }),
+      kcal: hasOnlyOmittedKcal(input.drafts)
+        ? z.string().transform(() => 0)
+        : buildNumberSchema({
+            ...totalBounds.kcal,
+            isInteger: true,
+            label: t('entries.fields.kcal'),
+          }),
       proteinG: buildMacroSchema('protein'),
       carbsG: buildMacroSchema('carbs'),
       fatG: buildMacroSchema('fat'),
@@ -128,10 +130,11 @@ export function useMealFields(options: MealFieldOptions) {
 
   const [defaultValues] = useState((): MealInput => {
     const totals = options.totals ?? (items.length > 0 ? sumNutrients(items) : undefined);
+    const drafts = items.map((item) => createDraft(item));
     return {
       query: '',
-      drafts: items.map((item) => createDraft(item)),
-      kcal: formatInputNumber(totals?.kcal, 0),
+      drafts,
+      kcal: hasOnlyOmittedKcal(drafts) ? '' : formatInputNumber(totals?.kcal, 0),
       proteinG: formatInputNumber(totals?.proteinG),
       carbsG: formatInputNumber(totals?.carbsG),
       fatG: formatInputNumber(totals?.fatG),
@@ -170,6 +173,11 @@ export function useMealFields(options: MealFieldOptions) {
   }
 
   return { form, buildSavedFood };
+}
+
+/** The meal's Calories field is then that of its only item, and is empty too. */
+function hasOnlyOmittedKcal(drafts: ItemDraft[]): boolean {
+  return drafts.length === 1 && drafts.every(isKcalOmitted);
 }
 
 export function listDraftItems(drafts: ItemDraft[]): MealItem[] {

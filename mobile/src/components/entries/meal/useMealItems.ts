@@ -8,6 +8,7 @@ import {
   buildManualItem,
   buildNameOnlyItem,
   hasKnownKcal,
+  markKcalKnown,
   type MealItem,
 } from '@/domain/entries/mealItems';
 import { applyStatedTotals } from '@/domain/entries/mealTotals';
@@ -46,7 +47,7 @@ export function useMealItems(form: MealFormApi, entrySource: Meal['source']) {
   const drafts = useWatch({ control, name: 'drafts' });
   const unknownKcalDraft = drafts.find(({ item }) => showsCalories && !hasKnownKcal(item));
   const [expandedKey, setExpandedKey] = useState((findOnlyDraft(drafts) ?? unknownKcalDraft)?.key);
-  const [focusedKey, setFocusedKey] = useState<string>();
+  const [focusedKey, setFocusedKey] = useState(unknownKcalDraft?.key);
   const totalsEdit = useRef<TotalsEdit>(null);
   const { isSubmitted } = useFormState({ control });
   const options = { shouldDirty: true, shouldValidate: isSubmitted };
@@ -78,7 +79,8 @@ export function useMealItems(form: MealFormApi, entrySource: Meal['source']) {
     totalsEdit.current = { baseItems, totals };
     if (drafts.length === 0) return;
 
-    const items = applyStatedTotals(baseItems, totals, entrySource);
+    const fittedItems = applyStatedTotals(baseItems, totals, entrySource);
+    const items = totals.kcal === 0 ? fittedItems.map(markKcalKnown) : fittedItems;
     const nextDrafts = drafts.map((draft, index) => replaceItem(draft, items[index] ?? draft.item));
     const onlyDraft = field === 'kcal' && findOnlyDraft(nextDrafts);
     setValue('drafts', onlyDraft ? [{ ...onlyDraft, kcalText: text }] : nextDrafts, options);
