@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { getUnitName } from '@/domain/entries/itemQuantities';
 import { hasKnownKcal } from '@/domain/entries/mealItems';
+import { joinDetails } from '@/domain/text';
 import { useTracking } from '@/hooks/useTracking';
 import { spacing } from '@/theme/tokens';
 
@@ -34,7 +35,7 @@ export function ItemEditor({ draft, onChange, ...props }: ItemEditorProps) {
   const { t } = useTranslation();
   const { calories: showsCalories } = useTracking();
   const { changeAmount, changeKcal, changeName, changeUnit, findErrors } = useItemDrafts();
-  const { describeAmount, describeWeightAndSource } = useItemText();
+  const { describeCountedPortion, describeWeightAndSource } = useItemText();
   const { item } = draft;
   const errors = props.isSubmitted ? findErrors(draft) : {};
   const isExpanded = props.isExpanded || Boolean(errors.name ?? errors.amount ?? errors.kcal);
@@ -47,7 +48,10 @@ export function ItemEditor({ draft, onChange, ...props }: ItemEditorProps) {
     <Column>
       <FoodRow
         name={item.name}
-        details={isExpanded ? describeWeightAndSource(item) : describeAmount(item)}
+        details={joinDetails([
+          !isExpanded && describeCountedPortion(item),
+          describeWeightAndSource(item),
+        ])}
         kcal={needsKcal || !hasKnownKcal(item) ? undefined : item.kcal}
         isExpanded={isExpanded}
         onPress={props.onToggle}

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { convertFoodToItem } from '@/domain/entries/mealItems';
 import { buildMeal } from '@test/builders';
-import { openNewMeal, openStoredMeal, RICE } from '@test/mealForm';
+import { LATTE, openNewMeal, openStoredMeal, RICE } from '@test/mealForm';
 import { pressControl } from '@test/renderApp';
 
 const RICE_MEAL = buildMeal({
@@ -23,4 +23,10 @@ test('a recent food offers its other portions', async () => {
   await pressControl(/^White rice/);
 
   expect(await screen.findByRole('radio', { name: 'cup' })).toBeOnTheScreen();
+});
+
+test('a collapsed food shows its nutrition source', async () => {
+  await openStoredMeal(buildMeal({ kcal: 410, items: [convertFoodToItem(RICE), LATTE] }));
+
+  expect(screen.getByRole('button', { name: /^White rice/ })).toHaveTextContent(/USDA data/);
 });
