@@ -67,7 +67,7 @@ export const cards = defineMessages({
     reverted: 'Cambio revertido',
     deleteQuestion: '¿Lo elimino?',
     keep: 'Conservar',
-    portion: 'Porción',
+    portion: 'Ración',
     fastTitle: 'Ayuno {{plan}}',
     fastStarted: 'Inicio: {{time}}',
     whichItem: 'No supe a qué alimento te referías. Usa Editar en la tarjeta de la comida.',

@@ -113,7 +113,7 @@ export const foods = defineMessages({
     unfinishedSearch: 'Añade este alimento o borra la búsqueda para guardar.',
     itemLimit: 'Una comida admite hasta {{maxItems}} alimentos. Registra el resto en otra.',
     amount: 'Cantidad',
-    portion: '1 porción',
+    portion: '1 ración',
     itemName: 'Nombre',
     itemKcal: 'Calorías de este alimento',
     removeItem: 'Quitar {{name}}',
