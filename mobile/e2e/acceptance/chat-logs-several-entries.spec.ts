@@ -9,5 +9,7 @@ test('one message puts a water entry and a workout in Stats', async ({ phone }) 
   const rows = phone.getEntryRows();
   await expect(rows).toHaveCount(2);
   await expect(rows.filter({ hasText: 'Water' })).toHaveAccessibleName(/2 glasses$/);
-  await expect(rows.filter({ hasText: 'Running' })).toHaveAccessibleName(/30 min 280 kcal burned$/);
+  await expect(rows.filter({ hasText: 'Running' })).toHaveAccessibleName(
+    /30\smin 280 kcal burned$/,
+  );
 });
