@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { convertFoodToItem } from '@/domain/entries/mealItems';
+import { sumNutrients } from '@/domain/entries/nutrients';
 import { buildMeal } from '@test/builders';
 import { LATTE, openNewMeal, openStoredMeal, RICE } from '@test/mealForm';
 import { pressControl } from '@test/renderApp';
@@ -26,7 +27,9 @@ test('a recent food offers its other portions', async () => {
 });
 
 test('a collapsed food shows its nutrition source', async () => {
-  await openStoredMeal(buildMeal({ kcal: 410, items: [convertFoodToItem(RICE), LATTE] }));
+  const items = [convertFoodToItem(RICE), LATTE];
+
+  await openStoredMeal(buildMeal({ ...sumNutrients(items), items }));
 
   expect(screen.getByRole('button', { name: /^White rice/ })).toHaveTextContent(/USDA data/);
 });
