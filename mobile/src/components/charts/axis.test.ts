@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { computeAxis } from './axis';
+import { computeAxis, computeRoundedAxis } from './axis';
 
 test.each([
   [0, 2040, { minimum: 0, step: 1200, sectionCount: 2 }],
@@ -9,6 +9,14 @@ test.each([
   [65, 65, { minimum: 65, step: 1, sectionCount: 2 }],
 ])('the axis from %d to %d has round steps', (lowestValue, highestValue, expected) => {
   expect(computeAxis(lowestValue, highestValue)).toEqual(expected);
+});
+
+test.each([
+  [1282, 1960, 1200],
+  [96.3, 107.7, 96],
+  [65, 65, 65],
+])('the rounded axis from %d to %d starts at %d', (lowestValue, highestValue, expected) => {
+  expect(computeRoundedAxis(lowestValue, highestValue).minimum).toBe(expected);
 });
 
 test('an axis covers its highest value', () => {

@@ -18,6 +18,13 @@ export function computeAxis(lowestValue: number, highestValue: number): Axis {
   return { minimum, sectionCount, step: roundStepUp(span / sectionCount) };
 }
 
+/** Like `computeAxis`, but a long axis also starts at a round value: 1,200, not 1,282. */
+export function computeRoundedAxis(lowestValue: number, highestValue: number): Axis {
+  const { step } = computeAxis(lowestValue, highestValue);
+  const magnitude = 10 ** Math.floor(Math.log10(step));
+  return computeAxis(Math.floor(lowestValue / magnitude) * magnitude, highestValue);
+}
+
 function roundStepUp(exactStep: number): number {
   if (exactStep <= 10) return Math.max(1, Math.ceil(exactStep));
   const magnitude = 10 ** Math.floor(Math.log10(exactStep));

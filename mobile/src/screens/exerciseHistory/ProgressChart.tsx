@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
-import { computeAxis } from '@/components/charts/axis';
+import { computeRoundedAxis } from '@/components/charts/axis';
 import { ChartSlider } from '@/components/charts/ChartSlider';
 import { AXIS_LABEL_WIDTH, PLOT_HEIGHT, usePlotProps } from '@/components/charts/usePlotProps';
 import { useSetTexts } from '@/components/strength/useSetTexts';
@@ -103,7 +103,7 @@ interface ProgressPlotProps {
 const ProgressPlot = memoizeByValue(function ProgressPlot(props: ProgressPlotProps) {
   const { width, pointSpacing, values } = props;
   const color = useTheme().colors.area.workout;
-  const axis = computeAxis(Math.min(...values) * AXIS_MINIMUM_RATIO, Math.max(...values));
+  const axis = computeRoundedAxis(Math.min(...values) * AXIS_MINIMUM_RATIO, Math.max(...values));
   const plotProps = usePlotProps(width, axis);
   return (
     <LineChart
