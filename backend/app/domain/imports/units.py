@@ -10,14 +10,17 @@ AMOUNT_AND_UNIT = re.compile(r"(.*\d) ?([^\W\d_]\D*|%)")
 UNIT_PUNCTUATION = re.compile(r"[. ]")
 
 WEIGHT_UNITS_BY_LABEL = {
-    **dict.fromkeys(("kg", "kgs", "kilograms"), ImportWeightUnit.KG),
-    **dict.fromkeys(("lb", "lbs", "pounds"), ImportWeightUnit.LB),
+    **dict.fromkeys(("kg", "kgs", "kilograms", "kilos", "킬로", "킬로그램", "キロ", "キログラム"), ImportWeightUnit.KG),
+    **dict.fromkeys(("lb", "lbs", "pounds", "libras", "파운드", "ポンド"), ImportWeightUnit.LB),
 }
 KG_BY_UNIT = {
     label: KG_PER_POUND if unit is ImportWeightUnit.LB else 1.0
     for label, unit in WEIGHT_UNITS_BY_LABEL.items()
 }
-CM_BY_UNIT = {"cm": 1.0, **dict.fromkeys(("in", "inches"), CM_PER_INCH)}
+CM_BY_UNIT = {
+    **dict.fromkeys(("cm", "센티", "센티미터", "センチ"), 1.0),
+    **dict.fromkeys(("in", "inches", "인치", "インチ"), CM_PER_INCH),
+}
 KM_BY_UNIT = {
     **dict.fromkeys(("km", "kilometers"), 1.0),
     **dict.fromkeys(("m", "meters"), 0.001),
@@ -30,7 +33,7 @@ SECONDS_BY_UNIT = {
     **dict.fromkeys(("h", "hr", "hrs", "hour", "hours", "std", "시간", "時間"), 3600),
 }
 MINUTES_BY_UNIT = {label: seconds / 60 for label, seconds in SECONDS_BY_UNIT.items()}
-KCAL_BY_UNIT = dict.fromkeys(("kcal", "cal", "cals", "calories", "칼로리", "キロカロリー"), 1.0)
+KCAL_BY_UNIT = dict.fromkeys(("kcal", "cal", "cals", "calories", "calorías", "칼로리", "킬로칼로리", "カロリー", "キロカロリー"), 1.0)
 GRAMS_BY_UNIT = dict.fromkeys(("g", "gr", "gram", "grams", "그램", "グラム"), 1.0)
 MG_BY_UNIT = {"mg": 1.0}
 PERCENT_BY_UNIT = {"%": 1.0}
