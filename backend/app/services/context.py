@@ -39,6 +39,10 @@ class UserContext:
         """The local date of `now`, for promises, cycle days, steps, sleep and the AI allowance."""
         return get_local_date(self.now, self.user.timezone)
 
+    @property
+    def sign_up_date(self) -> date:
+        return self.get_diary_date(self.user.created_at)
+
     def get_diary_date(self, instant: datetime, timezone: str | None = None) -> date:
         """`timezone` defaults to the account's. Pass a record's own for its instant."""
         return get_diary_date(instant, timezone or self.user.timezone, self.user.day_start_changes)

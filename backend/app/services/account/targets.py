@@ -25,18 +25,26 @@ _LATEST_QUERY = _HISTORY_QUERY.limit(1)
 class TargetHistory:
     targets_by_effective_date: dict[date, Targets]
     """Newest first."""
+    initial_targets: Targets
+    """For the days before the oldest effective date, such as imported ones."""
 
     def get_targets(self, day: date) -> Targets:
         for effective_date, targets in self.targets_by_effective_date.items():
             if effective_date <= day:
                 return targets
-        return Targets()
+        return self.initial_targets
 
 
 async def load_target_history(context: UserContext, end_date: date) -> TargetHistory:
-    """Return the targets that became effective on or before `end_date`."""
-    rows = await fetch_user_rows(context, _HISTORY_QUERY, end_date=end_date)
-    return TargetHistory({row.effective_date: _convert_row(row) for row in rows})
+    """Return the targets of every day up to `end_date`."""
+    sign_up_date = context.sign_up_date
+    rows = await fetch_user_rows(context, _HISTORY_QUERY, end_date=max(end_date, sign_up_date))
+    # An account that set its first targets after `sign_up_date` had the defaults until then.
+    has_initial_targets = rows and rows[-1].effective_date <= sign_up_date
+    return TargetHistory(
+        {row.effective_date: _convert_row(row) for row in rows},
+        initial_targets=_convert_row(rows[-1]) if has_initial_targets else Targets(),
+    )
 
 
 async def get_targets(context: UserContext, day: date) -> Targets:

@@ -113,12 +113,11 @@ async def find_first_counted_date(
     Counting starts at sign-up, or at the first logged day if that is earlier. `days` are the
     unlocked days of the period; records before `unlocked_start` are ignored.
     """
-    sign_up_date = context.get_diary_date(context.user.created_at)
-    if sign_up_date <= start_date:
+    if context.sign_up_date <= start_date:
         return start_date
     earlier_dates = select_logged_record_dates(
         context.user.id, unlocked_start, start_date - ONE_DAY
     )
     if await context.session.scalar(union_all(*earlier_dates).limit(1)):
         return start_date
-    return min([sign_up_date, *(day.date for day in days if day.is_logged)])
+    return min([context.sign_up_date, *(day.date for day in days if day.is_logged)])

@@ -69,6 +69,20 @@ async def test_each_day_has_the_target_in_force_on_it(client, clock, get_stats):
     assert list_metric(await get_stats("week"), "waterTargetGlasses") == [6, 6] + [10] * 5
 
 
+async def test_day_before_sign_up_has_the_targets_set_at_sign_up(client, get_stats):
+    await client.patch("/profile", json={"waterTargetGlasses": 6})
+
+    assert list_metric(await get_stats("day", "2027-01-05"), "waterTargetGlasses") == [6]
+
+
+async def test_first_target_set_after_sign_up_changes_no_earlier_day(client, clock, get_stats):
+    clock.set_time("2027-01-12T09:00:00Z")
+
+    await client.patch("/profile", json={"waterTargetGlasses": 6})
+
+    assert list_metric(await get_stats("week", "2027-01-12"), "waterTargetGlasses")[0] == 8
+
+
 async def test_previous_period_is_averaged_over_its_logged_days(client, get_stats):
     for day, glasses in [("2026-12-27", 1), ("2026-12-28", 4), ("2027-01-03", 7)]:
         await put_entry_on(client, day, "water", glasses=glasses)
