@@ -1,6 +1,7 @@
 """Answers about mood and symptoms."""
 
 from collections import Counter
+from statistics import multimode
 
 from app.domain.entries.mood import Mood
 from app.domain.queries.queries import Measure
@@ -33,9 +34,10 @@ async def answer_mood(query: Query) -> QueryCard:
     if not rows:
         return query.build_empty_card()
     card = query.build_card(value=len(days), rows=rows)
-    if moods:
-        usual_mood, _ = max(mood_counts, key=lambda item: item[1])
-        card.figure = [FigurePart(value=FEELING_NAMES[usual_mood][formatter.language])]
+    usual_moods = multimode(moods)
+    if len(usual_moods) != 1:
+        return card
+    card.figure = [FigurePart(value=FEELING_NAMES[usual_moods[0]][formatter.language])]
     if len(moods) > 1:
         count_text = formatter.format_quantity(len(moods), Measure.DAYS)
         card.caption = formatter.format_phrase("most_often", count=count_text)

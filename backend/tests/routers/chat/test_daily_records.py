@@ -109,6 +109,16 @@ async def test_a_mood_query_names_the_most_frequent_mood(send_answer):
     assert card["figure"][0]["value"] == "Good"
 
 
+async def test_a_mood_query_names_no_mood_after_a_tie(send_answer):
+    feelings = enumerate(["low", "good"])
+    await send_answer(*({"action": "mood", "feeling": name, "day": day} for day, name in feelings))
+
+    card = get_card(await send_answer({"action": "query", "metric": "mood"}))
+
+    assert card["figure"] == []
+    assert [row["label"] for row in card["rows"]] == ["Good", "Low"]
+
+
 async def test_a_waist_change_is_in_the_units_of_the_user(client, send_answer):
     await client.patch("/account", json={"units": "imperial"})
     await send_answer(

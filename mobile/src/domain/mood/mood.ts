@@ -41,11 +41,12 @@ export function countSymptoms(days: readonly MoodDay[]): SymptomCount[] {
     .sort((first, second) => second.dayCount - first.dayCount);
 }
 
-/** The better mood wins a tie. */
+/** Returns undefined for a tie, and if `days` have no mood. */
 export function findMostFrequentMood(days: readonly MoodDay[]): Mood | undefined {
   const dayCounts = MOODS.map((mood) => days.filter((day) => day.mood === mood).length);
   const maxDayCount = Math.max(...dayCounts);
-  return maxDayCount > 0 ? MOODS[dayCounts.lastIndexOf(maxDayCount)] : undefined;
+  const moods = MOODS.filter((_, index) => dayCounts[index] === maxDayCount);
+  return moods.length === 1 ? moods[0] : undefined;
 }
 
 export function selectDaysInRanges(

@@ -11,8 +11,10 @@ import { Section } from '@/components/ui/Section';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { WeekdayCard } from '@/components/ui/WeekdayCard';
-import { countSymptoms, findMostFrequentMood } from '@/domain/mood/mood';
+import { countSymptoms, findMostFrequentMood, MOODS, type MoodDay } from '@/domain/mood/mood';
 import { findMoodInsight } from '@/domain/mood/moodInsight';
+import { getNearestMood } from '@/domain/mood/moodTrend';
+import { computeMean } from '@/domain/numbers';
 import { listViewableDays } from '@/domain/stats/statsDays';
 import { useToday } from '@/hooks/useClock';
 import { useOpenTrend } from '@/hooks/useOpenTrend';
@@ -52,7 +54,6 @@ export function MoodCard({ stats }: { stats: Stats }) {
 
   const isYear = stats.period === 'year';
   const moodsByDate = new Map(moodDays.map(({ date, mood }) => [date, mood]));
-  const usualMood = findMostFrequentMood(moodDays);
   const symptomCounts = countSymptoms(moodDays);
   // After a failure, older days lack their workouts and sleep.
   const insight = stats.failure ? undefined : findMoodInsight(days, moodDays, tracking);
@@ -66,7 +67,7 @@ export function MoodCard({ stats }: { stats: Stats }) {
           hint={t('trends.openHint')}
           onPress={() => openTrend('mood', isYear ? 'year' : 'month')}
         />
-        {usualMood && <Metric value={t(`mood.moods.${usualMood}`)} unit={t('mood.mostFrequent')} />}
+        <MoodHeadline moodDays={moodDays} />
       </Column>
       {isYear ? (
         <YearGrid
@@ -84,4 +85,18 @@ export function MoodCard({ stats }: { stats: Stats }) {
       )}
     </WeekdayCard>
   );
+}
+
+/** The most frequent mood or, after a tie, the mean. */
+function MoodHeadline({ moodDays }: { moodDays: MoodDay[] }) {
+  const { t } = useTranslation();
+  const usualMood = findMostFrequentMood(moodDays);
+  if (usualMood)
+    return <Metric value={t(`mood.moods.${usualMood}`)} unit={t('mood.mostFrequent')} />;
+
+  const meanScore = computeMean(
+    moodDays.flatMap(({ mood }) => (mood ? [MOODS.indexOf(mood)] : [])),
+  );
+  if (meanScore === null) return null;
+  return <Metric value={t(`mood.moods.${getNearestMood(meanScore)}`)} unit={t('mood.onAverage')} />;
 }
