@@ -38,7 +38,7 @@ export function PromiseRow({ promise, history, date, showsDays }: PromiseRowProp
   function describeDate(): (string | false)[] {
     if (showsDays) return [describeSchedule(promise)];
     if (!hasWeeklyTarget) return [describeTime(promise)];
-    const weekText = describeWeek(getWeekProgress(history, date));
+    const weekText = describeWeek(getWeekProgress(history, date), date);
     const timeText = !promise.isAnyTime && describeTime(promise);
     return [weekText, timeText, status === 'optional' && t('promises.optional')];
   }

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import type { LocalDate } from '@/domain/dates';
 import type { PromiseFields } from '@/domain/promises/promises';
 import { isTargetReached, type WeekProgress } from '@/domain/promises/streaks';
+import { getPeriodRange } from '@/domain/stats/periods';
 import { joinDetails } from '@/domain/text';
 import { EVERY_WEEKDAY, listWeekdaysFrom } from '@/domain/weekdays';
 import { useAccount } from '@/hooks/useAccount';
@@ -34,13 +36,17 @@ export function usePromiseSummary() {
     return isAnyTime ? t('promises.anyTime') : formatWallTime(time);
   }
 
+  /** `date` is in the current week or in the one before. */
+  function describeWeek(progress: WeekProgress, date: LocalDate): string {
+    if (isTargetReached(progress)) return t('promises.weekReached', { count: progress.doneCount });
+    const isLastWeek = date < getPeriodRange('week', today, firstWeekday).start;
+    return t(isLastWeek ? 'promises.lastWeekProgress' : 'promises.weekProgress', { ...progress });
+  }
+
   return {
     describeTime,
     describeSchedule: (promise: PromiseFields) =>
       joinDetails([describeTime(promise), describeDays(promise)]),
-    describeWeek: (progress: WeekProgress) =>
-      isTargetReached(progress)
-        ? t('promises.weekReached', { count: progress.doneCount })
-        : t('promises.weekProgress', { ...progress }),
+    describeWeek,
   };
 }

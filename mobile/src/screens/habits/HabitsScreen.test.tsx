@@ -12,7 +12,7 @@ import {
 import { buildCycleDay } from '@test/cycleAndFastingBuilders';
 import { buildGoal } from '@test/goalBuilders';
 import { createPromiseApi } from '@test/promises';
-import { pressControl, renderApp } from '@test/renderApp';
+import { advanceTime, pressControl, renderApp } from '@test/renderApp';
 
 const EARLIER = '2027-01-10T08:00:00.000Z';
 
@@ -72,6 +72,27 @@ test('last week is not offered if it had no habits', async () => {
   await openHabits(createPromiseApi(buildPromise({ startDate: TODAY })));
 
   expect(screen.queryByRole('button', { name: 'Last week' })).toBeNull();
+});
+
+test("a weekly promise names last week's progress as last week's", async () => {
+  await openHabits(createPromiseApi(buildPromise({ timesPerWeek: 3 })));
+
+  await pressControl('Last week');
+
+  expect(screen.getByText(/0 of 3 last week/)).toBeOnTheScreen();
+});
+
+test('midnight replaces a selected earlier day with the new day', async () => {
+  const api = new InMemoryApi(buildAccount({ firstWeekday: 6 }));
+  api.storeRecord('promises', buildPromise());
+  const { services } = await renderApp(api);
+  await pressControl('Habits', 'tab');
+  await pressControl(/January 9/, 'radio');
+
+  services.clock.setTime('2027-01-11T07:00:00Z');
+  await advanceTime(60_000);
+
+  expect(screen.getByRole('radio', { name: /January 11/ })).toBeChecked();
 });
 
 test('Habits and Goals list the goals in the same order', async () => {

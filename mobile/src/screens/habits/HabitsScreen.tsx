@@ -27,7 +27,8 @@ export function HabitsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const habits = useHabitDays();
-  const content = <HabitsContent habits={habits} />;
+  // The key resets the selected day at midnight.
+  const content = <HabitsContent key={habits.today.date} habits={habits} />;
   return (
     <TabScreen
       area="goal"

@@ -39,7 +39,7 @@ export function StreakCard({ promise, history, today }: TrackedPromise & { today
         <Column gap="xs">
           <ProgressBar progress={week.doneCount / week.targetCount} color={color} />
           <Text variant="caption" tone="textMuted">
-            {describeWeek(week)}
+            {describeWeek(week, today)}
           </Text>
         </Column>
       )}
