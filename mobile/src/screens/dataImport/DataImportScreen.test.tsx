@@ -118,6 +118,18 @@ test('the result leads to Stats', async () => {
   expect(screen.getByRole('tab', { name: /Stats$/ })).toBeSelected();
 });
 
+test('Stats opens on the month of the last imported record', async () => {
+  const { api } = await openDataImport();
+  const result = { ...PREVIEW, id: IMPORT_ID, firstDate: '2026-11-01', lastDate: '2026-12-20' };
+  api.setRoute('POST /imports', () => buildResultStream(result));
+  await pressControl('Choose a file');
+  await pressControl('Import 2 records');
+
+  await pressControl('See it in Stats');
+
+  expect(screen.getByText('Dec 2026')).toBeOnTheScreen();
+});
+
 test('the result of an undo names the edited records that stay', async () => {
   const { api } = await openDataImport();
   api.setRoute('DELETE /imports/{id}', () => ({ removedCount: 1, keptCount: 1 }));

@@ -19,13 +19,18 @@ export function ResultStep({ outcome, onDone }: { outcome: ImportOutcome; onDone
   const navigation = useNavigation();
   const { result, photoCount, rejectedPhotoCount } = outcome;
   const hasNewContent = (result ? countNewRecords(result) : 0) + photoCount > 0;
+
+  /** Opens the month of the last imported record, because today usually has none. */
+  function openStats(): void {
+    const params = result?.lastDate
+      ? ({ period: 'month', date: result.lastDate } as const)
+      : undefined;
+    navigation.navigate('Tabs', { screen: 'Stats', params }, { pop: true });
+  }
+
   const footer = (
     <>
-      <Button
-        label={t('dataImport.openStats')}
-        tone="profile"
-        onPress={() => navigation.navigate('Tabs', { screen: 'Stats' }, { pop: true })}
-      />
+      <Button label={t('dataImport.openStats')} tone="profile" onPress={openStats} />
       <Button label={t('common.done')} variant="text" tone="profile" onPress={onDone} />
     </>
   );
