@@ -67,6 +67,25 @@ test('a tap beside the bars opens the nearest day', async ({ phone }) => {
   await expect(phone.getSheet()).toContainText('Tue, Dec 1');
 });
 
+test('a tap on the future part of a month opens no day', async ({ phone }) => {
+  const chart = await openMonthChart(phone);
+  await phone.getButton('Next month').click();
+
+  await chart.click({ position: { x: 300, y: 50 } });
+
+  await expect(phone.getCard('Calories')).toContainText('Sun, Jan 10: ');
+  await expect(phone.getSheet()).toBeHidden();
+});
+
+test('a drag that continues outside the chart selects the first day', async ({ phone }) => {
+  const chart = await openMonthChart(phone);
+
+  // Gesture Handler's browser code drops the move that crosses the edge, so two end outside.
+  await dragFinger(chart, { x: -240, y: 0 });
+
+  await expect(phone.getCard('Calories')).toContainText('Tue, Dec 1: ');
+});
+
 test('a horizontal drag selects a day without opening it', async ({ phone }) => {
   const chart = await openMonthChart(phone);
 

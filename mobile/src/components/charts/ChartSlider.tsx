@@ -2,6 +2,7 @@ import { View, type AccessibilityActionEvent, type ViewProps } from 'react-nativ
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { blockTouchesAt } from '@/components/ui/overlays/DoubleTapBlocker';
+import { sizes } from '@/theme/tokens';
 
 /** A touch that moves this far is a drag if it is horizontal, and a scroll if it is vertical. */
 const TOUCH_SLOP = 10;
@@ -15,7 +16,7 @@ interface ChartSliderProps<Item> extends ViewProps {
   getCenterX(item: Item): number;
   describeItem(item: Item): string;
   onSelect(item: Item): void;
-  /** Follows `onSelect` after a tap, but not after a drag. */
+  /** Follows `onSelect` after a tap near the item, but not after a drag. */
   onActivate?(item: Item): void;
 }
 
@@ -51,7 +52,7 @@ export function ChartSlider<Item>(props: ChartSliderProps<Item>) {
     .maxDistance(TOUCH_SLOP)
     .onStart(({ x, absoluteX, absoluteY }) => {
       const item = selectNearestItem(x);
-      if (!item || !onActivate) return;
+      if (!item || !onActivate || Math.abs(getCenterX(item) - x) > sizes.touchTarget) return;
       blockTouchesAt({ pageX: absoluteX, pageY: absoluteY });
       onActivate(item);
     });
