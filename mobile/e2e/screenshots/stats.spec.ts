@@ -146,8 +146,9 @@ test('stats of only the cycle and mood @main', async ({ phone }) => {
   await showPreviousPeriod(phone, 'week');
   await phone.captureScreen('stats-past-week-cycle');
   await selectPeriod(phone, 'year');
-  await showPreviousPeriod(phone, 'year');
   await phone.captureScreen('stats-year-cycle');
+  await showPreviousPeriod(phone, 'year');
+  await phone.captureScreen('stats-year-cycle-empty');
 });
 
 test('a day with a name-only food @main', async ({ phone }) => {

@@ -13,6 +13,7 @@ export const cycle = defineMessages({
     days_other: '{{count}} days',
     periodDayUnit_one: 'period day',
     periodDayUnit_other: 'period days',
+    noPeriodDays: 'No period logged',
     flows: { spotting: 'Spotting', light: 'Light', medium: 'Medium', heavy: 'Heavy' },
     phases: {
       menstrual: 'Menstrual phase',
@@ -146,6 +147,7 @@ export const cycle = defineMessages({
     days_other: '{{count}} días',
     periodDayUnit_one: 'día de periodo',
     periodDayUnit_other: 'días de periodo',
+    noPeriodDays: 'Sin periodo registrado',
     flows: { spotting: 'Manchado', light: 'Ligero', medium: 'Medio', heavy: 'Intenso' },
     phases: {
       menstrual: 'Fase menstrual',
@@ -276,6 +278,7 @@ export const cycle = defineMessages({
     dayUnit_other: '일',
     days_other: '{{count}}일',
     periodDayUnit_other: '일 · 생리한 날',
+    noPeriodDays: '생리 기록 없음',
     flows: { spotting: '소량 출혈', light: '적음', medium: '보통', heavy: '많음' },
     phases: {
       menstrual: '생리기',
@@ -397,6 +400,7 @@ export const cycle = defineMessages({
     dayUnit_other: '日',
     days_other: '{{count}}日',
     periodDayUnit_other: '日（生理の日数）',
+    noPeriodDays: '生理の記録なし',
     flows: { spotting: '少量出血', light: '少ない', medium: 'ふつう', heavy: '多い' },
     phases: {
       menstrual: '月経期',

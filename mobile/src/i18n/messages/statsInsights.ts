@@ -14,7 +14,7 @@ export const statsInsights = defineMessages({
     calorie_target_days: 'You ate close to your calorie target on {{count}} days.',
     workout_days: 'You made time to move on {{count}} days.',
     logged_days_one: '{{count}} day is a start. Patterns show after a few more.',
-    logged_days_other: '{{count}} days in, your picture is taking shape.',
+    logged_days_other: 'With {{count}} days, your picture is taking shape.',
   },
   es: {
     protein_target_met: 'Alcanzaste tu objetivo de proteína, con {{grams}}.',

@@ -22,7 +22,7 @@ interface InsightCardProps {
   title: string;
   insight: Schemas['InsightRead'] | null | undefined;
   /** Shown without an `insight`. */
-  fallbackMessage: string;
+  fallbackMessage?: string;
 }
 
 export function InsightCard({ title, insight, fallbackMessage }: InsightCardProps) {

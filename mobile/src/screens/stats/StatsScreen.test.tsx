@@ -3,7 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import type { Account, Schemas } from '@/api/types';
 import { buildNameOnlyItem } from '@/domain/entries/mealItems';
 import { buildEmptyDay } from '@/domain/stats/statsDays';
-import { InMemoryApi } from '@dev/fakes/inMemoryApi';
+import { buildErrorResponse, InMemoryApi } from '@dev/fakes/inMemoryApi';
 import {
   buildAccount,
   buildMeal,
@@ -12,6 +12,7 @@ import {
   PRO_MAX_ENTITLEMENT,
   TODAY,
 } from '@test/builders';
+import { buildMoodDay } from '@test/dailyBuilders';
 import { advanceTime, fillField, pressControl, renderApp } from '@test/renderApp';
 
 /** The week is January 4 to 10. Every period gets the same response, with `stats` in it. */
@@ -220,6 +221,26 @@ test('a month before the history window is locked, not empty', async () => {
   await pressControl('Previous month');
 
   expect(screen.getByRole('heading', { name: 'See older days with Pro Max' })).toBeOnTheScreen();
+});
+
+test('a week without a chart has no hint about charts', async () => {
+  const api = createApi();
+  api.storeRecord('moodDays', buildMoodDay(api.account.id, { date: TODAY }));
+
+  await openStats(api, 'Week');
+
+  expect(screen.getByText('1 of 7 days logged')).toBeOnTheScreen();
+  expect(screen.queryByText(/Tap a day in a chart/)).toBeNull();
+});
+
+test('a failed first sync is an error, not an empty week', async () => {
+  const api = createApi({ days: [{ ...buildEmptyDay(TODAY), isLogged: true, glasses: 2 }] });
+  api.setRoute('GET /sync', () => buildErrorResponse(503, 'service_unavailable'));
+
+  await openStats(api, 'Week');
+
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  expect(screen.queryByText('Nothing to chart yet')).toBeNull();
 });
 
 test('an older month that failed to load can be retried', async () => {

@@ -3,6 +3,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { FirstSyncGate } from '@/components/sync/FirstSyncGate';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen } from '@/components/ui/screen/TabScreen';
@@ -109,7 +110,9 @@ export function StatsScreen({
         />
       }
     >
-      <StatsContent stats={stats} />
+      <FirstSyncGate>
+        <StatsContent stats={stats} />
+      </FirstSyncGate>
     </TabScreen>
   );
 }

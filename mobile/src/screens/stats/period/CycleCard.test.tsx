@@ -44,6 +44,31 @@ test('a past week counts its period days without spotting', async () => {
   expect(screen.getByLabelText('Cycle')).toHaveTextContent(/2\s?period days/);
 });
 
+test('a past week without a period says so', async () => {
+  await openWeek();
+
+  await pressControl('Previous week');
+  await pressControl('Previous week');
+
+  expect(getCycleCard().getByText('No period logged')).toBeOnTheScreen();
+});
+
+test('paused predictions are named in the current week', async () => {
+  await openWeek(buildProfile({ cycleTracking: true, cyclePredictionsPaused: true }));
+
+  expect(getCycleCard().getByText('Predictions paused')).toBeOnTheScreen();
+});
+
+test('a year without a period day has no card', async () => {
+  await openWeek();
+  await pressControl('Year', 'radio');
+
+  await pressControl('Previous year');
+
+  expect(screen.getByText('2026')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Cycle')).toBeNull();
+});
+
 test('a hidden cycle has no card', async () => {
   await openWeek(buildProfile({ cycleTracking: false, cycleHidden: true }));
 

@@ -8,33 +8,36 @@ import { Metric } from '@/components/ui/Metric';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { WeekdayCard } from '@/components/ui/WeekdayCard';
-import { getLoggedMark, listPhasesInRange, type CycleProgress } from '@/domain/cycle/cycle';
+import { listPhasesInRange, type CycleProgress } from '@/domain/cycle/cycle';
 import { joinDetails } from '@/domain/text';
 import { useCalendarDate } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-import { useRecords } from '@/hooks/useRecords';
 import { CycleDateGrid } from '@/screens/cycle/calendar/CycleDateGrid';
 import { useToneColor } from '@/theme/theme';
 
 import { CardTitleLink } from './CardTitleLink';
+import { usePeriodDates } from './usePeriodDates';
 import { YearGrid } from './YearGrid';
 import type { Stats } from '../useStats';
 
 /** The history window does not apply, as on the Cycle screen. */
 export function CycleCard({ stats: { period, range, days } }: { stats: Stats }) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
   const navigation = useNavigation();
   const today = useCalendarDate();
   const periodStyle = { backgroundColor: useToneColor('cycle') };
   const { prediction, outlook } = useCyclePrediction();
-  const periodDates = useRecords('cycleDays')
-    .filter((day) => getLoggedMark(day) === 'period')
-    .map(({ date }) => date)
-    .filter((date) => range.start <= date && date <= range.end);
+  const periodDates = usePeriodDates(range);
   const isCurrent = period !== 'year' && today <= range.end;
-  const phases = prediction && period === 'week' ? listPhasesInRange(prediction, range) : [];
   const title = t('entries.types.cycleDays');
+
+  function getCaption(): string {
+    if (isCurrent && outlook && !('cycleDay' in outlook)) {
+      return t(`cycle.prompts.${outlook.kind}.short`);
+    }
+    const phases = prediction && period === 'week' ? listPhasesInRange(prediction, range) : [];
+    return joinDetails(phases.map((phase) => t(`cycle.phases.${phase}`)));
+  }
 
   return (
     <WeekdayCard role="group" aria-label={title}>
@@ -47,17 +50,7 @@ export function CycleCard({ stats: { period, range, days } }: { stats: Stats }) 
         {isCurrent && outlook && 'cycleDay' in outlook ? (
           <ProgressHeadline progress={outlook} />
         ) : (
-          <>
-            <Metric
-              value={formatNumber(periodDates.length)}
-              unit={t('cycle.periodDayUnit', { count: periodDates.length })}
-            />
-            {phases.length > 0 && (
-              <Text variant="caption" tone="textMuted">
-                {joinDetails(phases.map((phase) => t(`cycle.phases.${phase}`)))}
-              </Text>
-            )}
-          </>
+          <PeriodDaysHeadline dayCount={periodDates.length} caption={getCaption()} />
         )}
       </Column>
       {period === 'year' ? (
@@ -69,6 +62,28 @@ export function CycleCard({ stats: { period, range, days } }: { stats: Stats }) 
         <CycleDateGrid range={range} prediction={prediction} />
       )}
     </WeekdayCard>
+  );
+}
+
+function PeriodDaysHeadline({ dayCount, caption }: { dayCount: number; caption: string }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  return (
+    <>
+      {dayCount > 0 ? (
+        <Metric
+          value={formatNumber(dayCount)}
+          unit={t('cycle.periodDayUnit', { count: dayCount })}
+        />
+      ) : (
+        <Text variant="heading">{t('cycle.noPeriodDays')}</Text>
+      )}
+      {caption !== '' && (
+        <Text variant="caption" tone="textMuted">
+          {caption}
+        </Text>
+      )}
+    </>
   );
 }
 

@@ -16,6 +16,7 @@ import { CycleCard } from './CycleCard';
 import { ExercisesCard } from './ExercisesCard';
 import { FastingCard, SleepCard, StepsCard, WaterCard, WorkoutsCard } from './MetricCards';
 import { MissingMetrics } from './MissingMetrics';
+import { usePeriodDates } from './usePeriodDates';
 import { WeightCard } from './WeightCard';
 import { HealthPrompt } from '../HealthPrompt';
 import { InsightCard } from '../InsightCard';
@@ -49,7 +50,9 @@ export function PeriodView({ stats }: { stats: Stats }) {
 function PeriodCards({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
   const tracking = useTracking();
-  const isCycleTracked = useIsCycleTracked();
+  const hasPeriodDays = usePeriodDates(stats.range).length > 0;
+  // Week and Month have a calendar to log in. Year's grid would be empty.
+  const hasCycleCard = useIsCycleTracked() && (stats.period !== 'year' || hasPeriodDays);
   const hasFasting = useHasFeature('fasting');
   const days = listViewableDays(stats.days, useToday());
   const loggedDayCount = days.filter((day) => day.isLogged).length;
@@ -61,8 +64,10 @@ function PeriodCards({ stats }: { stats: Stats }) {
   const missingMetrics = charts
     .filter(({ metricName }) => !hasMetric(days, metricName))
     .map(({ trendMetric }) => trendMetric);
+  const hasChart = missingMetrics.length < charts.length;
+  const hasData = loggedDayCount > 0 || hasChart;
 
-  if (loggedDayCount === 0 && missingMetrics.length === charts.length && !isCycleTracked) {
+  if (!hasData && !hasCycleCard) {
     return (
       <>
         <Section>
@@ -79,11 +84,12 @@ function PeriodCards({ stats }: { stats: Stats }) {
     );
   }
   const hasCalories = tracking.calories && hasMetric(days, 'kcalIn');
-  const insightCard = !stats.failure && countedDayCount > 0 && (
+  const chartHint = t(stats.period === 'year' ? 'trends.touchHint' : 'statsCharts.tapHint');
+  const insightCard = hasData && !stats.failure && countedDayCount > 0 && (
     <InsightCard
       title={t('statsCharts.loggedDays', { logged: loggedDayCount, count: countedDayCount })}
       insight={stats.response?.insight}
-      fallbackMessage={t(stats.period === 'year' ? 'trends.touchHint' : 'statsCharts.tapHint')}
+      fallbackMessage={hasChart ? chartHint : undefined}
     />
   );
   return (
@@ -101,7 +107,7 @@ function PeriodCards({ stats }: { stats: Stats }) {
       {tracking.water && <WaterCard stats={stats} />}
       {tracking.workouts && <WorkoutsCard stats={stats} />}
       {tracking.workouts && <ExercisesCard />}
-      {isCycleTracked && <CycleCard stats={stats} />}
+      {hasCycleCard && <CycleCard stats={stats} />}
       {tracking.mood && <MoodCard stats={stats} />}
       {tracking.fasting && <FastingCard stats={stats} />}
       {tracking.steps && <StepsCard stats={stats} />}
