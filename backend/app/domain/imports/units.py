@@ -10,7 +10,10 @@ AMOUNT_AND_UNIT = re.compile(r"(.*\d) ?([^\W\d_]\D*|%)")
 UNIT_PUNCTUATION = re.compile(r"[. ]")
 
 WEIGHT_UNITS_BY_LABEL = {
-    **dict.fromkeys(("kg", "kgs", "kilograms", "kilos", "킬로", "킬로그램", "キロ", "キログラム"), ImportWeightUnit.KG),
+    **dict.fromkeys(
+        ("kg", "kgs", "kilograms", "kilos", "킬로", "킬로그램", "キロ", "キログラム"),
+        ImportWeightUnit.KG,
+    ),
     **dict.fromkeys(("lb", "lbs", "pounds", "libras", "파운드", "ポンド"), ImportWeightUnit.LB),
 }
 KG_BY_UNIT = {
@@ -33,7 +36,20 @@ SECONDS_BY_UNIT = {
     **dict.fromkeys(("h", "hr", "hrs", "hour", "hours", "std", "시간", "時間"), 3600),
 }
 MINUTES_BY_UNIT = {label: seconds / 60 for label, seconds in SECONDS_BY_UNIT.items()}
-KCAL_BY_UNIT = dict.fromkeys(("kcal", "cal", "cals", "calories", "calorías", "칼로리", "킬로칼로리", "カロリー", "キロカロリー"), 1.0)
+KCAL_BY_UNIT = dict.fromkeys(
+    (
+        "kcal",
+        "cal",
+        "cals",
+        "calories",
+        "calorías",
+        "칼로리",
+        "킬로칼로리",
+        "カロリー",
+        "キロカロリー",
+    ),
+    1.0,
+)
 GRAMS_BY_UNIT = dict.fromkeys(("g", "gr", "gram", "grams", "그램", "グラム"), 1.0)
 MG_BY_UNIT = {"mg": 1.0}
 PERCENT_BY_UNIT = {"%": 1.0}
