@@ -52,7 +52,7 @@ test('two years of MyFitnessPal and Strong history are imported, used and undone
 
   await test.step('search', async () => {
     await searchEntries(phone, 'squat');
-    await expect(page.getByRole('heading', { name: /Nov 27/ })).toBeAttached();
+    await expect(phone.getButton(/Nov 27/)).toBeAttached();
     await phone.getButton('Back').click();
   });
 
