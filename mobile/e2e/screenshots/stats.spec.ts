@@ -141,12 +141,14 @@ test('stats of only the cycle and mood @main', async ({ phone }) => {
   await phone.captureScreen('stats-week-cycle');
   await selectPeriod(phone, 'month');
   await phone.captureScreen('stats-month-cycle');
-  await selectPeriod(phone, 'week');
-  await showPreviousPeriod(phone, 'week');
-  await showPreviousPeriod(phone, 'week');
-  await phone.captureScreen('stats-past-week-cycle');
   await selectPeriod(phone, 'year');
+  await showPreviousPeriod(phone, 'year');
   await phone.captureScreen('stats-year-cycle');
+  await selectPeriod(phone, 'week');
+  await phone.captureScreen('stats-past-week-cycle');
+  await showPreviousPeriod(phone, 'week');
+  await phone.captureScreen('stats-week-without-period');
+  await selectPeriod(phone, 'year');
   await showPreviousPeriod(phone, 'year');
   await phone.captureScreen('stats-year-cycle-empty');
 });
