@@ -215,12 +215,12 @@ export const cycle = defineMessages({
       waiting: 'Ninguno previsto hasta que haya una nueva estimación',
     },
     earlyFlow: {
-      title: '¿Empezó una nueva regla?',
+      title: '¿Empezó un nuevo periodo?',
       message:
-        'El sangrado del {{date}} llegó poco después de empezar tu última regla, así que no ha cambiado tus estimaciones.',
+        'El sangrado del {{date}} llegó poco después de empezar tu último periodo, así que no ha cambiado tus estimaciones.',
       confirm: 'Sí, una nueva',
       decline: 'No',
-      switch: 'Inicia una nueva regla',
+      switch: 'Inicia un nuevo periodo',
     },
     longCycle: {
       title: '¿Olvidaste registrar un periodo?',

@@ -98,7 +98,7 @@ export const errors = defineMessages({
     model_unavailable: 'La IA de Haru no está disponible ahora.',
     network_unavailable: 'Haru no puede conectarse. Revisa tu conexión e inténtalo de nuevo.',
     not_found: 'Eso ya no existe.',
-    period_start_required: '¿Cuándo empezó esta regla? Haru necesita el primer día.',
+    period_start_required: '¿Cuándo empezó este periodo? Haru necesita el primer día.',
     label_unreadable:
       'Haz una foto más cercana y nítida de la tabla nutricional. Esta no se ha contado.',
     photo_invalid: 'No se pudo leer la foto. Prueba con otra.',

@@ -81,12 +81,12 @@ export const importSources = defineMessages({
         'En los ajustes de Withings, exporta todos tus datos de salud. Del archivo que recibas por correo, elige weight.csv.',
     },
     clue: {
-      contents: 'Trae tus días de regla.',
+      contents: 'Trae tus días de periodo.',
       instructions:
         'En los ajustes de Clue, solicita tus datos. Descomprime el archivo con la contraseña que te muestra Clue y elige measurements.json.',
     },
     drip: {
-      contents: 'Trae tus días de regla y sus notas.',
+      contents: 'Trae tus días de periodo y sus notas.',
       instructions:
         'En drip, abre Ajustes, luego Datos, y toca Exportar. Guarda el archivo CSV en tu teléfono.',
     },
