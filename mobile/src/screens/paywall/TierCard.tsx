@@ -22,7 +22,10 @@ interface TierCardProps {
   onSelect(): void;
 }
 
-/** One column of the comparison, or one row with large text. The price is its largest text, as the stores require. */
+/**
+ * One column of the comparison, or one row with large text.
+ * The price is its largest text, as the stores require.
+ */
 export function TierCard({ definition, isSelected, onSelect }: TierCardProps) {
   const { t } = useTranslation();
   const { tier, dailyAiLimit } = definition;
@@ -52,14 +55,14 @@ export function TierCard({ definition, isSelected, onSelect }: TierCardProps) {
           </Text>
         </Column>
         {isStacked ? (
-          <Row gap="sm" style={[styles.body, styles.stackedPadding]}>
+          <Row gap="lg" style={[styles.body, styles.stackedPadding]}>
+            <TierPrice tier={tier} />
             <Column grow align="flex-start">
               <Text variant="caption" tone="textMuted">
                 {collapseWhitespace(aiLimitText)}
               </Text>
               <TierStatus tier={tier} />
             </Column>
-            <TierPrice tier={tier} />
           </Row>
         ) : (
           <Column gap="xs" align="center" style={styles.body}>
