@@ -21,7 +21,10 @@ test('dictation and message options', async ({ phone, page }) => {
   await phone.getButton('Stop listening').click();
   await phone.getButton('Send').click();
   await phone.getCard('Water').waitFor();
-  await page.getByText('Two glasses of water').click({ delay: 800 });
+  await page.getByText('Two glasses of water').hover();
+  await page.mouse.down();
+  await phone.getSheet().waitFor();
+  await page.mouse.up();
   await phone.captureScreen('chat-message-options');
 });
 
