@@ -21,6 +21,7 @@ test('dictation and message options', async ({ phone, page }) => {
   await phone.getButton('Stop listening').click();
   await phone.getButton('Send').click();
   await phone.getCard('Water').waitFor();
+  await page.getByTestId('streaming-answer').waitFor({ state: 'detached' });
   await page.getByText('Two glasses of water').hover();
   await page.mouse.down();
   await phone.getSheet().waitFor();

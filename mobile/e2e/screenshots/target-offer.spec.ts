@@ -13,7 +13,7 @@ test('the offer of a calorie target @main', async ({ phone }) => {
   await phone.captureScreen('target-offer-trend');
   await phone.getButton(t('common.back')).click();
   await phone.openTab('Profile');
-  await phone.getButton(new RegExp(`^${t('profileTab.targets')}`)).click();
+  await phone.getTile(t('profileTab.targets')).click();
   await expect(title).toBeVisible();
   await phone.captureScreen('target-offer-targets');
 });
