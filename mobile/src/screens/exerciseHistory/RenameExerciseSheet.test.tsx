@@ -49,15 +49,19 @@ test('the history shows the renamed exercise', async () => {
   expect(screen.getByRole('heading', { name: 'Viking press' })).toBeOnTheScreen();
 });
 
-test('an unfinished workout is saved with the new name', async () => {
-  const api = await renderWithPushDay(MISSPELLED_EXERCISE);
-  await leavePushDayUnfinished();
+async function renameExerciseAndSaveWorkout() {
   await openHistory(MISSPELLED_EXERCISE);
-
   await submitName('Viking press');
   await pressControl('Back');
   await openWorkoutForm();
   await pressControl(/^Save/);
+}
+
+test('an unfinished workout is saved with the new name', async () => {
+  const api = await renderWithPushDay(MISSPELLED_EXERCISE);
+  await leavePushDayUnfinished();
+
+  await renameExerciseAndSaveWorkout();
 
   expect(api.listRecords('workouts')[1]?.exercises).toMatchObject([RENAMED_EXERCISE]);
 });
@@ -65,12 +69,8 @@ test('an unfinished workout is saved with the new name', async () => {
 test("a rename to another of an unfinished workout's exercises merges their sets", async () => {
   const api = await renderWithPushDay(RENAMED_EXERCISE, MISSPELLED_EXERCISE);
   await leavePushDayUnfinished();
-  await openHistory(MISSPELLED_EXERCISE);
 
-  await submitName('Viking press');
-  await pressControl('Back');
-  await openWorkoutForm();
-  await pressControl(/^Save/);
+  await renameExerciseAndSaveWorkout();
 
   const { sets } = buildExercise();
   expect(api.listRecords('workouts')[1]?.exercises).toMatchObject([{ sets: [...sets, ...sets] }]);
